@@ -1,0 +1,105 @@
+packages:
+    - apps/*
+    - packages/*
+
+allowBuilds:
+    "@foundry-rs/anvil": false
+    "@parcel/watcher": false
+    better-sqlite3: false
+    msgpackr-extract: false
+    unrs-resolver: false
+
+catalogMode: strict
+
+catalog:
+    "@expo-google-fonts/chivo-mono": ^0.4.2
+    "@expo-google-fonts/inter": ^0.4.3
+    "@expo-google-fonts/space-grotesk": ^0.4.1
+    "@expo/vector-icons": ^15.0.2
+    "@fastify/cors": ^11.4.3
+    "@fastify/static": ^11.0.0
+    "@fastify/websocket": ^11.3.8
+    "@foundry-rs/anvil": 1.7.1
+    "@noble/ciphers": ^2.5.0
+    "@noble/curves": ^2.5.2
+    "@noble/hashes": ^2.5.1
+    "@noble/post-quantum": ^0.8.2
+    "@notifee/react-native": ^9.1.8
+    "@playwright/test": ^1.66.1
+    "@react-native-async-storage/async-storage": 2.2.0
+    "@react-native/jest-preset": 0.88.2
+    "@react-navigation/bottom-tabs": ^7.24.0
+    "@react-navigation/native": ^7.5.5
+    "@react-navigation/native-stack": ^7.22.0
+    "@reduxjs/toolkit": ^2.17.0
+    "@scure/base": ^2.5.1
+    "@shopify/flash-list": ~2.3.2
+    "@testing-library/react-native": ^14.2.0
+    "@types/better-sqlite3": ^9.6.0
+    "@types/node": ^24.19.5
+    "@types/react": ~19.3.5
+    "@types/ws": ^8.18.2
+    axios: ^1.23.0
+    babel-preset-expo: ~58.0.33
+    better-sqlite3: ^13.2.0
+    date-fns: ^4.4.0
+    eslint: ^10.17.0
+    eslint-config-prettier: ^10.3.0
+    eslint-plugin-perfectionist: ^5.14.0
+    eslint-plugin-react-hooks: ^7.1.1
+    ethers: ^6.17.0
+    eventemitter3: ^5.0.4
+    expo: 58.1.5
+    expo-camera: 58.0.14
+    expo-clipboard: ~58.0.4
+    expo-constants: ~58.0.16
+    expo-file-system: ~58.0.18
+    expo-font: ~58.0.12
+    expo-haptics: ~58.0.8
+    expo-image: ~58.0.19
+    expo-image-manipulator: ~58.0.16
+    expo-image-picker: ~58.0.10
+    expo-local-authentication: ~58.0.3
+    expo-screen-capture: ~58.0.6
+    expo-secure-store: ~58.0.4
+    expo-sqlite: ~58.0.20
+    expo-status-bar: ~58.0.6
+    expo-system-ui: ~58.0.7
+    fast-check: ^5.0.1
+    fastify: ^5.12.10
+    husky: ^9.1.7
+    jest: ^30.5.2
+    jest-expo: 58.0.16
+    kysely: ^0.29.10
+    lint-staged: ^17.7.1
+    lru-cache: ^11.6.10
+    msgpackr: ^2.1.6
+    prettier: ^3.10.3
+    qr: ^0.7.2
+    react: 19.3.0
+    react-dom: 19.3.0
+    react-native: 0.88.2
+    react-native-gesture-handler: ~3.3.0
+    react-native-get-random-values: ^2.0.0
+    react-native-nitro-modules: ^0.37.2
+    react-native-paper: ^5.15.4
+    react-native-qrcode-svg: ^6.3.59
+    react-native-quick-base64: ^3.0.3
+    react-native-quick-crypto: ^1.1.11
+    react-native-safe-area-context: ~5.11.1
+    react-native-screens: ~4.31.0
+    react-native-svg: 15.16.0
+    react-native-web: ~0.21.4
+    react-native-webview: 14.0.1
+    react-redux: ^9.3.3
+    redux-persist: ^6.0.0
+    test-renderer: ^1.3.3
+    typescript: ~6.0.3
+    typescript-eslint: ^8.80.0
+    vitest: ^5.1.2
+    ws: ^8.23.4
+    zod: ^4.7.3
+
+minimumReleaseAgeExclude:
+    - babel-preset-expo@58.0.33
+    - zod@4.7.3

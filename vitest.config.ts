@@ -1,0 +1,12 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+    test: {
+        hookTimeout: 60_000,
+        include: [
+            "{packages/*,apps/server}/src/**/__tests__/**/*.test.ts",
+            "scripts/**/__tests__/**/*.test.ts",
+        ],
+        testTimeout: 60_000,
+    },
+});
