@@ -70,6 +70,7 @@ catalog:
     husky: ^9.1.7
     jest: ^30.5.2
     jest-expo: 58.0.16
+    jpeg-js: ^0.4.4
     kysely: ^0.29.10
     lint-staged: ^17.7.1
     lru-cache: ^11.6.10
