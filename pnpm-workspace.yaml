@@ -39,6 +39,8 @@ catalog:
     "@types/node": ^24.19.5
     "@types/react": ~19.3.5
     "@types/ws": ^8.18.2
+    "@uniswap/v2-core": 1.0.1
+    "@uniswap/v2-periphery": 1.1.0-beta.0
     axios: ^1.23.0
     babel-preset-expo: ~58.0.33
     better-sqlite3: ^13.2.0
