@@ -1,0 +1,80 @@
+import { getCreateAddress, id, Wallet } from "ethers";
+
+export const CHAIN_ID = 31337;
+
+/** Anyone can derive these keys. They hold nothing but this chain's play money. */
+function publicKnowledgeKey(role: string): Wallet {
+    return new Wallet(id(`ecmw devnet ${role}`));
+}
+
+export const DEPLOYER = publicKnowledgeKey("deployer");
+export const FAUCET = publicKnowledgeKey("faucet");
+export const ON_RAMP = publicKnowledgeKey("on-ramp");
+
+/** In order of deployment. Each address follows from its place, so add only at the end. */
+export const CONTRACT_NAMES = [
+    "wrappedEth",
+    "factory",
+    "router",
+    "dollar",
+    "legacyToken",
+    "wholeToken",
+    "falseToken",
+    "feeToken",
+    "ethFeed",
+    "dollarFeed",
+    "eurFeed",
+    "gbpFeed",
+    "jpyFeed",
+    "chfFeed",
+    "cadFeed",
+    "audFeed",
+    "safe",
+] as const;
+export type ContractName = (typeof CONTRACT_NAMES)[number];
+
+export const CONTRACTS = Object.fromEntries(
+    CONTRACT_NAMES.map((name, nonce) => [
+        name,
+        getCreateAddress({ from: DEPLOYER.address, nonce }).toLowerCase(),
+    ]),
+) as Record<ContractName, string>;
+
+export const DOLLAR = {
+    contract: CONTRACTS.dollar,
+    symbol: "TUSD",
+    name: "Test Dollar",
+    decimals: 6,
+};
+
+/** The app's configuration for the local chain: the same on every machine. */
+export const DEVNET_NETWORK = {
+    chainId: CHAIN_ID,
+    name: "Local test network",
+    isTest: true,
+    tokens: [DOLLAR],
+    swap: { router: CONTRACTS.router, wrappedEth: CONTRACTS.wrappedEth },
+    onRampAddress: ON_RAMP.address.toLowerCase(),
+};
+
+/** The server's chain options, apart from the node's URL. */
+export const SERVER_SETTINGS = {
+    network: DEVNET_NETWORK,
+    feeds: {
+        assets: {
+            ETH: CONTRACTS.ethFeed,
+            [CONTRACTS.dollar]: CONTRACTS.dollarFeed,
+        },
+        currencies: {
+            EUR: CONTRACTS.eurFeed,
+            GBP: CONTRACTS.gbpFeed,
+            JPY: CONTRACTS.jpyFeed,
+            CHF: CONTRACTS.chfFeed,
+            CAD: CONTRACTS.cadFeed,
+            AUD: CONTRACTS.audFeed,
+        },
+        maxAgeSeconds: 25 * 3600,
+    },
+    faucetKey: FAUCET.privateKey,
+    onRamp: { key: ON_RAMP.privateKey, processor: "local" as const },
+};

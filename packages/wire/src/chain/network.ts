@@ -1,0 +1,29 @@
+import { z } from "zod";
+
+import { addressSchema } from "./values.ts";
+
+export const tokenSchema = z.object({
+    contract: addressSchema,
+    symbol: z.string().min(1).max(16),
+    name: z.string().max(48),
+    decimals: z.int().min(0).max(36),
+});
+export type Token = z.infer<typeof tokenSchema>;
+
+/**
+ * What the wallet must not take from a server. It is part of the app's build,
+ * because whoever chooses these values chooses where money goes.
+ */
+export const networkSchema = z.object({
+    chainId: z.int().positive(),
+    name: z.string().min(1),
+    isTest: z.boolean(),
+    tokens: z.array(tokenSchema).default([]),
+    /** A Uniswap v2 router and the wrapped ETH that its pools use. Without it there is no Swap. */
+    swap: z
+        .object({ router: addressSchema, wrappedEth: addressSchema })
+        .optional(),
+    /** Where Sell sends assets and Buy delivers from. Without it there is neither. */
+    onRampAddress: addressSchema.optional(),
+});
+export type Network = z.infer<typeof networkSchema>;
