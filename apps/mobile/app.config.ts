@@ -1,0 +1,66 @@
+import type { ExpoConfig } from "expo/config";
+
+import { readFileSync } from "node:fs";
+
+import { colors } from "./src/theme/colors.ts";
+
+const APP_ID = "org.ecmw.app";
+const networkFile = process.env["ECMW_NETWORK_FILE"];
+
+const config: ExpoConfig = {
+    name: "ECMW",
+    slug: "ecmw",
+    scheme: "ecmw",
+    version: "0.1.0",
+    orientation: "portrait",
+    userInterfaceStyle: "dark",
+    backgroundColor: colors.background,
+    icon: "./assets/icon.png",
+    updates: { enabled: false },
+    ios: { bundleIdentifier: APP_ID },
+    android: {
+        package: APP_ID,
+        allowBackup: false,
+        adaptiveIcon: {
+            backgroundColor: colors.background,
+            foregroundImage: "./assets/icon-foreground.png",
+        },
+    },
+    web: {
+        name: "Encrypted Crypto Messenger Wallet",
+        favicon: "./assets/icon.png",
+        output: "single",
+    },
+    plugins: [
+        [
+            "expo-camera",
+            {
+                // The built-in scanner is ML Kit, which reports to Google.
+                barcodeScannerEnabled: false,
+                cameraPermission: "The camera is used to scan QR codes.",
+                microphonePermission: false,
+                recordAudioAndroid: false,
+            },
+        ],
+        [
+            "expo-image-picker",
+            {
+                microphonePermission: false,
+                photosPermission:
+                    "A picture that you choose is encrypted before it is sent.",
+            },
+        ],
+        [
+            "expo-secure-store",
+            {
+                configureAndroidBackup: false,
+                faceIDPermission: "Face ID unlocks the app.",
+            },
+        ],
+    ],
+    extra: {
+        network: networkFile && JSON.parse(readFileSync(networkFile, "utf8")),
+    },
+};
+
+export default config;

@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+
+import { Modal, Platform } from "react-native";
+import { FullWindowOverlay } from "react-native-screens";
+
+interface Props {
+    children: ReactNode;
+    label: string;
+    /** Android's back button, and Escape on the web. */
+    onDismiss: () => void;
+}
+
+/** Draws over the whole app. */
+export function TopLayer({ children, label, onDismiss }: Props): ReactNode {
+    // iOS drops a modal that opens beside another, as a passcode prompt over a review does.
+    if (Platform.OS === "ios")
+        return <FullWindowOverlay>{children}</FullWindowOverlay>;
+    return (
+        <Modal
+            aria-label={label}
+            navigationBarTranslucent
+            onRequestClose={onDismiss}
+            statusBarTranslucent
+            transparent
+        >
+            {children}
+        </Modal>
+    );
+}

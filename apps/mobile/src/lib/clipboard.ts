@@ -1,0 +1,21 @@
+import * as Clipboard from "expo-clipboard";
+
+export const SECRET_CLIPBOARD_SECONDS = 60;
+
+export async function copyText(text: string): Promise<void> {
+    await Clipboard.setStringAsync(text);
+}
+
+/** Copies text that stays out of previews and other devices, and leaves the clipboard after a minute. */
+export async function copySecret(text: string): Promise<void> {
+    const lifetime = SECRET_CLIPBOARD_SECONDS * 1000;
+    await Clipboard.setStringAsync(text, {
+        android: { isSensitive: true },
+        ios: { localOnly: true, expiresAt: new Date(Date.now() + lifetime) },
+    });
+    setTimeout(() => void Clipboard.setStringAsync(""), lifetime);
+}
+
+export function pasteText(): Promise<string> {
+    return Clipboard.getStringAsync();
+}

@@ -1,0 +1,3 @@
+export function discardFile(uri: string): void {
+    URL.revokeObjectURL(uri);
+}

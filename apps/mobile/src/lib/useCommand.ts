@@ -1,0 +1,49 @@
+import { useRef, useState } from "react";
+
+import { haptics } from "./haptics";
+
+export interface Command<Args extends unknown[]> {
+    /** Starts the work, unless it is already running. Never throws. */
+    run: (...args: Args) => void;
+    busy: boolean;
+    /** Why the last run failed, in words for the screen. */
+    error: string | undefined;
+    clearError: () => void;
+}
+
+export function describeError(error: unknown): string {
+    return error instanceof Error ? error.message : String(error);
+}
+
+/** Runs async work from a control. What follows a success goes in `work`, after the await. */
+export function useCommand<Args extends unknown[]>(
+    work: (...args: Args) => unknown,
+): Command<Args> {
+    const [busy, setBusy] = useState(false);
+    const [error, setError] = useState<string>();
+    // State is a render behind, which would let a double tap through.
+    const running = useRef(false);
+
+    async function run(args: Args): Promise<void> {
+        if (running.current) return;
+        running.current = true;
+        setBusy(true);
+        setError(undefined);
+        try {
+            await work(...args);
+        } catch (failure) {
+            haptics.refused();
+            setError(describeError(failure));
+        } finally {
+            running.current = false;
+            setBusy(false);
+        }
+    }
+
+    return {
+        run: (...args) => void run(args),
+        busy,
+        error,
+        clearError: () => setError(undefined),
+    };
+}

@@ -1,0 +1,3 @@
+export function useScreenshotGuard(): void {
+    // A page cannot block screenshots.
+}

@@ -1,0 +1,108 @@
+import type { ReactNode } from "react";
+
+import { Pressable, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import type { TabName } from "./types";
+
+import { Icon, type IconName, Text, UnreadPill } from "../components";
+import { haptics } from "../lib/haptics";
+import { colors, space } from "../theme";
+
+export interface TabItem {
+    name: TabName;
+    icon: IconName;
+    useBadge?: () => number;
+}
+
+interface Props {
+    tabs: readonly TabItem[];
+    selectedIndex: number;
+    onSelect: (name: TabName) => void;
+}
+
+export function TabBar({ tabs, selectedIndex, onSelect }: Props): ReactNode {
+    const { bottom } = useSafeAreaInsets();
+    return (
+        <View role="tablist" style={[styles.bar, { paddingBottom: bottom }]}>
+            {tabs.map((tab, index) => (
+                <TabButton
+                    key={tab.name}
+                    onPress={() => onSelect(tab.name)}
+                    selected={index === selectedIndex}
+                    {...tab}
+                />
+            ))}
+        </View>
+    );
+}
+
+function TabButton({
+    name,
+    icon,
+    useBadge = () => 0,
+    selected,
+    onPress,
+}: TabItem & { selected: boolean; onPress: () => void }): ReactNode {
+    const unread = useBadge();
+    return (
+        <Pressable
+            accessibilityHint={unread > 0 ? `${unread} unread` : undefined}
+            aria-label={name}
+            aria-selected={selected}
+            onPress={() => {
+                haptics.selected();
+                onPress();
+            }}
+            role="tab"
+            style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+        >
+            <View style={[styles.marker, selected && styles.selected]} />
+            <View>
+                <Icon
+                    color={selected ? "danger" : "muted"}
+                    name={icon}
+                    size={22}
+                />
+                <View style={styles.badge}>
+                    <UnreadPill count={unread} />
+                </View>
+            </View>
+            <Text
+                color={selected ? "text" : "muted"}
+                maxFontSizeMultiplier={1.1}
+                numberOfLines={1}
+                variant="micro"
+            >
+                {name}
+            </Text>
+        </Pressable>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: {
+        backgroundColor: colors.background,
+        borderTopColor: colors.borderSubtle,
+        borderTopWidth: 1,
+        flexDirection: "row",
+    },
+    // Equal widths, except that "Communities" may take what it needs on a narrow phone.
+    tab: {
+        alignItems: "center",
+        flexGrow: 1,
+        gap: space.xs,
+        minWidth: 56,
+        paddingBottom: space.sm,
+    },
+    pressed: { backgroundColor: colors.surface },
+    marker: { height: 2, marginBottom: space.xs, marginTop: -1, width: 28 },
+    selected: { backgroundColor: colors.accent },
+    badge: {
+        alignItems: "flex-start",
+        left: 14,
+        position: "absolute",
+        top: -5,
+        width: 40,
+    },
+});

@@ -1,0 +1,61 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type {
+    NativeStackNavigationProp,
+    NativeStackScreenProps,
+} from "@react-navigation/native-stack";
+import type { ComponentType } from "react";
+
+import type { BrowserParams } from "../screens/browser/routes";
+import type { ChatsParams } from "../screens/chats/routes";
+import type { CommunitiesParams } from "../screens/communities/routes";
+import type { DevicesParams } from "../screens/devices/routes";
+import type { PrivacyParams } from "../screens/privacy/routes";
+import type { SettingsParams } from "../screens/settings/routes";
+import type { WalletParams } from "../screens/wallet/routes";
+
+export type TabName =
+    "Browser" | "Chats" | "Communities" | "Settings" | "Wallet";
+
+type AllParams = BrowserParams &
+    ChatsParams &
+    CommunitiesParams &
+    DevicesParams &
+    PrivacyParams &
+    SettingsParams &
+    WalletParams & {
+        Home: NavigatorScreenParams<Record<TabName, undefined>> | undefined;
+    };
+
+/** Every screen of the unlocked app. React Navigation needs a mapped type, not an interface. */
+export type RootParams = { [Name in keyof AllParams]: AllParams[Name] };
+
+export type RootNavigation = NativeStackNavigationProp<RootParams>;
+
+export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<
+    RootParams,
+    Name
+>;
+
+export type Destination = {
+    [Name in keyof RootParams]: { name: Name; params: RootParams[Name] };
+}[keyof RootParams];
+
+/** What a domain adds to the unlocked app. */
+export interface DomainRoutes<Params> {
+    /** Pushed over the tabs, by route name. */
+    screens: {
+        [Name in keyof Params & keyof RootParams]: ComponentType<
+            ScreenProps<Name>
+        >;
+    };
+    /** Where a link that opened the app leads, if it is this domain's. Asked after the unlock. */
+    resolveLink?: (url: string) => Destination | undefined;
+    /** Mounted for as long as the app is unlocked, for sheets that can open over any screen. */
+    Overlay?: ComponentType;
+}
+
+export interface TabRoutes<Params> extends DomainRoutes<Params> {
+    Tab: ComponentType;
+    /** The count on the tab's icon. */
+    useBadge?: () => number;
+}

@@ -1,0 +1,4 @@
+export * from "./colors";
+export * from "./libraries";
+export * from "./metrics";
+export * from "./typography";
