@@ -1,0 +1,57 @@
+import { Packr } from "msgpackr";
+import { z } from "zod";
+
+const packer = new Packr({
+    copyBuffers: true,
+    structuredClone: false,
+    useRecords: false,
+    variableMapSize: true,
+});
+
+/** MessagePack bytes in a buffer of their own, since the packer reuses a shared one. */
+export function encode(value: unknown): Uint8Array<ArrayBuffer> {
+    return new Uint8Array(packer.pack(value));
+}
+
+/** Throws when the bytes are not MessagePack or do not fit the schema. */
+export function decode<Schema extends z.ZodType>(
+    schema: Schema,
+    bytes: Uint8Array,
+): z.output<Schema> {
+    // A plain view keeps Node's Buffer out of the decoded values.
+    const view = new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
+    return schema.parse(packer.unpack(view));
+}
+
+/** For bytes from a peer, where a malformed value is expected and means "ignore it". */
+export function tryDecode<Schema extends z.ZodType>(
+    schema: Schema,
+    bytes: Uint8Array,
+): null | z.output<Schema> {
+    try {
+        return decode(schema, bytes);
+    } catch {
+        return null;
+    }
+}
+
+export function bytesOf(length: number): z.ZodType<Uint8Array, Uint8Array> {
+    return z.custom<Uint8Array>(
+        (value) => value instanceof Uint8Array && value.length === length,
+        `Expected ${length} bytes`,
+    );
+}
+
+export function bytesUpTo(limit: number): z.ZodType<Uint8Array, Uint8Array> {
+    return z.custom<Uint8Array>(
+        (value) => value instanceof Uint8Array && value.length <= limit,
+        `Expected at most ${limit} bytes`,
+    );
+}
+
+/** Lower-case hex without a prefix, as used in paths and ids. */
+export function hexOf(byteLength: number): z.ZodString {
+    return z.string().regex(new RegExp(`^[0-9a-f]{${byteLength * 2}}$`));
+}
+
+export const countSchema = z.int().nonnegative();

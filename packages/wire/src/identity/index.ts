@@ -1,0 +1,114 @@
+import { z } from "zod";
+
+import { bytesOf, bytesUpTo, countSchema, hexOf } from "../codec.ts";
+import { defineRoute } from "../route.ts";
+
+export const MAX_DEVICES = 5;
+export const ONE_TIME_PREKEYS = 20;
+export const DEVICE_LIST_LABEL = "device list";
+
+export const deviceIdSchema = hexOf(16);
+
+export const deviceEntrySchema = z.object({
+    id: deviceIdSchema,
+    /** Ed25519: signs this device's prekeys. */
+    signingKey: bytesOf(32),
+    /** X25519: the device's identity in a handshake. */
+    exchangeKey: bytesOf(32),
+    /** Ed25519: opens the device's socket, and nothing else. */
+    transportKey: bytesOf(32),
+    /** Name and pairing time, encrypted for the account's own devices. */
+    label: bytesUpTo(320),
+});
+export type DeviceEntry = z.infer<typeof deviceEntrySchema>;
+
+export const deviceListSchema = z.object({
+    format: z.literal(1),
+    version: countSchema,
+    devices: z
+        .array(deviceEntrySchema)
+        .min(1)
+        .max(MAX_DEVICES)
+        .refine(
+            (devices) =>
+                new Set(devices.map(({ id }) => id)).size === devices.length,
+        ),
+});
+export type DeviceList = z.infer<typeof deviceListSchema>;
+
+export const signedDeviceListSchema = z.object({
+    body: bytesUpTo(3000),
+    signature: bytesOf(64),
+});
+export type SignedDeviceList = z.infer<typeof signedDeviceListSchema>;
+
+export const prekeySchema = z.object({
+    id: hexOf(8),
+    exchangeKey: bytesOf(32),
+    kemKey: bytesOf(1184),
+    signature: bytesOf(64),
+});
+
+export const prekeyUploadSchema = z.object({
+    deviceId: deviceIdSchema,
+    signed: prekeySchema,
+    oneTime: z.array(prekeySchema).max(ONE_TIME_PREKEYS),
+});
+export type PrekeyUpload = z.infer<typeof prekeyUploadSchema>;
+
+export const prekeyBundleSchema = z.object({
+    signed: prekeySchema,
+    oneTime: prekeySchema.nullable(),
+});
+
+const accountParams = z.object({ account: hexOf(32) });
+
+/** Registers the identity or replaces its device list, by compare-and-swap on the version. */
+export const publishIdentity = defineRoute({
+    auth: "identity",
+    method: "POST",
+    path: "/identity",
+    perMinute: 30,
+    body: z.object({
+        list: signedDeviceListSchema,
+        replaces: countSchema.nullable(),
+        passHash: bytesOf(32),
+        /** With the list, so that nobody sees a device that cannot be written to yet. */
+        prekeys: prekeyUploadSchema.nullable(),
+    }),
+});
+
+export const readIdentity = defineRoute({
+    auth: "identity",
+    method: "GET",
+    path: "/identity/:account",
+    params: accountParams,
+    reply: z.object({ list: signedDeviceListSchema.nullable() }),
+});
+
+export const replacePrekeys = defineRoute({
+    auth: "identity",
+    method: "PUT",
+    path: "/prekeys",
+    perMinute: 30,
+    body: prekeyUploadSchema,
+});
+
+export const claimPrekeys = defineRoute({
+    auth: "identity",
+    method: "POST",
+    path: "/identity/:account/prekeys",
+    perMinute: 120,
+    params: accountParams,
+    body: z.object({ deviceId: deviceIdSchema }),
+    reply: z.object({ bundle: prekeyBundleSchema.nullable() }),
+});
+
+/** What the server holds for a device: sent when it connects, and when its account's list changes. */
+export const standingFrame = z.object({
+    type: z.literal("standing"),
+    listVersion: countSchema,
+    signedPrekeyId: hexOf(8).nullable(),
+    oneTimePrekeyIds: z.array(hexOf(8)).max(ONE_TIME_PREKEYS),
+});
+export type Standing = z.infer<typeof standingFrame>;

@@ -1,0 +1,6 @@
+export * from "./codec.ts";
+export * from "./frameWriter.ts";
+export * from "./refusal.ts";
+export * from "./route.ts";
+export * from "./socket.ts";
+export * from "./time.ts";

@@ -1,0 +1,23 @@
+import { z } from "zod";
+
+export const refusalSchema = z.object({
+    code: z.string().max(64),
+    message: z.string().max(500),
+});
+
+/** The server's "no": an HTTP status, a code for programs and a reason for people. */
+export class Refusal extends Error {
+    readonly code: string;
+    override readonly name = "Refusal";
+    readonly status: number;
+
+    constructor(status: number, code: string, message: string) {
+        super(message);
+        this.code = code;
+        this.status = status;
+    }
+}
+
+export function isRefusal(error: unknown, code: string): error is Refusal {
+    return error instanceof Refusal && error.code === code;
+}

@@ -1,0 +1,57 @@
+import { z } from "zod";
+
+import { bytesOf, bytesUpTo, countSchema, hexOf } from "../codec.ts";
+
+export const MAIL_DAYS = 30;
+export const MAX_CONTENT_BYTES = 32 * 1024 - 1;
+export const MAX_CIPHERTEXT_BYTES = 33 * 1024;
+/** Envelopes that may wait for an ack, or for a confirmation, on one socket. */
+export const RELAY_WINDOW = 1024;
+
+export const envelopeKinds = ["message", "handshake", "receipt"] as const;
+export type EnvelopeKind = (typeof envelopeKinds)[number];
+
+const envelopeId = hexOf(8);
+const sealed = {
+    id: envelopeId,
+    fromKey: bytesOf(32),
+    ciphertext: bytesUpTo(MAX_CIPHERTEXT_BYTES),
+};
+
+export const sendFrame = z.object({
+    type: z.literal("send"),
+    ...sealed,
+    kind: z.enum(envelopeKinds),
+    toHash: bytesOf(32),
+    /** The version of the recipient's device list that the sender addressed. */
+    listVersion: countSchema,
+    /** The same value for all of the recipient's contacts. It selects their larger quota. */
+    pass: bytesOf(16).nullable(),
+});
+export type SendFrame = z.infer<typeof sendFrame>;
+
+export const ackFrame = z.object({ type: z.literal("ack"), id: envelopeId });
+
+export const refuseFrame = z.object({
+    type: z.literal("refuse"),
+    id: envelopeId,
+    code: z.enum(["stale_devices", "mailbox_full", "busy", "not_stored"]),
+});
+export type RefuseFrame = z.infer<typeof refuseFrame>;
+
+export const messageFrame = z.object({
+    type: z.literal("message"),
+    ...sealed,
+    handshake: z.boolean(),
+});
+export type MessageFrame = z.infer<typeof messageFrame>;
+
+/** A peer's encrypted receipt. */
+export const deliverFrame = z.object({ type: z.literal("deliver"), ...sealed });
+export type DeliverFrame = z.infer<typeof deliverFrame>;
+
+/** Sent after the recipient's durable write. The server then deletes the envelopes. */
+export const confirmFrame = z.object({
+    type: z.literal("confirm"),
+    ids: z.array(envelopeId).max(RELAY_WINDOW),
+});

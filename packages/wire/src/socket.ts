@@ -1,0 +1,41 @@
+import { z } from "zod";
+
+import { bytesOf } from "./codec.ts";
+
+export const SOCKET_PATH = "/socket";
+export const SOCKET_LABEL = "socket";
+/** A socket message is an array of frames. Writers start a new one once it passes the batch size. */
+export const SOCKET_BATCH_BYTES = 128 * 1024;
+export const MAX_SOCKET_MESSAGE_BYTES = 512 * 1024;
+
+export const SocketClose = {
+    malformed: 4400,
+    unauthorized: 4401,
+    unknownDevice: 4404,
+    replaced: 4409,
+} as const;
+
+export interface Frame {
+    type: string;
+}
+export type FrameSchema<Parsed extends Frame> = z.ZodType<Parsed> & {
+    shape: { type: z.ZodLiteral<Parsed["type"]> };
+};
+
+export const frameBatchSchema = z
+    .array(z.looseObject({ type: z.string() }))
+    .max(4096);
+
+export const challengeFrame = z.object({
+    type: z.literal("challenge"),
+    format: z.literal(1),
+    nonce: bytesOf(16),
+});
+export const authFrame = z.object({
+    type: z.literal("auth"),
+    mailbox: bytesOf(32),
+    signature: bytesOf(64),
+});
+export const readyFrame = z.object({ type: z.literal("ready") });
+export const pingFrame = z.object({ type: z.literal("ping") });
+export const pongFrame = z.object({ type: z.literal("pong") });
