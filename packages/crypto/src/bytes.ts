@@ -1,0 +1,26 @@
+export { equalBytes } from "@noble/ciphers/utils.js";
+export {
+    concatBytes,
+    hexToBytes as fromHex,
+    bytesToHex as toHex,
+    utf8ToBytes as utf8,
+} from "@noble/hashes/utils.js";
+
+/** For library calls that throw on a forged or malformed input, where that only means "no". */
+export function orNull<Result>(attempt: () => Result): null | Result {
+    try {
+        return attempt();
+    } catch {
+        return null;
+    }
+}
+
+export function uint32(value: number): Uint8Array {
+    return Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);
+}
+
+export function readUint32(bytes: Uint8Array, offset: number): number {
+    return new DataView(bytes.buffer, bytes.byteOffset, bytes.length).getUint32(
+        offset,
+    );
+}

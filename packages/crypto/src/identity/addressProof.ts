@@ -1,0 +1,34 @@
+import { getBytes, hexlify, recoverAddress, SigningKey } from "ethers";
+
+import type { Primitives } from "../primitives/types.ts";
+
+import { orNull } from "../bytes.ts";
+import { digest } from "../label.ts";
+
+// No Ethereum signing method produces this digest, so a site cannot obtain a proof.
+const LABEL = "wallet address";
+
+/** The wallet key's statement that it belongs with this chat key. */
+export function proveAddress(
+    primitives: Primitives,
+    walletKey: Uint8Array,
+    chatKey: Uint8Array,
+): Uint8Array {
+    return getBytes(
+        new SigningKey(walletKey).sign(digest(primitives, LABEL, chatKey))
+            .serialized,
+    );
+}
+
+export function verifyAddress(
+    primitives: Primitives,
+    chatKey: Uint8Array,
+    address: string,
+    proof: Uint8Array,
+): boolean {
+    return (
+        orNull(() =>
+            recoverAddress(digest(primitives, LABEL, chatKey), hexlify(proof)),
+        ) === address
+    );
+}

@@ -1,0 +1,5 @@
+export * from "./addressProof.ts";
+export * from "./chatKey.ts";
+export * from "./keys.ts";
+export * from "./phrase.ts";
+export * from "./safetyNumber.ts";

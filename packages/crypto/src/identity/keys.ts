@@ -1,0 +1,54 @@
+import { secp256k1 } from "@noble/curves/secp256k1.js";
+import { getBytes, HDNodeWallet } from "ethers";
+
+import type { Primitives } from "../primitives/types.ts";
+import type { KeyPair } from "../signatures.ts";
+
+import { utf8 } from "../bytes.ts";
+import { derive } from "../label.ts";
+import { phraseOf } from "./phrase.ts";
+
+const WALLET_PATH = "m/44'/60'/0'/0/0";
+/** EIP-1581: hardened apart from the wallet, so neither public key leads to the other. */
+const CHAT_PATH = "m/43'/60'/1581'/0'/0";
+
+export interface IdentityKeys {
+    /** The root of sync and community secrets. It comes from the seed, never from the chat key. */
+    accountSecret: Uint8Array;
+    address: string;
+    chat: KeyPair;
+    walletKey: Uint8Array;
+}
+
+/** BIP-39's seed. The app's passphrase is always empty. */
+export function seedOf(
+    primitives: Primitives,
+    entropy: Uint8Array,
+    passphrase = "",
+): Promise<Uint8Array> {
+    return primitives.pbkdf2Sha512(
+        utf8(phraseOf(entropy)),
+        utf8(`mnemonic${passphrase}`),
+        2048,
+        64,
+    );
+}
+
+export async function deriveIdentity(
+    primitives: Primitives,
+    entropy: Uint8Array,
+): Promise<IdentityKeys> {
+    const seed = await seedOf(primitives, entropy);
+    const root = HDNodeWallet.fromSeed(seed);
+    const wallet = root.derivePath(WALLET_PATH);
+    const chatSecret = getBytes(root.derivePath(CHAT_PATH).privateKey);
+    return {
+        accountSecret: derive(primitives, seed, "account secret"),
+        address: wallet.address,
+        chat: {
+            publicKey: secp256k1.getPublicKey(chatSecret, false),
+            secret: chatSecret,
+        },
+        walletKey: getBytes(wallet.privateKey),
+    };
+}

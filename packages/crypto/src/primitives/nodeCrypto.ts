@@ -1,0 +1,119 @@
+import type * as NodeCrypto from "node:crypto";
+
+import { base64urlnopad } from "@scure/base";
+
+import type { Primitives } from "./types.ts";
+
+import { concatBytes, orNull } from "../bytes.ts";
+
+export type NodeCryptoApi = Pick<
+    typeof NodeCrypto,
+    | "createCipheriv"
+    | "createDecipheriv"
+    | "createHash"
+    | "createHmac"
+    | "createPrivateKey"
+    | "createPublicKey"
+    | "diffieHellman"
+    | "pbkdf2"
+    | "randomFillSync"
+    | "scrypt"
+    | "sign"
+    | "verify"
+>;
+
+type Curve = "Ed25519" | "X25519";
+
+const CIPHER = "chacha20-poly1305";
+const TAG_BYTES = 16;
+
+const plain = (buffer: Uint8Array): Uint8Array => new Uint8Array(buffer);
+
+function promised(
+    start: (done: (error: Error | null, key: Uint8Array) => void) => void,
+): Promise<Uint8Array> {
+    return new Promise((resolve, reject) =>
+        start((error, key) => (error ? reject(error) : resolve(plain(key)))),
+    );
+}
+
+/** One adapter for `node:crypto` and for react-native-quick-crypto, which has the same API. */
+export function nodeCryptoPrimitives(api: NodeCryptoApi): Primitives {
+    // Both libraries want `x` present, and work it out from `d`.
+    const privateKey = (crv: Curve, secret: Uint8Array): NodeCrypto.KeyObject =>
+        api.createPrivateKey({
+            format: "jwk",
+            key: { crv, d: base64urlnopad.encode(secret), kty: "OKP", x: "" },
+        });
+    const publicKey = (crv: Curve, key: Uint8Array): NodeCrypto.KeyObject =>
+        api.createPublicKey({
+            format: "jwk",
+            key: { crv, kty: "OKP", x: base64urlnopad.encode(key) },
+        });
+    const publicHalf = (crv: Curve, secret: Uint8Array): Uint8Array =>
+        base64urlnopad.decode(
+            String(privateKey(crv, secret).export({ format: "jwk" }).x),
+        );
+
+    return {
+        decrypt: (key, nonce, ciphertext, context) =>
+            orNull(() => {
+                const body = ciphertext.subarray(0, -TAG_BYTES);
+                const decipher = api.createDecipheriv(CIPHER, key, nonce, {
+                    authTagLength: TAG_BYTES,
+                });
+                decipher.setAAD(context, { plaintextLength: body.length });
+                decipher.setAuthTag(ciphertext.subarray(-TAG_BYTES));
+                return concatBytes(decipher.update(body), decipher.final());
+            }),
+        ed25519PublicKey: (secret) => publicHalf("Ed25519", secret),
+        ed25519Sign: (secret, message) =>
+            plain(api.sign(null, message, privateKey("Ed25519", secret))),
+        ed25519Verify: (key, message, signature) =>
+            orNull(() =>
+                api.verify(null, message, publicKey("Ed25519", key), signature),
+            ) === true,
+        encrypt(key, nonce, plaintext, context) {
+            const cipher = api.createCipheriv(CIPHER, key, nonce, {
+                authTagLength: TAG_BYTES,
+            });
+            cipher.setAAD(context, { plaintextLength: plaintext.length });
+            return concatBytes(
+                cipher.update(plaintext),
+                cipher.final(),
+                cipher.getAuthTag(),
+            );
+        },
+        hmacSha256: (key, message) =>
+            plain(api.createHmac("sha256", key).update(message).digest()),
+        pbkdf2Sha512: (password, salt, rounds, length) =>
+            promised((done) =>
+                api.pbkdf2(password, salt, rounds, length, "sha512", done),
+            ),
+        randomBytes(length) {
+            const bytes = new Uint8Array(length);
+            api.randomFillSync(bytes);
+            return bytes;
+        },
+        scrypt: (password, salt, cost) =>
+            promised((done) =>
+                api.scrypt(
+                    password,
+                    salt,
+                    32,
+                    { ...cost, maxmem: 256 * cost.N * cost.r },
+                    done,
+                ),
+            ),
+        sha256: (message) =>
+            plain(api.createHash("sha256").update(message).digest()),
+        x25519: (secret, key) =>
+            plain(
+                api.diffieHellman({
+                    privateKey: privateKey("X25519", secret),
+                    publicKey: publicKey("X25519", key),
+                }),
+            ),
+        x25519PublicKey: (secret) => publicHalf("X25519", secret),
+    };
+}
