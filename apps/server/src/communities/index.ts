@@ -1,0 +1,8 @@
+import { defineDomain, type Domain } from "../domain.ts";
+
+export const communities: Domain = defineDomain({
+    name: "communities",
+    migrations: [],
+    tables: {},
+    start: () => undefined,
+});

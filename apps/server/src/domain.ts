@@ -1,0 +1,38 @@
+import type { Kysely } from "kysely";
+
+import type { TableDeclaration } from "./database/declaration.ts";
+import type { Migration } from "./database/migrate.ts";
+import type { Router } from "./http/router.ts";
+import type { ServerOptions } from "./options.ts";
+import type { SocketHub } from "./socket/hub.ts";
+
+export interface ServerContext<Tables> {
+    db: Kysely<Tables>;
+    now: () => number;
+    onClose: (close: () => Promise<void> | void) => void;
+    options: ServerOptions;
+    /** Runs a task at start and then at this interval, until the server closes. */
+    repeat: (intervalMs: number, task: () => Promise<void>) => void;
+    routes: Router;
+    sockets: SocketHub;
+}
+
+export interface Domain {
+    /** In order. A released migration never changes. */
+    migrations: Migration[];
+    name: string;
+    start: (context: ServerContext<never>) => Promise<void> | void;
+    tables: Record<string, TableDeclaration>;
+}
+
+/** Every column of `Tables` must be declared, with why it is stored and when it goes. */
+export function defineDomain<Tables>(domain: {
+    migrations: Migration[];
+    name: string;
+    start: (context: ServerContext<Tables>) => Promise<void> | void;
+    tables: {
+        [Name in keyof Tables]?: TableDeclaration<keyof Tables[Name] & string>;
+    };
+}): Domain {
+    return domain as unknown as Domain;
+}

@@ -1,0 +1,20 @@
+import type { Domain } from "./domain.ts";
+
+import { chain } from "./chain/index.ts";
+import { communities } from "./communities/index.ts";
+import { identity } from "./identity/index.ts";
+import { pairing } from "./pairing/index.ts";
+import { privacy } from "./privacy/index.ts";
+import { relay } from "./relay/index.ts";
+import { sync } from "./sync/index.ts";
+
+/** In the order in which they migrate and start. */
+export const domains: Domain[] = [
+    identity,
+    relay,
+    sync,
+    pairing,
+    communities,
+    chain,
+    privacy,
+];

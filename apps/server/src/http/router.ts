@@ -1,0 +1,184 @@
+import type { FastifyInstance, FastifyReply } from "fastify";
+import type { z } from "zod";
+
+import { toHex } from "@ecmw/crypto";
+import {
+    AUTH_HEADER,
+    CONTENT_TYPE,
+    decode,
+    encode,
+    Refusal,
+    type Route,
+    TIME_HEADER,
+} from "@ecmw/wire";
+
+import { logFault } from "../log.ts";
+import { Authenticator, type Caller } from "./authenticator.ts";
+import { RateLimiter } from "./rateLimiter.ts";
+
+/** Identities cost nothing to make, so one network address has a ceiling too. Many phones can share one. */
+const IDENTITIES_PER_ADDRESS = 20;
+
+interface Callers {
+    identity: Caller;
+    none: undefined;
+    proof: Caller & { proofKey: Uint8Array };
+}
+
+export interface Call<Served extends Route> {
+    body: z.output<Served["body"]>;
+    caller: Callers[Served["auth"]];
+    params: z.output<Served["params"]>;
+}
+
+type Answer<Served extends Route> =
+    undefined extends z.input<Served["reply"]>
+        ? unknown
+        : z.input<Served["reply"]>;
+export type Handler<Served extends Route> = (
+    call: Call<Served>,
+) => Answer<Served> | Promise<Answer<Served>>;
+
+function answer(
+    reply: FastifyReply,
+    status: number,
+    value: unknown,
+): FastifyReply {
+    return reply
+        .code(status)
+        .type(CONTENT_TYPE)
+        .header("cache-control", "no-store")
+        .send(Buffer.from(encode(value).buffer));
+}
+
+function refusalFor(error: unknown, place: string): Refusal {
+    if (error instanceof Refusal) return error;
+    const { statusCode = 500 } = error as { statusCode?: number };
+    if (statusCode === 413)
+        return new Refusal(413, "too_large", "The request is too large.");
+    if (statusCode < 500)
+        return new Refusal(
+            statusCode,
+            "malformed",
+            "The request is malformed.",
+        );
+    logFault(place, error);
+    return new Refusal(
+        500,
+        "server_fault",
+        "The server could not do that. Try again.",
+    );
+}
+
+function parsed<Value>(parse: () => Value): Value {
+    try {
+        return parse();
+    } catch {
+        throw new Refusal(400, "malformed", "The request is malformed.");
+    }
+}
+
+/** Gives every route its size limit, rate limit, signature check and validation. */
+export class Router {
+    readonly served: Route[] = [];
+    readonly #app: FastifyInstance;
+    readonly #authenticator: Authenticator;
+    readonly #rateScale: number;
+
+    constructor(app: FastifyInstance, now: () => number, rateScale: number) {
+        this.#app = app;
+        this.#authenticator = new Authenticator(now);
+        this.#rateScale = rateScale;
+        app.removeAllContentTypeParsers();
+        app.addContentTypeParser(
+            CONTENT_TYPE,
+            { parseAs: "buffer" },
+            (_, body, done) => done(null, body),
+        );
+        app.addHook("onRequest", (_, reply, done) => {
+            reply.header(TIME_HEADER, now());
+            done();
+        });
+        app.setErrorHandler((error, request, reply) => {
+            const { code, message, status } = refusalFor(
+                error,
+                request.routeOptions.url ?? "request",
+            );
+            return answer(reply, status, { code, message });
+        });
+        app.setNotFoundHandler((_, reply) =>
+            answer(reply, 404, {
+                code: "no_route",
+                message: "The server has no such route.",
+            }),
+        );
+    }
+
+    serve<Served extends Route>(route: Served, handler: Handler<Served>): void {
+        const rate = route.perMinute * this.#rateScale;
+        const byIdentity = new RateLimiter(rate);
+        const byAddress = new RateLimiter(
+            route.auth === "none" ? rate : rate * IDENTITIES_PER_ADDRESS,
+        );
+        const tooFast = (): Refusal =>
+            new Refusal(
+                429,
+                "too_fast",
+                "Too many requests. Wait a minute and try again.",
+            );
+        this.served.push(route);
+        this.#app.route({
+            bodyLimit: route.maxBodyBytes,
+            method: route.method,
+            url: route.path,
+            onRequest: (request, _, done) =>
+                done(byAddress.allows(request.ip) ? undefined : tooFast()),
+            handler: async (request, reply) => {
+                const raw =
+                    (request.body as Buffer | undefined) ?? new Uint8Array();
+                const header = String(request.headers[AUTH_HEADER] ?? "");
+                const caller =
+                    route.auth === "none"
+                        ? undefined
+                        : this.#authenticator.check({
+                              body: raw,
+                              header,
+                              method: request.method,
+                              url: request.url,
+                          });
+                if (route.auth === "proof" && !caller?.proofKey) {
+                    throw new Refusal(
+                        401,
+                        "unproven",
+                        "This request must also be signed with a second key.",
+                    );
+                }
+                if (caller && !byIdentity.allows(toHex(caller.account)))
+                    throw tooFast();
+                const given = {
+                    ...(request.query as object),
+                    ...(request.params as object),
+                };
+                const params =
+                    route.params.def.type === "undefined"
+                        ? undefined
+                        : parsed(() => route.params.parse(given));
+                const body = parsed(() =>
+                    raw.length === 0
+                        ? route.body.parse(undefined)
+                        : decode(route.body, raw),
+                );
+                const result = await handler({
+                    body,
+                    caller,
+                    params,
+                } as Call<Served>);
+                return answer(
+                    reply,
+                    200,
+                    route.reply.def.type === "undefined" ? undefined : result,
+                );
+            },
+        });
+    }
+}

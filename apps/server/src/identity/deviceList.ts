@@ -1,0 +1,99 @@
+import type { Kysely } from "kysely";
+import type { z } from "zod";
+
+import { mailboxHash, verifyIdentity } from "@ecmw/crypto";
+import { encode, Refusal, tryDecode } from "@ecmw/wire";
+import {
+    DEVICE_LIST_LABEL,
+    deviceListSchema,
+    MAX_DEVICES,
+    type publishIdentity,
+} from "@ecmw/wire/identity";
+
+import type { Caller } from "../http/authenticator.ts";
+import type { IdentityTables } from "./tables.ts";
+
+import { primitives } from "../primitives.ts";
+import { storePrekeys } from "./prekeys.ts";
+
+/** Returns the mailboxes now on the list. A dropped device's prekeys and mail go with it. */
+export async function storeDeviceList(
+    db: Kysely<IdentityTables>,
+    { account, chatKey }: Caller,
+    { list, passHash, prekeys, replaces }: z.infer<typeof publishIdentity.body>,
+): Promise<Uint8Array[]> {
+    const parsed = tryDecode(deviceListSchema, list.body);
+    if (!parsed)
+        throw new Refusal(
+            400,
+            "bad_list",
+            `A device list has 1 to ${MAX_DEVICES} different devices.`,
+        );
+    if (
+        !verifyIdentity(
+            primitives,
+            chatKey,
+            DEVICE_LIST_LABEL,
+            list.body,
+            list.signature,
+        )
+    ) {
+        throw new Refusal(
+            403,
+            "bad_list",
+            "The device list is not signed by this identity.",
+        );
+    }
+    const row = {
+        device_list: encode(list),
+        list_version: parsed.version,
+        pass_hash: passHash,
+    };
+    const swapped =
+        replaces === null
+            ? await db
+                  .insertInto("accounts")
+                  .values({ account, ...row })
+                  .onConflict((conflict) => conflict.doNothing())
+                  .returning("account")
+                  .execute()
+            : await db
+                  .updateTable("accounts")
+                  .set(row)
+                  .where("account", "=", account)
+                  .where("list_version", "=", replaces)
+                  .where("list_version", "<", parsed.version)
+                  .returning("account")
+                  .execute();
+    if (swapped.length === 0)
+        throw new Refusal(
+            409,
+            "list_changed",
+            "The device list has changed. Try again.",
+        );
+
+    const devices = parsed.devices.map(({ id, transportKey }) => ({
+        account,
+        mailbox: mailboxHash(primitives, account, id),
+        transport_key: transportKey,
+    }));
+    const mailboxes = devices.map(({ mailbox }) => mailbox);
+    await db
+        .deleteFrom("devices")
+        .where("account", "=", account)
+        .where("mailbox", "not in", mailboxes)
+        .execute();
+    await db
+        .insertInto("devices")
+        .values(devices)
+        .onConflict((conflict) =>
+            conflict
+                .column("mailbox")
+                .doUpdateSet((old) => ({
+                    transport_key: old.ref("excluded.transport_key"),
+                })),
+        )
+        .execute();
+    if (prekeys) await storePrekeys(db, account, prekeys);
+    return mailboxes;
+}

@@ -1,0 +1,121 @@
+import type { Kysely } from "kysely";
+
+import { equalBytes, fromHex, mailboxHash } from "@ecmw/crypto";
+import { decode, SocketClose } from "@ecmw/wire";
+import {
+    claimPrekeys,
+    prekeySchema,
+    publishIdentity,
+    readIdentity,
+    replacePrekeys,
+    signedDeviceListSchema,
+    type Standing,
+} from "@ecmw/wire/identity";
+
+import type { Connection } from "../socket/connection.ts";
+import type { DeviceFinder } from "../socket/hub.ts";
+
+import { defineDomain, type Domain } from "../domain.ts";
+import { logFault } from "../log.ts";
+import { primitives } from "../primitives.ts";
+import { storeDeviceList } from "./deviceList.ts";
+import { storePrekeys, takeBundle } from "./prekeys.ts";
+import {
+    identityDeclarations,
+    identityMigrations,
+    type IdentityTables,
+} from "./tables.ts";
+
+export function deviceFinder(database: Kysely<never>): DeviceFinder {
+    const db = database as unknown as Kysely<IdentityTables>;
+    return (mailbox) =>
+        db
+            .selectFrom("devices")
+            .select(["account", "mailbox", "transport_key as transportKey"])
+            .where("mailbox", "=", mailbox)
+            .executeTakeFirst();
+}
+
+/** Lets a device notice a changed list, used-up prekeys, or a server restored from a backup. */
+async function sendStanding(
+    db: Kysely<IdentityTables>,
+    connection: Connection,
+): Promise<void> {
+    const device = await db
+        .selectFrom("devices")
+        .innerJoin("accounts", "accounts.account", "devices.account")
+        .select(["list_version", "signed_prekey"])
+        .where("mailbox", "=", connection.mailbox)
+        .executeTakeFirst();
+    if (!device) {
+        connection.close(SocketClose.unknownDevice);
+        return;
+    }
+    const oneTime = await db
+        .selectFrom("prekeys")
+        .select("id")
+        .where("mailbox", "=", connection.mailbox)
+        .execute();
+    connection.send<Standing>({
+        type: "standing",
+        listVersion: device.list_version,
+        signedPrekeyId:
+            device.signed_prekey &&
+            decode(prekeySchema, device.signed_prekey).id,
+        oneTimePrekeyIds: oneTime.map(({ id }) => id),
+    });
+}
+
+export const identity = defineDomain<IdentityTables>({
+    name: "identity",
+    migrations: identityMigrations,
+    tables: identityDeclarations,
+    start({ db, routes, sockets }) {
+        sockets.on("open", (connection) => {
+            sendStanding(db, connection).catch((error: unknown) =>
+                logFault("standing", error),
+            );
+        });
+
+        routes.serve(publishIdentity, async ({ body, caller }) => {
+            const listed = await db
+                .transaction()
+                .execute((tx) => storeDeviceList(tx, caller, body));
+            for (const connection of sockets.ofAccount(caller.account)) {
+                if (
+                    listed.some((mailbox) =>
+                        equalBytes(mailbox, connection.mailbox),
+                    )
+                )
+                    await sendStanding(db, connection);
+                else connection.close(SocketClose.unknownDevice);
+            }
+        });
+
+        routes.serve(readIdentity, async ({ params }) => {
+            const row = await db
+                .selectFrom("accounts")
+                .select("device_list")
+                .where("account", "=", fromHex(params.account))
+                .executeTakeFirst();
+            return {
+                list: row
+                    ? decode(signedDeviceListSchema, row.device_list)
+                    : null,
+            };
+        });
+
+        routes.serve(replacePrekeys, ({ body, caller }) =>
+            db
+                .transaction()
+                .execute((tx) => storePrekeys(tx, caller.account, body)),
+        );
+
+        routes.serve(claimPrekeys, async ({ body, params }) => ({
+            bundle: await takeBundle(
+                db,
+                mailboxHash(primitives, fromHex(params.account), body.deviceId),
+            ),
+        }));
+    },
+});

@@ -1,0 +1,78 @@
+import type { Kysely } from "kysely";
+import type { z } from "zod";
+
+import { mailboxHash } from "@ecmw/crypto";
+import { decode, encode, Refusal } from "@ecmw/wire";
+import {
+    type prekeyBundleSchema,
+    prekeySchema,
+    type PrekeyUpload,
+} from "@ecmw/wire/identity";
+
+import type { IdentityTables } from "./tables.ts";
+
+import { primitives } from "../primitives.ts";
+
+export async function storePrekeys(
+    db: Kysely<IdentityTables>,
+    account: Uint8Array,
+    { deviceId, oneTime, signed }: PrekeyUpload,
+): Promise<void> {
+    const mailbox = mailboxHash(primitives, account, deviceId);
+    const { numUpdatedRows } = await db
+        .updateTable("devices")
+        .set({ signed_prekey: encode(signed) })
+        .where("mailbox", "=", mailbox)
+        .executeTakeFirst();
+    if (numUpdatedRows === 0n)
+        throw new Refusal(
+            403,
+            "unknown_device",
+            "This device is not on the account's list.",
+        );
+    await db.deleteFrom("prekeys").where("mailbox", "=", mailbox).execute();
+    if (oneTime.length === 0) return;
+    await db
+        .insertInto("prekeys")
+        .values(
+            oneTime.map((prekey) => ({
+                id: prekey.id,
+                mailbox,
+                prekey: encode(prekey),
+            })),
+        )
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+}
+
+/** Hands out the signed prekey and, while any are left, a one-time prekey that nobody else gets. */
+export async function takeBundle(
+    db: Kysely<IdentityTables>,
+    mailbox: Uint8Array,
+): Promise<null | z.infer<typeof prekeyBundleSchema>> {
+    const device = await db
+        .selectFrom("devices")
+        .select("signed_prekey")
+        .where("mailbox", "=", mailbox)
+        .executeTakeFirst();
+    if (!device?.signed_prekey) return null;
+    const taken = await db
+        .deleteFrom("prekeys")
+        .where("mailbox", "=", mailbox)
+        .where(
+            "id",
+            "=",
+            db
+                .selectFrom("prekeys")
+                .select("id")
+                .where("mailbox", "=", mailbox)
+                .orderBy("id")
+                .limit(1),
+        )
+        .returning("prekey")
+        .executeTakeFirst();
+    return {
+        oneTime: taken ? decode(prekeySchema, taken.prekey) : null,
+        signed: decode(prekeySchema, device.signed_prekey),
+    };
+}

@@ -1,0 +1,16 @@
+import type { ChainOptions } from "./chain/options.ts";
+
+export interface ServerOptions {
+    /** Without it, chain routes answer "unavailable". */
+    chain?: ChainOptions;
+    /** A SQLite file, or ":memory:". */
+    database: string;
+    host: string;
+    /** The wall clock, which tests move. */
+    now?: () => number;
+    port: number;
+    /** Multiplies every rate limit. */
+    rateScale?: number;
+    /** Serves the app's web build on the server's own origin. */
+    web?: { config: unknown; root: string };
+}

@@ -1,0 +1,57 @@
+import type { Migration } from "../database/migrate.ts";
+import type { IdentityTables } from "../identity/tables.ts";
+
+export interface EnvelopeRow {
+    ciphertext: Uint8Array;
+    expires_day: number;
+    from_key: Uint8Array;
+    id: string;
+    kind: number;
+    lane: number;
+    mailbox: Uint8Array;
+    seq: number;
+}
+
+export interface RelayTables extends IdentityTables {
+    envelopes: EnvelopeRow;
+}
+
+export const relayDeclarations = {
+    envelopes: {
+        holds: "One encrypted envelope that waits for a device. Nothing in it names the sender.",
+        deleted:
+            "When the device has saved it, after 30 days, or with the device.",
+        columns: {
+            mailbox: "The device that it is for.",
+            seq: "Its place in that mailbox alone, to deliver in order. The count starts again when the mailbox empties.",
+            id: "A random name, with which the device confirms it.",
+            kind: "Whether it is a message, the start of a session or a receipt, which the device opens differently.",
+            lane: "Which quota it counts against: contacts', strangers' or new sessions'.",
+            from_key:
+                "A one-time value by which only the recipient can recognise the session.",
+            ciphertext: "The content, padded and encrypted end to end.",
+            expires_day: "The day on which it is deleted if nobody fetches it.",
+        },
+    },
+};
+
+export const relayMigrations: Migration[] = [
+    async ({ createTable }) => {
+        await createTable("envelopes")
+            .addColumn("mailbox", "bytea", (column) =>
+                column
+                    .notNull()
+                    .references("devices.mailbox")
+                    .onDelete("cascade"),
+            )
+            .addColumn("seq", "integer", (column) => column.notNull())
+            .addColumn("id", "text", (column) => column.notNull())
+            .addColumn("kind", "integer", (column) => column.notNull())
+            .addColumn("lane", "integer", (column) => column.notNull())
+            .addColumn("from_key", "bytea", (column) => column.notNull())
+            .addColumn("ciphertext", "bytea", (column) => column.notNull())
+            .addColumn("expires_day", "integer", (column) => column.notNull())
+            .addPrimaryKeyConstraint("envelopes_key", ["mailbox", "seq"])
+            .execute();
+    },
+];

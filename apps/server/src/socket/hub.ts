@@ -1,0 +1,192 @@
+import type { WebSocket } from "ws";
+
+import { EventEmitter } from "eventemitter3";
+
+import { toHex, verify } from "@ecmw/crypto";
+import {
+    authFrame,
+    encode,
+    type Frame,
+    frameBatchSchema,
+    type FrameSchema,
+    pingFrame,
+    SECOND,
+    SOCKET_LABEL,
+    SocketClose,
+    tryDecode,
+} from "@ecmw/wire";
+
+import { logFault } from "../log.ts";
+import { primitives } from "../primitives.ts";
+import { Connection, type DeviceIdentity } from "./connection.ts";
+
+const AUTH_WITHIN = 10 * SECOND;
+/** Clients ping after 15 s of silence, so a socket that is quiet for this long is dead. */
+export const SILENCE_LIMIT = 120 * SECOND;
+
+export type DeviceFinder = (
+    mailbox: Uint8Array,
+) => Promise<(DeviceIdentity & { transportKey: Uint8Array }) | undefined>;
+type FrameHandler = (
+    connection: Connection,
+    frame: Frame,
+) => Promise<void> | void;
+
+/** Authenticates sockets, and hands each frame to the domain that asked for its type. */
+export class SocketHub extends EventEmitter<{
+    close: [Connection];
+    open: [Connection];
+}> {
+    readonly #byAccount = new Map<string, Connection[]>();
+    readonly #byMailbox = new Map<string, Connection>();
+    readonly #findDevice: DeviceFinder;
+    readonly #handlers = new Map<string, FrameHandler>();
+
+    constructor(findDevice: DeviceFinder) {
+        super();
+        this.#findDevice = findDevice;
+        this.onFrame(pingFrame, (connection) =>
+            connection.send({ type: "pong" }),
+        );
+    }
+
+    get size(): number {
+        return this.#byMailbox.size;
+    }
+
+    accept(socket: WebSocket): void {
+        const nonce = primitives.randomBytes(16);
+        let connection: Connection | undefined;
+        let challenged = false;
+        let deadline = setTimeout(() => socket.terminate(), AUTH_WITHIN);
+        const fail = (error: unknown): void => {
+            logFault("socket", error);
+            socket.terminate();
+        };
+        socket.on("error", () => socket.terminate());
+        socket.on("close", () => {
+            clearTimeout(deadline);
+            if (connection) this.#remove(connection);
+        });
+        socket.on("message", (data: Buffer) => {
+            const frames = tryDecode(frameBatchSchema, data);
+            if (!frames) {
+                socket.close(SocketClose.malformed);
+                return;
+            }
+            if (connection) {
+                deadline.refresh();
+                this.#dispatch(connection, frames, fail);
+            } else if (challenged) {
+                socket.close(SocketClose.unauthorized);
+            } else {
+                challenged = true;
+                this.#authenticate(socket, nonce, frames[0])
+                    .then((device) => {
+                        if (!device || socket.readyState !== socket.OPEN)
+                            return;
+                        clearTimeout(deadline);
+                        deadline = setTimeout(
+                            () => socket.terminate(),
+                            SILENCE_LIMIT,
+                        );
+                        connection = new Connection(socket, device);
+                        this.#add(connection);
+                    })
+                    .catch(fail);
+            }
+        });
+        socket.send(encode([{ type: "challenge", format: 1, nonce }]));
+    }
+
+    ofAccount(account: Uint8Array): readonly Connection[] {
+        return this.#byAccount.get(toHex(account)) ?? [];
+    }
+
+    ofMailbox(mailboxId: string): Connection | undefined {
+        return this.#byMailbox.get(mailboxId);
+    }
+
+    /** A frame that does not fit its schema closes the socket. One of an unknown type is ignored. */
+    onFrame<Parsed extends Frame>(
+        schema: FrameSchema<Parsed>,
+        handle: (connection: Connection, frame: Parsed) => Promise<void> | void,
+    ): void {
+        this.#handlers.set(schema.shape.type.value, (connection, frame) => {
+            const parsed = schema.safeParse(frame);
+            return parsed.success
+                ? handle(connection, parsed.data)
+                : connection.close(SocketClose.malformed);
+        });
+    }
+
+    #add(connection: Connection): void {
+        const previous = this.#byMailbox.get(connection.mailboxId);
+        if (previous) {
+            previous.close(SocketClose.replaced);
+            this.#remove(previous);
+        }
+        this.#byMailbox.set(connection.mailboxId, connection);
+        this.#byAccount.set(connection.accountId, [
+            ...this.ofAccount(connection.account),
+            connection,
+        ]);
+        connection.send({ type: "ready" });
+        this.emit("open", connection);
+    }
+
+    async #authenticate(
+        socket: WebSocket,
+        nonce: Uint8Array,
+        frame: unknown,
+    ): Promise<DeviceIdentity | undefined> {
+        const { data: auth } = authFrame.safeParse(frame);
+        const device = auth && (await this.#findDevice(auth.mailbox));
+        if (
+            device &&
+            verify(
+                primitives,
+                device.transportKey,
+                SOCKET_LABEL,
+                nonce,
+                auth.signature,
+            )
+        )
+            return device;
+        socket.close(
+            auth && !device
+                ? SocketClose.unknownDevice
+                : SocketClose.unauthorized,
+        );
+        return undefined;
+    }
+
+    #dispatch(
+        connection: Connection,
+        frames: Frame[],
+        fail: (error: unknown) => void,
+    ): void {
+        try {
+            for (const frame of frames) {
+                if (connection.isOpen)
+                    this.#handlers
+                        .get(frame.type)?.(connection, frame)
+                        ?.catch(fail);
+            }
+        } catch (error) {
+            fail(error);
+        }
+    }
+
+    #remove(connection: Connection): void {
+        if (this.#byMailbox.get(connection.mailboxId) !== connection) return;
+        this.#byMailbox.delete(connection.mailboxId);
+        const others = this.ofAccount(connection.account).filter(
+            (other) => other !== connection,
+        );
+        if (others.length > 0)
+            this.#byAccount.set(connection.accountId, others);
+        else this.#byAccount.delete(connection.accountId);
+        this.emit("close", connection);
+    }
+}
