@@ -20,6 +20,7 @@ catalog:
     "@fastify/static": ^11.0.0
     "@fastify/websocket": ^11.3.8
     "@foundry-rs/anvil": 1.7.1
+    "@metamask/test-dapp": ^9.9.0
     "@noble/ciphers": ^2.5.0
     "@noble/curves": ^2.5.2
     "@noble/hashes": ^2.5.1
@@ -41,6 +42,7 @@ catalog:
     "@types/ws": ^8.18.2
     "@uniswap/v2-core": 1.0.1
     "@uniswap/v2-periphery": 1.1.0-beta.0
+    "@wagmi/core": ^3.6.10
     axios: ^1.23.0
     babel-preset-expo: ~58.0.33
     better-sqlite3: ^13.2.0
@@ -100,6 +102,7 @@ catalog:
     test-renderer: ^1.3.3
     typescript: ~6.0.3
     typescript-eslint: ^8.80.0
+    viem: ^2.58.15
     vitest: ^5.1.2
     ws: ^8.23.4
     zod: ^4.7.3
