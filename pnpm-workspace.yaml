@@ -100,6 +100,7 @@ catalog:
     redux-persist: ^6.0.0
     solc: 0.8.39
     test-renderer: ^1.3.3
+    tr46: ^7.0.0
     typescript: ~6.0.3
     typescript-eslint: ^8.80.0
     viem: ^2.58.15
