@@ -39,6 +39,7 @@ catalog:
     "@types/better-sqlite3": ^9.6.0
     "@types/node": ^24.19.5
     "@types/react": ~19.3.5
+    "@types/tr46": ^5.0.1
     "@types/ws": ^8.18.2
     "@uniswap/v2-core": 1.0.1
     "@uniswap/v2-periphery": 1.1.0-beta.0
