@@ -1,0 +1,171 @@
+// Stand-ins for native modules, written from their types and documented behaviour.
+import { useEffect, useImperativeHandle } from "react";
+
+import { phone } from "./phone";
+
+export const sqlite = {
+    openDatabaseAsync: async () => ({
+        closeAsync: async () => undefined,
+        execAsync: async (sql) => void phone.database.exec(sql),
+        async prepareAsync(sql) {
+            const statement = phone.database.prepare(sql);
+            return {
+                finalizeAsync: async () => undefined,
+                async executeAsync(parameters) {
+                    const rows = statement.reader
+                        ? statement.all(parameters)
+                        : [];
+                    if (!statement.reader) statement.run(parameters);
+                    const outcome = phone.database
+                        .prepare(
+                            "select changes() as changes, last_insert_rowid() as lastInsertRowId",
+                        )
+                        .get();
+                    return {
+                        ...outcome,
+                        getAllAsync: async () => rows.map(withPlainBytes),
+                    };
+                },
+            };
+        },
+    }),
+};
+
+/** expo-sqlite returns a blob as a Uint8Array, where better-sqlite3 returns a Buffer. */
+function withPlainBytes(row) {
+    return Object.fromEntries(
+        Object.entries(row).map(([name, value]) => [
+            name,
+            Buffer.isBuffer(value) ? new Uint8Array(value) : value,
+        ]),
+    );
+}
+
+function authenticate() {
+    if (phone.biometric === "cancels")
+        throw new Error("User canceled the operation.");
+    if (phone.biometric === "none")
+        throw new Error("No biometrics are currently enrolled");
+}
+
+export const secureStore = {
+    WHEN_PASSCODE_SET_THIS_DEVICE_ONLY: "when passcode set, this device only",
+    WHEN_UNLOCKED_THIS_DEVICE_ONLY: "when unlocked, this device only",
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "after first unlock, this device only",
+    async getItemAsync(key, options) {
+        const item = phone.keychain.get(key);
+        if (!item || item.options.keychainService !== options.keychainService)
+            return null;
+        if (!item.options.requireAuthentication) return item.value;
+        if (phone.biometric === "changed") return null;
+        authenticate();
+        return item.value;
+    },
+    async setItemAsync(key, value, options) {
+        if (!/^[\w.-]+$/.test(key))
+            throw new Error("Invalid key provided to SecureStore.");
+        if (options.requireAuthentication) authenticate();
+        phone.keychain.set(key, { options, value });
+    },
+    async deleteItemAsync(key, options) {
+        if (
+            phone.keychain.get(key)?.options.keychainService ===
+            options.keychainService
+        )
+            phone.keychain.delete(key);
+    },
+    canUseBiometricAuthentication: () => phone.biometric !== "none",
+};
+
+export const localAuthentication = {
+    SecurityLevel: {
+        NONE: 0,
+        SECRET: 1,
+        BIOMETRIC_WEAK: 2,
+        BIOMETRIC_STRONG: 3,
+    },
+    getEnrolledLevelAsync: async () => (phone.biometric === "none" ? 1 : 3),
+};
+
+function cacheFile() {
+    const uri = `file:///cache/${crypto.randomUUID()}.jpg`;
+    phone.cachedFiles.add(uri);
+    return uri;
+}
+
+export const camera = {
+    useCameraPermissions: () => [{ granted: phone.cameraAllowed }],
+    CameraView({ ref, onCameraReady }) {
+        useImperativeHandle(
+            ref,
+            () => ({ takePictureAsync: async () => ({ uri: cacheFile() }) }),
+            [],
+        );
+        useEffect(() => void onCameraReady(), [onCameraReady]);
+        return null;
+    },
+};
+
+const image = {
+    release: () => undefined,
+    resize: () => image,
+    renderAsync: async () => image,
+    saveAsync: async () => ({ base64: phone.cameraView, uri: cacheFile() }),
+};
+
+export const imageManipulator = {
+    ImageManipulator: { manipulate: () => image },
+    SaveFormat: { JPEG: "jpeg" },
+};
+
+export const fileSystem = {
+    File: class {
+        constructor(uri) {
+            this.uri = uri;
+        }
+        delete() {
+            phone.cachedFiles.delete(this.uri);
+        }
+    },
+};
+
+export const clipboard = {
+    getStringAsync: async () => phone.clipboard,
+    setStringAsync: async (text) => void (phone.clipboard = text),
+};
+
+export const screenCapture = {
+    enableAppSwitcherProtectionAsync: async () =>
+        void (phone.hiddenInAppSwitcher = true),
+    preventScreenCaptureAsync: async (key) =>
+        void phone.screenshotGuards.add(key),
+    usePreventScreenCapture(key) {
+        useEffect(() => {
+            phone.screenshotGuards.add(key);
+            return () => void phone.screenshotGuards.delete(key);
+        }, [key]);
+    },
+};
+
+const permission = async () => ({
+    authorizationStatus: phone.notificationsAllowed ? 1 : 0,
+});
+
+export const notifee = {
+    __esModule: true,
+    AndroidImportance: { HIGH: 4 },
+    AuthorizationStatus: { NOT_DETERMINED: -1, DENIED: 0, AUTHORIZED: 1 },
+    default: {
+        createChannel: async ({ id }) => id,
+        getNotificationSettings: permission,
+        requestPermission: permission,
+        onBackgroundEvent: () => undefined,
+        async displayNotification(notification) {
+            if (!phone.notificationsAllowed)
+                throw new Error(
+                    "Notifications are not allowed for this application",
+                );
+            phone.notifications.push(notification);
+        },
+    },
+};

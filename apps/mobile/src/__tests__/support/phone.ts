@@ -1,0 +1,29 @@
+import Sqlite from "better-sqlite3";
+
+/** The phone behind the mocked native modules. Each test gets a new one; it outlives a restart of the app. */
+export const phone = newPhone();
+
+export function resetPhone() {
+    phone.database.close();
+    Object.assign(phone, newPhone());
+}
+
+function newPhone() {
+    return {
+        database: new Sqlite(":memory:"),
+        /** By key: `{ value, options }`, with the options that it was written under. */
+        keychain: new Map(),
+        /** What the system's prompt does: "accepts", "cancels", "changed" (a new finger), or "none" enrolled. */
+        biometric: "none",
+        cameraAllowed: true,
+        /** The base64 JPEG that the camera sees. */
+        cameraView: "",
+        /** Files that native modules wrote and the app has not deleted. */
+        cachedFiles: new Set(),
+        notificationsAllowed: true,
+        notifications: [],
+        clipboard: "",
+        screenshotGuards: new Set(),
+        hiddenInAppSwitcher: false,
+    };
+}
