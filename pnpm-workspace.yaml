@@ -55,6 +55,7 @@ catalog:
     ethers: ^6.17.0
     eventemitter3: ^5.0.4
     expo: 58.1.5
+    expo-build-properties: ~58.0.12
     expo-camera: 58.0.14
     expo-clipboard: ~58.0.4
     expo-constants: ~58.0.16
