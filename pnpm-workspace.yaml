@@ -12,6 +12,7 @@ allowBuilds:
 catalogMode: strict
 
 catalog:
+    "@axe-core/playwright": ^4.14.1
     "@expo-google-fonts/chivo-mono": ^0.4.2
     "@expo-google-fonts/inter": ^0.4.3
     "@expo-google-fonts/space-grotesk": ^0.4.1
