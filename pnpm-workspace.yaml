@@ -40,7 +40,6 @@ catalog:
     "@types/better-sqlite3": ^9.6.0
     "@types/node": ^24.19.5
     "@types/react": ~19.3.5
-    "@types/tr46": ^5.0.1
     "@types/ws": ^8.18.2
     "@uniswap/v2-core": 1.0.1
     "@uniswap/v2-periphery": 1.1.0-beta.0
@@ -103,7 +102,6 @@ catalog:
     redux-persist: ^6.0.0
     solc: 0.8.39
     test-renderer: ^1.3.3
-    tr46: ^7.0.0
     typescript: ~6.0.3
     typescript-eslint: ^8.80.0
     viem: ^2.58.15
