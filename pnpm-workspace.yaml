@@ -78,6 +78,7 @@ catalog:
     jest-expo: 58.0.16
     jpeg-js: ^0.4.4
     kysely: ^0.29.10
+    linkify-it: ^6.1.3
     lint-staged: ^17.7.1
     lru-cache: ^11.6.10
     msgpackr: ^2.1.6
