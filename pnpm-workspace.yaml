@@ -113,3 +113,6 @@ catalog:
 minimumReleaseAgeExclude:
     - babel-preset-expo@58.0.33
     - zod@4.7.3
+
+patchedDependencies:
+    react-native-webview@14.0.1: patches/react-native-webview@14.0.1.patch
