@@ -59,6 +59,7 @@ catalog:
     expo-camera: 58.0.14
     expo-clipboard: ~58.0.4
     expo-constants: ~58.0.16
+    expo-document-picker: ~58.0.5
     expo-file-system: ~58.0.18
     expo-font: ~58.0.12
     expo-haptics: ~58.0.8
@@ -68,6 +69,7 @@ catalog:
     expo-local-authentication: ~58.0.3
     expo-screen-capture: ~58.0.6
     expo-secure-store: ~58.0.4
+    expo-sharing: 58.0.24
     expo-sqlite: ~58.0.20
     expo-status-bar: ~58.0.6
     expo-system-ui: ~58.0.7
