@@ -24,7 +24,9 @@ export const base = tseslint.config(
                 "error",
                 { ignoreArrowShorthand: true },
             ],
-            "@typescript-eslint/no-unused-vars": [
+            // Exported values keep their annotations, even where the compiler could infer them.
+"@typescript-eslint/no-unnecessary-type-annotations": "off",
+"@typescript-eslint/no-unused-vars": [
                 "error",
                 { ignoreRestSiblings: true },
             ],

@@ -1,5 +1,5 @@
 import * as nodeCrypto from "node:crypto";
 
-import { nodeCryptoPrimitives, type Primitives } from "@ecmw/crypto";
+import { nodeCryptoPrimitives } from "@ecmw/crypto";
 
 export const primitives = nodeCryptoPrimitives(nodeCrypto);

@@ -15,7 +15,7 @@ import {
 import type { Connection } from "../socket/connection.ts";
 import type { DeviceFinder } from "../socket/hub.ts";
 
-import { defineDomain, type Domain } from "../domain.ts";
+import { defineDomain } from "../domain.ts";
 import { logFault } from "../log.ts";
 import { primitives } from "../primitives.ts";
 import { storeDeviceList } from "./deviceList.ts";

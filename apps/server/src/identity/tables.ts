@@ -1,4 +1,4 @@
-import type { Migration } from "../database/migrate.ts";
+import type { Migration, MigrationTools } from "../database/migrate.ts";
 
 export interface IdentityTables {
     accounts: {
@@ -56,7 +56,7 @@ export const identityDeclarations = {
 };
 
 export const identityMigrations: Migration[] = [
-    async ({ createTable, db }) => {
+    async ({ createTable, db }: MigrationTools): Promise<void> => {
         await createTable("accounts")
             .addColumn("account", "bytea", (column) => column.primaryKey())
             .addColumn("device_list", "bytea", (column) => column.notNull())

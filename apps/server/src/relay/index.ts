@@ -1,7 +1,7 @@
 import { HOUR } from "@ecmw/wire";
 import { confirmFrame, sendFrame } from "@ecmw/wire/relay";
 
-import { defineDomain, type Domain } from "../domain.ts";
+import { defineDomain } from "../domain.ts";
 import { Relay } from "./relay.ts";
 import {
     relayDeclarations,

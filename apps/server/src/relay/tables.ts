@@ -1,4 +1,4 @@
-import type { Migration } from "../database/migrate.ts";
+import type { Migration, MigrationTools } from "../database/migrate.ts";
 import type { IdentityTables } from "../identity/tables.ts";
 
 export interface EnvelopeRow {
@@ -36,7 +36,7 @@ export const relayDeclarations = {
 };
 
 export const relayMigrations: Migration[] = [
-    async ({ createTable }) => {
+    async ({ createTable }: MigrationTools): Promise<void> => {
         await createTable("envelopes")
             .addColumn("mailbox", "bytea", (column) =>
                 column

@@ -1,4 +1,4 @@
-import type { WebSocket } from "ws";
+import type { WebSocket } from "@fastify/websocket";
 
 import { toHex } from "@ecmw/crypto";
 import { type Frame, FrameWriter } from "@ecmw/wire";

@@ -1,4 +1,4 @@
-import type { WebSocket } from "ws";
+import type { WebSocket } from "@fastify/websocket";
 
 import { EventEmitter } from "eventemitter3";
 
@@ -114,9 +114,8 @@ export class SocketHub extends EventEmitter<{
     ): void {
         this.#handlers.set(schema.shape.type.value, (connection, frame) => {
             const parsed = schema.safeParse(frame);
-            return parsed.success
-                ? handle(connection, parsed.data)
-                : connection.close(SocketClose.malformed);
+            if (parsed.success) return handle(connection, parsed.data);
+connection.close(SocketClose.malformed);
         });
     }
 

@@ -5,6 +5,7 @@ import { defineRoute } from "../route.ts";
 
 export const MAX_DEVICES = 5;
 export const ONE_TIME_PREKEYS = 20;
+export const REMEMBERED_REMOVALS = 64;
 export const DEVICE_LIST_LABEL = "device list";
 
 export const deviceIdSchema = hexOf(16);
@@ -33,11 +34,17 @@ export const deviceListSchema = z.object({
             (devices) =>
                 new Set(devices.map(({ id }) => id)).size === devices.length,
         ),
+    /** The latest devices that were removed on purpose, each by its `removalMark`. */
+    removed: z.array(hexOf(4)).max(REMEMBERED_REMOVALS),
 });
 export type DeviceList = z.infer<typeof deviceListSchema>;
 
+export function removalMark(deviceId: string): string {
+    return deviceId.slice(0, 8);
+}
+
 export const signedDeviceListSchema = z.object({
-    body: bytesUpTo(3000),
+    body: bytesUpTo(3500),
     signature: bytesOf(64),
 });
 export type SignedDeviceList = z.infer<typeof signedDeviceListSchema>;

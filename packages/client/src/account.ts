@@ -1,0 +1,19 @@
+import { AccountCore } from "./accountCore.ts";
+import { Chats } from "./chats/index.ts";
+import { Contacts } from "./contacts/index.ts";
+import { History } from "./history/index.ts";
+import { Directory, Enrolment, Prekeys } from "./identity/index.ts";
+import { Messenger } from "./messaging/index.ts";
+import { Settings } from "./settings/index.ts";
+
+/** The unlocked account. A service's constructor may use the services above it. */
+export class Account extends AccountCore {
+    readonly directory = new Directory(this);
+    readonly prekeys = new Prekeys(this);
+    readonly enrolment = new Enrolment(this);
+    readonly settings = new Settings(this);
+    readonly history = new History(this);
+    readonly chats = new Chats(this);
+    readonly contacts = new Contacts(this);
+    readonly messenger = new Messenger(this);
+}

@@ -1,0 +1,3 @@
+export * from "./contacts.ts";
+export * from "./names.ts";
+export * from "./records.ts";

@@ -1,0 +1,96 @@
+import { LRUCache } from "lru-cache";
+import { z } from "zod";
+
+import {
+    derive,
+    openBox,
+    type Primitives,
+    readUint32,
+    sealBox,
+    utf8,
+} from "@ecmw/crypto";
+import { decode, encode } from "@ecmw/wire";
+
+import type { Row, SealedRow } from "./storage.ts";
+
+import { type Collection, upgrade, versionOf } from "./collection.ts";
+
+const BLINDED_BYTES = 16;
+const storedSchema = z.tuple([z.int().positive(), z.unknown()]);
+
+export interface BlindedScope {
+    /** Added to every position, so that positions give an order but no time. */
+    offset: number;
+    scope: Uint8Array;
+}
+
+/** Turns records into rows in which only the collection's name is readable, and back. */
+export class RecordCipher {
+    readonly #indexKey: Uint8Array;
+    readonly #primitives: Primitives;
+    readonly #scopes = new LRUCache<string, BlindedScope>({
+        max: 256,
+        memoMethod: (name) => {
+            const blinded = this.#primitives.hmacSha256(
+                this.#indexKey,
+                utf8(name),
+            );
+            return {
+                offset:
+                    readUint32(blinded, 16) * 2 ** 18 +
+                    (readUint32(blinded, 20) >>> 14),
+                scope: blinded.slice(0, BLINDED_BYTES),
+            };
+        },
+    });
+    readonly #valueKey: Uint8Array;
+
+    constructor(primitives: Primitives, databaseKey: Uint8Array) {
+        this.#primitives = primitives;
+        this.#indexKey = derive(primitives, databaseKey, "record index");
+        this.#valueKey = derive(primitives, databaseKey, "record value");
+    }
+
+    blindKey({ name }: Collection, key: string): Uint8Array {
+        return this.#primitives
+            .hmacSha256(this.#indexKey, utf8(`key ${name} ${key}`))
+            .slice(0, BLINDED_BYTES);
+    }
+
+    blindScope({ name }: Collection, scope: string): BlindedScope {
+        return this.#scopes.memo(`scope ${name} ${scope}`);
+    }
+
+    forget(): void {
+        this.#indexKey.fill(0);
+        this.#valueKey.fill(0);
+        this.#scopes.clear();
+    }
+
+    open<Item>(collection: Collection<Item>, { key, value }: SealedRow): Item {
+        const plaintext = openBox(this.#primitives, this.#valueKey, value, key);
+        if (!plaintext) throw new Error("A record on this device is damaged.");
+        return upgrade(collection, ...decode(storedSchema, plaintext));
+    }
+
+    seal<Item>(collection: Collection<Item>, item: Item): Row {
+        const key = this.blindKey(collection, collection.key(item));
+        const { offset, scope } = this.blindScope(
+            collection,
+            collection.scope(item),
+        );
+        const value = sealBox(
+            this.#primitives,
+            this.#valueKey,
+            encode([versionOf(collection), item]),
+            key,
+        );
+        return {
+            key,
+            collection: collection.name,
+            scope,
+            position: offset + collection.position(item),
+            value,
+        };
+    }
+}

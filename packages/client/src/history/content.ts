@@ -1,0 +1,51 @@
+import { z } from "zod";
+
+import { orNull } from "@ecmw/crypto";
+
+export const MAX_BODY_CHARACTERS = 4000;
+export const MAX_DATA_LENGTH = 4096;
+export const TEXT_KIND = "text";
+
+/** Characters as people count them for the limit: an emoji of one code point is one. */
+export function countCharacters(text: string): number {
+    return Array.from(text).length;
+}
+
+/** What an author says, the same in a direct chat and in a channel. */
+export const contentSchema = z.object({
+    id: z.uuid(),
+    kind: z.string().max(32),
+    /** The conversation's logical clock, which orders messages whatever the phones' clocks say. */
+    clock: z.int().nonnegative(),
+    sentAt: z.int().nonnegative(),
+    /** Shown by a release that does not know the kind. Null marks a signal, which is never shown. */
+    body: z
+        .string()
+        .max(2 * MAX_BODY_CHARACTERS)
+        .nullable(),
+    /** The kind's own fields, as JSON. */
+    data: z.string().max(MAX_DATA_LENGTH).nullable(),
+});
+export type Content = z.infer<typeof contentSchema>;
+
+export interface Kind<Data> {
+    name: string;
+    /** Null for another kind, and for fields that do not fit. */
+    read(content: Pick<Content, "data" | "kind">): Data | null;
+    write(data: Data): Pick<Content, "data" | "kind">;
+}
+
+/** Declares a kind of message or signal whose fields are JSON. */
+export function defineKind<Data>(
+    name: string,
+    schema: z.ZodType<Data>,
+): Kind<Data> {
+    return {
+        name,
+        read: ({ data, kind }) =>
+            kind === name && data !== null
+                ? orNull(() => schema.parse(JSON.parse(data)))
+                : null,
+        write: (data) => ({ kind: name, data: JSON.stringify(data) }),
+    };
+}

@@ -1,0 +1,3 @@
+export * from "./content.ts";
+export * from "./history.ts";
+export * from "./records.ts";

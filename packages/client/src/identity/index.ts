@@ -1,0 +1,4 @@
+export * from "./directory.ts";
+export * from "./enrolment.ts";
+export * from "./prekeys.ts";
+export * from "./self.ts";

@@ -1,0 +1,127 @@
+import { z } from "zod";
+
+import {
+    createPrekey,
+    type Prekey,
+    type PrekeySecret,
+    type PrekeyUse,
+} from "@ecmw/crypto/session";
+import { bytesOf, DAY } from "@ecmw/wire";
+import {
+    ONE_TIME_PREKEYS,
+    type PrekeyUpload,
+    type Standing,
+} from "@ecmw/wire/identity";
+import { MAIL_DAYS } from "@ecmw/wire/relay";
+
+import type { Account } from "../account.ts";
+
+import { defineCollection, type Transaction } from "../database/index.ts";
+import { pacer } from "../tasks/index.ts";
+
+const REPLACE_AFTER = 7 * DAY;
+/** A handshake that names a replaced prekey may still be waiting in an outbox or on the server. */
+export const KEEP_RETIRED_PREKEYS = (MAIL_DAYS + 7) * DAY;
+
+const storedSchema = z.object({
+    id: z.string(),
+    use: z.enum(["one-time", "signed"]),
+    exchangeSecret: bytesOf(32),
+    kemSeed: bytesOf(64),
+    createdAt: z.number(),
+    retiredAt: z.number().nullable(),
+});
+type StoredPrekey = z.infer<typeof storedSchema>;
+
+export const prekeySecrets = defineCollection({
+    name: "prekeys",
+    schema: storedSchema,
+    resident: true,
+    key: ({ id }) => id,
+});
+
+/** The secret halves of the keys with which others start a session while this device is offline. */
+export class Prekeys {
+    readonly #account: Account;
+
+    constructor(account: Account) {
+        this.#account = account;
+    }
+
+    /** Whether the set is old, or more than half used as far as this device knows. */
+    get areDue(): boolean {
+        const current = this.#current();
+        const now = this.#account.clock.now();
+        return (
+            current.length <= ONE_TIME_PREKEYS / 2 ||
+            current.some(
+                ({ createdAt }) => Math.abs(now - createdAt) > REPLACE_AFTER,
+            )
+        );
+    }
+
+    /** A server restored from a backup offers keys that were used or replaced, or no one-time keys at all. */
+    agreeWith({ oneTimePrekeyIds, signedPrekeyId }: Standing): boolean {
+        const current = new Set<null | string>(
+            this.#current().map(({ id }) => id),
+        );
+        return (
+            oneTimePrekeyIds.length > 0 &&
+            [signedPrekeyId, ...oneTimePrekeyIds].every((id) => current.has(id))
+        );
+    }
+
+    find(
+        tx: Transaction,
+        id: string,
+        use: PrekeyUse,
+    ): PrekeySecret | undefined {
+        const found = tx.peek(prekeySecrets, id);
+        return found?.use === use ? found : undefined;
+    }
+
+    /** Makes a new set and saves its secrets, before anyone can learn the public halves. */
+    async renew(): Promise<PrekeyUpload> {
+        const { clock, db, primitives, self } = this.#account;
+        const now = clock.now();
+        const breathe = pacer(clock);
+        const made: StoredPrekey[] = [];
+        const make = async (use: PrekeyUse): Promise<Prekey> => {
+            await breathe();
+            const { prekey, secret } = createPrekey(
+                primitives,
+                self.device.signing.secret,
+                use,
+            );
+            made.push({ ...secret, createdAt: now, retiredAt: null, use });
+            return prekey;
+        };
+        const upload: PrekeyUpload = {
+            deviceId: self.device.id,
+            signed: await make("signed"),
+            oneTime: [],
+        };
+        while (upload.oneTime.length < ONE_TIME_PREKEYS)
+            upload.oneTime.push(await make("one-time"));
+        await db.transact((tx) => {
+            for (const old of tx.all(prekeySecrets)) {
+                if (old.retiredAt === null)
+                    tx.put(prekeySecrets, { ...old, retiredAt: now });
+                else if (now - old.retiredAt > KEEP_RETIRED_PREKEYS)
+                    tx.delete(prekeySecrets, old.id);
+            }
+            for (const prekey of made) tx.put(prekeySecrets, prekey);
+        });
+        return upload;
+    }
+
+    spend(tx: Transaction, id: string): void {
+        tx.delete(prekeySecrets, id);
+    }
+
+    #current(): StoredPrekey[] {
+        return this.#account.db
+            .all(prekeySecrets)
+            .filter(({ retiredAt }) => retiredAt === null);
+    }
+}

@@ -1,0 +1,22 @@
+export type { Account } from "./account.ts";
+export * from "./client.ts";
+export * from "./errors.ts";
+export * from "./platform.ts";
+
+export { type Link, networkLink } from "./transport/index.ts";
+export {
+    noblePrimitives,
+    type NodeCryptoApi,
+    nodeCryptoPrimitives,
+    type Primitives,
+} from "@ecmw/crypto";
+export {
+    ChatKeyError,
+    normalizeWord,
+    parseChatKey,
+    parsePhrase,
+    PhraseError,
+    phraseOf,
+} from "@ecmw/crypto/identity";
+export { Refusal } from "@ecmw/wire";
+export { type Network, networkSchema } from "@ecmw/wire/chain";

@@ -1,0 +1,2 @@
+export { NOT_JOINED } from "./letters.ts";
+export * from "./messenger.ts";

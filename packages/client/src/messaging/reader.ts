@@ -1,0 +1,152 @@
+import { z } from "zod";
+
+import { toHex } from "@ecmw/crypto";
+import { formatChatKey } from "@ecmw/crypto/identity";
+import { dayOf } from "@ecmw/wire";
+
+import type { Account } from "../account.ts";
+import type { Arrival } from "../chats/index.ts";
+import type { Transaction } from "../database/index.ts";
+import type { Outbox } from "./outbox.ts";
+
+import { contacts } from "../contacts/index.ts";
+import { defineKind, messageKey, messages } from "../history/index.ts";
+import { pacer } from "../tasks/index.ts";
+import { IDS_PER_RECEIPT, type Payload } from "./payload.ts";
+import { seen } from "./seen.ts";
+import { type PeerDevice, peerKey, peerSessions } from "./sessions.ts";
+
+const IDS_PER_SIGNAL = 64;
+
+/** Tells our other devices, which get no receipts for this one's messages. */
+const deliveredSignal = defineKind(
+    "delivered",
+    z.object({ conversationId: z.string(), ids: z.array(z.uuid()) }),
+);
+
+export interface Opening {
+    from: PeerDevice;
+    payload: Payload;
+}
+
+function seenKey({ content, senderKey }: Arrival): string {
+    return `${content.id} ${senderKey}`;
+}
+
+/** Acts on what opened envelopes hold, and answers with receipts. */
+export class Reader {
+    readonly #account: Account;
+    readonly #outbox: Outbox;
+
+    constructor(account: Account, outbox: Outbox) {
+        this.#account = account;
+        this.#outbox = outbox;
+        const { chats, history, self } = account;
+        chats.onSignal(
+            deliveredSignal,
+            async (tx, { conversationId, ids }, { senderKey }) => {
+                if (senderKey !== self.chatKey) return;
+                for (const id of ids) {
+                    await history.update(
+                        tx,
+                        { conversationId, id, senderKey },
+                        (message) =>
+                            message.state === "sent"
+                                ? { ...message, state: "delivered" }
+                                : message,
+                    );
+                }
+            },
+        );
+    }
+
+    async read(tx: Transaction, openings: Opening[]): Promise<void> {
+        const arrivals = openings.map((opening) => this.#arrivalOf(opening));
+        const contents = arrivals.filter((arrival) => arrival !== null);
+        await tx.load(seen, contents.map(seenKey));
+        await tx.load(
+            messages,
+            contents.map(({ content: { id }, conversationId, senderKey }) =>
+                messageKey({ conversationId, id, senderKey }),
+            ),
+        );
+        const breathe = pacer(this.#account.clock);
+        const owed = new Map<string, { ids: string[]; to: PeerDevice }>();
+        for (const [index, { from, payload }] of openings.entries()) {
+            await breathe();
+            const arrival = arrivals[index];
+            let id: null | string = null;
+            if (payload.type === "receipt")
+                await this.#receipt(tx, from, payload.ids);
+            else if (payload.type === "probe")
+                id = tx.peek(contacts, from.chatKey)?.blocked
+                    ? null
+                    : payload.id;
+            else if (arrival && (await this.#save(tx, arrival)))
+                id = arrival.content.id;
+            if (id === null) continue;
+            const receipt = owed.get(peerKey(from)) ?? { ids: [], to: from };
+            owed.set(peerKey(from), receipt);
+            receipt.ids.push(id);
+        }
+        for (const { ids, to } of owed.values()) {
+            if (tx.peek(peerSessions, peerKey(to))?.forgetAt !== null) continue;
+            while (ids.length > 0) {
+                this.#outbox.post(
+                    tx,
+                    to,
+                    toHex(this.#account.primitives.randomBytes(16)),
+                    { type: "receipt", ids: ids.splice(0, IDS_PER_RECEIPT) },
+                    "plumbing",
+                );
+            }
+        }
+    }
+
+    /** Only our own devices may name a conversation. Anyone else writes in their own. */
+    #arrivalOf({ from: { chatKey }, payload }: Opening): Arrival | null {
+        if (payload.type !== "content") return null;
+        const isOwn = chatKey === this.#account.self.chatKey;
+        return {
+            content: payload.content,
+            conversationId:
+                isOwn && payload.to ? formatChatKey(payload.to) : chatKey,
+            senderKey: chatKey,
+        };
+    }
+
+    async #receipt(
+        tx: Transaction,
+        from: PeerDevice,
+        ids: string[],
+    ): Promise<void> {
+        const { chats, directory, self } = this.#account;
+        const delivered = await this.#outbox.receipt(tx, from, ids);
+        if (directory.get(self.chatKey)?.devices.length === 1) return;
+        while (delivered.length > 0) {
+            await chats.signal(tx, self.chatKey, deliveredSignal, {
+                conversationId: from.chatKey,
+                ids: delivered.splice(0, IDS_PER_SIGNAL),
+            });
+        }
+    }
+
+    /** Returns whether the content is saved, now or earlier, and so earns a receipt. */
+    async #save(tx: Transaction, arrival: Arrival): Promise<boolean> {
+        const { chats, clock, tasks } = this.#account;
+        const key = seenKey(arrival);
+        const dropped = tx.peek(contacts, arrival.senderKey)?.blocked ?? false;
+        const earlier = await tx.get(seen, key);
+        if (earlier) return !earlier.dropped && !dropped;
+        try {
+            if (!dropped)
+                await tx.attempt((inner) => chats.receive(inner, arrival));
+        } catch (error) {
+            // One content that cannot be saved must not block those behind it.
+            tasks.report(error);
+            return false;
+        }
+        tx.put(seen, { key, day: dayOf(clock.now()), dropped });
+        return !dropped;
+    }
+}

@@ -1,0 +1,61 @@
+import type { Dialect } from "kysely";
+
+import type { Primitives } from "@ecmw/crypto";
+import type { Network } from "@ecmw/wire/chain";
+
+import type { Link } from "./transport/link.ts";
+
+/** Small secrets, under 2 kB each, that stay on this device. */
+export interface Keystore {
+    delete(name: string): Promise<void>;
+    get(name: string): Promise<null | string>;
+    set(name: string, value: string): Promise<void>;
+}
+
+/** One secret that the system releases only after a fingerprint or a face. */
+export interface BiometricSlot {
+    delete(): Promise<void>;
+    isAvailable(): Promise<boolean>;
+    /** Null once the enrolled biometrics have changed. Rejects when the person cancels. */
+    read(): Promise<null | string>;
+    write(value: string): Promise<void>;
+}
+
+export interface Clock {
+    /** Returns how to cancel. */
+    after(milliseconds: number, run: () => void): () => void;
+    /** Milliseconds that the person cannot set. */
+    monotonic(): number;
+    now(): number;
+}
+
+export interface Notifier {
+    /** Does nothing when the permission is denied. */
+    show(text: string): void;
+}
+
+export interface Platform {
+    biometrics: BiometricSlot;
+    clock: Clock;
+    /** SQLite. */
+    database: Dialect;
+    deviceName: string;
+    keystore: Keystore;
+    link: Link;
+    notifier: Notifier;
+    primitives: Primitives;
+}
+
+export interface ClientConfig {
+    network: Network;
+    serverUrl: string;
+}
+
+export const systemClock: Clock = {
+    after(milliseconds, run) {
+        const timer = setTimeout(run, milliseconds);
+        return () => clearTimeout(timer);
+    },
+    monotonic: () => performance.now(),
+    now: () => Date.now(),
+};

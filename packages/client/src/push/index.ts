@@ -1,0 +1,2 @@
+export * from "./doorbell.ts";
+export * from "./gateway.ts";

@@ -1,0 +1,2 @@
+export * from "./pacing.ts";
+export * from "./tasks.ts";

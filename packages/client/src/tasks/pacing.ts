@@ -1,0 +1,34 @@
+import type { Clock } from "../platform.ts";
+
+const SLICE_MS = 40;
+
+export function sleep(clock: Clock, milliseconds: number): Promise<void> {
+    return new Promise((resolve) => clock.after(milliseconds, resolve));
+}
+
+/** Await the result in a long loop: it gives the screen a turn whenever the loop has held the thread for a while. */
+export function pacer(clock: Clock): () => Promise<void> {
+    let since = clock.monotonic();
+    return async () => {
+        if (clock.monotonic() - since < SLICE_MS) return;
+        await sleep(clock, 0);
+        since = clock.monotonic();
+    };
+}
+
+/** Doubles with each failure, with jitter so that phones do not all return at once. */
+export function backoff(failures: number, longestMs: number): number {
+    return Math.min(longestMs, 250 * 2 ** failures) * (0.5 + Math.random() / 2);
+}
+
+/** Runs each piece of work after the one before it has ended. */
+export function inTurn(): <Result>(
+    work: () => Promise<Result>,
+) => Promise<Result> {
+    let last: Promise<unknown> = Promise.resolve();
+    return (work) => {
+        const result = last.then(work);
+        last = result.catch(() => undefined);
+        return result;
+    };
+}

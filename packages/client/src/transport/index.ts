@@ -1,0 +1,3 @@
+export * from "./http.ts";
+export * from "./link.ts";
+export * from "./socket.ts";

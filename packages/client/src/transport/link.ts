@@ -1,0 +1,92 @@
+import axios, { AxiosError } from "axios";
+
+import { CONTENT_TYPE, TIME_HEADER } from "@ecmw/wire";
+
+export interface LinkRequest {
+    body: Uint8Array<ArrayBuffer> | undefined;
+    headers: Record<string, string>;
+    method: string;
+    timeoutMs: number;
+    url: string;
+}
+
+export interface LinkReply {
+    body: Uint8Array;
+    serverTime: number;
+    status: number;
+}
+
+export interface SocketEvents {
+    close(code: number): void;
+    message(bytes: Uint8Array): void;
+}
+
+export interface LinkSocket {
+    close(): void;
+    send(bytes: Uint8Array<ArrayBuffer>): void;
+}
+
+/** Everything that the client does on the network. Tests pass one that loses, records or alters traffic. */
+export interface Link {
+    openSocket(url: string, events: SocketEvents): LinkSocket;
+    request(request: LinkRequest): Promise<"slow" | "unreachable" | LinkReply>;
+}
+
+export const networkLink: Link = {
+    openSocket(url, events) {
+        const socket = new WebSocket(url);
+        socket.binaryType = "arraybuffer";
+        socket.onmessage = ({ data }) =>
+            events.message(new Uint8Array(data as ArrayBuffer));
+        socket.onclose = ({ code }) => events.close(code);
+        return socket;
+    },
+
+    async request({ body, headers, method, timeoutMs, url }) {
+        try {
+            const reply = await axios.request<ArrayBuffer>({
+                data: body?.buffer,
+                headers: {
+                    ...headers,
+                    "content-type": body ? CONTENT_TYPE : false,
+                },
+                maxRedirects: 0,
+                method,
+                proxy: false,
+                responseType: "arraybuffer",
+                timeout: timeoutMs,
+                url,
+                validateStatus: null,
+                withCredentials: false,
+            });
+            return {
+                body: new Uint8Array(reply.data),
+                serverTime: Number(reply.headers[TIME_HEADER]),
+                status: reply.status,
+            };
+        } catch (error) {
+            if (!axios.isAxiosError(error)) throw error;
+            return error.code === AxiosError.ECONNABORTED
+                ? "slow"
+                : "unreachable";
+        }
+    },
+};
+
+/** Counts what passes through a link, by host and in memory, for the privacy page. */
+export function countingLink(link: Link, counts: Map<string, number>): Link {
+    const count = (url: string): void => {
+        const { host } = new URL(url);
+        counts.set(host, (counts.get(host) ?? 0) + 1);
+    };
+    return {
+        openSocket(url, events) {
+            count(url);
+            return link.openSocket(url, events);
+        },
+        request(request) {
+            count(request.url);
+            return link.request(request);
+        },
+    };
+}

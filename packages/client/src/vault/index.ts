@@ -1,0 +1,3 @@
+export * from "./lockout.ts";
+export * from "./passcode.ts";
+export * from "./vault.ts";

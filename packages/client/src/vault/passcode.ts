@@ -1,0 +1,10 @@
+import { InputError } from "../errors.ts";
+
+export const PASSCODE_DIGITS = 6;
+
+export function parsePasscode(text: string): string {
+    const digits = text.normalize("NFKC").replace(/\s/g, "");
+    if (digits.length !== PASSCODE_DIGITS || /\D/.test(digits))
+        throw new InputError(`A passcode has ${PASSCODE_DIGITS} digits.`);
+    return digits;
+}

@@ -1,0 +1,42 @@
+import { base64 } from "@scure/base";
+import { z } from "zod";
+
+import { orNull } from "@ecmw/crypto";
+import { bytesOf, bytesUpTo, encode, hexOf, tryDecode } from "@ecmw/wire";
+
+import { NewerFormatError } from "../errors.ts";
+
+export const VAULT_FORMAT = 1;
+const box = bytesUpTo(256);
+
+const recordSchema = z.object({
+    format: z.literal(VAULT_FORMAT),
+    account: hexOf(32),
+    /** The database names it too, which shows that the two belong together. */
+    deviceId: hexOf(16),
+    cost: z.object({ N: z.int(), p: z.int(), r: z.int() }),
+    salt: bytesOf(16),
+    /** Mixed with the passcode's key. Six digits alone would fall to a search. */
+    pepper: bytesOf(32),
+    seed: box,
+    /** Null on a device that was removed from its account. */
+    databaseKey: box.nullable(),
+    biometricDatabaseKey: box.nullable(),
+});
+export type VaultRecord = z.infer<typeof recordSchema>;
+
+export function formatRecord(record: VaultRecord): string {
+    return base64.encode(encode(record));
+}
+
+/** Null when the text is no vault record. */
+export function parseRecord(text: string): null | VaultRecord {
+    const bytes = orNull(() => base64.decode(text));
+    if (!bytes) return null;
+    if (
+        (tryDecode(z.object({ format: z.int() }), bytes)?.format ?? 0) >
+        VAULT_FORMAT
+    )
+        throw new NewerFormatError();
+    return tryDecode(recordSchema, bytes);
+}

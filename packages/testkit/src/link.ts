@@ -1,0 +1,96 @@
+import {
+    type Link,
+    type LinkRequest,
+    type LinkSocket,
+    networkLink,
+    type SocketEvents,
+} from "@ecmw/client/transport";
+import { decode, encode, type Frame, frameBatchSchema } from "@ecmw/wire";
+
+export type AnyFrame = Frame & Record<string, unknown>;
+/** Gives the frames that pass in a frame's place: none to lose it, two to repeat it, others to forge. */
+export type FrameFilter = (frame: AnyFrame) => AnyFrame[];
+type Answer = ReturnType<Link["request"]>;
+
+const ABNORMAL_CLOSE = 1006;
+
+function filtered(
+    bytes: Uint8Array,
+    filter: FrameFilter,
+): Uint8Array<ArrayBuffer> {
+    return encode(decode(frameBatchSchema, bytes).flatMap(filter));
+}
+
+/** The real network, with a switch and taps on it. */
+export class TestLink implements Link {
+    /** Socket bytes in both directions. */
+    bytes = 0;
+    incoming: FrameFilter | null = null;
+    /** Stands between the client and the server on every HTTP request. */
+    intercept:
+        | ((
+              request: LinkRequest,
+              forward: (request: LinkRequest) => Answer,
+          ) => Answer)
+        | null = null;
+    outgoing: FrameFilter | null = null;
+    #online = true;
+    readonly #sockets = new Map<LinkSocket, SocketEvents>();
+
+    /** Breaks every open socket, as a lost signal does. */
+    cut(): void {
+        for (const [socket, events] of this.#sockets) {
+            this.#sockets.delete(socket);
+            socket.close();
+            events.close(ABNORMAL_CLOSE);
+        }
+    }
+
+    /** Hands frames to the client as if the server had sent them. */
+    inject(...frames: AnyFrame[]): void {
+        for (const events of this.#sockets.values())
+            events.message(encode(frames));
+    }
+
+    openSocket(url: string, events: SocketEvents): LinkSocket {
+        if (!this.#online) {
+            setImmediate(() => events.close(ABNORMAL_CLOSE));
+            return { close: () => undefined, send: () => undefined };
+        }
+        const socket = networkLink.openSocket(url, {
+            close: (code) => {
+                if (this.#sockets.delete(socket)) events.close(code);
+            },
+            message: (bytes) => {
+                this.bytes += bytes.length;
+                events.message(
+                    this.incoming ? filtered(bytes, this.incoming) : bytes,
+                );
+            },
+        });
+        this.#sockets.set(socket, events);
+        return {
+            close: () => socket.close(),
+            send: (bytes) => {
+                this.bytes += bytes.length;
+                socket.send(
+                    this.outgoing ? filtered(bytes, this.outgoing) : bytes,
+                );
+            },
+        };
+    }
+
+    async request(request: LinkRequest): Answer {
+        if (!this.#online) return "unreachable";
+        const forward = (passed: LinkRequest): Answer =>
+            networkLink.request(passed);
+        return this.intercept
+            ? this.intercept(request, forward)
+            : forward(request);
+    }
+
+    setOnline(online: boolean): void {
+        this.#online = online;
+        if (!online) this.cut();
+    }
+}
