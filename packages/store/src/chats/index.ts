@@ -7,3 +7,4 @@ const slice = createSlice({ name: "chats", initialState: {}, reducers: {} });
 export const reducers = { chats: slice.reducer };
 
 export const connect: Connect = () => () => undefined;
+export type { Message } from "@ecmw/client/history";
