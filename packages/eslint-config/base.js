@@ -25,8 +25,8 @@ export const base = tseslint.config(
                 { ignoreArrowShorthand: true },
             ],
             // Exported values keep their annotations, even where the compiler could infer them.
-"@typescript-eslint/no-unnecessary-type-annotations": "off",
-"@typescript-eslint/no-unused-vars": [
+            "@typescript-eslint/no-unnecessary-type-annotations": "off",
+            "@typescript-eslint/no-unused-vars": [
                 "error",
                 { ignoreRestSiblings: true },
             ],

@@ -238,7 +238,10 @@ export class Client extends EventEmitter<{
 
     #enter(db: Database): void {
         const stored = db.peek(selfRecord, ONLY);
-        if (!stored) { this.#show("damaged"); return; }
+        if (!stored) {
+            this.#show("damaged");
+            return;
+        }
         this.#stopDoorbell();
         const { config, platform, vault } = this;
         const account = new Account({

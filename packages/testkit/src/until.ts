@@ -10,10 +10,10 @@ export async function until<Value>(
         `Still not true after ${timeoutMs} ms: ${String(read)}`,
     );
     const end = performance.now() + timeoutMs;
-while (performance.now() < end) {
-const value = await read();
-if (value) return value;
-await sleep(2);
+    while (performance.now() < end) {
+        const value = await read();
+        if (value) return value;
+        await sleep(2);
     }
     throw timedOut;
 }

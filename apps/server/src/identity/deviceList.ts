@@ -87,11 +87,9 @@ export async function storeDeviceList(
         .insertInto("devices")
         .values(devices)
         .onConflict((conflict) =>
-            conflict
-                .column("mailbox")
-                .doUpdateSet((old) => ({
-                    transport_key: old.ref("excluded.transport_key"),
-                })),
+            conflict.column("mailbox").doUpdateSet((old) => ({
+                transport_key: old.ref("excluded.transport_key"),
+            })),
         )
         .execute();
     if (prekeys) await storePrekeys(db, account, prekeys);

@@ -115,7 +115,7 @@ export class SocketHub extends EventEmitter<{
         this.#handlers.set(schema.shape.type.value, (connection, frame) => {
             const parsed = schema.safeParse(frame);
             if (parsed.success) return handle(connection, parsed.data);
-connection.close(SocketClose.malformed);
+            connection.close(SocketClose.malformed);
         });
     }
 

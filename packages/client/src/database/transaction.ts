@@ -6,7 +6,11 @@ export class Shelves {
 
     of<Item>(collection: Collection<Item>): Map<string, Item | undefined> {
         let shelf = this.byCollection.get(collection);
-        if (!shelf) this.byCollection.set(collection, (shelf = new Map<string, unknown>()));
+        if (!shelf)
+            this.byCollection.set(
+                collection,
+                (shelf = new Map<string, unknown>()),
+            );
         return shelf as Map<string, Item | undefined>;
     }
 }

@@ -79,10 +79,7 @@ export class Http {
     ): Promise<z.output<Called["reply"]>> {
         const { attempts = 3, proof, timeoutMs = 10 * SECOND } = options;
         const { clock, link } = this.#platform;
-        const path = pathOf(
-            route,
-            (options.params ?? {}),
-        );
+        const path = pathOf(route, options.params ?? {});
         const body =
             options.body === undefined ? undefined : encode(options.body);
         let clockCorrected = false;

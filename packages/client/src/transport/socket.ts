@@ -81,7 +81,10 @@ export class Socket extends EventEmitter<{ close: [code: number]; ready: [] }> {
 
     /** Connects now if the socket is down, and otherwise makes sure that it is alive. */
     check(): void {
-        if (!this.#line) { this.#connect(); return; }
+        if (!this.#line) {
+            this.#connect();
+            return;
+        }
         if (!this.#ready) return;
         this.#heard = false;
         this.send({ type: "ping" });
