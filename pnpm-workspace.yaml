@@ -103,6 +103,7 @@ catalog:
     react-native-webview: 14.0.1
     react-redux: ^9.3.3
     redux-persist: ^6.0.0
+    rolldown: 1.6.0
     solc: 0.8.39
     test-renderer: ^1.3.3
     typescript: ~6.0.3
