@@ -67,6 +67,7 @@ catalog:
     expo-image-manipulator: ~58.0.16
     expo-image-picker: ~58.0.10
     expo-local-authentication: ~58.0.3
+    expo-network: ~58.0.6
     expo-screen-capture: ~58.0.6
     expo-secure-store: ~58.0.4
     expo-sharing: 58.0.24
