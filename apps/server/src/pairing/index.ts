@@ -1,8 +1,141 @@
-import { defineDomain, type Domain } from "../domain.ts";
+import type { Kysely } from "kysely";
 
-export const pairing: Domain = defineDomain({
+import { equalBytes } from "@ecmw/crypto";
+import { MINUTE, Refusal } from "@ecmw/wire";
+import { MAX_DEVICES } from "@ecmw/wire/identity";
+import {
+    endPairing,
+    openPairing,
+    PAIRING_CODE_LIFETIME,
+    PAIRING_TURN_LIFETIME,
+    pairingRefusal,
+    readPairing,
+    writePairing,
+} from "@ecmw/wire/pairing";
+
+import type { IdentityTables } from "../identity/tables.ts";
+
+import { defineDomain } from "../domain.ts";
+import {
+    pairingDeclarations,
+    pairingMigrations,
+    type PairingTables,
+} from "./tables.ts";
+
+type Tables = IdentityTables & PairingTables;
+type Pairing = PairingTables["pairings"];
+
+/** A pairing that ran out stays this long, so that a late device is told why. */
+const KEPT_AFTER_EXPIRY = 3 * MINUTE;
+
+async function findPairing(
+    db: Kysely<Tables>,
+    channel: string,
+): Promise<Pairing> {
+    const found = await db
+        .selectFrom("pairings")
+        .selectAll()
+        .where("channel", "=", channel)
+        .executeTakeFirst();
+    if (!found) throw pairingRefusal("unknown");
+    return found;
+}
+
+function assertOpen(pairing: Pairing, now: number): void {
+    if (pairing.ending) throw pairingRefusal(pairing.ending);
+    if (pairing.expires_at <= now)
+        throw pairingRefusal(pairing.turn === 0 ? "expired" : "timed_out");
+}
+
+/** All state is in the database and both devices poll, so any server process can serve either. */
+export const pairing = defineDomain<Tables>({
     name: "pairing",
-    migrations: [],
-    tables: {},
-    start: () => undefined,
+    migrations: pairingMigrations,
+    tables: pairingDeclarations,
+    start({ db, now, repeat, routes }) {
+        routes.serve(openPairing, async ({ body, caller: { account } }) => {
+            const devices = await db
+                .selectFrom("devices")
+                .select("mailbox")
+                .where("account", "=", account)
+                .execute();
+            if (devices.length === 0)
+                throw new Refusal(
+                    403,
+                    "unregistered",
+                    "This device is not registered yet. Try again in a moment.",
+                );
+            if (devices.length >= MAX_DEVICES) throw pairingRefusal("full");
+            const fresh = {
+                channel: body.channel,
+                ending: null,
+                expires_at: now() + PAIRING_CODE_LIFETIME,
+                message: null,
+                turn: 0,
+            };
+            await db
+                .insertInto("pairings")
+                .values({ account, ...fresh })
+                .onConflict((conflict) =>
+                    conflict
+                        .column("account")
+                        .doUpdateSet(fresh)
+                        // A repeated request must not make a used code good again.
+                        .where("pairings.channel", "!=", body.channel),
+                )
+                .execute();
+        });
+
+        routes.serve(writePairing, async ({ body, params: { channel } }) => {
+            const { message, turn } = body;
+            const written = await db
+                .updateTable("pairings")
+                .set({
+                    expires_at: now() + PAIRING_TURN_LIFETIME,
+                    message,
+                    turn,
+                })
+                .where("channel", "=", channel)
+                .where("turn", "=", turn - 1)
+                .where("ending", "is", null)
+                .where("expires_at", ">", now())
+                .returning("turn")
+                .executeTakeFirst();
+            if (written) return;
+            const found = await findPairing(db, channel);
+            // A retry after a lost reply: the message is there, or is already answered.
+            const repeated =
+                found.turn === turn
+                    ? found.message && equalBytes(found.message, message)
+                    : found.turn === turn + 1 && turn > 1;
+            if (turn === 1 && found.turn > 0 && !repeated)
+                throw pairingRefusal("finished");
+            assertOpen(found, now());
+            if (!repeated) throw pairingRefusal("mismatch");
+        });
+
+        routes.serve(readPairing, async ({ params }) => {
+            const found = await findPairing(db, params.channel);
+            assertOpen(found, now());
+            return {
+                message: found.turn === params.turn ? found.message : null,
+            };
+        });
+
+        routes.serve(endPairing, ({ params: { channel, ending } }) =>
+            db
+                .updateTable("pairings")
+                .set({ ending, message: null })
+                .where("channel", "=", channel)
+                .where("ending", "is", null)
+                .execute(),
+        );
+
+        repeat(MINUTE, async () => {
+            await db
+                .deleteFrom("pairings")
+                .where("expires_at", "<", now() - KEPT_AFTER_EXPIRY)
+                .execute();
+        });
+    },
 });

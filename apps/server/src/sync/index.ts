@@ -1,8 +1,68 @@
-import { defineDomain, type Domain } from "../domain.ts";
+import { toHex } from "@ecmw/crypto";
+import { Refusal } from "@ecmw/wire";
+import { readSync, type SyncFrame, writeSync } from "@ecmw/wire/sync";
 
-export const sync: Domain = defineDomain({
+import type { IdentityTables } from "../identity/tables.ts";
+
+import { defineDomain } from "../domain.ts";
+import { primitives } from "../primitives.ts";
+import { syncDeclarations, syncMigrations, type SyncTables } from "./tables.ts";
+
+export const sync = defineDomain<IdentityTables & SyncTables>({
     name: "sync",
-    migrations: [],
-    tables: {},
-    start: () => undefined,
+    migrations: syncMigrations,
+    tables: syncDeclarations,
+    start({ db, routes, sockets }) {
+        routes.serve(readSync, async ({ caller, params }) => {
+            const row = await db
+                .selectFrom("sync_blobs")
+                .select(({ eb, ref }) => [
+                    "tag",
+                    eb
+                        .case()
+                        .when("tag", "!=", params.known ?? "")
+                        .then(ref("blob"))
+                        .end()
+                        .as("blob"),
+                ])
+                .where("account", "=", caller.account)
+                .executeTakeFirst();
+            return row ?? { tag: null, blob: null };
+        });
+
+        routes.serve(writeSync, async ({ body, caller: { account } }) => {
+            const { blob, replaces } = body;
+            const tag = toHex(primitives.sha256(blob));
+            const registered = await db
+                .selectFrom("accounts")
+                .select("account")
+                .where("account", "=", account)
+                .executeTakeFirst();
+            if (!registered)
+                throw new Refusal(
+                    403,
+                    "unregistered",
+                    "This identity is not registered on this server.",
+                );
+            const swapped = await db
+                .insertInto("sync_blobs")
+                .values({ account, blob, tag })
+                .onConflict((conflict) =>
+                    conflict
+                        .column("account")
+                        .doUpdateSet({ blob, tag })
+                        .where("sync_blobs.tag", "=", replaces ?? ""),
+                )
+                .returning("tag")
+                .executeTakeFirst();
+            if (!swapped)
+                throw new Refusal(
+                    409,
+                    "sync_changed",
+                    "Another device synced first. Try again.",
+                );
+            for (const connection of sockets.ofAccount(account))
+                connection.send<SyncFrame>({ type: "sync", tag });
+        });
+    },
 });

@@ -1,0 +1,57 @@
+import type { PairingEnding } from "@ecmw/wire/pairing";
+
+import type { Migration } from "../database/migrate.ts";
+
+export interface PairingTables {
+    pairings: {
+        account: Uint8Array;
+        channel: string;
+        ending: null | PairingEnding;
+        expires_at: number;
+        message: null | Uint8Array;
+        turn: number;
+    };
+}
+
+export const pairingDeclarations = {
+    pairings: {
+        holds: "One pairing of a new device, while it is going on.",
+        deleted:
+            "Within 15 minutes of the pairing's last step, or with the account.",
+        columns: {
+            account:
+                "The identity that is adding a device, so that it has one pairing at a time.",
+            channel:
+                "A one-way hash of the pairing code, by which the two devices find each other.",
+            turn: "How many messages have passed, so that a code works only once.",
+            message:
+                "The latest message between the two devices, encrypted. It is erased when the pairing ends.",
+            expires_at: "When the code or the current step runs out.",
+            ending: "Why the pairing ended, so that the other device can say so.",
+        },
+    },
+};
+
+export const pairingMigrations: Migration[] = [
+    async ({ createTable, db }) => {
+        await createTable("pairings")
+            .addColumn("account", "bytea", (column) =>
+                column
+                    .primaryKey()
+                    .references("accounts.account")
+                    .onDelete("cascade"),
+            )
+            .addColumn("channel", "text", (column) => column.notNull())
+            .addColumn("turn", "integer", (column) => column.notNull())
+            .addColumn("expires_at", "bigint", (column) => column.notNull())
+            .addColumn("ending", "text")
+            .addColumn("message", "bytea")
+            .execute();
+        await db.schema
+            .createIndex("pairings_by_channel")
+            .unique()
+            .on("pairings")
+            .column("channel")
+            .execute();
+    },
+];
