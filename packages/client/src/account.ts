@@ -5,6 +5,7 @@ import { History } from "./history/index.ts";
 import { Directory, Enrolment, Prekeys } from "./identity/index.ts";
 import { Messenger } from "./messaging/index.ts";
 import { Settings } from "./settings/index.ts";
+import { Sync } from "./sync/index.ts";
 
 /** The unlocked account. A service's constructor may use the services above it. */
 export class Account extends AccountCore {
@@ -16,4 +17,5 @@ export class Account extends AccountCore {
     readonly chats = new Chats(this);
     readonly contacts = new Contacts(this);
     readonly messenger = new Messenger(this);
+    readonly sync = new Sync(this);
 }

@@ -1,6 +1,6 @@
 import type { PairingEnding } from "@ecmw/wire/pairing";
 
-import type { Migration } from "../database/migrate.ts";
+import type { Migration, MigrationTools } from "../database/migrate.ts";
 
 export interface PairingTables {
     pairings: {
@@ -33,7 +33,7 @@ export const pairingDeclarations = {
 };
 
 export const pairingMigrations: Migration[] = [
-    async ({ createTable, db }) => {
+    async ({ createTable, db }: MigrationTools): Promise<void> => {
         await createTable("pairings")
             .addColumn("account", "bytea", (column) =>
                 column

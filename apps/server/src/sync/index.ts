@@ -16,12 +16,12 @@ export const sync = defineDomain<IdentityTables & SyncTables>({
         routes.serve(readSync, async ({ caller, params }) => {
             const row = await db
                 .selectFrom("sync_blobs")
-                .select(({ eb, ref }) => [
+                .select((eb) => [
                     "tag",
                     eb
                         .case()
                         .when("tag", "!=", params.known ?? "")
-                        .then(ref("blob"))
+                        .then(eb.ref("blob"))
                         .end()
                         .as("blob"),
                 ])

@@ -1,4 +1,4 @@
-import type { Migration } from "../database/migrate.ts";
+import type { Migration, MigrationTools } from "../database/migrate.ts";
 
 export interface SyncTables {
     sync_blobs: { account: Uint8Array; blob: Uint8Array; tag: string };
@@ -17,7 +17,7 @@ export const syncDeclarations = {
 };
 
 export const syncMigrations: Migration[] = [
-    async ({ createTable }) => {
+    async ({ createTable }: MigrationTools): Promise<void> => {
         await createTable("sync_blobs")
             .addColumn("account", "bytea", (column) =>
                 column

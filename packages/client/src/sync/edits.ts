@@ -1,0 +1,123 @@
+import { z } from "zod";
+
+import { equalBytes, orNull } from "@ecmw/crypto";
+import { decode, encode } from "@ecmw/wire";
+
+import {
+    type Resident,
+    type Transaction,
+    upgrade,
+    versionOf,
+} from "../database/index.ts";
+import { type Entry, type Field, isAlive, mergeEntries } from "./entry.ts";
+
+export interface SyncRules<Item> {
+    /**
+     * What the fields of a new record hold unless someone chose them, if not false, null, 0 or "".
+     * When two devices create the same record, such a value never replaces a chosen one.
+     */
+    defaults?: Partial<Item>;
+    /** For a record that changes as a whole: the copy with the higher rank wins. A whole number. */
+    rank?(item: Item): number;
+    /** A record stays on this device until this is true of it. */
+    sharedWhen?(item: Item, records: Pick<Transaction, "peek">): boolean;
+}
+
+export interface Synced<Item extends object = object> extends SyncRules<Item> {
+    collection: Resident<Item>;
+}
+
+/** A record as it stood on this device after the last sync, and the life of its entry then. */
+export interface Base<Item> {
+    item: Item;
+    life: number;
+}
+
+const BLANKS: unknown[] = [undefined, null, false, 0, ""];
+
+function valuesOf(item: object | undefined): Map<string, unknown> {
+    return new Map(Object.entries(item ?? {}));
+}
+
+export function sameValue(a: unknown, b: unknown): boolean {
+    return a === b || equalBytes(encode(a), encode(b));
+}
+
+/** Undefined for a tombstone, and for fields that this release cannot read as that record. */
+export function itemOf<Item>(
+    collection: Resident<Item>,
+    entry: Entry,
+): Item | undefined {
+    if (!isAlive(entry) || entry.version > versionOf(collection))
+        return undefined;
+    const item = orNull(() => {
+        const values = entry.fields
+            .map(([name, , bytes]) => [name, decode(z.unknown(), bytes)])
+            .filter(([, value]) => value !== undefined);
+        return upgrade(collection, entry.version, Object.fromEntries(values));
+    });
+    return item !== null && collection.key(item) === entry.key
+        ? item
+        : undefined;
+}
+
+/** Writes the values under the given clocks. One at clock 0 only fills a gap. */
+function withValues(
+    entry: Entry,
+    values: Map<string, unknown>,
+    clockOf: (name: string, held: number) => number,
+): Entry {
+    const held = new Map(entry.fields.map(([name, clock]) => [name, clock]));
+    const fields = [...values].map(([name, value]): Field => [
+        name,
+        clockOf(name, held.get(name) ?? 0),
+        encode(value),
+    ]);
+    return mergeEntries(entry, { ...entry, fields });
+}
+
+/** The living entry, at this release's version, that an edit is written on. */
+function groundFor<Item extends object>(
+    synced: Synced<Item>,
+    entry: Entry,
+): Entry {
+    const version = versionOf(synced.collection);
+    const blank = { ...entry, version, fields: [] };
+    if (!isAlive(entry)) return { ...blank, life: entry.life + 1 };
+    if (entry.version === version) return entry;
+    const upgraded = itemOf(synced.collection, entry);
+    const clock = upgraded && synced.rank?.(upgraded);
+    return withValues(blank, valuesOf(upgraded), () => clock ?? 1);
+}
+
+/**
+ * Plays what this device did to a record since the last sync onto the newest entry.
+ * Only changed fields are written, and nothing is written to a record that was deleted meanwhile.
+ */
+export function applyEdit<Item extends object>(
+    synced: Synced<Item>,
+    entry: Entry,
+    base: Base<Item> | undefined,
+    item: Item | undefined,
+): Entry {
+    if (base && base.life !== entry.life) return entry;
+    if (!item)
+        return { ...entry, life: entry.life + 1, version: 0, fields: [] };
+    const ground = groundFor(synced, entry);
+    const before = valuesOf(base?.item);
+    const values = valuesOf(item);
+    for (const name of before.keys()) values.set(name, values.get(name));
+    const rank = synced.rank?.(item);
+    if (rank !== undefined) return withValues(ground, values, () => rank);
+
+    const defaults = valuesOf(synced.defaults);
+    const isChosen = (name: string, value: unknown): boolean => {
+        if (base) return !sameValue(value, before.get(name));
+        return defaults.has(name)
+            ? !sameValue(value, defaults.get(name))
+            : !BLANKS.includes(value);
+    };
+    return withValues(ground, values, (name, held) =>
+        isChosen(name, values.get(name)) ? held + 1 : 0,
+    );
+}

@@ -1,0 +1,167 @@
+import { z } from "zod";
+
+import { equalBytes } from "@ecmw/crypto";
+import { bytesUpTo, countSchema, decode, encode } from "@ecmw/wire";
+import { MAX_SYNC_BYTES } from "@ecmw/wire/sync";
+
+import {
+    defineCollection,
+    type Transaction,
+    upgrade,
+    versionOf,
+} from "../database/index.ts";
+import { applyEdit, itemOf, sameValue, type Synced } from "./edits.ts";
+import {
+    type Entry,
+    entryId,
+    entrySchema,
+    isAlive,
+    mergeEntries,
+} from "./entry.ts";
+
+const rowSchema = z.object({
+    entry: entrySchema,
+    /** The record as this device held it after the last sync. What differs from it is an edit. */
+    base: z
+        .object({
+            life: countSchema,
+            version: countSchema,
+            item: bytesUpTo(MAX_SYNC_BYTES),
+        })
+        .nullable(),
+    /** The collection's version when the entry was last applied here, or 0 if it is yet to be. */
+    appliedAt: countSchema,
+});
+type Row = z.infer<typeof rowSchema>;
+
+export const ledgerRows = defineCollection({
+    name: "syncLedger",
+    schema: rowSchema,
+    key: ({ entry }) => entryId(entry),
+});
+
+type Records = Pick<Transaction, "all" | "peek">;
+
+/** This device's copy of the shared entries, with what is needed to tell its own edits. */
+export class Ledger {
+    /** Records are values, so one that was found unchanged needs no second look. */
+    readonly #unchanged = new WeakMap<object, Row["base"]>();
+    readonly #rows: Map<string, Row>;
+
+    constructor(rows: Row[]) {
+        this.#rows = new Map(rows.map((row) => [entryId(row.entry), row]));
+    }
+
+    get entries(): Entry[] {
+        return [...this.#rows.values()].map(({ entry }) => entry);
+    }
+
+    /** Whether a reconciliation would have anything to do in these collections. */
+    hasWork(records: Records, collections: Synced[]): boolean {
+        return collections.some(
+            (synced) => this.#due(records, synced, this.#rows).length > 0,
+        );
+    }
+
+    /**
+     * Merges the server's entries, plays this device's edits on top, and updates the records.
+     * Pass null when the server holds what the ledger does. Tells whether the server lacks anything.
+     */
+    reconcile(
+        tx: Transaction,
+        collections: Synced[],
+        served: Entry[] | null,
+    ): boolean {
+        const rows = new Map(this.#rows);
+        const onServer = new Map(
+            (served ?? this.entries).map((entry) => [entryId(entry), entry]),
+        );
+        for (const [id, theirs] of onServer) {
+            const row = rows.get(id);
+            const entry = row ? mergeEntries(row.entry, theirs) : theirs;
+            if (entry !== row?.entry)
+                rows.set(id, { entry, base: row?.base ?? null, appliedAt: 0 });
+        }
+        for (const synced of collections) {
+            for (const row of this.#due(tx, synced, rows))
+                rows.set(entryId(row.entry), this.#settle(tx, synced, row));
+        }
+        let serverLacks = false;
+        for (const [id, row] of rows) {
+            const theirs = onServer.get(id);
+            serverLacks ||=
+                theirs !== row.entry &&
+                (!theirs || mergeEntries(theirs, row.entry) !== theirs);
+            if (row === this.#rows.get(id)) continue;
+            tx.put(ledgerRows, row);
+            tx.afterCommit(() => this.#rows.set(id, row));
+        }
+        return serverLacks;
+    }
+
+    /** Rows with an edit here or news from elsewhere, and blank rows for new records. */
+    #due(records: Records, synced: Synced, rows: Map<string, Row>): Row[] {
+        const { collection } = synced;
+        const version = versionOf(collection);
+        const due = [...rows.values()].filter(
+            ({ appliedAt, base, entry }) =>
+                entry.collection === collection.name &&
+                // An entry from a newer release waits, with any edit to it, until this one is updated.
+                entry.version <= version &&
+                (appliedAt !== version ||
+                    this.#isEdited(base, records.peek(collection, entry.key))),
+        );
+        for (const item of records.all(collection)) {
+            const name = {
+                collection: collection.name,
+                key: collection.key(item),
+            };
+            if (rows.has(entryId(name))) continue;
+            if (synced.sharedWhen?.(item, records) === false) continue;
+            const entry = { ...name, life: 0, version: 0, fields: [] };
+            due.push({ entry, base: null, appliedAt: 0 });
+        }
+        return due;
+    }
+
+    #isEdited(base: Row["base"], item: object | undefined): boolean {
+        if (!base || !item) return Boolean(base ?? item);
+        if (this.#unchanged.get(item) === base) return false;
+        const same = equalBytes(base.item, encode(item));
+        if (same) this.#unchanged.set(item, base);
+        return !same;
+    }
+
+    #settle(tx: Transaction, synced: Synced, row: Row): Row {
+        const { collection } = synced;
+        const { key } = row.entry;
+        const version = versionOf(collection);
+        const held = tx.peek(collection, key);
+        const base = row.base && {
+            life: row.base.life,
+            item: upgrade(
+                collection,
+                row.base.version,
+                decode(z.unknown(), row.base.item),
+            ),
+        };
+        const entry = sameValue(base?.item, held)
+            ? row.entry
+            : applyEdit(synced, row.entry, base ?? undefined, held);
+        const item = isAlive(entry)
+            ? (itemOf(collection, entry) ?? held)
+            : undefined;
+        if (!sameValue(item, held)) {
+            if (item) tx.put(collection, item);
+            else tx.delete(collection, key);
+        }
+        const stored = tx.peek(collection, key);
+        return {
+            entry,
+            base: stored
+                ? { life: entry.life, version, item: encode(stored) }
+                : null,
+            appliedAt: version,
+        };
+    }
+}
