@@ -85,6 +85,7 @@ catalog:
     lint-staged: ^17.7.1
     lru-cache: ^11.6.10
     msgpackr: ^2.1.6
+    pg: ^8.23.1
     prettier: ^3.10.3
     qr: ^0.7.2
     react: 19.3.0
