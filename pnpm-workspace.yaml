@@ -39,6 +39,7 @@ catalog:
     "@testing-library/react-native": ^14.2.0
     "@types/better-sqlite3": ^9.6.0
     "@types/node": ^24.19.5
+    "@types/pg": ^8.23.1
     "@types/react": ~19.3.5
     "@types/ws": ^8.18.2
     "@uniswap/v2-core": 1.0.1
