@@ -33,6 +33,17 @@ const config: ExpoConfig = {
     },
     plugins: [
         [
+            "expo-build-properties",
+            // Notifee's Android library ships inside its npm package. The path starts from android/app.
+            {
+                android: {
+                    extraMavenRepos: [
+                        "../../node_modules/@notifee/react-native/android/libs",
+                    ],
+                },
+            },
+        ],
+        [
             "expo-camera",
             {
                 // The built-in scanner is ML Kit, which reports to Google.
@@ -59,7 +70,12 @@ const config: ExpoConfig = {
         ],
     ],
     extra: {
-        network: networkFile && JSON.parse(readFileSync(networkFile, "utf8")),
+        network: networkFile
+            ? JSON.parse(readFileSync(networkFile, "utf8"))
+            : { chainId: 1, isTest: false, name: "Ethereum" },
+        serverUrl: new URL(
+            process.env["ECMW_SERVER_URL"] ?? "http://127.0.0.1:8080",
+        ).origin,
     },
 };
 

@@ -7,28 +7,61 @@ import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 
-import { createStore } from "@ecmw/store";
-
-import { iconFont } from "./components";
-import { UnlockedApp } from "./navigation/UnlockedApp";
+import {
+    EmptyState,
+    ErrorState,
+    iconFont,
+    LoadingState,
+    Screen,
+} from "./components";
+import { type Launch, useLaunch } from "./lib/useLaunch";
+import { Root } from "./navigation/Root";
 import { useIncomingLink } from "./navigation/useIncomingLink";
 import { fontFiles, paperTheme } from "./theme";
 
-const store = createStore();
-
 export function App(): ReactNode {
-    const [fontsLoaded] = useFonts({ ...fontFiles, ...iconFont });
+    const [fontsLoaded, fontError] = useFonts({ ...fontFiles, ...iconFont });
+    const launch = useLaunch();
     const link = useIncomingLink();
+    const content =
+        launch.state === "running" ? (
+            <Provider store={launch.store}>
+                <Root link={link} />
+            </Provider>
+        ) : (
+            <Screen grid>
+                <NotRunning launch={launch} />
+            </Screen>
+        );
     return (
         <GestureHandlerRootView>
             <SafeAreaProvider>
                 <PaperProvider theme={paperTheme}>
                     <StatusBar style="light" />
-                    <Provider store={store}>
-                        {fontsLoaded && <UnlockedApp link={link} />}
-                    </Provider>
+                    {(fontsLoaded || !!fontError) && content}
                 </PaperProvider>
             </SafeAreaProvider>
         </GestureHandlerRootView>
     );
+}
+
+function NotRunning({ launch }: { launch: Launch }): ReactNode {
+    if (launch.state === "failed")
+        return (
+            <ErrorState
+                message={launch.message}
+                onRetry={launch.retry}
+                title="The app could not start"
+            />
+        );
+    if (launch.state === "openElsewhere") {
+        return (
+            <EmptyState
+                icon="browsers-outline"
+                message="Only one tab at a time can open your data. Close the other one and this one takes over."
+                title="Already open in another tab"
+            />
+        );
+    }
+    return <LoadingState label="Starting" />;
 }

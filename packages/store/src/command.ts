@@ -4,7 +4,7 @@ import type {
     UnknownAction,
 } from "@reduxjs/toolkit";
 
-import type { Account, Client } from "@ecmw/client";
+import { type Account, type Client, LockedError } from "@ecmw/client";
 
 import type { RootState } from "./reducer.ts";
 
@@ -20,24 +20,35 @@ export type AppThunk<Result = void> = ThunkAction<
 /** Called on every unlock to keep a domain's state in step with the account. Returns how to stop. */
 export type Connect = (account: Account, dispatch: AppDispatch) => () => void;
 
-export interface CommandContext {
-    account: Account;
+export interface ClientContext {
     client: Client;
     dispatch: AppDispatch;
     getState: () => RootState;
 }
 
+export interface CommandContext extends ClientContext {
+    account: Account;
+}
+
 /**
- * Declares something that a screen can ask of the unlocked account.
+ * Declares something that a screen can ask for, locked or not.
  * Unlike createAsyncThunk, it puts no argument (a passcode, a message) into an action.
  */
+export function clientCommand<Args extends unknown[], Result>(
+    run: (context: ClientContext, ...args: Args) => Result,
+): (...args: Args) => AppThunk<Result> {
+    return (...args) =>
+        (dispatch, getState, client) =>
+            run({ client, dispatch, getState }, ...args);
+}
+
+/** Declares something that a screen can ask of the unlocked account. */
 export function command<Args extends unknown[], Result>(
     run: (context: CommandContext, ...args: Args) => Result,
 ): (...args: Args) => AppThunk<Result> {
-    return (...args) =>
-        (dispatch, getState, client) => {
-            const { account } = client;
-            if (!account) throw new Error("The app is locked.");
-            return run({ account, client, dispatch, getState }, ...args);
-        };
+    return clientCommand((context, ...args) => {
+        const { account } = context.client;
+        if (!account) throw new LockedError();
+        return run({ ...context, account }, ...args);
+    });
 }

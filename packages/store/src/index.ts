@@ -1,4 +1,19 @@
 export type { AppDispatch, AppThunk } from "./command.ts";
+
 export * from "./hooks.ts";
+export * from "./launch.ts";
 export type { RootState } from "./reducer.ts";
 export * from "./store.ts";
+export {
+    type BiometricSlot,
+    type Keystore,
+    networkLink,
+    networkSchema,
+    noblePrimitives,
+    type NodeCryptoApi,
+    nodeCryptoPrimitives,
+    type Notifier,
+    type Platform,
+    type Primitives,
+    systemClock,
+} from "@ecmw/client";

@@ -1,9 +1,8 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppSelector } from "@ecmw/store";
-
 import { useCommand } from "../lib/useCommand";
-import { formatCountdown, useCountdown } from "../lib/useCountdown";
+import { formatCountdown } from "../lib/useCountdown";
+import { useLockout } from "../lib/useLockout";
 import { Panel } from "./Panel";
 import { PASSCODE_LENGTH, PasscodeField } from "./PasscodeField";
 import { Text } from "./Text";
@@ -16,9 +15,7 @@ interface Props {
 /** Asks for the passcode, or shows the lockout that every prompt shares. */
 export function PasscodeEntry({ onSubmit }: Props): ReactNode {
     const [passcode, setPasscode] = useState("");
-    const lockedFor = useCountdown(
-        useAppSelector((state) => state.session.lockoutEndsAt),
-    );
+    const lockedFor = useLockout();
     const submit = useCommand((digits: string) =>
         onSubmit(digits).finally(() => setPasscode("")),
     );

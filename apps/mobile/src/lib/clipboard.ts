@@ -1,9 +1,13 @@
 import * as Clipboard from "expo-clipboard";
+import { Platform } from "react-native";
 
 export const SECRET_CLIPBOARD_SECONDS = 60;
 
+let clearing: ReturnType<typeof setTimeout> | undefined;
+
 export async function copyText(text: string): Promise<void> {
     await Clipboard.setStringAsync(text);
+    clearTimeout(clearing);
 }
 
 /** Copies text that stays out of previews and other devices, and leaves the clipboard after a minute. */
@@ -13,7 +17,13 @@ export async function copySecret(text: string): Promise<void> {
         android: { isSensitive: true },
         ios: { localOnly: true, expiresAt: new Date(Date.now() + lifetime) },
     });
-    setTimeout(() => void Clipboard.setStringAsync(""), lifetime);
+    clearTimeout(clearing);
+    // iOS expires it by itself, even while the app sleeps.
+    if (Platform.OS !== "ios")
+        clearing = setTimeout(
+            () => void Clipboard.setStringAsync(""),
+            lifetime,
+        );
 }
 
 export function pasteText(): Promise<string> {

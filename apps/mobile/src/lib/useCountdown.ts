@@ -1,9 +1,12 @@
 import { useEffect, useReducer } from "react";
 
-/** Whole seconds left until `endsAt` (epoch milliseconds), kept current. */
-export function useCountdown(endsAt: number | undefined): number {
+/** Whole seconds left until `endsAt` (milliseconds, on the clock that `now` was read from), kept current. */
+export function useCountdown(
+    endsAt: number | undefined,
+    now = Date.now(),
+): number {
     const [ticks, tick] = useReducer((count: number) => count + 1, 0);
-    const remaining = Math.max(0, (endsAt ?? 0) - Date.now());
+    const remaining = Math.max(0, (endsAt ?? 0) - now);
 
     useEffect(() => {
         if (remaining === 0) return;

@@ -1,16 +1,26 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import type { ClientStatus } from "@ecmw/client";
+
+/** All that the screens know while the app is locked. */
 export interface SessionState {
-    status: "damaged" | "empty" | "loading" | "locked" | "unlocked";
-    /** When the passcode lockout ends, for the countdown. The vault is what enforces it. */
+    status: ClientStatus;
+    biometric: boolean;
+    /** The last lock came from "Lock app", not from a start or from time passing. */
+    lockedByHand: boolean;
+    /** When the passcode lockout ends, on the monotonic clock. The vault is what enforces it. */
     lockoutEndsAt: number | undefined;
     online: boolean;
+    serverUrl: string;
 }
 
 const initialState: SessionState = {
     status: "loading",
+    biometric: false,
+    lockedByHand: false,
     lockoutEndsAt: undefined,
     online: false,
+    serverUrl: "",
 };
 
 export const session = createSlice({

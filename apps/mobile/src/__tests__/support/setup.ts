@@ -18,6 +18,9 @@ jest.mock(
     "expo-screen-capture",
     () => require("./nativeModules").screenCapture,
 );
+jest.mock("expo-network", () => ({
+    addNetworkStateListener: () => ({ remove: () => undefined }),
+}));
 jest.mock("expo-secure-store", () => require("./nativeModules").secureStore);
 jest.mock("expo-sqlite", () => require("./nativeModules").sqlite);
 jest.mock("react-native-quick-crypto", () => require("node:crypto"));

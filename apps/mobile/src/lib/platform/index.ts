@@ -1,0 +1,19 @@
+import Constants from "expo-constants";
+
+import { networkLink, type Platform, systemClock } from "@ecmw/store";
+
+import { biometrics, keystore } from "./keystore";
+import { notifier } from "./notifier";
+import { primitives } from "./primitives";
+import { sqliteDialect } from "./sqliteDialect";
+
+export const platform: Platform = {
+    biometrics,
+    clock: systemClock,
+    database: sqliteDialect,
+    deviceName: Constants.deviceName ?? "Phone",
+    keystore,
+    link: networkLink,
+    notifier,
+    primitives,
+};

@@ -1,0 +1,50 @@
+import {
+    getEnrolledLevelAsync,
+    SecurityLevel,
+} from "expo-local-authentication";
+import * as SecureStore from "expo-secure-store";
+
+import type { BiometricSlot, Keystore } from "@ecmw/store";
+
+/** Kept out of backups, and never moved to another phone. */
+const ON_THIS_DEVICE = {
+    keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+    keychainService: "ecmw",
+};
+
+const BIOMETRIC_ENTRY = "unlock";
+/** A service of its own: one that also holds unguarded items cannot require authentication. */
+const BEHIND_BIOMETRIC = {
+    ...ON_THIS_DEVICE,
+    authenticationPrompt: "Unlock ECMW",
+    keychainService: "ecmw.biometric",
+    requireAuthentication: true,
+};
+
+function unconfirmed(cause: unknown): never {
+    throw new Error("Your fingerprint or face was not confirmed.", { cause });
+}
+
+export const keystore: Keystore = {
+    delete: (name) => SecureStore.deleteItemAsync(name, ON_THIS_DEVICE),
+    get: (name) => SecureStore.getItemAsync(name, ON_THIS_DEVICE),
+    set: (name, value) => SecureStore.setItemAsync(name, value, ON_THIS_DEVICE),
+};
+
+export const biometrics: BiometricSlot = {
+    delete: () =>
+        SecureStore.deleteItemAsync(BIOMETRIC_ENTRY, BEHIND_BIOMETRIC),
+    // A weak one, such as some Android face unlocks, cannot guard a key.
+    isAvailable: async () =>
+        (await getEnrolledLevelAsync()) === SecurityLevel.BIOMETRIC_STRONG,
+    read: () =>
+        SecureStore.getItemAsync(BIOMETRIC_ENTRY, BEHIND_BIOMETRIC).catch(
+            unconfirmed,
+        ),
+    write: (value) =>
+        SecureStore.setItemAsync(
+            BIOMETRIC_ENTRY,
+            value,
+            BEHIND_BIOMETRIC,
+        ).catch(unconfirmed),
+};

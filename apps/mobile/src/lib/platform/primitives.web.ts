@@ -1,0 +1,1 @@
+export { noblePrimitives as primitives } from "@ecmw/store";

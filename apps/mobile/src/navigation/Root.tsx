@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+
+import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { lock } from "@ecmw/store/session";
+
+import type { IncomingLink } from "./useIncomingLink";
+
+import { ErrorState, LoadingState, Screen } from "../components";
+import { useNetworkChanges } from "../lib/useNetworkChanges";
+import { AutoLock } from "../screens/lock/AutoLock";
+import { EntryApp } from "./EntryApp";
+import { UnlockedApp } from "./UnlockedApp";
+
+interface Props {
+    link: IncomingLink;
+}
+
+/** Each status has a tree of its own, so nothing on screen outlives a lock. */
+export function Root({ link }: Props): ReactNode {
+    const dispatch = useAppDispatch();
+    const status = useAppSelector((state) => state.session.status);
+    const minutes = useAppSelector((state) => state.settings.autoLockMinutes);
+    useNetworkChanges();
+
+    switch (status) {
+        case "loading":
+            return (
+                <Screen grid>
+                    <LoadingState label="One moment" />
+                </Screen>
+            );
+        case "outdated":
+            return (
+                <Screen grid>
+                    <ErrorState
+                        message="A newer version of the app saved the data on this device. Nothing was changed."
+                        title="Update the app"
+                    />
+                </Screen>
+            );
+        case "unlocked":
+            return (
+                <AutoLock
+                    minutes={minutes}
+                    onIdle={() => void dispatch(lock("idle"))}
+                >
+                    <UnlockedApp link={link} />
+                </AutoLock>
+            );
+        default:
+            return <EntryApp key={status} status={status} />;
+    }
+}

@@ -1,0 +1,63 @@
+import { type ReactNode, useEffect, useEffectEvent, useRef } from "react";
+import { AppState, StyleSheet, View } from "react-native";
+
+const CHECK_EVERY_MS = 1000;
+
+interface Props {
+    minutes: number;
+    onIdle: () => void;
+    children: ReactNode;
+}
+
+function now(): { wall: number; steady: number } {
+    return { wall: Date.now(), steady: performance.now() };
+}
+
+/** Calls `onIdle` once nothing has been touched or typed for `minutes`, whether the app was in front or not. */
+export function AutoLock({ minutes, onIdle, children }: Props): ReactNode {
+    const lastUse = useRef(now());
+
+    // The steady clock stops while a phone sleeps, and the wall clock can be set back, so either one counts.
+    function isIdle(): boolean {
+        const { wall, steady } = now();
+        const idleFor = Math.max(
+            Math.abs(wall - lastUse.current.wall),
+            steady - lastUse.current.steady,
+        );
+        return idleFor >= Math.max(minutes, 1) * 60_000;
+    }
+
+    const check = useEffectEvent(() => {
+        if (isIdle()) onIdle();
+    });
+
+    useEffect(() => {
+        const timer = setInterval(() => check(), CHECK_EVERY_MS);
+        // Timers do not run in the background.
+        const listener = AppState.addEventListener("change", () => check());
+        return () => {
+            clearInterval(timer);
+            listener.remove();
+        };
+    }, []);
+
+    function used(): void {
+        if (!isIdle()) lastUse.current = now();
+    }
+
+    // All of these bubble: touches and text changes on a phone, pointers and keys on the web.
+    const listeners = {
+        onChange: used,
+        onKeyUp: used,
+        onPointerDown: used,
+        onTouchStart: used,
+        onWheel: used,
+    };
+    return (
+        <View style={styles.fill} testID="auto-lock" {...listeners}>
+            {children}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

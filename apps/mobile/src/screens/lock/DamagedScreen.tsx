@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+
+import type { EntryProps } from "../../navigation/entryTypes";
+
+import { EmptyState, Screen } from "../../components";
+import { RecoveryOptions } from "./RecoveryOptions";
+
+/** Half a vault: the keystore's secret without the app's files, or the reverse. */
+export function DamagedScreen({ navigation }: EntryProps<"Start">): ReactNode {
+    return (
+        <Screen
+            footer={
+                <RecoveryOptions
+                    onRestore={() => navigation.navigate("Restore")}
+                />
+            }
+            grid
+        >
+            <EmptyState
+                icon="key-outline"
+                message="Part of what unlocks it is missing, as happens after a reinstall or a move to a new phone. Your recovery phrase brings back your wallet and identity."
+                title="This device's identity can't be opened"
+            />
+        </Screen>
+    );
+}

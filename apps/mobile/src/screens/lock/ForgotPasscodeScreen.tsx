@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+
+import type { EntryProps } from "../../navigation/entryTypes";
+
+import { DetailPanel, Screen } from "../../components";
+import { StepHeading } from "../onboarding/StepHeading";
+import { RecoveryOptions } from "./RecoveryOptions";
+
+export function ForgotPasscodeScreen({
+    navigation,
+}: EntryProps<"ForgotPasscode">): ReactNode {
+    return (
+        <Screen
+            footer={
+                <RecoveryOptions
+                    onRestore={() => navigation.navigate("Restore")}
+                />
+            }
+            grid
+        >
+            <StepHeading title="Forgot your passcode?">
+                Nobody can reset it. Restore from your recovery phrase and
+                choose a new one.
+            </StepHeading>
+            <DetailPanel
+                rows={[
+                    {
+                        label: "Comes back",
+                        value: "Your wallet, chat key, contacts, communities and settings",
+                    },
+                    {
+                        label: "Is erased",
+                        color: "danger",
+                        value: "The direct messages on this device",
+                    },
+                ]}
+            />
+        </Screen>
+    );
+}

@@ -1,0 +1,35 @@
+import { type ReactNode, useState } from "react";
+
+import { useAppDispatch } from "@ecmw/store";
+import { eraseDevice } from "@ecmw/store/session";
+
+import { Button, ConfirmDialog } from "../../components";
+
+interface Props {
+    onRestore: () => void;
+}
+
+/** The two ways out of a vault that cannot be opened. */
+export function RecoveryOptions({ onRestore }: Props): ReactNode {
+    const dispatch = useAppDispatch();
+    const [asking, setAsking] = useState(false);
+    return (
+        <>
+            <Button label="Restore from phrase" onPress={onRestore} />
+            <Button
+                kind="quiet"
+                label="Start over"
+                onPress={() => setAsking(true)}
+            />
+            <ConfirmDialog
+                confirmLabel="Erase everything"
+                danger
+                message="This erases the keys and messages on this device. Without the recovery phrase or a paired device, the identity and its funds are lost for good."
+                onClose={() => setAsking(false)}
+                onConfirm={() => dispatch(eraseDevice())}
+                title="Start over?"
+                visible={asking}
+            />
+        </>
+    );
+}

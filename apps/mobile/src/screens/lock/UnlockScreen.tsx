@@ -1,0 +1,74 @@
+import { type ReactNode, useEffect, useEffectEvent } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { unlock, unlockWithBiometric } from "@ecmw/store/session";
+
+import type { EntryProps } from "../../navigation/entryTypes";
+
+import {
+    Button,
+    Mark,
+    Notice,
+    PasscodeEntry,
+    Screen,
+    Text,
+} from "../../components";
+import { useCommand } from "../../lib/useCommand";
+import { useForeground } from "../../lib/useForeground";
+import { useLockout } from "../../lib/useLockout";
+import { space } from "../../theme";
+
+export function UnlockScreen({ navigation }: EntryProps<"Start">): ReactNode {
+    const dispatch = useAppDispatch();
+    const { biometric, lockedByHand } = useAppSelector(
+        (state) => state.session,
+    );
+    const offersBiometric = useLockout() === 0 && biometric;
+    const scan = useCommand(() => dispatch(unlockWithBiometric()));
+    const foreground = useForeground();
+
+    const prompt = useEffectEvent(() => {
+        // After "Lock app", a face in view would undo the lock at once.
+        if (offersBiometric && !lockedByHand) scan.run();
+    });
+    useEffect(() => {
+        if (foreground) prompt();
+    }, [foreground]);
+
+    return (
+        <Screen grid>
+            <View style={styles.form}>
+                <View style={styles.heading}>
+                    <Mark size={56} />
+                    <Text centered role="heading" variant="title">
+                        Unlock
+                    </Text>
+                </View>
+                <PasscodeEntry
+                    onSubmit={(passcode) => dispatch(unlock(passcode))}
+                />
+                <Notice message={scan.error} tone="warning" />
+                {offersBiometric && (
+                    <Button
+                        busy={scan.busy}
+                        icon="finger-print"
+                        kind="secondary"
+                        label="Use biometrics"
+                        onPress={scan.run}
+                    />
+                )}
+            </View>
+            <Button
+                kind="quiet"
+                label="Forgot passcode?"
+                onPress={() => navigation.navigate("ForgotPasscode")}
+            />
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    form: { flexGrow: 1, gap: space.md, justifyContent: "center" },
+    heading: { alignItems: "center", gap: space.lg, marginBottom: space.lg },
+});

@@ -1,0 +1,72 @@
+import type { ReactNode } from "react";
+
+import { StyleSheet, View } from "react-native";
+
+import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { drawPhrase } from "@ecmw/store/session";
+
+import type { EntryProps } from "../../navigation/entryTypes";
+
+import { Button, Mark, Screen, Text } from "../../components";
+import { canChangeServer } from "../../lib/platform/config";
+import { space } from "../../theme";
+
+export function WelcomeScreen({ navigation }: EntryProps<"Start">): ReactNode {
+    const dispatch = useAppDispatch();
+    const serverUrl = useAppSelector((state) => state.session.serverUrl);
+    return (
+        <Screen grid>
+            <View style={styles.pitch}>
+                <Mark />
+                <Text color="danger" variant="label">
+                    Encrypted Crypto Messenger Wallet
+                </Text>
+                <Text role="heading" variant="display">
+                    {"Your keys.\nYour words.\nYour money."}
+                </Text>
+                <Text color="muted">
+                    Private chats, communities and an Ethereum wallet. No phone
+                    number, no email, no tracking.
+                </Text>
+            </View>
+            <View style={styles.actions}>
+                <Button
+                    label="Create identity"
+                    onPress={() =>
+                        navigation.navigate("Create", {
+                            phrase: dispatch(drawPhrase()),
+                        })
+                    }
+                />
+                <Button
+                    kind="secondary"
+                    label="Restore from phrase"
+                    onPress={() => navigation.navigate("Restore")}
+                />
+                <View>
+                    <Button
+                        compact
+                        kind="quiet"
+                        label="Pair with another device"
+                        onPress={() => navigation.navigate("Pair")}
+                    />
+                    {canChangeServer && (
+                        <Button
+                            compact
+                            icon="server-outline"
+                            kind="quiet"
+                            label={new URL(serverUrl).host}
+                            name="Server address"
+                            onPress={() => navigation.navigate("Server")}
+                        />
+                    )}
+                </View>
+            </View>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    pitch: { flexGrow: 1, gap: space.md, justifyContent: "center" },
+    actions: { gap: space.md },
+});

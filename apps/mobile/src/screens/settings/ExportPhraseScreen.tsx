@@ -1,0 +1,48 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+
+import { useAppDispatch } from "@ecmw/store";
+import { exportPhrase } from "@ecmw/store/session";
+
+import { Button, Notice, PasscodeEntry, Screen, Text } from "../../components";
+import { useForeground } from "../../lib/useForeground";
+import { PhraseGrid } from "../onboarding/PhraseGrid";
+
+export function ExportPhraseScreen(): ReactNode {
+    const navigation = useNavigation();
+    const dispatch = useAppDispatch();
+    const [phrase, setPhrase] = useState<string>();
+    // Whoever opens the app next must not find it showing.
+    if (!useForeground() && phrase) setPhrase(undefined);
+
+    return (
+        <Screen
+            footer={
+                phrase && (
+                    <Button label="Done" onPress={() => navigation.goBack()} />
+                )
+            }
+            title="Recovery phrase"
+        >
+            <Notice
+                message="Whoever has these words has your identity and your funds. No site, contact or support desk ever needs them."
+                tone="warning"
+            />
+            {phrase ? (
+                <PhraseGrid phrase={phrase} />
+            ) : (
+                <>
+                    <Text color="muted">
+                        Check that nobody can see your screen, then enter your
+                        passcode.
+                    </Text>
+                    <PasscodeEntry
+                        onSubmit={async (passcode) =>
+                            setPhrase(await dispatch(exportPhrase(passcode)))
+                        }
+                    />
+                </>
+            )}
+        </Screen>
+    );
+}

@@ -1,0 +1,79 @@
+import { type ReactNode, useState } from "react";
+
+import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { disableBiometric, enableBiometric } from "@ecmw/store/session";
+import { updateSettings } from "@ecmw/store/settings";
+
+import {
+    ChoiceSheet,
+    Notice,
+    PasscodePrompt,
+    Row,
+    SwitchRow,
+} from "../../components";
+import { useBiometricSupport } from "../../lib/useBiometricSupport";
+import { useCommand } from "../../lib/useCommand";
+
+function describeDelay(minutes: number): string {
+    return minutes === 1 ? "1 minute" : `${minutes} minutes`;
+}
+
+const DELAYS = [1, 5, 15, 60].map((value) => ({
+    title: describeDelay(value),
+    value,
+}));
+
+export function AutoLockRow(): ReactNode {
+    const dispatch = useAppDispatch();
+    const minutes = useAppSelector((state) => state.settings.autoLockMinutes);
+    const [choosing, setChoosing] = useState(false);
+    const save = useCommand((autoLockMinutes: number) =>
+        dispatch(updateSettings({ autoLockMinutes })),
+    );
+    return (
+        <>
+            <Row
+                icon="timer-outline"
+                onPress={() => setChoosing(true)}
+                title="Auto-lock"
+                value={describeDelay(minutes)}
+            />
+            <Notice message={save.error} tone="error" />
+            <ChoiceSheet
+                choices={DELAYS}
+                onClose={() => setChoosing(false)}
+                onSelect={save.run}
+                selected={minutes}
+                title="Lock when unused for"
+                visible={choosing}
+            />
+        </>
+    );
+}
+
+export function BiometricRow(): ReactNode {
+    const dispatch = useAppDispatch();
+    const enabled = useAppSelector((state) => state.session.biometric);
+    const supported = useBiometricSupport();
+    const [asking, setAsking] = useState(false);
+    const disable = useCommand(() => dispatch(disableBiometric()));
+    if (!supported && !enabled) return null;
+    return (
+        <>
+            <SwitchRow
+                icon="finger-print"
+                onChange={(on) => (on ? setAsking(true) : disable.run())}
+                subtitle="Payments still ask for the passcode"
+                title="Biometric unlock"
+                value={enabled}
+            />
+            <Notice message={disable.error} tone="error" />
+            <PasscodePrompt
+                message="Any fingerprint or face that this phone knows will open your chats."
+                onClose={() => setAsking(false)}
+                onSubmit={(passcode) => dispatch(enableBiometric(passcode))}
+                visible={asking}
+            />
+        </>
+    );
+}

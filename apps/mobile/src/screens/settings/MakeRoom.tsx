@@ -1,0 +1,88 @@
+import { format } from "date-fns/format";
+import { type ReactNode, useState } from "react";
+
+import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { evictDevice } from "@ecmw/store/settings";
+
+import {
+    Button,
+    ConfirmDialog,
+    Notice,
+    Row,
+    Section,
+    Sheet,
+    Text,
+} from "../../components";
+
+function useIsFull(): boolean {
+    return useAppSelector((state) => state.settings.enrolment === "full");
+}
+
+/** Opens by itself after each unlock, until this device has a place on the account. */
+export function MakeRoomOffer(): ReactNode {
+    const [declined, setDeclined] = useState(false);
+    return (
+        useIsFull() &&
+        !declined && <MakeRoomSheet onClose={() => setDeclined(true)} />
+    );
+}
+
+/** The way back to the offer after "Not now". */
+export function MakeRoomNotice(): ReactNode {
+    const [open, setOpen] = useState(false);
+    return (
+        useIsFull() && (
+            <>
+                <Notice
+                    action={{ label: "Choose", onPress: () => setOpen(true) }}
+                    message="This device cannot chat until you remove one of your other five."
+                    tone="warning"
+                />
+                {open && <MakeRoomSheet onClose={() => setOpen(false)} />}
+            </>
+        )
+    );
+}
+
+function MakeRoomSheet({ onClose }: { onClose: () => void }): ReactNode {
+    const dispatch = useAppDispatch();
+    const devices = useAppSelector((state) => state.settings.occupants);
+    const [chosen, setChosen] = useState<(typeof devices)[number]>();
+
+    if (chosen) {
+        return (
+            <ConfirmDialog
+                confirmLabel="Remove device"
+                danger
+                message="It gets no new messages, and erases its chats when it is next online. This device takes its place."
+                onClose={() => setChosen(undefined)}
+                onConfirm={() => dispatch(evictDevice(chosen.id))}
+                title={`Remove ${chosen.name}?`}
+                visible
+            />
+        );
+    }
+    return (
+        <Sheet
+            footer={<Button kind="quiet" label="Not now" onPress={onClose} />}
+            onClose={onClose}
+            title="You already have 5 devices"
+            visible
+        >
+            <Text color="secondary">
+                Remove one to chat on this device. Your wallet works either way.
+            </Text>
+            <Section>
+                {devices.map((device) => (
+                    <Row
+                        icon="phone-portrait-outline"
+                        key={device.id}
+                        onPress={() => setChosen(device)}
+                        subtitle={`Paired ${format(device.pairedAt, "PPp")}`}
+                        title={device.name}
+                    />
+                ))}
+            </Section>
+        </Sheet>
+    );
+}

@@ -1,0 +1,58 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { Linking, Platform } from "react-native";
+
+import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { updateSettings } from "@ecmw/store/settings";
+
+import { Notice, SwitchRow } from "../../components";
+import { askToNotify, mayNotify } from "../../lib/platform/notifier";
+import { useCommand } from "../../lib/useCommand";
+import { useForeground } from "../../lib/useForeground";
+
+const OPEN_SETTINGS =
+    Platform.OS === "web"
+        ? undefined
+        : { label: "Allow", onPress: () => void Linking.openSettings() };
+
+/** Asks the system whenever notifications are on. After one answer, it no longer asks the person. */
+export function useNotificationPermission(): void {
+    const wanted = useAppSelector((state) => state.settings.notifications);
+    useEffect(() => {
+        if (wanted) void askToNotify();
+    }, [wanted]);
+}
+
+export function NotificationsRow(): ReactNode {
+    const dispatch = useAppDispatch();
+    const wanted = useAppSelector((state) => state.settings.notifications);
+    const [blocked, setBlocked] = useState(false);
+    const save = useCommand(async (notifications: boolean) => {
+        await dispatch(updateSettings({ notifications }));
+        if (notifications) setBlocked(!(await askToNotify()));
+    });
+    // The person may come back from the system's settings.
+    const foreground = useForeground();
+    useEffect(
+        () => void mayNotify().then((allowed) => setBlocked(!allowed)),
+        [foreground],
+    );
+
+    return (
+        <>
+            <SwitchRow
+                icon="notifications-outline"
+                onChange={save.run}
+                subtitle="Only “New message”, while the app runs"
+                title="Notifications"
+                value={wanted}
+            />
+            {wanted && blocked && (
+                <Notice
+                    action={OPEN_SETTINGS}
+                    message="Notifications are not allowed on this device, so messages arrive silently."
+                />
+            )}
+            <Notice message={save.error} tone="error" />
+        </>
+    );
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+
+import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { lock } from "@ecmw/store/session";
+
+import { Button, Row, Screen, Section } from "../../components";
+import { useAppNavigation } from "../../navigation/useAppNavigation";
+import { BrowserSettingsRows } from "../browser/routes";
+import { DevicesSettingsRows } from "../devices/routes";
+import { PrivacySettingsRows } from "../privacy/routes";
+import { AutoLockRow, BiometricRow } from "./LockRows";
+import { MakeRoomNotice } from "./MakeRoom";
+import { NotificationsRow } from "./NotificationsRow";
+import { ProfileRow } from "./ProfileRow";
+
+export function SettingsScreen(): ReactNode {
+    const dispatch = useAppDispatch();
+    const navigation = useAppNavigation();
+    const serverUrl = useAppSelector((state) => state.session.serverUrl);
+    return (
+        <Screen
+            actions={
+                <Button
+                    compact
+                    icon="lock-closed-outline"
+                    kind="secondary"
+                    label="Lock app"
+                    onPress={() => void dispatch(lock("by hand"))}
+                />
+            }
+            title="Settings"
+        >
+            <MakeRoomNotice />
+            <ProfileRow />
+            <Section title="Account">
+                <DevicesSettingsRows />
+                <BrowserSettingsRows />
+                <NotificationsRow />
+            </Section>
+            <Section title="Security">
+                <BiometricRow />
+                <AutoLockRow />
+                <Row
+                    icon="keypad-outline"
+                    onPress={() => navigation.navigate("ChangePasscode")}
+                    title="Change passcode"
+                />
+                <Row
+                    icon="key-outline"
+                    onPress={() => navigation.navigate("ExportPhrase")}
+                    title="Export recovery phrase"
+                />
+            </Section>
+            <Section title="Your data">
+                <PrivacySettingsRows />
+                <Row
+                    icon="server-outline"
+                    onPress={() => navigation.navigate("Server")}
+                    subtitle={new URL(serverUrl).host}
+                    title="Server"
+                />
+            </Section>
+        </Screen>
+    );
+}

@@ -1,0 +1,3 @@
+export * from "./commands.ts";
+export * from "./phrase.ts";
+export * from "./serverUrl.ts";

@@ -1,0 +1,19 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { z } from "zod";
+
+/** The only state that is stored outside the vault, because it is needed before any unlock. */
+export const preferencesSchema = z.object({
+    /** Null until someone replaces the address that the app was built with. */
+    serverUrl: z.string().nullable().default(null),
+});
+
+export const preferences = createSlice({
+    name: "preferences",
+    initialState: preferencesSchema.parse({}),
+    reducers: {
+        serverChosen: (state, { payload }: PayloadAction<string>) => ({
+            ...state,
+            serverUrl: payload,
+        }),
+    },
+});
