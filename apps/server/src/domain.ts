@@ -1,17 +1,21 @@
 import type { Kysely } from "kysely";
 
+import type { Cluster } from "./cluster/cluster.ts";
 import type { TableDeclaration } from "./database/declaration.ts";
+import type { Engine } from "./database/engine.ts";
 import type { Migration } from "./database/migrate.ts";
 import type { Router } from "./http/router.ts";
 import type { ServerOptions } from "./options.ts";
 import type { SocketHub } from "./socket/hub.ts";
 
 export interface ServerContext<Tables> {
+    cluster: Cluster<Tables>;
     db: Kysely<Tables>;
+    engine: Engine["name"];
     now: () => number;
     onClose: (close: () => Promise<void> | void) => void;
     options: ServerOptions;
-    /** Runs a task at start and then at this interval, until the server closes. */
+    /** Runs a task in every process, at start and then at this interval, until the server closes. */
     repeat: (intervalMs: number, task: () => Promise<void>) => void;
     routes: Router;
     sockets: SocketHub;

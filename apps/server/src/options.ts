@@ -3,7 +3,7 @@ import type { ChainOptions } from "./chain/options.ts";
 export interface ServerOptions {
     /** Without it, chain routes answer "unavailable". */
     chain?: ChainOptions;
-    /** A SQLite file, or ":memory:". */
+    /** A SQLite file, ":memory:", or a postgres:// URL. */
     database: string;
     host: string;
     /** The wall clock, which tests move. */

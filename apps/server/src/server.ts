@@ -13,6 +13,7 @@ import {
 import type { ServerContext } from "./domain.ts";
 import type { ServerOptions } from "./options.ts";
 
+import { Cluster } from "./cluster/cluster.ts";
 import { migrate } from "./database/migrate.ts";
 import { openDatabase } from "./database/open.ts";
 import { domains } from "./domains.ts";
@@ -32,16 +33,18 @@ export async function startServer(
     options: ServerOptions,
 ): Promise<RunningServer> {
     const { now = Date.now, rateScale = 1 } = options;
-    const db = openDatabase(options.database);
+    const engine = openDatabase(options.database);
+    const { db } = engine;
     // Fastify's request log would write down network addresses.
     const app = Fastify({ forceCloseConnections: true, logger: false });
-    const closers: (() => Promise<void> | void)[] = [() => db.destroy()];
+    const closers: (() => Promise<void> | void)[] = [engine.close];
     const close = async (): Promise<void> => {
         await app.close();
         for (const closer of closers.splice(0).reverse()) await closer();
     };
     try {
-        await migrate(db, domains);
+        await migrate(engine, domains);
+        const cluster = new Cluster<never>(engine);
         // No route relies on cookies, so any origin may call.
         await app.register(cors, {
             allowedHeaders: [AUTH_HEADER, "content-type"],
@@ -57,7 +60,9 @@ export async function startServer(
             },
         });
         const context: ServerContext<never> = {
+            cluster,
             db,
+            engine: engine.name,
             now,
             onClose: (closer) => closers.push(closer),
             options,
@@ -66,6 +71,8 @@ export async function startServer(
             routes: new Router(app, now, rateScale),
             sockets: new SocketHub(deviceFinder(db)),
         };
+        // Clients catch up from storage when they connect, so this makes good any missed notice.
+        await cluster.listen(() => context.sockets.closeAll());
         app.get(SOCKET_PATH, { websocket: true }, (socket) =>
             context.sockets.accept(socket),
         );

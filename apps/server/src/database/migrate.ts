@@ -1,5 +1,7 @@
 import { type CreateTableBuilder, type Kysely, sql } from "kysely";
 
+import type { Engine } from "./engine.ts";
+
 export interface MigrationTools {
     /**
      * Every table needs a primary key: rows are kept in its order, never in the order of arrival.
@@ -27,12 +29,15 @@ export class NewerDatabaseError extends Error {
 
 /** Brings every domain up to date, all or nothing. */
 export async function migrate(
-    database: Kysely<never>,
+    engine: Engine,
     domains: { migrations: Migration[]; name: string }[],
 ): Promise<void> {
-    await database.transaction().execute(async (db) => {
+    await engine.db.transaction().execute(async (db) => {
+        await engine.sharing?.lock(db, ["migrations"]);
         const createTable = (name: string): CreateTableBuilder<string> =>
-            db.schema.createTable(name).modifyEnd(sql`without rowid`);
+            engine.name === "sqlite"
+                ? db.schema.createTable(name).modifyEnd(sql`without rowid`)
+                : db.schema.createTable(name);
         await createTable("schema_versions")
             .ifNotExists()
             .addColumn("domain", "text", (column) => column.primaryKey())

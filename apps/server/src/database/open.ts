@@ -1,28 +1,14 @@
-import Sqlite from "better-sqlite3";
-import { Kysely, SqliteDialect } from "kysely";
-import { LRUCache } from "lru-cache";
-import { mkdirSync } from "node:fs";
-import { dirname } from "node:path";
+import type { Engine } from "./engine.ts";
 
-export function openDatabase(file: string): Kysely<never> {
-    mkdirSync(dirname(file), { recursive: true });
-    const sqlite = new Sqlite(file);
-    sqlite.pragma("journal_mode = WAL");
-    // An ack promises that the envelope survives a power cut.
-    sqlite.pragma("synchronous = FULL");
-    sqlite.pragma("secure_delete = ON");
-    sqlite.pragma("temp_store = MEMORY");
-    sqlite.pragma("foreign_keys = ON");
-    const statements = new LRUCache<string, Sqlite.Statement>({
-        max: 512,
-        memoMethod: (sql) => sqlite.prepare(sql),
-    });
-    return new Kysely({
-        dialect: new SqliteDialect({
-            database: {
-                close: () => sqlite.close(),
-                prepare: (sql) => statements.memo(sql),
-            },
-        }),
-    });
+import { openPostgres } from "./postgres.ts";
+import { openSqlite } from "./sqlite.ts";
+
+export function isPostgresUrl(database: string): boolean {
+    return /^postgres(ql)?:\/\//.test(database);
+}
+
+export function openDatabase(database: string): Engine {
+    return isPostgresUrl(database)
+        ? openPostgres(database)
+        : openSqlite(database);
 }

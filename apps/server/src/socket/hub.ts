@@ -20,6 +20,7 @@ import { logFault } from "../log.ts";
 import { primitives } from "../primitives.ts";
 import { Connection, type DeviceIdentity } from "./connection.ts";
 
+const SERVICE_RESTART = 1012;
 const AUTH_WITHIN = 10 * SECOND;
 /** Clients ping after 15 s of silence, so a socket that is quiet for this long is dead. */
 export const SILENCE_LIMIT = 120 * SECOND;
@@ -97,6 +98,12 @@ export class SocketHub extends EventEmitter<{
             }
         });
         socket.send(encode([{ type: "challenge", format: 1, nonce }]));
+    }
+
+    /** Tells every client to connect again. */
+    closeAll(): void {
+        for (const connection of this.#byMailbox.values())
+            connection.close(SERVICE_RESTART);
     }
 
     ofAccount(account: Uint8Array): readonly Connection[] {

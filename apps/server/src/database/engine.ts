@@ -1,0 +1,29 @@
+import type { Kysely } from "kysely";
+
+export interface Listener {
+    /** Notices may have been missed. */
+    gap: () => void;
+    notice: (bytes: Uint8Array) => void;
+}
+
+/** What the processes that share one database need from it. A SQLite file has one process, and needs none of it. */
+export interface Sharing {
+    /** Holds the named lock while the task runs. */
+    exclusively: <Result>(
+        name: string,
+        task: () => Promise<Result>,
+    ) => Promise<Result>;
+    /** Resolves once notices arrive. */
+    listen: (listener: Listener) => Promise<void>;
+    /** Holds the keys until the transaction ends. */
+    lock: (tx: Kysely<never>, keys: string[]) => Promise<void>;
+    /** Sent when the transaction commits, to every process. */
+    notify: (tx: Kysely<never>, notices: Uint8Array[]) => Promise<void>;
+}
+
+export interface Engine {
+    close: () => Promise<void>;
+    db: Kysely<never>;
+    name: "postgres" | "sqlite";
+    sharing?: Sharing;
+}
