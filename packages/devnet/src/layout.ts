@@ -52,6 +52,7 @@ export const DEVNET_NETWORK = {
     chainId: CHAIN_ID,
     name: "Local test network",
     isTest: true,
+    blockSeconds: 1,
     tokens: [DOLLAR],
     swap: { router: CONTRACTS.router, wrappedEth: CONTRACTS.wrappedEth },
     onRampAddress: ON_RAMP.address.toLowerCase(),

@@ -1,8 +1,126 @@
-import { defineDomain, type Domain } from "../domain.ts";
+import { MINUTE, Refusal, type Route, SECOND } from "@ecmw/wire";
+import * as api from "@ecmw/wire/chain";
 
-export const chain: Domain = defineDomain({
+import type { Call, Handler } from "../http/router.ts";
+
+import { defineDomain, type Domain } from "../domain.ts";
+import { NodeUnavailable, RpcError } from "./node/index.ts";
+import { OrderBook, progressOf } from "./orders/book.ts";
+import {
+    orderDeclarations,
+    orderMigrations,
+    type OrderTables,
+} from "./orders/tables.ts";
+import { type ChainServices, createServices } from "./services.ts";
+
+export { createFixedGateway } from "./fixedGateway.ts";
+export type { ChainGateway } from "./gateway.ts";
+export { createNodeGateway } from "./node/index.ts";
+export type { ChainOptions } from "./options.ts";
+export type { CardProcessor } from "./orders/cardProcessor.ts";
+
+function offered<Service>(service: Service | undefined, what: string): Service {
+    if (service === undefined)
+        throw new Refusal(
+            404,
+            "not_offered",
+            `${what} unavailable on this server.`,
+        );
+    return service;
+}
+
+function unreachable(): Refusal {
+    return new Refusal(
+        503,
+        "unavailable",
+        "The server cannot reach the Ethereum network.",
+    );
+}
+
+export const chain: Domain = defineDomain<OrderTables>({
     name: "chain",
-    migrations: [],
-    tables: {},
-    start: () => undefined,
+    migrations: orderMigrations,
+    tables: orderDeclarations,
+    start({ db, now, options, repeat, routes }) {
+        const book = new OrderBook(db, now);
+        const services = options.chain && createServices(options.chain, book);
+
+        function serve<Served extends Route>(
+            route: Served,
+            handle: (
+                body: Call<Served>["body"],
+                services: ChainServices,
+            ) => ReturnType<Handler<Served>>,
+        ): void {
+            routes.serve(route, async ({ body }) => {
+                if (!services) throw unreachable();
+                try {
+                    return await handle(body, services);
+                } catch (error) {
+                    throw error instanceof NodeUnavailable ||
+                        error instanceof RpcError
+                        ? unreachable()
+                        : error;
+                }
+            });
+        }
+
+        serve(api.readBalances, (query, { gateway }) =>
+            gateway.balances(query),
+        );
+        serve(api.readPrices, (_, { gateway }) => gateway.prices());
+        serve(api.readFee, (_, { gateway }) => gateway.fee());
+        serve(api.simulateCall, (query, { gateway }) =>
+            gateway.simulate(query),
+        );
+        serve(api.lookUpTransactions, (query, { gateway }) =>
+            gateway.lookUp(query),
+        );
+        serve(api.searchHistory, (query, { gateway }) =>
+            gateway.history(query),
+        );
+        serve(api.quoteSwap, async (query, { gateway }) => ({
+            amount: await gateway.quote(query),
+        }));
+        serve(api.readChain, (query, { gateway }) => gateway.read(query));
+        serve(api.requestTestFunds, async ({ address }, { faucet }) => ({
+            hash: await offered(faucet, "Test funds are")(address),
+        }));
+        serve(
+            api.broadcastTransaction,
+            async ({ orderId, signed }, { desk, gateway }) => {
+                if (
+                    orderId !== undefined &&
+                    !(await desk?.acceptDeposit(orderId, signed))
+                )
+                    return { rejection: "order-closed" as const };
+                return { rejection: await gateway.broadcast(signed) };
+            },
+        );
+
+        serve(api.readOrderDesk, (_, { desk }) => ({
+            isOpen: desk !== undefined,
+        }));
+        serve(api.createOrder, (order, { desk }) =>
+            offered(desk, "Buy and Sell are").create(order),
+        );
+        serve(api.payOrder, ({ id }, { desk }) =>
+            offered(desk, "Buy and Sell are").pay(id),
+        );
+        serve(api.readOrder, async ({ id }) => {
+            const order = await book.find(id);
+            return order ? progressOf(order) : null;
+        });
+        serve(api.forgetOrder, async ({ id }) => {
+            await book.forget(id);
+            return {};
+        });
+
+        repeat(MINUTE, () => book.dropAbandoned());
+        const desk = services?.desk;
+        if (desk && options.chain)
+            repeat(options.chain.network.blockSeconds * SECOND, () =>
+                desk.advanceAll(),
+            );
+    },
 });

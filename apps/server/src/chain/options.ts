@@ -1,5 +1,8 @@
 import type { Network } from "@ecmw/wire/chain";
 
+import type { ChainGateway } from "./gateway.ts";
+import type { CardProcessor } from "./orders/cardProcessor.ts";
+
 /** Chainlink-style contracts, each giving the price of one unit in US dollars. */
 export interface FeedOptions {
     /** By asset: "ETH" or a token's contract. */
@@ -10,13 +13,18 @@ export interface FeedOptions {
     maxAgeSeconds: number;
 }
 
-export interface ChainOptions {
-    network: Network;
+export interface NodeOptions {
     /** The JSON-RPC endpoint of an Ethereum node. */
     rpcUrl: string;
     feeds?: FeedOptions;
+    /** How many blocks below the head are scanned for history if the node has no address index. */
+    scanDepth?: number;
+}
+
+export type ChainOptions = (NodeOptions | { gateway: ChainGateway }) & {
+    network: Network;
     /** The key that pays for "Get test funds". Refused unless the network is a test network. */
     faucetKey?: string;
-    /** The key of `network.onRampAddress`, and who charges the cards. */
-    onRamp?: { key: string; processor: "local" };
-}
+    /** The key of `network.onRampAddress`, and who charges the cards. "local" is for test networks only. */
+    onRamp?: { key: string; processor: CardProcessor | "local" };
+};

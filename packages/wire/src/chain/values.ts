@@ -31,5 +31,3 @@ export const quantitySchema = z
 export const assetIdSchema = z.union([z.literal("ETH"), addressSchema]);
 
 export const NATIVE_ASSET = "ETH";
-
-export const countSchema = z.int().nonnegative();

@@ -1,0 +1,33 @@
+import { keccak256, WeiPerEther } from "ethers";
+
+import { Refusal } from "@ecmw/wire";
+import { NATIVE_ASSET } from "@ecmw/wire/chain";
+
+import type { ChainGateway } from "./gateway.ts";
+import type { HotWallet } from "./hotWallet.ts";
+
+import { createQueue } from "./queue.ts";
+
+/** Gives 1 ETH and returns the transaction's hash. Requests take turns, so each gets its own nonce. */
+export function createFaucet(
+    wallet: HotWallet,
+    gateway: ChainGateway,
+): (address: string) => Promise<string> {
+    const inTurn = createQueue();
+    return (address) =>
+        inTurn(async () => {
+            const signed = await wallet.signTransfer(
+                NATIVE_ASSET,
+                address,
+                WeiPerEther,
+            );
+            if (signed === null || (await gateway.broadcast(signed))) {
+                throw new Refusal(
+                    409,
+                    "faucet_empty",
+                    "The test network could not give out funds.",
+                );
+            }
+            return keccak256(signed);
+        });
+}

@@ -1,0 +1,63 @@
+import { type Transaction, Wallet } from "ethers";
+
+import { gasTermsFor, outbid, transferCall } from "@ecmw/wire/chain";
+
+import type { ChainGateway } from "./gateway.ts";
+
+/** A key that the server itself holds: the faucet's or the on-ramp's. */
+export class HotWallet {
+    readonly address: string;
+    readonly #chainId: number;
+    readonly #gateway: ChainGateway;
+    readonly #signer: Wallet;
+
+    constructor(key: string, chainId: number, gateway: ChainGateway) {
+        this.#signer = new Wallet(key);
+        this.address = this.#signer.address.toLowerCase();
+        this.#chainId = chainId;
+        this.#gateway = gateway;
+    }
+
+    /** Null if the transfer would fail. `takenNonces` are signed already, whether or not the node knows. */
+    async signTransfer(
+        asset: string,
+        to: string,
+        amount: bigint,
+        takenNonces: number[] = [],
+    ): Promise<null | string> {
+        const call = transferCall(asset, to, amount);
+        const [fee, { nextNonce, outcome }] = await Promise.all([
+            this.#gateway.fee(),
+            this.#gateway.simulate({
+                ...call,
+                from: this.address,
+                recipient: to,
+            }),
+        ]);
+        if (!outcome.succeeds) return null;
+        let nonce = nextNonce;
+        while (takenNonces.includes(nonce)) nonce += 1;
+        return this.#signer.signTransaction({
+            ...call,
+            ...gasTermsFor(BigInt(outcome.gas), fee),
+            chainId: this.#chainId,
+            nonce,
+            type: 2,
+        });
+    }
+
+    /** An empty transaction that uses up the nonce of `stuck`. */
+    async signCancellation(stuck: Transaction): Promise<string> {
+        const terms = outbid(
+            gasTermsFor(stuck.gasLimit, await this.#gateway.fee()),
+            stuck,
+        );
+        return this.#signer.signTransaction({
+            ...terms,
+            to: this.address,
+            chainId: this.#chainId,
+            nonce: stuck.nonce,
+            type: 2,
+        });
+    }
+}

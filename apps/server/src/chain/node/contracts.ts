@@ -1,0 +1,39 @@
+import { Interface } from "ethers";
+
+import type { RpcCall } from "./rpc.ts";
+
+/** Far more than any honest getter needs, so that a hostile token cannot keep the node busy. */
+const GETTER_GAS = "0xf4240";
+
+const getters = new Interface([
+    "function balanceOf(address)",
+    "function decimals()",
+    "function totalSupply()",
+    "function latestRoundData()",
+    "function getAmountsOut(uint256, address[])",
+]);
+
+export function getter(
+    contract: string,
+    name: string,
+    args: unknown[] = [],
+    block = "latest",
+): RpcCall {
+    return [
+        "eth_call",
+        {
+            to: contract,
+            data: getters.encodeFunctionData(name, args),
+            gas: GETTER_GAS,
+        },
+        block,
+    ];
+}
+
+/** The 32-byte words that a getter returned: none if it reverted or the address has no code. */
+export function wordsOf(answer: unknown): bigint[] {
+    if (typeof answer !== "string") return [];
+    return (answer.slice(2).match(/[0-9a-f]{64}/gi) ?? []).map((word) =>
+        BigInt(`0x${word}`),
+    );
+}

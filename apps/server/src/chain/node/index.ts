@@ -1,0 +1,106 @@
+import { toQuantity } from "ethers";
+import { z } from "zod";
+
+import type { Balances, BalancesQuery, Rejection } from "@ecmw/wire/chain";
+
+import { NATIVE_ASSET } from "@ecmw/wire/chain";
+
+import type { ChainGateway } from "../gateway.ts";
+import type { NodeOptions } from "../options.ts";
+
+import { readHead } from "./blocks.ts";
+import { getter, wordsOf } from "./contracts.ts";
+import { readFee } from "./fee.ts";
+import { searchHistory } from "./history.ts";
+import { lookUp } from "./lookup.ts";
+import { readPrices } from "./prices.ts";
+import { hexBigint, hexNumber, resultOf, Rpc, RpcError } from "./rpc.ts";
+import { simulate } from "./simulate.ts";
+
+export { NodeUnavailable, RpcError } from "./rpc.ts";
+
+const DEFAULT_SCAN_DEPTH = 10_000;
+const NO_FEEDS = { assets: {}, currencies: {}, maxAgeSeconds: 0 };
+
+/** The specification has codes for these, but geth answers -32000 to all, so the words decide. */
+const BROADCAST_ERRORS: [RegExp, null | Rejection][] = [
+    [/already ?(known|imported)|known transaction/i, null],
+    [/nonce too low|old ?nonce/i, "nonce-used"],
+    [
+        /underpriced|below minimum|less than block base fee|fee ?too ?low|pool is full/i,
+        "fee-too-low",
+    ],
+    [/insufficient ?funds/i, "insufficient-funds"],
+];
+
+async function readBalances(
+    rpc: Rpc,
+    { address, tokens }: BalancesQuery,
+): Promise<Balances> {
+    const head = await readHead(rpc);
+    const block = toQuantity(head.number);
+    const [chainId, nonce, eth, ...held] = await rpc.batch([
+        ["eth_chainId"],
+        ["eth_getTransactionCount", address, block],
+        ["eth_getBalance", address, block],
+        ...tokens.map((token) => getter(token, "balanceOf", [address], block)),
+    ]);
+    const amounts: Balances["amounts"] = {
+        [NATIVE_ASSET]: String(resultOf(hexBigint, eth)),
+    };
+    for (const [index, token] of tokens.entries()) {
+        const [amount] = wordsOf(held[index]);
+        if (amount !== undefined) amounts[token] = String(amount);
+    }
+    return {
+        chainId: resultOf(hexNumber, chainId),
+        block: head.number,
+        nonce: resultOf(hexNumber, nonce),
+        amounts,
+    };
+}
+
+/** The gateway to any node that speaks Ethereum's JSON-RPC. It keeps nothing between calls. */
+export function createNodeGateway(
+    { feeds = NO_FEEDS, rpcUrl, scanDepth = DEFAULT_SCAN_DEPTH }: NodeOptions,
+    router?: string,
+): ChainGateway {
+    const rpc = new Rpc(rpcUrl);
+    return {
+        balances: (query) => readBalances(rpc, query),
+        prices: () => readPrices(rpc, feeds),
+        fee: () => readFee(rpc),
+        simulate: (query) => simulate(rpc, query),
+        lookUp: (query) => lookUp(rpc, query),
+        history: (query) => searchHistory(rpc, query, scanDepth),
+
+        async broadcast(signed) {
+            const [answer] = await rpc.batch([
+                ["eth_sendRawTransaction", signed],
+            ]);
+            if (!(answer instanceof RpcError)) return null;
+            const known = BROADCAST_ERRORS.find(([words]) =>
+                words.test(answer.message),
+            );
+            return known ? known[1] : "other";
+        },
+
+        async quote({ amount, path }) {
+            if (router === undefined) return null;
+            const [answer] = await rpc.batch([
+                getter(router, "getAmountsOut", [amount, path]),
+            ]);
+            return wordsOf(answer).at(-1)?.toString() ?? null;
+        },
+
+        async read({ method, params }) {
+            const [answer] = await rpc.batch([[method, ...params]]);
+            if (!(answer instanceof RpcError))
+                return { result: resultOf(z.json(), answer) };
+            const { code, data, message } = answer;
+            return {
+                error: { code, message, ...(data !== undefined && { data }) },
+            };
+        },
+    };
+}

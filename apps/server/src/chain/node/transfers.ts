@@ -1,0 +1,83 @@
+import { dataSlice, id } from "ethers";
+import { z } from "zod";
+
+import type { Transfer } from "@ecmw/wire/chain";
+
+import { addressSchema, NATIVE_ASSET } from "@ecmw/wire/chain";
+
+import { hexBigint } from "./rpc.ts";
+
+export const TRANSFER_TOPIC = id("Transfer(address,address,uint256)");
+/** `eth_simulateV1` reports moved ETH as Transfer logs of this address (ERC-7528). */
+const ETH_AS_TOKEN = `0x${"e".repeat(40)}`;
+
+export const logSchema = z.object({
+    address: addressSchema,
+    topics: z.array(z.string()),
+    data: z.string(),
+});
+
+export const traceSchema = z.object({
+    action: z.object({
+        callType: z.string().optional(),
+        from: addressSchema.optional(),
+        to: addressSchema.nullish(),
+        value: hexBigint.optional(),
+    }),
+    traceAddress: z.array(z.int()),
+    error: z.string().nullish(),
+});
+
+/** ERC-721 shares the event's signature but has a fourth topic and no data. */
+export function transfersInLogs(logs: z.infer<typeof logSchema>[]): Transfer[] {
+    return logs.flatMap(({ address, data, topics }) => {
+        const [topic, from, to] = topics;
+        if (
+            topic !== TRANSFER_TOPIC ||
+            !from ||
+            !to ||
+            topics.length !== 3 ||
+            data.length !== 66
+        )
+            return [];
+        const asset = address === ETH_AS_TOKEN ? NATIVE_ASSET : address;
+        return {
+            asset,
+            from: dataSlice(from, 12),
+            to: dataSlice(to, 12),
+            amount: String(BigInt(data)),
+        };
+    });
+}
+
+/** ETH that contracts sent. A call below one that reverted moved nothing, though its own trace looks fine. */
+export function transfersInTraces(
+    traces: z.infer<typeof traceSchema>[],
+): Transfer[] {
+    const reverted = traces
+        .filter(({ error }) => error)
+        .map(({ traceAddress }) => traceAddress);
+    return traces.flatMap(
+        ({ action: { callType, from, to, value = 0n }, traceAddress }) => {
+            const undone = reverted.some((parent) =>
+                parent.every((step, depth) => traceAddress[depth] === step),
+            );
+            if (
+                traceAddress.length === 0 ||
+                undone ||
+                callType !== "call" ||
+                !from ||
+                !to
+            )
+                return [];
+            return { asset: NATIVE_ASSET, from, to, amount: String(value) };
+        },
+    );
+}
+
+export function concerning(address: string, transfers: Transfer[]): Transfer[] {
+    return transfers.filter(
+        ({ amount, from, to }) =>
+            amount !== "0" && (from === address || to === address),
+    );
+}

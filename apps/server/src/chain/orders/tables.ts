@@ -1,0 +1,88 @@
+import type { OrderProgress, OrderTerms } from "@ecmw/wire/chain";
+
+import type { Migration, MigrationTools } from "../../database/migrate.ts";
+
+export interface OrderRow {
+    id: string;
+    side: OrderTerms["side"];
+    /** "charging" is "created" with the card's answer still to come. */
+    status: "charging" | OrderProgress["status"];
+    since_minute: number;
+    asset: string;
+    amount: string;
+    fiat_minor: number;
+    fiat_currency: string;
+    address: string;
+    card_token: string;
+    transfer: null | string;
+    nonce_used_block: null | number;
+    tx_hash: null | string;
+}
+
+export interface OrderTables {
+    orders: OrderRow;
+    order_deposits: { hash: string; order_id: string };
+}
+
+export const orderDeclarations = {
+    orders: {
+        holds: "One card order, to buy or to sell. Nothing ties it to a chat key.",
+        deleted:
+            "When it is settled and the app has read how, or 30 days after that. An order that nobody pays goes after an hour.",
+        columns: {
+            id: "A random name, with which the app asks how the order stands.",
+            side: "Whether it buys or sells.",
+            status: "How far it has come.",
+            since_minute:
+                "The minute of its last step, for the 24-hour refund and for deletion.",
+            asset: "What is bought or sold.",
+            amount: "How much of it.",
+            fiat_minor: "The price.",
+            fiat_currency: "The currency of the price.",
+            address:
+                "The wallet to deliver or refund to. Erased when the order settles.",
+            card_token:
+                "The card processor's stand-in for the card, never its number. Erased when the order settles.",
+            transfer:
+                "The server's signed transfer, kept so that a crash cannot make it pay twice. Erased when the order settles.",
+            nonce_used_block:
+                "The block by which another transaction had taken that transfer's place.",
+            tx_hash:
+                "The transaction that carries the asset, for the app to show.",
+        },
+    },
+    order_deposits: {
+        holds: "One transaction with which a seller pays in.",
+        deleted: "When its order settles.",
+        columns: {
+            hash: "The transaction, so that it can pay for one order only.",
+            order_id: "The order that it pays for.",
+        },
+    },
+};
+
+export const orderMigrations: Migration[] = [
+    async ({ createTable }: MigrationTools): Promise<void> => {
+        await createTable("orders")
+            .addColumn("id", "text", (column) => column.primaryKey())
+            .addColumn("side", "text", (column) => column.notNull())
+            .addColumn("status", "text", (column) => column.notNull())
+            .addColumn("since_minute", "integer", (column) => column.notNull())
+            .addColumn("asset", "text", (column) => column.notNull())
+            .addColumn("amount", "text", (column) => column.notNull())
+            .addColumn("fiat_minor", "integer", (column) => column.notNull())
+            .addColumn("fiat_currency", "text", (column) => column.notNull())
+            .addColumn("address", "text", (column) => column.notNull())
+            .addColumn("card_token", "text", (column) => column.notNull())
+            .addColumn("transfer", "text")
+            .addColumn("nonce_used_block", "integer")
+            .addColumn("tx_hash", "text")
+            .execute();
+        await createTable("order_deposits")
+            .addColumn("hash", "text", (column) => column.primaryKey())
+            .addColumn("order_id", "text", (column) =>
+                column.notNull().references("orders.id").onDelete("cascade"),
+            )
+            .execute();
+    },
+];

@@ -1,0 +1,57 @@
+import type { ChainGateway } from "./gateway.ts";
+import type { ChainOptions } from "./options.ts";
+import type { OrderBook } from "./orders/book.ts";
+
+import { createFaucet } from "./faucet.ts";
+import { HotWallet } from "./hotWallet.ts";
+import { createNodeGateway } from "./node/index.ts";
+import { localCardProcessor } from "./orders/cardProcessor.ts";
+import { OrderDesk } from "./orders/desk.ts";
+
+export interface ChainServices {
+    gateway: ChainGateway;
+    faucet: ((address: string) => Promise<string>) | undefined;
+    desk: OrderDesk | undefined;
+}
+
+/** Throws on options that would give real money away. */
+export function createServices(
+    options: ChainOptions,
+    book: OrderBook,
+): ChainServices {
+    const { faucetKey, network, onRamp } = options;
+    if (
+        !network.isTest &&
+        (faucetKey !== undefined || onRamp?.processor === "local")
+    ) {
+        throw new Error(
+            `${network.name} is not a test network, so it cannot have a faucet or the local card processor.`,
+        );
+    }
+    const gateway =
+        "gateway" in options
+            ? options.gateway
+            : createNodeGateway(options, network.swap?.router);
+    const faucet =
+        faucetKey === undefined
+            ? undefined
+            : createFaucet(
+                  new HotWallet(faucetKey, network.chainId, gateway),
+                  gateway,
+              );
+    if (!onRamp) return { gateway, faucet, desk: undefined };
+
+    const wallet = new HotWallet(onRamp.key, network.chainId, gateway);
+    if (wallet.address !== network.onRampAddress?.toLowerCase()) {
+        throw new Error(
+            "The on-ramp key does not belong to the network's on-ramp address.",
+        );
+    }
+    const processor =
+        onRamp.processor === "local" ? localCardProcessor : onRamp.processor;
+    return {
+        gateway,
+        faucet,
+        desk: new OrderDesk({ book, gateway, processor, wallet }, network),
+    };
+}

@@ -1,0 +1,40 @@
+import type { Fee } from "./gateway.ts";
+
+const PLAIN_TRANSFER_GAS = 21_000n;
+
+export interface GasTerms {
+    gasLimit: bigint;
+    maxFeePerGas: bigint;
+    maxPriorityFeePerGas: bigint;
+}
+
+/**
+ * Twice the base fee outlasts five full blocks in a row (EIP-1559), and what is not needed is not paid.
+ * A call that runs code gets a third more gas than it took in simulation, since state can change under it.
+ */
+export function gasTermsFor(gas: bigint, { baseFee, tip }: Fee): GasTerms {
+    return {
+        gasLimit: gas === PLAIN_TRANSFER_GAS ? gas : (gas * 4n) / 3n,
+        maxFeePerGas: 2n * BigInt(baseFee) + BigInt(tip),
+        maxPriorityFeePerGas: BigInt(tip),
+    };
+}
+
+/** Terms on which a node takes a transaction in place of another: geth wants 10 % more on both prices. */
+export function outbid(
+    terms: GasTerms,
+    rival: { maxFeePerGas: bigint | null; maxPriorityFeePerGas: bigint | null },
+): GasTerms {
+    const above = (price: bigint, old: bigint | null): bigint => {
+        const least = ((old ?? 0n) * 9n) / 8n + 1n;
+        return price > least ? price : least;
+    };
+    return {
+        gasLimit: terms.gasLimit,
+        maxFeePerGas: above(terms.maxFeePerGas, rival.maxFeePerGas),
+        maxPriorityFeePerGas: above(
+            terms.maxPriorityFeePerGas,
+            rival.maxPriorityFeePerGas,
+        ),
+    };
+}

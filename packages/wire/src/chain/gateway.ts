@@ -1,0 +1,154 @@
+import { z } from "zod";
+
+import { countSchema } from "../codec.ts";
+import { callSchema, minedSchema, transferSchema } from "./transactions.ts";
+import {
+    addressSchema,
+    assetIdSchema,
+    hashSchema,
+    hexDataSchema,
+    NATIVE_ASSET,
+    quantitySchema,
+} from "./values.ts";
+
+export const MAX_TOKENS = 100;
+export const MAX_LOOKUPS = 50;
+
+const tokenListSchema = z.array(addressSchema).max(MAX_TOKENS);
+
+export const balancesQuerySchema = z.object({
+    address: addressSchema,
+    tokens: tokenListSchema,
+});
+export type BalancesQuery = z.infer<typeof balancesQuerySchema>;
+
+/** Everything here is as of one block. */
+export const balancesSchema = z.object({
+    chainId: countSchema,
+    block: countSchema,
+    /** How many of the address's transactions are in blocks. */
+    nonce: countSchema,
+    /** By asset. A token whose contract gives no answer is left out. */
+    amounts: z.record(assetIdSchema, quantitySchema),
+});
+export type Balances = z.infer<typeof balancesSchema>;
+
+export const pricesSchema = z.object({
+    /** US dollars for one whole unit, by asset. Stale prices are left out. */
+    usd: z.record(assetIdSchema, z.number().positive()),
+    /** Units of each currency for one US dollar. */
+    rates: z.record(z.string().regex(/^[A-Z]{3}$/), z.number().positive()),
+});
+export type Prices = z.infer<typeof pricesSchema>;
+
+export const feeSchema = z.object({
+    /** Per gas, for the next block. */
+    baseFee: quantitySchema,
+    tip: quantitySchema,
+});
+export type Fee = z.infer<typeof feeSchema>;
+
+export const simulationQuerySchema = callSchema.extend({
+    from: addressSchema,
+    /** Whom the call pays, which for a token is not `to`. */
+    recipient: addressSchema.nullable(),
+});
+export type SimulationQuery = z.infer<typeof simulationQuerySchema>;
+
+export const simulationSchema = z.object({
+    /** The sender's next nonce, counting what waits in the node's pool. */
+    nextNonce: countSchema,
+    recipientKind: z.enum(["account", "contract", "token"]),
+    outcome: z.discriminatedUnion("succeeds", [
+        z.object({
+            succeeds: z.literal(true),
+            gas: quantitySchema,
+            returned: hexDataSchema,
+            /** Null if the node cannot tell. */
+            transfers: z.array(transferSchema).nullable(),
+        }),
+        z.object({ succeeds: z.literal(false), reason: z.string().max(200) }),
+    ]),
+});
+export type Simulation = z.infer<typeof simulationSchema>;
+
+export const rejectionSchema = z.enum([
+    "nonce-used",
+    "fee-too-low",
+    "insufficient-funds",
+    "order-closed",
+    "other",
+]);
+export type Rejection = z.infer<typeof rejectionSchema>;
+
+export const lookupQuerySchema = z.object({
+    address: addressSchema,
+    hashes: z.array(hashSchema).max(MAX_LOOKUPS),
+});
+export type LookupQuery = z.infer<typeof lookupQuerySchema>;
+
+export const searchSchema = z.object({
+    /** ETH also finds every transaction that the address sent. */
+    assets: z.union([z.literal(NATIVE_ASSET), tokenListSchema.min(1)]),
+    firstBlock: countSchema,
+    lastBlock: countSchema,
+});
+export type Search = z.infer<typeof searchSchema>;
+
+export const historyQuerySchema = searchSchema.extend({
+    address: addressSchema,
+});
+export type HistoryQuery = z.infer<typeof historyQuerySchema>;
+
+/** A search runs from its last block backwards, for a bounded amount of work. */
+export const historyPageSchema = z.object({
+    transactions: z.array(minedSchema),
+    /** The lowest block that this page covers. */
+    reachedBlock: countSchema,
+    /** Set if the node cannot look further back: the time from which it can. */
+    horizon: countSchema.nullable(),
+});
+export type HistoryPage = z.infer<typeof historyPageSchema>;
+
+export const quoteQuerySchema = z.object({
+    path: z.array(addressSchema).min(2).max(3),
+    amount: quantitySchema,
+});
+export type QuoteQuery = z.infer<typeof quoteQuerySchema>;
+
+/** The JSON-RPC methods that a site may use through the wallet. None changes or keeps anything. */
+export const READ_METHODS = [
+    "eth_blockNumber",
+    "eth_call",
+    "eth_estimateGas",
+    "eth_feeHistory",
+    "eth_gasPrice",
+    "eth_getBalance",
+    "eth_getBlockByHash",
+    "eth_getBlockByNumber",
+    "eth_getCode",
+    "eth_getLogs",
+    "eth_getStorageAt",
+    "eth_getTransactionByHash",
+    "eth_getTransactionCount",
+    "eth_getTransactionReceipt",
+    "eth_maxPriorityFeePerGas",
+] as const;
+
+export const readQuerySchema = z.object({
+    method: z.enum(READ_METHODS),
+    params: z.array(z.json()).max(4),
+});
+export type ReadQuery = z.infer<typeof readQuerySchema>;
+
+export const readAnswerSchema = z.union([
+    z.object({
+        error: z.object({
+            code: z.int(),
+            message: z.string(),
+            data: z.string().optional(),
+        }),
+    }),
+    z.object({ result: z.json() }),
+]);
+export type ReadAnswer = z.infer<typeof readAnswerSchema>;

@@ -1,0 +1,124 @@
+import { z } from "zod";
+
+import { defineRoute, type Route } from "../route.ts";
+import {
+    balancesQuerySchema,
+    balancesSchema,
+    feeSchema,
+    historyPageSchema,
+    historyQuerySchema,
+    lookupQuerySchema,
+    pricesSchema,
+    quoteQuerySchema,
+    readAnswerSchema,
+    readQuerySchema,
+    rejectionSchema,
+    simulationQuerySchema,
+    simulationSchema,
+} from "./gateway.ts";
+import {
+    cardSchema,
+    orderIdSchema,
+    orderProgressSchema,
+    orderTermsSchema,
+} from "./orders.ts";
+import { whereaboutsSchema } from "./transactions.ts";
+import {
+    addressSchema,
+    hashSchema,
+    hexDataSchema,
+    quantitySchema,
+} from "./values.ts";
+
+const WITH_CALL_DATA = { maxBodyBytes: 300 * 1024 };
+
+/** Unsigned, so that no chat key is tied to an address, and POST, so that no address is in a URL. */
+function anonymous<Body extends z.ZodType, Reply extends z.ZodType>(
+    path: string,
+    body: Body,
+    reply: Reply,
+    limits: Partial<Pick<Route, "maxBodyBytes" | "perMinute">> = {},
+): Route<"none", z.ZodUndefined, Body, Reply> {
+    return defineRoute({
+        auth: "none",
+        method: "POST",
+        path,
+        body,
+        reply,
+        ...limits,
+    });
+}
+
+const nothing = z.object({});
+const oneOrder = z.object({ id: orderIdSchema });
+
+export const readBalances = anonymous(
+    "/chain/balances",
+    balancesQuerySchema,
+    balancesSchema,
+);
+export const readPrices = anonymous("/chain/prices", nothing, pricesSchema);
+export const readFee = anonymous("/chain/fee", nothing, feeSchema);
+export const simulateCall = anonymous(
+    "/chain/simulate",
+    simulationQuerySchema,
+    simulationSchema,
+    WITH_CALL_DATA,
+);
+export const lookUpTransactions = anonymous(
+    "/chain/lookup",
+    lookupQuerySchema,
+    z.array(whereaboutsSchema),
+);
+export const searchHistory = anonymous(
+    "/chain/history",
+    historyQuerySchema,
+    historyPageSchema,
+);
+export const quoteSwap = anonymous(
+    "/chain/quote",
+    quoteQuerySchema,
+    z.object({ amount: quantitySchema.nullable() }),
+);
+export const readChain = anonymous(
+    "/chain/read",
+    readQuerySchema,
+    readAnswerSchema,
+    WITH_CALL_DATA,
+);
+export const requestTestFunds = anonymous(
+    "/chain/faucet",
+    z.object({ address: addressSchema }),
+    z.object({ hash: hashSchema }),
+    { perMinute: 30 },
+);
+
+/** A sale's deposit names its order here, so that the order knows of it before anyone else can. */
+export const broadcastTransaction = anonymous(
+    "/chain/broadcast",
+    z.object({ signed: hexDataSchema, orderId: orderIdSchema.optional() }),
+    z.object({ rejection: rejectionSchema.nullable() }),
+    { ...WITH_CALL_DATA, perMinute: 120 },
+);
+
+export const readOrderDesk = anonymous(
+    "/orders/desk",
+    nothing,
+    z.object({ isOpen: z.boolean() }),
+);
+/** Charges nothing, so a lost reply costs nothing. */
+export const createOrder = anonymous(
+    "/orders/create",
+    orderTermsSchema.extend({ address: addressSchema, card: cardSchema }),
+    orderProgressSchema.extend(oneOrder.shape),
+    { perMinute: 20 },
+);
+/** Charges the card once, however often it is called. */
+export const payOrder = anonymous("/orders/pay", oneOrder, orderProgressSchema);
+export const readOrder = anonymous(
+    "/orders/read",
+    oneOrder,
+    orderProgressSchema.nullable(),
+);
+/** Deletes a settled order, once the app has saved how it ended. */
+export const forgetOrder = anonymous("/orders/forget", oneOrder, nothing);
