@@ -2,6 +2,7 @@ import type { Reducer } from "@reduxjs/toolkit";
 
 import {
     getStoredState,
+    type Persistor,
     persistReducer,
     persistStore,
     type Storage,
@@ -11,7 +12,7 @@ import { z } from "zod";
 import { Client, type ClientConfig, type Platform } from "@ecmw/client";
 
 import { rootReducer, type RootState } from "./reducer.ts";
-import { preferencesSchema } from "./session/preferences.ts";
+import { preferences, preferencesSchema } from "./session/preferences.ts";
 import { type AppStore, createStore } from "./store.ts";
 
 const savedSchema = z.object({ preferences: preferencesSchema });
@@ -61,14 +62,9 @@ export async function launch({
             rootReducer,
         ) as unknown as Reducer<RootState>,
     );
-    const persistor = persistStore(store);
-    const stopWatching = store.subscribe(() => {
-        if ((store.getState().preferences.serverUrl ?? serverUrl) === serverUrl)
-            return;
-        stopWatching();
-        onServerChanged();
+    const persistor = await new Promise<Persistor>((rehydrated) => {
+        const made = persistStore(store, null, () => rehydrated(made));
     });
-
     async function close(): Promise<void> {
         await client.close();
         await persistor.flush();
@@ -79,5 +75,20 @@ export async function launch({
         await close();
         throw error;
     }
+
+    // An erased device must not tell which server it used.
+    client.on("status", () => {
+        if (client.status === "empty")
+            store.dispatch(preferences.actions.serverChosen(null));
+    });
+    const stopWatching = store.subscribe(() => {
+        if (
+            (store.getState().preferences.serverUrl ?? config.serverUrl) ===
+            serverUrl
+        )
+            return;
+        stopWatching();
+        onServerChanged();
+    });
     return { store, close };
 }

@@ -11,7 +11,7 @@ export const preferences = createSlice({
     name: "preferences",
     initialState: preferencesSchema.parse({}),
     reducers: {
-        serverChosen: (state, { payload }: PayloadAction<string>) => ({
+        serverChosen: (state, { payload }: PayloadAction<null | string>) => ({
             ...state,
             serverUrl: payload,
         }),

@@ -33,9 +33,10 @@ export function NewPasscodeForm({
     const tooShort = first.length < PASSCODE_LENGTH;
     const differs = !tooShort && first !== repeat;
 
-    const submit = useCommand(() => {
+    const submit = useCommand(async () => {
         setSubmitted(true);
-        return tooShort || differs ? haptics.refused() : onSubmit(first);
+        if (tooShort || differs) haptics.refused();
+        else await onSubmit(first);
     });
 
     return (

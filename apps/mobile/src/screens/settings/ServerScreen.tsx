@@ -24,9 +24,8 @@ export function ServerScreen(): ReactNode {
     const [moveTo, setMoveTo] = useState<string>();
     const save = useCommand(() => {
         const url = cleanServerUrl(text);
-        return status === "unlocked"
-            ? setMoveTo(url)
-            : dispatch(changeServer(url));
+        if (status === "unlocked") setMoveTo(url);
+        else dispatch(changeServer(url));
     });
 
     return (
