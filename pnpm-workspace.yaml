@@ -78,6 +78,7 @@ catalog:
     fast-check: ^5.0.1
     fastify: ^5.12.10
     husky: ^9.1.7
+    ipaddr.js: ^2.5.0
     jest: ^30.5.2
     jest-expo: 58.0.16
     jpeg-js: ^0.4.4
