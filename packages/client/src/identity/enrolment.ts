@@ -73,6 +73,10 @@ export class Enrolment extends EventEmitter<{
         db.watch(deviceLists, (changes) => {
             if (!changes.some(({ key }) => key === self.chatKey)) return;
             if (this.state === "enrolled" && !socket.isReady) socket.check();
+            if (this.state === "pending") {
+                this.#listDue = true;
+                job.wake();
+            }
             this.emit("change");
         });
     }
