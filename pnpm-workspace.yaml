@@ -122,4 +122,5 @@ minimumReleaseAgeExclude:
     - zod@4.7.3
 
 patchedDependencies:
+    expo-sqlite@58.0.20: patches/expo-sqlite@58.0.20.patch
     react-native-webview@14.0.1: patches/react-native-webview@14.0.1.patch
