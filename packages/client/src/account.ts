@@ -1,6 +1,7 @@
 import { AccountCore } from "./accountCore.ts";
 import { Chats } from "./chats/index.ts";
 import { Contacts } from "./contacts/index.ts";
+import { Devices } from "./devices/index.ts";
 import { History } from "./history/index.ts";
 import { Directory, Enrolment, Prekeys } from "./identity/index.ts";
 import { Messenger } from "./messaging/index.ts";
@@ -18,4 +19,5 @@ export class Account extends AccountCore {
     readonly contacts = new Contacts(this);
     readonly messenger = new Messenger(this);
     readonly sync = new Sync(this);
+    readonly devices = new Devices(this);
 }

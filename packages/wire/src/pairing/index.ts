@@ -17,6 +17,7 @@ const endingSchema = z.enum([
     "full",
     "mismatch",
     "timed_out",
+    "versions",
 ]);
 export type PairingEnding = z.infer<typeof endingSchema>;
 
@@ -30,6 +31,10 @@ const refusals = {
         "The pairing keys were changed on the way, so pairing was stopped. The server or the network may be tampering with it.",
     ],
     timed_out: [410, "The other device stopped answering."],
+    versions: [
+        409,
+        "The two devices run different versions of the app. Update both.",
+    ],
     unknown: [
         404,
         "This pairing code has expired, or was made on another server.",

@@ -1,0 +1,306 @@
+import { randomUUID } from "node:crypto";
+import { afterEach, beforeEach, describe, expect, test } from "vitest";
+
+import { parsePhrase } from "@ecmw/crypto/identity";
+import {
+    offerPairing,
+    parsePairingCode,
+    requestPairing,
+} from "@ecmw/crypto/pairing";
+import { nodePrimitives, PASSCODE, until, World } from "@ecmw/testkit";
+import { decode, encode, MINUTE } from "@ecmw/wire";
+import { readPairing, writePairing } from "@ecmw/wire/pairing";
+
+import { PairingGuest } from "../index.ts";
+
+let world, old, fresh;
+beforeEach(async () => {
+    world = await World.start();
+    old = await world.newPerson({ deviceName: "Old phone" });
+    fresh = await world.newPhone({ deviceName: "New phone" });
+});
+afterEach(() => world.close());
+
+const reach = (side, step) =>
+    until(() => side.state.step === step && side.state);
+const imported = (phone, step = "done") =>
+    until(() => phone.account.devices.historyImport.step === step);
+
+async function offer() {
+    const host = old.account.devices.startPairing();
+    return { host, code: (await reach(host, "code")).code };
+}
+
+async function meet() {
+    const { code, host } = await offer();
+    const guest = new PairingGuest(fresh.client, code);
+    await Promise.all([reach(host, "compare"), reach(guest, "compare")]);
+    return { code, guest, host };
+}
+
+async function finish({ guest, host }) {
+    await host.approve(PASSCODE);
+    await reach(guest, "approved");
+    await guest.setUp(PASSCODE);
+    await Promise.all([reach(host, "done"), imported(fresh)]);
+}
+
+function fillHistory(friend, count, body) {
+    const { db, history } = old.account;
+    return db.transact((tx) => {
+        for (let clock = 1; clock <= count; clock++) {
+            const message = {
+                id: randomUUID(),
+                conversationId: friend.chatKey,
+                senderKey: friend.chatKey,
+                kind: "text",
+                body: `${clock} ${body}`,
+                data: null,
+                clock,
+                sentAt: clock,
+                state: "delivered",
+                failure: null,
+                deleted: false,
+            };
+            history.addNew(tx, message, { read: true });
+        }
+    });
+}
+
+const isTurnWrite = ({ method, url }) =>
+    method === "PUT" && url.includes("/devices/pair/");
+const turnOf = ({ body }) => decode(writePairing.body, body).turn;
+
+/** Plays a server that hands this phone another message in place of the real one. */
+function swapIncoming(phone, turn, forge) {
+    phone.link.intercept = async (request, forward) => {
+        const reply = await forward(request);
+        if (!request.url.endsWith(`turn=${turn}`) || reply.status !== 200)
+            return reply;
+        const { message } = decode(readPairing.reply, reply.body);
+        return {
+            ...reply,
+            body: encode({ message: message && forge(message) }),
+        };
+    };
+}
+
+test("a new device gets the account, its contacts and its history, and then new mail", async () => {
+    const friend = await world.newPerson({ name: "Friend" });
+    await world.befriend(old, friend);
+    await old.account.chats.send(friend.chatKey, "Mine");
+    await until(async () => (await friend.texts(old)).length === 1);
+    await friend.account.chats.send(old.chatKey, "Read");
+    await world.settle();
+    await old.account.history.markRead(friend.chatKey);
+    const deleted = await friend.account.chats.send(old.chatKey, "Deleted");
+    await friend.account.chats.send(old.chatKey, "Unread");
+    await world.settle();
+    await old.account.chats.deleteLocally({
+        ...deleted,
+        conversationId: friend.chatKey,
+    });
+
+    const sides = await meet();
+    expect(sides.host.state).toEqual({
+        step: "compare",
+        deviceName: "New phone",
+        digits: sides.guest.state.digits,
+    });
+    expect(sides.guest.state.digits).toMatch(/^\d{6}$/);
+    await finish(sides);
+
+    expect(await fresh.client.vault.revealPhrase(PASSCODE)).toBe(old.phrase);
+    expect(await fresh.texts(friend)).toEqual(["Mine", "Read", "Unread"]);
+    expect(fresh.account.history.conversation(friend.chatKey).unreadCount).toBe(
+        1,
+    );
+    expect(fresh.notifications).toEqual([]);
+    await until(
+        () => fresh.account.contacts.nameOf(friend.chatKey) === "Friend",
+    );
+    expect(old.account.devices.list.map(({ name }) => name)).toEqual([
+        "Old phone",
+        "New phone",
+    ]);
+    expect(old.account.devices.newcomers).toEqual([]);
+
+    await friend.account.chats.send(old.chatKey, "Later");
+    await until(async () => (await fresh.texts(friend)).at(-1) === "Later");
+});
+
+test("a long history arrives whole, with progress, though replies get lost", async () => {
+    const friend = await world.newPerson();
+    await fillHistory(friend, 1200, "é".repeat(1000));
+    const sides = await meet();
+    const seen = [];
+    sides.host.on("change", () => {
+        const { copied, step, total } = sides.host.state;
+        if (step === "history") seen.push(copied / total);
+    });
+    const losing = new Set([4, 7, 8]);
+    old.link.intercept = fresh.link.intercept = async (request, forward) => {
+        const reply = await forward(request);
+        return isTurnWrite(request) && losing.delete(turnOf(request))
+            ? "unreachable"
+            : reply;
+    };
+    await finish(sides);
+
+    expect(losing.size).toBe(0);
+    expect(await fresh.texts(friend)).toEqual(await old.texts(friend));
+    expect(seen.length).toBeGreaterThan(5);
+    expect(seen).toEqual(seen.toSorted());
+    expect([seen[0], seen.at(-1)]).toEqual([0, 1]);
+});
+
+test("nothing follows the key exchange until the right passcode, and the server sees no secret", async () => {
+    const sent = [];
+    old.link.intercept = fresh.link.intercept = (request, forward) => {
+        sent.push(request);
+        return forward(request);
+    };
+    const sides = await meet();
+    await expect(sides.host.approve("000000")).rejects.toThrow(/passcode/i);
+    expect(sides.host.state.step).toBe("compare");
+    expect(sent.filter(isTurnWrite).map(turnOf)).toEqual([1, 2, 3]);
+    await finish(sides);
+
+    const traffic = Buffer.concat(
+        sent.flatMap(({ body, url }) => [
+            Buffer.from(url),
+            body ?? Buffer.of(),
+        ]),
+    );
+    const { secret } = parsePairingCode(nodePrimitives, sides.code);
+    for (const hidden of [
+        parsePhrase(old.phrase),
+        secret,
+        Buffer.from(secret).toString("hex"),
+        "New phone",
+    ])
+        expect(traffic.includes(hidden)).toBe(false);
+});
+
+describe("is refused with a clear message:", () => {
+    test("an expired code", async () => {
+        const { code, host } = await offer();
+        world.advance(2 * MINUTE);
+        const guest = new PairingGuest(fresh.client, code);
+        for (const side of [guest, host])
+            expect((await reach(side, "failed")).reason).toBe(
+                "This pairing code has expired. Make a new one.",
+            );
+    });
+
+    test("an expired code that the server lets through", async () => {
+        const { code, host } = await offer();
+        old.clock.advance(2 * MINUTE);
+        const guest = new PairingGuest(fresh.client, code);
+        for (const side of [guest, host])
+            expect((await reach(side, "failed")).reason).toMatch(/has expired/);
+    });
+
+    test("a code that is in use or was used, without harm to the first pairing", async () => {
+        const sides = await meet();
+        const third = await world.newPhone();
+        const tryCode = async () => {
+            const guest = new PairingGuest(third.client, sides.code);
+            const { reason } = await reach(guest, "failed");
+            guest.cancel();
+            return reason;
+        };
+        const used = "This pairing code was already used. Make a new one.";
+        expect(await tryCode()).toBe(used);
+        await finish(sides);
+        expect(await tryCode()).toBe(used);
+        expect(third.client.status).toBe("empty");
+    });
+
+    test("a code that a newer one replaced", async () => {
+        const { code } = await offer();
+        await offer();
+        expect(
+            (await reach(new PairingGuest(fresh.client, code), "failed"))
+                .reason,
+        ).toMatch(/has expired/);
+    });
+
+    test("a sixth device, at the start or at the approval", async () => {
+        const { guest, host } = await meet();
+        for (let more = 0; more < 4; more++)
+            await world.newPerson({ phrase: old.phrase });
+        await until(() => old.account.devices.list.length === 5);
+        await host.approve(PASSCODE);
+        const reason = "This account already has 5 devices. Remove one first.";
+        expect(await reach(guest, "failed")).toMatchObject({ reason });
+        for (const side of [host, old.account.devices.startPairing()])
+            expect(await reach(side, "failed")).toMatchObject({
+                approved: false,
+                reason,
+            });
+    });
+
+    const serversOwn = offerPairing(nodePrimitives);
+    const serversHello = requestPairing(nodePrimitives, serversOwn.code).hello;
+    test.each([
+        ["the new device's keys", () => old, 1, () => serversHello],
+        [
+            "the old device's keys",
+            () => fresh,
+            2,
+            () => serversOwn.answer(serversHello).reveal,
+        ],
+        [
+            "a bit of the introduction",
+            () => old,
+            3,
+            (box) => box.with(40, box[40] ^ 1),
+        ],
+    ])("a server that swaps %s", async (_, victim, turn, forge) => {
+        swapIncoming(victim(), turn, forge);
+        const { code, host } = await offer();
+        const guest = new PairingGuest(fresh.client, code);
+        for (const side of [host, guest])
+            expect((await reach(side, "failed")).reason).toMatch(
+                /^The pairing keys were changed on the way/,
+            );
+        await expect(host.approve(PASSCODE)).rejects.toThrow(
+            "No device is waiting",
+        );
+        expect(fresh.client.status).toBe("empty");
+    });
+});
+
+test("either device can call it off, and the other is told", async () => {
+    const cancelled = "Pairing was cancelled on the other device.";
+    let { guest, host } = await meet();
+    guest.cancel();
+    expect((await reach(host, "failed")).reason).toBe(cancelled);
+
+    ({ guest, host } = await meet());
+    await old.client.lock();
+    expect((await reach(guest, "failed")).reason).toBe(cancelled);
+    await expect(guest.setUp(PASSCODE)).rejects.toThrow("has not approved");
+});
+
+test("if the old device goes away after approving, the new one works and says that history is missing", async () => {
+    const { guest, host } = await meet();
+    await host.approve(PASSCODE);
+    await reach(guest, "approved");
+    await old.client.lock();
+    await guest.setUp(PASSCODE);
+    await imported(fresh, "failed");
+    await fresh.online();
+});
+
+test("a device that is offline says so at once, and the code stays good", async () => {
+    const { code, host } = await offer();
+    fresh.setOnline(false);
+    expect(
+        (await reach(new PairingGuest(fresh.client, code), "failed")).reason,
+    ).toBe("You're offline.");
+    fresh.setOnline(true);
+    new PairingGuest(fresh.client, code);
+    expect((await reach(host, "compare")).deviceName).toBe("New phone");
+});
