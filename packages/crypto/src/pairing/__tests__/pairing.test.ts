@@ -35,9 +35,17 @@ test("a message opens only at its own turn and in its own pairing", () => {
 describe("someone who has seen the code", () => {
     test("cannot answer with a key of their own, because the code commits to the real one", () => {
         const { code } = offerPairing(primitives);
-        const impostor = offerPairing(primitives);
-        impostor.code.secret.set(code.secret);
-        impostor.code.commitment.set(code.commitment);
+        // An offer with fresh keys, bent to claim the real code.
+        const impostor = offerPairing({
+            ...primitives,
+            randomBytes: (length) =>
+                length === 16 ? code.secret : primitives.randomBytes(length),
+            sha256: (bytes) =>
+                Buffer.from(bytes).includes("pairing commitment")
+                    ? code.commitment
+                    : primitives.sha256(bytes),
+        });
+        expect(impostor.code).toEqual(code);
         const { fresh, old } = exchange(impostor);
         expect(old.digits).toMatch(/^\d{6}$/);
         expect(fresh).toBeNull();
@@ -68,8 +76,8 @@ describe("a pairing code", () => {
     const text = formatPairingCode(primitives, code);
 
     test("keeps its format", () => {
-        expect(text).toMatchInlineSnapshot(
-            `"ECMWPAIR-040020G3-0G2GC1R8-1450P30D-1R7TQAXB-NENTQAXB-NENTQAXB-NENTQD88"`,
+        expect(text).toBe(
+            "ECMWPAIR-040020G3-0G2GC1R8-1450P30D-1R7TQAXB-NENTQAXB-NENTQAXB-NENTQD88",
         );
     });
 
