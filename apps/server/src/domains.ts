@@ -1,5 +1,6 @@
 import type { Domain } from "./domain.ts";
 
+import { blobs } from "./blobs/index.ts";
 import { chain } from "./chain/index.ts";
 import { communities } from "./communities/index.ts";
 import { identity } from "./identity/index.ts";
@@ -15,6 +16,7 @@ export const domains: Domain[] = [
     sync,
     pairing,
     communities,
+    blobs,
     chain,
     privacy,
 ];

@@ -1,6 +1,9 @@
+import type { BlobOptions } from "./blobs/quota.ts";
 import type { ChainOptions } from "./chain/options.ts";
 
 export interface ServerOptions {
+    /** The quotas for photos and files. */
+    blobs?: BlobOptions;
     /** Without it, chain routes answer "unavailable". */
     chain?: ChainOptions;
     /** A SQLite file, ":memory:", or a postgres:// URL. */

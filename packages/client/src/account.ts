@@ -1,7 +1,8 @@
 import { AccountCore } from "./accountCore.ts";
-import { Chats } from "./chats/index.ts";
+import { Amendments, Chats, Disappearing } from "./chats/index.ts";
 import { Contacts } from "./contacts/index.ts";
 import { Devices } from "./devices/index.ts";
+import { Files } from "./files/index.ts";
 import { History } from "./history/index.ts";
 import { Directory, Enrolment, Prekeys } from "./identity/index.ts";
 import { Messenger } from "./messaging/index.ts";
@@ -16,6 +17,9 @@ export class Account extends AccountCore {
     readonly settings = new Settings(this);
     readonly history = new History(this);
     readonly chats = new Chats(this);
+    readonly amendments = new Amendments(this);
+    readonly disappearing = new Disappearing(this);
+    readonly files = new Files(this);
     readonly contacts = new Contacts(this);
     readonly messenger = new Messenger(this);
     readonly sync = new Sync(this);

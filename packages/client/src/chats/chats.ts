@@ -1,3 +1,5 @@
+import { SECOND } from "@ecmw/wire";
+
 import type { Account } from "../account.ts";
 import type { Transaction } from "../database/index.ts";
 
@@ -16,28 +18,10 @@ import {
     TEXT_KIND,
     typeOf,
 } from "../history/index.ts";
-
-/** What takes content to the other people in one type of conversation. */
-export interface Carrier {
-    /** Stops sending a message that the person deleted. */
-    cancel(tx: Transaction, message: Message): Promise<void> | void;
-    /** Whether a new message is worth a notification. */
-    mayNotify(message: Message): boolean;
-    retry(tx: Transaction, message: Message): Promise<void> | void;
-    /** Queues the content. It may throw to refuse, and then nothing is saved. */
-    send(
-        tx: Transaction,
-        conversationId: string,
-        content: Content,
-    ): Promise<void> | void;
-}
-
-/** Content whose author a carrier has verified. The author may be one of our own devices. */
-export interface Arrival {
-    content: Content;
-    conversationId: string;
-    senderKey: string;
-}
+import { type Arrival, type Carrier, contentOf } from "./carrier.ts";
+import { timers } from "./disappearing.ts";
+import { type Extras, withExtras } from "./extras.ts";
+import { Preferences } from "./preferences.ts";
 
 export type SignalHandler<Data> = (
     tx: Transaction,
@@ -46,9 +30,10 @@ export type SignalHandler<Data> = (
 ) => Promise<void> | void;
 
 /** A text, or a message of another kind with a body for releases that do not know it. */
-export type Draft = Partial<Pick<Content, "data" | "kind">> & { body: string };
+export type Draft = Partial<Pick<Content, "data" | "kind">> &
+    Pick<Extras, "replyTo"> & { body: string };
 
-function checkedBody(text: string): string {
+export function checkedBody(text: string): string {
     const body = text.trim();
     if (body === "") throw new InputError("Write a message first.");
     if (
@@ -62,6 +47,7 @@ function checkedBody(text: string): string {
 
 /** Sending and receiving, written once for direct chats and channels. */
 export class Chats {
+    readonly preferences: Preferences;
     readonly #account: Account;
     readonly #carriers = new Map<ConversationType, Carrier>();
     readonly #signalHandlers = new Map<
@@ -71,17 +57,41 @@ export class Chats {
 
     constructor(account: Account) {
         this.#account = account;
+        this.preferences = new Preferences(account, this);
+        account.history.onDiscard(async (tx, message) => {
+            if (message.senderKey !== account.self.chatKey) return;
+            await this.carrierOf(message.conversationId).cancel(tx, message);
+            await this.cancelEdit(tx, message);
+        });
+    }
+
+    /** Stops sending a message's latest edit, which holds its text too. */
+    async cancelEdit(tx: Transaction, message: Message): Promise<void> {
+        if (!message.edit) return;
+        const edit = { ...message, id: message.edit.id };
+        await this.carrierOf(message.conversationId).cancel(tx, edit);
+    }
+
+    carrierOf(conversationId: string): Carrier {
+        const carrier = this.#carriers.get(typeOf(conversationId));
+        if (!carrier) throw new Error("Nothing carries this conversation.");
+        return carrier;
+    }
+
+    /** Hands a staged message to its carrier. */
+    async carry(tx: Transaction, message: Message): Promise<void> {
+        const { conversationId } = message;
+        await this.carrierOf(conversationId).send(
+            tx,
+            conversationId,
+            contentOf(message),
+        );
     }
 
     /** Deletes on this device only. A message that has not left yet is not sent. */
     async deleteLocally(ref: MessageRef): Promise<void> {
-        const { db, history, self } = this.#account;
-        await db.transact(async (tx) => {
-            const message = await tx.get(messages, messageKey(ref));
-            if (message?.senderKey === self.chatKey)
-                await this.#carrier(ref.conversationId).cancel(tx, message);
-            await history.erase(tx, ref);
-        });
+        const { db, history } = this.#account;
+        await db.transact((tx) => history.erase(tx, ref));
         await db.scrub();
     }
 
@@ -96,24 +106,24 @@ export class Chats {
     /** Every carrier hands what it receives to this. `read` is for old history, which is not news. */
     async receive(
         tx: Transaction,
-        arrival: Arrival,
+        given: Arrival,
         { read = false } = {},
     ): Promise<void> {
-        const { clock, history, push, self } = this.#account;
-        const { conversationId, senderKey } = arrival;
+        const { clock, disappearing, history, push, self } = this.#account;
+        const { conversationId, senderKey } = given;
         const content = {
-            ...arrival.content,
-            clock: history.witness(tx, conversationId, arrival.content.clock),
-            sentAt: Math.min(arrival.content.sentAt, clock.now()),
+            ...given.content,
+            clock: history.witness(tx, conversationId, given.content.clock),
+            sentAt: Math.min(given.content.sentAt, clock.now()),
         };
+        const arrival = { ...given, content };
         if (content.body === null)
-            return this.#signalHandlers.get(content.kind)?.(tx, {
-                ...arrival,
-                content,
-            });
+            return this.#signalHandlers.get(content.kind)?.(tx, arrival);
         const isOwn = senderKey === self.chatKey;
+        const expiresAt = await disappearing.expiryOf(tx, arrival);
         const message: Message = {
             ...content,
+            ...(expiresAt && { expiresAt }),
             body: content.body,
             conversationId,
             deleted: false,
@@ -125,8 +135,9 @@ export class Chats {
             (await history.add(tx, message, { read })) &&
             !isOwn &&
             !read &&
-            history.viewing !== conversationId;
-        if (isNews && this.#carrier(conversationId).mayNotify(message))
+            history.viewing !== conversationId &&
+            !this.preferences.isMuted(conversationId);
+        if (isNews && this.carrierOf(conversationId).mayNotify(message))
             tx.afterCommit(() => push.ring());
     }
 
@@ -135,11 +146,13 @@ export class Chats {
     }
 
     retry(ref: MessageRef): Promise<void> {
-        return this.#account.db.transact(async (tx) => {
+        const { db, files } = this.#account;
+        return db.transact(async (tx) => {
             const message = await tx.get(messages, messageKey(ref));
             if (message?.state !== "failed" || message.deleted) return;
             tx.put(messages, { ...message, failure: null, state: "queued" });
-            await this.#carrier(ref.conversationId).retry(tx, message);
+            if (files.resumeUpload(tx, message)) return;
+            await this.carrierOf(ref.conversationId).retry(tx, message);
         });
     }
 
@@ -155,27 +168,12 @@ export class Chats {
         conversationId: string,
         draft: Draft | string,
     ): Promise<Message> {
-        const { history, self } = this.#account;
-        const {
-            body: text,
-            data = null,
-            kind = TEXT_KIND,
-        }: Draft = typeof draft === "string" ? { body: draft } : draft;
-        const body = checkedBody(text);
-        const content = contentSchema.parse(
-            history.compose(tx, conversationId, { kind, body, data }),
-        );
-        const message: Message = {
-            ...content,
-            body,
+        const message = this.stage(
+            tx,
             conversationId,
-            deleted: false,
-            failure: null,
-            senderKey: self.chatKey,
-            state: "queued",
-        };
-        history.addNew(tx, message);
-        await this.#carrier(conversationId).send(tx, conversationId, content);
+            typeof draft === "string" ? { body: draft } : draft,
+        );
+        await this.carry(tx, message);
         return message;
     }
 
@@ -196,7 +194,7 @@ export class Chats {
                 body: null,
             }),
         );
-        await this.#carrier(conversationId).send(tx, conversationId, content);
+        await this.carrierOf(conversationId).send(tx, conversationId, content);
         await this.#signalHandlers.get(kind.name)?.(tx, {
             content,
             conversationId,
@@ -204,9 +202,27 @@ export class Chats {
         });
     }
 
-    #carrier(conversationId: string): Carrier {
-        const carrier = this.#carriers.get(typeOf(conversationId));
-        if (!carrier) throw new Error("Nothing carries this conversation.");
-        return carrier;
+    /** Shows a message as queued, without handing it to its carrier yet. */
+    stage(tx: Transaction, conversationId: string, draft: Draft): Message {
+        const { history, self } = this.#account;
+        const { kind = TEXT_KIND, replyTo } = draft;
+        const body = checkedBody(draft.body);
+        const lifetime = tx.peek(timers, conversationId)?.seconds || undefined;
+        const data = withExtras(draft.data ?? null, { lifetime, replyTo });
+        const content = contentSchema.parse(
+            history.compose(tx, conversationId, { kind, body, data }),
+        );
+        const message: Message = {
+            ...content,
+            ...(lifetime && { expiresAt: content.sentAt + lifetime * SECOND }),
+            body,
+            conversationId,
+            deleted: false,
+            failure: null,
+            senderKey: self.chatKey,
+            state: "queued",
+        };
+        history.addNew(tx, message);
+        return message;
     }
 }

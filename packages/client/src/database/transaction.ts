@@ -19,7 +19,7 @@ export class Shelves {
 export interface Source {
     /** What is in memory: all of a resident collection, and what `load` has fetched of any other. */
     held<Item>(collection: Collection<Item>, key: string): Item | undefined;
-    keys(collection: Resident): Iterable<string>;
+    keys(collection: Collection): Iterable<string>;
     load(collection: Collection, keys: string[]): Promise<void>;
 }
 
@@ -79,7 +79,8 @@ export class Transaction implements Source {
             : this.#source.held(collection, key);
     }
 
-    keys(collection: Resident): Iterable<string> {
+    /** Of a collection that is not resident, only the keys that are written and not yet committed. */
+    keys(collection: Collection): Iterable<string> {
         const written = this.writes.byCollection.get(collection);
         const below = this.#source.keys(collection);
         return written ? new Set([...below, ...written.keys()]) : below;

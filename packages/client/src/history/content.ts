@@ -1,9 +1,10 @@
 import { z } from "zod";
 
-import { orNull } from "@ecmw/crypto";
+import { orNull, type Primitives, toHex } from "@ecmw/crypto";
 
 export const MAX_BODY_CHARACTERS = 4000;
-export const MAX_DATA_LENGTH = 4096;
+/** Room for an edit whose every character JSON has to escape. */
+export const MAX_DATA_LENGTH = 6 * MAX_BODY_CHARACTERS + 512;
 export const TEXT_KIND = "text";
 
 /** Characters as people count them for the limit: an emoji of one code point is one. */
@@ -48,4 +49,13 @@ export function defineKind<Data>(
                 : null,
         write: (data) => ({ kind: name, data: JSON.stringify(data) }),
     };
+}
+
+/** RFC 9562, version 4. */
+export function randomUuid(primitives: Primitives): string {
+    const hex = toHex(primitives.randomBytes(16));
+    const variant = (8 + (Number.parseInt(hex.charAt(16), 16) % 4)).toString(
+        16,
+    );
+    return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-4${hex.slice(13, 16)}-${variant}${hex.slice(17, 20)}-${hex.slice(20)}`;
 }

@@ -1,57 +1,69 @@
-import { toHex } from "@ecmw/crypto";
-
 import type { Account } from "../account.ts";
 import type { Transaction } from "../database/index.ts";
+import type { Job } from "../tasks/index.ts";
 
-import { type Content } from "./content.ts";
+import { type Content, randomUuid, TEXT_KIND } from "./content.ts";
 import {
     compareMessages,
     type Conversation,
     conversations,
+    expiries,
     type Message,
     messageKey,
     type MessageRef,
     messages,
-    readMarks,
+    previewOf,
+    retracted,
+    RETRACTED_KIND,
     SYSTEM_SENDER,
+    tombstone,
 } from "./records.ts";
+import { addToIndex, removeFromIndex, searchIndex } from "./searchIndex.ts";
+import { Unread } from "./unread.ts";
 
-const PREVIEW_CHARACTERS = 120;
-const PAGE_SIZE = 50;
+export const PAGE_SIZE = 50;
+const ERASED_PER_COMMIT = 256;
 /** Beyond any date, a peer's clock may only creep, so that nobody can run a conversation's clock out. */
 const FREE_CLOCK = 2 ** 48;
 const LONGEST_CREEP = 2 ** 16;
 
-function previewOf({
-    body,
-    clock,
-    id,
-    kind,
-    senderKey,
-    sentAt,
-}: Message): Conversation["last"] {
-    const preview =
-        body.length > PREVIEW_CHARACTERS
-            ? Array.from(body).slice(0, PREVIEW_CHARACTERS).join("")
-            : body;
-    return { id, senderKey, kind, body: preview, clock, sentAt };
+/** A message, or just a clock. */
+type Place = Message | { clock: number; id?: undefined };
+
+export interface PageOptions {
+    /** Gives the messages that follow this one, in place of the newest. */
+    after?: Place | undefined;
+    before?: Place | undefined;
+    limit?: number;
+}
+
+type DiscardListener = (
+    tx: Transaction,
+    message: Message,
+) => Promise<void> | void;
+
+function withEarlyChanges(message: Message, early: Message): Message {
+    if (early.kind === RETRACTED_KIND) return retracted(message);
+    const { body, edit, reactions } = early;
+    return {
+        ...message,
+        ...(reactions && { reactions }),
+        ...(edit && message.kind === TEXT_KIND && { body, edit }),
+    };
 }
 
 /** The messages and unread counts of every conversation, direct or channel. It sends nothing. */
 export class History {
     readonly #account: Account;
+    readonly #discardListeners: DiscardListener[] = [];
+    readonly #scrub: Job;
+    readonly #unread: Unread;
     #viewing: null | string = null;
 
     constructor(account: Account) {
         this.#account = account;
-        account.db.watch(readMarks, (changes) => {
-            for (const { after } of changes) {
-                if (after && after.deviceId !== account.self.device.id)
-                    account.tasks.run(() =>
-                        this.#recount(after.conversationId, after.clock),
-                    );
-            }
-        });
+        this.#scrub = account.tasks.job(() => account.db.scrub());
+        this.#unread = new Unread(account);
     }
 
     /** The conversation on screen, whose new messages count as read. */
@@ -59,31 +71,37 @@ export class History {
         return this.#viewing;
     }
 
-    /** Returns false, and changes nothing, if the message is already known. */
+    /** Returns false, and shows nothing, if the message is already known or its time is up. */
     async add(
         tx: Transaction,
         message: Message,
         { read = false } = {},
     ): Promise<boolean> {
-        if (await tx.get(messages, messageKey(message))) return false;
-        this.addNew(tx, message, { read });
+        const known = await tx.get(messages, messageKey(message));
+        if (known && !known.awaited) return false;
+        if ((message.expiresAt ?? Infinity) <= this.#account.clock.now()) {
+            tx.put(messages, tombstone(message));
+            return false;
+        }
+        const whole = known ? withEarlyChanges(message, known) : message;
+        this.addNew(tx, whole, { read });
         return true;
     }
 
     /** For a message whose id was just made. */
     addNew(tx: Transaction, message: Message, { read = false } = {}): void {
-        tx.put(messages, message);
-        if (message.deleted) return;
-        const { clock, conversationId } = message;
-        const before = this.open(tx, conversationId);
-        const mark = tx.peek(readMarks, conversationId);
-        const readElsewhere =
-            mark !== undefined &&
-            mark.deviceId !== this.#account.self.device.id &&
-            clock <= mark.clock;
-        const unread = this.#isFromOthers(message) && !read && !readElsewhere;
+        if (message.deleted) {
+            tx.put(messages, message);
+            return;
+        }
+        const { clock, conversationId, expiresAt, senderKey } = message;
+        tx.put(messages, addToIndex(tx, message));
+        if (expiresAt) tx.put(expiries, { ...message, at: expiresAt });
+        const { hidden, ...before } = this.open(tx, conversationId);
+        const unread = !read && this.#unread.isNews(tx, message);
         tx.put(conversations, {
             ...before,
+            ...(hidden && senderKey === SYSTEM_SENDER && { hidden }),
             clock: Math.max(before.clock, clock),
             last:
                 before.last && compareMessages(before.last, message) > 0
@@ -92,32 +110,44 @@ export class History {
             unreadCount: before.unreadCount + Number(unread),
         });
         if (unread && this.#viewing === conversationId)
-            this.#markRead(tx, conversationId);
+            this.#unread.markRead(tx, conversationId);
+    }
+
+    /** Erases a conversation's messages up to a clock, and hides it if none is left. */
+    async clear(conversationId: string, upTo = Infinity): Promise<void> {
+        const { db } = this.#account;
+        for (let more = true; more;) {
+            const oldest = await db.list(messages, {
+                limit: ERASED_PER_COMMIT,
+                scope: conversationId,
+            });
+            const due = oldest.filter(({ clock }) => clock <= upTo);
+            more = due.length === ERASED_PER_COMMIT;
+            await db.transact(async (tx) => {
+                await tx.load(messages, due.map(messageKey));
+                for (const message of due) await this.erase(tx, message);
+                const left = tx.peek(conversations, conversationId);
+                if (left?.last === null)
+                    tx.put(conversations, {
+                        ...left,
+                        hidden: true,
+                        unreadCount: 0,
+                    });
+            });
+        }
     }
 
     /** Gives new content its id and its place after all that this device has seen of the conversation. */
     compose(
         tx: Transaction,
         conversationId: string,
-        fields: Pick<Content, "body" | "data" | "kind">,
+        { body, data, kind }: Pick<Content, "body" | "data" | "kind">,
     ): Content {
         const sentAt = Math.max(0, Math.floor(this.#account.clock.now()));
-        const clock = this.witness(
-            tx,
-            conversationId,
-            Math.max(
-                sentAt,
-                (tx.peek(conversations, conversationId)?.clock ?? 0) + 1,
-            ),
-        );
-        return {
-            id: this.#randomUuid(),
-            kind: fields.kind,
-            clock,
-            sentAt,
-            body: fields.body,
-            data: fields.data,
-        };
+        const next = (tx.peek(conversations, conversationId)?.clock ?? 0) + 1;
+        const clock = this.witness(tx, conversationId, Math.max(sentAt, next));
+        const id = randomUuid(this.#account.primitives);
+        return { id, kind, clock, sentAt, body, data };
     }
 
     conversation(conversationId: string): Conversation | undefined {
@@ -128,16 +158,17 @@ export class History {
         return this.#account.db.all(conversations);
     }
 
-    /** Empties a message but remembers its id. */
+    /** Removes a message from the screen and the files, but remembers its id. */
     async erase(tx: Transaction, ref: MessageRef): Promise<void> {
         const message = await tx.get(messages, messageKey(ref));
         if (!message || message.deleted) return;
-        tx.put(messages, { ...message, body: "", data: null, deleted: true });
+        await this.#forgetText(tx, message);
+        for (const listener of this.#discardListeners)
+            await listener(tx, message);
+        tx.put(messages, tombstone(message));
+        if (message.expiresAt) tx.delete(expiries, messageKey(ref));
         const conversation = this.open(tx, ref.conversationId);
-        const wasUnread =
-            this.#isFromOthers(message) &&
-            message.clock >
-                (tx.peek(readMarks, ref.conversationId)?.clock ?? -1);
+        const wasUnread = this.#unread.includes(tx, message);
         tx.put(conversations, {
             ...conversation,
             last:
@@ -157,26 +188,32 @@ export class History {
 
     markRead(conversationId: string): Promise<void> {
         return this.#account.db.transact((tx) =>
-            this.#markRead(tx, conversationId),
+            this.#unread.markRead(tx, conversationId),
         );
     }
 
-    /** Writes one of the app's own lines into a conversation. */
-    note(tx: Transaction, conversationId: string, body: string): void {
-        const content = this.compose(tx, conversationId, {
-            kind: "note",
-            body,
-            data: null,
-        });
+    /** Writes one of the app's own lines into a conversation, at its end unless a place is given. */
+    note(
+        tx: Transaction,
+        conversationId: string,
+        body: string,
+        place?: Pick<Content, "clock" | "id" | "sentAt">,
+    ): void {
+        const fields = { kind: "note", body, data: null };
+        const { clock, id, sentAt } =
+            place ?? this.compose(tx, conversationId, fields);
         this.addNew(tx, {
-            ...content,
-            body,
-            conversationId,
+            ...tombstone({ conversationId, id, senderKey: SYSTEM_SENDER }),
+            ...fields,
+            clock,
+            sentAt,
             deleted: false,
-            failure: null,
-            senderKey: SYSTEM_SENDER,
-            state: "delivered",
         });
+    }
+
+    /** Hears of a message that is being erased or retracted, to drop whatever else holds its content. */
+    onDiscard(listener: DiscardListener): void {
+        this.#discardListeners.push(listener);
     }
 
     /** Gives the conversation, and makes it if it is new. */
@@ -194,24 +231,26 @@ export class History {
         return created;
     }
 
-    /** Newest first. For the next page, pass the last message of this one. */
+    /** Newest first, or oldest first with `after`. For the next page, pass the last message of this one. */
     page(
         conversationId: string,
-        {
-            before,
-            limit = PAGE_SIZE,
-        }: { before?: Message | undefined; limit?: number } = {},
+        { after, before, limit = PAGE_SIZE }: PageOptions = {},
     ): Promise<Message[]> {
-        const from = before && {
-            key: messageKey(before),
-            position: before.clock,
-        };
+        const edge = after ?? before;
         return this.#account.db.list(messages, {
-            from,
+            from: edge && {
+                ...(edge.id !== undefined && { key: messageKey(edge) }),
+                position: edge.clock,
+            },
             limit,
-            order: "desc",
+            order: after ? "asc" : "desc",
             scope: conversationId,
         });
+    }
+
+    /** Messages that hold every word of the query, whatever their case and accents, the last to arrive first. */
+    search(query: string): AsyncGenerator<Message> {
+        return searchIndex(this.#account.db, query);
     }
 
     /** Does nothing to a message that is unknown or deleted. */
@@ -224,9 +263,17 @@ export class History {
         if (!before || before.deleted) return;
         const after = change(before);
         if (after === before) return;
-        tx.put(messages, after);
+        if (after.body === before.body && after.kind === before.kind) {
+            tx.put(messages, after);
+            return;
+        }
+        await this.#forgetText(tx, before);
+        if (after.kind === RETRACTED_KIND)
+            for (const listener of this.#discardListeners)
+                await listener(tx, before);
+        tx.put(messages, addToIndex(tx, after));
         const conversation = tx.peek(conversations, ref.conversationId);
-        if (conversation?.last?.id === ref.id && after.body !== before.body)
+        if (conversation?.last?.id === ref.id)
             tx.put(conversations, { ...conversation, last: previewOf(after) });
     }
 
@@ -248,76 +295,33 @@ export class History {
         return clock;
     }
 
-    #isFromOthers({ senderKey }: Message): boolean {
-        return (
-            senderKey !== this.#account.self.chatKey &&
-            senderKey !== SYSTEM_SENDER
-        );
+    #forgetText(tx: Transaction, message: Message): Promise<void> {
+        tx.afterCommit(this.#scrub.wake);
+        return removeFromIndex(tx, message);
     }
 
-    #markRead(tx: Transaction, conversationId: string): void {
-        const conversation = tx.peek(conversations, conversationId);
-        if (!conversation || conversation.unreadCount === 0) return;
-        const clock = Math.max(
-            conversation.last?.clock ?? 0,
-            tx.peek(readMarks, conversationId)?.clock ?? 0,
-        );
-        tx.put(conversations, { ...conversation, unreadCount: 0 });
-        tx.put(readMarks, {
-            conversationId,
-            clock,
-            deviceId: this.#account.self.device.id,
-        });
-    }
-
-    /** A page shows only what is committed, so each message is checked against this transaction. */
+    /** A page shows only what is committed, so this transaction's own changes are laid over it. */
     async #newestLeft(
         tx: Transaction,
         conversationId: string,
     ): Promise<Conversation["last"]> {
-        for (
-            let page = await this.page(conversationId, { limit: 2 });
-            page.length > 0;
-            page = await this.page(conversationId, { before: page.at(-1) })
-        ) {
-            for (const listed of page) {
-                const message = await tx.get(messages, messageKey(listed));
-                if (message && !message.deleted) return previewOf(message);
-            }
+        const isLeft = (message: Message | undefined): message is Message =>
+            message?.conversationId === conversationId && !message.deleted;
+        const left = [...tx.keys(messages)]
+            .map((key) => tx.held(messages, key))
+            .filter(isLeft);
+        let page = await this.page(conversationId, { limit: 2 });
+        while (page.length > 0) {
+            await tx.load(messages, page.map(messageKey));
+            const stored = page
+                .map((listed) => tx.held(messages, messageKey(listed)))
+                .find(isLeft);
+            if (stored) left.push(stored);
+            page = stored
+                ? []
+                : await this.page(conversationId, { before: page.at(-1) });
         }
-        return null;
-    }
-
-    /** RFC 9562, version 4. */
-    #randomUuid(): string {
-        const hex = toHex(this.#account.primitives.randomBytes(16));
-        const variant = (
-            8 +
-            (Number.parseInt(hex.charAt(16), 16) % 4)
-        ).toString(16);
-        return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-4${hex.slice(13, 16)}-${variant}${hex.slice(17, 20)}-${hex.slice(20)}`;
-    }
-
-    /** Another device has read up to this clock. */
-    #recount(conversationId: string, clock: number): Promise<void> {
-        const { db } = this.#account;
-        return db.transact(async (tx) => {
-            const conversation = tx.peek(conversations, conversationId);
-            if (!conversation || conversation.unreadCount === 0) return;
-            const later = await db.list(messages, {
-                from: { position: clock },
-                scope: conversationId,
-            });
-            const uncommitted = Math.max(
-                0,
-                conversation.unreadCount -
-                    (this.conversation(conversationId)?.unreadCount ?? 0),
-            );
-            const unreadCount =
-                later.filter((message) => this.#isFromOthers(message)).length +
-                uncommitted;
-            if (unreadCount < conversation.unreadCount)
-                tx.put(conversations, { ...conversation, unreadCount });
-        });
+        const newest = left.sort(compareMessages).at(-1);
+        return newest ? previewOf(newest) : null;
     }
 }

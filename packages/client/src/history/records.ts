@@ -5,6 +5,8 @@ import { defineCollection } from "../database/index.ts";
 /** The sender of lines that the app itself writes, such as "devices changed". No peer can have it. */
 export const SYSTEM_SENDER = "system";
 
+export const RETRACTED_KIND = "retracted";
+
 const messageSchema = z.object({
     id: z.string(),
     conversationId: z.string(),
@@ -19,6 +21,24 @@ const messageSchema = z.object({
     failure: z.string().nullable(),
     /** A deleted message stays as an empty record, so that a second copy is not shown. */
     deleted: z.boolean(),
+    /** An empty record that holds what reached a message before the message did. */
+    awaited: z.boolean().optional(),
+    /** The signal that gave it its present body. */
+    edit: z.object({ id: z.string(), clock: z.int() }).optional(),
+    /** Each person's latest. Null is one taken back. */
+    reactions: z
+        .array(
+            z.object({
+                senderKey: z.string(),
+                emoji: z.string().nullable(),
+                clock: z.int(),
+            }),
+        )
+        .optional(),
+    /** When it disappears, by this device's clock. */
+    expiresAt: z.int().optional(),
+    /** Where this device's search index has it. */
+    searchPage: z.int().optional(),
 });
 export type Message = z.infer<typeof messageSchema>;
 export type MessageRef = Pick<Message, "conversationId" | "id" | "senderKey">;
@@ -29,6 +49,34 @@ export function messageKey({
     senderKey,
 }: MessageRef): string {
     return `${id} ${senderKey} ${conversationId}`;
+}
+
+/** All that is remembered of a deleted message. */
+export function tombstone({
+    conversationId,
+    id,
+    senderKey,
+}: MessageRef): Message {
+    return {
+        id,
+        conversationId,
+        senderKey,
+        kind: "",
+        body: "",
+        data: null,
+        clock: 0,
+        sentAt: 0,
+        state: "delivered",
+        failure: null,
+        deleted: true,
+    };
+}
+
+/** What stays in the place of a message that its author deleted for everyone. */
+export function retracted(message: Message): Message {
+    const { edit, reactions, ...rest } = message;
+    const state = message.state === "delivered" ? "delivered" : "sent";
+    return { ...rest, kind: RETRACTED_KIND, body: "", data: null, state };
 }
 
 /** Oldest first, and the same on every device. */
@@ -64,6 +112,8 @@ const conversationSchema = z.object({
         })
         .nullable(),
     unreadCount: z.int(),
+    /** Deleted, and so out of the list until someone writes in it. */
+    hidden: z.boolean().optional(),
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 export type ConversationType = "channel" | "direct";
@@ -90,3 +140,30 @@ export const readMarks = defineCollection({
     resident: true,
     key: ({ conversationId }) => conversationId,
 });
+
+/** Disappearing messages, soonest first. */
+export const expiries = defineCollection({
+    name: "expiries",
+    schema: messageSchema
+        .pick({ conversationId: true, id: true, senderKey: true })
+        .extend({ at: z.int() }),
+    key: messageKey,
+    position: ({ at }) => at,
+});
+
+const PREVIEW_CHARACTERS = 120;
+
+export function previewOf({
+    body,
+    clock,
+    id,
+    kind,
+    senderKey,
+    sentAt,
+}: Message): Conversation["last"] {
+    const preview =
+        body.length > PREVIEW_CHARACTERS
+            ? Array.from(body).slice(0, PREVIEW_CHARACTERS).join("")
+            : body;
+    return { id, senderKey, kind, body: preview, clock, sentAt };
+}

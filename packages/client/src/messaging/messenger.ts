@@ -1,8 +1,8 @@
 import type { Account } from "../account.ts";
-import type { Carrier } from "../chats/index.ts";
 import type { Transaction } from "../database/index.ts";
 import type { Content, Message } from "../history/index.ts";
 
+import { type Carrier, contentOf } from "../chats/index.ts";
 import { contacts, profileSignal, relationOf } from "../contacts/index.ts";
 import { InputError } from "../errors.ts";
 import { Courier } from "./courier.ts";
@@ -45,18 +45,20 @@ export class Messenger implements Carrier {
     }
 
     cancel(tx: Transaction, { conversationId, id }: Message): void {
-        tx.delete(letters, letterKey({ id, to: conversationId }));
+        for (const to of [conversationId, this.#account.self.chatKey])
+            tx.delete(letters, letterKey({ id, to }));
     }
 
     mayNotify({ conversationId }: Pick<Message, "conversationId">): boolean {
-        return this.#account.contacts.relation(conversationId) === "accepted";
+        const { chats, contacts: people } = this.#account;
+        return (
+            people.relation(conversationId) === "accepted" &&
+            !chats.preferences.isMuted(conversationId)
+        );
     }
 
-    retry(
-        tx: Transaction,
-        { body, clock, conversationId, data, id, kind, sentAt }: Message,
-    ): void {
-        this.send(tx, conversationId, { id, kind, clock, sentAt, body, data });
+    retry(tx: Transaction, message: Message): void {
+        this.send(tx, message.conversationId, contentOf(message));
     }
 
     send(tx: Transaction, chatKey: string, content: Content): void {

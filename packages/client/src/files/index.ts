@@ -1,0 +1,7 @@
+export * from "./files.ts";
+export {
+    type Attachment,
+    attachmentOf,
+    fileKind,
+    safeFileName,
+} from "./records.ts";
