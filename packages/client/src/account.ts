@@ -8,6 +8,7 @@ import { Directory, Enrolment, Prekeys } from "./identity/index.ts";
 import { Messenger } from "./messaging/index.ts";
 import { Settings } from "./settings/index.ts";
 import { Sync } from "./sync/index.ts";
+import { Wallet } from "./wallet/index.ts";
 
 /** The unlocked account. A service's constructor may use the services above it. */
 export class Account extends AccountCore {
@@ -24,4 +25,5 @@ export class Account extends AccountCore {
     readonly messenger = new Messenger(this);
     readonly sync = new Sync(this);
     readonly devices = new Devices(this);
+    readonly wallet = new Wallet(this);
 }

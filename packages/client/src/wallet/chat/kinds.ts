@@ -1,0 +1,53 @@
+import { z } from "zod";
+
+import { countSchema, hexOf } from "@ecmw/wire";
+import {
+    addressSchema,
+    assetIdSchema,
+    hashSchema,
+    quantitySchema,
+} from "@ecmw/wire/chain";
+
+import { defineKind } from "../../history/index.ts";
+
+const sumSchema = z.object({
+    chainId: countSchema,
+    asset: assetIdSchema,
+    amount: quantitySchema.refine((amount) => amount !== "0"),
+});
+export type Sum = z.infer<typeof sumSchema>;
+
+export const addressRequestKind = defineKind("address-request", z.object({}));
+
+/** It names no address: the payer uses the one that the contact has proved. */
+export const paymentRequestKind = defineKind(
+    "payment-request",
+    sumSchema.extend({
+        /** The newest block that the asker had seen. What was paid by then does not pay this. */
+        afterBlock: countSchema,
+    }),
+);
+
+/** A transaction goes by its sender and nonce, which a speed-up keeps. The hash only helps to find it. */
+const paymentSchema = sumSchema.extend({
+    from: addressSchema,
+    nonce: countSchema,
+    hash: hashSchema,
+    requestId: z.uuid().nullable(),
+});
+
+export const paymentKind = defineKind(
+    "payment",
+    paymentSchema.extend({
+        /** The wallet key's signature for the author's chat key, so that nobody can claim another's payment. */
+        proof: hexOf(65),
+    }),
+);
+
+/** The first message that claimed a transaction, by an author who proved the paying address. */
+export const claimSchema = paymentSchema.extend({
+    conversationId: z.string(),
+    messageId: z.string(),
+    sentAt: z.number(),
+});
+export type Claim = z.infer<typeof claimSchema>;

@@ -1,0 +1,123 @@
+import { Interface, type Result } from "ethers";
+
+import { orNull } from "@ecmw/crypto";
+import { type Call, NATIVE_ASSET, type Network } from "@ecmw/wire/chain";
+
+/** What a call does, as far as its own bytes tell. Amounts are in the asset's smallest unit. */
+export type Action =
+    | { type: "approve"; asset: string; spender: string; amount: string }
+    | { type: "call"; to: null | string; value: string; data: string }
+    | { type: "cancel" }
+    | {
+          type: "swap";
+          asset: string;
+          amount: string;
+          assetOut: string;
+          minimumOut: string;
+          deadline: number;
+      }
+    | { type: "transfer"; asset: string; to: string; amount: string };
+
+export const erc20 = new Interface([
+    "function transfer(address to, uint256 amount)",
+    "function approve(address spender, uint256 amount)",
+    "function allowance(address, address)",
+    "function balanceOf(address)",
+    "function decimals()",
+    "function name()",
+    "function symbol()",
+]);
+
+/** These variants hold the minimum against what really arrives, so a token's own fee cannot get round it. */
+export const SWAP_FUNCTIONS = {
+    fromEth: "swapExactETHForTokensSupportingFeeOnTransferTokens",
+    toEth: "swapExactTokensForETHSupportingFeeOnTransferTokens",
+    betweenTokens: "swapExactTokensForTokensSupportingFeeOnTransferTokens",
+};
+
+export const router = new Interface([
+    `function ${SWAP_FUNCTIONS.fromEth}(uint256 minimumOut, address[] path, address to, uint256 deadline)`,
+    `function ${SWAP_FUNCTIONS.toEth}(uint256 amount, uint256 minimumOut, address[] path, address to, uint256 deadline)`,
+    `function ${SWAP_FUNCTIONS.betweenTokens}(uint256 amount, uint256 minimumOut, address[] path, address to, uint256 deadline)`,
+]);
+
+/** Null unless encoding the arguments again gives the very same bytes, so nothing can hide in them. */
+function decodeExactly(
+    abi: Interface,
+    data: string,
+): null | { name: string; args: Result } {
+    return orNull(() => {
+        const parsed = abi.parseTransaction({ data });
+        return parsed &&
+            abi.encodeFunctionData(parsed.fragment, parsed.args) === data
+            ? parsed
+            : null;
+    });
+}
+
+function field(args: Result, name: string): string {
+    return String(args.getValue(name)).toLowerCase();
+}
+
+function tokenAction(asset: string, data: string): Action | null {
+    const { args, name } = decodeExactly(erc20, data) ?? {};
+    if (args && name === "transfer")
+        return {
+            type: "transfer",
+            asset,
+            to: field(args, "to"),
+            amount: field(args, "amount"),
+        };
+    if (args && name === "approve")
+        return {
+            type: "approve",
+            asset,
+            spender: field(args, "spender"),
+            amount: field(args, "amount"),
+        };
+    return null;
+}
+
+function swapAction({ data, value }: Call, owner: string): Action | null {
+    const { args, name } = decodeExactly(router, data) ?? {};
+    const paysEth = name === SWAP_FUNCTIONS.fromEth;
+    if (!args || field(args, "to") !== owner || (!paysEth && value !== "0"))
+        return null;
+    const path = field(args, "path").split(",");
+    return {
+        type: "swap",
+        asset: paysEth ? NATIVE_ASSET : (path[0] ?? ""),
+        amount: paysEth ? value : field(args, "amount"),
+        assetOut:
+            name === SWAP_FUNCTIONS.toEth ? NATIVE_ASSET : (path.at(-1) ?? ""),
+        minimumOut: field(args, "minimumOut"),
+        deadline: Number(field(args, "deadline")) * 1000,
+    };
+}
+
+export function actionOf(call: Call, owner: string, network: Network): Action {
+    const { data, to, value } = call;
+    const unknown: Action = { type: "call", to, value, data };
+    if (to === null) return unknown;
+    if (data === "0x")
+        return to === owner && value === "0"
+            ? { type: "cancel" }
+            : { type: "transfer", asset: NATIVE_ASSET, to, amount: value };
+    if (to === network.swap?.router) return swapAction(call, owner) ?? unknown;
+    return (value === "0" ? tokenAction(to, data) : null) ?? unknown;
+}
+
+/** How much of one asset the action takes from the wallet, apart from the fee. */
+export function spendingOf(action: Action, asset: string): bigint {
+    if (action.type === "call")
+        return asset === NATIVE_ASSET ? BigInt(action.value) : 0n;
+    return (action.type === "transfer" || action.type === "swap") &&
+        action.asset === asset
+        ? BigInt(action.amount)
+        : 0n;
+}
+
+/** No token has such a supply. Permit2's "unlimited" is 2^160 − 1, and ERC-20's is 2^256 − 1. */
+export function isUnlimited(amount: bigint | string): boolean {
+    return BigInt(amount) >= 2n ** 159n;
+}

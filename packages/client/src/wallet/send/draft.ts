@@ -1,0 +1,288 @@
+import { Transaction } from "ethers";
+
+import {
+    type Asset,
+    type Balances,
+    type Call,
+    ETH,
+    type Fee,
+    type GasTerms,
+    NATIVE_ASSET,
+    type Network,
+    type Simulation,
+    totalOf,
+    type Transfer,
+} from "@ecmw/wire/chain";
+
+import { WalletError } from "../errors.ts";
+import { formatAmount, formatBriefly } from "../input/amount.ts";
+import { type Entry, isLive, type OwnEntry } from "../ledger/entry.ts";
+import { type Action, actionOf, spendingOf } from "./action.ts";
+import {
+    type FamiliarAddress,
+    feeWarnings,
+    recipientWarnings,
+    type Warning,
+} from "./warnings.ts";
+
+/** A transaction that is ready to sign. Its action, nonce and fee are read back out of `unsigned`. */
+export interface Draft {
+    unsigned: string;
+    action: Action;
+    nonce: number;
+    fee: { expected: string; most: string };
+    /** What moved in and out of the wallet in the simulation, if the node could tell. */
+    transfers: null | Transfer[];
+    warnings: Warning[];
+    /** The hash of the transaction whose place it takes. */
+    replaces: null | string;
+}
+
+/** The wallet as a draft has to reckon with it. */
+export interface Standing {
+    address: string;
+    network: Network;
+    assets: Map<string, Asset>;
+    balances: Balances;
+    /** Without the transaction being replaced, if there is one. */
+    entries: Entry[];
+    familiar: FamiliarAddress[];
+    now: number;
+}
+
+const REPEAT_WINDOW_MS = 60 * 60_000;
+
+const PLAIN_REASONS: [RegExp, string][] = [
+    [
+        /INSUFFICIENT_OUTPUT_AMOUNT/,
+        "the swap would give less than the minimum. The price has moved, or the token charges a fee; allow more slippage to go on",
+    ],
+    [/Router: EXPIRED/, "its deadline has passed. Check this phone's clock"],
+    [
+        /^execution reverted\W*$|^require\(false\)$|^EVM error/i,
+        "the contract turns it down without a reason",
+    ],
+];
+
+export function callOf({ data, to, value }: Transaction): Call {
+    return { to: to?.toLowerCase() ?? null, value: String(value), data };
+}
+
+function costOf(
+    { own }: OwnEntry,
+    asset: string,
+    { address, network }: Standing,
+): bigint {
+    return (
+        spendingOf(actionOf(own.call, address, network), asset) +
+        (asset === NATIVE_ASSET ? BigInt(own.mostFee) : 0n)
+    );
+}
+
+/** The balance, less what sends that are not in a block yet can still take. Null if it is not known. */
+export function availableOf(asset: string, standing: Standing): bigint | null {
+    const balance = standing.balances.amounts[asset];
+    if (balance === undefined) return null;
+    const dearestByNonce = new Map<number, bigint>();
+    for (const entry of standing.entries.filter(isLive)) {
+        const { nonce } = entry.own;
+        const cost = costOf(entry, asset, standing);
+        if (
+            nonce >= standing.balances.nonce &&
+            cost > (dearestByNonce.get(nonce) ?? 0n)
+        )
+            dearestByNonce.set(nonce, cost);
+    }
+    const left = [...dearestByNonce.values()].reduce(
+        (rest, cost) => rest - cost,
+        BigInt(balance),
+    );
+    return left > 0n ? left : 0n;
+}
+
+export function insufficient(detail: string): WalletError {
+    return new WalletError(
+        "insufficient-funds",
+        `Insufficient funds. ${detail}`,
+    );
+}
+
+export function requireAmounts(action: Action, standing: Standing): void {
+    for (const asset of standing.assets.values()) {
+        const available = availableOf(asset.id, standing);
+        if (available === null || spendingOf(action, asset.id) <= available)
+            continue;
+        const aside =
+            String(available) === standing.balances.amounts[asset.id]
+                ? ""
+                : " after your pending transactions";
+        throw insufficient(
+            `You have ${formatAmount(available, asset)}${aside}.`,
+        );
+    }
+}
+
+export function requireFee(
+    action: Action,
+    mostFee: bigint,
+    standing: Standing,
+): void {
+    const sent = spendingOf(action, NATIVE_ASSET);
+    if (sent + mostFee <= (availableOf(NATIVE_ASSET, standing) ?? 0n)) return;
+    const fee = formatBriefly(mostFee, ETH, "up");
+    throw insufficient(
+        sent > 0n
+            ? `Leave up to ${fee} for the network fee.`
+            : `The network fee needs ETH: up to ${fee}.`,
+    );
+}
+
+/** Gives the gas that the call took, or throws with the reason why it would fail. */
+export function requireSuccess(
+    action: Action,
+    { outcome }: Simulation,
+): bigint {
+    const fail = (reason: string): WalletError =>
+        new WalletError(
+            "would-fail",
+            `This transaction would fail: ${reason}.`,
+        );
+    if (!outcome.succeeds) {
+        throw fail(
+            PLAIN_REASONS.find(([words]) => words.test(outcome.reason))?.[1] ??
+                `the contract says "${outcome.reason}"`,
+        );
+    }
+    const asksToken =
+        action.type === "approve" ||
+        (action.type === "transfer" && action.asset !== NATIVE_ASSET);
+    if (asksToken && /^0x0+$/.test(outcome.returned))
+        throw fail("the token's contract turns it down");
+    return BigInt(outcome.gas);
+}
+
+function transferWarnings(
+    action: Action & { type: "transfer" },
+    transfers: null | Transfer[],
+    recipientKind: Simulation["recipientKind"],
+    standing: Standing,
+): Warning[] {
+    const { address, assets, entries, network, now } = standing;
+    // The wallet's own list of tokens outranks what the server says of an address.
+    const isToken =
+        assets.has(action.to) ||
+        action.to === action.asset ||
+        action.to === network.swap?.wrappedEth;
+    const warnings = recipientWarnings(
+        action.to,
+        isToken ? "token" : recipientKind,
+        standing.familiar,
+    );
+    if (action.to === network.onRampAddress) {
+        warnings.push({
+            kind: "on-ramp",
+            grave: true,
+            message:
+                "This is the card service's address. It pays nothing for what arrives without an order, so use Sell.",
+        });
+    }
+    if (action.to === address)
+        warnings.push({
+            kind: "own-address",
+            grave: false,
+            message:
+                "This is your own address. Only the fee will leave your wallet.",
+        });
+
+    const arrives =
+        transfers &&
+        totalOf(
+            transfers.filter(
+                ({ asset, to }) => asset === action.asset && to === action.to,
+            ),
+        );
+    const asset = assets.get(action.asset);
+    if (
+        asset &&
+        action.asset !== NATIVE_ASSET &&
+        arrives !== null &&
+        arrives < BigInt(action.amount)
+    ) {
+        warnings.push({
+            kind: "shortfall",
+            grave: false,
+            message: `This token keeps a share. The recipient gets ${formatAmount(arrives, asset)}.`,
+        });
+    }
+    const isRepeat = entries.some(
+        ({ createdAt, own }) =>
+            own &&
+            now - createdAt < REPEAT_WINDOW_MS &&
+            JSON.stringify(actionOf(own.call, address, network)) ===
+                JSON.stringify(action),
+    );
+    if (isRepeat)
+        warnings.push({
+            kind: "repeat",
+            grave: false,
+            message:
+                "You signed a payment of the same amount to this address within the last hour.",
+        });
+    return warnings;
+}
+
+export function serialize(
+    call: Call,
+    nonce: number,
+    terms: GasTerms,
+    { chainId }: Network,
+): string {
+    return Transaction.from({ ...call, ...terms, chainId, nonce, type: 2 })
+        .unsignedSerialized;
+}
+
+/** Draws the confirmation from the very bytes that will be signed. */
+export function review(
+    unsigned: string,
+    simulation: Simulation,
+    { baseFee }: Fee,
+    standing: Standing,
+): Omit<Draft, "replaces"> {
+    const transaction = Transaction.from(unsigned);
+    const action = actionOf(
+        callOf(transaction),
+        standing.address,
+        standing.network,
+    );
+    const maxFeePerGas = transaction.maxFeePerGas ?? 0n;
+    const most = transaction.gasLimit * maxFeePerGas;
+    const expected =
+        requireSuccess(action, simulation) *
+        (BigInt(baseFee) + (transaction.maxPriorityFeePerGas ?? 0n));
+    requireFee(action, most, standing);
+    const transfers = simulation.outcome.succeeds
+        ? simulation.outcome.transfers
+        : null;
+    return {
+        unsigned,
+        action,
+        nonce: transaction.nonce,
+        fee: { expected: String(expected), most: String(most) },
+        transfers,
+        warnings: [
+            ...(action.type === "transfer"
+                ? transferWarnings(
+                      action,
+                      transfers,
+                      simulation.recipientKind,
+                      standing,
+                  )
+                : []),
+            ...feeWarnings(
+                most,
+                maxFeePerGas,
+                spendingOf(action, NATIVE_ASSET),
+            ),
+        ],
+    };
+}

@@ -1,0 +1,115 @@
+import { parseEther, parseUnits } from "ethers";
+
+import { ETH, type Simulation } from "@ecmw/wire/chain";
+
+import { formatAddress } from "../input/address.ts";
+import { formatBriefly } from "../input/amount.ts";
+
+export interface Warning {
+    kind:
+        | "burn"
+        | "contract"
+        | "high-fee"
+        | "lookalike"
+        | "on-ramp"
+        | "own-address"
+        | "poor-rate"
+        | "repeat"
+        | "shortfall"
+        | "token-contract";
+    message: string;
+    /** The wallet signs only after a second confirmation. */
+    grave: boolean;
+}
+
+export interface FamiliarAddress {
+    address: string;
+    /** Completes "This looks like …". */
+    description: string;
+}
+
+/** Two random addresses share this many characters at their ends about once in two million times. */
+const LOOKALIKE_MATCHES = 6;
+const HIGH_FEE = parseEther("0.01");
+const HIGH_GAS_PRICE = parseUnits("200", "gwei");
+/** Below this a fee is no surprise, even if it is more than the amount. */
+const SMALL_FEE = parseEther("0.001");
+
+/** Poisoners copy the two ends of an address, which is all that most people and most apps look at. */
+export function looksLike(address: string, other: string): boolean {
+    const differs = Array.from(
+        address.slice(2),
+        (character, place) => character !== other[place + 2],
+    );
+    return (
+        address !== other &&
+        differs.indexOf(true) + (39 - differs.lastIndexOf(true)) >=
+            LOOKALIKE_MATCHES
+    );
+}
+
+/** The zero address, the precompiles and 0x…dEaD. */
+function isBurnAddress(address: string): boolean {
+    return BigInt(address) <= 0xffffn || address === `0xdead${"0".repeat(36)}`;
+}
+
+export function recipientWarnings(
+    address: string,
+    kind: Simulation["recipientKind"],
+    familiar: FamiliarAddress[],
+): Warning[] {
+    const full = formatAddress(address);
+    const warnings: Warning[] = [];
+    if (isBurnAddress(address)) {
+        const name =
+            BigInt(address) === 0n ? "the zero address" : "a burn address";
+        warnings.push({
+            kind: "burn",
+            grave: true,
+            message: `This is ${name}. Nobody can ever spend what is sent to it.\n${full}`,
+        });
+    } else if (kind === "token") {
+        warnings.push({
+            kind: "token-contract",
+            grave: true,
+            message: `This is a token's contract, not a person's wallet. What is sent to it is almost always lost.\n${full}`,
+        });
+    } else if (kind === "contract") {
+        warnings.push({
+            kind: "contract",
+            grave: false,
+            message: `This is a contract. Make sure that it can take this asset.\n${full}`,
+        });
+    }
+    const original = familiar.find((known) =>
+        looksLike(address, known.address),
+    );
+    if (original) {
+        warnings.push({
+            kind: "lookalike",
+            grave: true,
+            message: `This looks like ${original.description}, but it is a different address. Thieves make such copies.\nYou entered:\n${full}\nThe one you know:\n${formatAddress(original.address)}`,
+        });
+    }
+    return warnings;
+}
+
+/** The limits are fixed in ETH, since a price would be the server's word, as the fee is. */
+export function feeWarnings(
+    mostFee: bigint,
+    maxFeePerGas: bigint,
+    ethSent: bigint,
+): Warning[] {
+    const dwarfsAmount =
+        ethSent > 0n && mostFee > ethSent && mostFee > SMALL_FEE;
+    if (mostFee <= HIGH_FEE && maxFeePerGas <= HIGH_GAS_PRICE && !dwarfsAmount)
+        return [];
+    const verdict = dwarfsAmount ? "more than the amount" : "unusually high";
+    return [
+        {
+            kind: "high-fee",
+            grave: true,
+            message: `The network fee can reach ${formatBriefly(mostFee, ETH, "up")}, which is ${verdict}.`,
+        },
+    ];
+}

@@ -1,0 +1,105 @@
+import { z } from "zod";
+
+import type { Account } from "../account.ts";
+
+import {
+    type Database,
+    defineCollection,
+    type Resident,
+    type Transaction,
+} from "../database/index.ts";
+
+/** A wallet record belongs to one chain, so a build for another network never reads or resends it. */
+export interface Shelved<Value> {
+    chainId: number;
+    key: string;
+    value: Value;
+}
+
+function placeOf({ chainId, key }: { chainId: number; key: string }): string {
+    return `${chainId} ${key}`;
+}
+
+export function defineShelf<Value>(
+    name: string,
+    value: z.ZodType<Value>,
+): Resident<Shelved<Value>> {
+    const schema = z.object({
+        chainId: z.int(),
+        key: z.string(),
+        value,
+    }) as z.ZodType<Shelved<Value>>;
+    return defineCollection({ name, schema, resident: true, key: placeOf });
+}
+
+/** One collection's records for the app's chain. */
+export class Shelf<Value> {
+    readonly #chainId: number;
+    readonly #collection: Resident<Shelved<Value>>;
+    readonly #db: Database;
+
+    constructor({ config, db }: Account, collection: Resident<Shelved<Value>>) {
+        this.#chainId = config.network.chainId;
+        this.#collection = collection;
+        this.#db = db;
+    }
+
+    get(
+        key: string,
+        from: Pick<Transaction, "peek"> = this.#db,
+    ): undefined | Value {
+        return from.peek(
+            this.#collection,
+            placeOf({ chainId: this.#chainId, key }),
+        )?.value;
+    }
+
+    values(): Value[] {
+        return this.#db
+            .all(this.#collection)
+            .filter(({ chainId }) => chainId === this.#chainId)
+            .map(({ value }) => value);
+    }
+
+    put(key: string, value: Value): Promise<void> {
+        return this.#db.transact((tx) => this.putIn(tx, key, value));
+    }
+
+    putIn(tx: Transaction, key: string, value: Value): void {
+        tx.put(this.#collection, { chainId: this.#chainId, key, value });
+    }
+
+    /** Reads and writes in one step. `change` gives undefined to leave the shelf as it is. */
+    upsert(
+        key: string,
+        change: (known: undefined | Value) => undefined | Value,
+    ): Promise<undefined | Value> {
+        return this.#db.transact((tx) => {
+            const known = this.get(key, tx);
+            const value = change(known) ?? known;
+            if (
+                value !== undefined &&
+                JSON.stringify(value) !== JSON.stringify(known)
+            )
+                this.putIn(tx, key, value);
+            return value;
+        });
+    }
+
+    /** Does nothing if there is no such record. */
+    change(
+        key: string,
+        change: (known: Value) => Value,
+    ): Promise<undefined | Value> {
+        return this.upsert(key, (known) => known && change(known));
+    }
+
+    remove(key: string): Promise<void> {
+        return this.#db.transact((tx) =>
+            tx.delete(
+                this.#collection,
+                placeOf({ chainId: this.#chainId, key }),
+            ),
+        );
+    }
+}
