@@ -1,9 +1,3 @@
-import { createSlice } from "@reduxjs/toolkit";
-
-import type { Connect } from "../command.ts";
-
-const slice = createSlice({ name: "wallet", initialState: {}, reducers: {} });
-
-export const reducers = { wallet: slice.reducer };
-
-export const connect: Connect = () => () => undefined;
+export * from "./commands.ts";
+export * from "./slice.ts";
+export * from "@ecmw/client/wallet";

@@ -8,6 +8,7 @@ import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { BrowserSettingsRows } from "../browser/routes";
 import { DevicesSettingsRows } from "../devices/routes";
 import { PrivacySettingsRows } from "../privacy/routes";
+import { CurrencySettingsRow } from "../wallet/CurrencySettingsRow";
 import { AutoLockRow, BiometricRow } from "./LockRows";
 import { MakeRoomNotice } from "./MakeRoom";
 import { NotificationsRow } from "./NotificationsRow";
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactNode {
             <MakeRoomNotice />
             <ProfileRow />
             <Section title="Account">
+                <CurrencySettingsRow />
                 <DevicesSettingsRows />
                 <BrowserSettingsRows />
                 <NotificationsRow />

@@ -1,10 +1,19 @@
-import type { ReactNode } from "react";
+import {
+    addressRequestKind,
+    paymentKind,
+    paymentRequestKind,
+} from "@ecmw/store/wallet";
 
 import type { MessageBodies } from "../chats/seams";
 
-/** In the header of a direct chat with an accepted contact. */
-export const SendAssetButton: (props: {
-    contactKey: string;
-}) => ReactNode = () => null;
+import { AddressRequestBody } from "./chat/AddressRequestBody";
+import { PaymentBody } from "./chat/PaymentBody";
+import { PaymentRequestBody } from "./chat/PaymentRequestBody";
 
-export const walletMessageBodies: MessageBodies = {};
+export { SendAssetButton } from "./chat/SendAssetButton";
+
+export const walletMessageBodies: MessageBodies = {
+    [addressRequestKind.name]: AddressRequestBody,
+    [paymentKind.name]: PaymentBody,
+    [paymentRequestKind.name]: PaymentRequestBody,
+};

@@ -1,0 +1,107 @@
+import { type ReactNode, useState } from "react";
+
+import { useAppDispatch } from "@ecmw/store";
+import {
+    addToken,
+    formatAmount,
+    inspectToken,
+    parseAddress,
+} from "@ecmw/store/wallet";
+
+import type { ScreenProps } from "../../navigation/types";
+
+import {
+    Button,
+    DetailPanel,
+    Field,
+    LoadingState,
+    Notice,
+    Screen,
+} from "../../components";
+import { useCommand } from "../../lib/useCommand";
+import { useLiveAnswer } from "./hooks/useLiveAnswer";
+import { readField } from "./readField";
+
+export function AddTokenScreen({
+    navigation,
+    route,
+}: ScreenProps<"AddToken">): ReactNode {
+    const dispatch = useAppDispatch();
+    const [typed, setTyped] = useState(route.params?.contract ?? "");
+    const { error, value: contract } = readField(typed, parseAddress);
+    const found = useLiveAnswer(
+        contract === undefined ? undefined : [contract],
+        () =>
+            contract === undefined
+                ? undefined
+                : dispatch(inspectToken(contract)),
+    );
+    const add = useCommand(async () => {
+        if (found.value) await dispatch(addToken(found.value.token));
+        navigation.goBack();
+    });
+
+    return (
+        <Screen
+            footer={
+                <Button
+                    busy={add.busy}
+                    disabled={!found.value}
+                    label="Add token"
+                    onPress={add.run}
+                />
+            }
+            title="Add token"
+        >
+            <Field
+                error={error ?? found.error ?? add.error}
+                hint="Take it from the token's own site. Anyone can make a token with any name."
+                label="Contract address"
+                mono
+                onChangeText={setTyped}
+                placeholder="0x…"
+                value={typed}
+            />
+            {found.isLoading && <LoadingState label="Reading the contract" />}
+            {found.value && (
+                <>
+                    <Notice
+                        message={
+                            found.value.namesake &&
+                            `This is not the ${found.value.namesake.symbol} that your wallet already has. It only uses the same symbol.`
+                        }
+                        tone="error"
+                    />
+                    <DetailPanel
+                        rows={[
+                            {
+                                label: "Name",
+                                value: found.value.token.name || "None",
+                            },
+                            {
+                                label: "Symbol",
+                                value: found.value.token.symbol,
+                            },
+                            {
+                                label: "Decimals",
+                                value: String(found.value.token.decimals),
+                                mono: true,
+                            },
+                            {
+                                label: "Your balance",
+                                value: formatAmount(
+                                    found.value.balance,
+                                    found.value.token,
+                                ),
+                                mono: true,
+                            },
+                        ]}
+                    />
+                    {!found.value.isListed && (
+                        <Notice message="Check the decimals against the token's own site. The wallet keeps this number, and every amount depends on it." />
+                    )}
+                </>
+            )}
+        </Screen>
+    );
+}

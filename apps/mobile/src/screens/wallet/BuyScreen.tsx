@@ -1,0 +1,95 @@
+import { type ReactNode, useState } from "react";
+
+import { useAppDispatch } from "@ecmw/store";
+import {
+    buyAsset,
+    ETH,
+    fiatUnit,
+    findAsset,
+    formatOrderPrice,
+    parseAmount,
+    termsOfPurchase,
+} from "@ecmw/store/wallet";
+
+import type { ScreenProps } from "../../navigation/types";
+
+import { Button, DetailPanel, Notice } from "../../components";
+import { useCommand } from "../../lib/useCommand";
+import { useCardForm } from "./hooks/useCardForm";
+import { useWallet } from "./hooks/useWallet";
+import { AmountField } from "./parts/AmountField";
+import { AssetPicker } from "./parts/AssetPicker";
+import { amountRow } from "./parts/draftRows";
+import { OrderFrame } from "./parts/OrderFrame";
+import { isCutOff } from "./parts/ReachNotice";
+import { readField } from "./readField";
+
+export function BuyScreen({ navigation }: ScreenProps<"Buy">): ReactNode {
+    const dispatch = useAppDispatch();
+    const wallet = useWallet();
+    const { currency, prices } = wallet;
+    const [assetId, setAssetId] = useState(ETH.id);
+    const [typed, setTyped] = useState("");
+    const { card, fields } = useCardForm(wallet.network.isTest);
+    const asset = findAsset(wallet, assetId) ?? ETH;
+    const { error, value: terms } = readField(typed, (text) =>
+        termsOfPurchase(
+            parseAmount(text, fiatUnit(currency)),
+            asset,
+            currency,
+            prices,
+        ),
+    );
+    const pay = useCommand(async () => {
+        if (terms && card)
+            navigation.replace("Order", {
+                id: await dispatch(buyAsset(terms, card)),
+            });
+    });
+
+    return (
+        <OrderFrame
+            footer={
+                <>
+                    <Notice message={pay.error} tone="error" />
+                    <Button
+                        busy={pay.busy}
+                        disabled={!terms || !card || isCutOff(wallet)}
+                        label={terms ? `Pay ${formatOrderPrice(terms)}` : "Pay"}
+                        onPress={pay.run}
+                    />
+                </>
+            }
+            title="Buy"
+            wallet={wallet}
+        >
+            <AssetPicker
+                holdings={wallet.holdings.filter(({ isListed }) => isListed)}
+                onSelect={setAssetId}
+                selected={asset}
+            />
+            <AmountField
+                error={error}
+                onChange={setTyped}
+                unit={currency}
+                value={typed}
+            />
+            {terms && (
+                <DetailPanel
+                    rows={[
+                        {
+                            ...amountRow(
+                                "You get",
+                                asset.id,
+                                terms.amount,
+                                wallet,
+                            ),
+                            note: undefined,
+                        },
+                    ]}
+                />
+            )}
+            {fields}
+        </OrderFrame>
+    );
+}

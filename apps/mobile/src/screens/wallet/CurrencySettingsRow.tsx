@@ -1,0 +1,52 @@
+import { type ReactNode, useState } from "react";
+
+import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { updateSettings } from "@ecmw/store/settings";
+import { selectWallet } from "@ecmw/store/wallet";
+
+import { ChoiceSheet, Notice, Row } from "../../components";
+import { useCommand } from "../../lib/useCommand";
+
+const NAMES: Record<string, string> = {
+    USD: "US dollar",
+    EUR: "Euro",
+    GBP: "Pound sterling",
+    JPY: "Japanese yen",
+    CHF: "Swiss franc",
+    CAD: "Canadian dollar",
+    AUD: "Australian dollar",
+};
+
+export function CurrencySettingsRow(): ReactNode {
+    const dispatch = useAppDispatch();
+    const { currency, prices } = useAppSelector(selectWallet);
+    const [isOpen, setIsOpen] = useState(false);
+    const choose = useCommand((code: string) =>
+        dispatch(updateSettings({ currency: code })),
+    );
+    const codes = Object.keys({ ...NAMES, ...prices.rates });
+    return (
+        <>
+            <Row
+                aria-label="Display currency"
+                icon="cash-outline"
+                onPress={() => setIsOpen(true)}
+                title="Display currency"
+                value={currency}
+            />
+            <Notice message={choose.error} tone="error" />
+            <ChoiceSheet
+                choices={codes.map((code) => ({
+                    value: code,
+                    title: code,
+                    subtitle: NAMES[code],
+                }))}
+                onClose={() => setIsOpen(false)}
+                onSelect={choose.run}
+                selected={currency}
+                title="Display currency"
+                visible={isOpen}
+            />
+        </>
+    );
+}

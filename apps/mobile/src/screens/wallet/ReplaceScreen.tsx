@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+
+import { useAppDispatch } from "@ecmw/store";
+import { draftReplacement, sendDraft } from "@ecmw/store/wallet";
+
+import type { ScreenProps } from "../../navigation/types";
+
+import { LoadingState, Notice, Screen, Text } from "../../components";
+import { useLiveAnswer } from "./hooks/useLiveAnswer";
+import { useWallet } from "./hooks/useWallet";
+import { ConfirmDraft } from "./parts/ConfirmDraft";
+import { DraftReview } from "./parts/DraftReview";
+
+const WAYS = {
+    "speed-up": {
+        title: "Speed up",
+        text: "This sends the same transaction with a higher fee. Only one of the two can go through, so nothing is paid twice.",
+    },
+    cancel: {
+        title: "Cancel transaction",
+        text: "This sends an empty transaction with a higher fee to take its place. The first one can still get there before it.",
+    },
+};
+
+export function ReplaceScreen({
+    navigation,
+    route,
+}: ScreenProps<"Replace">): ReactNode {
+    const dispatch = useAppDispatch();
+    const wallet = useWallet();
+    const { hash, way } = route.params;
+    const draft = useLiveAnswer([hash, way], () =>
+        dispatch(draftReplacement(hash, way)),
+    );
+    return (
+        <Screen
+            footer={
+                <ConfirmDraft
+                    draft={draft.value}
+                    onSign={async (shown, consent) =>
+                        navigation.popTo("Transaction", {
+                            hash: await dispatch(sendDraft(shown, consent)),
+                        })
+                    }
+                    wallet={wallet}
+                />
+            }
+            title={WAYS[way].title}
+        >
+            <Text color="secondary">{WAYS[way].text}</Text>
+            <Notice message={draft.error} tone="error" />
+            {draft.isLoading && <LoadingState label="Working out the fee" />}
+            {draft.value && <DraftReview draft={draft.value} wallet={wallet} />}
+        </Screen>
+    );
+}

@@ -1,0 +1,160 @@
+import { type ReactNode, useState } from "react";
+
+import { useAppDispatch } from "@ecmw/store";
+import {
+    type Asset,
+    type Consent,
+    DEFAULT_SLIPPAGE_PERCENT,
+    type Draft,
+    ETH,
+    findAsset,
+    parseAmount,
+    parseSlippage,
+    planSwap,
+    sendDraft,
+    type SwapPlan,
+} from "@ecmw/store/wallet";
+
+import type { ScreenProps } from "../../navigation/types";
+
+import {
+    EmptyState,
+    Field,
+    LoadingState,
+    Notice,
+    Screen,
+} from "../../components";
+import { useLiveAnswer } from "./hooks/useLiveAnswer";
+import { useWallet } from "./hooks/useWallet";
+import { AmountField } from "./parts/AmountField";
+import { AssetPicker } from "./parts/AssetPicker";
+import { ConfirmDraft } from "./parts/ConfirmDraft";
+import { DraftReview } from "./parts/DraftReview";
+import { amountRow } from "./parts/draftRows";
+import { isCutOff, ReachNotice } from "./parts/ReachNotice";
+import { readField } from "./readField";
+
+function stepOf({ draft }: SwapPlan, { symbol }: Asset): string | undefined {
+    if (!draft)
+        return `Waiting for your last ${symbol} transaction to reach a block.`;
+    if (draft.action.type !== "approve") return undefined;
+    if (draft.action.amount === "0")
+        return `${symbol} needs its old allowance cleared first. A new one follows, then the swap.`;
+    return `First allow the exchange to take exactly this much ${symbol}. The swap is the next step.`;
+}
+
+export function SwapScreen({ navigation }: ScreenProps<"Swap">): ReactNode {
+    const dispatch = useAppDispatch();
+    const wallet = useWallet();
+    const [pair, setPair] = useState({
+        from: ETH.id,
+        to: wallet.holdings[1]?.asset.id ?? ETH.id,
+    });
+    const [typed, setTyped] = useState("");
+    const [typedSlippage, setTypedSlippage] = useState(
+        DEFAULT_SLIPPAGE_PERCENT,
+    );
+    const [approvals, setApprovals] = useState(0);
+    const [from, to] = [
+        findAsset(wallet, pair.from) ?? ETH,
+        findAsset(wallet, pair.to) ?? ETH,
+    ];
+    const amount = readField(typed, (text) => parseAmount(text, from));
+    const slippage = readField(
+        typedSlippage.trim() || DEFAULT_SLIPPAGE_PERCENT,
+        parseSlippage,
+    );
+    const terms =
+        amount.value && slippage.value && !isCutOff(wallet)
+            ? {
+                  asset: from.id,
+                  assetOut: to.id,
+                  amount: amount.value,
+                  slippage: slippage.value,
+              }
+            : undefined;
+    const plan = useLiveAnswer(
+        terms && [...Object.values(terms), approvals],
+        () => terms && dispatch(planSwap(terms)),
+    );
+
+    async function sign(draft: Draft, consent: Consent): Promise<void> {
+        const hash = await dispatch(sendDraft(draft, consent));
+        if (draft.action.type === "swap")
+            navigation.replace("Transaction", { hash });
+        else setApprovals((count) => count + 1);
+    }
+
+    if (!wallet.network.swap) {
+        return (
+            <Screen title="Swap">
+                <EmptyState
+                    icon="swap-horizontal-outline"
+                    message={`Swap is unavailable on ${wallet.network.name}.`}
+                />
+            </Screen>
+        );
+    }
+    return (
+        <Screen
+            banner={<ReachNotice wallet={wallet} />}
+            footer={
+                <ConfirmDraft
+                    draft={plan.value?.draft}
+                    onSign={sign}
+                    wallet={wallet}
+                />
+            }
+            title="Swap"
+        >
+            <AssetPicker
+                holdings={wallet.holdings}
+                label="From"
+                onSelect={(id) =>
+                    setPair({
+                        from: id,
+                        to: id === pair.to ? pair.from : pair.to,
+                    })
+                }
+                selected={from}
+            />
+            <AssetPicker
+                holdings={wallet.holdings}
+                label="To"
+                onSelect={(id) =>
+                    setPair({
+                        to: id,
+                        from: id === pair.from ? pair.to : pair.from,
+                    })
+                }
+                selected={to}
+            />
+            <AmountField
+                error={amount.error ?? plan.error}
+                onChange={setTyped}
+                unit={from.symbol}
+                value={typed}
+            />
+            <Field
+                error={slippage.error}
+                inputMode="decimal"
+                label="Slippage (%)"
+                mono
+                onChangeText={setTypedSlippage}
+                placeholder={DEFAULT_SLIPPAGE_PERCENT}
+                value={typedSlippage}
+            />
+            {plan.isLoading && <LoadingState label="Getting a quote" />}
+            <Notice message={plan.value && stepOf(plan.value, from)} />
+            {plan.value?.draft && (
+                <DraftReview
+                    draft={plan.value.draft}
+                    leadingRows={[
+                        amountRow("Quote", to.id, plan.value.quote, wallet),
+                    ]}
+                    wallet={wallet}
+                />
+            )}
+        </Screen>
+    );
+}

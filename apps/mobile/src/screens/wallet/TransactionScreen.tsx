@@ -1,0 +1,211 @@
+import type { ReactNode } from "react";
+
+import { StyleSheet, View } from "react-native";
+
+import {
+    type Activity,
+    CONFIRMATIONS_NEEDED,
+    ETH,
+    formatAmount,
+    formatBriefly,
+} from "@ecmw/store/wallet";
+
+import type { ScreenProps } from "../../navigation/types";
+
+import {
+    Button,
+    CopyableValue,
+    DetailPanel,
+    EmptyState,
+    Notice,
+    Screen,
+    Tag,
+    Text,
+} from "../../components";
+import { colors, space } from "../../theme";
+import { useWallet } from "./hooks/useWallet";
+import { addressRow, amountRow } from "./parts/draftRows";
+import { isCutOff, ReachNotice } from "./parts/ReachNotice";
+import { formatMoment, KINDS, statusOf } from "./wording";
+
+const REJECTIONS: Partial<Record<NonNullable<Activity["rejection"]>, string>> =
+    {
+        "fee-too-low": "its fee is too low",
+        "insufficient-funds": "the wallet could not cover it",
+        "order-closed": "its order has closed",
+    };
+
+function explanationOf({
+    fee,
+    isQueued,
+    nonce,
+    rejection,
+    replacedBy,
+    status,
+}: Activity): string | undefined {
+    if (status === "failed")
+        return `The contract turned it down, so nothing moved.${fee ? " The network still took its fee." : ""}`;
+    if (status === "replaced")
+        return "Another transaction of this wallet took its place. This one moved nothing and cost nothing.";
+    if (status === "dropped" && nonce === null)
+        return "The network took back the block that held it. Do not count on these funds.";
+    if (status === "dropped") {
+        const why =
+            (rejection && REJECTIONS[rejection]) ?? "the node turned it down";
+        return `The network does not hold it, because ${why}. Nothing has moved. Cancel it to be sure that it never does.`;
+    }
+    if (replacedBy !== null)
+        return "A newer transaction is bidding for its place. Only one of the two can go through.";
+    return isQueued
+        ? "It is waiting for an earlier transaction of this wallet."
+        : undefined;
+}
+
+export function TransactionScreen({
+    navigation,
+    route,
+}: ScreenProps<"Transaction">): ReactNode {
+    const wallet = useWallet();
+    const { hash } = route.params;
+    const activity = wallet.activity.find((row) => row.hash === hash);
+    if (!activity) {
+        return (
+            <Screen
+                banner={<ReachNotice wallet={wallet} />}
+                title="Transaction"
+            >
+                <EmptyState
+                    icon="hourglass-outline"
+                    message="This transaction shows here once it is in a block."
+                />
+            </Screen>
+        );
+    }
+    const {
+        canReplace,
+        confirmations,
+        counterparty,
+        fee,
+        kind,
+        nonce,
+        received,
+        replacedBy,
+        sent,
+        time,
+    } = activity;
+    const status = statusOf(activity);
+    const headline = received[0] ?? sent[0];
+    const replace = (way: "cancel" | "speed-up") => () =>
+        navigation.navigate("Replace", { hash, way });
+
+    return (
+        <Screen
+            banner={<ReachNotice wallet={wallet} />}
+            footer={
+                canReplace && (
+                    <View style={styles.actions}>
+                        <Button
+                            disabled={isCutOff(wallet)}
+                            kind="secondary"
+                            label="Speed up"
+                            onPress={replace("speed-up")}
+                            style={styles.half}
+                        />
+                        {kind !== "cancel" && (
+                            <Button
+                                disabled={isCutOff(wallet)}
+                                kind="danger"
+                                label="Cancel"
+                                onPress={replace("cancel")}
+                                style={styles.half}
+                            />
+                        )}
+                    </View>
+                )
+            }
+            title="Transaction"
+        >
+            <View style={styles.summary}>
+                <Text variant="label">{KINDS[kind].title}</Text>
+                {headline && (
+                    <Text centered variant="amount">
+                        {formatBriefly(headline.amount, headline.asset)}
+                    </Text>
+                )}
+                <View aria-live="polite" testID="transaction-status">
+                    <Tag {...status} />
+                </View>
+            </View>
+            <View aria-hidden style={styles.blocks}>
+                {Array.from({ length: CONFIRMATIONS_NEEDED }, (_, index) => (
+                    <View
+                        key={index}
+                        style={[
+                            styles.block,
+                            index < confirmations && {
+                                backgroundColor: colors[status.color],
+                            },
+                        ]}
+                    />
+                ))}
+            </View>
+            <Notice
+                action={
+                    replacedBy === null
+                        ? undefined
+                        : {
+                              label: "Show",
+                              onPress: () =>
+                                  navigation.replace("Transaction", {
+                                      hash: replacedBy,
+                                  }),
+                          }
+                }
+                message={explanationOf(activity)}
+                tone={status.color === "danger" ? "error" : "info"}
+            />
+            <DetailPanel
+                rows={[
+                    {
+                        label: "Confirmations",
+                        value: `${confirmations} of ${CONFIRMATIONS_NEEDED}`,
+                        mono: true,
+                    },
+                    ...sent.map(({ amount, asset }) =>
+                        amountRow("Amount out", asset.id, amount, wallet),
+                    ),
+                    ...received.map(({ amount, asset }) =>
+                        amountRow("Amount in", asset.id, amount, wallet),
+                    ),
+                    counterparty !== null &&
+                        addressRow(KINDS[kind].party, counterparty, wallet),
+                    fee && {
+                        label: fee.isEstimate ? "Estimated fee" : "Network fee",
+                        value: formatAmount(fee.amount, ETH),
+                        mono: true,
+                        testID: "transaction-fee",
+                    },
+                    { label: "Time", value: formatMoment(time) },
+                    nonce !== null && {
+                        label: "Nonce",
+                        value: String(nonce),
+                        mono: true,
+                    },
+                ]}
+            />
+            <CopyableValue
+                label="Hash"
+                testID="transaction-hash"
+                value={hash}
+            />
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    summary: { alignItems: "center", gap: space.sm },
+    blocks: { flexDirection: "row", gap: space.xs },
+    block: { backgroundColor: colors.borderSubtle, flex: 1, height: 6 },
+    actions: { flexDirection: "row", gap: space.md },
+    half: { flex: 1 },
+});

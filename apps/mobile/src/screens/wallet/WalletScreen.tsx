@@ -1,0 +1,167 @@
+import type { ReactNode } from "react";
+
+import { StyleSheet, View } from "react-native";
+
+import { useAppDispatch } from "@ecmw/store";
+import { ETH, getTestFunds } from "@ecmw/store/wallet";
+
+import {
+    Button,
+    IconButton,
+    Notice,
+    Screen,
+    Section,
+    Text,
+} from "../../components";
+import { useCommand } from "../../lib/useCommand";
+import { useAppNavigation } from "../../navigation/useAppNavigation";
+import { space } from "../../theme";
+import { useWallet } from "./hooks/useWallet";
+import { ActionTile } from "./parts/ActionTile";
+import { ActivityRow } from "./parts/ActivityRow";
+import { BalanceHeader } from "./parts/BalanceHeader";
+import { HoldingRow } from "./parts/HoldingRow";
+import { OrderRow } from "./parts/OrderRow";
+import { isCutOff, ReachNotice } from "./parts/ReachNotice";
+
+const RECENT_ROWS = 5;
+
+export function WalletScreen(): ReactNode {
+    const navigation = useAppNavigation();
+    const dispatch = useAppDispatch();
+    const wallet = useWallet();
+    const testFunds = useCommand(() => dispatch(getTestFunds()));
+    const cutOff = isCutOff(wallet);
+    const shown = wallet.holdings.filter(
+        ({ amount, asset, isAdded }) =>
+            asset.id === ETH.id || isAdded || BigInt(amount ?? 0) > 0n,
+    );
+    const orders = wallet.orders.filter(
+        (order, index) => index === 0 || !order.isForgotten,
+    );
+
+    return (
+        <Screen
+            actions={
+                <IconButton
+                    icon="time-outline"
+                    label="History"
+                    onPress={() => navigation.navigate("History")}
+                />
+            }
+            banner={<ReachNotice wallet={wallet} />}
+            title="Wallet"
+        >
+            <BalanceHeader wallet={wallet} />
+            <View style={styles.actions}>
+                <Button
+                    disabled={cutOff}
+                    icon="arrow-up-outline"
+                    label="Send"
+                    onPress={() => navigation.navigate("Send")}
+                    style={styles.half}
+                />
+                <Button
+                    icon="arrow-down-outline"
+                    kind="secondary"
+                    label="Receive"
+                    onPress={() => navigation.navigate("Receive")}
+                    style={styles.half}
+                />
+            </View>
+            <View style={styles.actions}>
+                <ActionTile
+                    disabled={cutOff}
+                    icon="card-outline"
+                    label="Buy"
+                    onPress={() => navigation.navigate("Buy")}
+                />
+                <ActionTile
+                    disabled={cutOff}
+                    icon="cash-outline"
+                    label="Sell"
+                    onPress={() => navigation.navigate("Sell")}
+                />
+                <ActionTile
+                    disabled={cutOff}
+                    icon="swap-horizontal-outline"
+                    label="Swap"
+                    onPress={() => navigation.navigate("Swap")}
+                />
+            </View>
+
+            <Section title="Assets">
+                {shown.map((holding) => (
+                    <HoldingRow
+                        holding={holding}
+                        key={holding.asset.id}
+                        wallet={wallet}
+                    />
+                ))}
+                {shown.every(({ amount }) => amount === "0") && (
+                    <Text centered color="muted" style={styles.prompt}>
+                        Your wallet is empty. Receive or Buy to add funds.
+                    </Text>
+                )}
+                <View style={styles.extras}>
+                    <Button
+                        compact
+                        icon="add"
+                        kind="quiet"
+                        label="Add token"
+                        onPress={() => navigation.navigate("AddToken")}
+                    />
+                    {wallet.network.isTest && (
+                        <Button
+                            busy={testFunds.busy}
+                            compact
+                            disabled={cutOff}
+                            icon="water-outline"
+                            kind="quiet"
+                            label="Get test funds"
+                            onPress={testFunds.run}
+                        />
+                    )}
+                </View>
+                <Notice message={testFunds.error} tone="error" />
+            </Section>
+
+            {orders.length > 0 && (
+                <Section title="Card orders">
+                    {orders.map((order) => (
+                        <OrderRow key={order.id} order={order} />
+                    ))}
+                </Section>
+            )}
+            {wallet.activity.length > 0 && (
+                <Section title="Recent">
+                    {wallet.activity.slice(0, RECENT_ROWS).map((activity) => (
+                        <ActivityRow
+                            activity={activity}
+                            key={activity.hash}
+                            wallet={wallet}
+                        />
+                    ))}
+                    {wallet.activity.length > RECENT_ROWS && (
+                        <Button
+                            kind="quiet"
+                            label="See all"
+                            onPress={() => navigation.navigate("History")}
+                        />
+                    )}
+                </Section>
+            )}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    actions: { flexDirection: "row", gap: space.md },
+    half: { flex: 1 },
+    prompt: { paddingTop: space.md },
+    extras: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        justifyContent: "center",
+    },
+});

@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+
+import { StyleSheet, View } from "react-native";
+
+import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { selectWallet, shareAddress } from "@ecmw/store/wallet";
+
+import type { BodyProps } from "./types";
+
+import { Button, Notice, Tag, Text } from "../../../components";
+import { useCommand } from "../../../lib/useCommand";
+import { space } from "../../../theme";
+import { SHARING_WARNING } from "../wording";
+
+export function AddressRequestBody({
+    message: { conversationId },
+    own,
+}: BodyProps): ReactNode {
+    const dispatch = useAppDispatch();
+    const contact = useAppSelector(selectWallet).payees[conversationId];
+    const share = useCommand(() => dispatch(shareAddress(conversationId)));
+    const isShared = own ? !!contact?.address : contact?.knowsMine;
+    return (
+        <View style={styles.body}>
+            <Text>
+                {own
+                    ? "You asked for their wallet address."
+                    : "Asks for your wallet address."}
+            </Text>
+            {isShared && <Tag color="success" label="Address shared" />}
+            {contact && !own && !isShared && (
+                <>
+                    <Text color="secondary" variant="caption">
+                        {SHARING_WARNING}
+                    </Text>
+                    <Button
+                        busy={share.busy}
+                        compact
+                        kind="secondary"
+                        label="Share my wallet address"
+                        onPress={share.run}
+                    />
+                </>
+            )}
+            <Notice message={share.error} tone="error" />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    body: { alignItems: "flex-start", gap: space.sm },
+});

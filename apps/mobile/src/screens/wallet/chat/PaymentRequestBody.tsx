@@ -1,0 +1,63 @@
+import type { ReactNode } from "react";
+
+import { useAppSelector } from "@ecmw/store";
+import {
+    paymentRequestKind,
+    selectWallet,
+    verdictOnRequest,
+} from "@ecmw/store/wallet";
+
+import type { BodyProps } from "./types";
+
+import { Button, Text } from "../../../components";
+import { useAppNavigation } from "../../../navigation/useAppNavigation";
+import { useWalletWatch } from "../hooks/useWallet";
+import { SumCard } from "./SumCard";
+import { verdictStatus } from "./verdictStatus";
+
+export function PaymentRequestBody({ message, own }: BodyProps): ReactNode {
+    const navigation = useAppNavigation();
+    const wallet = useAppSelector(selectWallet);
+    const sum = paymentRequestKind.read(message);
+    const verdict = verdictOnRequest(message, wallet.claims);
+    const contactKey = message.conversationId;
+    useWalletWatch(verdict !== undefined && verdict.state !== "paid");
+
+    return (
+        <SumCard
+            status={
+                verdict
+                    ? verdictStatus(verdict)
+                    : { label: "Unpaid", color: "muted" }
+            }
+            sum={sum}
+            title={own ? "Your request" : "Payment request"}
+            wallet={wallet}
+        >
+            {sum &&
+                !own &&
+                !verdict &&
+                (wallet.payees[contactKey]?.address ? (
+                    <Button
+                        compact
+                        label="Pay"
+                        onPress={() =>
+                            navigation.navigate("Send", {
+                                contactKey,
+                                request: {
+                                    id: message.id,
+                                    asset: sum.asset,
+                                    amount: sum.amount,
+                                },
+                            })
+                        }
+                    />
+                ) : (
+                    <Text color="secondary" variant="caption">
+                        Only a contact who shares an address with you can be
+                        paid.
+                    </Text>
+                ))}
+        </SumCard>
+    );
+}

@@ -1,0 +1,78 @@
+import type { ReactNode } from "react";
+
+import { StyleSheet, View } from "react-native";
+
+import {
+    findAsset,
+    formatAmount,
+    nameOfChain,
+    type Sum,
+    type WalletView,
+} from "@ecmw/store/wallet";
+
+import { Tag, Text } from "../../../components";
+import { space } from "../../../theme";
+import { UnknownTokenNotice } from "../parts/UnknownTokenNotice";
+import { type Status, worthNote } from "../wording";
+
+interface Props {
+    title: string;
+    /** Null if the message's fields cannot be read. */
+    sum: null | Sum;
+    status: Status;
+    wallet: WalletView;
+    children?: ReactNode;
+}
+
+/** An amount in a bubble. It is written from this wallet's own tokens, never from the author's words. */
+export function SumCard({
+    title,
+    sum,
+    status,
+    wallet,
+    children,
+}: Props): ReactNode {
+    const isHere = sum?.chainId === wallet.network.chainId;
+    const asset = isHere ? findAsset(wallet, sum.asset) : undefined;
+    const worth =
+        sum && asset && worthNote({ asset, amount: sum.amount }, wallet);
+    return (
+        <View style={styles.card}>
+            <Text color="secondary" variant="label">
+                {title}
+            </Text>
+            {sum && asset ? (
+                <>
+                    <View>
+                        <Text style={styles.amount} variant="mono">
+                            {formatAmount(sum.amount, asset)}
+                        </Text>
+                        {!!worth && (
+                            <Text color="secondary" variant="caption">
+                                {worth}
+                            </Text>
+                        )}
+                    </View>
+                    <View style={styles.status} testID="payment-status">
+                        <Tag {...status} />
+                    </View>
+                    {children}
+                </>
+            ) : isHere ? (
+                <UnknownTokenNotice contract={sum.asset} />
+            ) : (
+                <Text color="secondary">
+                    {sum
+                        ? `This is on ${nameOfChain(sum.chainId)}, which this wallet cannot check or pay.`
+                        : "This cannot be read."}
+                </Text>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: space.sm, minWidth: 180, paddingVertical: space.xs },
+    amount: { fontSize: 20, lineHeight: 28 },
+    status: { alignItems: "flex-start" },
+});

@@ -1,0 +1,18 @@
+import type { ReactNode } from "react";
+
+import { type Asset, ETH } from "@ecmw/store/wallet";
+
+import { Avatar, IconTile } from "../../../components";
+
+interface Props {
+    asset: Asset;
+}
+
+/** A token's colour comes from its contract, so a copy of its name does not copy its look. */
+export function AssetMark({ asset }: Props): ReactNode {
+    return asset.id === ETH.id ? (
+        <IconTile icon="ethereum" />
+    ) : (
+        <Avatar colorKey={asset.id} name={asset.symbol} size={36} square />
+    );
+}

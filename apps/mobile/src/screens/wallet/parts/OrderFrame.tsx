@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+
+import { useAppDispatch } from "@ecmw/store";
+import { checkOrderDesk, type WalletView } from "@ecmw/store/wallet";
+
+import { EmptyState, Screen } from "../../../components";
+import { useLiveAnswer } from "../hooks/useLiveAnswer";
+import { ReachNotice } from "./ReachNotice";
+
+interface Props {
+    title: string;
+    wallet: WalletView;
+    footer: ReactNode;
+    children: ReactNode;
+}
+
+/** The screen around Buy and Sell, which says so if this server takes no cards. */
+export function OrderFrame({
+    title,
+    wallet,
+    footer,
+    children,
+}: Props): ReactNode {
+    const dispatch = useAppDispatch();
+    const isClosed =
+        useLiveAnswer([], () => dispatch(checkOrderDesk())).value === false;
+    return (
+        <Screen
+            banner={<ReachNotice wallet={wallet} />}
+            footer={!isClosed && footer}
+            title={title}
+        >
+            {isClosed ? (
+                <EmptyState
+                    icon="card-outline"
+                    message={`${title} is unavailable, because this server takes no cards. You can still send, receive and swap.`}
+                />
+            ) : (
+                children
+            )}
+        </Screen>
+    );
+}

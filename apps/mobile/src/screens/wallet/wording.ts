@@ -1,0 +1,95 @@
+import { format, isToday } from "date-fns";
+
+import {
+    type Activity,
+    fiatValueOf,
+    formatAddress,
+    formatFiat,
+    type Movement,
+    NO_PRICE,
+    type Order,
+    STILL_PENDING_AFTER,
+    type WalletView,
+} from "@ecmw/store/wallet";
+
+import type { IconName } from "../../components";
+import type { Color } from "../../theme";
+
+import { shorten } from "../../lib/shorten";
+
+export interface Status {
+    label: string;
+    color: Color;
+}
+
+export const SHARING_WARNING =
+    "Whoever knows it can see your balance and every transaction.";
+
+export const KINDS: Record<
+    Activity["kind"],
+    { title: string; icon: IconName; party: string }
+> = {
+    approve: { title: "Approval", icon: "key-outline", party: "For" },
+    buy: { title: "Purchase", icon: "card-outline", party: "From" },
+    call: { title: "Contract call", icon: "code-slash-outline", party: "To" },
+    cancel: { title: "Cancellation", icon: "close-outline", party: "To" },
+    receive: { title: "Incoming", icon: "arrow-down-outline", party: "From" },
+    sell: { title: "Sale", icon: "cash-outline", party: "To" },
+    send: { title: "Outgoing", icon: "arrow-up-outline", party: "To" },
+    swap: {
+        title: "Exchange",
+        icon: "swap-horizontal-outline",
+        party: "Through",
+    },
+};
+
+const STATUSES: Record<Activity["status"], Status> = {
+    confirmed: { label: "Confirmed", color: "success" },
+    dropped: { label: "Dropped", color: "danger" },
+    failed: { label: "Failed", color: "danger" },
+    pending: { label: "Pending", color: "pending" },
+    replaced: { label: "Replaced", color: "muted" },
+};
+
+export const ORDER_STATUSES: Record<Order["status"], Status> = {
+    created: { label: "Created", color: "pending" },
+    paid: { label: "Paid", color: "pending" },
+    delivered: { label: "Delivered", color: "success" },
+    refused: { label: "Refused", color: "danger" },
+    refunded: { label: "Refunded", color: "muted" },
+};
+
+export function statusOf(
+    { replacedBy, status, time }: Activity,
+    now = Date.now(),
+): Status {
+    if (status !== "pending") return STATUSES[status];
+    if (replacedBy !== null) return { label: "Being replaced", color: "muted" };
+    return now - time > STILL_PENDING_AFTER
+        ? { ...STATUSES.pending, label: "Still pending" }
+        : STATUSES.pending;
+}
+
+export function formatMoment(time: number): string {
+    return format(time, isToday(time) ? "HH:mm" : "d MMM yyyy, HH:mm");
+}
+
+export function partyName(address: string, { names }: WalletView): string {
+    return names[address] ?? shorten(formatAddress(address));
+}
+
+export function worthOf(
+    { amount, asset }: Movement,
+    { currency, prices }: WalletView,
+): string {
+    return formatFiat(fiatValueOf(amount, asset, currency, prices), currency);
+}
+
+/** For a quiet second line, where a dash would only be noise. */
+export function worthNote(
+    movement: Movement,
+    wallet: WalletView,
+): string | undefined {
+    const worth = worthOf(movement, wallet);
+    return worth === NO_PRICE ? undefined : worth;
+}
