@@ -15,7 +15,8 @@ import type { Entry } from "./entry.ts";
 
 import { contacts, profiles } from "../contacts/index.ts";
 import { ONLY, type Resident, type Transaction } from "../database/index.ts";
-import { readMarks } from "../history/index.ts";
+import { mutes, timers } from "../chats/index.ts";
+import { readMarks, typeOf } from "../history/index.ts";
 import { DEFAULT_SETTINGS, sharedSettings } from "../settings/index.ts";
 import { backoff, inTurn, type Job, sleep } from "../tasks/index.ts";
 import { openBlob, sealBlob } from "./blob.ts";
@@ -71,6 +72,13 @@ export class Sync extends EventEmitter<{ change: [] }> {
         });
         this.register(sharedSettings, { defaults: DEFAULT_SETTINGS });
         this.register(readMarks, { rank: ({ clock }) => clock });
+        this.register(mutes);
+        this.register(timers, {
+            rank: ({ clock }) => clock,
+            sharedWhen: ({ conversationId }, records) =>
+                typeOf(conversationId) === "channel" ||
+                records.peek(contacts, conversationId) !== undefined,
+        });
         this.register(deviceSyncs, { rank: ({ at }) => at });
     }
 

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { until } from "@ecmw/testkit";
 
-import { drafts } from "../index.ts";
+import { drafts, timers } from "../index.ts";
 import { collectionsHolding, exchange, twoFriends } from "./support.ts";
 
 const scene = twoFriends();
@@ -71,4 +71,15 @@ test("deleting a conversation empties it on one's own devices alone, until a new
         ann.account.history.conversation(bob.chatKey).hidden,
     ).toBeUndefined();
     expect(await ann.texts(bob)).toEqual(["Hello again"]);
+});
+
+test("a mute and a timer reach a device that is added later", async () => {
+    const { ann, bob } = scene;
+    await ann.account.chats.preferences.setMuted(bob.chatKey, true);
+    await ann.account.disappearing.set(bob.chatKey, 3600);
+    const { account } = await secondDevice(ann);
+    await until(() => account.chats.preferences.isMuted(bob.chatKey));
+    await until(() => account.db.peek(timers, bob.chatKey));
+    const sent = await account.chats.send(bob.chatKey, "Hello");
+    expect(sent.expiresAt - sent.sentAt).toBe(3_600_000);
 });
