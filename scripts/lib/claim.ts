@@ -1,8 +1,9 @@
-import Database from "better-sqlite3";
 import { once } from "node:events";
 import { mkdirSync } from "node:fs";
 import { createServer } from "node:net";
 import path from "node:path";
+
+import { InUseError, lockFile } from "@ecmw/server";
 
 import { SetupError } from "./command.ts";
 
@@ -25,20 +26,15 @@ export async function assertCanListen(
     await once(probe.close(), "close");
 }
 
-/**
- * Two chains on one folder would overwrite each other's state. SQLite's lock is the operating
- * system's, so a crash leaves no stale lock behind.
- */
+/** Two chains on one folder would overwrite each other's state. */
 export function lockDataDir(dataDir: string): Disposable {
     try {
         mkdirSync(dataDir, { recursive: true });
-        const lock = new Database(path.join(dataDir, "lock"), { timeout: 0 });
-        lock.exec("PRAGMA journal_mode = MEMORY; BEGIN EXCLUSIVE");
-        return { [Symbol.dispose]: () => lock.close() };
+        return lockFile(path.join(dataDir, "lock"));
     } catch (error) {
-        const { code, message } = error as NodeJS.ErrnoException;
+        const { message } = error as Error;
         throw new SetupError(
-            code === "SQLITE_BUSY"
+            error instanceof InUseError
                 ? `${dataDir} is in use by another run. Stop it, or set DATA_DIR to another folder.`
                 : `Cannot keep data in ${dataDir}: ${message}`,
         );

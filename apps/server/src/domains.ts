@@ -2,6 +2,7 @@ import type { Domain } from "./domain.ts";
 
 import { blobs } from "./blobs/index.ts";
 import { chain } from "./chain/index.ts";
+import { cluster } from "./cluster/index.ts";
 import { communities } from "./communities/index.ts";
 import { identity } from "./identity/index.ts";
 import { pairing } from "./pairing/index.ts";
@@ -11,6 +12,7 @@ import { sync } from "./sync/index.ts";
 
 /** In the order in which they migrate and start. */
 export const domains: Domain[] = [
+    cluster,
     identity,
     relay,
     sync,

@@ -1,2 +1,4 @@
+export { isPostgresUrl } from "./database/open.ts";
+export { InUseError, lockFile } from "./database/sqlite.ts";
 export type { ServerOptions } from "./options.ts";
 export { type RunningServer, startServer } from "./server.ts";

@@ -8,12 +8,18 @@ export interface ServerOptions {
     chain?: ChainOptions;
     /** A SQLite file, ":memory:", or a postgres:// URL. */
     database: string;
+    /** How long `close` lets requests under way finish. */
+    drainMs?: number;
     host: string;
     /** The wall clock, which tests move. */
     now?: () => number;
     port: number;
     /** Multiplies every rate limit. */
     rateScale?: number;
+    /** How often PostgreSQL's tables are written anew, which removes deleted rows. 24 by default. */
+    rewriteHours?: number;
+    /** The addresses or ranges whose X-Forwarded-For is believed. */
+    trustedProxies?: string[];
     /** Serves the app's web build on the server's own origin. */
     web?: { config: unknown; root: string };
 }

@@ -1,10 +1,12 @@
 import cors from "@fastify/cors";
 import websocket from "@fastify/websocket";
-import Fastify from "fastify";
+import Fastify, { type FastifyInstance } from "fastify";
+import { sql } from "kysely";
 
 import {
     AUTH_HEADER,
     MAX_SOCKET_MESSAGE_BYTES,
+    MINUTE,
     type Route,
     SOCKET_PATH,
     TIME_HEADER,
@@ -13,79 +15,128 @@ import {
 import type { ServerContext } from "./domain.ts";
 import type { ServerOptions } from "./options.ts";
 
+import { sharedNonces } from "./cluster/claims.ts";
 import { Cluster } from "./cluster/cluster.ts";
 import { migrate } from "./database/migrate.ts";
 import { openDatabase } from "./database/open.ts";
 import { domains } from "./domains.ts";
+import { noncesInMemory } from "./http/nonces.ts";
+import { RateLimiter } from "./http/rateLimiter.ts";
 import { Router } from "./http/router.ts";
 import { serveWebBuild } from "./http/web.ts";
 import { deviceFinder } from "./identity/index.ts";
 import { repeatTask } from "./repeatTask.ts";
 import { SocketHub } from "./socket/hub.ts";
 
+/** For each network address. */
+export const NEW_SOCKETS_PER_MINUTE = 1200;
+/** Linux lowers it to net.core.somaxconn. Node's 511 would turn away much of a crowd that reconnects at once. */
+const LISTEN_BACKLOG = 16_384;
+
 export interface RunningServer {
     close: () => Promise<void>;
+    /** The types of frame that it takes from a device that has signed in. */
+    frames: readonly string[];
     routes: readonly Route[];
     url: string;
+}
+
+async function createApp({
+    trustedProxies = [],
+}: ServerOptions): Promise<FastifyInstance> {
+    const app = Fastify({
+        connectionTimeout: 2 * MINUTE,
+        // Fastify's request log would write down network addresses.
+        logger: false,
+        requestTimeout: 2 * MINUTE,
+        trustProxy: trustedProxies.length > 0 && trustedProxies,
+    });
+    // No route relies on cookies, so any origin may call.
+    await app.register(cors, {
+        allowedHeaders: [AUTH_HEADER, "content-type"],
+        exposedHeaders: [TIME_HEADER],
+        methods: ["GET", "POST", "PUT", "DELETE"],
+    });
+    await app.register(websocket, {
+        options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
+        preClose(done) {
+            this.websocketServer.close();
+            done();
+        },
+    });
+    return app;
+}
+
+/** Stops listening, and cuts off whoever has not finished in time. */
+async function drain(app: FastifyInstance, withinMs: number): Promise<void> {
+    const cutOff = setTimeout(() => {
+        for (const socket of app.websocketServer.clients) socket.terminate();
+        app.server.closeAllConnections();
+    }, withinMs);
+    await app.close();
+    clearTimeout(cutOff);
 }
 
 export async function startServer(
     options: ServerOptions,
 ): Promise<RunningServer> {
-    const { now = Date.now, rateScale = 1 } = options;
+    const { drainMs = 0, host, now = Date.now, port, rateScale = 1 } = options;
+    await using started = new AsyncDisposableStack();
+    const chores = new AsyncDisposableStack();
     const engine = openDatabase(options.database);
     const { db } = engine;
-    // Fastify's request log would write down network addresses.
-    const app = Fastify({ forceCloseConnections: true, logger: false });
-    const closers: (() => Promise<void> | void)[] = [engine.close];
-    const close = async (): Promise<void> => {
-        await app.close();
-        for (const closer of closers.splice(0).reverse()) await closer();
+    started.defer(engine.close);
+    started.use(chores);
+    await migrate(engine, domains);
+
+    const app = await createApp(options);
+    const cluster = new Cluster<never>(engine);
+    const limiter = new RateLimiter(rateScale);
+    const nonces = cluster.isShared ? sharedNonces(db) : noncesInMemory(now);
+    const sockets = new SocketHub(deviceFinder(db), rateScale);
+    const routes = new Router(app, { limiter, nonces, now });
+    started.defer(() => {
+        sockets.closeAll();
+        return drain(app, drainMs);
+    });
+    // Clients catch up from storage when they connect, so this makes good any missed notice.
+    await cluster.listen(() => sockets.closeAll());
+
+    app.get(
+        SOCKET_PATH,
+        {
+            onRequest: limiter.byAddress("socket", NEW_SOCKETS_PER_MINUTE),
+            websocket: true,
+        },
+        (socket) => sockets.accept(socket),
+    );
+    app.get("/health", (_, reply) =>
+        sql`select 1`.execute(db).then(
+            () => "ok",
+            () => reply.code(503).send("The database does not answer."),
+        ),
+    );
+    const context: ServerContext<never> = {
+        cluster,
+        db,
+        engine: engine.name,
+        now,
+        onClose: (closer) => chores.defer(closer),
+        options,
+        repeat: (intervalMs, task) =>
+            chores.defer(repeatTask(intervalMs, task)),
+        routes,
+        sockets,
     };
-    try {
-        await migrate(engine, domains);
-        const cluster = new Cluster<never>(engine);
-        // No route relies on cookies, so any origin may call.
-        await app.register(cors, {
-            allowedHeaders: [AUTH_HEADER, "content-type"],
-            exposedHeaders: [TIME_HEADER],
-            methods: ["GET", "POST", "PUT", "DELETE"],
-        });
-        await app.register(websocket, {
-            options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
-            preClose(done) {
-                for (const socket of this.websocketServer.clients)
-                    socket.terminate();
-                this.websocketServer.close(() => done());
-            },
-        });
-        const context: ServerContext<never> = {
-            cluster,
-            db,
-            engine: engine.name,
-            now,
-            onClose: (closer) => closers.push(closer),
-            options,
-            repeat: (intervalMs, task) =>
-                closers.push(repeatTask(intervalMs, task)),
-            routes: new Router(app, now, rateScale),
-            sockets: new SocketHub(deviceFinder(db)),
-        };
-        // Clients catch up from storage when they connect, so this makes good any missed notice.
-        await cluster.listen(() => context.sockets.closeAll());
-        app.get(SOCKET_PATH, { websocket: true }, (socket) =>
-            context.sockets.accept(socket),
-        );
-        app.get("/health", () => "ok");
-        for (const domain of domains) await domain.start(context);
-        if (options.web) await serveWebBuild(app, options.web);
-        const url = await app.listen({
-            host: options.host,
-            port: options.port,
-        });
-        return { close, routes: context.routes.served, url };
-    } catch (error) {
-        await close();
-        throw error;
-    }
+    for (const domain of domains) await domain.start(context);
+    if (options.web) await serveWebBuild(app, options.web);
+    const url = await app.listen({ backlog: LISTEN_BACKLOG, host, port });
+
+    const running = started.move();
+    return {
+        close: () => running.disposeAsync(),
+        frames: sockets.frameTypes,
+        routes: routes.served,
+        url,
+    };
 }

@@ -1,11 +1,8 @@
 import { type ClientConfig, networkSchema } from "@ecmw/client";
-import {
-    type RunningServer,
-    type ServerOptions,
-    startServer,
-} from "@ecmw/server";
+import { type RunningServer, type ServerOptions } from "@ecmw/server";
 
 import { Phone, type PhoneOptions } from "./phone.ts";
+import { startTestServer } from "./servers/index.ts";
 import { until } from "./until.ts";
 
 const NO_CHAIN = networkSchema.parse({
@@ -36,7 +33,7 @@ export class World {
             rateScale: 1000,
             ...given,
         };
-        const server = await startServer(options);
+        const server = await startTestServer(options);
         made.world = new World(server, {
             ...options,
             port: Number(new URL(server.url).port),
@@ -107,7 +104,7 @@ export class World {
     async restartServer(whileDown?: () => Promise<void> | void): Promise<void> {
         await this.server.close();
         await whileDown?.();
-        this.server = await startServer(this.#options);
+        this.server = await startTestServer(this.#options);
     }
 
     /** Waits until every unlocked phone's letters have their receipts. */

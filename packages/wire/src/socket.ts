@@ -13,6 +13,7 @@ export const SocketClose = {
     unauthorized: 4401,
     unknownDevice: 4404,
     replaced: 4409,
+    tooFast: 4429,
 } as const;
 
 export interface Frame {

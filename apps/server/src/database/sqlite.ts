@@ -6,9 +6,36 @@ import { dirname } from "node:path";
 
 import type { Engine } from "./engine.ts";
 
+export class InUseError extends Error {
+    override readonly name = "InUseError";
+
+    constructor() {
+        super(
+            "Another server is using this SQLite database. Stop it, or use PostgreSQL to run several.",
+        );
+    }
+}
+
+/** SQLite's lock is the operating system's, so a crash leaves no stale lock behind. */
+export function lockFile(file: string): Disposable {
+    const lock = new Sqlite(file, { timeout: 0 });
+    try {
+        lock.exec("PRAGMA journal_mode = MEMORY; BEGIN EXCLUSIVE");
+    } catch (error) {
+        lock.close();
+        throw (error as { code?: string }).code === "SQLITE_BUSY"
+            ? new InUseError()
+            : error;
+    }
+    return { [Symbol.dispose]: () => lock.close() };
+}
+
 export function openSqlite(file: string): Engine {
     mkdirSync(dirname(file), { recursive: true });
-    const sqlite = new Sqlite(file);
+    using opened = new DisposableStack();
+    // Notices and spent nonces live in this process's memory, so a second process would get them wrong.
+    if (file !== ":memory:") opened.use(lockFile(`${file}.lock`));
+    const sqlite = opened.adopt(new Sqlite(file), (open) => open.close());
     sqlite.pragma("journal_mode = WAL");
     // An ack promises that the envelope survives a power cut.
     sqlite.pragma("synchronous = FULL");
@@ -27,5 +54,13 @@ export function openSqlite(file: string): Engine {
             },
         }),
     });
-    return { close: () => db.destroy(), db, name: "sqlite" };
+    const resources = opened.move();
+    return {
+        async close() {
+            await db.destroy();
+            resources.dispose();
+        },
+        db,
+        name: "sqlite",
+    };
 }

@@ -6,12 +6,17 @@ import {
     REQUEST_LABEL,
     requestAuthSchema,
     requestTranscript,
+    SECOND,
     tryDecode,
 } from "@ecmw/wire";
+
+import type { Nonces } from "./nonces.ts";
 
 import { primitives } from "../primitives.ts";
 
 const FRESH_FOR = 2 * MINUTE;
+/** Small, since a request dated ahead could be replayed across a restart. Clients take up the server's time. */
+const AHEAD_BY_AT_MOST = 5 * SECOND;
 
 export interface Caller {
     /** The hash of the chat key. */
@@ -29,21 +34,19 @@ export interface SignedRequest {
 /** Checks request signatures, and accepts each one once. */
 export class Authenticator {
     readonly #now: () => number;
-    /** Nonce to the time when it may be forgotten, oldest first. */
-    readonly #seen = new Map<string, number>();
-    readonly #startedAt: number;
+    readonly #nonces: Nonces;
 
-    constructor(now: () => number) {
+    constructor(nonces: Nonces, now: () => number) {
         this.#now = now;
-        this.#startedAt = now();
+        this.#nonces = nonces;
     }
 
-    check({
+    async check({
         body,
         header,
         method,
         url,
-    }: SignedRequest): Caller & { proofKey: Uint8Array | undefined } {
+    }: SignedRequest): Promise<Caller & { proofKey: Uint8Array | undefined }> {
         const auth = tryDecode(
             requestAuthSchema,
             Buffer.from(header, "base64"),
@@ -52,8 +55,10 @@ export class Authenticator {
             throw new Refusal(401, "unsigned", "This request must be signed.");
         const { chatKey, nonce, proof, signature, time } = auth;
         const now = this.#now();
-        // Nonces from before a restart are forgotten, so nothing signed then is accepted.
-        if (Math.abs(now - time) > FRESH_FOR || time < this.#startedAt) {
+        if (
+            time < Math.max(now - FRESH_FOR, this.#nonces.knownSince) ||
+            time > now + AHEAD_BY_AT_MOST
+        ) {
             throw new Refusal(401, "stale_time", "This request is too old.");
         }
         const transcript = requestTranscript({
@@ -87,25 +92,16 @@ export class Authenticator {
                 "bad_signature",
                 "The request's signature is wrong.",
             );
-        this.#spend(toHex(nonce), now);
-        return {
-            account: accountHash(primitives, chatKey),
-            chatKey,
-            proofKey: proof?.key,
-        };
-    }
-
-    #spend(nonce: string, now: number): void {
-        for (const [old, until] of this.#seen) {
-            if (until >= now) break;
-            this.#seen.delete(old);
-        }
-        if (this.#seen.has(nonce))
+        if (!(await this.#nonces.spend(toHex(nonce), now + FRESH_FOR + MINUTE)))
             throw new Refusal(
                 401,
                 "replayed",
                 "This request was already made.",
             );
-        this.#seen.set(nonce, now + 2 * FRESH_FOR);
+        return {
+            account: accountHash(primitives, chatKey),
+            chatKey,
+            proofKey: proof?.key,
+        };
     }
 }

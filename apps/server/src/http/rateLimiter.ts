@@ -1,40 +1,71 @@
+import type { onRequestHookHandler } from "fastify";
+
+import ipaddr from "ipaddr.js";
 import { LRUCache } from "lru-cache";
 
-import { MINUTE } from "@ecmw/wire";
+import { MINUTE, Refusal } from "@ecmw/wire";
 
-interface Bucket {
-    filledAt: number;
-    tokens: number;
-}
-
-/** Token buckets, in memory only. An entry is forgotten once it would be full again. */
-export class RateLimiter {
-    readonly #buckets = new LRUCache<string, Bucket>({
-        max: 50_000,
-        ttl: MINUTE,
-        ttlAutopurge: true,
-    });
+/** Holds a minute's allowance, and fills evenly. */
+export class TokenBucket {
+    #filledAt = performance.now();
     readonly #perMinute: number;
+    #tokens: number;
 
     constructor(perMinute: number) {
         this.#perMinute = perMinute;
+        this.#tokens = perMinute;
     }
 
-    allows(key: string): boolean {
+    take(count: number): boolean {
         const now = performance.now();
-        const bucket = this.#buckets.get(key) ?? {
-            filledAt: now,
-            tokens: this.#perMinute,
+        const refill = ((now - this.#filledAt) * this.#perMinute) / MINUTE;
+        this.#tokens = Math.min(this.#perMinute, this.#tokens + refill);
+        this.#filledAt = now;
+        if (this.#tokens < count) return false;
+        this.#tokens -= count;
+        return true;
+    }
+}
+
+/** One IPv6 subscriber has a whole /64, so that counts as one address. */
+export function networkOf(ip: string): string {
+    if (!ipaddr.IPv6.isValid(ip)) return ip;
+    const address = ipaddr.process(ip);
+    return address instanceof ipaddr.IPv6
+        ? address.parts.slice(0, 4).join(":")
+        : address.toString();
+}
+
+/** Counts in this process's memory only. An entry is forgotten once its bucket would be full again. */
+export class RateLimiter {
+    readonly #buckets = new LRUCache<string, TokenBucket>({
+        max: 100_000,
+        ttl: MINUTE,
+        ttlAutopurge: true,
+    });
+    readonly #scale: number;
+
+    constructor(scale: number) {
+        this.#scale = scale;
+    }
+
+    /** A hook that refuses before the body is read. */
+    byAddress(name: string, perMinute: number): onRequestHookHandler {
+        return (request, _, done) => {
+            this.spend(`${name} ${networkOf(request.ip)}`, perMinute);
+            done();
         };
-        const tokens = Math.min(
-            this.#perMinute,
-            bucket.tokens +
-                ((now - bucket.filledAt) * this.#perMinute) / MINUTE,
-        );
-        this.#buckets.set(key, {
-            filledAt: now,
-            tokens: tokens >= 1 ? tokens - 1 : tokens,
-        });
-        return tokens >= 1;
+    }
+
+    spend(key: string, perMinute: number): void {
+        const bucket =
+            this.#buckets.get(key) ?? new TokenBucket(perMinute * this.#scale);
+        this.#buckets.set(key, bucket);
+        if (!bucket.take(1))
+            throw new Refusal(
+                429,
+                "too_fast",
+                "Too many requests. Wait a minute and try again.",
+            );
     }
 }

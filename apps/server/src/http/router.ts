@@ -12,12 +12,14 @@ import {
     TIME_HEADER,
 } from "@ecmw/wire";
 
+import type { Nonces } from "./nonces.ts";
+
 import { logFault } from "../log.ts";
 import { Authenticator, type Caller } from "./authenticator.ts";
-import { RateLimiter } from "./rateLimiter.ts";
+import { networkOf, type RateLimiter } from "./rateLimiter.ts";
 
 /** Identities cost nothing to make, so one network address has a ceiling too. Many phones can share one. */
-const IDENTITIES_PER_ADDRESS = 20;
+export const IDENTITIES_PER_ADDRESS = 20;
 
 interface Callers {
     identity: Caller;
@@ -29,6 +31,8 @@ export interface Call<Served extends Route> {
     body: z.output<Served["body"]>;
     caller: Callers[Served["auth"]];
     params: z.output<Served["params"]>;
+    /** Refuses the call if its network address, which no handler sees, has done this too often. */
+    ration: (what: string, perMinute: number) => void;
 }
 
 type Answer<Served extends Route> =
@@ -83,12 +87,19 @@ export class Router {
     readonly served: Route[] = [];
     readonly #app: FastifyInstance;
     readonly #authenticator: Authenticator;
-    readonly #rateScale: number;
+    readonly #limiter: RateLimiter;
 
-    constructor(app: FastifyInstance, now: () => number, rateScale: number) {
+    constructor(
+        app: FastifyInstance,
+        {
+            limiter,
+            nonces,
+            now,
+        }: { limiter: RateLimiter; nonces: Nonces; now: () => number },
+    ) {
         this.#app = app;
-        this.#authenticator = new Authenticator(now);
-        this.#rateScale = rateScale;
+        this.#authenticator = new Authenticator(nonces, now);
+        this.#limiter = limiter;
         app.removeAllContentTypeParsers();
         app.addContentTypeParser(
             CONTENT_TYPE,
@@ -115,24 +126,16 @@ export class Router {
     }
 
     serve<Served extends Route>(route: Served, handler: Handler<Served>): void {
-        const rate = route.perMinute * this.#rateScale;
-        const byIdentity = new RateLimiter(rate);
-        const byAddress = new RateLimiter(
-            route.auth === "none" ? rate : rate * IDENTITIES_PER_ADDRESS,
-        );
-        const tooFast = (): Refusal =>
-            new Refusal(
-                429,
-                "too_fast",
-                "Too many requests. Wait a minute and try again.",
-            );
+        const name = `${route.method} ${route.path}`;
+        const perAddress =
+            route.perMinute *
+            (route.auth === "none" ? 1 : IDENTITIES_PER_ADDRESS);
         this.served.push(route);
         this.#app.route({
             bodyLimit: route.maxBodyBytes,
             method: route.method,
             url: route.path,
-            onRequest: (request, _, done) =>
-                done(byAddress.allows(request.ip) ? undefined : tooFast()),
+            onRequest: this.#limiter.byAddress(name, perAddress),
             handler: async (request, reply) => {
                 const raw =
                     (request.body as Buffer | undefined) ?? new Uint8Array();
@@ -140,7 +143,7 @@ export class Router {
                 const caller =
                     route.auth === "none"
                         ? undefined
-                        : this.#authenticator.check({
+                        : await this.#authenticator.check({
                               body: raw,
                               header,
                               method: request.method,
@@ -153,8 +156,11 @@ export class Router {
                         "This request must also be signed with a second key.",
                     );
                 }
-                if (caller && !byIdentity.allows(toHex(caller.account)))
-                    throw tooFast();
+                if (caller)
+                    this.#limiter.spend(
+                        `${name} ${toHex(caller.account)}`,
+                        route.perMinute,
+                    );
                 const given = {
                     ...(request.query as object),
                     ...(request.params as object),
@@ -172,6 +178,11 @@ export class Router {
                     body,
                     caller,
                     params,
+                    ration: (what, perMinute) =>
+                        this.#limiter.spend(
+                            `${what} ${networkOf(request.ip)}`,
+                            perMinute,
+                        ),
                 } as Call<Served>);
                 return answer(
                     reply,

@@ -16,12 +16,12 @@ import type { IdentityTables } from "./tables.ts";
 import { primitives } from "../primitives.ts";
 import { storePrekeys } from "./prekeys.ts";
 
-/** Returns the mailboxes now on the list. A dropped device's prekeys and mail go with it. */
+/** A dropped device's prekeys and mail go with it. */
 export async function storeDeviceList(
     db: Kysely<IdentityTables>,
     { account, chatKey }: Caller,
     { list, passHash, prekeys, replaces }: z.infer<typeof publishIdentity.body>,
-): Promise<Uint8Array[]> {
+): Promise<void> {
     const parsed = tryDecode(deviceListSchema, list.body);
     if (!parsed)
         throw new Refusal(
@@ -93,5 +93,4 @@ export async function storeDeviceList(
         )
         .execute();
     if (prekeys) await storePrekeys(db, account, prekeys);
-    return mailboxes;
 }

@@ -1,7 +1,7 @@
 import type { Kysely } from "kysely";
 
-import { equalBytes, fromHex, mailboxHash } from "@ecmw/crypto";
-import { decode, SocketClose } from "@ecmw/wire";
+import { fromHex, mailboxHash, toHex } from "@ecmw/crypto";
+import { bytesOf, decode, SocketClose } from "@ecmw/wire";
 import {
     claimPrekeys,
     prekeySchema,
@@ -16,7 +16,6 @@ import type { Connection } from "../socket/connection.ts";
 import type { DeviceFinder } from "../socket/hub.ts";
 
 import { defineDomain } from "../domain.ts";
-import { logFault } from "../log.ts";
 import { primitives } from "../primitives.ts";
 import { storeDeviceList } from "./deviceList.ts";
 import { storePrekeys, takeBundle } from "./prekeys.ts";
@@ -25,6 +24,9 @@ import {
     identityMigrations,
     type IdentityTables,
 } from "./tables.ts";
+
+/** For each network address. */
+export const NEW_IDENTITIES_PER_MINUTE = 60;
 
 export function deviceFinder(database: Kysely<never>): DeviceFinder {
     const db = database as unknown as Kysely<IdentityTables>;
@@ -70,26 +72,29 @@ export const identity = defineDomain<IdentityTables>({
     name: "identity",
     migrations: identityMigrations,
     tables: identityDeclarations,
-    start({ db, routes, sockets }) {
+    start({ cluster, db, routes, sockets }) {
+        const listChanged = cluster.topic(
+            "device list",
+            bytesOf(32),
+            async (account) => {
+                for (const connection of sockets.ofAccount(account))
+                    await sendStanding(db, connection);
+            },
+        );
+
         sockets.on("open", (connection) => {
             sendStanding(db, connection).catch((error: unknown) =>
-                logFault("standing", error),
+                connection.fail("standing", error),
             );
         });
 
-        routes.serve(publishIdentity, async ({ body, caller }) => {
-            const listed = await db
-                .transaction()
-                .execute((tx) => storeDeviceList(tx, caller, body));
-            for (const connection of sockets.ofAccount(caller.account)) {
-                if (
-                    listed.some((mailbox) =>
-                        equalBytes(mailbox, connection.mailbox),
-                    )
-                )
-                    await sendStanding(db, connection);
-                else connection.close(SocketClose.unknownDevice);
-            }
+        routes.serve(publishIdentity, ({ body, caller, ration }) => {
+            if (body.replaces === null)
+                ration("new identity", NEW_IDENTITIES_PER_MINUTE);
+            return cluster.transact(toHex(caller.account), async (tx) => {
+                await storeDeviceList(tx, caller, body);
+                await listChanged(caller.account, tx);
+            });
         });
 
         routes.serve(readIdentity, async ({ params }) => {
@@ -106,15 +111,21 @@ export const identity = defineDomain<IdentityTables>({
         });
 
         routes.serve(replacePrekeys, ({ body, caller }) =>
-            db
-                .transaction()
-                .execute((tx) => storePrekeys(tx, caller.account, body)),
+            cluster.transact(toHex(caller.account), (tx) =>
+                storePrekeys(tx, caller.account, body),
+            ),
         );
 
         routes.serve(claimPrekeys, async ({ body, params }) => ({
-            bundle: await takeBundle(
-                db,
-                mailboxHash(primitives, fromHex(params.account), body.deviceId),
+            bundle: await cluster.transact(params.account, (tx) =>
+                takeBundle(
+                    tx,
+                    mailboxHash(
+                        primitives,
+                        fromHex(params.account),
+                        body.deviceId,
+                    ),
+                ),
             ),
         }));
     },

@@ -1,7 +1,9 @@
-import { HOUR } from "@ecmw/wire";
+import { toHex } from "@ecmw/crypto";
+import { dayOf, HOUR } from "@ecmw/wire";
 import { confirmFrame, sendFrame } from "@ecmw/wire/relay";
 
 import { defineDomain } from "../domain.ts";
+import { deleteExpired, mailboxesWithExpiredMail } from "./mailboxes.ts";
 import { Relay } from "./relay.ts";
 import {
     relayDeclarations,
@@ -13,8 +15,9 @@ export const relay = defineDomain<RelayTables>({
     name: "relay",
     migrations: relayMigrations,
     tables: relayDeclarations,
-    start({ db, now, onClose, repeat, sockets }) {
-        const mail = new Relay(db, now);
+    start(context) {
+        const { cluster, db, now, onClose, repeat, sockets } = context;
+        const mail = new Relay(context);
         sockets.on("open", (connection) => mail.attach(connection));
         sockets.on("close", (connection) => mail.detach(connection));
         sockets.onFrame(sendFrame, (connection, frame) =>
@@ -23,7 +26,13 @@ export const relay = defineDomain<RelayTables>({
         sockets.onFrame(confirmFrame, (connection, { ids }) =>
             mail.confirm(connection, ids),
         );
-        repeat(HOUR, () => mail.sweep());
-        onClose(() => mail.idle());
+        repeat(HOUR, async () => {
+            const today = dayOf(now());
+            for (const mailbox of await mailboxesWithExpiredMail(db, today))
+                await cluster.transact(toHex(mailbox), (tx) =>
+                    deleteExpired(tx, mailbox, today),
+                );
+        });
+        onClose(() => mail.close());
     },
 });

@@ -1,5 +1,4 @@
-import { type Kysely, sql } from "kysely";
-import { LRUCache } from "lru-cache";
+import { type Kysely, type RawBuilder, sql } from "kysely";
 
 import { equalBytes, passHash, toHex } from "@ecmw/crypto";
 import {
@@ -11,183 +10,168 @@ import {
 import type { EnvelopeRow, RelayTables } from "./tables.ts";
 
 import { primitives } from "../primitives.ts";
+import { Lane, type LaneNumber, Ledger } from "./ledger.ts";
 
 type Db = Kysely<RelayTables>;
 
-const Lane = { contact: 0, stranger: 1, handshake: 2 } as const;
-const MEGABYTE = 1024 * 1024;
-/** Bytes for each lane. They fill apart, so strangers cannot crowd out contacts. */
-const QUOTAS = [64 * MEGABYTE, 2 * MEGABYTE, MEGABYTE];
-/** What a row costs beside its ciphertext, so that empty envelopes are not free. */
-const ROW_BYTES = 100;
-const ROWS_PER_INSERT = 256;
+const ROWS_PER_STATEMENT = 128;
 
-const rowCost = sql<number>`length(ciphertext) + ${sql.lit(ROW_BYTES)}`;
-
-interface Tally {
-    nextSeq: number;
-    used: number[];
-}
-
-export interface Held {
-    id: string;
-    seq: number;
-}
-
+/** The id guards against a place that was given out again. */
+export type Place = Pick<EnvelopeRow, "id" | "mailbox" | "seq">;
 export type Outcome =
     { refused: RefuseFrame["code"] } | { stored: EnvelopeRow };
 
-/** The stored mail and its quotas. Its caller makes one call at a time. */
-export class Mailboxes {
-    readonly #tallies = new LRUCache<string, Tally>({ max: 100_000 });
+/** One transaction's changes. */
+export interface Batch {
+    expiresDay: number;
+    /** Every mailbox that it touches. */
+    mailboxes: Uint8Array[];
+    removals: Place[];
+    sends: { frame: SendFrame; mailboxId: string }[];
+}
 
-    /** After a failed transaction or a sweep, when the tallies may differ from the rows. */
-    forgetTallies(): void {
-        this.#tallies.clear();
-    }
+export interface Applied {
+    outcomes: Outcome[];
+    /** How many envelopes were deleted, by mailbox. */
+    removed: Map<string, number>;
+}
 
-    read(
-        db: Db,
-        mailbox: Uint8Array,
-        afterSeq: number,
-        limit: number,
-    ): Promise<EnvelopeRow[]> {
-        return db
-            .selectFrom("envelopes")
-            .selectAll()
-            .where("mailbox", "=", mailbox)
-            .where("seq", ">", afterSeq)
-            .orderBy("seq")
-            .limit(limit)
-            .execute();
-    }
+interface Deleted {
+    bytes: number;
+    lane: LaneNumber;
+    mailbox: Uint8Array;
+}
 
-    /** Returns whether the mailbox is now empty. The id guards against a place that was given out again. */
-    async remove(db: Db, mailbox: Uint8Array, held: Held[]): Promise<boolean> {
-        const tally = await this.#tally(db, toHex(mailbox), mailbox);
-        const removed = await db
-            .deleteFrom("envelopes")
-            .where("mailbox", "=", mailbox)
-            .where(
-                "seq",
-                "in",
-                held.map(({ seq }) => seq),
-            )
-            .where(
-                "id",
-                "in",
-                held.map(({ id }) => id),
-            )
-            .returning(["lane", rowCost.as("cost")])
-            .execute();
-        for (const { cost, lane } of removed)
-            tally.used[lane] = (tally.used[lane] ?? 0) - cost;
-        const empty = tally.used.every((bytes) => bytes === 0);
-        if (empty) tally.nextSeq = 0;
-        return empty;
-    }
+export function* chunksOf<Item>(items: Item[]): Generator<Item[]> {
+    for (let start = 0; start < items.length; start += ROWS_PER_STATEMENT)
+        yield items.slice(start, start + ROWS_PER_STATEMENT);
+}
 
-    /** `lastRead` keeps a new place above what a connected reader has passed. */
-    async store(
-        db: Db,
-        frames: SendFrame[],
-        expiresDay: number,
-        lastRead: (mailboxId: string) => number,
-    ): Promise<Outcome[]> {
-        const found = await db
-            .selectFrom("devices")
-            .innerJoin("accounts", "accounts.account", "devices.account")
-            .select(["mailbox", "list_version", "pass_hash"])
-            .where("mailbox", "in", [
-                ...new Map(
-                    frames.map(({ toHash }) => [toHex(toHash), toHash]),
-                ).values(),
-            ])
-            .execute();
-        const recipients = new Map(
-            found.map((row) => [toHex(row.mailbox), row]),
-        );
-        const outcomes: Outcome[] = [];
-        const rows: EnvelopeRow[] = [];
-        for (const {
-            ciphertext,
-            fromKey,
+function deleteWhere(
+    tx: Db,
+    condition: RawBuilder<boolean>,
+): Promise<Deleted[]> {
+    return tx
+        .deleteFrom("envelopes")
+        .where(condition)
+        .returning([
+            "mailbox",
+            "lane",
+            sql<number>`length(ciphertext)`.as("bytes"),
+        ])
+        .execute();
+}
+
+function admit(
+    ledger: Ledger,
+    { frame, mailboxId }: Batch["sends"][number],
+    expiresDay: number,
+): Outcome {
+    const { ciphertext, fromKey, id, kind, listVersion, pass, toHash } = frame;
+    const mailbox = ledger.find(mailboxId);
+    if (!mailbox || listVersion < mailbox.listVersion)
+        return { refused: "stale_devices" };
+    const isContact =
+        pass !== null &&
+        equalBytes(passHash(primitives, pass), mailbox.passHash);
+    const lane = isContact
+        ? Lane.contact
+        : kind === "handshake"
+          ? Lane.handshake
+          : Lane.stranger;
+    const seq = ledger.charge(mailbox, lane, ciphertext.length);
+    if (seq === null) return { refused: "mailbox_full" };
+    return {
+        stored: {
+            mailbox: toHash,
+            seq,
             id,
-            kind,
-            listVersion,
-            pass,
-            toHash,
-        } of frames) {
-            const mailboxId = toHex(toHash);
-            const recipient = recipients.get(mailboxId);
-            if (!recipient || listVersion < recipient.list_version) {
-                outcomes.push({ refused: "stale_devices" });
-                continue;
-            }
-            const isContact =
-                pass !== null &&
-                equalBytes(passHash(primitives, pass), recipient.pass_hash);
-            const lane = isContact
-                ? Lane.contact
-                : kind === "handshake"
-                  ? Lane.handshake
-                  : Lane.stranger;
-            const tally = await this.#tally(db, mailboxId, toHash);
-            const used =
-                (tally.used[lane] ?? 0) + ciphertext.length + ROW_BYTES;
-            if (used > (QUOTAS[lane] ?? 0)) {
-                outcomes.push({ refused: "mailbox_full" });
-                continue;
-            }
-            const seq = Math.max(tally.nextSeq, lastRead(mailboxId) + 1);
-            tally.used[lane] = used;
-            tally.nextSeq = seq + 1;
-            const row = {
-                mailbox: toHash,
-                seq,
-                id,
-                kind: envelopeKinds.indexOf(kind),
-                lane,
-                from_key: fromKey,
-                ciphertext,
-                expires_day: expiresDay,
-            };
-            rows.push(row);
-            outcomes.push({ stored: row });
-        }
-        for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-            await db
-                .insertInto("envelopes")
-                .values(rows.slice(start, start + ROWS_PER_INSERT))
-                .execute();
-        }
-        return outcomes;
-    }
+            kind: envelopeKinds.indexOf(kind),
+            lane,
+            from_key: fromKey,
+            ciphertext,
+            expires_day: expiresDay,
+        },
+    };
+}
 
-    async #tally(
-        db: Db,
-        mailboxId: string,
-        mailbox: Uint8Array,
-    ): Promise<Tally> {
-        const known = this.#tallies.get(mailboxId);
-        if (known) return known;
-        const lanes = await db
-            .selectFrom("envelopes")
-            .select(({ fn }) => [
-                "lane",
-                fn.sum<number>(rowCost).as("used"),
-                fn.max("seq").as("last"),
-            ])
-            .where("mailbox", "=", mailbox)
-            .groupBy("lane")
-            .execute();
-        const tally = {
-            nextSeq: Math.max(-1, ...lanes.map(({ last }) => last)) + 1,
-            used: QUOTAS.map(
-                (_, lane) => lanes.find((row) => row.lane === lane)?.used ?? 0,
-            ),
-        };
-        this.#tallies.set(mailboxId, tally);
-        return tally;
+/** Deletes first, so that a mailbox that empties counts from the start again. */
+export async function applyBatch(
+    tx: Db,
+    { expiresDay, mailboxes, removals, sends }: Batch,
+): Promise<Applied> {
+    const deleted: Deleted[] = [];
+    for (const places of chunksOf(removals)) {
+        const each = places.map(
+            ({ id, mailbox, seq }) =>
+                sql`(mailbox = ${mailbox} and seq = ${seq} and id = ${id})`,
+        );
+        deleted.push(
+            ...(await deleteWhere(tx, sql`${sql.join(each, sql` or `)}`)),
+        );
     }
+    const ledger = await Ledger.load(tx, mailboxes);
+    const removed = new Map<string, number>();
+    for (const { bytes, lane, mailbox } of deleted) {
+        const mailboxId = toHex(mailbox);
+        ledger.refund(mailboxId, lane, bytes);
+        removed.set(mailboxId, (removed.get(mailboxId) ?? 0) + 1);
+    }
+    const outcomes = sends.map((send) => admit(ledger, send, expiresDay));
+    const stored = outcomes.flatMap((outcome) =>
+        "stored" in outcome ? [outcome.stored] : [],
+    );
+    for (const rows of chunksOf(stored))
+        await tx.insertInto("envelopes").values(rows).execute();
+    await ledger.save(tx);
+    return { outcomes, removed };
+}
+
+export async function deleteExpired(
+    tx: Db,
+    mailbox: Uint8Array,
+    today: number,
+): Promise<void> {
+    const deleted = await deleteWhere(
+        tx,
+        sql`mailbox = ${mailbox} and expires_day < ${today}`,
+    );
+    const ledger = await Ledger.load(tx, [mailbox]);
+    const mailboxId = toHex(mailbox);
+    for (const { bytes, lane } of deleted)
+        ledger.refund(mailboxId, lane, bytes);
+    await ledger.save(tx);
+}
+
+/** The oldest envelope is a mailbox's first, so this reads one row of each. */
+export async function mailboxesWithExpiredMail(
+    db: Db,
+    today: number,
+): Promise<Uint8Array[]> {
+    const rows = await db
+        .selectFrom("mailbox_use")
+        .select("mailbox")
+        .where(
+            sql`(select expires_day from envelopes where mailbox = mailbox_use.mailbox order by seq limit 1)`,
+            "<",
+            today,
+        )
+        .execute();
+    return rows.map(({ mailbox }) => mailbox);
+}
+
+export function readMail(
+    db: Db,
+    mailbox: Uint8Array,
+    afterSeq: number,
+    limit: number,
+): Promise<EnvelopeRow[]> {
+    return db
+        .selectFrom("envelopes")
+        .selectAll()
+        .where("mailbox", "=", mailbox)
+        .where("seq", ">", afterSeq)
+        .orderBy("seq")
+        .limit(limit)
+        .execute();
 }

@@ -6,71 +6,95 @@ import {
 } from "@ecmw/wire/relay";
 
 import type { Connection } from "../socket/connection.ts";
-import type { Held } from "./mailboxes.ts";
+import type { Place } from "./mailboxes.ts";
 import type { EnvelopeRow } from "./tables.ts";
 
-const WINDOW_BYTES = 2 * 1024 * 1024;
+/** More than strangers can store, so that their mail alone never fills the window. */
+export const WINDOW_BYTES = 4 * 1024 * 1024;
+
+interface Held extends Place {
+    bytes: number;
+    confirmed: boolean;
+}
 
 /** How far one socket has read its mailbox. The window keeps a slow reader's mail on disk, not in memory. */
 export class Reader {
     /** Stored mail may be waiting after the cursor. */
     behind = true;
     readonly connection: Connection;
-    cursor = -1;
     /** Its own sends that wait for a commit. */
     pendingSends = 0;
     #bytes = 0;
-    #count = 0;
-    /** A sender who lost an ack stores the same id again, so one id can have several places. */
-    readonly #unconfirmed = new Map<string, (Held & { bytes: number })[]>();
+    /** Sent to the device and still stored, in order. */
+    #held: Held[] = [];
 
     constructor(connection: Connection) {
         this.connection = connection;
     }
 
-    get hasRoom(): boolean {
-        return this.#count < RELAY_WINDOW && this.#bytes < WINDOW_BYTES;
+    get confirmed(): Place[] {
+        return this.#held.filter(({ confirmed }) => confirmed);
     }
 
-    confirm(ids: string[]): Held[] {
-        return ids.flatMap((id) => {
-            const held = this.#unconfirmed.get(id) ?? [];
-            this.#unconfirmed.delete(id);
-            this.#count -= held.length;
-            for (const { bytes } of held) this.#bytes -= bytes;
-            return held;
-        });
+    /** New mail goes after the last stored envelope, so whatever lies beyond this is unread. */
+    get cursor(): number {
+        return this.#held.at(-1)?.seq ?? -1;
     }
 
-    /** Returns false, and falls behind, when the window is full. */
-    push({
-        ciphertext,
-        from_key: fromKey,
-        id,
-        kind,
-        seq,
-    }: EnvelopeRow): boolean {
-        if (!this.hasRoom) {
+    /** How many more envelopes the window takes. */
+    get room(): number {
+        return this.#bytes < WINDOW_BYTES
+            ? RELAY_WINDOW - this.#held.length
+            : 0;
+    }
+
+    /** A sender who lost an ack stores the same id again, so one id can have several places. */
+    confirm(ids: string[]): void {
+        const named = new Set(ids);
+        for (const held of this.#held) held.confirmed ||= named.has(held.id);
+    }
+
+    forget(places: Place[]): void {
+        const gone = new Set(places);
+        this.#held = this.#held.filter((held) => !gone.has(held));
+        this.#bytes = this.#held.reduce((sum, { bytes }) => sum + bytes, 0);
+    }
+
+    /** Passes on an envelope that was just stored, if it is the next one and there is room. */
+    offer(row: EnvelopeRow): void {
+        if (row.seq <= this.cursor) this.rewind();
+        else if (this.behind || this.room === 0 || row.seq > this.cursor + 1)
             this.behind = true;
-            return false;
-        }
-        this.cursor = seq;
-        this.#count += 1;
-        this.#bytes += ciphertext.length;
-        this.#unconfirmed.set(id, [
-            ...(this.#unconfirmed.get(id) ?? []),
-            { bytes: ciphertext.length, id, seq },
-        ]);
-        const envelope = { id, fromKey, ciphertext };
+        else this.push(row);
+    }
+
+    push({ ciphertext, from_key: fromKey, id, kind, seq }: EnvelopeRow): void {
+        const bytes = ciphertext.length;
+        this.#bytes += bytes;
+        this.#held.push({
+            bytes,
+            confirmed: false,
+            id,
+            mailbox: this.connection.mailbox,
+            seq,
+        });
+        const name = envelopeKinds[kind];
         this.connection.send<DeliverFrame | MessageFrame>(
-            envelopeKinds[kind] === "receipt"
-                ? { type: "deliver", ...envelope }
+            name === "receipt"
+                ? { type: "deliver", id, fromKey, ciphertext }
                 : {
                       type: "message",
-                      ...envelope,
-                      handshake: envelopeKinds[kind] === "handshake",
+                      id,
+                      fromKey,
+                      ciphertext,
+                      handshake: name === "handshake",
                   },
         );
-        return true;
+    }
+
+    /** For when a sweep or the device's earlier socket deleted held mail, whose places may be in use again. */
+    rewind(): void {
+        this.forget(this.#held);
+        this.behind = true;
     }
 }

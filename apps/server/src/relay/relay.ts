@@ -1,9 +1,9 @@
-import type { Kysely } from "kysely";
-
+import { randomUUID } from "node:crypto";
 import { setImmediate as nextTurn } from "node:timers/promises";
+import { z } from "zod";
 
 import { toHex } from "@ecmw/crypto";
-import { dayOf } from "@ecmw/wire";
+import { bytesOf, dayOf, SECOND } from "@ecmw/wire";
 import {
     MAIL_DAYS,
     type RefuseFrame,
@@ -11,190 +11,270 @@ import {
     type SendFrame,
 } from "@ecmw/wire/relay";
 
+import type { Publish } from "../cluster/cluster.ts";
+import type { ServerContext } from "../domain.ts";
 import type { Connection } from "../socket/connection.ts";
 import type { RelayTables } from "./tables.ts";
 
 import { logFault } from "../log.ts";
-import { type Held, Mailboxes, type Outcome } from "./mailboxes.ts";
+import {
+    type Applied,
+    applyBatch,
+    chunksOf,
+    type Place,
+    readMail,
+} from "./mailboxes.ts";
 import { Reader } from "./reader.ts";
 
 const SENDS_PER_COMMIT = 2048;
-const ROWS_PER_READ = 256;
+const CONFIRMERS_PER_COMMIT = 256;
+const READERS_PER_TURN = 32;
+const ROWS_PER_READ = 64;
+/** What may wait in memory for a slow database, from all senders together. */
+const MAX_WAITING_BYTES = 64 * 1024 * 1024;
+const FRAME_OVERHEAD_BYTES = 1024;
+/** A deletion waits this long to share a send's fsync, so that it does not delay the next send with its own. */
+const DELETE_WITHIN = 20;
+const RETRY_DELETE_AFTER = SECOND;
+
+const mailNotice = z.object({
+    mailboxes: z.array(bytesOf(32)),
+    origin: z.string(),
+});
+
+interface Send {
+    frame: SendFrame;
+    from: Reader;
+    mailboxId: string;
+}
+
+const weightOf = ({ ciphertext }: SendFrame): number =>
+    ciphertext.length + FRAME_OVERHEAD_BYTES;
+
+function refuse(
+    connection: Connection,
+    id: string,
+    code: RefuseFrame["code"],
+): void {
+    connection.send<RefuseFrame>({ type: "refuse", id, code });
+}
 
 /**
- * Stores and forwards envelopes. One loop does all of its database work, so reads never race
- * writes, and everything that arrived during one fsync shares the next.
+ * Stores and forwards envelopes. One loop does this process's reads and writes, so they never
+ * race, and everything that arrived during one fsync shares the next.
  */
 export class Relay {
-    #confirmed = new Map<Reader, Held[]>();
-    readonly #db: Kysely<RelayTables>;
+    readonly #announce: Publish<RelayTables, z.infer<typeof mailNotice>>;
+    #closed = false;
+    readonly #confirmers = new Set<Reader>();
+    readonly #context: ServerContext<RelayTables>;
+    #due = false;
     #loop: null | Promise<void> = null;
-    readonly #mailboxes = new Mailboxes();
-    readonly #now: () => number;
+    readonly #origin = randomUUID();
     readonly #readers = new Map<string, Reader>();
-    readonly #sends: { frame: SendFrame; from: Reader }[] = [];
-    #sweepDue = false;
+    readonly #sends: Send[] = [];
+    #timer: NodeJS.Timeout | undefined;
     readonly #toCatchUp = new Set<Reader>();
+    #waitingBytes = 0;
 
-    constructor(db: Kysely<RelayTables>, now: () => number) {
-        this.#db = db;
-        this.#now = now;
+    constructor(context: ServerContext<RelayTables>) {
+        this.#context = context;
+        this.#announce = context.cluster.topic(
+            "mail",
+            mailNotice,
+            ({ mailboxes, origin }) => {
+                if (origin === this.#origin) return;
+                for (const mailbox of mailboxes) {
+                    const reader = this.#readers.get(toHex(mailbox));
+                    if (!reader) continue;
+                    reader.behind = true;
+                    this.#follow(reader);
+                }
+            },
+        );
     }
 
     attach(connection: Connection): void {
         const reader = new Reader(connection);
         this.#readers.set(connection.mailboxId, reader);
-        this.#toCatchUp.add(reader);
+        this.#follow(reader);
+    }
+
+    async close(): Promise<void> {
+        this.#closed = true;
         this.#wake();
+        await this.#loop;
     }
 
     confirm(connection: Connection, ids: string[]): void {
         const reader = this.#readers.get(connection.mailboxId);
-        const held = reader?.confirm(ids) ?? [];
-        if (!reader || held.length === 0) return;
-        this.#confirmed.set(reader, [
-            ...(this.#confirmed.get(reader) ?? []),
-            ...held,
-        ]);
-        if (reader.behind) this.#toCatchUp.add(reader);
-        this.#wake();
+        if (!reader) return;
+        reader.confirm(ids);
+        this.#confirmers.add(reader);
+        if (reader.behind) this.#wake();
+        else this.#wakeIn(DELETE_WITHIN);
     }
 
     detach(connection: Connection): void {
         this.#readers.delete(connection.mailboxId);
     }
 
-    async idle(): Promise<void> {
-        await this.#loop;
-    }
-
     send(connection: Connection, frame: SendFrame): void {
         const from = this.#readers.get(connection.mailboxId);
-        if (!from || from.pendingSends >= RELAY_WINDOW) {
-            connection.send<RefuseFrame>({
-                type: "refuse",
-                id: frame.id,
-                code: "busy",
-            });
+        if (
+            !from ||
+            from.pendingSends >= RELAY_WINDOW ||
+            this.#waitingBytes > MAX_WAITING_BYTES
+        ) {
+            refuse(connection, frame.id, "busy");
             return;
         }
         from.pendingSends += 1;
-        this.#sends.push({ frame, from });
+        this.#waitingBytes += weightOf(frame);
+        this.#sends.push({ frame, from, mailboxId: toHex(frame.toHash) });
         this.#wake();
-    }
-
-    async sweep(): Promise<void> {
-        this.#sweepDue = true;
-        this.#wake();
-        await this.idle();
     }
 
     async #catchUp(reader: Reader): Promise<void> {
-        while (reader.behind && reader.hasRoom && reader.connection.isOpen) {
-            const rows = await this.#mailboxes.read(
-                this.#db,
-                reader.connection.mailbox,
+        const { connection } = reader;
+        const limit = Math.min(reader.room, ROWS_PER_READ);
+        if (limit === 0 || !connection.isOpen) return;
+        // Cleared before the read, so that a notice that arrives during it is not lost.
+        reader.behind = false;
+        try {
+            const rows = await readMail(
+                this.#context.db,
+                connection.mailbox,
                 reader.cursor,
-                ROWS_PER_READ,
+                limit,
             );
-            reader.behind =
-                !rows.every((row) => reader.push(row)) ||
-                rows.length === ROWS_PER_READ;
+            for (const row of rows) reader.push(row);
+            if (rows.length === limit) reader.behind = true;
+            this.#follow(reader);
+        } catch (error) {
+            connection.fail("mailbox", error);
         }
     }
 
     async #commit(): Promise<void> {
         const sends = this.#sends.splice(0, SENDS_PER_COMMIT);
-        const confirmed = this.#confirmed;
-        this.#confirmed = new Map();
-        if (sends.length === 0 && confirmed.size === 0) return;
-        const outcomes = await this.#write(
-            sends.map(({ frame }) => frame),
-            confirmed,
-        );
-        sends.forEach(({ frame: { id, toHash }, from }, index) => {
+        const confirmed = new Map<Reader, Place[]>();
+        for (const reader of takeFrom(
+            this.#confirmers,
+            CONFIRMERS_PER_COMMIT,
+        )) {
+            const places = reader.confirmed;
+            if (places.length > 0) confirmed.set(reader, places);
+        }
+        if (this.#sends.length > 0 || this.#confirmers.size > 0) this.#wake();
+
+        let applied = await this.#write(sends, confirmed);
+        // A full disk may still take the deletions alone, and they are what makes room.
+        if (sends.length > 0) applied ??= await this.#write([], confirmed);
+
+        for (const [reader, places] of confirmed) {
+            if (!applied) {
+                this.#confirmers.add(reader);
+                this.#wakeIn(RETRY_DELETE_AFTER);
+                continue;
+            }
+            if (
+                applied.removed.get(reader.connection.mailboxId) ===
+                places.length
+            )
+                reader.forget(places);
+            else reader.rewind();
+            this.#follow(reader);
+        }
+        sends.forEach(({ frame, from, mailboxId }, index) => {
             from.pendingSends -= 1;
-            const outcome = outcomes[index] ?? { refused: "not_stored" };
+            this.#waitingBytes -= weightOf(frame);
+            const outcome = applied?.outcomes[index] ?? {
+                refused: "not_stored",
+            };
             if ("refused" in outcome) {
-                from.connection.send<RefuseFrame>({
-                    type: "refuse",
-                    id,
-                    code: outcome.refused,
-                });
+                refuse(from.connection, frame.id, outcome.refused);
                 return;
             }
-            const reader = this.#readers.get(toHex(toHash));
-            if (reader && !reader.behind) reader.push(outcome.stored);
-            from.connection.send({ type: "ack", id });
+            const reader = this.#readers.get(mailboxId);
+            reader?.offer(outcome.stored);
+            if (reader) this.#follow(reader);
+            from.connection.send({ type: "ack", id: frame.id });
         });
     }
 
+    #follow(reader: Reader): void {
+        if (!reader.behind || reader.room === 0) return;
+        this.#toCatchUp.add(reader);
+        this.#wake();
+    }
+
     async #run(): Promise<void> {
-        do {
+        while (this.#due) {
             await nextTurn();
+            this.#due = false;
+            clearTimeout(this.#timer);
+            this.#timer = undefined;
             await this.#commit();
-            if (this.#sweepDue)
-                await this.#sweep().catch((error: unknown) =>
-                    logFault("sweep", error),
-                );
-            for (const reader of this.#toCatchUp) {
-                this.#toCatchUp.delete(reader);
-                await this.#catchUp(reader).catch((error: unknown) => {
-                    logFault("mailbox", error);
-                    reader.connection.close(1011);
-                });
-            }
-        } while (
-            this.#sends.length > 0 ||
-            this.#confirmed.size > 0 ||
-            this.#sweepDue
-        );
+            const readers = takeFrom(this.#toCatchUp, READERS_PER_TURN);
+            await Promise.all(readers.map((reader) => this.#catchUp(reader)));
+            if (this.#toCatchUp.size > 0) this.#wake();
+        }
         this.#loop = null;
     }
 
-    async #sweep(): Promise<void> {
-        this.#sweepDue = false;
-        await this.#db
-            .deleteFrom("envelopes")
-            .where("expires_day", "<", dayOf(this.#now()))
-            .execute();
-        this.#mailboxes.forgetTallies();
-    }
-
     #wake(): void {
+        this.#due = true;
         this.#loop ??= this.#run();
     }
 
-    /** No outcomes means that nothing was stored. */
+    #wakeIn(milliseconds: number): void {
+        if (!this.#closed)
+            this.#timer ??= setTimeout(() => this.#wake(), milliseconds);
+    }
+
+    /** Null if there was nothing to write, or the write failed. */
     async #write(
-        frames: SendFrame[],
-        confirmed: Map<Reader, Held[]>,
-    ): Promise<Outcome[]> {
+        sends: Send[],
+        confirmed: Map<Reader, Place[]>,
+    ): Promise<Applied | null> {
+        const { cluster, now } = this.#context;
+        const recipients = new Map(
+            sends.map(({ frame, mailboxId }) => [mailboxId, frame.toHash]),
+        );
+        const touched = new Map(recipients);
+        for (const { connection } of confirmed.keys())
+            touched.set(connection.mailboxId, connection.mailbox);
+        if (touched.size === 0) return null;
         try {
-            return await this.#db.transaction().execute(async (tx) => {
-                for (const [{ connection }, held] of confirmed) {
-                    const emptied = await this.#mailboxes.remove(
-                        tx,
-                        connection.mailbox,
-                        held,
-                    );
-                    const reader = this.#readers.get(connection.mailboxId);
-                    if (emptied && reader) reader.cursor = -1;
+            return await cluster.transact([...touched.keys()], async (tx) => {
+                if (cluster.isShared) {
+                    for (const mailboxes of chunksOf([...recipients.values()]))
+                        await this.#announce(
+                            { mailboxes, origin: this.#origin },
+                            tx,
+                        );
                 }
-                if (frames.length === 0) return [];
-                const lastRead = (mailboxId: string): number =>
-                    this.#readers.get(mailboxId)?.cursor ?? -1;
-                return await this.#mailboxes.store(
-                    tx,
-                    frames,
-                    dayOf(this.#now()) + MAIL_DAYS,
-                    lastRead,
-                );
+                return applyBatch(tx, {
+                    expiresDay: dayOf(now()) + MAIL_DAYS,
+                    mailboxes: [...touched.values()],
+                    removals: [...confirmed.values()].flat(),
+                    sends,
+                });
             });
         } catch (error) {
             logFault("relay", error);
-            this.#mailboxes.forgetTallies();
-            return [];
+            return null;
         }
     }
+}
+
+function takeFrom<Item>(set: Set<Item>, count: number): Item[] {
+    const taken: Item[] = [];
+    for (const item of set) {
+        if (taken.length === count) break;
+        set.delete(item);
+        taken.push(item);
+    }
+    return taken;
 }

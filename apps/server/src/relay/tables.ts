@@ -1,5 +1,8 @@
+import { sql } from "kysely";
+
 import type { Migration, MigrationTools } from "../database/migrate.ts";
 import type { IdentityTables } from "../identity/tables.ts";
+import type { LaneNumber } from "./ledger.ts";
 
 export interface EnvelopeRow {
     ciphertext: Uint8Array;
@@ -7,13 +10,21 @@ export interface EnvelopeRow {
     from_key: Uint8Array;
     id: string;
     kind: number;
-    lane: number;
+    lane: LaneNumber;
     mailbox: Uint8Array;
     seq: number;
 }
 
+export interface MailboxUseRow {
+    contact_bytes: number;
+    handshake_bytes: number;
+    mailbox: Uint8Array;
+    stranger_bytes: number;
+}
+
 export interface RelayTables extends IdentityTables {
     envelopes: EnvelopeRow;
+    mailbox_use: MailboxUseRow;
 }
 
 export const relayDeclarations = {
@@ -31,6 +42,19 @@ export const relayDeclarations = {
                 "A one-time value by which only the recipient can recognise the session.",
             ciphertext: "The content, padded and encrypted end to end.",
             expires_day: "The day on which it is deleted if nobody fetches it.",
+        },
+    },
+    mailbox_use: {
+        holds: "How much waits in one mailbox. It only adds up the envelopes.",
+        deleted: "As soon as the mailbox is empty.",
+        columns: {
+            mailbox: "The device that the mail is for.",
+            contact_bytes:
+                "The size of the mail from contacts, to keep to its quota.",
+            stranger_bytes:
+                "The size of the mail from strangers, to keep to its quota.",
+            handshake_bytes:
+                "The size of strangers' new sessions, to keep to its quota.",
         },
     },
 };
@@ -53,5 +77,29 @@ export const relayMigrations: Migration[] = [
             .addColumn("expires_day", "integer", (column) => column.notNull())
             .addPrimaryKeyConstraint("envelopes_key", ["mailbox", "seq"])
             .execute();
+    },
+    async ({ createTable, db }: MigrationTools): Promise<void> => {
+        await createTable("mailbox_use")
+            .addColumn("mailbox", "bytea", (column) =>
+                column
+                    .primaryKey()
+                    .references("devices.mailbox")
+                    .onDelete("cascade"),
+            )
+            .addColumn("contact_bytes", "integer", (column) => column.notNull())
+            .addColumn("stranger_bytes", "integer", (column) =>
+                column.notNull(),
+            )
+            .addColumn("handshake_bytes", "integer", (column) =>
+                column.notNull(),
+            )
+            .execute();
+        const lanes = [0, 1, 2].map(
+            (lane) =>
+                sql`sum(case when lane = ${sql.lit(lane)} then length(ciphertext) + 100 else 0 end)`,
+        );
+        await sql`insert into mailbox_use select mailbox, ${sql.join(lanes)} from envelopes group by mailbox`.execute(
+            db,
+        );
     },
 ];

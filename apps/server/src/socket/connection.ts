@@ -3,8 +3,11 @@ import type { WebSocket } from "@fastify/websocket";
 import { toHex } from "@ecmw/crypto";
 import { type Frame, FrameWriter } from "@ecmw/wire";
 
+import { logFault } from "../log.ts";
+
+const INTERNAL_ERROR = 1011;
 /** A reader this far behind is cut off. It loses nothing: it catches up from storage. */
-const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
+export const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
 
 export interface DeviceIdentity {
     account: Uint8Array;
@@ -39,6 +42,12 @@ export class Connection {
     close(code: number): void {
         this.#writer.flush();
         this.#socket.close(code);
+    }
+
+    /** The client connects again and starts over from storage. */
+    fail(place: string, error: unknown): void {
+        logFault(place, error);
+        this.close(INTERNAL_ERROR);
     }
 
     // The type parameter lets a frame's own fields through.

@@ -16,11 +16,15 @@ import {
     tryDecode,
 } from "@ecmw/wire";
 
+import { TokenBucket } from "../http/rateLimiter.ts";
 import { logFault } from "../log.ts";
 import { primitives } from "../primitives.ts";
 import { Connection, type DeviceIdentity } from "./connection.ts";
 
 const SERVICE_RESTART = 1012;
+export const FRAMES_PER_MINUTE = 60_000;
+/** An auth frame is a fraction of this, and nothing larger from a stranger is parsed. */
+const MAX_AUTH_BYTES = 1024;
 const AUTH_WITHIN = 10 * SECOND;
 /** Clients ping after 15 s of silence, so a socket that is quiet for this long is dead. */
 export const SILENCE_LIMIT = 120 * SECOND;
@@ -43,12 +47,19 @@ export class SocketHub extends EventEmitter<{
     readonly #findDevice: DeviceFinder;
     readonly #handlers = new Map<string, FrameHandler>();
 
-    constructor(findDevice: DeviceFinder) {
+    readonly #framesPerMinute: number;
+
+    constructor(findDevice: DeviceFinder, rateScale: number) {
         super();
+        this.#framesPerMinute = FRAMES_PER_MINUTE * rateScale;
         this.#findDevice = findDevice;
         this.onFrame(pingFrame, (connection) =>
             connection.send({ type: "pong" }),
         );
+    }
+
+    get frameTypes(): string[] {
+        return [...this.#handlers.keys()];
     }
 
     get size(): number {
@@ -58,26 +69,29 @@ export class SocketHub extends EventEmitter<{
     accept(socket: WebSocket): void {
         const nonce = primitives.randomBytes(16);
         let connection: Connection | undefined;
+        const allowance = new TokenBucket(this.#framesPerMinute);
         let challenged = false;
         let deadline = setTimeout(() => socket.terminate(), AUTH_WITHIN);
-        const fail = (error: unknown): void => {
-            logFault("socket", error);
-            socket.terminate();
-        };
         socket.on("error", () => socket.terminate());
         socket.on("close", () => {
             clearTimeout(deadline);
             if (connection) this.#remove(connection);
         });
         socket.on("message", (data: Buffer) => {
-            const frames = tryDecode(frameBatchSchema, data);
+            if (socket.readyState !== socket.OPEN) return;
+            const frames =
+                connection || data.length <= MAX_AUTH_BYTES
+                    ? tryDecode(frameBatchSchema, data)
+                    : null;
             if (!frames) {
                 socket.close(SocketClose.malformed);
                 return;
             }
             if (connection) {
                 deadline.refresh();
-                this.#dispatch(connection, frames, fail);
+                if (allowance.take(Math.max(1, frames.length)))
+                    this.#dispatch(socket, connection, frames);
+                else connection.close(SocketClose.tooFast);
             } else if (challenged) {
                 socket.close(SocketClose.unauthorized);
             } else {
@@ -94,7 +108,10 @@ export class SocketHub extends EventEmitter<{
                         connection = new Connection(socket, device);
                         this.#add(connection);
                     })
-                    .catch(fail);
+                    .catch((error: unknown) => {
+                        logFault("socket", error);
+                        socket.terminate();
+                    });
             }
         });
         socket.send(encode([{ type: "challenge", format: 1, nonce }]));
@@ -167,21 +184,29 @@ export class SocketHub extends EventEmitter<{
         return undefined;
     }
 
+    /** Nothing more is read from the socket while its handlers are at work, so it cannot pile up queries. */
     #dispatch(
+        socket: WebSocket,
         connection: Connection,
         frames: Frame[],
-        fail: (error: unknown) => void,
     ): void {
+        const working: Promise<void>[] = [];
+        const fail = (error: unknown): void => connection.fail("socket", error);
         try {
             for (const frame of frames) {
-                if (connection.isOpen)
-                    this.#handlers
-                        .get(frame.type)?.(connection, frame)
-                        ?.catch(fail);
+                if (!connection.isOpen) break;
+                const work = this.#handlers.get(frame.type)?.(
+                    connection,
+                    frame,
+                );
+                if (work) working.push(work.catch(fail));
             }
         } catch (error) {
             fail(error);
         }
+        if (working.length === 0) return;
+        socket.pause();
+        void Promise.all(working).then(() => socket.resume());
     }
 
     #remove(connection: Connection): void {

@@ -1,0 +1,3 @@
+export * from "./balancer.ts";
+export * from "./postgres.ts";
+export * from "./testServer.ts";
