@@ -77,6 +77,7 @@ catalog:
     expo-system-ui: ~58.0.7
     fast-check: ^5.0.1
     fastify: ^5.12.10
+    fflate: ^0.8.4
     husky: ^9.1.7
     ipaddr.js: ^2.5.0
     jest: ^30.5.2
