@@ -76,6 +76,7 @@ catalog:
     expo-status-bar: ~58.0.6
     expo-system-ui: ~58.0.7
     fast-check: ^5.0.1
+    fast-xml-parser: ^5.12.2
     fastify: ^5.12.10
     fflate: ^0.8.4
     husky: ^9.1.7
