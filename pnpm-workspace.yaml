@@ -16,6 +16,7 @@ catalog:
     "@expo-google-fonts/chivo-mono": ^0.4.2
     "@expo-google-fonts/inter": ^0.4.3
     "@expo-google-fonts/space-grotesk": ^0.4.1
+    "@expo/plist": ^0.11.1
     "@expo/vector-icons": ^15.0.2
     "@fastify/cors": ^11.4.3
     "@fastify/static": ^11.0.0
