@@ -91,6 +91,7 @@ catalog:
     lru-cache: ^11.6.10
     msgpackr: ^2.1.6
     pg: ^8.23.1
+    pg-cursor: ^2.22.1
     prettier: ^3.10.3
     qr: ^0.7.2
     react: 19.3.0
