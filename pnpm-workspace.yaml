@@ -41,6 +41,7 @@ catalog:
     "@types/better-sqlite3": ^9.6.0
     "@types/node": ^24.19.5
     "@types/pg": ^8.23.1
+    "@types/pg-cursor": ^2.7.2
     "@types/react": ~19.3.5
     "@types/ws": ^8.18.2
     "@uniswap/v2-core": 1.0.1
