@@ -11,6 +11,8 @@ import type { SocketHub } from "./socket/hub.ts";
 export interface ServerContext<Tables> {
     cluster: Cluster<Tables>;
     db: Kysely<Tables>;
+    /** Every domain's tables, by name. */
+    declared: Record<string, TableDeclaration>;
     engine: Engine["name"];
     now: () => number;
     onClose: (close: () => Promise<void> | void) => void;

@@ -1,9 +1,11 @@
+import type { TableDeclaration } from "./database/declaration.ts";
 import type { Domain } from "./domain.ts";
 
 import { blobs } from "./blobs/index.ts";
 import { chain } from "./chain/index.ts";
 import { cluster } from "./cluster/index.ts";
 import { communities } from "./communities/index.ts";
+import { versionDeclarations } from "./database/declaration.ts";
 import { identity } from "./identity/index.ts";
 import { pairing } from "./pairing/index.ts";
 import { privacy } from "./privacy/index.ts";
@@ -22,3 +24,11 @@ export const domains: Domain[] = [
     chain,
     privacy,
 ];
+
+/** Everything that the server stores. */
+export const declaredTables: Record<string, TableDeclaration> =
+    Object.fromEntries(
+        [...domains.map(({ tables }) => tables), versionDeclarations].flatMap(
+            (tables) => Object.entries(tables),
+        ),
+    );

@@ -11,6 +11,8 @@ export interface ServerOptions {
     /** How long `close` lets requests under way finish. */
     drainMs?: number;
     host: string;
+    /** Turns on GET /metrics, for requests that bear this token. */
+    metricsToken?: string | undefined;
     /** The wall clock, which tests move. */
     now?: () => number;
     port: number;

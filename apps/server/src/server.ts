@@ -19,12 +19,13 @@ import { sharedNonces } from "./cluster/claims.ts";
 import { Cluster } from "./cluster/cluster.ts";
 import { migrate } from "./database/migrate.ts";
 import { openDatabase } from "./database/open.ts";
-import { domains } from "./domains.ts";
+import { declaredTables, domains } from "./domains.ts";
 import { noncesInMemory } from "./http/nonces.ts";
 import { RateLimiter } from "./http/rateLimiter.ts";
 import { Router } from "./http/router.ts";
 import { serveWebBuild } from "./http/web.ts";
 import { deviceFinder } from "./identity/index.ts";
+import { serveMetrics } from "./privacy/metrics.ts";
 import { repeatTask } from "./repeatTask.ts";
 import { SocketHub } from "./socket/hub.ts";
 
@@ -119,6 +120,7 @@ export async function startServer(
     const context: ServerContext<never> = {
         cluster,
         db,
+        declared: declaredTables,
         engine: engine.name,
         now,
         onClose: (closer) => chores.defer(closer),
@@ -128,6 +130,7 @@ export async function startServer(
         routes,
         sockets,
     };
+    if (options.metricsToken) serveMetrics(app, context, options.metricsToken);
     for (const domain of domains) await domain.start(context);
     if (options.web) await serveWebBuild(app, options.web);
     const url = await app.listen({ backlog: LISTEN_BACKLOG, host, port });

@@ -6,6 +6,7 @@ import { Files } from "./files/index.ts";
 import { History } from "./history/index.ts";
 import { Directory, Enrolment, Prekeys } from "./identity/index.ts";
 import { Messenger } from "./messaging/index.ts";
+import { Privacy } from "./privacy/index.ts";
 import { Settings } from "./settings/index.ts";
 import { Sync } from "./sync/index.ts";
 import { Wallet } from "./wallet/index.ts";
@@ -15,6 +16,7 @@ export class Account extends AccountCore {
     readonly directory = new Directory(this);
     readonly prekeys = new Prekeys(this);
     readonly enrolment = new Enrolment(this);
+    readonly privacy = new Privacy(this);
     readonly settings = new Settings(this);
     readonly history = new History(this);
     readonly chats = new Chats(this);

@@ -6,6 +6,8 @@ import { dirname } from "node:path";
 
 import type { Engine } from "./engine.ts";
 
+import { Scrubber } from "./scrubber.ts";
+
 export class InUseError extends Error {
     override readonly name = "InUseError";
 
@@ -39,9 +41,9 @@ export function openSqlite(file: string): Engine {
     sqlite.pragma("journal_mode = WAL");
     // An ack promises that the envelope survives a power cut.
     sqlite.pragma("synchronous = FULL");
-    sqlite.pragma("secure_delete = ON");
     sqlite.pragma("temp_store = MEMORY");
     sqlite.pragma("foreign_keys = ON");
+    const scrubber = sqlite.memory ? undefined : new Scrubber(sqlite);
     const statements = new LRUCache<string, Sqlite.Statement>({
         max: 512,
         memoMethod: (sql) => sqlite.prepare(sql),
@@ -49,7 +51,7 @@ export function openSqlite(file: string): Engine {
     const db = new Kysely<never>({
         dialect: new SqliteDialect({
             database: {
-                close: () => sqlite.close(),
+                close: () => (scrubber ?? sqlite).close(),
                 prepare: (sql) => statements.memo(sql),
             },
         }),

@@ -28,7 +28,7 @@ import { prekeySecrets } from "./prekeys.ts";
 
 const LIST_RACES = 5;
 /** Versions start from the day, so a list signed after a server lost its data still outranks what peers hold. */
-const VERSIONS_PER_DAY = 256;
+export const VERSIONS_PER_DAY = 256;
 
 /** "full": five other devices are listed, and one must be removed before this one can join. */
 export type EnrolmentState = "enrolled" | "full" | "pending" | "removed";
@@ -45,6 +45,7 @@ export class Enrolment extends EventEmitter<{
     rollback: [];
 }> {
     readonly #account: Account;
+    #deleted = false;
     readonly #inTurn = inTurn();
     #listDue: boolean;
     #standing: null | Standing = null;
@@ -91,6 +92,7 @@ export class Enrolment extends EventEmitter<{
     }
 
     get state(): EnrolmentState {
+        if (this.#deleted) return "removed";
         const { id } = this.#account.self.device;
         const list = this.#list();
         if (list?.devices.some((device) => device.id === id)) return "enrolled";
@@ -99,6 +101,14 @@ export class Enrolment extends EventEmitter<{
         return this.#othersWithout(null).length >= MAX_DEVICES
             ? "full"
             : "pending";
+    }
+
+    /** Runs the account's deletion. Nothing is published during it or after it. */
+    async end(deleteAccount: () => Promise<void>): Promise<void> {
+        await this.#inTurn(async () => {
+            await deleteAccount();
+            this.#deleted = true;
+        });
     }
 
     /** Takes another device off the list. If the list was full, this one takes its place. */
@@ -137,8 +147,8 @@ export class Enrolment extends EventEmitter<{
         this.#upload = null;
     }
 
-    #nextList(removing: null | string): SignedDeviceList {
-        const { http, platform, primitives, self } = this.#account;
+    #nextList(removing: null | string, day: number): SignedDeviceList {
+        const { platform, primitives, self } = this.#account;
         const before = this.#list();
         const own =
             before?.devices.find(({ id }) => id === self.device.id) ??
@@ -151,7 +161,7 @@ export class Enrolment extends EventEmitter<{
             format: 1,
             version: Math.max(
                 (before?.version ?? 0) + 1,
-                dayOf(http.serverNow()) * VERSIONS_PER_DAY,
+                day * VERSIONS_PER_DAY,
             ),
             devices,
             removed: [
@@ -183,6 +193,11 @@ export class Enrolment extends EventEmitter<{
             this.#account;
         const served = await directory.fetch(self.chatKey);
         const known = this.#list();
+        const listed = served?.devices.some(({ id }) => id === self.device.id);
+        if (known && !listed && (await this.#account.privacy.wasDeleted())) {
+            this.#deleted = true;
+            this.emit("change");
+        }
         if (
             this.state === "removed" ||
             this.#othersWithout(removing).length >= MAX_DEVICES
@@ -194,9 +209,11 @@ export class Enrolment extends EventEmitter<{
             !known.devices.some(({ id }) => id === removing);
         if (stands && served?.version === known.version) return;
         if (stands) this.emit("rollback");
-        const list = stands ? known.signed : this.#nextList(removing);
-        if (!served?.devices.some(({ id }) => id === self.device.id))
-            this.#upload ??= await prekeys.renew();
+        const day = known
+            ? dayOf(http.serverNow())
+            : await this.#account.privacy.firstUnusedDay();
+        const list = stands ? known.signed : this.#nextList(removing, day);
+        if (!listed) this.#upload ??= await prekeys.renew();
         await http.call(publishIdentity, {
             body: {
                 list,

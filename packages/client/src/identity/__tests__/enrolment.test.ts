@@ -105,7 +105,9 @@ test("a list built on an old one that the server showed erases nobody's chats", 
         if (request.method === "POST") forked = request;
         return {
             body: encode(
-                request.method === "GET" ? { list: oldList.signed } : undefined,
+                request.method === "GET"
+                    ? { list: oldList.signed, notice: null }
+                    : undefined,
             ),
             serverTime: 0,
             status: 200,

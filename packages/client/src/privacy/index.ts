@@ -1,0 +1,2 @@
+export * from "./privacy.ts";
+export type { StoredCell, StoredTable } from "@ecmw/wire/privacy";
