@@ -3,8 +3,13 @@ export {
     concatBytes,
     hexToBytes as fromHex,
     bytesToHex as toHex,
-    utf8ToBytes as utf8,
 } from "@noble/hashes/utils.js";
+
+const encoder = new TextEncoder();
+
+export function utf8(text: string): Uint8Array {
+    return encoder.encode(text);
+}
 
 /** For library calls that throw on a forged or malformed input, where that only means "no". */
 export function orNull<Result>(attempt: () => Result): null | Result {

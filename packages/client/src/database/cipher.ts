@@ -27,6 +27,14 @@ export interface BlindedScope {
 /** Turns records into rows in which only the collection's name is readable, and back. */
 export class RecordCipher {
     readonly #indexKey: Uint8Array;
+    /** A record is usually looked up, written and updated within a short time. */
+    readonly #keys = new LRUCache<string, Uint8Array>({
+        max: 4096,
+        memoMethod: (name) =>
+            this.#primitives
+                .hmacSha256(this.#indexKey, utf8(name))
+                .slice(0, BLINDED_BYTES),
+    });
     readonly #primitives: Primitives;
     readonly #scopes = new LRUCache<string, BlindedScope>({
         max: 256,
@@ -52,9 +60,7 @@ export class RecordCipher {
     }
 
     blindKey({ name }: Collection, key: string): Uint8Array {
-        return this.#primitives
-            .hmacSha256(this.#indexKey, utf8(`key ${name} ${key}`))
-            .slice(0, BLINDED_BYTES);
+        return this.#keys.memo(`key ${name} ${key}`);
     }
 
     blindScope({ name }: Collection, scope: string): BlindedScope {
@@ -64,6 +70,7 @@ export class RecordCipher {
     forget(): void {
         this.#indexKey.fill(0);
         this.#valueKey.fill(0);
+        this.#keys.clear();
         this.#scopes.clear();
     }
 

@@ -28,6 +28,8 @@ const ROUND_MS = 30 * SECOND;
 const ROUNDS = 4;
 const LONGEST_ROUND_MS = 10 * MINUTE;
 const IN_FLIGHT = RELAY_WINDOW / 2;
+/** A receipt often follows within this time, and then one commit saves both. */
+const ACK_DELAY_MS = 50;
 
 const REASONS: Record<RefuseFrame["code"], string> = {
     busy: "The server is busy",
@@ -50,8 +52,10 @@ interface Errand {
 export class Courier {
     readonly #account: Account;
     readonly #errands = new Map<string, Errand>();
-    /** Envelope id to letter key. */
-    readonly #inFlight = new Map<string, string>();
+    /** Envelopes that the server has not answered yet. */
+    readonly #inFlight = new Set<string>();
+    /** By envelope, for the whole round: a refusal may be of an earlier try, with this try's ack still to come. */
+    readonly #letterKeys = new Map<string, string>();
     readonly #introducer: Introducer;
     readonly #mailboxes = new LRUCache<string, Uint8Array>({ max: 512 });
     readonly #outbox: Outbox;
@@ -68,18 +72,24 @@ export class Courier {
             for (const { after, key } of changes) this.#follow(key, after);
             this.#dispatch();
         });
-        const acks: { envelopeId: string; key: string }[] = [];
-        const saveAcks = tasks.job(async () => {
-            const saving = acks.slice();
-            await db.transact((tx) => outbox.acknowledge(tx, saving));
-            acks.splice(0, saving.length);
-        });
+        const saveAcks = tasks.job(() =>
+            db.transact((tx) => outbox.saveAcks(tx)),
+        );
+        let isSaveDue = false;
         socket.onFrame(ackFrame, ({ id }) => {
-            const key = this.#inFlight.get(id);
+            const key = this.#letterKeys.get(id);
             if (key === undefined) return;
             this.#inFlight.delete(id);
-            acks.push({ envelopeId: id, key });
-            saveAcks.wake();
+            outbox.noteAck(key, id);
+            if (this.#errands.get(key)?.letter.kind === "handshake")
+                saveAcks.wake();
+            if (this.#inFlight.size === IN_FLIGHT / 2) this.#dispatch();
+            if (isSaveDue) return;
+            isSaveDue = true;
+            tasks.after(ACK_DELAY_MS, () => {
+                isSaveDue = false;
+                saveAcks.wake();
+            });
         });
         socket.onFrame(refuseFrame, (frame) => this.#refused(frame));
         socket.on("ready", () => this.#dispatch());
@@ -116,7 +126,10 @@ export class Courier {
     }
 
     #endRound(errand: Errand): void {
-        for (const id of errand.tried) this.#inFlight.delete(id);
+        for (const id of errand.tried) {
+            this.#inFlight.delete(id);
+            this.#letterKeys.delete(id);
+        }
         errand.tried.clear();
         errand.dueAt = null;
     }
@@ -174,7 +187,7 @@ export class Courier {
     }
 
     #refused({ code, id }: RefuseFrame): void {
-        const errand = this.#errands.get(this.#inFlight.get(id) ?? "");
+        const errand = this.#errands.get(this.#letterKeys.get(id) ?? "");
         if (!errand) return;
         this.#inFlight.delete(id);
         errand.reason = REASONS[code];
@@ -212,7 +225,8 @@ export class Courier {
             )
                 continue;
             tried.add(envelope.id);
-            this.#inFlight.set(envelope.id, letterKey(letter));
+            this.#inFlight.add(envelope.id);
+            this.#letterKeys.set(envelope.id, letterKey(letter));
             this.#send(letter, deviceId, envelope);
         }
     }

@@ -15,6 +15,7 @@ import type { Sessions } from "./sessions.ts";
 
 import { pacer } from "../tasks/index.ts";
 import { IDS_PER_RECEIPT, payloadSchema } from "./payload.ts";
+import { RecentEnvelopes } from "./recentEnvelopes.ts";
 import { seen } from "./seen.ts";
 
 const ENVELOPES_PER_COMMIT = IDS_PER_RECEIPT;
@@ -74,33 +75,34 @@ export class Inbox {
         const breathe = pacer(clock);
         const day = dayOf(clock.now());
         const openings: Opening[] = [];
+        const recent = new RecentEnvelopes(tx);
         let unknown = [...held];
         const open = async (incoming: Incoming): Promise<void> => {
             await breathe();
-            const key = toHex(incoming.fromKey);
-            if (await tx.get(seen, key)) return;
             if (incoming.handshake) {
-                if (!(await introducer.accept(tx, incoming))) return;
+                const key = toHex(incoming.fromKey);
+                if (
+                    (await tx.get(seen, key)) ||
+                    !(await introducer.accept(tx, incoming))
+                )
+                    return;
                 tx.put(seen, { key, day, dropped: false });
                 const earlier = unknown;
                 unknown = [];
                 for (const envelope of earlier) await open(envelope);
                 return;
             }
+            if (recent.has(incoming.fromKey)) return;
             const opened = sessions.open(tx, incoming);
             if (!opened) return void unknown.push(incoming);
             if (opened.plaintext === null) {
                 if (!opened.wasBroken) repairs.startOver(tx, opened.peer);
                 return;
             }
-            tx.put(seen, { key, day, dropped: false });
+            recent.add(incoming.fromKey);
             const payload = tryDecode(payloadSchema, opened.plaintext);
             if (payload) openings.push({ from: opened.peer, payload });
         };
-        await tx.load(
-            seen,
-            batch.map(({ fromKey }) => toHex(fromKey)),
-        );
         for (const incoming of batch) await open(incoming);
         await reader.read(tx, openings);
         return unknown;

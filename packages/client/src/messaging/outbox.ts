@@ -24,6 +24,7 @@ import { type Payload, payloadSchema } from "./payload.ts";
 /** What has been posted and has no receipt yet. Every change here is part of the caller's transaction. */
 export class Outbox {
     readonly #account: Account;
+    readonly #acks = new Set<{ envelopeId: string; key: string }>();
     #lastStamp: number;
     readonly #sessions: Sessions;
 
@@ -42,11 +43,14 @@ export class Outbox {
         );
     }
 
-    /** The server has stored these envelopes, in this order. */
-    async acknowledge(
-        tx: Transaction,
-        acks: { envelopeId: string; key: string }[],
-    ): Promise<void> {
+    /** The server has stored this envelope. Nothing changes until `saveAcks`, and an ack that is never saved only causes a repeat. */
+    noteAck(key: string, envelopeId: string): void {
+        this.#acks.add({ envelopeId, key });
+    }
+
+    async saveAcks(tx: Transaction): Promise<void> {
+        const acks = [...this.#acks];
+        tx.afterCommit(() => acks.forEach((ack) => this.#acks.delete(ack)));
         await this.#loadMessages(
             tx,
             acks.map(({ key }) => key),

@@ -61,6 +61,8 @@ export class Reader {
     }
 
     async read(tx: Transaction, openings: Opening[]): Promise<void> {
+        // Receipts are judged by the order of the acks before them.
+        await this.#outbox.saveAcks(tx);
         const arrivals = openings.map((opening) => this.#arrivalOf(opening));
         const contents = arrivals.filter((arrival) => arrival !== null);
         await tx.load(seen, contents.map(seenKey));

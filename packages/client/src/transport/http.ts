@@ -102,11 +102,13 @@ export class Http {
                 timeoutMs,
                 url: this.#serverUrl + path,
             });
-            const outcome = typeof reply === "string" ? reply : this.#read(route, reply);
-if (outcome === "unreachable") {
-// Once more at once, since a kept-alive connection may have died unnoticed.
-if (++failures >= Math.min(2, attempts)) throw new OfflineError();
-} else if (outcome === "slow") {
+            const outcome =
+                typeof reply === "string" ? reply : this.#read(route, reply);
+            if (outcome === "unreachable") {
+                // Once more at once, since a kept-alive connection may have died unnoticed.
+                if (++failures >= Math.min(2, attempts))
+                    throw new OfflineError();
+            } else if (outcome === "slow") {
                 if (++failures >= attempts) throw new OfflineError();
                 await sleep(clock, backoff(failures, 5 * SECOND));
             } else if (!(outcome instanceof Refusal)) {

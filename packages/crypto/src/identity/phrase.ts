@@ -10,7 +10,8 @@ export class PhraseError extends Error {
 }
 
 export function generatePhrase(primitives: Primitives): string {
-    return phraseOf(primitives.randomBytes(16));
+    // As much as a key, so that it never comes from the pool of nonces.
+    return phraseOf(primitives.randomBytes(32).subarray(0, 16));
 }
 
 export function phraseOf(entropy: Uint8Array): string {

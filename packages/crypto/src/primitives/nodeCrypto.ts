@@ -26,6 +26,8 @@ type Curve = "Ed25519" | "X25519";
 
 const CIPHER = "chacha20-poly1305";
 const TAG_BYTES = 16;
+/** Nonces and ids come from a pool, as one native call each is slow. Keys are drawn when they are needed. */
+const POOLED_BYTES = 16;
 
 const plain = (buffer: Uint8Array): Uint8Array => new Uint8Array(buffer);
 
@@ -54,6 +56,13 @@ export function nodeCryptoPrimitives(api: NodeCryptoApi): Primitives {
         base64urlnopad.decode(
             String(privateKey(crv, secret).export({ format: "jwk" }).x),
         );
+
+    const fill = (bytes: Uint8Array): Uint8Array => {
+        api.randomFillSync(bytes);
+        return bytes;
+    };
+    const pool = new Uint8Array(2048);
+    let poolUsed = pool.length;
 
     return {
         decrypt: (key, nonce, ciphertext, context) =>
@@ -91,8 +100,13 @@ export function nodeCryptoPrimitives(api: NodeCryptoApi): Primitives {
                 api.pbkdf2(password, salt, rounds, length, "sha512", done),
             ),
         randomBytes(length) {
-            const bytes = new Uint8Array(length);
-            api.randomFillSync(bytes);
+            if (length > POOLED_BYTES) return fill(new Uint8Array(length));
+            if (poolUsed + length > pool.length) {
+                fill(pool);
+                poolUsed = 0;
+            }
+            const bytes = pool.slice(poolUsed, poolUsed + length);
+            pool.fill(0, poolUsed, (poolUsed += length));
             return bytes;
         },
         scrypt: (password, salt, cost) =>
