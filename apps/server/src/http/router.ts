@@ -55,7 +55,7 @@ function answer(
         .send(Buffer.from(encode(value).buffer));
 }
 
-function refusalFor(error: unknown, place: string): Refusal {
+export function refusalFor(error: unknown, place: string): Refusal {
     if (error instanceof Refusal) return error;
     const { statusCode = 500 } = error as { statusCode?: number };
     if (statusCode === 413)

@@ -1,0 +1,166 @@
+import { equalBytes } from "@ecmw/crypto";
+import { decode, encode } from "@ecmw/wire";
+import {
+    type ActionOf,
+    type Change,
+    communityRefusal,
+    type ControlRecord,
+    type Layout,
+    layoutSchema,
+    MAX_OPEN_INVITES,
+} from "@ecmw/wire/communities";
+
+import type { SignedRoster } from "./rosters.ts";
+import type { Service } from "./service.ts";
+
+import { primitives } from "../primitives.ts";
+import { formerMemberExpiry, rotate } from "./rotation.ts";
+import { type CommunityRow, type Db, MemberState } from "./tables.ts";
+
+const PARTS = [
+    "community_images",
+    "community_invites",
+    "community_members",
+    "community_posts",
+    "community_records",
+    "community_rosters",
+] as const;
+
+async function setLayout(
+    tx: Db,
+    community: CommunityRow,
+    layout: Layout,
+): Promise<void> {
+    const before = decode(layoutSchema, community.layout);
+    for (const { id } of before.channels) {
+        if (layout.channels.some((kept) => kept.id === id)) continue;
+        await tx
+            .updateTable("community_posts")
+            .set({ ciphertext: null })
+            .where("community", "=", community.id)
+            .where("channel", "=", id)
+            .execute();
+    }
+    let images = tx
+        .deleteFrom("community_images")
+        .where("community", "=", community.id);
+    if (layout.image) images = images.where("hash", "!=", layout.image);
+    await images.execute();
+    community.layout = encode(layout);
+}
+
+async function addInvite(
+    tx: Db,
+    community: string,
+    { expiresAt, key, maxUses }: ActionOf<"invite">,
+): Promise<void> {
+    const open = await tx
+        .selectFrom("community_invites")
+        .select("key")
+        .where("community", "=", community)
+        .where("revoked", "=", 0)
+        .execute();
+    if (open.length >= MAX_OPEN_INVITES)
+        throw communityRefusal("too_many_invites");
+    await tx
+        .insertInto("community_invites")
+        .values({
+            community,
+            expires_at: expiresAt,
+            key,
+            max_uses: maxUses,
+            preview: null,
+            revoked: 0,
+            uses: 0,
+        })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+}
+
+/** What a control record does to the server's own rows. A rotation gives its roster. */
+export async function applyAction(
+    service: Service,
+    tx: Db,
+    community: CommunityRow,
+    record: ControlRecord,
+    change: Change | null,
+): Promise<SignedRoster | undefined> {
+    const { action } = record;
+    const { id } = community;
+    switch (action.type) {
+        case "close":
+            for (const table of PARTS)
+                await tx
+                    .deleteFrom(table)
+                    .where("community", "=", id)
+                    .execute();
+            Object.assign(community, {
+                closed: 1,
+                layout: encode(null),
+                owner_key: new Uint8Array(32),
+                roster_size: 0,
+            });
+            break;
+        case "create":
+        case "edit":
+            await setLayout(tx, community, action.layout);
+            break;
+        case "erase":
+            await tx
+                .updateTable("community_posts")
+                .set({ ciphertext: null })
+                .where("community", "=", id)
+                .where("tag", "=", action.tag)
+                .execute();
+            break;
+        case "invite":
+            await addInvite(tx, id, action);
+            break;
+        case "rotate":
+            return rotate(
+                service,
+                tx,
+                community,
+                { ...record, action },
+                change?.rotation ?? null,
+            );
+        case "unban":
+            await tx
+                .updateTable("community_members")
+                .set({
+                    expires_day: formerMemberExpiry(service.now()),
+                    state: MemberState.unbanned,
+                })
+                .where("community", "=", id)
+                .where("member_key", "=", action.key)
+                .where("state", "=", MemberState.banned)
+                .execute();
+    }
+    return undefined;
+}
+
+export async function storeAttachments(
+    tx: Db,
+    community: CommunityRow,
+    { image, previews }: Change,
+): Promise<void> {
+    if (community.closed) return;
+    for (const { key, sealed } of previews) {
+        await tx
+            .updateTable("community_invites")
+            .set({ preview: sealed })
+            .where("community", "=", community.id)
+            .where("key", "=", key)
+            .where("revoked", "=", 0)
+            .execute();
+    }
+    if (!image) return;
+    const hash = decode(layoutSchema, community.layout).image;
+    if (!hash || !equalBytes(primitives.sha256(image), hash))
+        throw communityRefusal("bad_record");
+    await tx
+        .insertInto("community_images")
+        .values({ community: community.id, hash, image })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+}

@@ -1,0 +1,210 @@
+import type { z } from "zod";
+
+import { equalBytes } from "@ecmw/crypto";
+import {
+    communityIdOf,
+    recordHash,
+    statements,
+} from "@ecmw/crypto/communities";
+import { encode, tryDecode } from "@ecmw/wire";
+import {
+    type Change,
+    communityRefusal,
+    continuesLog,
+    type ControlRecord,
+    controlRecordSchema,
+    type createCommunity,
+    LOG_START,
+    type SignedRecord,
+} from "@ecmw/wire/communities";
+
+import type { SignedRoster } from "./rosters.ts";
+import type { Service } from "./service.ts";
+import type { CommunityRow, Db } from "./tables.ts";
+
+import { primitives } from "../primitives.ts";
+import { applyAction, storeAttachments } from "./actions.ts";
+import { addMember, requireSignedCard } from "./members.ts";
+import { openCommunity, requireOwner, withCommunity } from "./rows.ts";
+
+export function readRecord(signed: SignedRecord): ControlRecord {
+    const record = tryDecode(controlRecordSchema, signed.body);
+    if (!record) throw communityRefusal("bad_record");
+    return record;
+}
+
+/** Makes the row that a first record then fills, unless it is there already. */
+async function found(db: Db, signed: SignedRecord): Promise<string> {
+    const { action, community: id } = readRecord(signed);
+    const isGenuine =
+        action.type === "create" &&
+        communityIdOf(primitives, action.ownerKey) === id &&
+        statements.record.verify(
+            primitives,
+            action.ownerKey,
+            id,
+            signed.body,
+            signed.signature,
+        );
+    if (!isGenuine) throw communityRefusal("bad_record");
+    await db
+        .insertInto("communities")
+        .values({
+            closed: 0,
+            control_hash: LOG_START.hash,
+            control_seq: 0,
+            damaged: 0,
+            epoch: 0,
+            held_until: 0,
+            id,
+            layout: encode(action.layout),
+            owner_key: action.ownerKey,
+            post_hash: LOG_START.hash,
+            post_seq: 0,
+            roster_size: 0,
+            roster_version: 0,
+        })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    return id;
+}
+
+async function isStored(
+    tx: Db,
+    community: string,
+    signed: SignedRecord,
+): Promise<boolean> {
+    const stored = await tx
+        .selectFrom("community_records")
+        .select("body")
+        .where("community", "=", community)
+        .where("seq", "=", readRecord(signed).seq)
+        .executeTakeFirst();
+    return stored !== undefined && equalBytes(stored.body, signed.body);
+}
+
+/** The compare-and-swap. `change` is null for a record that is put back after a restore from a backup. */
+async function append(
+    service: Service,
+    tx: Db,
+    community: CommunityRow,
+    signed: SignedRecord,
+    change: Change | null,
+): Promise<SignedRoster | undefined> {
+    const { epoch, id } = openCommunity(community);
+    const record = readRecord(signed);
+    if (
+        !statements.record.verify(
+            primitives,
+            community.owner_key,
+            id,
+            signed.body,
+            signed.signature,
+        )
+    )
+        throw communityRefusal("bad_record");
+    const head = { seq: community.control_seq, hash: community.control_hash };
+    if (!continuesLog(record, { epoch, head, id }))
+        throw communityRefusal("community_moved");
+    const { lastPost } = record;
+    if (
+        lastPost.seq !== community.post_seq ||
+        !equalBytes(lastPost.hash, community.post_hash)
+    ) {
+        if (change) throw communityRefusal("community_moved");
+        // Posts that the restored server took after this point were made under rules that no longer held.
+        await tx
+            .deleteFrom("community_posts")
+            .where("community", "=", id)
+            .where("seq", ">", lastPost.seq)
+            .execute();
+        Object.assign(community, {
+            post_hash: lastPost.hash,
+            post_seq: lastPost.seq,
+        });
+    }
+    const roster = await applyAction(service, tx, community, record, change);
+    if (change) await storeAttachments(tx, community, change);
+    else community.damaged = 1;
+    await tx
+        .insertInto("community_records")
+        .values({ ...signed, community: id, seq: record.seq })
+        .execute();
+    Object.assign(community, {
+        control_hash: recordHash(primitives, signed),
+        control_seq: record.seq,
+        epoch: record.epoch,
+        held_until: 0,
+    });
+    return roster;
+}
+
+export async function create(
+    service: Service,
+    key: Uint8Array,
+    { card, image, record, wrap }: z.output<typeof createCommunity.body>,
+): Promise<void> {
+    const { action, community: claimed } = readRecord(record);
+    if (action.type !== "create" || !equalBytes(action.ownerKey, key))
+        throw communityRefusal("not_owner");
+    requireSignedCard(claimed, key, card);
+    const id = await found(service.db, record);
+    await withCommunity(service, id, async (tx, community) => {
+        if (await isStored(tx, id, record)) return;
+        await append(service, tx, community, record, {
+            image,
+            previews: [],
+            record,
+            rotation: null,
+        });
+        await addMember(tx, community, {
+            admission: null,
+            card,
+            greeting: null,
+            key,
+            wrap,
+        });
+    });
+}
+
+export async function change(
+    service: Service,
+    id: string,
+    key: Uint8Array,
+    request: Change,
+): Promise<void> {
+    const { action } = readRecord(request.record);
+    if ((action.type === "rotate") !== (request.rotation !== null))
+        throw communityRefusal("bad_record");
+    const roster = await withCommunity(service, id, async (tx, community) => {
+        if (await isStored(tx, id, request.record)) return undefined;
+        requireOwner(openCommunity(community), key);
+        await service.audience.dismiss(tx, id, null);
+        return append(service, tx, community, request.record, request);
+    });
+    if (roster) service.rosters.remember(id, roster);
+}
+
+/** The records speak for themselves, so the caller need not be a member that the backup knew. */
+export async function restore(
+    service: Service,
+    id: string,
+    records: SignedRecord[],
+): Promise<void> {
+    const [first] = records;
+    if (
+        first &&
+        readRecord(first).seq === 1 &&
+        (await found(service.db, first)) !== id
+    )
+        throw communityRefusal("bad_record");
+    await withCommunity(service, id, async (tx, community) => {
+        const before = community.control_seq;
+        for (const signed of records) {
+            if (!(await isStored(tx, id, signed)))
+                await append(service, tx, community, signed, null);
+        }
+        if (community.control_seq > before)
+            await service.audience.dismiss(tx, id, null);
+    });
+}

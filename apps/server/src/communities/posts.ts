@@ -1,0 +1,113 @@
+import { postHash } from "@ecmw/crypto/communities";
+import { dayOf, decode } from "@ecmw/wire";
+import {
+    type Ask,
+    communityRefusal,
+    layoutSchema,
+    type LoggedPost,
+    PAGE_BYTES,
+    POST_DAYS,
+    POSTS_PER_PAGE,
+} from "@ecmw/wire/communities";
+
+import type { Service } from "./service.ts";
+import type { Db } from "./tables.ts";
+
+import { primitives } from "../primitives.ts";
+import {
+    isOwner,
+    requireMember,
+    requireUnheld,
+    withCommunity,
+} from "./rows.ts";
+
+/** Stores each post once, whatever the number of members, and without its author. */
+export async function publish(
+    service: Service,
+    id: string,
+    author: Uint8Array,
+    { head, posts }: Ask<"publish">,
+): Promise<void> {
+    const { audience, now } = service;
+    await withCommunity(service, id, async (tx, community) => {
+        await requireMember(tx, community, author);
+        if (head !== community.control_seq)
+            throw communityRefusal("community_moved");
+        requireUnheld(community, now());
+        const { channels } = decode(layoutSchema, community.layout);
+        const stored = await tx
+            .selectFrom("community_posts")
+            .select("tag")
+            .where("community", "=", id)
+            .where(
+                "tag",
+                "in",
+                posts.map(({ tag }) => tag),
+            )
+            .execute();
+        const known = new Set(stored.map(({ tag }) => tag));
+        const fresh: LoggedPost[] = [];
+        for (const post of posts) {
+            const channel = channels.find(
+                (candidate) => candidate.id === post.channel,
+            );
+            if (!channel) throw communityRefusal("no_channel");
+            if (channel.ownerOnly && !isOwner(community, author))
+                throw communityRefusal("owner_only");
+            if (known.has(post.tag)) continue;
+            known.add(post.tag);
+            const next = {
+                ...post,
+                seq: ++community.post_seq,
+                previous: community.post_hash,
+                erased: null,
+            };
+            community.post_hash = postHash(primitives, next);
+            fresh.push(next);
+        }
+        const rows = fresh.map(({ erased, ...post }) => ({
+            ...post,
+            community: id,
+            digest: primitives.sha256(post.ciphertext),
+            expires_day: dayOf(now()) + POST_DAYS + 1,
+        }));
+        if (rows.length === 0) return;
+        await tx.insertInto("community_posts").values(rows).execute();
+        await audience.announcePosts(tx, id, head, fresh);
+    });
+}
+
+/** The first items, up to and including the one that fills a page. */
+export function firstPage<Item>(
+    items: Item[],
+    sizeOf: (item: Item) => number,
+): Item[] {
+    let bytes = 0;
+    const last = items.findIndex(
+        (item) => (bytes += sizeOf(item)) >= PAGE_BYTES,
+    );
+    return last < 0 ? items : items.slice(0, last + 1);
+}
+
+export async function readPosts(
+    db: Db,
+    id: string,
+    { after, upTo }: Ask<"posts">,
+): Promise<LoggedPost[]> {
+    const rows = await db
+        .selectFrom("community_posts")
+        .select(["seq", "previous", "tag", "channel", "ciphertext", "digest"])
+        .where("community", "=", id)
+        .where("seq", "<=", upTo)
+        .where("seq", ">", after)
+        .orderBy("seq", "desc")
+        .limit(POSTS_PER_PAGE)
+        .execute();
+    return firstPage(rows, ({ ciphertext }) => ciphertext?.length ?? 0).map(
+        ({ ciphertext, digest, ...post }) => ({
+            ...post,
+            ciphertext: ciphertext ?? new Uint8Array(),
+            erased: ciphertext ? null : digest,
+        }),
+    );
+}

@@ -1,0 +1,87 @@
+import { equalBytes } from "@ecmw/crypto";
+import { communityRefusal } from "@ecmw/wire/communities";
+
+import type { Service } from "./service.ts";
+
+import { type CommunityRow, type Db, MemberState } from "./tables.ts";
+
+export function findCommunity(
+    db: Db,
+    id: string,
+): Promise<CommunityRow | undefined> {
+    return db
+        .selectFrom("communities")
+        .selectAll()
+        .where("id", "=", id)
+        .executeTakeFirst();
+}
+
+export function openCommunity(row: CommunityRow | undefined): CommunityRow {
+    if (!row) throw communityRefusal("no_community");
+    if (row.closed) throw communityRefusal("community_deleted");
+    return row;
+}
+
+/**
+ * Every write to a community goes through here. It runs alone among that community's writes in all server
+ * processes, so what `work` compares stays true until the commit. Its changes to the row are saved.
+ */
+export function withCommunity<Result>(
+    { cluster }: Service,
+    id: string,
+    work: (tx: Db, community: CommunityRow) => Promise<Result>,
+): Promise<Result> {
+    return cluster.transact(`community ${id}`, async (tx) => {
+        const community = await findCommunity(tx, id);
+        if (!community) throw communityRefusal("no_community");
+        const result = await work(tx, community);
+        const { id: unchanged, ...columns } = community;
+        await tx
+            .updateTable("communities")
+            .set(columns)
+            .where("id", "=", id)
+            .execute();
+        return result;
+    });
+}
+
+export function isOwner(community: CommunityRow, key: Uint8Array): boolean {
+    return equalBytes(community.owner_key, key);
+}
+
+export function requireOwner(community: CommunityRow, key: Uint8Array): void {
+    if (!isOwner(community, key)) throw communityRefusal("not_owner");
+}
+
+export function requireUnheld(community: CommunityRow, now: number): void {
+    if (community.held_until > now) throw communityRefusal("community_busy");
+}
+
+export function membershipOf(
+    db: Db,
+    community: string,
+    key: Uint8Array,
+): Promise<
+    | undefined
+    | { removed_at: null | number; state: number; wrap: null | Uint8Array }
+> {
+    return db
+        .selectFrom("community_members")
+        .select(["state", "removed_at", "wrap"])
+        .where("community", "=", community)
+        .where("member_key", "=", key)
+        .executeTakeFirst();
+}
+
+/** The owner counts even without a row, which a restore from a backup can lose. */
+export async function requireMember(
+    db: Db,
+    community: CommunityRow,
+    key: Uint8Array,
+): Promise<void> {
+    openCommunity(community);
+    if (isOwner(community, key)) return;
+    const member = await membershipOf(db, community.id, key);
+    if (member?.state !== MemberState.active)
+        throw communityRefusal("not_member");
+}

@@ -1,0 +1,200 @@
+import type { Kysely, Selectable } from "kysely";
+
+export const MemberState = {
+    active: 0,
+    left: 1,
+    banned: 2,
+    unbanned: 3,
+} as const;
+
+export interface CommunityTables {
+    communities: {
+        closed: number;
+        control_hash: Uint8Array;
+        control_seq: number;
+        damaged: number;
+        epoch: number;
+        held_until: number;
+        id: string;
+        layout: Uint8Array;
+        owner_key: Uint8Array;
+        post_hash: Uint8Array;
+        post_seq: number;
+        roster_size: number;
+        roster_version: number;
+    };
+    community_images: {
+        community: string;
+        hash: Uint8Array;
+        image: Uint8Array;
+    };
+    community_invites: {
+        community: string;
+        expires_at: null | number;
+        key: Uint8Array;
+        max_uses: null | number;
+        preview: null | Uint8Array;
+        revoked: number;
+        uses: number;
+    };
+    community_members: {
+        admission: Uint8Array;
+        card: Uint8Array;
+        community: string;
+        expires_day: null | number;
+        farewell: null | Uint8Array;
+        greeting: null | Uint8Array;
+        last_proof: null | Uint8Array;
+        member_key: Uint8Array;
+        removed_at: null | number;
+        state: number;
+        version: number;
+        wrap: null | Uint8Array;
+    };
+    community_posts: {
+        channel: string;
+        ciphertext: null | Uint8Array;
+        community: string;
+        digest: Uint8Array;
+        expires_day: number;
+        previous: Uint8Array;
+        seq: number;
+        tag: string;
+    };
+    community_records: {
+        body: Uint8Array;
+        community: string;
+        seq: number;
+        signature: Uint8Array;
+    };
+    community_rosters: {
+        community: string;
+        epoch: number;
+        member_keys: Uint8Array;
+        wraps: Uint8Array;
+    };
+}
+
+export type Db = Kysely<CommunityTables>;
+export type CommunityRow = Selectable<CommunityTables["communities"]>;
+export type MemberRow = Selectable<CommunityTables["community_members"]>;
+
+const OF_COMMUNITY = "The community that it belongs to.";
+
+export const communityDeclarations = {
+    communities: {
+        holds: "One community, without its name. Nothing ties it to an account.",
+        deleted:
+            "When the owner deletes it, all but this row and the owner's signed notice goes. Those stay, so that absent members learn of it and nobody brings it back.",
+        columns: {
+            id: "A fingerprint of the owner's key for this community.",
+            owner_key:
+                "A public key that the owner uses here and nowhere else, to check their changes. It is blanked when they delete the community.",
+            control_seq:
+                "How many changes the owner has made, so that two at once cannot both land.",
+            control_hash:
+                "The hash of the newest change, which the next one must name.",
+            epoch: "How often the community's key has been replaced.",
+            layout: "The channels' random ids, which of them only the owner may post in, and the hash of the encrypted image.",
+            post_seq: "How many posts there have been, to number the next.",
+            post_hash:
+                "The hash of the newest post, which lets members notice a changed history.",
+            roster_size:
+                "How many members there are, for the limit and for invite previews.",
+            roster_version:
+                "Counts changes to the member list, so that a phone fetches only what is new.",
+            held_until:
+                "For a few seconds while the owner changes a busy community, when posting resumes. Otherwise zero.",
+            damaged:
+                "Whether the owner still has to repair it after a restore from a backup.",
+            closed: "Whether the owner has deleted it.",
+        },
+    },
+    community_images: {
+        holds: "A community's encrypted image.",
+        deleted: "When it is replaced, or with the community.",
+        columns: {
+            community: OF_COMMUNITY,
+            hash: "The hash of the ciphertext, by which it is fetched.",
+            image: "The image, padded and encrypted.",
+        },
+    },
+    community_invites: {
+        holds: "One invite. The link's secret never reaches the server.",
+        deleted:
+            "With the community, so that an old link can say why it no longer works. The preview goes when the invite is revoked.",
+        columns: {
+            community: OF_COMMUNITY,
+            key: "The invite's public key, to check that a joiner has the link.",
+            expires_at: "The hour at which it stops working.",
+            max_uses: "How many people may join by it.",
+            uses: "How many have.",
+            revoked: "Whether the owner has closed it.",
+            preview:
+                "The community's name and key, encrypted for whoever has the link.",
+        },
+    },
+    community_members: {
+        holds: "One membership, under a key that is used in this community alone. Nothing ties it to an account or to another membership.",
+        deleted:
+            "About 30 days after the member has left and the owner has replaced the key, or with the community. A ban stays until it is lifted.",
+        columns: {
+            community: OF_COMMUNITY,
+            member_key:
+                "The member's public key here, to check their requests.",
+            state: "Whether they are a member, have left or were removed.",
+            admission:
+                "An invite's signature on the key, which shows other members that the server did not add it.",
+            card: "Their name and chat key, encrypted for the community.",
+            greeting:
+                "Key material from which only the owner can work out a key shared with this member.",
+
+            wrap: "The community's key at their joining, encrypted for them.",
+            farewell: "Their signature on their leaving.",
+            last_proof:
+                "Hashes that show a former member was on the owner's list, so that their kept posts can be checked.",
+            removed_at:
+                "The number of the owner's change that removed them, to show it to them.",
+            version: "The list's version when this row last changed.",
+            expires_day: "The day on which a former member's row is deleted.",
+        },
+    },
+    community_posts: {
+        holds: "One encrypted post, stored once for all members. Nothing in it names the author.",
+        deleted:
+            "After 30 days, or with the community. The ciphertext goes at once when the owner deletes the post or its channel.",
+        columns: {
+            community: OF_COMMUNITY,
+            seq: "Its place in the community, to hand posts out in order.",
+            previous: "The hash of the post before it.",
+            tag: "A random-looking name, so that a post sent twice is stored once and the owner can delete it.",
+            channel:
+                "The channel's random id, to keep an announcement channel for the owner.",
+            ciphertext:
+                "The post and its author's signature, padded and encrypted.",
+            digest: "The hash of the ciphertext, which keeps the history checkable once it is deleted.",
+            expires_day: "The day on which it is deleted.",
+        },
+    },
+    community_records: {
+        holds: "One change by the owner, such as a new channel, an invite or a removal. Names in it are encrypted.",
+        deleted: "With the community.",
+        columns: {
+            community: OF_COMMUNITY,
+            seq: "Its place among the changes.",
+            body: "The kind of change, the public keys and random ids that it concerns, and its encrypted part.",
+            signature: "The owner's signature, which members check.",
+        },
+    },
+    community_rosters: {
+        holds: "The member list that the owner signed when the community's key was last replaced.",
+        deleted: "When the key is next replaced, or with the community.",
+        columns: {
+            community: OF_COMMUNITY,
+            epoch: "Which key it goes with.",
+            member_keys:
+                "The members' public keys here, to prove each to the others.",
+            wraps: "The new key, encrypted once for each member.",
+        },
+    },
+};

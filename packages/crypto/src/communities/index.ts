@@ -1,0 +1,5 @@
+export * from "./chains.ts";
+export * from "./keys.ts";
+export * from "./pairwise.ts";
+export * from "./rosterTree.ts";
+export * from "./statements.ts";

@@ -1,0 +1,82 @@
+import type { Primitives } from "../primitives/types.ts";
+
+import { uint32 } from "../bytes.ts";
+import { labelled, type Part } from "../label.ts";
+import { sign, verify } from "../signatures.ts";
+
+export interface Statement<Fields> {
+    sign(
+        primitives: Primitives,
+        secret: Uint8Array,
+        community: string,
+        fields: Fields,
+    ): Uint8Array;
+    verify(
+        primitives: Primitives,
+        key: Uint8Array,
+        community: string,
+        fields: Fields,
+        signature: Uint8Array,
+    ): boolean;
+}
+
+/** Something that an Ed25519 key says, which holds in one community alone. */
+function statement<Fields>(
+    name: string,
+    partsOf: (fields: Fields) => Part[],
+): Statement<Fields> {
+    const label = `community ${name}`;
+    const message = (community: string, fields: Fields): Uint8Array =>
+        labelled(community, ...partsOf(fields));
+    return {
+        sign: (primitives, secret, community, fields) =>
+            sign(primitives, secret, label, message(community, fields)),
+        verify: (primitives, key, community, fields, signature) =>
+            verify(
+                primitives,
+                key,
+                label,
+                message(community, fields),
+                signature,
+            ),
+    };
+}
+
+/** Everything that is signed in a community, and by whom. */
+export const statements = {
+    /** By an invite. */
+    admission: statement<{ epoch: number; member: Uint8Array }>(
+        "admission",
+        ({ epoch, member }) => [uint32(epoch), member],
+    ),
+    /** By the member. */
+    card: statement<{ box: Uint8Array; epoch: number; revision: number }>(
+        "card",
+        ({ box, epoch, revision }) => [uint32(epoch), uint32(revision), box],
+    ),
+    /** By a member who leaves. */
+    farewell: statement<null>("farewell", () => []),
+    /** By the member, so that the server cannot put its own KEM ciphertext in their place. */
+    greeting: statement<Uint8Array>("greeting", (ciphertext) => [ciphertext]),
+    /** By the author. The head is the hash of the newest control record. */
+    post: statement<{
+        channel: string;
+        content: Uint8Array;
+        epoch: number;
+        head: Uint8Array;
+    }>("post", ({ channel, content, epoch, head }) => [
+        channel,
+        uint32(epoch),
+        head,
+        content,
+    ]),
+    /** By the owner, so that another holder of the link cannot dress the community up. */
+    preview: statement<{ body: Uint8Array; invite: Uint8Array }>(
+        "preview",
+        ({ body, invite }) => [invite, body],
+    ),
+    /** By the owner. */
+    record: statement<Uint8Array>("record", (body) => [body]),
+    /** By the member, over the device's mailbox: it is good on that device's socket alone. */
+    watch: statement<Uint8Array>("watch", (mailbox) => [mailbox]),
+};

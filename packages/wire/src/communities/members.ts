@@ -1,0 +1,56 @@
+import { z } from "zod";
+
+import { bytesOf, bytesUpTo } from "../codec.ts";
+import { publicKeySchema, sequenceSchema, signatureSchema } from "./records.ts";
+
+export const WRAP_BYTES = 48;
+
+/** An invite's signature on a member's key. */
+export const admissionSchema = z.object({
+    epoch: sequenceSchema,
+    invite: publicKeySchema,
+    signature: signatureSchema,
+});
+export type Admission = z.infer<typeof admissionSchema>;
+
+/** A member's name and chat key, encrypted under an epoch's key and signed by the member. */
+export const cardSchema = z.object({
+    epoch: sequenceSchema,
+    revision: sequenceSchema,
+    box: bytesUpTo(600),
+    signature: signatureSchema,
+});
+export type Card = z.infer<typeof cardSchema>;
+
+/** What gives the owner the pairwise key: the member's KEM ciphertext, or a copy that the owner sealed. */
+export const greetingSchema = bytesUpTo(1200);
+
+/** What anyone in the community may know of a member. The owner has no admission. */
+export const credentialsSchema = z.object({
+    key: publicKeySchema,
+    admission: admissionSchema.nullable(),
+    card: cardSchema,
+});
+export type Credentials = z.infer<typeof credentialsSchema>;
+
+/** A path from a member's key to the roster root that the owner signed for an epoch. */
+export const rosterProofSchema = z.object({
+    epoch: sequenceSchema,
+    index: sequenceSchema,
+    path: bytesUpTo(32 * 20),
+});
+
+export const memberEntrySchema = credentialsSchema.extend({
+    proof: rosterProofSchema.nullable(),
+    /** Whether the server still serves them. */
+    active: z.boolean(),
+    /** The member's own signature on their leaving. */
+    farewell: signatureSchema.nullable(),
+    /** Sent to the owner alone. */
+    greeting: greetingSchema.nullable(),
+    version: sequenceSchema,
+});
+export type MemberEntry = z.infer<typeof memberEntrySchema>;
+
+/** An epoch's key, encrypted under one pairwise key. */
+export const wrapSchema = bytesOf(WRAP_BYTES);

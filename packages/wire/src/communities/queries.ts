@@ -1,0 +1,135 @@
+import { z } from "zod";
+
+import { countSchema } from "../codec.ts";
+import { refusalSchema } from "../refusal.ts";
+import {
+    MAX_OPEN_INVITES,
+    MEMBERS_PER_PAGE,
+    POSTS_PER_PAGE,
+    RECORDS_PER_PAGE,
+} from "./limits.ts";
+import { memberEntrySchema, wrapSchema } from "./members.ts";
+import { loggedPostSchema, sealedPostSchema } from "./posts.ts";
+import {
+    communityIdSchema,
+    cursorSchema,
+    publicKeySchema,
+    sequenceSchema,
+    signatureSchema,
+    signedRecordSchema,
+} from "./records.ts";
+
+const rosterSummarySchema = z.object({
+    version: sequenceSchema,
+    size: countSchema,
+});
+
+const standingSchema = z.object({
+    state: z.literal("member"),
+    head: cursorSchema,
+    /** Those after `since`. A long run takes several pages. */
+    records: z.array(signedRecordSchema).max(RECORDS_PER_PAGE),
+    wrap: wrapSchema.nullable(),
+    lastPost: cursorSchema,
+    roster: rosterSummarySchema,
+    /** Records were put back after a restore from a backup, and the owner has not rotated since. */
+    damaged: z.boolean(),
+    /** For the owner alone. */
+    inviteUses: z
+        .array(z.object({ key: publicKeySchema, uses: countSchema }))
+        .max(MAX_OPEN_INVITES),
+});
+export type Standing = z.infer<typeof standingSchema>;
+
+/** A query that names the last control record that the asker has is refused if there is a newer one. */
+const atHead = z.object({ head: sequenceSchema });
+const entries = z.array(memberEntrySchema).max(MEMBERS_PER_PAGE);
+
+/** Questions on the socket, which is already signed in. `watch` proves the member's key for the others. */
+export const communityQueries = {
+    watch: {
+        ask: z.object({
+            key: publicKeySchema,
+            signature: signatureSchema,
+            since: sequenceSchema,
+        }),
+        answer: z.discriminatedUnion("state", [
+            standingSchema,
+            /** With the owner's record of the removal, or of the community's deletion. */
+            z.object({ state: z.literal("ended"), record: signedRecordSchema }),
+            z.object({ state: z.literal("left") }),
+            /** The server has no such member. A head at 0 means that it has no such community either. */
+            z.object({ state: z.literal("unknown"), head: cursorSchema }),
+        ]),
+    },
+    publish: {
+        ask: atHead.extend({
+            posts: z.array(sealedPostSchema).min(1).max(POSTS_PER_PAGE),
+        }),
+        answer: z.null(),
+    },
+    /** Newest first, from `upTo` down to the one after `after`. */
+    posts: {
+        ask: atHead.extend({ upTo: sequenceSchema, after: sequenceSchema }),
+        answer: z.array(loggedPostSchema).max(POSTS_PER_PAGE),
+    },
+    lookup: {
+        ask: atHead.extend({
+            keys: z.array(publicKeySchema).min(1).max(MEMBERS_PER_PAGE),
+        }),
+        answer: entries,
+    },
+    /** Members in the order in which they last changed. */
+    roster: { ask: atHead.extend({ after: sequenceSchema }), answer: entries },
+    /** Pauses posts and joins for a few seconds, so that the owner's change can land in a busy community. */
+    hold: { ask: z.null(), answer: z.null() },
+};
+
+export type QueryName = keyof typeof communityQueries;
+export type Ask<Name extends QueryName> = z.infer<
+    (typeof communityQueries)[Name]["ask"]
+>;
+export type Answer<Name extends QueryName> = z.infer<
+    (typeof communityQueries)[Name]["answer"]
+>;
+
+export const askFrame = z.object({
+    type: z.literal("community.ask"),
+    id: countSchema,
+    community: communityIdSchema,
+    query: z.string().max(32),
+    body: z.unknown(),
+});
+export type AskFrame = z.infer<typeof askFrame>;
+
+export const answerFrame = z.object({
+    type: z.literal("community.answer"),
+    id: countSchema,
+    body: z.unknown(),
+    refusal: refusalSchema.extend({ status: countSchema }).nullable(),
+});
+export type AnswerFrame = z.infer<typeof answerFrame>;
+
+/** New posts, oldest first. */
+export const postedFrame = z.object({
+    type: z.literal("community.posted"),
+    community: communityIdSchema,
+    head: sequenceSchema,
+    posts: z.array(loggedPostSchema).min(1).max(POSTS_PER_PAGE),
+});
+export type PostedFrame = z.infer<typeof postedFrame>;
+
+/** Someone joined, left or changed their card. */
+export const rosterFrame = z.object({
+    type: z.literal("community.roster"),
+    community: communityIdSchema,
+    roster: rosterSummarySchema,
+});
+export type RosterFrame = z.infer<typeof rosterFrame>;
+
+/** There is a new control record, or the watcher is no longer served: watch again. */
+export const changedFrame = z.object({
+    type: z.literal("community.changed"),
+    community: communityIdSchema,
+});
+export type ChangedFrame = z.infer<typeof changedFrame>;

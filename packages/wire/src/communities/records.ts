@@ -1,0 +1,104 @@
+import { z } from "zod";
+
+import { bytesOf, bytesUpTo, countSchema, hexOf } from "../codec.ts";
+import { MAX_CHANNELS, MAX_MEMBERS, MAX_OPEN_INVITES } from "./limits.ts";
+
+/** The fingerprint of the owner's key, so nobody else can make a community with this id. */
+export const communityIdSchema = hexOf(16);
+export const channelIdSchema = hexOf(8);
+export const postTagSchema = hexOf(16);
+/** An Ed25519 public key: a member's, for this community alone, or an invite's. */
+export const publicKeySchema = bytesOf(32);
+export const hashSchema = bytesOf(32);
+export const signatureSchema = bytesOf(64);
+export const sequenceSchema = countSchema.max(2 ** 31 - 1);
+
+/** A place in a hash-chained log. */
+export const cursorSchema = z.object({ seq: sequenceSchema, hash: hashSchema });
+export type Cursor = z.infer<typeof cursorSchema>;
+export const LOG_START: Cursor = { seq: 0, hash: new Uint8Array(32) };
+
+/** What the server needs of the owner's profile in order to enforce it. Names are in the sealed part. */
+export const layoutSchema = z.object({
+    channels: z
+        .array(z.object({ id: channelIdSchema, ownerOnly: z.boolean() }))
+        .min(1)
+        .max(MAX_CHANNELS),
+    image: hashSchema.nullable(),
+});
+export type Layout = z.infer<typeof layoutSchema>;
+
+const actionSchema = z.discriminatedUnion("type", [
+    z.object({
+        type: z.literal("create"),
+        ownerKey: publicKeySchema,
+        /** X25519 and ML-KEM-768, with which each joiner sets up a pairwise key. */
+        exchangeKey: bytesOf(32),
+        kemKey: bytesOf(1184),
+        keyCheck: hashSchema,
+        layout: layoutSchema,
+    }),
+    z.object({ type: z.literal("edit"), layout: layoutSchema }),
+    z.object({
+        type: z.literal("invite"),
+        key: publicKeySchema,
+        /** With the seed, it gives the invite's secret back to any of the owner's devices. */
+        salt: hexOf(16),
+        expiresAt: countSchema.nullable(),
+        maxUses: z.int().min(1).max(MAX_MEMBERS).nullable(),
+    }),
+    z.object({
+        type: z.literal("rotate"),
+        keyCheck: hashSchema,
+        /** The Merkle root of the keys of everyone who stays. */
+        roster: hashSchema,
+        banned: publicKeySchema.nullable(),
+        /** The invites that stay open. */
+        invites: z.array(publicKeySchema).max(MAX_OPEN_INVITES),
+    }),
+    z.object({ type: z.literal("unban"), key: publicKeySchema }),
+    z.object({ type: z.literal("erase"), tag: postTagSchema }),
+    z.object({ type: z.literal("close") }),
+]);
+export type Action = z.infer<typeof actionSchema>;
+export type ActionOf<Type extends Action["type"]> = Extract<
+    Action,
+    { type: Type }
+>;
+
+/** One act of the owner. The first has `seq` 1. */
+export const controlRecordSchema = z.object({
+    format: z.literal(1),
+    community: communityIdSchema,
+    seq: sequenceSchema.min(1),
+    previous: hashSchema,
+    /** The epoch in force from this record on. */
+    epoch: sequenceSchema,
+    /** The last post before this record. Nothing can be slipped in under the older rules afterwards. */
+    lastPost: cursorSchema,
+    action: actionSchema,
+    /** Encrypted under this epoch's key. */
+    sealed: bytesUpTo(9 * 1024).nullable(),
+});
+export type ControlRecord = z.infer<typeof controlRecordSchema>;
+
+export const signedRecordSchema = z.object({
+    body: bytesUpTo(13 * 1024),
+    signature: signatureSchema,
+});
+export type SignedRecord = z.infer<typeof signedRecordSchema>;
+
+/** Whether a record is the next one in a log that ends at `head`. */
+export function continuesLog(
+    record: ControlRecord,
+    log: { epoch: number; head: Cursor; id: string },
+): boolean {
+    const { type } = record.action;
+    return (
+        record.community === log.id &&
+        record.seq === log.head.seq + 1 &&
+        record.previous.every((byte, index) => byte === log.head.hash[index]) &&
+        (type === "create") === (record.seq === 1) &&
+        record.epoch === log.epoch + Number(type === "rotate")
+    );
+}

@@ -1,0 +1,166 @@
+import { z } from "zod";
+
+import { bytesUpTo, countSchema, hexOf } from "../codec.ts";
+import { defineRoute } from "../route.ts";
+import {
+    MAX_IMAGE_BYTES,
+    MAX_MEMBERS,
+    MAX_OPEN_INVITES,
+    MEMBERS_PER_PAGE,
+    PAGE_BYTES,
+    RECORDS_PER_PAGE,
+} from "./limits.ts";
+import {
+    admissionSchema,
+    cardSchema,
+    credentialsSchema,
+    greetingSchema,
+    WRAP_BYTES,
+    wrapSchema,
+} from "./members.ts";
+import {
+    communityIdSchema,
+    publicKeySchema,
+    signatureSchema,
+    signedRecordSchema,
+} from "./records.ts";
+
+const MEGABYTE = 1024 * 1024;
+const community = z.object({ id: communityIdSchema });
+const imageSchema = bytesUpTo(MAX_IMAGE_BYTES + 32 * 1024);
+const previewSchema = bytesUpTo(2100);
+
+/** A control record with all that must be stored together with it. */
+export const changeSchema = z.object({
+    record: signedRecordSchema,
+    /** For each open invite whose view of the community changes. */
+    previews: z
+        .array(z.object({ key: publicKeySchema, sealed: previewSchema }))
+        .max(MAX_OPEN_INVITES),
+    image: imageSchema.nullable(),
+    rotation: z
+        .object({
+            /** One for each member who stays, in the order of their keys. */
+            wraps: bytesUpTo(WRAP_BYTES * MAX_MEMBERS),
+            /** Whom the server serves but the owner does not count, after a restore from a backup. */
+            strays: z.array(publicKeySchema).max(MAX_MEMBERS),
+        })
+        .nullable(),
+});
+export type Change = z.infer<typeof changeSchema>;
+
+export const createCommunity = defineRoute({
+    auth: "proof",
+    method: "POST",
+    path: "/communities",
+    perMinute: 10,
+    maxBodyBytes: MEGABYTE / 4,
+    body: z.object({
+        record: signedRecordSchema,
+        image: imageSchema.nullable(),
+        card: cardSchema,
+        wrap: wrapSchema,
+    }),
+});
+
+export const changeCommunity = defineRoute({
+    auth: "proof",
+    method: "POST",
+    path: "/communities/:id/records",
+    perMinute: 120,
+    maxBodyBytes: 2 * MEGABYTE,
+    params: community,
+    body: changeSchema,
+});
+
+export const removeMember = defineRoute({
+    ...changeCommunity,
+    method: "DELETE",
+    path: "/communities/:id/members/:key",
+    params: community.extend({ key: hexOf(32) }),
+});
+
+/** Unsigned, so that looking at an invite tells the server nothing about who looks. */
+export const previewInvite = defineRoute({
+    auth: "none",
+    method: "GET",
+    path: "/communities/:id/invites/:key",
+    perMinute: 120,
+    params: community.extend({ key: hexOf(32) }),
+    reply: z.object({
+        first: signedRecordSchema,
+        sealed: previewSchema,
+        members: countSchema,
+    }),
+});
+
+export const readImage = defineRoute({
+    auth: "none",
+    method: "GET",
+    path: "/communities/:id/images/:hash",
+    perMinute: 120,
+    params: community.extend({ hash: hexOf(32) }),
+    reply: z.object({ image: imageSchema }),
+});
+
+export const joinSchema = z.object({
+    community: communityIdSchema,
+    admission: admissionSchema,
+    card: cardSchema,
+    greeting: greetingSchema,
+    /** The member's own copy of the epoch's key, for a restore from the phrase. */
+    wrap: wrapSchema,
+});
+export type Join = z.infer<typeof joinSchema>;
+
+export const joinCommunity = defineRoute({
+    auth: "proof",
+    method: "POST",
+    path: "/communities/join",
+    perMinute: 30,
+    body: joinSchema,
+});
+
+export const leaveCommunity = defineRoute({
+    auth: "proof",
+    method: "POST",
+    path: "/communities/:id/leave",
+    perMinute: 240,
+    params: community,
+    body: z.object({ farewell: signatureSchema }),
+});
+
+export const replaceCard = defineRoute({
+    auth: "proof",
+    method: "PUT",
+    path: "/communities/:id/card",
+    perMinute: 240,
+    params: community,
+    body: cardSchema,
+});
+
+/** After a restore from a backup, any member can give the owner's records back. */
+export const restoreRecords = defineRoute({
+    auth: "proof",
+    method: "POST",
+    path: "/communities/:id/restored-records",
+    perMinute: 120,
+    maxBodyBytes: 2 * PAGE_BYTES,
+    params: community,
+    body: z.array(signedRecordSchema).max(RECORDS_PER_PAGE),
+});
+
+/** After a restore from a backup, the owner gives back the members who joined since. */
+export const restoreMembers = defineRoute({
+    auth: "proof",
+    method: "POST",
+    path: "/communities/:id/restored-members",
+    perMinute: 240,
+    maxBodyBytes: MEGABYTE / 4,
+    params: community,
+    body: z
+        .array(
+            credentialsSchema.extend({ greeting: greetingSchema.nullable() }),
+        )
+        .max(MEMBERS_PER_PAGE),
+});
