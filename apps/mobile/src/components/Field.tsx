@@ -1,7 +1,7 @@
 import { type ComponentRef, type ReactNode, type Ref, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
-import { colors, fonts, space, typography } from "../theme";
+import { colors, fonts, monospaced, space, typography } from "../theme";
 import { Brackets } from "./Brackets";
 import { FieldMessage } from "./FieldMessage";
 import { Text } from "./Text";
@@ -64,7 +64,7 @@ export function Field({
                     selectionColor={colors.danger}
                     style={[
                         styles.input,
-                        mono && styles.mono,
+                        mono && monospaced,
                         input.multiline && styles.multiline,
                         style,
                     ]}
@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
         minWidth: 0,
         padding: space.md,
     },
-    mono: { fontFamily: fonts.mono },
+
     multiline: {
         lineHeight: typography.body.lineHeight,
         minHeight: 112,

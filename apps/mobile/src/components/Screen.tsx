@@ -88,7 +88,9 @@ export function Screen({
                         >
                             {!!title && (
                                 <Text
-                                    numberOfLines={1}
+                                    numberOfLines={
+                                        isTab || leading || subtitle ? 1 : 2
+                                    }
                                     role="heading"
                                     variant={isTab ? "title" : "heading"}
                                 >

@@ -18,7 +18,7 @@ export function SwitchRow({ value, onChange, ...row }: Props): ReactNode {
     return (
         <Row
             aria-checked={value}
-            aria-label={row.title}
+
             onPress={() => {
                 haptics.selected();
                 onChange(!value);

@@ -20,6 +20,12 @@ export const fonts = {
     mono: "ChivoMono_400Regular",
 } as const satisfies Record<string, keyof typeof fontFiles>;
 
+/** A ligature would draw two characters of a key or a phrase as one. */
+export const monospaced: TextStyle = {
+    fontFamily: fonts.mono,
+    fontVariant: ["no-common-ligatures"],
+};
+
 export const typography = {
     display: {
         fontFamily: fonts.heading,
@@ -45,7 +51,7 @@ export const typography = {
         letterSpacing: 1.2,
         textTransform: "uppercase",
     },
-    mono: { fontFamily: fonts.mono, fontSize: 14, lineHeight: 21 },
+    mono: { ...monospaced, fontSize: 14, lineHeight: 21 },
     amount: {
         fontFamily: fonts.mono,
         fontSize: 32,

@@ -49,9 +49,8 @@ function authenticate() {
 }
 
 export const secureStore = {
-    WHEN_PASSCODE_SET_THIS_DEVICE_ONLY: "when passcode set, this device only",
     WHEN_UNLOCKED_THIS_DEVICE_ONLY: "when unlocked, this device only",
-    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "after first unlock, this device only",
+
     async getItemAsync(key, options) {
         const item = phone.keychain.get(key);
         if (!item || item.options.keychainService !== options.keychainService)
@@ -74,7 +73,6 @@ export const secureStore = {
         )
             phone.keychain.delete(key);
     },
-    canUseBiometricAuthentication: () => phone.biometric !== "none",
 };
 
 export const localAuthentication = {
@@ -130,8 +128,20 @@ export const fileSystem = {
 };
 
 export const clipboard = {
+    __esModule: true,
     getStringAsync: async () => phone.clipboard,
     setStringAsync: async (text) => void (phone.clipboard = text),
+};
+
+export const offlineLink = {
+    openSocket(url) {
+        phone.contactedHosts.add(new URL(url).host);
+        return { close: () => undefined, send: () => undefined };
+    },
+    async request({ url }) {
+        phone.contactedHosts.add(new URL(url).host);
+        return "unreachable";
+    },
 };
 
 export const screenCapture = {
@@ -159,12 +169,8 @@ export const notifee = {
         createChannel: async ({ id }) => id,
         getNotificationSettings: permission,
         requestPermission: permission,
-        onBackgroundEvent: () => undefined,
+
         async displayNotification(notification) {
-            if (!phone.notificationsAllowed)
-                throw new Error(
-                    "Notifications are not allowed for this application",
-                );
             phone.notifications.push(notification);
         },
     },

@@ -22,6 +22,9 @@ function newPhone() {
         cachedFiles: new Set(),
         notificationsAllowed: true,
         notifications: [],
+        /** The phone is offline. These are the hosts that the app tried. */
+        contactedHosts: new Set(),
+        appStateListeners: new Set(),
         clipboard: "",
         screenshotGuards: new Set(),
         hiddenInAppSwitcher: false,

@@ -1,8 +1,13 @@
 import "react-native-gesture-handler/jestSetup";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { configure } from "@testing-library/react-native";
+import { AppState } from "react-native";
 
-import { resetPhone } from "./phone";
+import { phone, resetPhone } from "./phone";
 
 jest.mock("@notifee/react-native", () => require("./nativeModules").notifee);
+// A glyph would otherwise count as part of its control's name.
+jest.mock("@expo/vector-icons/Ionicons", () => () => null);
 jest.mock("expo-camera", () => require("./nativeModules").camera);
 jest.mock("expo-clipboard", () => require("./nativeModules").clipboard);
 jest.mock("expo-file-system", () => require("./nativeModules").fileSystem);
@@ -32,4 +37,33 @@ jest.mock(
     () => require("react-native-safe-area-context/jest/mock").default,
 );
 
-beforeEach(resetPhone);
+jest.mock("../../lib/platform/config", () => ({
+    canChangeServer: true,
+    readConfig: () => ({
+        network: {
+            chainId: 31337,
+            isTest: true,
+            name: "Test network",
+            tokens: [],
+        },
+        serverUrl: "https://built-in.test",
+    }),
+}));
+jest.mock("../../lib/platform", () => ({
+    platform: {
+        ...jest.requireActual("../../lib/platform").platform,
+        link: require("./nativeModules").offlineLink,
+    },
+}));
+
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(async () => {
+    resetPhone();
+    await AsyncStorage.clear();
+    AppState.currentState = "active";
+    AppState.addEventListener = (_, listener) => {
+        phone.appStateListeners.add(listener);
+        return { remove: () => phone.appStateListeners.delete(listener) };
+    };
+});

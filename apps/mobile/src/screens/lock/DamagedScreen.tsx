@@ -19,7 +19,7 @@ export function DamagedScreen({ navigation }: EntryProps<"Start">): ReactNode {
             <EmptyState
                 icon="key-outline"
                 message="Part of what unlocks it is missing, as happens after a reinstall or a move to a new phone. Your recovery phrase brings back your wallet and identity."
-                title="This device's identity can't be opened"
+                title="Your identity can't be opened"
             />
         </Screen>
     );

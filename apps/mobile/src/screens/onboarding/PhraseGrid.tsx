@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Brackets, CopyButton, Text } from "../../components";
 import { useScreenshotGuard } from "../../lib/useScreenshotGuard";
@@ -12,6 +12,8 @@ interface Props {
 
 export function PhraseGrid({ phrase }: Props): ReactNode {
     useScreenshotGuard();
+    // Two columns, or one where large text needs the room.
+    const flexBasis = useWindowDimensions().fontScale > 1.15 ? "100%" : "46%";
     return (
         <>
             <View role="list" style={styles.grid} testID="recovery-phrase">
@@ -20,7 +22,7 @@ export function PhraseGrid({ phrase }: Props): ReactNode {
                         accessible
                         key={index}
                         role="listitem"
-                        style={styles.cell}
+                        style={[styles.cell, { flexBasis }]}
                     >
                         <Brackets color="border" size={6} />
                         <Text
@@ -53,7 +55,6 @@ export function PhraseGrid({ phrase }: Props): ReactNode {
 
 const styles = StyleSheet.create({
     grid: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-    // Two columns, or one where large text needs the room.
     cell: {
         alignItems: "center",
         backgroundColor: colors.surface,
@@ -62,7 +63,7 @@ const styles = StyleSheet.create({
         flexDirection: "row",
         flexGrow: 1,
         gap: 10,
-        minWidth: "46%",
+
         paddingHorizontal: 10,
         paddingVertical: 9,
     },

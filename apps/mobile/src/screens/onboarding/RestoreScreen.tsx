@@ -55,9 +55,8 @@ export function RestoreScreen({
             grid
         >
             <StepHeading step="Step 1 of 2" title="Enter your phrase">
-                It brings back your wallet, contacts and communities. Earlier
-                direct messages come only by pairing with a device that has
-                them.
+                It brings back your wallet, contacts and communities, but no
+                direct messages.
             </StepHeading>
             <BrowserWarning />
             <PhraseField

@@ -15,7 +15,44 @@ export function WelcomeScreen({ navigation }: EntryProps<"Start">): ReactNode {
     const dispatch = useAppDispatch();
     const serverUrl = useAppSelector((state) => state.session.serverUrl);
     return (
-        <Screen grid>
+        <Screen
+            footer={
+                <>
+                    <Button
+                        label="Create identity"
+                        onPress={() =>
+                            navigation.navigate("Create", {
+                                phrase: dispatch(drawPhrase()),
+                            })
+                        }
+                    />
+                    <Button
+                        kind="secondary"
+                        label="Restore from phrase"
+                        onPress={() => navigation.navigate("Restore")}
+                    />
+                    <View>
+                        <Button
+                            compact
+                            kind="quiet"
+                            label="Pair with another device"
+                            onPress={() => navigation.navigate("Pair")}
+                        />
+                        {canChangeServer && (
+                            <Button
+                                compact
+                                icon="server-outline"
+                                kind="quiet"
+                                label={`Server: ${new URL(serverUrl).host}`}
+
+                                onPress={() => navigation.navigate("Server")}
+                            />
+                        )}
+                    </View>
+                </>
+            }
+            grid
+        >
             <View style={styles.pitch}>
                 <Mark />
                 <Text color="danger" variant="label">
@@ -29,44 +66,10 @@ export function WelcomeScreen({ navigation }: EntryProps<"Start">): ReactNode {
                     number, no email, no tracking.
                 </Text>
             </View>
-            <View style={styles.actions}>
-                <Button
-                    label="Create identity"
-                    onPress={() =>
-                        navigation.navigate("Create", {
-                            phrase: dispatch(drawPhrase()),
-                        })
-                    }
-                />
-                <Button
-                    kind="secondary"
-                    label="Restore from phrase"
-                    onPress={() => navigation.navigate("Restore")}
-                />
-                <View>
-                    <Button
-                        compact
-                        kind="quiet"
-                        label="Pair with another device"
-                        onPress={() => navigation.navigate("Pair")}
-                    />
-                    {canChangeServer && (
-                        <Button
-                            compact
-                            icon="server-outline"
-                            kind="quiet"
-                            label={new URL(serverUrl).host}
-                            name="Server address"
-                            onPress={() => navigation.navigate("Server")}
-                        />
-                    )}
-                </View>
-            </View>
         </Screen>
     );
 }
 
 const styles = StyleSheet.create({
     pitch: { flexGrow: 1, gap: space.md, justifyContent: "center" },
-    actions: { gap: space.md },
 });

@@ -42,7 +42,7 @@ export function NotificationsRow(): ReactNode {
             <SwitchRow
                 icon="notifications-outline"
                 onChange={save.run}
-                subtitle="Only “New message”, while the app runs"
+                subtitle="Never the sender or text"
                 title="Notifications"
                 value={wanted}
             />

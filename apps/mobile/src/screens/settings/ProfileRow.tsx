@@ -21,7 +21,6 @@ export function ProfileRow(): ReactNode {
     return (
         <>
             <Row
-                aria-label="Display name"
                 leading={
                     <Avatar colorKey={chatKey} name={displayName} size={48} />
                 }

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useAppDispatch, useAppSelector } from "@ecmw/store";
 import { lock } from "@ecmw/store/session";
 
-import { Button, Row, Screen, Section } from "../../components";
+import { Row, Screen, Section } from "../../components";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { BrowserSettingsRows } from "../browser/routes";
 import { DevicesSettingsRows } from "../devices/routes";
@@ -19,18 +19,7 @@ export function SettingsScreen(): ReactNode {
     const navigation = useAppNavigation();
     const serverUrl = useAppSelector((state) => state.session.serverUrl);
     return (
-        <Screen
-            actions={
-                <Button
-                    compact
-                    icon="lock-closed-outline"
-                    kind="secondary"
-                    label="Lock app"
-                    onPress={() => void dispatch(lock("by hand"))}
-                />
-            }
-            title="Settings"
-        >
+        <Screen title="Settings">
             <MakeRoomNotice />
             <ProfileRow />
             <Section title="Account">
@@ -40,6 +29,12 @@ export function SettingsScreen(): ReactNode {
                 <NotificationsRow />
             </Section>
             <Section title="Security">
+                <Row
+                    icon="lock-closed-outline"
+                    onPress={() => void dispatch(lock("by hand"))}
+                    title="Lock app"
+                    trailing={null}
+                />
                 <BiometricRow />
                 <AutoLockRow />
                 <Row

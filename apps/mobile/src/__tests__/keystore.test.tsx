@@ -1,0 +1,92 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { screen, waitFor } from "@testing-library/react-native";
+import Sqlite from "better-sqlite3";
+
+import {
+    findHome,
+    PASSCODE,
+    PHRASE,
+    press,
+    restartApp,
+    restoreIdentity,
+    startApp,
+    type,
+} from "./support/app";
+import { phone } from "./support/phone";
+
+beforeEach(startApp);
+
+test("the vault stays in this device's keystore, within its size limit, and opens with the passcode", async () => {
+    await restoreIdentity();
+    expect([...phone.keychain.keys()]).toEqual(["vault"]);
+    const { options, value } = phone.keychain.get("vault");
+    expect(options.keychainAccessible).toBe("when unlocked, this device only");
+    expect(value.length).toBeLessThan(2048);
+
+    await restartApp();
+    await type("Passcode", "000000");
+    await screen.findByText("Wrong passcode.");
+    await type("Passcode", PASSCODE);
+    await findHome();
+
+    const outside = JSON.stringify(
+        await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()),
+    );
+    const stored = [
+        atob(value),
+        phone.database.serialize().toString("latin1"),
+        outside,
+    ].join();
+    for (const secret of [PHRASE.slice(0, 15), PASSCODE])
+        expect(stored).not.toContain(secret);
+});
+
+test.each([
+    [
+        "an iOS reinstall keeps the keystore alone",
+        () => (phone.database = new Sqlite(":memory:")),
+    ],
+    [
+        "a copy to a new phone brings the files alone",
+        () => phone.keychain.clear(),
+    ],
+])("offers Restore and changes nothing when %s", async (_, loseHalf) => {
+    await restoreIdentity();
+    await screen.unmount();
+    loseHalf();
+    const kept = new Map(phone.keychain);
+
+    await startApp();
+    await screen.findByText("Your identity can't be opened");
+    expect(
+        screen.getByRole("button", { name: "Restore from phrase" }),
+    ).toBeOnTheScreen();
+    expect(screen.queryByLabelText("Passcode")).toBeNull();
+    expect(phone.keychain).toEqual(kept);
+});
+
+test("a keystore that fails to answer is an error to retry, not a fresh install", async () => {
+    await restoreIdentity();
+    jest.spyOn(phone.keychain, "get").mockImplementationOnce(() => {
+        throw new Error("User interaction is not allowed.");
+    });
+
+    await restartApp();
+    await screen.findByText("User interaction is not allowed.");
+    await press("Try again");
+    await type("Passcode", PASSCODE);
+    await findHome();
+});
+
+test("the server chosen on Welcome is the one contacted, also after a restart", async () => {
+    await press("Server: built-in.test");
+    await type("Server address", " Chat.Example.org/ ");
+    await press("Save");
+    await screen.findByText("Server: chat.example.org");
+    await restartApp();
+    await restoreIdentity();
+
+    await waitFor(() =>
+        expect([...phone.contactedHosts]).toEqual(["chat.example.org"]),
+    );
+});

@@ -1,0 +1,38 @@
+import { fireEvent, render, screen } from "@testing-library/react-native";
+
+import { App } from "../../App";
+
+export const PHRASE = `${"abandon ".repeat(11)}about`;
+export const PASSCODE = "482915";
+
+export async function startApp() {
+    await render(<App />);
+}
+
+/** Quits the app and opens it again on the same phone. */
+export async function restartApp() {
+    await screen.unmount();
+    await startApp();
+}
+
+export async function press(name, role = "button") {
+    await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function type(label, text) {
+    await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export const findHome = () => screen.findByRole("tab", { name: "Chats" });
+
+/** From Welcome to Home. */
+export async function restoreIdentity({ biometric = false } = {}) {
+    await press("Restore from phrase");
+    await type("Recovery phrase", PHRASE);
+    await press("Continue");
+    await type("Passcode", PASSCODE);
+    await type("Repeat passcode", PASSCODE);
+    if (biometric) await press(/^Biometric unlock/, "switch");
+    await press("Continue");
+    await findHome();
+}
