@@ -1,0 +1,71 @@
+import { expect, test } from "vitest";
+import { z } from "zod";
+
+import {
+    decode,
+    encode,
+    frameBatchSchema,
+    FrameWriter,
+    requestTranscript,
+    SOCKET_BATCH_BYTES,
+    tryDecode,
+} from "../index.ts";
+
+const hex = (bytes) => Buffer.from(bytes).toString("hex");
+
+test("what a request's signature covers never changes", () => {
+    const parts = {
+        bodyHash: Uint8Array.of(1),
+        chatKey: Uint8Array.of(2),
+        method: "PUT",
+        nonce: Uint8Array.of(3),
+        proofKey: undefined,
+        time: 258,
+        url: "/sync",
+    };
+    expect(hex(requestTranscript(parts))).toBe(
+        [
+            "97",
+            "a3505554",
+            "a52f73796e63",
+            "c40101",
+            "cd0102",
+            "c40103",
+            "c40102",
+            "c0",
+        ].join(""),
+    );
+});
+
+test("frames of one tick share a socket message, and a large batch is split", async () => {
+    const written = [];
+    const writer = new FrameWriter((message) => written.push(message));
+    writer.push({ type: "ack", id: "01" });
+    writer.push(encode({ type: "ping" }));
+    await Promise.resolve();
+    expect(written.map(hex)).toEqual([
+        [
+            "dc0002",
+            "82a474797065a361636ba26964a23031",
+            "81a474797065a470696e67",
+        ].join(""),
+    ]);
+
+    for (let count = 0; count < 3; count++)
+        writer.push({
+            type: "send",
+            ciphertext: new Uint8Array(SOCKET_BATCH_BYTES / 2),
+        });
+    await Promise.resolve();
+    expect(
+        written.map((message) => decode(frameBatchSchema, message).length),
+    ).toEqual([2, 2, 1]);
+});
+
+test("decoded bytes are a copy, and malformed bytes are no value", () => {
+    const bytes = encode({ key: Uint8Array.of(1, 2) });
+    const { key } = decode(z.object({ key: z.instanceof(Uint8Array) }), bytes);
+    bytes.fill(0xc1);
+    expect(key).toEqual(Uint8Array.of(1, 2));
+    expect(tryDecode(z.object({}), bytes)).toBeNull();
+});
