@@ -4,16 +4,14 @@ import { Refusal } from "@ecmw/wire";
 import { NATIVE_ASSET } from "@ecmw/wire/chain";
 
 import type { ChainGateway } from "./gateway.ts";
-import type { HotWallet } from "./hotWallet.ts";
-
-import { createQueue } from "./queue.ts";
+import type { HotWallet, InTurn } from "./hotWallet.ts";
 
 /** Gives 1 ETH and returns the transaction's hash. Requests take turns, so each gets its own nonce. */
 export function createFaucet(
     wallet: HotWallet,
     gateway: ChainGateway,
+    inTurn: InTurn,
 ): (address: string) => Promise<string> {
-    const inTurn = createQueue();
     return (address) =>
         inTurn(async () => {
             const signed = await wallet.signTransfer(

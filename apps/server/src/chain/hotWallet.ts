@@ -4,6 +4,9 @@ import { gasTermsFor, outbid, transferCall } from "@ecmw/wire/chain";
 
 import type { ChainGateway } from "./gateway.ts";
 
+/** Runs tasks one at a time, across all of the server's processes. Whoever signs with a key takes turns, for its nonces. */
+export type InTurn = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
 /** A key that the server itself holds: the faucet's or the on-ramp's. */
 export class HotWallet {
     readonly address: string;

@@ -5,7 +5,7 @@ import type { Call, Handler } from "../http/router.ts";
 
 import { defineDomain, type Domain } from "../domain.ts";
 import { NodeUnavailable, RpcError } from "./node/index.ts";
-import { OrderBook, progressOf } from "./orders/book.ts";
+import { OrderBook } from "./orders/book.ts";
 import {
     orderDeclarations,
     orderMigrations,
@@ -15,7 +15,7 @@ import { type ChainServices, createServices } from "./services.ts";
 
 export { createFixedGateway } from "./fixedGateway.ts";
 export type { ChainGateway } from "./gateway.ts";
-export { createNodeGateway } from "./node/index.ts";
+export { createNodeGateway, NodeUnavailable } from "./node/index.ts";
 export type { ChainOptions } from "./options.ts";
 export type { CardProcessor } from "./orders/cardProcessor.ts";
 
@@ -41,9 +41,13 @@ export const chain: Domain = defineDomain<OrderTables>({
     name: "chain",
     migrations: orderMigrations,
     tables: orderDeclarations,
-    start({ db, now, options, repeat, routes }) {
+    start({ cluster, db, now, options, repeat, routes }) {
         const book = new OrderBook(db, now);
-        const services = options.chain && createServices(options.chain, book);
+        const services =
+            options.chain &&
+            createServices(options.chain, book, (task) =>
+                cluster.inTurn("hot wallets", task),
+            );
 
         function serve<Served extends Route>(
             route: Served,
@@ -107,10 +111,7 @@ export const chain: Domain = defineDomain<OrderTables>({
         serve(api.payOrder, ({ id }, { desk }) =>
             offered(desk, "Buy and Sell are").pay(id),
         );
-        serve(api.readOrder, async ({ id }) => {
-            const order = await book.find(id);
-            return order ? progressOf(order) : null;
-        });
+        serve(api.readOrder, ({ id }) => book.progress(id));
         serve(api.forgetOrder, async ({ id }) => {
             await book.forget(id);
             return {};

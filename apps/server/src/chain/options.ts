@@ -19,6 +19,8 @@ export interface NodeOptions {
     feeds?: FeedOptions;
     /** How many blocks below the head are scanned for history if the node has no address index. */
     scanDepth?: number;
+    /** How long the node has for one batch of calls. 10 s by default. */
+    timeoutMs?: number;
 }
 
 export type ChainOptions = (NodeOptions | { gateway: ChainGateway }) & {

@@ -3,7 +3,7 @@ import type { ChainOptions } from "./options.ts";
 import type { OrderBook } from "./orders/book.ts";
 
 import { createFaucet } from "./faucet.ts";
-import { HotWallet } from "./hotWallet.ts";
+import { HotWallet, type InTurn } from "./hotWallet.ts";
 import { createNodeGateway } from "./node/index.ts";
 import { localCardProcessor } from "./orders/cardProcessor.ts";
 import { OrderDesk } from "./orders/desk.ts";
@@ -18,6 +18,7 @@ export interface ChainServices {
 export function createServices(
     options: ChainOptions,
     book: OrderBook,
+    inTurn: InTurn,
 ): ChainServices {
     const { faucetKey, network, onRamp } = options;
     if (
@@ -38,6 +39,7 @@ export function createServices(
             : createFaucet(
                   new HotWallet(faucetKey, network.chainId, gateway),
                   gateway,
+                  inTurn,
               );
     if (!onRamp) return { gateway, faucet, desk: undefined };
 
@@ -52,6 +54,10 @@ export function createServices(
     return {
         gateway,
         faucet,
-        desk: new OrderDesk({ book, gateway, processor, wallet }, network),
+        desk: new OrderDesk(
+            { book, gateway, processor, wallet },
+            network,
+            inTurn,
+        ),
     };
 }

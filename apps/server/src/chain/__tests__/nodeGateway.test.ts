@@ -8,12 +8,9 @@ import {
     onTestFinished,
 } from "vitest";
 
+import { CONTRACTS, startDevnet } from "@ecmw/devnet";
 import { transferCall } from "@ecmw/wire/chain";
 
-import {
-    CONTRACTS,
-    startDevnet,
-} from "../../../../../packages/devnet/src/index.ts";
 import { createNodeGateway, NodeUnavailable } from "../node/index.ts";
 import { transfersInTraces } from "../node/transfers.ts";
 import { likeGeth, startStrictNode, unsupported } from "./strictNode.ts";
@@ -181,6 +178,45 @@ describe("history", () => {
         ).toEqual({ amounts: [], horizon });
     });
 
+    it("narrows a log query that takes too long", async () => {
+        const isWide = (method, [filter]) =>
+            method === "eth_getLogs" && filter.toBlock - filter.fromBlock > 100;
+        const gateway = await gatewayWith(
+            (...call) =>
+                isWide(...call) ? new Promise(() => undefined) : undefined,
+            { timeoutMs: 1500 },
+        );
+        const lastBlock = await devnet.node.getBlockNumber();
+        const page = await gateway.history({
+            address,
+            assets: [CONTRACTS.dollar],
+            firstBlock: 0,
+            lastBlock,
+        });
+        expect(page).toEqual({
+            transactions: [],
+            reachedBlock: lastBlock + 1 - Math.ceil((lastBlock + 1) / 100),
+            horizon: null,
+        });
+    });
+
+    it.each([
+        ["no longer indexed", { result: null }],
+        [
+            "pruned",
+            { error: { code: 4444, message: "Pruned history unavailable" } },
+        ],
+    ])("ends at a transaction that is %s", async (_, answer) => {
+        const gateway = await gatewayWith((method) =>
+            /^eth_getTransaction(ByHash|Receipt)$/.test(method)
+                ? answer
+                : undefined,
+        );
+        expect(
+            await wholeHistory(gateway, address, [CONTRACTS.dollar]),
+        ).toEqual({ amounts: [], horizon: expect.any(Number) });
+    });
+
     it("does not count ETH sent inside a call that was reverted", () => {
         const call = (traceAddress, error) => ({
             action: {
@@ -336,6 +372,10 @@ describe("broadcast", () => {
             "fee-too-low",
         ],
         ["txpool is full", "fee-too-low"],
+        [
+            "Gas price too low / Gas price below configured minimum",
+            "fee-too-low",
+        ],
         [
             "insufficient funds for gas * price + value: balance 0, tx cost 1, overshot 1",
             "insufficient-funds",

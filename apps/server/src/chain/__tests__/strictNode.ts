@@ -20,7 +20,8 @@ export async function startStrictNode(rpcUrl, quirk) {
         const answers = await Promise.all(
             calls.map(async (call) => ({
                 id: call.id,
-                ...(quirk(call.method, call.params) ?? (await forward(call))),
+                ...((await quirk(call.method, call.params)) ??
+                    (await forward(call))),
             })),
         );
         // JSON-RPC 2.0 lets a batch come back in any order.

@@ -9,7 +9,7 @@ import type { Rpc, RpcCall } from "./rpc.ts";
 
 import { readHead, readHeader } from "./blocks.ts";
 import { lookUp, transactionSchema } from "./lookup.ts";
-import { hexNumber, NodeUnavailable, RpcError } from "./rpc.ts";
+import { hexNumber, NodeTooSlow, NodeUnavailable, RpcError } from "./rpc.ts";
 import { logSchema, TRANSFER_TOPIC, transfersInLogs } from "./transfers.ts";
 
 const PAGE_SIZE = 25;
@@ -45,6 +45,7 @@ async function walkBack(
     const hits: Hit[] = [];
     let reachedBlock = lastBlock + 1;
     let width = widest;
+    let wasSlow = false;
     for (
         let done = 0;
         done < WINDOWS_PER_PAGE &&
@@ -60,9 +61,16 @@ async function walkBack(
             reachedBlock = window.firstBlock;
             done += 1;
         } catch (error) {
+            const refusedWidth = window.lastBlock - window.firstBlock + 1;
+            // Beyond its log index, geth does not refuse a wide range: it reads every block of it.
+            if (error instanceof NodeTooSlow && !wasSlow) {
+                wasSlow = true;
+                width = Math.ceil(refusedWidth / 100);
+                done = WINDOWS_PER_PAGE - 1;
+                continue;
+            }
             if (!(error instanceof RpcError) || error.isUnsupported)
                 throw error;
-            const refusedWidth = window.lastBlock - window.firstBlock + 1;
             if (refusedWidth > 1) width = Math.ceil(refusedWidth / 10);
             else if (error.isPruned)
                 return { hits, reachedBlock, atHorizon: true };
@@ -263,12 +271,19 @@ export async function searchHistory(
             : atHorizon
               ? reachedBlock
               : null;
-    return {
-        transactions: found.filter((place) => typeof place !== "string"),
-        reachedBlock,
-        horizon:
-            horizonBlock === null
-                ? null
-                : (await readHeader(rpc, horizonBlock)).time,
-    };
+    const transactions = found.filter((place) => typeof place !== "string");
+    if (horizonBlock === null)
+        return { transactions, reachedBlock, horizon: null };
+    const { time } = await readHeader(rpc, horizonBlock).catch(
+        (error: unknown) => {
+            if (!(error instanceof RpcError && error.isPruned)) throw error;
+            return {
+                time: Math.min(
+                    Date.now(),
+                    ...transactions.map((kept) => kept.time),
+                ),
+            };
+        },
+    );
+    return { transactions, reachedBlock, horizon: time };
 }

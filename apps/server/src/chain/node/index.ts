@@ -27,7 +27,7 @@ const BROADCAST_ERRORS: [RegExp, null | Rejection][] = [
     [/already ?(known|imported)|known transaction/i, null],
     [/nonce too low|old ?nonce/i, "nonce-used"],
     [
-        /underpriced|below minimum|less than block base fee|fee ?too ?low|pool is full/i,
+        /underpriced|below minimum|price too low|less than block base fee|fee ?too ?low|pool is full/i,
         "fee-too-low",
     ],
     [/insufficient ?funds/i, "insufficient-funds"],
@@ -62,10 +62,15 @@ async function readBalances(
 
 /** The gateway to any node that speaks Ethereum's JSON-RPC. It keeps nothing between calls. */
 export function createNodeGateway(
-    { feeds = NO_FEEDS, rpcUrl, scanDepth = DEFAULT_SCAN_DEPTH }: NodeOptions,
+    {
+        feeds = NO_FEEDS,
+        rpcUrl,
+        scanDepth = DEFAULT_SCAN_DEPTH,
+        timeoutMs,
+    }: NodeOptions,
     router?: string,
 ): ChainGateway {
-    const rpc = new Rpc(rpcUrl);
+    const rpc = new Rpc(rpcUrl, timeoutMs);
     return {
         balances: (query) => readBalances(rpc, query),
         prices: () => readPrices(rpc, feeds),

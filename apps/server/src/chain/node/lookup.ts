@@ -91,6 +91,12 @@ export async function lookUp(
         hashes.map(async (_, index) => {
             const pair = answers.slice(2 * index, 2 * index + 2);
             if (pair.some(isStillIndexing)) return "waiting";
+            if (
+                pair.some(
+                    (answer) => answer instanceof RpcError && answer.isPruned,
+                )
+            )
+                return "unknown";
             const transaction = resultOf(transactionSchema.nullable(), pair[0]);
             const receipt = resultOf(receiptSchema.nullable(), pair[1]);
             if (transaction && receipt)

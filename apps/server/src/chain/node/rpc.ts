@@ -57,6 +57,8 @@ export class RpcError extends Error {
 /** The node could not be reached or made no sense. It carries no detail, since that may hold an address. */
 export class NodeUnavailable extends Error {}
 
+export class NodeTooSlow extends NodeUnavailable {}
+
 export function resultOf<T>(schema: z.ZodType<T>, answer: unknown): T {
     if (answer instanceof RpcError) throw answer;
     const parsed = schema.safeParse(answer);
@@ -66,9 +68,11 @@ export function resultOf<T>(schema: z.ZodType<T>, answer: unknown): T {
 }
 
 export class Rpc {
+    readonly #timeoutMs: number;
     readonly #url: string;
 
-    constructor(url: string) {
+    constructor(url: string, timeoutMs: number = TIMEOUT_MS) {
+        this.#timeoutMs = timeoutMs;
         this.#url = url;
     }
 
@@ -95,6 +99,7 @@ export class Rpc {
     }
 
     async #post(calls: RpcCall[]): Promise<unknown[]> {
+        const signal = AbortSignal.timeout(this.#timeoutMs);
         const body = await fetch(this.#url, {
             method: "POST",
             headers: { "content-type": "application/json" },
@@ -106,11 +111,13 @@ export class Rpc {
                     params,
                 })),
             ),
-            signal: AbortSignal.timeout(TIMEOUT_MS),
+            signal,
         })
             .then((response) => response.json())
             .catch(() => {
-                throw new NodeUnavailable("The node did not answer.");
+                throw signal.aborted
+                    ? new NodeTooSlow("The node took too long.")
+                    : new NodeUnavailable("The node did not answer.");
             });
         // A batch may be answered in any order.
         const byId = new Map(

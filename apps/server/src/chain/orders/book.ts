@@ -1,15 +1,16 @@
 import type { Kysely } from "kysely";
 
-import { DAY, HOUR, MINUTE } from "@ecmw/wire";
+import { DAY, dayOf, HOUR, MINUTE } from "@ecmw/wire";
 import { isSettled, type OrderProgress } from "@ecmw/wire/chain";
 
 import type { OrderRow, OrderTables } from "./tables.ts";
 
+import { hashOfId, openOutcome, sealOutcome } from "./outcome.ts";
+
 const UNPAID_LIFETIME = HOUR;
 const UNREAD_LIFETIME = 30 * DAY;
-const OPEN = ["created", "charging", "paid"] as const;
 
-export function progressOf({ status, tx_hash }: OrderRow): OrderProgress {
+function progressOf({ status, tx_hash }: OrderRow): OrderProgress {
     return {
         status: status === "charging" ? "created" : status,
         txHash: tx_hash,
@@ -43,7 +44,7 @@ export class OrderBook {
         return this.#db
             .selectFrom("orders")
             .selectAll()
-            .where("status", "in", OPEN)
+
             .execute();
     }
 
@@ -64,24 +65,15 @@ export class OrderBook {
         order: OrderRow,
         changes: Partial<OrderRow>,
     ): Promise<OrderRow> {
-        const settles = isSettled(progressOf({ ...order, ...changes }));
-        return this.#db.transaction().execute(async (tx) => {
-            if (settles)
-                await tx
-                    .deleteFrom("order_deposits")
-                    .where("order_id", "=", order.id)
-                    .execute();
-            return tx
+        const changed = {
+            ...order,
+            ...changes,
+            ...(changes.status && { since_minute: this.#minuteAt(0) }),
+        };
+        await this.#db.transaction().execute(async (tx) => {
+            await tx
                 .updateTable("orders")
-                .set({
-                    ...changes,
-                    ...(changes.status && { since_minute: this.#minuteAt(0) }),
-                    ...(settles && {
-                        address: "",
-                        card_token: "",
-                        transfer: null,
-                    }),
-                })
+                .set(changed)
                 .where("id", "=", order.id)
                 .where("status", "=", order.status)
                 .where(
@@ -89,9 +81,33 @@ export class OrderBook {
                     order.transfer === null ? "is" : "=",
                     order.transfer,
                 )
-                .returningAll()
+                .returning("id")
                 .executeTakeFirstOrThrow();
+            const progress = progressOf(changed);
+            if (!isSettled(progress)) return;
+            await tx.deleteFrom("orders").where("id", "=", order.id).execute();
+            await tx
+                .insertInto("order_outcomes")
+                .values({
+                    id_hash: hashOfId(order.id),
+                    day: dayOf(this.#now()),
+                    sealed: sealOutcome(order.id, progress),
+                })
+                .execute();
         });
+        return changed;
+    }
+
+    /** Null if there is no such order any more. */
+    async progress(id: string): Promise<null | OrderProgress> {
+        const order = await this.find(id);
+        if (order) return progressOf(order);
+        const outcome = await this.#db
+            .selectFrom("order_outcomes")
+            .select("sealed")
+            .where("id_hash", "=", hashOfId(id))
+            .executeTakeFirst();
+        return outcome ? openOutcome(id, outcome.sealed) : null;
     }
 
     async depositsOf(orderId: string): Promise<string[]> {
@@ -115,9 +131,8 @@ export class OrderBook {
 
     async forget(id: string): Promise<void> {
         await this.#db
-            .deleteFrom("orders")
-            .where("id", "=", id)
-            .where("status", "not in", OPEN)
+            .deleteFrom("order_outcomes")
+            .where("id_hash", "=", hashOfId(id))
             .execute();
     }
 
@@ -135,8 +150,12 @@ export class OrderBook {
             .execute();
         await this.#db
             .deleteFrom("orders")
-            .where("status", "not in", ["charging", "paid"])
+            .where("status", "=", "created")
             .where("since_minute", "<", this.#minuteAt(UNREAD_LIFETIME))
+            .execute();
+        await this.#db
+            .deleteFrom("order_outcomes")
+            .where("day", "<", dayOf(this.#now() - UNREAD_LIFETIME))
             .execute();
     }
 

@@ -14,10 +14,10 @@ import {
     type OrderTerms,
 } from "@ecmw/wire/chain";
 
+import type { InTurn } from "../hotWallet.ts";
+
 import { logFault } from "../../log.ts";
 import { NodeUnavailable } from "../node/index.ts";
-import { createQueue } from "../queue.ts";
-import { progressOf } from "./book.ts";
 import { advance, type OnRamp } from "./settlement.ts";
 
 /** The app proposes the terms that it showed. They stand if the price has moved no further than this. */
@@ -28,11 +28,12 @@ const MAX_DEPOSITS = 20;
 
 /** Takes card orders and sees them through. Whatever changes an order takes its turn. */
 export class OrderDesk {
-    readonly #inTurn = createQueue();
+    readonly #inTurn: InTurn;
     readonly #network: Network;
     readonly #ramp: OnRamp;
 
-    constructor(ramp: OnRamp, network: Network) {
+    constructor(ramp: OnRamp, network: Network, inTurn: InTurn) {
+        this.#inTurn = inTurn;
         this.#ramp = ramp;
         this.#network = network;
     }
@@ -69,15 +70,17 @@ export class OrderDesk {
         const { book } = this.#ramp;
         return this.#inTurn(async () => {
             const order = await book.find(id);
-            if (order?.side !== "buy")
-                throw new Refusal(404, "no_order", "This order has expired.");
-            if (order.status === "created") {
+
+            if (order?.side === "buy" && order.status === "created") {
                 const status =
                     book.ageOf(order) > PRICE_HOLD ? "refused" : "charging";
                 await book.change(order, { status });
                 await this.#advance(id);
             }
-            return progressOf((await book.find(id)) ?? order);
+            const progress = await book.progress(id);
+            if (!progress)
+                throw new Refusal(404, "no_order", "This order has expired.");
+            return progress;
         });
     }
 

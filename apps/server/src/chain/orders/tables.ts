@@ -22,13 +22,14 @@ export interface OrderRow {
 export interface OrderTables {
     orders: OrderRow;
     order_deposits: { hash: string; order_id: string };
+    order_outcomes: { id_hash: Uint8Array; day: number; sealed: Uint8Array };
 }
 
 export const orderDeclarations = {
     orders: {
-        holds: "One card order, to buy or to sell. Nothing ties it to a chat key.",
+        holds: "One open card order, to buy or to sell. Nothing ties it to a chat key.",
         deleted:
-            "When it is settled and the app has read how, or 30 days after that. An order that nobody pays goes after an hour.",
+            "When it settles. An order that nobody pays goes after an hour, or after 30 days if a seller's transaction never arrives.",
         columns: {
             id: "A random name, with which the app asks how the order stands.",
             side: "Whether it buys or sells.",
@@ -39,16 +40,25 @@ export const orderDeclarations = {
             amount: "How much of it.",
             fiat_minor: "The price.",
             fiat_currency: "The currency of the price.",
-            address:
-                "The wallet to deliver or refund to. Erased when the order settles.",
+            address: "The wallet to deliver or refund to.",
             card_token:
-                "The card processor's stand-in for the card, never its number. Erased when the order settles.",
+                "The card processor's stand-in for the card, never its number.",
             transfer:
-                "The server's signed transfer, kept so that a crash cannot make it pay twice. Erased when the order settles.",
+                "The server's signed transfer, kept so that a crash cannot make it pay twice.",
             nonce_used_block:
                 "The block by which another transaction had taken that transfer's place.",
             tx_hash:
                 "The transaction that carries the asset, for the app to show.",
+        },
+    },
+    order_outcomes: {
+        holds: "How one card order ended, in a form that only its owner's app can read.",
+        deleted: "When the app has read it, or after 30 days.",
+        columns: {
+            id_hash:
+                "A hash of the order's random name, which the server no longer has.",
+            day: "The day on which it ended, for deletion.",
+            sealed: "The outcome and its transaction, encrypted under that name.",
         },
     },
     order_deposits: {
@@ -83,6 +93,13 @@ export const orderMigrations: Migration[] = [
             .addColumn("order_id", "text", (column) =>
                 column.notNull().references("orders.id").onDelete("cascade"),
             )
+            .execute();
+    },
+    async ({ createTable }: MigrationTools): Promise<void> => {
+        await createTable("order_outcomes")
+            .addColumn("id_hash", "bytea", (column) => column.primaryKey())
+            .addColumn("day", "integer", (column) => column.notNull())
+            .addColumn("sealed", "bytea", (column) => column.notNull())
             .execute();
     },
 ];
