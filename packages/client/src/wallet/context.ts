@@ -1,13 +1,13 @@
 import type { z } from "zod";
 
 import { type Route, SECOND } from "@ecmw/wire";
-import { type Network, readBalances } from "@ecmw/wire/chain";
+import { type Network, readBalances, requestTestFunds } from "@ecmw/wire/chain";
 
 import type { Account } from "../account.ts";
 import type { CallOptions } from "../transport/index.ts";
 
-/** A balance that takes longer than this counts as offline. Other questions can be real work for a node. */
-const BALANCE_TIMEOUT = 8 * SECOND;
+/** A balance that twice takes longer than this counts as offline. Other questions can be real work for a node. */
+const BALANCE_TIMEOUT = 5 * SECOND;
 const TIMEOUT = 30 * SECOND;
 
 /** What every part of the wallet works with. */
@@ -31,10 +31,10 @@ export function contextOf(
     return {
         address: self.address.toLowerCase(),
         network: config.network,
-        // One attempt: the wallet asks again at the next block, and must not open an order twice.
+        // Test funds are the one request that does its work again when it is repeated.
         ask: (route, body) =>
             http.call(route, {
-                attempts: 1,
+                attempts: route.path === requestTestFunds.path ? 1 : 2,
                 body,
                 timeoutMs:
                     route.path === readBalances.path

@@ -50,17 +50,22 @@ export function fiatUnit(currency: string): Unit {
     return { symbol: currency, decimals: minorDigitsOf(currency) };
 }
 
+/** Making one is slow on Hermes, and every row of a list needs it. */
+const formats = new Map<string, Intl.NumberFormat>();
+
 export function formatFiat(
     value: null | number,
     currency: string,
     locale?: string,
 ): string {
     if (value === null) return NO_PRICE;
-    const money = new Intl.NumberFormat(locale, {
-        currency,
-        style: "currency",
-    });
-    const smallest = 10 ** -minorDigitsOf(currency);
+    const key = `${currency} ${locale ?? ""}`;
+    const money =
+        formats.get(key) ??
+        new Intl.NumberFormat(locale, { currency, style: "currency" });
+    formats.set(key, money);
+    const smallest =
+        10 ** -(money.resolvedOptions().maximumFractionDigits ?? 2);
     return value > 0 && value < smallest / 2
         ? `< ${money.format(smallest)}`
         : money.format(value);

@@ -10,7 +10,7 @@ import type { Order } from "./orders.ts";
 
 import { fiatValueOf } from "./fiat.ts";
 
-export const STILL_PENDING_AFTER = 30 * MINUTE;
+const STILL_PENDING_AFTER = 30 * MINUTE;
 
 export interface Holding {
     asset: Asset;
@@ -45,6 +45,13 @@ export interface WalletView {
     /** Accepted contacts, by chat key. */
     payees: Record<string, ContactPayee>;
     claims: CheckedClaim[];
+}
+
+export function isStillPending(
+    { status, time }: Activity,
+    now: number,
+): boolean {
+    return status === "pending" && now - time > STILL_PENDING_AFTER;
 }
 
 export function findAsset(

@@ -247,7 +247,9 @@ export class Wallet extends EventEmitter<{ change: [] }> {
         const balances = await this.#monitor.update();
         await this.#tracker.follow(balances);
         for (const mined of await this.payments.lookUp(this.#entries.values()))
-            await this.#history.record(mined, balances.block);
+            await this.#history.record(mined, balances.block, {
+                isClaimed: true,
+            });
         await this.orders.follow();
         return balances;
     }

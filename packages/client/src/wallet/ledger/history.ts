@@ -72,9 +72,14 @@ export class History {
         return this.#running;
     }
 
-    /** Keeps a transaction, unless it is a stranger's that moved nothing which the wallet follows. */
-    async record(mined: Mined, block: number): Promise<void> {
+    /** Keeps a transaction, unless it is a stranger's that moved nothing which the wallet follows, and no chat speaks of it. */
+    async record(
+        mined: Mined,
+        block: number,
+        { isClaimed = false } = {},
+    ): Promise<void> {
         const matters =
+            isClaimed ||
             mined.from === this.#context.address ||
             mined.transfers.some(({ asset }) => this.#tokens.assets.has(asset));
         if (!matters) return;

@@ -117,8 +117,11 @@ export class Drafter {
         const entries = standing.entries.filter(
             ({ own }) => own?.nonce !== original.own.nonce,
         );
+        const draft = await this.#draft(call, { ...standing, entries }, rivals);
+        // The recipient was settled by the first confirmation.
         return {
-            ...(await this.#draft(call, { ...standing, entries }, rivals)),
+            ...draft,
+            warnings: draft.warnings.filter(({ kind }) => kind === "high-fee"),
             replaces: hash,
         };
     }

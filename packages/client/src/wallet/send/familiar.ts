@@ -1,16 +1,22 @@
 import type { LedgerFacts } from "../ledger/activity.ts";
-import type { Entry } from "../ledger/entry.ts";
+import type { Entry, Own } from "../ledger/entry.ts";
 import type { FamiliarAddress } from "./warnings.ts";
 
-import { actionOf } from "./action.ts";
+import { type Action, actionOf } from "./action.ts";
+
+/** Every review needs them all, so each call is decoded once. */
+const actions = new WeakMap<Own, Action>();
 
 /** Only what this wallet itself signed counts: anyone can make a token report a transfer "from" it. */
 function payeesOf(
     { mined, own }: Entry,
     { address, assets, network }: LedgerFacts,
 ): string[] {
-    const action = own && actionOf(own.call, address, network);
-    if (action) return action.type === "transfer" ? [action.to] : [];
+    if (own) {
+        const action = actions.get(own) ?? actionOf(own.call, address, network);
+        actions.set(own, action);
+        return action.type === "transfer" ? [action.to] : [];
+    }
     return mined?.from === address
         ? mined.transfers
               .filter(

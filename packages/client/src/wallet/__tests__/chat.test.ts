@@ -1,0 +1,193 @@
+import { expect, it } from "vitest";
+
+import { toHex } from "@ecmw/crypto";
+import { until } from "@ecmw/testkit";
+
+import {
+    addressRequestKind,
+    ETH,
+    paymentKind,
+    verdictOnPayment,
+    verdictOnRequest,
+} from "../index.ts";
+import { CONSENT, CONTRACTS, eth, newAddress, useChain } from "./support.ts";
+
+const chain = useChain();
+
+async function friends({ shareAddress = true } = {}) {
+    const world = await chain.world();
+    const [ana, ben] = [
+        await chain.holder(world, { name: "Ana", tokens: { dollar: 50 } }),
+        await chain.holder(world, { name: "Ben" }),
+    ];
+    await world.befriend(ana.phone, ben.phone, { shareAddress });
+    const toBen = (requestId?) => ({
+        contactKey: ben.phone.chatKey,
+        requestId,
+    });
+    const lastAt = async (reader, peer) => {
+        await world.settle();
+        return (await reader.phone.messages(peer.phone)).at(-1);
+    };
+    return {
+        ana,
+        ben,
+        world,
+        lastAt,
+        toBen,
+        async request(amount) {
+            await ben.view();
+            await ben.wallet.requestPayment(ana.phone.chatKey, ETH, amount);
+            return lastAt(ana, ben);
+        },
+        /** What Ben's app makes of a payment message from Ana. */
+        async stateOf(message) {
+            await ben.wallet.payments.note(message);
+            return verdictOnPayment(message, (await ben.view()).claims).state;
+        },
+        /** A payment message as an altered app could write it. */
+        async claim(fields) {
+            const data = {
+                chainId: 31337,
+                asset: "ETH",
+                amount: "5",
+                from: ana.address,
+                nonce: 0,
+                requestId: null,
+                proof: toHex(ana.phone.account.self.addressProof),
+                ...fields,
+            };
+            await ana.phone.account.chats.send(ben.phone.chatKey, {
+                ...paymentKind.write(data),
+                body: "Payment",
+            });
+            return lastAt(ben, ana);
+        },
+    };
+}
+
+it("asks for an address, and names the contact once it is shared", async () => {
+    const { ana, ben, lastAt, toBen, world } = await friends({
+        shareAddress: false,
+    });
+    await expect(
+        ana.wallet.send(await ana.draft(ben.address, 1n), CONSENT, toBen()),
+    ).rejects.toThrow(/no longer shares/);
+    await ana.wallet.payments.askForAddress(ben.phone.chatKey);
+    expect([(await lastAt(ben, ana)).kind, ana.wallet.view.names]).toEqual([
+        addressRequestKind.name,
+        {},
+    ]);
+    await ben.phone.account.contacts.setShareAddress(ana.phone.chatKey, true);
+    await world.settle();
+    expect(ana.wallet.view.names).toEqual({ [ben.address]: "Ben" });
+});
+
+it("shows a request as paid only at 12 confirmations, also after a speed-up", async () => {
+    const { ana, ben, lastAt, request, stateOf, toBen } = await friends({
+        shareAddress: false,
+    });
+    const asked = await request(eth("0.1"));
+    const hash = await ana.wallet.send(
+        await ana.draft(ben.address, eth("0.1")),
+        CONSENT,
+        toBen(asked.id),
+    );
+    const [atBen, payment] = (await lastAt(ben, ana),
+    await ben.phone.messages(ana.phone)).slice(-2);
+    const states = async () => [
+        await stateOf(payment),
+        verdictOnRequest(atBen, ben.wallet.view.claims).state,
+    ];
+    expect(await states()).toEqual(["unseen", "unseen"]);
+    await until(() => verdictOnRequest(asked, ana.wallet.view.claims));
+
+    await ana.wallet.send(
+        await ana.wallet.drafter.replacement(hash, "speed-up"),
+        CONSENT,
+    );
+    await chain.mine(11);
+    expect(await states()).toEqual(["confirming", "confirming"]);
+    await chain.mine();
+    expect(await states()).toEqual(["paid", "paid"]);
+});
+
+it("lets a request be paid again after a cancelled payment", async () => {
+    const { ana, ben, lastAt, request, stateOf, toBen } = await friends();
+    const asked = await request(5n);
+    const hash = await ana.wallet.send(
+        await ana.draft(ben.address, 5n),
+        CONSENT,
+        toBen(asked.id),
+    );
+    await ana.wallet.send(
+        await ana.wallet.drafter.replacement(hash, "cancel"),
+        CONSENT,
+    );
+    await chain.mine(12);
+    expect(await stateOf(await lastAt(ben, ana))).toBe("unseen");
+    const { claims } = await ana.view();
+    expect([
+        verdictOnPayment(await lastAt(ana, ben), claims).state,
+        verdictOnRequest(asked, claims),
+    ]).toEqual(["failed", undefined]);
+});
+
+it.each([
+    ["less than it says", (ben) => [ben.address, 4n], "mismatch"],
+    ["another asset", (ben) => [ben.address, 5n, CONTRACTS.dollar], "mismatch"],
+    ["somebody else", () => [newAddress(), 5n], "mismatch"],
+])(
+    "does not call a transaction paid that pays %s",
+    async (_, transfer, state) => {
+        const { ana, ben, claim, stateOf } = await friends();
+        const hash = await ana.send(...transfer(ben));
+        await chain.mine(12);
+        expect(await stateOf(await claim({ hash }))).toBe(state);
+    },
+);
+
+it("counts a transaction once, and only for whoever holds the paying key", async () => {
+    const { ana, ben, claim, stateOf } = await friends();
+    const hash = await ana.send(ben.address, 5n);
+    const others = await chain.stranger.sendTransaction({
+        to: ben.address,
+        value: 5n,
+    });
+    await chain.mine(12);
+    expect(await stateOf(await claim({ hash }))).toBe("paid");
+    expect(await stateOf(await claim({ hash }))).toBe("unverified");
+    expect(
+        await stateOf(
+            await claim({
+                hash: others.hash,
+                from: others.from,
+                nonce: others.nonce,
+            }),
+        ),
+    ).toBe("unverified");
+    expect(await stateOf(await claim({ hash: others.hash, nonce: 1 }))).toBe(
+        "unseen",
+    );
+});
+
+it.each([
+    ["was made before it", 5n, true],
+    ["is smaller than it", 6n, false],
+])(
+    "leaves a request unpaid by a true payment that %s",
+    async (_, amount, paysFirst) => {
+        const { ana, ben, claim, request, stateOf } = await friends();
+        const early = paysFirst ? undefined : await request(amount);
+        const hash = await ana.send(ben.address, 5n);
+        await chain.mine(12);
+        const { id } = early ?? (await request(amount));
+        expect(await stateOf(await claim({ hash, requestId: id }))).toBe(
+            "paid",
+        );
+        const asked = (await ben.phone.messages(ana.phone)).find(
+            (message) => message.id === id,
+        );
+        expect(verdictOnRequest(asked, ben.wallet.view.claims)).toBeUndefined();
+    },
+);

@@ -1,0 +1,333 @@
+import { getBytes, Transaction } from "ethers";
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { describe, expect, it, onTestFinished } from "vitest";
+
+import { DEVNET_NETWORK } from "@ecmw/devnet";
+import { createFixedGateway, NodeUnavailable } from "@ecmw/server/chain";
+import { until, World } from "@ecmw/testkit";
+import { HOUR } from "@ecmw/wire";
+import { broadcastTransaction, createOrder, readOrder } from "@ecmw/wire/chain";
+
+import { ETH, termsOfPurchase, termsOfSale, TEST_CARDS } from "../index.ts";
+import { CONSENT, CONTRACTS, eth, useChain } from "./support.ts";
+
+const chain = useChain();
+const cardOf = (number = TEST_CARDS.accepted) => ({
+    number,
+    expiryMonth: 1,
+    expiryYear: 2099,
+    securityCode: "123",
+});
+const orderOf = async (ana) => (await ana.view()).orders[0];
+const asKnown = (ana, id) =>
+    ana.phone.account.http.call(readOrder, { body: { id } });
+
+async function buy(ana, number?, asset = ETH) {
+    return ana.wallet.orders.buy(
+        termsOfPurchase(25_000n, asset, "USD", (await ana.view()).prices),
+        cardOf(number),
+    );
+}
+
+async function sell(ana, number?) {
+    const terms = termsOfSale(
+        eth("0.1"),
+        ETH,
+        "USD",
+        (await ana.view()).prices,
+    );
+    return ana.wallet.orders.sell(
+        terms,
+        cardOf(number),
+        await ana.wallet.orders.draftSale(terms),
+        CONSENT,
+    );
+}
+
+function mineUntil(ana, status) {
+    return until(async () => {
+        await chain.mine(4);
+        const order = await orderOf(ana);
+        return order.status === status && order;
+    });
+}
+
+/** Keeps a ledger by order id, as a real processor does with an idempotency key. */
+function ledgerProcessor(overrides = {}) {
+    const ledger = new Set();
+    const record =
+        (what) =>
+        async ({ fiatMinor, orderId }) =>
+            !!ledger.add(`${what} ${fiatMinor} ${orderId}`);
+    return {
+        ledger,
+        tokenize: async () => ({ cardToken: "token", takesPayouts: true }),
+        charge: record("charge"),
+        refund: record("refund"),
+        payOut: record("payout"),
+        ...overrides,
+    };
+}
+
+function newFolder() {
+    const folder = mkdtempSync(join(tmpdir(), "ecmw-orders-"));
+    onTestFinished(() => rmSync(folder, { recursive: true }));
+    return folder;
+}
+
+describe("buying", () => {
+    it.each([
+        ["ETH", ETH, (address) => chain.node.getBalance(address), eth("0.1")],
+        [
+            "a token",
+            { id: CONTRACTS.dollar, decimals: 6 },
+            (address) => chain.contract("dollar").balanceOf(address),
+            250_000_000n,
+        ],
+    ])(
+        "delivers %s by a real transfer, and the server then forgets the order",
+        async (_, asset, balanceOf, amount) => {
+            const ana = await chain.holder(await chain.world(), { ether: "0" });
+            const id = await buy(ana, TEST_CARDS.accepted, asset);
+            expect((await orderOf(ana)).status).toBe("paid");
+            const { txHash } = await mineUntil(ana, "delivered");
+            expect([
+                await balanceOf(ana.address),
+                (await ana.row(txHash)).kind,
+                await asKnown(ana, id),
+            ]).toEqual([amount, "buy", null]);
+        },
+    );
+
+    it("refuses a declined card, with no credit", async () => {
+        const ana = await chain.holder(await chain.world(), { ether: "0" });
+        await buy(ana, TEST_CARDS.declined);
+        await chain.mine(12);
+        expect(await ana.view()).toMatchObject({
+            orders: [{ status: "refused", txHash: null }],
+            activity: [],
+            holdings: [{ amount: "0" }, {}],
+        });
+    });
+
+    it("takes no terms that the price does not bear out, and no real card", async () => {
+        const ana = await chain.holder(await chain.world());
+        const terms = {
+            side: "buy",
+            asset: "ETH",
+            amount: String(eth("1")),
+            fiatMinor: 100,
+            fiatCurrency: "USD",
+        };
+        await expect(ana.wallet.orders.buy(terms, cardOf())).rejects.toThrow(
+            /price has moved/,
+        );
+        await expect(buy(ana, "5555555555554444")).rejects.toThrow(
+            /test cards only/,
+        );
+    });
+
+    it.each(["before", "after"])(
+        "delivers exactly once if the server dies just %s the broadcast",
+        async (moment) => {
+            let state = "armed";
+            const alter = (honest) => ({
+                async broadcast(signed) {
+                    if (state === "restarted") return honest.broadcast(signed);
+                    if (state === "armed" && moment === "after")
+                        await honest.broadcast(signed);
+                    state = "dead";
+                    throw new NodeUnavailable();
+                },
+            });
+            const processor = ledgerProcessor();
+            const world = await chain.world({
+                alter,
+                processor,
+                database: join(newFolder(), "server.sqlite"),
+            });
+            const ana = await chain.holder(world, { ether: "0" });
+            const id = await buy(ana);
+            expect(state).toBe("dead");
+            await world.restartServer(async () => {
+                await chain.mine();
+                state = "restarted";
+            });
+            await mineUntil(ana, "delivered");
+            await chain.mine();
+            expect([
+                await chain.node.getBalance(ana.address),
+                [...processor.ledger],
+            ]).toEqual([eth("0.1"), [`charge 25000 ${id}`]]);
+        },
+    );
+
+    it("refunds after 24 hours without delivery, and the held-up transfer can then never arrive", async () => {
+        let heldUp;
+        const alter = (honest) => ({
+            broadcast: async (signed) =>
+                Transaction.from(signed).value === 0n
+                    ? honest.broadcast(signed)
+                    : ((heldUp = signed), null),
+        });
+        const processor = ledgerProcessor();
+        const world = await chain.world({ alter, processor });
+        const ana = await chain.holder(world, { ether: "0" });
+        const id = await buy(ana);
+        world.advance(23.9 * HOUR);
+        heldUp = undefined;
+        await until(() => heldUp);
+        expect((await orderOf(ana)).status).toBe("paid");
+        world.advance(0.2 * HOUR);
+        await mineUntil(ana, "refunded");
+        expect([...processor.ledger]).toEqual([
+            `charge 25000 ${id}`,
+            `refund 25000 ${id}`,
+        ]);
+        await expect(chain.node.broadcastTransaction(heldUp)).rejects.toThrow(
+            /nonce/,
+        );
+    });
+
+    it("stores no card number, and no trace of the wallet once the order is settled", async () => {
+        const folder = newFolder();
+        const world = await chain.world({
+            database: join(folder, "server.sqlite"),
+        });
+        const ana = await chain.holder(world);
+        const holds = (needle) =>
+            readdirSync(folder).some((file) =>
+                readFileSync(join(folder, file)).includes(needle),
+            );
+        const id = await buy(ana);
+        expect([holds(ana.address), holds(TEST_CARDS.accepted)]).toEqual([
+            true,
+            false,
+        ]);
+        const { txHash } = await orderOf(ana);
+        const { http } = ana.phone.client;
+        await ana.phone.client.lock();
+        await until(async () => {
+            await chain.mine(4);
+            return (
+                (await http.call(readOrder, { body: { id } })).status ===
+                "delivered"
+            );
+        });
+        await world.restartServer();
+        expect(
+            [ana.address, txHash, Buffer.from(getBytes(txHash)), id].filter(
+                holds,
+            ),
+        ).toEqual([]);
+        await ana.phone.restart();
+        expect(await orderOf(ana)).toMatchObject({
+            status: "delivered",
+            txHash,
+        });
+    });
+});
+
+describe("selling", () => {
+    it("pays the card once the transfer is confirmed, also if it was sped up", async () => {
+        const processor = ledgerProcessor();
+        const ana = await chain.holder(await chain.world({ processor }));
+        const id = await sell(ana);
+        const { status, txHash } = await orderOf(ana);
+        const draft = await ana.wallet.drafter.replacement(txHash, "speed-up");
+        const faster = await ana.wallet.send(draft, CONSENT);
+        expect([status, processor.ledger.size]).toEqual(["created", 0]);
+        expect((await mineUntil(ana, "delivered")).txHash).toBe(faster);
+        expect([...processor.ledger]).toEqual([`payout 25000 ${id}`]);
+    });
+
+    it("sends nothing for a card that takes no payouts", async () => {
+        const ana = await chain.holder(await chain.world());
+        await expect(sell(ana, TEST_CARDS.declined)).rejects.toThrow(
+            /nothing was sent/,
+        );
+        expect(await ana.view()).toMatchObject({
+            orders: [{ status: "refused" }],
+            activity: [],
+        });
+    });
+
+    it("shows a sale whose transfer was cancelled as refused", async () => {
+        const ana = await chain.holder(await chain.world());
+        await sell(ana);
+        await ana.wallet.send(
+            await ana.wallet.drafter.replacement(
+                (await orderOf(ana)).txHash,
+                "cancel",
+            ),
+            CONSENT,
+        );
+        await mineUntil(ana, "refused");
+        expect(await chain.node.getBalance(ana.address)).toBeGreaterThan(
+            eth("0.99"),
+        );
+    });
+
+    it("gives the asset back if the card cannot be paid in 24 hours", async () => {
+        const world = await chain.world({
+            processor: ledgerProcessor({ payOut: async () => false }),
+        });
+        const ana = await chain.holder(world);
+        await sell(ana);
+        await mineUntil(ana, "paid");
+        const before = await chain.node.getBalance(ana.address);
+        world.advance(24.1 * HOUR);
+        await mineUntil(ana, "refunded");
+        expect(await chain.node.getBalance(ana.address)).toBe(
+            before + eth("0.1"),
+        );
+    });
+
+    it("lets no second order count a transfer", async () => {
+        const ana = await chain.holder(await chain.world());
+        await sell(ana);
+        const order = await orderOf(ana);
+        const { http } = ana.phone.account;
+        const { id } = await http.call(createOrder, {
+            body: { ...order, address: ana.address, card: cardOf() },
+        });
+        const copied = Transaction.from(
+            await chain.node.getTransaction(order.txHash),
+        ).serialized;
+        for (const signed of [copied, "0x1234"]) {
+            expect(
+                await http.call(broadcastTransaction, {
+                    body: { signed, orderId: id },
+                }),
+            ).toEqual({ rejection: "order-closed" });
+        }
+    });
+});
+
+describe("on a real network", () => {
+    const real = {
+        gateway: createFixedGateway(1, 0n),
+        network: { ...DEVNET_NETWORK, chainId: 1, isTest: false },
+    };
+
+    it("the server does not start with the local processor or a faucet", async () => {
+        await expect(
+            World.start({
+                chain: { ...real, onRamp: { key: "", processor: "local" } },
+            }),
+        ).rejects.toThrow(/not a test network/);
+        await expect(
+            World.start({ chain: { ...real, faucetKey: "" } }),
+        ).rejects.toThrow(/not a test network/);
+    });
+
+    it("Buy and Sell are unavailable without a processor", async () => {
+        const { wallet } = await chain.holder(
+            await chain.world({ chain: real }),
+        );
+        expect(await wallet.orders.areTaken()).toBe(false);
+        await expect(wallet.getTestFunds()).rejects.toThrow(/unavailable/);
+    });
+});

@@ -1,0 +1,142 @@
+import { parseUnits, Transaction } from "ethers";
+import { expect, it } from "vitest";
+
+import { MINUTE } from "@ecmw/wire";
+
+import { DEFAULT_SLIPPAGE_PERCENT, parseSlippage } from "../index.ts";
+import { CONSENT, CONTRACTS, eth, kindsOf, useChain } from "./support.ts";
+
+const chain = useChain();
+const start = async (options?) => chain.holder(await chain.world(), options);
+const termsOf = (
+    asset,
+    assetOut,
+    amount,
+    slippage = DEFAULT_SLIPPAGE_PERCENT,
+) => ({
+    asset: CONTRACTS[asset] ?? asset,
+    assetOut: CONTRACTS[assetOut] ?? assetOut,
+    amount,
+    slippage: parseSlippage(slippage),
+});
+
+async function step(ana, terms) {
+    const plan = await ana.wallet.swaps.plan(terms);
+    const hash = await ana.wallet.send(plan.draft, CONSENT);
+    await chain.mine();
+    return { ...plan, action: plan.draft.action, hash };
+}
+
+it("swaps ETH for a token, with a minimum of the quote less the slippage", async () => {
+    const ana = await start();
+    const { action, hash, quote } = await step(
+        ana,
+        termsOf("ETH", "dollar", eth("0.1")),
+    );
+    expect(action.minimumOut).toBe(String((BigInt(quote) * 995n) / 1000n));
+    expect(await ana.row(hash)).toMatchObject({
+        kind: "swap",
+        sent: [{ amount: String(eth("0.1")) }],
+        received: [{ amount: quote }],
+    });
+});
+
+it("approves exactly the amount, by way of 0 for a token that needs it", async () => {
+    const ana = await start({ tokens: { legacyToken: 100e6 } });
+    await step(ana, termsOf("legacyToken", "dollar", 1_000_000n));
+    const terms = termsOf("legacyToken", "dollar", 50_000_000n);
+    const actions = [
+        await step(ana, terms),
+        await step(ana, terms),
+        await step(ana, terms),
+    ].map(({ action }) => `${action.type} ${action.amount}`);
+    expect(actions).toEqual(["approve 0", "approve 50000000", "swap 50000000"]);
+    expect(
+        await chain
+            .contract("legacyToken")
+            .allowance(ana.address, CONTRACTS.router),
+    ).toBe(0n);
+    expect(
+        await chain.contract("dollar").balanceOf(ana.address),
+    ).toBeGreaterThan(49_000_000n);
+});
+
+it("offers no second approval while the first waits for a block", async () => {
+    const ana = await start({ tokens: { dollar: 10e6 } });
+    const terms = termsOf("dollar", "ETH", 10_000_000n);
+    await ana.wallet.send((await ana.wallet.swaps.plan(terms)).draft, CONSENT);
+    expect((await ana.wallet.swaps.plan(terms)).draft).toBeNull();
+});
+
+it("holds the minimum against what really arrives of a token with a fee", async () => {
+    const ana = await start({ tokens: { feeToken: 0 } });
+    await expect(
+        step(ana, termsOf("ETH", "feeToken", eth("0.1"))),
+    ).rejects.toThrow(/allow more slippage/);
+    const { minimumOut } = await step(
+        ana,
+        termsOf("ETH", "feeToken", eth("0.1"), "1,5 %"),
+    );
+    expect(
+        await chain.contract("feeToken").balanceOf(ana.address),
+    ).toBeGreaterThanOrEqual(BigInt(minimumOut));
+});
+
+it("names the cause when there is nothing to swap", async () => {
+    const { swaps } = (await start({ tokens: { falseToken: 0 } })).wallet;
+    await expect(swaps.plan(termsOf("ETH", "falseToken", 1n))).rejects.toThrow(
+        /no pool/,
+    );
+    await expect(swaps.plan(termsOf("ETH", "dollar", 1n))).rejects.toThrow(
+        /too small/,
+    );
+    await expect(
+        swaps.plan(termsOf("ETH", "dollar", eth("2"))),
+    ).rejects.toThrow(/Insufficient funds/);
+    expect(() => parseSlippage("50")).toThrow(/15 % at most/);
+});
+
+it("fails on chain if the price moves past the minimum first", async () => {
+    const world = await chain.world();
+    const [ana, whale] = [
+        await chain.holder(world),
+        await chain.holder(world, { ether: "300" }),
+    ];
+    const { draft } = await whale.wallet.swaps.plan(
+        termsOf("ETH", "dollar", eth("200")),
+    );
+    expect(kindsOf(draft)).toEqual(["poor-rate"]);
+    const hash = await ana.wallet.send(
+        (await ana.wallet.swaps.plan(termsOf("ETH", "dollar", eth("0.1"))))
+            .draft,
+        CONSENT,
+    );
+    const { data, to, value } = Transaction.from(draft.unsigned);
+    const first = parseUnits("100", "gwei");
+    await chain.stranger.sendTransaction({
+        data,
+        to,
+        value,
+        gasLimit: 300_000,
+        maxFeePerGas: first,
+        maxPriorityFeePerGas: first,
+    });
+    await chain.mine();
+    expect(await ana.row(hash)).toMatchObject({
+        status: "failed",
+        received: [],
+    });
+});
+
+it("fails on chain after its deadline", async () => {
+    const ana = await start({ tokens: { wholeToken: 0 } });
+    const hash = await ana.wallet.send(
+        (await ana.wallet.swaps.plan(termsOf("ETH", "wholeToken", eth("0.1"))))
+            .draft,
+        CONSENT,
+    );
+    await chain.node.send("evm_mine", [
+        Math.floor((Date.now() + 25 * MINUTE) / 1000),
+    ]);
+    expect((await ana.row(hash)).status).toBe("failed");
+});
