@@ -10,7 +10,7 @@ const networkFile = process.env["ECMW_NETWORK_FILE"];
 const config: ExpoConfig = {
     name: "ECMW",
     slug: "ecmw",
-    scheme: "ecmw",
+    scheme: ["ecmw", "ethereum"],
     version: "0.1.0",
     orientation: "portrait",
     userInterfaceStyle: "dark",

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
         gap: 10,
         paddingHorizontal: space.md,
     },
-    message: { flex: 1, paddingVertical: 10 },
+    message: { flex: 1, minWidth: 0, paddingVertical: 10 },
     action: {
         alignItems: "center",
         justifyContent: "center",

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { useAppDispatch } from "@ecmw/store";
 import {
@@ -24,6 +25,7 @@ import {
     Notice,
     Screen,
 } from "../../components";
+import { space } from "../../theme";
 import { useLiveAnswer } from "./hooks/useLiveAnswer";
 import { useWallet } from "./hooks/useWallet";
 import { AmountField } from "./parts/AmountField";
@@ -129,21 +131,27 @@ export function SwapScreen({ navigation }: ScreenProps<"Swap">): ReactNode {
                 }
                 selected={to}
             />
-            <AmountField
-                error={amount.error ?? plan.error}
-                onChange={setTyped}
-                unit={from.symbol}
-                value={typed}
-            />
-            <Field
-                error={slippage.error}
-                inputMode="decimal"
-                label="Slippage (%)"
-                mono
-                onChangeText={setTypedSlippage}
-                placeholder={DEFAULT_SLIPPAGE_PERCENT}
-                value={typedSlippage}
-            />
+            <View style={styles.pair}>
+                <View style={styles.wide}>
+                    <AmountField
+                        error={amount.error}
+                        onChange={setTyped}
+                        unit={from.symbol}
+                        value={typed}
+                    />
+                </View>
+                <View style={styles.narrow}>
+                    <Field
+                        inputMode="decimal"
+                        label="Slippage (%)"
+                        mono
+                        onChangeText={setTypedSlippage}
+                        placeholder={DEFAULT_SLIPPAGE_PERCENT}
+                        value={typedSlippage}
+                    />
+                </View>
+            </View>
+            <Notice message={slippage.error ?? plan.error} tone="error" />
             {plan.isLoading && <LoadingState label="Getting a quote" />}
             <Notice message={plan.value && stepOf(plan.value, from)} />
             {plan.value?.draft && (
@@ -158,3 +166,9 @@ export function SwapScreen({ navigation }: ScreenProps<"Swap">): ReactNode {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    pair: { flexDirection: "row", gap: space.md },
+    wide: { flex: 3 },
+    narrow: { flex: 2 },
+});

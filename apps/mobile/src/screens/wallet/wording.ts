@@ -5,10 +5,10 @@ import {
     fiatValueOf,
     formatAddress,
     formatFiat,
+    isStillPending,
     type Movement,
     NO_PRICE,
     type Order,
-    STILL_PENDING_AFTER,
     type WalletView,
 } from "@ecmw/store/wallet";
 
@@ -59,13 +59,11 @@ export const ORDER_STATUSES: Record<Order["status"], Status> = {
     refunded: { label: "Refunded", color: "muted" },
 };
 
-export function statusOf(
-    { replacedBy, status, time }: Activity,
-    now = Date.now(),
-): Status {
+export function statusOf(activity: Activity): Status {
+    const { replacedBy, status } = activity;
     if (status !== "pending") return STATUSES[status];
     if (replacedBy !== null) return { label: "Being replaced", color: "muted" };
-    return now - time > STILL_PENDING_AFTER
+    return isStillPending(activity, Date.now())
         ? { ...STATUSES.pending, label: "Still pending" }
         : STATUSES.pending;
 }

@@ -24,8 +24,11 @@ export function PaymentBody({ message, own }: BodyProps): ReactNode {
     const { detail, ...status } = verdictStatus(verdict);
     const hash =
         verdict.claim?.mined?.hash ?? (own ? verdict.claim?.hash : undefined);
+    // A stranger must not be able to make the app show the server its address.
+    const isFromContact = message.conversationId in wallet.payees;
     useWalletWatch(
-        verdict.state === "unseen" || verdict.state === "confirming",
+        isFromContact &&
+            (verdict.state === "unseen" || verdict.state === "confirming"),
     );
     // The app may have locked between saving the message and saving its claim.
     useEffect(() => dispatch(notePayment(message)), [dispatch, message]);

@@ -15,7 +15,7 @@ import { readField } from "../readField";
 
 const inFours = (digits: string): string =>
     digits.replace(/(\d{4})(?=\d)/g, "$1 ");
-const TEST_HINT = `Test cards only, with any future date and any code.\nAccepted: ${inFours(TEST_CARDS.accepted)}\nDeclined: ${inFours(TEST_CARDS.declined)}`;
+const TEST_HINT = `Test cards only. Any future date and code.\nAccepted: ${inFours(TEST_CARDS.accepted)}\nDeclined: ${inFours(TEST_CARDS.declined)}`;
 
 /** The card lives in this hook's state alone: never in the store, and never on disk. */
 export function useCardForm(isTest: boolean): {
