@@ -28,7 +28,7 @@ await runCommand(async () => {
     if (web) await buildWebIfStale();
 
     console.log("Starting the local chain and the server …");
-    const { url } = running.use(
+    const { testSiteUrl, url } = running.use(
         await startStack({ ...settings, webRoot: web ? WEB_ROOT : undefined }),
     );
 
@@ -38,6 +38,7 @@ await runCommand(async () => {
     if (web && secondUrl !== url) {
         console.log(link("A second identity", secondUrl));
     }
+    console.log(link("Test site", testSiteUrl));
     console.log(`\nData is in ${settings.dataDir}. Ctrl-C stops everything.`);
 
     await new Promise<void>((resolve) => (interrupt = resolve));

@@ -76,6 +76,10 @@ const config: ExpoConfig = {
         serverUrl: new URL(
             process.env["ECMW_SERVER_URL"] ?? "http://127.0.0.1:8080",
         ).origin,
+        // Where `npm start` serves it. A build for another server has none.
+        testSiteUrl: process.env["ECMW_SERVER_URL"]
+            ? undefined
+            : "http://127.0.0.1:8090",
     },
 };
 

@@ -4,6 +4,8 @@ import path from "node:path";
 import { type Devnet, startDevnet } from "@ecmw/devnet";
 import { startServer } from "@ecmw/server";
 
+import { startTestSite } from "../testSite/index.ts";
+
 export interface StackOptions {
     /** Gets `server/` and `chain/`. */
     dataDir: string;
@@ -18,6 +20,7 @@ export interface StackOptions {
 export interface Stack
     extends AsyncDisposable, Pick<Devnet, "network" | "node" | "rpcUrl"> {
     url: string;
+    testSiteUrl: string;
     dataDir: string;
     /** Stops the server alone, as an outage does. */
     stopServer: () => Promise<void>;
@@ -40,6 +43,7 @@ export async function startStack({
         dataDir: path.join(dataDir, "chain"),
     });
     started.defer(stop);
+    const testSiteUrl = started.use(await startTestSite(network, port)).url;
 
     const serverDir = path.join(dataDir, "server");
     mkdirSync(serverDir, { recursive: true });
@@ -47,7 +51,9 @@ export async function startStack({
         chain,
         database: path.join(serverDir, "server.sqlite"),
         host,
-        ...(webRoot && { web: { config: { network }, root: webRoot } }),
+        ...(webRoot && {
+            web: { config: { network, testSiteUrl }, root: webRoot },
+        }),
     };
     const first = await startServer({ ...options, port });
     let server: typeof first | undefined = first;
@@ -63,6 +69,7 @@ export async function startStack({
         network,
         node,
         rpcUrl,
+        testSiteUrl,
         url: first.url,
         stopServer,
         async startServer() {

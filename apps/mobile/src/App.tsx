@@ -17,6 +17,7 @@ import {
 import { type Launch, useLaunch } from "./lib/useLaunch";
 import { Root } from "./navigation/Root";
 import { useIncomingLink } from "./navigation/useIncomingLink";
+import { SiteDataKeeper } from "./screens/browser/siteData/SiteDataKeeper";
 import { fontFiles, paperTheme } from "./theme";
 
 export function App(): ReactNode {
@@ -26,6 +27,7 @@ export function App(): ReactNode {
     const content =
         launch.state === "running" ? (
             <Provider store={launch.store}>
+                <SiteDataKeeper />
                 <Root link={link} />
             </Provider>
         ) : (

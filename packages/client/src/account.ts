@@ -1,4 +1,5 @@
 import { AccountCore } from "./accountCore.ts";
+import { Browser } from "./browser/index.ts";
 import { Amendments, Chats, Disappearing } from "./chats/index.ts";
 import { Contacts } from "./contacts/index.ts";
 import { Devices } from "./devices/index.ts";
@@ -28,4 +29,5 @@ export class Account extends AccountCore {
     readonly sync = new Sync(this);
     readonly devices = new Devices(this);
     readonly wallet = new Wallet(this);
+    readonly browser = new Browser(this);
 }

@@ -49,6 +49,8 @@ export interface Platform {
 export interface ClientConfig {
     network: Network;
     serverUrl: string;
+    /** Bookmarked as "Test site" on a test network. */
+    testSiteUrl?: string | undefined;
 }
 
 export const systemClock: Clock = {

@@ -1,23 +1,22 @@
 import type { ReactNode } from "react";
 
+import { useAppSelector } from "@ecmw/store";
+
 import type { TabRoutes } from "../../navigation/types";
 
-import { EmptyState, Row, Screen } from "../../components";
+import { Row } from "../../components";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
+import { BrowserScreen } from "./BrowserScreen";
+import { ConnectedSitesScreen } from "./ConnectedSitesScreen";
 
 export interface BrowserParams {
     ConnectedSites: undefined;
 }
 
 export const browserRoutes: TabRoutes<BrowserParams> = {
-    Tab: () => (
-        <Screen title="Browser">
-            <EmptyState icon="globe-outline" message="No site is open." />
-        </Screen>
-    ),
-    screens: {
-        ConnectedSites: () => <Screen title="Connected sites">{null}</Screen>,
-    },
+    Tab: BrowserScreen,
+    screens: { ConnectedSites: ConnectedSitesScreen },
+    useBadge: () => useAppSelector((state) => state.browser.requests.length),
 };
 
 /** Shown in Settings. */

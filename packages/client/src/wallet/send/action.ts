@@ -117,7 +117,8 @@ export function spendingOf(action: Action, asset: string): bigint {
         : 0n;
 }
 
-/** No token has such a supply. Permit2's "unlimited" is 2^160 − 1, and ERC-20's is 2^256 − 1. */
+/** No token has a supply of 2^128 − 1. Tokens that count in 96 bits, such as UNI, take 2^96 − 1 as "unlimited". */
 export function isUnlimited(amount: bigint | string): boolean {
-    return BigInt(amount) >= 2n ** 159n;
+    const units = BigInt(amount);
+    return units >= 2n ** 128n - 1n || units === 2n ** 96n - 1n;
 }

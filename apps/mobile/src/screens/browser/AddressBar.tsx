@@ -1,0 +1,111 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, TextInput, View } from "react-native";
+
+import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { clearAddressProblem, openSite } from "@ecmw/store/browser";
+
+import {
+    Brackets,
+    FieldMessage,
+    Icon,
+    IconButton,
+    VERBATIM_INPUT,
+} from "../../components";
+import { colors, fonts, space, TOUCH_TARGET, typography } from "../../theme";
+
+/** What fits on the narrowest phone. */
+const LONGEST_HOST = 28;
+
+/** The end of a host says whose it is, so a long one loses its start: "bank.com.a-long-way.evil.com". */
+function atRest(url: string): string {
+    if (!URL.canParse(url)) return "";
+    const { host } = new URL(url);
+    return host.length > LONGEST_HOST
+        ? `…${host.slice(1 - LONGEST_HOST)}`
+        : url.replace(/^https?:\/\//, "").replace(/^([^/]*)\/$/, "$1");
+}
+
+interface Props {
+    url?: string | undefined;
+}
+
+export function AddressBar({ url = "" }: Props): ReactNode {
+    const dispatch = useAppDispatch();
+    const problem = useAppSelector((state) => state.browser.addressProblem);
+    const [typed, setTyped] = useState<string>();
+    const [focused, setFocused] = useState(false);
+
+    function go(): void {
+        if (dispatch(openSite(typed ?? url))) setTyped(undefined);
+    }
+
+    // What was typed stays beside its error, but must never stand over another site's page.
+    const showsTyped = focused || !url || !!problem;
+    const draft = showsTyped ? typed : undefined;
+    return (
+        <View style={styles.bar}>
+            <View style={[styles.box, !!problem && styles.invalid]}>
+                {focused && <Brackets color="text" />}
+                <Icon
+                    color="muted"
+                    name={
+                        draft === undefined && url.startsWith("https:")
+                            ? "lock-closed"
+                            : "globe-outline"
+                    }
+                    size={16}
+                />
+                <TextInput
+                    {...VERBATIM_INPUT}
+                    aria-label="Address bar"
+                    enterKeyHint="go"
+                    inputMode="url"
+                    keyboardAppearance="dark"
+                    maxFontSizeMultiplier={1.1}
+                    onBlur={() => setFocused(false)}
+                    onChangeText={(text) => {
+                        setTyped(text);
+                        if (problem) dispatch(clearAddressProblem());
+                    }}
+                    onFocus={() => {
+                        setTyped(draft);
+                        setFocused(true);
+                    }}
+                    onSubmitEditing={go}
+                    placeholder="Web address"
+                    placeholderTextColor={colors.muted}
+                    selectionColor={colors.danger}
+                    selectTextOnFocus
+                    style={styles.input}
+                    value={draft ?? (focused ? url : atRest(url))}
+                />
+                {!url && !!typed && (
+                    <IconButton icon="arrow-forward" label="Go" onPress={go} />
+                )}
+            </View>
+            <FieldMessage error={problem} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { gap: space.sm },
+    box: {
+        alignItems: "center",
+        backgroundColor: colors.input,
+        borderColor: colors.border,
+        borderWidth: 1,
+        flexDirection: "row",
+        paddingLeft: space.md,
+    },
+    invalid: { borderColor: colors.danger },
+    input: {
+        color: colors.text,
+        flex: 1,
+        fontFamily: fonts.body,
+        fontSize: typography.body.fontSize,
+        minHeight: TOUCH_TARGET,
+        minWidth: 0,
+        paddingHorizontal: space.sm,
+    },
+});

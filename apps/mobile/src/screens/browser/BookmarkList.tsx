@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+
+import { StyleSheet, View } from "react-native";
+
+import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { removeBookmark } from "@ecmw/store/browser";
+
+import { EmptyState, IconButton, Notice, Row, Section } from "../../components";
+import { useCommand } from "../../lib/useCommand";
+
+interface Props {
+    title?: string | undefined;
+    onOpen: (url: string) => void;
+}
+
+export function BookmarkList({ title, onOpen }: Props): ReactNode {
+    const dispatch = useAppDispatch();
+    const bookmarks = useAppSelector((state) => state.browser.bookmarks);
+    const remove = useCommand((id: string) => dispatch(removeBookmark(id)));
+
+    if (!bookmarks?.length) {
+        return (
+            <EmptyState
+                icon="star-outline"
+                message="Open a site and tap the star to keep it here. Other sites' data is cleared when you close them."
+                title="No bookmarks yet"
+            />
+        );
+    }
+    return (
+        <Section
+            note="Only bookmarked sites keep their data. The rest is cleared when you close the site or lock the app."
+            title={title}
+        >
+            <Notice message={remove.error} tone="error" />
+            {bookmarks.map(({ id, title, url }) => (
+                <View key={id} style={styles.line}>
+                    <View style={styles.bookmark}>
+                        <Row
+                            aria-label={title}
+                            icon="globe-outline"
+                            oneLine
+                            onPress={() => onOpen(url)}
+                            subtitle={new URL(url).host}
+                            title={title}
+                            trailing={null}
+                        />
+                    </View>
+                    <IconButton
+                        color="muted"
+                        icon="trash-outline"
+                        label={`Remove ${title}`}
+                        onPress={() => remove.run(id)}
+                    />
+                </View>
+            ))}
+        </Section>
+    );
+}
+
+const styles = StyleSheet.create({
+    line: { alignItems: "center", flexDirection: "row" },
+    bookmark: { flex: 1 },
+});

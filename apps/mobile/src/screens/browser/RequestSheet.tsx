@@ -1,0 +1,148 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useAppDispatch } from "@ecmw/store";
+import {
+    approveRequest,
+    closeSite,
+    rejectRequest,
+    type SiteRequest,
+    type SummaryRow,
+} from "@ecmw/store/browser";
+
+import {
+    Button,
+    type Detail,
+    DetailPanel,
+    Notice,
+    PasscodePrompt,
+    Sheet,
+    SwitchRow,
+} from "../../components";
+import { haptics } from "../../lib/haptics";
+import { useCommand } from "../../lib/useCommand";
+import { space } from "../../theme";
+
+/** A site chooses when the sheet opens, so a tap that was meant for the page must not approve. */
+const ARMING_MS = 500;
+
+function toDetail({ alarming, ...row }: SummaryRow): Detail {
+    return { ...row, color: alarming ? "danger" : undefined };
+}
+
+export function RequestSheet({ request }: { request: SiteRequest }): ReactNode {
+    const dispatch = useAppDispatch();
+    const { origin, revision, state, summary } = request;
+    // Each of these holds for one revision, so a summary that has changed is read and approved afresh.
+    const [armed, setArmed] = useState<number>();
+    const [accepted, setAccepted] = useState<number>();
+    const [signing, setSigning] = useState<number>();
+    const [showsDetails, setShowsDetails] = useState(false);
+    useEffect(() => {
+        const timer = setTimeout(() => setArmed(revision), ARMING_MS);
+        return () => clearTimeout(timer);
+    }, [revision]);
+
+    const despiteWarnings = accepted === revision;
+    async function approve(passcode = ""): Promise<void> {
+        await dispatch(approveRequest(request, { passcode, despiteWarnings }));
+        haptics.succeeded();
+    }
+    const approval = useCommand(() =>
+        request.needsPasscode ? setSigning(revision) : approve(),
+    );
+    const reject = (): void => dispatch(rejectRequest(request.id));
+
+    if (signing === revision) {
+        return (
+            <PasscodePrompt
+                message={`${summary.title}, for ${origin}.`}
+                onClose={() => setSigning(undefined)}
+                onSubmit={approve}
+                visible
+            />
+        );
+    }
+
+    const mayApprove =
+        state === "ready" &&
+        armed === revision &&
+        (despiteWarnings || !request.needsSecondConfirmation);
+    return (
+        <Sheet
+            footer={
+                <>
+                    <View style={styles.choices}>
+                        <Button
+                            kind="secondary"
+                            label="Reject"
+                            onPress={reject}
+                            style={styles.choice}
+                        />
+                        <Button
+                            busy={approval.busy || state === "preparing"}
+                            disabled={!mayApprove}
+                            label="Approve"
+                            onPress={approval.run}
+                            style={styles.choice}
+                        />
+                    </View>
+                    {request.isRepeated && (
+                        <Button
+                            compact
+                            kind="quiet"
+                            label="Leave this site"
+                            onPress={() => dispatch(closeSite())}
+                        />
+                    )}
+                </>
+            }
+            onClose={reject}
+            title={summary.title}
+            visible
+        >
+            <Notice message={approval.error} tone="error" />
+            {summary.warnings.map(({ alarming, message }) => (
+                <Notice
+                    key={message}
+                    message={message}
+                    tone={alarming ? "error" : "warning"}
+                />
+            ))}
+            {request.needsSecondConfirmation && (
+                <SwitchRow
+                    onChange={(on) => setAccepted(on ? revision : undefined)}
+                    title="Go on despite the warning"
+                    value={despiteWarnings}
+                />
+            )}
+            <DetailPanel
+                rows={[
+                    {
+                        label: "Site",
+                        value: origin,
+                        mono: true,
+                        testID: "request-origin",
+                    },
+                    ...summary.rows.map(toDetail),
+                ]}
+            />
+            {!!summary.details?.length &&
+                (showsDetails ? (
+                    <DetailPanel rows={summary.details.map(toDetail)} />
+                ) : (
+                    <Button
+                        compact
+                        kind="quiet"
+                        label="Show all that is signed"
+                        onPress={() => setShowsDetails(true)}
+                    />
+                ))}
+        </Sheet>
+    );
+}
+
+const styles = StyleSheet.create({
+    choices: { flexDirection: "row", gap: space.lg },
+    choice: { flex: 1 },
+});

@@ -1,0 +1,18 @@
+import { type TurboModule, TurboModuleRegistry } from "react-native";
+
+/** Added by patches/react-native-webview. */
+interface PatchedModule extends TurboModule {
+    clearSiteData: (
+        forgetHosts: string[],
+        keepHosts: string[],
+    ) => Promise<void>;
+}
+
+const hostOf = (origin: string): string => new URL(origin).hostname;
+
+/** With nothing to keep, everything goes, named or not. */
+export function eraseSiteData(forget: string[], keep: string[]): Promise<void> {
+    return TurboModuleRegistry.getEnforcing<PatchedModule>(
+        "RNCWebViewModule",
+    ).clearSiteData(forget.map(hostOf), keep.map(hostOf));
+}

@@ -1,0 +1,106 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { z } from "zod";
+
+import { eraseSiteData } from "./erase";
+
+const KEY = "browser.siteData";
+/** A page can embed any number of hosts. Past this many, everything is cleared instead. */
+const MAX_ORIGINS = 500;
+
+/**
+ * The origins that have data in the WebView. It lies outside the vault, as that data does,
+ * so that a launch after a kill can clear them before anyone unlocks.
+ */
+const journalSchema = z.object({
+    version: z.literal(1),
+    kept: z.array(z.url()),
+    unwanted: z.array(z.url()),
+    /** A site was open since the last clearing. */
+    isUsed: z.boolean(),
+});
+type Journal = z.infer<typeof journalSchema>;
+
+const EMPTY: Journal = { version: 1, kept: [], unwanted: [], isUsed: false };
+const UNKNOWN: Journal = { ...EMPTY, isUsed: true };
+
+let bookmarked = new Set<string>();
+const noted = new Set<string>();
+let lastChange = Promise.resolve();
+
+async function read(): Promise<Journal> {
+    const stored = await AsyncStorage.getItem(KEY);
+    try {
+        return stored === null
+            ? EMPTY
+            : journalSchema.parse(JSON.parse(stored));
+    } catch {
+        return UNKNOWN;
+    }
+}
+
+/** Changes take turns. One that fails leaves the journal as it was, for the next clearing to try again. */
+function change(
+    edit: (journal: Journal) => Journal | Promise<Journal>,
+): Promise<void> {
+    const done = lastChange.then(async () => {
+        const before = await read();
+        const after = await edit(before);
+        if (after === before) return;
+        await (after.isUsed || after.kept.length + after.unwanted.length > 0
+            ? AsyncStorage.setItem(KEY, JSON.stringify(after))
+            : AsyncStorage.removeItem(KEY));
+    });
+    lastChange = done.catch(() => undefined);
+    return done;
+}
+
+function sorted(
+    journal: Journal,
+    wanted: Set<string>,
+    added: string[] = [],
+): Journal {
+    const origins = [
+        ...new Set([...journal.kept, ...journal.unwanted, ...added]),
+    ];
+    return {
+        ...journal,
+        kept: origins.filter((origin) => wanted.has(origin)),
+        unwanted: origins
+            .filter((origin) => !wanted.has(origin))
+            .slice(0, MAX_ORIGINS),
+    };
+}
+
+export function isBookmarked(url: string): boolean {
+    return bookmarked.has(new URL(url).origin);
+}
+
+/** Call it with every URL that the WebView is seen to load. */
+export function noteSiteData(url: string): void {
+    if (!/^https?:/.test(url) || !URL.canParse(url)) return;
+    const { origin } = new URL(url);
+    if (noted.has(origin) || noted.size > MAX_ORIGINS * 2) return;
+    noted.add(origin);
+    const wanted = bookmarked;
+    change((journal) =>
+        sorted({ ...journal, isUsed: true }, wanted, [origin]),
+    ).catch(() => noted.delete(origin));
+}
+
+export function keepSiteData(bookmarkUrls: string[]): Promise<void> {
+    const wanted = new Set(bookmarkUrls.map((url) => new URL(url).origin));
+    bookmarked = wanted;
+    return change((journal) => sorted(journal, wanted));
+}
+
+/** Clears every site but the bookmarked ones. */
+export function clearSiteData(): Promise<void> {
+    noted.clear();
+    return change(async (journal) => {
+        const { isUsed, unwanted } = journal;
+        if (!isUsed && unwanted.length === 0) return journal;
+        const kept = unwanted.length < MAX_ORIGINS ? journal.kept : [];
+        await eraseSiteData(unwanted, kept);
+        return { ...EMPTY, kept };
+    });
+}

@@ -1,0 +1,38 @@
+import { type ReactNode, type RefObject, useEffect, useState } from "react";
+
+import { useAppDispatch } from "@ecmw/store";
+import { attachPage, openSite, type PageBridge } from "@ecmw/store/browser";
+
+import type { SiteControls, SiteViewProps } from "./types";
+
+import { SiteView } from "./SiteView";
+
+interface Props extends Pick<SiteViewProps, "onChange" | "visit"> {
+    controls: RefObject<null | SiteControls>;
+}
+
+/** Joins the page to the wallet for as long as it is mounted. */
+export function SiteHost({ controls, ...view }: Props): ReactNode {
+    const dispatch = useAppDispatch();
+    const [bridge, setBridge] = useState<PageBridge>();
+    useEffect(() => {
+        const attached = dispatch(
+            attachPage((origin, message) =>
+                controls.current?.deliver(origin, message),
+            ),
+        );
+        setBridge(attached);
+        return () => attached.close();
+    }, [controls, dispatch]);
+
+    return (
+        bridge && (
+            <SiteView
+                {...view}
+                bridge={bridge}
+                onOpen={(url) => dispatch(openSite(url))}
+                ref={controls}
+            />
+        )
+    );
+}

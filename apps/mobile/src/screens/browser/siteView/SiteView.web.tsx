@@ -1,0 +1,145 @@
+import {
+    type ReactNode,
+    useEffect,
+    useEffectEvent,
+    useImperativeHandle,
+    useRef,
+    useState,
+} from "react";
+
+import { PING, readPageMessage } from "@ecmw/store/browser";
+
+import type { SiteViewProps } from "./types";
+
+import { colors } from "../../../theme";
+import { isBookmarked, noteSiteData } from "../siteData/journal";
+
+const NO_WALLET =
+    "The web build can't add the wallet to this site, and many sites refuse to show in a frame. Use the phone app for those.";
+const HELLO_WAIT_MS = 1500;
+
+/** A frame in place of the WebView. The provider is in it only if the site's own server put it there. */
+export function SiteView({
+    visit,
+    bridge,
+    onChange,
+    ref,
+}: SiteViewProps): ReactNode {
+    const frame = useRef<HTMLIFrameElement>(null);
+    // Another origin's history can be neither read nor moved, so the frame's is kept here.
+    const history = useRef({ urls: [] as string[], index: -1 });
+    const [load, setLoad] = useState<{
+        key: number;
+        url: string;
+        isKept: boolean;
+    }>();
+    const loadsOfFrame = useRef(0);
+    const silence = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+    function arrive(url: string, title: string): void {
+        const { urls, index } = history.current;
+        if (urls[index] !== url)
+            history.current = {
+                urls: [...urls.slice(0, index + 1), url],
+                index: index + 1,
+            };
+        const now = history.current;
+        onChange({
+            url,
+            title,
+            canGoBack: now.index > 0,
+            canGoForward: now.index < now.urls.length - 1,
+            notice: undefined,
+        });
+    }
+
+    function open(url: string): void {
+        bridge.leavePage();
+        clearTimeout(silence.current);
+        loadsOfFrame.current = 0;
+        arrive(url, "");
+        onChange({ progress: 0.3 });
+        const isKept = isBookmarked(url);
+        setLoad((last) => ({ key: (last?.key ?? 0) + 1, url, isKept }));
+    }
+
+    function move(steps: number): void {
+        const { urls, index } = history.current;
+        const url = urls[index + steps];
+        if (url === undefined) return;
+        history.current = { urls, index: index + steps };
+        open(url);
+    }
+
+    function askForHello(): void {
+        const isFirst = ++loadsOfFrame.current === 1;
+        onChange({ progress: 1 });
+        frame.current?.contentWindow?.postMessage(PING, "*");
+        clearTimeout(silence.current);
+        silence.current = setTimeout(() => {
+            bridge.leavePage();
+            // After a link, nothing tells which site the frame holds, so the address bar must name none.
+            onChange({
+                notice: NO_WALLET,
+                ...(!isFirst && { url: "", title: "" }),
+            });
+        }, HELLO_WAIT_MS);
+    }
+
+    const hear = useEffectEvent((event: MessageEvent<unknown>) => {
+        const { data, origin, source } = event;
+        const message = readPageMessage(data);
+        // A page's last words arrive without a source. They need its token, which no other frame knows.
+        const isTopFrame =
+            source === frame.current?.contentWindow ||
+            (source === null && message?.type === "bye");
+        bridge.receive({ data, url: origin, isTopFrame });
+        if (!isTopFrame || message?.type !== "hello") return;
+        if (bridge.originOf(message.url) !== origin) return;
+        clearTimeout(silence.current);
+        noteSiteData(origin);
+        arrive(new URL(message.url).href, message.title);
+    });
+    useEffect(() => {
+        const listener = (event: MessageEvent<unknown>): void => hear(event);
+        window.addEventListener("message", listener);
+        return () => {
+            window.removeEventListener("message", listener);
+            clearTimeout(silence.current);
+        };
+    }, []);
+
+    const openVisit = useEffectEvent(() => open(visit.url));
+    useEffect(() => openVisit(), [visit]);
+
+    useImperativeHandle(ref, () => ({
+        goBack: () => move(-1),
+        goForward: () => move(1),
+        reload: () => move(0),
+        deliver: (origin, message) =>
+            frame.current?.contentWindow?.postMessage(message, origin),
+    }));
+
+    return (
+        load && (
+            <iframe
+                allow="camera 'none'; microphone 'none'; geolocation 'none'"
+                key={load.key}
+                onLoad={askForHello}
+                ref={frame}
+                referrerPolicy="no-referrer"
+                sandbox="allow-forms allow-same-origin allow-scripts"
+                src={load.url}
+                style={{
+                    background: colors.qrPaper,
+                    border: 0,
+                    flex: 1,
+                    width: "100%",
+                }}
+                title="Site"
+                // Such a frame gets empty storage that is never written to disk.
+                {...(!load.isKept && { credentialless: "true" })}
+            />
+        )
+    );
+}

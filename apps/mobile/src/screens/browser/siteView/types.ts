@@ -1,0 +1,33 @@
+import type { Ref } from "react";
+
+import type { PageBridge, Visit } from "@ecmw/store/browser";
+
+export interface PageState {
+    /** Of the page on screen, never of one that is only on its way. Empty if it cannot be known. */
+    url: string;
+    title: string;
+    /** From 0 to 1. */
+    progress: number;
+    canGoBack: boolean;
+    canGoForward: boolean;
+    notice?: string | undefined;
+    failure?: undefined | { url: string; reason: string };
+}
+
+export interface SiteControls {
+    goBack: () => void;
+    goForward: () => void;
+    reload: () => void;
+    /** Hands a message to the top frame, but only if that still has this origin. */
+    deliver: (origin: string, message: string) => void;
+}
+
+/** What the phones' WebView and the web build's frame have in common. */
+export interface SiteViewProps {
+    visit: Visit;
+    bridge: PageBridge;
+    onChange: (change: Partial<PageState>) => void;
+    /** A link that asks for a new window. */
+    onOpen: (url: string) => void;
+    ref: Ref<SiteControls>;
+}

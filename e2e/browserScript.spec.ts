@@ -1,0 +1,166 @@
+// The provider script as a phone runs it: at the start of every frame of a site that knows nothing
+// of it, with a bridge that reports the sending frame. Chromium stands in for the WebView.
+import { once } from "node:events";
+import { createServer } from "node:http";
+import { recoverMessageAddress } from "viem";
+
+import { deliveryScript, PROVIDER_SCRIPT } from "@ecmw/client/browser";
+import { PASSCODE, until, World } from "@ecmw/testkit";
+
+import { html } from "./browser/fixtures.ts";
+import { test as base, expect } from "./support/index.ts";
+
+const test = base.extend({
+    /** One server under two names. `pages` is by path, and `referrers` gets each request's header. */
+
+    async web({}, use) {
+        const pages = {};
+        const referrers = {};
+        const server = createServer(({ headers, url }, response) => {
+            referrers[url] = headers.referer ?? null;
+            response
+                .setHeader("content-type", "text/html")
+                .setHeader("referrer-policy", "unsafe-url");
+            response.end(pages[url] ?? html(""));
+        });
+        await once(server.listen(0, "127.0.0.1"), "listening");
+        const { port } = server.address();
+        await use({
+            a: `http://127.0.0.1:${port}`,
+            b: `http://localhost:${port}`,
+            pages,
+            referrers,
+        });
+        server.close().closeAllConnections();
+    },
+
+    account: [
+        async ({ page }, use) => {
+            const world = await World.start();
+            const { account } = await world.newPerson();
+            const bridge = account.browser.attach((origin, message) =>
+                page
+                    .evaluate(deliveryScript(origin, message))
+                    .catch(() => undefined),
+            );
+            await page.exposeBinding("toApp", ({ frame }, data) =>
+                bridge.receive({
+                    data,
+                    url: frame.url(),
+                    isTopFrame: frame === page.mainFrame(),
+                }),
+            );
+            await page.addInitScript(
+                `window.ReactNativeWebView = { postMessage: (data) => void toApp(data) }; ${PROVIDER_SCRIPT}`,
+            );
+            await use(account);
+            await world.close();
+        },
+        { auto: true },
+    ],
+});
+
+test("an injected provider is there before the site's first script, and signs", async ({
+    account,
+    page,
+    web,
+}) => {
+    web.pages["/"] = html(
+        `<iframe src="${web.b}/inner"></iframe>`,
+        `<script>events = []; for (const name of ["connect", "accountsChanged"]) ethereum.on(name, (value) => events.push([name, value]))</script>`,
+    );
+    await page.goto(web.a);
+    const { approvals, connections } = account.browser;
+    const { address } = account.self;
+    async function approved(method, params) {
+        const result = page.evaluate((call) => window.ethereum.request(call), {
+            method,
+            params,
+        });
+        await approvals.approve(
+            await until(() =>
+                approvals.waiting.find(({ state }) => state === "ready"),
+            ),
+            { passcode: PASSCODE },
+        );
+        return result;
+    }
+
+    await approved("eth_requestAccounts");
+    const message = "</script>\u2028\"'`${alert(1)}";
+    expect(
+        await recoverMessageAddress({
+            message,
+            signature: await approved("personal_sign", [message, address]),
+        }),
+    ).toBe(address);
+    await connections.revoke(web.a);
+    await expect
+        .poll(() => page.evaluate("events"))
+        .toEqual([
+            ["connect", { chainId: "0x7a69" }],
+            ["accountsChanged", [address]],
+            ["accountsChanged", []],
+        ]);
+    expect(await page.frames()[1].evaluate("typeof ethereum")).toBe(
+        "undefined",
+    );
+
+    const codeOf = (call) =>
+        page.evaluate(
+            `ethereum.request(${call}).catch((error) => error instanceof Error && error.code)`,
+        );
+    expect(await codeOf("{ method: 'eth_sign' }")).toBe(4200);
+    expect(await codeOf("")).toBe(-32600);
+    expect(
+        await codeOf("{ method: 'eth_call', params: ['0'.repeat(1e6)] }"),
+    ).toBe(-32005);
+});
+
+test("a reply that is run in another site's page shows it nothing", async ({
+    page,
+    web,
+}) => {
+    await page.goto(web.b);
+    await page.evaluate(
+        "heard = []; dispatchEvent = (event) => heard.push(event.data)",
+    );
+    await page.evaluate(deliveryScript(web.a, "for a"));
+    await page.evaluate(deliveryScript(web.b, "for b"));
+    expect(await page.evaluate("heard")).toEqual(["for b"]);
+});
+
+// Files named in a page's first HTML are left out: the engine fetches them before any script can run.
+test("no link, frame or scripted request carries a referrer, even where the site asks for one", async ({
+    page,
+    web,
+}) => {
+    const { a, b, pages, referrers } = web;
+    const fetching = (url) =>
+        `<script>fetch("${url}", { mode: "no-cors" })</script>`;
+    pages["/"] = html(
+        `<iframe src="${b}/frame"></iframe>${fetching(`${b}/fetch`)}
+         <script>new Image().src = "${b}/image"</script>
+         <a referrerpolicy="unsafe-url" href="${b}/link">Leave</a>`,
+    );
+    pages["/frame"] = html(fetching(`${a}/framed-fetch`));
+    pages["/link"] = html(
+        `<script>setTimeout(() => location.assign("${a}/redirect"))</script>`,
+        '<meta name="referrer" content="unsafe-url">',
+    );
+    await page.goto(a);
+    await until(() => "/fetch" in referrers && "/framed-fetch" in referrers);
+    await page.getByRole("link").click();
+    await page.waitForURL(`${a}/redirect`);
+    const paths = [
+        "/image",
+        "/frame",
+        "/framed-fetch",
+        "/fetch",
+        "/link",
+        "/redirect",
+    ];
+    expect(referrers).toMatchObject(
+        Object.fromEntries(paths.map((path) => [path, null])),
+    );
+});

@@ -1,0 +1,154 @@
+import { z } from "zod";
+
+import { addressSchema, MAX_UINT256 } from "@ecmw/wire/chain";
+
+import type { TypedValue } from "./typedValues.ts";
+
+import {
+    addressRow,
+    type Allowance,
+    amountRow,
+    type DecodeContext,
+    describeAllowances,
+    type Summary,
+    timeRow,
+    tokenRow,
+} from "./summary.ts";
+
+const SPENDS_LIKE_A_TRANSACTION =
+    "This signature costs nothing, but it lets someone else move your tokens.";
+
+const uint = z.bigint().nonnegative();
+const grant = z.object({ token: addressSchema, amount: uint });
+const oneOrMany = <Item>(item: z.ZodType<Item>): z.ZodType<Item[]> =>
+    z.union([z.array(item), item.transform((one) => [one])]);
+
+const erc2612 = z.object({
+    spender: addressSchema,
+    value: uint,
+    deadline: uint,
+});
+const dai = z.object({
+    spender: addressSchema,
+    allowed: z.boolean(),
+    expiry: uint,
+});
+const erc4494 = z.object({
+    spender: addressSchema,
+    tokenId: uint,
+    deadline: uint,
+});
+const permit2Allowance = z.object({
+    spender: addressSchema,
+    details: oneOrMany(grant.extend({ expiration: uint })),
+    sigDeadline: uint,
+});
+const permit2Transfer = z.object({
+    spender: addressSchema,
+    permitted: oneOrMany(grant),
+    deadline: uint,
+});
+const erc3009 = z.object({ to: addressSchema, value: uint, validBefore: uint });
+
+interface SignedData {
+    type: string;
+    message: TypedValue | undefined;
+    verifyingContract: string | undefined;
+}
+
+interface Permit {
+    spender: string;
+    allowances: Allowance[];
+    /** The last moment at which the signature can be used. */
+    deadline: bigint;
+    /** When the allowance ends, if it ever does. */
+    expiry?: bigint;
+}
+
+function readPermit(message: unknown, token: string): Permit | undefined {
+    const plain = erc2612.safeParse(message).data;
+    if (plain)
+        return { ...plain, allowances: [{ token, amount: plain.value }] };
+
+    const allOrNothing = dai.safeParse(message).data;
+    if (allOrNothing) {
+        const { spender, allowed, expiry } = allOrNothing;
+        return {
+            spender,
+            allowances: [{ token, amount: allowed ? MAX_UINT256 : 0n }],
+            // DAI reads 0 as no deadline.
+            deadline: expiry || MAX_UINT256,
+        };
+    }
+
+    const lasting = permit2Allowance.safeParse(message).data;
+    if (lasting) {
+        const { spender, details, sigDeadline } = lasting;
+        return {
+            spender,
+            allowances: details,
+            deadline: sigDeadline,
+            // Permit2 reads 0 as the block in which the signature is used.
+            expiry: details
+                .map(({ expiration }) => expiration || sigDeadline)
+                .reduce((latest, each) => (each > latest ? each : latest), 0n),
+        };
+    }
+
+    const once = permit2Transfer.safeParse(message).data;
+    return once && { ...once, allowances: once.permitted };
+}
+
+/** Reads the signatures that give away tokens: ERC-2612, DAI's, Permit2, ERC-4494 and ERC-3009. */
+export function describePermit(
+    { type, message, verifyingContract: contract }: SignedData,
+    context: DecodeContext,
+): Summary | undefined {
+    if (!contract) return undefined;
+    const warnings = [{ message: SPENDS_LIKE_A_TRANSACTION }];
+
+    const transfer = erc3009.safeParse(message).data;
+    if (transfer && type.endsWith("WithAuthorization")) {
+        const rows = [
+            amountRow("Amount", transfer.value, contract, context),
+            tokenRow(contract, context),
+            addressRow("Recipient", transfer.to, context),
+            timeRow("Signature expires", transfer.validBefore),
+        ];
+        return { title: "Authorize a transfer", rows, warnings };
+    }
+    if (!type.startsWith("Permit")) return undefined;
+
+    const permit = readPermit(message, contract);
+    if (permit) {
+        const granted = describeAllowances(
+            permit.spender,
+            permit.allowances,
+            context,
+        );
+        if (permit.expiry !== undefined)
+            granted.rows.push(timeRow("Limit expires", permit.expiry));
+        return {
+            title: "Permit spending",
+            rows: [
+                ...granted.rows,
+                timeRow("Signature expires", permit.deadline),
+            ],
+            warnings: granted.warnings.length ? granted.warnings : warnings,
+        };
+    }
+
+    const nft = erc4494.safeParse(message).data;
+    return (
+        nft && {
+            title: "Permit spending",
+            rows: [
+                { label: "NFT number", value: String(nft.tokenId), mono: true },
+                addressRow("Collection", contract, context),
+                addressRow("Spender", nft.spender, context),
+                timeRow("Signature expires", nft.deadline),
+            ],
+            warnings,
+        }
+    );
+}

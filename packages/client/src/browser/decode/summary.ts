@@ -1,0 +1,125 @@
+import { getAddress } from "ethers";
+
+import type { Asset } from "@ecmw/wire/chain";
+
+import { formatAmount, isUnlimited } from "../../wallet/index.ts";
+
+export interface SummaryRow {
+    label: string;
+    value: string;
+    note?: string | undefined;
+    mono?: boolean;
+    /** Drawn in red. */
+    alarming?: boolean;
+}
+
+export interface SummaryWarning {
+    message: string;
+    /** The request bears the marks of a theft. */
+    alarming?: boolean;
+}
+
+/** What a request means, worked out from the bytes to be signed and from nothing else that the site says. */
+export interface Summary {
+    /** The request's type. */
+    title: string;
+    rows: SummaryRow[];
+    warnings: SummaryWarning[];
+    /** Everything that is signed, where the rows are only a reading of it. */
+    details?: SummaryRow[];
+}
+
+export interface DecodeContext {
+    /** The wallet's address, in lower case. */
+    address: string;
+    chainId: number;
+    origin: string;
+    /** A token in the wallet, whose decimals are pinned. */
+    findToken: (contract: string) => Asset | undefined;
+}
+
+const LAST_PRINTABLE_SECOND = 253_402_300_799n;
+
+/** Controls and direction marks can hide or reorder text. Line breaks and joiners cannot. */
+const HIDDEN_CHARACTER = /(?![\n\t\u200c]|\u200d|\r\n)[\p{Cc}\p{Cf}]/gu;
+
+export function revealHidden(text: string): string {
+    return text.replace(HIDDEN_CHARACTER, (character) => {
+        const code = (character.codePointAt(0) ?? 0).toString(16);
+        return `[U+${code.toUpperCase().padStart(4, "0")}]`;
+    });
+}
+
+export function addressRow(
+    label: string,
+    address: string,
+    context: DecodeContext,
+): SummaryRow {
+    const known = address.toLowerCase();
+    return {
+        label,
+        value: getAddress(known),
+        note:
+            known === context.address
+                ? "Your wallet"
+                : context.findToken(known)?.symbol,
+        mono: true,
+    };
+}
+
+export function tokenRow(contract: string, context: DecodeContext): SummaryRow {
+    const row = addressRow("Token", contract, context);
+    return { ...row, note: row.note ?? "Not in your wallet" };
+}
+
+export function amountRow(
+    label: string,
+    units: bigint,
+    contract: string,
+    context: DecodeContext,
+): SummaryRow {
+    const token = context.findToken(contract.toLowerCase());
+    if (!token) {
+        const note = "In the token's smallest units, or the number of one NFT";
+        return { label, value: String(units), note, mono: true };
+    }
+    return { label, value: formatAmount(units, token), mono: true };
+}
+
+export function timeRow(label: string, seconds: bigint): SummaryRow {
+    if (seconds > LAST_PRINTABLE_SECOND)
+        return { label, value: "Never", alarming: true };
+    const iso = new Date(Number(seconds) * 1000).toISOString();
+    return { label, value: `${iso.slice(0, 10)} ${iso.slice(11, 16)} UTC` };
+}
+
+export interface Allowance {
+    token: string;
+    amount: bigint;
+}
+
+/** An approval and a permit grant the same thing, so they read the same. */
+export function describeAllowances(
+    spender: string,
+    allowances: Allowance[],
+    context: DecodeContext,
+): Pick<Summary, "rows" | "warnings"> {
+    const rows = allowances.flatMap(({ token, amount }) => [
+        isUnlimited(amount)
+            ? { label: "Spending limit", value: "Unlimited", alarming: true }
+            : amountRow("Spending limit", amount, token, context),
+        tokenRow(token, context),
+    ]);
+    const symbols = allowances
+        .filter(({ amount }) => isUnlimited(amount))
+        .map(({ token }) => context.findToken(token.toLowerCase())?.symbol);
+    return {
+        rows: [...rows, addressRow("Spender", spender, context)],
+        warnings: [...new Set(symbols)].map(
+            (symbol = "tokens of this kind") => ({
+                message: `Unlimited approval: the spender could take all your ${symbol}, now or later, without asking again.`,
+                alarming: true,
+            }),
+        ),
+    };
+}

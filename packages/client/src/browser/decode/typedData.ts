@@ -1,0 +1,169 @@
+import { concat, isError, keccak256, TypedDataEncoder } from "ethers";
+import { z } from "zod";
+
+import type { Signable } from "./message.ts";
+
+import { invalidParams, parseParams } from "../providerError.ts";
+import { describePermit } from "./permits.ts";
+import {
+    addressRow,
+    type DecodeContext,
+    revealHidden,
+    type SummaryRow,
+} from "./summary.ts";
+import {
+    readInteger,
+    readTyped,
+    type TypedValue,
+    type Types,
+    typesUsedBy,
+} from "./typedValues.ts";
+
+const DOMAIN = "EIP712Domain";
+const DOMAIN_FIELDS = [
+    { name: "name", type: "string" },
+    { name: "version", type: "string" },
+    { name: "chainId", type: "uint256" },
+    { name: "verifyingContract", type: "address" },
+    { name: "salt", type: "bytes32" },
+];
+const MAX_VALUES = 2000;
+
+// With punctuation in a name, one type could hash as another and so pass for something harmless.
+const typeName = z.string().regex(/^[^\s(),[\]]{1,100}$/);
+const field = z.object({
+    name: z.string().regex(/^[^(),]{1,100}$/),
+    type: z.string().regex(/^[^\s(),[\]]{1,100}(\[\d{0,4}\]){0,32}$/),
+});
+
+const typedDataSchema = z.object({
+    types: z.record(typeName, z.array(field).max(100)),
+    primaryType: typeName,
+    domain: z.record(z.string(), z.unknown()).default({}),
+    message: z.record(z.string(), z.unknown()).default({}),
+});
+
+const signedDomainSchema = z.object({
+    name: z.string().optional().catch(undefined),
+    verifyingContract: z
+        .string()
+        .regex(/^0x[\da-f]{40}$/i)
+        .optional()
+        .catch(undefined),
+});
+
+function parseJson(text: string): unknown {
+    try {
+        return JSON.parse(text);
+    } catch {
+        throw invalidParams("The typed data is not valid JSON.");
+    }
+}
+
+function leaves(value: TypedValue, path: string[]): SummaryRow[] {
+    if (typeof value !== "object") {
+        const text = revealHidden(String(value));
+        const mono = typeof value === "bigint" || text.startsWith("0x");
+        return [{ label: revealHidden(path.join(" › ")), value: text, mono }];
+    }
+    return Object.entries(value).flatMap(([key, inner]) =>
+        leaves(inner, [
+            ...path,
+            Array.isArray(value) ? String(Number(key) + 1) : key,
+        ]),
+    );
+}
+
+function hashStruct(name: string, types: Types, value: TypedValue): string {
+    try {
+        return TypedDataEncoder.hashStruct(name, types, value as object);
+    } catch (error) {
+        if (!isError(error, "INVALID_ARGUMENT")) throw error;
+        throw invalidParams(
+            `The typed data is invalid: ${error.shortMessage}.`,
+        );
+    }
+}
+
+function readStruct(
+    name: string,
+    allTypes: Types,
+    given: unknown,
+    path: string,
+): { hash: string; rows: SummaryRow[]; value: TypedValue } {
+    const types = typesUsedBy(name, allTypes);
+    const value = readTyped(name, given, types, [path]);
+    const rows = leaves(value, []);
+    if (rows.length > MAX_VALUES)
+        throw invalidParams("The typed data is too long to review.");
+    return { hash: hashStruct(name, types, value), rows, value };
+}
+
+/** `eth_signTypedData_v4` (EIP-712), given as JSON text or as an object. */
+export function decodeTypedData(
+    input: unknown,
+    context: DecodeContext,
+): Signable {
+    const data = parseParams(
+        typedDataSchema,
+        typeof input === "string" ? parseJson(input) : input,
+    );
+    const { chainId } = data.domain;
+    if (chainId != null && readInteger(chainId) !== BigInt(context.chainId))
+        throw invalidParams(
+            `This signature is for chain ${String(readInteger(chainId))}, but the wallet is on chain ${context.chainId}.`,
+        );
+
+    // Where a site leaves the domain's type out, its library has derived it from the domain.
+    const types = {
+        [DOMAIN]: DOMAIN_FIELDS.filter(({ name }) => data.domain[name] != null),
+        ...data.types,
+    };
+    const domain = readStruct(DOMAIN, types, data.domain, "domain");
+    const message =
+        data.primaryType === DOMAIN
+            ? undefined
+            : readStruct(data.primaryType, types, data.message, "message");
+    const digest = keccak256(
+        concat(["0x1901", domain.hash, message?.hash ?? "0x"]),
+    );
+
+    const { name, verifyingContract } = signedDomainSchema.parse(domain.value);
+    const domainRows = domain.rows.map((row) => ({
+        ...row,
+        label: `Domain › ${row.label}`,
+    }));
+    const fields = message?.rows ?? [];
+    const permit = describePermit(
+        { type: data.primaryType, message: message?.value, verifyingContract },
+        context,
+    );
+    if (permit)
+        return {
+            digest,
+            summary: { ...permit, details: [...fields, ...domainRows] },
+        };
+
+    const rows: SummaryRow[] = [
+        { label: "Type", value: revealHidden(data.primaryType) },
+    ];
+    if (name) rows.push({ label: "For", value: revealHidden(name) });
+    if (verifyingContract)
+        rows.push(addressRow("Contract", verifyingContract, context));
+    return {
+        digest,
+        summary: {
+            title: "Sign data",
+            rows: [...rows, ...fields],
+            warnings: verifyingContract
+                ? [
+                      {
+                          message:
+                              "A contract can act on this signature, which may move your assets. Sign only what you expect.",
+                      },
+                  ]
+                : [],
+            details: domainRows,
+        },
+    };
+}

@@ -1,0 +1,37 @@
+import { z } from "zod";
+
+/** Room for the largest transaction that a node takes, written in hex. */
+export const MAX_MESSAGE_LENGTH = 300_000;
+
+const envelope = z.object({
+    ecmw: z.literal(1),
+    /** Random for each document, so that a reload is told from the page before it. */
+    page: z.string().max(64),
+});
+
+const pageMessageSchema = z.discriminatedUnion("type", [
+    envelope.extend({
+        type: z.literal("hello"),
+        url: z.string(),
+        title: z.string(),
+    }),
+    envelope.extend({ type: z.literal("bye") }),
+    envelope.extend({
+        type: z.literal("request"),
+        id: z.int(),
+        method: z.string().max(100),
+        params: z.unknown().optional(),
+    }),
+]);
+export type PageMessage = z.infer<typeof pageMessageSchema>;
+
+/** Pages post all sorts of things. Whatever is not the provider's gives undefined. */
+export function readPageMessage(data: unknown): PageMessage | undefined {
+    if (typeof data !== "string" || data.length > MAX_MESSAGE_LENGTH)
+        return undefined;
+    try {
+        return pageMessageSchema.safeParse(JSON.parse(data)).data;
+    } catch {
+        return undefined;
+    }
+}
