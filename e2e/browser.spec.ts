@@ -231,7 +231,7 @@ test("a request dies when its page moves or the app locks, and an embedded site 
         (_, url) => void setTimeout(() => location.assign(url)),
         b,
     );
-    await expect(user.field("Address bar")).toHaveValue(new URL(b).host);
+    await expect(user.field("Address bar")).toHaveValue(`${b}/`);
     await expect(shownOrigin(user)).toBeHidden();
     expect(await accounts()).toEqual([]);
     expect(await inSite(user, () => window.heard.join())).not.toMatch(
@@ -281,7 +281,7 @@ test("addresses, history and bookmarks work, and only a bookmarked site keeps it
     await openSite(user, ` ${host} `);
     expect((await (await firstRequest).allHeaders()).referer).toBeUndefined();
     await siteOf(user).getByRole("link").click();
-    await expect(user.field("Address bar")).toHaveValue(`${host}/next.html`);
+    await expect(user.field("Address bar")).toHaveValue(`${origin}/next.html`);
     await user.press("Go back");
     await expect(heading()).toHaveText("2");
     await user.press("Reload");
@@ -321,6 +321,9 @@ test("addresses, history and bookmarks work, and only a bookmarked site keeps it
 
     // Chromium resolves no name here, so this goes nowhere.
     await openSite(user, "http://аpple.test");
-    await expect(user.field("Address bar")).toHaveValue("xn--pple-43d.test");
+    await expect(user.text("xn--pple-43d.test")).toBeVisible();
     await expect(user.text(/can't add the wallet to this site/)).toBeVisible();
+    await user.goOffline();
+    await user.press("Reload");
+    await expect(user.text("This page didn't open")).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { EventEmitter } from "eventemitter3";
 
+import type { Clock } from "../platform.ts";
 import type { Summary } from "./decode/summary.ts";
 
 import { InputError } from "../errors.ts";
@@ -25,7 +26,7 @@ export interface SiteRequest {
     state: "blocked" | "preparing" | "ready";
     needsPasscode: boolean;
     needsSecondConfirmation: boolean;
-    /** The user has turned this site down before, so it may be pestering them. */
+    /** It came on the heels of a rejection, so the site may be keeping the user from leaving. */
     isRepeated: boolean;
 }
 
@@ -62,13 +63,20 @@ interface Entry {
     reject: (error: unknown) => void;
 }
 
+const PESTERING_MS = 3000;
 const SIGNED: RequestKind[] = ["message", "transaction", "typedData"];
 
 /** The requests that wait for the user: at most one for each origin and kind. */
 export class Approvals extends EventEmitter<{ change: [] }> {
     readonly #entries = new Map<number, Entry>();
     #lastId = 0;
-    #lastRejectedOrigin: string | undefined;
+    #lastRejectedAt = -Infinity;
+    readonly #clock: Clock;
+
+    constructor(clock: Clock) {
+        super();
+        this.#clock = clock;
+    }
 
     get waiting(): SiteRequest[] {
         return [...this.#entries.values()].map(({ request }) => request);
@@ -122,7 +130,9 @@ export class Approvals extends EventEmitter<{ change: [] }> {
                 state: "preparing",
                 needsPasscode: SIGNED.includes(kind),
                 needsSecondConfirmation: false,
-                isRepeated: origin === this.#lastRejectedOrigin,
+                isRepeated:
+                    this.#clock.monotonic() - this.#lastRejectedAt <
+                    PESTERING_MS,
             };
             const refusal = new ProviderError(
                 "rejected",
@@ -155,7 +165,7 @@ export class Approvals extends EventEmitter<{ change: [] }> {
     reject(id: number): void {
         const entry = this.#entries.get(id);
         if (!entry) return;
-        this.#lastRejectedOrigin = entry.page.origin;
+        this.#lastRejectedAt = this.#clock.monotonic();
         this.#refuse(entry);
     }
 

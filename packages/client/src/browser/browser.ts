@@ -6,7 +6,7 @@ import { Connections } from "./connections.ts";
 import { type Deliver, PageBridge } from "./pageBridge.ts";
 
 export class Browser {
-    readonly approvals = new Approvals();
+    readonly approvals: Approvals;
     readonly bookmarks: Bookmarks;
     readonly connections: Connections;
     readonly #account: Account;
@@ -14,6 +14,7 @@ export class Browser {
 
     constructor(account: Account) {
         this.#account = account;
+        this.approvals = new Approvals(account.clock);
         this.bookmarks = new Bookmarks(account);
         this.connections = new Connections(account);
         account.tasks.onStop(() => this.#bridge?.close());

@@ -27,6 +27,8 @@ function newPhone() {
         appStateListeners: new Set(),
         clipboard: "",
         screenshotGuards: new Set(),
+        /** What the app told the WebView's native side, as `[name, ...arguments]`. */
+        webViewCalls: [],
         hiddenInAppSwitcher: false,
     };
 }

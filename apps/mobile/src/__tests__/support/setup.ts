@@ -1,7 +1,7 @@
 import "react-native-gesture-handler/jestSetup";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, NativeModules } from "react-native";
 
 import { phone, resetPhone } from "./phone";
 
@@ -55,6 +55,13 @@ jest.mock("../../lib/platform", () => ({
         link: require("./nativeModules").offlineLink,
     },
 }));
+
+// The WebView's own JavaScript runs. Only its native view and module are stand-ins.
+jest.mock(
+    "react-native-webview/lib/RNCWebViewNativeComponent",
+    () => require("./webView").view,
+);
+NativeModules.RNCWebViewModule = require("./webView").nativeModule;
 
 configure({ asyncUtilTimeout: 20_000 });
 

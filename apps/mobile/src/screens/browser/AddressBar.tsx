@@ -9,16 +9,16 @@ import {
     FieldMessage,
     Icon,
     IconButton,
+    Text,
     VERBATIM_INPUT,
 } from "../../components";
 import { colors, fonts, space, TOUCH_TARGET, typography } from "../../theme";
 
 /** What fits on the narrowest phone. */
-const LONGEST_HOST = 28;
+const LONGEST_HOST = 26;
 
 /** The end of a host says whose it is, so a long one loses its start: "bank.com.a-long-way.evil.com". */
 function atRest(url: string): string {
-    if (!URL.canParse(url)) return "";
     const { host } = new URL(url);
     return host.length > LONGEST_HOST
         ? `…${host.slice(1 - LONGEST_HOST)}`
@@ -42,6 +42,7 @@ export function AddressBar({ url = "" }: Props): ReactNode {
     // What was typed stays beside its error, but must never stand over another site's page.
     const showsTyped = focused || !url || !!problem;
     const draft = showsTyped ? typed : undefined;
+    const isAtRest = !focused && draft === undefined && !!url;
     return (
         <View style={styles.bar}>
             <View style={[styles.box, !!problem && styles.invalid]}>
@@ -49,36 +50,45 @@ export function AddressBar({ url = "" }: Props): ReactNode {
                 <Icon
                     color="muted"
                     name={
-                        draft === undefined && url.startsWith("https:")
+                        isAtRest && url.startsWith("https:")
                             ? "lock-closed"
                             : "globe-outline"
                     }
                     size={16}
                 />
-                <TextInput
-                    {...VERBATIM_INPUT}
-                    aria-label="Address bar"
-                    enterKeyHint="go"
-                    inputMode="url"
-                    keyboardAppearance="dark"
-                    maxFontSizeMultiplier={1.1}
-                    onBlur={() => setFocused(false)}
-                    onChangeText={(text) => {
-                        setTyped(text);
-                        if (problem) dispatch(clearAddressProblem());
-                    }}
-                    onFocus={() => {
-                        setTyped(draft);
-                        setFocused(true);
-                    }}
-                    onSubmitEditing={go}
-                    placeholder="Web address"
-                    placeholderTextColor={colors.muted}
-                    selectionColor={colors.danger}
-                    selectTextOnFocus
-                    style={styles.input}
-                    value={draft ?? (focused ? url : atRest(url))}
-                />
+                <View style={styles.text}>
+                    <TextInput
+                        {...VERBATIM_INPUT}
+                        aria-label="Address bar"
+                        enterKeyHint="go"
+                        inputMode="url"
+                        keyboardAppearance="dark"
+                        maxFontSizeMultiplier={1.1}
+                        onBlur={() => setFocused(false)}
+                        onChangeText={(text) => {
+                            setTyped(text);
+                            if (problem) dispatch(clearAddressProblem());
+                        }}
+                        onFocus={() => {
+                            setTyped(draft);
+                            setFocused(true);
+                        }}
+                        onSubmitEditing={go}
+                        placeholder="Web address"
+                        placeholderTextColor={colors.muted}
+                        selectionColor={colors.danger}
+                        selectTextOnFocus
+                        style={styles.input}
+                        value={draft ?? url}
+                    />
+                    {isAtRest && (
+                        <View aria-hidden style={styles.cover}>
+                            <Text maxFontSizeMultiplier={1.1} numberOfLines={1}>
+                                {atRest(url)}
+                            </Text>
+                        </View>
+                    )}
+                </View>
                 {!url && !!typed && (
                     <IconButton icon="arrow-forward" label="Go" onPress={go} />
                 )}
@@ -99,9 +109,18 @@ const styles = StyleSheet.create({
         paddingLeft: space.md,
     },
     invalid: { borderColor: colors.danger },
+    text: { flex: 1 },
+    // Drawn over the input, whose text must not change as it takes the focus: that would lose the selection.
+    cover: {
+        backgroundColor: colors.input,
+        inset: 0,
+        justifyContent: "center",
+        paddingHorizontal: space.sm,
+        pointerEvents: "none",
+        position: "absolute",
+    },
     input: {
         color: colors.text,
-        flex: 1,
         fontFamily: fonts.body,
         fontSize: typography.body.fontSize,
         minHeight: TOUCH_TARGET,

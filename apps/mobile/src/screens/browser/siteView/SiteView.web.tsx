@@ -15,7 +15,7 @@ import { colors } from "../../../theme";
 import { isBookmarked, noteSiteData } from "../siteData/journal";
 
 const NO_WALLET =
-    "The web build can't add the wallet to this site, and many sites refuse to show in a frame. Use the phone app for those.";
+    "The web build can't add the wallet to this site. If no page shows, the site is out of reach or refuses to be framed. The phone app opens any site.";
 const HELLO_WAIT_MS = 1500;
 
 /** A frame in place of the WebView. The provider is in it only if the site's own server put it there. */
@@ -71,13 +71,20 @@ export function SiteView({
         open(url);
     }
 
-    function askForHello(): void {
+    function askForHello(url: string): void {
         const isFirst = ++loadsOfFrame.current === 1;
         onChange({ progress: 1 });
         frame.current?.contentWindow?.postMessage(PING, "*");
         clearTimeout(silence.current);
         silence.current = setTimeout(() => {
             bridge.leavePage();
+            // A frame reports no errors. This is the only one that can be told from outside.
+            if (!navigator.onLine) {
+                onChange({
+                    failure: { url, reason: "You're offline." },
+                });
+                return;
+            }
             // After a link, nothing tells which site the frame holds, so the address bar must name none.
             onChange({
                 notice: NO_WALLET,
@@ -125,7 +132,7 @@ export function SiteView({
             <iframe
                 allow="camera 'none'; microphone 'none'; geolocation 'none'"
                 key={load.key}
-                onLoad={askForHello}
+                onLoad={() => askForHello(load.url)}
                 ref={frame}
                 referrerPolicy="no-referrer"
                 sandbox="allow-forms allow-same-origin allow-scripts"

@@ -1,0 +1,257 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Linking, Platform } from "react-native";
+
+import { PROVIDER_SCRIPT } from "@ecmw/store/browser";
+
+import {
+    PASSCODE,
+    press,
+    restoreIdentity,
+    startApp,
+    type,
+} from "../../../__tests__/support/app";
+import { phone } from "../../../__tests__/support/phone";
+
+const WALLET = "0x9858EfFD232B4033E47d90003D41EC34EcaEda94";
+const A = "https://a.test";
+const B = "https://b.test";
+
+const nativeProps = () =>
+    screen.getByTestId("web-view", { includeHiddenElements: true }).props;
+const callsTo = (name) =>
+    phone.webViewCalls
+        .filter(([called]) => called === name)
+        .map((call) => call.slice(1));
+const addressShown = () => screen.getByLabelText("Address bar").props.value;
+
+const emit = (name, nativeEvent) =>
+    act(async () =>
+        nativeProps()[name]({
+            nativeEvent,
+            persist() {},
+            isDefaultPrevented: () => false,
+        }),
+    );
+const commit = (url, more) =>
+    emit("onLoadingStart", {
+        url,
+        title: "",
+        canGoBack: false,
+        canGoForward: false,
+        ...more,
+    });
+
+function ask(url, method, params, frame = { isTopFrame: true }) {
+    const data = JSON.stringify({
+        ecmw: 1,
+        page: url,
+        type: "request",
+        id: 1,
+        method,
+        params,
+    });
+    return emit("onMessage", { data, url, ...frame });
+}
+
+/** The replies that a page of this origin gets, were every injected script to run in it. */
+function repliesAt(origin) {
+    const heard = [];
+    for (const [script] of callsTo("injectJavaScript"))
+        new Function("location", "dispatchEvent", "MessageEvent", script)(
+            { origin },
+            (event) => heard.push(JSON.parse(event.data)),
+            function (_, init) {
+                return init;
+            },
+        );
+    return heard.filter((message) => message.type === "reply");
+}
+
+async function mayLoad(url, isTopFrame = true) {
+    await emit("onShouldStartLoadWithRequest", {
+        url,
+        lockIdentifier: 1,
+        ...(Platform.OS === "ios" && { isTopFrame }),
+    });
+    return callsTo("shouldStart").at(-1)[0];
+}
+
+async function open(address) {
+    await type("Address bar", address);
+    await fireEvent(screen.getByLabelText("Address bar"), "submitEditing");
+    await commit(nativeProps().newSource.uri);
+}
+
+async function browse(address) {
+    await startApp();
+    await restoreIdentity();
+    await press("Browser", "tab");
+    await open(address);
+}
+
+async function approve() {
+    await waitFor(() =>
+        expect(screen.getByRole("button", { name: "Approve" })).toBeEnabled(),
+    );
+    await press("Approve");
+}
+
+test("the native view is private, and loads nothing but HTTPS", async () => {
+    await browse("аpple.test");
+    expect(nativeProps()).toMatchObject({
+        newSource: { uri: "https://xn--pple-43d.test/" },
+        injectedJavaScriptBeforeContentLoaded: PROVIDER_SCRIPT,
+        injectedJavaScriptBeforeContentLoadedForMainFrameOnly: false,
+        thirdPartyCookiesEnabled: false,
+        sharedCookiesEnabled: false,
+        geolocationEnabled: false,
+        mediaCapturePermissionGrantType: "deny",
+        fraudulentWebsiteWarningEnabled: false,
+        allowFileAccess: false,
+        mixedContentMode: "never",
+    });
+
+    expect(await mayLoad(`${B}/next`)).toBe(true);
+    for (const url of [
+        "http://b.test",
+        "tel:112",
+        "ecmw://join",
+        "intent://x",
+        "file:///a",
+        "data:text/html,a",
+    ])
+        expect(await mayLoad(url)).toBe(false);
+    expect(screen.getByText(/A link was blocked/)).toBeOnTheScreen();
+    expect(Linking.canOpenURL).not.toHaveBeenCalled();
+    expect(await mayLoad("about:srcdoc", false)).toBe(Platform.OS === "ios");
+    expect(await mayLoad("http://b.test", false)).toBe(false);
+
+    await emit("onOpenWindow", { targetUrl: `${B}/new` });
+    expect(nativeProps().newSource.uri).toBe(`${B}/new`);
+});
+
+test("the address bar follows the page on screen, and the controls and error page work", async () => {
+    await browse(A);
+    await emit("onLoadingProgress", { progress: 0.4 });
+    expect(screen.getByLabelText("Loading the page")).toHaveAccessibilityValue({
+        now: 40,
+    });
+
+    await mayLoad("https://bank.test/");
+    await emit("onLoadingFinish", { url: "https://bank.test/" });
+    expect(addressShown()).toBe(`${A}/`);
+
+    await commit(`${B}/`, { canGoBack: true, canGoForward: true });
+    expect(addressShown()).toBe(`${B}/`);
+    for (const name of ["Go back", "Go forward", "Reload"]) await press(name);
+    expect(phone.webViewCalls.slice(-3)).toEqual([
+        ["goBack"],
+        ["goForward"],
+        ["reload"],
+    ]);
+
+    await mayLoad("https://down.test/");
+    await emit("onLoadingError", {
+        url: `${B}/`,
+        code: -1003,
+        description: "The host was not found.",
+    });
+    expect(screen.getByText(/The host was not found/)).toBeOnTheScreen();
+    await press("Try again");
+    expect(nativeProps().newSource.uri).toBe("https://down.test/");
+});
+
+test("only the top frame is heard, and only its origin is answered", async () => {
+    await browse(A);
+    await ask(A, "eth_requestAccounts");
+    expect(screen.getByTestId("request-origin")).toHaveTextContent(A);
+    await approve();
+    await waitFor(() =>
+        expect(repliesAt(A)).toMatchObject([{ result: [WALLET] }]),
+    );
+
+    // An embedded frame; the same through an old WebView's bridge; an unpatched library.
+    await ask(B, "eth_requestAccounts", [], { isTopFrame: false });
+    await ask(A, "eth_accounts", [], { isTopFrame: false });
+    await ask(A, "personal_sign", ["Hello", WALLET], {});
+    expect(screen.queryByTestId("request-origin")).toBeNull();
+    expect(repliesAt(A)).toHaveLength(1);
+
+    await ask(A, "personal_sign", ["Hello", WALLET]);
+    await approve();
+    await type("Passcode", PASSCODE);
+    await waitFor(() =>
+        expect(repliesAt(A)[1]?.result).toMatch(/^0x[\da-f]{130}$/),
+    );
+
+    await ask(A, "personal_sign", ["Again", WALLET]);
+    expect(screen.getByText("Again")).toBeOnTheScreen();
+    await commit(`${B}/`);
+    expect(screen.queryByText("Again")).toBeNull();
+    expect(repliesAt(A)).toHaveLength(2);
+    expect(repliesAt(B)).toEqual([]);
+});
+
+test("site data is cleared on close and on lock, unless the site is bookmarked", async () => {
+    const lastCleared = (forget, keep) =>
+        waitFor(() =>
+            expect(callsTo("clearSiteData").at(-1)).toEqual([forget, keep]),
+        );
+    await browse(A);
+    await press("Add bookmark");
+    await screen.findByRole("button", { name: "Remove bookmark" });
+    await emit("onMessage", {
+        data: "",
+        url: "https://embedded.test",
+        isTopFrame: false,
+    });
+    await mayLoad("https://redirect.test/");
+    await commit(`${B}/`);
+    expect(callsTo("clearSiteData")).toEqual([]);
+    await press("Close site");
+    await lastCleared(["embedded.test", "redirect.test", "b.test"], ["a.test"]);
+
+    await open(B);
+    await press("Settings", "tab");
+    await press(/^Lock app/);
+    await lastCleared(["b.test"], ["a.test"]);
+
+    await type("Passcode", PASSCODE);
+    await press("Browser", "tab");
+    await press("Remove a.test");
+    await lastCleared(["a.test"], []);
+    await waitFor(async () =>
+        expect(await AsyncStorage.getItem("browser.siteData")).toBeNull(),
+    );
+});
+
+describe("at launch", () => {
+    const VERSION_1 =
+        '{"version":1,"kept":["https://a.test"],"unwanted":["https://b.test"],"isUsed":true}';
+
+    async function launchWith(journal) {
+        await AsyncStorage.setItem("browser.siteData", journal);
+        await startApp();
+        await waitFor(() => expect(callsTo("clearSiteData")).not.toEqual([]));
+    }
+
+    test("what a killed app left is cleared before the unlock", async () => {
+        await startApp();
+        await restoreIdentity();
+        await screen.unmount();
+        await launchWith(VERSION_1);
+        await screen.findByLabelText("Passcode");
+        expect(callsTo("clearSiteData")).toEqual([[["b.test"], ["a.test"]]]);
+    });
+
+    test.each([
+        ["there is no account", VERSION_1],
+        ["the journal is unreadable", "{"],
+    ])("nothing is kept if %s", async (_, journal) => {
+        await launchWith(journal);
+        await waitFor(() =>
+            expect(callsTo("clearSiteData").at(-1)[1]).toEqual([]),
+        );
+    });
+});
