@@ -111,7 +111,7 @@ export function decodeTypedData(
     const { chainId } = data.domain;
     if (chainId != null && readInteger(chainId) !== BigInt(context.chainId))
         throw invalidParams(
-            `This signature is for chain ${String(readInteger(chainId))}, but the wallet is on chain ${context.chainId}.`,
+            `This signature is for chain ${String(readInteger(chainId) ?? "unknown")}, but the wallet is on chain ${context.chainId}.`,
         );
 
     // Where a site leaves the domain's type out, its library has derived it from the domain.

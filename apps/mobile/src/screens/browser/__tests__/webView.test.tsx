@@ -12,6 +12,7 @@ import {
     type,
 } from "../../../__tests__/support/app";
 import { phone } from "../../../__tests__/support/phone";
+import { nativeModule } from "../../../__tests__/support/webView";
 
 const WALLET = "0x9858EfFD232B4033E47d90003D41EC34EcaEda94";
 const A = "https://a.test";
@@ -243,6 +244,15 @@ describe("at launch", () => {
         await launchWith(VERSION_1);
         await screen.findByLabelText("Passcode");
         expect(callsTo("clearSiteData")).toEqual([[["b.test"], ["a.test"]]]);
+    });
+
+    test("if clearing by site fails, everything is cleared", async () => {
+        await startApp();
+        await restoreIdentity();
+        await screen.unmount();
+        jest.spyOn(nativeModule, "clearSiteData").mockRejectedValueOnce(new Error("Invalid site"));
+        await launchWith(VERSION_1);
+        expect(callsTo("clearSiteData")).toEqual([[["b.test"], []]]);
     });
 
     test.each([

@@ -99,8 +99,11 @@ export function clearSiteData(): Promise<void> {
     return change(async (journal) => {
         const { isUsed, unwanted } = journal;
         if (!isUsed && unwanted.length === 0) return journal;
-        const kept = unwanted.length < MAX_ORIGINS ? journal.kept : [];
-        await eraseSiteData(unwanted, kept);
-        return { ...EMPTY, kept };
+        const erase = (kept: string[]): Promise<Journal> =>
+            eraseSiteData(unwanted, kept).then(() => ({ ...EMPTY, kept }));
+        // Android refuses a host that it cannot parse. Rather than leave the rest, everything goes.
+        return unwanted.length < MAX_ORIGINS
+            ? erase(journal.kept).catch(() => erase([]))
+            : erase([]);
     });
 }
