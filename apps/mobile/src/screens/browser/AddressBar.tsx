@@ -27,9 +27,11 @@ function atRest(url: string): string {
 
 interface Props {
     url?: string | undefined;
+    /** The page did not open, so its connection is not known to be secure. */
+    failed?: boolean | undefined;
 }
 
-export function AddressBar({ url = "" }: Props): ReactNode {
+export function AddressBar({ url = "", failed }: Props): ReactNode {
     const dispatch = useAppDispatch();
     const problem = useAppSelector((state) => state.browser.addressProblem);
     const [typed, setTyped] = useState<string>();
@@ -50,7 +52,7 @@ export function AddressBar({ url = "" }: Props): ReactNode {
                 <Icon
                     color="muted"
                     name={
-                        isAtRest && url.startsWith("https:")
+                        isAtRest && !failed && url.startsWith("https:")
                             ? "lock-closed"
                             : "globe-outline"
                     }

@@ -82,7 +82,7 @@ export function SiteScreen({ visit }: { visit: Visit }): ReactNode {
     return (
         <Screen scroll={false}>
             <View style={styles.address}>
-                <AddressBar url={url} />
+                <AddressBar failed={!!failure} url={url} />
             </View>
             <View style={styles.track}>
                 {isLoading && (

@@ -66,3 +66,5 @@ export const rowsOf = ({ rows }) =>
     Object.fromEntries(rows.map(({ label, value }) => [label, value]));
 export const alarmsOf = ({ warnings }) =>
     warnings.filter(({ alarming }) => alarming).map(({ message }) => message);
+
+export const PERMIT2 = "0x000000000022D473030F116dDEE9F6B43aC78BA3";

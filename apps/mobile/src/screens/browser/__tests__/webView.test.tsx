@@ -250,7 +250,9 @@ describe("at launch", () => {
         await startApp();
         await restoreIdentity();
         await screen.unmount();
-        jest.spyOn(nativeModule, "clearSiteData").mockRejectedValueOnce(new Error("Invalid site"));
+        jest.spyOn(nativeModule, "clearSiteData").mockRejectedValueOnce(
+            new Error("Invalid site"),
+        );
         await launchWith(VERSION_1);
         expect(callsTo("clearSiteData")).toEqual([[["b.test"], []]]);
     });
