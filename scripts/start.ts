@@ -39,7 +39,10 @@ await runCommand(async () => {
         console.log(link("A second identity", secondUrl));
     }
     console.log(link("Test site", testSiteUrl));
-    console.log(`\nData is in ${settings.dataDir}. Ctrl-C stops everything.`);
+    const also = settings.databaseUrl ? " and at DATABASE_URL" : "";
+    console.log(
+        `\nData is in ${settings.dataDir}${also}. Ctrl-C stops everything.`,
+    );
 
     await new Promise<void>((resolve) => (interrupt = resolve));
     console.log("\nStopping …");

@@ -1,10 +1,11 @@
 import { spawn, type SpawnOptions } from "node:child_process";
 import { once } from "node:events";
 
+import { SetupError } from "@ecmw/server/config";
+
 import { ROOT } from "./paths.ts";
 
-/** A failure that its message explains in full, so it is shown without a stack trace. */
-export class SetupError extends Error {}
+export { SetupError };
 
 /** Runs a program in the foreground, which ends with this process, and says whether it succeeded. */
 export async function succeeds(

@@ -1,14 +1,16 @@
-import { mkdirSync } from "node:fs";
 import path from "node:path";
 
 import { type Devnet, startDevnet } from "@ecmw/devnet";
 import { startServer } from "@ecmw/server";
+import { sqliteIn } from "@ecmw/server/config";
 
 import { startTestSite } from "../testSite/index.ts";
 
 export interface StackOptions {
     /** Gets `server/` and `chain/`. */
     dataDir: string;
+    /** PostgreSQL, in place of SQLite in `server/`. */
+    databaseUrl?: string | undefined;
     host?: string;
     /** Any free port by default. */
     port?: number;
@@ -31,6 +33,7 @@ export interface Stack
 /** The local chain and the server, as `npm start` and the browser tests both run them. */
 export async function startStack({
     blockSeconds = 1,
+    databaseUrl,
     dataDir,
     host = "127.0.0.1",
     port = 0,
@@ -45,11 +48,9 @@ export async function startStack({
     started.defer(stop);
     const testSiteUrl = started.use(await startTestSite(network, port)).url;
 
-    const serverDir = path.join(dataDir, "server");
-    mkdirSync(serverDir, { recursive: true });
     const options = {
         chain,
-        database: path.join(serverDir, "server.sqlite"),
+        database: databaseUrl ?? sqliteIn(dataDir),
         host,
         ...(webRoot && {
             web: { config: { network, testSiteUrl }, root: webRoot },

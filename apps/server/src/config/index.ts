@@ -1,0 +1,2 @@
+export { readEnvironment, SetupError } from "./environment.ts";
+export { basicSettings, sqliteIn } from "./production.ts";
