@@ -18,6 +18,22 @@ export interface ChannelParts {
     readOnlyReason?: string | undefined;
     /** Added to a message's long-press menu. */
     messageActions?: ((message: Message) => MenuAction[]) | undefined;
+    /** This author's posts get the crown. */
+    ownerKey?: string | undefined;
+    /** An author's present name, in place of the one that the carrier gave when the posts loaded. */
+    nameOf?: ((chatKey: string) => string | undefined) | undefined;
+    /** A tap on an author's avatar, to show their card. */
+    onAuthorPress?: ((chatKey: string) => void) | undefined;
+    /** Who to offer for what is typed after an @. Choosing one writes `@name `. */
+    suggestMentions?:
+        ((typed: string) => Mentionable[] | Promise<Mentionable[]>) | undefined;
+    /** Such a post stands out. */
+    mentionsMe?: ((message: Message) => boolean) | undefined;
+}
+
+export interface Mentionable {
+    chatKey: string;
+    name: string;
 }
 
 /** What goes inside the bubble, by message kind. Any other kind shows its body. */
