@@ -72,7 +72,7 @@ const config: ExpoConfig = {
     extra: {
         network: networkFile
             ? JSON.parse(readFileSync(networkFile, "utf8"))
-            : { chainId: 1, isTest: false, name: "Ethereum" },
+            : undefined,
         serverUrl: new URL(
             process.env["ECMW_SERVER_URL"] ?? "http://127.0.0.1:8080",
         ).origin,

@@ -19,4 +19,4 @@ export {
     phraseOf,
 } from "@ecmw/crypto/identity";
 export { Refusal } from "@ecmw/wire";
-export { type Network, networkSchema } from "@ecmw/wire/chain";
+export { MAINNET, type Network, networkSchema } from "@ecmw/wire/chain";

@@ -7,6 +7,7 @@ export * from "./store.ts";
 export {
     type BiometricSlot,
     type Keystore,
+    MAINNET,
     networkLink,
     networkSchema,
     noblePrimitives,

@@ -1,9 +1,12 @@
+import { MAINNET } from "@ecmw/wire/chain";
+
 import type { ChainGateway } from "./gateway.ts";
 import type { ChainOptions } from "./options.ts";
 import type { OrderBook } from "./orders/book.ts";
 
 import { createFaucet } from "./faucet.ts";
 import { HotWallet, type InTurn } from "./hotWallet.ts";
+import { MAINNET_FEEDS } from "./mainnetFeeds.ts";
 import { createNodeGateway } from "./node/index.ts";
 import { localCardProcessor } from "./orders/cardProcessor.ts";
 import { OrderDesk } from "./orders/desk.ts";
@@ -32,7 +35,15 @@ export function createServices(
     const gateway =
         "gateway" in options
             ? options.gateway
-            : createNodeGateway(options, network.swap?.router);
+            : createNodeGateway(
+                  {
+                      ...(network.chainId === MAINNET.chainId && {
+                          feeds: MAINNET_FEEDS,
+                      }),
+                      ...options,
+                  },
+                  network.swap?.router,
+              );
     const faucet =
         faucetKey === undefined
             ? undefined

@@ -4,7 +4,12 @@ import path from "node:path";
 import { z } from "zod";
 
 import { SECOND } from "@ecmw/wire";
-import { addressSchema, assetIdSchema, networkSchema } from "@ecmw/wire/chain";
+import {
+    addressSchema,
+    assetIdSchema,
+    MAINNET,
+    networkSchema,
+} from "@ecmw/wire/chain";
 
 import type { ServerOptions } from "../options.ts";
 
@@ -17,11 +22,6 @@ import {
 } from "./environment.ts";
 
 const GIB = 1024 ** 3;
-const MAINNET = networkSchema.parse({
-    chainId: 1,
-    isTest: false,
-    name: "Ethereum",
-});
 
 /** What the production server has in common with `npm start`. */
 export const basicSettings = z.object({

@@ -1,9 +1,9 @@
 import { z } from "zod";
 
-import { networkSchema } from "@ecmw/store";
+import { MAINNET, networkSchema } from "@ecmw/store";
 
 export const configSchema = z.object({
-    network: networkSchema,
+    network: networkSchema.default(MAINNET),
     serverUrl: z.string(),
     /** A site for trying the browser, where the server has one. */
     testSiteUrl: z.string().optional(),

@@ -23,7 +23,7 @@ export function getter(
         "eth_call",
         {
             to: contract,
-            data: getters.encodeFunctionData(name, args),
+            input: getters.encodeFunctionData(name, args),
             gas: GETTER_GAS,
         },
         block,
