@@ -5,7 +5,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import type { EntryParams } from "./entryTypes";
 
-import { PairWithDeviceScreen } from "../screens/devices/routes";
+import { PairWithDeviceScreen } from "../screens/devices/PairWithDeviceScreen";
 import { DamagedScreen } from "../screens/lock/DamagedScreen";
 import { ForgotPasscodeScreen } from "../screens/lock/ForgotPasscodeScreen";
 import { RemovedScreen } from "../screens/lock/RemovedScreen";

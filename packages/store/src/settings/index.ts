@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import type { EnrolmentState, OwnDevice } from "@ecmw/client/identity";
+import type { EnrolmentState } from "@ecmw/client/identity";
 
 import { DEFAULT_SETTINGS, type SettingValues } from "@ecmw/client/settings";
 
@@ -9,15 +9,12 @@ import { command, type Connect } from "../command.ts";
 interface SettingsState extends SettingValues {
     chatKey: string;
     enrolment: EnrolmentState;
-    /** The devices to choose one from, while `enrolment` is "full". */
-    occupants: OwnDevice[];
 }
 
 const initialState: SettingsState = {
     ...DEFAULT_SETTINGS,
     chatKey: "",
     enrolment: "pending",
-    occupants: [],
 };
 
 const slice = createSlice({
@@ -40,7 +37,6 @@ export const connect: Connect = ({ enrolment, self, settings }, dispatch) => {
                 ...settings.values,
                 chatKey: self.chatKey,
                 enrolment: enrolment.state,
-                occupants: enrolment.state === "full" ? enrolment.devices : [],
             }),
         );
     }
@@ -56,8 +52,4 @@ export const connect: Connect = ({ enrolment, self, settings }, dispatch) => {
 export const updateSettings = command(
     ({ account }, change: Partial<SettingValues>) =>
         account.settings.update(change),
-);
-
-export const evictDevice = command(({ account }, deviceId: string) =>
-    account.enrolment.remove(deviceId),
 );

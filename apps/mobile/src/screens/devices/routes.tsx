@@ -1,35 +1,45 @@
 import type { ReactNode } from "react";
 
+import { useAppSelector } from "@ecmw/store";
+import { MAX_DEVICES } from "@ecmw/store/devices";
+
 import type { DomainRoutes } from "../../navigation/types";
 
-import { Row, Screen } from "../../components";
+import { Row } from "../../components";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
+import { DevicesScreen, SyncProblemNotice } from "./DevicesScreen";
+import { HistoryImportSheet } from "./HistoryImportSheet";
+import { NewDeviceSheet } from "./NewDeviceSheet";
+import { PairNewDeviceScreen } from "./PairNewDeviceScreen";
 
 export interface DevicesParams {
     Devices: undefined;
+    PairNewDevice: undefined;
 }
 
 export const devicesRoutes: DomainRoutes<DevicesParams> = {
-    screens: { Devices: () => <Screen title="Paired devices">{null}</Screen> },
+    screens: { Devices: DevicesScreen, PairNewDevice: PairNewDeviceScreen },
+    Overlay: () => (
+        <>
+            <HistoryImportSheet />
+            <NewDeviceSheet />
+        </>
+    ),
 };
 
 /** Shown in Settings. */
 export function DevicesSettingsRows(): ReactNode {
     const navigation = useAppNavigation();
+    const count = useAppSelector((state) => state.devices.list.length);
     return (
-        <Row
-            icon="phone-portrait-outline"
-            onPress={() => navigation.navigate("Devices")}
-            title="Paired devices"
-        />
-    );
-}
-
-/** Opened by "Pair with another device" on Welcome. */
-export function PairWithDeviceScreen(): ReactNode {
-    return (
-        <Screen grid title="Pair with another device">
-            {null}
-        </Screen>
+        <>
+            <Row
+                icon="phone-portrait-outline"
+                onPress={() => navigation.navigate("Devices")}
+                title="Paired devices"
+                value={count > 1 ? `${count} of ${MAX_DEVICES}` : undefined}
+            />
+            <SyncProblemNotice />
+        </>
     );
 }

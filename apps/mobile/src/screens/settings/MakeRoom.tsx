@@ -1,8 +1,7 @@
-import { format } from "date-fns/format";
 import { type ReactNode, useState } from "react";
 
 import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import { evictDevice } from "@ecmw/store/settings";
+import { removeDevice } from "@ecmw/store/devices";
 
 import {
     Button,
@@ -13,6 +12,7 @@ import {
     Sheet,
     Text,
 } from "../../components";
+import { describePaired } from "../devices/wording";
 
 function useIsFull(): boolean {
     return useAppSelector((state) => state.settings.enrolment === "full");
@@ -46,7 +46,7 @@ export function MakeRoomNotice(): ReactNode {
 
 function MakeRoomSheet({ onClose }: { onClose: () => void }): ReactNode {
     const dispatch = useAppDispatch();
-    const devices = useAppSelector((state) => state.settings.occupants);
+    const devices = useAppSelector((state) => state.devices.list);
     const [chosen, setChosen] = useState<(typeof devices)[number]>();
 
     if (chosen) {
@@ -56,7 +56,7 @@ function MakeRoomSheet({ onClose }: { onClose: () => void }): ReactNode {
                 danger
                 message="It gets no new messages, and erases its chats when it is next online. This device takes its place."
                 onClose={() => setChosen(undefined)}
-                onConfirm={() => dispatch(evictDevice(chosen.id))}
+                onConfirm={() => dispatch(removeDevice(chosen.id))}
                 title={`Remove ${chosen.name}?`}
                 visible
             />
@@ -78,7 +78,7 @@ function MakeRoomSheet({ onClose }: { onClose: () => void }): ReactNode {
                         icon="phone-portrait-outline"
                         key={device.id}
                         onPress={() => setChosen(device)}
-                        subtitle={`Paired ${format(device.pairedAt, "PPp")}`}
+                        subtitle={describePaired(device)}
                         title={device.name}
                     />
                 ))}

@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+
+import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { acknowledgeDevices } from "@ecmw/store/devices";
+
+import { Button, Notice, Row, Section, Sheet, Text } from "../../components";
+import { useCommand } from "../../lib/useCommand";
+import { useAppNavigation } from "../../navigation/useAppNavigation";
+import { describePaired } from "./wording";
+
+/** Announces each device that joined the account, unless this one paired it. */
+export function NewDeviceSheet(): ReactNode {
+    const dispatch = useAppDispatch();
+    const navigation = useAppNavigation();
+    const { newcomers, pairing } = useAppSelector((state) => state.devices);
+    const dismiss = useCommand(() =>
+        dispatch(acknowledgeDevices(newcomers.map(({ id }) => id))),
+    );
+    return (
+        <Sheet
+            footer={
+                <>
+                    <Button label="That was me" onPress={dismiss.run} />
+                    <Button
+                        kind="secondary"
+                        label="Review devices"
+                        onPress={() => {
+                            dismiss.run();
+                            navigation.navigate("Devices");
+                        }}
+                    />
+                </>
+            }
+            onClose={dismiss.run}
+            title="A new device joined your account"
+            // A device that is being paired here is listed a moment before it says which one it is.
+            visible={newcomers.length > 0 && pairing.step !== "approved"}
+        >
+            <Section>
+                {newcomers.map((device) => (
+                    <Row
+                        icon="phone-portrait-outline"
+                        key={device.id}
+                        subtitle={describePaired(device)}
+                        title={device.name}
+                    />
+                ))}
+            </Section>
+            <Text color="secondary">
+                If that was not you, someone has your recovery phrase. Create a
+                new identity and move your funds to it.
+            </Text>
+            <Notice message={dismiss.error} tone="error" />
+        </Sheet>
+    );
+}
