@@ -1,6 +1,11 @@
 import { Packr } from "msgpackr";
 import { z } from "zod";
 
+import { requirePlainData } from "./plainData.ts";
+
+/** In one request or socket message. A byte can be a whole value, so a size limit alone does not bound the work. */
+export const MAX_REQUEST_VALUES = 50_000;
+
 const packer = new Packr({
     copyBuffers: true,
     structuredClone: false,
@@ -17,7 +22,9 @@ export function encode(value: unknown): Uint8Array<ArrayBuffer> {
 export function decode<Schema extends z.ZodType>(
     schema: Schema,
     bytes: Uint8Array,
+    maxValues = Infinity,
 ): z.output<Schema> {
+    requirePlainData(bytes, maxValues);
     // A plain view keeps Node's Buffer out of the decoded values.
     const view = new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
     return schema.parse(packer.unpack(view));
@@ -27,9 +34,10 @@ export function decode<Schema extends z.ZodType>(
 export function tryDecode<Schema extends z.ZodType>(
     schema: Schema,
     bytes: Uint8Array,
+    maxValues = Infinity,
 ): null | z.output<Schema> {
     try {
-        return decode(schema, bytes);
+        return decode(schema, bytes, maxValues);
     } catch {
         return null;
     }

@@ -7,6 +7,7 @@ import {
     CONTENT_TYPE,
     decode,
     encode,
+    MAX_REQUEST_VALUES,
     Refusal,
     type Route,
     TIME_HEADER,
@@ -172,7 +173,7 @@ export class Router {
                 const body = parsed(() =>
                     raw.length === 0
                         ? route.body.parse(undefined)
-                        : decode(route.body, raw),
+                        : decode(route.body, raw, MAX_REQUEST_VALUES),
                 );
                 const result = await handler({
                     body,

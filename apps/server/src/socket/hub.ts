@@ -9,6 +9,7 @@ import {
     type Frame,
     frameBatchSchema,
     type FrameSchema,
+    MAX_REQUEST_VALUES,
     pingFrame,
     SECOND,
     SOCKET_LABEL,
@@ -81,7 +82,7 @@ export class SocketHub extends EventEmitter<{
             if (socket.readyState !== socket.OPEN) return;
             const frames =
                 connection || data.length <= MAX_AUTH_BYTES
-                    ? tryDecode(frameBatchSchema, data)
+                    ? tryDecode(frameBatchSchema, data, MAX_REQUEST_VALUES)
                     : null;
             if (!frames) {
                 socket.close(SocketClose.malformed);
