@@ -5,7 +5,7 @@ import { Phone, type PhoneOptions } from "./phone.ts";
 import { startTestServer } from "./servers/index.ts";
 import { until } from "./until.ts";
 
-const NO_CHAIN = networkSchema.parse({
+export const NO_CHAIN = networkSchema.parse({
     chainId: 31337,
     isTest: true,
     name: "Test network",

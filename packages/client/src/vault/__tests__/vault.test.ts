@@ -2,7 +2,7 @@ import Sqlite from "better-sqlite3";
 import { afterEach, beforeEach, describe, expect, test } from "vitest";
 import { z } from "zod";
 
-import { PASSCODE, Phone, until } from "@ecmw/testkit";
+import { NO_CHAIN, PASSCODE, Phone, until } from "@ecmw/testkit";
 import { DAY, decode, encode, SECOND } from "@ecmw/wire";
 
 const WRONG = "000000";
@@ -10,7 +10,7 @@ const OTHER_PHRASE = `${"abandon ".repeat(11)}about`;
 
 let phone;
 beforeEach(async () => {
-    phone = new Phone({ network: {}, serverUrl: "http://127.0.0.1" });
+    phone = new Phone({ network: NO_CHAIN, serverUrl: "http://127.0.0.1" });
     phone.link.setOnline(false);
     await phone.client.open();
     await phone.setUp();
