@@ -3,6 +3,7 @@ import perfectionist from "eslint-plugin-perfectionist";
 import reactHooks from "eslint-plugin-react-hooks";
 import tseslint from "typescript-eslint";
 
+import { hermesRules } from "./hermes.js";
 import { layerRules } from "./layers.js";
 
 const UNTYPED = [
@@ -54,6 +55,7 @@ export const base = tseslint.config(
         },
     },
     layerRules,
+    hermesRules,
     {
         extends: [tseslint.configs.disableTypeChecked],
         files: UNTYPED,
