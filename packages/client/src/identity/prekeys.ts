@@ -22,6 +22,8 @@ import { pacer } from "../tasks/index.ts";
 const REPLACE_AFTER = 7 * DAY;
 /** A handshake that names a replaced prekey may still be waiting in an outbox or on the server. */
 export const KEEP_RETIRED_PREKEYS = (MAIL_DAYS + 7) * DAY;
+/** Strangers can use up sets as fast as they like. A handshake that names a dropped prekey is made again. */
+export const MAX_RETIRED_PREKEYS = 1000;
 
 const storedSchema = z.object({
     id: z.string(),
@@ -104,10 +106,16 @@ export class Prekeys {
         while (upload.oneTime.length < ONE_TIME_PREKEYS)
             upload.oneTime.push(await make("one-time"));
         await db.transact((tx) => {
-            for (const old of tx.all(prekeySecrets)) {
+            const newestFirst = tx
+                .all(prekeySecrets)
+                .sort((a, b) => b.createdAt - a.createdAt);
+            for (const [index, old] of newestFirst.entries()) {
                 if (old.retiredAt === null)
                     tx.put(prekeySecrets, { ...old, retiredAt: now });
-                else if (now - old.retiredAt > KEEP_RETIRED_PREKEYS)
+                else if (
+                    index >= MAX_RETIRED_PREKEYS ||
+                    now - old.retiredAt > KEEP_RETIRED_PREKEYS
+                )
                     tx.delete(prekeySecrets, old.id);
             }
             for (const prekey of made) tx.put(prekeySecrets, prekey);

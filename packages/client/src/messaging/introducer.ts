@@ -14,6 +14,7 @@ import type { Account } from "../account.ts";
 import type { Transaction } from "../database/index.ts";
 import type { Outbox } from "./outbox.ts";
 import type { Sessions } from "./sessions.ts";
+import type { Strangers } from "./strangers.ts";
 
 import { deviceLists } from "../identity/index.ts";
 import { isTransient, type Job } from "../tasks/index.ts";
@@ -27,13 +28,20 @@ export class Introducer {
     readonly #outbox: Outbox;
     readonly #own: OwnParty;
     readonly #sessions: Sessions;
+    readonly #strangers: Strangers;
     /** Chat keys, each with whether its device list must be fetched again. */
     readonly #wanted = new Map<string, boolean>();
 
-    constructor(account: Account, sessions: Sessions, outbox: Outbox) {
+    constructor(
+        account: Account,
+        sessions: Sessions,
+        outbox: Outbox,
+        strangers: Strangers,
+    ) {
         this.#account = account;
         this.#outbox = outbox;
         this.#sessions = sessions;
+        this.#strangers = strangers;
         const { chat, device } = account.self;
         this.#own = {
             chatKey: chat.publicKey,
@@ -75,7 +83,8 @@ export class Introducer {
                 deviceId: device.id,
                 exchangeKey: device.exchangeKey,
             });
-        if (!claimed || !session) return false;
+        if (!claimed || !session || !this.#strangers.admit(tx, peer))
+            return false;
         if (offer.oneTimePrekeyId !== null)
             prekeys.spend(tx, offer.oneTimePrekeyId);
         this.#sessions.markBroken(tx, peer, introduction.broken);

@@ -13,6 +13,7 @@ import { Outbox } from "./outbox.ts";
 import { Reader } from "./reader.ts";
 import { Repairs } from "./repairs.ts";
 import { peerSessions, Sessions } from "./sessions.ts";
+import { Strangers } from "./strangers.ts";
 
 /** Carries direct chats, end to end, to every device of the other person and to our own. */
 export class Messenger implements Carrier {
@@ -23,12 +24,13 @@ export class Messenger implements Carrier {
         this.#account = account;
         const sessions = new Sessions(account.primitives);
         const outbox = new Outbox(account, sessions);
-        const introducer = new Introducer(account, sessions, outbox);
+        const strangers = new Strangers(account.self.chatKey);
+        const introducer = new Introducer(account, sessions, outbox, strangers);
         const courier = new Courier(account, outbox, introducer);
         new Inbox(account, {
             introducer,
-            reader: new Reader(account, outbox),
-            repairs: new Repairs(account, sessions, outbox),
+            reader: new Reader(account, outbox, strangers),
+            repairs: new Repairs(account, sessions, outbox, strangers),
             sessions,
         });
         this.#outbox = outbox;

@@ -212,7 +212,7 @@ export class Outbox {
     resend(
         tx: Transaction,
         { chatKey, deviceId }: PeerDevice,
-        choose: (parcel: Parcel) => boolean,
+        choose: (parcel: Parcel, letter: Letter) => boolean,
     ): void {
         for (const letter of this.lettersTo(tx, chatKey)) {
             const chosen = letter.parcels?.find(
@@ -220,7 +220,7 @@ export class Outbox {
                     parcel.deviceId === deviceId &&
                     !isUnsealed(parcel) &&
                     parcel.resends < MAX_RESENDS &&
-                    choose(parcel),
+                    choose(parcel, letter),
             );
             if (!letter.parcels || !chosen || letter.kind === "handshake")
                 continue;

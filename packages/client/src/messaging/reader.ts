@@ -8,8 +8,9 @@ import type { Account } from "../account.ts";
 import type { Arrival } from "../chats/index.ts";
 import type { Transaction } from "../database/index.ts";
 import type { Outbox } from "./outbox.ts";
+import type { Strangers } from "./strangers.ts";
 
-import { contacts } from "../contacts/index.ts";
+import { contacts, profileSignal } from "../contacts/index.ts";
 import { defineKind, messageKey, messages } from "../history/index.ts";
 import { pacer } from "../tasks/index.ts";
 import { IDS_PER_RECEIPT, type Payload } from "./payload.ts";
@@ -17,6 +18,7 @@ import { seen } from "./seen.ts";
 import { type PeerDevice, peerKey, peerSessions } from "./sessions.ts";
 
 const IDS_PER_SIGNAL = 64;
+const MAX_WITHHELD = 16;
 
 /** Tells our other devices, which get no receipts for this one's messages. */
 const deliveredSignal = defineKind(
@@ -37,11 +39,21 @@ function seenKey({ content, senderKey }: Arrival): string {
 export class Reader {
     readonly #account: Account;
     readonly #outbox: Outbox;
+    readonly #strangers: Strangers;
 
-    constructor(account: Account, outbox: Outbox) {
+    constructor(account: Account, outbox: Outbox, strangers: Strangers) {
         this.#account = account;
         this.#outbox = outbox;
-        const { chats, history, self } = account;
+        this.#strangers = strangers;
+        const { chats, db, history, self, tasks } = account;
+        const release = tasks.job(() =>
+            db.transact((tx) => {
+                for (const peer of tx.all(peerSessions))
+                    if (peer.withheld.length > 0) this.#answer(tx, peer, []);
+            }),
+        );
+        db.watch(contacts, release.wake);
+        release.wake();
         chats.onSignal(
             deliveredSignal,
             async (tx, { conversationId, ids }, { senderKey }) => {
@@ -91,17 +103,31 @@ export class Reader {
             owed.set(peerKey(from), receipt);
             receipt.ids.push(id);
         }
-        for (const { ids, to } of owed.values()) {
-            if (tx.peek(peerSessions, peerKey(to))?.forgetAt !== null) continue;
-            while (ids.length > 0) {
-                this.#outbox.post(
-                    tx,
-                    to,
-                    toHex(this.#account.primitives.randomBytes(16)),
-                    { type: "receipt", ids: ids.splice(0, IDS_PER_RECEIPT) },
-                    "plumbing",
-                );
-            }
+        for (const { ids, to } of owed.values()) this.#answer(tx, to, ids);
+    }
+
+    #answer(tx: Transaction, to: PeerDevice, saved: string[]): void {
+        const peer = tx.peek(peerSessions, peerKey(to));
+        if (peer?.forgetAt !== null) return;
+        const ids = [...peer.withheld, ...saved];
+        if (!this.#strangers.mayAnswer(tx, to.chatKey)) {
+            if (saved.length > 0)
+                tx.put(peerSessions, {
+                    ...peer,
+                    withheld: ids.slice(-MAX_WITHHELD),
+                });
+            return;
+        }
+        if (peer.withheld.length > 0)
+            tx.put(peerSessions, { ...peer, withheld: [] });
+        while (ids.length > 0) {
+            this.#outbox.post(
+                tx,
+                to,
+                toHex(this.#account.primitives.randomBytes(16)),
+                { type: "receipt", ids: ids.splice(0, IDS_PER_RECEIPT) },
+                "plumbing",
+            );
         }
     }
 
@@ -140,6 +166,13 @@ export class Reader {
         const dropped = tx.peek(contacts, arrival.senderKey)?.blocked ?? false;
         const earlier = await tx.get(seen, key);
         if (earlier) return !earlier.dropped && !dropped;
+        const { content, senderKey } = arrival;
+        // Whoever has shown nothing may leave a profile, which replaces their last, and no other record.
+        const isUnseen =
+            !dropped &&
+            content.body === null &&
+            !this.#strangers.mayAnswer(tx, senderKey);
+        if (isUnseen && content.kind !== profileSignal.name) return false;
         try {
             if (!dropped)
                 await tx.attempt((inner) => chats.receive(inner, arrival));
@@ -148,7 +181,7 @@ export class Reader {
             tasks.report(error);
             return false;
         }
-        tx.put(seen, { key, day: dayOf(clock.now()), dropped });
+        if (!isUnseen) tx.put(seen, { key, day: dayOf(clock.now()), dropped });
         return !dropped;
     }
 }

@@ -6,6 +6,7 @@ import type { Account } from "../account.ts";
 import type { Transaction } from "../database/index.ts";
 import type { KnownList } from "../identity/index.ts";
 import type { Outbox } from "./outbox.ts";
+import type { Strangers } from "./strangers.ts";
 
 import { letterKey, letters, MAX_RESENDS } from "./letters.ts";
 import { forgetOldSeen } from "./seen.ts";
@@ -16,8 +17,10 @@ import {
     type Sessions,
 } from "./sessions.ts";
 
-/** How long a device may owe a receipt before the first, second and last probe. */
-const PROBE_AFTER = [HOUR, DAY, 7 * DAY];
+/** How long a device may stay silent before the first and second probe. */
+const PROBE_AFTER = [HOUR, DAY];
+/** Then this often, so that the handshake of the session in use has never expired on the server. */
+const PROBE_EVERY = 7 * DAY;
 /** Mail that a device sent before its removal may still be in our mailbox. */
 const DROPPED_DEVICE_GRACE = 10 * MINUTE;
 const SETTLE_MS = 20 * SECOND;
@@ -28,11 +31,18 @@ export class Repairs {
     readonly #account: Account;
     readonly #outbox: Outbox;
     readonly #sessions: Sessions;
+    readonly #strangers: Strangers;
 
-    constructor(account: Account, sessions: Sessions, outbox: Outbox) {
+    constructor(
+        account: Account,
+        sessions: Sessions,
+        outbox: Outbox,
+        strangers: Strangers,
+    ) {
         this.#account = account;
         this.#outbox = outbox;
         this.#sessions = sessions;
+        this.#strangers = strangers;
         const { clock, db, directory, enrolment, socket, tasks } = account;
         directory.onChange((tx, list) => this.#dropUnlisted(tx, list));
         enrolment.on("rollback", () =>
@@ -60,6 +70,7 @@ export class Repairs {
     startOver(tx: Transaction, peer: PeerDevice): void {
         if (tx.peek(peerSessions, peerKey(peer))?.forgetAt !== null) return;
         this.#sessions.markBroken(tx, peer);
+        if (!this.#strangers.mayAnswer(tx, peer.chatKey)) return;
         this.#outbox.resend(tx, peer, ({ ackedAt }) => ackedAt === null);
         const id = toHex(this.#account.primitives.randomBytes(16));
         this.#outbox.post(tx, peer, id, { type: "probe", id }, "plumbing");
@@ -106,28 +117,62 @@ export class Repairs {
 
     #probeSilentDevices(tx: Transaction, atOnce: boolean): void {
         const now = this.#account.clock.now();
-        const oldest = new Map<string, number>();
-        for (const { parcels, to } of tx.all(letters)) {
-            for (const { ackedAt, deviceId, resends } of parcels ?? []) {
-                const name = peerKey({ chatKey: to, deviceId });
-                if (ackedAt !== null && resends < MAX_RESENDS)
-                    oldest.set(
-                        name,
-                        Math.min(ackedAt, oldest.get(name) ?? Infinity),
-                    );
-            }
-        }
-        for (const [name, ackedAt] of oldest) {
-            const peer = tx.peek(peerSessions, name);
-            if (
-                !peer ||
-                (!atOnce &&
-                    now - ackedAt < (PROBE_AFTER[peer.probes] ?? Infinity))
-            )
+        const debts = receiptsOwed(tx);
+        for (const peer of tx.all(peerSessions)) {
+            const debt = debts.get(peerKey(peer));
+            if (!debt) {
+                if (peer.probes === 0) continue;
+                // It answered nothing, so it may know none of our sessions. The next message starts a new one.
+                tx.put(peerSessions, { ...peer, probes: 0 });
+                this.#sessions.markBroken(tx, peer);
                 continue;
-            if (!atOnce)
-                tx.put(peerSessions, { ...peer, probes: peer.probes + 1 });
+            }
+            const patience =
+                PROBE_AFTER[peer.probes] ??
+                (debt.forContent ? PROBE_EVERY : Infinity);
+            const isDue = now - Math.max(debt.since, peer.probedAt) >= patience;
+            if (isDue)
+                tx.put(peerSessions, {
+                    ...peer,
+                    probes: peer.probes + 1,
+                    probedAt: now,
+                });
+            if (!isDue && !atOnce) continue;
             this.startOver(tx, peer);
+            this.#resendOneMessage(tx, peer);
         }
     }
+
+    /** A device that no longer knows us answers nothing until it has a request to show. */
+    #resendOneMessage(tx: Transaction, peer: PeerDevice): void {
+        let left = 1;
+        this.#outbox.resend(
+            tx,
+            peer,
+            (_, { role }) => role === "message" && left-- > 0,
+        );
+    }
+}
+
+interface Debt {
+    /** False when only probes are unanswered. */
+    forContent: boolean;
+    since: number;
+}
+
+/** By device, for letters that can still be sent again. */
+function receiptsOwed(tx: Transaction): Map<string, Debt> {
+    const debts = new Map<string, Debt>();
+    for (const { parcels, to, toAll } of tx.all(letters)) {
+        for (const { ackedAt, deviceId, resends } of parcels ?? []) {
+            if (ackedAt === null || resends >= MAX_RESENDS) continue;
+            const name = peerKey({ chatKey: to, deviceId });
+            const debt = debts.get(name);
+            debts.set(name, {
+                forContent: toAll || (debt?.forContent ?? false),
+                since: Math.min(ackedAt, debt?.since ?? Infinity),
+            });
+        }
+    }
+    return debts;
 }

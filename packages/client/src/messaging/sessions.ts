@@ -54,6 +54,9 @@ const peerSchema = z.object({
     ),
     /** Probes sent since the device was last heard. */
     probes: z.int(),
+    probedAt: z.number(),
+    /** Receipts that wait until the person has a request from this sender, or adds them. */
+    withheld: z.array(z.string()),
     /** Set once the device has left its account's list. */
     forgetAt: z.number().nullable(),
 });
@@ -95,10 +98,13 @@ export class Sessions {
             ...(known?.sessions ?? []),
         ].slice(0, SESSIONS_PER_DEVICE);
         tx.put(peerSessions, {
+            probes: 0,
+            probedAt: 0,
+            withheld: [],
+            ...known,
             chatKey,
             deviceId,
             sessions,
-            probes: known?.probes ?? 0,
             forgetAt: null,
         });
     }

@@ -3,7 +3,7 @@ import { afterEach, beforeEach, expect, test } from "vitest";
 import { PASSCODE, until, World } from "@ecmw/testkit";
 import { DAY, encode, HOUR } from "@ecmw/wire";
 
-import { prekeySecrets } from "../index.ts";
+import { MAX_RETIRED_PREKEYS, prekeySecrets } from "../index.ts";
 
 let world, ann, bob;
 beforeEach(async () => {
@@ -161,6 +161,28 @@ test("prekeys are replaced after a week, and a handshake made with the old ones 
         await cat.account.chats.send(bob.chatKey, "Late"),
         "delivered",
     );
+});
+
+test("however fast prekeys are used up, only so many old ones are kept", async () => {
+    const { db, prekeys } = bob.account;
+    const [sample] = db.all(prekeySecrets);
+    await db.transact((tx) => {
+        for (let age = 1; age <= 2 * MAX_RETIRED_PREKEYS; age++) {
+            const createdAt = sample.createdAt - age;
+            tx.put(prekeySecrets, {
+                ...sample,
+                id: `${age}`,
+                createdAt,
+                retiredAt: createdAt,
+            });
+        }
+    });
+    await prekeys.renew();
+    const retired = db
+        .all(prekeySecrets)
+        .filter(({ retiredAt }) => retiredAt !== null);
+    expect(retired).toHaveLength(MAX_RETIRED_PREKEYS);
+    expect(retired.map(({ id }) => id)).toContain(sample.id);
 });
 
 test("a phone whose date is a year wrong still joins and writes", async () => {

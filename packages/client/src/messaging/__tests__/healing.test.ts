@@ -5,9 +5,10 @@ import { join } from "node:path";
 import { afterEach, beforeEach, describe, expect, test } from "vitest";
 
 import { until, World } from "@ecmw/testkit";
-import { decode, encode, HOUR, MINUTE } from "@ecmw/wire";
+import { DAY, decode, encode, HOUR, MINUTE } from "@ecmw/wire";
 import { claimPrekeys } from "@ecmw/wire/identity";
 
+import { isWaiting, letters } from "../letters.ts";
 import { peerSessions } from "../sessions.ts";
 
 let world, ann, bob, folder;
@@ -77,6 +78,31 @@ test("a device that forgot the whole session is found by a probe, and nothing is
     await reaches(ann, message, "delivered");
     expect(await bob.texts(ann)).toEqual(["Anyone?"]);
 });
+
+test.each([
+    ["only before it", [0]],
+    ["now and then", [0, 4, 7]],
+])(
+    "after a two-month absence, with messages %s, new ones arrive",
+    async (_, writeAt) => {
+        await world.befriend(ann, bob);
+        await world.settle();
+        bob.setOnline(false);
+        for (let step = 0; step < 9; step++) {
+            if (writeAt.includes(step))
+                await reaches(ann, await say(ann, bob, "Away?"), "sent");
+            world.advance(8 * DAY);
+            await ann.account.db.transact(() => undefined);
+            await until(() => !ann.account.db.all(letters).some(isWaiting));
+        }
+        // The server deletes expired mail, the handshakes included, as it starts.
+        await world.restartServer();
+        bob.setOnline(true);
+        await Promise.all([ann.online(), bob.online()]);
+        await deliver(ann, bob, "Welcome back");
+        expect((await bob.texts(ann)).at(-1)).toBe("Welcome back");
+    },
+);
 
 test("a server restored from a backup from before everyone joined heals, and loses no message", async () => {
     const [live, backup] = [

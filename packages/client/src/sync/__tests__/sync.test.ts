@@ -148,6 +148,7 @@ test("the phrase alone brings back contacts, their names and settings, but no st
     const stranger = await world.newPerson({ name: "Stranger" });
     await world.befriend(phone, friend);
     await stranger.account.contacts.add(phone.chatKey, { shareAddress: true });
+    await stranger.account.chats.send(phone.chatKey, "Hello");
     await until(() => phone.account.contacts.profile(stranger.chatKey));
     await phone.account.settings.update({ displayName: "Me" });
     await world.settle();
