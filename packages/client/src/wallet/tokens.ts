@@ -120,10 +120,13 @@ export class Tokens {
     }
 
     /** What is listed or was confirmed before stands, whatever the server says now. */
-    async inspect(contract: string): Promise<TokenFindings> {
+    async inspect(
+        contract: string,
+        holder: string = this.#context.address,
+    ): Promise<TokenFindings> {
         const context = this.#context;
         const [balance, decimals, name, symbol] = await Promise.all([
-            readNumber(context, contract, "balanceOf", [context.address]),
+            readNumber(context, contract, "balanceOf", [holder]),
             readNumber(context, contract, "decimals"),
             readGetter(context, contract, "name"),
             readGetter(context, contract, "symbol"),

@@ -276,3 +276,19 @@ test("a suggested token takes its name from the chain, and wrong decimals are re
         phone.account.wallet.tokens.assets.get(CONTRACTS.wrappedEth),
     ).toMatchObject({ symbol: "WETH" });
 });
+
+test("a site that is not connected cannot have its token's code run on the wallet's address", async () => {
+    const asked = [];
+    phone.link.intercept = (request, forward) => {
+        asked.push(Buffer.from(request.body ?? []).toString("latin1"));
+        return forward(request);
+    };
+    tab.open("https://b.test");
+    tab.send("wallet_watchAsset", {
+        type: "ERC20",
+        options: { address: CONTRACTS.wrappedEth },
+    });
+    expect(rowsOf((await tab.sheet()).summary).Token).toBe("WETH");
+    expect(asked.join()).toContain(CONTRACTS.wrappedEth);
+    expect(asked.join()).not.toContain(from.slice(2).toLowerCase());
+});

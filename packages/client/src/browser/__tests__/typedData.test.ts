@@ -268,6 +268,18 @@ describe("permits", () => {
                 { permitted: grant(MAX), nonce: 0, deadline: 1 },
             ),
         ],
+        [
+            "a Permit2 transfer whose witness imitates a small permit",
+            permit2(
+                "PermitWitnessTransferFrom",
+                {
+                    PermitWitnessTransferFrom:
+                        "TokenPermissions permitted,address spender,uint256 nonce,uint256 deadline,uint256 value",
+                    TokenPermissions: "address token,uint256 amount",
+                },
+                { permitted: grant(MAX), nonce: 0, deadline: 1, value: 1 },
+            ),
+        ],
     ])("%s is unlimited", (_, data) => {
         const summary = summaryOf(data);
         expect(rowsOf(summary)).toMatchObject({
@@ -277,6 +289,38 @@ describe("permits", () => {
         });
         expect(alarmsOf(summary)).toEqual([
             expect.stringContaining("all your TUSD"),
+        ]);
+    });
+
+    test("whatever a permit signs beyond the standard's fields is shown with it", () => {
+        const order = permit2(
+            "PermitWitnessTransferFrom",
+            {
+                PermitWitnessTransferFrom:
+                    "TokenPermissions permitted,address spender,uint256 nonce,uint256 deadline,Order witness",
+                Order: "address recipient",
+                TokenPermissions: "address token,uint256 amount",
+            },
+            {
+                permitted: grant(1e6),
+                nonce: 0,
+                deadline: 1,
+                witness: { recipient: STRANGER },
+            },
+        );
+        expect(rowsOf(summaryOf(order))).toMatchObject({
+            "Spending limit": "1 TUSD",
+            "witness › recipient": STRANGER,
+        });
+    });
+
+    test("a permit that signs no chain id is warned of, even if the site sends the right one along", () => {
+        const data = permit(1n);
+        data.types.EIP712Domain = fields(
+            "string name,address verifyingContract",
+        );
+        expect(alarmsOf(summaryOf(data))).toEqual([
+            expect.stringContaining("other networks"),
         ]);
     });
 

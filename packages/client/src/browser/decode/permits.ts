@@ -63,47 +63,72 @@ interface Permit {
     deadline: bigint;
     /** When the allowance ends, if it ever does. */
     expiry?: bigint;
+    /** The fields of the message that this reading stands for. */
+    fields: string[];
 }
 
-function readPermit(message: unknown, token: string): Permit | undefined {
+/** The type decides, never the fields: Permit2 lets a site add a field of any name as a "witness". */
+function readPermit(
+    { type, message }: SignedData,
+    token: string,
+): Permit | undefined {
+    if (type === "Permit") return readTokenPermit(message, token);
+    if (/^Permit(Single|Batch)$/.test(type))
+        return readPermit2Allowance(message);
+    if (!/^Permit(Batch)?(Witness)?TransferFrom$/.test(type)) return undefined;
+    const once = permit2Transfer.safeParse(message).data;
+    return (
+        once && {
+            ...once,
+            allowances: once.permitted,
+            fields: Object.keys(once),
+        }
+    );
+}
+
+function readTokenPermit(message: unknown, token: string): Permit | undefined {
     const plain = erc2612.safeParse(message).data;
     if (plain)
-        return { ...plain, allowances: [{ token, amount: plain.value }] };
+        return {
+            ...plain,
+            allowances: [{ token, amount: plain.value }],
+            fields: Object.keys(plain),
+        };
 
     const allOrNothing = dai.safeParse(message).data;
-    if (allOrNothing) {
-        const { spender, allowed, expiry } = allOrNothing;
-        return {
-            spender,
-            allowances: [{ token, amount: allowed ? MAX_UINT256 : 0n }],
-            // DAI reads 0 as no deadline.
-            deadline: expiry || MAX_UINT256,
-        };
-    }
+    if (!allOrNothing) return undefined;
+    const { spender, allowed, expiry } = allOrNothing;
+    return {
+        spender,
+        allowances: [{ token, amount: allowed ? MAX_UINT256 : 0n }],
+        // DAI reads 0 as no deadline.
+        deadline: expiry || MAX_UINT256,
+        fields: Object.keys(allOrNothing),
+    };
+}
 
+function readPermit2Allowance(message: unknown): Permit | undefined {
     const lasting = permit2Allowance.safeParse(message).data;
-    if (lasting) {
-        const { spender, details, sigDeadline } = lasting;
-        return {
-            spender,
-            allowances: details,
-            deadline: sigDeadline,
-            // Permit2 reads 0 as the block in which the signature is used.
-            expiry: details
-                .map(({ expiration }) => expiration || sigDeadline)
-                .reduce((latest, each) => (each > latest ? each : latest), 0n),
-        };
-    }
-
-    const once = permit2Transfer.safeParse(message).data;
-    return once && { ...once, allowances: once.permitted };
+    if (!lasting) return undefined;
+    const { spender, details, sigDeadline } = lasting;
+    return {
+        spender,
+        allowances: details,
+        deadline: sigDeadline,
+        // Permit2 reads 0 as the block in which the signature is used.
+        expiry: details
+            .map(({ expiration }) => expiration || sigDeadline)
+            .reduce((latest, each) => (each > latest ? each : latest), 0n),
+        fields: Object.keys(lasting),
+    };
 }
 
 /** Reads the signatures that give away tokens: ERC-2612, DAI's, Permit2, ERC-4494 and ERC-3009. */
 export function describePermit(
-    { type, message, verifyingContract: contract }: SignedData,
+    data: SignedData,
     context: DecodeContext,
-): Summary | undefined {
+): (Pick<Permit, "fields"> & Summary) | undefined {
+    const { type, message, verifyingContract: contract } = data;
     if (!contract) return undefined;
     const warnings = [{ message: SPENDS_LIKE_A_TRANSACTION }];
 
@@ -115,11 +140,15 @@ export function describePermit(
             addressRow("Recipient", transfer.to, context),
             timeRow("Signature expires", transfer.validBefore),
         ];
-        return { title: "Authorize a transfer", rows, warnings };
+        return {
+            title: "Authorize a transfer",
+            rows,
+            warnings,
+            fields: Object.keys(transfer),
+        };
     }
-    if (!type.startsWith("Permit")) return undefined;
 
-    const permit = readPermit(message, contract);
+    const permit = readPermit(data, contract);
     if (permit) {
         const granted = describeAllowances(
             permit.spender,
@@ -135,9 +164,11 @@ export function describePermit(
                 timeRow("Signature expires", permit.deadline),
             ],
             warnings: granted.warnings.length ? granted.warnings : warnings,
+            fields: permit.fields,
         };
     }
 
+    if (type !== "Permit") return undefined;
     const nft = erc4494.safeParse(message).data;
     return (
         nft && {
@@ -149,6 +180,7 @@ export function describePermit(
                 timeRow("Signature expires", nft.deadline),
             ],
             warnings,
+            fields: Object.keys(nft),
         }
     );
 }

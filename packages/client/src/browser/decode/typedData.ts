@@ -28,6 +28,13 @@ const DOMAIN_FIELDS = [
     { name: "salt", type: "bytes32" },
 ];
 const MAX_VALUES = 2000;
+/** Fields of the permit standards that give nothing away. */
+const ROUTINE_FIELDS = ["from", "holder", "nonce", "owner", "validAfter"];
+const ANY_NETWORK = {
+    message:
+        "This signature names no network, so it may work on other networks where this address holds assets.",
+    alarming: true,
+};
 
 // With punctuation in a name, one type could hash as another and so pass for something harmless.
 const typeName = z.string().regex(/^[^\s(),[\]]{1,100}$/);
@@ -45,6 +52,7 @@ const typedDataSchema = z.object({
 
 const signedDomainSchema = z.object({
     name: z.string().optional().catch(undefined),
+    chainId: z.unknown().optional(),
     verifyingContract: z
         .string()
         .regex(/^0x[\da-f]{40}$/i)
@@ -128,7 +136,10 @@ export function decodeTypedData(
         concat(["0x1901", domain.hash, message?.hash ?? "0x"]),
     );
 
-    const { name, verifyingContract } = signedDomainSchema.parse(domain.value);
+    const signed = signedDomainSchema.parse(domain.value);
+    const { name, verifyingContract } = signed;
+    const unbound =
+        verifyingContract && signed.chainId === undefined ? [ANY_NETWORK] : [];
     const domainRows = domain.rows.map((row) => ({
         ...row,
         label: `Domain › ${row.label}`,
@@ -138,11 +149,23 @@ export function decodeTypedData(
         { type: data.primaryType, message: message?.value, verifyingContract },
         context,
     );
-    if (permit)
+    if (permit) {
+        const told = [...permit.fields, ...ROUTINE_FIELDS];
+        const others = Object.entries(
+            message?.value as Record<string, TypedValue>,
+        )
+            .filter(([field]) => !told.includes(field))
+            .flatMap(([field, value]) => leaves(value, [field]));
         return {
             digest,
-            summary: { ...permit, details: [...fields, ...domainRows] },
+            summary: {
+                title: permit.title,
+                rows: [...permit.rows, ...others],
+                warnings: [...permit.warnings, ...unbound],
+                details: [...fields, ...domainRows],
+            },
         };
+    }
 
     const rows: SummaryRow[] = [
         { label: "Type", value: revealHidden(data.primaryType) },
@@ -161,6 +184,7 @@ export function decodeTypedData(
                           message:
                               "A contract can act on this signature, which may move your assets. Sign only what you expect.",
                       },
+                      ...unbound,
                   ]
                 : [],
             details: domainRows,

@@ -1,4 +1,4 @@
-import { getAddress } from "ethers";
+import { getAddress, ZeroAddress } from "ethers";
 import { z } from "zod";
 
 import { addressSchema } from "@ecmw/wire/chain";
@@ -20,13 +20,15 @@ const assetSchema = z.object({
 });
 
 async function offerOf(
-    { account }: Asking,
+    { account, page }: Asking,
     { address, decimals }: z.infer<typeof assetSchema>["options"],
     summary: Summary,
 ): Promise<Offer> {
     const { tokens } = account.wallet;
+    // The site may have written the token, and learns whether `balanceOf` failed. That could spell out an address.
+    const isConnected = !!account.browser.connections.find(page.origin);
     const { balance, namesake, token } = await tokens
-        .inspect(address)
+        .inspect(address, isConnected ? undefined : ZeroAddress)
         .catch((error: unknown) => {
             throw error instanceof WalletError
                 ? invalidParams(error.message)
@@ -36,6 +38,11 @@ async function offerOf(
         throw invalidParams(
             `The site says that this token has ${decimals} decimals, but it has ${token.decimals}.`,
         );
+    const held = {
+        label: "Your balance",
+        value: formatAmount(balance, token),
+        mono: true,
+    };
     const message = `Your wallet already has a different ${token.symbol}. Anyone can give a token any name.`;
     return {
         summary: {
@@ -44,11 +51,7 @@ async function offerOf(
                 { label: "Token", value: token.symbol, note: token.name },
                 ...summary.rows,
                 { label: "Decimals", value: String(token.decimals) },
-                {
-                    label: "Your balance",
-                    value: formatAmount(balance, token),
-                    mono: true,
-                },
+                ...(isConnected ? [held] : []),
             ],
             warnings: namesake ? [{ message, alarming: true }] : [],
         },
