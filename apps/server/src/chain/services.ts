@@ -66,8 +66,7 @@ export function createServices(
         gateway,
         faucet,
         desk: new OrderDesk(
-            { book, gateway, processor, wallet },
-            network,
+            { book, gateway, network, processor, wallet },
             inTurn,
         ),
     };

@@ -111,7 +111,7 @@ export function formatOrderPrice({
     );
 }
 
-/** The server learns of a sale's transfer only at 12 confirmations, and never learns that it was cancelled. */
+/** The server names a sale's transfer only at 12 confirmations, and knows nothing of one that never reached it. */
 function withDeposit(order: Order, entries: Entry[]): Order {
     if (order.side !== "sell" || order.status !== "created") return order;
     const deposits = entries
@@ -119,7 +119,11 @@ function withDeposit(order: Order, entries: Entry[]): Order {
         .sort((a, b) => b.createdAt - a.createdAt);
     const mined = deposits.find(({ place }) => place === "block");
     const isVoid =
-        !mined && deposits.length > 0 && deposits.every(({ final }) => final);
+        !mined &&
+        deposits.length > 0 &&
+        deposits.every(
+            ({ final, own }) => final || own?.rejection === "order-closed",
+        );
     return {
         ...order,
         status: isVoid ? "refused" : "created",
@@ -265,7 +269,8 @@ export class Orders {
 
     #pay(id: string): Promise<null | OrderProgress> {
         return this.#context.ask(payOrder, { id }).catch((error: unknown) => {
-            if (isRefusal(error, "no_order")) return null;
+            if (isRefusal(error, "no_order") || isRefusal(error, "not_offered"))
+                return this.#context.ask(readOrder, { id });
             throw error;
         });
     }

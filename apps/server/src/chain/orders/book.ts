@@ -11,8 +11,9 @@ const UNPAID_LIFETIME = HOUR;
 const UNREAD_LIFETIME = 30 * DAY;
 
 function progressOf({ status, tx_hash }: OrderRow): OrderProgress {
+    if (status === "charging") return { status: "created", txHash: tx_hash };
     return {
-        status: status === "charging" ? "created" : status,
+        status: status === "returning" ? "paid" : status,
         txHash: tx_hash,
     };
 }
@@ -41,17 +42,17 @@ export class OrderBook {
     }
 
     open(): Promise<OrderRow[]> {
-        return this.#db
-            .selectFrom("orders")
-            .selectAll()
-
-            .execute();
+        return this.#db.selectFrom("orders").selectAll().execute();
     }
 
     async add(
         order: Omit<
             OrderRow,
-            "nonce_used_block" | "since_minute" | "transfer" | "tx_hash"
+            | "deposit_nonce"
+            | "nonce_used_block"
+            | "since_minute"
+            | "transfer"
+            | "tx_hash"
         >,
     ): Promise<void> {
         await this.#db

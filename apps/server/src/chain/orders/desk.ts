@@ -1,41 +1,58 @@
-import { formatUnits, keccak256, Transaction } from "ethers";
+import { keccak256, Transaction } from "ethers";
 import { randomBytes } from "node:crypto";
 
 import { orNull } from "@ecmw/crypto";
 import { MINUTE, Refusal } from "@ecmw/wire";
 import {
     type Card,
-    listedAssets,
     MAX_ORDER_USD,
     MIN_ORDER_USD,
-    minorDigitsOf,
-    type Network,
+    NATIVE_ASSET,
     type OrderProgress,
     type OrderTerms,
+    transferCall,
 } from "@ecmw/wire/chain";
 
 import type { InTurn } from "../hotWallet.ts";
+import type { OrderRow } from "./tables.ts";
 
 import { logFault } from "../../log.ts";
 import { NodeUnavailable } from "../node/index.ts";
+import { appraise } from "./pricing.ts";
 import { advance, type OnRamp } from "./settlement.ts";
 
-/** The app proposes the terms that it showed. They stand if the price has moved no further than this. */
-const PRICE_TOLERANCE = 0.005;
 const PRICE_HOLD = 15 * MINUTE;
 /** The first deposit and its speed-ups. */
 const MAX_DEPOSITS = 20;
 
+/** Null unless the bytes are the seller's transfer of exactly the order's amount to the on-ramp. */
+function nonceOfDeposit(
+    signed: string,
+    order: OrderRow,
+    { network, wallet }: OnRamp,
+): null | number {
+    const due = transferCall(order.asset, wallet.address, BigInt(order.amount));
+    return orNull(() => {
+        const { chainId, data, from, nonce, to, value } =
+            Transaction.from(signed);
+        const isDue =
+            chainId === BigInt(network.chainId) &&
+            from?.toLowerCase() === order.address &&
+            to?.toLowerCase() === due.to &&
+            String(value) === due.value &&
+            data === due.data;
+        return isDue ? nonce : null;
+    });
+}
+
 /** Takes card orders and sees them through. Whatever changes an order takes its turn. */
 export class OrderDesk {
     readonly #inTurn: InTurn;
-    readonly #network: Network;
     readonly #ramp: OnRamp;
 
-    constructor(ramp: OnRamp, network: Network, inTurn: InTurn) {
+    constructor(ramp: OnRamp, inTurn: InTurn) {
         this.#inTurn = inTurn;
         this.#ramp = ramp;
-        this.#network = network;
     }
 
     async create({
@@ -46,6 +63,7 @@ export class OrderDesk {
         OrderProgress & { id: string }
     > {
         await this.#checkPrice(terms);
+        if (terms.side === "buy") await this.#checkStock(terms);
         const { cardToken, takesPayouts } =
             await this.#ramp.processor.tokenize(card);
         const id = randomBytes(16).toString("hex");
@@ -105,11 +123,9 @@ export class OrderDesk {
                 return false;
             if (deposits.length === 0 && book.ageOf(order) > PRICE_HOLD)
                 return false;
-            const deposit = orNull(() => Transaction.from(signed));
-            if (
-                !deposit ||
-                orNull(() => deposit.from)?.toLowerCase() !== order.address
-            )
+            const nonce = nonceOfDeposit(signed, order, this.#ramp);
+            // At two nonces both could arrive, and the order pays for one.
+            if (nonce === null || nonce !== (order.deposit_nonce ?? nonce))
                 return false;
             const [place] = await gateway.lookUp({
                 address: order.address,
@@ -119,11 +135,9 @@ export class OrderDesk {
                 address: order.address,
                 tokens: [],
             });
-            return (
-                place === "unknown" &&
-                deposit.nonce >= account.nonce &&
-                book.addDeposit(id, hash)
-            );
+            if (place !== "unknown" || nonce < account.nonce) return false;
+            await book.change(order, { deposit_nonce: nonce });
+            return book.addDeposit(id, hash);
         });
     }
 
@@ -142,29 +156,32 @@ export class OrderDesk {
         }
     }
 
-    async #checkPrice({
-        amount,
-        asset,
-        fiatCurrency,
-        fiatMinor,
-    }: OrderTerms): Promise<void> {
-        const { rates, usd } = await this.#ramp.gateway.prices();
-        const listed = listedAssets(this.#network).find(
-            ({ id }) => id === asset,
-        );
-        const [price, rate] = [usd[asset], rates[fiatCurrency]];
-        if (!listed || price === undefined || rate === undefined) {
+    async #checkStock({ amount, asset }: OrderTerms): Promise<void> {
+        const { gateway, wallet } = this.#ramp;
+        const { amounts } = await gateway.balances({
+            address: wallet.address,
+            tokens: asset === NATIVE_ASSET ? [] : [asset],
+        });
+        if (BigInt(amounts[asset] ?? 0) < BigInt(amount))
+            throw new Refusal(
+                409,
+                "out_of_stock",
+                "The card service cannot deliver that much right now. Try a smaller amount.",
+            );
+    }
+
+    async #checkPrice(terms: OrderTerms): Promise<void> {
+        const { gateway, network } = this.#ramp;
+        const appraisal = appraise(terms, await gateway.prices(), network);
+        if (!appraisal) {
             throw new Refusal(
                 409,
                 "no_price",
                 "There is no price for this asset in this currency right now.",
             );
         }
-        const perDollar = rate * 10 ** minorDigitsOf(fiatCurrency);
-        const worth =
-            Number(formatUnits(amount, listed.decimals)) * price * perDollar;
-        // One minor unit of slack covers rounding.
-        if (Math.abs(worth - fiatMinor) > worth * PRICE_TOLERANCE + 1) {
+        const { perDollar, price } = appraisal;
+        if (price !== "held") {
             throw new Refusal(
                 409,
                 "price_moved",
@@ -172,8 +189,8 @@ export class OrderDesk {
             );
         }
         if (
-            fiatMinor < Math.floor(MIN_ORDER_USD * perDollar) ||
-            fiatMinor > MAX_ORDER_USD * perDollar
+            terms.fiatMinor < Math.floor(MIN_ORDER_USD * perDollar) ||
+            terms.fiatMinor > MAX_ORDER_USD * perDollar
         ) {
             throw new Refusal(
                 400,

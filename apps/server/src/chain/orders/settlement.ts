@@ -1,10 +1,10 @@
 import { keccak256, Transaction } from "ethers";
 
-import { DAY } from "@ecmw/wire";
+import { DAY, HOUR } from "@ecmw/wire";
 import {
     CONFIRMATIONS_NEEDED,
     confirmationsOf,
-    type Mined,
+    type Network,
     totalOf,
 } from "@ecmw/wire/chain";
 
@@ -14,11 +14,16 @@ import type { OrderBook } from "./book.ts";
 import type { CardPayment, CardProcessor } from "./cardProcessor.ts";
 import type { OrderRow } from "./tables.ts";
 
+import { appraise } from "./pricing.ts";
+
 const REFUND_AFTER = DAY;
+/** A seller who could keep the price for ever would send the asset only once it had fallen. */
+const SALE_PRICE_HOLD = HOUR;
 
 export interface OnRamp {
     book: OrderBook;
     gateway: ChainGateway;
+    network: Network;
     processor: CardProcessor;
     wallet: HotWallet;
 }
@@ -32,14 +37,17 @@ function paymentOf(order: OrderRow): CardPayment {
     };
 }
 
-function carries(mined: Mined, order: OrderRow, to: string): boolean {
-    return (
-        totalOf(
-            mined.transfers.filter(
-                (moved) => moved.asset === order.asset && moved.to === to,
-            ),
-        ) >= BigInt(order.amount)
-    );
+/** Whether twelve blocks have passed since another transaction took the awaited one's nonce. */
+async function isLostForGood(
+    book: OrderBook,
+    order: OrderRow,
+    block: number,
+    isDisplaced: boolean,
+): Promise<boolean> {
+    const since = isDisplaced ? (order.nonce_used_block ?? block) : null;
+    if (since !== order.nonce_used_block)
+        await book.change(order, { nonce_used_block: since });
+    return since !== null && block - since >= CONFIRMATIONS_NEEDED;
 }
 
 /** The transfer is in the database before the node hears of it, and is never signed a second time. */
@@ -87,12 +95,9 @@ async function followTransfer(
         if (giveUp)
             await gateway.broadcast(await wallet.signCancellation(transfer));
         else if (place === "unknown") await gateway.broadcast(signed);
-        return "underway";
     }
-    if (order.nonce_used_block === null)
-        await book.change(order, { nonce_used_block: block });
-    return place === "unknown" &&
-        block - (order.nonce_used_block ?? block) >= CONFIRMATIONS_NEEDED
+    const isDisplaced = place === "unknown" && nonce > transfer.nonce;
+    return (await isLostForGood(book, order, block, isDisplaced))
         ? "void"
         : "underway";
 }
@@ -124,37 +129,71 @@ async function advancePurchase(ramp: OnRamp, order: OrderRow): Promise<void> {
     }
 }
 
-async function awaitDeposit(
-    { book, gateway, wallet }: OnRamp,
+async function keepsPrice(
+    { book, gateway, network }: OnRamp,
     order: OrderRow,
-): Promise<void> {
-    const hashes = await book.depositsOf(order.id);
-    if (hashes.length === 0) return;
-    const { block } = await gateway.balances({
-        address: wallet.address,
+): Promise<boolean> {
+    if (book.ageOf(order) <= SALE_PRICE_HOLD) return true;
+    const appraisal = appraise(
+        { ...order, ...paymentOf(order) },
+        await gateway.prices(),
+        network,
+    );
+    return appraisal !== null && appraisal.price !== "fell";
+}
+
+async function awaitDeposit(ramp: OnRamp, order: OrderRow): Promise<void> {
+    const { book, gateway, wallet } = ramp;
+    if (order.deposit_nonce === null) return;
+    const { block, nonce } = await gateway.balances({
+        address: order.address,
         tokens: [],
     });
-    const deposit = (
-        await gateway.lookUp({ address: wallet.address, hashes })
-    ).find((place) => typeof place !== "string");
-    if (!deposit || confirmationsOf(deposit, block) < CONFIRMATIONS_NEEDED)
+    const places = await gateway.lookUp({
+        address: wallet.address,
+        hashes: await book.depositsOf(order.id),
+    });
+    const deposit = places.find((place) => typeof place !== "string");
+    if (!deposit) {
+        const isDisplaced =
+            !places.includes("waiting") && nonce > order.deposit_nonce;
+        if (await isLostForGood(book, order, block, isDisplaced))
+            await book.change(order, { status: "refused" });
         return;
+    }
+    if (confirmationsOf(deposit, block) < CONFIRMATIONS_NEEDED) return;
+    const amount = String(
+        totalOf(
+            deposit.transfers.filter(
+                ({ asset, to }) =>
+                    asset === order.asset && to === wallet.address,
+            ),
+        ),
+    );
+    const isSold = amount === order.amount && (await keepsPrice(ramp, order));
     await book.change(order, {
-        status: carries(deposit, order, wallet.address) ? "paid" : "refused",
+        status: isSold ? "paid" : amount === "0" ? "refused" : "returning",
+        amount,
+        nonce_used_block: null,
         tx_hash: deposit.hash,
     });
 }
 
-async function advanceSale(ramp: OnRamp, order: OrderRow): Promise<void> {
-    const { book, processor } = ramp;
-    if (order.status === "created") return awaitDeposit(ramp, order);
-    if (order.status !== "paid") return;
-    // Only a definite no from the processor leads to a refund, so nobody gets both.
-    if (order.transfer === null && (await processor.payOut(paymentOf(order)))) {
+/** Only a definite no from the processor leads to a refund, so nobody gets both. */
+async function payOut(
+    { book, processor }: OnRamp,
+    order: OrderRow,
+): Promise<void> {
+    if (await processor.payOut(paymentOf(order)))
         await book.change(order, { status: "delivered" });
-        return;
-    }
-    if (book.ageOf(order) < REFUND_AFTER) return;
+    else if (book.ageOf(order) >= REFUND_AFTER)
+        await book.change(order, { status: "returning" });
+}
+
+async function advanceSale(ramp: OnRamp, order: OrderRow): Promise<void> {
+    const { book } = ramp;
+    if (order.status === "created") return awaitDeposit(ramp, order);
+    if (order.status === "paid") return payOut(ramp, order);
     const current =
         order.transfer === null ? await signTransfer(ramp, order) : order;
     if (current.transfer === null) return;

@@ -5,8 +5,8 @@ import type { Migration, MigrationTools } from "../../database/migrate.ts";
 export interface OrderRow {
     id: string;
     side: OrderTerms["side"];
-    /** "charging" is "created" with the card's answer still to come. */
-    status: "charging" | OrderProgress["status"];
+    /** "charging" is "created" with the card's answer still to come. "returning" is a "paid" sale whose asset goes back. */
+    status: "charging" | "returning" | OrderProgress["status"];
     since_minute: number;
     asset: string;
     amount: string;
@@ -14,6 +14,7 @@ export interface OrderRow {
     fiat_currency: string;
     address: string;
     card_token: string;
+    deposit_nonce: null | number;
     transfer: null | string;
     nonce_used_block: null | number;
     tx_hash: null | string;
@@ -43,10 +44,12 @@ export const orderDeclarations = {
             address: "The wallet to deliver or refund to.",
             card_token:
                 "The card processor's stand-in for the card, never its number.",
+            deposit_nonce:
+                "The nonce of the seller's transaction, which shows when it has been cancelled.",
             transfer:
                 "The server's signed transfer, kept so that a crash cannot make it pay twice.",
             nonce_used_block:
-                "The block by which another transaction had taken that transfer's place.",
+                "The block by which another transaction had taken the place of either.",
             tx_hash:
                 "The transaction that carries the asset, for the app to show.",
         },
@@ -84,6 +87,7 @@ export const orderMigrations: Migration[] = [
             .addColumn("fiat_currency", "text", (column) => column.notNull())
             .addColumn("address", "text", (column) => column.notNull())
             .addColumn("card_token", "text", (column) => column.notNull())
+            .addColumn("deposit_nonce", "integer")
             .addColumn("transfer", "text")
             .addColumn("nonce_used_block", "integer")
             .addColumn("tx_hash", "text")

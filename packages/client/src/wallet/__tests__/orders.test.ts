@@ -1,4 +1,4 @@
-import { getBytes, Transaction } from "ethers";
+import { getBytes, Transaction, Wallet } from "ethers";
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -129,6 +129,19 @@ describe("buying", () => {
         );
     });
 
+    it("charges no card for more than it can deliver", async () => {
+        const processor = ledgerProcessor();
+        const alter = (honest) => ({
+            balances: async (query) => ({
+                ...(await honest.balances(query)),
+                amounts: { ETH: String(eth("0.05")) },
+            }),
+        });
+        const ana = await chain.holder(await chain.world({ alter, processor }));
+        await expect(buy(ana)).rejects.toThrow(/cannot deliver that much/);
+        expect(processor.ledger.size).toBe(0);
+    });
+
     it.each(["before", "after"])(
         "delivers exactly once if the server dies just %s the broadcast",
         async (moment) => {
@@ -254,9 +267,9 @@ describe("selling", () => {
         });
     });
 
-    it("shows a sale whose transfer was cancelled as refused", async () => {
+    it("refuses a sale whose transfer was cancelled, and the server then forgets it", async () => {
         const ana = await chain.holder(await chain.world());
-        await sell(ana);
+        const id = await sell(ana);
         await ana.wallet.send(
             await ana.wallet.drafter.replacement(
                 (await orderOf(ana)).txHash,
@@ -265,6 +278,11 @@ describe("selling", () => {
             CONSENT,
         );
         await mineUntil(ana, "refused");
+        await until(async () => {
+            await chain.mine(4);
+            return (await orderOf(ana)).isForgotten;
+        });
+        expect(await asKnown(ana, id)).toBeNull();
         expect(await chain.node.getBalance(ana.address)).toBeGreaterThan(
             eth("0.99"),
         );
@@ -283,6 +301,51 @@ describe("selling", () => {
         expect(await chain.node.getBalance(ana.address)).toBe(
             before + eth("0.1"),
         );
+    });
+
+    it.each([
+        [2500, "delivered", 1],
+        [2000, "refunded", 0],
+    ])(
+        "with ETH at %i dollars when a transfer arrives hours late, is %s",
+        async (price, status, payouts) => {
+            const processor = ledgerProcessor();
+            const world = await chain.world({ processor });
+            const ana = await chain.holder(world);
+            const feed = chain.contract("ethFeed");
+            onTestFinished(() => feed.set(2500e8, 0).then(() => chain.mine()));
+            await sell(ana);
+            world.advance(5 * HOUR);
+            await feed.set(price * 1e8, 0);
+            await mineUntil(ana, status);
+            expect([
+                processor.ledger.size,
+                (await chain.node.getBalance(ana.address)) < eth("0.9"),
+            ]).toEqual([payouts, payouts === 1]);
+        },
+    );
+
+    it("broadcasts no transfer that the order would keep without paying for it", async () => {
+        const ana = await chain.holder(await chain.world());
+        const orderId = await sell(ana);
+        const first = Transaction.from(
+            await chain.node.getTransaction((await orderOf(ana)).txHash),
+        );
+        for (const change of [{ nonce: 1 }, { value: eth("0.09") }]) {
+            const signed = await Wallet.fromPhrase(
+                ana.phone.phrase,
+            ).signTransaction(
+                Object.assign(
+                    Transaction.from(first.unsignedSerialized),
+                    change,
+                ),
+            );
+            expect(
+                await ana.phone.account.http.call(broadcastTransaction, {
+                    body: { signed, orderId },
+                }),
+            ).toEqual({ rejection: "order-closed" });
+        }
     });
 
     it("lets no second order count a transfer", async () => {
