@@ -1,6 +1,8 @@
 import type { Fee } from "./gateway.ts";
 
 const PLAIN_TRANSFER_GAS = 21_000n;
+/** A transaction that asks for more is invalid (EIP-7825). */
+const MAX_GAS = 2n ** 24n;
 
 export interface GasTerms {
     gasLimit: bigint;
@@ -13,8 +15,9 @@ export interface GasTerms {
  * A call that runs code gets a third more gas than it took in simulation, since state can change under it.
  */
 export function gasTermsFor(gas: bigint, { baseFee, tip }: Fee): GasTerms {
+    const ample = gas === PLAIN_TRANSFER_GAS ? gas : (gas * 4n) / 3n;
     return {
-        gasLimit: gas === PLAIN_TRANSFER_GAS ? gas : (gas * 4n) / 3n,
+        gasLimit: ample < MAX_GAS ? ample : MAX_GAS,
         maxFeePerGas: 2n * BigInt(baseFee) + BigInt(tip),
         maxPriorityFeePerGas: BigInt(tip),
     };

@@ -178,6 +178,26 @@ describe("history", () => {
         ).toEqual({ amounts: [], horizon });
     });
 
+    it("asks for no logs beyond the index that the node declares", async () => {
+        const asked = [];
+        const gateway = await gatewayWith((method, [filter]) => {
+            if (method === "eth_getLogs") asked.push(Number(filter.fromBlock));
+            return method === "eth_capabilities"
+                ? {
+                      result: {
+                          logs: { disabled: false, oldestBlock: "0xc8" },
+                          tx: { disabled: false, oldestBlock: "0x64" },
+                      },
+                  }
+                : undefined;
+        });
+        const horizon = (await devnet.node.getBlock(200)).timestamp * 1000;
+        expect([
+            await wholeHistory(gateway, address, [CONTRACTS.dollar]),
+            Math.min(...asked),
+        ]).toEqual([{ amounts: [], horizon }, 200]);
+    });
+
     it("narrows a log query that takes too long", async () => {
         const isWide = (method, [filter]) =>
             method === "eth_getLogs" && filter.toBlock - filter.fromBlock > 100;
@@ -391,6 +411,22 @@ describe("broadcast", () => {
             ).broadcast("0x02"),
         ).toBe(rejection);
     });
+
+    it.each([
+        [-32002, "request timed out"],
+        [-32005, "Limit exceeded"],
+        [-32603, "Internal error"],
+    ])(
+        "gives no verdict on %i, after which the node may have the transaction",
+        async (code, message) => {
+            const gateway = await gatewayWith(() => ({
+                error: { code, message },
+            }));
+            await expect(gateway.broadcast("0x02")).rejects.toThrow(
+                NodeUnavailable,
+            );
+        },
+    );
 });
 
 describe("prices and quotes", () => {

@@ -9,76 +9,12 @@ import type { Rpc, RpcCall } from "./rpc.ts";
 
 import { readHead, readHeader } from "./blocks.ts";
 import { lookUp, transactionSchema } from "./lookup.ts";
-import { hexNumber, NodeTooSlow, NodeUnavailable, RpcError } from "./rpc.ts";
+import { hexNumber, NodeUnavailable, RpcError } from "./rpc.ts";
 import { logSchema, TRANSFER_TOPIC, transfersInLogs } from "./transfers.ts";
+import { type Findings, PAGE_SIZE, type Range, walkBack } from "./walkBack.ts";
 
-const PAGE_SIZE = 25;
 const WIDEST_WINDOW = 1_000_000;
-const WINDOWS_PER_PAGE = 20;
 const SCANNED_BLOCKS_PER_WINDOW = 5;
-
-interface Hit {
-    hash: string;
-    block: number;
-}
-
-interface Findings {
-    hits: Hit[];
-    reachedBlock: number;
-    atHorizon: boolean;
-}
-
-interface Range {
-    firstBlock: number;
-    lastBlock: number;
-}
-
-/**
- * Reads a range backwards, a window at a time. The specification sets no limit on a range, and nodes
- * set their own and word the refusal as they like, so any error narrows the window.
- */
-async function walkBack(
-    { firstBlock, lastBlock }: Range,
-    widest: number,
-    read: (window: Range) => Promise<Hit[]>,
-): Promise<Findings> {
-    const hits: Hit[] = [];
-    let reachedBlock = lastBlock + 1;
-    let width = widest;
-    let wasSlow = false;
-    for (
-        let done = 0;
-        done < WINDOWS_PER_PAGE &&
-        reachedBlock > firstBlock &&
-        hits.length < PAGE_SIZE;
-    ) {
-        const window = {
-            firstBlock: Math.max(firstBlock, reachedBlock - width),
-            lastBlock: reachedBlock - 1,
-        };
-        try {
-            hits.push(...(await read(window)));
-            reachedBlock = window.firstBlock;
-            done += 1;
-        } catch (error) {
-            const refusedWidth = window.lastBlock - window.firstBlock + 1;
-            // Beyond its log index, geth does not refuse a wide range: it reads every block of it.
-            if (error instanceof NodeTooSlow && !wasSlow) {
-                wasSlow = true;
-                width = Math.ceil(refusedWidth / 100);
-                done = WINDOWS_PER_PAGE - 1;
-                continue;
-            }
-            if (!(error instanceof RpcError) || error.isUnsupported)
-                throw error;
-            if (refusedWidth > 1) width = Math.ceil(refusedWidth / 10);
-            else if (error.isPruned)
-                return { hits, reachedBlock, atHorizon: true };
-            else throw error;
-        }
-    }
-    return { hits, reachedBlock, atHorizon: false };
-}
 
 function filterOf({ firstBlock, lastBlock }: Range): {
     fromBlock: string;
@@ -90,7 +26,17 @@ function filterOf({ firstBlock, lastBlock }: Range): {
     };
 }
 
-function byTokenLogs(rpc: Rpc, query: HistoryQuery): Promise<Findings> {
+/** Where the node's indexes of logs and transactions begin, or 0 if it does not say. */
+async function oldestIndexedBlock(rpc: Rpc): Promise<number> {
+    const indexSchema = z.object({ oldestBlock: hexNumber.default(0) });
+    const [answer] = await rpc.batch([["eth_capabilities"]]);
+    const { logs, tx } =
+        z.object({ logs: indexSchema, tx: indexSchema }).safeParse(answer)
+            .data ?? {};
+    return Math.max(logs?.oldestBlock ?? 0, tx?.oldestBlock ?? 0);
+}
+
+async function byTokenLogs(rpc: Rpc, query: HistoryQuery): Promise<Findings> {
     const holder = zeroPadValue(query.address, 32);
     const foundSchema = z.array(
         logSchema.extend({
@@ -98,7 +44,8 @@ function byTokenLogs(rpc: Rpc, query: HistoryQuery): Promise<Findings> {
             blockNumber: hexNumber,
         }),
     );
-    return walkBack(query, WIDEST_WINDOW, async (window) => {
+    const floor = await oldestIndexedBlock(rpc);
+    return walkBack(query, { floor, widest: WIDEST_WINDOW }, async (window) => {
         const calls = [
             [TRANSFER_TOPIC, holder],
             [TRANSFER_TOPIC, null, holder],
@@ -157,7 +104,7 @@ function byTraceFilter(rpc: Rpc, query: HistoryQuery): Promise<Findings> {
             blockNumber: z.int(),
         }),
     );
-    return walkBack(query, WIDEST_WINDOW, async (window) => {
+    return walkBack(query, { widest: WIDEST_WINDOW }, async (window) => {
         const calls = ["fromAddress", "toAddress"].map((side): RpcCall => [
             "trace_filter",
             { ...filterOf(window), [side]: [query.address] },
@@ -183,13 +130,9 @@ async function byBlockScan(
         transactions: z.array(transactionSchema),
     });
     const floor = (await readHead(rpc)).number - depth + 1;
-    const range = {
-        firstBlock: Math.max(query.firstBlock, floor),
-        lastBlock: query.lastBlock,
-    };
-    const found = await walkBack(
-        range,
-        SCANNED_BLOCKS_PER_WINDOW,
+    return walkBack(
+        query,
+        { floor, widest: SCANNED_BLOCKS_PER_WINDOW },
         async ({ firstBlock, lastBlock }) => {
             const calls = Array.from(
                 { length: lastBlock - firstBlock + 1 },
@@ -210,12 +153,6 @@ async function byBlockScan(
             );
         },
     );
-    return {
-        ...found,
-        atHorizon:
-            found.atHorizon ||
-            (found.reachedBlock <= floor && floor > query.firstBlock),
-    };
 }
 
 function unlessUnsupported(error: unknown): null {

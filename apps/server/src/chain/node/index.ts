@@ -14,7 +14,14 @@ import { readFee } from "./fee.ts";
 import { searchHistory } from "./history.ts";
 import { lookUp } from "./lookup.ts";
 import { readPrices } from "./prices.ts";
-import { hexBigint, hexNumber, resultOf, Rpc, RpcError } from "./rpc.ts";
+import {
+    hexBigint,
+    hexNumber,
+    NodeUnavailable,
+    resultOf,
+    Rpc,
+    RpcError,
+} from "./rpc.ts";
 import { simulate } from "./simulate.ts";
 
 export { NodeUnavailable, RpcError } from "./rpc.ts";
@@ -87,7 +94,10 @@ export function createNodeGateway(
             const known = BROADCAST_ERRORS.find(([words]) =>
                 words.test(answer.message),
             );
-            return known ? known[1] : "other";
+            if (known) return known[1];
+            if (answer.isNodeTrouble)
+                throw new NodeUnavailable("The node gave no verdict.");
+            return "other";
         },
 
         async quote({ amount, path }) {

@@ -48,6 +48,11 @@ export class RpcError extends Error {
         return this.code === -32601 || this.code === -32004;
     }
 
+    /** A timeout (geth's -32002), a rate limit or an internal error. It says nothing about what was asked. */
+    get isNodeTrouble(): boolean {
+        return [-32002, -32005, -32603].includes(this.code);
+    }
+
     /** The node no longer keeps those blocks. */
     get isPruned(): boolean {
         return this.code === 4444;
