@@ -12,7 +12,7 @@ export const walletTokens = defineShelf("walletTokens", tokenSchema);
 /** By transaction hash. */
 export const walletEntries = defineShelf("walletEntries", entrySchema);
 export const walletOrders = defineShelf("walletOrders", orderSchema);
-/** By the payer's address and nonce. */
+/** By message. */
 export const walletClaims = defineShelf("walletClaims", claimSchema);
 export const walletSearchPlans = defineShelf(
     "walletSearchPlans",

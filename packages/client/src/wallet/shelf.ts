@@ -54,8 +54,8 @@ export class Shelf<Value> {
         )?.value;
     }
 
-    values(): Value[] {
-        return this.#db
+    values(from: Pick<Transaction, "all"> = this.#db): Value[] {
+        return from
             .all(this.#collection)
             .filter(({ chainId }) => chainId === this.#chainId)
             .map(({ value }) => value);

@@ -20,6 +20,8 @@ const BASIS_POINTS = 10_000n;
 const MAX_SLIPPAGE = 1500n;
 /** A swap that may lose more than this share of its value needs a second confirmation. */
 const POOR_RATE = 0.05;
+/** A swap of this fraction of the amount shows the rate before the swap itself moves it. */
+const SAMPLE = 100n;
 
 export const DEFAULT_SLIPPAGE_PERCENT = "0.5";
 
@@ -107,11 +109,15 @@ export class Swaps {
                 ),
             ),
         ];
-        const quote =
+        const quoteFor = async (units: bigint): Promise<null | string> =>
             path.length < 2
                 ? null
-                : (await ask(quoteSwap, { path, amount: String(amount) }))
+                : (await ask(quoteSwap, { path, amount: String(units) }))
                       .amount;
+        const [quote, sampleQuote] = await Promise.all([
+            quoteFor(amount),
+            quoteFor(amount / SAMPLE),
+        ]);
         if (quote === null)
             throw new WalletError(
                 "unavailable",
@@ -168,7 +174,12 @@ export class Swaps {
                 ...draft,
                 warnings: [
                     ...draft.warnings,
-                    ...this.#rateWarnings(terms, minimumOut, standing),
+                    ...this.#rateWarnings(
+                        terms,
+                        minimumOut,
+                        sampleQuote,
+                        standing,
+                    ),
                 ],
             },
         };
@@ -201,6 +212,7 @@ export class Swaps {
     #rateWarnings(
         { amount, asset, assetOut }: SwapTerms,
         minimumOut: string,
+        sampleQuote: null | string,
         { assets }: Standing,
     ): Warning[] {
         const worth = (id: string, units: bigint | string): null | number => {
@@ -213,13 +225,17 @@ export class Swaps {
             worth(asset, amount),
             worth(assetOut, minimumOut),
         ];
-        if (given === null || got === null || 1 - got / given <= POOR_RATE)
-            return [];
+        // Without price feeds, the pool's own rate stands for the market.
+        const kept =
+            given === null || got === null
+                ? Number(minimumOut) / (Number(sampleQuote) * Number(SAMPLE))
+                : got / given;
+        if (1 - kept <= POOR_RATE) return [];
         return [
             {
                 kind: "poor-rate",
                 grave: true,
-                message: `At market prices, you may get ${Math.round(100 * (1 - got / given))} % less than you pay.`,
+                message: `At market prices, you may get ${Math.round(100 * (1 - kept))} % less than you pay.`,
             },
         ];
     }

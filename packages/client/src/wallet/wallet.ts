@@ -5,7 +5,6 @@ import { type Asset, type Balances, requestTestFunds } from "@ecmw/wire/chain";
 
 import type { Account } from "../account.ts";
 import type { Collection } from "../database/index.ts";
-import type { Claim } from "./chat/kinds.ts";
 import type { Draft, Standing } from "./send/draft.ts";
 import type { WalletView } from "./view.ts";
 
@@ -13,7 +12,6 @@ import { contacts, profiles } from "../contacts/index.ts";
 import { sharedSettings } from "../settings/index.ts";
 import { isTransient, type Job } from "../tasks/index.ts";
 import { type ChatPayee, Payments } from "./chat/payments.ts";
-import { checkClaim } from "./chat/verdict.ts";
 import { contextOf, type WalletContext } from "./context.ts";
 import { WalletError } from "./errors.ts";
 import { activityOf, type LedgerFacts } from "./ledger/activity.ts";
@@ -58,7 +56,6 @@ export class Wallet extends EventEmitter<{ change: [] }> {
     readonly swaps: Swaps;
     readonly tokens: Tokens;
     readonly #account: Account;
-    readonly #claims: Shelf<Claim>;
     readonly #context: WalletContext;
     readonly #entries: Shelf<Entry>;
     readonly #history: History;
@@ -77,7 +74,6 @@ export class Wallet extends EventEmitter<{ change: [] }> {
         const readStanding = (): Promise<Standing> => this.#readStanding();
         this.#account = account;
         this.#context = context;
-        this.#claims = new Shelf(account, walletClaims);
         this.#entries = new Shelf(account, walletEntries);
         this.tokens = new Tokens(context, new Shelf(account, walletTokens));
         this.#monitor = new Monitor(
@@ -112,7 +108,12 @@ export class Wallet extends EventEmitter<{ change: [] }> {
             this.drafter,
             this.#sender,
         );
-        this.payments = new Payments(account, context, this.#claims);
+        this.payments = new Payments(
+            account,
+            context,
+            new Shelf(account, walletClaims),
+            () => this.#facts(),
+        );
         this.#poll = tasks.job(() => this.#pollOnce());
 
         sync.register(walletTokens);
@@ -180,12 +181,8 @@ export class Wallet extends EventEmitter<{ change: [] }> {
         asset: Asset,
         amount: bigint,
     ): Promise<void> {
-        await this.payments.request(
-            contactKey,
-            asset,
-            amount,
-            this.#facts().block,
-        );
+        const { block } = await this.#monitor.update();
+        await this.payments.request(contactKey, asset, amount, block);
     }
 
     /** 1 ETH, on a test network. */
@@ -224,9 +221,7 @@ export class Wallet extends EventEmitter<{ change: [] }> {
             orders: this.orders.list(facts.entries),
             names: this.#names(),
             payees: this.payments.payees(),
-            claims: this.#claims
-                .values()
-                .map((claim) => checkClaim(claim, facts)),
+            claims: this.payments.checkedClaims(),
         };
     }
 
@@ -285,7 +280,9 @@ export class Wallet extends EventEmitter<{ change: [] }> {
         try {
             const balances = await this.#followChain();
             // A long search must not hold up the next balance.
-            this.#account.tasks.run(() => this.#history.catchUp(balances));
+            this.#account.tasks.run(() =>
+                this.#history.catchUp(balances, () => this.#isWanted()),
+            );
         } catch (error) {
             if (!isTransient(error) && !(error instanceof WalletError))
                 throw error;

@@ -2,6 +2,7 @@ import { expect, it } from "vitest";
 
 import { toHex } from "@ecmw/crypto";
 import { until } from "@ecmw/testkit";
+import { DAY } from "@ecmw/wire";
 
 import {
     addressRequestKind,
@@ -10,12 +11,25 @@ import {
     verdictOnPayment,
     verdictOnRequest,
 } from "../index.ts";
-import { CONSENT, CONTRACTS, eth, newAddress, useChain } from "./support.ts";
+import {
+    CONSENT,
+    CONTRACTS,
+    eth,
+    holderOf,
+    newAddress,
+    useChain,
+} from "./support.ts";
 
 const chain = useChain();
 
 async function friends({ shareAddress = true } = {}) {
-    const world = await chain.world();
+    const node = { isFull: false };
+    const world = await chain.world({
+        alter: (honest) => ({
+            broadcast: async (signed) =>
+                node.isFull ? "fee-too-low" : honest.broadcast(signed),
+        }),
+    });
     const [ana, ben] = [
         await chain.holder(world, { name: "Ana", tokens: { dollar: 50 } }),
         await chain.holder(world, { name: "Ben" }),
@@ -35,6 +49,17 @@ async function friends({ shareAddress = true } = {}) {
         world,
         lastAt,
         toBen,
+        /** Pays Ben in the chat, and gives the message. */
+        async pay(amount, { requestId, isDropped = false } = {}) {
+            node.isFull = isDropped;
+            await ana.wallet.send(
+                await ana.draft(ben.address, amount),
+                CONSENT,
+                toBen(requestId),
+            );
+            node.isFull = false;
+            return lastAt(ben, ana);
+        },
         async request(amount) {
             await ben.view();
             await ben.wallet.requestPayment(ana.phone.chatKey, ETH, amount);
@@ -52,6 +77,7 @@ async function friends({ shareAddress = true } = {}) {
                 asset: "ETH",
                 amount: "5",
                 from: ana.address,
+                to: ben.address,
                 nonce: 0,
                 requestId: null,
                 proof: toHex(ana.phone.account.self.addressProof),
@@ -191,3 +217,84 @@ it.each([
         expect(verdictOnRequest(asked, ben.wallet.view.claims)).toBeUndefined();
     },
 );
+
+it("does not call a dropped payment confirmed when its nonce goes to somebody else", async () => {
+    const { ana, ben, lastAt, pay, request } = await friends();
+    const asked = await request(5n);
+    await pay(5n, { requestId: asked.id, isDropped: true });
+    await ana.send(newAddress(), 9n);
+    await chain.mine(12);
+    const { claims } = await ana.view();
+    expect([
+        verdictOnPayment(await lastAt(ana, ben), claims).state,
+        verdictOnRequest(asked, claims),
+    ]).toEqual(["failed", undefined]);
+});
+
+it.each([5n, 7n])(
+    "counts the payment that follows a dropped one of %s wei, and not the dropped one",
+    async (first) => {
+        const { ana, pay, request, stateOf } = await friends();
+        const dropped = await pay(first, { isDropped: true });
+        const asked = await request(5n);
+        const second = await pay(5n, { requestId: asked.id });
+        await chain.mine(12);
+        expect([
+            await stateOf(dropped),
+            await stateOf(second),
+            verdictOnRequest(asked, (await ana.view()).claims)?.state,
+        ]).toEqual(["replaced", "paid", "paid"]);
+    },
+);
+
+it("does not pay a request that another device has paid meanwhile", async () => {
+    const { ana, ben, pay, request, toBen, world } = await friends();
+    await ana.phone.account.sync.now();
+    const tablet = holderOf(
+        await world.newPerson({ phrase: ana.phone.phrase }),
+    );
+    await until(() => tablet.wallet.view.names[ben.address]);
+    const asked = await request(5n);
+    await pay(5n, { requestId: asked.id });
+    await until(() => tablet.wallet.view.claims.length > 0);
+    await expect(
+        tablet.wallet.send(
+            await tablet.draft(ben.address, 5n),
+            { ...CONSENT, despiteWarnings: true },
+            toBen(asked.id),
+        ),
+    ).rejects.toThrow(/already paid/);
+    await chain.mine();
+    expect(await chain.node.getBalance(ben.address)).toBe(eth("1") + 5n);
+});
+
+it.each([
+    ["after", "old"],
+    ["before", "paid"],
+])(
+    "judges a payment of three days ago, dated so by its author, that stands %s a message of today",
+    async (place, state) => {
+        const { ana, ben, claim, stateOf, world } = await friends();
+        const hash = await ana.send(ben.address, 5n);
+        await chain.mine(12);
+        world.advance(3 * DAY);
+        ana.phone.clock.advance(-3 * DAY);
+        if (place === "after")
+            await ben.phone.account.chats.send(
+                ana.phone.chatKey,
+                "Where is the rent?",
+            );
+        await world.settle();
+        expect(await stateOf(await claim({ hash }))).toBe(state);
+    },
+);
+
+it("dates a request by the newest block, even if the wallet has not been looked at", async () => {
+    const { ana, ben, claim, lastAt } = await friends();
+    const hash = await ana.send(ben.address, 5n);
+    await chain.mine(12);
+    await ben.wallet.requestPayment(ana.phone.chatKey, ETH, 5n);
+    const asked = await lastAt(ben, ana);
+    await claim({ hash, requestId: asked.id });
+    expect(verdictOnRequest(asked, (await ben.view()).claims)).toBeUndefined();
+});

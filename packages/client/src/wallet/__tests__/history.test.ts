@@ -212,6 +212,27 @@ describe("balances", () => {
         );
     });
 
+    it("stops a long search when nobody looks any more", async () => {
+        let pages = 0;
+        const alter = () => ({
+            history: async ({ lastBlock }) => {
+                pages += 1;
+                stopLooking();
+                return {
+                    transactions: [],
+                    reachedBlock: lastBlock,
+                    horizon: null,
+                };
+            },
+        });
+        const ana = await chain.holder(await chain.world({ alter }));
+        await chain.mine(30);
+        const stopLooking = ana.wallet.watch();
+        await until(() => pages > 0);
+        for (let trip = 0; trip < 5; trip++) await ana.phone.account.sync.now();
+        expect([pages, ana.wallet.view.history.isLoading]).toEqual([1, true]);
+    });
+
     it("steps up to 12 confirmations on the fixed-balance gateway", async () => {
         const ana = await chain.holder(
             await chain.world({

@@ -7,6 +7,7 @@ import {
 } from "ethers";
 import { describe, expect, it } from "vitest";
 
+import { HOUR } from "@ecmw/wire";
 import { broadcastTransaction } from "@ecmw/wire/chain";
 
 import { parseAmount, parsePayee } from "../index.ts";
@@ -235,6 +236,55 @@ describe("nonces", () => {
             rejection: "fee-too-low",
         });
         expect((await ana.draft(newAddress(), 1n)).nonce).toBe(0);
+    });
+});
+
+describe("paying twice", () => {
+    it("takes a second confirmation while the same payment is still on its way, however long ago it was signed", async () => {
+        const [ana, to] = [await start(), newAddress()];
+        await ana.send(to, 5n);
+        ana.phone.clock.advance(3 * HOUR);
+        await ana.phone.restart();
+        await expect(ana.send(to, 5n)).rejects.toThrow(/can still go through/);
+        await chain.mine();
+        expect(await chain.node.getBalance(to)).toBe(5n);
+    });
+
+    it("takes one too if a dropped payment would become valid again, but not if the new one takes its nonce", async () => {
+        const world = await chain.world({
+            alter: () => ({ broadcast: async () => "fee-too-low" }),
+        });
+        const [ana, first, second] = [
+            await chain.holder(world),
+            newAddress(),
+            newAddress(),
+        ];
+        ana.phone.link.intercept = async (request, forward) =>
+            isBroadcast(request) ? "unreachable" : forward(request);
+        await ana.send(first, 1n);
+        await ana.send(second, 2n);
+        ana.phone.link.intercept = null;
+        await ana.view();
+        expect((await ana.draft(first, 1n)).warnings).toEqual([]);
+        expect((await ana.draft(second, 2n)).warnings).toMatchObject([
+            { kind: "repeat", grave: true },
+        ]);
+    });
+
+    it("is mentioned if another device or app made the first payment", async () => {
+        const [ana, to] = [await start(), newAddress()];
+        await Wallet.fromPhrase(ana.phone.phrase, chain.node).sendTransaction({
+            to,
+            value: 5n,
+        });
+        const draft = await ana.draft(to, 5n);
+        expect([draft.nonce, kindsOf(draft)]).toEqual([
+            1,
+            ["pending-elsewhere"],
+        ]);
+        await chain.mine();
+        await ana.view();
+        expect(kindsOf(await ana.draft(to, 5n))).toEqual(["repeat"]);
     });
 });
 

@@ -27,6 +27,22 @@ async function step(ana, terms) {
     return { ...plan, action: plan.draft.action, hash };
 }
 
+it("warns of a swap that moves the pool's price, also for a token without a price feed", async () => {
+    const ana = await start({ ether: "500", tokens: { legacyToken: 1 } });
+    const warningsFor = async (amount) =>
+        kindsOf(
+            (
+                await ana.wallet.swaps.plan(
+                    termsOf("ETH", "legacyToken", eth(amount)),
+                )
+            ).draft,
+        );
+    expect([await warningsFor("1"), await warningsFor("400")]).toEqual([
+        [],
+        ["poor-rate"],
+    ]);
+});
+
 it("swaps ETH for a token, with a minimum of the quote less the slippage", async () => {
     const ana = await start();
     const { action, hash, quote } = await step(

@@ -31,6 +31,7 @@ export const paymentRequestKind = defineKind(
 /** A transaction goes by its sender and nonce, which a speed-up keeps. The hash only helps to find it. */
 const paymentSchema = sumSchema.extend({
     from: addressSchema,
+    to: addressSchema,
     nonce: countSchema,
     hash: hashSchema,
     requestId: z.uuid().nullable(),
@@ -44,10 +45,11 @@ export const paymentKind = defineKind(
     }),
 );
 
-/** The first message that claimed a transaction, by an author who proved the paying address. */
+/** What a payment message says, once its author has proved the paying address. */
 export const claimSchema = paymentSchema.extend({
     conversationId: z.string(),
     messageId: z.string(),
-    sentAt: z.number(),
+    /** The time for which the message passes in the chat. */
+    datedAt: z.number(),
 });
 export type Claim = z.infer<typeof claimSchema>;

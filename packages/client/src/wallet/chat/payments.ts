@@ -11,11 +11,18 @@ import {
 import type { Account } from "../../account.ts";
 import type { Transaction } from "../../database/index.ts";
 import type { WalletContext } from "../context.ts";
+import type { LedgerFacts } from "../ledger/activity.ts";
+import type { Payment } from "../send/familiar.ts";
 import type { Shelf } from "../shelf.ts";
 import type { ContactPayee } from "../view.ts";
 
 import { relationOf } from "../../contacts/index.ts";
-import { type Message, messages, typeOf } from "../../history/index.ts";
+import {
+    type Message,
+    messageKey,
+    messages,
+    typeOf,
+} from "../../history/index.ts";
 import { WalletError } from "../errors.ts";
 import { formatAddress } from "../input/address.ts";
 import { formatAmount } from "../input/amount.ts";
@@ -25,8 +32,13 @@ import {
     type Claim,
     paymentKind,
     paymentRequestKind,
-    type Sum,
 } from "./kinds.ts";
+import {
+    ANSWERING,
+    checkClaims,
+    type CheckedClaim,
+    slotOf,
+} from "./verdict.ts";
 
 /** A claim that no block bears out is looked up for this long. The history search can still find it later. */
 const LOOKUP_PERIOD = 30 * DAY;
@@ -42,21 +54,28 @@ export class Payments {
     readonly #account: Account;
     readonly #claims: Shelf<Claim>;
     readonly #context: WalletContext;
+    readonly #facts: () => LedgerFacts;
 
     constructor(
         account: Account,
         context: WalletContext,
         claims: Shelf<Claim>,
+        facts: () => LedgerFacts,
     ) {
         this.#account = account;
         this.#context = context;
         this.#claims = claims;
+        this.#facts = facts;
         account.db.watch(messages, (changes) => {
             for (const { after } of changes) {
                 if (after?.kind === paymentKind.name)
                     account.tasks.run(() => this.note(after));
             }
         });
+    }
+
+    checkedClaims(tx?: Transaction): CheckedClaim[] {
+        return checkClaims(this.#claims.values(tx), this.#facts());
     }
 
     /** Accepted contacts, by chat key. */
@@ -114,15 +133,28 @@ export class Payments {
         tx: Transaction,
         { contactKey, requestId }: ChatPayee,
         { hash, own }: OwnEntry,
-        { amount, asset }: Omit<Sum, "chainId">,
+        { amount, asset, to }: Payment,
     ): Promise<void> {
         const { address, network } = this.#context;
-        await this.#account.chats.sendIn(tx, contactKey, {
+        const isAnswered = this.checkedClaims(tx).some(
+            (claim) =>
+                claim.isOwn &&
+                claim.requestId === requestId &&
+                claim.conversationId === contactKey &&
+                ANSWERING.includes(claim.state),
+        );
+        if (isAnswered)
+            throw new WalletError(
+                "changed",
+                "You have already paid this request, so nothing was sent.",
+            );
+        const message = await this.#account.chats.sendIn(tx, contactKey, {
             ...paymentKind.write({
                 chainId: network.chainId,
                 asset,
                 amount,
                 from: address,
+                to,
                 nonce: own.nonce,
                 hash,
                 requestId: requestId ?? null,
@@ -131,20 +163,37 @@ export class Payments {
             // A preview shows this line unchecked, so it names no amount.
             body: "Payment",
         });
+        this.#noteIn(tx, message);
     }
 
-    /** Records a payment message's claim, unless an earlier message has claimed that transaction. */
-    async note(message: Message): Promise<void> {
+    /** Records a payment message's claim, unless its transaction already counts for another message. */
+    note(message: Message): Promise<void> {
+        return this.#account.db.transact((tx) => this.#noteIn(tx, message));
+    }
+
+    #noteIn(tx: Transaction, message: Message): void {
         const payment = paymentKind.read(message);
-        const { conversationId, id: messageId, senderKey, sentAt } = message;
+        const {
+            clock,
+            conversationId,
+            id: messageId,
+            senderKey,
+            sentAt,
+        } = message;
         if (
             payment?.chainId !== this.#context.network.chainId ||
             typeOf(conversationId) !== "direct"
         )
             return;
         const { proof, ...claimed } = payment;
-        const key = `${claimed.from} ${claimed.nonce}`;
-        if (this.#claims.get(key)) return;
+        const key = messageKey(message);
+        if (
+            this.#claims.get(key, tx) ||
+            this.checkedClaims(tx).some(
+                (claim) => claim.mined && slotOf(claim) === slotOf(claimed),
+            )
+        )
+            return;
         if (
             !verifyAddress(
                 this.#account.primitives,
@@ -154,11 +203,17 @@ export class Payments {
             )
         )
             return;
-        await this.#claims.upsert(
-            key,
-            (known) =>
-                known ?? { ...claimed, conversationId, messageId, sentAt },
+        // An author can backdate a message, but its clock must be recent for it to stand among the recent ones.
+        const datedAt = Math.min(
+            Math.max(sentAt, clock),
+            this.#account.http.serverNow(),
         );
+        this.#claims.putIn(tx, key, {
+            ...claimed,
+            conversationId,
+            messageId,
+            datedAt,
+        });
     }
 
     /** Finds claimed transactions directly, since a node without an index searches only recent blocks. */
@@ -167,13 +222,13 @@ export class Payments {
         const hashes = this.#claims
             .values()
             .filter(
-                ({ conversationId, from, nonce, sentAt }) =>
-                    now() - sentAt < LOOKUP_PERIOD &&
+                ({ conversationId, datedAt, from, nonce }) =>
+                    now() - datedAt < LOOKUP_PERIOD &&
                     this.#account.contacts.relation(conversationId) ===
                         "accepted" &&
                     !minedAt(entries, from, nonce),
             )
-            .sort((a, b) => b.sentAt - a.sentAt)
+            .sort((a, b) => b.datedAt - a.datedAt)
             .slice(0, MAX_LOOKUPS)
             .map(({ hash }) => hash);
         if (hashes.length === 0) return [];

@@ -9,30 +9,14 @@ import {
 import type { Message } from "../../history/index.ts";
 import type { LedgerFacts } from "../ledger/activity.ts";
 
-import { frontRunner, minedAt } from "../ledger/entry.ts";
-import {
-    type Claim,
-    paymentKind,
-    paymentRequestKind,
-    type Sum,
-} from "./kinds.ts";
-
-/** A claim beside what this wallet has itself seen of the transaction. */
-export interface CheckedClaim extends Claim {
-    /** This wallet is the payer. */
-    isOwn: boolean;
-    mined: Mined | null;
-    confirmations: number;
-    /** How much of the claimed asset reached this wallet, or left it if it is the payer. */
-    moved: string;
-    /** Signed on this device, and no longer on its way. */
-    isLost: boolean;
-}
+import { type Entry, frontRunner } from "../ledger/entry.ts";
+import { type Claim, paymentKind, paymentRequestKind } from "./kinds.ts";
 
 /**
- * - "unverified": the author did not prove the paying address, or claimed the transaction before.
+ * - "unverified": the author did not prove the paying address, or the transaction was counted before.
  * - "unseen": no block holds it yet.
  * - "mismatch": its recipient, asset or amount is not what the message says.
+ * - "replaced": its nonce went to the payment of another message.
  * - "old": it was made long before the message.
  */
 export type PaymentState =
@@ -41,48 +25,110 @@ export type PaymentState =
     | "mismatch"
     | "old"
     | "paid"
+    | "replaced"
     | "unseen"
     | "unverified";
 
-export function checkClaim(
-    claim: Claim,
-    { address, block, entries }: LedgerFacts,
-): CheckedClaim {
-    const isOwn = claim.from === address;
-    const entry = minedAt(entries, claim.from, claim.nonce);
-    const mined = entry?.mined ?? null;
-    const transfers = mined?.transfers.filter(
-        ({ asset, from, to }) =>
-            asset === claim.asset &&
-            from === claim.from &&
-            (isOwn || to === address),
-    );
-    return {
-        ...claim,
-        isOwn,
-        mined,
-        confirmations: entry?.final
-            ? CONFIRMATIONS_NEEDED
-            : mined
-              ? confirmationsOf(mined, block)
-              : 0,
-        moved: String(totalOf(transfers ?? [])),
-        isLost:
-            isOwn &&
-            !mined &&
-            entries.some(({ hash }) => hash === claim.hash) &&
-            !frontRunner(entries, claim.nonce),
-    };
+/** The states in which a payment answers a request, best first. */
+export const ANSWERING: PaymentState[] = ["paid", "confirming", "unseen"];
+
+/** A claim beside what this wallet has itself seen of the transaction. */
+export interface CheckedClaim extends Claim {
+    /** This wallet is the payer. */
+    isOwn: boolean;
+    /** The transaction that bears it out. No transaction does that for two claims. */
+    mined: Mined | null;
+    confirmations: number;
+    state: PaymentState;
 }
 
-function stateOf(claim: CheckedClaim, { amount, asset }: Sum): PaymentState {
-    const { confirmations, isLost, isOwn, mined, moved, sentAt } = claim;
-    if (!mined) return isLost ? "failed" : "unseen";
-    if (!mined.succeeded) return "failed";
-    if (claim.asset !== asset || BigInt(moved) < BigInt(amount))
-        return isOwn ? "failed" : "mismatch";
-    if (mined.time < sentAt - DAY) return "old";
-    return confirmations < CONFIRMATIONS_NEEDED ? "confirming" : "paid";
+/** A sender's nonce, which one transaction at most can fill. */
+export function slotOf({ from, nonce }: Pick<Mined, "from" | "nonce">): string {
+    return `${from} ${nonce}`;
+}
+
+/** The receiver counts what reached it. The payer counts what left, since a token may keep a share. */
+function bearsOut(
+    { transfers }: Mined,
+    claim: Claim,
+    address: string,
+): boolean {
+    const isOwn = claim.from === address;
+    const left = transfers.filter(
+        ({ asset, from }) => asset === claim.asset && from === claim.from,
+    );
+    const arrived = left.filter(
+        ({ to }) => to === (isOwn ? claim.to : address),
+    );
+    return (
+        arrived.length > 0 &&
+        totalOf(isOwn ? left : arrived) >= BigInt(claim.amount)
+    );
+}
+
+/** A dropped payment leaves its nonce to the next one, so several honest messages can name one slot. */
+function checkSlot(
+    rivals: Claim[],
+    entry: Entry | undefined,
+    { address, block, entries }: LedgerFacts,
+): CheckedClaim[] {
+    const mined = entry?.mined ?? null;
+    const confirmations = entry?.final
+        ? CONFIRMATIONS_NEEDED
+        : mined
+          ? confirmationsOf(mined, block)
+          : 0;
+    const borneOut = rivals
+        .filter((claim) => mined && bearsOut(mined, claim, address))
+        .sort(
+            (a, b) =>
+                b.datedAt - a.datedAt || a.messageId.localeCompare(b.messageId),
+        );
+    const winner =
+        borneOut.find(({ hash }) => hash === mined?.hash) ?? borneOut[0];
+
+    function stateOf(claim: Claim, isOwn: boolean): PaymentState {
+        if (!mined) {
+            const isLost =
+                isOwn &&
+                entries.some(({ hash, own }) => own && hash === claim.hash) &&
+                !frontRunner(entries, claim.nonce);
+            return isLost ? "failed" : "unseen";
+        }
+        if (!winner) return isOwn || !mined.succeeded ? "failed" : "mismatch";
+        if (claim !== winner) return "replaced";
+        if (!isOwn && mined.time < claim.datedAt - DAY) return "old";
+        return confirmations < CONFIRMATIONS_NEEDED ? "confirming" : "paid";
+    }
+    return rivals.map((claim) => {
+        const isOwn = claim.from === address;
+        return {
+            ...claim,
+            isOwn,
+            mined: claim === winner ? mined : null,
+            confirmations,
+            state: stateOf(claim, isOwn),
+        };
+    });
+}
+
+export function checkClaims(
+    claims: Claim[],
+    facts: LedgerFacts,
+): CheckedClaim[] {
+    const slots = new Map<string, { rivals: Claim[]; entry?: Entry }>();
+    for (const claim of claims) {
+        const slot = slots.get(slotOf(claim)) ?? { rivals: [] };
+        slot.rivals.push(claim);
+        slots.set(slotOf(claim), slot);
+    }
+    for (const entry of facts.entries) {
+        const slot = entry.mined && slots.get(slotOf(entry.mined));
+        if (slot && entry.place === "block") slot.entry = entry;
+    }
+    return [...slots.values()].flatMap(({ entry, rivals }) =>
+        checkSlot(rivals, entry, facts),
+    );
 }
 
 export interface Verdict {
@@ -108,10 +154,7 @@ export function verdictOnPayment(
             from === payment.from &&
             nonce === payment.nonce,
     );
-    return {
-        state: payment && claim ? stateOf(claim, payment) : "unverified",
-        claim,
-    };
+    return { state: claim?.state ?? "unverified", claim };
 }
 
 /** The best answer that a request has had, measured against the request's own asset and amount. */
@@ -122,19 +165,17 @@ export function verdictOnRequest(
     const request = paymentRequestKind.read(message);
     if (!request) return undefined;
 
-    const verdicts = claims
-        .filter(
-            ({ conversationId, isOwn, requestId }) =>
-                requestId === message.id &&
-                conversationId === message.conversationId &&
-                isOwn === isFromPeer(message),
-        )
-        .filter(
-            ({ isOwn, mined }) =>
-                isOwn || !mined || mined.block > request.afterBlock,
-        )
-        .map((claim) => ({ claim, state: stateOf(claim, request) }));
-    return ["paid", "confirming", "unseen"].flatMap((best) =>
-        verdicts.filter(({ state }) => state === best),
-    )[0];
+    const answers = claims.filter(
+        ({ amount, asset, conversationId, isOwn, mined, requestId }) =>
+            requestId === message.id &&
+            conversationId === message.conversationId &&
+            isOwn === isFromPeer(message) &&
+            asset === request.asset &&
+            BigInt(amount) >= BigInt(request.amount) &&
+            (isOwn || !mined || mined.block > request.afterBlock),
+    );
+    const [claim] = ANSWERING.flatMap((best) =>
+        answers.filter(({ state }) => state === best),
+    );
+    return claim && { state: claim.state, claim };
 }

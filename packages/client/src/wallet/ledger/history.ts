@@ -63,13 +63,19 @@ export class History {
         return { isLoading, completeSince: horizon };
     }
 
-    /** Resolves when every block up to that of `balances` has been searched. */
-    catchUp(balances: Balances): Promise<void> {
+    /** Searches every block up to that of `balances`. If it stops being wanted, the rest waits for the next call. */
+    async catchUp(
+        balances: Balances,
+        isWanted = (): boolean => true,
+    ): Promise<void> {
         this.#news = balances;
-        this.#running ??= this.#search().finally(
-            () => (this.#running = undefined),
-        );
-        return this.#running;
+        while (isWanted() && this.#hasWork()) {
+            this.#running ??= this.#searchPage().finally(
+                () => (this.#running = undefined),
+            );
+            await this.#running;
+        }
+        this.#context.changed();
     }
 
     /** Keeps a transaction, unless it is a stranger's that moved nothing which the wallet follows, and no chat speaks of it. */
@@ -100,27 +106,26 @@ export class History {
         );
     }
 
-    async #search(): Promise<void> {
-        const { address, ask, changed } = this.#context;
-        for (;;) {
-            if (this.#news)
-                this.#plan = planUpTo(
-                    this.#plan,
-                    this.#news,
-                    this.#tokens.contracts,
-                );
-            this.#news = undefined;
-            const [search] = this.#plan.searches;
-            if (!search) {
-                changed();
-                return;
-            }
-            const page = await ask(searchHistory, { ...search, address });
-            for (const mined of page.transactions)
-                await this.record(mined, this.#plan.block);
-            this.#plan = afterPage(this.#plan, page);
-            await this.#save(this.#plan);
-        }
+    #hasWork(): boolean {
+        return this.#news !== undefined || this.#plan.searches.length > 0;
+    }
+
+    async #searchPage(): Promise<void> {
+        const { address, ask } = this.#context;
+        if (this.#news)
+            this.#plan = planUpTo(
+                this.#plan,
+                this.#news,
+                this.#tokens.contracts,
+            );
+        this.#news = undefined;
+        const [search] = this.#plan.searches;
+        if (!search) return;
+        const page = await ask(searchHistory, { ...search, address });
+        for (const mined of page.transactions)
+            await this.record(mined, this.#plan.block);
+        this.#plan = afterPage(this.#plan, page);
+        await this.#save(this.#plan);
     }
 
     async #save(plan: SearchPlan): Promise<void> {

@@ -77,15 +77,19 @@ export class Tracker {
         }
     }
 
-    /** Always the stored bytes, so a second try cannot become a second payment. */
+    /** Always the stored bytes, so a second try cannot become a second payment. Without an answer, the next round tries again. */
     async broadcast({
         hash,
         own: { orderId, signed },
     }: OwnEntry): Promise<void> {
-        const { rejection } = await this.#context.ask(broadcastTransaction, {
-            signed,
-            ...(orderId !== null && { orderId }),
-        });
+        const answer = await this.#context
+            .ask(broadcastTransaction, {
+                signed,
+                ...(orderId !== null && { orderId }),
+            })
+            .catch(() => undefined);
+        if (!answer) return;
+        const { rejection } = answer;
         await this.#entries.change(hash, (entry) => ({
             ...entry,
             own: entry.own && { ...entry.own, rejection },

@@ -18,6 +18,7 @@ import { WalletError } from "../errors.ts";
 import { formatAmount, formatBriefly } from "../input/amount.ts";
 import { type Entry, isLive, type OwnEntry } from "../ledger/entry.ts";
 import { type Action, actionOf, spendingOf } from "./action.ts";
+import { elsewhereWarnings, repeatWarnings } from "./repeats.ts";
 import {
     type FamiliarAddress,
     feeWarnings,
@@ -49,8 +50,6 @@ export interface Standing {
     familiar: FamiliarAddress[];
     now: number;
 }
-
-const REPEAT_WINDOW_MS = 60 * 60_000;
 
 const PLAIN_REASONS: [RegExp, string][] = [
     [
@@ -167,7 +166,7 @@ function transferWarnings(
     recipientKind: Simulation["recipientKind"],
     standing: Standing,
 ): Warning[] {
-    const { address, assets, entries, network, now } = standing;
+    const { address, assets, network } = standing;
     // The wallet's own list of tokens outranks what the server says of an address.
     const isToken =
         assets.has(action.to) ||
@@ -214,20 +213,6 @@ function transferWarnings(
             message: `This token keeps a share. The recipient gets ${formatAmount(arrives, asset)}.`,
         });
     }
-    const isRepeat = entries.some(
-        ({ createdAt, own }) =>
-            own &&
-            now - createdAt < REPEAT_WINDOW_MS &&
-            JSON.stringify(actionOf(own.call, address, network)) ===
-                JSON.stringify(action),
-    );
-    if (isRepeat)
-        warnings.push({
-            kind: "repeat",
-            grave: false,
-            message:
-                "You signed a payment of the same amount to this address within the last hour.",
-        });
     return warnings;
 }
 
@@ -271,13 +256,17 @@ export function review(
         transfers,
         warnings: [
             ...(action.type === "transfer"
-                ? transferWarnings(
-                      action,
-                      transfers,
-                      simulation.recipientKind,
-                      standing,
-                  )
+                ? [
+                      ...transferWarnings(
+                          action,
+                          transfers,
+                          simulation.recipientKind,
+                          standing,
+                      ),
+                      ...repeatWarnings(action, transaction.nonce, standing),
+                  ]
                 : []),
+            ...elsewhereWarnings(transaction.nonce, standing),
             ...feeWarnings(
                 most,
                 maxFeePerGas,

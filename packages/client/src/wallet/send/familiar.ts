@@ -1,3 +1,5 @@
+import type { Transfer } from "@ecmw/wire/chain";
+
 import type { LedgerFacts } from "../ledger/activity.ts";
 import type { Entry, Own } from "../ledger/entry.ts";
 import type { FamiliarAddress } from "./warnings.ts";
@@ -7,22 +9,26 @@ import { type Action, actionOf } from "./action.ts";
 /** Every review needs them all, so each call is decoded once. */
 const actions = new WeakMap<Own, Action>();
 
+export type Payment = Omit<Transfer, "from">;
+
 /** Only what this wallet itself signed counts: anyone can make a token report a transfer "from" it. */
-function payeesOf(
+export function paymentsOf(
     { mined, own }: Entry,
-    { address, assets, network }: LedgerFacts,
-): string[] {
+    {
+        address,
+        assets,
+        network,
+    }: Pick<LedgerFacts, "address" | "assets" | "network">,
+): Payment[] {
     if (own) {
         const action = actions.get(own) ?? actionOf(own.call, address, network);
         actions.set(own, action);
-        return action.type === "transfer" ? [action.to] : [];
+        return action.type === "transfer" ? [action] : [];
     }
     return mined?.from === address
-        ? mined.transfers
-              .filter(
-                  ({ asset, from }) => from === address && assets.has(asset),
-              )
-              .map(({ to }) => to)
+        ? mined.transfers.filter(
+              ({ asset, from }) => from === address && assets.has(asset),
+          )
         : [];
 }
 
@@ -32,7 +38,9 @@ export function familiarAddresses(
     names: Record<string, string>,
 ): FamiliarAddress[] {
     const paid = new Set(
-        facts.entries.flatMap((entry) => payeesOf(entry, facts)),
+        facts.entries
+            .flatMap((entry) => paymentsOf(entry, facts))
+            .map(({ to }) => to),
     );
     return [
         { address: facts.address, description: "your own address" },

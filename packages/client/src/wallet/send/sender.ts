@@ -78,7 +78,7 @@ export class Sender {
         const entry = await this.#inTurn(() =>
             this.#store(draft, transaction, hooks, signal),
         );
-        // The tracker tries again, and the transaction's own status tells how it went.
+        // It is stored, so nothing may now report a failure. Its own status tells how it goes.
         await this.#tracker.broadcast(entry).catch(() => undefined);
         return entry;
     }

@@ -13,6 +13,7 @@ export interface Warning {
         | "lookalike"
         | "on-ramp"
         | "own-address"
+        | "pending-elsewhere"
         | "poor-rate"
         | "repeat"
         | "shortfall"

@@ -22,6 +22,11 @@ const STATUSES: Record<
         color: "danger",
         detail: "The transaction does not pay you this amount of this asset.",
     },
+    replaced: {
+        label: "Replaced",
+        color: "muted",
+        detail: "Another payment took its place, so this one paid nothing.",
+    },
     old: {
         label: "Not a new payment",
         color: "danger",
