@@ -57,11 +57,11 @@ export class RateLimiter {
         };
     }
 
-    spend(key: string, perMinute: number): void {
+    spend(key: string, perMinute: number, cost = 1): void {
         const bucket =
             this.#buckets.get(key) ?? new TokenBucket(perMinute * this.#scale);
         this.#buckets.set(key, bucket);
-        if (!bucket.take(1))
+        if (!bucket.take(cost))
             throw new Refusal(
                 429,
                 "too_fast",

@@ -62,7 +62,7 @@ export class Amendments {
             );
         });
         chats.onSignal(retractSignal, (tx, { id }, arrival) =>
-            this.#amend(tx, { ...arrival, id }, retracted),
+            this.retract(tx, { ...arrival, id }),
         );
         chats.onSignal(reactSignal, (tx, { emoji, to }, arrival) => {
             const { content, conversationId, senderKey } = arrival;
@@ -104,6 +104,11 @@ export class Amendments {
             const to = { id: ref.id, senderKey: ref.senderKey };
             return this.#signal(tx, ref, reactSignal, { to, emoji });
         });
+    }
+
+    /** For a deletion that the caller has checked is the author's or a community owner's. */
+    retract(tx: Transaction, ref: MessageRef): Promise<void> {
+        return this.#amend(tx, ref, retracted);
     }
 
     async #amend(
