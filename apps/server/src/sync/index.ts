@@ -1,5 +1,7 @@
+import { z } from "zod";
+
 import { toHex } from "@ecmw/crypto";
-import { Refusal } from "@ecmw/wire";
+import { bytesOf, Refusal } from "@ecmw/wire";
 import { readSync, type SyncFrame, writeSync } from "@ecmw/wire/sync";
 
 import type { IdentityTables } from "../identity/tables.ts";
@@ -12,7 +14,16 @@ export const sync = defineDomain<IdentityTables & SyncTables>({
     name: "sync",
     migrations: syncMigrations,
     tables: syncDeclarations,
-    start({ db, routes, sockets }) {
+    start({ cluster, db, routes, sockets }) {
+        const changed = cluster.topic(
+            "sync",
+            z.object({ account: bytesOf(32), tag: z.string() }),
+            ({ account, tag }) => {
+                for (const connection of sockets.ofAccount(account))
+                    connection.send<SyncFrame>({ type: "sync", tag });
+            },
+        );
+
         routes.serve(readSync, async ({ caller, params }) => {
             const row = await db
                 .selectFrom("sync_blobs")
@@ -61,8 +72,7 @@ export const sync = defineDomain<IdentityTables & SyncTables>({
                     "sync_changed",
                     "Another device synced first. Try again.",
                 );
-            for (const connection of sockets.ofAccount(account))
-                connection.send<SyncFrame>({ type: "sync", tag });
+            await changed({ account, tag });
         });
     },
 });
