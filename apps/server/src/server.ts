@@ -17,12 +17,12 @@ import type { ServerOptions } from "./options.ts";
 
 import { sharedNonces } from "./cluster/claims.ts";
 import { Cluster } from "./cluster/cluster.ts";
-import { migrate } from "./database/migrate.ts";
-import { openDatabase } from "./database/open.ts";
+import { openUpToDate } from "./database/open.ts";
 import { declaredTables, domains } from "./domains.ts";
 import { noncesInMemory } from "./http/nonces.ts";
 import { RateLimiter } from "./http/rateLimiter.ts";
 import { Router } from "./http/router.ts";
+import { SMALL_TRANSFER_BYTES, Transfers } from "./http/transfers.ts";
 import { serveWebBuild } from "./http/web.ts";
 import { deviceFinder } from "./identity/index.ts";
 import { serveMetrics } from "./privacy/metrics.ts";
@@ -31,6 +31,10 @@ import { SocketHub } from "./socket/hub.ts";
 
 /** For each network address. */
 export const NEW_SOCKETS_PER_MINUTE = 1200;
+export const HEALTH_CHECKS_PER_MINUTE = 600;
+/** For each process, sockets included. */
+export const MAX_CONNECTIONS = 50_000;
+export const REQUEST_WITHIN = 2 * MINUTE;
 /** Linux lowers it to net.core.somaxconn. Node's 511 would turn away much of a crowd that reconnects at once. */
 const LISTEN_BACKLOG = 16_384;
 
@@ -46,12 +50,14 @@ async function createApp({
     trustedProxies = [],
 }: ServerOptions): Promise<FastifyInstance> {
     const app = Fastify({
-        connectionTimeout: 2 * MINUTE,
+        bodyLimit: SMALL_TRANSFER_BYTES,
+        connectionTimeout: REQUEST_WITHIN,
         // Fastify's request log would write down network addresses.
         logger: false,
-        requestTimeout: 2 * MINUTE,
+        requestTimeout: REQUEST_WITHIN,
         trustProxy: trustedProxies.length > 0 && trustedProxies,
     });
+    app.server.maxConnections = MAX_CONNECTIONS;
     // No route relies on cookies, so any origin may call.
     await app.register(cors, {
         allowedHeaders: [AUTH_HEADER, "content-type"],
@@ -74,7 +80,10 @@ async function drain(app: FastifyInstance, withinMs: number): Promise<void> {
         for (const socket of app.websocketServer.clients) socket.terminate();
         app.server.closeAllConnections();
     }, withinMs);
+    // A connection is kept alive after its last reply, and would use up all of that time.
+    const release = setInterval(() => app.server.closeIdleConnections(), 50);
     await app.close();
+    clearInterval(release);
     clearTimeout(cutOff);
 }
 
@@ -84,18 +93,22 @@ export async function startServer(
     const { drainMs = 0, host, now = Date.now, port, rateScale = 1 } = options;
     await using started = new AsyncDisposableStack();
     const chores = new AsyncDisposableStack();
-    const engine = openDatabase(options.database);
+    const engine = await openUpToDate(options.database, domains);
     const { db } = engine;
     started.defer(engine.close);
     started.use(chores);
-    await migrate(engine, domains);
 
     const app = await createApp(options);
     const cluster = new Cluster<never>(engine);
     const limiter = new RateLimiter(rateScale);
     const nonces = cluster.isShared ? sharedNonces(db) : noncesInMemory(now);
     const sockets = new SocketHub(deviceFinder(db), rateScale);
-    const routes = new Router(app, { limiter, nonces, now });
+    const routes = new Router(app, {
+        limiter,
+        nonces,
+        now,
+        transfers: new Transfers(rateScale),
+    });
     started.defer(() => {
         sockets.closeAll();
         return drain(app, drainMs);
@@ -111,11 +124,14 @@ export async function startServer(
         },
         (socket) => sockets.accept(socket),
     );
-    app.get("/health", (_, reply) =>
-        sql`select 1`.execute(db).then(
-            () => "ok",
-            () => reply.code(503).send("The database does not answer."),
-        ),
+    app.get(
+        "/health",
+        { onRequest: limiter.byAddress("health", HEALTH_CHECKS_PER_MINUTE) },
+        (_, reply) =>
+            sql`select 1`.execute(db).then(
+                () => "ok",
+                () => reply.code(503).send("The database does not answer."),
+            ),
     );
     const context: ServerContext<never> = {
         cluster,

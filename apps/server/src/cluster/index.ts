@@ -22,7 +22,7 @@ export const cluster: Domain = defineDomain<ClaimTables>({
     name: "cluster",
     migrations: claimMigrations,
     tables: claimDeclarations,
-    start({ cluster: processes, db, now, options, repeat }) {
+    start({ cluster: processes, db, declared, now, options, repeat }) {
         if (!processes.isShared) return;
         const periodMs = (options.rewriteHours ?? 24) * HOUR;
         const fill = processes.topic("filler", z.unknown(), () => undefined);
@@ -46,7 +46,10 @@ export const cluster: Domain = defineDomain<ClaimTables>({
         repeat(MINUTE, () => dropExpiredClaims(db, now()));
         repeat(10 * MINUTE, () =>
             processes.inTurn("rewrite", async () => {
-                for (const table of await storedTables(db))
+                for (const table of await storedTables(
+                    db,
+                    Object.keys(declared),
+                ))
                     await oncePerPeriod(`rewrite ${table.name}`, () =>
                         rewriteTable(db, table),
                     );

@@ -14,7 +14,11 @@ export interface StoredTable {
 /** Whoever waits for a table makes everyone behind them wait, so a rewrite gives way to a long backup. */
 const GIVE_WAY = sql`set local lock_timeout = '5s'`;
 
-export async function storedTables(db: Db): Promise<StoredTable[]> {
+/** Only the named ones, since the database may also hold another program's. */
+export async function storedTables(
+    db: Db,
+    names: string[],
+): Promise<StoredTable[]> {
     const { rows } = await sql<StoredTable>`
         select tables.relname as name, keys.relname as "primaryKey", array(
             select attname::text from pg_attribute
@@ -23,7 +27,7 @@ export async function storedTables(db: Db): Promise<StoredTable[]> {
         from pg_class tables
         join pg_index on indrelid = tables.oid and indisprimary
         join pg_class keys on keys.oid = indexrelid
-        where tables.relnamespace = current_schema()::regnamespace
+        where tables.relnamespace = current_schema()::regnamespace and tables.relname = any(${names})
         order by name`.execute(db);
     return rows;
 }

@@ -22,7 +22,8 @@ export interface Sharing {
 }
 
 export interface Engine {
-    close: () => Promise<void>;
+    /** A SQLite file is tidied, which rewrites it, unless this says not to. */
+    close: (how?: { tidy: boolean }) => Promise<void>;
     db: Kysely<never>;
     name: "postgres" | "sqlite";
     sharing?: Sharing;

@@ -1,5 +1,7 @@
 import type { Engine } from "./engine.ts";
 
+import { SetupError } from "../config/environment.ts";
+import { migrate, type Migration } from "./migrate.ts";
 import { openPostgres } from "./postgres.ts";
 import { openSqlite } from "./sqlite.ts";
 
@@ -11,4 +13,24 @@ export function openDatabase(database: string): Engine {
     return isPostgresUrl(database)
         ? openPostgres(database)
         : openSqlite(database);
+}
+
+/** A database that cannot be brought up to date is left as it was found. */
+export async function openUpToDate(
+    database: string,
+    domains: { migrations: Migration[]; name: string }[],
+): Promise<Engine> {
+    let engine: Engine | undefined;
+    try {
+        engine = openDatabase(database);
+        await migrate(engine, domains);
+        return engine;
+    } catch (cause) {
+        await engine?.close({ tidy: false });
+        // A name with several addresses fails once for each.
+        const { message } = (
+            cause instanceof AggregateError ? cause.errors[0] : cause
+        ) as Error;
+        throw new SetupError(`Cannot use the database: ${message}`, { cause });
+    }
 }

@@ -60,9 +60,9 @@ export class Scrubber {
     }
 
     /** Closes the database too: closing our descriptor first would drop SQLite's file locks. */
-    close(): void {
+    close(tidy = true): void {
         for (const timer of this.#timers) clearInterval(timer);
-        this.#guard(() => this.rewrite());
+        if (tidy) this.#guard(() => this.rewrite());
         this.#sqlite.close();
         fs.closeSync(this.#file);
     }

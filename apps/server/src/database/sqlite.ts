@@ -51,15 +51,16 @@ export function openSqlite(file: string): Engine {
     const db = new Kysely<never>({
         dialect: new SqliteDialect({
             database: {
-                close: () => (scrubber ?? sqlite).close(),
+                close: () => undefined,
                 prepare: (sql) => statements.memo(sql),
             },
         }),
     });
     const resources = opened.move();
     return {
-        async close() {
+        async close(how) {
             await db.destroy();
+            scrubber?.close(how?.tidy);
             resources.dispose();
         },
         db,

@@ -1,4 +1,4 @@
-import type { FastifyInstance, FastifyReply } from "fastify";
+import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import type { z } from "zod";
 
 import { toHex } from "@ecmw/crypto";
@@ -18,6 +18,7 @@ import type { Nonces } from "./nonces.ts";
 import { logFault } from "../log.ts";
 import { Authenticator, type Caller } from "./authenticator.ts";
 import { networkOf, type RateLimiter } from "./rateLimiter.ts";
+import { SMALL_TRANSFER_BYTES, type Transfers } from "./transfers.ts";
 
 /** Identities cost nothing to make, so one network address has a ceiling too. Many phones can share one. */
 export const IDENTITIES_PER_ADDRESS = 20;
@@ -47,13 +48,20 @@ export type Handler<Served extends Route> = (
 function answer(
     reply: FastifyReply,
     status: number,
-    value: unknown,
+    encoded: Uint8Array<ArrayBuffer>,
 ): FastifyReply {
     return reply
         .code(status)
         .type(CONTENT_TYPE)
         .header("cache-control", "no-store")
-        .send(Buffer.from(encode(value).buffer));
+        .send(Buffer.from(encoded.buffer));
+}
+
+/** The most that will be read of it. A body past the route's limit is refused unread. */
+function bodyBytes({ headers }: FastifyRequest, route: Route): number {
+    if (headers["transfer-encoding"]) return route.maxBodyBytes;
+    const declared = Number(headers["content-length"] ?? 0);
+    return declared > route.maxBodyBytes ? 0 : declared;
 }
 
 export function refusalFor(error: unknown, place: string): Refusal {
@@ -89,6 +97,7 @@ export class Router {
     readonly #app: FastifyInstance;
     readonly #authenticator: Authenticator;
     readonly #limiter: RateLimiter;
+    readonly #transfers: Transfers;
 
     constructor(
         app: FastifyInstance,
@@ -96,11 +105,18 @@ export class Router {
             limiter,
             nonces,
             now,
-        }: { limiter: RateLimiter; nonces: Nonces; now: () => number },
+            transfers,
+        }: {
+            limiter: RateLimiter;
+            nonces: Nonces;
+            now: () => number;
+            transfers: Transfers;
+        },
     ) {
         this.#app = app;
         this.#authenticator = new Authenticator(nonces, now);
         this.#limiter = limiter;
+        this.#transfers = transfers;
         app.removeAllContentTypeParsers();
         app.addContentTypeParser(
             CONTENT_TYPE,
@@ -116,13 +132,17 @@ export class Router {
                 error,
                 request.routeOptions.url ?? "request",
             );
-            return answer(reply, status, { code, message });
+            return answer(reply, status, encode({ code, message }));
         });
         app.setNotFoundHandler((_, reply) =>
-            answer(reply, 404, {
-                code: "no_route",
-                message: "The server has no such route.",
-            }),
+            answer(
+                reply,
+                404,
+                encode({
+                    code: "no_route",
+                    message: "The server has no such route.",
+                }),
+            ),
         );
     }
 
@@ -136,7 +156,13 @@ export class Router {
             bodyLimit: route.maxBodyBytes,
             method: route.method,
             url: route.path,
-            onRequest: this.#limiter.byAddress(name, perAddress),
+            onRequest: [
+                this.#limiter.byAddress(name, perAddress),
+                (request, reply, done) => {
+                    this.#transfers.hold(reply, bodyBytes(request, route));
+                    done();
+                },
+            ],
             handler: async (request, reply) => {
                 const raw =
                     (request.body as Buffer | undefined) ?? new Uint8Array();
@@ -185,11 +211,13 @@ export class Router {
                             perMinute,
                         ),
                 } as Call<Served>);
-                return answer(
-                    reply,
-                    200,
+                const encoded = encode(
                     route.reply.def.type === "undefined" ? undefined : result,
                 );
+                // Only reads have large replies, so nothing that was done is reported as refused.
+                if (encoded.length > SMALL_TRANSFER_BYTES)
+                    this.#transfers.hold(reply, encoded.length);
+                return answer(reply, 200, encoded);
             },
         });
     }
