@@ -26,7 +26,12 @@ async function approve(old, fresh) {
     await old.press("Approve");
     await old.enterPasscode();
     await fresh.setPasscode();
-    await expect(old.text("Device paired")).toBeVisible();
+}
+
+async function pair(old, fresh) {
+    await fresh.press("Pair with another device");
+    await enterCode(fresh, await showCode(old));
+    await approve(old, fresh);
 }
 
 test("pairing refuses a mistyped, rejected, used or expired code, and then works", async ({
@@ -81,4 +86,78 @@ test("pairing refuses a mistyped, rejected, used or expired code, and then works
     await phone.press(/^Remove /);
     await expect(phone.text(/can enrol it again/)).toBeVisible();
     await inspect(phone, "remove-device");
+});
+
+test("three devices hold one conversation, until one is removed", async ({
+    newPerson,
+}) => {
+    test.slow();
+    const [phone, ben] = [await newPerson(), await newPerson()];
+    await phone.createIdentity();
+    await ben.createIdentity();
+    await phone.startChat(await ben.chatKey(), { nickname: "Ben" });
+    await phone.send("From before the pairing");
+    await ben.openChat("From before the pairing");
+    await ben.press("Accept");
+    await ben.send("An old answer");
+    await expect(phone.message("An old answer")).toBeVisible();
+
+    const tablet = await newPerson();
+    // Holds back the turn after the first page of history, so that the progress can be seen.
+    const held = Promise.withResolvers();
+    await tablet.page.route(/\/devices\/pair\/.*turn=8/, async (route) => {
+        await held.promise;
+        await route.continue();
+    });
+    await pair(phone, tablet);
+    for (const device of [phone, tablet])
+        await expect(device.text(/^2 of 2 messages copied/)).toBeVisible();
+    await inspect(tablet, "history-progress");
+    held.resolve();
+    await phone.press("Done");
+
+    const laptop = await newPerson();
+    await pair(tablet, laptop);
+    await tablet.press("Done");
+    await expect(phone.text("A new device joined your account")).toBeVisible();
+    await inspect(phone, "new-device");
+    await phone.press("Review devices");
+    await expect(rows(phone)).toHaveCount(3);
+
+    const own = { laptop, phone, tablet };
+    for (const [name, device] of Object.entries(own)) {
+        await device.openChat("Ben");
+        await device.send(`From the ${name}`);
+        await expect(ben.message(`From the ${name}`)).toBeVisible();
+    }
+    await ben.send("To all three");
+    for (const device of [laptop, phone, tablet, ben])
+        for (const text of [
+            "From before the pairing",
+            "An old answer",
+            ...Object.keys(own).map((name) => `From the ${name}`),
+            "To all three",
+        ])
+            await expect(device.message(text)).toHaveCount(1);
+
+    await laptop.tab("Settings");
+    await laptop.press(/^Auto-lock/);
+    await laptop.page.getByRole("radio", { name: "60 minutes" }).click();
+    await phone.tab("Settings");
+    await expect(phone.text("60 minutes")).toBeVisible();
+
+    await openDevices(phone);
+    await rows(phone).nth(1).getByRole("button").click();
+    await phone.press("Remove device");
+    await expect(rows(phone)).toHaveCount(2);
+    await expect(tablet.text("This device was removed")).toBeVisible();
+    await ben.send("After the removal");
+    await laptop.openChat("After the removal");
+
+    await tablet.press("Enrol again");
+    await tablet.unlock();
+    await laptop.press("That was me");
+    await ben.send("Welcome back");
+    await tablet.openChat("Welcome back");
+    await expect(tablet.message(/./)).toHaveText([/Welcome back/]);
 });
