@@ -13,9 +13,9 @@ import type { Account } from "../account.ts";
 import type { Synced, SyncRules } from "./edits.ts";
 import type { Entry } from "./entry.ts";
 
+import { mutes, timers } from "../chats/index.ts";
 import { contacts, profiles } from "../contacts/index.ts";
 import { ONLY, type Resident, type Transaction } from "../database/index.ts";
-import { mutes, timers } from "../chats/index.ts";
 import { readMarks, typeOf } from "../history/index.ts";
 import { DEFAULT_SETTINGS, sharedSettings } from "../settings/index.ts";
 import { backoff, inTurn, type Job, sleep } from "../tasks/index.ts";
