@@ -111,7 +111,7 @@ test("three devices hold one conversation, until one is removed", async ({
     });
     await pair(phone, tablet);
     for (const device of [phone, tablet])
-        await expect(device.text(/^2 of 2 messages copied/)).toBeVisible();
+        await expect(device.text(/^100% of your messages/)).toBeVisible();
     await inspect(tablet, "history-progress");
     held.resolve();
     await phone.press("Done");

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { selectAutoLockMinutes } from "@ecmw/store/devices";
 import { lock } from "@ecmw/store/session";
 
 import type { IncomingLink } from "./useIncomingLink";
@@ -19,7 +20,7 @@ interface Props {
 export function Root({ link }: Props): ReactNode {
     const dispatch = useAppDispatch();
     const status = useAppSelector((state) => state.session.status);
-    const minutes = useAppSelector((state) => state.settings.autoLockMinutes);
+    const minutes = useAppSelector(selectAutoLockMinutes);
     useNetworkChanges();
 
     switch (status) {

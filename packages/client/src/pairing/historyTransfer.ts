@@ -1,12 +1,21 @@
+import type { z } from "zod";
+
 import { encode } from "@ecmw/wire";
 
 import type { Account } from "../account.ts";
 import type { SealedLine } from "./line.ts";
 
-import { upgrade, versionOf } from "../database/index.ts";
+import { type Transaction, upgrade, versionOf } from "../database/index.ts";
+import {
+    attachmentOf,
+    fileKind,
+    fileParts,
+    partKey,
+} from "../files/records.ts";
 import {
     type Message,
     messageKey,
+    type MessageRef,
     messages,
     SYSTEM_SENDER,
     typeOf,
@@ -26,6 +35,18 @@ export interface Progress {
 interface Copy {
     message: Message;
     read: boolean;
+}
+
+interface Part extends MessageRef {
+    index: number;
+}
+
+type Turn = z.output<typeof historyTurn>;
+
+function partsOf(message: Message): Part[] {
+    const { conversationId, id, senderKey } = message;
+    const names = attachmentOf(message)?.blobNames ?? [];
+    return names.map((_, index) => ({ conversationId, id, senderKey, index }));
 }
 
 /** Direct messages, each chat's newest first. One that has not left this device stays with it. */
@@ -65,10 +86,11 @@ async function takePage(copies: AsyncGenerator<Copy>): Promise<Copy[]> {
     return page;
 }
 
+/** Messages, and the parts of their files. */
 export async function countHistory(account: Account): Promise<number> {
-    const copies = copiesOf(account);
     let count = 0;
-    while (!(await copies.next()).done) count += 1;
+    for await (const { message } of copiesOf(account))
+        count += 1 + partsOf(message).length;
     return count;
 }
 
@@ -78,48 +100,69 @@ export async function sendHistory(
     counted: number,
     onProgress: (progress: Progress) => void,
 ): Promise<void> {
-    const copies = copiesOf(account);
     const version = versionOf(messages);
-    let page: Copy[];
     let copied = 0;
-    do {
-        onProgress({ copied, total: Math.max(counted, copied) });
-        page = await takePage(copies);
-        copied += page.length;
-        await sealed.send(historyTurn, {
-            total: Math.max(counted, copied),
-            version,
-            page,
-        });
+    async function send(page: Copy[], part: Turn["part"]): Promise<void> {
+        const progress = { copied, total: Math.max(counted, copied) };
+        await sealed.send(historyTurn, { ...progress, version, page, part });
         await sealed.receive(savedTurn);
-    } while (page.length > 0);
+        onProgress(progress);
+    }
+
+    onProgress({ copied, total: counted });
+    const copies = copiesOf(account);
+    const parts: Part[] = [];
+    for (let page; (page = await takePage(copies)).length > 0;) {
+        copied += page.length;
+        parts.push(...page.flatMap(({ message }) => partsOf(message)));
+        await send(page, null);
+    }
+    // Oldest first: if the copy is cut short, the server still has the recent files.
+    for (const part of parts.reverse()) {
+        copied += 1;
+        const held = await account.db.get(fileParts, partKey(part, part.index));
+        if (held) await send([], { ...part, blob: held.blob });
+    }
+    await send([], null);
+}
+
+async function save(
+    { clock, history }: Account,
+    tx: Transaction,
+    { page, part, version }: Turn,
+): Promise<void> {
+    const breathe = pacer(clock);
+    const copies = page.map(({ message, read }) => ({
+        message: upgrade(messages, version, message),
+        read,
+    }));
+    await tx.load(
+        messages,
+        copies.map(({ message }) => messageKey(message)),
+    );
+    for (const { message, read } of copies) {
+        await history.add(tx, message, { read });
+        await breathe();
+    }
+    // Its message may have been deleted, or have disappeared, since it was copied.
+    if (
+        part &&
+        (await tx.get(messages, messageKey(part)))?.kind === fileKind.name
+    )
+        tx.put(fileParts, { key: partKey(part, part.index), blob: part.blob });
 }
 
 export async function receiveHistory(
-    { clock, db, history }: Account,
+    account: Account,
     sealed: SealedLine,
     onProgress: (progress: Progress) => void,
 ): Promise<void> {
-    for (let copied = 0; ;) {
-        const { page, total, version } = await sealed.receive(historyTurn);
+    for (;;) {
+        const turn = await sealed.receive(historyTurn);
+        const { copied, page, part, total, version } = turn;
         if (version > versionOf(messages)) throw sealed.line.end("versions");
-        if (page.length === 0) break;
-        const copies = page.map(({ message, read }) => ({
-            message: upgrade(messages, version, message),
-            read,
-        }));
-        await db.transact(async (tx) => {
-            const breathe = pacer(clock);
-            await tx.load(
-                messages,
-                copies.map(({ message }) => messageKey(message)),
-            );
-            for (const { message, read } of copies) {
-                await history.add(tx, message, { read });
-                await breathe();
-            }
-        });
-        copied += copies.length;
+        if (page.length === 0 && !part) break;
+        await account.db.transact((tx) => save(account, tx, turn));
         onProgress({ copied, total });
         await sealed.send(savedTurn, {});
     }

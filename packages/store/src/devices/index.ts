@@ -5,10 +5,14 @@ import type { SyncProblem } from "@ecmw/client/sync";
 
 import { type HostState, PairingGuest } from "@ecmw/client/pairing";
 
+import type { RootState } from "../reducer.ts";
+
 import { clientCommand, command, type Connect } from "../command.ts";
 
 export { type Device, MAX_DEVICES } from "@ecmw/client/devices";
 export type { HostState, PairingGuest, Progress } from "@ecmw/client/pairing";
+
+const COPY_MINUTES = 30;
 
 interface DevicesState {
     historyImport: HistoryImport | null;
@@ -53,6 +57,17 @@ export const connect: Connect = ({ devices, sync }, dispatch) => {
     show();
     return () => void devices.off("change", show);
 };
+
+/** A lock would end the copy of a history for good, so it waits longer during one. */
+export function selectAutoLockMinutes({
+    devices,
+    settings,
+}: RootState): number {
+    const isCopying =
+        devices.pairing.step === "history" ||
+        devices.historyImport?.step === "copying";
+    return Math.max(settings.autoLockMinutes, isCopying ? COPY_MINUTES : 0);
+}
 
 export const startPairing = command(
     ({ account }) => void account.devices.startPairing(),

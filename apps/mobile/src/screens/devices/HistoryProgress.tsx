@@ -5,11 +5,11 @@ import type { Progress } from "@ecmw/store/devices";
 import { LoadingState } from "../../components";
 
 export function HistoryProgress({ copied, total }: Progress): ReactNode {
-    const counted = `${copied.toLocaleString()} of ${total.toLocaleString()} messages copied.`;
+    const progress = copied / Math.max(total, 1);
     return (
         <LoadingState
-            label={`${total > 0 ? counted : "Copying your messages."} Keep the app open on both devices.`}
-            progress={copied / Math.max(total, 1)}
+            label={`${Math.floor(progress * 100)}% of your messages and files copied. Keep the app open on both devices.`}
+            progress={progress}
         />
     );
 }

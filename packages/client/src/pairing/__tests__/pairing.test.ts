@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { randomBytes, randomUUID } from "node:crypto";
 import { afterEach, beforeEach, describe, expect, test } from "vitest";
 
 import { parsePhrase } from "@ecmw/crypto/identity";
@@ -152,6 +152,39 @@ test("a long history arrives whole, with progress, though replies get lost", asy
     expect(seen.length).toBeGreaterThan(5);
     expect(seen).toEqual(seen.toSorted());
     expect([seen[0], seen.at(-1)]).toEqual([0, 1]);
+});
+
+test("files come across too, since the server keeps them for a month only", async () => {
+    const friend = await world.newPerson();
+    await world.befriend(old, friend);
+    const bytes = randomBytes(1_200_000);
+    const send = (from, to, name) =>
+        from.account.files.send(to.chatKey, { bytes, name });
+    await send(old, friend, "held.bin");
+    await until(async () => (await friend.texts(old)).length === 1);
+    await send(friend, old, "never opened.bin");
+    await until(async () => (await old.texts(friend)).length === 2);
+    await finish(await meet());
+
+    const [held, unopened] = (await fresh.messages(friend)).filter(
+        ({ kind }) => kind === "file",
+    );
+    fresh.setOnline(false);
+    expect(bytes.equals(await fresh.account.files.read(held))).toBe(true);
+    fresh.setOnline(true);
+    expect(bytes.equals(await fresh.account.files.read(unopened))).toBe(true);
+});
+
+test("the other devices announce a new one, until the person has seen it", async () => {
+    const other = await world.newPerson({ phrase: old.phrase });
+    await finish(await meet());
+    await until(() => other.account.devices.newcomers.length > 0);
+    expect(other.notifications).toEqual(["A new device joined your account"]);
+    await other.restart();
+    const { devices } = other.account;
+    expect(devices.newcomers).toMatchObject([{ name: "New phone" }]);
+    await devices.acknowledge([fresh.account.self.device.id]);
+    expect(devices.newcomers).toEqual([]);
 });
 
 test("nothing follows the key exchange until the right passcode, and the server sees no secret", async () => {
