@@ -20,6 +20,7 @@ import {
     WALLET,
 } from "./browser/fixtures.ts";
 import { expect } from "./support/index.ts";
+import { inspect } from "./support/inspect.ts";
 
 const SIGNATURE = /^0x[\da-f]{130}$/;
 const pressInSite = (user, name) =>
@@ -31,9 +32,11 @@ test("check 9: an approved site is listed, and once revoked it has to ask again"
     user,
 }) => {
     const site = siteOf(user);
+    await inspect(user, "start");
     await user.press("Test site");
     await pressInSite(user, "Connect wallet");
     await expect(shownOrigin(user)).toHaveText(stack.testSiteUrl);
+    await inspect(user, "connect");
     await user.press("Reject");
     await expect(site.locator("#result")).toContainText("4001");
     await expect(site.locator("#account")).toHaveText("Not connected");
@@ -41,21 +44,26 @@ test("check 9: an approved site is listed, and once revoked it has to ask again"
     await pressInSite(user, "Connect wallet");
     await approve(user, "Connect wallet");
     await expect(site.locator("#account")).toHaveText(WALLET);
+    await inspect(user, "site");
 
     await pressInSite(user, "Unlimited permit");
     await expect(user.text("Unlimited")).toBeVisible();
     await expect(user.text(STRANGER)).toBeVisible();
+    await inspect(user, "permit");
     await user.press("Reject");
     await pressInSite(user, "Sign in elsewhere");
     await expect(user.text(/signs you in to bank\.example/)).toBeVisible();
+    await inspect(user, "sign-in");
     await user.press("Reject");
     await pressInSite(user, "Swap 0.01 ETH");
     await expect(user.text(/−0\.01 ETH\s+\+[\d.]+ TUSD/)).toBeVisible();
+    await inspect(user, "call");
     await user.press("Reject");
 
     await user.tab("Settings");
     await user.press(/^Connected sites/);
     await expect(user.text(stack.testSiteUrl)).toBeVisible();
+    await inspect(user, "connected-sites");
     await user.press(`Revoke ${stack.testSiteUrl}`);
     await expect(user.text("No connected sites")).toBeVisible();
 
@@ -326,4 +334,5 @@ test("addresses, history and bookmarks work, and only a bookmarked site keeps it
     await user.goOffline();
     await user.press("Reload");
     await expect(user.text("This page didn't open")).toBeVisible();
+    await inspect(user, "error-page");
 });

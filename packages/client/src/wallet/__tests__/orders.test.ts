@@ -8,10 +8,15 @@ import { DEVNET_NETWORK } from "@ecmw/devnet";
 import { createFixedGateway, NodeUnavailable } from "@ecmw/server/chain";
 import { until, World } from "@ecmw/testkit";
 import { HOUR } from "@ecmw/wire";
-import { broadcastTransaction, createOrder, readOrder } from "@ecmw/wire/chain";
+import {
+    broadcastTransaction,
+    createOrder,
+    payOrder,
+    readOrder,
+} from "@ecmw/wire/chain";
 
 import { ETH, termsOfPurchase, termsOfSale, TEST_CARDS } from "../index.ts";
-import { CONSENT, CONTRACTS, eth, useChain } from "./support.ts";
+import { CONSENT, CONTRACTS, eth, newAddress, useChain } from "./support.ts";
 
 const chain = useChain();
 const cardOf = (number = TEST_CARDS.accepted) => ({
@@ -140,6 +145,46 @@ describe("buying", () => {
         const ana = await chain.holder(await chain.world({ alter, processor }));
         await expect(buy(ana)).rejects.toThrow(/cannot deliver that much/);
         expect(processor.ledger.size).toBe(0);
+    });
+
+    // On PostgreSQL the requests are spread over two servers.
+    it("charges and delivers once each when many orders are each paid twice at the same moment", async () => {
+        const charged = [];
+        const processor = ledgerProcessor({
+            charge: async ({ orderId }) => charged.push(orderId) > 0,
+        });
+        const ana = await chain.holder(await chain.world({ processor }));
+        const { http } = ana.phone.account;
+        const terms = termsOfPurchase(
+            25_000n,
+            ETH,
+            "USD",
+            (await ana.view()).prices,
+        );
+        const buyers = Array.from({ length: 5 }, newAddress);
+        const orders = await Promise.all(
+            buyers.map((address) =>
+                http.call(createOrder, {
+                    body: { ...terms, address, card: cardOf() },
+                }),
+            ),
+        );
+        await Promise.all(
+            [...orders, ...orders].map(({ id }) =>
+                http.call(payOrder, { body: { id } }),
+            ),
+        );
+        for (const { id } of orders)
+            await until(async () => {
+                await chain.mine(4);
+                return (await asKnown(ana, id)).status === "delivered";
+            });
+        expect(charged.sort()).toEqual(orders.map(({ id }) => id).sort());
+        expect(
+            await Promise.all(
+                buyers.map((buyer) => chain.node.getBalance(buyer)),
+            ),
+        ).toEqual(buyers.map(() => eth("0.1")));
     });
 
     it.each(["before", "after"])(
