@@ -30,6 +30,10 @@
             textarea {
                 outline: none;
             }
+            /* Grows with its text, as a phone's input does. */
+            textarea {
+                field-sizing: content;
+            }
             * {
                 scrollbar-width: thin;
             }

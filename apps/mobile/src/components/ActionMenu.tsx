@@ -10,6 +10,8 @@ export interface MenuAction {
     label: string;
     icon: IconName;
     danger?: boolean | undefined;
+    /** For an action that leads to a question. */
+    staysOpen?: boolean | undefined;
     onPress: () => void;
 }
 
@@ -31,11 +33,11 @@ export function ActionMenu({ actions, children, ...sheet }: Props): ReactNode {
             <Section>
                 {actions
                     .filter((action) => !!action)
-                    .map(({ label, onPress, ...look }) => (
+                    .map(({ label, onPress, staysOpen, ...look }) => (
                         <Row
                             key={label}
                             onPress={() => {
-                                sheet.onClose();
+                                if (!staysOpen) sheet.onClose();
                                 onPress();
                             }}
                             title={label}

@@ -12,7 +12,7 @@ export interface RowProps extends Pick<
     "aria-checked" | "aria-label" | "role" | "testID"
 > {
     title: string;
-    subtitle?: string | undefined;
+    subtitle?: ReactNode;
     /** Cuts the title and subtitle to one line each, as a chat list does. */
     oneLine?: boolean | undefined;
     icon?: IconName | undefined;

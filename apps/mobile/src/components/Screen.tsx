@@ -2,6 +2,7 @@ import { NavigationContext } from "@react-navigation/native";
 import { type ReactNode, use, useState } from "react";
 import {
     KeyboardAvoidingView,
+    Pressable,
     ScrollView,
     StyleSheet,
     View,
@@ -29,6 +30,8 @@ interface Props {
     scroll?: boolean | undefined;
     /** The onboarding look: graph paper and wider margins. */
     grid?: boolean | undefined;
+    /** A shortcut for one of the `actions`, which screen readers use instead. */
+    onTitlePress?: (() => void) | undefined;
     /** Replaces what Back does. */
     onBack?: (() => void) | undefined;
 }
@@ -44,6 +47,7 @@ export function Screen({
     footer,
     scroll = true,
     grid,
+    onTitlePress,
     onBack,
 }: Props): ReactNode {
     const insets = useSafeAreaInsets();
@@ -80,11 +84,15 @@ export function Screen({
                             />
                         )}
                         {leading}
-                        <View
-                            style={[
+                        <Pressable
+                            accessible={false}
+                            onPress={onTitlePress}
+                            style={({ pressed }) => [
                                 styles.fill,
                                 !!leading && styles.afterLeading,
+                                pressed && onTitlePress && styles.pressed,
                             ]}
+                            tabIndex={-1}
                         >
                             {!!title && (
                                 <Text
@@ -102,7 +110,7 @@ export function Screen({
                                     {subtitle}
                                 </Text>
                             )}
-                        </View>
+                        </Pressable>
                         {actions}
                     </View>
                 )}
@@ -144,6 +152,7 @@ const styles = StyleSheet.create({
     withBack: { paddingLeft: space.xs },
     ruled: { borderBottomColor: colors.borderSubtle, borderBottomWidth: 1 },
     afterLeading: { marginLeft: space.sm },
+    pressed: { opacity: 0.6 },
     content: { flexGrow: 1, gap: space.lg, paddingVertical: space.lg },
     tabContent: { paddingTop: space.xs },
     footer: { gap: space.md, paddingBottom: space.lg, paddingTop: space.md },

@@ -64,7 +64,7 @@ function TabButton({
                     name={icon}
                     size={22}
                 />
-                <View style={styles.badge}>
+                <View aria-hidden style={styles.badge}>
                     <UnreadPill count={unread} />
                 </View>
             </View>

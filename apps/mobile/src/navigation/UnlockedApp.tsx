@@ -53,7 +53,7 @@ export function UnlockedApp({ link }: Props): ReactNode {
             resolveLink?.(url),
         ).find(Boolean);
         if (destination)
-            navigation.navigate(destination.name, destination.params);
+            navigation.navigate<string>(destination.name, destination.params);
     }, [link, navigation, ready]);
 
     return (

@@ -25,6 +25,11 @@ export const colors = {
     link: "#8ab4ff",
     owner: "#ffd76a",
 
+    bubble: "#1c1c20",
+    ownBubble: "#420d10",
+    /** Quotes, code and files, inside either bubble. */
+    inset: "rgba(0, 0, 0, 0.32)",
+
     qrPaper: "#ffffff",
     qrInk: "#000000",
     transparent: "transparent",

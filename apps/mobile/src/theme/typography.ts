@@ -3,12 +3,14 @@ import type { TextStyle } from "react-native";
 // Each weight is imported by its own path, so that no other weight is bundled.
 import { ChivoMono_400Regular } from "@expo-google-fonts/chivo-mono/400Regular";
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_400Regular_Italic } from "@expo-google-fonts/inter/400Regular_Italic";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { SpaceGrotesk_600SemiBold } from "@expo-google-fonts/space-grotesk/600SemiBold";
 
 export const fontFiles = {
     ChivoMono_400Regular,
     Inter_400Regular,
+    Inter_400Regular_Italic,
     Inter_600SemiBold,
     SpaceGrotesk_600SemiBold,
 };
@@ -16,6 +18,7 @@ export const fontFiles = {
 export const fonts = {
     heading: "SpaceGrotesk_600SemiBold",
     body: "Inter_400Regular",
+    italic: "Inter_400Regular_Italic",
     strong: "Inter_600SemiBold",
     mono: "ChivoMono_400Regular",
 } as const satisfies Record<string, keyof typeof fontFiles>;

@@ -25,6 +25,10 @@ import { targetSchema } from "./extras.ts";
 const EMOJI =
     /^(?:\p{RI}{2}|\p{ExtPict}(?:\p{EMod}|\ufe0f|\u200d\p{ExtPict}|[\u{e0020}-\u{e007f}]){0,12})$/u;
 
+export function isEmoji(text: string): boolean {
+    return EMOJI.test(text);
+}
+
 // An edit and a retraction name no author. They can only ever reach their sender's own message.
 const editSignal = defineKind(
     "edit",
@@ -99,7 +103,7 @@ export class Amendments {
     /** Each person has one reaction to a message. Null takes it back. */
     react(ref: MessageRef, emoji: null | string): Promise<void> {
         return this.#account.db.transact((tx) => {
-            if (emoji !== null && !EMOJI.test(emoji))
+            if (emoji !== null && !isEmoji(emoji))
                 throw new InputError("A reaction is one emoji.");
             const to = { id: ref.id, senderKey: ref.senderKey };
             return this.#signal(tx, ref, reactSignal, { to, emoji });

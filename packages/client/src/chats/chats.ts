@@ -95,6 +95,14 @@ export class Chats {
         await db.scrub();
     }
 
+    /** The name that someone goes by in a conversation. */
+    nameOf(conversationId: string, chatKey: string): string {
+        return (
+            this.carrierOf(conversationId).nameOf?.(conversationId, chatKey) ??
+            this.#account.contacts.nameOf(chatKey)
+        );
+    }
+
     /** Signals of a kind that has no handler are ignored. Check the sender and the conversation in the handler. */
     onSignal<Data>(kind: Kind<Data>, handle: SignalHandler<Data>): void {
         this.#signalHandlers.set(kind.name, async (tx, arrival) => {
@@ -224,5 +232,12 @@ export class Chats {
         };
         history.addNew(tx, message);
         return message;
+    }
+
+    titleOf(conversationId: string): string {
+        if (typeOf(conversationId) === "direct")
+            return this.#account.contacts.nameOf(conversationId);
+        const carrier = this.#carriers.get("channel");
+        return carrier?.titleOf?.(conversationId) ?? "Deleted channel";
     }
 }

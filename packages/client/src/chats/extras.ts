@@ -3,7 +3,7 @@ import { z } from "zod";
 import { orNull } from "@ecmw/crypto";
 import { DAY, SECOND } from "@ecmw/wire";
 
-import type { Content } from "../history/index.ts";
+import { type Content, type Message, messageKey } from "../history/index.ts";
 
 /** Another message of the same conversation. */
 export const targetSchema = z.object({
@@ -29,6 +29,12 @@ export type Extras = z.infer<typeof extrasSchema>;
 export function extrasOf({ data }: Pick<Content, "data">): Extras {
     if (data === null) return {};
     return orNull(() => extrasSchema.parse(JSON.parse(data))) ?? {};
+}
+
+/** The key of the message that this one replies to. */
+export function quotedKeyOf(message: Message): string | undefined {
+    const { replyTo } = extrasOf(message);
+    return replyTo && messageKey({ ...message, ...replyTo });
 }
 
 export function withExtras(data: null | string, extras: Extras): null | string {

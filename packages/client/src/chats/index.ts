@@ -4,3 +4,4 @@ export * from "./chats.ts";
 export * from "./disappearing.ts";
 export * from "./extras.ts";
 export * from "./preferences.ts";
+export * from "./timeline.ts";

@@ -249,8 +249,8 @@ export class History {
     }
 
     /** Messages that hold every word of the query, whatever their case and accents, the last to arrive first. */
-    search(query: string): AsyncGenerator<Message> {
-        return searchIndex(this.#account.db, query);
+    search(query: string, within?: string): AsyncGenerator<Message> {
+        return searchIndex(this.#account.db, query, within);
     }
 
     /** Does nothing to a message that is unknown or deleted. */

@@ -138,6 +138,7 @@ async function messagesAt(
 export async function* searchIndex(
     db: Database,
     query: string,
+    within?: string,
 ): AsyncGenerator<Message> {
     const words = fold(query).split(" ").filter(Boolean);
     if (words.length === 0) return;
@@ -150,9 +151,14 @@ export async function* searchIndex(
                 const [clock = "", alias = "", text = ""] = line.split("\t");
                 const place = `${clock} ${alias}`;
                 if (!matches(text) || visited.has(place)) continue;
+                if (within && !within.endsWith(alias)) continue;
                 visited.add(place);
                 const found = await messagesAt(db, alias, parseInt(clock, 36));
-                yield* found.filter(({ body }) => matches(fold(body)));
+                yield* found.filter(
+                    ({ body, conversationId }) =>
+                        conversationId === (within ?? conversationId) &&
+                        matches(fold(body)),
+                );
             }
         }
     }

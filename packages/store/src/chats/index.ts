@@ -1,10 +1,33 @@
-import { createSlice } from "@reduxjs/toolkit";
-
-import type { Connect } from "../command.ts";
-
-const slice = createSlice({ name: "chats", initialState: {}, reducers: {} });
-
-export const reducers = { chats: slice.reducer };
-
-export const connect: Connect = () => () => undefined;
-export type { Message } from "@ecmw/client/history";
+export * from "./commands.ts";
+export * from "./connect.ts";
+export * from "./markup.ts";
+export * from "./mentions.ts";
+export * from "./rows.ts";
+export * from "./search.ts";
+export * from "./selectors.ts";
+export { type Chat, reducers, type ShownTimeline } from "./slice.ts";
+export * from "./timeline.ts";
+export {
+    describeTimer,
+    isEmoji,
+    quotedKeyOf,
+    type Target,
+} from "@ecmw/client/chats";
+export { parseName, shortKey } from "@ecmw/client/contacts";
+export {
+    assertFileFits,
+    type Attachment,
+    attachmentOf,
+    fileKind,
+    type OutgoingFile,
+} from "@ecmw/client/files";
+export {
+    countCharacters,
+    MAX_BODY_CHARACTERS,
+    type Message,
+    messageKey,
+    RETRACTED_KIND,
+    SYSTEM_SENDER,
+    TEXT_KIND,
+    typeOf,
+} from "@ecmw/client/history";

@@ -1,23 +1,38 @@
+import { useAppSelector } from "@ecmw/store";
+import { selectUnreadTotal, type Target } from "@ecmw/store/chats";
+
 import type { TabRoutes } from "../../navigation/types";
 
-import { EmptyState, Screen } from "../../components";
+import { BlockedScreen } from "./BlockedScreen";
+import { ChatDetailsScreen } from "./ChatDetailsScreen";
+import { ChatsScreen } from "./ChatsScreen";
+import { ConversationScreen } from "./ConversationScreen";
+import { MyChatKeyScreen } from "./MyChatKeyScreen";
+import { NewChatScreen } from "./NewChatScreen";
+import { SafetyNumberScreen } from "./SafetyNumberScreen";
+import { SearchScreen } from "./SearchScreen";
 
 export interface ChatsParams {
-    Conversation: { conversationId: string };
-    NewChat: { chatKey?: string } | undefined;
+    Blocked: undefined;
+    ChatDetails: { conversationId: string };
+    /** `at` opens it on that message. */
+    Conversation: { conversationId: string; at?: Target };
+    MyChatKey: undefined;
+    NewChat: undefined | { chatKey?: string };
+    SafetyNumber: { chatKey: string };
+    SearchMessages: undefined | { conversationId: string };
 }
 
 export const chatsRoutes: TabRoutes<ChatsParams> = {
-    Tab: () => (
-        <Screen title="Chats">
-            <EmptyState
-                icon="chatbox-outline"
-                message="No chats yet. Add a contact to start."
-            />
-        </Screen>
-    ),
+    Tab: ChatsScreen,
+    useBadge: () => useAppSelector(selectUnreadTotal),
     screens: {
-        Conversation: () => <Screen title="Conversation">{null}</Screen>,
-        NewChat: () => <Screen title="New chat">{null}</Screen>,
+        Blocked: BlockedScreen,
+        ChatDetails: ChatDetailsScreen,
+        Conversation: ConversationScreen,
+        MyChatKey: MyChatKeyScreen,
+        NewChat: NewChatScreen,
+        SafetyNumber: SafetyNumberScreen,
+        SearchMessages: SearchScreen,
     },
 };

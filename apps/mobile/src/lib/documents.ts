@@ -1,0 +1,36 @@
+import type { DocumentPickerAsset } from "expo-document-picker";
+
+import { Directory, File } from "expo-file-system";
+
+export function readDocument({
+    uri,
+}: DocumentPickerAsset): Promise<Uint8Array> {
+    return new File(uri).bytes();
+}
+
+function freeName(folder: Directory, name: string): string {
+    const taken = new Set(
+        folder.list().map((entry) => entry.name.toLowerCase()),
+    );
+    let free = name;
+    for (let copy = 2; taken.has(free.toLowerCase()); copy += 1)
+        free = name.replace(/(\.[^.]*)?$/, ` (${copy})$1`);
+    return free;
+}
+
+/**
+ * Writes straight into a folder that the person chooses: the share sheet would need a readable
+ * copy in the cache. Returns false if they cancel.
+ */
+export async function saveDocument(
+    name: string,
+    bytes: Uint8Array<ArrayBuffer>,
+): Promise<boolean> {
+    // The picker reports a cancel by rejecting.
+    const folder = await Directory.pickDirectoryAsync().catch(() => undefined);
+    if (!folder) return false;
+    await folder
+        .createFile(freeName(folder, name), "application/octet-stream")
+        .write(bytes);
+    return true;
+}

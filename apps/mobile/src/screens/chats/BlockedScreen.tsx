@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+
+import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { selectBlocked, setBlocked, shortKey } from "@ecmw/store/chats";
+
+import {
+    Avatar,
+    Button,
+    EmptyState,
+    Notice,
+    Row,
+    Screen,
+    Section,
+} from "../../components";
+import { useCommand } from "../../lib/useCommand";
+
+export function BlockedScreen(): ReactNode {
+    const dispatch = useAppDispatch();
+    const blocked = useAppSelector(selectBlocked);
+    const unblock = useCommand((id: string) => dispatch(setBlocked(id, false)));
+    return (
+        <Screen
+            banner={<Notice message={unblock.error} tone="error" />}
+            title="Blocked contacts"
+        >
+            {blocked.length === 0 ? (
+                <EmptyState icon="ban-outline" message="Nobody is blocked." />
+            ) : (
+                <Section note="What they send while blocked is dropped, and unblocking does not bring it back.">
+                    {blocked.map(({ id, title }) => (
+                        <Row
+                            key={id}
+                            leading={<Avatar colorKey={id} name={title} />}
+                            oneLine
+                            subtitle={title !== shortKey(id) && shortKey(id)}
+                            title={title}
+                            trailing={
+                                <Button
+                                    compact
+                                    kind="secondary"
+                                    label="Unblock"
+                                    name={`Unblock ${title}`}
+                                    onPress={() => unblock.run(id)}
+                                />
+                            }
+                        />
+                    ))}
+                </Section>
+            )}
+        </Screen>
+    );
+}

@@ -1,0 +1,167 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useAppSelector } from "@ecmw/store";
+import {
+    type Chat,
+    excerptOf,
+    messageKey,
+    nameMatches,
+    plainText,
+    type SearchHit,
+    selectChatList,
+    type Target,
+    typeOf,
+} from "@ecmw/store/chats";
+
+import type { ScreenProps } from "../../navigation/types";
+
+import {
+    Avatar,
+    EmptyState,
+    Field,
+    LoadingState,
+    Row,
+    Screen,
+    Text,
+    VERBATIM_INPUT,
+} from "../../components";
+import { fonts, space } from "../../theme";
+import { useSearch } from "./hooks/useSearch";
+import { ChatRow } from "./parts/ChatRow";
+import { RowList } from "./parts/RowList";
+import { formatRecency, isolated } from "./wording";
+
+interface HitProps {
+    hit: SearchHit;
+    query: string;
+    onOpen: (conversationId: string, at: Target) => void;
+}
+
+function HitRow({
+    hit: { author, message, title },
+    query,
+    onOpen,
+}: HitProps): ReactNode {
+    const { body, conversationId, id, senderKey, sentAt } = message;
+    return (
+        <Row
+            leading={
+                <Avatar
+                    colorKey={conversationId}
+                    name={title}
+                    square={typeOf(conversationId) === "channel"}
+                />
+            }
+            oneLine
+            onPress={() => onOpen(conversationId, { id, senderKey })}
+            subtitle={
+                <>
+                    {author !== title && `${isolated(author ?? "You")}: `}
+                    {excerptOf(plainText(body), query).map(
+                        ({ matches, word }, index) =>
+                            matches ? (
+                                <Text
+                                    color="text"
+                                    key={index}
+                                    style={styles.match}
+                                    variant="caption"
+                                >{`${word} `}</Text>
+                            ) : (
+                                `${word} `
+                            ),
+                    )}
+                </>
+            }
+            testID="search-hit"
+            title={title}
+            trailing={null}
+            value={formatRecency(sentAt)}
+        />
+    );
+}
+
+export function SearchScreen({
+    navigation,
+    route,
+}: ScreenProps<"SearchMessages">): ReactNode {
+    const within = route.params?.conversationId;
+    const [text, setText] = useState("");
+    const query = text.trim();
+    const { result, showMore } = useSearch(query, within);
+    const chats = useAppSelector(selectChatList).filter(
+        ({ title }) => !within && nameMatches(title, query),
+    );
+    const found: (Chat | SearchHit)[] = [...chats, ...(result?.hits ?? [])];
+
+    function open(conversationId: string, at?: Target): void {
+        const params = { conversationId, ...(at && { at }) };
+        if (within) navigation.popTo("Conversation", params);
+        else navigation.navigate("Conversation", params);
+    }
+
+    function content(): ReactNode {
+        if (query === "")
+            return (
+                <EmptyState
+                    icon="search-outline"
+                    message="Search runs on this device. What you type here goes nowhere."
+                />
+            );
+        if (found.length === 0 && result?.query !== query)
+            return <LoadingState label="Searching" />;
+        if (found.length === 0)
+            return (
+                <EmptyState
+                    icon="search-outline"
+                    message="Nothing found. Try fewer or shorter words."
+                />
+            );
+        return (
+            <RowList
+                data={found}
+                keyExtractor={(item) =>
+                    "message" in item ? messageKey(item.message) : item.id
+                }
+                onEndReached={showMore}
+                renderItem={({ item }) =>
+                    "message" in item ? (
+                        <HitRow
+                            hit={item}
+                            onOpen={open}
+                            query={result?.query ?? ""}
+                        />
+                    ) : (
+                        <ChatRow chat={item} onOpen={open} />
+                    )
+                }
+            />
+        );
+    }
+
+    return (
+        <Screen scroll={false} title={within ? "Search this chat" : "Search"}>
+            <View style={styles.field}>
+                <Field
+                    autoFocus
+                    enterKeyHint="search"
+                    label="Search for"
+                    onChangeText={setText}
+                    placeholder={
+                        within
+                            ? "Words in a message"
+                            : "A name, or words in a message"
+                    }
+                    value={text}
+                    {...VERBATIM_INPUT}
+                />
+            </View>
+            {content()}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: { padding: space.lg, paddingBottom: space.sm },
+    match: { fontFamily: fonts.strong },
+});

@@ -1,0 +1,195 @@
+import {
+    type ReactNode,
+    useEffect,
+    useEffectEvent,
+    useRef,
+    useState,
+} from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useAppDispatch } from "@ecmw/store";
+import {
+    completeMention,
+    countCharacters,
+    editMessage,
+    MAX_BODY_CHARACTERS,
+    mentionAt,
+    type Message,
+    sendMessage,
+    whenGone,
+} from "@ecmw/store/chats";
+
+import type { NameOf } from "../conversation/useAuthorNames";
+import type { ChannelParts } from "../seams";
+import type { Picked } from "./attachments";
+
+import { IconButton, type InputHandle, Notice } from "../../../components";
+import { haptics } from "../../../lib/haptics";
+import { useCommand } from "../../../lib/useCommand";
+import { colors, space } from "../../../theme";
+import { useDraft } from "../hooks/useDraft";
+import { formatSize, isolated, summarize } from "../wording";
+import { AttachButton } from "./AttachButton";
+import { Counter } from "./Counter";
+import { MentionPicker } from "./MentionPicker";
+import { MessageInput } from "./MessageInput";
+import { Strip } from "./Strip";
+
+/** What the next press of Send does to an earlier message. */
+export interface Intent {
+    type: "edit" | "reply";
+    message: Message;
+}
+
+interface Props {
+    conversationId: string;
+    intent: Intent | undefined;
+    nameOf: NameOf;
+    suggestMentions: ChannelParts["suggestMentions"];
+    onIntentEnd: () => void;
+    onSent: () => void;
+}
+
+/** What is typed stays in here, so that a keystroke renders nothing else. */
+export function Composer({
+    conversationId,
+    intent,
+    nameOf,
+    suggestMentions,
+    onIntentEnd,
+    onSent,
+}: Props): ReactNode {
+    const dispatch = useAppDispatch();
+    const input = useRef<InputHandle>(null);
+    const [draft, setDraft] = useDraft(conversationId);
+    // An edit has a text of its own, so the draft is still there afterwards.
+    const [rewrite, setRewrite] = useState<{ of: Intent; text: string }>();
+    const [picked, setPicked] = useState<Picked>();
+    const [afterCaret, setAfterCaret] = useState(0);
+
+    const edit = intent?.type === "edit" ? intent : undefined;
+    const text =
+        rewrite && rewrite.of === edit
+            ? rewrite.text
+            : (edit?.message.body ?? draft);
+    const file = edit ? undefined : picked;
+    const length = countCharacters(text.trim());
+    const caret = Math.max(0, text.length - afterCaret);
+    const mention = suggestMentions && mentionAt(text, caret);
+
+    const attach = useCommand(
+        async (pick: () => Promise<Picked | undefined>) => {
+            const chosen = await pick();
+            if (chosen) setPicked(chosen);
+        },
+    );
+    const submit = useCommand(async () => {
+        attach.clearError();
+        if (edit) {
+            await dispatch(editMessage(edit.message, text));
+        } else {
+            await dispatch(
+                sendMessage(
+                    conversationId,
+                    { body: text, replyTo: intent?.message },
+                    file,
+                ),
+            );
+            // Whatever was typed while it was being saved stays.
+            setDraft((now) =>
+                now.startsWith(text) ? now.slice(text.length) : "",
+            );
+            setPicked(undefined);
+            onSent();
+        }
+        haptics.committed();
+        if (intent) onIntentEnd();
+    });
+
+    function change(typed: string): void {
+        if (edit) setRewrite({ of: edit, text: typed });
+        else setDraft(typed);
+        submit.clearError();
+        attach.clearError();
+    }
+
+    const endIntent = useEffectEvent(onIntentEnd);
+    useEffect(() => {
+        if (!intent) return;
+        input.current?.focus();
+        return dispatch(whenGone(intent.message, () => endIntent()));
+    }, [dispatch, intent]);
+
+    return (
+        <View style={styles.composer}>
+            {suggestMentions && mention !== undefined && (
+                <MentionPicker
+                    onChoose={(name) => {
+                        change(completeMention(text, caret, name));
+                        input.current?.focus();
+                    }}
+                    suggest={suggestMentions}
+                    typed={mention}
+                />
+            )}
+            <Notice message={submit.error ?? attach.error} tone="error" />
+            {intent && (
+                <Strip
+                    closeLabel={edit ? "Cancel edit" : "Cancel reply"}
+                    detail={summarize(intent.message)}
+                    icon={edit ? "pencil-outline" : "arrow-undo-outline"}
+                    onClose={onIntentEnd}
+                    title={
+                        edit
+                            ? "Editing"
+                            : `Replying to ${isolated(nameOf(intent.message.senderKey))}`
+                    }
+                />
+            )}
+            {file && (
+                <Strip
+                    closeLabel="Remove attachment"
+                    detail={`${formatSize(file.bytes.length)} · ${file.photo ? "Metadata removed" : "Sent as it is"}`}
+                    icon="document-outline"
+                    imageUri={file.previewUri}
+                    onClose={() => setPicked(undefined)}
+                    title={file.photo ? "Photo" : file.name}
+                />
+            )}
+            <Counter length={length} />
+            <View style={styles.row}>
+                {!edit && (
+                    <AttachButton
+                        busy={attach.busy || (submit.busy && !!file)}
+                        onPick={attach.run}
+                    />
+                )}
+                <MessageInput
+                    onCaretMove={setAfterCaret}
+                    onChangeText={change}
+                    ref={input}
+                    value={text}
+                />
+                <IconButton
+                    accent
+                    disabled={
+                        (length === 0 && !file) || length > MAX_BODY_CHARACTERS
+                    }
+                    icon={edit ? "checkmark" : "arrow-up"}
+                    label={edit ? "Save edit" : "Send message"}
+                    onPress={submit.run}
+                />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    composer: {
+        borderTopColor: colors.borderSubtle,
+        borderTopWidth: 1,
+        gap: space.sm,
+        padding: space.sm,
+    },
+    row: { alignItems: "flex-end", flexDirection: "row", gap: 6 },
+});

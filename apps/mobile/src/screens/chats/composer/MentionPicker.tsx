@@ -1,0 +1,63 @@
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+
+import { shortKey } from "@ecmw/store/chats";
+
+import type { ChannelParts, Mentionable } from "../seams";
+
+import { Avatar, Row } from "../../../components";
+import { space } from "../../../theme";
+
+const MOST_OFFERED = 8;
+
+interface Props {
+    typed: string;
+    suggest: NonNullable<ChannelParts["suggestMentions"]>;
+    onChoose: (name: string) => void;
+}
+
+export function MentionPicker({ typed, suggest, onChoose }: Props): ReactNode {
+    const [people, setPeople] = useState<Mentionable[]>([]);
+    const ask = useEffectEvent(async () => suggest(typed));
+    useEffect(() => {
+        let isWanted = true;
+        // Without suggestions, a name can still be typed in full.
+        void ask()
+            .catch(() => [])
+            .then((found) => {
+                if (isWanted) setPeople(found.slice(0, MOST_OFFERED));
+            });
+        return () => {
+            isWanted = false;
+        };
+    }, [typed]);
+
+    if (people.length === 0) return null;
+    return (
+        <ScrollView
+            contentContainerStyle={styles.people}
+            keyboardShouldPersistTaps="always"
+            style={styles.picker}
+        >
+            {people.map(({ chatKey, name }) => (
+                <Row
+                    aria-label={`Mention ${name}`}
+                    key={chatKey}
+                    leading={
+                        <Avatar colorKey={chatKey} name={name} size={32} />
+                    }
+                    oneLine
+                    onPress={() => onChoose(name)}
+                    title={name}
+                    trailing={null}
+                    value={shortKey(chatKey)}
+                />
+            ))}
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    picker: { flexGrow: 0, maxHeight: 150 },
+    people: { gap: space.xs },
+});

@@ -1,0 +1,192 @@
+import { memo, type ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+
+import { type MessageRow, SYSTEM_SENDER } from "@ecmw/store/chats";
+
+import { Avatar, Button, Icon, Text } from "../../../components";
+import {
+    colors,
+    colorsForKey,
+    fonts,
+    space,
+    TOUCH_TARGET,
+} from "../../../theme";
+import { formatDay } from "../wording";
+import { Bubble, type BubbleProps } from "./Bubble";
+import { useMessageActions } from "./MessageActions";
+import { Reactions } from "./Reactions";
+
+interface Props extends Omit<BubbleProps, "heading">, Omit<MessageRow, "key"> {
+    isByOwner: boolean;
+    /** Someone else's post in a channel. */
+    showsAuthor: boolean;
+}
+
+function Divider({
+    label,
+    accent,
+}: {
+    label: string;
+    accent?: boolean;
+}): ReactNode {
+    const rule = <View style={[styles.rule, accent && styles.accentRule]} />;
+    return (
+        <View style={styles.divider}>
+            {rule}
+            <Text color={accent ? "danger" : "muted"} variant="label">
+                {label}
+            </Text>
+            {rule}
+        </View>
+    );
+}
+
+function Said({
+    isByOwner,
+    showsAuthor,
+    ...bubble
+}: Omit<Props, "startsDay" | "startsUnread">): ReactNode {
+    const { author, message, own, startsGroup } = bubble;
+    const actions = useMessageActions();
+    const heading = showsAuthor && startsGroup && (
+        <View style={styles.heading}>
+            <Text
+                ellipsizeMode="middle"
+                numberOfLines={1}
+                style={[
+                    styles.author,
+                    { color: colorsForKey(message.senderKey).ink },
+                ]}
+                variant="caption"
+            >
+                {author}
+            </Text>
+            {isByOwner && (
+                <View accessible aria-label="Owner" role="img">
+                    <Icon color="owner" name="crown" size={13} />
+                </View>
+            )}
+        </View>
+    );
+    return (
+        <View
+            style={[
+                styles.line,
+                own && styles.ownLine,
+                showsAuthor && styles.besideAvatar,
+                startsGroup && styles.apart,
+            ]}
+            testID="message"
+        >
+            {heading && (
+                <Pressable
+                    aria-label={`About ${author}`}
+                    onPress={() => actions().showAuthor(message.senderKey)}
+                    role="button"
+                    style={({ pressed }) => [
+                        styles.avatar,
+                        pressed && styles.pressed,
+                    ]}
+                >
+                    <Avatar
+                        colorKey={message.senderKey}
+                        name={author}
+                        size={32}
+                    />
+                </Pressable>
+            )}
+            <View style={[styles.column, own && styles.ownColumn]}>
+                <Bubble heading={heading} {...bubble} />
+                {message.reactions && <Reactions message={message} />}
+                {message.state === "failed" && (
+                    <View style={styles.failure}>
+                        <Text
+                            color="danger"
+                            style={styles.reason}
+                            variant="caption"
+                        >
+                            {message.failure}
+                        </Text>
+                        <Button
+                            compact
+                            icon="refresh"
+                            kind="danger"
+                            label="Retry"
+                            onPress={() => actions().retry(message)}
+                        />
+                    </View>
+                )}
+            </View>
+        </View>
+    );
+}
+
+/** Every prop is a plain value or a stored record, so a row renders only when it changes. */
+export const MessageItem = memo(function MessageItem({
+    startsDay,
+    startsUnread,
+    ...said
+}: Props) {
+    const { body, senderKey, sentAt } = said.message;
+    return (
+        <>
+            {startsDay && <Divider label={formatDay(sentAt)} />}
+            {startsUnread && <Divider accent label="New messages" />}
+            {senderKey === SYSTEM_SENDER ? (
+                <Text
+                    centered
+                    style={styles.note}
+                    testID="chat-note"
+                    variant="caption"
+                >
+                    {body}
+                </Text>
+            ) : (
+                <Said {...said} />
+            )}
+        </>
+    );
+});
+
+const styles = StyleSheet.create({
+    divider: {
+        alignItems: "center",
+        flexDirection: "row",
+        gap: space.md,
+        paddingBottom: space.xs,
+        paddingHorizontal: space.md,
+        paddingTop: space.lg,
+    },
+    rule: { backgroundColor: colors.borderSubtle, flex: 1, height: 1 },
+    accentRule: { backgroundColor: colors.accentBorder },
+    note: {
+        paddingBottom: space.xs,
+        paddingHorizontal: space.xl,
+        paddingTop: space.md,
+    },
+    line: { flexDirection: "row", paddingHorizontal: space.md, paddingTop: 2 },
+    ownLine: { justifyContent: "flex-end" },
+    besideAvatar: { paddingLeft: TOUCH_TARGET + space.xs },
+    apart: { paddingTop: 10 },
+    avatar: {
+        alignItems: "center",
+        height: TOUCH_TARGET,
+        left: space.xs,
+        position: "absolute",
+        top: 10,
+        width: TOUCH_TARGET,
+    },
+    pressed: { opacity: 0.6 },
+    column: { alignItems: "flex-start", maxWidth: "86%" },
+    ownColumn: { alignItems: "flex-end" },
+    heading: { alignItems: "center", flexDirection: "row", gap: 6 },
+    author: { flexShrink: 1, fontFamily: fonts.strong },
+    failure: {
+        alignItems: "center",
+        flexDirection: "row",
+        gap: space.sm,
+        maxWidth: "100%",
+        paddingVertical: 6,
+    },
+    reason: { flexShrink: 1, textAlign: "right" },
+});

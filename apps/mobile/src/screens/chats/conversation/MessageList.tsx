@@ -1,0 +1,180 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import {
+    type ReactElement,
+    type ReactNode,
+    type Ref,
+    useEffect,
+    useImperativeHandle,
+    useMemo,
+    useRef,
+    useState,
+} from "react";
+import { StyleSheet, View } from "react-native";
+
+import {
+    buildRows,
+    type MessageRow,
+    quotedKeyOf,
+    type ShownTimeline,
+    SYSTEM_SENDER,
+} from "@ecmw/store/chats";
+
+import type { TimelineMoves } from "../hooks/useTimeline";
+import type { ChannelParts } from "../seams";
+
+import { Button, IconButton, UnreadPill } from "../../../components";
+import { colors, radius, space } from "../../../theme";
+import { MessageItem } from "./MessageItem";
+import { type NameOf, useOwnKey } from "./useAuthorNames";
+import { useStickToEnd } from "./useStickToEnd";
+
+const FROM_THE_END = { startRenderingFromBottom: true };
+/** Leaves a little of what came before in view. */
+const WITH_CONTEXT = { viewOffset: -64 };
+const HIGHLIGHT_MS = 2000;
+
+export interface MessageListHandle {
+    showLatest: () => void;
+}
+
+interface Props {
+    timeline: ShownTimeline;
+    moves: TimelineMoves;
+    channel: ChannelParts | undefined;
+    nameOf: NameOf;
+    isTrusted: boolean;
+    ref: Ref<MessageListHandle>;
+}
+
+/** Opens on the timeline's landing. Give it a new key for each. */
+export function MessageList({
+    timeline,
+    moves,
+    channel,
+    nameOf,
+    isTrusted,
+    ref,
+}: Props): ReactNode {
+    const { firstUnread, hasNewer, hasOlder, landing, missed } = timeline;
+    const ownKey = useOwnKey();
+    const list = useRef<FlashListRef<MessageRow>>(null);
+    const rows = useMemo(() => buildRows(timeline), [timeline]);
+    const [startIndex] = useState(() => {
+        const index = rows.findIndex(({ key }) => key === landing.key);
+        return index < 0 ? undefined : index;
+    });
+    const [highlighted, setHighlighted] = useState(
+        landing.key === firstUnread && landing.count === 1
+            ? undefined
+            : landing.key,
+    );
+    const { goToEnd, isAtEnd, listeners } = useStickToEnd(list, {
+        hasNewer,
+        onChange: moves.follow,
+        startIndex,
+    });
+    const showLatest = (): void => (hasNewer ? moves.jump() : goToEnd());
+    useImperativeHandle(ref, () => ({ showLatest }));
+    useEffect(() => {
+        const timer = setTimeout(() => setHighlighted(undefined), HIGHLIGHT_MS);
+        return () => clearTimeout(timer);
+    }, []);
+
+    function renderRow({
+        item: { key, ...row },
+    }: {
+        item: MessageRow;
+    }): ReactElement {
+        const { senderKey } = row.message;
+        const own = senderKey === ownKey;
+        const quotedKey = quotedKeyOf(row.message);
+        const quoted =
+            quotedKey === undefined
+                ? undefined
+                : (timeline.quoted[quotedKey] ?? null);
+        return (
+            <MessageItem
+                author={nameOf(senderKey)}
+                isByOwner={senderKey === channel?.ownerKey}
+                isHighlighted={key === highlighted}
+                isTrusted={isTrusted}
+                mentionsMe={!own && !!channel?.mentionsMe?.(row.message)}
+                own={own}
+                quoted={quoted}
+                quotedAuthor={quoted ? nameOf(quoted.senderKey) : ""}
+                showsAuthor={!own && !!channel}
+                {...row}
+            />
+        );
+    }
+
+    return (
+        <>
+            <FlashList
+                contentContainerStyle={styles.content}
+                data={rows}
+                getItemType={({ message: { kind, senderKey } }) =>
+                    senderKey === SYSTEM_SENDER
+                        ? SYSTEM_SENDER
+                        : `${kind} ${String(senderKey === ownKey)}`
+                }
+                initialScrollIndex={startIndex}
+                initialScrollIndexParams={
+                    startIndex === undefined ? undefined : WITH_CONTEXT
+                }
+                keyboardShouldPersistTaps="handled"
+                keyExtractor={({ key }) => key}
+                ListEmptyComponent={
+                    <Button
+                        kind="quiet"
+                        label="Show earlier messages"
+                        onPress={() => moves.extend("older")}
+                    />
+                }
+                maintainVisibleContentPosition={FROM_THE_END}
+                onEndReached={
+                    hasNewer ? () => moves.extend("newer") : undefined
+                }
+                onEndReachedThreshold={1}
+                onStartReached={
+                    hasOlder ? () => moves.extend("older") : undefined
+                }
+                onStartReachedThreshold={1}
+                ref={list}
+                renderItem={renderRow}
+                testID="messages"
+                {...listeners}
+            />
+            {(!isAtEnd || hasNewer) && (
+                <View style={styles.jump}>
+                    <UnreadPill count={missed} />
+                    <View style={styles.disc}>
+                        <IconButton
+                            icon="arrow-down"
+                            label="Jump to latest"
+                            onPress={showLatest}
+                        />
+                    </View>
+                </View>
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { paddingBottom: space.sm },
+    jump: {
+        alignItems: "center",
+        bottom: space.md,
+        gap: space.xs,
+        position: "absolute",
+        right: space.sm,
+    },
+    disc: {
+        backgroundColor: colors.input,
+        borderColor: colors.border,
+        borderRadius: radius.round,
+        borderWidth: 1,
+        overflow: "hidden",
+    },
+});

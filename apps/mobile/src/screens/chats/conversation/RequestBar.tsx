@@ -1,0 +1,80 @@
+import { type ReactNode, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { useAppDispatch } from "@ecmw/store";
+import { addContact, type Chat, setBlocked, shortKey } from "@ecmw/store/chats";
+
+import { Button, Notice, Text } from "../../../components";
+import { useCommand } from "../../../lib/useCommand";
+import { colors, space } from "../../../theme";
+import { ShareAddressRow } from "../parts/ShareAddressRow";
+
+interface Props {
+    chat: Chat;
+}
+
+/** In place of the composer, until a stranger is accepted. */
+export function RequestBar({ chat: { id } }: Props): ReactNode {
+    const dispatch = useAppDispatch();
+    const [shareAddress, setShareAddress] = useState(false);
+    const accept = useCommand(() => dispatch(addContact(id, { shareAddress })));
+    const block = useCommand(() => dispatch(setBlocked(id, true)));
+    return (
+        <View style={styles.bar}>
+            <ScrollView contentContainerStyle={styles.terms}>
+                <Text color="secondary" variant="caption">
+                    {shortKey(id)} is not one of your contacts, and could have
+                    chosen any name. Accept to reply and to tell them yours.
+                </Text>
+                <ShareAddressRow
+                    onChange={setShareAddress}
+                    value={shareAddress}
+                />
+            </ScrollView>
+            <Notice message={accept.error ?? block.error} tone="error" />
+            <View style={styles.answers}>
+                <Button
+                    busy={block.busy}
+                    kind="danger"
+                    label="Block"
+                    onPress={block.run}
+                    style={styles.answer}
+                />
+                <Button
+                    busy={accept.busy}
+                    label="Accept"
+                    onPress={accept.run}
+                    style={styles.answer}
+                />
+            </View>
+        </View>
+    );
+}
+
+export function BlockedBar({ chat: { id } }: Props): ReactNode {
+    const dispatch = useAppDispatch();
+    const unblock = useCommand(() => dispatch(setBlocked(id, false)));
+    return (
+        <Notice
+            action={{ label: "Unblock", onPress: unblock.run }}
+            message={
+                unblock.error ??
+                "You blocked this person. Their messages are dropped."
+            }
+            tone="warning"
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: {
+        borderTopColor: colors.borderSubtle,
+        borderTopWidth: 1,
+        gap: space.md,
+        maxHeight: "62%",
+        padding: space.lg,
+    },
+    terms: { gap: space.md },
+    answers: { flexDirection: "row", gap: space.lg },
+    answer: { flex: 1 },
+});

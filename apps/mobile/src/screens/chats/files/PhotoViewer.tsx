@@ -1,0 +1,77 @@
+import type { ReactNode } from "react";
+
+import { Image } from "expo-image";
+import { StyleSheet } from "react-native";
+
+import { attachmentOf, type Message } from "@ecmw/store/chats";
+
+import {
+    ErrorState,
+    IconButton,
+    LoadingState,
+    Notice,
+    Screen,
+    TopLayer,
+} from "../../../components";
+import { formatDay, formatTime, PHOTO_NAME } from "../wording";
+import { usePhoto, useSaveFile } from "./useFile";
+import { Zoomable } from "./Zoomable";
+
+interface Props {
+    message: Message;
+    author: string;
+    onClose: () => void;
+}
+
+export function PhotoViewer({ message, author, onClose }: Props): ReactNode {
+    const [photo, load] = usePhoto(message, true);
+    const save = useSaveFile(message, PHOTO_NAME);
+    // Its author can delete it while it is open.
+    if (!attachmentOf(message)) return null;
+    return (
+        <TopLayer label="Photo" onDismiss={onClose}>
+            <Screen
+                actions={
+                    <IconButton
+                        icon="download-outline"
+                        label="Save photo"
+                        onPress={save.run}
+                    />
+                }
+                banner={
+                    <Notice
+                        message={
+                            save.error ??
+                            (save.isSaved
+                                ? "Saved. That copy is not encrypted."
+                                : undefined)
+                        }
+                        tone={save.error ? "error" : "success"}
+                    />
+                }
+                onBack={onClose}
+                scroll={false}
+                subtitle={`${formatDay(message.sentAt)}, ${formatTime(message.sentAt)}`}
+                title={author}
+            >
+                {photo.status === "ready" ? (
+                    <Zoomable>
+                        <Image
+                            accessibilityLabel={`Photo from ${author}`}
+                            cachePolicy="none"
+                            contentFit="contain"
+                            source={{ uri: photo.uri }}
+                            style={styles.image}
+                        />
+                    </Zoomable>
+                ) : photo.status === "failed" ? (
+                    <ErrorState message={photo.reason} onRetry={load} />
+                ) : (
+                    <LoadingState label="Opening" />
+                )}
+            </Screen>
+        </TopLayer>
+    );
+}
+
+const styles = StyleSheet.create({ image: { flex: 1 } });

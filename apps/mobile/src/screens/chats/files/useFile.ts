@@ -1,0 +1,53 @@
+import { useEffect, useEffectEvent, useState } from "react";
+
+import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { type Message, readFile } from "@ecmw/store/chats";
+
+import { saveDocument } from "../../../lib/documents";
+import { jpegUri } from "../../../lib/jpeg";
+import {
+    type Command,
+    describeError,
+    useCommand,
+} from "../../../lib/useCommand";
+
+type PhotoState =
+    | { status: "failed"; reason: string }
+    | { status: "loading" | "waiting" }
+    | { status: "ready"; uri: string };
+
+/** Decrypts a photo into memory. One that loads by itself tries again when the connection returns. */
+export function usePhoto(
+    message: Message,
+    loadsByItself: boolean,
+): [PhotoState, () => void] {
+    const dispatch = useAppDispatch();
+    const isOnline = useAppSelector(({ session }) => session.online);
+    const [state, setState] = useState<PhotoState>({ status: "waiting" });
+    function load(): void {
+        if (state.status === "loading" || state.status === "ready") return;
+        setState({ status: "loading" });
+        dispatch(readFile(message))
+            .then((bytes) => setState({ status: "ready", uri: jpegUri(bytes) }))
+            .catch((error: unknown) =>
+                setState({ status: "failed", reason: describeError(error) }),
+            );
+    }
+    const loadNow = useEffectEvent(load);
+    useEffect(() => {
+        if (loadsByItself) loadNow();
+    }, [isOnline, loadsByItself]);
+    return [state, load];
+}
+
+export function useSaveFile(
+    message: Message,
+    name: string,
+): Command<[]> & { isSaved: boolean } {
+    const dispatch = useAppDispatch();
+    const [isSaved, setIsSaved] = useState(false);
+    const save = useCommand(async () => {
+        setIsSaved(await saveDocument(name, await dispatch(readFile(message))));
+    });
+    return { ...save, isSaved };
+}

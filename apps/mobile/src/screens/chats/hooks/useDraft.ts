@@ -1,0 +1,46 @@
+import {
+    type Dispatch,
+    type SetStateAction,
+    useEffect,
+    useEffectEvent,
+    useRef,
+    useState,
+} from "react";
+
+import { useAppDispatch } from "@ecmw/store";
+import { getChat, saveDraft } from "@ecmw/store/chats";
+
+import { useForeground } from "../../../lib/useForeground";
+
+const SAVE_AFTER_MS = 400;
+
+/** What is being typed. It is saved at each pause, and goes to the person's other devices on leaving. */
+export function useDraft(
+    conversationId: string,
+): [string, Dispatch<SetStateAction<string>>] {
+    const dispatch = useAppDispatch();
+    const isInFront = useForeground();
+    const [text, setText] = useState(
+        () => dispatch(getChat(conversationId)).draft,
+    );
+    // An untouched composer must not wipe a draft that another device has sent since.
+    const isTouched = useRef(false);
+    const save = useEffectEvent((share: boolean) => {
+        if (isTouched.current)
+            dispatch(saveDraft(conversationId, text, { share }));
+    });
+
+    useEffect(() => {
+        const timer = setTimeout(() => save(false), text ? SAVE_AFTER_MS : 0);
+        return () => clearTimeout(timer);
+    }, [text]);
+    useEffect(() => (isInFront ? () => save(true) : undefined), [isInFront]);
+
+    return [
+        text,
+        (change) => {
+            isTouched.current = true;
+            setText(change);
+        },
+    ];
+}

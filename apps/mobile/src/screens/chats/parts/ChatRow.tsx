@@ -1,0 +1,88 @@
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { type Chat, RETRACTED_KIND, SYSTEM_SENDER } from "@ecmw/store/chats";
+
+import { Avatar, Icon, Row, Text, UnreadPill } from "../../../components";
+import { space } from "../../../theme";
+import { formatRecency, summarize } from "../wording";
+
+interface Props {
+    chat: Chat;
+    onOpen: (conversationId: string) => void;
+    onLongPress?: ((conversationId: string) => void) | undefined;
+}
+
+function previewOf({ draft, id, last, unreadCount }: Chat): ReactNode {
+    if (draft && unreadCount === 0)
+        return (
+            <>
+                <Text color="danger" variant="caption">
+                    Draft:
+                </Text>{" "}
+                {summarize({ body: draft, kind: "" })}
+            </>
+        );
+    if (!last) return "No messages yet";
+    const isOwn = last.senderKey !== id && last.senderKey !== SYSTEM_SENDER;
+    return (
+        (isOwn && last.kind !== RETRACTED_KIND ? "You: " : "") + summarize(last)
+    );
+}
+
+export const ChatRow = memo(function ChatRow({
+    chat,
+    onOpen,
+    onLongPress,
+}: Props) {
+    const { activeAt, id, muted, relation, title, unreadCount } = chat;
+    return (
+        <Row
+            highlighted={unreadCount > 0 && !muted}
+            leading={<Avatar colorKey={id} name={title} />}
+            oneLine
+            onLongPress={onLongPress && (() => onLongPress(id))}
+            onPress={() => onOpen(id)}
+            subtitle={previewOf(chat)}
+            testID="chat-row"
+            title={title}
+            trailing={
+                <View style={styles.facts}>
+                    {relation === "stranger" ? (
+                        <Text color="pending" variant="caption">
+                            Request
+                        </Text>
+                    ) : (
+                        activeAt !== null && (
+                            <Text variant="caption">
+                                {formatRecency(activeAt)}
+                            </Text>
+                        )
+                    )}
+                    <View style={styles.marks}>
+                        {muted && (
+                            <View aria-label="Muted" role="img">
+                                <Icon
+                                    color="muted"
+                                    name="notifications-off-outline"
+                                    size={14}
+                                />
+                            </View>
+                        )}
+                        <UnreadPill count={unreadCount} />
+                    </View>
+                </View>
+            }
+        />
+    );
+});
+
+const styles = StyleSheet.create({
+    facts: { alignItems: "flex-end", gap: 2 },
+    marks: {
+        alignItems: "center",
+        flexDirection: "row",
+        gap: space.xs,
+        minHeight: 18,
+    },
+});

@@ -1,0 +1,34 @@
+import { type ReactNode, useEffect, useState } from "react";
+
+import { useAppSelector } from "@ecmw/store";
+
+import { Notice } from "../../../components";
+import { MakeRoomNotice } from "../../settings/MakeRoom";
+
+/** Connecting takes a moment after every unlock, which is not worth a notice. */
+const GRACE_MS = 2000;
+
+export function ConnectionNotice(): ReactNode {
+    const isOnline = useAppSelector(({ session }) => session.online);
+    const isFull = useAppSelector(
+        ({ settings }) => settings.enrolment === "full",
+    );
+    if (isFull) return <MakeRoomNotice />;
+    return !isOnline && <OfflineNotice />;
+}
+
+function OfflineNotice(): ReactNode {
+    const [isDue, setIsDue] = useState(false);
+    useEffect(() => {
+        const timer = setTimeout(() => setIsDue(true), GRACE_MS);
+        return () => clearTimeout(timer);
+    }, []);
+    return (
+        isDue && (
+            <Notice
+                message="You're offline. Messages will be sent when you're back."
+                tone="offline"
+            />
+        )
+    );
+}

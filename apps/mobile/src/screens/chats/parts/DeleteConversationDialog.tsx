@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+
+import { useAppDispatch } from "@ecmw/store";
+import { type Chat, deleteConversation, typeOf } from "@ecmw/store/chats";
+
+import { ConfirmDialog } from "../../../components";
+import { useAppNavigation } from "../../../navigation/useAppNavigation";
+
+interface Props {
+    chat: Chat;
+    visible: boolean;
+    onClose: () => void;
+}
+
+export function DeleteConversationDialog({
+    chat,
+    ...dialog
+}: Props): ReactNode {
+    const dispatch = useAppDispatch();
+    const navigation = useAppNavigation();
+    const others =
+        typeOf(chat.id) === "direct"
+            ? "The other person keeps their copy."
+            : "You stay in the community, and other members keep their copies.";
+    return (
+        <ConfirmDialog
+            confirmLabel="Delete"
+            danger
+            message={`Its messages and files are erased from all your devices, for good. ${others}`}
+            onConfirm={async () => {
+                await dispatch(deleteConversation(chat.id));
+                navigation.popTo("Home");
+            }}
+            title="Delete this conversation?"
+            {...dialog}
+        />
+    );
+}

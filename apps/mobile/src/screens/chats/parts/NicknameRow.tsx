@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+
+import { useState } from "react";
+
+import { useAppDispatch } from "@ecmw/store";
+import { type Chat, setNickname } from "@ecmw/store/chats";
+
+import { Button, Field, Row, Sheet } from "../../../components";
+import { useCommand } from "../../../lib/useCommand";
+
+export function NicknameRow({ chat }: { chat: Chat }): ReactNode {
+    const dispatch = useAppDispatch();
+    const [isOpen, setIsOpen] = useState(false);
+    const [text, setText] = useState(chat.nickname);
+    const save = useCommand(async () => {
+        await dispatch(setNickname(chat.id, text));
+        setIsOpen(false);
+    });
+    return (
+        <>
+            <Row
+                icon="pencil-outline"
+                onPress={() => setIsOpen(true)}
+                title="Nickname"
+                value={chat.nickname || "None"}
+            />
+            <Sheet
+                footer={
+                    <Button busy={save.busy} label="Save" onPress={save.run} />
+                }
+                onClose={() => setIsOpen(false)}
+                title="Name this contact"
+                visible={isOpen}
+            >
+                <Field
+                    autoFocus
+                    error={save.error}
+                    hint="Only you see it. Leave it empty to use the name that they chose."
+                    label="Nickname"
+                    onChangeText={setText}
+                    onSubmitEditing={save.run}
+                    value={text}
+                />
+            </Sheet>
+        </>
+    );
+}

@@ -1,0 +1,54 @@
+import { type ReactNode, useState } from "react";
+
+import { useAppDispatch } from "@ecmw/store";
+import {
+    type Chat,
+    describeTimer,
+    maySetTimer,
+    setTimer,
+} from "@ecmw/store/chats";
+
+import { ChoiceSheet, Notice, Row } from "../../../components";
+import { useCommand } from "../../../lib/useCommand";
+
+const HOUR = 3600;
+const DAY = 24 * HOUR;
+
+function nameOf(seconds: number): string {
+    return seconds === 0 ? "Off" : describeTimer(seconds);
+}
+
+const CHOICES = [0, 30, 300, HOUR, DAY, 7 * DAY, 28 * DAY].map((value) => ({
+    title: nameOf(value),
+    value,
+}));
+
+export function TimerRow({ chat }: { chat: Chat }): ReactNode {
+    const dispatch = useAppDispatch();
+    const [isOpen, setIsOpen] = useState(false);
+    const [maySet] = useState(() => dispatch(maySetTimer(chat.id)));
+    const choose = useCommand(async (seconds: number) => {
+        if (seconds !== chat.timerSeconds)
+            await dispatch(setTimer(chat.id, seconds));
+    });
+    return (
+        <>
+            <Row
+                icon="timer-outline"
+                onPress={maySet ? () => setIsOpen(true) : undefined}
+                subtitle={!maySet && "Only the owner can change this."}
+                title="Disappearing messages"
+                value={nameOf(chat.timerSeconds)}
+            />
+            <Notice message={choose.error} tone="error" />
+            <ChoiceSheet
+                choices={CHOICES}
+                onClose={() => setIsOpen(false)}
+                onSelect={choose.run}
+                selected={chat.timerSeconds}
+                title="New messages disappear after"
+                visible={isOpen}
+            />
+        </>
+    );
+}

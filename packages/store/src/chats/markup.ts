@@ -1,0 +1,125 @@
+import { LinkifyIt } from "linkify-it";
+
+export type Mark = "bold" | "code" | "italic" | "struck";
+
+export interface Span {
+    text: string;
+    marks: Mark[];
+    /** Where it leads. A link's text is always its own address. */
+    url?: string;
+}
+
+export type Block = { code: string } | { spans: Span[] };
+
+const MARKS: Record<string, Mark[]> = {
+    "***": ["bold", "italic"],
+    "**": ["bold"],
+    "*": ["italic"],
+    _: ["italic"],
+    "~~": ["struck"],
+};
+
+const FENCED = /\n?```(?:[\w+#-]*\n)?([^]+?)\n?```\n?/;
+const CODE = /(?<!`)`([^`\n]+)`(?!`)/g;
+/** Only around whole words, so that 2*3*4, snake_case and a shrug stay as typed. */
+const EMPHASIS =
+    /(?<![\p{L}\p{N}*_~\\])(\*{1,3}|_|~~)(?!\s|\1)(.{1,500}?)(?<!\s)\1(?![\p{L}\p{N}]|\1)/gu;
+/** These can make one address read as another. */
+const DIRECTION_OVERRIDE = /[\u202d\u202e]/;
+const FEW_EMOJI =
+    /^(?:(?:\p{RI}{2}|\p{ExtPict}(?:\p{EMod}|\ufe0f|\u200d\p{ExtPict})*) ?){1,3}$/u;
+
+const appLink = {
+    validate: (text: string, start: number): number =>
+        /^[^\s<>"]*[\w=-]/.exec(text.slice(start))?.[0].length ?? 0,
+};
+
+const linkify = new LinkifyIt({ fuzzyEmail: false, fuzzyLink: true })
+    .add("ftp:", null)
+    .add("mailto:", null)
+    .add("//", null)
+    .add("ecmw:", appLink)
+    .add("ethereum:", appLink);
+
+function linked(text: string, marks: Mark[], mayLink: boolean): Span[] {
+    const spans: Span[] = [];
+    let at = 0;
+    for (const link of (mayLink && linkify.match(text)) || []) {
+        const url = link.schema ? link.raw : `https://${link.raw}`;
+        spans.push(
+            { text: text.slice(at, link.index), marks },
+            { text: link.raw, marks, url },
+        );
+        at = link.lastIndex;
+    }
+    return [...spans, { text: text.slice(at), marks }];
+}
+
+/** The text with its code and links blanked, so that signs inside them are not read as emphasis. */
+function masked(text: string): string {
+    const blank = (part: string): string => "x".repeat(part.length);
+    return linked(text.replace(CODE, blank), [], true)
+        .map((span) =>
+            span.url ? span.text.replace(/^.*[^*_~]/, blank) : span.text,
+        )
+        .join("");
+}
+
+function spansOf(text: string, marks: Mark[], mayLink: boolean): Span[] {
+    const plain = (part: string): Span[] =>
+        part
+            .split(CODE)
+            .flatMap((piece, index) =>
+                index % 2 === 1
+                    ? { text: piece, marks: [...marks, "code" as const] }
+                    : linked(piece, marks, mayLink),
+            );
+    const spans: Span[] = [];
+    let at = 0;
+    const found = /[*_~]/.test(text) ? masked(text).matchAll(EMPHASIS) : [];
+    for (const { 0: whole, 1: sign = "", 2: words = "", index } of found) {
+        if (!/[^*_~]/.test(words)) continue;
+        const end = index + whole.length;
+        const inner = text.slice(index + sign.length, end - sign.length);
+        spans.push(
+            ...plain(text.slice(at, index)),
+            ...spansOf(inner, [...marks, ...(MARKS[sign] ?? [])], mayLink),
+        );
+        at = end;
+    }
+    return [...spans, ...plain(text.slice(at))].filter((span) => span.text);
+}
+
+/** Finds emphasis, code and links. All else stays as it was typed. */
+export function parseMarkup(body: string): Block[] {
+    const mayLink = !DIRECTION_OVERRIDE.test(body);
+    return body.split(FENCED).flatMap((part, index): Block[] => {
+        if (index % 2 === 1) return [{ code: part }];
+        return part ? [{ spans: spansOf(part, [], mayLink) }] : [];
+    });
+}
+
+/** Each address once. */
+export function linksIn(blocks: Block[]): string[] {
+    const spans = blocks.flatMap((block) =>
+        "spans" in block ? block.spans : [],
+    );
+    return [...new Set(spans.flatMap(({ url }) => url ?? []))];
+}
+
+/** Up to three emoji and nothing else, which are drawn large. */
+export function isFewEmoji(body: string): boolean {
+    return FEW_EMOJI.test(body);
+}
+
+/** One line with no markup, for a preview or a quote. */
+export function plainText(body: string): string {
+    return parseMarkup(body)
+        .map((block) =>
+            "code" in block
+                ? block.code
+                : block.spans.map(({ text }) => text).join(""),
+        )
+        .join(" ")
+        .replace(/\s+/g, " ");
+}
