@@ -1,6 +1,7 @@
 import { AccountCore } from "./accountCore.ts";
 import { Browser } from "./browser/index.ts";
 import { Amendments, Chats, Disappearing } from "./chats/index.ts";
+import { Communities } from "./communities/index.ts";
 import { Contacts } from "./contacts/index.ts";
 import { Devices } from "./devices/index.ts";
 import { Files } from "./files/index.ts";
@@ -27,6 +28,7 @@ export class Account extends AccountCore {
     readonly contacts = new Contacts(this);
     readonly messenger = new Messenger(this);
     readonly sync = new Sync(this);
+    readonly communities = new Communities(this);
     readonly devices = new Devices(this);
     readonly wallet = new Wallet(this);
     readonly browser = new Browser(this);

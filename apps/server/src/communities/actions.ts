@@ -14,17 +14,9 @@ import type { SignedRoster } from "./rosters.ts";
 import type { Service } from "./service.ts";
 
 import { primitives } from "../primitives.ts";
-import { formerMemberExpiry, rotate } from "./rotation.ts";
+import { rotate } from "./rotation.ts";
+import { expiryFrom } from "./rows.ts";
 import { type CommunityRow, type Db, MemberState } from "./tables.ts";
-
-const PARTS = [
-    "community_images",
-    "community_invites",
-    "community_members",
-    "community_posts",
-    "community_records",
-    "community_rosters",
-] as const;
 
 async function setLayout(
     tx: Db,
@@ -88,19 +80,6 @@ export async function applyAction(
     const { action } = record;
     const { id } = community;
     switch (action.type) {
-        case "close":
-            for (const table of PARTS)
-                await tx
-                    .deleteFrom(table)
-                    .where("community", "=", id)
-                    .execute();
-            Object.assign(community, {
-                closed: 1,
-                layout: encode(null),
-                owner_key: new Uint8Array(32),
-                roster_size: 0,
-            });
-            break;
         case "create":
         case "edit":
             await setLayout(tx, community, action.layout);
@@ -110,7 +89,7 @@ export async function applyAction(
                 .updateTable("community_posts")
                 .set({ ciphertext: null })
                 .where("community", "=", id)
-                .where("tag", "=", action.tag)
+                .where("tag", "in", action.tags)
                 .execute();
             break;
         case "invite":
@@ -128,8 +107,8 @@ export async function applyAction(
             await tx
                 .updateTable("community_members")
                 .set({
-                    expires_day: formerMemberExpiry(service.now()),
-                    state: MemberState.unbanned,
+                    expires_day: expiryFrom(service.now()),
+                    state: MemberState.former,
                 })
                 .where("community", "=", id)
                 .where("member_key", "=", action.key)
@@ -144,7 +123,6 @@ export async function storeAttachments(
     community: CommunityRow,
     { image, previews }: Change,
 ): Promise<void> {
-    if (community.closed) return;
     for (const { key, sealed } of previews) {
         await tx
             .updateTable("community_invites")

@@ -4,11 +4,14 @@ import { equalBytes } from "@ecmw/crypto";
 import { encode } from "@ecmw/wire";
 import {
     changedFrame,
+    communityRefusal,
     type LoggedPost,
+    MAX_COMMUNITIES,
     postedFrame,
     type PostedFrame,
     publicKeySchema,
     rosterFrame,
+    type RosterSummary,
     sequenceSchema,
 } from "@ecmw/wire/communities";
 
@@ -52,6 +55,8 @@ export class Audience {
 
     add(community: string, connection: Connection, key: Uint8Array): void {
         if (!connection.isOpen) return;
+        if (this.#watched.get(connection)?.size === MAX_COMMUNITIES)
+            throw communityRefusal("too_many_communities");
         this.#watchers.set(
             community,
             (
@@ -95,7 +100,7 @@ export class Audience {
     announceRoster(
         tx: Db,
         community: string,
-        roster: { size: number; version: number },
+        roster: RosterSummary,
     ): Promise<void> {
         return this.#publish(
             { type: "community.roster", community, roster },

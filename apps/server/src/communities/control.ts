@@ -24,7 +24,8 @@ import type { CommunityRow, Db } from "./tables.ts";
 
 import { primitives } from "../primitives.ts";
 import { applyAction, storeAttachments } from "./actions.ts";
-import { addMember, requireSignedCard } from "./members.ts";
+import { addMember } from "./memberRows.ts";
+import { requireSignedCard } from "./members.ts";
 import { openCommunity, requireOwner, withCommunity } from "./rows.ts";
 
 export function readRecord(signed: SignedRecord): ControlRecord {
@@ -33,40 +34,42 @@ export function readRecord(signed: SignedRecord): ControlRecord {
     return record;
 }
 
-/** Makes the row that a first record then fills, unless it is there already. */
-async function found(db: Db, signed: SignedRecord): Promise<string> {
-    const { action, community: id } = readRecord(signed);
-    const isGenuine =
-        action.type === "create" &&
-        communityIdOf(primitives, action.ownerKey) === id &&
-        statements.record.verify(
-            primitives,
-            action.ownerKey,
-            id,
-            signed.body,
-            signed.signature,
-        );
-    if (!isGenuine) throw communityRefusal("bad_record");
-    await db
-        .insertInto("communities")
-        .values({
-            closed: 0,
-            control_hash: LOG_START.hash,
-            control_seq: 0,
-            damaged: 0,
-            epoch: 0,
-            held_until: 0,
-            id,
-            layout: encode(action.layout),
-            owner_key: action.ownerKey,
-            post_hash: LOG_START.hash,
-            post_seq: 0,
-            roster_size: 0,
-            roster_version: 0,
-        })
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-    return id;
+const PARTS = [
+    "community_images",
+    "community_invites",
+    "community_members",
+    "community_posts",
+    "community_records",
+    "community_rosters",
+] as const;
+
+const BLANK: Omit<CommunityRow, "id"> = {
+    closure: null,
+    control_hash: LOG_START.hash,
+    control_seq: 0,
+    damaged: 0,
+    epoch: 0,
+    held_until: 0,
+    key_stale: 0,
+    layout: encode(null),
+    owner_key: new Uint8Array(32),
+    post_hash: LOG_START.hash,
+    post_seq: 0,
+    roster_root: null,
+    roster_size: 0,
+    roster_sum: 0,
+    roster_version: 0,
+};
+
+/** The row that a first record is appended to. */
+function foundingRow(id: string, { action }: ControlRecord): CommunityRow {
+    if (
+        action.type !== "create" ||
+        communityIdOf(primitives, action.ownerKey) !== id
+    )
+        throw communityRefusal("bad_record");
+    const layout = encode(action.layout);
+    return { ...BLANK, id, layout, owner_key: action.ownerKey };
 }
 
 async function isStored(
@@ -142,14 +145,13 @@ async function append(
 export async function create(
     service: Service,
     key: Uint8Array,
-    { card, image, record, wrap }: z.output<typeof createCommunity.body>,
+    { card, image, record }: z.output<typeof createCommunity.body>,
 ): Promise<void> {
-    const { action, community: claimed } = readRecord(record);
-    if (action.type !== "create" || !equalBytes(action.ownerKey, key))
-        throw communityRefusal("not_owner");
-    requireSignedCard(claimed, key, card);
-    const id = await found(service.db, record);
-    await withCommunity(service, id, async (tx, community) => {
+    const first = readRecord(record);
+    const id = first.community;
+    requireSignedCard(id, key, card);
+    const found = async (tx: Db, community: CommunityRow): Promise<void> => {
+        requireOwner(openCommunity(community), key);
         if (await isStored(tx, id, record)) return;
         await append(service, tx, community, record, {
             image,
@@ -157,13 +159,24 @@ export async function create(
             record,
             rotation: null,
         });
-        await addMember(tx, community, {
-            admission: null,
-            card,
-            greeting: null,
-            key,
-            wrap,
-        });
+        await addMember(tx, community, key, { card: encode(card) });
+    };
+    await withCommunity(service, id, found, foundingRow(id, first));
+}
+
+export function close(
+    service: Service,
+    id: string,
+    closure: Uint8Array,
+): Promise<void> {
+    return withCommunity(service, id, async (tx, community) => {
+        const owner = openCommunity(community).owner_key;
+        if (!statements.closure.verify(primitives, owner, id, null, closure))
+            throw communityRefusal("not_owner");
+        for (const table of PARTS)
+            await tx.deleteFrom(table).where("community", "=", id).execute();
+        Object.assign(community, BLANK, { closure });
+        await service.audience.dismiss(tx, id, null);
     });
 }
 
@@ -191,14 +204,8 @@ export async function restore(
     id: string,
     records: SignedRecord[],
 ): Promise<void> {
-    const [first] = records;
-    if (
-        first &&
-        readRecord(first).seq === 1 &&
-        (await found(service.db, first)) !== id
-    )
-        throw communityRefusal("bad_record");
-    await withCommunity(service, id, async (tx, community) => {
+    const first = records[0] && readRecord(records[0]);
+    const putBack = async (tx: Db, community: CommunityRow): Promise<void> => {
         const before = community.control_seq;
         for (const signed of records) {
             if (!(await isStored(tx, id, signed)))
@@ -206,5 +213,7 @@ export async function restore(
         }
         if (community.control_seq > before)
             await service.audience.dismiss(tx, id, null);
-    });
+    };
+    const founding = first?.seq === 1 ? foundingRow(id, first) : undefined;
+    await withCommunity(service, id, putBack, founding);
 }

@@ -5,6 +5,7 @@ import {
     changeCommunity,
     communityRefusal,
     createCommunity,
+    deleteCommunity,
     joinCommunity,
     leaveCommunity,
     previewInvite,
@@ -21,18 +22,34 @@ import { defineDomain } from "../domain.ts";
 import { Audience } from "./audience.ts";
 import * as control from "./control.ts";
 import { preview } from "./invites.ts";
+import { BARE } from "./memberRows.ts";
 import * as members from "./members.ts";
 import { communityMigrations } from "./migrations.ts";
 import { answerQueries } from "./queries.ts";
 import { Rosters } from "./rosters.ts";
-import { communityDeclarations, type CommunityTables } from "./tables.ts";
+import {
+    communityDeclarations,
+    type CommunityTables,
+    MemberState,
+} from "./tables.ts";
 
 async function sweep({ db, now }: Service): Promise<void> {
-    for (const table of ["community_posts", "community_members"] as const)
-        await db
-            .deleteFrom(table)
-            .where("expires_day", "<=", dayOf(now()))
-            .execute();
+    const today = dayOf(now());
+    await db
+        .deleteFrom("community_posts")
+        .where("expires_day", "<=", today)
+        .execute();
+    await db
+        .deleteFrom("community_members")
+        .where("expires_day", "<=", today)
+        .where("state", "=", MemberState.former)
+        .execute();
+    // Of someone who is banned, or whom the owner has yet to drop, the key alone must stay.
+    await db
+        .updateTable("community_members")
+        .set({ ...BARE, expires_day: null })
+        .where("expires_day", "<=", today)
+        .execute();
     await db
         .updateTable("communities")
         .set({ held_until: 0 })
@@ -66,6 +83,9 @@ export const communities = defineDomain<CommunityTables>({
         routes.serve(createCommunity, ({ body, caller }) =>
             control.create(service, caller.proofKey, body),
         );
+        routes.serve(deleteCommunity, ({ body, params }) =>
+            control.close(service, params.id, body.closure),
+        );
         routes.serve(changeCommunity, ({ body, caller, params }) =>
             control.change(service, params.id, caller.proofKey, body),
         );
@@ -90,7 +110,7 @@ export const communities = defineDomain<CommunityTables>({
             members.join(service, caller.proofKey, body),
         );
         routes.serve(leaveCommunity, ({ body, caller, params }) =>
-            members.leave(service, params.id, caller.proofKey, body.farewell),
+            members.leave(service, params.id, caller.proofKey, body),
         );
         routes.serve(replaceCard, ({ body, caller, params }) =>
             members.changeCard(service, params.id, caller.proofKey, body),

@@ -13,7 +13,7 @@ export async function usableInvite(
     community: string,
     key: Uint8Array,
     now: number,
-): Promise<{ preview: Uint8Array; uses: number }> {
+): Promise<{ preview: null | Uint8Array; uses: number }> {
     const invite = await db
         .selectFrom("community_invites")
         .selectAll()
@@ -26,8 +26,7 @@ export async function usableInvite(
     if (invite.max_uses !== null && invite.uses >= invite.max_uses)
         throw communityRefusal("invite_used_up");
     if (invite.revoked) throw communityRefusal("invite_revoked");
-    if (!invite.preview) throw communityRefusal("needs_repair");
-    return { preview: invite.preview, uses: invite.uses };
+    return invite;
 }
 
 export async function preview(
@@ -39,6 +38,7 @@ export async function preview(
     if (!found) throw communityRefusal("invite_unknown");
     const community = openCommunity(found);
     const invite = await usableInvite(db, id, key, now());
+    if (!invite.preview) throw communityRefusal("needs_repair");
     const first = await db
         .selectFrom("community_records")
         .select(["body", "signature"])

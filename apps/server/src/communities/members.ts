@@ -1,121 +1,46 @@
-import type { Insertable, Updateable } from "kysely";
+import type { z } from "zod";
 
-import { isSignedGreeting, statements } from "@ecmw/crypto/communities";
+import {
+    isInRoster,
+    isSignedGreeting,
+    statements,
+    toggleInSum,
+} from "@ecmw/crypto/communities";
 import { decode, encode } from "@ecmw/wire";
 import {
-    admissionSchema,
+    type Admission,
     type Card,
     cardSchema,
     communityRefusal,
-    type Credentials,
     type Join,
-    MAX_MEMBERS,
-    type MemberEntry,
-    rosterProofSchema,
+    type restoreMembers,
 } from "@ecmw/wire/communities";
 
-import type { SignedRoster } from "./rosters.ts";
 import type { Service } from "./service.ts";
 
 import { primitives } from "../primitives.ts";
 import { usableInvite } from "./invites.ts";
+import { addMember, BARE, UNSERVED, updateMember } from "./memberRows.ts";
 import {
+    expiryFrom,
     isOwner,
     membershipOf,
     openCommunity,
     requireMember,
     requireOwner,
     requireUnheld,
+    summaryOf,
     withCommunity,
 } from "./rows.ts";
-import {
-    type CommunityRow,
-    type CommunityTables,
-    type Db,
-    type MemberRow,
-    MemberState,
-} from "./tables.ts";
-
-type Columns = CommunityTables["community_members"];
-type Newcomer = Credentials & Pick<Columns, "greeting" | "wrap">;
-
-export function entryOf(
-    row: MemberRow,
-    roster: SignedRoster | undefined,
-    forOwner: boolean,
-): MemberEntry {
-    return {
-        key: row.member_key,
-        admission: decode(admissionSchema.nullable(), row.admission),
-        card: decode(cardSchema, row.card),
-        proof:
-            roster?.proofOf(row.member_key) ??
-            (row.last_proof && decode(rosterProofSchema, row.last_proof)),
-        active: row.state === MemberState.active,
-        farewell: row.farewell,
-        greeting: forOwner ? row.greeting : null,
-        version: row.version,
-    };
-}
+import { type CommunityRow, type Db, MemberState } from "./tables.ts";
 
 export function requireSignedCard(
-    community: string,
+    id: string,
     key: Uint8Array,
     card: Card,
 ): void {
-    if (
-        !statements.card.verify(
-            primitives,
-            key,
-            community,
-            card,
-            card.signature,
-        )
-    )
+    if (!statements.card.verify(primitives, key, id, card, card.signature))
         throw communityRefusal("unproven_member");
-}
-
-/** For a key that is not an active member. It replaces what is left of an earlier membership. */
-export async function addMember(
-    tx: Db,
-    community: CommunityRow,
-    { admission, card, greeting, key, wrap }: Newcomer,
-): Promise<void> {
-    community.roster_size += 1;
-    const fresh: Omit<Insertable<Columns>, "community" | "member_key"> = {
-        admission: encode(admission),
-        card: encode(card),
-        expires_day: null,
-        farewell: null,
-        greeting,
-        last_proof: null,
-        removed_at: null,
-        state: MemberState.active,
-        version: ++community.roster_version,
-        wrap,
-    };
-    await tx
-        .insertInto("community_members")
-        .values({ ...fresh, community: community.id, member_key: key })
-        .onConflict((conflict) =>
-            conflict.columns(["community", "member_key"]).doUpdateSet(fresh),
-        )
-        .execute();
-}
-
-/** Gives the row a new version, so that phones that hold the list fetch it again. */
-export async function updateMember(
-    tx: Db,
-    community: CommunityRow,
-    key: Uint8Array,
-    change: Updateable<Columns>,
-): Promise<void> {
-    await tx
-        .updateTable("community_members")
-        .set({ ...change, version: ++community.roster_version })
-        .where("community", "=", community.id)
-        .where("member_key", "=", key)
-        .execute();
 }
 
 /** Runs a change to the member list, and tells the watchers if there was one. */
@@ -127,75 +52,92 @@ function changeRoster(
     return withCommunity(service, id, async (tx, community) => {
         const before = openCommunity(community).roster_version;
         await work(tx, community);
-        const { roster_size: size, roster_version: version } = community;
-        if (version > before)
-            await service.audience.announceRoster(tx, id, { version, size });
+        if (community.roster_version > before)
+            await service.audience.announceRoster(tx, id, summaryOf(community));
     });
+}
+
+async function spendInvite(
+    tx: Db,
+    community: CommunityRow,
+    { epoch, invite }: Admission,
+    now: number,
+): Promise<void> {
+    const { uses } = await usableInvite(tx, community.id, invite, now);
+    if (epoch !== community.epoch) throw communityRefusal("community_moved");
+    requireUnheld(community, now);
+    await tx
+        .updateTable("community_invites")
+        .set({ uses: uses + 1 })
+        .where("community", "=", community.id)
+        .where("key", "=", invite)
+        .execute();
 }
 
 export async function join(
     service: Service,
     key: Uint8Array,
-    request: Join,
+    { admission, card, community: id, greeting, proof, wrap }: Join,
 ): Promise<void> {
-    const { admission, card, community: id, greeting } = request;
     requireSignedCard(id, key, card);
-    const isGenuine =
+    const isAdmitted =
+        admission === null ||
         statements.admission.verify(
             primitives,
             admission.invite,
             id,
             { epoch: admission.epoch, member: key },
             admission.signature,
-        ) && isSignedGreeting(primitives, id, key, greeting);
-    if (!isGenuine) throw communityRefusal("unproven_member");
-    await changeRoster(service, id, async (tx, community) => {
-        const member = await membershipOf(tx, id, key);
-        if (member?.state === MemberState.active) return;
-        if (member?.state === MemberState.banned)
-            throw communityRefusal("banned");
-        const invite = await usableInvite(
-            tx,
-            id,
-            admission.invite,
-            service.now(),
         );
-        if (
-            admission.epoch !== community.epoch ||
-            card.epoch !== community.epoch
-        )
+    if (!isAdmitted || !isSignedGreeting(primitives, id, key, greeting))
+        throw communityRefusal("unproven_member");
+    await changeRoster(service, id, async (tx, community) => {
+        const state = (await membershipOf(tx, id, key))?.state;
+        if (state === MemberState.banned) throw communityRefusal("banned");
+        const root = community.roster_root;
+        const isListed =
+            root !== null &&
+            proof?.epoch === community.epoch &&
+            isInRoster(primitives, root, key, proof);
+        const returned = { last_proof: isListed ? encode(proof) : null, wrap };
+        if (state === MemberState.active) {
+            if (isListed && community.damaged)
+                await updateMember(tx, community, key, returned);
+            return;
+        }
+        if (!isListed && !isOwner(community, key)) {
+            if (!admission) throw communityRefusal("not_member");
+            await spendInvite(tx, community, admission, service.now());
+        }
+        if (card.epoch !== community.epoch)
             throw communityRefusal("community_moved");
-        if (community.roster_size >= MAX_MEMBERS)
-            throw communityRefusal("community_full");
-        requireUnheld(community, service.now());
-        await addMember(tx, community, { ...request, key });
-        await tx
-            .updateTable("community_invites")
-            .set({ uses: invite.uses + 1 })
-            .where("community", "=", id)
-            .where("key", "=", admission.invite)
-            .execute();
+        await addMember(tx, community, key, {
+            ...returned,
+            admission: admission && encode(admission),
+            card: encode(card),
+            greeting,
+        });
     });
 }
 
-export async function leave(
+export function leave(
     service: Service,
     id: string,
     key: Uint8Array,
-    farewell: Uint8Array,
+    { dropCard }: { dropCard: boolean },
 ): Promise<void> {
-    if (!statements.farewell.verify(primitives, key, id, null, farewell))
-        throw communityRefusal("unproven_member");
-    await changeRoster(service, id, async (tx, community) => {
+    return changeRoster(service, id, async (tx, community) => {
         if (isOwner(community, key)) throw communityRefusal("owner_stays");
-        if ((await membershipOf(tx, id, key))?.state !== MemberState.active)
-            return;
+        const member = await membershipOf(tx, id, key);
+        if (member && dropCard) await updateMember(tx, community, key, BARE);
+        if (member?.state !== MemberState.active) return;
+        community.key_stale = 1;
         community.roster_size -= 1;
+        community.roster_sum = toggleInSum(community.roster_sum, key);
         await updateMember(tx, community, key, {
-            farewell,
-            greeting: null,
+            ...UNSERVED,
+            expires_day: expiryFrom(service.now()),
             state: MemberState.left,
-            wrap: null,
         });
         await service.audience.dismiss(tx, id, key);
     });
@@ -212,13 +154,13 @@ export async function changeCard(
         await requireMember(tx, community, key);
         if (card.epoch !== community.epoch)
             throw communityRefusal("community_moved");
-        const stored = await tx
+        const { card: stored } = await tx
             .selectFrom("community_members")
             .select("card")
             .where("community", "=", id)
             .where("member_key", "=", key)
-            .executeTakeFirst();
-        if (stored && card.revision > decode(cardSchema, stored.card).revision)
+            .executeTakeFirstOrThrow();
+        if (!stored || card.revision > decode(cardSchema, stored).revision)
             await updateMember(tx, community, key, { card: encode(card) });
     });
 }
@@ -228,19 +170,17 @@ export function restore(
     service: Service,
     id: string,
     caller: Uint8Array,
-    members: Omit<Newcomer, "wrap">[],
+    members: z.output<typeof restoreMembers.body>,
 ): Promise<void> {
     return changeRoster(service, id, async (tx, community) => {
         requireOwner(community, caller);
-        for (const member of members) {
-            if (
-                (await membershipOf(tx, id, member.key))?.state ===
-                MemberState.active
-            )
-                continue;
-            if (community.roster_size >= MAX_MEMBERS)
-                throw communityRefusal("community_full");
-            await addMember(tx, community, { ...member, wrap: null });
+        for (const { admission, card, greeting, key } of members) {
+            if (await membershipOf(tx, id, key)) continue;
+            await addMember(tx, community, key, {
+                admission: admission && encode(admission),
+                card: card && encode(card),
+                greeting,
+            });
             community.damaged = 1;
         }
     });

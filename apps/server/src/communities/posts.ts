@@ -1,12 +1,11 @@
 import { postHash } from "@ecmw/crypto/communities";
-import { dayOf, decode } from "@ecmw/wire";
+import { decode } from "@ecmw/wire";
 import {
     type Ask,
     communityRefusal,
+    firstPage,
     layoutSchema,
     type LoggedPost,
-    PAGE_BYTES,
-    POST_DAYS,
     POSTS_PER_PAGE,
 } from "@ecmw/wire/communities";
 
@@ -15,6 +14,7 @@ import type { Db } from "./tables.ts";
 
 import { primitives } from "../primitives.ts";
 import {
+    expiryFrom,
     isOwner,
     requireMember,
     requireUnheld,
@@ -69,24 +69,12 @@ export async function publish(
             ...post,
             community: id,
             digest: primitives.sha256(post.ciphertext),
-            expires_day: dayOf(now()) + POST_DAYS + 1,
+            expires_day: expiryFrom(now()),
         }));
         if (rows.length === 0) return;
         await tx.insertInto("community_posts").values(rows).execute();
         await audience.announcePosts(tx, id, head, fresh);
     });
-}
-
-/** The first items, up to and including the one that fills a page. */
-export function firstPage<Item>(
-    items: Item[],
-    sizeOf: (item: Item) => number,
-): Item[] {
-    let bytes = 0;
-    const last = items.findIndex(
-        (item) => (bytes += sizeOf(item)) >= PAGE_BYTES,
-    );
-    return last < 0 ? items : items.slice(0, last + 1);
 }
 
 export async function readPosts(

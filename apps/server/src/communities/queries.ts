@@ -7,33 +7,31 @@ import {
     type AskFrame,
     communityQueries,
     communityRefusal,
-    type MemberEntry,
     MEMBERS_PER_PAGE,
+    POSTED_KILOBYTES_PER_MINUTE,
+    QUERIES_PER_MINUTE,
     type QueryName,
 } from "@ecmw/wire/communities";
 
 import type { Connection } from "../socket/connection.ts";
 import type { Service } from "./service.ts";
-import type { CommunityRow, MemberRow } from "./tables.ts";
+import type { CommunityRow } from "./tables.ts";
 
 import { RateLimiter } from "../http/rateLimiter.ts";
 import { refusalFor } from "../http/router.ts";
-import { entryOf } from "./members.ts";
+import { listedEntry, provenEntry } from "./memberRows.ts";
 import { publish, readPosts } from "./posts.ts";
 import {
     findCommunity,
     isOwner,
-    openCommunity,
     requireMember,
     requireOwner,
+    summaryOf,
     withCommunity,
 } from "./rows.ts";
 import { watch } from "./watch.ts";
 
 const HOLD_FOR = 15 * SECOND;
-const QUERIES_PER_MINUTE = 6000;
-/** For each member, in requests of up to a page of posts. */
-const PUBLISHES_PER_MINUTE = 120;
 
 interface Asker {
     community: string;
@@ -47,40 +45,31 @@ type Handlers = {
     ) => Promise<Answer<Name>>;
 };
 
-function handlersOf(service: Service, rateScale: number): Handlers {
+function handlersOf(service: Service, limiter: RateLimiter): Handlers {
     const { audience, db, now, rosters } = service;
-    const publishes = new RateLimiter(PUBLISHES_PER_MINUTE * rateScale);
     const keyOf = ({ community, connection }: Asker): Uint8Array => {
         const key = audience.keyOf(community, connection);
         // A watcher is dismissed on leaving or removal. Watching again tells them which it was.
         if (!key) throw communityRefusal("community_moved");
         return key;
     };
-    /** The head only moves forward, so if it is still the asker's after the read, it was throughout. */
-    const readAt = async <Rows>(
-        asker: Asker,
-        head: number,
-        read: Promise<Rows>,
-    ): Promise<[Rows, CommunityRow]> => {
-        const rows = await read;
-        const community = openCommunity(
-            await findCommunity(db, asker.community),
-        );
-        if (community.control_seq !== head)
+    const at = async (asker: Asker, head: number): Promise<CommunityRow> => {
+        const community = await findCommunity(db, asker.community);
+        if (community?.control_seq !== head)
             throw communityRefusal("community_moved");
-        await requireMember(db, community, keyOf(asker));
-        return [rows, community];
+        return community;
     };
-    const entries = async (
+    /** The head only moves forward, so if it is still the asker's after the read, it was throughout. */
+    const readAt = async <Result>(
         asker: Asker,
         head: number,
-        read: Promise<MemberRow[]>,
-    ): Promise<MemberEntry[]> => {
-        const [rows, community] = await readAt(asker, head, read);
-        const roster = await rosters.current(db, community);
-        if (!roster) await readAt(asker, head, Promise.resolve());
-        const forOwner = isOwner(community, keyOf(asker));
-        return rows.map((row) => entryOf(row, roster, forOwner));
+        read: (community: CommunityRow) => Promise<Result>,
+    ): Promise<Result> => {
+        const community = await at(asker, head);
+        await requireMember(db, community, keyOf(asker));
+        const result = await read(community);
+        await at(asker, head);
+        return result;
     };
     const members = db.selectFrom("community_members").selectAll();
     return {
@@ -93,40 +82,57 @@ function handlersOf(service: Service, rateScale: number): Handlers {
             return null;
         },
         lookup: (asker, { head, keys }) =>
-            entries(
-                asker,
-                head,
-                members
-                    .where("community", "=", asker.community)
+            readAt(asker, head, async (community) => {
+                const roster = await rosters.current(db, community);
+                const rows = await members
+                    .where("community", "=", community.id)
                     .where("member_key", "in", keys)
-                    .execute(),
-            ),
-        posts: async (asker, ask) =>
-            (
-                await readAt(
-                    asker,
-                    ask.head,
-                    readPosts(db, asker.community, ask),
-                )
-            )[0],
+                    .execute();
+                return rows.map((row) => provenEntry(row, roster));
+            }),
+        posts: (asker, ask) =>
+            readAt(asker, ask.head, ({ id }) => readPosts(db, id, ask)),
         async publish(asker, ask) {
             const author = keyOf(asker);
-            if (!publishes.allows(toHex(author)))
-                throw communityRefusal("posting_too_fast");
+            const kilobytes = ask.posts.reduce(
+                (sum, post) => sum + 1 + (post.ciphertext.length >> 10),
+                0,
+            );
+            limiter.spend(
+                toHex(author),
+                POSTED_KILOBYTES_PER_MINUTE,
+                kilobytes,
+            );
             await publish(service, asker.community, author, ask);
             return null;
         },
         roster: (asker, { after, head }) =>
-            entries(
-                asker,
-                head,
-                members
-                    .where("community", "=", asker.community)
+            readAt(asker, head, async (community) => {
+                const roster = await rosters.current(db, community);
+                const rows = await members
+                    .where("community", "=", community.id)
                     .where("version", ">", after)
                     .orderBy("version")
                     .limit(MEMBERS_PER_PAGE)
-                    .execute(),
-            ),
+                    .execute();
+                const entries = isOwner(community, keyOf(asker))
+                    ? rows.map((row) => ({
+                          ...provenEntry(row, roster),
+                          greeting: row.greeting,
+                      }))
+                    : rows.map(listedEntry);
+                return { summary: summaryOf(community), entries };
+            }),
+        uses: (asker, { head }) =>
+            readAt(asker, head, (community) => {
+                requireOwner(community, keyOf(asker));
+                return db
+                    .selectFrom("community_invites")
+                    .select(["key", "uses"])
+                    .where("community", "=", community.id)
+                    .where("revoked", "=", 0)
+                    .execute();
+            }),
         watch: ({ community, connection }, ask) =>
             watch(service, community, connection, ask),
     };
@@ -137,14 +143,13 @@ export function answerQueries(
     service: Service,
     rateScale: number,
 ): (connection: Connection, frame: AskFrame) => Promise<void> {
-    const handlers = handlersOf(service, rateScale);
-    const queries = new RateLimiter(QUERIES_PER_MINUTE * rateScale);
+    const limiter = new RateLimiter(rateScale);
+    const handlers = handlersOf(service, limiter);
     const run = (
         connection: Connection,
         { body, community, query }: AskFrame,
     ): Promise<unknown> => {
-        if (!queries.allows(connection.mailboxId))
-            throw communityRefusal("community_busy");
+        limiter.spend(connection.mailboxId, QUERIES_PER_MINUTE);
         const name = Object.hasOwn(handlers, query)
             ? (query as QueryName)
             : undefined;

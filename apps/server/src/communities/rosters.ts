@@ -1,7 +1,7 @@
 import { LRUCache } from "lru-cache";
 import { setImmediate } from "node:timers/promises";
 
-import { toHex } from "@ecmw/crypto";
+import { fromHex, toHex } from "@ecmw/crypto";
 import { RosterTree } from "@ecmw/crypto/communities";
 import { type MemberEntry, WRAP_BYTES } from "@ecmw/wire/communities";
 
@@ -46,8 +46,10 @@ export class SignedRoster {
         );
     }
 
-    has(key: Uint8Array): boolean {
-        return this.#places.has(toHex(key));
+    keysMissingFrom(next: SignedRoster): Uint8Array[] {
+        return [...this.#places.keys()]
+            .filter((key) => !next.#places.has(key))
+            .map((key) => fromHex(key));
     }
 
     proofOf(key: Uint8Array): MemberEntry["proof"] {
@@ -59,7 +61,7 @@ export class SignedRoster {
 
     wrapOf(key: Uint8Array): null | Uint8Array {
         const index = this.#places.get(toHex(key));
-        return index === undefined
+        return index === undefined || this.#wraps.length === 0
             ? null
             : this.#wraps.subarray(
                   index * WRAP_BYTES,
@@ -74,7 +76,7 @@ export class Rosters {
         maxSize: CACHED_MEMBERS,
     });
 
-    /** Undefined before the first rotation, and after one that was put back from a member's copy. */
+    /** Undefined before the first rotation, and after one that was put back onto a different member list. */
     async current(
         db: Db,
         { epoch, id }: CommunityRow,

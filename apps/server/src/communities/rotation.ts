@@ -1,33 +1,73 @@
 import { equalBytes } from "@ecmw/crypto";
-import { dayOf, encode } from "@ecmw/wire";
+import { toggleInSum } from "@ecmw/crypto/communities";
+import { encode } from "@ecmw/wire";
 import {
     type ActionOf,
     type Change,
     communityRefusal,
     type ControlRecord,
-    POST_DAYS,
     WRAP_BYTES,
 } from "@ecmw/wire/communities";
 
 import type { Service } from "./service.ts";
 
-import { updateMember } from "./members.ts";
+import { putMember, UNSERVED, updateMember } from "./memberRows.ts";
 import { SignedRoster } from "./rosters.ts";
-import { isOwner } from "./rows.ts";
+import { expiryFrom, isOwner, membershipOf } from "./rows.ts";
 import { type CommunityRow, type Db, MemberState } from "./tables.ts";
 
-export const formerMemberExpiry = (now: number): number =>
-    dayOf(now) + POST_DAYS + 1;
+type Rotation = ControlRecord & { action: ActionOf<"rotate"> };
 
-async function activeKeys(tx: Db, community: string): Promise<Uint8Array[]> {
+/** Gives the keys of those who stay, in order. */
+async function dropMembers(
+    tx: Db,
+    community: CommunityRow,
+    { action: { banned }, seq }: Rotation,
+    strays: Uint8Array[],
+    now: number,
+): Promise<Uint8Array[]> {
+    const { id } = community;
+    if ([banned, ...strays].some((key) => key && isOwner(community, key)))
+        throw communityRefusal("owner_stays");
+    const dropped = { ...UNSERVED, expires_day: expiryFrom(now) };
+    if (banned)
+        await putMember(tx, community, banned, {
+            ...dropped,
+            removed_at: seq,
+            state: MemberState.banned,
+        });
+    for (const key of strays) {
+        if ((await membershipOf(tx, id, key))?.state === MemberState.active)
+            await updateMember(tx, community, key, { state: MemberState.left });
+    }
+    await tx
+        .updateTable("community_members")
+        .set({ ...dropped, state: MemberState.former })
+        .where("community", "=", id)
+        .where("state", "=", MemberState.left)
+        .execute();
     const rows = await tx
         .selectFrom("community_members")
         .select("member_key")
-        .where("community", "=", community)
+        .where("community", "=", id)
         .where("state", "=", MemberState.active)
         .orderBy("member_key")
         .execute();
     return rows.map((row) => row.member_key);
+}
+
+async function closeInvites(
+    tx: Db,
+    community: string,
+    stayOpen: Uint8Array[],
+): Promise<void> {
+    let invites = tx
+        .updateTable("community_invites")
+        .where("community", "=", community)
+        .where("revoked", "=", 0);
+    await invites.set({ preview: null }).execute();
+    if (stayOpen.length > 0) invites = invites.where("key", "not in", stayOpen);
+    await invites.set({ revoked: 1 }).execute();
 }
 
 /**
@@ -38,76 +78,43 @@ export async function rotate(
     { now, rosters }: Service,
     tx: Db,
     community: CommunityRow,
-    { action, epoch, seq }: ControlRecord & { action: ActionOf<"rotate"> },
+    record: Rotation,
     rotation: Change["rotation"],
 ): Promise<SignedRoster | undefined> {
     const { id } = community;
+    const { action, epoch } = record;
+    const { strays = [], wraps = new Uint8Array() } = rotation ?? {};
     const outgoing = await rosters.current(tx, community);
-    const gone = { greeting: null, wrap: null };
-    if (action.banned) {
-        if (isOwner(community, action.banned))
-            throw communityRefusal("owner_stays");
-        await updateMember(tx, community, action.banned, {
-            ...gone,
-            expires_day: null,
-            removed_at: seq,
-            state: MemberState.banned,
-        });
-    }
-    for (const key of rotation?.strays ?? [])
+    const keys = await dropMembers(tx, community, record, strays, now());
+    await closeInvites(tx, id, action.invites);
+    const roster = await SignedRoster.of(epoch, keys, wraps);
+    const isAsSigned = equalBytes(roster.tree.root, action.roster);
+    if (rotation && (!isAsSigned || wraps.length !== keys.length * WRAP_BYTES))
+        throw communityRefusal("roster_differs");
+    for (const key of outgoing?.keysMissingFrom(roster) ?? [])
         await updateMember(tx, community, key, {
-            ...gone,
-            state: MemberState.left,
+            last_proof: encode(outgoing?.proofOf(key)),
         });
-    const keys = await activeKeys(tx, id);
-    community.roster_size = keys.length;
-
-    let invites = tx
-        .updateTable("community_invites")
-        .where("community", "=", id)
-        .where("revoked", "=", 0);
-    await invites.set({ preview: null }).execute();
-    if (action.invites.length > 0)
-        invites = invites.where("key", "not in", action.invites);
-    await invites.set({ revoked: 1 }).execute();
-    await tx
-        .updateTable("community_members")
-        .set({ expires_day: formerMemberExpiry(now()) })
-        .where("community", "=", id)
-        .where("state", "=", MemberState.left)
-        .where("expires_day", "is", null)
-        .execute();
+    Object.assign(community, {
+        damaged: 0,
+        key_stale: 0,
+        roster_root: action.roster,
+        roster_size: keys.length,
+        roster_sum: keys.reduce(toggleInSum, 0),
+    });
     await tx
         .deleteFrom("community_rosters")
         .where("community", "=", id)
         .execute();
-
-    const roster = await SignedRoster.of(
-        epoch,
-        keys,
-        rotation?.wraps ?? new Uint8Array(),
-    );
-    for (const key of outgoing?.keys ?? []) {
-        if (!roster.has(key))
-            await updateMember(tx, community, key, {
-                last_proof: encode(outgoing?.proofOf(key)),
-            });
-    }
-    if (!rotation) return undefined;
-    if (
-        !equalBytes(roster.tree.root, action.roster) ||
-        rotation.wraps.length !== keys.length * WRAP_BYTES
-    )
-        throw communityRefusal("roster_differs");
+    if (!isAsSigned || keys.length === 0) return undefined;
     await tx
         .insertInto("community_rosters")
         .values({
             community: id,
             epoch,
             member_keys: Buffer.concat(keys),
-            wraps: rotation.wraps,
+            wraps,
         })
         .execute();
-    community.damaged = 0;
     return roster;
 }

@@ -1,9 +1,33 @@
 import { equalBytes } from "@ecmw/crypto";
-import { communityRefusal } from "@ecmw/wire/communities";
+import { dayOf } from "@ecmw/wire";
+import {
+    communityRefusal,
+    POST_DAYS,
+    type RosterSummary,
+} from "@ecmw/wire/communities";
 
 import type { Service } from "./service.ts";
 
-import { type CommunityRow, type Db, MemberState } from "./tables.ts";
+import {
+    type CommunityRow,
+    type Db,
+    type MemberRow,
+    MemberState,
+} from "./tables.ts";
+
+/** For a post, and for what is needed to check a former member's posts. */
+export function expiryFrom(now: number): number {
+    return dayOf(now) + POST_DAYS + 1;
+}
+
+export function summaryOf(community: CommunityRow): RosterSummary {
+    return {
+        version: community.roster_version,
+        size: community.roster_size,
+        sum: community.roster_sum,
+        stale: community.key_stale === 1,
+    };
+}
 
 export function findCommunity(
     db: Db,
@@ -18,20 +42,28 @@ export function findCommunity(
 
 export function openCommunity(row: CommunityRow | undefined): CommunityRow {
     if (!row) throw communityRefusal("no_community");
-    if (row.closed) throw communityRefusal("community_deleted");
+    if (row.closure) throw communityRefusal("community_deleted");
     return row;
 }
 
 /**
  * Every write to a community goes through here. It runs alone among that community's writes in all server
  * processes, so what `work` compares stays true until the commit. Its changes to the row are saved.
+ * `founding` is the row to start from if there is none.
  */
 export function withCommunity<Result>(
     { cluster }: Service,
     id: string,
     work: (tx: Db, community: CommunityRow) => Promise<Result>,
+    founding?: CommunityRow,
 ): Promise<Result> {
     return cluster.transact(`community ${id}`, async (tx) => {
+        if (founding)
+            await tx
+                .insertInto("communities")
+                .values(founding)
+                .onConflict((conflict) => conflict.doNothing())
+                .execute();
         const community = await findCommunity(tx, id);
         if (!community) throw communityRefusal("no_community");
         const result = await work(tx, community);
@@ -61,10 +93,7 @@ export function membershipOf(
     db: Db,
     community: string,
     key: Uint8Array,
-): Promise<
-    | undefined
-    | { removed_at: null | number; state: number; wrap: null | Uint8Array }
-> {
+): Promise<Pick<MemberRow, "removed_at" | "state" | "wrap"> | undefined> {
     return db
         .selectFrom("community_members")
         .select(["state", "removed_at", "wrap"])
@@ -73,14 +102,12 @@ export function membershipOf(
         .executeTakeFirst();
 }
 
-/** The owner counts even without a row, which a restore from a backup can lose. */
 export async function requireMember(
     db: Db,
     community: CommunityRow,
     key: Uint8Array,
 ): Promise<void> {
     openCommunity(community);
-    if (isOwner(community, key)) return;
     const member = await membershipOf(db, community.id, key);
     if (member?.state !== MemberState.active)
         throw communityRefusal("not_member");

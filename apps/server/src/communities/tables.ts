@@ -2,25 +2,29 @@ import type { Kysely, Selectable } from "kysely";
 
 export const MemberState = {
     active: 0,
+    /** And still holds the current key. */
     left: 1,
     banned: 2,
-    unbanned: 3,
+    former: 3,
 } as const;
 
 export interface CommunityTables {
     communities: {
-        closed: number;
+        closure: null | Uint8Array;
         control_hash: Uint8Array;
         control_seq: number;
         damaged: number;
         epoch: number;
         held_until: number;
         id: string;
+        key_stale: number;
         layout: Uint8Array;
         owner_key: Uint8Array;
         post_hash: Uint8Array;
         post_seq: number;
+        roster_root: null | Uint8Array;
         roster_size: number;
+        roster_sum: number;
         roster_version: number;
     };
     community_images: {
@@ -38,11 +42,10 @@ export interface CommunityTables {
         uses: number;
     };
     community_members: {
-        admission: Uint8Array;
-        card: Uint8Array;
+        admission: null | Uint8Array;
+        card: null | Uint8Array;
         community: string;
         expires_day: null | number;
-        farewell: null | Uint8Array;
         greeting: null | Uint8Array;
         last_proof: null | Uint8Array;
         member_key: Uint8Array;
@@ -85,7 +88,7 @@ export const communityDeclarations = {
     communities: {
         holds: "One community, without its name. Nothing ties it to an account.",
         deleted:
-            "When the owner deletes it, all but this row and the owner's signed notice goes. Those stay, so that absent members learn of it and nobody brings it back.",
+            "When the owner deletes it or their account, all but its id and their signature on the deletion goes. Those stay, so that absent members learn of it and nobody brings it back.",
         columns: {
             id: "A fingerprint of the owner's key for this community.",
             owner_key:
@@ -103,11 +106,17 @@ export const communityDeclarations = {
                 "How many members there are, for the limit and for invite previews.",
             roster_version:
                 "Counts changes to the member list, so that a phone fetches only what is new.",
+            roster_sum:
+                "A checksum of the member list, by which a phone notices that its copy differs.",
+            roster_root:
+                "The hash of the member list that the owner last signed, to check a member who returns after a restore from a backup.",
+            key_stale:
+                "Whether someone has left since the community's key was last replaced.",
             held_until:
                 "For a few seconds while the owner changes a busy community, when posting resumes. Otherwise zero.",
             damaged:
                 "Whether the owner still has to repair it after a restore from a backup.",
-            closed: "Whether the owner has deleted it.",
+            closure: "The owner's signature on its deletion.",
         },
     },
     community_images: {
@@ -137,7 +146,7 @@ export const communityDeclarations = {
     community_members: {
         holds: "One membership, under a key that is used in this community alone. Nothing ties it to an account or to another membership.",
         deleted:
-            "About 30 days after the member has left and the owner has replaced the key, or with the community. A ban stays until it is lifted.",
+            "With the community, or 30 days after the member has left. Deleting the account removes the card at once. The bare key stays until the owner has replaced the community's key, or has lifted a ban.",
         columns: {
             community: OF_COMMUNITY,
             member_key:
@@ -148,9 +157,7 @@ export const communityDeclarations = {
             card: "Their name and chat key, encrypted for the community.",
             greeting:
                 "Key material from which only the owner can work out a key shared with this member.",
-
             wrap: "The community's key at their joining, encrypted for them.",
-            farewell: "Their signature on their leaving.",
             last_proof:
                 "Hashes that show a former member was on the owner's list, so that their kept posts can be checked.",
             removed_at:

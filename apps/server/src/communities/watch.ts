@@ -3,6 +3,7 @@ import {
     type Answer,
     type Ask,
     communityRefusal,
+    firstPage,
     LOG_START,
     RECORDS_PER_PAGE,
     type SignedRecord,
@@ -12,8 +13,7 @@ import type { Connection } from "../socket/connection.ts";
 import type { Service } from "./service.ts";
 
 import { primitives } from "../primitives.ts";
-import { firstPage } from "./posts.ts";
-import { findCommunity, isOwner, membershipOf } from "./rows.ts";
+import { findCommunity, membershipOf, summaryOf } from "./rows.ts";
 import { type Db, MemberState } from "./tables.ts";
 
 function recordsBetween(
@@ -40,19 +40,21 @@ async function standingOf(
     { key, since }: Ask<"watch">,
 ): Promise<Answer<"watch">> {
     const community = await findCommunity(db, id);
-    if (!community?.control_seq) return { state: "unknown", head: LOG_START };
+    if (!community) return { state: "unknown", head: LOG_START };
+    if (community.closure)
+        return { state: "deleted", closure: community.closure };
     const head = { seq: community.control_seq, hash: community.control_hash };
     const member = await membershipOf(db, id, key);
-    const endedAt = community.closed ? head.seq : member?.removed_at;
-    if (endedAt) {
-        const [record] = await recordsBetween(db, id, endedAt - 1, endedAt);
+    if (!member) return { state: "unknown", head };
+    const removedAt = member.removed_at;
+    if (removedAt) {
+        const [record] = await recordsBetween(db, id, removedAt - 1, removedAt);
         if (!record) throw communityRefusal("community_moved");
-        return { state: "ended", record };
+        return { state: "removed", record };
     }
-    const forOwner = isOwner(community, key);
-    if (!member && !forOwner) return { state: "unknown", head };
-    if (member && member.state !== MemberState.active) return { state: "left" };
-    const roster = await rosters.current(db, community);
+    if (member.state !== MemberState.active) return { state: "left" };
+    const isBehind = since < head.seq;
+    const roster = isBehind ? await rosters.current(db, community) : undefined;
     return {
         state: "member",
         head,
@@ -60,21 +62,11 @@ async function standingOf(
             await recordsBetween(db, id, since, head.seq),
             ({ body }) => body.length,
         ),
-        wrap: roster?.wrapOf(key) ?? member?.wrap ?? null,
+        wrap: isBehind ? (roster?.wrapOf(key) ?? member.wrap) : null,
+        proof: roster?.proofOf(key) ?? null,
         lastPost: { seq: community.post_seq, hash: community.post_hash },
-        roster: {
-            version: community.roster_version,
-            size: community.roster_size,
-        },
+        roster: summaryOf(community),
         damaged: community.damaged === 1,
-        inviteUses: forOwner
-            ? await db
-                  .selectFrom("community_invites")
-                  .select(["key", "uses"])
-                  .where("community", "=", id)
-                  .where("revoked", "=", 0)
-                  .execute()
-            : [],
     };
 }
 

@@ -43,6 +43,8 @@ export interface CommunityDetail extends CommunitySummary {
     channels: ChannelView[];
     /** The open ones, newest first. Empty for anyone but the owner. */
     invites: InviteView[];
+    /** Null until one of their posts or the member list has been seen. */
+    ownerChatKey: null | string;
     /** Oldest first. */
     writes: WriteView[];
 }
@@ -121,7 +123,7 @@ export interface InvitePreview {
 
 export interface CommunityFields {
     description?: string | undefined;
-    /** A JPEG of 200 kB at most, whose metadata is dropped. In an edit, null removes it and undefined keeps it. */
+    /** A JPEG of 200 kB at most. In an edit, null removes it and undefined keeps it. */
     image?: null | Uint8Array | undefined;
     name: string;
 }
@@ -133,6 +135,11 @@ export interface ChannelFields {
 
 /** A write that the server refuses at once rejects with its reason, and leaves nothing behind. */
 export type WriteOutcome = "done" | "queued";
+
+export interface Entered {
+    id: string;
+    outcome: WriteOutcome;
+}
 
 /** A write that waits for the network, or that was refused after it had waited. */
 export interface WriteView {

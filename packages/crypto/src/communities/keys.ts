@@ -61,6 +61,14 @@ export function inviteKeys(
     };
 }
 
+export function epochKeyOf(
+    primitives: Primitives,
+    owner: MemberKeys,
+    salt: string,
+): Uint8Array {
+    return derive(primitives, owner.root, "epoch key", salt);
+}
+
 /** The owner signs this, so nobody can be handed a key that the others do not have. */
 export function epochKeyCheck(
     primitives: Primitives,

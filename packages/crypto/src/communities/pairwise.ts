@@ -65,14 +65,6 @@ export function ownerPublicKeys(
     };
 }
 
-/** What the owner wraps each epoch's key under for their own devices. */
-export function ownPairwiseKey(
-    primitives: Primitives,
-    owner: MemberKeys,
-): Uint8Array {
-    return derive(primitives, owner.root, "community own pairwise key");
-}
-
 /**
  * X25519 with ML-KEM-768. The randomness comes from the seed and the owner's keys,
  * so a member who has only the phrase arrives at the same pairwise key again.

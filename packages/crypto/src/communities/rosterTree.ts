@@ -1,6 +1,6 @@
 import type { Primitives } from "../primitives/types.ts";
 
-import { concatBytes, equalBytes } from "../bytes.ts";
+import { concatBytes, equalBytes, readUint32 } from "../bytes.ts";
 
 const HASH_BYTES = 32;
 // RFC 6962's prefixes, so that an inner node can never pass for a member's key.
@@ -90,4 +90,9 @@ export function isInRoster(
                 : nodeHash(primitives, hash, sibling);
     }
     return equalBytes(hash, root);
+}
+
+/** Adds a key to a roster's checksum, or takes it out again. It shows accidents, and proves nothing. */
+export function toggleInSum(sum: number, key: Uint8Array): number {
+    return sum ^ (readUint32(key, 0) >>> 1);
 }

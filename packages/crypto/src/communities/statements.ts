@@ -54,8 +54,8 @@ export const statements = {
         "card",
         ({ box, epoch, revision }) => [uint32(epoch), uint32(revision), box],
     ),
-    /** By a member who leaves. */
-    farewell: statement<null>("farewell", () => []),
+    /** By the owner, to delete the community. It is final, so it needs no place in the log. */
+    closure: statement<null>("closure", () => []),
     /** By the member, so that the server cannot put its own KEM ciphertext in their place. */
     greeting: statement<Uint8Array>("greeting", (ciphertext) => [ciphertext]),
     /** By the author. The head is the hash of the newest control record. */

@@ -1,3 +1,5 @@
+/** For one account. */
+export const MAX_COMMUNITIES = 100;
 export const MAX_MEMBERS = 20_000;
 export const MAX_CHANNELS = 50;
 export const MAX_OPEN_INVITES = 20;
@@ -6,8 +8,25 @@ export const MAX_IMAGE_BYTES = 200 * 1024;
 export const MAX_POST_BYTES = 40 * 1024;
 export const POST_DAYS = 30;
 
+/** For each device. */
+export const QUERIES_PER_MINUTE = 6000;
+/** For each member of a community. A short post counts as one. */
+export const POSTED_KILOBYTES_PER_MINUTE = 600;
+
 export const POSTS_PER_PAGE = 100;
 export const MEMBERS_PER_PAGE = 100;
 export const RECORDS_PER_PAGE = 500;
 /** A page of posts or records ends early once it has passed this size. */
 export const PAGE_BYTES = 192 * 1024;
+
+/** The first items, up to and including the one that fills a page. */
+export function firstPage<Item>(
+    items: Item[],
+    sizeOf: (item: Item) => number,
+): Item[] {
+    let bytes = 0;
+    const last = items.findIndex(
+        (item) => (bytes += sizeOf(item)) >= PAGE_BYTES,
+    );
+    return last < 0 ? items : items.slice(0, last + 1);
+}

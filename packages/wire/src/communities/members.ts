@@ -25,27 +25,22 @@ export type Card = z.infer<typeof cardSchema>;
 /** What gives the owner the pairwise key: the member's KEM ciphertext, or a copy that the owner sealed. */
 export const greetingSchema = bytesUpTo(1200);
 
-/** What anyone in the community may know of a member. The owner has no admission. */
-export const credentialsSchema = z.object({
-    key: publicKeySchema,
-    admission: admissionSchema.nullable(),
-    card: cardSchema,
-});
-export type Credentials = z.infer<typeof credentialsSchema>;
-
 /** A path from a member's key to the roster root that the owner signed for an epoch. */
 export const rosterProofSchema = z.object({
     epoch: sequenceSchema,
     index: sequenceSchema,
     path: bytesUpTo(32 * 20),
 });
+export type RosterProof = z.infer<typeof rosterProofSchema>;
 
-export const memberEntrySchema = credentialsSchema.extend({
+export const memberEntrySchema = z.object({
+    key: publicKeySchema,
+    admission: admissionSchema.nullable(),
+    /** Null for a former member of whom only the key is left. */
+    card: cardSchema.nullable(),
     proof: rosterProofSchema.nullable(),
     /** Whether the server still serves them. */
     active: z.boolean(),
-    /** The member's own signature on their leaving. */
-    farewell: signatureSchema.nullable(),
     /** Sent to the owner alone. */
     greeting: greetingSchema.nullable(),
     version: sequenceSchema,

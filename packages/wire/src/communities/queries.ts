@@ -8,7 +8,7 @@ import {
     POSTS_PER_PAGE,
     RECORDS_PER_PAGE,
 } from "./limits.ts";
-import { memberEntrySchema, wrapSchema } from "./members.ts";
+import { memberEntrySchema, rosterProofSchema, wrapSchema } from "./members.ts";
 import { loggedPostSchema, sealedPostSchema } from "./posts.ts";
 import {
     communityIdSchema,
@@ -22,22 +22,25 @@ import {
 const rosterSummarySchema = z.object({
     version: sequenceSchema,
     size: countSchema,
+    /** A checksum of the members' keys, since a restore from a backup uses version numbers again. */
+    sum: sequenceSchema,
+    /** Someone has left who holds the current key. */
+    stale: z.boolean(),
 });
+export type RosterSummary = z.infer<typeof rosterSummarySchema>;
 
 const standingSchema = z.object({
     state: z.literal("member"),
     head: cursorSchema,
     /** Those after `since`. A long run takes several pages. */
     records: z.array(signedRecordSchema).max(RECORDS_PER_PAGE),
+    /** The asker's own, sent only along with records. */
     wrap: wrapSchema.nullable(),
+    proof: rosterProofSchema.nullable(),
     lastPost: cursorSchema,
     roster: rosterSummarySchema,
     /** Records were put back after a restore from a backup, and the owner has not rotated since. */
     damaged: z.boolean(),
-    /** For the owner alone. */
-    inviteUses: z
-        .array(z.object({ key: publicKeySchema, uses: countSchema }))
-        .max(MAX_OPEN_INVITES),
 });
 export type Standing = z.infer<typeof standingSchema>;
 
@@ -55,8 +58,11 @@ export const communityQueries = {
         }),
         answer: z.discriminatedUnion("state", [
             standingSchema,
-            /** With the owner's record of the removal, or of the community's deletion. */
-            z.object({ state: z.literal("ended"), record: signedRecordSchema }),
+            z.object({
+                state: z.literal("removed"),
+                record: signedRecordSchema,
+            }),
+            z.object({ state: z.literal("deleted"), closure: signatureSchema }),
             z.object({ state: z.literal("left") }),
             /** The server has no such member. A head at 0 means that it has no such community either. */
             z.object({ state: z.literal("unknown"), head: cursorSchema }),
@@ -79,10 +85,21 @@ export const communityQueries = {
         }),
         answer: entries,
     },
-    /** Members in the order in which they last changed. */
-    roster: { ask: atHead.extend({ after: sequenceSchema }), answer: entries },
+    /** Members in the order in which they last changed. Only the owner gets more than their cards. */
+    roster: {
+        ask: atHead.extend({ after: sequenceSchema }),
+        /** The summary is read before the entries. */
+        answer: z.object({ summary: rosterSummarySchema, entries }),
+    },
+    /** How often each open invite was used. For the owner alone. */
+    uses: {
+        ask: atHead,
+        answer: z
+            .array(z.object({ key: publicKeySchema, uses: countSchema }))
+            .max(MAX_OPEN_INVITES),
+    },
     /** Pauses posts and joins for a few seconds, so that the owner's change can land in a busy community. */
-    hold: { ask: z.null(), answer: z.null() },
+    hold: { ask: atHead, answer: z.null() },
 };
 
 export type QueryName = keyof typeof communityQueries;

@@ -28,6 +28,12 @@ export const layoutSchema = z.object({
 });
 export type Layout = z.infer<typeof layoutSchema>;
 
+const epochKeyFields = {
+    /** With the seed, it gives the epoch's key to the owner, who so depends on nothing but the log. */
+    keySalt: hexOf(16),
+    keyCheck: hashSchema,
+};
+
 const actionSchema = z.discriminatedUnion("type", [
     z.object({
         type: z.literal("create"),
@@ -35,7 +41,7 @@ const actionSchema = z.discriminatedUnion("type", [
         /** X25519 and ML-KEM-768, with which each joiner sets up a pairwise key. */
         exchangeKey: bytesOf(32),
         kemKey: bytesOf(1184),
-        keyCheck: hashSchema,
+        ...epochKeyFields,
         layout: layoutSchema,
     }),
     z.object({ type: z.literal("edit"), layout: layoutSchema }),
@@ -49,7 +55,7 @@ const actionSchema = z.discriminatedUnion("type", [
     }),
     z.object({
         type: z.literal("rotate"),
-        keyCheck: hashSchema,
+        ...epochKeyFields,
         /** The Merkle root of the keys of everyone who stays. */
         roster: hashSchema,
         banned: publicKeySchema.nullable(),
@@ -57,8 +63,11 @@ const actionSchema = z.discriminatedUnion("type", [
         invites: z.array(publicKeySchema).max(MAX_OPEN_INVITES),
     }),
     z.object({ type: z.literal("unban"), key: publicKeySchema }),
-    z.object({ type: z.literal("erase"), tag: postTagSchema }),
-    z.object({ type: z.literal("close") }),
+    /** A post and its latest edit. */
+    z.object({
+        type: z.literal("erase"),
+        tags: z.array(postTagSchema).min(1).max(2),
+    }),
 ]);
 export type Action = z.infer<typeof actionSchema>;
 export type ActionOf<Type extends Action["type"]> = Extract<
@@ -78,7 +87,7 @@ export const controlRecordSchema = z.object({
     lastPost: cursorSchema,
     action: actionSchema,
     /** Encrypted under this epoch's key. */
-    sealed: bytesUpTo(9 * 1024).nullable(),
+    sealed: bytesUpTo(9 * 1024),
 });
 export type ControlRecord = z.infer<typeof controlRecordSchema>;
 

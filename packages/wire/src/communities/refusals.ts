@@ -1,5 +1,5 @@
 import { Refusal } from "../refusal.ts";
-import { MAX_MEMBERS, MAX_OPEN_INVITES } from "./limits.ts";
+import { MAX_COMMUNITIES, MAX_MEMBERS, MAX_OPEN_INVITES } from "./limits.ts";
 
 const REASONS = {
     bad_record: [403, "That change is not signed by the community's owner."],
@@ -47,10 +47,13 @@ const REASONS = {
         409,
         "The owner cannot leave or be removed. Delete the community instead.",
     ],
-    posting_too_fast: [429, "You are posting too fast. Wait a moment."],
     roster_differs: [
         409,
         "The server's member list differs from yours. Try again.",
+    ],
+    too_many_communities: [
+        409,
+        `You can be in ${MAX_COMMUNITIES} communities. Leave one first.`,
     ],
     too_many_invites: [
         409,

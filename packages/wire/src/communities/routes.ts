@@ -13,8 +13,8 @@ import {
 import {
     admissionSchema,
     cardSchema,
-    credentialsSchema,
     greetingSchema,
+    rosterProofSchema,
     WRAP_BYTES,
     wrapSchema,
 } from "./members.ts";
@@ -27,7 +27,7 @@ import {
 
 const MEGABYTE = 1024 * 1024;
 const community = z.object({ id: communityIdSchema });
-const imageSchema = bytesUpTo(MAX_IMAGE_BYTES + 32 * 1024);
+export const imageSchema = bytesUpTo(MAX_IMAGE_BYTES + 32 * 1024);
 const previewSchema = bytesUpTo(2100);
 
 /** A control record with all that must be stored together with it. */
@@ -59,8 +59,17 @@ export const createCommunity = defineRoute({
         record: signedRecordSchema,
         image: imageSchema.nullable(),
         card: cardSchema,
-        wrap: wrapSchema,
     }),
+});
+
+/** The owner's signature speaks for itself, so any member can hand it in again after a restore from a backup. */
+export const deleteCommunity = defineRoute({
+    auth: "proof",
+    method: "DELETE",
+    path: "/communities/:id",
+    perMinute: 240,
+    params: community,
+    body: z.object({ closure: signatureSchema }),
 });
 
 export const changeCommunity = defineRoute({
@@ -105,7 +114,9 @@ export const readImage = defineRoute({
 
 export const joinSchema = z.object({
     community: communityIdSchema,
-    admission: admissionSchema,
+    admission: admissionSchema.nullable(),
+    /** In place of an admission, for a member whom a restore from a backup has lost. */
+    proof: rosterProofSchema.nullable(),
     card: cardSchema,
     greeting: greetingSchema,
     /** The member's own copy of the epoch's key, for a restore from the phrase. */
@@ -127,7 +138,8 @@ export const leaveCommunity = defineRoute({
     path: "/communities/:id/leave",
     perMinute: 240,
     params: community,
-    body: z.object({ farewell: signatureSchema }),
+    /** A card is kept as long as its member's posts, so that they can be checked, unless it is dropped here. */
+    body: z.object({ dropCard: z.boolean() }),
 });
 
 export const replaceCard = defineRoute({
@@ -160,7 +172,12 @@ export const restoreMembers = defineRoute({
     params: community,
     body: z
         .array(
-            credentialsSchema.extend({ greeting: greetingSchema.nullable() }),
+            z.object({
+                key: publicKeySchema,
+                admission: admissionSchema.nullable(),
+                card: cardSchema.nullable(),
+                greeting: greetingSchema,
+            }),
         )
         .max(MEMBERS_PER_PAGE),
 });
