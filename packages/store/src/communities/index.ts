@@ -1,13 +1,21 @@
-import { createSlice } from "@reduxjs/toolkit";
-
-import type { Connect } from "../command.ts";
-
-const slice = createSlice({
-    name: "communities",
-    initialState: {},
-    reducers: {},
-});
-
-export const reducers = { communities: slice.reducer };
-
-export const connect: Connect = () => () => undefined;
+export * from "./commands.ts";
+export * from "./connect.ts";
+export * from "./members.ts";
+export * from "./selectors.ts";
+export { reducers, showCommunity } from "./slice.ts";
+export { OfflineError } from "@ecmw/client";
+export {
+    type ChannelView,
+    type CommunityDetail,
+    type CommunityFields,
+    type InvitePreview,
+    type InviteView,
+    isInviteLink,
+    MAX_COMMUNITY_NAME,
+    MAX_DESCRIPTION,
+    type MemberView,
+    MIN_COMMUNITY_NAME,
+    parseChannelName,
+    parseCommunityName,
+    parseDescription,
+} from "@ecmw/client/communities";

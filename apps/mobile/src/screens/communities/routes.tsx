@@ -1,18 +1,39 @@
+import { useAppSelector } from "@ecmw/store";
+import { isInviteLink, selectCommunitiesBadge } from "@ecmw/store/communities";
+
 import type { TabRoutes } from "../../navigation/types";
 
-import { EmptyState, Screen } from "../../components";
+import { CreateCommunityScreen } from "./forms/CreateCommunityScreen";
+import { EditCommunityScreen } from "./forms/EditCommunityScreen";
+import { CommunitiesScreen } from "./home/CommunitiesScreen";
+import { ShareInviteScreen } from "./invites/ShareInviteScreen";
+import { JoinScreen } from "./invites/JoinScreen";
+import { BannedScreen } from "./members/BannedScreen";
+import { MembersScreen } from "./members/MembersScreen";
+import { withCommunity } from "./parts/withCommunity";
 
 export interface CommunitiesParams {
+    Banned: { communityId: string };
     CreateCommunity: undefined;
+    EditCommunity: { communityId: string };
+    Invite: { communityId: string };
+    JoinCommunity: undefined | { link: string };
+    Members: { communityId: string };
 }
 
 export const communitiesRoutes: TabRoutes<CommunitiesParams> = {
-    Tab: () => (
-        <Screen title="Communities">
-            <EmptyState icon="people-outline" message="No communities yet." />
-        </Screen>
-    ),
+    Tab: CommunitiesScreen,
+    useBadge: () => useAppSelector(selectCommunitiesBadge),
     screens: {
-        CreateCommunity: () => <Screen title="Create community">{null}</Screen>,
+        Banned: withCommunity(BannedScreen),
+        CreateCommunity: CreateCommunityScreen,
+        EditCommunity: withCommunity(EditCommunityScreen),
+        Invite: withCommunity(ShareInviteScreen),
+        JoinCommunity: JoinScreen,
+        Members: withCommunity(MembersScreen),
     },
+    resolveLink: (url) =>
+        isInviteLink(url)
+            ? { name: "JoinCommunity", params: { link: url } }
+            : undefined,
 };

@@ -1,0 +1,106 @@
+import { type ReactNode, useState } from "react";
+
+import { useAppDispatch } from "@ecmw/store";
+import {
+    addChannel,
+    type ChannelView,
+    deleteChannel,
+    editChannel,
+    parseChannelName,
+} from "@ecmw/store/communities";
+
+import type { CommunityProps } from "../parts/withCommunity";
+
+import {
+    Button,
+    ConfirmDialog,
+    Field,
+    Sheet,
+    SwitchRow,
+    VERBATIM_INPUT,
+} from "../../../components";
+import { useCommand } from "../../../lib/useCommand";
+import { readField } from "../../wallet/readField";
+
+interface Props extends CommunityProps {
+    channel: "new" | ChannelView;
+    onClose: () => void;
+}
+
+export function ChannelSheet({
+    channel,
+    community,
+    onClose,
+}: Props): ReactNode {
+    const dispatch = useAppDispatch();
+    const saved = channel === "new" ? undefined : channel;
+    const [name, setName] = useState(saved?.name ?? "");
+    const [ownerOnly, setOwnerOnly] = useState(saved?.ownerOnly ?? false);
+    const [isDeleting, setIsDeleting] = useState(false);
+    const understood = readField(name, parseChannelName).value;
+    const save = useCommand(async () => {
+        const fields = { name, ownerOnly };
+        await dispatch(
+            saved
+                ? editChannel(saved, fields)
+                : addChannel(community.id, fields),
+        );
+        onClose();
+    });
+
+    if (saved && isDeleting) {
+        return (
+            <ConfirmDialog
+                confirmLabel="Delete"
+                danger
+                message="The channel and its posts are erased for every member. This cannot be undone."
+                onClose={() => setIsDeleting(false)}
+                onConfirm={() => dispatch(deleteChannel(saved)).then(onClose)}
+                title={`Delete #${saved.name}?`}
+                visible
+            />
+        );
+    }
+    return (
+        <Sheet
+            footer={
+                <>
+                    <Button busy={save.busy} label="Save" onPress={save.run} />
+                    {saved && community.channels.length > 1 && (
+                        <Button
+                            compact
+                            kind="danger"
+                            label="Delete channel"
+                            onPress={() => setIsDeleting(true)}
+                        />
+                    )}
+                </>
+            }
+            onClose={onClose}
+            title={saved ? `Edit #${saved.name}` : "New channel"}
+            visible
+        >
+            <Field
+                autoFocus={!saved}
+                error={save.error}
+                hint={understood ? `Shown as #${understood}` : " "}
+                label="Channel name"
+                onChangeText={(text) => {
+                    setName(text);
+                    save.clearError();
+                }}
+                onSubmitEditing={save.run}
+                placeholder="trail-reports"
+                value={name}
+                {...VERBATIM_INPUT}
+            />
+            <SwitchRow
+                icon="megaphone-outline"
+                onChange={setOwnerOnly}
+                subtitle="Everyone reads, and only you post"
+                title="Announcements only"
+                value={ownerOnly}
+            />
+        </Sheet>
+    );
+}

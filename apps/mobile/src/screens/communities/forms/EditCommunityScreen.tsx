@@ -1,0 +1,62 @@
+import { type ReactNode, useState } from "react";
+
+import { useAppDispatch } from "@ecmw/store";
+import { type ChannelView, editCommunity } from "@ecmw/store/communities";
+
+import type { CommunityProps } from "../parts/withCommunity";
+
+import { Row, Section } from "../../../components";
+import { useAppNavigation } from "../../../navigation/useAppNavigation";
+import { PendingWrites } from "../parts/PendingWrites";
+import { ChannelSheet } from "./ChannelSheet";
+import { CommunityForm } from "./CommunityForm";
+
+export function EditCommunityScreen({ community }: CommunityProps): ReactNode {
+    const dispatch = useAppDispatch();
+    const navigation = useAppNavigation();
+    const [editing, setEditing] = useState<"new" | ChannelView>();
+    return (
+        <CommunityForm
+            onSubmit={async (changes) => {
+                if (Object.keys(changes).length > 0)
+                    await dispatch(editCommunity(community.id, changes));
+                // Someone who did not wait has gone back already.
+                if (navigation.isFocused()) navigation.goBack();
+            }}
+            saved={community}
+            submitLabel="Save changes"
+            title="Edit community"
+        >
+            <Section title="Channels">
+                <PendingWrites community={community} />
+                {community.channels.map((channel) => (
+                    <Row
+                        aria-label={`Edit #${channel.name}`}
+                        icon={
+                            channel.ownerOnly
+                                ? "megaphone-outline"
+                                : "chatbubbles-outline"
+                        }
+                        key={channel.id}
+                        onPress={() => setEditing(channel)}
+                        subtitle={channel.ownerOnly && "Announcements only"}
+                        title={`#${channel.name}`}
+                    />
+                ))}
+                <Row
+                    icon="add"
+                    onPress={() => setEditing("new")}
+                    title="Add channel"
+                    trailing={null}
+                />
+            </Section>
+            {editing && (
+                <ChannelSheet
+                    channel={editing}
+                    community={community}
+                    onClose={() => setEditing(undefined)}
+                />
+            )}
+        </CommunityForm>
+    );
+}

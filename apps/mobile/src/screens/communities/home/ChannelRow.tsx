@@ -1,0 +1,86 @@
+import type { ReactNode } from "react";
+
+import { StyleSheet, View } from "react-native";
+
+import type { ChannelView } from "@ecmw/store/communities";
+
+import { useAppSelector } from "@ecmw/store";
+
+import { Row, Text, UnreadPill } from "../../../components";
+import { useAppNavigation } from "../../../navigation/useAppNavigation";
+import { colors, radius, space } from "../../../theme";
+import { summarize } from "../../chats/wording";
+import { NamedIcon } from "../parts/NamedIcon";
+import { countOf } from "../wording";
+
+interface Props {
+    channel: ChannelView;
+    /** It or its community is muted. */
+    isQuiet: boolean;
+    onLongPress: () => void;
+}
+
+export function ChannelRow({
+    channel,
+    isQuiet,
+    onLongPress,
+}: Props): ReactNode {
+    const navigation = useAppNavigation();
+    const { conversationId, mentionCount, muted, name, ownerOnly } = channel;
+    const last = useAppSelector(
+        ({ chats }) => chats.byId[conversationId]?.last,
+    );
+    const unreadCount = isQuiet ? 0 : channel.unreadCount;
+    return (
+        <Row
+            highlighted={unreadCount + mentionCount > 0}
+            oneLine
+            onLongPress={onLongPress}
+            onPress={() =>
+                navigation.navigate("Conversation", { conversationId })
+            }
+            subtitle={last && summarize(last)}
+            testID="channel-row"
+            title={`#${name}`}
+            trailing={
+                <View style={styles.marks}>
+                    {ownerOnly && (
+                        <NamedIcon
+                            icon="megaphone-outline"
+                            label="Announcements"
+                        />
+                    )}
+                    {muted && (
+                        <NamedIcon
+                            icon="notifications-off-outline"
+                            label="Muted"
+                        />
+                    )}
+                    {mentionCount > 0 && (
+                        <View
+                            accessible
+                            aria-label={countOf(mentionCount, "mention")}
+                            role="img"
+                            style={styles.mentions}
+                        >
+                            <Text color="background" variant="micro">
+                                @{mentionCount}
+                            </Text>
+                        </View>
+                    )}
+                    <UnreadPill count={unreadCount} />
+                </View>
+            }
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    marks: { alignItems: "center", flexDirection: "row", gap: space.xs },
+    mentions: {
+        backgroundColor: colors.owner,
+        borderRadius: radius.round,
+        paddingHorizontal: 5,
+        paddingVertical: 2,
+    },
+});

@@ -1,0 +1,95 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useAppDispatch } from "@ecmw/store";
+import { setMuted } from "@ecmw/store/chats";
+import { type ChannelView, mayManage } from "@ecmw/store/communities";
+
+import type { CommunityProps } from "../parts/withCommunity";
+
+import {
+    ActionMenu,
+    IconButton,
+    Notice,
+    Section,
+    Text,
+} from "../../../components";
+import { useCommand } from "../../../lib/useCommand";
+import { space, TOUCH_TARGET } from "../../../theme";
+import { ChannelSheet } from "../forms/ChannelSheet";
+import { ChannelRow } from "./ChannelRow";
+
+export function Channels({ community }: CommunityProps): ReactNode {
+    const dispatch = useAppDispatch();
+    const [held, setHeld] = useState<ChannelView>();
+    const [editing, setEditing] = useState<"new" | ChannelView>();
+    const mute = useCommand(({ conversationId, muted }: ChannelView) =>
+        dispatch(setMuted(conversationId, !muted)),
+    );
+    const manages = mayManage(community);
+    if (community.channels.length === 0 && !manages) return null;
+
+    return (
+        <Section>
+            <View style={styles.heading}>
+                <Text role="heading" variant="label">
+                    Channels
+                </Text>
+                {manages && (
+                    <IconButton
+                        icon="add"
+                        label="Add channel"
+                        onPress={() => setEditing("new")}
+                    />
+                )}
+            </View>
+            <Notice message={mute.error} tone="error" />
+            {community.channels.map((channel) => (
+                <ChannelRow
+                    channel={channel}
+                    isQuiet={community.muted || channel.muted}
+                    key={channel.id}
+                    onLongPress={() => setHeld(channel)}
+                />
+            ))}
+            {held && (
+                <ActionMenu
+                    actions={[
+                        {
+                            icon: "notifications-off-outline",
+                            label: held.muted
+                                ? "Unmute channel"
+                                : "Mute channel",
+                            onPress: () => mute.run(held),
+                        },
+                        manages && {
+                            icon: "pencil-outline",
+                            label: "Edit channel",
+                            onPress: () => setEditing(held),
+                        },
+                    ]}
+                    onClose={() => setHeld(undefined)}
+                    title={`#${held.name}`}
+                    visible
+                />
+            )}
+            {editing && (
+                <ChannelSheet
+                    channel={editing}
+                    community={community}
+                    onClose={() => setEditing(undefined)}
+                />
+            )}
+        </Section>
+    );
+}
+
+const styles = StyleSheet.create({
+    heading: {
+        alignItems: "center",
+        flexDirection: "row",
+        justifyContent: "space-between",
+        marginBottom: -space.sm,
+        minHeight: TOUCH_TARGET,
+    },
+});

@@ -1,0 +1,68 @@
+import type { ReactNode } from "react";
+
+import { StyleSheet, View } from "react-native";
+
+import { useAppSelector } from "@ecmw/store";
+import { selectShownCommunity } from "@ecmw/store/communities";
+
+import { Button, EmptyState, IconButton, Screen } from "../../../components";
+import { useAppNavigation } from "../../../navigation/useAppNavigation";
+import { colors } from "../../../theme";
+import { ConnectionNotice } from "../../chats/parts/ConnectionNotice";
+import { CommunityPane } from "./CommunityPane";
+import { Rail } from "./Rail";
+
+export function CommunitiesScreen(): ReactNode {
+    const navigation = useAppNavigation();
+    const shown = useAppSelector(selectShownCommunity);
+    const create = {
+        icon: "add",
+        label: "Create",
+        onPress: () => navigation.navigate("CreateCommunity"),
+    } as const;
+    const join = {
+        icon: "link-outline",
+        label: "Join by link",
+        onPress: () => navigation.navigate("JoinCommunity"),
+    } as const;
+
+    return (
+        <Screen
+            actions={
+                shown && (
+                    <>
+                        <IconButton {...join} />
+                        <IconButton accent {...create} />
+                    </>
+                )
+            }
+            banner={<ConnectionNotice />}
+            scroll={!shown}
+            title="Communities"
+        >
+            {shown ? (
+                <View style={styles.columns}>
+                    <Rail shownId={shown.id} />
+                    <CommunityPane community={shown} key={shown.id} />
+                </View>
+            ) : (
+                <EmptyState
+                    icon="people-outline"
+                    message="No communities yet. Start one, or join with an invite."
+                >
+                    <Button {...create} />
+                    <Button kind="secondary" {...join} />
+                </EmptyState>
+            )}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    columns: {
+        borderTopColor: colors.borderSubtle,
+        borderTopWidth: 1,
+        flex: 1,
+        flexDirection: "row",
+    },
+});

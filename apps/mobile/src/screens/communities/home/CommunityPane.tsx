@@ -1,0 +1,153 @@
+import { type ReactNode, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { useAppDispatch } from "@ecmw/store";
+import { hasEnded, mayManage, muteCommunity } from "@ecmw/store/communities";
+
+import type { CommunityProps } from "../parts/withCommunity";
+
+import {
+    ActionMenu,
+    Button,
+    IconButton,
+    type IconName,
+    Notice,
+    Text,
+} from "../../../components";
+import { useCommand } from "../../../lib/useCommand";
+import { useAppNavigation } from "../../../navigation/useAppNavigation";
+import { space } from "../../../theme";
+import { FirstMembers } from "../members/FirstMembers";
+import { NamedIcon } from "../parts/NamedIcon";
+import { PendingWrites } from "../parts/PendingWrites";
+import { countOf } from "../wording";
+import { Channels } from "./Channels";
+import { ExitDialog, exitOf } from "./ExitDialog";
+
+/** One community, beside the rail. */
+export function CommunityPane({ community }: CommunityProps): ReactNode {
+    const dispatch = useAppDispatch();
+    const navigation = useAppNavigation();
+    const { description, id, memberCount, muted, name, notice } = community;
+    const [sheet, setSheet] = useState<"exit" | "options">();
+    const mute = useCommand(() => dispatch(muteCommunity(id, !muted)));
+    const isMember = community.standing === "member";
+    const isOver = hasEnded(community);
+    const manages = mayManage(community);
+    const exit = {
+        label: exitOf(community).action,
+        onPress: () => setSheet("exit"),
+    };
+
+    const link = (
+        label: string,
+        icon: IconName,
+        screen: "EditCommunity" | "Invite" | "Members",
+    ): ReactNode => (
+        <Button
+            compact
+            icon={icon}
+            // Until someone else is here, inviting is the thing to do.
+            kind={
+                screen === "Invite" && memberCount < 2 ? "primary" : "secondary"
+            }
+            label={label}
+            onPress={() => navigation.navigate(screen, { communityId: id })}
+            style={styles.link}
+        />
+    );
+
+    return (
+        <ScrollView contentContainerStyle={styles.content} style={styles.fill}>
+            <View style={styles.header}>
+                <View style={styles.fill}>
+                    <Text role="heading" variant="heading">
+                        {name}
+                    </Text>
+                    <View style={styles.facts}>
+                        {manages && (
+                            <NamedIcon
+                                color="owner"
+                                icon="crown"
+                                label="You own it"
+                            />
+                        )}
+                        {isMember && (
+                            <Text variant="caption">
+                                {countOf(memberCount, "member")}
+                            </Text>
+                        )}
+                        {muted && (
+                            <NamedIcon
+                                icon="notifications-off-outline"
+                                label="Muted"
+                            />
+                        )}
+                    </View>
+                </View>
+                {!isOver && (
+                    <IconButton
+                        icon="ellipsis-vertical"
+                        label="Community options"
+                        onPress={() => setSheet("options")}
+                    />
+                )}
+            </View>
+            {!!description && (
+                <Text color="secondary" variant="caption">
+                    {description}
+                </Text>
+            )}
+            <Notice
+                message={notice}
+                tone={isOver || isMember ? "warning" : "info"}
+            />
+            <PendingWrites community={community} />
+            <Notice message={mute.error} tone="error" />
+            {(isMember || manages) && (
+                <View style={styles.links}>
+                    {link("Members", "people-outline", "Members")}
+                    {manages && link("Edit", "pencil-outline", "EditCommunity")}
+                    {manages && link("Invite", "person-add-outline", "Invite")}
+                </View>
+            )}
+            <Channels community={community} />
+            {isMember && <FirstMembers community={community} />}
+            {isOver && <Button compact kind="danger" {...exit} />}
+            <ActionMenu
+                actions={[
+                    {
+                        icon: muted
+                            ? "notifications-outline"
+                            : "notifications-off-outline",
+                        label: muted ? "Unmute community" : "Mute community",
+                        onPress: mute.run,
+                    },
+                    {
+                        danger: true,
+                        icon: manages ? "trash-outline" : "exit-outline",
+                        ...exit,
+                    },
+                ]}
+                onClose={() => setSheet(undefined)}
+                title={name}
+                visible={sheet === "options"}
+            />
+            {sheet === "exit" && (
+                <ExitDialog
+                    community={community}
+                    onClose={() => setSheet(undefined)}
+                />
+            )}
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    content: { gap: space.md, padding: space.md },
+    header: { alignItems: "center", flexDirection: "row" },
+    facts: { alignItems: "center", flexDirection: "row", gap: 6 },
+    links: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+    link: { flexGrow: 1 },
+});

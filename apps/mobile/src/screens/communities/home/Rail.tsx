@@ -1,0 +1,94 @@
+import { memo, type ReactNode } from "react";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+
+import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { badgeOf, hasEnded, showCommunity } from "@ecmw/store/communities";
+
+import type { CommunityProps } from "../parts/withCommunity";
+
+import { UnreadPill } from "../../../components";
+import { haptics } from "../../../lib/haptics";
+import { colors, space } from "../../../theme";
+import { CommunityTile } from "../parts/CommunityTile";
+
+const RAIL_WIDTH = 80;
+const TILE_SIZE = 56;
+
+interface Props {
+    shownId: string;
+}
+
+export function Rail({ shownId }: Props): ReactNode {
+    const list = useAppSelector(({ communities }) => communities.list);
+    return (
+        <View style={styles.rail}>
+            <ScrollView
+                contentContainerStyle={styles.stops}
+                showsVerticalScrollIndicator={false}
+            >
+                {list.map((community) => (
+                    <Stop
+                        community={community}
+                        isShown={community.id === shownId}
+                        key={community.id}
+                    />
+                ))}
+            </ScrollView>
+        </View>
+    );
+}
+
+const Stop = memo(function Stop({
+    community,
+    isShown,
+}: CommunityProps & { isShown: boolean }) {
+    const dispatch = useAppDispatch();
+    const { id, name } = community;
+    const count = badgeOf(community);
+    const spoken = [name, count > 0 && `${count} unread`, isShown && "open"];
+    return (
+        <Pressable
+            aria-label={spoken.filter(Boolean).join(", ")}
+            onPress={() => {
+                haptics.selected();
+                dispatch(showCommunity(id));
+            }}
+            role="button"
+            style={({ pressed }) => [styles.stop, pressed && styles.dim]}
+            testID="community-tile"
+        >
+            {isShown && <View style={styles.marker} />}
+            <View style={hasEnded(community) && styles.ended}>
+                <CommunityTile id={id} name={name} size={TILE_SIZE} />
+            </View>
+            <View style={styles.badge}>
+                <UnreadPill count={count} />
+            </View>
+        </Pressable>
+    );
+});
+
+const styles = StyleSheet.create({
+    rail: {
+        backgroundColor: colors.surface,
+        borderRightColor: colors.borderSubtle,
+        borderRightWidth: 1,
+        width: RAIL_WIDTH,
+    },
+    stops: { paddingVertical: 6 },
+    stop: {
+        alignItems: "center",
+        justifyContent: "center",
+        paddingVertical: 6,
+    },
+    marker: {
+        backgroundColor: colors.accent,
+        height: space.xxl,
+        left: 0,
+        position: "absolute",
+        width: 3,
+    },
+    dim: { opacity: 0.6 },
+    ended: { filter: "grayscale(1)" },
+    badge: { bottom: 2, position: "absolute", right: 6 },
+});

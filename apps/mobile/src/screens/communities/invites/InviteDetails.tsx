@@ -1,0 +1,76 @@
+import { type ReactNode, useState } from "react";
+import { Platform, Share } from "react-native";
+
+import { useAppDispatch } from "@ecmw/store";
+import { type InviteView, revokeInvite } from "@ecmw/store/communities";
+
+import {
+    Button,
+    ConfirmDialog,
+    CopyableValue,
+    DetailPanel,
+    Notice,
+    QrCode,
+    Text,
+} from "../../../components";
+import { useCommand } from "../../../lib/useCommand";
+import { describeExpiry, describeUses } from "../wording";
+
+interface Props {
+    communityId: string;
+    invite: InviteView;
+}
+
+export function InviteDetails({ communityId, invite }: Props): ReactNode {
+    const dispatch = useAppDispatch();
+    const [isRevoking, setIsRevoking] = useState(false);
+    const share = useCommand(() => Share.share({ message: invite.link }));
+    return (
+        <>
+            <QrCode label="QR code of the invite link" value={invite.link} />
+            <Text centered variant="caption">
+                Anyone who has this can join, even while you are offline, and
+                read the posts of the last 30 days.
+            </Text>
+            {Platform.OS !== "web" && (
+                <Button
+                    icon="share-outline"
+                    label="Share"
+                    onPress={share.run}
+                />
+            )}
+            <Notice message={share.error} tone="error" />
+            <CopyableValue
+                label="Invite link"
+                testID="invite-link"
+                value={invite.link}
+            />
+            <DetailPanel
+                rows={[
+                    {
+                        label: "Expires",
+                        value: describeExpiry(invite.expiresAt),
+                    },
+                    { label: "Uses", value: describeUses(invite) },
+                ]}
+            />
+            <Button
+                compact
+                kind="danger"
+                label="Revoke invite"
+                onPress={() => setIsRevoking(true)}
+            />
+            <ConfirmDialog
+                confirmLabel="Revoke"
+                danger
+                message="Its link and QR code stop working. People who already joined stay."
+                onClose={() => setIsRevoking(false)}
+                onConfirm={() =>
+                    dispatch(revokeInvite(communityId, invite.key))
+                }
+                title="Revoke this invite?"
+                visible={isRevoking}
+            />
+        </>
+    );
+}

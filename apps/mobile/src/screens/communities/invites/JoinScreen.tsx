@@ -1,0 +1,193 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+
+import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { type InvitePreview, joinCommunity } from "@ecmw/store/communities";
+
+import type { ScreenProps } from "../../../navigation/types";
+
+import {
+    Button,
+    DetailPanel,
+    Field,
+    IconButton,
+    LoadingState,
+    Notice,
+    QrScanner,
+    Screen,
+    Text,
+} from "../../../components";
+import { haptics } from "../../../lib/haptics";
+import { useCommand } from "../../../lib/useCommand";
+import { space } from "../../../theme";
+import { ProfileRow } from "../../settings/ProfileRow";
+import { CommunityTile } from "../parts/CommunityTile";
+import { useOpenCommunity } from "../parts/useOpenCommunity";
+import { describeExpiry } from "../wording";
+import { usePreview } from "./usePreview";
+
+/** A second link that opens the app replaces the first. */
+export function JoinScreen({ route }: ScreenProps<"JoinCommunity">): ReactNode {
+    const given = route.params?.link ?? "";
+    return <JoinForm given={given} key={given} />;
+}
+
+function JoinForm({ given }: { given: string }): ReactNode {
+    const dispatch = useAppDispatch();
+    const open = useOpenCommunity();
+    const [text, setText] = useState(given);
+    const [isScanning, setIsScanning] = useState(false);
+    const [lookup, retry] = usePreview(text.trim());
+    const preview = lookup.state === "found" ? lookup.preview : undefined;
+    const join = useCommand(async () => {
+        open(await dispatch(joinCommunity(text)));
+        haptics.succeeded();
+    });
+    function changeLink(link: string): void {
+        setText(link);
+        join.clearError();
+    }
+
+    function action(): ReactNode {
+        if (lookup.state === "refused")
+            return (
+                <Button kind="secondary" label="Check again" onPress={retry} />
+            );
+        if (preview?.alreadyMember)
+            return (
+                <Button
+                    label="Open"
+                    onPress={() => open(preview.communityId)}
+                />
+            );
+        return (
+            <Button
+                busy={join.busy}
+                disabled={!preview && lookup.state !== "offline"}
+                label="Join"
+                onPress={join.run}
+            />
+        );
+    }
+
+    return (
+        <Screen
+            footer={
+                <>
+                    <Notice message={join.error} tone="error" />
+                    {action()}
+                </>
+            }
+            title="Join by link"
+        >
+            <Field
+                error={lookup.state === "refused" ? lookup.reason : undefined}
+                hint={
+                    lookup.state === "blank"
+                        ? "Paste a link or scan its QR code. You see the community before you join."
+                        : undefined
+                }
+                inputMode="url"
+                label="Invite link"
+                mono
+                onChangeText={changeLink}
+                placeholder="ecmw://join/…"
+                selectTextOnFocus
+                trailing={
+                    <IconButton
+                        icon="scan-outline"
+                        label="Scan QR code"
+                        onPress={() => setIsScanning(true)}
+                    />
+                }
+                value={text}
+            />
+            {lookup.state === "loading" && (
+                <LoadingState label="Opening the invite" />
+            )}
+            {lookup.state === "offline" && (
+                <Notice
+                    action={{ label: "Try again", onPress: retry }}
+                    message="You're offline, so there is no preview. If you join now, it happens once you're back, and members then see your name and chat key."
+                    tone="offline"
+                />
+            )}
+            {preview && <Preview {...preview} />}
+            <QrScanner
+                onClose={() => setIsScanning(false)}
+                onScan={changeLink}
+                subject="invite"
+                visible={isScanning}
+            />
+        </Screen>
+    );
+}
+
+function Preview({
+    alreadyMember,
+    communityId,
+    description,
+    expiresAt,
+    image,
+    memberCount,
+    name,
+}: InvitePreview): ReactNode {
+    const hasName = useAppSelector(({ settings }) => !!settings.displayName);
+    // Read once, so that the row stays after a name is chosen.
+    const [needsName] = useState(!hasName);
+    // The keyboard would cover it.
+    useEffect(() => Keyboard.dismiss(), []);
+    return (
+        <>
+            <DetailPanel
+                rows={[
+                    { label: "Members", value: memberCount.toLocaleString() },
+                    {
+                        label: "Invite expires",
+                        value: describeExpiry(expiresAt),
+                    },
+                ]}
+            >
+                <View style={styles.portrait}>
+                    <CommunityTile
+                        id={communityId}
+                        image={image}
+                        name={name}
+                        size={72}
+                    />
+                    <Text centered color="danger" variant="label">
+                        {alreadyMember
+                            ? "You are a member of"
+                            : "You are invited to"}
+                    </Text>
+                    <Text
+                        centered
+                        role="heading"
+                        style={styles.words}
+                        variant="title"
+                    >
+                        {name}
+                    </Text>
+                    {!!description && (
+                        <Text centered color="muted" style={styles.words}>
+                            {description}
+                        </Text>
+                    )}
+                </View>
+            </DetailPanel>
+            {!alreadyMember && (
+                <Notice message="Members will see your display name and chat key, never your wallet. You can read the posts of the last 30 days, and so can whoever joins after you." />
+            )}
+            {needsName && <ProfileRow />}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    portrait: {
+        alignItems: "center",
+        gap: space.sm,
+        paddingVertical: space.sm,
+    },
+    words: { alignSelf: "stretch" },
+});

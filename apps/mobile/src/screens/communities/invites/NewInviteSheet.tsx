@@ -1,0 +1,83 @@
+import { milliseconds } from "date-fns/milliseconds";
+import { type ReactNode, useState } from "react";
+
+import { useAppDispatch } from "@ecmw/store";
+import { createInvite } from "@ecmw/store/communities";
+
+import { Button, Notice, Sheet } from "../../../components";
+import { useCommand } from "../../../lib/useCommand";
+import { Chips } from "./Chips";
+
+const LIFETIMES = {
+    "10 min": milliseconds({ minutes: 10 }),
+    "1 hour": milliseconds({ hours: 1 }),
+    "1 day": milliseconds({ days: 1 }),
+    "7 days": milliseconds({ days: 7 }),
+    "30 days": milliseconds({ days: 30 }),
+    Never: null,
+};
+
+const USE_LIMITS = {
+    "1 use": 1,
+    "5 uses": 5,
+    "25 uses": 25,
+    "100 uses": 100,
+    "500 uses": 500,
+    "No limit": null,
+};
+
+interface Props {
+    communityId: string;
+    onMade: () => void;
+    onClose: () => void;
+}
+
+export function NewInviteSheet({
+    communityId,
+    onMade,
+    onClose,
+}: Props): ReactNode {
+    const dispatch = useAppDispatch();
+    const [lifetime, setLifetime] = useState<keyof typeof LIFETIMES>("7 days");
+    const [limit, setLimit] = useState<keyof typeof USE_LIMITS>("No limit");
+    const make = useCommand(async () => {
+        await dispatch(
+            createInvite(communityId, {
+                lifetime: LIFETIMES[lifetime],
+                maxUses: USE_LIMITS[limit],
+            }),
+        );
+        onMade();
+        onClose();
+    });
+    return (
+        <Sheet
+            footer={
+                <>
+                    <Notice message={make.error} tone="error" />
+                    <Button
+                        busy={make.busy}
+                        label="Make invite"
+                        onPress={make.run}
+                    />
+                </>
+            }
+            onClose={onClose}
+            title="New invite"
+            visible
+        >
+            <Chips
+                choices={LIFETIMES}
+                onSelect={setLifetime}
+                selected={lifetime}
+                title="Expires after"
+            />
+            <Chips
+                choices={USE_LIMITS}
+                onSelect={setLimit}
+                selected={limit}
+                title="Use limit"
+            />
+        </Sheet>
+    );
+}

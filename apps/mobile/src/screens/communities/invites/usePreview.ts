@@ -1,0 +1,48 @@
+import { useEffect, useReducer, useState } from "react";
+
+import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import {
+    type InvitePreview,
+    OfflineError,
+    previewInvite,
+} from "@ecmw/store/communities";
+
+import { describeError } from "../../../lib/useCommand";
+
+const TYPING_PAUSE_MS = 150;
+
+type Lookup =
+    | { state: "blank" | "loading" | "offline" }
+    | { state: "found"; preview: InvitePreview }
+    | { state: "refused"; reason: string };
+
+/** What a link invites to. An answer is given only for the link that it belongs to. */
+export function usePreview(link: string): [Lookup, retry: () => void] {
+    const dispatch = useAppDispatch();
+    const isOnline = useAppSelector(({ session }) => session.online);
+    const [tries, retry] = useReducer((count: number) => count + 1, 0);
+    const [answer, setAnswer] = useState<{ link: string; lookup: Lookup }>();
+
+    useEffect(() => {
+        if (link === "") return;
+        let isCurrent = true;
+        async function look(): Promise<void> {
+            const lookup = await dispatch(previewInvite(link)).then(
+                (preview): Lookup => ({ state: "found", preview }),
+                (error: unknown): Lookup =>
+                    error instanceof OfflineError
+                        ? { state: "offline" }
+                        : { state: "refused", reason: describeError(error) },
+            );
+            if (isCurrent) setAnswer({ link, lookup });
+        }
+        const timer = setTimeout(() => void look(), TYPING_PAUSE_MS);
+        return () => {
+            isCurrent = false;
+            clearTimeout(timer);
+        };
+    }, [dispatch, isOnline, link, tries]);
+
+    if (answer?.link === link) return [answer.lookup, retry];
+    return [{ state: link === "" ? "blank" : "loading" }, retry];
+}

@@ -1,0 +1,62 @@
+import { type ReactNode, useState } from "react";
+
+import { useAppDispatch } from "@ecmw/store";
+import { type MemberView, unbanMember } from "@ecmw/store/communities";
+
+import type { CommunityProps } from "../parts/withCommunity";
+
+import { Button, ConfirmDialog, EmptyState, Screen } from "../../../components";
+import { RowList } from "../../chats/parts/RowList";
+import { isolated } from "../../chats/wording";
+import { PendingWrites } from "../parts/PendingWrites";
+import { MemberRow } from "./MemberRow";
+
+export function BannedScreen({ community }: CommunityProps): ReactNode {
+    const dispatch = useAppDispatch();
+    const { bans, id, name } = community;
+    const [chosen, setChosen] = useState<MemberView>();
+    return (
+        <Screen
+            banner={<PendingWrites community={community} />}
+            scroll={bans.length === 0}
+            subtitle={name}
+            title="Banned"
+        >
+            {bans.length === 0 ? (
+                <EmptyState
+                    icon="ban-outline"
+                    message="Nobody is banned. People whom you remove are listed here."
+                />
+            ) : (
+                <RowList
+                    data={bans}
+                    keyExtractor={({ key }) => key}
+                    renderItem={({ item }) => (
+                        <MemberRow
+                            member={item}
+                            trailing={
+                                <Button
+                                    compact
+                                    kind="secondary"
+                                    label="Unban"
+                                    name={`Unban ${item.name}`}
+                                    onPress={() => setChosen(item)}
+                                />
+                            }
+                        />
+                    )}
+                />
+            )}
+            {chosen && (
+                <ConfirmDialog
+                    confirmLabel="Unban"
+                    message="They can then join again with a new invite, and read the posts of the last 30 days."
+                    onClose={() => setChosen(undefined)}
+                    onConfirm={() => dispatch(unbanMember(id, chosen.key))}
+                    title={`Unban ${isolated(chosen.name)}?`}
+                    visible
+                />
+            )}
+        </Screen>
+    );
+}

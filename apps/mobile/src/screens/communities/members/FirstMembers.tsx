@@ -1,0 +1,50 @@
+import { type ReactNode, useState } from "react";
+
+import type { MemberView } from "@ecmw/store/communities";
+
+import type { CommunityProps } from "../parts/withCommunity";
+
+import { Button, Section } from "../../../components";
+import { useAppNavigation } from "../../../navigation/useAppNavigation";
+import { MemberCard } from "./MemberCard";
+import { MemberRow } from "./MemberRow";
+import { useMembers } from "./useMembers";
+
+const SHOWN = 5;
+
+/** The head of the member list, under a community's channels. */
+export function FirstMembers({ community }: CommunityProps): ReactNode {
+    const navigation = useAppNavigation();
+    const { id: communityId, memberCount } = community;
+    const members = useMembers(communityId, SHOWN).list?.members ?? [];
+    const [chosen, setChosen] = useState<MemberView>();
+    if (members.length === 0) return null;
+    return (
+        <Section title="Who is here">
+            {members.map((member) => (
+                <MemberRow
+                    key={member.key}
+                    member={member}
+                    onPress={() => setChosen(member)}
+                />
+            ))}
+            {memberCount > SHOWN && (
+                <Button
+                    compact
+                    kind="quiet"
+                    label={`See all ${memberCount.toLocaleString()}`}
+                    onPress={() =>
+                        navigation.navigate("Members", { communityId })
+                    }
+                />
+            )}
+            {chosen && (
+                <MemberCard
+                    community={community}
+                    member={chosen}
+                    onClose={() => setChosen(undefined)}
+                />
+            )}
+        </Section>
+    );
+}

@@ -1,0 +1,132 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { shortKey } from "@ecmw/store/chats";
+import {
+    mayManage,
+    type MemberView,
+    removeMember,
+} from "@ecmw/store/communities";
+
+import type { CommunityProps } from "../parts/withCommunity";
+
+import {
+    Button,
+    ConfirmDialog,
+    DetailPanel,
+    Sheet,
+    Text,
+} from "../../../components";
+import { useAppNavigation } from "../../../navigation/useAppNavigation";
+import { space } from "../../../theme";
+import { isolated } from "../../chats/wording";
+import { MemberAvatar, MemberRow } from "./MemberRow";
+
+interface Props extends CommunityProps {
+    member: MemberView;
+    onClose: () => void;
+}
+
+export function MemberCard({ community, member, onClose }: Props): ReactNode {
+    const dispatch = useAppDispatch();
+    const navigation = useAppNavigation();
+    const { chatKey, isOwner, isSelf, key, name, tag } = member;
+    const chat = useAppSelector(({ chats }) => chats.byId[chatKey ?? ""]);
+    const [isRemoving, setIsRemoving] = useState(false);
+    const known = chat?.relation === "stranger" ? undefined : chat;
+    const isBanned = community.bans.some((banned) => banned.key === key);
+
+    function message(to: string): void {
+        onClose();
+        if (known) navigation.push("Conversation", { conversationId: to });
+        else navigation.navigate("NewChat", { chatKey: to });
+    }
+
+    if (isRemoving) {
+        return (
+            <ConfirmDialog
+                confirmLabel="Remove"
+                danger
+                message="They keep what they have already read, get nothing new, and cannot join again unless you unban them. Every open invite is revoked too."
+                onClose={onClose}
+                onConfirm={() => dispatch(removeMember(community.id, key))}
+                title={`Remove ${isolated(name)}?`}
+                visible
+            >
+                <MemberRow member={member} />
+            </ConfirmDialog>
+        );
+    }
+    return (
+        <Sheet
+            footer={
+                !isSelf && (
+                    <>
+                        {chatKey && (
+                            <Button
+                                icon="chatbox-outline"
+                                label="Message"
+                                onPress={() => message(chatKey)}
+                            />
+                        )}
+                        {mayManage(community) && !isBanned && (
+                            <Button
+                                kind="danger"
+                                label="Remove member"
+                                onPress={() => setIsRemoving(true)}
+                            />
+                        )}
+                    </>
+                )
+            }
+            onClose={onClose}
+            title={name}
+            visible
+        >
+            <DetailPanel
+                rows={[
+                    isOwner
+                        ? { label: "Role", color: "owner", value: "Owner" }
+                        : {
+                              label: "Role",
+                              value: isBanned ? "Banned" : "Member",
+                          },
+                    { label: "Tag", mono: true, value: tag },
+                    chatKey
+                        ? {
+                              label: "Chat key",
+                              mono: true,
+                              value: shortKey(chatKey),
+                          }
+                        : {
+                              label: "Chat key",
+                              color: "pending",
+                              value: "Not proven",
+                          },
+                    known && {
+                        label:
+                            known.relation === "blocked"
+                                ? "You blocked"
+                                : "Your contact",
+                        value: known.title,
+                    },
+                ]}
+            >
+                <View style={styles.portrait}>
+                    <MemberAvatar member={member} size={56} />
+                    <Text style={styles.note} variant="caption">
+                        {isSelf
+                            ? "This is you. Members see the display name that you choose in Settings."
+                            : "Anyone can choose any name. The tag comes from their key."}
+                    </Text>
+                </View>
+            </DetailPanel>
+        </Sheet>
+    );
+}
+
+const styles = StyleSheet.create({
+    portrait: { alignItems: "center", flexDirection: "row", gap: space.md },
+    note: { flex: 1 },
+});

@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+
+import { useAppDispatch } from "@ecmw/store";
+import { dismissWrite } from "@ecmw/store/communities";
+
+import type { CommunityProps } from "./withCommunity";
+
+import { Notice } from "../../../components";
+import { useCommand } from "../../../lib/useCommand";
+
+/** Changes that wait for the network, and those that the server then refused. */
+export function PendingWrites({ community }: CommunityProps): ReactNode {
+    const dispatch = useAppDispatch();
+    const dismiss = useCommand((id: string) => dispatch(dismissWrite(id)));
+    return (
+        <>
+            {community.writes.map(({ id, label, refusal }) => (
+                <Notice
+                    action={{
+                        label: refusal ? "OK" : "Undo",
+                        onPress: () => dismiss.run(id),
+                    }}
+                    key={id}
+                    message={
+                        refusal
+                            ? `Not done: ${label}. ${refusal}`
+                            : `Waiting to send: ${label}`
+                    }
+                    tone={refusal ? "error" : "offline"}
+                />
+            ))}
+            <Notice message={dismiss.error} tone="error" />
+        </>
+    );
+}

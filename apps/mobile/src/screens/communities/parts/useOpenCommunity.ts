@@ -1,0 +1,14 @@
+import { useAppDispatch } from "@ecmw/store";
+import { showCommunity } from "@ecmw/store/communities";
+
+import { useAppNavigation } from "../../../navigation/useAppNavigation";
+
+/** Goes back to the Communities tab, with this one beside the rail. */
+export function useOpenCommunity(): (communityId: string) => void {
+    const dispatch = useAppDispatch();
+    const navigation = useAppNavigation();
+    return (communityId) => {
+        dispatch(showCommunity(communityId));
+        navigation.popTo("Home", { screen: "Communities" });
+    };
+}
