@@ -7,6 +7,20 @@ import { colors } from "./src/theme/colors.ts";
 const APP_ID = "org.ecmw.app";
 const networkFile = process.env["ECMW_NETWORK_FILE"];
 
+/** Expo's template or a linked module asks for each of these. */
+const UNUSED_PERMISSIONS = [
+    "ACCESS_NOTIFICATION_POLICY",
+    "ACCESS_WIFI_STATE",
+    "BROADCAST_CLOSE_SYSTEM_DIALOGS",
+    "FOREGROUND_SERVICE",
+    "READ_EXTERNAL_STORAGE",
+    "READ_MEDIA_IMAGES",
+    "RECEIVE_BOOT_COMPLETED",
+    "SCHEDULE_EXACT_ALARM",
+    "SYSTEM_ALERT_WINDOW",
+    "WRITE_EXTERNAL_STORAGE",
+];
+
 const config: ExpoConfig = {
     name: "ECMW",
     slug: "ecmw",
@@ -16,11 +30,13 @@ const config: ExpoConfig = {
     userInterfaceStyle: "dark",
     backgroundColor: colors.background,
     icon: "./assets/icon.png",
-    updates: { enabled: false },
+    updates: { checkAutomatically: "NEVER", enabled: false },
     ios: { bundleIdentifier: APP_ID },
     android: {
         package: APP_ID,
-        allowBackup: false,
+        blockedPermissions: UNUSED_PERMISSIONS.map(
+            (name) => `android.permission.${name}`,
+        ),
         adaptiveIcon: {
             backgroundColor: colors.background,
             foregroundImage: "./assets/icon-foreground.png",
@@ -32,6 +48,8 @@ const config: ExpoConfig = {
         output: "single",
     },
     plugins: [
+        "./plugins/withoutBackups.ts",
+        "./plugins/withoutGoogleServices.ts",
         [
             "expo-build-properties",
             // Notifee's Android library ships inside its npm package. The path starts from android/app.
