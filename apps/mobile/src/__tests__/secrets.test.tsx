@@ -109,3 +109,10 @@ test("the app switcher shows no content", () => {
             : phone.screenshotGuards.has("app-switcher"),
     ).toBe(true);
 });
+
+test("a new Android window is hidden from the app switcher too", async () => {
+    hideFromAppSwitcher();
+    phone.screenshotGuards.clear();
+    await moveApp("active");
+    expect(phone.screenshotGuards.size).toBe(Platform.OS === "android" ? 1 : 0);
+});
