@@ -31,7 +31,6 @@ export const connects: Connect[] = [
     wallet,
     browser,
     devices,
-    privacy,
 ].map(({ connect }) => connect);
 
 export type RootState = ReturnType<typeof combined>;

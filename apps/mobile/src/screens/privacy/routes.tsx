@@ -2,15 +2,30 @@ import type { ReactNode } from "react";
 
 import type { DomainRoutes } from "../../navigation/types";
 
-import { Row, Screen } from "../../components";
+import { Row } from "../../components";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
+import { DeleteAccountScreen } from "./DeleteAccountScreen";
+import { EraseDeviceScreen } from "./EraseDeviceScreen";
+import { PrivacyScreen } from "./PrivacyScreen";
+import { ServerDataScreen } from "./ServerDataScreen";
+import { ServerTableScreen } from "./ServerTableScreen";
 
 export interface PrivacyParams {
+    DeleteAccount: undefined;
+    EraseDevice: undefined;
     Privacy: undefined;
+    ServerData: undefined;
+    ServerTable: { name: string };
 }
 
 export const privacyRoutes: DomainRoutes<PrivacyParams> = {
-    screens: { Privacy: () => <Screen title="Privacy">{null}</Screen> },
+    screens: {
+        DeleteAccount: DeleteAccountScreen,
+        EraseDevice: EraseDeviceScreen,
+        Privacy: PrivacyScreen,
+        ServerData: ServerDataScreen,
+        ServerTable: ServerTableScreen,
+    },
 };
 
 /** Shown in Settings. */

@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+
+import { useAppDispatch } from "@ecmw/store";
+import { deleteMyAccount } from "@ecmw/store/privacy";
+
+import { Screen } from "../../components";
+import { FinalButton } from "./FinalButton";
+import { FundsWarning } from "./FundsWarning";
+import { Points } from "./Points";
+
+const GOES = [
+    "On the server: your account, devices, waiting mail and synced data.",
+    "Your place in every community, and the communities that you own.",
+    "On this device: your keys, messages, contacts and bookmarks.",
+    "On your other devices, once they connect: all but the recovery phrase.",
+];
+
+const STAYS = [
+    "Your funds, on the chain. The recovery phrase still opens them.",
+    "What other people have received from you.",
+    "Encrypted messages, posts and files that you sent stay on the server for up to 30 days, since it cannot tell that they are yours.",
+];
+
+export function DeleteAccountScreen(): ReactNode {
+    const dispatch = useAppDispatch();
+    return (
+        <Screen
+            footer={
+                <FinalButton
+                    label="Delete my account"
+                    message="Entering your passcode deletes the account and erases this device."
+                    onSubmit={(passcode) => dispatch(deleteMyAccount(passcode))}
+                />
+            }
+            title="Delete my account"
+        >
+            <FundsWarning />
+            <Points kind="loss" points={GOES} title="What is deleted" />
+            <Points kind="plain" points={STAYS} title="What stays" />
+        </Screen>
+    );
+}

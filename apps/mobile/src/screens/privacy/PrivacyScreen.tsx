@@ -1,0 +1,68 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { type ReactNode, useCallback } from "react";
+
+import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { countContactedHosts } from "@ecmw/store/privacy";
+
+import { Row, Screen, Section } from "../../components";
+import { useAppNavigation } from "../../navigation/useAppNavigation";
+import { Points } from "./Points";
+import { counted } from "./wording";
+
+const PROMISES = [
+    "No phone number, email address, analytics or trackers.",
+    "The server cannot read your messages, names or pictures.",
+    "It keeps no record of who you write to, which communities you are in, or which wallet is yours.",
+];
+
+export function PrivacyScreen(): ReactNode {
+    const dispatch = useAppDispatch();
+    const navigation = useAppNavigation();
+    const hosts = useAppSelector((state) => state.privacy.hosts);
+    const server = useAppSelector(
+        (state) => new URL(state.session.serverUrl).host,
+    );
+    useFocusEffect(
+        useCallback(() => dispatch(countContactedHosts()), [dispatch]),
+    );
+
+    return (
+        <Screen title="Privacy">
+            <Points kind="assured" points={PROMISES} title="The guarantee" />
+            <Row
+                icon="eye-outline"
+                onPress={() => navigation.navigate("ServerData")}
+                subtitle="Its real records, and the guarantee's limits"
+                title="What the server knows about me"
+            />
+            <Section
+                note="Counted on this device since the app started. Sites that you open in the browser make their own connections, which are not recorded."
+                title="Hosts this app has contacted"
+            >
+                {hosts.map(({ count, host }) => (
+                    <Row
+                        icon="server-outline"
+                        key={host}
+                        subtitle={`${host === server ? "Your server" : "Not your server"} · ${counted(count, "request")}`}
+                        testID="contacted-host"
+                        title={host}
+                    />
+                ))}
+            </Section>
+            <Section title="Leave">
+                <Row
+                    danger
+                    icon="phone-portrait-outline"
+                    onPress={() => navigation.navigate("EraseDevice")}
+                    title="Erase this device"
+                />
+                <Row
+                    danger
+                    icon="trash-outline"
+                    onPress={() => navigation.navigate("DeleteAccount")}
+                    title="Delete my account"
+                />
+            </Section>
+        </Screen>
+    );
+}

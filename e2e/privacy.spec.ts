@@ -1,0 +1,89 @@
+import Sqlite from "better-sqlite3";
+import path from "node:path";
+
+import { expect, test } from "./support/index.ts";
+import { inspect } from "./support/inspect.ts";
+
+const VAULT = { timeout: 60_000 };
+
+function storedAccounts(stack) {
+    const file = path.join(stack.dataDir, "server", "server.sqlite");
+    const sqlite = new Sqlite(file, { readonly: true });
+    const accounts = sqlite
+        .prepare("select lower(hex(account)) from accounts")
+        .pluck()
+        .all();
+    sqlite.close();
+    return accounts;
+}
+
+async function openPrivacy(person) {
+    await person.tab("Settings");
+    await person.press("Privacy");
+}
+
+test("Privacy shows the server's real rows and the hosts, erases the device and deletes the account", async ({
+    newPerson,
+    stack,
+}) => {
+    test.slow();
+    const ana = await newPerson();
+    const phrase = await ana.createIdentity();
+    await ana.tab("Wallet");
+    await ana.press("Get test funds");
+    await openPrivacy(ana);
+    await expect(ana.page.getByTestId("contacted-host")).toHaveText([
+        new RegExp(`${new URL(stack.url).host}Your server · \\d+ requests`),
+    ]);
+    await inspect(ana, "privacy");
+
+    await ana.press(/^What the server knows about me/);
+    await expect(ana.button(/^Prekeys · 20 records/)).toBeVisible();
+    await expect(ana.text(/server sees your IP address/)).toBeVisible();
+    await inspect(ana, "server-data");
+    await ana.press(/^Accounts · 1 record/);
+    const accounts = storedAccounts(stack);
+    await expect(ana.page.getByTestId("stored-account")).toHaveText(accounts);
+    await inspect(ana, "server-table");
+    await ana.back();
+    await ana.press(/^Orders/);
+    await expect(ana.text(/^None can be shown as yours/)).toBeVisible();
+    await ana.screenshot("server-table-nobody");
+    await ana.back();
+
+    await ana.goOffline();
+    await ana.press("Ask again");
+    await expect(ana.text("The server could not be asked")).toBeVisible();
+    await expect(ana.button(/^Accounts/)).toBeHidden();
+    await ana.screenshot("server-data-offline");
+    await ana.back();
+    await ana.press("Delete my account");
+    await expect(ana.text("What is deleted")).toBeVisible();
+    await ana.press("Delete my account");
+    await ana.enterPasscode();
+    await expect(ana.text(/^You're offline/)).toBeVisible(VAULT);
+    await ana.press("Close");
+    await ana.goOnline();
+    await ana.back();
+
+    await ana.press("Erase this device");
+    await expect(ana.text(/^Your wallet holds 1 ETH/)).toBeVisible();
+    await inspect(ana, "erase-device");
+    await ana.press("Erase this device");
+    await ana.enterPasscode("000000");
+    await expect(ana.text(/^Wrong passcode/)).toBeVisible(VAULT);
+    await ana.enterPasscode();
+    await expect(ana.button("Create identity")).toBeVisible(VAULT);
+    expect(storedAccounts(stack)).toEqual(accounts);
+
+    await ana.restoreIdentity(phrase);
+    await openPrivacy(ana);
+    await ana.press("Delete my account");
+    await expect(ana.text(/^Your wallet holds 1 ETH/)).toBeVisible();
+    await inspect(ana, "delete-account");
+    await ana.press("Delete my account");
+    await inspect(ana, "delete-passcode");
+    await ana.enterPasscode();
+    await expect(ana.button("Create identity")).toBeVisible(VAULT);
+    expect(storedAccounts(stack)).toEqual([]);
+});
