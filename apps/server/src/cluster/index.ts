@@ -4,6 +4,7 @@ import { HOUR, MINUTE } from "@ecmw/wire";
 
 import { defineDomain, type Domain } from "../domain.ts";
 import { logFault } from "../log.ts";
+import { overwriteLog } from "../privacy/postgresLog.ts";
 import {
     claim,
     claimDeclarations,
@@ -57,6 +58,7 @@ export const cluster: Domain = defineDomain<ClaimTables>({
                     for (let sent = 0; sent < FILLER.notices; sent++)
                         await fill(new Uint8Array(FILLER.bytes));
                 });
+                await oncePerPeriod("overwrite log", () => overwriteLog(db));
             }),
         );
     },
