@@ -4,7 +4,12 @@ import { runCommand, succeeds } from "./lib/command.ts";
 import { ensurePostgres } from "./lib/postgres.ts";
 
 /** The client's tests are here because they drive the server's domains. */
-const SERVER_TESTS = ["apps/server", "packages/client"];
+const SERVER_TESTS = [
+    "apps/server",
+    "packages/client",
+    "audit/__tests__/story",
+    "audit/__tests__/planted",
+];
 
 await runCommand(async () => {
     await ensurePostgres();

@@ -1,0 +1,90 @@
+import { HOUR, SECOND } from "@ecmw/wire";
+
+import type { Evidence, Subject } from "../evidence.ts";
+
+import { findSecrets } from "../search.ts";
+
+/** Deadlines that are seconds or minutes away, and that go soon after. */
+const SHORT_DEADLINES = ["communities.held_until", "pairings.expires_at"];
+const NEAR = 100 * 24 * HOUR;
+
+const walletsIn = ({ subjects }: Evidence): Subject[] =>
+    subjects.filter(({ kind }) => kind === "wallet");
+
+export function leaksOnServer(evidence: Evidence): string[] {
+    const { contents, inPassing, moments, serverOutput, subjects } = evidence;
+    const wallets = walletsIn(evidence);
+    return [
+        ...findSecrets([...contents, ...inPassing, ...subjects], serverOutput),
+        ...moments.flatMap(({ ordering, rows, serverFiles }) => [
+            ...findSecrets(
+                [
+                    ...contents,
+                    ...inPassing,
+                    ...wallets.filter(({ name }) => !ordering.includes(name)),
+                ],
+                [...serverFiles, ...rows],
+            ),
+            ...findSecrets(
+                wallets,
+                rows.filter(({ table }) => table !== "orders"),
+            ),
+        ]),
+    ];
+}
+
+/** The chain gateway has to be told addresses, but never by anyone whom it can name. */
+export function leaksInTraffic(evidence: Evidence): string[] {
+    const { contents, traffic } = evidence;
+    return [
+        ...findSecrets(contents, traffic),
+        ...findSecrets(
+            walletsIn(evidence),
+            traffic.filter(({ isSigned }) => isSigned),
+        ),
+    ];
+}
+
+export function leaksOnDevices({
+    contents,
+    known,
+    moments,
+    subjects,
+}: Evidence): string[] {
+    return findSecrets(
+        [
+            ...contents,
+            ...known,
+            ...subjects.filter(({ kind }) => kind !== "account"),
+        ],
+        moments.flatMap(({ deviceFiles }) => deviceFiles),
+    );
+}
+
+export function otherHosts({ hostsAsked, serverHost }: Evidence): string[] {
+    return hostsAsked.filter((host) => host !== serverHost);
+}
+
+function isExactTime(cell: unknown): boolean {
+    if (cell instanceof Uint8Array) return false;
+    const readings =
+        typeof cell === "string" && cell.includes(":")
+            ? [Date.parse(cell)]
+            : [Number(cell), Number(cell) * SECOND];
+    return readings.some(
+        (time) => Math.abs(time - Date.now()) < NEAR && time % HOUR !== 0,
+    );
+}
+
+export function exactTimes({ moments }: Evidence): string[] {
+    const columns = moments
+        .flatMap(({ rows }) => rows)
+        .flatMap(({ cells, table }) =>
+            Object.entries(cells).flatMap(([column, cell]) =>
+                isExactTime(cell) ? `${table}.${column}` : [],
+            ),
+        );
+    return [...new Set(columns)].filter(
+        (column) => !SHORT_DEADLINES.includes(column),
+    );
+}

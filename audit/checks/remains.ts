@@ -1,0 +1,46 @@
+import type { Phone } from "@ecmw/testkit";
+
+import type { Moment } from "../evidence.ts";
+import type { Stage } from "../stage/stage.ts";
+
+import { findSecrets, type Secret, secret } from "../search.ts";
+import { distinctiveValues, rowsAbout } from "./ties.ts";
+
+/** Call it before the deletion. It gives all that the server and the phone hold of the account, encrypted or not. */
+export async function belongings(
+    stage: Stage,
+    name: string,
+    phone: Phone,
+): Promise<Secret[]> {
+    const { rows } = await stage.witness();
+    const account = stage.cast.subjects.filter(
+        (subject) => subject.name === `${name}'s account`,
+    );
+    const records = phone.sqlite
+        .prepare<[], Buffer[]>("select key, substr(value, -16) from records")
+        .raw()
+        .all();
+    return [
+        ...account,
+        ...rowsAbout(account, rows).flatMap(distinctiveValues),
+        secret("a record of the phone's", ...records.flat()),
+        secret(
+            "the phone's vault",
+            ...[...phone.keystore.values()].filter(
+                (entry) => entry.length > 100,
+            ),
+        ),
+    ];
+}
+
+export function remains(
+    before: Secret[],
+    { deviceFiles, rows, serverFiles }: Moment,
+    phoneName: string,
+): string[] {
+    return findSecrets(before, [
+        ...serverFiles,
+        ...rows,
+        ...deviceFiles.filter(({ name }) => name.includes(phoneName)),
+    ]);
+}

@@ -1,0 +1,64 @@
+import * as fs from "node:fs";
+import path from "node:path";
+
+import { orNull } from "@ecmw/crypto";
+
+import { type Place, place, type Secret } from "./search.ts";
+
+export interface Row extends Place {
+    cells: Record<string, unknown>;
+    table: string;
+}
+
+/** What someone would have who copied every disk at one point in the story. */
+export interface Moment {
+    deviceFiles: Place[];
+    /** The wallets that have had a card order since deleted rows last left the files. */
+    ordering: string[];
+    rows: Row[];
+    serverFiles: Place[];
+}
+
+export interface Exchange extends Place {
+    /** Whether the server can tell which account it came from. */
+    isSigned: boolean;
+}
+
+/** All the values by which the server could recognise one account, community or wallet. */
+export interface Subject extends Secret {
+    kind: "account" | "community" | "wallet";
+}
+
+export interface Evidence {
+    /** What must never leave a device unencrypted: markers, phrases and private keys. */
+    contents: Secret[];
+    hostsAsked: string[];
+    /** What the server is told, but must not keep: network addresses, user agents and card numbers. */
+    inPassing: Secret[];
+    /** What a device must not store unencrypted, besides: chat keys and the like. */
+    known: Secret[];
+    moments: Moment[];
+    serverHost: string;
+    serverOutput: Place[];
+    subjects: Subject[];
+    traffic: Exchange[];
+}
+
+export function rowOf(table: string, cells: Row["cells"]): Row {
+    const values = Object.values(cells).map((cell) =>
+        cell instanceof Uint8Array ? cell : String(cell),
+    );
+    return { ...place(`a row of ${table}`, ...values), cells, table };
+}
+
+export function filesIn(
+    owner: string,
+    folder: string,
+    pattern = "**",
+): Place[] {
+    return fs.globSync(pattern, { cwd: folder }).flatMap((name) => {
+        // It may be a folder, or a file that the running program has since removed.
+        const bytes = orNull(() => fs.readFileSync(path.join(folder, name)));
+        return bytes ? place(`${owner} file ${name}`, name, bytes) : [];
+    });
+}
