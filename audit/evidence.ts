@@ -1,3 +1,4 @@
+import { hash } from "node:crypto";
 import * as fs from "node:fs";
 import path from "node:path";
 
@@ -51,6 +52,9 @@ export function rowOf(table: string, cells: Row["cells"]): Row {
     return { ...place(`a row of ${table}`, ...values), cells, table };
 }
 
+/** A file that has not changed is the same place again, and is searched once. */
+const copies = new Map<string, Place>();
+
 export function filesIn(
     owner: string,
     folder: string,
@@ -59,6 +63,10 @@ export function filesIn(
     return fs.globSync(pattern, { cwd: folder }).flatMap((name) => {
         // It may be a folder, or a file that the running program has since removed.
         const bytes = orNull(() => fs.readFileSync(path.join(folder, name)));
-        return bytes ? place(`${owner} file ${name}`, name, bytes) : [];
+        if (!bytes) return [];
+        const version = `${owner} ${name} ${hash("sha256", bytes)}`;
+        const copy = copies.get(version) ?? place(`${owner} file ${name}`, name, bytes);
+        copies.set(version, copy);
+        return copy;
     });
 }

@@ -12,9 +12,9 @@ export interface Place {
 
 export type Value = string | Uint8Array;
 
-/** One character for each byte. Case is ignored, since hex and addresses come in any. */
+/** A character for each byte. Runs of zeros, which are most of a database's files, shrink to one, and case is ignored. */
 function searchable(value: Value): string {
-    return Buffer.from(value).toString("latin1").toLowerCase();
+    return Buffer.from(value).toString("latin1").replaceAll(/\0\0+/g, "\0").toLowerCase();
 }
 
 /** Base64 depends on where in a group of three the value starts, and its ends on the bytes around it. */
@@ -56,12 +56,7 @@ export function hexSecret(name: string, ...written: string[]): Secret {
 }
 
 export function place(name: string, ...parts: Value[]): Place {
-    // A database's files are mostly zeros.
-    const text = parts
-        .map(searchable)
-        .join("\n")
-        .replaceAll(/\0{32,}/g, "\0".repeat(32));
-    return { name, text };
+    return { name, text: parts.map(searchable).join("\n") };
 }
 
 export function holds({ text }: Place, { spellings }: Secret): boolean {
@@ -69,7 +64,7 @@ export function holds({ text }: Place, { spellings }: Secret): boolean {
 }
 
 export function findSecrets(secrets: Secret[], places: Place[]): string[] {
-    const findings = places.flatMap((where) =>
+    const findings = [...new Set(places)].flatMap((where) =>
         secrets
             .filter((what) => holds(where, what))
             .map((what) => `${what.name} shows in ${where.name}`),

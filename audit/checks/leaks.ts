@@ -16,13 +16,10 @@ export function leaksOnServer(evidence: Evidence): string[] {
     const wallets = walletsIn(evidence);
     return [
         ...findSecrets([...contents, ...inPassing, ...subjects], serverOutput),
-        ...moments.flatMap(({ ordering, rows, serverFiles }) => [
+        ...findSecrets([...contents, ...inPassing], moments.flatMap(({ rows, serverFiles }) => [...serverFiles, ...rows])),
+...moments.flatMap(({ ordering, rows, serverFiles }) => [
             ...findSecrets(
-                [
-                    ...contents,
-                    ...inPassing,
-                    ...wallets.filter(({ name }) => !ordering.includes(name)),
-                ],
+                wallets.filter(({ name }) => !ordering.includes(name)),
                 [...serverFiles, ...rows],
             ),
             ...findSecrets(
