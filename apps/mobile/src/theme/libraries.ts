@@ -1,21 +1,19 @@
+import type { ProviderProps } from "react-native-paper";
+
 import { DarkTheme, type Theme } from "@react-navigation/native";
-import {
-    configureFonts,
-    MD3DarkTheme,
-    type MD3Theme,
-} from "react-native-paper";
+import { configureFonts } from "react-native-paper";
 
 import { colors } from "./colors";
 import { fonts } from "./typography";
 
-export const paperTheme: MD3Theme = {
-    ...MD3DarkTheme,
+/** It does not extend MD3DarkTheme, whose import would bundle all of Paper. */
+export const paperTheme: NonNullable<ProviderProps["theme"]> = {
+    dark: true,
     roundness: 0,
     fonts: configureFonts({
         config: { fontFamily: fonts.body, fontWeight: "400", letterSpacing: 0 },
     }),
     colors: {
-        ...MD3DarkTheme.colors,
         primary: colors.accent,
         onPrimary: colors.onAccent,
         primaryContainer: colors.accentTint,

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 
 import { useAppDispatch, useAppSelector } from "@ecmw/store";
 import { revokeSite } from "@ecmw/store/browser";
