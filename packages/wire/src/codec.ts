@@ -18,6 +18,20 @@ export function encode(value: unknown): Uint8Array<ArrayBuffer> {
     return new Uint8Array(packer.pack(value));
 }
 
+const USES_BEFORE_COMPILING = 64;
+const schemasInUse = new WeakMap<
+    z.ZodType,
+    { best: z.ZodType; uses: number }
+>();
+
+/** The schema, compiled once it is in frequent use. Without a JIT that checks several times faster, but compiling takes milliseconds. */
+export function fastest<Schema extends z.ZodType>(schema: Schema): Schema {
+    let use = schemasInUse.get(schema);
+    if (!use) schemasInUse.set(schema, (use = { best: schema, uses: 0 }));
+    if (++use.uses === USES_BEFORE_COMPILING) use.best = z.compile(schema);
+    return use.best as Schema;
+}
+
 /** Throws when the bytes are not MessagePack or do not fit the schema. */
 export function decode<Schema extends z.ZodType>(
     schema: Schema,
@@ -27,7 +41,7 @@ export function decode<Schema extends z.ZodType>(
     requirePlainData(bytes, maxValues);
     // A plain view keeps Node's Buffer out of the decoded values.
     const view = new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
-    return schema.parse(packer.unpack(view));
+    return fastest(schema).parse(packer.unpack(view));
 }
 
 /** For bytes from a peer, where a malformed value is expected and means "ignore it". */

@@ -6,6 +6,7 @@ import { toHex, verify } from "@ecmw/crypto";
 import {
     authFrame,
     encode,
+    fastest,
     type Frame,
     frameBatchSchema,
     type FrameSchema,
@@ -138,7 +139,7 @@ export class SocketHub extends EventEmitter<{
         handle: (connection: Connection, frame: Parsed) => Promise<void> | void,
     ): void {
         this.#handlers.set(schema.shape.type.value, (connection, frame) => {
-            const parsed = schema.safeParse(frame);
+            const parsed = fastest(schema).safeParse(frame);
             if (parsed.success) return handle(connection, parsed.data);
             connection.close(SocketClose.malformed);
         });
