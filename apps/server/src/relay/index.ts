@@ -5,6 +5,7 @@ import { confirmFrame, sendFrame } from "@ecmw/wire/relay";
 import { defineDomain } from "../domain.ts";
 import { deleteExpired, mailboxesWithExpiredMail } from "./mailboxes.ts";
 import { Relay } from "./relay.ts";
+import { Statements } from "./statements.ts";
 import {
     relayDeclarations,
     relayMigrations,
@@ -17,7 +18,8 @@ export const relay = defineDomain<RelayTables>({
     tables: relayDeclarations,
     start(context) {
         const { cluster, db, now, onClose, repeat, sockets } = context;
-        const mail = new Relay(context);
+        const statements = new Statements();
+        const mail = new Relay(context, statements);
         sockets.on("open", (connection) => mail.attach(connection));
         sockets.on("close", (connection) => mail.detach(connection));
         sockets.onFrame(sendFrame, (connection, frame) =>
@@ -30,7 +32,7 @@ export const relay = defineDomain<RelayTables>({
             const today = dayOf(now());
             for (const mailbox of await mailboxesWithExpiredMail(db, today))
                 await cluster.transact(toHex(mailbox), (tx) =>
-                    deleteExpired(tx, mailbox, today),
+                    deleteExpired(tx, statements, mailbox, today),
                 );
         });
         onClose(() => mail.close());

@@ -1,8 +1,9 @@
-import { type Kysely, sql } from "kysely";
+import type { Kysely } from "kysely";
 
 import { toHex } from "@ecmw/crypto";
 
-import type { MailboxUseRow, RelayTables } from "./tables.ts";
+import type { MailboxRow, Statements } from "./statements.ts";
+import type { RelayTables } from "./tables.ts";
 
 const MEGABYTE = 1024 * 1024;
 /** The lanes fill apart, so strangers cannot crowd out contacts. A lane's number is its place here. */
@@ -19,113 +20,52 @@ const ROW_BYTES = 100;
 /** The largest value of an "integer" column. */
 const LAST_SEQ = 2 ** 31 - 1;
 
-export interface Mailbox {
-    listVersion: number;
-    nextSeq: number;
-    passHash: Uint8Array;
-    use: MailboxUseRow;
-}
-
 /** The quotas of the mailboxes that one transaction changes. The transaction must hold their keys. */
 export class Ledger {
-    readonly #changed = new Set<MailboxUseRow>();
-    readonly #mailboxes: Map<string, Mailbox>;
+    readonly #mailboxes: Map<string, { loaded: MailboxRow; now: MailboxRow }>;
 
-    private constructor(mailboxes: Map<string, Mailbox>) {
-        this.#mailboxes = mailboxes;
-    }
-
-    static async load(
-        tx: Kysely<RelayTables>,
-        mailboxes: Uint8Array[],
-    ): Promise<Ledger> {
-        const rows = await tx
-            .selectFrom("devices")
-            .innerJoin("accounts", "accounts.account", "devices.account")
-            .leftJoin("mailbox_use", "mailbox_use.mailbox", "devices.mailbox")
-            .select([
-                "devices.mailbox",
-                "list_version",
-                "pass_hash",
-                "contact_bytes",
-                "stranger_bytes",
-                "handshake_bytes",
-                sql<
-                    null | number
-                >`(select max(seq) from envelopes where mailbox = devices.mailbox)`.as(
-                    "last_seq",
-                ),
-            ])
-            .where("devices.mailbox", "in", mailboxes)
-            .execute();
-        return new Ledger(
-            new Map(
-                rows.map((row) => [
-                    toHex(row.mailbox),
-                    {
-                        listVersion: row.list_version,
-                        nextSeq: (row.last_seq ?? -1) + 1,
-                        passHash: row.pass_hash,
-                        use: {
-                            mailbox: row.mailbox,
-                            contact_bytes: row.contact_bytes ?? 0,
-                            stranger_bytes: row.stranger_bytes ?? 0,
-                            handshake_bytes: row.handshake_bytes ?? 0,
-                        },
-                    },
-                ]),
-            ),
+    constructor(rows: MailboxRow[]) {
+        this.#mailboxes = new Map(
+            rows.map((loaded) => [
+                toHex(loaded.mailbox),
+                { loaded, now: { ...loaded } },
+            ]),
         );
     }
 
     /** Gives the envelope's place, or null if its lane is full. */
-    charge(mailbox: Mailbox, lane: LaneNumber, bytes: number): null | number {
+    charge(
+        mailbox: MailboxRow,
+        lane: LaneNumber,
+        bytes: number,
+    ): null | number {
         const { column, quota } = LANES[lane];
-        const used = mailbox.use[column] + bytes + ROW_BYTES;
-        if (used > quota || mailbox.nextSeq > LAST_SEQ) return null;
-        mailbox.use[column] = used;
-        this.#changed.add(mailbox.use);
-        return mailbox.nextSeq++;
+        const used = mailbox[column] + bytes + ROW_BYTES;
+        if (used > quota || mailbox.next_seq > LAST_SEQ) return null;
+        mailbox[column] = used;
+        return mailbox.next_seq++;
     }
 
-    find(mailboxId: string): Mailbox | undefined {
-        return this.#mailboxes.get(mailboxId);
+    find(mailboxId: string): MailboxRow | undefined {
+        return this.#mailboxes.get(mailboxId)?.now;
     }
 
     refund(mailboxId: string, lane: LaneNumber, bytes: number): void {
-        const use = this.find(mailboxId)?.use;
-        if (!use) return;
-        use[LANES[lane].column] -= bytes + ROW_BYTES;
-        this.#changed.add(use);
+        const mailbox = this.find(mailboxId);
+        if (mailbox) mailbox[LANES[lane].column] -= bytes + ROW_BYTES;
     }
 
     /** An empty mailbox keeps no row, so nothing shows that it was ever used. */
-    async save(tx: Kysely<RelayTables>): Promise<void> {
-        const { empty, inUse } = Object.groupBy(this.#changed, (use) =>
+    async save(tx: Kysely<RelayTables>, statements: Statements): Promise<void> {
+        const changed = [...this.#mailboxes.values()]
+            .filter(({ loaded, now }) =>
+                LANES.some(({ column }) => now[column] !== loaded[column]),
+            )
+            .map(({ now }) => now);
+        const { empty = [], inUse = [] } = Object.groupBy(changed, (use) =>
             LANES.some(({ column }) => use[column] > 0) ? "inUse" : "empty",
         );
-        if (empty) {
-            await tx
-                .deleteFrom("mailbox_use")
-                .where(
-                    "mailbox",
-                    "in",
-                    empty.map(({ mailbox }) => mailbox),
-                )
-                .execute();
-        }
-        if (inUse) {
-            await tx
-                .insertInto("mailbox_use")
-                .values(inUse)
-                .onConflict((conflict) =>
-                    conflict.column("mailbox").doUpdateSet((old) => ({
-                        contact_bytes: old.ref("excluded.contact_bytes"),
-                        stranger_bytes: old.ref("excluded.stranger_bytes"),
-                        handshake_bytes: old.ref("excluded.handshake_bytes"),
-                    })),
-                )
-                .execute();
-        }
+        await statements.deleteUse(tx, empty);
+        await statements.saveUse(tx, inUse);
     }
 }

@@ -1,4 +1,4 @@
-import { type Kysely, type RawBuilder, sql } from "kysely";
+import { type Kysely, sql } from "kysely";
 
 import { equalBytes, passHash, toHex } from "@ecmw/crypto";
 import {
@@ -10,14 +10,16 @@ import {
 import type { EnvelopeRow, RelayTables } from "./tables.ts";
 
 import { primitives } from "../primitives.ts";
-import { Lane, type LaneNumber, Ledger } from "./ledger.ts";
+import { Lane, Ledger } from "./ledger.ts";
+import {
+    type Deleted,
+    type Place,
+    RETURNING_DELETED,
+    type Statements,
+} from "./statements.ts";
 
 type Db = Kysely<RelayTables>;
 
-const ROWS_PER_STATEMENT = 128;
-
-/** The id guards against a place that was given out again. */
-export type Place = Pick<EnvelopeRow, "id" | "mailbox" | "seq">;
 export type Outcome =
     { refused: RefuseFrame["code"] } | { stored: EnvelopeRow };
 
@@ -36,32 +38,6 @@ export interface Applied {
     removed: Map<string, number>;
 }
 
-interface Deleted {
-    bytes: number;
-    lane: LaneNumber;
-    mailbox: Uint8Array;
-}
-
-export function* chunksOf<Item>(items: Item[]): Generator<Item[]> {
-    for (let start = 0; start < items.length; start += ROWS_PER_STATEMENT)
-        yield items.slice(start, start + ROWS_PER_STATEMENT);
-}
-
-function deleteWhere(
-    tx: Db,
-    condition: RawBuilder<boolean>,
-): Promise<Deleted[]> {
-    return tx
-        .deleteFrom("envelopes")
-        .where(condition)
-        .returning([
-            "mailbox",
-            "lane",
-            sql<number>`length(ciphertext)`.as("bytes"),
-        ])
-        .execute();
-}
-
 function admit(
     ledger: Ledger,
     { frame, mailboxId }: Batch["sends"][number],
@@ -69,11 +45,11 @@ function admit(
 ): Outcome {
     const { ciphertext, fromKey, id, kind, listVersion, pass, toHash } = frame;
     const mailbox = ledger.find(mailboxId);
-    if (!mailbox || listVersion < mailbox.listVersion)
+    if (!mailbox || listVersion < mailbox.list_version)
         return { refused: "stale_devices" };
     const isContact =
         pass !== null &&
-        equalBytes(passHash(primitives, pass), mailbox.passHash);
+        equalBytes(passHash(primitives, pass), mailbox.pass_hash);
     const lane = isContact
         ? Lane.contact
         : kind === "handshake"
@@ -98,19 +74,11 @@ function admit(
 /** Deletes first, so that a mailbox that empties counts from the start again. */
 export async function applyBatch(
     tx: Db,
+    statements: Statements,
     { expiresDay, mailboxes, removals, sends }: Batch,
 ): Promise<Applied> {
-    const deleted: Deleted[] = [];
-    for (const places of chunksOf(removals)) {
-        const each = places.map(
-            ({ id, mailbox, seq }) =>
-                sql`(mailbox = ${mailbox} and seq = ${seq} and id = ${id})`,
-        );
-        deleted.push(
-            ...(await deleteWhere(tx, sql`${sql.join(each, sql` or `)}`)),
-        );
-    }
-    const ledger = await Ledger.load(tx, mailboxes);
+    const deleted = await statements.deleteEnvelopes(tx, removals);
+    const ledger = new Ledger(await statements.readMailboxes(tx, mailboxes));
     const removed = new Map<string, number>();
     for (const { bytes, lane, mailbox } of deleted) {
         const mailboxId = toHex(mailbox);
@@ -118,29 +86,30 @@ export async function applyBatch(
         removed.set(mailboxId, (removed.get(mailboxId) ?? 0) + 1);
     }
     const outcomes = sends.map((send) => admit(ledger, send, expiresDay));
-    const stored = outcomes.flatMap((outcome) =>
-        "stored" in outcome ? [outcome.stored] : [],
+    await statements.insertEnvelopes(
+        tx,
+        outcomes
+            .filter((outcome) => "stored" in outcome)
+            .map(({ stored }) => stored),
     );
-    for (const rows of chunksOf(stored))
-        await tx.insertInto("envelopes").values(rows).execute();
-    await ledger.save(tx);
+    await ledger.save(tx, statements);
     return { outcomes, removed };
 }
 
 export async function deleteExpired(
     tx: Db,
+    statements: Statements,
     mailbox: Uint8Array,
     today: number,
 ): Promise<void> {
-    const deleted = await deleteWhere(
-        tx,
-        sql`mailbox = ${mailbox} and expires_day < ${today}`,
-    );
-    const ledger = await Ledger.load(tx, [mailbox]);
+    const { rows: deleted } = await sql<Deleted>`
+        delete from envelopes where mailbox = ${mailbox} and expires_day < ${today}
+        ${RETURNING_DELETED}`.execute(tx);
+    const ledger = new Ledger(await statements.readMailboxes(tx, [mailbox]));
     const mailboxId = toHex(mailbox);
     for (const { bytes, lane } of deleted)
         ledger.refund(mailboxId, lane, bytes);
-    await ledger.save(tx);
+    await ledger.save(tx, statements);
 }
 
 /** The oldest envelope is a mailbox's first, so this reads one row of each. */

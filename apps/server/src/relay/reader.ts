@@ -6,7 +6,7 @@ import {
 } from "@ecmw/wire/relay";
 
 import type { Connection } from "../socket/connection.ts";
-import type { Place } from "./mailboxes.ts";
+import type { Place } from "./statements.ts";
 import type { EnvelopeRow } from "./tables.ts";
 
 /** More than strangers can store, so that their mail alone never fills the window. */

@@ -17,14 +17,9 @@ import type { Connection } from "../socket/connection.ts";
 import type { RelayTables } from "./tables.ts";
 
 import { logFault } from "../log.ts";
-import {
-    type Applied,
-    applyBatch,
-    chunksOf,
-    type Place,
-    readMail,
-} from "./mailboxes.ts";
+import { type Applied, applyBatch, readMail } from "./mailboxes.ts";
 import { Reader } from "./reader.ts";
+import { chunksOf, type Place, type Statements } from "./statements.ts";
 
 const SENDS_PER_COMMIT = 2048;
 const CONFIRMERS_PER_COMMIT = 256;
@@ -35,6 +30,8 @@ const MAX_WAITING_BYTES = 64 * 1024 * 1024;
 const FRAME_OVERHEAD_BYTES = 1024;
 /** A deletion waits this long to share a send's fsync, so that it does not delay the next send with its own. */
 const DELETE_WITHIN = 20;
+/** While sends keep arriving, a commit waits this long at most for more to share its fsync. */
+const GATHER_WITHIN = 5;
 const RETRY_DELETE_AFTER = SECOND;
 
 const mailNotice = z.object({
@@ -73,12 +70,14 @@ export class Relay {
     readonly #origin = randomUUID();
     readonly #readers = new Map<string, Reader>();
     readonly #sends: Send[] = [];
+    readonly #statements: Statements;
     #timer: NodeJS.Timeout | undefined;
     readonly #toCatchUp = new Set<Reader>();
     #waitingBytes = 0;
 
-    constructor(context: ServerContext<RelayTables>) {
+    constructor(context: ServerContext<RelayTables>, statements: Statements) {
         this.#context = context;
+        this.#statements = statements;
         this.#announce = context.cluster.topic(
             "mail",
             mailNotice,
@@ -209,9 +208,19 @@ export class Relay {
         this.#wake();
     }
 
+    /** Reads the sockets until a turn brings no send. A lone send waits for nothing. */
+    async #gather(): Promise<void> {
+        const deadline = performance.now() + GATHER_WITHIN;
+        let count;
+        do {
+            count = this.#sends.length;
+            await nextTurn();
+        } while (this.#sends.length > count && performance.now() < deadline);
+    }
+
     async #run(): Promise<void> {
         while (this.#due) {
-            await nextTurn();
+            await this.#gather();
             this.#due = false;
             clearTimeout(this.#timer);
             this.#timer = undefined;
@@ -255,7 +264,7 @@ export class Relay {
                             tx,
                         );
                 }
-                return applyBatch(tx, {
+                return applyBatch(tx, this.#statements, {
                     expiresDay: dayOf(now()) + MAIL_DAYS,
                     mailboxes: [...touched.values()],
                     removals: [...confirmed.values()].flat(),

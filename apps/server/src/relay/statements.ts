@@ -1,0 +1,121 @@
+import { type CompiledQuery, type Kysely, type RawBuilder, sql } from "kysely";
+
+import type { LaneNumber } from "./ledger.ts";
+import type { EnvelopeRow, MailboxUseRow, RelayTables } from "./tables.ts";
+
+const ROWS_PER_STATEMENT = 128;
+
+/** The id guards against a place that was given out again. */
+export type Place = Pick<EnvelopeRow, "id" | "mailbox" | "seq">;
+
+export interface Deleted {
+    bytes: number;
+    lane: LaneNumber;
+    mailbox: Uint8Array;
+}
+
+export interface MailboxRow extends MailboxUseRow {
+    list_version: number;
+    next_seq: number;
+    pass_hash: Uint8Array;
+}
+
+export const RETURNING_DELETED = sql`returning mailbox, lane, length(ciphertext) as bytes`;
+
+export function* chunksOf<Item>(items: Item[]): Generator<Item[]> {
+    for (let start = 0; start < items.length; start += ROWS_PER_STATEMENT)
+        yield items.slice(start, start + ROWS_PER_STATEMENT);
+}
+
+/**
+ * A statement that is compiled once for each number of rows, since building it costs as much as running it.
+ * Its parameters must be exactly the rows' values, in order.
+ */
+function overRows<Row, Result>(
+    valuesOf: (row: Row) => unknown[],
+    write: (rows: unknown[][]) => RawBuilder<Result>,
+): (tx: Kysely<RelayTables>, rows: Row[]) => Promise<Result[]> {
+    const byCount: CompiledQuery<Result>[] = [];
+    return async (tx, rows) => {
+        const results: Result[] = [];
+        for (const some of chunksOf(rows.map(valuesOf))) {
+            const query = (byCount[some.length] ??= write(some).compile(tx));
+            const parameters = new Array<unknown>().concat(...some);
+            const result = await tx.executeQuery<Result>({
+                ...query,
+                parameters,
+            });
+            results.push(...result.rows);
+        }
+        return results;
+    };
+}
+
+const tuples = (rows: unknown[][]): RawBuilder<unknown> =>
+    sql.join(rows.map((row) => sql`(${sql.join(row)})`));
+
+/** What every commit of the relay runs. One instance serves one database. */
+export class Statements {
+    readonly deleteEnvelopes = overRows<Place, Deleted>(
+        ({ id, mailbox, seq }) => [mailbox, seq, id],
+        (rows) => {
+            const places = rows.map(
+                ([mailbox, seq, id]) =>
+                    sql`(mailbox = ${mailbox} and seq = ${seq} and id = ${id})`,
+            );
+            return sql`delete from envelopes where ${sql.join(places, sql` or `)} ${RETURNING_DELETED}`;
+        },
+    );
+
+    readonly deleteUse = overRows<MailboxUseRow, never>(
+        ({ mailbox }) => [mailbox],
+        (rows) =>
+            sql`delete from mailbox_use where mailbox in (${tuples(rows)})`,
+    );
+
+    readonly insertEnvelopes = overRows<EnvelopeRow, never>(
+        (row) => [
+            row.mailbox,
+            row.seq,
+            row.id,
+            row.kind,
+            row.lane,
+            row.from_key,
+            row.ciphertext,
+            row.expires_day,
+        ],
+        (rows) => sql`
+            insert into envelopes (mailbox, seq, id, kind, lane, from_key, ciphertext, expires_day)
+            values ${tuples(rows)}`,
+    );
+
+    readonly readMailboxes = overRows<Uint8Array, MailboxRow>(
+        (mailbox) => [mailbox],
+        (rows) => sql`
+            select devices.mailbox, list_version, pass_hash,
+                coalesce(contact_bytes, 0) as contact_bytes,
+                coalesce(stranger_bytes, 0) as stranger_bytes,
+                coalesce(handshake_bytes, 0) as handshake_bytes,
+                coalesce((select max(seq) from envelopes where mailbox = devices.mailbox), -1) + cast(1 as bigint) as next_seq
+            from devices
+            join accounts on accounts.account = devices.account
+            left join mailbox_use on mailbox_use.mailbox = devices.mailbox
+            where devices.mailbox in (${tuples(rows)})`,
+    );
+
+    readonly saveUse = overRows<MailboxUseRow, never>(
+        (use) => [
+            use.mailbox,
+            use.contact_bytes,
+            use.stranger_bytes,
+            use.handshake_bytes,
+        ],
+        (rows) => sql`
+            insert into mailbox_use (mailbox, contact_bytes, stranger_bytes, handshake_bytes)
+            values ${tuples(rows)}
+            on conflict (mailbox) do update set
+                contact_bytes = excluded.contact_bytes,
+                stranger_bytes = excluded.stranger_bytes,
+                handshake_bytes = excluded.handshake_bytes`,
+    );
+}
