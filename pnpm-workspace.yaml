@@ -56,6 +56,7 @@ catalog:
     eslint-plugin-perfectionist: ^5.14.0
     eslint-plugin-react-hooks: ^7.1.1
     ethers: ^6.17.0
+    ethers-curves: npm:@noble/curves@1.2.0
     eventemitter3: ^5.0.4
     expo: 58.1.5
     expo-build-properties: ~58.0.12

@@ -18,7 +18,7 @@ import {
     type PushGateway,
     startDoorbell,
 } from "./push/index.ts";
-import { inTurn } from "./tasks/index.ts";
+import { inTurn, pacer } from "./tasks/index.ts";
 import { countingLink, Http, type Socket } from "./transport/index.ts";
 import { Vault } from "./vault/index.ts";
 
@@ -116,15 +116,20 @@ export class Client extends EventEmitter<{
     async holdsPhrase(phrase: string): Promise<boolean | null> {
         const entropy = parsePhrase(phrase);
         const { owner } = this.vault;
-        const { primitives } = this.platform;
+        const { clock, primitives } = this.platform;
         return (
             owner &&
             owner.account ===
                 toHex(
                     accountHash(
                         primitives,
-                        (await deriveIdentity(primitives, entropy)).chat
-                            .publicKey,
+                        (
+                            await deriveIdentity(
+                                primitives,
+                                entropy,
+                                pacer(clock),
+                            )
+                        ).chat.publicKey,
                     ),
                 )
         );
@@ -189,7 +194,11 @@ export class Client extends EventEmitter<{
                 throw new InputError("This device already holds an identity.");
             const { clock, primitives } = this.platform;
             const entropy = parsePhrase(phrase);
-            const keys = await deriveIdentity(primitives, entropy);
+            const keys = await deriveIdentity(
+                primitives,
+                entropy,
+                pacer(clock),
+            );
             const account = toHex(accountHash(primitives, keys.chat.publicKey));
             const earlier =
                 this.vault.owner?.account === account

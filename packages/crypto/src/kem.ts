@@ -1,5 +1,3 @@
-import { ml_kem768 } from "@noble/post-quantum/ml-kem.js";
-
 import type { Primitives } from "./primitives/types.ts";
 
 export const KEM_SEED_BYTES = 64;
@@ -7,15 +5,18 @@ export const KEM_PUBLIC_KEY_BYTES = 1184;
 export const KEM_CIPHERTEXT_BYTES = 1088;
 
 /** ML-KEM-768. A secret key is kept as its 64-byte seed, as FIPS 203 allows. */
-export function kemPublicKey(seed: Uint8Array): Uint8Array {
-    return ml_kem768.keygen(seed).publicKey;
+export function kemPublicKey(
+    primitives: Primitives,
+    seed: Uint8Array,
+): Uint8Array {
+    return primitives.mlKem768.keygen(seed).publicKey;
 }
 
 export function encapsulate(
     primitives: Primitives,
     publicKey: Uint8Array,
 ): { ciphertext: Uint8Array; secret: Uint8Array } {
-    const { cipherText, sharedSecret } = ml_kem768.encapsulate(
+    const { cipherText, sharedSecret } = primitives.mlKem768.encapsulate(
         publicKey,
         primitives.randomBytes(32),
     );
@@ -23,8 +24,9 @@ export function encapsulate(
 }
 
 export function decapsulate(
+    { mlKem768 }: Primitives,
     seed: Uint8Array,
     ciphertext: Uint8Array,
 ): Uint8Array {
-    return ml_kem768.decapsulate(ciphertext, ml_kem768.keygen(seed).secretKey);
+    return mlKem768.decapsulate(ciphertext, mlKem768.keygen(seed).secretKey);
 }

@@ -1,9 +1,6 @@
-import { secp256k1 } from "@noble/curves/secp256k1.js";
-
 import type { Primitives } from "./primitives/types.ts";
 
-import { orNull } from "./bytes.ts";
-import { digest, labelled } from "./label.ts";
+import { labelled } from "./label.ts";
 
 export interface KeyPair {
     publicKey: Uint8Array;
@@ -55,9 +52,7 @@ export function signAsIdentity(
     label: string,
     message: Uint8Array,
 ): Uint8Array {
-    return secp256k1.sign(digest(primitives, label, message), secret, {
-        prehash: false,
-    });
+    return primitives.secp256k1Sign(secret, labelled(label, message));
 }
 
 export function verifyIdentity(
@@ -67,10 +62,9 @@ export function verifyIdentity(
     message: Uint8Array,
     signature: Uint8Array,
 ): boolean {
-    const hash = digest(primitives, label, message);
-    return (
-        orNull(() =>
-            secp256k1.verify(signature, hash, chatKey, { prehash: false }),
-        ) === true
+    return primitives.secp256k1Verify(
+        chatKey,
+        labelled(label, message),
+        signature,
     );
 }

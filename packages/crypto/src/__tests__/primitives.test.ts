@@ -1,3 +1,4 @@
+import { secp256k1 } from "@noble/curves/secp256k1.js";
 import * as fc from "fast-check";
 import * as nodeCrypto from "node:crypto";
 import { describe, expect, test } from "vitest";
@@ -43,6 +44,40 @@ describe("the native and the JavaScript primitives agree", () => {
                     expect(results[1]).toEqual(results[0]);
                 },
             ),
+            seeds,
+        );
+    });
+
+    test("on which chat key signatures hold", () => {
+        const { Point, Signature } = secp256k1;
+        fc.assert(
+            fc.property(bytes, (message) => {
+                const secret = noble.sha256(message);
+                const key = secp256k1.getPublicKey(secret, false);
+                const hybridKey = key.with(0, 6 + (key[64] & 1));
+                for (const signer of [noble, native]) {
+                    const signature = signer.secp256k1Sign(secret, message);
+                    const { r, s } = Signature.fromBytes(signature);
+                    const mirrored = new Signature(r, Point.Fn.neg(s));
+                    const attempts = [
+                        [key, message, signature],
+                        [key, Uint8Array.of(...message, 0), signature],
+                        [key, message, mirrored.toBytes()],
+                        [key, message, signature.subarray(1)],
+                        [key, message, new Uint8Array(64)],
+                        [key.with(40, key[40] ^ 1), message, signature],
+                        [Uint8Array.of(...key, 0), message, signature],
+                        [secp256k1.getPublicKey(secret), message, signature],
+                        [hybridKey, message, signature],
+                    ];
+                    for (const { secp256k1Verify } of [noble, native])
+                        expect(
+                            attempts.filter((given) =>
+                                secp256k1Verify(...given),
+                            ),
+                        ).toEqual([attempts[0]]);
+                }
+            }),
             seeds,
         );
     });

@@ -61,7 +61,7 @@ export function ownerPublicKeys(
         exchangeKey: primitives.x25519PublicKey(
             exchangeSecretOf(primitives, owner),
         ),
-        kemKey: kemPublicKey(kemSeedOf(primitives, owner)),
+        kemKey: kemPublicKey(primitives, kemSeedOf(primitives, owner)),
     };
 }
 
@@ -163,7 +163,11 @@ export function answerGreeting(
                 exchangeSecretOf(primitives, owner),
                 ciphertext.subarray(0, 32),
             ),
-            decapsulate(kemSeedOf(primitives, owner), ciphertext.subarray(32)),
+            decapsulate(
+                primitives,
+                kemSeedOf(primitives, owner),
+                ciphertext.subarray(32),
+            ),
         ]),
     );
 }

@@ -1,9 +1,10 @@
-import { getBytes, hexlify, recoverAddress, SigningKey } from "ethers";
+import { getBytes, hexlify, recoverAddress } from "ethers";
 
 import type { Primitives } from "../primitives/types.ts";
 
 import { orNull } from "../bytes.ts";
 import { digest } from "../label.ts";
+import { prepareWalletCurve, signWithWallet } from "./walletCurve.ts";
 
 // No Ethereum signing method produces this digest, so a site cannot obtain a proof.
 const LABEL = "wallet address";
@@ -15,7 +16,7 @@ export function proveAddress(
     chatKey: Uint8Array,
 ): Uint8Array {
     return getBytes(
-        new SigningKey(walletKey).sign(digest(primitives, LABEL, chatKey))
+        signWithWallet(walletKey, digest(primitives, LABEL, chatKey))
             .serialized,
     );
 }
@@ -26,6 +27,7 @@ export function verifyAddress(
     address: string,
     proof: Uint8Array,
 ): boolean {
+    prepareWalletCurve();
     return (
         orNull(() =>
             recoverAddress(digest(primitives, LABEL, chatKey), hexlify(proof)),

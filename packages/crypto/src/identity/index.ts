@@ -3,3 +3,4 @@ export * from "./chatKey.ts";
 export * from "./keys.ts";
 export * from "./phrase.ts";
 export * from "./safetyNumber.ts";
+export * from "./walletCurve.ts";

@@ -1,4 +1,3 @@
-import { secp256k1 } from "@noble/curves/secp256k1.js";
 import { getBytes, HDNodeWallet } from "ethers";
 
 import type { Primitives } from "../primitives/types.ts";
@@ -7,6 +6,7 @@ import type { KeyPair } from "../signatures.ts";
 import { utf8 } from "../bytes.ts";
 import { derive } from "../label.ts";
 import { phraseOf } from "./phrase.ts";
+import { prepareWalletCurve } from "./walletCurve.ts";
 
 const WALLET_PATH = "m/44'/60'/0'/0/0";
 /** EIP-1581: hardened apart from the wallet, so neither public key leads to the other. */
@@ -34,20 +34,32 @@ export function seedOf(
     );
 }
 
+/** Each step of a path is curve work, so `breathe` is awaited between them. */
 export async function deriveIdentity(
     primitives: Primitives,
     entropy: Uint8Array,
+    breathe?: () => Promise<void>,
 ): Promise<IdentityKeys> {
     const seed = await seedOf(primitives, entropy);
+    prepareWalletCurve();
+    await breathe?.();
     const root = HDNodeWallet.fromSeed(seed);
-    const wallet = root.derivePath(WALLET_PATH);
-    const chatSecret = getBytes(root.derivePath(CHAT_PATH).privateKey);
+    const follow = async (path: string): Promise<HDNodeWallet> => {
+        let node = root;
+        for (const step of path.split("/")) {
+            await breathe?.();
+            node = node.derivePath(step);
+        }
+        return node;
+    };
+    const wallet = await follow(WALLET_PATH);
+    const chat = (await follow(CHAT_PATH)).signingKey;
     return {
         accountSecret: derive(primitives, seed, "account secret"),
         address: wallet.address,
         chat: {
-            publicKey: secp256k1.getPublicKey(chatSecret, false),
-            secret: chatSecret,
+            publicKey: getBytes(chat.publicKey),
+            secret: getBytes(chat.privateKey),
         },
         walletKey: getBytes(wallet.privateKey),
     };

@@ -164,7 +164,10 @@ export function requestPairing(
 ): PairingRequest {
     const own = exchangePair(primitives);
     const kemSeed = primitives.randomBytes(KEM_SEED_BYTES);
-    const newKeys = concatBytes(own.publicKey, kemPublicKey(kemSeed));
+    const newKeys = concatBytes(
+        own.publicKey,
+        kemPublicKey(primitives, kemSeed),
+    );
     const outer = turnsUnderCode(primitives, code);
     return {
         hello: outer.seal(1, newKeys),
@@ -179,7 +182,7 @@ export function requestPairing(
             const agreed = orNull(() =>
                 agree(primitives, code, { kem, newKeys, opening }, [
                     primitives.x25519(own.secret, opening.slice(0, KEY_BYTES)),
-                    decapsulate(kemSeed, kem),
+                    decapsulate(primitives, kemSeed, kem),
                 ]),
             );
             return agreed &&

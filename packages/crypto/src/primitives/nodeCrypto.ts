@@ -1,10 +1,12 @@
 import type * as NodeCrypto from "node:crypto";
 
+import { secp256k1 } from "@noble/curves/secp256k1.js";
+import { ml_kem768 } from "@noble/post-quantum/ml-kem.js";
 import { base64urlnopad } from "@scure/base";
 
 import type { Primitives } from "./types.ts";
 
-import { concatBytes, orNull } from "../bytes.ts";
+import { concatBytes, fromHex, orNull } from "../bytes.ts";
 
 export type NodeCryptoApi = Pick<
     typeof NodeCrypto,
@@ -28,6 +30,11 @@ const CIPHER = "chacha20-poly1305";
 const TAG_BYTES = 16;
 /** Nonces and ids come from a pool, as one native call each is slow. Keys are drawn when they are needed. */
 const POOLED_BYTES = 16;
+/** What comes before a secp256k1 key in DER: PKCS #8 for a secret, and SPKI for an uncompressed point. */
+const SECRET_PREFIX = fromHex(
+    "303e020100301006072a8648ce3d020106052b8104000a042730250201010420",
+);
+const POINT_PREFIX = fromHex("3056301006072a8648ce3d020106052b8104000a034200");
 
 const plain = (buffer: Uint8Array): Uint8Array => new Uint8Array(buffer);
 
@@ -37,6 +44,14 @@ function promised(
     return new Promise((resolve, reject) =>
         start((error, key) => (error ? reject(error) : resolve(plain(key)))),
     );
+}
+
+/** OpenSSL gives either s. */
+function withLowS(der: Uint8Array): Uint8Array {
+    const { Point, Signature } = secp256k1;
+    const given = Signature.fromBytes(der, "der");
+    const s = given.hasHighS() ? Point.Fn.neg(given.s) : given.s;
+    return new Signature(given.r, s).toBytes();
 }
 
 /** One adapter for `node:crypto` and for react-native-quick-crypto, which has the same API. */
@@ -95,6 +110,8 @@ export function nodeCryptoPrimitives(api: NodeCryptoApi): Primitives {
         },
         hmacSha256: (key, message) =>
             plain(api.createHmac("sha256", key).update(message).digest()),
+        // Native ML-KEM depends on the version of OpenSSL that a build links.
+        mlKem768: ml_kem768,
         pbkdf2Sha512: (password, salt, rounds, length) =>
             promised((done) =>
                 api.pbkdf2(password, salt, rounds, length, "sha512", done),
@@ -119,6 +136,29 @@ export function nodeCryptoPrimitives(api: NodeCryptoApi): Primitives {
                     done,
                 ),
             ),
+        secp256k1Sign(secret, message) {
+            const key = api.createPrivateKey({
+                format: "der",
+                key: concatBytes(SECRET_PREFIX, secret) as Buffer,
+                type: "pkcs8",
+            });
+            return withLowS(plain(api.sign("sha256", message, key)));
+        },
+        secp256k1Verify: (point, message, signature) =>
+            orNull(() => {
+                const given = secp256k1.Signature.fromBytes(signature);
+                if (
+                    given.hasHighS() ||
+                    !secp256k1.utils.isValidPublicKey(point, false)
+                )
+                    return false;
+                const key = api.createPublicKey({
+                    format: "der",
+                    key: concatBytes(POINT_PREFIX, point) as Buffer,
+                    type: "spki",
+                });
+                return api.verify("sha256", message, key, given.toBytes("der"));
+            }) === true,
         sha256: (message) =>
             plain(api.createHash("sha256").update(message).digest()),
         x25519: (secret, key) =>

@@ -1,3 +1,5 @@
+import type { ml_kem768 } from "@noble/post-quantum/ml-kem.js";
+
 export interface ScryptCost {
     N: number;
     p: number;
@@ -28,6 +30,7 @@ export interface Primitives {
         context: Uint8Array,
     ): Uint8Array;
     hmacSha256(key: Uint8Array, message: Uint8Array): Uint8Array;
+    mlKem768: Pick<typeof ml_kem768, "decapsulate" | "encapsulate" | "keygen">;
     pbkdf2Sha512(
         password: Uint8Array,
         salt: Uint8Array,
@@ -40,6 +43,14 @@ export interface Primitives {
         salt: Uint8Array,
         cost: ScryptCost,
     ): Promise<Uint8Array>;
+    /** ECDSA over the message's SHA-256: r, then the lower of the two possible s. Two signatures of one message may differ. */
+    secp256k1Sign(secret: Uint8Array, message: Uint8Array): Uint8Array;
+    /** Takes an uncompressed key, and only the lower s. */
+    secp256k1Verify(
+        publicKey: Uint8Array,
+        message: Uint8Array,
+        signature: Uint8Array,
+    ): boolean;
     sha256(message: Uint8Array): Uint8Array;
     /** Throws on a low-order public key. */
     x25519(secret: Uint8Array, publicKey: Uint8Array): Uint8Array;

@@ -198,6 +198,7 @@ export function readHandshake(
                 ? primitives.x25519(oneTime.exchangeSecret, fromKey)
                 : new Uint8Array(),
             decapsulate(
+                primitives,
                 (oneTime ?? signed).kemSeed,
                 ciphertext.subarray(KEM_START, PREFIX_END),
             ),

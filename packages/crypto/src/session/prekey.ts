@@ -46,7 +46,7 @@ export function createPrekey(
     const keys = {
         exchangeKey: primitives.x25519PublicKey(secret.exchangeSecret),
         id: secret.id,
-        kemKey: kemPublicKey(secret.kemSeed),
+        kemKey: kemPublicKey(primitives, secret.kemSeed),
     };
     return {
         prekey: {

@@ -1,6 +1,6 @@
-import { SigningKey } from "ethers";
 import { z } from "zod";
 
+import { signWithWallet } from "@ecmw/crypto/identity";
 import { addressSchema } from "@ecmw/wire/chain";
 
 import { withdrawnError } from "../approvals.ts";
@@ -28,7 +28,7 @@ function askToSign(
         carryOut: ({ passcode }, withdrawn) =>
             account.vault.withSeed(passcode, ({ walletKey }) => {
                 if (withdrawn.aborted) throw withdrawnError();
-                return new SigningKey(walletKey).sign(digest).serialized;
+                return signWithWallet(walletKey, digest).serialized;
             }),
     }));
 }

@@ -1,4 +1,6 @@
-import { keccak256, SigningKey, Transaction } from "ethers";
+import { keccak256, Transaction } from "ethers";
+
+import { signWithWallet } from "@ecmw/crypto/identity";
 
 import type { Account } from "../../account.ts";
 import type { Transaction as Commit } from "../../database/index.ts";
@@ -71,7 +73,7 @@ export class Sender {
         transaction.signature = await this.#account.vault.withSeed(
             passcode,
             ({ walletKey }) =>
-                new SigningKey(walletKey).sign(transaction.unsignedHash),
+                signWithWallet(walletKey, transaction.unsignedHash),
         );
 
         // Two sends take turns, or both could find the same nonce free.
