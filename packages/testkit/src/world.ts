@@ -23,6 +23,17 @@ export class World {
         this.#options = options;
     }
 
+    /** Phones for a server that runs in another process, which the caller ends. */
+    static at(url: string, given: Pick<ServerOptions, "chain"> = {}): World {
+        const server = {
+            close: () => Promise.resolve(),
+            frames: [],
+            routes: [],
+            url,
+        };
+        return new World(server, { database: "", host: "", port: 0, ...given });
+    }
+
     static async start(given: Partial<ServerOptions> = {}): Promise<World> {
         const made: { world?: World } = {};
         const options = {
