@@ -9,6 +9,7 @@ import { layerRules } from "./layers.js";
 const UNTYPED = [
     "**/__tests__/**",
     "e2e/**",
+    "faults/**",
     "**/*.{js,cjs,mjs}",
     "**/*.config.ts",
 ];

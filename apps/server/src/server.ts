@@ -122,7 +122,7 @@ export async function startServer(
             onRequest: limiter.byAddress("socket", NEW_SOCKETS_PER_MINUTE),
             websocket: true,
         },
-        (socket) => sockets.accept(socket),
+        (socket, request) => sockets.accept(socket, request.socket),
     );
     app.get(
         "/health",

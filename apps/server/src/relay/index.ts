@@ -22,6 +22,7 @@ export const relay = defineDomain<RelayTables>({
         const mail = new Relay(context, statements);
         sockets.on("open", (connection) => mail.attach(connection));
         sockets.on("close", (connection) => mail.detach(connection));
+        sockets.on("drain", (connection) => mail.resume(connection));
         sockets.onFrame(sendFrame, (connection, frame) =>
             mail.send(connection, frame),
         );

@@ -43,7 +43,7 @@ export class Reader {
 
     /** How many more envelopes the window takes. */
     get room(): number {
-        return this.#bytes < WINDOW_BYTES
+        return this.#bytes < WINDOW_BYTES && !this.connection.isBackedUp
             ? RELAY_WINDOW - this.#held.length
             : 0;
     }

@@ -118,6 +118,11 @@ export class Relay {
         this.#readers.delete(connection.mailboxId);
     }
 
+    resume(connection: Connection): void {
+        const reader = this.#readers.get(connection.mailboxId);
+        if (reader) this.#follow(reader);
+    }
+
     send(connection: Connection, frame: SendFrame): void {
         const from = this.#readers.get(connection.mailboxId);
         if (

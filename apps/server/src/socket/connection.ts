@@ -1,13 +1,11 @@
-import type { WebSocket } from "@fastify/websocket";
-
 import { toHex } from "@ecmw/crypto";
 import { type Frame, FrameWriter } from "@ecmw/wire";
+
+import type { Line } from "./line.ts";
 
 import { logFault } from "../log.ts";
 
 const INTERNAL_ERROR = 1011;
-/** A reader this far behind is cut off. It loses nothing: it catches up from storage. */
-export const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
 
 export interface DeviceIdentity {
     account: Uint8Array;
@@ -20,28 +18,30 @@ export class Connection {
     readonly accountId: string;
     readonly mailbox: Uint8Array;
     readonly mailboxId: string;
-    readonly #socket: WebSocket;
+    readonly #line: Line;
     readonly #writer: FrameWriter;
 
-    constructor(socket: WebSocket, { account, mailbox }: DeviceIdentity) {
+    constructor(line: Line, { account, mailbox }: DeviceIdentity) {
         this.account = account;
         this.accountId = toHex(account);
         this.mailbox = mailbox;
         this.mailboxId = toHex(mailbox);
-        this.#socket = socket;
-        this.#writer = new FrameWriter((message) => {
-            if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-            else if (this.isOpen) socket.send(message);
-        });
+        this.#line = line;
+        this.#writer = new FrameWriter((message) => line.send(message));
+    }
+
+    /** What can wait in storage should then wait there, until the hub says "drain". */
+    get isBackedUp(): boolean {
+        return this.#line.isBackedUp;
     }
 
     get isOpen(): boolean {
-        return this.#socket.readyState === this.#socket.OPEN;
+        return this.#line.isOpen;
     }
 
     close(code: number): void {
         this.#writer.flush();
-        this.#socket.close(code);
+        this.#line.socket.close(code);
     }
 
     /** The client connects again and starts over from storage. */

@@ -1,4 +1,5 @@
 import type { WebSocket } from "@fastify/websocket";
+import type { Socket } from "node:net";
 
 import { EventEmitter } from "eventemitter3";
 
@@ -22,11 +23,10 @@ import { TokenBucket } from "../http/rateLimiter.ts";
 import { logFault } from "../log.ts";
 import { primitives } from "../primitives.ts";
 import { Connection, type DeviceIdentity } from "./connection.ts";
+import { Line, MAX_AUTH_BYTES, newBacklogs } from "./line.ts";
 
 const SERVICE_RESTART = 1012;
 export const FRAMES_PER_MINUTE = 60_000;
-/** An auth frame is a fraction of this, and nothing larger from a stranger is parsed. */
-const MAX_AUTH_BYTES = 1024;
 const AUTH_WITHIN = 10 * SECOND;
 /** Clients ping after 15 s of silence, so a socket that is quiet for this long is dead. */
 export const SILENCE_LIMIT = 120 * SECOND;
@@ -42,8 +42,10 @@ type FrameHandler = (
 /** Authenticates sockets, and hands each frame to the domain that asked for its type. */
 export class SocketHub extends EventEmitter<{
     close: [Connection];
+    drain: [Connection];
     open: [Connection];
 }> {
+    readonly #backlogs = newBacklogs();
     readonly #byAccount = new Map<string, Connection[]>();
     readonly #byMailbox = new Map<string, Connection>();
     readonly #findDevice: DeviceFinder;
@@ -68,19 +70,19 @@ export class SocketHub extends EventEmitter<{
         return this.#byMailbox.size;
     }
 
-    accept(socket: WebSocket): void {
+    accept(socket: WebSocket, stream: Socket): void {
+        const line = new Line(socket, stream, this.#backlogs);
         const nonce = primitives.randomBytes(16);
         let connection: Connection | undefined;
         const allowance = new TokenBucket(this.#framesPerMinute);
         let challenged = false;
         let deadline = setTimeout(() => socket.terminate(), AUTH_WITHIN);
-        socket.on("error", () => socket.terminate());
         socket.on("close", () => {
             clearTimeout(deadline);
             if (connection) this.#remove(connection);
         });
         socket.on("message", (data: Buffer) => {
-            if (socket.readyState !== socket.OPEN) return;
+            if (!line.isOpen) return;
             const frames =
                 connection || data.length <= MAX_AUTH_BYTES
                     ? tryDecode(frameBatchSchema, data, MAX_REQUEST_VALUES)
@@ -100,15 +102,13 @@ export class SocketHub extends EventEmitter<{
                 challenged = true;
                 this.#authenticate(socket, nonce, frames[0])
                     .then((device) => {
-                        if (!device || socket.readyState !== socket.OPEN)
-                            return;
+                        if (!device || !line.isOpen) return;
                         clearTimeout(deadline);
                         deadline = setTimeout(
                             () => socket.terminate(),
                             SILENCE_LIMIT,
                         );
-                        connection = new Connection(socket, device);
-                        this.#add(connection);
+                        connection = this.#add(line, device);
                     })
                     .catch((error: unknown) => {
                         logFault("socket", error);
@@ -145,7 +145,10 @@ export class SocketHub extends EventEmitter<{
         });
     }
 
-    #add(connection: Connection): void {
+    #add(line: Line, device: DeviceIdentity): Connection {
+        const connection = new Connection(line, device);
+        line.isSignedIn = true;
+        line.onDrain = () => this.emit("drain", connection);
         const previous = this.#byMailbox.get(connection.mailboxId);
         if (previous) {
             previous.close(SocketClose.replaced);
@@ -158,6 +161,7 @@ export class SocketHub extends EventEmitter<{
         ]);
         connection.send({ type: "ready" });
         this.emit("open", connection);
+        return connection;
     }
 
     async #authenticate(

@@ -17,8 +17,7 @@ import {
     tryDecode,
 } from "@ecmw/wire";
 
-import type { Platform } from "../platform.ts";
-import type { LinkReply } from "./link.ts";
+import type { LinkReply, Wiring } from "./link.ts";
 
 import { LockedError, OfflineError } from "../errors.ts";
 import { backoff, sleep } from "../tasks/pacing.ts";
@@ -59,15 +58,11 @@ function pathOf(
 /** Calls the server's routes. It rejects with a `Refusal` that carries the server's reason, or an `OfflineError`. */
 export class Http {
     #identity: KeyPair | null;
-    readonly #platform: Platform;
+    readonly #platform: Wiring;
     #serverAheadBy = 0;
     readonly #serverUrl: string;
 
-    constructor(
-        platform: Platform,
-        serverUrl: string,
-        identity: KeyPair | null,
-    ) {
+    constructor(platform: Wiring, serverUrl: string, identity: KeyPair | null) {
         this.#identity = identity;
         this.#platform = platform;
         this.#serverUrl = serverUrl;

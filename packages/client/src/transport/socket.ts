@@ -15,8 +15,7 @@ import {
     tryDecode,
 } from "@ecmw/wire";
 
-import type { Platform } from "../platform.ts";
-import type { LinkSocket } from "./link.ts";
+import type { LinkSocket, Wiring } from "./link.ts";
 
 import { backoff } from "../tasks/pacing.ts";
 
@@ -38,13 +37,13 @@ export class Socket extends EventEmitter<{ close: [code: number]; ready: [] }> {
     readonly #handlers = new Map<string, (frame: Frame) => void>();
     #heard = false;
     #line: null | { socket: LinkSocket; writer: FrameWriter } = null;
-    readonly #platform: Platform;
+    readonly #platform: Wiring;
     #ready = false;
     #stopped = false;
     readonly #url: string;
 
     constructor(
-        platform: Platform,
+        platform: Wiring,
         serverUrl: string,
         credentials: SocketCredentials,
     ) {

@@ -16,7 +16,7 @@ export async function freePort(): Promise<number> {
     return (probe.address() as AddressInfo).port;
 }
 
-/** One address for several servers on loopback, which take new connections in turn. */
+/** One address for several servers on loopback, which take new connections in turn. The list may change. */
 export async function startBalancer(
     serverUrls: string[],
     port = 0,
@@ -24,13 +24,12 @@ export async function startBalancer(
     const clients = new Set<Socket>();
     let accepted = 0;
     const listener = createServer({ noDelay: true }, (client) => {
-        const target = new URL(
-            serverUrls[accepted++ % serverUrls.length] ?? "",
-        );
+        const target = serverUrls[accepted++ % serverUrls.length];
+        if (target === undefined) return void client.destroy();
         const server = connect({
             host: LOOPBACK,
             noDelay: true,
-            port: Number(target.port),
+            port: Number(new URL(target).port),
         });
         clients.add(client);
         pipeline(client, server, client, () => clients.delete(client));

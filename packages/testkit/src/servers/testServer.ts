@@ -23,7 +23,8 @@ export async function newDatabase(): Promise<
     const folder = mkdtempDisposableSync(path.join(tmpdir(), "ecmw-server-"));
     return {
         url: path.join(folder.path, "server.sqlite"),
-        [Symbol.asyncDispose]: () => Promise.resolve().then(folder.remove),
+        [Symbol.asyncDispose]: () =>
+            Promise.resolve().then(() => folder.remove()),
     };
 }
 

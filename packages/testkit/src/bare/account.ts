@@ -1,0 +1,110 @@
+import { createECDH, randomBytes } from "node:crypto";
+
+import type { SendFrame } from "@ecmw/wire/relay";
+
+import { systemClock } from "@ecmw/client";
+import {
+    Http,
+    type Link,
+    networkLink,
+    type SocketCredentials,
+    type Wiring,
+} from "@ecmw/client/transport";
+import {
+    accountHash,
+    type KeyPair,
+    mailboxHash,
+    passHash,
+    signAsIdentity,
+    signingPair,
+} from "@ecmw/crypto";
+import { encode } from "@ecmw/wire";
+import {
+    DEVICE_LIST_LABEL,
+    type DeviceList,
+    publishIdentity,
+    type SignedDeviceList,
+} from "@ecmw/wire/identity";
+
+import { nodePrimitives as primitives } from "../phone.ts";
+
+export interface BareDevice extends SocketCredentials {
+    /** Signs as the device's account. */
+    http: Http;
+    pass: Uint8Array;
+}
+
+export function wiringOn(link: Link): Wiring {
+    return { clock: systemClock, link, primitives };
+}
+
+export function signList(chat: KeyPair, body: Uint8Array): SignedDeviceList {
+    const { secret } = chat;
+    return {
+        body,
+        signature: signAsIdentity(primitives, secret, DEVICE_LIST_LABEL, body),
+    };
+}
+
+/** Registers an account whose devices are only keys, and so cheap enough to have by the thousand. */
+export async function enrolBare(
+    serverUrl: string,
+    count = 1,
+    link = networkLink,
+): Promise<BareDevice[]> {
+    const secret = primitives.randomBytes(32);
+    const curve = createECDH("secp256k1");
+    curve.setPrivateKey(secret);
+    const chat = { publicKey: new Uint8Array(curve.getPublicKey()), secret };
+    const devices = Array.from({ length: count }, () => ({
+        id: randomBytes(16).toString("hex"),
+        keys: signingPair(primitives),
+    }));
+    const list: DeviceList = {
+        format: 1,
+        version: 1,
+        devices: devices.map(({ id, keys: { publicKey } }) => ({
+            id,
+            signingKey: publicKey,
+            exchangeKey: publicKey,
+            transportKey: publicKey,
+            label: new Uint8Array(),
+        })),
+        removed: [],
+    };
+    const http = new Http(wiringOn(link), serverUrl, chat);
+    const pass = primitives.randomBytes(16);
+    await http.call(publishIdentity, {
+        body: {
+            list: signList(chat, encode(list)),
+            replaces: null,
+            passHash: passHash(primitives, pass),
+            prekeys: null,
+        },
+        timeoutMs: 60_000,
+    });
+    const account = accountHash(primitives, chat.publicKey);
+    return devices.map(({ id, keys }) => ({
+        http,
+        mailbox: mailboxHash(primitives, account, id),
+        pass,
+        transportSecret: keys.secret,
+    }));
+}
+
+/** An envelope of noise from one of the device's contacts. */
+export function mailFor(
+    { mailbox, pass }: Pick<BareDevice, "mailbox" | "pass">,
+    bytes: number,
+): SendFrame {
+    return {
+        type: "send",
+        id: randomBytes(8).toString("hex"),
+        fromKey: randomBytes(32),
+        ciphertext: randomBytes(bytes),
+        kind: "message",
+        toHash: mailbox,
+        listVersion: Number.MAX_SAFE_INTEGER,
+        pass,
+    };
+}

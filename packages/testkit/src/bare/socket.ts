@@ -1,0 +1,79 @@
+import { WebSocket } from "ws";
+
+import type { SocketCredentials } from "@ecmw/client/transport";
+
+import { sign } from "@ecmw/crypto";
+import {
+    challengeFrame,
+    decode,
+    encode,
+    frameBatchSchema,
+    SOCKET_LABEL,
+    SOCKET_PATH,
+} from "@ecmw/wire";
+
+import type { AnyFrame } from "../link.ts";
+
+import { nodePrimitives } from "../phone.ts";
+import { until } from "../until.ts";
+
+/** A socket with no manners of its own: it sends what a test gives it, and can stop reading. */
+export class BareSocket implements Disposable {
+    closeCode: number | undefined;
+    /** Received and not yet taken. */
+    frames: AnyFrame[] = [];
+    readonly raw: WebSocket;
+
+    constructor(serverUrl: string) {
+        this.raw = new WebSocket(serverUrl + SOCKET_PATH)
+            .on("close", (code) => (this.closeCode = code))
+            .on("error", () => undefined)
+            .on("message", (data: Buffer) =>
+                this.frames.push(...decode(frameBatchSchema, data)),
+            );
+    }
+
+    static async signIn(
+        serverUrl: string,
+        device: SocketCredentials,
+    ): Promise<BareSocket> {
+        const socket = new BareSocket(serverUrl);
+        await socket.send(await socket.authFrame(device));
+        if ((await socket.take("ready")).length === 0)
+            throw new Error(`Signing in ended with ${socket.closeCode}.`);
+        return socket;
+    }
+
+    async authFrame(device: SocketCredentials): Promise<AnyFrame> {
+        const { mailbox, transportSecret: secret } = device;
+        const [challenge] = await this.take("challenge");
+        const { nonce } = challengeFrame.parse(challenge);
+        const signature = sign(nodePrimitives, secret, SOCKET_LABEL, nonce);
+        return { type: "auth", mailbox, signature };
+    }
+
+    send(...frames: unknown[]): Promise<void> {
+        return this.write(encode(frames));
+    }
+
+    [Symbol.dispose](): void {
+        this.raw.terminate();
+    }
+
+    /** Waits for at least this many frames of a type, or for the socket to close. */
+    async take(type: string, count = 1): Promise<AnyFrame[]> {
+        const ofType = (): AnyFrame[] =>
+            this.frames.filter((frame) => frame.type === type);
+        await until(() => ofType().length >= count || this.closeCode);
+        const taken = ofType();
+        this.frames = this.frames.filter((frame) => frame.type !== type);
+        return taken;
+    }
+
+    /** Resolves once the bytes have left, or cannot. Without `fin`, the message stays unfinished. */
+    write(bytes: Uint8Array, { fin = true } = {}): Promise<void> {
+        return new Promise((resolve) =>
+            this.raw.send(bytes, { fin }, () => resolve()),
+        );
+    }
+}
