@@ -65,7 +65,8 @@ export function filesIn(
         const bytes = orNull(() => fs.readFileSync(path.join(folder, name)));
         if (!bytes) return [];
         const version = `${owner} ${name} ${hash("sha256", bytes)}`;
-        const copy = copies.get(version) ?? place(`${owner} file ${name}`, name, bytes);
+        const copy =
+            copies.get(version) ?? place(`${owner} file ${name}`, name, bytes);
         copies.set(version, copy);
         return copy;
     });

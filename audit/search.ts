@@ -14,7 +14,10 @@ export type Value = string | Uint8Array;
 
 /** A character for each byte. Runs of zeros, which are most of a database's files, shrink to one, and case is ignored. */
 function searchable(value: Value): string {
-    return Buffer.from(value).toString("latin1").replaceAll(/\0\0+/g, "\0").toLowerCase();
+    return Buffer.from(value)
+        .toString("latin1")
+        .replaceAll(/\0\0+/g, "\0")
+        .toLowerCase();
 }
 
 /** Base64 depends on where in a group of three the value starts, and its ends on the bytes around it. */

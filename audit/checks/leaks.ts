@@ -16,8 +16,14 @@ export function leaksOnServer(evidence: Evidence): string[] {
     const wallets = walletsIn(evidence);
     return [
         ...findSecrets([...contents, ...inPassing, ...subjects], serverOutput),
-        ...findSecrets([...contents, ...inPassing], moments.flatMap(({ rows, serverFiles }) => [...serverFiles, ...rows])),
-...moments.flatMap(({ ordering, rows, serverFiles }) => [
+        ...findSecrets(
+            [...contents, ...inPassing],
+            moments.flatMap(({ rows, serverFiles }) => [
+                ...serverFiles,
+                ...rows,
+            ]),
+        ),
+        ...moments.flatMap(({ ordering, rows, serverFiles }) => [
             ...findSecrets(
                 wallets.filter(({ name }) => !ordering.includes(name)),
                 [...serverFiles, ...rows],

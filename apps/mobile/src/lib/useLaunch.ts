@@ -36,15 +36,13 @@ export function useLaunch(): Launch {
             setCurrent({ state: "running", store: app.store });
             return app;
         }
-        const started = lastClosed
-            .then(start)
-            .catch((error: unknown) =>
-                setCurrent({
-                    state: "failed",
-                    message: describeError(error),
-                    retry: relaunch,
-                }),
-            );
+        const started = lastClosed.then(start).catch((error: unknown) =>
+            setCurrent({
+                state: "failed",
+                message: describeError(error),
+                retry: relaunch,
+            }),
+        );
         return () => {
             lastClosed = started
                 .then((app) => app?.close())

@@ -92,7 +92,7 @@ export function invitesOf(community: Community): InviteView[] {
 }
 
 export function summaryOf(community: Community): CommunitySummary {
-    const { account, charter, id, isOwner, seat, summary } = community;
+    const { account, charter, id, isOwner, roster, seat } = community;
     const channels = channelsOf(community);
     return {
         ...standingOf(community),
@@ -101,7 +101,7 @@ export function summaryOf(community: Community): CommunitySummary {
         imageId: charter?.image ? toHex(charter.image.hash) : null,
         isOwner,
         joinedAt: seat.joinedAt,
-        memberCount: summary?.size ?? seat.size,
+        memberCount: roster.summary?.size ?? seat.size,
         mentionCount: channels.reduce(
             (sum, each) => sum + each.mentionCount,
             0,
