@@ -1,6 +1,7 @@
 import Sqlite from "better-sqlite3";
 import path from "node:path";
 
+import { createCommunity } from "./communities/steps.ts";
 import { expect, test } from "./support/index.ts";
 import { inspect } from "./support/inspect.ts";
 
@@ -29,6 +30,7 @@ test("Privacy shows the server's real rows and the hosts, erases the device and 
     test.slow();
     const ana = await newPerson();
     const phrase = await ana.createIdentity();
+    await createCommunity(ana, "Hikers");
     await ana.tab("Wallet");
     await ana.press("Get test funds");
     await openPrivacy(ana);
@@ -40,6 +42,7 @@ test("Privacy shows the server's real rows and the hosts, erases the device and 
     await ana.press(/^What the server knows about me/);
     await expect(ana.button(/^Prekeys · 20 records/)).toBeVisible();
     await expect(ana.text(/server sees your IP address/)).toBeVisible();
+    await expect(ana.button(/^Community members · 1 record/)).toBeVisible();
     await inspect(ana, "server-data");
     await ana.press(/^Accounts · 1 record/);
     const accounts = storedAccounts(stack);
@@ -80,6 +83,7 @@ test("Privacy shows the server's real rows and the hosts, erases the device and 
     await openPrivacy(ana);
     await ana.press("Delete my account");
     await expect(ana.text(/^Your wallet holds 1 ETH/)).toBeVisible();
+    await expect(ana.text(/^You own Hikers/)).toBeVisible();
     await inspect(ana, "delete-account");
     await ana.press("Delete my account");
     await inspect(ana, "delete-passcode");

@@ -23,11 +23,7 @@ test("the story fills every table, and makes the server report a fault", () => {
         .map(({ table }) => table);
     // Only several processes make claims.
     expect(new Set([...filled, "claims"])).toEqual(
-        new Set(
-            Object.keys(declaredTables).filter(
-                (name) => !name.startsWith("communit"),
-            ),
-        ),
+        new Set(Object.keys(declaredTables)),
     );
     expect(evidence.serverOutput.map(({ text }) => text)).toEqual([
         expect.stringContaining("/blobs/:name"),

@@ -3,9 +3,7 @@ import assert from "node:assert/strict";
 import { PASSCODE, until } from "@ecmw/testkit";
 import { SECOND } from "@ecmw/wire";
 
-import { arrival, type Scene, whileAway } from "./scene.ts";
-
-const UNLIKELY_EMOJI = ["🦩", "🪁", "🧭"].join("\u200d");
+import { arrival, type Scene, UNLIKELY_EMOJI, whileAway } from "./scene.ts";
 
 export async function meet(scene: Scene): Promise<void> {
     const { ana, ben, cleo, mark, settle } = scene;

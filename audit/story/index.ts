@@ -11,6 +11,12 @@ import { belongings, remains } from "../checks/remains.ts";
 import { unwatched } from "../stage/hosts.ts";
 import { startStage } from "../stage/stage.ts";
 import { letMessagesDisappear, meet, sendFiles, talk } from "./chats.ts";
+import {
+    changeMembers,
+    communityBelongings,
+    foundCommunities,
+    postInChannel,
+} from "./communities.ts";
 import { browseAndSync, pair } from "./devices.ts";
 import { makeMistakes } from "./mishaps.ts";
 import { mailWaits, type Scene } from "./scene.ts";
@@ -22,6 +28,9 @@ const CHAPTERS = [
     pair,
     talk,
     sendFiles,
+    foundCommunities,
+    postInChannel,
+    changeMembers,
     browseAndSync,
     pay,
     orderByCard,
@@ -47,7 +56,10 @@ async function leave(scene: Scene): Promise<string[]> {
         mark("a message that is never fetched"),
     );
     await mailWaits(database, [cleo]);
-    const hers = await belongings(scene, "Cleo", cleo);
+    const hers = [
+        ...(await belongings(scene, "Cleo", cleo)),
+        ...(await communityBelongings(cleo, (await witness()).rows)),
+    ];
     await deleteAccount(cleo.client, PASSCODE);
     await until(() => spare.client.status === "removed");
     await linger();

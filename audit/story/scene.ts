@@ -4,6 +4,8 @@ import { type Phone, until } from "@ecmw/testkit";
 
 import type { Stage } from "../stage/stage.ts";
 
+export const UNLIKELY_EMOJI = ["🦩", "🪁", "🧭"].join("\u200d");
+
 export interface Scene extends Stage {
     ana: Phone;
     ben: Phone;

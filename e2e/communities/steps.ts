@@ -32,9 +32,7 @@ export async function createCommunity(
 }
 
 export async function chooseImage(person: Person, file) {
-    const chooser = person.page.waitForEvent("filechooser");
-    await person.press("Choose image");
-    await (await chooser).setFiles(file);
+    await person.chooseFile("Choose image", file);
     await expect(person.button("Remove image")).toBeVisible();
 }
 

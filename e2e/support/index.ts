@@ -16,6 +16,8 @@ interface Fixtures {
     blockSeconds: number;
     /** Opens the app on a new phone. `options` go to Playwright's `newContext`. */
     newPerson: (options?: object) => Promise<Person>;
+    /** A new phone with a new identity of this name. */
+    newUser: (name: string) => Promise<Person>;
     /** This test's own server and chain. */
     stack: Stack;
 }
@@ -33,6 +35,14 @@ export const test = base.extend<Fixtures>({
         });
         await use(stack);
     },
+
+    newUser: ({ newPerson }, use) =>
+        use(async (name) => {
+            const person = await newPerson();
+            await person.createIdentity();
+            await person.setDisplayName(name);
+            return person;
+        }),
 
     newPerson: async ({ browser, stack }, use, testInfo) => {
         const people: Person[] = [];

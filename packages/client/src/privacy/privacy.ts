@@ -24,7 +24,9 @@ export class Privacy {
 
     /** Follow it with `client.erase`, as `deleteAccount` does. */
     async deleteFromServer(): Promise<void> {
-        const { directory, enrolment, http, self } = this.#account;
+        const { communities, directory, enrolment, http, self } = this.#account;
+        // Only the phone knows which communities are the account's.
+        await communities.leaveAll();
         await enrolment.end(async () => {
             await directory.fetch(self.chatKey);
             const list = directory.get(self.chatKey);
@@ -52,9 +54,24 @@ export class Privacy {
         return day;
     }
 
-    /** Every table that the server has, with this account's rows as they are now. */
+    /** Every table that the server has, with the rows of this account and of its community keys as they are now. */
     async serverTables(): Promise<StoredTable[]> {
-        return (await this.#account.http.call(readOwnRows, {})).tables;
+        const { communities, http } = this.#account;
+        const { tables } = await http.call(readOwnRows, {});
+        const asMember = await Promise.all(
+            communities.list().map(({ id }) => communities.serverTables(id)),
+        );
+        return tables.map((table) => {
+            const parts = [
+                table,
+                ...asMember.flat().filter(({ name }) => name === table.name),
+            ];
+            return {
+                ...table,
+                count: parts.reduce((sum, { count }) => sum + count, 0),
+                rows: parts.flatMap(({ rows }) => rows),
+            };
+        });
     }
 
     /** Tells a deletion on another device from a server that lost the account. */

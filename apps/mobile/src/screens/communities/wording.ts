@@ -2,10 +2,6 @@ import { format } from "date-fns/format";
 
 import type { InviteView } from "@ecmw/store/communities";
 
-export function countOf(count: number, noun: string): string {
-    return `${count.toLocaleString()} ${noun}${count === 1 ? "" : "s"}`;
-}
-
 export function describeExpiry(expiresAt: null | number): string {
     return expiresAt === null ? "Never" : format(expiresAt, "MMM d, HH:mm");
 }

@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
+import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { mayManage } from "@ecmw/store/communities";
 import { deleteMyAccount } from "@ecmw/store/privacy";
 
-import { Screen } from "../../components";
+import { Notice, Screen } from "../../components";
+import { isolated } from "../chats/wording";
 import { FinalButton } from "./FinalButton";
 import { FundsWarning } from "./FundsWarning";
 import { Points } from "./Points";
@@ -23,6 +25,9 @@ const STAYS = [
 
 export function DeleteAccountScreen(): ReactNode {
     const dispatch = useAppDispatch();
+    const owned = useAppSelector(({ communities }) => communities.list)
+        .filter(mayManage)
+        .map(({ name }) => isolated(name));
     return (
         <Screen
             footer={
@@ -35,6 +40,12 @@ export function DeleteAccountScreen(): ReactNode {
             title="Delete my account"
         >
             <FundsWarning />
+            {owned.length > 0 && (
+                <Notice
+                    message={`You own ${owned.join(", ")}. Deleting your account ends ${owned.length === 1 ? "it" : "them"} for every member.`}
+                    tone="warning"
+                />
+            )}
             <Points kind="loss" points={GOES} title="What is deleted" />
             <Points kind="plain" points={STAYS} title="What stays" />
         </Screen>

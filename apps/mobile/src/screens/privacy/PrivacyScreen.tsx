@@ -7,7 +7,7 @@ import { countContactedHosts } from "@ecmw/store/privacy";
 import { Row, Screen, Section } from "../../components";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { Points } from "./Points";
-import { counted } from "./wording";
+import { countOf } from "../../lib/countOf";
 
 const PROMISES = [
     "No phone number, email address, analytics or trackers.",
@@ -43,7 +43,7 @@ export function PrivacyScreen(): ReactNode {
                     <Row
                         icon="server-outline"
                         key={host}
-                        subtitle={`${host === server ? "Your server" : "Not your server"} · ${counted(count, "request")}`}
+                        subtitle={`${host === server ? "Your server" : "Not your server"} · ${countOf(count, "request")}`}
                         testID="contacted-host"
                         title={host}
                     />

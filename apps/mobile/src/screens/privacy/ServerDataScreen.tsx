@@ -15,7 +15,8 @@ import {
 import { useCommand } from "../../lib/useCommand";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { Points } from "./Points";
-import { counted, titleOf } from "./wording";
+import { countOf } from "../../lib/countOf";
+import { titleOf } from "./wording";
 
 const LIMITS = [
     "While it runs, the server sees your IP address, timing, padded sizes, and which mailboxes, communities and wallet addresses you ask about. It writes none of that down.",
@@ -47,7 +48,7 @@ function Tables({
                         title={
                             tiedTo === "nobody"
                                 ? titleOf(name)
-                                : `${titleOf(name)} · ${counted(count, "record")}`
+                                : `${titleOf(name)} · ${countOf(count, "record")}`
                         }
                     />
                 ))}

@@ -11,7 +11,7 @@ import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { colors, radius, space } from "../../../theme";
 import { summarize } from "../../chats/wording";
 import { NamedIcon } from "../parts/NamedIcon";
-import { countOf } from "../wording";
+import { countOf } from "../../../lib/countOf";
 
 interface Props {
     channel: ChannelView;

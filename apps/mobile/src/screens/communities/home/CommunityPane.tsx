@@ -20,7 +20,7 @@ import { space } from "../../../theme";
 import { FirstMembers } from "../members/FirstMembers";
 import { NamedIcon } from "../parts/NamedIcon";
 import { PendingWrites } from "../parts/PendingWrites";
-import { countOf } from "../wording";
+import { countOf } from "../../../lib/countOf";
 import { Channels } from "./Channels";
 import { ExitDialog, exitOf } from "./ExitDialog";
 

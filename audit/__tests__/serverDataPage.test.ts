@@ -1,0 +1,28 @@
+import { format } from "prettier";
+import { expect, test } from "vitest";
+
+import { declaredTables } from "@ecmw/server";
+
+const INTRODUCTION = `# What the server stores
+
+Every table and column of the server's database. [Privacy](privacy.md) explains the guarantee and its limits.
+
+This page is generated from the declarations in the server's source, which the app shows under Settings → Privacy. After
+changing one, run \`node scripts/launch.js vitest run serverDataPage --update\`.`;
+
+test("the page on stored data says what the declarations say", async () => {
+    const sections = Object.entries(declaredTables).map(
+        ([table, { columns, deleted, holds }]) =>
+            [
+                `## ${table}\n\n${holds}\n\n**Deleted:** ${deleted}\n`,
+                "| Column | Why it is kept |\n| - | - |",
+                ...Object.entries(columns).map(
+                    ([column, why]) => `| \`${column}\` | ${why} |`,
+                ),
+            ].join("\n"),
+    );
+    const page = [INTRODUCTION, ...sections].join("\n\n");
+    await expect(
+        await format(page, { parser: "markdown" }),
+    ).toMatchFileSnapshot("../../docs/server-data.md");
+});

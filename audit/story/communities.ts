@@ -1,0 +1,137 @@
+import assert from "node:assert/strict";
+
+import { type Phone, until } from "@ecmw/testkit";
+import {
+    allMembers,
+    channelOf,
+    gather,
+    inviteLink,
+    post,
+    removeFrom,
+} from "@ecmw/testkit/communities";
+
+import type { Row } from "../evidence.ts";
+
+import { distinctiveValues } from "../checks/ties.ts";
+import { type Secret, secret } from "../search.ts";
+import { arrival, type Scene, UNLIKELY_EMOJI } from "./scene.ts";
+
+function ownedBy({ account }: Phone): string {
+    const owned = account.communities.list().find(({ isOwner }) => isOwner);
+    assert(owned);
+    return owned.id;
+}
+
+/** Two with the same members, which must not tie one to the other. */
+export async function foundCommunities({
+    ana,
+    ben,
+    cast,
+    cleo,
+    mark,
+    witness,
+}: Scene): Promise<void> {
+    for (const [name, owner, members] of [
+        ["Ana's community", ana, [ben, cleo]],
+        ["Cleo's community", cleo, [ana, ben]],
+    ] as const) {
+        const { general, id, link } = await gather(owner, [...members], {
+            description: mark(`the description of ${name}`),
+            image: Buffer.alloc(5000, mark(`the image of ${name}`)),
+            name: mark(`the name of ${name}`),
+        });
+        const memberKeys = await until(async () => {
+            const all = await allMembers(owner, id);
+            return all.length === 3 && all.map(({ key }) => key);
+        });
+        cast.recognise("community", name, id, ...memberKeys);
+        cast.keys.push(secret(`an invite to ${name}`, new URL(link).pathname));
+        await post(owner, general, mark(`a welcome to ${name}`), [ben]);
+        await owner.account.sync.now();
+    }
+    await witness();
+}
+
+export async function postInChannel({
+    ana,
+    ben,
+    mark,
+    tablet,
+    witness,
+}: Scene): Promise<void> {
+    const id = ownedBy(ana);
+    const name = mark("a channel's name");
+    await ana.account.communities.addChannel(id, { name });
+    const channel = await channelOf(ben, id, name);
+    const sent = await post(ben, channel, mark("a post"), [ana, tablet]);
+    await ben.account.amendments.edit(sent, mark("an edited post"));
+    await ana.account.amendments.react(
+        sent,
+        mark("a reaction", UNLIKELY_EMOJI),
+    );
+    await ana.account.disappearing.set(channel, 300);
+
+    const file = {
+        bytes: Buffer.alloc(20_000, mark("a posted file")),
+        name: `${mark("a posted file's name")}.pdf`,
+    };
+    const reply = await ana.account.files.send(channel, file, {
+        body: mark("a reply to a post"),
+        replyTo: sent,
+    });
+    assert(
+        file.bytes.equals(
+            await ben.account.files.read(await arrival(ben, reply, channel)),
+        ),
+    );
+    await witness();
+}
+
+export async function changeMembers({
+    ana,
+    ben,
+    cleo,
+    witness,
+}: Scene): Promise<void> {
+    const id = ownedBy(ana);
+    await removeFrom(ana, id, ben);
+    await until(
+        () => ben.account.communities.detail(id)?.standing === "removed",
+    );
+    await assert.rejects(
+        ben.account.communities.join(await inviteLink(ana, id)),
+        /removed/,
+    );
+    await ben.account.communities.leave(ownedBy(cleo));
+    await witness();
+}
+
+/** What must go with an account: all of its own community but the id, and its card in the others. */
+export async function communityBelongings(
+    phone: Phone,
+    rows: Row[],
+): Promise<Secret[]> {
+    const own = ownedBy(phone);
+    const members = await Promise.all(
+        phone.account.communities.list().map(({ id }) => allMembers(phone, id)),
+    );
+    const keys = members
+        .flat()
+        .flatMap(({ isSelf, key }) => (isSelf ? key : []));
+    const isTheirs = ({ cells: { member_key: key } }: Row): boolean =>
+        key instanceof Buffer && keys.includes(key.toString("hex"));
+    const cards = rows
+        .filter(isTheirs)
+        .flatMap(distinctiveValues)
+        .filter(({ name }) => name.endsWith(".card"));
+    assert.equal(cards.length, 2);
+    return [
+        ...cards,
+        ...rows
+            .filter(({ cells }) =>
+                [cells["community"], cells["id"]].includes(own),
+            )
+            .flatMap(distinctiveValues)
+            .filter(({ name }) => !/\.(community|id)$/.test(name)),
+    ];
+}
