@@ -1,3 +1,5 @@
+import { writeFileSync } from "node:fs";
+import path from "node:path";
 import { parseArgs, styleText } from "node:util";
 
 import { assertCanListen, lockDataDir } from "./lib/claim.ts";
@@ -28,7 +30,7 @@ await runCommand(async () => {
     if (web) await buildWebIfStale();
 
     console.log("Starting the local chain and the server …");
-    const { testSiteUrl, url } = running.use(
+    const { network, testSiteUrl, url } = running.use(
         await startStack({ ...settings, webRoot: web ? WEB_ROOT : undefined }),
     );
 
@@ -39,6 +41,13 @@ await runCommand(async () => {
         console.log(link("A second identity", secondUrl));
     }
     console.log(link("Test site", testSiteUrl));
+    if (!web) {
+        // The app takes the chain's contracts from its build, never from the server.
+        const networkFile = path.join(settings.dataDir, "network.json");
+        writeFileSync(networkFile, `${JSON.stringify(network, null, 4)}\n`);
+        console.log("\nFor a phone's development build, set:");
+        console.log(`  ECMW_NETWORK_FILE="${networkFile}"`);
+    }
     const also = settings.databaseUrl ? " and at DATABASE_URL" : "";
     console.log(
         `\nData is in ${settings.dataDir}${also}. Ctrl-C stops everything.`,

@@ -8,6 +8,7 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { until } from "@ecmw/testkit";
 import { MINUTE } from "@ecmw/wire";
+import { networkSchema } from "@ecmw/wire/chain";
 
 import { ROOT } from "../lib/paths.ts";
 import { hashWebInputs } from "../lib/webBuild.ts";
@@ -114,6 +115,12 @@ test(
                 PATIENCE - MINUTE,
             );
             expect(output).toContain(`Data is in ${at("data", "ecmw")}.`);
+            const [, networkFile] = /ECMW_NETWORK_FILE="(.+)"/.exec(output);
+            expect(
+                networkSchema.parse(
+                    JSON.parse(fs.readFileSync(networkFile, "utf8")),
+                ),
+            ).toMatchObject({ chainId: 31_337, isTest: true });
             health = `${/http:\/\/127\.0\.0\.1:\d+/.exec(output.split("Server").at(-1))[0]}/health`;
             expect(await (await fetch(health)).text()).toBe("ok");
         } finally {
