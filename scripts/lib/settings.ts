@@ -9,6 +9,7 @@ export interface Settings {
     dataDir: string;
     host: string;
     port: number;
+    publicUrls: string[];
 }
 
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
@@ -18,5 +19,6 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
         dataDir: fromCaller(given.DATA_DIR ?? path.join(ROOT, ".data")),
         host: given.LISTEN_HOST,
         port: given.PORT,
+        publicUrls: given.PUBLIC_URL,
     };
 }

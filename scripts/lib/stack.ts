@@ -14,6 +14,7 @@ export interface StackOptions {
     host?: string;
     /** Any free port by default. */
     port?: number;
+    publicUrls?: string[];
     /** The web build to serve on the server's origin. Without it there is only the API. */
     webRoot?: string | undefined;
     blockSeconds?: number;
@@ -37,6 +38,7 @@ export async function startStack({
     dataDir,
     host = "127.0.0.1",
     port = 0,
+    publicUrls = [],
     webRoot,
 }: StackOptions): Promise<Stack> {
     await using started = new AsyncDisposableStack();
@@ -52,6 +54,7 @@ export async function startStack({
         chain,
         database: databaseUrl ?? sqliteIn(dataDir),
         host,
+        publicUrls,
         ...(webRoot && {
             web: { config: { network, testSiteUrl }, root: webRoot },
         }),

@@ -16,6 +16,8 @@ export interface ServerOptions {
     /** The wall clock, which tests move. */
     now?: () => number;
     port: number;
+    /** Where the apps reach the server. Without any, it is this machine's own addresses. */
+    publicUrls?: string[];
     /** Multiplies every rate limit. */
     rateScale?: number;
     /** How often PostgreSQL's tables are written anew, which removes deleted rows. 24 by default. */

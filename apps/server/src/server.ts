@@ -19,7 +19,9 @@ import { sharedNonces } from "./cluster/claims.ts";
 import { Cluster } from "./cluster/cluster.ts";
 import { openUpToDate } from "./database/open.ts";
 import { declaredTables, domains } from "./domains.ts";
+import { Authenticator } from "./http/authenticator.ts";
 import { noncesInMemory } from "./http/nonces.ts";
+import { ownOrigins } from "./http/ownOrigins.ts";
 import { RateLimiter } from "./http/rateLimiter.ts";
 import { Router } from "./http/router.ts";
 import { SMALL_TRANSFER_BYTES, Transfers } from "./http/transfers.ts";
@@ -102,10 +104,11 @@ export async function startServer(
     const cluster = new Cluster<never>(engine);
     const limiter = new RateLimiter(rateScale);
     const nonces = cluster.isShared ? sharedNonces(db) : noncesInMemory(now);
-    const sockets = new SocketHub(deviceFinder(db), rateScale);
+    const isOwn = ownOrigins(options);
+    const sockets = new SocketHub(deviceFinder(db), isOwn, rateScale);
     const routes = new Router(app, {
+        authenticator: new Authenticator(nonces, now, isOwn),
         limiter,
-        nonces,
         now,
         transfers: new Transfers(rateScale),
     });

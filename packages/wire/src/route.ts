@@ -52,8 +52,12 @@ export const TIME_HEADER = "ecmw-time";
 export const REQUEST_LABEL = "request";
 export const PROOF_LABEL = "request proof";
 
+/** The origin that the device meant to reach. It is signed, so one server cannot pass a signature on to another. */
+export const originSchema = z.string().max(300);
+
 export const requestAuthSchema = z.object({
     format: z.literal(1),
+    origin: originSchema,
     chatKey: bytesOf(65),
     time: countSchema,
     nonce: bytesOf(16),
@@ -67,6 +71,7 @@ export interface SignedRequestParts {
     chatKey: Uint8Array;
     method: string;
     nonce: Uint8Array;
+    origin: string;
     proofKey: Uint8Array | undefined;
     time: number;
     /** Path and query. */
@@ -76,6 +81,7 @@ export interface SignedRequestParts {
 /** What both the identity key and the proof key sign. */
 export function requestTranscript(parts: SignedRequestParts): Uint8Array {
     return encode([
+        parts.origin,
         parts.method,
         parts.url,
         parts.bodyHash,

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
-import { bytesOf } from "./codec.ts";
+import { bytesOf, encode } from "./codec.ts";
+import { originSchema } from "./route.ts";
 
 export const SOCKET_PATH = "/socket";
 export const SOCKET_LABEL = "socket";
@@ -13,6 +14,7 @@ export const SocketClose = {
     unauthorized: 4401,
     unknownDevice: 4404,
     replaced: 4409,
+    wrongServer: 4421,
     tooFast: 4429,
 } as const;
 
@@ -34,9 +36,20 @@ export const challengeFrame = z.object({
 });
 export const authFrame = z.object({
     type: z.literal("auth"),
+    origin: originSchema,
     mailbox: bytesOf(32),
     signature: bytesOf(64),
 });
+export type AuthFrame = z.infer<typeof authFrame>;
+
+/** What a device signs to answer a challenge. */
+export function socketTranscript(
+    origin: string,
+    nonce: Uint8Array,
+): Uint8Array {
+    return encode([origin, nonce]);
+}
+
 export const readyFrame = z.object({ type: z.literal("ready") });
 export const pingFrame = z.object({ type: z.literal("ping") });
 export const pongFrame = z.object({ type: z.literal("pong") });

@@ -93,7 +93,7 @@ test("a stop sends sockets away and lets a request under way finish", async () =
     expect(String(await once(line, "data"))).toContain("100 Continue");
 
     const stopped = server.stop();
-    expect(await socket.closed).toBe(SERVICE_RESTART);
+    expect(await socket.closed()).toBe(SERVICE_RESTART);
     line.write(upload.body);
     expect(String(await once(line, "data"))).toContain("200 OK");
     expect(await stopped).toBe(0);

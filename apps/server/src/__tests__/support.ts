@@ -1,24 +1,15 @@
-import { on, once } from "node:events";
+import { once } from "node:events";
 import { mkdtempDisposableSync } from "node:fs";
 import { connect } from "node:net";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { WebSocket } from "ws";
 
 import { Http, networkLink } from "@ecmw/client/transport";
-import { sign, toHex } from "@ecmw/crypto";
 import { DEVNET_NETWORK } from "@ecmw/devnet";
 import { nodePrimitives, Phone } from "@ecmw/testkit";
+import { BareSocket } from "@ecmw/testkit/bare";
 import { createDatabase, TEST_POSTGRES } from "@ecmw/testkit/servers";
-import {
-    CONTENT_TYPE,
-    decode,
-    encode,
-    frameBatchSchema,
-    refusalSchema,
-    SOCKET_LABEL,
-    SOCKET_PATH,
-} from "@ecmw/wire";
+import { CONTENT_TYPE, decode, refusalSchema } from "@ecmw/wire";
 
 export const random = (length) => nodePrimitives.randomBytes(length);
 export const scratch = () =>
@@ -97,61 +88,16 @@ export async function lineTo({ url }) {
     return line;
 }
 
-/** A socket that has been challenged and has not answered. */
-export async function socketTo({ url }) {
-    const socket = new WebSocket(url.replace("http", "ws") + SOCKET_PATH);
-    const closed = new Promise((resolve) => socket.once("close", resolve));
-    const messages = on(socket, "message", { close: ["close"] });
-    const frames = (async function* () {
-        for await (const [data] of messages)
-            yield* decode(frameBatchSchema, data);
-    })();
-    /** The next frame of one of these types, or undefined once the socket has closed. */
-    async function next(...types) {
-        for (;;) {
-            const { done, value } = await frames.next();
-            if (done || types.includes(value.type)) return value;
-        }
-    }
-    return {
-        closed,
-        next,
-        nonce: (await next("challenge")).nonce,
-        send: (...sent) => socket.send(encode(sent)),
-        sendBytes: (bytes) => socket.send(bytes),
-        [Symbol.dispose]: () => socket.terminate(),
-    };
-}
-
-export function authFrameOf({ device, mailbox }, nonce) {
-    const { secret } = device.transport;
-    return {
-        type: "auth",
-        mailbox,
-        signature: sign(nodePrimitives, secret, SOCKET_LABEL, nonce),
-    };
+export function credentialsOf({ account: { self } }) {
+    const { device, mailbox, pass } = self;
+    return { mailbox, pass, transportSecret: device.transport.secret };
 }
 
 /** Takes the place of the phone's own socket. */
-export async function socketOf(phone) {
+export function socketOf(phone) {
     phone.setOnline(false);
-    const { config, self } = phone.account;
-    const socket = await socketTo({ url: config.serverUrl });
-    socket.send(authFrameOf(self, socket.nonce));
-    await socket.next("ready");
-    return socket;
-}
-
-export function envelopeFor(phone, changes = {}) {
-    return {
-        type: "send",
-        id: toHex(random(8)),
-        fromKey: random(32),
-        ciphertext: random(100),
-        kind: "message",
-        toHash: phone.account.self.mailbox,
-        listVersion: 1_000_000,
-        pass: null,
-        ...changes,
-    };
+    return BareSocket.signIn(
+        phone.account.config.serverUrl,
+        credentialsOf(phone),
+    );
 }

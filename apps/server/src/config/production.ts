@@ -23,11 +23,24 @@ import {
 
 const GIB = 1024 ** 3;
 
+const listed = z
+    .string()
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean));
+
 /** What the production server has in common with `npm start`. */
 export const basicSettings = z.object({
     PORT: wholeNumber(0, 65_535).default(8080),
     // Not HOST, which some shells set to the machine's name without being asked.
     LISTEN_HOST: z.string().default("127.0.0.1"),
+    PUBLIC_URL: listed
+        .refine(
+            (urls) =>
+                urls.every((url) =>
+                    /^https?:$/.test(URL.parse(url)?.protocol ?? ""),
+                ),
+            "Give the address that the apps use, such as https://chat.example.org.",
+        )
+        .default([]),
     DATA_DIR: z.string().optional(),
     DATABASE_URL: z
         .string()
@@ -61,9 +74,7 @@ const productionSettings = basicSettings.extend({
     ECMW_NETWORK_FILE: jsonFile(networkSchema).default(MAINNET),
     PRICE_FEEDS_FILE: jsonFile(feedsSchema).optional(),
     HISTORY_SCAN_BLOCKS: wholeNumber(1, 10_000_000).optional(),
-    TRUSTED_PROXIES: z
-        .string()
-        .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    TRUSTED_PROXIES: listed
         .refine(
             (list) => list.every((one) => isIP(one) || ipaddr.isValidCIDR(one)),
             "Give addresses or ranges, such as 127.0.0.1, 10.0.0.0/8.",
@@ -94,12 +105,17 @@ export function productionOptions(env: NodeJS.ProcessEnv): ServerOptions {
         throw new SetupError(
             "Say where the data goes: set DATA_DIR to a folder for SQLite, or DATABASE_URL to a PostgreSQL database.",
         );
+    if (settings.TRUSTED_PROXIES.length > 0 && settings.PUBLIC_URL.length === 0)
+        throw new SetupError(
+            "Behind a proxy, set PUBLIC_URL to the address that the apps use, such as https://chat.example.org.",
+        );
     return {
         database,
         drainMs: settings.SHUTDOWN_SECONDS * SECOND,
         host: settings.LISTEN_HOST,
         metricsToken: settings.METRICS_TOKEN,
         port: settings.PORT,
+        publicUrls: settings.PUBLIC_URL,
         rateScale: settings.RATE_SCALE,
         rewriteHours: settings.REWRITE_HOURS,
         trustedProxies: settings.TRUSTED_PROXIES,

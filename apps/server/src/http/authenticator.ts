@@ -11,6 +11,7 @@ import {
 } from "@ecmw/wire";
 
 import type { Nonces } from "./nonces.ts";
+import type { IsOwnOrigin } from "./ownOrigins.ts";
 
 import { primitives } from "../primitives.ts";
 
@@ -33,10 +34,12 @@ export interface SignedRequest {
 
 /** Checks request signatures, and accepts each one once. */
 export class Authenticator {
+    readonly #isOwn: IsOwnOrigin;
     readonly #now: () => number;
     readonly #nonces: Nonces;
 
-    constructor(nonces: Nonces, now: () => number) {
+    constructor(nonces: Nonces, now: () => number, isOwn: IsOwnOrigin) {
+        this.#isOwn = isOwn;
         this.#now = now;
         this.#nonces = nonces;
     }
@@ -53,7 +56,13 @@ export class Authenticator {
         );
         if (!auth)
             throw new Refusal(401, "unsigned", "This request must be signed.");
-        const { chatKey, nonce, proof, signature, time } = auth;
+        const { chatKey, nonce, origin, proof, signature, time } = auth;
+        if (!this.#isOwn(origin))
+            throw new Refusal(
+                401,
+                "wrong_server",
+                "The server does not know this address as its own. Check the address, or ask its operator to add it to PUBLIC_URL.",
+            );
         const now = this.#now();
         if (
             time < Math.max(now - FRESH_FOR, this.#nonces.knownSince) ||
@@ -66,6 +75,7 @@ export class Authenticator {
             chatKey,
             method,
             nonce,
+            origin,
             proofKey: proof?.key,
             time,
             url,

@@ -13,10 +13,9 @@ import {
     TIME_HEADER,
 } from "@ecmw/wire";
 
-import type { Nonces } from "./nonces.ts";
+import type { Authenticator, Caller } from "./authenticator.ts";
 
 import { logFault } from "../log.ts";
-import { Authenticator, type Caller } from "./authenticator.ts";
 import { networkOf, type RateLimiter } from "./rateLimiter.ts";
 import { SMALL_TRANSFER_BYTES, type Transfers } from "./transfers.ts";
 
@@ -102,19 +101,19 @@ export class Router {
     constructor(
         app: FastifyInstance,
         {
+            authenticator,
             limiter,
-            nonces,
             now,
             transfers,
         }: {
+            authenticator: Authenticator;
             limiter: RateLimiter;
-            nonces: Nonces;
             now: () => number;
             transfers: Transfers;
         },
     ) {
         this.#app = app;
-        this.#authenticator = new Authenticator(nonces, now);
+        this.#authenticator = authenticator;
         this.#limiter = limiter;
         this.#transfers = transfers;
         app.removeAllContentTypeParsers();

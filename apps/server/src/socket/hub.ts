@@ -16,8 +16,11 @@ import {
     SECOND,
     SOCKET_LABEL,
     SocketClose,
+    socketTranscript,
     tryDecode,
 } from "@ecmw/wire";
+
+import type { IsOwnOrigin } from "../http/ownOrigins.ts";
 
 import { TokenBucket } from "../http/rateLimiter.ts";
 import { logFault } from "../log.ts";
@@ -50,13 +53,18 @@ export class SocketHub extends EventEmitter<{
     readonly #byMailbox = new Map<string, Connection>();
     readonly #findDevice: DeviceFinder;
     readonly #handlers = new Map<string, FrameHandler>();
-
+    readonly #isOwn: IsOwnOrigin;
     readonly #framesPerMinute: number;
 
-    constructor(findDevice: DeviceFinder, rateScale: number) {
+    constructor(
+        findDevice: DeviceFinder,
+        isOwn: IsOwnOrigin,
+        rateScale: number,
+    ) {
         super();
         this.#framesPerMinute = FRAMES_PER_MINUTE * rateScale;
         this.#findDevice = findDevice;
+        this.#isOwn = isOwn;
         this.onFrame(pingFrame, (connection) =>
             connection.send({ type: "pong" }),
         );
@@ -170,6 +178,10 @@ export class SocketHub extends EventEmitter<{
         frame: unknown,
     ): Promise<DeviceIdentity | undefined> {
         const { data: auth } = authFrame.safeParse(frame);
+        if (auth && !this.#isOwn(auth.origin)) {
+            socket.close(SocketClose.wrongServer);
+            return undefined;
+        }
         const device = auth && (await this.#findDevice(auth.mailbox));
         if (
             device &&
@@ -177,7 +189,7 @@ export class SocketHub extends EventEmitter<{
                 primitives,
                 device.transportKey,
                 SOCKET_LABEL,
-                nonce,
+                socketTranscript(auth.origin, nonce),
                 auth.signature,
             )
         )

@@ -66,7 +66,12 @@ export class Enrolment extends EventEmitter<{
             job.wake();
         });
         socket.on("close", (code) => {
-            if (code !== SocketClose.unknownDevice) return;
+            // Reading the list shows why, in words.
+            if (
+                code !== SocketClose.unknownDevice &&
+                code !== SocketClose.wrongServer
+            )
+                return;
             this.#listDue = true;
             job.wake();
         });

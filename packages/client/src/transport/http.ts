@@ -58,12 +58,14 @@ function pathOf(
 /** Calls the server's routes. It rejects with a `Refusal` that carries the server's reason, or an `OfflineError`. */
 export class Http {
     #identity: KeyPair | null;
+    readonly #origin: string;
     readonly #platform: Wiring;
     #serverAheadBy = 0;
     readonly #serverUrl: string;
 
     constructor(platform: Wiring, serverUrl: string, identity: KeyPair | null) {
         this.#identity = identity;
+        this.#origin = new URL(serverUrl).origin;
         this.#platform = platform;
         this.#serverUrl = serverUrl;
     }
@@ -157,6 +159,7 @@ export class Http {
         if (!this.#identity) throw new LockedError();
         const { primitives } = this.#platform;
         const fresh = {
+            origin: this.#origin,
             chatKey: this.#identity.publicKey,
             time: this.serverNow(),
             nonce: primitives.randomBytes(16),

@@ -1,7 +1,8 @@
 import { EventEmitter } from "eventemitter3";
 
-import { sign } from "@ecmw/crypto";
+import { type Primitives, sign } from "@ecmw/crypto";
 import {
+    type AuthFrame,
     challengeFrame,
     type Frame,
     frameBatchSchema,
@@ -12,6 +13,7 @@ import {
     SOCKET_LABEL,
     SOCKET_PATH,
     SocketClose,
+    socketTranscript,
     tryDecode,
 } from "@ecmw/wire";
 
@@ -29,10 +31,21 @@ export interface SocketCredentials {
     transportSecret: Uint8Array;
 }
 
+export function answerChallenge(
+    primitives: Primitives,
+    serverUrl: string,
+    { mailbox, transportSecret }: SocketCredentials,
+    nonce: Uint8Array,
+): AuthFrame {
+    const { origin } = new URL(serverUrl);
+    const signed = socketTranscript(origin, nonce);
+    const signature = sign(primitives, transportSecret, SOCKET_LABEL, signed);
+    return { type: "auth", origin, mailbox, signature };
+}
+
 /** The device's one socket. It signs in, notices a dead line, and reconnects until it is stopped. */
 export class Socket extends EventEmitter<{ close: [code: number]; ready: [] }> {
     #cancelTimer: (() => void) | undefined;
-    readonly #credentials: SocketCredentials;
     #failures = 0;
     readonly #handlers = new Map<string, (frame: Frame) => void>();
     #heard = false;
@@ -48,23 +61,18 @@ export class Socket extends EventEmitter<{ close: [code: number]; ready: [] }> {
         credentials: SocketCredentials,
     ) {
         super();
-        this.#credentials = credentials;
         this.#platform = platform;
         this.#url = serverUrl.replace(/^http/, "ws") + SOCKET_PATH;
-        this.onFrame(challengeFrame, ({ nonce }) => {
-            const signature = sign(
-                platform.primitives,
-                credentials.transportSecret,
-                SOCKET_LABEL,
-                nonce,
-            );
-            const auth = {
-                type: "auth",
-                mailbox: this.#credentials.mailbox,
-                signature,
-            };
-            this.#line?.writer.push(auth);
-        });
+        this.onFrame(challengeFrame, ({ nonce }) =>
+            this.#line?.writer.push(
+                answerChallenge(
+                    platform.primitives,
+                    serverUrl,
+                    credentials,
+                    nonce,
+                ),
+            ),
+        );
         this.onFrame(readyFrame, () => {
             if (this.#ready) return;
             this.#ready = true;

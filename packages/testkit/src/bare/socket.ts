@@ -1,14 +1,14 @@
 import { WebSocket } from "ws";
 
-import type { SocketCredentials } from "@ecmw/client/transport";
-
-import { sign } from "@ecmw/crypto";
+import {
+    answerChallenge,
+    type SocketCredentials,
+} from "@ecmw/client/transport";
 import {
     challengeFrame,
     decode,
     encode,
     frameBatchSchema,
-    SOCKET_LABEL,
     SOCKET_PATH,
 } from "@ecmw/wire";
 
@@ -23,8 +23,10 @@ export class BareSocket implements Disposable {
     /** Received and not yet taken. */
     frames: AnyFrame[] = [];
     readonly raw: WebSocket;
+    readonly #serverUrl: string;
 
     constructor(serverUrl: string) {
+        this.#serverUrl = serverUrl;
         this.raw = new WebSocket(serverUrl + SOCKET_PATH)
             .on("close", (code) => (this.closeCode = code))
             .on("error", () => undefined)
@@ -45,11 +47,13 @@ export class BareSocket implements Disposable {
     }
 
     async authFrame(device: SocketCredentials): Promise<AnyFrame> {
-        const { mailbox, transportSecret: secret } = device;
         const [challenge] = await this.take("challenge");
         const { nonce } = challengeFrame.parse(challenge);
-        const signature = sign(nodePrimitives, secret, SOCKET_LABEL, nonce);
-        return { type: "auth", mailbox, signature };
+        return answerChallenge(nodePrimitives, this.#serverUrl, device, nonce);
+    }
+
+    closed(): Promise<number> {
+        return until(() => this.closeCode);
     }
 
     send(...frames: unknown[]): Promise<void> {

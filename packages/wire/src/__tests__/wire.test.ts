@@ -19,13 +19,15 @@ test("what a request's signature covers never changes", () => {
         chatKey: Uint8Array.of(2),
         method: "PUT",
         nonce: Uint8Array.of(3),
+        origin: "https://a",
         proofKey: undefined,
         time: 258,
         url: "/sync",
     };
     expect(hex(requestTranscript(parts))).toBe(
         [
-            "97",
+            "98",
+            "a968747470733a2f2f61",
             "a3505554",
             "a52f73796e63",
             "c40101",

@@ -22,6 +22,12 @@ test("it does not guess where the data goes", () => {
     expect(() => productionOptions({})).toThrow(/DATA_DIR.*DATABASE_URL/);
 });
 
+test("behind a proxy it does not guess its own address", () => {
+    expect(() =>
+        productionOptions({ DATA_DIR, TRUSTED_PROXIES: "127.0.0.1" }),
+    ).toThrow("set PUBLIC_URL");
+});
+
 test("it reads values as people paste and save them", () => {
     using folder = scratch();
     const file = path.join(folder.path, "network.json");
@@ -34,6 +40,7 @@ test("it reads values as people paste and save them", () => {
         DATABASE_URL: " postgresql://ecmw@127.0.0.1/ecmw\r",
         ECMW_NETWORK_FILE: file,
         ETHEREUM_RPC_URL: "http://127.0.0.1:8545\n",
+        PUBLIC_URL: "https://a.test/, https://b.test",
         TRUSTED_PROXIES: "127.0.0.1, ::1 10.0.0.0/8,",
     });
     expect(options).toMatchObject({
@@ -42,6 +49,7 @@ test("it reads values as people paste and save them", () => {
             rpcUrl: "http://127.0.0.1:8545",
         },
         database: "postgresql://ecmw@127.0.0.1/ecmw",
+        publicUrls: ["https://a.test/", "https://b.test"],
         trustedProxies: ["127.0.0.1", "::1", "10.0.0.0/8"],
     });
 });
@@ -56,6 +64,7 @@ test("it names every wrong setting at once, and repeats no secret", () => {
         METRICS_TOKEN: "hunter2",
         PORT: "65536",
         PRICE_FEEDS_FILE: import.meta.filename,
+        PUBLIC_URL: "chat.example.org:443",
         RATE_SCALE: "0",
         REWRITE_HOURS: "25",
         SHUTDOWN_SECONDS: "-1",
