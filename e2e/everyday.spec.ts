@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { readFileSync } from "node:fs";
+import { readFileSync, writeFileSync } from "node:fs";
 
 import { ROOMS } from "./chats/rooms.ts";
 import { expect, test } from "./support/index.ts";
@@ -177,15 +177,12 @@ for (const [name, room] of Object.entries(ROOMS)) {
         });
 
         await test.step("a file over 25 MB is refused, and one of 25 MB arrives whole", async () => {
-            const buffer = randomBytes(25 * MEGABYTE + 1);
-            const file = {
-                buffer,
-                mimeType: "application/pdf",
-                name: "maps.pdf",
-            };
+            const bytes = randomBytes(25 * MEGABYTE);
+            const file = test.info().outputPath("maps.pdf");
+            writeFileSync(file, Buffer.alloc(bytes.length + 1));
             await attach(ana, "File", file);
             await expect(ana.page.getByRole("alert")).toHaveText(/25 MB/);
-            file.buffer = buffer.subarray(1);
+            writeFileSync(file, bytes);
             await ana.goOffline();
             await attach(ana, "File", file);
             await ana.press("Send message");
@@ -197,7 +194,7 @@ for (const [name, room] of Object.entries(ROOMS)) {
                 timeout: 60_000,
             });
             const saved = await download(ben, /^Save maps\.pdf/);
-            expect(saved.equals(file.buffer)).toBe(true);
+            expect(saved.equals(bytes)).toBe(true);
         });
 
         await test.step("a muted conversation raises no badge", async () => {

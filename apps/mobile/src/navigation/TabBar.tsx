@@ -46,37 +46,38 @@ function TabButton({
 }: TabItem & { selected: boolean; onPress: () => void }): ReactNode {
     const unread = useBadge();
     return (
-        <Pressable
-            accessibilityHint={unread > 0 ? `${unread} unread` : undefined}
-            aria-label={name}
-            aria-selected={selected}
-            onPress={() => {
-                haptics.selected();
-                onPress();
-            }}
-            role="tab"
-            style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
-        >
-            <View style={[styles.marker, selected && styles.selected]} />
-            <View>
+        <View style={styles.place}>
+            <Pressable
+                accessibilityHint={unread > 0 ? `${unread} unread` : undefined}
+                aria-label={name}
+                aria-selected={selected}
+                onPress={() => {
+                    haptics.selected();
+                    onPress();
+                }}
+                role="tab"
+                style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+            >
+                <View style={[styles.marker, selected && styles.selected]} />
                 <Icon
                     color={selected ? "danger" : "muted"}
                     name={icon}
                     size={22}
                 />
-                <View aria-hidden style={styles.badge}>
-                    <UnreadPill count={unread} />
-                </View>
+
+                <Text
+                    color={selected ? "text" : "muted"}
+                    maxFontSizeMultiplier={1.1}
+                    numberOfLines={1}
+                    variant="micro"
+                >
+                    {name}
+                </Text>
+            </Pressable>
+            <View aria-hidden style={styles.badge}>
+                <UnreadPill count={unread} />
             </View>
-            <Text
-                color={selected ? "text" : "muted"}
-                maxFontSizeMultiplier={1.1}
-                numberOfLines={1}
-                variant="micro"
-            >
-                {name}
-            </Text>
-        </Pressable>
+        </View>
     );
 }
 
@@ -88,21 +89,16 @@ const styles = StyleSheet.create({
         flexDirection: "row",
     },
     // Equal widths, except that "Communities" may take what it needs on a narrow phone.
-    tab: {
-        alignItems: "center",
-        flexGrow: 1,
-        gap: space.xs,
-        minWidth: 56,
-        paddingBottom: space.sm,
-    },
+    place: { flexGrow: 1, minWidth: 56 },
+    tab: { alignItems: "center", gap: space.xs, paddingBottom: space.sm },
     pressed: { backgroundColor: colors.surface },
     marker: { height: 2, marginBottom: space.xs, marginTop: -1, width: 28 },
     selected: { backgroundColor: colors.accent },
     badge: {
-        alignItems: "flex-start",
-        left: 14,
+        left: "50%",
+        marginLeft: 3,
+        pointerEvents: "none",
         position: "absolute",
-        top: -5,
-        width: 40,
+        top: space.xs,
     },
 });

@@ -19,7 +19,8 @@ const MARKS: Record<string, Mark[]> = {
     "~~": ["struck"],
 };
 
-const FENCED = /\n?```(?:[\w+#-]*\n)?([^]+?)\n?```\n?/;
+/** A word after the opening fence is kept: it may be a code's first line, and not a language. */
+const FENCED = /\n?```\n?([^]+?)\n?```\n?/;
 const CODE = /(?<!`)`([^`\n]+)`(?!`)/g;
 /** Only around whole words, so that 2*3*4, snake_case and a shrug stay as typed. */
 const EMPHASIS =

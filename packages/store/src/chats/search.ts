@@ -1,3 +1,5 @@
+import type { Account } from "@ecmw/client";
+
 import { fold, type Message, messageKey, messages } from "@ecmw/client/history";
 
 import { command } from "../command.ts";
@@ -26,6 +28,17 @@ interface Question {
     limit: number;
 }
 
+/** Every community has a #general, so a channel is named with its community. */
+function placeOf(
+    { chats, communities }: Account,
+    conversationId: string,
+): string {
+    const title = chats.titleOf(conversationId);
+    const channel = communities.channel(conversationId);
+    const community = channel && communities.detail(channel.communityId);
+    return community ? `${title} · ${community.name}` : title;
+}
+
 /** Searches, and again whenever a hit is edited, deleted or disappears. Gives how to stop. */
 export const watchSearch = command(
     (
@@ -43,7 +56,7 @@ export const watchSearch = command(
                 found.add(messageKey(message));
                 hits.push({
                     message,
-                    title: chats.titleOf(conversationId),
+                    title: placeOf(account, conversationId),
                     author:
                         senderKey === self.chatKey
                             ? null

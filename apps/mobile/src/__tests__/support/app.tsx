@@ -1,4 +1,5 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
 
 import { App } from "../../App";
 
@@ -21,6 +22,15 @@ export async function press(name, role = "button") {
 
 export async function type(label, text) {
     await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** The system hands the running app a link. */
+export async function openLink(url) {
+    await act(() => {
+        for (const [, listener] of jest.mocked(Linking.addEventListener).mock
+            .calls)
+            listener({ url });
+    });
 }
 
 export const findHome = () => screen.findByRole("tab", { name: "Chats" });

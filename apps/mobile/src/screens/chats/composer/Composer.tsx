@@ -173,7 +173,9 @@ export function Composer({
                 <IconButton
                     accent
                     disabled={
-                        (length === 0 && !file) || length > MAX_BODY_CHARACTERS
+                        attach.busy ||
+                        (length === 0 && !file) ||
+                        length > MAX_BODY_CHARACTERS
                     }
                     icon={edit ? "checkmark" : "arrow-up"}
                     label={edit ? "Save edit" : "Send message"}

@@ -1,7 +1,7 @@
-import { act, screen } from "@testing-library/react-native";
-import { Linking } from "react-native";
+import { screen } from "@testing-library/react-native";
 
 import {
+    openLink,
     press,
     restoreIdentity,
     startApp,
@@ -26,12 +26,7 @@ it("offline, disables Send, Swap and Buy, and still gives the address", async ()
 it("opens Send, filled in, from a payment link", async () => {
     await startApp();
     await restoreIdentity();
-    const url = `ethereum:${FRIEND}?value=2.5e17`;
-    await act(() => {
-        for (const [, listener] of jest.mocked(Linking.addEventListener).mock
-            .calls)
-            listener({ url });
-    });
+    await openLink(`ethereum:${FRIEND}?value=2.5e17`);
     expect(await screen.findByLabelText("Amount")).toHaveDisplayValue("0.25");
     expect(screen.getByRole("button", { name: "Confirm" })).toBeDisabled();
 });

@@ -1,0 +1,43 @@
+import { expect, test } from "vitest";
+
+import { messageKey } from "@ecmw/client/history";
+
+import { buildRows, tallyReactions } from "../rows.ts";
+
+test("rows start a day, a group and the unread part, and a slow clock brings no day back", () => {
+    const messages = [
+        ["ana", "01T10:00"],
+        ["ana", "01T10:04"],
+        ["ana", "01T10:20"],
+        ["ana", "01T10:21"],
+        ["ana", "02T09:00"],
+        ["ben", "01T23:00"],
+        ["ana", "02T09:01"],
+    ].map(([senderKey, time]) => ({
+        conversationId: "chat",
+        id: time,
+        senderKey,
+        sentAt: Date.parse(`2030-01-${time}`),
+    }));
+    const rows = buildRows({
+        firstUnread: messageKey(messages[3]),
+        hasOlder: false,
+        messages,
+    });
+    const where = (flag) =>
+        rows.flatMap((row, index) => (row[flag] ? index : []));
+    expect(where("startsDay")).toEqual([0, 4]);
+    expect(where("startsUnread")).toEqual([3]);
+    expect(where("startsGroup")).toEqual([0, 2, 3, 4, 5, 6]);
+});
+
+test("reactions are tallied, the most given first, without those taken back", () => {
+    const reactions = ["🎉", "👍", null, "👍"].map((emoji, senderKey) => ({
+        emoji,
+        senderKey,
+    }));
+    expect(tallyReactions({ reactions })).toEqual([
+        { emoji: "👍", senderKeys: [1, 3] },
+        { emoji: "🎉", senderKeys: [0] },
+    ]);
+});
