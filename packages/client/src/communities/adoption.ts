@@ -1,9 +1,13 @@
+import { equalBytes } from "@ecmw/crypto";
+
 import type { Transaction } from "../database/index.ts";
 import type { Community } from "./community.ts";
 import type { Opened } from "./controlLog.ts";
+import type { Decision } from "./intents.ts";
 
 import { timers } from "../chats/index.ts";
-import { type Charter, conversationIdOf } from "./charter.ts";
+import { type Charter, conversationIdOf, rulesOf } from "./charter.ts";
+import { NAMELESS } from "./mentions.ts";
 import { charters, controlRecords } from "./records.ts";
 import { addWrite } from "./writeQueue.ts";
 
@@ -16,6 +20,12 @@ const lostBans = (before: Charter, after: Charter): Charter["bans"] =>
                     key === ban.key && (!lifted || epoch >= ban.epoch),
             ),
     );
+
+/** Whether `after` still uses a key that `before` had replaced. */
+const usesRetiredKey = (before: Charter, after: Charter): boolean =>
+    before.epochs
+        .slice(0, -1)
+        .some(({ key }) => equalBytes(key, rulesOf(after).epochKey));
 
 /**
  * Two histories arise when one of the owner's devices writes to a restored server before the lost records are back.
@@ -30,7 +40,7 @@ export function mayReplace(
     if (after.signedAt <= before.signedAt) return false;
     return (
         isOwner ||
-        (after.epoch >= before.epoch && lostBans(before, after).length === 0)
+        (!usesRetiredKey(before, after) && lostBans(before, after).length === 0)
     );
 }
 
@@ -40,26 +50,20 @@ function shutOutAgain(
     before: Charter,
     after: Charter,
 ): void {
+    const insist = (decision: Decision, label: string): string =>
+        addWrite(tx, community, decision, label, { mustLand: true });
     for (const ban of lostBans(before, after))
-        addWrite(
-            tx,
-            community,
-            { ...ban, type: "remove" },
-            `Remove ${ban.name}`,
-        );
+        insist({ ...ban, type: "remove" }, `Remove ${ban.name || NAMELESS}`);
     const onceOpen = new Set(before.epochs.flatMap(({ invites }) => invites));
     for (const { key } of after.invites) {
         if (
             onceOpen.has(key) &&
             !before.invites.some((open) => open.key === key)
         )
-            addWrite(
-                tx,
-                community,
-                { type: "revoke", key },
-                "Revoke an invite",
-            );
+            insist({ type: "revoke", key }, "Revoke an invite");
     }
+    if (usesRetiredKey(before, after))
+        insist({ type: "renew", retire: after.epoch }, "Replace the key");
     tx.afterCommit(community.queue.wake);
 }
 

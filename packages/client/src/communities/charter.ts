@@ -48,6 +48,7 @@ export type Invite = z.infer<typeof inviteSchema>;
 export const charterSchema = z.object({
     id: communityIdSchema,
     ownerKey: publicKeySchema,
+    ownerSalt: hexOf(16),
     exchangeKey: bytesOf(32),
     kemKey: bytesOf(1184),
     head: cursorSchema,

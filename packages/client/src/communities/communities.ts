@@ -107,7 +107,10 @@ export class Communities extends EventEmitter<View.CommunityEvents> {
     async delete(id: string): Outcome {
         const { isOwner, queue } = this.#registry.require(id);
         if (!isOwner) throw communityRefusal("not_owner");
-        return queue.submit({ type: "leave" }, "Delete the community");
+        return queue.submit(
+            { type: "leave", deletes: true },
+            "Delete the community",
+        );
     }
 
     deleteChannel(id: string, channelId: string): Outcome {
@@ -187,7 +190,7 @@ export class Communities extends EventEmitter<View.CommunityEvents> {
     async leave(id: string): Outcome {
         const { isMember, isOwner, queue } = this.#registry.require(id);
         if (isOwner && isMember) throw communityRefusal("owner_stays");
-        return queue.submit({ type: "leave" }, "Leave");
+        return queue.submit({ type: "leave", deletes: isOwner }, "Leave");
     }
 
     /** For deleting the account: deletes the owned ones, and leaves the rest without a card. It never queues. */

@@ -69,6 +69,7 @@ function blankCharter(id: string, first: ActionOf<"create">): Charter {
     return {
         id,
         ownerKey: first.ownerKey,
+        ownerSalt: first.ownerSalt,
         exchangeKey: first.exchangeKey,
         kemKey: first.kemKey,
         head: LOG_START,

@@ -39,7 +39,11 @@ const decisionSchema = z.discriminatedUnion("type", [
     z.object({ type: z.literal("revoke"), key: hexOf(32) }),
     identitySchema.extend({ type: z.literal("remove"), key: hexOf(32) }),
     /** A new key, after a leave, a spent invite or a restore from a backup. */
-    z.object({ type: z.literal("renew") }),
+    z.object({
+        type: z.literal("renew"),
+        /** An epoch that must end even if the server sees no reason. */
+        retire: countSchema.optional(),
+    }),
     z.object({ type: z.literal("unban"), key: hexOf(32) }),
     z.object({
         type: z.literal("erase"),
@@ -54,7 +58,7 @@ export const intentSchema = z.discriminatedUnion("type", [
     decisionSchema,
     z.object({ type: z.literal("create") }),
     z.object({ type: z.literal("join"), secret: bytesOf(32) }),
-    /** The owner's leaving deletes the community. */
-    z.object({ type: z.literal("leave") }),
+    /** The owner leaves only by deleting the community. */
+    z.object({ type: z.literal("leave"), deletes: z.boolean() }),
 ]);
 export type Intent = z.infer<typeof intentSchema>;

@@ -1,4 +1,4 @@
-import { orNull, toHex } from "@ecmw/crypto";
+import { equalBytes, orNull, toHex } from "@ecmw/crypto";
 import {
     communityIdOf,
     epochKeyCheck,
@@ -47,7 +47,7 @@ const UNSIGNED =
 
 export interface Invitation extends Preview {
     members: number;
-    owner: OwnerPublicKeys & { ownerKey: Uint8Array };
+    owner: OwnerPublicKeys & Pick<Charter, "ownerKey" | "ownerSalt">;
 }
 
 /** Signs a new community's first record. It needs no network. */
@@ -62,7 +62,11 @@ export async function found(
     const signer = { id, keys, primitives, self };
     const { epochKey, ...keyFields } = newEpochKey(signer);
     const { layout, note } = splitProfile(profile);
-    const owner = { ownerKey, ...ownerPublicKeys(primitives, keys) };
+    const owner = {
+        ownerKey,
+        ownerSalt: salt,
+        ...ownerPublicKeys(primitives, keys),
+    };
     const signed = signRecord(
         signer,
         epochKey,
@@ -170,6 +174,11 @@ export async function sendJoin(
             secret,
         });
         const { epoch, members, name, owner } = invitation;
+        const { ownerKey, ownerSalt: salt } = owner;
+        // A plain membership would take the place of the ownership on all of this account's devices.
+        const own = memberKeys(primitives, account.self.accountSecret, salt);
+        if (equalBytes(own.signing.publicKey, ownerKey))
+            return { name, ownerKey, salt, size: members };
         const fields = { epoch, member: keys.signing.publicKey };
         const admission = {
             epoch,
@@ -181,7 +190,7 @@ export async function sendJoin(
                 fields,
             ),
         };
-        await community.update({ admission, name, ownerKey: owner.ownerKey });
+        await community.update({ admission, name, ownerKey });
         const credentials = { admission, proof: null };
         const card = await present(community, owner, invitation, credentials);
         return { card, size: members + 1 };

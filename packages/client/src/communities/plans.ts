@@ -193,7 +193,10 @@ export function planOf(
                 ? null
                 : { ban: decision, stayOpen: [] };
         case "renew":
-            return needsNewKey(community, ground) ? { stayOpen: usable } : null;
+            return decision.retire === charter.epoch ||
+                needsNewKey(community, ground)
+                ? { stayOpen: usable }
+                : null;
         case "revoke":
             return invites.some(({ key }) => key === decision.key)
                 ? { stayOpen: usable.filter(({ key }) => key !== decision.key) }

@@ -167,7 +167,7 @@ export class Poster {
         await community.follower.inStep().finally(requireAllowed);
         await community.follower.ask("publish", (charter) => {
             requireAllowed();
-            if (community.queue.hasRemoval)
+            if (community.queue.awaitsNewKey)
                 throw communityRefusal("community_busy");
             const revision = community.seat.card?.revision ?? 0;
             const rules = rulesOf(charter);

@@ -235,6 +235,8 @@ const writeSchema = part.extend({
     order: countSchema,
     intent: intentSchema,
     label: z.string(),
+    /** It repeats what the server once took, so a refusal must not free the posts that wait behind it. */
+    mustLand: z.boolean(),
     refusal: z.string().nullable(),
 });
 export type Write = z.infer<typeof writeSchema>;

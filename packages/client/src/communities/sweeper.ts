@@ -7,6 +7,7 @@ import {
     messageKey,
     messages,
     readMarks,
+    tombstonesOf,
     typeOf,
 } from "../history/index.ts";
 import { inTurn } from "../tasks/index.ts";
@@ -70,6 +71,7 @@ export class Sweeper {
             await tx.load(messages, page.map(messageKey));
             for (const message of page) await history.erase(tx, message);
         });
+        await this.#drain(messages, tombstonesOf(conversationId));
         await db.transact((tx) => {
             for (const collection of [
                 conversations,

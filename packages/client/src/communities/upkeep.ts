@@ -3,10 +3,11 @@ import { MINUTE, SECOND } from "@ecmw/wire";
 
 import type { Census } from "./census.ts";
 import type { Community } from "./community.ts";
+import type { Listing, RosterCursor } from "./records.ts";
 import type { Steward } from "./steward.ts";
 
 import { timers } from "../chats/index.ts";
-import { type Charter, conversationIdOf } from "./charter.ts";
+import { type Charter, conversationIdOf, isBanned } from "./charter.ts";
 import { needsNewKey } from "./plans.ts";
 
 const FIRST_PAUSE = SECOND / 2;
@@ -20,6 +21,7 @@ export class Upkeep {
     #isResting = false;
     /** Doubles with each new key, so that a stream of leaves shares a few. */
     #pause = FIRST_PAUSE;
+    #reviewed: RosterCursor | undefined;
     readonly #steward: Steward;
 
     constructor(community: Community, census: Census, steward: Steward) {
@@ -62,6 +64,19 @@ export class Upkeep {
         }
     }
 
+    /** The server cannot know a banned identity under a new member key, and no member list would show it. */
+    async #removeReturned(strays: Listing[]): Promise<void> {
+        const { people } = this.#community;
+        const keys = strays.map(({ key }) => key);
+        await people.load();
+        await people.check(keys);
+        for (const person of keys.map((key) => people.get(key))) {
+            const { charter } = this.#community;
+            if (person && charter && isBanned(charter, person, charter.epoch))
+                await this.#steward.carryOut({ ...person, type: "remove" });
+        }
+    }
+
     async #run(): Promise<void> {
         const community = this.#community;
         const census = this.#census;
@@ -70,13 +85,20 @@ export class Upkeep {
         const step = await follower.inStep();
         await this.#recordTimers(step.charter);
         await this.#countUses(step.charter);
-        if (!roster.isCurrent || !census.isCertain) {
+        // The member list on screen fetches too, so a current copy may not have been looked at here.
+        const isReviewed = roster.isCurrent && this.#reviewed === roster.cursor;
+        if (!isReviewed || !census.isCertain) {
             await census.update();
-            const { kept } = await census.divide(step.charter);
+            const { cursor } = roster;
+            const { kept, strays } = await census.divide(step.charter);
             if (await census.putBack(kept)) follower.refresh();
+            await this.#removeReturned(strays);
+            this.#reviewed = cursor;
         }
         const isDue = needsNewKey(community, await follower.inStep());
-        if (!isDue || this.#isResting || !census.isCertain) return;
+        if (this.#isResting) return;
+        if (!isDue) this.#pause = FIRST_PAUSE;
+        if (!isDue || !census.isCertain) return;
         await this.#steward.carryOut({ type: "renew" });
         this.#isResting = true;
         account.tasks.after(this.#pause, () => {

@@ -20,16 +20,28 @@ import { ignoreFinal, isFinal } from "./troubles.ts";
 export const isEntrance = ({ intent }: Write): boolean =>
     intent.type === "create" || intent.type === "join";
 
+const replacesKey = ({ intent }: Write): boolean =>
+    ["remove", "renew", "revoke"].includes(intent.type);
+
 export function addWrite(
     tx: Transaction,
     { id: community, primitives }: Pick<Community, "id" | "primitives">,
     intent: Intent,
     label: string,
+    { mustLand = false } = {},
 ): string {
     const id = randomUuid(primitives);
     const order =
         1 + Math.max(0, ...tx.all(writes).map((write) => write.order));
-    tx.put(writes, { community, id, order, intent, label, refusal: null });
+    tx.put(writes, {
+        community,
+        id,
+        order,
+        intent,
+        label,
+        mustLand,
+        refusal: null,
+    });
     return id;
 }
 
@@ -66,9 +78,9 @@ export class WriteQueue {
             .filter(({ community }) => community === id);
     }
 
-    get hasRemoval(): boolean {
+    get awaitsNewKey(): boolean {
         return this.all.some(
-            ({ intent, refusal }) => intent.type === "remove" && !refusal,
+            (write) => replacesKey(write) && write.refusal === null,
         );
     }
 
@@ -113,7 +125,7 @@ export class WriteQueue {
     async #refuse(write: Write, error: Error): Promise<void> {
         const community = this.#community;
         const settle = this.#waiting.get(write.id);
-        if (write.intent.type === "remove" || isEntrance(write))
+        if (replacesKey(write) || isEntrance(write))
             await community.poster.failMessages(error.message);
         await community.transact((tx, seat) => {
             if (!tx.peek(writes, write.id)) return;
@@ -131,7 +143,7 @@ export class WriteQueue {
             try {
                 await this.#succeed(write, await this.#send(write.intent));
             } catch (error) {
-                if (!isFinal(error)) throw error;
+                if (!isFinal(error) || write.mustLand) throw error;
                 await this.#refuse(write, error);
             }
             if (community.seat.state !== "gone") continue;
@@ -158,6 +170,8 @@ export class WriteQueue {
                 return { ...change, joinedAt, state: "member" };
             }
             case "leave":
+                // This device may have learnt only since then that the community is its own.
+                if (community.isOwner && !intent.deletes) return {};
                 // A goodbye that is still queued goes first, if it can.
                 if (community.isMember && !community.isOwner)
                     await community.poster.sendBatch().catch(() => false);

@@ -87,11 +87,17 @@ export function compareMessages(
     return a.clock - b.clock || Number(a.id > b.id) - Number(a.id < b.id);
 }
 
+/** A channel's tombstones have a scope of their own, since they go with the channel. */
+export function tombstonesOf(conversationId: string): string {
+    return typeOf(conversationId) === "channel" ? `-${conversationId}` : "";
+}
+
 export const messages = defineCollection({
     name: "messages",
     schema: messageSchema,
     key: messageKey,
-    scope: ({ conversationId, deleted }) => (deleted ? "" : conversationId),
+    scope: ({ conversationId, deleted }) =>
+        deleted ? tombstonesOf(conversationId) : conversationId,
     position: ({ clock }) => clock,
 });
 

@@ -38,6 +38,8 @@ const actionSchema = z.discriminatedUnion("type", [
     z.object({
         type: z.literal("create"),
         ownerKey: publicKeySchema,
+        /** With the seed, it gives the owner's keys, so any of their devices knows the community for its own. */
+        ownerSalt: hexOf(16),
         /** X25519 and ML-KEM-768, with which each joiner sets up a pairwise key. */
         exchangeKey: bytesOf(32),
         kemKey: bytesOf(1184),

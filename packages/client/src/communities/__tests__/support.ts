@@ -1,11 +1,19 @@
+import { randomUUID } from "node:crypto";
 import { afterEach, beforeEach, expect, vi } from "vitest";
 
-import { memberKeys } from "@ecmw/crypto/communities";
-import { World } from "@ecmw/testkit";
+import {
+    memberKeys,
+    postHash,
+    recordHash,
+    statements,
+} from "@ecmw/crypto/communities";
+import { until, World } from "@ecmw/testkit";
 import { allMembers, gather } from "@ecmw/testkit/communities";
 import { encode } from "@ecmw/wire";
 
-import { charters, seats } from "../records.ts";
+import { placeOf, rulesOf } from "../charter.ts";
+import { sealPost, signRecord } from "../formats.ts";
+import { charters, feeds, seats } from "../records.ts";
 
 /** A real server, and Olga's community with Ann and Bob in it. */
 export function hikers(serverOptions = () => ({})) {
@@ -65,13 +73,12 @@ export function lieTo(phone, { answers = {}, frames = (frame) => [frame] }) {
     phone.link.incoming = (frame) => {
         if (frame.type !== "community.answer") return frames(frame);
         const ask = asked.get(frame.id);
-        const rewrite = answers[ask?.query];
+        const rewrite = !frame.refusal && answers[ask?.query];
         return [
             rewrite
                 ? {
                       ...frame,
                       body: rewrite(frame.body, ask.body),
-                      refusal: null,
                   }
                 : frame,
         ];
@@ -83,4 +90,118 @@ export async function reconnect(phone) {
     phone.setOnline(false);
     phone.setOnline(true);
     await phone.online();
+}
+
+export const feedOf = (phone, id) => phone.account.db.peek(feeds, id);
+
+export function contentOf(body, fields = {}) {
+    const now = Date.now();
+    const place = { id: randomUUID(), clock: now, sentAt: now };
+    return { ...place, kind: "text", body, data: null, ...fields };
+}
+
+/** A post as a changed app on this phone could seal it, whatever the rules say. */
+export function craftPost(phone, conversationId, content, changedRules = {}) {
+    const { channel, community } = placeOf(conversationId);
+    return sealPost(
+        signerOf(phone, community),
+        { ...rulesOf(charterOf(phone, community)), ...changedRules },
+        {
+            channel,
+            content: typeof content === "string" ? contentOf(content) : content,
+        },
+        0,
+    );
+}
+
+/** The next control record, signed with this phone's key, whether or not it is the owner's. */
+export function craftRecord(phone, id, action, note = {}) {
+    const charter = charterOf(phone, id);
+    const { epoch, head } = charter;
+    return signRecord(
+        signerOf(phone, id),
+        rulesOf(charter).epochKey,
+        {
+            seq: head.seq + 1,
+            previous: head.hash,
+            epoch: epoch + Number(action.type === "rotate"),
+            lastPost: feedOf(phone, id).newest,
+            action,
+        },
+        { signedAt: Date.now(), ...note },
+    );
+}
+
+/** Numbers and chains posts as the server does. */
+export function logged({ account }, after, posts) {
+    let { hash, seq } = after;
+    return posts.map((post) => {
+        const next = { ...post, seq: ++seq, previous: hash, erased: null };
+        hash = postHash(account.primitives, next);
+        return next;
+    });
+}
+
+/** Hands the phone posts as a server that checks nothing would, and waits until it has judged them. */
+export async function slipIn(phone, id, ...sealed) {
+    await allMembers(phone, id);
+    const { newest } = await until(() => feedOf(phone, id));
+    const posts = logged(phone, newest, sealed);
+    const head = charterOf(phone, id).head.seq;
+    phone.link.inject({ type: "community.posted", community: id, head, posts });
+    await until(() => feedOf(phone, id).newest.seq === posts.at(-1).seq);
+}
+
+/** Asks the real server as a changed app could, and gives its answer. */
+export async function askAs(phone, community, query, fields) {
+    const id = 2 ** 30;
+    const { promise, resolve } = Promise.withResolvers();
+    phone.link.incoming = (frame) => {
+        if (frame.id === id) resolve(frame);
+        return [frame];
+    };
+    const body = { head: charterOf(phone, community)?.head.seq, ...fields };
+    const frame = { type: "community.ask", id, community, query, body };
+    phone.account.socket.send(frame);
+    return promise.finally(() => (phone.link.incoming = null));
+}
+
+/** Waits until these phones have the owner's newest record. */
+export async function inStep(owner, id, ...phones) {
+    for (const phone of phones)
+        await eventually(
+            () => charterOf(phone, id)?.head,
+            charterOf(owner, id).head,
+        );
+}
+
+/** All that the real server tells this member, from the first record on. */
+export async function standingOf(phone, id) {
+    const { keys, primitives, self } = signerOf(phone, id);
+    const { publicKey: key, secret } = keys.signing;
+    const signature = statements.watch.sign(
+        primitives,
+        secret,
+        id,
+        self.mailbox,
+    );
+    return (await askAs(phone, id, "watch", { key, signature, since: 0 })).body;
+}
+
+/** From now on the server shows this phone one more record than it has. */
+export function serveRecord(phone, record) {
+    const hash = recordHash(phone.account.primitives, record);
+    const watch = (answer, { since }) => ({
+        ...answer,
+        head: { seq: answer.head.seq + 1, hash },
+        records: since > answer.head.seq ? [] : [...answer.records, record],
+    });
+    lieTo(phone, { answers: { watch } });
+    return reconnect(phone);
+}
+
+/** Scrolls to the top of a channel, as far as the server still has it. */
+export async function scrollBack({ account }, conversationId) {
+    const carrier = account.chats.carrierOf(conversationId);
+    while (await carrier.reveal(conversationId, { older: true }));
 }

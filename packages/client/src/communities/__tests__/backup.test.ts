@@ -1,0 +1,199 @@
+import { copyFileSync, mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { afterAll, expect, it } from "vitest";
+
+import { until } from "@ecmw/testkit";
+import {
+    channelOf,
+    gather,
+    inviteLink,
+    post,
+    removeFrom,
+} from "@ecmw/testkit/communities";
+
+import {
+    charterOf,
+    detailOf,
+    eventually,
+    hikers,
+    inStep,
+    namesIn,
+    refusal,
+} from "./support.ts";
+
+const folder = mkdtempSync(join(tmpdir(), "ecmw-communities-"));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+let live;
+const scene = hikers(() => {
+    live = join(mkdtempSync(join(folder, "server-")), "server.db");
+    return { database: live };
+});
+
+async function comeOnline(...phones) {
+    for (const phone of phones) {
+        phone.setOnline(true);
+        await phone.online();
+    }
+}
+
+function copyWhileDown(from, to) {
+    for (const phone of scene.world.phones) phone.setOnline(false);
+    return scene.world.restartServer(() => copyFileSync(from, to));
+}
+
+async function backUp() {
+    await copyWhileDown(live, `${live}.backup`);
+    await comeOnline(...scene.world.phones);
+}
+
+/** Every phone is offline afterwards. */
+const restore = () => copyWhileDown(`${live}.backup`, live);
+
+const repaired = (phone, id) => until(() => charterOf(phone, id).repairs > 0);
+
+it("gets lost posts back from their authors, and shows none twice", async () => {
+    const { olga, ann, bob, general } = scene;
+    await post(ann, general, "Kept", [bob]);
+    await backUp();
+    bob.setOnline(false);
+    await post(ann, general, "Lost", [olga]);
+    await restore();
+
+    await comeOnline(bob);
+    await post(bob, general, "Meanwhile");
+    await post(bob, general, "And more");
+    await comeOnline(ann, olga);
+    for (const phone of [olga, ann, bob])
+        await eventually(
+            () => phone.texts(general),
+            ["Kept", "Lost", "Meanwhile", "And more"],
+        );
+});
+
+it("gets a lost removal back from any member, before anything is posted", async () => {
+    const { world, olga, ann, bob, id, link, general } = scene;
+    await backUp();
+    bob.setOnline(false);
+    await removeFrom(olga, id, bob);
+    await inStep(olga, id, ann);
+    await restore();
+
+    await comeOnline(bob, ann);
+    await post(ann, general, "Not for Bob");
+    await eventually(() => detailOf(bob, id).standing, "removed");
+    expect(await bob.texts(general)).toEqual([]);
+    const cem = await world.newPerson();
+    await expect(cem.account.communities.join(link)).rejects.toThrow("revoked");
+
+    await comeOnline(olga);
+    await repaired(ann, id);
+    await eventually(() => olga.texts(general), ["Not for Bob"]);
+});
+
+it.each([
+    ["themselves", ({ cem }) => [cem]],
+    ["the owner", ({ olga }) => [olga]],
+])("gets a member whom it lost back from %s", async (_, firstOf) => {
+    const { world, olga, ann, bob, id, link, general } = scene;
+    const cem = await world.newPerson({ name: "Cem" });
+    await backUp();
+    await cem.account.communities.join(link);
+    await removeFrom(olga, id, bob);
+    await inStep(olga, id, cem);
+    await restore();
+
+    await comeOnline(...firstOf({ cem, olga }), ann);
+    await eventually(
+        () => detailOf(ann, id).memberCount + charterOf(ann, id).epoch,
+        4,
+    );
+    await comeOnline(olga, cem);
+    await repaired(cem, id);
+    await post(cem, general, "Still in", [olga, ann]);
+    expect(await namesIn(ann, id)).toEqual(["Ann", "Cem", "Olga"]);
+});
+
+it("gets back a whole community that is newer than the backup, with its image and link", async () => {
+    const { olga, ann, bob } = scene;
+    await backUp();
+    const image = Uint8Array.of(1, 2, 3);
+    const { general, id, link } = await gather(olga, [ann], {
+        name: "Climbers",
+        image,
+    });
+    await post(ann, general, "Hello", [olga]);
+    await restore();
+
+    await comeOnline(ann, olga, bob);
+    await repaired(olga, id);
+    await bob.account.communities.join(link);
+    await eventually(() => bob.texts(general), ["Hello"]);
+    expect(await bob.account.communities.image(id)).toEqual(image);
+    await eventually(() => namesIn(bob, id), ["Ann", "Bob", "Olga"]);
+});
+
+it("does not bring back a deleted community", async () => {
+    const { olga, ann, bob, id } = scene;
+    await backUp();
+    bob.setOnline(false);
+    await olga.account.communities.delete(id);
+    await eventually(() => detailOf(ann, id).standing, "deleted");
+    await restore();
+    await comeOnline(bob, ann);
+    await eventually(() => detailOf(bob, id).standing, "deleted");
+});
+
+it("keeps a removal when an owner's device that missed it writes to the restored server first", async () => {
+    const { world, olga, ann, bob, id, general } = scene;
+    await olga.account.sync.now();
+    const tablet = await world.newPerson({ phrase: olga.phrase });
+    await channelOf(tablet, id);
+    await backUp();
+    for (const phone of [tablet, bob]) phone.setOnline(false);
+    await removeFrom(olga, id, bob);
+    await inStep(olga, id, ann);
+    await restore();
+
+    await comeOnline(tablet, bob);
+    await tablet.account.communities.addChannel(id, { name: "huts" });
+    await comeOnline(ann);
+    await ann.account.chats.send(general, "Not for Bob");
+    await until(() => detailOf(ann, id).notice);
+
+    let refusals = 2;
+    olga.link.intercept = (request, forward) =>
+        request.method === "DELETE" && refusals-- > 0
+            ? refusal(403, "policy", "Bob stays.")
+            : forward(request);
+    await comeOnline(olga);
+    await eventually(() => tablet.texts(general), ["Not for Bob"]);
+    await channelOf(ann, id, "huts");
+    await eventually(() => detailOf(bob, id).standing, "removed");
+    expect(await bob.texts(general)).toEqual([]);
+});
+
+it("takes members along when the history that was lost had changed the key more often", async () => {
+    const { world, olga, ann, id, general } = scene;
+    await olga.account.sync.now();
+    const tablet = await world.newPerson({ phrase: olga.phrase });
+    await channelOf(tablet, id);
+    await backUp();
+    tablet.setOnline(false);
+    for (let round = 0; round < 2; round++) {
+        await inviteLink(olga, id);
+        await olga.account.communities.revokeInvite(
+            id,
+            detailOf(olga, id).invites[0].key,
+        );
+    }
+    await inStep(olga, id, ann);
+    await restore();
+
+    await comeOnline(tablet);
+    await tablet.account.communities.addChannel(id, { name: "huts" });
+    await comeOnline(olga, ann);
+    await channelOf(ann, id, "huts");
+    await post(ann, general, "Together again", [olga, tablet]);
+});

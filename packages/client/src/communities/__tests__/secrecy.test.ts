@@ -1,0 +1,159 @@
+import { afterEach, expect, it, vi } from "vitest";
+
+import { greetOwner, inviteKeys } from "@ecmw/crypto/communities";
+import { nodePrimitives, quickPrimitives, until } from "@ecmw/testkit";
+import {
+    channelOf,
+    inviteLink,
+    post,
+    removeFrom,
+} from "@ecmw/testkit/communities";
+import { leavesOf } from "@ecmw/testkit/fuzz";
+import { encode } from "@ecmw/wire";
+
+import { definedCollections } from "../../database/index.ts";
+import { parseInviteLink } from "../link.ts";
+import {
+    askAs,
+    charterOf,
+    detailOf,
+    hikers,
+    lieTo,
+    namesIn,
+    signerOf,
+} from "./support.ts";
+
+const scene = hikers();
+afterEach(() => vi.restoreAllMocks());
+
+/** Gives all that these phones have sent the server since, and each ciphertext in it with its nonce and context. */
+function wiretap(...phones) {
+    const encrypt = vi.spyOn(quickPrimitives, "encrypt");
+    const sent = [];
+    for (const { link } of phones) {
+        link.outgoing = (frame) => (sent.push(encode(frame)), [frame]);
+        link.intercept = (request, forward) => {
+            sent.push(request.body ?? new Uint8Array());
+            return forward(request);
+        };
+    }
+    return () => {
+        const traffic = Buffer.concat(sent.splice(0));
+        const boxes = encrypt.mock.calls
+            .map(([, nonce, , context], index) => ({
+                nonce,
+                context,
+                box: Buffer.from(encrypt.mock.results[index].value),
+            }))
+            .filter(({ box }) => traffic.includes(box));
+        return { boxes, traffic };
+    };
+}
+
+/** Every 32 bytes that the phone stores, and all that it can derive for the community. */
+async function keysOf(phone, id, link) {
+    const { config, db, primitives, self } = phone.account;
+    const stored = [];
+    for (const collection of definedCollections())
+        for (const scope of ["", id])
+            stored.push(await db.list(collection, { scope }));
+    const { keys } = signerOf(phone, id);
+    const { secret } = parseInviteLink(link, config.serverUrl);
+    return leavesOf([
+        stored,
+        [self.accountSecret, self.chat, keys, secret],
+        inviteKeys(primitives, secret),
+        greetOwner(primitives, id, keys, charterOf(phone, id)),
+    ]).filter((leaf) => leaf instanceof Uint8Array && leaf.length === 32);
+}
+
+function openedBy(keys, boxes) {
+    return boxes.flatMap(({ box, context, nonce }) => {
+        const plaintext = keys
+            .map((key) => nodePrimitives.decrypt(key, nonce, box, context))
+            .find(Boolean);
+        return plaintext ? [Buffer.from(plaintext).toString("latin1")] : [];
+    });
+}
+
+it("opens nothing for a removed member who has every later ciphertext and all their old keys", async () => {
+    const { olga, ann, bob, id, link, general } = scene;
+    const { communities } = olga.account;
+    const recorded = wiretap(olga, ann);
+    await post(ann, general, "Marmot before", [bob]);
+    await communities.edit(id, { description: "Marmot description" });
+    const before = recorded();
+
+    await removeFrom(olga, id, bob);
+    const image = new Uint8Array(Buffer.from("Secret image"));
+    await communities.edit(id, { name: "Secret name", image });
+    await communities.addChannel(id, { name: "secret-channel" });
+    await inviteLink(olga, id);
+    await communities.revokeInvite(id, detailOf(olga, id).invites[0].key);
+    await ann.account.settings.update({ displayName: "Secret Ann" });
+    const hidden = await channelOf(ann, id, "secret-channel");
+    const said = await post(ann, hidden, "Secret post", [olga]);
+    await ann.account.amendments.edit(said, "Secret edit");
+    const file = { bytes: image, name: "Secret file" };
+    const shared = await ann.account.files.send(general, file);
+    await until(() => olga.account.history.get(shared));
+    const after = recorded();
+
+    const bobs = await keysOf(bob, id, link);
+    expect(openedBy(bobs, after.boxes)).toEqual([]);
+    expect(after.traffic.toString("latin1")).not.toMatch(/secret/i);
+
+    // The same search does open what he was meant to read, and all the rest for a member who stayed.
+    expect(openedBy(bobs, before.boxes).join()).toMatch(
+        /Marmot before.*Marmot description/s,
+    );
+    const anns = openedBy(await keysOf(ann, id, link), after.boxes).join();
+    for (const part of ["name", "Ann", "post", "edit", "file"])
+        expect(anns).toContain(`Secret ${part}`);
+});
+
+it("shows a removed member nothing, and takes nothing from them, when the server goes on serving them", async () => {
+    const { olga, ann, bob, id, general } = scene;
+    await post(ann, general, "Before", [bob]);
+    bob.setOnline(false);
+    let standing;
+    lieTo(ann, {
+        answers: {
+            watch: (answer) => (answer.wrap ? (standing = answer) : answer),
+        },
+    });
+    await removeFrom(olga, id, bob);
+    await post(ann, general, "After");
+    const { body } = await askAs(ann, id, "posts", { upTo: 2, after: 0 });
+    expect(body).toHaveLength(2);
+
+    const asked = lieTo(bob, {
+        answers: { watch: () => standing, posts: () => body },
+    });
+    await bob.account.chats.send(general, "Still here");
+    bob.setOnline(true);
+    await until(() => detailOf(bob, id).notice);
+    expect(detailOf(bob, id).notice).toContain("could not be checked");
+    expect(charterOf(bob, id).epoch).toBe(0);
+    expect(await bob.texts(general)).toEqual(["Before", "Still here"]);
+    expect([...asked.values()].map(({ query }) => query)).not.toContain(
+        "publish",
+    );
+});
+
+it("never sends under the old key what the owner wrote after a removal that had to wait", async () => {
+    const { olga, ann, bob, id, link, general } = scene;
+    await namesIn(olga, id);
+    olga.setOnline(false);
+    await removeFrom(olga, id, bob);
+    const message = await olga.account.chats.send(general, "Now that he's out");
+    const recorded = wiretap(olga);
+    olga.setOnline(true);
+    await until(() => ann.account.history.get(message));
+
+    const { boxes } = recorded();
+    expect(openedBy(await keysOf(bob, id, link), boxes)).toEqual([]);
+    expect(openedBy(await keysOf(ann, id, link), boxes).join()).toContain(
+        "Now that he's out",
+    );
+});
