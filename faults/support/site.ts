@@ -1,15 +1,19 @@
+import { spawnSync } from "node:child_process";
 import * as fs from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
 import { expect, onTestFinished } from "vitest";
 
-import { NO_CHAIN, Phone, until } from "@ecmw/testkit";
+import { until, World } from "@ecmw/testkit";
 import {
     Postgres,
     queryPostgres,
     startBalancer,
     startServerProcess,
 } from "@ecmw/testkit/servers";
+
+import { PATIENCE_MS } from "./run.ts";
 
 const PROBE = new URL("memoryProbe.ts", import.meta.url).href;
 /** Most of a process's start is compiling, and these tests start hundreds. */
@@ -19,7 +23,6 @@ export const COMPILE_CACHE = {
 
 /** Production servers behind one address: one process on SQLite, or two on a PostgreSQL of their own. */
 export class Site {
-    phones = [];
     /** Whatever ends with the test. */
     resources = new AsyncDisposableStack();
     servers = [];
@@ -52,7 +55,12 @@ export class Site {
         site.balancer = resources.use(await startBalancer(site.urls));
         site.url = site.balancer.url;
         await site.startServers();
+        site.world = resources.adopt(World.at(site.url), (world) => world.close());
         return site;
+    }
+
+    get isSettled() {
+        return this.world.phones.every(({ account }) => account.messenger.outstanding === 0);
     }
 
     /** Gives how to put the server's data back as it is now. */
@@ -76,6 +84,19 @@ export class Site {
         return () => copy("backup", "live");
     }
 
+    /** The kernel fails every write past this place in a file, by whichever processes hold the data. */
+    async capFiles(bytes) {
+        const writers = this.postgres
+            ? [this.postgres, ...(await this.query("select pid from pg_stat_activity"))]
+            : this.servers.map(({ child }) => child);
+        const { gid, uid } = fs.statSync(this.postgres?.folder ?? this.folder);
+        for (const { pid } of writers) {
+            const { stderr } = spawnSync("prlimit", [`--pid=${pid}`, `--fsize=${bytes}:`], { encoding: "utf8", gid, uid });
+            // The backend that listed the others has ended.
+            expect(stderr, "prlimit").toMatch(/^$|No such process/);
+        }
+    }
+
     async killServers(chosen = [...this.servers]) {
         for (const server of chosen) {
             expect(server.child.exitCode, server.output()).toBeNull();
@@ -96,18 +117,23 @@ export class Site {
         return bytes / 2 ** 20;
     }
 
-    /** The real client, in this process and with its database on disk. */
-    async newPerson(phrase) {
-        const phone = new Phone(
-            { network: NO_CHAIN, serverUrl: this.url },
-            { file: path.join(this.folder, `${this.phones.length}.db`) },
-        );
-        this.phones.push(phone);
-        this.resources.defer(() => phone.close());
-        await phone.client.open();
-        await phone.setUp(phrase);
-        await phone.online();
-        return phone;
+    /** Two real clients in this process, with their databases on disk. */
+    async newFriends() {
+        const friends = [];
+        for (const name of ["one.db", "other.db"])
+            friends.push(await this.world.newPerson({ file: path.join(this.folder, name) }));
+        await this.world.befriend(...friends);
+        await this.world.settle();
+        return friends;
+    }
+
+    /** Moves the phones' clocks in steps, so that their retries come sooner. */
+    passTime(stepMs, isDone) {
+        return until(async () => {
+            this.world.advance(stepMs);
+            await sleep(100);
+            return isDone();
+        }, PATIENCE_MS);
     }
 
     query(text) {

@@ -16,6 +16,14 @@ export class NewerFormatError extends Error {
     }
 }
 
+export class StorageFullError extends Error {
+    override readonly name = "StorageFullError";
+
+    constructor() {
+        super("This phone's storage is full. Free some space and try again.");
+    }
+}
+
 export class OfflineError extends Error {
     override readonly name = "OfflineError";
 

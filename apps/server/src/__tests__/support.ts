@@ -38,8 +38,12 @@ export async function personOn({ url }, phrase) {
 }
 
 /** The request that this phone's app would make, without making it. */
-export async function requestOf(phone, route, options = {}) {
-    const { config, platform, self } = phone.account;
+export function requestOf({ account: { config, self } }, route, options) {
+    return signedRequest({ chat: self.chat, ...config }, route, options);
+}
+
+export async function signedRequest({ aheadMs = 0, chat, serverUrl }, route, options = {}) {
+    const clock = { now: () => Date.now() + aheadMs };
     let made;
     const link = {
         request(request) {
@@ -47,7 +51,7 @@ export async function requestOf(phone, route, options = {}) {
             return Promise.resolve("unreachable");
         },
     };
-    await new Http({ ...platform, link }, config.serverUrl, self.chat)
+    await new Http({ clock, link, primitives: nodePrimitives }, serverUrl, chat)
         .call(route, { ...options, attempts: 1 })
         .catch((error) => {
             if (!made) throw error;

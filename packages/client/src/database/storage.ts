@@ -1,6 +1,6 @@
 import { type Dialect, Kysely, sql } from "kysely";
 
-import { NewerFormatError } from "../errors.ts";
+import { NewerFormatError, StorageFullError } from "../errors.ts";
 
 const ROWS_PER_STATEMENT = 256;
 
@@ -61,7 +61,7 @@ export class Storage {
     }
 
     async erase(): Promise<void> {
-        await this.#db.transaction().execute(async (tx) => {
+        await this.#transact(async (tx) => {
             await tx.deleteFrom("records").execute();
             await tx.deleteFrom("meta").execute();
         });
@@ -117,7 +117,7 @@ export class Storage {
             await sql.raw(`pragma ${setting}`).execute(this.#db);
         }
         if (version === MIGRATIONS.length) return;
-        await this.#db.transaction().execute(async (tx) => {
+        await this.#transact(async (tx) => {
             for (const statement of [
                 ...MIGRATIONS.slice(version).flat(),
                 `pragma user_version = ${MIGRATIONS.length}`,
@@ -143,7 +143,7 @@ export class Storage {
     }
 
     async write(rows: Row[], deletedKeys: Uint8Array[]): Promise<void> {
-        await this.#db.transaction().execute(async (tx) => {
+        await this.#transact(async (tx) => {
             for (const some of chunks(deletedKeys))
                 await tx
                     .deleteFrom("records")
@@ -166,6 +166,15 @@ export class Storage {
     }
 
     async writeMeta(name: string, value: string): Promise<void> {
-        await this.#db.replaceInto("meta").values({ name, value }).execute();
+        await this.#transact((tx) => tx.replaceInto("meta").values({ name, value }).execute());
+    }
+
+    async #transact(work: (tx: Kysely<Tables>) => Promise<unknown>): Promise<void> {
+        try {
+            await this.#db.transaction().execute(work);
+        } catch (error) {
+            // SQLite's own words are all that its drivers' errors have in common.
+            throw String(error).includes("disk is full") ? new StorageFullError() : error;
+        }
     }
 }

@@ -38,6 +38,13 @@ export function wiringOn(link: Link): Wiring {
     return { clock: systemClock, link, primitives };
 }
 
+export function newChatKeys(): KeyPair {
+    const secret = primitives.randomBytes(32);
+    const curve = createECDH("secp256k1");
+    curve.setPrivateKey(secret);
+    return { publicKey: new Uint8Array(curve.getPublicKey()), secret };
+}
+
 export function signList(chat: KeyPair, body: Uint8Array): SignedDeviceList {
     const { secret } = chat;
     return {
@@ -52,10 +59,7 @@ export async function enrolBare(
     count = 1,
     link = networkLink,
 ): Promise<BareDevice[]> {
-    const secret = primitives.randomBytes(32);
-    const curve = createECDH("secp256k1");
-    curve.setPrivateKey(secret);
-    const chat = { publicKey: new Uint8Array(curve.getPublicKey()), secret };
+    const chat = newChatKeys();
     const devices = Array.from({ length: count }, () => ({
         id: randomBytes(16).toString("hex"),
         keys: signingPair(primitives),

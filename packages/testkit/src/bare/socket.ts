@@ -46,6 +46,17 @@ export class BareSocket implements Disposable {
         return socket;
     }
 
+    /** Sends a frame that has an id, and gives the server's answer to it. */
+    async ask(frame: AnyFrame): Promise<AnyFrame | undefined> {
+        const isAnswer = ({ id, type }: AnyFrame): boolean =>
+            id === frame["id"] && type !== "message" && type !== "deliver";
+        await this.send(frame);
+        await until(() => this.frames.some(isAnswer) || this.closeCode);
+        const answer = this.frames.find(isAnswer);
+        this.frames = this.frames.filter((other) => other !== answer);
+        return answer;
+    }
+
     async authFrame(device: SocketCredentials): Promise<AnyFrame> {
         const [challenge] = await this.take("challenge");
         const { nonce } = challengeFrame.parse(challenge);

@@ -104,6 +104,10 @@ export class Postgres implements AsyncDisposable {
         return postgres;
     }
 
+    get pid(): number | undefined {
+        return this.#server?.pid;
+    }
+
     /** Stops it as a crash would: no checkpoint, so the next start replays the log. */
     async crash(): Promise<void> {
         const server = this.#server;

@@ -1,0 +1,103 @@
+import * as fc from "fast-check";
+import { afterAll, afterEach, beforeAll, expect, test, vi } from "vitest";
+
+import { CONTRACTS, startDevnet } from "@ecmw/devnet";
+import { World } from "@ecmw/testkit";
+import { BareSocket, enrolBare } from "@ecmw/testkit/bare";
+import { fitting, fuzz, leavesOf, mutatedPack, mutatedValue } from "@ecmw/testkit/fuzz";
+import { AUTH_HEADER, decode, requestAuthSchema, SocketClose } from "@ecmw/wire";
+import { communityQueries } from "@ecmw/wire/communities";
+import { deleteIdentity, readOwnRows } from "@ecmw/wire/privacy";
+import { confirmFrame, sendFrame } from "@ecmw/wire/relay";
+
+import { nameOf, playScene } from "./scene.ts";
+import { outcomeOf, signedRequest } from "./support.ts";
+
+const devnet = await startDevnet({ blockSeconds: 0 });
+const world = await World.start({ chain: devnet.chain });
+afterAll(async () => {
+    await world.close();
+    await devnet.stop();
+});
+const { routes, url } = world.server;
+
+let ann, known;
+beforeAll(async () => {
+    ann = await playScene(world);
+    known = [...new Set(leavesOf([[...ann.calls.values()], ann.frames])), ...Object.values(CONTRACTS).map((at) => at.toLowerCase())];
+});
+
+// The server logs every error that it did not mean as a refusal.
+const log = vi.spyOn(console, "error").mockReturnValue();
+const expectNoFault = () => expect(log.mock.calls.splice(0)).toEqual([]);
+afterEach(expectNoFault);
+
+/** Of the schema's shape, and what an app really sent, whole or with a part replaced. */
+function variations(schema, real) {
+    if (real.every((value) => value === undefined)) return fitting(schema, known);
+    const sent = fc.constantFrom(...real);
+    return fc.oneof(fitting(schema, known), sent, mutatedValue(sent));
+}
+
+const asText = (params) =>
+    Object.fromEntries(Object.entries({ ...params }).map(([name, value]) => [name, typeof value === "string" ? value.toWellFormed() : "0"]));
+
+test.each(routes.map((route) => [nameOf(route), route]))("%s answers or refuses whatever it is sent", async (name, route) => {
+    const real = ann.calls.get(name) ?? [];
+    const calls = fc.record({
+        body: variations(route.body, real.map(({ body }) => body)),
+        params: variations(route.params, real.map(({ params }) => params)).map(asText),
+    });
+    await fuzz(60, calls, async (call) => {
+        const { http } = route === deleteIdentity ? (await enrolBare(url))[0] : ann;
+        await http.call(route, { ...call, proof: ann.proof }).catch((error) => {
+            expect(error.name).toBe("Refusal");
+            expect(error.code).not.toBe("bad_reply");
+        });
+        expectNoFault();
+    });
+});
+
+test("a damaged signature is refused", async () => {
+    const request = await signedRequest({ chat: ann.chat, serverUrl: url }, readOwnRows);
+    expect(await outcomeOf(request)).toBe("200");
+    const auth = decode(requestAuthSchema, Buffer.from(request.headers[AUTH_HEADER], "base64"));
+    const headers = mutatedPack(fc.constant(auth)).map((bytes) => ({
+        [AUTH_HEADER]: Buffer.from(bytes.subarray(0, 8000)).toString("base64"),
+    }));
+    await fuzz(300, headers, async (changed) =>
+        expect(await outcomeOf({ ...request, headers: changed })).toMatch(/^401 /),
+    );
+});
+
+test("a damaged sign-in closes the socket", async () => {
+    using first = new BareSocket(url);
+    const signIn = fc.constant([await first.authFrame(ann.device)]);
+    await fuzz(150, mutatedPack(signIn), async (bytes) => {
+        using socket = new BareSocket(url);
+        await socket.take("challenge");
+        await socket.write(bytes);
+        await socket.closed();
+        expect(socket.frames).toEqual([]);
+    });
+});
+
+test("after any frame, the socket still answers or is closed as malformed", async () => {
+    const watch = ann.frames.findLast(({ community, query }) => query === "watch" && community === ann.community);
+    const frames = fc.oneof(
+        { arbitrary: fc.constantFrom(...ann.frames), weight: 5 },
+        fitting(sendFrame, known),
+        fitting(confirmFrame, known),
+        ...Object.entries(communityQueries).map(([query, { ask }]) =>
+            fitting(ask, known).map((body) => ({ ...watch, query, body })),
+        ),
+    );
+    await fuzz(400, mutatedPack(fc.array(frames, { maxLength: 3, minLength: 1 })), async (bytes) => {
+        using socket = await BareSocket.signIn(url, ann.device);
+        await socket.ask(watch);
+        await socket.write(bytes);
+        await socket.send({ type: "ping" });
+        if ((await socket.take("pong")).length === 0) expect(socket.closeCode).toBe(SocketClose.malformed);
+        expectNoFault();
+    });
+});

@@ -1,0 +1,68 @@
+import { vi } from "vitest";
+
+import { Http, networkLink } from "@ecmw/client/transport";
+import { toHex } from "@ecmw/crypto";
+import { wiringOn } from "@ecmw/testkit/bare";
+import { gather, post, removeFrom } from "@ecmw/testkit/communities";
+import { until } from "@ecmw/testkit";
+import { putBlob } from "@ecmw/wire/blobs";
+import { createCommunity, replaceCard, restoreMembers, restoreRecords } from "@ecmw/wire/communities";
+import { publishIdentity, replacePrekeys } from "@ecmw/wire/identity";
+import { openPairing } from "@ecmw/wire/pairing";
+
+import { credentialsOf, random } from "./support.ts";
+
+export const nameOf = ({ method, path }) => `${method} ${path}`;
+
+/** The route with anything for its parameters, which are read only after its guards. */
+export const anywhereOn = (route) => ({ ...route, path: route.path.replaceAll(/:\w+/g, "x") });
+
+/**
+ * Real apps use every signed route, and then lock. Gives what they sent, and Ann's keys.
+ * Ann owns the community, and has contacts, a sync blob and a pairing under way.
+ */
+export async function playScene(world) {
+    using call = vi.spyOn(Http.prototype, "call");
+    const sent = call.mock.calls;
+    const callsTo = (route) =>
+        sent.filter(([made]) => nameOf(made) === nameOf(route)).map(([, options]) => options);
+    const [ann, bob, cat] = [await world.newPerson(), await world.newPerson(), await world.newPerson()];
+    const frames = [];
+    ann.link.outgoing = (frame) => {
+        frames.push(frame);
+        return [frame];
+    };
+    const { communities, http, privacy, self, settings, sync } = ann.account;
+    await world.befriend(ann, bob);
+    const { general, id } = await gather(ann, [bob, cat]);
+    await post(ann, general, "Hello", [bob]);
+    await settings.update({ displayName: "Ann" });
+    await until(() => callsTo(replaceCard).length);
+    await removeFrom(ann, id, cat);
+    await bob.account.communities.leave(id);
+    await communities.delete((await communities.create({ name: "Gone" })).id);
+    await cat.account.privacy.deleteFromServer();
+    await Promise.all([sync.now(), privacy.serverTables(), communities.serverTables(id)]);
+
+    await http.call(putBlob, { body: { ciphertext: random(100) } });
+    await http.call(openPairing, { body: { channel: toHex(random(16)) } });
+    await http.call(replacePrekeys, { body: callsTo(publishIdentity)[0].body.prekeys });
+    const [{ body, proof }] = callsTo(createCommunity);
+    await http.call(restoreMembers, { body: [], params: { id }, proof });
+    await http.call(restoreRecords, { body: [body.record], params: { id }, proof });
+
+    // Locking wipes the originals.
+    const kept = structuredClone({
+        calls: new Map(sent.map(([route]) => [nameOf(route), callsTo(route)])),
+        chat: self.chat,
+        device: credentialsOf(ann),
+        proof,
+    });
+    for (const phone of world.phones) await phone.relaunch();
+    return {
+        ...kept,
+        community: id,
+        frames,
+        http: new Http(wiringOn(networkLink), world.server.url, kept.chat),
+    };
+}
