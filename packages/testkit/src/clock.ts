@@ -45,7 +45,12 @@ export class TestClock implements Clock {
     }
 
     now(): number {
-        return Date.now() + this.#jumped + this.wrongBy;
+        return Date.now() + Math.round(this.#jumped) + this.wrongBy;
+    }
+
+    /** Time that passes while the thread is busy, so no timer fires. */
+    spend(milliseconds: number): void {
+        this.#jumped += milliseconds;
     }
 
     #fire(timer: Timer): void {

@@ -1,5 +1,7 @@
 import type { z } from "zod";
 
+import { fastest } from "@ecmw/wire";
+
 /** A kind of record. Records are values: change one by putting a changed copy. */
 export interface Collection<Item = unknown> {
     key(item: Item): string;
@@ -69,7 +71,7 @@ export function upgrade<Item>(
     version: number,
     stored: unknown,
 ): Item {
-    return collection.schema.parse(
+    return fastest(collection.schema).parse(
         collection.migrations
             .slice(version - 1)
             .reduce((older, migrate) => migrate(older), stored),

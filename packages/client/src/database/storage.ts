@@ -1,4 +1,4 @@
-import { type Dialect, Kysely, sql } from "kysely";
+import { CompiledQuery, type Dialect, Kysely, sql } from "kysely";
 
 import { NewerFormatError, StorageFullError } from "../errors.ts";
 
@@ -45,6 +45,16 @@ function chunks<Item>(items: Item[]): Item[][] {
                 index * ROWS_PER_STATEMENT,
                 (index + 1) * ROWS_PER_STATEMENT,
             ),
+    );
+}
+
+/** Plain SQL, since the query builder makes several objects for each value, which is slow without a JIT. */
+function upsertOf(rows: Row[]): CompiledQuery {
+    return CompiledQuery.raw(
+        `insert into records (key, collection, scope, position, value)
+        values ${rows.map(() => "(?, ?, ?, ?, ?)").join()}
+        on conflict (key) do update set scope = excluded.scope, position = excluded.position, value = excluded.value`,
+        rows.flatMap((row) => [row.key, row.collection, row.scope, row.position, row.value]),
     );
 }
 
@@ -149,19 +159,8 @@ export class Storage {
                     .deleteFrom("records")
                     .where("key", "in", some)
                     .execute();
-            for (const some of chunks(rows)) {
-                await tx
-                    .insertInto("records")
-                    .values(some)
-                    .onConflict((conflict) =>
-                        conflict.column("key").doUpdateSet((old) => ({
-                            position: old.ref("excluded.position"),
-                            scope: old.ref("excluded.scope"),
-                            value: old.ref("excluded.value"),
-                        })),
-                    )
-                    .execute();
-            }
+            for (const some of chunks(rows))
+                await tx.executeQuery(upsertOf(some));
         });
     }
 

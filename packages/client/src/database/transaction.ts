@@ -1,3 +1,5 @@
+import { fastest } from "@ecmw/wire";
+
 import type { Collection, Resident } from "./collection.ts";
 
 /** Records by collection and key. `undefined` stands for one that is deleted or absent. */
@@ -101,7 +103,7 @@ export class Transaction implements Source {
 
     /** Checks the record first, so that nothing is saved that could not be read back. */
     put<Item>(collection: Collection<Item>, item: NoInfer<Item>): void {
-        const checked = collection.schema.parse(item);
+        const checked = fastest(collection.schema).parse(item);
         this.writes.of(collection).set(collection.key(checked), checked);
     }
 }

@@ -13,13 +13,17 @@ const pages = defineCollection({
     resident: true,
     key: ({ number }) => String(number),
 });
+type Page = z.infer<typeof pages.schema>;
+
+/** A full page never changes, so its marks are split once. */
+const marksOfFullPages = new WeakMap<Page, Set<string>>();
 
 /**
  * The last few thousand envelopes that opened, which covers what the server can have in flight.
  * An older repeat finds its key used up, and costs only a new session.
  */
 export class RecentEnvelopes {
-    readonly #pages: z.infer<typeof pages.schema>[];
+    readonly #pages: Page[];
     readonly #tx: Transaction;
 
     constructor(tx: Transaction) {
@@ -49,8 +53,18 @@ export class RecentEnvelopes {
 
     has(fromKey: Uint8Array): boolean {
         const mark = markOf(fromKey);
-        return this.#pages.some(({ marks }) => marks.includes(mark));
+        return this.#pages.some((page) => holds(page, mark));
     }
+}
+
+function holds(page: Page, mark: string): boolean {
+    if (page.count < MARKS_PER_PAGE) return page.marks.includes(mark);
+    let marks = marksOfFullPages.get(page);
+    if (!marks) {
+        marks = new Set(page.marks.match(/.{16}/g));
+        marksOfFullPages.set(page, marks);
+    }
+    return marks.has(mark);
 }
 
 function markOf(fromKey: Uint8Array): string {

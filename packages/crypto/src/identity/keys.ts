@@ -47,8 +47,8 @@ export async function deriveIdentity(
     const follow = async (path: string): Promise<HDNodeWallet> => {
         let node = root;
         for (const step of path.split("/")) {
-            await breathe?.();
             node = node.derivePath(step);
+            await breathe?.();
         }
         return node;
     };
