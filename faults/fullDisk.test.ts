@@ -15,58 +15,85 @@ const ENVELOPES = 100;
 const stateOf = async (phone, message) =>
     (await phone.account.history.get(message)).state;
 
-describe.runIf(process.platform === "linux")("a server whose disk fills up", () => {
-    test.each(ENGINES)("on %s, acknowledges only what it has stored", async (engine) => {
-        const site = await Site.start(engine);
-        const [sender, reader] = await enrolBare(site.url, 2);
-        const acknowledged = [];
-        using writer = await BareSocket.signIn(site.url, sender);
-        const offer = async () => {
-            const mail = mailFor(reader, MAX_CIPHERTEXT_BYTES);
-            const answer = await writer.ask(mail);
-            if (answer.type === "ack") acknowledged.push(mail.id);
-            else expect(answer.code).toBe("not_stored");
-        };
-        await offer();
-        await site.capFiles(CAP_BYTES);
-        for (let count = 1; count < ENVELOPES; count++) await offer();
-        const body = { replaces: null, blob: new Uint8Array(2 * CAP_BYTES) };
-        await expect(sender.http.call(writeSync, { body })).rejects.toMatchObject({ status: 500 });
-        const refused = ENVELOPES - acknowledged.length;
-        note(`Full disk on ${engine}`, { acknowledged: acknowledged.length, refused });
-        expect(refused).toBeGreaterThan(0);
+describe.runIf(process.platform === "linux")(
+    "a server whose disk fills up",
+    () => {
+        test.each(ENGINES)(
+            "on %s, acknowledges only what it has stored",
+            async (engine) => {
+                const site = await Site.start(engine);
+                const [sender, reader] = await enrolBare(site.url, 2);
+                const acknowledged = [];
+                using writer = await BareSocket.signIn(site.url, sender);
+                const offer = async () => {
+                    const mail = mailFor(reader, MAX_CIPHERTEXT_BYTES);
+                    const answer = await writer.ask(mail);
+                    if (answer.type === "ack") acknowledged.push(mail.id);
+                    else expect(answer.code).toBe("not_stored");
+                };
+                await offer();
+                await site.capFiles(CAP_BYTES);
+                for (let count = 1; count < ENVELOPES; count++) await offer();
+                const body = {
+                    replaces: null,
+                    blob: new Uint8Array(2 * CAP_BYTES),
+                };
+                await expect(
+                    sender.http.call(writeSync, { body }),
+                ).rejects.toMatchObject({ status: 500 });
+                const refused = ENVELOPES - acknowledged.length;
+                note(`Full disk on ${engine}`, {
+                    acknowledged: acknowledged.length,
+                    refused,
+                });
+                expect(refused).toBeGreaterThan(0);
 
-        await site.killServers();
-        await site.postgres?.crash();
-        await site.postgres?.resume();
-        await site.startServers();
-        using socket = await BareSocket.signIn(site.url, reader);
-        const last = mailFor(reader, 1);
-        await socket.send(last);
-        const stored = await socket.take("message", acknowledged.length + 1);
-        expect(stored.map(({ id }) => id)).toEqual([...acknowledged, last.id]);
-        expect(await sender.http.call(readSync, { params: {} })).toEqual({ tag: null, blob: null });
-    });
+                await site.killServers();
+                await site.postgres?.crash();
+                await site.postgres?.resume();
+                await site.startServers();
+                using socket = await BareSocket.signIn(site.url, reader);
+                const last = mailFor(reader, 1);
+                await socket.send(last);
+                const stored = await socket.take(
+                    "message",
+                    acknowledged.length + 1,
+                );
+                expect(stored.map(({ id }) => id)).toEqual([
+                    ...acknowledged,
+                    last.id,
+                ]);
+                expect(
+                    await sender.http.call(readSync, { params: {} }),
+                ).toEqual({ tag: null, blob: null });
+            },
+        );
 
-    test("fails the message with the reason, and takes it once there is room, without a restart", async () => {
-        const site = await Site.start("SQLite");
-        const [ann, bob] = await site.newFriends();
-        await site.capFiles(0);
-        const message = await ann.account.chats.send(bob.chatKey, "Hello");
-        await site.passTime(5 * SECOND, async () => (await stateOf(ann, message)) !== "queued");
-        expect(await ann.account.history.get(message)).toMatchObject({
-            state: "failed",
-            failure: "The server could not store it",
+        test("fails the message with the reason, and takes it once there is room, without a restart", async () => {
+            const site = await Site.start("SQLite");
+            const [ann, bob] = await site.newFriends();
+            await site.capFiles(0);
+            const message = await ann.account.chats.send(bob.chatKey, "Hello");
+            await site.passTime(
+                5 * SECOND,
+                async () => (await stateOf(ann, message)) !== "queued",
+            );
+            expect(await ann.account.history.get(message)).toMatchObject({
+                state: "failed",
+                failure: "The server could not store it",
+            });
+            expect(await bob.texts(ann)).toEqual([]);
+            expect(site.servers[0].output()).toContain("SQLITE_IOERR_WRITE");
+
+            await site.capFiles("unlimited");
+            await ann.account.chats.retry(message);
+            await until(
+                async () => (await stateOf(ann, message)) === "delivered",
+            );
+            expect(await bob.texts(ann)).toEqual(["Hello"]);
         });
-        expect(await bob.texts(ann)).toEqual([]);
-        expect(site.servers[0].output()).toContain("SQLITE_IOERR_WRITE");
-
-        await site.capFiles("unlimited");
-        await ann.account.chats.retry(message);
-        await until(async () => (await stateOf(ann, message)) === "delivered");
-        expect(await bob.texts(ann)).toEqual(["Hello"]);
-    });
-});
+    },
+);
 
 test("a phone whose disk is full says so, confirms only what it has saved, and catches up once there is room", async () => {
     const site = await Site.start("SQLite");
@@ -87,7 +114,9 @@ test("a phone whose disk is full says so, confirms only what it has saved, and c
     expect(await bob.texts(ann)).toEqual(written);
 
     const sent = await Promise.all(
-        times(30, (index) => ann.account.chats.send(bob.chatKey, long(`ann ${index}`))),
+        times(30, (index) =>
+            ann.account.chats.send(bob.chatKey, long(`ann ${index}`)),
+        ),
     );
     await until(async () => (await stateOf(ann, sent.at(-1))) === "sent");
     bob.setOnline(true);

@@ -69,7 +69,7 @@ export async function startWiretap(
         forward(request, response).catch(() => response.destroy());
     });
     const sockets = new WebSocketServer({ server: proxy });
-    sockets.on("connection", (device, { url }) => {
+    sockets.on("connection", (device, { url = "" }) => {
         const server = unwatched(
             () => new WebSocket(serverUrl + url, { headers }),
         );

@@ -55,12 +55,16 @@ export class Site {
         site.balancer = resources.use(await startBalancer(site.urls));
         site.url = site.balancer.url;
         await site.startServers();
-        site.world = resources.adopt(World.at(site.url), (world) => world.close());
+        site.world = resources.adopt(World.at(site.url), (world) =>
+            world.close(),
+        );
         return site;
     }
 
     get isSettled() {
-        return this.world.phones.every(({ account }) => account.messenger.outstanding === 0);
+        return this.world.phones.every(
+            ({ account }) => account.messenger.outstanding === 0,
+        );
     }
 
     /** Gives how to put the server's data back as it is now. */
@@ -87,11 +91,18 @@ export class Site {
     /** The kernel fails every write past this place in a file, by whichever processes hold the data. */
     async capFiles(bytes) {
         const writers = this.postgres
-            ? [this.postgres, ...(await this.query("select pid from pg_stat_activity"))]
+            ? [
+                  this.postgres,
+                  ...(await this.query("select pid from pg_stat_activity")),
+              ]
             : this.servers.map(({ child }) => child);
         const { gid, uid } = fs.statSync(this.postgres?.folder ?? this.folder);
         for (const { pid } of writers) {
-            const { stderr } = spawnSync("prlimit", [`--pid=${pid}`, `--fsize=${bytes}:`], { encoding: "utf8", gid, uid });
+            const { stderr } = spawnSync(
+                "prlimit",
+                [`--pid=${pid}`, `--fsize=${bytes}:`],
+                { encoding: "utf8", gid, uid },
+            );
             // The backend that listed the others has ended.
             expect(stderr, "prlimit").toMatch(/^$|No such process/);
         }
@@ -121,7 +132,11 @@ export class Site {
     async newFriends() {
         const friends = [];
         for (const name of ["one.db", "other.db"])
-            friends.push(await this.world.newPerson({ file: path.join(this.folder, name) }));
+            friends.push(
+                await this.world.newPerson({
+                    file: path.join(this.folder, name),
+                }),
+            );
         await this.world.befriend(...friends);
         await this.world.settle();
         return friends;

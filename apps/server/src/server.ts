@@ -1,3 +1,4 @@
+import { maxHeaderSize } from "node:http";
 import cors from "@fastify/cors";
 import websocket from "@fastify/websocket";
 import Fastify, { type FastifyInstance } from "fastify";
@@ -57,6 +58,8 @@ async function createApp({
         // Fastify's request log would write down network addresses.
         logger: false,
         requestTimeout: REQUEST_WITHIN,
+        // Each route's schema bounds its parameters, and refuses in words that the app can show.
+        routerOptions: { maxParamLength: maxHeaderSize },
         trustProxy: trustedProxies.length > 0 && trustedProxies,
     });
     app.server.maxConnections = MAX_CONNECTIONS;

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 /** Waits for a condition that background work will bring about, and gives its value. */
 export async function until<Value>(
-    read: () => Promise<Value> | Value,
+    read: () => false | Promise<false | Value> | Value,
     timeoutMs = 30_000,
 ): Promise<NonNullable<Value>> {
     // Made here, so that its stack names the line that waited.

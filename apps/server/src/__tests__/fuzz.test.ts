@@ -4,8 +4,19 @@ import { afterAll, afterEach, beforeAll, expect, test, vi } from "vitest";
 import { CONTRACTS, startDevnet } from "@ecmw/devnet";
 import { World } from "@ecmw/testkit";
 import { BareSocket, enrolBare } from "@ecmw/testkit/bare";
-import { fitting, fuzz, leavesOf, mutatedPack, mutatedValue } from "@ecmw/testkit/fuzz";
-import { AUTH_HEADER, decode, requestAuthSchema, SocketClose } from "@ecmw/wire";
+import {
+    fitting,
+    fuzz,
+    leavesOf,
+    mutatedPack,
+    mutatedValue,
+} from "@ecmw/testkit/fuzz";
+import {
+    AUTH_HEADER,
+    decode,
+    requestAuthSchema,
+    SocketClose,
+} from "@ecmw/wire";
 import { communityQueries } from "@ecmw/wire/communities";
 import { deleteIdentity, readOwnRows } from "@ecmw/wire/privacy";
 import { confirmFrame, sendFrame } from "@ecmw/wire/relay";
@@ -24,7 +35,10 @@ const { routes, url } = world.server;
 let ann, known;
 beforeAll(async () => {
     ann = await playScene(world);
-    known = [...new Set(leavesOf([[...ann.calls.values()], ann.frames])), ...Object.values(CONTRACTS).map((at) => at.toLowerCase())];
+    known = [
+        ...new Set(leavesOf([[...ann.calls.values()], ann.frames])),
+        ...Object.values(CONTRACTS).map((at) => at.toLowerCase()),
+    ];
 });
 
 // The server logs every error that it did not mean as a refusal.
@@ -34,39 +48,68 @@ afterEach(expectNoFault);
 
 /** Of the schema's shape, and what an app really sent, whole or with a part replaced. */
 function variations(schema, real) {
-    if (real.every((value) => value === undefined)) return fitting(schema, known);
+    if (real.every((value) => value === undefined))
+        return fitting(schema, known);
     const sent = fc.constantFrom(...real);
     return fc.oneof(fitting(schema, known), sent, mutatedValue(sent));
 }
 
+/** Node itself turns away a request line of over 16 kB. */
 const asText = (params) =>
-    Object.fromEntries(Object.entries({ ...params }).map(([name, value]) => [name, typeof value === "string" ? value.toWellFormed() : "0"]));
+    Object.fromEntries(
+        Object.entries({ ...params }).map(([name, value]) => [
+            name,
+            typeof value === "string"
+                ? value.slice(0, 500).toWellFormed()
+                : "0",
+        ]),
+    );
 
-test.each(routes.map((route) => [nameOf(route), route]))("%s answers or refuses whatever it is sent", async (name, route) => {
-    const real = ann.calls.get(name) ?? [];
-    const calls = fc.record({
-        body: variations(route.body, real.map(({ body }) => body)),
-        params: variations(route.params, real.map(({ params }) => params)).map(asText),
-    });
-    await fuzz(60, calls, async (call) => {
-        const { http } = route === deleteIdentity ? (await enrolBare(url))[0] : ann;
-        await http.call(route, { ...call, proof: ann.proof }).catch((error) => {
-            expect(error.name).toBe("Refusal");
-            expect(error.code).not.toBe("bad_reply");
+test.each(routes.map((route) => [nameOf(route), route]))(
+    "%s answers or refuses whatever it is sent",
+    async (name, route) => {
+        const real = ann.calls.get(name) ?? [];
+        const calls = fc.record({
+            body: variations(
+                route.body,
+                real.map(({ body }) => body),
+            ),
+            params: variations(
+                route.params,
+                real.map(({ params }) => params),
+            ).map(asText),
         });
-        expectNoFault();
-    });
-});
+        await fuzz(60, calls, async (call) => {
+            const { http } =
+                route === deleteIdentity ? (await enrolBare(url))[0] : ann;
+            await http
+                .call(route, { ...call, proof: ann.proof })
+                .catch((error) => {
+                    expect(error.name).toBe("Refusal");
+                    expect(error.code).not.toBe("bad_reply");
+                });
+            expectNoFault();
+        });
+    },
+);
 
 test("a damaged signature is refused", async () => {
-    const request = await signedRequest({ chat: ann.chat, serverUrl: url }, readOwnRows);
+    const request = await signedRequest(
+        { chat: ann.chat, serverUrl: url },
+        readOwnRows,
+    );
     expect(await outcomeOf(request)).toBe("200");
-    const auth = decode(requestAuthSchema, Buffer.from(request.headers[AUTH_HEADER], "base64"));
+    const auth = decode(
+        requestAuthSchema,
+        Buffer.from(request.headers[AUTH_HEADER], "base64"),
+    );
     const headers = mutatedPack(fc.constant(auth)).map((bytes) => ({
         [AUTH_HEADER]: Buffer.from(bytes.subarray(0, 8000)).toString("base64"),
     }));
     await fuzz(300, headers, async (changed) =>
-        expect(await outcomeOf({ ...request, headers: changed })).toMatch(/^401 /),
+        expect(await outcomeOf({ ...request, headers: changed })).toMatch(
+            /^401 /,
+        ),
     );
 });
 
@@ -83,7 +126,10 @@ test("a damaged sign-in closes the socket", async () => {
 });
 
 test("after any frame, the socket still answers or is closed as malformed", async () => {
-    const watch = ann.frames.findLast(({ community, query }) => query === "watch" && community === ann.community);
+    const watch = ann.frames.findLast(
+        ({ community, query }) =>
+            query === "watch" && community === ann.community,
+    );
     const frames = fc.oneof(
         { arbitrary: fc.constantFrom(...ann.frames), weight: 5 },
         fitting(sendFrame, known),
@@ -92,12 +138,17 @@ test("after any frame, the socket still answers or is closed as malformed", asyn
             fitting(ask, known).map((body) => ({ ...watch, query, body })),
         ),
     );
-    await fuzz(400, mutatedPack(fc.array(frames, { maxLength: 3, minLength: 1 })), async (bytes) => {
-        using socket = await BareSocket.signIn(url, ann.device);
-        await socket.ask(watch);
-        await socket.write(bytes);
-        await socket.send({ type: "ping" });
-        if ((await socket.take("pong")).length === 0) expect(socket.closeCode).toBe(SocketClose.malformed);
-        expectNoFault();
-    });
+    await fuzz(
+        400,
+        mutatedPack(fc.array(frames, { maxLength: 3, minLength: 1 })),
+        async (bytes) => {
+            using socket = await BareSocket.signIn(url, ann.device);
+            await socket.ask(watch);
+            await socket.write(bytes);
+            await socket.send({ type: "ping" });
+            if ((await socket.take("pong")).length === 0)
+                expect(socket.closeCode).toBe(SocketClose.malformed);
+            expectNoFault();
+        },
+    );
 });

@@ -5,37 +5,63 @@ import { signingPair } from "@ecmw/crypto";
 import { nodePrimitives, World } from "@ecmw/testkit";
 import { enrolBare, newChatKeys, wiringOn } from "@ecmw/testkit/bare";
 import { newDatabase } from "@ecmw/testkit/servers";
-import { AUTH_HEADER, decode, encode, MINUTE, requestAuthSchema } from "@ecmw/wire";
+import {
+    AUTH_HEADER,
+    decode,
+    encode,
+    MINUTE,
+    requestAuthSchema,
+} from "@ecmw/wire";
 import { readMemberRows, readOwnRows } from "@ecmw/wire/privacy";
 
 import { anywhereOn, nameOf, playScene } from "./scene.ts";
 import { outcomeOf, signedRequest } from "./support.ts";
 
 const UNSIGNED_ON_PURPOSE = [
-    ...["balances", "broadcast", "faucet", "fee", "history", "lookup", "prices", "quote", "read", "simulate"].map((name) => `POST /chain/${name}`),
-    ...["create", "desk", "forget", "pay", "read"].map((name) => `POST /orders/${name}`),
-    ...["DELETE", "GET", "PUT"].map((method) => `${method} /devices/pair/:channel`),
+    ...[
+        "balances",
+        "broadcast",
+        "faucet",
+        "fee",
+        "history",
+        "lookup",
+        "prices",
+        "quote",
+        "read",
+        "simulate",
+    ].map((name) => `POST /chain/${name}`),
+    ...["create", "desk", "forget", "pay", "read"].map(
+        (name) => `POST /orders/${name}`,
+    ),
+    ...["DELETE", "GET", "PUT"].map(
+        (method) => `${method} /devices/pair/:channel`,
+    ),
     "GET /blobs/:name",
     "GET /communities/:id/images/:hash",
     "GET /communities/:id/invites/:key",
     "GET /privacy/notices/:name",
 ];
 
-const rowsIn = (name) => (reply) => reply.tables.find((table) => table.name === name).count;
+const rowsIn = (name) => (reply) =>
+    reply.tables.find((table) => table.name === name).count;
 /**
  * What a registered stranger gets for signing someone else's request as their own: a refusal's code,
  * or a reply that concerns only themselves or is public. Every signed route needs a line.
  */
 const FOR_A_STRANGER = {
-    "DELETE /communities/:id": "bad_record",
+    "DELETE /communities/:id": "not_owner",
     "DELETE /communities/:id/members/:key": "not_owner",
     "DELETE /identity": undefined,
     "GET /identity/:account": { list: expect.anything() },
-    "GET /privacy/account": expect.toSatisfy((reply) => rowsIn("sync_blobs")(reply) === 0),
-    "GET /privacy/member": expect.toSatisfy((reply) => rowsIn("community_members")(reply) === 0),
+    "GET /privacy/account": expect.toSatisfy(
+        (reply) => rowsIn("sync_blobs")(reply) === 0,
+    ),
+    "GET /privacy/member": expect.toSatisfy(({ tables }) =>
+        tables.every(({ count }) => count === 0),
+    ),
     "GET /sync": { tag: null, blob: null },
     "POST /blobs": undefined,
-    "POST /communities": "bad_record",
+    "POST /communities": "unproven_member",
     "POST /communities/:id/leave": undefined,
     "POST /communities/:id/records": "not_owner",
     "POST /communities/:id/restored-members": "not_owner",
@@ -53,20 +79,32 @@ const FOR_A_STRANGER = {
 const world = await World.start();
 afterAll(() => world.close());
 const { routes, url } = world.server;
-const { none: unsigned, identity, proof: proven } = Object.groupBy(routes, ({ auth }) => auth);
+const {
+    none: unsigned,
+    identity,
+    proof: proven,
+} = Object.groupBy(routes, ({ auth }) => auth);
 const byName = (some) => some.map((route) => [nameOf(route), route]);
 
 let ann;
 beforeAll(async () => void (ann = await playScene(world)));
 
-const requestFor = (route, { chat = newChatKeys(), serverUrl = url, ...how } = {}) =>
+const requestFor = (
+    route,
+    { chat = newChatKeys(), serverUrl = url, ...how } = {},
+) =>
     signedRequest({ chat, serverUrl, ...how }, anywhereOn(route), {
         proof: route.auth === "proof" ? signingPair(nodePrimitives) : undefined,
     });
-const authOf = ({ headers }) => decode(requestAuthSchema, Buffer.from(headers[AUTH_HEADER], "base64"));
+const authOf = ({ headers }) =>
+    decode(requestAuthSchema, Buffer.from(headers[AUTH_HEADER], "base64"));
 const withAuth = (request, changes) => ({
     ...request,
-    headers: { [AUTH_HEADER]: Buffer.from(encode({ ...authOf(request), ...changes })).toString("base64") },
+    headers: {
+        [AUTH_HEADER]: Buffer.from(
+            encode({ ...authOf(request), ...changes }),
+        ).toString("base64"),
+    },
 });
 
 test("only the routes that must name nobody are unsigned", () => {
@@ -76,10 +114,16 @@ test("only the routes that must name nobody are unsigned", () => {
 describe.each(byName([...identity, ...proven]))("%s", (name, route) => {
     test("takes a signed request once, and no variation of it", async () => {
         const request = await requestFor(route);
-        const forAnother = { ...(await requestFor(route, { serverUrl: "https://other.test" })), url: request.url };
+        const forAnother = {
+            ...(await requestFor(route, { serverUrl: "https://other.test" })),
+            url: request.url,
+        };
         const refusals = [
             ["unsigned", { ...request, headers: {} }],
-            ["bad_signature", withAuth(request, { chatKey: ann.chat.publicKey })],
+            [
+                "bad_signature",
+                withAuth(request, { chatKey: ann.chat.publicKey }),
+            ],
             ["bad_signature", withAuth(request, { nonce: new Uint8Array(16) })],
             ["bad_signature", { ...request, url: `${request.url}?more` }],
             ["wrong_server", forAnother],
@@ -87,8 +131,10 @@ describe.each(byName([...identity, ...proven]))("%s", (name, route) => {
             ["stale_time", await requestFor(route, { aheadMs: -3 * MINUTE })],
             ["stale_time", await requestFor(route, { aheadMs: 3 * MINUTE })],
         ];
-        if (route.method !== "GET") refusals.push(["bad_signature", { ...request, body: encode({}) }]);
-        for (const [code, changed] of refusals) expect(await outcomeOf(changed)).toBe(`401 ${code}`);
+        if (route.method !== "GET")
+            refusals.push(["bad_signature", { ...request, body: encode({}) }]);
+        for (const [code, changed] of refusals)
+            expect(await outcomeOf(changed)).toBe(`401 ${code}`);
 
         expect(await outcomeOf(request)).toMatch(/^200$|^400 malformed$/);
         expect(await outcomeOf(request)).toBe("401 replayed");
@@ -97,7 +143,10 @@ describe.each(byName([...identity, ...proven]))("%s", (name, route) => {
     test("lets a stranger neither change nor read what is someone else's", async () => {
         expect(Object.keys(FOR_A_STRANGER)).toContain(name);
         const annsRows = () =>
-            Promise.all([ann.http.call(readOwnRows, {}), ann.http.call(readMemberRows, { proof: ann.proof })]);
+            Promise.all([
+                ann.http.call(readOwnRows, {}),
+                ann.http.call(readMemberRows, { proof: ann.proof }),
+            ]);
         const before = await annsRows();
         const [stranger] = await enrolBare(url);
         const [{ body, params, proof }] = ann.calls.get(name);
@@ -113,37 +162,71 @@ describe.each(byName([...identity, ...proven]))("%s", (name, route) => {
     });
 });
 
-test.each(byName(proven))("%s needs a proof that was made for that request", async (_, route) => {
-    const lifted = authOf(await requestFor(route)).proof;
-    expect(await outcomeOf(requestFor({ ...route, auth: "identity" }))).toBe("401 unproven");
-    expect(await outcomeOf(withAuth(await requestFor(route), { proof: lifted }))).toBe("401 bad_signature");
-    const claimed = { ...signingPair(nodePrimitives), publicKey: ann.proof.publicKey };
-    await expect(ann.http.call(anywhereOn(route), { proof: claimed })).rejects.toMatchObject({ code: "bad_signature" });
-});
+test.each(byName(proven))(
+    "%s needs a proof that was made for that request",
+    async (_, route) => {
+        const lifted = authOf(await requestFor(route)).proof;
+        expect(
+            await outcomeOf(requestFor({ ...route, auth: "identity" })),
+        ).toBe("401 unproven");
+        expect(
+            await outcomeOf(
+                withAuth(await requestFor(route), { proof: lifted }),
+            ),
+        ).toBe("401 bad_signature");
+        const claimed = {
+            ...signingPair(nodePrimitives),
+            publicKey: ann.proof.publicKey,
+        };
+        await expect(
+            ann.http.call(anywhereOn(route), { proof: claimed }),
+        ).rejects.toMatchObject({ code: "bad_signature" });
+    },
+);
 
 test.each([
     [[], "http://localhost:8080", "200"],
     [[], "http://127.0.0.1:8080", "200"],
     [[], "http://localhost.other.test", "401 wrong_server"],
-    [["https://Chat.test:443/", "https://old.test"], "https://chat.test", "200"],
+    [
+        ["https://Chat.test:443/", "https://old.test"],
+        "https://chat.test",
+        "200",
+    ],
     [["https://chat.test", "https://old.test"], "https://old.test", "200"],
     [["https://chat.test"], "https://chat.test:8443", "401 wrong_server"],
     [["https://chat.test"], "http://chat.test", "401 wrong_server"],
     [["https://chat.test"], "http://localhost:8080", "401 wrong_server"],
-])("a server at %j answers a request signed for %s with %s", async (publicUrls, serverUrl, outcome) => {
-    await using cleanUp = new AsyncDisposableStack();
-    const { server } = cleanUp.adopt(await World.start({ publicUrls }), (made) => made.close());
-    const request = await requestFor(readOwnRows, { serverUrl });
-    expect(await outcomeOf({ ...request, url: server.url + readOwnRows.path })).toBe(outcome);
-});
+])(
+    "a server at %j answers a request signed for %s with %s",
+    async (publicUrls, serverUrl, outcome) => {
+        await using cleanUp = new AsyncDisposableStack();
+        const { server } = cleanUp.adopt(
+            await World.start({ publicUrls }),
+            (made) => made.close(),
+        );
+        const request = await requestFor(readOwnRows, { serverUrl });
+        expect(
+            await outcomeOf({ ...request, url: server.url + readOwnRows.path }),
+        ).toBe(outcome);
+    },
+);
 
 test("a request cannot be replayed after a restart", async () => {
     await using database = await newDatabase();
     await using cleanUp = new AsyncDisposableStack();
-    const other = cleanUp.adopt(await World.start({ database: database.url }), (made) => made.close());
-    const request = await requestFor(readOwnRows, { serverUrl: other.server.url });
+    const other = cleanUp.adopt(
+        await World.start({ database: database.url }),
+        (made) => made.close(),
+    );
+    const request = await requestFor(readOwnRows, {
+        serverUrl: other.server.url,
+    });
     expect(await outcomeOf(request)).toBe("200");
     await other.restartServer();
-    await new Http(wiringOn(networkLink), other.server.url, ann.chat).call(readOwnRows, {});
+    await new Http(wiringOn(networkLink), other.server.url, ann.chat).call(
+        readOwnRows,
+        {},
+    );
     expect(await outcomeOf(request)).toMatch(/^401 (replayed|stale_time)$/);
 });

@@ -2,11 +2,16 @@ import { vi } from "vitest";
 
 import { Http, networkLink } from "@ecmw/client/transport";
 import { toHex } from "@ecmw/crypto";
+import { until } from "@ecmw/testkit";
 import { wiringOn } from "@ecmw/testkit/bare";
 import { gather, post, removeFrom } from "@ecmw/testkit/communities";
-import { until } from "@ecmw/testkit";
 import { putBlob } from "@ecmw/wire/blobs";
-import { createCommunity, replaceCard, restoreMembers, restoreRecords } from "@ecmw/wire/communities";
+import {
+    createCommunity,
+    replaceCard,
+    restoreMembers,
+    restoreRecords,
+} from "@ecmw/wire/communities";
 import { publishIdentity, replacePrekeys } from "@ecmw/wire/identity";
 import { openPairing } from "@ecmw/wire/pairing";
 
@@ -15,7 +20,10 @@ import { credentialsOf, random } from "./support.ts";
 export const nameOf = ({ method, path }) => `${method} ${path}`;
 
 /** The route with anything for its parameters, which are read only after its guards. */
-export const anywhereOn = (route) => ({ ...route, path: route.path.replaceAll(/:\w+/g, "x") });
+export const anywhereOn = (route) => ({
+    ...route,
+    path: route.path.replaceAll(/:\w+/g, "x"),
+});
 
 /**
  * Real apps use every signed route, and then lock. Gives what they sent, and Ann's keys.
@@ -25,8 +33,14 @@ export async function playScene(world) {
     using call = vi.spyOn(Http.prototype, "call");
     const sent = call.mock.calls;
     const callsTo = (route) =>
-        sent.filter(([made]) => nameOf(made) === nameOf(route)).map(([, options]) => options);
-    const [ann, bob, cat] = [await world.newPerson(), await world.newPerson(), await world.newPerson()];
+        sent
+            .filter(([made]) => nameOf(made) === nameOf(route))
+            .map(([, options]) => options);
+    const [ann, bob, cat] = [
+        await world.newPerson(),
+        await world.newPerson(),
+        await world.newPerson(),
+    ];
     const frames = [];
     ann.link.outgoing = (frame) => {
         frames.push(frame);
@@ -42,14 +56,24 @@ export async function playScene(world) {
     await bob.account.communities.leave(id);
     await communities.delete((await communities.create({ name: "Gone" })).id);
     await cat.account.privacy.deleteFromServer();
-    await Promise.all([sync.now(), privacy.serverTables(), communities.serverTables(id)]);
+    await Promise.all([
+        sync.now(),
+        privacy.serverTables(),
+        communities.serverTables(id),
+    ]);
 
     await http.call(putBlob, { body: { ciphertext: random(100) } });
     await http.call(openPairing, { body: { channel: toHex(random(16)) } });
-    await http.call(replacePrekeys, { body: callsTo(publishIdentity)[0].body.prekeys });
+    await http.call(replacePrekeys, {
+        body: callsTo(publishIdentity)[0].body.prekeys,
+    });
     const [{ body, proof }] = callsTo(createCommunity);
     await http.call(restoreMembers, { body: [], params: { id }, proof });
-    await http.call(restoreRecords, { body: [body.record], params: { id }, proof });
+    await http.call(restoreRecords, {
+        body: [body.record],
+        params: { id },
+        proof,
+    });
 
     // Locking wipes the originals.
     const kept = structuredClone({

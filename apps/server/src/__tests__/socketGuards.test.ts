@@ -20,29 +20,47 @@ beforeAll(async () => void (ann = await playScene(world)));
 test.each(frames)("%s is refused before signing in", async (type) => {
     using socket = new BareSocket(url);
     await socket.take("challenge");
-    await socket.send(ann.frames.find((frame) => frame.type === type) ?? { type });
-    expect(await socket.closed()).toBe(SocketClose.unauthorized);
+    await socket.send(
+        ann.frames.find((frame) => frame.type === type) ?? { type },
+    );
+    // A frame longer than any sign-in is not even read.
+    expect(await socket.closed()).toBe(
+        type === "send" ? SocketClose.malformed : SocketClose.unauthorized,
+    );
     expect(socket.frames).toEqual([]);
 });
 
 const answer = (nonce, { device = ann.device, serverUrl = url } = {}) =>
     answerChallenge(nodePrimitives, serverUrl, device, nonce);
-const forAnother = (nonce) => answer(nonce, { serverUrl: "https://other.test" });
+const forAnother = (nonce) =>
+    answer(nonce, { serverUrl: "https://other.test" });
 
 test.each([
-    ["replayed", "unauthorized", async () => {
-        using earlier = new BareSocket(url);
-        const auth = await earlier.authFrame(ann.device);
-        await earlier.send(auth);
-        expect(await earlier.take("ready")).toHaveLength(1);
-        return auth;
-    }],
-    ["signed by someone else", "unauthorized", async (nonce) => ({
-        ...answer(nonce, { device: (await enrolBare(url))[0] }),
-        mailbox: ann.device.mailbox,
-    })],
+    [
+        "replayed",
+        "unauthorized",
+        async () => {
+            using earlier = new BareSocket(url);
+            const auth = await earlier.authFrame(ann.device);
+            await earlier.send(auth);
+            expect(await earlier.take("ready")).toHaveLength(1);
+            return auth;
+        },
+    ],
+    [
+        "signed by someone else",
+        "unauthorized",
+        async (nonce) => ({
+            ...answer(nonce, { device: (await enrolBare(url))[0] }),
+            mailbox: ann.device.mailbox,
+        }),
+    ],
     ["passed on by another server", "wrongServer", forAnother],
-    ["passed on and readdressed", "unauthorized", (nonce) => ({ ...forAnother(nonce), origin: url })],
+    [
+        "passed on and readdressed",
+        "unauthorized",
+        (nonce) => ({ ...forAnother(nonce), origin: url }),
+    ],
 ])("a sign-in that is %s is refused as %s", async (_, reason, make) => {
     using socket = new BareSocket(url);
     const [{ nonce }] = await socket.take("challenge");
@@ -54,16 +72,34 @@ test.each([
 /** What a stranger who has signed in might try with each frame. Every frame needs a line. */
 const AS_A_STRANGER = {
     async "community.ask"(socket) {
-        const annsOwn = ann.frames.findLast(({ community, query }) => query === "watch" && community === ann.community);
-        expect((await socket.ask(annsOwn)).refusal.code).toBe("unproven_member");
+        const annsOwn = ann.frames.findLast(
+            ({ community, query }) =>
+                query === "watch" && community === ann.community,
+        );
+        expect((await socket.ask(annsOwn)).refusal.code).toBe(
+            "unproven_member",
+        );
         using hers = await BareSocket.signIn(url, ann.device);
         const head = (await hers.ask(annsOwn)).body.head.seq;
         for (const [query, { ask }] of Object.entries(communityQueries)) {
-            const valid = fitting(ask).filter((body) => ask.safeParse(body).success);
+            const valid = fitting(ask).filter(
+                (body) => ask.safeParse(body).success,
+            );
             const [body] = await fc.sample(valid, { numRuns: 1, seed: 1 });
-            expect(await socket.ask({ ...annsOwn, query, body: { ...body, head } })).toMatchObject({
+            expect(
+                await socket.ask({
+                    ...annsOwn,
+                    query,
+                    body: { ...body, head },
+                }),
+            ).toMatchObject({
                 body: null,
-                refusal: { code: query === "watch" ? "unproven_member" : "community_moved" },
+                refusal: {
+                    code:
+                        query === "watch"
+                            ? "unproven_member"
+                            : "community_moved",
+                },
             });
         }
     },
@@ -85,14 +121,23 @@ const AS_A_STRANGER = {
         const mail = mailFor(victim, 10);
         using anns = await BareSocket.signIn(url, ann.device);
         await anns.ask(mail);
-        await socket.ask({ ...mail, ciphertext: new Uint8Array(10), pass: null });
+        await socket.ask({
+            ...mail,
+            ciphertext: new Uint8Array(10),
+            pass: null,
+        });
         using theirs = await BareSocket.signIn(url, victim);
-        expect((await theirs.take("message"))[0].ciphertext).toEqual(new Uint8Array(mail.ciphertext));
+        expect((await theirs.take("message"))[0].ciphertext).toEqual(
+            new Uint8Array(mail.ciphertext),
+        );
     },
 };
 
-test.each(frames)("%s lets a stranger neither change nor read what is someone else's", async (type) => {
-    expect(Object.keys(AS_A_STRANGER)).toContain(type);
-    using socket = await BareSocket.signIn(url, (await enrolBare(url))[0]);
-    await AS_A_STRANGER[type](socket);
-});
+test.each(frames)(
+    "%s lets a stranger neither change nor read what is someone else's",
+    async (type) => {
+        expect(Object.keys(AS_A_STRANGER)).toContain(type);
+        using socket = await BareSocket.signIn(url, (await enrolBare(url))[0]);
+        await AS_A_STRANGER[type](socket);
+    },
+);

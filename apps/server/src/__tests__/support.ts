@@ -42,7 +42,11 @@ export function requestOf({ account: { config, self } }, route, options) {
     return signedRequest({ chat: self.chat, ...config }, route, options);
 }
 
-export async function signedRequest({ aheadMs = 0, chat, serverUrl }, route, options = {}) {
+export async function signedRequest(
+    { aheadMs = 0, chat, serverUrl },
+    route,
+    options = {},
+) {
     const clock = { now: () => Date.now() + aheadMs };
     let made;
     const link = {

@@ -190,8 +190,8 @@ export async function change(
     if ((action.type === "rotate") !== (request.rotation !== null))
         throw communityRefusal("bad_record");
     const roster = await withCommunity(service, id, async (tx, community) => {
-        if (await isStored(tx, id, request.record)) return undefined;
         requireOwner(openCommunity(community), key);
+        if (await isStored(tx, id, request.record)) return undefined;
         await service.audience.dismiss(tx, id, null);
         return append(service, tx, community, request.record, request);
     });

@@ -66,6 +66,13 @@ export const pairing = defineDomain<Tables>({
                     "This device is not registered yet. Try again in a moment.",
                 );
             if (devices.length >= MAX_DEVICES) throw pairingRefusal("full");
+            const holder = await db
+                .selectFrom("pairings")
+                .select("account")
+                .where("channel", "=", body.channel)
+                .where("account", "!=", account)
+                .executeTakeFirst();
+            if (holder) throw pairingRefusal("finished");
             const fresh = {
                 channel: body.channel,
                 ending: null,

@@ -7,17 +7,31 @@ import { toHex } from "@ecmw/crypto";
 import { startSession } from "@ecmw/crypto/session";
 import { until, World } from "@ecmw/testkit";
 import { signList } from "@ecmw/testkit/bare";
-import { fitting, fuzz, leavesOf, mutatedBytes, mutatedPack, mutatedValue, unlessRefused } from "@ecmw/testkit/fuzz";
+import {
+    fitting,
+    fuzz,
+    leavesOf,
+    mutatedBytes,
+    mutatedPack,
+    mutatedValue,
+    unlessRefused,
+} from "@ecmw/testkit/fuzz";
 import { decode, encode } from "@ecmw/wire";
 import { claimPrekeys, standingFrame } from "@ecmw/wire/identity";
-import { ackFrame, deliverFrame, MAX_CONTENT_BYTES, messageFrame, refuseFrame } from "@ecmw/wire/relay";
+import {
+    ackFrame,
+    deliverFrame,
+    MAX_CONTENT_BYTES,
+    messageFrame,
+    refuseFrame,
+} from "@ecmw/wire/relay";
 import { syncFrame } from "@ecmw/wire/sync";
 
 import { attachmentOf } from "../files/records.ts";
 import { letters } from "../messaging/letters.ts";
 import { Outbox } from "../messaging/outbox.ts";
-import { verdictOnPayment } from "../wallet/index.ts";
 import walletFormats from "../wallet/__tests__/formats.v1.json" with { type: "json" };
+import { verdictOnPayment } from "../wallet/index.ts";
 
 let ann, bob, world;
 beforeEach(async () => {
@@ -29,7 +43,9 @@ afterEach(() => world.close());
 
 async function expectToArrive(from, to) {
     const message = await from.account.chats.send(to.chatKey, randomUUID());
-    const arrived = await until(() => to.account.history.get({ ...message, conversationId: from.chatKey }));
+    const arrived = await until(() =>
+        to.account.history.get({ ...message, conversationId: from.chatKey }),
+    );
     expect(arrived.body).toBe(message.body);
     expect(to.faults.splice(0)).toEqual([]);
 }
@@ -45,14 +61,19 @@ async function expectUnharmed(phone, friend) {
     }
 }
 
-const asJson = (value) => JSON.stringify(value, (_, part) => (typeof part === "bigint" ? 0 : part));
+const asJson = (value) =>
+    JSON.stringify(value, (_, part) => (typeof part === "bigint" ? 0 : part));
 
 test("nothing that a contact seals in an envelope blocks the message behind it", async () => {
     using post = vi.spyOn(Outbox.prototype, "post");
     const { amendments, chats, db, disappearing, files } = ann.account;
     await world.befriend(ann, bob);
     const first = await chats.send(bob.chatKey, "Hello");
-    await files.send(bob.chatKey, { bytes: new Uint8Array(10), name: "a.txt" }, { replyTo: { id: first.id, senderKey: ann.chatKey } });
+    await files.send(
+        bob.chatKey,
+        { bytes: new Uint8Array(10), name: "a.txt" },
+        { replyTo: { id: first.id, senderKey: ann.chatKey } },
+    );
     await amendments.react(first, "👍");
     await amendments.edit(first, "Hullo");
     await world.settle();
@@ -69,7 +90,11 @@ test("nothing that a contact seals in an envelope blocks the message behind it",
     // A content's id is spent once it is seen.
     const unseen = fc
         .tuple(fc.constantFrom(...real, probe), fc.uuid({ version: 4 }))
-        .map(([payload, id]) => (payload.content ? { ...payload, content: { ...payload.content, id } } : payload));
+        .map(([payload, id]) =>
+            payload.content
+                ? { ...payload, content: { ...payload.content, id } }
+                : payload,
+        );
     const withOtherFields = unseen
         .filter(({ content }) => content?.data)
         .chain(({ content }) =>
@@ -80,22 +105,37 @@ test("nothing that a contact seals in an envelope blocks the message behind it",
         );
     const payloads = fc
         .oneof(mutatedValue(unseen), withOtherFields)
-        .filter((payload) => payload && encode(payload).length <= MAX_CONTENT_BYTES);
-    await fuzz(40, fc.array(payloads, { maxLength: 20, minLength: 20 }), async (batch) => {
-        await db.transact((tx) => {
-            for (const payload of batch) outbox.post(tx, bob.chatKey, randomUUID(), payload, "plumbing");
-            // An honest app would send them again, since most earn no receipt.
-            for (const letter of tx.all(letters))
-                if (letter.role === "plumbing") tx.put(letters, { ...letter, kind: "receipt" });
-        });
-        await expectToArrive(ann, bob);
-    });
+        .filter(
+            (payload) => payload && encode(payload).length <= MAX_CONTENT_BYTES,
+        );
+    await fuzz(
+        40,
+        fc.array(payloads, { maxLength: 20, minLength: 20 }),
+        async (batch) => {
+            await db.transact((tx) => {
+                for (const payload of batch)
+                    outbox.post(
+                        tx,
+                        bob.chatKey,
+                        randomUUID(),
+                        payload,
+                        "plumbing",
+                    );
+                // An honest app would send them again, since most earn no receipt.
+                for (const letter of tx.all(letters))
+                    if (letter.role === "plumbing")
+                        tx.put(letters, { ...letter, kind: "receipt" });
+            });
+            await expectToArrive(ann, bob);
+        },
+    );
     await expectUnharmed(bob, ann);
 });
 
 test("no handshake blocks the message behind it", async () => {
     await world.befriend(ann, bob);
-    const { directory, http, primitives, self } = (await world.newPerson()).account;
+    const { directory, http, primitives, self } = (await world.newPerson())
+        .account;
     const { chat, device } = bob.account.self;
     const { bundle } = await http.call(claimPrekeys, {
         body: { deviceId: device.id },
@@ -105,25 +145,51 @@ test("no handshake blocks the message behind it", async () => {
     const seal = (introduction) =>
         startSession(
             primitives,
-            { ...own, exchangeKey: self.device.exchange.publicKey, exchangeSecret: self.device.exchange.secret },
-            { ...bob.account.directory.get(bob.chatKey).devices[0], chatKey: chat.publicKey, deviceId: device.id },
+            {
+                ...own,
+                exchangeKey: self.device.exchange.publicKey,
+                exchangeSecret: self.device.exchange.secret,
+            },
+            {
+                ...bob.account.directory.get(bob.chatKey).devices[0],
+                chatKey: chat.publicKey,
+                deviceId: device.id,
+            },
             { ...bundle, oneTime: null },
             introduction,
         ).envelope;
-    const introduction = { ...own, list: directory.get(self.chatKey).signed, broken: [] };
+    const introduction = {
+        ...own,
+        list: directory.get(self.chatKey).signed,
+        broken: [],
+    };
     const whole = seal(encode(introduction));
     const handshakes = fc.oneof(
         mutatedPack(fc.constant(introduction)).map(seal),
-        mutatedPack(fc.constant(decode(z.unknown(), introduction.list.body))).map((body) =>
+        mutatedPack(
+            fc.constant(decode(z.unknown(), introduction.list.body)),
+        ).map((body) =>
             seal(encode({ ...introduction, list: signList(self.chat, body) })),
         ),
-        mutatedBytes(fc.constant(whole.ciphertext)).map((ciphertext) => ({ ...whole, ciphertext })),
+        mutatedBytes(fc.constant(whole.ciphertext)).map((ciphertext) => ({
+            ...whole,
+            ciphertext,
+        })),
     );
-    await fuzz(15, fc.array(handshakes, { maxLength: 10, minLength: 10 }), async (batch) => {
-        for (const envelope of batch)
-            bob.link.inject({ ...envelope, type: "message", id: toHex(primitives.randomBytes(8)), handshake: true });
-        await expectToArrive(ann, bob);
-    });
+    await fuzz(
+        15,
+        fc.array(handshakes, { maxLength: 10, minLength: 10 }),
+        async (batch) => {
+            for (const envelope of batch)
+                bob.link.inject({
+                    ...envelope,
+                    type: "message",
+                    id: toHex(primitives.randomBytes(8)),
+                    handshake: true,
+                });
+            await expectToArrive(ann, bob);
+        },
+    );
     await expectUnharmed(bob, ann);
 });
 
@@ -136,15 +202,29 @@ test("no frame from the server blocks the message behind it", async () => {
     await world.befriend(ann, bob);
     await world.settle();
     bob.link.incoming = null;
-    const schemas = [ackFrame, deliverFrame, messageFrame, refuseFrame, standingFrame, syncFrame];
+    const schemas = [
+        ackFrame,
+        deliverFrame,
+        messageFrame,
+        refuseFrame,
+        standingFrame,
+        syncFrame,
+    ];
     const frames = fc.oneof(
-        { arbitrary: mutatedValue(fc.constantFrom(...real)), weight: schemas.length },
+        {
+            arbitrary: mutatedValue(fc.constantFrom(...real)),
+            weight: schemas.length,
+        },
         ...schemas.map((schema) => fitting(schema, leavesOf(real))),
     );
-    await fuzz(30, fc.array(frames, { maxLength: 10, minLength: 10 }), async (batch) => {
-        for (const frame of batch) bob.link.inject(frame);
-        await expectToArrive(ann, bob);
-    });
+    await fuzz(
+        30,
+        fc.array(frames, { maxLength: 10, minLength: 10 }),
+        async (batch) => {
+            for (const frame of batch) bob.link.inject(frame);
+            await expectToArrive(ann, bob);
+        },
+    );
     await expectUnharmed(bob, ann);
 });
 
@@ -155,14 +235,25 @@ test("a damaged reply is refused or ignored, and costs no record", async () => {
     bob.link.intercept = async (request, forward) => {
         const reply = await forward(request);
         const honest = fc.constant(decode(z.unknown(), reply.body));
-        const [body] = await fc.sample(mutatedPack(honest), { numRuns: 1, seed: seed++ });
+        const [body] = await fc.sample(mutatedPack(honest), {
+            numRuns: 1,
+            seed: seed++,
+        });
         return { ...reply, body };
     };
-    const calls = [() => sync.now(), () => directory.fetch(ann.chatKey), () => privacy.serverTables()];
-    await fuzz(200, fc.tuple(fc.constantFrom(...calls), fc.nat()), ([call, next]) => {
-        seed = next;
-        return unlessRefused(["Refusal"], call);
-    });
+    const calls = [
+        () => sync.now(),
+        () => directory.fetch(ann.chatKey),
+        () => privacy.serverTables(),
+    ];
+    await fuzz(
+        200,
+        fc.tuple(fc.constantFrom(...calls), fc.nat()),
+        ([call, next]) => {
+            seed = next;
+            return unlessRefused(["Refusal"], call);
+        },
+    );
     bob.link.intercept = null;
     expect(contacts.relation(ann.chatKey)).toBe("accepted");
     await expectUnharmed(bob, ann);

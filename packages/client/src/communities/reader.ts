@@ -1,6 +1,7 @@
+import type { Cursor, LoggedPost } from "@ecmw/wire/communities";
+
 import { equalBytes, toHex } from "@ecmw/crypto";
 import { postHash, postTag } from "@ecmw/crypto/communities";
-import type { Cursor, LoggedPost } from "@ecmw/wire/communities";
 
 import type { Transaction } from "../database/index.ts";
 import type { Community } from "./community.ts";

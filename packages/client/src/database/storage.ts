@@ -54,7 +54,13 @@ function upsertOf(rows: Row[]): CompiledQuery {
         `insert into records (key, collection, scope, position, value)
         values ${rows.map(() => "(?, ?, ?, ?, ?)").join()}
         on conflict (key) do update set scope = excluded.scope, position = excluded.position, value = excluded.value`,
-        rows.flatMap((row) => [row.key, row.collection, row.scope, row.position, row.value]),
+        rows.flatMap((row) => [
+            row.key,
+            row.collection,
+            row.scope,
+            row.position,
+            row.value,
+        ]),
     );
 }
 
@@ -165,15 +171,21 @@ export class Storage {
     }
 
     async writeMeta(name: string, value: string): Promise<void> {
-        await this.#transact((tx) => tx.replaceInto("meta").values({ name, value }).execute());
+        await this.#transact((tx) =>
+            tx.replaceInto("meta").values({ name, value }).execute(),
+        );
     }
 
-    async #transact(work: (tx: Kysely<Tables>) => Promise<unknown>): Promise<void> {
+    async #transact(
+        work: (tx: Kysely<Tables>) => Promise<unknown>,
+    ): Promise<void> {
         try {
             await this.#db.transaction().execute(work);
         } catch (error) {
             // SQLite's own words are all that its drivers' errors have in common.
-            throw String(error).includes("disk is full") ? new StorageFullError() : error;
+            throw String(error).includes("disk is full")
+                ? new StorageFullError()
+                : error;
         }
     }
 }

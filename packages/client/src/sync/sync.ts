@@ -50,7 +50,11 @@ export class Sync extends EventEmitter<{ change: [] }> {
         this.#account = account;
         const { db, enrolment, socket, tasks } = account;
         this.#job = tasks.job(async () => {
-            if (socket.isReady) await this.now();
+            if (!socket.isReady) return;
+            await this.now().catch((error: unknown) => {
+                // The account was just deleted, or the server lost it. Signing in again wakes this job.
+                if (!isRefusal(error, "unregistered")) throw error;
+            });
         });
         socket.on("ready", this.#job.wake);
         enrolment.on("change", this.#job.wake);

@@ -39,8 +39,11 @@ export const watchMembers = command(
         let isStopped = false;
 
         async function fill(): Promise<void> {
-            if (isStale)
-                [found, after, isStale] = [new Map(), undefined, false];
+            if (isStale) {
+                found = new Map();
+                after = undefined;
+                isStale = false;
+            }
             while (after !== null && found.size < wanted && !isStopped) {
                 const page = await communities.members(communityId, {
                     after,

@@ -5,9 +5,9 @@ import { useAppDispatch, useAppSelector } from "@ecmw/store";
 import { countContactedHosts } from "@ecmw/store/privacy";
 
 import { Row, Screen, Section } from "../../components";
+import { countOf } from "../../lib/countOf";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { Points } from "./Points";
-import { countOf } from "../../lib/countOf";
 
 const PROMISES = [
     "No phone number, email address, analytics or trackers.",

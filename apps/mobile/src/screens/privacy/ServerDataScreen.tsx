@@ -12,10 +12,10 @@ import {
     Section,
     Text,
 } from "../../components";
+import { countOf } from "../../lib/countOf";
 import { useCommand } from "../../lib/useCommand";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { Points } from "./Points";
-import { countOf } from "../../lib/countOf";
 import { titleOf } from "./wording";
 
 const LIMITS = [

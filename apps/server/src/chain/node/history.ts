@@ -119,17 +119,16 @@ function byTraceFilter(rpc: Rpc, query: HistoryQuery): Promise<Findings> {
     });
 }
 
-/** Whole blocks are heavy to read, so this goes only `depth` blocks below the head. */
-async function byBlockScan(
+/** Whole blocks are heavy to read, so this goes no lower than `floor`. */
+function byBlockScan(
     rpc: Rpc,
     query: HistoryQuery,
-    depth: number,
+    floor: number,
 ): Promise<Findings> {
     const blockSchema = z.object({
         number: hexNumber,
         transactions: z.array(transactionSchema),
     });
-    const floor = (await readHead(rpc)).number - depth + 1;
     return walkBack(
         query,
         { floor, widest: SCANNED_BLOCKS_PER_WINDOW },
@@ -165,11 +164,15 @@ async function find(
     query: HistoryQuery,
     scanDepth: number,
 ): Promise<Findings> {
+    const head = (await readHead(rpc)).number;
+    // Some nodes count down through every block number that they are given, mined or not.
+    if (query.lastBlock > head)
+        throw new NodeUnavailable("The node has not reached that block yet.");
     if (query.assets !== NATIVE_ASSET) return byTokenLogs(rpc, query);
     return (
         (await byOtterscan(rpc, query).catch(unlessUnsupported)) ??
         (await byTraceFilter(rpc, query).catch(unlessUnsupported)) ??
-        byBlockScan(rpc, query, scanDepth)
+        byBlockScan(rpc, query, head - scanDepth + 1)
     );
 }
 

@@ -242,7 +242,7 @@ test("a full disk confirms nothing, and the message is saved once there is room"
     );
     const message = await say(ann, bob, "Patient");
     await until(() => bob.faults.length);
-    await expect(say(bob, ann, "Unsaved")).rejects.toThrow("disk is full");
+    await expect(say(bob, ann, "Unsaved")).rejects.toThrow("storage is full");
     await reaches(ann, message, "sent");
 
     bob.sqlite.exec("drop trigger full");

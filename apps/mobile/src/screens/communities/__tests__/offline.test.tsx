@@ -2,12 +2,12 @@ import { screen } from "@testing-library/react-native";
 
 import {
     openLink,
+    PASSCODE,
     press,
     restartApp,
     restoreIdentity,
     startApp,
     type,
-    PASSCODE,
 } from "../../../__tests__/support/app";
 
 test("an invite link opens Join by link, which says what is wrong with it", async () => {

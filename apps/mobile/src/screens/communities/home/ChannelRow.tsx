@@ -7,11 +7,11 @@ import type { ChannelView } from "@ecmw/store/communities";
 import { useAppSelector } from "@ecmw/store";
 
 import { Row, Text, UnreadPill } from "../../../components";
+import { countOf } from "../../../lib/countOf";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { colors, radius, space } from "../../../theme";
 import { summarize } from "../../chats/wording";
 import { NamedIcon } from "../parts/NamedIcon";
-import { countOf } from "../../../lib/countOf";
 
 interface Props {
     channel: ChannelView;

@@ -14,13 +14,13 @@ import {
     Notice,
     Text,
 } from "../../../components";
+import { countOf } from "../../../lib/countOf";
 import { useCommand } from "../../../lib/useCommand";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { space } from "../../../theme";
 import { FirstMembers } from "../members/FirstMembers";
 import { NamedIcon } from "../parts/NamedIcon";
 import { PendingWrites } from "../parts/PendingWrites";
-import { countOf } from "../../../lib/countOf";
 import { Channels } from "./Channels";
 import { ExitDialog, exitOf } from "./ExitDialog";
 
