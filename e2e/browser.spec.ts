@@ -33,7 +33,7 @@ test("check 9: an approved site is listed, and once revoked it has to ask again"
 }) => {
     const site = siteOf(user);
     await inspect(user, "start");
-    await user.press("Test site");
+    await user.press(/^Test site/);
     await pressInSite(user, "Connect wallet");
     await expect(shownOrigin(user)).toHaveText(stack.testSiteUrl);
     await inspect(user, "connect");
@@ -248,14 +248,12 @@ test("a request dies when its page moves or the app locks, and an embedded site 
 
     await user.tab("Settings");
     await request("eth_requestAccounts");
-    await expect(user.page.getByRole("tab", { name: "Browser" })).toContainText(
-        "1",
-    );
+    await expect(user.page.getByRole("tablist")).toContainText("Browser1");
     await expect(shownOrigin(user)).toBeHidden();
     await user.press(/^Lock app/);
     await user.unlock();
     await user.tab("Browser");
-    await expect(user.button("Test site")).toBeVisible();
+    await expect(user.button(/^Test site/)).toBeVisible();
     await expect(shownOrigin(user)).toBeHidden();
 });
 
@@ -277,7 +275,7 @@ test("addresses, history and bookmarks work, and only a bookmarked site keeps it
     const heading = () => siteOf(user).locator("h1");
     const close = async () => {
         await user.press("Close site");
-        await expect(user.button("Test site")).toBeVisible();
+        await expect(user.button(/^Test site/)).toBeVisible();
         await expect(user.page.locator("iframe")).toHaveCount(0);
     };
 
@@ -310,11 +308,11 @@ test("addresses, history and bookmarks work, and only a bookmarked site keeps it
     await expect(heading()).toHaveText("1");
     await user.press("Add bookmark");
     await close();
-    await user.press("Counter");
+    await user.press(/^Counter/);
     await expect(heading()).toHaveText("1");
     await user.restart();
     await user.tab("Browser");
-    await user.press("Counter");
+    await user.press(/^Counter/);
     await expect(heading()).toHaveText("2");
 
     await user.press("Remove bookmark");

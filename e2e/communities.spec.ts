@@ -201,9 +201,9 @@ test("an owner runs channels and invites, and members find each other", async ({
         await openChannel(ben);
         await ben.send("Buy cheap boots");
         await ben.field("Message").fill("Ready, @a");
-        await expect(ben.button("Mention Ana")).toBeVisible();
+        await expect(ben.button(/^Ana 0x/)).toBeVisible();
         await inspect(ben, "mention");
-        await ben.press("Mention Ana");
+        await ben.press(/^Ana 0x/);
         await ben.press("Send message");
         await expect(channelRow(ana).getByLabel("1 mention")).toBeVisible();
         await expect(channelRow(ana).getByLabel(/unread/)).toBeHidden();
@@ -220,13 +220,13 @@ test("an owner runs channels and invites, and members find each other", async ({
         await ben.tab("Communities");
         await ana.tab("Communities");
         await ana.press("Edit");
-        await ana.press("Edit #trail-news");
+        await ana.press(/^#trail-news/);
         await ana.field("Channel name").fill("huts");
         await ana.press("Save");
         await expect(channelRow(ben, "huts")).toBeVisible();
         await ana.field("Name").fill("Hill walkers");
         await inspect(ana, "edit-community");
-        await ana.press("Edit #huts");
+        await ana.press("#huts Announcements only");
         await ana.press("Delete channel");
         await ana.press("Delete");
         await ana.press("Save changes");

@@ -288,8 +288,9 @@ test("a sixth device evicts one, which keeps only its phrase", async ({
     await sixth.press("Not now");
     await sixth.tab("Settings");
     await sixth.press("Choose");
-    await sixth
-        .button(/Paired .*\d/)
+    await sixth.page
+        .getByRole("dialog")
+        .getByRole("button", { name: /Paired .*\d/ })
         .first()
         .click();
     await sixth.press("Remove device");

@@ -48,8 +48,11 @@ async function confirm(person) {
     await expect(person.field("Passcode")).toBeHidden(SIGNING);
 }
 
-async function choose(person, picker, symbol) {
-    await person.press(new RegExp(`^${picker}: `));
+async function chooseAsset(person, symbol) {
+    await person
+        .button(/ETH Balance/)
+        .first()
+        .click();
     await person.page.getByRole("radio", { name: symbol }).click();
 }
 
@@ -125,7 +128,7 @@ test("check 12, test funds in the history, and going offline", async ({
     await expect(shown(ana, "wallet-total")).toHaveText("$2,500.00");
     await expect(shown(ana, "activity")).toContainText("+1 ETH");
     await ana.tab("Settings");
-    await ana.press("Display currency");
+    await ana.press(/^Display currency/);
     await ana.page.getByRole("radio", { name: "EUR" }).click();
     await ana.tab("Wallet");
     await expect(shown(ana, "wallet-total")).toHaveText("€2,000.00");
@@ -167,7 +170,7 @@ test("adds a token, warns of its contract, sends it and speeds that up", async (
     await inspect(ana, "wallet");
 
     await ana.press("Send");
-    await choose(ana, "Asset", "TIX");
+    await chooseAsset(ana, "TIX");
     await ana.field("Recipient").fill(CONTRACTS.wholeToken);
     await ana.field("Amount").fill("3");
     await ana.press("Confirm");
@@ -214,7 +217,7 @@ test("swaps a token for ETH, after an exact approval", async ({
     const ana = await openWallet(newPerson);
     await ana.press("Swap");
     await expect(ana.field("Slippage (%)")).toHaveValue("0.5");
-    await choose(ana, "From", "TUSD");
+    await chooseAsset(ana, "TUSD");
     await ana.field("Amount").fill("250");
     await expect(ana.text(/exactly this much TUSD/)).toBeVisible();
     await inspect(ana, "approve");

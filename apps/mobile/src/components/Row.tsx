@@ -9,7 +9,7 @@ import { Text } from "./Text";
 
 export interface RowProps extends Pick<
     PressableProps,
-    "aria-checked" | "aria-label" | "role" | "testID"
+    "aria-checked" | "role" | "testID"
 > {
     title: string;
     subtitle?: ReactNode;

@@ -37,7 +37,6 @@ export function BookmarkList({ title, onOpen }: Props): ReactNode {
                 <View key={id} style={styles.line}>
                     <View style={styles.bookmark}>
                         <Row
-                            aria-label={title}
                             icon="globe-outline"
                             oneLine
                             onPress={() => onOpen(url)}

@@ -28,7 +28,6 @@ export function CurrencySettingsRow(): ReactNode {
     return (
         <>
             <Row
-                aria-label="Display currency"
                 icon="cash-outline"
                 onPress={() => setIsOpen(true)}
                 title="Display currency"

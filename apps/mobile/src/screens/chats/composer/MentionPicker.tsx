@@ -41,7 +41,6 @@ export function MentionPicker({ typed, suggest, onChoose }: Props): ReactNode {
         >
             {people.map(({ chatKey, name }) => (
                 <Row
-                    aria-label={`Mention ${name}`}
                     key={chatKey}
                     leading={
                         <Avatar colorKey={chatKey} name={name} size={32} />

@@ -31,7 +31,6 @@ export function EditCommunityScreen({ community }: CommunityProps): ReactNode {
                 <PendingWrites community={community} />
                 {community.channels.map((channel) => (
                     <Row
-                        aria-label={`Edit #${channel.name}`}
                         icon={
                             channel.ownerOnly
                                 ? "megaphone-outline"

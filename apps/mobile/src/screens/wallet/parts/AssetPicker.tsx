@@ -31,7 +31,6 @@ export function AssetPicker({
     return (
         <Section title={label}>
             <Row
-                aria-label={`${label}: ${selected.symbol}`}
                 leading={<AssetMark asset={selected} />}
                 onPress={locked ? undefined : () => setIsOpen(true)}
                 subtitle={balanceOf(
