@@ -5,7 +5,7 @@ export default defineConfig({
         hookTimeout: 60_000,
         include: [
             "{packages/*,apps/server}/src/**/__tests__/**/*.test.ts",
-            "{audit,fixtures,scripts}/**/__tests__/**/*.test.ts",
+            "{audit,bench,fixtures,scripts}/**/__tests__/**/*.test.ts",
         ],
         testTimeout: 60_000,
     },

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { until } from "@ecmw/testkit";
 import { channelOf, gather, post, removeFrom } from "@ecmw/testkit/communities";
-import { SECOND } from "@ecmw/wire";
+import { MINUTE } from "@ecmw/wire";
 
 import { ENGINES } from "./support/run.ts";
 import { Site } from "./support/site.ts";
@@ -48,7 +48,8 @@ test.each(ENGINES)(
         cat.setOnline(true);
         bob.setOnline(true);
         await Promise.all(world.phones.map((phone) => phone.online()));
-        await site.passTime(SECOND, () => site.isSettled);
+        // A sender whose own list and prekeys are intact notices only when the receipt is an hour late.
+        await site.passTime(MINUTE, () => site.isSettled);
         expect(await bob.texts(ann)).toEqual([
             "In the backup, and read since",
             "Lost with the disk",

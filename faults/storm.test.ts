@@ -202,6 +202,13 @@ test.each(ENGINES)(
         });
         expect(record.accepted).toBe(MESSAGES);
         expect(Object.entries(wrong).filter(([, count]) => count)).toEqual([]);
-        expect(phones.flatMap(({ trouble }) => trouble)).toEqual([]);
+        const [trouble, acknowledged, received] = [
+            "trouble",
+            "acknowledged",
+            "received",
+        ].map((file) => new Set(phones.flatMap((phone) => phone.logged(file))));
+        expect([...trouble]).toEqual([]);
+        expect(acknowledged.size).toBeGreaterThan(MESSAGES);
+        expect(acknowledged.difference(received).size).toBe(0);
     },
 );

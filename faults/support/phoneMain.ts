@@ -1,9 +1,9 @@
 // The real client as a process that can be killed, with its database and keystore on disk.
 import * as fs from "node:fs";
 
+import { toHex } from "@ecmw/crypto";
 import { NO_CHAIN, PASSCODE, Phone, until } from "@ecmw/testkit";
 
-import { letters } from "../../packages/client/src/messaging/letters.ts";
 import { peerSessions } from "../../packages/client/src/messaging/sessions.ts";
 import { PATIENCE_MS } from "./run.ts";
 
@@ -22,26 +22,36 @@ class DiskKeystore {
 const [serverUrl, phrase] = process.argv.slice(2);
 const phone = new Phone({ network: NO_CHAIN, serverUrl }, { file: "phone.db" });
 phone.keystore = new DiskKeystore();
-const complain = (text) => fs.appendFileSync("trouble", `${text}\0`);
-phone.client.on("fault", (error) => complain(error.stack));
+const log = (file, text) => fs.appendFileSync(file, `${text}\0`);
+phone.client.on("fault", (error) => log("trouble", error.stack));
+
+// The client would repair a lost or unreadable envelope, and so hide it from a count of the messages.
+const envelopes = new Map();
+phone.link.outgoing = (frame) => {
+    if (frame.type === "send") envelopes.set(frame.id, toHex(frame.fromKey));
+    return [frame];
+};
+phone.link.incoming = (frame) => {
+    if (frame.type === "ack") log("acknowledged", envelopes.get(frame.id));
+    if (frame.fromKey) log("received", toHex(frame.fromKey));
+    return [frame];
+};
+
 await phone.client.open();
 if (phone.client.status === "empty") await phone.setUp(phrase);
 else await phone.client.unlock(PASSCODE);
 
 const { chats, contacts, db, directory, messenger, socket } = phone.account;
-// The client would repair both, and so hide them from a count of what arrived.
 db.watch(peerSessions, (changes) => {
     if (changes.some(({ after }) => after?.sessions.some((one) => one.broken)))
-        complain("An envelope did not open.");
-});
-db.watch(letters, (changes) => {
-    if (changes.some(({ after }) => after?.parcels?.some((one) => one.resends)))
-        complain("An envelope was taken for lost.");
+        log("trouble", "An envelope did not open.");
 });
 
 const die = () => process.kill(process.pid, "SIGKILL");
 const dieAtFrame = (direction, type) => () => {
-    phone.link[direction] = (frame) => (frame.type === type ? die() : [frame]);
+    const tap = phone.link[direction];
+    phone.link[direction] = (frame) =>
+        frame.type === type ? die() : tap(frame);
 };
 const DEATHS = {
     "in a transaction"() {

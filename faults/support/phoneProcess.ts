@@ -31,10 +31,10 @@ export class PhoneProcess {
         });
     }
 
-    /** Errors in background work and repairs that should not have been needed, in all its lives. */
-    get trouble() {
-        const all = fs.readFileSync(path.join(this.#folder, "trouble"), "utf8");
-        return [...new Set(all.split("\0").slice(0, -1))];
+    /** What it wrote to one of its logs, in all its lives. */
+    logged(file) {
+        const all = fs.readFileSync(path.join(this.#folder, file), "utf8");
+        return all.split("\0").slice(0, -1);
     }
 
     async call(name, ...args) {

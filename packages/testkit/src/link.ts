@@ -25,6 +25,8 @@ function filtered(
 export class TestLink implements Link {
     /** Socket bytes in both directions. */
     bytes = 0;
+    /** Those of them that went to the server. */
+    bytesSent = 0;
     incoming: FrameFilter | null = null;
     /** Stands between the client and the server on every HTTP request. */
     intercept:
@@ -73,6 +75,7 @@ export class TestLink implements Link {
             close: () => socket.close(),
             send: (bytes) => {
                 this.bytes += bytes.length;
+                this.bytesSent += bytes.length;
                 socket.send(
                     this.outgoing ? filtered(bytes, this.outgoing) : bytes,
                 );
