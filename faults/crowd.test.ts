@@ -47,10 +47,11 @@ test.each(ENGINES)(
                 return networkLink.openSocket(url + SOCKET_PATH, events);
             },
         });
+        using open = new DisposableStack();
         const served = new Set();
         const sockets = (await enrolCrowd(site.url)).map(({ device, mail }) => {
             const socket = new Socket(wiring, site.url, device);
-            site.resources.defer(() => socket.stop());
+            open.defer(() => socket.stop());
             // Never confirmed, so it comes again on each new line.
             socket.onFrame(messageFrame, ({ id }) => {
                 if (id === mail.id) served.add(socket);

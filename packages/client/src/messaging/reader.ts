@@ -11,7 +11,12 @@ import type { Outbox } from "./outbox.ts";
 import type { Strangers } from "./strangers.ts";
 
 import { contacts, profileSignal } from "../contacts/index.ts";
-import { defineKind, messageKey, messages } from "../history/index.ts";
+import {
+    defineKind,
+    messageKey,
+    type MessageRef,
+    messages,
+} from "../history/index.ts";
 import { pacer } from "../tasks/index.ts";
 import { IDS_PER_RECEIPT, type Payload } from "./payload.ts";
 import { seen } from "./seen.ts";
@@ -31,6 +36,11 @@ export interface Opening {
     payload: Payload;
 }
 
+/** Marks one of our own messages whose delivery we heard of before its copy came. */
+function earlyNewsKey(id: string): string {
+    return `delivered ${id}`;
+}
+
 function seenKey({ content, senderKey }: Arrival): string {
     return `${content.id} ${senderKey}`;
 }
@@ -45,7 +55,7 @@ export class Reader {
         this.#account = account;
         this.#outbox = outbox;
         this.#strangers = strangers;
-        const { chats, db, history, self, tasks } = account;
+        const { chats, clock, db, self, tasks } = account;
         const release = tasks.job(() =>
             db.transact((tx) => {
                 for (const peer of tx.all(peerSessions))
@@ -59,14 +69,15 @@ export class Reader {
             async (tx, { conversationId, ids }, { senderKey }) => {
                 if (senderKey !== self.chatKey) return;
                 for (const id of ids) {
-                    await history.update(
-                        tx,
-                        { conversationId, id, senderKey },
-                        (message) =>
-                            message.state === "sent"
-                                ? { ...message, state: "delivered" }
-                                : message,
-                    );
+                    const ref = { conversationId, id, senderKey };
+                    if (await tx.get(messages, messageKey(ref)))
+                        await this.#showDelivered(tx, ref);
+                    else
+                        tx.put(seen, {
+                            key: earlyNewsKey(id),
+                            day: dayOf(clock.now()),
+                            dropped: false,
+                        });
                 }
             },
         );
@@ -77,7 +88,14 @@ export class Reader {
         await this.#outbox.saveAcks(tx);
         const arrivals = openings.map((opening) => this.#arrivalOf(opening));
         const contents = arrivals.filter((arrival) => arrival !== null);
-        await tx.load(seen, contents.map(seenKey));
+        await tx.load(seen, [
+            ...contents.map(seenKey),
+            ...contents
+                .filter(
+                    ({ senderKey }) => senderKey === this.#account.self.chatKey,
+                )
+                .map(({ content }) => earlyNewsKey(content.id)),
+        ]);
         await tx.load(
             messages,
             contents.map(({ content: { id }, conversationId, senderKey }) =>
@@ -161,7 +179,7 @@ export class Reader {
 
     /** Returns whether the content is saved, now or earlier, and so earns a receipt. */
     async #save(tx: Transaction, arrival: Arrival): Promise<boolean> {
-        const { chats, clock, tasks } = this.#account;
+        const { chats, clock, self, tasks } = this.#account;
         const key = seenKey(arrival);
         const dropped = tx.peek(contacts, arrival.senderKey)?.blocked ?? false;
         const earlier = await tx.get(seen, key);
@@ -181,7 +199,20 @@ export class Reader {
             tasks.report(error);
             return false;
         }
+        if (
+            senderKey === self.chatKey &&
+            (await tx.get(seen, earlyNewsKey(content.id)))
+        )
+            await this.#showDelivered(tx, { ...arrival, id: content.id });
         if (!isUnseen) tx.put(seen, { key, day: dayOf(clock.now()), dropped });
         return !dropped;
+    }
+
+    #showDelivered(tx: Transaction, ref: MessageRef): Promise<void> {
+        return this.#account.history.update(tx, ref, (message) =>
+            message.state === "sent"
+                ? { ...message, state: "delivered" }
+                : message,
+        );
     }
 }

@@ -127,6 +127,27 @@ test("a server restored from a backup from before everyone joined heals, and los
     expect(await dan.texts(cat)).toEqual(["Lost with the disk"]);
 });
 
+test("another device shows Delivered even if that news overtakes its copy of the message", async () => {
+    await world.befriend(ann, bob);
+    const tablet = await world.newPerson({ phrase: ann.phrase });
+    await until(() => ann.account.enrolment.devices.length === 2);
+    await deliver(ann, bob, "First");
+    await world.settle();
+    tablet.link.incoming = (copy) => {
+        if (copy.type !== "message") return [copy];
+        tablet.link.incoming = (news) => {
+            if (news.type !== "message") return [news];
+            tablet.link.incoming = null;
+            return [news, copy];
+        };
+        return [];
+    };
+    const message = await say(ann, bob, "Overtaken");
+    await until(() => tablet.account.history.get(message));
+    await world.settle();
+    expect((await tablet.account.history.get(message)).state).toBe("delivered");
+});
+
 describe("a dishonest server", () => {
     test("that damages an envelope only causes a new session", async () => {
         await world.befriend(ann, bob);
