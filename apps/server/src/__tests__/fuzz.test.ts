@@ -24,16 +24,21 @@ import { confirmFrame, sendFrame } from "@ecmw/wire/relay";
 import { nameOf, playScene } from "./scene.ts";
 import { outcomeOf, signedRequest } from "./support.ts";
 
-const devnet = await startDevnet({ blockSeconds: 0 });
-const world = await World.start({ chain: devnet.chain });
-afterAll(async () => {
-    await world.close();
-    await devnet.stop();
-});
-const { routes, url } = world.server;
+// The table of tests needs the routes before any hook has run.
+const sample = await World.start();
+const { routes } = sample.server;
+await sample.close();
 
-let ann, known;
+let ann, devnet, known, url, world;
+afterAll(async () => {
+    await devnet.stop();
+    await world.close();
+});
 beforeAll(async () => {
+    devnet = await startDevnet({ blockSeconds: 0 });
+    world = await World.start({ chain: devnet.chain });
+    url = world.server.url;
+    expect(world.server.routes).toEqual(routes);
     ann = await playScene(world);
     known = [
         ...new Set(leavesOf([[...ann.calls.values()], ann.frames])),

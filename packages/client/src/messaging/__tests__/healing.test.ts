@@ -133,14 +133,10 @@ test("another device shows Delivered even if that news overtakes its copy of the
     await until(() => ann.account.enrolment.devices.length === 2);
     await deliver(ann, bob, "First");
     await world.settle();
-    tablet.link.incoming = (copy) => {
-        if (copy.type !== "message") return [copy];
-        tablet.link.incoming = (news) => {
-            if (news.type !== "message") return [news];
-            tablet.link.incoming = null;
-            return [news, copy];
-        };
-        return [];
+    const held = [];
+    tablet.link.incoming = (frame) => {
+        if (frame.type !== "message" || held.length === 2) return [frame];
+        return held.unshift(frame) === 2 ? held : [];
     };
     const message = await say(ann, bob, "Overtaken");
     await until(() => tablet.account.history.get(message));
