@@ -74,7 +74,6 @@ catalog:
     expo-network: ~58.0.6
     expo-screen-capture: ~58.0.6
     expo-secure-store: ~58.0.4
-    expo-sharing: 58.0.24
     expo-sqlite: ~58.0.20
     expo-status-bar: ~58.0.6
     expo-system-ui: ~58.0.7
