@@ -69,9 +69,9 @@ export async function startWiretap(
         forward(request, response).catch(() => response.destroy());
     });
     const sockets = new WebSocketServer({ server: proxy });
-    sockets.on("connection", (device, { url = "" }) => {
+    sockets.on("connection", (device, { url }) => {
         const server = unwatched(
-            () => new WebSocket(serverUrl + url, { headers }),
+            () => new WebSocket(serverUrl + (url ?? ""), { headers }),
         );
         pass(device, server, "a frame from a device");
         pass(server, device, "a frame from the server");

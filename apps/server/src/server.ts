@@ -1,8 +1,8 @@
-import { maxHeaderSize } from "node:http";
 import cors from "@fastify/cors";
 import websocket from "@fastify/websocket";
 import Fastify, { type FastifyInstance } from "fastify";
 import { sql } from "kysely";
+import { maxHeaderSize } from "node:http";
 
 import {
     AUTH_HEADER,
