@@ -92,6 +92,7 @@ export class Http {
                               proof,
                           ),
                       };
+            const sentAt = clock.now();
             const reply = await link.request({
                 body,
                 headers,
@@ -99,6 +100,8 @@ export class Http {
                 timeoutMs,
                 url: this.#serverUrl + path,
             });
+            if (typeof reply !== "string" && reply.serverTime > 0)
+                this.#correctClock(reply.serverTime, sentAt);
             const outcome =
                 typeof reply === "string" ? reply : this.#read(route, reply);
             if (outcome === "unreachable") {
@@ -127,12 +130,18 @@ export class Http {
         return Math.round(this.#platform.clock.now() + this.#serverAheadBy);
     }
 
+    /** Moves no further than the reply proves, since the app may have slept for days before reading it. */
+    #correctClock(serverTime: number, sentAt: number): void {
+        this.#serverAheadBy = Math.max(
+            serverTime - this.#platform.clock.now(),
+            Math.min(this.#serverAheadBy, serverTime - sentAt),
+        );
+    }
+
     #read(
         route: Route,
-        { body, serverTime, status }: LinkReply,
+        { body, status }: LinkReply,
     ): "slow" | Refusal | { value: unknown } {
-        if (serverTime > 0)
-            this.#serverAheadBy = serverTime - this.#platform.clock.now();
         if (status === 200) {
             const parsed = tryDecode(
                 route.reply.transform((value) => ({ value })),
