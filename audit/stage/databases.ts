@@ -1,5 +1,5 @@
 import Sqlite from "better-sqlite3";
-import { statSync } from "node:fs";
+import { globSync, statSync, truncateSync } from "node:fs";
 import path from "node:path";
 
 import { until } from "@ecmw/testkit";
@@ -60,6 +60,9 @@ export async function startPostgres(): Promise<AuditedDatabase> {
         grant create on schema public to server;
         grant execute on function pg_switch_wal, pg_ls_waldir to server;
         alter role server set log_error_verbosity = terse`);
+    // Its first lines name the address that it listens on.
+    for (const log of globSync(path.join(postgres.folder, "log", "*")))
+        truncateSync(log);
     return {
         catalogue: `select table_name as "table", column_name as "column"
             from information_schema.columns
