@@ -100,8 +100,8 @@ export class Http {
                 timeoutMs,
                 url: this.#serverUrl + path,
             });
-            if (typeof reply !== "string" && reply.serverTime > 0)
-                this.#correctClock(reply.serverTime, sentAt);
+            const serverTime = typeof reply === "string" ? 0 : reply.serverTime;
+            if (serverTime > 0) this.#correctClock(serverTime, sentAt);
             const outcome =
                 typeof reply === "string" ? reply : this.#read(route, reply);
             if (outcome === "unreachable") {
@@ -115,6 +115,8 @@ export class Http {
                 return outcome.value as z.output<Called["reply"]>;
             } else if (outcome.code === "stale_time" && !clockCorrected) {
                 clockCorrected = true;
+                if (serverTime > 0)
+                    this.#serverAheadBy = serverTime - clock.now();
             } else {
                 throw outcome;
             }
