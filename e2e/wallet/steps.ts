@@ -1,0 +1,23 @@
+import { parseEther, toQuantity } from "ethers";
+
+import { expect } from "../support/index.ts";
+
+/** Signing derives the vault's key, which takes seconds in a browser. */
+export const SIGNING = { timeout: 60_000 };
+
+export const shown = (person, testId) =>
+    person.page.getByTestId(testId).filter({ visible: true });
+
+export const mine = ({ node }, count = 1) =>
+    node.send("anvil_mine", [count, 0]);
+
+export async function fund({ node }, address, eth) {
+    await node.send("anvil_setBalance", [address, toQuantity(parseEther(eth))]);
+    await node.send("evm_mine", []);
+}
+
+export async function confirm(person) {
+    await person.press("Confirm");
+    await person.enterPasscode();
+    await expect(person.field("Passcode")).toBeHidden(SIGNING);
+}
