@@ -128,7 +128,7 @@ test("a phone whose disk is full says so, confirms only what it has saved, and c
 
     await bob.restart();
     bob.sqlite.pragma("max_page_count = 1000000");
-    await site.passTime(SECOND, () => site.isSettled);
+    await site.passTime(SECOND, () => site.world.isSettled());
     const all = [...written, ...sent.map(({ body }) => body)].sort();
     expect((await bob.texts(ann)).sort()).toEqual(all);
     expect((await ann.texts(bob)).sort()).toEqual(all);

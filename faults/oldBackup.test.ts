@@ -49,7 +49,7 @@ test.each(ENGINES)(
         bob.setOnline(true);
         await Promise.all(world.phones.map((phone) => phone.online()));
         // A sender whose own list and prekeys are intact notices only when the receipt is an hour late.
-        await site.passTime(MINUTE, () => site.isSettled);
+        await site.passTime(MINUTE, () => world.isSettled());
         expect(await bob.texts(ann)).toEqual([
             "In the backup, and read since",
             "Lost with the disk",

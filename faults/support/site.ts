@@ -61,12 +61,6 @@ export class Site {
         return site;
     }
 
-    get isSettled() {
-        return this.world.phones.every(
-            ({ account }) => account.messenger.outstanding === 0,
-        );
-    }
-
     /** Gives how to put the server's data back as it is now. */
     async backUp() {
         const copy = async (from, to) => {

@@ -118,13 +118,14 @@ export class World {
         this.server = await startTestServer(this.#options);
     }
 
-    /** Waits until every unlocked phone's letters have their receipts. */
-    async settle(): Promise<void> {
-        await until(() =>
-            this.phones.every(
-                ({ client }) =>
-                    (client.account?.messenger.outstanding ?? 0) === 0,
-            ),
+    /** Whether every unlocked phone's letters have their receipts. */
+    isSettled(): boolean {
+        return this.phones.every(
+            ({ client }) => (client.account?.messenger.outstanding ?? 0) === 0,
         );
+    }
+
+    async settle(): Promise<void> {
+        await until(() => this.isSettled());
     }
 }

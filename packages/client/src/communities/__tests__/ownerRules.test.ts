@@ -25,6 +25,7 @@ import {
     lieTo,
     signerOf,
     slipIn,
+    watchOf,
 } from "./support.ts";
 
 const scene = hikers();
@@ -250,19 +251,12 @@ describe("a member", () => {
 it("tells a stranger nothing, even with a member's signature from another socket", async () => {
     const { world, bob, id } = scene;
     const cem = await world.newPerson();
-    const { keys, primitives, self } = signerOf(bob, id);
-    const { publicKey: key, secret } = keys.signing;
-    const signature = statements.watch.sign(
-        primitives,
-        secret,
-        id,
-        self.mailbox,
-    );
+    const watch = watchOf(bob, id);
     const answers = [
-        await askAs(cem, id, "watch", { key, signature, since: 0 }),
+        await askAs(cem, id, "watch", watch),
         await askAs(cem, id, "posts", { head: 2, upTo: 9, after: 0 }),
         await askAs(cem, id, "roster", { head: 2, after: 0 }),
-        await askAs(cem, id, "lookup", { head: 2, keys: [key] }),
+        await askAs(cem, id, "lookup", { head: 2, keys: [watch.key] }),
     ];
     expect(answers.map(({ body, refusal }) => [body, refusal.status])).toEqual([
         [null, 401],

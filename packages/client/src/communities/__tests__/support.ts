@@ -175,8 +175,8 @@ export async function inStep(owner, id, ...phones) {
         );
 }
 
-/** All that the real server tells this member, from the first record on. */
-export async function standingOf(phone, id) {
+/** What this member sends to be served, from the first record on. */
+export function watchOf(phone, id) {
     const { keys, primitives, self } = signerOf(phone, id);
     const { publicKey: key, secret } = keys.signing;
     const signature = statements.watch.sign(
@@ -185,7 +185,12 @@ export async function standingOf(phone, id) {
         id,
         self.mailbox,
     );
-    return (await askAs(phone, id, "watch", { key, signature, since: 0 })).body;
+    return { key, signature, since: 0 };
+}
+
+/** All that the real server tells this member. */
+export async function standingOf(phone, id) {
+    return (await askAs(phone, id, "watch", watchOf(phone, id))).body;
 }
 
 /** From now on the server shows this phone one more record than it has. */
