@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { networkLink, Socket } from "@ecmw/client/transport";
+import { networkLink, Socket } from "@ecmw/client/core/transport";
 import { TestLink, until } from "@ecmw/testkit";
 import { BareSocket, enrolBare, mailFor, wiringOn } from "@ecmw/testkit/bare";
 import { SOCKET_PATH } from "@ecmw/wire";

@@ -13,8 +13,8 @@ import {
     test,
 } from "vitest";
 
+import { networkLink } from "@ecmw/client/core/transport";
 import { deleteAccount } from "@ecmw/client/privacy";
-import { networkLink } from "@ecmw/client/transport";
 import { toHex } from "@ecmw/crypto";
 import { PASSCODE } from "@ecmw/testkit";
 

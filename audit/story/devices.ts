@@ -1,4 +1,4 @@
-import { PairingGuest } from "@ecmw/client/pairing";
+import { PairingGuest } from "@ecmw/client/devices/pairing";
 import { parsePairingCode } from "@ecmw/crypto/pairing";
 import { PASSCODE, until } from "@ecmw/testkit";
 

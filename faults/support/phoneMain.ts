@@ -4,7 +4,7 @@ import * as fs from "node:fs";
 import { toHex } from "@ecmw/crypto";
 import { NO_CHAIN, PASSCODE, Phone, until } from "@ecmw/testkit";
 
-import { peerSessions } from "../../packages/client/src/messaging/sessions.ts";
+import { peerSessions } from "../../packages/client/src/direct/sessions.ts";
 import { PATIENCE_MS } from "./run.ts";
 
 const MOST_OUTSTANDING = 500;

@@ -43,7 +43,7 @@ export const layerRules = [
     layer("apps/mobile/src", ["store"]),
     layer("packages/store/src", ["client"]),
     layer("packages/client/src", ["crypto", "wire"]),
-    layer("packages/client/src/transport", ["crypto", "wire"], {
+    layer("packages/client/src/core/transport", ["crypto", "wire"], {
         network: true,
     }),
     layer("packages/crypto/src", []),

@@ -52,7 +52,7 @@ describe("the web build's inputs", () => {
     it.each([
         ["apps/mobile/src/App.tsx", true],
         ["apps/mobile/assets/icon.png", true],
-        ["packages/client/src/vault/open.ts", true],
+        ["packages/client/src/core/vault/open.ts", true],
         ["pnpm-lock.yaml", true],
         ["apps/mobile/dist/web/index.html", false],
         ["apps/mobile/src/__tests__/App.test.tsx", false],

@@ -1,16 +1,20 @@
 import { AccountCore } from "./accountCore.ts";
 import { Browser } from "./browser/index.ts";
-import { Amendments, Chats, Disappearing } from "./chats/index.ts";
 import { Communities } from "./communities/index.ts";
 import { Contacts } from "./contacts/index.ts";
+import {
+    Amendments,
+    Chats,
+    Disappearing,
+    Files,
+    History,
+} from "./conversations/index.ts";
+import { Sync } from "./core/sync/index.ts";
 import { Devices } from "./devices/index.ts";
-import { Files } from "./files/index.ts";
-import { History } from "./history/index.ts";
+import { Messenger } from "./direct/index.ts";
 import { Directory, Enrolment, Prekeys } from "./identity/index.ts";
-import { Messenger } from "./messaging/index.ts";
 import { Privacy } from "./privacy/index.ts";
 import { Settings } from "./settings/index.ts";
-import { Sync } from "./sync/index.ts";
 import { Wallet } from "./wallet/index.ts";
 
 /** The unlocked account. A service's constructor may use the services above it. */

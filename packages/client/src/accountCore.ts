@@ -1,14 +1,14 @@
 import { type Primitives, toHex } from "@ecmw/crypto";
 
-import type { Database } from "./database/index.ts";
+import type { Database } from "./core/database/index.ts";
+import type { ClientConfig, Clock, Platform } from "./core/platform.ts";
+import type { PushGateway } from "./core/push/index.ts";
+import type { Vault } from "./core/vault/index.ts";
 import type { Self } from "./identity/index.ts";
-import type { ClientConfig, Clock, Platform } from "./platform.ts";
-import type { PushGateway } from "./push/index.ts";
-import type { Vault } from "./vault/index.ts";
 
+import { Tasks } from "./core/tasks/index.ts";
+import { Http, Socket } from "./core/transport/index.ts";
 import { sharedSettingsIn } from "./settings/records.ts";
-import { Tasks } from "./tasks/index.ts";
-import { Http, Socket } from "./transport/index.ts";
 
 export interface AccountParts {
     config: ClientConfig;
@@ -55,7 +55,7 @@ export class AccountCore {
             mailbox: self.mailbox,
             transportSecret: self.device.transport.secret,
         });
-        this.tasks = new Tasks(platform.clock, onFault);
+        this.tasks = new Tasks(platform.clock, platform.primitives, onFault);
         this.vault = vault;
         const token = toHex(self.mailbox);
         gateway.register(token);

@@ -7,20 +7,20 @@ import {
     parsePhrase,
 } from "@ecmw/crypto/identity";
 
-import type { ClientConfig, Platform } from "./platform.ts";
+import type { ClientConfig, Platform } from "./core/platform.ts";
 
 import { Account } from "./account.ts";
-import { Database, ONLY, Storage } from "./database/index.ts";
-import { InputError, NewerFormatError } from "./errors.ts";
-import { createSelf, expandSelf, selfRecord } from "./identity/index.ts";
+import { Database, ONLY, Storage } from "./core/database/index.ts";
+import { InputError, NewerFormatError } from "./core/errors.ts";
 import {
     LocalPushGateway,
     type PushGateway,
     startDoorbell,
-} from "./push/index.ts";
-import { inTurn, pacer } from "./tasks/index.ts";
-import { countingLink, Http, type Socket } from "./transport/index.ts";
-import { Vault } from "./vault/index.ts";
+} from "./core/push/index.ts";
+import { mutex, pacer } from "./core/tasks/index.ts";
+import { countingLink, Http, type Socket } from "./core/transport/index.ts";
+import { Vault } from "./core/vault/index.ts";
+import { createSelf, expandSelf, selfRecord } from "./identity/index.ts";
 
 /**
  * - "damaged": the keystore and the app's data do not belong together, or one is missing.
@@ -61,7 +61,7 @@ export class Client extends EventEmitter<{
     #account: Account | null = null;
     #doorbell: null | Socket = null;
     readonly #gateway: PushGateway;
-    readonly #inTurn = inTurn();
+    readonly #mutex = mutex();
     #status: ClientStatus = "loading";
     readonly #storage: Storage;
 
@@ -88,7 +88,7 @@ export class Client extends EventEmitter<{
     }
 
     close(): Promise<void> {
-        return this.#inTurn(async () => {
+        return this.#mutex(async () => {
             await this.#leave("loading");
             this.vault.lockout.stop();
             await this.#storage.close();
@@ -97,7 +97,7 @@ export class Client extends EventEmitter<{
 
     /** Erases everything on this device, the seed included. The server is not told. */
     erase(): Promise<void> {
-        return this.#inTurn(async () => {
+        return this.#mutex(async () => {
             await this.#leave("loading");
             try {
                 await this.#storage.erase();
@@ -136,7 +136,7 @@ export class Client extends EventEmitter<{
     }
 
     lock(): Promise<void> {
-        return this.#inTurn(async () => {
+        return this.#mutex(async () => {
             if (!this.#account) return;
             const { messenger, self, settings } = this.#account;
             const tagKeys = settings.values.notifications
@@ -168,7 +168,7 @@ export class Client extends EventEmitter<{
     }
 
     open(): Promise<void> {
-        return this.#inTurn(() =>
+        return this.#mutex(() =>
             this.#unlessOutdated(async () => {
                 await this.vault.load();
                 await this.#storage.open();
@@ -188,7 +188,7 @@ export class Client extends EventEmitter<{
 
     /** Creates or restores the identity on this device and unlocks it. It needs no network. */
     setUp({ passcode, phrase, replace = false }: SetUpOptions): Promise<void> {
-        return this.#inTurn(async () => {
+        return this.#mutex(async () => {
             if (this.#status === "outdated") throw new NewerFormatError();
             if (this.#status !== "empty" && !replace)
                 throw new InputError("This device already holds an identity.");
@@ -265,7 +265,7 @@ export class Client extends EventEmitter<{
         this.#account = account;
         const leaveIfRemoved = (): void => {
             if (account.enrolment.state === "removed")
-                this.#inTurn(() => this.#keepOnlySeed(account)).catch(
+                this.#mutex(() => this.#keepOnlySeed(account)).catch(
                     this.#onFault,
                 );
         };
@@ -346,7 +346,7 @@ export class Client extends EventEmitter<{
     }
 
     #unlockWith(openKey: () => Promise<Uint8Array>): Promise<void> {
-        return this.#inTurn(async () => {
+        return this.#mutex(async () => {
             if (this.#status === "unlocked") return;
             if (this.#status !== "locked")
                 throw new Error("There is nothing to unlock on this device.");

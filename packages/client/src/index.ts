@@ -1,9 +1,9 @@
 export type { Account } from "./account.ts";
 export * from "./client.ts";
-export * from "./errors.ts";
-export * from "./platform.ts";
+export * from "./core/errors.ts";
+export * from "./core/platform.ts";
 
-export { type Link, networkLink } from "./transport/index.ts";
+export { type Link, networkLink } from "./core/transport/index.ts";
 export {
     noblePrimitives,
     type NodeCryptoApi,

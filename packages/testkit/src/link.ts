@@ -4,7 +4,7 @@ import {
     type LinkSocket,
     networkLink,
     type SocketEvents,
-} from "@ecmw/client/transport";
+} from "@ecmw/client/core/transport";
 import { decode, encode, type Frame, frameBatchSchema } from "@ecmw/wire";
 
 export type AnyFrame = Frame & Record<string, unknown>;

@@ -14,7 +14,7 @@ import {
     compareMessages,
     type Message,
     SYSTEM_SENDER,
-} from "@ecmw/client/history";
+} from "@ecmw/client/conversations";
 
 import { TestClock } from "./clock.ts";
 import { TestLink } from "./link.ts";

@@ -38,10 +38,10 @@ import { describeCall } from "../browser/decode/call.ts";
 import { decodeMessage } from "../browser/decode/message.ts";
 import { decodeTypedData } from "../browser/decode/typedData.ts";
 import { readPageMessage } from "../browser/pageMessage.ts";
-import { parseName } from "../contacts/names.ts";
-import { safeFileName } from "../files/records.ts";
-import { parsePasscode } from "../vault/passcode.ts";
-import { parseRecord } from "../vault/record.ts";
+import { safeFileName } from "../conversations/attachments/records.ts";
+import { parseName } from "../core/names.ts";
+import { parsePasscode } from "../core/vault/passcode.ts";
+import { parseRecord } from "../core/vault/record.ts";
 import { parseAddress } from "../wallet/input/address.ts";
 import { parseAmount } from "../wallet/input/amount.ts";
 import {

@@ -27,9 +27,9 @@ import {
 } from "@ecmw/wire/relay";
 import { syncFrame } from "@ecmw/wire/sync";
 
-import { attachmentOf } from "../files/records.ts";
-import { letters } from "../messaging/letters.ts";
-import { Outbox } from "../messaging/outbox.ts";
+import { attachmentOf } from "../conversations/attachments/records.ts";
+import { letters } from "../direct/letters.ts";
+import { Outbox } from "../direct/outbox.ts";
 import walletFormats from "../wallet/__tests__/formats.v1.json" with { type: "json" };
 import { verdictOnPayment } from "../wallet/index.ts";
 

@@ -1,4 +1,4 @@
-import { InputError } from "../errors.ts";
+import { InputError } from "../core/errors.ts";
 import { withoutInvisibles } from "../wallet/input/text.ts";
 
 const MAX_ADDRESS_LENGTH = 8192;

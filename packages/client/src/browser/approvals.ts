@@ -1,9 +1,9 @@
 import { EventEmitter } from "eventemitter3";
 
-import type { Clock } from "../platform.ts";
+import type { Clock } from "../core/platform.ts";
 import type { Summary } from "./decode/summary.ts";
 
-import { InputError } from "../errors.ts";
+import { InputError } from "../core/errors.ts";
 import { ProviderError, toProviderError } from "./providerError.ts";
 
 export type RequestKind =

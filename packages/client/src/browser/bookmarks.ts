@@ -2,8 +2,8 @@ import { id as keccakOfText } from "ethers";
 
 import type { Account } from "../account.ts";
 
-import { ONLY } from "../database/index.ts";
-import { InputError } from "../errors.ts";
+import { ONLY } from "../core/database/index.ts";
+import { InputError } from "../core/errors.ts";
 import { parseWebAddress } from "./address.ts";
 import {
     type Bookmark,

@@ -2,7 +2,7 @@ import type { z } from "zod";
 
 import { Refusal } from "@ecmw/wire";
 
-import { isTransient } from "../tasks/index.ts";
+import { isTransient } from "../core/tasks/index.ts";
 
 /** From EIP-1193, EIP-1474 and EIP-3326. */
 const CODES = {

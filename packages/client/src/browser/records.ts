@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { defineCollection, ONLY } from "../database/index.ts";
+import { defineCollection, ONLY } from "../core/database/index.ts";
 
 export const MAX_BOOKMARKS = 200;
 export const MAX_TITLE_LENGTH = 80;

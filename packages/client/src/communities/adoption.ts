@@ -1,11 +1,11 @@
 import { equalBytes } from "@ecmw/crypto";
 
-import type { Transaction } from "../database/index.ts";
+import type { Transaction } from "../core/database/index.ts";
 import type { Community } from "./community.ts";
 import type { Opened } from "./controlLog.ts";
 import type { Decision } from "./intents.ts";
 
-import { timers } from "../chats/index.ts";
+import { timers } from "../conversations/index.ts";
 import { type Charter, conversationIdOf, rulesOf } from "./charter.ts";
 import { NAMELESS } from "./mentions.ts";
 import { charters, controlRecords } from "./records.ts";

@@ -1,12 +1,12 @@
 import { communityRefusal } from "@ecmw/wire/communities";
 
-import type { Transaction } from "../database/index.ts";
-import type { Content, Message } from "../history/index.ts";
+import type { Content, Message } from "../conversations/index.ts";
+import type { Transaction } from "../core/database/index.ts";
 import type { Registry } from "./registry.ts";
 import type { MemberView } from "./views.ts";
 
-import { type Carrier, contentOf } from "../chats/index.ts";
-import { InputError } from "../errors.ts";
+import { type Carrier, contentOf } from "../conversations/index.ts";
+import { InputError } from "../core/errors.ts";
 import { placeOf } from "./charter.ts";
 import { queuedPosts, sentPosts } from "./records.ts";
 import { withoutServer } from "./troubles.ts";

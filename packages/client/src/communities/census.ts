@@ -15,7 +15,7 @@ import {
 import type { Community } from "./community.ts";
 import type { Custody, Listing } from "./records.ts";
 
-import { pacer } from "../tasks/index.ts";
+import { pacer } from "../core/tasks/index.ts";
 import { admittedIn, type Charter, listedIn } from "./charter.ts";
 import { tagOf } from "./mentions.ts";
 
@@ -156,7 +156,7 @@ export class Census {
         keyCheck: Uint8Array,
     ): Promise<{ root: Uint8Array; wraps: Uint8Array }> {
         const { account, primitives } = this.#community;
-        const breathe = pacer(account.clock);
+        const yieldToUi = pacer(account.clock);
         const { ordered, root } = await this.#rosterOf(kept);
         const wraps = new Uint8Array(ordered.length * WRAP_BYTES);
         for (const [index, { custody }] of ordered.entries()) {
@@ -170,7 +170,7 @@ export class Census {
                 ),
                 index * WRAP_BYTES,
             );
-            if (index % 64 === 0) await breathe();
+            if (index % 64 === 0) await yieldToUi();
         }
         return { root, wraps };
     }
@@ -203,7 +203,7 @@ export class Census {
         root: Uint8Array;
     }> {
         const { account, key: ownKey, primitives } = this.#community;
-        const breathe = pacer(account.clock);
+        const yieldToUi = pacer(account.clock);
         const everyone = [...members, { key: ownKey, custody: null }];
         const ordered: typeof everyone = [];
         const keys: Uint8Array[] = [];
@@ -214,9 +214,9 @@ export class Census {
                 .sort((a, b) => (a.key < b.key ? -1 : 1));
             ordered.push(...group);
             keys.push(...group.map(({ key }) => fromHex(key)));
-            await breathe();
+            await yieldToUi();
         }
-        const { root } = await RosterTree.build(primitives, keys, breathe);
+        const { root } = await RosterTree.build(primitives, keys, yieldToUi);
         return { ordered, root };
     }
 }

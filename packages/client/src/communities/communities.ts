@@ -7,7 +7,7 @@ import { communityRefusal } from "@ecmw/wire/communities";
 import { readMemberRows, type StoredTable } from "@ecmw/wire/privacy";
 
 import type { Account } from "../account.ts";
-import type { MessageRef } from "../history/index.ts";
+import type { MessageRef } from "../conversations/index.ts";
 import type { Community } from "./community.ts";
 import type { Decision } from "./intents.ts";
 import type * as View from "./views.ts";

@@ -4,15 +4,15 @@ import { Refusal } from "@ecmw/wire";
 import { communityRefusal } from "@ecmw/wire/communities";
 
 import type { Account } from "../account.ts";
-import type { Transaction } from "../database/index.ts";
+import type { Transaction } from "../core/database/index.ts";
+import type { Job } from "../core/tasks/index.ts";
 import type { Self } from "../identity/index.ts";
-import type { Job } from "../tasks/index.ts";
 import type { Charter, Invite } from "./charter.ts";
 import type { Signer } from "./formats.ts";
 import type { Line } from "./line.ts";
 import type { CommunityEvents } from "./views.ts";
 
-import { OfflineError } from "../errors.ts";
+import { OfflineError } from "../core/errors.ts";
 import { Feed } from "./feed.ts";
 import { Follower } from "./follower.ts";
 import { People } from "./people.ts";

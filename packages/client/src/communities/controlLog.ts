@@ -19,7 +19,7 @@ import {
 
 import type { Charter, Profile } from "./charter.ts";
 
-import { cleanName } from "../contacts/names.ts";
+import { cleanName } from "../core/names.ts";
 import { type Note, openNote, type Scope } from "./formats.ts";
 import {
     MAX_CHANNEL_NAME,
@@ -161,16 +161,16 @@ function applyRecord(before: Charter, record: OpenedRecord): Charter {
 /** Records that continue a charter, or start one. Nothing in it is trusted until it has been checked here. */
 export class Extension {
     readonly records: ChainedRecord[] = [];
-    readonly #breathe: () => Promise<void>;
+    readonly #yieldToUi: () => Promise<void>;
     #ground: Charter | undefined;
     readonly #scope: Scope;
 
     constructor(
         scope: Scope,
         ground: Charter | undefined,
-        breathe: () => Promise<void>,
+        yieldToUi: () => Promise<void>,
     ) {
-        this.#breathe = breathe;
+        this.#yieldToUi = yieldToUi;
         this.#ground = ground;
         this.#scope = scope;
     }
@@ -207,7 +207,7 @@ export class Extension {
                 this.#ground = blankCharter(id, record.action);
             const hash = recordHash(primitives, signed);
             this.records.push({ ...record, hash, signed });
-            await this.#breathe();
+            await this.#yieldToUi();
         }
         const last = page.at(-1);
         const owner = this.#ground?.ownerKey;
@@ -235,13 +235,13 @@ export class Extension {
                 if (!equalBytes(check, record.action.keyCheck)) return null;
                 epochKey = note.previousKey;
             }
-            await this.#breathe();
+            await this.#yieldToUi();
         }
         let charter = this.#ground;
         if (!charter) return null;
         for (const record of records.reverse()) {
             charter = applyRecord(charter, record);
-            await this.#breathe();
+            await this.#yieldToUi();
         }
         return { charter, records };
     }

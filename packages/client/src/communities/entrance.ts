@@ -2,7 +2,7 @@ import { toHex } from "@ecmw/crypto";
 import { communityRefusal, MAX_COMMUNITIES } from "@ecmw/wire/communities";
 
 import type { Account } from "../account.ts";
-import type { Transaction } from "../database/index.ts";
+import type { Transaction } from "../core/database/index.ts";
 import type { Registry } from "./registry.ts";
 import type { Sweeper } from "./sweeper.ts";
 import type { CommunityFields, Entered, InvitePreview } from "./views.ts";

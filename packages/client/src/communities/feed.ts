@@ -9,12 +9,12 @@ import {
     type PostedFrame,
 } from "@ecmw/wire/communities";
 
-import type { Transaction } from "../database/index.ts";
+import type { Transaction } from "../core/database/index.ts";
 import type { Community } from "./community.ts";
 import type { Step } from "./follower.ts";
 
-import { messageKey, messages, SYSTEM_SENDER } from "../history/index.ts";
-import { inTurn } from "../tasks/index.ts";
+import { messageKey, messages, SYSTEM_SENDER } from "../conversations/index.ts";
+import { mutex } from "../core/tasks/index.ts";
 import { type Charter, conversationIdOf } from "./charter.ts";
 import { isSamePlace } from "./controlLog.ts";
 import { Reader } from "./reader.ts";
@@ -30,14 +30,14 @@ export class Feed {
     readonly wake: () => void;
     readonly #community: Community;
     #frames: PostedFrame[] = [];
-    readonly #inTurn = inTurn();
+    readonly #mutex = mutex();
     #rosterVersion: number | undefined;
     #step: Step | undefined;
 
     constructor(community: Community) {
         this.#community = community;
         this.reader = new Reader(community);
-        this.wake = community.job(() => this.#inTurn(() => this.#run())).wake;
+        this.wake = community.job(() => this.#mutex(() => this.#run())).wake;
     }
 
     get hasOlder(): boolean {
@@ -52,7 +52,7 @@ export class Feed {
     async fetchOlder(channel: string): Promise<void> {
         let posts: LoggedPost[] = [];
         while (this.hasOlder && !posts.some((post) => post.channel === channel))
-            posts = await this.#inTurn(async () => {
+            posts = await this.#mutex(async () => {
                 const [span] = (await this.#align()).spans;
                 return span ? this.#fetch(span) : [];
             });

@@ -20,7 +20,7 @@ import {
 
 import type { Community } from "./community.ts";
 
-import { inTurn, pacer } from "../tasks/index.ts";
+import { mutex, pacer } from "../core/tasks/index.ts";
 import { adopt, mayReplace } from "./adoption.ts";
 import { type Charter, rulesOf } from "./charter.ts";
 import { Extension, isSamePlace } from "./controlLog.ts";
@@ -42,7 +42,7 @@ export class Follower {
     /** Why the server's word cannot be used at present. */
     trouble: null | string = null;
     readonly #community: Community;
-    readonly #inTurn = inTurn();
+    readonly #mutex = mutex();
     readonly #restorer: Restorer;
     #step: null | Promise<Step> = null;
 
@@ -53,7 +53,7 @@ export class Follower {
 
     /** For the owner's own record, which holds here whatever the server shows next. False if another took its place. */
     append(signed: SignedRecord): Promise<boolean> {
-        return this.#inTurn(async () => {
+        return this.#mutex(async () => {
             const extension = this.#extend(this.#community.charter);
             const fits = await extension.add([signed]);
             if (fits) await this.#adopt(extension, null);
@@ -88,7 +88,7 @@ export class Follower {
 
     inStep(): Promise<Step> {
         if (this.#step) return this.#step;
-        const step = this.#inTurn(() => this.#catchUp());
+        const step = this.#mutex(() => this.#catchUp());
         this.#step = step;
         step.then(
             () => this.#setTrouble(null),

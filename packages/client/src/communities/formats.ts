@@ -33,8 +33,8 @@ import {
 
 import type { Self } from "../identity/index.ts";
 
-import { targetSchema } from "../chats/extras.ts";
-import { type Content, contentSchema } from "../history/index.ts";
+import { targetSchema } from "../conversations/extras.ts";
+import { type Content, contentSchema } from "../conversations/index.ts";
 
 const TIE_LABEL = "community membership";
 

@@ -7,7 +7,7 @@ import type { Account } from "../account.ts";
 import type { Community } from "./community.ts";
 import type { ImageRef } from "./formats.ts";
 
-import { InputError } from "../errors.ts";
+import { InputError } from "../core/errors.ts";
 import { images } from "./records.ts";
 import { ignoreFinal } from "./troubles.ts";
 

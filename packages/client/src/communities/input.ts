@@ -1,9 +1,9 @@
 import { DAY } from "@ecmw/wire";
 import { MAX_MEMBERS } from "@ecmw/wire/communities";
 
-import { cleanName, parseName } from "../contacts/names.ts";
-import { InputError } from "../errors.ts";
-import { countCharacters } from "../history/index.ts";
+import { countCharacters } from "../conversations/index.ts";
+import { InputError } from "../core/errors.ts";
+import { cleanName, parseName } from "../core/names.ts";
 import {
     type InviteTerms,
     MAX_CHANNEL_NAME,

@@ -25,9 +25,9 @@ import type { Account } from "../account.ts";
 import type { Community } from "./community.ts";
 import type { InviteLink } from "./link.ts";
 
-import { cleanName } from "../contacts/names.ts";
-import { InputError } from "../errors.ts";
-import { pacer } from "../tasks/index.ts";
+import { InputError } from "../core/errors.ts";
+import { cleanName } from "../core/names.ts";
+import { pacer } from "../core/tasks/index.ts";
 import { type Charter, type Profile, rulesOf } from "./charter.ts";
 import { Extension, type Opened } from "./controlLog.ts";
 import {

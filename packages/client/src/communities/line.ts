@@ -11,7 +11,7 @@ import {
 
 import type { Account } from "../account.ts";
 
-import { LockedError, OfflineError } from "../errors.ts";
+import { LockedError, OfflineError } from "../core/errors.ts";
 import { trouble } from "./troubles.ts";
 
 const ANSWER_WITHIN = 30 * SECOND;

@@ -10,7 +10,7 @@ import {
     toHex,
 } from "@ecmw/crypto";
 
-import { InputError } from "../errors.ts";
+import { InputError } from "../core/errors.ts";
 
 const FORMAT = 1;
 const ID_END = 1 + 16;

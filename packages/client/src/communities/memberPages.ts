@@ -4,7 +4,7 @@ import type { Community } from "./community.ts";
 import type { Listing } from "./records.ts";
 import type { MemberPage, MemberQuery, MemberView } from "./views.ts";
 
-import { fold } from "../history/index.ts";
+import { fold } from "../conversations/index.ts";
 import { isBanned } from "./charter.ts";
 import { withoutServer } from "./troubles.ts";
 

@@ -3,14 +3,14 @@ import { base32crockford } from "@scure/base";
 import { digest, type Primitives } from "@ecmw/crypto";
 
 import type { Account } from "../account.ts";
-import type { Transaction } from "../database/index.ts";
+import type { Transaction } from "../core/database/index.ts";
 
 import {
     conversations,
     fold,
     type Message,
     readMarks,
-} from "../history/index.ts";
+} from "../conversations/index.ts";
 import { mentions } from "./records.ts";
 
 export const NAMELESS = "Anonymous";

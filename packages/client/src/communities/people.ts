@@ -10,9 +10,9 @@ import {
 import type { Community } from "./community.ts";
 import type { MemberView } from "./views.ts";
 
-import { cleanName } from "../contacts/names.ts";
-import { fold } from "../history/index.ts";
-import { pacer } from "../tasks/index.ts";
+import { fold } from "../conversations/index.ts";
+import { cleanName } from "../core/names.ts";
+import { pacer } from "../core/tasks/index.ts";
 import { admittedIn, type Charter, listedIn, rulesOf } from "./charter.ts";
 import { isTied, openCard, signCard } from "./formats.ts";
 import { mentionOf, NAMELESS, tagOf } from "./mentions.ts";
@@ -57,7 +57,7 @@ export class People {
     /** Asks the server about these members, and keeps those whom the owner or an invite vouches for. */
     async check(keys: string[]): Promise<void> {
         const community = this.#community;
-        const breathe = pacer(community.account.clock);
+        const yieldToUi = pacer(community.account.clock);
         const due = [...new Set(keys)].filter((key) => key !== community.key);
         while (due.length > 0) {
             const page = due.splice(0, MEMBERS_PER_PAGE);
@@ -66,7 +66,7 @@ export class People {
             for (const entry of entries) {
                 const person = this.#personOf(entry, charter);
                 if (person) checked.push(person);
-                await breathe();
+                await yieldToUi();
             }
             await community.transact((tx) => {
                 for (const person of checked) tx.put(persons, person);
@@ -87,12 +87,12 @@ export class People {
     load(): Promise<void> {
         const { account, id } = this.#community;
         const read = async (): Promise<void> => {
-            const breathe = pacer(account.clock);
+            const yieldToUi = pacer(account.clock);
             for (const person of await account.db.list(persons, {
                 scope: id,
             })) {
                 this.#remember(person);
-                await breathe();
+                await yieldToUi();
             }
         };
         return (this.#loading ??= read().catch((error: unknown) => {

@@ -21,7 +21,7 @@ import type { Step } from "./follower.ts";
 import type { Note, Signer } from "./formats.ts";
 import type { Decision } from "./intents.ts";
 
-import { InputError } from "../errors.ts";
+import { InputError } from "../core/errors.ts";
 
 type Ground = Pick<Step, "charter" | "damaged">;
 type Remarks = Omit<Note, "signedAt">;

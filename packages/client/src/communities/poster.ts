@@ -1,11 +1,11 @@
 import { DAY, MINUTE } from "@ecmw/wire";
 import { communityRefusal, firstPage, POST_DAYS } from "@ecmw/wire/communities";
 
-import type { Transaction } from "../database/index.ts";
-import type { MessageRef } from "../history/index.ts";
+import type { MessageRef } from "../conversations/index.ts";
+import type { Transaction } from "../core/database/index.ts";
 import type { Community } from "./community.ts";
 
-import { InputError } from "../errors.ts";
+import { InputError } from "../core/errors.ts";
 import { conversationIdOf, rulesOf } from "./charter.ts";
 import { sealPost } from "./formats.ts";
 import { type OwnPost, queuedPosts, seats, sentPosts } from "./records.ts";

@@ -3,7 +3,7 @@ import type { Cursor, LoggedPost } from "@ecmw/wire/communities";
 import { equalBytes, toHex } from "@ecmw/crypto";
 import { postHash, postTag } from "@ecmw/crypto/communities";
 
-import type { Transaction } from "../database/index.ts";
+import type { Transaction } from "../core/database/index.ts";
 import type { Community } from "./community.ts";
 
 import {
@@ -11,8 +11,8 @@ import {
     conversations,
     messageKey,
     messages,
-} from "../history/index.ts";
-import { pacer } from "../tasks/index.ts";
+} from "../conversations/index.ts";
+import { pacer } from "../core/tasks/index.ts";
 import {
     type Charter,
     conversationIdOf,
@@ -63,7 +63,7 @@ export class Reader {
             trusted: Cursor | null,
         ) => Promise<void> | void,
     ): Promise<void> {
-        const breathe = pacer(this.#community.account.clock);
+        const yieldToUi = pacer(this.#community.account.clock);
         const left = [...posts];
         do {
             const signed: SignedPost[] = [];
@@ -74,7 +74,7 @@ export class Reader {
                     : null;
                 const opened = this.#open(charter, post, isChained);
                 if (opened) signed.push(opened);
-                await breathe();
+                await yieldToUi();
             }
             await this.#checkAuthors(signed);
             await this.#community.transact(async (tx) => {

@@ -15,8 +15,8 @@ import {
     signedRecordSchema,
 } from "@ecmw/wire/communities";
 
-import { defineCollection } from "../database/index.ts";
-import { contentSchema } from "../history/index.ts";
+import { contentSchema } from "../conversations/index.ts";
+import { defineCollection } from "../core/database/index.ts";
 import { charterSchema } from "./charter.ts";
 import { intentSchema } from "./intents.ts";
 

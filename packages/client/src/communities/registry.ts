@@ -7,11 +7,10 @@ import {
 } from "@ecmw/wire/communities";
 
 import type { Account } from "../account.ts";
-import type { Transaction } from "../database/index.ts";
+import type { Transaction } from "../core/database/index.ts";
 import type { CommunityEvents } from "./views.ts";
 
-import { mutes, timers } from "../chats/index.ts";
-import { conversations } from "../history/index.ts";
+import { conversations, mutes, timers } from "../conversations/index.ts";
 import { placeOf } from "./charter.ts";
 import { Community } from "./community.ts";
 import { Line } from "./line.ts";

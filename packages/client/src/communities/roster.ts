@@ -10,9 +10,9 @@ import {
 import type { Charter } from "./charter.ts";
 import type { Community } from "./community.ts";
 
-import { cleanName } from "../contacts/names.ts";
-import { fold } from "../history/index.ts";
-import { inTurn, pacer } from "../tasks/index.ts";
+import { fold } from "../conversations/index.ts";
+import { cleanName } from "../core/names.ts";
+import { mutex, pacer } from "../core/tasks/index.ts";
 import { custodyOf } from "./census.ts";
 import { openCard } from "./formats.ts";
 import { NAMELESS, tagOf } from "./mentions.ts";
@@ -31,7 +31,7 @@ export class Roster {
     readonly #community: Community;
     /** On one connection, an answer can be overtaken by a frame that is newer. */
     #heardVersion = 0;
-    readonly #inTurn = inTurn();
+    readonly #mutex = mutex();
     /** The list has been read again since it last matched the server's checksum. */
     #isSecondTry = false;
     #rows: Map<string, Listing> | undefined;
@@ -64,7 +64,7 @@ export class Roster {
         rowOf: (row: Listing) => Listing,
         change: Partial<RosterCursor>,
     ): Promise<void> {
-        return this.#inTurn(async () => {
+        return this.#mutex(async () => {
             const changed = [...(await this.#load()).values()].flatMap(
                 (row) => {
                     const next = rowOf(row);
@@ -81,7 +81,7 @@ export class Roster {
 
     /** Says whether there may be more. */
     fetchPage(): Promise<boolean> {
-        return this.#inTurn(async () => {
+        return this.#mutex(async () => {
             const { account, follower } = this.#community;
             const rows = await this.#load();
             const after = this.cursor.version;
@@ -89,7 +89,7 @@ export class Roster {
                 "roster",
                 () => ({ after }),
             );
-            const breathe = pacer(account.clock);
+            const yieldToUi = pacer(account.clock);
             const fetched: Listing[] = [];
             let position = rows.size;
             for (const entry of entries) {
@@ -98,7 +98,7 @@ export class Roster {
                     ...this.#read(entry, charter, before),
                     position: before?.position ?? ++position,
                 });
-                await breathe();
+                await yieldToUi();
             }
             const version = entries.at(-1)?.version ?? after;
             if (entries.length > 0) {
@@ -149,12 +149,12 @@ export class Roster {
     }
 
     restart(): Promise<void> {
-        return this.#inTurn(() => this.#restart());
+        return this.#mutex(() => this.#restart());
     }
 
     /** In the order in which this device first saw them. */
     rows(): Promise<Listing[]> {
-        return this.#inTurn(async () => [...(await this.#load()).values()]);
+        return this.#mutex(async () => [...(await this.#load()).values()]);
     }
 
     #count(row: Listing | undefined): void {
@@ -165,12 +165,12 @@ export class Roster {
     async #load(): Promise<Map<string, Listing>> {
         if (this.#rows) return this.#rows;
         const { account, id } = this.#community;
-        const breathe = pacer(account.clock);
+        const yieldToUi = pacer(account.clock);
         const rows = new Map<string, Listing>();
         for (const row of await account.db.list(listings, { scope: id })) {
             rows.set(row.key, row);
             this.#count(row);
-            await breathe();
+            await yieldToUi();
         }
         return (this.#rows = rows);
     }

@@ -12,7 +12,7 @@ import type { Community } from "./community.ts";
 import type { Step } from "./follower.ts";
 import type { Decision } from "./intents.ts";
 
-import { inTurn, pacer } from "../tasks/index.ts";
+import { mutex, pacer } from "../core/tasks/index.ts";
 import { Census } from "./census.ts";
 import { type Charter, rulesOf } from "./charter.ts";
 import { Extension } from "./controlLog.ts";
@@ -41,7 +41,7 @@ export class Steward {
     readonly wake: () => void;
     readonly #census: Census;
     readonly #community: Community;
-    readonly #inTurn = inTurn();
+    readonly #mutex = mutex();
 
     constructor(community: Community) {
         this.#census = new Census(community);
@@ -51,7 +51,7 @@ export class Steward {
 
     /** A compare-and-swap on both logs. The loser of a race starts again, with a fresh key. */
     carryOut(decision: Decision): Promise<void> {
-        return this.#inTurn(async () => {
+        return this.#mutex(async () => {
             for (let race = 0; race < RACES; race++) {
                 try {
                     if (await this.#attempt(decision, race > 0)) return;
@@ -127,8 +127,8 @@ export class Steward {
         epochKey: Uint8Array,
     ): Promise<Change["previews"]> {
         const community = this.#community;
-        const breathe = pacer(community.account.clock);
-        const extension = new Extension(community, before, breathe);
+        const yieldToUi = pacer(community.account.clock);
+        const extension = new Extension(community, before, yieldToUi);
         const after = await extension.withOwn(record, epochKey);
         const { description, epoch, image, invites, name } = after.charter;
         const previews: Change["previews"] = [];
@@ -146,7 +146,7 @@ export class Steward {
                 key: invite.signing.publicKey,
                 sealed: sealPreview(community, invite, preview),
             });
-            await breathe();
+            await yieldToUi();
         }
         return previews;
     }

@@ -1,16 +1,18 @@
 import type { Account } from "../account.ts";
-import type { Collection, Transaction } from "../database/index.ts";
+import type { Collection, Transaction } from "../core/database/index.ts";
 
-import { drafts, mutes, timers } from "../chats/index.ts";
 import {
     conversations,
+    drafts,
     messageKey,
     messages,
+    mutes,
     readMarks,
+    timers,
     tombstonesOf,
     typeOf,
-} from "../history/index.ts";
-import { inTurn } from "../tasks/index.ts";
+} from "../conversations/index.ts";
+import { mutex } from "../core/tasks/index.ts";
 import { placeOf } from "./charter.ts";
 import * as records from "./records.ts";
 
@@ -19,7 +21,7 @@ const ERASED_PER_COMMIT = 100;
 /** Erases deleted channels and left communities from this device. It goes on after a restart. */
 export class Sweeper {
     readonly #account: Account;
-    readonly #inTurn = inTurn();
+    readonly #mutex = mutex();
 
     constructor(account: Account) {
         this.#account = account;
@@ -30,7 +32,7 @@ export class Sweeper {
     }
 
     sweep(): Promise<void> {
-        return this.#inTurn(async () => {
+        return this.#mutex(async () => {
             const { db, history } = this.#account;
             const left = db
                 .all(records.seats)

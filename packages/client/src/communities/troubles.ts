@@ -1,7 +1,7 @@
 import { Refusal } from "@ecmw/wire";
 
-import { InputError, OfflineError } from "../errors.ts";
-import { isTransient } from "../tasks/index.ts";
+import { InputError, OfflineError } from "../core/errors.ts";
+import { isTransient } from "../core/tasks/index.ts";
 
 const TROUBLES = {
     dropped:

@@ -6,7 +6,7 @@ import type { Community } from "./community.ts";
 import type { Listing, RosterCursor } from "./records.ts";
 import type { Steward } from "./steward.ts";
 
-import { timers } from "../chats/index.ts";
+import { timers } from "../conversations/index.ts";
 import { type Charter, conversationIdOf, isBanned } from "./charter.ts";
 import { needsNewKey } from "./plans.ts";
 

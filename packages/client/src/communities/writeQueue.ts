@@ -1,12 +1,12 @@
 import { Refusal } from "@ecmw/wire";
 import { communityRefusal } from "@ecmw/wire/communities";
 
-import type { Transaction } from "../database/index.ts";
+import type { Transaction } from "../core/database/index.ts";
 import type { Community } from "./community.ts";
 import type { Intent } from "./intents.ts";
 import type { WriteOutcome } from "./views.ts";
 
-import { randomUuid } from "../history/index.ts";
+import { randomUuid } from "../conversations/index.ts";
 import { sendCreation, sendDeparture, sendJoin } from "./joining.ts";
 import {
     memberships,

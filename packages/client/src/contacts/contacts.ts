@@ -7,12 +7,12 @@ import {
 } from "@ecmw/crypto/identity";
 
 import type { Account } from "../account.ts";
-import type { Transaction } from "../database/index.ts";
+import type { Transaction } from "../core/database/index.ts";
 
-import { InputError } from "../errors.ts";
-import { conversations } from "../history/index.ts";
+import { conversations } from "../conversations/index.ts";
+import { InputError } from "../core/errors.ts";
+import { cleanName, parseName, shortKey } from "../core/names.ts";
 import { sharedSettingsIn } from "../settings/records.ts";
-import { cleanName, parseName, shortKey } from "./names.ts";
 import {
     type Contact,
     contacts,
@@ -36,7 +36,7 @@ export class Contacts {
         this.#account = account;
         const { chats, db, directory, history, primitives, self, tasks } =
             account;
-        chats.onSignal(
+        chats.onControlMessage(
             profileSignal,
             (
                 tx,
@@ -193,7 +193,7 @@ export class Contacts {
     async #tell(tx: Transaction, contact: Contact): Promise<void> {
         if (relationOf(contact) !== "accepted") return;
         const { chats, self } = this.#account;
-        await chats.signal(tx, contact.publicKey, profileSignal, {
+        await chats.sendControlMessage(tx, contact.publicKey, profileSignal, {
             name: sharedSettingsIn(tx).displayName,
             pass: toHex(self.pass),
             wallet: contact.shareAddress

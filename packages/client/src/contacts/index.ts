@@ -1,3 +1,3 @@
+export * from "../core/names.ts";
 export * from "./contacts.ts";
-export * from "./names.ts";
 export * from "./records.ts";

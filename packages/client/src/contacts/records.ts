@@ -2,8 +2,8 @@ import { z } from "zod";
 
 import { hexOf } from "@ecmw/wire";
 
-import { defineCollection } from "../database/index.ts";
-import { defineKind } from "../history/index.ts";
+import { defineKind } from "../conversations/index.ts";
+import { defineCollection } from "../core/database/index.ts";
 
 const contactSchema = z.object({
     publicKey: z.string(),

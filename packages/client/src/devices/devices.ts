@@ -4,7 +4,8 @@ import { z } from "zod";
 import type { Account } from "../account.ts";
 import type { KnownList, OwnDevice } from "../identity/index.ts";
 
-import { defineCollection, type Transaction } from "../database/index.ts";
+import { defineCollection, type Transaction } from "../core/database/index.ts";
+import { deviceSyncs } from "../core/sync/index.ts";
 import { readLabel } from "../identity/deviceLabel.ts";
 import {
     enrolledTurn,
@@ -12,8 +13,7 @@ import {
     type Progress,
     receiveHistory,
     type SealedLine,
-} from "../pairing/index.ts";
-import { deviceSyncs } from "../sync/index.ts";
+} from "./pairing/index.ts";
 
 export { MAX_DEVICES } from "@ecmw/wire/identity";
 

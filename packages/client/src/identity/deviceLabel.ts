@@ -15,7 +15,7 @@ import { encode, tryDecode } from "@ecmw/wire";
 
 import type { Self } from "./self.ts";
 
-import { cleanName } from "../contacts/names.ts";
+import { cleanName } from "../core/names.ts";
 
 const labelSchema = z.object({ name: z.string(), pairedAt: z.number() });
 export type DeviceLabel = z.infer<typeof labelSchema>;

@@ -13,7 +13,7 @@ import {
 
 import type { Account } from "../account.ts";
 
-import { defineCollection, type Transaction } from "../database/index.ts";
+import { defineCollection, type Transaction } from "../core/database/index.ts";
 
 const knownListSchema = deviceListSchema.extend({
     chatKey: z.string(),

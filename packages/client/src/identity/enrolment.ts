@@ -20,8 +20,8 @@ import {
 
 import type { Account } from "../account.ts";
 
-import { InputError } from "../errors.ts";
-import { inTurn } from "../tasks/index.ts";
+import { InputError } from "../core/errors.ts";
+import { mutex } from "../core/tasks/index.ts";
 import { type DeviceLabel, ownEntry, readLabel } from "./deviceLabel.ts";
 import { deviceLists, type KnownList } from "./directory.ts";
 import { prekeySecrets } from "./prekeys.ts";
@@ -46,7 +46,7 @@ export class Enrolment extends EventEmitter<{
 }> {
     readonly #account: Account;
     #deleted = false;
-    readonly #inTurn = inTurn();
+    readonly #mutex = mutex();
     #listDue: boolean;
     #standing: null | Standing = null;
     /** Kept until the server has it, so that retries make no new keys. */
@@ -58,7 +58,7 @@ export class Enrolment extends EventEmitter<{
         const { db, self, socket, tasks } = account;
         this.#listDue = this.state !== "enrolled";
         const job = tasks.repeat(HOUR, () =>
-            this.#inTurn(() => this.#maintain()),
+            this.#mutex(() => this.#maintain()),
         );
         socket.onFrame(standingFrame, (standing) => {
             this.#standing = standing;
@@ -110,7 +110,7 @@ export class Enrolment extends EventEmitter<{
 
     /** Runs the account's deletion. Nothing is published during it or after it. */
     async end(deleteAccount: () => Promise<void>): Promise<void> {
-        await this.#inTurn(async () => {
+        await this.#mutex(async () => {
             await deleteAccount();
             this.#deleted = true;
         });
@@ -120,7 +120,7 @@ export class Enrolment extends EventEmitter<{
     async remove(deviceId: string): Promise<void> {
         if (deviceId === this.#account.self.device.id)
             throw new InputError("A device cannot remove itself.");
-        await this.#inTurn(() => this.#reconcile(deviceId));
+        await this.#mutex(() => this.#reconcile(deviceId));
     }
 
     #list(): KnownList | undefined {

@@ -16,8 +16,8 @@ import { MAIL_DAYS } from "@ecmw/wire/relay";
 
 import type { Account } from "../account.ts";
 
-import { defineCollection, type Transaction } from "../database/index.ts";
-import { pacer } from "../tasks/index.ts";
+import { defineCollection, type Transaction } from "../core/database/index.ts";
+import { pacer } from "../core/tasks/index.ts";
 
 const REPLACE_AFTER = 7 * DAY;
 /** A handshake that names a replaced prekey may still be waiting in an outbox or on the server. */
@@ -86,10 +86,10 @@ export class Prekeys {
     async renew(): Promise<PrekeyUpload> {
         const { clock, db, primitives, self } = this.#account;
         const now = clock.now();
-        const breathe = pacer(clock);
+        const yieldToUi = pacer(clock);
         const made: StoredPrekey[] = [];
         const make = async (use: PrekeyUse): Promise<Prekey> => {
-            await breathe();
+            await yieldToUi();
             const { prekey, secret } = createPrekey(
                 primitives,
                 self.device.signing.secret,

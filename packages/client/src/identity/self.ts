@@ -18,7 +18,7 @@ import {
 import { bytesOf } from "@ecmw/wire";
 import { deviceIdSchema } from "@ecmw/wire/identity";
 
-import { defineCollection, ONLY } from "../database/index.ts";
+import { defineCollection, ONLY } from "../core/database/index.ts";
 
 const pairOf = (publicBytes: number): z.ZodType<KeyPair> =>
     z.object({ publicKey: bytesOf(publicBytes), secret: bytesOf(32) });

@@ -11,7 +11,7 @@ import {
 import type { Account } from "../account.ts";
 import type { Client } from "../client.ts";
 
-import { LockedError } from "../errors.ts";
+import { LockedError } from "../core/errors.ts";
 import { VERSIONS_PER_DAY } from "../identity/index.ts";
 
 /** Shows and deletes what the server holds for this account. */

@@ -1,6 +1,10 @@
 import { z } from "zod";
 
-import { defineCollection, ONLY, type Transaction } from "../database/index.ts";
+import {
+    defineCollection,
+    ONLY,
+    type Transaction,
+} from "../core/database/index.ts";
 
 const sharedSchema = z.object({
     displayName: z.string().default(""),

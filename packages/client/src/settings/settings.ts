@@ -1,6 +1,6 @@
 import type { Account } from "../account.ts";
 
-import { parseName } from "../contacts/names.ts";
+import { parseName } from "../core/names.ts";
 import {
     type SettingValues,
     sharedSettings,

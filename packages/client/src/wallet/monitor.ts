@@ -14,7 +14,7 @@ import type { WalletContext } from "./context.ts";
 import type { Shelf } from "./shelf.ts";
 import type { Tokens } from "./tokens.ts";
 
-import { ONLY } from "../database/index.ts";
+import { ONLY } from "../core/database/index.ts";
 import { WalletError } from "./errors.ts";
 import { nameOfChain } from "./input/paymentLink.ts";
 

@@ -7,7 +7,7 @@ import {
     defineCollection,
     type Resident,
     type Transaction,
-} from "../database/index.ts";
+} from "../core/database/index.ts";
 
 /** A wallet record belongs to one chain, so a build for another network never reads or resends it. */
 export interface Shelved<Value> {

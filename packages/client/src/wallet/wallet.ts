@@ -4,13 +4,13 @@ import { SECOND } from "@ecmw/wire";
 import { type Asset, type Balances, requestTestFunds } from "@ecmw/wire/chain";
 
 import type { Account } from "../account.ts";
-import type { Collection } from "../database/index.ts";
+import type { Collection } from "../core/database/index.ts";
 import type { Draft, Standing } from "./send/draft.ts";
 import type { WalletView } from "./view.ts";
 
 import { contacts, profiles } from "../contacts/index.ts";
+import { isTransient, type Job } from "../core/tasks/index.ts";
 import { sharedSettings } from "../settings/index.ts";
-import { isTransient, type Job } from "../tasks/index.ts";
 import { type ChatPayee, Payments } from "./chat/payments.ts";
 import { contextOf, type WalletContext } from "./context.ts";
 import { WalletError } from "./errors.ts";

@@ -26,11 +26,11 @@ export class RosterTree {
         this.#levels = levels;
     }
 
-    /** `breathe` is awaited every few hundred hashes, so that a large roster does not hold the thread. */
+    /** `yieldToUi` is awaited every few hundred hashes, so that a large roster does not hold the thread. */
     static async build(
         primitives: Primitives,
         keys: Uint8Array[],
-        breathe: () => Promise<void>,
+        yieldToUi: () => Promise<void>,
     ): Promise<RosterTree> {
         const levels: Uint8Array[][] = [];
         let below = keys;
@@ -48,7 +48,7 @@ export class RosterTree {
                               below[index + 1] ?? NO_SIBLING,
                           ),
                 );
-                if (level.length % HASHES_PER_STEP === 0) await breathe();
+                if (level.length % HASHES_PER_STEP === 0) await yieldToUi();
             }
             levels.push(level);
             below = level;

@@ -34,21 +34,21 @@ export function seedOf(
     );
 }
 
-/** Each step of a path is curve work, so `breathe` is awaited between them. */
+/** Each step of a path is curve work, so `yieldToUi` is awaited between them. */
 export async function deriveIdentity(
     primitives: Primitives,
     entropy: Uint8Array,
-    breathe?: () => Promise<void>,
+    yieldToUi?: () => Promise<void>,
 ): Promise<IdentityKeys> {
     const seed = await seedOf(primitives, entropy);
     prepareWalletCurve();
-    await breathe?.();
+    await yieldToUi?.();
     const root = HDNodeWallet.fromSeed(seed);
     const follow = async (path: string): Promise<HDNodeWallet> => {
         let node = root;
         for (const step of path.split("/")) {
             node = node.derivePath(step);
-            await breathe?.();
+            await yieldToUi?.();
         }
         return node;
     };

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { MAX_BODY_CHARACTERS } from "@ecmw/client/history";
+import { MAX_BODY_CHARACTERS } from "@ecmw/client/conversations";
 import { cheaply, fuzz, mutatedText, unlessRefused } from "@ecmw/testkit/fuzz";
 
 import { parseMarkup } from "../chats/markup.ts";

@@ -1,5 +1,4 @@
-import type { Target } from "@ecmw/client/chats";
-import type { OutgoingFile } from "@ecmw/client/files";
+import type { OutgoingFile, Target } from "@ecmw/client/conversations";
 
 import { parseName } from "@ecmw/client/contacts";
 import {
@@ -7,7 +6,7 @@ import {
     messageKey,
     type MessageRef,
     messages,
-} from "@ecmw/client/history";
+} from "@ecmw/client/conversations";
 
 import { clientCommand, command } from "../command.ts";
 

@@ -1,9 +1,13 @@
 import type { Account } from "@ecmw/client";
-import type { Collection } from "@ecmw/client/database";
+import type { Collection } from "@ecmw/client/core/database";
 
-import { drafts, mutes, timers } from "@ecmw/client/chats";
 import { contacts, profiles, relationOf } from "@ecmw/client/contacts";
-import { conversations } from "@ecmw/client/history";
+import {
+    conversations,
+    drafts,
+    mutes,
+    timers,
+} from "@ecmw/client/conversations";
 
 import { command, type Connect } from "../command.ts";
 import { batched } from "./batched.ts";

@@ -7,20 +7,20 @@ export * from "./search.ts";
 export * from "./selectors.ts";
 export { type Chat, reducers, type ShownTimeline } from "./slice.ts";
 export * from "./timeline.ts";
+export { parseName, shortKey } from "@ecmw/client/contacts";
 export {
     describeTimer,
     isEmoji,
     quotedKeyOf,
     type Target,
-} from "@ecmw/client/chats";
-export { parseName, shortKey } from "@ecmw/client/contacts";
+} from "@ecmw/client/conversations";
 export {
     assertFileFits,
     type Attachment,
     attachmentOf,
     fileKind,
     type OutgoingFile,
-} from "@ecmw/client/files";
+} from "@ecmw/client/conversations";
 export {
     countCharacters,
     MAX_BODY_CHARACTERS,
@@ -30,4 +30,4 @@ export {
     SYSTEM_SENDER,
     TEXT_KIND,
     typeOf,
-} from "@ecmw/client/history";
+} from "@ecmw/client/conversations";

@@ -1,8 +1,8 @@
 import { endOfDay } from "date-fns/endOfDay";
 
-import type { TimelineView } from "@ecmw/client/chats";
+import type { TimelineView } from "@ecmw/client/conversations";
 
-import { type Message, messageKey } from "@ecmw/client/history";
+import { type Message, messageKey } from "@ecmw/client/conversations";
 
 const GROUP_WITHIN_MS = 5 * 60_000;
 

@@ -1,6 +1,11 @@
 import type { Account } from "@ecmw/client";
 
-import { fold, type Message, messageKey, messages } from "@ecmw/client/history";
+import {
+    fold,
+    type Message,
+    messageKey,
+    messages,
+} from "@ecmw/client/conversations";
 
 import { command } from "../command.ts";
 import { batched } from "./batched.ts";

@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import { typeOf } from "@ecmw/client/history";
+import { typeOf } from "@ecmw/client/conversations";
 
 import type { Chat, ChatsState } from "./slice.ts";
 

@@ -1,8 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import type { TimelineView } from "@ecmw/client/chats";
 import type { Relation } from "@ecmw/client/contacts";
-import type { Conversation } from "@ecmw/client/history";
+import type { Conversation, TimelineView } from "@ecmw/client/conversations";
 
 /** A direct chat or a channel, with what this person has decided about it. */
 export interface Chat extends Pick<

@@ -1,5 +1,5 @@
-import { Timeline } from "@ecmw/client/chats";
 import { contacts, profiles } from "@ecmw/client/contacts";
+import { Timeline } from "@ecmw/client/conversations";
 
 import { command } from "../command.ts";
 import { batched } from "./batched.ts";

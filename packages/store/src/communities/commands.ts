@@ -4,7 +4,7 @@ import type {
     CommunityFields,
     InviteTerms,
 } from "@ecmw/client/communities";
-import type { MessageRef } from "@ecmw/client/history";
+import type { MessageRef } from "@ecmw/client/conversations";
 
 import { command } from "../command.ts";
 

@@ -1,7 +1,7 @@
 import type { Account } from "@ecmw/client";
 import type { CommunityDetail } from "@ecmw/client/communities";
 
-import { isTransient } from "@ecmw/client/tasks";
+import { isTransient } from "@ecmw/client/core/tasks";
 
 import type { AppDispatch, Connect } from "../command.ts";
 

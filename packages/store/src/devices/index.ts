@@ -1,16 +1,20 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import type { SyncProblem } from "@ecmw/client/core/sync";
 import type { Device, HistoryImport, Newcomer } from "@ecmw/client/devices";
-import type { SyncProblem } from "@ecmw/client/sync";
 
-import { type HostState, PairingGuest } from "@ecmw/client/pairing";
+import { type HostState, PairingGuest } from "@ecmw/client/devices/pairing";
 
 import type { RootState } from "../reducer.ts";
 
 import { clientCommand, command, type Connect } from "../command.ts";
 
 export { type Device, MAX_DEVICES } from "@ecmw/client/devices";
-export type { HostState, PairingGuest, Progress } from "@ecmw/client/pairing";
+export type {
+    HostState,
+    PairingGuest,
+    Progress,
+} from "@ecmw/client/devices/pairing";
 
 const COPY_MINUTES = 30;
 

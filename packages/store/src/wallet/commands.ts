@@ -1,4 +1,4 @@
-import type { Message } from "@ecmw/client/history";
+import type { Message } from "@ecmw/client/conversations";
 import type {
     Asset,
     Card,

@@ -9,7 +9,7 @@ import {
     networkLink,
     type SocketCredentials,
     type Wiring,
-} from "@ecmw/client/transport";
+} from "@ecmw/client/core/transport";
 import {
     accountHash,
     type KeyPair,

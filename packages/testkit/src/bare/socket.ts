@@ -3,7 +3,7 @@ import { WebSocket } from "ws";
 import {
     answerChallenge,
     type SocketCredentials,
-} from "@ecmw/client/transport";
+} from "@ecmw/client/core/transport";
 import {
     challengeFrame,
     decode,

@@ -3,7 +3,7 @@ import type {
     InviteTerms,
     MemberView,
 } from "@ecmw/client/communities";
-import type { Message } from "@ecmw/client/history";
+import type { Message } from "@ecmw/client/conversations";
 
 import type { Phone } from "../phone.ts";
 

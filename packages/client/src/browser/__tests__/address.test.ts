@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
-import { InputError } from "../../errors.ts";
+import { InputError } from "../../core/errors.ts";
 import { openableOrigin, parseWebAddress } from "../address.ts";
 
 const MAINNET = { isTest: false };

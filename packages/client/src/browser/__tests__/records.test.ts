@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { upgrade } from "../../database/collection.ts";
+import { upgrade } from "../../core/database/collection.ts";
 import { bookmarks, sitePermissions, testSiteChoice } from "../records.ts";
 import { WALLET } from "./samples.ts";
 

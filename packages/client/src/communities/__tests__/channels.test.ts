@@ -11,8 +11,11 @@ import {
     POSTS_PER_PAGE,
 } from "@ecmw/wire/communities";
 
-import { collectionsHolding, found } from "../../chats/__tests__/support.ts";
-import { extrasOf } from "../../chats/index.ts";
+import {
+    collectionsHolding,
+    found,
+} from "../../conversations/__tests__/support.ts";
+import { extrasOf } from "../../conversations/index.ts";
 import { MISSING_POSTS } from "../feed.ts";
 import {
     charterOf,

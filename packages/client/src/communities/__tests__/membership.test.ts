@@ -9,7 +9,7 @@ import {
     removeFrom,
 } from "@ecmw/testkit/communities";
 
-import { collectionsHolding } from "../../chats/__tests__/support.ts";
+import { collectionsHolding } from "../../conversations/__tests__/support.ts";
 import { seats } from "../records.ts";
 import {
     charterOf,

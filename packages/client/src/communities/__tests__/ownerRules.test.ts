@@ -10,8 +10,8 @@ import {
     restoreRecords,
 } from "@ecmw/wire/communities";
 
-import { collectionsHolding } from "../../chats/__tests__/support.ts";
-import { timers } from "../../chats/index.ts";
+import { collectionsHolding } from "../../conversations/__tests__/support.ts";
+import { timers } from "../../conversations/index.ts";
 import { placeOf } from "../charter.ts";
 import {
     askAs,

@@ -11,7 +11,7 @@ import {
 import { leavesOf } from "@ecmw/testkit/fuzz";
 import { encode } from "@ecmw/wire";
 
-import { definedCollections } from "../../database/index.ts";
+import { definedCollections } from "../../core/database/index.ts";
 import { parseInviteLink } from "../link.ts";
 import {
     askAs,

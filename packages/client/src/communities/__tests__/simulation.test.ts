@@ -7,7 +7,7 @@ import { allMembers, channelOf, gather } from "@ecmw/testkit/communities";
 import { unlessRefused } from "@ecmw/testkit/fuzz";
 import { DAY, SECOND } from "@ecmw/wire";
 
-import { RETRACTED_KIND } from "../../history/index.ts";
+import { RETRACTED_KIND } from "../../conversations/index.ts";
 import { queuedPosts } from "../records.ts";
 import { charterOf, detailOf, scrollBack } from "./support.ts";
 

@@ -5,7 +5,7 @@ import { PASSCODE, until, World } from "@ecmw/testkit";
 import { encode } from "@ecmw/wire";
 import { readIdentity } from "@ecmw/wire/identity";
 
-import { OfflineError } from "../../errors.ts";
+import { OfflineError } from "../../core/errors.ts";
 import { deleteAccount } from "../privacy.ts";
 
 let world;

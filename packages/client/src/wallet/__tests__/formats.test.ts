@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 
-import { upgrade } from "../../database/index.ts";
+import { upgrade } from "../../core/database/index.ts";
 import * as kinds from "../chat/kinds.ts";
 import * as records from "../records.ts";
 import released from "./formats.v1.json" with { type: "json" };

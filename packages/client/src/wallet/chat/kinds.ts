@@ -8,7 +8,7 @@ import {
     quantitySchema,
 } from "@ecmw/wire/chain";
 
-import { defineKind } from "../../history/index.ts";
+import { defineKind } from "../../conversations/index.ts";
 
 const sumSchema = z.object({
     chainId: countSchema,

@@ -9,7 +9,7 @@ import {
 } from "@ecmw/wire/chain";
 
 import type { Account } from "../../account.ts";
-import type { Transaction } from "../../database/index.ts";
+import type { Transaction } from "../../core/database/index.ts";
 import type { WalletContext } from "../context.ts";
 import type { LedgerFacts } from "../ledger/activity.ts";
 import type { Payment } from "../send/familiar.ts";
@@ -22,7 +22,7 @@ import {
     messageKey,
     messages,
     typeOf,
-} from "../../history/index.ts";
+} from "../../conversations/index.ts";
 import { WalletError } from "../errors.ts";
 import { formatAddress } from "../input/address.ts";
 import { formatAmount } from "../input/amount.ts";

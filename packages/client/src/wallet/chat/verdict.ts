@@ -6,7 +6,7 @@ import {
     totalOf,
 } from "@ecmw/wire/chain";
 
-import type { Message } from "../../history/index.ts";
+import type { Message } from "../../conversations/index.ts";
 import type { LedgerFacts } from "../ledger/activity.ts";
 
 import { type Entry, frontRunner } from "../ledger/entry.ts";

@@ -11,7 +11,7 @@ import type { Shelf } from "../shelf.ts";
 import type { Tokens } from "../tokens.ts";
 import type { Entry } from "./entry.ts";
 
-import { ONLY } from "../../database/index.ts";
+import { ONLY } from "../../core/database/index.ts";
 import {
     afterPage,
     NEW_PLAN,

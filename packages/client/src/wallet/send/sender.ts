@@ -3,12 +3,12 @@ import { keccak256, Transaction } from "ethers";
 import { signWithWallet } from "@ecmw/crypto/identity";
 
 import type { Account } from "../../account.ts";
-import type { Transaction as Commit } from "../../database/index.ts";
+import type { Transaction as Commit } from "../../core/database/index.ts";
 import type { WalletContext } from "../context.ts";
 import type { Tracker } from "../ledger/tracker.ts";
 import type { Shelf } from "../shelf.ts";
 
-import { inTurn } from "../../tasks/index.ts";
+import { mutex } from "../../core/tasks/index.ts";
 import { WalletError } from "../errors.ts";
 import {
     type Entry,
@@ -41,7 +41,7 @@ export class Sender {
     readonly #entries: Shelf<Entry>;
     readonly #readStanding: () => Promise<Standing>;
     readonly #tracker: Tracker;
-    readonly #inTurn = inTurn();
+    readonly #mutex = mutex();
 
     constructor(
         account: Account,
@@ -77,7 +77,7 @@ export class Sender {
         );
 
         // Two sends take turns, or both could find the same nonce free.
-        const entry = await this.#inTurn(() =>
+        const entry = await this.#mutex(() =>
             this.#store(draft, transaction, hooks, signal),
         );
         // It is stored, so nothing may now report a failure. Its own status tells how it goes.

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { messageKey } from "@ecmw/client/history";
+import { messageKey } from "@ecmw/client/conversations";
 
 import { buildRows, tallyReactions } from "../rows.ts";
 

@@ -1,0 +1,107 @@
+import { MINUTE, Refusal } from "@ecmw/wire";
+import { putBlob } from "@ecmw/wire/blobs";
+
+import type { Account } from "../../account.ts";
+
+import { InputError } from "../../core/errors.ts";
+import { isTransient } from "../../core/tasks/index.ts";
+import { messageKey, messages } from "../index.ts";
+import {
+    attachmentOf,
+    fileParts,
+    partKey,
+    type Upload,
+    uploads,
+} from "./records.ts";
+
+const RETRIES = 3;
+const RETRY_FOR = 2 * MINUTE;
+
+export type ReportProgress = (key: string, fraction: null | number) => void;
+
+/** Sends files part by part, oldest first, and goes on from where it stopped after a restart. */
+export class Uploader {
+    readonly #account: Account;
+    readonly #report: ReportProgress;
+    /** Failures in a row while online. Time offline does not count. */
+    #setback: null | { count: number; since: number } = null;
+
+    constructor(account: Account, report: ReportProgress) {
+        this.#account = account;
+        this.#report = report;
+        const { db, socket, tasks } = account;
+        const job = tasks.job(async () => {
+            const next = db.all(uploads).find(({ failed }) => !failed);
+            if (next && socket.isReady) await this.#step(next);
+        });
+        db.watch(uploads, job.wake);
+        socket.on("ready", job.wake);
+        socket.on("close", () => (this.#setback = null));
+    }
+
+    async #advance(upload: Upload): Promise<void> {
+        const { chats, db, history, http } = this.#account;
+        const key = messageKey(upload);
+        const message = await history.get(upload);
+        const total = (message && attachmentOf(message))?.blobNames.length ?? 1;
+        const part = await db.get(fileParts, partKey(upload, upload.partsSent));
+        if (part) {
+            this.#report(key, upload.partsSent / total);
+            await http.call(putBlob, {
+                attempts: 1,
+                body: { ciphertext: part.blob },
+                timeoutMs: 2 * MINUTE,
+            });
+        }
+        await db.transact(async (tx) => {
+            const current = await tx.get(messages, key);
+            // It was deleted meanwhile.
+            if (!current || !tx.peek(uploads, key)) return;
+            if (part) {
+                tx.put(uploads, {
+                    ...upload,
+                    partsSent: upload.partsSent + 1,
+                });
+                return;
+            }
+            tx.delete(uploads, key);
+            await chats.carry(tx, current);
+        });
+        if (!part) this.#report(key, null);
+    }
+
+    #fail(upload: Upload, failure: string): Promise<void> {
+        const { db, history } = this.#account;
+        this.#report(messageKey(upload), null);
+        return db.transact(async (tx) => {
+            if (!tx.peek(uploads, messageKey(upload))) return;
+            tx.put(uploads, { ...upload, failed: true });
+            await history.update(tx, upload, (message) => ({
+                ...message,
+                failure,
+                state: "failed",
+            }));
+        });
+    }
+
+    #hasTriedEnough(): boolean {
+        if (!this.#account.socket.isReady) return false;
+        const now = this.#account.clock.monotonic();
+        const setback = (this.#setback ??= { count: 0, since: now });
+        return ++setback.count > RETRIES && now - setback.since >= RETRY_FOR;
+    }
+
+    async #step(upload: Upload): Promise<void> {
+        try {
+            await this.#advance(upload);
+        } catch (error) {
+            if (isTransient(error) && this.#hasTriedEnough())
+                await this.#fail(upload, "The upload did not get through");
+            else if (isTransient(error)) throw error;
+            else if (error instanceof Refusal || error instanceof InputError)
+                await this.#fail(upload, error.message);
+            else throw error;
+        }
+        this.#setback = null;
+    }
+}

@@ -1,0 +1,175 @@
+import { z } from "zod";
+
+import { defineCollection } from "../core/database/index.ts";
+
+/** The sender of lines that the app itself writes, such as "devices changed". No peer can have it. */
+export const SYSTEM_SENDER = "system";
+
+export const RETRACTED_KIND = "retracted";
+
+const messageSchema = z.object({
+    id: z.string(),
+    conversationId: z.string(),
+    senderKey: z.string(),
+    kind: z.string(),
+    body: z.string(),
+    data: z.string().nullable(),
+    clock: z.int(),
+    sentAt: z.number(),
+    state: z.enum(["queued", "sent", "delivered", "failed"]),
+    /** Why it failed. */
+    failure: z.string().nullable(),
+    /** A deleted message stays as an empty record, so that a second copy is not shown. */
+    deleted: z.boolean(),
+    /** An empty record that holds what reached a message before the message did. */
+    awaited: z.boolean().optional(),
+    /** The signal that gave it its present body. */
+    edit: z.object({ id: z.string(), clock: z.int() }).optional(),
+    /** Each person's latest. Null is one taken back. */
+    reactions: z
+        .array(
+            z.object({
+                senderKey: z.string(),
+                emoji: z.string().nullable(),
+                clock: z.int(),
+            }),
+        )
+        .optional(),
+    /** When it disappears, by this device's clock. */
+    expiresAt: z.int().optional(),
+    /** Where this device's search index has it. */
+    searchPage: z.int().optional(),
+});
+export type Message = z.infer<typeof messageSchema>;
+export type MessageRef = Pick<Message, "conversationId" | "id" | "senderKey">;
+
+export function messageKey({
+    conversationId,
+    id,
+    senderKey,
+}: MessageRef): string {
+    return `${id} ${senderKey} ${conversationId}`;
+}
+
+/** All that is remembered of a deleted message. */
+export function tombstone({
+    conversationId,
+    id,
+    senderKey,
+}: MessageRef): Message {
+    return {
+        id,
+        conversationId,
+        senderKey,
+        kind: "",
+        body: "",
+        data: null,
+        clock: 0,
+        sentAt: 0,
+        state: "delivered",
+        failure: null,
+        deleted: true,
+    };
+}
+
+/** What stays in the place of a message that its author deleted for everyone. */
+export function retracted(message: Message): Message {
+    const { edit, reactions, ...rest } = message;
+    const state = message.state === "delivered" ? "delivered" : "sent";
+    return { ...rest, kind: RETRACTED_KIND, body: "", data: null, state };
+}
+
+/** Oldest first, and the same on every device. */
+export function compareMessages(
+    a: Pick<Message, "clock" | "id">,
+    b: Pick<Message, "clock" | "id">,
+): number {
+    return a.clock - b.clock || Number(a.id > b.id) - Number(a.id < b.id);
+}
+
+/** A channel's tombstones have a scope of their own, since they go with the channel. */
+export function tombstonesOf(conversationId: string): string {
+    return typeOf(conversationId) === "channel" ? `-${conversationId}` : "";
+}
+
+export const messages = defineCollection({
+    name: "messages",
+    schema: messageSchema,
+    key: messageKey,
+    scope: ({ conversationId, deleted }) =>
+        deleted ? tombstonesOf(conversationId) : conversationId,
+    position: ({ clock }) => clock,
+});
+
+const conversationSchema = z.object({
+    /** The peer's chat key for a direct chat. Any other id is a channel's. */
+    id: z.string(),
+    clock: z.int(),
+    createdAt: z.number(),
+    /** The newest message, with its body cut to a preview. */
+    last: messageSchema
+        .pick({
+            body: true,
+            clock: true,
+            id: true,
+            kind: true,
+            senderKey: true,
+            sentAt: true,
+        })
+        .nullable(),
+    unreadCount: z.int(),
+    /** Deleted, and so out of the list until someone writes in it. */
+    hidden: z.boolean().optional(),
+});
+export type Conversation = z.infer<typeof conversationSchema>;
+export type ConversationType = "channel" | "direct";
+
+export function typeOf(conversationId: string): ConversationType {
+    return conversationId.startsWith("0x") ? "direct" : "channel";
+}
+
+export const conversations = defineCollection({
+    name: "conversations",
+    schema: conversationSchema,
+    resident: true,
+    key: ({ id }) => id,
+});
+
+/** How far the person has read, and on which device. */
+export const readMarks = defineCollection({
+    name: "readMarks",
+    schema: z.object({
+        conversationId: z.string(),
+        clock: z.int(),
+        deviceId: z.string(),
+    }),
+    resident: true,
+    key: ({ conversationId }) => conversationId,
+});
+
+/** Disappearing messages, soonest first. */
+export const expiries = defineCollection({
+    name: "expiries",
+    schema: messageSchema
+        .pick({ conversationId: true, id: true, senderKey: true })
+        .extend({ at: z.int() }),
+    key: messageKey,
+    position: ({ at }) => at,
+});
+
+const PREVIEW_CHARACTERS = 120;
+
+export function previewOf({
+    body,
+    clock,
+    id,
+    kind,
+    senderKey,
+    sentAt,
+}: Message): Conversation["last"] {
+    const preview =
+        body.length > PREVIEW_CHARACTERS
+            ? Array.from(body).slice(0, PREVIEW_CHARACTERS).join("")
+            : body;
+    return { id, senderKey, kind, body: preview, clock, sentAt };
+}

@@ -1,0 +1,35 @@
+import { InputError } from "./errors.ts";
+
+export const MAX_NAME_CHARACTERS = 40;
+
+/** Control, direction and invisible characters. The joiners stay, because emoji and Persian need them. */
+const HIDDEN =
+    /(?![\u200c\u200d])[\p{Cc}\p{Cf}\u115f\u1160\u3164\uffa0\u2800]/gu;
+
+function visible(text: string): string[] {
+    const cleaned = text
+        .normalize("NFC")
+        .replace(/\s/g, " ")
+        .replace(HIDDEN, "")
+        .replace(/ +/g, " ")
+        .trim();
+    return /[^\p{Cf}\p{M} ]/u.test(cleaned) ? Array.from(cleaned) : [];
+}
+
+/** For a name that someone else chose: one line, with nothing that hides or reverses text. */
+export function cleanName(text: string, limit = MAX_NAME_CHARACTERS): string {
+    return visible(text).slice(0, limit).join("");
+}
+
+/** For a name that this person typed, which is refused and never cut. */
+export function parseName(text: string, limit = MAX_NAME_CHARACTERS): string {
+    const characters = visible(text);
+    if (characters.length > limit)
+        throw new InputError(`A name can have ${limit} characters at most.`);
+    return characters.join("");
+}
+
+/** Enough of a chat key to tell two people apart. */
+export function shortKey(chatKey: string): string {
+    return `${chatKey.slice(0, 8)}…${chatKey.slice(-4)}`;
+}

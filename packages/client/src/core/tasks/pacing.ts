@@ -1,0 +1,43 @@
+import { type Primitives, readUint32 } from "@ecmw/crypto";
+
+import type { Clock } from "../platform.ts";
+
+const SLICE_MS = 40;
+
+export type Randomness = Pick<Primitives, "randomBytes">;
+
+export function sleep(clock: Clock, milliseconds: number): Promise<void> {
+    return new Promise((resolve) => clock.after(milliseconds, resolve));
+}
+
+/** Await the result in a long loop: it gives the screen a turn whenever the loop has held the thread for a while. */
+export function pacer(clock: Clock): () => Promise<void> {
+    let since = clock.monotonic();
+    return async () => {
+        if (clock.monotonic() - since < SLICE_MS) return;
+        await sleep(clock, 0);
+        since = clock.monotonic();
+    };
+}
+
+/** Doubles with each failure, with jitter so that phones do not all return at once. */
+export function backoff(
+    random: Randomness,
+    failures: number,
+    longestMs: number,
+): number {
+    const jitter = readUint32(random.randomBytes(4), 0) / 2 ** 32;
+    return Math.min(longestMs, 250 * 2 ** failures) * (0.5 + jitter / 2);
+}
+
+/** Runs each piece of work after the one before it has ended. */
+export function mutex(): <Result>(
+    work: () => Promise<Result>,
+) => Promise<Result> {
+    let last: Promise<unknown> = Promise.resolve();
+    return (work) => {
+        const result = last.then(work);
+        last = result.catch(() => undefined);
+        return result;
+    };
+}

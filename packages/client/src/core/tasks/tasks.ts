@@ -1,0 +1,133 @@
+import { isRefusal, MINUTE, Refusal } from "@ecmw/wire";
+
+import type { Clock } from "../platform.ts";
+
+import { OfflineError } from "../errors.ts";
+import { backoff, type Randomness } from "./pacing.ts";
+
+export interface Job {
+    /** Runs the job soon, or once more after the run in progress. */
+    wake: () => void;
+}
+
+/** Whether trying again later may succeed. */
+export function isTransient(error: unknown): boolean {
+    return (
+        error instanceof OfflineError ||
+        isRefusal(error, "stale_time") ||
+        (error instanceof Refusal &&
+            (error.status === 429 || error.status >= 500))
+    );
+}
+
+/** The background work of one unlocked account. All of it ends when the app locks. */
+export class Tasks {
+    readonly #backingOff = new Set<Job>();
+    readonly #cleanups = new Set<() => void>();
+    readonly #clock: Clock;
+    readonly #onFault: (error: unknown) => void;
+    readonly #random: Randomness;
+    #stopped = false;
+
+    constructor(
+        clock: Clock,
+        random: Randomness,
+        onFault: (error: unknown) => void,
+    ) {
+        this.#clock = clock;
+        this.#onFault = onFault;
+        this.#random = random;
+    }
+
+    get stopped(): boolean {
+        return this.#stopped;
+    }
+
+    /** Returns how to cancel. */
+    after(milliseconds: number, run: () => void): () => void {
+        if (this.#stopped) return () => undefined;
+        const clear = this.#clock.after(milliseconds, () => {
+            this.#cleanups.delete(clear);
+            run();
+        });
+        this.#cleanups.add(clear);
+        return () => {
+            this.#cleanups.delete(clear);
+            clear();
+        };
+    }
+
+    /** Work that never overlaps itself. If it throws it runs again, with backoff or on reconnecting. */
+    job(work: () => Promise<void>): Job {
+        let cancelRetry = (): void => undefined;
+        let due = false;
+        let failures = 0;
+        let running = false;
+        const loop = async (): Promise<void> => {
+            while (due && !this.#stopped) {
+                due = false;
+                cancelRetry();
+                this.#backingOff.delete(job);
+                try {
+                    await work();
+                    failures = 0;
+                } catch (error) {
+                    this.report(error);
+                    this.#backingOff.add(job);
+                    cancelRetry = this.after(
+                        backoff(this.#random, failures++, MINUTE),
+                        job.wake,
+                    );
+                }
+            }
+            running = false;
+        };
+        const job: Job = {
+            wake() {
+                due = true;
+                if (running) return;
+                running = true;
+                void Promise.resolve().then(loop);
+            },
+        };
+        return job;
+    }
+
+    onStop(cleanup: () => void): void {
+        this.#cleanups.add(cleanup);
+    }
+
+    /** A job that runs soon, and again an interval after each run. */
+    repeat(intervalMs: number, work: () => Promise<void>): Job {
+        let cancel = (): void => undefined;
+        const job = this.job(async () => {
+            cancel();
+            await work();
+            cancel = this.after(intervalMs, job.wake);
+        });
+        job.wake();
+        return job;
+    }
+
+    /** Passes on an error that nobody awaits, unless it only means "offline" or "locked". */
+    report(error: unknown): void {
+        if (!this.#stopped && !isTransient(error)) this.#onFault(error);
+    }
+
+    retryNow(): void {
+        for (const job of this.#backingOff) job.wake();
+    }
+
+    /** Runs once, after the current turn, so every service of the account exists by then. */
+    run(work: () => unknown): void {
+        Promise.resolve()
+            .then(work)
+            .catch((error: unknown) => this.report(error));
+    }
+
+    stop(): void {
+        this.#stopped = true;
+        for (const cleanup of this.#cleanups) cleanup();
+        this.#cleanups.clear();
+    }
+}

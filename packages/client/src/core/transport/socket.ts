@@ -1,0 +1,175 @@
+import { EventEmitter } from "eventemitter3";
+
+import { type Primitives, sign } from "@ecmw/crypto";
+import {
+    type AuthFrame,
+    challengeFrame,
+    type Frame,
+    frameBatchSchema,
+    type FrameSchema,
+    FrameWriter,
+    readyFrame,
+    SECOND,
+    SOCKET_LABEL,
+    SOCKET_PATH,
+    SocketClose,
+    socketTranscript,
+    tryDecode,
+} from "@ecmw/wire";
+
+import type { LinkSocket, Wiring } from "./link.ts";
+
+import { backoff } from "../tasks/pacing.ts";
+
+const PING_EVERY = 15 * SECOND;
+const ANSWER_WITHIN = 10 * SECOND;
+/** Short enough that a queued message leaves within 10 s of the network's return. */
+const LONGEST_PAUSE = 5 * SECOND;
+
+export interface SocketCredentials {
+    mailbox: Uint8Array;
+    transportSecret: Uint8Array;
+}
+
+export function answerChallenge(
+    primitives: Primitives,
+    serverUrl: string,
+    { mailbox, transportSecret }: SocketCredentials,
+    nonce: Uint8Array,
+): AuthFrame {
+    const { origin } = new URL(serverUrl);
+    const signed = socketTranscript(origin, nonce);
+    const signature = sign(primitives, transportSecret, SOCKET_LABEL, signed);
+    return { type: "auth", origin, mailbox, signature };
+}
+
+/** The device's one socket. It signs in, notices a dead line, and reconnects until it is stopped. */
+export class Socket extends EventEmitter<{ close: [code: number]; ready: [] }> {
+    #cancelTimer: (() => void) | undefined;
+    #failures = 0;
+    readonly #handlers = new Map<string, (frame: Frame) => void>();
+    #heard = false;
+    #line: null | { socket: LinkSocket; writer: FrameWriter } = null;
+    readonly #platform: Wiring;
+    #ready = false;
+    #stopped = false;
+    readonly #url: string;
+
+    constructor(
+        platform: Wiring,
+        serverUrl: string,
+        credentials: SocketCredentials,
+    ) {
+        super();
+        this.#platform = platform;
+        this.#url = serverUrl.replace(/^http/, "ws") + SOCKET_PATH;
+        this.onFrame(challengeFrame, ({ nonce }) =>
+            this.#line?.writer.push(
+                answerChallenge(
+                    platform.primitives,
+                    serverUrl,
+                    credentials,
+                    nonce,
+                ),
+            ),
+        );
+        this.onFrame(readyFrame, () => {
+            if (this.#ready) return;
+            this.#ready = true;
+            this.#failures = 0;
+            this.#setTimer(PING_EVERY, () => this.check());
+            this.emit("ready");
+        });
+    }
+
+    get isReady(): boolean {
+        return this.#ready;
+    }
+
+    /** Connects now if the socket is down, and otherwise makes sure that it is alive. */
+    check(): void {
+        if (!this.#line) {
+            this.#connect();
+            return;
+        }
+        if (!this.#ready) return;
+        this.#heard = false;
+        this.send({ type: "ping" });
+        this.#setTimer(ANSWER_WITHIN, () =>
+            this.#heard
+                ? this.#setTimer(PING_EVERY, () => this.check())
+                : this.drop(),
+        );
+    }
+
+    /** Gives up the current line, for when the system says that the network has gone. */
+    drop(code = 0): void {
+        if (!this.#line) return;
+        const { socket } = this.#line;
+        this.#line = null;
+        this.#ready = false;
+        socket.close();
+        // Two copies of one device would otherwise knock each other off without a pause.
+        const pause =
+            code === SocketClose.replaced
+                ? LONGEST_PAUSE
+                : backoff(
+                      this.#platform.primitives,
+                      this.#failures++,
+                      LONGEST_PAUSE,
+                  );
+        this.#setTimer(pause, () => this.#connect());
+        this.emit("close", code);
+    }
+
+    /** One handler for each type. A frame that does not fit the schema is ignored. */
+    onFrame<Parsed extends Frame>(
+        schema: FrameSchema<Parsed>,
+        handle: (frame: Parsed) => void,
+    ): void {
+        this.#handlers.set(schema.shape.type.value, (frame) => {
+            const parsed = schema.safeParse(frame);
+            if (parsed.success) handle(parsed.data);
+        });
+    }
+
+    /** Dropped unless the socket is ready. Whoever needs an answer sends again on "ready". */
+    // eslint-disable-next-line @typescript-eslint/no-unnecessary-type-parameters -- it lets a frame's own fields through
+    send<Sent extends Frame>(frame: Sent): void {
+        if (this.#ready) this.#line?.writer.push(frame);
+    }
+
+    stop(): void {
+        this.#stopped = true;
+        this.removeAllListeners();
+        this.#line?.writer.flush();
+        this.drop();
+        this.#cancelTimer?.();
+    }
+
+    #connect(): void {
+        if (this.#stopped) return;
+        const isCurrent = (): boolean => this.#line?.socket === socket;
+        const socket = this.#platform.link.openSocket(this.#url, {
+            close: (code) => {
+                if (isCurrent()) this.drop(code);
+            },
+            message: (bytes) => {
+                this.#heard ||= isCurrent();
+                for (const frame of tryDecode(frameBatchSchema, bytes) ?? []) {
+                    if (isCurrent()) this.#handlers.get(frame.type)?.(frame);
+                }
+            },
+        });
+        const writer = new FrameWriter((message) => {
+            if (isCurrent()) socket.send(message);
+        });
+        this.#line = { socket, writer };
+        this.#setTimer(ANSWER_WITHIN, () => this.drop());
+    }
+
+    #setTimer(milliseconds: number, run: () => void): void {
+        this.#cancelTimer?.();
+        this.#cancelTimer = this.#platform.clock.after(milliseconds, run);
+    }
+}

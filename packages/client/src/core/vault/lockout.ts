@@ -1,0 +1,140 @@
+import { EventEmitter } from "eventemitter3";
+import { z } from "zod";
+
+import { MINUTE, SECOND } from "@ecmw/wire";
+
+import type { Clock, Keystore, Platform } from "../platform.ts";
+
+import { mutex } from "../tasks/pacing.ts";
+
+const FREE_FAILURES = 4;
+const SAVE_EVERY = 5 * SECOND;
+const ENTRY = "lockout";
+
+const storedSchema = z.object({
+    format: z.literal(1),
+    failures: z.int(),
+    remainingMs: z.number(),
+});
+
+export class WrongPasscodeError extends Error {
+    override readonly name = "WrongPasscodeError";
+
+    constructor(triesLeft: number) {
+        super(
+            triesLeft > 2
+                ? "Wrong passcode."
+                : `Wrong passcode. ${triesLeft === 1 ? "1 try" : "2 tries"} left before a pause.`,
+        );
+    }
+}
+
+export class LockedOutError extends Error {
+    override readonly name = "LockedOutError";
+
+    constructor(remainingMs: number) {
+        super(
+            `Too many wrong passcodes. Try again in ${Math.ceil(remainingMs / SECOND)} s.`,
+        );
+    }
+}
+
+/** One counter for every passcode prompt. A pause runs down only by monotonic time, so the date cannot shorten it. */
+export class Lockout extends EventEmitter<{ change: [] }> {
+    #cancelSave: (() => void) | undefined;
+    readonly #clock: Clock;
+    #endsAt = 0;
+    #failures = 0;
+    readonly #mutex = mutex();
+    readonly #keystore: Keystore;
+
+    constructor({ clock, keystore }: Platform) {
+        super();
+        this.#clock = clock;
+        this.#keystore = keystore;
+    }
+
+    get remainingMs(): number {
+        return Math.max(0, this.#endsAt - this.#clock.monotonic());
+    }
+
+    /** `check` gives null for a wrong passcode. */
+    attempt<Result>(check: () => Promise<null | Result>): Promise<Result> {
+        return this.#mutex(async () => {
+            this.refuseIfPaused();
+            const failures = this.#failures + 1;
+            const pause =
+                failures > FREE_FAILURES
+                    ? MINUTE * 2 ** (failures - FREE_FAILURES - 1)
+                    : 0;
+            // Counted before the answer is known, so that killing the app saves no try.
+            await this.#save(failures, pause);
+            this.#failures = failures;
+            const result = await check();
+            if (result !== null) {
+                await this.#clear();
+                return result;
+            }
+            this.#pauseFor(pause);
+            throw pause > 0
+                ? new LockedOutError(pause)
+                : new WrongPasscodeError(FREE_FAILURES + 1 - failures);
+        });
+    }
+
+    async load(): Promise<void> {
+        const stored = await this.#keystore.get(ENTRY);
+        if (stored === null) return;
+        const { failures, remainingMs } = storedSchema.parse(
+            JSON.parse(stored),
+        );
+        this.#failures = failures;
+        this.#pauseFor(remainingMs);
+    }
+
+    refuseIfPaused(): void {
+        if (this.remainingMs > 0) throw new LockedOutError(this.remainingMs);
+    }
+
+    reset(): Promise<void> {
+        return this.#mutex(() => this.#clear());
+    }
+
+    stop(): void {
+        this.#cancelSave?.();
+    }
+
+    async #clear(): Promise<void> {
+        await this.#keystore.delete(ENTRY);
+        this.#failures = 0;
+        this.#pauseFor(0);
+    }
+
+    #keepSaving(): void {
+        this.#cancelSave?.();
+        if (this.remainingMs === 0) return;
+        this.#cancelSave = this.#clock.after(
+            Math.min(SAVE_EVERY, Math.ceil(this.remainingMs)),
+            () => {
+                // A failed save only makes the pause longer after a restart.
+                this.#mutex(() =>
+                    this.#save(this.#failures, this.remainingMs),
+                ).catch(() => undefined);
+                this.#keepSaving();
+            },
+        );
+    }
+
+    #pauseFor(milliseconds: number): void {
+        this.#endsAt = this.#clock.monotonic() + milliseconds;
+        this.#keepSaving();
+        this.emit("change");
+    }
+
+    #save(failures: number, remainingMs: number): Promise<void> {
+        return this.#keystore.set(
+            ENTRY,
+            JSON.stringify({ format: 1, failures, remainingMs }),
+        );
+    }
+}

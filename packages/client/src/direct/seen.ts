@@ -1,0 +1,32 @@
+import { z } from "zod";
+
+import { DAY, dayOf } from "@ecmw/wire";
+
+import { type Database, defineCollection } from "../core/database/index.ts";
+import { KEEP_RETIRED_PREKEYS } from "../identity/index.ts";
+
+/** Longer than a prekey lives, so that a replayed handshake is either remembered or unreadable. */
+const KEEP_DAYS = KEEP_RETIRED_PREKEYS / DAY + 30;
+const SWEEP_PAGE = 500;
+
+/** Handshakes and contents that have been dealt with. A blocked sender's stay dropped after an unblock. */
+export const seen = defineCollection({
+    name: "seen",
+    schema: z.object({ key: z.string(), day: z.int(), dropped: z.boolean() }),
+    key: ({ key }) => key,
+    position: ({ day }) => day,
+});
+
+export async function forgetOldSeen(db: Database, now: number): Promise<void> {
+    for (;;) {
+        const old = await db.list(seen, {
+            from: { position: dayOf(now) - KEEP_DAYS },
+            limit: SWEEP_PAGE,
+            order: "desc",
+        });
+        if (old.length === 0) return;
+        await db.transact((tx) =>
+            old.forEach(({ key }) => tx.delete(seen, key)),
+        );
+    }
+}
