@@ -9,6 +9,7 @@ export {
     type NodeCryptoApi,
     nodeCryptoPrimitives,
     type Primitives,
+    withoutInvisibles,
 } from "@ecmw/crypto";
 export {
     ChatKeyError,

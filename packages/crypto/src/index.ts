@@ -1,6 +1,7 @@
 export * from "./box.ts";
 export * from "./bytes.ts";
 export * from "./hashes.ts";
+export * from "./invisible.ts";
 export * from "./kem.ts";
 export * from "./label.ts";
 export * from "./padding.ts";

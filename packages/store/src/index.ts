@@ -17,4 +17,5 @@ export {
     type Platform,
     type Primitives,
     systemClock,
+    withoutInvisibles,
 } from "@ecmw/client";

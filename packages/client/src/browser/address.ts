@@ -1,5 +1,6 @@
+import { withoutInvisibles } from "@ecmw/crypto";
+
 import { InputError } from "../core/errors.ts";
-import { withoutInvisibles } from "../wallet/input/text.ts";
 
 const MAX_ADDRESS_LENGTH = 8192;
 const LOOPBACK = /^(localhost|.+\.localhost|127(\.\d+){3}|\[::1\])$/;
@@ -38,7 +39,7 @@ export function openableOrigin(
 export function parseWebAddress(input: string, rules: AddressRules): string {
     if (input.length > MAX_ADDRESS_LENGTH)
         throw new InputError("That address is too long.");
-    const text = withoutInvisibles(input).replace(WRAPPED, "$1").trim();
+    const text = withoutInvisibles(input).trim().replace(WRAPPED, "$1").trim();
     const hasScheme = SCHEME.test(text);
     const url = toUrl(hasScheme ? text : `https://${text}`);
     if (!url || /^[^/]*\s/.test(text)) throw new InputError(NOT_AN_ADDRESS);

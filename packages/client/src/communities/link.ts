@@ -8,6 +8,7 @@ import {
     labelled,
     orNull,
     toHex,
+    withoutInvisibles,
 } from "@ecmw/crypto";
 
 import { InputError } from "../core/errors.ts";
@@ -81,7 +82,7 @@ export function isInviteLink(text: string): boolean {
 
 /** Finds the link in pasted text, even if a mail program has wrapped it. */
 export function parseInviteLink(pasted: string, serverUrl: string): InviteLink {
-    const text = pasted.slice(0, LONGEST_TEXT).replace(/\p{Cf}/gu, "");
+    const text = withoutInvisibles(pasted.slice(0, LONGEST_TEXT));
     if (!isInviteLink(text))
         throw new InputError(
             "This is not an invite link. It should start with ecmw://join/.",

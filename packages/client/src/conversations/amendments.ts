@@ -5,21 +5,23 @@ import type { Transaction } from "../core/database/index.ts";
 
 import { InputError } from "../core/errors.ts";
 import { checkedBody } from "./chats.ts";
-import { targetSchema } from "./extras.ts";
 import {
-    compareMessages,
     defineKind,
     type Kind,
     MAX_BODY_CHARACTERS,
+    TEXT_KIND,
+} from "./content.ts";
+import { targetSchema } from "./extras.ts";
+import {
+    compareMessages,
     type Message,
     messageKey,
     type MessageRef,
     messages,
     retracted,
     RETRACTED_KIND,
-    TEXT_KIND,
     tombstone,
-} from "./index.ts";
+} from "./records.ts";
 
 /** One emoji: a flag, or pictures with their modifiers and joiners. */
 const EMOJI =

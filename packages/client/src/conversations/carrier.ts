@@ -1,5 +1,6 @@
 import type { Transaction } from "../core/database/index.ts";
-import type { Content, Message } from "./index.ts";
+import type { Content } from "./content.ts";
+import type { Message } from "./records.ts";
 
 /** What takes content to the other people in one type of conversation. */
 export interface Carrier {

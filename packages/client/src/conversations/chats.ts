@@ -5,23 +5,25 @@ import type { Transaction } from "../core/database/index.ts";
 
 import { InputError } from "../core/errors.ts";
 import { type Arrival, type Carrier, contentOf } from "./carrier.ts";
-import { timers } from "./disappearing.ts";
-import { type Extras, withExtras } from "./extras.ts";
 import {
     type Content,
     contentSchema,
-    type ConversationType,
     countCharacters,
     type Kind,
     MAX_BODY_CHARACTERS,
+    TEXT_KIND,
+} from "./content.ts";
+import { timers } from "./disappearing.ts";
+import { type Extras, withExtras } from "./extras.ts";
+import { Preferences } from "./preferences.ts";
+import {
+    type ConversationType,
     type Message,
     messageKey,
     type MessageRef,
     messages,
-    TEXT_KIND,
     typeOf,
-} from "./index.ts";
-import { Preferences } from "./preferences.ts";
+} from "./records.ts";
 
 export type SignalHandler<Data> = (
     tx: Transaction,

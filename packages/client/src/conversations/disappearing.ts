@@ -8,16 +8,16 @@ import type { Arrival } from "./carrier.ts";
 
 import { defineCollection } from "../core/database/index.ts";
 import { InputError } from "../core/errors.ts";
+import { defineKind } from "./content.ts";
 import { extrasOf, timerSecondsSchema } from "./extras.ts";
 import {
-    defineKind,
     expiries,
     messageKey,
     type MessageRef,
     messages,
     SYSTEM_SENDER,
     typeOf,
-} from "./index.ts";
+} from "./records.ts";
 
 const ERASED_PER_COMMIT = 256;
 /** How far an author's clock may be behind before a post is taken for an old one. */

@@ -3,7 +3,9 @@ import { z } from "zod";
 import { orNull } from "@ecmw/crypto";
 import { DAY, SECOND } from "@ecmw/wire";
 
-import { type Content, type Message, messageKey } from "./index.ts";
+import type { Content } from "./content.ts";
+
+import { type Message, messageKey } from "./records.ts";
 
 /** Another message of the same conversation. */
 export const targetSchema = z.object({

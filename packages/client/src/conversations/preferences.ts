@@ -5,12 +5,8 @@ import type { Transaction } from "../core/database/index.ts";
 import type { Chats } from "./chats.ts";
 
 import { defineCollection } from "../core/database/index.ts";
-import {
-    conversations,
-    countCharacters,
-    defineKind,
-    MAX_BODY_CHARACTERS,
-} from "./index.ts";
+import { countCharacters, defineKind, MAX_BODY_CHARACTERS } from "./content.ts";
+import { conversations } from "./records.ts";
 
 const byConversation = z.object({ conversationId: z.string() });
 const key = ({ conversationId }: { conversationId: string }): string =>

@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { withoutInvisibles } from "@ecmw/crypto";
+
 import type { Database, Transaction } from "../core/database/index.ts";
 
 import { defineCollection, ONLY } from "../core/database/index.ts";
@@ -45,12 +47,12 @@ const openPage = defineCollection({
 
 /** The same for text that differs only in case, accents or spacing. */
 export function fold(text: string): string {
-    return text
+    return withoutInvisibles(text)
         .normalize("NFKD")
         .toUpperCase()
         .toLowerCase()
         .normalize("NFKD")
-        .replace(/[\p{Mn}\p{Cf}]/gu, "")
+        .replace(/\p{Mn}/gu, "")
         .replace(/[æđłøœßς’]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
         .replace(/\s+/g, " ");
 }

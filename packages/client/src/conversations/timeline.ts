@@ -5,16 +5,15 @@ import type { Change } from "../core/database/index.ts";
 
 import { mutex } from "../core/tasks/index.ts";
 import { quotedKeyOf, type Target } from "./extras.ts";
+import { PAGE_SIZE, type PageOptions } from "./history.ts";
 import {
     compareMessages,
     type Message,
     messageKey,
     messages,
-    PAGE_SIZE,
-    type PageOptions,
     readMarks,
     SYSTEM_SENDER,
-} from "./index.ts";
+} from "./records.ts";
 
 /** However long the conversation, no more than this is in memory. */
 export const WINDOW_SIZE = 8 * PAGE_SIZE;

@@ -1,19 +1,17 @@
+import { replaceHidden, withoutInvisibles } from "@ecmw/crypto";
+
 import { InputError } from "./errors.ts";
 
 export const MAX_NAME_CHARACTERS = 40;
 
-/** Control, direction and invisible characters. The joiners stay, because emoji and Persian need them. */
-const HIDDEN =
-    /(?![\u200c\u200d])[\p{Cc}\p{Cf}\u115f\u1160\u3164\uffa0\u2800]/gu;
-
 function visible(text: string): string[] {
-    const cleaned = text
-        .normalize("NFC")
-        .replace(/\s/g, " ")
-        .replace(HIDDEN, "")
+    const oneLine = text.normalize("NFC").replace(/\s/g, " ");
+    const cleaned = replaceHidden(oneLine, () => "")
         .replace(/ +/g, " ")
         .trim();
-    return /[^\p{Cf}\p{M} ]/u.test(cleaned) ? Array.from(cleaned) : [];
+    return /[^\p{M} ]/u.test(withoutInvisibles(cleaned))
+        ? Array.from(cleaned)
+        : [];
 }
 
 /** For a name that someone else chose: one line, with nothing that hides or reverses text. */

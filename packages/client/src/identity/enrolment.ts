@@ -1,7 +1,7 @@
 import { EventEmitter } from "eventemitter3";
 
 import { passHash, signAsIdentity } from "@ecmw/crypto";
-import { dayOf, encode, HOUR, isRefusal, SocketClose } from "@ecmw/wire";
+import { dayOf, encode, HOUR, SocketClose } from "@ecmw/wire";
 import {
     DEVICE_LIST_LABEL,
     type DeviceEntry,
@@ -22,11 +22,12 @@ import type { Account } from "../account.ts";
 
 import { InputError } from "../core/errors.ts";
 import { mutex } from "../core/tasks/index.ts";
+import { compareAndSwap } from "../core/transport/index.ts";
 import { type DeviceLabel, ownEntry, readLabel } from "./deviceLabel.ts";
 import { deviceLists, type KnownList } from "./directory.ts";
 import { prekeySecrets } from "./prekeys.ts";
 
-const LIST_RACES = 5;
+const CONFLICTS = { attempts: 5, codes: ["list_changed"] };
 /** Versions start from the day, so a list signed after a server lost its data still outranks what peers hold. */
 export const VERSIONS_PER_DAY = 256;
 
@@ -231,15 +232,7 @@ export class Enrolment extends EventEmitter<{
         await db.transact((tx) => directory.consider(tx, self.chatKey, list));
     }
 
-    async #reconcile(removing: null | string): Promise<void> {
-        for (let race = 1; ; race++) {
-            try {
-                await this.#publish(removing);
-                return;
-            } catch (error) {
-                if (!isRefusal(error, "list_changed") || race === LIST_RACES)
-                    throw error;
-            }
-        }
+    #reconcile(removing: null | string): Promise<void> {
+        return compareAndSwap(CONFLICTS, () => this.#publish(removing));
     }
 }

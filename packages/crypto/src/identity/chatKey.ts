@@ -1,6 +1,7 @@
 import { secp256k1 } from "@noble/curves/secp256k1.js";
 
 import { fromHex, toHex } from "../bytes.ts";
+import { withoutInvisibles } from "../invisible.ts";
 
 export class ChatKeyError extends Error {
     override readonly name = "ChatKeyError";
@@ -20,7 +21,7 @@ export function chatKeyBytes(chatKey: string): Uint8Array {
 
 /** Gives the key in lower case. Mail and chat apps wrap a key this long, so white space may be anywhere. */
 export function parseChatKey(text: string): string {
-    const key = text.replace(/[\s\p{Cf}]/gu, "").toLowerCase();
+    const key = withoutInvisibles(text).replace(/\s/g, "").toLowerCase();
     if (
         !/^0x04[0-9a-f]{128}$/.test(key) ||
         !secp256k1.utils.isValidPublicKey(chatKeyBytes(key), false)

@@ -2,6 +2,8 @@ import { getBytes, LangEn, Mnemonic } from "ethers";
 
 import type { Primitives } from "../primitives/types.ts";
 
+import { withoutInvisibles } from "../invisible.ts";
+
 const WORD_COUNTS = [12, 15, 18, 21, 24];
 const MAX_PHRASE_CHARACTERS = 2000;
 
@@ -20,9 +22,8 @@ export function phraseOf(entropy: Uint8Array): string {
 
 /** A word as typed: any case, with spaces or invisible characters around it. */
 export function normalizeWord(text: string): string {
-    return text
-        .normalize("NFKD")
-        .replace(/[\p{Cf}\p{M}]/gu, "")
+    return withoutInvisibles(text.normalize("NFKD"))
+        .replace(/\p{M}/gu, "")
         .trim()
         .toLowerCase();
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { useAppDispatch } from "@ecmw/store";
+import { useAppDispatch, withoutInvisibles } from "@ecmw/store";
 import { getSafetyNumber } from "@ecmw/store/chats";
 
 import type { ScreenProps } from "../../navigation/types";
@@ -24,7 +24,7 @@ function Verdict({
     number: string;
     scanned: string;
 }): ReactNode {
-    const digits = scanned.replace(/[\s\p{Cf}-]/gu, "");
+    const digits = withoutInvisibles(scanned).replace(/[\s-]/g, "");
     if (digits === number.replaceAll(" ", ""))
         return (
             <Notice

@@ -2,6 +2,8 @@ import { getAddress } from "ethers";
 
 import type { Asset } from "@ecmw/wire/chain";
 
+import { replaceHidden } from "@ecmw/crypto";
+
 import { formatAmount, isUnlimited } from "../../wallet/index.ts";
 
 export interface SummaryRow {
@@ -40,11 +42,8 @@ export interface DecodeContext {
 
 const LAST_PRINTABLE_SECOND = 253_402_300_799n;
 
-/** Controls and direction marks can hide or reorder text. Line breaks and joiners cannot. */
-const HIDDEN_CHARACTER = /(?![\n\t\u200c]|\u200d|\r\n)[\p{Cc}\p{Cf}]/gu;
-
 export function revealHidden(text: string): string {
-    return text.replace(HIDDEN_CHARACTER, (character) => {
+    return replaceHidden(text, (character) => {
         const code = (character.codePointAt(0) ?? 0).toString(16);
         return `[U+${code.toUpperCase().padStart(4, "0")}]`;
     });

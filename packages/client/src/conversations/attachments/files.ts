@@ -8,11 +8,11 @@ import { FILE_PART_BYTES, getBlob, MAX_FILE_BYTES } from "@ecmw/wire/blobs";
 
 import type { Account } from "../../account.ts";
 import type { Transaction } from "../../core/database/index.ts";
-import type { Draft } from "../index.ts";
+import type { Draft } from "../chats.ts";
 
 import { InputError } from "../../core/errors.ts";
 import { pacer } from "../../core/tasks/index.ts";
-import { type Message, messageKey, messages } from "../index.ts";
+import { type Message, messageKey, messages } from "../records.ts";
 import {
     type Attachment,
     attachmentOf,

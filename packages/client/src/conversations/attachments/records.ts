@@ -9,14 +9,10 @@ import {
     MAX_FILE_BYTES,
 } from "@ecmw/wire/blobs";
 
-import { cleanName } from "../../contacts/index.ts";
 import { defineCollection } from "../../core/database/index.ts";
-import {
-    defineKind,
-    type Message,
-    messageKey,
-    type MessageRef,
-} from "../index.ts";
+import { cleanName } from "../../core/names.ts";
+import { defineKind } from "../content.ts";
+import { type Message, messageKey, type MessageRef } from "../records.ts";
 
 const NAME_BYTES = 32;
 const LONGEST_FILE_NAME = 120;

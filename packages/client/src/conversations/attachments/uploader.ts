@@ -5,7 +5,7 @@ import type { Account } from "../../account.ts";
 
 import { InputError } from "../../core/errors.ts";
 import { isTransient } from "../../core/tasks/index.ts";
-import { messageKey, messages } from "../index.ts";
+import { messageKey, messages } from "../records.ts";
 import {
     attachmentOf,
     fileParts,

@@ -18,6 +18,7 @@ import { mutes, readMarks, timers, typeOf } from "../../conversations/index.ts";
 import { DEFAULT_SETTINGS, sharedSettings } from "../../settings/index.ts";
 import { ONLY, type Resident, type Transaction } from "../database/index.ts";
 import { backoff, type Job, mutex, sleep } from "../tasks/index.ts";
+import { compareAndSwap } from "../transport/index.ts";
 import { openBlob, sealBlob } from "./blob.ts";
 import { Ledger, ledgerRows } from "./ledger.ts";
 import { deviceSyncs, syncState } from "./records.ts";
@@ -26,7 +27,7 @@ const GATHER_EDITS_FOR = 300;
 /** Every upload is the whole blob, so a large one is sent less often. */
 const UPLOAD_BYTES_PER_MS = 20;
 const TRANSFER_TIMEOUT = 60 * SECOND;
-const RACES = 10;
+const CONFLICTS = { attempts: 10, codes: ["sync_changed"] };
 /** Each note of a sync makes the other devices sync, so notes are rare. */
 const NOTE_SYNC_EVERY = 5 * MINUTE;
 
@@ -101,22 +102,15 @@ export class Sync extends EventEmitter<{ change: [] }> {
 
     /** Syncs at once. It rejects when the server cannot be reached. */
     now(): Promise<void> {
-        return this.#mutex(async () => {
-            for (let race = 1; ; race++) {
-                try {
-                    this.#problem = await this.#exchange();
-                    this.emit("change");
-                    return;
-                } catch (error) {
-                    if (!isRefusal(error, "sync_changed") || race === RACES)
-                        throw error;
-                    await sleep(
-                        this.#account.clock,
-                        backoff(this.#account.primitives, 0, SECOND) / 4,
-                    );
-                }
-            }
-        });
+        return this.#mutex(() =>
+            compareAndSwap(CONFLICTS, async (isRetry) => {
+                const { clock, primitives } = this.#account;
+                if (isRetry)
+                    await sleep(clock, backoff(primitives, 0, SECOND) / 4);
+                this.#problem = await this.#exchange();
+                this.emit("change");
+            }),
+        );
     }
 
     /**

@@ -1,7 +1,8 @@
 import { getAddress, isAddress } from "ethers";
 
+import { withoutInvisibles } from "@ecmw/crypto";
+
 import { WalletError } from "../errors.ts";
-import { withoutInvisibles } from "./text.ts";
 
 function refuse(message: string): never {
     throw new WalletError("address", message);

@@ -1,9 +1,9 @@
 import { formatUnits } from "ethers";
 
+import { withoutInvisibles } from "@ecmw/crypto";
 import { type Asset, MAX_UINT256 } from "@ecmw/wire/chain";
 
 import { WalletError } from "../errors.ts";
-import { withoutInvisibles } from "./text.ts";
 
 export type Unit = Pick<Asset, "decimals" | "symbol">;
 
@@ -59,7 +59,7 @@ export function parseAmount(
     decimalMark: string = DECIMAL_MARK,
 ): bigint {
     if (typed.length > MAX_TYPED_LENGTH) refuse("That amount is too long.");
-    let text = withoutInvisibles(withPlainDigits(typed));
+    let text = withoutInvisibles(withPlainDigits(typed)).trim();
     if (/^\D/.test(symbol) && text.toLowerCase().endsWith(symbol.toLowerCase()))
         text = text.slice(0, -symbol.length).trim();
     if (text === "") refuse("Enter an amount.");

@@ -1,8 +1,8 @@
+import { withoutInvisibles } from "@ecmw/crypto";
 import { MAX_UINT256, NATIVE_ASSET, type Network } from "@ecmw/wire/chain";
 
 import { WalletError } from "../errors.ts";
 import { formatAddress, parseAddress } from "./address.ts";
-import { withoutInvisibles } from "./text.ts";
 
 /** What a recipient field holds. A bare address names neither asset nor amount. */
 export interface Payee {
@@ -79,7 +79,7 @@ export function parsePayee(
     if (typed.length > MAX_LINK_LENGTH)
         refuse("That is too long for an address or a payment request.");
     const [, target, chain, method = "", query = ""] =
-        LINK.exec(withoutInvisibles(typed)) ?? [];
+        LINK.exec(withoutInvisibles(typed).trim()) ?? [];
     if (target === undefined) return { address: parseAddress(typed) };
 
     if (chain !== undefined && !/^(\d+|0x[0-9a-f]+)$/i.test(chain))
