@@ -49,15 +49,17 @@ export async function pay(scene: Scene): Promise<void> {
     };
 
     await ben.account.wallet.refresh();
-    await ben.account.wallet.requestPayment(ana.chatKey, ETH, AMOUNT);
-    const payment = await wallet.drafter.transfer(
+    await ben.account.chatPayments.requestPayment(ana.chatKey, ETH, AMOUNT);
+    const payment = await wallet.builder.transfer(
         "ETH",
         ben.account.wallet.view.address,
         AMOUNT,
     );
     await confirmed(
         await whileAway(scene, [ben], () =>
-            wallet.send(payment, CONSENT, { contactKey: ben.chatKey }),
+            ana.account.chatPayments.pay(payment, CONSENT, {
+                contactKey: ben.chatKey,
+            }),
         ),
     );
 
@@ -70,9 +72,9 @@ export async function pay(scene: Scene): Promise<void> {
         assetOut: CONTRACTS.dollar,
         slippage: 50n,
     });
-    assert(swap.draft);
-    await confirmed(await wallet.send(swap.draft, CONSENT));
-    const dollars = await wallet.drafter.transfer(
+    assert(swap.prepared);
+    await confirmed(await wallet.send(swap.prepared, CONSENT));
+    const dollars = await wallet.builder.transfer(
         CONTRACTS.dollar,
         ben.account.wallet.view.address,
         1n,
@@ -98,7 +100,7 @@ export async function orderByCard(scene: Scene): Promise<void> {
     const sale = termsOfSale(AMOUNT, ETH, "USD", view.prices);
     await orders.buy(purchase, { ...card, number: TEST_CARDS.declined });
     await orders.buy(purchase, card);
-    await orders.sell(sale, card, await orders.draftSale(sale), CONSENT);
+    await orders.sell(sale, card, await orders.prepareSale(sale), CONSENT);
     await witness();
 
     cleo.setOnline(false);

@@ -15,7 +15,7 @@ import { Messenger } from "./direct/index.ts";
 import { Directory, Enrolment, Prekeys } from "./identity/index.ts";
 import { Privacy } from "./privacy/index.ts";
 import { Settings } from "./settings/index.ts";
-import { Wallet } from "./wallet/index.ts";
+import { ChatPayments, Wallet } from "./wallet/index.ts";
 
 /** The unlocked account. A service's constructor may use the services above it. */
 export class Account extends AccountCore {
@@ -35,5 +35,16 @@ export class Account extends AccountCore {
     readonly communities = new Communities(this);
     readonly devices = new Devices(this);
     readonly wallet = new Wallet(this);
+    readonly chatPayments = new ChatPayments({
+        addressProof: this.self.addressProof,
+        chats: this.chats,
+        clock: this.clock,
+        contacts: this.contacts,
+        db: this.db,
+        primitives: this.primitives,
+        serverNow: () => this.http.serverNow(),
+        tasks: this.tasks,
+        wallet: this.wallet,
+    });
     readonly browser = new Browser(this);
 }

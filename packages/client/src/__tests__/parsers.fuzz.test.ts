@@ -50,7 +50,7 @@ import {
     parseSecurityCode,
 } from "../wallet/input/card.ts";
 import { parsePayee } from "../wallet/input/paymentLink.ts";
-import { parseSlippage } from "../wallet/swap.ts";
+import { parseSlippage } from "../wallet/trade/swaps.ts";
 
 const offer = offerPairing(primitives);
 const PAGE_REQUEST = {

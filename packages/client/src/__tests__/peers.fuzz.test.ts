@@ -31,7 +31,7 @@ import { attachmentOf } from "../conversations/attachments/records.ts";
 import { letters } from "../direct/letters.ts";
 import { Outbox } from "../direct/outbox.ts";
 import walletFormats from "../wallet/__tests__/formats.v1.json" with { type: "json" };
-import { verdictOnPayment } from "../wallet/index.ts";
+import { checkPayment } from "../wallet/index.ts";
 
 let ann, bob, world;
 beforeEach(async () => {
@@ -57,7 +57,7 @@ async function expectUnharmed(phone, friend) {
     await expectToArrive(phone, friend);
     for (const message of await phone.messages(friend)) {
         attachmentOf(message);
-        verdictOnPayment(message, []);
+        checkPayment(message, []);
     }
 }
 

@@ -30,7 +30,7 @@ export interface SiteRequest {
     isRepeated: boolean;
 }
 
-export interface Answer {
+export interface ApprovalInput {
     /** Empty for a request that needs none. */
     passcode: string;
     despiteWarnings?: boolean | undefined;
@@ -40,7 +40,10 @@ export interface Offer {
     summary: Summary;
     needsSecondConfirmation?: boolean;
     /** Gives the site's result. It checks `withdrawn` just before the step that cannot be undone. */
-    carryOut: (answer: Answer, withdrawn: AbortSignal) => Promise<unknown>;
+    carryOut: (
+        answer: ApprovalInput,
+        withdrawn: AbortSignal,
+    ) => Promise<unknown>;
 }
 
 /** Thrown by `carryOut` when the offer no longer holds, and has to be prepared and shown again. */
@@ -85,7 +88,7 @@ export class Approvals extends EventEmitter<{ change: [] }> {
     /** After a wrong passcode this throws, and the request goes on waiting. */
     async approve(
         { id, revision }: Pick<SiteRequest, "id" | "revision">,
-        answer: Answer,
+        answer: ApprovalInput,
     ): Promise<void> {
         const entry = this.#entries.get(id);
         if (!entry?.offer || entry.request.revision !== revision)

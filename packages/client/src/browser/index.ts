@@ -1,5 +1,5 @@
 export { parseWebAddress } from "./address.ts";
-export type { Answer, SiteRequest } from "./approvals.ts";
+export type { ApprovalInput, SiteRequest } from "./approvals.ts";
 export { Browser } from "./browser.ts";
 export type { SummaryRow } from "./decode/summary.ts";
 export type { Deliver, PageBridge } from "./pageBridge.ts";

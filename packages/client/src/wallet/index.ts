@@ -1,36 +1,40 @@
+export type { Activity, Movement } from "./activity/activity.ts";
+export * from "./assets/fiat.ts";
+export type { TokenDetails } from "./assets/tokens.ts";
+export {
+    actionOf,
+    type CallAction,
+    isUnlimited,
+    spendingOf,
+} from "./calldata/action.ts";
+export {
+    type ChatPayee,
+    ChatPayments,
+    type ChatPaymentsView,
+} from "./chat/chatPayments.ts";
+export * from "./chat/claims.ts";
 export * from "./chat/kinds.ts";
-export type { ChatPayee } from "./chat/payments.ts";
-export * from "./chat/verdict.ts";
-export * from "./errors.ts";
-export * from "./fiat.ts";
 export * from "./input/address.ts";
 export * from "./input/amount.ts";
 export * from "./input/card.ts";
 export * from "./input/paymentLink.ts";
-export type { Activity, Movement } from "./ledger/activity.ts";
+export { walletTokens } from "./records.ts";
+export type { PreparedTransaction } from "./send/review.ts";
+export type { Consent } from "./send/transactionSender.ts";
+export type { Warning } from "./send/warnings.ts";
+export * from "./shared/errors.ts";
 export {
     formatOrderPrice,
     type Order,
     termsOfPurchase,
     termsOfSale,
-} from "./orders.ts";
-export { walletTokens } from "./records.ts";
-export {
-    type Action,
-    actionOf,
-    isUnlimited,
-    spendingOf,
-} from "./send/action.ts";
-export type { Draft } from "./send/draft.ts";
-export type { Consent } from "./send/sender.ts";
-export type { Warning } from "./send/warnings.ts";
+} from "./trade/orders.ts";
 export {
     DEFAULT_SLIPPAGE_PERCENT,
     parseSlippage,
     type SwapPlan,
     type SwapTerms,
-} from "./swap.ts";
-export type { TokenFindings } from "./tokens.ts";
+} from "./trade/swaps.ts";
 export * from "./view.ts";
 export { Wallet } from "./wallet.ts";
 export {

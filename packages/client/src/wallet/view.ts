@@ -2,13 +2,12 @@ import type { Asset, Network, Prices } from "@ecmw/wire/chain";
 
 import { MINUTE } from "@ecmw/wire";
 
-import type { CheckedClaim } from "./chat/verdict.ts";
-import type { Activity } from "./ledger/activity.ts";
-import type { HistoryExtent } from "./ledger/history.ts";
-import type { Reach } from "./monitor.ts";
-import type { Order } from "./orders.ts";
+import type { Activity } from "./activity/activity.ts";
+import type { HistoryCoverage } from "./activity/historyScanner.ts";
+import type { Connectivity } from "./assets/balanceMonitor.ts";
+import type { Order } from "./trade/orders.ts";
 
-import { fiatValueOf } from "./fiat.ts";
+import { fiatValueOf } from "./assets/fiat.ts";
 
 const STILL_PENDING_AFTER = 30 * MINUTE;
 
@@ -20,31 +19,21 @@ export interface Holding {
     isAdded: boolean;
 }
 
-export interface ContactPayee {
-    name: string;
-    /** The address that they have proved, if they share one. */
-    address: null | string;
-    knowsMine: boolean;
-}
-
 /** All that the wallet's screens show. */
 export interface WalletView {
     address: string;
     network: Network;
-    reach: Reach;
+    connectivity: Connectivity;
     /** When the balances were read. */
     updatedAt: null | number;
     holdings: Holding[];
     prices: Prices;
     currency: string;
     activity: Activity[];
-    history: HistoryExtent;
+    history: HistoryCoverage;
     orders: Order[];
-    /** Contacts' names, by the address that each has proved. */
+    /** The names of known people, by address. */
     names: Record<string, string>;
-    /** Accepted contacts, by chat key. */
-    payees: Record<string, ContactPayee>;
-    claims: CheckedClaim[];
 }
 
 export function isStillPending(

@@ -1,45 +1,48 @@
 import { EventEmitter } from "eventemitter3";
 
 import { SECOND } from "@ecmw/wire";
-import { type Asset, type Balances, requestTestFunds } from "@ecmw/wire/chain";
+import {
+    type Balances,
+    lookUpTransactions,
+    type Network,
+    requestTestFunds,
+} from "@ecmw/wire/chain";
 
 import type { Account } from "../account.ts";
 import type { Collection } from "../core/database/index.ts";
-import type { Draft, Standing } from "./send/draft.ts";
+import type { PreparedTransaction, Standing } from "./send/review.ts";
 import type { WalletView } from "./view.ts";
 
-import { contacts, profiles } from "../contacts/index.ts";
 import { isTransient, type Job } from "../core/tasks/index.ts";
 import { sharedSettings } from "../settings/index.ts";
-import { type ChatPayee, Payments } from "./chat/payments.ts";
-import { contextOf, type WalletContext } from "./context.ts";
-import { WalletError } from "./errors.ts";
-import { activityOf, type LedgerFacts } from "./ledger/activity.ts";
-import { type Entry, isLive } from "./ledger/entry.ts";
-import { History } from "./ledger/history.ts";
-import { Tracker } from "./ledger/tracker.ts";
-import { Monitor } from "./monitor.ts";
-import { Orders } from "./orders.ts";
+import { activityOf, type LedgerFacts } from "./activity/activity.ts";
+import { History } from "./activity/historyScanner.ts";
+import { type Entry, isLive } from "./activity/transactionRecord.ts";
+import { Tracker } from "./activity/transactionTracker.ts";
+import { Monitor } from "./assets/balanceMonitor.ts";
+import { Tokens } from "./assets/tokens.ts";
 import {
-    walletClaims,
     walletEntries,
     walletOrders,
     walletSearchPlans,
     walletSnapshots,
     walletTokens,
 } from "./records.ts";
-import { Drafter } from "./send/drafter.ts";
-import { familiarAddresses } from "./send/familiar.ts";
-import { type Consent, Sender } from "./send/sender.ts";
-import { Shelf } from "./shelf.ts";
-import { Swaps } from "./swap.ts";
-import { Tokens } from "./tokens.ts";
+import { familiarAddresses } from "./send/knownAddresses.ts";
+import { TransactionBuilder } from "./send/transactionBuilder.ts";
+import {
+    type Consent,
+    Sender,
+    type SendHooks,
+} from "./send/transactionSender.ts";
+import { Shelf } from "./shared/chainScopedStore.ts";
+import { contextOf, type WalletContext } from "./shared/context.ts";
+import { WalletError } from "./shared/errors.ts";
+import { Orders } from "./trade/orders.ts";
+import { Swaps } from "./trade/swaps.ts";
 
 const SHOWN: Collection[] = [
-    contacts,
-    profiles,
     sharedSettings,
-    walletClaims,
     walletEntries,
     walletOrders,
     walletTokens,
@@ -50,9 +53,12 @@ const SHOWN: Collection[] = [
  * or something of its own is under way, so merely chatting never shows the server the address.
  */
 export class Wallet extends EventEmitter<{ change: [] }> {
-    readonly drafter: Drafter;
+    /** In lower case. */
+    readonly address: string;
+    readonly network: Network;
+    readonly builder: TransactionBuilder;
     readonly orders: Orders;
-    readonly payments: Payments;
+
     readonly swaps: Swaps;
     readonly tokens: Tokens;
     readonly #account: Account;
@@ -63,6 +69,8 @@ export class Wallet extends EventEmitter<{ change: [] }> {
     readonly #poll: Job;
     readonly #sender: Sender;
     readonly #tracker: Tracker;
+    readonly #lookupSources: ((entries: Entry[]) => string[])[] = [];
+    readonly #nameSources: (() => Record<string, string>)[] = [];
     #cancelPoll = (): void => undefined;
     #view: undefined | WalletView;
     #watchers = 0;
@@ -70,21 +78,27 @@ export class Wallet extends EventEmitter<{ change: [] }> {
     constructor(account: Account) {
         super();
         const { db, socket, sync, tasks } = account;
-        const context = contextOf(account, () => this.#changed());
+        const { network } = account.config;
+        const context = contextOf(account, () => this.invalidateView());
         const readStanding = (): Promise<Standing> => this.#readStanding();
         this.#account = account;
         this.#context = context;
-        this.#entries = new Shelf(account, walletEntries);
-        this.tokens = new Tokens(context, new Shelf(account, walletTokens));
+        this.address = context.address;
+        this.network = network;
+        this.#entries = new Shelf(db, network.chainId, walletEntries);
+        this.tokens = new Tokens(
+            context,
+            new Shelf(db, network.chainId, walletTokens),
+        );
         this.#monitor = new Monitor(
             context,
-            new Shelf(account, walletSnapshots),
+            new Shelf(db, network.chainId, walletSnapshots),
             this.tokens,
         );
         this.#tracker = new Tracker(context, this.#entries);
         this.#history = new History(
             context,
-            new Shelf(account, walletSearchPlans),
+            new Shelf(db, network.chainId, walletSearchPlans),
             this.#entries,
             this.tokens,
         );
@@ -95,24 +109,18 @@ export class Wallet extends EventEmitter<{ change: [] }> {
             this.#tracker,
             readStanding,
         );
-        this.drafter = new Drafter(context, readStanding);
+        this.builder = new TransactionBuilder(context, readStanding);
         this.swaps = new Swaps(
             context,
-            this.drafter,
+            this.builder,
             this.#monitor,
             readStanding,
         );
         this.orders = new Orders(
             context,
-            new Shelf(account, walletOrders),
-            this.drafter,
+            new Shelf(db, network.chainId, walletOrders),
+            this.builder,
             this.#sender,
-        );
-        this.payments = new Payments(
-            account,
-            context,
-            new Shelf(account, walletClaims),
-            () => this.#facts(),
         );
         this.#poll = tasks.job(() => this.#pollOnce());
 
@@ -120,7 +128,7 @@ export class Wallet extends EventEmitter<{ change: [] }> {
         const { wake } = this.#poll;
         db.watch(walletTokens, () => this.tokens.reload());
         for (const collection of SHOWN)
-            db.watch(collection, () => this.#changed());
+            db.watch(collection, () => this.invalidateView());
         db.watch(walletTokens, wake);
         for (const collection of [
             walletEntries,
@@ -152,37 +160,27 @@ export class Wallet extends EventEmitter<{ change: [] }> {
         await this.#history.catchUp(await this.#followChain());
     }
 
-    /** Signs the draft, stores it and broadcasts it. Gives its hash. With a payee, it also shows in their chat. */
+    /** Signs the transaction, stores it and broadcasts it. Returns its hash. */
     async send(
-        draft: Draft,
+        prepared: PreparedTransaction,
         consent: Consent,
-        payee?: ChatPayee,
+        hooks?: SendHooks,
     ): Promise<string> {
-        if (!payee) return (await this.#sender.send(draft, consent)).hash;
-        const { action } = draft;
-        if (
-            action.type !== "transfer" ||
-            action.to !== this.payments.payees()[payee.contactKey]?.address
-        ) {
-            throw new WalletError(
-                "changed",
-                "This contact no longer shares that address. Nothing was sent.",
-            );
-        }
-        const { hash } = await this.#sender.send(draft, consent, {
-            alongside: (tx, entry) =>
-                this.payments.announce(tx, payee, entry, action),
-        });
-        return hash;
+        return (await this.#sender.send(prepared, consent, hooks)).hash;
     }
 
-    async requestPayment(
-        contactKey: string,
-        asset: Asset,
-        amount: bigint,
-    ): Promise<void> {
-        const { block } = await this.#monitor.update();
-        await this.payments.request(contactKey, asset, amount, block);
+    async readLatestBlock(): Promise<number> {
+        return (await this.#monitor.update()).block;
+    }
+
+    /** Adds a source of names by address, for the view and the lookalike warning. */
+    registerNames(source: () => Record<string, string>): void {
+        this.#nameSources.push(source);
+    }
+
+    /** Adds a source of up to `MAX_LOOKUPS` hashes, which each poll looks up and records once they are mined. */
+    registerLookups(source: (entries: Entry[]) => string[]): void {
+        this.#lookupSources.push(source);
     }
 
     /** 1 ETH, on a test network. */
@@ -191,7 +189,8 @@ export class Wallet extends EventEmitter<{ change: [] }> {
         await ask(requestTestFunds, { address });
     }
 
-    #changed(): void {
+    /** Emits "change", unless nobody has read the view since the last time. */
+    invalidateView(): void {
         const wasRead = this.#view !== undefined;
         this.#view = undefined;
         if (wasRead)
@@ -201,12 +200,12 @@ export class Wallet extends EventEmitter<{ change: [] }> {
     }
 
     #describe(): WalletView {
-        const facts = this.#facts();
-        const { prices, reach, snapshot } = this.#monitor;
+        const facts = this.state;
+        const { prices, connectivity, snapshot } = this.#monitor;
         return {
             address: facts.address,
             network: facts.network,
-            reach,
+            connectivity,
             updatedAt: snapshot?.updatedAt ?? null,
             holdings: [...facts.assets.values()].map((asset) => ({
                 asset,
@@ -217,15 +216,13 @@ export class Wallet extends EventEmitter<{ change: [] }> {
             prices,
             currency: this.#account.settings.values.currency,
             activity: activityOf(facts),
-            history: this.#history.extent,
+            history: this.#history.coverage,
             orders: this.orders.list(facts.entries),
             names: this.#names(),
-            payees: this.payments.payees(),
-            claims: this.payments.checkedClaims(),
         };
     }
 
-    #facts(): LedgerFacts {
+    get state(): LedgerFacts {
         const { address, network } = this.#context;
         const { block = 0, nonce = 0 } = this.#monitor.snapshot?.balances ?? {};
         return {
@@ -241,10 +238,18 @@ export class Wallet extends EventEmitter<{ change: [] }> {
     async #followChain(): Promise<Balances> {
         const balances = await this.#monitor.update();
         await this.#tracker.follow(balances);
-        for (const mined of await this.payments.lookUp(this.#entries.values()))
-            await this.#history.record(mined, balances.block, {
-                isClaimed: true,
-            });
+        for (const source of this.#lookupSources) {
+            const hashes = source(this.#entries.values());
+            if (hashes.length === 0) continue;
+            for (const mined of await this.#context.ask(lookUpTransactions, {
+                address: this.address,
+                hashes,
+            }))
+                if (typeof mined !== "string")
+                    await this.#history.record(mined, balances.block, {
+                        isClaimed: true,
+                    });
+        }
         await this.orders.follow();
         return balances;
     }
@@ -252,17 +257,14 @@ export class Wallet extends EventEmitter<{ change: [] }> {
     #isWanted(): boolean {
         return (
             this.#watchers > 0 ||
-            this.orders.areBusy ||
+            this.orders.hasRecentOpenOrder ||
             this.#entries.values().some(isLive)
         );
     }
 
     #names(): Record<string, string> {
         return Object.fromEntries(
-            Object.values(this.payments.payees()).flatMap(
-                ({ address, name }) =>
-                    address === null ? [] : [[address, name]],
-            ),
+            this.#nameSources.flatMap((source) => Object.entries(source())),
         );
     }
 
@@ -292,7 +294,7 @@ export class Wallet extends EventEmitter<{ change: [] }> {
 
     async #readStanding(): Promise<Standing> {
         const balances = await this.#monitor.update();
-        const facts = this.#facts();
+        const facts = this.state;
         return {
             ...facts,
             balances,

@@ -1,6 +1,6 @@
 import { InputError } from "@ecmw/client";
 import {
-    type Answer,
+    type ApprovalInput,
     type Deliver,
     parseWebAddress,
     type SiteRequest,
@@ -72,7 +72,7 @@ export const attachPage = command(({ account }, deliver: Deliver) =>
 );
 
 export const approveRequest = command(
-    ({ account }, request: SiteRequest, answer: Answer) =>
+    ({ account }, request: SiteRequest, answer: ApprovalInput) =>
         account.browser.approvals.approve(request, answer),
 );
 

@@ -4,8 +4,8 @@ import type {
     Card,
     ChatPayee,
     Consent,
-    Draft,
     OrderTerms,
+    PreparedTransaction,
     SwapTerms,
     Token,
 } from "@ecmw/client/wallet";
@@ -28,7 +28,7 @@ export const removeToken = command(({ account }, contract: string) =>
     account.wallet.tokens.remove(contract),
 );
 
-export const draftTransfer = command(
+export const prepareTransfer = command(
     (
         { account: { wallet } },
         asset: string,
@@ -36,50 +36,57 @@ export const draftTransfer = command(
         amount: "max" | bigint,
     ) =>
         amount === "max"
-            ? wallet.drafter.transferAll(asset, to)
-            : wallet.drafter.transfer(asset, to, amount),
+            ? wallet.builder.transferAll(asset, to)
+            : wallet.builder.transfer(asset, to, amount),
 );
-export const draftReplacement = command(
+export const prepareReplacement = command(
     ({ account }, hash: string, way: "cancel" | "speed-up") =>
-        account.wallet.drafter.replacement(hash, way),
+        account.wallet.builder.replacement(hash, way),
 );
 export const planSwap = command(({ account }, terms: SwapTerms) =>
     account.wallet.swaps.plan(terms),
 );
-export const sendDraft = command(
-    ({ account }, draft: Draft, consent: Consent, payee?: ChatPayee) =>
-        account.wallet.send(draft, consent, payee),
+export const sendTransaction = command(
+    (
+        { account },
+        prepared: PreparedTransaction,
+        consent: Consent,
+        payee?: ChatPayee,
+    ) =>
+        payee
+            ? account.chatPayments.pay(prepared, consent, payee)
+            : account.wallet.send(prepared, consent),
 );
 
 export const checkOrderDesk = command(({ account }) =>
-    account.wallet.orders.areTaken(),
+    account.wallet.orders.isAvailable(),
 );
 export const buyAsset = command(({ account }, terms: OrderTerms, card: Card) =>
     account.wallet.orders.buy(terms, card),
 );
-export const draftSale = command(({ account }, terms: OrderTerms) =>
-    account.wallet.orders.draftSale(terms),
+export const prepareSale = command(({ account }, terms: OrderTerms) =>
+    account.wallet.orders.prepareSale(terms),
 );
 export const sellAsset = command(
     (
         { account },
         terms: OrderTerms,
         card: Card,
-        draft: Draft,
+        prepared: PreparedTransaction,
         consent: Consent,
-    ) => account.wallet.orders.sell(terms, card, draft, consent),
+    ) => account.wallet.orders.sell(terms, card, prepared, consent),
 );
 
 export const askForAddress = command(({ account }, contactKey: string) =>
-    account.wallet.payments.askForAddress(contactKey),
+    account.chatPayments.requestAddress(contactKey),
 );
 export const shareAddress = command(({ account }, contactKey: string) =>
     account.contacts.setShareAddress(contactKey, true),
 );
 export const requestPayment = command(
     ({ account }, contactKey: string, asset: Asset, amount: bigint) =>
-        account.wallet.requestPayment(contactKey, asset, amount),
+        account.chatPayments.requestPayment(contactKey, asset, amount),
 );
 export const notePayment = command(({ account }, message: Message) =>
-    account.tasks.run(() => account.wallet.payments.note(message)),
+    account.tasks.run(() => account.chatPayments.recordClaim(message)),
 );

@@ -1,21 +1,28 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import type { WalletView } from "@ecmw/client/wallet";
+import type { ChatPaymentsView, WalletView } from "@ecmw/client/wallet";
 
 import { LockedError } from "@ecmw/client";
 
 import type { Connect } from "../command.ts";
 
+type WalletMirror = ChatPaymentsView & WalletView;
+
 const slice = createSlice({
     name: "wallet",
-    initialState: null as null | WalletView,
-    reducers: { shown: (_, { payload }: PayloadAction<WalletView>) => payload },
+    initialState: null as null | WalletMirror,
+    reducers: {
+        shown: (_, { payload }: PayloadAction<WalletMirror>) => payload,
+    },
 });
 
 export const reducers = { wallet: slice.reducer };
 
-export const connect: Connect = ({ wallet }, dispatch) => {
-    const show = (): void => void dispatch(slice.actions.shown(wallet.view));
+export const connect: Connect = ({ chatPayments, wallet }, dispatch) => {
+    const show = (): void =>
+        void dispatch(
+            slice.actions.shown({ ...wallet.view, ...chatPayments.view }),
+        );
     wallet.on("change", show);
     show();
     return () => void wallet.off("change", show);
@@ -25,8 +32,8 @@ export const connect: Connect = ({ wallet }, dispatch) => {
 export function selectWallet({
     wallet,
 }: {
-    wallet: null | WalletView;
-}): WalletView {
+    wallet: null | WalletMirror;
+}): WalletMirror {
     if (!wallet) throw new LockedError();
     return wallet;
 }

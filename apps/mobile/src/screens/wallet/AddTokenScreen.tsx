@@ -67,8 +67,8 @@ export function AddTokenScreen({
                 <>
                     <Notice
                         message={
-                            found.value.namesake &&
-                            `This is not the ${found.value.namesake.symbol} that your wallet already has. It only uses the same symbol.`
+                            found.value.sameSymbolAs &&
+                            `This is not the ${found.value.sameSymbolAs.symbol} that your wallet already has. It only uses the same symbol.`
                         }
                         tone="error"
                     />

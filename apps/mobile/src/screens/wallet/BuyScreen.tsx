@@ -19,9 +19,9 @@ import { useCardForm } from "./hooks/useCardForm";
 import { useWallet } from "./hooks/useWallet";
 import { AmountField } from "./parts/AmountField";
 import { AssetPicker } from "./parts/AssetPicker";
-import { amountRow } from "./parts/draftRows";
+import { isCutOff } from "./parts/ConnectivityNotice";
 import { OrderFrame } from "./parts/OrderFrame";
-import { isCutOff } from "./parts/ReachNotice";
+import { amountRow } from "./parts/reviewRows";
 import { readField } from "./readField";
 
 export function BuyScreen({ navigation }: ScreenProps<"Buy">): ReactNode {

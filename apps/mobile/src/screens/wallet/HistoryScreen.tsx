@@ -9,8 +9,8 @@ import { EmptyState, Screen, Text } from "../../components";
 import { space } from "../../theme";
 import { useWallet } from "./hooks/useWallet";
 import { ActivityRow } from "./parts/ActivityRow";
+import { ConnectivityNotice } from "./parts/ConnectivityNotice";
 import { OrderRow } from "./parts/OrderRow";
-import { ReachNotice } from "./parts/ReachNotice";
 import { formatMoment } from "./wording";
 
 function extentOf({
@@ -32,7 +32,7 @@ export function HistoryScreen(): ReactNode {
     );
     return (
         <Screen
-            banner={<ReachNotice wallet={wallet} />}
+            banner={<ConnectivityNotice wallet={wallet} />}
             scroll={false}
             title="History"
         >

@@ -6,8 +6,8 @@ import type { ScreenProps } from "../../navigation/types";
 
 import { Button, DetailPanel, Notice, Screen } from "../../components";
 import { useWallet } from "./hooks/useWallet";
-import { amountRow } from "./parts/draftRows";
-import { ReachNotice } from "./parts/ReachNotice";
+import { ConnectivityNotice } from "./parts/ConnectivityNotice";
+import { amountRow } from "./parts/reviewRows";
 import { formatMoment, KINDS, ORDER_STATUSES } from "./wording";
 
 const EXPLANATIONS: Record<Order["side"], Record<Order["status"], string>> = {
@@ -42,7 +42,7 @@ export function OrderScreen({
     const { txHash } = order;
     return (
         <Screen
-            banner={<ReachNotice wallet={wallet} />}
+            banner={<ConnectivityNotice wallet={wallet} />}
             title={KINDS[order.side].title}
         >
             <DetailPanel

@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 
 import { useAppDispatch } from "@ecmw/store";
-import { draftReplacement, sendDraft } from "@ecmw/store/wallet";
+import { prepareReplacement, sendTransaction } from "@ecmw/store/wallet";
 
 import type { ScreenProps } from "../../navigation/types";
 
 import { LoadingState, Notice, Screen, Text } from "../../components";
 import { useLiveAnswer } from "./hooks/useLiveAnswer";
 import { useWallet } from "./hooks/useWallet";
-import { ConfirmDraft } from "./parts/ConfirmDraft";
-import { DraftReview } from "./parts/DraftReview";
+import { ConfirmTransaction } from "./parts/ConfirmTransaction";
+import { TransactionReview } from "./parts/TransactionReview";
 
 const WAYS = {
     "speed-up": {
@@ -29,28 +29,32 @@ export function ReplaceScreen({
     const dispatch = useAppDispatch();
     const wallet = useWallet();
     const { hash, way } = route.params;
-    const draft = useLiveAnswer([hash, way], () =>
-        dispatch(draftReplacement(hash, way)),
+    const prepared = useLiveAnswer([hash, way], () =>
+        dispatch(prepareReplacement(hash, way)),
     );
     return (
         <Screen
             footer={
-                <ConfirmDraft
-                    draft={draft.value}
+                <ConfirmTransaction
                     onSign={async (shown, consent) =>
                         navigation.popTo("Transaction", {
-                            hash: await dispatch(sendDraft(shown, consent)),
+                            hash: await dispatch(
+                                sendTransaction(shown, consent),
+                            ),
                         })
                     }
+                    prepared={prepared.value}
                     wallet={wallet}
                 />
             }
             title={WAYS[way].title}
         >
             <Text color="secondary">{WAYS[way].text}</Text>
-            <Notice message={draft.error} tone="error" />
-            {draft.isLoading && <LoadingState label="Working out the fee" />}
-            {draft.value && <DraftReview draft={draft.value} wallet={wallet} />}
+            <Notice message={prepared.error} tone="error" />
+            {prepared.isLoading && <LoadingState label="Working out the fee" />}
+            {prepared.value && (
+                <TransactionReview prepared={prepared.value} wallet={wallet} />
+            )}
         </Screen>
     );
 }

@@ -3,12 +3,12 @@ import { type ReactNode, useState } from "react";
 import { useAppDispatch } from "@ecmw/store";
 import {
     type Consent,
-    type Draft,
-    draftSale,
     ETH,
     findAsset,
     formatOrderPrice,
     parseAmount,
+    type PreparedTransaction,
+    prepareSale,
     sellAsset,
     termsOfSale,
 } from "@ecmw/store/wallet";
@@ -20,9 +20,9 @@ import { useLiveAnswer } from "./hooks/useLiveAnswer";
 import { useWallet } from "./hooks/useWallet";
 import { AmountField } from "./parts/AmountField";
 import { AssetPicker } from "./parts/AssetPicker";
-import { ConfirmDraft } from "./parts/ConfirmDraft";
-import { DraftReview } from "./parts/DraftReview";
+import { ConfirmTransaction } from "./parts/ConfirmTransaction";
 import { OrderFrame } from "./parts/OrderFrame";
+import { TransactionReview } from "./parts/TransactionReview";
 import { readField } from "./readField";
 
 export function SellScreen({ navigation }: ScreenProps<"Sell">): ReactNode {
@@ -40,12 +40,15 @@ export function SellScreen({ navigation }: ScreenProps<"Sell">): ReactNode {
             wallet.prices,
         ),
     );
-    const draft = useLiveAnswer(
+    const prepared = useLiveAnswer(
         terms && [terms.asset, terms.amount],
-        () => terms && dispatch(draftSale(terms)),
+        () => terms && dispatch(prepareSale(terms)),
     );
 
-    async function sign(shown: Draft, consent: Consent): Promise<void> {
+    async function sign(
+        shown: PreparedTransaction,
+        consent: Consent,
+    ): Promise<void> {
         if (terms && card)
             navigation.replace("Order", {
                 id: await dispatch(sellAsset(terms, card, shown, consent)),
@@ -55,9 +58,9 @@ export function SellScreen({ navigation }: ScreenProps<"Sell">): ReactNode {
     return (
         <OrderFrame
             footer={
-                <ConfirmDraft
-                    draft={card && draft.value}
+                <ConfirmTransaction
                     onSign={sign}
+                    prepared={card && prepared.value}
                     wallet={wallet}
                 />
             }
@@ -70,16 +73,15 @@ export function SellScreen({ navigation }: ScreenProps<"Sell">): ReactNode {
                 selected={asset}
             />
             <AmountField
-                error={error ?? draft.error}
+                error={error ?? prepared.error}
                 hint={terms && `Your card gets ${formatOrderPrice(terms)}.`}
                 onChange={setTyped}
                 unit={asset.symbol}
                 value={typed}
             />
             {fields}
-            {terms && draft.value && (
-                <DraftReview
-                    draft={draft.value}
+            {terms && prepared.value && (
+                <TransactionReview
                     leadingRows={[
                         {
                             label: "Paid to your card",
@@ -87,6 +89,7 @@ export function SellScreen({ navigation }: ScreenProps<"Sell">): ReactNode {
                             mono: true,
                         },
                     ]}
+                    prepared={prepared.value}
                     wallet={wallet}
                 />
             )}

@@ -3,14 +3,14 @@ import { type ReactNode, useState } from "react";
 import { useAppDispatch } from "@ecmw/store";
 import {
     type Consent,
-    type Draft,
-    draftTransfer,
     ETH,
     findAsset,
     formatAddress,
     parseAmount,
     parsePayee,
-    sendDraft,
+    type PreparedTransaction,
+    prepareTransfer,
+    sendTransaction,
     spendingOf,
     writeAmount,
 } from "@ecmw/store/wallet";
@@ -22,10 +22,10 @@ import { useLiveAnswer } from "./hooks/useLiveAnswer";
 import { useWallet } from "./hooks/useWallet";
 import { AmountField } from "./parts/AmountField";
 import { AssetPicker } from "./parts/AssetPicker";
-import { ConfirmDraft } from "./parts/ConfirmDraft";
-import { DraftReview } from "./parts/DraftReview";
-import { isCutOff, ReachNotice } from "./parts/ReachNotice";
+import { ConfirmTransaction } from "./parts/ConfirmTransaction";
+import { ConnectivityNotice, isCutOff } from "./parts/ConnectivityNotice";
 import { RecipientField } from "./parts/RecipientField";
+import { TransactionReview } from "./parts/TransactionReview";
 import { UnknownTokenNotice } from "./parts/UnknownTokenNotice";
 import { readField } from "./readField";
 
@@ -73,21 +73,24 @@ function SendForm({ navigation, route }: ScreenProps<"Send">): ReactNode {
         asset && to && amount && !isCutOff(wallet)
             ? ([asset.id, to, amount] as const)
             : undefined;
-    const draft = useLiveAnswer(
+    const prepared = useLiveAnswer(
         question,
-        () => question && dispatch(draftTransfer(...question)),
+        () => question && dispatch(prepareTransfer(...question)),
     );
     const settled =
         asked?.amount ??
-        (draft.value && spendingOf(draft.value.action, assetId));
+        (prepared.value && spendingOf(prepared.value.action, assetId));
     const isTyped = !asked?.amount && !wantsMax;
 
-    async function sign(shown: Draft, consent: Consent): Promise<void> {
+    async function sign(
+        shown: PreparedTransaction,
+        consent: Consent,
+    ): Promise<void> {
         const inChat =
             contactKey !== undefined &&
             (request !== undefined || to === contactAddress);
         const hash = await dispatch(
-            sendDraft(
+            sendTransaction(
                 shown,
                 consent,
                 inChat ? { contactKey, requestId: request?.id } : undefined,
@@ -111,11 +114,11 @@ function SendForm({ navigation, route }: ScreenProps<"Send">): ReactNode {
                     />
                 )
             }
-            banner={<ReachNotice wallet={wallet} />}
+            banner={<ConnectivityNotice wallet={wallet} />}
             footer={
-                <ConfirmDraft
-                    draft={draft.value}
+                <ConfirmTransaction
                     onSign={sign}
+                    prepared={prepared.value}
                     wallet={wallet}
                 />
             }
@@ -138,7 +141,8 @@ function SendForm({ navigation, route }: ScreenProps<"Send">): ReactNode {
                     />
                     <AmountField
                         error={
-                            (isTyped ? typed.error : undefined) ?? draft.error
+                            (isTyped ? typed.error : undefined) ??
+                            prepared.error
                         }
                         hint={
                             wantsMax && !to
@@ -164,8 +168,10 @@ function SendForm({ navigation, route }: ScreenProps<"Send">): ReactNode {
             ) : (
                 <UnknownTokenNotice contract={assetId} />
             )}
-            {draft.isLoading && <LoadingState label="Working out the fee" />}
-            {draft.value && <DraftReview draft={draft.value} wallet={wallet} />}
+            {prepared.isLoading && <LoadingState label="Working out the fee" />}
+            {prepared.value && (
+                <TransactionReview prepared={prepared.value} wallet={wallet} />
+            )}
         </Screen>
     );
 }

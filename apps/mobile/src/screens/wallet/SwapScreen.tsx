@@ -6,13 +6,13 @@ import {
     type Asset,
     type Consent,
     DEFAULT_SLIPPAGE_PERCENT,
-    type Draft,
     ETH,
     findAsset,
     parseAmount,
     parseSlippage,
     planSwap,
-    sendDraft,
+    type PreparedTransaction,
+    sendTransaction,
     type SwapPlan,
 } from "@ecmw/store/wallet";
 
@@ -30,17 +30,17 @@ import { useLiveAnswer } from "./hooks/useLiveAnswer";
 import { useWallet } from "./hooks/useWallet";
 import { AmountField } from "./parts/AmountField";
 import { AssetPicker } from "./parts/AssetPicker";
-import { ConfirmDraft } from "./parts/ConfirmDraft";
-import { DraftReview } from "./parts/DraftReview";
-import { amountRow } from "./parts/draftRows";
-import { isCutOff, ReachNotice } from "./parts/ReachNotice";
+import { ConfirmTransaction } from "./parts/ConfirmTransaction";
+import { ConnectivityNotice, isCutOff } from "./parts/ConnectivityNotice";
+import { amountRow } from "./parts/reviewRows";
+import { TransactionReview } from "./parts/TransactionReview";
 import { readField } from "./readField";
 
-function stepOf({ draft }: SwapPlan, { symbol }: Asset): string | undefined {
-    if (!draft)
+function stepOf({ prepared }: SwapPlan, { symbol }: Asset): string | undefined {
+    if (!prepared)
         return `Waiting for your last ${symbol} transaction to reach a block.`;
-    if (draft.action.type !== "approve") return undefined;
-    if (draft.action.amount === "0")
+    if (prepared.action.type !== "approve") return undefined;
+    if (prepared.action.amount === "0")
         return `${symbol} needs its old allowance cleared first. A new one follows, then the swap.`;
     return `First allow the exchange to take exactly this much ${symbol}. The swap is the next step.`;
 }
@@ -80,9 +80,12 @@ export function SwapScreen({ navigation }: ScreenProps<"Swap">): ReactNode {
         () => terms && dispatch(planSwap(terms)),
     );
 
-    async function sign(draft: Draft, consent: Consent): Promise<void> {
-        const hash = await dispatch(sendDraft(draft, consent));
-        if (draft.action.type === "swap")
+    async function sign(
+        prepared: PreparedTransaction,
+        consent: Consent,
+    ): Promise<void> {
+        const hash = await dispatch(sendTransaction(prepared, consent));
+        if (prepared.action.type === "swap")
             navigation.replace("Transaction", { hash });
         else setApprovals((count) => count + 1);
     }
@@ -99,11 +102,11 @@ export function SwapScreen({ navigation }: ScreenProps<"Swap">): ReactNode {
     }
     return (
         <Screen
-            banner={<ReachNotice wallet={wallet} />}
+            banner={<ConnectivityNotice wallet={wallet} />}
             footer={
-                <ConfirmDraft
-                    draft={plan.value?.draft}
+                <ConfirmTransaction
                     onSign={sign}
+                    prepared={plan.value?.prepared}
                     wallet={wallet}
                 />
             }
@@ -154,12 +157,12 @@ export function SwapScreen({ navigation }: ScreenProps<"Swap">): ReactNode {
             <Notice message={slippage.error ?? plan.error} tone="error" />
             {plan.isLoading && <LoadingState label="Getting a quote" />}
             <Notice message={plan.value && stepOf(plan.value, from)} />
-            {plan.value?.draft && (
-                <DraftReview
-                    draft={plan.value.draft}
+            {plan.value?.prepared && (
+                <TransactionReview
                     leadingRows={[
                         amountRow("Quote", to.id, plan.value.quote, wallet),
                     ]}
+                    prepared={plan.value.prepared}
                     wallet={wallet}
                 />
             )}

@@ -24,8 +24,8 @@ import {
 } from "../../components";
 import { colors, space } from "../../theme";
 import { useWallet } from "./hooks/useWallet";
-import { addressRow, amountRow } from "./parts/draftRows";
-import { isCutOff, ReachNotice } from "./parts/ReachNotice";
+import { ConnectivityNotice, isCutOff } from "./parts/ConnectivityNotice";
+import { addressRow, amountRow } from "./parts/reviewRows";
 import { formatMoment, KINDS, statusOf } from "./wording";
 
 const REJECTIONS: Partial<Record<NonNullable<Activity["rejection"]>, string>> =
@@ -71,7 +71,7 @@ export function TransactionScreen({
     if (!activity) {
         return (
             <Screen
-                banner={<ReachNotice wallet={wallet} />}
+                banner={<ConnectivityNotice wallet={wallet} />}
                 title="Transaction"
             >
                 <EmptyState
@@ -100,7 +100,7 @@ export function TransactionScreen({
 
     return (
         <Screen
-            banner={<ReachNotice wallet={wallet} />}
+            banner={<ConnectivityNotice wallet={wallet} />}
             footer={
                 canReplace && (
                     <View style={styles.actions}>

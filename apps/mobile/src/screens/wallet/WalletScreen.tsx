@@ -20,9 +20,9 @@ import { useWallet } from "./hooks/useWallet";
 import { ActionTile } from "./parts/ActionTile";
 import { ActivityRow } from "./parts/ActivityRow";
 import { BalanceHeader } from "./parts/BalanceHeader";
+import { ConnectivityNotice, isCutOff } from "./parts/ConnectivityNotice";
 import { HoldingRow } from "./parts/HoldingRow";
 import { OrderRow } from "./parts/OrderRow";
-import { isCutOff, ReachNotice } from "./parts/ReachNotice";
 
 const RECENT_ROWS = 5;
 
@@ -49,7 +49,7 @@ export function WalletScreen(): ReactNode {
                     onPress={() => navigation.navigate("History")}
                 />
             }
-            banner={<ReachNotice wallet={wallet} />}
+            banner={<ConnectivityNotice wallet={wallet} />}
             title="Wallet"
         >
             <BalanceHeader wallet={wallet} />

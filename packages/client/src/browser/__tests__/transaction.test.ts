@@ -187,7 +187,7 @@ test("if the wallet sends something else meanwhile, the request is shown again a
     const stale = await tab.sheet();
     const { wallet } = phone.account;
     await wallet.send(
-        await wallet.drafter.transfer("ETH", STRANGER.toLowerCase(), 1n),
+        await wallet.builder.transfer("ETH", STRANGER.toLowerCase(), 1n),
         { passcode: PASSCODE },
     );
 

@@ -6,9 +6,9 @@ import { addressSchema, type Call, ETH, hexDataSchema } from "@ecmw/wire/chain";
 import type { DecodeContext, SummaryRow } from "../decode/summary.ts";
 
 import {
-    type Draft,
     formatAmount,
     formatBriefly,
+    type PreparedTransaction,
     WalletError,
 } from "../../wallet/index.ts";
 import { type Offer, StaleOfferError } from "../approvals.ts";
@@ -54,7 +54,7 @@ function callOf(given: z.infer<typeof transactionSchema>): Call {
 }
 
 function balanceRows(
-    { transfers }: Draft,
+    { transfers }: PreparedTransaction,
     context: DecodeContext,
 ): SummaryRow[] {
     const label = "Balance change";
@@ -82,28 +82,28 @@ function balanceRows(
     return [{ label, value: lines.join("\n") || "None", mono: true, note }];
 }
 
-async function draftFor(
+async function prepareCall(
     { account }: Asking,
     call: Call,
     nonce: bigint | null | undefined,
-): Promise<Draft> {
-    const draft = await account.wallet.drafter
+): Promise<PreparedTransaction> {
+    const prepared = await account.wallet.builder
         .call(call)
         .catch((error: unknown) => {
             if (!(error instanceof WalletError)) throw error;
             throw new ProviderError("transactionRejected", error.message);
         });
     // A site that names an earlier nonce means to replace a payment. Ignoring it would pay twice.
-    if (nonce != null && nonce !== BigInt(draft.nonce))
+    if (nonce != null && nonce !== BigInt(prepared.nonce))
         throw invalidParams(
-            `The site asks for nonce ${String(nonce)}, but the next one is ${draft.nonce}. To replace a transaction, use Speed up or Cancel in the Wallet tab.`,
+            `The site asks for nonce ${String(nonce)}, but the next one is ${prepared.nonce}. To replace a transaction, use Speed up or Cancel in the Wallet tab.`,
         );
-    return draft;
+    return prepared;
 }
 
 function offerOf(
     asking: Asking,
-    draft: Draft,
+    prepared: PreparedTransaction,
     described: Offer["summary"],
 ): Offer {
     const { config, wallet } = asking.account;
@@ -113,27 +113,27 @@ function offerOf(
             ...described,
             rows: [
                 ...described.rows,
-                ...balanceRows(draft, decodeContextOf(asking)),
+                ...balanceRows(prepared, decodeContextOf(asking)),
                 {
                     label: "Network fee",
-                    value: fee(draft.fee.expected),
-                    note: `At most ${fee(draft.fee.most)}`,
+                    value: fee(prepared.fee.expected),
+                    note: `At most ${fee(prepared.fee.max)}`,
                     mono: true,
                 },
                 { label: "Network", value: config.network.name },
             ],
             warnings: [
                 ...described.warnings,
-                ...draft.warnings.map(({ grave, message }) => ({
+                ...prepared.warnings.map(({ severe, message }) => ({
                     message,
-                    alarming: grave,
+                    alarming: severe,
                 })),
             ],
         },
-        needsSecondConfirmation: draft.warnings.some(({ grave }) => grave),
+        needsSecondConfirmation: prepared.warnings.some(({ severe }) => severe),
         carryOut: (answer, signal) =>
             wallet
-                .send(draft, { ...answer, signal })
+                .send(prepared, { ...answer, signal })
                 .catch((error: unknown) => {
                     const isStale =
                         error instanceof WalletError &&
@@ -162,7 +162,7 @@ export function sendTransaction(asking: Asking): Promise<unknown> {
         async () =>
             offerOf(
                 asking,
-                await draftFor(asking, call, given.nonce),
+                await prepareCall(asking, call, given.nonce),
                 described,
             ),
     );

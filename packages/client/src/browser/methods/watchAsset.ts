@@ -27,7 +27,7 @@ async function offerOf(
     const { tokens } = account.wallet;
     // The site may have written the token, and learns whether `balanceOf` failed. That could spell out an address.
     const isConnected = !!account.browser.connections.find(page.origin);
-    const { balance, namesake, token } = await tokens
+    const { balance, sameSymbolAs, token } = await tokens
         .inspect(address, isConnected ? undefined : ZeroAddress)
         .catch((error: unknown) => {
             throw error instanceof WalletError
@@ -53,7 +53,7 @@ async function offerOf(
                 { label: "Decimals", value: String(token.decimals) },
                 ...(isConnected ? [held] : []),
             ],
-            warnings: namesake ? [{ message, alarming: true }] : [],
+            warnings: sameSymbolAs ? [{ message, alarming: true }] : [],
         },
         carryOut: () => tokens.add(token).then(() => true),
     };

@@ -6,10 +6,10 @@ import { DAY } from "@ecmw/wire";
 
 import {
     addressRequestKind,
+    checkPayment,
+    checkPaymentRequest,
     ETH,
     paymentKind,
-    verdictOnPayment,
-    verdictOnRequest,
 } from "../index.ts";
 import {
     CONSENT,
@@ -52,8 +52,8 @@ async function friends({ shareAddress = true } = {}) {
         /** Pays Ben in the chat, and gives the message. */
         async pay(amount, { requestId, isDropped = false } = {}) {
             node.isFull = isDropped;
-            await ana.wallet.send(
-                await ana.draft(ben.address, amount),
+            await ana.chatPayments.pay(
+                await ana.prepare(ben.address, amount),
                 CONSENT,
                 toBen(requestId),
             );
@@ -62,13 +62,17 @@ async function friends({ shareAddress = true } = {}) {
         },
         async request(amount) {
             await ben.view();
-            await ben.wallet.requestPayment(ana.phone.chatKey, ETH, amount);
+            await ben.chatPayments.requestPayment(
+                ana.phone.chatKey,
+                ETH,
+                amount,
+            );
             return lastAt(ana, ben);
         },
         /** What Ben's app makes of a payment message from Ana. */
         async stateOf(message) {
-            await ben.wallet.payments.note(message);
-            return verdictOnPayment(message, (await ben.view()).claims).state;
+            await ben.chatPayments.recordClaim(message);
+            return checkPayment(message, await ben.claims()).state;
         },
         /** A payment message as an altered app could write it. */
         async claim(fields) {
@@ -97,9 +101,13 @@ it("asks for an address, and names the contact once it is shared", async () => {
         shareAddress: false,
     });
     await expect(
-        ana.wallet.send(await ana.draft(ben.address, 1n), CONSENT, toBen()),
+        ana.chatPayments.pay(
+            await ana.prepare(ben.address, 1n),
+            CONSENT,
+            toBen(),
+        ),
     ).rejects.toThrow(/no longer shares/);
-    await ana.wallet.payments.askForAddress(ben.phone.chatKey);
+    await ana.chatPayments.requestAddress(ben.phone.chatKey);
     expect([(await lastAt(ben, ana)).kind, ana.wallet.view.names]).toEqual([
         addressRequestKind.name,
         {},
@@ -114,8 +122,8 @@ it("shows a request as paid only at 12 confirmations, also after a speed-up", as
         shareAddress: false,
     });
     const asked = await request(eth("0.1"));
-    const hash = await ana.wallet.send(
-        await ana.draft(ben.address, eth("0.1")),
+    const hash = await ana.chatPayments.pay(
+        await ana.prepare(ben.address, eth("0.1")),
         CONSENT,
         toBen(asked.id),
     );
@@ -123,13 +131,13 @@ it("shows a request as paid only at 12 confirmations, also after a speed-up", as
     await ben.phone.messages(ana.phone)).slice(-2);
     const states = async () => [
         await stateOf(payment),
-        verdictOnRequest(atBen, ben.wallet.view.claims).state,
+        checkPaymentRequest(atBen, ben.chatPayments.view.claims).state,
     ];
     expect(await states()).toEqual(["unseen", "unseen"]);
-    await until(() => verdictOnRequest(asked, ana.wallet.view.claims));
+    await until(() => checkPaymentRequest(asked, ana.chatPayments.view.claims));
 
     await ana.wallet.send(
-        await ana.wallet.drafter.replacement(hash, "speed-up"),
+        await ana.wallet.builder.replacement(hash, "speed-up"),
         CONSENT,
     );
     await chain.mine(11);
@@ -141,21 +149,21 @@ it("shows a request as paid only at 12 confirmations, also after a speed-up", as
 it("lets a request be paid again after a cancelled payment", async () => {
     const { ana, ben, lastAt, request, stateOf, toBen } = await friends();
     const asked = await request(5n);
-    const hash = await ana.wallet.send(
-        await ana.draft(ben.address, 5n),
+    const hash = await ana.chatPayments.pay(
+        await ana.prepare(ben.address, 5n),
         CONSENT,
         toBen(asked.id),
     );
     await ana.wallet.send(
-        await ana.wallet.drafter.replacement(hash, "cancel"),
+        await ana.wallet.builder.replacement(hash, "cancel"),
         CONSENT,
     );
     await chain.mine(12);
     expect(await stateOf(await lastAt(ben, ana))).toBe("unseen");
-    const { claims } = await ana.view();
+    const claims = await ana.claims();
     expect([
-        verdictOnPayment(await lastAt(ana, ben), claims).state,
-        verdictOnRequest(asked, claims),
+        checkPayment(await lastAt(ana, ben), claims).state,
+        checkPaymentRequest(asked, claims),
     ]).toEqual(["failed", undefined]);
 });
 
@@ -214,7 +222,9 @@ it.each([
         const asked = (await ben.phone.messages(ana.phone)).find(
             (message) => message.id === id,
         );
-        expect(verdictOnRequest(asked, ben.wallet.view.claims)).toBeUndefined();
+        expect(
+            checkPaymentRequest(asked, ben.chatPayments.view.claims),
+        ).toBeUndefined();
     },
 );
 
@@ -224,10 +234,10 @@ it("does not call a dropped payment confirmed when its nonce goes to somebody el
     await pay(5n, { requestId: asked.id, isDropped: true });
     await ana.send(newAddress(), 9n);
     await chain.mine(12);
-    const { claims } = await ana.view();
+    const claims = await ana.claims();
     expect([
-        verdictOnPayment(await lastAt(ana, ben), claims).state,
-        verdictOnRequest(asked, claims),
+        checkPayment(await lastAt(ana, ben), claims).state,
+        checkPaymentRequest(asked, claims),
     ]).toEqual(["failed", undefined]);
 });
 
@@ -242,7 +252,7 @@ it.each([5n, 7n])(
         expect([
             await stateOf(dropped),
             await stateOf(second),
-            verdictOnRequest(asked, (await ana.view()).claims)?.state,
+            checkPaymentRequest(asked, await ana.claims())?.state,
         ]).toEqual(["replaced", "paid", "paid"]);
     },
 );
@@ -256,10 +266,10 @@ it("does not pay a request that another device has paid meanwhile", async () => 
     await until(() => tablet.wallet.view.names[ben.address]);
     const asked = await request(5n);
     await pay(5n, { requestId: asked.id });
-    await until(() => tablet.wallet.view.claims.length > 0);
+    await until(() => tablet.chatPayments.view.claims.length > 0);
     await expect(
-        tablet.wallet.send(
-            await tablet.draft(ben.address, 5n),
+        tablet.chatPayments.pay(
+            await tablet.prepare(ben.address, 5n),
             { ...CONSENT, despiteWarnings: true },
             toBen(asked.id),
         ),
@@ -293,8 +303,8 @@ it("dates a request by the newest block, even if the wallet has not been looked 
     const { ana, ben, claim, lastAt } = await friends();
     const hash = await ana.send(ben.address, 5n);
     await chain.mine(12);
-    await ben.wallet.requestPayment(ana.phone.chatKey, ETH, 5n);
+    await ben.chatPayments.requestPayment(ana.phone.chatKey, ETH, 5n);
     const asked = await lastAt(ben, ana);
     await claim({ hash, requestId: asked.id });
-    expect(verdictOnRequest(asked, (await ben.view()).claims)).toBeUndefined();
+    expect(checkPaymentRequest(asked, await ben.claims())).toBeUndefined();
 });

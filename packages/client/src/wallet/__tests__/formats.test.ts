@@ -2,10 +2,11 @@ import { expect, it } from "vitest";
 
 import { upgrade } from "../../core/database/index.ts";
 import * as kinds from "../chat/kinds.ts";
+import * as chatRecords from "../chat/records.ts";
 import * as records from "../records.ts";
 import released from "./formats.v1.json" with { type: "json" };
 
-it.each(Object.values(records))(
+it.each(Object.values({ ...records, ...chatRecords }))(
     "opens the first release's $name",
     (collection) => {
         const stored = released.records[collection.name];

@@ -177,16 +177,16 @@ describe("balances", () => {
                     : forward(request);
             await ana.phone.restart();
             ana.wallet.watch();
-            await until(() => ana.wallet.view.reach === "offline");
+            await until(() => ana.wallet.view.connectivity === "offline");
             expect(ana.wallet.view).toMatchObject({
                 updatedAt,
                 holdings: [{ amount: String(eth("1")) }, { amount: "0" }],
             });
-            await expect(ana.draft(newAddress(), 1n)).rejects.toThrow(
+            await expect(ana.prepare(newAddress(), 1n)).rejects.toThrow(
                 /offline|cannot reach/,
             );
             isUp = true;
-            await until(() => ana.wallet.view.reach === "online");
+            await until(() => ana.wallet.view.connectivity === "online");
         },
     );
 
@@ -240,7 +240,7 @@ describe("balances", () => {
             }),
         );
         const hash = await ana.wallet.send(
-            await ana.draft(newAddress(), eth("4")),
+            await ana.prepare(newAddress(), eth("4")),
             CONSENT,
         );
         await until(async () => (await ana.row(hash)).status === "confirmed");

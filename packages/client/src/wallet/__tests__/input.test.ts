@@ -3,7 +3,7 @@ import { describe, expect, it } from "vitest";
 
 import { ETH, MAX_UINT256 } from "@ecmw/wire/chain";
 
-import { fiatValueOf, formatFiat } from "../fiat.ts";
+import { fiatValueOf, formatFiat } from "../assets/fiat.ts";
 import { formatAddress, parseAddress } from "../input/address.ts";
 import { formatBriefly, parseAmount, writeAmount } from "../input/amount.ts";
 import { parseCardExpiry, parseCardNumber } from "../input/card.ts";

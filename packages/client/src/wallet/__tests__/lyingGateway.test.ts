@@ -93,15 +93,15 @@ it.each([
     "shows the whole of a fee with an outlandish %s, and signs it only after a second confirmation",
     async (_, lie) => {
         const { ana, signed } = await deceived(lie);
-        const draft = await ana.draft(newAddress(), eth("0.5"));
-        expect(kindsOf(draft)).toEqual(["high-fee"]);
-        await expect(ana.wallet.send(draft, CONSENT)).rejects.toMatchObject({
+        const prepared = await ana.prepare(newAddress(), eth("0.5"));
+        expect(kindsOf(prepared)).toEqual(["high-fee"]);
+        await expect(ana.wallet.send(prepared, CONSENT)).rejects.toMatchObject({
             problem: "unacknowledged",
         });
         expect(signed).toEqual([]);
-        await ana.wallet.send(draft, { ...CONSENT, despiteWarnings: true });
+        await ana.wallet.send(prepared, { ...CONSENT, despiteWarnings: true });
         expect(String(signed[0].gasLimit * signed[0].maxFeePerGas)).toBe(
-            draft.fee.most,
+            prepared.fee.max,
         );
     },
 );
@@ -111,11 +111,11 @@ it("signs the reviewed bytes when the fee changes after the review", async () =>
     const { ana, signed } = await deceived((honest) => ({
         fee: async () => ({ ...(await honest.fee()), tip }),
     }));
-    const draft = await ana.draft(newAddress(), 1n);
+    const prepared = await ana.prepare(newAddress(), 1n);
     tip += "000";
-    await ana.wallet.send(draft, CONSENT);
+    await ana.wallet.send(prepared, CONSENT);
     expect(signed.map(({ unsignedSerialized }) => unsignedSerialized)).toEqual([
-        draft.unsigned,
+        prepared.unsigned,
     ]);
 });
 
@@ -140,7 +140,7 @@ it("warns of a quote that is too low, and the chain holds the server to one that
         amount: eth("0.1"),
         slippage: 50n,
     };
-    const low = (await ana.wallet.swaps.plan(terms)).draft;
+    const low = (await ana.wallet.swaps.plan(terms)).prepared;
     expect([low.action.minimumOut, kindsOf(low)]).toEqual([
         "995000",
         ["poor-rate"],
@@ -148,7 +148,7 @@ it("warns of a quote that is too low, and the chain holds the server to one that
 
     quote = "1000000000";
     const hash = await ana.wallet.send(
-        (await ana.wallet.swaps.plan(terms)).draft,
+        (await ana.wallet.swaps.plan(terms)).prepared,
         CONSENT,
     );
     await chain.mine();
@@ -166,18 +166,18 @@ it("signs nothing while the server names another chain", async () => {
             chainId,
         }),
     }));
-    const draft = await ana.draft(newAddress(), 1n);
+    const prepared = await ana.prepare(newAddress(), 1n);
     chainId = 1;
-    await expect(ana.wallet.send(draft, CONSENT)).rejects.toThrow(
+    await expect(ana.wallet.send(prepared, CONSENT)).rejects.toThrow(
         /server is on Ethereum mainnet/,
     );
-    await expect(ana.draft(newAddress(), 1n)).rejects.toThrow(
+    await expect(ana.prepare(newAddress(), 1n)).rejects.toThrow(
         /server is on Ethereum mainnet/,
     );
     expect([
-        ana.wallet.view.reach,
+        ana.wallet.view.connectivity,
         signed,
-        Transaction.from(draft.unsigned).chainId,
+        Transaction.from(prepared.unsigned).chainId,
     ]).toEqual(["wrong-network", [], 31337n]);
 });
 
@@ -213,7 +213,7 @@ it("sells to the configured address at the shown price, whatever the order's rep
     await ana.wallet.orders.sell(
         terms,
         card,
-        await ana.wallet.orders.draftSale(terms),
+        await ana.wallet.orders.prepareSale(terms),
         CONSENT,
     );
     const { network, orders } = await ana.view();

@@ -46,7 +46,7 @@ async function sell(ana, number?) {
     return ana.wallet.orders.sell(
         terms,
         cardOf(number),
-        await ana.wallet.orders.draftSale(terms),
+        await ana.wallet.orders.prepareSale(terms),
         CONSENT,
     );
 }
@@ -294,8 +294,11 @@ describe("selling", () => {
         const ana = await chain.holder(await chain.world({ processor }));
         const id = await sell(ana);
         const { status, txHash } = await orderOf(ana);
-        const draft = await ana.wallet.drafter.replacement(txHash, "speed-up");
-        const faster = await ana.wallet.send(draft, CONSENT);
+        const prepared = await ana.wallet.builder.replacement(
+            txHash,
+            "speed-up",
+        );
+        const faster = await ana.wallet.send(prepared, CONSENT);
         expect([status, processor.ledger.size]).toEqual(["created", 0]);
         expect((await mineUntil(ana, "delivered")).txHash).toBe(faster);
         expect([...processor.ledger]).toEqual([`payout 25000 ${id}`]);
@@ -316,7 +319,7 @@ describe("selling", () => {
         const ana = await chain.holder(await chain.world());
         const id = await sell(ana);
         await ana.wallet.send(
-            await ana.wallet.drafter.replacement(
+            await ana.wallet.builder.replacement(
                 (await orderOf(ana)).txHash,
                 "cancel",
             ),
@@ -435,7 +438,7 @@ describe("on a real network", () => {
         const { wallet } = await chain.holder(
             await chain.world({ chain: real }),
         );
-        expect(await wallet.orders.areTaken()).toBe(false);
+        expect(await wallet.orders.isAvailable()).toBe(false);
         await expect(wallet.getTestFunds()).rejects.toThrow(/unavailable/);
     });
 });

@@ -32,8 +32,8 @@ const isBroadcast = ({ url }) => url.endsWith(broadcastTransaction.path);
 describe("sending ETH", () => {
     it("is pending until 12 confirmations, and costs the amount plus the fee", async () => {
         const [ana, to] = [await start(), newAddress()];
-        const draft = await ana.draft(to, eth("0.001"));
-        const hash = await ana.wallet.send(draft, CONSENT);
+        const prepared = await ana.prepare(to, eth("0.001"));
+        const hash = await ana.wallet.send(prepared, CONSENT);
         expect(await ana.row(hash)).toMatchObject({
             status: "pending",
             confirmations: 0,
@@ -47,7 +47,9 @@ describe("sending ETH", () => {
         await chain.mine();
         const { fee, status } = await ana.row(hash);
         expect(status).toBe("confirmed");
-        expect(BigInt(fee.amount)).toBeLessThanOrEqual(BigInt(draft.fee.most));
+        expect(BigInt(fee.amount)).toBeLessThanOrEqual(
+            BigInt(prepared.fee.max),
+        );
         expect(ana.wallet.view.holdings[0].amount).toBe(
             String(eth("0.999") - BigInt(fee.amount)),
         );
@@ -56,14 +58,14 @@ describe("sending ETH", () => {
 
     it("needs amount and fee, and counts what is still pending", async () => {
         const ana = await start({ ether: "0.01" });
-        await expect(ana.draft(newAddress(), eth("0.02"))).rejects.toThrow(
+        await expect(ana.prepare(newAddress(), eth("0.02"))).rejects.toThrow(
             "Insufficient funds. You have 0.01 ETH.",
         );
-        await expect(ana.draft(newAddress(), eth("0.01"))).rejects.toThrow(
+        await expect(ana.prepare(newAddress(), eth("0.01"))).rejects.toThrow(
             /Insufficient funds.*network fee/,
         );
         await ana.send(newAddress(), eth("0.006"));
-        await expect(ana.draft(newAddress(), eth("0.006"))).rejects.toThrow(
+        await expect(ana.prepare(newAddress(), eth("0.006"))).rejects.toThrow(
             /after your pending/,
         );
     });
@@ -71,7 +73,7 @@ describe("sending ETH", () => {
     it("sends Max to a contract that costs more than 21,000 gas", async () => {
         const ana = await start();
         const hash = await ana.wallet.send(
-            await ana.wallet.drafter.transferAll("ETH", CONTRACTS.safe),
+            await ana.wallet.builder.transferAll("ETH", CONTRACTS.safe),
             CONSENT,
         );
         await chain.mine();
@@ -85,12 +87,15 @@ describe("sending ETH", () => {
 
     it("signs nothing with a wrong passcode or a withdrawn consent", async () => {
         const ana = await start();
-        const draft = await ana.draft(newAddress(), 1n);
+        const prepared = await ana.prepare(newAddress(), 1n);
         await expect(
-            ana.wallet.send(draft, { passcode: "000000" }),
+            ana.wallet.send(prepared, { passcode: "000000" }),
         ).rejects.toThrow(/passcode/i);
         await expect(
-            ana.wallet.send(draft, { ...CONSENT, signal: AbortSignal.abort() }),
+            ana.wallet.send(prepared, {
+                ...CONSENT,
+                signal: AbortSignal.abort(),
+            }),
         ).rejects.toThrow(/withdrawn/);
         expect([
             (await ana.view()).activity,
@@ -133,9 +138,9 @@ describe("nonces", () => {
                 isBroadcast(request)
                     ? fail(request, forward)
                     : forward(request);
-            const draft = await ana.draft(to, 5n);
-            const hash = await ana.wallet.send(draft, CONSENT);
-            expect(await ana.wallet.send(draft, CONSENT)).toBe(hash);
+            const prepared = await ana.prepare(to, 5n);
+            const hash = await ana.wallet.send(prepared, CONSENT);
+            expect(await ana.wallet.send(prepared, CONSENT)).toBe(hash);
             await ana.phone.restart();
             ana.phone.link.intercept = null;
             await ana.view();
@@ -149,12 +154,12 @@ describe("nonces", () => {
 
     it("refuses a review that another send has overtaken", async () => {
         const ana = await start();
-        const drafts = [
-            await ana.draft(newAddress(), 1n),
-            await ana.draft(newAddress(), 2n),
+        const transfers = [
+            await ana.prepare(newAddress(), 1n),
+            await ana.prepare(newAddress(), 2n),
         ];
         const outcomes = await Promise.allSettled(
-            drafts.map((draft) => ana.wallet.send(draft, CONSENT)),
+            transfers.map((prepared) => ana.wallet.send(prepared, CONSENT)),
         );
         expect(outcomes.map(({ status }) => status).sort()).toEqual([
             "fulfilled",
@@ -185,7 +190,7 @@ describe("nonces", () => {
             });
 
             const winner = await ana.wallet.send(
-                await ana.wallet.drafter.replacement(stuck, way),
+                await ana.wallet.builder.replacement(stuck, way),
                 { ...CONSENT, despiteWarnings: true },
             );
             await chain.mine(12);
@@ -200,7 +205,7 @@ describe("nonces", () => {
             });
             expect(await chain.node.getBalance(to)).toBe(paid);
             await expect(
-                ana.wallet.drafter.replacement(stuck, way),
+                ana.wallet.builder.replacement(stuck, way),
             ).rejects.toThrow(/too late/);
             await setBaseFee("1");
             await chain.mine();
@@ -235,7 +240,7 @@ describe("nonces", () => {
             status: "dropped",
             rejection: "fee-too-low",
         });
-        expect((await ana.draft(newAddress(), 1n)).nonce).toBe(0);
+        expect((await ana.prepare(newAddress(), 1n)).nonce).toBe(0);
     });
 });
 
@@ -265,9 +270,9 @@ describe("paying twice", () => {
         await ana.send(second, 2n);
         ana.phone.link.intercept = null;
         await ana.view();
-        expect((await ana.draft(first, 1n)).warnings).toEqual([]);
-        expect((await ana.draft(second, 2n)).warnings).toMatchObject([
-            { kind: "repeat", grave: true },
+        expect((await ana.prepare(first, 1n)).warnings).toEqual([]);
+        expect((await ana.prepare(second, 2n)).warnings).toMatchObject([
+            { kind: "repeat", severe: true },
         ]);
     });
 
@@ -277,14 +282,14 @@ describe("paying twice", () => {
             to,
             value: 5n,
         });
-        const draft = await ana.draft(to, 5n);
-        expect([draft.nonce, kindsOf(draft)]).toEqual([
+        const prepared = await ana.prepare(to, 5n);
+        expect([prepared.nonce, kindsOf(prepared)]).toEqual([
             1,
             ["pending-elsewhere"],
         ]);
         await chain.mine();
         await ana.view();
-        expect(kindsOf(await ana.draft(to, 5n))).toEqual(["repeat"]);
+        expect(kindsOf(await ana.prepare(to, 5n))).toEqual(["repeat"]);
     });
 });
 
@@ -327,7 +332,7 @@ describe("tokens", () => {
     it("says that the fee needs ETH", async () => {
         const ana = await start({ ether: "0", tokens: { dollar: 100e6 } });
         await expect(
-            ana.draft(newAddress(), 1n, CONTRACTS.dollar),
+            ana.prepare(newAddress(), 1n, CONTRACTS.dollar),
         ).rejects.toThrow(/The network fee needs ETH/);
     });
 
@@ -349,7 +354,7 @@ describe("tokens", () => {
             });
             await chain.mine();
             expect((await ana.row(hash)).status).toBe("failed");
-            await expect(ana.draft(to, 1n, CONTRACTS[name])).rejects.toThrow(
+            await expect(ana.prepare(to, 1n, CONTRACTS[name])).rejects.toThrow(
                 reason,
             );
         },
@@ -357,7 +362,7 @@ describe("tokens", () => {
 
     it("tells what arrives of a token that keeps a share", async () => {
         const ana = await start({ tokens: { feeToken: eth("100") } });
-        const { warnings } = await ana.draft(
+        const { warnings } = await ana.prepare(
             newAddress(),
             eth("100"),
             CONTRACTS.feeToken,
@@ -409,15 +414,15 @@ describe("risky recipients", () => {
         ["the zero address", ZeroAddress, "burn"],
     ])("needs a second confirmation for %s", async (_, to, kind) => {
         const ana = await start({ tokens: { dollar: 10 } });
-        const draft = await ana.draft(to, 1n, CONTRACTS.dollar);
-        expect(draft.warnings).toEqual([
+        const prepared = await ana.prepare(to, 1n, CONTRACTS.dollar);
+        expect(prepared.warnings).toEqual([
             {
                 kind,
-                grave: true,
+                severe: true,
                 message: expect.stringContaining(getAddress(to)),
             },
         ]);
-        await expect(ana.wallet.send(draft, CONSENT)).rejects.toMatchObject({
+        await expect(ana.wallet.send(prepared, CONSENT)).rejects.toMatchObject({
             problem: "unacknowledged",
         });
     });
@@ -433,23 +438,25 @@ describe("risky recipients", () => {
         ]);
         await chain.mine();
         expect((await ana.view()).activity).toHaveLength(2);
-        const [{ grave, message }] = (await ana.draft(copy, 2n)).warnings;
+        const [{ severe, message }] = (await ana.prepare(copy, 2n)).warnings;
         expect([
-            grave,
+            severe,
             message.includes(getAddress(copy)),
             message.includes(getAddress(paid)),
         ]).toEqual([true, true, true]);
-        expect(kindsOf(await ana.draft(paid, 2n))).toEqual([]);
-        expect(kindsOf(await ana.draft(paid, 1n))).toEqual(["repeat"]);
+        expect(kindsOf(await ana.prepare(paid, 2n))).toEqual([]);
+        expect(kindsOf(await ana.prepare(paid, 1n))).toEqual(["repeat"]);
     });
 
     it("mentions a contract, and warns of the card service's address", async () => {
         const ana = await start();
-        expect(kindsOf(await ana.draft(CONTRACTS.safe, 1n))).toEqual([
+        expect(kindsOf(await ana.prepare(CONTRACTS.safe, 1n))).toEqual([
             "contract",
         ]);
         expect(
-            kindsOf(await ana.draft(ana.wallet.view.network.onRampAddress, 1n)),
+            kindsOf(
+                await ana.prepare(ana.wallet.view.network.onRampAddress, 1n),
+            ),
         ).toEqual(["on-ramp"]);
     });
 });

@@ -94,10 +94,13 @@ export function holderOf(phone) {
         get wallet() {
             return phone.account.wallet;
         },
-        draft: (to, amount, asset = "ETH") =>
-            holder.wallet.drafter.transfer(asset, to, amount),
+        get chatPayments() {
+            return phone.account.chatPayments;
+        },
+        prepare: (to, amount, asset = "ETH") =>
+            holder.wallet.builder.transfer(asset, to, amount),
         send: async (...transfer) =>
-            holder.wallet.send(await holder.draft(...transfer), CONSENT),
+            holder.wallet.send(await holder.prepare(...transfer), CONSENT),
         async addToken(name) {
             const { tokens } = holder.wallet;
             await tokens.add((await tokens.inspect(CONTRACTS[name])).token);
@@ -105,6 +108,10 @@ export function holderOf(phone) {
         async view() {
             await holder.wallet.refresh();
             return holder.wallet.view;
+        },
+        async claims() {
+            await holder.wallet.refresh();
+            return holder.chatPayments.view.claims;
         },
         row: async (hash) =>
             (await holder.view()).activity.find((row) => row.hash === hash),

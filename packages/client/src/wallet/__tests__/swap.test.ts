@@ -22,9 +22,9 @@ const termsOf = (
 
 async function step(ana, terms) {
     const plan = await ana.wallet.swaps.plan(terms);
-    const hash = await ana.wallet.send(plan.draft, CONSENT);
+    const hash = await ana.wallet.send(plan.prepared, CONSENT);
     await chain.mine();
-    return { ...plan, action: plan.draft.action, hash };
+    return { ...plan, action: plan.prepared.action, hash };
 }
 
 it("warns of a swap that moves the pool's price, also for a token without a price feed", async () => {
@@ -35,7 +35,7 @@ it("warns of a swap that moves the pool's price, also for a token without a pric
                 await ana.wallet.swaps.plan(
                     termsOf("ETH", "legacyToken", eth(amount)),
                 )
-            ).draft,
+            ).prepared,
         );
     expect([await warningsFor("1"), await warningsFor("400")]).toEqual([
         [],
@@ -80,8 +80,11 @@ it("approves exactly the amount, by way of 0 for a token that needs it", async (
 it("offers no second approval while the first waits for a block", async () => {
     const ana = await start({ tokens: { dollar: 10e6 } });
     const terms = termsOf("dollar", "ETH", 10_000_000n);
-    await ana.wallet.send((await ana.wallet.swaps.plan(terms)).draft, CONSENT);
-    expect((await ana.wallet.swaps.plan(terms)).draft).toBeNull();
+    await ana.wallet.send(
+        (await ana.wallet.swaps.plan(terms)).prepared,
+        CONSENT,
+    );
+    expect((await ana.wallet.swaps.plan(terms)).prepared).toBeNull();
 });
 
 it("holds the minimum against what really arrives of a token with a fee", async () => {
@@ -118,16 +121,16 @@ it("fails on chain if the price moves past the minimum first", async () => {
         await chain.holder(world),
         await chain.holder(world, { ether: "300" }),
     ];
-    const { draft } = await whale.wallet.swaps.plan(
+    const { prepared } = await whale.wallet.swaps.plan(
         termsOf("ETH", "dollar", eth("200")),
     );
-    expect(kindsOf(draft)).toEqual(["poor-rate"]);
+    expect(kindsOf(prepared)).toEqual(["poor-rate"]);
     const hash = await ana.wallet.send(
         (await ana.wallet.swaps.plan(termsOf("ETH", "dollar", eth("0.1"))))
-            .draft,
+            .prepared,
         CONSENT,
     );
-    const { data, to, value } = Transaction.from(draft.unsigned);
+    const { data, to, value } = Transaction.from(prepared.unsigned);
     const first = parseUnits("100", "gwei");
     await chain.stranger.sendTransaction({
         data,
@@ -148,7 +151,7 @@ it("fails on chain after its deadline", async () => {
     const ana = await start({ tokens: { wholeToken: 0 } });
     const hash = await ana.wallet.send(
         (await ana.wallet.swaps.plan(termsOf("ETH", "wholeToken", eth("0.1"))))
-            .draft,
+            .prepared,
         CONSENT,
     );
     await chain.node.send("evm_mine", [

@@ -46,10 +46,10 @@ export const paymentKind = defineKind(
 );
 
 /** What a payment message says, once its author has proved the paying address. */
-export const claimSchema = paymentSchema.extend({
+export const paymentClaimSchema = paymentSchema.extend({
     conversationId: z.string(),
     messageId: z.string(),
     /** The time for which the message passes in the chat. */
     datedAt: z.number(),
 });
-export type Claim = z.infer<typeof claimSchema>;
+export type PaymentClaim = z.infer<typeof paymentClaimSchema>;

@@ -2,7 +2,7 @@ import { getAddress, isAddress } from "ethers";
 
 import { withoutInvisibles } from "@ecmw/crypto";
 
-import { WalletError } from "../errors.ts";
+import { WalletError } from "../shared/errors.ts";
 
 function refuse(message: string): never {
     throw new WalletError("address", message);

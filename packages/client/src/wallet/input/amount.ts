@@ -3,7 +3,7 @@ import { formatUnits } from "ethers";
 import { withoutInvisibles } from "@ecmw/crypto";
 import { type Asset, MAX_UINT256 } from "@ecmw/wire/chain";
 
-import { WalletError } from "../errors.ts";
+import { WalletError } from "../shared/errors.ts";
 
 export type Unit = Pick<Asset, "decimals" | "symbol">;
 

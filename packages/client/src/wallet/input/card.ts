@@ -1,6 +1,6 @@
 import type { Card } from "@ecmw/wire/chain";
 
-import { WalletError } from "../errors.ts";
+import { WalletError } from "../shared/errors.ts";
 
 function refuse(message: string): never {
     throw new WalletError("card", message);

@@ -1,7 +1,7 @@
 import { withoutInvisibles } from "@ecmw/crypto";
 import { MAX_UINT256, NATIVE_ASSET, type Network } from "@ecmw/wire/chain";
 
-import { WalletError } from "../errors.ts";
+import { WalletError } from "../shared/errors.ts";
 import { formatAddress, parseAddress } from "./address.ts";
 
 /** What a recipient field holds. A bare address names neither asset nor amount. */

@@ -1,10 +1,10 @@
 import { HOUR } from "@ecmw/wire";
 
-import type { Standing } from "./draft.ts";
+import type { Standing } from "./review.ts";
 import type { Warning } from "./warnings.ts";
 
-import { isLive } from "../ledger/entry.ts";
-import { type Payment, paymentsOf } from "./familiar.ts";
+import { isLive } from "../activity/transactionRecord.ts";
+import { type Payment, paymentsOf } from "./knownAddresses.ts";
 
 /** Whatever has the draft's own nonce is left out: only one of the two can go through. */
 export function repeatWarnings(
@@ -27,7 +27,7 @@ export function repeatWarnings(
     if (twins.some(({ own }) => own && own.nonce >= balances.nonce)) {
         const message =
             "You have already signed this same payment, and it can still go through. Going on may pay twice. To hurry the first one, open it and choose Speed up.";
-        return [{ kind: "repeat", grave: true, message }];
+        return [{ kind: "repeat", severe: true, message }];
     }
     if (
         twins.some(
@@ -37,7 +37,7 @@ export function repeatWarnings(
     ) {
         const message =
             "You signed a payment of the same amount to this address within the last hour.";
-        return [{ kind: "repeat", grave: false, message }];
+        return [{ kind: "repeat", severe: false, message }];
     }
     return [];
 }
@@ -56,5 +56,5 @@ export function elsewhereWarnings(
     if (signedHere.size >= nonce - balances.nonce) return [];
     const message =
         "A transaction from another of your devices or apps is still pending, and this one will wait for it. Make sure that it is not the same payment.";
-    return [{ kind: "pending-elsewhere", grave: false, message }];
+    return [{ kind: "pending-elsewhere", severe: false, message }];
 }

@@ -20,7 +20,7 @@ export interface Warning {
         | "token-contract";
     message: string;
     /** The wallet signs only after a second confirmation. */
-    grave: boolean;
+    severe: boolean;
 }
 
 export interface FamiliarAddress {
@@ -66,19 +66,19 @@ export function recipientWarnings(
             BigInt(address) === 0n ? "the zero address" : "a burn address";
         warnings.push({
             kind: "burn",
-            grave: true,
+            severe: true,
             message: `This is ${name}. Nobody can ever spend what is sent to it.\n${full}`,
         });
     } else if (kind === "token") {
         warnings.push({
             kind: "token-contract",
-            grave: true,
+            severe: true,
             message: `This is a token's contract, not a person's wallet. What is sent to it is almost always lost.\n${full}`,
         });
     } else if (kind === "contract") {
         warnings.push({
             kind: "contract",
-            grave: false,
+            severe: false,
             message: `This is a contract. Make sure that it can take this asset.\n${full}`,
         });
     }
@@ -88,7 +88,7 @@ export function recipientWarnings(
     if (original) {
         warnings.push({
             kind: "lookalike",
-            grave: true,
+            severe: true,
             message: `This looks like ${original.description}, but it is a different address. Thieves make such copies.\nYou entered:\n${full}\nThe one you know:\n${formatAddress(original.address)}`,
         });
     }
@@ -105,12 +105,12 @@ export function feeWarnings(
         ethSent > 0n && mostFee > ethSent && mostFee > SMALL_FEE;
     if (mostFee <= HIGH_FEE && maxFeePerGas <= HIGH_GAS_PRICE && !dwarfsAmount)
         return [];
-    const verdict = dwarfsAmount ? "more than the amount" : "unusually high";
+    const comparison = dwarfsAmount ? "more than the amount" : "unusually high";
     return [
         {
             kind: "high-fee",
-            grave: true,
-            message: `The network fee can reach ${formatBriefly(mostFee, ETH, "up")}, which is ${verdict}.`,
+            severe: true,
+            message: `The network fee can reach ${formatBriefly(mostFee, ETH, "up")}, which is ${comparison}.`,
         },
     ];
 }

@@ -2,10 +2,10 @@ import { type ReactNode, useEffect } from "react";
 
 import { useAppDispatch, useAppSelector } from "@ecmw/store";
 import {
+    checkPayment,
     notePayment,
     paymentKind,
     selectWallet,
-    verdictOnPayment,
 } from "@ecmw/store/wallet";
 
 import type { BodyProps } from "./types";
@@ -13,22 +13,22 @@ import type { BodyProps } from "./types";
 import { Button, Text } from "../../../components";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { useWalletWatch } from "../hooks/useWallet";
+import { paymentStatus } from "./paymentStatus";
 import { SumCard } from "./SumCard";
-import { verdictStatus } from "./verdictStatus";
 
 export function PaymentBody({ message, own }: BodyProps): ReactNode {
     const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
     const wallet = useAppSelector(selectWallet);
-    const verdict = verdictOnPayment(message, wallet.claims);
-    const { detail, ...status } = verdictStatus(verdict);
+    const check = checkPayment(message, wallet.claims);
+    const { detail, ...status } = paymentStatus(check);
     const hash =
-        verdict.claim?.mined?.hash ?? (own ? verdict.claim?.hash : undefined);
+        check.claim?.mined?.hash ?? (own ? check.claim?.hash : undefined);
     // A stranger must not be able to make the app show the server its address.
     const isFromContact = message.conversationId in wallet.payees;
     useWalletWatch(
         isFromContact &&
-            (verdict.state === "unseen" || verdict.state === "confirming"),
+            (check.state === "unseen" || check.state === "confirming"),
     );
     // The app may have locked between saving the message and saving its claim.
     useEffect(() => dispatch(notePayment(message)), [dispatch, message]);

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 
 import { useAppSelector } from "@ecmw/store";
 import {
+    checkPaymentRequest,
     paymentRequestKind,
     selectWallet,
-    verdictOnRequest,
 } from "@ecmw/store/wallet";
 
 import type { BodyProps } from "./types";
@@ -12,22 +12,22 @@ import type { BodyProps } from "./types";
 import { Button, Text } from "../../../components";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { useWalletWatch } from "../hooks/useWallet";
+import { paymentStatus } from "./paymentStatus";
 import { SumCard } from "./SumCard";
-import { verdictStatus } from "./verdictStatus";
 
 export function PaymentRequestBody({ message, own }: BodyProps): ReactNode {
     const navigation = useAppNavigation();
     const wallet = useAppSelector(selectWallet);
     const sum = paymentRequestKind.read(message);
-    const verdict = verdictOnRequest(message, wallet.claims);
+    const check = checkPaymentRequest(message, wallet.claims);
     const contactKey = message.conversationId;
-    useWalletWatch(verdict !== undefined && verdict.state !== "paid");
+    useWalletWatch(check !== undefined && check.state !== "paid");
 
     return (
         <SumCard
             status={
-                verdict
-                    ? verdictStatus(verdict)
+                check
+                    ? paymentStatus(check)
                     : { label: "Unpaid", color: "muted" }
             }
             sum={sum}
@@ -36,7 +36,7 @@ export function PaymentRequestBody({ message, own }: BodyProps): ReactNode {
         >
             {sum &&
                 !own &&
-                !verdict &&
+                !check &&
                 (wallet.payees[contactKey]?.address ? (
                     <Button
                         compact

@@ -2,7 +2,12 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 
 import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import { selectWallet, type WalletView, watchWallet } from "@ecmw/store/wallet";
+import {
+    type ChatPaymentsView,
+    selectWallet,
+    type WalletView,
+    watchWallet,
+} from "@ecmw/store/wallet";
 
 /** Keeps the wallet up to date for as long as the calling screen is in front. */
 export function useWalletWatch(isWanted: boolean): void {
@@ -15,7 +20,7 @@ export function useWalletWatch(isWanted: boolean): void {
     );
 }
 
-export function useWallet(): WalletView {
+export function useWallet(): ChatPaymentsView & WalletView {
     useWalletWatch(true);
     return useAppSelector(selectWallet);
 }

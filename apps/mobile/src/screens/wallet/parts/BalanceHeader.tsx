@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function BalanceHeader({ wallet }: Props): ReactNode {
-    const { address, currency, network, reach, updatedAt } = wallet;
+    const { address, currency, network, connectivity, updatedAt } = wallet;
     const { isPartial, value } = totalValueOf(wallet);
     // Receive lies over this screen and has the same test id.
     const isFocused = useIsFocused();
@@ -38,12 +38,12 @@ export function BalanceHeader({ wallet }: Props): ReactNode {
                         Without the assets that have no price
                     </Text>
                 )}
-                {reach !== "online" && updatedAt !== null && (
+                {connectivity !== "online" && updatedAt !== null && (
                     <Text variant="caption">
                         Updated {formatMoment(updatedAt)}
                     </Text>
                 )}
-                {reach === "connecting" && updatedAt === null && (
+                {connectivity === "connecting" && updatedAt === null && (
                     <Text variant="caption">Reading your balance…</Text>
                 )}
             </View>

@@ -17,8 +17,8 @@ import { useCommand } from "../../../lib/useCommand";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { worthOf } from "../wording";
 import { AssetMark } from "./AssetMark";
+import { isCutOff } from "./ConnectivityNotice";
 import { Figures } from "./Figures";
-import { isCutOff } from "./ReachNotice";
 
 interface Props {
     holding: Holding;

@@ -5,7 +5,7 @@ import { checkOrderDesk, type WalletView } from "@ecmw/store/wallet";
 
 import { EmptyState, Screen } from "../../../components";
 import { useLiveAnswer } from "../hooks/useLiveAnswer";
-import { ReachNotice } from "./ReachNotice";
+import { ConnectivityNotice } from "./ConnectivityNotice";
 
 interface Props {
     title: string;
@@ -26,7 +26,7 @@ export function OrderFrame({
         useLiveAnswer([], () => dispatch(checkOrderDesk())).value === false;
     return (
         <Screen
-            banner={<ReachNotice wallet={wallet} />}
+            banner={<ConnectivityNotice wallet={wallet} />}
             footer={!isClosed && footer}
             title={title}
         >

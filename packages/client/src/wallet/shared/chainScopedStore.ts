@@ -1,13 +1,11 @@
 import { z } from "zod";
 
-import type { Account } from "../account.ts";
-
 import {
     type Database,
     defineCollection,
     type Resident,
     type Transaction,
-} from "../core/database/index.ts";
+} from "../../core/database/index.ts";
 
 /** A wallet record belongs to one chain, so a build for another network never reads or resends it. */
 export interface Shelved<Value> {
@@ -38,8 +36,12 @@ export class Shelf<Value> {
     readonly #collection: Resident<Shelved<Value>>;
     readonly #db: Database;
 
-    constructor({ config, db }: Account, collection: Resident<Shelved<Value>>) {
-        this.#chainId = config.network.chainId;
+    constructor(
+        db: Database,
+        chainId: number,
+        collection: Resident<Shelved<Value>>,
+    ) {
+        this.#chainId = chainId;
         this.#collection = collection;
         this.#db = db;
     }

@@ -11,21 +11,25 @@ import {
     transferCall,
 } from "@ecmw/wire/chain";
 
-import type { WalletContext } from "../context.ts";
+import type { WalletContext } from "../shared/context.ts";
 
-import { WalletError } from "../errors.ts";
-import { isOwn, nextNonce, type OwnEntry } from "../ledger/entry.ts";
-import { actionOf } from "./action.ts";
+import {
+    isOwn,
+    nextNonce,
+    type OwnEntry,
+} from "../activity/transactionRecord.ts";
+import { actionOf } from "../calldata/action.ts";
+import { WalletError } from "../shared/errors.ts";
 import {
     availableOf,
-    type Draft,
     insufficient,
+    type PreparedTransaction,
     requireAmounts,
     requireSuccess,
     review,
     serialize,
     type Standing,
-} from "./draft.ts";
+} from "./review.ts";
 
 /** A token's recipient is in the call's data, and is whom the warnings are about. */
 export function simulate(
@@ -41,7 +45,7 @@ export function simulate(
 }
 
 /** Builds, simulates and prices transactions. It signs nothing. */
-export class Drafter {
+export class TransactionBuilder {
     readonly #context: WalletContext;
     readonly #readStanding: () => Promise<Standing>;
 
@@ -51,11 +55,15 @@ export class Drafter {
     }
 
     /** Any call. Throws a `WalletError` if it cannot be paid for or would fail. */
-    async call(call: Call): Promise<Draft> {
-        return this.#draft(call, await this.#readStanding());
+    async call(call: Call): Promise<PreparedTransaction> {
+        return this.#prepare(call, await this.#readStanding());
     }
 
-    transfer(asset: string, to: string, amount: bigint): Promise<Draft> {
+    transfer(
+        asset: string,
+        to: string,
+        amount: bigint,
+    ): Promise<PreparedTransaction> {
         return this.call(transferCall(asset, to, amount));
     }
 
@@ -63,12 +71,12 @@ export class Drafter {
      * All of an asset. For ETH that is what remains after the most that the fee can be, so the draft
      * comes with the amount: drafting that amount again could meet a higher fee.
      */
-    async transferAll(asset: string, to: string): Promise<Draft> {
+    async transferAll(asset: string, to: string): Promise<PreparedTransaction> {
         const standing = await this.#readStanding();
         const available = availableOf(asset, standing) ?? 0n;
         if (available === 0n) throw insufficient("There is nothing to send.");
         const whole = transferCall(asset, to, available);
-        if (asset !== NATIVE_ASSET) return this.#draft(whole, standing);
+        if (asset !== NATIVE_ASSET) return this.#prepare(whole, standing);
 
         const [fee, simulation] = await Promise.all([
             this.#context.ask(readFee, {}),
@@ -100,7 +108,7 @@ export class Drafter {
     async replacement(
         hash: string,
         way: "cancel" | "speed-up",
-    ): Promise<Draft> {
+    ): Promise<PreparedTransaction> {
         const standing = await this.#readStanding();
         const original = standing.entries
             .filter(isOwn)
@@ -117,20 +125,26 @@ export class Drafter {
         const entries = standing.entries.filter(
             ({ own }) => own?.nonce !== original.own.nonce,
         );
-        const draft = await this.#draft(call, { ...standing, entries }, rivals);
+        const prepared = await this.#prepare(
+            call,
+            { ...standing, entries },
+            rivals,
+        );
         // The recipient was settled by the first confirmation.
         return {
-            ...draft,
-            warnings: draft.warnings.filter(({ kind }) => kind === "high-fee"),
+            ...prepared,
+            warnings: prepared.warnings.filter(
+                ({ kind }) => kind === "high-fee",
+            ),
             replaces: hash,
         };
     }
 
-    async #draft(
+    async #prepare(
         call: Call,
         standing: Standing,
         rivals: OwnEntry[] = [],
-    ): Promise<Draft> {
+    ): Promise<PreparedTransaction> {
         const action = actionOf(call, standing.address, standing.network);
         requireAmounts(action, standing);
         const [fee, simulation] = await Promise.all([

@@ -8,10 +8,10 @@ import {
     type Whereabouts,
 } from "@ecmw/wire/chain";
 
-import type { WalletContext } from "../context.ts";
-import type { Shelf } from "../shelf.ts";
+import type { Shelf } from "../shared/chainScopedStore.ts";
+import type { WalletContext } from "../shared/context.ts";
 
-import { type Entry, frontRunner, type OwnEntry } from "./entry.ts";
+import { type Entry, frontRunner, type OwnEntry } from "./transactionRecord.ts";
 
 function withNews(
     entry: Entry,

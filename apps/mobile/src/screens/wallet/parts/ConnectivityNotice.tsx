@@ -8,12 +8,14 @@ interface Props {
     wallet: WalletView;
 }
 
-export function isCutOff({ reach }: WalletView): boolean {
-    return reach === "offline" || reach === "wrong-network";
+export function isCutOff({ connectivity }: WalletView): boolean {
+    return connectivity === "offline" || connectivity === "wrong-network";
 }
 
-export function ReachNotice({ wallet: { network, reach } }: Props): ReactNode {
-    if (reach === "wrong-network") {
+export function ConnectivityNotice({
+    wallet: { network, connectivity },
+}: Props): ReactNode {
+    if (connectivity === "wrong-network") {
         return (
             <Notice
                 message={`The server is not on ${network.name}, so nothing can be sent. Check the server's address in Settings.`}
@@ -22,7 +24,7 @@ export function ReachNotice({ wallet: { network, reach } }: Props): ReactNode {
         );
     }
     return (
-        reach === "offline" && (
+        connectivity === "offline" && (
             <Notice message="You're offline." tone="offline" />
         )
     );

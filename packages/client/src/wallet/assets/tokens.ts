@@ -11,19 +11,19 @@ import {
     tokenSchema,
 } from "@ecmw/wire/chain";
 
-import type { WalletContext } from "./context.ts";
-import type { Shelf } from "./shelf.ts";
+import type { Shelf } from "../shared/chainScopedStore.ts";
+import type { WalletContext } from "../shared/context.ts";
 
-import { WalletError } from "./errors.ts";
-import { erc20 } from "./send/action.ts";
+import { erc20 } from "../calldata/action.ts";
+import { WalletError } from "../shared/errors.ts";
 
-export interface TokenFindings {
+export interface TokenDetails {
     token: Token;
     balance: string;
     /** The app's configuration names it, so nothing about it is the server's word. */
     isListed: boolean;
     /** Another of the wallet's assets with the same symbol. */
-    namesake: Asset | undefined;
+    sameSymbolAs: Asset | undefined;
 }
 
 /** The bytes that a token's getter returns, or null if it reverts or gives less than a word. */
@@ -71,7 +71,7 @@ function textOf(bytes: null | string, limit: number): string {
         .slice(0, limit);
 }
 
-function isNamesake(one: Asset, other: Asset): boolean {
+function sharesSymbol(one: Asset, other: Asset): boolean {
     const bare = ({ symbol }: Asset): string =>
         symbol.toUpperCase().replace(/[^A-Z0-9]/g, "");
     return one.id !== other.id && bare(one) === bare(other);
@@ -109,7 +109,7 @@ export class Tokens {
             .filter(({ id }) => !this.isListed(id));
         const named = added.map((asset) =>
             [...this.#listed, ...added].some((other) =>
-                isNamesake(asset, other),
+                sharesSymbol(asset, other),
             )
                 ? { ...asset, symbol: `${asset.symbol}·${asset.id.slice(-4)}` }
                 : asset,
@@ -123,7 +123,7 @@ export class Tokens {
     async inspect(
         contract: string,
         holder: string = this.#context.address,
-    ): Promise<TokenFindings> {
+    ): Promise<TokenDetails> {
         const context = this.#context;
         const [balance, decimals, name, symbol] = await Promise.all([
             readNumber(context, contract, "balanceOf", [holder]),
@@ -144,14 +144,14 @@ export class Tokens {
                 "token",
                 `There is no ERC-20 token at this address on ${context.network.name}.`,
             );
-        const namesake = [...this.assets.values()].find((other) =>
-            isNamesake(assetOf(token), other),
+        const sameSymbolAs = [...this.assets.values()].find((other) =>
+            sharesSymbol(assetOf(token), other),
         );
         return {
             token,
             balance: String(balance),
             isListed: this.isListed(contract),
-            namesake,
+            sameSymbolAs,
         };
     }
 

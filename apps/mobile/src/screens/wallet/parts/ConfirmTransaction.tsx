@@ -1,46 +1,53 @@
 import { type ReactNode, useState } from "react";
 
-import type { Consent, Draft, WalletView } from "@ecmw/store/wallet";
+import type {
+    Consent,
+    PreparedTransaction,
+    WalletView,
+} from "@ecmw/store/wallet";
 
 import { Button, PasscodePrompt, Sheet } from "../../../components";
 import { haptics } from "../../../lib/haptics";
-import { Warnings } from "./DraftReview";
-import { draftSentence } from "./draftRows";
-import { isCutOff } from "./ReachNotice";
+import { isCutOff } from "./ConnectivityNotice";
+import { reviewSentence } from "./reviewRows";
+import { Warnings } from "./TransactionReview";
 
 interface Props {
     /** Without one the button is disabled. */
-    draft: Draft | null | undefined;
+    prepared: PreparedTransaction | null | undefined;
     wallet: WalletView;
     label?: string | undefined;
-    onSign: (draft: Draft, consent: Consent) => Promise<unknown>;
+    onSign: (
+        prepared: PreparedTransaction,
+        consent: Consent,
+    ) => Promise<unknown>;
 }
 
 interface Pressed {
-    draft: Draft;
+    prepared: PreparedTransaction;
     sign: Props["onSign"];
     step: "passcode" | "warnings";
 }
 
 /** The button, the second confirmation if one is due, and the passcode. */
-export function ConfirmDraft({
-    draft,
+export function ConfirmTransaction({
+    prepared,
     wallet,
     label = "Confirm",
     onSign,
 }: Props): ReactNode {
     // Fees and prices go on changing underneath. What gets signed is what was there at the press.
     const [pressed, setPressed] = useState<Pressed>();
-    const grave =
-        (pressed?.draft ?? draft)?.warnings.filter(
-            (warning) => warning.grave,
+    const severe =
+        (pressed?.prepared ?? prepared)?.warnings.filter(
+            (warning) => warning.severe,
         ) ?? [];
     const close = (): void => setPressed(undefined);
 
     async function sign(passcode: string): Promise<void> {
-        await pressed?.sign(pressed.draft, {
+        await pressed?.sign(pressed.prepared, {
             passcode,
-            despiteWarnings: grave.length > 0,
+            despiteWarnings: severe.length > 0,
         });
         haptics.succeeded();
     }
@@ -48,14 +55,14 @@ export function ConfirmDraft({
     return (
         <>
             <Button
-                disabled={!draft || isCutOff(wallet)}
+                disabled={!prepared || isCutOff(wallet)}
                 label={label}
                 onPress={() =>
-                    draft &&
+                    prepared &&
                     setPressed({
-                        draft,
+                        prepared,
                         sign: onSign,
-                        step: grave.length > 0 ? "warnings" : "passcode",
+                        step: severe.length > 0 ? "warnings" : "passcode",
                     })
                 }
             />
@@ -78,10 +85,10 @@ export function ConfirmDraft({
                 title="This cannot be undone"
                 visible={pressed?.step === "warnings"}
             >
-                <Warnings warnings={grave} />
+                <Warnings warnings={severe} />
             </Sheet>
             <PasscodePrompt
-                message={pressed && draftSentence(pressed.draft, wallet)}
+                message={pressed && reviewSentence(pressed.prepared, wallet)}
                 onClose={close}
                 onSubmit={sign}
                 visible={pressed?.step === "passcode"}

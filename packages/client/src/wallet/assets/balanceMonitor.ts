@@ -10,13 +10,13 @@ import {
     readPrices,
 } from "@ecmw/wire/chain";
 
-import type { WalletContext } from "./context.ts";
-import type { Shelf } from "./shelf.ts";
+import type { Shelf } from "../shared/chainScopedStore.ts";
+import type { WalletContext } from "../shared/context.ts";
 import type { Tokens } from "./tokens.ts";
 
-import { ONLY } from "../core/database/index.ts";
-import { WalletError } from "./errors.ts";
-import { nameOfChain } from "./input/paymentLink.ts";
+import { ONLY } from "../../core/database/index.ts";
+import { nameOfChain } from "../input/paymentLink.ts";
+import { WalletError } from "../shared/errors.ts";
 
 const PRICE_INTERVAL = 10 * SECOND;
 const PRICE_LIFETIME = HOUR;
@@ -32,11 +32,12 @@ export const snapshotSchema = z.object({
 });
 type Snapshot = z.infer<typeof snapshotSchema>;
 
-export type Reach = "connecting" | "offline" | "online" | "wrong-network";
+export type Connectivity =
+    "connecting" | "offline" | "online" | "wrong-network";
 
 /** The last balances and prices, and whether newer ones can be had. */
 export class Monitor {
-    reach: Reach = "connecting";
+    connectivity: Connectivity = "connecting";
     snapshot: Snapshot | undefined;
     readonly #context: WalletContext;
     readonly #saved: Shelf<Snapshot>;
@@ -64,12 +65,12 @@ export class Monitor {
     /** After a pause in polling, the last answer is no longer the present. */
     doubt(): void {
         if (
-            this.reach !== "online" ||
+            this.connectivity !== "online" ||
             Math.abs(this.#context.now() - (this.snapshot?.updatedAt ?? 0)) <
                 FRESH_FOR
         )
             return;
-        this.reach = "connecting";
+        this.connectivity = "connecting";
         this.#context.changed();
     }
 
@@ -105,8 +106,9 @@ export class Monitor {
     }
 
     /** A slow answer must not undo a later one. */
-    #settle(turn: number, reach: Reach): void {
-        if (turn > this.#answered) [this.#answered, this.reach] = [turn, reach];
+    #settle(turn: number, connectivity: Connectivity): void {
+        if (turn > this.#answered)
+            [this.#answered, this.connectivity] = [turn, connectivity];
         this.#context.changed();
     }
 

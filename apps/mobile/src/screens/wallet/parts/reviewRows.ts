@@ -1,12 +1,12 @@
 import {
-    type Action,
-    type Draft,
+    type CallAction,
     ETH,
     findAsset,
     formatAddress,
     formatAmount,
     formatBriefly,
     isUnlimited,
+    type PreparedTransaction,
     spendingOf,
     type WalletView,
 } from "@ecmw/store/wallet";
@@ -74,7 +74,7 @@ function contractRows(assetId: string, wallet: WalletView): Detail[] {
           ];
 }
 
-function actionRows(action: Action, wallet: WalletView): Detail[] {
+function actionRows(action: CallAction, wallet: WalletView): Detail[] {
     switch (action.type) {
         case "approve": {
             const allowed = amountRow(
@@ -134,7 +134,10 @@ function actionRows(action: Action, wallet: WalletView): Detail[] {
     }
 }
 
-function totalRow({ action, fee }: Draft, wallet: WalletView): Detail {
+function totalRow(
+    { action, fee }: PreparedTransaction,
+    wallet: WalletView,
+): Detail {
     const eth = spendingOf(action, ETH.id) + BigInt(fee.expected);
     const ethText = formatBriefly(eth, ETH, "up");
     if (
@@ -155,32 +158,35 @@ function totalRow({ action, fee }: Draft, wallet: WalletView): Detail {
     };
 }
 
-/** Everything that signing the draft commits to. */
-export function draftRows(draft: Draft, wallet: WalletView): Detail[] {
-    const { expected, most } = draft.fee;
+/** Everything that signing the transaction commits to. */
+export function reviewRows(
+    prepared: PreparedTransaction,
+    wallet: WalletView,
+): Detail[] {
+    const { expected, max } = prepared.fee;
     const feeNotes = [
         worthNote({ asset: ETH, amount: expected }, wallet),
-        `at most ${formatBriefly(most, ETH, "up")}`,
+        `at most ${formatBriefly(max, ETH, "up")}`,
     ];
     return [
-        ...actionRows(draft.action, wallet),
+        ...actionRows(prepared.action, wallet),
         {
             label: "Network fee",
             value: formatBriefly(expected, ETH, "up"),
             mono: true,
             note: feeNotes.filter(Boolean).join(" · "),
         },
-        totalRow(draft, wallet),
+        totalRow(prepared, wallet),
         { label: "Network", value: wallet.network.name },
     ];
 }
 
 /** The same in a sentence, for the passcode prompt. */
-export function draftSentence(
-    { action, fee }: Draft,
+export function reviewSentence(
+    { action, fee }: PreparedTransaction,
     wallet: WalletView,
 ): string {
-    const cost = `The fee is at most ${formatBriefly(fee.most, ETH, "up")}.`;
+    const cost = `The fee is at most ${formatBriefly(fee.max, ETH, "up")}.`;
     if (action.type === "cancel") return `Cancel the transaction. ${cost}`;
     if (action.type === "call")
         return `Call the contract with ${formatAmount(action.value, ETH)}. ${cost}`;

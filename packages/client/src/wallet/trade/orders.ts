@@ -19,15 +19,15 @@ import {
     readOrderDesk,
 } from "@ecmw/wire/chain";
 
-import type { WalletContext } from "./context.ts";
-import type { Entry } from "./ledger/entry.ts";
-import type { Draft } from "./send/draft.ts";
-import type { Drafter } from "./send/drafter.ts";
-import type { Consent, Sender } from "./send/sender.ts";
-import type { Shelf } from "./shelf.ts";
+import type { Entry } from "../activity/transactionRecord.ts";
+import type { PreparedTransaction } from "../send/review.ts";
+import type { TransactionBuilder } from "../send/transactionBuilder.ts";
+import type { Consent, Sender } from "../send/transactionSender.ts";
+import type { Shelf } from "../shared/chainScopedStore.ts";
+import type { WalletContext } from "../shared/context.ts";
 
-import { WalletError } from "./errors.ts";
-import { amountFor, fiatValueOf, formatFiat } from "./fiat.ts";
+import { amountFor, fiatValueOf, formatFiat } from "../assets/fiat.ts";
+import { WalletError } from "../shared/errors.ts";
 
 export const orderSchema = z.object({
     id: orderIdSchema,
@@ -134,24 +134,24 @@ function withDeposit(order: Order, entries: Entry[]): Order {
 /** Buying and selling by card. The card goes to the server once and is kept nowhere. */
 export class Orders {
     readonly #context: WalletContext;
-    readonly #drafter: Drafter;
+    readonly #builder: TransactionBuilder;
     readonly #orders: Shelf<Order>;
     readonly #sender: Sender;
 
     constructor(
         context: WalletContext,
         orders: Shelf<Order>,
-        drafter: Drafter,
+        builder: TransactionBuilder,
         sender: Sender,
     ) {
         this.#context = context;
         this.#orders = orders;
-        this.#drafter = drafter;
+        this.#builder = builder;
         this.#sender = sender;
     }
 
     /** Whether an order is young enough to be worth following while nobody looks. */
-    get areBusy(): boolean {
+    get hasRecentOpenOrder(): boolean {
         return this.#orders
             .values()
             .some(
@@ -168,7 +168,7 @@ export class Orders {
             .sort((a, b) => b.createdAt - a.createdAt);
     }
 
-    async areTaken(): Promise<boolean> {
+    async isAvailable(): Promise<boolean> {
         return (
             this.#context.network.onRampAddress !== undefined &&
             (await this.#context.ask(readOrderDesk, {})).isOpen
@@ -183,31 +183,36 @@ export class Orders {
     }
 
     /** The recipient is the configuration's on-ramp address. The server is never asked for one. */
-    async draftSale({ amount, asset }: OrderTerms): Promise<Draft> {
+    async prepareSale({
+        amount,
+        asset,
+    }: OrderTerms): Promise<PreparedTransaction> {
         const { name, onRampAddress } = this.#context.network;
         if (onRampAddress === undefined)
             throw new WalletError(
                 "unavailable",
                 `Sell is unavailable on ${name}.`,
             );
-        const draft = await this.#drafter.transfer(
+        const prepared = await this.#builder.transfer(
             asset,
             onRampAddress,
             BigInt(amount),
         );
         return {
-            ...draft,
-            warnings: draft.warnings.filter(({ kind }) => kind !== "on-ramp"),
+            ...prepared,
+            warnings: prepared.warnings.filter(
+                ({ kind }) => kind !== "on-ramp",
+            ),
         };
     }
 
     async sell(
         terms: OrderTerms,
         card: Card,
-        draft: Draft,
+        prepared: PreparedTransaction,
         consent: Consent,
     ): Promise<string> {
-        const { action } = draft;
+        const { action } = prepared;
         if (
             action.type !== "transfer" ||
             action.asset !== terms.asset ||
@@ -218,7 +223,7 @@ export class Orders {
                 "The amount has changed since this review. Check it again.",
             );
         }
-        const { own } = await this.#sender.send(draft, consent, {
+        const { own } = await this.#sender.send(prepared, consent, {
             openOrder: async () => {
                 const { id, status } = await this.#create(terms, card);
                 if (status === "refused")

@@ -2,7 +2,7 @@ import { formatUnits, parseUnits } from "ethers";
 
 import { type Asset, minorDigitsOf, type Prices } from "@ecmw/wire/chain";
 
-import type { Unit } from "./input/amount.ts";
+import type { Unit } from "../input/amount.ts";
 
 export const NO_PRICE = "—";
 

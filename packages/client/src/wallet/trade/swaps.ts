@@ -1,19 +1,19 @@
 import { MINUTE } from "@ecmw/wire";
 import { type Call, NATIVE_ASSET, quoteSwap } from "@ecmw/wire/chain";
 
-import type { WalletContext } from "./context.ts";
-import type { Monitor } from "./monitor.ts";
-import type { Draft, Standing } from "./send/draft.ts";
-import type { Drafter } from "./send/drafter.ts";
-import type { Warning } from "./send/warnings.ts";
+import type { Monitor } from "../assets/balanceMonitor.ts";
+import type { PreparedTransaction, Standing } from "../send/review.ts";
+import type { TransactionBuilder } from "../send/transactionBuilder.ts";
+import type { Warning } from "../send/warnings.ts";
+import type { WalletContext } from "../shared/context.ts";
 
-import { WalletError } from "./errors.ts";
-import { fiatValueOf } from "./fiat.ts";
-import { parseAmount } from "./input/amount.ts";
-import { isLive } from "./ledger/entry.ts";
-import { actionOf, erc20, router, SWAP_FUNCTIONS } from "./send/action.ts";
-import { requireAmounts } from "./send/draft.ts";
-import { readNumber } from "./tokens.ts";
+import { isLive } from "../activity/transactionRecord.ts";
+import { fiatValueOf } from "../assets/fiat.ts";
+import { readNumber } from "../assets/tokens.ts";
+import { actionOf, erc20, router, SWAP_FUNCTIONS } from "../calldata/action.ts";
+import { parseAmount } from "../input/amount.ts";
+import { requireAmounts } from "../send/review.ts";
+import { WalletError } from "../shared/errors.ts";
 
 const DEADLINE = 20 * MINUTE;
 const BASIS_POINTS = 10_000n;
@@ -37,7 +37,7 @@ export interface SwapPlan {
     quote: string;
     minimumOut: string;
     /** The next transaction to sign: an approval or the swap. Null while an approval waits for its block. */
-    draft: Draft | null;
+    prepared: PreparedTransaction | null;
 }
 
 export function parseSlippage(typed: string): bigint {
@@ -75,18 +75,18 @@ function swapCall(
 /** Swaps through the router that the app's configuration names. The server gives only the quote. */
 export class Swaps {
     readonly #context: WalletContext;
-    readonly #drafter: Drafter;
+    readonly #builder: TransactionBuilder;
     readonly #monitor: Monitor;
     readonly #readStanding: () => Promise<Standing>;
 
     constructor(
         context: WalletContext,
-        drafter: Drafter,
+        builder: TransactionBuilder,
         monitor: Monitor,
         readStanding: () => Promise<Standing>,
     ) {
         this.#context = context;
-        this.#drafter = drafter;
+        this.#builder = builder;
         this.#monitor = monitor;
         this.#readStanding = readStanding;
     }
@@ -148,7 +148,7 @@ export class Swaps {
                         own.nonce >= standing.balances.nonce &&
                         own.call.to === asset,
                 );
-            if (isApproving) return { quote, minimumOut, draft: null };
+            if (isApproving) return { quote, minimumOut, prepared: null };
             const allowance =
                 (await readNumber(this.#context, asset, "allowance", [
                     address,
@@ -158,7 +158,7 @@ export class Swaps {
                 return {
                     quote,
                     minimumOut,
-                    draft: await this.#approval(
+                    prepared: await this.#approval(
                         asset,
                         spender,
                         amount,
@@ -166,14 +166,14 @@ export class Swaps {
                     ),
                 };
         }
-        const draft = await this.#drafter.call(call);
+        const prepared = await this.#builder.call(call);
         return {
             quote,
             minimumOut,
-            draft: {
-                ...draft,
+            prepared: {
+                ...prepared,
                 warnings: [
-                    ...draft.warnings,
+                    ...prepared.warnings,
                     ...this.#rateWarnings(
                         terms,
                         minimumOut,
@@ -191,9 +191,9 @@ export class Swaps {
         spender: string,
         amount: bigint,
         allowance: bigint,
-    ): Promise<Draft> {
-        const approve = (value: bigint): Promise<Draft> =>
-            this.#drafter.call({
+    ): Promise<PreparedTransaction> {
+        const approve = (value: bigint): Promise<PreparedTransaction> =>
+            this.#builder.call({
                 to: token,
                 value: "0",
                 data: erc20.encodeFunctionData("approve", [spender, value]),
@@ -234,7 +234,7 @@ export class Swaps {
         return [
             {
                 kind: "poor-rate",
-                grave: true,
+                severe: true,
                 message: `At market prices, you may get ${Math.round(100 * (1 - kept))} % less than you pay.`,
             },
         ];

@@ -7,10 +7,10 @@ import {
 } from "@ecmw/wire/chain";
 
 import type { Message } from "../../conversations/index.ts";
-import type { LedgerFacts } from "../ledger/activity.ts";
+import type { LedgerFacts } from "../activity/activity.ts";
 
-import { type Entry, frontRunner } from "../ledger/entry.ts";
-import { type Claim, paymentKind, paymentRequestKind } from "./kinds.ts";
+import { type Entry, frontRunner } from "../activity/transactionRecord.ts";
+import { type PaymentClaim, paymentKind, paymentRequestKind } from "./kinds.ts";
 
 /**
  * - "unverified": the author did not prove the paying address, or the transaction was counted before.
@@ -33,7 +33,7 @@ export type PaymentState =
 export const ANSWERING: PaymentState[] = ["paid", "confirming", "unseen"];
 
 /** A claim beside what this wallet has itself seen of the transaction. */
-export interface CheckedClaim extends Claim {
+export interface CheckedClaim extends PaymentClaim {
     /** This wallet is the payer. */
     isOwn: boolean;
     /** The transaction that bears it out. No transaction does that for two claims. */
@@ -50,7 +50,7 @@ export function slotOf({ from, nonce }: Pick<Mined, "from" | "nonce">): string {
 /** The receiver counts what reached it. The payer counts what left, since a token may keep a share. */
 function bearsOut(
     { transfers }: Mined,
-    claim: Claim,
+    claim: PaymentClaim,
     address: string,
 ): boolean {
     const isOwn = claim.from === address;
@@ -68,7 +68,7 @@ function bearsOut(
 
 /** A dropped payment leaves its nonce to the next one, so several honest messages can name one slot. */
 function checkSlot(
-    rivals: Claim[],
+    rivals: PaymentClaim[],
     entry: Entry | undefined,
     { address, block, entries }: LedgerFacts,
 ): CheckedClaim[] {
@@ -87,7 +87,7 @@ function checkSlot(
     const winner =
         borneOut.find(({ hash }) => hash === mined?.hash) ?? borneOut[0];
 
-    function stateOf(claim: Claim, isOwn: boolean): PaymentState {
+    function stateOf(claim: PaymentClaim, isOwn: boolean): PaymentState {
         if (!mined) {
             const isLost =
                 isOwn &&
@@ -113,10 +113,10 @@ function checkSlot(
 }
 
 export function checkClaims(
-    claims: Claim[],
+    claims: PaymentClaim[],
     facts: LedgerFacts,
 ): CheckedClaim[] {
-    const slots = new Map<string, { rivals: Claim[]; entry?: Entry }>();
+    const slots = new Map<string, { rivals: PaymentClaim[]; entry?: Entry }>();
     for (const claim of claims) {
         const slot = slots.get(slotOf(claim)) ?? { rivals: [] };
         slot.rivals.push(claim);
@@ -131,7 +131,7 @@ export function checkClaims(
     );
 }
 
-export interface Verdict {
+export interface PaymentCheck {
     state: PaymentState;
     claim: CheckedClaim | undefined;
 }
@@ -140,10 +140,10 @@ function isFromPeer({ conversationId, senderKey }: Message): boolean {
     return senderKey === conversationId;
 }
 
-export function verdictOnPayment(
+export function checkPayment(
     message: Message,
     claims: CheckedClaim[],
-): Verdict {
+): PaymentCheck {
     const payment = paymentKind.read(message);
     const claim = claims.find(
         ({ chainId, conversationId, from, isOwn, messageId, nonce }) =>
@@ -158,10 +158,10 @@ export function verdictOnPayment(
 }
 
 /** The best answer that a request has had, measured against the request's own asset and amount. */
-export function verdictOnRequest(
+export function checkPaymentRequest(
     message: Message,
     claims: CheckedClaim[],
-): undefined | Verdict {
+): undefined | PaymentCheck {
     const request = paymentRequestKind.read(message);
     if (!request) return undefined;
 

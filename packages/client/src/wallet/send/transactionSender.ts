@@ -4,20 +4,25 @@ import { signWithWallet } from "@ecmw/crypto/identity";
 
 import type { Account } from "../../account.ts";
 import type { Transaction as Commit } from "../../core/database/index.ts";
-import type { WalletContext } from "../context.ts";
-import type { Tracker } from "../ledger/tracker.ts";
-import type { Shelf } from "../shelf.ts";
+import type { Tracker } from "../activity/transactionTracker.ts";
+import type { Shelf } from "../shared/chainScopedStore.ts";
+import type { WalletContext } from "../shared/context.ts";
 
 import { mutex } from "../../core/tasks/index.ts";
-import { WalletError } from "../errors.ts";
 import {
     type Entry,
     isDropped,
     nextNonce,
     type OwnEntry,
-} from "../ledger/entry.ts";
-import { callOf, type Draft, requireSuccess, type Standing } from "./draft.ts";
-import { simulate, tooLate } from "./drafter.ts";
+} from "../activity/transactionRecord.ts";
+import { WalletError } from "../shared/errors.ts";
+import {
+    callOf,
+    type PreparedTransaction,
+    requireSuccess,
+    type Standing,
+} from "./review.ts";
+import { simulate, tooLate } from "./transactionBuilder.ts";
 
 export interface Consent {
     passcode: string;
@@ -27,11 +32,11 @@ export interface Consent {
     signal?: AbortSignal | undefined;
 }
 
-interface Hooks {
+export interface SendHooks {
     /** Runs when nothing else can refuse, and gives the sale that this pays for. */
     openOrder?: () => Promise<string>;
     /** Saves more in the same commit as the signed transaction. */
-    alongside?: (tx: Commit, entry: OwnEntry) => Promise<void>;
+    onStore?: (tx: Commit, entry: OwnEntry) => Promise<void>;
 }
 
 /** The one place where a transaction is signed. */
@@ -62,14 +67,14 @@ export class Sender {
      * Once it resolves the wallet sees the transaction through, also across a restart.
      */
     async send(
-        draft: Draft,
+        prepared: PreparedTransaction,
         { despiteWarnings = false, passcode, signal }: Consent,
-        hooks: Hooks = {},
+        hooks: SendHooks = {},
     ): Promise<OwnEntry> {
-        const grave = draft.warnings.find((warning) => warning.grave);
-        if (grave && !despiteWarnings)
-            throw new WalletError("unacknowledged", grave.message);
-        const transaction = Transaction.from(draft.unsigned);
+        const severe = prepared.warnings.find((warning) => warning.severe);
+        if (severe && !despiteWarnings)
+            throw new WalletError("unacknowledged", severe.message);
+        const transaction = Transaction.from(prepared.unsigned);
         transaction.signature = await this.#account.vault.withSeed(
             passcode,
             ({ walletKey }) =>
@@ -78,7 +83,7 @@ export class Sender {
 
         // Two sends take turns, or both could find the same nonce free.
         const entry = await this.#mutex(() =>
-            this.#store(draft, transaction, hooks, signal),
+            this.#store(prepared, transaction, hooks, signal),
         );
         // It is stored, so nothing may now report a failure. Its own status tells how it goes.
         await this.#tracker.broadcast(entry).catch(() => undefined);
@@ -86,9 +91,9 @@ export class Sender {
     }
 
     async #store(
-        draft: Draft,
+        prepared: PreparedTransaction,
         transaction: Transaction,
-        { alongside, openOrder }: Hooks,
+        { onStore, openOrder }: SendHooks,
         signal?: AbortSignal,
     ): Promise<OwnEntry> {
         const hash = keccak256(transaction.serialized);
@@ -96,23 +101,23 @@ export class Sender {
         if (known?.own && !isDropped(known))
             return { ...known, own: known.own };
 
-        await this.#checkAgain(draft, transaction);
+        await this.#checkAgain(prepared, transaction);
         if (signal?.aborted)
             throw new WalletError(
                 "changed",
                 "The request was withdrawn. Nothing was sent.",
             );
         const replaced =
-            draft.replaces === null || draft.action.type === "cancel"
+            prepared.replaces === null || prepared.action.type === "cancel"
                 ? undefined
-                : this.#entries.get(draft.replaces);
+                : this.#entries.get(prepared.replaces);
         const own = {
             signed: transaction.serialized,
             call: callOf(transaction),
             nonce: transaction.nonce,
             maxFeePerGas: String(transaction.maxFeePerGas),
-            expectedFee: draft.fee.expected,
-            mostFee: draft.fee.most,
+            expectedFee: prepared.fee.expected,
+            mostFee: prepared.fee.max,
             orderId: (await openOrder?.()) ?? replaced?.own?.orderId ?? null,
             rejection: null,
         };
@@ -127,21 +132,24 @@ export class Sender {
         };
         await this.#account.db.transact(async (tx) => {
             this.#entries.putIn(tx, hash, entry);
-            await alongside?.(tx, entry);
+            await onStore?.(tx, entry);
         });
         return entry;
     }
 
     /** The review may have been open for minutes, while another device or a site sent something. */
-    async #checkAgain(draft: Draft, transaction: Transaction): Promise<void> {
+    async #checkAgain(
+        prepared: PreparedTransaction,
+        transaction: Transaction,
+    ): Promise<void> {
         const [{ balances }, simulation] = await Promise.all([
             this.#readStanding(),
             simulate(this.#context, callOf(transaction)),
         ]);
-        if (draft.replaces !== null && transaction.nonce < balances.nonce)
+        if (prepared.replaces !== null && transaction.nonce < balances.nonce)
             throw tooLate();
         if (
-            draft.replaces === null &&
+            prepared.replaces === null &&
             transaction.nonce !==
                 nextNonce(this.#entries.values(), simulation.nextNonce)
         ) {
@@ -150,6 +158,6 @@ export class Sender {
                 "This wallet has sent something else since this review. Nothing was sent; check it again.",
             );
         }
-        requireSuccess(draft.action, simulation);
+        requireSuccess(prepared.action, simulation);
     }
 }

@@ -14,10 +14,14 @@ import {
     type Transfer,
 } from "@ecmw/wire/chain";
 
-import { WalletError } from "../errors.ts";
+import {
+    type Entry,
+    isLive,
+    type OwnEntry,
+} from "../activity/transactionRecord.ts";
+import { actionOf, type CallAction, spendingOf } from "../calldata/action.ts";
 import { formatAmount, formatBriefly } from "../input/amount.ts";
-import { type Entry, isLive, type OwnEntry } from "../ledger/entry.ts";
-import { type Action, actionOf, spendingOf } from "./action.ts";
+import { WalletError } from "../shared/errors.ts";
 import { elsewhereWarnings, repeatWarnings } from "./repeats.ts";
 import {
     type FamiliarAddress,
@@ -27,11 +31,11 @@ import {
 } from "./warnings.ts";
 
 /** A transaction that is ready to sign. Its action, nonce and fee are read back out of `unsigned`. */
-export interface Draft {
+export interface PreparedTransaction {
     unsigned: string;
-    action: Action;
+    action: CallAction;
     nonce: number;
-    fee: { expected: string; most: string };
+    fee: { expected: string; max: string };
     /** What moved in and out of the wallet in the simulation, if the node could tell. */
     transfers: null | Transfer[];
     warnings: Warning[];
@@ -106,7 +110,7 @@ export function insufficient(detail: string): WalletError {
     );
 }
 
-export function requireAmounts(action: Action, standing: Standing): void {
+export function requireAmounts(action: CallAction, standing: Standing): void {
     for (const asset of standing.assets.values()) {
         const available = availableOf(asset.id, standing);
         if (available === null || spendingOf(action, asset.id) <= available)
@@ -122,7 +126,7 @@ export function requireAmounts(action: Action, standing: Standing): void {
 }
 
 export function requireFee(
-    action: Action,
+    action: CallAction,
     mostFee: bigint,
     standing: Standing,
 ): void {
@@ -138,7 +142,7 @@ export function requireFee(
 
 /** Gives the gas that the call took, or throws with the reason why it would fail. */
 export function requireSuccess(
-    action: Action,
+    action: CallAction,
     { outcome }: Simulation,
 ): bigint {
     const fail = (reason: string): WalletError =>
@@ -161,7 +165,7 @@ export function requireSuccess(
 }
 
 function transferWarnings(
-    action: Action & { type: "transfer" },
+    action: CallAction & { type: "transfer" },
     transfers: null | Transfer[],
     recipientKind: Simulation["recipientKind"],
     standing: Standing,
@@ -180,7 +184,7 @@ function transferWarnings(
     if (action.to === network.onRampAddress) {
         warnings.push({
             kind: "on-ramp",
-            grave: true,
+            severe: true,
             message:
                 "This is the card service's address. It pays nothing for what arrives without an order, so use Sell.",
         });
@@ -188,7 +192,7 @@ function transferWarnings(
     if (action.to === address)
         warnings.push({
             kind: "own-address",
-            grave: false,
+            severe: false,
             message:
                 "This is your own address. Only the fee will leave your wallet.",
         });
@@ -209,7 +213,7 @@ function transferWarnings(
     ) {
         warnings.push({
             kind: "shortfall",
-            grave: false,
+            severe: false,
             message: `This token keeps a share. The recipient gets ${formatAmount(arrives, asset)}.`,
         });
     }
@@ -232,7 +236,7 @@ export function review(
     simulation: Simulation,
     { baseFee }: Fee,
     standing: Standing,
-): Omit<Draft, "replaces"> {
+): Omit<PreparedTransaction, "replaces"> {
     const transaction = Transaction.from(unsigned);
     const action = actionOf(
         callOf(transaction),
@@ -240,11 +244,11 @@ export function review(
         standing.network,
     );
     const maxFeePerGas = transaction.maxFeePerGas ?? 0n;
-    const most = transaction.gasLimit * maxFeePerGas;
+    const max = transaction.gasLimit * maxFeePerGas;
     const expected =
         requireSuccess(action, simulation) *
         (BigInt(baseFee) + (transaction.maxPriorityFeePerGas ?? 0n));
-    requireFee(action, most, standing);
+    requireFee(action, max, standing);
     const transfers = simulation.outcome.succeeds
         ? simulation.outcome.transfers
         : null;
@@ -252,7 +256,7 @@ export function review(
         unsigned,
         action,
         nonce: transaction.nonce,
-        fee: { expected: String(expected), most: String(most) },
+        fee: { expected: String(expected), max: String(max) },
         transfers,
         warnings: [
             ...(action.type === "transfer"
@@ -267,11 +271,7 @@ export function review(
                   ]
                 : []),
             ...elsewhereWarnings(transaction.nonce, standing),
-            ...feeWarnings(
-                most,
-                maxFeePerGas,
-                spendingOf(action, NATIVE_ASSET),
-            ),
+            ...feeWarnings(max, maxFeePerGas, spendingOf(action, NATIVE_ASSET)),
         ],
     };
 }

@@ -1,7 +1,7 @@
 import {
     CONFIRMATIONS_NEEDED,
+    type PaymentCheck,
     type PaymentState,
-    type Verdict,
 } from "@ecmw/store/wallet";
 
 import type { Status } from "../wording";
@@ -40,10 +40,10 @@ const STATUSES: Record<
 };
 
 /** Only the receiver's app says "Paid", since only it has checked what reached its own address. */
-export function verdictStatus({
+export function paymentStatus({
     claim,
     state,
-}: Verdict): Status & { detail?: string } {
+}: PaymentCheck): Status & { detail?: string } {
     if (state === "confirming")
         return {
             label: `Confirming, ${claim?.confirmations ?? 0} of ${CONFIRMATIONS_NEEDED}`,

@@ -1,36 +1,42 @@
 import type { ReactNode } from "react";
 
-import type { Draft, WalletView, Warning } from "@ecmw/store/wallet";
+import type {
+    PreparedTransaction,
+    WalletView,
+    Warning,
+} from "@ecmw/store/wallet";
 
 import { type Detail, DetailPanel, Notice } from "../../../components";
-import { draftRows } from "./draftRows";
+import { reviewRows } from "./reviewRows";
 
 interface Props {
-    draft: Draft;
+    prepared: PreparedTransaction;
     wallet: WalletView;
     /** Shown first, such as a quote. */
     leadingRows?: Detail[] | undefined;
 }
 
 export function Warnings({ warnings }: { warnings: Warning[] }): ReactNode {
-    return warnings.map(({ grave, kind, message }) => (
+    return warnings.map(({ severe, kind, message }) => (
         <Notice
             key={kind}
             message={message}
-            tone={grave ? "error" : "warning"}
+            tone={severe ? "error" : "warning"}
         />
     ));
 }
 
-export function DraftReview({
-    draft,
+export function TransactionReview({
+    prepared,
     wallet,
     leadingRows = [],
 }: Props): ReactNode {
     return (
         <>
-            <Warnings warnings={draft.warnings} />
-            <DetailPanel rows={[...leadingRows, ...draftRows(draft, wallet)]} />
+            <Warnings warnings={prepared.warnings} />
+            <DetailPanel
+                rows={[...leadingRows, ...reviewRows(prepared, wallet)]}
+            />
         </>
     );
 }

@@ -6,10 +6,10 @@ import {
     searchHistory,
 } from "@ecmw/wire/chain";
 
-import type { WalletContext } from "../context.ts";
-import type { Shelf } from "../shelf.ts";
-import type { Tokens } from "../tokens.ts";
-import type { Entry } from "./entry.ts";
+import type { Tokens } from "../assets/tokens.ts";
+import type { Shelf } from "../shared/chainScopedStore.ts";
+import type { WalletContext } from "../shared/context.ts";
+import type { Entry } from "./transactionRecord.ts";
 
 import { ONLY } from "../../core/database/index.ts";
 import {
@@ -22,7 +22,7 @@ import {
 /** With nothing found, the plan is saved this rarely. Searching those blocks again costs little. */
 const SAVE_EVERY_BLOCKS = 100;
 
-export interface HistoryExtent {
+export interface HistoryCoverage {
     /** Older blocks are still being searched. */
     isLoading: boolean;
     /** Null if the history goes back to the first block. */
@@ -52,7 +52,7 @@ export class History {
         this.#plan = saved.get(ONLY) ?? NEW_PLAN;
     }
 
-    get extent(): HistoryExtent {
+    get coverage(): HistoryCoverage {
         const { block, horizon, searches } = this.#plan;
         const isLoading =
             this.#plan === NEW_PLAN ||

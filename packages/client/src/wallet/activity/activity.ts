@@ -9,8 +9,13 @@ import {
     totalOf,
 } from "@ecmw/wire/chain";
 
-import { type Action, actionOf } from "../send/action.ts";
-import { type Entry, frontRunner, isDropped, minedAt } from "./entry.ts";
+import { actionOf, type CallAction } from "../calldata/action.ts";
+import {
+    type Entry,
+    frontRunner,
+    isDropped,
+    minedAt,
+} from "./transactionRecord.ts";
 
 export interface Movement {
     asset: Asset;
@@ -73,7 +78,7 @@ function movements(
     });
 }
 
-function intended(action: Action, { assets }: LedgerFacts): Movement[] {
+function intended(action: CallAction, { assets }: LedgerFacts): Movement[] {
     if (action.type === "approve" || action.type === "cancel") return [];
     const [id, amount] =
         action.type === "call"
@@ -85,7 +90,10 @@ function intended(action: Action, { assets }: LedgerFacts): Movement[] {
 
 type Gist = Pick<Activity, "counterparty" | "kind">;
 
-function gistOfAction(action: Action, { address, network }: LedgerFacts): Gist {
+function gistOfAction(
+    action: CallAction,
+    { address, network }: LedgerFacts,
+): Gist {
     switch (action.type) {
         case "approve":
             return { kind: "approve", counterparty: action.spender };
@@ -134,7 +142,7 @@ function gistOfMined(
 
 function statusInBlock(
     mined: Mined,
-    action: Action | null,
+    action: CallAction | null,
     confirmations: number,
 ): Activity["status"] {
     // Some tokens answer false and move nothing, in a transaction that the chain counts as a success.

@@ -3,8 +3,8 @@ import type { z } from "zod";
 import { type Route, SECOND } from "@ecmw/wire";
 import { type Network, readBalances, requestTestFunds } from "@ecmw/wire/chain";
 
-import type { Account } from "../account.ts";
-import type { CallOptions } from "../core/transport/index.ts";
+import type { Account } from "../../account.ts";
+import type { CallOptions } from "../../core/transport/index.ts";
 
 /** A balance that twice takes longer than this counts as offline. Other questions can be real work for a node. */
 const BALANCE_TIMEOUT = 5 * SECOND;

@@ -4,7 +4,7 @@ import { orNull } from "@ecmw/crypto";
 import { type Call, NATIVE_ASSET, type Network } from "@ecmw/wire/chain";
 
 /** What a call does, as far as its own bytes tell. Amounts are in the asset's smallest unit. */
-export type Action =
+export type CallAction =
     | { type: "approve"; asset: string; spender: string; amount: string }
     | { type: "call"; to: null | string; value: string; data: string }
     | { type: "cancel" }
@@ -59,7 +59,7 @@ function field(args: Result, name: string): string {
     return String(args.getValue(name)).toLowerCase();
 }
 
-function tokenAction(asset: string, data: string): Action | null {
+function tokenAction(asset: string, data: string): CallAction | null {
     const { args, name } = decodeExactly(erc20, data) ?? {};
     if (args && name === "transfer")
         return {
@@ -78,7 +78,7 @@ function tokenAction(asset: string, data: string): Action | null {
     return null;
 }
 
-function swapAction({ data, value }: Call, owner: string): Action | null {
+function swapAction({ data, value }: Call, owner: string): CallAction | null {
     const { args, name } = decodeExactly(router, data) ?? {};
     const paysEth = name === SWAP_FUNCTIONS.fromEth;
     if (!args || field(args, "to") !== owner || (!paysEth && value !== "0"))
@@ -95,9 +95,13 @@ function swapAction({ data, value }: Call, owner: string): Action | null {
     };
 }
 
-export function actionOf(call: Call, owner: string, network: Network): Action {
+export function actionOf(
+    call: Call,
+    owner: string,
+    network: Network,
+): CallAction {
     const { data, to, value } = call;
-    const unknown: Action = { type: "call", to, value, data };
+    const unknown: CallAction = { type: "call", to, value, data };
     if (to === null) return unknown;
     if (data === "0x")
         return to === owner && value === "0"
@@ -108,7 +112,7 @@ export function actionOf(call: Call, owner: string, network: Network): Action {
 }
 
 /** How much of one asset the action takes from the wallet, apart from the fee. */
-export function spendingOf(action: Action, asset: string): bigint {
+export function spendingOf(action: CallAction, asset: string): bigint {
     if (action.type === "call")
         return asset === NATIVE_ASSET ? BigInt(action.value) : 0n;
     return (action.type === "transfer" || action.type === "swap") &&

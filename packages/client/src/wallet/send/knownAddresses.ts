@@ -1,13 +1,13 @@
 import type { Transfer } from "@ecmw/wire/chain";
 
-import type { LedgerFacts } from "../ledger/activity.ts";
-import type { Entry, Own } from "../ledger/entry.ts";
+import type { LedgerFacts } from "../activity/activity.ts";
+import type { Entry, Own } from "../activity/transactionRecord.ts";
 import type { FamiliarAddress } from "./warnings.ts";
 
-import { type Action, actionOf } from "./action.ts";
+import { actionOf, type CallAction } from "../calldata/action.ts";
 
 /** Every review needs them all, so each call is decoded once. */
-const actions = new WeakMap<Own, Action>();
+const actions = new WeakMap<Own, CallAction>();
 
 export type Payment = Omit<Transfer, "from">;
 

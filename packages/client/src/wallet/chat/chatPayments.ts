@@ -1,0 +1,303 @@
+import { fromHex, type Primitives, toHex } from "@ecmw/crypto";
+import { chatKeyBytes, verifyAddress } from "@ecmw/crypto/identity";
+import { DAY } from "@ecmw/wire";
+import { type Asset, MAX_LOOKUPS } from "@ecmw/wire/chain";
+
+import type {
+    Collection,
+    Database,
+    Transaction,
+} from "../../core/database/index.ts";
+import type { Clock } from "../../core/platform.ts";
+import type { Tasks } from "../../core/tasks/index.ts";
+import type { Payment } from "../send/knownAddresses.ts";
+import type { PreparedTransaction } from "../send/review.ts";
+import type { Consent } from "../send/transactionSender.ts";
+import type { Wallet } from "../wallet.ts";
+
+import {
+    contacts as contactRecords,
+    type Contacts,
+    profiles,
+    relationOf,
+} from "../../contacts/index.ts";
+import {
+    type Chats,
+    type Message,
+    messageKey,
+    messages,
+    typeOf,
+} from "../../conversations/index.ts";
+import {
+    type Entry,
+    minedAt,
+    type OwnEntry,
+} from "../activity/transactionRecord.ts";
+import { formatAddress } from "../input/address.ts";
+import { formatAmount } from "../input/amount.ts";
+import { Shelf } from "../shared/chainScopedStore.ts";
+import { WalletError } from "../shared/errors.ts";
+import { ANSWERING, checkClaims, type CheckedClaim, slotOf } from "./claims.ts";
+import {
+    addressRequestKind,
+    type PaymentClaim,
+    paymentKind,
+    paymentRequestKind,
+} from "./kinds.ts";
+import { walletClaims } from "./records.ts";
+
+/** How long an unmined claim is looked up by its hash. The history scan can still find it later. */
+const LOOKUP_PERIOD = 30 * DAY;
+
+/** The contact that a transfer pays, and the request that it settles. */
+export interface ChatPayee {
+    contactKey: string;
+    requestId?: string | undefined;
+}
+
+interface ContactPayee {
+    name: string;
+    /** The address that they have proved, if they share one. */
+    address: null | string;
+    knowsMine: boolean;
+}
+
+export interface ChatPaymentsView {
+    /** Accepted contacts, by chat key. */
+    payees: Record<string, ContactPayee>;
+    claims: CheckedClaim[];
+}
+
+interface Dependencies {
+    /** The wallet key's signature of this account's chat key. */
+    addressProof: Uint8Array;
+    chats: Chats;
+    clock: Clock;
+    contacts: Contacts;
+    db: Database;
+    primitives: Primitives;
+    serverNow: () => number;
+    tasks: Tasks;
+    wallet: Wallet;
+}
+
+/** Sends payments and requests in direct chats, and checks what payment messages claim against the chain. */
+export class ChatPayments {
+    readonly #claims: Shelf<PaymentClaim>;
+    readonly #deps: Dependencies;
+
+    constructor(deps: Dependencies) {
+        const { db, tasks, wallet } = deps;
+        this.#deps = deps;
+        this.#claims = new Shelf(db, wallet.network.chainId, walletClaims);
+        db.watch(messages, (changes) => {
+            for (const { after } of changes) {
+                if (after?.kind === paymentKind.name)
+                    tasks.run(() => this.recordClaim(after));
+            }
+        });
+        wallet.registerNames(() => this.#namesByAddress());
+        wallet.registerLookups((entries) => this.#unminedHashes(entries));
+        const shown: Collection[] = [contactRecords, profiles, walletClaims];
+        for (const collection of shown)
+            db.watch(collection, () => wallet.invalidateView());
+    }
+
+    /** The wallet's "change" event covers this view too. */
+    get view(): ChatPaymentsView {
+        return { payees: this.#payees(), claims: this.#checkedClaims() };
+    }
+
+    /** Sends the transfer and posts it in the contact's chat. Returns the transaction's hash. */
+    async pay(
+        prepared: PreparedTransaction,
+        consent: Consent,
+        payee: ChatPayee,
+    ): Promise<string> {
+        const { action } = prepared;
+        if (
+            action.type !== "transfer" ||
+            action.to !== this.#payees()[payee.contactKey]?.address
+        ) {
+            throw new WalletError(
+                "changed",
+                "This contact no longer shares that address. Nothing was sent.",
+            );
+        }
+        return this.#deps.wallet.send(prepared, consent, {
+            onStore: (tx, entry) => this.#postPayment(tx, payee, entry, action),
+        });
+    }
+
+    async requestAddress(contactKey: string): Promise<void> {
+        this.#requireContact(contactKey);
+        await this.#deps.chats.send(contactKey, {
+            ...addressRequestKind.write({}),
+            body: "Asks for your wallet address",
+        });
+    }
+
+    /** Shares this wallet's address too, since nobody could pay without it. */
+    async requestPayment(
+        contactKey: string,
+        asset: Asset,
+        amount: bigint,
+    ): Promise<void> {
+        const { chats, contacts, wallet } = this.#deps;
+        const afterBlock = await wallet.readLatestBlock();
+        this.#requireContact(contactKey);
+        await contacts.setShareAddress(contactKey, true);
+        await chats.send(contactKey, {
+            ...paymentRequestKind.write({
+                chainId: wallet.network.chainId,
+                asset: asset.id,
+                amount: String(amount),
+                afterBlock,
+            }),
+            body: `Payment request: ${formatAmount(amount, asset)}`,
+        });
+    }
+
+    /** Records a payment message's claim, unless its transaction already counts for another message. */
+    recordClaim(message: Message): Promise<void> {
+        return this.#deps.db.transact((tx) => this.#recordClaimIn(tx, message));
+    }
+
+    #checkedClaims(tx?: Transaction): CheckedClaim[] {
+        return checkClaims(this.#claims.values(tx), this.#deps.wallet.state);
+    }
+
+    #namesByAddress(): Record<string, string> {
+        return Object.fromEntries(
+            Object.values(this.#payees()).flatMap(({ address, name }) =>
+                address === null ? [] : [[address, name]],
+            ),
+        );
+    }
+
+    #payees(): Record<string, ContactPayee> {
+        const { contacts } = this.#deps;
+        return Object.fromEntries(
+            contacts
+                .all()
+                .filter((contact) => relationOf(contact) === "accepted")
+                .map(({ publicKey, shareAddress }) => [
+                    publicKey,
+                    {
+                        name: contacts.nameOf(publicKey),
+                        address:
+                            contacts
+                                .profile(publicKey)
+                                ?.address?.toLowerCase() ?? null,
+                        knowsMine: shareAddress,
+                    },
+                ]),
+        );
+    }
+
+    /** Runs in the commit that stores the signed transaction, so neither exists without the other. */
+    async #postPayment(
+        tx: Transaction,
+        { contactKey, requestId }: ChatPayee,
+        { hash, own }: OwnEntry,
+        { amount, asset, to }: Payment,
+    ): Promise<void> {
+        const { addressProof, chats, wallet } = this.#deps;
+        const isAlreadyPaid = this.#checkedClaims(tx).some(
+            (claim) =>
+                claim.isOwn &&
+                claim.requestId === requestId &&
+                claim.conversationId === contactKey &&
+                ANSWERING.includes(claim.state),
+        );
+        if (isAlreadyPaid)
+            throw new WalletError(
+                "changed",
+                "You have already paid this request, so nothing was sent.",
+            );
+        const message = await chats.sendIn(tx, contactKey, {
+            ...paymentKind.write({
+                chainId: wallet.network.chainId,
+                asset,
+                amount,
+                from: wallet.address,
+                to,
+                nonce: own.nonce,
+                hash,
+                requestId: requestId ?? null,
+                proof: toHex(addressProof),
+            }),
+            // A preview shows this text unverified, so it names no amount.
+            body: "Payment",
+        });
+        this.#recordClaimIn(tx, message);
+    }
+
+    #recordClaimIn(tx: Transaction, message: Message): void {
+        const { primitives, serverNow, wallet } = this.#deps;
+        const payment = paymentKind.read(message);
+        const {
+            clock,
+            conversationId,
+            id: messageId,
+            senderKey,
+            sentAt,
+        } = message;
+        if (
+            payment?.chainId !== wallet.network.chainId ||
+            typeOf(conversationId) !== "direct"
+        )
+            return;
+        const { proof, ...claimed } = payment;
+        const key = messageKey(message);
+        if (
+            this.#claims.get(key, tx) ||
+            this.#checkedClaims(tx).some(
+                (claim) => claim.mined && slotOf(claim) === slotOf(claimed),
+            )
+        )
+            return;
+        if (
+            !verifyAddress(
+                primitives,
+                chatKeyBytes(senderKey),
+                formatAddress(claimed.from),
+                fromHex(proof),
+            )
+        )
+            return;
+        // The author can backdate `sentAt`, but a message sorts among recent ones only if its `clock` is recent.
+        const datedAt = Math.min(Math.max(sentAt, clock), serverNow());
+        this.#claims.putIn(tx, key, {
+            ...claimed,
+            conversationId,
+            messageId,
+            datedAt,
+        });
+    }
+
+    #requireContact(contactKey: string): void {
+        if (this.#deps.contacts.relation(contactKey) !== "accepted") {
+            throw new WalletError(
+                "unavailable",
+                "Payments work in a direct chat with a contact.",
+            );
+        }
+    }
+
+    /** These are looked up by hash, since a node without an index searches only recent blocks. */
+    #unminedHashes(entries: Entry[]): string[] {
+        const { clock, contacts } = this.#deps;
+        return this.#claims
+            .values()
+            .filter(
+                ({ conversationId, datedAt, from, nonce }) =>
+                    clock.now() - datedAt < LOOKUP_PERIOD &&
+                    contacts.relation(conversationId) === "accepted" &&
+                    !minedAt(entries, from, nonce),
+            )
+            .sort((a, b) => b.datedAt - a.datedAt)
+            .slice(0, MAX_LOOKUPS)
+            .map(({ hash }) => hash);
+    }
+}
