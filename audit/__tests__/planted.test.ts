@@ -14,7 +14,6 @@ import {
 } from "vitest";
 
 import { networkLink } from "@ecmw/client/core/transport";
-import { deleteAccount } from "@ecmw/client/privacy";
 import { toHex } from "@ecmw/crypto";
 import { PASSCODE } from "@ecmw/testkit";
 
@@ -273,7 +272,7 @@ test(
         await plantTable("device_list from accounts");
         plantFile("mailboxes", cleo.account.self.mailbox);
         cleo.sqlite.exec("create table bin as select value from records");
-        await deleteAccount(cleo.client, PASSCODE);
+        await cleo.client.deleteAccount(PASSCODE);
         await stage.linger();
         expect(remains(hers, await stage.witness(), "Cleo's phone")).toEqual(
             expect.arrayContaining([

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 
+import { reactionKind } from "@ecmw/client/conversations";
 import { PASSCODE, until } from "@ecmw/testkit";
 import { SECOND } from "@ecmw/wire";
 
@@ -31,20 +32,17 @@ export async function talk(scene: Scene): Promise<void> {
     );
     const received = await arrival(ben, sent);
     await whileAway(scene, [tablet], async () => {
-        await ana.account.amendments.edit(sent, mark("an edit"));
-        await ben.account.amendments.react(
-            received,
-            mark("a reaction", UNLIKELY_EMOJI),
-        );
+        await ana.account.edits.save(sent, mark("an edit"));
+        await ben.account.annotations.set(received, reactionKind, {
+            emoji: mark("a reaction", UNLIKELY_EMOJI),
+        });
         await ben.account.chats.send(ana.chatKey, {
             body: mark("a reply"),
             replyTo: received,
         });
-        await ana.account.chats.preferences.saveDraft(
-            ben.chatKey,
-            mark("a draft"),
-            { share: true },
-        );
+        await ana.account.drafts.save(ben.chatKey, mark("a draft"), {
+            share: true,
+        });
     });
     for (const word of [mark("an edit"), mark("a reply")])
         await until(
@@ -91,7 +89,7 @@ export async function letMessagesDisappear(scene: Scene): Promise<void> {
     const { ana, cleo, mark, settle, witness } = scene;
     const seconds = 300;
     const word = mark("a disappearing message");
-    await ana.account.disappearing.set(cleo.chatKey, seconds);
+    await ana.account.timers.set(cleo.chatKey, seconds);
     await arrival(cleo, await ana.account.chats.send(cleo.chatKey, word));
     await settle();
     await witness();

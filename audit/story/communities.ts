@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 
+import { reactionKind } from "@ecmw/client/conversations";
 import { type Phone, until } from "@ecmw/testkit";
 import {
     allMembers,
@@ -64,12 +65,11 @@ export async function postInChannel({
     await ana.account.communities.addChannel(id, { name });
     const channel = await channelOf(ben, id, name);
     const sent = await post(ben, channel, mark("a post"), [ana, tablet]);
-    await ben.account.amendments.edit(sent, mark("an edited post"));
-    await ana.account.amendments.react(
-        sent,
-        mark("a reaction", UNLIKELY_EMOJI),
-    );
-    await ana.account.disappearing.set(channel, 300);
+    await ben.account.edits.save(sent, mark("an edited post"));
+    await ana.account.annotations.set(sent, reactionKind, {
+        emoji: mark("a reaction", UNLIKELY_EMOJI),
+    });
+    await ana.account.timers.set(channel, 300);
 
     const file = {
         bytes: Buffer.alloc(20_000, mark("a posted file")),

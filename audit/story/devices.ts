@@ -1,4 +1,3 @@
-import { PairingGuest } from "@ecmw/client/devices/pairing";
 import { parsePairingCode } from "@ecmw/crypto/pairing";
 import { PASSCODE, until } from "@ecmw/testkit";
 
@@ -24,7 +23,7 @@ export async function pair({
             parsePairingCode(ana.account.primitives, code).secret,
         ),
     );
-    const guest = new PairingGuest(tablet.client, code);
+    const guest = tablet.client.pair(code);
     await until(
         () => host.state.step === "compare" && guest.state.step === "compare",
     );

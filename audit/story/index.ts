@@ -1,6 +1,5 @@
 import assert from "node:assert/strict";
 
-import { deleteAccount } from "@ecmw/client/privacy";
 import { startDevnet } from "@ecmw/devnet";
 import { PASSCODE, until } from "@ecmw/testkit";
 
@@ -60,7 +59,7 @@ async function leave(scene: Scene): Promise<string[]> {
         ...(await belongings(scene, "Cleo", cleo)),
         ...(await communityBelongings(cleo, (await witness()).rows)),
     ];
-    await deleteAccount(cleo.client, PASSCODE);
+    await cleo.client.deleteAccount(PASSCODE);
     await until(() => spare.client.status === "removed");
     await linger();
     return remains(hers, await witness(), "Cleo's phone");

@@ -1,50 +1,313 @@
-import { AccountCore } from "./accountCore.ts";
+import { type Primitives, toHex } from "@ecmw/crypto";
+
+import type { Database } from "./core/database/index.ts";
+import type { ClientConfig, Clock, Platform } from "./core/platform.ts";
+import type { PushGateway } from "./core/push/index.ts";
+import type { Vault } from "./core/vault/index.ts";
+
 import { Browser } from "./browser/index.ts";
 import { Communities } from "./communities/index.ts";
 import { Contacts } from "./contacts/index.ts";
 import {
-    Amendments,
+    ANNOTATION_KINDS,
+    Annotations,
     Chats,
-    Disappearing,
+    ConversationDeleter,
+    DisappearingTimers,
+    Drafts,
+    Edits,
+    ExpirySweeper,
     Files,
     History,
+    Mutes,
+    Retractions,
+    Timeline,
 } from "./conversations/index.ts";
 import { Sync } from "./core/sync/index.ts";
-import { Devices } from "./devices/index.ts";
+import { Tasks } from "./core/tasks/index.ts";
+import { Http, Socket } from "./core/transport/index.ts";
+import { Devices, HistoryTransfer, PairingHost } from "./devices/index.ts";
 import { Messenger } from "./direct/index.ts";
-import { Directory, Enrolment, Prekeys } from "./identity/index.ts";
+import {
+    DeletionNotices,
+    Directory,
+    Enrolment,
+    Prekeys,
+    type Self,
+} from "./identity/index.ts";
 import { Privacy } from "./privacy/index.ts";
-import { Settings } from "./settings/index.ts";
+import { Settings, sharedSettingsIn } from "./settings/index.ts";
 import { ChatPayments, Wallet } from "./wallet/index.ts";
 
-/** The unlocked account. A service's constructor may use the services above it. */
-export class Account extends AccountCore {
-    readonly directory = new Directory(this);
-    readonly prekeys = new Prekeys(this);
-    readonly enrolment = new Enrolment(this);
-    readonly privacy = new Privacy(this);
-    readonly settings = new Settings(this);
-    readonly history = new History(this);
-    readonly chats = new Chats(this);
-    readonly amendments = new Amendments(this);
-    readonly disappearing = new Disappearing(this);
-    readonly files = new Files(this);
-    readonly contacts = new Contacts(this);
-    readonly messenger = new Messenger(this);
-    readonly sync = new Sync(this);
-    readonly communities = new Communities(this);
-    readonly devices = new Devices(this);
-    readonly wallet = new Wallet(this);
-    readonly chatPayments = new ChatPayments({
-        addressProof: this.self.addressProof,
-        chats: this.chats,
-        clock: this.clock,
-        contacts: this.contacts,
-        db: this.db,
-        primitives: this.primitives,
-        serverNow: () => this.http.serverNow(),
-        tasks: this.tasks,
-        wallet: this.wallet,
-    });
-    readonly browser = new Browser(this);
+interface Deps {
+    config: ClientConfig;
+    db: Database;
+    gateway: PushGateway;
+    onFault: (error: unknown) => void;
+    platform: Pick<
+        Platform,
+        "clock" | "deviceName" | "link" | "notifier" | "primitives"
+    >;
+    self: Self;
+    vault: Vault;
+}
+
+/** The unlocked account. It makes each service, layer by layer, and passes it what it uses. No service is given the account. */
+export class Account {
+    readonly annotations: Annotations;
+    readonly browser: Browser;
+    readonly chatPayments: ChatPayments;
+    readonly chats: Chats;
+    readonly clock: Clock;
+    readonly communities: Communities;
+    readonly config: ClientConfig;
+    readonly contacts: Contacts;
+    readonly conversationDeleter: ConversationDeleter;
+    readonly db: Database;
+    readonly devices: Devices;
+    readonly directory: Directory;
+    readonly drafts: Drafts;
+    readonly edits: Edits;
+    readonly enrolment: Enrolment;
+    readonly files: Files;
+    readonly history: History;
+    /** Signs with the chat key, on the routes that ask for it. */
+    readonly http: Http;
+    readonly messenger: Messenger;
+    readonly mutes: Mutes;
+    readonly prekeys: Prekeys;
+    readonly primitives: Primitives;
+    readonly privacy: Privacy;
+    readonly retractions: Retractions;
+    readonly self: Self;
+    readonly settings: Settings;
+    readonly socket: Socket;
+    readonly sync: Sync;
+    readonly tasks: Tasks;
+    readonly timers: DisappearingTimers;
+    readonly vault: Vault;
+    readonly wallet: Wallet;
+
+    constructor({ config, db, gateway, onFault, platform, self, vault }: Deps) {
+        const { clock, deviceName, notifier, primitives } = platform;
+        const { accountSecret, chatKey: ownKey, device, mailbox } = self;
+        const deviceId = device.id;
+        this.clock = clock;
+        this.config = config;
+        this.db = db;
+        this.primitives = primitives;
+        this.self = self;
+        this.vault = vault;
+
+        const tasks = (this.tasks = new Tasks(clock, primitives, onFault));
+        const http = (this.http = new Http(
+            platform,
+            config.serverUrl,
+            self.chat,
+        ));
+        const socket = (this.socket = new Socket(platform, config.serverUrl, {
+            mailbox,
+            transportSecret: device.transport.secret,
+        }));
+        socket.on("ready", () => tasks.retryNow());
+        const pushToken = toHex(mailbox);
+        gateway.register(pushToken);
+
+        const directory = (this.directory = new Directory({
+            db,
+            http,
+            primitives,
+        }));
+        const prekeys = (this.prekeys = new Prekeys({
+            clock,
+            db,
+            device,
+            primitives,
+        }));
+        const deletionNotices = new DeletionNotices({
+            accountSecret,
+            http,
+            primitives,
+        });
+        const enrolment = (this.enrolment = new Enrolment({
+            db,
+            deletionNotices,
+            deviceName,
+            directory,
+            http,
+            prekeys,
+            primitives,
+            self,
+            socket,
+            tasks,
+        }));
+        const sync = (this.sync = new Sync({
+            accountSecret,
+            clock,
+            db,
+            deviceId,
+            hasOtherDevices: () => enrolment.devices.length > 1,
+            http,
+            primitives,
+            socket,
+            tasks,
+        }));
+        enrolment.on("change", () => sync.wake());
+        const settings = (this.settings = new Settings(db, sync));
+
+        const history = (this.history = new History({
+            clock,
+            db,
+            deviceId,
+            ownKey,
+            primitives,
+            sync,
+            tasks,
+        }));
+        const mutes = (this.mutes = new Mutes(db, sync));
+        const notify = (): void => {
+            if (settings.values.notifications) gateway.notify(pushToken);
+        };
+        const chats = (this.chats = new Chats({
+            clock,
+            db,
+            history,
+            mutes,
+            notify,
+            ownKey,
+        }));
+        this.annotations = new Annotations({ chats, db, history });
+        for (const kind of ANNOTATION_KINDS) this.annotations.register(kind);
+        this.conversationDeleter = new ConversationDeleter({
+            chats,
+            db,
+            history,
+            ownKey,
+            tasks,
+        });
+        this.drafts = new Drafts({ chats, db, ownKey });
+        this.edits = new Edits({ chats, db, history });
+        this.files = new Files({
+            chats,
+            clock,
+            db,
+            history,
+            http,
+            primitives,
+            socket,
+            tasks,
+        });
+        this.retractions = new Retractions({ chats, db, history });
+        this.timers = new DisappearingTimers({
+            chats,
+            db,
+            history,
+            ownKey,
+            sync,
+        });
+        new ExpirySweeper({ clock, db, history, tasks });
+
+        const contacts = (this.contacts = new Contacts({
+            chats,
+            clock,
+            db,
+            directory,
+            displayName: (tx) => sharedSettingsIn(tx).displayName,
+            history,
+            primitives,
+            self,
+            sync,
+            tasks,
+        }));
+        settings.onRename((tx) => contacts.sendProfileToAll(tx));
+
+        this.messenger = new Messenger({
+            chats,
+            clock,
+            contacts,
+            db,
+            directory,
+            enrolment,
+            history,
+            http,
+            mutes,
+            prekeys,
+            primitives,
+            self,
+            socket,
+            tasks,
+        });
+
+        this.communities = new Communities(this);
+
+        const historyTransfer = new HistoryTransfer({
+            clock,
+            db,
+            history,
+            ownKey,
+        });
+        const newPairing = (): PairingHost =>
+            new PairingHost({
+                clock,
+                directory,
+                enrolment,
+                historyTransfer,
+                http,
+                ownKey,
+                primitives,
+                sync,
+                vault,
+            });
+        this.devices = new Devices({
+            db,
+            directory,
+            enrolment,
+            historyTransfer,
+            newPairing,
+            notifier,
+            primitives,
+            self,
+            settings,
+            sync,
+            tasks,
+        });
+        this.privacy = new Privacy({
+            communities: this.communities,
+            enrolment,
+            http,
+        });
+
+        this.wallet = new Wallet(this);
+        this.chatPayments = new ChatPayments({
+            addressProof: self.addressProof,
+            chats,
+            clock,
+            contacts,
+            db,
+            primitives,
+            serverNow: () => http.serverNow(),
+            tasks,
+            wallet: this.wallet,
+        });
+        this.browser = new Browser(this);
+    }
+
+    async close(): Promise<void> {
+        this.tasks.stop();
+        this.socket.stop();
+        this.http.forgetIdentity();
+        await this.db.close();
+    }
+
+    /** Call `open` on the result to load it, and `close` when it leaves the screen. */
+    timeline(conversationId: string): Timeline {
+        const { chats, db, history, self, tasks } = this;
+        return new Timeline(conversationId, {
+            carrier: chats.carrierOf(conversationId),
+            db,
+            history,
+            ownKey: self.chatKey,
+            tasks,
+        });
+    }
 }

@@ -1,40 +1,31 @@
 import { EventEmitter } from "eventemitter3";
 
-import { accountHash, toHex } from "@ecmw/crypto";
-import {
-    deriveIdentity,
-    generatePhrase,
-    parsePhrase,
-} from "@ecmw/crypto/identity";
+import { generatePhrase } from "@ecmw/crypto/identity";
 
+import type { Database } from "./core/database/index.ts";
 import type { ClientConfig, Platform } from "./core/platform.ts";
+import type { Socket } from "./core/transport/index.ts";
 
 import { Account } from "./account.ts";
-import { Database, ONLY, Storage } from "./core/database/index.ts";
-import { InputError, NewerFormatError } from "./core/errors.ts";
+import { ONLY } from "./core/database/index.ts";
+import { InputError, LockedError, NewerFormatError } from "./core/errors.ts";
 import {
     LocalPushGateway,
     type PushGateway,
     startDoorbell,
 } from "./core/push/index.ts";
-import { mutex, pacer } from "./core/tasks/index.ts";
-import { countingLink, Http, type Socket } from "./core/transport/index.ts";
+import { mutex } from "./core/tasks/index.ts";
+import { countingLink, Http } from "./core/transport/index.ts";
 import { Vault } from "./core/vault/index.ts";
-import { createSelf, expandSelf, selfRecord } from "./identity/index.ts";
+import {
+    Installation,
+    PairingGuest,
+    type StoredStatus,
+} from "./devices/index.ts";
+import { expandSelf, selfRecord } from "./identity/index.ts";
 
-/**
- * - "damaged": the keystore and the app's data do not belong together, or one is missing.
- * - "outdated": a newer release saved the data.
- * - "removed": another device took this one off the account. Only the encrypted seed is left.
- */
-export type ClientStatus =
-    | "damaged"
-    | "empty"
-    | "loading"
-    | "locked"
-    | "outdated"
-    | "removed"
-    | "unlocked";
+/** "outdated": a newer release saved the data. */
+export type ClientStatus = "loading" | "outdated" | "unlocked" | StoredStatus;
 
 export interface SetUpOptions {
     passcode: string;
@@ -42,8 +33,6 @@ export interface SetUpOptions {
     /** Needed unless the device is empty. It erases the chats and the seed that were here. */
     replace?: boolean;
 }
-
-const DEVICE_META = "device";
 
 /** The whole app without a screen. Call `open` first. */
 export class Client extends EventEmitter<{
@@ -61,9 +50,9 @@ export class Client extends EventEmitter<{
     #account: Account | null = null;
     #doorbell: null | Socket = null;
     readonly #gateway: PushGateway;
+    readonly #installation: Installation;
     readonly #mutex = mutex();
     #status: ClientStatus = "loading";
-    readonly #storage: Storage;
 
     constructor(platform: Platform, config: ClientConfig) {
         super();
@@ -75,7 +64,11 @@ export class Client extends EventEmitter<{
         this.http = new Http(this.platform, config.serverUrl, null);
         this.vault = new Vault(platform);
         this.#gateway = new LocalPushGateway(platform);
-        this.#storage = new Storage(platform.database);
+        this.#installation = new Installation(
+            platform,
+            this.vault,
+            this.#onFault,
+        );
     }
 
     /** Null unless the status is "unlocked". */
@@ -90,9 +83,17 @@ export class Client extends EventEmitter<{
     close(): Promise<void> {
         return this.#mutex(async () => {
             await this.#leave("loading");
-            this.vault.lockout.stop();
-            await this.#storage.close();
+            await this.#installation.close();
         });
+    }
+
+    /** The device is erased only once the server has agreed, so a failure can be tried again. */
+    async deleteAccount(passcode: string): Promise<void> {
+        const account = this.#account;
+        if (!account) throw new LockedError();
+        await this.vault.withSeed(passcode, () => undefined);
+        await account.privacy.deleteFromServer();
+        await this.erase();
     }
 
     /** Erases everything on this device, the seed included. The server is not told. */
@@ -100,10 +101,9 @@ export class Client extends EventEmitter<{
         return this.#mutex(async () => {
             await this.#leave("loading");
             try {
-                await this.#storage.erase();
-                await this.vault.erase();
+                await this.#installation.erase();
             } finally {
-                await this.#settle();
+                await this.#showStored();
             }
         });
     }
@@ -113,26 +113,8 @@ export class Client extends EventEmitter<{
     }
 
     /** Whether a phrase is the one whose seed this device holds. Null when it holds none. */
-    async holdsPhrase(phrase: string): Promise<boolean | null> {
-        const entropy = parsePhrase(phrase);
-        const { owner } = this.vault;
-        const { clock, primitives } = this.platform;
-        return (
-            owner &&
-            owner.account ===
-                toHex(
-                    accountHash(
-                        primitives,
-                        (
-                            await deriveIdentity(
-                                primitives,
-                                entropy,
-                                pacer(clock),
-                            )
-                        ).chat.publicKey,
-                    ),
-                )
-        );
+    holdsPhrase(phrase: string): Promise<boolean | null> {
+        return this.#installation.holdsPhrase(phrase);
     }
 
     lock(): Promise<void> {
@@ -155,7 +137,7 @@ export class Client extends EventEmitter<{
                     },
                 );
             }
-            await this.#storage.scrub();
+            await this.#installation.scrub();
         });
     }
 
@@ -170,11 +152,25 @@ export class Client extends EventEmitter<{
     open(): Promise<void> {
         return this.#mutex(() =>
             this.#unlessOutdated(async () => {
-                await this.vault.load();
-                await this.#storage.open();
-                await this.#settle();
+                await this.#installation.open();
+                await this.#showStored();
             }),
         );
+    }
+
+    /** Starts to pair this new device with the one that shows the code. It throws at once on a mistyped code. */
+    pair(code: string): PairingGuest {
+        const { clock, deviceName, primitives } = this.platform;
+        return new PairingGuest(code, {
+            clock,
+            deviceName,
+            http: this.http,
+            primitives,
+            setUp: async (passcode, phrase, sealed) => {
+                await this.setUp({ passcode, phrase });
+                this.#account?.devices.receiveHistory(sealed);
+            },
+        });
     }
 
     /** Starts again from the seed that a removed or damaged device still holds. */
@@ -192,44 +188,12 @@ export class Client extends EventEmitter<{
             if (this.#status === "outdated") throw new NewerFormatError();
             if (this.#status !== "empty" && !replace)
                 throw new InputError("This device already holds an identity.");
-            const { clock, primitives } = this.platform;
-            const entropy = parsePhrase(phrase);
-            const keys = await deriveIdentity(
-                primitives,
-                entropy,
-                pacer(clock),
-            );
-            const account = toHex(accountHash(primitives, keys.chat.publicKey));
-            const earlier =
-                this.vault.owner?.account === account
-                    ? this.vault.owner.deviceId
-                    : await this.#storage.readMeta(DEVICE_META);
-            const self = createSelf(
-                primitives,
-                keys,
-                clock.now(),
-                earlier ?? null,
-            );
-            const databaseKey = primitives.randomBytes(32);
-            const record = await this.vault.wrap(
-                passcode,
-                { account, deviceId: self.device.id },
-                { entropy, walletKey: keys.walletKey },
-                databaseKey,
-            );
-            entropy.fill(0);
-            keys.walletKey.fill(0);
+            const install = await this.#installation.prepare(phrase, passcode);
             await this.#leave(this.#account ? "loading" : this.#status);
             try {
-                // The old seed is overwritten last, so a failure on the way never costs it.
-                await this.#storage.erase();
-                const db = await this.#openDatabase(databaseKey);
-                await db.transact((tx) => tx.put(selfRecord, self));
-                await this.#storage.writeMeta(DEVICE_META, self.device.id);
-                await this.vault.install(record);
-                this.#enter(db);
+                this.#enter(await install());
             } catch (error) {
-                await this.#settle();
+                await this.#showStored();
                 throw error;
             }
         });
@@ -281,7 +245,7 @@ export class Client extends EventEmitter<{
         try {
             await this.vault.keepOnlySeed();
         } finally {
-            await this.#settle();
+            await this.#showStored();
         }
     }
 
@@ -296,39 +260,14 @@ export class Client extends EventEmitter<{
     readonly #onFault = (error: unknown): void =>
         void this.emit("fault", error);
 
-    async #openDatabase(databaseKey: Uint8Array): Promise<Database> {
-        const db = new Database(
-            this.platform,
-            this.#storage,
-            databaseKey,
-            this.#onFault,
-        );
-        databaseKey.fill(0);
-        await db.open();
-        return db;
-    }
-
-    /** Shows what the keystore and the database hold. */
-    async #settle(): Promise<void> {
-        const deviceId = await this.#storage.readMeta(DEVICE_META);
-        const { owner, state } = this.vault;
-        if (state === "seedOnly") {
-            await this.#storage.erase();
-            this.#show("removed");
-        } else if (state === "empty" && deviceId === undefined)
-            this.#show("empty");
-        else
-            this.#show(
-                state === "whole" && owner?.deviceId === deviceId
-                    ? "locked"
-                    : "damaged",
-            );
-    }
-
     #show(status: ClientStatus): void {
         if (status === this.#status) return;
         this.#status = status;
         this.emit("status");
+    }
+
+    async #showStored(): Promise<void> {
+        this.#show(await this.#installation.status());
     }
 
     #stopDoorbell(): void {
@@ -351,7 +290,9 @@ export class Client extends EventEmitter<{
             if (this.#status !== "locked")
                 throw new Error("There is nothing to unlock on this device.");
             await this.#unlessOutdated(async () =>
-                this.#enter(await this.#openDatabase(await openKey())),
+                this.#enter(
+                    await this.#installation.openDatabase(await openKey()),
+                ),
             );
         });
     }

@@ -1,6 +1,7 @@
 export type { Account } from "./account.ts";
 export * from "./client.ts";
 export * from "./core/errors.ts";
+export * from "./core/names.ts";
 export * from "./core/platform.ts";
 
 export { type Link, networkLink } from "./core/transport/index.ts";

@@ -1,6 +1,6 @@
 import { afterAll, beforeEach, expect, test, vi } from "vitest";
 
-import { Http, networkLink } from "@ecmw/client/transport";
+import { Http, networkLink } from "@ecmw/client/core/transport";
 import { signingPair } from "@ecmw/crypto";
 import { nodePrimitives } from "@ecmw/testkit";
 import {

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 
-import { Http, networkLink } from "@ecmw/client/transport";
+import { Http, networkLink } from "@ecmw/client/core/transport";
 import { signingPair } from "@ecmw/crypto";
 import { nodePrimitives, World } from "@ecmw/testkit";
 import { enrolBare, newChatKeys, wiringOn } from "@ecmw/testkit/bare";

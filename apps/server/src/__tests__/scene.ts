@@ -1,6 +1,6 @@
 import { vi } from "vitest";
 
-import { Http, networkLink } from "@ecmw/client/transport";
+import { Http, networkLink } from "@ecmw/client/core/transport";
 import { toHex } from "@ecmw/crypto";
 import { until } from "@ecmw/testkit";
 import { wiringOn } from "@ecmw/testkit/bare";

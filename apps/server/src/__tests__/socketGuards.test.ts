@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { afterAll, beforeAll, expect, test } from "vitest";
 
-import { answerChallenge } from "@ecmw/client/transport";
+import { answerChallenge } from "@ecmw/client/core/transport";
 import { nodePrimitives, World } from "@ecmw/testkit";
 import { BareSocket, enrolBare, mailFor } from "@ecmw/testkit/bare";
 import { fitting } from "@ecmw/testkit/fuzz";

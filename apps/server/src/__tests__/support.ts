@@ -4,7 +4,7 @@ import { connect } from "node:net";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import { Http, networkLink } from "@ecmw/client/transport";
+import { Http, networkLink } from "@ecmw/client/core/transport";
 import { DEVNET_NETWORK } from "@ecmw/devnet";
 import { nodePrimitives, Phone } from "@ecmw/testkit";
 import { BareSocket } from "@ecmw/testkit/bare";

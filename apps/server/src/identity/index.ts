@@ -4,12 +4,12 @@ import { fromHex, mailboxHash, toHex } from "@ecmw/crypto";
 import { bytesOf, decode, SocketClose } from "@ecmw/wire";
 import {
     claimPrekeys,
+    type DeviceStatus,
     prekeySchema,
     publishIdentity,
     readIdentity,
     replacePrekeys,
     signedDeviceListSchema,
-    type Standing,
 } from "@ecmw/wire/identity";
 
 import type { Connection } from "../socket/connection.ts";
@@ -58,7 +58,7 @@ async function sendStanding(
         .select("id")
         .where("mailbox", "=", connection.mailbox)
         .execute();
-    connection.send<Standing>({
+    connection.send<DeviceStatus>({
         type: "standing",
         listVersion: device.list_version,
         signedPrekeyId:

@@ -38,7 +38,7 @@ import { describeCall } from "../browser/decode/call.ts";
 import { decodeMessage } from "../browser/decode/message.ts";
 import { decodeTypedData } from "../browser/decode/typedData.ts";
 import { readPageMessage } from "../browser/pageMessage.ts";
-import { safeFileName } from "../conversations/attachments/records.ts";
+import { safeFileName } from "../conversations/index.ts";
 import { parseName } from "../core/names.ts";
 import { parsePasscode } from "../core/vault/passcode.ts";
 import { parseRecord } from "../core/vault/record.ts";

@@ -17,7 +17,7 @@ import {
     unlessRefused,
 } from "@ecmw/testkit/fuzz";
 import { decode, encode } from "@ecmw/wire";
-import { claimPrekeys, standingFrame } from "@ecmw/wire/identity";
+import { claimPrekeys, deviceStatusFrame } from "@ecmw/wire/identity";
 import {
     ackFrame,
     deliverFrame,
@@ -27,9 +27,9 @@ import {
 } from "@ecmw/wire/relay";
 import { syncFrame } from "@ecmw/wire/sync";
 
-import { attachmentOf } from "../conversations/attachments/records.ts";
-import { letters } from "../direct/letters.ts";
+import { attachmentOf, reactionKind } from "../conversations/index.ts";
 import { Outbox } from "../direct/outbox.ts";
+import { outboxItems } from "../direct/outboxItem.ts";
 import walletFormats from "../wallet/__tests__/formats.v1.json" with { type: "json" };
 import { checkPayment } from "../wallet/index.ts";
 
@@ -65,8 +65,9 @@ const asJson = (value) =>
     JSON.stringify(value, (_, part) => (typeof part === "bigint" ? 0 : part));
 
 test("nothing that a contact seals in an envelope blocks the message behind it", async () => {
-    using post = vi.spyOn(Outbox.prototype, "post");
-    const { amendments, chats, db, disappearing, files } = ann.account;
+    using add = vi.spyOn(Outbox.prototype, "add");
+    const { annotations, chats, db, edits, files, retractions, timers } =
+        ann.account;
     await world.befriend(ann, bob);
     const first = await chats.send(bob.chatKey, "Hello");
     await files.send(
@@ -74,18 +75,18 @@ test("nothing that a contact seals in an envelope blocks the message behind it",
         { bytes: new Uint8Array(10), name: "a.txt" },
         { replyTo: { id: first.id, senderKey: ann.chatKey } },
     );
-    await amendments.react(first, "👍");
-    await amendments.edit(first, "Hullo");
+    await annotations.set(first, reactionKind, { emoji: "👍" });
+    await edits.save(first, "Hullo");
     await world.settle();
-    await amendments.deleteForEveryone(first);
+    await retractions.deleteForEveryone(first);
     for (const [kind, data] of Object.entries(walletFormats.messages))
         await chats.send(bob.chatKey, { body: kind, data, kind });
-    await disappearing.set(bob.chatKey, 86_400);
+    await timers.set(bob.chatKey, 86_400);
     await chats.send(bob.chatKey, "For a day");
     await world.settle();
 
-    const [outbox] = post.mock.contexts;
-    const real = post.mock.calls.map(([, , , payload]) => payload);
+    const [outbox] = add.mock.contexts;
+    const real = add.mock.calls.map(([, , , payload]) => payload);
     const probe = { type: "probe", id: "0".repeat(32) };
     // A content's id is spent once it is seen.
     const unseen = fc
@@ -114,7 +115,7 @@ test("nothing that a contact seals in an envelope blocks the message behind it",
         async (batch) => {
             await db.transact((tx) => {
                 for (const payload of batch)
-                    outbox.post(
+                    outbox.add(
                         tx,
                         bob.chatKey,
                         randomUUID(),
@@ -122,9 +123,9 @@ test("nothing that a contact seals in an envelope blocks the message behind it",
                         "plumbing",
                     );
                 // An honest app would send them again, since most earn no receipt.
-                for (const letter of tx.all(letters))
+                for (const letter of tx.all(outboxItems))
                     if (letter.role === "plumbing")
-                        tx.put(letters, { ...letter, kind: "receipt" });
+                        tx.put(outboxItems, { ...letter, kind: "receipt" });
             });
             await expectToArrive(ann, bob);
         },
@@ -207,7 +208,7 @@ test("no frame from the server blocks the message behind it", async () => {
         deliverFrame,
         messageFrame,
         refuseFrame,
-        standingFrame,
+        deviceStatusFrame,
         syncFrame,
     ];
     const frames = fc.oneof(

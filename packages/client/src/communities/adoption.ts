@@ -80,7 +80,7 @@ export async function adopt(
     tx.put(charters, charter);
     for (const { id: channel, timer } of charter.channels) {
         const conversationId = conversationIdOf(id, channel);
-        account.history.open(tx, conversationId);
+        account.history.ensureConversation(tx, conversationId);
         const [seconds = 0, clock = 0] = timer ?? [];
         if (clock > (tx.peek(timers, conversationId)?.clock ?? 0))
             tx.put(timers, { conversationId, seconds, clock });
@@ -92,7 +92,7 @@ export async function adopt(
             erased &&
             charter.channels.some((each) => each.id === erased.channel)
         )
-            await account.amendments.retract(tx, {
+            await account.history.retract(tx, {
                 ...erased,
                 conversationId: conversationIdOf(id, erased.channel),
             });

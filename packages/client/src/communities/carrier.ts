@@ -1,11 +1,11 @@
 import { communityRefusal } from "@ecmw/wire/communities";
 
-import type { Content, Message } from "../conversations/index.ts";
+import type { Contacts } from "../contacts/index.ts";
+import type { Carrier, Content, Message } from "../conversations/index.ts";
 import type { Transaction } from "../core/database/index.ts";
 import type { Registry } from "./registry.ts";
 import type { MemberView } from "./views.ts";
 
-import { type Carrier, contentOf } from "../conversations/index.ts";
 import { InputError } from "../core/errors.ts";
 import { placeOf } from "./charter.ts";
 import { queuedPosts, sentPosts } from "./records.ts";
@@ -13,9 +13,11 @@ import { withoutServer } from "./troubles.ts";
 
 /** Lets a channel be a conversation like any other. */
 export class ChannelCarrier implements Carrier {
+    readonly #contacts: Contacts;
     readonly #registry: Registry;
 
-    constructor(registry: Registry) {
+    constructor(registry: Registry, contacts: Contacts) {
+        this.#contacts = contacts;
         this.#registry = registry;
     }
 
@@ -33,12 +35,8 @@ export class ChannelCarrier implements Carrier {
         tx.delete(sentPosts, id);
     }
 
-    mayNotify({ conversationId }: Message): boolean {
-        const community = this.#registry.ofConversation(conversationId);
-        return (
-            community?.feed.reader.isSavingNews === true &&
-            !community.account.chats.preferences.isMuted(community.id)
-        );
+    isKnown(): boolean {
+        return true;
     }
 
     moderates(conversationId: string, senderKey: string): boolean {
@@ -46,16 +44,15 @@ export class ChannelCarrier implements Carrier {
     }
 
     /** With their tag, if someone else here has that name. */
-    nameOf(conversationId: string, senderKey: string): string | undefined {
-        return this.authorOf(conversationId, senderKey)?.mention.slice(1);
-    }
-
-    retry(tx: Transaction, message: Message): void {
-        this.send(tx, message.conversationId, contentOf(message));
+    nameOf(conversationId: string, senderKey: string): string {
+        return (
+            this.authorOf(conversationId, senderKey)?.mention.slice(1) ??
+            this.#contacts.nameOf(senderKey)
+        );
     }
 
     /** Opening a channel never waits for the network. */
-    async reveal(
+    async backfill(
         conversationId: string,
         { older }: { older: boolean },
     ): Promise<boolean> {
@@ -83,7 +80,11 @@ export class ChannelCarrier implements Carrier {
         tx.afterCommit(community.queue.wake);
     }
 
-    titleOf(conversationId: string): string | undefined {
+    titleOf(conversationId: string): string {
+        return this.channelTitle(conversationId) ?? "Deleted channel";
+    }
+
+    channelTitle(conversationId: string): string | undefined {
         const { channel } = placeOf(conversationId);
         const found = this.#registry
             .ofConversation(conversationId)

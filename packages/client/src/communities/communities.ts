@@ -49,7 +49,7 @@ export class Communities extends EventEmitter<View.CommunityEvents> {
             this.emit(event, id),
         );
         this.#registry = registry;
-        this.#carrier = new ChannelCarrier(registry);
+        this.#carrier = new ChannelCarrier(registry, account.contacts);
         this.#entrance = new Entrance(account, registry, new Sweeper(account));
         account.chats.registerCarrier("channel", this.#carrier);
         account.history.onDiscard(uncountMention);
@@ -248,7 +248,7 @@ export class Communities extends EventEmitter<View.CommunityEvents> {
     }
 
     setMuted(id: string, muted: boolean): Promise<void> {
-        return this.#account.chats.preferences.setMuted(id, muted);
+        return this.#account.mutes.set(id, muted);
     }
 
     unban(id: string, key: string): Outcome {
@@ -271,7 +271,7 @@ export class Communities extends EventEmitter<View.CommunityEvents> {
 
     #titleOf(id: string, channelId: string): string {
         return (
-            this.#carrier.titleOf(conversationIdOf(id, channelId)) ??
+            this.#carrier.channelTitle(conversationIdOf(id, channelId)) ??
             "a channel"
         );
     }

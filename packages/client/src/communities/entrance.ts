@@ -58,7 +58,7 @@ export class Entrance {
             tx.put(charters, charter);
             for (const record of records) tx.put(controlRecords, record);
             if (image) tx.put(images, { ...image, community: id });
-            history.open(tx, conversationIdOf(id, general));
+            history.ensureConversation(tx, conversationIdOf(id, general));
             return addWrite(
                 tx,
                 { id, primitives },

@@ -158,7 +158,12 @@ export class Feed {
             const conversationId = conversationIdOf(community, id);
             const ref = { ...place, conversationId, senderKey: SYSTEM_SENDER };
             if (!(await tx.get(messages, messageKey(ref))))
-                account.history.note(tx, conversationId, MISSING_POSTS, place);
+                account.history.addSystemMessage(
+                    tx,
+                    conversationId,
+                    MISSING_POSTS,
+                    place,
+                );
         }
     }
 

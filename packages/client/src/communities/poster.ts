@@ -117,7 +117,7 @@ export class Poster {
             });
             const ids = listed.map(({ content }) => content.id);
             await tx.load(sentPosts, ids);
-            for (const post of ids.map((key) => tx.held(sentPosts, key)))
+            for (const post of ids.map((key) => tx.loaded(sentPosts, key)))
                 if (post) tx.put(queuedPosts, post);
             // The backup's card may have an older name.
             tx.put(seats, { ...seat, card: null });

@@ -60,7 +60,7 @@ export function channelsOf(community: Community): ChannelView[] {
             conversationId,
             id,
             mentionCount: mentionCountOf(account, conversationId),
-            muted: account.chats.preferences.isMuted(conversationId),
+            muted: account.mutes.has(conversationId),
             name,
             ownerOnly,
             readOnlyReason: poster.refusalIn(id),
@@ -106,7 +106,7 @@ export function summaryOf(community: Community): CommunitySummary {
             (sum, each) => sum + each.mentionCount,
             0,
         ),
-        muted: account.chats.preferences.isMuted(id),
+        muted: account.mutes.has(id),
         name: charter?.name ?? seat.name,
         unreadCount: channels
             .filter(({ muted }) => !muted)

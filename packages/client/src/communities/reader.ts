@@ -40,8 +40,6 @@ interface SignedPost {
 
 /** Checks posts, and puts those that pass into the history. One that fails is passed over. */
 export class Reader {
-    /** Whether the post being saved is worth a notification. */
-    isSavingNews = false;
     readonly #community: Community;
     /** Posts whose author's join has not arrived. */
     #held: SignedPost[] = [];
@@ -168,7 +166,7 @@ export class Reader {
                 : [];
         });
         await tx.load(messages, arrivals.map(messageKey));
-        this.isSavingNews = kind === "news";
+        const mayNotify = kind === "news" && !account.mutes.has(id);
         for (const arrival of arrivals.reverse()) {
             const { content, conversationId, senderKey } = arrival;
             const unread = (): number =>
@@ -180,7 +178,7 @@ export class Reader {
             const read = kind !== "news" && content.sentAt <= seat.joinedAt;
             await tx
                 .attempt((inner) =>
-                    account.chats.receive(inner, arrival, { read }),
+                    account.chats.receive(inner, arrival, { mayNotify, read }),
                 )
                 .catch((error: unknown) => account.tasks.report(error));
             if (unread() > before && mentionsMe(account, content.body ?? ""))

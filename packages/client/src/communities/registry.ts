@@ -10,7 +10,7 @@ import type { Account } from "../account.ts";
 import type { Transaction } from "../core/database/index.ts";
 import type { CommunityEvents } from "./views.ts";
 
-import { conversations, mutes, timers } from "../conversations/index.ts";
+import { conversations, muteRecords, timers } from "../conversations/index.ts";
 import { placeOf } from "./charter.ts";
 import { Community } from "./community.ts";
 import { Line } from "./line.ts";
@@ -108,7 +108,7 @@ export class Registry {
         };
         db.watch(charters, announceAll);
         db.watch(mentions, announceAll);
-        db.watch(mutes, announceAll);
+        db.watch(muteRecords, announceAll);
         db.watch(conversations, (changes) =>
             announceAll(
                 changes.filter(

@@ -3,10 +3,10 @@ import type { Collection, Transaction } from "../core/database/index.ts";
 
 import {
     conversations,
-    drafts,
+    draftRecords,
     messageKey,
     messages,
-    mutes,
+    muteRecords,
     readMarks,
     timers,
     tombstonesOf,
@@ -77,8 +77,8 @@ export class Sweeper {
         await db.transact((tx) => {
             for (const collection of [
                 conversations,
-                drafts,
-                mutes,
+                draftRecords,
+                muteRecords,
                 readMarks,
                 records.mentions,
                 timers,
@@ -102,7 +102,7 @@ export class Sweeper {
                 charters,
                 feeds,
                 images,
-                mutes,
+                muteRecords,
                 rosterCursors,
                 seats,
             ])

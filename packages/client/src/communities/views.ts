@@ -51,7 +51,7 @@ export interface CommunityDetail extends CommunitySummary {
 
 export interface ChannelView {
     communityId: string;
-    /** For `chats`, `history`, `amendments`, `files` and `disappearing`. */
+    /** For `chats`, `history` and the other services of a conversation. */
     conversationId: string;
     id: string;
     mentionCount: number;

@@ -1,4 +1,4 @@
-import { fromHex, toHex } from "@ecmw/crypto";
+import { fromHex, type Primitives, toHex } from "@ecmw/crypto";
 import {
     chatKeyBytes,
     parseChatKey,
@@ -6,19 +6,23 @@ import {
     verifyAddress,
 } from "@ecmw/crypto/identity";
 
-import type { Account } from "../account.ts";
-import type { Transaction } from "../core/database/index.ts";
+import type { Chats, History } from "../conversations/index.ts";
+import type { Database, Transaction } from "../core/database/index.ts";
+import type { Clock } from "../core/platform.ts";
+import type { Sync } from "../core/sync/index.ts";
+import type { Tasks } from "../core/tasks/index.ts";
+import type { Directory } from "../identity/index.ts";
 
 import { conversations } from "../conversations/index.ts";
 import { InputError } from "../core/errors.ts";
 import { cleanName, parseName, shortKey } from "../core/names.ts";
-import { sharedSettingsIn } from "../settings/records.ts";
+import { type Self } from "../identity/index.ts";
 import {
     type Contact,
-    contacts,
+    contactRecords,
     type Profile,
+    profileKind,
     profiles,
-    profileSignal,
 } from "./records.ts";
 
 /** "stranger": their messages show as a request, to accept or block. */
@@ -29,15 +33,36 @@ export function relationOf(contact: Contact | undefined): Relation {
     return contact?.accepted ? "accepted" : "stranger";
 }
 
-export class Contacts {
-    readonly #account: Account;
+interface Deps {
+    chats: Chats;
+    clock: Clock;
+    db: Database;
+    directory: Directory;
+    /** This person's own name, which contacts are told. */
+    displayName: (tx: Transaction) => string;
+    history: History;
+    primitives: Primitives;
+    self: Pick<Self, "address" | "addressProof" | "chat" | "chatKey" | "pass">;
+    sync: Sync;
+    tasks: Tasks;
+}
 
-    constructor(account: Account) {
-        this.#account = account;
-        const { chats, db, directory, history, primitives, self, tasks } =
-            account;
+export class Contacts {
+    readonly #deps: Deps;
+
+    constructor(deps: Deps) {
+        this.#deps = deps;
+        const { chats, db, directory, history, primitives, self, sync, tasks } =
+            deps;
+        sync.register(contactRecords);
+        sync.register(profiles, {
+            rank: ({ clock }) => clock,
+            // Anyone can send a profile, and strangers must not be able to fill the sync blob.
+            sharedWhen: ({ publicKey }, records) =>
+                records.peek(contactRecords, publicKey) !== undefined,
+        });
         chats.onControlMessage(
-            profileSignal,
+            profileKind,
             (
                 tx,
                 { name, pass, wallet },
@@ -77,7 +102,7 @@ export class Contacts {
                 after.chatKey !== self.chatKey &&
                 tx.peek(conversations, after.chatKey)
             ) {
-                history.note(
+                history.addSystemMessage(
                     tx,
                     after.chatKey,
                     "This person's devices changed.",
@@ -85,40 +110,42 @@ export class Contacts {
             }
         });
         // A contact that another device added gets its chat here too.
-        db.watch(contacts, (changes) => {
+        db.watch(contactRecords, (changes) => {
             const added = changes.filter(
                 ({ after, before }) => after?.accepted && !before?.accepted,
             );
             if (added.length > 0)
                 tasks.run(() =>
                     db.transact((tx) =>
-                        added.forEach(({ key }) => history.open(tx, key)),
+                        added.forEach(({ key }) =>
+                            history.ensureConversation(tx, key),
+                        ),
                     ),
                 );
         });
     }
 
-    /** Adds a contact, or accepts a request, from a key as typed or scanned. Gives the conversation's id. */
+    /** Adds a contact, or accepts a request, from a key as typed or scanned. Returns the conversation's id. */
     async add(
         keyText: string,
         { shareAddress }: { shareAddress: boolean },
     ): Promise<string> {
         const chatKey = parseChatKey(keyText);
-        if (chatKey === this.#account.self.chatKey)
+        if (chatKey === this.#deps.self.chatKey)
             throw new InputError("This is your own chat key.");
-        await this.#account.db.transact((tx) => {
-            this.#account.history.open(tx, chatKey);
+        await this.#deps.db.transact((tx) => {
+            this.#deps.history.ensureConversation(tx, chatKey);
             return this.#change(tx, chatKey, { accepted: true, shareAddress });
         });
         return chatKey;
     }
 
     all(): Contact[] {
-        return this.#account.db.all(contacts);
+        return this.#deps.db.all(contactRecords);
     }
 
     get(chatKey: string): Contact | undefined {
-        return this.#account.db.peek(contacts, chatKey);
+        return this.#deps.db.peek(contactRecords, chatKey);
     }
 
     /** The nickname, else the name that they gave, else the start and end of their key. */
@@ -130,7 +157,7 @@ export class Contacts {
     }
 
     profile(chatKey: string): Profile | undefined {
-        return this.#account.db.peek(profiles, chatKey);
+        return this.#deps.db.peek(profiles, chatKey);
     }
 
     relation(chatKey: string): Relation {
@@ -139,21 +166,21 @@ export class Contacts {
 
     safetyNumber(chatKey: string): string {
         return safetyNumber(
-            this.#account.primitives,
-            this.#account.self.chat.publicKey,
+            this.#deps.primitives,
+            this.#deps.self.chat.publicKey,
             chatKeyBytes(chatKey),
         );
     }
 
     setBlocked(chatKey: string, blocked: boolean): Promise<void> {
-        return this.#account.db.transact((tx) =>
+        return this.#deps.db.transact((tx) =>
             this.#change(tx, chatKey, { blocked }),
         );
     }
 
     /** An empty nickname removes it. */
     setNickname(chatKey: string, nickname: string): Promise<void> {
-        return this.#account.db.transact((tx) =>
+        return this.#deps.db.transact((tx) =>
             this.#change(tx, chatKey, {
                 nickname: parseName(nickname) || null,
             }),
@@ -161,14 +188,15 @@ export class Contacts {
     }
 
     setShareAddress(chatKey: string, shareAddress: boolean): Promise<void> {
-        return this.#account.db.transact((tx) =>
+        return this.#deps.db.transact((tx) =>
             this.#change(tx, chatKey, { shareAddress }),
         );
     }
 
     /** Tells every accepted contact of a new display name. */
-    async tellEveryone(tx: Transaction): Promise<void> {
-        for (const contact of tx.all(contacts)) await this.#tell(tx, contact);
+    async sendProfileToAll(tx: Transaction): Promise<void> {
+        for (const contact of tx.all(contactRecords))
+            await this.#sendProfile(tx, contact);
     }
 
     async #change(
@@ -176,25 +204,25 @@ export class Contacts {
         publicKey: string,
         change: Partial<Contact>,
     ): Promise<void> {
-        const before = tx.peek(contacts, publicKey);
+        const before = tx.peek(contactRecords, publicKey);
         const blank = {
             publicKey,
             nickname: null,
-            addedAt: this.#account.clock.now(),
+            addedAt: this.#deps.clock.now(),
             accepted: false,
             blocked: false,
             shareAddress: false,
         };
         const after = { ...blank, ...before, ...change };
-        tx.put(contacts, after);
-        if (!("nickname" in change)) await this.#tell(tx, after);
+        tx.put(contactRecords, after);
+        if (!("nickname" in change)) await this.#sendProfile(tx, after);
     }
 
-    async #tell(tx: Transaction, contact: Contact): Promise<void> {
+    async #sendProfile(tx: Transaction, contact: Contact): Promise<void> {
         if (relationOf(contact) !== "accepted") return;
-        const { chats, self } = this.#account;
-        await chats.sendControlMessage(tx, contact.publicKey, profileSignal, {
-            name: sharedSettingsIn(tx).displayName,
+        const { chats, displayName, self } = this.#deps;
+        await chats.sendControlMessage(tx, contact.publicKey, profileKind, {
+            name: displayName(tx),
             pass: toHex(self.pass),
             wallet: contact.shareAddress
                 ? { address: self.address, proof: toHex(self.addressProof) }

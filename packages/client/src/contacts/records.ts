@@ -17,7 +17,7 @@ const contactSchema = z.object({
 export type Contact = z.infer<typeof contactSchema>;
 
 /** What this person decided about someone. */
-export const contacts = defineCollection({
+export const contactRecords = defineCollection({
     name: "contacts",
     schema: contactSchema,
     resident: true,
@@ -41,7 +41,7 @@ export const profiles = defineCollection({
     key: ({ publicKey }) => publicKey,
 });
 
-export const profileSignal = defineKind(
+export const profileKind = defineKind(
     "profile",
     z.object({
         name: z.string().max(200),

@@ -2,26 +2,31 @@ import type { Transaction } from "../core/database/index.ts";
 import type { Content } from "./content.ts";
 import type { Message } from "./records.ts";
 
-/** What takes content to the other people in one type of conversation. */
+/** Sends the messages of one type of conversation: direct chats, or channels. */
 export interface Carrier {
+    /** Fetches more of a conversation as it is opened or scrolled. Resolves to whether older messages remain. */
+    backfill?(
+        conversationId: string,
+        want: { older: boolean },
+    ): Promise<boolean>;
     /** Stops sending a message that the person deleted. */
     cancel(tx: Transaction, message: Message): Promise<void> | void;
-    /** Whether a new message is worth a notification. */
-    mayNotify(message: Message): boolean;
+    /** False of a conversation that only a stranger has begun. */
+    isKnown(
+        records: Pick<Transaction, "peek">,
+        conversationId: string,
+    ): boolean;
     /** Who may change the conversation's timer. Without it, everyone in it may. */
     moderates?(conversationId: string, senderKey: string): boolean;
     /** The name that someone goes by in this conversation. */
-    nameOf?(conversationId: string, senderKey: string): string | undefined;
-    retry(tx: Transaction, message: Message): Promise<void> | void;
-    /** Puts more of what it holds into the history, as a person opens or scrolls. Says whether older ones remain. */
-    reveal?(conversationId: string, want: { older: boolean }): Promise<boolean>;
+    nameOf(conversationId: string, senderKey: string): string;
     /** Queues the content. It may throw to refuse, and then nothing is saved. */
     send(
         tx: Transaction,
         conversationId: string,
         content: Content,
     ): Promise<void> | void;
-    titleOf?(conversationId: string): string | undefined;
+    titleOf(conversationId: string): string;
 }
 
 /** Content whose author a carrier has verified. The author may be one of our own devices. */
@@ -29,15 +34,4 @@ export interface Arrival {
     content: Content;
     conversationId: string;
     senderKey: string;
-}
-
-export function contentOf({
-    body,
-    clock,
-    data,
-    id,
-    kind,
-    sentAt,
-}: Message): Content {
-    return { id, kind, clock, sentAt, body, data };
 }

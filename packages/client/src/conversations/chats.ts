@@ -1,77 +1,77 @@
 import { SECOND } from "@ecmw/wire";
 
-import type { Account } from "../account.ts";
-import type { Transaction } from "../core/database/index.ts";
+import type { Database, Transaction } from "../core/database/index.ts";
+import type { Clock } from "../core/platform.ts";
+import type { Arrival, Carrier } from "./carrier.ts";
+import type { History } from "./history.ts";
+import type { Kind } from "./kind.ts";
+import type { Mutes } from "./mutes.ts";
 
-import { InputError } from "../core/errors.ts";
-import { type Arrival, type Carrier, contentOf } from "./carrier.ts";
+import { registerOnce } from "../core/registerOnce.ts";
+import { resumeUpload } from "./attachments/records.ts";
 import {
     type Content,
     contentSchema,
-    countCharacters,
-    type Kind,
-    MAX_BODY_CHARACTERS,
+    parseBody,
     TEXT_KIND,
 } from "./content.ts";
-import { timers } from "./disappearing.ts";
+import { expiryOf } from "./expiry.ts";
 import { type Extras, withExtras } from "./extras.ts";
-import { Preferences } from "./preferences.ts";
 import {
     type ConversationType,
     type Message,
     messageKey,
     type MessageRef,
     messages,
+    timers,
     typeOf,
 } from "./records.ts";
 
-export type SignalHandler<Data> = (
+type ControlHandler<Data> = (
     tx: Transaction,
     data: Data,
     arrival: Arrival,
 ) => Promise<void> | void;
 
+type ArrivalListener = (tx: Transaction, arrival: Arrival) => Promise<void>;
+
 /** A text, or a message of another kind with a body for releases that do not know it. */
-export type Draft = Partial<Pick<Content, "data" | "kind">> &
+export type OutgoingMessage = Partial<Pick<Content, "data" | "kind">> &
     Pick<Extras, "replyTo"> & { body: string };
 
-export function checkedBody(text: string): string {
-    const body = text.trim();
-    if (body === "") throw new InputError("Write a message first.");
-    if (
-        body.length > 2 * MAX_BODY_CHARACTERS ||
-        countCharacters(body) > MAX_BODY_CHARACTERS
-    ) {
-        throw new InputError("A message can have 4,000 characters at most.");
-    }
-    return body;
+interface ReceiveOptions {
+    /** Whether the carrier finds it worth a notification. A muted or open conversation still gets none. */
+    mayNotify?: boolean;
+    /** For old history, which does not count as unread. */
+    read?: boolean;
+}
+
+interface Deps {
+    clock: Clock;
+    db: Database;
+    history: History;
+    mutes: Mutes;
+    /** Tells the person of a new message. */
+    notify: () => void;
+    ownKey: string;
 }
 
 /** Sending and receiving, written once for direct chats and channels. */
 export class Chats {
-    readonly preferences: Preferences;
-    readonly #account: Account;
     readonly #carriers = new Map<ConversationType, Carrier>();
-    readonly #signalHandlers = new Map<
-        string,
-        (tx: Transaction, arrival: Arrival) => Promise<void>
-    >();
+    readonly #controlHandlers = new Map<string, ArrivalListener>();
+    readonly #deps: Deps;
+    readonly #messageListeners: ArrivalListener[] = [];
 
-    constructor(account: Account) {
-        this.#account = account;
-        this.preferences = new Preferences(account, this);
-        account.history.onDiscard(async (tx, message) => {
-            if (message.senderKey !== account.self.chatKey) return;
-            await this.carrierOf(message.conversationId).cancel(tx, message);
-            await this.cancelEdit(tx, message);
-        });
+    constructor(deps: Deps) {
+        this.#deps = deps;
+        deps.history.onDiscard((tx, message) => this.cancel(tx, message));
     }
 
-    /** Stops sending a message's latest edit, which holds its text too. */
-    async cancelEdit(tx: Transaction, message: Message): Promise<void> {
-        if (!message.edit) return;
-        const edit = { ...message, id: message.edit.id };
-        await this.carrierOf(message.conversationId).cancel(tx, edit);
+    /** Stops sending one of our own messages, if it has not left yet. */
+    async cancel(tx: Transaction, message: Message): Promise<void> {
+        if (message.senderKey === this.#deps.ownKey)
+            await this.carrierOf(message.conversationId).cancel(tx, message);
     }
 
     carrierOf(conversationId: string): Carrier {
@@ -80,60 +80,65 @@ export class Chats {
         return carrier;
     }
 
-    /** Hands a staged message to its carrier. */
-    async carry(tx: Transaction, message: Message): Promise<void> {
-        const { conversationId } = message;
-        await this.carrierOf(conversationId).send(
-            tx,
-            conversationId,
-            contentOf(message),
-        );
-    }
-
     /** Deletes on this device only. A message that has not left yet is not sent. */
     async deleteLocally(ref: MessageRef): Promise<void> {
-        const { db, history } = this.#account;
+        const { db, history } = this.#deps;
         await db.transact((tx) => history.erase(tx, ref));
         await db.scrub();
     }
 
-    /** The name that someone goes by in a conversation. */
-    nameOf(conversationId: string, chatKey: string): string {
-        return (
-            this.carrierOf(conversationId).nameOf?.(conversationId, chatKey) ??
-            this.#account.contacts.nameOf(chatKey)
-        );
+    /** Hands a staged message to its carrier. */
+    async enqueue(tx: Transaction, message: Message): Promise<void> {
+        const { body, clock, conversationId, data, id, kind, sentAt } = message;
+        const content = { id, kind, clock, sentAt, body, data };
+        await this.carrierOf(conversationId).send(tx, conversationId, content);
     }
 
-    /** Signals of a kind that has no handler are ignored. Check the sender and the conversation in the handler. */
+    /** The name that someone goes by in a conversation. */
+    nameOf(conversationId: string, chatKey: string): string {
+        return this.carrierOf(conversationId).nameOf(conversationId, chatKey);
+    }
+
+    /** A kind that has no handler is ignored. Check the sender and the conversation in the handler. */
     onControlMessage<Data>(
         kind: Kind<Data>,
-        handle: SignalHandler<Data>,
+        handle: ControlHandler<Data>,
     ): void {
-        this.#signalHandlers.set(kind.name, async (tx, arrival) => {
+        registerOnce(this.#controlHandlers, kind.name, async (tx, arrival) => {
             const data = kind.read(arrival.content);
             if (data !== null) await handle(tx, data, arrival);
         });
     }
 
-    /** Every carrier hands what it receives to this. `read` is for old history, which is not news. */
+    /** The listener runs just before a received message is added to the history. */
+    onMessage(listener: ArrivalListener): void {
+        this.#messageListeners.push(listener);
+    }
+
+    /** Every carrier passes what it receives to this. */
     async receive(
         tx: Transaction,
         given: Arrival,
-        { read = false } = {},
+        { mayNotify = false, read = false }: ReceiveOptions = {},
     ): Promise<void> {
-        const { clock, disappearing, history, push, self } = this.#account;
+        const { clock, history, mutes, notify, ownKey } = this.#deps;
         const { conversationId, senderKey } = given;
         const content = {
             ...given.content,
-            clock: history.witness(tx, conversationId, given.content.clock),
+            clock: history.advanceClock(
+                tx,
+                conversationId,
+                given.content.clock,
+            ),
             sentAt: Math.min(given.content.sentAt, clock.now()),
         };
         const arrival = { ...given, content };
         if (content.body === null)
-            return this.#signalHandlers.get(content.kind)?.(tx, arrival);
-        const isOwn = senderKey === self.chatKey;
-        const expiresAt = await disappearing.expiryOf(tx, arrival);
+            return this.#controlHandlers.get(content.kind)?.(tx, arrival);
+        for (const listener of this.#messageListeners)
+            await listener(tx, arrival);
+        const isOwn = senderKey === ownKey;
+        const expiresAt = expiryOf(arrival, Math.floor(clock.now()));
         const message: Message = {
             ...content,
             ...(expiresAt && { expiresAt }),
@@ -148,51 +153,39 @@ export class Chats {
             (await history.add(tx, message, { read })) &&
             !isOwn &&
             !read &&
-            history.viewing !== conversationId &&
-            !this.preferences.isMuted(conversationId);
-        if (isNews && this.carrierOf(conversationId).mayNotify(message))
-            tx.afterCommit(() => push.ring());
+            history.viewing !== conversationId;
+        if (isNews && mayNotify && !mutes.has(conversationId))
+            tx.afterCommit(notify);
     }
 
     registerCarrier(type: ConversationType, carrier: Carrier): void {
-        this.#carriers.set(type, carrier);
+        registerOnce(this.#carriers, type, carrier);
     }
 
     retry(ref: MessageRef): Promise<void> {
-        const { db, files } = this.#account;
+        const { clock, db } = this.#deps;
         return db.transact(async (tx) => {
             const message = await tx.get(messages, messageKey(ref));
             if (message?.state !== "failed" || message.deleted) return;
             tx.put(messages, { ...message, failure: null, state: "queued" });
-            if (files.resumeUpload(tx, message)) return;
-            await this.carrierOf(ref.conversationId).retry(tx, message);
+            if (!resumeUpload(tx, message, clock.now()))
+                await this.enqueue(tx, message);
         });
     }
 
     /** Resolves once the message is saved as queued, online or not. */
-    send(conversationId: string, draft: Draft | string): Promise<Message> {
-        return this.#account.db.transact((tx) =>
-            this.sendIn(tx, conversationId, draft),
-        );
-    }
-
-    async sendIn(
-        tx: Transaction,
+    send(
         conversationId: string,
-        draft: Draft | string,
+        outgoing: OutgoingMessage | string,
     ): Promise<Message> {
-        const message = this.stage(
-            tx,
-            conversationId,
-            typeof draft === "string" ? { body: draft } : draft,
+        return this.#deps.db.transact((tx) =>
+            this.sendIn(tx, conversationId, outgoing),
         );
-        await this.carry(tx, message);
-        return message;
     }
 
     /**
-     * Sends content that is never shown, and runs its handler here as it will run there.
-     * A signal to our own chat key goes to our other devices alone.
+     * Sends content that is never shown, and runs its handler on this device too.
+     * One addressed to our own chat key goes only to our other devices.
      */
     async sendControlMessage<Data>(
         tx: Transaction,
@@ -200,7 +193,7 @@ export class Chats {
         kind: Kind<Data>,
         data: Data,
     ): Promise<void> {
-        const { history, self } = this.#account;
+        const { history, ownKey } = this.#deps;
         const content = contentSchema.parse(
             history.compose(tx, conversationId, {
                 ...kind.write(data),
@@ -208,20 +201,39 @@ export class Chats {
             }),
         );
         await this.carrierOf(conversationId).send(tx, conversationId, content);
-        await this.#signalHandlers.get(kind.name)?.(tx, {
+        await this.#controlHandlers.get(kind.name)?.(tx, {
             content,
             conversationId,
-            senderKey: self.chatKey,
+            senderKey: ownKey,
         });
     }
 
+    /** Like `send`, as part of the caller's transaction. */
+    async sendIn(
+        tx: Transaction,
+        conversationId: string,
+        outgoing: OutgoingMessage | string,
+    ): Promise<Message> {
+        const message = this.stage(
+            tx,
+            conversationId,
+            typeof outgoing === "string" ? { body: outgoing } : outgoing,
+        );
+        await this.enqueue(tx, message);
+        return message;
+    }
+
     /** Shows a message as queued, without handing it to its carrier yet. */
-    stage(tx: Transaction, conversationId: string, draft: Draft): Message {
-        const { history, self } = this.#account;
-        const { kind = TEXT_KIND, replyTo } = draft;
-        const body = checkedBody(draft.body);
+    stage(
+        tx: Transaction,
+        conversationId: string,
+        outgoing: OutgoingMessage,
+    ): Message {
+        const { history, ownKey } = this.#deps;
+        const { kind = TEXT_KIND, replyTo } = outgoing;
+        const body = parseBody(outgoing.body);
         const lifetime = tx.peek(timers, conversationId)?.seconds || undefined;
-        const data = withExtras(draft.data ?? null, { lifetime, replyTo });
+        const data = withExtras(outgoing.data ?? null, { lifetime, replyTo });
         const content = contentSchema.parse(
             history.compose(tx, conversationId, { kind, body, data }),
         );
@@ -232,7 +244,7 @@ export class Chats {
             conversationId,
             deleted: false,
             failure: null,
-            senderKey: self.chatKey,
+            senderKey: ownKey,
             state: "queued",
         };
         history.addNew(tx, message);
@@ -240,9 +252,6 @@ export class Chats {
     }
 
     titleOf(conversationId: string): string {
-        if (typeOf(conversationId) === "direct")
-            return this.#account.contacts.nameOf(conversationId);
-        const carrier = this.#carriers.get("channel");
-        return carrier?.titleOf?.(conversationId) ?? "Deleted channel";
+        return this.carrierOf(conversationId).titleOf(conversationId);
     }
 }

@@ -1,6 +1,8 @@
 import { z } from "zod";
 
-import { orNull, type Primitives, toHex } from "@ecmw/crypto";
+import { type Primitives, toHex } from "@ecmw/crypto";
+
+import { InputError } from "../core/errors.ts";
 
 export const MAX_BODY_CHARACTERS = 4000;
 /** Room for an edit whose every character JSON has to escape. */
@@ -19,7 +21,7 @@ export const contentSchema = z.object({
     /** The conversation's logical clock, which orders messages whatever the phones' clocks say. */
     clock: z.int().nonnegative(),
     sentAt: z.int().nonnegative(),
-    /** Shown by a release that does not know the kind. Null marks a signal, which is never shown. */
+    /** Shown by a release that does not know the kind. Null marks a control message, which is never shown. */
     body: z
         .string()
         .max(2 * MAX_BODY_CHARACTERS)
@@ -29,26 +31,17 @@ export const contentSchema = z.object({
 });
 export type Content = z.infer<typeof contentSchema>;
 
-export interface Kind<Data> {
-    name: string;
-    /** Null for another kind, and for fields that do not fit. */
-    read(content: Pick<Content, "data" | "kind">): Data | null;
-    write(data: Data): Pick<Content, "data" | "kind">;
-}
-
-/** Declares a kind of message or signal whose fields are JSON. */
-export function defineKind<Data>(
-    name: string,
-    schema: z.ZodType<Data>,
-): Kind<Data> {
-    return {
-        name,
-        read: ({ data, kind }) =>
-            kind === name && data !== null
-                ? orNull(() => schema.parse(JSON.parse(data)))
-                : null,
-        write: (data) => ({ kind: name, data: JSON.stringify(data) }),
-    };
+/** Trims a message as typed, and refuses one that is empty or too long. */
+export function parseBody(text: string): string {
+    const body = text.trim();
+    if (body === "") throw new InputError("Write a message first.");
+    if (
+        body.length > 2 * MAX_BODY_CHARACTERS ||
+        countCharacters(body) > MAX_BODY_CHARACTERS
+    ) {
+        throw new InputError("A message can have 4,000 characters at most.");
+    }
+    return body;
 }
 
 /** RFC 9562, version 4. */

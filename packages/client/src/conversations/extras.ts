@@ -1,10 +1,10 @@
 import { z } from "zod";
 
-import { orNull } from "@ecmw/crypto";
 import { DAY, SECOND } from "@ecmw/wire";
 
 import type { Content } from "./content.ts";
 
+import { addData, readData } from "./kind.ts";
 import { type Message, messageKey } from "./records.ts";
 
 /** Another message of the same conversation. */
@@ -28,9 +28,8 @@ const extrasSchema = z.object({
 });
 export type Extras = z.infer<typeof extrasSchema>;
 
-export function extrasOf({ data }: Pick<Content, "data">): Extras {
-    if (data === null) return {};
-    return orNull(() => extrasSchema.parse(JSON.parse(data))) ?? {};
+export function extrasOf(content: Pick<Content, "data">): Extras {
+    return readData(extrasSchema, content) ?? {};
 }
 
 /** The key of the message that this one replies to. */
@@ -41,8 +40,5 @@ export function quotedKeyOf(message: Message): string | undefined {
 
 export function withExtras(data: null | string, extras: Extras): null | string {
     if (!extras.replyTo && !extras.lifetime) return data;
-    return JSON.stringify({
-        ...(JSON.parse(data ?? "{}") as object),
-        ...extrasSchema.parse(extras),
-    });
+    return addData(data, extrasSchema.parse(extras));
 }

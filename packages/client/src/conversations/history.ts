@@ -1,9 +1,15 @@
-import type { Account } from "../account.ts";
-import type { Transaction } from "../core/database/index.ts";
-import type { Job } from "../core/tasks/index.ts";
+import type { Primitives } from "@ecmw/crypto";
 
+import type { Database, Transaction } from "../core/database/index.ts";
+import type { Clock } from "../core/platform.ts";
+import type { Sync } from "../core/sync/index.ts";
+import type { Tasks } from "../core/tasks/index.ts";
+
+import { InputError } from "../core/errors.ts";
+import { type Job } from "../core/tasks/index.ts";
 import { type Content, randomUuid, TEXT_KIND } from "./content.ts";
 import {
+    annotationsOf,
     compareMessages,
     type Conversation,
     conversations,
@@ -13,6 +19,7 @@ import {
     type MessageRef,
     messages,
     previewOf,
+    readMarks,
     retracted,
     RETRACTED_KIND,
     SYSTEM_SENDER,
@@ -23,15 +30,15 @@ import { Unread } from "./unread.ts";
 
 export const PAGE_SIZE = 50;
 const ERASED_PER_COMMIT = 256;
-/** Beyond any date, a peer's clock may only creep, so that nobody can run a conversation's clock out. */
-const FREE_CLOCK = 2 ** 48;
-const LONGEST_CREEP = 2 ** 16;
+/** Later than any real date. Above it a peer moves the clock only in small steps, so nobody can exhaust it. */
+const MAX_FREE_CLOCK = 2 ** 48;
+const MAX_CLOCK_STEP = 2 ** 16;
 
-/** A message, or just a clock. */
+/** A place in a conversation: a message, or just a clock. */
 type Place = Message | { clock: number; id?: undefined };
 
 export interface PageOptions {
-    /** Gives the messages that follow this one, in place of the newest. */
+    /** Lists the messages that follow this one, in place of the newest. */
     after?: Place | undefined;
     before?: Place | undefined;
     limit?: number;
@@ -44,26 +51,38 @@ type DiscardListener = (
 
 function withEarlyChanges(message: Message, early: Message): Message {
     if (early.kind === RETRACTED_KIND) return retracted(message);
-    const { body, edit, reactions } = early;
+    const { body, edit } = early;
     return {
         ...message,
-        ...(reactions && { reactions }),
+        ...annotationsOf(early),
         ...(edit && message.kind === TEXT_KIND && { body, edit }),
     };
 }
 
+interface Deps {
+    clock: Clock;
+    db: Database;
+    deviceId: string;
+    ownKey: string;
+    primitives: Primitives;
+    sync: Sync;
+    tasks: Tasks;
+}
+
 /** The messages and unread counts of every conversation, direct or channel. It sends nothing. */
 export class History {
-    readonly #account: Account;
+    readonly #deps: Deps;
     readonly #discardListeners: DiscardListener[] = [];
     readonly #scrub: Job;
     readonly #unread: Unread;
     #viewing: null | string = null;
 
-    constructor(account: Account) {
-        this.#account = account;
-        this.#scrub = account.tasks.job(() => account.db.scrub());
-        this.#unread = new Unread(account);
+    constructor(deps: Deps) {
+        this.#deps = deps;
+        const { db, deviceId, ownKey, sync, tasks } = deps;
+        this.#scrub = tasks.job(() => db.scrub());
+        this.#unread = new Unread({ db, deviceId, ownKey, tasks });
+        sync.register(readMarks, { rank: ({ clock }) => clock });
     }
 
     /** The conversation on screen, whose new messages count as read. */
@@ -79,7 +98,7 @@ export class History {
     ): Promise<boolean> {
         const known = await tx.get(messages, messageKey(message));
         if (known && !known.awaited) return false;
-        if ((message.expiresAt ?? Infinity) <= this.#account.clock.now()) {
+        if ((message.expiresAt ?? Infinity) <= this.#deps.clock.now()) {
             tx.put(messages, tombstone(message));
             return false;
         }
@@ -97,7 +116,10 @@ export class History {
         const { clock, conversationId, expiresAt, senderKey } = message;
         tx.put(messages, addToIndex(tx, message));
         if (expiresAt) tx.put(expiries, { ...message, at: expiresAt });
-        const { hidden, ...before } = this.open(tx, conversationId);
+        const { hidden, ...before } = this.ensureConversation(
+            tx,
+            conversationId,
+        );
         const unread = !read && this.#unread.isNews(tx, message);
         tx.put(conversations, {
             ...before,
@@ -113,9 +135,21 @@ export class History {
             this.#unread.markRead(tx, conversationId);
     }
 
+    /** Changes a message. If it has not arrived yet, a placeholder keeps the change for it. */
+    async amend(
+        tx: Transaction,
+        ref: MessageRef,
+        change: (message: Message) => Message,
+    ): Promise<void> {
+        const known = await tx.get(messages, messageKey(ref));
+        if (known?.kind === RETRACTED_KIND) return;
+        if (known && !known.awaited) return this.update(tx, ref, change);
+        tx.put(messages, change(known ?? { ...tombstone(ref), awaited: true }));
+    }
+
     /** Erases a conversation's messages up to a clock, and hides it if none is left. */
     async clear(conversationId: string, upTo = Infinity): Promise<void> {
-        const { db } = this.#account;
+        const { db } = this.#deps;
         for (let more = true; more;) {
             const oldest = await db.list(messages, {
                 limit: ERASED_PER_COMMIT,
@@ -143,19 +177,23 @@ export class History {
         conversationId: string,
         { body, data, kind }: Pick<Content, "body" | "data" | "kind">,
     ): Content {
-        const sentAt = Math.max(0, Math.floor(this.#account.clock.now()));
+        const sentAt = Math.max(0, Math.floor(this.#deps.clock.now()));
         const next = (tx.peek(conversations, conversationId)?.clock ?? 0) + 1;
-        const clock = this.witness(tx, conversationId, Math.max(sentAt, next));
-        const id = randomUuid(this.#account.primitives);
+        const clock = this.advanceClock(
+            tx,
+            conversationId,
+            Math.max(sentAt, next),
+        );
+        const id = randomUuid(this.#deps.primitives);
         return { id, kind, clock, sentAt, body, data };
     }
 
     conversation(conversationId: string): Conversation | undefined {
-        return this.#account.db.peek(conversations, conversationId);
+        return this.#deps.db.peek(conversations, conversationId);
     }
 
     conversations(): Conversation[] {
-        return this.#account.db.all(conversations);
+        return this.#deps.db.all(conversations);
     }
 
     /** Removes a message from the screen and the files, but remembers its id. */
@@ -167,7 +205,7 @@ export class History {
             await listener(tx, message);
         tx.put(messages, tombstone(message));
         if (message.expiresAt) tx.delete(expiries, messageKey(ref));
-        const conversation = this.open(tx, ref.conversationId);
+        const conversation = this.ensureConversation(tx, ref.conversationId);
         const wasUnread = this.#unread.includes(tx, message);
         tx.put(conversations, {
             ...conversation,
@@ -183,17 +221,17 @@ export class History {
     }
 
     get(ref: MessageRef): Promise<Message | undefined> {
-        return this.#account.db.get(messages, messageKey(ref));
+        return this.#deps.db.get(messages, messageKey(ref));
     }
 
     markRead(conversationId: string): Promise<void> {
-        return this.#account.db.transact((tx) =>
+        return this.#deps.db.transact((tx) =>
             this.#unread.markRead(tx, conversationId),
         );
     }
 
     /** Writes one of the app's own lines into a conversation, at its end unless a place is given. */
-    note(
+    addSystemMessage(
         tx: Transaction,
         conversationId: string,
         body: string,
@@ -211,19 +249,19 @@ export class History {
         });
     }
 
-    /** Hears of a message that is being erased or retracted, to drop whatever else holds its content. */
+    /** The listener runs when a message is erased or retracted, to drop whatever else holds its content. */
     onDiscard(listener: DiscardListener): void {
         this.#discardListeners.push(listener);
     }
 
-    /** Gives the conversation, and makes it if it is new. */
-    open(tx: Transaction, conversationId: string): Conversation {
+    /** Returns the conversation, and creates it if it is new. */
+    ensureConversation(tx: Transaction, conversationId: string): Conversation {
         const known = tx.peek(conversations, conversationId);
         if (known) return known;
         const created = {
             id: conversationId,
             clock: 0,
-            createdAt: this.#account.clock.now(),
+            createdAt: this.#deps.clock.now(),
             last: null,
             unreadCount: 0,
         };
@@ -237,7 +275,7 @@ export class History {
         { after, before, limit = PAGE_SIZE }: PageOptions = {},
     ): Promise<Message[]> {
         const edge = after ?? before;
-        return this.#account.db.list(messages, {
+        return this.#deps.db.list(messages, {
             from: edge && {
                 ...(edge.id !== undefined && { key: messageKey(edge) }),
                 position: edge.clock,
@@ -248,9 +286,24 @@ export class History {
         });
     }
 
+    /** One of this person's own messages that can still be changed. It throws for any other. */
+    async requireOwn(tx: Transaction, ref: MessageRef): Promise<Message> {
+        if (ref.senderKey !== this.#deps.ownKey)
+            throw new InputError("Only its author can change a message.");
+        const message = await tx.get(messages, messageKey(ref));
+        if (!message || message.deleted || message.kind === RETRACTED_KIND)
+            throw new InputError("That message is gone.");
+        return message;
+    }
+
+    /** Leaves a marker in a message's place. The caller has checked that its author or a community's owner asked. */
+    retract(tx: Transaction, ref: MessageRef): Promise<void> {
+        return this.amend(tx, ref, retracted);
+    }
+
     /** Messages that hold every word of the query, whatever their case and accents, the last to arrive first. */
     search(query: string, within?: string): AsyncGenerator<Message> {
-        return searchIndex(this.#account.db, query, within);
+        return searchIndex(this.#deps.db, query, within);
     }
 
     /** Does nothing to a message that is unknown or deleted. */
@@ -284,11 +337,18 @@ export class History {
     }
 
     /** Moves the conversation's clock up to one that an author gave, and returns the value to keep. */
-    witness(tx: Transaction, conversationId: string, given: number): number {
+    advanceClock(
+        tx: Transaction,
+        conversationId: string,
+        given: number,
+    ): number {
         const conversation = tx.peek(conversations, conversationId);
         const clock = Math.min(
             given,
-            Math.max(FREE_CLOCK, (conversation?.clock ?? 0) + LONGEST_CREEP),
+            Math.max(
+                MAX_FREE_CLOCK,
+                (conversation?.clock ?? 0) + MAX_CLOCK_STEP,
+            ),
         );
         if (conversation && clock > conversation.clock)
             tx.put(conversations, { ...conversation, clock });
@@ -308,13 +368,13 @@ export class History {
         const isLeft = (message: Message | undefined): message is Message =>
             message?.conversationId === conversationId && !message.deleted;
         const left = [...tx.keys(messages)]
-            .map((key) => tx.held(messages, key))
+            .map((key) => tx.loaded(messages, key))
             .filter(isLeft);
         let page = await this.page(conversationId, { limit: 2 });
         while (page.length > 0) {
             await tx.load(messages, page.map(messageKey));
             const stored = page
-                .map((listed) => tx.held(messages, messageKey(listed)))
+                .map((listed) => tx.loaded(messages, messageKey(listed)))
                 .find(isLeft);
             if (stored) left.push(stored);
             page = stored

@@ -21,20 +21,10 @@ const messageSchema = z.object({
     failure: z.string().nullable(),
     /** A deleted message stays as an empty record, so that a second copy is not shown. */
     deleted: z.boolean(),
-    /** An empty record that holds what reached a message before the message did. */
+    /** True of a placeholder, which holds the edits and annotations that arrived before their message. */
     awaited: z.boolean().optional(),
-    /** The signal that gave it its present body. */
+    /** The edit that gave it its present body. */
     edit: z.object({ id: z.string(), clock: z.int() }).optional(),
-    /** Each person's latest. Null is one taken back. */
-    reactions: z
-        .array(
-            z.object({
-                senderKey: z.string(),
-                emoji: z.string().nullable(),
-                clock: z.int(),
-            }),
-        )
-        .optional(),
     /** When it disappears, by this device's clock. */
     expiresAt: z.int().optional(),
     /** Where this device's search index has it. */
@@ -42,6 +32,22 @@ const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 export type MessageRef = Pick<Message, "conversationId" | "id" | "senderKey">;
+
+/** Every other field of a stored message is a list of annotations, with each person's latest. */
+const annotationsSchema = z.array(
+    z.looseObject({ senderKey: z.string(), clock: z.int() }),
+);
+
+/** The fields that annotations have added to a message. */
+export function annotationsOf(message: Message): object {
+    return Object.fromEntries(
+        Object.entries(message).filter(([name]) => !isMessageField(name)),
+    );
+}
+
+export function isMessageField(name: string): boolean {
+    return name in messageSchema.shape;
+}
 
 export function messageKey({
     conversationId,
@@ -74,9 +80,18 @@ export function tombstone({
 
 /** What stays in the place of a message that its author deleted for everyone. */
 export function retracted(message: Message): Message {
-    const { edit, reactions, ...rest } = message;
+    // Parsing drops the annotations.
+    const { edit, ...rest } = messageSchema.parse(message);
     const state = message.state === "delivered" ? "delivered" : "sent";
     return { ...rest, kind: RETRACTED_KIND, body: "", data: null, state };
+}
+
+/** False of this person's own messages and of the app's own lines. */
+export function isFromOthers(
+    { senderKey }: Pick<Message, "senderKey">,
+    ownKey: string,
+): boolean {
+    return senderKey !== ownKey && senderKey !== SYSTEM_SENDER;
 }
 
 /** Oldest first, and the same on every device. */
@@ -92,9 +107,9 @@ export function tombstonesOf(conversationId: string): string {
     return typeOf(conversationId) === "channel" ? `-${conversationId}` : "";
 }
 
-export const messages = defineCollection({
+export const messages = defineCollection<Message>({
     name: "messages",
-    schema: messageSchema,
+    schema: messageSchema.catchall(annotationsSchema),
     key: messageKey,
     scope: ({ conversationId, deleted }) =>
         deleted ? tombstonesOf(conversationId) : conversationId,
@@ -142,6 +157,18 @@ export const readMarks = defineCollection({
         conversationId: z.string(),
         clock: z.int(),
         deviceId: z.string(),
+    }),
+    resident: true,
+    key: ({ conversationId }) => conversationId,
+});
+
+/** How long a conversation's new messages last. Zero is for ever. */
+export const timers = defineCollection({
+    name: "timers",
+    schema: z.object({
+        conversationId: z.string(),
+        seconds: z.int(),
+        clock: z.int(),
     }),
     resident: true,
     key: ({ conversationId }) => conversationId,

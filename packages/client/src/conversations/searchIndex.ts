@@ -65,7 +65,7 @@ function lineOf(message: Message): string {
     return placeOf(message) + fold(message.body);
 }
 
-/** Gives the message as it should be stored. */
+/** Returns the message with its place in the index, as it should be stored. */
 export function addToIndex(tx: Transaction, given: Message): Message {
     const { searchPage, ...message } = given;
     if (message.body === "" || message.senderKey === SYSTEM_SENDER)

@@ -1,18 +1,21 @@
 import { EventEmitter } from "eventemitter3";
 
-import type { Account } from "../account.ts";
-import type { Change } from "../core/database/index.ts";
+import type { Database } from "../core/database/index.ts";
+import type { Tasks } from "../core/tasks/index.ts";
+import type { Carrier } from "./carrier.ts";
+import type { History } from "./history.ts";
 
+import { type Change } from "../core/database/index.ts";
 import { mutex } from "../core/tasks/index.ts";
 import { quotedKeyOf, type Target } from "./extras.ts";
 import { PAGE_SIZE, type PageOptions } from "./history.ts";
 import {
     compareMessages,
+    isFromOthers,
     type Message,
     messageKey,
     messages,
     readMarks,
-    SYSTEM_SENDER,
 } from "./records.ts";
 
 /** However long the conversation, no more than this is in memory. */
@@ -29,8 +32,8 @@ export interface TimelineView {
     firstUnread: string | undefined;
     /** How many arrived since the person scrolled away from the end. */
     missed: number;
-    /** Where to show the list from: a message, or the end. `count` grows with every jump. */
-    landing: { count: number; key: string | undefined };
+    /** The message to scroll to, or none for the end. `count` grows with every jump. */
+    anchor: { count: number; key: string | undefined };
 }
 
 type Side = "newer" | "older";
@@ -38,29 +41,37 @@ type Side = "newer" | "older";
 /** How far the window reaches, and where the next page starts. Null at the end of what is stored. */
 type Edge = null | { clock: number; next: PageOptions["before"] };
 
-/** A live, unbroken stretch of one conversation, which slides as a person scrolls. */
+interface Deps {
+    carrier: Carrier;
+    db: Database;
+    history: History;
+    ownKey: string;
+    tasks: Tasks;
+}
+
+/** A live window on one conversation, with no gaps, which slides as a person scrolls. */
 export class Timeline extends EventEmitter<{ change: [] }> {
     readonly close: () => void;
-    readonly #account: Account;
+    readonly #deps: Deps;
     #carrierHasOlder = false;
-    /** Commits that land while a page is read, and so may be newer than the page. */
+    /** Commits that moveTo while a page is read, and so may be newer than the page. */
     #deferred: Change<Message>[] | null = null;
     #edges: Record<Side, Edge> = { newer: null, older: null };
     #firstUnread: string | undefined;
-    readonly #held = new Map<string, Message>();
+    readonly #window = new Map<string, Message>();
     readonly #id: string;
     readonly #mutex = mutex();
-    #landing: TimelineView["landing"] = { count: 0, key: undefined };
+    #anchor: TimelineView["anchor"] = { count: 0, key: undefined };
     /** The conversation's clock when the person left its end. */
     #leftAt: null | number = null;
     readonly #missed = new Set<string>();
     #quoted = new Map<string, Message | undefined>();
 
-    constructor(account: Account, conversationId: string) {
+    constructor(conversationId: string, deps: Deps) {
         super();
-        this.#account = account;
+        this.#deps = deps;
         this.#id = conversationId;
-        this.close = account.db.watch(messages, (all) => {
+        this.close = deps.db.watch(messages, (all) => {
             const changes = all.filter(({ key }) => key.endsWith(this.#id));
             if (this.#deferred) this.#deferred.push(...changes);
             else if (changes.length > 0) this.#apply(changes);
@@ -73,13 +84,14 @@ export class Timeline extends EventEmitter<{ change: [] }> {
             await this.#page(side);
             this.#trim(side === "older" ? "newer" : "older");
         });
-        if (side === "older" && this.#carrierHasOlder) await this.#reveal(true);
+        if (side === "older" && this.#carrierHasOlder)
+            await this.#backfill(true);
     }
 
-    /** At the end, old messages make room for new ones. Anywhere else, what is being read stays. */
+    /** At the end of the list, new messages push old ones out of the window. Elsewhere the window stays put. */
     follow(isAtEnd: boolean): void {
         if (!isAtEnd) {
-            const { history } = this.#account;
+            const { history } = this.#deps;
             this.#leftAt ??= history.conversation(this.#id)?.clock ?? 0;
             return;
         }
@@ -92,15 +104,15 @@ export class Timeline extends EventEmitter<{ change: [] }> {
     /** Moves to a message, or with none to the end. Returns false, and stays, if the message is gone. */
     async jump(target?: Target): Promise<boolean> {
         const ref = target && { ...target, conversationId: this.#id };
-        const message = ref && (await this.#account.history.get(ref));
+        const message = ref && (await this.#deps.history.get(ref));
         if (ref && (!message || message.deleted)) return false;
-        await this.#load(() => this.#land(message));
+        await this.#load(() => this.#moveTo(message));
         return true;
     }
 
     /** Starts at the target, else at the first unread message. Call it before marking them read. */
     async open(target?: Target): Promise<void> {
-        const { db, history, tasks } = this.#account;
+        const { db, history, tasks } = this.#deps;
         const unread = history.conversation(this.#id)?.unreadCount ?? 0;
         const readUpTo = db.peek(readMarks, this.#id)?.clock ?? 0;
         await this.#load(async () => {
@@ -109,9 +121,9 @@ export class Timeline extends EventEmitter<{ change: [] }> {
             const wanted =
                 target &&
                 (await history.get({ ...target, conversationId: this.#id }));
-            await this.#land(wanted && !wanted.deleted ? wanted : first);
+            await this.#moveTo(wanted && !wanted.deleted ? wanted : first);
         });
-        tasks.run(() => this.#reveal(false));
+        tasks.run(() => this.#backfill(false));
     }
 
     view(): Promise<TimelineView> {
@@ -123,7 +135,7 @@ export class Timeline extends EventEmitter<{ change: [] }> {
                 hasNewer: this.#edges.newer !== null,
                 firstUnread: this.#firstUnread,
                 missed: this.#missed.size,
-                landing: this.#landing,
+                anchor: this.#anchor,
             };
             return { ...view, quoted: await this.#quotedBy(shown) };
         });
@@ -136,28 +148,28 @@ export class Timeline extends EventEmitter<{ change: [] }> {
         for (const { after, key } of changes) {
             if (this.#quoted.has(key)) this.#quoted.set(key, after);
             if (!after || after.deleted) {
-                this.#held.delete(key);
+                this.#window.delete(key);
                 this.#missed.delete(key);
                 continue;
             }
             if (after.clock >= from && after.clock <= to)
-                this.#held.set(key, after);
-            if (after.clock > seen && this.#isTheirs(after))
+                this.#window.set(key, after);
+            if (after.clock > seen && isFromOthers(after, this.#deps.ownKey))
                 this.#missed.add(key);
         }
         this.#trim(this.#leftAt === null ? "older" : "newer");
         this.emit("change");
     }
 
-    /** Counting back is exact even when messages came out of order. The mark serves beyond one page. */
+    /** Counts back from the end, which is exact in any order of arrival. Past one page it uses the read mark. */
     async #findFirstUnread(
         count: number,
         readUpTo: number,
     ): Promise<Message | undefined> {
         if (count === 0) return undefined;
         const theirs = async (options?: PageOptions): Promise<Message[]> =>
-            (await this.#account.history.page(this.#id, options))
-                .filter((message) => this.#isTheirs(message))
+            (await this.#deps.history.page(this.#id, options))
+                .filter((message) => isFromOthers(message, this.#deps.ownKey))
                 .sort(compareMessages);
         return (
             (await theirs()).at(-count) ??
@@ -165,22 +177,18 @@ export class Timeline extends EventEmitter<{ change: [] }> {
         );
     }
 
-    #isTheirs({ senderKey }: Message): boolean {
-        return ![this.#account.self.chatKey, SYSTEM_SENDER].includes(senderKey);
-    }
-
-    async #land(message: Message | undefined): Promise<void> {
+    async #moveTo(message: Message | undefined): Promise<void> {
         const edge = message && { clock: message.clock, next: message };
         this.#edges = {
             newer: edge ?? null,
             older: edge ?? { clock: Infinity, next: undefined },
         };
-        this.#held.clear();
-        if (message) this.#held.set(messageKey(message), message);
+        this.#window.clear();
+        if (message) this.#window.set(messageKey(message), message);
         await Promise.all([this.#page("older"), this.#page("newer")]);
         this.follow(!message);
-        this.#landing = {
-            count: this.#landing.count + 1,
+        this.#anchor = {
+            count: this.#anchor.count + 1,
             key: message && messageKey(message),
         };
     }
@@ -200,12 +208,12 @@ export class Timeline extends EventEmitter<{ change: [] }> {
     async #page(side: Side): Promise<void> {
         const edge = this.#edges[side];
         if (!edge) return;
-        const page = await this.#account.history.page(
+        const page = await this.#deps.history.page(
             this.#id,
             side === "older" ? { before: edge.next } : { after: edge.next },
         );
         for (const message of page)
-            this.#held.set(messageKey(message), message);
+            this.#window.set(messageKey(message), message);
         const last = page[PAGE_SIZE - 1];
         this.#edges[side] = last ? { clock: last.clock, next: last } : null;
     }
@@ -216,7 +224,7 @@ export class Timeline extends EventEmitter<{ change: [] }> {
         const unread = keys.filter((key) => !before.has(key));
         const quoted = new Map(keys.map((key) => [key, before.get(key)]));
         this.#quoted = quoted;
-        for (const found of await this.#account.db.getMany(messages, unread)) {
+        for (const found of await this.#deps.db.getMany(messages, unread)) {
             const key = messageKey(found);
             quoted.set(key, quoted.get(key) ?? found);
         }
@@ -225,23 +233,23 @@ export class Timeline extends EventEmitter<{ change: [] }> {
         );
     }
 
-    async #reveal(older: boolean): Promise<void> {
-        const carrier = this.#account.chats.carrierOf(this.#id);
-        if (!carrier.reveal) return;
-        this.#carrierHasOlder = await carrier.reveal(this.#id, { older });
+    async #backfill(older: boolean): Promise<void> {
+        const { carrier } = this.#deps;
+        if (!carrier.backfill) return;
+        this.#carrierHasOlder = await carrier.backfill(this.#id, { older });
         this.emit("change");
     }
 
     #sorted(): Message[] {
-        return [...this.#held.values()].sort(compareMessages);
+        return [...this.#window.values()].sort(compareMessages);
     }
 
     #trim(side: Side): void {
-        if (this.#held.size <= WINDOW_SIZE) return;
+        if (this.#window.size <= WINDOW_SIZE) return;
         const kept = this.#sorted();
         if (side === "older") kept.reverse();
         for (const dropped of kept.splice(WINDOW_SIZE))
-            this.#held.delete(messageKey(dropped));
+            this.#window.delete(messageKey(dropped));
         // The next page starts at this same clock, which a dropped message may share.
         const clock = kept.at(-1)?.clock ?? 0;
         const next = { clock: clock + (side === "older" ? 1 : -1) };

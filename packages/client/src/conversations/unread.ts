@@ -1,24 +1,31 @@
-import type { Account } from "../account.ts";
-import type { Transaction } from "../core/database/index.ts";
+import type { Database, Transaction } from "../core/database/index.ts";
+import type { Tasks } from "../core/tasks/index.ts";
 
 import {
     conversations,
+    isFromOthers,
     type Message,
     messages,
     readMarks,
-    SYSTEM_SENDER,
 } from "./records.ts";
+
+interface Deps {
+    db: Database;
+    deviceId: string;
+    ownKey: string;
+    tasks: Tasks;
+}
 
 /** Counts what is unread, in step with how far the person's other devices have read. */
 export class Unread {
-    readonly #account: Account;
+    readonly #deps: Deps;
 
-    constructor(account: Account) {
-        this.#account = account;
-        account.db.watch(readMarks, (changes) => {
+    constructor(deps: Deps) {
+        this.#deps = deps;
+        deps.db.watch(readMarks, (changes) => {
             for (const { after } of changes) {
-                if (after && after.deviceId !== account.self.device.id)
-                    account.tasks.run(() =>
+                if (after && after.deviceId !== deps.deviceId)
+                    deps.tasks.run(() =>
                         this.#recount(after.conversationId, after.clock),
                     );
             }
@@ -29,7 +36,8 @@ export class Unread {
     includes(tx: Transaction, message: Message): boolean {
         const mark = tx.peek(readMarks, message.conversationId);
         return (
-            this.#isFromOthers(message) && message.clock > (mark?.clock ?? -1)
+            isFromOthers(message, this.#deps.ownKey) &&
+            message.clock > (mark?.clock ?? -1)
         );
     }
 
@@ -38,9 +46,9 @@ export class Unread {
         const mark = tx.peek(readMarks, message.conversationId);
         const readElsewhere =
             mark !== undefined &&
-            mark.deviceId !== this.#account.self.device.id &&
+            mark.deviceId !== this.#deps.deviceId &&
             message.clock <= mark.clock;
-        return this.#isFromOthers(message) && !readElsewhere;
+        return isFromOthers(message, this.#deps.ownKey) && !readElsewhere;
     }
 
     markRead(tx: Transaction, conversationId: string): void {
@@ -54,20 +62,13 @@ export class Unread {
         tx.put(readMarks, {
             conversationId,
             clock,
-            deviceId: this.#account.self.device.id,
+            deviceId: this.#deps.deviceId,
         });
-    }
-
-    #isFromOthers({ senderKey }: Message): boolean {
-        return (
-            senderKey !== this.#account.self.chatKey &&
-            senderKey !== SYSTEM_SENDER
-        );
     }
 
     /** Another device has read up to this clock. */
     #recount(conversationId: string, clock: number): Promise<void> {
-        const { db } = this.#account;
+        const { db } = this.#deps;
         return db.transact(async (tx) => {
             const conversation = tx.peek(conversations, conversationId);
             if (!conversation || conversation.unreadCount === 0) return;
@@ -81,8 +82,9 @@ export class Unread {
                     (db.peek(conversations, conversationId)?.unreadCount ?? 0),
             );
             const unreadCount =
-                later.filter((message) => this.#isFromOthers(message)).length +
-                uncommitted;
+                later.filter((message) =>
+                    isFromOthers(message, this.#deps.ownKey),
+                ).length + uncommitted;
             if (unreadCount < conversation.unreadCount)
                 tx.put(conversations, { ...conversation, unreadCount });
         });

@@ -3,7 +3,7 @@ import type { Dialect } from "kysely";
 import type { Primitives } from "@ecmw/crypto";
 import type { Network } from "@ecmw/wire/chain";
 
-import type { Link } from "./transport/link.ts";
+import type { Link } from "./transport/index.ts";
 
 /** Small secrets, under 2 kB each, that stay on this device. */
 export interface Keystore {
@@ -22,7 +22,7 @@ export interface BiometricSlot {
 }
 
 export interface Clock {
-    /** Returns how to cancel. */
+    /** Returns a function that cancels the timer. */
     after(milliseconds: number, run: () => void): () => void;
     /** Milliseconds that the person cannot set. */
     monotonic(): number;
@@ -45,6 +45,9 @@ export interface Platform {
     notifier: Notifier;
     primitives: Primitives;
 }
+
+/** What the transport uses of the platform. */
+export type TransportPlatform = Pick<Platform, "clock" | "link" | "primitives">;
 
 export interface ClientConfig {
     network: Network;

@@ -1,19 +1,28 @@
 import { EventEmitter } from "eventemitter3";
 import { z } from "zod";
 
-import type { Account } from "../account.ts";
-import type { KnownList, OwnDevice } from "../identity/index.ts";
+import type { Primitives } from "@ecmw/crypto";
 
-import { defineCollection, type Transaction } from "../core/database/index.ts";
+import type { Database, Transaction } from "../core/database/index.ts";
+import type { Notifier } from "../core/platform.ts";
+import type { Sync } from "../core/sync/index.ts";
+import type { Tasks } from "../core/tasks/index.ts";
+import type { Directory, Enrolment } from "../identity/index.ts";
+import type { Settings } from "../settings/index.ts";
+import type { SealedChannel } from "./pairing/channel.ts";
+import type { HistoryTransfer } from "./pairing/historyTransfer.ts";
+import type { PairingHost } from "./pairing/host.ts";
+
+import { defineCollection } from "../core/database/index.ts";
 import { deviceSyncs } from "../core/sync/index.ts";
-import { readLabel } from "../identity/deviceLabel.ts";
 import {
-    enrolledTurn,
-    PairingHost,
-    type Progress,
-    receiveHistory,
-    type SealedLine,
-} from "./pairing/index.ts";
+    type KnownList,
+    type OwnDevice,
+    readLabel,
+    type Self,
+} from "../identity/index.ts";
+import { type TransferProgress } from "./pairing/historyTransfer.ts";
+import { enrolledTurn } from "./pairing/turns.ts";
 
 export { MAX_DEVICES } from "@ecmw/wire/identity";
 
@@ -23,7 +32,7 @@ export interface Device extends OwnDevice {
 
 /** The history that a newly paired device is getting. */
 export type HistoryImport =
-    | ({ step: "copying" } & Progress)
+    | ({ step: "copying" } & TransferProgress)
     | { step: "done" }
     | { step: "failed"; reason: string };
 
@@ -42,16 +51,30 @@ export const newcomers = defineCollection({
     key: ({ id }) => id,
 });
 
+interface Deps {
+    db: Database;
+    directory: Directory;
+    enrolment: Enrolment;
+    historyTransfer: HistoryTransfer;
+    newPairing: () => PairingHost;
+    notifier: Notifier;
+    primitives: Primitives;
+    self: Pick<Self, "accountSecret" | "chatKey" | "device">;
+    settings: Settings;
+    sync: Sync;
+    tasks: Tasks;
+}
+
 /** The account's devices: who they are, who is new, and the pairing of another. */
 export class Devices extends EventEmitter<{ change: [] }> {
-    readonly #account: Account;
+    readonly #deps: Deps;
     #historyImport: HistoryImport | null = null;
     #pairing: null | PairingHost = null;
 
-    constructor(account: Account) {
+    constructor(deps: Deps) {
         super();
-        this.#account = account;
-        const { db, directory, enrolment, self, sync, tasks } = account;
+        this.#deps = deps;
+        const { db, directory, enrolment, self, sync, tasks } = deps;
         directory.onChange((tx, after, before) => {
             if (after.chatKey === self.chatKey && before)
                 this.#noteChanges(tx, after, before);
@@ -68,7 +91,7 @@ export class Devices extends EventEmitter<{ change: [] }> {
 
     /** This device first, then the others by age. */
     get list(): Device[] {
-        const { enrolment, sync } = this.#account;
+        const { enrolment, sync } = this.#deps;
         return enrolment.devices
             .map((device) => ({
                 ...device,
@@ -82,7 +105,7 @@ export class Devices extends EventEmitter<{ change: [] }> {
     }
 
     get newcomers(): Newcomer[] {
-        return this.#account.db.all(newcomers);
+        return this.#deps.db.all(newcomers);
     }
 
     /** The latest pairing that this device started. */
@@ -91,7 +114,7 @@ export class Devices extends EventEmitter<{ change: [] }> {
     }
 
     acknowledge(deviceIds: string[]): Promise<void> {
-        return this.#account.db.transact((tx) => {
+        return this.#deps.db.transact((tx) => {
             for (const id of deviceIds) tx.delete(newcomers, id);
         });
     }
@@ -99,37 +122,38 @@ export class Devices extends EventEmitter<{ change: [] }> {
     /** Makes a new code, and ends the pairing before it. */
     startPairing(): PairingHost {
         this.#pairing?.cancel();
-        this.#pairing = new PairingHost(this.#account)
+        this.#pairing = this.#deps
+            .newPairing()
             .on("change", this.#changed)
             .on("paired", (id) =>
-                this.#account.tasks.run(() => this.acknowledge([id])),
+                this.#deps.tasks.run(() => this.acknowledge([id])),
             );
         this.#changed();
         return this.#pairing;
     }
 
-    /** The new device's last part of a pairing. */
-    takeHistory(sealed: SealedLine): void {
-        const { enrolment, self, tasks } = this.#account;
+    /** The last part of a pairing, on the new device. */
+    receiveHistory(sealed: SealedChannel): void {
+        const { enrolment, historyTransfer, self, tasks } = this.#deps;
         const show = (state: HistoryImport): void => {
             this.#historyImport = state;
             this.#changed();
         };
-        const take = async (): Promise<void> => {
-            await sealed.line.waitFor(
+        const receive = async (): Promise<void> => {
+            await sealed.channel.waitFor(
                 () => enrolment.state !== "pending" || null,
             );
             await sealed.send(enrolledTurn, { deviceId: self.device.id });
-            await receiveHistory(this.#account, sealed, (progress) =>
+            await historyTransfer.receive(sealed, (progress) =>
                 show({ step: "copying", ...progress }),
             );
         };
-        tasks.onStop(() => sealed.line.end("cancelled"));
+        tasks.onStop(() => sealed.channel.end("cancelled"));
         show({ step: "copying", copied: 0, total: 0 });
-        take().then(
+        receive().then(
             () => show({ step: "done" }),
             (error: unknown) => {
-                sealed.line.end("cancelled");
+                sealed.channel.end("cancelled");
                 show({ step: "failed", reason: (error as Error).message });
             },
         );
@@ -138,7 +162,7 @@ export class Devices extends EventEmitter<{ change: [] }> {
     readonly #changed = (): void => void this.emit("change");
 
     #noteChanges(tx: Transaction, after: KnownList, before: KnownList): void {
-        const { platform, primitives, self, settings } = this.#account;
+        const { notifier, primitives, self, settings } = this.#deps;
         const has = (list: KnownList, id: string): boolean =>
             list.devices.some((device) => device.id === id);
         if (!has(before, self.device.id)) return;
@@ -148,11 +172,11 @@ export class Devices extends EventEmitter<{ change: [] }> {
         for (const entry of joined)
             tx.put(newcomers, {
                 id: entry.id,
-                ...readLabel(primitives, self, entry),
+                ...readLabel(primitives, self.accountSecret, entry),
             });
         if (joined.length > 0 && settings.values.notifications)
             tx.afterCommit(() =>
-                platform.notifier.show("A new device joined your account"),
+                notifier.show("A new device joined your account"),
             );
     }
 }

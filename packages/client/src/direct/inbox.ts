@@ -6,47 +6,54 @@ import {
     messageFrame,
 } from "@ecmw/wire/relay";
 
-import type { Account } from "../account.ts";
-import type { Transaction } from "../core/database/index.ts";
-import type { Introducer } from "./introducer.ts";
-import type { Opening, Reader } from "./reader.ts";
-import type { Repairs } from "./repairs.ts";
+import type { Database, Transaction } from "../core/database/index.ts";
+import type { Clock } from "../core/platform.ts";
+import type { Tasks } from "../core/tasks/index.ts";
+import type { Socket } from "../core/transport/index.ts";
+import type { PayloadHandler } from "./payloadHandler.ts";
+import type { SessionBuilder } from "./sessionBuilder.ts";
+import type { SessionRepair } from "./sessionRepair.ts";
 import type { Sessions } from "./sessions.ts";
 
 import { pacer } from "../core/tasks/index.ts";
-import { IDS_PER_RECEIPT, payloadSchema } from "./payload.ts";
+import { envelopePayloadSchema, IDS_PER_RECEIPT } from "./payload.ts";
+import { type OpenedPayload } from "./payloadHandler.ts";
 import { RecentEnvelopes } from "./recentEnvelopes.ts";
 import { seen } from "./seen.ts";
 
 const ENVELOPES_PER_COMMIT = IDS_PER_RECEIPT;
 const MAX_HELD = 64;
 
-type Incoming = Omit<MessageFrame, "type">;
+type IncomingEnvelope = Omit<MessageFrame, "type">;
 
-export interface InboxParts {
-    introducer: Introducer;
-    reader: Reader;
-    repairs: Repairs;
+interface Deps {
+    clock: Clock;
+    db: Database;
+    payloadHandler: PayloadHandler;
+    sessionBuilder: SessionBuilder;
+    sessionRepair: SessionRepair;
     sessions: Sessions;
+    socket: Socket;
+    tasks: Tasks;
 }
 
 /** Opens envelopes, saves what they hold together with the ratchets, and only then lets the server delete them. */
 export class Inbox {
-    readonly #account: Account;
+    readonly #deps: Deps;
     /** Recognised by no session. They wait a while, unconfirmed, in case their handshake is behind them. */
-    #held: Incoming[] = [];
-    readonly #parts: InboxParts;
-    readonly #queue: Incoming[] = [];
+    #held: IncomingEnvelope[] = [];
 
-    constructor(account: Account, parts: InboxParts) {
-        this.#account = account;
-        this.#parts = parts;
-        const { socket, tasks } = account;
+    readonly #queue: IncomingEnvelope[] = [];
+
+    constructor(deps: Deps) {
+        this.#deps = deps;
+
+        const { socket, tasks } = deps;
         const job = tasks.job(async () => {
             while (this.#queue.length > 0)
-                await this.#take(this.#queue.slice(0, ENVELOPES_PER_COMMIT));
+                await this.#process(this.#queue.slice(0, ENVELOPES_PER_COMMIT));
         });
-        const enqueue = (incoming: Incoming): void => {
+        const enqueue = (incoming: IncomingEnvelope): void => {
             this.#queue.push(incoming);
             job.wake();
         };
@@ -56,34 +63,39 @@ export class Inbox {
         );
     }
 
-    #confirm(envelopes: Incoming[]): void {
+    #confirm(envelopes: IncomingEnvelope[]): void {
         if (envelopes.length > 0)
-            this.#account.socket.send({
+            this.#deps.socket.send({
                 type: "confirm",
                 ids: envelopes.map(({ id }) => id),
             });
     }
 
-    /** Gives the envelopes that no session recognises. */
+    /** Returns the envelopes that no session recognises. */
     async #open(
         tx: Transaction,
-        batch: Incoming[],
-        held: Incoming[],
-    ): Promise<Incoming[]> {
-        const { introducer, reader, repairs, sessions } = this.#parts;
-        const { clock } = this.#account;
+        batch: IncomingEnvelope[],
+        held: IncomingEnvelope[],
+    ): Promise<IncomingEnvelope[]> {
+        const {
+            clock,
+            payloadHandler,
+            sessionBuilder,
+            sessionRepair,
+            sessions,
+        } = this.#deps;
         const yieldToUi = pacer(clock);
         const day = dayOf(clock.now());
-        const openings: Opening[] = [];
+        const payloads: OpenedPayload[] = [];
         const recent = new RecentEnvelopes(tx);
         let unknown = [...held];
-        const open = async (incoming: Incoming): Promise<void> => {
+        const open = async (incoming: IncomingEnvelope): Promise<void> => {
             await yieldToUi();
             if (incoming.handshake) {
                 const key = toHex(incoming.fromKey);
                 if (
                     (await tx.get(seen, key)) ||
-                    !(await introducer.accept(tx, incoming))
+                    !(await sessionBuilder.accept(tx, incoming))
                 )
                     return;
                 tx.put(seen, { key, day, dropped: false });
@@ -96,21 +108,21 @@ export class Inbox {
             const opened = sessions.open(tx, incoming);
             if (!opened) return void unknown.push(incoming);
             if (opened.plaintext === null) {
-                if (!opened.wasBroken) repairs.startOver(tx, opened.peer);
+                if (!opened.wasBroken) sessionRepair.startOver(tx, opened.peer);
                 return;
             }
             recent.add(incoming.fromKey);
-            const payload = tryDecode(payloadSchema, opened.plaintext);
-            if (payload) openings.push({ from: opened.peer, payload });
+            const payload = tryDecode(envelopePayloadSchema, opened.plaintext);
+            if (payload) payloads.push({ from: opened.peer, payload });
         };
         for (const incoming of batch) await open(incoming);
-        await reader.read(tx, openings);
+        await payloadHandler.handle(tx, payloads);
         return unknown;
     }
 
-    async #take(batch: Incoming[]): Promise<void> {
+    async #process(batch: IncomingEnvelope[]): Promise<void> {
         const held = this.#held;
-        const unknown = await this.#account.db.transact((tx) =>
+        const unknown = await this.#deps.db.transact((tx) =>
             this.#open(tx, batch, held),
         );
         this.#queue.splice(0, batch.length);
@@ -121,7 +133,7 @@ export class Inbox {
         );
         if (!kept.some((incoming) => batch.includes(incoming))) return;
         // If it was real mail after all, its sender gets no receipt and sends it again.
-        this.#account.tasks.after(MINUTE, () => {
+        this.#deps.tasks.after(MINUTE, () => {
             this.#confirm(
                 this.#held.filter((incoming) => kept.includes(incoming)),
             );

@@ -1,2 +1,2 @@
-export { NOT_JOINED } from "./letters.ts";
 export * from "./messenger.ts";
+export { NOT_JOINED } from "./outboxItem.ts";

@@ -1,75 +1,172 @@
-import type { Account } from "../account.ts";
-import type { Content, Message } from "../conversations/index.ts";
-import type { Transaction } from "../core/database/index.ts";
+import { fromHex, type Primitives } from "@ecmw/crypto";
 
-import { contacts, profileSignal, relationOf } from "../contacts/index.ts";
-import { type Carrier, contentOf } from "../conversations/index.ts";
+import type { Contacts } from "../contacts/index.ts";
+import type { Chats, History, Mutes } from "../conversations/index.ts";
+import type { Database, Transaction } from "../core/database/index.ts";
+import type { Clock } from "../core/platform.ts";
+import type { Tasks } from "../core/tasks/index.ts";
+import type { Http, Socket } from "../core/transport/index.ts";
+import type { Directory, Enrolment, Prekeys } from "../identity/index.ts";
+
+import { contactRecords, profileKind, relationOf } from "../contacts/index.ts";
+import {
+    type Carrier,
+    type Content,
+    type Message,
+} from "../conversations/index.ts";
 import { InputError } from "../core/errors.ts";
-import { Courier } from "./courier.ts";
+import { type Self } from "../identity/index.ts";
 import { Inbox } from "./inbox.ts";
-import { Introducer } from "./introducer.ts";
-import { letterKey, letters } from "./letters.ts";
 import { Outbox } from "./outbox.ts";
-import { Reader } from "./reader.ts";
-import { Repairs } from "./repairs.ts";
+import { outboxItems, outboxKey } from "./outboxItem.ts";
+import { OutboxSender } from "./outboxSender.ts";
+import { PayloadHandler } from "./payloadHandler.ts";
+import { SessionBuilder } from "./sessionBuilder.ts";
+import { SessionRepair } from "./sessionRepair.ts";
 import { peerSessions, Sessions } from "./sessions.ts";
 import { Strangers } from "./strangers.ts";
 
+interface Deps {
+    chats: Chats;
+    clock: Clock;
+    contacts: Contacts;
+    db: Database;
+    directory: Directory;
+    enrolment: Enrolment;
+    history: History;
+    http: Http;
+    mutes: Mutes;
+    prekeys: Prekeys;
+    primitives: Primitives;
+    self: Self;
+    socket: Socket;
+    tasks: Tasks;
+}
+
 /** Carries direct chats, end to end, to every device of the other person and to our own. */
 export class Messenger implements Carrier {
-    readonly #account: Account;
+    readonly #deps: Deps;
     readonly #outbox: Outbox;
 
-    constructor(account: Account) {
-        this.#account = account;
-        const sessions = new Sessions(account.primitives);
-        const outbox = new Outbox(account, sessions);
-        const strangers = new Strangers(account.self.chatKey);
-        const introducer = new Introducer(account, sessions, outbox, strangers);
-        const courier = new Courier(account, outbox, introducer);
-        new Inbox(account, {
-            introducer,
-            reader: new Reader(account, outbox, strangers),
-            repairs: new Repairs(account, sessions, outbox, strangers),
+    constructor(deps: Deps) {
+        this.#deps = deps;
+        const {
+            chats,
+            clock,
+            db,
+            directory,
+            enrolment,
+            history,
+            http,
+            prekeys,
+            primitives,
+            self,
+            socket,
+            tasks,
+        } = deps;
+        const ownKey = self.chatKey;
+        const sessions = new Sessions(primitives);
+        const strangers = new Strangers(ownKey);
+        const outbox = new Outbox({
+            clock,
+            db,
+            deviceId: self.device.id,
+            history,
+            ownKey,
+            primitives,
             sessions,
         });
+        const sessionBuilder = new SessionBuilder({
+            db,
+            directory,
+            enrolment,
+            http,
+            outbox,
+            prekeys,
+            primitives,
+            self,
+            sessions,
+            strangers,
+            tasks,
+        });
+        const sender = new OutboxSender({
+            clock,
+            db,
+            directory,
+            outbox,
+            passFor: (chatKey) => this.#passFor(chatKey),
+            primitives,
+            sessionBuilder,
+            socket,
+            tasks,
+        });
+        const payloadHandler = new PayloadHandler({
+            chats,
+            clock,
+            db,
+            directory,
+            history,
+            outbox,
+            ownKey,
+            primitives,
+            strangers,
+            tasks,
+        });
+        const sessionRepair = new SessionRepair({
+            clock,
+            db,
+            directory,
+            enrolment,
+            outbox,
+            primitives,
+            sessions,
+            socket,
+            strangers,
+            tasks,
+        });
+        new Inbox({
+            clock,
+            db,
+            payloadHandler,
+            sessionBuilder,
+            sessionRepair,
+            sessions,
+            socket,
+            tasks,
+        });
         this.#outbox = outbox;
-        account.chats.registerCarrier("direct", this);
-        account.directory.onChange(async (tx, { chatKey }, before) => {
+        chats.registerCarrier("direct", this);
+        directory.onChange(async (tx, { chatKey }, before) => {
             await outbox.readdress(tx, chatKey);
-            if (before) tx.afterCommit(() => courier.restart(chatKey));
+            if (before) tx.afterCommit(() => sender.restart(chatKey));
         });
     }
 
-    /** Letters that wait for the server or for a receipt. */
+    /** How many items of the outbox wait for the server or for a receipt. */
     get outstanding(): number {
-        return this.#account.db.all(letters).length;
+        return this.#deps.db.all(outboxItems).length;
     }
 
     cancel(tx: Transaction, { conversationId, id }: Message): void {
-        for (const to of [conversationId, this.#account.self.chatKey])
-            tx.delete(letters, letterKey({ id, to }));
+        for (const to of [conversationId, this.#deps.self.chatKey])
+            tx.delete(outboxItems, outboxKey({ id, to }));
     }
 
-    mayNotify({ conversationId }: Pick<Message, "conversationId">): boolean {
-        const { chats, contacts: people } = this.#account;
-        return (
-            people.relation(conversationId) === "accepted" &&
-            !chats.preferences.isMuted(conversationId)
-        );
+    isKnown(records: Pick<Transaction, "peek">, chatKey: string): boolean {
+        return records.peek(contactRecords, chatKey) !== undefined;
     }
 
-    retry(tx: Transaction, message: Message): void {
-        this.send(tx, message.conversationId, contentOf(message));
+    nameOf(_conversationId: string, chatKey: string): string {
+        return this.#deps.contacts.nameOf(chatKey);
     }
 
     send(tx: Transaction, chatKey: string, content: Content): void {
-        const isOwn = chatKey === this.#account.self.chatKey;
+        const isOwn = chatKey === this.#deps.self.chatKey;
         if (isOwn && content.body !== null)
             throw new InputError("This is your own chat key.");
         const relation = isOwn
             ? "accepted"
-            : relationOf(tx.peek(contacts, chatKey));
+            : relationOf(tx.peek(contactRecords, chatKey));
         if (relation === "blocked")
             throw new InputError("Unblock this person to write to them.");
         if (relation === "stranger")
@@ -77,10 +174,10 @@ export class Messenger implements Carrier {
         const role =
             content.body !== null
                 ? "message"
-                : isOwn || content.kind === profileSignal.name
+                : isOwn || content.kind === profileKind.name
                   ? "plumbing"
                   : "signal";
-        this.#outbox.post(
+        this.#outbox.add(
             tx,
             chatKey,
             content.id,
@@ -91,15 +188,28 @@ export class Messenger implements Carrier {
 
     /** The keys that recognise, but cannot open, mail that is worth a notification. */
     tagKeys(): Uint8Array[] {
-        return this.#account.db
+        const { contacts, db, mutes } = this.#deps;
+        return db
             .all(peerSessions)
             .filter(
                 ({ chatKey, forgetAt }) =>
                     forgetAt === null &&
-                    this.mayNotify({ conversationId: chatKey }),
+                    contacts.relation(chatKey) === "accepted" &&
+                    !mutes.has(chatKey),
             )
             .flatMap(({ sessions }) =>
                 sessions.map(({ session }) => session.inbound.tagKey),
             );
+    }
+
+    titleOf(chatKey: string): string {
+        return this.#deps.contacts.nameOf(chatKey);
+    }
+
+    #passFor(chatKey: string): null | Uint8Array {
+        const { contacts, self } = this.#deps;
+        if (chatKey === self.chatKey) return self.pass;
+        const pass = contacts.profile(chatKey)?.pass;
+        return pass === undefined ? null : fromHex(pass);
     }
 }

@@ -1,12 +1,13 @@
 import type { Envelope } from "@ecmw/crypto/session";
 
-import { toHex } from "@ecmw/crypto";
+import { type Primitives, toHex } from "@ecmw/crypto";
 import { chatKeyBytes } from "@ecmw/crypto/identity";
 import { decode, encode } from "@ecmw/wire";
 
-import type { Account } from "../account.ts";
-import type { Transaction } from "../core/database/index.ts";
-import type { PeerDevice, Sessions } from "./sessions.ts";
+import type { History } from "../conversations/index.ts";
+import type { Database, Transaction } from "../core/database/index.ts";
+import type { Clock } from "../core/platform.ts";
+import type { Sessions } from "./sessions.ts";
 
 import {
     messageKey,
@@ -15,28 +16,38 @@ import {
 } from "../conversations/index.ts";
 import { deviceLists } from "../identity/index.ts";
 import {
+    deliveryTo,
+    type DeviceDelivery,
     isUnsealed,
-    type Letter,
-    letterKey,
-    letters,
     MAX_RESENDS,
-    type Parcel,
-    parcelFor,
-} from "./letters.ts";
-import { type Payload, payloadSchema } from "./payload.ts";
+    type OutboxItem,
+    outboxItems,
+    outboxKey,
+} from "./outboxItem.ts";
+import { type EnvelopePayload, envelopePayloadSchema } from "./payload.ts";
+import { type PeerDevice } from "./sessions.ts";
 
-/** What has been posted and has no receipt yet. Every change here is part of the caller's transaction. */
+interface Deps {
+    clock: Clock;
+    db: Database;
+    deviceId: string;
+    history: History;
+    ownKey: string;
+    primitives: Primitives;
+    sessions: Sessions;
+}
+
+/** What was sent and has no receipt yet. Every change here is part of the caller's transaction. */
 export class Outbox {
-    readonly #account: Account;
+    readonly #deps: Deps;
     readonly #acks = new Set<{ envelopeId: string; key: string }>();
     #lastStamp: number;
-    readonly #sessions: Sessions;
 
-    constructor(account: Account, sessions: Sessions) {
-        this.#account = account;
-        this.#sessions = sessions;
-        const stamps = account.db
-            .all(letters)
+    constructor(deps: Deps) {
+        this.#deps = deps;
+
+        const stamps = deps.db
+            .all(outboxItems)
             .flatMap(({ parcels, postedAt }) => [
                 postedAt,
                 ...(parcels ?? []).map(({ ackedAt }) => ackedAt ?? 0),
@@ -60,47 +71,53 @@ export class Outbox {
             acks.map(({ key }) => key),
         );
         for (const { envelopeId, key } of acks) {
-            const letter = tx.peek(letters, key);
-            const acked = letter?.parcels?.find(
+            const item = tx.peek(outboxItems, key);
+            const acked = item?.parcels?.find(
                 ({ envelope }) => envelope?.id === envelopeId,
             );
-            if (!letter?.parcels || !acked) continue;
-            const waitsForReceipt = letter.kind === "message";
-            const parcels = letter.parcels.flatMap((parcel) =>
-                parcel !== acked
-                    ? [parcel]
+            if (!item?.parcels || !acked) continue;
+            const waitsForReceipt = item.kind === "message";
+            const parcels = item.parcels.flatMap((delivery) =>
+                delivery !== acked
+                    ? [delivery]
                     : waitsForReceipt
-                      ? [{ ...parcel, ackedAt: this.#stamp(), envelope: null }]
+                      ? [
+                            {
+                                ...delivery,
+                                ackedAt: this.#stamp(),
+                                envelope: null,
+                            },
+                        ]
                       : [],
             );
-            await this.#reach(
+            await this.#setState(
                 tx,
-                { ...letter, parcels },
-                letter.state === "delivered" ? "delivered" : "sent",
+                { ...item, parcels },
+                item.state === "delivered" ? "delivered" : "sent",
             );
         }
     }
 
     /** Gives up on a message that the server never took. The person can retry it. */
     async fail(tx: Transaction, key: string, reason: string): Promise<void> {
-        const letter = tx.peek(letters, key);
-        if (letter?.role === "message" && letter.state === "queued")
-            await this.#reach(tx, letter, "failed", reason);
+        const item = tx.peek(outboxItems, key);
+        if (item?.role === "message" && item.state === "queued")
+            await this.#setState(tx, item, "failed", reason);
     }
 
-    lettersTo(tx: Transaction, chatKey: string): Letter[] {
-        return tx.all(letters).filter(({ to }) => to === chatKey);
+    itemsTo(tx: Transaction, chatKey: string): OutboxItem[] {
+        return tx.all(outboxItems).filter(({ to }) => to === chatKey);
     }
 
-    /** To every device of an account, or to one. It is sealed at once wherever a session exists. */
-    post(
+    /** Queues a payload for every device of an account, or for one. It is sealed at once wherever a session exists. */
+    add(
         tx: Transaction,
         to: PeerDevice | string,
         id: string,
-        payload: Payload,
-        role: Letter["role"],
+        payload: EnvelopePayload,
+        role: OutboxItem["role"],
     ): void {
-        this.#advance(tx, {
+        this.#sealAndSave(tx, {
             id,
             to: typeof to === "string" ? to : to.chatKey,
             kind: payload.type === "receipt" ? "receipt" : "message",
@@ -109,11 +126,11 @@ export class Outbox {
             toAll: typeof to === "string",
             postedAt: this.#stamp(),
             state: "queued",
-            parcels: typeof to === "string" ? null : [parcelFor(to.deviceId)],
+            parcels: typeof to === "string" ? null : [deliveryTo(to.deviceId)],
         });
     }
 
-    postHandshake(
+    addHandshake(
         tx: Transaction,
         { chatKey, deviceId }: PeerDevice,
         sessionId: string,
@@ -121,11 +138,11 @@ export class Outbox {
     ): void {
         const parcels = [
             {
-                ...parcelFor(deviceId),
+                ...deliveryTo(deviceId),
                 envelope: { ...envelope, id: this.#envelopeId(), sessionId },
             },
         ];
-        tx.put(letters, {
+        tx.put(outboxItems, {
             id: sessionId,
             to: chatKey,
             kind: "handshake",
@@ -141,63 +158,63 @@ export class Outbox {
     /** Follows a changed device list. What the server already took is never given to a new device unasked. */
     async readdress(tx: Transaction, chatKey: string): Promise<void> {
         const devices = this.#devicesOf(tx, chatKey) ?? [];
-        for (const letter of this.lettersTo(tx, chatKey)) {
-            const kept = (letter.parcels ?? []).filter(({ deviceId }) =>
+        for (const item of this.itemsTo(tx, chatKey)) {
+            const kept = (item.parcels ?? []).filter(({ deviceId }) =>
                 devices.includes(deviceId),
             );
-            const isOpen = letter.toAll && letter.state === "queued";
+            const isOpen = item.toAll && item.state === "queued";
             const added = isOpen
                 ? devices
                       .filter(
                           (id) => !kept.some(({ deviceId }) => deviceId === id),
                       )
-                      .map(parcelFor)
+                      .map(deliveryTo)
                 : [];
-            const changed = { ...letter, parcels: [...kept, ...added] };
+            const changed = { ...item, parcels: [...kept, ...added] };
             if (
                 changed.parcels.length === 0 &&
-                letter.role === "message" &&
-                letter.state === "sent"
+                item.role === "message" &&
+                item.state === "sent"
             ) {
-                await this.#reach(
+                await this.#setState(
                     tx,
                     changed,
                     "failed",
                     "Their devices changed before this arrived",
                 );
             } else {
-                this.#advance(tx, changed);
+                this.#sealAndSave(tx, changed);
             }
         }
     }
 
-    /** A device has saved these letters. Gives the messages that count as delivered from now on. */
-    async receipt(
+    /** A device has saved these items. Returns the messages that count as delivered from now on. */
+    async applyReceipt(
         tx: Transaction,
         from: PeerDevice,
         ids: string[],
     ): Promise<string[]> {
-        const keys = ids.map((id) => letterKey({ id, to: from.chatKey }));
+        const keys = ids.map((id) => outboxKey({ id, to: from.chatKey }));
         await this.#loadMessages(tx, keys);
         const delivered: string[] = [];
         let newest = 0;
         for (const key of keys) {
-            const letter = tx.peek(letters, key);
-            const arrived = letter?.parcels?.find(
+            const item = tx.peek(outboxItems, key);
+            const arrived = item?.parcels?.find(
                 ({ deviceId }) => deviceId === from.deviceId,
             );
-            if (!letter?.parcels || !arrived) continue;
-            // The receipt of a letter that was sent twice may be for its first copy, and so proves no order.
+            if (!item?.parcels || !arrived) continue;
+            // The receipt of an item that was sent twice may be for its first copy, and so proves no order.
             if (arrived.resends === 0)
                 newest = Math.max(newest, arrived.ackedAt ?? 0);
-            if (letter.role === "message" && letter.state !== "delivered")
-                delivered.push(letter.id);
-            await this.#reach(
+            if (item.role === "message" && item.state !== "delivered")
+                delivered.push(item.id);
+            await this.#setState(
                 tx,
                 {
-                    ...letter,
-                    parcels: letter.parcels.filter(
-                        (parcel) => parcel !== arrived,
+                    ...item,
+                    parcels: item.parcels.filter(
+                        (delivery) => delivery !== arrived,
                     ),
                 },
                 "delivered",
@@ -212,31 +229,30 @@ export class Outbox {
         return delivered;
     }
 
-    /** Seals the chosen parcels again, for the same device and a limited number of times. */
+    /** Seals the chosen deliveries again, for the same device and a limited number of times. */
     resend(
         tx: Transaction,
         { chatKey, deviceId }: PeerDevice,
-        choose: (parcel: Parcel, letter: Letter) => boolean,
+        choose: (delivery: DeviceDelivery, item: OutboxItem) => boolean,
     ): void {
-        for (const letter of this.lettersTo(tx, chatKey)) {
-            const chosen = letter.parcels?.find(
-                (parcel) =>
-                    parcel.deviceId === deviceId &&
-                    !isUnsealed(parcel) &&
-                    parcel.resends < MAX_RESENDS &&
-                    choose(parcel, letter),
+        for (const item of this.itemsTo(tx, chatKey)) {
+            const chosen = item.parcels?.find(
+                (delivery) =>
+                    delivery.deviceId === deviceId &&
+                    !isUnsealed(delivery) &&
+                    delivery.resends < MAX_RESENDS &&
+                    choose(delivery, item),
             );
-            if (!letter.parcels || !chosen || letter.kind === "handshake")
-                continue;
-            this.#advance(tx, {
-                ...letter,
-                parcels: letter.parcels.map((parcel) =>
-                    parcel === chosen
+            if (!item.parcels || !chosen || item.kind === "handshake") continue;
+            this.#sealAndSave(tx, {
+                ...item,
+                parcels: item.parcels.map((delivery) =>
+                    delivery === chosen
                         ? {
-                              ...parcelFor(deviceId),
-                              resends: parcel.resends + 1,
+                              ...deliveryTo(deviceId),
+                              resends: delivery.resends + 1,
                           }
-                        : parcel,
+                        : delivery,
                 ),
             });
         }
@@ -244,53 +260,55 @@ export class Outbox {
 
     /** Seals what was waiting for a session with this account. */
     sealWaiting(tx: Transaction, chatKey: string): void {
-        for (const letter of this.lettersTo(tx, chatKey)) {
-            if (letter.state !== "failed" && letter.parcels?.some(isUnsealed))
-                this.#advance(tx, letter);
+        for (const item of this.itemsTo(tx, chatKey)) {
+            if (item.state !== "failed" && item.parcels?.some(isUnsealed))
+                this.#sealAndSave(tx, item);
         }
     }
 
-    #advance(tx: Transaction, letter: Letter): void {
+    #sealAndSave(tx: Transaction, item: OutboxItem): void {
         const parcels =
-            letter.parcels ??
-            this.#devicesOf(tx, letter.to)?.map(parcelFor) ??
+            item.parcels ??
+            this.#devicesOf(tx, item.to)?.map(deliveryTo) ??
             null;
         const purpose =
-            letter.kind === "receipt"
+            item.kind === "receipt"
                 ? "receipt"
-                : letter.role === "message"
+                : item.role === "message"
                   ? "loud"
                   : "quiet";
-        const seal = (parcel: Parcel): Parcel => {
+        const seal = (delivery: DeviceDelivery): DeviceDelivery => {
             const sealed =
-                isUnsealed(parcel) &&
-                this.#sessions.seal(
+                isUnsealed(delivery) &&
+                this.#deps.sessions.seal(
                     tx,
-                    { chatKey: letter.to, deviceId: parcel.deviceId },
-                    letter.payload,
+                    { chatKey: item.to, deviceId: delivery.deviceId },
+                    item.payload,
                     purpose,
                 );
             return sealed
-                ? { ...parcel, envelope: { ...sealed, id: this.#envelopeId() } }
-                : parcel;
+                ? {
+                      ...delivery,
+                      envelope: { ...sealed, id: this.#envelopeId() },
+                  }
+                : delivery;
         };
-        this.#keep(tx, {
-            ...letter,
+        this.#save(tx, {
+            ...item,
             parcels:
                 parcels &&
-                (letter.state === "failed" ? parcels : parcels.map(seal)),
+                (item.state === "failed" ? parcels : parcels.map(seal)),
         });
     }
 
-    #copyToOwnDevices(tx: Transaction, { id, payload, to }: Letter): void {
-        const { chatKey } = this.#account.self;
-        if (to === chatKey || this.#devicesOf(tx, chatKey)?.length === 0)
-            return;
-        const original = decode(payloadSchema, payload);
+    #copyToOwnDevices(tx: Transaction, { id, payload, to }: OutboxItem): void {
+        const { ownKey } = this.#deps;
+        if (to === ownKey || this.#devicesOf(tx, ownKey)?.length === 0) return;
+        const original = decode(envelopePayloadSchema, payload);
         if (original.type === "content")
-            this.post(
+            this.add(
                 tx,
-                chatKey,
+                ownKey,
                 id,
                 { ...original, to: chatKeyBytes(to) },
                 "plumbing",
@@ -298,58 +316,56 @@ export class Outbox {
     }
 
     #devicesOf(tx: Transaction, chatKey: string): string[] | undefined {
-        const { self } = this.#account;
+        const { deviceId, ownKey } = this.#deps;
         const ids = tx.peek(deviceLists, chatKey)?.devices.map(({ id }) => id);
-        return chatKey === self.chatKey
-            ? ids?.filter((id) => id !== self.device.id)
-            : ids;
+        return chatKey === ownKey ? ids?.filter((id) => id !== deviceId) : ids;
     }
 
     #envelopeId(): string {
-        return toHex(this.#account.primitives.randomBytes(8));
+        return toHex(this.#deps.primitives.randomBytes(8));
     }
 
-    #keep(tx: Transaction, letter: Letter): void {
-        if (letter.parcels?.length !== 0) tx.put(letters, letter);
-        else if (tx.peek(letters, letterKey(letter)))
-            tx.delete(letters, letterKey(letter));
+    #save(tx: Transaction, item: OutboxItem): void {
+        if (item.parcels?.length !== 0) tx.put(outboxItems, item);
+        else if (tx.peek(outboxItems, outboxKey(item)))
+            tx.delete(outboxItems, outboxKey(item));
     }
 
     #loadMessages(tx: Transaction, keys: string[]): Promise<void> {
         const found = keys
-            .flatMap((key) => tx.peek(letters, key) ?? [])
+            .flatMap((key) => tx.peek(outboxItems, key) ?? [])
             .filter(({ role }) => role === "message");
         return tx.load(
             messages,
-            found.map((letter) => messageKey(this.#refOf(letter))),
+            found.map((item) => messageKey(this.#refOf(item))),
         );
     }
 
-    async #reach(
+    async #setState(
         tx: Transaction,
-        letter: Letter,
-        state: Letter["state"],
+        item: OutboxItem,
+        state: OutboxItem["state"],
         failure: null | string = null,
     ): Promise<void> {
-        this.#keep(tx, { ...letter, state });
-        if (state === letter.state || letter.role === "plumbing") return;
+        this.#save(tx, { ...item, state });
+        if (state === item.state || item.role === "plumbing") return;
         const hasJustLeft =
             state !== "failed" &&
-            (letter.state === "queued" || letter.state === "failed");
-        if (hasJustLeft) this.#copyToOwnDevices(tx, letter);
-        if (letter.role === "message")
-            await this.#account.history.update(
+            (item.state === "queued" || item.state === "failed");
+        if (hasJustLeft) this.#copyToOwnDevices(tx, item);
+        if (item.role === "message")
+            await this.#deps.history.update(
                 tx,
-                this.#refOf(letter),
+                this.#refOf(item),
                 (message) => ({ ...message, failure, state }),
             );
     }
 
-    #refOf({ id, to }: Letter): MessageRef {
+    #refOf({ id, to }: OutboxItem): MessageRef {
         return {
             conversationId: to,
             id,
-            senderKey: this.#account.self.chatKey,
+            senderKey: this.#deps.ownKey,
         };
     }
 
@@ -357,7 +373,7 @@ export class Outbox {
     #stamp(): number {
         this.#lastStamp = Math.max(
             this.#lastStamp + 1,
-            Math.floor(this.#account.clock.now()),
+            Math.floor(this.#deps.clock.now()),
         );
         return this.#lastStamp;
     }

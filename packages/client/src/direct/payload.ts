@@ -9,7 +9,7 @@ export const IDS_PER_RECEIPT = 256;
 export const SESSIONS_PER_DEVICE = 5;
 
 /** What an envelope holds. */
-export const payloadSchema = z.discriminatedUnion("type", [
+export const envelopePayloadSchema = z.discriminatedUnion("type", [
     z.object({
         type: z.literal("content"),
         content: contentSchema,
@@ -23,14 +23,14 @@ export const payloadSchema = z.discriminatedUnion("type", [
     /** Asks only for a receipt. */
     z.object({ type: z.literal("probe"), id: hexOf(16) }),
 ]);
-export type Payload = z.infer<typeof payloadSchema>;
+export type EnvelopePayload = z.infer<typeof envelopePayloadSchema>;
 
 /** What a handshake holds. */
-export const introductionSchema = z.object({
+export const handshakePayloadSchema = z.object({
     chatKey: bytesOf(65),
     deviceId: deviceIdSchema,
     list: signedDeviceListSchema,
     /** Sessions that the sender has given up. What was sent on them without a receipt is sent again. */
     broken: z.array(hexOf(16)).max(SESSIONS_PER_DEVICE),
 });
-export type Introduction = z.infer<typeof introductionSchema>;
+export type HandshakePayload = z.infer<typeof handshakePayloadSchema>;

@@ -2,7 +2,9 @@ import { z } from "zod";
 
 import { toHex } from "@ecmw/crypto";
 
-import { defineCollection, type Transaction } from "../core/database/index.ts";
+import type { Transaction } from "../core/database/index.ts";
+
+import { defineCollection } from "../core/database/index.ts";
 
 const MARKS_PER_PAGE = 128;
 const PAGES = 32;

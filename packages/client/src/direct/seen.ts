@@ -2,7 +2,9 @@ import { z } from "zod";
 
 import { DAY, dayOf } from "@ecmw/wire";
 
-import { type Database, defineCollection } from "../core/database/index.ts";
+import type { Database } from "../core/database/index.ts";
+
+import { defineCollection } from "../core/database/index.ts";
 import { KEEP_RETIRED_PREKEYS } from "../identity/index.ts";
 
 /** Longer than a prekey lives, so that a replayed handshake is either remembered or unreadable. */

@@ -12,7 +12,9 @@ import {
 } from "@ecmw/crypto/session";
 import { bytesOf } from "@ecmw/wire";
 
-import { defineCollection, type Transaction } from "../core/database/index.ts";
+import type { Transaction } from "../core/database/index.ts";
+
+import { defineCollection } from "../core/database/index.ts";
 import { SESSIONS_PER_DEVICE } from "./payload.ts";
 
 const RECENT_PEERS = 16;
@@ -73,7 +75,7 @@ export const peerSessions = defineCollection({
     key: peerKey,
 });
 
-export type Opened = { peer: PeerDevice } & (
+export type OpenedEnvelope = { peer: PeerDevice } & (
     { plaintext: null; wasBroken: boolean } | { plaintext: Uint8Array }
 );
 
@@ -131,7 +133,7 @@ export class Sessions {
     }
 
     /** Null when no session recognises the envelope. The ratchet moves only if it opens. */
-    open(tx: Transaction, envelope: Envelope): null | Opened {
+    open(tx: Transaction, envelope: Envelope): null | OpenedEnvelope {
         const found =
             this.#find(tx, this.#recent, envelope) ??
             this.#find(tx, tx.keys(peerSessions), envelope);

@@ -1,9 +1,9 @@
 import type { Transaction } from "../core/database/index.ts";
 
-import { contacts, profiles, relationOf } from "../contacts/index.ts";
+import { contactRecords, profiles, relationOf } from "../contacts/index.ts";
 import { conversations } from "../conversations/index.ts";
 import { deviceLists } from "../identity/index.ts";
-import { letterKey, letters } from "./letters.ts";
+import { outboxItems, outboxKey } from "./outboxItem.ts";
 import { type PeerDevice, peerKey, peerSessions } from "./sessions.ts";
 
 /** Every session is in memory and is tried against each envelope, and chat keys cost nothing to make. */
@@ -41,30 +41,30 @@ export class Strangers {
         return true;
     }
 
-    /** Any answer shows when this device is online, so it goes only to someone whom the person can see and block. */
+    /** Whether to send them receipts and probes. Those show when this device is online, so the person must be able to see and block them. */
     mayAnswer(tx: Transaction, chatKey: string): boolean {
         if (this.#isContact(tx, chatKey)) return true;
         const request = tx.peek(conversations, chatKey);
         return (
             request !== undefined &&
             !request.hidden &&
-            !tx.peek(contacts, chatKey)?.blocked
+            !tx.peek(contactRecords, chatKey)?.blocked
         );
     }
 
     #forget(tx: Transaction, chatKey: string): void {
-        if (tx.peek(contacts, chatKey)) return;
+        if (tx.peek(contactRecords, chatKey)) return;
         tx.delete(deviceLists, chatKey);
         tx.delete(profiles, chatKey);
-        for (const letter of tx.all(letters)) {
-            if (letter.to === chatKey) tx.delete(letters, letterKey(letter));
+        for (const item of tx.all(outboxItems)) {
+            if (item.to === chatKey) tx.delete(outboxItems, outboxKey(item));
         }
     }
 
     #isContact(tx: Transaction, chatKey: string): boolean {
         return (
             chatKey === this.#ownKey ||
-            relationOf(tx.peek(contacts, chatKey)) === "accepted"
+            relationOf(tx.peek(contactRecords, chatKey)) === "accepted"
         );
     }
 }

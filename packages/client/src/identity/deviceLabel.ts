@@ -20,8 +20,11 @@ import { cleanName } from "../core/names.ts";
 const labelSchema = z.object({ name: z.string(), pairedAt: z.number() });
 export type DeviceLabel = z.infer<typeof labelSchema>;
 
-function labelKey(primitives: Primitives, self: Self): Uint8Array {
-    return derive(primitives, self.accountSecret, "device label");
+function labelKey(
+    primitives: Primitives,
+    accountSecret: Uint8Array,
+): Uint8Array {
+    return derive(primitives, accountSecret, "device label");
 }
 
 export function ownEntry(
@@ -41,7 +44,7 @@ export function ownEntry(
         transportKey: transport.publicKey,
         label: sealBox(
             primitives,
-            labelKey(primitives, self),
+            labelKey(primitives, self.accountSecret),
             pad(encode(label)),
             fromHex(id),
         ),
@@ -50,12 +53,12 @@ export function ownEntry(
 
 export function readLabel(
     primitives: Primitives,
-    self: Self,
+    accountSecret: Uint8Array,
     { id, label }: DeviceEntry,
 ): DeviceLabel {
     const padded = openBox(
         primitives,
-        labelKey(primitives, self),
+        labelKey(primitives, accountSecret),
         label,
         fromHex(id),
     );

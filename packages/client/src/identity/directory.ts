@@ -1,6 +1,12 @@
 import { z } from "zod";
 
-import { accountHash, equalBytes, toHex, verifyIdentity } from "@ecmw/crypto";
+import {
+    accountHash,
+    equalBytes,
+    type Primitives,
+    toHex,
+    verifyIdentity,
+} from "@ecmw/crypto";
 import { chatKeyBytes } from "@ecmw/crypto/identity";
 import { tryDecode } from "@ecmw/wire";
 import {
@@ -11,9 +17,10 @@ import {
     signedDeviceListSchema,
 } from "@ecmw/wire/identity";
 
-import type { Account } from "../account.ts";
+import type { Database, Transaction } from "../core/database/index.ts";
+import type { Http } from "../core/transport/index.ts";
 
-import { defineCollection, type Transaction } from "../core/database/index.ts";
+import { defineCollection } from "../core/database/index.ts";
 
 const knownListSchema = deviceListSchema.extend({
     chatKey: z.string(),
@@ -34,26 +41,33 @@ export type ListListener = (
     before: KnownList | undefined,
 ) => Promise<void> | void;
 
+interface Deps {
+    db: Database;
+    http: Http;
+    primitives: Primitives;
+}
+
 /** The newest signed device list seen for each account, our own included. */
 export class Directory {
-    readonly #account: Account;
+    readonly #deps: Deps;
     readonly #listeners: ListListener[] = [];
 
-    constructor(account: Account) {
-        this.#account = account;
+    constructor(deps: Deps) {
+        this.#deps = deps;
     }
 
-    /** Gives the list that the server holds, which may be older than the one that is kept. */
+    /** Returns the list that the server holds, which may be older than the one that is kept. */
     async fetch(chatKey: string): Promise<KnownList | null> {
-        const { db, http } = this.#account;
+        const { db, http } = this.#deps;
         const { list } = await http.call(readIdentity, {
             params: { account: toHex(this.hashOf(chatKey)) },
         });
-        return list && db.transact((tx) => this.consider(tx, chatKey, list));
+        return (
+            list && db.transact((tx) => this.verifyAndKeep(tx, chatKey, list))
+        );
     }
 
-    /** Verifies a list and keeps it. */
-    async consider(
+    async verifyAndKeep(
         tx: Transaction,
         chatKey: string,
         signed: SignedDeviceList,
@@ -89,7 +103,7 @@ export class Directory {
         const genuine =
             list &&
             verifyIdentity(
-                this.#account.primitives,
+                this.#deps.primitives,
                 chatKeyBytes(chatKey),
                 DEVICE_LIST_LABEL,
                 signed.body,
@@ -99,11 +113,11 @@ export class Directory {
     }
 
     get(chatKey: string): KnownList | undefined {
-        return this.#account.db.peek(deviceLists, chatKey);
+        return this.#deps.db.peek(deviceLists, chatKey);
     }
 
     hashOf(chatKey: string): Uint8Array {
-        return accountHash(this.#account.primitives, chatKeyBytes(chatKey));
+        return accountHash(this.#deps.primitives, chatKeyBytes(chatKey));
     }
 
     /** The listener runs inside the transaction that keeps a new list. */

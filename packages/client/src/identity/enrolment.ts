@@ -1,11 +1,13 @@
 import { EventEmitter } from "eventemitter3";
 
-import { passHash, signAsIdentity } from "@ecmw/crypto";
+import { passHash, type Primitives, signAsIdentity } from "@ecmw/crypto";
 import { dayOf, encode, HOUR, SocketClose } from "@ecmw/wire";
 import {
     DEVICE_LIST_LABEL,
     type DeviceEntry,
     type DeviceList,
+    type DeviceStatus,
+    deviceStatusFrame,
     MAX_DEVICES,
     ONE_TIME_PREKEYS,
     type PrekeyUpload,
@@ -14,23 +16,26 @@ import {
     removalMark,
     replacePrekeys,
     type SignedDeviceList,
-    type Standing,
-    standingFrame,
 } from "@ecmw/wire/identity";
+import { deleteIdentity } from "@ecmw/wire/privacy";
 
-import type { Account } from "../account.ts";
+import type { Database } from "../core/database/index.ts";
+import type { Tasks } from "../core/tasks/index.ts";
+import type { Http, Socket } from "../core/transport/index.ts";
+import type { DeletionNotices } from "./deletionNotices.ts";
+import type { Directory } from "./directory.ts";
+import type { Prekeys } from "./prekeys.ts";
+import type { Self } from "./self.ts";
 
 import { InputError } from "../core/errors.ts";
 import { mutex } from "../core/tasks/index.ts";
 import { compareAndSwap } from "../core/transport/index.ts";
+import { VERSIONS_PER_DAY } from "./deletionNotices.ts";
 import { type DeviceLabel, ownEntry, readLabel } from "./deviceLabel.ts";
 import { deviceLists, type KnownList } from "./directory.ts";
 import { prekeySecrets } from "./prekeys.ts";
 
 const CONFLICTS = { attempts: 5, codes: ["list_changed"] };
-/** Versions start from the day, so a list signed after a server lost its data still outranks what peers hold. */
-export const VERSIONS_PER_DAY = 256;
-
 /** "full": five other devices are listed, and one must be removed before this one can join. */
 export type EnrolmentState = "enrolled" | "full" | "pending" | "removed";
 
@@ -39,35 +44,48 @@ export interface OwnDevice extends DeviceLabel {
     isCurrent: boolean;
 }
 
+interface Deps {
+    db: Database;
+    deletionNotices: DeletionNotices;
+    deviceName: string;
+    directory: Directory;
+    http: Http;
+    prekeys: Prekeys;
+    primitives: Primitives;
+    self: Self;
+    socket: Socket;
+    tasks: Tasks;
+}
+
 /** Keeps this device on the account's signed list, with prekeys on the server. It works in the background. */
 export class Enrolment extends EventEmitter<{
     change: [];
     /** The server seems to have lost recent data. */
     rollback: [];
 }> {
-    readonly #account: Account;
+    readonly #deps: Deps;
     #deleted = false;
     readonly #mutex = mutex();
     #listDue: boolean;
-    #standing: null | Standing = null;
+    #status: null | DeviceStatus = null;
     /** Kept until the server has it, so that retries make no new keys. */
     #upload: null | PrekeyUpload = null;
 
-    constructor(account: Account) {
+    constructor(deps: Deps) {
         super();
-        this.#account = account;
-        const { db, self, socket, tasks } = account;
+        this.#deps = deps;
+        const { db, self, socket, tasks } = deps;
         this.#listDue = this.state !== "enrolled";
         const job = tasks.repeat(HOUR, () =>
             this.#mutex(() => this.#maintain()),
         );
-        socket.onFrame(standingFrame, (standing) => {
-            this.#standing = standing;
-            this.#listDue ||= standing.listVersion !== this.#list()?.version;
+        socket.onFrame(deviceStatusFrame, (status) => {
+            this.#status = status;
+            this.#listDue ||= status.listVersion !== this.#list()?.version;
             job.wake();
         });
         socket.on("close", (code) => {
-            // Reading the list shows why, in words.
+            // Fetching the list finds out whether this device was removed.
             if (
                 code !== SocketClose.unknownDevice &&
                 code !== SocketClose.wrongServer
@@ -89,9 +107,9 @@ export class Enrolment extends EventEmitter<{
     }
 
     get devices(): OwnDevice[] {
-        const { primitives, self } = this.#account;
+        const { primitives, self } = this.#deps;
         return (this.#list()?.devices ?? []).map((entry) => ({
-            ...readLabel(primitives, self, entry),
+            ...readLabel(primitives, self.accountSecret, entry),
             id: entry.id,
             isCurrent: entry.id === self.device.id,
         }));
@@ -99,7 +117,7 @@ export class Enrolment extends EventEmitter<{
 
     get state(): EnrolmentState {
         if (this.#deleted) return "removed";
-        const { id } = this.#account.self.device;
+        const { id } = this.#deps.self.device;
         const list = this.#list();
         if (list?.devices.some((device) => device.id === id)) return "enrolled";
         // A list that merely lacks us may have been built on an old one, so only a named removal counts.
@@ -109,27 +127,33 @@ export class Enrolment extends EventEmitter<{
             : "pending";
     }
 
-    /** Runs the account's deletion. Nothing is published during it or after it. */
-    async end(deleteAccount: () => Promise<void>): Promise<void> {
-        await this.#mutex(async () => {
-            await deleteAccount();
+    /** Deletes the account on the server. Nothing is published during or after that. */
+    deleteAccount(): Promise<void> {
+        const { deletionNotices, directory, http, self } = this.#deps;
+        return this.#mutex(async () => {
+            await directory.fetch(self.chatKey);
+            const notices = deletionNotices.toLeave(
+                this.#list(),
+                self.device.id,
+            );
+            await http.call(deleteIdentity, { body: { notices } });
             this.#deleted = true;
         });
     }
 
     /** Takes another device off the list. If the list was full, this one takes its place. */
     async remove(deviceId: string): Promise<void> {
-        if (deviceId === this.#account.self.device.id)
+        if (deviceId === this.#deps.self.device.id)
             throw new InputError("A device cannot remove itself.");
         await this.#mutex(() => this.#reconcile(deviceId));
     }
 
     #list(): KnownList | undefined {
-        return this.#account.db.peek(deviceLists, this.#account.self.chatKey);
+        return this.#deps.db.peek(deviceLists, this.#deps.self.chatKey);
     }
 
     async #maintain(): Promise<void> {
-        const { http, prekeys, socket } = this.#account;
+        const { http, prekeys, socket } = this.#deps;
         if (this.#listDue) {
             this.#listDue = false;
             await this.#reconcile(null).catch((error: unknown) => {
@@ -137,14 +161,14 @@ export class Enrolment extends EventEmitter<{
                 throw error;
             });
         }
-        const standing = this.#standing;
-        this.#standing = null;
+        const status = this.#status;
+        this.#status = null;
         if (this.state !== "enrolled" || !socket.isReady) return;
-        const rolledBack = standing !== null && !prekeys.agreeWith(standing);
+        const rolledBack = status !== null && !prekeys.agreeWith(status);
         if (rolledBack) this.emit("rollback");
         const runningOut =
-            standing !== null &&
-            standing.oneTimePrekeyIds.length < ONE_TIME_PREKEYS / 2;
+            status !== null &&
+            status.oneTimePrekeyIds.length < ONE_TIME_PREKEYS / 2;
         if (!this.#upload && !rolledBack && !runningOut && !prekeys.areDue)
             return;
         await http.call(replacePrekeys, {
@@ -154,11 +178,11 @@ export class Enrolment extends EventEmitter<{
     }
 
     #nextList(removing: null | string, day: number): SignedDeviceList {
-        const { platform, primitives, self } = this.#account;
+        const { deviceName, primitives, self } = this.#deps;
         const before = this.#list();
         const own =
             before?.devices.find(({ id }) => id === self.device.id) ??
-            ownEntry(primitives, self, platform.deviceName);
+            ownEntry(primitives, self, deviceName);
         const devices = [...this.#othersWithout(removing), own];
         const dropped = (before?.devices ?? []).filter(
             (device) => !devices.includes(device),
@@ -188,19 +212,30 @@ export class Enrolment extends EventEmitter<{
     }
 
     #othersWithout(removing: null | string): DeviceEntry[] {
-        const { device, replacesDevice } = this.#account.self;
+        const { device, replacesDevice } = this.#deps.self;
         return (this.#list()?.devices ?? []).filter(
             ({ id }) => ![device.id, removing, replacesDevice].includes(id),
         );
     }
 
     async #publish(removing: null | string): Promise<void> {
-        const { db, directory, http, prekeys, primitives, self } =
-            this.#account;
+        const {
+            db,
+            deletionNotices,
+            directory,
+            http,
+            prekeys,
+            primitives,
+            self,
+        } = this.#deps;
         const served = await directory.fetch(self.chatKey);
         const known = this.#list();
         const listed = served?.devices.some(({ id }) => id === self.device.id);
-        if (known && !listed && (await this.#account.privacy.wasDeleted())) {
+        if (
+            known &&
+            !listed &&
+            (await deletionNotices.namesDevice(self.device.id))
+        ) {
             this.#deleted = true;
             this.emit("change");
         }
@@ -209,16 +244,16 @@ export class Enrolment extends EventEmitter<{
             this.#othersWithout(removing).length >= MAX_DEVICES
         )
             return;
-        const stands =
+        const isUpToDate =
             known &&
             this.state === "enrolled" &&
             !known.devices.some(({ id }) => id === removing);
-        if (stands && served?.version === known.version) return;
-        if (stands) this.emit("rollback");
+        if (isUpToDate && served?.version === known.version) return;
+        if (isUpToDate) this.emit("rollback");
         const day = known
             ? dayOf(http.serverNow())
-            : await this.#account.privacy.firstUnusedDay();
-        const list = stands ? known.signed : this.#nextList(removing, day);
+            : await deletionNotices.firstUnusedDay();
+        const list = isUpToDate ? known.signed : this.#nextList(removing, day);
         if (!listed) this.#upload ??= await prekeys.renew();
         await http.call(publishIdentity, {
             body: {
@@ -229,7 +264,9 @@ export class Enrolment extends EventEmitter<{
             },
         });
         this.#upload = null;
-        await db.transact((tx) => directory.consider(tx, self.chatKey, list));
+        await db.transact((tx) =>
+            directory.verifyAndKeep(tx, self.chatKey, list),
+        );
     }
 
     #reconcile(removing: null | string): Promise<void> {

@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import type { Primitives } from "@ecmw/crypto";
+
 import {
     createPrekey,
     type Prekey,
@@ -8,15 +10,17 @@ import {
 } from "@ecmw/crypto/session";
 import { bytesOf, DAY } from "@ecmw/wire";
 import {
+    type DeviceStatus,
     ONE_TIME_PREKEYS,
     type PrekeyUpload,
-    type Standing,
 } from "@ecmw/wire/identity";
 import { MAIL_DAYS } from "@ecmw/wire/relay";
 
-import type { Account } from "../account.ts";
+import type { Database, Transaction } from "../core/database/index.ts";
+import type { Clock } from "../core/platform.ts";
+import type { Self } from "./self.ts";
 
-import { defineCollection, type Transaction } from "../core/database/index.ts";
+import { defineCollection } from "../core/database/index.ts";
 import { pacer } from "../core/tasks/index.ts";
 
 const REPLACE_AFTER = 7 * DAY;
@@ -42,18 +46,25 @@ export const prekeySecrets = defineCollection({
     key: ({ id }) => id,
 });
 
+interface Deps {
+    clock: Clock;
+    db: Database;
+    device: Pick<Self["device"], "id" | "signing">;
+    primitives: Primitives;
+}
+
 /** The secret halves of the keys with which others start a session while this device is offline. */
 export class Prekeys {
-    readonly #account: Account;
+    readonly #deps: Deps;
 
-    constructor(account: Account) {
-        this.#account = account;
+    constructor(deps: Deps) {
+        this.#deps = deps;
     }
 
     /** Whether the set is old, or more than half used as far as this device knows. */
     get areDue(): boolean {
         const current = this.#current();
-        const now = this.#account.clock.now();
+        const now = this.#deps.clock.now();
         return (
             current.length <= ONE_TIME_PREKEYS / 2 ||
             current.some(
@@ -63,7 +74,7 @@ export class Prekeys {
     }
 
     /** A server restored from a backup offers keys that were used or replaced, or no one-time keys at all. */
-    agreeWith({ oneTimePrekeyIds, signedPrekeyId }: Standing): boolean {
+    agreeWith({ oneTimePrekeyIds, signedPrekeyId }: DeviceStatus): boolean {
         const current = new Set<null | string>(
             this.#current().map(({ id }) => id),
         );
@@ -84,7 +95,7 @@ export class Prekeys {
 
     /** Makes a new set and saves its secrets, before anyone can learn the public halves. */
     async renew(): Promise<PrekeyUpload> {
-        const { clock, db, primitives, self } = this.#account;
+        const { clock, db, device, primitives } = this.#deps;
         const now = clock.now();
         const yieldToUi = pacer(clock);
         const made: StoredPrekey[] = [];
@@ -92,14 +103,14 @@ export class Prekeys {
             await yieldToUi();
             const { prekey, secret } = createPrekey(
                 primitives,
-                self.device.signing.secret,
+                device.signing.secret,
                 use,
             );
             made.push({ ...secret, createdAt: now, retiredAt: null, use });
             return prekey;
         };
         const upload: PrekeyUpload = {
-            deviceId: self.device.id,
+            deviceId: device.id,
             signed: await make("signed"),
             oneTime: [],
         };
@@ -128,7 +139,7 @@ export class Prekeys {
     }
 
     #current(): StoredPrekey[] {
-        return this.#account.db
+        return this.#deps.db
             .all(prekeySecrets)
             .filter(({ retiredAt }) => retiredAt === null);
     }

@@ -1,10 +1,8 @@
 import { z } from "zod";
 
-import {
-    defineCollection,
-    ONLY,
-    type Transaction,
-} from "../core/database/index.ts";
+import type { Transaction } from "../core/database/index.ts";
+
+import { defineCollection, ONLY } from "../core/database/index.ts";
 
 const sharedSchema = z.object({
     displayName: z.string().default(""),

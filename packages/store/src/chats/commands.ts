@@ -1,11 +1,12 @@
 import type { OutgoingFile, Target } from "@ecmw/client/conversations";
 
-import { parseName } from "@ecmw/client/contacts";
+import { parseName } from "@ecmw/client";
 import {
     type Message,
     messageKey,
     type MessageRef,
     messages,
+    reactionKind,
 } from "@ecmw/client/conversations";
 
 import { clientCommand, command } from "../command.ts";
@@ -58,17 +59,17 @@ export const retryMessage = command(({ account }, ref: MessageRef) =>
 );
 export const editMessage = command(
     ({ account }, ref: MessageRef, text: string) =>
-        account.amendments.edit(ref, text),
+        account.edits.save(ref, text),
 );
 export const reactToMessage = command(
     ({ account }, ref: MessageRef, emoji: null | string) =>
-        account.amendments.react(ref, emoji),
+        account.annotations.set(ref, reactionKind, { emoji: emoji }),
 );
 export const deleteForMe = command(({ account }, ref: MessageRef) =>
     account.chats.deleteLocally(ref),
 );
 export const deleteForEveryone = command(({ account }, ref: MessageRef) =>
-    account.amendments.deleteForEveryone(ref),
+    account.retractions.deleteForEveryone(ref),
 );
 /** Calls back when a message is deleted or disappears. Gives how to stop. */
 export const whenGone = command(
@@ -95,21 +96,21 @@ export const saveDraft = clientCommand(
         options?: { share: boolean },
     ) =>
         account?.tasks.run(() =>
-            account.chats.preferences.saveDraft(conversationId, text, options),
+            account.drafts.save(conversationId, text, options),
         ),
 );
 export const setMuted = command(
     ({ account }, conversationId: string, muted: boolean) =>
-        account.chats.preferences.setMuted(conversationId, muted),
+        account.mutes.set(conversationId, muted),
 );
 export const maySetTimer = command(({ account }, conversationId: string) =>
-    account.disappearing.maySet(conversationId),
+    account.timers.maySet(conversationId),
 );
 export const setTimer = command(
     ({ account }, conversationId: string, seconds: number) =>
-        account.disappearing.set(conversationId, seconds),
+        account.timers.set(conversationId, seconds),
 );
 export const deleteConversation = command(
     ({ account }, conversationId: string) =>
-        account.chats.preferences.deleteConversation(conversationId),
+        account.conversationDeleter.delete(conversationId),
 );

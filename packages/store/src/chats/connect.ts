@@ -1,11 +1,11 @@
 import type { Account } from "@ecmw/client";
 import type { Collection } from "@ecmw/client/core/database";
 
-import { contacts, profiles, relationOf } from "@ecmw/client/contacts";
+import { contactRecords, profiles, relationOf } from "@ecmw/client/contacts";
 import {
     conversations,
-    drafts,
-    mutes,
+    draftRecords,
+    muteRecords,
     timers,
 } from "@ecmw/client/conversations";
 
@@ -16,16 +16,16 @@ import { type Chat, chatsChanged, transferChanged } from "./slice.ts";
 /** Each is keyed by the conversation's id. */
 const SOURCES: Collection[] = [
     conversations,
-    contacts,
+    contactRecords,
     profiles,
-    drafts,
-    mutes,
+    draftRecords,
+    muteRecords,
     timers,
 ];
 
-function chatOf({ chats, db }: Account, id: string): Chat {
+function chatOf({ chats, db, mutes }: Account, id: string): Chat {
     const conversation = db.peek(conversations, id);
-    const contact = db.peek(contacts, id);
+    const contact = db.peek(contactRecords, id);
     const isBegun = contact?.accepted && conversation;
     return {
         id,
@@ -36,8 +36,8 @@ function chatOf({ chats, db }: Account, id: string): Chat {
             ? null
             : (conversation?.last?.sentAt ??
               (isBegun ? conversation.createdAt : null)),
-        draft: db.peek(drafts, id)?.text ?? "",
-        muted: chats.preferences.isMuted(id),
+        draft: db.peek(draftRecords, id)?.text ?? "",
+        muted: mutes.has(id),
         timerSeconds: db.peek(timers, id)?.seconds ?? 0,
         relation: relationOf(contact),
         nickname: contact?.nickname ?? "",
@@ -50,8 +50,8 @@ export const connect: Connect = (account, dispatch) => {
     const { db, files } = account;
     const stale = new Set([
         ...db.all(conversations).map(({ id }) => id),
-        ...db.all(contacts).map(({ publicKey }) => publicKey),
-        ...[...db.all(drafts), ...db.all(mutes)].map(
+        ...db.all(contactRecords).map(({ publicKey }) => publicKey),
+        ...[...db.all(draftRecords), ...db.all(muteRecords)].map(
             ({ conversationId }) => conversationId,
         ),
     ]);

@@ -7,7 +7,7 @@ export * from "./search.ts";
 export * from "./selectors.ts";
 export { type Chat, reducers, type ShownTimeline } from "./slice.ts";
 export * from "./timeline.ts";
-export { parseName, shortKey } from "@ecmw/client/contacts";
+export { parseName, shortKey } from "@ecmw/client";
 export {
     describeTimer,
     isEmoji,

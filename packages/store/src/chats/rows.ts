@@ -2,7 +2,11 @@ import { endOfDay } from "date-fns/endOfDay";
 
 import type { TimelineView } from "@ecmw/client/conversations";
 
-import { type Message, messageKey } from "@ecmw/client/conversations";
+import {
+    type Message,
+    messageKey,
+    reactionKind,
+} from "@ecmw/client/conversations";
 
 const GROUP_WITHIN_MS = 5 * 60_000;
 
@@ -50,11 +54,9 @@ export interface ReactionTally {
 }
 
 /** The most given first, and in the same order on every device. */
-export function tallyReactions({
-    reactions = [],
-}: Pick<Message, "reactions">): ReactionTally[] {
+export function tallyReactions(message: Message): ReactionTally[] {
     const tallies = new Map<string, ReactionTally>();
-    for (const { emoji, senderKey } of reactions) {
+    for (const { emoji, senderKey } of reactionKind.on(message)) {
         if (emoji === null) continue;
         const tally = tallies.get(emoji) ?? { emoji, senderKeys: [] };
         tally.senderKeys.push(senderKey);

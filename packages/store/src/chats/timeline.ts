@@ -1,5 +1,6 @@
-import { contacts, profiles } from "@ecmw/client/contacts";
-import { Timeline } from "@ecmw/client/conversations";
+import type { Timeline } from "@ecmw/client/conversations";
+
+import { contactRecords, profiles } from "@ecmw/client/contacts";
 
 import { command } from "../command.ts";
 import { batched } from "./batched.ts";
@@ -18,7 +19,7 @@ export const showTimeline = command(
         conversationId: string,
     ): TimelineControls => {
         const { chats, db } = account;
-        const timeline = new Timeline(account, conversationId);
+        const timeline = account.timeline(conversationId);
         let isOpen = true;
         const show = batched(account, async () => {
             const view = await timeline.view();
@@ -29,13 +30,13 @@ export const showTimeline = command(
                         conversationId,
                         one.senderKey,
                     );
-            if (isOpen && view.landing.count > 0)
+            if (isOpen && view.anchor.count > 0)
                 dispatch(timelineChanged([screenId, { ...view, names }]));
         });
         timeline.on("change", show);
         const stops = [
             timeline.close,
-            db.watch(contacts, show),
+            db.watch(contactRecords, show),
             db.watch(profiles, show),
         ];
         return {

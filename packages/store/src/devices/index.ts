@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { SyncProblem } from "@ecmw/client/core/sync";
 import type { Device, HistoryImport, Newcomer } from "@ecmw/client/devices";
 
-import { type HostState, PairingGuest } from "@ecmw/client/devices/pairing";
+import { type HostState, PairingGuest } from "@ecmw/client/devices";
 
 import type { RootState } from "../reducer.ts";
 
@@ -13,8 +13,8 @@ export { type Device, MAX_DEVICES } from "@ecmw/client/devices";
 export type {
     HostState,
     PairingGuest,
-    Progress,
-} from "@ecmw/client/devices/pairing";
+    TransferProgress,
+} from "@ecmw/client/devices";
 
 const COPY_MINUTES = 30;
 
@@ -89,8 +89,8 @@ export const leavePairing = clientCommand(({ client }) => {
 });
 
 /** The new device's side. The screen keeps it, since no slice holds anything before there is an account. */
-export const answerPairingCode = clientCommand(
-    ({ client }, code: string) => new PairingGuest(client, code),
+export const answerPairingCode = clientCommand(({ client }, code: string) =>
+    client.pair(code),
 );
 
 export const removeDevice = command(({ account }, deviceId: string) =>

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import { deleteAccount, type StoredTable } from "@ecmw/client/privacy";
+import { type StoredTable } from "@ecmw/client/privacy";
 
 import { command } from "../command.ts";
 
@@ -47,5 +47,5 @@ export const fetchServerTables = command(async ({ account, dispatch }) => {
 });
 
 export const deleteMyAccount = command(({ client }, passcode: string) =>
-    deleteAccount(client, passcode),
+    client.deleteAccount(passcode),
 );

@@ -2,13 +2,12 @@ import { createECDH, randomBytes } from "node:crypto";
 
 import type { SendFrame } from "@ecmw/wire/relay";
 
-import { systemClock } from "@ecmw/client";
+import { systemClock, type TransportPlatform } from "@ecmw/client";
 import {
     Http,
     type Link,
     networkLink,
     type SocketCredentials,
-    type Wiring,
 } from "@ecmw/client/core/transport";
 import {
     accountHash,
@@ -34,7 +33,7 @@ export interface BareDevice extends SocketCredentials {
     pass: Uint8Array;
 }
 
-export function wiringOn(link: Link): Wiring {
+export function wiringOn(link: Link): TransportPlatform {
     return { clock: systemClock, link, primitives };
 }
 

@@ -112,10 +112,10 @@ export const claimPrekeys = defineRoute({
 });
 
 /** What the server holds for a device: sent when it connects, and when its account's list changes. */
-export const standingFrame = z.object({
+export const deviceStatusFrame = z.object({
     type: z.literal("standing"),
     listVersion: countSchema,
     signedPrekeyId: hexOf(8).nullable(),
     oneTimePrekeyIds: z.array(hexOf(8)).max(ONE_TIME_PREKEYS),
 });
-export type Standing = z.infer<typeof standingFrame>;
+export type DeviceStatus = z.infer<typeof deviceStatusFrame>;

@@ -111,7 +111,7 @@ function Conversation({ navigation, route }: Props): ReactNode {
             <MessageList
                 channel={channel}
                 isTrusted={isTrusted}
-                key={timeline.landing.count}
+                key={timeline.anchor.count}
                 moves={moves}
                 nameOf={nameOf}
                 ref={list}

@@ -1,10 +1,13 @@
 import type { ReactNode } from "react";
 
-import type { Progress } from "@ecmw/store/devices";
+import type { TransferProgress } from "@ecmw/store/devices";
 
 import { LoadingState } from "../../components";
 
-export function HistoryProgress({ copied, total }: Progress): ReactNode {
+export function HistoryProgress({
+    copied,
+    total,
+}: TransferProgress): ReactNode {
     const progress = copied / Math.max(total, 1);
     return (
         <LoadingState

@@ -15,7 +15,7 @@ import {
     collectionsHolding,
     found,
 } from "../../conversations/__tests__/support.ts";
-import { extrasOf } from "../../conversations/index.ts";
+import { extrasOf, reactionKind } from "../../conversations/index.ts";
 import { MISSING_POSTS } from "../feed.ts";
 import {
     charterOf,
@@ -47,9 +47,11 @@ describe("a channel", () => {
         const replyTo = { id: question.id, senderKey: ann.chatKey };
         await post(bob, general, { body: "The upper one", replyTo }, [ann]);
         const slip = await post(bob, general, "Wrong chat", [ann]);
-        await ann.account.amendments.edit(question, "Which hut?");
-        await olga.account.amendments.react(question, "👍");
-        await bob.account.amendments.deleteForEveryone(slip);
+        await ann.account.edits.save(question, "Which hut?");
+        await olga.account.annotations.set(question, reactionKind, {
+            emoji: "👍",
+        });
+        await bob.account.retractions.deleteForEveryone(slip);
 
         const expectAll = (phone) =>
             eventually(
@@ -100,7 +102,7 @@ describe("a channel", () => {
 
     it("lets posts disappear, shows a later newcomer none, and gives them the timer", async () => {
         const { world, olga, ann, bob, id, general } = scene;
-        await olga.account.disappearing.set(general, 3600);
+        await olga.account.timers.set(general, 3600);
         await until(() => charterOf(ann, id).channels[0].timer);
         await post(ann, general, "Marmot", [olga, bob]);
         world.advance(3 * HOUR);
@@ -194,7 +196,7 @@ describe("unread counts", () => {
         await post(olga, trails, "Coming, @ann?", [ann]);
         expect(counts()).toEqual(["4 @1", "3 @0", "1 @1"]);
 
-        await ann.account.chats.preferences.setMuted(trails, true);
+        await ann.account.mutes.set(trails, true);
         await ann.restart();
         expect(counts()).toEqual(["3 @1", "3 @0", "1 @1"]);
         await ann.account.history.markRead(trails);

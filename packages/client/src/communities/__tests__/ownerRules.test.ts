@@ -144,7 +144,7 @@ describe("a post that the owner deletes", () => {
     it("goes with its edit from the phones and the server, and stays gone if the server keeps it", async () => {
         const { world, olga, ann, bob, id, link, general } = scene;
         const spam = await post(bob, general, "Marmot", [olga, ann]);
-        await bob.account.amendments.edit(spam, "Marmots");
+        await bob.account.edits.save(spam, "Marmots");
         await eventually(() => olga.texts(general), ["Marmots"]);
         await post(ann, general, "Stays", [bob]);
         const before = await storedPosts(ann, id);
@@ -193,7 +193,7 @@ describe("a member", () => {
     it("is refused each of the owner's actions by their own app", async () => {
         const { olga, ann, id, general } = scene;
         const said = await post(olga, general, "Mine", [ann]);
-        const { communities, disappearing } = ann.account;
+        const { communities, timers } = ann.account;
         const { channel } = placeOf(general);
         const { key } = (await allMembers(ann, id))[2];
         for (const act of [
@@ -206,7 +206,7 @@ describe("a member", () => {
             () => communities.removeMember(id, key),
             () => communities.unban(id, key),
             () => communities.deletePost(said),
-            () => disappearing.set(general, 60),
+            () => timers.set(general, 60),
         ])
             await expect(act()).rejects.toThrow("Only the owner");
         expect(detailOf(ann, id).writes).toEqual([]);

@@ -93,7 +93,7 @@ it("opens nothing for a removed member who has every later ciphertext and all th
     await ann.account.settings.update({ displayName: "Secret Ann" });
     const hidden = await channelOf(ann, id, "secret-channel");
     const said = await post(ann, hidden, "Secret post", [olga]);
-    await ann.account.amendments.edit(said, "Secret edit");
+    await ann.account.edits.save(said, "Secret edit");
     const file = { bytes: image, name: "Secret file" };
     const shared = await ann.account.files.send(general, file);
     await until(() => olga.account.history.get(shared));

@@ -46,7 +46,7 @@ const MOVES = {
             return (
                 own &&
                 detailOf(phone, id) &&
-                phone.account.amendments.edit(own[1], `Edit ${number}`)
+                phone.account.edits.save(own[1], `Edit ${number}`)
             );
         },
     ],

@@ -208,5 +208,5 @@ export function serveRecord(phone, record) {
 /** Scrolls to the top of a channel, as far as the server still has it. */
 export async function scrollBack({ account }, conversationId) {
     const carrier = account.chats.carrierOf(conversationId);
-    while (await carrier.reveal(conversationId, { older: true }));
+    while (await carrier.backfill(conversationId, { older: true }));
 }

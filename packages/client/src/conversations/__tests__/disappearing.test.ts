@@ -15,10 +15,10 @@ const showsOnly = (phone, other, texts) =>
 test("messages sent under a timer leave both phones, and others stay", async () => {
     const { ann, bob, world } = scene;
     await exchange(ann, bob, "before");
-    await ann.account.disappearing.set(bob.chatKey, 300);
+    await ann.account.timers.set(bob.chatKey, 300);
     await world.settle();
     await exchange(bob, ann, "fleeting");
-    await bob.account.disappearing.set(ann.chatKey, 0);
+    await bob.account.timers.set(ann.chatKey, 0);
     await exchange(bob, ann, "after");
     await world.settle();
 
@@ -43,7 +43,7 @@ test("its sealed row leaves the database file and its log", async () => {
     const file = join(folder.path, "app.sqlite");
     const cat = await world.newPerson({ file });
     await world.befriend(ann, cat);
-    await ann.account.disappearing.set(cat.chatKey, 60);
+    await ann.account.timers.set(cat.chatKey, 60);
     await exchange(ann, cat, "fleeting");
     await world.settle();
     const rows = cat.sqlite
@@ -68,7 +68,7 @@ test("its sealed row leaves the database file and its log", async () => {
 
 test("one that came due while the app was locked goes at the unlock", async () => {
     const { ann, bob, world } = scene;
-    await ann.account.disappearing.set(bob.chatKey, 60);
+    await ann.account.timers.set(bob.chatKey, 60);
     await exchange(ann, bob, "fleeting");
     await bob.relaunch();
     world.advance(HOUR);
@@ -78,7 +78,7 @@ test("one that came due while the app was locked goes at the unlock", async () =
 
 test("time offline, on either side, loses no message", async () => {
     const { ann, bob, world } = scene;
-    await ann.account.disappearing.set(bob.chatKey, 60);
+    await ann.account.timers.set(bob.chatKey, 60);
     await world.settle();
     ann.setOnline(false);
     bob.setOnline(false);

@@ -152,7 +152,7 @@ test("a file's parts go with its message", async () => {
     const { arrival, sent } = await sendFile(FILE_PART_BYTES + 1);
     await bob.account.files.read(await arrival());
     expect([storedParts(ann), storedParts(bob)]).toEqual([2, 2]);
-    await ann.account.amendments.deleteForEveryone(sent);
+    await ann.account.retractions.deleteForEveryone(sent);
     await world.settle();
     expect([storedParts(ann), storedParts(bob)]).toEqual([0, 0]);
 });

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { until } from "@ecmw/testkit";
 
-import { drafts, timers } from "../index.ts";
+import { draftRecords, timers } from "../index.ts";
 import { collectionsHolding, exchange, twoFriends } from "./support.ts";
 
 const scene = twoFriends();
@@ -17,13 +17,13 @@ async function secondDevice(phone) {
 
 test("a muted chat counts its messages but does not ring", async () => {
     const { ann, bob } = scene;
-    await bob.account.chats.preferences.setMuted(ann.chatKey, true);
+    await bob.account.mutes.set(ann.chatKey, true);
     await exchange(ann, bob, "One");
     expect(bob.account.history.conversation(ann.chatKey).unreadCount).toBe(1);
     expect(bob.notifications).toEqual([]);
     expect(bob.account.messenger.tagKeys()).toEqual([]);
 
-    await bob.account.chats.preferences.setMuted(ann.chatKey, false);
+    await bob.account.mutes.set(ann.chatKey, false);
     await exchange(ann, bob, "Two");
     expect(bob.notifications).toEqual(["New message"]);
 });
@@ -31,9 +31,10 @@ test("a muted chat counts its messages but does not ring", async () => {
 test("a draft survives a restart, reaches another device, and never replaces what is being typed", async () => {
     const { ann, bob, world } = scene;
     const tablet = await secondDevice(ann);
-    const draft = (phone) => phone.account.db.peek(drafts, bob.chatKey)?.text;
+    const draft = (phone) =>
+        phone.account.db.peek(draftRecords, bob.chatKey)?.text;
     const save = (phone, text, share) =>
-        phone.account.chats.preferences.saveDraft(bob.chatKey, text, { share });
+        phone.account.drafts.save(bob.chatKey, text, { share });
 
     await save(ann, "Dear Bob", true);
     await ann.restart();
@@ -57,7 +58,7 @@ test("deleting a conversation empties it on one's own devices alone, until a new
     await world.settle();
     expect(await tablet.texts(bob)).toHaveLength(2);
 
-    await ann.account.chats.preferences.deleteConversation(bob.chatKey);
+    await ann.account.conversationDeleter.delete(bob.chatKey);
     for (const phone of [ann, tablet]) {
         await until(
             () => phone.account.history.conversation(bob.chatKey).hidden,
@@ -75,10 +76,10 @@ test("deleting a conversation empties it on one's own devices alone, until a new
 
 test("a mute and a timer reach a device that is added later", async () => {
     const { ann, bob } = scene;
-    await ann.account.chats.preferences.setMuted(bob.chatKey, true);
-    await ann.account.disappearing.set(bob.chatKey, 3600);
+    await ann.account.mutes.set(bob.chatKey, true);
+    await ann.account.timers.set(bob.chatKey, 3600);
     const { account } = await secondDevice(ann);
-    await until(() => account.chats.preferences.isMuted(bob.chatKey));
+    await until(() => account.mutes.has(bob.chatKey));
     await until(() => account.db.peek(timers, bob.chatKey));
     const sent = await account.chats.send(bob.chatKey, "Hello");
     expect(sent.expiresAt - sent.sentAt).toBe(3_600_000);

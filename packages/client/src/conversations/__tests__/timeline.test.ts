@@ -15,7 +15,7 @@ async function counted(length) {
         ),
     );
     await world.settle();
-    const timeline = new Timeline(bob.account, ann.chatKey);
+    const timeline = bob.account.timeline(ann.chatKey);
     const keyOf = (number) =>
         messageKey({ ...sent[number], conversationId: ann.chatKey });
     return { keyOf, sent, timeline };
@@ -35,7 +35,7 @@ test("it opens at the first unread, and slides over a long chat in both directio
     expect(await timeline.view()).toMatchObject({
         firstUnread: keyOf(0),
         hasNewer: true,
-        landing: { key: keyOf(0) },
+        anchor: { key: keyOf(0) },
     });
 
     for (const [side, more] of [

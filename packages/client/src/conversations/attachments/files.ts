@@ -1,28 +1,31 @@
 import { base64 } from "@scure/base";
 import { EventEmitter } from "eventemitter3";
 
-import { concatBytes, equalBytes, toHex } from "@ecmw/crypto";
+import { equalBytes, type Primitives, toHex } from "@ecmw/crypto";
 import { blobName, openFilePart, sealFilePart } from "@ecmw/crypto/blobs";
-import { DAY, MINUTE } from "@ecmw/wire";
+import { MINUTE } from "@ecmw/wire";
 import { FILE_PART_BYTES, getBlob, MAX_FILE_BYTES } from "@ecmw/wire/blobs";
 
-import type { Account } from "../../account.ts";
-import type { Transaction } from "../../core/database/index.ts";
-import type { Draft } from "../chats.ts";
+import type { Database } from "../../core/database/index.ts";
+import type { Clock } from "../../core/platform.ts";
+import type { Tasks } from "../../core/tasks/index.ts";
+import type { Http, Socket } from "../../core/transport/index.ts";
+import type { Chats } from "../chats.ts";
+import type { History } from "../history.ts";
 
 import { InputError } from "../../core/errors.ts";
 import { pacer } from "../../core/tasks/index.ts";
-import { type Message, messageKey, messages } from "../records.ts";
+import { type OutgoingMessage } from "../chats.ts";
+import { fileKind } from "../kinds/file.ts";
+import { type Message, messageKey } from "../records.ts";
 import {
     type Attachment,
     attachmentOf,
-    fileKind,
-    fileParts,
     partCount,
-    partKey,
     safeFileName,
-    uploads,
-} from "./records.ts";
+    withAttachment,
+} from "./attachment.ts";
+import { fileParts, partKey, saveFilePart, uploads } from "./records.ts";
 import { type ReportProgress, Uploader } from "./uploader.ts";
 
 export interface OutgoingFile {
@@ -43,15 +46,36 @@ export function assertFileFits(size: number): void {
     );
 }
 
-/** Photos and files. "progress" gives a message's key and a fraction, or null when its transfer ends. */
-export class Files extends EventEmitter<{ progress: ReportProgress }> {
-    readonly #account: Account;
+interface Deps {
+    chats: Chats;
+    clock: Clock;
+    db: Database;
+    history: History;
+    http: Http;
+    primitives: Primitives;
+    socket: Socket;
+    tasks: Tasks;
+}
 
-    constructor(account: Account) {
+/** Sends and fetches attachments. "progress" has a message's key and a fraction, or null when its transfer ends. */
+export class Files extends EventEmitter<{ progress: ReportProgress }> {
+    readonly #deps: Deps;
+
+    constructor(deps: Deps) {
         super();
-        this.#account = account;
-        new Uploader(account, (key, done) => this.emit("progress", key, done));
-        account.history.onDiscard((tx, message) => {
+        this.#deps = deps;
+        const { chats, clock, db, history, http, socket, tasks } = deps;
+        new Uploader({
+            chats,
+            clock,
+            db,
+            history,
+            http,
+            report: (key, done) => this.emit("progress", key, done),
+            socket,
+            tasks,
+        });
+        history.onDiscard((tx, message) => {
             const attachment = attachmentOf(message);
             if (!attachment) return;
             tx.delete(uploads, messageKey(message));
@@ -60,9 +84,9 @@ export class Files extends EventEmitter<{ progress: ReportProgress }> {
         });
     }
 
-    /** Gives the file, and downloads whichever parts this device lacks. */
+    /** Returns the file, and downloads whichever parts this device lacks. */
     async read(message: Message): Promise<Uint8Array<ArrayBuffer>> {
-        const { clock, db, primitives } = this.#account;
+        const { clock, db, primitives } = this.#deps;
         const attachment = attachmentOf(message);
         if (!attachment) throw new Error(DAMAGED);
         const { blobNames, key, size } = attachment;
@@ -94,25 +118,19 @@ export class Files extends EventEmitter<{ progress: ReportProgress }> {
         return file;
     }
 
-    /** Returns false if the message has no upload to finish. */
-    resumeUpload(tx: Transaction, message: Message): boolean {
-        const upload = tx.peek(uploads, messageKey(message));
-        if (!upload) return false;
-        // Parts from another day would leave the server sooner than the rest.
-        const isStale = this.#account.clock.now() - upload.sentAt > DAY;
-        const partsSent = isStale ? 0 : upload.partsSent;
-        tx.put(uploads, { ...upload, failed: false, partsSent });
-        return true;
-    }
-
-    /** Resolves once the file is saved and its message is queued, online or not. */
+    /** Attaches the file to a message of any kind. Resolves once both are saved and queued, online or not. */
     async send(
         conversationId: string,
         { bytes, name: givenName, photo }: OutgoingFile,
-        { body = "", replyTo }: Partial<Pick<Draft, "body" | "replyTo">> = {},
+        {
+            body = "",
+            data = null,
+            kind = fileKind.name,
+            replyTo,
+        }: Partial<OutgoingMessage> = {},
     ): Promise<Message> {
         assertFileFits(bytes.length);
-        const { chats, clock, db, primitives } = this.#account;
+        const { chats, clock, db, primitives } = this.#deps;
         const yieldToUi = pacer(clock);
         const key = primitives.randomBytes(32);
         const blobs: Uint8Array[] = [];
@@ -126,16 +144,20 @@ export class Files extends EventEmitter<{ progress: ReportProgress }> {
             await yieldToUi();
         }
         const name = safeFileName(givenName);
-        const fields = fileKind.write({
+        const attachment = {
+            blobNames: names,
+            key,
             name,
-            size: bytes.length,
-            key: toHex(key),
-            blobs: base64.encode(concatBytes(...names)),
             photo,
-        });
+            size: bytes.length,
+        };
         return db.transact((tx) => {
-            const draft = { ...fields, body: body.trim() || name, replyTo };
-            const message = chats.stage(tx, conversationId, draft);
+            const message = chats.stage(tx, conversationId, {
+                body: body.trim() || name,
+                data: withAttachment(data, attachment),
+                kind,
+                replyTo,
+            });
             for (const [index, blob] of blobs.entries())
                 tx.put(fileParts, { key: partKey(message, index), blob });
             tx.put(uploads, { ...message, failed: false, partsSent: 0 });
@@ -148,19 +170,17 @@ export class Files extends EventEmitter<{ progress: ReportProgress }> {
         index: number,
         name: Uint8Array,
     ): Promise<Uint8Array> {
-        const { db, http, primitives } = this.#account;
+        const { db, http, primitives } = this.#deps;
         const { ciphertext: blob } = await http.call(getBlob, {
             params: { name: toHex(name) },
             timeoutMs: 2 * MINUTE,
         });
         if (!equalBytes(blobName(primitives, blob), name))
             throw new Error(DAMAGED);
-        await db.transact(async (tx) => {
-            const current = await tx.get(messages, messageKey(message));
-            if (current?.kind !== fileKind.name)
-                throw new Error("That message is gone.");
-            tx.put(fileParts, { key: partKey(message, index), blob });
-        });
+        if (
+            !(await db.transact((tx) => saveFilePart(tx, message, index, blob)))
+        )
+            throw new Error("That message is gone.");
         return blob;
     }
 }

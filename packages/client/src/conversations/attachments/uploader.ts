@@ -1,52 +1,63 @@
 import { MINUTE, Refusal } from "@ecmw/wire";
 import { putBlob } from "@ecmw/wire/blobs";
 
-import type { Account } from "../../account.ts";
+import type { Database } from "../../core/database/index.ts";
+import type { Clock } from "../../core/platform.ts";
+import type { Tasks } from "../../core/tasks/index.ts";
+import type { Http, Socket } from "../../core/transport/index.ts";
+import type { Chats } from "../chats.ts";
+import type { History } from "../history.ts";
 
 import { InputError } from "../../core/errors.ts";
 import { isTransient } from "../../core/tasks/index.ts";
 import { messageKey, messages } from "../records.ts";
-import {
-    attachmentOf,
-    fileParts,
-    partKey,
-    type Upload,
-    uploads,
-} from "./records.ts";
+import { attachmentOf } from "./attachment.ts";
+import { fileParts, partKey, type Upload, uploads } from "./records.ts";
 
 const RETRIES = 3;
 const RETRY_FOR = 2 * MINUTE;
 
 export type ReportProgress = (key: string, fraction: null | number) => void;
 
+interface Deps {
+    chats: Chats;
+    clock: Clock;
+    db: Database;
+    history: History;
+    http: Http;
+    report: ReportProgress;
+    socket: Socket;
+    tasks: Tasks;
+}
+
 /** Sends files part by part, oldest first, and goes on from where it stopped after a restart. */
 export class Uploader {
-    readonly #account: Account;
-    readonly #report: ReportProgress;
-    /** Failures in a row while online. Time offline does not count. */
-    #setback: null | { count: number; since: number } = null;
+    readonly #deps: Deps;
 
-    constructor(account: Account, report: ReportProgress) {
-        this.#account = account;
-        this.#report = report;
-        const { db, socket, tasks } = account;
+    /** Failures in a row while online. Time offline does not count. */
+    #failures: null | { count: number; since: number } = null;
+
+    constructor(deps: Deps) {
+        this.#deps = deps;
+
+        const { db, socket, tasks } = deps;
         const job = tasks.job(async () => {
             const next = db.all(uploads).find(({ failed }) => !failed);
             if (next && socket.isReady) await this.#step(next);
         });
         db.watch(uploads, job.wake);
         socket.on("ready", job.wake);
-        socket.on("close", () => (this.#setback = null));
+        socket.on("close", () => (this.#failures = null));
     }
 
     async #advance(upload: Upload): Promise<void> {
-        const { chats, db, history, http } = this.#account;
+        const { chats, db, history, http } = this.#deps;
         const key = messageKey(upload);
         const message = await history.get(upload);
         const total = (message && attachmentOf(message))?.blobNames.length ?? 1;
         const part = await db.get(fileParts, partKey(upload, upload.partsSent));
         if (part) {
-            this.#report(key, upload.partsSent / total);
+            this.#deps.report(key, upload.partsSent / total);
             await http.call(putBlob, {
                 attempts: 1,
                 body: { ciphertext: part.blob },
@@ -65,14 +76,14 @@ export class Uploader {
                 return;
             }
             tx.delete(uploads, key);
-            await chats.carry(tx, current);
+            await chats.enqueue(tx, current);
         });
-        if (!part) this.#report(key, null);
+        if (!part) this.#deps.report(key, null);
     }
 
     #fail(upload: Upload, failure: string): Promise<void> {
-        const { db, history } = this.#account;
-        this.#report(messageKey(upload), null);
+        const { db, history } = this.#deps;
+        this.#deps.report(messageKey(upload), null);
         return db.transact(async (tx) => {
             if (!tx.peek(uploads, messageKey(upload))) return;
             tx.put(uploads, { ...upload, failed: true });
@@ -85,10 +96,10 @@ export class Uploader {
     }
 
     #hasTriedEnough(): boolean {
-        if (!this.#account.socket.isReady) return false;
-        const now = this.#account.clock.monotonic();
-        const setback = (this.#setback ??= { count: 0, since: now });
-        return ++setback.count > RETRIES && now - setback.since >= RETRY_FOR;
+        if (!this.#deps.socket.isReady) return false;
+        const now = this.#deps.clock.monotonic();
+        const failures = (this.#failures ??= { count: 0, since: now });
+        return ++failures.count > RETRIES && now - failures.since >= RETRY_FOR;
     }
 
     async #step(upload: Upload): Promise<void> {
@@ -102,6 +113,6 @@ export class Uploader {
                 await this.#fail(upload, error.message);
             else throw error;
         }
-        this.#setback = null;
+        this.#failures = null;
     }
 }

@@ -11,7 +11,7 @@ import {
 } from "@ecmw/crypto";
 import { decode, encode } from "@ecmw/wire";
 
-import type { Row, SealedRow } from "./storage.ts";
+import type { RecordRow, SealedRow } from "./storage.ts";
 
 import { type Collection, upgrade, versionOf } from "./collection.ts";
 
@@ -80,7 +80,7 @@ export class RecordCipher {
         return upgrade(collection, ...decode(storedSchema, plaintext));
     }
 
-    seal<Item>(collection: Collection<Item>, item: Item): Row {
+    seal<Item>(collection: Collection<Item>, item: Item): RecordRow {
         const key = this.blindKey(collection, collection.key(item));
         const { offset, scope } = this.blindScope(
             collection,

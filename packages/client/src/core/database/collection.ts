@@ -2,6 +2,8 @@ import type { z } from "zod";
 
 import { fastest } from "@ecmw/wire";
 
+import { registerOnce } from "../registerOnce.ts";
+
 /** A kind of record. Records are values: change one by putting a changed copy. */
 export interface Collection<Item = unknown> {
     key(item: Item): string;
@@ -50,7 +52,7 @@ export function defineCollection<Item>(
         scope: () => "",
         ...definition,
     };
-    defined.set(collection.name, collection);
+    registerOnce<string, Collection>(defined, collection.name, collection);
     return collection;
 }
 

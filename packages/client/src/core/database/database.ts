@@ -1,10 +1,10 @@
 import { z } from "zod";
 
-import type { Platform } from "../platform.ts";
-import type { Row, Storage } from "./storage.ts";
+import type { Clock, Platform } from "../platform.ts";
+import type { Storage } from "./storage.ts";
 
 import { LockedError, NewerFormatError } from "../errors.ts";
-import { pacer } from "../tasks/pacing.ts";
+import { pacer } from "../tasks/index.ts";
 import { RecordCipher } from "./cipher.ts";
 import {
     type Collection,
@@ -12,7 +12,8 @@ import {
     type Resident,
     versionOf,
 } from "./collection.ts";
-import { Shelves, type Source, Transaction } from "./transaction.ts";
+import { type RecordRow } from "./storage.ts";
+import { RecordMaps, type RecordSource, Transaction } from "./transaction.ts";
 
 const WORKS_PER_COMMIT = 256;
 const versionsSchema = z.record(z.string(), z.int());
@@ -33,33 +34,34 @@ export interface ListOptions {
     scope?: string;
 }
 
-interface Waiting {
+interface QueuedWork {
     reject: (error: unknown) => void;
-    /** Gives what to do once its changes are on disk. */
+    /** Runs the work, and returns a callback for when its changes are on disk. */
     run: (group: Transaction) => Promise<() => void>;
 }
 
 /** The unlocked account's records. Transactions that wait together share one commit. */
 export class Database {
     readonly #cipher: RecordCipher;
+    readonly #clock: Clock;
     #closed = false;
     #draining: null | Promise<void> = null;
     readonly #onFault: (error: unknown) => void;
-    readonly #platform: Platform;
-    readonly #resident = new Shelves();
+
+    readonly #resident = new RecordMaps();
     readonly #storage: Storage;
-    readonly #waiting: Waiting[] = [];
+    readonly #waiting: QueuedWork[] = [];
     readonly #watchers = new Map<Collection, Set<(changes: never) => void>>();
 
     constructor(
-        platform: Platform,
+        platform: Pick<Platform, "clock" | "primitives">,
         storage: Storage,
         databaseKey: Uint8Array,
         onFault: (error: unknown) => void,
     ) {
         this.#cipher = new RecordCipher(platform.primitives, databaseKey);
         this.#onFault = onFault;
-        this.#platform = platform;
+        this.#clock = platform.clock;
         this.#storage = storage;
     }
 
@@ -89,9 +91,9 @@ export class Database {
         keys: string[],
     ): Promise<Item[]> {
         const rows = await this.#storage.find(
-            keys.map((key) => this.#unlocked().blindKey(collection, key)),
+            keys.map((key) => this.#requireCipher().blindKey(collection, key)),
         );
-        return rows.map((row) => this.#unlocked().open(collection, row));
+        return rows.map((row) => this.#requireCipher().open(collection, row));
     }
 
     /** Committed records of one scope, by position. */
@@ -99,7 +101,7 @@ export class Database {
         collection: Collection<Item>,
         { from, limit = -1, order = "asc", scope = "" }: ListOptions = {},
     ): Promise<Item[]> {
-        const cipher = this.#unlocked();
+        const cipher = this.#requireCipher();
         const blinded = cipher.blindScope(collection, scope);
         const start = from && {
             key:
@@ -114,10 +116,10 @@ export class Database {
             order,
             scope: blinded.scope,
         });
-        const yieldToUi = pacer(this.#platform.clock);
+        const yieldToUi = pacer(this.#clock);
         const items: Item[] = [];
         for (const row of rows) {
-            items.push(this.#unlocked().open(collection, row));
+            items.push(this.#requireCipher().open(collection, row));
             if (items.length % 64 === 0) await yieldToUi();
         }
         return items;
@@ -136,9 +138,9 @@ export class Database {
         for (const collection of definedCollections().filter(
             ({ resident }) => resident,
         )) {
-            const shelf = this.#resident.of(collection);
+            const records = this.#resident.of(collection);
             for (const item of await this.list(collection))
-                shelf.set(collection.key(item), item);
+                records.set(collection.key(item), item);
         }
     }
 
@@ -151,13 +153,13 @@ export class Database {
         return this.#storage.scrub();
     }
 
-    /** Resolves once the changes are on disk and watchers have heard of them. */
+    /** Resolves once the changes are on disk and watchers have been called. */
     transact<Result>(
         work: (tx: Transaction) => Promise<Result> | Result,
     ): Promise<Result> {
         if (this.#closed) return Promise.reject(new LockedError());
         return new Promise((resolve, reject) => {
-            const run: Waiting["run"] = async (group) => {
+            const run: QueuedWork["run"] = async (group) => {
                 const result = await group.attempt(work);
                 return () => resolve(result);
             };
@@ -166,7 +168,7 @@ export class Database {
         });
     }
 
-    /** Hears of each commit that changes the collection. Returns how to stop; locking stops it too. */
+    /** Calls the listener after each commit that changes the collection, until the app locks. Returns an unsubscribe function. */
     watch<Item>(
         collection: Collection<Item>,
         listener: (changes: Change<Item>[]) => void,
@@ -176,20 +178,20 @@ export class Database {
         return () => listeners.delete(listener);
     }
 
-    #announce({ callbacks, writes }: Transaction): void {
+    #notifyWatchers({ callbacks, writes }: Transaction): void {
         const calls: (() => void)[] = [];
         for (const [collection, written] of writes.byCollection) {
-            const shelf = collection.resident
+            const records = collection.resident
                 ? this.#resident.of(collection)
                 : undefined;
             const changes = [...written].map(([key, after]) => ({
                 after,
-                before: shelf?.get(key),
+                before: records?.get(key),
                 key,
             }));
             for (const { after, key } of changes) {
-                if (after === undefined) shelf?.delete(key);
-                else shelf?.set(key, after);
+                if (after === undefined) records?.delete(key);
+                else records?.set(key, after);
             }
             for (const listener of this.#watchers.get(collection) ?? [])
                 calls.push(() => listener(changes as never));
@@ -203,30 +205,31 @@ export class Database {
         }
     }
 
-    #committed(): Source {
-        const fetched = new Shelves();
+    #committed(): RecordSource {
+        const fetched = new RecordMaps();
         return {
-            held: (collection, key) =>
+            loaded: (collection, key) =>
                 (collection.resident ? this.#resident : fetched)
                     .of(collection)
                     .get(key),
             keys: (collection) => this.#resident.of(collection).keys(),
             load: async (collection, keys) => {
-                const shelf = fetched.of(collection);
+                const records = fetched.of(collection);
                 const missing = collection.resident
                     ? []
-                    : keys.filter((key) => !shelf.has(key));
+                    : keys.filter((key) => !records.has(key));
                 if (missing.length === 0) return;
                 const found = await this.getMany(collection, missing);
-                for (const key of missing) shelf.set(key, undefined);
-                for (const item of found) shelf.set(collection.key(item), item);
+                for (const key of missing) records.set(key, undefined);
+                for (const item of found)
+                    records.set(collection.key(item), item);
             },
         };
     }
 
     async #drain(): Promise<void> {
         while (this.#waiting.length > 0) {
-            const yieldToUi = pacer(this.#platform.clock);
+            const yieldToUi = pacer(this.#clock);
             const group = new Transaction(this.#committed());
             const works = this.#waiting.splice(0, WORKS_PER_COMMIT);
             const finishes: (() => void)[] = [];
@@ -239,7 +242,7 @@ export class Database {
             }
             try {
                 await this.#save(group.writes, yieldToUi);
-                this.#announce(group);
+                this.#notifyWatchers(group);
                 for (const finish of finishes) finish();
             } catch (error) {
                 for (const { reject } of works) reject(error);
@@ -249,10 +252,10 @@ export class Database {
     }
 
     async #save(
-        writes: Shelves,
+        writes: RecordMaps,
         yieldToUi: () => Promise<void>,
     ): Promise<void> {
-        const rows: Row[] = [];
+        const rows: RecordRow[] = [];
         const deletedKeys: Uint8Array[] = [];
         for (const [collection, written] of writes.byCollection) {
             for (const [key, item] of written) {
@@ -269,7 +272,7 @@ export class Database {
             await this.#storage.write(rows, deletedKeys);
     }
 
-    #unlocked(): RecordCipher {
+    #requireCipher(): RecordCipher {
         if (this.#closed) throw new LockedError();
         return this.#cipher;
     }

@@ -9,13 +9,13 @@ export interface SealedRow {
     value: Uint8Array;
 }
 
-export interface Row extends SealedRow {
+export interface RecordRow extends SealedRow {
     collection: string;
     position: number;
     scope: Uint8Array;
 }
 
-export interface Range {
+export interface RowRange {
     /** Rows start after this place, in the direction of the listing. */
     from: undefined | { key: Uint8Array | undefined; position: number };
     limit: number;
@@ -25,7 +25,7 @@ export interface Range {
 
 interface Tables {
     meta: { name: string; value: string };
-    records: Row;
+    records: RecordRow;
 }
 
 /** The tables' history, by SQLite's user_version. A released step never changes. */
@@ -49,7 +49,7 @@ function chunks<Item>(items: Item[]): Item[][] {
 }
 
 /** Plain SQL, since the query builder makes several objects for each value, which is slow without a JIT. */
-function upsertOf(rows: Row[]): CompiledQuery {
+function upsertOf(rows: RecordRow[]): CompiledQuery {
     return CompiledQuery.raw(
         `insert into records (key, collection, scope, position, value)
         values ${rows.map(() => "(?, ?, ?, ?, ?)").join()}
@@ -98,7 +98,7 @@ export class Storage {
         return rows;
     }
 
-    list({ from, limit, order, scope }: Range): Promise<SealedRow[]> {
+    list({ from, limit, order, scope }: RowRange): Promise<SealedRow[]> {
         let query = this.#db
             .selectFrom("records")
             .select(["key", "value"])
@@ -158,7 +158,7 @@ export class Storage {
         await sql`pragma wal_checkpoint(truncate)`.execute(this.#db);
     }
 
-    async write(rows: Row[], deletedKeys: Uint8Array[]): Promise<void> {
+    async write(rows: RecordRow[], deletedKeys: Uint8Array[]): Promise<void> {
         await this.#transact(async (tx) => {
             for (const some of chunks(deletedKeys))
                 await tx

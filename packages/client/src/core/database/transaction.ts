@@ -3,24 +3,24 @@ import { fastest } from "@ecmw/wire";
 import type { Collection, Resident } from "./collection.ts";
 
 /** Records by collection and key. `undefined` stands for one that is deleted or absent. */
-export class Shelves {
+export class RecordMaps {
     readonly byCollection = new Map<Collection, Map<string, unknown>>();
 
     of<Item>(collection: Collection<Item>): Map<string, Item | undefined> {
-        let shelf = this.byCollection.get(collection);
-        if (!shelf)
+        let records = this.byCollection.get(collection);
+        if (!records)
             this.byCollection.set(
                 collection,
-                (shelf = new Map<string, unknown>()),
+                (records = new Map<string, unknown>()),
             );
-        return shelf as Map<string, Item | undefined>;
+        return records as Map<string, Item | undefined>;
     }
 }
 
 /** What a transaction reads from: the committed records, or the transaction around it. */
-export interface Source {
-    /** What is in memory: all of a resident collection, and what `load` has fetched of any other. */
-    held<Item>(collection: Collection<Item>, key: string): Item | undefined;
+export interface RecordSource {
+    /** A record that is in memory: any of a resident collection, or one that `load` has fetched. */
+    loaded<Item>(collection: Collection<Item>, key: string): Item | undefined;
     keys(collection: Collection): Iterable<string>;
     load(collection: Collection, keys: string[]): Promise<void>;
 }
@@ -29,12 +29,12 @@ export interface Source {
  * Changes that are saved together or not at all. It reads its own writes.
  * Transactions run one at a time, so never await the network or `db.transact` inside one.
  */
-export class Transaction implements Source {
+export class Transaction implements RecordSource {
     readonly callbacks: (() => void)[] = [];
-    readonly writes = new Shelves();
-    readonly #source: Source;
+    readonly writes = new RecordMaps();
+    readonly #source: RecordSource;
 
-    constructor(source: Source) {
+    constructor(source: RecordSource) {
         this.#source = source;
     }
 
@@ -44,7 +44,7 @@ export class Transaction implements Source {
 
     all<Item>(collection: Resident<Item>): Item[] {
         return [...this.keys(collection)]
-            .map((key) => this.held(collection, key))
+            .map((key) => this.loaded(collection, key))
             .filter((item) => item !== undefined);
     }
 
@@ -54,9 +54,9 @@ export class Transaction implements Source {
     ): Promise<Result> {
         const inner = new Transaction(this);
         const result = await work(inner);
-        for (const [collection, shelf] of inner.writes.byCollection) {
+        for (const [collection, records] of inner.writes.byCollection) {
             const own = this.writes.of(collection);
-            for (const [key, item] of shelf) own.set(key, item);
+            for (const [key, item] of records) own.set(key, item);
         }
         for (const callback of inner.callbacks) this.callbacks.push(callback);
         return result;
@@ -71,17 +71,17 @@ export class Transaction implements Source {
         key: string,
     ): Promise<Item | undefined> {
         await this.load(collection, [key]);
-        return this.held(collection, key);
+        return this.loaded(collection, key);
     }
 
-    held<Item>(collection: Collection<Item>, key: string): Item | undefined {
-        const shelf = this.writes.byCollection.get(collection);
-        return shelf?.has(key)
-            ? (shelf.get(key) as Item | undefined)
-            : this.#source.held(collection, key);
+    loaded<Item>(collection: Collection<Item>, key: string): Item | undefined {
+        const records = this.writes.byCollection.get(collection);
+        return records?.has(key)
+            ? (records.get(key) as Item | undefined)
+            : this.#source.loaded(collection, key);
     }
 
-    /** Of a collection that is not resident, only the keys that are written and not yet committed. */
+    /** For a collection that is not resident, this has only the keys written since the last commit. */
     keys(collection: Collection): Iterable<string> {
         const written = this.writes.byCollection.get(collection);
         const below = this.#source.keys(collection);
@@ -98,7 +98,7 @@ export class Transaction implements Source {
     }
 
     peek<Item>(collection: Resident<Item>, key: string): Item | undefined {
-        return this.held(collection, key);
+        return this.loaded(collection, key);
     }
 
     /** Checks the record first, so that nothing is saved that could not be read back. */

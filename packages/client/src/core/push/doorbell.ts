@@ -4,7 +4,7 @@ import { toHex } from "@ecmw/crypto";
 import { recognise } from "@ecmw/crypto/session";
 import { messageFrame, RELAY_WINDOW } from "@ecmw/wire/relay";
 
-import type { Platform } from "../platform.ts";
+import type { TransportPlatform } from "../platform.ts";
 import type { PushGateway } from "./gateway.ts";
 
 import { Socket, type SocketCredentials } from "../transport/index.ts";
@@ -16,7 +16,7 @@ export interface DoorbellKeys extends SocketCredentials {
 
 /** Listens while the app is locked. It confirms nothing, so all the mail stays on the server. */
 export function startDoorbell(
-    platform: Platform,
+    platform: TransportPlatform,
     serverUrl: string,
     gateway: PushGateway,
     keys: DoorbellKeys,

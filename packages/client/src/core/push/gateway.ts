@@ -12,11 +12,11 @@ export interface PushGateway {
 
 /** Raises notifications on this device while the app runs. Its token is the mailbox's hash. */
 export class LocalPushGateway implements PushGateway {
-    readonly #platform: Platform;
+    readonly #platform: Pick<Platform, "clock" | "notifier">;
     #quietUntil = 0;
     #token: null | string = null;
 
-    constructor(platform: Platform) {
+    constructor(platform: Pick<Platform, "clock" | "notifier">) {
         this.#platform = platform;
     }
 

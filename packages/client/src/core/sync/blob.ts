@@ -11,7 +11,7 @@ import {
 } from "@ecmw/crypto";
 import { encode, tryDecode } from "@ecmw/wire";
 
-import { type Entry, entrySchema } from "./entry.ts";
+import { type SyncEntry, syncEntrySchema } from "./entry.ts";
 
 const FORMAT = 1;
 const CONTEXT = labelled("sync blob");
@@ -21,7 +21,7 @@ const SMALLEST_BLOB = 8 * 1024;
 const headerSchema = z.object({ format: z.int() });
 const contentSchema = z.object({
     format: z.literal(FORMAT),
-    entries: z.array(entrySchema),
+    entries: z.array(syncEntrySchema),
 });
 
 function keyOf(primitives: Primitives, accountSecret: Uint8Array): Uint8Array {
@@ -31,7 +31,7 @@ function keyOf(primitives: Primitives, accountSecret: Uint8Array): Uint8Array {
 export function sealBlob(
     primitives: Primitives,
     accountSecret: Uint8Array,
-    entries: Entry[],
+    entries: SyncEntry[],
 ): Uint8Array {
     return sealBox(
         primitives,
@@ -49,7 +49,7 @@ export function openBlob(
     primitives: Primitives,
     accountSecret: Uint8Array,
     blob: Uint8Array,
-): "newer" | Entry[] {
+): "newer" | SyncEntry[] {
     const key = keyOf(primitives, accountSecret);
     const padded = openBox(primitives, key, blob, CONTEXT);
     const bytes = padded && unpad(padded);

@@ -3,13 +3,15 @@ import { z } from "zod";
 import { equalBytes, orNull } from "@ecmw/crypto";
 import { decode, encode } from "@ecmw/wire";
 
+import type { Transaction } from "../database/index.ts";
+
+import { type Resident, upgrade, versionOf } from "../database/index.ts";
 import {
-    type Resident,
-    type Transaction,
-    upgrade,
-    versionOf,
-} from "../database/index.ts";
-import { type Entry, type Field, isAlive, mergeEntries } from "./entry.ts";
+    isAlive,
+    mergeEntries,
+    type SyncEntry,
+    type SyncField,
+} from "./entry.ts";
 
 export interface SyncRules<Item> {
     /**
@@ -23,12 +25,14 @@ export interface SyncRules<Item> {
     sharedWhen?(item: Item, records: Pick<Transaction, "peek">): boolean;
 }
 
-export interface Synced<Item extends object = object> extends SyncRules<Item> {
+export interface SyncedCollection<
+    Item extends object = object,
+> extends SyncRules<Item> {
     collection: Resident<Item>;
 }
 
 /** A record as it stood on this device after the last sync, and the life of its entry then. */
-export interface Base<Item> {
+export interface LastSynced<Item> {
     item: Item;
     life: number;
 }
@@ -46,7 +50,7 @@ export function sameValue(a: unknown, b: unknown): boolean {
 /** Undefined for a tombstone, and for fields that this release cannot read as that record. */
 export function itemOf<Item>(
     collection: Resident<Item>,
-    entry: Entry,
+    entry: SyncEntry,
 ): Item | undefined {
     if (!isAlive(entry) || entry.version > versionOf(collection))
         return undefined;
@@ -61,14 +65,14 @@ export function itemOf<Item>(
         : undefined;
 }
 
-/** Writes the values under the given clocks. One at clock 0 only fills a gap. */
+/** Writes the values under the given clocks. A value at clock 0 never replaces one that somebody chose. */
 function withValues(
-    entry: Entry,
+    entry: SyncEntry,
     values: Map<string, unknown>,
     clockOf: (name: string, held: number) => number,
-): Entry {
+): SyncEntry {
     const held = new Map(entry.fields.map(([name, clock]) => [name, clock]));
-    const fields = [...values].map(([name, value]): Field => [
+    const fields = [...values].map(([name, value]): SyncField => [
         name,
         clockOf(name, held.get(name) ?? 0),
         encode(value),
@@ -76,11 +80,11 @@ function withValues(
     return mergeEntries(entry, { ...entry, fields });
 }
 
-/** The living entry, at this release's version, that an edit is written on. */
-function groundFor<Item extends object>(
-    synced: Synced<Item>,
-    entry: Entry,
-): Entry {
+/** The entry that an edit is written on: revived if it was deleted, and at this release's version. */
+function editableEntry<Item extends object>(
+    synced: SyncedCollection<Item>,
+    entry: SyncEntry,
+): SyncEntry {
     const version = versionOf(synced.collection);
     const blank = { ...entry, version, fields: [] };
     if (!isAlive(entry)) return { ...blank, life: entry.life + 1 };
@@ -91,24 +95,24 @@ function groundFor<Item extends object>(
 }
 
 /**
- * Plays what this device did to a record since the last sync onto the newest entry.
+ * Applies this device's changes to a record since the last sync on top of the newest entry.
  * Only changed fields are written, and nothing is written to a record that was deleted meanwhile.
  */
 export function applyEdit<Item extends object>(
-    synced: Synced<Item>,
-    entry: Entry,
-    base: Base<Item> | undefined,
+    synced: SyncedCollection<Item>,
+    entry: SyncEntry,
+    base: LastSynced<Item> | undefined,
     item: Item | undefined,
-): Entry {
+): SyncEntry {
     if (base && base.life !== entry.life) return entry;
     if (!item)
         return { ...entry, life: entry.life + 1, version: 0, fields: [] };
-    const ground = groundFor(synced, entry);
+    const editable = editableEntry(synced, entry);
     const before = valuesOf(base?.item);
     const values = valuesOf(item);
     for (const name of before.keys()) values.set(name, values.get(name));
     const rank = synced.rank?.(item);
-    if (rank !== undefined) return withValues(ground, values, () => rank);
+    if (rank !== undefined) return withValues(editable, values, () => rank);
 
     const defaults = valuesOf(synced.defaults);
     const isChosen = (name: string, value: unknown): boolean => {
@@ -117,7 +121,7 @@ export function applyEdit<Item extends object>(
             ? !sameValue(value, defaults.get(name))
             : !BLANKS.includes(value);
     };
-    return withValues(ground, values, (name, held) =>
+    return withValues(editable, values, (name, held) =>
         isChosen(name, values.get(name)) ? held + 1 : 0,
     );
 }

@@ -9,10 +9,10 @@ const fieldSchema = z.tuple([
     bytesUpTo(MAX_SYNC_BYTES),
 ]);
 /** A field's name, its logical clock and its encoded value. */
-export type Field = z.infer<typeof fieldSchema>;
+export type SyncField = z.infer<typeof fieldSchema>;
 
 /** One record as devices share it. It can be merged without knowing its collection. */
-export const entrySchema = z.object({
+export const syncEntrySchema = z.object({
     collection: z.string(),
     key: z.string(),
     /** How often the record was created or deleted: odd while it exists, even as a tombstone. */
@@ -22,20 +22,23 @@ export const entrySchema = z.object({
     /** Sorted by name. */
     fields: z.array(fieldSchema),
 });
-export type Entry = z.infer<typeof entrySchema>;
+export type SyncEntry = z.infer<typeof syncEntrySchema>;
 
 export function entryId({
     collection,
     key,
-}: Pick<Entry, "collection" | "key">): string {
+}: Pick<SyncEntry, "collection" | "key">): string {
     return `${collection} ${key}`;
 }
 
-export function isAlive({ life }: Entry): boolean {
+export function isAlive({ life }: SyncEntry): boolean {
     return life % 2 === 1;
 }
 
-function compareFields([, aClock, a]: Field, [, bClock, b]: Field): number {
+function compareFields(
+    [, aClock, a]: SyncField,
+    [, bClock, b]: SyncField,
+): number {
     if (aClock !== bClock) return aClock - bClock;
     if (a.length !== b.length) return a.length - b.length;
     const at = a.findIndex((byte, index) => byte !== b[index]);
@@ -44,9 +47,9 @@ function compareFields([, aClock, a]: Field, [, bClock, b]: Field): number {
 
 /**
  * The same result in any order and however often it is repeated, so an old copy can undo nothing.
- * Gives `own` itself when `other` adds nothing to it.
+ * Returns `own` itself when `other` adds nothing to it.
  */
-export function mergeEntries(own: Entry, other: Entry): Entry {
+export function mergeEntries(own: SyncEntry, other: SyncEntry): SyncEntry {
     const lead = other.life - own.life || other.version - own.version;
     if (lead !== 0) return lead > 0 ? other : own;
     const fields = new Map(own.fields.map((field) => [field[0], field]));

@@ -1,6 +1,6 @@
 import { EventEmitter } from "eventemitter3";
 
-import { toHex } from "@ecmw/crypto";
+import { type Primitives, toHex } from "@ecmw/crypto";
 import { isRefusal, MINUTE, SECOND } from "@ecmw/wire";
 import {
     MAX_SYNC_BYTES,
@@ -9,46 +9,59 @@ import {
     writeSync,
 } from "@ecmw/wire/sync";
 
-import type { Account } from "../../account.ts";
-import type { Synced, SyncRules } from "./edits.ts";
-import type { Entry } from "./entry.ts";
+import type { Database, Transaction } from "../database/index.ts";
+import type { Clock } from "../platform.ts";
+import type { Tasks } from "../tasks/index.ts";
+import type { Http, Socket } from "../transport/index.ts";
+import type { SyncedCollection, SyncRules } from "./edits.ts";
+import type { SyncEntry } from "./entry.ts";
 
-import { contacts, profiles } from "../../contacts/index.ts";
-import { mutes, readMarks, timers, typeOf } from "../../conversations/index.ts";
-import { DEFAULT_SETTINGS, sharedSettings } from "../../settings/index.ts";
-import { ONLY, type Resident, type Transaction } from "../database/index.ts";
+import { ONLY, type Resident } from "../database/index.ts";
+import { registerOnce } from "../registerOnce.ts";
 import { backoff, type Job, mutex, sleep } from "../tasks/index.ts";
 import { compareAndSwap } from "../transport/index.ts";
 import { openBlob, sealBlob } from "./blob.ts";
-import { Ledger, ledgerRows } from "./ledger.ts";
 import { deviceSyncs, syncState } from "./records.ts";
+import { Replica, replicaRows } from "./replica.ts";
 
 const GATHER_EDITS_FOR = 300;
 /** Every upload is the whole blob, so a large one is sent less often. */
 const UPLOAD_BYTES_PER_MS = 20;
 const TRANSFER_TIMEOUT = 60 * SECOND;
 const CONFLICTS = { attempts: 10, codes: ["sync_changed"] };
-/** Each note of a sync makes the other devices sync, so notes are rare. */
-const NOTE_SYNC_EVERY = 5 * MINUTE;
+/** Recording the time of a sync changes the blob, which makes the other devices sync, so it is done rarely. */
+const RECORD_SYNC_EVERY = 5 * MINUTE;
 
 /** Why this device's changes stay on it. */
 export type SyncProblem = "outdated" | "too_large";
 
+interface Deps {
+    accountSecret: Uint8Array;
+    clock: Clock;
+    db: Database;
+    deviceId: string;
+    hasOtherDevices: () => boolean;
+    http: Http;
+    primitives: Primitives;
+    socket: Socket;
+    tasks: Tasks;
+}
+
 /** Keeps registered collections the same on all of an account's devices. It works in the background. */
 export class Sync extends EventEmitter<{ change: [] }> {
-    readonly #account: Account;
-    readonly #collections: Synced[] = [];
+    readonly #deps: Deps;
+    readonly #collections = new Map<string, SyncedCollection>();
     readonly #mutex = mutex();
     #isGathering = false;
     readonly #job: Job;
-    #ledger: Ledger | undefined;
+    #replica: Replica | undefined;
     #problem: null | SyncProblem = null;
     #quietUntil = 0;
 
-    constructor(account: Account) {
+    constructor(deps: Deps) {
         super();
-        this.#account = account;
-        const { db, enrolment, socket, tasks } = account;
+        this.#deps = deps;
+        const { db, socket, tasks } = deps;
         this.#job = tasks.job(async () => {
             if (!socket.isReady) return;
             await this.now().catch((error: unknown) => {
@@ -57,7 +70,7 @@ export class Sync extends EventEmitter<{ change: [] }> {
             });
         });
         socket.on("ready", this.#job.wake);
-        enrolment.on("change", this.#job.wake);
+
         socket.onFrame(syncFrame, ({ tag }) =>
             tasks.run(() =>
                 // After the sync in progress, which may be the one that wrote this blob.
@@ -67,22 +80,6 @@ export class Sync extends EventEmitter<{ change: [] }> {
                 }),
             ),
         );
-        this.register(contacts);
-        this.register(profiles, {
-            rank: ({ clock }) => clock,
-            // Anyone can send a profile, and strangers must not be able to fill the blob.
-            sharedWhen: ({ publicKey }, records) =>
-                records.peek(contacts, publicKey) !== undefined,
-        });
-        this.register(sharedSettings, { defaults: DEFAULT_SETTINGS });
-        this.register(readMarks, { rank: ({ clock }) => clock });
-        this.register(mutes);
-        this.register(timers, {
-            rank: ({ clock }) => clock,
-            sharedWhen: ({ conversationId }, records) =>
-                typeOf(conversationId) === "channel" ||
-                records.peek(contacts, conversationId) !== undefined,
-        });
         this.register(deviceSyncs, { rank: ({ at }) => at });
     }
 
@@ -91,10 +88,10 @@ export class Sync extends EventEmitter<{ change: [] }> {
     }
 
     /** Null until that device's first sync. On a restored device, its records are back after it. */
-    lastSyncAt(deviceId = this.#account.self.device.id): null | number {
-        const { db, self } = this.#account;
+    lastSyncAt(deviceId = this.#deps.deviceId): null | number {
+        const { db } = this.#deps;
         const at =
-            deviceId === self.device.id
+            deviceId === this.#deps.deviceId
                 ? db.peek(syncState, ONLY)?.syncedAt
                 : db.peek(deviceSyncs, deviceId)?.at;
         return at ?? null;
@@ -104,7 +101,7 @@ export class Sync extends EventEmitter<{ change: [] }> {
     now(): Promise<void> {
         return this.#mutex(() =>
             compareAndSwap(CONFLICTS, async (isRetry) => {
-                const { clock, primitives } = this.#account;
+                const { clock, primitives } = this.#deps;
                 if (isRetry)
                     await sleep(clock, backoff(primitives, 0, SECOND) / 4);
                 this.#problem = await this.#exchange();
@@ -121,28 +118,37 @@ export class Sync extends EventEmitter<{ change: [] }> {
         collection: Resident<Item>,
         rules: SyncRules<Item> = {},
     ): void {
-        this.#collections.push({ collection, ...rules });
-        this.#account.db.watch(collection, () => this.#gatherEdits());
+        registerOnce<string, SyncedCollection>(
+            this.#collections,
+            collection.name,
+            { collection, ...rules },
+        );
+        this.#deps.db.watch(collection, () => this.#gatherEdits());
+    }
+
+    /** Syncs soon, in the background. */
+    wake(): void {
+        this.#job.wake();
     }
 
     async #exchange(): Promise<null | SyncProblem> {
-        const { clock, db, http, primitives, self } = this.#account;
-        const ledger = (this.#ledger ??= new Ledger(await db.list(ledgerRows)));
+        const { accountSecret, clock, db, http, primitives } = this.#deps;
+        const replica = (this.#replica ??= new Replica(
+            await db.list(replicaRows),
+        ));
         const known = db.peek(syncState, ONLY)?.tag ?? undefined;
         const { blob, tag } = await http.call(readSync, {
             params: { known },
             timeoutMs: TRANSFER_TIMEOUT,
         });
-        const served = blob
-            ? openBlob(primitives, self.accountSecret, blob)
-            : [];
+        const served = blob ? openBlob(primitives, accountSecret, blob) : [];
         if (served === "newer") return "outdated";
         const serverLacks = await db.transact((tx) =>
-            this.#reconcile(tx, ledger, tag === known ? null : served, tag),
+            this.#reconcile(tx, replica, tag === known ? null : served, tag),
         );
         if (!serverLacks) return null;
 
-        const sealed = sealBlob(primitives, self.accountSecret, ledger.entries);
+        const sealed = sealBlob(primitives, accountSecret, replica.entries);
         if (sealed.length > MAX_SYNC_BYTES) return "too_large";
         await http.call(writeSync, {
             body: { replaces: tag, blob: sealed },
@@ -162,28 +168,35 @@ export class Sync extends EventEmitter<{ change: [] }> {
     #gatherEdits(): void {
         if (this.#isGathering) return;
         this.#isGathering = true;
-        const { clock, db, tasks } = this.#account;
+        const { clock, db, tasks } = this.#deps;
         const quietFor = this.#quietUntil - clock.monotonic();
         tasks.after(Math.max(GATHER_EDITS_FOR, quietFor), () => {
             this.#isGathering = false;
-            if (this.#ledger?.hasWork(db, this.#collections) !== false)
+            if (
+                this.#replica?.hasWork(db, [...this.#collections.values()]) !==
+                false
+            )
                 this.#job.wake();
         });
     }
 
     #reconcile(
         tx: Transaction,
-        ledger: Ledger,
-        served: Entry[] | null,
+        replica: Replica,
+        served: SyncEntry[] | null,
         tag: null | string,
     ): boolean {
-        const { enrolment, http, self } = this.#account;
+        const { deviceId, hasOtherDevices, http } = this.#deps;
         const now = http.serverNow();
-        const deviceId = self.device.id;
-        const notedAt = tx.peek(deviceSyncs, deviceId)?.at ?? 0;
-        if (now - notedAt >= NOTE_SYNC_EVERY && enrolment.devices.length > 1)
+
+        const recordedAt = tx.peek(deviceSyncs, deviceId)?.at ?? 0;
+        if (now - recordedAt >= RECORD_SYNC_EVERY && hasOtherDevices())
             tx.put(deviceSyncs, { deviceId, at: now });
-        const serverLacks = ledger.reconcile(tx, this.#collections, served);
+        const serverLacks = replica.reconcile(
+            tx,
+            [...this.#collections.values()],
+            served,
+        );
         tx.put(
             syncState,
             serverLacks

@@ -10,7 +10,7 @@ export function sleep(clock: Clock, milliseconds: number): Promise<void> {
     return new Promise((resolve) => clock.after(milliseconds, resolve));
 }
 
-/** Await the result in a long loop: it gives the screen a turn whenever the loop has held the thread for a while. */
+/** Returns a function to await in a long loop. It yields to the screen whenever the loop has held the thread for a while. */
 export function pacer(clock: Clock): () => Promise<void> {
     let since = clock.monotonic();
     return async () => {
@@ -30,7 +30,7 @@ export function backoff(
     return Math.min(longestMs, 250 * 2 ** failures) * (0.5 + jitter / 2);
 }
 
-/** Runs each piece of work after the one before it has ended. */
+/** Returns a function that runs each piece of work after the one before it has ended. */
 export function mutex(): <Result>(
     work: () => Promise<Result>,
 ) => Promise<Result> {

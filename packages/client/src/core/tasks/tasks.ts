@@ -43,7 +43,7 @@ export class Tasks {
         return this.#stopped;
     }
 
-    /** Returns how to cancel. */
+    /** Returns a function that cancels the timer. */
     after(milliseconds: number, run: () => void): () => void {
         if (this.#stopped) return () => undefined;
         const clear = this.#clock.after(milliseconds, () => {
@@ -118,7 +118,7 @@ export class Tasks {
         for (const job of this.#backingOff) job.wake();
     }
 
-    /** Runs once, after the current turn, so every service of the account exists by then. */
+    /** Runs work once, in a microtask, and reports its error. */
     run(work: () => unknown): void {
         Promise.resolve()
             .then(work)

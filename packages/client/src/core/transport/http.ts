@@ -17,25 +17,29 @@ import {
     tryDecode,
 } from "@ecmw/wire";
 
-import type { LinkReply, Wiring } from "./link.ts";
+import type { TransportPlatform } from "../platform.ts";
+import type { LinkReply } from "./link.ts";
 
 import { LockedError, OfflineError } from "../errors.ts";
-import { backoff, sleep } from "../tasks/pacing.ts";
+import { backoff, sleep } from "../tasks/index.ts";
 
 /** What a proxy answers when the server behind it is slow or restarting. */
 const GATEWAY_STATUSES = [502, 503, 504];
 
-type Given<Name extends string, Schema extends z.ZodType> =
+type Argument<Name extends string, Schema extends z.ZodType> =
     undefined extends z.input<Schema>
         ? Partial<Record<Name, z.input<Schema>>>
         : Record<Name, z.input<Schema>>;
 
-export type CallOptions<Called extends Route> = Given<"body", Called["body"]> &
-    Given<"params", Called["params"]> &
+export type CallOptions<Called extends Route> = Argument<
+    "body",
+    Called["body"]
+> &
+    Argument<"params", Called["params"]> &
     (Called["auth"] extends "proof"
         ? { proof: KeyPair }
         : { proof?: undefined }) & {
-        /** A slow request is sent again, so every route must be safe to repeat. */
+        /** A slow request is sent again. Pass 1 for a route that is not safe to repeat. */
         attempts?: number;
         timeoutMs?: number;
     };
@@ -59,11 +63,15 @@ function pathOf(
 export class Http {
     #identity: KeyPair | null;
     readonly #origin: string;
-    readonly #platform: Wiring;
+    readonly #platform: TransportPlatform;
     #serverAheadBy = 0;
     readonly #serverUrl: string;
 
-    constructor(platform: Wiring, serverUrl: string, identity: KeyPair | null) {
+    constructor(
+        platform: TransportPlatform,
+        serverUrl: string,
+        identity: KeyPair | null,
+    ) {
         this.#identity = identity;
         this.#origin = new URL(serverUrl).origin;
         this.#platform = platform;
@@ -132,7 +140,7 @@ export class Http {
         return Math.round(this.#platform.clock.now() + this.#serverAheadBy);
     }
 
-    /** Moves no further than the reply proves, since the app may have slept for days before reading it. */
+    /** The server wrote its time between our sending and our reading, which may be days apart if the app slept. */
     #correctClock(serverTime: number, sentAt: number): void {
         this.#serverAheadBy = Math.max(
             serverTime - this.#platform.clock.now(),

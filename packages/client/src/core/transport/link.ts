@@ -2,11 +2,6 @@ import axios, { AxiosError } from "axios";
 
 import { CONTENT_TYPE, TIME_HEADER } from "@ecmw/wire";
 
-import type { Platform } from "../platform.ts";
-
-/** What the transport needs of the platform. */
-export type Wiring = Pick<Platform, "clock" | "link" | "primitives">;
-
 export interface LinkRequest {
     body: Uint8Array<ArrayBuffer> | undefined;
     headers: Record<string, string>;

@@ -17,9 +17,11 @@ import {
     tryDecode,
 } from "@ecmw/wire";
 
-import type { LinkSocket, Wiring } from "./link.ts";
+import type { TransportPlatform } from "../platform.ts";
+import type { LinkSocket } from "./link.ts";
 
-import { backoff } from "../tasks/pacing.ts";
+import { registerOnce } from "../registerOnce.ts";
+import { backoff } from "../tasks/index.ts";
 
 const PING_EVERY = 15 * SECOND;
 const ANSWER_WITHIN = 10 * SECOND;
@@ -43,20 +45,20 @@ export function answerChallenge(
     return { type: "auth", origin, mailbox, signature };
 }
 
-/** The device's one socket. It signs in, notices a dead line, and reconnects until it is stopped. */
+/** The device's one socket. It signs in, notices a dead connection, and reconnects until it is stopped. */
 export class Socket extends EventEmitter<{ close: [code: number]; ready: [] }> {
     #cancelTimer: (() => void) | undefined;
     #failures = 0;
     readonly #handlers = new Map<string, (frame: Frame) => void>();
     #heard = false;
-    #line: null | { socket: LinkSocket; writer: FrameWriter } = null;
-    readonly #platform: Wiring;
+    #connection: null | { socket: LinkSocket; writer: FrameWriter } = null;
+    readonly #platform: TransportPlatform;
     #ready = false;
     #stopped = false;
     readonly #url: string;
 
     constructor(
-        platform: Wiring,
+        platform: TransportPlatform,
         serverUrl: string,
         credentials: SocketCredentials,
     ) {
@@ -64,7 +66,7 @@ export class Socket extends EventEmitter<{ close: [code: number]; ready: [] }> {
         this.#platform = platform;
         this.#url = serverUrl.replace(/^http/, "ws") + SOCKET_PATH;
         this.onFrame(challengeFrame, ({ nonce }) =>
-            this.#line?.writer.push(
+            this.#connection?.writer.push(
                 answerChallenge(
                     platform.primitives,
                     serverUrl,
@@ -88,7 +90,7 @@ export class Socket extends EventEmitter<{ close: [code: number]; ready: [] }> {
 
     /** Connects now if the socket is down, and otherwise makes sure that it is alive. */
     check(): void {
-        if (!this.#line) {
+        if (!this.#connection) {
             this.#connect();
             return;
         }
@@ -102,11 +104,11 @@ export class Socket extends EventEmitter<{ close: [code: number]; ready: [] }> {
         );
     }
 
-    /** Gives up the current line, for when the system says that the network has gone. */
+    /** Gives up the current connection, for when the system says that the network has gone. */
     drop(code = 0): void {
-        if (!this.#line) return;
-        const { socket } = this.#line;
-        this.#line = null;
+        if (!this.#connection) return;
+        const { socket } = this.#connection;
+        this.#connection = null;
         this.#ready = false;
         socket.close();
         // Two copies of one device would otherwise knock each other off without a pause.
@@ -127,7 +129,7 @@ export class Socket extends EventEmitter<{ close: [code: number]; ready: [] }> {
         schema: FrameSchema<Parsed>,
         handle: (frame: Parsed) => void,
     ): void {
-        this.#handlers.set(schema.shape.type.value, (frame) => {
+        registerOnce(this.#handlers, schema.shape.type.value, (frame) => {
             const parsed = schema.safeParse(frame);
             if (parsed.success) handle(parsed.data);
         });
@@ -136,20 +138,20 @@ export class Socket extends EventEmitter<{ close: [code: number]; ready: [] }> {
     /** Dropped unless the socket is ready. Whoever needs an answer sends again on "ready". */
     // eslint-disable-next-line @typescript-eslint/no-unnecessary-type-parameters -- it lets a frame's own fields through
     send<Sent extends Frame>(frame: Sent): void {
-        if (this.#ready) this.#line?.writer.push(frame);
+        if (this.#ready) this.#connection?.writer.push(frame);
     }
 
     stop(): void {
         this.#stopped = true;
         this.removeAllListeners();
-        this.#line?.writer.flush();
+        this.#connection?.writer.flush();
         this.drop();
         this.#cancelTimer?.();
     }
 
     #connect(): void {
         if (this.#stopped) return;
-        const isCurrent = (): boolean => this.#line?.socket === socket;
+        const isCurrent = (): boolean => this.#connection?.socket === socket;
         const socket = this.#platform.link.openSocket(this.#url, {
             close: (code) => {
                 if (isCurrent()) this.drop(code);
@@ -164,7 +166,7 @@ export class Socket extends EventEmitter<{ close: [code: number]; ready: [] }> {
         const writer = new FrameWriter((message) => {
             if (isCurrent()) socket.send(message);
         });
-        this.#line = { socket, writer };
+        this.#connection = { socket, writer };
         this.#setTimer(ANSWER_WITHIN, () => this.drop());
     }
 

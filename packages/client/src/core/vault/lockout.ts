@@ -5,7 +5,7 @@ import { MINUTE, SECOND } from "@ecmw/wire";
 
 import type { Clock, Keystore, Platform } from "../platform.ts";
 
-import { mutex } from "../tasks/pacing.ts";
+import { mutex } from "../tasks/index.ts";
 
 const FREE_FAILURES = 4;
 const SAVE_EVERY = 5 * SECOND;
@@ -48,7 +48,7 @@ export class Lockout extends EventEmitter<{ change: [] }> {
     readonly #mutex = mutex();
     readonly #keystore: Keystore;
 
-    constructor({ clock, keystore }: Platform) {
+    constructor({ clock, keystore }: Pick<Platform, "clock" | "keystore">) {
         super();
         this.#clock = clock;
         this.#keystore = keystore;
@@ -58,7 +58,7 @@ export class Lockout extends EventEmitter<{ change: [] }> {
         return Math.max(0, this.#endsAt - this.#clock.monotonic());
     }
 
-    /** `check` gives null for a wrong passcode. */
+    /** `check` returns null for a wrong passcode. */
     attempt<Result>(check: () => Promise<null | Result>): Promise<Result> {
         return this.#mutex(async () => {
             this.refuseIfPaused();

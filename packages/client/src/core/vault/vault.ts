@@ -33,6 +33,10 @@ export interface Seed {
     walletKey: Uint8Array;
 }
 
+type VaultPlatform = Pick<
+    Platform,
+    "biometrics" | "clock" | "keystore" | "primitives"
+>;
 type Owner = Pick<VaultRecord, "account" | "deviceId">;
 
 export class BiometricsChangedError extends Error {
@@ -48,12 +52,12 @@ export class BiometricsChangedError extends Error {
 /** The seed and the database key, wrapped by the passcode, in the platform's keystore. */
 export class Vault {
     readonly lockout: Lockout;
-    readonly #platform: Platform;
+    readonly #platform: VaultPlatform;
     readonly #primitives: Primitives;
     #record: null | VaultRecord = null;
     #unreadable = false;
 
-    constructor(platform: Platform) {
+    constructor(platform: VaultPlatform) {
         this.lockout = new Lockout(platform);
         this.#platform = platform;
         this.#primitives = platform.primitives;
@@ -193,17 +197,17 @@ export class Vault {
         seed: Seed,
         databaseKey: null | Uint8Array,
     ): Promise<VaultRecord> {
-        const recipe = {
+        const kdf = {
             cost: COST,
             salt: this.#primitives.randomBytes(16),
             pepper: this.#primitives.randomBytes(32),
         };
-        const key = await this.#wrappingKey(parsePasscode(passcode), recipe);
+        const key = await this.#wrappingKey(parsePasscode(passcode), kdf);
         return {
             format: VAULT_FORMAT,
             account,
             deviceId,
-            ...recipe,
+            ...kdf,
             seed: sealBox(
                 this.#primitives,
                 key,

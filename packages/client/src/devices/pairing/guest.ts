@@ -1,5 +1,7 @@
 import { EventEmitter } from "eventemitter3";
 
+import type { Primitives } from "@ecmw/crypto";
+
 import { phraseOf } from "@ecmw/crypto/identity";
 import {
     channelOf,
@@ -8,11 +10,12 @@ import {
     requestPairing,
 } from "@ecmw/crypto/pairing";
 
-import type { Client } from "../../client.ts";
+import type { Clock } from "../../core/platform.ts";
+import type { Http } from "../../core/transport/index.ts";
 
-import { cleanName } from "../../contacts/index.ts";
 import { InputError } from "../../core/errors.ts";
-import { Line, SealedLine } from "./line.ts";
+import { cleanName } from "../../core/names.ts";
+import { PairingChannel, SealedChannel } from "./channel.ts";
 import { introductionTurn, seedTurn } from "./turns.ts";
 
 export type GuestState =
@@ -21,20 +24,37 @@ export type GuestState =
     | { step: "approved" }
     | { step: "failed"; reason: string };
 
+interface Deps {
+    clock: Clock;
+    deviceName: string;
+    http: Http;
+    primitives: Primitives;
+    /** Puts the account on this device, and starts to receive its history. */
+    setUp: (
+        passcode: string,
+        phrase: string,
+        sealed: SealedChannel,
+    ) => Promise<void>;
+}
+
 /** One pairing, on the new device. It starts by itself, and throws at once on a mistyped code. */
 export class PairingGuest extends EventEmitter<{ change: [] }> {
-    #approval: null | { entropy: Uint8Array; sealed: SealedLine } = null;
-    readonly #client: Client;
+    #approval: null | { entropy: Uint8Array; sealed: SealedChannel } = null;
+    readonly #deps: Deps;
     #isSettingUp = false;
-    readonly #line: Line;
+    readonly #channel: PairingChannel;
     #state: GuestState = { step: "connecting" };
 
-    constructor(client: Client, codeText: string) {
+    constructor(codeText: string, deps: Deps) {
         super();
-        this.#client = client;
-        const { clock, primitives } = client.platform;
+        this.#deps = deps;
+        const { clock, http, primitives } = deps;
         const code = parsePairingCode(primitives, codeText);
-        this.#line = new Line(client.http, clock, channelOf(primitives, code));
+        this.#channel = new PairingChannel(
+            http,
+            clock,
+            channelOf(primitives, code),
+        );
         this.#run(requestPairing(primitives, code)).catch((error: unknown) =>
             this.#show({ step: "failed", reason: (error as Error).message }),
         );
@@ -46,9 +66,9 @@ export class PairingGuest extends EventEmitter<{ change: [] }> {
 
     /** Does nothing once `setUp` has begun. */
     cancel(): void {
-        // A device that was refused has no say over the pairing of the one that came first.
+        // A device that was refused must not end the pairing of the device that used the code first.
         if (this.#isSettingUp || this.#state.step === "failed") return;
-        this.#line.end("cancelled");
+        this.#channel.end("cancelled");
         this.#approval?.entropy.fill(0);
         this.#approval = null;
     }
@@ -60,24 +80,23 @@ export class PairingGuest extends EventEmitter<{ change: [] }> {
         const { entropy, sealed } = this.#approval;
         this.#isSettingUp = true;
         try {
-            await this.#client.setUp({ passcode, phrase: phraseOf(entropy) });
+            await this.#deps.setUp(passcode, phraseOf(entropy), sealed);
         } catch (error) {
             this.#isSettingUp = false;
             throw error;
         }
         entropy.fill(0);
         this.#approval = null;
-        this.#client.account?.devices.takeHistory(sealed);
     }
 
     async #run(request: PairingRequest): Promise<void> {
-        const line = this.#line;
-        await line.send(request.hello);
-        const session = request.finish(await line.receive());
-        if (!session) throw line.end("mismatch");
-        const sealed = new SealedLine(line, session);
+        const channel = this.#channel;
+        await channel.send(request.hello);
+        const session = request.finish(await channel.receive());
+        if (!session) throw channel.end("mismatch");
+        const sealed = new SealedChannel(channel, session);
         await sealed.send(introductionTurn, {
-            deviceName: cleanName(this.#client.platform.deviceName),
+            deviceName: cleanName(this.#deps.deviceName),
         });
         this.#show({ step: "compare", digits: session.digits });
         const { entropy } = await sealed.receive(seedTurn);

@@ -1,5 +1,7 @@
 import { EventEmitter } from "eventemitter3";
 
+import type { Primitives } from "@ecmw/crypto";
+
 import {
     channelOf,
     formatPairingCode,
@@ -9,12 +11,17 @@ import {
 import { MAX_DEVICES } from "@ecmw/wire/identity";
 import { openPairing, PAIRING_CODE_LIFETIME } from "@ecmw/wire/pairing";
 
-import type { Account } from "../../account.ts";
+import type { Clock } from "../../core/platform.ts";
+import type { Sync } from "../../core/sync/index.ts";
+import type { Http } from "../../core/transport/index.ts";
+import type { Vault } from "../../core/vault/index.ts";
+import type { Directory, Enrolment } from "../../identity/index.ts";
+import type { HistoryTransfer } from "./historyTransfer.ts";
 
-import { cleanName } from "../../contacts/index.ts";
 import { InputError } from "../../core/errors.ts";
-import { countHistory, type Progress, sendHistory } from "./historyTransfer.ts";
-import { Line, SealedLine } from "./line.ts";
+import { cleanName } from "../../core/names.ts";
+import { PairingChannel, SealedChannel } from "./channel.ts";
+import { type TransferProgress } from "./historyTransfer.ts";
 import { enrolledTurn, introductionTurn, seedTurn } from "./turns.ts";
 
 export type HostState =
@@ -23,29 +30,41 @@ export type HostState =
     | { step: "code"; code: string; expiresAt: number }
     | { step: "compare"; deviceName: string; digits: string }
     | { step: "approved"; deviceName: string }
-    | ({ step: "history"; deviceName: string } & Progress)
+    | ({ step: "history"; deviceName: string } & TransferProgress)
     | { step: "done"; deviceName: string }
     /** `approved`: the new device may hold the account, though not all of the history. */
     | { step: "failed"; approved: boolean; reason: string };
+
+interface Deps {
+    clock: Clock;
+    directory: Directory;
+    enrolment: Enrolment;
+    historyTransfer: HistoryTransfer;
+    http: Http;
+    ownKey: string;
+    primitives: Primitives;
+    sync: Sync;
+    vault: Pick<Vault, "withSeed">;
+}
 
 /** One pairing, on the device that has the account. It starts by itself. */
 export class PairingHost extends EventEmitter<{
     change: [];
     paired: [deviceId: string];
 }> {
-    readonly #account: Account;
+    readonly #deps: Deps;
     /** Set at approval, and wiped once sent. */
     #entropy: null | Uint8Array = null;
-    readonly #line: Line;
+    readonly #channel: PairingChannel;
     #state: HostState = { step: "opening" };
 
-    constructor(account: Account) {
+    constructor(deps: Deps) {
         super();
-        this.#account = account;
-        const offer = offerPairing(account.primitives);
-        const channel = channelOf(account.primitives, offer.code);
-        this.#line = new Line(account.http, account.clock, channel);
-        this.#run(offer, channel)
+        this.#deps = deps;
+        const offer = offerPairing(deps.primitives);
+        const name = channelOf(deps.primitives, offer.code);
+        this.#channel = new PairingChannel(deps.http, deps.clock, name);
+        this.#run(offer, name)
             .catch((error: unknown) => {
                 this.cancel();
                 const { message } = error as Error;
@@ -68,7 +87,7 @@ export class PairingHost extends EventEmitter<{
 
     /** Call it once the person has seen the same digits on both screens. Nothing is sent before. */
     async approve(passcode: string): Promise<void> {
-        await this.#account.vault.withSeed(passcode, ({ entropy }) => {
+        await this.#deps.vault.withSeed(passcode, ({ entropy }) => {
             const state = this.#state;
             if (state.step !== "compare")
                 throw new InputError("No device is waiting for approval.");
@@ -78,62 +97,63 @@ export class PairingHost extends EventEmitter<{
     }
 
     cancel(): void {
-        this.#line.end("cancelled");
+        this.#channel.end("cancelled");
     }
 
-    async #meet(
+    async #exchangeKeys(
         offer: PairingOffer,
-        channel: string,
-    ): Promise<{ digits: string; sealed: SealedLine }> {
-        const { clock, http, primitives } = this.#account;
-        const line = this.#line;
+        name: string,
+    ): Promise<{ digits: string; sealed: SealedChannel }> {
+        const { clock, http, primitives } = this.#deps;
+        const channel = this.#channel;
         const expiresAt = clock.monotonic() + PAIRING_CODE_LIFETIME;
-        await http.call(openPairing, { body: { channel } });
+        await http.call(openPairing, { body: { channel: name } });
         this.#show({
             step: "code",
             code: formatPairingCode(primitives, offer.code),
             expiresAt,
         });
         const answer = offer.answer(
-            await line.receive(expiresAt - clock.monotonic(), "expired"),
+            await channel.receive(expiresAt - clock.monotonic(), "expired"),
         );
-        if (!answer) throw line.end("mismatch");
-        await line.send(answer.reveal);
+        if (!answer) throw channel.end("mismatch");
+        await channel.send(answer.reveal);
         return {
             digits: answer.session.digits,
-            sealed: new SealedLine(line, answer.session),
+            sealed: new SealedChannel(channel, answer.session),
         };
     }
 
-    async #run(offer: PairingOffer, channel: string): Promise<void> {
-        const { directory, enrolment, self, sync } = this.#account;
-        const line = this.#line;
-        const { digits, sealed } = await this.#meet(offer, channel);
+    async #run(offer: PairingOffer, name: string): Promise<void> {
+        const { directory, enrolment, historyTransfer, ownKey, sync } =
+            this.#deps;
+        const channel = this.#channel;
+        const { digits, sealed } = await this.#exchangeKeys(offer, name);
         const deviceName =
             cleanName((await sealed.receive(introductionTurn)).deviceName) ||
             "New device";
         this.#show({ step: "compare", deviceName, digits });
 
-        const entropy = await line.waitFor(() => this.#entropy);
+        const entropy = await channel.waitFor(() => this.#entropy);
         if (enrolment.devices.length >= MAX_DEVICES) {
             entropy.fill(0);
             this.#entropy = null;
-            throw line.end("full");
+            throw channel.end("full");
         }
         await sealed.send(seedTurn, { entropy });
         entropy.fill(0);
 
         // Counted while the other person chooses a passcode.
-        const total = await countHistory(this.#account);
+        const total = await historyTransfer.count();
         const { deviceId } = await sealed.receive(enrolledTurn);
         // From here on our own messages go to the new device too, so the copy leaves no gap.
-        await line.patiently(() => directory.fetch(self.chatKey));
+        await channel.withRetries(() => directory.fetch(ownKey));
         this.emit("paired", deviceId);
-        await line.patiently(() => sync.now());
-        await sendHistory(this.#account, sealed, total, (progress) =>
+        await channel.withRetries(() => sync.now());
+        await historyTransfer.send(sealed, total, (progress) =>
             this.#show({ step: "history", deviceName, ...progress }),
         );
-        line.end("finished");
+        channel.end("finished");
         this.#show({ step: "done", deviceName });
     }
 

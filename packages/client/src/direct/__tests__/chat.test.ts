@@ -3,7 +3,7 @@ import { afterEach, beforeEach, describe, expect, test } from "vitest";
 import { PASSCODE, until, World } from "@ecmw/testkit";
 import { MINUTE, SECOND } from "@ecmw/wire";
 
-import { profileSignal } from "../../contacts/index.ts";
+import { profileKind } from "../../contacts/index.ts";
 import { messages } from "../../conversations/index.ts";
 import { NOT_JOINED } from "../index.ts";
 
@@ -231,16 +231,11 @@ describe("between contacts", () => {
             proof: Buffer.from(addressProof).toString("hex"),
         };
         await ann.account.db.transact((tx) =>
-            ann.account.chats.sendControlMessage(
-                tx,
-                bob.chatKey,
-                profileSignal,
-                {
-                    name: "Thief",
-                    pass: "00".repeat(16),
-                    wallet,
-                },
-            ),
+            ann.account.chats.sendControlMessage(tx, bob.chatKey, profileKind, {
+                name: "Thief",
+                pass: "00".repeat(16),
+                wallet,
+            }),
         );
         await world.settle();
         expect(bob.account.contacts.profile(ann.chatKey)).toMatchObject({

@@ -8,7 +8,7 @@ import { until, World } from "@ecmw/testkit";
 import { DAY, decode, encode, HOUR, MINUTE } from "@ecmw/wire";
 import { claimPrekeys } from "@ecmw/wire/identity";
 
-import { isWaiting, letters } from "../letters.ts";
+import { isWaiting, outboxItems } from "../outboxItem.ts";
 import { peerSessions } from "../sessions.ts";
 
 let world, ann, bob, folder;
@@ -93,7 +93,7 @@ test.each([
                 await reaches(ann, await say(ann, bob, "Away?"), "sent");
             world.advance(8 * DAY);
             await ann.account.db.transact(() => undefined);
-            await until(() => !ann.account.db.all(letters).some(isWaiting));
+            await until(() => !ann.account.db.all(outboxItems).some(isWaiting));
         }
         // The server deletes expired mail, the handshakes included, as it starts.
         await world.restartServer();

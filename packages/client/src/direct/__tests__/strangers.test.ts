@@ -94,7 +94,7 @@ describe("with every place for strangers taken", () => {
                     withheld: [],
                 });
             for (const { chatKey } of asRequests ? tx.all(peerSessions) : [])
-                bob.account.history.open(tx, chatKey);
+                bob.account.history.ensureConversation(tx, chatKey);
         });
         await add(ann, bob);
         return ann.account.chats.send(bob.chatKey, "Hello");

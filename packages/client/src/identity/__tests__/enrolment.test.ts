@@ -119,7 +119,7 @@ test("a list built on an old one that the server showed erases nobody's chats", 
 
     const { db, directory } = second.account;
     await db.transact((tx) =>
-        directory.consider(
+        directory.verifyAndKeep(
             tx,
             ann.chatKey,
             third.account.directory.get(ann.chatKey).signed,
@@ -134,7 +134,7 @@ test("an older device list is not taken back", async () => {
     await world.newPerson({ phrase: ann.phrase });
     const newer = await bob.account.directory.fetch(ann.chatKey);
     await bob.account.db.transact((tx) =>
-        bob.account.directory.consider(tx, ann.chatKey, older.signed),
+        bob.account.directory.verifyAndKeep(tx, ann.chatKey, older.signed),
     );
     expect(bob.account.directory.get(ann.chatKey).version).toBe(newer.version);
 });

@@ -6,7 +6,7 @@ import { encode } from "@ecmw/wire";
 import { readIdentity } from "@ecmw/wire/identity";
 
 import { OfflineError } from "../../core/errors.ts";
-import { deleteAccount } from "../privacy.ts";
+import { DeletionNotices } from "../../identity/index.ts";
 
 let world;
 beforeEach(async () => {
@@ -59,7 +59,7 @@ describe("deleting the account", () => {
         const [ana, ben] = [await world.newPerson(), await world.newPerson()];
         await world.befriend(ana, ben);
         const { account } = ana.account.self;
-        await deleteAccount(ana.client, PASSCODE);
+        await ana.client.deleteAccount(PASSCODE);
         expect(ana.client.status).toBe("empty");
         expect(await isRegistered(account)).toBe(false);
         expect(await isRegistered(ben.account.self.account)).toBe(true);
@@ -67,11 +67,11 @@ describe("deleting the account", () => {
 
     test("loses nothing on a wrong passcode or without a connection", async () => {
         const ana = await world.newPerson();
-        await expect(deleteAccount(ana.client, "000000")).rejects.toThrow(
+        await expect(ana.client.deleteAccount("000000")).rejects.toThrow(
             /passcode/i,
         );
         ana.setOnline(false);
-        await expect(deleteAccount(ana.client, PASSCODE)).rejects.toThrow(
+        await expect(ana.client.deleteAccount(PASSCODE)).rejects.toThrow(
             OfflineError,
         );
         ana.setOnline(true);
@@ -88,7 +88,7 @@ describe("deleting the account", () => {
             ana.link.intercept = null;
             return "slow";
         };
-        await deleteAccount(ana.client, PASSCODE);
+        await ana.client.deleteAccount(PASSCODE);
         expect(await isRegistered(account)).toBe(false);
     });
 
@@ -103,7 +103,7 @@ describe("deleting the account", () => {
         removed.setOnline(false);
         await ana.account.enrolment.remove(removed.account.self.device.id);
 
-        await deleteAccount(ana.client, PASSCODE);
+        await ana.client.deleteAccount(PASSCODE);
         offline.setOnline(true);
         removed.setOnline(true);
         await until(() =>
@@ -122,7 +122,13 @@ describe("deleting the account", () => {
             serverTime: 0,
             status: 200,
         });
-        expect(await ana.account.privacy.wasDeleted()).toBe(false);
+        const { http, primitives, self } = ana.account;
+        const notices = new DeletionNotices({
+            accountSecret: self.accountSecret,
+            http,
+            primitives,
+        });
+        expect(await notices.namesDevice(self.device.id)).toBe(false);
     });
 
     test("leaves the phrase able to start again, and old contacts able to answer", async () => {
@@ -131,7 +137,7 @@ describe("deleting the account", () => {
         await world.befriend(ana, ben);
         await world.settle();
         tablet.setOnline(false);
-        await deleteAccount(ana.client, PASSCODE);
+        await ana.client.deleteAccount(PASSCODE);
 
         const again = await world.newPerson({ phrase: ana.phrase });
         tablet.setOnline(true);

@@ -16,7 +16,7 @@ import type { Consent } from "../send/transactionSender.ts";
 import type { Wallet } from "../wallet.ts";
 
 import {
-    contacts as contactRecords,
+    contactRecords,
     type Contacts,
     profiles,
     relationOf,

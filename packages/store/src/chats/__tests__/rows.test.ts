@@ -32,12 +32,13 @@ test("rows start a day, a group and the unread part, and a slow clock brings no 
 });
 
 test("reactions are tallied, the most given first, without those taken back", () => {
-    const reactions = ["🎉", "👍", null, "👍"].map((emoji, senderKey) => ({
+    const reactions = ["🎉", "👍", null, "👍"].map((emoji, index) => ({
+        clock: 1,
         emoji,
-        senderKey,
+        senderKey: `${index}`,
     }));
     expect(tallyReactions({ reactions })).toEqual([
-        { emoji: "👍", senderKeys: [1, 3] },
-        { emoji: "🎉", senderKeys: [0] },
+        { emoji: "👍", senderKeys: ["1", "3"] },
+        { emoji: "🎉", senderKeys: ["0"] },
     ]);
 });

@@ -97,7 +97,7 @@ function Said({
             )}
             <View style={[styles.column, own && styles.ownColumn]}>
                 <Bubble heading={heading} {...bubble} />
-                {message.reactions && <Reactions message={message} />}
+                <Reactions message={message} />
                 {message.state === "failed" && (
                     <View style={styles.failure}>
                         <Text

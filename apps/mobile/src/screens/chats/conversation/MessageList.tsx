@@ -46,7 +46,7 @@ interface Props {
     ref: Ref<MessageListHandle>;
 }
 
-/** Opens on the timeline's landing. Give it a new key for each. */
+/** Opens on the timeline's anchor. Give it a new key for each. */
 export function MessageList({
     timeline,
     moves,
@@ -55,18 +55,18 @@ export function MessageList({
     isTrusted,
     ref,
 }: Props): ReactNode {
-    const { firstUnread, hasNewer, hasOlder, landing, missed } = timeline;
+    const { firstUnread, hasNewer, hasOlder, anchor, missed } = timeline;
     const ownKey = useOwnKey();
     const list = useRef<FlashListRef<MessageRow>>(null);
     const rows = useMemo(() => buildRows(timeline), [timeline]);
     const [startIndex] = useState(() => {
-        const index = rows.findIndex(({ key }) => key === landing.key);
+        const index = rows.findIndex(({ key }) => key === anchor.key);
         return index < 0 ? undefined : index;
     });
     const [highlighted, setHighlighted] = useState(
-        landing.key === firstUnread && landing.count === 1
+        anchor.key === firstUnread && anchor.count === 1
             ? undefined
-            : landing.key,
+            : anchor.key,
     );
     const { goToEnd, isAtEnd, listeners } = useStickToEnd(list, {
         hasNewer,

@@ -16,6 +16,7 @@ export function Reactions({ message }: { message: Message }): ReactNode {
     const actions = useMessageActions();
     const ownKey = useOwnKey();
     const tallies = tallyReactions(message).slice(0, MOST_TALLIES);
+    if (tallies.length === 0) return null;
     return (
         <View style={styles.row}>
             {tallies.map(({ emoji, senderKeys }) => {

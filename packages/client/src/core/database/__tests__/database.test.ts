@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { NO_CHAIN, Phone } from "@ecmw/testkit";
 
-import { defineCollection } from "../index.ts";
+import { defineCollection, definedCollections } from "../index.ts";
 
 const schema = z.object({ id: z.string(), rank: z.int(), shelf: z.string() });
 const books = defineCollection({
@@ -82,26 +82,32 @@ test("pages cover a scope once, although records share a position", async () => 
 });
 
 test("a record from an earlier version is migrated as it is read", async () => {
-    const key = ({ id }) => id;
-    const first = defineCollection({
-        key,
-        name: "notes",
-        schema: z.object({ id: z.string(), text: z.string() }),
-    });
-    await phone.account.db.transact((tx) =>
-        tx.put(first, { id: "1", text: "a\nb" }),
-    );
     const second = defineCollection({
-        key,
+        key: ({ id }) => id,
         migrations: [({ id, text }) => ({ id, lines: text.split("\n") })],
         name: "notes",
         schema: z.object({ id: z.string(), lines: z.array(z.string()) }),
     });
+    const first = {
+        ...second,
+        migrations: [],
+        schema: z.object({ id: z.string(), text: z.string() }),
+    };
+    await phone.account.db.transact((tx) =>
+        tx.put(first, { id: "1", text: "a\nb" }),
+    );
     await phone.restart();
     expect(await phone.account.db.get(second, "1")).toEqual({
         id: "1",
         lines: ["a", "b"],
     });
+});
+
+test("a second collection of one name is refused, and the first stays", () => {
+    expect(() =>
+        defineCollection({ key: ({ id }) => id, name: "books", schema }),
+    ).toThrow('"books" is registered twice.');
+    expect(definedCollections()).toContain(books);
 });
 
 test("a row copied over another does not open", async () => {

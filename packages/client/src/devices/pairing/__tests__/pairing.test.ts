@@ -11,8 +11,6 @@ import { nodePrimitives, PASSCODE, until, World } from "@ecmw/testkit";
 import { decode, encode, MINUTE } from "@ecmw/wire";
 import { readPairing, writePairing } from "@ecmw/wire/pairing";
 
-import { PairingGuest } from "../index.ts";
-
 let world, old, fresh;
 beforeEach(async () => {
     world = await World.start();
@@ -33,7 +31,7 @@ async function offer() {
 
 async function meet() {
     const { code, host } = await offer();
-    const guest = new PairingGuest(fresh.client, code);
+    const guest = fresh.client.pair(code);
     await Promise.all([reach(host, "compare"), reach(guest, "compare")]);
     return { code, guest, host };
 }
@@ -219,7 +217,7 @@ describe("is refused with a clear message:", () => {
     test("an expired code", async () => {
         const { code, host } = await offer();
         world.advance(2 * MINUTE);
-        const guest = new PairingGuest(fresh.client, code);
+        const guest = fresh.client.pair(code);
         for (const side of [guest, host])
             expect((await reach(side, "failed")).reason).toBe(
                 "This pairing code has expired. Make a new one.",
@@ -229,7 +227,7 @@ describe("is refused with a clear message:", () => {
     test("an expired code that the server lets through", async () => {
         const { code, host } = await offer();
         old.clock.advance(2 * MINUTE);
-        const guest = new PairingGuest(fresh.client, code);
+        const guest = fresh.client.pair(code);
         for (const side of [guest, host])
             expect((await reach(side, "failed")).reason).toMatch(/has expired/);
     });
@@ -238,7 +236,7 @@ describe("is refused with a clear message:", () => {
         const sides = await meet();
         const third = await world.newPhone();
         const tryCode = async () => {
-            const guest = new PairingGuest(third.client, sides.code);
+            const guest = third.client.pair(sides.code);
             const { reason } = await reach(guest, "failed");
             guest.cancel();
             return reason;
@@ -253,10 +251,9 @@ describe("is refused with a clear message:", () => {
     test("a code that a newer one replaced", async () => {
         const { code } = await offer();
         await offer();
-        expect(
-            (await reach(new PairingGuest(fresh.client, code), "failed"))
-                .reason,
-        ).toMatch(/has expired/);
+        expect((await reach(fresh.client.pair(code), "failed")).reason).toMatch(
+            /has expired/,
+        );
     });
 
     test("a sixth device, at the start or at the approval", async () => {
@@ -293,7 +290,7 @@ describe("is refused with a clear message:", () => {
     ])("a server that swaps %s", async (_, victim, turn, forge) => {
         swapIncoming(victim(), turn, forge);
         const { code, host } = await offer();
-        const guest = new PairingGuest(fresh.client, code);
+        const guest = fresh.client.pair(code);
         for (const side of [host, guest])
             expect((await reach(side, "failed")).reason).toMatch(
                 /^The pairing keys were changed on the way/,
@@ -330,10 +327,10 @@ test("if the old device goes away after approving, the new one works and says th
 test("a device that is offline says so at once, and the code stays good", async () => {
     const { code, host } = await offer();
     fresh.setOnline(false);
-    expect(
-        (await reach(new PairingGuest(fresh.client, code), "failed")).reason,
-    ).toBe("You're offline.");
+    expect((await reach(fresh.client.pair(code), "failed")).reason).toBe(
+        "You're offline.",
+    );
     fresh.setOnline(true);
-    new PairingGuest(fresh.client, code);
+    fresh.client.pair(code);
     expect((await reach(host, "compare")).deviceName).toBe("New phone");
 });

@@ -19,19 +19,19 @@ import { isTransient, sleep } from "../../core/tasks/index.ts";
 
 const SHORTEST_PAUSE = 25;
 const LONGEST_PAUSE = 750;
-const OFFLINE_PATIENCE = MINUTE;
+const RETRY_FOR = MINUTE;
 const TRANSFER_TIMEOUT = 30 * SECOND;
 
-/** The two devices' way through the server. They speak in turn, and each waits by polling. */
-export class Line {
-    readonly #channel: string;
+/** The two devices' channel through the server. They take turns to write, and each polls for the other's turn. */
+export class PairingChannel {
+    readonly #name: string;
     readonly #clock: Clock;
     #ending: null | PairingEnding = null;
     readonly #http: Http;
     #turn = 0;
 
-    constructor(http: Http, clock: Clock, channel: string) {
-        this.#channel = channel;
+    constructor(http: Http, clock: Clock, name: string) {
+        this.#name = name;
         this.#clock = clock;
         this.#http = http;
     }
@@ -41,14 +41,14 @@ export class Line {
         return this.#turn;
     }
 
-    /** Stops this side's waiting, tells the other side why, and gives the reason as an error. */
+    /** Stops this side's waiting, tells the other side why, and returns the reason as an error. */
     end(ending: PairingEnding): Error {
         if (this.#ending === null) {
             this.#ending = ending;
             // If the server cannot be told, the pairing runs out there by itself.
             this.#http
                 .call(endPairing, {
-                    params: { channel: this.#channel, ending },
+                    params: { channel: this.#name, ending },
                 })
                 .catch(() => undefined);
         }
@@ -70,11 +70,11 @@ export class Line {
         const write = (): Promise<undefined> =>
             this.#http.call(writePairing, {
                 body,
-                params: { channel: this.#channel },
+                params: { channel: this.#name },
                 timeoutMs: TRANSFER_TIMEOUT,
             });
         // Someone who has just entered a code should hear at once that they are offline.
-        await (body.turn === 1 ? write() : this.patiently(write));
+        await (body.turn === 1 ? write() : this.withRetries(write));
         this.#turn = body.turn;
     }
 
@@ -84,8 +84,8 @@ export class Line {
     }
 
     /** Tries again through a short loss of signal. */
-    async patiently<Result>(call: () => Promise<Result>): Promise<Result> {
-        const giveUpAt = this.#clock.monotonic() + OFFLINE_PATIENCE;
+    async withRetries<Result>(call: () => Promise<Result>): Promise<Result> {
+        const giveUpAt = this.#clock.monotonic() + RETRY_FOR;
         for (;;) {
             this.#throwIfEnded();
             try {
@@ -104,9 +104,9 @@ export class Line {
         read: (next: null | Uint8Array) => null | Value,
     ): Promise<Value> {
         const deadline = this.#clock.monotonic() + within;
-        const params = { channel: this.#channel, turn: String(this.#turn + 1) };
+        const params = { channel: this.#name, turn: String(this.#turn + 1) };
         for (let pause = SHORTEST_PAUSE; ; pause *= 1.5) {
-            const { message } = await this.patiently(() =>
+            const { message } = await this.withRetries(() =>
                 this.#http.call(readPairing, {
                     params,
                     timeoutMs: TRANSFER_TIMEOUT,
@@ -125,24 +125,24 @@ export class Line {
     }
 }
 
-/** The line once both devices hold the session's keys. */
-export class SealedLine {
-    readonly line: Line;
+/** The channel once both devices hold the session's keys. */
+export class SealedChannel {
+    readonly channel: PairingChannel;
     readonly #session: PairingSession;
 
-    constructor(line: Line, session: PairingSession) {
-        this.line = line;
+    constructor(channel: PairingChannel, session: PairingSession) {
+        this.channel = channel;
         this.#session = session;
     }
 
     async receive<Schema extends z.ZodType>(
         schema: Schema,
     ): Promise<z.output<Schema>> {
-        const box = await this.line.receive();
-        const bytes = this.#session.open(this.line.turn, box);
-        if (!bytes) throw this.line.end("mismatch");
+        const box = await this.channel.receive();
+        const bytes = this.#session.open(this.channel.turn, box);
+        if (!bytes) throw this.channel.end("mismatch");
         const value = tryDecode(schema, bytes);
-        if (value === null) throw this.line.end("versions");
+        if (value === null) throw this.channel.end("versions");
         return value;
     }
 
@@ -150,8 +150,11 @@ export class SealedLine {
         schema: Schema,
         value: z.input<Schema>,
     ): Promise<void> {
-        return this.line.send(
-            this.#session.seal(this.line.turn + 1, encode(schema.parse(value))),
+        return this.channel.send(
+            this.#session.seal(
+                this.channel.turn + 1,
+                encode(schema.parse(value)),
+            ),
         );
     }
 }

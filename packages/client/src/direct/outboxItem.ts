@@ -12,8 +12,8 @@ import { defineCollection } from "../core/database/index.ts";
 export const NOT_JOINED = "This person hasn't joined yet";
 export const MAX_RESENDS = 5;
 
-/** One letter's way to one device: unsealed, then sealed, then acknowledged, until the receipt ends it. */
-const parcelSchema = z.object({
+/** An item's progress to one device. It starts unsealed, is sealed, is acknowledged, and is dropped at its receipt. */
+const deliverySchema = z.object({
     deviceId: z.string(),
     /** Saved before it is sent, so that every retry is the same bytes. */
     envelope: z
@@ -28,47 +28,51 @@ const parcelSchema = z.object({
     ackedAt: z.number().nullable(),
     resends: z.int(),
 });
-export type Parcel = z.infer<typeof parcelSchema>;
+export type DeviceDelivery = z.infer<typeof deliverySchema>;
 
-const letterSchema = z.object({
+const outboxItemSchema = z.object({
     id: z.string(),
     to: z.string(),
     kind: z.enum(envelopeKinds),
     payload: bytesUpTo(MAX_CONTENT_BYTES),
-    /** "message" has a bubble whose state follows it. It and "signal" are copied to our other devices. */
+    /**
+     * - "message": has a bubble whose state follows it, and is copied to our other devices.
+     * - "signal": a control message that is copied to our other devices.
+     * - "plumbing": anything else, such as a receipt, a profile or one of those copies.
+     */
     role: z.enum(["message", "signal", "plumbing"]),
     /** For the whole account, and not for one device. */
     toAll: z.boolean(),
     postedAt: z.number(),
-    /** The furthest that any of its parcels has got. */
+    /** The furthest that any of its deliveries has got. */
     state: z.enum(["queued", "sent", "delivered", "failed"]),
-    /** Null until the recipient's devices are known. */
-    parcels: z.array(parcelSchema).nullable(),
+    /** Its deliveries, one for each device. Null until the recipient's devices are known. */
+    parcels: z.array(deliverySchema).nullable(),
 });
-export type Letter = z.infer<typeof letterSchema>;
+export type OutboxItem = z.infer<typeof outboxItemSchema>;
 
-export function letterKey({ id, to }: Pick<Letter, "id" | "to">): string {
+export function outboxKey({ id, to }: Pick<OutboxItem, "id" | "to">): string {
     return `${id} ${to}`;
 }
 
-export const letters = defineCollection({
+export const outboxItems = defineCollection({
     name: "letters",
-    schema: letterSchema,
+    schema: outboxItemSchema,
     resident: true,
-    key: letterKey,
+    key: outboxKey,
     position: ({ postedAt }) => postedAt,
 });
 
-export function parcelFor(deviceId: string): Parcel {
+export function deliveryTo(deviceId: string): DeviceDelivery {
     return { deviceId, envelope: null, ackedAt: null, resends: 0 };
 }
 
-export function isUnsealed({ ackedAt, envelope }: Parcel): boolean {
+export function isUnsealed({ ackedAt, envelope }: DeviceDelivery): boolean {
     return envelope === null && ackedAt === null;
 }
 
 /** Whether any of it has still to reach the server. */
-export function isWaiting({ parcels, state }: Letter): boolean {
+export function isWaiting({ parcels, state }: OutboxItem): boolean {
     return (
         state !== "failed" &&
         (parcels?.some(({ ackedAt }) => ackedAt === null) ?? true)

@@ -1,21 +1,20 @@
-import { toHex } from "@ecmw/crypto";
+import { type Primitives, toHex } from "@ecmw/crypto";
 import { DAY, HOUR, MINUTE, SECOND } from "@ecmw/wire";
 import { MAIL_DAYS } from "@ecmw/wire/relay";
 
-import type { Account } from "../account.ts";
-import type { Transaction } from "../core/database/index.ts";
-import type { KnownList } from "../identity/index.ts";
+import type { Database, Transaction } from "../core/database/index.ts";
+import type { Clock } from "../core/platform.ts";
+import type { Tasks } from "../core/tasks/index.ts";
+import type { Socket } from "../core/transport/index.ts";
+import type { Directory, Enrolment } from "../identity/index.ts";
 import type { Outbox } from "./outbox.ts";
+import type { Sessions } from "./sessions.ts";
 import type { Strangers } from "./strangers.ts";
 
-import { letterKey, letters, MAX_RESENDS } from "./letters.ts";
+import { type KnownList } from "../identity/index.ts";
+import { MAX_RESENDS, outboxItems, outboxKey } from "./outboxItem.ts";
 import { forgetOldSeen } from "./seen.ts";
-import {
-    type PeerDevice,
-    peerKey,
-    peerSessions,
-    type Sessions,
-} from "./sessions.ts";
+import { type PeerDevice, peerKey, peerSessions } from "./sessions.ts";
 
 /** How long a device may stay silent before the first and second probe. */
 const PROBE_AFTER = [HOUR, DAY];
@@ -26,24 +25,26 @@ const DROPPED_DEVICE_GRACE = 10 * MINUTE;
 const SETTLE_MS = 20 * SECOND;
 const INSPECT_EVERY = 5 * MINUTE;
 
-/** Heals sessions that stopped working, and forgets what is too old to matter. */
-export class Repairs {
-    readonly #account: Account;
-    readonly #outbox: Outbox;
-    readonly #sessions: Sessions;
-    readonly #strangers: Strangers;
+interface Deps {
+    clock: Clock;
+    db: Database;
+    directory: Directory;
+    enrolment: Enrolment;
+    outbox: Outbox;
+    primitives: Primitives;
+    sessions: Sessions;
+    socket: Socket;
+    strangers: Strangers;
+    tasks: Tasks;
+}
 
-    constructor(
-        account: Account,
-        sessions: Sessions,
-        outbox: Outbox,
-        strangers: Strangers,
-    ) {
-        this.#account = account;
-        this.#outbox = outbox;
-        this.#sessions = sessions;
-        this.#strangers = strangers;
-        const { clock, db, directory, enrolment, socket, tasks } = account;
+/** Heals sessions that stopped working, and forgets what is too old to matter. */
+export class SessionRepair {
+    readonly #deps: Deps;
+
+    constructor(deps: Deps) {
+        this.#deps = deps;
+        const { clock, db, directory, enrolment, socket, tasks } = deps;
         directory.onChange((tx, list) => this.#dropUnlisted(tx, list));
         enrolment.on("rollback", () =>
             tasks.run(() =>
@@ -69,11 +70,11 @@ export class Repairs {
      */
     startOver(tx: Transaction, peer: PeerDevice): void {
         if (tx.peek(peerSessions, peerKey(peer))?.forgetAt !== null) return;
-        this.#sessions.markBroken(tx, peer);
-        if (!this.#strangers.mayAnswer(tx, peer.chatKey)) return;
-        this.#outbox.resend(tx, peer, ({ ackedAt }) => ackedAt === null);
-        const id = toHex(this.#account.primitives.randomBytes(16));
-        this.#outbox.post(tx, peer, id, { type: "probe", id }, "plumbing");
+        this.#deps.sessions.markBroken(tx, peer);
+        if (!this.#deps.strangers.mayAnswer(tx, peer.chatKey)) return;
+        this.#deps.outbox.resend(tx, peer, ({ ackedAt }) => ackedAt === null);
+        const id = toHex(this.#deps.primitives.randomBytes(16));
+        this.#deps.outbox.add(tx, peer, id, { type: "probe", id }, "plumbing");
     }
 
     #dropUnlisted(tx: Transaction, { chatKey, devices }: KnownList): void {
@@ -85,52 +86,52 @@ export class Repairs {
                     ...peer,
                     forgetAt: isListed
                         ? null
-                        : this.#account.clock.now() + DROPPED_DEVICE_GRACE,
+                        : this.#deps.clock.now() + DROPPED_DEVICE_GRACE,
                 });
         }
     }
 
     #inspect(tx: Transaction): void {
-        const now = this.#account.clock.now();
+        const now = this.#deps.clock.now();
         for (const peer of tx.all(peerSessions)) {
             if (peer.forgetAt !== null && peer.forgetAt < now)
                 tx.delete(peerSessions, peerKey(peer));
         }
-        for (const letter of tx.all(letters)) {
-            const isOwedToPerson =
-                letter.role === "message" && letter.state === "queued";
+        for (const item of tx.all(outboxItems)) {
+            const isUnsentMessage =
+                item.role === "message" && item.state === "queued";
             const lastMoved = Math.max(
-                letter.postedAt,
-                ...(letter.parcels ?? []).map(({ ackedAt, resends }) =>
+                item.postedAt,
+                ...(item.parcels ?? []).map(({ ackedAt, resends }) =>
                     resends === 0 ? (ackedAt ?? 0) : 0,
                 ),
             );
             if (
-                !isOwedToPerson &&
-                letter.kind !== "handshake" &&
+                !isUnsentMessage &&
+                item.kind !== "handshake" &&
                 now - lastMoved > MAIL_DAYS * DAY
             )
-                tx.delete(letters, letterKey(letter));
+                tx.delete(outboxItems, outboxKey(item));
         }
         this.#probeSilentDevices(tx, false);
     }
 
     #probeSilentDevices(tx: Transaction, atOnce: boolean): void {
-        const now = this.#account.clock.now();
-        const debts = receiptsOwed(tx);
+        const now = this.#deps.clock.now();
+        const missing = missingReceipts(tx);
         for (const peer of tx.all(peerSessions)) {
-            const debt = debts.get(peerKey(peer));
-            if (!debt) {
+            const oldest = missing.get(peerKey(peer));
+            if (!oldest) {
                 if (peer.probes === 0) continue;
                 // It answered nothing, so it may know none of our sessions. The next message starts a new one.
                 tx.put(peerSessions, { ...peer, probes: 0 });
-                this.#sessions.markBroken(tx, peer);
+                this.#deps.sessions.markBroken(tx, peer);
                 continue;
             }
-            const patience =
+            const wait =
                 PROBE_AFTER[peer.probes] ??
-                (debt.forContent ? PROBE_EVERY : Infinity);
-            const isDue = now - Math.max(debt.since, peer.probedAt) >= patience;
+                (oldest.forContent ? PROBE_EVERY : Infinity);
+            const isDue = now - Math.max(oldest.since, peer.probedAt) >= wait;
             if (isDue)
                 tx.put(peerSessions, {
                     ...peer,
@@ -143,10 +144,10 @@ export class Repairs {
         }
     }
 
-    /** A device that no longer knows us answers nothing until it has a request to show. */
+    /** A device that has forgotten us treats us as a stranger, and sends no receipt until it has a message to show. */
     #resendOneMessage(tx: Transaction, peer: PeerDevice): void {
         let left = 1;
-        this.#outbox.resend(
+        this.#deps.outbox.resend(
             tx,
             peer,
             (_, { role }) => role === "message" && left-- > 0,
@@ -154,25 +155,25 @@ export class Repairs {
     }
 }
 
-interface Debt {
+interface MissingReceipt {
     /** False when only probes are unanswered. */
     forContent: boolean;
     since: number;
 }
 
-/** By device, for letters that can still be sent again. */
-function receiptsOwed(tx: Transaction): Map<string, Debt> {
-    const debts = new Map<string, Debt>();
-    for (const { parcels, to, toAll } of tx.all(letters)) {
+/** The oldest missing receipt of each device, among items that can still be sent again. */
+function missingReceipts(tx: Transaction): Map<string, MissingReceipt> {
+    const missing = new Map<string, MissingReceipt>();
+    for (const { parcels, to, toAll } of tx.all(outboxItems)) {
         for (const { ackedAt, deviceId, resends } of parcels ?? []) {
             if (ackedAt === null || resends >= MAX_RESENDS) continue;
             const name = peerKey({ chatKey: to, deviceId });
-            const debt = debts.get(name);
-            debts.set(name, {
-                forContent: toAll || (debt?.forContent ?? false),
-                since: Math.min(ackedAt, debt?.since ?? Infinity),
+            const oldest = missing.get(name);
+            missing.set(name, {
+                forContent: toAll || (oldest?.forContent ?? false),
+                since: Math.min(ackedAt, oldest?.since ?? Infinity),
             });
         }
     }
-    return debts;
+    return missing;
 }

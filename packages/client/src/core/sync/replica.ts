@@ -4,23 +4,25 @@ import { equalBytes } from "@ecmw/crypto";
 import { bytesUpTo, countSchema, decode, encode } from "@ecmw/wire";
 import { MAX_SYNC_BYTES } from "@ecmw/wire/sync";
 
+import type { Transaction } from "../database/index.ts";
+
+import { defineCollection, upgrade, versionOf } from "../database/index.ts";
 import {
-    defineCollection,
-    type Transaction,
-    upgrade,
-    versionOf,
-} from "../database/index.ts";
-import { applyEdit, itemOf, sameValue, type Synced } from "./edits.ts";
+    applyEdit,
+    itemOf,
+    sameValue,
+    type SyncedCollection,
+} from "./edits.ts";
 import {
-    type Entry,
     entryId,
-    entrySchema,
     isAlive,
     mergeEntries,
+    type SyncEntry,
+    syncEntrySchema,
 } from "./entry.ts";
 
 const rowSchema = z.object({
-    entry: entrySchema,
+    entry: syncEntrySchema,
     /** The record as this device held it after the last sync. What differs from it is an edit. */
     base: z
         .object({
@@ -32,9 +34,9 @@ const rowSchema = z.object({
     /** The collection's version when the entry was last applied here, or 0 if it is yet to be. */
     appliedAt: countSchema,
 });
-type Row = z.infer<typeof rowSchema>;
+type ReplicaRow = z.infer<typeof rowSchema>;
 
-export const ledgerRows = defineCollection({
+export const replicaRows = defineCollection({
     name: "syncLedger",
     schema: rowSchema,
     key: ({ entry }) => entryId(entry),
@@ -43,34 +45,34 @@ export const ledgerRows = defineCollection({
 type Records = Pick<Transaction, "all" | "peek">;
 
 /** This device's copy of the shared entries, with what is needed to tell its own edits. */
-export class Ledger {
+export class Replica {
     /** Records are values, so one that was found unchanged needs no second look. */
-    readonly #unchanged = new WeakMap<object, Row["base"]>();
-    readonly #rows: Map<string, Row>;
+    readonly #unchanged = new WeakMap<object, ReplicaRow["base"]>();
+    readonly #rows: Map<string, ReplicaRow>;
 
-    constructor(rows: Row[]) {
+    constructor(rows: ReplicaRow[]) {
         this.#rows = new Map(rows.map((row) => [entryId(row.entry), row]));
     }
 
-    get entries(): Entry[] {
+    get entries(): SyncEntry[] {
         return [...this.#rows.values()].map(({ entry }) => entry);
     }
 
     /** Whether a reconciliation would have anything to do in these collections. */
-    hasWork(records: Records, collections: Synced[]): boolean {
+    hasWork(records: Records, collections: SyncedCollection[]): boolean {
         return collections.some(
             (synced) => this.#due(records, synced, this.#rows).length > 0,
         );
     }
 
     /**
-     * Merges the server's entries, plays this device's edits on top, and updates the records.
-     * Pass null when the server holds what the ledger does. Tells whether the server lacks anything.
+     * Merges the server's entries, applies this device's edits on top, and updates the records.
+     * Pass null when the server holds what the replica does. Returns whether the server lacks anything.
      */
     reconcile(
         tx: Transaction,
-        collections: Synced[],
-        served: Entry[] | null,
+        collections: SyncedCollection[],
+        served: SyncEntry[] | null,
     ): boolean {
         const rows = new Map(this.#rows);
         const onServer = new Map(
@@ -84,7 +86,7 @@ export class Ledger {
         }
         for (const synced of collections) {
             for (const row of this.#due(tx, synced, rows))
-                rows.set(entryId(row.entry), this.#settle(tx, synced, row));
+                rows.set(entryId(row.entry), this.#merge(tx, synced, row));
         }
         let serverLacks = false;
         for (const [id, row] of rows) {
@@ -93,14 +95,18 @@ export class Ledger {
                 theirs !== row.entry &&
                 (!theirs || mergeEntries(theirs, row.entry) !== theirs);
             if (row === this.#rows.get(id)) continue;
-            tx.put(ledgerRows, row);
+            tx.put(replicaRows, row);
             tx.afterCommit(() => this.#rows.set(id, row));
         }
         return serverLacks;
     }
 
-    /** Rows with an edit here or news from elsewhere, and blank rows for new records. */
-    #due(records: Records, synced: Synced, rows: Map<string, Row>): Row[] {
+    /** Rows that changed here or on another device, and blank rows for new records. */
+    #due(
+        records: Records,
+        synced: SyncedCollection,
+        rows: Map<string, ReplicaRow>,
+    ): ReplicaRow[] {
         const { collection } = synced;
         const version = versionOf(collection);
         const due = [...rows.values()].filter(
@@ -124,7 +130,7 @@ export class Ledger {
         return due;
     }
 
-    #isEdited(base: Row["base"], item: object | undefined): boolean {
+    #isEdited(base: ReplicaRow["base"], item: object | undefined): boolean {
         if (!base || !item) return Boolean(base ?? item);
         if (this.#unchanged.get(item) === base) return false;
         const same = equalBytes(base.item, encode(item));
@@ -132,7 +138,11 @@ export class Ledger {
         return !same;
     }
 
-    #settle(tx: Transaction, synced: Synced, row: Row): Row {
+    #merge(
+        tx: Transaction,
+        synced: SyncedCollection,
+        row: ReplicaRow,
+    ): ReplicaRow {
         const { collection } = synced;
         const { key } = row.entry;
         const version = versionOf(collection);

@@ -1,43 +1,46 @@
 import { z } from "zod";
 
-import { toHex } from "@ecmw/crypto";
+import { type Primitives, toHex } from "@ecmw/crypto";
 import { formatChatKey } from "@ecmw/crypto/identity";
 import { dayOf } from "@ecmw/wire";
 
-import type { Account } from "../account.ts";
-import type { Arrival } from "../conversations/index.ts";
-import type { Transaction } from "../core/database/index.ts";
+import type { Chats, History } from "../conversations/index.ts";
+import type { Database, Transaction } from "../core/database/index.ts";
+import type { Clock } from "../core/platform.ts";
+import type { Tasks } from "../core/tasks/index.ts";
+import type { Directory } from "../identity/index.ts";
 import type { Outbox } from "./outbox.ts";
 import type { Strangers } from "./strangers.ts";
 
-import { contacts, profileSignal } from "../contacts/index.ts";
+import { contactRecords, profileKind, relationOf } from "../contacts/index.ts";
 import {
+    type Arrival,
     defineKind,
     messageKey,
     type MessageRef,
     messages,
 } from "../conversations/index.ts";
 import { pacer } from "../core/tasks/index.ts";
-import { IDS_PER_RECEIPT, type Payload } from "./payload.ts";
+import { type EnvelopePayload, IDS_PER_RECEIPT } from "./payload.ts";
 import { seen } from "./seen.ts";
 import { type PeerDevice, peerKey, peerSessions } from "./sessions.ts";
 
-const IDS_PER_SIGNAL = 64;
+const IDS_PER_DELIVERED = 64;
 const MAX_WITHHELD = 16;
 
-/** Tells our other devices, which get no receipts for this one's messages. */
-const deliveredSignal = defineKind(
+/** Reports a delivery to our other devices, since only the sending device gets the receipt. */
+const deliveredKind = defineKind(
     "delivered",
     z.object({ conversationId: z.string(), ids: z.array(z.uuid()) }),
 );
 
-export interface Opening {
+export interface OpenedPayload {
     from: PeerDevice;
-    payload: Payload;
+    payload: EnvelopePayload;
 }
 
-/** Marks one of our own messages whose delivery we heard of before its copy came. */
-function earlyNewsKey(id: string): string {
+/** Marks a message from another of our devices that was reported delivered before its copy got here. */
+function deliveredEarlyKey(id: string): string {
     return `delivered ${id}`;
 }
 
@@ -45,36 +48,46 @@ function seenKey({ content, senderKey }: Arrival): string {
     return `${content.id} ${senderKey}`;
 }
 
-/** Acts on what opened envelopes hold, and answers with receipts. */
-export class Reader {
-    readonly #account: Account;
-    readonly #outbox: Outbox;
-    readonly #strangers: Strangers;
+interface Deps {
+    chats: Chats;
+    clock: Clock;
+    db: Database;
+    directory: Directory;
+    history: History;
+    outbox: Outbox;
+    ownKey: string;
+    primitives: Primitives;
+    strangers: Strangers;
+    tasks: Tasks;
+}
 
-    constructor(account: Account, outbox: Outbox, strangers: Strangers) {
-        this.#account = account;
-        this.#outbox = outbox;
-        this.#strangers = strangers;
-        const { chats, clock, db, self, tasks } = account;
+/** Acts on what opened envelopes hold, and answers with receipts. */
+export class PayloadHandler {
+    readonly #deps: Deps;
+
+    constructor(deps: Deps) {
+        this.#deps = deps;
+        const { chats, clock, db, ownKey, tasks } = deps;
         const release = tasks.job(() =>
             db.transact((tx) => {
                 for (const peer of tx.all(peerSessions))
-                    if (peer.withheld.length > 0) this.#answer(tx, peer, []);
+                    if (peer.withheld.length > 0)
+                        this.#sendReceipts(tx, peer, []);
             }),
         );
-        db.watch(contacts, release.wake);
+        db.watch(contactRecords, release.wake);
         release.wake();
         chats.onControlMessage(
-            deliveredSignal,
+            deliveredKind,
             async (tx, { conversationId, ids }, { senderKey }) => {
-                if (senderKey !== self.chatKey) return;
+                if (senderKey !== ownKey) return;
                 for (const id of ids) {
                     const ref = { conversationId, id, senderKey };
                     if (await tx.get(messages, messageKey(ref)))
                         await this.#showDelivered(tx, ref);
                     else
                         tx.put(seen, {
-                            key: earlyNewsKey(id),
+                            key: deliveredEarlyKey(id),
                             day: dayOf(clock.now()),
                             dropped: false,
                         });
@@ -83,18 +96,16 @@ export class Reader {
         );
     }
 
-    async read(tx: Transaction, openings: Opening[]): Promise<void> {
+    async handle(tx: Transaction, payloads: OpenedPayload[]): Promise<void> {
         // Receipts are judged by the order of the acks before them.
-        await this.#outbox.saveAcks(tx);
-        const arrivals = openings.map((opening) => this.#arrivalOf(opening));
+        await this.#deps.outbox.saveAcks(tx);
+        const arrivals = payloads.map((opened) => this.#arrivalOf(opened));
         const contents = arrivals.filter((arrival) => arrival !== null);
         await tx.load(seen, [
             ...contents.map(seenKey),
             ...contents
-                .filter(
-                    ({ senderKey }) => senderKey === this.#account.self.chatKey,
-                )
-                .map(({ content }) => earlyNewsKey(content.id)),
+                .filter(({ senderKey }) => senderKey === this.#deps.ownKey)
+                .map(({ content }) => deliveredEarlyKey(content.id)),
         ]);
         await tx.load(
             messages,
@@ -102,16 +113,16 @@ export class Reader {
                 messageKey({ conversationId, id, senderKey }),
             ),
         );
-        const yieldToUi = pacer(this.#account.clock);
+        const yieldToUi = pacer(this.#deps.clock);
         const owed = new Map<string, { ids: string[]; to: PeerDevice }>();
-        for (const [index, { from, payload }] of openings.entries()) {
+        for (const [index, { from, payload }] of payloads.entries()) {
             await yieldToUi();
             const arrival = arrivals[index];
             let id: null | string = null;
             if (payload.type === "receipt")
-                await this.#receipt(tx, from, payload.ids);
+                await this.#onReceipt(tx, from, payload.ids);
             else if (payload.type === "probe")
-                id = tx.peek(contacts, from.chatKey)?.blocked
+                id = tx.peek(contactRecords, from.chatKey)?.blocked
                     ? null
                     : payload.id;
             else if (arrival && (await this.#save(tx, arrival)))
@@ -121,14 +132,15 @@ export class Reader {
             owed.set(peerKey(from), receipt);
             receipt.ids.push(id);
         }
-        for (const { ids, to } of owed.values()) this.#answer(tx, to, ids);
+        for (const { ids, to } of owed.values())
+            this.#sendReceipts(tx, to, ids);
     }
 
-    #answer(tx: Transaction, to: PeerDevice, saved: string[]): void {
+    #sendReceipts(tx: Transaction, to: PeerDevice, saved: string[]): void {
         const peer = tx.peek(peerSessions, peerKey(to));
         if (peer?.forgetAt !== null) return;
         const ids = [...peer.withheld, ...saved];
-        if (!this.#strangers.mayAnswer(tx, to.chatKey)) {
+        if (!this.#deps.strangers.mayAnswer(tx, to.chatKey)) {
             if (saved.length > 0)
                 tx.put(peerSessions, {
                     ...peer,
@@ -139,10 +151,10 @@ export class Reader {
         if (peer.withheld.length > 0)
             tx.put(peerSessions, { ...peer, withheld: [] });
         while (ids.length > 0) {
-            this.#outbox.post(
+            this.#deps.outbox.add(
                 tx,
                 to,
-                toHex(this.#account.primitives.randomBytes(16)),
+                toHex(this.#deps.primitives.randomBytes(16)),
                 { type: "receipt", ids: ids.splice(0, IDS_PER_RECEIPT) },
                 "plumbing",
             );
@@ -150,9 +162,9 @@ export class Reader {
     }
 
     /** Only our own devices may name a conversation. Anyone else writes in their own. */
-    #arrivalOf({ from: { chatKey }, payload }: Opening): Arrival | null {
+    #arrivalOf({ from: { chatKey }, payload }: OpenedPayload): Arrival | null {
         if (payload.type !== "content") return null;
-        const isOwn = chatKey === this.#account.self.chatKey;
+        const isOwn = chatKey === this.#deps.ownKey;
         return {
             content: payload.content,
             conversationId:
@@ -161,55 +173,61 @@ export class Reader {
         };
     }
 
-    async #receipt(
+    async #onReceipt(
         tx: Transaction,
         from: PeerDevice,
         ids: string[],
     ): Promise<void> {
-        const { chats, directory, self } = this.#account;
-        const delivered = await this.#outbox.receipt(tx, from, ids);
-        if (directory.get(self.chatKey)?.devices.length === 1) return;
+        const { chats, directory, ownKey } = this.#deps;
+        const delivered = await this.#deps.outbox.applyReceipt(tx, from, ids);
+        if (directory.get(ownKey)?.devices.length === 1) return;
         while (delivered.length > 0) {
-            await chats.sendControlMessage(tx, self.chatKey, deliveredSignal, {
+            await chats.sendControlMessage(tx, ownKey, deliveredKind, {
                 conversationId: from.chatKey,
-                ids: delivered.splice(0, IDS_PER_SIGNAL),
+                ids: delivered.splice(0, IDS_PER_DELIVERED),
             });
         }
     }
 
     /** Returns whether the content is saved, now or earlier, and so earns a receipt. */
     async #save(tx: Transaction, arrival: Arrival): Promise<boolean> {
-        const { chats, clock, self, tasks } = this.#account;
+        const { chats, clock, ownKey, tasks } = this.#deps;
         const key = seenKey(arrival);
-        const dropped = tx.peek(contacts, arrival.senderKey)?.blocked ?? false;
+        const dropped =
+            tx.peek(contactRecords, arrival.senderKey)?.blocked ?? false;
         const earlier = await tx.get(seen, key);
         if (earlier) return !earlier.dropped && !dropped;
         const { content, senderKey } = arrival;
-        // Whoever has shown nothing may leave a profile, which replaces their last, and no other record.
-        const isUnseen =
+        const mayNotify =
+            relationOf(tx.peek(contactRecords, senderKey)) === "accepted";
+        // A stranger with no request on screen may store only a profile, which replaces their last one.
+        const isHiddenStranger =
             !dropped &&
             content.body === null &&
-            !this.#strangers.mayAnswer(tx, senderKey);
-        if (isUnseen && content.kind !== profileSignal.name) return false;
+            !this.#deps.strangers.mayAnswer(tx, senderKey);
+        if (isHiddenStranger && content.kind !== profileKind.name) return false;
         try {
             if (!dropped)
-                await tx.attempt((inner) => chats.receive(inner, arrival));
+                await tx.attempt((inner) =>
+                    chats.receive(inner, arrival, { mayNotify }),
+                );
         } catch (error) {
             // One content that cannot be saved must not block those behind it.
             tasks.report(error);
             return false;
         }
         if (
-            senderKey === self.chatKey &&
-            (await tx.get(seen, earlyNewsKey(content.id)))
+            senderKey === ownKey &&
+            (await tx.get(seen, deliveredEarlyKey(content.id)))
         )
             await this.#showDelivered(tx, { ...arrival, id: content.id });
-        if (!isUnseen) tx.put(seen, { key, day: dayOf(clock.now()), dropped });
+        if (!isHiddenStranger)
+            tx.put(seen, { key, day: dayOf(clock.now()), dropped });
         return !dropped;
     }
 
     #showDelivered(tx: Transaction, ref: MessageRef): Promise<void> {
-        return this.#account.history.update(tx, ref, (message) =>
+        return this.#deps.history.update(tx, ref, (message) =>
             message.state === "sent"
                 ? { ...message, state: "delivered" }
                 : message,

@@ -4,7 +4,7 @@ import { expect, test } from "vitest";
 
 import { until } from "@ecmw/testkit";
 
-import { extrasOf } from "../index.ts";
+import { extrasOf, reactionKind } from "../index.ts";
 import { collectionsHolding, exchange, found, twoFriends } from "./support.ts";
 
 const scene = twoFriends();
@@ -22,7 +22,7 @@ function arrive(phone, senderKey, conversationId, fields) {
         chats.receive(tx, { content, conversationId, senderKey }),
     );
 }
-const signal = (kind, clock, data) => ({
+const control = (kind, clock, data) => ({
     kind,
     clock,
     data: JSON.stringify(data),
@@ -35,8 +35,8 @@ test("an edit, a reaction and a reply reach the other person and a second device
         () => ann.account.directory.get(ann.chatKey).devices.length === 2,
     );
     const { received, sent } = await exchange(ann, bob, "See you at 7");
-    await ann.account.amendments.edit(sent, "See you at 8");
-    await bob.account.amendments.react(received, "👍🏽");
+    await ann.account.edits.save(sent, "See you at 8");
+    await bob.account.annotations.set(received, reactionKind, { emoji: "👍🏽" });
     const reply = await exchange(bob, ann, { body: "Fine", replyTo: received });
     await world.settle();
 
@@ -61,12 +61,12 @@ test("the longest edit fits, whatever its characters", async () => {
     const { ann, bob, world } = scene;
     const { received, sent } = await exchange(ann, bob, "Short");
     for (const body of ["😀".repeat(4000), "\u0001".repeat(4000)]) {
-        await ann.account.amendments.edit(sent, body);
+        await ann.account.edits.save(sent, body);
         await world.settle();
         expect((await bob.account.history.get(received)).body).toBe(body);
     }
     await expect(
-        ann.account.amendments.edit(sent, "a".repeat(4001)),
+        ann.account.edits.save(sent, "a".repeat(4001)),
     ).rejects.toThrow("4,000");
 });
 
@@ -74,7 +74,7 @@ test("deleting for everyone leaves a marker and no text on either phone", async 
     const { ann, bob, world } = scene;
     const { received, sent } = await exchange(ann, bob, "the gate code");
     expect(await collectionsHolding(bob, "gate code")).toContain("messages");
-    await ann.account.amendments.deleteForEveryone(sent);
+    await ann.account.retractions.deleteForEveryone(sent);
     await world.settle();
 
     expect((await bob.account.history.get(received)).kind).toBe("retracted");
@@ -85,7 +85,7 @@ test("deleting for everyone leaves a marker and no text on either phone", async 
 test("only the author can edit or delete, even with a changed app", async () => {
     const { ann, bob } = scene;
     const { received, sent } = await exchange(ann, bob, "I owe you 5");
-    await expect(bob.account.amendments.edit(received, "50")).rejects.toThrow(
+    await expect(bob.account.edits.save(received, "50")).rejects.toThrow(
         "author",
     );
     const { id, clock } = sent;
@@ -94,23 +94,31 @@ test("only the author can edit or delete, even with a changed app", async () => 
         ann,
         bob.chatKey,
         bob.chatKey,
-        signal("edit", clock + 1, { ...target, body: "I owe you 50" }),
+        control("edit", clock + 1, { ...target, body: "I owe you 50" }),
     );
     await arrive(
         ann,
         bob.chatKey,
         bob.chatKey,
-        signal("retract", clock + 2, target),
+        control("retract", clock + 2, target),
     );
     await arrive(
         ann,
         bob.chatKey,
         bob.chatKey,
-        signal("react", clock + 3, { to: target, emoji: "Paid" }),
+        control("react", clock + 3, { to: target, emoji: "Paid" }),
     );
 
     expect(await ann.texts(bob)).toEqual(["I owe you 5"]);
     expect((await ann.account.history.get(sent)).reactions).toBeUndefined();
+});
+
+test("a reaction that is not one emoji is refused in words", async () => {
+    const { ann, bob } = scene;
+    const { received } = await exchange(ann, bob, "Hello");
+    await expect(
+        bob.account.annotations.set(received, reactionKind, { emoji: "Paid" }),
+    ).rejects.toThrow("A reaction is one emoji.");
 });
 
 test("any order of arrival, with repeats, gives the same message", async () => {
@@ -124,11 +132,11 @@ test("any order of arrival, with repeats, gives the same message", async () => {
             const to = { id, senderKey: ann.chatKey };
             const steps = [
                 { id, kind: "text", clock: 10, body: `first ${id}` },
-                signal("edit", 11, { id, body: `second ${id}` }),
-                signal("edit", 12, { id, body: `third ${id}` }),
-                signal("react", 13, { to, emoji: "👍" }),
-                signal("react", 14, { to, emoji: "❤️" }),
-                signal(retract ? "retract" : "unknown", 15, { id }),
+                control("edit", 11, { id, body: `second ${id}` }),
+                control("edit", 12, { id, body: `third ${id}` }),
+                control("react", 13, { to, emoji: "👍" }),
+                control("react", 14, { to, emoji: "❤️" }),
+                control(retract ? "retract" : "unknown", 15, { id }),
             ];
             for (const index of order)
                 await arrive(bob, ann.chatKey, ann.chatKey, steps[index]);

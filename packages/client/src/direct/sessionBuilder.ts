@@ -1,4 +1,4 @@
-import { toHex } from "@ecmw/crypto";
+import { type Primitives, toHex } from "@ecmw/crypto";
 import { chatKeyBytes, formatChatKey } from "@ecmw/crypto/identity";
 import {
     type Envelope,
@@ -10,52 +10,57 @@ import {
 import { encode, tryDecode } from "@ecmw/wire";
 import { claimPrekeys, type DeviceEntry } from "@ecmw/wire/identity";
 
-import type { Account } from "../account.ts";
-import type { Transaction } from "../core/database/index.ts";
+import type { Database, Transaction } from "../core/database/index.ts";
+import type { Tasks } from "../core/tasks/index.ts";
+import type { Http } from "../core/transport/index.ts";
+import type { Directory, Enrolment, Prekeys } from "../identity/index.ts";
 import type { Outbox } from "./outbox.ts";
 import type { Sessions } from "./sessions.ts";
 import type { Strangers } from "./strangers.ts";
 
 import { isTransient, type Job } from "../core/tasks/index.ts";
-import { deviceLists } from "../identity/index.ts";
-import { isUnsealed, letterKey, NOT_JOINED } from "./letters.ts";
-import { type Introduction, introductionSchema } from "./payload.ts";
+import { deviceLists, type Self } from "../identity/index.ts";
+import { isUnsealed, NOT_JOINED, outboxKey } from "./outboxItem.ts";
+import { type HandshakePayload, handshakePayloadSchema } from "./payload.ts";
 
-/** Starts sessions for letters that need one, and accepts the sessions that others start. */
-export class Introducer {
-    readonly #account: Account;
+interface Deps {
+    db: Database;
+    directory: Directory;
+    enrolment: Enrolment;
+    http: Http;
+    outbox: Outbox;
+    prekeys: Prekeys;
+    primitives: Primitives;
+    self: Pick<Self, "chat" | "chatKey" | "device">;
+    sessions: Sessions;
+    strangers: Strangers;
+    tasks: Tasks;
+}
+
+/** Starts sessions for items that need one, and accepts the sessions that others start. */
+export class SessionBuilder {
+    readonly #deps: Deps;
     readonly #job: Job;
-    readonly #outbox: Outbox;
     readonly #own: OwnParty;
-    readonly #sessions: Sessions;
-    readonly #strangers: Strangers;
     /** Chat keys, each with whether its device list must be fetched again. */
     readonly #wanted = new Map<string, boolean>();
 
-    constructor(
-        account: Account,
-        sessions: Sessions,
-        outbox: Outbox,
-        strangers: Strangers,
-    ) {
-        this.#account = account;
-        this.#outbox = outbox;
-        this.#sessions = sessions;
-        this.#strangers = strangers;
-        const { chat, device } = account.self;
+    constructor(deps: Deps) {
+        this.#deps = deps;
+        const { chat, device } = deps.self;
         this.#own = {
             chatKey: chat.publicKey,
             deviceId: device.id,
             exchangeKey: device.exchange.publicKey,
             exchangeSecret: device.exchange.secret,
         };
-        this.#job = account.tasks.job(() => this.#work());
-        account.enrolment.on("change", this.#job.wake);
+        this.#job = deps.tasks.job(() => this.#work());
+        deps.enrolment.on("change", this.#job.wake);
     }
 
     /** Returns whether the handshake gave a session. Nothing is kept of one that does not prove its sender. */
     async accept(tx: Transaction, envelope: Envelope): Promise<boolean> {
-        const { directory, prekeys, primitives } = this.#account;
+        const { directory, prekeys, primitives } = this.#deps;
         const offer = readHandshake(
             primitives,
             this.#own,
@@ -63,7 +68,7 @@ export class Introducer {
             (id, use) => prekeys.find(tx, id, use),
         );
         const introduction =
-            offer && tryDecode(introductionSchema, offer.introduction);
+            offer && tryDecode(handshakePayloadSchema, offer.introduction);
         if (!offer || !introduction) return false;
         const peer = {
             chatKey: formatChatKey(introduction.chatKey),
@@ -83,39 +88,41 @@ export class Introducer {
                 deviceId: device.id,
                 exchangeKey: device.exchangeKey,
             });
-        if (!claimed || !session || !this.#strangers.admit(tx, peer))
+        if (!claimed || !session || !this.#deps.strangers.admit(tx, peer))
             return false;
         if (offer.oneTimePrekeyId !== null)
             prekeys.spend(tx, offer.oneTimePrekeyId);
-        this.#sessions.markBroken(tx, peer, introduction.broken);
-        this.#sessions.activate(tx, peer, session);
+        this.#deps.sessions.markBroken(tx, peer, introduction.broken);
+        this.#deps.sessions.activate(tx, peer, session);
         await directory.keep(tx, claimed);
         if (introduction.broken.length > 0)
-            this.#outbox.resend(tx, peer, () => true);
-        this.#outbox.sealWaiting(tx, peer.chatKey);
+            this.#deps.outbox.resend(tx, peer, () => true);
+        this.#deps.outbox.sealWaiting(tx, peer.chatKey);
         return true;
     }
 
-    reach(chatKey: string): void {
+    /** Starts the sessions that the outbox lacks for this account. */
+    ensureSessions(chatKey: string): void {
         if (!this.#wanted.has(chatKey)) this.#wanted.set(chatKey, false);
         this.#job.wake();
     }
 
+    /** The same, after fetching the account's device list again. */
     refresh(chatKey: string): void {
         this.#wanted.set(chatKey, true);
         this.#job.wake();
     }
 
     async #connect(chatKey: string, refresh: boolean): Promise<void> {
-        const { db, directory } = this.#account;
+        const { db, directory } = this.#deps;
         if (
             (refresh || !directory.get(chatKey)) &&
             !(await directory.fetch(chatKey))
         )
             return this.#failAll(chatKey, NOT_JOINED);
         const needed = await db.transact((tx) => {
-            const waiting = this.#outbox
-                .lettersTo(tx, chatKey)
+            const waiting = this.#deps.outbox
+                .itemsTo(tx, chatKey)
                 .filter(({ state }) => state !== "failed");
             return new Set(
                 waiting.flatMap(({ parcels }) =>
@@ -136,9 +143,9 @@ export class Introducer {
     }
 
     #failAll(chatKey: string, reason: string): Promise<void> {
-        return this.#account.db.transact(async (tx) => {
-            for (const letter of this.#outbox.lettersTo(tx, chatKey))
-                await this.#outbox.fail(tx, letterKey(letter), reason);
+        return this.#deps.db.transact(async (tx) => {
+            for (const item of this.#deps.outbox.itemsTo(tx, chatKey))
+                await this.#deps.outbox.fail(tx, outboxKey(item), reason);
         });
     }
 
@@ -147,7 +154,7 @@ export class Introducer {
         chatKey: string,
         { exchangeKey, id: deviceId, signingKey }: DeviceEntry,
     ): Promise<boolean> {
-        const { db, directory, http, primitives, self } = this.#account;
+        const { db, directory, http, primitives, self } = this.#deps;
         const { bundle } = await http.call(claimPrekeys, {
             body: { deviceId },
             params: { account: toHex(directory.hashOf(chatKey)) },
@@ -159,12 +166,12 @@ export class Introducer {
             const isListed = tx
                 .peek(deviceLists, chatKey)
                 ?.devices.some(({ id }) => id === deviceId);
-            if (list && isListed && !this.#sessions.canSeal(tx, peer)) {
-                const introduction: Introduction = {
+            if (list && isListed && !this.#deps.sessions.canSeal(tx, peer)) {
+                const introduction: HandshakePayload = {
                     chatKey: this.#own.chatKey,
                     deviceId: this.#own.deviceId,
                     list,
-                    broken: this.#sessions.brokenIds(tx, peer),
+                    broken: this.#deps.sessions.brokenIds(tx, peer),
                 };
                 const { envelope, session } = startSession(
                     primitives,
@@ -178,16 +185,16 @@ export class Introducer {
                     bundle,
                     encode(introduction),
                 );
-                this.#sessions.activate(tx, peer, session);
-                this.#outbox.postHandshake(tx, peer, session.id, envelope);
+                this.#deps.sessions.activate(tx, peer, session);
+                this.#deps.outbox.addHandshake(tx, peer, session.id, envelope);
             }
-            this.#outbox.sealWaiting(tx, chatKey);
+            this.#deps.outbox.sealWaiting(tx, chatKey);
         });
         return true;
     }
 
     async #work(): Promise<void> {
-        if (this.#account.enrolment.state !== "enrolled") return;
+        if (this.#deps.enrolment.state !== "enrolled") return;
         for (const [chatKey, refresh] of this.#wanted) {
             this.#wanted.delete(chatKey);
             try {
@@ -198,7 +205,7 @@ export class Introducer {
                         chatKey,
                         "The server gave keys that are not this person's",
                     );
-                else if (!isTransient(error)) this.#account.tasks.report(error);
+                else if (!isTransient(error)) this.#deps.tasks.report(error);
                 else {
                     this.#wanted.set(
                         chatKey,

@@ -1,0 +1,106 @@
+import { z } from "zod";
+
+import type { Database } from "../core/database/index.ts";
+import type { Chats } from "./chats.ts";
+import type { History } from "./history.ts";
+
+import { InputError } from "../core/errors.ts";
+import { registerOnce } from "../core/registerOnce.ts";
+import { type Target, targetSchema } from "./extras.ts";
+import { defineKind, type Kind } from "./kind.ts";
+import { isMessageField, type Message, type MessageRef } from "./records.ts";
+
+/** What one person has attached to a message. */
+type Annotation<Value> = Value & { clock: number; senderKey: string };
+
+/** Something that people attach to a message, such as a reaction. Each person has one, and their latest counts. */
+export interface AnnotationKind<Value extends object> {
+    /** The stored message's field that lists them. */
+    field: string;
+    kind: Kind<Value & { to: Target }>;
+    on(message: Message): Annotation<Value>[];
+    schema: z.ZodType<Value>;
+}
+
+const fields = new Map<string, string>();
+
+/** The kind's name and the field's name are stored, so neither can change once released. */
+export function defineAnnotation<Value extends object>({
+    field,
+    name,
+    schema,
+}: {
+    field: string;
+    name: string;
+    schema: z.ZodType<Value>;
+}): AnnotationKind<Value> {
+    if (isMessageField(field))
+        throw new Error(`A message has a field "${field}" of its own.`);
+    registerOnce(fields, field, name);
+    const stored = z.object({
+        [field]: z
+            .array(
+                z.object({ senderKey: z.string(), clock: z.int() }).and(schema),
+            )
+            .optional(),
+    });
+    return {
+        field,
+        kind: defineKind(name, z.object({ to: targetSchema }).and(schema)),
+        on: (message) => stored.safeParse(message).data?.[field] ?? [],
+        schema,
+    };
+}
+
+interface Deps {
+    chats: Chats;
+    db: Database;
+    history: History;
+}
+
+/** Sends and applies annotations of every kind. They give the same result in any order of arrival. */
+export class Annotations {
+    readonly #deps: Deps;
+
+    constructor(deps: Deps) {
+        this.#deps = deps;
+    }
+
+    register<Value extends object>(annotation: AnnotationKind<Value>): void {
+        const { chats, history } = this.#deps;
+        chats.onControlMessage(annotation.kind, (tx, data, arrival) => {
+            const {
+                content: { clock },
+                conversationId,
+                senderKey,
+            } = arrival;
+            const { to, ...value } = data;
+            return history.amend(tx, { ...to, conversationId }, (message) => {
+                const all = annotation.on(message);
+                const earlier = all.find((one) => one.senderKey === senderKey);
+                if (earlier && earlier.clock > clock) return message;
+                const others = all.filter((one) => one !== earlier);
+                const latest = { senderKey, ...value, clock };
+                return { ...message, [annotation.field]: [...others, latest] };
+            });
+        });
+    }
+
+    /** Replaces this person's annotation of that kind on the message. */
+    set<Value extends object>(
+        { conversationId, id, senderKey }: MessageRef,
+        { kind, schema }: AnnotationKind<Value>,
+        value: Value,
+    ): Promise<void> {
+        const { chats, db } = this.#deps;
+        return db.transact((tx) => {
+            const { data, error } = schema.safeParse(value);
+            if (error) throw new InputError(error.issues[0]?.message);
+            const to = { id, senderKey };
+            return chats.sendControlMessage(tx, conversationId, kind, {
+                to,
+                ...data,
+            });
+        });
+    }
+}

@@ -1,0 +1,99 @@
+import { HOUR, MINUTE, SECOND } from "@ecmw/wire";
+
+import type { Database, Transaction } from "../core/database/index.ts";
+import type { Clock } from "../core/platform.ts";
+import type { Tasks } from "../core/tasks/index.ts";
+import type { Arrival } from "./carrier.ts";
+import type { History } from "./history.ts";
+
+import { extrasOf } from "./extras.ts";
+import {
+    expiries,
+    messageKey,
+    type MessageRef,
+    messages,
+    typeOf,
+} from "./records.ts";
+
+const ERASED_PER_COMMIT = 256;
+/** How far an author's clock may be behind before a post is taken for an old one. */
+const CLOCK_SLACK = HOUR;
+
+/**
+ * A direct message gets its whole lifetime once it arrives. A post counts from when it was
+ * written, so that nobody who joins or returns later is shown it.
+ */
+export function expiryOf(
+    { content, conversationId }: Arrival,
+    now: number,
+): number | undefined {
+    const { lifetime } = extrasOf(content);
+    if (!lifetime) return undefined;
+    const start =
+        typeOf(conversationId) === "direct"
+            ? now
+            : Math.min(now, content.sentAt + CLOCK_SLACK);
+    return start + lifetime * SECOND;
+}
+
+interface Deps {
+    clock: Clock;
+    db: Database;
+    history: History;
+    tasks: Tasks;
+}
+
+/** Erases disappearing messages when their time is up. */
+export class ExpirySweeper {
+    readonly #deps: Deps;
+
+    constructor(deps: Deps) {
+        this.#deps = deps;
+        const { db, tasks } = deps;
+        let cancel = (): void => undefined;
+        const job = tasks.job(async () => {
+            cancel();
+            const wait = await this.#eraseDue();
+            // Timers stand still while a phone sleeps, so look again soon.
+            if (wait !== null)
+                cancel = tasks.after(Math.min(wait, MINUTE), job.wake);
+        });
+        db.watch(expiries, job.wake);
+        job.wake();
+    }
+
+    /** Returns the time until the next one is due, or null if there is none. */
+    async #eraseDue(): Promise<null | number> {
+        const { clock, db } = this.#deps;
+        const [next] = await db.list(expiries, { limit: 1 });
+        const now = Math.floor(clock.now());
+        if (!next || next.at > now) return next ? next.at - now : null;
+        const soonest = await db.list(expiries, { limit: ERASED_PER_COMMIT });
+        const due = soonest.filter(({ at }) => at <= now);
+        await db.transact(async (tx) => {
+            await tx.load(messages, due.map(messageKey));
+            for (const ref of due) await this.#expire(tx, ref, now);
+        });
+        return 0;
+    }
+
+    /** A message that has not left yet gets its time again: nobody has had the chance to read it. */
+    async #expire(
+        tx: Transaction,
+        ref: MessageRef,
+        now: number,
+    ): Promise<void> {
+        const message = await tx.get(messages, messageKey(ref));
+        const unsent =
+            message?.state === "queued" || message?.state === "failed";
+        const lifetime = unsent && extrasOf(message).lifetime;
+        if (lifetime) {
+            const at = now + lifetime * SECOND;
+            tx.put(messages, { ...message, expiresAt: at });
+            tx.put(expiries, { ...ref, at });
+        } else {
+            tx.delete(expiries, messageKey(ref));
+            await this.#deps.history.erase(tx, ref);
+        }
+    }
+}

@@ -1,0 +1,273 @@
+import { LRUCache } from "lru-cache";
+
+import { mailboxHash, type Primitives } from "@ecmw/crypto";
+import { MINUTE, SECOND } from "@ecmw/wire";
+import {
+    ackFrame,
+    type RefuseFrame,
+    refuseFrame,
+    RELAY_WINDOW,
+    type SendFrame,
+} from "@ecmw/wire/relay";
+
+import type { Database } from "../core/database/index.ts";
+import type { Clock } from "../core/platform.ts";
+import type { Tasks } from "../core/tasks/index.ts";
+import type { Socket } from "../core/transport/index.ts";
+import type { Directory } from "../identity/index.ts";
+import type { Outbox } from "./outbox.ts";
+import type { SessionBuilder } from "./sessionBuilder.ts";
+
+import {
+    type DeviceDelivery,
+    isUnsealed,
+    isWaiting,
+    type OutboxItem,
+    outboxItems,
+    outboxKey,
+} from "./outboxItem.ts";
+
+/** The first try and three retries take two minutes. */
+const ROUND_MS = 30 * SECOND;
+const ROUNDS = 4;
+const LONGEST_ROUND_MS = 10 * MINUTE;
+const IN_FLIGHT = RELAY_WINDOW / 2;
+/** A receipt often follows within this time, and then one commit saves both. */
+const ACK_DELAY_MS = 50;
+
+const REASONS: Record<RefuseFrame["code"], string> = {
+    busy: "The server is busy",
+    mailbox_full: "Their mailbox is full",
+    not_stored: "The server could not store it",
+    stale_devices: "Their devices could not be reached",
+};
+
+interface SendAttempt {
+    /** When this round has failed. Null before it starts, and while offline. */
+    dueAt: null | number;
+    failedRounds: number;
+    item: OutboxItem;
+    reason: string;
+    /** Envelopes sent in this round. */
+    tried: Set<string>;
+}
+
+interface Deps {
+    clock: Clock;
+    db: Database;
+    directory: Directory;
+    outbox: Outbox;
+    /** The pass that selects the contacts' quota in someone's mailbox, if we have it. */
+    passFor: (chatKey: string) => null | Uint8Array;
+    primitives: Primitives;
+    sessionBuilder: SessionBuilder;
+    socket: Socket;
+    tasks: Tasks;
+}
+
+/** Sends sealed envelopes to the server, and tries again until they are acknowledged. Only time online counts. */
+export class OutboxSender {
+    readonly #deps: Deps;
+    readonly #attempts = new Map<string, SendAttempt>();
+    /** Envelopes that the server has not answered yet. */
+    readonly #inFlight = new Set<string>();
+    /** By envelope id. An entry outlives a refusal, which may be of an earlier try whose successor is still to be acknowledged. */
+    readonly #itemKeys = new Map<string, string>();
+
+    readonly #mailboxes = new LRUCache<string, Uint8Array>({ max: 512 });
+
+    #timer: null | { cancel: () => void; dueAt: number } = null;
+
+    constructor(deps: Deps) {
+        this.#deps = deps;
+
+        const { db, outbox, socket, tasks } = deps;
+        for (const item of db.all(outboxItems))
+            this.#track(outboxKey(item), item);
+        db.watch(outboxItems, (changes) => {
+            for (const { after, key } of changes) this.#track(key, after);
+            this.#dispatch();
+        });
+        const saveAcks = tasks.job(() =>
+            db.transact((tx) => outbox.saveAcks(tx)),
+        );
+        let isSaveDue = false;
+        socket.onFrame(ackFrame, ({ id }) => {
+            const key = this.#itemKeys.get(id);
+            if (key === undefined) return;
+            this.#inFlight.delete(id);
+            outbox.noteAck(key, id);
+            if (this.#attempts.get(key)?.item.kind === "handshake")
+                saveAcks.wake();
+            if (this.#inFlight.size === IN_FLIGHT / 2) this.#dispatch();
+            if (isSaveDue) return;
+            isSaveDue = true;
+            tasks.after(ACK_DELAY_MS, () => {
+                isSaveDue = false;
+                saveAcks.wake();
+            });
+        });
+        socket.onFrame(refuseFrame, (frame) => this.#onRefusal(frame));
+        socket.on("ready", () => this.#dispatch());
+        socket.on("close", () => {
+            for (const attempt of this.#attempts.values())
+                this.#endRound(attempt);
+        });
+    }
+
+    #setTimer(dueAt: number): void {
+        if (this.#timer && this.#timer.dueAt <= dueAt) return;
+        const { clock, tasks } = this.#deps;
+        this.#timer?.cancel();
+        this.#timer = {
+            cancel: tasks.after(Math.ceil(dueAt - clock.monotonic()), () =>
+                this.#onTimeout(),
+            ),
+            dueAt,
+        };
+    }
+
+    #dispatch(): void {
+        if (!this.#deps.socket.isReady) return;
+        // Mail that overtook its handshake could not be opened.
+        const pendingHandshakes = new Set<string>();
+        for (const attempt of this.#attempts.values()) {
+            if (attempt.item.kind !== "handshake") continue;
+            pendingHandshakes.add(attempt.item.id);
+            this.#run(attempt, new Set());
+        }
+        for (const attempt of this.#attempts.values()) {
+            if (this.#inFlight.size >= IN_FLIGHT) break;
+            this.#run(attempt, pendingHandshakes);
+        }
+    }
+
+    #endRound(attempt: SendAttempt): void {
+        for (const id of attempt.tried) {
+            this.#inFlight.delete(id);
+            this.#itemKeys.delete(id);
+        }
+        attempt.tried.clear();
+        attempt.dueAt = null;
+    }
+
+    #onTimeout(): void {
+        const { clock, db, tasks } = this.#deps;
+        this.#timer = null;
+        for (const [key, attempt] of this.#attempts) {
+            if (attempt.dueAt === null) continue;
+            if (attempt.dueAt > clock.monotonic()) {
+                this.#setTimer(attempt.dueAt);
+                continue;
+            }
+            attempt.failedRounds += 1;
+            if (
+                attempt.failedRounds >= ROUNDS &&
+                attempt.item.role === "message" &&
+                attempt.item.state === "queued"
+            ) {
+                attempt.dueAt = clock.monotonic() + ROUND_MS;
+                this.#setTimer(attempt.dueAt);
+                tasks.run(() =>
+                    db.transact((tx) =>
+                        this.#deps.outbox.fail(tx, key, attempt.reason),
+                    ),
+                );
+            } else {
+                this.#endRound(attempt);
+            }
+        }
+        this.#dispatch();
+    }
+
+    #track(key: string, item: OutboxItem | undefined): void {
+        const attempt = this.#attempts.get(key);
+        if (!item || !isWaiting(item)) {
+            if (attempt) this.#endRound(attempt);
+            this.#attempts.delete(key);
+        } else if (attempt) {
+            attempt.item = item;
+            if (attempt.dueAt !== null) this.#askForSessions(item);
+        } else {
+            this.#attempts.set(key, {
+                dueAt: null,
+                failedRounds: 0,
+                item,
+                reason: "The server did not answer",
+                tried: new Set(),
+            });
+        }
+    }
+
+    #askForSessions({ parcels, to }: OutboxItem): void {
+        if (parcels?.some(isUnsealed) ?? true)
+            this.#deps.sessionBuilder.ensureSessions(to);
+    }
+
+    #onRefusal({ code, id }: RefuseFrame): void {
+        const attempt = this.#attempts.get(this.#itemKeys.get(id) ?? "");
+        if (!attempt) return;
+        this.#inFlight.delete(id);
+        attempt.reason = REASONS[code];
+        if (code === "stale_devices")
+            this.#deps.sessionBuilder.refresh(attempt.item.to);
+        if (this.#inFlight.size === 0) this.#dispatch();
+    }
+
+    /** After a new device list, refused deliveries need not wait for their next round. */
+    restart(chatKey: string): void {
+        for (const attempt of this.#attempts.values()) {
+            if (attempt.item.to === chatKey) this.#endRound(attempt);
+        }
+        this.#dispatch();
+    }
+
+    #run(attempt: SendAttempt, pendingHandshakes: Set<string>): void {
+        const { item, tried } = attempt;
+        if (attempt.dueAt === null) {
+            attempt.dueAt =
+                this.#deps.clock.monotonic() +
+                Math.min(
+                    LONGEST_ROUND_MS,
+                    ROUND_MS *
+                        2 ** Math.max(0, attempt.failedRounds + 1 - ROUNDS),
+                );
+            this.#setTimer(attempt.dueAt);
+            this.#askForSessions(item);
+        }
+        for (const { deviceId, envelope } of item.parcels ?? []) {
+            if (
+                !envelope ||
+                tried.has(envelope.id) ||
+                pendingHandshakes.has(envelope.sessionId)
+            )
+                continue;
+            tried.add(envelope.id);
+            this.#inFlight.add(envelope.id);
+            this.#itemKeys.set(envelope.id, outboxKey(item));
+            this.#send(item, deviceId, envelope);
+        }
+    }
+
+    #send(
+        { kind, to }: OutboxItem,
+        deviceId: string,
+        { ciphertext, fromKey, id }: NonNullable<DeviceDelivery["envelope"]>,
+    ): void {
+        const { directory, passFor, primitives, socket } = this.#deps;
+        const toHash =
+            this.#mailboxes.get(deviceId + to) ??
+            mailboxHash(primitives, directory.hashOf(to), deviceId);
+        this.#mailboxes.set(deviceId + to, toHash);
+        socket.send<SendFrame>({
+            type: "send",
+            id,
+            fromKey,
+            ciphertext,
+            kind,
+            toHash,
+            listVersion: directory.get(to)?.version ?? 0,
+            pass: passFor(to),
+        });
+    }
+}
