@@ -3,7 +3,6 @@ import { type Primitives, toHex } from "@ecmw/crypto";
 import type { Database } from "./core/database/index.ts";
 import type { ClientConfig, Clock, Platform } from "./core/platform.ts";
 import type { PushGateway } from "./core/push/index.ts";
-import type { Vault } from "./core/vault/index.ts";
 
 import { Browser } from "./browser/index.ts";
 import { Communities } from "./communities/index.ts";
@@ -26,6 +25,7 @@ import {
 import { Sync } from "./core/sync/index.ts";
 import { Tasks } from "./core/tasks/index.ts";
 import { Http, Socket } from "./core/transport/index.ts";
+import { type Vault, vaultSigner } from "./core/vault/index.ts";
 import { Devices, HistoryTransfer, PairingHost } from "./devices/index.ts";
 import { Messenger } from "./direct/index.ts";
 import {
@@ -37,7 +37,12 @@ import {
 } from "./identity/index.ts";
 import { Privacy } from "./privacy/index.ts";
 import { Settings, sharedSettingsIn } from "./settings/index.ts";
-import { ChatPayments, Wallet } from "./wallet/index.ts";
+import {
+    ChatPayments,
+    GatewayClient,
+    Wallet,
+    walletTokens,
+} from "./wallet/index.ts";
 
 interface Deps {
     config: ClientConfig;
@@ -277,7 +282,20 @@ export class Account {
             http,
         });
 
-        this.wallet = new Wallet(this);
+        const wallet = (this.wallet = new Wallet({
+            address: self.address,
+            network: config.network,
+            signer: vaultSigner(vault),
+            clock,
+            db,
+            gateway: new GatewayClient(http),
+            tasks,
+        }));
+        sync.register(walletTokens);
+        wallet.setCurrency(settings.values.currency);
+        settings.watch(({ currency }) => wallet.setCurrency(currency));
+        socket.on("ready", () => wallet.pollNow());
+        socket.on("close", () => wallet.pollNow());
         this.chatPayments = new ChatPayments({
             addressProof: self.addressProof,
             chats,
@@ -287,9 +305,16 @@ export class Account {
             primitives,
             serverNow: () => http.serverNow(),
             tasks,
-            wallet: this.wallet,
+            wallet,
         });
-        this.browser = new Browser(this);
+        this.browser = new Browser({
+            clock,
+            db,
+            sync,
+            tasks,
+            testSiteUrl: config.testSiteUrl,
+            wallet,
+        });
     }
 
     async close(): Promise<void> {

@@ -15,7 +15,7 @@ export interface AddressRules {
     isTest: boolean;
 }
 
-/** The URL class writes every host in punycode, so a lookalike never shows as what it imitates. */
+/** The URL class writes every host in punycode, so a lookalike host cannot pass for the real one. */
 function toUrl(text: string): undefined | URL {
     return URL.canParse(text) ? new URL(text) : undefined;
 }

@@ -9,12 +9,12 @@ import { ProviderError, toProviderError } from "./providerError.ts";
 export type RequestKind =
     "connect" | "message" | "token" | "transaction" | "typedData";
 
-/** One document in the top frame. Its origin is the platform's word, never the page's. */
-export interface Page {
+/** One document in the top frame. Its origin comes from the platform, never from the page. */
+export interface SitePage {
     readonly origin: string;
 }
 
-/** A question for the user. It is never stored. */
+/** A request that waits for the user's approval. It is never stored. */
 export interface SiteRequest {
     id: number;
     /** Rises when the summary changes. An approval names the revision that was on screen. */
@@ -26,7 +26,7 @@ export interface SiteRequest {
     state: "blocked" | "preparing" | "ready";
     needsPasscode: boolean;
     needsSecondConfirmation: boolean;
-    /** It came on the heels of a rejection, so the site may be keeping the user from leaving. */
+    /** It came right after a rejection, so the site may be keeping the user from leaving. */
     isRepeated: boolean;
 }
 
@@ -36,42 +36,39 @@ export interface ApprovalInput {
     despiteWarnings?: boolean | undefined;
 }
 
-export interface Offer {
+export interface PreparedRequest {
     summary: Summary;
     needsSecondConfirmation?: boolean;
-    /** Gives the site's result. It checks `withdrawn` just before the step that cannot be undone. */
-    carryOut: (
-        answer: ApprovalInput,
-        withdrawn: AbortSignal,
-    ) => Promise<unknown>;
+    /** Returns the site's result. It checks `signal` just before the step that cannot be undone. */
+    execute: (input: ApprovalInput, signal: AbortSignal) => Promise<unknown>;
 }
 
-/** Thrown by `carryOut` when the offer no longer holds, and has to be prepared and shown again. */
-export class StaleOfferError extends Error {}
+/** Thrown by `execute` when the summary is out of date, so the request is prepared and shown again. */
+export class StaleRequestError extends Error {}
 
 export function withdrawnError(): InputError {
     return new InputError("The site no longer asks for this.");
 }
 
-interface Entry {
+interface PendingApproval {
     request: SiteRequest;
-    page: Page;
-    prepare: () => Offer | Promise<Offer>;
-    offer?: Offer | undefined;
+    page: SitePage;
+    prepare: () => PreparedRequest | Promise<PreparedRequest>;
+    prepared?: PreparedRequest | undefined;
     /** What the site is told if the user closes the request. */
     refusal: ProviderError;
-    isWorking: boolean;
-    withdrawal: AbortController;
+    isExecuting: boolean;
+    abort: AbortController;
     resolve: (result: unknown) => void;
     reject: (error: unknown) => void;
 }
 
-const PESTERING_MS = 3000;
-const SIGNED: RequestKind[] = ["message", "transaction", "typedData"];
+const REPEAT_WINDOW_MS = 3000;
+const KINDS_THAT_SIGN: RequestKind[] = ["message", "transaction", "typedData"];
 
 /** The requests that wait for the user: at most one for each origin and kind. */
 export class Approvals extends EventEmitter<{ change: [] }> {
-    readonly #entries = new Map<number, Entry>();
+    readonly #pending = new Map<number, PendingApproval>();
     #lastId = 0;
     #lastRejectedAt = -Infinity;
     readonly #clock: Clock;
@@ -82,40 +79,40 @@ export class Approvals extends EventEmitter<{ change: [] }> {
     }
 
     get waiting(): SiteRequest[] {
-        return [...this.#entries.values()].map(({ request }) => request);
+        return [...this.#pending.values()].map(({ request }) => request);
     }
 
     /** After a wrong passcode this throws, and the request goes on waiting. */
     async approve(
         { id, revision }: Pick<SiteRequest, "id" | "revision">,
-        answer: ApprovalInput,
+        input: ApprovalInput,
     ): Promise<void> {
-        const entry = this.#entries.get(id);
-        if (!entry?.offer || entry.request.revision !== revision)
+        const pending = this.#pending.get(id);
+        if (!pending?.prepared || pending.request.revision !== revision)
             throw withdrawnError();
-        if (entry.isWorking) return;
-        entry.isWorking = true;
+        if (pending.isExecuting) return;
+        pending.isExecuting = true;
         try {
-            entry.resolve(
-                await entry.offer.carryOut(answer, entry.withdrawal.signal),
+            pending.resolve(
+                await pending.prepared.execute(input, pending.abort.signal),
             );
-            this.#remove(entry);
+            this.#remove(pending);
         } catch (error) {
-            if (!this.#entries.has(id)) entry.reject(entry.refusal);
-            else if (error instanceof StaleOfferError)
-                void this.#prepare(entry, error.message);
+            if (!this.#pending.has(id)) pending.reject(pending.refusal);
+            else if (error instanceof StaleRequestError)
+                void this.#prepare(pending, error.message);
             throw error;
         } finally {
-            entry.isWorking = false;
+            pending.isExecuting = false;
         }
     }
 
-    /** Shows `summary` at once, and what `prepare` gives when that is ready. */
-    ask(
-        page: Page,
+    /** Shows `summary` at once, and then the summary from `prepare`. Resolves with the site's result. */
+    add(
+        page: SitePage,
         kind: RequestKind,
         summary: Summary,
-        prepare: Entry["prepare"],
+        prepare: PendingApproval["prepare"],
     ): Promise<unknown> {
         const { origin } = page;
         if (this.waiting.some((it) => it.origin === origin && it.kind === kind))
@@ -131,87 +128,91 @@ export class Approvals extends EventEmitter<{ change: [] }> {
                 kind,
                 summary,
                 state: "preparing",
-                needsPasscode: SIGNED.includes(kind),
+                needsPasscode: KINDS_THAT_SIGN.includes(kind),
                 needsSecondConfirmation: false,
                 isRepeated:
                     this.#clock.monotonic() - this.#lastRejectedAt <
-                    PESTERING_MS,
+                    REPEAT_WINDOW_MS,
             };
             const refusal = new ProviderError(
                 "rejected",
                 "User rejected the request.",
             );
-            const entry = {
+            const pending = {
                 request,
                 page,
                 prepare,
                 refusal,
-                isWorking: false,
-                withdrawal: new AbortController(),
+                isExecuting: false,
+                abort: new AbortController(),
                 resolve,
                 reject,
             };
-            this.#entries.set(request.id, entry);
-            void this.#prepare(entry);
+            this.#pending.set(request.id, pending);
+            void this.#prepare(pending);
         });
     }
 
-    /** Withdraws a page's requests. One that is past the point of no return still gives its result. */
-    cancel(page: Page, refusal: ProviderError): void {
-        for (const entry of this.#entries.values()) {
-            if (entry.page !== page) continue;
-            entry.refusal = refusal;
-            this.#refuse(entry);
+    /** Withdraws a page's requests. One that has already been signed and stored still returns its result. */
+    cancel(page: SitePage, refusal: ProviderError): void {
+        for (const pending of this.#pending.values()) {
+            if (pending.page !== page) continue;
+            pending.refusal = refusal;
+            this.#refuse(pending);
         }
     }
 
     reject(id: number): void {
-        const entry = this.#entries.get(id);
-        if (!entry) return;
+        const pending = this.#pending.get(id);
+        if (!pending) return;
         this.#lastRejectedAt = this.#clock.monotonic();
-        this.#refuse(entry);
+        this.#refuse(pending);
     }
 
-    async #prepare(entry: Entry, whyAgain?: string): Promise<void> {
+    async #prepare(
+        pending: PendingApproval,
+        staleReason?: string,
+    ): Promise<void> {
         const warn = (summary: Summary, message: string): Summary => ({
             ...summary,
             warnings: [...summary.warnings, { message, alarming: true }],
         });
-        entry.offer = undefined;
-        this.#revise(entry, { state: "preparing" });
+        pending.prepared = undefined;
+        this.#revise(pending, { state: "preparing" });
         try {
-            entry.offer = await entry.prepare();
-            const { summary, needsSecondConfirmation = false } = entry.offer;
-            this.#revise(entry, {
+            pending.prepared = await pending.prepare();
+            const { summary, needsSecondConfirmation = false } =
+                pending.prepared;
+            this.#revise(pending, {
                 state: "ready",
-                summary: whyAgain ? warn(summary, whyAgain) : summary,
+                summary: staleReason ? warn(summary, staleReason) : summary,
                 needsSecondConfirmation,
             });
         } catch (error) {
-            entry.refusal = toProviderError(error);
+            pending.refusal = toProviderError(error);
             const problem =
                 error instanceof Error ? error.message : String(error);
-            this.#revise(entry, {
+            this.#revise(pending, {
                 state: "blocked",
-                summary: warn(entry.request.summary, problem),
+                summary: warn(pending.request.summary, problem),
             });
         }
     }
 
-    #refuse(entry: Entry): void {
-        // A site that is told "rejected" may pay again, so work under way gives the answer itself.
-        if (!entry.isWorking) entry.reject(entry.refusal);
-        entry.withdrawal.abort();
-        this.#remove(entry);
+    #refuse(pending: PendingApproval): void {
+        // A site that is told "rejected" may pay again, so a request that is executing settles itself.
+        if (!pending.isExecuting) pending.reject(pending.refusal);
+        pending.abort.abort();
+        this.#remove(pending);
     }
 
-    #remove({ request }: Entry): void {
-        if (this.#entries.delete(request.id)) this.emit("change");
+    #remove({ request }: PendingApproval): void {
+        if (this.#pending.delete(request.id)) this.emit("change");
     }
 
-    #revise(entry: Entry, change: Partial<SiteRequest>): void {
-        const revision = entry.request.revision + 1;
-        entry.request = { ...entry.request, ...change, revision };
-        if (this.#entries.has(entry.request.id)) this.emit("change");
+    #revise(pending: PendingApproval, change: Partial<SiteRequest>): void {
+        const revision = pending.request.revision + 1;
+        pending.request = { ...pending.request, ...change, revision };
+        if (this.#pending.has(pending.request.id)) this.emit("change");
     }
 }

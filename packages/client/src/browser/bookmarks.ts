@@ -1,10 +1,8 @@
 import { id as keccakOfText } from "ethers";
 
-import type { Account } from "../account.ts";
-
-import { ONLY } from "../core/database/index.ts";
+import { type Database, ONLY } from "../core/database/index.ts";
 import { InputError } from "../core/errors.ts";
-import { parseWebAddress } from "./address.ts";
+import { type AddressRules, parseWebAddress } from "./address.ts";
 import {
     type Bookmark,
     bookmarks,
@@ -25,21 +23,24 @@ function bookmarkOf(url: string, title: string): Bookmark {
 }
 
 export class Bookmarks {
-    readonly #account: Account;
+    readonly #db: Database;
+    readonly #rules: AddressRules;
     readonly #testSite: Bookmark | undefined;
 
-    constructor(account: Account) {
-        const { network, testSiteUrl } = account.config;
-        this.#account = account;
-        account.sync.register(bookmarks);
-        if (testSiteUrl && network.isTest)
+    constructor(
+        db: Database,
+        rules: AddressRules,
+        testSiteUrl: string | undefined,
+    ) {
+        this.#db = db;
+        this.#rules = rules;
+        if (testSiteUrl && rules.isTest)
             this.#testSite = bookmarkOf(new URL(testSiteUrl).href, "Test site");
     }
 
     get all(): Bookmark[] {
-        const { db } = this.#account;
-        const saved = db.all(bookmarks);
-        const isRemoved = db.peek(testSiteChoice, ONLY)?.isRemoved;
+        const saved = this.#db.all(bookmarks);
+        const isRemoved = this.#db.peek(testSiteChoice, ONLY)?.isRemoved;
         if (this.#testSite && !isRemoved) saved.push(this.#testSite);
         return [...new Map(saved.map((each) => [each.id, each])).values()].sort(
             (one, other) => one.title.localeCompare(other.title),
@@ -47,12 +48,8 @@ export class Bookmarks {
     }
 
     async add(address: string, title: string): Promise<void> {
-        const { config, db } = this.#account;
-        const added = bookmarkOf(
-            parseWebAddress(address, config.network),
-            title,
-        );
-        await db.transact((tx) => {
+        const added = bookmarkOf(parseWebAddress(address, this.#rules), title);
+        await this.#db.transact((tx) => {
             if (added.id === this.#testSite?.id) {
                 tx.put(testSiteChoice, { isRemoved: false });
                 return;
@@ -69,7 +66,7 @@ export class Bookmarks {
     }
 
     remove(id: string): Promise<void> {
-        return this.#account.db.transact((tx) => {
+        return this.#db.transact((tx) => {
             if (id === this.#testSite?.id)
                 tx.put(testSiteChoice, { isRemoved: true });
             if (tx.peek(bookmarks, id)) tx.delete(bookmarks, id);
@@ -77,11 +74,10 @@ export class Bookmarks {
     }
 
     watch(listener: (all: Bookmark[]) => void): () => void {
-        const { db } = this.#account;
-        const tell = (): void => listener(this.all);
+        const notify = (): void => listener(this.all);
         const stops = [
-            db.watch(bookmarks, tell),
-            db.watch(testSiteChoice, tell),
+            this.#db.watch(bookmarks, notify),
+            this.#db.watch(testSiteChoice, notify),
         ];
         return () => stops.forEach((stop) => stop());
     }

@@ -1,17 +1,24 @@
-import type { Account } from "../account.ts";
+import type { Database } from "../core/database/index.ts";
+import type { Clock } from "../core/platform.ts";
 
+import { formatAddress } from "../wallet/index.ts";
 import { type SitePermission, sitePermissions } from "./records.ts";
 
 /** The sites that may see the wallet's address, by exact origin: scheme, host and port. */
 export class Connections {
-    readonly #account: Account;
+    /** With its checksum, as sites get it. */
+    readonly #address: string;
+    readonly #clock: Clock;
+    readonly #db: Database;
 
-    constructor(account: Account) {
-        this.#account = account;
+    constructor(db: Database, clock: Clock, address: string) {
+        this.#address = formatAddress(address);
+        this.#clock = clock;
+        this.#db = db;
     }
 
     get all(): SitePermission[] {
-        return this.#account.db
+        return this.#db
             .all(sitePermissions)
             .sort((one, other) => other.grantedAt - one.grantedAt);
     }
@@ -22,29 +29,26 @@ export class Connections {
     }
 
     find(origin: string): SitePermission | undefined {
-        return this.#account.db.peek(sitePermissions, origin);
+        return this.#db.peek(sitePermissions, origin);
     }
 
     grant(origin: string): Promise<void> {
-        const { clock, db, self } = this.#account;
-        return db.transact((tx) =>
+        return this.#db.transact((tx) =>
             tx.put(sitePermissions, {
                 origin,
-                address: self.address,
-                grantedAt: clock.now(),
+                address: this.#address,
+                grantedAt: this.#clock.now(),
             }),
         );
     }
 
     revoke(origin: string): Promise<void> {
-        return this.#account.db.transact((tx) =>
-            tx.delete(sitePermissions, origin),
-        );
+        return this.#db.transact((tx) => tx.delete(sitePermissions, origin));
     }
 
-    /** Hears of each origin that was connected or revoked. */
+    /** Calls `listener` with each origin that is connected or revoked. Returns an unsubscribe function. */
     watch(listener: (origin: string) => void): () => void {
-        return this.#account.db.watch(sitePermissions, (changes) =>
+        return this.#db.watch(sitePermissions, (changes) =>
             changes.forEach(({ key }) => listener(key)),
         );
     }

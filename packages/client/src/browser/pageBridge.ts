@@ -1,16 +1,17 @@
 import { toQuantity } from "ethers";
 
-import type { Account } from "../account.ts";
-import type { Page } from "./approvals.ts";
+import type { Wallet } from "../wallet/index.ts";
+import type { Approvals, SitePage } from "./approvals.ts";
+import type { Connections } from "./connections.ts";
 
 import { openableOrigin } from "./address.ts";
-import { answerRequest } from "./methods/index.ts";
+import { handleRequest } from "./methods/index.ts";
 import { type PageMessage, readPageMessage } from "./pageMessage.ts";
 import { ProviderError, toProviderError } from "./providerError.ts";
 
 const MAX_OPEN_REQUESTS = 100;
 
-/** A message as the platform reports it. Only `data` is the page's to choose. */
+/** A message as the platform reports it. The page controls only `data`. */
 export interface FrameMessage {
     data: unknown;
     /** The sending frame's URL or origin. */
@@ -21,27 +22,33 @@ export interface FrameMessage {
 /** Hands a message to the top frame, but only if that still has this origin. */
 export type Deliver = (origin: string, message: string) => void;
 
-interface OpenPage extends Page {
+interface OpenPage extends SitePage {
     token: string;
     openRequests: number;
 }
 
+interface Deps {
+    approvals: Approvals;
+    connections: Connections;
+    deliver: Deliver;
+    wallet: Wallet;
+}
+
 /** Joins one WebView, or the web build's frame, to the wallet. */
 export class PageBridge {
-    readonly #account: Account;
-    readonly #deliver: Deliver;
+    readonly #deps: Deps;
     #isClosed = false;
     #page: OpenPage | undefined;
     readonly #stopWatching: () => void;
 
-    constructor(account: Account, deliver: Deliver) {
-        this.#account = account;
-        this.#deliver = deliver;
-        this.#stopWatching = account.browser.connections.watch((origin) => {
+    constructor(deps: Deps) {
+        const { approvals, connections } = deps;
+        this.#deps = deps;
+        this.#stopWatching = connections.watch((origin) => {
             const page = this.#page;
             if (page?.origin !== origin) return;
-            if (!account.browser.connections.find(origin))
-                account.browser.approvals.cancel(
+            if (!connections.find(origin))
+                approvals.cancel(
                     page,
                     new ProviderError(
                         "unauthorized",
@@ -58,25 +65,25 @@ export class PageBridge {
         this.leavePage();
     }
 
-    /** Whatever the page asked for dies with it, and no answer is sent. */
+    /** Cancels the page's requests without replying to them. */
     leavePage(): void {
         const page = this.#page;
         this.#page = undefined;
         if (page)
-            this.#account.browser.approvals.cancel(
+            this.#deps.approvals.cancel(
                 page,
                 new ProviderError("rejected", "The page was left."),
             );
     }
 
-    /** The top frame now shows this URL. A new document of the same origin shows itself by its token. */
+    /** The top frame now shows this URL. A new document of the same origin is recognised by its token. */
     navigated(url: string): void {
         if (this.originOf(url) !== this.#page?.origin) this.leavePage();
     }
 
     /** Undefined for a URL that the browser must not open. */
     originOf(url: string): string | undefined {
-        return openableOrigin(url, this.#account.config.network);
+        return openableOrigin(url, this.#deps.wallet.network);
     }
 
     receive({ data, url, isTopFrame }: FrameMessage): void {
@@ -97,10 +104,10 @@ export class PageBridge {
             this.#sendState(page);
         }
         if (message.type === "bye") this.leavePage();
-        if (message.type === "request") void this.#answer(page, message);
+        if (message.type === "request") void this.#handle(page, message);
     }
 
-    async #answer(
+    async #handle(
         page: OpenPage,
         { id, method, params }: PageMessage & { type: "request" },
     ): Promise<void> {
@@ -110,8 +117,11 @@ export class PageBridge {
                     "limitExceeded",
                     "Too many requests at once.",
                 );
-            const result = await answerRequest(method, {
-                account: this.#account,
+            const { approvals, connections, wallet } = this.#deps;
+            const result = await handleRequest(method, {
+                approvals,
+                connections,
+                wallet,
                 page,
                 params,
             });
@@ -130,18 +140,18 @@ export class PageBridge {
 
     #send(page: OpenPage, message: object): void {
         if (page !== this.#page) return;
-        this.#deliver(
+        this.#deps.deliver(
             page.origin,
             JSON.stringify({ ecmw: 1, page: page.token, ...message }),
         );
     }
 
     #sendState(page: OpenPage): void {
-        const { browser, config } = this.#account;
+        const { connections, wallet } = this.#deps;
         this.#send(page, {
             type: "state",
-            accounts: browser.connections.accountsOf(page.origin),
-            chainId: toQuantity(config.network.chainId),
+            accounts: connections.accountsOf(page.origin),
+            chainId: toQuantity(wallet.network.chainId),
         });
     }
 }

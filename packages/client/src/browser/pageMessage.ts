@@ -5,7 +5,7 @@ export const MAX_MESSAGE_LENGTH = 300_000;
 
 const envelope = z.object({
     ecmw: z.literal(1),
-    /** Random for each document, so that a reload is told from the page before it. */
+    /** Random for each document, so that a reloaded page counts as a new one. */
     page: z.string().max(64),
 });
 
@@ -25,7 +25,7 @@ const pageMessageSchema = z.discriminatedUnion("type", [
 ]);
 export type PageMessage = z.infer<typeof pageMessageSchema>;
 
-/** Pages post all sorts of things. Whatever is not the provider's gives undefined. */
+/** Returns undefined for anything that the provider script did not post. */
 export function readPageMessage(data: unknown): PageMessage | undefined {
     if (typeof data !== "string" || data.length > MAX_MESSAGE_LENGTH)
         return undefined;

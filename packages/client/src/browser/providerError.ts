@@ -19,7 +19,7 @@ const CODES = {
     internal: -32603,
 } as const;
 
-/** The only kind of error whose words reach a site. */
+/** The only kind of error whose message reaches a site. */
 export class ProviderError extends Error {
     readonly code: number;
     readonly data: unknown;
@@ -36,7 +36,7 @@ export class ProviderError extends Error {
     }
 }
 
-/** Any other error's words could name the user's server or files. */
+/** Hides other errors' messages, which could name the user's server or files. */
 export function toProviderError(error: unknown): ProviderError {
     if (error instanceof ProviderError) return error;
     if (error instanceof Refusal && error.status === 429)

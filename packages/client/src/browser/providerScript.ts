@@ -10,7 +10,7 @@ const WALLET_INFO = {
 
 const DELIVERY_EVENT = "ecmw#message";
 
-/** No WebView setting controls the referrer, so every frame gets the policy and is held to it. */
+/** No WebView setting controls the referrer, so this sets the policy in every frame and undoes overrides. */
 const NO_REFERRER = `
 const policy = document.createElement("meta");
 policy.name = "referrer";
@@ -163,7 +163,7 @@ export const FORGET_PATH = "/ecmw/forget";
 /** Asks the page in the web build's frame to say hello again. */
 export const PING = JSON.stringify({ ecmw: 1, type: "ping" });
 
-/** A WebView runs a script in whatever page it has by then, and no page can forge `location`. */
+/** Checks the origin, because the WebView may have navigated by the time it runs the script. No page can forge `location`. */
 export function deliveryScript(origin: string, message: string): string {
     return `if (location.origin === ${JSON.stringify(origin)}) dispatchEvent(new MessageEvent("${DELIVERY_EVENT}", { data: ${JSON.stringify(message)} })); true;`;
 }

@@ -6,7 +6,7 @@ export const MAX_BOOKMARKS = 200;
 export const MAX_TITLE_LENGTH = 80;
 
 const bookmarkSchema = z.object({
-    /** Follows from the URL, so that two devices that bookmark one page make one record. */
+    /** Derived from the URL, so that two devices that bookmark one page make one record. */
     id: z.string(),
     url: z.url({ protocol: /^https?$/ }),
     title: z.string(),

@@ -7,6 +7,7 @@ export {
     isUnlimited,
     spendingOf,
 } from "./calldata/action.ts";
+export { decodeTokenCall } from "./calldata/tokenCall.ts";
 export {
     type ChatPayee,
     ChatPayments,
@@ -23,6 +24,7 @@ export type { PreparedTransaction } from "./send/review.ts";
 export type { Consent } from "./send/transactionSender.ts";
 export type { Warning } from "./send/warnings.ts";
 export * from "./shared/errors.ts";
+export { GatewayClient } from "./shared/gatewayClient.ts";
 export {
     formatOrderPrice,
     type Order,

@@ -13,7 +13,7 @@ const STILL_PENDING_AFTER = 30 * MINUTE;
 
 export interface Holding {
     asset: Asset;
-    /** Null until the chain has been read, or if the token's contract gives no answer. */
+    /** Null until the chain has been read, or if the token's contract does not reply. */
     amount: null | string;
     isListed: boolean;
     isAdded: boolean;

@@ -3,161 +3,218 @@ import { EventEmitter } from "eventemitter3";
 import { SECOND } from "@ecmw/wire";
 import {
     type Balances,
-    lookUpTransactions,
     type Network,
+    type ReadAnswer,
+    readChain,
+    type ReadQuery,
     requestTestFunds,
 } from "@ecmw/wire/chain";
 
-import type { Account } from "../account.ts";
-import type { Collection } from "../core/database/index.ts";
-import type { PreparedTransaction, Standing } from "./send/review.ts";
+import type { Collection, Database, Resident } from "../core/database/index.ts";
+import type { Clock } from "../core/platform.ts";
+import type { WalletSigner } from "../core/walletSigner.ts";
+import type { PreparedTransaction, SendState } from "./send/review.ts";
+import type { GatewayClient } from "./shared/gatewayClient.ts";
 import type { WalletView } from "./view.ts";
 
-import { isTransient, type Job } from "../core/tasks/index.ts";
-import { sharedSettings } from "../settings/index.ts";
-import { activityOf, type LedgerFacts } from "./activity/activity.ts";
-import { History } from "./activity/historyScanner.ts";
-import { type Entry, isLive } from "./activity/transactionRecord.ts";
-import { Tracker } from "./activity/transactionTracker.ts";
-import { Monitor } from "./assets/balanceMonitor.ts";
+import { isTransient, type Job, type Tasks } from "../core/tasks/index.ts";
+import { activityOf, type WalletState } from "./activity/activity.ts";
+import { HistoryScanner } from "./activity/historyScanner.ts";
+import {
+    isInFlight,
+    type TransactionRecord,
+} from "./activity/transactionRecord.ts";
+import { TransactionTracker } from "./activity/transactionTracker.ts";
+import { BalanceMonitor } from "./assets/balanceMonitor.ts";
 import { Tokens } from "./assets/tokens.ts";
 import {
-    walletEntries,
+    transactionRecords,
     walletOrders,
     walletSearchPlans,
     walletSnapshots,
     walletTokens,
 } from "./records.ts";
-import { familiarAddresses } from "./send/knownAddresses.ts";
+import { knownAddressesOf } from "./send/knownAddresses.ts";
 import { TransactionBuilder } from "./send/transactionBuilder.ts";
 import {
     type Consent,
-    Sender,
     type SendHooks,
+    TransactionSender,
 } from "./send/transactionSender.ts";
-import { Shelf } from "./shared/chainScopedStore.ts";
-import { contextOf, type WalletContext } from "./shared/context.ts";
+import {
+    type ChainScoped,
+    ChainScopedStore,
+} from "./shared/chainScopedStore.ts";
 import { WalletError } from "./shared/errors.ts";
 import { Orders } from "./trade/orders.ts";
 import { Swaps } from "./trade/swaps.ts";
 
-const SHOWN: Collection[] = [
-    sharedSettings,
-    walletEntries,
-    walletOrders,
-    walletTokens,
-];
+type NameSource = () => Record<string, string>;
+type LookupSource = (records: TransactionRecord[]) => string[];
+
+interface Deps {
+    address: string;
+    network: Network;
+    signer: WalletSigner;
+    clock: Clock;
+    /** Records are keyed by chain and not by address, so one database holds one wallet. */
+    db: Database;
+    gateway: GatewayClient;
+    tasks: Tasks;
+}
 
 /**
- * The Ethereum wallet. It asks the server about its address only while a screen watches it
- * or something of its own is under way, so merely chatting never shows the server the address.
+ * One Ethereum address on one network. It polls only while a screen watches it or a transaction
+ * or order is under way, so chatting alone never shows the server the address.
  */
 export class Wallet extends EventEmitter<{ change: [] }> {
     /** In lower case. */
     readonly address: string;
-    readonly network: Network;
     readonly builder: TransactionBuilder;
+    readonly network: Network;
     readonly orders: Orders;
-
+    readonly signer: WalletSigner;
     readonly swaps: Swaps;
     readonly tokens: Tokens;
-    readonly #account: Account;
-    readonly #context: WalletContext;
-    readonly #entries: Shelf<Entry>;
-    readonly #history: History;
-    readonly #monitor: Monitor;
-    readonly #poll: Job;
-    readonly #sender: Sender;
-    readonly #tracker: Tracker;
-    readonly #lookupSources: ((entries: Entry[]) => string[])[] = [];
-    readonly #nameSources: (() => Record<string, string>)[] = [];
+    readonly #clock: Clock;
+    readonly #gateway: GatewayClient;
+    readonly #lookupSources: LookupSource[] = [];
+    readonly #monitor: BalanceMonitor;
+    readonly #nameSources: NameSource[] = [];
+    readonly #pollJob: Job;
+    readonly #records: ChainScopedStore<TransactionRecord>;
+    readonly #scanner: HistoryScanner;
+    readonly #sender: TransactionSender;
+    readonly #tasks: Tasks;
+    readonly #tracker: TransactionTracker;
     #cancelPoll = (): void => undefined;
+    #currency = "USD";
     #view: undefined | WalletView;
     #watchers = 0;
 
-    constructor(account: Account) {
+    constructor(deps: Deps) {
         super();
-        const { db, socket, sync, tasks } = account;
-        const { network } = account.config;
-        const context = contextOf(account, () => this.invalidateView());
-        const readStanding = (): Promise<Standing> => this.#readStanding();
-        this.#account = account;
-        this.#context = context;
-        this.address = context.address;
+        const { clock, db, gateway, network, signer, tasks } = deps;
+        const address = deps.address.toLowerCase();
+        this.address = address;
         this.network = network;
-        this.#entries = new Shelf(db, network.chainId, walletEntries);
-        this.tokens = new Tokens(
-            context,
-            new Shelf(db, network.chainId, walletTokens),
-        );
-        this.#monitor = new Monitor(
-            context,
-            new Shelf(db, network.chainId, walletSnapshots),
-            this.tokens,
-        );
-        this.#tracker = new Tracker(context, this.#entries);
-        this.#history = new History(
-            context,
-            new Shelf(db, network.chainId, walletSearchPlans),
-            this.#entries,
-            this.tokens,
-        );
-        this.#sender = new Sender(
-            account,
-            context,
-            this.#entries,
-            this.#tracker,
-            readStanding,
-        );
-        this.builder = new TransactionBuilder(context, readStanding);
-        this.swaps = new Swaps(
-            context,
-            this.builder,
-            this.#monitor,
-            readStanding,
-        );
-        this.orders = new Orders(
-            context,
-            new Shelf(db, network.chainId, walletOrders),
-            this.builder,
-            this.#sender,
-        );
-        this.#poll = tasks.job(() => this.#pollOnce());
+        this.signer = signer;
+        this.#clock = clock;
+        this.#gateway = gateway;
+        this.#tasks = tasks;
 
-        sync.register(walletTokens);
-        const { wake } = this.#poll;
-        db.watch(walletTokens, () => this.tokens.reload());
-        for (const collection of SHOWN)
-            db.watch(collection, () => this.invalidateView());
-        db.watch(walletTokens, wake);
-        for (const collection of [
-            walletEntries,
-            walletOrders,
-        ] as Collection[]) {
+        const storeOf = <Value>(
+            collection: Resident<ChainScoped<Value>>,
+        ): ChainScopedStore<Value> =>
+            new ChainScopedStore(db, network.chainId, collection);
+        const onChange = (): void => this.invalidateView();
+        const readState = (): Promise<SendState> => this.#readSendState();
+        const records = storeOf(transactionRecords);
+        const tokens = new Tokens({
+            added: storeOf(walletTokens),
+            address,
+            gateway,
+            network,
+        });
+        const monitor = new BalanceMonitor({
+            address,
+            clock,
+            gateway,
+            network,
+            onChange,
+            saved: storeOf(walletSnapshots),
+            tokens,
+        });
+        const tracker = new TransactionTracker({ address, gateway, records });
+        const builder = new TransactionBuilder(gateway, readState);
+        const sender = new TransactionSender({
+            address,
+            clock,
+            db,
+            gateway,
+            network,
+            readState,
+            records,
+            signer,
+            tracker,
+        });
+        this.#scanner = new HistoryScanner({
+            address,
+            gateway,
+            onChange,
+            records,
+            saved: storeOf(walletSearchPlans),
+            tokens,
+        });
+        this.swaps = new Swaps({
+            address,
+            builder,
+            clock,
+            gateway,
+            monitor,
+            network,
+            readState,
+        });
+        this.orders = new Orders({
+            address,
+            builder,
+            clock,
+            gateway,
+            network,
+            orders: storeOf(walletOrders),
+            sender,
+        });
+        this.builder = builder;
+        this.tokens = tokens;
+        this.#monitor = monitor;
+        this.#records = records;
+        this.#sender = sender;
+        this.#tracker = tracker;
+        this.#pollJob = tasks.job(() => this.#pollOnce());
+
+        db.watch(walletTokens, () => {
+            tokens.reload();
+            this.invalidateView();
+            this.pollNow();
+        });
+        const polled: Collection[] = [transactionRecords, walletOrders];
+        for (const collection of polled) {
             db.watch(collection, (changes) => {
+                this.invalidateView();
                 if (changes.some(({ before }) => !before)) this.#pollLater();
             });
         }
-        socket.on("ready", wake).on("close", wake);
-        wake();
+        this.pollNow();
+    }
+
+    get state(): WalletState {
+        const { block = 0, nonce = 0 } = this.#monitor.snapshot?.balances ?? {};
+        return {
+            address: this.address,
+            network: this.network,
+            assets: this.tokens.assets,
+            records: this.#records.values(),
+            block,
+            nonce,
+        };
     }
 
     get view(): WalletView {
-        return (this.#view ??= this.#describe());
+        return (this.#view ??= this.#buildView());
     }
 
-    /** Keeps the view up to date until the result is called. */
+    /** Keeps the view up to date. Returns an unsubscribe function. */
     watch(): () => void {
         if (this.#watchers++ === 0) {
-            this.#monitor.doubt();
-            this.#poll.wake();
+            this.#monitor.markStale();
+            this.pollNow();
         }
         return () => void (this.#watchers -= 1);
     }
 
     /** Resolves when balances, transactions, orders and history are as of the newest block. */
     async refresh(): Promise<void> {
-        await this.#history.catchUp(await this.#followChain());
+        await this.#scanner.catchUp(await this.#pollChain());
     }
 
     /** Signs the transaction, stores it and broadcasts it. Returns its hash. */
@@ -169,24 +226,33 @@ export class Wallet extends EventEmitter<{ change: [] }> {
         return (await this.#sender.send(prepared, consent, hooks)).hash;
     }
 
+    /** 1 ETH, on a test network. */
+    async getTestFunds(): Promise<void> {
+        await this.#gateway.call(requestTestFunds, { address: this.address });
+    }
+
+    /** Passes a read-only JSON-RPC call to the node, without a retry. */
+    readChain(query: ReadQuery): Promise<ReadAnswer> {
+        return this.#gateway.call(readChain, query, { attempts: 1 });
+    }
+
     async readLatestBlock(): Promise<number> {
         return (await this.#monitor.update()).block;
     }
 
     /** Adds a source of names by address, for the view and the lookalike warning. */
-    registerNames(source: () => Record<string, string>): void {
+    registerNames(source: NameSource): void {
         this.#nameSources.push(source);
     }
 
-    /** Adds a source of up to `MAX_LOOKUPS` hashes, which each poll looks up and records once they are mined. */
-    registerLookups(source: (entries: Entry[]) => string[]): void {
+    /** Adds a source of up to `MAX_LOOKUPS` hashes. Each poll looks them up, and records the mined ones. */
+    registerLookups(source: LookupSource): void {
         this.#lookupSources.push(source);
     }
 
-    /** 1 ETH, on a test network. */
-    async getTestFunds(): Promise<void> {
-        const { address, ask } = this.#context;
-        await ask(requestTestFunds, { address });
+    setCurrency(currency: string): void {
+        this.#currency = currency;
+        this.invalidateView();
     }
 
     /** Emits "change", unless nobody has read the view since the last time. */
@@ -194,72 +260,35 @@ export class Wallet extends EventEmitter<{ change: [] }> {
         const wasRead = this.#view !== undefined;
         this.#view = undefined;
         if (wasRead)
-            this.#account.tasks.run(
-                () => this.#account.tasks.stopped || this.emit("change"),
-            );
+            this.#tasks.run(() => this.#tasks.stopped || this.emit("change"));
     }
 
-    #describe(): WalletView {
-        const facts = this.state;
-        const { prices, connectivity, snapshot } = this.#monitor;
+    /** Does nothing unless the wallet is watched or has something under way. */
+    pollNow(): void {
+        this.#pollJob.wake();
+    }
+
+    #buildView(): WalletView {
+        const { state, tokens } = this;
+        const { connectivity, prices, snapshot } = this.#monitor;
         return {
-            address: facts.address,
-            network: facts.network,
+            address: this.address,
+            network: this.network,
             connectivity,
             updatedAt: snapshot?.updatedAt ?? null,
-            holdings: [...facts.assets.values()].map((asset) => ({
+            holdings: [...state.assets.values()].map((asset) => ({
                 asset,
                 amount: snapshot?.balances.amounts[asset.id] ?? null,
-                isListed: this.tokens.isListed(asset.id),
-                isAdded: this.tokens.isAdded(asset.id),
+                isListed: tokens.isListed(asset.id),
+                isAdded: tokens.isAdded(asset.id),
             })),
             prices,
-            currency: this.#account.settings.values.currency,
-            activity: activityOf(facts),
-            history: this.#history.coverage,
-            orders: this.orders.list(facts.entries),
+            currency: this.#currency,
+            activity: activityOf(state),
+            history: this.#scanner.coverage,
+            orders: this.orders.list(state.records),
             names: this.#names(),
         };
-    }
-
-    get state(): LedgerFacts {
-        const { address, network } = this.#context;
-        const { block = 0, nonce = 0 } = this.#monitor.snapshot?.balances ?? {};
-        return {
-            address,
-            network,
-            assets: this.tokens.assets,
-            entries: this.#entries.values(),
-            block,
-            nonce,
-        };
-    }
-
-    async #followChain(): Promise<Balances> {
-        const balances = await this.#monitor.update();
-        await this.#tracker.follow(balances);
-        for (const source of this.#lookupSources) {
-            const hashes = source(this.#entries.values());
-            if (hashes.length === 0) continue;
-            for (const mined of await this.#context.ask(lookUpTransactions, {
-                address: this.address,
-                hashes,
-            }))
-                if (typeof mined !== "string")
-                    await this.#history.record(mined, balances.block, {
-                        isClaimed: true,
-                    });
-        }
-        await this.orders.follow();
-        return balances;
-    }
-
-    #isWanted(): boolean {
-        return (
-            this.#watchers > 0 ||
-            this.orders.hasRecentOpenOrder ||
-            this.#entries.values().some(isLive)
-        );
     }
 
     #names(): Record<string, string> {
@@ -268,22 +297,42 @@ export class Wallet extends EventEmitter<{ change: [] }> {
         );
     }
 
+    #needsPolling(): boolean {
+        return (
+            this.#watchers > 0 ||
+            this.orders.hasRecentOpenOrder ||
+            this.#records.values().some(isInFlight)
+        );
+    }
+
+    async #pollChain(): Promise<Balances> {
+        const balances = await this.#monitor.update();
+        await this.#tracker.poll(balances);
+        for (const source of this.#lookupSources)
+            await this.#scanner.lookUp(
+                source(this.#records.values()),
+                balances.block,
+            );
+        await this.orders.poll();
+        return balances;
+    }
+
     #pollLater(): void {
         this.#cancelPoll();
-        this.#cancelPoll = this.#account.tasks.after(
-            Math.max(1, this.#context.network.blockSeconds / 2) * SECOND,
-            this.#poll.wake,
+        this.#cancelPoll = this.#tasks.after(
+            Math.max(1, this.network.blockSeconds / 2) * SECOND,
+            this.#pollJob.wake,
         );
     }
 
     /** An outage shows in the view, and the next poll is the retry. */
     async #pollOnce(): Promise<void> {
-        if (!this.#isWanted()) return;
+        if (!this.#needsPolling()) return;
         try {
-            const balances = await this.#followChain();
+            const balances = await this.#pollChain();
             // A long search must not hold up the next balance.
-            this.#account.tasks.run(() =>
-                this.#history.catchUp(balances, () => this.#isWanted()),
+            this.#tasks.run(() =>
+                this.#scanner.catchUp(balances, () => this.#needsPolling()),
             );
         } catch (error) {
             if (!isTransient(error) && !(error instanceof WalletError))
@@ -292,14 +341,14 @@ export class Wallet extends EventEmitter<{ change: [] }> {
         this.#pollLater();
     }
 
-    async #readStanding(): Promise<Standing> {
+    async #readSendState(): Promise<SendState> {
         const balances = await this.#monitor.update();
-        const facts = this.state;
+        const { state } = this;
         return {
-            ...facts,
+            ...state,
             balances,
-            familiar: familiarAddresses(facts, this.#names()),
-            now: this.#context.now(),
+            knownAddresses: knownAddressesOf(state, this.#names()),
+            now: this.#clock.now(),
         };
     }
 }

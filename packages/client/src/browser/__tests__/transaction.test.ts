@@ -19,10 +19,12 @@ import {
 import { CONTRACTS, startDevnet } from "@ecmw/devnet";
 import { PASSCODE, until, World } from "@ecmw/testkit";
 
+import { InputError } from "../../core/errors.ts";
 import { alarmsOf, DOLLAR, rowsOf, STRANGER } from "./samples.ts";
 import { Tab } from "./tab.ts";
 
 const MILLI = toHex(parseEther("0.001"));
+const NO_LONGER_ASKED = new InputError("The site no longer asks for this.");
 let devnet, world, phone, tab, from;
 
 beforeAll(async () => {
@@ -50,7 +52,7 @@ async function blocked(method, params) {
     const reply = tab.ask(method, params);
     const request = await tab.sheet();
     expect(request.state).toBe("blocked");
-    await expect(tab.approve()).rejects.toThrow();
+    await expect(tab.approve()).rejects.toThrow(NO_LONGER_ASKED);
     tab.browser.approvals.reject(request.id);
     return {
         code: (await reply).error.code,
@@ -197,7 +199,7 @@ test("if the wallet sends something else meanwhile, the request is shown again a
     ]);
     await expect(
         tab.browser.approvals.approve(stale, { passcode: PASSCODE }),
-    ).rejects.toThrow();
+    ).rejects.toThrow(NO_LONGER_ASKED);
     await tab.approve();
     expect((await devnet.node.getTransaction((await reply).result)).nonce).toBe(
         1,

@@ -1,8 +1,8 @@
-import { dataLength, Interface } from "ethers";
+import { dataLength } from "ethers";
 
 import { type Call, ETH } from "@ecmw/wire/chain";
 
-import { formatAmount } from "../../wallet/index.ts";
+import { decodeTokenCall, formatAmount } from "../../wallet/index.ts";
 import { invalidParams } from "../providerError.ts";
 import {
     addressRow,
@@ -14,45 +14,16 @@ import {
     tokenRow,
 } from "./summary.ts";
 
-/** The calls that move tokens or let someone else move them: ERC-20, ERC-721, ERC-1155 and Permit2. */
-const TOKEN_CALLS = new Interface([
-    "function transfer(address to, uint256 amount)",
-    "function transferFrom(address from, address to, uint256 amount)",
-    "function approve(address spender, uint256 amount)",
-    "function approve(address token, address spender, uint160 amount, uint48 expiration)",
-    "function increaseAllowance(address spender, uint256 amount)",
-    "function increaseApproval(address spender, uint256 amount)",
-    "function setApprovalForAll(address spender, bool approved)",
-    "function safeTransferFrom(address from, address to, uint256 id)",
-    "function safeTransferFrom(address from, address to, uint256 id, bytes data)",
-    "function safeTransferFrom(address from, address to, uint256 id, uint256 amount, bytes data)",
-]);
-
-type Arguments = Record<"from" | "spender" | "to" | "token", string> &
-    Record<"amount" | "expiration" | "id", bigint> & { approved: boolean };
-
-function readTokenCall(
-    data: string,
-): undefined | { name: string; args: Partial<Arguments> } {
-    if (dataLength(data) < 4) return undefined;
-    const fragment = TOKEN_CALLS.getFunction(data.slice(0, 10));
-    if (!fragment) return undefined;
-    try {
-        const args = TOKEN_CALLS.decodeFunctionData(fragment, data).toObject();
-        return { name: fragment.name, args };
-    } catch {
-        // Older contracts pad or mask such arguments and carry on, so this would hide an approval.
-        throw invalidParams(`The arguments of ${fragment.name} are malformed.`);
-    }
-}
-
 function describeTokenCall(
     contract: string,
     data: string,
     context: DecodeContext,
 ): Summary | undefined {
-    const call = readTokenCall(data);
+    const call = decodeTokenCall(data);
     if (!call) return undefined;
+    // Older contracts pad or mask malformed arguments and carry on, so showing an unknown call would hide an approval.
+    if (!call.args)
+        throw invalidParams(`The arguments of ${call.name} are malformed.`);
     const { amount, approved, expiration, from, id, spender, to } = call.args;
     const { token = contract } = call.args;
 

@@ -78,7 +78,7 @@ function describeText(text: string, context: DecodeContext): Summary {
     };
 }
 
-/** `personal_sign` (EIP-191). Hex is the bytes that it spells, and anything else is text. */
+/** `personal_sign` (EIP-191). Hex is read as bytes, and anything else as text. */
 export function decodeMessage(data: string, context: DecodeContext): Signable {
     const bytes = toBytes(data);
     if (bytes.length > MAX_SIGNED_BYTES)

@@ -15,7 +15,7 @@ import {
     tokenRow,
 } from "./summary.ts";
 
-const SPENDS_LIKE_A_TRANSACTION =
+const PERMIT_WARNING =
     "This signature costs nothing, but it lets someone else move your tokens.";
 
 const uint = z.bigint().nonnegative();
@@ -63,7 +63,7 @@ interface Permit {
     deadline: bigint;
     /** When the allowance ends, if it ever does. */
     expiry?: bigint;
-    /** The fields of the message that this reading stands for. */
+    /** The message's fields that the summary already shows. */
     fields: string[];
 }
 
@@ -76,41 +76,41 @@ function readPermit(
     if (/^Permit(Single|Batch)$/.test(type))
         return readPermit2Allowance(message);
     if (!/^Permit(Batch)?(Witness)?TransferFrom$/.test(type)) return undefined;
-    const once = permit2Transfer.safeParse(message).data;
+    const transfer = permit2Transfer.safeParse(message).data;
     return (
-        once && {
-            ...once,
-            allowances: once.permitted,
-            fields: Object.keys(once),
+        transfer && {
+            ...transfer,
+            allowances: transfer.permitted,
+            fields: Object.keys(transfer),
         }
     );
 }
 
 function readTokenPermit(message: unknown, token: string): Permit | undefined {
-    const plain = erc2612.safeParse(message).data;
-    if (plain)
+    const erc2612Permit = erc2612.safeParse(message).data;
+    if (erc2612Permit)
         return {
-            ...plain,
-            allowances: [{ token, amount: plain.value }],
-            fields: Object.keys(plain),
+            ...erc2612Permit,
+            allowances: [{ token, amount: erc2612Permit.value }],
+            fields: Object.keys(erc2612Permit),
         };
 
-    const allOrNothing = dai.safeParse(message).data;
-    if (!allOrNothing) return undefined;
-    const { spender, allowed, expiry } = allOrNothing;
+    const daiPermit = dai.safeParse(message).data;
+    if (!daiPermit) return undefined;
+    const { spender, allowed, expiry } = daiPermit;
     return {
         spender,
         allowances: [{ token, amount: allowed ? MAX_UINT256 : 0n }],
         // DAI reads 0 as no deadline.
         deadline: expiry || MAX_UINT256,
-        fields: Object.keys(allOrNothing),
+        fields: Object.keys(daiPermit),
     };
 }
 
 function readPermit2Allowance(message: unknown): Permit | undefined {
-    const lasting = permit2Allowance.safeParse(message).data;
-    if (!lasting) return undefined;
-    const { spender, details, sigDeadline } = lasting;
+    const allowance = permit2Allowance.safeParse(message).data;
+    if (!allowance) return undefined;
+    const { spender, details, sigDeadline } = allowance;
     return {
         spender,
         allowances: details,
@@ -119,7 +119,7 @@ function readPermit2Allowance(message: unknown): Permit | undefined {
         expiry: details
             .map(({ expiration }) => expiration || sigDeadline)
             .reduce((latest, each) => (each > latest ? each : latest), 0n),
-        fields: Object.keys(lasting),
+        fields: Object.keys(allowance),
     };
 }
 
@@ -130,7 +130,7 @@ export function describePermit(
 ): (Pick<Permit, "fields"> & Summary) | undefined {
     const { type, message, verifyingContract: contract } = data;
     if (!contract) return undefined;
-    const warnings = [{ message: SPENDS_LIKE_A_TRANSACTION }];
+    const warnings = [{ message: PERMIT_WARNING }];
 
     const transfer = erc3009.safeParse(message).data;
     if (transfer && type.endsWith("WithAuthorization")) {

@@ -17,7 +17,7 @@ export interface SummaryRow {
 
 export interface SummaryWarning {
     message: string;
-    /** The request bears the marks of a theft. */
+    /** Drawn in red, because the request looks like a theft. */
     alarming?: boolean;
 }
 
@@ -27,7 +27,7 @@ export interface Summary {
     title: string;
     rows: SummaryRow[];
     warnings: SummaryWarning[];
-    /** Everything that is signed, where the rows are only a reading of it. */
+    /** Everything that is signed, when `rows` only summarises it. */
     details?: SummaryRow[];
 }
 

@@ -30,7 +30,7 @@ const DOMAIN_FIELDS = [
 const MAX_VALUES = 2000;
 /** Fields of the permit standards that give nothing away. */
 const ROUTINE_FIELDS = ["from", "holder", "nonce", "owner", "validAfter"];
-const ANY_NETWORK = {
+const NO_CHAIN_WARNING = {
     message:
         "This signature names no network, so it may work on other networks where this address holds assets.",
     alarming: true,
@@ -68,14 +68,14 @@ function parseJson(text: string): unknown {
     }
 }
 
-function leaves(value: TypedValue, path: string[]): SummaryRow[] {
+function flattenToRows(value: TypedValue, path: string[]): SummaryRow[] {
     if (typeof value !== "object") {
         const text = revealHidden(String(value));
         const mono = typeof value === "bigint" || text.startsWith("0x");
         return [{ label: revealHidden(path.join(" › ")), value: text, mono }];
     }
     return Object.entries(value).flatMap(([key, inner]) =>
-        leaves(inner, [
+        flattenToRows(inner, [
             ...path,
             Array.isArray(value) ? String(Number(key) + 1) : key,
         ]),
@@ -101,7 +101,7 @@ function readStruct(
 ): { hash: string; rows: SummaryRow[]; value: TypedValue } {
     const types = typesUsedBy(name, allTypes);
     const value = readTyped(name, given, types, [path]);
-    const rows = leaves(value, []);
+    const rows = flattenToRows(value, []);
     if (rows.length > MAX_VALUES)
         throw invalidParams("The typed data is too long to review.");
     return { hash: hashStruct(name, types, value), rows, value };
@@ -138,8 +138,10 @@ export function decodeTypedData(
 
     const signed = signedDomainSchema.parse(domain.value);
     const { name, verifyingContract } = signed;
-    const unbound =
-        verifyingContract && signed.chainId === undefined ? [ANY_NETWORK] : [];
+    const chainWarnings =
+        verifyingContract && signed.chainId === undefined
+            ? [NO_CHAIN_WARNING]
+            : [];
     const domainRows = domain.rows.map((row) => ({
         ...row,
         label: `Domain › ${row.label}`,
@@ -150,18 +152,18 @@ export function decodeTypedData(
         context,
     );
     if (permit) {
-        const told = [...permit.fields, ...ROUTINE_FIELDS];
+        const shownFields = [...permit.fields, ...ROUTINE_FIELDS];
         const others = Object.entries(
             message?.value as Record<string, TypedValue>,
         )
-            .filter(([field]) => !told.includes(field))
-            .flatMap(([field, value]) => leaves(value, [field]));
+            .filter(([field]) => !shownFields.includes(field))
+            .flatMap(([field, value]) => flattenToRows(value, [field]));
         return {
             digest,
             summary: {
                 title: permit.title,
                 rows: [...permit.rows, ...others],
-                warnings: [...permit.warnings, ...unbound],
+                warnings: [...permit.warnings, ...chainWarnings],
                 details: [...fields, ...domainRows],
             },
         };
@@ -184,7 +186,7 @@ export function decodeTypedData(
                           message:
                               "A contract can act on this signature, which may move your assets. Sign only what you expect.",
                       },
-                      ...unbound,
+                      ...chainWarnings,
                   ]
                 : [],
             details: domainRows,

@@ -10,7 +10,7 @@ const ARRAY_SUFFIX = /\[\d*\]$/;
 const ATOMIC = /^(address|bool|string|bytes\d*|u?int\d*)$/;
 const INTEGER = /^(-?\d{1,78}|0x[\da-f]{1,64})$/i;
 const MAX_DEPTH = 32;
-/** The search for circular types takes twice as long with each further one. */
+/** The search for circular types takes twice as long with each further type. */
 const MAX_TYPES = 16;
 
 /** The struct types that `root` uses. Sites send unused ones too, which are no part of the hash. */
@@ -34,7 +34,7 @@ export function readInteger(value: unknown): bigint | undefined {
     return Number.isSafeInteger(value) ? BigInt(value as number) : undefined;
 }
 
-function readAtom(type: string, value: unknown): TypedValue | undefined {
+function readAtomic(type: string, value: unknown): TypedValue | undefined {
     if (type.includes("int")) return readInteger(value);
     if (type === "bool") return typeof value === "boolean" ? value : undefined;
     if (typeof value !== "string") return undefined;
@@ -47,7 +47,7 @@ function readAtom(type: string, value: unknown): TypedValue | undefined {
 }
 
 /**
- * Gives the one value that is both shown and hashed. A field that its type does not list is dropped,
+ * Returns the one value that is both shown and hashed. A field that its type does not list is dropped,
  * since it is not signed. A value that wallets read in different ways ("false", a decimal address) is refused.
  */
 export function readTyped(
@@ -66,7 +66,7 @@ export function readTyped(
                 readTyped(itemType, item, types, [...path, String(index + 1)]),
             );
     } else if (ATOMIC.test(type)) {
-        read = readAtom(type, value);
+        read = readAtomic(type, value);
     } else if (typeof value === "object" && value !== null) {
         const given = new Map<string, unknown>(Object.entries(value));
         read = Object.fromEntries(

@@ -1,19 +1,20 @@
 import { z } from "zod";
 
-import type { Asking, Method } from "./context.ts";
+import type { ProviderMethod, ProviderRequest } from "./context.ts";
 
+import { formatAddress } from "../../wallet/index.ts";
 import { parseParams } from "../providerError.ts";
 
 const ACCOUNTS = "eth_accounts";
 const permissionParams = z.tuple([z.object({ [ACCOUNTS]: z.object({}) })]);
 
-function accounts({ account, page }: Asking): string[] {
-    return account.browser.connections.accountsOf(page.origin);
+function accounts({ connections, page }: ProviderRequest): string[] {
+    return connections.accountsOf(page.origin);
 }
 
 /** In EIP-2255's shape. */
-function permissions({ account, page }: Asking): object[] {
-    const granted = account.browser.connections.find(page.origin);
+function permissions({ connections, page }: ProviderRequest): object[] {
+    const granted = connections.find(page.origin);
     if (!granted) return [];
     return [
         {
@@ -27,15 +28,19 @@ function permissions({ account, page }: Asking): object[] {
     ];
 }
 
-async function connect({ account, page }: Asking): Promise<void> {
-    const { approvals, connections } = account.browser;
+async function connect({
+    approvals,
+    connections,
+    page,
+    wallet,
+}: ProviderRequest): Promise<void> {
     if (connections.find(page.origin)) return;
     const summary = {
         title: "Connect wallet",
         rows: [
             {
                 label: "It will see",
-                value: account.self.address,
+                value: formatAddress(wallet.address),
                 mono: true,
                 note: "Your wallet address, and so its balances and history",
             },
@@ -43,32 +48,32 @@ async function connect({ account, page }: Asking): Promise<void> {
                 label: "It can ask you to",
                 value: "Sign messages and send transactions, each with your passcode",
             },
-            { label: "Network", value: account.config.network.name },
+            { label: "Network", value: wallet.network.name },
         ],
         warnings: [],
     };
-    await approvals.ask(page, "connect", summary, () => ({
+    await approvals.add(page, "connect", summary, () => ({
         summary,
-        carryOut: () => connections.grant(page.origin),
+        execute: () => connections.grant(page.origin),
     }));
 }
 
-export const accountMethods: Record<string, Method> = {
+export const accountMethods: Record<string, ProviderMethod> = {
     eth_accounts: accounts,
-    eth_coinbase: (asking) => accounts(asking)[0] ?? null,
+    eth_coinbase: (request) => accounts(request)[0] ?? null,
     wallet_getPermissions: permissions,
-    async eth_requestAccounts(asking) {
-        await connect(asking);
-        return accounts(asking);
+    async eth_requestAccounts(request) {
+        await connect(request);
+        return accounts(request);
     },
-    async wallet_requestPermissions(asking) {
-        parseParams(permissionParams, asking.params);
-        await connect(asking);
-        return permissions(asking);
+    async wallet_requestPermissions(request) {
+        parseParams(permissionParams, request.params);
+        await connect(request);
+        return permissions(request);
     },
-    async wallet_revokePermissions({ account, page, params }) {
+    async wallet_revokePermissions({ connections, page, params }) {
         parseParams(permissionParams, params);
-        const { connections } = account.browser;
+
         if (connections.find(page.origin))
             await connections.revoke(page.origin);
         return null;

@@ -1,19 +1,22 @@
 import { z } from "zod";
 
-import type { Account } from "../../account.ts";
-import type { Page } from "../approvals.ts";
+import type { Wallet } from "../../wallet/index.ts";
+import type { Approvals, SitePage } from "../approvals.ts";
+import type { Connections } from "../connections.ts";
 import type { DecodeContext } from "../decode/summary.ts";
 
 import { ProviderError } from "../providerError.ts";
 
-/** One request of one page. */
-export interface Asking {
-    account: Account;
-    page: Page;
+/** One call from a page, with the services that handle it. */
+export interface ProviderRequest {
+    approvals: Approvals;
+    connections: Connections;
+    page: SitePage;
     params: unknown;
+    wallet: Wallet;
 }
 
-export type Method = (asking: Asking) => unknown;
+export type ProviderMethod = (request: ProviderRequest) => unknown;
 
 const NOT_HEX = "must be a hex number, such as 0x1";
 
@@ -28,26 +31,32 @@ export const quantityParam = z
     )
     .transform((value) => (/^0x$/i.test(String(value)) ? 0n : BigInt(value)));
 
-export function decodeContextOf({ account, page }: Asking): DecodeContext {
+export function decodeContextOf({
+    page,
+    wallet,
+}: Pick<ProviderRequest, "page" | "wallet">): DecodeContext {
     return {
-        address: account.self.address.toLowerCase(),
-        chainId: account.config.network.chainId,
+        address: wallet.address,
+        chainId: wallet.network.chainId,
         origin: page.origin,
-        findToken: (contract) => account.wallet.tokens.assets.get(contract),
+        findToken: (contract) => wallet.tokens.assets.get(contract),
     };
 }
 
-/** Comes before any look at the params, so that a site that is not connected cannot test a guess at the address. */
-export function requireConnection({ account, page }: Asking): void {
-    if (!account.browser.connections.find(page.origin))
+/** Call this before reading the params, so that an unconnected site cannot test a guess at the address. */
+export function requireConnection({
+    connections,
+    page,
+}: Pick<ProviderRequest, "connections" | "page">): void {
+    if (!connections.find(page.origin))
         throw new ProviderError(
             "unauthorized",
             "This site is not connected. Call eth_requestAccounts first.",
         );
 }
 
-export function requireOwnAddress({ account }: Asking, address: string): void {
-    if (address !== account.self.address.toLowerCase())
+export function requireOwnAddress(wallet: Wallet, address: string): void {
+    if (address !== wallet.address)
         throw new ProviderError(
             "unauthorized",
             "That address is not the connected account.",

@@ -1,12 +1,12 @@
 import { ProviderError } from "../providerError.ts";
 import { accountMethods } from "./accounts.ts";
 import { chainMethods } from "./chain.ts";
-import { type Asking, type Method } from "./context.ts";
+import { type ProviderMethod, type ProviderRequest } from "./context.ts";
 import { signingMethods } from "./signing.ts";
 import { sendTransaction } from "./transaction.ts";
 import { watchAsset } from "./watchAsset.ts";
 
-const METHODS = new Map<string, Method>(
+const METHODS = new Map<string, ProviderMethod>(
     Object.entries({
         ...accountMethods,
         ...chainMethods,
@@ -16,10 +16,10 @@ const METHODS = new Map<string, Method>(
     }),
 );
 
-/** Everything that a site can ask. What is not listed here goes nowhere. */
-export function answerRequest(name: string, asking: Asking): unknown {
+/** Any method that is not in the table is refused, and never reaches the node. */
+export function handleRequest(name: string, request: ProviderRequest): unknown {
     const method = METHODS.get(name);
     if (!method)
         throw new ProviderError("unsupported", `${name} is not supported.`);
-    return method(asking);
+    return method(request);
 }

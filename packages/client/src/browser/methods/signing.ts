@@ -1,6 +1,5 @@
 import { z } from "zod";
 
-import { signWithWallet } from "@ecmw/crypto/identity";
 import { addressSchema } from "@ecmw/wire/chain";
 
 import { withdrawnError } from "../approvals.ts";
@@ -8,9 +7,9 @@ import { decodeMessage, type Signable } from "../decode/message.ts";
 import { decodeTypedData } from "../decode/typedData.ts";
 import { parseParams, ProviderError } from "../providerError.ts";
 import {
-    type Asking,
     decodeContextOf,
-    type Method,
+    type ProviderMethod,
+    type ProviderRequest,
     requireConnection,
     requireOwnAddress,
 } from "./context.ts";
@@ -18,43 +17,52 @@ import {
 const messageParams = z.tuple([z.string(), z.string()]).rest(z.unknown());
 const typedDataParams = z.tuple([addressSchema, z.unknown()]);
 
-function askToSign(
-    { account, page }: Asking,
+function requestSignature(
+    {
+        approvals,
+        page,
+        wallet,
+    }: Pick<ProviderRequest, "approvals" | "page" | "wallet">,
     kind: "message" | "typedData",
     { digest, summary }: Signable,
 ): Promise<unknown> {
-    return account.browser.approvals.ask(page, kind, summary, () => ({
+    return approvals.add(page, kind, summary, () => ({
         summary,
-        carryOut: ({ passcode }, withdrawn) =>
-            account.vault.withSeed(passcode, ({ walletKey }) => {
-                if (withdrawn.aborted) throw withdrawnError();
-                return signWithWallet(walletKey, digest).serialized;
-            }),
+        async execute({ passcode }, signal) {
+            const signature = await wallet.signer.signDigest(
+                digest,
+                passcode,
+                () => {
+                    if (signal.aborted) throw withdrawnError();
+                },
+            );
+            return signature.serialized;
+        },
     }));
 }
 
-function signMessage(asking: Asking): Promise<unknown> {
-    requireConnection(asking);
-    const context = decodeContextOf(asking);
-    const [first, second] = parseParams(messageParams, asking.params);
+function signMessage(request: ProviderRequest): Promise<unknown> {
+    requireConnection(request);
+    const context = decodeContextOf(request);
+    const [first, second] = parseParams(messageParams, request.params);
     // Some sites put the address first, and wallets have always let them.
     const isSwapped =
         first.toLowerCase() === context.address &&
         !addressSchema.safeParse(second).success;
     const [data, address] = isSwapped ? [second, first] : [first, second];
-    requireOwnAddress(asking, address.toLowerCase());
-    return askToSign(asking, "message", decodeMessage(data, context));
+    requireOwnAddress(request.wallet, address.toLowerCase());
+    return requestSignature(request, "message", decodeMessage(data, context));
 }
 
-function signTypedData(asking: Asking): Promise<unknown> {
-    requireConnection(asking);
-    const [address, data] = parseParams(typedDataParams, asking.params);
-    requireOwnAddress(asking, address);
-    const signable = decodeTypedData(data, decodeContextOf(asking));
-    return askToSign(asking, "typedData", signable);
+function signTypedData(request: ProviderRequest): Promise<unknown> {
+    requireConnection(request);
+    const [address, data] = parseParams(typedDataParams, request.params);
+    requireOwnAddress(request.wallet, address);
+    const signable = decodeTypedData(data, decodeContextOf(request));
+    return requestSignature(request, "typedData", signable);
 }
 
-export const signingMethods: Record<string, Method> = {
+export const signingMethods: Record<string, ProviderMethod> = {
     personal_sign: signMessage,
     // Whatever version 3 can express, version 4 hashes the same way.
     eth_signTypedData_v3: signTypedData,

@@ -9,14 +9,15 @@ import {
     formatAmount,
     formatBriefly,
     type PreparedTransaction,
+    type Wallet,
     WalletError,
 } from "../../wallet/index.ts";
-import { type Offer, StaleOfferError } from "../approvals.ts";
+import { type PreparedRequest, StaleRequestError } from "../approvals.ts";
 import { describeCall } from "../decode/call.ts";
 import { invalidParams, parseParams, ProviderError } from "../providerError.ts";
 import {
-    type Asking,
     decodeContextOf,
+    type ProviderRequest,
     quantityParam,
     requireConnection,
     requireOwnAddress,
@@ -83,16 +84,14 @@ function balanceRows(
 }
 
 async function prepareCall(
-    { account }: Asking,
+    wallet: Wallet,
     call: Call,
     nonce: bigint | null | undefined,
 ): Promise<PreparedTransaction> {
-    const prepared = await account.wallet.builder
-        .call(call)
-        .catch((error: unknown) => {
-            if (!(error instanceof WalletError)) throw error;
-            throw new ProviderError("transactionRejected", error.message);
-        });
+    const prepared = await wallet.builder.call(call).catch((error: unknown) => {
+        if (!(error instanceof WalletError)) throw error;
+        throw new ProviderError("transactionRejected", error.message);
+    });
     // A site that names an earlier nonce means to replace a payment. Ignoring it would pay twice.
     if (nonce != null && nonce !== BigInt(prepared.nonce))
         throw invalidParams(
@@ -101,26 +100,26 @@ async function prepareCall(
     return prepared;
 }
 
-function offerOf(
-    asking: Asking,
+function toPreparedRequest(
+    wallet: Wallet,
+    context: DecodeContext,
     prepared: PreparedTransaction,
-    described: Offer["summary"],
-): Offer {
-    const { config, wallet } = asking.account;
+    described: PreparedRequest["summary"],
+): PreparedRequest {
     const fee = (wei: string): string => formatBriefly(wei, ETH, "up");
     return {
         summary: {
             ...described,
             rows: [
                 ...described.rows,
-                ...balanceRows(prepared, decodeContextOf(asking)),
+                ...balanceRows(prepared, context),
                 {
                     label: "Network fee",
                     value: fee(prepared.fee.expected),
                     note: `At most ${fee(prepared.fee.max)}`,
                     mono: true,
                 },
-                { label: "Network", value: config.network.name },
+                { label: "Network", value: wallet.network.name },
             ],
             warnings: [
                 ...described.warnings,
@@ -131,38 +130,41 @@ function offerOf(
             ],
         },
         needsSecondConfirmation: prepared.warnings.some(({ severe }) => severe),
-        carryOut: (answer, signal) =>
+        execute: (input, signal) =>
             wallet
-                .send(prepared, { ...answer, signal })
+                .send(prepared, { ...input, signal })
                 .catch((error: unknown) => {
                     const isStale =
                         error instanceof WalletError &&
                         ["changed", "would-fail"].includes(error.problem);
-                    throw isStale ? new StaleOfferError(error.message) : error;
+                    throw isStale
+                        ? new StaleRequestError(error.message)
+                        : error;
                 }),
     };
 }
 
-/** `eth_sendTransaction`. The wallet drafts, simulates, signs and tracks it as it does its own. */
-export function sendTransaction(asking: Asking): Promise<unknown> {
-    requireConnection(asking);
-    const context = decodeContextOf(asking);
-    const [given] = parseParams(transactionParams, asking.params);
-    requireOwnAddress(asking, given.from ?? context.address);
+/** `eth_sendTransaction`. The wallet prepares, simulates, signs and tracks it as it does its own. */
+export function sendTransaction(request: ProviderRequest): Promise<unknown> {
+    requireConnection(request);
+    const context = decodeContextOf(request);
+    const [given] = parseParams(transactionParams, request.params);
+    requireOwnAddress(request.wallet, given.from ?? context.address);
     if (given.chainId != null && given.chainId !== BigInt(context.chainId))
         throw invalidParams(
             `This transaction is for chain ${String(given.chainId)}, but the wallet is on chain ${context.chainId}.`,
         );
     const call = callOf(given);
     const described = describeCall(call, context);
-    return asking.account.browser.approvals.ask(
-        asking.page,
+    return request.approvals.add(
+        request.page,
         "transaction",
         described,
         async () =>
-            offerOf(
-                asking,
-                await prepareCall(asking, call, given.nonce),
+            toPreparedRequest(
+                request.wallet,
+                context,
+                await prepareCall(request.wallet, call, given.nonce),
                 described,
             ),
     );

@@ -3,14 +3,14 @@ import { z } from "zod";
 
 import { addressSchema } from "@ecmw/wire/chain";
 
-import type { Offer } from "../approvals.ts";
+import type { PreparedRequest } from "../approvals.ts";
 import type { Summary } from "../decode/summary.ts";
-import type { Asking } from "./context.ts";
+import type { ProviderRequest } from "./context.ts";
 
 import { formatAmount, WalletError } from "../../wallet/index.ts";
 import { invalidParams, parseParams } from "../providerError.ts";
 
-/** The site's name and picture for the token are not read: the contract gives the one, and nothing fetches the other. */
+/** The site's symbol and image are ignored: the symbol comes from the contract, and no image is fetched. */
 const assetSchema = z.object({
     type: z.literal("ERC20"),
     options: z.object({
@@ -19,14 +19,18 @@ const assetSchema = z.object({
     }),
 });
 
-async function offerOf(
-    { account, page }: Asking,
+async function toPreparedRequest(
+    {
+        connections,
+        page,
+        wallet,
+    }: Pick<ProviderRequest, "connections" | "page" | "wallet">,
     { address, decimals }: z.infer<typeof assetSchema>["options"],
     summary: Summary,
-): Promise<Offer> {
-    const { tokens } = account.wallet;
-    // The site may have written the token, and learns whether `balanceOf` failed. That could spell out an address.
-    const isConnected = !!account.browser.connections.find(page.origin);
+): Promise<PreparedRequest> {
+    const { tokens } = wallet;
+    // The site may control the token and learns whether `balanceOf` reverted, which could leak the address bit by bit.
+    const isConnected = !!connections.find(page.origin);
     const { balance, sameSymbolAs, token } = await tokens
         .inspect(address, isConnected ? undefined : ZeroAddress)
         .catch((error: unknown) => {
@@ -55,13 +59,13 @@ async function offerOf(
             ],
             warnings: sameSymbolAs ? [{ message, alarming: true }] : [],
         },
-        carryOut: () => tokens.add(token).then(() => true),
+        execute: () => tokens.add(token).then(() => true),
     };
 }
 
 /** `wallet_watchAsset` (EIP-747). It asks even for a token that is there already, so a site cannot probe the list. */
-export function watchAsset(asking: Asking): Promise<unknown> {
-    const { account, page, params } = asking;
+export function watchAsset(request: ProviderRequest): Promise<unknown> {
+    const { approvals, page, params } = request;
     const { options } = parseParams(assetSchema, [params].flat()[0]);
     const summary = {
         title: "Add token",
@@ -74,7 +78,7 @@ export function watchAsset(asking: Asking): Promise<unknown> {
         ],
         warnings: [],
     };
-    return account.browser.approvals.ask(page, "token", summary, () =>
-        offerOf(asking, options, summary),
+    return approvals.add(page, "token", summary, () =>
+        toPreparedRequest(request, options, summary),
     );
 }

@@ -1,3 +1,4 @@
 export * from "./lockout.ts";
 export * from "./passcode.ts";
 export * from "./vault.ts";
+export * from "./vaultSigner.ts";

@@ -11,10 +11,10 @@ import {
 
 import { actionOf, type CallAction } from "../calldata/action.ts";
 import {
-    type Entry,
-    frontRunner,
+    highestBidAt,
     isDropped,
     minedAt,
+    type TransactionRecord,
 } from "./transactionRecord.ts";
 
 export interface Movement {
@@ -37,7 +37,7 @@ export interface Activity {
     status: "confirmed" | "dropped" | "failed" | "pending" | "replaced";
     confirmations: number;
     counterparty: null | string;
-    /** What left and what arrived; for a transaction that is not in a block, what is meant to. */
+    /** What left and what arrived or, for a transaction that is not in a block, the intended amounts. */
     sent: Movement[];
     received: Movement[];
     /** Null if somebody else pays it, or nobody does. */
@@ -45,7 +45,7 @@ export interface Activity {
     time: number;
     /** Null for other people's transactions. */
     nonce: null | number;
-    /** The transaction that took, or is bidding for, its place. */
+    /** The hash of the transaction that took its nonce, or that offers a higher fee for it. */
     replacedBy: null | string;
     rejection: null | Rejection;
     /** An earlier transaction of this wallet has to go first. */
@@ -53,11 +53,12 @@ export interface Activity {
     canReplace: boolean;
 }
 
-export interface LedgerFacts {
+/** What the wallet knows as of its last poll. */
+export interface WalletState {
     address: string;
     network: Network;
     assets: Map<string, Asset>;
-    entries: Entry[];
+    records: TransactionRecord[];
     block: number;
     nonce: number;
 }
@@ -66,7 +67,7 @@ export interface LedgerFacts {
 function movements(
     mined: Mined,
     side: "from" | "to",
-    { address, assets }: LedgerFacts,
+    { address, assets }: WalletState,
 ): Movement[] {
     return [...assets.values()].flatMap((asset) => {
         const amount = totalOf(
@@ -78,7 +79,10 @@ function movements(
     });
 }
 
-function intended(action: CallAction, { assets }: LedgerFacts): Movement[] {
+function intendedMovements(
+    action: CallAction,
+    { assets }: WalletState,
+): Movement[] {
     if (action.type === "approve" || action.type === "cancel") return [];
     const [id, amount] =
         action.type === "call"
@@ -88,12 +92,12 @@ function intended(action: CallAction, { assets }: LedgerFacts): Movement[] {
     return asset && amount !== "0" ? [{ asset, amount }] : [];
 }
 
-type Gist = Pick<Activity, "counterparty" | "kind">;
+type Classification = Pick<Activity, "counterparty" | "kind">;
 
-function gistOfAction(
+function classifyAction(
     action: CallAction,
-    { address, network }: LedgerFacts,
-): Gist {
+    { address, network }: WalletState,
+): Classification {
     switch (action.type) {
         case "approve":
             return { kind: "approve", counterparty: action.spender };
@@ -111,11 +115,11 @@ function gistOfAction(
     }
 }
 
-/** For what was signed elsewhere: by another device, before a restore, or by somebody else. */
-function gistOfMined(
+/** For a transaction that was signed elsewhere: by another device, before a restore, or by somebody else. */
+function classifyMined(
     mined: Mined,
-    { address, assets, network }: LedgerFacts,
-): Gist {
+    { address, assets, network }: WalletState,
+): Classification {
     const followed = mined.transfers.filter(({ asset }) => assets.has(asset));
     const out = followed.find(({ from }) => from === address);
     const into = followed.find(({ from }) => from !== address);
@@ -145,7 +149,7 @@ function statusInBlock(
     action: CallAction | null,
     confirmations: number,
 ): Activity["status"] {
-    // Some tokens answer false and move nothing, in a transaction that the chain counts as a success.
+    // Some tokens return false and move nothing, in a transaction that the chain counts as a success.
     const movedNothing =
         action?.type === "transfer" &&
         action.amount !== "0" &&
@@ -154,30 +158,36 @@ function statusInBlock(
     return confirmations < CONFIRMATIONS_NEEDED ? "pending" : "confirmed";
 }
 
-function describe(
-    entry: Entry,
-    facts: LedgerFacts,
-    recent: Entry[],
+function toActivity(
+    record: TransactionRecord,
+    state: WalletState,
+    recent: TransactionRecord[],
 ): Activity | null {
-    const { hash, mined, own, place } = entry;
-    const action = own && actionOf(own.call, facts.address, facts.network);
-    const gist = action
-        ? gistOfAction(action, facts)
-        : mined && gistOfMined(mined, facts);
+    const { hash, mined, own, place } = record;
+    const action = own && actionOf(own.call, state.address, state.network);
+    const classification = action
+        ? classifyAction(action, state)
+        : mined && classifyMined(mined, state);
     const nonce =
-        own?.nonce ?? (mined?.from === facts.address ? mined.nonce : null);
+        own?.nonce ?? (mined?.from === state.address ? mined.nonce : null);
     const [sent, received] = mined
-        ? [movements(mined, "from", facts), movements(mined, "to", facts)]
+        ? [movements(mined, "from", state), movements(mined, "to", state)]
         : [[], []];
-    if (!gist || (nonce === null && sent.length + received.length === 0))
+    if (
+        !classification ||
+        (nonce === null && sent.length + received.length === 0)
+    )
         return null;
 
     const row = {
-        ...gist,
+        ...classification,
         hash,
-        sent: action && sent.length === 0 ? intended(action, facts) : sent,
+        sent:
+            action && sent.length === 0
+                ? intendedMovements(action, state)
+                : sent,
         received,
-        time: mined?.time ?? entry.createdAt,
+        time: mined?.time ?? record.createdAt,
         nonce,
         replacedBy: null,
         rejection: null,
@@ -185,9 +195,9 @@ function describe(
         canReplace: false,
     };
     if (mined && place === "block") {
-        const confirmations = entry.final
+        const confirmations = record.final
             ? CONFIRMATIONS_NEEDED
-            : confirmationsOf(mined, facts.block);
+            : confirmationsOf(mined, state.block);
         const fee =
             nonce === null ? null : { amount: mined.fee, isEstimate: false };
         return {
@@ -201,51 +211,55 @@ function describe(
     const winner =
         nonce === null
             ? undefined
-            : minedAt(facts.entries, facts.address, nonce);
-    if (winner || (own && entry.final))
+            : minedAt(state.records, state.address, nonce);
+    if (winner || (own && record.final))
         return {
             ...unmined,
             status: "replaced",
             replacedBy: winner?.hash ?? null,
         };
     if (!own)
-        return { ...unmined, status: isDropped(entry) ? "dropped" : "pending" };
+        return {
+            ...unmined,
+            status: isDropped(record) ? "dropped" : "pending",
+        };
 
-    const leader = frontRunner(recent, own.nonce)?.hash ?? hash;
+    const highestBid = highestBidAt(recent, own.nonce)?.hash ?? hash;
     return {
         ...unmined,
-        status: isDropped(entry) ? "dropped" : "pending",
-        fee: isDropped(entry)
+        status: isDropped(record) ? "dropped" : "pending",
+        fee: isDropped(record)
             ? null
             : { amount: own.expectedFee, isEstimate: true },
-        replacedBy: leader === hash ? null : leader,
+        replacedBy: highestBid === hash ? null : highestBid,
         rejection: own.rejection,
-        isQueued: own.nonce > facts.nonce,
-        canReplace: leader === hash && own.nonce >= facts.nonce,
+        isQueued: own.nonce > state.nonce,
+        canReplace: highestBid === hash && own.nonce >= state.nonce,
     };
 }
 
-/** Rows that can no longer change, for each set of assets. A long history is then described only once. */
+/** Caches the rows of final transactions for each set of assets, so that a long history is built only once. */
 const finishedRows = new WeakMap<
-    LedgerFacts["assets"],
-    WeakMap<Entry, Activity | null>
+    WalletState["assets"],
+    WeakMap<TransactionRecord, Activity | null>
 >();
 
-/** What is not in a block yet comes first, and the rest newest first. */
-export function activityOf(facts: LedgerFacts): Activity[] {
-    const recent = facts.entries.filter(({ final }) => !final);
+/** Unmined transactions come first, and the rest newest first. */
+export function activityOf(state: WalletState): Activity[] {
+    const recent = state.records.filter(({ final }) => !final);
     const finished =
-        finishedRows.get(facts.assets) ?? new WeakMap<Entry, Activity | null>();
-    finishedRows.set(facts.assets, finished);
-    const rowOf = (entry: Entry): Activity | null => {
-        const row = finished.get(entry) ?? describe(entry, facts, recent);
-        if (entry.final && entry.place === "block") finished.set(entry, row);
+        finishedRows.get(state.assets) ??
+        new WeakMap<TransactionRecord, Activity | null>();
+    finishedRows.set(state.assets, finished);
+    const rowOf = (record: TransactionRecord): Activity | null => {
+        const row = finished.get(record) ?? toActivity(record, state, recent);
+        if (record.final && record.place === "block") finished.set(record, row);
         return row;
     };
     const isWaiting = ({ confirmations, status }: Activity): number =>
         Number(status === "pending" && confirmations === 0);
-    return facts.entries
-        .flatMap((entry) => rowOf(entry) ?? [])
+    return state.records
+        .flatMap((record) => rowOf(record) ?? [])
         .sort(
             (a, b) =>
                 isWaiting(b) - isWaiting(a) ||

@@ -2,14 +2,15 @@ import {
     type Balances,
     CONFIRMATIONS_NEEDED,
     confirmationsOf,
+    lookUpTransactions,
     type Mined,
     searchHistory,
 } from "@ecmw/wire/chain";
 
 import type { Tokens } from "../assets/tokens.ts";
-import type { Shelf } from "../shared/chainScopedStore.ts";
-import type { WalletContext } from "../shared/context.ts";
-import type { Entry } from "./transactionRecord.ts";
+import type { ChainScopedStore } from "../shared/chainScopedStore.ts";
+import type { GatewayClient } from "../shared/gatewayClient.ts";
+import type { TransactionRecord } from "./transactionRecord.ts";
 
 import { ONLY } from "../../core/database/index.ts";
 import {
@@ -19,7 +20,7 @@ import {
     type SearchPlan,
 } from "./searchPlan.ts";
 
-/** With nothing found, the plan is saved this rarely. Searching those blocks again costs little. */
+/** How often a plan is saved when only its block has changed. Searching those blocks again costs little. */
 const SAVE_EVERY_BLOCKS = 100;
 
 export interface HistoryCoverage {
@@ -29,27 +30,25 @@ export interface HistoryCoverage {
     completeSince: null | number;
 }
 
+interface Deps {
+    address: string;
+    gateway: GatewayClient;
+    onChange: () => void;
+    records: ChainScopedStore<TransactionRecord>;
+    saved: ChainScopedStore<SearchPlan>;
+    tokens: Tokens;
+}
+
 /** Finds the transactions that this device did not sign. */
-export class History {
-    readonly #context: WalletContext;
-    readonly #entries: Shelf<Entry>;
-    readonly #saved: Shelf<SearchPlan>;
-    readonly #tokens: Tokens;
+export class HistoryScanner {
+    readonly #deps: Deps;
     #plan: SearchPlan;
-    #news: Balances | undefined;
+    #newBalances: Balances | undefined;
     #running: Promise<void> | undefined;
 
-    constructor(
-        context: WalletContext,
-        saved: Shelf<SearchPlan>,
-        entries: Shelf<Entry>,
-        tokens: Tokens,
-    ) {
-        this.#context = context;
-        this.#saved = saved;
-        this.#entries = entries;
-        this.#tokens = tokens;
-        this.#plan = saved.get(ONLY) ?? NEW_PLAN;
+    constructor(deps: Deps) {
+        this.#deps = deps;
+        this.#plan = deps.saved.get(ONLY) ?? NEW_PLAN;
     }
 
     get coverage(): HistoryCoverage {
@@ -63,34 +62,44 @@ export class History {
         return { isLoading, completeSince: horizon };
     }
 
-    /** Searches every block up to that of `balances`. If it stops being wanted, the rest waits for the next call. */
+    /** Searches every block up to that of `balances`. If it stops early, the next call resumes. */
     async catchUp(
         balances: Balances,
-        isWanted = (): boolean => true,
+        shouldContinue = (): boolean => true,
     ): Promise<void> {
-        this.#news = balances;
-        while (isWanted() && this.#hasWork()) {
+        this.#newBalances = balances;
+        while (shouldContinue() && this.#hasWork()) {
             this.#running ??= this.#searchPage().finally(
                 () => (this.#running = undefined),
             );
             await this.#running;
         }
-        this.#context.changed();
+        this.#deps.onChange();
     }
 
-    /** Keeps a transaction, unless it is a stranger's that moved nothing which the wallet follows, and no chat speaks of it. */
-    async record(
-        mined: Mined,
-        block: number,
-        { isClaimed = false } = {},
-    ): Promise<void> {
-        const matters =
-            isClaimed ||
-            mined.from === this.#context.address ||
-            mined.transfers.some(({ asset }) => this.#tokens.assets.has(asset));
-        if (!matters) return;
+    /** Records those of the transactions that are mined, even if they moved no followed asset. */
+    async lookUp(hashes: string[], block: number): Promise<void> {
+        if (hashes.length === 0) return;
+        const { address, gateway } = this.#deps;
+        for (const found of await gateway.call(lookUpTransactions, {
+            address,
+            hashes,
+        }))
+            if (typeof found !== "string") await this.#record(found, block);
+    }
+
+    /** Leaves out spam: a stranger's transaction that moved no followed asset. */
+    #isRelevant({ from, transfers }: Mined): boolean {
+        const { address, tokens } = this.#deps;
+        return (
+            from === address ||
+            transfers.some(({ asset }) => tokens.assets.has(asset))
+        );
+    }
+
+    async #record(mined: Mined, block: number): Promise<void> {
         const final = confirmationsOf(mined, block) === CONFIRMATIONS_NEEDED;
-        await this.#entries.upsert(mined.hash, (known) =>
+        await this.#deps.records.upsert(mined.hash, (known) =>
             known?.place === "block"
                 ? known
                 : {
@@ -107,36 +116,39 @@ export class History {
     }
 
     #hasWork(): boolean {
-        return this.#news !== undefined || this.#plan.searches.length > 0;
+        return (
+            this.#newBalances !== undefined || this.#plan.searches.length > 0
+        );
     }
 
     async #searchPage(): Promise<void> {
-        const { address, ask } = this.#context;
-        if (this.#news)
+        const { address, gateway } = this.#deps;
+        if (this.#newBalances)
             this.#plan = planUpTo(
                 this.#plan,
-                this.#news,
-                this.#tokens.contracts,
+                this.#newBalances,
+                this.#deps.tokens.contracts,
             );
-        this.#news = undefined;
+        this.#newBalances = undefined;
         const [search] = this.#plan.searches;
         if (!search) return;
-        const page = await ask(searchHistory, { ...search, address });
+        const page = await gateway.call(searchHistory, { ...search, address });
         for (const mined of page.transactions)
-            await this.record(mined, this.#plan.block);
+            if (this.#isRelevant(mined))
+                await this.#record(mined, this.#plan.block);
         this.#plan = afterPage(this.#plan, page);
         await this.#save(this.#plan);
     }
 
     async #save(plan: SearchPlan): Promise<void> {
-        const saved = this.#saved.get(ONLY) ?? NEW_PLAN;
-        const onlyMovedOn =
+        const saved = this.#deps.saved.get(ONLY) ?? NEW_PLAN;
+        const onlyBlockChanged =
             JSON.stringify({ ...plan, block: saved.block }) ===
             JSON.stringify(saved);
         if (
-            !onlyMovedOn ||
+            !onlyBlockChanged ||
             Math.abs(plan.block - saved.block) >= SAVE_EVERY_BLOCKS
         )
-            await this.#saved.put(ONLY, plan);
+            await this.#deps.saved.put(ONLY, plan);
     }
 }

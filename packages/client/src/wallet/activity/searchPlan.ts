@@ -20,7 +20,7 @@ export const searchPlanSchema = z.object({
     ethState: z.string(),
     /** Newest first. */
     searches: z.array(searchSchema),
-    /** Before this time the node could not look. */
+    /** The node has no history from before this time. */
     horizon: countSchema.nullable(),
 });
 export type SearchPlan = z.infer<typeof searchPlanSchema>;
@@ -53,7 +53,7 @@ function withSearch(searches: Search[], added: Search): Search[] {
 
 /**
  * Adds the new blocks, and the last twelve again in case they were reorganised. ETH is the costly
- * search, and is skipped when neither nonce nor balance has moved, since then no ETH has.
+ * search, and is skipped if the nonce and the balance are unchanged, since then no ETH has moved.
  */
 export function planUpTo(
     plan: SearchPlan,
@@ -61,14 +61,14 @@ export function planUpTo(
     tokens: string[],
 ): SearchPlan {
     const ethState = `${nonce}/${amounts[NATIVE_ASSET] ?? "0"}`;
-    const news = {
+    const newBlocks = {
         firstBlock: Math.max(
             0,
             Math.min(plan.block, block) - CONFIRMATIONS_NEEDED,
         ),
         lastBlock: block,
     };
-    // A chain that went back must not be asked about blocks that it does not have.
+    // After a reorganisation the chain may be shorter, and its missing blocks must not be searched.
     let searches = plan.searches
         .filter(({ firstBlock }) => firstBlock <= block)
         .map((search) => ({
@@ -76,20 +76,20 @@ export function planUpTo(
             lastBlock: Math.min(search.lastBlock, block),
         }));
     searches = withSearch(searches, {
-        ...news,
+        ...newBlocks,
         firstBlock: 0,
         assets: tokens.filter((token) => !plan.tokens.includes(token)),
     });
     searches = withSearch(searches, {
-        ...news,
+        ...newBlocks,
         assets: tokens.filter((token) => plan.tokens.includes(token)),
     });
     if (ethState !== plan.ethState)
-        searches = withSearch(searches, { ...news, assets: NATIVE_ASSET });
+        searches = withSearch(searches, { ...newBlocks, assets: NATIVE_ASSET });
     return { block, tokens, ethState, searches, horizon: plan.horizon };
 }
 
-/** Takes in the page that answered the first search. What is left of that search goes to the back. */
+/** Applies a page of results for the first search. The rest of that search moves to the end of the queue. */
 export function afterPage(
     plan: SearchPlan,
     { horizon, reachedBlock }: HistoryPage,

@@ -12,7 +12,7 @@ import {
 } from "@ecmw/wire/chain";
 
 /** A transaction that this device signed. */
-const ownSchema = z.object({
+const signedHereSchema = z.object({
     signed: hexDataSchema,
     call: callSchema,
     nonce: countSchema,
@@ -21,33 +21,33 @@ const ownSchema = z.object({
     mostFee: quantitySchema,
     /** The sale that it pays for. */
     orderId: orderIdSchema.nullable(),
-    /** Why the node last turned it down. */
+    /** Why the node last rejected it. */
     rejection: rejectionSchema.nullable(),
 });
-export type Own = z.infer<typeof ownSchema>;
+export type SignedHere = z.infer<typeof signedHereSchema>;
 
 /** All that the wallet knows of one transaction. Its status is worked out from this, and never stored. */
-export const entrySchema = z.object({
+export const transactionRecordSchema = z.object({
     hash: hashSchema,
     createdAt: countSchema,
-    own: ownSchema.nullable(),
+    own: signedHereSchema.nullable(),
     place: z.enum(["block", "waiting", "unknown"]),
-    /** Where it was last seen. It stays after a reorganisation, when `place` is no longer "block". */
+    /** The block in which it was last seen. It stays after a reorganisation, when `place` is no longer "block". */
     mined: minedSchema.nullable(),
-    /** The block since which it has had no way into the chain. */
+    /** The block at which the node lost it and no rebroadcast could help. */
     lostSince: countSchema.nullable(),
-    /** Twelve blocks have passed over its outcome, and it is no longer followed. */
+    /** Its outcome is twelve blocks old, so it is no longer polled. */
     final: z.boolean(),
 });
-export type Entry = z.infer<typeof entrySchema>;
-export type OwnEntry = Entry & { own: Own };
+export type TransactionRecord = z.infer<typeof transactionRecordSchema>;
+export type OwnRecord = TransactionRecord & { own: SignedHere };
 
-export function isOwn(entry: Entry): entry is OwnEntry {
-    return entry.own !== null;
+export function isOwn(record: TransactionRecord): record is OwnRecord {
+    return record.own !== null;
 }
 
 /** "Nonce too low" is also what a node says of a transaction that it has just mined. */
-export function isDropped({ own, place }: Entry): boolean {
+export function isDropped({ own, place }: TransactionRecord): boolean {
     return (
         place === "unknown" &&
         (own === null ||
@@ -55,39 +55,42 @@ export function isDropped({ own, place }: Entry): boolean {
     );
 }
 
-/** Signed here, and either on its way into a block or too freshly in one to rely on. */
-export function isLive(entry: Entry): entry is OwnEntry {
-    return isOwn(entry) && !entry.final && !isDropped(entry);
+/** Signed on this device, and either pending or under twelve confirmations. */
+export function isInFlight(record: TransactionRecord): record is OwnRecord {
+    return isOwn(record) && !record.final && !isDropped(record);
 }
 
-/** The live transaction that offers most for a nonce, which is the one that a node keeps. */
-export function frontRunner(
-    entries: Entry[],
+/** The in-flight transaction with the highest fee for a nonce, which is the one that a node keeps. */
+export function highestBidAt(
+    records: TransactionRecord[],
     nonce: number,
-): OwnEntry | undefined {
-    return entries
-        .filter(isLive)
+): OwnRecord | undefined {
+    return records
+        .filter(isInFlight)
         .filter(({ own }) => own.nonce === nonce)
         .sort((a, b) =>
             Number(BigInt(b.own.maxFeePerGas) - BigInt(a.own.maxFeePerGas)),
         )[0];
 }
 
-/** The transaction that the chain holds for a sender's nonce. */
+/** The mined transaction with this sender and nonce. */
 export function minedAt(
-    entries: Entry[],
+    records: TransactionRecord[],
     from: string,
     nonce: number,
-): Entry | undefined {
-    return entries.find(
+): TransactionRecord | undefined {
+    return records.find(
         ({ mined, place }) =>
             place === "block" && mined?.from === from && mined.nonce === nonce,
     );
 }
 
-/** The node's count, moved past the nonces of sends that the node may not have heard of. */
-export function nextNonce(entries: Entry[], nodeNonce: number): number {
+/** The node's next nonce, skipping those of in-flight transactions that the node may not know yet. */
+export function nextNonce(
+    records: TransactionRecord[],
+    nodeNonce: number,
+): number {
     let nonce = nodeNonce;
-    while (frontRunner(entries, nonce)) nonce += 1;
+    while (highestBidAt(records, nonce)) nonce += 1;
     return nonce;
 }

@@ -8,61 +8,70 @@ import {
     type Whereabouts,
 } from "@ecmw/wire/chain";
 
-import type { Shelf } from "../shared/chainScopedStore.ts";
-import type { WalletContext } from "../shared/context.ts";
+import type { ChainScopedStore } from "../shared/chainScopedStore.ts";
+import type { GatewayClient } from "../shared/gatewayClient.ts";
 
-import { type Entry, frontRunner, type OwnEntry } from "./transactionRecord.ts";
+import {
+    highestBidAt,
+    type OwnRecord,
+    type TransactionRecord,
+} from "./transactionRecord.ts";
 
-function withNews(
-    entry: Entry,
-    news: Whereabouts,
+function withLookup(
+    record: TransactionRecord,
+    lookup: Whereabouts,
     { block, nonce }: Balances,
-): Entry {
-    if (typeof news !== "string") {
+): TransactionRecord {
+    if (typeof lookup !== "string") {
         return {
-            ...entry,
+            ...record,
             place: "block",
-            mined: news,
+            mined: lookup,
             lostSince: null,
-            final: confirmationsOf(news, block) === CONFIRMATIONS_NEEDED,
+            final: confirmationsOf(lookup, block) === CONFIRMATIONS_NEEDED,
         };
     }
     // A signed transaction can be mined for as long as its nonce is unused, whatever the node says of it.
     const isLost =
-        news === "unknown" && (entry.own === null || entry.own.nonce < nonce);
-    const lostSince = isLost ? (entry.lostSince ?? block) : null;
+        lookup === "unknown" &&
+        (record.own === null || record.own.nonce < nonce);
+    const lostSince = isLost ? (record.lostSince ?? block) : null;
     return {
-        ...entry,
-        place: news,
+        ...record,
+        place: lookup,
         lostSince,
         final: lostSince !== null && block - lostSince >= CONFIRMATIONS_NEEDED,
     };
 }
 
-/** Follows transactions until twelve blocks have passed over their outcome. */
-export class Tracker {
-    readonly #context: WalletContext;
-    readonly #entries: Shelf<Entry>;
+interface Deps {
+    address: string;
+    gateway: GatewayClient;
+    records: ChainScopedStore<TransactionRecord>;
+}
 
-    constructor(context: WalletContext, entries: Shelf<Entry>) {
-        this.#context = context;
-        this.#entries = entries;
+/** Polls each transaction until its outcome is twelve blocks old, and rebroadcasts those that the node has lost. */
+export class TransactionTracker {
+    readonly #deps: Deps;
+
+    constructor(deps: Deps) {
+        this.#deps = deps;
     }
 
-    /** `balances` must have been read before this call, so that a used nonce is never news to the lookup. */
-    async follow(balances: Balances): Promise<void> {
-        const open = this.#entries.values().filter(({ final }) => !final);
+    /** `balances` must have been read before this call, or a transaction mined in between would look replaced. */
+    async poll(balances: Balances): Promise<void> {
+        const open = this.#deps.records.values().filter(({ final }) => !final);
         for (let start = 0; start < open.length; start += MAX_LOOKUPS) {
             const hashes = open
                 .slice(start, start + MAX_LOOKUPS)
                 .map(({ hash }) => hash);
-            const news = await this.#context.ask(lookUpTransactions, {
-                address: this.#context.address,
+            const lookups = await this.#deps.gateway.call(lookUpTransactions, {
+                address: this.#deps.address,
                 hashes,
             });
             for (const [index, hash] of hashes.entries()) {
-                await this.#entries.change(hash, (entry) =>
-                    withNews(entry, news[index] ?? "waiting", balances),
+                await this.#deps.records.update(hash, (record) =>
+                    withLookup(record, lookups[index] ?? "waiting", balances),
                 );
             }
         }
@@ -72,31 +81,32 @@ export class Tracker {
             ),
         );
         for (const nonce of [...nonces].sort((a, b) => a - b)) {
-            const leader = frontRunner(this.#entries.values(), nonce);
-            if (leader?.place === "unknown") await this.broadcast(leader);
+            const highestBid = highestBidAt(this.#deps.records.values(), nonce);
+            if (highestBid?.place === "unknown")
+                await this.broadcast(highestBid);
         }
     }
 
-    /** Always the stored bytes, so a second try cannot become a second payment. Without an answer, the next round tries again. */
+    /** Always sends the stored bytes, so a retry cannot pay twice. If there is no reply, the next poll retries. */
     async broadcast({
         hash,
         own: { orderId, signed },
-    }: OwnEntry): Promise<void> {
-        const answer = await this.#context
-            .ask(broadcastTransaction, {
+    }: OwnRecord): Promise<void> {
+        const reply = await this.#deps.gateway
+            .call(broadcastTransaction, {
                 signed,
                 ...(orderId !== null && { orderId }),
             })
             .catch(() => undefined);
-        if (!answer) return;
-        const { rejection } = answer;
-        await this.#entries.change(hash, (entry) => ({
-            ...entry,
-            own: entry.own && { ...entry.own, rejection },
+        if (!reply) return;
+        const { rejection } = reply;
+        await this.#deps.records.update(hash, (record) => ({
+            ...record,
+            own: record.own && { ...record.own, rejection },
             place:
-                rejection === null && entry.place === "unknown"
+                rejection === null && record.place === "unknown"
                     ? "waiting"
-                    : entry.place,
+                    : record.place,
         }));
     }
 }

@@ -4,14 +4,16 @@ import { countSchema, HOUR, SECOND } from "@ecmw/wire";
 import {
     type Balances,
     balancesSchema,
+    type Network,
     type Prices,
     pricesSchema,
     readBalances,
     readPrices,
 } from "@ecmw/wire/chain";
 
-import type { Shelf } from "../shared/chainScopedStore.ts";
-import type { WalletContext } from "../shared/context.ts";
+import type { Clock } from "../../core/platform.ts";
+import type { ChainScopedStore } from "../shared/chainScopedStore.ts";
+import type { GatewayClient } from "../shared/gatewayClient.ts";
 import type { Tokens } from "./tokens.ts";
 
 import { ONLY } from "../../core/database/index.ts";
@@ -24,36 +26,38 @@ const SAVE_INTERVAL = 30 * SECOND;
 const NO_PRICES: Prices = { usd: {}, rates: {} };
 const FRESH_FOR = 15 * SECOND;
 
-export const snapshotSchema = z.object({
+export const balanceSnapshotSchema = z.object({
     balances: balancesSchema,
     updatedAt: countSchema,
     prices: pricesSchema,
     pricedAt: countSchema,
 });
-type Snapshot = z.infer<typeof snapshotSchema>;
+type BalanceSnapshot = z.infer<typeof balanceSnapshotSchema>;
 
 export type Connectivity =
     "connecting" | "offline" | "online" | "wrong-network";
 
-/** The last balances and prices, and whether newer ones can be had. */
-export class Monitor {
-    connectivity: Connectivity = "connecting";
-    snapshot: Snapshot | undefined;
-    readonly #context: WalletContext;
-    readonly #saved: Shelf<Snapshot>;
-    readonly #tokens: Tokens;
-    #asked = 0;
-    #answered = 0;
+interface Deps {
+    address: string;
+    clock: Clock;
+    gateway: GatewayClient;
+    network: Network;
+    onChange: () => void;
+    saved: ChainScopedStore<BalanceSnapshot>;
+    tokens: Tokens;
+}
 
-    constructor(
-        context: WalletContext,
-        saved: Shelf<Snapshot>,
-        tokens: Tokens,
-    ) {
-        this.#context = context;
-        this.#saved = saved;
-        this.#tokens = tokens;
-        this.snapshot = saved.get(ONLY);
+/** Keeps the last balances and prices, and whether the node can be reached. */
+export class BalanceMonitor {
+    connectivity: Connectivity = "connecting";
+    snapshot: BalanceSnapshot | undefined;
+    readonly #deps: Deps;
+    #lastStarted = 0;
+    #lastFinished = 0;
+
+    constructor(deps: Deps) {
+        this.#deps = deps;
+        this.snapshot = deps.saved.get(ONLY);
     }
 
     get prices(): Prices {
@@ -62,62 +66,67 @@ export class Monitor {
             : NO_PRICES;
     }
 
-    /** After a pause in polling, the last answer is no longer the present. */
-    doubt(): void {
+    /** Shows "connecting" again if the balances have aged while nothing polled. */
+    markStale(): void {
         if (
             this.connectivity !== "online" ||
-            Math.abs(this.#context.now() - (this.snapshot?.updatedAt ?? 0)) <
+            Math.abs(this.#deps.clock.now() - (this.snapshot?.updatedAt ?? 0)) <
                 FRESH_FOR
         )
             return;
         this.connectivity = "connecting";
-        this.#context.changed();
+        this.#deps.onChange();
     }
 
     async update(): Promise<Balances> {
-        const { address, ask, network, now } = this.#context;
-        const turn = ++this.#asked;
+        const { address, gateway, network, clock } = this.#deps;
+        const sequence = ++this.#lastStarted;
         const [balances, prices] = await Promise.all([
-            ask(readBalances, { address, tokens: this.#tokens.contracts }),
+            gateway.call(readBalances, {
+                address,
+                tokens: this.#deps.tokens.contracts,
+            }),
             this.#priceAge() > PRICE_INTERVAL
-                ? ask(readPrices, {}).catch(() => undefined)
+                ? gateway.call(readPrices, {}).catch(() => undefined)
                 : undefined,
         ]).catch((error: unknown) => {
-            this.#settle(turn, "offline");
+            this.#finish(sequence, "offline");
             throw error;
         });
         if (balances.chainId !== network.chainId) {
-            this.#settle(turn, "wrong-network");
+            this.#finish(sequence, "wrong-network");
             throw new WalletError(
                 "unavailable",
                 `The server is on ${nameOfChain(balances.chainId)}, and this wallet is on ${network.name}.`,
             );
         }
         this.snapshot = {
-            ...(turn < this.#answered && this.snapshot
+            ...(sequence < this.#lastFinished && this.snapshot
                 ? this.snapshot
-                : { balances, updatedAt: now() }),
+                : { balances, updatedAt: clock.now() }),
             prices: prices ?? this.snapshot?.prices ?? NO_PRICES,
-            pricedAt: prices ? now() : (this.snapshot?.pricedAt ?? 0),
+            pricedAt: prices ? clock.now() : (this.snapshot?.pricedAt ?? 0),
         };
-        this.#settle(turn, "online");
+        this.#finish(sequence, "online");
         await this.#save(this.snapshot);
         return balances;
     }
 
-    /** A slow answer must not undo a later one. */
-    #settle(turn: number, connectivity: Connectivity): void {
-        if (turn > this.#answered)
-            [this.#answered, this.connectivity] = [turn, connectivity];
-        this.#context.changed();
+    /** A slow reply must not overwrite the result of a later request. */
+    #finish(sequence: number, connectivity: Connectivity): void {
+        if (sequence > this.#lastFinished)
+            [this.#lastFinished, this.connectivity] = [sequence, connectivity];
+        this.#deps.onChange();
     }
 
     #priceAge(): number {
-        return Math.abs(this.#context.now() - (this.snapshot?.pricedAt ?? 0));
+        return Math.abs(
+            this.#deps.clock.now() - (this.snapshot?.pricedAt ?? 0),
+        );
     }
 
-    async #save(snapshot: Snapshot): Promise<void> {
-        const saved = this.#saved.get(ONLY);
+    async #save(snapshot: BalanceSnapshot): Promise<void> {
+        const saved = this.#deps.saved.get(ONLY);
         const isSame =
             JSON.stringify(saved?.balances.amounts) ===
             JSON.stringify(snapshot.balances.amounts);
@@ -127,6 +136,6 @@ export class Monitor {
             Math.abs(snapshot.updatedAt - saved.updatedAt) < SAVE_INTERVAL
         )
             return;
-        await this.#saved.put(ONLY, snapshot);
+        await this.#deps.saved.put(ONLY, snapshot);
     }
 }

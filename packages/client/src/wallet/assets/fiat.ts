@@ -50,7 +50,7 @@ export function fiatUnit(currency: string): Unit {
     return { symbol: currency, decimals: minorDigitsOf(currency) };
 }
 
-/** Making one is slow on Hermes, and every row of a list needs it. */
+/** Cached, because creating a format is slow on Hermes and every row of a list needs one. */
 const formats = new Map<string, Intl.NumberFormat>();
 
 export function formatFiat(

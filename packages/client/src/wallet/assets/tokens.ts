@@ -6,58 +6,59 @@ import {
     assetOf,
     listedAssets,
     MAX_TOKENS,
+    type Network,
     readChain,
     type Token,
     tokenSchema,
 } from "@ecmw/wire/chain";
 
-import type { Shelf } from "../shared/chainScopedStore.ts";
-import type { WalletContext } from "../shared/context.ts";
+import type { ChainScopedStore } from "../shared/chainScopedStore.ts";
+import type { GatewayClient } from "../shared/gatewayClient.ts";
 
-import { erc20 } from "../calldata/action.ts";
+import { erc20 } from "../calldata/abi.ts";
 import { WalletError } from "../shared/errors.ts";
 
 export interface TokenDetails {
     token: Token;
     balance: string;
-    /** The app's configuration names it, so nothing about it is the server's word. */
+    /** It is in the app's configuration, so its details do not come from the server. */
     isListed: boolean;
     /** Another of the wallet's assets with the same symbol. */
     sameSymbolAs: Asset | undefined;
 }
 
-/** The bytes that a token's getter returns, or null if it reverts or gives less than a word. */
+/** The bytes that a token's getter returns, or null if it reverts or returns under 32 bytes. */
 async function readGetter(
-    { ask }: WalletContext,
+    gateway: GatewayClient,
     contract: string,
     name: string,
     args: unknown[] = [],
 ): Promise<null | string> {
-    const answer = await ask(readChain, {
+    const reply = await gateway.call(readChain, {
         method: "eth_call",
         params: [
             { to: contract, data: erc20.encodeFunctionData(name, args) },
             "latest",
         ],
     });
-    return "result" in answer &&
-        typeof answer.result === "string" &&
-        /^0x[0-9a-f]{64,}$/i.test(answer.result)
-        ? answer.result
+    return "result" in reply &&
+        typeof reply.result === "string" &&
+        /^0x[0-9a-f]{64,}$/i.test(reply.result)
+        ? reply.result
         : null;
 }
 
 export async function readNumber(
-    context: WalletContext,
+    gateway: GatewayClient,
     contract: string,
     name: string,
     args: unknown[] = [],
 ): Promise<bigint | null> {
-    const bytes = await readGetter(context, contract, name, args);
+    const bytes = await readGetter(gateway, contract, name, args);
     return bytes === null ? null : BigInt(bytes.slice(0, 66));
 }
 
-/** Old tokens answer in bytes32. Only ASCII is kept, so that "ЕТН" in Cyrillic cannot pass for ETH. */
+/** Old tokens return bytes32. Only ASCII is kept, so that "ЕТН" in Cyrillic cannot pass for ETH. */
 function textOf(bytes: null | string, limit: number): string {
     if (bytes === null) return "";
     const text = orNull(() =>
@@ -77,19 +78,24 @@ function sharesSymbol(one: Asset, other: Asset): boolean {
     return one.id !== other.id && bare(one) === bare(other);
 }
 
+interface Deps {
+    added: ChainScopedStore<Token>;
+    address: string;
+    gateway: GatewayClient;
+    network: Network;
+}
+
 /** The assets that the wallet follows: those of the configuration, then the user's own. */
 export class Tokens {
-    /** By id. It is replaced, never changed, when a token comes or goes. */
+    /** By id. The map is replaced rather than changed, so that it can be a cache key. */
     assets = new Map<string, Asset>();
     contracts: string[] = [];
-    readonly #added: Shelf<Token>;
-    readonly #context: WalletContext;
+    readonly #deps: Deps;
     readonly #listed: Asset[];
 
-    constructor(context: WalletContext, added: Shelf<Token>) {
-        this.#context = context;
-        this.#added = added;
-        this.#listed = listedAssets(context.network);
+    constructor(deps: Deps) {
+        this.#deps = deps;
+        this.#listed = listedAssets(deps.network);
         this.reload();
     }
 
@@ -98,12 +104,12 @@ export class Tokens {
     }
 
     isAdded(id: string): boolean {
-        return this.#added.get(id) !== undefined;
+        return this.#deps.added.get(id) !== undefined;
     }
 
-    /** An added token that shares a symbol carries the end of its contract wherever it is named. */
+    /** An added token that shares a symbol gets the last four characters of its contract as a suffix. */
     reload(): void {
-        const added = this.#added
+        const added = this.#deps.added
             .values()
             .map(assetOf)
             .filter(({ id }) => !this.isListed(id));
@@ -119,17 +125,17 @@ export class Tokens {
         this.contracts = followed.slice(1).map(({ id }) => id);
     }
 
-    /** What is listed or was confirmed before stands, whatever the server says now. */
+    /** Reads a token from its contract. A listed or already added token keeps its details, whatever the server says now. */
     async inspect(
         contract: string,
-        holder: string = this.#context.address,
+        holder: string = this.#deps.address,
     ): Promise<TokenDetails> {
-        const context = this.#context;
+        const { gateway, network } = this.#deps;
         const [balance, decimals, name, symbol] = await Promise.all([
-            readNumber(context, contract, "balanceOf", [holder]),
-            readNumber(context, contract, "decimals"),
-            readGetter(context, contract, "name"),
-            readGetter(context, contract, "symbol"),
+            readNumber(gateway, contract, "balanceOf", [holder]),
+            readNumber(gateway, contract, "decimals"),
+            readGetter(gateway, contract, "name"),
+            readGetter(gateway, contract, "symbol"),
         ]);
         const token =
             this.#pinned(contract) ??
@@ -142,7 +148,7 @@ export class Tokens {
         if (!token || balance === null)
             throw new WalletError(
                 "token",
-                `There is no ERC-20 token at this address on ${context.network.name}.`,
+                `There is no ERC-20 token at this address on ${network.name}.`,
             );
         const sameSymbolAs = [...this.assets.values()].find((other) =>
             sharesSymbol(assetOf(token), other),
@@ -165,19 +171,20 @@ export class Tokens {
                 `The wallet follows ${MAX_TOKENS} tokens at most. Hide one first.`,
             );
         }
-        await this.#added.put(
+        await this.#deps.added.put(
             token.contract,
             this.#pinned(token.contract) ?? tokenSchema.parse(token),
         );
     }
 
     remove(contract: string): Promise<void> {
-        return this.#added.remove(contract);
+        return this.#deps.added.remove(contract);
     }
 
     #pinned(contract: string): Token | undefined {
-        return [...this.#context.network.tokens, ...this.#added.values()].find(
-            (token) => token.contract === contract,
-        );
+        return [
+            ...this.#deps.network.tokens,
+            ...this.#deps.added.values(),
+        ].find((token) => token.contract === contract);
     }
 }

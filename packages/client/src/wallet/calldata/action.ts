@@ -1,9 +1,11 @@
-import { Interface, type Result } from "ethers";
+import type { Interface, Result } from "ethers";
 
 import { orNull } from "@ecmw/crypto";
 import { type Call, NATIVE_ASSET, type Network } from "@ecmw/wire/chain";
 
-/** What a call does, as far as its own bytes tell. Amounts are in the asset's smallest unit. */
+import { erc20, router, SWAP_FUNCTIONS } from "./abi.ts";
+
+/** What a call does, decoded from its bytes alone. Amounts are in the asset's smallest unit. */
 export type CallAction =
     | { type: "approve"; asset: string; spender: string; amount: string }
     | { type: "call"; to: null | string; value: string; data: string }
@@ -17,29 +19,6 @@ export type CallAction =
           deadline: number;
       }
     | { type: "transfer"; asset: string; to: string; amount: string };
-
-export const erc20 = new Interface([
-    "function transfer(address to, uint256 amount)",
-    "function approve(address spender, uint256 amount)",
-    "function allowance(address, address)",
-    "function balanceOf(address)",
-    "function decimals()",
-    "function name()",
-    "function symbol()",
-]);
-
-/** These variants hold the minimum against what really arrives, so a token's own fee cannot get round it. */
-export const SWAP_FUNCTIONS = {
-    fromEth: "swapExactETHForTokensSupportingFeeOnTransferTokens",
-    toEth: "swapExactTokensForETHSupportingFeeOnTransferTokens",
-    betweenTokens: "swapExactTokensForTokensSupportingFeeOnTransferTokens",
-};
-
-export const router = new Interface([
-    `function ${SWAP_FUNCTIONS.fromEth}(uint256 minimumOut, address[] path, address to, uint256 deadline)`,
-    `function ${SWAP_FUNCTIONS.toEth}(uint256 amount, uint256 minimumOut, address[] path, address to, uint256 deadline)`,
-    `function ${SWAP_FUNCTIONS.betweenTokens}(uint256 amount, uint256 minimumOut, address[] path, address to, uint256 deadline)`,
-]);
 
 /** Null unless encoding the arguments again gives the very same bytes, so nothing can hide in them. */
 function decodeExactly(

@@ -29,15 +29,20 @@ import {
     typeOf,
 } from "../../conversations/index.ts";
 import {
-    type Entry,
     minedAt,
-    type OwnEntry,
+    type OwnRecord,
+    type TransactionRecord,
 } from "../activity/transactionRecord.ts";
 import { formatAddress } from "../input/address.ts";
 import { formatAmount } from "../input/amount.ts";
-import { Shelf } from "../shared/chainScopedStore.ts";
+import { ChainScopedStore } from "../shared/chainScopedStore.ts";
 import { WalletError } from "../shared/errors.ts";
-import { ANSWERING, checkClaims, type CheckedClaim, slotOf } from "./claims.ts";
+import {
+    checkClaims,
+    type CheckedClaim,
+    nonceKeyOf,
+    SETTLING_STATES,
+} from "./claims.ts";
 import {
     addressRequestKind,
     type PaymentClaim,
@@ -68,7 +73,7 @@ export interface ChatPaymentsView {
     claims: CheckedClaim[];
 }
 
-interface Dependencies {
+interface Deps {
     /** The wallet key's signature of this account's chat key. */
     addressProof: Uint8Array;
     chats: Chats;
@@ -83,13 +88,17 @@ interface Dependencies {
 
 /** Sends payments and requests in direct chats, and checks what payment messages claim against the chain. */
 export class ChatPayments {
-    readonly #claims: Shelf<PaymentClaim>;
-    readonly #deps: Dependencies;
+    readonly #deps: Deps;
+    readonly #claims: ChainScopedStore<PaymentClaim>;
 
-    constructor(deps: Dependencies) {
+    constructor(deps: Deps) {
         const { db, tasks, wallet } = deps;
         this.#deps = deps;
-        this.#claims = new Shelf(db, wallet.network.chainId, walletClaims);
+        this.#claims = new ChainScopedStore(
+            db,
+            wallet.network.chainId,
+            walletClaims,
+        );
         db.watch(messages, (changes) => {
             for (const { after } of changes) {
                 if (after?.kind === paymentKind.name)
@@ -97,7 +106,7 @@ export class ChatPayments {
             }
         });
         wallet.registerNames(() => this.#namesByAddress());
-        wallet.registerLookups((entries) => this.#unminedHashes(entries));
+        wallet.registerLookups((records) => this.#unminedHashes(records));
         const shown: Collection[] = [contactRecords, profiles, walletClaims];
         for (const collection of shown)
             db.watch(collection, () => wallet.invalidateView());
@@ -125,7 +134,8 @@ export class ChatPayments {
             );
         }
         return this.#deps.wallet.send(prepared, consent, {
-            onStore: (tx, entry) => this.#postPayment(tx, payee, entry, action),
+            onStore: (tx, record) =>
+                this.#postPayment(tx, payee, record, action),
         });
     }
 
@@ -199,7 +209,7 @@ export class ChatPayments {
     async #postPayment(
         tx: Transaction,
         { contactKey, requestId }: ChatPayee,
-        { hash, own }: OwnEntry,
+        { hash, own }: OwnRecord,
         { amount, asset, to }: Payment,
     ): Promise<void> {
         const { addressProof, chats, wallet } = this.#deps;
@@ -208,7 +218,7 @@ export class ChatPayments {
                 claim.isOwn &&
                 claim.requestId === requestId &&
                 claim.conversationId === contactKey &&
-                ANSWERING.includes(claim.state),
+                SETTLING_STATES.includes(claim.state),
         );
         if (isAlreadyPaid)
             throw new WalletError(
@@ -253,7 +263,8 @@ export class ChatPayments {
         if (
             this.#claims.get(key, tx) ||
             this.#checkedClaims(tx).some(
-                (claim) => claim.mined && slotOf(claim) === slotOf(claimed),
+                (claim) =>
+                    claim.mined && nonceKeyOf(claim) === nonceKeyOf(claimed),
             )
         )
             return;
@@ -286,7 +297,7 @@ export class ChatPayments {
     }
 
     /** These are looked up by hash, since a node without an index searches only recent blocks. */
-    #unminedHashes(entries: Entry[]): string[] {
+    #unminedHashes(records: TransactionRecord[]): string[] {
         const { clock, contacts } = this.#deps;
         return this.#claims
             .values()
@@ -294,7 +305,7 @@ export class ChatPayments {
                 ({ conversationId, datedAt, from, nonce }) =>
                     clock.now() - datedAt < LOOKUP_PERIOD &&
                     contacts.relation(conversationId) === "accepted" &&
-                    !minedAt(entries, from, nonce),
+                    !minedAt(records, from, nonce),
             )
             .sort((a, b) => b.datedAt - a.datedAt)
             .slice(0, MAX_LOOKUPS)

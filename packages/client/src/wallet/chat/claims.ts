@@ -7,14 +7,17 @@ import {
 } from "@ecmw/wire/chain";
 
 import type { Message } from "../../conversations/index.ts";
-import type { LedgerFacts } from "../activity/activity.ts";
+import type { WalletState } from "../activity/activity.ts";
 
-import { type Entry, frontRunner } from "../activity/transactionRecord.ts";
+import {
+    highestBidAt,
+    type TransactionRecord,
+} from "../activity/transactionRecord.ts";
 import { type PaymentClaim, paymentKind, paymentRequestKind } from "./kinds.ts";
 
 /**
  * - "unverified": the author did not prove the paying address, or the transaction was counted before.
- * - "unseen": no block holds it yet.
+ * - "unseen": it is not in a block yet.
  * - "mismatch": its recipient, asset or amount is not what the message says.
  * - "replaced": its nonce went to the payment of another message.
  * - "old": it was made long before the message.
@@ -29,26 +32,29 @@ export type PaymentState =
     | "unseen"
     | "unverified";
 
-/** The states in which a payment answers a request, best first. */
-export const ANSWERING: PaymentState[] = ["paid", "confirming", "unseen"];
+/** The states in which a payment settles a request, best first. */
+export const SETTLING_STATES: PaymentState[] = ["paid", "confirming", "unseen"];
 
-/** A claim beside what this wallet has itself seen of the transaction. */
+/** A claim, checked against what this wallet has itself seen on the chain. */
 export interface CheckedClaim extends PaymentClaim {
     /** This wallet is the payer. */
     isOwn: boolean;
-    /** The transaction that bears it out. No transaction does that for two claims. */
+    /** The transaction that matches it. A transaction matches one claim at most. */
     mined: Mined | null;
     confirmations: number;
     state: PaymentState;
 }
 
-/** A sender's nonce, which one transaction at most can fill. */
-export function slotOf({ from, nonce }: Pick<Mined, "from" | "nonce">): string {
+/** Identifies a sender's nonce, which one mined transaction at most can have. */
+export function nonceKeyOf({
+    from,
+    nonce,
+}: Pick<Mined, "from" | "nonce">): string {
     return `${from} ${nonce}`;
 }
 
 /** The receiver counts what reached it. The payer counts what left, since a token may keep a share. */
-function bearsOut(
+function matchesClaim(
     { transfers }: Mined,
     claim: PaymentClaim,
     address: string,
@@ -66,33 +72,33 @@ function bearsOut(
     );
 }
 
-/** A dropped payment leaves its nonce to the next one, so several honest messages can name one slot. */
-function checkSlot(
-    rivals: PaymentClaim[],
-    entry: Entry | undefined,
-    { address, block, entries }: LedgerFacts,
+/** A dropped payment leaves its nonce to the next one, so several honest messages can name the same nonce. */
+function checkSameNonce(
+    sameNonce: PaymentClaim[],
+    record: TransactionRecord | undefined,
+    { address, block, records }: WalletState,
 ): CheckedClaim[] {
-    const mined = entry?.mined ?? null;
-    const confirmations = entry?.final
+    const mined = record?.mined ?? null;
+    const confirmations = record?.final
         ? CONFIRMATIONS_NEEDED
         : mined
           ? confirmationsOf(mined, block)
           : 0;
-    const borneOut = rivals
-        .filter((claim) => mined && bearsOut(mined, claim, address))
+    const matching = sameNonce
+        .filter((claim) => mined && matchesClaim(mined, claim, address))
         .sort(
             (a, b) =>
                 b.datedAt - a.datedAt || a.messageId.localeCompare(b.messageId),
         );
     const winner =
-        borneOut.find(({ hash }) => hash === mined?.hash) ?? borneOut[0];
+        matching.find(({ hash }) => hash === mined?.hash) ?? matching[0];
 
     function stateOf(claim: PaymentClaim, isOwn: boolean): PaymentState {
         if (!mined) {
             const isLost =
                 isOwn &&
-                entries.some(({ hash, own }) => own && hash === claim.hash) &&
-                !frontRunner(entries, claim.nonce);
+                records.some(({ hash, own }) => own && hash === claim.hash) &&
+                !highestBidAt(records, claim.nonce);
             return isLost ? "failed" : "unseen";
         }
         if (!winner) return isOwn || !mined.succeeded ? "failed" : "mismatch";
@@ -100,7 +106,7 @@ function checkSlot(
         if (!isOwn && mined.time < claim.datedAt - DAY) return "old";
         return confirmations < CONFIRMATIONS_NEEDED ? "confirming" : "paid";
     }
-    return rivals.map((claim) => {
+    return sameNonce.map((claim) => {
         const isOwn = claim.from === address;
         return {
             ...claim,
@@ -114,20 +120,23 @@ function checkSlot(
 
 export function checkClaims(
     claims: PaymentClaim[],
-    facts: LedgerFacts,
+    state: WalletState,
 ): CheckedClaim[] {
-    const slots = new Map<string, { rivals: PaymentClaim[]; entry?: Entry }>();
+    const byNonce = new Map<
+        string,
+        { sameNonce: PaymentClaim[]; record?: TransactionRecord }
+    >();
     for (const claim of claims) {
-        const slot = slots.get(slotOf(claim)) ?? { rivals: [] };
-        slot.rivals.push(claim);
-        slots.set(slotOf(claim), slot);
+        const group = byNonce.get(nonceKeyOf(claim)) ?? { sameNonce: [] };
+        group.sameNonce.push(claim);
+        byNonce.set(nonceKeyOf(claim), group);
     }
-    for (const entry of facts.entries) {
-        const slot = entry.mined && slots.get(slotOf(entry.mined));
-        if (slot && entry.place === "block") slot.entry = entry;
+    for (const record of state.records) {
+        const group = record.mined && byNonce.get(nonceKeyOf(record.mined));
+        if (group && record.place === "block") group.record = record;
     }
-    return [...slots.values()].flatMap(({ entry, rivals }) =>
-        checkSlot(rivals, entry, facts),
+    return [...byNonce.values()].flatMap(({ record, sameNonce }) =>
+        checkSameNonce(sameNonce, record, state),
     );
 }
 
@@ -157,7 +166,7 @@ export function checkPayment(
     return { state: claim?.state ?? "unverified", claim };
 }
 
-/** The best answer that a request has had, measured against the request's own asset and amount. */
+/** The best payment for a request, among those that cover its asset and amount. */
 export function checkPaymentRequest(
     message: Message,
     claims: CheckedClaim[],
@@ -165,7 +174,7 @@ export function checkPaymentRequest(
     const request = paymentRequestKind.read(message);
     if (!request) return undefined;
 
-    const answers = claims.filter(
+    const payments = claims.filter(
         ({ amount, asset, conversationId, isOwn, mined, requestId }) =>
             requestId === message.id &&
             conversationId === message.conversationId &&
@@ -174,8 +183,8 @@ export function checkPaymentRequest(
             BigInt(amount) >= BigInt(request.amount) &&
             (isOwn || !mined || mined.block > request.afterBlock),
     );
-    const [claim] = ANSWERING.flatMap((best) =>
-        answers.filter(({ state }) => state === best),
+    const [claim] = SETTLING_STATES.flatMap((best) =>
+        payments.filter(({ state }) => state === best),
     );
     return claim && { state: claim.state, claim };
 }

@@ -23,12 +23,12 @@ export const addressRequestKind = defineKind("address-request", z.object({}));
 export const paymentRequestKind = defineKind(
     "payment-request",
     sumSchema.extend({
-        /** The newest block that the asker had seen. What was paid by then does not pay this. */
+        /** The newest block that the requester had seen. Only a payment in a later block settles the request. */
         afterBlock: countSchema,
     }),
 );
 
-/** A transaction goes by its sender and nonce, which a speed-up keeps. The hash only helps to find it. */
+/** A transaction is identified by its sender and nonce, which a speed-up keeps. The hash only helps to find it. */
 const paymentSchema = sumSchema.extend({
     from: addressSchema,
     to: addressSchema,
@@ -49,7 +49,7 @@ export const paymentKind = defineKind(
 export const paymentClaimSchema = paymentSchema.extend({
     conversationId: z.string(),
     messageId: z.string(),
-    /** The time for which the message passes in the chat. */
+    /** The message's time, corrected so that its author can neither backdate nor postdate it. */
     datedAt: z.number(),
 });
 export type PaymentClaim = z.infer<typeof paymentClaimSchema>;

@@ -1,5 +1,8 @@
-import { defineShelf } from "../shared/chainScopedStore.ts";
+import { defineChainScoped } from "../shared/chainScopedStore.ts";
 import { paymentClaimSchema } from "./kinds.ts";
 
 /** By message key. */
-export const walletClaims = defineShelf("walletClaims", paymentClaimSchema);
+export const walletClaims = defineChainScoped(
+    "walletClaims",
+    paymentClaimSchema,
+);

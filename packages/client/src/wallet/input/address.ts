@@ -8,7 +8,7 @@ function refuse(message: string): never {
     throw new WalletError("address", message);
 }
 
-/** Gives the address in lower case, the form in which the wallet stores and compares it. */
+/** Returns the address in lower case, the form in which the wallet stores and compares it. */
 export function parseAddress(typed: string): string {
     // Addresses are often written in groups, or wrapped over two lines.
     const text = withoutInvisibles(typed.slice(0, 500)).replace(/\s/g, "");

@@ -21,7 +21,7 @@ function refuse(message: string): never {
     throw new WalletError("amount", message);
 }
 
-/** Arabic, Persian and East Asian keypads type digits of their own. */
+/** Arabic, Persian and East Asian keypads type their own digits. */
 function withPlainDigits(text: string): string {
     return text
         .replace(/[\uff0c-\uff19\u00a0\u2009\u202f]/g, (wide) =>
@@ -101,7 +101,7 @@ export function formatAmount(
     return `${writeAmount(amount, decimals)} ${symbol}`;
 }
 
-/** Six decimal places, or three digits of a smaller amount. A holding is cut down, and a ceiling goes up. */
+/** Six decimal places, or three significant digits of a smaller amount. Round balances down and fees up. */
 export function formatBriefly(
     amount: bigint | string,
     unit: Unit,

@@ -1,24 +1,27 @@
 import type { Transfer } from "@ecmw/wire/chain";
 
-import type { LedgerFacts } from "../activity/activity.ts";
-import type { Entry, Own } from "../activity/transactionRecord.ts";
-import type { FamiliarAddress } from "./warnings.ts";
+import type { WalletState } from "../activity/activity.ts";
+import type {
+    SignedHere,
+    TransactionRecord,
+} from "../activity/transactionRecord.ts";
+import type { KnownAddress } from "./warnings.ts";
 
 import { actionOf, type CallAction } from "../calldata/action.ts";
 
-/** Every review needs them all, so each call is decoded once. */
-const actions = new WeakMap<Own, CallAction>();
+/** Every review reads every past payment, so decoded calls are cached. */
+const actions = new WeakMap<SignedHere, CallAction>();
 
 export type Payment = Omit<Transfer, "from">;
 
 /** Only what this wallet itself signed counts: anyone can make a token report a transfer "from" it. */
 export function paymentsOf(
-    { mined, own }: Entry,
+    { mined, own }: TransactionRecord,
     {
         address,
         assets,
         network,
-    }: Pick<LedgerFacts, "address" | "assets" | "network">,
+    }: Pick<WalletState, "address" | "assets" | "network">,
 ): Payment[] {
     if (own) {
         const action = actions.get(own) ?? actionOf(own.call, address, network);
@@ -32,18 +35,18 @@ export function paymentsOf(
         : [];
 }
 
-/** The addresses that a thief would copy. */
-export function familiarAddresses(
-    facts: LedgerFacts,
+/** The addresses that an address-poisoning attack would imitate. */
+export function knownAddressesOf(
+    state: WalletState,
     names: Record<string, string>,
-): FamiliarAddress[] {
+): KnownAddress[] {
     const paid = new Set(
-        facts.entries
-            .flatMap((entry) => paymentsOf(entry, facts))
+        state.records
+            .flatMap((record) => paymentsOf(record, state))
             .map(({ to }) => to),
     );
     return [
-        { address: facts.address, description: "your own address" },
+        { address: state.address, description: "your own address" },
         ...Object.entries(names).map(([address, name]) => ({
             address,
             description: `the address of ${name}`,

@@ -1,22 +1,22 @@
 import { HOUR } from "@ecmw/wire";
 
-import type { Standing } from "./review.ts";
+import type { SendState } from "./review.ts";
 import type { Warning } from "./warnings.ts";
 
-import { isLive } from "../activity/transactionRecord.ts";
+import { isInFlight } from "../activity/transactionRecord.ts";
 import { type Payment, paymentsOf } from "./knownAddresses.ts";
 
-/** Whatever has the draft's own nonce is left out: only one of the two can go through. */
+/** Warns of an earlier equal payment. One with the same nonce is ignored, since only one of the two can be mined. */
 export function repeatWarnings(
     payment: Payment,
     nonce: number,
-    standing: Standing,
+    state: SendState,
 ): Warning[] {
-    const { balances, entries, now } = standing;
-    const twins = entries.filter(
-        (entry) =>
-            entry.own?.nonce !== nonce &&
-            paymentsOf(entry, standing).some(
+    const { balances, records, now } = state;
+    const duplicates = records.filter(
+        (record) =>
+            record.own?.nonce !== nonce &&
+            paymentsOf(record, state).some(
                 ({ amount, asset, to }) =>
                     to === payment.to &&
                     asset === payment.asset &&
@@ -24,13 +24,13 @@ export function repeatWarnings(
             ),
     );
     // A dropped one counts, since another node may still hold it.
-    if (twins.some(({ own }) => own && own.nonce >= balances.nonce)) {
+    if (duplicates.some(({ own }) => own && own.nonce >= balances.nonce)) {
         const message =
             "You have already signed this same payment, and it can still go through. Going on may pay twice. To hurry the first one, open it and choose Speed up.";
         return [{ kind: "repeat", severe: true, message }];
     }
     if (
-        twins.some(
+        duplicates.some(
             ({ createdAt, mined }) =>
                 now - Math.max(createdAt, mined?.time ?? 0) < HOUR,
         )
@@ -42,14 +42,14 @@ export function repeatWarnings(
     return [];
 }
 
-/** A nonce below the draft's that is neither in a block nor this device's belongs to a transaction from elsewhere. */
-export function elsewhereWarnings(
+/** A lower nonce that is neither mined nor signed on this device belongs to a transaction from elsewhere. */
+export function pendingElsewhereWarnings(
     nonce: number,
-    { balances, entries }: Standing,
+    { balances, records }: SendState,
 ): Warning[] {
     const signedHere = new Set(
-        entries
-            .filter(isLive)
+        records
+            .filter(isInFlight)
             .map(({ own }) => own.nonce)
             .filter((earlier) => earlier >= balances.nonce && earlier < nonce),
     );

@@ -15,17 +15,17 @@ import {
 } from "@ecmw/wire/chain";
 
 import {
-    type Entry,
-    isLive,
-    type OwnEntry,
+    isInFlight,
+    type OwnRecord,
+    type TransactionRecord,
 } from "../activity/transactionRecord.ts";
 import { actionOf, type CallAction, spendingOf } from "../calldata/action.ts";
 import { formatAmount, formatBriefly } from "../input/amount.ts";
 import { WalletError } from "../shared/errors.ts";
-import { elsewhereWarnings, repeatWarnings } from "./repeats.ts";
+import { pendingElsewhereWarnings, repeatWarnings } from "./repeats.ts";
 import {
-    type FamiliarAddress,
     feeWarnings,
+    type KnownAddress,
     recipientWarnings,
     type Warning,
 } from "./warnings.ts";
@@ -39,19 +39,19 @@ export interface PreparedTransaction {
     /** What moved in and out of the wallet in the simulation, if the node could tell. */
     transfers: null | Transfer[];
     warnings: Warning[];
-    /** The hash of the transaction whose place it takes. */
+    /** The hash of the transaction that it replaces. */
     replaces: null | string;
 }
 
-/** The wallet as a draft has to reckon with it. */
-export interface Standing {
+/** The wallet's freshly read state, which a transaction is checked against. */
+export interface SendState {
     address: string;
     network: Network;
     assets: Map<string, Asset>;
     balances: Balances;
     /** Without the transaction being replaced, if there is one. */
-    entries: Entry[];
-    familiar: FamiliarAddress[];
+    records: TransactionRecord[];
+    knownAddresses: KnownAddress[];
     now: number;
 }
 
@@ -72,9 +72,9 @@ export function callOf({ data, to, value }: Transaction): Call {
 }
 
 function costOf(
-    { own }: OwnEntry,
+    { own }: OwnRecord,
     asset: string,
-    { address, network }: Standing,
+    { address, network }: SendState,
 ): bigint {
     return (
         spendingOf(actionOf(own.call, address, network), asset) +
@@ -82,44 +82,44 @@ function costOf(
     );
 }
 
-/** The balance, less what sends that are not in a block yet can still take. Null if it is not known. */
-export function availableOf(asset: string, standing: Standing): bigint | null {
-    const balance = standing.balances.amounts[asset];
+/** The balance, less the most that pending transactions can spend. Null if it is not known. */
+export function availableOf(asset: string, state: SendState): bigint | null {
+    const balance = state.balances.amounts[asset];
     if (balance === undefined) return null;
-    const dearestByNonce = new Map<number, bigint>();
-    for (const entry of standing.entries.filter(isLive)) {
-        const { nonce } = entry.own;
-        const cost = costOf(entry, asset, standing);
+    const maxCostByNonce = new Map<number, bigint>();
+    for (const record of state.records.filter(isInFlight)) {
+        const { nonce } = record.own;
+        const cost = costOf(record, asset, state);
         if (
-            nonce >= standing.balances.nonce &&
-            cost > (dearestByNonce.get(nonce) ?? 0n)
+            nonce >= state.balances.nonce &&
+            cost > (maxCostByNonce.get(nonce) ?? 0n)
         )
-            dearestByNonce.set(nonce, cost);
+            maxCostByNonce.set(nonce, cost);
     }
-    const left = [...dearestByNonce.values()].reduce(
+    const left = [...maxCostByNonce.values()].reduce(
         (rest, cost) => rest - cost,
         BigInt(balance),
     );
     return left > 0n ? left : 0n;
 }
 
-export function insufficient(detail: string): WalletError {
+export function insufficientFunds(detail: string): WalletError {
     return new WalletError(
         "insufficient-funds",
         `Insufficient funds. ${detail}`,
     );
 }
 
-export function requireAmounts(action: CallAction, standing: Standing): void {
-    for (const asset of standing.assets.values()) {
-        const available = availableOf(asset.id, standing);
+export function requireAmounts(action: CallAction, state: SendState): void {
+    for (const asset of state.assets.values()) {
+        const available = availableOf(asset.id, state);
         if (available === null || spendingOf(action, asset.id) <= available)
             continue;
         const aside =
-            String(available) === standing.balances.amounts[asset.id]
+            String(available) === state.balances.amounts[asset.id]
                 ? ""
                 : " after your pending transactions";
-        throw insufficient(
+        throw insufficientFunds(
             `You have ${formatAmount(available, asset)}${aside}.`,
         );
     }
@@ -127,20 +127,20 @@ export function requireAmounts(action: CallAction, standing: Standing): void {
 
 export function requireFee(
     action: CallAction,
-    mostFee: bigint,
-    standing: Standing,
+    maxFee: bigint,
+    state: SendState,
 ): void {
     const sent = spendingOf(action, NATIVE_ASSET);
-    if (sent + mostFee <= (availableOf(NATIVE_ASSET, standing) ?? 0n)) return;
-    const fee = formatBriefly(mostFee, ETH, "up");
-    throw insufficient(
+    if (sent + maxFee <= (availableOf(NATIVE_ASSET, state) ?? 0n)) return;
+    const fee = formatBriefly(maxFee, ETH, "up");
+    throw insufficientFunds(
         sent > 0n
             ? `Leave up to ${fee} for the network fee.`
             : `The network fee needs ETH: up to ${fee}.`,
     );
 }
 
-/** Gives the gas that the call took, or throws with the reason why it would fail. */
+/** Returns the gas that the call used, or throws with the reason why it would fail. */
 export function requireSuccess(
     action: CallAction,
     { outcome }: Simulation,
@@ -156,10 +156,10 @@ export function requireSuccess(
                 `the contract says "${outcome.reason}"`,
         );
     }
-    const asksToken =
+    const callsToken =
         action.type === "approve" ||
         (action.type === "transfer" && action.asset !== NATIVE_ASSET);
-    if (asksToken && /^0x0+$/.test(outcome.returned))
+    if (callsToken && /^0x0+$/.test(outcome.returned))
         throw fail("the token's contract turns it down");
     return BigInt(outcome.gas);
 }
@@ -168,10 +168,10 @@ function transferWarnings(
     action: CallAction & { type: "transfer" },
     transfers: null | Transfer[],
     recipientKind: Simulation["recipientKind"],
-    standing: Standing,
+    state: SendState,
 ): Warning[] {
-    const { address, assets, network } = standing;
-    // The wallet's own list of tokens outranks what the server says of an address.
+    const { address, assets, network } = state;
+    // The wallet's own list of tokens overrides what the server says about an address.
     const isToken =
         assets.has(action.to) ||
         action.to === action.asset ||
@@ -179,7 +179,7 @@ function transferWarnings(
     const warnings = recipientWarnings(
         action.to,
         isToken ? "token" : recipientKind,
-        standing.familiar,
+        state.knownAddresses,
     );
     if (action.to === network.onRampAddress) {
         warnings.push({
@@ -230,25 +230,21 @@ export function serialize(
         .unsignedSerialized;
 }
 
-/** Draws the confirmation from the very bytes that will be signed. */
+/** Builds the review from the exact bytes that will be signed. */
 export function review(
     unsigned: string,
     simulation: Simulation,
     { baseFee }: Fee,
-    standing: Standing,
+    state: SendState,
 ): Omit<PreparedTransaction, "replaces"> {
     const transaction = Transaction.from(unsigned);
-    const action = actionOf(
-        callOf(transaction),
-        standing.address,
-        standing.network,
-    );
+    const action = actionOf(callOf(transaction), state.address, state.network);
     const maxFeePerGas = transaction.maxFeePerGas ?? 0n;
     const max = transaction.gasLimit * maxFeePerGas;
     const expected =
         requireSuccess(action, simulation) *
         (BigInt(baseFee) + (transaction.maxPriorityFeePerGas ?? 0n));
-    requireFee(action, max, standing);
+    requireFee(action, max, state);
     const transfers = simulation.outcome.succeeds
         ? simulation.outcome.transfers
         : null;
@@ -265,12 +261,12 @@ export function review(
                           action,
                           transfers,
                           simulation.recipientKind,
-                          standing,
+                          state,
                       ),
-                      ...repeatWarnings(action, transaction.nonce, standing),
+                      ...repeatWarnings(action, transaction.nonce, state),
                   ]
                 : []),
-            ...elsewhereWarnings(transaction.nonce, standing),
+            ...pendingElsewhereWarnings(transaction.nonce, state),
             ...feeWarnings(max, maxFeePerGas, spendingOf(action, NATIVE_ASSET)),
         ],
     };

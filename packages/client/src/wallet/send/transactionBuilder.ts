@@ -11,33 +11,34 @@ import {
     transferCall,
 } from "@ecmw/wire/chain";
 
-import type { WalletContext } from "../shared/context.ts";
+import type { GatewayClient } from "../shared/gatewayClient.ts";
 
 import {
     isOwn,
     nextNonce,
-    type OwnEntry,
+    type OwnRecord,
 } from "../activity/transactionRecord.ts";
 import { actionOf } from "../calldata/action.ts";
 import { WalletError } from "../shared/errors.ts";
 import {
     availableOf,
-    insufficient,
+    insufficientFunds,
     type PreparedTransaction,
     requireAmounts,
     requireSuccess,
     review,
+    type SendState,
     serialize,
-    type Standing,
 } from "./review.ts";
 
-/** A token's recipient is in the call's data, and is whom the warnings are about. */
+/** For a token transfer, the recipient to check is the one in the call data, not the token's contract. */
 export function simulate(
-    { address, ask, network }: WalletContext,
+    gateway: GatewayClient,
     call: Call,
+    { address, network }: Pick<SendState, "address" | "network">,
 ): Promise<Simulation> {
     const action = actionOf(call, address, network);
-    return ask(simulateCall, {
+    return gateway.call(simulateCall, {
         ...call,
         from: address,
         recipient: action.type === "transfer" ? action.to : call.to,
@@ -46,17 +47,17 @@ export function simulate(
 
 /** Builds, simulates and prices transactions. It signs nothing. */
 export class TransactionBuilder {
-    readonly #context: WalletContext;
-    readonly #readStanding: () => Promise<Standing>;
+    readonly #gateway: GatewayClient;
+    readonly #readState: () => Promise<SendState>;
 
-    constructor(context: WalletContext, readStanding: () => Promise<Standing>) {
-        this.#context = context;
-        this.#readStanding = readStanding;
+    constructor(gateway: GatewayClient, readState: () => Promise<SendState>) {
+        this.#gateway = gateway;
+        this.#readState = readState;
     }
 
-    /** Any call. Throws a `WalletError` if it cannot be paid for or would fail. */
+    /** Prepares any call. Throws a `WalletError` if it cannot be paid for or would fail. */
     async call(call: Call): Promise<PreparedTransaction> {
-        return this.#prepare(call, await this.#readStanding());
+        return this.#prepare(call, await this.#readState());
     }
 
     transfer(
@@ -68,38 +69,39 @@ export class TransactionBuilder {
     }
 
     /**
-     * All of an asset. For ETH that is what remains after the most that the fee can be, so the draft
-     * comes with the amount: drafting that amount again could meet a higher fee.
+     * Transfers all of an asset. For ETH that is the balance less the maximum fee, so the amount
+     * and the transaction are made together: preparing that amount again could meet a higher fee.
      */
     async transferAll(asset: string, to: string): Promise<PreparedTransaction> {
-        const standing = await this.#readStanding();
-        const available = availableOf(asset, standing) ?? 0n;
-        if (available === 0n) throw insufficient("There is nothing to send.");
+        const state = await this.#readState();
+        const available = availableOf(asset, state) ?? 0n;
+        if (available === 0n)
+            throw insufficientFunds("There is nothing to send.");
         const whole = transferCall(asset, to, available);
-        if (asset !== NATIVE_ASSET) return this.#prepare(whole, standing);
+        if (asset !== NATIVE_ASSET) return this.#prepare(whole, state);
 
         const [fee, simulation] = await Promise.all([
-            this.#context.ask(readFee, {}),
-            simulate(this.#context, whole),
+            this.#gateway.call(readFee, {}),
+            simulate(this.#gateway, whole, state),
         ]);
         const terms = gasTermsFor(
             requireSuccess(
-                actionOf(whole, standing.address, standing.network),
+                actionOf(whole, state.address, state.network),
                 simulation,
             ),
             fee,
         );
         const amount = available - terms.gasLimit * terms.maxFeePerGas;
         if (amount <= 0n)
-            throw insufficient("The network fee would take it all.");
+            throw insufficientFunds("The network fee would take it all.");
         const unsigned = serialize(
             transferCall(asset, to, amount),
-            nextNonce(standing.entries, simulation.nextNonce),
+            nextNonce(state.records, simulation.nextNonce),
             terms,
-            standing.network,
+            state.network,
         );
         return {
-            ...review(unsigned, simulation, fee, standing),
+            ...review(unsigned, simulation, fee, state),
             replaces: null,
         };
     }
@@ -107,30 +109,30 @@ export class TransactionBuilder {
     /** The same call at a higher fee, or an empty one, at the same nonce. Only one of them can be mined. */
     async replacement(
         hash: string,
-        way: "cancel" | "speed-up",
+        mode: "cancel" | "speed-up",
     ): Promise<PreparedTransaction> {
-        const standing = await this.#readStanding();
-        const original = standing.entries
+        const state = await this.#readState();
+        const original = state.records
             .filter(isOwn)
-            .find((entry) => entry.hash === hash);
-        if (!original || original.own.nonce < standing.balances.nonce)
-            throw tooLate();
-        const rivals = standing.entries
+            .find((record) => record.hash === hash);
+        if (!original || original.own.nonce < state.balances.nonce)
+            throw alreadyMined();
+        const sameNonce = state.records
             .filter(isOwn)
             .filter(({ own }) => own.nonce === original.own.nonce);
         const call =
-            way === "cancel"
-                ? transferCall(NATIVE_ASSET, standing.address, 0n)
+            mode === "cancel"
+                ? transferCall(NATIVE_ASSET, state.address, 0n)
                 : original.own.call;
-        const entries = standing.entries.filter(
+        const records = state.records.filter(
             ({ own }) => own?.nonce !== original.own.nonce,
         );
         const prepared = await this.#prepare(
             call,
-            { ...standing, entries },
-            rivals,
+            { ...state, records },
+            sameNonce,
         );
-        // The recipient was settled by the first confirmation.
+        // The person already confirmed the recipient with the original.
         return {
             ...prepared,
             warnings: prepared.warnings.filter(
@@ -142,35 +144,35 @@ export class TransactionBuilder {
 
     async #prepare(
         call: Call,
-        standing: Standing,
-        rivals: OwnEntry[] = [],
+        state: SendState,
+        sameNonce: OwnRecord[] = [],
     ): Promise<PreparedTransaction> {
-        const action = actionOf(call, standing.address, standing.network);
-        requireAmounts(action, standing);
+        const action = actionOf(call, state.address, state.network);
+        requireAmounts(action, state);
         const [fee, simulation] = await Promise.all([
-            this.#context.ask(readFee, {}),
-            simulate(this.#context, call),
+            this.#gateway.call(readFee, {}),
+            simulate(this.#gateway, call, state),
         ]);
-        const terms = rivals.reduce(
+        const terms = sameNonce.reduce(
             (bid, { own }) => outbid(bid, Transaction.from(own.signed)),
             gasTermsFor(requireSuccess(action, simulation), fee),
         );
         const nonce =
-            rivals[0]?.own.nonce ??
-            nextNonce(standing.entries, simulation.nextNonce);
+            sameNonce[0]?.own.nonce ??
+            nextNonce(state.records, simulation.nextNonce);
         return {
             ...review(
-                serialize(call, nonce, terms, standing.network),
+                serialize(call, nonce, terms, state.network),
                 simulation,
                 fee,
-                standing,
+                state,
             ),
             replaces: null,
         };
     }
 }
 
-export function tooLate(): WalletError {
+export function alreadyMined(): WalletError {
     return new WalletError(
         "changed",
         "It is too late: this transaction, or one in its place, is already in a block.",

@@ -1,107 +1,108 @@
 import { keccak256, Transaction } from "ethers";
 
-import { signWithWallet } from "@ecmw/crypto/identity";
+import type { Network } from "@ecmw/wire/chain";
 
-import type { Account } from "../../account.ts";
-import type { Transaction as Commit } from "../../core/database/index.ts";
-import type { Tracker } from "../activity/transactionTracker.ts";
-import type { Shelf } from "../shared/chainScopedStore.ts";
-import type { WalletContext } from "../shared/context.ts";
+import type {
+    Database,
+    Transaction as DatabaseTransaction,
+} from "../../core/database/index.ts";
+import type { Clock } from "../../core/platform.ts";
+import type { WalletSigner } from "../../core/walletSigner.ts";
+import type { TransactionTracker } from "../activity/transactionTracker.ts";
+import type { ChainScopedStore } from "../shared/chainScopedStore.ts";
+import type { GatewayClient } from "../shared/gatewayClient.ts";
 
 import { mutex } from "../../core/tasks/index.ts";
 import {
-    type Entry,
     isDropped,
     nextNonce,
-    type OwnEntry,
+    type OwnRecord,
+    type TransactionRecord,
 } from "../activity/transactionRecord.ts";
 import { WalletError } from "../shared/errors.ts";
 import {
     callOf,
     type PreparedTransaction,
     requireSuccess,
-    type Standing,
+    type SendState,
 } from "./review.ts";
-import { simulate, tooLate } from "./transactionBuilder.ts";
+import { alreadyMined, simulate } from "./transactionBuilder.ts";
 
 export interface Consent {
     passcode: string;
-    /** The second confirmation that a grave warning needs. */
+    /** The second confirmation that a severe warning needs. */
     despiteWarnings?: boolean | undefined;
     /** Withdraws the consent, up to the moment when the transaction is stored. */
     signal?: AbortSignal | undefined;
 }
 
 export interface SendHooks {
-    /** Runs when nothing else can refuse, and gives the sale that this pays for. */
-    openOrder?: () => Promise<string>;
-    /** Saves more in the same commit as the signed transaction. */
-    onStore?: (tx: Commit, entry: OwnEntry) => Promise<void>;
+    /** Runs after every check has passed. Returns the id of the sale that the transaction pays for. */
+    createSale?: () => Promise<string>;
+    /** Runs in the commit that stores the signed transaction. If it throws, nothing is sent. */
+    onStore?: (tx: DatabaseTransaction, record: OwnRecord) => Promise<void>;
+}
+
+interface Deps {
+    address: string;
+    clock: Clock;
+    db: Database;
+    gateway: GatewayClient;
+    network: Network;
+    readState: () => Promise<SendState>;
+    records: ChainScopedStore<TransactionRecord>;
+    signer: WalletSigner;
+    tracker: TransactionTracker;
 }
 
 /** The one place where a transaction is signed. */
-export class Sender {
-    readonly #account: Account;
-    readonly #context: WalletContext;
-    readonly #entries: Shelf<Entry>;
-    readonly #readStanding: () => Promise<Standing>;
-    readonly #tracker: Tracker;
+export class TransactionSender {
+    readonly #deps: Deps;
     readonly #mutex = mutex();
 
-    constructor(
-        account: Account,
-        context: WalletContext,
-        entries: Shelf<Entry>,
-        tracker: Tracker,
-        readStanding: () => Promise<Standing>,
-    ) {
-        this.#account = account;
-        this.#context = context;
-        this.#entries = entries;
-        this.#tracker = tracker;
-        this.#readStanding = readStanding;
+    constructor(deps: Deps) {
+        this.#deps = deps;
     }
 
     /**
-     * Signs the draft's bytes, stores them, and only then broadcasts. If this throws, nothing was sent.
-     * Once it resolves the wallet sees the transaction through, also across a restart.
+     * Signs the prepared bytes, stores them, and only then broadcasts. If this throws, nothing was sent.
+     * Once it resolves the wallet tracks the transaction to its end, also across a restart.
      */
     async send(
         prepared: PreparedTransaction,
         { despiteWarnings = false, passcode, signal }: Consent,
         hooks: SendHooks = {},
-    ): Promise<OwnEntry> {
+    ): Promise<OwnRecord> {
         const severe = prepared.warnings.find((warning) => warning.severe);
         if (severe && !despiteWarnings)
             throw new WalletError("unacknowledged", severe.message);
         const transaction = Transaction.from(prepared.unsigned);
-        transaction.signature = await this.#account.vault.withSeed(
+        transaction.signature = await this.#deps.signer.signDigest(
+            transaction.unsignedHash,
             passcode,
-            ({ walletKey }) =>
-                signWithWallet(walletKey, transaction.unsignedHash),
         );
 
-        // Two sends take turns, or both could find the same nonce free.
-        const entry = await this.#mutex(() =>
+        // One send at a time, or two could find the same nonce free.
+        const record = await this.#mutex(() =>
             this.#store(prepared, transaction, hooks, signal),
         );
-        // It is stored, so nothing may now report a failure. Its own status tells how it goes.
-        await this.#tracker.broadcast(entry).catch(() => undefined);
-        return entry;
+        // It is stored and will be rebroadcast, so reporting a failure now could make the person pay twice.
+        await this.#deps.tracker.broadcast(record).catch(() => undefined);
+        return record;
     }
 
     async #store(
         prepared: PreparedTransaction,
         transaction: Transaction,
-        { onStore, openOrder }: SendHooks,
+        { onStore, createSale }: SendHooks,
         signal?: AbortSignal,
-    ): Promise<OwnEntry> {
+    ): Promise<OwnRecord> {
         const hash = keccak256(transaction.serialized);
-        const known = this.#entries.get(hash);
+        const known = this.#deps.records.get(hash);
         if (known?.own && !isDropped(known))
             return { ...known, own: known.own };
 
-        await this.#checkAgain(prepared, transaction);
+        await this.#recheck(prepared, transaction);
         if (signal?.aborted)
             throw new WalletError(
                 "changed",
@@ -110,7 +111,7 @@ export class Sender {
         const replaced =
             prepared.replaces === null || prepared.action.type === "cancel"
                 ? undefined
-                : this.#entries.get(prepared.replaces);
+                : this.#deps.records.get(prepared.replaces);
         const own = {
             signed: transaction.serialized,
             call: callOf(transaction),
@@ -118,40 +119,40 @@ export class Sender {
             maxFeePerGas: String(transaction.maxFeePerGas),
             expectedFee: prepared.fee.expected,
             mostFee: prepared.fee.max,
-            orderId: (await openOrder?.()) ?? replaced?.own?.orderId ?? null,
+            orderId: (await createSale?.()) ?? replaced?.own?.orderId ?? null,
             rejection: null,
         };
-        const entry: OwnEntry = {
+        const record: OwnRecord = {
             hash,
-            createdAt: this.#context.now(),
+            createdAt: this.#deps.clock.now(),
             own,
             place: "unknown",
             mined: null,
             lostSince: null,
             final: false,
         };
-        await this.#account.db.transact(async (tx) => {
-            this.#entries.putIn(tx, hash, entry);
-            await onStore?.(tx, entry);
+        await this.#deps.db.transact(async (tx) => {
+            this.#deps.records.putIn(tx, hash, record);
+            await onStore?.(tx, record);
         });
-        return entry;
+        return record;
     }
 
     /** The review may have been open for minutes, while another device or a site sent something. */
-    async #checkAgain(
+    async #recheck(
         prepared: PreparedTransaction,
         transaction: Transaction,
     ): Promise<void> {
         const [{ balances }, simulation] = await Promise.all([
-            this.#readStanding(),
-            simulate(this.#context, callOf(transaction)),
+            this.#deps.readState(),
+            simulate(this.#deps.gateway, callOf(transaction), this.#deps),
         ]);
         if (prepared.replaces !== null && transaction.nonce < balances.nonce)
-            throw tooLate();
+            throw alreadyMined();
         if (
             prepared.replaces === null &&
             transaction.nonce !==
-                nextNonce(this.#entries.values(), simulation.nextNonce)
+                nextNonce(this.#deps.records.values(), simulation.nextNonce)
         ) {
             throw new WalletError(
                 "changed",

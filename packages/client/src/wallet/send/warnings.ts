@@ -23,7 +23,7 @@ export interface Warning {
     severe: boolean;
 }
 
-export interface FamiliarAddress {
+export interface KnownAddress {
     address: string;
     /** Completes "This looks like …". */
     description: string;
@@ -33,10 +33,10 @@ export interface FamiliarAddress {
 const LOOKALIKE_MATCHES = 6;
 const HIGH_FEE = parseEther("0.01");
 const HIGH_GAS_PRICE = parseUnits("200", "gwei");
-/** Below this a fee is no surprise, even if it is more than the amount. */
+/** A fee below this gets no warning, even if it is more than the amount. */
 const SMALL_FEE = parseEther("0.001");
 
-/** Poisoners copy the two ends of an address, which is all that most people and most apps look at. */
+/** Address poisoning copies the two ends of an address, which is all that most people and most apps look at. */
 export function looksLike(address: string, other: string): boolean {
     const differs = Array.from(
         address.slice(2),
@@ -57,7 +57,7 @@ function isBurnAddress(address: string): boolean {
 export function recipientWarnings(
     address: string,
     kind: Simulation["recipientKind"],
-    familiar: FamiliarAddress[],
+    knownAddresses: KnownAddress[],
 ): Warning[] {
     const full = formatAddress(address);
     const warnings: Warning[] = [];
@@ -82,7 +82,7 @@ export function recipientWarnings(
             message: `This is a contract. Make sure that it can take this asset.\n${full}`,
         });
     }
-    const original = familiar.find((known) =>
+    const original = knownAddresses.find((known) =>
         looksLike(address, known.address),
     );
     if (original) {
@@ -95,22 +95,24 @@ export function recipientWarnings(
     return warnings;
 }
 
-/** The limits are fixed in ETH, since a price would be the server's word, as the fee is. */
+/** The limits are fixed in ETH, since a price would come from the same server as the fee. */
 export function feeWarnings(
-    mostFee: bigint,
+    maxFee: bigint,
     maxFeePerGas: bigint,
     ethSent: bigint,
 ): Warning[] {
-    const dwarfsAmount =
-        ethSent > 0n && mostFee > ethSent && mostFee > SMALL_FEE;
-    if (mostFee <= HIGH_FEE && maxFeePerGas <= HIGH_GAS_PRICE && !dwarfsAmount)
+    const exceedsAmount =
+        ethSent > 0n && maxFee > ethSent && maxFee > SMALL_FEE;
+    if (maxFee <= HIGH_FEE && maxFeePerGas <= HIGH_GAS_PRICE && !exceedsAmount)
         return [];
-    const comparison = dwarfsAmount ? "more than the amount" : "unusually high";
+    const comparison = exceedsAmount
+        ? "more than the amount"
+        : "unusually high";
     return [
         {
             kind: "high-fee",
             severe: true,
-            message: `The network fee can reach ${formatBriefly(mostFee, ETH, "up")}, which is ${comparison}.`,
+            message: `The network fee can reach ${formatBriefly(maxFee, ETH, "up")}, which is ${comparison}.`,
         },
     ];
 }

@@ -8,38 +8,49 @@ import {
 } from "../../core/database/index.ts";
 
 /** A wallet record belongs to one chain, so a build for another network never reads or resends it. */
-export interface Shelved<Value> {
+export interface ChainScoped<Value> {
     chainId: number;
     key: string;
     value: Value;
 }
 
-function placeOf({ chainId, key }: { chainId: number; key: string }): string {
+function storageKeyOf({
+    chainId,
+    key,
+}: {
+    chainId: number;
+    key: string;
+}): string {
     return `${chainId} ${key}`;
 }
 
-export function defineShelf<Value>(
+export function defineChainScoped<Value>(
     name: string,
     value: z.ZodType<Value>,
-): Resident<Shelved<Value>> {
+): Resident<ChainScoped<Value>> {
     const schema = z.object({
         chainId: z.int(),
         key: z.string(),
         value,
-    }) as z.ZodType<Shelved<Value>>;
-    return defineCollection({ name, schema, resident: true, key: placeOf });
+    }) as z.ZodType<ChainScoped<Value>>;
+    return defineCollection({
+        name,
+        schema,
+        resident: true,
+        key: storageKeyOf,
+    });
 }
 
-/** One collection's records for the app's chain. */
-export class Shelf<Value> {
+/** One collection's records for one chain. */
+export class ChainScopedStore<Value> {
     readonly #chainId: number;
-    readonly #collection: Resident<Shelved<Value>>;
+    readonly #collection: Resident<ChainScoped<Value>>;
     readonly #db: Database;
 
     constructor(
         db: Database,
         chainId: number,
-        collection: Resident<Shelved<Value>>,
+        collection: Resident<ChainScoped<Value>>,
     ) {
         this.#chainId = chainId;
         this.#collection = collection;
@@ -52,7 +63,7 @@ export class Shelf<Value> {
     ): undefined | Value {
         return from.peek(
             this.#collection,
-            placeOf({ chainId: this.#chainId, key }),
+            storageKeyOf({ chainId: this.#chainId, key }),
         )?.value;
     }
 
@@ -71,7 +82,7 @@ export class Shelf<Value> {
         tx.put(this.#collection, { chainId: this.#chainId, key, value });
     }
 
-    /** Reads and writes in one step. `change` gives undefined to leave the shelf as it is. */
+    /** Reads and writes in one step. If `change` returns undefined, nothing is written. */
     upsert(
         key: string,
         change: (known: undefined | Value) => undefined | Value,
@@ -89,7 +100,7 @@ export class Shelf<Value> {
     }
 
     /** Does nothing if there is no such record. */
-    change(
+    update(
         key: string,
         change: (known: Value) => Value,
     ): Promise<undefined | Value> {
@@ -100,7 +111,7 @@ export class Shelf<Value> {
         return this.#db.transact((tx) =>
             tx.delete(
                 this.#collection,
-                placeOf({ chainId: this.#chainId, key }),
+                storageKeyOf({ chainId: this.#chainId, key }),
             ),
         );
     }

@@ -1,4 +1,4 @@
-export type WalletProblem =
+type WalletProblem =
     | "address"
     | "amount"
     | "card"
@@ -10,7 +10,7 @@ export type WalletProblem =
     | "unavailable"
     | "would-fail";
 
-/** A reason, in words for the screen, why nothing was signed. */
+/** Why the wallet refused. Its message is written for the screen. */
 export class WalletError extends Error {
     override readonly name = "WalletError";
     readonly problem: WalletProblem;

@@ -8,6 +8,7 @@ import {
     forgetOrder,
     isSettled,
     minorDigitsOf,
+    type Network,
     orderIdSchema,
     type OrderProgress,
     orderProgressSchema,
@@ -19,12 +20,13 @@ import {
     readOrderDesk,
 } from "@ecmw/wire/chain";
 
-import type { Entry } from "../activity/transactionRecord.ts";
+import type { Clock } from "../../core/platform.ts";
+import type { TransactionRecord } from "../activity/transactionRecord.ts";
 import type { PreparedTransaction } from "../send/review.ts";
 import type { TransactionBuilder } from "../send/transactionBuilder.ts";
-import type { Consent, Sender } from "../send/transactionSender.ts";
-import type { Shelf } from "../shared/chainScopedStore.ts";
-import type { WalletContext } from "../shared/context.ts";
+import type { Consent, TransactionSender } from "../send/transactionSender.ts";
+import type { ChainScopedStore } from "../shared/chainScopedStore.ts";
+import type { GatewayClient } from "../shared/gatewayClient.ts";
 
 import { amountFor, fiatValueOf, formatFiat } from "../assets/fiat.ts";
 import { WalletError } from "../shared/errors.ts";
@@ -34,7 +36,7 @@ export const orderSchema = z.object({
     ...orderTermsSchema.shape,
     ...orderProgressSchema.shape,
     createdAt: countSchema,
-    /** The server has no record of it any more. If it is not settled by then, its end is unknown. */
+    /** The server has no record of it any more. If it was not settled by then, its outcome is unknown. */
     isForgotten: z.boolean(),
 });
 export type Order = z.infer<typeof orderSchema>;
@@ -46,7 +48,7 @@ function noPrice({ symbol }: Asset, currency: string): never {
     );
 }
 
-function checked(terms: OrderTerms): OrderTerms {
+function requireValidTerms(terms: OrderTerms): OrderTerms {
     if (terms.amount === "0" || terms.fiatMinor === 0)
         throw new WalletError(
             "amount",
@@ -66,7 +68,7 @@ export function termsOfPurchase(
     fiatCurrency: string,
     prices: Prices,
 ): OrderTerms {
-    const terms = checked({
+    const terms = requireValidTerms({
         side: "buy",
         asset: asset.id,
         amount: "1",
@@ -80,7 +82,7 @@ export function termsOfPurchase(
             fiatCurrency,
             prices,
         ) ?? noPrice(asset, fiatCurrency);
-    return checked({ ...terms, amount: String(amount) });
+    return requireValidTerms({ ...terms, amount: String(amount) });
 }
 
 export function termsOfSale(
@@ -92,7 +94,7 @@ export function termsOfSale(
     const worth =
         fiatValueOf(amount, asset, fiatCurrency, prices) ??
         noPrice(asset, fiatCurrency);
-    return checked({
+    return requireValidTerms({
         side: "sell",
         asset: asset.id,
         amount: String(amount),
@@ -111,14 +113,14 @@ export function formatOrderPrice({
     );
 }
 
-/** The server names a sale's transfer only at 12 confirmations, and knows nothing of one that never reached it. */
-function withDeposit(order: Order, entries: Entry[]): Order {
+/** Adds a sale's transfer from the wallet's own records, since the server reports it only at 12 confirmations. */
+function withDeposit(order: Order, records: TransactionRecord[]): Order {
     if (order.side !== "sell" || order.status !== "created") return order;
-    const deposits = entries
+    const deposits = records
         .filter(({ own }) => own?.orderId === order.id)
         .sort((a, b) => b.createdAt - a.createdAt);
     const mined = deposits.find(({ place }) => place === "block");
-    const isVoid =
+    const hasFailed =
         !mined &&
         deposits.length > 0 &&
         deposits.every(
@@ -126,59 +128,58 @@ function withDeposit(order: Order, entries: Entry[]): Order {
         );
     return {
         ...order,
-        status: isVoid ? "refused" : "created",
+        status: hasFailed ? "refused" : "created",
         txHash: (mined ?? deposits[0])?.hash ?? null,
     };
 }
 
+interface Deps {
+    address: string;
+    builder: TransactionBuilder;
+    clock: Clock;
+    gateway: GatewayClient;
+    network: Network;
+    orders: ChainScopedStore<Order>;
+    sender: TransactionSender;
+}
+
 /** Buying and selling by card. The card goes to the server once and is kept nowhere. */
 export class Orders {
-    readonly #context: WalletContext;
-    readonly #builder: TransactionBuilder;
-    readonly #orders: Shelf<Order>;
-    readonly #sender: Sender;
+    readonly #deps: Deps;
 
-    constructor(
-        context: WalletContext,
-        orders: Shelf<Order>,
-        builder: TransactionBuilder,
-        sender: Sender,
-    ) {
-        this.#context = context;
-        this.#orders = orders;
-        this.#builder = builder;
-        this.#sender = sender;
+    constructor(deps: Deps) {
+        this.#deps = deps;
     }
 
-    /** Whether an order is young enough to be worth following while nobody looks. */
+    /** An open order under an hour old is polled even while no wallet screen is shown. */
     get hasRecentOpenOrder(): boolean {
-        return this.#orders
+        return this.#deps.orders
             .values()
             .some(
                 ({ createdAt, isForgotten }) =>
-                    !isForgotten && this.#context.now() - createdAt < HOUR,
+                    !isForgotten && this.#deps.clock.now() - createdAt < HOUR,
             );
     }
 
     /** Newest first. */
-    list(entries: Entry[]): Order[] {
-        return this.#orders
+    list(records: TransactionRecord[]): Order[] {
+        return this.#deps.orders
             .values()
-            .map((order) => withDeposit(order, entries))
+            .map((order) => withDeposit(order, records))
             .sort((a, b) => b.createdAt - a.createdAt);
     }
 
     async isAvailable(): Promise<boolean> {
         return (
-            this.#context.network.onRampAddress !== undefined &&
-            (await this.#context.ask(readOrderDesk, {})).isOpen
+            this.#deps.network.onRampAddress !== undefined &&
+            (await this.#deps.gateway.call(readOrderDesk, {})).isOpen
         );
     }
 
-    /** The order is saved before the card is charged, so a lost answer cannot lose the purchase. */
+    /** The order is saved before the card is charged, so a lost reply cannot lose the purchase. */
     async buy(terms: OrderTerms, card: Card): Promise<string> {
         const order = await this.#create(terms, card);
-        await this.#follow(order).catch(() => undefined);
+        await this.#pollOrder(order).catch(() => undefined);
         return order.id;
     }
 
@@ -187,13 +188,13 @@ export class Orders {
         amount,
         asset,
     }: OrderTerms): Promise<PreparedTransaction> {
-        const { name, onRampAddress } = this.#context.network;
+        const { name, onRampAddress } = this.#deps.network;
         if (onRampAddress === undefined)
             throw new WalletError(
                 "unavailable",
                 `Sell is unavailable on ${name}.`,
             );
-        const prepared = await this.#builder.transfer(
+        const prepared = await this.#deps.builder.transfer(
             asset,
             onRampAddress,
             BigInt(amount),
@@ -223,8 +224,8 @@ export class Orders {
                 "The amount has changed since this review. Check it again.",
             );
         }
-        const { own } = await this.#sender.send(prepared, consent, {
-            openOrder: async () => {
+        const { own } = await this.#deps.sender.send(prepared, consent, {
+            createSale: async () => {
                 const { id, status } = await this.#create(terms, card);
                 if (status === "refused")
                     throw new WalletError(
@@ -237,46 +238,51 @@ export class Orders {
         return own.orderId ?? "";
     }
 
-    async follow(): Promise<void> {
-        for (const order of this.#orders.values())
-            if (!order.isForgotten) await this.#follow(order);
+    async poll(): Promise<void> {
+        for (const order of this.#deps.orders.values())
+            if (!order.isForgotten) await this.#pollOrder(order);
     }
 
     async #create(terms: OrderTerms, card: Card): Promise<Order> {
-        const { address, ask, now } = this.#context;
+        const { address, gateway, clock } = this.#deps;
         const order = {
             ...terms,
-            ...(await ask(createOrder, { ...terms, address, card })),
-            createdAt: now(),
+            ...(await gateway.call(createOrder, { ...terms, address, card })),
+            createdAt: clock.now(),
             isForgotten: false,
         };
-        await this.#orders.put(order.id, order);
+        await this.#deps.orders.put(order.id, order);
         return order;
     }
 
-    async #follow({ id, side, status }: Order): Promise<void> {
+    async #pollOrder({ id, side, status }: Order): Promise<void> {
         const progress = await (side === "buy" && status === "created"
             ? this.#pay(id)
-            : this.#context.ask(readOrder, { id }));
-        const order = await this.#orders.change(id, (known) => {
+            : this.#deps.gateway.call(readOrder, { id }));
+        const order = await this.#deps.orders.update(id, (known) => {
             if (isSettled(known)) return known;
             return progress
                 ? { ...known, ...progress }
                 : { ...known, isForgotten: true };
         });
         if (!order || !isSettled(order)) return;
-        await this.#context.ask(forgetOrder, { id });
-        await this.#orders.change(id, (known) => ({
+        await this.#deps.gateway.call(forgetOrder, { id });
+        await this.#deps.orders.update(id, (known) => ({
             ...known,
             isForgotten: true,
         }));
     }
 
     #pay(id: string): Promise<null | OrderProgress> {
-        return this.#context.ask(payOrder, { id }).catch((error: unknown) => {
-            if (isRefusal(error, "no_order") || isRefusal(error, "not_offered"))
-                return this.#context.ask(readOrder, { id });
-            throw error;
-        });
+        return this.#deps.gateway
+            .call(payOrder, { id })
+            .catch((error: unknown) => {
+                if (
+                    isRefusal(error, "no_order") ||
+                    isRefusal(error, "not_offered")
+                )
+                    return this.#deps.gateway.call(readOrder, { id });
+                throw error;
+            });
     }
 }

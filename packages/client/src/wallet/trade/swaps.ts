@@ -1,16 +1,23 @@
 import { MINUTE } from "@ecmw/wire";
-import { type Call, NATIVE_ASSET, quoteSwap } from "@ecmw/wire/chain";
+import {
+    type Call,
+    NATIVE_ASSET,
+    type Network,
+    quoteSwap,
+} from "@ecmw/wire/chain";
 
-import type { Monitor } from "../assets/balanceMonitor.ts";
-import type { PreparedTransaction, Standing } from "../send/review.ts";
+import type { Clock } from "../../core/platform.ts";
+import type { BalanceMonitor } from "../assets/balanceMonitor.ts";
+import type { PreparedTransaction, SendState } from "../send/review.ts";
 import type { TransactionBuilder } from "../send/transactionBuilder.ts";
 import type { Warning } from "../send/warnings.ts";
-import type { WalletContext } from "../shared/context.ts";
+import type { GatewayClient } from "../shared/gatewayClient.ts";
 
-import { isLive } from "../activity/transactionRecord.ts";
+import { isInFlight } from "../activity/transactionRecord.ts";
 import { fiatValueOf } from "../assets/fiat.ts";
 import { readNumber } from "../assets/tokens.ts";
-import { actionOf, erc20, router, SWAP_FUNCTIONS } from "../calldata/action.ts";
+import { erc20, router, SWAP_FUNCTIONS } from "../calldata/abi.ts";
+import { actionOf } from "../calldata/action.ts";
 import { parseAmount } from "../input/amount.ts";
 import { requireAmounts } from "../send/review.ts";
 import { WalletError } from "../shared/errors.ts";
@@ -19,9 +26,9 @@ const DEADLINE = 20 * MINUTE;
 const BASIS_POINTS = 10_000n;
 const MAX_SLIPPAGE = 1500n;
 /** A swap that may lose more than this share of its value needs a second confirmation. */
-const POOR_RATE = 0.05;
-/** A swap of this fraction of the amount shows the rate before the swap itself moves it. */
-const SAMPLE = 100n;
+const MAX_VALUE_LOSS = 0.05;
+/** A quote for the amount divided by this gives the pool's rate without the swap's own price impact. */
+const SAMPLE_DIVISOR = 100n;
 
 export const DEFAULT_SLIPPAGE_PERCENT = "0.5";
 
@@ -72,27 +79,26 @@ function swapCall(
     };
 }
 
+interface Deps {
+    address: string;
+    builder: TransactionBuilder;
+    clock: Clock;
+    gateway: GatewayClient;
+    monitor: BalanceMonitor;
+    network: Network;
+    readState: () => Promise<SendState>;
+}
+
 /** Swaps through the router that the app's configuration names. The server gives only the quote. */
 export class Swaps {
-    readonly #context: WalletContext;
-    readonly #builder: TransactionBuilder;
-    readonly #monitor: Monitor;
-    readonly #readStanding: () => Promise<Standing>;
+    readonly #deps: Deps;
 
-    constructor(
-        context: WalletContext,
-        builder: TransactionBuilder,
-        monitor: Monitor,
-        readStanding: () => Promise<Standing>,
-    ) {
-        this.#context = context;
-        this.#builder = builder;
-        this.#monitor = monitor;
-        this.#readStanding = readStanding;
+    constructor(deps: Deps) {
+        this.#deps = deps;
     }
 
     async plan(terms: SwapTerms): Promise<SwapPlan> {
-        const { address, ask, network, now } = this.#context;
+        const { address, gateway, network, clock } = this.#deps;
         const { amount, asset, assetOut, slippage } = terms;
         if (!network.swap)
             throw new WalletError(
@@ -112,11 +118,15 @@ export class Swaps {
         const quoteFor = async (units: bigint): Promise<null | string> =>
             path.length < 2
                 ? null
-                : (await ask(quoteSwap, { path, amount: String(units) }))
-                      .amount;
+                : (
+                      await gateway.call(quoteSwap, {
+                          path,
+                          amount: String(units),
+                      })
+                  ).amount;
         const [quote, sampleQuote] = await Promise.all([
             quoteFor(amount),
-            quoteFor(amount / SAMPLE),
+            quoteFor(amount / SAMPLE_DIVISOR),
         ]);
         if (quote === null)
             throw new WalletError(
@@ -136,21 +146,21 @@ export class Swaps {
             minimumOut,
             path,
             address,
-            Math.floor((now() + DEADLINE) / 1000),
+            Math.floor((clock.now() + DEADLINE) / 1000),
         ]);
-        const standing = await this.#readStanding();
-        requireAmounts(actionOf(call, address, network), standing);
+        const state = await this.#deps.readState();
+        requireAmounts(actionOf(call, address, network), state);
         if (asset !== NATIVE_ASSET) {
-            const isApproving = standing.entries
-                .filter(isLive)
+            const isApproving = state.records
+                .filter(isInFlight)
                 .some(
                     ({ own }) =>
-                        own.nonce >= standing.balances.nonce &&
+                        own.nonce >= state.balances.nonce &&
                         own.call.to === asset,
                 );
             if (isApproving) return { quote, minimumOut, prepared: null };
             const allowance =
-                (await readNumber(this.#context, asset, "allowance", [
+                (await readNumber(gateway, asset, "allowance", [
                     address,
                     spender,
                 ])) ?? 0n;
@@ -166,7 +176,7 @@ export class Swaps {
                     ),
                 };
         }
-        const prepared = await this.#builder.call(call);
+        const prepared = await this.#deps.builder.call(call);
         return {
             quote,
             minimumOut,
@@ -178,14 +188,14 @@ export class Swaps {
                         terms,
                         minimumOut,
                         sampleQuote,
-                        standing,
+                        state,
                     ),
                 ],
             },
         };
     }
 
-    /** For exactly the amount. Tokens such as USDT take a new allowance only after the old one is set to 0. */
+    /** Approves exactly the amount. Tokens such as USDT take a new allowance only after the old one is set to 0. */
     async #approval(
         token: string,
         spender: string,
@@ -193,7 +203,7 @@ export class Swaps {
         allowance: bigint,
     ): Promise<PreparedTransaction> {
         const approve = (value: bigint): Promise<PreparedTransaction> =>
-            this.#builder.call({
+            this.#deps.builder.call({
                 to: token,
                 value: "0",
                 data: erc20.encodeFunctionData("approve", [spender, value]),
@@ -213,24 +223,25 @@ export class Swaps {
         { amount, asset, assetOut }: SwapTerms,
         minimumOut: string,
         sampleQuote: null | string,
-        { assets }: Standing,
+        { assets }: SendState,
     ): Warning[] {
         const worth = (id: string, units: bigint | string): null | number => {
             const known = assets.get(id);
             return known
-                ? fiatValueOf(units, known, "USD", this.#monitor.prices)
+                ? fiatValueOf(units, known, "USD", this.#deps.monitor.prices)
                 : null;
         };
         const [given, got] = [
             worth(asset, amount),
             worth(assetOut, minimumOut),
         ];
-        // Without price feeds, the pool's own rate stands for the market.
+        // Without price feeds, the pool's own rate serves as the market price.
         const kept =
             given === null || got === null
-                ? Number(minimumOut) / (Number(sampleQuote) * Number(SAMPLE))
+                ? Number(minimumOut) /
+                  (Number(sampleQuote) * Number(SAMPLE_DIVISOR))
                 : got / given;
-        if (1 - kept <= POOR_RATE) return [];
+        if (1 - kept <= MAX_VALUE_LOSS) return [];
         return [
             {
                 kind: "poor-rate",
