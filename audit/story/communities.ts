@@ -95,9 +95,7 @@ export async function changeMembers({
 }: Scene): Promise<void> {
     const id = ownedBy(ana);
     await removeFrom(ana, id, ben);
-    await until(
-        () => ben.account.communities.detail(id)?.standing === "removed",
-    );
+    await until(() => ben.account.communities.detail(id)?.status === "removed");
     await assert.rejects(
         ben.account.communities.join(await inviteLink(ana, id)),
         /removed/,

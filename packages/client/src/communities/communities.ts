@@ -83,7 +83,7 @@ export class Communities extends EventEmitter<View.CommunityEvents> {
         );
     }
 
-    create(fields: View.CommunityFields): Promise<View.Entered> {
+    create(fields: View.CommunityFields): Promise<View.CreateOrJoinResult> {
         return this.#entrance.create(fields);
     }
 
@@ -182,7 +182,7 @@ export class Communities extends EventEmitter<View.CommunityEvents> {
         return community ? imageOf(community) : null;
     }
 
-    join(link: string): Promise<View.Entered> {
+    join(link: string): Promise<View.CreateOrJoinResult> {
         return this.#entrance.join(link);
     }
 

@@ -5,7 +5,11 @@ import type { Account } from "../account.ts";
 import type { Transaction } from "../core/database/index.ts";
 import type { Registry } from "./registry.ts";
 import type { Sweeper } from "./sweeper.ts";
-import type { CommunityFields, Entered, InvitePreview } from "./views.ts";
+import type {
+    CommunityFields,
+    CreateOrJoinResult,
+    InvitePreview,
+} from "./views.ts";
 
 import { conversationIdOf } from "./charter.ts";
 import { downloadImage, imageOf, openImage, sealImage } from "./images.ts";
@@ -39,7 +43,7 @@ export class Entrance {
         this.#sweeper = sweeper;
     }
 
-    async create(fields: CommunityFields): Promise<Entered> {
+    async create(fields: CommunityFields): Promise<CreateOrJoinResult> {
         const { history, primitives } = this.#account;
         const name = parseCommunityName(fields.name);
         const image = fields.image ? sealImage(primitives, fields.image) : null;
@@ -68,7 +72,7 @@ export class Entrance {
         });
     }
 
-    async join(link: string): Promise<Entered> {
+    async join(link: string): Promise<CreateOrJoinResult> {
         const { config, primitives } = this.#account;
         const { communityId: id, secret } = parseInviteLink(
             link,
@@ -141,7 +145,7 @@ export class Entrance {
     async #enter(
         id: string,
         queue: (tx: Transaction) => string,
-    ): Promise<Entered> {
+    ): Promise<CreateOrJoinResult> {
         const writeId = await this.#account.db.transact(queue);
         const outcome = await this.#registry
             .require(id)

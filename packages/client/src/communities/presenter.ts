@@ -16,36 +16,36 @@ import { mentionCountOf } from "./mentions.ts";
 import { REMOVED } from "./poster.ts";
 import { isEntrance } from "./writeQueue.ts";
 
-function standingOf({
+function statusOf({
     charter,
     follower,
     queue,
     seat,
-}: Community): Pick<CommunitySummary, "notice" | "standing"> {
+}: Community): Pick<CommunitySummary, "notice" | "status"> {
     const entrance = queue.all.findLast(isEntrance);
     if (entrance?.refusal === null)
         return entrance.intent.type === "create"
             ? {
-                  standing: "creating",
+                  status: "creating",
                   notice: "It will be created once the server can be reached.",
               }
             : {
-                  standing: "joining",
+                  status: "joining",
                   notice: "You will join once the server can be reached.",
               };
     switch (seat.state) {
         case "deleted":
             return {
-                standing: "deleted",
+                status: "deleted",
                 notice: communityRefusal("community_deleted").message,
             };
         case "new":
-            return { standing: "refused", notice: entrance?.refusal ?? null };
+            return { status: "refused", notice: entrance?.refusal ?? null };
         case "removed":
-            return { standing: "removed", notice: REMOVED };
+            return { status: "removed", notice: REMOVED };
         default:
             return {
-                standing: charter ? "member" : "loading",
+                status: charter ? "member" : "loading",
                 notice: follower.trouble,
             };
     }
@@ -95,7 +95,7 @@ export function summaryOf(community: Community): CommunitySummary {
     const { account, charter, id, isOwner, roster, seat } = community;
     const channels = channelsOf(community);
     return {
-        ...standingOf(community),
+        ...statusOf(community),
         description: charter?.description ?? "",
         id,
         imageId: charter?.image ? toHex(charter.image.hash) : null,

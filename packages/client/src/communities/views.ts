@@ -9,7 +9,7 @@ export const MAX_CHANNEL_NAME = 30;
  * - `refused`: the server said no to that waiting creation or join.
  * - `removed`, `deleted`: by the owner. What this device had stays readable.
  */
-export type CommunityStanding =
+export type CommunityStatus =
     | "creating"
     | "deleted"
     | "joining"
@@ -30,9 +30,9 @@ export interface CommunitySummary {
     mentionCount: number;
     muted: boolean;
     name: string;
-    /** A sentence for a banner: the standing, or that the server misbehaves. */
+    /** A sentence for a banner: the status, or that the server misbehaves. */
     notice: null | string;
-    standing: CommunityStanding;
+    status: CommunityStatus;
     /** Muted channels do not count here. */
     unreadCount: number;
 }
@@ -136,7 +136,7 @@ export interface ChannelFields {
 /** A write that the server refuses at once rejects with its reason, and leaves nothing behind. */
 export type WriteOutcome = "done" | "queued";
 
-export interface Entered {
+export interface CreateOrJoinResult {
     id: string;
     outcome: WriteOutcome;
 }

@@ -47,12 +47,12 @@ export function selectCommunitiesBadge({ communities }: State): number {
 }
 
 /** Nothing more will arrive, and only what this device kept can be read. */
-export function hasEnded({ standing }: CommunityDetail): boolean {
-    return ["deleted", "refused", "removed"].includes(standing);
+export function hasEnded({ status }: CommunityDetail): boolean {
+    return ["deleted", "refused", "removed"].includes(status);
 }
 
 export function mayManage(community: CommunityDetail): boolean {
     return (
-        community.isOwner && ["creating", "member"].includes(community.standing)
+        community.isOwner && ["creating", "member"].includes(community.status)
     );
 }

@@ -82,7 +82,7 @@ it("gets a lost removal back from any member, before anything is posted", async 
 
     await comeOnline(bob, ann);
     await post(ann, general, "Not for Bob");
-    await eventually(() => detailOf(bob, id).standing, "removed");
+    await eventually(() => detailOf(bob, id).status, "removed");
     expect(await bob.texts(general)).toEqual([]);
     const cem = await world.newPerson();
     await expect(cem.account.communities.join(link)).rejects.toThrow("revoked");
@@ -139,10 +139,10 @@ it("does not bring back a deleted community", async () => {
     await backUp();
     bob.setOnline(false);
     await olga.account.communities.delete(id);
-    await eventually(() => detailOf(ann, id).standing, "deleted");
+    await eventually(() => detailOf(ann, id).status, "deleted");
     await restore();
     await comeOnline(bob, ann);
-    await eventually(() => detailOf(bob, id).standing, "deleted");
+    await eventually(() => detailOf(bob, id).status, "deleted");
 });
 
 it("keeps a removal when an owner's device that missed it writes to the restored server first", async () => {
@@ -170,7 +170,7 @@ it("keeps a removal when an owner's device that missed it writes to the restored
     await comeOnline(olga);
     await eventually(() => tablet.texts(general), ["Not for Bob"]);
     await channelOf(ann, id, "huts");
-    await eventually(() => detailOf(bob, id).standing, "removed");
+    await eventually(() => detailOf(bob, id).status, "removed");
     expect(await bob.texts(general)).toEqual([]);
 });
 

@@ -367,7 +367,7 @@ describe("the control log", () => {
             lieTo(ann, { answers: { watch: () => answerOf(record) } });
             await reconnect(ann);
             await until(() => detailOf(ann, id).notice);
-            expect(detailOf(ann, id).standing).toBe("member");
+            expect(detailOf(ann, id).status).toBe("member");
 
             lieTo(ann, {});
             await reconnect(ann);

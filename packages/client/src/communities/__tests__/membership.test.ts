@@ -36,7 +36,7 @@ describe("joining", () => {
         });
         expect(detailOf(cem, id)).toMatchObject({
             name: "Hikers",
-            standing: "member",
+            status: "member",
             isOwner: false,
             memberCount: 4,
             channels: [{ name: "general", readOnlyReason: null }],
@@ -93,7 +93,7 @@ describe("removal", () => {
         await removeFrom(olga, id, bob);
         await post(ann, general, "After", [olga]);
 
-        await eventually(() => detailOf(bob, id).standing, "removed");
+        await eventually(() => detailOf(bob, id).status, "removed");
         expect(detailOf(bob, id).notice).toBe(
             "You were removed from this community.",
         );
@@ -108,7 +108,7 @@ describe("removal", () => {
     it("keeps them out by old links and new ones, until they are unbanned", async () => {
         const { olga, ann, bob, id, link, general } = scene;
         await removeFrom(olga, id, bob);
-        await eventually(() => detailOf(bob, id).standing, "removed");
+        await eventually(() => detailOf(bob, id).status, "removed");
         await expect(bob.account.communities.join(link)).rejects.toThrow(
             "revoked",
         );
@@ -117,7 +117,7 @@ describe("removal", () => {
             "cannot join it again",
         );
         expect(detailOf(bob, id)).toMatchObject({
-            standing: "removed",
+            status: "removed",
             writes: [],
         });
 
@@ -193,7 +193,7 @@ describe("leaving", () => {
 
         expect(olga.account.communities.list()).toEqual([]);
         for (const member of [ann, bob])
-            await eventually(() => detailOf(member, id).standing, "deleted");
+            await eventually(() => detailOf(member, id).status, "deleted");
         expect(await ann.texts(general)).toEqual(["Last words"]);
         await expect(olga.account.communities.preview(link)).rejects.toThrow(
             "The owner deleted",
@@ -219,7 +219,7 @@ describe("several devices", () => {
         await removeFrom(restored, id, bob);
         await post(restored, general, "Still mine", [ann]);
         await eventually(() => restored.texts(general), ["Kept", "Still mine"]);
-        await eventually(() => detailOf(bob, id).standing, "removed");
+        await eventually(() => detailOf(bob, id).status, "removed");
     });
 
     it("brings a member back after the key has changed, and follows their leaving", async () => {

@@ -40,7 +40,7 @@ describe("offline", () => {
         expect(outcome).toBe("queued");
         await olga.restart();
         expect(detailOf(olga, id)).toMatchObject({
-            standing: "creating",
+            status: "creating",
             writes: [{ label: "Create Climbers" }, { label: "Add #ropes" }],
         });
 
@@ -74,7 +74,7 @@ describe("offline", () => {
         for (const phone of [cem, dia]) {
             phone.setOnline(false);
             await phone.account.communities.join(link);
-            expect(detailOf(phone, id).standing).toBe("joining");
+            expect(detailOf(phone, id).status).toBe("joining");
         }
         cem.setOnline(true);
         await channelOf(cem, id);
@@ -83,7 +83,7 @@ describe("offline", () => {
             detailOf(olga, id).invites[0].key,
         );
         dia.setOnline(true);
-        await eventually(() => detailOf(dia, id).standing, "refused");
+        await eventually(() => detailOf(dia, id).status, "refused");
         expect(detailOf(dia, id).notice).toContain("revoked");
         await dia.account.communities.dismiss(detailOf(dia, id).writes[0].id);
         expect(dia.account.communities.list()).toEqual([]);
@@ -130,7 +130,7 @@ describe("a refusal", () => {
 
             expect(charterOf(olga, id)).toEqual(before);
             expect(communities.list()).toMatchObject([
-                { id, standing: "member" },
+                { id, status: "member" },
             ]);
             expect(detailOf(olga, id).writes).toEqual([]);
             expect(await namesIn(olga, id)).toEqual(["Ann", "Bob", "Olga"]);

@@ -208,7 +208,7 @@ async function expectAgreement({
         expect(phone.account.db.all(queuedPosts)).toEqual([]);
     }
     const members = phones.filter(
-        (phone) => detailOf(phone, id)?.standing === "member",
+        (phone) => detailOf(phone, id)?.status === "member",
     );
     const view = await viewOf(olga, id);
     for (const phone of members) expect(await viewOf(phone, id)).toEqual(view);

@@ -31,7 +31,7 @@ export function CommunityPane({ community }: CommunityProps): ReactNode {
     const { description, id, memberCount, muted, name, notice } = community;
     const [sheet, setSheet] = useState<"exit" | "options">();
     const mute = useCommand(() => dispatch(muteCommunity(id, !muted)));
-    const isMember = community.standing === "member";
+    const isMember = community.status === "member";
     const isOver = hasEnded(community);
     const manages = mayManage(community);
     const exit = {

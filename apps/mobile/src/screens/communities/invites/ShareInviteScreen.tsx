@@ -22,7 +22,7 @@ import { NewInviteSheet } from "./NewInviteSheet";
 
 export function ShareInviteScreen({ community }: CommunityProps): ReactNode {
     const dispatch = useAppDispatch();
-    const { id, invites, name, standing } = community;
+    const { id, invites, name, status } = community;
     const isOnline = useAppSelector(({ session }) => session.online);
     const [chosenKey, setChosenKey] = useState<string>();
     const [isAdding, setIsAdding] = useState(false);
@@ -34,7 +34,7 @@ export function ShareInviteScreen({ community }: CommunityProps): ReactNode {
     const prepare = useCommand(() =>
         dispatch(ensureInvite(id)).finally(() => setIsArriving(false)),
     );
-    const isPreparing = isArriving && isOnline && standing === "member";
+    const isPreparing = isArriving && isOnline && status === "member";
     const startPreparing = useEffectEvent(prepare.run);
     useEffect(() => {
         if (isPreparing) startPreparing();
