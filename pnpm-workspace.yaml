@@ -51,6 +51,7 @@ catalog:
     babel-preset-expo: ~58.0.33
     better-sqlite3: ^13.2.0
     date-fns: ^4.4.0
+    dependency-cruiser: ^18.9.1
     eslint: ^10.17.0
     eslint-config-prettier: ^10.3.0
     eslint-plugin-perfectionist: ^5.14.0
@@ -86,6 +87,7 @@ catalog:
     jest: ^30.5.2
     jest-expo: 58.0.16
     jpeg-js: ^0.4.4
+    knip: ^6.63.0
     kysely: ^0.29.10
     linkify-it: ^6.1.3
     lint-staged: ^17.7.1

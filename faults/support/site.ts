@@ -61,7 +61,7 @@ export class Site {
         return site;
     }
 
-    /** Gives how to put the server's data back as it is now. */
+    /** Returns how to put the server's data back as it is now. */
     async backUp() {
         const copy = async (from, to) => {
             await this.killServers();

@@ -4,7 +4,7 @@ import reactHooks from "eslint-plugin-react-hooks";
 import tseslint from "typescript-eslint";
 
 import { hermesRules } from "./hermes.js";
-import { layerRules } from "./layers.js";
+import { networkRules } from "./network.js";
 
 const UNTYPED = [
     "**/__tests__/**",
@@ -55,7 +55,7 @@ export const base = tseslint.config(
             "react-hooks/rules-of-hooks": "error",
         },
     },
-    layerRules,
+    networkRules,
     hermesRules,
     {
         extends: [tseslint.configs.disableTypeChecked],

@@ -3,7 +3,7 @@ import type { Dialect } from "kysely";
 import type { Primitives } from "@ecmw/crypto";
 import type { Network } from "@ecmw/wire/chain";
 
-import type { Link } from "./transport/index.ts";
+import type { Link } from "./transport/link.ts";
 
 /** Small secrets, under 2 kB each, that stay on this device. */
 export interface Keystore {

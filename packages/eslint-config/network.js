@@ -1,0 +1,28 @@
+const LIBRARIES = [
+    "axios",
+    "ws",
+    "undici",
+    "node:http",
+    "node:https",
+    "node:net",
+];
+const GLOBALS = ["fetch", "WebSocket", "XMLHttpRequest", "EventSource"];
+
+/** @param {string[]} names */
+const banned = (names) =>
+    names.map((name) => ({
+        message: "Only the client's transport may use the network.",
+        name,
+    }));
+
+export const networkRules = {
+    files: [
+        "apps/mobile/src/**/*.{ts,tsx}",
+        "packages/{store,client,crypto,wire}/src/**/*.ts",
+    ],
+    ignores: ["**/__tests__/**", "packages/client/src/core/transport/**"],
+    rules: {
+        "no-restricted-globals": ["error", { globals: banned(GLOBALS) }],
+        "no-restricted-imports": ["error", { paths: banned(LIBRARIES) }],
+    },
+};
