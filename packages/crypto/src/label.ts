@@ -32,7 +32,7 @@ export function derive(
     return primitives.hmacSha256(key, labelled(label, ...parts));
 }
 
-/** HKDF-SHA-256 (RFC 5869), for inputs such as Diffie-Hellman outputs. Each call gives the next 32 bytes. */
+/** HKDF-SHA-256 (RFC 5869), for inputs such as Diffie-Hellman outputs. Each call of the result returns the next 32 bytes. */
 export function hkdf(
     primitives: Primitives,
     salt: Uint8Array,

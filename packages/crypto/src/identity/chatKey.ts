@@ -19,7 +19,7 @@ export function chatKeyBytes(chatKey: string): Uint8Array {
     return fromHex(chatKey.slice(2));
 }
 
-/** Gives the key in lower case. Mail and chat apps wrap a key this long, so white space may be anywhere. */
+/** Returns the key in lower case. Mail and chat apps wrap a key this long, so white space may be anywhere. */
 export function parseChatKey(text: string): string {
     const key = withoutInvisibles(text).replace(/\s/g, "").toLowerCase();
     if (

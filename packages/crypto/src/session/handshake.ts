@@ -36,7 +36,7 @@ export interface OwnParty extends Party {
 
 /** A handshake whose introduction is readable but not yet proven. */
 export interface Offer {
-    /** Gives the session only if the sender holds this party's exchange secret. */
+    /** Returns the session only if the sender holds this party's exchange secret. */
     accept(sender: Party): null | Session;
     introduction: Uint8Array;
     oneTimePrekeyId: null | string;

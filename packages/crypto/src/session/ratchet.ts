@@ -8,7 +8,7 @@ import { exchangePair, type KeyPair } from "../signatures.ts";
 export const MAX_SKIP = 2000;
 const KEPT_CHAINS = 5;
 /** A side that only sends receipts still heals a compromised session this often. */
-const RECEIPTS_PER_TURN = 32;
+const RECEIPTS_PER_DH_STEP = 32;
 
 const MESSAGE_KEY = Uint8Array.of(1);
 const CHAIN_KEY = Uint8Array.of(2);
@@ -34,7 +34,7 @@ export interface Ratchet {
     rootKey: Uint8Array;
     sending: null | (Chain & { pair: KeyPair });
     skipped: SkippedKey[];
-    /** The peer has a ratchet key that ours has not answered. */
+    /** The peer's ratchet key is newer than ours, so our next message makes a new one. */
     stepDue: boolean;
     turn: number;
 }
@@ -45,7 +45,8 @@ export interface RatchetHeader {
     ratchetKey: Uint8Array;
 }
 
-function rootStep(
+/** KDF_RK, from section 3.1 of the Double Ratchet specification. */
+function kdfRootKey(
     primitives: Primitives,
     rootKey: Uint8Array,
     secret: Uint8Array,
@@ -60,7 +61,8 @@ function rootStep(
     return { rootKey: next(), chain: { index: 0, key: next() } };
 }
 
-function advance(
+/** KDF_CK, from the same section. */
+function kdfChainKey(
     primitives: Primitives,
     chain: Chain,
 ): { chain: Chain; messageKey: Uint8Array } {
@@ -81,7 +83,7 @@ export function initiatorRatchet(
     pair: KeyPair,
     signedPrekey: Uint8Array,
 ): Ratchet {
-    const { chain, rootKey } = rootStep(
+    const { chain, rootKey } = kdfRootKey(
         primitives,
         sharedKey,
         pair.secret,
@@ -103,7 +105,7 @@ export function responderRatchet(
     signedPrekeySecret: Uint8Array,
     remoteKey: Uint8Array,
 ): Ratchet {
-    const { chain, rootKey } = rootStep(
+    const { chain, rootKey } = kdfRootKey(
         primitives,
         sharedKey,
         signedPrekeySecret,
@@ -131,10 +133,10 @@ export function nextSendingKey(
     let { previousLength, rootKey, sending, stepDue } = before;
     if (
         sending === null ||
-        (stepDue && (!isReceipt || sending.index >= RECEIPTS_PER_TURN))
+        (stepDue && (!isReceipt || sending.index >= RECEIPTS_PER_DH_STEP))
     ) {
         const pair = exchangePair(primitives);
-        const step = rootStep(
+        const step = kdfRootKey(
             primitives,
             rootKey,
             pair.secret,
@@ -145,7 +147,7 @@ export function nextSendingKey(
         sending = { ...step.chain, pair };
         stepDue = false;
     }
-    const { chain, messageKey } = advance(primitives, sending);
+    const { chain, messageKey } = kdfChainKey(primitives, sending);
     return {
         header: {
             index: sending.index,
@@ -163,7 +165,8 @@ export function nextSendingKey(
     };
 }
 
-function skipTo(
+/** SkipMessageKeys, section 3.5. Null if the peer asks for more than MAX_SKIP. */
+function skipMessageKeys(
     primitives: Primitives,
     ratchet: Ratchet,
     index: number,
@@ -173,7 +176,7 @@ function skipTo(
     if (index - chain.index > MAX_SKIP) return null;
     const skipped = [...ratchet.skipped];
     while (chain.index < index) {
-        const next = advance(primitives, chain);
+        const next = kdfChainKey(primitives, chain);
         skipped.push({
             index: chain.index,
             key: next.messageKey,
@@ -185,14 +188,15 @@ function skipTo(
     return { ...ratchet, receiving: chain, skipped: skipped.slice(-MAX_SKIP) };
 }
 
-function takeTurn(
+/** The receiving half of DHRatchet, section 3.5. `nextSendingKey` does the sending half. */
+function dhRatchet(
     primitives: Primitives,
     before: Ratchet,
     header: RatchetHeader,
 ): null | Ratchet {
-    const ratchet = skipTo(primitives, before, header.previousLength);
+    const ratchet = skipMessageKeys(primitives, before, header.previousLength);
     if (!ratchet?.sending) return null;
-    const { chain, rootKey } = rootStep(
+    const { chain, rootKey } = kdfRootKey(
         primitives,
         ratchet.rootKey,
         ratchet.sending.pair.secret,
@@ -232,11 +236,12 @@ export function receivingKey(
             },
         };
     }
-    const turned = equalBytes(header.ratchetKey, before.remoteKey)
+    const stepped = equalBytes(header.ratchetKey, before.remoteKey)
         ? before
-        : takeTurn(primitives, before, header);
-    const ratchet = turned && skipTo(primitives, turned, header.index);
+        : dhRatchet(primitives, before, header);
+    const ratchet =
+        stepped && skipMessageKeys(primitives, stepped, header.index);
     if (ratchet?.receiving?.index !== header.index) return null;
-    const { chain, messageKey } = advance(primitives, ratchet.receiving);
+    const { chain, messageKey } = kdfChainKey(primitives, ratchet.receiving);
     return { messageKey, ratchet: { ...ratchet, receiving: chain } };
 }
