@@ -8,7 +8,12 @@ import { InputError } from "../core/errors.ts";
 import { registerOnce } from "../core/registerOnce.ts";
 import { type Target, targetSchema } from "./extras.ts";
 import { defineKind, type Kind } from "./kind.ts";
-import { isMessageField, type Message, type MessageRef } from "./records.ts";
+import {
+    annotationsOf,
+    isMessageField,
+    type Message,
+    type MessageRef,
+} from "./records.ts";
 
 /** What one person has attached to a message. */
 type Annotation<Value> = Value & { clock: number; senderKey: string };
@@ -18,6 +23,7 @@ export interface AnnotationKind<Value extends object> {
     /** The stored message's field that lists them. */
     field: string;
     kind: Kind<Value & { to: Target }>;
+    /** Those on a message, without any whose value this release cannot read. */
     on(message: Message): Annotation<Value>[];
     schema: z.ZodType<Value>;
 }
@@ -37,17 +43,16 @@ export function defineAnnotation<Value extends object>({
     if (isMessageField(field))
         throw new Error(`A message has a field "${field}" of its own.`);
     registerOnce(fields, field, name);
-    const stored = z.object({
-        [field]: z
-            .array(
-                z.object({ senderKey: z.string(), clock: z.int() }).and(schema),
-            )
-            .optional(),
-    });
     return {
         field,
         kind: defineKind(name, z.object({ to: targetSchema }).and(schema)),
-        on: (message) => stored.safeParse(message).data?.[field] ?? [],
+        on: (message) =>
+            (annotationsOf(message)[field] ?? []).flatMap(
+                ({ clock, senderKey, ...stored }) => {
+                    const value = schema.safeParse(stored).data;
+                    return value ? [{ ...value, clock, senderKey }] : [];
+                },
+            ),
         schema,
     };
 }
@@ -76,7 +81,7 @@ export class Annotations {
             } = arrival;
             const { to, ...value } = data;
             return history.amend(tx, { ...to, conversationId }, (message) => {
-                const all = annotation.on(message);
+                const all = annotationsOf(message)[annotation.field] ?? [];
                 const earlier = all.find((one) => one.senderKey === senderKey);
                 if (earlier && earlier.clock > clock) return message;
                 const others = all.filter((one) => one !== earlier);

@@ -77,7 +77,7 @@ export class ExpirySweeper {
         return 0;
     }
 
-    /** A message that has not left yet gets its time again: nobody has had the chance to read it. */
+    /** A message that has not left yet starts its lifetime again: nobody has had the chance to read it. */
     async #expire(
         tx: Transaction,
         ref: MessageRef,

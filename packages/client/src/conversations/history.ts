@@ -171,7 +171,7 @@ export class History {
         }
     }
 
-    /** Gives new content its id and its place after all that this device has seen of the conversation. */
+    /** Makes new content, with a fresh id and a clock later than any that this device has seen in the conversation. */
     compose(
         tx: Transaction,
         conversationId: string,
@@ -360,7 +360,7 @@ export class History {
         return removeFromIndex(tx, message);
     }
 
-    /** A page shows only what is committed, so this transaction's own changes are laid over it. */
+    /** The newest message that is not deleted. A page has only committed rows, so this also looks at the transaction's writes. */
     async #newestLeft(
         tx: Transaction,
         conversationId: string,

@@ -33,16 +33,18 @@ const messageSchema = z.object({
 export type Message = z.infer<typeof messageSchema>;
 export type MessageRef = Pick<Message, "conversationId" | "id" | "senderKey">;
 
-/** Every other field of a stored message is a list of annotations, with each person's latest. */
-const annotationsSchema = z.array(
-    z.looseObject({ senderKey: z.string(), clock: z.int() }),
-);
+const annotationSchema = z.looseObject({
+    senderKey: z.string(),
+    clock: z.int(),
+});
 
-/** The fields that annotations have added to a message. */
-export function annotationsOf(message: Message): object {
-    return Object.fromEntries(
+/** Every other field of a stored message is a list of annotations, with each person's latest. */
+export function annotationsOf(
+    message: Message,
+): Partial<Record<string, z.infer<typeof annotationSchema>[]>> {
+    return Object.fromEntries<unknown>(
         Object.entries(message).filter(([name]) => !isMessageField(name)),
-    );
+    ) as ReturnType<typeof annotationsOf>;
 }
 
 export function isMessageField(name: string): boolean {
@@ -102,14 +104,14 @@ export function compareMessages(
     return a.clock - b.clock || Number(a.id > b.id) - Number(a.id < b.id);
 }
 
-/** A channel's tombstones have a scope of their own, since they go with the channel. */
+/** The scope of a conversation's tombstones. A channel has its own, so that deleting the channel can find them. */
 export function tombstonesOf(conversationId: string): string {
     return typeOf(conversationId) === "channel" ? `-${conversationId}` : "";
 }
 
 export const messages = defineCollection<Message>({
     name: "messages",
-    schema: messageSchema.catchall(annotationsSchema),
+    schema: messageSchema.catchall(z.array(annotationSchema)),
     key: messageKey,
     scope: ({ conversationId, deleted }) =>
         deleted ? tombstonesOf(conversationId) : conversationId,

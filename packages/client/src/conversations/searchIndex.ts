@@ -45,7 +45,7 @@ const openPage = defineCollection({
     key: () => ONLY,
 });
 
-/** The same for text that differs only in case, accents or spacing. */
+/** Normalises text for search, so that case, accents and spacing do not matter. */
 export function fold(text: string): string {
     return withoutInvisibles(text)
         .normalize("NFKD")
@@ -93,7 +93,7 @@ export async function removeFromIndex(
     if (!page) return;
     const all = page.lines.split("\n");
     const samePlace = all.filter((line) => line.startsWith(placeOf(message)));
-    // By place where that is enough, since a later Unicode may fold the same text differently.
+    // Match on the clock and conversation alone if they are unique, since a later Unicode may fold the text differently.
     const at = all.indexOf(
         samePlace.length === 1 ? samePlace.join() : lineOf(message),
     );

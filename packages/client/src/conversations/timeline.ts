@@ -54,7 +54,7 @@ export class Timeline extends EventEmitter<{ change: [] }> {
     readonly close: () => void;
     readonly #deps: Deps;
     #carrierHasOlder = false;
-    /** Commits that moveTo while a page is read, and so may be newer than the page. */
+    /** Commits that finish while a page is read, and so may be newer than the page. */
     #deferred: Change<Message>[] | null = null;
     #edges: Record<Side, Edge> = { newer: null, older: null };
     #firstUnread: string | undefined;
@@ -101,7 +101,7 @@ export class Timeline extends EventEmitter<{ change: [] }> {
         this.emit("change");
     }
 
-    /** Moves to a message, or with none to the end. Returns false, and stays, if the message is gone. */
+    /** Moves the window to a message, or to the end if none is given. Returns false if that message is gone. */
     async jump(target?: Target): Promise<boolean> {
         const ref = target && { ...target, conversationId: this.#id };
         const message = ref && (await this.#deps.history.get(ref));

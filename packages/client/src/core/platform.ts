@@ -24,7 +24,7 @@ export interface BiometricSlot {
 export interface Clock {
     /** Returns a function that cancels the timer. */
     after(milliseconds: number, run: () => void): () => void;
-    /** Milliseconds that the person cannot set. */
+    /** Elapsed milliseconds, which changing the date does not move. */
     monotonic(): number;
     now(): number;
 }

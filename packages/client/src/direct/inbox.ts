@@ -40,14 +40,12 @@ interface Deps {
 /** Opens envelopes, saves what they hold together with the ratchets, and only then lets the server delete them. */
 export class Inbox {
     readonly #deps: Deps;
-    /** Recognised by no session. They wait a while, unconfirmed, in case their handshake is behind them. */
+    /** Envelopes that no session recognises. They wait a while, unconfirmed, in case their handshake arrives later. */
     #held: IncomingEnvelope[] = [];
-
     readonly #queue: IncomingEnvelope[] = [];
 
     constructor(deps: Deps) {
         this.#deps = deps;
-
         const { socket, tasks } = deps;
         const job = tasks.job(async () => {
             while (this.#queue.length > 0)

@@ -45,7 +45,6 @@ export class Outbox {
 
     constructor(deps: Deps) {
         this.#deps = deps;
-
         const stamps = deps.db
             .all(outboxItems)
             .flatMap(({ parcels, postedAt }) => [

@@ -43,7 +43,7 @@ const REASONS: Record<RefuseFrame["code"], string> = {
 };
 
 interface SendAttempt {
-    /** When this round has failed. Null before it starts, and while offline. */
+    /** When this round times out. Null before it starts, and while offline. */
     dueAt: null | number;
     failedRounds: number;
     item: OutboxItem;
@@ -73,14 +73,12 @@ export class OutboxSender {
     readonly #inFlight = new Set<string>();
     /** By envelope id. An entry outlives a refusal, which may be of an earlier try whose successor is still to be acknowledged. */
     readonly #itemKeys = new Map<string, string>();
-
     readonly #mailboxes = new LRUCache<string, Uint8Array>({ max: 512 });
 
     #timer: null | { cancel: () => void; dueAt: number } = null;
 
     constructor(deps: Deps) {
         this.#deps = deps;
-
         const { db, outbox, socket, tasks } = deps;
         for (const item of db.all(outboxItems))
             this.#track(outboxKey(item), item);
@@ -129,7 +127,7 @@ export class OutboxSender {
 
     #dispatch(): void {
         if (!this.#deps.socket.isReady) return;
-        // Mail that overtook its handshake could not be opened.
+        // An envelope waits for its handshake to be acknowledged, since it could not be opened before that.
         const pendingHandshakes = new Set<string>();
         for (const attempt of this.#attempts.values()) {
             if (attempt.item.kind !== "handshake") continue;

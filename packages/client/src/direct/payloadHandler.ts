@@ -97,7 +97,7 @@ export class PayloadHandler {
     }
 
     async handle(tx: Transaction, payloads: OpenedPayload[]): Promise<void> {
-        // Receipts are judged by the order of the acks before them.
+        // A receipt reveals lost mail by the order of the acks, so those are saved first.
         await this.#deps.outbox.saveAcks(tx);
         const arrivals = payloads.map((opened) => this.#arrivalOf(opened));
         const contents = arrivals.filter((arrival) => arrival !== null);

@@ -22,7 +22,7 @@ const marksOfFullPages = new WeakMap<Page, Set<string>>();
 
 /**
  * The last few thousand envelopes that opened, which covers what the server can have in flight.
- * An older repeat finds its key used up, and costs only a new session.
+ * A repeat of an older envelope fails to open, which only causes a new session.
  */
 export class RecentEnvelopes {
     readonly #pages: Page[];

@@ -50,7 +50,7 @@ export interface PeerDevice {
 const peerSchema = z.object({
     chatKey: z.string(),
     deviceId: z.string(),
-    /** The one last heard on comes first. A broken session still opens mail, but seals none. */
+    /** The one that last received mail comes first. A broken session still opens mail, but seals none. */
     sessions: z.array(
         z.object({ broken: z.boolean(), session: sessionSchema }),
     ),
@@ -121,7 +121,7 @@ export class Sessions {
         return this.#of(tx, peer).some(({ broken }) => !broken);
     }
 
-    /** Without ids, all of the device's sessions. */
+    /** Marks the named sessions, or all of the device's if no ids are given. */
     markBroken(tx: Transaction, peer: PeerDevice, ids?: string[]): void {
         const known = tx.peek(peerSessions, peerKey(peer));
         if (!known) return;

@@ -73,7 +73,7 @@ export class Prekeys {
         );
     }
 
-    /** A server restored from a backup offers keys that were used or replaced, or no one-time keys at all. */
+    /** False if the server was restored from a backup: it then offers keys that were used or replaced, or no one-time keys at all. */
     agreeWith({ oneTimePrekeyIds, signedPrekeyId }: DeviceStatus): boolean {
         const current = new Set<null | string>(
             this.#current().map(({ id }) => id),

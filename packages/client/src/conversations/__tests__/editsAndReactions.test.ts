@@ -113,6 +113,23 @@ test("only the author can edit or delete, even with a changed app", async () => 
     expect((await ann.account.history.get(sent)).reactions).toBeUndefined();
 });
 
+test("a stored reaction that this release cannot read hides no other, and is kept", async () => {
+    const { ann, bob } = scene;
+    const { sent } = await exchange(ann, bob, "Hello");
+    const { annotations, db, history } = ann.account;
+    const unreadable = { senderKey: bob.chatKey, emoji: "new", clock: 1 };
+    await db.transact((tx) =>
+        history.update(tx, sent, (message) => ({
+            ...message,
+            reactions: [unreadable],
+        })),
+    );
+    await annotations.set(sent, reactionKind, { emoji: "👍" });
+    const stored = await history.get(sent);
+    expect(reactionKind.on(stored)).toMatchObject([{ emoji: "👍" }]);
+    expect(stored.reactions).toContainEqual(unreadable);
+});
+
 test("a reaction that is not one emoji is refused in words", async () => {
     const { ann, bob } = scene;
     const { received } = await exchange(ann, bob, "Hello");

@@ -19,7 +19,7 @@ const attachmentSchema = z.object({
     name: z.string().max(2 * LONGEST_FILE_NAME),
     size: z.int().nonnegative().max(MAX_FILE_BYTES),
     key: hexOf(32),
-    /** The names of its parts on the server, end to end. */
+    /** The names of its parts on the server, concatenated. */
     blobs: z.base64(),
     /** Only for a JPEG that the app itself made. */
     photo: z.object({ width: side, height: side }).optional(),

@@ -13,7 +13,7 @@ export function partKey(ref: MessageRef, index: number): string {
     return `${index} ${messageKey(ref)}`;
 }
 
-/** A part as the server holds it. It goes when its message does. */
+/** Sealed parts, as the server holds them. They are deleted with their message. */
 export const fileParts = defineCollection({
     name: "fileParts",
     schema: z.object({ key: z.string(), blob: bytesUpTo(MAX_BLOB_BYTES) }),

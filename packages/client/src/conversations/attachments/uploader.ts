@@ -33,13 +33,11 @@ interface Deps {
 /** Sends files part by part, oldest first, and goes on from where it stopped after a restart. */
 export class Uploader {
     readonly #deps: Deps;
-
     /** Failures in a row while online. Time offline does not count. */
     #failures: null | { count: number; since: number } = null;
 
     constructor(deps: Deps) {
         this.#deps = deps;
-
         const { db, socket, tasks } = deps;
         const job = tasks.job(async () => {
             const next = db.all(uploads).find(({ failed }) => !failed);

@@ -182,7 +182,7 @@ export class Storage {
         try {
             await this.#db.transaction().execute(work);
         } catch (error) {
-            // SQLite's own words are all that its drivers' errors have in common.
+            // The drivers share no error code, only SQLite's message.
             throw String(error).includes("disk is full")
                 ? new StorageFullError()
                 : error;

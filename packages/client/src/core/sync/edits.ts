@@ -15,8 +15,8 @@ import {
 
 export interface SyncRules<Item> {
     /**
-     * What the fields of a new record hold unless someone chose them, if not false, null, 0 or "".
-     * When two devices create the same record, such a value never replaces a chosen one.
+     * Default values of a new record, for fields whose default is not false, null, 0 or "".
+     * When two devices create the same record, a default never replaces a value that someone chose.
      */
     defaults?: Partial<Item>;
     /** For a record that changes as a whole: the copy with the higher rank wins. A whole number. */
@@ -31,7 +31,7 @@ export interface SyncedCollection<
     collection: Resident<Item>;
 }
 
-/** A record as it stood on this device after the last sync, and the life of its entry then. */
+/** A record as this device held it after the last sync, with its entry's `life` at that time. */
 export interface LastSynced<Item> {
     item: Item;
     life: number;

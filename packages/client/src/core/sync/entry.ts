@@ -15,7 +15,7 @@ export type SyncField = z.infer<typeof fieldSchema>;
 export const syncEntrySchema = z.object({
     collection: z.string(),
     key: z.string(),
-    /** How often the record was created or deleted: odd while it exists, even as a tombstone. */
+    /** How often the record was created or deleted: an odd count means that it exists, and an even one that it is deleted. */
     life: countSchema,
     /** The collection's version, which says how to read the fields. */
     version: countSchema,
@@ -46,7 +46,7 @@ function compareFields(
 }
 
 /**
- * The same result in any order and however often it is repeated, so an old copy can undo nothing.
+ * Merging gives the same result in any order and however often it is repeated, so an old copy can undo nothing.
  * Returns `own` itself when `other` adds nothing to it.
  */
 export function mergeEntries(own: SyncEntry, other: SyncEntry): SyncEntry {

@@ -7,7 +7,7 @@ import { defineCollection, ONLY } from "../database/index.ts";
 export const syncState = defineCollection({
     name: "syncState",
     schema: z.object({
-        /** The server's blob, for as long as it holds exactly what the replica does. */
+        /** The hash of the server's blob. Null while this device has changes that the blob lacks. */
         tag: z.string().nullable(),
         syncedAt: z.number().nullable(),
     }),

@@ -73,7 +73,7 @@ export class Sync extends EventEmitter<{ change: [] }> {
 
         socket.onFrame(syncFrame, ({ tag }) =>
             tasks.run(() =>
-                // After the sync in progress, which may be the one that wrote this blob.
+                // Wait for the sync in progress, which may be the one that wrote this blob.
                 this.#mutex(() => {
                     if (tag !== db.peek(syncState, ONLY)?.tag) this.#job.wake();
                     return Promise.resolve();
@@ -87,7 +87,7 @@ export class Sync extends EventEmitter<{ change: [] }> {
         return this.#problem;
     }
 
-    /** Null until that device's first sync. On a restored device, its records are back after it. */
+    /** Null until that device's first sync, which is when a restored device gets its records back. */
     lastSyncAt(deviceId = this.#deps.deviceId): null | number {
         const { db } = this.#deps;
         const at =

@@ -113,7 +113,7 @@ export class Http {
             const outcome =
                 typeof reply === "string" ? reply : this.#read(route, reply);
             if (outcome === "unreachable") {
-                // Once more at once, since a kept-alive connection may have died unnoticed.
+                // Retry once without a pause, since a kept-alive connection may have died unnoticed.
                 if (++failures >= Math.min(2, attempts))
                     throw new OfflineError();
             } else if (outcome === "slow") {

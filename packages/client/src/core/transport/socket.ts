@@ -135,7 +135,7 @@ export class Socket extends EventEmitter<{ close: [code: number]; ready: [] }> {
         });
     }
 
-    /** Dropped unless the socket is ready. Whoever needs an answer sends again on "ready". */
+    /** The frame is dropped unless the socket is ready. Whoever needs an answer sends again on "ready". */
     // eslint-disable-next-line @typescript-eslint/no-unnecessary-type-parameters -- it lets a frame's own fields through
     send<Sent extends Frame>(frame: Sent): void {
         if (this.#ready) this.#connection?.writer.push(frame);

@@ -16,7 +16,7 @@ const recordSchema = z.object({
     deviceId: hexOf(16),
     cost: z.object({ N: z.int(), p: z.int(), r: z.int() }),
     salt: bytesOf(16),
-    /** Mixed with the passcode's key. Six digits alone would fall to a search. */
+    /** Mixed with the passcode's key. Six digits alone could be guessed by trying them all. */
     pepper: bytesOf(32),
     seed: box,
     /** Null on a device that was removed from its account. */

@@ -15,7 +15,7 @@ export const seedTurn = z.object({ entropy: bytesUpTo(32) });
 /** From the new device, once it is on the signed list and gets new mail by itself. */
 export const enrolledTurn = z.object({ deviceId: deviceIdSchema });
 
-/** From the old device, until one holds nothing. The new device answers each with `savedTurn`. */
+/** From the old device, repeated until an empty one ends the copy. The new device answers each with `savedTurn`. */
 export const historyTurn = z.object({
     copied: countSchema,
     total: countSchema,
