@@ -6,7 +6,7 @@ import type { Summary } from "./decode/summary.ts";
 import { InputError } from "../core/errors.ts";
 import { ProviderError, toProviderError } from "./providerError.ts";
 
-export type RequestKind =
+type RequestKind =
     "connect" | "message" | "token" | "transaction" | "typedData";
 
 /** One document in the top frame. Its origin comes from the platform, never from the page. */
@@ -153,7 +153,7 @@ export class Approvals extends EventEmitter<{ change: [] }> {
         });
     }
 
-    /** Withdraws a page's requests. One that has already been signed and stored still returns its result. */
+    /** Withdraws a page's requests. One that can no longer be undone still returns its result. */
     cancel(page: SitePage, refusal: ProviderError): void {
         for (const pending of this.#pending.values()) {
             if (pending.page !== page) continue;

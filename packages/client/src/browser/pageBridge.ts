@@ -12,7 +12,7 @@ import { ProviderError, toProviderError } from "./providerError.ts";
 const MAX_OPEN_REQUESTS = 100;
 
 /** A message as the platform reports it. The page controls only `data`. */
-export interface FrameMessage {
+interface FrameMessage {
     data: unknown;
     /** The sending frame's URL or origin. */
     url: string;

@@ -1,6 +1,6 @@
 export type { Activity, Movement } from "./activity/activity.ts";
 export * from "./assets/fiat.ts";
-export type { TokenDetails } from "./assets/tokens.ts";
+
 export {
     actionOf,
     type CallAction,

@@ -1,8 +1,6 @@
 import { EventEmitter } from "eventemitter3";
 
-import { SECOND } from "@ecmw/wire";
 import {
-    type Balances,
     type Network,
     type ReadAnswer,
     readChain,
@@ -12,21 +10,20 @@ import {
 
 import type { Collection, Database, Resident } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
+import type { Tasks } from "../core/tasks/index.ts";
 import type { WalletSigner } from "../core/walletSigner.ts";
-import type { PreparedTransaction, SendState } from "./send/review.ts";
+import type { TransactionRecord } from "./activity/transactionRecord.ts";
+import type { PreparedTransaction } from "./send/review.ts";
+import type { SendState } from "./send/sendState.ts";
 import type { GatewayClient } from "./shared/gatewayClient.ts";
 import type { WalletView } from "./view.ts";
 
-import { isTransient, type Job, type Tasks } from "../core/tasks/index.ts";
 import { activityOf, type WalletState } from "./activity/activity.ts";
 import { HistoryScanner } from "./activity/historyScanner.ts";
-import {
-    isInFlight,
-    type TransactionRecord,
-} from "./activity/transactionRecord.ts";
 import { TransactionTracker } from "./activity/transactionTracker.ts";
 import { BalanceMonitor } from "./assets/balanceMonitor.ts";
 import { Tokens } from "./assets/tokens.ts";
+import { ChainPoller, type LookupSource } from "./chainPoller.ts";
 import {
     transactionRecords,
     walletOrders,
@@ -45,12 +42,10 @@ import {
     type ChainScoped,
     ChainScopedStore,
 } from "./shared/chainScopedStore.ts";
-import { WalletError } from "./shared/errors.ts";
 import { Orders } from "./trade/orders.ts";
 import { Swaps } from "./trade/swaps.ts";
 
 type NameSource = () => Record<string, string>;
-type LookupSource = (records: TransactionRecord[]) => string[];
 
 interface Deps {
     address: string;
@@ -63,10 +58,7 @@ interface Deps {
     tasks: Tasks;
 }
 
-/**
- * One Ethereum address on one network. It polls only while a screen watches it or a transaction
- * or order is under way, so chatting alone never shows the server the address.
- */
+/** One Ethereum address on one network: its balances, history and transactions. */
 export class Wallet extends EventEmitter<{ change: [] }> {
     /** In lower case. */
     readonly address: string;
@@ -78,19 +70,15 @@ export class Wallet extends EventEmitter<{ change: [] }> {
     readonly tokens: Tokens;
     readonly #clock: Clock;
     readonly #gateway: GatewayClient;
-    readonly #lookupSources: LookupSource[] = [];
     readonly #monitor: BalanceMonitor;
     readonly #nameSources: NameSource[] = [];
-    readonly #pollJob: Job;
+    readonly #poller: ChainPoller;
     readonly #records: ChainScopedStore<TransactionRecord>;
     readonly #scanner: HistoryScanner;
     readonly #sender: TransactionSender;
     readonly #tasks: Tasks;
-    readonly #tracker: TransactionTracker;
-    #cancelPoll = (): void => undefined;
     #currency = "USD";
     #view: undefined | WalletView;
-    #watchers = 0;
 
     constructor(deps: Deps) {
         super();
@@ -169,8 +157,15 @@ export class Wallet extends EventEmitter<{ change: [] }> {
         this.#monitor = monitor;
         this.#records = records;
         this.#sender = sender;
-        this.#tracker = tracker;
-        this.#pollJob = tasks.job(() => this.#pollOnce());
+        this.#poller = new ChainPoller({
+            blockSeconds: network.blockSeconds,
+            monitor,
+            orders: this.orders,
+            records,
+            scanner: this.#scanner,
+            tasks,
+            tracker,
+        });
 
         db.watch(walletTokens, () => {
             tokens.reload();
@@ -181,7 +176,8 @@ export class Wallet extends EventEmitter<{ change: [] }> {
         for (const collection of polled) {
             db.watch(collection, (changes) => {
                 this.invalidateView();
-                if (changes.some(({ before }) => !before)) this.#pollLater();
+                if (changes.some(({ before }) => !before))
+                    this.#poller.pollLater();
             });
         }
         this.pollNow();
@@ -205,16 +201,12 @@ export class Wallet extends EventEmitter<{ change: [] }> {
 
     /** Keeps the view up to date. Returns an unsubscribe function. */
     watch(): () => void {
-        if (this.#watchers++ === 0) {
-            this.#monitor.markStale();
-            this.pollNow();
-        }
-        return () => void (this.#watchers -= 1);
+        return this.#poller.watch();
     }
 
     /** Resolves when balances, transactions, orders and history are as of the newest block. */
-    async refresh(): Promise<void> {
-        await this.#scanner.catchUp(await this.#pollChain());
+    refresh(): Promise<void> {
+        return this.#poller.refresh();
     }
 
     /** Signs the transaction, stores it and broadcasts it. Returns its hash. */
@@ -245,9 +237,9 @@ export class Wallet extends EventEmitter<{ change: [] }> {
         this.#nameSources.push(source);
     }
 
-    /** Adds a source of up to `MAX_LOOKUPS` hashes. Each poll looks them up, and records the mined ones. */
+    /** Each poll looks up the source's hashes, and records those that are mined. */
     registerLookups(source: LookupSource): void {
-        this.#lookupSources.push(source);
+        this.#poller.registerLookups(source);
     }
 
     setCurrency(currency: string): void {
@@ -265,7 +257,7 @@ export class Wallet extends EventEmitter<{ change: [] }> {
 
     /** Does nothing unless the wallet is watched or has something under way. */
     pollNow(): void {
-        this.#pollJob.wake();
+        this.#poller.pollNow();
     }
 
     #buildView(): WalletView {
@@ -295,50 +287,6 @@ export class Wallet extends EventEmitter<{ change: [] }> {
         return Object.fromEntries(
             this.#nameSources.flatMap((source) => Object.entries(source())),
         );
-    }
-
-    #needsPolling(): boolean {
-        return (
-            this.#watchers > 0 ||
-            this.orders.hasRecentOpenOrder ||
-            this.#records.values().some(isInFlight)
-        );
-    }
-
-    async #pollChain(): Promise<Balances> {
-        const balances = await this.#monitor.update();
-        await this.#tracker.poll(balances);
-        for (const source of this.#lookupSources)
-            await this.#scanner.lookUp(
-                source(this.#records.values()),
-                balances.block,
-            );
-        await this.orders.poll();
-        return balances;
-    }
-
-    #pollLater(): void {
-        this.#cancelPoll();
-        this.#cancelPoll = this.#tasks.after(
-            Math.max(1, this.network.blockSeconds / 2) * SECOND,
-            this.#pollJob.wake,
-        );
-    }
-
-    /** An outage shows in the view, and the next poll is the retry. */
-    async #pollOnce(): Promise<void> {
-        if (!this.#needsPolling()) return;
-        try {
-            const balances = await this.#pollChain();
-            // A long search must not hold up the next balance.
-            this.#tasks.run(() =>
-                this.#scanner.catchUp(balances, () => this.#needsPolling()),
-            );
-        } catch (error) {
-            if (!isTransient(error) && !(error instanceof WalletError))
-                throw error;
-        }
-        this.#pollLater();
     }
 
     async #readSendState(): Promise<SendState> {

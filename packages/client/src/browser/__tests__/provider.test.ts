@@ -45,7 +45,7 @@ afterAll(() => world.close());
 
 const codeOf = async (method, params) =>
     (await tab.ask(method, params)).error?.code;
-/** Lets whatever was already asked run to its end. */
+/** Waits until the requests already sent have been handled. */
 const drain = () => tab.ask("eth_chainId");
 
 describe("connecting", () => {
@@ -106,7 +106,7 @@ describe("connecting", () => {
         ["the user", () => tab.browser.connections.revoke("https://a.test")],
         ["the site", () => tab.ask("wallet_revokePermissions", ACCOUNTS)],
     ])(
-        "once %s revokes, the site is told, what it asked dies, and it must ask again",
+        "once %s revokes, the site is told, its requests are cancelled, and it must ask again",
         async (_, revoke) => {
             await tab.connect();
             const signing = tab.ask("personal_sign", ["Hi", WALLET]);
@@ -258,7 +258,7 @@ describe("who is asking", () => {
         ["is closed", () => tab.bridge.close()],
         ["is locked away", () => phone.client.lock()],
     ])(
-        "when a.test asks and then %s, the request dies and no reply goes out",
+        "when a.test asks and then %s, the request is cancelled and no reply goes out",
         async (_, leave) => {
             await tab.connect();
             const id = tab.send("personal_sign", ["Hi", WALLET]);

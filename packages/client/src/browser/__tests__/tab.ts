@@ -1,6 +1,6 @@
 import { PASSCODE, until } from "@ecmw/testkit";
 
-/** A WebView as the bridge meets it, holding whichever page was last opened. */
+/** A stand-in for the WebView, which holds the page that was last opened. */
 export class Tab {
     /** Every message that the bridge handed over, with the origin that it was addressed to. */
     delivered = [];
@@ -18,7 +18,7 @@ export class Tab {
         return this.browser.approvals.waiting;
     }
 
-    /** Gives the reply, `{ result }` or `{ error }`. */
+    /** Returns the reply, `{ result }` or `{ error }`. */
     async ask(method, params) {
         const id = this.send(method, params);
         const { error, result } = await until(() => this.replyTo(id));
@@ -34,7 +34,7 @@ export class Tab {
         return request;
     }
 
-    /** Asks and approves. Gives the reply with the summary that was shown. */
+    /** Asks and approves. Returns the reply with the summary that was shown. */
     async askAndApprove(method, params) {
         const [reply, { summary }] = await Promise.all([
             this.ask(method, params),

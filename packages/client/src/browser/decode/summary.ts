@@ -15,7 +15,7 @@ export interface SummaryRow {
     alarming?: boolean;
 }
 
-export interface SummaryWarning {
+interface SummaryWarning {
     message: string;
     /** Drawn in red, because the request looks like a theft. */
     alarming?: boolean;

@@ -49,7 +49,7 @@ async function friends({ shareAddress = true } = {}) {
         world,
         lastAt,
         toBen,
-        /** Pays Ben in the chat, and gives the message. */
+        /** Pays Ben in the chat, and returns the message. */
         async pay(amount, { requestId, isDropped = false } = {}) {
             node.isFull = isDropped;
             await ana.chatPayments.pay(
@@ -69,7 +69,7 @@ async function friends({ shareAddress = true } = {}) {
             );
             return lastAt(ana, ben);
         },
-        /** What Ben's app makes of a payment message from Ana. */
+        /** The state that Ben's app gives a payment message from Ana. */
         async stateOf(message) {
             await ben.chatPayments.recordClaim(message);
             return checkPayment(message, await ben.claims()).state;
@@ -282,7 +282,7 @@ it.each([
     ["after", "old"],
     ["before", "paid"],
 ])(
-    "judges a payment of three days ago, dated so by its author, that stands %s a message of today",
+    "checks a three-day-old payment in a backdated message that sorts %s a message of today",
     async (place, state) => {
         const { ana, ben, claim, stateOf, world } = await friends();
         const hash = await ana.send(ben.address, 5n);

@@ -190,7 +190,7 @@ describe("balances", () => {
         },
     );
 
-    it("asks nothing until it is looked at, and then signs no request", async () => {
+    it("makes no request until it is watched, and then only unsigned ones", async () => {
         const phone = await (await chain.world()).newPhone();
         const requests = [];
         phone.link.intercept = (request, forward) => {
@@ -212,7 +212,7 @@ describe("balances", () => {
         );
     });
 
-    it("stops a long search when nobody looks any more", async () => {
+    it("stops a long search once it is no longer watched", async () => {
         let pages = 0;
         const alter = () => ({
             history: async ({ lastBlock }) => {

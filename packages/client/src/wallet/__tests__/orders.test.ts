@@ -117,7 +117,7 @@ describe("buying", () => {
         });
     });
 
-    it("takes no terms that the price does not bear out, and no real card", async () => {
+    it("refuses terms that do not match the price, and real cards", async () => {
         const ana = await chain.holder(await chain.world());
         const terms = {
             side: "buy",

@@ -40,14 +40,14 @@ export function useChain() {
         contract: (name) => new Contract(CONTRACTS[name], ABI, stranger),
         mine: (count = 1) => devnet.node.send("anvil_mine", [count, 0]),
 
-        /** `alter(honest)` gives the gateway methods to replace. */
+        /** `alter(honest)` returns the gateway methods to replace. */
         async world({
             alter = () => ({}),
             processor = "local",
             ...options
         } = {}) {
             const gateway = createNodeGateway(devnet.chain, CONTRACTS.router);
-            // On so quiet a chain, one test's eager tip would become the next test's usual one.
+            // The tip is fixed, or on this nearly empty chain one test's speed-up would raise the next test's fee.
             const honest = {
                 ...gateway,
                 fee: async () => ({

@@ -18,7 +18,7 @@ import type { GatewayClient } from "../shared/gatewayClient.ts";
 import { erc20 } from "../calldata/abi.ts";
 import { WalletError } from "../shared/errors.ts";
 
-export interface TokenDetails {
+interface TokenDetails {
     token: Token;
     balance: string;
     /** It is in the app's configuration, so its details do not come from the server. */

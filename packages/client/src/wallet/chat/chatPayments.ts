@@ -1,5 +1,4 @@
-import { fromHex, type Primitives, toHex } from "@ecmw/crypto";
-import { chatKeyBytes, verifyAddress } from "@ecmw/crypto/identity";
+import { type Primitives, toHex } from "@ecmw/crypto";
 import { DAY } from "@ecmw/wire";
 import { type Asset, MAX_LOOKUPS } from "@ecmw/wire/chain";
 
@@ -24,28 +23,20 @@ import {
 import {
     type Chats,
     type Message,
-    messageKey,
     messages,
-    typeOf,
 } from "../../conversations/index.ts";
 import {
     minedAt,
     type OwnRecord,
     type TransactionRecord,
 } from "../activity/transactionRecord.ts";
-import { formatAddress } from "../input/address.ts";
 import { formatAmount } from "../input/amount.ts";
 import { ChainScopedStore } from "../shared/chainScopedStore.ts";
 import { WalletError } from "../shared/errors.ts";
-import {
-    checkClaims,
-    type CheckedClaim,
-    nonceKeyOf,
-    SETTLING_STATES,
-} from "./claims.ts";
+import { type CheckedClaim, SETTLING_STATES } from "./claims.ts";
+import { ClaimStore } from "./claimStore.ts";
 import {
     addressRequestKind,
-    type PaymentClaim,
     paymentKind,
     paymentRequestKind,
 } from "./kinds.ts";
@@ -89,16 +80,21 @@ interface Deps {
 /** Sends payments and requests in direct chats, and checks what payment messages claim against the chain. */
 export class ChatPayments {
     readonly #deps: Deps;
-    readonly #claims: ChainScopedStore<PaymentClaim>;
+    readonly #claims: ClaimStore;
 
     constructor(deps: Deps) {
-        const { db, tasks, wallet } = deps;
+        const { db, primitives, serverNow, tasks, wallet } = deps;
         this.#deps = deps;
-        this.#claims = new ChainScopedStore(
-            db,
-            wallet.network.chainId,
-            walletClaims,
-        );
+        this.#claims = new ClaimStore({
+            claims: new ChainScopedStore(
+                db,
+                wallet.network.chainId,
+                walletClaims,
+            ),
+            primitives,
+            serverNow,
+            wallet,
+        });
         db.watch(messages, (changes) => {
             for (const { after } of changes) {
                 if (after?.kind === paymentKind.name)
@@ -114,7 +110,7 @@ export class ChatPayments {
 
     /** The wallet's "change" event covers this view too. */
     get view(): ChatPaymentsView {
-        return { payees: this.#payees(), claims: this.#checkedClaims() };
+        return { payees: this.#payees(), claims: this.#claims.checked() };
     }
 
     /** Sends the transfer and posts it in the contact's chat. Returns the transaction's hash. */
@@ -170,11 +166,9 @@ export class ChatPayments {
 
     /** Records a payment message's claim, unless its transaction already counts for another message. */
     recordClaim(message: Message): Promise<void> {
-        return this.#deps.db.transact((tx) => this.#recordClaimIn(tx, message));
-    }
-
-    #checkedClaims(tx?: Transaction): CheckedClaim[] {
-        return checkClaims(this.#claims.values(tx), this.#deps.wallet.state);
+        return this.#deps.db.transact((tx) =>
+            this.#claims.recordIn(tx, message),
+        );
     }
 
     #namesByAddress(): Record<string, string> {
@@ -213,13 +207,15 @@ export class ChatPayments {
         { amount, asset, to }: Payment,
     ): Promise<void> {
         const { addressProof, chats, wallet } = this.#deps;
-        const isAlreadyPaid = this.#checkedClaims(tx).some(
-            (claim) =>
-                claim.isOwn &&
-                claim.requestId === requestId &&
-                claim.conversationId === contactKey &&
-                SETTLING_STATES.includes(claim.state),
-        );
+        const isAlreadyPaid = this.#claims
+            .checked(tx)
+            .some(
+                (claim) =>
+                    claim.isOwn &&
+                    claim.requestId === requestId &&
+                    claim.conversationId === contactKey &&
+                    SETTLING_STATES.includes(claim.state),
+            );
         if (isAlreadyPaid)
             throw new WalletError(
                 "changed",
@@ -240,51 +236,7 @@ export class ChatPayments {
             // A preview shows this text unverified, so it names no amount.
             body: "Payment",
         });
-        this.#recordClaimIn(tx, message);
-    }
-
-    #recordClaimIn(tx: Transaction, message: Message): void {
-        const { primitives, serverNow, wallet } = this.#deps;
-        const payment = paymentKind.read(message);
-        const {
-            clock,
-            conversationId,
-            id: messageId,
-            senderKey,
-            sentAt,
-        } = message;
-        if (
-            payment?.chainId !== wallet.network.chainId ||
-            typeOf(conversationId) !== "direct"
-        )
-            return;
-        const { proof, ...claimed } = payment;
-        const key = messageKey(message);
-        if (
-            this.#claims.get(key, tx) ||
-            this.#checkedClaims(tx).some(
-                (claim) =>
-                    claim.mined && nonceKeyOf(claim) === nonceKeyOf(claimed),
-            )
-        )
-            return;
-        if (
-            !verifyAddress(
-                primitives,
-                chatKeyBytes(senderKey),
-                formatAddress(claimed.from),
-                fromHex(proof),
-            )
-        )
-            return;
-        // The author can backdate `sentAt`, but a message sorts among recent ones only if its `clock` is recent.
-        const datedAt = Math.min(Math.max(sentAt, clock), serverNow());
-        this.#claims.putIn(tx, key, {
-            ...claimed,
-            conversationId,
-            messageId,
-            datedAt,
-        });
+        this.#claims.recordIn(tx, message);
     }
 
     #requireContact(contactKey: string): void {
@@ -300,7 +252,7 @@ export class ChatPayments {
     #unminedHashes(records: TransactionRecord[]): string[] {
         const { clock, contacts } = this.#deps;
         return this.#claims
-            .values()
+            .all()
             .filter(
                 ({ conversationId, datedAt, from, nonce }) =>
                     clock.now() - datedAt < LOOKUP_PERIOD &&

@@ -5,7 +5,7 @@ import { WalletError } from "../shared/errors.ts";
 import { formatAddress, parseAddress } from "./address.ts";
 
 /** What a recipient field holds. A bare address names neither asset nor amount. */
-export interface Payee {
+interface Payee {
     address: string;
     asset?: string | undefined;
     /** In the asset's smallest unit. */

@@ -1,6 +1,6 @@
 import { HOUR } from "@ecmw/wire";
 
-import type { SendState } from "./review.ts";
+import type { SendState } from "./sendState.ts";
 import type { Warning } from "./warnings.ts";
 
 import { isInFlight } from "../activity/transactionRecord.ts";

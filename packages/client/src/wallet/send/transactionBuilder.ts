@@ -12,6 +12,7 @@ import {
 } from "@ecmw/wire/chain";
 
 import type { GatewayClient } from "../shared/gatewayClient.ts";
+import type { SendState } from "./sendState.ts";
 
 import {
     isOwn,
@@ -20,14 +21,11 @@ import {
 } from "../activity/transactionRecord.ts";
 import { actionOf } from "../calldata/action.ts";
 import { WalletError } from "../shared/errors.ts";
+import { availableOf, insufficientFunds, requireAmounts } from "./funds.ts";
 import {
-    availableOf,
-    insufficientFunds,
     type PreparedTransaction,
-    requireAmounts,
     requireSuccess,
     review,
-    type SendState,
     serialize,
 } from "./review.ts";
 

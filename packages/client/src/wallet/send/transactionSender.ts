@@ -11,6 +11,7 @@ import type { WalletSigner } from "../../core/walletSigner.ts";
 import type { TransactionTracker } from "../activity/transactionTracker.ts";
 import type { ChainScopedStore } from "../shared/chainScopedStore.ts";
 import type { GatewayClient } from "../shared/gatewayClient.ts";
+import type { SendState } from "./sendState.ts";
 
 import { mutex } from "../../core/tasks/index.ts";
 import {
@@ -20,12 +21,7 @@ import {
     type TransactionRecord,
 } from "../activity/transactionRecord.ts";
 import { WalletError } from "../shared/errors.ts";
-import {
-    callOf,
-    type PreparedTransaction,
-    requireSuccess,
-    type SendState,
-} from "./review.ts";
+import { callOf, type PreparedTransaction, requireSuccess } from "./review.ts";
 import { alreadyMined, simulate } from "./transactionBuilder.ts";
 
 export interface Consent {

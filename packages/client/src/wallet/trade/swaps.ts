@@ -8,7 +8,8 @@ import {
 
 import type { Clock } from "../../core/platform.ts";
 import type { BalanceMonitor } from "../assets/balanceMonitor.ts";
-import type { PreparedTransaction, SendState } from "../send/review.ts";
+import type { PreparedTransaction } from "../send/review.ts";
+import type { SendState } from "../send/sendState.ts";
 import type { TransactionBuilder } from "../send/transactionBuilder.ts";
 import type { Warning } from "../send/warnings.ts";
 import type { GatewayClient } from "../shared/gatewayClient.ts";
@@ -19,7 +20,7 @@ import { readNumber } from "../assets/tokens.ts";
 import { erc20, router, SWAP_FUNCTIONS } from "../calldata/abi.ts";
 import { actionOf } from "../calldata/action.ts";
 import { parseAmount } from "../input/amount.ts";
-import { requireAmounts } from "../send/review.ts";
+import { requireAmounts } from "../send/funds.ts";
 import { WalletError } from "../shared/errors.ts";
 
 const DEADLINE = 20 * MINUTE;
