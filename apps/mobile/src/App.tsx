@@ -15,9 +15,9 @@ import {
     Screen,
 } from "./components";
 import { type Launch, useLaunch } from "./lib/useLaunch";
-import { Root } from "./navigation/Root";
-import { useIncomingLink } from "./navigation/useIncomingLink";
 import { SiteDataKeeper } from "./screens/browser/siteData/SiteDataKeeper";
+import { Root } from "./shell/Root";
+import { useIncomingLink } from "./shell/useIncomingLink";
 import { fontFiles, paperTheme } from "./theme";
 
 export function App(): ReactNode {

@@ -22,6 +22,7 @@ export * from "./PasscodePrompt";
 export * from "./QrCode";
 export * from "./QrScanner";
 export * from "./Row";
+export * from "./RowList";
 export * from "./Screen";
 export * from "./Section";
 export * from "./Sheet";

@@ -5,13 +5,15 @@ import type {
 } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
 
-import type { BrowserParams } from "../screens/browser/routes";
-import type { ChatsParams } from "../screens/chats/routes";
-import type { CommunitiesParams } from "../screens/communities/routes";
-import type { DevicesParams } from "../screens/devices/routes";
-import type { PrivacyParams } from "../screens/privacy/routes";
-import type { SettingsParams } from "../screens/settings/routes";
-import type { WalletParams } from "../screens/wallet/routes";
+import type {
+    BrowserParams,
+    ChatsParams,
+    CommunitiesParams,
+    DevicesParams,
+    PrivacyParams,
+    SettingsParams,
+    WalletParams,
+} from "./params";
 
 export type TabName =
     "Browser" | "Chats" | "Communities" | "Settings" | "Wallet";

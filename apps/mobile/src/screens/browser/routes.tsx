@@ -2,16 +2,13 @@ import type { ReactNode } from "react";
 
 import { useAppSelector } from "@ecmw/store";
 
+import type { BrowserParams } from "../../navigation/params";
 import type { TabRoutes } from "../../navigation/types";
 
 import { Row } from "../../components";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { BrowserScreen } from "./BrowserScreen";
 import { ConnectedSitesScreen } from "./ConnectedSitesScreen";
-
-export interface BrowserParams {
-    ConnectedSites: undefined;
-}
 
 export const browserRoutes: TabRoutes<BrowserParams> = {
     Tab: BrowserScreen,

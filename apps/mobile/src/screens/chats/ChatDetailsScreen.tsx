@@ -22,6 +22,7 @@ import {
     SwitchRow,
     Text,
 } from "../../components";
+import { bidiIsolate } from "../../lib/format";
 import { useCommand } from "../../lib/useCommand";
 import { space } from "../../theme";
 import { useChat } from "./hooks/useChat";
@@ -29,7 +30,6 @@ import { DeleteConversationDialog } from "./parts/DeleteConversationDialog";
 import { NicknameRow } from "./parts/NicknameRow";
 import { ShareAddressRow } from "./parts/ShareAddressRow";
 import { TimerRow } from "./parts/TimerRow";
-import { isolated } from "./wording";
 
 export function ChatDetailsScreen({
     navigation,
@@ -59,7 +59,7 @@ export function ChatDetailsScreen({
                     </Text>
                     {!!ownName && ownName !== title && (
                         <Text centered style={styles.name} variant="caption">
-                            Calls themselves {isolated(ownName)}
+                            Calls themselves {bidiIsolate(ownName)}
                         </Text>
                     )}
                 </View>
@@ -146,7 +146,7 @@ export function ChatDetailsScreen({
                 message="Whatever they send is dropped until you unblock them. The messages that you have stay."
                 onClose={() => setQuestion(undefined)}
                 onConfirm={() => dispatch(setBlocked(id, true))}
-                title={`Block ${isolated(title)}?`}
+                title={`Block ${bidiIsolate(title)}?`}
                 visible={question === "block"}
             />
             <DeleteConversationDialog

@@ -3,11 +3,16 @@ import { type ReactNode, useCallback } from "react";
 import { useAppSelector } from "@ecmw/store";
 import { type Chat, selectBlocked, selectChatList } from "@ecmw/store/chats";
 
-import { Button, EmptyState, IconButton, Screen } from "../../components";
+import {
+    Button,
+    EmptyState,
+    IconButton,
+    RowList,
+    Screen,
+} from "../../components";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
+import { ConnectionNotice } from "../devices/ConnectionNotice";
 import { ChatRow } from "./parts/ChatRow";
-import { ConnectionNotice } from "./parts/ConnectionNotice";
-import { RowList } from "./parts/RowList";
 
 export function ChatsScreen(): ReactNode {
     const navigation = useAppNavigation();

@@ -26,6 +26,7 @@ import {
 import { haptics } from "../../lib/haptics";
 import { useCommand } from "../../lib/useCommand";
 import { useChannelParts } from "../communities/chatSeam";
+import { ConnectionNotice } from "../devices/ConnectionNotice";
 import { SendAssetButton } from "../wallet/chatSeam";
 import { Composer, type Intent } from "./composer/Composer";
 import { MessageActionsProvider } from "./conversation/MessageActions";
@@ -40,7 +41,6 @@ import { PhotoViewer } from "./files/PhotoViewer";
 import { useChat } from "./hooks/useChat";
 import { useOpenLink } from "./hooks/useOpenLink";
 import { useTimeline } from "./hooks/useTimeline";
-import { ConnectionNotice } from "./parts/ConnectionNotice";
 
 type Props = ScreenProps<"Conversation">;
 

@@ -22,15 +22,15 @@ import {
     Field,
     LoadingState,
     Row,
+    RowList,
     Screen,
     Text,
     VERBATIM_INPUT,
 } from "../../components";
+import { bidiIsolate, formatRecency } from "../../lib/format";
 import { fonts, space } from "../../theme";
 import { useSearch } from "./hooks/useSearch";
 import { ChatRow } from "./parts/ChatRow";
-import { RowList } from "./parts/RowList";
-import { formatRecency, isolated } from "./wording";
 
 interface HitProps {
     hit: SearchHit;
@@ -57,7 +57,7 @@ function HitRow({
             onPress={() => onOpen(conversationId, { id, senderKey })}
             subtitle={
                 <>
-                    {author !== title && `${isolated(author ?? "You")}: `}
+                    {author !== title && `${bidiIsolate(author ?? "You")}: `}
                     {excerptOf(plainText(body), query).map(
                         ({ matches, word }, index) =>
                             matches ? (

@@ -1,6 +1,7 @@
 import { useAppSelector } from "@ecmw/store";
-import { selectUnreadTotal, type Target } from "@ecmw/store/chats";
+import { selectUnreadTotal } from "@ecmw/store/chats";
 
+import type { ChatsParams } from "../../navigation/params";
 import type { TabRoutes } from "../../navigation/types";
 
 import { BlockedScreen } from "./BlockedScreen";
@@ -11,17 +12,6 @@ import { MyChatKeyScreen } from "./MyChatKeyScreen";
 import { NewChatScreen } from "./NewChatScreen";
 import { SafetyNumberScreen } from "./SafetyNumberScreen";
 import { SearchScreen } from "./SearchScreen";
-
-export interface ChatsParams {
-    Blocked: undefined;
-    ChatDetails: { conversationId: string };
-    /** `at` opens it on that message. */
-    Conversation: { conversationId: string; at?: Target };
-    MyChatKey: undefined;
-    NewChat: undefined | { chatKey?: string };
-    SafetyNumber: { chatKey: string };
-    SearchMessages: undefined | { conversationId: string };
-}
 
 export const chatsRoutes: TabRoutes<ChatsParams> = {
     Tab: ChatsScreen,

@@ -1,6 +1,7 @@
 import { useAppSelector } from "@ecmw/store";
 import { isInviteLink, selectCommunitiesBadge } from "@ecmw/store/communities";
 
+import type { CommunitiesParams } from "../../navigation/params";
 import type { TabRoutes } from "../../navigation/types";
 
 import { CreateCommunityScreen } from "./forms/CreateCommunityScreen";
@@ -11,15 +12,6 @@ import { ShareInviteScreen } from "./invites/ShareInviteScreen";
 import { BannedScreen } from "./members/BannedScreen";
 import { MembersScreen } from "./members/MembersScreen";
 import { withCommunity } from "./parts/withCommunity";
-
-export interface CommunitiesParams {
-    Banned: { communityId: string };
-    CreateCommunity: undefined;
-    EditCommunity: { communityId: string };
-    Invite: { communityId: string };
-    JoinCommunity: undefined | { link: string };
-    Members: { communityId: string };
-}
 
 export const communitiesRoutes: TabRoutes<CommunitiesParams> = {
     Tab: CommunitiesScreen,

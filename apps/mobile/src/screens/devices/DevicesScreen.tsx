@@ -16,7 +16,7 @@ import {
     Section,
     Text,
 } from "../../components";
-import { MakeRoomNotice } from "../settings/MakeRoom";
+import { MakeRoomNotice } from "./MakeRoom";
 import { describeLastSync, describePaired } from "./wording";
 
 const SYNC_PROBLEMS = {

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useAppSelector } from "@ecmw/store";
 import { MAX_DEVICES } from "@ecmw/store/devices";
 
+import type { DevicesParams } from "../../navigation/params";
 import type { DomainRoutes } from "../../navigation/types";
 
 import { Row } from "../../components";
@@ -11,11 +12,6 @@ import { DevicesScreen, SyncProblemNotice } from "./DevicesScreen";
 import { HistoryImportSheet } from "./HistoryImportSheet";
 import { NewDeviceSheet } from "./NewDeviceSheet";
 import { PairNewDeviceScreen } from "./PairNewDeviceScreen";
-
-export interface DevicesParams {
-    Devices: undefined;
-    PairNewDevice: undefined;
-}
 
 export const devicesRoutes: DomainRoutes<DevicesParams> = {
     screens: { Devices: DevicesScreen, PairNewDevice: PairNewDeviceScreen },

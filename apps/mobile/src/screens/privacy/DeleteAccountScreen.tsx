@@ -5,7 +5,7 @@ import { mayManage } from "@ecmw/store/communities";
 import { deleteMyAccount } from "@ecmw/store/privacy";
 
 import { Notice, Screen } from "../../components";
-import { isolated } from "../chats/wording";
+import { bidiIsolate } from "../../lib/format";
 import { FinalButton } from "./FinalButton";
 import { FundsWarning } from "./FundsWarning";
 import { Points } from "./Points";
@@ -27,7 +27,7 @@ export function DeleteAccountScreen(): ReactNode {
     const dispatch = useAppDispatch();
     const owned = useAppSelector(({ communities }) => communities.list)
         .filter(mayManage)
-        .map(({ name }) => isolated(name));
+        .map(({ name }) => bidiIsolate(name));
     return (
         <Screen
             footer={

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import type { PrivacyParams } from "../../navigation/params";
 import type { DomainRoutes } from "../../navigation/types";
 
 import { Row } from "../../components";
@@ -9,14 +10,6 @@ import { EraseDeviceScreen } from "./EraseDeviceScreen";
 import { PrivacyScreen } from "./PrivacyScreen";
 import { ServerDataScreen } from "./ServerDataScreen";
 import { ServerTableScreen } from "./ServerTableScreen";
-
-export interface PrivacyParams {
-    DeleteAccount: undefined;
-    EraseDevice: undefined;
-    Privacy: undefined;
-    ServerData: undefined;
-    ServerTable: { name: string };
-}
 
 export const privacyRoutes: DomainRoutes<PrivacyParams> = {
     screens: {

@@ -6,11 +6,11 @@ import { lock } from "@ecmw/store/session";
 import { Row, Screen, Section } from "../../components";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { BrowserSettingsRows } from "../browser/routes";
+import { MakeRoomNotice } from "../devices/MakeRoom";
 import { DevicesSettingsRows } from "../devices/routes";
 import { PrivacySettingsRows } from "../privacy/routes";
 import { CurrencySettingsRow } from "../wallet/CurrencySettingsRow";
 import { AutoLockRow, BiometricRow } from "./LockRows";
-import { MakeRoomNotice } from "./MakeRoom";
 import { NotificationsRow } from "./NotificationsRow";
 import { ProfileRow } from "./ProfileRow";
 

@@ -1,19 +1,14 @@
 import type { ReactNode } from "react";
 
+import type { SettingsParams } from "../../navigation/params";
 import type { TabRoutes } from "../../navigation/types";
 
+import { MakeRoomOffer } from "../devices/MakeRoom";
 import { ChangePasscodeScreen } from "./ChangePasscodeScreen";
 import { ExportPhraseScreen } from "./ExportPhraseScreen";
-import { MakeRoomOffer } from "./MakeRoom";
 import { useNotificationPermission } from "./NotificationsRow";
 import { ServerScreen } from "./ServerScreen";
 import { SettingsScreen } from "./SettingsScreen";
-
-export interface SettingsParams {
-    ChangePasscode: undefined;
-    ExportPhrase: undefined;
-    Server: undefined;
-}
 
 export const settingsRoutes: TabRoutes<SettingsParams> = {
     Tab: SettingsScreen,

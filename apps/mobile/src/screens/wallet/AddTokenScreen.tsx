@@ -18,9 +18,9 @@ import {
     Notice,
     Screen,
 } from "../../components";
+import { readField } from "../../lib/readField";
 import { useCommand } from "../../lib/useCommand";
 import { useLiveAnswer } from "./hooks/useLiveAnswer";
-import { readField } from "./readField";
 
 export function AddTokenScreen({
     navigation,

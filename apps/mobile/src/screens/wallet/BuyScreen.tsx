@@ -14,6 +14,7 @@ import {
 import type { ScreenProps } from "../../navigation/types";
 
 import { Button, DetailPanel, Notice } from "../../components";
+import { readField } from "../../lib/readField";
 import { useCommand } from "../../lib/useCommand";
 import { useCardForm } from "./hooks/useCardForm";
 import { useWallet } from "./hooks/useWallet";
@@ -22,7 +23,6 @@ import { AssetPicker } from "./parts/AssetPicker";
 import { isCutOff } from "./parts/ConnectivityNotice";
 import { OrderFrame } from "./parts/OrderFrame";
 import { amountRow } from "./parts/reviewRows";
-import { readField } from "./readField";
 
 export function BuyScreen({ navigation }: ScreenProps<"Buy">): ReactNode {
     const dispatch = useAppDispatch();

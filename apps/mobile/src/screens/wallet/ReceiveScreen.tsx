@@ -18,10 +18,10 @@ import {
     Screen,
     Text,
 } from "../../components";
+import { readField } from "../../lib/readField";
 import { useWallet } from "./hooks/useWallet";
 import { AmountField } from "./parts/AmountField";
 import { AssetPicker } from "./parts/AssetPicker";
-import { readField } from "./readField";
 
 export function ReceiveScreen(): ReactNode {
     const wallet = useWallet();

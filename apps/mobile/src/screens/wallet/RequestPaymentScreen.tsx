@@ -11,11 +11,11 @@ import {
 import type { ScreenProps } from "../../navigation/types";
 
 import { Button, Notice, Screen } from "../../components";
+import { readField } from "../../lib/readField";
 import { useCommand } from "../../lib/useCommand";
 import { useWallet } from "./hooks/useWallet";
 import { AmountField } from "./parts/AmountField";
 import { AssetPicker } from "./parts/AssetPicker";
-import { readField } from "./readField";
 import { SHARING_WARNING, worthNote } from "./wording";
 
 export function RequestPaymentScreen({

@@ -15,6 +15,7 @@ import {
 
 import type { ScreenProps } from "../../navigation/types";
 
+import { readField } from "../../lib/readField";
 import { useCardForm } from "./hooks/useCardForm";
 import { useLiveAnswer } from "./hooks/useLiveAnswer";
 import { useWallet } from "./hooks/useWallet";
@@ -23,7 +24,6 @@ import { AssetPicker } from "./parts/AssetPicker";
 import { ConfirmTransaction } from "./parts/ConfirmTransaction";
 import { OrderFrame } from "./parts/OrderFrame";
 import { TransactionReview } from "./parts/TransactionReview";
-import { readField } from "./readField";
 
 export function SellScreen({ navigation }: ScreenProps<"Sell">): ReactNode {
     const dispatch = useAppDispatch();

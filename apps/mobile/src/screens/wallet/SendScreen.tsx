@@ -18,6 +18,7 @@ import {
 import type { ScreenProps } from "../../navigation/types";
 
 import { Button, LoadingState, Screen } from "../../components";
+import { readField } from "../../lib/readField";
 import { useLiveAnswer } from "./hooks/useLiveAnswer";
 import { useWallet } from "./hooks/useWallet";
 import { AmountField } from "./parts/AmountField";
@@ -27,7 +28,6 @@ import { ConnectivityNotice, isCutOff } from "./parts/ConnectivityNotice";
 import { RecipientField } from "./parts/RecipientField";
 import { TransactionReview } from "./parts/TransactionReview";
 import { UnknownTokenNotice } from "./parts/UnknownTokenNotice";
-import { readField } from "./readField";
 
 /** A link that arrives while the form is open starts a new form. */
 export function SendScreen(props: ScreenProps<"Send">): ReactNode {

@@ -25,6 +25,7 @@ import {
     Notice,
     Screen,
 } from "../../components";
+import { readField } from "../../lib/readField";
 import { space } from "../../theme";
 import { useLiveAnswer } from "./hooks/useLiveAnswer";
 import { useWallet } from "./hooks/useWallet";
@@ -34,7 +35,6 @@ import { ConfirmTransaction } from "./parts/ConfirmTransaction";
 import { ConnectivityNotice, isCutOff } from "./parts/ConnectivityNotice";
 import { amountRow } from "./parts/reviewRows";
 import { TransactionReview } from "./parts/TransactionReview";
-import { readField } from "./readField";
 
 function stepOf({ prepared }: SwapPlan, { symbol }: Asset): string | undefined {
     if (!prepared)

@@ -1,3 +1,4 @@
+import type { WalletParams } from "../../navigation/params";
 import type { TabRoutes } from "../../navigation/types";
 
 import { AddTokenScreen } from "./AddTokenScreen";
@@ -12,30 +13,6 @@ import { SendScreen } from "./SendScreen";
 import { SwapScreen } from "./SwapScreen";
 import { TransactionScreen } from "./TransactionScreen";
 import { WalletScreen } from "./WalletScreen";
-
-export interface WalletParams {
-    AddToken: undefined | { contract: string };
-    Buy: undefined;
-    History: undefined;
-    Order: { id: string };
-    Receive: undefined;
-    Replace: { hash: string; way: "cancel" | "speed-up" };
-    RequestPayment: { contactKey: string };
-    Sell: undefined;
-    Send:
-        | undefined
-        | {
-              /** An address or an EIP-681 request. */
-              recipient?: string;
-              asset?: string;
-              /** The payment then shows in this contact's chat. */
-              contactKey?: string;
-              /** A request from that chat, which fixes the asset and the amount. */
-              request?: { id: string; asset: string; amount: string };
-          };
-    Swap: undefined;
-    Transaction: { hash: string };
-}
 
 export const walletRoutes: TabRoutes<WalletParams> = {
     Tab: WalletScreen,

@@ -24,11 +24,12 @@ import type { ChannelParts } from "../seams";
 import type { Picked } from "./attachments";
 
 import { IconButton, type InputHandle, Notice } from "../../../components";
+import { bidiIsolate, formatSize } from "../../../lib/format";
 import { haptics } from "../../../lib/haptics";
 import { useCommand } from "../../../lib/useCommand";
 import { colors, space } from "../../../theme";
 import { useDraft } from "../hooks/useDraft";
-import { formatSize, isolated, summarize } from "../wording";
+import { summarize } from "../wording";
 import { AttachButton } from "./AttachButton";
 import { Counter } from "./Counter";
 import { MentionPicker } from "./MentionPicker";
@@ -142,7 +143,7 @@ export function Composer({
                     title={
                         edit
                             ? "Editing"
-                            : `Replying to ${isolated(nameOf(intent.message.senderKey))}`
+                            : `Replying to ${bidiIsolate(nameOf(intent.message.senderKey))}`
                     }
                 />
             )}

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { type MessageRow, SYSTEM_SENDER } from "@ecmw/store/chats";
 
 import { Avatar, Button, Icon, Text } from "../../../components";
+import { formatDay } from "../../../lib/format";
 import {
     colors,
     colorsForKey,
@@ -11,7 +12,6 @@ import {
     space,
     TOUCH_TARGET,
 } from "../../../theme";
-import { formatDay } from "../wording";
 import { Bubble, type BubbleProps } from "./Bubble";
 import { useMessageActions } from "./MessageActions";
 import { Reactions } from "./Reactions";

@@ -21,8 +21,9 @@ import {
     Text,
 } from "../../../components";
 import { copyText } from "../../../lib/clipboard";
+import { bidiIsolate } from "../../../lib/format";
 import { haptics } from "../../../lib/haptics";
-import { isolated, summarize } from "../wording";
+import { summarize } from "../wording";
 import { ReactionPicker } from "./ReactionPicker";
 import { MOST_TALLIES } from "./Reactions";
 import { type NameOf, useOwnKey } from "./useAuthorNames";
@@ -127,7 +128,7 @@ export function MessageMenu({
             visible
         >
             <Text numberOfLines={2} variant="caption">
-                {isolated(nameOf(message.senderKey))}: {summarize(message)}
+                {bidiIsolate(nameOf(message.senderKey))}: {summarize(message)}
             </Text>
             {mayAnswer && (
                 <ReactionPicker
@@ -155,7 +156,7 @@ export function MessageMenu({
                                 {emoji}{" "}
                                 {senderKeys
                                     .slice(0, MOST_NAMES)
-                                    .map((key) => isolated(nameOf(key)))
+                                    .map((key) => bidiIsolate(nameOf(key)))
                                     .join(", ")}
                                 {senderKeys.length > MOST_NAMES &&
                                     ` and ${senderKeys.length - MOST_NAMES} more`}

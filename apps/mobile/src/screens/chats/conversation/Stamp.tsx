@@ -5,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { type Message, RETRACTED_KIND } from "@ecmw/store/chats";
 
 import { Icon, Text } from "../../../components";
+import { formatTime } from "../../../lib/format";
 import { fonts, space } from "../../../theme";
-import { formatTime } from "../wording";
 
 const STATES: Record<Message["state"], string> = {
     queued: "Queued",

@@ -5,9 +5,9 @@ import { Pressable, StyleSheet, View } from "react-native";
 import type { Attachment, Message } from "@ecmw/store/chats";
 
 import { IconTile, Text } from "../../../components";
+import { formatSize } from "../../../lib/format";
 import { colors, fonts, space } from "../../../theme";
 import { useMessageActions } from "../conversation/MessageActions";
-import { formatSize } from "../wording";
 import { Transfer } from "./Transfer";
 import { useSaveFile } from "./useFile";
 

@@ -6,9 +6,9 @@ import { Pressable, StyleSheet, View } from "react-native";
 import type { Message } from "@ecmw/store/chats";
 
 import { Icon, Text } from "../../../components";
+import { formatSize } from "../../../lib/format";
 import { colors, radius, space } from "../../../theme";
 import { useMessageActions } from "../conversation/MessageActions";
-import { formatSize } from "../wording";
 import { Transfer } from "./Transfer";
 import { usePhoto } from "./useFile";
 

@@ -13,7 +13,8 @@ import {
     Screen,
     TopLayer,
 } from "../../../components";
-import { formatDay, formatTime, PHOTO_NAME } from "../wording";
+import { formatDay, formatTime } from "../../../lib/format";
+import { PHOTO_NAME } from "../wording";
 import { usePhoto, useSaveFile } from "./useFile";
 import { Zoomable } from "./Zoomable";
 

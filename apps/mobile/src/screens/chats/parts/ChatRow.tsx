@@ -4,8 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { type Chat, RETRACTED_KIND, SYSTEM_SENDER } from "@ecmw/store/chats";
 
 import { Avatar, Icon, Row, Text, UnreadPill } from "../../../components";
+import { formatRecency } from "../../../lib/format";
 import { space } from "../../../theme";
-import { formatRecency, summarize } from "../wording";
+import { summarize } from "../wording";
 
 interface Props {
     chat: Chat;

@@ -19,8 +19,8 @@ import {
     SwitchRow,
     VERBATIM_INPUT,
 } from "../../../components";
+import { readField } from "../../../lib/readField";
 import { useCommand } from "../../../lib/useCommand";
-import { readField } from "../../wallet/readField";
 
 interface Props extends CommunityProps {
     channel: "new" | ChannelView;

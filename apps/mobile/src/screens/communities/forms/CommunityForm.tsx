@@ -13,8 +13,8 @@ import {
 
 import { Button, Field, Notice, Screen } from "../../../components";
 import { haptics } from "../../../lib/haptics";
+import { readField } from "../../../lib/readField";
 import { useCommand } from "../../../lib/useCommand";
-import { readField } from "../../wallet/readField";
 import { DiscardGuard } from "./DiscardGuard";
 import { ImageField } from "./ImageField";
 

@@ -8,7 +8,7 @@ import { selectShownCommunity } from "@ecmw/store/communities";
 import { Button, EmptyState, IconButton, Screen } from "../../../components";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { colors } from "../../../theme";
-import { ConnectionNotice } from "../../chats/parts/ConnectionNotice";
+import { ConnectionNotice } from "../../devices/ConnectionNotice";
 import { CommunityPane } from "./CommunityPane";
 import { Rail } from "./Rail";
 

@@ -11,7 +11,7 @@ import {
 import type { CommunityProps } from "../parts/withCommunity";
 
 import { ConfirmDialog } from "../../../components";
-import { isolated } from "../../chats/wording";
+import { bidiIsolate } from "../../../lib/format";
 
 const EXITS = {
     delete: {
@@ -56,7 +56,7 @@ export function ExitDialog({ community, onClose }: Props): ReactNode {
             message={message}
             onClose={onClose}
             onConfirm={() => dispatch(run(community.id))}
-            title={`${verb} ${isolated(community.name)}?`}
+            title={`${verb} ${bidiIsolate(community.name)}?`}
             visible
         />
     );

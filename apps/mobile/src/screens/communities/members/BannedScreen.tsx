@@ -5,9 +5,14 @@ import { type MemberView, unbanMember } from "@ecmw/store/communities";
 
 import type { CommunityProps } from "../parts/withCommunity";
 
-import { Button, ConfirmDialog, EmptyState, Screen } from "../../../components";
-import { RowList } from "../../chats/parts/RowList";
-import { isolated } from "../../chats/wording";
+import {
+    Button,
+    ConfirmDialog,
+    EmptyState,
+    RowList,
+    Screen,
+} from "../../../components";
+import { bidiIsolate } from "../../../lib/format";
 import { PendingWrites } from "../parts/PendingWrites";
 import { MemberRow } from "./MemberRow";
 
@@ -53,7 +58,7 @@ export function BannedScreen({ community }: CommunityProps): ReactNode {
                     message="They can then join again with a new invite, and read the posts of the last 30 days."
                     onClose={() => setChosen(undefined)}
                     onConfirm={() => dispatch(unbanMember(id, chosen.key))}
-                    title={`Unban ${isolated(chosen.name)}?`}
+                    title={`Unban ${bidiIsolate(chosen.name)}?`}
                     visible
                 />
             )}

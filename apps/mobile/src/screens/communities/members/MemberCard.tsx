@@ -18,9 +18,9 @@ import {
     Sheet,
     Text,
 } from "../../../components";
+import { bidiIsolate } from "../../../lib/format";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { space } from "../../../theme";
-import { isolated } from "../../chats/wording";
 import { MemberAvatar, MemberRow } from "./MemberRow";
 
 interface Props extends CommunityProps {
@@ -51,7 +51,7 @@ export function MemberCard({ community, member, onClose }: Props): ReactNode {
                 message="They keep what they have already read, get nothing new, and cannot join again unless you unban them. Every open invite is revoked too."
                 onClose={onClose}
                 onConfirm={() => dispatch(removeMember(community.id, key))}
-                title={`Remove ${isolated(name)}?`}
+                title={`Remove ${bidiIsolate(name)}?`}
                 visible
             >
                 <MemberRow member={member} />

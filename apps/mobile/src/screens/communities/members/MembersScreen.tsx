@@ -11,15 +11,15 @@ import {
     Field,
     LoadingState,
     Notice,
+    RowList,
     Screen,
     VERBATIM_INPUT,
 } from "../../../components";
+import { bidiIsolate } from "../../../lib/format";
 import { describeError } from "../../../lib/useCommand";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { space } from "../../../theme";
-import { ConnectionNotice } from "../../chats/parts/ConnectionNotice";
-import { RowList } from "../../chats/parts/RowList";
-import { isolated } from "../../chats/wording";
+import { ConnectionNotice } from "../../devices/ConnectionNotice";
 import { PendingWrites } from "../parts/PendingWrites";
 import { MemberCard } from "./MemberCard";
 import { MemberRow } from "./MemberRow";
@@ -90,7 +90,7 @@ export function MembersScreen({ community }: CommunityProps): ReactNode {
                 </>
             }
             scroll={false}
-            subtitle={`${memberCount.toLocaleString()} in ${isolated(name)}`}
+            subtitle={`${memberCount.toLocaleString()} in ${bidiIsolate(name)}`}
             title="Members"
         >
             <View style={styles.search}>

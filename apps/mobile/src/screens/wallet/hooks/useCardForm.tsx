@@ -10,8 +10,8 @@ import {
 } from "@ecmw/store/wallet";
 
 import { Field, Notice } from "../../../components";
+import { readField } from "../../../lib/readField";
 import { space } from "../../../theme";
-import { readField } from "../readField";
 
 const inFours = (digits: string): string =>
     digits.replace(/(\d{4})(?=\d)/g, "$1 ");

@@ -12,7 +12,7 @@ import {
     Sheet,
     Text,
 } from "../../components";
-import { describePaired } from "../devices/wording";
+import { describePaired } from "./wording";
 
 function useIsFull(): boolean {
     return useAppSelector((state) => state.settings.enrolment === "full");

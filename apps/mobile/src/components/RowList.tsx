@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 
-import { space } from "../../../theme";
+import { space } from "../theme";
 
 /** A row that moves to the top must come into view, and not be scrolled past. */
 const FROM_THE_TOP = { disabled: true };

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
-import type { EntryParams } from "./entryTypes";
+import type { EntryParams } from "../navigation/entryTypes";
 
 import { PairWithDeviceScreen } from "../screens/devices/PairWithDeviceScreen";
 import { DamagedScreen } from "../screens/lock/DamagedScreen";

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import type { TabName } from "./types";
+import type { TabName } from "../navigation/types";
 
 import { Icon, type IconName, Text, UnreadPill } from "../components";
 import { haptics } from "../lib/haptics";

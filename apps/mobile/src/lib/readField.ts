@@ -1,4 +1,4 @@
-import { describeError } from "../../lib/useCommand";
+import { describeError } from "./useCommand";
 
 /** What a field holds, or why it cannot be read. An empty field has neither. */
 export function readField<Value>(

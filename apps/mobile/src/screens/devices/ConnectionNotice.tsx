@@ -2,8 +2,8 @@ import { type ReactNode, useEffect, useState } from "react";
 
 import { useAppSelector } from "@ecmw/store";
 
-import { Notice } from "../../../components";
-import { MakeRoomNotice } from "../../settings/MakeRoom";
+import { Notice } from "../../components";
+import { MakeRoomNotice } from "./MakeRoom";
 
 /** Connecting takes a moment after every unlock, which is not worth a notice. */
 const GRACE_MS = 2000;

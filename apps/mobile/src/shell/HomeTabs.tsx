@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
-import type { TabName } from "./types";
+import type { TabName } from "../navigation/types";
 
 import { browserRoutes } from "../screens/browser/routes";
 import { chatsRoutes } from "../screens/chats/routes";

@@ -1,0 +1,68 @@
+import type { Target } from "@ecmw/store/chats";
+
+export interface ChatsParams {
+    Blocked: undefined;
+    ChatDetails: { conversationId: string };
+    /** `at` opens it on that message. */
+    Conversation: { conversationId: string; at?: Target };
+    MyChatKey: undefined;
+    NewChat: undefined | { chatKey?: string };
+    SafetyNumber: { chatKey: string };
+    SearchMessages: undefined | { conversationId: string };
+}
+
+export interface CommunitiesParams {
+    Banned: { communityId: string };
+    CreateCommunity: undefined;
+    EditCommunity: { communityId: string };
+    Invite: { communityId: string };
+    JoinCommunity: undefined | { link: string };
+    Members: { communityId: string };
+}
+
+export interface WalletParams {
+    AddToken: undefined | { contract: string };
+    Buy: undefined;
+    History: undefined;
+    Order: { id: string };
+    Receive: undefined;
+    Replace: { hash: string; way: "cancel" | "speed-up" };
+    RequestPayment: { contactKey: string };
+    Sell: undefined;
+    Send:
+        | undefined
+        | {
+              /** An address or an EIP-681 request. */
+              recipient?: string;
+              asset?: string;
+              /** The payment then shows in this contact's chat. */
+              contactKey?: string;
+              /** A request from that chat, which fixes the asset and the amount. */
+              request?: { id: string; asset: string; amount: string };
+          };
+    Swap: undefined;
+    Transaction: { hash: string };
+}
+
+export interface BrowserParams {
+    ConnectedSites: undefined;
+}
+
+export interface DevicesParams {
+    Devices: undefined;
+    PairNewDevice: undefined;
+}
+
+export interface PrivacyParams {
+    DeleteAccount: undefined;
+    EraseDevice: undefined;
+    Privacy: undefined;
+    ServerData: undefined;
+    ServerTable: { name: string };
+}
+
+export interface SettingsParams {
+    ChangePasscode: undefined;
+    ExportPhrase: undefined;
+    Server: undefined;
+}
