@@ -91,7 +91,7 @@ export class Client extends EventEmitter<{
     async deleteAccount(passcode: string): Promise<void> {
         const account = this.#account;
         if (!account) throw new LockedError();
-        await this.vault.withSeed(passcode, () => undefined);
+        await this.vault.verifyPasscode(passcode);
         await account.privacy.deleteFromServer();
         await this.erase();
     }

@@ -172,6 +172,11 @@ export class Vault {
         throw new BiometricsChangedError();
     }
 
+    /** Rejects if the passcode is wrong, which counts towards the lockout. */
+    verifyPasscode(passcode: string): Promise<void> {
+        return this.withSeed(passcode, () => undefined);
+    }
+
     revealPhrase(passcode: string): Promise<string> {
         return this.withSeed(passcode, ({ entropy }) => phraseOf(entropy));
     }
