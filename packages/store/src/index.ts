@@ -1,8 +1,6 @@
-export type { AppDispatch, AppThunk } from "./command.ts";
-
+export type { AccountFacade } from "./facade/facade.ts";
 export * from "./hooks.ts";
 export * from "./launch.ts";
-export type { RootState } from "./reducer.ts";
 export * from "./store.ts";
 export {
     type BiometricSlot,

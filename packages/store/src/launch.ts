@@ -12,7 +12,7 @@ import { z } from "zod";
 import { Client, type ClientConfig, type Platform } from "@ecmw/client";
 
 import { rootReducer, type RootState } from "./reducer.ts";
-import { preferences, preferencesSchema } from "./session/preferences.ts";
+import { preferencesSchema, preferencesSlice } from "./session/preferences.ts";
 import { type AppStore, createStore } from "./store.ts";
 
 const savedSchema = z.object({ preferences: preferencesSchema });
@@ -79,7 +79,7 @@ export async function launch({
     // An erased device must not tell which server it used.
     client.on("status", () => {
         if (client.status === "empty")
-            store.dispatch(preferences.actions.serverChosen(null));
+            store.dispatch(preferencesSlice.actions.serverChosen(null));
     });
     const stopWatching = store.subscribe(() => {
         if (

@@ -1,43 +1,32 @@
 import { combineReducers, type UnknownAction } from "@reduxjs/toolkit";
 
-import type { Connect } from "./command.ts";
-
-import * as browser from "./browser/index.ts";
-import * as chats from "./chats/index.ts";
-import * as communities from "./communities/index.ts";
-import * as devices from "./devices/index.ts";
-import * as privacy from "./privacy/index.ts";
-import { preferences } from "./session/preferences.ts";
-import { session } from "./session/slice.ts";
-import * as settings from "./settings/index.ts";
-import * as wallet from "./wallet/index.ts";
+import { browserSlice } from "./browser/slice.ts";
+import { chatsSlice } from "./chats/slice.ts";
+import { communitiesSlice } from "./communities/slice.ts";
+import { devicesSlice } from "./devices/slice.ts";
+import { privacySlice } from "./privacy/slice.ts";
+import { preferencesSlice } from "./session/preferences.ts";
+import { sessionSlice } from "./session/slice.ts";
+import { settingsSlice } from "./settings/slice.ts";
+import { walletSlice } from "./wallet/slice.ts";
 
 const combined = combineReducers({
-    session: session.reducer,
-    preferences: preferences.reducer,
-    ...settings.reducers,
-    ...chats.reducers,
-    ...communities.reducers,
-    ...wallet.reducers,
-    ...browser.reducers,
-    ...devices.reducers,
-    ...privacy.reducers,
+    session: sessionSlice.reducer,
+    preferences: preferencesSlice.reducer,
+    browser: browserSlice.reducer,
+    chats: chatsSlice.reducer,
+    communities: communitiesSlice.reducer,
+    devices: devicesSlice.reducer,
+    privacy: privacySlice.reducer,
+    settings: settingsSlice.reducer,
+    wallet: walletSlice.reducer,
 });
-
-export const connects: Connect[] = [
-    settings,
-    chats,
-    communities,
-    wallet,
-    browser,
-    devices,
-].map(({ connect }) => connect);
 
 export type RootState = ReturnType<typeof combined>;
 
 const blank = combined(undefined, { type: "blank" });
 
-/** While the app is not unlocked, every domain stays blank, even if a late reply arrives for it. */
+/** While the app is not unlocked, every slice of the account stays blank, even if a late reply arrives for it. */
 export function rootReducer(
     state: RootState | undefined,
     action: UnknownAction,

@@ -2,13 +2,30 @@ import { configureStore, type Reducer, type Store } from "@reduxjs/toolkit";
 
 import type { Client } from "@ecmw/client";
 
-import type { AppDispatch } from "./command.ts";
+import type { AppDispatch } from "./shared/command.ts";
 
-import { connects, rootReducer, type RootState } from "./reducer.ts";
-import { followClient } from "./session/follow.ts";
+import { mirrorBrowser } from "./browser/mirror.ts";
+import { mirrorChats } from "./chats/mirror.ts";
+import { mirrorCommunities } from "./communities/mirror.ts";
+import { mirrorDevices } from "./devices/mirror.ts";
+import { createFacades, type Facades } from "./facade/facade.ts";
+import { rootReducer, type RootState } from "./reducer.ts";
+import { mirrorClient } from "./session/mirror.ts";
+import { mirrorSettings } from "./settings/mirror.ts";
+import { mirrorWallet } from "./wallet/mirror.ts";
 
-export type AppStore = Omit<Store<RootState>, "dispatch"> & {
+const MIRRORS = [
+    mirrorSettings,
+    mirrorChats,
+    mirrorCommunities,
+    mirrorWallet,
+    mirrorBrowser,
+    mirrorDevices,
+];
+
+export type AppStore = Store<RootState> & {
     dispatch: AppDispatch;
+    facades: Facades;
 };
 
 export function createStore(
@@ -17,7 +34,7 @@ export function createStore(
 ): AppStore {
     const store = configureStore({
         reducer,
-        // The debugging aids would log or export decrypted state.
+        // Redux's development tools and checks would log or export decrypted state.
         devTools: false,
         middleware: (defaults) =>
             defaults({
@@ -26,6 +43,6 @@ export function createStore(
                 thunk: { extraArgument: client },
             }),
     });
-    followClient(client, store.dispatch, connects);
-    return store;
+    mirrorClient(client, store.dispatch, MIRRORS);
+    return { ...store, facades: createFacades(client) };
 }

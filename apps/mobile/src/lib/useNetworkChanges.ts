@@ -1,22 +1,21 @@
 import { addNetworkStateListener } from "expo-network";
 import { useEffect } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
-import { networkChanged } from "@ecmw/store/session";
+import { useClient } from "@ecmw/store";
 
 import { useForeground } from "./useForeground";
 
 /** Tells the client when its socket has probably died or could come back, sooner than a ping would. */
 export function useNetworkChanges(): void {
-    const dispatch = useAppDispatch();
+    const client = useClient();
     const foreground = useForeground();
     useEffect(() => {
-        if (foreground) dispatch(networkChanged(true));
-    }, [dispatch, foreground]);
+        if (foreground) client.networkChanged(true);
+    }, [client, foreground]);
     useEffect(() => {
         const listener = addNetworkStateListener(({ isConnected }) =>
-            dispatch(networkChanged(isConnected !== false)),
+            client.networkChanged(isConnected !== false),
         );
         return () => listener.remove();
-    }, [dispatch]);
+    }, [client]);
 }

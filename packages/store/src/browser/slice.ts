@@ -12,8 +12,8 @@ export interface Visit {
     url: string;
 }
 
-export interface BrowserState {
-    /** Undefined until the account's are loaded, which is not the same as having none. */
+interface BrowserState {
+    /** Undefined until they are loaded, which differs from an empty list. */
     bookmarks: Bookmark[] | undefined;
     sites: SitePermission[];
     requests: SiteRequest[];
@@ -30,7 +30,7 @@ const initialState: BrowserState = {
     addressProblem: undefined,
 };
 
-export const browser = createSlice({
+export const browserSlice = createSlice({
     name: "browser",
     initialState,
     reducers: {
@@ -38,5 +38,16 @@ export const browser = createSlice({
             state,
             { payload }: PayloadAction<Partial<BrowserState>>,
         ) => ({ ...state, ...payload }),
+        siteOpened(state, { payload: url }: PayloadAction<string>) {
+            state.visit = { id: (state.visit?.id ?? 0) + 1, url };
+            state.addressProblem = undefined;
+        },
+        closeSite(state) {
+            state.visit = undefined;
+            state.addressProblem = undefined;
+        },
+        clearAddressProblem(state) {
+            state.addressProblem = undefined;
+        },
     },
 });

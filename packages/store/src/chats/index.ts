@@ -1,17 +1,18 @@
 export * from "./commands.ts";
-export * from "./connect.ts";
 export * from "./markup.ts";
 export * from "./mentions.ts";
+export { getChat } from "./mirror.ts";
 export * from "./rows.ts";
 export * from "./search.ts";
 export * from "./selectors.ts";
-export { type Chat, reducers, type ShownTimeline } from "./slice.ts";
+export type { Chat, TimelineState } from "./slice.ts";
 export * from "./timeline.ts";
 export { parseName, shortKey } from "@ecmw/client";
 export {
     describeTimer,
     isEmoji,
     quotedKeyOf,
+    reactionKind,
     type Target,
 } from "@ecmw/client/conversations";
 export {

@@ -1,17 +1,17 @@
 import { LinkifyIt } from "linkify-it";
 
-export type Mark = "bold" | "code" | "italic" | "struck";
+type SpanStyle = "bold" | "code" | "italic" | "struck";
 
 export interface Span {
     text: string;
-    marks: Mark[];
-    /** Where it leads. A link's text is always its own address. */
+    styles: SpanStyle[];
+    /** Set on a link. A link's text is always its own URL. */
     url?: string;
 }
 
-export type Block = { code: string } | { spans: Span[] };
+type MarkupBlock = { code: string } | { spans: Span[] };
 
-const MARKS: Record<string, Mark[]> = {
+const STYLES: Record<string, SpanStyle[]> = {
     "***": ["bold", "italic"],
     "**": ["bold"],
     "*": ["italic"],
@@ -19,13 +19,13 @@ const MARKS: Record<string, Mark[]> = {
     "~~": ["struck"],
 };
 
-/** A word after the opening fence is kept: it may be a code's first line, and not a language. */
+/** A word after the opening fence is kept, since it may be code and not the name of a language. */
 const FENCED = /\n?```\n?([^]+?)\n?```\n?/;
 const CODE = /(?<!`)`([^`\n]+)`(?!`)/g;
 /** Only around whole words, so that 2*3*4, snake_case and a shrug stay as typed. */
 const EMPHASIS =
     /(?<![\p{L}\p{N}*_~\\])(\*{1,3}|_|~~)(?!\s|\1)(.{1,500}?)(?<!\s)\1(?![\p{L}\p{N}]|\1)/gu;
-/** These can make one address read as another. */
+/** Bidi overrides, which can make one URL look like another. */
 const DIRECTION_OVERRIDE = /[\u202d\u202e]/;
 const FEW_EMOJI =
     /^(?:(?:\p{RI}{2}|\p{ExtPict}(?:\p{EMod}|\ufe0f|\u200d\p{ExtPict})*) ?){1,3}$/u;
@@ -42,49 +42,55 @@ const linkify = new LinkifyIt({ fuzzyEmail: false, fuzzyLink: true })
     .add("ecmw:", appLink)
     .add("ethereum:", appLink);
 
-function linked(text: string, marks: Mark[], mayLink: boolean): Span[] {
+function splitLinks(
+    text: string,
+    styles: SpanStyle[],
+    mayLink: boolean,
+): Span[] {
     const spans: Span[] = [];
     let at = 0;
     for (const link of (mayLink && linkify.match(text)) || []) {
         const url = link.schema ? link.raw : `https://${link.raw}`;
         spans.push(
-            { text: text.slice(at, link.index), marks },
-            { text: link.raw, marks, url },
+            { text: text.slice(at, link.index), styles },
+            { text: link.raw, styles, url },
         );
         at = link.lastIndex;
     }
-    return [...spans, { text: text.slice(at), marks }];
+    return [...spans, { text: text.slice(at), styles }];
 }
 
 /** The text with its code and links blanked, so that signs inside them are not read as emphasis. */
-function masked(text: string): string {
+function maskCodeAndLinks(text: string): string {
     const blank = (part: string): string => "x".repeat(part.length);
-    return linked(text.replace(CODE, blank), [], true)
+    return splitLinks(text.replace(CODE, blank), [], true)
         .map((span) =>
             span.url ? span.text.replace(/^.*[^*_~]/, blank) : span.text,
         )
         .join("");
 }
 
-function spansOf(text: string, marks: Mark[], mayLink: boolean): Span[] {
+function spansOf(text: string, styles: SpanStyle[], mayLink: boolean): Span[] {
     const plain = (part: string): Span[] =>
         part
             .split(CODE)
             .flatMap((piece, index) =>
                 index % 2 === 1
-                    ? { text: piece, marks: [...marks, "code" as const] }
-                    : linked(piece, marks, mayLink),
+                    ? { text: piece, styles: [...styles, "code" as const] }
+                    : splitLinks(piece, styles, mayLink),
             );
     const spans: Span[] = [];
     let at = 0;
-    const found = /[*_~]/.test(text) ? masked(text).matchAll(EMPHASIS) : [];
+    const found = /[*_~]/.test(text)
+        ? maskCodeAndLinks(text).matchAll(EMPHASIS)
+        : [];
     for (const { 0: whole, 1: sign = "", 2: words = "", index } of found) {
         if (!/[^*_~]/.test(words)) continue;
         const end = index + whole.length;
         const inner = text.slice(index + sign.length, end - sign.length);
         spans.push(
             ...plain(text.slice(at, index)),
-            ...spansOf(inner, [...marks, ...(MARKS[sign] ?? [])], mayLink),
+            ...spansOf(inner, [...styles, ...(STYLES[sign] ?? [])], mayLink),
         );
         at = end;
     }
@@ -92,16 +98,16 @@ function spansOf(text: string, marks: Mark[], mayLink: boolean): Span[] {
 }
 
 /** Finds emphasis, code and links. All else stays as it was typed. */
-export function parseMarkup(body: string): Block[] {
+export function parseMarkup(body: string): MarkupBlock[] {
     const mayLink = !DIRECTION_OVERRIDE.test(body);
-    return body.split(FENCED).flatMap((part, index): Block[] => {
+    return body.split(FENCED).flatMap((part, index): MarkupBlock[] => {
         if (index % 2 === 1) return [{ code: part }];
         return part ? [{ spans: spansOf(part, [], mayLink) }] : [];
     });
 }
 
-/** Each address once. */
-export function linksIn(blocks: Block[]): string[] {
+/** Returns each URL once. */
+export function linksIn(blocks: MarkupBlock[]): string[] {
     const spans = blocks.flatMap((block) =>
         "spans" in block ? block.spans : [],
     );

@@ -15,7 +15,7 @@ export interface MessageRow {
     message: Message;
     /** Has the date above it. */
     startsDay: boolean;
-    /** Has the "New messages" line above it. */
+    /** Has the "New messages" divider above it. */
     startsUnread: boolean;
     /** The first of a run by one author. */
     startsGroup: boolean;
@@ -26,7 +26,7 @@ export function buildRows({
     hasOlder,
     messages,
 }: Pick<TimelineView, "firstUnread" | "hasOlder" | "messages">): MessageRow[] {
-    // Dates only go forward, so a phone with a slow clock does not bring yesterday back.
+    // Dates only go forward, so a sender's slow clock cannot repeat yesterday's divider.
     let dayEndsAt = -Infinity;
     return messages.map((message, index) => {
         const key = messageKey(message);
@@ -53,7 +53,7 @@ export interface ReactionTally {
     senderKeys: string[];
 }
 
-/** The most given first, and in the same order on every device. */
+/** The most frequent first, and in the same order on every device. */
 export function tallyReactions(message: Message): ReactionTally[] {
     const tallies = new Map<string, ReactionTally>();
     for (const { emoji, senderKey } of reactionKind.on(message)) {

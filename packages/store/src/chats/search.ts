@@ -7,11 +7,11 @@ import {
     messages,
 } from "@ecmw/client/conversations";
 
-import { command } from "../command.ts";
-import { batched } from "./batched.ts";
+import { command } from "../shared/command.ts";
+import { throttled } from "../shared/throttled.ts";
 
 const WORDS_BEFORE = 3;
-const WORDS_SHOWN = 24;
+const EXCERPT_WORDS = 24;
 
 export interface SearchHit {
     message: Message;
@@ -26,16 +26,16 @@ export interface SearchResult {
     hasMore: boolean;
 }
 
-interface Question {
+interface SearchRequest {
     query: string;
-    /** One conversation, in place of all. */
+    /** The id of the conversation to search. Undefined searches all. */
     within: string | undefined;
     limit: number;
 }
 
 /** Every community has a #general, so a channel is named with its community. */
-function placeOf(
-    { chats, communities }: Account,
+function qualifiedTitle(
+    { chats, communities }: Pick<Account, "chats" | "communities">,
     conversationId: string,
 ): string {
     const title = chats.titleOf(conversationId);
@@ -44,41 +44,41 @@ function placeOf(
     return community ? `${title} · ${community.name}` : title;
 }
 
-/** Searches, and again whenever a hit is edited, deleted or disappears. Gives how to stop. */
+/** Searches, and again whenever a hit is edited, deleted or disappears. Returns an unsubscribe function. */
 export const watchSearch = command(
     (
         { account },
-        { limit, query, within }: Question,
-        show: (result: SearchResult) => void,
+        { limit, query, within }: SearchRequest,
+        onResult: (result: SearchResult) => void,
     ) => {
         const { chats, db, history, self } = account;
         const found = new Set<string>();
-        let isWanted = true;
-        const search = batched(account, async () => {
+        let isActive = true;
+        const search = throttled(account.tasks, async () => {
             const hits: SearchHit[] = [];
             for await (const message of history.search(query, within)) {
                 const { conversationId, senderKey } = message;
                 found.add(messageKey(message));
                 hits.push({
                     message,
-                    title: placeOf(account, conversationId),
+                    title: qualifiedTitle(account, conversationId),
                     author:
                         senderKey === self.chatKey
                             ? null
                             : chats.nameOf(conversationId, senderKey),
                 });
-                if (!isWanted || hits.length > limit) break;
+                if (!isActive || hits.length > limit) break;
             }
             const hasMore = hits.splice(limit).length > 0;
-            if (isWanted) show({ query, hits, hasMore });
+            if (isActive) onResult({ query, hits, hasMore });
         });
-        const stop = db.watch(messages, (changes) => {
+        const unsubscribe = db.watch(messages, (changes) => {
             if (changes.some(({ key }) => found.has(key))) search();
         });
         search();
         return (): void => {
-            isWanted = false;
-            stop();
+            isActive = false;
+            unsubscribe();
         };
     },
 );
@@ -96,13 +96,13 @@ export function excerptOf(
     body: string,
     query: string,
 ): { word: string; matches: boolean }[] {
-    const wanted = wordsOf(query);
+    const terms = wordsOf(query);
     const isMatch = (word: string): boolean =>
-        wanted.some((part) => fold(word).includes(part));
+        terms.some((part) => fold(word).includes(part));
     const words = body.split(/\s+/);
     const start = Math.max(0, words.findIndex(isMatch) - WORDS_BEFORE);
     return [
         ...(start > 0 ? ["…"] : []),
-        ...words.slice(start, start + WORDS_SHOWN),
+        ...words.slice(start, start + EXCERPT_WORDS),
     ].map((word) => ({ word, matches: isMatch(word) }));
 }

@@ -34,7 +34,7 @@ export const selectBlocked = createSelector(selectDirect, (chats) =>
     byTitle(chats, "blocked"),
 );
 
-/** Contacts whose conversation was deleted, and who can so be reached from nowhere else. */
+/** Contacts whose conversation was deleted. The Chats list has no row for them. */
 export const selectContactsWithoutChat = createSelector(selectDirect, (chats) =>
     byTitle(
         chats.filter(({ activeAt }) => activeAt === null),

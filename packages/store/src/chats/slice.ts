@@ -3,13 +3,13 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Relation } from "@ecmw/client/contacts";
 import type { Conversation, TimelineView } from "@ecmw/client/conversations";
 
-/** A direct chat or a channel, with what this person has decided about it. */
+/** A direct chat or a channel, with this person's settings for it. */
 export interface Chat extends Pick<
     Conversation,
     "id" | "last" | "unreadCount"
 > {
     title: string;
-    /** When it was last written in, or else begun. Null keeps it out of the list. */
+    /** The time of its last message, or else of its start. Null keeps it out of the list. */
     activeAt: null | number;
     draft: string;
     muted: boolean;
@@ -21,49 +21,48 @@ export interface Chat extends Pick<
     shareAddress: boolean;
 }
 
-export interface ShownTimeline extends TimelineView {
-    /** Of the authors in it, by chat key. */
+export interface TimelineState extends TimelineView {
+    /** The authors' names, by chat key. */
     names: Partial<Record<string, string>>;
 }
 
-type Table<Value> = Partial<Record<string, Value>>;
+type ByKey<Value> = Partial<Record<string, Value>>;
 
 export interface ChatsState {
-    byId: Table<Chat>;
-    /** By the screen that shows it. */
-    timelines: Table<ShownTimeline>;
-    /** How much of a file has been moved, by its message's key. */
-    transfers: Table<number>;
+    byId: ByKey<Chat>;
+    /** By the id of the screen that has it open. */
+    timelines: ByKey<TimelineState>;
+    /** The progress of each upload or download, from 0 to 1, by its message's key. */
+    transfers: ByKey<number>;
 }
 
 const initialState: ChatsState = { byId: {}, timelines: {}, transfers: {} };
 
-type Entry<Value> = PayloadAction<[key: string, value: null | Value]>;
+type EntryAction<Value> = PayloadAction<[key: string, value: null | Value]>;
 
 function withEntry<Value>(
-    table: Table<Value>,
-    { payload: [key, value] }: Entry<Value>,
-): Table<Value> {
+    table: ByKey<Value>,
+    { payload: [key, value] }: EntryAction<Value>,
+): ByKey<Value> {
     const { [key]: before, ...others } = table;
     return value === null ? others : { ...others, [key]: value };
 }
 
-const slice = createSlice({
+export const chatsSlice = createSlice({
     name: "chats",
     initialState,
     reducers: {
         chatsChanged(state, { payload }: PayloadAction<Chat[]>) {
             for (const chat of payload) state.byId[chat.id] = chat;
         },
-        timelineChanged(state, entry: Entry<ShownTimeline>) {
+        timelineChanged(state, entry: EntryAction<TimelineState>) {
             state.timelines = withEntry(state.timelines, entry);
         },
-        transferChanged(state, entry: Entry<number>) {
+        transferChanged(state, entry: EntryAction<number>) {
             state.transfers = withEntry(state.transfers, entry);
         },
     },
 });
 
-export const { chatsChanged, timelineChanged, transferChanged } = slice.actions;
-
-export const reducers = { chats: slice.reducer };
+export const { chatsChanged, timelineChanged, transferChanged } =
+    chatsSlice.actions;

@@ -2,17 +2,17 @@ import type { Timeline } from "@ecmw/client/conversations";
 
 import { contactRecords, profiles } from "@ecmw/client/contacts";
 
-import { command } from "../command.ts";
-import { batched } from "./batched.ts";
-import { type ShownTimeline, timelineChanged } from "./slice.ts";
+import { command } from "../shared/command.ts";
+import { throttled } from "../shared/throttled.ts";
+import { timelineChanged, type TimelineState } from "./slice.ts";
 
 export type TimelineControls = Pick<
     Timeline,
     "close" | "extend" | "follow" | "jump" | "open"
 >;
 
-/** Keeps a stretch of a conversation in the state, under the screen's id, until it is closed. */
-export const showTimeline = command(
+/** Mirrors the loaded messages of a conversation into the state, under the screen's id, until `close` is called. */
+export const watchTimeline = command(
     (
         { account, dispatch },
         screenId: string,
@@ -21,9 +21,9 @@ export const showTimeline = command(
         const { chats, db } = account;
         const timeline = account.timeline(conversationId);
         let isOpen = true;
-        const show = batched(account, async () => {
+        const publish = throttled(account.tasks, async () => {
             const view = await timeline.view();
-            const names: ShownTimeline["names"] = {};
+            const names: TimelineState["names"] = {};
             for (const one of [...view.messages, ...Object.values(view.quoted)])
                 if (one)
                     names[one.senderKey] ??= chats.nameOf(
@@ -33,11 +33,11 @@ export const showTimeline = command(
             if (isOpen && view.anchor.count > 0)
                 dispatch(timelineChanged([screenId, { ...view, names }]));
         });
-        timeline.on("change", show);
-        const stops = [
+        timeline.on("change", publish);
+        const unsubscribes = [
             timeline.close,
-            db.watch(contactRecords, show),
-            db.watch(profiles, show),
+            db.watch(contactRecords, publish),
+            db.watch(profiles, publish),
         ];
         return {
             open: (target) => timeline.open(target),
@@ -46,15 +46,15 @@ export const showTimeline = command(
             jump: (target) => timeline.jump(target),
             close() {
                 isOpen = false;
-                for (const stop of stops) stop();
+                for (const unsubscribe of unsubscribes) unsubscribe();
                 dispatch(timelineChanged([screenId, null]));
             },
         };
     },
 );
 
-/** Counts a conversation's messages as read, now and as they arrive. Gives how to stop. */
-export const readConversation = command(
+/** Counts a conversation's messages as read, now and as they arrive. Returns a function that ends this. */
+export const viewConversation = command(
     ({ account: { history, tasks } }, conversationId: string) => {
         const view = (id: null | string): void =>
             void history

@@ -1,8 +1,7 @@
 export * from "./commands.ts";
-export * from "./connect.ts";
 export * from "./members.ts";
 export * from "./selectors.ts";
-export { reducers, showCommunity } from "./slice.ts";
+export { chooseCommunity } from "./slice.ts";
 export { OfflineError } from "@ecmw/client";
 export {
     type ChannelView,

@@ -1,13 +1,13 @@
 import type { MemberView } from "@ecmw/client/communities";
 
-import { batched } from "../chats/batched.ts";
-import { command } from "../command.ts";
+import { command } from "../shared/command.ts";
+import { throttled } from "../shared/throttled.ts";
 
 export interface MemberList {
     error?: unknown;
     hasMore: boolean;
     members: MemberView[];
-    /** What these members were found by. */
+    /** The search text that these members match. */
     search: string;
 }
 
@@ -17,24 +17,24 @@ export interface MemberWatch {
     stop: () => void;
 }
 
-interface Wanted {
+interface MemberSearch {
     communityId: string;
     pageSize: number;
     search: string;
 }
 
-/** Shows a page of members at a time, and keeps those shown up to date. */
+/** Loads members a page at a time, and keeps the loaded ones up to date. */
 export const watchMembers = command(
     (
         { account },
-        { communityId, pageSize, search }: Wanted,
-        show: (list: MemberList) => void,
+        { communityId, pageSize, search }: MemberSearch,
+        onChange: (list: MemberList) => void,
     ): MemberWatch => {
         const { communities, socket } = account;
         let found = new Map<string, MemberView>();
         let after: null | number | undefined;
-        let shown: MemberView[] = [];
-        let wanted = pageSize;
+        let loaded: MemberView[] = [];
+        let targetCount = pageSize;
         let isStale = false;
         let isStopped = false;
 
@@ -44,7 +44,7 @@ export const watchMembers = command(
                 after = undefined;
                 isStale = false;
             }
-            while (after !== null && found.size < wanted && !isStopped) {
+            while (after !== null && found.size < targetCount && !isStopped) {
                 const page = await communities.members(communityId, {
                     after,
                     limit: pageSize,
@@ -54,15 +54,15 @@ export const watchMembers = command(
                     found.set(member.key, member);
                 after = page.next;
             }
-            shown = [...found.values()];
+            loaded = [...found.values()];
         }
-        const load = batched(account, async () => {
+        const load = throttled(account.tasks, async () => {
             const error = await fill().catch((failure: unknown) => failure);
             if (!isStopped)
-                show({
+                onChange({
                     error,
                     hasMore: after !== null,
-                    members: shown,
+                    members: loaded,
                     search,
                 });
         });
@@ -78,7 +78,7 @@ export const watchMembers = command(
         load();
         return {
             more() {
-                wanted = shown.length + pageSize;
+                targetCount = loaded.length + pageSize;
                 if (after !== null) load();
             },
             stop() {
@@ -88,10 +88,4 @@ export const watchMembers = command(
             },
         };
     },
-);
-
-export const findMembers = command(
-    async ({ account }, communityId: string, search: string, limit: number) =>
-        (await account.communities.members(communityId, { limit, search }))
-            .members,
 );

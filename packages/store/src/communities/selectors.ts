@@ -13,12 +13,12 @@ export function selectCommunity(
     return communities.list.find(({ id }) => id === communityId);
 }
 
-/** The one beside the rail. */
-export function selectShownCommunity(
+/** The community that is open beside the rail: the one last chosen, or else the first. */
+export function selectChosenCommunity(
     state: State,
 ): CommunityDetail | undefined {
-    const { list, shownId } = state.communities;
-    return selectCommunity(state, shownId) ?? list[0];
+    const { list, chosenId } = state.communities;
+    return selectCommunity(state, chosenId) ?? list[0];
 }
 
 export function selectCommunityOfChannel(
@@ -30,7 +30,7 @@ export function selectCommunityOfChannel(
     );
 }
 
-/** What asks for attention: unread posts, or only mentions where it is muted. */
+/** Counts unread posts, or only mentions in a muted channel or community. */
 export function badgeOf({ channels, muted }: CommunityDetail): number {
     return channels.reduce(
         (sum, channel) =>

@@ -7,13 +7,13 @@ export interface CommunitiesState {
     list: CommunityDetail[];
     /** JPEGs, by community. */
     images: Partial<Record<string, Uint8Array>>;
-    /** The one that was last chosen in the rail. */
-    shownId: null | string;
+    /** The community that was last chosen in the rail. */
+    chosenId: null | string;
 }
 
-const initialState: CommunitiesState = { list: [], images: {}, shownId: null };
+const initialState: CommunitiesState = { list: [], images: {}, chosenId: null };
 
-const slice = createSlice({
+export const communitiesSlice = createSlice({
     name: "communities",
     initialState,
     reducers: {
@@ -21,13 +21,11 @@ const slice = createSlice({
             state,
             { payload }: PayloadAction<Partial<CommunitiesState>>,
         ) => ({ ...state, ...payload }),
-        showCommunity: (state, { payload }: PayloadAction<string>) => ({
+        chooseCommunity: (state, { payload }: PayloadAction<string>) => ({
             ...state,
-            shownId: payload,
+            chosenId: payload,
         }),
     },
 });
 
-export const { communitiesChanged, showCommunity } = slice.actions;
-
-export const reducers = { communities: slice.reducer };
+export const { communitiesChanged, chooseCommunity } = communitiesSlice.actions;

@@ -7,7 +7,7 @@ export const preferencesSchema = z.object({
     serverUrl: z.string().nullable().default(null),
 });
 
-export const preferences = createSlice({
+export const preferencesSlice = createSlice({
     name: "preferences",
     initialState: preferencesSchema.parse({}),
     reducers: {

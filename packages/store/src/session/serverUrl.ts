@@ -5,7 +5,7 @@ const LOCAL_HOST =
 const NOT_AN_ADDRESS =
     "That is not a server address. One looks like https://chat.example.org.";
 
-function read(text: string): URL {
+function parseUrl(text: string): URL {
     if (/\s/.test(text)) throw new InputError(NOT_AN_ADDRESS);
     try {
         return new URL(text);
@@ -18,7 +18,7 @@ function read(text: string): URL {
 export function cleanServerUrl(typed: string): string {
     const text = typed.trim().toLowerCase();
     const hasScheme = text.includes("://");
-    const url = read(hasScheme ? text : `https://${text}`);
+    const url = parseUrl(hasScheme ? text : `https://${text}`);
     const isLocal = LOCAL_HOST.test(url.hostname);
     if (!/^https?:$/.test(url.protocol) || url.username || url.password)
         throw new InputError(NOT_AN_ADDRESS);
@@ -30,5 +30,7 @@ export function cleanServerUrl(typed: string): string {
         throw new InputError(
             "A server on the internet needs https://. Anyone on the way can read and change plain http.",
         );
-    return !hasScheme && isLocal ? read(`http://${text}`).origin : url.origin;
+    return !hasScheme && isLocal
+        ? parseUrl(`http://${text}`).origin
+        : url.origin;
 }

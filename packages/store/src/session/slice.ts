@@ -23,7 +23,7 @@ const initialState: SessionState = {
     serverUrl: "",
 };
 
-export const session = createSlice({
+export const sessionSlice = createSlice({
     name: "session",
     initialState,
     reducers: {

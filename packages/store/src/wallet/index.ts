@@ -1,3 +1,3 @@
 export * from "./commands.ts";
-export * from "./slice.ts";
+export { selectWallet } from "./slice.ts";
 export * from "@ecmw/client/wallet";

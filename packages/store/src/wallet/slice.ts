@@ -4,36 +4,22 @@ import type { ChatPaymentsView, WalletView } from "@ecmw/client/wallet";
 
 import { LockedError } from "@ecmw/client";
 
-import type { Connect } from "../command.ts";
+type WalletSliceState = ChatPaymentsView & WalletView;
 
-type WalletMirror = ChatPaymentsView & WalletView;
-
-const slice = createSlice({
+export const walletSlice = createSlice({
     name: "wallet",
-    initialState: null as null | WalletMirror,
+    initialState: null as null | WalletSliceState,
     reducers: {
-        shown: (_, { payload }: PayloadAction<WalletMirror>) => payload,
+        changed: (_, { payload }: PayloadAction<WalletSliceState>) => payload,
     },
 });
 
-export const reducers = { wallet: slice.reducer };
-
-export const connect: Connect = ({ chatPayments, wallet }, dispatch) => {
-    const show = (): void =>
-        void dispatch(
-            slice.actions.shown({ ...wallet.view, ...chatPayments.view }),
-        );
-    wallet.on("change", show);
-    show();
-    return () => void wallet.off("change", show);
-};
-
-/** For screens of the unlocked app. There is no blank wallet, since its address could be shown and paid. */
+/** For screens of the unlocked app. There is no blank wallet, since its address could be changed and paid. */
 export function selectWallet({
     wallet,
 }: {
-    wallet: null | WalletMirror;
-}): WalletMirror {
+    wallet: null | WalletSliceState;
+}): WalletSliceState {
     if (!wallet) throw new LockedError();
     return wallet;
 }

@@ -2,8 +2,7 @@ import type { ReactNode } from "react";
 
 import { StyleSheet, View } from "react-native";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import { removeBookmark } from "@ecmw/store/browser";
+import { useAccount, useAppSelector } from "@ecmw/store";
 
 import { EmptyState, IconButton, Notice, Row, Section } from "../../components";
 import { useCommand } from "../../lib/useCommand";
@@ -14,9 +13,9 @@ interface Props {
 }
 
 export function BookmarkList({ title, onOpen }: Props): ReactNode {
-    const dispatch = useAppDispatch();
+    const { browser } = useAccount();
     const bookmarks = useAppSelector((state) => state.browser.bookmarks);
-    const remove = useCommand((id: string) => dispatch(removeBookmark(id)));
+    const remove = useCommand((id: string) => browser.bookmarks.remove(id));
 
     if (!bookmarks?.length) {
         return (

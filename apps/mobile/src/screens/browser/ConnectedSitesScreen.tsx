@@ -2,8 +2,7 @@ import type { ReactNode } from "react";
 
 import { format } from "date-fns/format";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import { revokeSite } from "@ecmw/store/browser";
+import { useAccount, useAppSelector } from "@ecmw/store";
 
 import {
     Button,
@@ -16,9 +15,11 @@ import {
 import { useCommand } from "../../lib/useCommand";
 
 export function ConnectedSitesScreen(): ReactNode {
-    const dispatch = useAppDispatch();
+    const { browser } = useAccount();
     const sites = useAppSelector((state) => state.browser.sites);
-    const revoke = useCommand((origin: string) => dispatch(revokeSite(origin)));
+    const revoke = useCommand((origin: string) =>
+        browser.connections.revoke(origin),
+    );
     return (
         <Screen title="Connected sites">
             <Notice message={revoke.error} tone="error" />

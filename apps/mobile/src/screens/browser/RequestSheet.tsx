@@ -1,11 +1,9 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useAppDispatch } from "@ecmw/store";
+import { useAccount, useAppDispatch } from "@ecmw/store";
 import {
-    approveRequest,
     closeSite,
-    rejectRequest,
     type SiteRequest,
     type SummaryRow,
 } from "@ecmw/store/browser";
@@ -32,6 +30,7 @@ function toDetail({ alarming, ...row }: SummaryRow): Detail {
 
 export function RequestSheet({ request }: { request: SiteRequest }): ReactNode {
     const dispatch = useAppDispatch();
+    const { browser } = useAccount();
     const { origin, revision, state, summary } = request;
     // Each of these holds for one revision, so a summary that has changed is read and approved afresh.
     const [armed, setArmed] = useState<number>();
@@ -45,13 +44,13 @@ export function RequestSheet({ request }: { request: SiteRequest }): ReactNode {
 
     const despiteWarnings = accepted === revision;
     async function approve(passcode = ""): Promise<void> {
-        await dispatch(approveRequest(request, { passcode, despiteWarnings }));
+        await browser.approvals.approve(request, { passcode, despiteWarnings });
         haptics.succeeded();
     }
     const approval = useCommand(() =>
         request.needsPasscode ? setSigning(revision) : approve(),
     );
-    const reject = (): void => dispatch(rejectRequest(request.id));
+    const reject = (): void => browser.approvals.reject(request.id);
 
     if (signing === revision) {
         return (

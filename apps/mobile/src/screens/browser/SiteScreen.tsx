@@ -2,14 +2,8 @@ import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { BackHandler, Platform, StyleSheet, View } from "react-native";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import {
-    addBookmark,
-    closeSite,
-    openSite,
-    removeBookmark,
-    type Visit,
-} from "@ecmw/store/browser";
+import { useAccount, useAppDispatch, useAppSelector } from "@ecmw/store";
+import { closeSite, openSite, type Visit } from "@ecmw/store/browser";
 
 import type { PageState, SiteControls } from "./siteView/types";
 
@@ -37,6 +31,7 @@ const BLANK: PageState = {
 
 export function SiteScreen({ visit }: { visit: Visit }): ReactNode {
     const dispatch = useAppDispatch();
+    const { browser } = useAccount();
     const isFocused = useIsFocused();
     const controls = useRef<SiteControls>(null);
     const [page, setPage] = useState({ ...BLANK, url: visit.url, visit });
@@ -51,11 +46,9 @@ export function SiteScreen({ visit }: { visit: Visit }): ReactNode {
         state.browser.bookmarks?.find((each) => each.url === url),
     );
     const toggleBookmark = useCommand(() =>
-        dispatch(
-            bookmark
-                ? removeBookmark(bookmark.id)
-                : addBookmark(url, failure ? "" : page.title),
-        ),
+        bookmark
+            ? browser.bookmarks.remove(bookmark.id)
+            : browser.bookmarks.add(url, failure ? "" : page.title),
     );
 
     // The error page takes the WebView's place, so from there the buttons open an address afresh.

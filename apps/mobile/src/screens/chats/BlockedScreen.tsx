@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import { selectBlocked, setBlocked, shortKey } from "@ecmw/store/chats";
+import { useAccount, useAppSelector } from "@ecmw/store";
+import { selectBlocked, shortKey } from "@ecmw/store/chats";
 
 import {
     Avatar,
@@ -15,9 +15,9 @@ import {
 import { useCommand } from "../../lib/useCommand";
 
 export function BlockedScreen(): ReactNode {
-    const dispatch = useAppDispatch();
+    const { contacts } = useAccount();
     const blocked = useAppSelector(selectBlocked);
-    const unblock = useCommand((id: string) => dispatch(setBlocked(id, false)));
+    const unblock = useCommand((id: string) => contacts.setBlocked(id, false));
     return (
         <Screen
             banner={<Notice message={unblock.error} tone="error" />}

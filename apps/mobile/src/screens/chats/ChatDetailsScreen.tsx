@@ -1,13 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { type AppThunk, useAppDispatch } from "@ecmw/store";
-import {
-    setBlocked,
-    setMuted,
-    setShareAddress,
-    typeOf,
-} from "@ecmw/store/chats";
+import { useAccount } from "@ecmw/store";
+import { typeOf } from "@ecmw/store/chats";
 
 import type { ScreenProps } from "../../navigation/types";
 
@@ -35,15 +30,13 @@ export function ChatDetailsScreen({
     navigation,
     route,
 }: ScreenProps<"ChatDetails">): ReactNode {
-    const dispatch = useAppDispatch();
+    const { contacts, mutes } = useAccount();
     const chat = useChat(route.params.conversationId);
     const { id, ownName, relation, title } = chat;
     const isDirect = typeOf(id) === "direct";
     const isAccepted = relation === "accepted";
     const [question, setQuestion] = useState<"block" | "delete">();
-    const change = useCommand((thunk: AppThunk<Promise<void>>) =>
-        dispatch(thunk),
-    );
+    const change = useCommand((save: () => Promise<void>) => save());
 
     return (
         <Screen
@@ -77,7 +70,7 @@ export function ChatDetailsScreen({
                 />
                 <SwitchRow
                     icon="notifications-off-outline"
-                    onChange={(muted) => change.run(setMuted(id, muted))}
+                    onChange={(muted) => change.run(() => mutes.set(id, muted))}
                     title="Mute"
                     value={chat.muted}
                 />
@@ -87,7 +80,9 @@ export function ChatDetailsScreen({
                 <Section title="Payments">
                     <ShareAddressRow
                         onChange={(share) =>
-                            change.run(setShareAddress(id, share))
+                            change.run(() =>
+                                contacts.setShareAddress(id, share),
+                            )
                         }
                         value={chat.shareAddress}
                     />
@@ -118,7 +113,9 @@ export function ChatDetailsScreen({
                 {relation === "blocked" && (
                     <Row
                         icon="ban-outline"
-                        onPress={() => change.run(setBlocked(id, false))}
+                        onPress={() =>
+                            change.run(() => contacts.setBlocked(id, false))
+                        }
                         title="Unblock"
                         trailing={null}
                     />
@@ -145,7 +142,7 @@ export function ChatDetailsScreen({
                 danger
                 message="Whatever they send is dropped until you unblock them. The messages that you have stay."
                 onClose={() => setQuestion(undefined)}
-                onConfirm={() => dispatch(setBlocked(id, true))}
+                onConfirm={() => contacts.setBlocked(id, true)}
                 title={`Block ${bidiIsolate(title)}?`}
                 visible={question === "block"}
             />

@@ -1,14 +1,13 @@
 import { type ReactNode, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
-import { useAppDispatch } from "@ecmw/store";
+import { useAccount } from "@ecmw/store";
 import {
     type Chat,
     describeTimer,
     type Message,
     messageKey,
-    reactToMessage,
-    retryMessage,
+    reactionKind,
     typeOf,
 } from "@ecmw/store/chats";
 
@@ -60,7 +59,7 @@ export function ConversationScreen(props: Props): ReactNode {
 
 function Conversation({ navigation, route }: Props): ReactNode {
     const { at, conversationId } = route.params;
-    const dispatch = useAppDispatch();
+    const { annotations, chats } = useAccount();
     const openLink = useOpenLink();
     const chat = useChat(conversationId);
     const isDirect = typeOf(conversationId) === "direct";
@@ -78,11 +77,9 @@ function Conversation({ navigation, route }: Props): ReactNode {
         key: string;
     }>();
     const react = useCommand((message: Message, emoji: null | string) =>
-        dispatch(reactToMessage(message, emoji)),
+        annotations.set(message, reactionKind, { emoji }),
     );
-    const retry = useCommand((message: Message) =>
-        dispatch(retryMessage(message)),
-    );
+    const retry = useCommand((message: Message) => chats.retry(message));
 
     const isTrusted = !isDirect || chat.relation === "accepted";
     const mayWrite = isTrusted && !channel?.readOnlyReason;

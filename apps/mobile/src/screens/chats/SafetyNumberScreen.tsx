@@ -1,8 +1,7 @@
 import { type ReactNode, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { useAppDispatch, withoutInvisibles } from "@ecmw/store";
-import { getSafetyNumber } from "@ecmw/store/chats";
+import { useAccount, withoutInvisibles } from "@ecmw/store";
 
 import type { ScreenProps } from "../../navigation/types";
 
@@ -47,9 +46,9 @@ function Verdict({
 export function SafetyNumberScreen({
     route,
 }: ScreenProps<"SafetyNumber">): ReactNode {
-    const dispatch = useAppDispatch();
+    const { contacts } = useAccount();
     const { id, title } = useChat(route.params.chatKey);
-    const number = useMemo(() => dispatch(getSafetyNumber(id)), [dispatch, id]);
+    const number = useMemo(() => contacts.safetyNumber(id), [contacts, id]);
     const [isScanning, setIsScanning] = useState(false);
     const [scanned, setScanned] = useState<string>();
     return (

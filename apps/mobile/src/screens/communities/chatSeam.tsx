@@ -1,17 +1,13 @@
 import { type ReactNode, useState } from "react";
 import { Keyboard } from "react-native";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { useAccount, useAppSelector } from "@ecmw/store";
 import { type Message, RETRACTED_KIND } from "@ecmw/store/chats";
 import {
-    deletePost,
-    findMembers,
-    getAuthor,
     hasEnded,
     isInviteLink,
     mayManage,
     type MemberView,
-    mentionsMe,
     selectCommunityOfChannel,
 } from "@ecmw/store/communities";
 
@@ -39,7 +35,7 @@ function mentionable({ chatKey, isSelf, mention }: MemberView): Mentionable[] {
 export function useChannelParts(
     conversationId: string,
 ): ChannelParts | undefined {
-    const dispatch = useAppDispatch();
+    const { communities } = useAccount();
     const navigation = useAppNavigation();
     const ownKey = useAppSelector(({ settings }) => settings.chatKey);
     const community = useAppSelector((state) =>
@@ -96,7 +92,7 @@ export function useChannelParts(
                         danger
                         message="As the owner, you erase this post for every member. They may already have read it."
                         onClose={() => setDeleting(undefined)}
-                        onConfirm={() => dispatch(deletePost(deleting))}
+                        onConfirm={() => communities.deletePost(deleting)}
                         title="Delete for everyone?"
                         visible
                     />
@@ -108,13 +104,16 @@ export function useChannelParts(
         ownerKey: community.ownerChatKey ?? undefined,
         onAuthorPress(chatKey) {
             Keyboard.dismiss();
-            setAuthor(dispatch(getAuthor(conversationId, chatKey)));
+            setAuthor(communities.author(conversationId, chatKey));
         },
         suggestMentions: async (typed) =>
             (
-                await dispatch(findMembers(communityId, typed, MOST_SUGGESTED))
-            ).flatMap(mentionable),
-        mentionsMe: ({ body }) => dispatch(mentionsMe(body)),
+                await communities.members(communityId, {
+                    limit: MOST_SUGGESTED,
+                    search: typed,
+                })
+            ).members.flatMap(mentionable),
+        mentionsMe: ({ body }) => communities.mentionsMe(body),
     };
 }
 

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import { type Device, MAX_DEVICES, removeDevice } from "@ecmw/store/devices";
+import { useAccount, useAppSelector } from "@ecmw/store";
+import { type Device, MAX_DEVICES } from "@ecmw/store/devices";
 
 import type { ScreenProps } from "../../navigation/types";
 
@@ -36,7 +36,7 @@ export function SyncProblemNotice(): ReactNode {
 export function DevicesScreen({
     navigation,
 }: ScreenProps<"Devices">): ReactNode {
-    const dispatch = useAppDispatch();
+    const { enrolment } = useAccount();
     const devices = useAppSelector((state) => state.devices.list);
     const online = useAppSelector((state) => state.session.online);
     const [removing, setRemoving] = useState<Device>();
@@ -107,7 +107,7 @@ export function DevicesScreen({
                     danger
                     message="It gets no new messages. When it is next unlocked online, it erases its chats and keeps only the encrypted recovery phrase, so no funds are lost."
                     onClose={() => setRemoving(undefined)}
-                    onConfirm={() => dispatch(removeDevice(removing.id))}
+                    onConfirm={() => enrolment.remove(removing.id)}
                     title={`Remove ${removing.name}?`}
                     visible
                 >

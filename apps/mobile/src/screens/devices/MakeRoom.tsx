@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import { removeDevice } from "@ecmw/store/devices";
+import { useAccount, useAppSelector } from "@ecmw/store";
 
 import {
     Button,
@@ -45,7 +44,7 @@ export function MakeRoomNotice(): ReactNode {
 }
 
 function MakeRoomSheet({ onClose }: { onClose: () => void }): ReactNode {
-    const dispatch = useAppDispatch();
+    const { enrolment } = useAccount();
     const devices = useAppSelector((state) => state.devices.list);
     const [chosen, setChosen] = useState<(typeof devices)[number]>();
 
@@ -56,7 +55,7 @@ function MakeRoomSheet({ onClose }: { onClose: () => void }): ReactNode {
                 danger
                 message="It gets no new messages, and erases its chats when it is next online. This device takes its place."
                 onClose={() => setChosen(undefined)}
-                onConfirm={() => dispatch(removeDevice(chosen.id))}
+                onConfirm={() => enrolment.remove(chosen.id)}
                 title={`Remove ${chosen.name}?`}
                 visible
             />

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import { acknowledgeDevices } from "@ecmw/store/devices";
+import { useAccount, useAppSelector } from "@ecmw/store";
 
 import { Button, Notice, Row, Section, Sheet, Text } from "../../components";
 import { useCommand } from "../../lib/useCommand";
@@ -10,11 +9,11 @@ import { describePaired } from "./wording";
 
 /** Announces each device that joined the account, unless this one paired it. */
 export function NewDeviceSheet(): ReactNode {
-    const dispatch = useAppDispatch();
+    const { devices } = useAccount();
     const navigation = useAppNavigation();
     const { newcomers, pairing } = useAppSelector((state) => state.devices);
     const dismiss = useCommand(() =>
-        dispatch(acknowledgeDevices(newcomers.map(({ id }) => id))),
+        devices.acknowledge(newcomers.map(({ id }) => id)),
     );
     return (
         <Sheet

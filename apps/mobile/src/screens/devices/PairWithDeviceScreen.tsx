@@ -1,7 +1,8 @@
 import { type ReactNode, useEffect, useReducer, useState } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
-import { answerPairingCode, type PairingGuest } from "@ecmw/store/devices";
+import type { PairingGuest } from "@ecmw/store/devices";
+
+import { useClient } from "@ecmw/store";
 
 import {
     Button,
@@ -18,7 +19,7 @@ import { PairingDigits } from "./PairingDigits";
 
 /** Opened by "Pair with another device" on Welcome. */
 export function PairWithDeviceScreen(): ReactNode {
-    const dispatch = useAppDispatch();
+    const client = useClient();
     const [code, setCode] = useState("");
     const [scanning, setScanning] = useState(false);
     const [guest, setGuest] = useState<PairingGuest>();
@@ -26,7 +27,7 @@ export function PairWithDeviceScreen(): ReactNode {
     useEffect(() => () => guest?.cancel(), [guest]);
     const submit = useCommand((text: string) => {
         setCode(text);
-        setGuest(dispatch(answerPairingCode(text)).on("change", redraw));
+        setGuest(client.pair(text).on("change", redraw));
     });
     const startOver = (): void => setGuest(undefined);
 

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
-import { eraseDevice } from "@ecmw/store/session";
+import { useClient } from "@ecmw/store";
 
 import { Button, ConfirmDialog } from "../../components";
 
@@ -11,7 +10,7 @@ interface Props {
 
 /** The two ways out of a vault that cannot be opened. */
 export function RecoveryOptions({ onRestore }: Props): ReactNode {
-    const dispatch = useAppDispatch();
+    const client = useClient();
     const [asking, setAsking] = useState(false);
     return (
         <>
@@ -26,7 +25,7 @@ export function RecoveryOptions({ onRestore }: Props): ReactNode {
                 danger
                 message="This erases the keys and messages on this device. Without the recovery phrase or a paired device, the identity and its funds are lost for good."
                 onClose={() => setAsking(false)}
-                onConfirm={() => dispatch(eraseDevice())}
+                onConfirm={() => client.erase()}
                 title="Start over?"
                 visible={asking}
             />

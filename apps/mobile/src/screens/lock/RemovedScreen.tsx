@@ -1,14 +1,13 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
-import { rejoin } from "@ecmw/store/session";
+import { useClient } from "@ecmw/store";
 
 import type { EntryProps } from "../../navigation/entryTypes";
 
 import { Button, EmptyState, PasscodePrompt, Screen } from "../../components";
 
 export function RemovedScreen({ navigation }: EntryProps<"Start">): ReactNode {
-    const dispatch = useAppDispatch();
+    const client = useClient();
     const [asking, setAsking] = useState(false);
     return (
         <Screen
@@ -41,7 +40,7 @@ export function RemovedScreen({ navigation }: EntryProps<"Start">): ReactNode {
             <PasscodePrompt
                 message="This device joins the account again, and your other devices are told."
                 onClose={() => setAsking(false)}
-                onSubmit={(passcode) => dispatch(rejoin(passcode))}
+                onSubmit={(passcode) => client.rejoin(passcode)}
                 visible={asking}
             />
         </Screen>

@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import { unlock, unlockWithBiometric } from "@ecmw/store/session";
+import { useAppDispatch, useAppSelector, useClient } from "@ecmw/store";
+import { unlockWithBiometric } from "@ecmw/store/session";
 
 import type { EntryProps } from "../../navigation/entryTypes";
 
@@ -21,6 +21,7 @@ import { space } from "../../theme";
 
 export function UnlockScreen({ navigation }: EntryProps<"Start">): ReactNode {
     const dispatch = useAppDispatch();
+    const client = useClient();
     const { biometric, lockedByHand } = useAppSelector(
         (state) => state.session,
     );
@@ -46,7 +47,7 @@ export function UnlockScreen({ navigation }: EntryProps<"Start">): ReactNode {
                     </Text>
                 </View>
                 <PasscodeEntry
-                    onSubmit={(passcode) => dispatch(unlock(passcode))}
+                    onSubmit={(passcode) => client.unlock(passcode)}
                 />
                 <Notice message={scan.error} tone="warning" />
                 {offersBiometric && (

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import { cleanPhrase, holdsPhrase } from "@ecmw/store/session";
+import { useAppSelector, useClient } from "@ecmw/store";
+import { cleanPhrase } from "@ecmw/store/session";
 
 import type { EntryProps } from "../../navigation/entryTypes";
 
@@ -22,7 +22,7 @@ export function RestoreScreen({
     navigation,
 }: EntryProps<"Restore">): ReactNode {
     const [text, setText] = useState("");
-    const dispatch = useAppDispatch();
+    const client = useClient();
     const replace = useAppSelector((state) => state.session.status !== "empty");
     const [replacing, setReplacing] = useState<keyof typeof REPLACING>();
 
@@ -38,7 +38,7 @@ export function RestoreScreen({
             goOn();
             return;
         }
-        const same = await dispatch(holdsPhrase(text));
+        const same = await client.holdsPhrase(text);
         if (same) goOn();
         else setReplacing(same === null ? "unknown" : "another");
     });

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
-import { enableBiometric, setUpIdentity } from "@ecmw/store/session";
+import { useAppDispatch, useClient } from "@ecmw/store";
+import { enableBiometric } from "@ecmw/store/session";
 
 import type { EntryProps } from "../../navigation/entryTypes";
 
@@ -20,12 +20,10 @@ export function SetPasscodeScreen({
     route,
 }: EntryProps<"SetPasscode">): ReactNode {
     const { phrase, replace = false, step } = route.params;
-    const dispatch = useAppDispatch();
+    const client = useClient();
     return (
         <SetPasscodeForm
-            setUp={(passcode) =>
-                dispatch(setUpIdentity({ passcode, phrase, replace }))
-            }
+            setUp={(passcode) => client.setUp({ passcode, phrase, replace })}
             step={step}
         />
     );

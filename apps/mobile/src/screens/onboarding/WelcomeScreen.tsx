@@ -2,8 +2,7 @@ import type { ReactNode } from "react";
 
 import { StyleSheet, View } from "react-native";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import { drawPhrase } from "@ecmw/store/session";
+import { useAppSelector, useClient } from "@ecmw/store";
 
 import type { EntryProps } from "../../navigation/entryTypes";
 
@@ -12,7 +11,7 @@ import { canChangeServer } from "../../lib/platform/config";
 import { space } from "../../theme";
 
 export function WelcomeScreen({ navigation }: EntryProps<"Start">): ReactNode {
-    const dispatch = useAppDispatch();
+    const client = useClient();
     const serverUrl = useAppSelector((state) => state.session.serverUrl);
     return (
         <Screen
@@ -22,7 +21,7 @@ export function WelcomeScreen({ navigation }: EntryProps<"Start">): ReactNode {
                         label="Create identity"
                         onPress={() =>
                             navigation.navigate("Create", {
-                                phrase: dispatch(drawPhrase()),
+                                phrase: client.generatePhrase(),
                             })
                         }
                     />

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { useAppSelector, useClient } from "@ecmw/store";
 import { mayManage } from "@ecmw/store/communities";
-import { deleteMyAccount } from "@ecmw/store/privacy";
 
 import { Notice, Screen } from "../../components";
 import { bidiIsolate } from "../../lib/format";
@@ -24,7 +23,7 @@ const STAYS = [
 ];
 
 export function DeleteAccountScreen(): ReactNode {
-    const dispatch = useAppDispatch();
+    const client = useClient();
     const owned = useAppSelector(({ communities }) => communities.list)
         .filter(mayManage)
         .map(({ name }) => bidiIsolate(name));
@@ -34,7 +33,7 @@ export function DeleteAccountScreen(): ReactNode {
                 <FinalButton
                     label="Delete my account"
                     message="Entering your passcode deletes the account and erases this device."
-                    onSubmit={(passcode) => dispatch(deleteMyAccount(passcode))}
+                    onSubmit={(passcode) => client.deleteAccount(passcode)}
                 />
             }
             title="Delete my account"

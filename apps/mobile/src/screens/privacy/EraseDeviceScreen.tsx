@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
-import { checkPasscode, eraseDevice } from "@ecmw/store/session";
+import { useClient } from "@ecmw/store";
 
 import { Screen } from "../../components";
 import { FinalButton } from "./FinalButton";
@@ -19,10 +18,10 @@ const STAYS = [
 ];
 
 export function EraseDeviceScreen(): ReactNode {
-    const dispatch = useAppDispatch();
+    const client = useClient();
     async function erase(passcode: string): Promise<void> {
-        await dispatch(checkPasscode(passcode));
-        await dispatch(eraseDevice());
+        await client.vault.verifyPasscode(passcode);
+        await client.erase();
     }
     return (
         <Screen

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
-import { changePasscode, checkPasscode } from "@ecmw/store/session";
+import { useClient } from "@ecmw/store";
 
 import type { ScreenProps } from "../../navigation/types";
 
@@ -15,7 +14,7 @@ type Step = { name: "current" | "done" } | { name: "new"; current: string };
 export function ChangePasscodeScreen({
     navigation,
 }: ScreenProps<"ChangePasscode">): ReactNode {
-    const dispatch = useAppDispatch();
+    const client = useClient();
     const [step, setStep] = useState<Step>({ name: "current" });
 
     switch (step.name) {
@@ -27,7 +26,7 @@ export function ChangePasscodeScreen({
                     </StepHeading>
                     <PasscodeEntry
                         onSubmit={async (current) => {
-                            await dispatch(checkPasscode(current));
+                            await client.vault.verifyPasscode(current);
                             setStep({ name: "new", current });
                         }}
                     />
@@ -45,7 +44,7 @@ export function ChangePasscodeScreen({
                         </StepHeading>
                     }
                     onSubmit={async (next) => {
-                        await dispatch(changePasscode(step.current, next));
+                        await client.vault.changePasscode(step.current, next);
                         haptics.succeeded();
                         setStep({ name: "done" });
                     }}

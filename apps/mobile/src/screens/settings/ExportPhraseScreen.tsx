@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
-import { exportPhrase } from "@ecmw/store/session";
+import { useClient } from "@ecmw/store";
 
 import { Button, Notice, PasscodeEntry, Screen, Text } from "../../components";
 import { useForeground } from "../../lib/useForeground";
@@ -10,7 +9,7 @@ import { PhraseGrid } from "../onboarding/PhraseGrid";
 
 export function ExportPhraseScreen(): ReactNode {
     const navigation = useNavigation();
-    const dispatch = useAppDispatch();
+    const client = useClient();
     const [phrase, setPhrase] = useState<string>();
     // Whoever opens the app next must not find it showing.
     if (!useForeground() && phrase) setPhrase(undefined);
@@ -38,7 +37,7 @@ export function ExportPhraseScreen(): ReactNode {
                     </Text>
                     <PasscodeEntry
                         onSubmit={async (passcode) =>
-                            setPhrase(await dispatch(exportPhrase(passcode)))
+                            setPhrase(await client.vault.revealPhrase(passcode))
                         }
                     />
                 </>

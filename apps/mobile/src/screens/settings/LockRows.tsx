@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { useAccount, useAppDispatch, useAppSelector } from "@ecmw/store";
 import { disableBiometric, enableBiometric } from "@ecmw/store/session";
-import { updateSettings } from "@ecmw/store/settings";
 
 import {
     ChoiceSheet,
@@ -24,11 +23,11 @@ const DELAYS = [1, 5, 15, 60].map((value) => ({
 }));
 
 export function AutoLockRow(): ReactNode {
-    const dispatch = useAppDispatch();
+    const { settings } = useAccount();
     const minutes = useAppSelector((state) => state.settings.autoLockMinutes);
     const [choosing, setChoosing] = useState(false);
     const save = useCommand((autoLockMinutes: number) =>
-        dispatch(updateSettings({ autoLockMinutes })),
+        settings.update({ autoLockMinutes }),
     );
     return (
         <>

@@ -1,8 +1,7 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { Linking, Platform } from "react-native";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import { updateSettings } from "@ecmw/store/settings";
+import { useAccount, useAppSelector } from "@ecmw/store";
 
 import { Notice, SwitchRow } from "../../components";
 import { askToNotify, mayNotify } from "../../lib/platform/notifier";
@@ -23,11 +22,11 @@ export function useNotificationPermission(): void {
 }
 
 export function NotificationsRow(): ReactNode {
-    const dispatch = useAppDispatch();
+    const { settings } = useAccount();
     const wanted = useAppSelector((state) => state.settings.notifications);
     const [blocked, setBlocked] = useState(false);
     const save = useCommand(async (notifications: boolean) => {
-        await dispatch(updateSettings({ notifications }));
+        await settings.update({ notifications });
         if (notifications) setBlocked(!(await askToNotify()));
     });
     // The person may come back from the system's settings.

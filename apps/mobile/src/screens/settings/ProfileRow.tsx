@@ -1,19 +1,18 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import { updateSettings } from "@ecmw/store/settings";
+import { useAccount, useAppSelector } from "@ecmw/store";
 
 import { Avatar, Button, Field, Row, Sheet } from "../../components";
 import { useCommand } from "../../lib/useCommand";
 
 export function ProfileRow(): ReactNode {
-    const dispatch = useAppDispatch();
+    const { settings } = useAccount();
     const { chatKey, displayName } = useAppSelector((state) => state.settings);
     const [open, setOpen] = useState(false);
     // Outlives the sheet, so that a stray tap outside it loses nothing.
     const [draft, setDraft] = useState<string>();
     const save = useCommand(async () => {
-        await dispatch(updateSettings({ displayName: draft ?? displayName }));
+        await settings.update({ displayName: draft ?? displayName });
         setDraft(undefined);
         setOpen(false);
     });

@@ -1,12 +1,7 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
-import {
-    addToken,
-    formatAmount,
-    inspectToken,
-    parseAddress,
-} from "@ecmw/store/wallet";
+import { useAccount } from "@ecmw/store";
+import { formatAmount, parseAddress } from "@ecmw/store/wallet";
 
 import type { ScreenProps } from "../../navigation/types";
 
@@ -26,7 +21,7 @@ export function AddTokenScreen({
     navigation,
     route,
 }: ScreenProps<"AddToken">): ReactNode {
-    const dispatch = useAppDispatch();
+    const { wallet } = useAccount();
     const [typed, setTyped] = useState(route.params?.contract ?? "");
     const { error, value: contract } = readField(typed, parseAddress);
     const found = useLiveAnswer(
@@ -34,10 +29,10 @@ export function AddTokenScreen({
         () =>
             contract === undefined
                 ? undefined
-                : dispatch(inspectToken(contract)),
+                : wallet.tokens.inspect(contract),
     );
     const add = useCommand(async () => {
-        if (found.value) await dispatch(addToken(found.value.token));
+        if (found.value) await wallet.tokens.add(found.value.token);
         navigation.goBack();
     });
 

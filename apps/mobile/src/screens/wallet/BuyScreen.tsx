@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
+import { useAccount } from "@ecmw/store";
 import {
-    buyAsset,
     ETH,
     fiatUnit,
     findAsset,
@@ -25,7 +24,7 @@ import { OrderFrame } from "./parts/OrderFrame";
 import { amountRow } from "./parts/reviewRows";
 
 export function BuyScreen({ navigation }: ScreenProps<"Buy">): ReactNode {
-    const dispatch = useAppDispatch();
+    const account = useAccount();
     const wallet = useWallet();
     const { currency, prices } = wallet;
     const [assetId, setAssetId] = useState(ETH.id);
@@ -43,7 +42,7 @@ export function BuyScreen({ navigation }: ScreenProps<"Buy">): ReactNode {
     const pay = useCommand(async () => {
         if (terms && card)
             navigation.replace("Order", {
-                id: await dispatch(buyAsset(terms, card)),
+                id: await account.wallet.orders.buy(terms, card),
             });
     });
 

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import { updateSettings } from "@ecmw/store/settings";
+import { useAccount, useAppSelector } from "@ecmw/store";
 import { selectWallet } from "@ecmw/store/wallet";
 
 import { ChoiceSheet, Notice, Row } from "../../components";
@@ -18,11 +17,11 @@ const NAMES: Record<string, string> = {
 };
 
 export function CurrencySettingsRow(): ReactNode {
-    const dispatch = useAppDispatch();
+    const { settings } = useAccount();
     const { currency, prices } = useAppSelector(selectWallet);
     const [isOpen, setIsOpen] = useState(false);
     const choose = useCommand((code: string) =>
-        dispatch(updateSettings({ currency: code })),
+        settings.update({ currency: code }),
     );
     const codes = Object.keys({ ...NAMES, ...prices.rates });
     return (

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
-import { prepareReplacement, sendTransaction } from "@ecmw/store/wallet";
+import { useAccount } from "@ecmw/store";
 
 import type { ScreenProps } from "../../navigation/types";
 
@@ -26,11 +25,11 @@ export function ReplaceScreen({
     navigation,
     route,
 }: ScreenProps<"Replace">): ReactNode {
-    const dispatch = useAppDispatch();
+    const account = useAccount();
     const wallet = useWallet();
     const { hash, way } = route.params;
     const prepared = useLiveAnswer([hash, way], () =>
-        dispatch(prepareReplacement(hash, way)),
+        account.wallet.builder.replacement(hash, way),
     );
     return (
         <Screen
@@ -38,9 +37,7 @@ export function ReplaceScreen({
                 <ConfirmTransaction
                     onSign={async (shown, consent) =>
                         navigation.popTo("Transaction", {
-                            hash: await dispatch(
-                                sendTransaction(shown, consent),
-                            ),
+                            hash: await account.wallet.send(shown, consent),
                         })
                     }
                     prepared={prepared.value}

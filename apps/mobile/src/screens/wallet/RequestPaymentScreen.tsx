@@ -1,12 +1,7 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
-import {
-    ETH,
-    findAsset,
-    parseAmount,
-    requestPayment,
-} from "@ecmw/store/wallet";
+import { useAccount } from "@ecmw/store";
+import { ETH, findAsset, parseAmount } from "@ecmw/store/wallet";
 
 import type { ScreenProps } from "../../navigation/types";
 
@@ -22,7 +17,7 @@ export function RequestPaymentScreen({
     navigation,
     route,
 }: ScreenProps<"RequestPayment">): ReactNode {
-    const dispatch = useAppDispatch();
+    const { chatPayments } = useAccount();
     const wallet = useWallet();
     const { contactKey } = route.params;
     const contact = wallet.payees[contactKey];
@@ -33,7 +28,8 @@ export function RequestPaymentScreen({
         parseAmount(text, asset),
     );
     const send = useCommand(async () => {
-        if (amount) await dispatch(requestPayment(contactKey, asset, amount));
+        if (amount)
+            await chatPayments.requestPayment(contactKey, asset, amount);
         navigation.goBack();
     });
 

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
+import { useAccount } from "@ecmw/store";
 import {
     type Consent,
     ETH,
@@ -8,8 +8,6 @@ import {
     formatOrderPrice,
     parseAmount,
     type PreparedTransaction,
-    prepareSale,
-    sellAsset,
     termsOfSale,
 } from "@ecmw/store/wallet";
 
@@ -26,7 +24,7 @@ import { OrderFrame } from "./parts/OrderFrame";
 import { TransactionReview } from "./parts/TransactionReview";
 
 export function SellScreen({ navigation }: ScreenProps<"Sell">): ReactNode {
-    const dispatch = useAppDispatch();
+    const account = useAccount();
     const wallet = useWallet();
     const [assetId, setAssetId] = useState(ETH.id);
     const [typed, setTyped] = useState("");
@@ -42,7 +40,7 @@ export function SellScreen({ navigation }: ScreenProps<"Sell">): ReactNode {
     );
     const prepared = useLiveAnswer(
         terms && [terms.asset, terms.amount],
-        () => terms && dispatch(prepareSale(terms)),
+        () => terms && account.wallet.orders.prepareSale(terms),
     );
 
     async function sign(
@@ -51,7 +49,12 @@ export function SellScreen({ navigation }: ScreenProps<"Sell">): ReactNode {
     ): Promise<void> {
         if (terms && card)
             navigation.replace("Order", {
-                id: await dispatch(sellAsset(terms, card, shown, consent)),
+                id: await account.wallet.orders.sell(
+                    terms,
+                    card,
+                    shown,
+                    consent,
+                ),
             });
     }
 

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
+import { useAccount } from "@ecmw/store";
 import {
     type Consent,
     ETH,
@@ -9,8 +9,6 @@ import {
     parseAmount,
     parsePayee,
     type PreparedTransaction,
-    prepareTransfer,
-    sendTransaction,
     spendingOf,
     writeAmount,
 } from "@ecmw/store/wallet";
@@ -35,7 +33,7 @@ export function SendScreen(props: ScreenProps<"Send">): ReactNode {
 }
 
 function SendForm({ navigation, route }: ScreenProps<"Send">): ReactNode {
-    const dispatch = useAppDispatch();
+    const account = useAccount();
     const wallet = useWallet();
     const {
         asset: firstAsset = ETH.id,
@@ -69,14 +67,17 @@ function SendForm({ navigation, route }: ScreenProps<"Send">): ReactNode {
         : wantsMax
           ? "max"
           : typed.value;
-    const question =
+    const transfer =
         asset && to && amount && !isCutOff(wallet)
-            ? ([asset.id, to, amount] as const)
+            ? ({ assetId: asset.id, to, amount } as const)
             : undefined;
-    const prepared = useLiveAnswer(
-        question,
-        () => question && dispatch(prepareTransfer(...question)),
-    );
+    const prepared = useLiveAnswer(transfer && Object.values(transfer), () => {
+        if (!transfer) return undefined;
+        const { builder } = account.wallet;
+        return transfer.amount === "max"
+            ? builder.transferAll(transfer.assetId, transfer.to)
+            : builder.transfer(transfer.assetId, transfer.to, transfer.amount);
+    });
     const settled =
         asked?.amount ??
         (prepared.value && spendingOf(prepared.value.action, assetId));
@@ -89,13 +90,12 @@ function SendForm({ navigation, route }: ScreenProps<"Send">): ReactNode {
         const inChat =
             contactKey !== undefined &&
             (request !== undefined || to === contactAddress);
-        const hash = await dispatch(
-            sendTransaction(
-                shown,
-                consent,
-                inChat ? { contactKey, requestId: request?.id } : undefined,
-            ),
-        );
+        const hash = await (inChat
+            ? account.chatPayments.pay(shown, consent, {
+                  contactKey,
+                  requestId: request?.id,
+              })
+            : account.wallet.send(shown, consent));
         navigation.replace("Transaction", { hash });
     }
 

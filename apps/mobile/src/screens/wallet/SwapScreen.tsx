@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useAppDispatch } from "@ecmw/store";
+import { useAccount } from "@ecmw/store";
 import {
     type Asset,
     type Consent,
@@ -10,9 +10,7 @@ import {
     findAsset,
     parseAmount,
     parseSlippage,
-    planSwap,
     type PreparedTransaction,
-    sendTransaction,
     type SwapPlan,
 } from "@ecmw/store/wallet";
 
@@ -46,7 +44,7 @@ function stepOf({ prepared }: SwapPlan, { symbol }: Asset): string | undefined {
 }
 
 export function SwapScreen({ navigation }: ScreenProps<"Swap">): ReactNode {
-    const dispatch = useAppDispatch();
+    const account = useAccount();
     const wallet = useWallet();
     const [pair, setPair] = useState({
         from: ETH.id,
@@ -77,14 +75,14 @@ export function SwapScreen({ navigation }: ScreenProps<"Swap">): ReactNode {
             : undefined;
     const plan = useLiveAnswer(
         terms && [...Object.values(terms), approvals],
-        () => terms && dispatch(planSwap(terms)),
+        () => terms && account.wallet.swaps.plan(terms),
     );
 
     async function sign(
         prepared: PreparedTransaction,
         consent: Consent,
     ): Promise<void> {
-        const hash = await dispatch(sendTransaction(prepared, consent));
+        const hash = await account.wallet.send(prepared, consent);
         if (prepared.action.type === "swap")
             navigation.replace("Transaction", { hash });
         else setApprovals((count) => count + 1);

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 
 import { StyleSheet, View } from "react-native";
 
-import { useAppDispatch } from "@ecmw/store";
-import { ETH, getTestFunds } from "@ecmw/store/wallet";
+import { useAccount } from "@ecmw/store";
+import { ETH } from "@ecmw/store/wallet";
 
 import {
     Button,
@@ -28,9 +28,9 @@ const RECENT_ROWS = 5;
 
 export function WalletScreen(): ReactNode {
     const navigation = useAppNavigation();
-    const dispatch = useAppDispatch();
+    const account = useAccount();
     const wallet = useWallet();
-    const testFunds = useCommand(() => dispatch(getTestFunds()));
+    const testFunds = useCommand(() => account.wallet.getTestFunds());
     const cutOff = isCutOff(wallet);
     const shown = wallet.holdings.filter(
         ({ amount, asset, isAdded }) =>

@@ -7,7 +7,7 @@ import { completeMention, mentionAt } from "../mentions.ts";
 const marked = (body) =>
     parseMarkup(body).flatMap(({ code, spans }) =>
         spans
-            ? spans.map(({ marks, text }) => [text, ...marks])
+            ? spans.map(({ styles, text }) => [text, ...styles])
             : [[code, "block"]],
     );
 

@@ -1,7 +1,7 @@
 import { type ReactNode, type RefObject, useEffect, useState } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
-import { attachPage, openSite, type PageBridge } from "@ecmw/store/browser";
+import { useAccount, useAppDispatch } from "@ecmw/store";
+import { openSite, type PageBridge } from "@ecmw/store/browser";
 
 import type { SiteControls, SiteViewProps } from "./types";
 
@@ -14,12 +14,11 @@ interface Props extends Pick<SiteViewProps, "onChange" | "visit"> {
 /** Joins the page to the wallet for as long as it is mounted. */
 export function SiteHost({ controls, ...view }: Props): ReactNode {
     const dispatch = useAppDispatch();
+    const { browser } = useAccount();
     const [bridge, setBridge] = useState<PageBridge>();
     useEffect(() => {
-        const attached = dispatch(
-            attachPage((origin, message) =>
-                controls.current?.deliver(origin, message),
-            ),
+        const attached = browser.attach((origin, message) =>
+            controls.current?.deliver(origin, message),
         );
         setBridge(attached);
         return () => attached.close();

@@ -7,16 +7,14 @@ import {
 } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useAppDispatch } from "@ecmw/store";
+import { useAccount, useAppDispatch } from "@ecmw/store";
 import {
     completeMention,
     countCharacters,
-    editMessage,
     MAX_BODY_CHARACTERS,
     mentionAt,
     type Message,
-    sendMessage,
-    whenGone,
+    watchDeletion,
 } from "@ecmw/store/chats";
 
 import type { NameOf } from "../conversation/useAuthorNames";
@@ -61,6 +59,7 @@ export function Composer({
     onSent,
 }: Props): ReactNode {
     const dispatch = useAppDispatch();
+    const { chats, edits, files } = useAccount();
     const input = useRef<InputHandle>(null);
     const [draft, setDraft] = useDraft(conversationId);
     // An edit has a text of its own, so the draft is still there afterwards.
@@ -87,15 +86,12 @@ export function Composer({
     const submit = useCommand(async () => {
         attach.clearError();
         if (edit) {
-            await dispatch(editMessage(edit.message, text));
+            await edits.save(edit.message, text);
         } else {
-            await dispatch(
-                sendMessage(
-                    conversationId,
-                    { body: text, replyTo: intent?.message },
-                    file,
-                ),
-            );
+            const outgoing = { body: text, replyTo: intent?.message };
+            await (file
+                ? files.send(conversationId, file, outgoing)
+                : chats.send(conversationId, outgoing));
             // Whatever was typed while it was being saved stays.
             setDraft((now) =>
                 now.startsWith(text) ? now.slice(text.length) : "",
@@ -118,7 +114,7 @@ export function Composer({
     useEffect(() => {
         if (!intent) return;
         input.current?.focus();
-        return dispatch(whenGone(intent.message, () => endIntent()));
+        return dispatch(watchDeletion(intent.message, () => endIntent()));
     }, [dispatch, intent]);
 
     return (

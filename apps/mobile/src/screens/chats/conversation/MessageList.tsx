@@ -15,8 +15,8 @@ import {
     buildRows,
     type MessageRow,
     quotedKeyOf,
-    type ShownTimeline,
     SYSTEM_SENDER,
+    type TimelineState,
 } from "@ecmw/store/chats";
 
 import type { TimelineMoves } from "../hooks/useTimeline";
@@ -38,7 +38,7 @@ export interface MessageListHandle {
 }
 
 interface Props {
-    timeline: ShownTimeline;
+    timeline: TimelineState;
     moves: TimelineMoves;
     channel: ChannelParts | undefined;
     nameOf: NameOf;

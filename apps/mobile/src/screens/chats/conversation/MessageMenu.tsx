@@ -1,10 +1,8 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
+import { useAccount } from "@ecmw/store";
 import {
     attachmentOf,
-    deleteForEveryone,
-    deleteForMe,
     type Message,
     RETRACTED_KIND,
     tallyReactions,
@@ -35,13 +33,11 @@ const DELETIONS = {
         title: "Delete for me",
         message:
             "It is erased from this device, for good. Others keep their copies.",
-        run: deleteForMe,
     },
     everywhere: {
         title: "Delete for everyone",
         message:
             "Everyone's app erases it, and shows that a message was deleted. They may already have read it.",
-        run: deleteForEveryone,
     },
 };
 
@@ -64,18 +60,22 @@ export function MessageMenu({
     onReact,
     onClose,
 }: Props): ReactNode {
-    const dispatch = useAppDispatch();
+    const { chats, retractions } = useAccount();
     const ownKey = useOwnKey();
     const [asking, setAsking] = useState<keyof typeof DELETIONS>();
 
     if (asking) {
-        const { run, title, ...dialog } = DELETIONS[asking];
+        const { title, ...dialog } = DELETIONS[asking];
         return (
             <ConfirmDialog
                 confirmLabel="Delete"
                 danger
                 onClose={onClose}
-                onConfirm={() => dispatch(run(message))}
+                onConfirm={() =>
+                    asking === "here"
+                        ? chats.deleteLocally(message)
+                        : retractions.deleteForEveryone(message)
+                }
                 title={`${title}?`}
                 visible
                 {...dialog}

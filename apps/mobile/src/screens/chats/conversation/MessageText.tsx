@@ -20,8 +20,11 @@ export function MessageText({ body, hasLinks, onLongPress }: Props): ReactNode {
     const actions = useMessageActions();
     const blocks = useMemo(() => parseMarkup(body), [body]);
 
-    function draw({ marks, text, url }: Span, index: number): ReactNode {
-        const look = marks.map((mark) => styles[mark]);
+    function draw(
+        { styles: names, text, url }: Span,
+        index: number,
+    ): ReactNode {
+        const look = names.map((name) => styles[name]);
         if (url && hasLinks)
             return (
                 <Inline
@@ -34,7 +37,7 @@ export function MessageText({ body, hasLinks, onLongPress }: Props): ReactNode {
                     {text}
                 </Inline>
             );
-        return marks.length === 0 ? (
+        return names.length === 0 ? (
             text
         ) : (
             <Inline key={index} style={look}>

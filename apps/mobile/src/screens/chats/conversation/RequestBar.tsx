@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { useAppDispatch } from "@ecmw/store";
-import { addContact, type Chat, setBlocked, shortKey } from "@ecmw/store/chats";
+import { useAccount, useAppDispatch } from "@ecmw/store";
+import { addContact, type Chat, shortKey } from "@ecmw/store/chats";
 
 import { Button, Notice, Text } from "../../../components";
 import { useCommand } from "../../../lib/useCommand";
@@ -16,9 +16,10 @@ interface Props {
 /** In place of the composer, until a stranger is accepted. */
 export function RequestBar({ chat: { id } }: Props): ReactNode {
     const dispatch = useAppDispatch();
+    const { contacts } = useAccount();
     const [shareAddress, setShareAddress] = useState(false);
     const accept = useCommand(() => dispatch(addContact(id, { shareAddress })));
-    const block = useCommand(() => dispatch(setBlocked(id, true)));
+    const block = useCommand(() => contacts.setBlocked(id, true));
     return (
         <View style={styles.bar}>
             <ScrollView contentContainerStyle={styles.terms}>
@@ -52,8 +53,8 @@ export function RequestBar({ chat: { id } }: Props): ReactNode {
 }
 
 export function BlockedBar({ chat: { id } }: Props): ReactNode {
-    const dispatch = useAppDispatch();
-    const unblock = useCommand(() => dispatch(setBlocked(id, false)));
+    const { contacts } = useAccount();
+    const unblock = useCommand(() => contacts.setBlocked(id, false));
     return (
         <Notice
             action={{ label: "Unblock", onPress: unblock.run }}

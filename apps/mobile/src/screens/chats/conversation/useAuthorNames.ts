@@ -1,5 +1,5 @@
 import { useAppSelector } from "@ecmw/store";
-import { shortKey, type ShownTimeline } from "@ecmw/store/chats";
+import { shortKey, type TimelineState } from "@ecmw/store/chats";
 
 import type { ChannelParts } from "../seams";
 
@@ -10,7 +10,7 @@ export function useOwnKey(): string {
 }
 
 export function useAuthorNames(
-    timeline: ShownTimeline | undefined,
+    timeline: TimelineState | undefined,
     channel: ChannelParts | undefined,
 ): NameOf {
     const ownKey = useOwnKey();

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import { type Message, readFile } from "@ecmw/store/chats";
+import type { Message } from "@ecmw/store/chats";
+
+import { useAccount, useAppSelector } from "@ecmw/store";
 
 import { saveDocument } from "../../../lib/documents";
 import { jpegUri } from "../../../lib/jpeg";
@@ -21,13 +22,14 @@ export function usePhoto(
     message: Message,
     loadsByItself: boolean,
 ): [PhotoState, () => void] {
-    const dispatch = useAppDispatch();
+    const { files } = useAccount();
     const isOnline = useAppSelector(({ session }) => session.online);
     const [state, setState] = useState<PhotoState>({ status: "waiting" });
     function load(): void {
         if (state.status === "loading" || state.status === "ready") return;
         setState({ status: "loading" });
-        dispatch(readFile(message))
+        files
+            .read(message)
             .then((bytes) => setState({ status: "ready", uri: jpegUri(bytes) }))
             .catch((error: unknown) =>
                 setState({ status: "failed", reason: describeError(error) }),
@@ -44,10 +46,10 @@ export function useSaveFile(
     message: Message,
     name: string,
 ): Command<[]> & { isSaved: boolean } {
-    const dispatch = useAppDispatch();
+    const { files } = useAccount();
     const [isSaved, setIsSaved] = useState(false);
     const save = useCommand(async () => {
-        setIsSaved(await saveDocument(name, await dispatch(readFile(message))));
+        setIsSaved(await saveDocument(name, await files.read(message)));
     });
     return { ...save, isSaved };
 }

@@ -3,11 +3,11 @@ import { useEffect, useId, useMemo, useRef, useState } from "react";
 
 import { useAppDispatch, useAppSelector } from "@ecmw/store";
 import {
-    readConversation,
-    type ShownTimeline,
-    showTimeline,
     type Target,
     type TimelineControls,
+    type TimelineState,
+    viewConversation,
+    watchTimeline,
 } from "@ecmw/store/chats";
 
 import { describeError } from "../../../lib/useCommand";
@@ -22,7 +22,7 @@ export interface TimelineMoves {
 
 interface OpenTimeline {
     /** Undefined until the first page is read. */
-    timeline: ShownTimeline | undefined;
+    timeline: TimelineState | undefined;
     moves: TimelineMoves;
     error: string | undefined;
 }
@@ -51,7 +51,7 @@ export function useTimeline(conversationId: string, at?: Target): OpenTimeline {
     }, []);
 
     useEffect(() => {
-        controls.current = dispatch(showTimeline(screenId, conversationId));
+        controls.current = dispatch(watchTimeline(screenId, conversationId));
         moves.open(at);
         return controls.current.close;
     }, [at, conversationId, dispatch, moves, screenId]);
@@ -60,7 +60,7 @@ export function useTimeline(conversationId: string, at?: Target): OpenTimeline {
     const isInFront = useForeground() && isFocused;
     useEffect(
         () =>
-            isInFront ? dispatch(readConversation(conversationId)) : undefined,
+            isInFront ? dispatch(viewConversation(conversationId)) : undefined,
         [conversationId, dispatch, isInFront],
     );
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
-import { type Chat, deleteConversation, typeOf } from "@ecmw/store/chats";
+import { useAccount } from "@ecmw/store";
+import { type Chat, typeOf } from "@ecmw/store/chats";
 
 import { ConfirmDialog } from "../../../components";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
@@ -16,7 +16,7 @@ export function DeleteConversationDialog({
     chat,
     ...dialog
 }: Props): ReactNode {
-    const dispatch = useAppDispatch();
+    const { conversationDeleter } = useAccount();
     const navigation = useAppNavigation();
     const others =
         typeOf(chat.id) === "direct"
@@ -28,7 +28,7 @@ export function DeleteConversationDialog({
             danger
             message={`Its messages and files are erased from all your devices, for good. ${others}`}
             onConfirm={async () => {
-                await dispatch(deleteConversation(chat.id));
+                await conversationDeleter.delete(chat.id);
                 navigation.popTo("Home");
             }}
             title="Delete this conversation?"

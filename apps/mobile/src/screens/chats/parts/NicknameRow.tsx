@@ -2,18 +2,19 @@ import type { ReactNode } from "react";
 
 import { useState } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
-import { type Chat, setNickname } from "@ecmw/store/chats";
+import type { Chat } from "@ecmw/store/chats";
+
+import { useAccount } from "@ecmw/store";
 
 import { Button, Field, Row, Sheet } from "../../../components";
 import { useCommand } from "../../../lib/useCommand";
 
 export function NicknameRow({ chat }: { chat: Chat }): ReactNode {
-    const dispatch = useAppDispatch();
+    const { contacts } = useAccount();
     const [isOpen, setIsOpen] = useState(false);
     const [text, setText] = useState(chat.nickname);
     const save = useCommand(async () => {
-        await dispatch(setNickname(chat.id, text));
+        await contacts.setNickname(chat.id, text);
         setIsOpen(false);
     });
     return (

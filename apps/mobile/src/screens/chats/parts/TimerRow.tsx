@@ -1,12 +1,7 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
-import {
-    type Chat,
-    describeTimer,
-    maySetTimer,
-    setTimer,
-} from "@ecmw/store/chats";
+import { useAccount } from "@ecmw/store";
+import { type Chat, describeTimer } from "@ecmw/store/chats";
 
 import { ChoiceSheet, Notice, Row } from "../../../components";
 import { useCommand } from "../../../lib/useCommand";
@@ -24,12 +19,11 @@ const CHOICES = [0, 30, 300, HOUR, DAY, 7 * DAY, 28 * DAY].map((value) => ({
 }));
 
 export function TimerRow({ chat }: { chat: Chat }): ReactNode {
-    const dispatch = useAppDispatch();
+    const { timers } = useAccount();
     const [isOpen, setIsOpen] = useState(false);
-    const [maySet] = useState(() => dispatch(maySetTimer(chat.id)));
+    const [maySet] = useState(() => timers.maySet(chat.id));
     const choose = useCommand(async (seconds: number) => {
-        if (seconds !== chat.timerSeconds)
-            await dispatch(setTimer(chat.id, seconds));
+        if (seconds !== chat.timerSeconds) await timers.set(chat.id, seconds);
     });
     return (
         <>

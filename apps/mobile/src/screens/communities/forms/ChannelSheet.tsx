@@ -1,13 +1,7 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
-import {
-    addChannel,
-    type ChannelView,
-    deleteChannel,
-    editChannel,
-    parseChannelName,
-} from "@ecmw/store/communities";
+import { useAccount } from "@ecmw/store";
+import { type ChannelView, parseChannelName } from "@ecmw/store/communities";
 
 import type { CommunityProps } from "../parts/withCommunity";
 
@@ -32,7 +26,7 @@ export function ChannelSheet({
     community,
     onClose,
 }: Props): ReactNode {
-    const dispatch = useAppDispatch();
+    const { communities } = useAccount();
     const saved = channel === "new" ? undefined : channel;
     const [name, setName] = useState(saved?.name ?? "");
     const [ownerOnly, setOwnerOnly] = useState(saved?.ownerOnly ?? false);
@@ -40,11 +34,9 @@ export function ChannelSheet({
     const understood = readField(name, parseChannelName).value;
     const save = useCommand(async () => {
         const fields = { name, ownerOnly };
-        await dispatch(
-            saved
-                ? editChannel(saved, fields)
-                : addChannel(community.id, fields),
-        );
+        await (saved
+            ? communities.editChannel(community.id, saved.id, fields)
+            : communities.addChannel(community.id, fields));
         onClose();
     });
 
@@ -55,7 +47,11 @@ export function ChannelSheet({
                 danger
                 message="The channel and its posts are erased for every member. This cannot be undone."
                 onClose={() => setIsDeleting(false)}
-                onConfirm={() => dispatch(deleteChannel(saved)).then(onClose)}
+                onConfirm={() =>
+                    communities
+                        .deleteChannel(community.id, saved.id)
+                        .then(onClose)
+                }
                 title={`Delete #${saved.name}?`}
                 visible
             />

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
-import { createCommunity } from "@ecmw/store/communities";
+import { useAccount } from "@ecmw/store";
 
 import { Notice } from "../../../components";
 import { haptics } from "../../../lib/haptics";
@@ -9,12 +8,16 @@ import { useOpenCommunity } from "../parts/useOpenCommunity";
 import { CommunityForm } from "./CommunityForm";
 
 export function CreateCommunityScreen(): ReactNode {
-    const dispatch = useAppDispatch();
+    const { communities } = useAccount();
     const open = useOpenCommunity();
     return (
         <CommunityForm
             onSubmit={async (fields) => {
-                open(await dispatch(createCommunity({ name: "", ...fields })));
+                const { id } = await communities.create({
+                    name: "",
+                    ...fields,
+                });
+                open(id);
                 haptics.succeeded();
             }}
             submitLabel="Create"

@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
-import { type ChannelView, editCommunity } from "@ecmw/store/communities";
+import type { ChannelView } from "@ecmw/store/communities";
+
+import { useAccount } from "@ecmw/store";
 
 import type { CommunityProps } from "../parts/withCommunity";
 
@@ -12,14 +13,14 @@ import { ChannelSheet } from "./ChannelSheet";
 import { CommunityForm } from "./CommunityForm";
 
 export function EditCommunityScreen({ community }: CommunityProps): ReactNode {
-    const dispatch = useAppDispatch();
+    const { communities } = useAccount();
     const navigation = useAppNavigation();
     const [editing, setEditing] = useState<"new" | ChannelView>();
     return (
         <CommunityForm
             onSubmit={async (changes) => {
                 if (Object.keys(changes).length > 0)
-                    await dispatch(editCommunity(community.id, changes));
+                    await communities.edit(community.id, changes);
                 // Someone who did not wait has gone back already.
                 if (navigation.isFocused()) navigation.goBack();
             }}

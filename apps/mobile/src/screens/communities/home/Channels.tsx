@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useAppDispatch } from "@ecmw/store";
-import { setMuted } from "@ecmw/store/chats";
+import { useAccount } from "@ecmw/store";
 import { type ChannelView, mayManage } from "@ecmw/store/communities";
 
 import type { CommunityProps } from "../parts/withCommunity";
@@ -20,11 +19,11 @@ import { ChannelSheet } from "../forms/ChannelSheet";
 import { ChannelRow } from "./ChannelRow";
 
 export function Channels({ community }: CommunityProps): ReactNode {
-    const dispatch = useAppDispatch();
+    const { mutes } = useAccount();
     const [held, setHeld] = useState<ChannelView>();
     const [editing, setEditing] = useState<"new" | ChannelView>();
     const mute = useCommand(({ conversationId, muted }: ChannelView) =>
-        dispatch(setMuted(conversationId, !muted)),
+        mutes.set(conversationId, !muted),
     );
     const manages = mayManage(community);
     if (community.channels.length === 0 && !manages) return null;

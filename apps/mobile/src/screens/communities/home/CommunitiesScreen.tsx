@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAppSelector } from "@ecmw/store";
-import { selectShownCommunity } from "@ecmw/store/communities";
+import { selectChosenCommunity } from "@ecmw/store/communities";
 
 import { Button, EmptyState, IconButton, Screen } from "../../../components";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
@@ -14,7 +14,7 @@ import { Rail } from "./Rail";
 
 export function CommunitiesScreen(): ReactNode {
     const navigation = useAppNavigation();
-    const shown = useAppSelector(selectShownCommunity);
+    const shown = useAppSelector(selectChosenCommunity);
     const create = {
         icon: "add",
         label: "Create",
@@ -42,7 +42,7 @@ export function CommunitiesScreen(): ReactNode {
         >
             {shown ? (
                 <View style={styles.columns}>
-                    <Rail shownId={shown.id} />
+                    <Rail chosenId={shown.id} />
                     <CommunityPane community={shown} key={shown.id} />
                 </View>
             ) : (

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { useAppDispatch } from "@ecmw/store";
-import { hasEnded, mayManage, muteCommunity } from "@ecmw/store/communities";
+import { useAccount } from "@ecmw/store";
+import { hasEnded, mayManage } from "@ecmw/store/communities";
 
 import type { CommunityProps } from "../parts/withCommunity";
 
@@ -26,11 +26,11 @@ import { ExitDialog, exitOf } from "./ExitDialog";
 
 /** One community, beside the rail. */
 export function CommunityPane({ community }: CommunityProps): ReactNode {
-    const dispatch = useAppDispatch();
+    const { communities } = useAccount();
     const navigation = useAppNavigation();
     const { description, id, memberCount, muted, name, notice } = community;
     const [sheet, setSheet] = useState<"exit" | "options">();
-    const mute = useCommand(() => dispatch(muteCommunity(id, !muted)));
+    const mute = useCommand(() => communities.setMuted(id, !muted));
     const isMember = community.status === "member";
     const isOver = hasEnded(community);
     const manages = mayManage(community);

@@ -1,12 +1,7 @@
 import type { ReactNode } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
-import {
-    type CommunityDetail,
-    deleteCommunity,
-    hasEnded,
-    leaveCommunity,
-} from "@ecmw/store/communities";
+import { useAccount } from "@ecmw/store";
+import { type CommunityDetail, hasEnded } from "@ecmw/store/communities";
 
 import type { CommunityProps } from "../parts/withCommunity";
 
@@ -19,25 +14,27 @@ const EXITS = {
         verb: "Delete",
         message:
             "Nobody can post or join again, and the server erases its posts. Members keep what their devices already have. This cannot be undone.",
-        run: deleteCommunity,
+        method: "delete",
     },
     forget: {
         action: "Remove from list",
         verb: "Remove",
         message: "The posts that you kept are erased. This cannot be undone.",
-        run: leaveCommunity,
+        method: "leave",
     },
     leave: {
         action: "Leave community",
         verb: "Leave",
         message:
             "Its posts are erased from your devices. You need an invite to come back.",
-        run: leaveCommunity,
+        method: "leave",
     },
-};
+} as const;
 
 /** The one way in which this person can be rid of the community. */
-export function exitOf(community: CommunityDetail): typeof EXITS.leave {
+export function exitOf(
+    community: CommunityDetail,
+): (typeof EXITS)[keyof typeof EXITS] {
     if (hasEnded(community)) return EXITS.forget;
     return community.isOwner ? EXITS.delete : EXITS.leave;
 }
@@ -47,15 +44,15 @@ interface Props extends CommunityProps {
 }
 
 export function ExitDialog({ community, onClose }: Props): ReactNode {
-    const dispatch = useAppDispatch();
-    const { message, run, verb } = exitOf(community);
+    const { communities } = useAccount();
+    const { message, method, verb } = exitOf(community);
     return (
         <ConfirmDialog
             confirmLabel={verb}
             danger
             message={message}
             onClose={onClose}
-            onConfirm={() => dispatch(run(community.id))}
+            onConfirm={() => communities[method](community.id)}
             title={`${verb} ${bidiIsolate(community.name)}?`}
             visible
         />

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 
 import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import { badgeOf, hasEnded, showCommunity } from "@ecmw/store/communities";
+import { badgeOf, chooseCommunity, hasEnded } from "@ecmw/store/communities";
 
 import type { CommunityProps } from "../parts/withCommunity";
 
@@ -15,10 +15,10 @@ const RAIL_WIDTH = 80;
 const TILE_SIZE = 56;
 
 interface Props {
-    shownId: string;
+    chosenId: string;
 }
 
-export function Rail({ shownId }: Props): ReactNode {
+export function Rail({ chosenId }: Props): ReactNode {
     const list = useAppSelector(({ communities }) => communities.list);
     return (
         <View style={styles.rail}>
@@ -29,7 +29,7 @@ export function Rail({ shownId }: Props): ReactNode {
                 {list.map((community) => (
                     <Stop
                         community={community}
-                        isShown={community.id === shownId}
+                        isShown={community.id === chosenId}
                         key={community.id}
                     />
                 ))}
@@ -51,7 +51,7 @@ const Stop = memo(function Stop({
             aria-label={spoken.filter(Boolean).join(", ")}
             onPress={() => {
                 haptics.selected();
-                dispatch(showCommunity(id));
+                dispatch(chooseCommunity(id));
             }}
             role="button"
             style={({ pressed }) => [styles.stop, pressed && styles.dim]}

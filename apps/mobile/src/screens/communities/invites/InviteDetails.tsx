@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from "react";
 import { Platform, Share } from "react-native";
 
-import { useAppDispatch } from "@ecmw/store";
-import { type InviteView, revokeInvite } from "@ecmw/store/communities";
+import type { InviteView } from "@ecmw/store/communities";
+
+import { useAccount } from "@ecmw/store";
 
 import {
     Button,
@@ -22,7 +23,7 @@ interface Props {
 }
 
 export function InviteDetails({ communityId, invite }: Props): ReactNode {
-    const dispatch = useAppDispatch();
+    const { communities } = useAccount();
     const [isRevoking, setIsRevoking] = useState(false);
     const share = useCommand(() => Share.share({ message: invite.link }));
     return (
@@ -66,7 +67,7 @@ export function InviteDetails({ communityId, invite }: Props): ReactNode {
                 message="Its link and QR code stop working. People who already joined stay."
                 onClose={() => setIsRevoking(false)}
                 onConfirm={() =>
-                    dispatch(revokeInvite(communityId, invite.key))
+                    communities.revokeInvite(communityId, invite.key)
                 }
                 title="Revoke this invite?"
                 visible={isRevoking}

@@ -1,8 +1,9 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import { type InvitePreview, joinCommunity } from "@ecmw/store/communities";
+import type { InvitePreview } from "@ecmw/store/communities";
+
+import { useAccount, useAppSelector } from "@ecmw/store";
 
 import type { ScreenProps } from "../../../navigation/types";
 
@@ -33,14 +34,15 @@ export function JoinScreen({ route }: ScreenProps<"JoinCommunity">): ReactNode {
 }
 
 function JoinForm({ given }: { given: string }): ReactNode {
-    const dispatch = useAppDispatch();
+    const { communities } = useAccount();
     const open = useOpenCommunity();
     const [text, setText] = useState(given);
     const [isScanning, setIsScanning] = useState(false);
     const [lookup, retry] = usePreview(text.trim());
     const preview = lookup.state === "found" ? lookup.preview : undefined;
     const join = useCommand(async () => {
-        open(await dispatch(joinCommunity(text)));
+        const { id } = await communities.join(text);
+        open(id);
         haptics.succeeded();
     });
     function changeLink(link: string): void {

@@ -1,8 +1,7 @@
 import { milliseconds } from "date-fns/milliseconds";
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
-import { createInvite } from "@ecmw/store/communities";
+import { useAccount } from "@ecmw/store";
 
 import { Button, Notice, Sheet } from "../../../components";
 import { useCommand } from "../../../lib/useCommand";
@@ -37,16 +36,14 @@ export function NewInviteSheet({
     onMade,
     onClose,
 }: Props): ReactNode {
-    const dispatch = useAppDispatch();
+    const { communities } = useAccount();
     const [lifetime, setLifetime] = useState<keyof typeof LIFETIMES>("7 days");
     const [limit, setLimit] = useState<keyof typeof USE_LIMITS>("No limit");
     const make = useCommand(async () => {
-        await dispatch(
-            createInvite(communityId, {
-                lifetime: LIFETIMES[lifetime],
-                maxUses: USE_LIMITS[limit],
-            }),
-        );
+        await communities.createInvite(communityId, {
+            lifetime: LIFETIMES[lifetime],
+            maxUses: USE_LIMITS[limit],
+        });
         onMade();
         onClose();
     });

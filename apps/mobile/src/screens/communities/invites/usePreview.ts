@@ -1,11 +1,7 @@
 import { useEffect, useReducer, useState } from "react";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import {
-    type InvitePreview,
-    OfflineError,
-    previewInvite,
-} from "@ecmw/store/communities";
+import { useAccount, useAppSelector } from "@ecmw/store";
+import { type InvitePreview, OfflineError } from "@ecmw/store/communities";
 
 import { describeError } from "../../../lib/useCommand";
 
@@ -18,7 +14,7 @@ type Lookup =
 
 /** What a link invites to. An answer is given only for the link that it belongs to. */
 export function usePreview(link: string): [Lookup, retry: () => void] {
-    const dispatch = useAppDispatch();
+    const { communities } = useAccount();
     const isOnline = useAppSelector(({ session }) => session.online);
     const [tries, retry] = useReducer((count: number) => count + 1, 0);
     const [answer, setAnswer] = useState<{ link: string; lookup: Lookup }>();
@@ -27,7 +23,7 @@ export function usePreview(link: string): [Lookup, retry: () => void] {
         if (link === "") return;
         let isCurrent = true;
         async function look(): Promise<void> {
-            const lookup = await dispatch(previewInvite(link)).then(
+            const lookup = await communities.preview(link).then(
                 (preview): Lookup => ({ state: "found", preview }),
                 (error: unknown): Lookup =>
                     error instanceof OfflineError
@@ -41,7 +37,7 @@ export function usePreview(link: string): [Lookup, retry: () => void] {
             isCurrent = false;
             clearTimeout(timer);
         };
-    }, [dispatch, isOnline, link, tries]);
+    }, [communities, isOnline, link, tries]);
 
     if (answer?.link === link) return [answer.lookup, retry];
     return [{ state: link === "" ? "blank" : "loading" }, retry];

@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
-import { type MemberView, unbanMember } from "@ecmw/store/communities";
+import type { MemberView } from "@ecmw/store/communities";
+
+import { useAccount } from "@ecmw/store";
 
 import type { CommunityProps } from "../parts/withCommunity";
 
@@ -17,7 +18,7 @@ import { PendingWrites } from "../parts/PendingWrites";
 import { MemberRow } from "./MemberRow";
 
 export function BannedScreen({ community }: CommunityProps): ReactNode {
-    const dispatch = useAppDispatch();
+    const { communities } = useAccount();
     const { bans, id, name } = community;
     const [chosen, setChosen] = useState<MemberView>();
     return (
@@ -57,7 +58,7 @@ export function BannedScreen({ community }: CommunityProps): ReactNode {
                     confirmLabel="Unban"
                     message="They can then join again with a new invite, and read the posts of the last 30 days."
                     onClose={() => setChosen(undefined)}
-                    onConfirm={() => dispatch(unbanMember(id, chosen.key))}
+                    onConfirm={() => communities.unban(id, chosen.key)}
                     title={`Unban ${bidiIsolate(chosen.name)}?`}
                     visible
                 />

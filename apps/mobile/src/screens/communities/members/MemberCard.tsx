@@ -1,13 +1,9 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { useAccount, useAppSelector } from "@ecmw/store";
 import { shortKey } from "@ecmw/store/chats";
-import {
-    mayManage,
-    type MemberView,
-    removeMember,
-} from "@ecmw/store/communities";
+import { mayManage, type MemberView } from "@ecmw/store/communities";
 
 import type { CommunityProps } from "../parts/withCommunity";
 
@@ -29,7 +25,7 @@ interface Props extends CommunityProps {
 }
 
 export function MemberCard({ community, member, onClose }: Props): ReactNode {
-    const dispatch = useAppDispatch();
+    const { communities } = useAccount();
     const navigation = useAppNavigation();
     const { chatKey, isOwner, isSelf, key, name, tag } = member;
     const chat = useAppSelector(({ chats }) => chats.byId[chatKey ?? ""]);
@@ -50,7 +46,7 @@ export function MemberCard({ community, member, onClose }: Props): ReactNode {
                 danger
                 message="They keep what they have already read, get nothing new, and cannot join again unless you unban them. Every open invite is revoked too."
                 onClose={onClose}
-                onConfirm={() => dispatch(removeMember(community.id, key))}
+                onConfirm={() => communities.removeMember(community.id, key)}
                 title={`Remove ${bidiIsolate(name)}?`}
                 visible
             >

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
-import { dismissWrite } from "@ecmw/store/communities";
+import { useAccount } from "@ecmw/store";
 
 import type { CommunityProps } from "./withCommunity";
 
@@ -10,8 +9,8 @@ import { useCommand } from "../../../lib/useCommand";
 
 /** Changes that wait for the network, and those that the server then refused. */
 export function PendingWrites({ community }: CommunityProps): ReactNode {
-    const dispatch = useAppDispatch();
-    const dismiss = useCommand((id: string) => dispatch(dismissWrite(id)));
+    const { communities } = useAccount();
+    const dismiss = useCommand((id: string) => communities.dismiss(id));
     return (
         <>
             {community.writes.map(({ id, label, refusal }) => (

@@ -1,5 +1,5 @@
 import { useAppDispatch } from "@ecmw/store";
-import { showCommunity } from "@ecmw/store/communities";
+import { chooseCommunity } from "@ecmw/store/communities";
 
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 
@@ -8,7 +8,7 @@ export function useOpenCommunity(): (communityId: string) => void {
     const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
     return (communityId) => {
-        dispatch(showCommunity(communityId));
+        dispatch(chooseCommunity(communityId));
         navigation.popTo("Home", { screen: "Communities" });
     };
 }

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 
 import { StyleSheet, View } from "react-native";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import { selectWallet, shareAddress } from "@ecmw/store/wallet";
+import { useAccount, useAppSelector } from "@ecmw/store";
+import { selectWallet } from "@ecmw/store/wallet";
 
 import type { BodyProps } from "./types";
 
@@ -16,9 +16,11 @@ export function AddressRequestBody({
     message: { conversationId },
     own,
 }: BodyProps): ReactNode {
-    const dispatch = useAppDispatch();
+    const { contacts } = useAccount();
     const contact = useAppSelector(selectWallet).payees[conversationId];
-    const share = useCommand(() => dispatch(shareAddress(conversationId)));
+    const share = useCommand(() =>
+        contacts.setShareAddress(conversationId, true),
+    );
     const isShared = own ? !!contact?.address : contact?.knowsMine;
     return (
         <View style={styles.body}>

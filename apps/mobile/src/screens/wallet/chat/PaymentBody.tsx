@@ -3,8 +3,8 @@ import { type ReactNode, useEffect } from "react";
 import { useAppDispatch, useAppSelector } from "@ecmw/store";
 import {
     checkPayment,
-    notePayment,
     paymentKind,
+    recordPaymentClaim,
     selectWallet,
 } from "@ecmw/store/wallet";
 
@@ -31,7 +31,7 @@ export function PaymentBody({ message, own }: BodyProps): ReactNode {
             (check.state === "unseen" || check.state === "confirming"),
     );
     // The app may have locked between saving the message and saving its claim.
-    useEffect(() => dispatch(notePayment(message)), [dispatch, message]);
+    useEffect(() => dispatch(recordPaymentClaim(message)), [dispatch, message]);
 
     return (
         <SumCard

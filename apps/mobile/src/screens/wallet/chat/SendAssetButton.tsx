@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import { askForAddress, selectWallet } from "@ecmw/store/wallet";
+import { useAccount, useAppSelector } from "@ecmw/store";
+import { selectWallet } from "@ecmw/store/wallet";
 
 import { Button, IconButton, Notice, Sheet, Text } from "../../../components";
 import { useCommand } from "../../../lib/useCommand";
@@ -13,12 +13,12 @@ interface Props {
 
 /** In the header of a direct chat with an accepted contact. */
 export function SendAssetButton({ contactKey }: Props): ReactNode {
-    const dispatch = useAppDispatch();
+    const { chatPayments } = useAccount();
     const navigation = useAppNavigation();
     const contact = useAppSelector(selectWallet).payees[contactKey];
     const [isOpen, setIsOpen] = useState(false);
     const ask = useCommand(async () => {
-        await dispatch(askForAddress(contactKey));
+        await chatPayments.requestAddress(contactKey);
         setIsOpen(false);
     });
 

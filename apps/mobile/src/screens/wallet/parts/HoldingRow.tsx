@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
+import { useAccount } from "@ecmw/store";
 import {
     ETH,
     formatAddress,
@@ -8,7 +8,6 @@ import {
     formatBriefly,
     type Holding,
     NO_PRICE,
-    removeToken,
     type WalletView,
 } from "@ecmw/store/wallet";
 
@@ -30,9 +29,9 @@ export function HoldingRow({
     wallet,
 }: Props): ReactNode {
     const navigation = useAppNavigation();
-    const dispatch = useAppDispatch();
+    const account = useAccount();
     const [isOpen, setIsOpen] = useState(false);
-    const remove = useCommand(() => dispatch(removeToken(asset.id)));
+    const remove = useCommand(() => account.wallet.tokens.remove(asset.id));
     return (
         <>
             <Row

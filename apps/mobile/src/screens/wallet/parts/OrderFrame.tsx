@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
-import { checkOrderDesk, type WalletView } from "@ecmw/store/wallet";
+import type { WalletView } from "@ecmw/store/wallet";
+
+import { useAccount } from "@ecmw/store";
 
 import { EmptyState, Screen } from "../../../components";
 import { useLiveAnswer } from "../hooks/useLiveAnswer";
@@ -21,9 +22,10 @@ export function OrderFrame({
     footer,
     children,
 }: Props): ReactNode {
-    const dispatch = useAppDispatch();
+    const account = useAccount();
     const isClosed =
-        useLiveAnswer([], () => dispatch(checkOrderDesk())).value === false;
+        useLiveAnswer([], () => account.wallet.orders.isAvailable()).value ===
+        false;
     return (
         <Screen
             banner={<ConnectivityNotice wallet={wallet} />}

@@ -3,26 +3,26 @@ import type { CommunityDetail } from "@ecmw/client/communities";
 
 import { isTransient } from "@ecmw/client/core/tasks";
 
-import type { AppDispatch, Connect } from "../command.ts";
+import type { AppDispatch, Mirror } from "../shared/command.ts";
 
-import { batched } from "../chats/batched.ts";
+import { throttled } from "../shared/throttled.ts";
 import { communitiesChanged, type CommunitiesState } from "./slice.ts";
 
-/** Gives how to ask for another look. An image that the server refuses leaves the initials showing. */
-function followImages(
-    { communities, tasks }: Account,
+/** Returns a function that loads the images which have changed. If the server refuses one, the initials show. */
+function imageLoader(
+    { communities, tasks }: Pick<Account, "communities" | "tasks">,
     dispatch: AppDispatch,
 ): () => void {
-    const shownIds = new Map<string, null | string>();
+    const loadedIds = new Map<string, null | string>();
     let images: CommunitiesState["images"] = {};
 
     async function load(id: string, imageId: null | string): Promise<void> {
-        if ((shownIds.get(id) ?? null) === imageId) return;
+        if ((loadedIds.get(id) ?? null) === imageId) return;
         const image = await communities.image(id).catch((error: unknown) => {
             if (isTransient(error)) throw error;
             return null;
         });
-        shownIds.set(id, imageId);
+        loadedIds.set(id, imageId);
         images = { ...images, [id]: image ?? undefined };
         dispatch(communitiesChanged({ images }));
     }
@@ -33,28 +33,26 @@ function followImages(
     }).wake;
 }
 
-export const connect: Connect = (account, dispatch) => {
+export const mirrorCommunities: Mirror = (account, dispatch) => {
     const { communities } = account;
-    const loadImages = followImages(account, dispatch);
+    const loadImages = imageLoader(account, dispatch);
     // A post in one community must not redraw the screens of another.
-    const unchanged = new Map<string, CommunityDetail>();
+    const cache = new Map<string, CommunityDetail>();
 
-    function show(): void {
+    function publish(): void {
         const list = communities
             .list()
-            .flatMap(
-                ({ id }) => unchanged.get(id) ?? communities.detail(id) ?? [],
-            );
-        for (const community of list) unchanged.set(community.id, community);
+            .flatMap(({ id }) => cache.get(id) ?? communities.detail(id) ?? []);
+        for (const community of list) cache.set(community.id, community);
         dispatch(communitiesChanged({ list }));
         loadImages();
     }
-    const showSoon = batched(account, show);
+    const publishSoon = throttled(account.tasks, publish);
     function onChange(id: string): void {
-        unchanged.delete(id);
-        showSoon();
+        cache.delete(id);
+        publishSoon();
     }
     communities.on("change", onChange);
-    show();
+    publish();
     return () => void communities.off("change", onChange);
 };

@@ -9,11 +9,11 @@ import {
     timers,
 } from "@ecmw/client/conversations";
 
-import { command, type Connect } from "../command.ts";
-import { batched } from "./batched.ts";
+import { command, type Mirror } from "../shared/command.ts";
+import { throttled } from "../shared/throttled.ts";
 import { type Chat, chatsChanged, transferChanged } from "./slice.ts";
 
-/** Each is keyed by the conversation's id. */
+/** The collections that a Chat is made from. Each is keyed by the conversation's id. */
 const SOURCES: Collection[] = [
     conversations,
     contactRecords,
@@ -26,7 +26,7 @@ const SOURCES: Collection[] = [
 function chatOf({ chats, db, mutes }: Account, id: string): Chat {
     const conversation = db.peek(conversations, id);
     const contact = db.peek(contactRecords, id);
-    const isBegun = contact?.accepted && conversation;
+    const isStarted = contact?.accepted && conversation;
     return {
         id,
         title: chats.titleOf(id),
@@ -35,7 +35,7 @@ function chatOf({ chats, db, mutes }: Account, id: string): Chat {
         activeAt: conversation?.hidden
             ? null
             : (conversation?.last?.sentAt ??
-              (isBegun ? conversation.createdAt : null)),
+              (isStarted ? conversation.createdAt : null)),
         draft: db.peek(draftRecords, id)?.text ?? "",
         muted: mutes.has(id),
         timerSeconds: db.peek(timers, id)?.seconds ?? 0,
@@ -46,7 +46,7 @@ function chatOf({ chats, db, mutes }: Account, id: string): Chat {
     };
 }
 
-export const connect: Connect = (account, dispatch) => {
+export const mirrorChats: Mirror = (account, dispatch) => {
     const { db, files } = account;
     const stale = new Set([
         ...db.all(conversations).map(({ id }) => id),
@@ -55,30 +55,31 @@ export const connect: Connect = (account, dispatch) => {
             ({ conversationId }) => conversationId,
         ),
     ]);
-    function show(): void {
+    function publish(): void {
         const changed = [...stale].map((id) => chatOf(account, id));
         stale.clear();
         dispatch(chatsChanged(changed));
     }
-    function showProgress(key: string, fraction: null | number): void {
+    function publishProgress(key: string, fraction: null | number): void {
         dispatch(transferChanged([key, fraction]));
     }
 
-    const showSoon = batched(account, show);
-    const stops = SOURCES.map((source) =>
+    const publishSoon = throttled(account.tasks, publish);
+    const unsubscribes = SOURCES.map((source) =>
         db.watch(source, (changes) => {
             for (const { key } of changes) stale.add(key);
-            showSoon();
+            publishSoon();
         }),
     );
-    files.on("progress", showProgress);
-    show();
+    files.on("progress", publishProgress);
+    publish();
     return () => {
-        for (const stop of stops) stop();
-        files.off("progress", showProgress);
+        for (const unsubscribe of unsubscribes) unsubscribe();
+        files.off("progress", publishProgress);
     };
 };
 
+/** Also works for a conversation that the state does not hold yet. */
 export const getChat = command(({ account }, id: string) =>
     chatOf(account, id),
 );

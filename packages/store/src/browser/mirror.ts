@@ -1,0 +1,19 @@
+import type { Mirror } from "../shared/command.ts";
+
+import { browserSlice } from "./slice.ts";
+
+const { changed } = browserSlice.actions;
+
+export const mirrorBrowser: Mirror = (account, dispatch) => {
+    const { approvals, bookmarks, connections } = account.browser;
+    const publishRequests = (): void =>
+        void dispatch(changed({ requests: approvals.waiting }));
+    dispatch(changed({ bookmarks: bookmarks.all, sites: connections.all }));
+    approvals.on("change", publishRequests);
+    const unsubscribes = [
+        () => approvals.off("change", publishRequests),
+        bookmarks.watch((all) => dispatch(changed({ bookmarks: all }))),
+        connections.watch(() => dispatch(changed({ sites: connections.all }))),
+    ];
+    return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+};

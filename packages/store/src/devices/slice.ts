@@ -1,0 +1,34 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import type { SyncProblem } from "@ecmw/client/core/sync";
+import type {
+    Device,
+    HistoryImport,
+    HostState,
+    Newcomer,
+} from "@ecmw/client/devices";
+
+export interface DevicesState {
+    historyImport: HistoryImport | null;
+    list: Device[];
+    newcomers: Newcomer[];
+    /** The latest pairing that this device started. */
+    pairing: HostState;
+    syncProblem: null | SyncProblem;
+}
+
+const initialState: DevicesState = {
+    historyImport: null,
+    list: [],
+    newcomers: [],
+    pairing: { step: "opening" },
+    syncProblem: null,
+};
+
+export const devicesSlice = createSlice({
+    name: "devices",
+    initialState,
+    reducers: {
+        changed: (_, { payload }: PayloadAction<DevicesState>) => payload,
+    },
+});

@@ -1,0 +1,112 @@
+import { type Account, type Client, LockedError } from "@ecmw/client";
+
+import { type Allowlist, expose, type Exposed } from "./expose.ts";
+
+/** What screens may call whether the app is locked or not. */
+const CLIENT_METHODS = {
+    deleteAccount: true,
+    erase: true,
+    generatePhrase: true,
+    holdsPhrase: true,
+    networkChanged: true,
+    pair: true,
+    rejoin: true,
+    setUp: true,
+    unlock: true,
+    vault: { changePasscode: true, revealPhrase: true, verifyPasscode: true },
+} as const satisfies Allowlist<Client>;
+
+/** What screens may call on the unlocked account. The database, the keys, the transport and the vault stay out. */
+const ACCOUNT_METHODS = {
+    annotations: { set: true },
+    browser: {
+        approvals: { approve: true, reject: true },
+        attach: true,
+        bookmarks: { add: true, remove: true },
+        connections: { revoke: true },
+    },
+    chatPayments: { pay: true, requestAddress: true, requestPayment: true },
+    chats: { deleteLocally: true, retry: true, send: true },
+    communities: {
+        addChannel: true,
+        author: true,
+        create: true,
+        createInvite: true,
+        delete: true,
+        deleteChannel: true,
+        deletePost: true,
+        dismiss: true,
+        edit: true,
+        editChannel: true,
+        join: true,
+        leave: true,
+        members: true,
+        mentionsMe: true,
+        preview: true,
+        removeMember: true,
+        revokeInvite: true,
+        setMuted: true,
+        unban: true,
+    },
+    contacts: {
+        safetyNumber: true,
+        setBlocked: true,
+        setNickname: true,
+        setShareAddress: true,
+    },
+    conversationDeleter: { delete: true },
+    devices: { acknowledge: true },
+    edits: { save: true },
+    enrolment: { remove: true },
+    files: { read: true, send: true },
+    mutes: { set: true },
+    retractions: { deleteForEveryone: true },
+    settings: { update: true },
+    timers: { maySet: true, set: true },
+    wallet: {
+        builder: { replacement: true, transfer: true, transferAll: true },
+        getTestFunds: true,
+        orders: { buy: true, isAvailable: true, prepareSale: true, sell: true },
+        send: true,
+        swaps: { plan: true },
+        tokens: { add: true, inspect: true, remove: true },
+        watch: true,
+    },
+} as const satisfies Allowlist<Account>;
+
+export type AccountFacade = Exposed<Account, typeof ACCOUNT_METHODS>;
+export type ClientFacade = Exposed<Client, typeof CLIENT_METHODS>;
+
+export interface Facades {
+    client: ClientFacade;
+    /** The same object until the app locks. From then on its methods throw LockedError, also after the next unlock. */
+    getAccount: () => AccountFacade;
+}
+
+export function createFacades(client: Client): Facades {
+    // Weak, so that a facade which a screen has kept does not keep the closed account's keys in memory.
+    const facades = new WeakMap<Account, AccountFacade>();
+
+    function newAccountFacade(): AccountFacade {
+        const facade: AccountFacade = expose(() => {
+            const { account } = client;
+            if (!account || facades.get(account) !== facade)
+                throw new LockedError();
+            return account;
+        }, ACCOUNT_METHODS);
+        return facade;
+    }
+    // It belongs to no account, so every call throws.
+    const locked = newAccountFacade();
+
+    return {
+        client: expose(() => client, CLIENT_METHODS),
+        getAccount() {
+            const { account } = client;
+            if (!account) return locked;
+            const facade = facades.get(account) ?? newAccountFacade();
+            facades.set(account, facade);
+            return facade;
+        },
+    };
+}

@@ -1,0 +1,60 @@
+import type { Client } from "@ecmw/client";
+
+import type { AppDispatch, Mirror } from "../shared/command.ts";
+
+import { sessionSlice } from "./slice.ts";
+
+const { changed } = sessionSlice.actions;
+
+const mirrorOnline: Mirror = ({ socket }, dispatch) => {
+    const publish = (): void =>
+        void dispatch(changed({ online: socket.isReady }));
+    socket.on("ready", publish).on("close", publish);
+    publish();
+    return () => void socket.off("ready", publish).off("close", publish);
+};
+
+/** Mirrors the client's status, and runs the other mirrors for as long as an account is unlocked. */
+export function mirrorClient(
+    client: Client,
+    dispatch: AppDispatch,
+    mirrors: Mirror[],
+): void {
+    const { lockout } = client.vault;
+    let unsubscribes: (() => void)[] = [];
+
+    function publishLockout(): void {
+        const { remainingMs } = lockout;
+        dispatch(
+            changed({
+                lockoutEndsAt:
+                    remainingMs > 0
+                        ? client.platform.clock.monotonic() + remainingMs
+                        : undefined,
+            }),
+        );
+    }
+
+    function publishStatus(): void {
+        const { account, config, status, vault } = client;
+        // The status goes first, so that a lock blanks the state even if an unsubscribe throws.
+        dispatch(
+            changed({
+                biometric: vault.hasBiometricUnlock,
+                online: false,
+                serverUrl: config.serverUrl,
+                status,
+            }),
+        );
+        for (const unsubscribe of unsubscribes.splice(0)) unsubscribe();
+        if (account)
+            unsubscribes = [mirrorOnline, ...mirrors].map((mirror) =>
+                mirror(account, dispatch),
+            );
+    }
+
+    lockout.on("change", publishLockout);
+    client.on("status", publishStatus);
+    publishLockout();
+    publishStatus();
+}

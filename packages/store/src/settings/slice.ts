@@ -1,0 +1,27 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import type { EnrolmentState } from "@ecmw/client/identity";
+
+import { DEFAULT_SETTINGS, type SettingValues } from "@ecmw/client/settings";
+
+interface SettingsState extends SettingValues {
+    chatKey: string;
+    enrolment: EnrolmentState;
+}
+
+const initialState: SettingsState = {
+    ...DEFAULT_SETTINGS,
+    chatKey: "",
+    enrolment: "pending",
+};
+
+export const settingsSlice = createSlice({
+    name: "settings",
+    initialState,
+    reducers: {
+        changed: (
+            state,
+            { payload }: PayloadAction<Partial<SettingsState>>,
+        ) => ({ ...state, ...payload }),
+    },
+});
