@@ -9,26 +9,21 @@ export type { Chat, TimelineState } from "./slice.ts";
 export * from "./timeline.ts";
 export { parseName, shortKey } from "@ecmw/client";
 export {
-    describeTimer,
-    isEmoji,
-    quotedKeyOf,
-    reactionKind,
-    type Target,
-} from "@ecmw/client/conversations";
-export {
+    type AnnotationKind,
     assertFileFits,
     type Attachment,
     attachmentOf,
-    fileKind,
-    type OutgoingFile,
-} from "@ecmw/client/conversations";
-export {
     countCharacters,
     MAX_BODY_CHARACTERS,
     type Message,
     messageKey,
+    type OutgoingFile,
+    type OutgoingMessage,
+    quotedKeyOf,
     RETRACTED_KIND,
     SYSTEM_SENDER,
+    type Target,
     TEXT_KIND,
     typeOf,
 } from "@ecmw/client/conversations";
+export * from "@ecmw/client/conversations/kinds";

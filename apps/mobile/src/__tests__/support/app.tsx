@@ -5,6 +5,9 @@ import { App } from "../../App";
 
 export const PHRASE = `${"abandon ".repeat(11)}about`;
 export const PASSCODE = "482915";
+/** The generator of secp256k1, which is a valid key. */
+export const FRIEND_KEY =
+    "0x0479be667ef9dcbbac55a06295ce870b07029bfcdb2dce28d959f2815b16f81798483ada7726a3c4655da4fbfc0e1108a8fd17b448a68554199c47d08ffb10d4b8";
 
 export async function startApp() {
     await render(<App />);

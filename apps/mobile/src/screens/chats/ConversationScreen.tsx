@@ -7,12 +7,11 @@ import {
     describeTimer,
     type Message,
     messageKey,
-    reactionKind,
     typeOf,
 } from "@ecmw/store/chats";
 
 import type { ScreenProps } from "../../navigation/types";
-import type { ChannelParts } from "./seams";
+import type { MessageActions } from "../messages/kindView";
 
 import {
     Avatar,
@@ -24,11 +23,15 @@ import {
 } from "../../components";
 import { haptics } from "../../lib/haptics";
 import { useCommand } from "../../lib/useCommand";
-import { useChannelParts } from "../communities/chatSeam";
+import {
+    type ChannelParts,
+    useChannelParts,
+} from "../communities/useChannelParts";
 import { ConnectionNotice } from "../devices/ConnectionNotice";
-import { SendAssetButton } from "../wallet/chatSeam";
+import { MessageActionsProvider } from "../messages/MessageActions";
+import { viewOf } from "../messages/viewOf";
+import { SendAssetButton } from "../wallet/chat/SendAssetButton";
 import { Composer, type Intent } from "./composer/Composer";
-import { MessageActionsProvider } from "./conversation/MessageActions";
 import {
     MessageList,
     type MessageListHandle,
@@ -36,7 +39,6 @@ import {
 import { MessageMenu } from "./conversation/MessageMenu";
 import { BlockedBar, RequestBar } from "./conversation/RequestBar";
 import { useAuthorNames } from "./conversation/useAuthorNames";
-import { PhotoViewer } from "./files/PhotoViewer";
 import { useChat } from "./hooks/useChat";
 import { useOpenLink } from "./hooks/useOpenLink";
 import { useTimeline } from "./hooks/useTimeline";
@@ -52,7 +54,7 @@ function subtitleOf(
     return channel ? channel.subtitle : "End-to-end encrypted";
 }
 
-/** Serves direct chats and channels. Going from one straight to another starts afresh. */
+/** Serves direct chats and channels. The key resets its state when the conversation changes. */
 export function ConversationScreen(props: Props): ReactNode {
     return <Conversation key={props.route.params.conversationId} {...props} />;
 }
@@ -69,31 +71,42 @@ function Conversation({ navigation, route }: Props): ReactNode {
             ? undefined
             : { title: chat.title, readOnlyReason: "This channel is gone." });
     const { error, moves, timeline } = useTimeline(conversationId, at);
-    const nameOf = useAuthorNames(timeline, channel);
+    const nameOf = useAuthorNames(timeline);
     const list = useRef<MessageListHandle>(null);
     const [intent, setIntent] = useState<Intent>();
     const [overlay, setOverlay] = useState<{
-        type: "menu" | "photo";
+        type: "menu" | "viewer";
         key: string;
     }>();
-    const react = useCommand((message: Message, emoji: null | string) =>
-        annotations.set(message, reactionKind, { emoji }),
-    );
+    const annotate = useCommand((save: () => Promise<void>) => save());
     const retry = useCommand((message: Message) => chats.retry(message));
 
     const isTrusted = !isDirect || chat.relation === "accepted";
     const mayWrite = isTrusted && !channel?.readOnlyReason;
-    // Looked up each time, so that a menu or a photo goes when its message does.
+    // Looked up each time, so that the overlay closes when its message is erased.
     const chosen =
         overlay &&
         timeline?.messages.find((one) => messageKey(one) === overlay.key);
+    const Viewer = chosen && overlay.type === "viewer" && viewOf(chosen).Viewer;
     const showDetails = (): void =>
         navigation.navigate("ChatDetails", { conversationId });
-    function show(type: "menu" | "photo", message: Message): void {
+    function openOverlay(type: "menu" | "viewer", message: Message): void {
         Keyboard.dismiss();
         haptics.selected();
         setOverlay({ type, key: messageKey(message) });
     }
+    const actions: MessageActions = {
+        annotate: (message, kind, value) =>
+            annotate.run(() => annotations.set(message, kind, value)),
+        edit: (message) => setIntent({ type: "edit", message }),
+        jump: moves.jump,
+        openLink,
+        reply: (message) => setIntent({ type: "reply", message }),
+        retry: retry.run,
+        showAuthor: (chatKey) => channel?.onAuthorPress?.(chatKey),
+        showMenu: (message) => openOverlay("menu", message),
+        showViewer: (message) => openOverlay("viewer", message),
+    };
 
     function content(): ReactNode {
         if (!timeline) return <LoadingState label="Opening" />;
@@ -174,17 +187,7 @@ function Conversation({ navigation, route }: Props): ReactNode {
             subtitle={subtitleOf(chat, channel)}
             title={channel?.title ?? chat.title}
         >
-            <MessageActionsProvider
-                actions={{
-                    jump: moves.jump,
-                    openLink,
-                    react: react.run,
-                    retry: retry.run,
-                    showAuthor: (chatKey) => channel?.onAuthorPress?.(chatKey),
-                    showMenu: (message) => show("menu", message),
-                    showPhoto: (message) => show("photo", message),
-                }}
-            >
+            <MessageActionsProvider actions={actions}>
                 <View style={styles.messages}>{content()}</View>
             </MessageActionsProvider>
             <Notice
@@ -192,7 +195,7 @@ function Conversation({ navigation, route }: Props): ReactNode {
                 message={error}
                 tone="error"
             />
-            {[react, retry].map((failed, index) => (
+            {[annotate, retry].map((failed, index) => (
                 <Notice
                     action={{ label: "OK", onPress: failed.clearError }}
                     key={index}
@@ -203,17 +206,16 @@ function Conversation({ navigation, route }: Props): ReactNode {
             {footer()}
             {chosen && overlay.type === "menu" && (
                 <MessageMenu
+                    actions={actions}
                     extraActions={channel?.messageActions?.(chosen) ?? []}
                     mayWrite={mayWrite}
                     message={chosen}
                     nameOf={nameOf}
                     onClose={() => setOverlay(undefined)}
-                    onIntent={setIntent}
-                    onReact={(emoji) => react.run(chosen, emoji)}
                 />
             )}
-            {chosen && overlay.type === "photo" && (
-                <PhotoViewer
+            {chosen && Viewer && (
+                <Viewer
                     author={nameOf(chosen.senderKey)}
                     message={chosen}
                     onClose={() => setOverlay(undefined)}

@@ -7,7 +7,6 @@ import {
     excerptOf,
     messageKey,
     nameMatches,
-    plainText,
     type SearchHit,
     selectChatList,
     type Target,
@@ -29,6 +28,7 @@ import {
 } from "../../components";
 import { bidiIsolate, formatRecency } from "../../lib/format";
 import { fonts, space } from "../../theme";
+import { viewOf } from "../messages/viewOf";
 import { useSearch } from "./hooks/useSearch";
 import { ChatRow } from "./parts/ChatRow";
 
@@ -58,7 +58,7 @@ function HitRow({
             subtitle={
                 <>
                     {author !== title && `${bidiIsolate(author ?? "You")}: `}
-                    {excerptOf(plainText(body), query).map(
+                    {excerptOf(viewOf(message).searchText(body), query).map(
                         ({ matches, word }, index) =>
                             matches ? (
                                 <Text

@@ -2,16 +2,18 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 
+import type { AttachOption } from "../../messages/kindView";
+
 import { ActionMenu, IconButton } from "../../../components";
 import { TOUCH_TARGET } from "../../../theme";
-import { chooseFile, choosePhoto, type Picked } from "./attachments";
 
 interface Props {
     busy: boolean;
-    onPick: (pick: () => Promise<Picked | undefined>) => void;
+    options: AttachOption[];
+    onChoose: (option: AttachOption) => void;
 }
 
-export function AttachButton({ busy, onPick }: Props): ReactNode {
+export function AttachButton({ busy, options, onChoose }: Props): ReactNode {
     const [isOpen, setIsOpen] = useState(false);
     if (busy)
         return (
@@ -29,18 +31,11 @@ export function AttachButton({ busy, onPick }: Props): ReactNode {
                 onPress={() => setIsOpen(true)}
             />
             <ActionMenu
-                actions={[
-                    {
-                        icon: "image-outline",
-                        label: "Photo",
-                        onPress: () => onPick(choosePhoto),
-                    },
-                    {
-                        icon: "document-outline",
-                        label: "File",
-                        onPress: () => onPick(chooseFile),
-                    },
-                ]}
+                actions={options.map((option) => ({
+                    icon: option.icon,
+                    label: option.label,
+                    onPress: () => onChoose(option),
+                }))}
                 onClose={() => setIsOpen(false)}
                 title="Attach"
                 visible={isOpen}

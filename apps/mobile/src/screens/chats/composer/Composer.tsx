@@ -14,20 +14,21 @@ import {
     MAX_BODY_CHARACTERS,
     mentionAt,
     type Message,
+    type OutgoingFile,
+    type OutgoingMessage,
     watchDeletion,
 } from "@ecmw/store/chats";
 
-import type { NameOf } from "../conversation/useAuthorNames";
-import type { ChannelParts } from "../seams";
-import type { Picked } from "./attachments";
+import type { ChannelParts } from "../../communities/useChannelParts";
+import type { AttachOption, NameOf, PickedFile } from "../../messages/kindView";
 
 import { IconButton, type InputHandle, Notice } from "../../../components";
 import { bidiIsolate, formatSize } from "../../../lib/format";
 import { haptics } from "../../../lib/haptics";
 import { useCommand } from "../../../lib/useCommand";
 import { colors, space } from "../../../theme";
+import { attachOptionsIn, previewOf } from "../../messages/viewOf";
 import { useDraft } from "../hooks/useDraft";
-import { summarize } from "../wording";
 import { AttachButton } from "./AttachButton";
 import { Counter } from "./Counter";
 import { MentionPicker } from "./MentionPicker";
@@ -49,7 +50,7 @@ interface Props {
     onSent: () => void;
 }
 
-/** What is typed stays in here, so that a keystroke renders nothing else. */
+/** Holds the typed text itself, so that a keystroke renders nothing else. */
 export function Composer({
     conversationId,
     intent,
@@ -64,7 +65,9 @@ export function Composer({
     const [draft, setDraft] = useDraft(conversationId);
     // An edit has a text of its own, so the draft is still there afterwards.
     const [rewrite, setRewrite] = useState<{ of: Intent; text: string }>();
-    const [picked, setPicked] = useState<Picked>();
+    const [picked, setPicked] = useState<PickedFile>();
+    const [form, setForm] =
+        useState<Extract<AttachOption, { Form: unknown }>>();
     const [afterCaret, setAfterCaret] = useState(0);
 
     const edit = intent?.type === "edit" ? intent : undefined;
@@ -77,30 +80,40 @@ export function Composer({
     const caret = Math.max(0, text.length - afterCaret);
     const mention = suggestMentions && mentionAt(text, caret);
 
-    const attach = useCommand(
-        async (pick: () => Promise<Picked | undefined>) => {
-            const chosen = await pick();
+    const attach = useCommand(async (option: AttachOption) => {
+        if ("Form" in option) setForm(option);
+        else {
+            const chosen = await option.pick();
             if (chosen) setPicked(chosen);
-        },
-    );
+        }
+    });
+    async function send(
+        message: OutgoingMessage,
+        attached?: OutgoingFile,
+    ): Promise<void> {
+        const outgoing = { ...message, replyTo: intent?.message };
+        await (attached
+            ? files.send(conversationId, attached, outgoing)
+            : chats.send(conversationId, outgoing));
+        onSent();
+    }
+    function finish(): void {
+        haptics.committed();
+        if (intent) onIntentEnd();
+    }
     const submit = useCommand(async () => {
         attach.clearError();
         if (edit) {
             await edits.save(edit.message, text);
         } else {
-            const outgoing = { body: text, replyTo: intent?.message };
-            await (file
-                ? files.send(conversationId, file, outgoing)
-                : chats.send(conversationId, outgoing));
+            await send({ body: text }, file);
             // Whatever was typed while it was being saved stays.
             setDraft((now) =>
                 now.startsWith(text) ? now.slice(text.length) : "",
             );
             setPicked(undefined);
-            onSent();
         }
-        haptics.committed();
-        if (intent) onIntentEnd();
+        finish();
     });
 
     function change(typed: string): void {
@@ -133,7 +146,7 @@ export function Composer({
             {intent && (
                 <Strip
                     closeLabel={edit ? "Cancel edit" : "Cancel reply"}
-                    detail={summarize(intent.message)}
+                    detail={previewOf(intent.message)}
                     icon={edit ? "pencil-outline" : "arrow-undo-outline"}
                     onClose={onIntentEnd}
                     title={
@@ -146,11 +159,19 @@ export function Composer({
             {file && (
                 <Strip
                     closeLabel="Remove attachment"
-                    detail={`${formatSize(file.bytes.length)} · ${file.photo ? "Metadata removed" : "Sent as it is"}`}
+                    detail={`${formatSize(file.bytes.length)} · ${file.note}`}
                     icon="document-outline"
                     imageUri={file.previewUri}
                     onClose={() => setPicked(undefined)}
-                    title={file.photo ? "Photo" : file.name}
+                    title={file.title}
+                />
+            )}
+            {form && (
+                <form.Form
+                    onClose={() => setForm(undefined)}
+                    send={(message, attached) =>
+                        send(message, attached).then(finish)
+                    }
                 />
             )}
             <Counter length={length} />
@@ -158,7 +179,8 @@ export function Composer({
                 {!edit && (
                     <AttachButton
                         busy={attach.busy || (submit.busy && !!file)}
-                        onPick={attach.run}
+                        onChoose={attach.run}
+                        options={attachOptionsIn(conversationId)}
                     />
                 )}
                 <MessageInput

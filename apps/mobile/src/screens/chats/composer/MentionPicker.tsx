@@ -3,7 +3,8 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { shortKey } from "@ecmw/store/chats";
 
-import type { ChannelParts, Mentionable } from "../seams";
+import type { Mentionable } from "../../communities/useChannelParts";
+import type { ChannelParts } from "../../communities/useChannelParts";
 
 import { Avatar, Row } from "../../../components";
 import { space } from "../../../theme";

@@ -1,41 +1,26 @@
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
+
 import { Pressable, StyleSheet, View } from "react-native";
 
-import {
-    attachmentOf,
-    type Message,
-    messageKey,
-    RETRACTED_KIND,
-    typeOf,
-} from "@ecmw/store/chats";
+import { type Message, messageKey } from "@ecmw/store/chats";
 
-import { Text } from "../../../components";
-import { colors, fonts, radius, space } from "../../../theme";
-import { walletMessageBodies } from "../../wallet/chatSeam";
-import { FileBody } from "../files/FileBody";
-import { PhotoBody } from "../files/PhotoBody";
-import { RETRACTED } from "../wording";
-import { useMessageActions } from "./MessageActions";
-import { MessageText } from "./MessageText";
+import type { BodyProps } from "../../messages/kindView";
+
+import { colors, radius, space } from "../../../theme";
+import { useMessageActions } from "../../messages/MessageActions";
+import { viewOf } from "../../messages/viewOf";
 import { Quote } from "./Quote";
 import { Stamp } from "./Stamp";
 
-/** A Map, since a sender chooses the kind, and could choose "constructor". */
-const WALLET_BODIES = new Map(Object.entries(walletMessageBodies));
-
-export interface BubbleProps {
-    message: Message;
-    own: boolean;
+export interface BubbleProps extends BodyProps {
     author: string;
     heading: ReactNode;
-    /** What it replies to. Null if that is gone. */
+    /** The message that this one replies to. Null if the device does not have it. */
     quoted: Message | null | undefined;
     quotedAuthor: string;
     startsGroup: boolean;
     isHighlighted: boolean;
     mentionsMe: boolean;
-    /** False in a request, where links are plain text and photos wait for a tap. */
-    isTrusted: boolean;
 }
 
 export function Bubble({
@@ -51,34 +36,11 @@ export function Bubble({
     isTrusted,
 }: BubbleProps): ReactNode {
     const actions = useMessageActions();
-    const attachment = useMemo(() => attachmentOf(message), [message]);
+    const { Body, Caption, isWide } = viewOf(message);
     const showMenu = (): void => actions().showMenu(message);
-    // The list reuses a bubble for other messages, and what has state of its own must not come along.
+    // The list recycles bubbles, and a body's state must not pass to another message.
     const key = messageKey(message);
-    const WalletBody =
-        typeOf(message.conversationId) === "direct"
-            ? WALLET_BODIES.get(message.kind)
-            : undefined;
-    const stamp = (
-        <Stamp author={author} message={message} onMenu={showMenu} own={own} />
-    );
-
-    function words(): ReactNode {
-        if (message.kind === RETRACTED_KIND)
-            return (
-                <Text color="muted" style={styles.retracted}>
-                    {RETRACTED}
-                </Text>
-            );
-        if (WalletBody || message.body === attachment?.name) return null;
-        return (
-            <MessageText
-                body={message.body}
-                hasLinks={isTrusted}
-                onLongPress={showMenu}
-            />
-        );
-    }
+    const bodyProps = { isTrusted, message, own };
 
     return (
         <Pressable
@@ -89,7 +51,7 @@ export function Bubble({
                 styles.bubble,
                 own && styles.own,
                 !startsGroup && (own ? styles.ownJoined : styles.joined),
-                attachment && styles.withFile,
+                isWide(message) && styles.wide,
                 mentionsMe && styles.mention,
                 isHighlighted && styles.highlighted,
                 pressed && styles.pressed,
@@ -104,27 +66,15 @@ export function Bubble({
                     onLongPress={showMenu}
                 />
             )}
-            {WalletBody && <WalletBody key={key} message={message} own={own} />}
-            {attachment?.photo ? (
-                <PhotoBody
-                    isTrusted={isTrusted}
-                    key={key}
+            {Body && <Body key={key} {...bodyProps} />}
+            <View style={styles.captionRow}>
+                {Caption && <Caption {...bodyProps} />}
+                <Stamp
+                    author={author}
                     message={message}
-                    shape={attachment.photo}
-                    size={attachment.size}
+                    onMenu={showMenu}
+                    own={own}
                 />
-            ) : (
-                attachment && (
-                    <FileBody
-                        attachment={attachment}
-                        key={key}
-                        message={message}
-                    />
-                )
-            )}
-            <View style={styles.words}>
-                {words()}
-                {stamp}
             </View>
         </Pressable>
     );
@@ -151,16 +101,15 @@ const styles = StyleSheet.create({
     },
     joined: { borderTopLeftRadius: TIGHT_CORNER },
     ownJoined: { borderTopRightRadius: TIGHT_CORNER },
-    withFile: { width: 264 },
+    wide: { width: 264 },
     mention: { borderColor: colors.owner },
     highlighted: { borderColor: colors.text },
     pressed: { opacity: 0.8 },
     // The stamp shares a short message's line, and drops below a long one.
-    words: {
+    captionRow: {
         alignItems: "flex-end",
         columnGap: space.sm,
         flexDirection: "row",
         flexWrap: "wrap",
     },
-    retracted: { flexShrink: 1, fontFamily: fonts.italic },
 });

@@ -12,13 +12,13 @@ import {
     space,
     TOUCH_TARGET,
 } from "../../../theme";
+import { useMessageActions } from "../../messages/MessageActions";
+import { kindsIn } from "../../messages/viewOf";
 import { Bubble, type BubbleProps } from "./Bubble";
-import { useMessageActions } from "./MessageActions";
-import { Reactions } from "./Reactions";
 
 interface Props extends Omit<BubbleProps, "heading">, Omit<MessageRow, "key"> {
     isByOwner: boolean;
-    /** Someone else's post in a channel. */
+    /** True for someone else's post in a channel. */
     showsAuthor: boolean;
 }
 
@@ -41,7 +41,7 @@ function Divider({
     );
 }
 
-function Said({
+function AuthoredMessage({
     isByOwner,
     showsAuthor,
     ...bubble
@@ -71,8 +71,8 @@ function Said({
     return (
         <View
             style={[
-                styles.line,
-                own && styles.ownLine,
+                styles.row,
+                own && styles.ownRow,
                 showsAuthor && styles.besideAvatar,
                 startsGroup && styles.apart,
             ]}
@@ -97,7 +97,12 @@ function Said({
             )}
             <View style={[styles.column, own && styles.ownColumn]}>
                 <Bubble heading={heading} {...bubble} />
-                <Reactions message={message} />
+                {kindsIn(message.conversationId).map(
+                    ({ annotation, name }) =>
+                        annotation?.Footer && (
+                            <annotation.Footer key={name} message={message} />
+                        ),
+                )}
                 {message.state === "failed" && (
                     <View style={styles.failure}>
                         <Text
@@ -125,9 +130,9 @@ function Said({
 export const MessageItem = memo(function MessageItem({
     startsDay,
     startsUnread,
-    ...said
+    ...rest
 }: Props) {
-    const { body, senderKey, sentAt } = said.message;
+    const { body, senderKey, sentAt } = rest.message;
     return (
         <>
             {startsDay && <Divider label={formatDay(sentAt)} />}
@@ -142,7 +147,7 @@ export const MessageItem = memo(function MessageItem({
                     {body}
                 </Text>
             ) : (
-                <Said {...said} />
+                <AuthoredMessage {...rest} />
             )}
         </>
     );
@@ -164,8 +169,8 @@ const styles = StyleSheet.create({
         paddingHorizontal: space.xl,
         paddingTop: space.md,
     },
-    line: { flexDirection: "row", paddingHorizontal: space.md, paddingTop: 2 },
-    ownLine: { justifyContent: "flex-end" },
+    row: { flexDirection: "row", paddingHorizontal: space.md, paddingTop: 2 },
+    ownRow: { justifyContent: "flex-end" },
     besideAvatar: { paddingLeft: TOUCH_TARGET + space.xs },
     apart: { paddingTop: 10 },
     avatar: {

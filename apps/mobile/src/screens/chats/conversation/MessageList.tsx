@@ -19,13 +19,14 @@ import {
     type TimelineState,
 } from "@ecmw/store/chats";
 
+import type { ChannelParts } from "../../communities/useChannelParts";
+import type { NameOf } from "../../messages/kindView";
 import type { TimelineMoves } from "../hooks/useTimeline";
-import type { ChannelParts } from "../seams";
 
 import { Button, IconButton, UnreadPill } from "../../../components";
+import { useOwnKey } from "../../../lib/useOwnKey";
 import { colors, radius, space } from "../../../theme";
 import { MessageItem } from "./MessageItem";
-import { type NameOf, useOwnKey } from "./useAuthorNames";
 import { useStickToEnd } from "./useStickToEnd";
 
 const FROM_THE_END = { startRenderingFromBottom: true };

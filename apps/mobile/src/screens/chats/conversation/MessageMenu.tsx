@@ -1,32 +1,21 @@
 import { type ReactNode, useState } from "react";
 
-import { useAccount } from "@ecmw/store";
-import {
-    attachmentOf,
-    type Message,
-    RETRACTED_KIND,
-    tallyReactions,
-    TEXT_KIND,
-} from "@ecmw/store/chats";
+import type { Message } from "@ecmw/store/chats";
 
-import type { Intent } from "../composer/Composer";
+import { useAccount } from "@ecmw/store";
+
+import type { MessageActions } from "../../messages/kindView";
+import type { NameOf } from "../../messages/kindView";
 
 import {
     ActionMenu,
     ConfirmDialog,
     type MenuAction,
-    Section,
     Text,
 } from "../../../components";
-import { copyText } from "../../../lib/clipboard";
 import { bidiIsolate } from "../../../lib/format";
-import { haptics } from "../../../lib/haptics";
-import { summarize } from "../wording";
-import { ReactionPicker } from "./ReactionPicker";
-import { MOST_TALLIES } from "./Reactions";
-import { type NameOf, useOwnKey } from "./useAuthorNames";
-
-const MOST_NAMES = 10;
+import { useOwnKey } from "../../../lib/useOwnKey";
+import { kindsIn, previewOf, viewOf } from "../../messages/viewOf";
 
 const DELETIONS = {
     here: {
@@ -46,8 +35,7 @@ interface Props {
     mayWrite: boolean;
     nameOf: NameOf;
     extraActions: MenuAction[];
-    onIntent: (intent: Intent) => void;
-    onReact: (emoji: null | string) => void;
+    actions: MessageActions;
     onClose: () => void;
 }
 
@@ -56,8 +44,7 @@ export function MessageMenu({
     mayWrite,
     nameOf,
     extraActions,
-    onIntent,
-    onReact,
+    actions,
     onClose,
 }: Props): ReactNode {
     const { chats, retractions } = useAccount();
@@ -83,44 +70,41 @@ export function MessageMenu({
         );
     }
 
-    const isWhole = message.kind !== RETRACTED_KIND;
-    const mayAnswer = mayWrite && isWhole;
-    const mayChange = mayAnswer && message.senderKey === ownKey;
-    const tallies = tallyReactions(message);
-    const deletion = (reach: keyof typeof DELETIONS): MenuAction => ({
+    const view = viewOf(message);
+    const kinds = kindsIn(message.conversationId);
+    const own = message.senderKey === ownKey;
+    const mayRespond = mayWrite && view.hasContent;
+    const context = {
+        actions,
+        closeMenu: onClose,
+        mayRespond,
+        message,
+        nameOf,
+        own,
+    };
+    const deletion = (scope: keyof typeof DELETIONS): MenuAction => ({
         danger: true,
-        icon: reach === "here" ? "trash-outline" : "trash-bin-outline",
-        label: DELETIONS[reach].title,
-        onPress: () => setAsking(reach),
+        icon: scope === "here" ? "trash-outline" : "trash-bin-outline",
+        label: DELETIONS[scope].title,
+        onPress: () => setAsking(scope),
         staysOpen: true,
     });
 
     return (
         <ActionMenu
             actions={[
-                mayAnswer && {
+                mayRespond && {
                     icon: "arrow-undo-outline",
                     label: "Reply",
-                    onPress: () => onIntent({ type: "reply", message }),
+                    onPress: () => actions.reply(message),
                 },
-                isWhole &&
-                    message.body !== attachmentOf(message)?.name && {
-                        icon: "copy-outline",
-                        label: "Copy",
-                        onPress: () =>
-                            void copyText(message.body).then(
-                                haptics.succeeded,
-                                haptics.refused,
-                            ),
-                    },
-                mayChange &&
-                    message.kind === TEXT_KIND && {
-                        icon: "pencil-outline",
-                        label: "Edit",
-                        onPress: () => onIntent({ type: "edit", message }),
-                    },
+                ...view.menuActions(context),
+                ...kinds.flatMap(
+                    ({ annotation }) =>
+                        annotation?.menuActions?.(context) ?? [],
+                ),
                 deletion("here"),
-                mayChange && deletion("everywhere"),
+                mayRespond && own && deletion("everywhere"),
                 ...extraActions,
             ]}
             onClose={onClose}
@@ -128,41 +112,13 @@ export function MessageMenu({
             visible
         >
             <Text numberOfLines={2} variant="caption">
-                {bidiIsolate(nameOf(message.senderKey))}: {summarize(message)}
+                {bidiIsolate(nameOf(message.senderKey))}: {previewOf(message)}
             </Text>
-            {mayAnswer && (
-                <ReactionPicker
-                    chosen={
-                        tallies.find(({ senderKeys }) =>
-                            senderKeys.includes(ownKey),
-                        )?.emoji
-                    }
-                    onChoose={(emoji) => {
-                        onClose();
-                        onReact(emoji);
-                    }}
-                />
-            )}
-            {tallies.length > 0 && (
-                <Section>
-                    {tallies
-                        .slice(0, MOST_TALLIES)
-                        .map(({ emoji, senderKeys }) => (
-                            <Text
-                                color="secondary"
-                                key={emoji}
-                                variant="caption"
-                            >
-                                {emoji}{" "}
-                                {senderKeys
-                                    .slice(0, MOST_NAMES)
-                                    .map((key) => bidiIsolate(nameOf(key)))
-                                    .join(", ")}
-                                {senderKeys.length > MOST_NAMES &&
-                                    ` and ${senderKeys.length - MOST_NAMES} more`}
-                            </Text>
-                        ))}
-                </Section>
+            {kinds.map(
+                ({ annotation, name }) =>
+                    annotation?.MenuSection && (
+                        <annotation.MenuSection key={name} {...context} />
+                    ),
             )}
         </ActionMenu>
     );

@@ -12,8 +12,8 @@ import {
     space,
     TOUCH_TARGET,
 } from "../../../theme";
-import { summarize } from "../wording";
-import { useMessageActions } from "./MessageActions";
+import { useMessageActions } from "../../messages/MessageActions";
+import { previewOf } from "../../messages/viewOf";
 
 interface Props {
     /** Null if this device does not have it. */
@@ -33,7 +33,7 @@ export function Quote({ message, author, onLongPress }: Props): ReactNode {
             </View>
         );
     const { ink } = colorsForKey(message.senderKey);
-    const summary = summarize(message);
+    const summary = previewOf(message);
     return (
         <Pressable
             aria-label={`In reply to ${author}: ${summary}`}

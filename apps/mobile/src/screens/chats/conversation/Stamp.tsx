@@ -2,11 +2,12 @@ import type { ReactNode } from "react";
 
 import { StyleSheet, View } from "react-native";
 
-import { type Message, RETRACTED_KIND } from "@ecmw/store/chats";
+import type { Message } from "@ecmw/store/chats";
 
 import { Icon, Text } from "../../../components";
 import { formatTime } from "../../../lib/format";
 import { fonts, space } from "../../../theme";
+import { viewOf } from "../../messages/viewOf";
 
 const STATES: Record<Message["state"], string> = {
     queued: "Queued",
@@ -31,11 +32,11 @@ interface Props {
 
 /** The time and delivery state. A screen reader also hears the author here, and opens the menu from it. */
 export function Stamp({ message, own, author, onMenu }: Props): ReactNode {
-    const { edit, expiresAt, kind, sentAt, state } = message;
+    const { edit, expiresAt, sentAt, state } = message;
     const facts = [
         edit && "Edited",
         formatTime(sentAt),
-        own && kind !== RETRACTED_KIND && STATES[state],
+        own && viewOf(message).hasContent && STATES[state],
     ].filter(Boolean);
     return (
         <View

@@ -1,23 +1,15 @@
-import { useAppSelector } from "@ecmw/store";
 import { shortKey, type TimelineState } from "@ecmw/store/chats";
 
-import type { ChannelParts } from "../seams";
+import type { NameOf } from "../../messages/kindView";
 
-export type NameOf = (chatKey: string) => string;
+import { useOwnKey } from "../../../lib/useOwnKey";
 
-export function useOwnKey(): string {
-    return useAppSelector(({ settings }) => settings.chatKey);
-}
-
-export function useAuthorNames(
-    timeline: TimelineState | undefined,
-    channel: ChannelParts | undefined,
-): NameOf {
+export function useAuthorNames(timeline: TimelineState | undefined): NameOf {
     const ownKey = useOwnKey();
     return (chatKey) => {
         if (chatKey === ownKey) return "You";
-        const name = channel?.nameOf?.(chatKey) ?? timeline?.names[chatKey];
-        // Nobody else gets to be called what the reader is.
+        const name = timeline?.names[chatKey];
+        // Someone who calls themselves "You" must not pass for this person.
         return !name || /^you$/i.test(name) ? shortKey(chatKey) : name;
     };
 }

@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { type Chat, RETRACTED_KIND, SYSTEM_SENDER } from "@ecmw/store/chats";
+import { type Chat, SYSTEM_SENDER, TEXT_KIND } from "@ecmw/store/chats";
 
 import { Avatar, Icon, Row, Text, UnreadPill } from "../../../components";
 import { formatRecency } from "../../../lib/format";
 import { space } from "../../../theme";
-import { summarize } from "../wording";
+import { previewOf, viewOf } from "../../messages/viewOf";
 
 interface Props {
     chat: Chat;
@@ -14,20 +14,26 @@ interface Props {
     onLongPress?: ((conversationId: string) => void) | undefined;
 }
 
-function previewOf({ draft, id, last, unreadCount }: Chat): ReactNode {
+function subtitleOf({ draft, id, last, unreadCount }: Chat): ReactNode {
     if (draft && unreadCount === 0)
         return (
             <>
                 <Text color="danger" variant="caption">
                     Draft:
                 </Text>{" "}
-                {summarize({ body: draft, kind: "" })}
+                {previewOf({
+                    body: draft,
+                    conversationId: id,
+                    kind: TEXT_KIND,
+                })}
             </>
         );
     if (!last) return "No messages yet";
+    const message = { ...last, conversationId: id };
     const isOwn = last.senderKey !== id && last.senderKey !== SYSTEM_SENDER;
     return (
-        (isOwn && last.kind !== RETRACTED_KIND ? "You: " : "") + summarize(last)
+        (isOwn && viewOf(message).hasContent ? "You: " : "") +
+        previewOf(message)
     );
 }
 
@@ -44,7 +50,7 @@ export const ChatRow = memo(function ChatRow({
             oneLine
             onLongPress={onLongPress && (() => onLongPress(id))}
             onPress={() => onOpen(id)}
-            subtitle={previewOf(chat)}
+            subtitle={subtitleOf(chat)}
             testID="chat-row"
             title={title}
             trailing={

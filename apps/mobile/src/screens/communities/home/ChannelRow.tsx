@@ -10,7 +10,7 @@ import { Row, Text, UnreadPill } from "../../../components";
 import { countOf } from "../../../lib/countOf";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { colors, radius, space } from "../../../theme";
-import { summarize } from "../../chats/wording";
+import { previewOf } from "../../messages/viewOf";
 import { NamedIcon } from "../parts/NamedIcon";
 
 interface Props {
@@ -39,7 +39,7 @@ export function ChannelRow({
             onPress={() =>
                 navigation.navigate("Conversation", { conversationId })
             }
-            subtitle={last && summarize(last)}
+            subtitle={last && previewOf({ ...last, conversationId })}
             testID="channel-row"
             title={`#${name}`}
             trailing={

@@ -7,7 +7,7 @@ import type { Attachment, Message } from "@ecmw/store/chats";
 import { IconTile, Text } from "../../../components";
 import { formatSize } from "../../../lib/format";
 import { colors, fonts, space } from "../../../theme";
-import { useMessageActions } from "../conversation/MessageActions";
+import { useMessageActions } from "../MessageActions";
 import { Transfer } from "./Transfer";
 import { useSaveFile } from "./useFile";
 

@@ -8,15 +8,15 @@ import {
     selectWallet,
 } from "@ecmw/store/wallet";
 
-import type { BodyProps } from "./types";
+import type { BodyProps, KindView } from "../kindView";
 
 import { Button, Text } from "../../../components";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
-import { useWalletWatch } from "../hooks/useWallet";
-import { paymentStatus } from "./paymentStatus";
-import { SumCard } from "./SumCard";
+import { paymentStatus } from "../../wallet/chat/paymentStatus";
+import { SumCard } from "../../wallet/chat/SumCard";
+import { useWalletWatch } from "../../wallet/hooks/useWallet";
 
-export function PaymentBody({ message, own }: BodyProps): ReactNode {
+function PaymentBody({ message, own }: BodyProps): ReactNode {
     const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
     const wallet = useAppSelector(selectWallet);
@@ -56,3 +56,10 @@ export function PaymentBody({ message, own }: BodyProps): ReactNode {
         </SumCard>
     );
 }
+
+/** A claim is checked against a contact's proven address. A channel has none, so it must never show this card. */
+export const paymentView: KindView = {
+    name: paymentKind.name,
+    directOnly: true,
+    message: { Body: PaymentBody, Caption: null },
+};

@@ -1,31 +1,59 @@
 import { type ReactNode, useState } from "react";
 import { Keyboard } from "react-native";
 
+import type { Message } from "@ecmw/store/chats";
+
 import { useAccount, useAppSelector } from "@ecmw/store";
-import { type Message, RETRACTED_KIND } from "@ecmw/store/chats";
 import {
     hasEnded,
-    isInviteLink,
     mayManage,
     type MemberView,
     selectCommunityOfChannel,
 } from "@ecmw/store/communities";
-
-import type { ChannelParts, Mentionable } from "../chats/seams";
 
 import {
     ConfirmDialog,
     IconButton,
     type MenuAction,
     Notice,
-    Row,
 } from "../../components";
+import { useOwnKey } from "../../lib/useOwnKey";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
+import { viewOf } from "../messages/viewOf";
 import { MemberCard } from "./members/MemberCard";
 import { CommunityTile } from "./parts/CommunityTile";
 import { PendingWrites } from "./parts/PendingWrites";
 
 const MOST_SUGGESTED = 9;
+
+/** The parts that a community adds to the conversation screen for one of its channels. */
+export interface ChannelParts {
+    title: string;
+    subtitle?: string | undefined;
+    /** Between Back and the title. */
+    leading?: ReactNode;
+    /** IconButtons in the header. */
+    actions?: ReactNode;
+    /** Under the header. Sheets can go here too. */
+    banner?: ReactNode;
+    /** Shown in place of the composer, when this person cannot post. */
+    readOnlyReason?: string | undefined;
+    /** Added to a message's long-press menu. */
+    messageActions?: ((message: Message) => MenuAction[]) | undefined;
+    /** This author's posts get the crown. */
+    ownerKey?: string | undefined;
+    /** Called on a tap on an author's avatar. */
+    onAuthorPress?: ((chatKey: string) => void) | undefined;
+    /** Finds the members to suggest for what is typed after an @. Choosing one writes `@name `. */
+    suggestMentions?: ((typed: string) => Promise<Mentionable[]>) | undefined;
+    /** A post that mentions this person is highlighted. */
+    mentionsMe?: ((message: Message) => boolean) | undefined;
+}
+
+export interface Mentionable {
+    chatKey: string;
+    name: string;
+}
 
 function mentionable({ chatKey, isSelf, mention }: MemberView): Mentionable[] {
     return chatKey && !isSelf ? [{ chatKey, name: mention.slice(1) }] : [];
@@ -37,7 +65,7 @@ export function useChannelParts(
 ): ChannelParts | undefined {
     const { communities } = useAccount();
     const navigation = useAppNavigation();
-    const ownKey = useAppSelector(({ settings }) => settings.chatKey);
+    const ownKey = useOwnKey();
     const community = useAppSelector((state) =>
         selectCommunityOfChannel(state, conversationId),
     );
@@ -51,7 +79,7 @@ export function useChannelParts(
     const isOver = hasEnded(community);
 
     const moderation = (message: Message): MenuAction[] =>
-        message.senderKey === ownKey || message.kind === RETRACTED_KIND
+        message.senderKey === ownKey || !viewOf(message).hasContent
             ? []
             : [
                   {
@@ -115,18 +143,4 @@ export function useChannelParts(
             ).members.flatMap(mentionable),
         mentionsMe: ({ body }) => communities.mentionsMe(body),
     };
-}
-
-/** Drawn under a message for each link in it. It fetches nothing, and is null unless the link is an invite. */
-export function InviteCard({ url }: { url: string }): ReactNode {
-    const navigation = useAppNavigation();
-    if (!isInviteLink(url)) return null;
-    return (
-        <Row
-            icon="people-outline"
-            onPress={() => navigation.navigate("JoinCommunity", { link: url })}
-            subtitle="See it before you join"
-            title="Community invite"
-        />
-    );
 }

@@ -7,25 +7,14 @@ import {
     useRef,
 } from "react";
 
-import type { Message, Target } from "@ecmw/store/chats";
-
-/** What a bubble can ask of the screen around it. */
-interface MessageActions {
-    jump: (target: Target) => void;
-    openLink: (url: string) => void;
-    react: (message: Message, emoji: null | string) => void;
-    retry: (message: Message) => void;
-    showAuthor: (chatKey: string) => void;
-    showMenu: (message: Message) => void;
-    showPhoto: (message: Message) => void;
-}
+import type { MessageActions } from "./kindView";
 
 interface Props {
     actions: MessageActions;
     children: ReactNode;
 }
 
-// It holds a ref, so that a render of the screen does not render every bubble.
+// The context holds a ref, so that a render of the screen does not render every bubble.
 const Context = createContext<null | RefObject<MessageActions>>(null);
 
 export function MessageActionsProvider({
@@ -39,7 +28,7 @@ export function MessageActionsProvider({
     return <Context value={latest}>{children}</Context>;
 }
 
-/** Call the result inside a handler. */
+/** Returns a getter. Call it inside an event handler, so that it reads the latest actions. */
 export function useMessageActions(): () => MessageActions {
     const latest = use(Context);
     if (!latest) throw new Error("A message is outside a conversation.");

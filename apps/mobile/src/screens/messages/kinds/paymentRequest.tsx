@@ -7,15 +7,15 @@ import {
     selectWallet,
 } from "@ecmw/store/wallet";
 
-import type { BodyProps } from "./types";
+import type { BodyProps, KindView } from "../kindView";
 
 import { Button, Text } from "../../../components";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
-import { useWalletWatch } from "../hooks/useWallet";
-import { paymentStatus } from "./paymentStatus";
-import { SumCard } from "./SumCard";
+import { paymentStatus } from "../../wallet/chat/paymentStatus";
+import { SumCard } from "../../wallet/chat/SumCard";
+import { useWalletWatch } from "../../wallet/hooks/useWallet";
 
-export function PaymentRequestBody({ message, own }: BodyProps): ReactNode {
+function PaymentRequestBody({ message, own }: BodyProps): ReactNode {
     const navigation = useAppNavigation();
     const wallet = useAppSelector(selectWallet);
     const sum = paymentRequestKind.read(message);
@@ -61,3 +61,9 @@ export function PaymentRequestBody({ message, own }: BodyProps): ReactNode {
         </SumCard>
     );
 }
+
+export const paymentRequestView: KindView = {
+    name: paymentRequestKind.name,
+    directOnly: true,
+    message: { Body: PaymentRequestBody, Caption: null },
+};

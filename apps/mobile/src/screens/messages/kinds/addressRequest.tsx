@@ -3,16 +3,16 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAccount, useAppSelector } from "@ecmw/store";
-import { selectWallet } from "@ecmw/store/wallet";
+import { addressRequestKind, selectWallet } from "@ecmw/store/wallet";
 
-import type { BodyProps } from "./types";
+import type { BodyProps, KindView } from "../kindView";
 
 import { Button, Notice, Tag, Text } from "../../../components";
 import { useCommand } from "../../../lib/useCommand";
 import { space } from "../../../theme";
-import { SHARING_WARNING } from "../wording";
+import { SHARING_WARNING } from "../../wallet/wording";
 
-export function AddressRequestBody({
+function AddressRequestBody({
     message: { conversationId },
     own,
 }: BodyProps): ReactNode {
@@ -48,6 +48,12 @@ export function AddressRequestBody({
         </View>
     );
 }
+
+export const addressRequestView: KindView = {
+    name: addressRequestKind.name,
+    directOnly: true,
+    message: { Body: AddressRequestBody, Caption: null },
+};
 
 const styles = StyleSheet.create({
     body: { alignItems: "flex-start", gap: space.sm },

@@ -13,7 +13,7 @@ const EMOJI =
     );
 
 interface Props {
-    /** This person's present reaction. Choosing it again gives null. */
+    /** This person's current reaction. Choosing it again calls `onChoose` with null. */
     chosen: string | undefined;
     onChoose: (emoji: null | string) => void;
 }

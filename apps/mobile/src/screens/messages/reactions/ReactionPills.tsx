@@ -2,17 +2,17 @@ import type { ReactNode } from "react";
 
 import { Pressable, StyleSheet, View } from "react-native";
 
-import { type Message, tallyReactions } from "@ecmw/store/chats";
+import { type Message, reactionKind, tallyReactions } from "@ecmw/store/chats";
 
 import { Text } from "../../../components";
+import { useOwnKey } from "../../../lib/useOwnKey";
 import { colors, radius, space, TOUCH_TARGET } from "../../../theme";
-import { useMessageActions } from "./MessageActions";
-import { useOwnKey } from "./useAuthorNames";
+import { useMessageActions } from "../MessageActions";
 
 export const MOST_TALLIES = 8;
 
 /** A tap adds one's own, or takes it back. A long press shows who reacted. */
-export function Reactions({ message }: { message: Message }): ReactNode {
+export function ReactionPills({ message }: { message: Message }): ReactNode {
     const actions = useMessageActions();
     const ownKey = useOwnKey();
     const tallies = tallyReactions(message).slice(0, MOST_TALLIES);
@@ -27,7 +27,9 @@ export function Reactions({ message }: { message: Message }): ReactNode {
                         key={emoji}
                         onLongPress={() => actions().showMenu(message)}
                         onPress={() =>
-                            actions().react(message, isMine ? null : emoji)
+                            actions().annotate(message, reactionKind, {
+                                emoji: isMine ? null : emoji,
+                            })
                         }
                         role="button"
                         style={({ pressed }) => [
@@ -54,7 +56,7 @@ const styles = StyleSheet.create({
         flexWrap: "wrap",
         maxWidth: "100%",
     },
-    // The target is taller than the pill, and gives the difference back.
+    // The touch target is taller than the pill, and the negative margin cancels the extra height.
     target: {
         justifyContent: "center",
         marginVertical: -6,

@@ -3,7 +3,9 @@ import type { ReactNode } from "react";
 import { Image } from "expo-image";
 import { StyleSheet } from "react-native";
 
-import { attachmentOf, type Message } from "@ecmw/store/chats";
+import { attachmentOf } from "@ecmw/store/chats";
+
+import type { ViewerProps } from "../kindView";
 
 import {
     ErrorState,
@@ -14,17 +16,15 @@ import {
     TopLayer,
 } from "../../../components";
 import { formatDay, formatTime } from "../../../lib/format";
-import { PHOTO_NAME } from "../wording";
+import { PHOTO_NAME } from "./pick";
 import { usePhoto, useSaveFile } from "./useFile";
 import { Zoomable } from "./Zoomable";
 
-interface Props {
-    message: Message;
-    author: string;
-    onClose: () => void;
-}
-
-export function PhotoViewer({ message, author, onClose }: Props): ReactNode {
+export function PhotoViewer({
+    message,
+    author,
+    onClose,
+}: ViewerProps): ReactNode {
     const [photo, load] = usePhoto(message, true);
     const save = useSaveFile(message, PHOTO_NAME);
     // Its author can delete it while it is open.

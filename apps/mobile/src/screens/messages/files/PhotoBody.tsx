@@ -8,7 +8,7 @@ import type { Message } from "@ecmw/store/chats";
 import { Icon, Text } from "../../../components";
 import { formatSize } from "../../../lib/format";
 import { colors, radius, space } from "../../../theme";
-import { useMessageActions } from "../conversation/MessageActions";
+import { useMessageActions } from "../MessageActions";
 import { Transfer } from "./Transfer";
 import { usePhoto } from "./useFile";
 
@@ -48,7 +48,7 @@ export function PhotoBody({
                 onLongPress={() => actions().showMenu(message)}
                 onPress={() =>
                     photo.status === "ready"
-                        ? actions().showPhoto(message)
+                        ? actions().showViewer(message)
                         : load()
                 }
                 role="button"

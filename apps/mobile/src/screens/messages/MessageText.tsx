@@ -1,38 +1,51 @@
 import { type ReactNode, useMemo } from "react";
 import { Text as Inline, StyleSheet, View } from "react-native";
 
-import { isFewEmoji, linksIn, parseMarkup, type Span } from "@ecmw/store/chats";
+import {
+    attachmentOf,
+    isFewEmoji,
+    linksIn,
+    type Message,
+    parseMarkup,
+    type Span,
+} from "@ecmw/store/chats";
 
-import { Text } from "../../../components";
-import { colors, fonts, monospaced, space } from "../../../theme";
-import { InviteCard } from "../../communities/chatSeam";
+import type { BodyProps } from "./kindView";
+
+import { Text } from "../../components";
+import { colors, fonts, monospaced, space } from "../../theme";
+import { InviteCard } from "./InviteCard";
 import { useMessageActions } from "./MessageActions";
 
 const MOST_CARDS = 5;
 
-interface Props {
-    body: string;
-    hasLinks: boolean;
-    onLongPress: () => void;
+/** A file without a caption has its name as its body. */
+export function hasText(message: Message): boolean {
+    return message.body !== attachmentOf(message)?.name;
 }
 
-export function MessageText({ body, hasLinks, onLongPress }: Props): ReactNode {
+export function MessageText({ isTrusted, message }: BodyProps): ReactNode {
+    const { body } = message;
     const actions = useMessageActions();
-    const blocks = useMemo(() => parseMarkup(body), [body]);
+    const blocks = useMemo(
+        () => hasText(message) && parseMarkup(message.body),
+        [message],
+    );
+    if (!blocks) return null;
 
-    function draw(
+    function renderSpan(
         { styles: names, text, url }: Span,
         index: number,
     ): ReactNode {
-        const look = names.map((name) => styles[name]);
-        if (url && hasLinks)
+        const style = names.map((name) => styles[name]);
+        if (url && isTrusted)
             return (
                 <Inline
                     key={index}
-                    onLongPress={onLongPress}
+                    onLongPress={() => actions().showMenu(message)}
                     onPress={() => actions().openLink(url)}
                     role="link"
-                    style={[look, styles.link]}
+                    style={[style, styles.link]}
                 >
                     {text}
                 </Inline>
@@ -40,7 +53,7 @@ export function MessageText({ body, hasLinks, onLongPress }: Props): ReactNode {
         return names.length === 0 ? (
             text
         ) : (
-            <Inline key={index} style={look}>
+            <Inline key={index} style={style}>
                 {text}
             </Inline>
         );
@@ -60,11 +73,11 @@ export function MessageText({ body, hasLinks, onLongPress }: Props): ReactNode {
                     </Text>
                 ) : (
                     <Text key={index} style={isFewEmoji(body) && styles.emoji}>
-                        {block.spans.map(draw)}
+                        {block.spans.map(renderSpan)}
                     </Text>
                 ),
             )}
-            {hasLinks &&
+            {isTrusted &&
                 linksIn(blocks)
                     .slice(0, MOST_CARDS)
                     .map((url) => <InviteCard key={url} url={url} />)}

@@ -1,0 +1,5 @@
+import { useAppSelector } from "@ecmw/store";
+
+export function useOwnKey(): string {
+    return useAppSelector(({ settings }) => settings.chatKey);
+}

@@ -1,0 +1,20 @@
+import type { KindView } from "../kindView";
+
+import { addressRequestView } from "./addressRequest";
+import { fileView } from "./file";
+import { paymentView } from "./payment";
+import { paymentRequestView } from "./paymentRequest";
+import { reactionView } from "./reaction";
+import { retractedView } from "./retracted";
+import { textView } from "./text";
+
+/** Every kind that the app can draw, in chats and channels alike. Menus list their entries in this order. */
+export const KINDS: KindView[] = [
+    textView,
+    fileView,
+    retractedView,
+    addressRequestView,
+    paymentView,
+    paymentRequestView,
+    reactionView,
+];
