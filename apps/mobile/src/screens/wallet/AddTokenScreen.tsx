@@ -15,7 +15,7 @@ import {
 } from "../../components";
 import { readField } from "../../lib/readField";
 import { useCommand } from "../../lib/useCommand";
-import { useLiveAnswer } from "./hooks/useLiveAnswer";
+import { usePolledQuery } from "./hooks/usePolledQuery";
 
 export function AddTokenScreen({
     navigation,
@@ -24,7 +24,7 @@ export function AddTokenScreen({
     const { wallet } = useAccount();
     const [typed, setTyped] = useState(route.params?.contract ?? "");
     const { error, value: contract } = readField(typed, parseAddress);
-    const found = useLiveAnswer(
+    const found = usePolledQuery(
         contract === undefined ? undefined : [contract],
         () =>
             contract === undefined

@@ -5,7 +5,7 @@ import { useAccount } from "@ecmw/store";
 import type { ScreenProps } from "../../navigation/types";
 
 import { LoadingState, Notice, Screen, Text } from "../../components";
-import { useLiveAnswer } from "./hooks/useLiveAnswer";
+import { usePolledQuery } from "./hooks/usePolledQuery";
 import { useWallet } from "./hooks/useWallet";
 import { ConfirmTransaction } from "./parts/ConfirmTransaction";
 import { TransactionReview } from "./parts/TransactionReview";
@@ -28,7 +28,7 @@ export function ReplaceScreen({
     const account = useAccount();
     const wallet = useWallet();
     const { hash, way } = route.params;
-    const prepared = useLiveAnswer([hash, way], () =>
+    const prepared = usePolledQuery([hash, way], () =>
         account.wallet.builder.replacement(hash, way),
     );
     return (

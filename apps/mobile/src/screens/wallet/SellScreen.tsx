@@ -15,7 +15,7 @@ import type { ScreenProps } from "../../navigation/types";
 
 import { readField } from "../../lib/readField";
 import { useCardForm } from "./hooks/useCardForm";
-import { useLiveAnswer } from "./hooks/useLiveAnswer";
+import { usePolledQuery } from "./hooks/usePolledQuery";
 import { useWallet } from "./hooks/useWallet";
 import { AmountField } from "./parts/AmountField";
 import { AssetPicker } from "./parts/AssetPicker";
@@ -38,7 +38,7 @@ export function SellScreen({ navigation }: ScreenProps<"Sell">): ReactNode {
             wallet.prices,
         ),
     );
-    const prepared = useLiveAnswer(
+    const prepared = usePolledQuery(
         terms && [terms.asset, terms.amount],
         () => terms && account.wallet.orders.prepareSale(terms),
     );

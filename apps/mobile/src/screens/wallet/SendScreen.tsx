@@ -17,7 +17,7 @@ import type { ScreenProps } from "../../navigation/types";
 
 import { Button, LoadingState, Screen } from "../../components";
 import { readField } from "../../lib/readField";
-import { useLiveAnswer } from "./hooks/useLiveAnswer";
+import { usePolledQuery } from "./hooks/usePolledQuery";
 import { useWallet } from "./hooks/useWallet";
 import { AmountField } from "./parts/AmountField";
 import { AssetPicker } from "./parts/AssetPicker";
@@ -71,7 +71,7 @@ function SendForm({ navigation, route }: ScreenProps<"Send">): ReactNode {
         asset && to && amount && !isCutOff(wallet)
             ? ({ assetId: asset.id, to, amount } as const)
             : undefined;
-    const prepared = useLiveAnswer(transfer && Object.values(transfer), () => {
+    const prepared = usePolledQuery(transfer && Object.values(transfer), () => {
         if (!transfer) return undefined;
         const { builder } = account.wallet;
         return transfer.amount === "max"

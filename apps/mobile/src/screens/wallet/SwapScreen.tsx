@@ -25,7 +25,7 @@ import {
 } from "../../components";
 import { readField } from "../../lib/readField";
 import { space } from "../../theme";
-import { useLiveAnswer } from "./hooks/useLiveAnswer";
+import { usePolledQuery } from "./hooks/usePolledQuery";
 import { useWallet } from "./hooks/useWallet";
 import { AmountField } from "./parts/AmountField";
 import { AssetPicker } from "./parts/AssetPicker";
@@ -73,7 +73,7 @@ export function SwapScreen({ navigation }: ScreenProps<"Swap">): ReactNode {
                   slippage: slippage.value,
               }
             : undefined;
-    const plan = useLiveAnswer(
+    const plan = usePolledQuery(
         terms && [...Object.values(terms), approvals],
         () => terms && account.wallet.swaps.plan(terms),
     );

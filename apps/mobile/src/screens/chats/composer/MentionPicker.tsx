@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { shortKey } from "@ecmw/store/chats";
@@ -7,6 +7,7 @@ import type { Mentionable } from "../../communities/useChannelParts";
 import type { ChannelParts } from "../../communities/useChannelParts";
 
 import { Avatar, Row } from "../../../components";
+import { useDebouncedEffect } from "../../../lib/useDebouncedEffect";
 import { space } from "../../../theme";
 
 const MOST_OFFERED = 8;
@@ -19,19 +20,14 @@ interface Props {
 
 export function MentionPicker({ typed, suggest, onChoose }: Props): ReactNode {
     const [people, setPeople] = useState<Mentionable[]>([]);
-    const ask = useEffectEvent(async () => suggest(typed));
-    useEffect(() => {
-        let isWanted = true;
+    useDebouncedEffect([typed], 0, (signal) => {
         // Without suggestions, a name can still be typed in full.
-        void ask()
+        void suggest(typed)
             .catch(() => [])
             .then((found) => {
-                if (isWanted) setPeople(found.slice(0, MOST_OFFERED));
+                if (!signal.aborted) setPeople(found.slice(0, MOST_OFFERED));
             });
-        return () => {
-            isWanted = false;
-        };
-    }, [typed]);
+    });
 
     if (people.length === 0) return null;
     return (

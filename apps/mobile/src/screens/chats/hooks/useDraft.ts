@@ -10,6 +10,7 @@ import {
 import { useAppDispatch } from "@ecmw/store";
 import { getChat, saveDraft } from "@ecmw/store/chats";
 
+import { useDebouncedEffect } from "../../../lib/useDebouncedEffect";
 import { useForeground } from "../../../lib/useForeground";
 
 const SAVE_AFTER_MS = 400;
@@ -25,16 +26,19 @@ export function useDraft(
     );
     // An untouched composer must not wipe a draft that another device has sent since.
     const isTouched = useRef(false);
-    const save = useEffectEvent((share: boolean) => {
+    function save(share: boolean): void {
         if (isTouched.current)
             dispatch(saveDraft(conversationId, text, { share }));
-    });
+    }
 
-    useEffect(() => {
-        const timer = setTimeout(() => save(false), text ? SAVE_AFTER_MS : 0);
-        return () => clearTimeout(timer);
-    }, [text]);
-    useEffect(() => (isInFront ? () => save(true) : undefined), [isInFront]);
+    useDebouncedEffect([text], text ? SAVE_AFTER_MS : 0, () => {
+        save(false);
+    });
+    const saveAndShare = useEffectEvent(() => save(true));
+    useEffect(
+        () => (isInFront ? () => saveAndShare() : undefined),
+        [isInFront],
+    );
 
     return [
         text,

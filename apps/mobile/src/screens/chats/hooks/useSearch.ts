@@ -1,7 +1,9 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
 import { useAppDispatch } from "@ecmw/store";
 import { type SearchResult, watchSearch } from "@ecmw/store/chats";
+
+import { useDebouncedEffect } from "../../../lib/useDebouncedEffect";
 
 const HITS_PER_PAGE = 40;
 const SEARCH_AFTER_MS = 150;
@@ -18,16 +20,9 @@ export function useSearch(query: string, within: string | undefined): Search {
     const [asked, setAsked] = useState({ limit: HITS_PER_PAGE, query });
     const limit = asked.query === query ? asked.limit : HITS_PER_PAGE;
 
-    useEffect(() => {
-        let stop: (() => void) | undefined;
-        const timer = setTimeout(() => {
-            stop = dispatch(watchSearch({ limit, query, within }, setResult));
-        }, SEARCH_AFTER_MS);
-        return () => {
-            clearTimeout(timer);
-            stop?.();
-        };
-    }, [dispatch, limit, query, within]);
+    useDebouncedEffect([limit, query, within], SEARCH_AFTER_MS, () =>
+        dispatch(watchSearch({ limit, query, within }, setResult)),
+    );
 
     return {
         result,

@@ -1,9 +1,10 @@
-import { useEffect, useReducer, useState } from "react";
+import { useReducer, useState } from "react";
 
 import { useAccount, useAppSelector } from "@ecmw/store";
 import { type InvitePreview, OfflineError } from "@ecmw/store/communities";
 
 import { describeError } from "../../../lib/useCommand";
+import { useDebouncedEffect } from "../../../lib/useDebouncedEffect";
 
 const TYPING_PAUSE_MS = 150;
 
@@ -19,25 +20,27 @@ export function usePreview(link: string): [Lookup, retry: () => void] {
     const [tries, retry] = useReducer((count: number) => count + 1, 0);
     const [answer, setAnswer] = useState<{ link: string; lookup: Lookup }>();
 
-    useEffect(() => {
-        if (link === "") return;
-        let isCurrent = true;
-        async function look(): Promise<void> {
-            const lookup = await communities.preview(link).then(
-                (preview): Lookup => ({ state: "found", preview }),
-                (error: unknown): Lookup =>
-                    error instanceof OfflineError
-                        ? { state: "offline" }
-                        : { state: "refused", reason: describeError(error) },
-            );
-            if (isCurrent) setAnswer({ link, lookup });
-        }
-        const timer = setTimeout(() => void look(), TYPING_PAUSE_MS);
-        return () => {
-            isCurrent = false;
-            clearTimeout(timer);
-        };
-    }, [communities, isOnline, link, tries]);
+    useDebouncedEffect(
+        link === "" ? undefined : [link, isOnline, tries],
+        TYPING_PAUSE_MS,
+        (signal) => {
+            void communities
+                .preview(link)
+                .then(
+                    (preview): Lookup => ({ state: "found", preview }),
+                    (error: unknown): Lookup =>
+                        error instanceof OfflineError
+                            ? { state: "offline" }
+                            : {
+                                  state: "refused",
+                                  reason: describeError(error),
+                              },
+                )
+                .then((lookup) => {
+                    if (!signal.aborted) setAnswer({ link, lookup });
+                });
+        },
+    );
 
     if (answer?.link === link) return [answer.lookup, retry];
     return [{ state: link === "" ? "blank" : "loading" }, retry];

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useRef, useState } from "react";
 
 import { useAppDispatch } from "@ecmw/store";
 import {
@@ -6,6 +6,8 @@ import {
     type MemberWatch,
     watchMembers,
 } from "@ecmw/store/communities";
+
+import { useDebouncedEffect } from "../../../lib/useDebouncedEffect";
 
 const TYPING_PAUSE_MS = 150;
 
@@ -24,17 +26,16 @@ export function useMembers(
     const [list, setList] = useState<MemberList>();
     const watch = useRef<MemberWatch>(undefined);
 
-    useEffect(() => {
-        const wanted = { communityId, pageSize, search };
-        const timer = setTimeout(
-            () => (watch.current = dispatch(watchMembers(wanted, setList))),
-            search ? TYPING_PAUSE_MS : 0,
-        );
-        return () => {
-            clearTimeout(timer);
-            watch.current?.stop();
-        };
-    }, [communityId, dispatch, pageSize, search]);
+    useDebouncedEffect(
+        [communityId, pageSize, search],
+        search ? TYPING_PAUSE_MS : 0,
+        () => {
+            watch.current = dispatch(
+                watchMembers({ communityId, pageSize, search }, setList),
+            );
+            return watch.current.stop;
+        },
+    );
 
     return { list, showMore: () => watch.current?.more() };
 }

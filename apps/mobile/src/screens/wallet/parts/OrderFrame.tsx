@@ -5,7 +5,7 @@ import type { WalletView } from "@ecmw/store/wallet";
 import { useAccount } from "@ecmw/store";
 
 import { EmptyState, Screen } from "../../../components";
-import { useLiveAnswer } from "../hooks/useLiveAnswer";
+import { usePolledQuery } from "../hooks/usePolledQuery";
 import { ConnectivityNotice } from "./ConnectivityNotice";
 
 interface Props {
@@ -24,7 +24,7 @@ export function OrderFrame({
 }: Props): ReactNode {
     const account = useAccount();
     const isClosed =
-        useLiveAnswer([], () => account.wallet.orders.isAvailable()).value ===
+        usePolledQuery([], () => account.wallet.orders.isAvailable()).value ===
         false;
     return (
         <Screen
