@@ -1,5 +1,7 @@
 import { LinkifyIt } from "linkify-it";
 
+import { findEmoji } from "@ecmw/client/conversations";
+
 type SpanStyle = "bold" | "code" | "italic" | "struck";
 
 export interface Span {
@@ -27,8 +29,7 @@ const EMPHASIS =
     /(?<![\p{L}\p{N}*_~\\])(\*{1,3}|_|~~)(?!\s|\1)(.{1,500}?)(?<!\s)\1(?![\p{L}\p{N}]|\1)/gu;
 /** Bidi overrides, which can make one URL look like another. */
 const DIRECTION_OVERRIDE = /[\u202d\u202e]/;
-const FEW_EMOJI =
-    /^(?:(?:\p{RI}{2}|\p{ExtPict}(?:\p{EMod}|\ufe0f|\u200d\p{ExtPict})*) ?){1,3}$/u;
+const MOST_LARGE_EMOJI = 3;
 
 const appLink = {
     validate: (text: string, start: number): number =>
@@ -116,7 +117,12 @@ export function linksIn(blocks: MarkupBlock[]): string[] {
 
 /** Up to three emoji and nothing else, which are drawn large. */
 export function isFewEmoji(body: string): boolean {
-    return FEW_EMOJI.test(body);
+    const emoji = findEmoji(body);
+    return (
+        emoji.length > 0 &&
+        emoji.length <= MOST_LARGE_EMOJI &&
+        emoji.join("") === body.replace(/(\S) /g, "$1")
+    );
 }
 
 /** One line with no markup, for a preview or a quote. */

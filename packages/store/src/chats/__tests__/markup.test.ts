@@ -93,6 +93,14 @@ test("up to three emoji are drawn large", () => {
     ).toEqual(["👍", "👩‍👩‍👧 🇸🇪 👍🏽"]);
 });
 
+test("whatever can be a reaction is drawn large", () => {
+    const scotland = "🏴\u{e0067}\u{e0062}\u{e0073}\u{e0063}\u{e0074}\u{e007f}";
+    expect([scotland, "❤️", "", "👍  👍"].filter(isFewEmoji)).toEqual([
+        scotland,
+        "❤️",
+    ]);
+});
+
 test("a mention is completed at the caret, whatever the name holds", () => {
     expect(mentionAt("Hi @Ana L", 9)).toBe("Ana L");
     expect(mentionAt("ana@exam", 8)).toBeUndefined();
