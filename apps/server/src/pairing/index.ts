@@ -129,14 +129,18 @@ export const pairing = defineDomain<Tables>({
             };
         });
 
-        routes.serve(endPairing, ({ params: { channel, ending } }) =>
-            db
+        routes.serve(endPairing, async ({ params: { channel, ending } }) => {
+            const open = db
                 .updateTable("pairings")
-                .set({ ending, message: null })
                 .where("channel", "=", channel)
-                .where("ending", "is", null)
-                .execute(),
-        );
+                .where("ending", "is", null);
+            // A device calls off a pairing that has run out, and the other should still hear that it ran out.
+            await open
+                .set({ ending, message: null })
+                .where("expires_at", ">", now())
+                .execute();
+            await open.set({ message: null }).execute();
+        });
 
         repeat(MINUTE, async () => {
             await db
