@@ -7,8 +7,7 @@ export default defineConfig({
             "{packages/*,apps/server}/src/**/__tests__/**/*.test.ts",
             "{audit,bench,fixtures,scripts}/**/__tests__/**/*.test.ts",
         ],
-        // Many tests move clocks under real requests, and a loaded machine can upset them.
-        retry: process.env["CI"] ? 1 : 0,
+        setupFiles: ["packages/testkit/src/seedEachTest.ts"],
         testTimeout: 60_000,
     },
 });

@@ -5,7 +5,7 @@ import { createServer } from "node:http";
 import { recoverMessageAddress } from "viem";
 
 import { deliveryScript, PROVIDER_SCRIPT } from "@ecmw/client/browser";
-import { PASSCODE, until, World } from "@ecmw/testkit";
+import { PASSCODE, REAL_TIME, until, World } from "@ecmw/testkit";
 
 import { html } from "./browser/fixtures.ts";
 import { test as base, expect } from "./support/index.ts";
@@ -36,7 +36,7 @@ const test = base.extend({
 
     account: [
         async ({ page }, use) => {
-            const world = await World.start();
+            const world = await World.start({ timing: REAL_TIME });
             const { account } = await world.newPerson();
             const bridge = account.browser.attach((origin, message) =>
                 page

@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 
 import { type Devnet, DEVNET_NETWORK } from "@ecmw/devnet";
-import { until } from "@ecmw/testkit";
+import { REAL_TIME, until } from "@ecmw/testkit";
 import { freePort, TEST_POSTGRES } from "@ecmw/testkit/servers";
 
 import {
@@ -100,11 +100,13 @@ export async function startStage({
     const ordering = new Set<string>();
 
     async function skip(milliseconds: number): Promise<void> {
+        await REAL_TIME.source.idle();
         await server[Symbol.asyncDispose]();
         aheadMs += milliseconds;
         await server.start(aheadMs);
+        await REAL_TIME.source.idle();
         for (const phone of cast.phones.values())
-            phone.clock.advance(milliseconds);
+            phone.clock.jump(milliseconds);
     }
 
     async function storedRows(): Promise<Row[]> {

@@ -55,7 +55,7 @@ export async function talk(scene: Scene): Promise<void> {
     ben.notifications.length = 0;
     await ben.client.lock();
     // Past the quiet that follows a notification.
-    ben.clock.advance(2 * SECOND);
+    await ben.clock.advance(2 * SECOND);
     await ana.account.chats.send(bensKey, mark("a message to a locked phone"));
     await until(() => ben.notifications.length);
     await witness();
@@ -93,6 +93,6 @@ export async function letMessagesDisappear(scene: Scene): Promise<void> {
     await arrival(cleo, await ana.account.chats.send(cleo.chatKey, word));
     await settle();
     await witness();
-    cleo.clock.advance((seconds + 1) * SECOND);
+    await cleo.clock.advance((seconds + 1) * SECOND);
     await until(async () => !(await cleo.texts(ana)).includes(word));
 }

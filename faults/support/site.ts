@@ -139,7 +139,7 @@ export class Site {
     /** Moves the phones' clocks in steps, so that their retries come sooner. */
     passTime(stepMs, isDone) {
         return until(async () => {
-            this.world.advance(stepMs);
+            this.world.jump(stepMs);
             await sleep(100);
             return isDone();
         }, PATIENCE_MS);

@@ -1,14 +1,18 @@
 import type { Kysely } from "kysely";
 
+import type { Clock } from "@ecmw/wire";
+
 import type { Cluster } from "./cluster/cluster.ts";
 import type { TableDeclaration } from "./database/declaration.ts";
 import type { Engine } from "./database/engine.ts";
 import type { Migration } from "./database/migrate.ts";
 import type { Router } from "./http/router.ts";
 import type { ServerOptions } from "./options.ts";
+import type { RandomBytes } from "./primitives.ts";
 import type { SocketHub } from "./socket/hub.ts";
 
 export interface ServerContext<Tables> {
+    clock: Clock;
     cluster: Cluster<Tables>;
     db: Kysely<Tables>;
     /** Every domain's tables, by name. */
@@ -17,6 +21,7 @@ export interface ServerContext<Tables> {
     now: () => number;
     onClose: (close: () => Promise<void> | void) => void;
     options: ServerOptions;
+    randomBytes: RandomBytes;
     /** Runs a task in every process, at start and then at this interval, until the server closes. */
     repeat: (intervalMs: number, task: () => Promise<void>) => void;
     routes: Router;

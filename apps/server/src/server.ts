@@ -10,6 +10,7 @@ import {
     MINUTE,
     type Route,
     SOCKET_PATH,
+    systemClock,
     TIME_HEADER,
 } from "@ecmw/wire";
 
@@ -28,6 +29,7 @@ import { Router } from "./http/router.ts";
 import { SMALL_TRANSFER_BYTES, Transfers } from "./http/transfers.ts";
 import { serveWebBuild } from "./http/web.ts";
 import { deviceFinder } from "./identity/index.ts";
+import { primitives } from "./primitives.ts";
 import { serveMetrics } from "./privacy/metrics.ts";
 import { repeatTask } from "./repeatTask.ts";
 import { SocketHub } from "./socket/hub.ts";
@@ -45,6 +47,8 @@ export interface RunningServer {
     close: () => Promise<void>;
     /** The types of frame that it takes from a device that has signed in. */
     frames: readonly string[];
+    /** On PostgreSQL: whether no query is under way and no notice is still to arrive. */
+    isDatabaseIdle?: (() => Promise<boolean>) | undefined;
     routes: readonly Route[];
     url: string;
 }
@@ -79,7 +83,7 @@ async function createApp({
     return app;
 }
 
-/** Stops listening, and cuts off whoever has not finished in time. */
+/** Stops listening, and cuts off whoever has not finished in time. It uses real time, so that it always ends. */
 async function drain(app: FastifyInstance, withinMs: number): Promise<void> {
     const cutOff = setTimeout(() => {
         for (const socket of app.websocketServer.clients) socket.terminate();
@@ -95,20 +99,34 @@ async function drain(app: FastifyInstance, withinMs: number): Promise<void> {
 export async function startServer(
     options: ServerOptions,
 ): Promise<RunningServer> {
-    const { drainMs = 0, host, now = Date.now, port, rateScale = 1 } = options;
+    const {
+        clock = systemClock,
+        drainMs = 0,
+        host,
+        port,
+        randomBytes = (length) => primitives.randomBytes(length),
+        rateScale = 1,
+    } = options;
+    const now = (): number => clock.now();
     await using started = new AsyncDisposableStack();
     const chores = new AsyncDisposableStack();
-    const engine = await openUpToDate(options.database, domains);
+    const engine = await openUpToDate(options.database, domains, clock);
     const { db } = engine;
     started.defer(engine.close);
     started.use(chores);
 
     const app = await createApp(options);
     const cluster = new Cluster<never>(engine);
-    const limiter = new RateLimiter(rateScale);
+    const limiter = new RateLimiter(clock, rateScale);
     const nonces = cluster.isShared ? sharedNonces(db) : noncesInMemory(now);
     const isOwn = ownOrigins(options);
-    const sockets = new SocketHub(deviceFinder(db), isOwn, rateScale);
+    const sockets = new SocketHub({
+        clock,
+        findDevice: deviceFinder(db),
+        isOwn,
+        randomBytes,
+        rateScale,
+    });
     const routes = new Router(app, {
         authenticator: new Authenticator(nonces, now, isOwn),
         limiter,
@@ -140,6 +158,7 @@ export async function startServer(
             ),
     );
     const context: ServerContext<never> = {
+        clock,
         cluster,
         db,
         declared: declaredTables,
@@ -147,8 +166,9 @@ export async function startServer(
         now,
         onClose: (closer) => chores.defer(closer),
         options,
+        randomBytes,
         repeat: (intervalMs, task) =>
-            chores.defer(repeatTask(intervalMs, task)),
+            chores.defer(repeatTask(clock, intervalMs, task)),
         routes,
         sockets,
     };
@@ -161,6 +181,7 @@ export async function startServer(
     return {
         close: () => running.disposeAsync(),
         frames: sockets.frameTypes,
+        isDatabaseIdle: engine.sharing?.isIdle,
         routes: routes.served,
         url,
     };

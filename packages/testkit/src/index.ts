@@ -1,5 +1,9 @@
-export * from "./clock.ts";
 export * from "./link.ts";
 export * from "./phone.ts";
-export * from "./until.ts";
+export * from "./primitives.ts";
+export { randomBytes, randomUuid, seedRandomness } from "./random.ts";
+export * from "./time/clock.ts";
+export * from "./time/scheduler.ts";
+export * from "./time/timings.ts";
+export * from "./time/until.ts";
 export * from "./world.ts";

@@ -36,8 +36,13 @@ export class TestLink implements Link {
           ) => Answer)
         | null = null;
     outgoing: FrameFilter | null = null;
+    readonly #network: Link;
     #online = true;
     readonly #sockets = new Map<LinkSocket, SocketEvents>();
+
+    constructor(network: Link = networkLink) {
+        this.#network = network;
+    }
 
     /** Breaks every open socket, as a lost signal does. */
     cut(): void {
@@ -59,7 +64,7 @@ export class TestLink implements Link {
             setImmediate(() => events.close(ABNORMAL_CLOSE));
             return { close: () => undefined, send: () => undefined };
         }
-        const socket = networkLink.openSocket(url, {
+        const socket = this.#network.openSocket(url, {
             close: (code) => {
                 if (this.#sockets.delete(socket)) events.close(code);
             },
@@ -86,7 +91,7 @@ export class TestLink implements Link {
     async request(request: LinkRequest): Answer {
         if (!this.#online) return "unreachable";
         const forward = (passed: LinkRequest): Answer =>
-            networkLink.request(passed);
+            this.#network.request(passed);
         return this.intercept
             ? this.intercept(request, forward)
             : forward(request);

@@ -1,12 +1,10 @@
 import Sqlite from "better-sqlite3";
 import { SqliteDialect } from "kysely";
-import * as nodeCrypto from "node:crypto";
 
 import {
     type Account,
     Client,
     type ClientConfig,
-    nodeCryptoPrimitives,
     type Platform,
     type Primitives,
 } from "@ecmw/client";
@@ -16,24 +14,23 @@ import {
     SYSTEM_SENDER,
 } from "@ecmw/client/conversations";
 
-import { TestClock } from "./clock.ts";
 import { TestLink } from "./link.ts";
-import { until } from "./until.ts";
+import { testPrimitives } from "./primitives.ts";
+import { TestClock } from "./time/clock.ts";
+import { REAL_TIME, type Timing } from "./time/timings.ts";
+import { until } from "./time/until.ts";
 
 export const PASSCODE = "135790";
-export const nodePrimitives = nodeCryptoPrimitives(nodeCrypto);
-/** The real primitives with a cheap passcode derivation, which would otherwise be most of a test's time. */
-export const quickPrimitives: Primitives = {
-    ...nodePrimitives,
-    scrypt: (password, salt) =>
-        nodePrimitives.scrypt(password, salt, { N: 16, p: 1, r: 1 }),
-};
 
 export interface PhoneOptions {
+    /** What its clock says at first. */
+    date?: number;
     deviceName?: string;
     /** A SQLite file. Without one the database is in memory, and still survives `restart`. */
     file?: string;
     primitives?: Primitives;
+    /** Real time by default. A `World` gives its phones its own. */
+    timing?: Timing;
 }
 
 export interface PhoneFiles {
@@ -45,18 +42,23 @@ export interface PhoneFiles {
 export class Phone {
     biometricSecret: null | string = null;
     client: Client;
-    readonly clock = new TestClock();
+    readonly clock: TestClock;
     /** Errors in background work. `World.close` throws if any are left here. */
     readonly faults: unknown[] = [];
     keystore = new Map<string, string>();
-    readonly link = new TestLink();
+    readonly link: TestLink;
     readonly notifications: string[] = [];
     phrase = "";
+    readonly primitives: Primitives;
     sqlite: Sqlite.Database;
     readonly #config: ClientConfig;
     readonly #options: PhoneOptions;
 
     constructor(config: ClientConfig, options: PhoneOptions = {}) {
+        const { network, source } = options.timing ?? REAL_TIME;
+        this.clock = new TestClock(source, options.date);
+        this.link = new TestLink(network);
+        this.primitives = options.primitives ?? testPrimitives();
         this.#config = config;
         this.#options = options;
         this.sqlite = new Sqlite(options.file ?? ":memory:");
@@ -169,7 +171,7 @@ export class Phone {
             },
             link: this.link,
             notifier: { show: (text) => void this.notifications.push(text) },
-            primitives: this.#options.primitives ?? quickPrimitives,
+            primitives: this.primitives,
         };
         return new Client(platform, this.#config).on("fault", (error) =>
             this.faults.push(error),

@@ -100,7 +100,7 @@ test.each(routes.map((route) => [nameOf(route), route]))(
 
 test("a damaged signature is refused", async () => {
     const request = await signedRequest(
-        { chat: ann.chat, serverUrl: url },
+        { chat: ann.chat, serverUrl: url, signedAt: world.now() },
         readOwnRows,
     );
     expect(await outcomeOf(request)).toBe("200");

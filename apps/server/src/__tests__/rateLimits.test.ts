@@ -1,4 +1,4 @@
-import { afterAll, beforeEach, expect, test, vi } from "vitest";
+import { afterAll, beforeEach, expect, test } from "vitest";
 
 import { Http, networkLink } from "@ecmw/client/core/transport";
 import { signingPair } from "@ecmw/crypto";
@@ -9,7 +9,7 @@ import {
     newChatKeys,
     wiringOn,
 } from "@ecmw/testkit/bare";
-import { MINUTE, SocketClose } from "@ecmw/wire";
+import { MINUTE, SocketClose, systemClock } from "@ecmw/wire";
 import { QUERIES_PER_MINUTE } from "@ecmw/wire/communities";
 import { deleteIdentity } from "@ecmw/wire/privacy";
 
@@ -26,7 +26,10 @@ import { anywhereOn, nameOf } from "./scene.ts";
 /** A tenth of each limit is quick to reach. */
 const SCALE = 0.1;
 const scaled = (perMinute) => Math.floor(perMinute * SCALE);
+let elapsed = MINUTE;
 const OPTIONS = {
+    // Allowances fill by this clock. It stands still, so that a slow machine gets no more than a fast one.
+    clock: { ...systemClock, monotonic: () => elapsed },
     database: ":memory:",
     host: "127.0.0.1",
     port: 0,
@@ -35,9 +38,6 @@ const OPTIONS = {
 const { close, routes, url } = await startServer(OPTIONS);
 afterAll(close);
 
-// Allowances fill by this clock. It stands still, so that a slow machine gets no more than a fast one.
-let elapsed = performance.now();
-vi.spyOn(performance, "now").mockImplementation(() => elapsed);
 const passMinute = () => void (elapsed += MINUTE);
 beforeEach(passMinute);
 

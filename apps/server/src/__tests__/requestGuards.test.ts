@@ -91,9 +91,9 @@ beforeAll(async () => void (ann = await playScene(world)));
 
 const requestFor = (
     route,
-    { chat = newChatKeys(), serverUrl = url, ...how } = {},
+    { chat = newChatKeys(), serverUrl = url, signedAt = world.now() } = {},
 ) =>
-    signedRequest({ chat, serverUrl, ...how }, anywhereOn(route), {
+    signedRequest({ chat, serverUrl, signedAt }, anywhereOn(route), {
         proof: route.auth === "proof" ? signingPair(nodePrimitives) : undefined,
     });
 const authOf = ({ headers }) =>
@@ -128,8 +128,14 @@ describe.each(byName([...identity, ...proven]))("%s", (name, route) => {
             ["bad_signature", { ...request, url: `${request.url}?more` }],
             ["wrong_server", forAnother],
             ["bad_signature", withAuth(forAnother, { origin: url })],
-            ["stale_time", await requestFor(route, { aheadMs: -3 * MINUTE })],
-            ["stale_time", await requestFor(route, { aheadMs: 3 * MINUTE })],
+            [
+                "stale_time",
+                await requestFor(route, { signedAt: world.now() - 3 * MINUTE }),
+            ],
+            [
+                "stale_time",
+                await requestFor(route, { signedAt: world.now() + 3 * MINUTE }),
+            ],
         ];
         if (route.method !== "GET")
             refusals.push(["bad_signature", { ...request, body: encode({}) }]);
@@ -201,13 +207,18 @@ test.each([
     "a server at %j answers a request signed for %s with %s",
     async (publicUrls, serverUrl, outcome) => {
         await using cleanUp = new AsyncDisposableStack();
-        const { server } = cleanUp.adopt(
-            await World.start({ publicUrls }),
-            (made) => made.close(),
+        const other = cleanUp.adopt(await World.start({ publicUrls }), (made) =>
+            made.close(),
         );
-        const request = await requestFor(readOwnRows, { serverUrl });
+        const request = await requestFor(readOwnRows, {
+            serverUrl,
+            signedAt: other.now(),
+        });
         expect(
-            await outcomeOf({ ...request, url: server.url + readOwnRows.path }),
+            await outcomeOf({
+                ...request,
+                url: other.server.url + readOwnRows.path,
+            }),
         ).toBe(outcome);
     },
 );
@@ -221,6 +232,7 @@ test("a request cannot be replayed after a restart", async () => {
     );
     const request = await requestFor(readOwnRows, {
         serverUrl: other.server.url,
+        signedAt: other.now(),
     });
     expect(await outcomeOf(request)).toBe("200");
     await other.restartServer();

@@ -6,12 +6,12 @@ import path from "node:path";
 
 import { Http, networkLink } from "@ecmw/client/core/transport";
 import { DEVNET_NETWORK } from "@ecmw/devnet";
-import { nodePrimitives, Phone } from "@ecmw/testkit";
+import { nodePrimitives, Phone, randomBytes } from "@ecmw/testkit";
 import { BareSocket } from "@ecmw/testkit/bare";
 import { createDatabase, TEST_POSTGRES } from "@ecmw/testkit/servers";
 import { CONTENT_TYPE, decode, refusalSchema } from "@ecmw/wire";
 
-export const random = (length) => nodePrimitives.randomBytes(length);
+export const random = randomBytes;
 export const scratch = () =>
     mkdtempDisposableSync(path.join(tmpdir(), "ecmw-"));
 
@@ -38,16 +38,24 @@ export async function personOn({ url }, phrase) {
 }
 
 /** The request that this phone's app would make, without making it. */
-export function requestOf({ account: { config, self } }, route, options) {
-    return signedRequest({ chat: self.chat, ...config }, route, options);
+export function requestOf(
+    { account: { config, self }, clock },
+    route,
+    options,
+) {
+    return signedRequest(
+        { chat: self.chat, ...config, signedAt: clock.now() },
+        route,
+        options,
+    );
 }
 
 export async function signedRequest(
-    { aheadMs = 0, chat, serverUrl },
+    { chat, serverUrl, signedAt },
     route,
     options = {},
 ) {
-    const clock = { now: () => Date.now() + aheadMs };
+    const clock = { now: () => signedAt };
     let made;
     const link = {
         request(request) {

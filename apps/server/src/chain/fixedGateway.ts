@@ -11,7 +11,11 @@ const GAS_PRICE = 1_000_000_000n;
  * A stand-in for tests that need no real chain. Every address holds `wei`, whatever it sends,
  * and each reading of the balances is one block later, so confirmations step up to 12.
  */
-export function createFixedGateway(chainId: number, wei: bigint): ChainGateway {
+export function createFixedGateway(
+    chainId: number,
+    wei: bigint,
+    now: () => number = Date.now,
+): ChainGateway {
     const mined = new Map<string, Mined>();
     const sentBy = (address: string): number =>
         [...mined.values()].filter(({ from }) => from === address).length;
@@ -58,7 +62,7 @@ export function createFixedGateway(chainId: number, wei: bigint): ChainGateway {
                 to,
                 nonce: transaction.nonce,
                 block: block + 1,
-                time: Date.now(),
+                time: now(),
                 succeeded: true,
                 fee: String(GAS * GAS_PRICE),
                 transfers,

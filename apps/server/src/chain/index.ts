@@ -41,13 +41,15 @@ export const chain: Domain = defineDomain<OrderTables>({
     name: "chain",
     migrations: orderMigrations,
     tables: orderDeclarations,
-    start({ cluster, db, now, options, repeat, routes }) {
+    start({ cluster, db, now, options, randomBytes, repeat, routes }) {
         const book = new OrderBook(db, now);
         const services =
             options.chain &&
-            createServices(options.chain, book, (task) =>
-                cluster.inTurn("hot wallets", task),
-            );
+            createServices(options.chain, {
+                book,
+                inTurn: (task) => cluster.inTurn("hot wallets", task),
+                randomBytes,
+            });
 
         function serve<Served extends Route>(
             route: Served,

@@ -1,3 +1,4 @@
+import type { Clock } from "@ecmw/wire";
 import type { Network } from "@ecmw/wire/chain";
 
 import type { ChainGateway } from "./gateway.ts";
@@ -16,6 +17,8 @@ export interface FeedOptions {
 export interface NodeOptions {
     /** The JSON-RPC endpoint of an Ethereum node. */
     rpcUrl: string;
+    /** For timeouts, and for the age of blocks and prices. The system's by default, since the node keeps the real date. */
+    clock?: Clock;
     feeds?: FeedOptions;
     /** How many blocks below the head are scanned for history if the node has no address index. */
     scanDepth?: number;

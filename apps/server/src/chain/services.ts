@@ -1,5 +1,6 @@
 import { MAINNET } from "@ecmw/wire/chain";
 
+import type { RandomBytes } from "../primitives.ts";
 import type { ChainGateway } from "./gateway.ts";
 import type { ChainOptions } from "./options.ts";
 import type { OrderBook } from "./orders/book.ts";
@@ -20,8 +21,11 @@ export interface ChainServices {
 /** Throws on options that would give real money away. */
 export function createServices(
     options: ChainOptions,
-    book: OrderBook,
-    inTurn: InTurn,
+    {
+        book,
+        inTurn,
+        randomBytes,
+    }: { book: OrderBook; inTurn: InTurn; randomBytes: RandomBytes },
 ): ChainServices {
     const { faucetKey, network, onRamp } = options;
     if (
@@ -68,6 +72,7 @@ export function createServices(
         desk: new OrderDesk(
             { book, gateway, network, processor, wallet },
             inTurn,
+            randomBytes,
         ),
     };
 }

@@ -19,6 +19,7 @@ import {
 import type { Service } from "./service.ts";
 
 import { defineDomain } from "../domain.ts";
+import { RateLimiter } from "../http/rateLimiter.ts";
 import { Audience } from "./audience.ts";
 import * as control from "./control.ts";
 import { preview } from "./invites.ts";
@@ -63,7 +64,7 @@ export const communities = defineDomain<CommunityTables>({
     name: "communities",
     migrations: communityMigrations,
     tables: communityDeclarations,
-    start({ cluster, db, now, options, repeat, routes, sockets }) {
+    start({ clock, cluster, db, now, options, repeat, routes, sockets }) {
         const service: Service = {
             audience: new Audience(cluster, db),
             cluster,
@@ -76,7 +77,10 @@ export const communities = defineDomain<CommunityTables>({
         );
         sockets.onFrame(
             askFrame,
-            answerQueries(service, options.rateScale ?? 1),
+            answerQueries(
+                service,
+                new RateLimiter(clock, options.rateScale ?? 1),
+            ),
         );
         repeat(HOUR, () => sweep(service));
 

@@ -13,11 +13,11 @@ import {
     type QueryName,
 } from "@ecmw/wire/communities";
 
+import type { RateLimiter } from "../http/rateLimiter.ts";
 import type { Connection } from "../socket/connection.ts";
 import type { Service } from "./service.ts";
 import type { CommunityRow } from "./tables.ts";
 
-import { RateLimiter } from "../http/rateLimiter.ts";
 import { refusalFor } from "../http/router.ts";
 import { listedEntry, provenEntry } from "./memberRows.ts";
 import { publish, readPosts } from "./posts.ts";
@@ -141,9 +141,8 @@ function handlersOf(service: Service, limiter: RateLimiter): Handlers {
 /** Gives every query on the socket its validation, its rate limit and an answer. */
 export function answerQueries(
     service: Service,
-    rateScale: number,
+    limiter: RateLimiter,
 ): (connection: Connection, frame: AskFrame) => Promise<void> {
-    const limiter = new RateLimiter(rateScale);
     const handlers = handlersOf(service, limiter);
     const run = (
         connection: Connection,

@@ -1,3 +1,5 @@
+import { systemClock } from "@ecmw/wire";
+
 import type { ChainOptions } from "../chain/options.ts";
 
 import { hexNumber, Rpc } from "../chain/node/rpc.ts";
@@ -8,7 +10,7 @@ export async function checkNode(chain?: ChainOptions): Promise<string> {
     if (!chain || !("rpcUrl" in chain))
         return "ETHEREUM_RPC_URL is not set, so wallets cannot reach a network.";
     const { chainId, name } = chain.network;
-    const found = await new Rpc(chain.rpcUrl)
+    const found = await new Rpc(chain.rpcUrl, systemClock)
         .one(hexNumber, "eth_chainId")
         .catch(() => undefined);
     if (found === undefined)

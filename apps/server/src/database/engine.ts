@@ -13,6 +13,8 @@ export interface Sharing {
         name: string,
         task: () => Promise<Result>,
     ) => Promise<Result>;
+    /** Whether no query is under way and no notice is still to arrive. It costs a round trip. */
+    isIdle: () => Promise<boolean>;
     /** Resolves once notices arrive. */
     listen: (listener: Listener) => Promise<void>;
     /** Holds the keys until the transaction ends. */

@@ -1,3 +1,5 @@
+import { type Clock, systemClock } from "@ecmw/wire";
+
 import type { Engine } from "./engine.ts";
 
 import { SetupError } from "../config/environment.ts";
@@ -9,20 +11,24 @@ export function isPostgresUrl(database: string): boolean {
     return /^postgres(ql)?:\/\//.test(database);
 }
 
-export function openDatabase(database: string): Engine {
+export function openDatabase(
+    database: string,
+    clock: Clock = systemClock,
+): Engine {
     return isPostgresUrl(database)
-        ? openPostgres(database)
-        : openSqlite(database);
+        ? openPostgres(database, clock)
+        : openSqlite(database, clock);
 }
 
 /** A database that cannot be brought up to date is left as it was found. */
 export async function openUpToDate(
     database: string,
     domains: { migrations: Migration[]; name: string }[],
+    clock: Clock = systemClock,
 ): Promise<Engine> {
     let engine: Engine | undefined;
     try {
-        engine = openDatabase(database);
+        engine = openDatabase(database, clock);
         await migrate(engine, domains);
         return engine;
     } catch (cause) {

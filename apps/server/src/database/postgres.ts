@@ -2,7 +2,7 @@ import { Kysely, PostgresDialect, sql } from "kysely";
 import { crc32 } from "node:zlib";
 import pg from "pg";
 
-import { SECOND } from "@ecmw/wire";
+import { type Clock, SECOND } from "@ecmw/wire";
 
 import type { Engine, Listener } from "./engine.ts";
 
@@ -33,13 +33,26 @@ function connectionConfig(url: string): pg.ClientConfig {
 
 /** One connection that listens, and is replaced whenever it breaks. */
 class Subscription {
+    #cancelRestart: (() => void) | undefined;
     #client: pg.Client | undefined;
+    readonly #clock: Clock;
     readonly #config: pg.ClientConfig;
     #stopped = false;
-    #timer: NodeJS.Timeout | undefined;
 
-    constructor(config: pg.ClientConfig) {
+    constructor(config: pg.ClientConfig, clock: Clock) {
+        this.#clock = clock;
         this.#config = config;
+    }
+
+    /** PostgreSQL sends a connection's pending notices before it answers its next query. */
+    async hadNoticesPending(): Promise<boolean> {
+        const client = this.#client;
+        let hadAny = false;
+        const note = (): void => void (hadAny = true);
+        client?.on("notification", note);
+        await client?.query("select").catch(() => undefined);
+        client?.off("notification", note);
+        return hadAny;
     }
 
     async start(listener: Listener): Promise<void> {
@@ -61,28 +74,30 @@ class Subscription {
 
     async stop(): Promise<void> {
         this.#stopped = true;
-        clearTimeout(this.#timer);
+        this.#cancelRestart?.();
         await this.#client?.end();
     }
 
     #startLater(listener: Listener): void {
         if (this.#stopped) return;
-        this.#timer = setTimeout(() => {
+        this.#cancelRestart = this.#clock.after(LISTEN_AGAIN_AFTER, () => {
             this.start(listener).then(listener.gap, () =>
                 this.#startLater(listener),
             );
-        }, LISTEN_AGAIN_AFTER);
+        });
     }
 }
 
-export function openPostgres(url: string): Engine {
+export function openPostgres(url: string, clock: Clock): Engine {
     const config = connectionConfig(url);
     const pool = new pg.Pool({ ...config, max: POOL_SIZE });
     // A broken connection fails its own query, and the pool then replaces it.
     pool.on("error", () => undefined);
     pool.on("connect", (client) => client.on("error", () => undefined));
     const db = new Kysely<never>({ dialect: new PostgresDialect({ pool }) });
-    const subscription = new Subscription(config);
+    const subscription = new Subscription(config, clock);
+    const isPoolIdle = (): boolean =>
+        pool.idleCount === pool.totalCount && pool.waitingCount === 0;
     return {
         async close() {
             await subscription.stop();
@@ -108,6 +123,8 @@ export function openPostgres(url: string): Engine {
                     client.release(held);
                 }
             },
+            isIdle: async () =>
+                isPoolIdle() && !(await subscription.hadNoticesPending()),
             listen: (listener) => subscription.start(listener),
             async lock(tx, keys) {
                 // One order for everyone, so that two transactions never wait for each other.

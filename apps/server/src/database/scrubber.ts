@@ -2,7 +2,7 @@ import type Sqlite from "better-sqlite3";
 
 import * as fs from "node:fs";
 
-import { HOUR, SECOND } from "@ecmw/wire";
+import { type Clock, HOUR, SECOND } from "@ecmw/wire";
 
 import { logFault } from "../log.ts";
 
@@ -33,6 +33,16 @@ function gapOf(page: Buffer): undefined | { end: number; start: number } {
     };
 }
 
+/** Returns a function that stops it. */
+function every(clock: Clock, intervalMs: number, run: () => void): () => void {
+    const tick = (): void => {
+        cancel = clock.after(intervalMs, tick);
+        run();
+    };
+    let cancel = clock.after(intervalMs, tick);
+    return () => cancel();
+}
+
 /**
  * Makes deleted rows leave the files. `secure_delete` zeroes a row where it is, but misses the log,
  * and the copies that stay in a page's gap when a tree is rebalanced.
@@ -42,9 +52,9 @@ export class Scrubber {
     readonly #logPath: string;
     readonly #pageBytes: number;
     readonly #sqlite: Sqlite.Database;
-    readonly #timers: NodeJS.Timeout[];
+    readonly #stopChores: (() => void)[];
 
-    constructor(sqlite: Sqlite.Database) {
+    constructor(sqlite: Sqlite.Database, clock: Clock) {
         this.#sqlite = sqlite;
         this.#file = fs.openSync(sqlite.name, "r+");
         this.#logPath = `${fs.realpathSync(sqlite.name)}-wal`;
@@ -53,15 +63,17 @@ export class Scrubber {
         sqlite.pragma(`max_page_count = ${MOST_PAGES}`);
         // The log is the list of pages to wipe, so nothing else may recycle it.
         sqlite.pragma("wal_autocheckpoint = 0");
-        this.#timers = [
-            setInterval(() => this.#guard(() => this.scrub()), SCRUB_EVERY),
-            setInterval(() => this.#guard(() => this.rewrite()), REWRITE_EVERY),
+        this.#stopChores = [
+            every(clock, SCRUB_EVERY, () => this.#guard(() => this.scrub())),
+            every(clock, REWRITE_EVERY, () =>
+                this.#guard(() => this.rewrite()),
+            ),
         ];
     }
 
     /** Closes the database too: closing our descriptor first would drop SQLite's file locks. */
     close(tidy = true): void {
-        for (const timer of this.#timers) clearInterval(timer);
+        for (const stop of this.#stopChores) stop();
         if (tidy) this.#guard(() => this.rewrite());
         this.#sqlite.close();
         fs.closeSync(this.#file);

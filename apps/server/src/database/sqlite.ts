@@ -4,6 +4,8 @@ import { LRUCache } from "lru-cache";
 import { mkdirSync } from "node:fs";
 import { dirname } from "node:path";
 
+import type { Clock } from "@ecmw/wire";
+
 import type { Engine } from "./engine.ts";
 
 import { Scrubber } from "./scrubber.ts";
@@ -32,7 +34,7 @@ export function lockFile(file: string): Disposable {
     return { [Symbol.dispose]: () => lock.close() };
 }
 
-export function openSqlite(file: string): Engine {
+export function openSqlite(file: string, clock: Clock): Engine {
     mkdirSync(dirname(file), { recursive: true });
     using opened = new DisposableStack();
     // Notices and spent nonces live in this process's memory, so a second process would get them wrong.
@@ -43,7 +45,7 @@ export function openSqlite(file: string): Engine {
     sqlite.pragma("synchronous = FULL");
     sqlite.pragma("temp_store = MEMORY");
     sqlite.pragma("foreign_keys = ON");
-    const scrubber = sqlite.memory ? undefined : new Scrubber(sqlite);
+    const scrubber = sqlite.memory ? undefined : new Scrubber(sqlite, clock);
     const statements = new LRUCache<string, Sqlite.Statement>({
         max: 512,
         memoMethod: (sql) => sqlite.prepare(sql),

@@ -3,21 +3,22 @@ import type { onRequestHookHandler } from "fastify";
 import ipaddr from "ipaddr.js";
 import { LRUCache } from "lru-cache";
 
-import { MINUTE, Refusal } from "@ecmw/wire";
+import { type Clock, MINUTE, Refusal } from "@ecmw/wire";
 
 /** Holds a minute's allowance, and fills evenly. */
 export class TokenBucket {
-    #filledAt = performance.now();
+    #filledAt: number;
     readonly #perMinute: number;
     #tokens: number;
 
-    constructor(perMinute: number) {
+    /** `now` is monotonic time, here and in `take`. */
+    constructor(perMinute: number, now: number) {
+        this.#filledAt = now;
         this.#perMinute = perMinute;
         this.#tokens = perMinute;
     }
 
-    take(count: number): boolean {
-        const now = performance.now();
+    take(count: number, now: number): boolean {
         const refill = ((now - this.#filledAt) * this.#perMinute) / MINUTE;
         this.#tokens = Math.min(this.#perMinute, this.#tokens + refill);
         this.#filledAt = now;
@@ -38,14 +39,18 @@ export function networkOf(ip: string): string {
 
 /** Counts in this process's memory only. An entry is forgotten once its bucket would be full again. */
 export class RateLimiter {
-    readonly #buckets = new LRUCache<string, TokenBucket>({
-        max: 100_000,
-        ttl: MINUTE,
-        ttlAutopurge: true,
-    });
+    readonly #buckets: LRUCache<string, TokenBucket>;
+    readonly #clock: Clock;
     readonly #scale: number;
 
-    constructor(scale: number) {
+    constructor(clock: Clock, scale: number) {
+        this.#buckets = new LRUCache({
+            max: 100_000,
+            perf: { now: () => clock.monotonic() },
+            ttl: MINUTE,
+            ttlAutopurge: true,
+        });
+        this.#clock = clock;
         this.#scale = scale;
     }
 
@@ -58,10 +63,12 @@ export class RateLimiter {
     }
 
     spend(key: string, perMinute: number, cost = 1): void {
+        const now = this.#clock.monotonic();
         const bucket =
-            this.#buckets.get(key) ?? new TokenBucket(perMinute * this.#scale);
+            this.#buckets.get(key) ??
+            new TokenBucket(perMinute * this.#scale, now);
         this.#buckets.set(key, bucket);
-        if (!bucket.take(cost))
+        if (!bucket.take(cost, now))
             throw new Refusal(
                 429,
                 "too_fast",

@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { z } from "zod";
 
@@ -62,21 +61,22 @@ function refuse(
  */
 export class Relay {
     readonly #announce: Publish<RelayTables, z.infer<typeof mailNotice>>;
+    #cancelWake: (() => void) | undefined;
     #closed = false;
     readonly #confirmers = new Set<Reader>();
     readonly #context: ServerContext<RelayTables>;
     #due = false;
     #loop: null | Promise<void> = null;
-    readonly #origin = randomUUID();
+    readonly #origin: string;
     readonly #readers = new Map<string, Reader>();
     readonly #sends: Send[] = [];
     readonly #statements: Statements;
-    #timer: NodeJS.Timeout | undefined;
     readonly #toCatchUp = new Set<Reader>();
     #waitingBytes = 0;
 
     constructor(context: ServerContext<RelayTables>, statements: Statements) {
         this.#context = context;
+        this.#origin = toHex(context.randomBytes(16));
         this.#statements = statements;
         this.#announce = context.cluster.topic(
             "mail",
@@ -215,20 +215,21 @@ export class Relay {
 
     /** Reads the sockets until a turn brings no send. A lone send waits for nothing. */
     async #gather(): Promise<void> {
-        const deadline = performance.now() + GATHER_WITHIN;
+        const { clock } = this.#context;
+        const deadline = clock.monotonic() + GATHER_WITHIN;
         let count;
         do {
             count = this.#sends.length;
             await nextTurn();
-        } while (this.#sends.length > count && performance.now() < deadline);
+        } while (this.#sends.length > count && clock.monotonic() < deadline);
     }
 
     async #run(): Promise<void> {
         while (this.#due) {
             await this.#gather();
             this.#due = false;
-            clearTimeout(this.#timer);
-            this.#timer = undefined;
+            this.#cancelWake?.();
+            this.#cancelWake = undefined;
             await this.#commit();
             const readers = takeFrom(this.#toCatchUp, READERS_PER_TURN);
             await Promise.all(readers.map((reader) => this.#catchUp(reader)));
@@ -244,7 +245,9 @@ export class Relay {
 
     #wakeIn(milliseconds: number): void {
         if (!this.#closed)
-            this.#timer ??= setTimeout(() => this.#wake(), milliseconds);
+            this.#cancelWake ??= this.#context.clock.after(milliseconds, () =>
+                this.#wake(),
+            );
     }
 
     /** Null if there was nothing to write, or the write failed. */

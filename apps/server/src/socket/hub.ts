@@ -6,6 +6,7 @@ import { EventEmitter } from "eventemitter3";
 import { toHex, verify } from "@ecmw/crypto";
 import {
     authFrame,
+    type Clock,
     encode,
     fastest,
     type Frame,
@@ -24,7 +25,7 @@ import type { IsOwnOrigin } from "../http/ownOrigins.ts";
 
 import { TokenBucket } from "../http/rateLimiter.ts";
 import { logFault } from "../log.ts";
-import { primitives } from "../primitives.ts";
+import { primitives, type RandomBytes } from "../primitives.ts";
 import { Connection, type DeviceIdentity } from "./connection.ts";
 import { Line, MAX_AUTH_BYTES, newBacklogs } from "./line.ts";
 
@@ -51,17 +52,29 @@ export class SocketHub extends EventEmitter<{
     readonly #backlogs = newBacklogs();
     readonly #byAccount = new Map<string, Connection[]>();
     readonly #byMailbox = new Map<string, Connection>();
+    readonly #clock: Clock;
     readonly #findDevice: DeviceFinder;
     readonly #handlers = new Map<string, FrameHandler>();
     readonly #isOwn: IsOwnOrigin;
     readonly #framesPerMinute: number;
+    readonly #randomBytes: RandomBytes;
 
-    constructor(
-        findDevice: DeviceFinder,
-        isOwn: IsOwnOrigin,
-        rateScale: number,
-    ) {
+    constructor({
+        clock,
+        findDevice,
+        isOwn,
+        randomBytes,
+        rateScale,
+    }: {
+        clock: Clock;
+        findDevice: DeviceFinder;
+        isOwn: IsOwnOrigin;
+        randomBytes: RandomBytes;
+        rateScale: number;
+    }) {
         super();
+        this.#clock = clock;
+        this.#randomBytes = randomBytes;
         this.#framesPerMinute = FRAMES_PER_MINUTE * rateScale;
         this.#findDevice = findDevice;
         this.#isOwn = isOwn;
@@ -80,17 +93,26 @@ export class SocketHub extends EventEmitter<{
 
     accept(socket: WebSocket, stream: Socket): void {
         const line = new Line(socket, stream, this.#backlogs);
-        const nonce = primitives.randomBytes(16);
+        const clock = this.#clock;
+        const nonce = this.#randomBytes(16);
         let connection: Connection | undefined;
-        const allowance = new TokenBucket(this.#framesPerMinute);
+        let heardAt = clock.monotonic();
+        const allowance = new TokenBucket(this.#framesPerMinute, heardAt);
         let challenged = false;
-        let deadline = setTimeout(() => socket.terminate(), AUTH_WITHIN);
+        let cancelDeadline = clock.after(AUTH_WITHIN, () => socket.terminate());
+        // A message only notes the time, which is cheaper than setting a new timer.
+        const checkSilence = (): void => {
+            const left = heardAt + SILENCE_LIMIT - clock.monotonic();
+            if (left > 0) cancelDeadline = clock.after(left, checkSilence);
+            else socket.terminate();
+        };
         socket.on("close", () => {
-            clearTimeout(deadline);
+            cancelDeadline();
             if (connection) this.#remove(connection);
         });
         socket.on("message", (data: Buffer) => {
             if (!line.isOpen) return;
+            heardAt = clock.monotonic();
             const frames =
                 connection || data.length <= MAX_AUTH_BYTES
                     ? tryDecode(frameBatchSchema, data, MAX_REQUEST_VALUES)
@@ -100,8 +122,7 @@ export class SocketHub extends EventEmitter<{
                 return;
             }
             if (connection) {
-                deadline.refresh();
-                if (allowance.take(Math.max(1, frames.length)))
+                if (allowance.take(Math.max(1, frames.length), heardAt))
                     this.#dispatch(socket, connection, frames);
                 else connection.close(SocketClose.tooFast);
             } else if (challenged) {
@@ -111,11 +132,8 @@ export class SocketHub extends EventEmitter<{
                 this.#authenticate(socket, nonce, frames[0])
                     .then((device) => {
                         if (!device || !line.isOpen) return;
-                        clearTimeout(deadline);
-                        deadline = setTimeout(
-                            () => socket.terminate(),
-                            SILENCE_LIMIT,
-                        );
+                        cancelDeadline();
+                        checkSilence();
                         connection = this.#add(line, device);
                     })
                     .catch((error: unknown) => {

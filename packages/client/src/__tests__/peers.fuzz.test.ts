@@ -1,11 +1,10 @@
 import * as fc from "fast-check";
-import { randomUUID } from "node:crypto";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { z } from "zod";
 
 import { toHex } from "@ecmw/crypto";
 import { startSession } from "@ecmw/crypto/session";
-import { until, World } from "@ecmw/testkit";
+import { randomUuid, until, World } from "@ecmw/testkit";
 import { signList } from "@ecmw/testkit/bare";
 import {
     fitting,
@@ -42,7 +41,7 @@ beforeEach(async () => {
 afterEach(() => world.close());
 
 async function expectToArrive(from, to) {
-    const message = await from.account.chats.send(to.chatKey, randomUUID());
+    const message = await from.account.chats.send(to.chatKey, randomUuid());
     const arrived = await until(() =>
         to.account.history.get({ ...message, conversationId: from.chatKey }),
     );
@@ -118,7 +117,7 @@ test("nothing that a contact seals in an envelope blocks the message behind it",
                     outbox.add(
                         tx,
                         bob.chatKey,
-                        randomUUID(),
+                        randomUuid(),
                         payload,
                         "plumbing",
                     );

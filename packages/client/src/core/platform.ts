@@ -1,6 +1,7 @@
 import type { Dialect } from "kysely";
 
 import type { Primitives } from "@ecmw/crypto";
+import type { Clock } from "@ecmw/wire";
 import type { Network } from "@ecmw/wire/chain";
 
 import type { Link } from "./transport/link.ts";
@@ -19,14 +20,6 @@ export interface BiometricSlot {
     /** Null once the enrolled biometrics have changed. Rejects when the person cancels. */
     read(): Promise<null | string>;
     write(value: string): Promise<void>;
-}
-
-export interface Clock {
-    /** Returns a function that cancels the timer. */
-    after(milliseconds: number, run: () => void): () => void;
-    /** Elapsed milliseconds, which changing the date does not move. */
-    monotonic(): number;
-    now(): number;
 }
 
 export interface Notifier {
@@ -56,11 +49,4 @@ export interface ClientConfig {
     testSiteUrl?: string | undefined;
 }
 
-export const systemClock: Clock = {
-    after(milliseconds, run) {
-        const timer = setTimeout(run, milliseconds);
-        return () => clearTimeout(timer);
-    },
-    monotonic: () => performance.now(),
-    now: () => Date.now(),
-};
+export { type Clock, systemClock } from "@ecmw/wire";

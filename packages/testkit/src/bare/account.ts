@@ -1,4 +1,4 @@
-import { createECDH, randomBytes } from "node:crypto";
+import { createECDH } from "node:crypto";
 
 import type { SendFrame } from "@ecmw/wire/relay";
 
@@ -16,6 +16,7 @@ import {
     passHash,
     signAsIdentity,
     signingPair,
+    toHex,
 } from "@ecmw/crypto";
 import { encode } from "@ecmw/wire";
 import {
@@ -25,7 +26,8 @@ import {
     type SignedDeviceList,
 } from "@ecmw/wire/identity";
 
-import { nodePrimitives as primitives } from "../phone.ts";
+import { nodePrimitives as primitives } from "../primitives.ts";
+import { randomBytes } from "../random.ts";
 
 export interface BareDevice extends SocketCredentials {
     /** Signs as the device's account. */
@@ -38,7 +40,7 @@ export function wiringOn(link: Link): TransportPlatform {
 }
 
 export function newChatKeys(): KeyPair {
-    const secret = primitives.randomBytes(32);
+    const secret = randomBytes(32);
     const curve = createECDH("secp256k1");
     curve.setPrivateKey(secret);
     return { publicKey: new Uint8Array(curve.getPublicKey()), secret };
@@ -60,8 +62,8 @@ export async function enrolBare(
 ): Promise<BareDevice[]> {
     const chat = newChatKeys();
     const devices = Array.from({ length: count }, () => ({
-        id: randomBytes(16).toString("hex"),
-        keys: signingPair(primitives),
+        id: toHex(randomBytes(16)),
+        keys: signingPair(primitives, randomBytes(32)),
     }));
     const list: DeviceList = {
         format: 1,
@@ -76,7 +78,7 @@ export async function enrolBare(
         removed: [],
     };
     const http = new Http(wiringOn(link), serverUrl, chat);
-    const pass = primitives.randomBytes(16);
+    const pass = randomBytes(16);
     await http.call(publishIdentity, {
         body: {
             list: signList(chat, encode(list)),
@@ -102,7 +104,7 @@ export function mailFor(
 ): SendFrame {
     return {
         type: "send",
-        id: randomBytes(8).toString("hex"),
+        id: toHex(randomBytes(8)),
         fromKey: randomBytes(32),
         ciphertext: randomBytes(bytes),
         kind: "message",

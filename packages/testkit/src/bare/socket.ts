@@ -14,8 +14,8 @@ import {
 
 import type { AnyFrame } from "../link.ts";
 
-import { nodePrimitives } from "../phone.ts";
-import { until } from "../until.ts";
+import { nodePrimitives } from "../primitives.ts";
+import { until } from "../time/until.ts";
 
 /** A socket with no manners of its own: it sends what a test gives it, and can stop reading. */
 export class BareSocket implements Disposable {

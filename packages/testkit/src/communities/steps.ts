@@ -7,7 +7,7 @@ import type { Message } from "@ecmw/client/conversations";
 
 import type { Phone } from "../phone.ts";
 
-import { until } from "../until.ts";
+import { until } from "../time/until.ts";
 
 export interface Gathering {
     /** The conversation id of #general. */

@@ -6,7 +6,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import pg from "pg";
 
-import { until } from "../until.ts";
+import { until } from "../time/until.ts";
 import { freePort } from "./balancer.ts";
 
 /** PostgreSQL refuses to run as root. */

@@ -9,6 +9,7 @@ import {
     startServer,
 } from "@ecmw/server";
 
+import { watchDatabase } from "../time/inFlight.ts";
 import { startBalancer } from "./balancer.ts";
 import { createDatabase } from "./postgres.ts";
 
@@ -48,6 +49,8 @@ export async function startTestServer(
             (server) => server.close(),
         );
     const [first, second] = [await start(), await start()];
+    for (const { isDatabaseIdle } of [first, second])
+        if (isDatabaseIdle) started.use(watchDatabase(isDatabaseIdle));
     const { url } = started.use(
         await startBalancer([first.url, second.url], options.port),
     );

@@ -28,7 +28,7 @@ it("prices every listed asset on mainnet with no feeds given, and asks no other 
     }));
     onTestFinished(() => node.stop());
     const pricesOn = (network) =>
-        createServices({ network, rpcUrl: node.rpcUrl }).gateway.prices();
+        createServices({ network, rpcUrl: node.rpcUrl }, {}).gateway.prices();
 
     const { rates, usd } = await pricesOn(MAINNET);
     expect(listedAssets(MAINNET).map((asset) => usd[asset.id])).toEqual([

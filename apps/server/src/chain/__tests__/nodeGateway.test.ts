@@ -9,6 +9,8 @@ import {
 } from "vitest";
 
 import { CONTRACTS, startDevnet } from "@ecmw/devnet";
+import { scheduler, TestClock } from "@ecmw/testkit";
+import { SECOND } from "@ecmw/wire";
 import { transferCall } from "@ecmw/wire/chain";
 
 import { createNodeGateway, NodeUnavailable } from "../node/index.ts";
@@ -199,12 +201,16 @@ describe("history", () => {
     });
 
     it("narrows a log query that takes too long", async () => {
+        const clock = new TestClock(scheduler, Date.now());
         const isWide = (method, [filter]) =>
             method === "eth_getLogs" && filter.toBlock - filter.fromBlock > 100;
         const gateway = await gatewayWith(
-            (...call) =>
-                isWide(...call) ? new Promise(() => undefined) : undefined,
-            { timeoutMs: 1500 },
+            (...call) => {
+                if (!isWide(...call)) return undefined;
+                clock.jump(10 * SECOND);
+                return new Promise(() => undefined);
+            },
+            { clock },
         );
         const lastBlock = await devnet.node.getBlockNumber();
         const page = await gateway.history({

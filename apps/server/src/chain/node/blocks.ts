@@ -28,7 +28,7 @@ export async function readHead(rpc: Rpc): Promise<Header> {
         "latest",
         false,
     );
-    if (Date.now() - head.time > MAX_HEAD_AGE_MS)
+    if (rpc.clock.now() - head.time > MAX_HEAD_AGE_MS)
         throw new NodeUnavailable("The node is behind the chain.");
     return head;
 }

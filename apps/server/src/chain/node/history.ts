@@ -219,7 +219,7 @@ export async function searchHistory(
             if (!(error instanceof RpcError && error.isPruned)) throw error;
             return {
                 time: Math.min(
-                    Date.now(),
+                    rpc.clock.now(),
                     ...transactions.map((kept) => kept.time),
                 ),
             };

@@ -3,6 +3,7 @@ import { z } from "zod";
 
 import type { Balances, BalancesQuery, Rejection } from "@ecmw/wire/chain";
 
+import { systemClock } from "@ecmw/wire";
 import { NATIVE_ASSET } from "@ecmw/wire/chain";
 
 import type { ChainGateway } from "../gateway.ts";
@@ -70,6 +71,7 @@ async function readBalances(
 /** The gateway to any node that speaks Ethereum's JSON-RPC. It keeps nothing between calls. */
 export function createNodeGateway(
     {
+        clock = systemClock,
         feeds = NO_FEEDS,
         rpcUrl,
         scanDepth = DEFAULT_SCAN_DEPTH,
@@ -77,7 +79,7 @@ export function createNodeGateway(
     }: NodeOptions,
     router?: string,
 ): ChainGateway {
-    const rpc = new Rpc(rpcUrl, timeoutMs);
+    const rpc = new Rpc(rpcUrl, clock, timeoutMs);
     return {
         balances: (query) => readBalances(rpc, query),
         prices: () => readPrices(rpc, feeds),

@@ -21,7 +21,8 @@ async function readFeeds(
         const [, word = 0n, , updatedAt = 0n] = wordsOf(answers[2 * index]);
         const [decimals] = wordsOf(answers[2 * index + 1]);
         const answer = BigInt.asIntN(256, word);
-        const isStale = Date.now() / 1000 - Number(updatedAt) > maxAgeSeconds;
+        const isStale =
+            rpc.clock.now() / 1000 - Number(updatedAt) > maxAgeSeconds;
         if (decimals === undefined || answer <= 0n || isStale) return [];
         return [[name, Number(answer) / 10 ** Number(decimals)]];
     });

@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import type { Clock } from "@ecmw/wire";
+
 const TIMEOUT_MS = 10_000;
 /** Geth takes 1,000 calls and 25 MB in a batch; other nodes stop at 100 calls. */
 const BATCH_SIZE = 100;
@@ -73,10 +75,12 @@ export function resultOf<T>(schema: z.ZodType<T>, answer: unknown): T {
 }
 
 export class Rpc {
+    readonly clock: Clock;
     readonly #timeoutMs: number;
     readonly #url: string;
 
-    constructor(url: string, timeoutMs: number = TIMEOUT_MS) {
+    constructor(url: string, clock: Clock, timeoutMs: number = TIMEOUT_MS) {
+        this.clock = clock;
         this.#timeoutMs = timeoutMs;
         this.#url = url;
     }
@@ -104,7 +108,9 @@ export class Rpc {
     }
 
     async #post(calls: RpcCall[]): Promise<unknown[]> {
-        const signal = AbortSignal.timeout(this.#timeoutMs);
+        const timeout = new AbortController();
+        const { signal } = timeout;
+        const cancel = this.clock.after(this.#timeoutMs, () => timeout.abort());
         const body = await fetch(this.#url, {
             method: "POST",
             headers: { "content-type": "application/json" },
@@ -123,7 +129,8 @@ export class Rpc {
                 throw signal.aborted
                     ? new NodeTooSlow("The node took too long.")
                     : new NodeUnavailable("The node did not answer.");
-            });
+            })
+            .finally(cancel);
         // A batch may be answered in any order.
         const byId = new Map(
             resultOf(z.array(answerSchema), body).map((answer) => [

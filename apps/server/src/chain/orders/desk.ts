@@ -1,7 +1,6 @@
 import { keccak256, Transaction } from "ethers";
-import { randomBytes } from "node:crypto";
 
-import { orNull } from "@ecmw/crypto";
+import { orNull, toHex } from "@ecmw/crypto";
 import { MINUTE, Refusal } from "@ecmw/wire";
 import {
     type Card,
@@ -13,6 +12,7 @@ import {
     transferCall,
 } from "@ecmw/wire/chain";
 
+import type { RandomBytes } from "../../primitives.ts";
 import type { InTurn } from "../hotWallet.ts";
 import type { OrderRow } from "./tables.ts";
 
@@ -49,10 +49,12 @@ function nonceOfDeposit(
 export class OrderDesk {
     readonly #inTurn: InTurn;
     readonly #ramp: OnRamp;
+    readonly #randomBytes: RandomBytes;
 
-    constructor(ramp: OnRamp, inTurn: InTurn) {
+    constructor(ramp: OnRamp, inTurn: InTurn, randomBytes: RandomBytes) {
         this.#inTurn = inTurn;
         this.#ramp = ramp;
+        this.#randomBytes = randomBytes;
     }
 
     async create({
@@ -66,7 +68,7 @@ export class OrderDesk {
         if (terms.side === "buy") await this.#checkStock(terms);
         const { cardToken, takesPayouts } =
             await this.#ramp.processor.tokenize(card);
-        const id = randomBytes(16).toString("hex");
+        const id = toHex(this.#randomBytes(16));
         if (terms.side === "sell" && !takesPayouts)
             return { id, status: "refused", txHash: null };
         const { amount, asset, fiatCurrency, fiatMinor, side } = terms;

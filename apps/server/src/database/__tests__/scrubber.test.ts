@@ -5,6 +5,8 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 
+import { systemClock } from "@ecmw/wire";
+
 import { Scrubber } from "../scrubber.ts";
 
 const NAME = /<row \d+>/g;
@@ -84,7 +86,7 @@ test("secure_delete and a checkpoint alone leave deleted rows in the file", () =
 
 test("two seconds later no deleted row is in any file, and every other row is whole", () => {
     const sqlite = open();
-    const scrubber = new Scrubber(sqlite);
+    const scrubber = new Scrubber(sqlite, systemClock);
     const { deleted, kept } = churn(sqlite, () => scrubber.scrub());
     expect(lingering(deleted)).toBeGreaterThan(0);
     vi.advanceTimersByTime(2000);
@@ -103,7 +105,7 @@ test("two seconds later no deleted row is in any file, and every other row is wh
 
 test("a backup in progress keeps its snapshot, and the wipe follows when it ends", () => {
     const sqlite = open();
-    const scrubber = new Scrubber(sqlite);
+    const scrubber = new Scrubber(sqlite, systemClock);
     const row = rowOf(1);
     insert(sqlite, row);
     const backup = open();
@@ -129,7 +131,7 @@ test("what a crash left in the log is wiped after the restart", () => {
     crashed.close();
     fs.rmSync(crashed.name);
 
-    const scrubber = new Scrubber(open());
+    const scrubber = new Scrubber(open(), systemClock);
     vi.advanceTimersByTime(2000);
     expect(lingering(deleted)).toBe(0);
     scrubber.close();
@@ -139,7 +141,7 @@ test("after an hour the file is the same, whatever order the rows came in", () =
     const rows = Array.from({ length: 200 }, (_, index) => rowOf(index));
     const files = [rows, rows.toReversed()].map((ordered, index) => {
         const sqlite = open(`order-${index}`);
-        const scrubber = new Scrubber(sqlite);
+        const scrubber = new Scrubber(sqlite, systemClock);
         for (const row of ordered) insert(sqlite, row);
         // The first page has SQLite's own counters.
         const read = () => fs.readFileSync(sqlite.name).subarray(4096);

@@ -93,9 +93,10 @@ it("gets a lost removal back from any member, before anything is posted", async 
 });
 
 it.each([
-    ["themselves", ({ cem }) => [cem]],
-    ["the owner", ({ olga }) => [olga]],
-])("gets a member whom it lost back from %s", async (_, firstOf) => {
+    ["themselves", ({ cem }) => [cem], 1],
+    // The owner also repairs the community, which takes another key.
+    ["the owner", ({ olga }) => [olga], 2],
+])("gets a member whom it lost back from %s", async (_, firstOf, epoch) => {
     const { world, olga, ann, bob, id, link, general } = scene;
     const cem = await world.newPerson({ name: "Cem" });
     await backUp();
@@ -106,8 +107,8 @@ it.each([
 
     await comeOnline(...firstOf({ cem, olga }), ann);
     await eventually(
-        () => detailOf(ann, id).memberCount + charterOf(ann, id).epoch,
-        4,
+        () => [detailOf(ann, id).memberCount, charterOf(ann, id).epoch],
+        [3, epoch],
     );
     await comeOnline(olga, cem);
     await repaired(cem, id);

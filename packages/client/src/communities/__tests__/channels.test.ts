@@ -105,7 +105,7 @@ describe("a channel", () => {
         await olga.account.timers.set(general, 3600);
         await until(() => charterOf(ann, id).channels[0].timer);
         await post(ann, general, "Marmot", [olga, bob]);
-        world.advance(3 * HOUR);
+        await world.advance(3 * HOUR);
         for (const phone of [olga, ann, bob]) {
             await eventually(() => phone.texts(general), []);
             expect(await collectionsHolding(phone, "marmot")).toEqual([]);
@@ -160,9 +160,9 @@ describe("history", () => {
         await post(ann, general, "Seen", [bob]);
         bob.setOnline(false);
         await post(ann, general, "Missed", [olga]);
-        world.advance(29 * DAY);
+        await world.advance(29 * DAY);
         await post(ann, general, "Recent", [olga]);
-        world.advance(3 * DAY);
+        await world.advance(3 * DAY);
         // The server sweeps as it starts, and finishes that before it stops.
         await world.restartServer();
         await world.restartServer();
@@ -233,7 +233,7 @@ describe("the image", () => {
         };
         const image = new Uint8Array(MAX_IMAGE_BYTES).fill(7);
         await communities.edit(id, { image });
-        world.advance(400 * DAY);
+        await world.advance(400 * DAY);
         await world.restartServer();
         await eventually(shown, primitives.sha256(image));
 

@@ -65,7 +65,7 @@ describe("a link that does not work", () => {
             async "has expired"({ id, olga, world }) {
                 const link = await inviteLink(olga, id, { lifetime: HOUR });
                 await olga.relaunch();
-                world.advance(2 * HOUR);
+                await world.advance(2 * HOUR);
                 return link;
             },
             async "was revoked"({ id, link, olga }) {
@@ -149,7 +149,7 @@ it("replaces the key that an expired link still opens", async () => {
         () => detailOf(olga, id).invites.map(({ uses }) => uses),
         [0, 2],
     );
-    world.advance(8 * DAY);
+    await world.advance(8 * DAY);
     await eventually(() => charterOf(ann, id).epoch, 1);
     expect(detailOf(olga, id).invites).toMatchObject([{ link: lasting }]);
 });

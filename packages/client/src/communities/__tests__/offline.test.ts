@@ -58,7 +58,7 @@ describe("offline", () => {
         for (const text of texts) await ann.account.chats.send(general, text);
         await removeFrom(olga, id, bob);
         for (let minute = 0; minute < 10; minute++) {
-            ann.clock.advance(MINUTE);
+            await ann.clock.advance(MINUTE);
             const states = (await ann.messages(general)).map(
                 ({ state }) => state,
             );

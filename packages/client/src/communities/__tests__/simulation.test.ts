@@ -1,11 +1,10 @@
 import * as fc from "fast-check";
-import { setTimeout as sleep } from "node:timers/promises";
-import { expect, it, onTestFinished, vi } from "vitest";
+import { expect, it, onTestFinished } from "vitest";
 
-import { World } from "@ecmw/testkit";
+import { passTime, untilPasses, World } from "@ecmw/testkit";
 import { allMembers, channelOf, gather } from "@ecmw/testkit/communities";
 import { unlessRefused } from "@ecmw/testkit/fuzz";
-import { DAY, SECOND } from "@ecmw/wire";
+import { DAY, MINUTE } from "@ecmw/wire";
 
 import { RETRACTED_KIND } from "../../conversations/index.ts";
 import { queuedPosts } from "../records.ts";
@@ -255,18 +254,14 @@ it.each(Array.from({ length: SEEDS }, (_, index) => FIRST_SEED + index))(
                 MOVES[move][1](run, phone, number),
             );
             if (races && move !== "restart") run.running.push(done);
-            else await done.then(() => sleep(number % 8));
+            else await done.then(() => passTime(number % 8));
         }
         for (const phone of run.phones) phone.setOnline(true);
         await Promise.all(run.running);
 
-        const { epoch, posts } = await vi.waitFor(
-            () => {
-                // Lets each pause between retries run out.
-                run.world.advance(2 * SECOND);
-                return expectAgreement(run);
-            },
-            { interval: 200, timeout: 20_000 },
+        const { epoch, posts } = await untilPasses(
+            () => expectAgreement(run),
+            5 * MINUTE,
         );
         expect(epoch).toBeGreaterThan(2);
         expect(posts).toBeGreaterThan(3);

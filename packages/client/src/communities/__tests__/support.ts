@@ -1,5 +1,4 @@
-import { randomUUID } from "node:crypto";
-import { afterEach, beforeEach, expect, vi } from "vitest";
+import { afterEach, beforeEach, expect } from "vitest";
 
 import {
     memberKeys,
@@ -7,7 +6,7 @@ import {
     recordHash,
     statements,
 } from "@ecmw/crypto/communities";
-import { until, World } from "@ecmw/testkit";
+import { randomUuid, until, untilPasses, World } from "@ecmw/testkit";
 import { allMembers, gather } from "@ecmw/testkit/communities";
 import { encode } from "@ecmw/wire";
 
@@ -15,9 +14,10 @@ import { placeOf, rulesOf } from "../charter.ts";
 import { sealPost, signRecord } from "../formats.ts";
 import { charters, feeds, seats } from "../records.ts";
 
+const scene = {};
+
 /** A real server, and Olga's community with Ann and Bob in it. */
 export function hikers(serverOptions = () => ({})) {
-    const scene = {};
     beforeEach(async () => {
         const world = await World.start(await serverOptions());
         const [olga, ann, bob] = await Promise.all(
@@ -31,10 +31,7 @@ export function hikers(serverOptions = () => ({})) {
 }
 
 export function eventually(read, expected) {
-    return vi.waitFor(async () => expect(await read()).toEqual(expected), {
-        interval: 5,
-        timeout: 30_000,
-    });
+    return untilPasses(async () => expect(await read()).toEqual(expected));
 }
 
 export const detailOf = (phone, id) => phone.account.communities.detail(id);
@@ -95,8 +92,8 @@ export async function reconnect(phone) {
 export const feedOf = (phone, id) => phone.account.db.peek(feeds, id);
 
 export function contentOf(body, fields = {}) {
-    const now = Date.now();
-    const place = { id: randomUUID(), clock: now, sentAt: now };
+    const now = scene.world.now();
+    const place = { id: randomUuid(), clock: now, sentAt: now };
     return { ...place, kind: "text", body, data: null, ...fields };
 }
 
@@ -128,7 +125,7 @@ export function craftRecord(phone, id, action, note = {}) {
             lastPost: feedOf(phone, id).newest,
             action,
         },
-        { signedAt: Date.now(), ...note },
+        { signedAt: phone.clock.now(), ...note },
     );
 }
 

@@ -3,14 +3,14 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { expect, test } from "vitest";
 
-import { PASSCODE, until } from "@ecmw/testkit";
+import { PASSCODE, until, untilPasses } from "@ecmw/testkit";
 import { HOUR, MINUTE } from "@ecmw/wire";
 
 import { collectionsHolding, exchange, twoFriends } from "./support.ts";
 
 const scene = twoFriends();
 const showsOnly = (phone, other, texts) =>
-    expect.poll(() => phone.texts(other), { timeout: 30_000 }).toEqual(texts);
+    untilPasses(async () => expect(await phone.texts(other)).toEqual(texts));
 
 test("messages sent under a timer leave both phones, and others stay", async () => {
     const { ann, bob, world } = scene;
@@ -22,9 +22,9 @@ test("messages sent under a timer leave both phones, and others stay", async () 
     await exchange(bob, ann, "after");
     await world.settle();
 
-    world.advance(4 * MINUTE);
+    await world.advance(4 * MINUTE);
     expect(await ann.texts(bob)).toEqual(["before", "fleeting", "after"]);
-    world.advance(MINUTE + 1000);
+    await world.advance(MINUTE + 1000);
     await showsOnly(ann, bob, ["before", "after"]);
     await showsOnly(bob, ann, ["before", "after"]);
     for (const phone of [ann, bob])
@@ -62,7 +62,7 @@ test("its sealed row leaves the database file and its log", async () => {
     // The note about the timer, the message and the index.
     expect(onDisk()).toBe(3);
 
-    world.advance(2 * MINUTE);
+    await world.advance(2 * MINUTE);
     await until(() => onDisk() === 1);
 });
 
@@ -71,7 +71,7 @@ test("one that came due while the app was locked goes at the unlock", async () =
     await ann.account.timers.set(bob.chatKey, 60);
     await exchange(ann, bob, "fleeting");
     await bob.relaunch();
-    world.advance(HOUR);
+    await world.advance(HOUR);
     await bob.client.unlock(PASSCODE);
     await showsOnly(bob, ann, []);
 });
@@ -83,7 +83,7 @@ test("time offline, on either side, loses no message", async () => {
     ann.setOnline(false);
     bob.setOnline(false);
     const sent = await ann.account.chats.send(bob.chatKey, "patient");
-    world.advance(HOUR);
+    await world.advance(HOUR);
     await until(
         async () =>
             (await ann.account.history.get(sent)).expiresAt > world.now(),
@@ -92,7 +92,7 @@ test("time offline, on either side, loses no message", async () => {
     await until(
         async () => (await ann.account.history.get(sent)).state === "sent",
     );
-    world.advance(HOUR);
+    await world.advance(HOUR);
     await showsOnly(ann, bob, []);
     bob.setOnline(true);
     await showsOnly(bob, ann, ["patient"]);

@@ -1,8 +1,7 @@
 import * as fc from "fast-check";
-import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 
-import { until } from "@ecmw/testkit";
+import { randomUuid, until } from "@ecmw/testkit";
 
 import { extrasOf, reactionKind } from "../index.ts";
 import { collectionsHolding, exchange, found, twoFriends } from "./support.ts";
@@ -11,7 +10,7 @@ const scene = twoFriends();
 
 function arrive(phone, senderKey, conversationId, fields) {
     const content = {
-        id: randomUUID(),
+        id: randomUuid(),
         sentAt: 1,
         body: null,
         data: null,
@@ -145,7 +144,7 @@ test("any order of arrival, with repeats, gives the same message", async () => {
     });
     await fc.assert(
         fc.asyncProperty(orders, fc.boolean(), async (order, retract) => {
-            const id = randomUUID();
+            const id = randomUuid();
             const to = { id, senderKey: ann.chatKey };
             const steps = [
                 { id, kind: "text", clock: 10, body: `first ${id}` },

@@ -99,7 +99,7 @@ test("an upload that keeps failing gets a Retry", async () => {
         isUpload(request) ? "slow" : forward(request);
     const { arrival, sent } = await sendFile(10);
     await until(async () => {
-        ann.clock.advance(MINUTE / 20);
+        await ann.clock.advance(MINUTE / 20);
         return (await ann.account.history.get(sent)).state === "failed";
     });
     ann.link.intercept = null;
@@ -114,7 +114,7 @@ test("each identity has a daily quota, and the server a capacity", async () => {
     await (await sendFile(MAX_FILE_BYTES)).arrival();
     const second = await sendFile(2e6);
     expect(await second.failure()).toMatch("in a day");
-    world.advance(DAY);
+    await world.advance(DAY);
     await ann.account.chats.retry(second.sent);
     await second.arrival();
     expect(await (await sendFile(5e6, bob, ann)).failure()).toMatch("no room");
@@ -139,9 +139,9 @@ test("the server keeps a file for 30 days", async () => {
         await (await sendFile(1)).arrival(),
         await (await sendFile(2)).arrival(),
     ];
-    world.advance(30 * DAY - 10 * MINUTE);
+    await world.advance(30 * DAY - 10 * MINUTE);
     expect(await bob.account.files.read(one)).toHaveLength(1);
-    world.advance(2 * DAY);
+    await world.advance(2 * DAY);
     await expect(bob.account.files.read(other)).rejects.toThrow(
         "no longer on the server",
     );

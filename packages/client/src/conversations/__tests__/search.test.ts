@@ -1,5 +1,6 @@
-import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
+
+import { randomUuid } from "@ecmw/testkit";
 
 import { exchange, found, twoFriends } from "./support.ts";
 
@@ -8,7 +9,7 @@ const scene = twoFriends();
 function store(phone, bodies, clockOf = (index) => index) {
     const { db, history } = phone.account;
     const stored = bodies.map((body, index) => ({
-        id: randomUUID(),
+        id: randomUuid(),
         conversationId: scene.bob.chatKey,
         senderKey: scene.bob.chatKey,
         kind: "text",

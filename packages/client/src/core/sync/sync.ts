@@ -18,7 +18,7 @@ import type { SyncEntry } from "./entry.ts";
 
 import { ONLY, type Resident } from "../database/index.ts";
 import { registerOnce } from "../registerOnce.ts";
-import { backoff, type Job, mutex, sleep } from "../tasks/index.ts";
+import { backoff, type Job, mutex } from "../tasks/index.ts";
 import { compareAndSwap } from "../transport/index.ts";
 import { openBlob, sealBlob } from "./blob.ts";
 import { deviceSyncs, syncState } from "./records.ts";
@@ -103,7 +103,7 @@ export class Sync extends EventEmitter<{ change: [] }> {
             compareAndSwap(CONFLICTS, async (isRetry) => {
                 const { clock, primitives } = this.#deps;
                 if (isRetry)
-                    await sleep(clock, backoff(primitives, 0, SECOND) / 4);
+                    await clock.sleep(backoff(primitives, 0, SECOND) / 4);
                 this.#problem = await this.#exchange();
                 this.emit("change");
             }),

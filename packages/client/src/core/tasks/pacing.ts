@@ -6,16 +6,12 @@ const SLICE_MS = 40;
 
 export type Randomness = Pick<Primitives, "randomBytes">;
 
-export function sleep(clock: Clock, milliseconds: number): Promise<void> {
-    return new Promise((resolve) => clock.after(milliseconds, resolve));
-}
-
 /** Returns a function to await in a long loop. It yields to the screen whenever the loop has held the thread for a while. */
 export function pacer(clock: Clock): () => Promise<void> {
     let since = clock.monotonic();
     return async () => {
         if (clock.monotonic() - since < SLICE_MS) return;
-        await sleep(clock, 0);
+        await clock.sleep(0);
         since = clock.monotonic();
     };
 }

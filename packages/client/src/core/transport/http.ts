@@ -21,7 +21,7 @@ import type { TransportPlatform } from "../platform.ts";
 import type { LinkReply } from "./link.ts";
 
 import { LockedError, OfflineError } from "../errors.ts";
-import { backoff, sleep } from "../tasks/index.ts";
+import { backoff } from "../tasks/index.ts";
 
 /** What a proxy answers when the server behind it is slow or restarting. */
 const GATEWAY_STATUSES = [502, 503, 504];
@@ -118,7 +118,7 @@ export class Http {
                     throw new OfflineError();
             } else if (outcome === "slow") {
                 if (++failures >= attempts) throw new OfflineError();
-                await sleep(clock, backoff(primitives, failures, 5 * SECOND));
+                await clock.sleep(backoff(primitives, failures, 5 * SECOND));
             } else if (!(outcome instanceof Refusal)) {
                 return outcome.value as z.output<Called["reply"]>;
             } else if (outcome.code === "stale_time" && !clockCorrected) {

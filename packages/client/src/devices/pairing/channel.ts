@@ -15,7 +15,7 @@ import {
 import type { Clock } from "../../core/platform.ts";
 import type { Http } from "../../core/transport/index.ts";
 
-import { isTransient, sleep } from "../../core/tasks/index.ts";
+import { isTransient } from "../../core/tasks/index.ts";
 
 const SHORTEST_PAUSE = 25;
 const LONGEST_PAUSE = 750;
@@ -94,7 +94,7 @@ export class PairingChannel {
                 if (!isTransient(error) || this.#clock.monotonic() > giveUpAt)
                     throw error;
             }
-            await sleep(this.#clock, LONGEST_PAUSE);
+            await this.#clock.sleep(LONGEST_PAUSE);
         }
     }
 
@@ -116,7 +116,7 @@ export class PairingChannel {
             if (this.#clock.monotonic() > deadline) throw this.end(otherwise);
             const value = read(message);
             if (value !== null) return value;
-            await sleep(this.#clock, Math.min(pause, LONGEST_PAUSE));
+            await this.#clock.sleep(Math.min(pause, LONGEST_PAUSE));
         }
     }
 

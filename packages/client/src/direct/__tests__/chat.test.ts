@@ -62,7 +62,7 @@ describe("between contacts", () => {
             ["ack", "deliver"].includes(frame.type) ? [] : [frame];
         const message = await say(ann, bob, "Once");
         await until(async () => (await bob.texts(ann)).length);
-        ann.clock.advance(30 * SECOND);
+        await ann.clock.advance(30 * SECOND);
         await until(() => sent.length === 2);
         await bob.restart();
         ann.link.incoming = null;
@@ -82,7 +82,8 @@ describe("between contacts", () => {
             await say(ann, bob, "2"),
             await say(ann, bob, "3"),
         ];
-        for (let step = 0; step < 20; step++) ann.clock.advance(30 * SECOND);
+        for (let step = 0; step < 20; step++)
+            await ann.clock.advance(30 * SECOND);
         await ann.restart();
         expect((await ann.messages(bob)).map(({ state }) => state)).toEqual([
             "queued",
@@ -95,7 +96,7 @@ describe("between contacts", () => {
             order.push(...changes.map(({ after }) => after.body)),
         );
         ann.link.setOnline(true);
-        ann.clock.advance(5 * SECOND);
+        await ann.clock.advance(5 * SECOND);
         await reaches(ann, queued[2], "delivered");
         watching();
         expect(order).toEqual(["1", "2", "3"]);
@@ -116,7 +117,7 @@ describe("between contacts", () => {
                 () => sends === round && pongs >= Math.floor(round / 2),
             );
             expect((await stored(ann, message)).state).toBe("queued");
-            ann.clock.advance(30 * SECOND);
+            await ann.clock.advance(30 * SECOND);
         }
         await reaches(ann, message, "failed");
         expect(sends).toBe(4);

@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterEach, beforeEach, describe, expect, test } from "vitest";
 
-import { until, World } from "@ecmw/testkit";
+import { passTime, until, World } from "@ecmw/testkit";
 import { DAY, decode, encode, HOUR, MINUTE } from "@ecmw/wire";
 import { claimPrekeys } from "@ecmw/wire/identity";
 
@@ -74,7 +74,7 @@ test("a device that forgot the whole session is found by a probe, and nothing is
     await bob.restart(files);
     const message = await say(ann, bob, "Anyone?");
     await reaches(ann, message, "sent");
-    ann.clock.advance(HOUR + MINUTE);
+    await ann.clock.advance(HOUR + MINUTE);
     await reaches(ann, message, "delivered");
     expect(await bob.texts(ann)).toEqual(["Anyone?"]);
 });
@@ -91,7 +91,7 @@ test.each([
         for (let step = 0; step < 9; step++) {
             if (writeAt.includes(step))
                 await reaches(ann, await say(ann, bob, "Away?"), "sent");
-            world.advance(8 * DAY);
+            await world.advance(8 * DAY);
             await ann.account.db.transact(() => undefined);
             await until(() => !ann.account.db.all(outboxItems).some(isWaiting));
         }
@@ -120,8 +120,8 @@ test("a server restored from a backup from before everyone joined heals, and los
     dan.setOnline(true);
     await Promise.all([cat.online(), dan.online()]);
     await until(async () => {
-        cat.clock.advance(5000);
-        await new Promise((resolve) => setTimeout(resolve, 50));
+        await cat.clock.advance(5000);
+        await passTime(50);
         return (await cat.account.history.get(message)).state === "delivered";
     });
     expect(await dan.texts(cat)).toEqual(["Lost with the disk"]);

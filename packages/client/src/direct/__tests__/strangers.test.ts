@@ -114,7 +114,7 @@ describe("with every place for strangers taken", () => {
         await until(async () => (await stateOf(message)) === "sent");
         expect(await bob.texts(ann)).toEqual([]);
         await bob.account.contacts.setBlocked(cat.chatKey, true);
-        ann.clock.advance(HOUR + MINUTE);
+        await ann.clock.advance(HOUR + MINUTE);
         await until(async () => (await stateOf(message)) === "delivered");
         expect(sessions()).toHaveLength(MAX_STRANGER_DEVICES);
     });

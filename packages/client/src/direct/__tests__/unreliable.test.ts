@@ -1,8 +1,7 @@
 import * as fc from "fast-check";
-import { setTimeout as sleep } from "node:timers/promises";
 import { expect, test } from "vitest";
 
-import { until, World } from "@ecmw/testkit";
+import { passTime, until, World } from "@ecmw/testkit";
 
 const RELAY_FRAMES = ["send", "ack", "message", "deliver", "confirm"];
 
@@ -78,7 +77,7 @@ test("every message shows exactly once and in order on every device, whatever th
                         if (action === "send") await send();
                         if (action === "burst")
                             await Promise.all([send(), send(), send()]);
-                        if (action === "pause") await sleep(15);
+                        if (action === "pause") await passTime(15);
                         if (action === "restart") await phone.restart();
                         if (action === "cut") {
                             phone.link.cut();
@@ -121,8 +120,8 @@ test("every message shows exactly once and in order on every device, whatever th
         ),
         {
             endOnFailure: true,
-            numRuns: Number(process.env.RUNS ?? 10),
-            seed: Number(process.env.SEED ?? 3),
+            numRuns: Math.ceil(10 * Number(process.env.FUZZ_SCALE ?? 1)),
+            seed: Number(process.env.FUZZ_SEED ?? 3),
         },
     );
 }, 600_000);

@@ -151,7 +151,7 @@ test("prekeys are replaced after a week, and a handshake made with the old ones 
         frame.type === "send" ? (cat.link.setOnline(false), []) : [frame];
     await cat.account.contacts.add(bob.chatKey, { shareAddress: false });
     await until(() => !cat.account.socket.isReady);
-    world.advance(7 * DAY + HOUR);
+    await world.advance(7 * DAY + HOUR);
     await until(() => signedId() !== before);
 
     cat.link.outgoing = null;

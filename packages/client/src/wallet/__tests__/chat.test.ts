@@ -287,8 +287,8 @@ it.each([
         const { ana, ben, claim, stateOf, world } = await friends();
         const hash = await ana.send(ben.address, 5n);
         await chain.mine(12);
-        world.advance(3 * DAY);
-        ana.phone.clock.advance(-3 * DAY);
+        await world.advance(3 * DAY);
+        await ana.phone.clock.advance(-3 * DAY);
         if (place === "after")
             await ben.phone.account.chats.send(
                 ana.phone.chatKey,

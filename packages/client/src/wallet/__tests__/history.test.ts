@@ -72,7 +72,7 @@ describe("history", () => {
             await chain.mine();
         }
         await chain.mine(100);
-        ana.phone.clock.advance(21 * DAY);
+        await ana.phone.clock.advance(21 * DAY);
         await ana.phone.restart();
         expect((await ana.view()).activity.map(({ status }) => status)).toEqual(
             Array(30).fill("confirmed"),
@@ -148,7 +148,7 @@ describe("balances", () => {
         });
         await chain.contract("ethFeed").set(2500e8, 1);
         await chain.mine();
-        ana.phone.clock.advance(MINUTE);
+        await ana.phone.clock.advance(MINUTE);
         expect(totalValueOf(await ana.view())).toEqual({
             value: 80,
             isPartial: true,
@@ -199,7 +199,7 @@ describe("balances", () => {
         };
         await phone.setUp();
         await phone.online();
-        phone.clock.advance(DAY);
+        await phone.clock.advance(DAY);
         await phone.account.sync.now();
         expect(requests).toEqual([]);
         await phone.account.wallet.getTestFunds();

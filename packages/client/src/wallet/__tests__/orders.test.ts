@@ -234,11 +234,11 @@ describe("buying", () => {
         const world = await chain.world({ alter, processor });
         const ana = await chain.holder(world, { ether: "0" });
         const id = await buy(ana);
-        world.advance(23.9 * HOUR);
+        await world.advance(23.9 * HOUR);
         heldUp = undefined;
         await until(() => heldUp);
         expect((await orderOf(ana)).status).toBe("paid");
-        world.advance(0.2 * HOUR);
+        await world.advance(0.2 * HOUR);
         await mineUntil(ana, "refunded");
         expect([...processor.ledger]).toEqual([
             `charge 25000 ${id}`,
@@ -344,7 +344,7 @@ describe("selling", () => {
         await sell(ana);
         await mineUntil(ana, "paid");
         const before = await chain.node.getBalance(ana.address);
-        world.advance(24.1 * HOUR);
+        await world.advance(24.1 * HOUR);
         await mineUntil(ana, "refunded");
         expect(await chain.node.getBalance(ana.address)).toBe(
             before + eth("0.1"),
@@ -363,7 +363,7 @@ describe("selling", () => {
             const feed = chain.contract("ethFeed");
             onTestFinished(() => feed.set(2500e8, 0).then(() => chain.mine()));
             await sell(ana);
-            world.advance(5 * HOUR);
+            await world.advance(5 * HOUR);
             await feed.set(price * 1e8, 0);
             await mineUntil(ana, status);
             expect([

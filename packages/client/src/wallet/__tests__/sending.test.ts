@@ -248,7 +248,7 @@ describe("paying twice", () => {
     it("takes a second confirmation while the same payment is still on its way, however long ago it was signed", async () => {
         const [ana, to] = [await start(), newAddress()];
         await ana.send(to, 5n);
-        ana.phone.clock.advance(3 * HOUR);
+        await ana.phone.clock.advance(3 * HOUR);
         await ana.phone.restart();
         await expect(ana.send(to, 5n)).rejects.toThrow(/can still go through/);
         await chain.mine();

@@ -3,7 +3,13 @@ import { Wallet as KeyHolder } from "ethers";
 import { SqliteDialect } from "kysely";
 import { expect, it, onTestFinished } from "vitest";
 
-import { nodePrimitives, TestClock, TestLink } from "@ecmw/testkit";
+import {
+    nodePrimitives,
+    scheduler,
+    TEST_TIME,
+    TestClock,
+    TestLink,
+} from "@ecmw/testkit";
 import { AUTH_HEADER } from "@ecmw/wire";
 
 import { Database, Storage } from "../../core/database/index.ts";
@@ -26,10 +32,10 @@ async function standaloneWallet({ network, serverUrl }) {
     };
     const faults = [];
     const onFault = (error) => faults.push(error);
-    const clock = new TestClock();
+    const clock = new TestClock(scheduler, Date.now());
     const platform = {
         clock,
-        link: new TestLink(),
+        link: new TestLink(TEST_TIME.network),
         primitives: nodePrimitives,
     };
     const requests = [];

@@ -3,7 +3,7 @@ import { afterAll, beforeAll, onTestFinished } from "vitest";
 
 import { CONTRACTS, startDevnet } from "@ecmw/devnet";
 import { createNodeGateway } from "@ecmw/server/chain";
-import { PASSCODE, World } from "@ecmw/testkit";
+import { chainClock, PASSCODE, World } from "@ecmw/testkit";
 
 export { CONTRACTS };
 export const CONSENT = { passcode: PASSCODE };
@@ -46,7 +46,10 @@ export function useChain() {
             processor = "local",
             ...options
         } = {}) {
-            const gateway = createNodeGateway(devnet.chain, CONTRACTS.router);
+            const gateway = createNodeGateway(
+                { ...devnet.chain, clock: chainClock },
+                CONTRACTS.router,
+            );
             // The tip is fixed, or on this nearly empty chain one test's speed-up would raise the next test's fee.
             const honest = {
                 ...gateway,

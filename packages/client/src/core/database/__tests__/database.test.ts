@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, test } from "vitest";
 import { z } from "zod";
 
-import { NO_CHAIN, Phone } from "@ecmw/testkit";
+import { NO_CHAIN, Phone, TEST_TIME } from "@ecmw/testkit";
 
 import { defineCollection, definedCollections } from "../index.ts";
 
@@ -17,7 +17,10 @@ const book = (id, rank = 0, shelf = "a") => ({ id, rank, shelf });
 
 let phone;
 beforeEach(async () => {
-    phone = new Phone({ network: NO_CHAIN, serverUrl: "http://127.0.0.1" });
+    phone = new Phone(
+        { network: NO_CHAIN, serverUrl: "http://127.0.0.1" },
+        { timing: TEST_TIME },
+    );
     phone.link.setOnline(false);
     await phone.client.open();
     await phone.setUp();

@@ -59,8 +59,8 @@ test("a line that has gone silent is dropped and made again", async () => {
     const closed = new Promise((resolve) =>
         ann.account.socket.once("close", resolve),
     );
-    await until(() => {
-        ann.clock.advance(5 * SECOND);
+    await until(async () => {
+        await ann.clock.advance(5 * SECOND);
         return !ann.account.socket.isReady;
     });
     await closed;

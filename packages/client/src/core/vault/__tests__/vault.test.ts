@@ -2,7 +2,7 @@ import Sqlite from "better-sqlite3";
 import { afterEach, beforeEach, describe, expect, test } from "vitest";
 import { z } from "zod";
 
-import { NO_CHAIN, PASSCODE, Phone, until } from "@ecmw/testkit";
+import { NO_CHAIN, PASSCODE, Phone, TEST_TIME, until } from "@ecmw/testkit";
 import { DAY, decode, encode, SECOND } from "@ecmw/wire";
 
 const WRONG = "000000";
@@ -10,7 +10,10 @@ const OTHER_PHRASE = `${"abandon ".repeat(11)}about`;
 
 let phone;
 beforeEach(async () => {
-    phone = new Phone({ network: NO_CHAIN, serverUrl: "http://127.0.0.1" });
+    phone = new Phone(
+        { network: NO_CHAIN, serverUrl: "http://127.0.0.1" },
+        { timing: TEST_TIME },
+    );
     phone.link.setOnline(false);
     await phone.client.open();
     await phone.setUp();
@@ -107,12 +110,12 @@ describe("the lockout", () => {
         );
         for (const seconds of [60, 120, 240]) {
             expect(secondsLeft()).toBe(seconds);
-            phone.clock.advance(seconds * SECOND);
+            await phone.clock.advance(seconds * SECOND);
             await expect(vault().revealPhrase(WRONG)).rejects.toThrow(
                 "Too many",
             );
         }
-        phone.clock.advance(480 * SECOND);
+        await phone.clock.advance(480 * SECOND);
         await vault().revealPhrase(PASSCODE);
         await expect(vault().revealPhrase(WRONG)).rejects.toThrow(
             "Wrong passcode",
@@ -123,7 +126,7 @@ describe("the lockout", () => {
         await Promise.allSettled(
             Array.from({ length: 5 }, () => vault().revealPhrase(WRONG)),
         );
-        phone.clock.advance(40 * SECOND);
+        await phone.clock.advance(40 * SECOND);
         await until(
             () =>
                 JSON.parse(phone.keystore.get("lockout")).remainingMs <

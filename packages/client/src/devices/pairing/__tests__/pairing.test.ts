@@ -1,4 +1,3 @@
-import { randomBytes, randomUUID } from "node:crypto";
 import { afterEach, beforeEach, describe, expect, test } from "vitest";
 
 import { parsePhrase } from "@ecmw/crypto/identity";
@@ -7,7 +6,14 @@ import {
     parsePairingCode,
     requestPairing,
 } from "@ecmw/crypto/pairing";
-import { nodePrimitives, PASSCODE, until, World } from "@ecmw/testkit";
+import {
+    nodePrimitives,
+    PASSCODE,
+    randomBytes,
+    randomUuid,
+    until,
+    World,
+} from "@ecmw/testkit";
 import { decode, encode, MINUTE } from "@ecmw/wire";
 import { readPairing, writePairing } from "@ecmw/wire/pairing";
 
@@ -48,7 +54,7 @@ function fillHistory(friend, count, body) {
     return db.transact((tx) => {
         for (let clock = 1; clock <= count; clock++) {
             const message = {
-                id: randomUUID(),
+                id: randomUuid(),
                 conversationId: friend.chatKey,
                 senderKey: friend.chatKey,
                 kind: "text",
@@ -155,7 +161,7 @@ test("a long history arrives whole, with progress, though replies get lost", asy
 test("files come across too, since the server keeps them for a month only", async () => {
     const friend = await world.newPerson();
     await world.befriend(old, friend);
-    const bytes = randomBytes(1_200_000);
+    const bytes = Buffer.from(randomBytes(1_200_000));
     const send = (from, to, name) =>
         from.account.files.send(to.chatKey, { bytes, name });
     await send(old, friend, "held.bin");
@@ -216,7 +222,7 @@ test("nothing follows the key exchange until the right passcode, and the server 
 describe("is refused with a clear message:", () => {
     test("an expired code", async () => {
         const { code, host } = await offer();
-        world.advance(2 * MINUTE);
+        await world.advance(2 * MINUTE);
         const guest = fresh.client.pair(code);
         for (const side of [guest, host])
             expect((await reach(side, "failed")).reason).toBe(
@@ -226,7 +232,7 @@ describe("is refused with a clear message:", () => {
 
     test("an expired code that the server lets through", async () => {
         const { code, host } = await offer();
-        old.clock.advance(2 * MINUTE);
+        await old.clock.advance(2 * MINUTE);
         const guest = fresh.client.pair(code);
         for (const side of [guest, host])
             expect((await reach(side, "failed")).reason).toMatch(/has expired/);
