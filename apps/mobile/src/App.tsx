@@ -15,7 +15,7 @@ import {
     Screen,
 } from "./components";
 import { type Launch, useLaunch } from "./lib/useLaunch";
-import { SiteDataKeeper } from "./screens/browser/siteData/SiteDataKeeper";
+import { SiteDataCleaner } from "./screens/browser/siteData/SiteDataCleaner";
 import { Root } from "./shell/Root";
 import { useIncomingLink } from "./shell/useIncomingLink";
 import { fontFiles, paperTheme } from "./theme";
@@ -27,7 +27,7 @@ export function App(): ReactNode {
     const content =
         launch.state === "running" ? (
             <Provider store={launch.store}>
-                <SiteDataKeeper />
+                <SiteDataCleaner />
                 <Root link={link} />
             </Provider>
         ) : (

@@ -10,7 +10,7 @@ export interface MenuAction {
     label: string;
     icon: IconName;
     danger?: boolean | undefined;
-    /** For an action that leads to a question. */
+    /** Keeps the menu open, for an action that asks for confirmation. */
     staysOpen?: boolean | undefined;
     onPress: () => void;
 }

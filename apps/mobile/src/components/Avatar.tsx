@@ -9,7 +9,7 @@ import { colorsForKey, fonts, radius } from "../theme";
 interface Props {
     /** The chat key or community id that fixes the colour. */
     colorKey: string;
-    /** Gives the initials. Without a name, the key's last two digits show. */
+    /** The initials come from it. Without a name, the key's last two digits show. */
     name?: string | null | undefined;
     /** A data: URI. Nothing is fetched, or cached on disk. */
     imageUri?: string | null | undefined;

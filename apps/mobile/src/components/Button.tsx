@@ -13,7 +13,7 @@ import { Brackets } from "./Brackets";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
-const KINDS = {
+const APPEARANCES = {
     primary: {
         ink: "onAccent",
         fill: "accent",
@@ -47,8 +47,8 @@ const KINDS = {
 interface Props {
     label: string;
     onPress: () => void;
-    /** One primary button a screen. */
-    kind?: keyof typeof KINDS | undefined;
+    /** Use at most one primary button on a screen. */
+    kind?: keyof typeof APPEARANCES | undefined;
     icon?: IconName | undefined;
     busy?: boolean | undefined;
     disabled?: boolean | undefined;
@@ -69,8 +69,9 @@ export function Button({
     name = label,
     style,
 }: Props): ReactNode {
-    const look = KINDS[disabled && kind !== "quiet" ? "secondary" : kind];
-    const ink = disabled ? "bracket" : look.ink;
+    const appearance =
+        APPEARANCES[disabled && kind !== "quiet" ? "secondary" : kind];
+    const ink = disabled ? "bracket" : appearance.ink;
     const glows = kind === "primary" && !disabled;
     return (
         <Pressable
@@ -84,14 +85,15 @@ export function Button({
                 compact && styles.compact,
                 glows && styles.glow,
                 {
-                    backgroundColor: colors[pressed ? look.pressed : look.fill],
-                    borderColor: colors[look.edge],
+                    backgroundColor:
+                        colors[pressed ? appearance.pressed : appearance.fill],
+                    borderColor: colors[appearance.edge],
                 },
                 style,
             ]}
         >
             {!disabled && (
-                <Brackets color={look.bracket} outset={glows ? 4 : 1} />
+                <Brackets color={appearance.bracket} outset={glows ? 4 : 1} />
             )}
             {busy ? (
                 <ActivityIndicator color={colors[ink]} size={16} />

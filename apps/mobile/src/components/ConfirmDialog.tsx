@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { useCommand } from "../lib/useCommand";
+import { useAsyncCallback } from "../lib/useAsyncCallback";
 import { Button } from "./Button";
 import { Notice } from "./Notice";
 import { Sheet } from "./Sheet";
@@ -29,7 +29,7 @@ export function ConfirmDialog({
     onClose,
     children,
 }: Props): ReactNode {
-    const confirm = useCommand(async () => {
+    const confirm = useAsyncCallback(async () => {
         await onConfirm();
         onClose();
     });

@@ -2,14 +2,14 @@ import { type ReactNode, useEffect, useState } from "react";
 
 import { copySecret, copyText } from "../lib/clipboard";
 import { haptics } from "../lib/haptics";
-import { useCommand } from "../lib/useCommand";
+import { useAsyncCallback } from "../lib/useAsyncCallback";
 import { Button } from "./Button";
 import { FieldMessage } from "./FieldMessage";
 
 interface Props {
     value: string;
     label?: string | undefined;
-    /** Leaves the clipboard after a minute. */
+    /** The clipboard is cleared after a minute. */
     secret?: boolean | undefined;
 }
 
@@ -21,7 +21,7 @@ export function CopyButton({
     secret,
 }: Props): ReactNode {
     const [copied, setCopied] = useState(false);
-    const copy = useCommand(async () => {
+    const copy = useAsyncCallback(async () => {
         await (secret ? copySecret : copyText)(value);
         haptics.succeeded();
         setCopied(true);

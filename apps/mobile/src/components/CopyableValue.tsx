@@ -7,9 +7,9 @@ import { Text } from "./Text";
 interface Props {
     label: string;
     value: string;
-    /** Goes on the text that holds the whole value. */
+    /** Set on the text that holds the whole value. */
     testID?: string | undefined;
-    /** Leaves the clipboard after a minute. */
+    /** The clipboard is cleared after a minute. */
     secret?: boolean | undefined;
 }
 

@@ -12,7 +12,7 @@ export interface Detail {
     /** For keys, addresses and amounts. */
     mono?: boolean | undefined;
     color?: Color | undefined;
-    /** A quieter second line, such as the fiat value. */
+    /** A muted second line, such as the fiat value. */
     note?: string | undefined;
     testID?: string | undefined;
 }

@@ -15,7 +15,7 @@ const TONES = {
 } satisfies Record<string, { color: Color; icon: IconName }>;
 
 interface Props {
-    /** Nothing shows without one, so a command's error can be passed as it is. */
+    /** Without a message nothing is rendered, so an optional error can be passed as it is. */
     message: string | null | undefined;
     tone?: keyof typeof TONES | undefined;
     action?: { label: string; onPress: () => void } | undefined;

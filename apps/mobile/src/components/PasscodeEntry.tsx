@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import { useCommand } from "../lib/useCommand";
+import { useAsyncCallback } from "../lib/useAsyncCallback";
 import { formatCountdown } from "../lib/useCountdown";
 import { useLockout } from "../lib/useLockout";
 import { Panel } from "./Panel";
@@ -16,7 +16,7 @@ interface Props {
 export function PasscodeEntry({ onSubmit }: Props): ReactNode {
     const [passcode, setPasscode] = useState("");
     const lockedFor = useLockout();
-    const submit = useCommand((digits: string) =>
+    const submit = useAsyncCallback((digits: string) =>
         onSubmit(digits).finally(() => setPasscode("")),
     );
 

@@ -23,17 +23,17 @@ export function PasscodePrompt({
     onClose,
     children,
 }: Props): ReactNode {
-    // Closing cannot take back a payment that is on its way, so it must not look as if it did.
-    const working = useRef(false);
+    // The sheet cannot be closed while it submits, since that would look like cancelling a payment that still goes out.
+    const isSubmitting = useRef(false);
     async function submit(passcode: string): Promise<void> {
-        working.current = true;
-        await onSubmit(passcode).finally(() => (working.current = false));
+        isSubmitting.current = true;
+        await onSubmit(passcode).finally(() => (isSubmitting.current = false));
         onClose();
     }
     return (
         <Sheet
             onClose={() => {
-                if (!working.current) onClose();
+                if (!isSubmitting.current) onClose();
             }}
             title={title}
             visible={visible}

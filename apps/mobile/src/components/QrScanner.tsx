@@ -23,12 +23,12 @@ interface Props {
     visible: boolean;
     /** What the code holds, in lower case: "chat key". */
     subject: string;
-    /** Gets the scanned or pasted text, unchecked, after `onClose`. */
+    /** Called with the scanned or pasted text, unchecked, after `onClose`. */
     onScan: (text: string) => void;
     onClose: () => void;
 }
 
-type SourceProps = Pick<Props, "onScan" | "subject">;
+type ScanSourceProps = Pick<Props, "onScan" | "subject">;
 
 const PAUSE_BETWEEN_STILLS_MS = 150;
 /** A camera that has just started can fail its first few stills. */
@@ -43,7 +43,7 @@ export function QrScanner({
 }: Props): ReactNode {
     return (
         <Sheet onClose={onClose} title="Scan QR code" visible={visible}>
-            <Source
+            <ScanSource
                 onScan={(text) => {
                     onClose();
                     onScan(text);
@@ -54,7 +54,7 @@ export function QrScanner({
     );
 }
 
-function Source(props: SourceProps): ReactNode {
+function ScanSource(props: ScanSourceProps): ReactNode {
     const [permission] = useCameraPermissions({ get: false, request: true });
     const [failed, setFailed] = useState(false);
     if (!permission) return <LoadingState label="Waiting for the camera" />;
@@ -66,7 +66,7 @@ function Viewfinder({
     subject,
     onScan,
     onFail,
-}: SourceProps & { onFail: () => void }): ReactNode {
+}: ScanSourceProps & { onFail: () => void }): ReactNode {
     const camera = useRef<CameraView>(null);
     const [ready, setReady] = useState(false);
     const found = useEffectEvent((text: string) => {
@@ -78,8 +78,8 @@ function Viewfinder({
     useEffect(() => {
         if (!ready) return;
         let failures = 0;
-        let timer = setTimeout(() => void look());
-        async function look(): Promise<void> {
+        let timer = setTimeout(() => void scanFrame());
+        async function scanFrame(): Promise<void> {
             const view = camera.current;
             if (!view) return;
             const text = await readQrCode(view).catch(() => {
@@ -89,7 +89,11 @@ function Viewfinder({
             if (camera.current !== view) return;
             if (text) found(text);
             else if (failures > FAILED_STILLS_ALLOWED) giveUp();
-            else timer = setTimeout(() => void look(), PAUSE_BETWEEN_STILLS_MS);
+            else
+                timer = setTimeout(
+                    () => void scanFrame(),
+                    PAUSE_BETWEEN_STILLS_MS,
+                );
         }
         return () => clearTimeout(timer);
     }, [ready]);
@@ -113,7 +117,7 @@ function Viewfinder({
     );
 }
 
-function PasteField({ subject, onScan }: SourceProps): ReactNode {
+function PasteField({ subject, onScan }: ScanSourceProps): ReactNode {
     const [text, setText] = useState("");
     return (
         <>

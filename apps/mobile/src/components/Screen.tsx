@@ -53,7 +53,7 @@ export function Screen({
     const insets = useSafeAreaInsets();
     const navigation = use(NavigationContext);
     const isTab = navigation?.getState().type === "tab";
-    // Read once: the answer changes for a screen that has another pushed over it.
+    // Read once, because the value changes when another screen is pushed over this one.
     const [isPushed] = useState(() => !isTab && navigation?.canGoBack());
     const back = onBack ?? (isPushed ? () => navigation?.goBack() : undefined);
     const margins = { paddingHorizontal: grid ? space.xl : space.lg };

@@ -37,7 +37,7 @@ function OpenSheet({
     footer,
 }: Omit<Props, "visible">): ReactNode {
     const insets = useSafeAreaInsets();
-    const still = useReducedMotion();
+    const isMotionReduced = useReducedMotion();
     const [translateY] = useState(() => new Animated.Value(space.xxl));
     useEffect(() => {
         Animated.timing(translateY, {
@@ -65,7 +65,13 @@ function OpenSheet({
                         styles.sheet,
                         {
                             paddingBottom: insets.bottom + space.sm,
-                            transform: [{ translateY: still ? 0 : translateY }],
+                            transform: [
+                                {
+                                    translateY: isMotionReduced
+                                        ? 0
+                                        : translateY,
+                                },
+                            ],
                         },
                     ]}
                 >

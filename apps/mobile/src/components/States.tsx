@@ -27,7 +27,7 @@ interface ErrorProps {
 
 interface LoadingProps {
     label: string;
-    /** From 0 to 1, when the work can tell. */
+    /** From 0 to 1, if the work reports its progress. */
     progress?: number | undefined;
 }
 

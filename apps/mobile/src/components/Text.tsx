@@ -13,12 +13,12 @@ interface Props extends TextProps {
     centered?: boolean | undefined;
 }
 
-const QUIET: TextVariant[] = ["caption", "label"];
+const MUTED_VARIANTS: TextVariant[] = ["caption", "label"];
 const LARGE: TextVariant[] = ["amount", "display", "title"];
 
 export function Text({
     variant = "body",
-    color = QUIET.includes(variant) ? "muted" : "text",
+    color = MUTED_VARIANTS.includes(variant) ? "muted" : "text",
     centered,
     style,
     ...rest

@@ -12,7 +12,7 @@ interface Props {
 
 /** Draws over the whole app. */
 export function TopLayer({ children, label, onDismiss }: Props): ReactNode {
-    // iOS drops a modal that opens beside another, as a passcode prompt over a review does.
+    // iOS does not show a modal that opens while a sibling modal is open, such as a passcode prompt over a review.
     if (Platform.OS === "ios")
         return <FullWindowOverlay>{children}</FullWindowOverlay>;
     return (

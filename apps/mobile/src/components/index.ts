@@ -13,7 +13,7 @@ export * from "./GraphPaper";
 export * from "./Icon";
 export * from "./IconButton";
 export * from "./IconTile";
-export * from "./Mark";
+export * from "./Logo";
 export * from "./Notice";
 export * from "./Panel";
 export * from "./PasscodeEntry";

@@ -1,4 +1,4 @@
-// Native, since Hermes would hold up scrolling for every photo.
+// Native, since encoding a photo in Hermes would block scrolling.
 export {
     toByteArray as fromBase64,
     fromByteArray as toBase64,

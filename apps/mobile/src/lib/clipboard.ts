@@ -10,7 +10,7 @@ export async function copyText(text: string): Promise<void> {
     clearTimeout(clearing);
 }
 
-/** Copies text that stays out of previews and other devices, and leaves the clipboard after a minute. */
+/** Copies text that is hidden from clipboard previews and other devices, and is cleared after a minute. */
 export async function copySecret(text: string): Promise<void> {
     const lifetime = SECRET_CLIPBOARD_SECONDS * 1000;
     await Clipboard.setStringAsync(text, {

@@ -8,7 +8,7 @@ export function readDocument({
     return new File(uri).bytes();
 }
 
-function freeName(folder: Directory, name: string): string {
+function unusedName(folder: Directory, name: string): string {
     const taken = new Set(
         folder.list().map((entry) => entry.name.toLowerCase()),
     );
@@ -30,7 +30,7 @@ export async function saveDocument(
     const folder = await Directory.pickDirectoryAsync().catch(() => undefined);
     if (!folder) return false;
     await folder
-        .createFile(freeName(folder, name), "application/octet-stream")
+        .createFile(unusedName(folder, name), "application/octet-stream")
         .write(bytes);
     return true;
 }

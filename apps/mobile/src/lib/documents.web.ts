@@ -12,7 +12,7 @@ export function saveDocument(
     bytes: Uint8Array<ArrayBuffer>,
 ): Promise<boolean> {
     const link = document.createElement("a");
-    // With its real type, a page sent as a file could be opened in the app's own origin.
+    // With its real MIME type, an HTML file could be opened in the app's own origin.
     const blob = new Blob([bytes], { type: "application/octet-stream" });
     link.download = name;
     link.href = URL.createObjectURL(blob);

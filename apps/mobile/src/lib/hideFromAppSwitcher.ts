@@ -11,10 +11,10 @@ export function hideFromAppSwitcher(): void {
     if (Platform.OS === "ios") void enableAppSwitcherProtectionAsync(FULL_BLUR);
     if (Platform.OS !== "android") return;
     void preventScreenCaptureAsync("app-switcher");
-    // The flag is a window's, and the app can return in a new one. A key that was used before is ignored.
-    let returns = 0;
+    // The flag belongs to a window, and the app can resume in a new one. The module ignores a repeated key, so each call has its own.
+    let resumeCount = 0;
     AppState.addEventListener("change", (state) => {
         if (state === "active")
-            void preventScreenCaptureAsync(`app-switcher ${++returns}`);
+            void preventScreenCaptureAsync(`app-switcher ${++resumeCount}`);
     });
 }

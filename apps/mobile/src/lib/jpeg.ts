@@ -16,23 +16,23 @@ function isMetadata(marker: number): boolean {
     return (marker >= 0xffe1 && marker <= 0xffef) || marker === 0xfffe;
 }
 
-/** For a JPEG fresh from the system's encoder, which adds a few tags of its own before the picture. */
+/** Strips the metadata segments that the system's encoder puts before the image data. */
 export function withoutMetadata(jpeg: Uint8Array): Uint8Array {
     const view = viewOf(jpeg);
-    const bare = jpeg.slice();
+    const stripped = jpeg.slice();
     let dropped = 0;
     for (let at = 2; view.getUint16(at) !== START_OF_SCAN;) {
         const end = at + 2 + view.getUint16(at + 2);
         if (isMetadata(view.getUint16(at))) {
-            bare.set(jpeg.subarray(end), at - dropped);
+            stripped.set(jpeg.subarray(end), at - dropped);
             dropped += end - at;
         }
         at = end;
     }
-    return bare.subarray(0, jpeg.length - dropped);
+    return stripped.subarray(0, jpeg.length - dropped);
 }
 
-/** Shows a picture from memory. Other formats are refused, so a sender cannot choose the decoder. */
+/** Returns a data: URI for a JPEG. Other formats are refused, so a sender cannot choose the decoder. */
 export function jpegUri(jpeg: Uint8Array): string {
     viewOf(jpeg);
     return `data:image/jpeg;base64,${toBase64(jpeg)}`;

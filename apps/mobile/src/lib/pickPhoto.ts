@@ -19,7 +19,7 @@ export interface Photo extends Size {
     bytes: Uint8Array;
 }
 
-interface Shape {
+interface PhotoOptions {
     maxSide: number;
     /** Cuts it to the square at its centre. */
     square?: boolean;
@@ -28,7 +28,7 @@ interface Shape {
 function fit(
     editing: ImageManipulatorContext,
     { height, width }: Size,
-    { maxSide, square }: Shape,
+    { maxSide, square }: PhotoOptions,
 ): void {
     const side = (square ? Math.min : Math.max)(width, height);
     if (square)
@@ -44,11 +44,11 @@ function fit(
         );
 }
 
-async function redraw(source: string, shape: Shape): Promise<Photo> {
+async function reencode(source: string, options: PhotoOptions): Promise<Photo> {
     const editing = ImageManipulator.manipulate(source);
     // The picker's sizes can be those from before the picture is turned upright.
     const upright = await editing.renderAsync();
-    fit(editing, upright, shape);
+    fit(editing, upright, options);
     const image = await editing.renderAsync();
     const {
         base64 = "",
@@ -61,17 +61,19 @@ async function redraw(source: string, shape: Shape): Promise<Photo> {
         format: SaveFormat.JPEG,
     });
     discardFile(uri);
-    for (const held of [upright, image, editing]) held.release();
+    for (const resource of [upright, image, editing]) resource.release();
     return { bytes: withoutMetadata(fromBase64(base64)), height, width };
 }
 
-/** Lets the person choose a picture, and gives it without its place, time or camera. Undefined if they cancel. */
-export async function pickPhoto(shape: Shape): Promise<Photo | undefined> {
+/** Lets the person choose a picture, and returns it without metadata. Returns undefined if they cancel. */
+export async function pickPhoto(
+    options: PhotoOptions,
+): Promise<Photo | undefined> {
     const { assets } = await launchImageLibraryAsync({ mediaTypes: "images" });
     const [picked] = assets ?? [];
     if (!picked) return undefined;
     try {
-        return await redraw(picked.uri, shape);
+        return await reencode(picked.uri, options);
     } catch (cause) {
         throw new Error("That picture cannot be read. Choose another.", {
             cause,

@@ -6,7 +6,7 @@ import { type AppStore, launch, type RunningApp } from "@ecmw/store";
 import { platform } from "./platform";
 import { claimDatabase } from "./platform/claimDatabase";
 import { readConfig } from "./platform/config";
-import { describeError } from "./useCommand";
+import { describeError } from "./useAsyncCallback";
 
 export type Launch =
     | { state: "failed"; message: string; retry: () => void }

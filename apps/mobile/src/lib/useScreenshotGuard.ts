@@ -3,6 +3,6 @@ import { useId } from "react";
 
 /** Blocks screenshots and recordings while the calling component is mounted. */
 export function useScreenshotGuard(): void {
-    // Its own key, so that one secret leaving the screen does not uncover another.
+    // Each caller has its own key, so that unmounting one does not lift another's guard.
     usePreventScreenCapture(useId());
 }

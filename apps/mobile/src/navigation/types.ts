@@ -50,7 +50,7 @@ export interface DomainRoutes<Params> {
             ScreenProps<Name>
         >;
     };
-    /** Where a link that opened the app leads, if it is this domain's. Asked after the unlock. */
+    /** Returns the screen for a link that opened the app, if this domain handles it. Called after the unlock. */
     resolveLink?: (url: string) => Destination | undefined;
     /** Mounted for as long as the app is unlocked, for sheets that can open over any screen. */
     Overlay?: ComponentType;

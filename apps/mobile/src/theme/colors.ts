@@ -27,7 +27,7 @@ export const colors = {
 
     bubble: "#1c1c20",
     ownBubble: "#420d10",
-    /** Quotes, code and files, inside either bubble. */
+    /** The background of quotes, code and files inside a bubble. */
     inset: "rgba(0, 0, 0, 0.32)",
 
     qrPaper: "#ffffff",

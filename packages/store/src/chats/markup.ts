@@ -4,14 +4,14 @@ import { findEmoji } from "@ecmw/client/conversations";
 
 type SpanStyle = "bold" | "code" | "italic" | "struck";
 
-export interface Span {
+export interface TextSpan {
     text: string;
     styles: SpanStyle[];
     /** Set on a link. A link's text is always its own URL. */
     url?: string;
 }
 
-type MarkupBlock = { code: string } | { spans: Span[] };
+type MarkupBlock = { code: string } | { spans: TextSpan[] };
 
 const STYLES: Record<string, SpanStyle[]> = {
     "***": ["bold", "italic"],
@@ -47,8 +47,8 @@ function splitLinks(
     text: string,
     styles: SpanStyle[],
     mayLink: boolean,
-): Span[] {
-    const spans: Span[] = [];
+): TextSpan[] {
+    const spans: TextSpan[] = [];
     let at = 0;
     for (const link of (mayLink && linkify.match(text)) || []) {
         const url = link.schema ? link.raw : `https://${link.raw}`;
@@ -71,8 +71,12 @@ function maskCodeAndLinks(text: string): string {
         .join("");
 }
 
-function spansOf(text: string, styles: SpanStyle[], mayLink: boolean): Span[] {
-    const plain = (part: string): Span[] =>
+function spansOf(
+    text: string,
+    styles: SpanStyle[],
+    mayLink: boolean,
+): TextSpan[] {
+    const plain = (part: string): TextSpan[] =>
         part
             .split(CODE)
             .flatMap((piece, index) =>
@@ -80,7 +84,7 @@ function spansOf(text: string, styles: SpanStyle[], mayLink: boolean): Span[] {
                     ? { text: piece, styles: [...styles, "code" as const] }
                     : splitLinks(piece, styles, mayLink),
             );
-    const spans: Span[] = [];
+    const spans: TextSpan[] = [];
     let at = 0;
     const found = /[*_~]/.test(text)
         ? maskCodeAndLinks(text).matchAll(EMPHASIS)

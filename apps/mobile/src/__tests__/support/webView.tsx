@@ -10,7 +10,7 @@ function recorder(name, skipped = 0) {
 export const view = {
     __esModule: true,
     default: (props) => <View {...props} testID="web-view" />,
-    /** Each takes the view first. */
+    /** Each command takes the view as its first argument. */
     Commands: new Proxy({}, { get: (_, name) => recorder(name, 1) }),
 };
 

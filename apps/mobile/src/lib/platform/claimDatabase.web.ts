@@ -1,4 +1,4 @@
-/** Long enough for the page that a reload replaces to let go. */
+/** Long enough for the previous page to release the lock after a reload. */
 const HANDOVER_MS = 1000;
 
 let claim: Promise<void> | undefined;

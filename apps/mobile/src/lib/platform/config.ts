@@ -4,7 +4,7 @@ import { type AppConfig, configSchema } from "./configSchema";
 
 export const canChangeServer: boolean = true;
 
-/** What app.config.ts fixed when the app was built. */
+/** Returns the settings that app.config.ts set when the app was built. */
 export function readConfig(): AppConfig {
     return configSchema.parse(Constants.expoConfig?.extra);
 }

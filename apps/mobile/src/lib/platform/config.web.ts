@@ -2,7 +2,7 @@ import { type AppConfig, configSchema } from "./configSchema";
 
 export const canChangeServer: boolean = false;
 
-/** What the server that this page came from put in /config.js. */
+/** Returns the settings that this page's server put in /config.js. */
 export function readConfig(): AppConfig {
     const { ECMW_CONFIG } = globalThis as { ECMW_CONFIG?: object };
     if (!ECMW_CONFIG)

@@ -13,7 +13,7 @@ const ON_THIS_DEVICE = {
 };
 
 const BIOMETRIC_ENTRY = "unlock";
-/** A service of its own: one that also holds unguarded items cannot require authentication. */
+/** A separate keychain service, since one that also holds unguarded items cannot require authentication. */
 const BEHIND_BIOMETRIC = {
     ...ON_THIS_DEVICE,
     authenticationPrompt: "Unlock ECMW",
@@ -21,7 +21,7 @@ const BEHIND_BIOMETRIC = {
     requireAuthentication: true,
 };
 
-function unconfirmed(cause: unknown): never {
+function throwUnconfirmed(cause: unknown): never {
     throw new Error("Your fingerprint or face was not confirmed.", { cause });
 }
 
@@ -34,17 +34,17 @@ export const keystore: Keystore = {
 export const biometrics: BiometricSlot = {
     delete: () =>
         SecureStore.deleteItemAsync(BIOMETRIC_ENTRY, BEHIND_BIOMETRIC),
-    // A weak one, such as some Android face unlocks, cannot guard a key.
+    // A weak biometric, such as some Android face unlocks, cannot guard a key.
     isAvailable: async () =>
         (await getEnrolledLevelAsync()) === SecurityLevel.BIOMETRIC_STRONG,
     read: () =>
         SecureStore.getItemAsync(BIOMETRIC_ENTRY, BEHIND_BIOMETRIC).catch(
-            unconfirmed,
+            throwUnconfirmed,
         ),
     write: (value) =>
         SecureStore.setItemAsync(
             BIOMETRIC_ENTRY,
             value,
             BEHIND_BIOMETRIC,
-        ).catch(unconfirmed),
+        ).catch(throwUnconfirmed),
 };

@@ -14,11 +14,11 @@ import {
 } from "../../components";
 import { colors, fonts, space, TOUCH_TARGET, typography } from "../../theme";
 
-/** What fits on the narrowest phone. */
+/** The number of characters that fit on the narrowest phone. */
 const LONGEST_HOST = 26;
 
-/** The end of a host says whose it is, so a long one loses its start: "bank.com.a-long-way.evil.com". */
-function atRest(url: string): string {
+/** The end of a host name identifies its owner, so a long one is cut at the start: "bank.com.a-long-way.evil.com". */
+function displayAddress(url: string): string {
     const { host } = new URL(url);
     return host.length > LONGEST_HOST
         ? `…${host.slice(1 - LONGEST_HOST)}`
@@ -37,14 +37,14 @@ export function AddressBar({ url = "", failed }: Props): ReactNode {
     const [typed, setTyped] = useState<string>();
     const [focused, setFocused] = useState(false);
 
-    function go(): void {
+    function submit(): void {
         if (dispatch(openSite(typed ?? url))) setTyped(undefined);
     }
 
-    // What was typed stays beside its error, but must never stand over another site's page.
+    // The typed text stays while its error shows, but must never be taken for the address of another site's page.
     const showsTyped = focused || !url || !!problem;
     const draft = showsTyped ? typed : undefined;
-    const isAtRest = !focused && draft === undefined && !!url;
+    const showsDisplayAddress = !focused && draft === undefined && !!url;
     return (
         <View style={styles.bar}>
             <View style={[styles.box, !!problem && styles.invalid]}>
@@ -52,7 +52,9 @@ export function AddressBar({ url = "", failed }: Props): ReactNode {
                 <Icon
                     color="muted"
                     name={
-                        isAtRest && !failed && url.startsWith("https:")
+                        showsDisplayAddress &&
+                        !failed &&
+                        url.startsWith("https:")
                             ? "lock-closed"
                             : "globe-outline"
                     }
@@ -75,7 +77,7 @@ export function AddressBar({ url = "", failed }: Props): ReactNode {
                             setTyped(draft);
                             setFocused(true);
                         }}
-                        onSubmitEditing={go}
+                        onSubmitEditing={submit}
                         placeholder="Web address"
                         placeholderTextColor={colors.muted}
                         selectionColor={colors.danger}
@@ -83,16 +85,20 @@ export function AddressBar({ url = "", failed }: Props): ReactNode {
                         style={styles.input}
                         value={draft ?? url}
                     />
-                    {isAtRest && (
+                    {showsDisplayAddress && (
                         <View aria-hidden style={styles.cover}>
                             <Text maxFontSizeMultiplier={1.1} numberOfLines={1}>
-                                {atRest(url)}
+                                {displayAddress(url)}
                             </Text>
                         </View>
                     )}
                 </View>
                 {!url && !!typed && (
-                    <IconButton icon="arrow-forward" label="Go" onPress={go} />
+                    <IconButton
+                        icon="arrow-forward"
+                        label="Go"
+                        onPress={submit}
+                    />
                 )}
             </View>
             <FieldMessage error={problem} />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useAccount, useAppSelector } from "@ecmw/store";
 
 import { EmptyState, IconButton, Notice, Row, Section } from "../../components";
-import { useCommand } from "../../lib/useCommand";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 
 interface Props {
     title?: string | undefined;
@@ -15,7 +15,9 @@ interface Props {
 export function BookmarkList({ title, onOpen }: Props): ReactNode {
     const { browser } = useAccount();
     const bookmarks = useAppSelector((state) => state.browser.bookmarks);
-    const remove = useCommand((id: string) => browser.bookmarks.remove(id));
+    const remove = useAsyncCallback((id: string) =>
+        browser.bookmarks.remove(id),
+    );
 
     if (!bookmarks?.length) {
         return (
@@ -33,7 +35,7 @@ export function BookmarkList({ title, onOpen }: Props): ReactNode {
         >
             <Notice message={remove.error} tone="error" />
             {bookmarks.map(({ id, title, url }) => (
-                <View key={id} style={styles.line}>
+                <View key={id} style={styles.row}>
                     <View style={styles.bookmark}>
                         <Row
                             icon="globe-outline"
@@ -57,6 +59,6 @@ export function BookmarkList({ title, onOpen }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    line: { alignItems: "center", flexDirection: "row" },
+    row: { alignItems: "center", flexDirection: "row" },
     bookmark: { flex: 1 },
 });

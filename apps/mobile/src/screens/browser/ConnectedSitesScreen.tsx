@@ -12,12 +12,12 @@ import {
     Screen,
     Section,
 } from "../../components";
-import { useCommand } from "../../lib/useCommand";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 
 export function ConnectedSitesScreen(): ReactNode {
     const { browser } = useAccount();
     const sites = useAppSelector((state) => state.browser.sites);
-    const revoke = useCommand((origin: string) =>
+    const revoke = useAsyncCallback((origin: string) =>
         browser.connections.revoke(origin),
     );
     return (

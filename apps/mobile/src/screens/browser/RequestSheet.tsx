@@ -18,7 +18,7 @@ import {
     SwitchRow,
 } from "../../components";
 import { haptics } from "../../lib/haptics";
-import { useCommand } from "../../lib/useCommand";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { space } from "../../theme";
 
 /** A site chooses when the sheet opens, so a tap that was meant for the page must not approve. */
@@ -32,7 +32,7 @@ export function RequestSheet({ request }: { request: SiteRequest }): ReactNode {
     const dispatch = useAppDispatch();
     const { browser } = useAccount();
     const { origin, revision, state, summary } = request;
-    // Each of these holds for one revision, so a summary that has changed is read and approved afresh.
+    // Each of these states belongs to one revision of the request, so a changed summary must be approved again.
     const [armed, setArmed] = useState<number>();
     const [accepted, setAccepted] = useState<number>();
     const [signing, setSigning] = useState<number>();
@@ -47,7 +47,7 @@ export function RequestSheet({ request }: { request: SiteRequest }): ReactNode {
         await browser.approvals.approve(request, { passcode, despiteWarnings });
         haptics.succeeded();
     }
-    const approval = useCommand(() =>
+    const approval = useAsyncCallback(() =>
         request.needsPasscode ? setSigning(revision) : approve(),
     );
     const reject = (): void => browser.approvals.reject(request.id);

@@ -14,7 +14,7 @@ import {
     Screen,
     Sheet,
 } from "../../components";
-import { useCommand } from "../../lib/useCommand";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { colors, space } from "../../theme";
 import { AddressBar } from "./AddressBar";
 import { BookmarkList } from "./BookmarkList";
@@ -45,13 +45,13 @@ export function SiteScreen({ visit }: { visit: Visit }): ReactNode {
     const bookmark = useAppSelector((state) =>
         state.browser.bookmarks?.find((each) => each.url === url),
     );
-    const toggleBookmark = useCommand(() =>
+    const toggleBookmark = useAsyncCallback(() =>
         bookmark
             ? browser.bookmarks.remove(bookmark.id)
             : browser.bookmarks.add(url, failure ? "" : page.title),
     );
 
-    // The error page takes the WebView's place, so from there the buttons open an address afresh.
+    // The error page replaces the WebView, so there Back and Reload open the address again.
     const canGoBack = failure ? page.url !== url : page.canGoBack;
     const goBack = (): unknown =>
         failure ? dispatch(openSite(page.url)) : controls.current?.goBack();

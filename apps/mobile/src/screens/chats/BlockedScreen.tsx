@@ -12,12 +12,14 @@ import {
     Screen,
     Section,
 } from "../../components";
-import { useCommand } from "../../lib/useCommand";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 
 export function BlockedScreen(): ReactNode {
     const { contacts } = useAccount();
     const blocked = useAppSelector(selectBlocked);
-    const unblock = useCommand((id: string) => contacts.setBlocked(id, false));
+    const unblock = useAsyncCallback((id: string) =>
+        contacts.setBlocked(id, false),
+    );
     return (
         <Screen
             banner={<Notice message={unblock.error} tone="error" />}

@@ -18,7 +18,7 @@ import {
     Text,
 } from "../../components";
 import { bidiIsolate } from "../../lib/format";
-import { useCommand } from "../../lib/useCommand";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { space } from "../../theme";
 import { useChat } from "./hooks/useChat";
 import { DeleteConversationDialog } from "./parts/DeleteConversationDialog";
@@ -36,7 +36,7 @@ export function ChatDetailsScreen({
     const isDirect = typeOf(id) === "direct";
     const isAccepted = relation === "accepted";
     const [question, setQuestion] = useState<"block" | "delete">();
-    const change = useCommand((save: () => Promise<void>) => save());
+    const change = useAsyncCallback((save: () => Promise<void>) => save());
 
     return (
         <Screen

@@ -22,7 +22,7 @@ import {
     Screen,
 } from "../../components";
 import { haptics } from "../../lib/haptics";
-import { useCommand } from "../../lib/useCommand";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import {
     type ChannelParts,
     useChannelParts,
@@ -31,7 +31,7 @@ import { ConnectionNotice } from "../devices/ConnectionNotice";
 import { MessageActionsProvider } from "../messages/MessageActions";
 import { viewOf } from "../messages/viewOf";
 import { SendAssetButton } from "../wallet/chat/SendAssetButton";
-import { Composer, type Intent } from "./composer/Composer";
+import { Composer, type ComposerMode } from "./composer/Composer";
 import {
     MessageList,
     type MessageListHandle,
@@ -56,10 +56,15 @@ function subtitleOf(
 
 /** Serves direct chats and channels. The key resets its state when the conversation changes. */
 export function ConversationScreen(props: Props): ReactNode {
-    return <Conversation key={props.route.params.conversationId} {...props} />;
+    return (
+        <ConversationContent
+            key={props.route.params.conversationId}
+            {...props}
+        />
+    );
 }
 
-function Conversation({ navigation, route }: Props): ReactNode {
+function ConversationContent({ navigation, route }: Props): ReactNode {
     const { at, conversationId } = route.params;
     const { annotations, chats } = useAccount();
     const openLink = useOpenLink();
@@ -70,16 +75,19 @@ function Conversation({ navigation, route }: Props): ReactNode {
         (isDirect
             ? undefined
             : { title: chat.title, readOnlyReason: "This channel is gone." });
-    const { error, moves, timeline } = useTimeline(conversationId, at);
+    const { error, timelineActions, timeline } = useTimeline(
+        conversationId,
+        at,
+    );
     const nameOf = useAuthorNames(timeline);
     const list = useRef<MessageListHandle>(null);
-    const [intent, setIntent] = useState<Intent>();
+    const [mode, setMode] = useState<ComposerMode>();
     const [overlay, setOverlay] = useState<{
         type: "menu" | "viewer";
         key: string;
     }>();
-    const annotate = useCommand((save: () => Promise<void>) => save());
-    const retry = useCommand((message: Message) => chats.retry(message));
+    const annotate = useAsyncCallback((save: () => Promise<void>) => save());
+    const retry = useAsyncCallback((message: Message) => chats.retry(message));
 
     const isTrusted = !isDirect || chat.relation === "accepted";
     const mayWrite = isTrusted && !channel?.readOnlyReason;
@@ -98,10 +106,10 @@ function Conversation({ navigation, route }: Props): ReactNode {
     const actions: MessageActions = {
         annotate: (message, kind, value) =>
             annotate.run(() => annotations.set(message, kind, value)),
-        edit: (message) => setIntent({ type: "edit", message }),
-        jump: moves.jump,
+        edit: (message) => setMode({ type: "edit", message }),
+        jump: timelineActions.jump,
         openLink,
-        reply: (message) => setIntent({ type: "reply", message }),
+        reply: (message) => setMode({ type: "reply", message }),
         retry: retry.run,
         showAuthor: (chatKey) => channel?.onAuthorPress?.(chatKey),
         showMenu: (message) => openOverlay("menu", message),
@@ -122,10 +130,10 @@ function Conversation({ navigation, route }: Props): ReactNode {
                 channel={channel}
                 isTrusted={isTrusted}
                 key={timeline.anchor.count}
-                moves={moves}
                 nameOf={nameOf}
                 ref={list}
                 timeline={timeline}
+                timelineActions={timelineActions}
             />
         );
     }
@@ -135,9 +143,9 @@ function Conversation({ navigation, route }: Props): ReactNode {
             return (
                 <Composer
                     conversationId={conversationId}
-                    intent={intent}
+                    mode={mode}
                     nameOf={nameOf}
-                    onIntentEnd={() => setIntent(undefined)}
+                    onModeEnd={() => setMode(undefined)}
                     onSent={() => list.current?.showLatest()}
                     suggestMentions={channel?.suggestMentions}
                 />
@@ -191,7 +199,7 @@ function Conversation({ navigation, route }: Props): ReactNode {
                 <View style={styles.messages}>{content()}</View>
             </MessageActionsProvider>
             <Notice
-                action={{ label: "Try again", onPress: moves.jump }}
+                action={{ label: "Try again", onPress: timelineActions.jump }}
                 message={error}
                 tone="error"
             />

@@ -19,10 +19,10 @@ import {
     Screen,
     Section,
 } from "../../components";
-import { describeError, useCommand } from "../../lib/useCommand";
+import { describeError, useAsyncCallback } from "../../lib/useAsyncCallback";
 import { ShareAddressRow } from "./parts/ShareAddressRow";
 
-function faultIn(nickname: string): string | undefined {
+function validateNickname(nickname: string): string | undefined {
     try {
         parseName(nickname);
         return undefined;
@@ -42,12 +42,12 @@ export function NewChatScreen({
     // On for a key that was typed or scanned, and off for one from a member's card.
     const [shareAddress, setShareAddress] = useState(!route.params?.chatKey);
     const [isScanning, setIsScanning] = useState(false);
-    const nicknameFault = faultIn(nickname);
+    const nicknameError = validateNickname(nickname);
 
     function open(conversationId: string): void {
         navigation.replace("Conversation", { conversationId });
     }
-    const start = useCommand(async () =>
+    const start = useAsyncCallback(async () =>
         open(await dispatch(addContact(keyText, { nickname, shareAddress }))),
     );
     function changeKey(text: string): void {
@@ -60,7 +60,7 @@ export function NewChatScreen({
             footer={
                 <Button
                     busy={start.busy}
-                    disabled={!!nicknameFault}
+                    disabled={!!nicknameError}
                     label="Start chat"
                     onPress={start.run}
                 />
@@ -85,7 +85,7 @@ export function NewChatScreen({
                 value={keyText}
             />
             <Field
-                error={nicknameFault}
+                error={nicknameError}
                 hint="Optional. Only you see it."
                 label="Nickname"
                 onChangeText={setNickname}

@@ -16,7 +16,7 @@ import {
 } from "../../components";
 import { useChat } from "./hooks/useChat";
 
-function Verdict({
+function ScanResult({
     number,
     scanned,
 }: {
@@ -55,7 +55,7 @@ export function SafetyNumberScreen({
         <Screen
             banner={
                 scanned !== undefined && (
-                    <Verdict number={number} scanned={scanned} />
+                    <ScanResult number={number} scanned={scanned} />
                 )
             }
             subtitle={title}

@@ -76,7 +76,7 @@ export function useChannelParts(
     );
     if (!community || !channel) return undefined;
     const { id: communityId, name } = community;
-    const isOver = hasEnded(community);
+    const isEnded = hasEnded(community);
 
     const moderation = (message: Message): MenuAction[] =>
         message.senderKey === ownKey || !viewOf(message).hasContent
@@ -94,7 +94,7 @@ export function useChannelParts(
         title: `#${channel.name}`,
         subtitle: name,
         leading: <CommunityTile id={communityId} name={name} size={36} />,
-        actions: !isOver && (
+        actions: !isEnded && (
             <IconButton
                 icon="people-outline"
                 label="Members"
@@ -103,7 +103,7 @@ export function useChannelParts(
         ),
         banner: (
             <>
-                {!isOver && (
+                {!isEnded && (
                     <Notice message={community.notice} tone="warning" />
                 )}
                 <PendingWrites community={community} />

@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { useAppSelector } from "@ecmw/store";
 
 import { Notice } from "../../components";
-import { MakeRoomNotice } from "./MakeRoom";
+import { DeviceLimitNotice } from "./DeviceLimit";
 
 /** Connecting takes a moment after every unlock, which is not worth a notice. */
 const GRACE_MS = 2000;
@@ -13,7 +13,7 @@ export function ConnectionNotice(): ReactNode {
     const isFull = useAppSelector(
         ({ settings }) => settings.enrolment === "full",
     );
-    if (isFull) return <MakeRoomNotice />;
+    if (isFull) return <DeviceLimitNotice />;
     return !isOnline && <OfflineNotice />;
 }
 

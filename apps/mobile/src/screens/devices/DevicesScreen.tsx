@@ -16,7 +16,7 @@ import {
     Section,
     Text,
 } from "../../components";
-import { MakeRoomNotice } from "./MakeRoom";
+import { DeviceLimitNotice } from "./DeviceLimit";
 import { describeLastSync, describePaired } from "./wording";
 
 const SYNC_PROBLEMS = {
@@ -67,7 +67,7 @@ export function DevicesScreen({
             }
             title="Paired devices"
         >
-            <MakeRoomNotice />
+            <DeviceLimitNotice />
             <SyncProblemNotice />
             {devices.length === 0 && (
                 <EmptyState

@@ -5,7 +5,7 @@ import { useAppSelector } from "@ecmw/store";
 import { Notice, Sheet, Text } from "../../components";
 import { HistoryProgress } from "./HistoryProgress";
 
-/** On a device that was just paired. Closing it lets the copy go on, and a failure opens it again. */
+/** Shows the history transfer on a newly paired device. Closing it does not stop the transfer, and a failure reopens it. */
 export function HistoryImportSheet(): ReactNode {
     const state = useAppSelector(({ devices }) => devices.historyImport);
     const [closedAt, setClosedAt] = useState<string>();

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useAccount, useAppSelector } from "@ecmw/store";
 
 import { Button, Notice, Row, Section, Sheet, Text } from "../../components";
-import { useCommand } from "../../lib/useCommand";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { describePaired } from "./wording";
 
@@ -12,7 +12,7 @@ export function NewDeviceSheet(): ReactNode {
     const { devices } = useAccount();
     const navigation = useAppNavigation();
     const { newcomers, pairing } = useAppSelector((state) => state.devices);
-    const dismiss = useCommand(() =>
+    const dismiss = useAsyncCallback(() =>
         devices.acknowledge(newcomers.map(({ id }) => id)),
     );
     return (
@@ -32,7 +32,7 @@ export function NewDeviceSheet(): ReactNode {
             }
             onClose={dismiss.run}
             title="A new device joined your account"
-            // A device that is being paired here is listed a moment before it says which one it is.
+            // A device that this one is pairing joins the list before the pairing learns its id.
             visible={newcomers.length > 0 && pairing.step !== "approved"}
         >
             <Section>

@@ -33,7 +33,7 @@ export function PairNewDeviceScreen({
 }: ScreenProps<"PairNewDevice">): ReactNode {
     const dispatch = useAppDispatch();
     const pairing = useAppSelector((state) => state.devices.pairing);
-    // Before the first paint, which would otherwise show how the last pairing ended.
+    // Runs before the first paint, which would otherwise show the result of the previous pairing.
     useLayoutEffect(() => {
         dispatch(startPairing());
         return () => dispatch(leavePairing());
@@ -41,7 +41,7 @@ export function PairNewDeviceScreen({
 
     const leave = (): void => navigation.goBack();
     const footers: Partial<Record<HostState["step"], ReactNode>> = {
-        compare: <Decision onReject={leave} />,
+        compare: <ApprovalButtons onReject={leave} />,
         done: <Button label="Done" onPress={leave} />,
         failed: (
             <Button
@@ -52,17 +52,17 @@ export function PairNewDeviceScreen({
     };
     return (
         <Screen footer={footers[pairing.step]} title="Pair new device">
-            <Step pairing={pairing} />
+            <PairingStepContent pairing={pairing} />
         </Screen>
     );
 }
 
-function Step({ pairing }: { pairing: HostState }): ReactNode {
+function PairingStepContent({ pairing }: { pairing: HostState }): ReactNode {
     switch (pairing.step) {
         case "opening":
             return <LoadingState label="Making a code" />;
         case "code":
-            return <Code {...pairing} />;
+            return <PairingCodePanel {...pairing} />;
         case "compare":
             return (
                 <>
@@ -111,7 +111,7 @@ function Step({ pairing }: { pairing: HostState }): ReactNode {
     }
 }
 
-function Code({
+function PairingCodePanel({
     code,
     expiresAt,
 }: Extract<HostState, { step: "code" }>): ReactNode {
@@ -140,18 +140,18 @@ function Code({
     );
 }
 
-function Decision({ onReject }: { onReject: () => void }): ReactNode {
+function ApprovalButtons({ onReject }: { onReject: () => void }): ReactNode {
     const dispatch = useAppDispatch();
-    const [asking, setAsking] = useState(false);
+    const [isPromptOpen, setIsPromptOpen] = useState(false);
     return (
         <>
-            <Button label="Approve" onPress={() => setAsking(true)} />
+            <Button label="Approve" onPress={() => setIsPromptOpen(true)} />
             <Button kind="secondary" label="Reject" onPress={onReject} />
             <PasscodePrompt
                 message="Your recovery phrase and history go to the new device, encrypted end to end."
-                onClose={() => setAsking(false)}
+                onClose={() => setIsPromptOpen(false)}
                 onSubmit={(passcode) => dispatch(approvePairing(passcode))}
-                visible={asking}
+                visible={isPromptOpen}
             />
         </>
     );

@@ -11,7 +11,7 @@ import {
     QrScanner,
     Screen,
 } from "../../components";
-import { useCommand } from "../../lib/useCommand";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { BrowserWarning } from "../onboarding/BrowserWarning";
 import { SetPasscodeForm } from "../onboarding/SetPasscodeScreen";
 import { StepHeading } from "../onboarding/StepHeading";
@@ -25,7 +25,7 @@ export function PairWithDeviceScreen(): ReactNode {
     const [guest, setGuest] = useState<PairingGuest>();
     const [, redraw] = useReducer((count: number) => count + 1, 0);
     useEffect(() => () => guest?.cancel(), [guest]);
-    const submit = useCommand((text: string) => {
+    const submit = useAsyncCallback((text: string) => {
         setCode(text);
         setGuest(client.pair(text).on("change", redraw));
     });

@@ -9,20 +9,20 @@ interface Props {
     children: ReactNode;
 }
 
-function now(): { wall: number; steady: number } {
-    return { wall: Date.now(), steady: performance.now() };
+function now(): { wall: number; monotonic: number } {
+    return { wall: Date.now(), monotonic: performance.now() };
 }
 
 /** Calls `onIdle` once nothing has been touched or typed for `minutes`, whether the app was in front or not. */
 export function AutoLock({ minutes, onIdle, children }: Props): ReactNode {
-    const lastUse = useRef(now());
+    const lastActivity = useRef(now());
 
-    // The steady clock stops while a phone sleeps, and the wall clock can be set back, so either one counts.
+    // The monotonic clock stops while a phone sleeps, and the wall clock can be set back, so either one counts.
     function isIdle(): boolean {
-        const { wall, steady } = now();
+        const { wall, monotonic } = now();
         const idleFor = Math.max(
-            Math.abs(wall - lastUse.current.wall),
-            steady - lastUse.current.steady,
+            Math.abs(wall - lastActivity.current.wall),
+            monotonic - lastActivity.current.monotonic,
         );
         return idleFor >= Math.max(minutes, 1) * 60_000;
     }
@@ -41,17 +41,17 @@ export function AutoLock({ minutes, onIdle, children }: Props): ReactNode {
         };
     }, []);
 
-    function used(): void {
-        if (!isIdle()) lastUse.current = now();
+    function recordActivity(): void {
+        if (!isIdle()) lastActivity.current = now();
     }
 
     // All of these bubble: touches and text changes on a phone, pointers and keys on the web.
     const listeners = {
-        onChange: used,
-        onKeyUp: used,
-        onPointerDown: used,
-        onTouchStart: used,
-        onWheel: used,
+        onChange: recordActivity,
+        onKeyUp: recordActivity,
+        onPointerDown: recordActivity,
+        onTouchStart: recordActivity,
+        onWheel: recordActivity,
     };
     return (
         <View style={styles.fill} testID="auto-lock" {...listeners}>

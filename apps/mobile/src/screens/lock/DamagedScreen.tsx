@@ -5,7 +5,7 @@ import type { EntryProps } from "../../navigation/entryTypes";
 import { EmptyState, Screen } from "../../components";
 import { RecoveryOptions } from "./RecoveryOptions";
 
-/** Half a vault: the keystore's secret without the app's files, or the reverse. */
+/** Shown when the keystore's secret exists without the app's files, or the files without the secret. */
 export function DamagedScreen({ navigation }: EntryProps<"Start">): ReactNode {
     return (
         <Screen

@@ -8,26 +8,26 @@ interface Props {
     onRestore: () => void;
 }
 
-/** The two ways out of a vault that cannot be opened. */
+/** The two options when the vault cannot be opened: restore from the phrase, or start over. */
 export function RecoveryOptions({ onRestore }: Props): ReactNode {
     const client = useClient();
-    const [asking, setAsking] = useState(false);
+    const [isPromptOpen, setIsPromptOpen] = useState(false);
     return (
         <>
             <Button label="Restore from phrase" onPress={onRestore} />
             <Button
                 kind="quiet"
                 label="Start over"
-                onPress={() => setAsking(true)}
+                onPress={() => setIsPromptOpen(true)}
             />
             <ConfirmDialog
                 confirmLabel="Erase everything"
                 danger
                 message="This erases the keys and messages on this device. Without the recovery phrase or a paired device, the identity and its funds are lost for good."
-                onClose={() => setAsking(false)}
+                onClose={() => setIsPromptOpen(false)}
                 onConfirm={() => client.erase()}
                 title="Start over?"
-                visible={asking}
+                visible={isPromptOpen}
             />
         </>
     );

@@ -8,14 +8,14 @@ import { Button, EmptyState, PasscodePrompt, Screen } from "../../components";
 
 export function RemovedScreen({ navigation }: EntryProps<"Start">): ReactNode {
     const client = useClient();
-    const [asking, setAsking] = useState(false);
+    const [isPromptOpen, setIsPromptOpen] = useState(false);
     return (
         <Screen
             footer={
                 <>
                     <Button
                         label="Enrol again"
-                        onPress={() => setAsking(true)}
+                        onPress={() => setIsPromptOpen(true)}
                     />
                     <Button
                         kind="secondary"
@@ -39,9 +39,9 @@ export function RemovedScreen({ navigation }: EntryProps<"Start">): ReactNode {
             />
             <PasscodePrompt
                 message="This device joins the account again, and your other devices are told."
-                onClose={() => setAsking(false)}
+                onClose={() => setIsPromptOpen(false)}
                 onSubmit={(passcode) => client.rejoin(passcode)}
-                visible={asking}
+                visible={isPromptOpen}
             />
         </Screen>
     );

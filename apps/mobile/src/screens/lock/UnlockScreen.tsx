@@ -8,13 +8,13 @@ import type { EntryProps } from "../../navigation/entryTypes";
 
 import {
     Button,
-    Mark,
+    Logo,
     Notice,
     PasscodeEntry,
     Screen,
     Text,
 } from "../../components";
-import { useCommand } from "../../lib/useCommand";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { useForeground } from "../../lib/useForeground";
 import { useLockout } from "../../lib/useLockout";
 import { space } from "../../theme";
@@ -26,11 +26,11 @@ export function UnlockScreen({ navigation }: EntryProps<"Start">): ReactNode {
         (state) => state.session,
     );
     const offersBiometric = useLockout() === 0 && biometric;
-    const scan = useCommand(() => dispatch(unlockWithBiometric()));
+    const scan = useAsyncCallback(() => dispatch(unlockWithBiometric()));
     const foreground = useForeground();
 
     const prompt = useEffectEvent(() => {
-        // After "Lock app", a face in view would undo the lock at once.
+        // After "Lock app", an automatic face scan would unlock the app again at once.
         if (offersBiometric && !lockedByHand) scan.run();
     });
     useEffect(() => {
@@ -41,7 +41,7 @@ export function UnlockScreen({ navigation }: EntryProps<"Start">): ReactNode {
         <Screen grid>
             <View style={styles.form}>
                 <View style={styles.heading}>
-                    <Mark size={56} />
+                    <Logo size={56} />
                     <Text centered role="heading" variant="title">
                         Unlock
                     </Text>

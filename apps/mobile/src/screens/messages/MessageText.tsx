@@ -7,7 +7,7 @@ import {
     linksIn,
     type Message,
     parseMarkup,
-    type Span,
+    type TextSpan,
 } from "@ecmw/store/chats";
 
 import type { BodyProps } from "./kindView";
@@ -34,7 +34,7 @@ export function MessageText({ isTrusted, message }: BodyProps): ReactNode {
     if (!blocks) return null;
 
     function renderSpan(
-        { styles: names, text, url }: Span,
+        { styles: names, text, url }: TextSpan,
         index: number,
     ): ReactNode {
         const style = names.map((name) => styles[name]);

@@ -9,7 +9,7 @@ import {
     Screen,
 } from "../../components";
 import { haptics } from "../../lib/haptics";
-import { useCommand } from "../../lib/useCommand";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 
 interface Props {
     /** Above the fields. */
@@ -33,7 +33,7 @@ export function NewPasscodeForm({
     const tooShort = first.length < PASSCODE_LENGTH;
     const differs = !tooShort && first !== repeat;
 
-    const submit = useCommand(async () => {
+    const submit = useAsyncCallback(async () => {
         setSubmitted(true);
         if (tooShort || differs) haptics.refused();
         else await onSubmit(first);

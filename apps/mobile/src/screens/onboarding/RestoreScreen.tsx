@@ -6,7 +6,7 @@ import { cleanPhrase } from "@ecmw/store/session";
 import type { EntryProps } from "../../navigation/entryTypes";
 
 import { Button, ConfirmDialog, Screen } from "../../components";
-import { useCommand } from "../../lib/useCommand";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { BrowserWarning } from "./BrowserWarning";
 import { PhraseField } from "./PhraseField";
 import { StepHeading } from "./StepHeading";
@@ -26,20 +26,20 @@ export function RestoreScreen({
     const replace = useAppSelector((state) => state.session.status !== "empty");
     const [replacing, setReplacing] = useState<keyof typeof REPLACING>();
 
-    function goOn(): void {
+    function proceed(): void {
         navigation.navigate("SetPasscode", {
             phrase: cleanPhrase(text),
             replace,
             step: "Step 2 of 2",
         });
     }
-    const submit = useCommand(async () => {
+    const submit = useAsyncCallback(async () => {
         if (!replace) {
-            goOn();
+            proceed();
             return;
         }
         const same = await client.holdsPhrase(text);
-        if (same) goOn();
+        if (same) proceed();
         else setReplacing(same === null ? "unknown" : "another");
     });
 
@@ -77,7 +77,7 @@ export function RestoreScreen({
                     danger
                     message={REPLACING[replacing]}
                     onClose={() => setReplacing(undefined)}
-                    onConfirm={goOn}
+                    onConfirm={proceed}
                     title="Replace what is here?"
                     visible
                 />

@@ -37,7 +37,7 @@ export function SetPasscodeForm({ step, setUp }: FormProps): ReactNode {
 
     async function finish(passcode: string): Promise<void> {
         await setUp(passcode);
-        // Cancelling the system's prompt leaves it off, as Settings then shows.
+        // Cancelling the system's prompt leaves biometric unlock off, as Settings then shows.
         if (biometric) await dispatch(enableBiometric(passcode));
     }
 

@@ -6,7 +6,7 @@ import { useAppSelector, useClient } from "@ecmw/store";
 
 import type { EntryProps } from "../../navigation/entryTypes";
 
-import { Button, Mark, Screen, Text } from "../../components";
+import { Button, Logo, Screen, Text } from "../../components";
 import { canChangeServer } from "../../lib/platform/config";
 import { space } from "../../theme";
 
@@ -53,7 +53,7 @@ export function WelcomeScreen({ navigation }: EntryProps<"Start">): ReactNode {
             grid
         >
             <View style={styles.pitch}>
-                <Mark />
+                <Logo />
                 <Text color="danger" variant="label">
                     Encrypted Crypto Messenger Wallet
                 </Text>

@@ -5,18 +5,18 @@ import { mayManage } from "@ecmw/store/communities";
 
 import { Notice, Screen } from "../../components";
 import { bidiIsolate } from "../../lib/format";
-import { FinalButton } from "./FinalButton";
+import { BulletList } from "./BulletList";
 import { FundsWarning } from "./FundsWarning";
-import { Points } from "./Points";
+import { IrreversibleButton } from "./IrreversibleButton";
 
-const GOES = [
+const ERASED = [
     "On the server: your account, devices, waiting mail and synced data.",
     "Your place in every community, and the communities that you own.",
     "On this device: your keys, messages, contacts and bookmarks.",
     "On your other devices, once they connect: all but the recovery phrase.",
 ];
 
-const STAYS = [
+const KEPT = [
     "Your funds, on the chain. The recovery phrase still opens them.",
     "What other people have received from you.",
     "Encrypted messages, posts and files that you sent stay on the server for up to 30 days, since it cannot tell that they are yours.",
@@ -30,7 +30,7 @@ export function DeleteAccountScreen(): ReactNode {
     return (
         <Screen
             footer={
-                <FinalButton
+                <IrreversibleButton
                     label="Delete my account"
                     message="Entering your passcode deletes the account and erases this device."
                     onSubmit={(passcode) => client.deleteAccount(passcode)}
@@ -45,8 +45,8 @@ export function DeleteAccountScreen(): ReactNode {
                     tone="warning"
                 />
             )}
-            <Points kind="loss" points={GOES} title="What is deleted" />
-            <Points kind="plain" points={STAYS} title="What stays" />
+            <BulletList kind="loss" points={ERASED} title="What is deleted" />
+            <BulletList kind="plain" points={KEPT} title="What stays" />
         </Screen>
     );
 }

@@ -3,16 +3,16 @@ import type { ReactNode } from "react";
 import { useClient } from "@ecmw/store";
 
 import { Screen } from "../../components";
-import { FinalButton } from "./FinalButton";
+import { BulletList } from "./BulletList";
 import { FundsWarning } from "./FundsWarning";
-import { Points } from "./Points";
+import { IrreversibleButton } from "./IrreversibleButton";
 
-const GOES = [
+const ERASED = [
     "Your keys and recovery phrase on this device.",
     "Its messages, unsent ones included. The phrase does not bring direct chats back; only a paired device does.",
 ];
 
-const STAYS = [
+const KEPT = [
     "Your account and funds. The phrase brings back your wallet, contacts and communities.",
     "Your other devices. This one shows under Paired devices until you remove it there.",
 ];
@@ -26,7 +26,7 @@ export function EraseDeviceScreen(): ReactNode {
     return (
         <Screen
             footer={
-                <FinalButton
+                <IrreversibleButton
                     label="Erase this device"
                     message="Entering your passcode erases everything that the app keeps here."
                     onSubmit={erase}
@@ -35,8 +35,8 @@ export function EraseDeviceScreen(): ReactNode {
             title="Erase this device"
         >
             <FundsWarning />
-            <Points kind="loss" points={GOES} title="What is erased" />
-            <Points kind="plain" points={STAYS} title="What stays" />
+            <BulletList kind="loss" points={ERASED} title="What is erased" />
+            <BulletList kind="plain" points={KEPT} title="What stays" />
         </Screen>
     );
 }

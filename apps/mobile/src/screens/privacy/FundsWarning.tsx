@@ -13,7 +13,7 @@ const OPEN_ORDER =
 export function FundsWarning(): ReactNode {
     const navigation = useAppNavigation();
     const { holdings, orders } = useWallet();
-    const held = holdings.flatMap(({ amount, asset }) =>
+    const balances = holdings.flatMap(({ amount, asset }) =>
         amount && amount !== "0" ? formatBriefly(amount, asset) : [],
     );
     const hasOpenOrder = orders.some(
@@ -24,8 +24,8 @@ export function FundsWarning(): ReactNode {
         <>
             <Notice
                 message={
-                    held.length > 0
-                        ? `Your wallet holds ${held.join(", ")}. Without your recovery phrase, that is lost for good.`
+                    balances.length > 0
+                        ? `Your wallet holds ${balances.join(", ")}. Without your recovery phrase, that is lost for good.`
                         : "Without your recovery phrase, any funds at your address, now or later, are lost for good."
                 }
                 tone="warning"

@@ -7,7 +7,7 @@ import { countContactedHosts } from "@ecmw/store/privacy";
 import { Row, Screen, Section } from "../../components";
 import { countOf } from "../../lib/countOf";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
-import { Points } from "./Points";
+import { BulletList } from "./BulletList";
 
 const PROMISES = [
     "No phone number, email address, analytics or trackers.",
@@ -28,7 +28,11 @@ export function PrivacyScreen(): ReactNode {
 
     return (
         <Screen title="Privacy">
-            <Points kind="assured" points={PROMISES} title="The guarantee" />
+            <BulletList
+                kind="assured"
+                points={PROMISES}
+                title="The guarantee"
+            />
             <Row
                 icon="eye-outline"
                 onPress={() => navigation.navigate("ServerData")}

@@ -13,9 +13,9 @@ import {
     Text,
 } from "../../components";
 import { countOf } from "../../lib/countOf";
-import { useCommand } from "../../lib/useCommand";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
-import { Points } from "./Points";
+import { BulletList } from "./BulletList";
 import { titleOf } from "./wording";
 
 const LIMITS = [
@@ -27,7 +27,7 @@ const LIMITS = [
     "The encryption has had no outside audit.",
 ];
 
-function Tables({
+function TableList({
     tiedTo,
     title,
 }: Pick<StoredTable, "tiedTo"> & { title: string }): ReactNode {
@@ -58,9 +58,9 @@ function Tables({
 
 export function ServerDataScreen(): ReactNode {
     const dispatch = useAppDispatch();
-    const ask = useCommand(() => dispatch(fetchServerTables()));
-    const askOnArrival = useEffectEvent(ask.run);
-    useEffect(() => askOnArrival(), []);
+    const ask = useAsyncCallback(() => dispatch(fetchServerTables()));
+    const fetchOnMount = useEffectEvent(ask.run);
+    useEffect(() => fetchOnMount(), []);
 
     return (
         <Screen
@@ -85,14 +85,14 @@ export function ServerDataScreen(): ReactNode {
                     title="The server could not be asked"
                 />
             )}
-            <Tables tiedTo="account" title="Under your account" />
-            <Tables tiedTo="member" title="Under your community keys" />
-            <Points
+            <TableList tiedTo="account" title="Under your account" />
+            <TableList tiedTo="member" title="Under your community keys" />
+            <BulletList
                 kind="limit"
                 points={LIMITS}
                 title="Limits of the guarantee"
             />
-            <Tables tiedTo="nobody" title="Under nobody's name" />
+            <TableList tiedTo="nobody" title="Under nobody's name" />
         </Screen>
     );
 }

@@ -9,13 +9,14 @@ import { haptics } from "../../lib/haptics";
 import { NewPasscodeForm } from "../onboarding/NewPasscodeForm";
 import { StepHeading } from "../onboarding/StepHeading";
 
-type Step = { name: "current" | "done" } | { name: "new"; current: string };
+type PasscodeChangeStep =
+    { name: "current" | "done" } | { name: "new"; current: string };
 
 export function ChangePasscodeScreen({
     navigation,
 }: ScreenProps<"ChangePasscode">): ReactNode {
     const client = useClient();
-    const [step, setStep] = useState<Step>({ name: "current" });
+    const [step, setStep] = useState<PasscodeChangeStep>({ name: "current" });
 
     switch (step.name) {
         case "current":

@@ -11,7 +11,7 @@ export function ExportPhraseScreen(): ReactNode {
     const navigation = useNavigation();
     const client = useClient();
     const [phrase, setPhrase] = useState<string>();
-    // Whoever opens the app next must not find it showing.
+    // The phrase is hidden when the app is left, so that the next person to open it cannot see it.
     if (!useForeground() && phrase) setPhrase(undefined);
 
     return (

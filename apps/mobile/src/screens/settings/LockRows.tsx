@@ -10,8 +10,8 @@ import {
     Row,
     SwitchRow,
 } from "../../components";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { useBiometricSupport } from "../../lib/useBiometricSupport";
-import { useCommand } from "../../lib/useCommand";
 
 function describeDelay(minutes: number): string {
     return minutes === 1 ? "1 minute" : `${minutes} minutes`;
@@ -26,7 +26,7 @@ export function AutoLockRow(): ReactNode {
     const { settings } = useAccount();
     const minutes = useAppSelector((state) => state.settings.autoLockMinutes);
     const [choosing, setChoosing] = useState(false);
-    const save = useCommand((autoLockMinutes: number) =>
+    const save = useAsyncCallback((autoLockMinutes: number) =>
         settings.update({ autoLockMinutes }),
     );
     return (
@@ -54,14 +54,14 @@ export function BiometricRow(): ReactNode {
     const dispatch = useAppDispatch();
     const enabled = useAppSelector((state) => state.session.biometric);
     const supported = useBiometricSupport();
-    const [asking, setAsking] = useState(false);
-    const disable = useCommand(() => dispatch(disableBiometric()));
+    const [isPromptOpen, setIsPromptOpen] = useState(false);
+    const disable = useAsyncCallback(() => dispatch(disableBiometric()));
     if (!supported && !enabled) return null;
     return (
         <>
             <SwitchRow
                 icon="finger-print"
-                onChange={(on) => (on ? setAsking(true) : disable.run())}
+                onChange={(on) => (on ? setIsPromptOpen(true) : disable.run())}
                 subtitle="Payments still ask for the passcode"
                 title="Biometric unlock"
                 value={enabled}
@@ -69,9 +69,9 @@ export function BiometricRow(): ReactNode {
             <Notice message={disable.error} tone="error" />
             <PasscodePrompt
                 message="Any fingerprint or face that this phone knows will open your chats."
-                onClose={() => setAsking(false)}
+                onClose={() => setIsPromptOpen(false)}
                 onSubmit={(passcode) => dispatch(enableBiometric(passcode))}
-                visible={asking}
+                visible={isPromptOpen}
             />
         </>
     );

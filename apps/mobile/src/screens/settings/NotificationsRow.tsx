@@ -5,7 +5,7 @@ import { useAccount, useAppSelector } from "@ecmw/store";
 
 import { Notice, SwitchRow } from "../../components";
 import { askToNotify, mayNotify } from "../../lib/platform/notifier";
-import { useCommand } from "../../lib/useCommand";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { useForeground } from "../../lib/useForeground";
 
 const OPEN_SETTINGS =
@@ -13,7 +13,7 @@ const OPEN_SETTINGS =
         ? undefined
         : { label: "Allow", onPress: () => void Linking.openSettings() };
 
-/** Asks the system whenever notifications are on. After one answer, it no longer asks the person. */
+/** Requests the permission whenever notifications are on. The system prompts the person only once. */
 export function useNotificationPermission(): void {
     const wanted = useAppSelector((state) => state.settings.notifications);
     useEffect(() => {
@@ -25,7 +25,7 @@ export function NotificationsRow(): ReactNode {
     const { settings } = useAccount();
     const wanted = useAppSelector((state) => state.settings.notifications);
     const [blocked, setBlocked] = useState(false);
-    const save = useCommand(async (notifications: boolean) => {
+    const save = useAsyncCallback(async (notifications: boolean) => {
         await settings.update({ notifications });
         if (notifications) setBlocked(!(await askToNotify()));
     });

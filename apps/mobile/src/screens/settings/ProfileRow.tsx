@@ -3,15 +3,15 @@ import { type ReactNode, useState } from "react";
 import { useAccount, useAppSelector } from "@ecmw/store";
 
 import { Avatar, Button, Field, Row, Sheet } from "../../components";
-import { useCommand } from "../../lib/useCommand";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 
 export function ProfileRow(): ReactNode {
     const { settings } = useAccount();
     const { chatKey, displayName } = useAppSelector((state) => state.settings);
     const [open, setOpen] = useState(false);
-    // Outlives the sheet, so that a stray tap outside it loses nothing.
+    // The typed name outlives the sheet, so that a stray tap outside it loses nothing.
     const [draft, setDraft] = useState<string>();
-    const save = useCommand(async () => {
+    const save = useAsyncCallback(async () => {
         await settings.update({ displayName: draft ?? displayName });
         setDraft(undefined);
         setOpen(false);

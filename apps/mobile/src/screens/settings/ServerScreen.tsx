@@ -12,7 +12,7 @@ import {
     Text,
 } from "../../components";
 import { canChangeServer } from "../../lib/platform/config";
-import { useCommand } from "../../lib/useCommand";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 
 /** Opened from Settings, and from Welcome on a phone. */
 export function ServerScreen(): ReactNode {
@@ -22,7 +22,7 @@ export function ServerScreen(): ReactNode {
     );
     const [text, setText] = useState(serverUrl);
     const [moveTo, setMoveTo] = useState<string>();
-    const save = useCommand(() => {
+    const save = useAsyncCallback(() => {
         const url = cleanServerUrl(text);
         if (status === "unlocked") setMoveTo(url);
         else dispatch(changeServer(url));

@@ -6,7 +6,7 @@ import { lock } from "@ecmw/store/session";
 import { Row, Screen, Section } from "../../components";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { BrowserSettingsRows } from "../browser/routes";
-import { MakeRoomNotice } from "../devices/MakeRoom";
+import { DeviceLimitNotice } from "../devices/DeviceLimit";
 import { DevicesSettingsRows } from "../devices/routes";
 import { PrivacySettingsRows } from "../privacy/routes";
 import { CurrencySettingsRow } from "../wallet/CurrencySettingsRow";
@@ -20,7 +20,7 @@ export function SettingsScreen(): ReactNode {
     const serverUrl = useAppSelector((state) => state.session.serverUrl);
     return (
         <Screen title="Settings">
-            <MakeRoomNotice />
+            <DeviceLimitNotice />
             <ProfileRow />
             <Section title="Account">
                 <CurrencySettingsRow />

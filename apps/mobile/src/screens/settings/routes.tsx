@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import type { SettingsParams } from "../../navigation/params";
 import type { TabRoutes } from "../../navigation/types";
 
-import { MakeRoomOffer } from "../devices/MakeRoom";
+import { DeviceLimitPrompt } from "../devices/DeviceLimit";
 import { ChangePasscodeScreen } from "./ChangePasscodeScreen";
 import { ExportPhraseScreen } from "./ExportPhraseScreen";
 import { useNotificationPermission } from "./NotificationsRow";
@@ -17,11 +17,11 @@ export const settingsRoutes: TabRoutes<SettingsParams> = {
         ExportPhrase: ExportPhraseScreen,
         Server: ServerScreen,
     },
-    Overlay: OnArrival,
+    Overlay: StartupPrompts,
 };
 
-function OnArrival(): ReactNode {
+function StartupPrompts(): ReactNode {
     // Asked at Home, since most people never open Settings.
     useNotificationPermission();
-    return <MakeRoomOffer />;
+    return <DeviceLimitPrompt />;
 }

@@ -13,8 +13,8 @@ import {
     Notice,
     Screen,
 } from "../../components";
-import { readField } from "../../lib/readField";
-import { useCommand } from "../../lib/useCommand";
+import { parseField } from "../../lib/parseField";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { usePolledQuery } from "./hooks/usePolledQuery";
 
 export function AddTokenScreen({
@@ -23,7 +23,7 @@ export function AddTokenScreen({
 }: ScreenProps<"AddToken">): ReactNode {
     const { wallet } = useAccount();
     const [typed, setTyped] = useState(route.params?.contract ?? "");
-    const { error, value: contract } = readField(typed, parseAddress);
+    const { error, value: contract } = parseField(typed, parseAddress);
     const found = usePolledQuery(
         contract === undefined ? undefined : [contract],
         () =>
@@ -31,7 +31,7 @@ export function AddTokenScreen({
                 ? undefined
                 : wallet.tokens.inspect(contract),
     );
-    const add = useCommand(async () => {
+    const add = useAsyncCallback(async () => {
         if (found.value) await wallet.tokens.add(found.value.token);
         navigation.goBack();
     });

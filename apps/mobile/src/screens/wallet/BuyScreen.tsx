@@ -13,13 +13,13 @@ import {
 import type { ScreenProps } from "../../navigation/types";
 
 import { Button, DetailPanel, Notice } from "../../components";
-import { readField } from "../../lib/readField";
-import { useCommand } from "../../lib/useCommand";
+import { parseField } from "../../lib/parseField";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { useCardForm } from "./hooks/useCardForm";
 import { useWallet } from "./hooks/useWallet";
 import { AmountField } from "./parts/AmountField";
 import { AssetPicker } from "./parts/AssetPicker";
-import { isCutOff } from "./parts/ConnectivityNotice";
+import { isChainUnreachable } from "./parts/ConnectivityNotice";
 import { OrderFrame } from "./parts/OrderFrame";
 import { amountRow } from "./parts/reviewRows";
 
@@ -31,7 +31,7 @@ export function BuyScreen({ navigation }: ScreenProps<"Buy">): ReactNode {
     const [typed, setTyped] = useState("");
     const { card, fields } = useCardForm(wallet.network.isTest);
     const asset = findAsset(wallet, assetId) ?? ETH;
-    const { error, value: terms } = readField(typed, (text) =>
+    const { error, value: terms } = parseField(typed, (text) =>
         termsOfPurchase(
             parseAmount(text, fiatUnit(currency)),
             asset,
@@ -39,7 +39,7 @@ export function BuyScreen({ navigation }: ScreenProps<"Buy">): ReactNode {
             prices,
         ),
     );
-    const pay = useCommand(async () => {
+    const pay = useAsyncCallback(async () => {
         if (terms && card)
             navigation.replace("Order", {
                 id: await account.wallet.orders.buy(terms, card),
@@ -53,7 +53,7 @@ export function BuyScreen({ navigation }: ScreenProps<"Buy">): ReactNode {
                     <Notice message={pay.error} tone="error" />
                     <Button
                         busy={pay.busy}
-                        disabled={!terms || !card || isCutOff(wallet)}
+                        disabled={!terms || !card || isChainUnreachable(wallet)}
                         label={terms ? `Pay ${formatOrderPrice(terms)}` : "Pay"}
                         onPress={pay.run}
                     />

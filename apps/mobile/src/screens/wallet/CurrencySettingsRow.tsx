@@ -4,7 +4,7 @@ import { useAccount, useAppSelector } from "@ecmw/store";
 import { selectWallet } from "@ecmw/store/wallet";
 
 import { ChoiceSheet, Notice, Row } from "../../components";
-import { useCommand } from "../../lib/useCommand";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 
 const NAMES: Record<string, string> = {
     USD: "US dollar",
@@ -20,7 +20,7 @@ export function CurrencySettingsRow(): ReactNode {
     const { settings } = useAccount();
     const { currency, prices } = useAppSelector(selectWallet);
     const [isOpen, setIsOpen] = useState(false);
-    const choose = useCommand((code: string) =>
+    const choose = useAsyncCallback((code: string) =>
         settings.update({ currency: code }),
     );
     const codes = Object.keys({ ...NAMES, ...prices.rates });

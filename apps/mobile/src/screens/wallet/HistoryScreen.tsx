@@ -13,7 +13,7 @@ import { ConnectivityNotice } from "./parts/ConnectivityNotice";
 import { OrderRow } from "./parts/OrderRow";
 import { formatMoment } from "./wording";
 
-function extentOf({
+function describeCoverage({
     history: { completeSince, isLoading },
 }: WalletView): string {
     if (isLoading) return "Still looking for older transactions…";
@@ -47,7 +47,7 @@ export function HistoryScreen(): ReactNode {
                     />
                 }
                 ListHeaderComponent={
-                    <Text variant="caption">{extentOf(wallet)}</Text>
+                    <Text variant="caption">{describeCoverage(wallet)}</Text>
                 }
                 maintainVisibleContentPosition={{ disabled: true }}
                 renderItem={({ item }) => (

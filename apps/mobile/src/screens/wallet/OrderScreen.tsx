@@ -8,7 +8,7 @@ import { Button, DetailPanel, Notice, Screen } from "../../components";
 import { useWallet } from "./hooks/useWallet";
 import { ConnectivityNotice } from "./parts/ConnectivityNotice";
 import { amountRow } from "./parts/reviewRows";
-import { formatMoment, KINDS, ORDER_STATUSES } from "./wording";
+import { ACTIVITY_KINDS, formatMoment, ORDER_STATUSES } from "./wording";
 
 const EXPLANATIONS: Record<Order["side"], Record<Order["status"], string>> = {
     buy: {
@@ -43,7 +43,7 @@ export function OrderScreen({
     return (
         <Screen
             banner={<ConnectivityNotice wallet={wallet} />}
-            title={KINDS[order.side].title}
+            title={ACTIVITY_KINDS[order.side].title}
         >
             <DetailPanel
                 rows={[

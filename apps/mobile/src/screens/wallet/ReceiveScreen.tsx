@@ -18,7 +18,7 @@ import {
     Screen,
     Text,
 } from "../../components";
-import { readField } from "../../lib/readField";
+import { parseField } from "../../lib/parseField";
 import { useWallet } from "./hooks/useWallet";
 import { AmountField } from "./parts/AmountField";
 import { AssetPicker } from "./parts/AssetPicker";
@@ -30,7 +30,9 @@ export function ReceiveScreen(): ReactNode {
     const [assetId, setAssetId] = useState(ETH.id);
     const [typed, setTyped] = useState("");
     const asset = findAsset(wallet, assetId) ?? ETH;
-    const amount = readField(typed, (text) => String(parseAmount(text, asset)));
+    const amount = parseField(typed, (text) =>
+        String(parseAmount(text, asset)),
+    );
     const link = isRequesting
         ? formatPaymentLink(
               { address, asset: asset.id, amount: amount.value },

@@ -10,7 +10,7 @@ import { useWallet } from "./hooks/useWallet";
 import { ConfirmTransaction } from "./parts/ConfirmTransaction";
 import { TransactionReview } from "./parts/TransactionReview";
 
-const WAYS = {
+const REPLACEMENTS = {
     "speed-up": {
         title: "Speed up",
         text: "This sends the same transaction with a higher fee. Only one of the two can go through, so nothing is paid twice.",
@@ -35,18 +35,18 @@ export function ReplaceScreen({
         <Screen
             footer={
                 <ConfirmTransaction
-                    onSign={async (shown, consent) =>
+                    onSign={async (reviewed, consent) =>
                         navigation.popTo("Transaction", {
-                            hash: await account.wallet.send(shown, consent),
+                            hash: await account.wallet.send(reviewed, consent),
                         })
                     }
                     prepared={prepared.value}
                     wallet={wallet}
                 />
             }
-            title={WAYS[way].title}
+            title={REPLACEMENTS[way].title}
         >
-            <Text color="secondary">{WAYS[way].text}</Text>
+            <Text color="secondary">{REPLACEMENTS[way].text}</Text>
             <Notice message={prepared.error} tone="error" />
             {prepared.isLoading && <LoadingState label="Working out the fee" />}
             {prepared.value && (

@@ -6,8 +6,8 @@ import { ETH, findAsset, parseAmount } from "@ecmw/store/wallet";
 import type { ScreenProps } from "../../navigation/types";
 
 import { Button, Notice, Screen } from "../../components";
-import { readField } from "../../lib/readField";
-import { useCommand } from "../../lib/useCommand";
+import { parseField } from "../../lib/parseField";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { useWallet } from "./hooks/useWallet";
 import { AmountField } from "./parts/AmountField";
 import { AssetPicker } from "./parts/AssetPicker";
@@ -24,10 +24,10 @@ export function RequestPaymentScreen({
     const [assetId, setAssetId] = useState(ETH.id);
     const [typed, setTyped] = useState("");
     const asset = findAsset(wallet, assetId) ?? ETH;
-    const { error, value: amount } = readField(typed, (text) =>
+    const { error, value: amount } = parseField(typed, (text) =>
         parseAmount(text, asset),
     );
-    const send = useCommand(async () => {
+    const send = useAsyncCallback(async () => {
         if (amount)
             await chatPayments.requestPayment(contactKey, asset, amount);
         navigation.goBack();

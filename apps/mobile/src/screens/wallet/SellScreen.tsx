@@ -13,7 +13,7 @@ import {
 
 import type { ScreenProps } from "../../navigation/types";
 
-import { readField } from "../../lib/readField";
+import { parseField } from "../../lib/parseField";
 import { useCardForm } from "./hooks/useCardForm";
 import { usePolledQuery } from "./hooks/usePolledQuery";
 import { useWallet } from "./hooks/useWallet";
@@ -30,7 +30,7 @@ export function SellScreen({ navigation }: ScreenProps<"Sell">): ReactNode {
     const [typed, setTyped] = useState("");
     const { card, fields } = useCardForm(wallet.network.isTest);
     const asset = findAsset(wallet, assetId) ?? ETH;
-    const { error, value: terms } = readField(typed, (text) =>
+    const { error, value: terms } = parseField(typed, (text) =>
         termsOfSale(
             parseAmount(text, asset),
             asset,
@@ -44,7 +44,7 @@ export function SellScreen({ navigation }: ScreenProps<"Sell">): ReactNode {
     );
 
     async function sign(
-        shown: PreparedTransaction,
+        reviewed: PreparedTransaction,
         consent: Consent,
     ): Promise<void> {
         if (terms && card)
@@ -52,7 +52,7 @@ export function SellScreen({ navigation }: ScreenProps<"Sell">): ReactNode {
                 id: await account.wallet.orders.sell(
                     terms,
                     card,
-                    shown,
+                    reviewed,
                     consent,
                 ),
             });

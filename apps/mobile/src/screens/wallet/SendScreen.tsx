@@ -16,13 +16,16 @@ import {
 import type { ScreenProps } from "../../navigation/types";
 
 import { Button, LoadingState, Screen } from "../../components";
-import { readField } from "../../lib/readField";
+import { parseField } from "../../lib/parseField";
 import { usePolledQuery } from "./hooks/usePolledQuery";
 import { useWallet } from "./hooks/useWallet";
 import { AmountField } from "./parts/AmountField";
 import { AssetPicker } from "./parts/AssetPicker";
 import { ConfirmTransaction } from "./parts/ConfirmTransaction";
-import { ConnectivityNotice, isCutOff } from "./parts/ConnectivityNotice";
+import {
+    ConnectivityNotice,
+    isChainUnreachable,
+} from "./parts/ConnectivityNotice";
 import { RecipientField } from "./parts/RecipientField";
 import { TransactionReview } from "./parts/TransactionReview";
 import { UnknownTokenNotice } from "./parts/UnknownTokenNotice";
@@ -52,23 +55,23 @@ function SendForm({ navigation, route }: ScreenProps<"Send">): ReactNode {
     const [typedAmount, setTypedAmount] = useState("");
     const [wantsMax, setWantsMax] = useState(false);
 
-    const payee = readField(typedRecipient, (text) =>
+    const payee = parseField(typedRecipient, (text) =>
         parsePayee(text, wallet.network),
     );
     const to = payee.value?.address;
-    const asked = request ?? payee.value;
-    const assetId = asked?.asset ?? chosenAsset;
+    const requested = request ?? payee.value;
+    const assetId = requested?.asset ?? chosenAsset;
     const asset = findAsset(wallet, assetId);
-    const typed = readField(typedAmount, (text) =>
+    const typed = parseField(typedAmount, (text) =>
         parseAmount(text, asset ?? ETH),
     );
-    const amount = asked?.amount
-        ? BigInt(asked.amount)
+    const amount = requested?.amount
+        ? BigInt(requested.amount)
         : wantsMax
           ? "max"
           : typed.value;
     const transfer =
-        asset && to && amount && !isCutOff(wallet)
+        asset && to && amount && !isChainUnreachable(wallet)
             ? ({ assetId: asset.id, to, amount } as const)
             : undefined;
     const prepared = usePolledQuery(transfer && Object.values(transfer), () => {
@@ -78,24 +81,24 @@ function SendForm({ navigation, route }: ScreenProps<"Send">): ReactNode {
             ? builder.transferAll(transfer.assetId, transfer.to)
             : builder.transfer(transfer.assetId, transfer.to, transfer.amount);
     });
-    const settled =
-        asked?.amount ??
+    const finalAmount =
+        requested?.amount ??
         (prepared.value && spendingOf(prepared.value.action, assetId));
-    const isTyped = !asked?.amount && !wantsMax;
+    const isTyped = !requested?.amount && !wantsMax;
 
     async function sign(
-        shown: PreparedTransaction,
+        reviewed: PreparedTransaction,
         consent: Consent,
     ): Promise<void> {
         const inChat =
             contactKey !== undefined &&
             (request !== undefined || to === contactAddress);
         const hash = await (inChat
-            ? account.chatPayments.pay(shown, consent, {
+            ? account.chatPayments.pay(reviewed, consent, {
                   contactKey,
                   requestId: request?.id,
               })
-            : account.wallet.send(shown, consent));
+            : account.wallet.send(reviewed, consent));
         navigation.replace("Transaction", { hash });
     }
 
@@ -135,7 +138,7 @@ function SendForm({ navigation, route }: ScreenProps<"Send">): ReactNode {
                 <>
                     <AssetPicker
                         holdings={wallet.holdings}
-                        locked={asked?.asset !== undefined}
+                        locked={requested?.asset !== undefined}
                         onSelect={setChosenAsset}
                         selected={asset}
                     />
@@ -149,7 +152,7 @@ function SendForm({ navigation, route }: ScreenProps<"Send">): ReactNode {
                                 ? "Enter the recipient first. The fee depends on it."
                                 : undefined
                         }
-                        locked={asked?.amount !== undefined}
+                        locked={requested?.amount !== undefined}
                         onChange={(text) => {
                             setWantsMax(false);
                             setTypedAmount(text);
@@ -159,8 +162,8 @@ function SendForm({ navigation, route }: ScreenProps<"Send">): ReactNode {
                         value={
                             isTyped
                                 ? typedAmount
-                                : settled
-                                  ? writeAmount(settled, asset.decimals)
+                                : finalAmount
+                                  ? writeAmount(finalAmount, asset.decimals)
                                   : ""
                         }
                     />

@@ -23,14 +23,17 @@ import {
     Notice,
     Screen,
 } from "../../components";
-import { readField } from "../../lib/readField";
+import { parseField } from "../../lib/parseField";
 import { space } from "../../theme";
 import { usePolledQuery } from "./hooks/usePolledQuery";
 import { useWallet } from "./hooks/useWallet";
 import { AmountField } from "./parts/AmountField";
 import { AssetPicker } from "./parts/AssetPicker";
 import { ConfirmTransaction } from "./parts/ConfirmTransaction";
-import { ConnectivityNotice, isCutOff } from "./parts/ConnectivityNotice";
+import {
+    ConnectivityNotice,
+    isChainUnreachable,
+} from "./parts/ConnectivityNotice";
 import { amountRow } from "./parts/reviewRows";
 import { TransactionReview } from "./parts/TransactionReview";
 
@@ -59,13 +62,13 @@ export function SwapScreen({ navigation }: ScreenProps<"Swap">): ReactNode {
         findAsset(wallet, pair.from) ?? ETH,
         findAsset(wallet, pair.to) ?? ETH,
     ];
-    const amount = readField(typed, (text) => parseAmount(text, from));
-    const slippage = readField(
+    const amount = parseField(typed, (text) => parseAmount(text, from));
+    const slippage = parseField(
         typedSlippage.trim() || DEFAULT_SLIPPAGE_PERCENT,
         parseSlippage,
     );
     const terms =
-        amount.value && slippage.value && !isCutOff(wallet)
+        amount.value && slippage.value && !isChainUnreachable(wallet)
             ? {
                   asset: from.id,
                   assetOut: to.id,

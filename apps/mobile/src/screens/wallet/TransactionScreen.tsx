@@ -24,9 +24,12 @@ import {
 } from "../../components";
 import { colors, space } from "../../theme";
 import { useWallet } from "./hooks/useWallet";
-import { ConnectivityNotice, isCutOff } from "./parts/ConnectivityNotice";
+import {
+    ConnectivityNotice,
+    isChainUnreachable,
+} from "./parts/ConnectivityNotice";
 import { addressRow, amountRow } from "./parts/reviewRows";
-import { formatMoment, KINDS, statusOf } from "./wording";
+import { ACTIVITY_KINDS, formatMoment, statusOf } from "./wording";
 
 const REJECTIONS: Partial<Record<NonNullable<Activity["rejection"]>, string>> =
     {
@@ -105,7 +108,7 @@ export function TransactionScreen({
                 canReplace && (
                     <View style={styles.actions}>
                         <Button
-                            disabled={isCutOff(wallet)}
+                            disabled={isChainUnreachable(wallet)}
                             kind="secondary"
                             label="Speed up"
                             onPress={replace("speed-up")}
@@ -113,7 +116,7 @@ export function TransactionScreen({
                         />
                         {kind !== "cancel" && (
                             <Button
-                                disabled={isCutOff(wallet)}
+                                disabled={isChainUnreachable(wallet)}
                                 kind="danger"
                                 label="Cancel"
                                 onPress={replace("cancel")}
@@ -126,7 +129,7 @@ export function TransactionScreen({
             title="Transaction"
         >
             <View style={styles.summary}>
-                <Text variant="label">{KINDS[kind].title}</Text>
+                <Text variant="label">{ACTIVITY_KINDS[kind].title}</Text>
                 {headline && (
                     <Text centered variant="amount">
                         {formatBriefly(headline.amount, headline.asset)}
@@ -178,7 +181,11 @@ export function TransactionScreen({
                         amountRow("Amount in", asset.id, amount, wallet),
                     ),
                     counterparty !== null &&
-                        addressRow(KINDS[kind].party, counterparty, wallet),
+                        addressRow(
+                            ACTIVITY_KINDS[kind].party,
+                            counterparty,
+                            wallet,
+                        ),
                     fee && {
                         label: fee.isEstimate ? "Estimated fee" : "Network fee",
                         value: formatAmount(fee.amount, ETH),

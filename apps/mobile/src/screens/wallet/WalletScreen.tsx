@@ -13,14 +13,17 @@ import {
     Section,
     Text,
 } from "../../components";
-import { useCommand } from "../../lib/useCommand";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { space } from "../../theme";
 import { useWallet } from "./hooks/useWallet";
 import { ActionTile } from "./parts/ActionTile";
 import { ActivityRow } from "./parts/ActivityRow";
 import { BalanceHeader } from "./parts/BalanceHeader";
-import { ConnectivityNotice, isCutOff } from "./parts/ConnectivityNotice";
+import {
+    ConnectivityNotice,
+    isChainUnreachable,
+} from "./parts/ConnectivityNotice";
 import { HoldingRow } from "./parts/HoldingRow";
 import { OrderRow } from "./parts/OrderRow";
 
@@ -30,9 +33,9 @@ export function WalletScreen(): ReactNode {
     const navigation = useAppNavigation();
     const account = useAccount();
     const wallet = useWallet();
-    const testFunds = useCommand(() => account.wallet.getTestFunds());
-    const cutOff = isCutOff(wallet);
-    const shown = wallet.holdings.filter(
+    const testFunds = useAsyncCallback(() => account.wallet.getTestFunds());
+    const isUnreachable = isChainUnreachable(wallet);
+    const visibleHoldings = wallet.holdings.filter(
         ({ amount, asset, isAdded }) =>
             asset.id === ETH.id || isAdded || BigInt(amount ?? 0) > 0n,
     );
@@ -55,7 +58,7 @@ export function WalletScreen(): ReactNode {
             <BalanceHeader wallet={wallet} />
             <View style={styles.actions}>
                 <Button
-                    disabled={cutOff}
+                    disabled={isUnreachable}
                     icon="arrow-up-outline"
                     label="Send"
                     onPress={() => navigation.navigate("Send")}
@@ -71,19 +74,19 @@ export function WalletScreen(): ReactNode {
             </View>
             <View style={styles.actions}>
                 <ActionTile
-                    disabled={cutOff}
+                    disabled={isUnreachable}
                     icon="card-outline"
                     label="Buy"
                     onPress={() => navigation.navigate("Buy")}
                 />
                 <ActionTile
-                    disabled={cutOff}
+                    disabled={isUnreachable}
                     icon="cash-outline"
                     label="Sell"
                     onPress={() => navigation.navigate("Sell")}
                 />
                 <ActionTile
-                    disabled={cutOff}
+                    disabled={isUnreachable}
                     icon="swap-horizontal-outline"
                     label="Swap"
                     onPress={() => navigation.navigate("Swap")}
@@ -91,14 +94,14 @@ export function WalletScreen(): ReactNode {
             </View>
 
             <Section title="Assets">
-                {shown.map((holding) => (
+                {visibleHoldings.map((holding) => (
                     <HoldingRow
                         holding={holding}
                         key={holding.asset.id}
                         wallet={wallet}
                     />
                 ))}
-                {shown.every(({ amount }) => amount === "0") && (
+                {visibleHoldings.every(({ amount }) => amount === "0") && (
                     <Text centered color="muted" style={styles.prompt}>
                         Your wallet is empty. Receive or Buy to add funds.
                     </Text>
@@ -115,7 +118,7 @@ export function WalletScreen(): ReactNode {
                         <Button
                             busy={testFunds.busy}
                             compact
-                            disabled={cutOff}
+                            disabled={isUnreachable}
                             icon="water-outline"
                             kind="quiet"
                             label="Get test funds"

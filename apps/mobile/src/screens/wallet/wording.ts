@@ -18,7 +18,7 @@ import type { Color } from "../../theme";
 
 import { shorten } from "../../lib/shorten";
 
-export interface Status {
+export interface StatusTag {
     label: string;
     color: Color;
 }
@@ -26,7 +26,7 @@ export interface Status {
 export const SHARING_WARNING =
     "Whoever knows it can see your balance and every transaction.";
 
-export const KINDS: Record<
+export const ACTIVITY_KINDS: Record<
     Activity["kind"],
     { title: string; icon: IconName; party: string }
 > = {
@@ -44,7 +44,7 @@ export const KINDS: Record<
     },
 };
 
-const STATUSES: Record<Activity["status"], Status> = {
+const STATUSES: Record<Activity["status"], StatusTag> = {
     confirmed: { label: "Confirmed", color: "success" },
     dropped: { label: "Dropped", color: "danger" },
     failed: { label: "Failed", color: "danger" },
@@ -52,7 +52,7 @@ const STATUSES: Record<Activity["status"], Status> = {
     replaced: { label: "Replaced", color: "muted" },
 };
 
-export const ORDER_STATUSES: Record<Order["status"], Status> = {
+export const ORDER_STATUSES: Record<Order["status"], StatusTag> = {
     created: { label: "Created", color: "pending" },
     paid: { label: "Paid", color: "pending" },
     delivered: { label: "Delivered", color: "success" },
@@ -60,7 +60,7 @@ export const ORDER_STATUSES: Record<Order["status"], Status> = {
     refunded: { label: "Refunded", color: "muted" },
 };
 
-export function statusOf(activity: Activity): Status {
+export function statusOf(activity: Activity): StatusTag {
     const { replacedBy, status } = activity;
     if (status !== "pending") return STATUSES[status];
     if (replacedBy !== null) return { label: "Being replaced", color: "muted" };
@@ -84,7 +84,7 @@ export function worthOf(
     return formatFiat(fiatValueOf(amount, asset, currency, prices), currency);
 }
 
-/** For a quiet second line, where a dash would only be noise. */
+/** The fiat value for a caption, which is left out when there is no price. */
 export function worthNote(
     movement: Movement,
     wallet: WalletView,

@@ -10,7 +10,7 @@ interface PatchedModule extends TurboModule {
 
 const hostOf = (origin: string): string => new URL(origin).hostname;
 
-/** With nothing to keep, everything goes, named or not. */
+/** If `keep` is empty, all site data is erased, including that of origins which are not listed. */
 export function eraseSiteData(forget: string[], keep: string[]): Promise<void> {
     return TurboModuleRegistry.getEnforcing<PatchedModule>(
         "RNCWebViewModule",

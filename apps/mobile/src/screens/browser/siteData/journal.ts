@@ -24,10 +24,10 @@ const EMPTY: Journal = { version: 1, kept: [], unwanted: [], isUsed: false };
 const UNKNOWN: Journal = { ...EMPTY, isUsed: true };
 
 let bookmarked = new Set<string>();
-const noted = new Set<string>();
+const recorded = new Set<string>();
 let lastChange = Promise.resolve();
 
-async function read(): Promise<Journal> {
+async function readJournal(): Promise<Journal> {
     const stored = await AsyncStorage.getItem(KEY);
     try {
         return stored === null
@@ -38,12 +38,12 @@ async function read(): Promise<Journal> {
     }
 }
 
-/** Changes take turns. One that fails leaves the journal as it was, for the next clearing to try again. */
-function change(
+/** Updates run one at a time. One that fails leaves the journal as it was, for the next clearing to try again. */
+function updateJournal(
     edit: (journal: Journal) => Journal | Promise<Journal>,
 ): Promise<void> {
     const done = lastChange.then(async () => {
-        const before = await read();
+        const before = await readJournal();
         const after = await edit(before);
         if (after === before) return;
         await (after.isUsed || after.kept.length + after.unwanted.length > 0
@@ -54,9 +54,9 @@ function change(
     return done;
 }
 
-function sorted(
+function partitioned(
     journal: Journal,
-    wanted: Set<string>,
+    keptOrigins: Set<string>,
     added: string[] = [],
 ): Journal {
     const origins = [
@@ -64,9 +64,9 @@ function sorted(
     ];
     return {
         ...journal,
-        kept: origins.filter((origin) => wanted.has(origin)),
+        kept: origins.filter((origin) => keptOrigins.has(origin)),
         unwanted: origins
-            .filter((origin) => !wanted.has(origin))
+            .filter((origin) => !keptOrigins.has(origin))
             .slice(0, MAX_ORIGINS),
     };
 }
@@ -76,32 +76,32 @@ export function isBookmarked(url: string): boolean {
 }
 
 /** Call it with every URL that the WebView is seen to load. */
-export function noteSiteData(url: string): void {
+export function recordSiteVisit(url: string): void {
     if (!/^https?:/.test(url) || !URL.canParse(url)) return;
     const { origin } = new URL(url);
-    if (noted.has(origin) || noted.size > MAX_ORIGINS * 2) return;
-    noted.add(origin);
-    const wanted = bookmarked;
-    change((journal) =>
-        sorted({ ...journal, isUsed: true }, wanted, [origin]),
-    ).catch(() => noted.delete(origin));
+    if (recorded.has(origin) || recorded.size > MAX_ORIGINS * 2) return;
+    recorded.add(origin);
+    const keptOrigins = bookmarked;
+    updateJournal((journal) =>
+        partitioned({ ...journal, isUsed: true }, keptOrigins, [origin]),
+    ).catch(() => recorded.delete(origin));
 }
 
 export function keepSiteData(bookmarkUrls: string[]): Promise<void> {
-    const wanted = new Set(bookmarkUrls.map((url) => new URL(url).origin));
-    bookmarked = wanted;
-    return change((journal) => sorted(journal, wanted));
+    const keptOrigins = new Set(bookmarkUrls.map((url) => new URL(url).origin));
+    bookmarked = keptOrigins;
+    return updateJournal((journal) => partitioned(journal, keptOrigins));
 }
 
 /** Clears every site but the bookmarked ones. */
 export function clearSiteData(): Promise<void> {
-    noted.clear();
-    return change(async (journal) => {
+    recorded.clear();
+    return updateJournal(async (journal) => {
         const { isUsed, unwanted } = journal;
         if (!isUsed && unwanted.length === 0) return journal;
         const erase = (kept: string[]): Promise<Journal> =>
             eraseSiteData(unwanted, kept).then(() => ({ ...EMPTY, kept }));
-        // Android refuses a host that it cannot parse. Rather than leave the rest, everything goes.
+        // Android refuses a host that it cannot parse. Then all site data is erased, so that none is left behind.
         return unwanted.length < MAX_ORIGINS
             ? erase(journal.kept).catch(() => erase([]))
             : erase([]);

@@ -11,7 +11,7 @@ interface Props extends Pick<SiteViewProps, "onChange" | "visit"> {
     controls: RefObject<null | SiteControls>;
 }
 
-/** Joins the page to the wallet for as long as it is mounted. */
+/** Connects the page to the wallet for as long as it is mounted. */
 export function SiteHost({ controls, ...view }: Props): ReactNode {
     const dispatch = useAppDispatch();
     const { browser } = useAccount();

@@ -9,15 +9,15 @@ import { deliveryScript, PROVIDER_SCRIPT } from "@ecmw/store/browser";
 
 import type { SiteViewProps } from "./types";
 
-import { noteSiteData } from "../siteData/journal";
+import { recordSiteVisit } from "../siteData/journal";
 
 const NOT_HTTPS = "Only https:// addresses open here.";
-/** What a page may build a frame from without going to the network. */
+/** The URLs that a frame may load without using the network. */
 const LOCAL_FRAME = /^(about|blob|data):/;
 
 /** Each is set although some are the default, so that a new version of the library changes none. */
 const PRIVATE_BROWSING = {
-    // A URL outside this list would go straight to another app, so all are let through to be judged here.
+    // A URL outside this list would go straight to another app, so the list allows every URL, and this file checks them.
     originWhitelist: ["*"],
     thirdPartyCookiesEnabled: false,
     sharedCookiesEnabled: false,
@@ -49,7 +49,7 @@ export function SiteView({
     const shownOrigin = useRef<string>(undefined);
     const lastAsked = useRef({ visit, url: visit.url });
 
-    // The library loads only a source that has changed, so the same one again takes a new WebView.
+    // The library loads only a source that has changed, so loading the same URL again needs a new WebView.
     const [source, setSource] = useState({ visit, key: 0 });
     if (source.visit !== visit) {
         const isSame = source.visit.url === visit.url;
@@ -102,7 +102,7 @@ export function SiteView({
                 const { url } = nativeEvent;
                 lastAsked.current = { visit, url };
                 bridge.navigated(url);
-                noteSiteData(url);
+                recordSiteVisit(url);
                 shownOrigin.current = bridge.originOf(url);
                 if (!shownOrigin.current) {
                     fail(NOT_HTTPS);
@@ -112,7 +112,7 @@ export function SiteView({
                 show(nativeEvent);
             }}
             onMessage={({ nativeEvent: { data, url, isTopFrame } }) => {
-                noteSiteData(url);
+                recordSiteVisit(url);
                 bridge.receive({ data, url, isTopFrame: isTopFrame === true });
             }}
             onOpenWindow={({ nativeEvent: { targetUrl } }) => {
@@ -127,7 +127,7 @@ export function SiteView({
                 if (!mayOpen(url)) return false;
                 lastAsked.current = { visit, url };
                 // A site that only redirects can set cookies too.
-                noteSiteData(url);
+                recordSiteVisit(url);
                 return true;
             }}
             ref={webView}

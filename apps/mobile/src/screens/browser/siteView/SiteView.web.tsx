@@ -12,7 +12,7 @@ import { PING, readPageMessage } from "@ecmw/store/browser";
 import type { SiteViewProps } from "./types";
 
 import { colors } from "../../../theme";
-import { isBookmarked, noteSiteData } from "../siteData/journal";
+import { isBookmarked, recordSiteVisit } from "../siteData/journal";
 
 const NO_WALLET =
     "The web build can't add the wallet to this site. If no page shows, the site is out of reach or refuses to be framed. The phone app opens any site.";
@@ -34,9 +34,9 @@ export function SiteView({
         isKept: boolean;
     }>();
     const loadsOfFrame = useRef(0);
-    const silence = useRef<ReturnType<typeof setTimeout>>(undefined);
+    const helloTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-    function arrive(url: string, title: string): void {
+    function recordNavigation(url: string, title: string): void {
         const { urls, index } = history.current;
         if (urls[index] !== url)
             history.current = {
@@ -55,9 +55,9 @@ export function SiteView({
 
     function open(url: string): void {
         bridge.leavePage();
-        clearTimeout(silence.current);
+        clearTimeout(helloTimer.current);
         loadsOfFrame.current = 0;
-        arrive(url, "");
+        recordNavigation(url, "");
         onChange({ progress: 0.3 });
         const isKept = isBookmarked(url);
         setLoad((last) => ({ key: (last?.key ?? 0) + 1, url, isKept }));
@@ -71,21 +71,21 @@ export function SiteView({
         open(url);
     }
 
-    function askForHello(url: string): void {
+    function pingPage(url: string): void {
         const isFirst = ++loadsOfFrame.current === 1;
         onChange({ progress: 1 });
         frame.current?.contentWindow?.postMessage(PING, "*");
-        clearTimeout(silence.current);
-        silence.current = setTimeout(() => {
+        clearTimeout(helloTimer.current);
+        helloTimer.current = setTimeout(() => {
             bridge.leavePage();
-            // A frame reports no errors. This is the only one that can be told from outside.
+            // A frame reports no errors. Being offline is the only failure that can be detected from outside.
             if (!navigator.onLine) {
                 onChange({
                     failure: { url, reason: "You're offline." },
                 });
                 return;
             }
-            // After a link, nothing tells which site the frame holds, so the address bar must name none.
+            // After a link is followed, the frame's site is unknown, so the address bar must stay empty.
             onChange({
                 notice: NO_WALLET,
                 ...(!isFirst && { url: "", title: "" }),
@@ -93,26 +93,27 @@ export function SiteView({
         }, HELLO_WAIT_MS);
     }
 
-    const hear = useEffectEvent((event: MessageEvent<unknown>) => {
+    const onMessage = useEffectEvent((event: MessageEvent<unknown>) => {
         const { data, origin, source } = event;
         const message = readPageMessage(data);
-        // A page's last words arrive without a source. They need its token, which no other frame knows.
+        // The "bye" of an unloading page arrives without a source. It must carry the page's token, which no other frame knows.
         const isTopFrame =
             source === frame.current?.contentWindow ||
             (source === null && message?.type === "bye");
         bridge.receive({ data, url: origin, isTopFrame });
         if (!isTopFrame || message?.type !== "hello") return;
         if (bridge.originOf(message.url) !== origin) return;
-        clearTimeout(silence.current);
-        noteSiteData(origin);
-        arrive(new URL(message.url).href, message.title);
+        clearTimeout(helloTimer.current);
+        recordSiteVisit(origin);
+        recordNavigation(new URL(message.url).href, message.title);
     });
     useEffect(() => {
-        const listener = (event: MessageEvent<unknown>): void => hear(event);
+        const listener = (event: MessageEvent<unknown>): void =>
+            onMessage(event);
         window.addEventListener("message", listener);
         return () => {
             window.removeEventListener("message", listener);
-            clearTimeout(silence.current);
+            clearTimeout(helloTimer.current);
         };
     }, []);
 
@@ -132,7 +133,7 @@ export function SiteView({
             <iframe
                 allow="camera 'none'; microphone 'none'; geolocation 'none'"
                 key={load.key}
-                onLoad={() => askForHello(load.url)}
+                onLoad={() => pingPage(load.url)}
                 ref={frame}
                 referrerPolicy="no-referrer"
                 sandbox="allow-forms allow-same-origin allow-scripts"
@@ -144,7 +145,7 @@ export function SiteView({
                     width: "100%",
                 }}
                 title="Site"
-                // Such a frame gets empty storage that is never written to disk.
+                // A credentialless frame gets empty storage that is never written to disk.
                 {...(!load.isKept && { credentialless: "true" })}
             />
         )

@@ -3,7 +3,7 @@ import type { Ref } from "react";
 import type { PageBridge, Visit } from "@ecmw/store/browser";
 
 export interface PageState {
-    /** Of the page on screen, never of one that is only on its way. Empty if it cannot be known. */
+    /** The URL of the page on screen, never of a pending navigation. Empty if it cannot be known. */
     url: string;
     title: string;
     /** From 0 to 1. */
@@ -27,7 +27,7 @@ export interface SiteViewProps {
     visit: Visit;
     bridge: PageBridge;
     onChange: (change: Partial<PageState>) => void;
-    /** A link that asks for a new window. */
+    /** Called for a link that asks for a new window. */
     onOpen: (url: string) => void;
     ref: Ref<SiteControls>;
 }

@@ -25,38 +25,38 @@ import type { AttachOption, NameOf, PickedFile } from "../../messages/kindView";
 import { IconButton, type InputHandle, Notice } from "../../../components";
 import { bidiIsolate, formatSize } from "../../../lib/format";
 import { haptics } from "../../../lib/haptics";
-import { useCommand } from "../../../lib/useCommand";
+import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { colors, space } from "../../../theme";
 import { attachOptionsIn, previewOf } from "../../messages/viewOf";
 import { useDraft } from "../hooks/useDraft";
 import { AttachButton } from "./AttachButton";
-import { Counter } from "./Counter";
+import { ComposerBanner } from "./ComposerBanner";
+import { LengthCounter } from "./LengthCounter";
 import { MentionPicker } from "./MentionPicker";
 import { MessageInput } from "./MessageInput";
-import { Strip } from "./Strip";
 
-/** What the next press of Send does to an earlier message. */
-export interface Intent {
+/** Makes the next press of Send edit an earlier message, or reply to it. */
+export interface ComposerMode {
     type: "edit" | "reply";
     message: Message;
 }
 
 interface Props {
     conversationId: string;
-    intent: Intent | undefined;
+    mode: ComposerMode | undefined;
     nameOf: NameOf;
     suggestMentions: ChannelParts["suggestMentions"];
-    onIntentEnd: () => void;
+    onModeEnd: () => void;
     onSent: () => void;
 }
 
 /** Holds the typed text itself, so that a keystroke renders nothing else. */
 export function Composer({
     conversationId,
-    intent,
+    mode,
     nameOf,
     suggestMentions,
-    onIntentEnd,
+    onModeEnd,
     onSent,
 }: Props): ReactNode {
     const dispatch = useAppDispatch();
@@ -64,23 +64,26 @@ export function Composer({
     const input = useRef<InputHandle>(null);
     const [draft, setDraft] = useDraft(conversationId);
     // An edit has a text of its own, so the draft is still there afterwards.
-    const [rewrite, setRewrite] = useState<{ of: Intent; text: string }>();
+    const [editText, setEditText] = useState<{
+        of: ComposerMode;
+        text: string;
+    }>();
     const [picked, setPicked] = useState<PickedFile>();
     const [form, setForm] =
         useState<Extract<AttachOption, { Form: unknown }>>();
     const [afterCaret, setAfterCaret] = useState(0);
 
-    const edit = intent?.type === "edit" ? intent : undefined;
+    const edit = mode?.type === "edit" ? mode : undefined;
     const text =
-        rewrite && rewrite.of === edit
-            ? rewrite.text
+        editText && editText.of === edit
+            ? editText.text
             : (edit?.message.body ?? draft);
     const file = edit ? undefined : picked;
     const length = countCharacters(text.trim());
     const caret = Math.max(0, text.length - afterCaret);
     const mention = suggestMentions && mentionAt(text, caret);
 
-    const attach = useCommand(async (option: AttachOption) => {
+    const attach = useAsyncCallback(async (option: AttachOption) => {
         if ("Form" in option) setForm(option);
         else {
             const chosen = await option.pick();
@@ -91,7 +94,7 @@ export function Composer({
         message: OutgoingMessage,
         attached?: OutgoingFile,
     ): Promise<void> {
-        const outgoing = { ...message, replyTo: intent?.message };
+        const outgoing = { ...message, replyTo: mode?.message };
         await (attached
             ? files.send(conversationId, attached, outgoing)
             : chats.send(conversationId, outgoing));
@@ -99,9 +102,9 @@ export function Composer({
     }
     function finish(): void {
         haptics.committed();
-        if (intent) onIntentEnd();
+        if (mode) onModeEnd();
     }
-    const submit = useCommand(async () => {
+    const submit = useAsyncCallback(async () => {
         attach.clearError();
         if (edit) {
             await edits.save(edit.message, text);
@@ -117,18 +120,18 @@ export function Composer({
     });
 
     function change(typed: string): void {
-        if (edit) setRewrite({ of: edit, text: typed });
+        if (edit) setEditText({ of: edit, text: typed });
         else setDraft(typed);
         submit.clearError();
         attach.clearError();
     }
 
-    const endIntent = useEffectEvent(onIntentEnd);
+    const endMode = useEffectEvent(onModeEnd);
     useEffect(() => {
-        if (!intent) return;
+        if (!mode) return;
         input.current?.focus();
-        return dispatch(watchDeletion(intent.message, () => endIntent()));
-    }, [dispatch, intent]);
+        return dispatch(watchDeletion(mode.message, () => endMode()));
+    }, [dispatch, mode]);
 
     return (
         <View style={styles.composer}>
@@ -143,21 +146,21 @@ export function Composer({
                 />
             )}
             <Notice message={submit.error ?? attach.error} tone="error" />
-            {intent && (
-                <Strip
+            {mode && (
+                <ComposerBanner
                     closeLabel={edit ? "Cancel edit" : "Cancel reply"}
-                    detail={previewOf(intent.message)}
+                    detail={previewOf(mode.message)}
                     icon={edit ? "pencil-outline" : "arrow-undo-outline"}
-                    onClose={onIntentEnd}
+                    onClose={onModeEnd}
                     title={
                         edit
                             ? "Editing"
-                            : `Replying to ${bidiIsolate(nameOf(intent.message.senderKey))}`
+                            : `Replying to ${bidiIsolate(nameOf(mode.message.senderKey))}`
                     }
                 />
             )}
             {file && (
-                <Strip
+                <ComposerBanner
                     closeLabel="Remove attachment"
                     detail={`${formatSize(file.bytes.length)} · ${file.note}`}
                     icon="document-outline"
@@ -174,7 +177,7 @@ export function Composer({
                     }
                 />
             )}
-            <Counter length={length} />
+            <LengthCounter length={length} />
             <View style={styles.row}>
                 {!edit && (
                     <AttachButton

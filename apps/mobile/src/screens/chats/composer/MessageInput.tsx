@@ -8,7 +8,7 @@ import { colors, space, TOUCH_TARGET, typography } from "../../../theme";
 interface Props {
     value: string;
     onChangeText: (text: string) => void;
-    /** Gives how much text follows the caret. */
+    /** Called with the number of characters after the caret. */
     onCaretMove: (charactersAfter: number) => void;
     ref: Ref<InputHandle>;
 }

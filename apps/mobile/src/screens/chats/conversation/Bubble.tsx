@@ -9,8 +9,8 @@ import type { BodyProps } from "../../messages/kindView";
 import { colors, radius, space } from "../../../theme";
 import { useMessageActions } from "../../messages/MessageActions";
 import { viewOf } from "../../messages/viewOf";
+import { MessageMeta } from "./MessageMeta";
 import { Quote } from "./Quote";
-import { Stamp } from "./Stamp";
 
 export interface BubbleProps extends BodyProps {
     author: string;
@@ -69,7 +69,7 @@ export function Bubble({
             {Body && <Body key={key} {...bodyProps} />}
             <View style={styles.captionRow}>
                 {Caption && <Caption {...bodyProps} />}
-                <Stamp
+                <MessageMeta
                     author={author}
                     message={message}
                     onMenu={showMenu}
@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
     mention: { borderColor: colors.owner },
     highlighted: { borderColor: colors.text },
     pressed: { opacity: 0.8 },
-    // The stamp shares a short message's line, and drops below a long one.
+    // The time shares a row with a short text, and wraps below a long one.
     captionRow: {
         alignItems: "flex-end",
         columnGap: space.sm,

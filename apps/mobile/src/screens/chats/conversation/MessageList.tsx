@@ -21,7 +21,7 @@ import {
 
 import type { ChannelParts } from "../../communities/useChannelParts";
 import type { NameOf } from "../../messages/kindView";
-import type { TimelineMoves } from "../hooks/useTimeline";
+import type { TimelineActions } from "../hooks/useTimeline";
 
 import { Button, IconButton, UnreadPill } from "../../../components";
 import { useOwnKey } from "../../../lib/useOwnKey";
@@ -30,7 +30,7 @@ import { MessageItem } from "./MessageItem";
 import { useStickToEnd } from "./useStickToEnd";
 
 const FROM_THE_END = { startRenderingFromBottom: true };
-/** Leaves a little of what came before in view. */
+/** Leaves part of the previous message in view. */
 const WITH_CONTEXT = { viewOffset: -64 };
 const HIGHLIGHT_MS = 2000;
 
@@ -40,17 +40,17 @@ export interface MessageListHandle {
 
 interface Props {
     timeline: TimelineState;
-    moves: TimelineMoves;
+    timelineActions: TimelineActions;
     channel: ChannelParts | undefined;
     nameOf: NameOf;
     isTrusted: boolean;
     ref: Ref<MessageListHandle>;
 }
 
-/** Opens on the timeline's anchor. Give it a new key for each. */
+/** Opens on the timeline's anchor. Change its key to open on a new anchor. */
 export function MessageList({
     timeline,
-    moves,
+    timelineActions,
     channel,
     nameOf,
     isTrusted,
@@ -71,10 +71,11 @@ export function MessageList({
     );
     const { goToEnd, isAtEnd, listeners } = useStickToEnd(list, {
         hasNewer,
-        onChange: moves.follow,
+        onChange: timelineActions.follow,
         startIndex,
     });
-    const showLatest = (): void => (hasNewer ? moves.jump() : goToEnd());
+    const showLatest = (): void =>
+        hasNewer ? timelineActions.jump() : goToEnd();
     useImperativeHandle(ref, () => ({ showLatest }));
     useEffect(() => {
         const timer = setTimeout(() => setHighlighted(undefined), HIGHLIGHT_MS);
@@ -129,16 +130,16 @@ export function MessageList({
                     <Button
                         kind="quiet"
                         label="Show earlier messages"
-                        onPress={() => moves.extend("older")}
+                        onPress={() => timelineActions.extend("older")}
                     />
                 }
                 maintainVisibleContentPosition={FROM_THE_END}
                 onEndReached={
-                    hasNewer ? () => moves.extend("newer") : undefined
+                    hasNewer ? () => timelineActions.extend("newer") : undefined
                 }
                 onEndReachedThreshold={1}
                 onStartReached={
-                    hasOlder ? () => moves.extend("older") : undefined
+                    hasOlder ? () => timelineActions.extend("older") : undefined
                 }
                 onStartReachedThreshold={1}
                 ref={list}

@@ -49,17 +49,17 @@ export function MessageMenu({
 }: Props): ReactNode {
     const { chats, retractions } = useAccount();
     const ownKey = useOwnKey();
-    const [asking, setAsking] = useState<keyof typeof DELETIONS>();
+    const [confirming, setConfirming] = useState<keyof typeof DELETIONS>();
 
-    if (asking) {
-        const { title, ...dialog } = DELETIONS[asking];
+    if (confirming) {
+        const { title, ...dialog } = DELETIONS[confirming];
         return (
             <ConfirmDialog
                 confirmLabel="Delete"
                 danger
                 onClose={onClose}
                 onConfirm={() =>
-                    asking === "here"
+                    confirming === "here"
                         ? chats.deleteLocally(message)
                         : retractions.deleteForEveryone(message)
                 }
@@ -86,7 +86,7 @@ export function MessageMenu({
         danger: true,
         icon: scope === "here" ? "trash-outline" : "trash-bin-outline",
         label: DELETIONS[scope].title,
-        onPress: () => setAsking(scope),
+        onPress: () => setConfirming(scope),
         staysOpen: true,
     });
 

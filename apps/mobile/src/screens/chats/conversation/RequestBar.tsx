@@ -5,7 +5,7 @@ import { useAccount, useAppDispatch } from "@ecmw/store";
 import { addContact, type Chat, shortKey } from "@ecmw/store/chats";
 
 import { Button, Notice, Text } from "../../../components";
-import { useCommand } from "../../../lib/useCommand";
+import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { colors, space } from "../../../theme";
 import { ShareAddressRow } from "../parts/ShareAddressRow";
 
@@ -18,8 +18,10 @@ export function RequestBar({ chat: { id } }: Props): ReactNode {
     const dispatch = useAppDispatch();
     const { contacts } = useAccount();
     const [shareAddress, setShareAddress] = useState(false);
-    const accept = useCommand(() => dispatch(addContact(id, { shareAddress })));
-    const block = useCommand(() => contacts.setBlocked(id, true));
+    const accept = useAsyncCallback(() =>
+        dispatch(addContact(id, { shareAddress })),
+    );
+    const block = useAsyncCallback(() => contacts.setBlocked(id, true));
     return (
         <View style={styles.bar}>
             <ScrollView contentContainerStyle={styles.terms}>
@@ -54,7 +56,7 @@ export function RequestBar({ chat: { id } }: Props): ReactNode {
 
 export function BlockedBar({ chat: { id } }: Props): ReactNode {
     const { contacts } = useAccount();
-    const unblock = useCommand(() => contacts.setBlocked(id, false));
+    const unblock = useAsyncCallback(() => contacts.setBlocked(id, false));
     return (
         <Notice
             action={{ label: "Unblock", onPress: unblock.run }}

@@ -7,8 +7,8 @@ import type {
 
 import { type ComponentRef, type RefObject, useRef, useState } from "react";
 
-/** Nearer than this to the end counts as being there. */
-const SLACK = 40;
+/** A scroll position within this many points of the end counts as the end. */
+const END_TOLERANCE = 40;
 
 interface Options {
     /** The row that the list opens on, if not the last. */
@@ -18,7 +18,7 @@ interface Options {
     onChange: (isAtEnd: boolean) => void;
 }
 
-interface Sticking {
+interface StickToEnd {
     isAtEnd: boolean;
     goToEnd: () => void;
     /** Props for the list. */
@@ -32,12 +32,12 @@ interface Sticking {
 
 /**
  * Keeps the newest message in view until the person scrolls up. FlashList's own rule goes by distance
- * from the end, and so lets go when many messages arrive at once.
+ * from the end, and so stops following when many messages arrive at once.
  */
 export function useStickToEnd<Item>(
     list: RefObject<FlashListRef<Item> | null>,
     { hasNewer, onChange, startIndex }: Options,
-): Sticking {
+): StickToEnd {
     const isStuck = useRef(startIndex === undefined);
     const [isAtEnd, setIsAtEnd] = useState(true);
     const last = useRef({ end: 0, offset: 0 });
@@ -47,7 +47,7 @@ export function useStickToEnd<Item>(
         setIsAtEnd(value);
         onChange(value);
     }
-    function hold(): void {
+    function scrollIfStuck(): void {
         // The list's own scrollToEnd takes several frames.
         const view = list.current?.getNativeScrollRef() as unknown as
             ComponentRef<typeof ScrollView> | null | undefined;
@@ -58,14 +58,14 @@ export function useStickToEnd<Item>(
         isAtEnd,
         goToEnd() {
             stick(true);
-            hold();
+            scrollIfStuck();
         },
         listeners: {
-            onContentSizeChange: hold,
-            onLayout: hold,
+            onContentSizeChange: scrollIfStuck,
+            onLayout: scrollIfStuck,
             onLoad() {
                 if (!list.current || startIndex === undefined) {
-                    hold();
+                    scrollIfStuck();
                     return;
                 }
                 const below =
@@ -74,20 +74,21 @@ export function useStickToEnd<Item>(
                 stick(
                     !hasNewer && below <= list.current.getWindowSize().height,
                 );
-                hold();
+                scrollIfStuck();
             },
             onScroll({ nativeEvent }) {
                 const { contentOffset, contentSize, layoutMeasurement } =
                     nativeEvent;
                 const offset = contentOffset.y;
                 const end = contentSize.height - layoutMeasurement.height;
-                // When rows come or go, it is the list that moves, and not the person.
+                // A scroll event with a changed content height comes from the list, not from the person.
                 const wentUp =
                     end === last.current.end && offset < last.current.offset;
                 last.current = { end, offset };
                 if (wentUp && offset < end - 1) stick(false);
-                else if (offset >= end - SLACK && !hasNewer) stick(true);
-                else hold();
+                else if (offset >= end - END_TOLERANCE && !hasNewer)
+                    stick(true);
+                else scrollIfStuck();
             },
         },
     };

@@ -15,7 +15,7 @@ import { useForeground } from "../../../lib/useForeground";
 
 const SAVE_AFTER_MS = 400;
 
-/** What is being typed. It is saved at each pause, and goes to the person's other devices on leaving. */
+/** The composer's text. It is saved at each pause, and sent to the person's other devices when they leave the conversation. */
 export function useDraft(
     conversationId: string,
 ): [string, Dispatch<SetStateAction<string>>] {

@@ -13,10 +13,11 @@ export function useOpenLink(): (url: string) => void {
     const navigation = useNavigation<NavigationProp<ParamListBase>>();
     const openSite = useOpenSite();
     return (url) => {
-        const place =
+        const destination =
             communitiesRoutes.resolveLink?.(url) ??
             walletRoutes.resolveLink?.(url);
-        if (place) navigation.navigate<string>(place.name, place.params);
+        if (destination)
+            navigation.navigate<string>(destination.name, destination.params);
         else openSite(url);
     };
 }

@@ -8,17 +8,20 @@ import { useDebouncedEffect } from "../../../lib/useDebouncedEffect";
 const HITS_PER_PAGE = 40;
 const SEARCH_AFTER_MS = 150;
 
-interface Search {
-    /** The last query's, until this one's is ready. */
+interface SearchState {
+    /** The previous query's result stays until the new one is ready. */
     result: SearchResult | undefined;
     showMore: () => void;
 }
 
-export function useSearch(query: string, within: string | undefined): Search {
+export function useSearch(
+    query: string,
+    within: string | undefined,
+): SearchState {
     const dispatch = useAppDispatch();
     const [result, setResult] = useState<SearchResult>();
-    const [asked, setAsked] = useState({ limit: HITS_PER_PAGE, query });
-    const limit = asked.query === query ? asked.limit : HITS_PER_PAGE;
+    const [paging, setPaging] = useState({ limit: HITS_PER_PAGE, query });
+    const limit = paging.query === query ? paging.limit : HITS_PER_PAGE;
 
     useDebouncedEffect([limit, query, within], SEARCH_AFTER_MS, () =>
         dispatch(watchSearch({ limit, query, within }, setResult)),
@@ -28,7 +31,7 @@ export function useSearch(query: string, within: string | undefined): Search {
         result,
         showMore() {
             if (result?.hasMore)
-                setAsked({ limit: 2 * result.hits.length, query });
+                setPaging({ limit: 2 * result.hits.length, query });
         },
     };
 }

@@ -10,24 +10,24 @@ import {
     watchTimeline,
 } from "@ecmw/store/chats";
 
-import { describeError } from "../../../lib/useCommand";
+import { describeError } from "../../../lib/useAsyncCallback";
 import { useForeground } from "../../../lib/useForeground";
 
-export interface TimelineMoves {
+export interface TimelineActions {
     extend: (side: "newer" | "older") => void;
     follow: (isAtEnd: boolean) => void;
-    /** To a message, or with none to the end. */
+    /** Jumps to a message, or to the end if none is given. */
     jump: (target?: Target) => void;
 }
 
 interface OpenTimeline {
     /** Undefined until the first page is read. */
     timeline: TimelineState | undefined;
-    moves: TimelineMoves;
+    timelineActions: TimelineActions;
     error: string | undefined;
 }
 
-/** Shows a conversation, and counts it as read for as long as it is in front. */
+/** Loads a conversation's messages, and marks them read while the screen is focused and the app is in the foreground. */
 export function useTimeline(conversationId: string, at?: Target): OpenTimeline {
     const dispatch = useAppDispatch();
     const screenId = useId();
@@ -35,26 +35,28 @@ export function useTimeline(conversationId: string, at?: Target): OpenTimeline {
     const controls = useRef<TimelineControls>(undefined);
     const [error, setError] = useState<string>();
 
-    const moves = useMemo(() => {
-        const watch = (work: Promise<unknown> | undefined): void =>
+    const timelineActions = useMemo(() => {
+        const reportOutcome = (work: Promise<unknown> | undefined): void =>
             void work?.then(
                 () => setError(undefined),
                 (failure: unknown) => setError(describeError(failure)),
             );
         return {
-            open: (target?: Target) => watch(controls.current?.open(target)),
+            open: (target?: Target) =>
+                reportOutcome(controls.current?.open(target)),
             extend: (side: "newer" | "older") =>
-                watch(controls.current?.extend(side)),
+                reportOutcome(controls.current?.extend(side)),
             follow: (isAtEnd: boolean) => controls.current?.follow(isAtEnd),
-            jump: (target?: Target) => watch(controls.current?.jump(target)),
+            jump: (target?: Target) =>
+                reportOutcome(controls.current?.jump(target)),
         };
     }, []);
 
     useEffect(() => {
         controls.current = dispatch(watchTimeline(screenId, conversationId));
-        moves.open(at);
+        timelineActions.open(at);
         return controls.current.close;
-    }, [at, conversationId, dispatch, moves, screenId]);
+    }, [at, conversationId, dispatch, timelineActions, screenId]);
 
     const isFocused = useIsFocused();
     const isInFront = useForeground() && isFocused;
@@ -64,5 +66,5 @@ export function useTimeline(conversationId: string, at?: Target): OpenTimeline {
         [conversationId, dispatch, isInFront],
     );
 
-    return { timeline, moves, error };
+    return { timeline, timelineActions, error };
 }

@@ -7,13 +7,13 @@ import type { Chat } from "@ecmw/store/chats";
 import { useAccount } from "@ecmw/store";
 
 import { Button, Field, Row, Sheet } from "../../../components";
-import { useCommand } from "../../../lib/useCommand";
+import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 
 export function NicknameRow({ chat }: { chat: Chat }): ReactNode {
     const { contacts } = useAccount();
     const [isOpen, setIsOpen] = useState(false);
     const [text, setText] = useState(chat.nickname);
-    const save = useCommand(async () => {
+    const save = useAsyncCallback(async () => {
         await contacts.setNickname(chat.id, text);
         setIsOpen(false);
     });

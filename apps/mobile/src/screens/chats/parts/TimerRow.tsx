@@ -4,7 +4,7 @@ import { useAccount } from "@ecmw/store";
 import { type Chat, describeTimer } from "@ecmw/store/chats";
 
 import { ChoiceSheet, Notice, Row } from "../../../components";
-import { useCommand } from "../../../lib/useCommand";
+import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 
 const HOUR = 3600;
 const DAY = 24 * HOUR;
@@ -22,7 +22,7 @@ export function TimerRow({ chat }: { chat: Chat }): ReactNode {
     const { timers } = useAccount();
     const [isOpen, setIsOpen] = useState(false);
     const [maySet] = useState(() => timers.maySet(chat.id));
-    const choose = useCommand(async (seconds: number) => {
+    const choose = useAsyncCallback(async (seconds: number) => {
         if (seconds !== chat.timerSeconds) await timers.set(chat.id, seconds);
     });
     return (

@@ -13,8 +13,8 @@ import {
     SwitchRow,
     VERBATIM_INPUT,
 } from "../../../components";
-import { readField } from "../../../lib/readField";
-import { useCommand } from "../../../lib/useCommand";
+import { parseField } from "../../../lib/parseField";
+import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 
 interface Props extends CommunityProps {
     channel: "new" | ChannelView;
@@ -31,8 +31,8 @@ export function ChannelSheet({
     const [name, setName] = useState(saved?.name ?? "");
     const [ownerOnly, setOwnerOnly] = useState(saved?.ownerOnly ?? false);
     const [isDeleting, setIsDeleting] = useState(false);
-    const understood = readField(name, parseChannelName).value;
-    const save = useCommand(async () => {
+    const parsedName = parseField(name, parseChannelName).value;
+    const save = useAsyncCallback(async () => {
         const fields = { name, ownerOnly };
         await (saved
             ? communities.editChannel(community.id, saved.id, fields)
@@ -79,7 +79,7 @@ export function ChannelSheet({
             <Field
                 autoFocus={!saved}
                 error={save.error}
-                hint={understood ? `Shown as #${understood}` : " "}
+                hint={parsedName ? `Shown as #${parsedName}` : " "}
                 label="Channel name"
                 onChangeText={(text) => {
                     setName(text);

@@ -13,20 +13,28 @@ import {
 
 import { Button, Field, Notice, Screen } from "../../../components";
 import { haptics } from "../../../lib/haptics";
-import { readField } from "../../../lib/readField";
-import { useCommand } from "../../../lib/useCommand";
+import { parseField } from "../../../lib/parseField";
+import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { DiscardGuard } from "./DiscardGuard";
 import { ImageField } from "./ImageField";
 
-type Saved = Pick<CommunityDetail, "description" | "id" | "imageId" | "name">;
+type SavedCommunity = Pick<
+    CommunityDetail,
+    "description" | "id" | "imageId" | "name"
+>;
 
-const BLANK: Saved = { description: "", id: "new", imageId: null, name: "" };
+const BLANK: SavedCommunity = {
+    description: "",
+    id: "new",
+    imageId: null,
+    name: "",
+};
 
 interface Props {
     title: string;
     submitLabel: string;
-    saved?: Saved;
-    /** Gets only what was touched, and leaves the screen. A rejection shows above the button. */
+    saved?: SavedCommunity;
+    /** Called with only the changed fields, and expected to leave the screen. A rejection shows above the button. */
     onSubmit: (changes: Partial<CommunityFields>) => Promise<void>;
     /** Below the fields. */
     children?: ReactNode;
@@ -47,14 +55,14 @@ export function CommunityForm({
         image,
         name = saved.name,
     } = changes;
-    const parsedName = readField(name, parseCommunityName);
-    const nameFault = parsedName.value
+    const parsedName = parseField(name, parseCommunityName);
+    const nameError = parsedName.value
         ? undefined
         : (parsedName.error ?? "Give the community a name.");
-    const descriptionFault = readField(description, parseDescription).error;
-    const submit = useCommand(async () => {
+    const descriptionError = parseField(description, parseDescription).error;
+    const submit = useAsyncCallback(async () => {
         setWasSubmitted(true);
-        if (nameFault ?? descriptionFault) haptics.refused();
+        if (nameError ?? descriptionError) haptics.refused();
         else await onSubmit(changes);
     });
     function change(fields: Partial<CommunityFields>): void {
@@ -88,14 +96,14 @@ export function CommunityForm({
                 onChange={(chosen) => change({ image: chosen })}
             />
             <Field
-                error={wasSubmitted ? nameFault : undefined}
+                error={wasSubmitted ? nameError : undefined}
                 hint={`${MIN_COMMUNITY_NAME} to ${MAX_COMMUNITY_NAME} characters.`}
                 label="Name"
                 onChangeText={(text) => change({ name: text })}
                 value={name}
             />
             <Field
-                error={descriptionFault}
+                error={descriptionError}
                 hint={`Optional. ${countCharacters(description)} of ${MAX_DESCRIPTION} characters.`}
                 label="Description"
                 multiline

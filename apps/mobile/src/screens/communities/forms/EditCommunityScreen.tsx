@@ -21,7 +21,7 @@ export function EditCommunityScreen({ community }: CommunityProps): ReactNode {
             onSubmit={async (changes) => {
                 if (Object.keys(changes).length > 0)
                     await communities.edit(community.id, changes);
-                // Someone who did not wait has gone back already.
+                // The person may have gone back while it was saving.
                 if (navigation.isFocused()) navigation.goBack();
             }}
             saved={community}

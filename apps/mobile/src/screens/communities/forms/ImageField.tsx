@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Button, FieldMessage, IconButton } from "../../../components";
 import { pickPhoto } from "../../../lib/pickPhoto";
-import { useCommand } from "../../../lib/useCommand";
+import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { space } from "../../../theme";
 import { CommunityTile } from "../parts/CommunityTile";
 
@@ -14,20 +14,20 @@ const IMAGE_SIDE = 320;
 interface Props {
     id: string;
     name: string;
-    /** Undefined while it is the saved one, and null once it was removed. */
+    /** Undefined while the saved image is unchanged, and null once it is removed. */
     image: null | Uint8Array | undefined;
     hasImage: boolean;
     onChange: (image: null | Uint8Array) => void;
 }
 
 export function ImageField({ hasImage, onChange, ...tile }: Props): ReactNode {
-    const pick = useCommand(async () => {
+    const pick = useAsyncCallback(async () => {
         const photo = await pickPhoto({ maxSide: IMAGE_SIDE, square: true });
         if (photo) onChange(photo.bytes);
     });
     return (
         <View style={styles.field}>
-            <View style={styles.line}>
+            <View style={styles.row}>
                 <CommunityTile size={72} {...tile} />
                 <Button
                     busy={pick.busy}
@@ -55,6 +55,6 @@ export function ImageField({ hasImage, onChange, ...tile }: Props): ReactNode {
 
 const styles = StyleSheet.create({
     field: { gap: space.sm },
-    line: { alignItems: "center", flexDirection: "row", gap: space.md },
+    row: { alignItems: "center", flexDirection: "row", gap: space.md },
     choose: { flexShrink: 1 },
 });

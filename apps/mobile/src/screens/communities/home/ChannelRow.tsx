@@ -15,7 +15,7 @@ import { NamedIcon } from "../parts/NamedIcon";
 
 interface Props {
     channel: ChannelView;
-    /** It or its community is muted. */
+    /** The channel or its community is muted. */
     isQuiet: boolean;
     onLongPress: () => void;
 }

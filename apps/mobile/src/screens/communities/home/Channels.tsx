@@ -13,16 +13,16 @@ import {
     Section,
     Text,
 } from "../../../components";
-import { useCommand } from "../../../lib/useCommand";
+import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { space, TOUCH_TARGET } from "../../../theme";
 import { ChannelSheet } from "../forms/ChannelSheet";
 import { ChannelRow } from "./ChannelRow";
 
 export function Channels({ community }: CommunityProps): ReactNode {
     const { mutes } = useAccount();
-    const [held, setHeld] = useState<ChannelView>();
+    const [menuChannel, setMenuChannel] = useState<ChannelView>();
     const [editing, setEditing] = useState<"new" | ChannelView>();
-    const mute = useCommand(({ conversationId, muted }: ChannelView) =>
+    const mute = useAsyncCallback(({ conversationId, muted }: ChannelView) =>
         mutes.set(conversationId, !muted),
     );
     const manages = mayManage(community);
@@ -48,27 +48,27 @@ export function Channels({ community }: CommunityProps): ReactNode {
                     channel={channel}
                     isQuiet={community.muted || channel.muted}
                     key={channel.id}
-                    onLongPress={() => setHeld(channel)}
+                    onLongPress={() => setMenuChannel(channel)}
                 />
             ))}
-            {held && (
+            {menuChannel && (
                 <ActionMenu
                     actions={[
                         {
                             icon: "notifications-off-outline",
-                            label: held.muted
+                            label: menuChannel.muted
                                 ? "Unmute channel"
                                 : "Mute channel",
-                            onPress: () => mute.run(held),
+                            onPress: () => mute.run(menuChannel),
                         },
                         manages && {
                             icon: "pencil-outline",
                             label: "Edit channel",
-                            onPress: () => setEditing(held),
+                            onPress: () => setEditing(menuChannel),
                         },
                     ]}
-                    onClose={() => setHeld(undefined)}
-                    title={`#${held.name}`}
+                    onClose={() => setMenuChannel(undefined)}
+                    title={`#${menuChannel.name}`}
                     visible
                 />
             )}

@@ -14,7 +14,7 @@ import { Rail } from "./Rail";
 
 export function CommunitiesScreen(): ReactNode {
     const navigation = useAppNavigation();
-    const shown = useAppSelector(selectChosenCommunity);
+    const chosen = useAppSelector(selectChosenCommunity);
     const create = {
         icon: "add",
         label: "Create",
@@ -29,7 +29,7 @@ export function CommunitiesScreen(): ReactNode {
     return (
         <Screen
             actions={
-                shown && (
+                chosen && (
                     <>
                         <IconButton {...join} />
                         <IconButton accent {...create} />
@@ -37,13 +37,13 @@ export function CommunitiesScreen(): ReactNode {
                 )
             }
             banner={<ConnectionNotice />}
-            scroll={!shown}
+            scroll={!chosen}
             title="Communities"
         >
-            {shown ? (
+            {chosen ? (
                 <View style={styles.columns}>
-                    <Rail chosenId={shown.id} />
-                    <CommunityPane community={shown} key={shown.id} />
+                    <Rail chosenId={chosen.id} />
+                    <CommunityPane community={chosen} key={chosen.id} />
                 </View>
             ) : (
                 <EmptyState

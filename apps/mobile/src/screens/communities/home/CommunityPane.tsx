@@ -15,10 +15,10 @@ import {
     Text,
 } from "../../../components";
 import { countOf } from "../../../lib/countOf";
-import { useCommand } from "../../../lib/useCommand";
+import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { space } from "../../../theme";
-import { FirstMembers } from "../members/FirstMembers";
+import { MembersPreview } from "../members/MembersPreview";
 import { NamedIcon } from "../parts/NamedIcon";
 import { PendingWrites } from "../parts/PendingWrites";
 import { Channels } from "./Channels";
@@ -30,9 +30,9 @@ export function CommunityPane({ community }: CommunityProps): ReactNode {
     const navigation = useAppNavigation();
     const { description, id, memberCount, muted, name, notice } = community;
     const [sheet, setSheet] = useState<"exit" | "options">();
-    const mute = useCommand(() => communities.setMuted(id, !muted));
+    const mute = useAsyncCallback(() => communities.setMuted(id, !muted));
     const isMember = community.status === "member";
-    const isOver = hasEnded(community);
+    const isEnded = hasEnded(community);
     const manages = mayManage(community);
     const exit = {
         label: exitOf(community).action,
@@ -47,7 +47,7 @@ export function CommunityPane({ community }: CommunityProps): ReactNode {
         <Button
             compact
             icon={icon}
-            // Until someone else is here, inviting is the thing to do.
+            // Invite is the main action until a second member joins.
             kind={
                 screen === "Invite" && memberCount < 2 ? "primary" : "secondary"
             }
@@ -85,7 +85,7 @@ export function CommunityPane({ community }: CommunityProps): ReactNode {
                         )}
                     </View>
                 </View>
-                {!isOver && (
+                {!isEnded && (
                     <IconButton
                         icon="ellipsis-vertical"
                         label="Community options"
@@ -100,7 +100,7 @@ export function CommunityPane({ community }: CommunityProps): ReactNode {
             )}
             <Notice
                 message={notice}
-                tone={isOver || isMember ? "warning" : "info"}
+                tone={isEnded || isMember ? "warning" : "info"}
             />
             <PendingWrites community={community} />
             <Notice message={mute.error} tone="error" />
@@ -112,8 +112,8 @@ export function CommunityPane({ community }: CommunityProps): ReactNode {
                 </View>
             )}
             <Channels community={community} />
-            {isMember && <FirstMembers community={community} />}
-            {isOver && <Button compact kind="danger" {...exit} />}
+            {isMember && <MembersPreview community={community} />}
+            {isEnded && <Button compact kind="danger" {...exit} />}
             <ActionMenu
                 actions={[
                     {

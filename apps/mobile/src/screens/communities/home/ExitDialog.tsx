@@ -31,7 +31,7 @@ const EXITS = {
     },
 } as const;
 
-/** The one way in which this person can be rid of the community. */
+/** Returns the exit that applies to this person: delete, leave, or remove from the list. */
 export function exitOf(
     community: CommunityDetail,
 ): (typeof EXITS)[keyof typeof EXITS] {

@@ -23,13 +23,13 @@ export function Rail({ chosenId }: Props): ReactNode {
     return (
         <View style={styles.rail}>
             <ScrollView
-                contentContainerStyle={styles.stops}
+                contentContainerStyle={styles.items}
                 showsVerticalScrollIndicator={false}
             >
                 {list.map((community) => (
-                    <Stop
+                    <RailItem
                         community={community}
-                        isShown={community.id === chosenId}
+                        isChosen={community.id === chosenId}
                         key={community.id}
                     />
                 ))}
@@ -38,26 +38,30 @@ export function Rail({ chosenId }: Props): ReactNode {
     );
 }
 
-const Stop = memo(function Stop({
+const RailItem = memo(function RailItem({
     community,
-    isShown,
-}: CommunityProps & { isShown: boolean }) {
+    isChosen,
+}: CommunityProps & { isChosen: boolean }) {
     const dispatch = useAppDispatch();
     const { id, name } = community;
     const count = badgeOf(community);
-    const spoken = [name, count > 0 && `${count} unread`, isShown && "open"];
+    const labelParts = [
+        name,
+        count > 0 && `${count} unread`,
+        isChosen && "open",
+    ];
     return (
         <Pressable
-            aria-label={spoken.filter(Boolean).join(", ")}
+            aria-label={labelParts.filter(Boolean).join(", ")}
             onPress={() => {
                 haptics.selected();
                 dispatch(chooseCommunity(id));
             }}
             role="button"
-            style={({ pressed }) => [styles.stop, pressed && styles.dim]}
+            style={({ pressed }) => [styles.item, pressed && styles.dim]}
             testID="community-tile"
         >
-            {isShown && <View style={styles.marker} />}
+            {isChosen && <View style={styles.marker} />}
             <View style={hasEnded(community) && styles.ended}>
                 <CommunityTile id={id} name={name} size={TILE_SIZE} />
             </View>
@@ -75,8 +79,8 @@ const styles = StyleSheet.create({
         borderRightWidth: 1,
         width: RAIL_WIDTH,
     },
-    stops: { paddingVertical: 6 },
-    stop: {
+    items: { paddingVertical: 6 },
+    item: {
         alignItems: "center",
         justifyContent: "center",
         paddingVertical: 6,

@@ -8,7 +8,7 @@ import { colors, space, TOUCH_TARGET } from "../../../theme";
 
 interface Props<Choice> {
     title: string;
-    /** Its keys are the labels. */
+    /** The keys are the chips' labels. */
     choices: Record<Choice & string, unknown>;
     selected: Choice;
     onSelect: (choice: Choice) => void;

@@ -14,7 +14,7 @@ import {
     QrCode,
     Text,
 } from "../../../components";
-import { useCommand } from "../../../lib/useCommand";
+import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { describeExpiry, describeUses } from "../wording";
 
 interface Props {
@@ -25,7 +25,7 @@ interface Props {
 export function InviteDetails({ communityId, invite }: Props): ReactNode {
     const { communities } = useAccount();
     const [isRevoking, setIsRevoking] = useState(false);
-    const share = useCommand(() => Share.share({ message: invite.link }));
+    const share = useAsyncCallback(() => Share.share({ message: invite.link }));
     return (
         <>
             <QrCode label="QR code of the invite link" value={invite.link} />

@@ -19,28 +19,28 @@ import {
     Text,
 } from "../../../components";
 import { haptics } from "../../../lib/haptics";
-import { useCommand } from "../../../lib/useCommand";
+import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { space } from "../../../theme";
 import { ProfileRow } from "../../settings/ProfileRow";
 import { CommunityTile } from "../parts/CommunityTile";
 import { useOpenCommunity } from "../parts/useOpenCommunity";
 import { describeExpiry } from "../wording";
-import { usePreview } from "./usePreview";
+import { useInvitePreview } from "./useInvitePreview";
 
 /** A second link that opens the app replaces the first. */
 export function JoinScreen({ route }: ScreenProps<"JoinCommunity">): ReactNode {
-    const given = route.params?.link ?? "";
-    return <JoinForm given={given} key={given} />;
+    const initialLink = route.params?.link ?? "";
+    return <JoinForm initialLink={initialLink} key={initialLink} />;
 }
 
-function JoinForm({ given }: { given: string }): ReactNode {
+function JoinForm({ initialLink }: { initialLink: string }): ReactNode {
     const { communities } = useAccount();
     const open = useOpenCommunity();
-    const [text, setText] = useState(given);
+    const [text, setText] = useState(initialLink);
     const [isScanning, setIsScanning] = useState(false);
-    const [lookup, retry] = usePreview(text.trim());
+    const [lookup, retry] = useInvitePreview(text.trim());
     const preview = lookup.state === "found" ? lookup.preview : undefined;
-    const join = useCommand(async () => {
+    const join = useAsyncCallback(async () => {
         const { id } = await communities.join(text);
         open(id);
         haptics.succeeded();
@@ -114,7 +114,7 @@ function JoinForm({ given }: { given: string }): ReactNode {
                     tone="offline"
                 />
             )}
-            {preview && <Preview {...preview} />}
+            {preview && <InviteSummary {...preview} />}
             <QrScanner
                 onClose={() => setIsScanning(false)}
                 onScan={changeLink}
@@ -125,7 +125,7 @@ function JoinForm({ given }: { given: string }): ReactNode {
     );
 }
 
-function Preview({
+function InviteSummary({
     alreadyMember,
     communityId,
     description,
@@ -137,7 +137,7 @@ function Preview({
     const hasName = useAppSelector(({ settings }) => !!settings.displayName);
     // Read once, so that the row stays after a name is chosen.
     const [needsName] = useState(!hasName);
-    // The keyboard would cover it.
+    // The keyboard would cover the preview.
     useEffect(() => Keyboard.dismiss(), []);
     return (
         <>

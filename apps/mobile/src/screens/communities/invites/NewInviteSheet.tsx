@@ -4,7 +4,7 @@ import { type ReactNode, useState } from "react";
 import { useAccount } from "@ecmw/store";
 
 import { Button, Notice, Sheet } from "../../../components";
-import { useCommand } from "../../../lib/useCommand";
+import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { Chips } from "./Chips";
 
 const LIFETIMES = {
@@ -39,7 +39,7 @@ export function NewInviteSheet({
     const { communities } = useAccount();
     const [lifetime, setLifetime] = useState<keyof typeof LIFETIMES>("7 days");
     const [limit, setLimit] = useState<keyof typeof USE_LIMITS>("No limit");
-    const make = useCommand(async () => {
+    const make = useAsyncCallback(async () => {
         await communities.createInvite(communityId, {
             lifetime: LIFETIMES[lifetime],
             maxUses: USE_LIMITS[limit],

@@ -14,7 +14,7 @@ import {
     Screen,
     Section,
 } from "../../../components";
-import { useCommand } from "../../../lib/useCommand";
+import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { PendingWrites } from "../parts/PendingWrites";
 import { describeExpiry, describeUses } from "../wording";
 import { InviteDetails } from "./InviteDetails";
@@ -26,15 +26,15 @@ export function ShareInviteScreen({ community }: CommunityProps): ReactNode {
     const isOnline = useAppSelector(({ session }) => session.online);
     const [chosenKey, setChosenKey] = useState<string>();
     const [isAdding, setIsAdding] = useState(false);
-    const shown = invites.find(({ key }) => key === chosenKey) ?? invites[0];
-    const others = invites.filter((invite) => invite !== shown);
+    const current = invites.find(({ key }) => key === chosenKey) ?? invites[0];
+    const others = invites.filter((invite) => invite !== current);
 
-    // Only on arrival: someone who revokes their last invite does not want another.
-    const [isArriving, setIsArriving] = useState(true);
-    const prepare = useCommand(() =>
-        dispatch(ensureInvite(id)).finally(() => setIsArriving(false)),
+    // Only when the screen opens: someone who revokes their last invite does not want another.
+    const [isFirstLoad, setIsFirstLoad] = useState(true);
+    const prepare = useAsyncCallback(() =>
+        dispatch(ensureInvite(id)).finally(() => setIsFirstLoad(false)),
     );
-    const isPreparing = isArriving && isOnline && status === "member";
+    const isPreparing = isFirstLoad && isOnline && status === "member";
     const startPreparing = useEffectEvent(prepare.run);
     useEffect(() => {
         if (isPreparing) startPreparing();
@@ -54,16 +54,16 @@ export function ShareInviteScreen({ community }: CommunityProps): ReactNode {
                     />
                 }
                 // Another invite starts at the top, where its QR code is.
-                key={shown?.key}
+                key={current?.key}
                 subtitle={name}
                 title="Invite"
             >
                 <Notice message={prepare.error} tone="error" />
-                {shown && <InviteDetails communityId={id} invite={shown} />}
-                {!shown && isPreparing && (
+                {current && <InviteDetails communityId={id} invite={current} />}
+                {!current && isPreparing && (
                     <LoadingState label="Making an invite" />
                 )}
-                {!shown && !isPreparing && (
+                {!current && !isPreparing && (
                     <EmptyState
                         icon={
                             isOnline ? "link-outline" : "cloud-offline-outline"

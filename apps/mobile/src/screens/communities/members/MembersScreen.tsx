@@ -16,7 +16,7 @@ import {
     VERBATIM_INPUT,
 } from "../../../components";
 import { bidiIsolate } from "../../../lib/format";
-import { describeError } from "../../../lib/useCommand";
+import { describeError } from "../../../lib/useAsyncCallback";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { space } from "../../../theme";
 import { ConnectionNotice } from "../../devices/ConnectionNotice";
@@ -40,7 +40,7 @@ export function MembersScreen({ community }: CommunityProps): ReactNode {
         setChosen(member);
     }
 
-    function ending(): ReactNode {
+    function listFooter(): ReactNode {
         if (list?.search !== search || (list.hasMore && !list.error))
             return (
                 <LoadingState
@@ -109,7 +109,7 @@ export function MembersScreen({ community }: CommunityProps): ReactNode {
                 key={list?.search ?? ""}
                 keyExtractor={({ key }) => key}
                 ListFooterComponent={
-                    <View style={styles.ending}>{ending()}</View>
+                    <View style={styles.listFooter}>{listFooter()}</View>
                 }
                 onEndReached={showMore}
                 onEndReachedThreshold={2}
@@ -130,5 +130,5 @@ export function MembersScreen({ community }: CommunityProps): ReactNode {
 
 const styles = StyleSheet.create({
     search: { padding: space.lg, paddingBottom: space.sm },
-    ending: { paddingTop: space.sm },
+    listFooter: { paddingTop: space.sm },
 });

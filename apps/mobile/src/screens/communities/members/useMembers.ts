@@ -11,8 +11,8 @@ import { useDebouncedEffect } from "../../../lib/useDebouncedEffect";
 
 const TYPING_PAUSE_MS = 150;
 
-interface Members {
-    /** The last search's, until this one's is ready. */
+interface MembersState {
+    /** The previous search's list stays until the new one is ready. */
     list: MemberList | undefined;
     showMore: () => void;
 }
@@ -21,7 +21,7 @@ export function useMembers(
     communityId: string,
     pageSize: number,
     search = "",
-): Members {
+): MembersState {
     const dispatch = useAppDispatch();
     const [list, setList] = useState<MemberList>();
     const watch = useRef<MemberWatch>(undefined);

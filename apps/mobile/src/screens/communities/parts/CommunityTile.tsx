@@ -13,7 +13,7 @@ interface Props {
     image?: null | Uint8Array | undefined;
 }
 
-/** The owner chose these bytes, and they may be no picture at all. */
+/** The owner chose these bytes, and they may not be a valid JPEG. */
 function uriOf(image: null | Uint8Array | undefined): string | undefined {
     try {
         return image ? jpegUri(image) : undefined;
@@ -24,8 +24,8 @@ function uriOf(image: null | Uint8Array | undefined): string | undefined {
 
 export function CommunityTile({ id, name, size, image }: Props): ReactNode {
     const saved = useAppSelector(({ communities }) => communities.images[id]);
-    const shown = image === undefined ? saved : image;
-    const uri = useMemo(() => uriOf(shown), [shown]);
+    const jpeg = image === undefined ? saved : image;
+    const uri = useMemo(() => uriOf(jpeg), [jpeg]);
     return (
         <Avatar colorKey={id} imageUri={uri} name={name} size={size} square />
     );

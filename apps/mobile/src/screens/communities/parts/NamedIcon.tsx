@@ -12,7 +12,7 @@ interface Props {
     color?: Color | undefined;
 }
 
-/** An icon that says something by itself, so a screen reader says it too. */
+/** An icon that carries meaning, and so has a label for screen readers. */
 export function NamedIcon({ icon, label, color = "muted" }: Props): ReactNode {
     return (
         <View accessible aria-label={label} role="img">

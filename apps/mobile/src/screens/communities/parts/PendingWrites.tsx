@@ -5,12 +5,12 @@ import { useAccount } from "@ecmw/store";
 import type { CommunityProps } from "./withCommunity";
 
 import { Notice } from "../../../components";
-import { useCommand } from "../../../lib/useCommand";
+import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 
 /** Changes that wait for the network, and those that the server then refused. */
 export function PendingWrites({ community }: CommunityProps): ReactNode {
     const { communities } = useAccount();
-    const dismiss = useCommand((id: string) => communities.dismiss(id));
+    const dismiss = useAsyncCallback((id: string) => communities.dismiss(id));
     return (
         <>
             {community.writes.map(({ id, label, refusal }) => (

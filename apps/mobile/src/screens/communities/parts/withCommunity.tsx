@@ -13,7 +13,7 @@ interface RouteProps {
     route: { params: { communityId: string } };
 }
 
-/** Makes a screen of one community, which another device can leave while the screen is open. */
+/** Passes the route's community to a screen, and handles its removal by another device while the screen is open. */
 export function withCommunity(
     Content: ComponentType<CommunityProps>,
 ): (props: RouteProps) => ReactNode {

@@ -8,7 +8,7 @@ import { IconTile, Text } from "../../../components";
 import { formatSize } from "../../../lib/format";
 import { colors, fonts, space } from "../../../theme";
 import { useMessageActions } from "../MessageActions";
-import { Transfer } from "./Transfer";
+import { TransferBar } from "./TransferBar";
 import { useSaveFile } from "./useFile";
 
 interface Props {
@@ -47,7 +47,7 @@ export function FileBody({
                         {formatSize(size)} · {save.busy ? "Opening…" : status}
                     </Text>
                 </View>
-                <Transfer message={message} />
+                <TransferBar message={message} />
             </Pressable>
             {!!save.error && (
                 <Text color="danger" role="alert" variant="caption">

@@ -9,10 +9,10 @@ import { Icon, Text } from "../../../components";
 import { formatSize } from "../../../lib/format";
 import { colors, radius, space } from "../../../theme";
 import { useMessageActions } from "../MessageActions";
-import { Transfer } from "./Transfer";
+import { TransferBar } from "./TransferBar";
 import { usePhoto } from "./useFile";
 
-/** More than any photo that the app itself makes. */
+/** Larger than any photo that the app itself makes. */
 const LOADS_BY_ITSELF_UP_TO = 4 * 1024 * 1024;
 const LABELS = {
     waiting: "Load photo",
@@ -81,7 +81,7 @@ export function PhotoBody({
                         </>
                     )}
                 </View>
-                <Transfer message={message} />
+                <TransferBar message={message} />
             </Pressable>
             {photo.status === "failed" && (
                 <Text color="danger" variant="caption">

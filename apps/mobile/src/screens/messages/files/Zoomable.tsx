@@ -9,7 +9,7 @@ import {
     useTapGesture,
 } from "react-native-gesture-handler";
 
-const WHOLE = { scale: 1, x: 0, y: 0 };
+const UNZOOMED = { scale: 1, x: 0, y: 0 };
 const DOUBLE_TAP_SCALE = 2.5;
 const LARGEST_SCALE = 6;
 
@@ -20,7 +20,7 @@ function clamp(value: number, least: number, most: number): number {
 /** Pinch or double-tap to zoom, and drag to look around. */
 export function Zoomable({ children }: { children: ReactNode }): ReactNode {
     const [frame, setFrame] = useState({ height: 0, width: 0 });
-    const [{ scale, x, y }, setView] = useState(WHOLE);
+    const [{ scale, x, y }, setView] = useState(UNZOOMED);
 
     function move(growth: number, right: number, down: number): void {
         setView((view) => {
@@ -52,7 +52,7 @@ export function Zoomable({ children }: { children: ReactNode }): ReactNode {
     );
 
     return (
-        // A modal is outside the app's own root on Android.
+        // On Android a modal is outside the app's gesture root, so it needs its own.
         <GestureHandlerRootView style={styles.frame}>
             <GestureDetector gesture={gesture}>
                 <View

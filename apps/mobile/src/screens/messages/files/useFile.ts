@@ -7,17 +7,17 @@ import { useAccount, useAppSelector } from "@ecmw/store";
 import { saveDocument } from "../../../lib/documents";
 import { jpegUri } from "../../../lib/jpeg";
 import {
-    type Command,
+    type AsyncCallback,
     describeError,
-    useCommand,
-} from "../../../lib/useCommand";
+    useAsyncCallback,
+} from "../../../lib/useAsyncCallback";
 
 type PhotoState =
     | { status: "failed"; reason: string }
     | { status: "loading" | "waiting" }
     | { status: "ready"; uri: string };
 
-/** Decrypts a photo into memory. One that loads by itself tries again when the connection returns. */
+/** Decrypts a photo into memory. With `loadsByItself`, it tries again when the connection returns. */
 export function usePhoto(
     message: Message,
     loadsByItself: boolean,
@@ -45,10 +45,10 @@ export function usePhoto(
 export function useSaveFile(
     message: Message,
     name: string,
-): Command<[]> & { isSaved: boolean } {
+): AsyncCallback<[]> & { isSaved: boolean } {
     const { files } = useAccount();
     const [isSaved, setIsSaved] = useState(false);
-    const save = useCommand(async () => {
+    const save = useAsyncCallback(async () => {
         setIsSaved(await saveDocument(name, await files.read(message)));
     });
     return { ...save, isSaved };

@@ -8,7 +8,7 @@ import { addressRequestKind, selectWallet } from "@ecmw/store/wallet";
 import type { BodyProps, KindView } from "../kindView";
 
 import { Button, Notice, Tag, Text } from "../../../components";
-import { useCommand } from "../../../lib/useCommand";
+import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { space } from "../../../theme";
 import { SHARING_WARNING } from "../../wallet/wording";
 
@@ -18,7 +18,7 @@ function AddressRequestBody({
 }: BodyProps): ReactNode {
     const { contacts } = useAccount();
     const contact = useAppSelector(selectWallet).payees[conversationId];
-    const share = useCommand(() =>
+    const share = useAsyncCallback(() =>
         contacts.setShareAddress(conversationId, true),
     );
     const isShared = own ? !!contact?.address : contact?.knowsMine;

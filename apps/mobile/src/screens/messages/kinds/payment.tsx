@@ -12,8 +12,8 @@ import type { BodyProps, KindView } from "../kindView";
 
 import { Button, Text } from "../../../components";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
+import { AmountCard } from "../../wallet/chat/AmountCard";
 import { paymentStatus } from "../../wallet/chat/paymentStatus";
-import { SumCard } from "../../wallet/chat/SumCard";
 import { useWalletWatch } from "../../wallet/hooks/useWallet";
 
 function PaymentBody({ message, own }: BodyProps): ReactNode {
@@ -34,7 +34,7 @@ function PaymentBody({ message, own }: BodyProps): ReactNode {
     useEffect(() => dispatch(recordPaymentClaim(message)), [dispatch, message]);
 
     return (
-        <SumCard
+        <AmountCard
             status={status}
             sum={paymentKind.read(message)}
             title={own ? "Your payment" : "Payment to you"}
@@ -53,7 +53,7 @@ function PaymentBody({ message, own }: BodyProps): ReactNode {
                     onPress={() => navigation.navigate("Transaction", { hash })}
                 />
             )}
-        </SumCard>
+        </AmountCard>
     );
 }
 

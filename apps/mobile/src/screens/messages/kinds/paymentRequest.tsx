@@ -11,8 +11,8 @@ import type { BodyProps, KindView } from "../kindView";
 
 import { Button, Text } from "../../../components";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
+import { AmountCard } from "../../wallet/chat/AmountCard";
 import { paymentStatus } from "../../wallet/chat/paymentStatus";
-import { SumCard } from "../../wallet/chat/SumCard";
 import { useWalletWatch } from "../../wallet/hooks/useWallet";
 
 function PaymentRequestBody({ message, own }: BodyProps): ReactNode {
@@ -24,7 +24,7 @@ function PaymentRequestBody({ message, own }: BodyProps): ReactNode {
     useWalletWatch(check !== undefined && check.state !== "paid");
 
     return (
-        <SumCard
+        <AmountCard
             status={
                 check
                     ? paymentStatus(check)
@@ -58,7 +58,7 @@ function PaymentRequestBody({ message, own }: BodyProps): ReactNode {
                         paid.
                     </Text>
                 ))}
-        </SumCard>
+        </AmountCard>
     );
 }
 

@@ -4,7 +4,7 @@ import { useAccount, useAppSelector } from "@ecmw/store";
 import { selectWallet } from "@ecmw/store/wallet";
 
 import { Button, IconButton, Notice, Sheet, Text } from "../../../components";
-import { useCommand } from "../../../lib/useCommand";
+import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 
 interface Props {
@@ -17,7 +17,7 @@ export function SendAssetButton({ contactKey }: Props): ReactNode {
     const navigation = useAppNavigation();
     const contact = useAppSelector(selectWallet).payees[contactKey];
     const [isOpen, setIsOpen] = useState(false);
-    const ask = useCommand(async () => {
+    const ask = useAsyncCallback(async () => {
         await chatPayments.requestAddress(contactKey);
         setIsOpen(false);
     });

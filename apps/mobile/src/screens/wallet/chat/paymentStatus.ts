@@ -4,11 +4,11 @@ import {
     type PaymentState,
 } from "@ecmw/store/wallet";
 
-import type { Status } from "../wording";
+import type { StatusTag } from "../wording";
 
 const STATUSES: Record<
     Exclude<PaymentState, "confirming">,
-    Status & { detail?: string }
+    StatusTag & { detail?: string }
 > = {
     paid: { label: "Paid", color: "success" },
     unseen: { label: "Not on the network yet", color: "pending" },
@@ -43,7 +43,7 @@ const STATUSES: Record<
 export function paymentStatus({
     claim,
     state,
-}: PaymentCheck): Status & { detail?: string } {
+}: PaymentCheck): StatusTag & { detail?: string } {
     if (state === "confirming")
         return {
             label: `Confirming, ${claim?.confirmations ?? 0} of ${CONFIRMATIONS_NEEDED}`,

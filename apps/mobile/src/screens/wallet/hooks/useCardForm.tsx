@@ -10,7 +10,7 @@ import {
 } from "@ecmw/store/wallet";
 
 import { Field, Notice } from "../../../components";
-import { readField } from "../../../lib/readField";
+import { parseField } from "../../../lib/parseField";
 import { space } from "../../../theme";
 
 const inFours = (digits: string): string =>
@@ -25,11 +25,11 @@ export function useCardForm(isTest: boolean): {
     const [typed, setTyped] = useState({ number: "", expiry: "", code: "" });
     const [editing, setEditing] = useState<keyof typeof typed>();
     const read = {
-        number: readField(typed.number, parseCardNumber),
-        expiry: readField(typed.expiry, (text) =>
+        number: parseField(typed.number, parseCardNumber),
+        expiry: parseField(typed.expiry, (text) =>
             parseCardExpiry(text, Date.now()),
         ),
-        code: readField(typed.code, parseSecurityCode),
+        code: parseField(typed.code, parseSecurityCode),
     };
     const field = (
         name: keyof typeof typed,

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 
-import { describeError } from "../../../lib/useCommand";
+import { describeError } from "../../../lib/useAsyncCallback";
 import { useDebouncedEffect } from "../../../lib/useDebouncedEffect";
 
 const TYPING_PAUSE_MS = 200;

@@ -9,12 +9,12 @@ import {
 } from "@ecmw/store/wallet";
 
 /** Keeps the wallet up to date for as long as the calling screen is in front. */
-export function useWalletWatch(isWanted: boolean): void {
+export function useWalletWatch(isEnabled: boolean): void {
     const { wallet } = useAccount();
     useFocusEffect(
         useCallback(
-            () => (isWanted ? wallet.watch() : undefined),
-            [wallet, isWanted],
+            () => (isEnabled ? wallet.watch() : undefined),
+            [wallet, isEnabled],
         ),
     );
 }

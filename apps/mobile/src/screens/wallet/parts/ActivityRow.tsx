@@ -8,8 +8,8 @@ import {
 
 import { Row } from "../../../components";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
-import { formatMoment, KINDS, partyName, statusOf } from "../wording";
-import { Figures } from "./Figures";
+import { ACTIVITY_KINDS, formatMoment, partyName, statusOf } from "../wording";
+import { RowAmount } from "./RowAmount";
 
 interface Props {
     activity: Activity;
@@ -19,7 +19,7 @@ interface Props {
 export function ActivityRow({ activity, wallet }: Props): ReactNode {
     const navigation = useAppNavigation();
     const { counterparty, hash, kind, status, time } = activity;
-    const { icon, title } = KINDS[kind];
+    const { icon, title } = ACTIVITY_KINDS[kind];
     const [received] = kind === "send" ? [] : activity.received;
     const moved = received ?? activity.sent[0];
     const counts =
@@ -37,7 +37,7 @@ export function ActivityRow({ activity, wallet }: Props): ReactNode {
             testID="activity"
             title={isPayment ? partyName(counterparty, wallet) : title}
             trailing={
-                <Figures
+                <RowAmount
                     caption={label}
                     captionColor={status === "confirmed" ? "muted" : color}
                     figure={

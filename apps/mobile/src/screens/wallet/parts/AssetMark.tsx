@@ -8,7 +8,7 @@ interface Props {
     asset: Asset;
 }
 
-/** A token's colour comes from its contract, so a copy of its name does not copy its look. */
+/** A token's colour comes from its contract, so a token that copies another's name still looks different. */
 export function AssetMark({ asset }: Props): ReactNode {
     return asset.id === ETH.id ? (
         <IconTile icon="ethereum" />

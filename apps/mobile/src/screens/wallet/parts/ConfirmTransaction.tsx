@@ -8,12 +8,12 @@ import type {
 
 import { Button, PasscodePrompt, Sheet } from "../../../components";
 import { haptics } from "../../../lib/haptics";
-import { isCutOff } from "./ConnectivityNotice";
+import { isChainUnreachable } from "./ConnectivityNotice";
 import { reviewSentence } from "./reviewRows";
 import { Warnings } from "./TransactionReview";
 
 interface Props {
-    /** Without one the button is disabled. */
+    /** The button is disabled while this is undefined. */
     prepared: PreparedTransaction | null | undefined;
     wallet: WalletView;
     label?: string | undefined;
@@ -23,7 +23,7 @@ interface Props {
     ) => Promise<unknown>;
 }
 
-interface Pressed {
+interface FrozenReview {
     prepared: PreparedTransaction;
     sign: Props["onSign"];
     step: "passcode" | "warnings";
@@ -36,16 +36,16 @@ export function ConfirmTransaction({
     label = "Confirm",
     onSign,
 }: Props): ReactNode {
-    // Fees and prices go on changing underneath. What gets signed is what was there at the press.
-    const [pressed, setPressed] = useState<Pressed>();
+    // Fees and prices keep updating, so the transaction is frozen at the press, and that is what gets signed.
+    const [frozen, setFrozen] = useState<FrozenReview>();
     const severe =
-        (pressed?.prepared ?? prepared)?.warnings.filter(
+        (frozen?.prepared ?? prepared)?.warnings.filter(
             (warning) => warning.severe,
         ) ?? [];
-    const close = (): void => setPressed(undefined);
+    const close = (): void => setFrozen(undefined);
 
     async function sign(passcode: string): Promise<void> {
-        await pressed?.sign(pressed.prepared, {
+        await frozen?.sign(frozen.prepared, {
             passcode,
             despiteWarnings: severe.length > 0,
         });
@@ -55,11 +55,11 @@ export function ConfirmTransaction({
     return (
         <>
             <Button
-                disabled={!prepared || isCutOff(wallet)}
+                disabled={!prepared || isChainUnreachable(wallet)}
                 label={label}
                 onPress={() =>
                     prepared &&
-                    setPressed({
+                    setFrozen({
                         prepared,
                         sign: onSign,
                         step: severe.length > 0 ? "warnings" : "passcode",
@@ -74,8 +74,8 @@ export function ConfirmTransaction({
                             kind="danger"
                             label="Go on anyway"
                             onPress={() =>
-                                setPressed(
-                                    pressed && { ...pressed, step: "passcode" },
+                                setFrozen(
+                                    frozen && { ...frozen, step: "passcode" },
                                 )
                             }
                         />
@@ -83,15 +83,15 @@ export function ConfirmTransaction({
                 }
                 onClose={close}
                 title="This cannot be undone"
-                visible={pressed?.step === "warnings"}
+                visible={frozen?.step === "warnings"}
             >
                 <Warnings warnings={severe} />
             </Sheet>
             <PasscodePrompt
-                message={pressed && reviewSentence(pressed.prepared, wallet)}
+                message={frozen && reviewSentence(frozen.prepared, wallet)}
                 onClose={close}
                 onSubmit={sign}
-                visible={pressed?.step === "passcode"}
+                visible={frozen?.step === "passcode"}
             />
         </>
     );

@@ -8,7 +8,7 @@ interface Props {
     wallet: WalletView;
 }
 
-export function isCutOff({ connectivity }: WalletView): boolean {
+export function isChainUnreachable({ connectivity }: WalletView): boolean {
     return connectivity === "offline" || connectivity === "wrong-network";
 }
 

@@ -12,12 +12,12 @@ import {
 } from "@ecmw/store/wallet";
 
 import { ActionMenu, DetailPanel, Notice, Row } from "../../../components";
-import { useCommand } from "../../../lib/useCommand";
+import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { worthOf } from "../wording";
 import { AssetMark } from "./AssetMark";
-import { isCutOff } from "./ConnectivityNotice";
-import { Figures } from "./Figures";
+import { isChainUnreachable } from "./ConnectivityNotice";
+import { RowAmount } from "./RowAmount";
 
 interface Props {
     holding: Holding;
@@ -31,7 +31,9 @@ export function HoldingRow({
     const navigation = useAppNavigation();
     const account = useAccount();
     const [isOpen, setIsOpen] = useState(false);
-    const remove = useCommand(() => account.wallet.tokens.remove(asset.id));
+    const remove = useAsyncCallback(() =>
+        account.wallet.tokens.remove(asset.id),
+    );
     return (
         <>
             <Row
@@ -43,9 +45,9 @@ export function HoldingRow({
                 title={asset.name || asset.symbol}
                 trailing={
                     amount === null ? (
-                        <Figures caption="Not known" figure={asset.symbol} />
+                        <RowAmount caption="Not known" figure={asset.symbol} />
                     ) : (
-                        <Figures
+                        <RowAmount
                             caption={worthOf({ asset, amount }, wallet)}
                             figure={formatBriefly(amount, asset)}
                         />
@@ -55,7 +57,7 @@ export function HoldingRow({
             <Notice message={remove.error} tone="error" />
             <ActionMenu
                 actions={[
-                    !isCutOff(wallet) && {
+                    !isChainUnreachable(wallet) && {
                         label: `Send ${asset.symbol}`,
                         icon: "arrow-up-outline",
                         onPress: () =>

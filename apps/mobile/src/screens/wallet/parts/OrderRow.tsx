@@ -4,8 +4,8 @@ import { formatOrderPrice, type Order } from "@ecmw/store/wallet";
 
 import { Row } from "../../../components";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
-import { formatMoment, KINDS, ORDER_STATUSES } from "../wording";
-import { Figures } from "./Figures";
+import { ACTIVITY_KINDS, formatMoment, ORDER_STATUSES } from "../wording";
+import { RowAmount } from "./RowAmount";
 
 interface Props {
     order: Order;
@@ -16,14 +16,14 @@ export function OrderRow({ order }: Props): ReactNode {
     const { color, label } = ORDER_STATUSES[order.status];
     return (
         <Row
-            icon={KINDS[order.side].icon}
+            icon={ACTIVITY_KINDS[order.side].icon}
             oneLine
             onPress={() => navigation.navigate("Order", { id: order.id })}
             subtitle={formatMoment(order.createdAt)}
             testID="order"
-            title={KINDS[order.side].title}
+            title={ACTIVITY_KINDS[order.side].title}
             trailing={
-                <Figures
+                <RowAmount
                     caption={label}
                     captionColor={color}
                     figure={formatOrderPrice(order)}

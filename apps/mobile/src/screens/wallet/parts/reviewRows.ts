@@ -24,7 +24,7 @@ function amountText(
     return asset ? formatAmount(amount, asset) : `${amount} raw units`;
 }
 
-/** An added token's decimals were once the server's word, so its raw units are shown too. */
+/** An added token's decimals came from the server unverified, so its raw units are shown too. */
 export function amountRow(
     label: string,
     assetId: string,
@@ -181,7 +181,7 @@ export function reviewRows(
     ];
 }
 
-/** The same in a sentence, for the passcode prompt. */
+/** The review as one sentence, for the passcode prompt. */
 export function reviewSentence(
     { action, fee }: PreparedTransaction,
     wallet: WalletView,

@@ -10,7 +10,7 @@ interface Props {
 }
 
 /** A speech bubble with a keyhole, between corner brackets. assets/icon.svg is the same drawing. */
-export function Mark({ size = 64 }: Props): ReactNode {
+export function Logo({ size = 64 }: Props): ReactNode {
     return (
         <View aria-hidden>
             <Svg height={size} viewBox="0 0 64 64" width={size}>

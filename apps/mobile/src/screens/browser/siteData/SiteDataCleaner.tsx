@@ -5,7 +5,7 @@ import { useAppSelector } from "@ecmw/store";
 import { clearSiteData, keepSiteData } from "./journal";
 
 /** Clears site data whenever no site is open: at launch, on close, on lock and after an erase. */
-export function SiteDataKeeper(): null {
+export function SiteDataCleaner(): null {
     const bookmarks = useAppSelector((state) => state.browser.bookmarks);
     const isOpen = useAppSelector((state) => !!state.browser.visit);
     const isErased = useAppSelector(
@@ -14,7 +14,7 @@ export function SiteDataKeeper(): null {
 
     useEffect(() => {
         const kept = isErased ? [] : bookmarks?.map(({ url }) => url);
-        // A failure leaves the journal as it was, so the next of these moments tries again.
+        // A failure leaves the journal as it was, so the next run of this effect tries again.
         void Promise.allSettled([
             kept && keepSiteData(kept),
             !isOpen && clearSiteData(),

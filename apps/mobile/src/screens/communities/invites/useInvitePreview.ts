@@ -3,22 +3,27 @@ import { useReducer, useState } from "react";
 import { useAccount, useAppSelector } from "@ecmw/store";
 import { type InvitePreview, OfflineError } from "@ecmw/store/communities";
 
-import { describeError } from "../../../lib/useCommand";
+import { describeError } from "../../../lib/useAsyncCallback";
 import { useDebouncedEffect } from "../../../lib/useDebouncedEffect";
 
 const TYPING_PAUSE_MS = 150;
 
-type Lookup =
+type InviteLookup =
     | { state: "blank" | "loading" | "offline" }
     | { state: "found"; preview: InvitePreview }
     | { state: "refused"; reason: string };
 
-/** What a link invites to. An answer is given only for the link that it belongs to. */
-export function usePreview(link: string): [Lookup, retry: () => void] {
+/** Looks up the community that a link invites to. A result is returned only for the link that it was fetched for. */
+export function useInvitePreview(
+    link: string,
+): [InviteLookup, retry: () => void] {
     const { communities } = useAccount();
     const isOnline = useAppSelector(({ session }) => session.online);
     const [tries, retry] = useReducer((count: number) => count + 1, 0);
-    const [answer, setAnswer] = useState<{ link: string; lookup: Lookup }>();
+    const [answer, setAnswer] = useState<{
+        link: string;
+        lookup: InviteLookup;
+    }>();
 
     useDebouncedEffect(
         link === "" ? undefined : [link, isOnline, tries],
@@ -27,8 +32,8 @@ export function usePreview(link: string): [Lookup, retry: () => void] {
             void communities
                 .preview(link)
                 .then(
-                    (preview): Lookup => ({ state: "found", preview }),
-                    (error: unknown): Lookup =>
+                    (preview): InviteLookup => ({ state: "found", preview }),
+                    (error: unknown): InviteLookup =>
                         error instanceof OfflineError
                             ? { state: "offline" }
                             : {

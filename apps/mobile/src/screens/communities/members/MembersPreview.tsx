@@ -10,13 +10,13 @@ import { MemberCard } from "./MemberCard";
 import { MemberRow } from "./MemberRow";
 import { useMembers } from "./useMembers";
 
-const SHOWN = 5;
+const PREVIEW_SIZE = 5;
 
-/** The head of the member list, under a community's channels. */
-export function FirstMembers({ community }: CommunityProps): ReactNode {
+/** The first few members, under a community's channels. */
+export function MembersPreview({ community }: CommunityProps): ReactNode {
     const navigation = useAppNavigation();
     const { id: communityId, memberCount } = community;
-    const members = useMembers(communityId, SHOWN).list?.members ?? [];
+    const members = useMembers(communityId, PREVIEW_SIZE).list?.members ?? [];
     const [chosen, setChosen] = useState<MemberView>();
     if (members.length === 0) return null;
     return (
@@ -28,7 +28,7 @@ export function FirstMembers({ community }: CommunityProps): ReactNode {
                     onPress={() => setChosen(member)}
                 />
             ))}
-            {memberCount > SHOWN && (
+            {memberCount > PREVIEW_SIZE && (
                 <Button
                     compact
                     kind="quiet"

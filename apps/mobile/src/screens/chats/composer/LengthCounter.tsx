@@ -10,7 +10,7 @@ const SHOWS_FROM = 0.9 * MAX_BODY_CHARACTERS;
 
 const grouped = (count: number): string => count.toLocaleString("en-US");
 
-export function Counter({ length }: { length: number }): ReactNode {
+export function LengthCounter({ length }: { length: number }): ReactNode {
     if (length < SHOWS_FROM) return null;
     const excess = length - MAX_BODY_CHARACTERS;
     return (

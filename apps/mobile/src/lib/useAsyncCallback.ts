@@ -2,7 +2,7 @@ import { useRef, useState } from "react";
 
 import { haptics } from "./haptics";
 
-export interface Command<Args extends unknown[]> {
+export interface AsyncCallback<Args extends unknown[]> {
     /** Starts the work, unless it is already running. Never throws. */
     run: (...args: Args) => void;
     busy: boolean;
@@ -15,13 +15,13 @@ export function describeError(error: unknown): string {
     return error instanceof Error ? error.message : String(error);
 }
 
-/** Runs async work from a control. What follows a success goes in `work`, after the await. */
-export function useCommand<Args extends unknown[]>(
+/** Runs async work for a control, and tracks whether it is busy or has failed. */
+export function useAsyncCallback<Args extends unknown[]>(
     work: (...args: Args) => unknown,
-): Command<Args> {
+): AsyncCallback<Args> {
     const [busy, setBusy] = useState(false);
     const [error, setError] = useState<string>();
-    // State is a render behind, which would let a double tap through.
+    // `busy` updates only on the next render, which would let a double tap through.
     const running = useRef(false);
 
     async function run(args: Args): Promise<void> {

@@ -17,17 +17,17 @@ function useIsFull(): boolean {
     return useAppSelector((state) => state.settings.enrolment === "full");
 }
 
-/** Opens by itself after each unlock, until this device has a place on the account. */
-export function MakeRoomOffer(): ReactNode {
+/** Opens after each unlock, for as long as the device limit keeps this device from enrolling. */
+export function DeviceLimitPrompt(): ReactNode {
     const [declined, setDeclined] = useState(false);
     return (
         useIsFull() &&
-        !declined && <MakeRoomSheet onClose={() => setDeclined(true)} />
+        !declined && <DeviceLimitSheet onClose={() => setDeclined(true)} />
     );
 }
 
-/** The way back to the offer after "Not now". */
-export function MakeRoomNotice(): ReactNode {
+/** Reopens the sheet after "Not now". */
+export function DeviceLimitNotice(): ReactNode {
     const [open, setOpen] = useState(false);
     return (
         useIsFull() && (
@@ -37,13 +37,13 @@ export function MakeRoomNotice(): ReactNode {
                     message="This device cannot chat until you remove one of your other five."
                     tone="warning"
                 />
-                {open && <MakeRoomSheet onClose={() => setOpen(false)} />}
+                {open && <DeviceLimitSheet onClose={() => setOpen(false)} />}
             </>
         )
     );
 }
 
-function MakeRoomSheet({ onClose }: { onClose: () => void }): ReactNode {
+function DeviceLimitSheet({ onClose }: { onClose: () => void }): ReactNode {
     const { enrolment } = useAccount();
     const devices = useAppSelector((state) => state.devices.list);
     const [chosen, setChosen] = useState<(typeof devices)[number]>();

@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** The right-hand side of a row: an amount over its value or status. */
-export function Figures({
+export function RowAmount({
     figure,
     figureColor,
     caption,
@@ -23,11 +23,11 @@ export function Figures({
     return (
         <View style={styles.figures}>
             {figure !== "" && (
-                <Text color={figureColor} style={styles.line} variant="mono">
+                <Text color={figureColor} style={styles.text} variant="mono">
                     {figure}
                 </Text>
             )}
-            <Text color={captionColor} style={styles.line} variant="caption">
+            <Text color={captionColor} style={styles.text} variant="caption">
                 {caption}
             </Text>
         </View>
@@ -36,5 +36,5 @@ export function Figures({
 
 const styles = StyleSheet.create({
     figures: { maxWidth: "52%" },
-    line: { textAlign: "right" },
+    text: { textAlign: "right" },
 });

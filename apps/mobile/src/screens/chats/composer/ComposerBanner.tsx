@@ -16,8 +16,8 @@ interface Props {
     onClose: () => void;
 }
 
-/** What goes with the text being written: a reply, an edit or an attachment. */
-export function Strip({
+/** Shows the reply, edit or attachment that goes with the text being written. */
+export function ComposerBanner({
     icon,
     imageUri,
     title,

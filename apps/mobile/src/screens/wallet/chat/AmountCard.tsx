@@ -13,19 +13,19 @@ import {
 import { Tag, Text } from "../../../components";
 import { space } from "../../../theme";
 import { UnknownTokenNotice } from "../parts/UnknownTokenNotice";
-import { type Status, worthNote } from "../wording";
+import { type StatusTag, worthNote } from "../wording";
 
 interface Props {
     title: string;
     /** Null if the message's fields cannot be read. */
     sum: null | Sum;
-    status: Status;
+    status: StatusTag;
     wallet: WalletView;
     children?: ReactNode;
 }
 
-/** An amount in a bubble. It is written from this wallet's own tokens, never from the author's words. */
-export function SumCard({
+/** An amount in a bubble. It is formatted with this wallet's own token list, never from the message's text. */
+export function AmountCard({
     title,
     sum,
     status,

@@ -4,27 +4,31 @@ import { Button, PasscodePrompt } from "../../components";
 
 interface Props {
     label: string;
-    /** What the passcode's last digit sets off. */
+    /** Says what entering the passcode will do. */
     message: string;
     onSubmit: (passcode: string) => Promise<unknown>;
 }
 
 /** For a step that cannot be undone, which the passcode confirms. */
-export function FinalButton({ label, message, onSubmit }: Props): ReactNode {
-    const [asking, setAsking] = useState(false);
+export function IrreversibleButton({
+    label,
+    message,
+    onSubmit,
+}: Props): ReactNode {
+    const [isPromptOpen, setIsPromptOpen] = useState(false);
     return (
         <>
             <Button
                 kind="danger"
                 label={label}
-                onPress={() => setAsking(true)}
+                onPress={() => setIsPromptOpen(true)}
             />
             <PasscodePrompt
                 message={`${message} It cannot be undone.`}
-                onClose={() => setAsking(false)}
+                onClose={() => setIsPromptOpen(false)}
                 onSubmit={onSubmit}
                 title={`${label}?`}
-                visible={asking}
+                visible={isPromptOpen}
             />
         </>
     );

@@ -7,8 +7,8 @@ import { type Message, messageKey } from "@ecmw/store/chats";
 
 import { colors } from "../../../theme";
 
-/** A bar along the bottom edge of a file or photo, while it goes up or comes down. */
-export function Transfer({ message }: { message: Message }): ReactNode {
+/** A bar along the bottom edge of a file or photo, while it uploads or downloads. */
+export function TransferBar({ message }: { message: Message }): ReactNode {
     const key = messageKey(message);
     const fraction = useAppSelector(({ chats }) => chats.transfers[key]);
     if (fraction === undefined) return null;

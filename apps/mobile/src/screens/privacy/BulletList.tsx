@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon, type IconName, Panel, Section, Text } from "../../components";
 import { type Color, space } from "../../theme";
 
-const MARKS = {
+const BULLETS = {
     assured: { color: "success", icon: "checkmark" },
     limit: { color: "pending", icon: "alert-circle-outline" },
     loss: { color: "danger", icon: "close" },
@@ -13,13 +13,13 @@ const MARKS = {
 } satisfies Record<string, { color: Color; icon: IconName }>;
 
 interface Props {
-    kind: keyof typeof MARKS;
+    kind: keyof typeof BULLETS;
     points: readonly string[];
     title: string;
 }
 
-export function Points({ kind, points, title }: Props): ReactNode {
-    const { color, icon } = MARKS[kind];
+export function BulletList({ kind, points, title }: Props): ReactNode {
+    const { color, icon } = BULLETS[kind];
     return (
         <Section title={title}>
             <Panel>

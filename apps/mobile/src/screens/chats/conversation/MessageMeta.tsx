@@ -31,7 +31,12 @@ interface Props {
 }
 
 /** The time and delivery state. A screen reader also hears the author here, and opens the menu from it. */
-export function Stamp({ message, own, author, onMenu }: Props): ReactNode {
+export function MessageMeta({
+    message,
+    own,
+    author,
+    onMenu,
+}: Props): ReactNode {
     const { edit, expiresAt, sentAt, state } = message;
     const facts = [
         edit && "Edited",

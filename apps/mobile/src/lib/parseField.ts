@@ -1,7 +1,7 @@
-import { describeError } from "./useCommand";
+import { describeError } from "./useAsyncCallback";
 
-/** What a field holds, or why it cannot be read. An empty field has neither. */
-export function readField<Value>(
+/** Returns a field's parsed value, or its error. An empty field has neither. */
+export function parseField<Value>(
     text: string,
     parse: (text: string) => Value,
 ): { value?: Value; error?: string } {
