@@ -6,7 +6,7 @@ import { Row, type RowProps } from "./Row";
 import { Section } from "./Section";
 import { Sheet } from "./Sheet";
 
-export interface Choice<Value> extends Pick<
+interface Choice<Value> extends Pick<
     RowProps,
     "leading" | "subtitle" | "title"
 > {

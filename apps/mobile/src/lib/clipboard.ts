@@ -1,7 +1,7 @@
 import * as Clipboard from "expo-clipboard";
 import { Platform } from "react-native";
 
-export const SECRET_CLIPBOARD_SECONDS = 60;
+const SECRET_CLIPBOARD_SECONDS = 60;
 
 let clearing: ReturnType<typeof setTimeout> | undefined;
 
@@ -24,8 +24,4 @@ export async function copySecret(text: string): Promise<void> {
             () => void Clipboard.setStringAsync(""),
             lifetime,
         );
-}
-
-export function pasteText(): Promise<string> {
-    return Clipboard.getStringAsync();
 }

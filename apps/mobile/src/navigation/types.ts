@@ -29,7 +29,7 @@ type AllParams = BrowserParams &
     };
 
 /** Every screen of the unlocked app. React Navigation needs a mapped type, not an interface. */
-export type RootParams = { [Name in keyof AllParams]: AllParams[Name] };
+type RootParams = { [Name in keyof AllParams]: AllParams[Name] };
 
 export type RootNavigation = NativeStackNavigationProp<RootParams>;
 
@@ -38,7 +38,7 @@ export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<
     Name
 >;
 
-export type Destination = {
+type Destination = {
     [Name in keyof RootParams]: { name: Name; params: RootParams[Name] };
 }[keyof RootParams];
 

@@ -9,7 +9,7 @@ import { Icon, type IconName, Text, UnreadPill } from "../components";
 import { haptics } from "../lib/haptics";
 import { colors, space } from "../theme";
 
-export interface TabItem {
+interface TabItem {
     name: TabName;
     icon: IconName;
     useBadge?: () => number;

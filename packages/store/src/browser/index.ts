@@ -1,14 +1,12 @@
 export * from "./commands.ts";
 export type { Visit } from "./slice.ts";
 export {
-    type Bookmark,
     deliveryScript,
     FORGET_PATH,
     type PageBridge,
     PING,
     PROVIDER_SCRIPT,
     readPageMessage,
-    type SitePermission,
     type SiteRequest,
     type SummaryRow,
 } from "@ecmw/client/browser";

@@ -61,7 +61,7 @@ export interface PickedFile extends OutgoingFile {
     previewUri?: string;
 }
 
-export interface AttachFormProps {
+interface AttachFormProps {
     /** Sends as the composer does, so as a reply if one was begun. */
     send: (message: OutgoingMessage, file?: OutgoingFile) => Promise<void>;
     onClose: () => void;
@@ -94,7 +94,7 @@ export interface MessageView {
 }
 
 /** What an annotation, such as a reaction, adds to messages of every kind. */
-export interface AnnotationView {
+interface AnnotationView {
     /** Under the bubble. */
     Footer?: ComponentType<{ message: Message }>;
     /** Above the entries of the long-press menu. */

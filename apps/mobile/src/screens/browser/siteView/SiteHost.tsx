@@ -22,7 +22,7 @@ export function SiteHost({ controls, ...view }: Props): ReactNode {
         );
         setBridge(attached);
         return () => attached.close();
-    }, [controls, dispatch]);
+    }, [browser, controls]);
 
     return (
         bridge && (
