@@ -11,7 +11,7 @@ import { startServerProcess } from "@ecmw/testkit/servers";
 import { putBlob } from "@ecmw/wire/blobs";
 import {
     readBalances,
-    readOrderDesk,
+    readOrderAvailability,
     requestTestFunds,
 } from "@ecmw/wire/chain";
 
@@ -123,7 +123,7 @@ test("it uses the operator's node, refuses one on another chain, and gives nothi
     await expect(
         http.call(requestTestFunds, { body: { address } }),
     ).rejects.toMatchObject({ code: "not_offered" });
-    expect(await http.call(readOrderDesk, { body: {} })).toEqual({
+    expect(await http.call(readOrderAvailability, { body: {} })).toEqual({
         isOpen: false,
     });
     expect((await fetch(server.url)).status).toBe(404);

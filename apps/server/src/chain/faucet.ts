@@ -4,16 +4,16 @@ import { Refusal } from "@ecmw/wire";
 import { NATIVE_ASSET } from "@ecmw/wire/chain";
 
 import type { ChainGateway } from "./gateway.ts";
-import type { HotWallet, InTurn } from "./hotWallet.ts";
+import type { HotWallet, Mutex } from "./hotWallet.ts";
 
-/** Gives 1 ETH and returns the transaction's hash. Requests take turns, so each gets its own nonce. */
+/** Sends 1 ETH and returns the transaction's hash. Requests run one at a time, so each gets its own nonce. */
 export function createFaucet(
     wallet: HotWallet,
     gateway: ChainGateway,
-    inTurn: InTurn,
+    mutex: Mutex,
 ): (address: string) => Promise<string> {
     return (address) =>
-        inTurn(async () => {
+        mutex(async () => {
             const signed = await wallet.signTransfer(
                 NATIVE_ASSET,
                 address,

@@ -5,17 +5,17 @@ import type {
     HistoryPage,
     HistoryQuery,
     LookupQuery,
+    LookupResult,
     Prices,
     QuoteQuery,
-    ReadAnswer,
     ReadQuery,
+    ReadReply,
     Rejection,
     Simulation,
     SimulationQuery,
-    Whereabouts,
 } from "@ecmw/wire/chain";
 
-/** All that the server asks of a chain. A method rejects only if the chain cannot be consulted. */
+/** The server's interface to a chain. A method rejects only if the chain cannot be reached. */
 export interface ChainGateway {
     balances: (query: BalancesQuery) => Promise<Balances>;
     prices: () => Promise<Prices>;
@@ -23,10 +23,10 @@ export interface ChainGateway {
     simulate: (query: SimulationQuery) => Promise<Simulation>;
     /** Null means that the node has the transaction, whether from this call or an earlier one. */
     broadcast: (signed: string) => Promise<null | Rejection>;
-    /** One answer for each hash, in order. */
-    lookUp: (query: LookupQuery) => Promise<Whereabouts[]>;
+    /** One result for each hash, in order. */
+    lookUp: (query: LookupQuery) => Promise<LookupResult[]>;
     history: (query: HistoryQuery) => Promise<HistoryPage>;
-    /** What the swap would give, or null if there is no pool for it. */
+    /** The swap's output amount, or null if there is no pool for it. */
     quote: (query: QuoteQuery) => Promise<null | string>;
-    read: (query: ReadQuery) => Promise<ReadAnswer>;
+    read: (query: ReadQuery) => Promise<ReadReply>;
 }

@@ -4,8 +4,8 @@ import { gasTermsFor, outbid, transferCall } from "@ecmw/wire/chain";
 
 import type { ChainGateway } from "./gateway.ts";
 
-/** Runs tasks one at a time, across all of the server's processes. Whoever signs with a key takes turns, for its nonces. */
-export type InTurn = <Result>(task: () => Promise<Result>) => Promise<Result>;
+/** Runs tasks one at a time, across all of the server's processes. Signing holds it, so that no nonce is used twice. */
+export type Mutex = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** A key that the server itself holds: the faucet's or the on-ramp's. */
 export class HotWallet {
@@ -21,7 +21,7 @@ export class HotWallet {
         this.#gateway = gateway;
     }
 
-    /** Null if the transfer would fail. `takenNonces` are signed already, whether or not the node knows. */
+    /** Null if the transfer would fail. `takenNonces` are already signed, though the node may not know them. */
     async signTransfer(
         asset: string,
         to: string,

@@ -5,7 +5,7 @@ import type { Call, Handler } from "../http/router.ts";
 
 import { defineDomain, type Domain } from "../domain.ts";
 import { NodeUnavailable, RpcError } from "./node/index.ts";
-import { OrderBook } from "./orders/book.ts";
+import { OrderStore } from "./orders/orderStore.ts";
 import {
     orderDeclarations,
     orderMigrations,
@@ -14,12 +14,13 @@ import {
 import { type ChainServices, createServices } from "./services.ts";
 
 export { createFixedGateway } from "./fixedGateway.ts";
-export type { ChainGateway } from "./gateway.ts";
-export { createNodeGateway, NodeUnavailable } from "./node/index.ts";
-export type { ChainOptions } from "./options.ts";
-export type { CardProcessor } from "./orders/cardProcessor.ts";
 
-function offered<Service>(service: Service | undefined, what: string): Service {
+export { createNodeGateway, NodeUnavailable } from "./node/index.ts";
+
+function requireOffered<Service>(
+    service: Service | undefined,
+    what: string,
+): Service {
     if (service === undefined)
         throw new Refusal(
             404,
@@ -42,12 +43,12 @@ export const chain: Domain = defineDomain<OrderTables>({
     migrations: orderMigrations,
     tables: orderDeclarations,
     start({ cluster, db, now, options, randomBytes, repeat, routes }) {
-        const book = new OrderBook(db, now);
+        const store = new OrderStore(db, now);
         const services =
             options.chain &&
             createServices(options.chain, {
-                book,
-                inTurn: (task) => cluster.inTurn("hot wallets", task),
+                store,
+                mutex: (task) => cluster.withMutex("hot wallets", task),
                 randomBytes,
             });
 
@@ -90,40 +91,40 @@ export const chain: Domain = defineDomain<OrderTables>({
         }));
         serve(api.readChain, (query, { gateway }) => gateway.read(query));
         serve(api.requestTestFunds, async ({ address }, { faucet }) => ({
-            hash: await offered(faucet, "Test funds are")(address),
+            hash: await requireOffered(faucet, "Test funds are")(address),
         }));
         serve(
             api.broadcastTransaction,
-            async ({ orderId, signed }, { desk, gateway }) => {
+            async ({ orderId, signed }, { orders, gateway }) => {
                 if (
                     orderId !== undefined &&
-                    !(await desk?.acceptDeposit(orderId, signed))
+                    !(await orders?.acceptDeposit(orderId, signed))
                 )
                     return { rejection: "order-closed" as const };
                 return { rejection: await gateway.broadcast(signed) };
             },
         );
 
-        serve(api.readOrderDesk, (_, { desk }) => ({
-            isOpen: desk !== undefined,
+        serve(api.readOrderAvailability, (_, { orders }) => ({
+            isOpen: orders !== undefined,
         }));
-        serve(api.createOrder, (order, { desk }) =>
-            offered(desk, "Buy and Sell are").create(order),
+        serve(api.createOrder, (order, { orders }) =>
+            requireOffered(orders, "Buy and Sell are").create(order),
         );
-        serve(api.payOrder, ({ id }, { desk }) =>
-            offered(desk, "Buy and Sell are").pay(id),
+        serve(api.payOrder, ({ id }, { orders }) =>
+            requireOffered(orders, "Buy and Sell are").pay(id),
         );
-        serve(api.readOrder, ({ id }) => book.progress(id));
+        serve(api.readOrder, ({ id }) => store.progress(id));
         serve(api.forgetOrder, async ({ id }) => {
-            await book.forget(id);
+            await store.forget(id);
             return {};
         });
 
-        repeat(MINUTE, () => book.dropAbandoned());
-        const desk = services?.desk;
-        if (desk && options.chain)
+        repeat(MINUTE, () => store.dropAbandoned());
+        const orders = services?.orders;
+        if (orders && options.chain)
             repeat(options.chain.network.blockSeconds * SECOND, () =>
-                desk.advanceAll(),
+                orders.advanceAll(),
             );
     },
 });

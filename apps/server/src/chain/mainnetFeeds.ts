@@ -6,7 +6,7 @@ import type { FeedOptions } from "./options.ts";
 const { DAI, USDC, USDT, WETH } = MAINNET_CONTRACTS;
 const ETH_FEED = "0x5f4eC3Df9cbd43714FE2740f5E3616155c5b8419";
 
-/** Chainlink's proxy contracts. They are read through the server's own node, so nobody else is asked. */
+/** Chainlink's proxy contracts. They are read through the server's own node, so no third party is contacted. */
 export const MAINNET_FEEDS: FeedOptions = {
     assets: {
         [NATIVE_ASSET]: ETH_FEED,

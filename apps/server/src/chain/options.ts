@@ -10,7 +10,7 @@ export interface FeedOptions {
     assets: Record<string, string>;
     /** By ISO 4217 code. */
     currencies: Record<string, string>;
-    /** An answer older than this is no price. */
+    /** A price older than this is ignored. */
     maxAgeSeconds: number;
 }
 

@@ -3,29 +3,29 @@ import { MAINNET } from "@ecmw/wire/chain";
 import type { RandomBytes } from "../primitives.ts";
 import type { ChainGateway } from "./gateway.ts";
 import type { ChainOptions } from "./options.ts";
-import type { OrderBook } from "./orders/book.ts";
+import type { OrderStore } from "./orders/orderStore.ts";
 
 import { createFaucet } from "./faucet.ts";
-import { HotWallet, type InTurn } from "./hotWallet.ts";
+import { HotWallet, type Mutex } from "./hotWallet.ts";
 import { MAINNET_FEEDS } from "./mainnetFeeds.ts";
 import { createNodeGateway } from "./node/index.ts";
 import { localCardProcessor } from "./orders/cardProcessor.ts";
-import { OrderDesk } from "./orders/desk.ts";
+import { OrderService } from "./orders/orderService.ts";
 
 export interface ChainServices {
     gateway: ChainGateway;
     faucet: ((address: string) => Promise<string>) | undefined;
-    desk: OrderDesk | undefined;
+    orders: OrderService | undefined;
 }
 
 /** Throws on options that would give real money away. */
 export function createServices(
     options: ChainOptions,
     {
-        book,
-        inTurn,
+        store,
+        mutex,
         randomBytes,
-    }: { book: OrderBook; inTurn: InTurn; randomBytes: RandomBytes },
+    }: { store: OrderStore; mutex: Mutex; randomBytes: RandomBytes },
 ): ChainServices {
     const { faucetKey, network, onRamp } = options;
     if (
@@ -54,9 +54,9 @@ export function createServices(
             : createFaucet(
                   new HotWallet(faucetKey, network.chainId, gateway),
                   gateway,
-                  inTurn,
+                  mutex,
               );
-    if (!onRamp) return { gateway, faucet, desk: undefined };
+    if (!onRamp) return { gateway, faucet, orders: undefined };
 
     const wallet = new HotWallet(onRamp.key, network.chainId, gateway);
     if (wallet.address !== network.onRampAddress?.toLowerCase()) {
@@ -69,9 +69,9 @@ export function createServices(
     return {
         gateway,
         faucet,
-        desk: new OrderDesk(
-            { book, gateway, network, processor, wallet },
-            inTurn,
+        orders: new OrderService(
+            { store, gateway, network, processor, wallet },
+            mutex,
             randomBytes,
         ),
     };

@@ -36,7 +36,10 @@ export class Cluster<Tables> {
     }
 
     /** Tasks with one name run one at a time, across all processes. Use a few fixed names. */
-    inTurn<Result>(name: string, task: () => Promise<Result>): Promise<Result> {
+    withMutex<Result>(
+        name: string,
+        task: () => Promise<Result>,
+    ): Promise<Result> {
         const { sharing } = this.#engine;
         const result = (this.#turns.get(name) ?? Promise.resolve()).then(() =>
             sharing ? sharing.exclusively(name, task) : task(),

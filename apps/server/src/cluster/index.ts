@@ -46,7 +46,7 @@ export const cluster: Domain = defineDomain<ClaimTables>({
 
         repeat(MINUTE, () => dropExpiredClaims(db, now()));
         repeat(10 * MINUTE, () =>
-            processes.inTurn("rewrite", async () => {
+            processes.withMutex("rewrite", async () => {
                 for (const table of await storedTables(
                     db,
                     Object.keys(declared),

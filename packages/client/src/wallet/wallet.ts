@@ -2,9 +2,9 @@ import { EventEmitter } from "eventemitter3";
 
 import {
     type Network,
-    type ReadAnswer,
     readChain,
     type ReadQuery,
+    type ReadReply,
     requestTestFunds,
 } from "@ecmw/wire/chain";
 
@@ -224,7 +224,7 @@ export class Wallet extends EventEmitter<{ change: [] }> {
     }
 
     /** Passes a read-only JSON-RPC call to the node, without a retry. */
-    readChain(query: ReadQuery): Promise<ReadAnswer> {
+    readChain(query: ReadQuery): Promise<ReadReply> {
         return this.#gateway.call(readChain, query, { attempts: 1 });
     }
 

@@ -11,22 +11,25 @@ export interface GasTerms {
 }
 
 /**
- * Twice the base fee outlasts five full blocks in a row (EIP-1559), and what is not needed is not paid.
- * A call that runs code gets a third more gas than it took in simulation, since state can change under it.
+ * Twice the base fee covers five full blocks in a row (EIP-1559), and the excess is not charged.
+ * A call that runs code gets a third more gas than it took in simulation, since the state can change before it is mined.
  */
 export function gasTermsFor(gas: bigint, { baseFee, tip }: Fee): GasTerms {
-    const ample = gas === PLAIN_TRANSFER_GAS ? gas : (gas * 4n) / 3n;
+    const withMargin = gas === PLAIN_TRANSFER_GAS ? gas : (gas * 4n) / 3n;
     return {
-        gasLimit: ample < MAX_GAS ? ample : MAX_GAS,
+        gasLimit: withMargin < MAX_GAS ? withMargin : MAX_GAS,
         maxFeePerGas: 2n * BigInt(baseFee) + BigInt(tip),
         maxPriorityFeePerGas: BigInt(tip),
     };
 }
 
-/** Terms on which a node takes a transaction in place of another: geth wants 10 % more on both prices. */
+/** Raises the fees enough to replace a pending transaction: geth wants 10 % more on both prices. */
 export function outbid(
     terms: GasTerms,
-    rival: { maxFeePerGas: bigint | null; maxPriorityFeePerGas: bigint | null },
+    replaced: {
+        maxFeePerGas: bigint | null;
+        maxPriorityFeePerGas: bigint | null;
+    },
 ): GasTerms {
     const above = (price: bigint, old: bigint | null): bigint => {
         const least = ((old ?? 0n) * 9n) / 8n + 1n;
@@ -34,10 +37,10 @@ export function outbid(
     };
     return {
         gasLimit: terms.gasLimit,
-        maxFeePerGas: above(terms.maxFeePerGas, rival.maxFeePerGas),
+        maxFeePerGas: above(terms.maxFeePerGas, replaced.maxFeePerGas),
         maxPriorityFeePerGas: above(
             terms.maxPriorityFeePerGas,
-            rival.maxPriorityFeePerGas,
+            replaced.maxPriorityFeePerGas,
         ),
     };
 }

@@ -28,7 +28,7 @@ export const balancesSchema = z.object({
     block: countSchema,
     /** How many of the address's transactions are in blocks. */
     nonce: countSchema,
-    /** By asset. A token whose contract gives no answer is left out. */
+    /** By asset. A token whose contract does not reply is left out. */
     amounts: z.record(assetIdSchema, quantitySchema),
 });
 export type Balances = z.infer<typeof balancesSchema>;
@@ -50,7 +50,7 @@ export type Fee = z.infer<typeof feeSchema>;
 
 export const simulationQuerySchema = callSchema.extend({
     from: addressSchema,
-    /** Whom the call pays, which for a token is not `to`. */
+    /** The address that the call pays, which for a token is not `to`. */
     recipient: addressSchema.nullable(),
 });
 export type SimulationQuery = z.infer<typeof simulationQuerySchema>;
@@ -87,15 +87,15 @@ export const lookupQuerySchema = z.object({
 });
 export type LookupQuery = z.infer<typeof lookupQuerySchema>;
 
-export const searchSchema = z.object({
-    /** ETH also finds every transaction that the address sent. */
+export const historySearchSchema = z.object({
+    /** A search for ETH also finds every transaction that the address sent. */
     assets: z.union([z.literal(NATIVE_ASSET), tokenListSchema.min(1)]),
     firstBlock: countSchema,
     lastBlock: countSchema,
 });
-export type Search = z.infer<typeof searchSchema>;
+export type HistorySearch = z.infer<typeof historySearchSchema>;
 
-export const historyQuerySchema = searchSchema.extend({
+export const historyQuerySchema = historySearchSchema.extend({
     address: addressSchema,
 });
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;
@@ -105,7 +105,7 @@ export const historyPageSchema = z.object({
     transactions: z.array(minedSchema),
     /** The lowest block that this page covers. */
     reachedBlock: countSchema,
-    /** Set if the node cannot look further back: the time from which it can. */
+    /** Set if the node has no older history: the time at which its history begins. */
     horizon: countSchema.nullable(),
 });
 export type HistoryPage = z.infer<typeof historyPageSchema>;
@@ -116,7 +116,7 @@ export const quoteQuerySchema = z.object({
 });
 export type QuoteQuery = z.infer<typeof quoteQuerySchema>;
 
-/** The JSON-RPC methods that a site may use through the wallet. None changes or keeps anything. */
+/** The JSON-RPC methods that a site may use through the wallet. All are read-only, and none installs a filter. */
 export const READ_METHODS = [
     "eth_blockNumber",
     "eth_call",
@@ -141,7 +141,7 @@ export const readQuerySchema = z.object({
 });
 export type ReadQuery = z.infer<typeof readQuerySchema>;
 
-export const readAnswerSchema = z.union([
+export const readReplySchema = z.union([
     z.object({
         error: z.object({
             code: z.int(),
@@ -151,4 +151,4 @@ export const readAnswerSchema = z.union([
     }),
     z.object({ result: z.json() }),
 ]);
-export type ReadAnswer = z.infer<typeof readAnswerSchema>;
+export type ReadReply = z.infer<typeof readReplySchema>;

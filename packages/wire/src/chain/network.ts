@@ -19,7 +19,7 @@ export const networkSchema = z
         chainId: z.int().positive(),
         name: z.string().min(1),
         isTest: z.boolean(),
-        /** Sets how often the wallet looks for news. */
+        /** Sets how often the wallet polls. */
         blockSeconds: z.number().positive().default(12),
         tokens: z.array(tokenSchema).default([]),
         /** A Uniswap v2 router and the wrapped ETH that its pools use. Without it there is no Swap. */
@@ -35,7 +35,7 @@ export const networkSchema = z
     );
 export type Network = z.infer<typeof networkSchema>;
 
-/** ETH or a token, as the wallet handles either. */
+/** ETH or a token, in the one shape that the wallet uses for both. */
 export interface Asset {
     id: string;
     symbol: string;
@@ -54,7 +54,7 @@ export function assetOf({ contract, decimals, name, symbol }: Token): Asset {
     return { id: contract, symbol, name, decimals };
 }
 
-/** The assets that the configuration vouches for. */
+/** ETH and the tokens in the network's configuration. */
 export function listedAssets(network: Network): Asset[] {
     return [ETH, ...network.tokens.map(assetOf)];
 }

@@ -10,8 +10,8 @@ import {
     lookupQuerySchema,
     pricesSchema,
     quoteQuerySchema,
-    readAnswerSchema,
     readQuerySchema,
+    readReplySchema,
     rejectionSchema,
     simulationQuerySchema,
     simulationSchema,
@@ -22,7 +22,7 @@ import {
     orderProgressSchema,
     orderTermsSchema,
 } from "./orders.ts";
-import { whereaboutsSchema } from "./transactions.ts";
+import { lookupResultSchema } from "./transactions.ts";
 import {
     addressSchema,
     hashSchema,
@@ -33,7 +33,7 @@ import {
 const WITH_CALL_DATA = { maxBodyBytes: 300 * 1024 };
 
 /** Unsigned, so that no chat key is tied to an address, and POST, so that no address is in a URL. */
-function anonymous<Body extends z.ZodType, Reply extends z.ZodType>(
+function unsignedRoute<Body extends z.ZodType, Reply extends z.ZodType>(
     path: string,
     body: Body,
     reply: Reply,
@@ -52,73 +52,77 @@ function anonymous<Body extends z.ZodType, Reply extends z.ZodType>(
 const nothing = z.object({});
 const oneOrder = z.object({ id: orderIdSchema });
 
-export const readBalances = anonymous(
+export const readBalances = unsignedRoute(
     "/chain/balances",
     balancesQuerySchema,
     balancesSchema,
 );
-export const readPrices = anonymous("/chain/prices", nothing, pricesSchema);
-export const readFee = anonymous("/chain/fee", nothing, feeSchema);
-export const simulateCall = anonymous(
+export const readPrices = unsignedRoute("/chain/prices", nothing, pricesSchema);
+export const readFee = unsignedRoute("/chain/fee", nothing, feeSchema);
+export const simulateCall = unsignedRoute(
     "/chain/simulate",
     simulationQuerySchema,
     simulationSchema,
     WITH_CALL_DATA,
 );
-export const lookUpTransactions = anonymous(
+export const lookUpTransactions = unsignedRoute(
     "/chain/lookup",
     lookupQuerySchema,
-    z.array(whereaboutsSchema),
+    z.array(lookupResultSchema),
 );
-export const searchHistory = anonymous(
+export const searchHistory = unsignedRoute(
     "/chain/history",
     historyQuerySchema,
     historyPageSchema,
 );
-export const quoteSwap = anonymous(
+export const quoteSwap = unsignedRoute(
     "/chain/quote",
     quoteQuerySchema,
     z.object({ amount: quantitySchema.nullable() }),
 );
-export const readChain = anonymous(
+export const readChain = unsignedRoute(
     "/chain/read",
     readQuerySchema,
-    readAnswerSchema,
+    readReplySchema,
     WITH_CALL_DATA,
 );
-export const requestTestFunds = anonymous(
+export const requestTestFunds = unsignedRoute(
     "/chain/faucet",
     z.object({ address: addressSchema }),
     z.object({ hash: hashSchema }),
     { perMinute: 30 },
 );
 
-/** A sale's deposit names its order here, so that the order knows of it before anyone else can. */
-export const broadcastTransaction = anonymous(
+/** A sale's deposit names its order here, so that it is tied to the order before anyone can see it on the chain. */
+export const broadcastTransaction = unsignedRoute(
     "/chain/broadcast",
     z.object({ signed: hexDataSchema, orderId: orderIdSchema.optional() }),
     z.object({ rejection: rejectionSchema.nullable() }),
     { ...WITH_CALL_DATA, perMinute: 120 },
 );
 
-export const readOrderDesk = anonymous(
+export const readOrderAvailability = unsignedRoute(
     "/orders/desk",
     nothing,
     z.object({ isOpen: z.boolean() }),
 );
 /** Charges nothing, so a lost reply costs nothing. */
-export const createOrder = anonymous(
+export const createOrder = unsignedRoute(
     "/orders/create",
     orderTermsSchema.extend({ address: addressSchema, card: cardSchema }),
     orderProgressSchema.extend(oneOrder.shape),
     { perMinute: 20 },
 );
 /** Charges the card once, however often it is called. */
-export const payOrder = anonymous("/orders/pay", oneOrder, orderProgressSchema);
-export const readOrder = anonymous(
+export const payOrder = unsignedRoute(
+    "/orders/pay",
+    oneOrder,
+    orderProgressSchema,
+);
+export const readOrder = unsignedRoute(
     "/orders/read",
     oneOrder,
     orderProgressSchema.nullable(),
 );
 /** Deletes a settled order, once the app has saved how it ended. */
-export const forgetOrder = anonymous("/orders/forget", oneOrder, nothing);
+export const forgetOrder = unsignedRoute("/orders/forget", oneOrder, nothing);

@@ -36,12 +36,12 @@ export const minedSchema = z.object({
 });
 export type Mined = z.infer<typeof minedSchema>;
 
-export const whereaboutsSchema = z.union([
+export const lookupResultSchema = z.union([
     minedSchema,
     z.enum(["waiting", "unknown"]),
 ]);
 /** In a block, waiting in the node's pool, or unknown to the node. */
-export type Whereabouts = z.infer<typeof whereaboutsSchema>;
+export type LookupResult = z.infer<typeof lookupResultSchema>;
 
 export const callSchema = z.object({
     /** Null creates a contract. */

@@ -27,7 +27,7 @@ export const quantitySchema = z
     .regex(/^(0|[1-9]\d{0,77})$/, { abort: true })
     .refine((digits) => BigInt(digits) <= MAX_UINT256);
 
-/** Names an asset within one chain: "ETH", or a token's contract. A symbol never does. */
+/** Names an asset within one chain: "ETH", or a token's contract. Symbols are not unique. */
 export const assetIdSchema = z.union([z.literal("ETH"), addressSchema]);
 
 export const NATIVE_ASSET = "ETH";

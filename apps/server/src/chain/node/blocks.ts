@@ -19,9 +19,9 @@ export const headerSchema = z
         time: timestamp * 1000,
         baseFee: baseFeePerGas,
     }));
-type Header = z.infer<typeof headerSchema>;
+type BlockHeader = z.infer<typeof headerSchema>;
 
-export async function readHead(rpc: Rpc): Promise<Header> {
+export async function readHead(rpc: Rpc): Promise<BlockHeader> {
     const head = await rpc.one(
         headerSchema,
         "eth_getBlockByNumber",
@@ -33,7 +33,7 @@ export async function readHead(rpc: Rpc): Promise<Header> {
     return head;
 }
 
-export function readHeader(rpc: Rpc, block: number): Promise<Header> {
+export function readHeader(rpc: Rpc, block: number): Promise<BlockHeader> {
     return rpc.one(
         headerSchema,
         "eth_getBlockByNumber",

@@ -31,9 +31,9 @@ export function getter(
 }
 
 /** The 32-byte words that a getter returned: none if it reverted or the address has no code. */
-export function wordsOf(answer: unknown): bigint[] {
-    if (typeof answer !== "string") return [];
-    return (answer.slice(2).match(/[0-9a-f]{64}/gi) ?? []).map((word) =>
+export function wordsOf(response: unknown): bigint[] {
+    if (typeof response !== "string") return [];
+    return (response.slice(2).match(/[0-9a-f]{64}/gi) ?? []).map((word) =>
         BigInt(`0x${word}`),
     );
 }

@@ -15,7 +15,7 @@ const feeHistorySchema = z.object({
     reward: z.array(z.array(hexBigint)).nullish(),
 });
 
-/** The middle tip of recent blocks, or the node's own suggestion if they were empty or are gone. */
+/** The median tip of recent blocks, or the node's own suggestion if they were empty or are gone. */
 export async function readFee(rpc: Rpc): Promise<Fee> {
     const [history, suggestedTip, head] = await rpc.batch([
         ["eth_feeHistory", RECENT_BLOCKS, "latest", [50]],
@@ -27,14 +27,14 @@ export async function readFee(rpc: Rpc): Promise<Fee> {
         .flat()
         .filter((tip) => tip > 0n)
         .sort((a, b) => Number(a - b));
-    // One or two blocks say little: a single eager sender would set everyone's tip.
-    const usualTip =
+    // With only a few blocks, a single high bidder would set everyone's tip.
+    const medianTip =
         tips.length >= 5 ? tips[Math.floor(tips.length / 2)] : undefined;
     return {
         baseFee: String(
             recent?.baseFeePerGas.at(-1) ||
                 resultOf(headerSchema, head).baseFee,
         ),
-        tip: String(usualTip ?? resultOf(hexBigint, suggestedTip)),
+        tip: String(medianTip ?? resultOf(hexBigint, suggestedTip)),
     };
 }

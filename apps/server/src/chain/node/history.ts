@@ -11,12 +11,17 @@ import { readHead, readHeader } from "./blocks.ts";
 import { lookUp, transactionSchema } from "./lookup.ts";
 import { hexNumber, NodeUnavailable, RpcError } from "./rpc.ts";
 import { logSchema, TRANSFER_TOPIC, transfersInLogs } from "./transfers.ts";
-import { type Findings, PAGE_SIZE, type Range, walkBack } from "./walkBack.ts";
+import {
+    type BlockRange,
+    PAGE_SIZE,
+    type SearchProgress,
+    walkBack,
+} from "./walkBack.ts";
 
 const WIDEST_WINDOW = 1_000_000;
 const SCANNED_BLOCKS_PER_WINDOW = 5;
 
-function filterOf({ firstBlock, lastBlock }: Range): {
+function filterOf({ firstBlock, lastBlock }: BlockRange): {
     fromBlock: string;
     toBlock: string;
 } {
@@ -29,14 +34,17 @@ function filterOf({ firstBlock, lastBlock }: Range): {
 /** Where the node's indexes of logs and transactions begin, or 0 if it does not say. */
 async function oldestIndexedBlock(rpc: Rpc): Promise<number> {
     const indexSchema = z.object({ oldestBlock: hexNumber.default(0) });
-    const [answer] = await rpc.batch([["eth_capabilities"]]);
+    const [response] = await rpc.batch([["eth_capabilities"]]);
     const { logs, tx } =
-        z.object({ logs: indexSchema, tx: indexSchema }).safeParse(answer)
+        z.object({ logs: indexSchema, tx: indexSchema }).safeParse(response)
             .data ?? {};
     return Math.max(logs?.oldestBlock ?? 0, tx?.oldestBlock ?? 0);
 }
 
-async function byTokenLogs(rpc: Rpc, query: HistoryQuery): Promise<Findings> {
+async function byTokenLogs(
+    rpc: Rpc,
+    query: HistoryQuery,
+): Promise<SearchProgress> {
     const holder = zeroPadValue(query.address, 32);
     const foundSchema = z.array(
         logSchema.extend({
@@ -69,7 +77,7 @@ async function byTokenLogs(rpc: Rpc, query: HistoryQuery): Promise<Findings> {
 async function byOtterscan(
     rpc: Rpc,
     { address, firstBlock, lastBlock }: HistoryQuery,
-): Promise<Findings> {
+): Promise<SearchProgress> {
     const pageSchema = z.object({
         txs: z.array(z.object({ hash: hashSchema, blockNumber: hexNumber })),
         lastPage: z.boolean(),
@@ -96,7 +104,7 @@ async function byOtterscan(
     };
 }
 
-function byTraceFilter(rpc: Rpc, query: HistoryQuery): Promise<Findings> {
+function byTraceFilter(rpc: Rpc, query: HistoryQuery): Promise<SearchProgress> {
     // A block reward has a trace but no transaction.
     const foundSchema = z.array(
         z.object({
@@ -124,7 +132,7 @@ function byBlockScan(
     rpc: Rpc,
     query: HistoryQuery,
     floor: number,
-): Promise<Findings> {
+): Promise<SearchProgress> {
     const blockSchema = z.object({
         number: hexNumber,
         transactions: z.array(transactionSchema),
@@ -163,7 +171,7 @@ async function find(
     rpc: Rpc,
     query: HistoryQuery,
     scanDepth: number,
-): Promise<Findings> {
+): Promise<SearchProgress> {
     const head = (await readHead(rpc)).number;
     // Some nodes count down through every block number that they are given, mined or not.
     if (query.lastBlock > head)
@@ -177,7 +185,7 @@ async function find(
 }
 
 /** Keeps the newest page of hits, cut between two blocks. */
-function newestPage(found: Findings): Findings {
+function newestPage(found: SearchProgress): SearchProgress {
     const last = found.hits.toSorted((a, b) => b.block - a.block)[PAGE_SIZE];
     if (!last) return found;
     return {
@@ -211,7 +219,7 @@ export async function searchHistory(
             : atHorizon
               ? reachedBlock
               : null;
-    const transactions = found.filter((place) => typeof place !== "string");
+    const transactions = found.filter((lookup) => typeof lookup !== "string");
     if (horizonBlock === null)
         return { transactions, reachedBlock, horizon: null };
     const { time } = await readHeader(rpc, horizonBlock).catch(

@@ -30,7 +30,7 @@ export { NodeUnavailable, RpcError } from "./rpc.ts";
 const DEFAULT_SCAN_DEPTH = 10_000;
 const NO_FEEDS = { assets: {}, currencies: {}, maxAgeSeconds: 0 };
 
-/** The specification has codes for these, but geth answers -32000 to all, so the words decide. */
+/** The specification has codes for these, but geth returns -32000 for all of them, so the message is matched. */
 const BROADCAST_ERRORS: [RegExp, null | Rejection][] = [
     [/already ?(known|imported)|known transaction/i, null],
     [/nonce too low|old ?nonce/i, "nonce-used"],
@@ -89,32 +89,32 @@ export function createNodeGateway(
         history: (query) => searchHistory(rpc, query, scanDepth),
 
         async broadcast(signed) {
-            const [answer] = await rpc.batch([
+            const [response] = await rpc.batch([
                 ["eth_sendRawTransaction", signed],
             ]);
-            if (!(answer instanceof RpcError)) return null;
+            if (!(response instanceof RpcError)) return null;
             const known = BROADCAST_ERRORS.find(([words]) =>
-                words.test(answer.message),
+                words.test(response.message),
             );
             if (known) return known[1];
-            if (answer.isNodeTrouble)
+            if (response.isNodeFailure)
                 throw new NodeUnavailable("The node gave no verdict.");
             return "other";
         },
 
         async quote({ amount, path }) {
             if (router === undefined) return null;
-            const [answer] = await rpc.batch([
+            const [response] = await rpc.batch([
                 getter(router, "getAmountsOut", [amount, path]),
             ]);
-            return wordsOf(answer).at(-1)?.toString() ?? null;
+            return wordsOf(response).at(-1)?.toString() ?? null;
         },
 
         async read({ method, params }) {
-            const [answer] = await rpc.batch([[method, ...params]]);
-            if (!(answer instanceof RpcError))
-                return { result: resultOf(z.json(), answer) };
-            const { code, data, message } = answer;
+            const [response] = await rpc.batch([[method, ...params]]);
+            if (!(response instanceof RpcError))
+                return { result: resultOf(z.json(), response) };
+            const { code, data, message } = response;
             return {
                 error: { code, message, ...(data !== undefined && { data }) },
             };

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { LookupQuery, Mined, Whereabouts } from "@ecmw/wire/chain";
+import type { LookupQuery, LookupResult, Mined } from "@ecmw/wire/chain";
 
 import { addressSchema, hashSchema, NATIVE_ASSET } from "@ecmw/wire/chain";
 
@@ -9,11 +9,11 @@ import type { Rpc } from "./rpc.ts";
 import { readHeader } from "./blocks.ts";
 import { hexBigint, hexNumber, resultOf, RpcError } from "./rpc.ts";
 import {
-    concerning,
     logSchema,
     traceSchema,
     transfersInLogs,
     transfersInTraces,
+    transfersInvolving,
 } from "./transfers.ts";
 
 export const transactionSchema = z.object({
@@ -35,14 +35,14 @@ const receiptSchema = z.object({
 });
 
 /** Geth gives this error in place of null until its index is built. It does not mean "unknown". */
-function isStillIndexing(answer: unknown): boolean {
+function isStillIndexing(response: unknown): boolean {
     return (
-        answer instanceof RpcError &&
-        answer.message.includes("indexing is in progress")
+        response instanceof RpcError &&
+        response.message.includes("indexing is in progress")
     );
 }
 
-async function describe(
+async function toMined(
     rpc: Rpc,
     address: string,
     { from, hash, nonce, to = null, value }: z.infer<typeof transactionSchema>,
@@ -73,15 +73,15 @@ async function describe(
         time,
         succeeded,
         fee: String(receipt.gasUsed * receipt.effectiveGasPrice),
-        transfers: succeeded ? concerning(address, transfers) : [],
+        transfers: succeeded ? transfersInvolving(address, transfers) : [],
     };
 }
 
 export async function lookUp(
     rpc: Rpc,
     { address, hashes }: LookupQuery,
-): Promise<Whereabouts[]> {
-    const answers = await rpc.batch(
+): Promise<LookupResult[]> {
+    const responses = await rpc.batch(
         hashes.flatMap((hash) => [
             ["eth_getTransactionByHash", hash],
             ["eth_getTransactionReceipt", hash],
@@ -89,18 +89,19 @@ export async function lookUp(
     );
     return Promise.all(
         hashes.map(async (_, index) => {
-            const pair = answers.slice(2 * index, 2 * index + 2);
+            const pair = responses.slice(2 * index, 2 * index + 2);
             if (pair.some(isStillIndexing)) return "waiting";
             if (
                 pair.some(
-                    (answer) => answer instanceof RpcError && answer.isPruned,
+                    (response) =>
+                        response instanceof RpcError && response.isPruned,
                 )
             )
                 return "unknown";
             const transaction = resultOf(transactionSchema.nullable(), pair[0]);
             const receipt = resultOf(receiptSchema.nullable(), pair[1]);
             if (transaction && receipt)
-                return describe(rpc, address, transaction, receipt);
+                return toMined(rpc, address, transaction, receipt);
             return transaction || receipt ? "waiting" : "unknown";
         }),
     );

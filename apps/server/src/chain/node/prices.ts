@@ -11,20 +11,20 @@ async function readFeeds(
     feeds: Record<string, string>,
     maxAgeSeconds: number,
 ): Promise<[string, number][]> {
-    const answers = await rpc.batch(
+    const responses = await rpc.batch(
         Object.values(feeds).flatMap((feed) => [
             getter(feed, "latestRoundData"),
             getter(feed, "decimals"),
         ]),
     );
     return Object.keys(feeds).flatMap((name, index): [string, number][] => {
-        const [, word = 0n, , updatedAt = 0n] = wordsOf(answers[2 * index]);
-        const [decimals] = wordsOf(answers[2 * index + 1]);
-        const answer = BigInt.asIntN(256, word);
+        const [, word = 0n, , updatedAt = 0n] = wordsOf(responses[2 * index]);
+        const [decimals] = wordsOf(responses[2 * index + 1]);
+        const price = BigInt.asIntN(256, word);
         const isStale =
             rpc.clock.now() / 1000 - Number(updatedAt) > maxAgeSeconds;
-        if (decimals === undefined || answer <= 0n || isStale) return [];
-        return [[name, Number(answer) / 10 ** Number(decimals)]];
+        if (decimals === undefined || price <= 0n || isStale) return [];
+        return [[name, Number(price) / 10 ** Number(decimals)]];
     });
 }
 

@@ -6,7 +6,7 @@ const TIMEOUT_MS = 10_000;
 /** Geth takes 1,000 calls and 25 MB in a batch; other nodes stop at 100 calls. */
 const BATCH_SIZE = 100;
 
-const answerSchema = z.object({
+const responseSchema = z.object({
     id: z.int(),
     result: z.unknown().optional(),
     error: z
@@ -26,7 +26,7 @@ export const hexNumber = hexBigint.transform(Number);
 
 export type RpcCall = [method: string, ...params: unknown[]];
 
-/** The node answered, and its answer was an error. */
+/** An error response from the node. */
 export class RpcError extends Error {
     readonly code: number;
     readonly data: string | undefined;
@@ -50,8 +50,8 @@ export class RpcError extends Error {
         return this.code === -32601 || this.code === -32004;
     }
 
-    /** A timeout (geth's -32002), a rate limit or an internal error. It says nothing about what was asked. */
-    get isNodeTrouble(): boolean {
+    /** A timeout (geth's -32002), a rate limit or an internal error. The call itself may be valid. */
+    get isNodeFailure(): boolean {
         return [-32002, -32005, -32603].includes(this.code);
     }
 
@@ -61,14 +61,14 @@ export class RpcError extends Error {
     }
 }
 
-/** The node could not be reached or made no sense. It carries no detail, since that may hold an address. */
+/** The node could not be reached, or its response was malformed. It carries no detail, since that may hold an address. */
 export class NodeUnavailable extends Error {}
 
 export class NodeTooSlow extends NodeUnavailable {}
 
-export function resultOf<T>(schema: z.ZodType<T>, answer: unknown): T {
-    if (answer instanceof RpcError) throw answer;
-    const parsed = schema.safeParse(answer);
+export function resultOf<T>(schema: z.ZodType<T>, response: unknown): T {
+    if (response instanceof RpcError) throw response;
+    const parsed = schema.safeParse(response);
     if (!parsed.success)
         throw new NodeUnavailable("The node's answer has an unexpected shape.");
     return parsed.data;
@@ -86,25 +86,25 @@ export class Rpc {
     }
 
     async one<T>(schema: z.ZodType<T>, ...call: RpcCall): Promise<T> {
-        const [answer] = await this.batch([call]);
-        return resultOf(schema, answer);
+        const [response] = await this.batch([call]);
+        return resultOf(schema, response);
     }
 
     async all<T>(schema: z.ZodType<T>, calls: RpcCall[]): Promise<T[]> {
-        return (await this.batch(calls)).map((answer) =>
-            resultOf(schema, answer),
+        return (await this.batch(calls)).map((response) =>
+            resultOf(schema, response),
         );
     }
 
     /** For each call, its result or an `RpcError`. */
     async batch(calls: RpcCall[]): Promise<unknown[]> {
-        const answers: unknown[] = [];
+        const responses: unknown[] = [];
         for (let start = 0; start < calls.length; start += BATCH_SIZE) {
-            answers.push(
+            responses.push(
                 ...(await this.#post(calls.slice(start, start + BATCH_SIZE))),
             );
         }
-        return answers;
+        return responses;
     }
 
     async #post(calls: RpcCall[]): Promise<unknown[]> {
@@ -133,16 +133,18 @@ export class Rpc {
             .finally(cancel);
         // A batch may be answered in any order.
         const byId = new Map(
-            resultOf(z.array(answerSchema), body).map((answer) => [
-                answer.id,
-                answer,
+            resultOf(z.array(responseSchema), body).map((response) => [
+                response.id,
+                response,
             ]),
         );
         return calls.map((_, id) => {
-            const answer = byId.get(id);
-            if (!answer)
+            const response = byId.get(id);
+            if (!response)
                 throw new NodeUnavailable("The node left a call unanswered.");
-            return answer.error ? new RpcError(answer.error) : answer.result;
+            return response.error
+                ? new RpcError(response.error)
+                : response.result;
         });
     }
 }

@@ -9,7 +9,7 @@ import type { Rpc } from "./rpc.ts";
 
 import { getter, wordsOf } from "./contracts.ts";
 import { hexBigint, hexNumber, resultOf, RpcError } from "./rpc.ts";
-import { concerning, logSchema, transfersInLogs } from "./transfers.ts";
+import { logSchema, transfersInLogs, transfersInvolving } from "./transfers.ts";
 
 /** An account that delegates under EIP-7702 has this code, and is still somebody's wallet. */
 const DELEGATION_PREFIX = "0xef0100";
@@ -33,14 +33,14 @@ async function kindOf(
     address: null | string,
 ): Promise<Simulation["recipientKind"]> {
     if (address === null) return "contract";
-    const [code, ...tokenFacts] = await rpc.batch([
+    const [code, ...tokenGetters] = await rpc.batch([
         ["eth_getCode", address, "latest"],
         getter(address, "decimals"),
         getter(address, "totalSupply"),
     ]);
     const bytes = resultOf(z.string(), code);
     if (bytes === "0x" || bytes.startsWith(DELEGATION_PREFIX)) return "account";
-    return tokenFacts.every((answer) => wordsOf(answer).length > 0)
+    return tokenGetters.every((response) => wordsOf(response).length > 0)
         ? "token"
         : "contract";
 }
@@ -49,7 +49,7 @@ async function run(
     rpc: Rpc,
     { data, from, to, value }: SimulationQuery,
 ): Promise<Simulation["outcome"]> {
-    // With no gas price the node asks only for `value`, so a whole balance can be tried.
+    // With no gas price the node asks only for `value`, so sending a whole balance can be simulated.
     const call = {
         from,
         ...(to !== null && { to }),
@@ -66,7 +66,7 @@ async function run(
         ],
     ]);
     const failure = [returned, gas].find(
-        (answer) => answer instanceof RpcError,
+        (response) => response instanceof RpcError,
     );
     if (
         failure &&
@@ -80,7 +80,9 @@ async function run(
         succeeds: true,
         gas: String(resultOf(hexBigint, gas)),
         returned: resultOf(hexDataSchema, returned),
-        transfers: logs ? concerning(from, transfersInLogs(logs)) : null,
+        transfers: logs
+            ? transfersInvolving(from, transfersInLogs(logs))
+            : null,
     };
 }
 

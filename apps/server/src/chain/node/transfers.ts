@@ -75,7 +75,10 @@ export function transfersInTraces(
     );
 }
 
-export function concerning(address: string, transfers: Transfer[]): Transfer[] {
+export function transfersInvolving(
+    address: string,
+    transfers: Transfer[],
+): Transfer[] {
     return transfers.filter(
         ({ amount, from, to }) =>
             amount !== "0" && (from === address || to === address),

@@ -3,35 +3,35 @@ import { NodeTooSlow, RpcError } from "./rpc.ts";
 export const PAGE_SIZE = 25;
 const WINDOWS_PER_PAGE = 20;
 
-interface Hit {
+interface TransactionRef {
     hash: string;
     block: number;
 }
 
-export interface Findings {
-    hits: Hit[];
+export interface SearchProgress {
+    hits: TransactionRef[];
     reachedBlock: number;
     atHorizon: boolean;
 }
 
-export interface Range {
+export interface BlockRange {
     firstBlock: number;
     lastBlock: number;
 }
 
 /**
  * Reads a range backwards, a window at a time. The specification sets no limit on a range, and nodes
- * set their own and word the refusal as they like, so any error narrows the window.
+ * set their own with their own error messages, so any error narrows the window.
  * `floor` is the lowest block that may be read.
  */
 export async function walkBack(
-    range: Range,
+    range: BlockRange,
     { floor = 0, widest }: { floor?: number; widest: number },
-    read: (window: Range) => Promise<Hit[]>,
-): Promise<Findings> {
+    read: (window: BlockRange) => Promise<TransactionRef[]>,
+): Promise<SearchProgress> {
     const { lastBlock } = range;
     const firstBlock = Math.max(range.firstBlock, floor);
-    const hits: Hit[] = [];
+    const hits: TransactionRef[] = [];
     let reachedBlock = lastBlock + 1;
     let width = widest;
     let wasSlow = false;

@@ -2,14 +2,14 @@ import { Refusal } from "@ecmw/wire";
 import { type Card, TEST_CARDS } from "@ecmw/wire/chain";
 
 export interface CardPayment {
-    /** The idempotency key: a second call for one order must repeat the first answer and move no money. */
+    /** The idempotency key: a second call for one order must return the first result and move no money. */
     orderId: string;
     cardToken: string;
     fiatMinor: number;
     fiatCurrency: string;
 }
 
-/** A method rejects if the outcome is unknown, and is then called again. False is a definite no. */
+/** A method rejects if the outcome is unknown, and is then called again. False means definitely declined. */
 export interface CardProcessor {
     /** Swaps a card for a token, which is all that the server stores. */
     tokenize: (

@@ -8,22 +8,22 @@ import {
     type Prices,
 } from "@ecmw/wire/chain";
 
-/** The app proposes the terms that it showed. They stand if the price has moved no further than this. */
+/** The app proposes the terms that it showed. They are accepted if the price has moved no further than this. */
 const PRICE_TOLERANCE = 0.005;
 
-interface Appraisal {
-    /** How the asset's price stands to the one in the terms. */
+interface PriceComparison {
+    /** The asset's current price, compared with the one in the terms. */
     price: "fell" | "held" | "rose";
-    /** Minor units of the order's currency. */
+    /** Minor units of the order's currency for one US dollar. */
     perDollar: number;
 }
 
 /** Null without a price. */
-export function appraise(
+export function comparePrice(
     { amount, asset, fiatCurrency, fiatMinor }: Omit<OrderTerms, "side">,
     { rates, usd }: Prices,
     network: Network,
-): Appraisal | null {
+): PriceComparison | null {
     const listed = listedAssets(network).find(({ id }) => id === asset);
     const [dollars, rate] = [usd[asset], rates[fiatCurrency]];
     if (!listed || dollars === undefined || rate === undefined) return null;

@@ -10,18 +10,18 @@ import {
 
 import type { ChainGateway } from "../gateway.ts";
 import type { HotWallet } from "../hotWallet.ts";
-import type { OrderBook } from "./book.ts";
 import type { CardPayment, CardProcessor } from "./cardProcessor.ts";
+import type { OrderStore } from "./orderStore.ts";
 import type { OrderRow } from "./tables.ts";
 
-import { appraise } from "./pricing.ts";
+import { comparePrice } from "./pricing.ts";
 
 const REFUND_AFTER = DAY;
-/** A seller who could keep the price for ever would send the asset only once it had fallen. */
+/** Without a limit, a seller could wait and send the asset only once its price had fallen. */
 const SALE_PRICE_HOLD = HOUR;
 
 export interface OnRamp {
-    book: OrderBook;
+    store: OrderStore;
     gateway: ChainGateway;
     network: Network;
     processor: CardProcessor;
@@ -38,24 +38,24 @@ function paymentOf(order: OrderRow): CardPayment {
 }
 
 /** Whether twelve blocks have passed since another transaction took the awaited one's nonce. */
-async function isLostForGood(
-    book: OrderBook,
+async function isReplacedForGood(
+    store: OrderStore,
     order: OrderRow,
     block: number,
-    isDisplaced: boolean,
+    isReplaced: boolean,
 ): Promise<boolean> {
-    const since = isDisplaced ? (order.nonce_used_block ?? block) : null;
+    const since = isReplaced ? (order.nonce_used_block ?? block) : null;
     if (since !== order.nonce_used_block)
-        await book.change(order, { nonce_used_block: since });
+        await store.update(order, { nonce_used_block: since });
     return since !== null && block - since >= CONFIRMATIONS_NEEDED;
 }
 
-/** The transfer is in the database before the node hears of it, and is never signed a second time. */
+/** The transfer is in the database before it is broadcast, and is never signed a second time. */
 async function signTransfer(
-    { book, wallet }: OnRamp,
+    { store, wallet }: OnRamp,
     order: OrderRow,
 ): Promise<OrderRow> {
-    const takenNonces = (await book.open()).flatMap(({ transfer }) =>
+    const takenNonces = (await store.listOpen()).flatMap(({ transfer }) =>
         transfer === null ? [] : Transaction.from(transfer).nonce,
     );
     const transfer = await wallet.signTransfer(
@@ -66,46 +66,46 @@ async function signTransfer(
     );
     return transfer === null
         ? order
-        : book.change(order, { transfer, tx_hash: keccak256(transfer) });
+        : store.update(order, { transfer, tx_hash: keccak256(transfer) });
 }
 
 /** "void" means that the transfer can never arrive. With `giveUp`, its nonce is used up to make that so. */
 async function followTransfer(
-    { book, gateway, wallet }: OnRamp,
+    { store, gateway, wallet }: OnRamp,
     order: OrderRow,
     signed: string,
     giveUp: boolean,
 ): Promise<"arrived" | "underway" | "void"> {
     const transfer = Transaction.from(signed);
-    // The nonce is read first: if it is used by then, the lookup that follows sees by what.
+    // The nonce is read first: if it is used by then, the lookup that follows shows whether this transfer used it.
     const { block, nonce } = await gateway.balances({
         address: wallet.address,
         tokens: [],
     });
-    const [place = "unknown"] = await gateway.lookUp({
+    const [lookup = "unknown"] = await gateway.lookUp({
         address: order.address,
         hashes: [keccak256(signed)],
     });
-    if (typeof place !== "string") {
-        if (confirmationsOf(place, block) < CONFIRMATIONS_NEEDED)
+    if (typeof lookup !== "string") {
+        if (confirmationsOf(lookup, block) < CONFIRMATIONS_NEEDED)
             return "underway";
-        return place.transfers.length > 0 ? "arrived" : "void";
+        return lookup.transfers.length > 0 ? "arrived" : "void";
     }
     if (nonce <= transfer.nonce) {
         if (giveUp)
             await gateway.broadcast(await wallet.signCancellation(transfer));
-        else if (place === "unknown") await gateway.broadcast(signed);
+        else if (lookup === "unknown") await gateway.broadcast(signed);
     }
-    const isDisplaced = place === "unknown" && nonce > transfer.nonce;
-    return (await isLostForGood(book, order, block, isDisplaced))
+    const isReplaced = lookup === "unknown" && nonce > transfer.nonce;
+    return (await isReplacedForGood(store, order, block, isReplaced))
         ? "void"
         : "underway";
 }
 
 async function advancePurchase(ramp: OnRamp, order: OrderRow): Promise<void> {
-    const { book, processor } = ramp;
+    const { store, processor } = ramp;
     if (order.status === "charging") {
-        const charged = await book.change(order, {
+        const charged = await store.update(order, {
             status: (await processor.charge(paymentOf(order)))
                 ? "paid"
                 : "refused",
@@ -113,52 +113,53 @@ async function advancePurchase(ramp: OnRamp, order: OrderRow): Promise<void> {
         return advancePurchase(ramp, charged);
     }
     if (order.status !== "paid") return;
-    const overdue = book.ageOf(order) >= REFUND_AFTER;
+    const overdue = store.ageOf(order) >= REFUND_AFTER;
     const current =
         order.transfer === null && !overdue
             ? await signTransfer(ramp, order)
             : order;
-    const fate =
+    const outcome =
         current.transfer === null
             ? "void"
             : await followTransfer(ramp, current, current.transfer, overdue);
-    if (fate === "arrived") await book.change(current, { status: "delivered" });
-    if (fate === "void" && overdue) {
+    if (outcome === "arrived")
+        await store.update(current, { status: "delivered" });
+    if (outcome === "void" && overdue) {
         await processor.refund(paymentOf(current));
-        await book.change(current, { status: "refunded", tx_hash: null });
+        await store.update(current, { status: "refunded", tx_hash: null });
     }
 }
 
-async function keepsPrice(
-    { book, gateway, network }: OnRamp,
+async function priceStillHolds(
+    { store, gateway, network }: OnRamp,
     order: OrderRow,
 ): Promise<boolean> {
-    if (book.ageOf(order) <= SALE_PRICE_HOLD) return true;
-    const appraisal = appraise(
+    if (store.ageOf(order) <= SALE_PRICE_HOLD) return true;
+    const comparison = comparePrice(
         { ...order, ...paymentOf(order) },
         await gateway.prices(),
         network,
     );
-    return appraisal !== null && appraisal.price !== "fell";
+    return comparison !== null && comparison.price !== "fell";
 }
 
 async function awaitDeposit(ramp: OnRamp, order: OrderRow): Promise<void> {
-    const { book, gateway, wallet } = ramp;
+    const { store, gateway, wallet } = ramp;
     if (order.deposit_nonce === null) return;
     const { block, nonce } = await gateway.balances({
         address: order.address,
         tokens: [],
     });
-    const places = await gateway.lookUp({
+    const lookups = await gateway.lookUp({
         address: wallet.address,
-        hashes: await book.depositsOf(order.id),
+        hashes: await store.depositsOf(order.id),
     });
-    const deposit = places.find((place) => typeof place !== "string");
+    const deposit = lookups.find((lookup) => typeof lookup !== "string");
     if (!deposit) {
-        const isDisplaced =
-            !places.includes("waiting") && nonce > order.deposit_nonce;
-        if (await isLostForGood(book, order, block, isDisplaced))
-            await book.change(order, { status: "refused" });
+        const isReplaced =
+            !lookups.includes("waiting") && nonce > order.deposit_nonce;
+        if (await isReplacedForGood(store, order, block, isReplaced))
+            await store.update(order, { status: "refused" });
         return;
     }
     if (confirmationsOf(deposit, block) < CONFIRMATIONS_NEEDED) return;
@@ -170,8 +171,9 @@ async function awaitDeposit(ramp: OnRamp, order: OrderRow): Promise<void> {
             ),
         ),
     );
-    const isSold = amount === order.amount && (await keepsPrice(ramp, order));
-    await book.change(order, {
+    const isSold =
+        amount === order.amount && (await priceStillHolds(ramp, order));
+    await store.update(order, {
         status: isSold ? "paid" : amount === "0" ? "refused" : "returning",
         amount,
         nonce_used_block: null,
@@ -179,28 +181,34 @@ async function awaitDeposit(ramp: OnRamp, order: OrderRow): Promise<void> {
     });
 }
 
-/** Only a definite no from the processor leads to a refund, so nobody gets both. */
+/** The asset goes back only after a definite decline, so nobody gets both the payout and the asset. */
 async function payOut(
-    { book, processor }: OnRamp,
+    { store, processor }: OnRamp,
     order: OrderRow,
 ): Promise<void> {
     if (await processor.payOut(paymentOf(order)))
-        await book.change(order, { status: "delivered" });
-    else if (book.ageOf(order) >= REFUND_AFTER)
-        await book.change(order, { status: "returning" });
+        await store.update(order, { status: "delivered" });
+    else if (store.ageOf(order) >= REFUND_AFTER)
+        await store.update(order, { status: "returning" });
 }
 
 async function advanceSale(ramp: OnRamp, order: OrderRow): Promise<void> {
-    const { book } = ramp;
+    const { store } = ramp;
     if (order.status === "created") return awaitDeposit(ramp, order);
     if (order.status === "paid") return payOut(ramp, order);
     const current =
         order.transfer === null ? await signTransfer(ramp, order) : order;
     if (current.transfer === null) return;
-    const fate = await followTransfer(ramp, current, current.transfer, false);
-    if (fate === "arrived") await book.change(current, { status: "refunded" });
-    if (fate === "void")
-        await book.change(current, { transfer: null, nonce_used_block: null });
+    const outcome = await followTransfer(
+        ramp,
+        current,
+        current.transfer,
+        false,
+    );
+    if (outcome === "arrived")
+        await store.update(current, { status: "refunded" });
+    if (outcome === "void")
+        await store.update(current, { transfer: null, nonce_used_block: null });
 }
 
 /** Takes an order as far as it can go now. It is safe to stop anywhere and run again. */

@@ -5,7 +5,7 @@ import type { Migration, MigrationTools } from "../../database/migrate.ts";
 export interface OrderRow {
     id: string;
     side: OrderTerms["side"];
-    /** "charging" is "created" with the card's answer still to come. "returning" is a "paid" sale whose asset goes back. */
+    /** "charging" is "created" while the charge is in progress. "returning" is a "paid" sale whose asset goes back. */
     status: "charging" | "returning" | OrderProgress["status"];
     since_minute: number;
     asset: string;

@@ -6,9 +6,9 @@ import {
     type Balances,
     CONFIRMATIONS_NEEDED,
     type HistoryPage,
+    type HistorySearch,
+    historySearchSchema,
     NATIVE_ASSET,
-    type Search,
-    searchSchema,
 } from "@ecmw/wire/chain";
 
 /** Which blocks are still to be searched. It is kept here so that the server need keep nothing. */
@@ -19,7 +19,7 @@ export const searchPlanSchema = z.object({
     /** The nonce and ETH balance at `block`. */
     ethState: z.string(),
     /** Newest first. */
-    searches: z.array(searchSchema),
+    searches: z.array(historySearchSchema),
     /** The node has no history from before this time. */
     horizon: countSchema.nullable(),
 });
@@ -33,7 +33,10 @@ export const NEW_PLAN: SearchPlan = {
     horizon: null,
 };
 
-function withSearch(searches: Search[], added: Search): Search[] {
+function withSearch(
+    searches: HistorySearch[],
+    added: HistorySearch,
+): HistorySearch[] {
     if (added.assets.length === 0) return searches;
     const touching = searches.filter(
         ({ assets, firstBlock, lastBlock }) =>

@@ -3,9 +3,9 @@ import {
     broadcastTransaction,
     CONFIRMATIONS_NEEDED,
     confirmationsOf,
+    type LookupResult,
     lookUpTransactions,
     MAX_LOOKUPS,
-    type Whereabouts,
 } from "@ecmw/wire/chain";
 
 import type { ChainScopedStore } from "../shared/chainScopedStore.ts";
@@ -19,7 +19,7 @@ import {
 
 function withLookup(
     record: TransactionRecord,
-    lookup: Whereabouts,
+    lookup: LookupResult,
     { block, nonce }: Balances,
 ): TransactionRecord {
     if (typeof lookup !== "string") {

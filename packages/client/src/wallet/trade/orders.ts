@@ -17,7 +17,7 @@ import {
     payOrder,
     type Prices,
     readOrder,
-    readOrderDesk,
+    readOrderAvailability,
 } from "@ecmw/wire/chain";
 
 import type { Clock } from "../../core/platform.ts";
@@ -172,7 +172,7 @@ export class Orders {
     async isAvailable(): Promise<boolean> {
         return (
             this.#deps.network.onRampAddress !== undefined &&
-            (await this.#deps.gateway.call(readOrderDesk, {})).isOpen
+            (await this.#deps.gateway.call(readOrderAvailability, {})).isOpen
         );
     }
 

@@ -3,8 +3,10 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { shortKey } from "@ecmw/store/chats";
 
-import type { Mentionable } from "../../communities/useChannelParts";
-import type { ChannelParts } from "../../communities/useChannelParts";
+import type {
+    ChannelParts,
+    Mentionable,
+} from "../../communities/useChannelParts";
 
 import { Avatar, Row } from "../../../components";
 import { useDebouncedEffect } from "../../../lib/useDebouncedEffect";

@@ -4,8 +4,7 @@ import type { Message } from "@ecmw/store/chats";
 
 import { useAccount } from "@ecmw/store";
 
-import type { MessageActions } from "../../messages/kindView";
-import type { NameOf } from "../../messages/kindView";
+import type { MessageActions, NameOf } from "../../messages/kindView";
 
 import {
     ActionMenu,

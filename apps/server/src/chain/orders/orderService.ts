@@ -13,12 +13,12 @@ import {
 } from "@ecmw/wire/chain";
 
 import type { RandomBytes } from "../../primitives.ts";
-import type { InTurn } from "../hotWallet.ts";
+import type { Mutex } from "../hotWallet.ts";
 import type { OrderRow } from "./tables.ts";
 
 import { logFault } from "../../log.ts";
 import { NodeUnavailable } from "../node/index.ts";
-import { appraise } from "./pricing.ts";
+import { comparePrice } from "./pricing.ts";
 import { advance, type OnRamp } from "./settlement.ts";
 
 const PRICE_HOLD = 15 * MINUTE;
@@ -31,28 +31,32 @@ function nonceOfDeposit(
     order: OrderRow,
     { network, wallet }: OnRamp,
 ): null | number {
-    const due = transferCall(order.asset, wallet.address, BigInt(order.amount));
+    const expected = transferCall(
+        order.asset,
+        wallet.address,
+        BigInt(order.amount),
+    );
     return orNull(() => {
         const { chainId, data, from, nonce, to, value } =
             Transaction.from(signed);
-        const isDue =
+        const matches =
             chainId === BigInt(network.chainId) &&
             from?.toLowerCase() === order.address &&
-            to?.toLowerCase() === due.to &&
-            String(value) === due.value &&
-            data === due.data;
-        return isDue ? nonce : null;
+            to?.toLowerCase() === expected.to &&
+            String(value) === expected.value &&
+            data === expected.data;
+        return matches ? nonce : null;
     });
 }
 
-/** Takes card orders and sees them through. Whatever changes an order takes its turn. */
-export class OrderDesk {
-    readonly #inTurn: InTurn;
+/** Creates card orders and advances them until they settle. Every change to an order holds the mutex. */
+export class OrderService {
+    readonly #mutex: Mutex;
     readonly #ramp: OnRamp;
     readonly #randomBytes: RandomBytes;
 
-    constructor(ramp: OnRamp, inTurn: InTurn, randomBytes: RandomBytes) {
-        this.#inTurn = inTurn;
+    constructor(ramp: OnRamp, mutex: Mutex, randomBytes: RandomBytes) {
+        this.#mutex = mutex;
         this.#ramp = ramp;
         this.#randomBytes = randomBytes;
     }
@@ -72,7 +76,7 @@ export class OrderDesk {
         if (terms.side === "sell" && !takesPayouts)
             return { id, status: "refused", txHash: null };
         const { amount, asset, fiatCurrency, fiatMinor, side } = terms;
-        await this.#ramp.book.add({
+        await this.#ramp.store.add({
             id,
             side,
             status: "created",
@@ -87,17 +91,17 @@ export class OrderDesk {
     }
 
     pay(id: string): Promise<OrderProgress> {
-        const { book } = this.#ramp;
-        return this.#inTurn(async () => {
-            const order = await book.find(id);
+        const { store } = this.#ramp;
+        return this.#mutex(async () => {
+            const order = await store.find(id);
 
             if (order?.side === "buy" && order.status === "created") {
                 const status =
-                    book.ageOf(order) > PRICE_HOLD ? "refused" : "charging";
-                await book.change(order, { status });
+                    store.ageOf(order) > PRICE_HOLD ? "refused" : "charging";
+                await store.update(order, { status });
                 await this.#advance(id);
             }
-            const progress = await book.progress(id);
+            const progress = await store.progress(id);
             if (!progress)
                 throw new Refusal(404, "no_order", "This order has expired.");
             return progress;
@@ -109,11 +113,11 @@ export class OrderDesk {
      * already seen is refused, since anyone could have copied it from there.
      */
     acceptDeposit(id: string, signed: string): Promise<boolean> {
-        const { book, gateway } = this.#ramp;
-        return this.#inTurn(async () => {
+        const { store, gateway } = this.#ramp;
+        return this.#mutex(async () => {
             const [order, deposits, hash] = [
-                await book.find(id),
-                await book.depositsOf(id),
+                await store.find(id),
+                await store.depositsOf(id),
                 keccak256(signed),
             ];
             if (deposits.includes(hash)) return true;
@@ -123,13 +127,13 @@ export class OrderDesk {
                 deposits.length >= MAX_DEPOSITS
             )
                 return false;
-            if (deposits.length === 0 && book.ageOf(order) > PRICE_HOLD)
+            if (deposits.length === 0 && store.ageOf(order) > PRICE_HOLD)
                 return false;
             const nonce = nonceOfDeposit(signed, order, this.#ramp);
-            // At two nonces both could arrive, and the order pays for one.
+            // Deposits with different nonces could both be mined, and the order pays for only one.
             if (nonce === null || nonce !== (order.deposit_nonce ?? nonce))
                 return false;
-            const [place] = await gateway.lookUp({
+            const [lookup] = await gateway.lookUp({
                 address: order.address,
                 hashes: [hash],
             });
@@ -137,21 +141,21 @@ export class OrderDesk {
                 address: order.address,
                 tokens: [],
             });
-            if (place !== "unknown" || nonce < account.nonce) return false;
-            await book.change(order, { deposit_nonce: nonce });
-            return book.addDeposit(id, hash);
+            if (lookup !== "unknown" || nonce < account.nonce) return false;
+            await store.update(order, { deposit_nonce: nonce });
+            return store.addDeposit(id, hash);
         });
     }
 
     async advanceAll(): Promise<void> {
-        for (const { id } of await this.#ramp.book.open())
-            await this.#inTurn(() => this.#advance(id));
+        for (const { id } of await this.#ramp.store.listOpen())
+            await this.#mutex(() => this.#advance(id));
     }
 
     /** A failure leaves the order for the next round, and must not hold up the others. */
     async #advance(id: string): Promise<void> {
         try {
-            const order = await this.#ramp.book.find(id);
+            const order = await this.#ramp.store.find(id);
             if (order) await advance(this.#ramp, order);
         } catch (error) {
             if (!(error instanceof NodeUnavailable)) logFault("order", error);
@@ -174,15 +178,15 @@ export class OrderDesk {
 
     async #checkPrice(terms: OrderTerms): Promise<void> {
         const { gateway, network } = this.#ramp;
-        const appraisal = appraise(terms, await gateway.prices(), network);
-        if (!appraisal) {
+        const comparison = comparePrice(terms, await gateway.prices(), network);
+        if (!comparison) {
             throw new Refusal(
                 409,
                 "no_price",
                 "There is no price for this asset in this currency right now.",
             );
         }
-        const { perDollar, price } = appraisal;
+        const { perDollar, price } = comparison;
         if (price !== "held") {
             throw new Refusal(
                 409,

@@ -19,7 +19,7 @@ function progressOf({ status, tx_hash }: OrderRow): OrderProgress {
 }
 
 /** The order tables. */
-export class OrderBook {
+export class OrderStore {
     readonly #db: Kysely<OrderTables>;
     readonly #now: () => number;
 
@@ -28,7 +28,7 @@ export class OrderBook {
         this.#now = now;
     }
 
-    /** How long the order has had its status, to the minute and never too long. */
+    /** How long the order has had its status, rounded down to the minute. */
     ageOf(order: OrderRow): number {
         return this.#now() - (order.since_minute + 1) * MINUTE;
     }
@@ -41,7 +41,7 @@ export class OrderBook {
             .executeTakeFirst();
     }
 
-    open(): Promise<OrderRow[]> {
+    listOpen(): Promise<OrderRow[]> {
         return this.#db.selectFrom("orders").selectAll().execute();
     }
 
@@ -61,8 +61,8 @@ export class OrderBook {
             .execute();
     }
 
-    /** Applies only if nobody has moved the order or signed for it since it was read. */
-    async change(
+    /** Throws if the order's status or transfer has changed since it was read. */
+    async update(
         order: OrderRow,
         changes: Partial<OrderRow>,
     ): Promise<OrderRow> {
