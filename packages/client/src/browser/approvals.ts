@@ -30,7 +30,7 @@ export interface SiteRequest {
     isRepeated: boolean;
 }
 
-export interface ApprovalInput {
+interface ApprovalInput {
     /** Empty for a request that needs none. */
     passcode: string;
     despiteWarnings?: boolean | undefined;

@@ -1,18 +1,8 @@
 export type { Activity, Movement } from "./activity/activity.ts";
 export * from "./assets/fiat.ts";
-
-export {
-    actionOf,
-    type CallAction,
-    isUnlimited,
-    spendingOf,
-} from "./calldata/action.ts";
+export { type CallAction, isUnlimited, spendingOf } from "./calldata/action.ts";
 export { decodeTokenCall } from "./calldata/tokenCall.ts";
-export {
-    type ChatPayee,
-    ChatPayments,
-    type ChatPaymentsView,
-} from "./chat/chatPayments.ts";
+export { ChatPayments, type ChatPaymentsView } from "./chat/chatPayments.ts";
 export * from "./chat/claims.ts";
 export * from "./chat/kinds.ts";
 export * from "./input/address.ts";
@@ -35,7 +25,6 @@ export {
     DEFAULT_SLIPPAGE_PERCENT,
     parseSlippage,
     type SwapPlan,
-    type SwapTerms,
 } from "./trade/swaps.ts";
 export * from "./view.ts";
 export { Wallet } from "./wallet.ts";
@@ -45,7 +34,5 @@ export {
     CONFIRMATIONS_NEEDED,
     ETH,
     isSettled,
-    type OrderTerms,
     TEST_CARDS,
-    type Token,
 } from "@ecmw/wire/chain";

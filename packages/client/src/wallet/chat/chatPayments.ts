@@ -46,7 +46,7 @@ import { walletClaims } from "./records.ts";
 const LOOKUP_PERIOD = 30 * DAY;
 
 /** The contact that a transfer pays, and the request that it settles. */
-export interface ChatPayee {
+interface ChatPayee {
     contactKey: string;
     requestId?: string | undefined;
 }

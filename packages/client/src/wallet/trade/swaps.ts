@@ -33,7 +33,7 @@ const SAMPLE_DIVISOR = 100n;
 
 export const DEFAULT_SLIPPAGE_PERCENT = "0.5";
 
-export interface SwapTerms {
+interface SwapTerms {
     asset: string;
     assetOut: string;
     amount: bigint;
