@@ -243,7 +243,22 @@ export class Account {
             tasks,
         });
 
-        this.communities = new Communities(this);
+        this.communities = new Communities({
+            chats,
+            clock,
+            contacts,
+            db,
+            history,
+            http,
+            mutes,
+            primitives,
+            self,
+            serverUrl: config.serverUrl,
+            settings,
+            socket,
+            sync,
+            tasks,
+        });
 
         const historyTransfer = new HistoryTransfer({
             clock,

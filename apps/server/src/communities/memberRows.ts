@@ -1,6 +1,6 @@
 import type { Updateable } from "kysely";
 
-import { toggleInSum } from "@ecmw/crypto/communities";
+import { toggleInChecksum } from "@ecmw/crypto/communities";
 import { decode } from "@ecmw/wire";
 import {
     admissionSchema,
@@ -95,7 +95,7 @@ export async function addMember(
     if (community.roster_size >= MAX_MEMBERS)
         throw communityRefusal("community_full");
     community.roster_size += 1;
-    community.roster_sum = toggleInSum(community.roster_sum, key);
+    community.roster_sum = toggleInChecksum(community.roster_sum, key);
     await putMember(tx, community, key, {
         ...BARE,
         ...UNSERVED,

@@ -4,7 +4,7 @@ import {
     isInRoster,
     isSignedGreeting,
     statements,
-    toggleInSum,
+    toggleInChecksum,
 } from "@ecmw/crypto/communities";
 import { decode, encode } from "@ecmw/wire";
 import {
@@ -133,7 +133,7 @@ export function leave(
         if (member?.state !== MemberState.active) return;
         community.key_stale = 1;
         community.roster_size -= 1;
-        community.roster_sum = toggleInSum(community.roster_sum, key);
+        community.roster_sum = toggleInChecksum(community.roster_sum, key);
         await updateMember(tx, community, key, {
             ...UNSERVED,
             expires_day: expiryFrom(service.now()),

@@ -1,5 +1,5 @@
 import { equalBytes } from "@ecmw/crypto";
-import { toggleInSum } from "@ecmw/crypto/communities";
+import { toggleInChecksum } from "@ecmw/crypto/communities";
 import { encode } from "@ecmw/wire";
 import {
     type ActionOf,
@@ -100,7 +100,7 @@ export async function rotate(
         key_stale: 0,
         roster_root: action.roster,
         roster_size: keys.length,
-        roster_sum: keys.reduce(toggleInSum, 0),
+        roster_sum: keys.reduce(toggleInChecksum, 0),
     });
     await tx
         .deleteFrom("community_rosters")

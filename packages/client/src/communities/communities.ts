@@ -1,113 +1,206 @@
 import { EventEmitter } from "eventemitter3";
 
-import { toHex } from "@ecmw/crypto";
+import { type Primitives, toHex } from "@ecmw/crypto";
 import { postTag } from "@ecmw/crypto/communities";
 import { DAY } from "@ecmw/wire";
 import { communityRefusal } from "@ecmw/wire/communities";
 import { readMemberRows, type StoredTable } from "@ecmw/wire/privacy";
 
-import type { Account } from "../account.ts";
-import type { MessageRef } from "../conversations/index.ts";
-import type { Community } from "./community.ts";
-import type { Decision } from "./intents.ts";
-import type * as View from "./views.ts";
+import type { Contacts } from "../contacts/index.ts";
+import type { Chats, History, Mutes } from "../conversations/index.ts";
+import type { Database } from "../core/database/index.ts";
+import type { Clock } from "../core/platform.ts";
+import type { Sync } from "../core/sync/index.ts";
+import type { Tasks } from "../core/tasks/index.ts";
+import type { Http, Socket } from "../core/transport/index.ts";
+import type { Self } from "../identity/index.ts";
+import type { Settings } from "../settings/index.ts";
+import type {
+    ChannelFields,
+    ChannelView,
+    CommunityDetail,
+    CommunityEvents,
+    CommunityFields,
+    CommunitySummary,
+    CreateOrJoinResult,
+    InvitePreview,
+    InviteTerms,
+    InviteView,
+    MemberPage,
+    MemberQuery,
+    MemberView,
+    WriteOutcome,
+} from "./api/views.ts";
+import type { OwnerCommand } from "./writes/requests.ts";
 
-import { ChannelCarrier } from "./carrier.ts";
-import { conversationIdOf, placeOf } from "./charter.ts";
-import { Entrance } from "./entrance.ts";
-import { imageOf, sealImage } from "./images.ts";
+import { type MessageRef } from "../conversations/index.ts";
 import {
     parseChannelName,
     parseCommunityName,
     parseDescription,
     parseInviteTerms,
-} from "./input.ts";
-import { sendDeparture } from "./joining.ts";
-import { memberPage } from "./memberPages.ts";
-import { mentionsMe, NAMELESS, uncountMention } from "./mentions.ts";
-import { inviteKeysOf, planOf } from "./plans.ts";
-import { channelsOf, detailOf, invitesOf, summaryOf } from "./presenter.ts";
-import { memberships, writes } from "./records.ts";
-import { followMemberships, Registry } from "./registry.ts";
-import { Sweeper } from "./sweeper.ts";
-import { withoutServer } from "./troubles.ts";
-import { isEntrance } from "./writeQueue.ts";
+} from "./api/input.ts";
+import { ChannelCarrier } from "./channelCarrier.ts";
+import { Community } from "./community.ts";
+import { CommunityEraser } from "./eraser.ts";
+import { sealImage } from "./formats/image.ts";
+import { memberPage } from "./members/memberPage.ts";
+import { NAMELESS } from "./members/names.ts";
+import { NewMemberships } from "./newMemberships.ts";
+import { Mentions, uncountMention } from "./posts/mentions.ts";
+import { CommunityRegistry } from "./registry.ts";
+import {
+    conversationIdOf,
+    splitConversationId,
+} from "./state/conversationIds.ts";
+import { type Membership, syncedMemberships } from "./state/records.ts";
+import { applySyncedMemberships } from "./state/syncedMemberships.ts";
+import { QueryClient } from "./transport/queryClient.ts";
+import { falseIfUnavailable } from "./transport/refusals.ts";
+import { startsMembership } from "./writes/queue.ts";
+import { queuedWrites } from "./writes/records.ts";
 
-type Outcome = Promise<View.WriteOutcome>;
+type Outcome = Promise<WriteOutcome>;
+
+interface Deps {
+    chats: Chats;
+    clock: Clock;
+    contacts: Contacts;
+    db: Database;
+    history: History;
+    http: Http;
+    mutes: Mutes;
+    primitives: Primitives;
+    self: Self;
+    serverUrl: string;
+    settings: Settings;
+    socket: Socket;
+    sync: Sync;
+    tasks: Tasks;
+}
 
 /** The account's communities. Their channels are conversations, so `chats` and `history` serve the posts. */
-export class Communities extends EventEmitter<View.CommunityEvents> {
-    readonly #account: Account;
+export class Communities extends EventEmitter<CommunityEvents> {
     readonly #carrier: ChannelCarrier;
-    readonly #entrance: Entrance;
-    readonly #registry: Registry;
+    readonly #deps: Deps;
+    readonly #mentions: Mentions;
+    readonly #newMemberships: NewMemberships;
+    readonly #registry: CommunityRegistry;
 
-    constructor(account: Account) {
+    constructor(deps: Deps) {
         super();
-        this.#account = account;
-        const registry = new Registry(account, (event, id) =>
-            this.emit(event, id),
-        );
-        this.#registry = registry;
-        this.#carrier = new ChannelCarrier(registry, account.contacts);
-        this.#entrance = new Entrance(account, registry, new Sweeper(account));
-        account.chats.registerCarrier("channel", this.#carrier);
-        account.history.onDiscard(uncountMention);
+        this.#deps = deps;
+        const { chats, clock, contacts, db, history, http, mutes } = deps;
+        const { primitives, self, serverUrl, settings, socket, sync, tasks } =
+            deps;
+        const displayName = (): string => settings.values.displayName;
+        const queries = new QueryClient(socket, tasks);
+        const mentions = (this.#mentions = new Mentions({
+            db,
+            deviceId: self.device.id,
+            displayName,
+            ownKey: self.chatKey,
+            primitives,
+        }));
+        const newCommunity = (membership: Membership): Community =>
+            new Community(membership, {
+                announce: (event) => this.emit(event, membership.id),
+                chats,
+                clock,
+                db,
+                displayName,
+                history,
+                http,
+                isBlocked: (chatKey) =>
+                    contacts.relation(chatKey) === "blocked",
+                isOnline: () => socket.isReady,
+                mentions,
+                mutes,
+                primitives,
+                queries,
+                refreshServerTime: () => sync.now(),
+                self,
+                serverUrl,
+                tasks,
+            });
+        const registry = (this.#registry = new CommunityRegistry({
+            announceChange: (id) => this.emit("change", id),
+            db,
+            newCommunity,
+            settings,
+            socket,
+            sync,
+            tasks,
+        }));
+        this.#carrier = new ChannelCarrier({
+            contacts,
+            history,
+            registry,
+            tasks,
+        });
+        const eraser = new CommunityEraser({ db, history, tasks });
+        this.#newMemberships = new NewMemberships({
+            clock,
+            db,
+            eraser,
+            history,
+            http,
+            primitives,
+            registry,
+            self,
+            serverUrl,
+        });
+        chats.registerCarrier("channel", this.#carrier);
+        history.onDiscard(uncountMention);
     }
 
-    async addChannel(id: string, fields: View.ChannelFields): Outcome {
+    async addChannel(id: string, fields: ChannelFields): Outcome {
         const name = parseChannelName(fields.name);
-        return this.#decide(id, `Add #${name}`, {
+        return this.#submitCommand(id, `Add #${name}`, {
             type: "addChannel",
-            id: toHex(this.#account.primitives.randomBytes(8)),
+            id: toHex(this.#deps.primitives.randomBytes(8)),
             name,
             ownerOnly: fields.ownerOnly ?? false,
         });
     }
 
     /** Known for every post once its channel has been opened. */
-    author(
-        conversationId: string,
-        senderKey: string,
-    ): undefined | View.MemberView {
+    author(conversationId: string, senderKey: string): undefined | MemberView {
         return this.#carrier.authorOf(conversationId, senderKey);
     }
 
-    channel(conversationId: string): undefined | View.ChannelView {
-        const community = this.#registry.ofConversation(conversationId);
-        return (
-            community &&
-            channelsOf(community).find(
-                (each) => each.conversationId === conversationId,
-            )
-        );
+    channel(conversationId: string): undefined | ChannelView {
+        return this.#registry
+            .ofConversation(conversationId)
+            ?.presenter.channels()
+            .find((each) => each.conversationId === conversationId);
     }
 
-    create(fields: View.CommunityFields): Promise<View.CreateOrJoinResult> {
-        return this.#entrance.create(fields);
+    create(fields: CommunityFields): Promise<CreateOrJoinResult> {
+        return this.#newMemberships.create(fields);
     }
 
-    /** Null if it has to wait for the network. */
+    /** Returns null if the invite is queued until the server can be reached. */
     async createInvite(
         id: string,
-        { lifetime = 7 * DAY, maxUses = null }: View.InviteTerms = {},
-    ): Promise<null | View.InviteView> {
-        const community = this.#registry.require(id);
-        const salt = toHex(community.primitives.randomBytes(16));
+        { lifetime = 7 * DAY, maxUses = null }: InviteTerms = {},
+    ): Promise<null | InviteView> {
+        const { invites } = this.#registry.require(id);
+        const salt = toHex(this.#deps.primitives.randomBytes(16));
         const terms = parseInviteTerms({ lifetime, maxUses });
-        await this.#decide(id, "Make an invite", {
+        await this.#submitCommand(id, "Make an invite", {
             type: "invite",
             salt,
             ...terms,
         });
-        const key = toHex(inviteKeysOf(community, salt).signing.publicKey);
-        return invitesOf(community).find((each) => each.key === key) ?? null;
+        const key = toHex(invites.publicKeyOf(salt));
+        return invites.views().find((each) => each.key === key) ?? null;
     }
 
     async delete(id: string): Outcome {
-        const { isOwner, queue } = this.#registry.require(id);
-        if (!isOwner) throw communityRefusal("not_owner");
-        return queue.submit(
+        const { store, writeSender } = this.#registry.require(id);
+        if (!store.isOwner) throw communityRefusal("not_owner");
+        return writeSender.submit(
             { type: "leave", deletes: true },
             "Delete the community",
         );
@@ -115,19 +208,19 @@ export class Communities extends EventEmitter<View.CommunityEvents> {
 
     deleteChannel(id: string, channelId: string): Outcome {
         const label = `Delete ${this.#titleOf(id, channelId)}`;
-        return this.#decide(id, label, {
+        return this.#submitCommand(id, label, {
             type: "deleteChannel",
             id: channelId,
         });
     }
 
-    /** For everyone, and from the server. */
+    /** The owner's deletion of anyone's post, for every member and from the server. */
     async deletePost(ref: MessageRef): Outcome {
-        const { history, primitives } = this.#account;
+        const { history, primitives } = this.#deps;
         const { id, senderKey } = ref;
-        const { channel, community } = placeOf(ref.conversationId);
+        const { channel, community } = splitConversationId(ref.conversationId);
         const edit = (await history.get(ref))?.edit;
-        return this.#decide(community, "Delete a post", {
+        return this.#submitCommand(community, "Delete a post", {
             type: "erase",
             post: { channel, id, senderKey },
             tags: (edit ? [id, edit.id] : [id]).map((each) =>
@@ -136,133 +229,152 @@ export class Communities extends EventEmitter<View.CommunityEvents> {
         });
     }
 
-    detail(id: string): undefined | View.CommunityDetail {
-        const community = this.#shown().find((each) => each.id === id);
-        return community && detailOf(community);
+    detail(id: string): undefined | CommunityDetail {
+        return this.#shown()
+            .find(({ store }) => store.id === id)
+            ?.presenter.detail();
     }
 
     /** Cancels a write that waits, or clears one that was refused. */
     async dismiss(writeId: string): Promise<void> {
-        const write = this.#account.db.peek(writes, writeId);
+        const write = this.#deps.db.peek(queuedWrites, writeId);
         const community = write && this.#registry.get(write.community);
         if (!community) return;
-        if (isEntrance(write) && community.seat.state === "new")
-            await this.leave(community.id);
-        else await community.transact((tx) => tx.delete(writes, writeId));
-        community.queue.wake();
+        const { store, writeSender } = community;
+        if (startsMembership(write) && store.membership.state === "new")
+            await this.leave(store.id);
+        else await store.transact((tx) => tx.delete(queuedWrites, writeId));
+        writeSender.sendNow();
     }
 
     async edit(
         id: string,
-        { description, image, name }: Partial<View.CommunityFields>,
+        { description, image, name }: Partial<CommunityFields>,
     ): Outcome {
-        return this.#decide(id, "Edit the community", {
+        return this.#submitCommand(id, "Edit the community", {
             type: "edit",
             name: name === undefined ? name : parseCommunityName(name),
             description: description && parseDescription(description),
-            image: image && sealImage(this.#account.primitives, image),
+            image: image && sealImage(this.#deps.primitives, image),
         });
     }
 
     async editChannel(
         id: string,
         channelId: string,
-        { name, ownerOnly }: Partial<View.ChannelFields>,
+        { name, ownerOnly }: Partial<ChannelFields>,
     ): Outcome {
-        return this.#decide(id, `Change ${this.#titleOf(id, channelId)}`, {
-            type: "editChannel",
-            id: channelId,
-            name: name === undefined ? name : parseChannelName(name),
-            ownerOnly,
-        });
+        return this.#submitCommand(
+            id,
+            `Change ${this.#titleOf(id, channelId)}`,
+            {
+                type: "editChannel",
+                id: channelId,
+                name: name === undefined ? name : parseChannelName(name),
+                ownerOnly,
+            },
+        );
     }
 
     async image(id: string): Promise<null | Uint8Array> {
         const community = this.#registry.get(id);
-        return community ? imageOf(community) : null;
+        return community ? community.image.read() : null;
     }
 
-    join(link: string): Promise<View.CreateOrJoinResult> {
-        return this.#entrance.join(link);
+    join(link: string): Promise<CreateOrJoinResult> {
+        return this.#newMemberships.join(link);
     }
 
-    /** It also takes a community that has ended off the list. Either way its posts leave this device. */
+    /** Also dismisses a community that was deleted, or that removed this person. Either way its posts are erased from this device. */
     async leave(id: string): Outcome {
-        const { isMember, isOwner, queue } = this.#registry.require(id);
+        const { store, writeSender } = this.#registry.require(id);
+        const { isMember, isOwner } = store;
         if (isOwner && isMember) throw communityRefusal("owner_stays");
-        return queue.submit({ type: "leave", deletes: isOwner }, "Leave");
+        return writeSender.submit({ type: "leave", deletes: isOwner }, "Leave");
     }
 
-    /** For deleting the account: deletes the owned ones, and leaves the rest without a card. It never queues. */
+    /** For deleting the account: deletes the owned communities, and leaves the others with their cards dropped. It fails offline. */
     async leaveAll(): Promise<void> {
-        const { db, sync } = this.#account;
+        const { db, sync } = this.#deps;
         await sync.now();
-        await db.transact(followMemberships);
-        for (const community of this.#registry.all) {
-            await sendDeparture(community, { dropCard: true });
-            await db.transact((tx) => tx.delete(memberships, community.id));
+        await db.transact(applySyncedMemberships);
+        for (const { requests, store } of this.#registry.all) {
+            await requests.leaveOrDelete({ dropCard: true });
+            await db.transact((tx) => tx.delete(syncedMemberships, store.id));
         }
     }
 
     /** Oldest first. */
-    list(): View.CommunitySummary[] {
+    list(): CommunitySummary[] {
         return this.#shown()
-            .map(summaryOf)
+            .map(({ presenter }) => presenter.summary())
             .sort((a, b) => a.joinedAt - b.joinedAt);
     }
 
-    async members(
-        id: string,
-        query: View.MemberQuery = {},
-    ): Promise<View.MemberPage> {
-        return memberPage(this.#registry.require(id), query);
+    async members(id: string, query: MemberQuery = {}): Promise<MemberPage> {
+        const { controlLog, members, roster, store } =
+            this.#registry.require(id);
+        return memberPage({ controlLog, members, roster, store }, query);
     }
 
     mentionsMe(body: string): boolean {
-        return mentionsMe(this.#account, body);
+        return this.#mentions.isIn(body);
     }
 
-    preview(link: string): Promise<View.InvitePreview> {
-        return this.#entrance.preview(link);
+    preview(link: string): Promise<InvitePreview> {
+        return this.#newMemberships.preview(link);
     }
 
     /** Bans them, replaces the key and revokes every invite. */
     async removeMember(id: string, key: string): Outcome {
-        const { people } = this.#registry.require(id);
-        await people.load();
-        if (!people.get(key)) await people.check([key]).catch(withoutServer);
-        const { chatKey = null, name = "" } = people.get(key) ?? {};
+        const { members } = this.#registry.require(id);
+        await members.load();
+        if (!members.get(key))
+            await members.verify([key]).catch(falseIfUnavailable);
+        const { chatKey = null, name = "" } = members.get(key) ?? {};
         const label = `Remove ${name || NAMELESS}`;
-        return this.#decide(id, label, { type: "remove", key, chatKey, name });
+        return this.#submitCommand(id, label, {
+            type: "remove",
+            key,
+            chatKey,
+            name,
+        });
     }
 
     revokeInvite(id: string, key: string): Outcome {
-        return this.#decide(id, "Revoke an invite", { type: "revoke", key });
+        return this.#submitCommand(id, "Revoke an invite", {
+            type: "revoke",
+            key,
+        });
     }
 
     /** The server's rows that name this account's key in one community. */
     async serverTables(id: string): Promise<StoredTable[]> {
-        const proof = this.#registry.require(id).keys.signing;
-        return (await this.#account.http.call(readMemberRows, { proof }))
-            .tables;
+        const proof = this.#registry.require(id).credentials.keys.signing;
+        return (await this.#deps.http.call(readMemberRows, { proof })).tables;
     }
 
     setMuted(id: string, muted: boolean): Promise<void> {
-        return this.#account.mutes.set(id, muted);
+        return this.#deps.mutes.set(id, muted);
     }
 
     unban(id: string, key: string): Outcome {
-        return this.#decide(id, "Lift a ban", { type: "unban", key });
+        return this.#submitCommand(id, "Lift a ban", { type: "unban", key });
     }
 
-    async #decide(id: string, label: string, decision: Decision): Outcome {
-        const community = this.#registry.require(id);
-        const { charter, isOwner, queue } = community;
+    async #submitCommand(
+        id: string,
+        label: string,
+        command: OwnerCommand,
+    ): Outcome {
+        const { planner, queue, store, writeSender } =
+            this.#registry.require(id);
+        const { isOwner, state } = store;
         if (!isOwner) throw communityRefusal("not_owner");
-        // Offline too, what is bound to be refused is refused at once.
-        if (charter && queue.all.length === 0)
-            planOf(community, { charter, damaged: false }, decision);
-        return queue.submit(decision, label);
+        // Planning throws for a command that is not allowed, so that shows at once, even offline.
+        if (state && queue.all.length === 0)
+            planner.plan({ damaged: false, state }, command);
+        return writeSender.submit(command, label);
     }
 
     #shown(): Community[] {

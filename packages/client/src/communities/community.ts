@@ -1,127 +1,294 @@
-import { type Primitives, toHex } from "@ecmw/crypto";
-import { type MemberKeys, memberKeys } from "@ecmw/crypto/communities";
-import { Refusal } from "@ecmw/wire";
-import { communityRefusal } from "@ecmw/wire/communities";
+import type { Primitives } from "@ecmw/crypto";
 
-import type { Account } from "../account.ts";
-import type { Transaction } from "../core/database/index.ts";
-import type { Job } from "../core/tasks/index.ts";
+import { memberKeys } from "@ecmw/crypto/communities";
+import { LOG_START } from "@ecmw/wire/communities";
+
+import type { Chats, History, Mutes } from "../conversations/index.ts";
+import type { Database } from "../core/database/index.ts";
+import type { Clock } from "../core/platform.ts";
+import type { Tasks } from "../core/tasks/index.ts";
+import type { Http } from "../core/transport/index.ts";
 import type { Self } from "../identity/index.ts";
-import type { Charter, Invite } from "./charter.ts";
-import type { Signer } from "./formats.ts";
-import type { Line } from "./line.ts";
-import type { CommunityEvents } from "./views.ts";
+import type { CommunityEvents } from "./api/views.ts";
+import type { Mentions } from "./posts/mentions.ts";
+import type { Membership } from "./state/records.ts";
+import type { QueryClient } from "./transport/queryClient.ts";
 
-import { OfflineError } from "../core/errors.ts";
-import { Feed } from "./feed.ts";
-import { Follower } from "./follower.ts";
-import { People } from "./people.ts";
-import { Poster } from "./poster.ts";
-import { charters, type Seat, seats } from "./records.ts";
-import { Roster } from "./roster.ts";
-import { Steward } from "./steward.ts";
-import { WriteQueue } from "./writeQueue.ts";
+import { ServerRecovery } from "./controlLog/serverRecovery.ts";
+import { ControlLogSync } from "./controlLog/sync.ts";
+import { type MemberCredentials, memberKeyOf } from "./formats/sealing.ts";
+import { joinByInvite } from "./invites/joining.ts";
+import { OpenInvites } from "./invites/openInvites.ts";
+import { Roster } from "./members/roster.ts";
+import { VerifiedMembers } from "./members/verifiedMembers.ts";
+import { ControlLogWriter } from "./moderation/controlLogWriter.ts";
+import { repeatLostRemovals } from "./moderation/lostRemovals.ts";
+import { OwnerMaintenance } from "./moderation/ownerMaintenance.ts";
+import { RecordPlanner } from "./moderation/planner.ts";
+import { RekeyRecipients } from "./moderation/rekeyRecipients.ts";
+import { PostLogSync } from "./posts/postLogSync.ts";
+import { PostReceiver } from "./posts/receiver.ts";
+import { postLogProgress } from "./posts/records.ts";
+import { PostSender } from "./posts/sender.ts";
+import { CommunityPresenter } from "./presenter.ts";
+import { CommunityStore } from "./state/store.ts";
+import { ImageCache } from "./transport/images.ts";
+import { CommunityJobs } from "./transport/jobs.ts";
+import { MemberRequests } from "./transport/memberRequests.ts";
+import { WriteQueue } from "./writes/queue.ts";
+import { WriteSender } from "./writeSender.ts";
 
-/** One community's parts on this device, and what they share. */
-export class Community implements Signer {
-    readonly account: Account;
-    readonly announce: (event: keyof CommunityEvents) => void;
-    readonly feed: Feed;
-    readonly follower: Follower;
-    readonly id: string;
-    /** This account's member key, in hex. */
-    readonly key: string;
-    readonly keys: MemberKeys;
-    readonly line: Line;
-    readonly people: People;
-    readonly poster: Poster;
-    readonly primitives: Primitives;
+interface Deps {
+    announce: (event: keyof CommunityEvents) => void;
+    chats: Chats;
+    clock: Clock;
+    db: Database;
+    displayName: () => string;
+    history: History;
+    http: Http;
+    isBlocked: (chatKey: string) => boolean;
+    isOnline: () => boolean;
+    mentions: Mentions;
+    mutes: Mutes;
+    primitives: Primitives;
+    queries: QueryClient;
+    refreshServerTime: () => Promise<unknown>;
+    self: Self;
+    serverUrl: string;
+    tasks: Tasks;
+}
+
+/** Makes one community's parts, folder by folder, and connects their events. No part is given this object. */
+export class Community {
+    readonly controlLog: ControlLogSync;
+    readonly credentials: MemberCredentials;
+    readonly image: ImageCache;
+    readonly invites: OpenInvites;
+    readonly jobs: CommunityJobs;
+    /** Null for anyone but the owner. */
+    readonly maintenance: null | OwnerMaintenance;
+    readonly members: VerifiedMembers;
+    readonly planner: RecordPlanner;
+    readonly postLog: PostLogSync;
+    readonly postSender: PostSender;
+    readonly presenter: CommunityPresenter;
     readonly queue: WriteQueue;
+    readonly requests: MemberRequests;
     readonly roster: Roster;
-    /** As last committed. */
-    seat: Seat;
-    readonly self: Self;
-    /** Only the owner has one. */
-    readonly steward: null | Steward;
-    readonly #jobs: Job[] = [];
+    readonly store: CommunityStore;
+    readonly writeSender: WriteSender;
 
-    constructor(
-        account: Account,
-        line: Line,
-        seat: Seat,
-        announce: Community["announce"],
-    ) {
-        const { primitives, self } = account;
-        this.account = account;
-        this.announce = announce;
-        this.id = seat.id;
-        this.keys = memberKeys(primitives, self.accountSecret, seat.salt);
-        this.key = toHex(this.keys.signing.publicKey);
-        this.line = line;
-        this.primitives = primitives;
-        this.seat = seat;
-        this.self = self;
-        this.follower = new Follower(this);
-        this.people = new People(this);
-        this.roster = new Roster(this);
-        this.feed = new Feed(this);
-        this.poster = new Poster(this);
-        this.queue = new WriteQueue(this);
-        this.steward = seat.salt === seat.id ? null : new Steward(this);
-    }
+    constructor(membership: Membership, deps: Deps) {
+        const { announce, chats, clock, db, displayName, history, http } = deps;
+        const { isBlocked, isOnline, mentions, mutes, primitives } = deps;
+        const { queries, refreshServerTime, self, serverUrl, tasks } = deps;
+        const { accountSecret, chatKey: ownKey, mailbox } = self;
+        const { id, salt } = membership;
+        const keys = memberKeys(primitives, accountSecret, salt);
+        const credentials = (this.credentials = { id, keys, primitives, self });
+        const store = (this.store = new CommunityStore(db, membership));
 
-    get charter(): Charter | undefined {
-        return this.account.db.peek(charters, this.id);
-    }
+        const jobs = (this.jobs = new CommunityJobs({
+            canRun: () => isOnline() && !store.isGone,
+            clock,
+            random: primitives,
+            tasks,
+        }));
+        jobs.on("refusal", () => announce("change"));
+        const requests = (this.requests = new MemberRequests({
+            credentials,
+            displayName,
+            http,
+            mailbox,
+            queries,
+            store,
+        }));
+        const image = (this.image = new ImageCache({
+            db,
+            http,
+            primitives,
+            store,
+        }));
+        const queue = (this.queue = new WriteQueue(db, id));
 
-    get isMember(): boolean {
-        return this.seat.state === "member";
-    }
-
-    get isOwner(): boolean {
-        return this.steward !== null;
-    }
-
-    isSpent({ expiresAt, key, maxUses }: Invite): boolean {
-        return (
-            (expiresAt ?? Infinity) <= this.account.http.serverNow() ||
-            (maxUses ?? Infinity) <= (this.seat.inviteUses[key] ?? 0)
-        );
-    }
-
-    /** Work that runs while online. Whatever the server refuses is tried again later. */
-    job(work: () => Promise<void>): Job {
-        const { socket, tasks } = this.account;
-        const job = tasks.job(async () => {
-            try {
-                if (socket.isReady && this.seat.state !== "gone") await work();
-            } catch (error) {
-                throw error instanceof Refusal ? new OfflineError() : error;
-            }
+        const recovery = new ServerRecovery({
+            db,
+            http,
+            jobs,
+            requests,
+            signingKey: keys.signing,
+            store,
         });
-        this.#jobs.push(job);
-        return job;
-    }
-
-    /** Refused once the community is being erased, so that nothing of it comes back. */
-    transact<Result>(
-        work: (tx: Transaction, seat: Seat) => Promise<Result> | Result,
-    ): Promise<Result> {
-        return this.account.db.transact((tx) => {
-            const seat = tx.peek(seats, this.id);
-            if (!seat || seat.state === "gone" || this.seat.state === "gone")
-                throw communityRefusal("not_member");
-            return work(tx, seat);
+        const controlLog = (this.controlLog = new ControlLogSync({
+            clock,
+            credentials,
+            db,
+            history,
+            jobs,
+            newestPost: () => db.peek(postLogProgress, id)?.newest ?? LOG_START,
+            queries,
+            recovery,
+            requests,
+            store,
+        }));
+        controlLog.on("problem", (problem) => {
+            announce("change");
+            if (problem === null) jobs.wakeAll();
         });
-    }
 
-    update(change: Partial<Seat>): Promise<void> {
-        return this.transact((tx, seat) =>
-            tx.put(seats, { ...seat, ...change }),
-        );
-    }
+        const members = (this.members = new VerifiedMembers({
+            clock,
+            controlLog,
+            credentials,
+            db,
+            displayName,
+            http,
+            store,
+        }));
+        members.on("ownerVerified", () => announce("change"));
+        members.on("rename", () => announce("members"));
+        const roster = (this.roster = new Roster({
+            clock,
+            controlLog,
+            credentials,
+            db,
+            store,
+        }));
+        controlLog.on("roster", (summary) => roster.receiveSummary(summary));
 
-    wake(): void {
-        for (const job of this.#jobs) job.wake();
+        const sender = (this.postSender = new PostSender({
+            clock,
+            controlLog,
+            credentials,
+            db,
+            history,
+            isOnline,
+            queue,
+            store,
+        }));
+        const receiver = new PostReceiver({
+            chats,
+            clock,
+            isBlocked,
+            members,
+            mentions,
+            mutes,
+            ownKey,
+            primitives,
+            sender,
+            store,
+            tasks,
+        });
+        const postLog = (this.postLog = new PostLogSync({
+            clock,
+            controlLog,
+            db,
+            history,
+            jobs,
+            primitives,
+            receiver,
+            rosterVersion: () => roster.summary?.version,
+            sender,
+            store,
+        }));
+        controlLog.on("stale", postLog.wake);
+
+        const invites = (this.invites = new OpenInvites({
+            clock,
+            credentials,
+            serverNow: () => http.serverNow(),
+            serverUrl,
+            store,
+        }));
+
+        const planner = (this.planner = new RecordPlanner({
+            invites,
+            ownMemberKey: memberKeyOf(credentials),
+            primitives,
+            roster,
+        }));
+        const rekeyRecipients = new RekeyRecipients({
+            clock,
+            credentials,
+            http,
+            roster,
+            store,
+        });
+        const writer = new ControlLogWriter({
+            clock,
+            controlLog,
+            credentials,
+            http,
+            image,
+            invites,
+            planner,
+            rekeyRecipients,
+        });
+        const writeSender = (this.writeSender = new WriteSender({
+            clock,
+            controlLog,
+            db,
+            isOnline,
+            jobs,
+            joinByInvite: (secret) =>
+                joinByInvite(
+                    {
+                        accountSecret,
+                        clock,
+                        credentials,
+                        http,
+                        requests,
+                        store,
+                    },
+                    secret,
+                ),
+            members,
+            postSender: sender,
+            primitives,
+            queue,
+            requests,
+            store,
+            writer,
+        }));
+        sender.on("requeued", writeSender.wake);
+        const maintenance = (this.maintenance = store.isOwner
+            ? new OwnerMaintenance({
+                  controlLog,
+                  db,
+                  invites,
+                  jobs,
+                  members,
+                  planner,
+                  refreshServerTime,
+                  rekeyRecipients,
+                  roster,
+                  store,
+                  tasks,
+                  writer,
+              })
+            : null);
+        if (store.isOwner)
+            controlLog.on("fork", (tx, before, after) => {
+                repeatLostRemovals(tx, credentials, before, after);
+                tx.afterCommit(writeSender.wake);
+            });
+        roster.on("change", () => {
+            postLog.wake();
+            maintenance?.wake();
+            announce("change");
+            announce("members");
+        });
+
+        this.presenter = new CommunityPresenter({
+            history,
+            invites,
+            members,
+            mentions,
+            mutes,
+            queue,
+            roster,
+            serverNotice: () => controlLog.problem ?? jobs.refusal,
+            store,
+        });
     }
 }

@@ -1,4 +1,4 @@
+export * from "./api/input.ts";
+export * from "./api/views.ts";
 export * from "./communities.ts";
-export * from "./input.ts";
-export * from "./link.ts";
-export * from "./views.ts";
+export * from "./formats/inviteLink.ts";

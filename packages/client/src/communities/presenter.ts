@@ -1,134 +1,138 @@
 import { toHex } from "@ecmw/crypto";
-import { inviteSecret } from "@ecmw/crypto/communities";
 import { communityRefusal } from "@ecmw/wire/communities";
 
-import type { Community } from "./community.ts";
+import type { History, Mutes } from "../conversations/index.ts";
 import type {
     ChannelView,
     CommunityDetail,
     CommunitySummary,
-    InviteView,
-} from "./views.ts";
+} from "./api/views.ts";
+import type { OpenInvites } from "./invites/openInvites.ts";
+import type { Roster } from "./members/roster.ts";
+import type { VerifiedMembers } from "./members/verifiedMembers.ts";
+import type { Mentions } from "./posts/mentions.ts";
+import type { CommunityStore } from "./state/store.ts";
+import type { WriteQueue } from "./writes/queue.ts";
 
-import { conversationIdOf } from "./charter.ts";
-import { formatInviteLink } from "./link.ts";
-import { mentionCountOf } from "./mentions.ts";
-import { REMOVED } from "./poster.ts";
-import { isEntrance } from "./writeQueue.ts";
+import { readOnlyReason, REMOVED } from "./posts/permissions.ts";
+import { conversationIdOf } from "./state/conversationIds.ts";
+import { startsMembership } from "./writes/queue.ts";
 
-function statusOf({
-    charter,
-    follower,
-    queue,
-    seat,
-}: Community): Pick<CommunitySummary, "notice" | "status"> {
-    const entrance = queue.all.findLast(isEntrance);
-    if (entrance?.refusal === null)
-        return entrance.intent.type === "create"
-            ? {
-                  status: "creating",
-                  notice: "It will be created once the server can be reached.",
-              }
-            : {
-                  status: "joining",
-                  notice: "You will join once the server can be reached.",
-              };
-    switch (seat.state) {
-        case "deleted":
-            return {
-                status: "deleted",
-                notice: communityRefusal("community_deleted").message,
-            };
-        case "new":
-            return { status: "refused", notice: entrance?.refusal ?? null };
-        case "removed":
-            return { status: "removed", notice: REMOVED };
-        default:
-            return {
-                status: charter ? "member" : "loading",
-                notice: follower.trouble,
-            };
+interface Deps {
+    history: History;
+    invites: OpenInvites;
+    members: VerifiedMembers;
+    mentions: Mentions;
+    mutes: Mutes;
+    queue: WriteQueue;
+    roster: Roster;
+    /** What is wrong between this device and the server, if anything is. */
+    serverNotice: () => null | string;
+    store: CommunityStore;
+}
+
+/** Builds the views of one community that screens show. */
+export class CommunityPresenter {
+    readonly #deps: Deps;
+
+    constructor(deps: Deps) {
+        this.#deps = deps;
     }
-}
 
-export function channelsOf(community: Community): ChannelView[] {
-    const { account, charter, id: communityId, poster } = community;
-    return (charter?.channels ?? []).map(({ id, name, ownerOnly }) => {
-        const conversationId = conversationIdOf(communityId, id);
+    channels(): ChannelView[] {
+        const { history, mentions, mutes, store } = this.#deps;
+        return (store.state?.channels ?? []).map(({ id, name, ownerOnly }) => {
+            const conversationId = conversationIdOf(store.id, id);
+            return {
+                communityId: store.id,
+                conversationId,
+                id,
+                mentionCount: mentions.unreadIn(conversationId),
+                muted: mutes.has(conversationId),
+                name,
+                ownerOnly,
+                readOnlyReason: readOnlyReason(store, id),
+                unreadCount:
+                    history.conversation(conversationId)?.unreadCount ?? 0,
+            };
+        });
+    }
+
+    detail(): CommunityDetail {
+        const { invites, members, queue, store } = this.#deps;
+        const { isOwner, state } = store;
         return {
-            communityId,
-            conversationId,
-            id,
-            mentionCount: mentionCountOf(account, conversationId),
-            muted: account.mutes.has(conversationId),
-            name,
-            ownerOnly,
-            readOnlyReason: poster.refusalIn(id),
-            unreadCount:
-                account.history.conversation(conversationId)?.unreadCount ?? 0,
+            ...this.summary(),
+            bans: (state?.bans ?? [])
+                .filter(({ lifted }) => isOwner && !lifted)
+                .map((ban) => members.viewOf(ban)),
+            channels: this.channels(),
+            invites: invites.views(),
+            ownerChatKey:
+                (state && members.get(toHex(state.ownerKey))?.chatKey) ?? null,
+            writes: queue.all.map(({ id, label, refusal }) => ({
+                id,
+                label,
+                refusal,
+            })),
         };
-    });
-}
+    }
 
-export function invitesOf(community: Community): InviteView[] {
-    const { account, charter, id, isOwner, keys, primitives, seat } = community;
-    const open = isOwner && community.isMember ? (charter?.invites ?? []) : [];
-    return open
-        .filter((invite) => !community.isSpent(invite))
-        .reverse()
-        .map(({ expiresAt, key, maxUses, salt }) => ({
-            expiresAt,
-            key,
-            link: formatInviteLink(
-                {
-                    communityId: id,
-                    secret: inviteSecret(primitives, keys, salt),
-                },
-                account.config.serverUrl,
-            ),
-            maxUses,
-            uses: seat.inviteUses[key] ?? 0,
-        }));
-}
-
-export function summaryOf(community: Community): CommunitySummary {
-    const { account, charter, id, isOwner, roster, seat } = community;
-    const channels = channelsOf(community);
-    return {
-        ...statusOf(community),
-        description: charter?.description ?? "",
-        id,
-        imageId: charter?.image ? toHex(charter.image.hash) : null,
-        isOwner,
-        joinedAt: seat.joinedAt,
-        memberCount: roster.summary?.size ?? seat.size,
-        mentionCount: channels.reduce(
-            (sum, each) => sum + each.mentionCount,
-            0,
-        ),
-        muted: account.mutes.has(id),
-        name: charter?.name ?? seat.name,
-        unreadCount: channels
-            .filter(({ muted }) => !muted)
-            .reduce((sum, each) => sum + each.unreadCount, 0),
-    };
-}
-
-export function detailOf(community: Community): CommunityDetail {
-    const { charter, isOwner, people, queue } = community;
-    return {
-        ...summaryOf(community),
-        bans: (charter?.bans ?? [])
-            .filter(({ lifted }) => isOwner && !lifted)
-            .map((ban) => people.viewOf(ban)),
-        channels: channelsOf(community),
-        invites: invitesOf(community),
-        ownerChatKey:
-            (charter && people.get(toHex(charter.ownerKey))?.chatKey) ?? null,
-        writes: queue.all.map(({ id, label, refusal }) => ({
+    summary(): CommunitySummary {
+        const { mutes, roster, store } = this.#deps;
+        const { id, isOwner, membership, state } = store;
+        const channels = this.channels();
+        return {
+            ...this.#status(),
+            description: state?.description ?? "",
             id,
-            label,
-            refusal,
-        })),
-    };
+            imageId: state?.image ? toHex(state.image.hash) : null,
+            isOwner,
+            joinedAt: membership.joinedAt,
+            memberCount: roster.summary?.size ?? membership.size,
+            mentionCount: channels.reduce(
+                (sum, each) => sum + each.mentionCount,
+                0,
+            ),
+            muted: mutes.has(id),
+            name: state?.name ?? membership.name,
+            unreadCount: channels
+                .filter(({ muted }) => !muted)
+                .reduce((sum, each) => sum + each.unreadCount, 0),
+        };
+    }
+
+    #status(): Pick<CommunitySummary, "notice" | "status"> {
+        const { queue, serverNotice, store } = this.#deps;
+        const createOrJoin = queue.all.findLast(startsMembership);
+        if (createOrJoin?.refusal === null)
+            return createOrJoin.intent.type === "create"
+                ? {
+                      status: "creating",
+                      notice: "It will be created once the server can be reached.",
+                  }
+                : {
+                      status: "joining",
+                      notice: "You will join once the server can be reached.",
+                  };
+        switch (store.membership.state) {
+            case "deleted":
+                return {
+                    status: "deleted",
+                    notice: communityRefusal("community_deleted").message,
+                };
+            case "new":
+                return {
+                    status: "refused",
+                    notice: createOrJoin?.refusal ?? null,
+                };
+            case "removed":
+                return { status: "removed", notice: REMOVED };
+            default:
+                return {
+                    status: store.state ? "member" : "loading",
+                    notice: serverNotice(),
+                };
+        }
+    }
 }

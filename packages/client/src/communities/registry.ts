@@ -6,63 +6,56 @@ import {
     rosterFrame,
 } from "@ecmw/wire/communities";
 
-import type { Account } from "../account.ts";
-import type { Transaction } from "../core/database/index.ts";
-import type { CommunityEvents } from "./views.ts";
+import type { Database } from "../core/database/index.ts";
+import type { Sync } from "../core/sync/index.ts";
+import type { Tasks } from "../core/tasks/index.ts";
+import type { Socket } from "../core/transport/index.ts";
+import type { Settings } from "../settings/index.ts";
+import type { Community } from "./community.ts";
 
 import { conversations, muteRecords, timers } from "../conversations/index.ts";
-import { placeOf } from "./charter.ts";
-import { Community } from "./community.ts";
-import { Line } from "./line.ts";
+import { unreadMentions } from "./posts/records.ts";
+import { splitConversationId } from "./state/conversationIds.ts";
 import {
-    charters,
+    communityStates,
+    type Membership,
     memberships,
-    mentions,
-    newSeat,
-    type Seat,
-    seats,
-    writes,
-} from "./records.ts";
+    syncedMemberships,
+} from "./state/records.ts";
+import { applySyncedMemberships } from "./state/syncedMemberships.ts";
+import { queuedWrites } from "./writes/records.ts";
 
-type Announce = (event: keyof CommunityEvents, id: string) => void;
-
-/** Gives each seat the news of this account's other devices. */
-export function followMemberships(tx: Transaction): void {
-    for (const membership of tx.all(memberships)) {
-        const seat = tx.peek(seats, membership.id);
-        if (!seat) tx.put(seats, newSeat(membership, "member"));
-        else if (seat.state !== "gone" && seat.joinedAt !== membership.joinedAt)
-            tx.put(seats, { ...seat, ...membership, state: "member" });
-    }
-    for (const seat of tx.all(seats)) {
-        const isSettled = seat.state !== "new" && seat.state !== "gone";
-        if (isSettled && !tx.peek(memberships, seat.id))
-            tx.put(seats, { ...seat, state: "gone" });
-    }
+interface Deps {
+    announceChange: (communityId: string) => void;
+    db: Database;
+    newCommunity: (membership: Membership) => Community;
+    settings: Settings;
+    socket: Socket;
+    sync: Sync;
+    tasks: Tasks;
 }
 
-/** Keeps a `Community` running for each seat, and hands it the frames and changes that concern it. */
-export class Registry {
-    readonly #account: Account;
-    readonly #announce: Announce;
-    readonly #line: Line;
+/** Keeps a `Community` running for each membership, and passes it the frames and database changes that concern it. */
+export class CommunityRegistry {
+    readonly #deps: Deps;
     readonly #running = new Map<string, Community>();
 
-    constructor(account: Account, announce: Announce) {
-        this.#account = account;
-        this.#announce = announce;
-        this.#line = new Line(account);
-        const { db, sync, tasks } = account;
-        for (const seat of db.all(seats)) this.#seat(seat);
-        sync.register(memberships, { rank: ({ joinedAt }) => joinedAt });
-        this.#hearSocket();
-        this.#hearRecords();
-        tasks.onStop(() => this.#each(({ queue }) => queue.release()));
+    constructor(deps: Deps) {
+        this.#deps = deps;
+        const { db, sync, tasks } = deps;
+        for (const membership of db.all(memberships)) this.#track(membership);
+        sync.register(syncedMemberships, { rank: ({ joinedAt }) => joinedAt });
+        this.#watchSocket();
+        this.#watchDatabase();
+        tasks.onStop(() =>
+            this.#each(({ writeSender }) => writeSender.releaseWaiting()),
+        );
         tasks.repeat(HOUR, async () => {
-            for (const { people, poster, steward } of this.all) {
-                steward?.wake();
-                await people.load();
-                await poster.forgetExpired();
+            for (const { maintenance, members, postSender } of this.all) {
+                // An invite may have expired.
+                maintenance?.wake();
+                await members.load();
+                await postSender.forgetExpired();
             }
         });
     }
@@ -76,7 +69,7 @@ export class Registry {
     }
 
     ofConversation(conversationId: string): Community | undefined {
-        return this.get(placeOf(conversationId).community);
+        return this.get(splitConversationId(conversationId).community);
     }
 
     require(id: string): Community {
@@ -89,25 +82,55 @@ export class Registry {
         this.#running.forEach(visit);
     }
 
-    #hearRecords(): void {
-        const { db, settings, tasks } = this.#account;
-        const follow = tasks.job(() => db.transact(followMemberships));
-        follow.wake();
-        db.watch(memberships, follow.wake);
-        db.watch(seats, (changes) => {
+    /** Starts, updates or stops the community of a membership. A new salt means new keys, so it starts a new one. */
+    #track(membership: Membership): void {
+        const { id, joinedAt, salt, state } = membership;
+        const running = this.get(id);
+        const before = running?.store.membership;
+        const hasSameKeys = before?.salt === salt;
+        if (running)
+            running.store.membership = hasSameKeys
+                ? membership
+                : { ...membership, state: "gone" };
+        if (state === "gone") {
+            this.#running.delete(id);
+            return;
+        }
+        const community =
+            running && hasSameKeys
+                ? running
+                : this.#deps.newCommunity(membership);
+        this.#running.set(id, community);
+        if (before?.state === state && before.joinedAt === joinedAt) return;
+        community.controlLog.markStale();
+        community.jobs.restart();
+    }
+
+    #watchDatabase(): void {
+        const { announceChange, db, settings, tasks } = this.#deps;
+        const applySynced = tasks.job(() =>
+            db.transact(applySyncedMemberships),
+        );
+        applySynced.wake();
+        db.watch(syncedMemberships, applySynced.wake);
+        db.watch(memberships, (changes) => {
             for (const { after, key } of changes) {
-                if (after) this.#seat(after);
-                else follow.wake();
-                this.#announce("change", key);
+                if (after) this.#track(after);
+                else applySynced.wake();
+                announceChange(key);
             }
         });
+        // Each key is a community's id, or the id of one of its conversations.
         const announceAll = (changes: { key: string }[]): void => {
             const touched = changes.map(({ key }) => this.ofConversation(key));
             for (const community of new Set(touched))
-                community?.announce("change");
+                if (community) announceChange(community.store.id);
         };
-        db.watch(charters, announceAll);
-        db.watch(mentions, announceAll);
+        db.watch(communityStates, (changes) => {
+            for (const { key } of changes) this.get(key)?.jobs.retryFailed();
+            announceAll(changes);
+        });
+        db.watch(unreadMentions, announceAll);
         db.watch(muteRecords, announceAll);
         db.watch(conversations, (changes) =>
             announceAll(
@@ -117,7 +140,7 @@ export class Registry {
                 ),
             ),
         );
-        db.watch(writes, (changes) =>
+        db.watch(queuedWrites, (changes) =>
             announceAll(
                 changes.map(({ after, before }) => ({
                     key: (after ?? before)?.community ?? "",
@@ -126,59 +149,39 @@ export class Registry {
         );
         db.watch(timers, (changes) => {
             for (const { key } of changes)
-                this.ofConversation(key)?.steward?.wake();
+                this.ofConversation(key)?.maintenance?.wake();
         });
-        settings.watch(() => this.#each(({ queue }) => queue.wake()));
+        // The display name may have changed, which needs a new card.
+        settings.watch(() =>
+            this.#each(({ writeSender }) => writeSender.sendNow()),
+        );
     }
 
-    #hearSocket(): void {
-        const { socket } = this.#account;
+    #watchSocket(): void {
+        const { socket } = this.#deps;
         socket.on("ready", () =>
-            this.#each((community) => {
-                community.poster.reconnected();
-                community.roster.reconnected();
-                community.wake();
+            this.#each(({ jobs, postSender, roster }) => {
+                postSender.reconnected();
+                roster.reconnected();
+                jobs.restart();
             }),
         );
         socket.on("close", () =>
-            this.#each(({ follower, queue }) => {
-                follower.refresh();
-                queue.release();
+            this.#each(({ controlLog, writeSender }) => {
+                controlLog.markStale();
+                writeSender.releaseWaiting();
             }),
         );
         socket.onFrame(postedFrame, (frame) =>
-            this.get(frame.community)?.feed.hear(frame),
+            this.get(frame.community)?.postLog.receiveFrame(frame),
         );
         socket.onFrame(rosterFrame, (frame) =>
-            this.get(frame.community)?.roster.hear(frame.roster),
+            this.get(frame.community)?.roster.receiveSummary(frame.roster),
         );
         socket.onFrame(changedFrame, (frame) => {
             const community = this.get(frame.community);
-            community?.follower.refresh();
-            community?.wake();
+            community?.controlLog.markStale();
+            community?.jobs.wakeAll();
         });
-    }
-
-    #seat(seat: Seat): void {
-        const { id, salt, state } = seat;
-        const before = this.get(id);
-        const isSame = before?.seat.salt === salt;
-        const hasMoved =
-            before?.seat.state !== state ||
-            before.seat.joinedAt !== seat.joinedAt;
-        if (before) before.seat = isSame ? seat : { ...seat, state: "gone" };
-        if (state === "gone") {
-            this.#running.delete(id);
-            return;
-        }
-        const community = isSame
-            ? before
-            : new Community(this.#account, this.#line, seat, (event) =>
-                  this.#announce(event, id),
-              );
-        this.#running.set(id, community);
-        if (!hasMoved) return;
-        community.follower.refresh();
-        community.wake();
     }
 }

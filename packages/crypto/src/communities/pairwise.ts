@@ -33,7 +33,7 @@ const kemSeedOf = (primitives: Primitives, { root }: MemberKeys): Uint8Array =>
         derive(primitives, root, "community kem seed", "z"),
     );
 
-const keepsakeKeyOf = (
+const storageKeyOf = (
     primitives: Primitives,
     { root }: MemberKeys,
 ): Uint8Array => derive(primitives, root, "community keepsake key");
@@ -126,7 +126,7 @@ export function isSignedGreeting(
 }
 
 /** A stand-in for a greeting that the server lost, which only the owner can make or open. */
-export function keepsakeOf(
+export function sealPairwiseKey(
     primitives: Primitives,
     owner: MemberKeys,
     member: Uint8Array,
@@ -134,7 +134,7 @@ export function keepsakeOf(
 ): Uint8Array {
     return sealBox(
         primitives,
-        keepsakeKeyOf(primitives, owner),
+        storageKeyOf(primitives, owner),
         pairwiseKey,
         member,
     );
@@ -151,7 +151,7 @@ export function answerGreeting(
     if (greeting.length < CIPHERTEXT_BYTES)
         return openBox(
             primitives,
-            keepsakeKeyOf(primitives, owner),
+            storageKeyOf(primitives, owner),
             greeting,
             member,
         );

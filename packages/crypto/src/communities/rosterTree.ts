@@ -93,6 +93,6 @@ export function isInRoster(
 }
 
 /** Adds a key to a roster's checksum, or takes it out again. It shows accidents, and proves nothing. */
-export function toggleInSum(sum: number, key: Uint8Array): number {
+export function toggleInChecksum(sum: number, key: Uint8Array): number {
     return sum ^ (readUint32(key, 0) >>> 1);
 }

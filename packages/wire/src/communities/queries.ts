@@ -29,7 +29,7 @@ const rosterSummarySchema = z.object({
 });
 export type RosterSummary = z.infer<typeof rosterSummarySchema>;
 
-const standingSchema = z.object({
+const snapshotSchema = z.object({
     state: z.literal("member"),
     head: cursorSchema,
     /** Those after `since`. A long run takes several pages. */
@@ -42,7 +42,7 @@ const standingSchema = z.object({
     /** Records were put back after a restore from a backup, and the owner has not rotated since. */
     damaged: z.boolean(),
 });
-export type Standing = z.infer<typeof standingSchema>;
+export type CommunitySnapshot = z.infer<typeof snapshotSchema>;
 
 /** A query that names the last control record that the asker has is refused if there is a newer one. */
 const atHead = z.object({ head: sequenceSchema });
@@ -57,7 +57,7 @@ export const communityQueries = {
             since: sequenceSchema,
         }),
         answer: z.discriminatedUnion("state", [
-            standingSchema,
+            snapshotSchema,
             z.object({
                 state: z.literal("removed"),
                 record: signedRecordSchema,

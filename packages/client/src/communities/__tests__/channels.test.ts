@@ -16,13 +16,13 @@ import {
     found,
 } from "../../conversations/__tests__/support.ts";
 import { extrasOf, reactionKind } from "../../conversations/index.ts";
-import { MISSING_POSTS } from "../feed.ts";
+import { MISSING_POSTS } from "../posts/missingPosts.ts";
 import {
-    charterOf,
     detailOf,
     eventually,
     hikers,
     scrollBack,
+    stateOf,
 } from "./support.ts";
 
 const databases = new AsyncDisposableStack();
@@ -103,7 +103,7 @@ describe("a channel", () => {
     it("lets posts disappear, shows a later newcomer none, and gives them the timer", async () => {
         const { world, olga, ann, bob, id, general } = scene;
         await olga.account.timers.set(general, 3600);
-        await until(() => charterOf(ann, id).channels[0].timer);
+        await until(() => stateOf(ann, id).channels[0].timer);
         await post(ann, general, "Marmot", [olga, bob]);
         await world.advance(3 * HOUR);
         for (const phone of [olga, ann, bob]) {
@@ -153,6 +153,38 @@ describe("history", () => {
         bob.setOnline(true);
         await eventually(() => bodiesOf(bob, general), texts);
         expect(detailOf(bob, id).unreadCount).toBe(230);
+    });
+
+    it("rings for news that arrives while old posts are being read, and not for those", async () => {
+        const { olga, ann, general } = scene;
+        const texts = Array.from(
+            { length: 2 * POSTS_PER_PAGE },
+            (_, index) => `Post ${index}`,
+        );
+        for (const text of texts) await ann.account.chats.send(general, text);
+        await eventually(() => olga.texts(general), texts);
+        const cem = await newcomer();
+        await eventually(
+            () => cem.texts(general),
+            texts.slice(-POSTS_PER_PAGE),
+        );
+
+        // The older page and the new post reach the phone in one message.
+        const held = [];
+        cem.link.incoming = (frame) => (held.push(frame), []);
+        const scrolling = scrollBack(cem, general);
+        await post(olga, general, "News");
+        await until(() =>
+            ["community.answer", "community.posted"].every((type) =>
+                held.some((frame) => frame.type === type),
+            ),
+        );
+        expect(cem.notifications).toEqual([]);
+        cem.link.incoming = null;
+        cem.link.inject(...held);
+        await scrolling;
+        await eventually(() => bodiesOf(cem, general), [...texts, "News"]);
+        expect(cem.notifications).toEqual(["New message"]);
     });
 
     it("marks the gap where posts expired during an absence", async () => {

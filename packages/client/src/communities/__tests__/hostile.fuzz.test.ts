@@ -20,22 +20,24 @@ import {
     replaceCard,
 } from "@ecmw/wire/communities";
 
-import { charterSchema, placeOf, rulesOf } from "../charter.ts";
-import { Extension } from "../controlLog.ts";
-import { openCard, openNote, signCard } from "../formats.ts";
+import { ControlLogVerifier } from "../controlLog/verifier.ts";
+import { openPrivatePart } from "../formats/controlRecord.ts";
+import { openCard, signCard } from "../formats/memberCard.ts";
+import { communityStateSchema, postRulesOf } from "../state/communityState.ts";
+import { splitConversationId } from "../state/conversationIds.ts";
 import {
     askAs,
-    charterOf,
     contentOf,
+    credentialsOf,
     detailOf,
     eventually,
     hikers,
-    inStep,
     lieTo,
     namesIn,
     reconnect,
-    signerOf,
-    standingOf,
+    snapshotOf,
+    stateOf,
+    untilSynced,
 } from "./support.ts";
 
 const scene = hikers();
@@ -54,10 +56,10 @@ async function busyHistory({ ann, bob, general, id, olga }) {
 it("passes over a member's malformed posts, signed or not, and shows the post behind them", async () => {
     const { olga, ann, bob, id, general } = scene;
     const first = await post(olga, general, "First", [bob]);
-    const { keys, primitives } = signerOf(bob, id);
+    const { keys, primitives } = credentialsOf(bob, id);
     const { publicKey: author, secret } = keys.signing;
-    const { channel } = placeOf(general);
-    const rules = rulesOf(charterOf(bob, id));
+    const { channel } = splitConversationId(general);
+    const rules = postRulesOf(stateOf(bob, id));
     const to = { id: first.id, senderKey: olga.chatKey };
     const kinds = {
         text: ["Hi", { replyTo: to, lifetime: 60 }],
@@ -124,12 +126,12 @@ it("passes over a member's malformed posts, signed or not, and shows the post be
 
 it("lists a member whatever their card holds, so that the owner can remove them", async () => {
     const { olga, ann, bob, id } = scene;
-    const signer = signerOf(bob, id);
-    const { keys, primitives } = signer;
+    const credentials = credentialsOf(bob, id);
+    const { keys, primitives } = credentials;
     const { publicKey, secret } = keys.signing;
-    const rules = rulesOf(charterOf(bob, id));
-    const genuine = signCard(signer, rules, { name: "Bob", revision: 1 });
-    const claim = openCard(signer, rules.epochKey, publicKey, genuine);
+    const rules = postRulesOf(stateOf(bob, id));
+    const genuine = signCard(credentials, rules, { name: "Bob", revision: 1 });
+    const claim = openCard(credentials, rules.epochKey, publicKey, genuine);
     let revision = 1;
     await fuzz(60, mutatedPack(fc.constant(claim)), async (bytes) => {
         const box = sealAs(
@@ -161,7 +163,7 @@ it("lists a member whatever their card holds, so that the owner can remove them"
 it("takes no log in which the server has changed a byte", async () => {
     const { ann, id } = scene;
     await busyHistory(scene);
-    const { records } = await standingOf(ann, id);
+    const { records } = await snapshotOf(ann, id);
     const logs = fc
         .tuple(fc.nat(records.length - 1), fc.constantFrom("body", "signature"))
         .chain(([index, part]) =>
@@ -173,24 +175,24 @@ it("takes no log in which the server has changed a byte", async () => {
         300,
         fc.oneof({ arbitrary: logs, weight: 20 }, fc.constant(records)),
         async (log) => {
-            const extension = new Extension(
-                signerOf(ann, id),
+            const verifier = new ControlLogVerifier(
+                credentialsOf(ann, id),
                 undefined,
                 () => undefined,
             );
             const isIntact = Buffer.compare(encode(log), encode(records)) === 0;
-            expect(await extension.add(log)).toBe(isIntact);
+            expect(await verifier.add(log)).toBe(isIntact);
         },
     );
 });
 
-it("makes a whole charter or none of whatever an owner signs", async () => {
+it("makes a whole state or none of whatever an owner signs", async () => {
     const { olga, id } = scene;
     await busyHistory(scene);
-    const signer = signerOf(olga, id);
-    const { keys, primitives } = signer;
-    const { epochs } = charterOf(olga, id);
-    const { records } = await standingOf(olga, id);
+    const credentials = credentialsOf(olga, id);
+    const { keys, primitives } = credentials;
+    const { epochs } = stateOf(olga, id);
+    const { records } = await snapshotOf(olga, id);
     const inputs = fc
         .constantFrom(
             ...records.map(({ body }) => decode(controlRecordSchema, body)),
@@ -198,17 +200,23 @@ it("makes a whole charter or none of whatever an owner signs", async () => {
         .chain((record) => {
             const { key } = epochs[record.epoch];
             const place = [id, uint32(record.seq)];
-            const notes = mutatedPack(
-                fc.constant(openNote(signer, key, record)),
+            const privateParts = mutatedPack(
+                fc.constant(openPrivatePart(credentials, key, record)),
             );
             return mutatedPack(
-                notes.map((note) => ({
+                privateParts.map((privatePart) => ({
                     ...record,
-                    sealed: sealAs(primitives, key, "record", place, note),
+                    sealed: sealAs(
+                        primitives,
+                        key,
+                        "record",
+                        place,
+                        privatePart,
+                    ),
                 })),
             ).map((body) => ({ body, key, seq: record.seq }));
         });
-    let charters = 0;
+    let states = 0;
     await fuzz(500, inputs, async ({ body, key, seq }) => {
         const signature = statements.record.sign(
             primitives,
@@ -216,23 +224,26 @@ it("makes a whole charter or none of whatever an owner signs", async () => {
             id,
             body,
         );
-        const extension = new Extension(signer, undefined, () => undefined);
-        const log = [...records.slice(0, seq - 1), { body, signature }];
-        const opened =
-            (await extension.add(log)) && (await extension.open(key));
-        if (!opened) return;
-        expect(rulesOf(charterSchema.parse(opened.charter)).epochKey).toEqual(
-            key,
+        const verifier = new ControlLogVerifier(
+            credentials,
+            undefined,
+            () => undefined,
         );
-        charters++;
+        const log = [...records.slice(0, seq - 1), { body, signature }];
+        const opened = (await verifier.add(log)) && (await verifier.open(key));
+        if (!opened) return;
+        expect(
+            postRulesOf(communityStateSchema.parse(opened.state)).epochKey,
+        ).toEqual(key);
+        states++;
     });
-    expect(charters).toBeGreaterThan(20);
+    expect(states).toBeGreaterThan(20);
 });
 
 it("answers each odd query of a member or the owner without a fault", async () => {
     const { olga, ann, bob, id, general } = scene;
     await post(olga, general, "First", [bob]);
-    const known = [...leavesOf(charterOf(bob, id)), "0".repeat(32)];
+    const known = [...leavesOf(stateOf(bob, id)), "0".repeat(32)];
     const queries = Object.entries(communityQueries)
         .filter(([query]) => query !== "hold")
         .map(([query, { ask }]) =>
@@ -257,13 +268,13 @@ it("answers each odd query of a member or the owner without a fault", async () =
 it("loses nothing to a server that garbles its answers, once it stops", async () => {
     const { olga, ann, id, general } = scene;
     await busyHistory(scene);
-    const { head } = charterOf(ann, id);
-    const standing = await standingOf(ann, id);
+    const { head } = stateOf(ann, id);
+    const snapshot = await snapshotOf(ann, id);
     const ask = async (query, fields) =>
         (await askAs(ann, id, query, fields)).body;
     const roster = await ask("roster", { after: 0 });
     const genuine = {
-        watch: { ...standing, records: [] },
+        watch: { ...snapshot, records: [] },
         roster,
         lookup: await ask("lookup", {
             keys: roster.entries.map(({ key }) => key),
@@ -283,9 +294,9 @@ it("loses nothing to a server that garbles its answers, once it stops", async ()
 
     lieTo(ann, {});
     await reconnect(ann);
-    expect(charterOf(ann, id).head).toEqual(head);
+    expect(stateOf(ann, id).head).toEqual(head);
     await olga.account.communities.edit(id, { name: "Walkers" });
-    await inStep(olga, id, ann);
+    await untilSynced(olga, id, ann);
     await post(olga, general, "Last", [ann]);
     await post(ann, general, "Reply", [olga]);
     expect(await ann.texts(general)).toEqual(await olga.texts(general));

@@ -6,8 +6,8 @@ import {
     parseChannelName,
     parseCommunityName,
     parseDescription,
-} from "../input.ts";
-import { formatInviteLink, parseInviteLink } from "../link.ts";
+} from "../api/input.ts";
+import { formatInviteLink, parseInviteLink } from "../formats/inviteLink.ts";
 
 const SERVER = "https://chat.example";
 const PARTS = {

@@ -10,15 +10,16 @@ import {
 import { AUTH_HEADER, DAY, HOUR } from "@ecmw/wire";
 import { MAX_OPEN_INVITES } from "@ecmw/wire/communities";
 
-import { sendJoin } from "../joining.ts";
-import { formatInviteLink, parseInviteLink } from "../link.ts";
+import { formatInviteLink, parseInviteLink } from "../formats/inviteLink.ts";
+import { joinByInvite } from "../invites/joining.ts";
+import { MemberRequests } from "../transport/memberRequests.ts";
 import {
-    charterOf,
+    credentialsOf,
     detailOf,
     eventually,
     hikers,
     namesIn,
-    signerOf,
+    stateOf,
 } from "./support.ts";
 
 const scene = hikers();
@@ -76,7 +77,7 @@ describe("a link that does not work", () => {
             async "has reached its use limit"({ id, olga, world }) {
                 const link = await inviteLink(olga, id, { maxUses: 1 });
                 await (await world.newPerson()).account.communities.join(link);
-                await eventually(() => charterOf(olga, id).epoch, 1);
+                await eventually(() => stateOf(olga, id).epoch, 1);
                 return link;
             },
             "is damaged or cut short": ({ link }) => link.slice(0, -1),
@@ -150,7 +151,7 @@ it("replaces the key that an expired link still opens", async () => {
         [0, 2],
     );
     await world.advance(8 * DAY);
-    await eventually(() => charterOf(ann, id).epoch, 1);
+    await eventually(() => stateOf(ann, id).epoch, 1);
     expect(detailOf(olga, id).invites).toMatchObject([{ link: lasting }]);
 });
 
@@ -173,15 +174,28 @@ it("removes a banned identity again when a changed app brings it back under anot
     const { olga, ann, bob, id } = scene;
     await removeFrom(olga, id, bob);
     const { secret } = partsOf(await inviteLink(olga, id));
+    const { http } = bob.account;
+    const credentials = credentialsOf(bob, id, "another salt");
+    const store = { membership: {}, updateMembership: () => undefined };
+    const displayName = () => "Bob";
+    const requests = new MemberRequests({
+        credentials,
+        displayName,
+        http,
+        store,
+    });
+    const { accountSecret } = credentials.self;
     const disguised = {
-        ...signerOf(bob, id, "another salt"),
-        account: bob.account,
-        seat: {},
-        update: () => undefined,
+        accountSecret,
+        clock: bob.clock,
+        credentials,
+        http,
+        requests,
+        store,
     };
-    expect(await sendJoin(disguised, secret)).toMatchObject({ size: 3 });
+    expect(await joinByInvite(disguised, secret)).toMatchObject({ size: 3 });
 
-    await eventually(() => charterOf(ann, id).epoch, 2);
+    await eventually(() => stateOf(ann, id).epoch, 2);
     await eventually(() => detailOf(olga, id).memberCount, 2);
     expect(detailOf(olga, id).invites).toEqual([]);
     expect(await namesIn(ann, id)).toEqual(["Ann", "Olga"]);

@@ -3,9 +3,11 @@ import { describe, expect, it } from "vitest";
 import { signingPair, toHex } from "@ecmw/crypto";
 import {
     greetOwner,
+    inviteKeys,
+    inviteSecret,
     postTag,
     statements,
-    toggleInSum,
+    toggleInChecksum,
 } from "@ecmw/crypto/communities";
 import { until } from "@ecmw/testkit";
 import {
@@ -22,32 +24,34 @@ import {
     WRAP_BYTES,
 } from "@ecmw/wire/communities";
 
-import { placeOf, rulesOf } from "../charter.ts";
-import { sealPost, sealPreview, signCard } from "../formats.ts";
-import { inviteKeysOf } from "../plans.ts";
+import { sealPreview } from "../formats/invitePreview.ts";
+import { signCard } from "../formats/memberCard.ts";
+import { sealPost } from "../formats/post.ts";
+import { postRulesOf } from "../state/communityState.ts";
+import { splitConversationId } from "../state/conversationIds.ts";
 import {
     askAs,
-    charterOf,
     contentOf,
     craftPost,
     craftRecord,
+    credentialsOf,
     detailOf,
     eventually,
     hikers,
-    inStep,
     lieTo,
     logged,
     namesIn,
     reconnect,
     serveRecord,
-    signerOf,
     slipIn,
-    standingOf,
+    snapshotOf,
+    stateOf,
+    untilSynced,
 } from "./support.ts";
 
 const scene = hikers();
 
-const keyOf = (phone, id) => signerOf(phone, id).keys.signing.publicKey;
+const keyOf = (phone, id) => credentialsOf(phone, id).keys.signing.publicKey;
 
 async function entryOf(asker, id, phone) {
     const keys = [keyOf(phone, id)];
@@ -57,10 +61,10 @@ async function entryOf(asker, id, phone) {
 
 /** The best that a server can make of someone who had no invite, even with the community's key in hand. */
 async function invent({ ann, id, world }) {
-    const signer = signerOf(await world.newPerson(), id);
-    const { keys, primitives } = signer;
-    const charter = charterOf(ann, id);
-    const rules = rulesOf(charter);
+    const credentials = credentialsOf(await world.newPerson(), id);
+    const { keys, primitives } = credentials;
+    const state = stateOf(ann, id);
+    const rules = postRulesOf(state);
     const { epoch } = rules;
     const member = keys.signing.publicKey;
     const { publicKey: invite, secret } = signingPair(primitives);
@@ -71,15 +75,18 @@ async function invent({ ann, id, world }) {
     const entry = {
         key: member,
         admission: { epoch, invite, signature },
-        card: signCard(signer, rules, { name: "Mallory", revision: 1 }),
+        card: signCard(credentials, rules, { name: "Mallory", revision: 1 }),
         proof: null,
         active: true,
-        greeting: greetOwner(primitives, id, keys, charter).greeting,
+        greeting: greetOwner(primitives, id, keys, state).greeting,
         version: 1000,
     };
-    const channel = charter.channels[0].id;
+    const channel = state.channels[0].id;
     const content = contentOf("Invented");
-    return { entry, sealed: sealPost(signer, rules, { channel, content }, 1) };
+    return {
+        entry,
+        sealed: sealPost(credentials, rules, { channel, content }, 1),
+    };
 }
 
 /** Adds a member to all that the server says, checksums included. */
@@ -87,7 +94,7 @@ function listAlso(phone, entry) {
     const counted = ({ size, stale, sum }) => ({
         size: size + 1,
         stale,
-        sum: toggleInSum(sum, entry.key),
+        sum: toggleInChecksum(sum, entry.key),
         version: entry.version,
     });
     lieTo(phone, {
@@ -112,7 +119,7 @@ describe("an invented member", () => {
         const { olga, ann, bob, id, general } = scene;
         const [invite] = detailOf(olga, id).invites;
         await olga.account.communities.revokeInvite(id, invite.key);
-        await inStep(olga, id, ann, bob);
+        await untilSynced(olga, id, ann, bob);
         const { entry, sealed } = await invent(scene);
         const borrowed = borrow(await entryOf(ann, id, bob));
         await listAlso(ann, { ...entry, ...borrowed });
@@ -143,13 +150,19 @@ describe("an invented member", () => {
 describe("a forged author", () => {
     it("is refused when a member signs in another's name", async () => {
         const { olga, ann, bob, id, general } = scene;
-        const signer = signerOf(bob, id);
-        const signing = { ...signer.keys.signing, publicKey: keyOf(olga, id) };
+        const credentials = credentialsOf(bob, id);
+        const signing = {
+            ...credentials.keys.signing,
+            publicKey: keyOf(olga, id),
+        };
         const forge = (changes) =>
             sealPost(
-                { ...signer, self: olga.account.self, ...changes },
-                rulesOf(charterOf(bob, id)),
-                { ...placeOf(general), content: contentOf("I am Olga") },
+                { ...credentials, self: olga.account.self, ...changes },
+                postRulesOf(stateOf(bob, id)),
+                {
+                    ...splitConversationId(general),
+                    content: contentOf("I am Olga"),
+                },
                 0,
             );
         await slipIn(
@@ -169,19 +182,25 @@ describe("a forged author", () => {
         const { chat, chatKey } = olga.account.self;
         const { secret } = bob.account.self.chat;
         const self = { chatKey, chat: { publicKey: chat.publicKey, secret } };
-        const signer = { ...signerOf(bob, id), self };
-        const rules = rulesOf(charterOf(bob, id));
-        const card = signCard(signer, rules, { name: "Olga", revision: 2 });
+        const credentials = { ...credentialsOf(bob, id), self };
+        const rules = postRulesOf(stateOf(bob, id));
+        const card = signCard(credentials, rules, {
+            name: "Olga",
+            revision: 2,
+        });
         const isBob = ({ key }) => toHex(key) === toHex(keyOf(bob, id));
         const lookup = (entries) =>
             entries.map((entry) => (isBob(entry) ? { ...entry, card } : entry));
         lieTo(ann, { answers: { lookup } });
 
-        const forged = { ...placeOf(general), content: contentOf("Pay me") };
+        const forged = {
+            ...splitConversationId(general),
+            content: contentOf("Pay me"),
+        };
         await slipIn(
             ann,
             id,
-            sealPost(signer, rules, forged, 2),
+            sealPost(credentials, rules, forged, 2),
             craftPost(olga, general, "Genuine"),
         );
         expect(await ann.texts(general)).toEqual(["Genuine"]);
@@ -194,12 +213,16 @@ describe("a forged author", () => {
 
     it("is refused for a preview that a holder of the link has dressed up", async () => {
         const { world, olga, bob, id, link } = scene;
-        const { invites } = charterOf(olga, id);
+        const { invites } = stateOf(olga, id);
+        const { keys, primitives } = credentialsOf(olga, id);
         const sealed = sealPreview(
-            signerOf(bob, id),
-            inviteKeysOf(signerOf(olga, id), invites[0].salt),
+            credentialsOf(bob, id),
+            inviteKeys(
+                primitives,
+                inviteSecret(primitives, keys, invites[0].salt),
+            ),
             {
-                ...rulesOf(charterOf(bob, id)),
+                ...postRulesOf(stateOf(bob, id)),
                 name: "Free money",
                 description: "",
                 image: null,
@@ -223,10 +246,13 @@ describe("a genuine post", () => {
     it("does not show in another channel", async () => {
         const { olga, ann, bob, id, general } = scene;
         await olga.account.communities.addChannel(id, { name: "trails" });
-        await inStep(olga, id, ann, bob);
+        await untilSynced(olga, id, ann, bob);
         const trails = await channelOf(ann, id, "trails");
         const sealed = craftPost(bob, general, "Meant for general");
-        const moved = { ...sealed, channel: placeOf(trails).channel };
+        const moved = {
+            ...sealed,
+            channel: splitConversationId(trails).channel,
+        };
         await slipIn(ann, id, moved, sealed);
         expect(await ann.texts(trails)).toEqual([]);
         expect(await ann.texts(general)).toEqual(["Meant for general"]);
@@ -259,7 +285,7 @@ describe("a genuine post", () => {
         const { olga, ann, bob, id, general } = scene;
         const late = craftPost(bob, general, "Late");
         await olga.account.communities.edit(id, { name: "Walkers" });
-        await inStep(olga, id, ann);
+        await untilSynced(olga, id, ann);
         await slipIn(ann, id, late, craftPost(olga, general, "On time"));
         expect(await ann.texts(general)).toEqual(["On time"]);
     });
@@ -270,12 +296,12 @@ describe("a removed member's post", () => {
         const { olga, ann, bob, id, general } = scene;
         await post(bob, general, "Before", [ann]);
         await removeFrom(olga, id, bob);
-        await inStep(olga, id, ann);
+        await untilSynced(olga, id, ann);
         await slipIn(
             ann,
             id,
             craftPost(bob, general, "Old key"),
-            craftPost(bob, general, "New key", rulesOf(charterOf(ann, id))),
+            craftPost(bob, general, "New key", postRulesOf(stateOf(ann, id))),
             craftPost(olga, general, "After"),
         );
         expect(await ann.texts(general)).toEqual(["Before", "After"]);
@@ -305,10 +331,10 @@ describe("the control log", () => {
         "cannot be rolled back on %s, who sends nothing until the server is honest again",
         async (name) => {
             const { olga, ann, bob, id, general, [name]: victim } = scene;
-            const old = await standingOf(victim, id);
+            const old = await snapshotOf(victim, id);
             await removeFrom(olga, id, bob);
-            await inStep(olga, id, ann);
-            const { head } = charterOf(victim, id);
+            await untilSynced(olga, id, ann);
+            const { head } = stateOf(victim, id);
 
             victim.setOnline(false);
             const watch = (_, { since }) => ({
@@ -321,7 +347,7 @@ describe("the control log", () => {
             await victim.restart();
             await until(() => detailOf(victim, id).notice);
             expect(detailOf(victim, id).notice).toContain("older or different");
-            expect(charterOf(victim, id).head).toEqual(head);
+            expect(stateOf(victim, id).head).toEqual(head);
             expect(
                 new Set([...asked.values()].map((ask) => ask.query)),
             ).toEqual(new Set(["watch"]));
@@ -337,7 +363,7 @@ describe("the control log", () => {
     it("takes no record that a member signed", async () => {
         const { ann, bob, id, general } = scene;
         const kept = await post(ann, general, "Mine", [bob]);
-        const erased = { ...kept, ...placeOf(general) };
+        const erased = { ...kept, ...splitConversationId(general) };
         const action = { type: "erase", tags: ["0".repeat(32)] };
         await serveRecord(ann, craftRecord(bob, id, action, { erased }));
         await until(() => detailOf(ann, id).notice);

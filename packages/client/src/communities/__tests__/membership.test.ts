@@ -10,14 +10,14 @@ import {
 } from "@ecmw/testkit/communities";
 
 import { collectionsHolding } from "../../conversations/__tests__/support.ts";
-import { seats } from "../records.ts";
+import { memberships } from "../state/records.ts";
 import {
-    charterOf,
     detailOf,
     eventually,
     hikers,
     lieTo,
     namesIn,
+    stateOf,
 } from "./support.ts";
 
 const scene = hikers();
@@ -166,14 +166,14 @@ describe("leaving", () => {
         olga.setOnline(false);
         expect(await bob.account.communities.leave(id)).toBe("done");
         expect(bob.account.communities.list()).toEqual([]);
-        await until(() => !bob.account.db.peek(seats, id));
+        await until(() => !bob.account.db.peek(memberships, id));
         expect(await collectionsHolding(bob, "marmot")).toEqual([]);
         expect(await bob.messages(general)).toEqual([]);
         await eventually(() => namesIn(ann, id), ["Ann", "Olga"]);
-        expect(charterOf(ann, id).epoch).toBe(0);
+        expect(stateOf(ann, id).epoch).toBe(0);
 
         olga.setOnline(true);
-        await eventually(() => charterOf(ann, id).epoch, 1);
+        await eventually(() => stateOf(ann, id).epoch, 1);
         await bob.account.communities.join(link);
         await eventually(() => bob.texts(general), ["Marmot"]);
     });

@@ -10,14 +10,14 @@ import {
 import { MINUTE } from "@ecmw/wire";
 
 import {
-    charterOf,
     detailOf,
     eventually,
-    feedOf,
     hikers,
     lieTo,
     namesIn,
+    postLogProgressOf,
     refusal,
+    stateOf,
 } from "./support.ts";
 
 const scene = hikers();
@@ -116,7 +116,7 @@ describe("a refusal", () => {
         async (status) => {
             const { olga, ann, bob, id, general } = scene;
             const { communities } = olga.account;
-            const before = charterOf(olga, id);
+            const before = stateOf(olga, id);
             for (const phone of [olga, ann])
                 refuseChanges(phone, refusal(status, "policy", "Not today."));
             for (const act of [
@@ -128,7 +128,7 @@ describe("a refusal", () => {
             ])
                 await expect(act()).rejects.toThrow("Not today.");
 
-            expect(charterOf(olga, id)).toEqual(before);
+            expect(stateOf(olga, id)).toEqual(before);
             expect(communities.list()).toMatchObject([
                 { id, status: "member" },
             ]);
@@ -168,7 +168,7 @@ describe("a lost reply", () => {
         await ann.restart();
         await post(ann, general, "After", [olga]);
         expect(await olga.texts(general)).toEqual(["Before", "Once", "After"]);
-        expect(feedOf(olga, id).newest.seq).toBe(3);
+        expect(postLogProgressOf(olga, id).newest.seq).toBe(3);
     });
 
     it("to a removal gives one removal", async () => {
@@ -179,7 +179,7 @@ describe("a lost reply", () => {
         };
         await removeFrom(olga, id, bob);
         await post(olga, general, "After", [ann]);
-        expect(charterOf(ann, id).epoch).toBe(1);
+        expect(stateOf(ann, id).epoch).toBe(1);
         expect(detailOf(olga, id)).toMatchObject({
             bans: [{ name: "Bob" }],
             writes: [],

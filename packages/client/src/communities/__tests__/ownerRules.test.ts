@@ -12,19 +12,19 @@ import {
 
 import { collectionsHolding } from "../../conversations/__tests__/support.ts";
 import { timers } from "../../conversations/index.ts";
-import { placeOf } from "../charter.ts";
+import { splitConversationId } from "../state/conversationIds.ts";
 import {
     askAs,
     contentOf,
     craftPost,
     craftRecord,
+    credentialsOf,
     detailOf,
     eventually,
     hikers,
-    inStep,
     lieTo,
-    signerOf,
     slipIn,
+    untilSynced,
     watchOf,
 } from "./support.ts";
 
@@ -48,7 +48,7 @@ describe("an announcement channel", () => {
         const { olga, ann, bob, id } = scene;
         const fields = { name: "news", ownerOnly: true };
         await olga.account.communities.addChannel(id, fields);
-        await inStep(olga, id, ann, bob);
+        await untilSynced(olga, id, ann, bob);
         const news = await channelOf(bob, id, "news");
         const reason = "Only the owner can post in this channel.";
         expect(bob.account.communities.channel(news).readOnlyReason).toBe(
@@ -70,7 +70,7 @@ describe("an announcement channel", () => {
     it("keeps what members posted before, and fails what they had queued", async () => {
         const { olga, ann, bob, id, general } = scene;
         const { communities } = olga.account;
-        const { channel } = placeOf(general);
+        const { channel } = splitConversationId(general);
         ann.setOnline(false);
         await post(bob, general, "In time");
         const late = await ann.account.chats.send(general, "Too late");
@@ -83,7 +83,7 @@ describe("an announcement channel", () => {
         await eventually(() => ann.texts(general), ["In time", "Too late"]);
 
         await communities.editChannel(id, channel, { ownerOnly: false });
-        await inStep(olga, id, ann);
+        await untilSynced(olga, id, ann);
         await ann.account.chats.retry(late);
         await eventually(() => bob.texts(general), ["In time", "Too late"]);
     });
@@ -95,7 +95,7 @@ describe("a channel", () => {
         await post(olga, general, "Kept", [ann]);
         await olga.account.communities.editChannel(
             id,
-            placeOf(general).channel,
+            splitConversationId(general).channel,
             {
                 name: " # Base Camp ",
             },
@@ -121,7 +121,7 @@ describe("a channel", () => {
 
         await olga.account.communities.deleteChannel(
             id,
-            placeOf(trails).channel,
+            splitConversationId(trails).channel,
         );
         for (const phone of [ann, bob]) {
             await until(() => !phone.account.history.conversation(trails));
@@ -194,7 +194,7 @@ describe("a member", () => {
         const { olga, ann, id, general } = scene;
         const said = await post(olga, general, "Mine", [ann]);
         const { communities, timers } = ann.account;
-        const { channel } = placeOf(general);
+        const { channel } = splitConversationId(general);
         const { key } = (await allMembers(ann, id))[2];
         for (const act of [
             () => communities.edit(id, { name: "Ann's" }),
@@ -215,7 +215,7 @@ describe("a member", () => {
     it("is refused them by the server too", async () => {
         const { olga, bob, id, general } = scene;
         await post(olga, general, "Mine", [bob]);
-        const { keys, primitives } = signerOf(bob, id);
+        const { keys, primitives } = credentialsOf(bob, id);
         const { publicKey: key, secret } = keys.signing;
         const record = craftRecord(bob, id, { type: "unban", key });
         const closure = statements.closure.sign(primitives, secret, id, null);

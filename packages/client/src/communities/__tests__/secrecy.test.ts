@@ -12,15 +12,15 @@ import { leavesOf } from "@ecmw/testkit/fuzz";
 import { encode } from "@ecmw/wire";
 
 import { definedCollections } from "../../core/database/index.ts";
-import { parseInviteLink } from "../link.ts";
+import { parseInviteLink } from "../formats/inviteLink.ts";
 import {
     askAs,
-    charterOf,
+    credentialsOf,
     detailOf,
     hikers,
     lieTo,
     namesIn,
-    signerOf,
+    stateOf,
 } from "./support.ts";
 
 const scene = hikers();
@@ -61,13 +61,13 @@ async function keysOf(phone, id, link) {
     for (const collection of definedCollections())
         for (const scope of ["", id])
             stored.push(await db.list(collection, { scope }));
-    const { keys } = signerOf(phone, id);
+    const { keys } = credentialsOf(phone, id);
     const { secret } = parseInviteLink(link, config.serverUrl);
     return leavesOf([
         stored,
         [self.accountSecret, self.chat, keys, secret],
         inviteKeys(primitives, secret),
-        greetOwner(primitives, id, keys, charterOf(phone, id)),
+        greetOwner(primitives, id, keys, stateOf(phone, id)),
     ]).filter((leaf) => leaf instanceof Uint8Array && leaf.length === 32);
 }
 
@@ -120,10 +120,10 @@ it("shows a removed member nothing, and takes nothing from them, when the server
     const { olga, ann, bob, id, general } = scene;
     await post(ann, general, "Before", [bob]);
     bob.setOnline(false);
-    let standing;
+    let snapshot;
     lieTo(ann, {
         answers: {
-            watch: (answer) => (answer.wrap ? (standing = answer) : answer),
+            watch: (answer) => (answer.wrap ? (snapshot = answer) : answer),
         },
     });
     await removeFrom(olga, id, bob);
@@ -132,13 +132,13 @@ it("shows a removed member nothing, and takes nothing from them, when the server
     expect(body).toHaveLength(2);
 
     const asked = lieTo(bob, {
-        answers: { watch: () => standing, posts: () => body },
+        answers: { watch: () => snapshot, posts: () => body },
     });
     await bob.account.chats.send(general, "Still here");
     bob.setOnline(true);
     await until(() => detailOf(bob, id).notice);
     expect(detailOf(bob, id).notice).toContain("could not be checked");
-    expect(charterOf(bob, id).epoch).toBe(0);
+    expect(stateOf(bob, id).epoch).toBe(0);
     expect(await bob.texts(general)).toEqual(["Before", "Still here"]);
     expect([...asked.values()].map(({ query }) => query)).not.toContain(
         "publish",

@@ -7,8 +7,8 @@ import { unlessRefused } from "@ecmw/testkit/fuzz";
 import { DAY, MINUTE } from "@ecmw/wire";
 
 import { RETRACTED_KIND } from "../../conversations/index.ts";
-import { queuedPosts } from "../records.ts";
-import { charterOf, detailOf, scrollBack } from "./support.ts";
+import { queuedPosts } from "../posts/records.ts";
+import { detailOf, scrollBack, stateOf } from "./support.ts";
 
 const SEEDS = Math.ceil(3 * Number(process.env["FUZZ_SCALE"] ?? 1));
 const FIRST_SEED = Number(process.env["FUZZ_SEED"] ?? 1);
@@ -185,7 +185,7 @@ async function viewOf(phone, id) {
         .map(({ chatKey, name }) => `${name} ${chatKey}`)
         .sort();
     return {
-        epoch: charterOf(phone, id).epoch,
+        epoch: stateOf(phone, id).epoch,
         memberCount,
         notice,
         posts,

@@ -10,9 +10,12 @@ import { randomUuid, until, untilPasses, World } from "@ecmw/testkit";
 import { allMembers, gather } from "@ecmw/testkit/communities";
 import { encode } from "@ecmw/wire";
 
-import { placeOf, rulesOf } from "../charter.ts";
-import { sealPost, signRecord } from "../formats.ts";
-import { charters, feeds, seats } from "../records.ts";
+import { signRecord } from "../formats/controlRecord.ts";
+import { sealPost } from "../formats/post.ts";
+import { postLogProgress } from "../posts/records.ts";
+import { postRulesOf } from "../state/communityState.ts";
+import { splitConversationId } from "../state/conversationIds.ts";
+import { communityStates, memberships } from "../state/records.ts";
 
 const scene = {};
 
@@ -35,17 +38,18 @@ export function eventually(read, expected) {
 }
 
 export const detailOf = (phone, id) => phone.account.communities.detail(id);
-export const charterOf = (phone, id) => phone.account.db.peek(charters, id);
+export const stateOf = (phone, id) =>
+    phone.account.db.peek(communityStates, id);
 
 export async function namesIn(phone, id) {
     return (await allMembers(phone, id)).map(({ name }) => name).sort();
 }
 
 /** What a changed app on this phone could sign with. */
-export function signerOf(
+export function credentialsOf(
     phone,
     id,
-    salt = phone.account.db.peek(seats, id)?.salt ?? id,
+    salt = phone.account.db.peek(memberships, id)?.salt ?? id,
 ) {
     const { primitives, self } = phone.account;
     return {
@@ -89,7 +93,8 @@ export async function reconnect(phone) {
     await phone.online();
 }
 
-export const feedOf = (phone, id) => phone.account.db.peek(feeds, id);
+export const postLogProgressOf = (phone, id) =>
+    phone.account.db.peek(postLogProgress, id);
 
 export function contentOf(body, fields = {}) {
     const now = scene.world.now();
@@ -99,10 +104,10 @@ export function contentOf(body, fields = {}) {
 
 /** A post as a changed app on this phone could seal it, whatever the rules say. */
 export function craftPost(phone, conversationId, content, changedRules = {}) {
-    const { channel, community } = placeOf(conversationId);
+    const { channel, community } = splitConversationId(conversationId);
     return sealPost(
-        signerOf(phone, community),
-        { ...rulesOf(charterOf(phone, community)), ...changedRules },
+        credentialsOf(phone, community),
+        { ...postRulesOf(stateOf(phone, community)), ...changedRules },
         {
             channel,
             content: typeof content === "string" ? contentOf(content) : content,
@@ -112,20 +117,20 @@ export function craftPost(phone, conversationId, content, changedRules = {}) {
 }
 
 /** The next control record, signed with this phone's key, whether or not it is the owner's. */
-export function craftRecord(phone, id, action, note = {}) {
-    const charter = charterOf(phone, id);
-    const { epoch, head } = charter;
+export function craftRecord(phone, id, action, privatePart = {}) {
+    const state = stateOf(phone, id);
+    const { epoch, head } = state;
     return signRecord(
-        signerOf(phone, id),
-        rulesOf(charter).epochKey,
+        credentialsOf(phone, id),
+        postRulesOf(state).epochKey,
         {
             seq: head.seq + 1,
             previous: head.hash,
             epoch: epoch + Number(action.type === "rotate"),
-            lastPost: feedOf(phone, id).newest,
+            lastPost: postLogProgressOf(phone, id).newest,
             action,
         },
-        { signedAt: phone.clock.now(), ...note },
+        { signedAt: phone.clock.now(), ...privatePart },
     );
 }
 
@@ -142,11 +147,13 @@ export function logged({ account }, after, posts) {
 /** Hands the phone posts as a server that checks nothing would, and waits until it has judged them. */
 export async function slipIn(phone, id, ...sealed) {
     await allMembers(phone, id);
-    const { newest } = await until(() => feedOf(phone, id));
+    const { newest } = await until(() => postLogProgressOf(phone, id));
     const posts = logged(phone, newest, sealed);
-    const head = charterOf(phone, id).head.seq;
+    const head = stateOf(phone, id).head.seq;
     phone.link.inject({ type: "community.posted", community: id, head, posts });
-    await until(() => feedOf(phone, id).newest.seq === posts.at(-1).seq);
+    await until(
+        () => postLogProgressOf(phone, id).newest.seq === posts.at(-1).seq,
+    );
 }
 
 /** Asks the real server as a changed app could, and gives its answer. */
@@ -157,24 +164,24 @@ export async function askAs(phone, community, query, fields) {
         if (frame.id === id) resolve(frame);
         return [frame];
     };
-    const body = { head: charterOf(phone, community)?.head.seq, ...fields };
+    const body = { head: stateOf(phone, community)?.head.seq, ...fields };
     const frame = { type: "community.ask", id, community, query, body };
     phone.account.socket.send(frame);
     return promise.finally(() => (phone.link.incoming = null));
 }
 
 /** Waits until these phones have the owner's newest record. */
-export async function inStep(owner, id, ...phones) {
+export async function untilSynced(owner, id, ...phones) {
     for (const phone of phones)
         await eventually(
-            () => charterOf(phone, id)?.head,
-            charterOf(owner, id).head,
+            () => stateOf(phone, id)?.head,
+            stateOf(owner, id).head,
         );
 }
 
 /** What this member sends to be served, from the first record on. */
 export function watchOf(phone, id) {
-    const { keys, primitives, self } = signerOf(phone, id);
+    const { keys, primitives, self } = credentialsOf(phone, id);
     const { publicKey: key, secret } = keys.signing;
     const signature = statements.watch.sign(
         primitives,
@@ -186,7 +193,7 @@ export function watchOf(phone, id) {
 }
 
 /** All that the real server tells this member. */
-export async function standingOf(phone, id) {
+export async function snapshotOf(phone, id) {
     return (await askAs(phone, id, "watch", watchOf(phone, id))).body;
 }
 

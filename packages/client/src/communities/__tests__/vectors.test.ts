@@ -10,13 +10,13 @@ import {
     inviteKeys,
     inviteSecret,
     isInRoster,
-    keepsakeOf,
     memberKeys,
     ownerPublicKeys,
     postHash,
     postTag,
     recordHash,
     RosterTree,
+    sealPairwiseKey,
     statements,
     unwrapEpochKey,
     wrapEpochKey,
@@ -27,22 +27,15 @@ import { decode } from "@ecmw/wire";
 import { controlRecordSchema, LOG_START } from "@ecmw/wire/communities";
 
 import { seeded } from "../../../../crypto/src/__tests__/seeded.ts";
-import { Extension } from "../controlLog.ts";
-import {
-    isTied,
-    openCard,
-    openNote,
-    openPost,
-    openPreview,
-    sealPost,
-    sealPreview,
-    signCard,
-    signRecord,
-} from "../formats.ts";
-import { openImage, sealImage } from "../images.ts";
-import { found } from "../joining.ts";
-import { formatInviteLink, parseInviteLink } from "../link.ts";
-import { tagOf } from "../mentions.ts";
+import { signFirstRecord } from "../controlLog/firstRecord.ts";
+import { ControlLogVerifier } from "../controlLog/verifier.ts";
+import { openPrivatePart, signRecord } from "../formats/controlRecord.ts";
+import { openImage, sealImage } from "../formats/image.ts";
+import { formatInviteLink, parseInviteLink } from "../formats/inviteLink.ts";
+import { openPreview, sealPreview } from "../formats/invitePreview.ts";
+import { openCard, provesChatKey, signCard } from "../formats/memberCard.ts";
+import { openPost, sealPost } from "../formats/post.ts";
+import { memberTagOf } from "../members/names.ts";
 // Made by release 0.1.0. If a test here fails, a released format has changed: mend the code, never the vector.
 import VECTORS from "./vectors.json";
 
@@ -201,26 +194,26 @@ describe.each([
                 lastPost,
                 action,
             };
-            const note = { ...rest, signedAt: NOW + seq };
+            const privatePart = { ...rest, signedAt: NOW + seq };
             const name = `${action.type} record`;
             const { key } = epochs[epoch];
-            const made = signRecord(asOwner(name), key, fields, note);
+            const made = signRecord(asOwner(name), key, fields, privatePart);
             const signed = {
                 body: vector(name, made.body),
                 signature: vector(`${name} signature`, made.signature),
             };
             const record = decode(controlRecordSchema, signed.body);
             expect(record).toMatchObject({ community: id, ...fields });
-            expect(openNote(scope, key, record)).toEqual(note);
+            expect(openPrivatePart(scope, key, record)).toEqual(privatePart);
             const hash = vector(`${name} hash`, recordHash(primitives, signed));
             head = { seq, hash };
             records.push(signed);
         }
 
-        const verifier = new Extension(scope, undefined, noPause);
+        const verifier = new ControlLogVerifier(scope, undefined, noPause);
         expect(await verifier.add(records)).toBe(true);
         const invites = [toHex(invite.signing.publicKey)];
-        expect((await verifier.open(epochs[1].key)).charter).toMatchObject({
+        expect((await verifier.open(epochs[1].key)).state).toMatchObject({
             name: "Walkers",
             description: "Up the hill",
             image: imageRef,
@@ -252,7 +245,7 @@ describe.each([
         const channels = [
             { id: GENERAL, name: "general", ownerOnly: false, timer: null },
         ];
-        const { records } = await found(
+        const { records } = await signFirstRecord(
             { clock, primitives: seeded(base, "new"), self: olga },
             { name: "Hikers", description: "Hills", image: imageRef, channels },
         );
@@ -262,12 +255,12 @@ describe.each([
     it("seals and opens a member card", () => {
         const place = { epoch: 0, revision: 2 };
         // Node's ECDSA takes a nonce of its own, so only noble's card is repeatable.
-        const signer = {
+        const credentials = {
             ...asMember("card"),
             primitives: seeded(noblePrimitives, "card"),
         };
         const made = signCard(
-            signer,
+            credentials,
             { epoch: 0, epochKey },
             { name: "Ann", revision: 2 },
         );
@@ -282,8 +275,8 @@ describe.each([
             name: "Ann",
             chatKey: ann.chat.publicKey,
         });
-        expect(isTied(scope, memberKey, opened)).toBe(true);
-        vector("member tag", tagOf(primitives, ann.chatKey));
+        expect(provesChatKey(scope, memberKey, opened)).toBe(true);
+        vector("member tag", memberTagOf(primitives, ann.chatKey));
     });
 
     it("seals, chains and opens a post", () => {
@@ -343,7 +336,7 @@ describe.each([
         const ownerPublic = ownerPublicKeys(primitives, owner);
         const made = greetOwner(primitives, id, member, ownerPublic);
         const pairwiseKey = vector("pairwise key", made.pairwiseKey);
-        const copy = keepsakeOf(
+        const copy = sealPairwiseKey(
             seeded(base, "copy"),
             owner,
             memberKey,

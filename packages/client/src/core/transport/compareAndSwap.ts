@@ -6,7 +6,7 @@ interface Conflicts {
     /** The refusals that mean "someone else wrote first". */
     codes: string[];
     /** What to throw after the last attempt, in place of its refusal. */
-    exhausted?: () => Error;
+    exhausted?: (lastRefusal: unknown) => Error;
 }
 
 /** Repeats a read-then-write against the server for as long as another writer gets in between. */
@@ -19,7 +19,7 @@ export async function compareAndSwap<Result>(
             return await attempt(count > 1);
         } catch (error) {
             if (!codes.some((code) => isRefusal(error, code))) throw error;
-            if (count === attempts) throw exhausted?.() ?? error;
+            if (count === attempts) throw exhausted?.(error) ?? error;
         }
     }
 }

@@ -1,0 +1,157 @@
+export const MIN_COMMUNITY_NAME = 3;
+export const MAX_COMMUNITY_NAME = 30;
+export const MAX_DESCRIPTION = 140;
+export const MAX_CHANNEL_NAME = 30;
+
+/**
+ * - `loading`: it was synced from another device or restored from the phrase, and has not been fetched yet.
+ * - `creating`, `joining`: it waits for the network.
+ * - `refused`: the server said no to that waiting creation or join.
+ * - `removed`, `deleted`: by the owner. What this device had stays readable.
+ */
+export type CommunityStatus =
+    | "creating"
+    | "deleted"
+    | "joining"
+    | "loading"
+    | "member"
+    | "refused"
+    | "removed";
+
+export interface CommunitySummary {
+    description: string;
+    id: string;
+    /** Changes with the image. `Communities.image` returns the bytes. */
+    imageId: null | string;
+    isOwner: boolean;
+    joinedAt: number;
+    memberCount: number;
+    /** Muted channels count here. */
+    mentionCount: number;
+    muted: boolean;
+    name: string;
+    /** A sentence for a banner: the status, a problem with the server, or why the server refuses background work. */
+    notice: null | string;
+    status: CommunityStatus;
+    /** Muted channels do not count here. */
+    unreadCount: number;
+}
+
+export interface CommunityDetail extends CommunitySummary {
+    /** Empty for anyone but the owner. */
+    bans: MemberView[];
+    channels: ChannelView[];
+    /** The open ones, newest first. Empty for anyone but the owner. */
+    invites: InviteView[];
+    /** Null until one of their posts or the member list has been seen. */
+    ownerChatKey: null | string;
+    /** Oldest first. */
+    writes: WriteView[];
+}
+
+export interface ChannelView {
+    communityId: string;
+    /** For `chats`, `history` and the other services of a conversation. */
+    conversationId: string;
+    id: string;
+    mentionCount: number;
+    muted: boolean;
+    /** Without the "#". */
+    name: string;
+    ownerOnly: boolean;
+    /** Why this person cannot post here, or null if they can. */
+    readOnlyReason: null | string;
+    unreadCount: number;
+}
+
+export interface MemberView {
+    /** Null unless their card has a valid signature by this chat key. */
+    chatKey: null | string;
+    isOwner: boolean;
+    isSelf: boolean;
+    /** Their key in this community, in hex. */
+    key: string;
+    /** What to type to mention them. */
+    mention: string;
+    /** Never empty. */
+    name: string;
+    /** Comes from their key, so it tells two people with one name apart. */
+    tag: string;
+}
+
+export interface MemberQuery {
+    /** The `next` of the page before. */
+    after?: number | undefined;
+    limit?: number;
+    /** Part of a name or a tag, whatever its case and accents. */
+    search?: string | undefined;
+}
+
+export interface MemberPage {
+    /** The owner comes first. */
+    members: MemberView[];
+    next: null | number;
+}
+
+export interface InviteView {
+    expiresAt: null | number;
+    key: string;
+    /** For the text and the QR code alike. */
+    link: string;
+    maxUses: null | number;
+    uses: number;
+}
+
+export interface InviteTerms {
+    /** Milliseconds, or null for never. Seven days unless given. */
+    lifetime?: null | number;
+    /** No limit unless given. */
+    maxUses?: null | number;
+}
+
+export interface InvitePreview {
+    alreadyMember: boolean;
+    communityId: string;
+    description: string;
+    expiresAt: null | number;
+    /** A JPEG. */
+    image: null | Uint8Array;
+    /** Unverified: it comes from the server. The owner signed the other fields. */
+    memberCount: number;
+    name: string;
+}
+
+export interface CommunityFields {
+    description?: string | undefined;
+    /** A JPEG of 200 kB at most. In an edit, null removes it and undefined keeps it. */
+    image?: null | Uint8Array | undefined;
+    name: string;
+}
+
+export interface ChannelFields {
+    name: string;
+    ownerOnly?: boolean | undefined;
+}
+
+/** A write that the server refuses at once rejects with its reason, and leaves nothing behind. */
+export type WriteOutcome = "done" | "queued";
+
+export interface CreateOrJoinResult {
+    id: string;
+    outcome: WriteOutcome;
+}
+
+/** A write that waits for the network, or that was refused after it had waited. */
+export interface WriteView {
+    id: string;
+    /** Such as "Add #trails". */
+    label: string;
+    refusal: null | string;
+}
+
+export interface CommunityEvents {
+    /** Its summary or detail changed, or it was added to the list or taken off it. */
+    change: [communityId: string];
+    /** Someone joined, left or changed their name. */
+    members: [communityId: string];
+}

@@ -1,0 +1,108 @@
+import { communityRefusal } from "@ecmw/wire/communities";
+
+import type { Contacts } from "../contacts/index.ts";
+import type { History } from "../conversations/index.ts";
+import type { Transaction } from "../core/database/index.ts";
+import type { Tasks } from "../core/tasks/index.ts";
+import type { MemberView } from "./api/views.ts";
+import type { CommunityRegistry } from "./registry.ts";
+
+import {
+    type Carrier,
+    type Content,
+    type Message,
+} from "../conversations/index.ts";
+import { InputError } from "../core/errors.ts";
+import { readOnlyReason } from "./posts/permissions.ts";
+import { queuedPosts, sentPosts } from "./posts/records.ts";
+import { splitConversationId } from "./state/conversationIds.ts";
+import { falseIfUnavailable } from "./transport/refusals.ts";
+
+interface Deps {
+    contacts: Contacts;
+    history: History;
+    registry: CommunityRegistry;
+    tasks: Tasks;
+}
+
+/** Lets `Chats` treat a channel like any other conversation. */
+export class ChannelCarrier implements Carrier {
+    readonly #deps: Deps;
+
+    constructor(deps: Deps) {
+        this.#deps = deps;
+    }
+
+    authorOf(
+        conversationId: string,
+        senderKey: string,
+    ): MemberView | undefined {
+        const members =
+            this.#deps.registry.ofConversation(conversationId)?.members;
+        const member = members?.byChatKey(senderKey);
+        return member && members?.viewOf(member);
+    }
+
+    cancel(tx: Transaction, { id }: Message): void {
+        tx.delete(queuedPosts, id);
+        tx.delete(sentPosts, id);
+    }
+
+    isKnown(): boolean {
+        return true;
+    }
+
+    moderates(conversationId: string, senderKey: string): boolean {
+        return this.authorOf(conversationId, senderKey)?.isOwner === true;
+    }
+
+    /** The name has their tag if another member has the same name. */
+    nameOf(conversationId: string, senderKey: string): string {
+        return (
+            this.authorOf(conversationId, senderKey)?.mention.slice(1) ??
+            this.#deps.contacts.nameOf(senderKey)
+        );
+    }
+
+    /** Only scrolling back waits for the network. Opening a channel does not. */
+    async backfill(
+        conversationId: string,
+        { older }: { older: boolean },
+    ): Promise<boolean> {
+        const { history, registry, tasks } = this.#deps;
+        const community = registry.ofConversation(conversationId);
+        if (!community) return false;
+        const { jobs, members, postLog } = community;
+        const fetchOlder = (): Promise<boolean> =>
+            postLog
+                .fetchOlder(splitConversationId(conversationId).channel)
+                .then(() => postLog.hasOlder, falseIfUnavailable);
+        await members.load();
+        if (older) return fetchOlder();
+        jobs.retryFailed();
+        if (!history.conversation(conversationId)?.last) tasks.run(fetchOlder);
+        return postLog.hasOlder;
+    }
+
+    send(tx: Transaction, conversationId: string, content: Content): void {
+        const community = this.#deps.registry.ofConversation(conversationId);
+        if (!community) throw communityRefusal("not_member");
+        const ids = splitConversationId(conversationId);
+        const reason = readOnlyReason(community.store, ids.channel);
+        if (reason) throw new InputError(reason);
+        tx.put(queuedPosts, { ...ids, content });
+        tx.afterCommit(() => community.writeSender.sendNow());
+    }
+
+    titleOf(conversationId: string): string {
+        return this.channelTitle(conversationId) ?? "Deleted channel";
+    }
+
+    channelTitle(conversationId: string): string | undefined {
+        const { channel } = splitConversationId(conversationId);
+        const found = this.#deps.registry
+            .ofConversation(conversationId)
+            ?.store.state?.channels.find(({ id }) => id === channel);
+        return found && `#${found.name}`;
+    }
+}

@@ -1,0 +1,127 @@
+import { toHex } from "@ecmw/crypto";
+import {
+    type ActionOf,
+    type ControlRecord,
+    LOG_START,
+    type SignedRecord,
+} from "@ecmw/wire/communities";
+
+import type { PrivatePart } from "../formats/controlRecord.ts";
+import type { CommunityState } from "../state/communityState.ts";
+
+import { joinProfile } from "./profile.ts";
+
+/** A record that follows the one before it in the hash chain. */
+export interface ChainedRecord extends ControlRecord {
+    hash: Uint8Array;
+    signed: SignedRecord;
+}
+
+/** A verified record with its private part decrypted. */
+export interface OpenedRecord extends ChainedRecord {
+    epochKey: Uint8Array;
+    privatePart: PrivatePart;
+}
+
+/** The state to which the first record is applied. */
+export function emptyState(
+    id: string,
+    first: ActionOf<"create">,
+): CommunityState {
+    return {
+        id,
+        ownerKey: first.ownerKey,
+        ownerSalt: first.ownerSalt,
+        exchangeKey: first.exchangeKey,
+        kemKey: first.kemKey,
+        head: LOG_START,
+        signedAt: 0,
+        name: "",
+        description: "",
+        image: null,
+        channels: [],
+        epoch: 0,
+        epochs: [],
+        eras: [],
+        invites: [],
+        bans: [],
+        repairs: 0,
+    };
+}
+
+function effectOf(
+    before: CommunityState,
+    record: OpenedRecord,
+): Partial<CommunityState> {
+    const { action, epoch, epochKey: key, privatePart } = record;
+    const { bans, epochs, invites } = before;
+    switch (action.type) {
+        case "create":
+            return {
+                ...joinProfile(action.layout, privatePart),
+                epochs: [{ key, roster: null, invites: [] }],
+            };
+        case "edit":
+            return joinProfile(action.layout, privatePart);
+        case "erase":
+            return {};
+        case "invite": {
+            const invite = { ...action, key: toHex(action.key) };
+            return {
+                invites: [...invites, invite],
+                epochs: epochs.map((each, index) =>
+                    index === epoch
+                        ? { ...each, invites: [...each.invites, invite.key] }
+                        : each,
+                ),
+            };
+        }
+        case "rotate": {
+            const open = action.invites.map((invite) => toHex(invite));
+            const ban = action.banned && {
+                ...(privatePart.banned ?? { chatKey: null, name: "" }),
+                key: toHex(action.banned),
+                epoch,
+                lifted: false,
+            };
+            return {
+                bans: ban ? [...bans, ban] : bans,
+                epochs: [
+                    ...epochs,
+                    { key, roster: action.roster, invites: open },
+                ],
+                invites: invites.filter((invite) => open.includes(invite.key)),
+                repairs: before.repairs + Number(privatePart.repair === true),
+            };
+        }
+        case "unban": {
+            const unbanned = toHex(action.key);
+            return {
+                bans: bans.map((ban) =>
+                    ban.key === unbanned ? { ...ban, lifted: true } : ban,
+                ),
+            };
+        }
+    }
+}
+
+export function applyRecord(
+    before: CommunityState,
+    record: OpenedRecord,
+): CommunityState {
+    const { epoch, hash, lastPost, privatePart, seq } = record;
+    const state = { ...before, ...effectOf(before, record) };
+    const ownerOnly = state.channels
+        .filter((channel) => channel.ownerOnly)
+        .map(({ id }) => id);
+    return {
+        ...state,
+        epoch,
+        head: { seq, hash },
+        signedAt: privatePart.signedAt,
+        eras: [
+            ...before.eras.filter(({ after }) => after.seq < lastPost.seq),
+            { after: lastPost, head: hash, epoch, ownerOnly },
+        ],
+    };
+}

@@ -1,0 +1,100 @@
+import { z } from "zod";
+
+import { toHex, uint32 } from "@ecmw/crypto";
+import {
+    epochKeyCheck,
+    epochKeyOf,
+    statements,
+} from "@ecmw/crypto/communities";
+import { bytesOf, countSchema, encode } from "@ecmw/wire";
+import {
+    channelIdSchema,
+    type ControlRecord,
+    type SignedRecord,
+} from "@ecmw/wire/communities";
+
+import { targetSchema } from "../../conversations/index.ts";
+import {
+    type CommunityScope,
+    type MemberCredentials,
+    openValue,
+    sealValue,
+} from "./sealing.ts";
+
+/** A channel's disappearing-message timer: its seconds, and the logical clock at which it was set. */
+export const timerSchema = z.tuple([countSchema, countSchema]);
+export const identitySchema = z.object({
+    chatKey: targetSchema.shape.senderKey.nullable(),
+    name: z.string(),
+});
+export const erasedSchema = targetSchema.extend({ channel: channelIdSchema });
+
+const privatePartSchema = z.object({
+    /** By the owner's clock. If the log forks after a server restore, the branch signed last wins. */
+    signedAt: countSchema,
+    profile: z
+        .object({
+            name: z.string(),
+            description: z.string(),
+            imageKey: bytesOf(32).nullable(),
+            /** The name and timer of each channel, in the layout's order. */
+            channels: z.array(z.tuple([z.string(), timerSchema.nullable()])),
+        })
+        .optional(),
+    previousKey: bytesOf(32).optional(),
+    banned: identitySchema.optional(),
+    /** Marks a rotation that repairs a restored server. */
+    repair: z.boolean().optional(),
+    erased: erasedSchema.optional(),
+});
+/** The encrypted part of a control record. */
+export type PrivatePart = z.infer<typeof privatePartSchema>;
+
+export function signRecord(
+    credentials: MemberCredentials,
+    epochKey: Uint8Array,
+    fields: Omit<ControlRecord, "community" | "format" | "sealed">,
+    privatePart: PrivatePart,
+): SignedRecord {
+    const { id, keys, primitives } = credentials;
+    const sealed = sealValue(
+        credentials,
+        epochKey,
+        ["record", uint32(fields.seq)],
+        privatePart,
+    );
+    const body = encode({ format: 1, community: id, ...fields, sealed });
+    const { secret } = keys.signing;
+    return {
+        body,
+        signature: statements.record.sign(primitives, secret, id, body),
+    };
+}
+
+export function openPrivatePart(
+    scope: CommunityScope,
+    epochKey: Uint8Array,
+    { sealed, seq }: ControlRecord,
+): PrivatePart | null {
+    return openValue(
+        scope,
+        epochKey,
+        ["record", uint32(seq)],
+        privatePartSchema,
+        sealed,
+    );
+}
+
+/** The salt and the check value go into the record that starts the epoch. */
+export function newEpochKey({
+    keys,
+    primitives,
+}: Pick<MemberCredentials, "keys" | "primitives">): {
+    epochKey: Uint8Array;
+    keyCheck: Uint8Array;
+    keySalt: string;
+} {
+    const keySalt = toHex(primitives.randomBytes(16));
+    const epochKey = epochKeyOf(primitives, keys, keySalt);
+    return { epochKey, keySalt, keyCheck: epochKeyCheck(primitives, epochKey) };
+}

@@ -1,0 +1,116 @@
+import type { Change } from "@ecmw/wire/communities";
+
+import {
+    type InviteKeys,
+    inviteKeys,
+    inviteSecret,
+} from "@ecmw/crypto/communities";
+import { HOUR } from "@ecmw/wire";
+
+import type { Clock } from "../../core/platform.ts";
+import type { InviteView } from "../api/views.ts";
+import type { MemberCredentials } from "../formats/sealing.ts";
+import type { CommunityStore } from "../state/store.ts";
+
+import { pacer } from "../../core/tasks/index.ts";
+import { formatInviteLink } from "../formats/inviteLink.ts";
+import { sealPreview } from "../formats/invitePreview.ts";
+import {
+    type CommunityState,
+    type Invite,
+    postRulesOf,
+} from "../state/communityState.ts";
+
+interface Deps {
+    clock: Clock;
+    credentials: MemberCredentials;
+    serverNow: () => number;
+    serverUrl: string;
+    store: CommunityStore;
+}
+
+/** The owner's side of invites. Their secrets derive from the owner's keys, so no other member can use this. */
+export class OpenInvites {
+    readonly #deps: Deps;
+
+    constructor(deps: Deps) {
+        this.#deps = deps;
+    }
+
+    /** Rounds up to a whole hour, so that the server does not store when the invite was made. */
+    expiryAfter(lifetime: null | number): null | number {
+        if (lifetime === null) return null;
+        return Math.ceil((this.#deps.serverNow() + lifetime) / HOUR) * HOUR;
+    }
+
+    /** Whether it has expired or reached its use limit. */
+    isSpent({ expiresAt, key, maxUses }: Invite): boolean {
+        const { serverNow, store } = this.#deps;
+        return (
+            (expiresAt ?? Infinity) <= serverNow() ||
+            (maxUses ?? Infinity) <= (store.membership.inviteUses[key] ?? 0)
+        );
+    }
+
+    publicKeyOf(salt: string): Uint8Array {
+        return this.#keysOf(salt).signing.publicKey;
+    }
+
+    /** Seals a preview of this state for each of its open invites. */
+    async sealPreviews(state: CommunityState): Promise<Change["previews"]> {
+        const { clock, credentials } = this.#deps;
+        const yieldToUi = pacer(clock);
+        const { description, image, invites, name } = state;
+        const { epoch, epochKey } = postRulesOf(state);
+        const previews: Change["previews"] = [];
+        for (const { expiresAt, salt } of invites) {
+            const keys = this.#keysOf(salt);
+            const preview = {
+                name,
+                description,
+                image,
+                expiresAt,
+                epoch,
+                epochKey,
+            };
+            previews.push({
+                key: keys.signing.publicKey,
+                sealed: sealPreview(credentials, keys, preview),
+            });
+            await yieldToUi();
+        }
+        return previews;
+    }
+
+    /** The usable invites, newest first. Empty for anyone but the owner. */
+    views(): InviteView[] {
+        const { serverUrl, store } = this.#deps;
+        const { id, isMember, isOwner, membership, state } = store;
+        const open = isOwner && isMember ? (state?.invites ?? []) : [];
+        return open
+            .filter((invite) => !this.isSpent(invite))
+            .reverse()
+            .map(({ expiresAt, key, maxUses, salt }) => ({
+                expiresAt,
+                key,
+                link: formatInviteLink(
+                    { communityId: id, secret: this.#secretOf(salt) },
+                    serverUrl,
+                ),
+                maxUses,
+                uses: membership.inviteUses[key] ?? 0,
+            }));
+    }
+
+    #keysOf(salt: string): InviteKeys {
+        return inviteKeys(
+            this.#deps.credentials.primitives,
+            this.#secretOf(salt),
+        );
+    }
+
+    #secretOf(salt: string): Uint8Array {
+        const { keys, primitives } = this.#deps.credentials;
+        return inviteSecret(primitives, keys, salt);
+    }
+}

@@ -1,0 +1,23 @@
+import { base32crockford } from "@scure/base";
+
+import { digest, type Primitives } from "@ecmw/crypto";
+
+export const NAMELESS = "Anonymous";
+const TAG_LENGTH = 10;
+
+/** Fifty bits of a key's hash, which tell two members with the same name apart. */
+export function memberTagOf(primitives: Primitives, key: string): string {
+    return base32crockford
+        .encode(digest(primitives, "member tag", key).subarray(0, 10))
+        .slice(0, TAG_LENGTH)
+        .toLowerCase();
+}
+
+/** What to type to mention a member. It has their tag if they have no name, or share it with another member. */
+export function mentionOf(
+    name: string,
+    tag: string,
+    isShared: boolean,
+): string {
+    return name && !isShared ? `@${name}` : `@${name || NAMELESS}#${tag}`;
+}

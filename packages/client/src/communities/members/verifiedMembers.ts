@@ -1,0 +1,244 @@
+import { EventEmitter } from "eventemitter3";
+
+import { fromHex, toHex } from "@ecmw/crypto";
+import { statements } from "@ecmw/crypto/communities";
+import { formatChatKey } from "@ecmw/crypto/identity";
+import {
+    type MemberEntry,
+    MEMBERS_PER_PAGE,
+    replaceCard,
+} from "@ecmw/wire/communities";
+
+import type { Database } from "../../core/database/index.ts";
+import type { Clock } from "../../core/platform.ts";
+import type { Http } from "../../core/transport/index.ts";
+import type { MemberView } from "../api/views.ts";
+import type { ControlLogSync } from "../controlLog/sync.ts";
+import type { CommunityStore } from "../state/store.ts";
+
+import { fold } from "../../conversations/index.ts";
+import { cleanName } from "../../core/names.ts";
+import { pacer } from "../../core/tasks/index.ts";
+import { openCard, provesChatKey, signCard } from "../formats/memberCard.ts";
+import { type MemberCredentials, memberKeyOf } from "../formats/sealing.ts";
+import {
+    admittedIn,
+    type CommunityState,
+    listedIn,
+    postRulesOf,
+} from "../state/communityState.ts";
+import { memberTagOf, mentionOf, NAMELESS } from "./names.ts";
+import { type VerifiedMember, verifiedMembers } from "./records.ts";
+
+/** The owner's `provenUntil`. */
+const EVERY_EPOCH = Number.MAX_SAFE_INTEGER;
+
+interface Deps {
+    clock: Clock;
+    controlLog: ControlLogSync;
+    credentials: MemberCredentials;
+    db: Database;
+    displayName: () => string;
+    http: Http;
+    store: CommunityStore;
+}
+
+/** The members whom this device has verified. Each is verified when first shown, and again in each later epoch. */
+export class VerifiedMembers extends EventEmitter<{
+    ownerVerified: [];
+    rename: [];
+}> {
+    readonly #byChatKey = new Map<string, VerifiedMember>();
+    readonly #byKey = new Map<string, VerifiedMember>();
+    readonly #deps: Deps;
+    readonly #keysByName = new Map<string, Set<string>>();
+    #loading: Promise<void> | undefined;
+    readonly #ownKey: string;
+
+    constructor(deps: Deps) {
+        super();
+        this.#deps = deps;
+        this.#ownKey = memberKeyOf(deps.credentials);
+    }
+
+    /** This account, with the name from its settings. */
+    get #own(): VerifiedMember {
+        const { credentials, displayName } = this.#deps;
+        return {
+            community: credentials.id,
+            key: this.#ownKey,
+            chatKey: credentials.self.chatKey,
+            name: displayName(),
+            revision: Infinity,
+            provenUntil: Infinity,
+            version: 0,
+        };
+    }
+
+    byChatKey(chatKey: string): undefined | VerifiedMember {
+        const isOwn = chatKey === this.#deps.credentials.self.chatKey;
+        return isOwn ? this.#own : this.#byChatKey.get(chatKey);
+    }
+
+    get(key: string): undefined | VerifiedMember {
+        return key === this.#ownKey ? this.#own : this.#byKey.get(key);
+    }
+
+    /** Reads the stored members into memory. Await it before calling any other method. */
+    load(): Promise<void> {
+        const { clock, db, store } = this.#deps;
+        const read = async (): Promise<void> => {
+            const yieldToUi = pacer(clock);
+            for (const member of await db.list(verifiedMembers, {
+                scope: store.id,
+            })) {
+                this.#remember(member);
+                await yieldToUi();
+            }
+        };
+        return (this.#loading ??= read().catch((error: unknown) => {
+            this.#loading = undefined;
+            throw error;
+        }));
+    }
+
+    /** Replaces this account's card if its display name has changed. */
+    async publishOwnCard(): Promise<void> {
+        const { credentials, displayName, http, store } = this.#deps;
+        const lastSent = store.membership.card;
+        const name = displayName();
+        if (lastSent?.name === name) return;
+        const [[entry], state] = await this.#lookUp([this.#ownKey]);
+        const onServer = entry && this.#verifyCard(entry, state);
+        let revision = onServer?.revision ?? 0;
+        if (onServer?.name !== name) {
+            revision = Math.max(revision, lastSent?.revision ?? 0) + 1;
+            await http.call(replaceCard, {
+                body: signCard(credentials, postRulesOf(state), {
+                    name,
+                    revision,
+                }),
+                params: { id: store.id },
+                proof: credentials.keys.signing,
+            });
+        }
+        await store.updateMembership({ card: { name, revision } });
+    }
+
+    /** Fetches these members, and keeps those who have a valid admission or roster proof. */
+    async verify(keys: string[]): Promise<void> {
+        const { clock, store } = this.#deps;
+        const yieldToUi = pacer(clock);
+        const due = [...new Set(keys)].filter((key) => key !== this.#ownKey);
+        while (due.length > 0) {
+            const page = due.splice(0, MEMBERS_PER_PAGE);
+            const [entries, state] = await this.#lookUp(page);
+            const verified: VerifiedMember[] = [];
+            for (const entry of entries) {
+                const member = this.#verifyEntry(entry, state);
+                if (member) verified.push(member);
+                await yieldToUi();
+            }
+            await store.transact((tx) => {
+                for (const member of verified) tx.put(verifiedMembers, member);
+            });
+            const isRenamed = verified.some(
+                ({ key, name }) => (this.get(key)?.name ?? name) !== name,
+            );
+            for (const member of verified) this.#remember(member);
+            if (isRenamed) this.emit("rename");
+        }
+    }
+
+    viewOf({
+        chatKey,
+        key,
+        name,
+    }: Pick<VerifiedMember, "chatKey" | "key" | "name">): MemberView {
+        const { credentials, displayName, store } = this.#deps;
+        const { ownerKey } = store.membership;
+        const tag = memberTagOf(credentials.primitives, chatKey ?? key);
+        const namesakes = new Set(this.#keysByName.get(fold(name))).add(key);
+        if (fold(displayName()) === fold(name)) namesakes.add(this.#ownKey);
+        return {
+            chatKey,
+            isOwner: ownerKey !== null && key === toHex(ownerKey),
+            isSelf: key === this.#ownKey,
+            key,
+            mention: mentionOf(name, tag, namesakes.size > 1),
+            name: name || NAMELESS,
+            tag,
+        };
+    }
+
+    #lookUp(keys: string[]): Promise<[MemberEntry[], CommunityState]> {
+        return this.#deps.controlLog.ask("lookup", () => ({
+            keys: keys.map((key) => fromHex(key)),
+        }));
+    }
+
+    #remember(member: VerifiedMember): void {
+        const { chatKey, key } = member;
+        const before = this.#byKey.get(key);
+        if (before) this.#keysByName.get(fold(before.name))?.delete(key);
+        const name = fold(member.name);
+        const namesakes = this.#keysByName.get(name) ?? new Set();
+        this.#keysByName.set(name, namesakes.add(key));
+        this.#byKey.set(key, member);
+        if (chatKey) this.#byChatKey.set(chatKey, member);
+        if (!before && member.provenUntil === EVERY_EPOCH)
+            this.emit("ownerVerified");
+    }
+
+    #verifyCard(
+        { card, key }: MemberEntry,
+        { epochs }: CommunityState,
+    ): null | Pick<VerifiedMember, "chatKey" | "name" | "revision"> {
+        const { credentials } = this.#deps;
+        const { id, primitives } = credentials;
+        const content =
+            card && openCard(credentials, epochs[card.epoch]?.key, key, card);
+        if (!content) return null;
+        const chatKey = formatChatKey(content.chatKey);
+        const isGenuine =
+            statements.card.verify(primitives, key, id, card, card.signature) &&
+            (this.get(toHex(key))?.chatKey === chatKey ||
+                provesChatKey(credentials, key, content));
+        const { revision } = card;
+        return isGenuine
+            ? { chatKey, name: cleanName(content.name), revision }
+            : null;
+    }
+
+    #verifyEntry(
+        entry: MemberEntry,
+        state: CommunityState,
+    ): null | VerifiedMember {
+        const { credentials } = this.#deps;
+        const key = toHex(entry.key);
+        const before = this.#byKey.get(key);
+        const provenUntil = Math.max(
+            key === toHex(state.ownerKey) ? EVERY_EPOCH : -1,
+            before?.provenUntil ?? -1,
+            listedIn(credentials, state, entry),
+            admittedIn(credentials, state, entry),
+        );
+        if (provenUntil < 0) return null;
+        // A member with an unreadable card is still listed, so that the owner can remove them.
+        const {
+            chatKey = null,
+            name = "",
+            revision = 0,
+        } = this.#verifyCard(entry, state) ?? before ?? {};
+        const { version } = entry;
+        return {
+            community: state.id,
+            key,
+            chatKey,
+            name,
+            revision,
+            provenUntil,
+            version,
+        };
+    }
+}

@@ -1,0 +1,202 @@
+import { fromHex, toHex } from "@ecmw/crypto";
+import { MINUTE } from "@ecmw/wire";
+import {
+    type Action,
+    type Change,
+    changeCommunity,
+    communityRefusal,
+    removeMember,
+} from "@ecmw/wire/communities";
+
+import type { Clock } from "../../core/platform.ts";
+import type { Http } from "../../core/transport/index.ts";
+import type { ControlLogSync } from "../controlLog/sync.ts";
+import type { MemberCredentials } from "../formats/sealing.ts";
+import type { OpenInvites } from "../invites/openInvites.ts";
+import type { RosterRow } from "../members/records.ts";
+import type { ImageCache } from "../transport/images.ts";
+import type { OwnerCommand } from "../writes/requests.ts";
+import type { RecordPlanner } from "./planner.ts";
+import type { RekeyRecipients } from "./rekeyRecipients.ts";
+
+import { mutex, pacer } from "../../core/tasks/index.ts";
+import { compareAndSwap } from "../../core/transport/index.ts";
+import { type SyncPoint } from "../controlLog/sync.ts";
+import { ControlLogVerifier } from "../controlLog/verifier.ts";
+import { newEpochKey, signRecord } from "../formats/controlRecord.ts";
+import { postRulesOf } from "../state/communityState.ts";
+import { type RotationPlan, type SameEpochPlan } from "./planner.ts";
+
+const LOST_RACE = {
+    attempts: 5,
+    codes: ["community_moved", "roster_differs"],
+    exhausted: (): Error => communityRefusal("community_busy"),
+};
+
+interface Deps {
+    clock: Clock;
+    controlLog: ControlLogSync;
+    credentials: MemberCredentials;
+    http: Http;
+    image: ImageCache;
+    invites: OpenInvites;
+    planner: RecordPlanner;
+    rekeyRecipients: RekeyRecipients;
+}
+
+/** A record's contents, and what is sent with it. */
+interface UnsignedRecord extends SameEpochPlan {
+    epochKey: Uint8Array;
+    recipients?: RosterRow[];
+    rotation: Change["rotation"];
+}
+
+/** Turns the owner's commands into signed control records, and appends them to the server's log. */
+export class ControlLogWriter {
+    readonly #deps: Deps;
+    readonly #mutex = mutex();
+
+    constructor(deps: Deps) {
+        this.#deps = deps;
+    }
+
+    /** The server accepts a record only if it names the newest record and the newest post. After a lost race it is built again. */
+    execute(command: OwnerCommand): Promise<void> {
+        return this.#mutex(() =>
+            compareAndSwap(LOST_RACE, (isRetry) =>
+                this.#attempt(command, { holdFirst: isRetry }),
+            ),
+        );
+    }
+
+    /** A hold makes the server pause posts and joins, so that the record can land in a busy community. */
+    async #attempt(
+        command: OwnerCommand,
+        { holdFirst }: { holdFirst: boolean },
+    ): Promise<void> {
+        const { controlLog, planner } = this.#deps;
+        controlLog.markStale();
+        const syncPoint = await controlLog.ensureSynced();
+        const plan = planner.plan(syncPoint, command);
+        if (!plan) return;
+        if (holdFirst) {
+            await controlLog.ask("hold", () => ({}));
+            return this.#attempt(command, { holdFirst: false });
+        }
+        const unsigned =
+            "action" in plan
+                ? {
+                      ...plan,
+                      epochKey: postRulesOf(syncPoint.state).epochKey,
+                      rotation: null,
+                  }
+                : await this.#prepareRotation(syncPoint, plan);
+        await this.#signAndAppend(syncPoint, unsigned);
+    }
+
+    async #prepareRotation(
+        { damaged, state }: SyncPoint,
+        { ban, stayOpen }: RotationPlan,
+    ): Promise<UnsignedRecord> {
+        const { credentials, image, rekeyRecipients } = this.#deps;
+        await rekeyRecipients.update();
+        const { recipients, strays } = await rekeyRecipients.partition(
+            state,
+            ban,
+        );
+        const repair =
+            (await rekeyRecipients.resendLost(recipients)) || damaged;
+        const { epochKey, keyCheck, keySalt } = newEpochKey(credentials);
+        const { root, wraps } = await rekeyRecipients.wrap(
+            recipients,
+            epochKey,
+            keyCheck,
+        );
+        return {
+            action: {
+                type: "rotate",
+                keySalt,
+                keyCheck,
+                roster: root,
+                banned: ban ? fromHex(ban.key) : null,
+                invites: stayOpen.map(({ key }) => fromHex(key)),
+            },
+            epochKey,
+            image: repair ? await image.stored(state.image) : undefined,
+            privatePart: {
+                previousKey: postRulesOf(state).epochKey,
+                ...(ban && {
+                    banned: { chatKey: ban.chatKey, name: ban.name },
+                }),
+                ...(repair && { repair }),
+            },
+            recipients,
+            rotation: { wraps, strays: strays.map(({ key }) => fromHex(key)) },
+        };
+    }
+
+    /** A removal has a route of its own, which names the member. */
+    async #send(action: Action, body: Change): Promise<void> {
+        const { credentials, http } = this.#deps;
+        const { id, keys } = credentials;
+        const request = { body, proof: keys.signing, timeoutMs: MINUTE };
+        await (action.type === "rotate" && action.banned
+            ? http.call(removeMember, {
+                  ...request,
+                  params: { id, key: toHex(action.banned) },
+              })
+            : http.call(changeCommunity, { ...request, params: { id } }));
+    }
+
+    async #signAndAppend(
+        { lastPost, state }: SyncPoint,
+        {
+            action,
+            epochKey,
+            image: sealedImage,
+            privatePart,
+            recipients,
+            rotation,
+        }: UnsignedRecord,
+    ): Promise<void> {
+        const {
+            clock,
+            controlLog,
+            credentials,
+            image,
+            invites,
+            rekeyRecipients,
+        } = this.#deps;
+        const epoch = state.epoch + Number(rotation !== null);
+        const signedAt = Math.max(Math.floor(clock.now()), state.signedAt + 1);
+        const record = signRecord(
+            credentials,
+            epochKey,
+            {
+                seq: state.head.seq + 1,
+                previous: state.head.hash,
+                epoch,
+                lastPost,
+                action,
+            },
+            { ...privatePart, signedAt },
+        );
+        const verifier = new ControlLogVerifier(
+            credentials,
+            state,
+            pacer(clock),
+        );
+        const after = await verifier.openOwn(record, epochKey);
+        const previews = await invites.sealPreviews(after.state);
+        await this.#send(action, {
+            record,
+            previews,
+            image: sealedImage ?? null,
+            rotation,
+        });
+        if (!(await controlLog.appendOwn(record)))
+            throw communityRefusal("community_moved");
+        if (recipients) await rekeyRecipients.confirm(epoch, recipients);
+        if (sealedImage) await image.save(sealedImage);
+    }
+}

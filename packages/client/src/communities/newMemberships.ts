@@ -1,0 +1,186 @@
+import { type Primitives, toHex } from "@ecmw/crypto";
+import { communityRefusal, MAX_COMMUNITIES } from "@ecmw/wire/communities";
+
+import type { History } from "../conversations/index.ts";
+import type { Database, Transaction } from "../core/database/index.ts";
+import type { Clock } from "../core/platform.ts";
+import type { Http } from "../core/transport/index.ts";
+import type { Self } from "../identity/index.ts";
+import type {
+    CommunityFields,
+    CreateOrJoinResult,
+    InvitePreview,
+} from "./api/views.ts";
+import type { CommunityEraser } from "./eraser.ts";
+import type { CommunityRegistry } from "./registry.ts";
+
+import { parseCommunityName, parseDescription } from "./api/input.ts";
+import { signFirstRecord } from "./controlLog/firstRecord.ts";
+import { saveRecords } from "./controlLog/storage.ts";
+import { openImage, sealImage } from "./formats/image.ts";
+import { parseInviteLink } from "./formats/inviteLink.ts";
+import { fetchInvite } from "./invites/joining.ts";
+import {
+    images,
+    memberships,
+    newMembership,
+    type SyncedMembership,
+} from "./state/records.ts";
+import { downloadImage } from "./transport/images.ts";
+import { falseIfUnavailable } from "./transport/refusals.ts";
+import { enqueueWrite } from "./writes/queue.ts";
+import { queuedWrites } from "./writes/records.ts";
+
+interface Deps {
+    clock: Clock;
+    db: Database;
+    eraser: CommunityEraser;
+    history: History;
+    http: Http;
+    primitives: Primitives;
+    registry: CommunityRegistry;
+    self: Self;
+    serverUrl: string;
+}
+
+/** Starts a membership, by creating a community or by joining one with an invite. */
+export class NewMemberships {
+    readonly #deps: Deps;
+    /** Community names from previews, to show while a join is queued. */
+    readonly #previewedNames = new Map<string, string>();
+
+    constructor(deps: Deps) {
+        this.#deps = deps;
+    }
+
+    async create(fields: CommunityFields): Promise<CreateOrJoinResult> {
+        const { clock, history, primitives, self } = this.#deps;
+        const name = parseCommunityName(fields.name);
+        const image = fields.image ? sealImage(primitives, fields.image) : null;
+        const general = toHex(primitives.randomBytes(8));
+        const { salt, ...first } = await signFirstRecord(
+            { clock, primitives, self },
+            {
+                name,
+                description: parseDescription(fields.description ?? ""),
+                image,
+                channels: [
+                    {
+                        id: general,
+                        name: "general",
+                        ownerOnly: false,
+                        timer: null,
+                    },
+                ],
+            },
+        );
+        const { id, ownerKey } = first.state;
+        return this.#submit(id, async (tx) => {
+            this.#addMembership(tx, { id, name, ownerKey, salt });
+            await saveRecords(tx, history, first);
+            if (image) tx.put(images, { ...image, community: id });
+            return enqueueWrite(
+                tx,
+                { id, primitives },
+                { type: "create" },
+                `Create ${name}`,
+            );
+        });
+    }
+
+    async join(link: string): Promise<CreateOrJoinResult> {
+        const { eraser, primitives, serverUrl } = this.#deps;
+        const { communityId: id, secret } = parseInviteLink(link, serverUrl);
+        if (this.#isAlreadyIn(id)) return { id, outcome: "done" };
+        // An earlier membership of the same community may still be being erased.
+        await eraser.eraseGone();
+        const name = this.#previewedNames.get(id) ?? "New community";
+        return this.#submit(id, (tx) => {
+            if (!tx.peek(memberships, id))
+                this.#addMembership(tx, { id, name, ownerKey: null, salt: id });
+            for (const write of tx.all(queuedWrites))
+                if (write.community === id) tx.delete(queuedWrites, write.id);
+            return enqueueWrite(
+                tx,
+                { id, primitives },
+                { type: "join", secret },
+                "Join",
+            );
+        });
+    }
+
+    async preview(text: string): Promise<InvitePreview> {
+        const { clock, http, primitives, registry, serverUrl } = this.#deps;
+        const link = parseInviteLink(text, serverUrl);
+        const { communityId } = link;
+        if (this.#isAlreadyIn(communityId)) {
+            const { image, presenter } = registry.require(communityId);
+            const { description, memberCount, name } = presenter.summary();
+            return {
+                alreadyMember: true,
+                communityId,
+                description,
+                expiresAt: null,
+                image: (await image.read().catch(falseIfUnavailable)) || null,
+                memberCount,
+                name,
+            };
+        }
+        const { description, expiresAt, image, members, name } =
+            await fetchInvite({ clock, http, primitives }, link);
+        this.#previewedNames.set(communityId, name);
+        const scope = { id: communityId, primitives };
+        return {
+            alreadyMember: false,
+            communityId,
+            description,
+            expiresAt,
+            image:
+                image &&
+                openImage(
+                    primitives,
+                    image,
+                    await downloadImage(http, scope, image),
+                ),
+            memberCount: members,
+            name,
+        };
+    }
+
+    #addMembership(
+        tx: Transaction,
+        fields: Omit<SyncedMembership, "joinedAt">,
+    ): void {
+        const existing = tx
+            .all(memberships)
+            .filter(({ state }) => state !== "gone");
+        if (existing.length >= MAX_COMMUNITIES)
+            throw communityRefusal("too_many_communities");
+        const joinedAt = Math.floor(this.#deps.clock.now());
+        tx.put(memberships, newMembership({ ...fields, joinedAt }, "new"));
+    }
+
+    /** A member with a server problem may join again, since the server may have dropped them. */
+    #isAlreadyIn(id: string): boolean {
+        const community = this.#deps.registry.get(id);
+        if (!community) return false;
+        const { controlLog, queue, store } = community;
+        return (
+            store.isOwner ||
+            (store.isMember && !queue.isLeaving && !controlLog.problem)
+        );
+    }
+
+    /** `enqueue` saves the membership with its first write, and returns that write's id. */
+    async #submit(
+        id: string,
+        enqueue: (tx: Transaction) => Promise<string> | string,
+    ): Promise<CreateOrJoinResult> {
+        const { db, registry } = this.#deps;
+        const writeId = await db.transact(enqueue);
+        const outcome = await registry
+            .require(id)
+            .writeSender.outcomeOf(writeId);
+        return { id, outcome };
+    }
+}

@@ -1,0 +1,140 @@
+import { z } from "zod";
+
+import { equalBytes, toHex } from "@ecmw/crypto";
+import { isInRoster, statements } from "@ecmw/crypto/communities";
+import { bytesOf, countSchema, hexOf } from "@ecmw/wire";
+import {
+    channelIdSchema,
+    communityIdSchema,
+    type Cursor,
+    cursorSchema,
+    hashSchema,
+    type MemberEntry,
+    publicKeySchema,
+} from "@ecmw/wire/communities";
+
+import type { PostRules } from "../formats/post.ts";
+import type { CommunityScope } from "../formats/sealing.ts";
+
+import { identitySchema, timerSchema } from "../formats/controlRecord.ts";
+import { imageRefSchema } from "../formats/image.ts";
+
+const channelSchema = z.object({
+    id: channelIdSchema,
+    name: z.string(),
+    ownerOnly: z.boolean(),
+    timer: timerSchema.nullable(),
+});
+export type Channel = z.infer<typeof channelSchema>;
+
+/** The posts between two control records, and the rules that held for them. */
+const postSegmentSchema = z.object({
+    /** The last post before the segment. */
+    after: cursorSchema,
+    head: hashSchema,
+    epoch: countSchema,
+    ownerOnly: z.array(channelIdSchema),
+});
+export type PostSegment = z.infer<typeof postSegmentSchema>;
+
+const inviteSchema = z.object({
+    key: hexOf(32),
+    salt: hexOf(16),
+    expiresAt: countSchema.nullable(),
+    maxUses: countSchema.nullable(),
+});
+export type Invite = z.infer<typeof inviteSchema>;
+
+export const communityStateSchema = z.object({
+    id: communityIdSchema,
+    ownerKey: publicKeySchema,
+    ownerSalt: hexOf(16),
+    exchangeKey: bytesOf(32),
+    kemKey: bytesOf(1184),
+    head: cursorSchema,
+    signedAt: countSchema,
+    name: z.string(),
+    description: z.string(),
+    image: imageRefSchema.nullable(),
+    channels: z.array(channelSchema),
+    epoch: countSchema,
+    epochs: z.array(
+        z.object({
+            key: bytesOf(32),
+            roster: hashSchema.nullable(),
+            /** Every invite that was open at some time during the epoch. */
+            invites: z.array(hexOf(32)),
+        }),
+    ),
+    /** The post segments, oldest first. One without posts is left out, unless it is the current one. */
+    eras: z.array(postSegmentSchema),
+    invites: z.array(inviteSchema),
+    bans: z.array(
+        identitySchema.extend({
+            key: hexOf(32),
+            epoch: countSchema,
+            lifted: z.boolean(),
+        }),
+    ),
+    /** How many rotations repaired a restored server. */
+    repairs: countSchema,
+});
+/** The result of applying every control record in order. */
+export type CommunityState = z.infer<typeof communityStateSchema>;
+export type CommunityProfile = Pick<
+    CommunityState,
+    "channels" | "description" | "image" | "name"
+>;
+
+/** For the current segment, unless another is given. */
+export function postRulesOf(
+    state: CommunityState,
+    segment: PostSegment | undefined = state.eras.at(-1),
+): PostRules {
+    const epochKey = segment && state.epochs[segment.epoch]?.key;
+    if (!epochKey) throw new Error("A community's state lacks an epoch key.");
+    return { epoch: segment.epoch, epochKey, head: segment.head };
+}
+
+/** The epoch in which an open invite let this member in, or -1. */
+export function admittedIn(
+    { id, primitives }: CommunityScope,
+    { epochs }: CommunityState,
+    { admission, key }: MemberEntry,
+): number {
+    if (!admission) return -1;
+    const { epoch, invite, signature } = admission;
+    const fields = { epoch, member: key };
+    return epochs[epoch]?.invites.includes(toHex(invite)) &&
+        statements.admission.verify(primitives, invite, id, fields, signature)
+        ? epoch
+        : -1;
+}
+
+/** The epoch whose signed roster holds this member, or -1. */
+export function listedIn(
+    { primitives }: CommunityScope,
+    { epochs }: CommunityState,
+    { key, proof }: MemberEntry,
+): number {
+    const root = proof && epochs[proof.epoch]?.roster;
+    return root && isInRoster(primitives, root, key, proof) ? proof.epoch : -1;
+}
+
+/** A ban holds for the chat key too, so the same identity cannot return under another member key. */
+export function isBanned(
+    { bans }: CommunityState,
+    { chatKey, key }: { chatKey: null | string; key: string },
+    epoch: number,
+): boolean {
+    return bans.some(
+        (ban) =>
+            !ban.lifted &&
+            ban.epoch <= epoch &&
+            (ban.key === key || (chatKey !== null && ban.chatKey === chatKey)),
+    );
+}
+
+export function isSameCursor(a: Cursor, b: Cursor): boolean {
+    return a.seq === b.seq && equalBytes(a.hash, b.hash);
+}

@@ -1,0 +1,56 @@
+import { communityRefusal } from "@ecmw/wire/communities";
+
+import type { Database, Transaction } from "../../core/database/index.ts";
+import type { CommunityState } from "./communityState.ts";
+
+import { communityStates, type Membership, memberships } from "./records.ts";
+
+/** One community's membership and state on this device. */
+export class CommunityStore {
+    readonly id: string;
+    readonly isOwner: boolean;
+    /** As last committed. The registry keeps it up to date. */
+    membership: Membership;
+    readonly #db: Database;
+
+    constructor(db: Database, membership: Membership) {
+        this.#db = db;
+        this.id = membership.id;
+        this.isOwner = membership.salt !== membership.id;
+        this.membership = membership;
+    }
+
+    get isGone(): boolean {
+        return this.membership.state === "gone";
+    }
+
+    get isMember(): boolean {
+        return this.membership.state === "member";
+    }
+
+    /** Undefined until the control log has been fetched. */
+    get state(): CommunityState | undefined {
+        return this.#db.peek(communityStates, this.id);
+    }
+
+    /** Throws once the community is being erased, so that late work cannot save any of it again. */
+    transact<Result>(
+        work: (
+            tx: Transaction,
+            membership: Membership,
+        ) => Promise<Result> | Result,
+    ): Promise<Result> {
+        return this.#db.transact((tx) => {
+            const membership = tx.peek(memberships, this.id);
+            if (!membership || membership.state === "gone" || this.isGone)
+                throw communityRefusal("not_member");
+            return work(tx, membership);
+        });
+    }
+
+    updateMembership(change: Partial<Membership>): Promise<void> {
+        return this.transact((tx, membership) =>
+            tx.put(memberships, { ...membership, ...change }),
+        );
+    }
+}

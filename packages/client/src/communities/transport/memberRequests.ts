@@ -1,0 +1,145 @@
+import { orNull } from "@ecmw/crypto";
+import {
+    epochKeyCheck,
+    greetOwner,
+    type OwnerPublicKeys,
+    statements,
+    wrapEpochKey,
+} from "@ecmw/crypto/communities";
+import { isRefusal, MINUTE } from "@ecmw/wire";
+import {
+    type Answer,
+    createCommunity,
+    deleteCommunity,
+    joinCommunity,
+    leaveCommunity,
+    type SignedRecord,
+} from "@ecmw/wire/communities";
+
+import type { Http } from "../../core/transport/index.ts";
+import type { EpochKey, MemberCredentials } from "../formats/sealing.ts";
+import type { Membership } from "../state/records.ts";
+import type { CommunityStore } from "../state/store.ts";
+import type { QueryClient } from "./queryClient.ts";
+
+import { InputError } from "../../core/errors.ts";
+import { signCard } from "../formats/memberCard.ts";
+
+interface Deps {
+    credentials: MemberCredentials;
+    displayName: () => string;
+    http: Http;
+    mailbox: Uint8Array;
+    queries: QueryClient;
+    store: CommunityStore;
+}
+
+/** The requests that begin, prove and end this account's membership. None of them needs the control log to be in sync. */
+export class MemberRequests {
+    readonly #deps: Deps;
+
+    constructor(deps: Deps) {
+        this.#deps = deps;
+    }
+
+    /** Sends the first record of a community that was made on this device. Returns the card that went with it. */
+    async create(
+        record: SignedRecord,
+        image: null | Uint8Array,
+        epochKey: EpochKey,
+    ): Promise<Membership["card"]> {
+        const { credentials, displayName, http } = this.#deps;
+        const card = { name: displayName(), revision: 1 };
+        await http.call(createCommunity, {
+            body: {
+                record,
+                image,
+                card: signCard(credentials, epochKey, card),
+            },
+            proof: credentials.keys.signing,
+            timeoutMs: MINUTE,
+        });
+        return card;
+    }
+
+    /** The closure is the owner's signature, so any member can send it. */
+    async delete(closure: Uint8Array): Promise<void> {
+        const { credentials, http } = this.#deps;
+        await http.call(deleteCommunity, {
+            body: { closure },
+            params: { id: credentials.id },
+            proof: credentials.keys.signing,
+        });
+    }
+
+    /** Asks to be listed as a member, with an invite's admission or a roster proof. Returns the card that was sent. */
+    async join(
+        owner: OwnerPublicKeys,
+        current: EpochKey,
+        { admission, proof }: Pick<Membership, "admission" | "proof">,
+    ): Promise<Membership["card"]> {
+        const { credentials, displayName, http, store } = this.#deps;
+        const { id, keys, primitives } = credentials;
+        const agreed = orNull(() => greetOwner(primitives, id, keys, owner));
+        if (!agreed)
+            throw new InputError("This community's keys are unusable.");
+        const { greeting, pairwiseKey } = agreed;
+        const { epochKey } = current;
+        const keyCheck = epochKeyCheck(primitives, epochKey);
+        const card = {
+            name: displayName(),
+            revision: (store.membership.card?.revision ?? 0) + 1,
+        };
+        await http.call(joinCommunity, {
+            body: {
+                community: id,
+                admission,
+                proof,
+                card: signCard(credentials, current, card),
+                greeting,
+                wrap: wrapEpochKey(primitives, pairwiseKey, epochKey, keyCheck),
+            },
+            proof: keys.signing,
+        });
+        return card;
+    }
+
+    /** A member leaves, and the owner deletes. It also succeeds if the community no longer exists. */
+    async leaveOrDelete({ dropCard }: { dropCard: boolean }): Promise<void> {
+        const { credentials, http, store } = this.#deps;
+        const { id, keys, primitives } = credentials;
+        try {
+            if (store.isOwner) {
+                const { secret } = keys.signing;
+                await this.delete(
+                    statements.closure.sign(primitives, secret, id, null),
+                );
+            } else {
+                await http.call(leaveCommunity, {
+                    body: { dropCard },
+                    params: { id },
+                    proof: keys.signing,
+                });
+            }
+        } catch (error) {
+            const isGone =
+                isRefusal(error, "no_community") ||
+                isRefusal(error, "community_deleted");
+            if (!isGone) throw error;
+        }
+    }
+
+    /** Subscribes this socket to the community, and returns the control records after number `since`. */
+    watch(since: number): Promise<Answer<"watch">> {
+        const { credentials, mailbox, queries } = this.#deps;
+        const { id, keys, primitives } = credentials;
+        const { publicKey: key, secret } = keys.signing;
+        const signature = statements.watch.sign(
+            primitives,
+            secret,
+            id,
+            mailbox,
+        );
+        return queries.ask(id, "watch", { key, signature, since });
+    }
+}
