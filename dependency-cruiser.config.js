@@ -123,6 +123,17 @@ export default {
                 ]),
             },
         ),
+        forbid(
+            "wallet-knows-no-chats",
+            {
+                path: within("packages/client/src", ["wallet"]),
+                pathNot: within("packages/client/src", ["wallet/chat"]),
+            },
+            {
+                path: "^packages/client/src/",
+                pathNot: within("packages/client/src", ["core", "wallet"]),
+            },
+        ),
         ...layerRules,
         ...packageRules,
     ],

@@ -4,7 +4,7 @@ import { BareSocket, enrolBare, mailFor } from "@ecmw/testkit/bare";
 import { MAX_SOCKET_MESSAGE_BYTES } from "@ecmw/wire";
 import { MAX_CIPHERTEXT_BYTES } from "@ecmw/wire/relay";
 
-import { MAX_TOTAL_BACKLOG_BYTES } from "../apps/server/src/socket/line.ts";
+import { MAX_TOTAL_BACKLOG_BYTES } from "../apps/server/src/socket/boundedSocket.ts";
 import { note, sized, times } from "./support/run.ts";
 import { Site } from "./support/site.ts";
 

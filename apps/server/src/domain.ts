@@ -2,16 +2,15 @@ import type { Kysely } from "kysely";
 
 import type { Clock } from "@ecmw/wire";
 
-import type { Cluster } from "./cluster/cluster.ts";
+import type { Cluster } from "./database/cluster.ts";
 import type { TableDeclaration } from "./database/declaration.ts";
 import type { Engine } from "./database/engine.ts";
 import type { Migration } from "./database/migrate.ts";
 import type { Router } from "./http/router.ts";
-import type { ServerOptions } from "./options.ts";
 import type { RandomBytes } from "./primitives.ts";
 import type { SocketHub } from "./socket/hub.ts";
 
-export interface ServerContext<Tables> {
+export interface ServerContext<Tables, Options = object> {
     clock: Clock;
     cluster: Cluster<Tables>;
     db: Kysely<Tables>;
@@ -20,7 +19,8 @@ export interface ServerContext<Tables> {
     engine: Engine["name"];
     now: () => number;
     onClose: (close: () => Promise<void> | void) => void;
-    options: ServerOptions;
+    /** The server's options, of which a domain declares the ones that it reads. */
+    options: Options;
     randomBytes: RandomBytes;
     /** Runs a task in every process, at start and then at this interval, until the server closes. */
     repeat: (intervalMs: number, task: () => Promise<void>) => void;
@@ -28,22 +28,22 @@ export interface ServerContext<Tables> {
     sockets: SocketHub;
 }
 
-export interface Domain {
+export interface Domain<Options = object> {
     /** In order. A released migration never changes. */
     migrations: Migration[];
     name: string;
-    start: (context: ServerContext<never>) => Promise<void> | void;
+    start: (context: ServerContext<never, Options>) => Promise<void> | void;
     tables: Record<string, TableDeclaration>;
 }
 
 /** Every column of `Tables` must be declared, with why it is stored and when it goes. */
-export function defineDomain<Tables>(domain: {
+export function defineDomain<Tables, Options = object>(domain: {
     migrations: Migration[];
     name: string;
-    start: (context: ServerContext<Tables>) => Promise<void> | void;
+    start: (context: ServerContext<Tables, Options>) => Promise<void> | void;
     tables: {
         [Name in keyof Tables]?: TableDeclaration<keyof Tables[Name] & string>;
     };
-}): Domain {
-    return domain as unknown as Domain;
+}): Domain<Options> {
+    return domain as unknown as Domain<Options>;
 }

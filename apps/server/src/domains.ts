@@ -1,5 +1,6 @@
 import type { TableDeclaration } from "./database/declaration.ts";
 import type { Domain } from "./domain.ts";
+import type { ServerOptions } from "./options.ts";
 
 import { blobs } from "./blobs/index.ts";
 import { chain } from "./chain/index.ts";
@@ -13,7 +14,7 @@ import { relay } from "./relay/index.ts";
 import { sync } from "./sync/index.ts";
 
 /** In the order in which they migrate and start. */
-export const domains: Domain[] = [
+export const domains: Domain<ServerOptions>[] = [
     cluster,
     identity,
     relay,

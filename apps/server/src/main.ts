@@ -1,10 +1,10 @@
 import { SECOND } from "@ecmw/wire";
 
 import { checkNode } from "./config/checkNode.ts";
-import { SetupError } from "./config/environment.ts";
 import { productionOptions } from "./config/production.ts";
 import { logFault } from "./log.ts";
 import { type RunningServer, startServer } from "./server.ts";
+import { SetupError } from "./setupError.ts";
 
 const CLOSE_WITHIN = 20 * SECOND;
 

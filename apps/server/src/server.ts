@@ -18,7 +18,7 @@ import type { ServerContext } from "./domain.ts";
 import type { ServerOptions } from "./options.ts";
 
 import { sharedNonces } from "./cluster/claims.ts";
-import { Cluster } from "./cluster/cluster.ts";
+import { Cluster } from "./database/cluster.ts";
 import { openUpToDate } from "./database/open.ts";
 import { declaredTables, domains } from "./domains.ts";
 import { Authenticator } from "./http/authenticator.ts";
@@ -157,7 +157,7 @@ export async function startServer(
                 () => reply.code(503).send("The database does not answer."),
             ),
     );
-    const context: ServerContext<never> = {
+    const context: ServerContext<never, ServerOptions> = {
         clock,
         cluster,
         db,

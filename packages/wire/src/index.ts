@@ -1,6 +1,7 @@
 export * from "./codec.ts";
 export * from "./frameWriter.ts";
 export * from "./refusal.ts";
+export * from "./registerOnce.ts";
 export * from "./route.ts";
 export * from "./socket.ts";
 export * from "./time.ts";

@@ -26,7 +26,7 @@ export const anywhereOn = (route) => ({
 });
 
 /**
- * Real apps use every signed route, and then lock. Gives what they sent, and Ann's keys.
+ * Real apps use every signed route, and then lock. Returns what they sent, and Ann's keys.
  * Ann owns the community, and has contacts, a sync blob and a pairing under way.
  */
 export async function playScene(world) {

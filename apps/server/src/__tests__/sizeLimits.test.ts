@@ -17,7 +17,8 @@ import { MAX_CIPHERTEXT_BYTES, RELAY_WINDOW } from "@ecmw/wire/relay";
 import { MAX_SYNC_BYTES, readSync, writeSync } from "@ecmw/wire/sync";
 
 import { TRANSFER_BYTES_PER_ADDRESS } from "../http/transfers.ts";
-import { Lane, LANES } from "../relay/ledger.ts";
+import { LANES } from "../relay/quotas.ts";
+import { Lane } from "../relay/tables.ts";
 import { anywhereOn, nameOf } from "./scene.ts";
 import { headOf, lineTo, newStorage } from "./support.ts";
 

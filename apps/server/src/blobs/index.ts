@@ -3,12 +3,14 @@ import { blobName } from "@ecmw/crypto/blobs";
 import { dayOf, HOUR, Refusal } from "@ecmw/wire";
 import { BLOB_DAYS, getBlob, putBlob } from "@ecmw/wire/blobs";
 
-import { defineDomain, type Domain } from "../domain.ts";
+import type { BlobOptions } from "./quota.ts";
+
+import { defineDomain } from "../domain.ts";
 import { primitives } from "../primitives.ts";
 import { BlobQuota } from "./quota.ts";
 import { blobDeclarations, blobMigrations, type BlobTables } from "./tables.ts";
 
-export const blobs: Domain = defineDomain<BlobTables>({
+export const blobs = defineDomain<BlobTables, { blobs?: BlobOptions }>({
     name: "blobs",
     migrations: blobMigrations,
     tables: blobDeclarations,

@@ -1,9 +1,10 @@
 import { MINUTE, Refusal, type Route, SECOND } from "@ecmw/wire";
 import * as api from "@ecmw/wire/chain";
 
-import type { Call, Handler } from "../http/router.ts";
+import type { Handler, RouteCall } from "../http/router.ts";
+import type { ChainOptions } from "./options.ts";
 
-import { defineDomain, type Domain } from "../domain.ts";
+import { defineDomain } from "../domain.ts";
 import { NodeUnavailable, RpcError } from "./node/index.ts";
 import { OrderStore } from "./orders/orderStore.ts";
 import {
@@ -38,7 +39,7 @@ function unreachable(): Refusal {
     );
 }
 
-export const chain: Domain = defineDomain<OrderTables>({
+export const chain = defineDomain<OrderTables, { chain?: ChainOptions }>({
     name: "chain",
     migrations: orderMigrations,
     tables: orderDeclarations,
@@ -55,7 +56,7 @@ export const chain: Domain = defineDomain<OrderTables>({
         function serve<Served extends Route>(
             route: Served,
             handle: (
-                body: Call<Served>["body"],
+                body: RouteCall<Served>["body"],
                 services: ChainServices,
             ) => ReturnType<Handler<Served>>,
         ): void {

@@ -2,9 +2,8 @@ import { z } from "zod";
 
 import { HOUR, MINUTE } from "@ecmw/wire";
 
-import { defineDomain, type Domain } from "../domain.ts";
+import { defineDomain } from "../domain.ts";
 import { logFault } from "../log.ts";
-import { overwriteLog } from "../privacy/postgresLog.ts";
 import {
     claim,
     claimDeclarations,
@@ -13,13 +12,14 @@ import {
     dropExpiredClaims,
     isClaimed,
 } from "./claims.ts";
+import { overwriteLog } from "./postgresLog.ts";
 import { rewriteTable, storedTables } from "./rewrite.ts";
 
 /** PostgreSQL keeps its latest 256 kB of notices in a file. Over twice that pushes the real ones out. */
 const FILLER = { bytes: 5800, notices: 80 };
 
 /** The chores of a shared database. Each is done once a period, by whichever process comes first. */
-export const cluster: Domain = defineDomain<ClaimTables>({
+export const cluster = defineDomain<ClaimTables, { rewriteHours?: number }>({
     name: "cluster",
     migrations: claimMigrations,
     tables: claimDeclarations,

@@ -15,7 +15,7 @@ import {
     sequenceSchema,
 } from "@ecmw/wire/communities";
 
-import type { Cluster, Publish } from "../cluster/cluster.ts";
+import type { Cluster, Publish } from "../database/cluster.ts";
 import type { Connection } from "../socket/connection.ts";
 import type { CommunityTables, Db } from "./tables.ts";
 

@@ -60,7 +60,10 @@ async function sweep({ db, now }: Service): Promise<void> {
 }
 
 /** Handlers take the caller's community key and never the account, so no row can tie the two. */
-export const communities = defineDomain<CommunityTables>({
+export const communities = defineDomain<
+    CommunityTables,
+    { rateScale?: number }
+>({
     name: "communities",
     migrations: communityMigrations,
     tables: communityDeclarations,

@@ -1,4 +1,4 @@
-import type { Cluster } from "../cluster/cluster.ts";
+import type { Cluster } from "../database/cluster.ts";
 import type { Audience } from "./audience.ts";
 import type { Rosters } from "./rosters.ts";
 import type { CommunityTables, Db } from "./tables.ts";

@@ -3,7 +3,7 @@ import { systemClock } from "@ecmw/wire";
 import type { ChainOptions } from "../chain/options.ts";
 
 import { hexNumber, Rpc } from "../chain/node/rpc.ts";
-import { SetupError } from "./environment.ts";
+import { SetupError } from "../setupError.ts";
 
 /** A node on another chain stops the start. One that is down does not, since messages need no node. */
 export async function checkNode(chain?: ChainOptions): Promise<string> {

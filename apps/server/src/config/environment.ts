@@ -1,8 +1,7 @@
 import { readFileSync } from "node:fs";
 import { z } from "zod";
 
-/** A failure that its message explains in full, so it is shown without a stack trace. */
-export class SetupError extends Error {}
+import { SetupError } from "../setupError.ts";
 
 /** Their values can hold a password, so no message repeats them. */
 const SECRET = /_(TOKEN|URL)$/;

@@ -1,2 +1,3 @@
-export { readEnvironment, SetupError } from "./environment.ts";
+export { SetupError } from "../setupError.ts";
+export { readEnvironment } from "./environment.ts";
 export { basicSettings, sqliteIn } from "./production.ts";

@@ -14,12 +14,8 @@ import {
 import type { ServerOptions } from "../options.ts";
 
 import { isPostgresUrl } from "../database/open.ts";
-import {
-    jsonFile,
-    readEnvironment,
-    SetupError,
-    wholeNumber,
-} from "./environment.ts";
+import { SetupError } from "../setupError.ts";
+import { jsonFile, readEnvironment, wholeNumber } from "./environment.ts";
 
 const GIB = 1024 ** 3;
 

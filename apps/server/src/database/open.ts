@@ -2,7 +2,7 @@ import { type Clock, systemClock } from "@ecmw/wire";
 
 import type { Engine } from "./engine.ts";
 
-import { SetupError } from "../config/environment.ts";
+import { SetupError } from "../setupError.ts";
 import { migrate, type Migration } from "./migrate.ts";
 import { openPostgres } from "./postgres.ts";
 import { openSqlite } from "./sqlite.ts";

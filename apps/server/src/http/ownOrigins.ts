@@ -1,8 +1,6 @@
 import ipaddr from "ipaddr.js";
 import { networkInterfaces } from "node:os";
 
-import type { ServerOptions } from "../options.ts";
-
 export type IsOwnOrigin = (origin: string) => boolean;
 
 /**
@@ -12,7 +10,10 @@ export type IsOwnOrigin = (origin: string) => boolean;
 export function ownOrigins({
     host,
     publicUrls = [],
-}: Pick<ServerOptions, "host" | "publicUrls">): IsOwnOrigin {
+}: {
+    host: string;
+    publicUrls?: string[];
+}): IsOwnOrigin {
     const origins = publicUrls.map((url) => new URL(url).origin);
     if (origins.length > 0) return (origin) => origins.includes(origin);
 

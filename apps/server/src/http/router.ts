@@ -28,7 +28,7 @@ interface Callers {
     proof: Caller & { proofKey: Uint8Array };
 }
 
-export interface Call<Served extends Route> {
+export interface RouteCall<Served extends Route> {
     body: z.output<Served["body"]>;
     caller: Callers[Served["auth"]];
     params: z.output<Served["params"]>;
@@ -36,13 +36,13 @@ export interface Call<Served extends Route> {
     ration: (what: string, perMinute: number) => void;
 }
 
-type Answer<Served extends Route> =
+type RouteReply<Served extends Route> =
     undefined extends z.input<Served["reply"]>
         ? unknown
         : z.input<Served["reply"]>;
 export type Handler<Served extends Route> = (
-    call: Call<Served>,
-) => Answer<Served> | Promise<Answer<Served>>;
+    call: RouteCall<Served>,
+) => RouteReply<Served> | Promise<RouteReply<Served>>;
 
 function answer(
     reply: FastifyReply,
@@ -209,7 +209,7 @@ export class Router {
                             `${what} ${networkOf(request.ip)}`,
                             perMinute,
                         ),
-                } as Call<Served>);
+                } as RouteCall<Served>);
                 const encoded = encode(
                     route.reply.def.type === "undefined" ? undefined : result,
                 );

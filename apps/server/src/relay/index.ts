@@ -5,7 +5,7 @@ import { confirmFrame, sendFrame } from "@ecmw/wire/relay";
 import { defineDomain } from "../domain.ts";
 import { deleteExpired, mailboxesWithExpiredMail } from "./mailboxes.ts";
 import { Relay } from "./relay.ts";
-import { Statements } from "./statements.ts";
+import { RelayStatements } from "./statements.ts";
 import {
     relayDeclarations,
     relayMigrations,
@@ -16,10 +16,12 @@ export const relay = defineDomain<RelayTables>({
     name: "relay",
     migrations: relayMigrations,
     tables: relayDeclarations,
-    start(context) {
-        const { cluster, db, now, onClose, repeat, sockets } = context;
-        const statements = new Statements();
-        const mail = new Relay(context, statements);
+    start({ clock, cluster, db, now, onClose, randomBytes, repeat, sockets }) {
+        const statements = new RelayStatements();
+        const mail = new Relay(
+            { clock, cluster, db, now, randomBytes },
+            statements,
+        );
         sockets.on("open", (connection) => mail.attach(connection));
         sockets.on("close", (connection) => mail.detach(connection));
         sockets.on("drain", (connection) => mail.resume(connection));

@@ -10,41 +10,42 @@ import {
 import type { EnvelopeRow, RelayTables } from "./tables.ts";
 
 import { primitives } from "../primitives.ts";
-import { Lane, Ledger } from "./ledger.ts";
+import { MailboxQuotas } from "./quotas.ts";
 import {
-    type Deleted,
-    type Place,
+    type DeletedEnvelope,
+    type EnvelopeRef,
+    type RelayStatements,
     RETURNING_DELETED,
-    type Statements,
 } from "./statements.ts";
+import { Lane } from "./tables.ts";
 
 type Db = Kysely<RelayTables>;
 
-export type Outcome =
+export type SendOutcome =
     { refused: RefuseFrame["code"] } | { stored: EnvelopeRow };
 
 /** One transaction's changes. */
-export interface Batch {
+export interface RelayBatch {
     expiresDay: number;
     /** Every mailbox that it touches. */
     mailboxes: Uint8Array[];
-    removals: Place[];
+    removals: EnvelopeRef[];
     sends: { frame: SendFrame; mailboxId: string }[];
 }
 
-export interface Applied {
-    outcomes: Outcome[];
+export interface AppliedBatch {
+    outcomes: SendOutcome[];
     /** How many envelopes were deleted, by mailbox. */
     removed: Map<string, number>;
 }
 
 function admit(
-    ledger: Ledger,
-    { frame, mailboxId }: Batch["sends"][number],
+    quotas: MailboxQuotas,
+    { frame, mailboxId }: RelayBatch["sends"][number],
     expiresDay: number,
-): Outcome {
+): SendOutcome {
     const { ciphertext, fromKey, id, kind, listVersion, pass, toHash } = frame;
-    const mailbox = ledger.find(mailboxId);
+    const mailbox = quotas.find(mailboxId);
     if (!mailbox || listVersion < mailbox.list_version)
         return { refused: "stale_devices" };
     const isContact =
@@ -55,7 +56,7 @@ function admit(
         : kind === "handshake"
           ? Lane.handshake
           : Lane.stranger;
-    const seq = ledger.charge(mailbox, lane, ciphertext.length);
+    const seq = quotas.charge(mailbox, lane, ciphertext.length);
     if (seq === null) return { refused: "mailbox_full" };
     return {
         stored: {
@@ -74,42 +75,46 @@ function admit(
 /** Deletes first, so that a mailbox that empties counts from the start again. */
 export async function applyBatch(
     tx: Db,
-    statements: Statements,
-    { expiresDay, mailboxes, removals, sends }: Batch,
-): Promise<Applied> {
+    statements: RelayStatements,
+    { expiresDay, mailboxes, removals, sends }: RelayBatch,
+): Promise<AppliedBatch> {
     const deleted = await statements.deleteEnvelopes(tx, removals);
-    const ledger = new Ledger(await statements.readMailboxes(tx, mailboxes));
+    const quotas = new MailboxQuotas(
+        await statements.readMailboxes(tx, mailboxes),
+    );
     const removed = new Map<string, number>();
     for (const { bytes, lane, mailbox } of deleted) {
         const mailboxId = toHex(mailbox);
-        ledger.refund(mailboxId, lane, bytes);
+        quotas.refund(mailboxId, lane, bytes);
         removed.set(mailboxId, (removed.get(mailboxId) ?? 0) + 1);
     }
-    const outcomes = sends.map((send) => admit(ledger, send, expiresDay));
+    const outcomes = sends.map((send) => admit(quotas, send, expiresDay));
     await statements.insertEnvelopes(
         tx,
         outcomes
             .filter((outcome) => "stored" in outcome)
             .map(({ stored }) => stored),
     );
-    await ledger.save(tx, statements);
+    await quotas.save(tx, statements);
     return { outcomes, removed };
 }
 
 export async function deleteExpired(
     tx: Db,
-    statements: Statements,
+    statements: RelayStatements,
     mailbox: Uint8Array,
     today: number,
 ): Promise<void> {
-    const { rows: deleted } = await sql<Deleted>`
+    const { rows: deleted } = await sql<DeletedEnvelope>`
         delete from envelopes where mailbox = ${mailbox} and expires_day < ${today}
         ${RETURNING_DELETED}`.execute(tx);
-    const ledger = new Ledger(await statements.readMailboxes(tx, [mailbox]));
+    const quotas = new MailboxQuotas(
+        await statements.readMailboxes(tx, [mailbox]),
+    );
     const mailboxId = toHex(mailbox);
     for (const { bytes, lane } of deleted)
-        ledger.refund(mailboxId, lane, bytes);
-    await ledger.save(tx, statements);
+        quotas.refund(mailboxId, lane, bytes);
+    await quotas.save(tx, statements);
 }
 
 /** The oldest envelope is a mailbox's first, so this reads one row of each. */

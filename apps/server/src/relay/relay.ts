@@ -10,15 +10,19 @@ import {
     type SendFrame,
 } from "@ecmw/wire/relay";
 
-import type { Publish } from "../cluster/cluster.ts";
+import type { Publish } from "../database/cluster.ts";
 import type { ServerContext } from "../domain.ts";
 import type { Connection } from "../socket/connection.ts";
 import type { RelayTables } from "./tables.ts";
 
 import { logFault } from "../log.ts";
-import { type Applied, applyBatch, readMail } from "./mailboxes.ts";
-import { Reader } from "./reader.ts";
-import { chunksOf, type Place, type Statements } from "./statements.ts";
+import { DeliveryWindow } from "./deliveryWindow.ts";
+import { type AppliedBatch, applyBatch, readMail } from "./mailboxes.ts";
+import {
+    chunksOf,
+    type EnvelopeRef,
+    type RelayStatements,
+} from "./statements.ts";
 
 const SENDS_PER_COMMIT = 2048;
 const CONFIRMERS_PER_COMMIT = 256;
@@ -38,9 +42,9 @@ const mailNotice = z.object({
     origin: z.string(),
 });
 
-interface Send {
+interface PendingSend {
     frame: SendFrame;
-    from: Reader;
+    from: DeliveryWindow;
     mailboxId: string;
 }
 
@@ -55,6 +59,11 @@ function refuse(
     connection.send<RefuseFrame>({ type: "refuse", id, code });
 }
 
+type Deps = Pick<
+    ServerContext<RelayTables>,
+    "clock" | "cluster" | "db" | "now" | "randomBytes"
+>;
+
 /**
  * Stores and forwards envelopes. One loop does this process's reads and writes, so they never
  * race, and everything that arrived during one fsync shares the next.
@@ -63,40 +72,40 @@ export class Relay {
     readonly #announce: Publish<RelayTables, z.infer<typeof mailNotice>>;
     #cancelWake: (() => void) | undefined;
     #closed = false;
-    readonly #confirmers = new Set<Reader>();
-    readonly #context: ServerContext<RelayTables>;
+    readonly #confirmers = new Set<DeliveryWindow>();
+    readonly #deps: Deps;
     #due = false;
     #loop: null | Promise<void> = null;
     readonly #origin: string;
-    readonly #readers = new Map<string, Reader>();
-    readonly #sends: Send[] = [];
-    readonly #statements: Statements;
-    readonly #toCatchUp = new Set<Reader>();
+    readonly #windows = new Map<string, DeliveryWindow>();
+    readonly #sends: PendingSend[] = [];
+    readonly #statements: RelayStatements;
+    readonly #toCatchUp = new Set<DeliveryWindow>();
     #waitingBytes = 0;
 
-    constructor(context: ServerContext<RelayTables>, statements: Statements) {
-        this.#context = context;
-        this.#origin = toHex(context.randomBytes(16));
+    constructor(deps: Deps, statements: RelayStatements) {
+        this.#deps = deps;
+        this.#origin = toHex(deps.randomBytes(16));
         this.#statements = statements;
-        this.#announce = context.cluster.topic(
+        this.#announce = deps.cluster.topic(
             "mail",
             mailNotice,
             ({ mailboxes, origin }) => {
                 if (origin === this.#origin) return;
                 for (const mailbox of mailboxes) {
-                    const reader = this.#readers.get(toHex(mailbox));
-                    if (!reader) continue;
-                    reader.behind = true;
-                    this.#follow(reader);
+                    const window = this.#windows.get(toHex(mailbox));
+                    if (!window) continue;
+                    window.behind = true;
+                    this.#follow(window);
                 }
             },
         );
     }
 
     attach(connection: Connection): void {
-        const reader = new Reader(connection);
-        this.#readers.set(connection.mailboxId, reader);
-        this.#follow(reader);
+        const window = new DeliveryWindow(connection);
+        this.#windows.set(connection.mailboxId, window);
+        this.#follow(window);
     }
 
     async close(): Promise<void> {
@@ -106,25 +115,25 @@ export class Relay {
     }
 
     confirm(connection: Connection, ids: string[]): void {
-        const reader = this.#readers.get(connection.mailboxId);
-        if (!reader) return;
-        reader.confirm(ids);
-        this.#confirmers.add(reader);
-        if (reader.behind) this.#wake();
+        const window = this.#windows.get(connection.mailboxId);
+        if (!window) return;
+        window.confirm(ids);
+        this.#confirmers.add(window);
+        if (window.behind) this.#wake();
         else this.#wakeIn(DELETE_WITHIN);
     }
 
     detach(connection: Connection): void {
-        this.#readers.delete(connection.mailboxId);
+        this.#windows.delete(connection.mailboxId);
     }
 
     resume(connection: Connection): void {
-        const reader = this.#readers.get(connection.mailboxId);
-        if (reader) this.#follow(reader);
+        const window = this.#windows.get(connection.mailboxId);
+        if (window) this.#follow(window);
     }
 
     send(connection: Connection, frame: SendFrame): void {
-        const from = this.#readers.get(connection.mailboxId);
+        const from = this.#windows.get(connection.mailboxId);
         if (
             !from ||
             from.pendingSends >= RELAY_WINDOW ||
@@ -139,22 +148,22 @@ export class Relay {
         this.#wake();
     }
 
-    async #catchUp(reader: Reader): Promise<void> {
-        const { connection } = reader;
-        const limit = Math.min(reader.room, ROWS_PER_READ);
+    async #catchUp(window: DeliveryWindow): Promise<void> {
+        const { connection } = window;
+        const limit = Math.min(window.room, ROWS_PER_READ);
         if (limit === 0 || !connection.isOpen) return;
         // Cleared before the read, so that a notice that arrives during it is not lost.
-        reader.behind = false;
+        window.behind = false;
         try {
             const rows = await readMail(
-                this.#context.db,
+                this.#deps.db,
                 connection.mailbox,
-                reader.cursor,
+                window.cursor,
                 limit,
             );
-            for (const row of rows) reader.push(row);
-            if (rows.length === limit) reader.behind = true;
-            this.#follow(reader);
+            for (const row of rows) window.push(row);
+            if (rows.length === limit) window.behind = true;
+            this.#follow(window);
         } catch (error) {
             connection.fail("mailbox", error);
         }
@@ -162,13 +171,13 @@ export class Relay {
 
     async #commit(): Promise<void> {
         const sends = this.#sends.splice(0, SENDS_PER_COMMIT);
-        const confirmed = new Map<Reader, Place[]>();
-        for (const reader of takeFrom(
+        const confirmed = new Map<DeliveryWindow, EnvelopeRef[]>();
+        for (const window of takeFrom(
             this.#confirmers,
             CONFIRMERS_PER_COMMIT,
         )) {
-            const places = reader.confirmed;
-            if (places.length > 0) confirmed.set(reader, places);
+            const places = window.confirmed;
+            if (places.length > 0) confirmed.set(window, places);
         }
         if (this.#sends.length > 0 || this.#confirmers.size > 0) this.#wake();
 
@@ -176,19 +185,19 @@ export class Relay {
         // A full disk may still take the deletions alone, and they are what makes room.
         if (sends.length > 0) applied ??= await this.#write([], confirmed);
 
-        for (const [reader, places] of confirmed) {
+        for (const [window, places] of confirmed) {
             if (!applied) {
-                this.#confirmers.add(reader);
+                this.#confirmers.add(window);
                 this.#wakeIn(RETRY_DELETE_AFTER);
                 continue;
             }
             if (
-                applied.removed.get(reader.connection.mailboxId) ===
+                applied.removed.get(window.connection.mailboxId) ===
                 places.length
             )
-                reader.forget(places);
-            else reader.rewind();
-            this.#follow(reader);
+                window.forget(places);
+            else window.rewind();
+            this.#follow(window);
         }
         sends.forEach(({ frame, from, mailboxId }, index) => {
             from.pendingSends -= 1;
@@ -200,22 +209,22 @@ export class Relay {
                 refuse(from.connection, frame.id, outcome.refused);
                 return;
             }
-            const reader = this.#readers.get(mailboxId);
-            reader?.offer(outcome.stored);
-            if (reader) this.#follow(reader);
+            const window = this.#windows.get(mailboxId);
+            window?.offer(outcome.stored);
+            if (window) this.#follow(window);
             from.connection.send({ type: "ack", id: frame.id });
         });
     }
 
-    #follow(reader: Reader): void {
-        if (!reader.behind || reader.room === 0) return;
-        this.#toCatchUp.add(reader);
+    #follow(window: DeliveryWindow): void {
+        if (!window.behind || window.room === 0) return;
+        this.#toCatchUp.add(window);
         this.#wake();
     }
 
-    /** Reads the sockets until a turn brings no send. A lone send waits for nothing. */
+    /** Reads the sockets until a turn of the event loop brings no send. A lone send waits for nothing. */
     async #gather(): Promise<void> {
-        const { clock } = this.#context;
+        const { clock } = this.#deps;
         const deadline = clock.monotonic() + GATHER_WITHIN;
         let count;
         do {
@@ -231,8 +240,8 @@ export class Relay {
             this.#cancelWake?.();
             this.#cancelWake = undefined;
             await this.#commit();
-            const readers = takeFrom(this.#toCatchUp, READERS_PER_TURN);
-            await Promise.all(readers.map((reader) => this.#catchUp(reader)));
+            const windows = takeFrom(this.#toCatchUp, READERS_PER_TURN);
+            await Promise.all(windows.map((window) => this.#catchUp(window)));
             if (this.#toCatchUp.size > 0) this.#wake();
         }
         this.#loop = null;
@@ -245,17 +254,17 @@ export class Relay {
 
     #wakeIn(milliseconds: number): void {
         if (!this.#closed)
-            this.#cancelWake ??= this.#context.clock.after(milliseconds, () =>
+            this.#cancelWake ??= this.#deps.clock.after(milliseconds, () =>
                 this.#wake(),
             );
     }
 
     /** Null if there was nothing to write, or the write failed. */
     async #write(
-        sends: Send[],
-        confirmed: Map<Reader, Place[]>,
-    ): Promise<Applied | null> {
-        const { cluster, now } = this.#context;
+        sends: PendingSend[],
+        confirmed: Map<DeliveryWindow, EnvelopeRef[]>,
+    ): Promise<AppliedBatch | null> {
+        const { cluster, now } = this.#deps;
         const recipients = new Map(
             sends.map(({ frame, mailboxId }) => [mailboxId, frame.toHash]),
         );

@@ -1,14 +1,18 @@
 import { type CompiledQuery, type Kysely, type RawBuilder, sql } from "kysely";
 
-import type { LaneNumber } from "./ledger.ts";
-import type { EnvelopeRow, MailboxUseRow, RelayTables } from "./tables.ts";
+import type {
+    EnvelopeRow,
+    LaneNumber,
+    MailboxUseRow,
+    RelayTables,
+} from "./tables.ts";
 
 const ROWS_PER_STATEMENT = 128;
 
-/** The id guards against a place that was given out again. */
-export type Place = Pick<EnvelopeRow, "id" | "mailbox" | "seq">;
+/** The id guards against a sequence number that was given out again. */
+export type EnvelopeRef = Pick<EnvelopeRow, "id" | "mailbox" | "seq">;
 
-export interface Deleted {
+export interface DeletedEnvelope {
     bytes: number;
     lane: LaneNumber;
     mailbox: Uint8Array;
@@ -55,8 +59,8 @@ const tuples = (rows: unknown[][]): RawBuilder<unknown> =>
     sql.join(rows.map((row) => sql`(${sql.join(row)})`));
 
 /** What every commit of the relay runs. One instance serves one database. */
-export class Statements {
-    readonly deleteEnvelopes = overRows<Place, Deleted>(
+export class RelayStatements {
+    readonly deleteEnvelopes = overRows<EnvelopeRef, DeletedEnvelope>(
         ({ id, mailbox, seq }) => [mailbox, seq, id],
         (rows) => {
             const places = rows.map(

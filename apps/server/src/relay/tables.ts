@@ -2,7 +2,10 @@ import { sql } from "kysely";
 
 import type { Migration, MigrationTools } from "../database/migrate.ts";
 import type { IdentityTables } from "../identity/tables.ts";
-import type { LaneNumber } from "./ledger.ts";
+
+/** Which of a mailbox's quotas an envelope counts against. */
+export const Lane = { contact: 0, stranger: 1, handshake: 2 } as const;
+export type LaneNumber = (typeof Lane)[keyof typeof Lane];
 
 export interface EnvelopeRow {
     ciphertext: Uint8Array;

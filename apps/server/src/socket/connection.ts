@@ -1,7 +1,7 @@
 import { toHex } from "@ecmw/crypto";
 import { type Frame, FrameWriter } from "@ecmw/wire";
 
-import type { Line } from "./line.ts";
+import type { BoundedSocket } from "./boundedSocket.ts";
 
 import { logFault } from "../log.ts";
 
@@ -18,30 +18,30 @@ export class Connection {
     readonly accountId: string;
     readonly mailbox: Uint8Array;
     readonly mailboxId: string;
-    readonly #line: Line;
+    readonly #bounded: BoundedSocket;
     readonly #writer: FrameWriter;
 
-    constructor(line: Line, { account, mailbox }: DeviceIdentity) {
+    constructor(bounded: BoundedSocket, { account, mailbox }: DeviceIdentity) {
         this.account = account;
         this.accountId = toHex(account);
         this.mailbox = mailbox;
         this.mailboxId = toHex(mailbox);
-        this.#line = line;
-        this.#writer = new FrameWriter((message) => line.send(message));
+        this.#bounded = bounded;
+        this.#writer = new FrameWriter((message) => bounded.send(message));
     }
 
     /** What can wait in storage should then wait there, until the hub says "drain". */
     get isBackedUp(): boolean {
-        return this.#line.isBackedUp;
+        return this.#bounded.isBackedUp;
     }
 
     get isOpen(): boolean {
-        return this.#line.isOpen;
+        return this.#bounded.isOpen;
     }
 
     close(code: number): void {
         this.#writer.flush();
-        this.#line.socket.close(code);
+        this.#bounded.socket.close(code);
     }
 
     /** The client connects again and starts over from storage. */

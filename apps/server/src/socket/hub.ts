@@ -14,6 +14,7 @@ import {
     type FrameSchema,
     MAX_REQUEST_VALUES,
     pingFrame,
+    registerOnce,
     SECOND,
     SOCKET_LABEL,
     SocketClose,
@@ -26,8 +27,8 @@ import type { IsOwnOrigin } from "../http/ownOrigins.ts";
 import { TokenBucket } from "../http/rateLimiter.ts";
 import { logFault } from "../log.ts";
 import { primitives, type RandomBytes } from "../primitives.ts";
+import { BoundedSocket, MAX_AUTH_BYTES, newBacklogs } from "./boundedSocket.ts";
 import { Connection, type DeviceIdentity } from "./connection.ts";
-import { Line, MAX_AUTH_BYTES, newBacklogs } from "./line.ts";
 
 const SERVICE_RESTART = 1012;
 export const FRAMES_PER_MINUTE = 60_000;
@@ -92,7 +93,7 @@ export class SocketHub extends EventEmitter<{
     }
 
     accept(socket: WebSocket, stream: Socket): void {
-        const line = new Line(socket, stream, this.#backlogs);
+        const bounded = new BoundedSocket(socket, stream, this.#backlogs);
         const clock = this.#clock;
         const nonce = this.#randomBytes(16);
         let connection: Connection | undefined;
@@ -111,7 +112,7 @@ export class SocketHub extends EventEmitter<{
             if (connection) this.#remove(connection);
         });
         socket.on("message", (data: Buffer) => {
-            if (!line.isOpen) return;
+            if (!bounded.isOpen) return;
             heardAt = clock.monotonic();
             const frames =
                 connection || data.length <= MAX_AUTH_BYTES
@@ -131,10 +132,10 @@ export class SocketHub extends EventEmitter<{
                 challenged = true;
                 this.#authenticate(socket, nonce, frames[0])
                     .then((device) => {
-                        if (!device || !line.isOpen) return;
+                        if (!device || !bounded.isOpen) return;
                         cancelDeadline();
                         checkSilence();
-                        connection = this.#add(line, device);
+                        connection = this.#add(bounded, device);
                     })
                     .catch((error: unknown) => {
                         logFault("socket", error);
@@ -164,17 +165,21 @@ export class SocketHub extends EventEmitter<{
         schema: FrameSchema<Parsed>,
         handle: (connection: Connection, frame: Parsed) => Promise<void> | void,
     ): void {
-        this.#handlers.set(schema.shape.type.value, (connection, frame) => {
-            const parsed = fastest(schema).safeParse(frame);
-            if (parsed.success) return handle(connection, parsed.data);
-            connection.close(SocketClose.malformed);
-        });
+        registerOnce(
+            this.#handlers,
+            schema.shape.type.value,
+            (connection, frame) => {
+                const parsed = fastest(schema).safeParse(frame);
+                if (parsed.success) return handle(connection, parsed.data);
+                connection.close(SocketClose.malformed);
+            },
+        );
     }
 
-    #add(line: Line, device: DeviceIdentity): Connection {
-        const connection = new Connection(line, device);
-        line.isSignedIn = true;
-        line.onDrain = () => this.emit("drain", connection);
+    #add(bounded: BoundedSocket, device: DeviceIdentity): Connection {
+        const connection = new Connection(bounded, device);
+        bounded.isSignedIn = true;
+        bounded.onDrain = () => this.emit("drain", connection);
         const previous = this.#byMailbox.get(connection.mailboxId);
         if (previous) {
             previous.close(SocketClose.replaced);

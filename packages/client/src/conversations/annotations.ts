@@ -1,11 +1,12 @@
 import { z } from "zod";
 
+import { registerOnce } from "@ecmw/wire";
+
 import type { Database } from "../core/database/index.ts";
 import type { Chats } from "./chats.ts";
 import type { History } from "./history.ts";
 
 import { InputError } from "../core/errors.ts";
-import { registerOnce } from "../core/registerOnce.ts";
 import { type Target, targetSchema } from "./extras.ts";
 import { defineKind, type Kind } from "./kind.ts";
 import {

@@ -1,4 +1,4 @@
-import { SECOND } from "@ecmw/wire";
+import { registerOnce, SECOND } from "@ecmw/wire";
 
 import type { Database, Transaction } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
@@ -7,7 +7,6 @@ import type { History } from "./history.ts";
 import type { Kind } from "./kind.ts";
 import type { Mutes } from "./mutes.ts";
 
-import { registerOnce } from "../core/registerOnce.ts";
 import { resumeUpload } from "./attachments/records.ts";
 import {
     type Content,

@@ -1,10 +1,9 @@
 import type { z } from "zod";
 
 import { orNull } from "@ecmw/crypto";
+import { registerOnce } from "@ecmw/wire";
 
 import type { Content } from "./content.ts";
-
-import { registerOnce } from "../core/registerOnce.ts";
 
 export interface Kind<Data> {
     name: string;

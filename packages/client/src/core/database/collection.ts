@@ -1,8 +1,6 @@
 import type { z } from "zod";
 
-import { fastest } from "@ecmw/wire";
-
-import { registerOnce } from "../registerOnce.ts";
+import { fastest, registerOnce } from "@ecmw/wire";
 
 /** A kind of record. Records are values: change one by putting a changed copy. */
 export interface Collection<Item = unknown> {

@@ -1,7 +1,7 @@
 import { EventEmitter } from "eventemitter3";
 
 import { type Primitives, toHex } from "@ecmw/crypto";
-import { isRefusal, MINUTE, SECOND } from "@ecmw/wire";
+import { isRefusal, MINUTE, registerOnce, SECOND } from "@ecmw/wire";
 import {
     MAX_SYNC_BYTES,
     readSync,
@@ -17,7 +17,6 @@ import type { SyncedCollection, SyncRules } from "./edits.ts";
 import type { SyncEntry } from "./entry.ts";
 
 import { ONLY, type Resident } from "../database/index.ts";
-import { registerOnce } from "../registerOnce.ts";
 import { backoff, type Job, mutex } from "../tasks/index.ts";
 import { compareAndSwap } from "../transport/index.ts";
 import { openBlob, sealBlob } from "./blob.ts";

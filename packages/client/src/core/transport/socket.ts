@@ -9,6 +9,7 @@ import {
     type FrameSchema,
     FrameWriter,
     readyFrame,
+    registerOnce,
     SECOND,
     SOCKET_LABEL,
     SOCKET_PATH,
@@ -20,7 +21,6 @@ import {
 import type { TransportPlatform } from "../platform.ts";
 import type { LinkSocket } from "./link.ts";
 
-import { registerOnce } from "../registerOnce.ts";
 import { backoff } from "../tasks/index.ts";
 
 const PING_EVERY = 15 * SECOND;

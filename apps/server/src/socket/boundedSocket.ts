@@ -14,12 +14,12 @@ export const MAX_AUTH_BYTES = 1024;
 /** What a waiting buffer costs beside its bytes, so that tiny ones are not free. */
 const BUFFER_OVERHEAD_BYTES = 256;
 
-export type Backlogs = LRUCache<Line, number>;
+export type Backlogs = LRUCache<BoundedSocket, number>;
 
 export function newBacklogs(): Backlogs {
     return new LRUCache({
-        disposeAfter(_, line, reason) {
-            if (reason === "evict") line.socket.terminate();
+        disposeAfter(_, bounded, reason) {
+            if (reason === "evict") bounded.socket.terminate();
         },
         maxSize: MAX_TOTAL_BACKLOG_BYTES,
         sizeCalculation: (bytes) => bytes,
@@ -27,9 +27,9 @@ export function newBacklogs(): Backlogs {
 }
 
 /** A socket whose memory is bounded: what its peer has not read, and a message that its peer has not finished. */
-export class Line {
+export class BoundedSocket {
     isSignedIn = false;
-    /** Called when a line that was backed up has room again. */
+    /** Called when a socket that was backed up has room again. */
     onDrain: (() => void) | undefined;
     readonly socket: WebSocket;
     readonly #backlogs: Backlogs;
@@ -49,7 +49,7 @@ export class Line {
                 ? 0
                 : this.#unfinished + length + BUFFER_OVERHEAD_BYTES;
             finishedOne = false;
-            this.#account();
+            this.#updateBacklog();
         });
         socket.on("error", () => socket.terminate());
         socket.on("close", () => backlogs.delete(this));
@@ -70,17 +70,17 @@ export class Line {
             if (cost === 0) return;
             const wasBackedUp = this.isBackedUp;
             this.#unsent -= cost;
-            this.#account();
+            this.#updateBacklog();
             if (wasBackedUp !== this.isBackedUp) this.onDrain?.();
         });
         // Most often the kernel has taken all of it already.
         if (this.socket.bufferedAmount === 0) return;
         cost = message.length + BUFFER_OVERHEAD_BYTES;
         this.#unsent += cost;
-        this.#account();
+        this.#updateBacklog();
     }
 
-    #account(): void {
+    #updateBacklog(): void {
         const bytes = this.#unfinished + this.#unsent;
         if (bytes > (this.isSignedIn ? MAX_BUFFERED_BYTES : 4 * MAX_AUTH_BYTES))
             this.socket.terminate();

@@ -2,18 +2,16 @@ import type { Kysely } from "kysely";
 
 import { toHex } from "@ecmw/crypto";
 
-import type { MailboxRow, Statements } from "./statements.ts";
-import type { RelayTables } from "./tables.ts";
+import type { MailboxRow, RelayStatements } from "./statements.ts";
+import type { LaneNumber, RelayTables } from "./tables.ts";
 
 const MEGABYTE = 1024 * 1024;
-/** The lanes fill apart, so strangers cannot crowd out contacts. A lane's number is its place here. */
+/** By lane number. Each lane has its own quota, so strangers cannot crowd out contacts. */
 export const LANES = [
     { column: "contact_bytes", quota: 64 * MEGABYTE },
     { column: "stranger_bytes", quota: 2 * MEGABYTE },
     { column: "handshake_bytes", quota: MEGABYTE },
 ] as const;
-export const Lane = { contact: 0, stranger: 1, handshake: 2 } as const;
-export type LaneNumber = (typeof Lane)[keyof typeof Lane];
 
 /** What a row costs beside its ciphertext, so that empty envelopes are not free. */
 const ROW_BYTES = 100;
@@ -21,7 +19,7 @@ const ROW_BYTES = 100;
 const LAST_SEQ = 2 ** 31 - 1;
 
 /** The quotas of the mailboxes that one transaction changes. The transaction must hold their keys. */
-export class Ledger {
+export class MailboxQuotas {
     readonly #mailboxes: Map<string, { loaded: MailboxRow; now: MailboxRow }>;
 
     constructor(rows: MailboxRow[]) {
@@ -33,7 +31,7 @@ export class Ledger {
         );
     }
 
-    /** Gives the envelope's place, or null if its lane is full. */
+    /** Returns the envelope's sequence number, or null if its lane is full. */
     charge(
         mailbox: MailboxRow,
         lane: LaneNumber,
@@ -56,7 +54,10 @@ export class Ledger {
     }
 
     /** An empty mailbox keeps no row, so nothing shows that it was ever used. */
-    async save(tx: Kysely<RelayTables>, statements: Statements): Promise<void> {
+    async save(
+        tx: Kysely<RelayTables>,
+        statements: RelayStatements,
+    ): Promise<void> {
         const changed = [...this.#mailboxes.values()]
             .filter(({ loaded, now }) =>
                 LANES.some(({ column }) => now[column] !== loaded[column]),

@@ -2,9 +2,9 @@ import type { Kysely } from "kysely";
 
 import { z } from "zod";
 
-import { decode, encode } from "@ecmw/wire";
+import { decode, encode, registerOnce } from "@ecmw/wire";
 
-import type { Engine } from "../database/engine.ts";
+import type { Engine } from "./engine.ts";
 
 import { logFault } from "../log.ts";
 
@@ -23,7 +23,7 @@ export type Publish<Tables, Value> = (
 export class Cluster<Tables> {
     readonly #engine: Engine;
     readonly #handlers = new Map<string, (value: unknown) => Promise<void>>();
-    readonly #turns = new Map<string, Promise<unknown>>();
+    readonly #queues = new Map<string, Promise<unknown>>();
     readonly #unsent = new WeakMap<object, Uint8Array[]>();
 
     constructor(engine: Engine) {
@@ -41,10 +41,10 @@ export class Cluster<Tables> {
         task: () => Promise<Result>,
     ): Promise<Result> {
         const { sharing } = this.#engine;
-        const result = (this.#turns.get(name) ?? Promise.resolve()).then(() =>
+        const result = (this.#queues.get(name) ?? Promise.resolve()).then(() =>
             sharing ? sharing.exclusively(name, task) : task(),
         );
-        this.#turns.set(
+        this.#queues.set(
             name,
             result.catch(() => undefined),
         );
@@ -64,7 +64,9 @@ export class Cluster<Tables> {
         schema: z.ZodType<Value>,
         handle: (value: Value) => Promise<void> | void,
     ): Publish<Tables, Value> {
-        this.#handlers.set(name, async (value) => handle(schema.parse(value)));
+        registerOnce(this.#handlers, name, async (value) =>
+            handle(schema.parse(value)),
+        );
         return async (value, tx) => {
             const notice = encode([name, value]);
             if (notice.length > MAX_NOTICE_BYTES)

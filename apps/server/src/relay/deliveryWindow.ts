@@ -6,19 +6,19 @@ import {
 } from "@ecmw/wire/relay";
 
 import type { Connection } from "../socket/connection.ts";
-import type { Place } from "./statements.ts";
+import type { EnvelopeRef } from "./statements.ts";
 import type { EnvelopeRow } from "./tables.ts";
 
 /** More than strangers can store, so that their mail alone never fills the window. */
 export const WINDOW_BYTES = 4 * 1024 * 1024;
 
-interface Held extends Place {
+interface SentEnvelope extends EnvelopeRef {
     bytes: number;
     confirmed: boolean;
 }
 
-/** How far one socket has read its mailbox. The window keeps a slow reader's mail on disk, not in memory. */
-export class Reader {
+/** How far one socket has read its mailbox. The window keeps a slow device's mail on disk, not in memory. */
+export class DeliveryWindow {
     /** Stored mail may be waiting after the cursor. */
     behind = true;
     readonly connection: Connection;
@@ -26,38 +26,38 @@ export class Reader {
     pendingSends = 0;
     #bytes = 0;
     /** Sent to the device and still stored, in order. */
-    #held: Held[] = [];
+    #sent: SentEnvelope[] = [];
 
     constructor(connection: Connection) {
         this.connection = connection;
     }
 
-    get confirmed(): Place[] {
-        return this.#held.filter(({ confirmed }) => confirmed);
+    get confirmed(): EnvelopeRef[] {
+        return this.#sent.filter(({ confirmed }) => confirmed);
     }
 
     /** New mail goes after the last stored envelope, so whatever lies beyond this is unread. */
     get cursor(): number {
-        return this.#held.at(-1)?.seq ?? -1;
+        return this.#sent.at(-1)?.seq ?? -1;
     }
 
     /** How many more envelopes the window takes. */
     get room(): number {
         return this.#bytes < WINDOW_BYTES && !this.connection.isBackedUp
-            ? RELAY_WINDOW - this.#held.length
+            ? RELAY_WINDOW - this.#sent.length
             : 0;
     }
 
     /** A sender who lost an ack stores the same id again, so one id can have several places. */
     confirm(ids: string[]): void {
         const named = new Set(ids);
-        for (const held of this.#held) held.confirmed ||= named.has(held.id);
+        for (const sent of this.#sent) sent.confirmed ||= named.has(sent.id);
     }
 
-    forget(places: Place[]): void {
+    forget(places: EnvelopeRef[]): void {
         const gone = new Set(places);
-        this.#held = this.#held.filter((held) => !gone.has(held));
-        this.#bytes = this.#held.reduce((sum, { bytes }) => sum + bytes, 0);
+        this.#sent = this.#sent.filter((sent) => !gone.has(sent));
+        this.#bytes = this.#sent.reduce((sum, { bytes }) => sum + bytes, 0);
     }
 
     /** Passes on an envelope that was just stored, if it is the next one and there is room. */
@@ -71,7 +71,7 @@ export class Reader {
     push({ ciphertext, from_key: fromKey, id, kind, seq }: EnvelopeRow): void {
         const bytes = ciphertext.length;
         this.#bytes += bytes;
-        this.#held.push({
+        this.#sent.push({
             bytes,
             confirmed: false,
             id,
@@ -94,7 +94,7 @@ export class Reader {
 
     /** For when a sweep or the device's earlier socket deleted held mail, whose places may be in use again. */
     rewind(): void {
-        this.forget(this.#held);
+        this.forget(this.#sent);
         this.behind = true;
     }
 }
