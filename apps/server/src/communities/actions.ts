@@ -11,7 +11,7 @@ import {
 } from "@ecmw/wire/communities";
 
 import type { SignedRoster } from "./rosters.ts";
-import type { Service } from "./service.ts";
+import type { CommunityServices } from "./services.ts";
 
 import { primitives } from "../primitives.ts";
 import { rotate } from "./rotation.ts";
@@ -69,9 +69,9 @@ async function addInvite(
         .execute();
 }
 
-/** What a control record does to the server's own rows. A rotation gives its roster. */
+/** Applies a control record to the server's rows. For a rotation, it returns the new signed roster. */
 export async function applyAction(
-    service: Service,
+    services: CommunityServices,
     tx: Db,
     community: CommunityRow,
     record: ControlRecord,
@@ -97,7 +97,7 @@ export async function applyAction(
             break;
         case "rotate":
             return rotate(
-                service,
+                services,
                 tx,
                 community,
                 { ...record, action },
@@ -107,7 +107,7 @@ export async function applyAction(
             await tx
                 .updateTable("community_members")
                 .set({
-                    expires_day: expiryFrom(service.now()),
+                    expires_day: expiryFrom(services.now()),
                     state: MemberState.former,
                 })
                 .where("community", "=", id)
@@ -118,7 +118,7 @@ export async function applyAction(
     return undefined;
 }
 
-export async function storeAttachments(
+export async function storePreviewsAndImage(
     tx: Db,
     community: CommunityRow,
     { image, previews }: Change,

@@ -16,25 +16,25 @@ import {
     restoreRecords,
 } from "@ecmw/wire/communities";
 
-import type { Service } from "./service.ts";
+import type { CommunityServices } from "./services.ts";
 
 import { defineDomain } from "../domain.ts";
 import { RateLimiter } from "../http/rateLimiter.ts";
-import { Audience } from "./audience.ts";
-import * as control from "./control.ts";
+import * as controlLog from "./controlLog.ts";
 import { preview } from "./invites.ts";
-import { BARE } from "./memberRows.ts";
+import { NO_IDENTITY } from "./memberRows.ts";
 import * as members from "./members.ts";
 import { communityMigrations } from "./migrations.ts";
 import { answerQueries } from "./queries.ts";
-import { Rosters } from "./rosters.ts";
+import { SignedRosterCache } from "./rosters.ts";
 import {
     communityDeclarations,
     type CommunityTables,
     MemberState,
 } from "./tables.ts";
+import { Watchers } from "./watchers.ts";
 
-async function sweep({ db, now }: Service): Promise<void> {
+async function deleteExpired({ db, now }: CommunityServices): Promise<void> {
     const today = dayOf(now());
     await db
         .deleteFrom("community_posts")
@@ -45,10 +45,10 @@ async function sweep({ db, now }: Service): Promise<void> {
         .where("expires_day", "<=", today)
         .where("state", "=", MemberState.former)
         .execute();
-    // Of someone who is banned, or whom the owner has yet to drop, the key alone must stay.
+    // A banned member, and one who left but still holds the epoch key, keep their row with the key alone.
     await db
         .updateTable("community_members")
-        .set({ ...BARE, expires_day: null })
+        .set({ ...NO_IDENTITY, expires_day: null })
         .where("expires_day", "<=", today)
         .execute();
     await db
@@ -59,7 +59,7 @@ async function sweep({ db, now }: Service): Promise<void> {
         .execute();
 }
 
-/** Handlers take the caller's community key and never the account, so no row can tie the two. */
+/** Handlers take the caller's member key and never the account, so no row can link the two. */
 export const communities = defineDomain<
     CommunityTables,
     { rateScale?: number }
@@ -68,62 +68,67 @@ export const communities = defineDomain<
     migrations: communityMigrations,
     tables: communityDeclarations,
     start({ clock, cluster, db, now, options, repeat, routes, sockets }) {
-        const service: Service = {
-            audience: new Audience(cluster, db),
+        const services: CommunityServices = {
+            watchers: new Watchers(cluster, db),
             cluster,
             db,
             now,
-            rosters: new Rosters(),
+            rosters: new SignedRosterCache(),
         };
         sockets.on("close", (connection) =>
-            service.audience.disconnect(connection),
+            services.watchers.disconnect(connection),
         );
         sockets.onFrame(
             askFrame,
             answerQueries(
-                service,
+                services,
                 new RateLimiter(clock, options.rateScale ?? 1),
             ),
         );
-        repeat(HOUR, () => sweep(service));
+        repeat(HOUR, () => deleteExpired(services));
 
         routes.serve(createCommunity, ({ body, caller }) =>
-            control.create(service, caller.proofKey, body),
+            controlLog.create(services, caller.proofKey, body),
         );
         routes.serve(deleteCommunity, ({ body, params }) =>
-            control.close(service, params.id, body.closure),
+            controlLog.close(services, params.id, body.closure),
         );
         routes.serve(changeCommunity, ({ body, caller, params }) =>
-            control.change(service, params.id, caller.proofKey, body),
+            controlLog.change(services, params.id, caller.proofKey, body),
         );
         routes.serve(removeMember, ({ body, caller, params }) => {
-            const { action } = control.readRecord(body.record);
+            const { action } = controlLog.readRecord(body.record);
             if (
                 action.type !== "rotate" ||
                 !action.banned ||
                 toHex(action.banned) !== params.key
             )
                 throw communityRefusal("bad_record");
-            return control.change(service, params.id, caller.proofKey, body);
+            return controlLog.change(
+                services,
+                params.id,
+                caller.proofKey,
+                body,
+            );
         });
         routes.serve(restoreRecords, ({ body, params }) =>
-            control.restore(service, params.id, body),
+            controlLog.restore(services, params.id, body),
         );
 
         routes.serve(previewInvite, ({ params }) =>
-            preview(service, params.id, fromHex(params.key)),
+            preview(services, params.id, fromHex(params.key)),
         );
         routes.serve(joinCommunity, ({ body, caller }) =>
-            members.join(service, caller.proofKey, body),
+            members.join(services, caller.proofKey, body),
         );
         routes.serve(leaveCommunity, ({ body, caller, params }) =>
-            members.leave(service, params.id, caller.proofKey, body),
+            members.leave(services, params.id, caller.proofKey, body),
         );
         routes.serve(replaceCard, ({ body, caller, params }) =>
-            members.changeCard(service, params.id, caller.proofKey, body),
+            members.changeCard(services, params.id, caller.proofKey, body),
         );
         routes.serve(restoreMembers, ({ body, caller, params }) =>
-            members.restore(service, params.id, caller.proofKey, body),
+            members.restore(services, params.id, caller.proofKey, body),
         );
 
         routes.serve(readImage, async ({ params }) => {

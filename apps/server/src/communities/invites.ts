@@ -2,10 +2,10 @@ import type { z } from "zod";
 
 import { communityRefusal, type previewInvite } from "@ecmw/wire/communities";
 
-import type { Service } from "./service.ts";
+import type { CommunityServices } from "./services.ts";
 import type { Db } from "./tables.ts";
 
-import { findCommunity, openCommunity } from "./rows.ts";
+import { findCommunity, requireUndeleted } from "./rows.ts";
 
 /** Throws the reason why an invite cannot be used. */
 export async function usableInvite(
@@ -30,13 +30,13 @@ export async function usableInvite(
 }
 
 export async function preview(
-    { db, now }: Service,
+    { db, now }: CommunityServices,
     id: string,
     key: Uint8Array,
 ): Promise<z.input<typeof previewInvite.reply>> {
-    const found = await findCommunity(db, id);
-    if (!found) throw communityRefusal("invite_unknown");
-    const community = openCommunity(found);
+    const row = await findCommunity(db, id);
+    if (!row) throw communityRefusal("invite_unknown");
+    const community = requireUndeleted(row);
     const invite = await usableInvite(db, id, key, now());
     if (!invite.preview) throw communityRefusal("needs_repair");
     const first = await db

@@ -23,10 +23,12 @@ import {
 
 type Columns = Updateable<CommunityTables["community_members"]>;
 
-export const UNSERVED = { greeting: null, wrap: null };
-export const BARE = { admission: null, card: null, last_proof: null };
+/** The columns to clear when someone stops being a member. */
+export const NO_KEY_MATERIAL = { greeting: null, wrap: null };
+/** The columns to clear once their posts need no longer be verified. */
+export const NO_IDENTITY = { admission: null, card: null, last_proof: null };
 
-/** Enough to search by name. */
+/** The entry without proofs, which is enough to search by name. */
 export function listedEntry(row: MemberRow): MemberEntry {
     return {
         key: row.member_key,
@@ -39,7 +41,7 @@ export function listedEntry(row: MemberRow): MemberEntry {
     };
 }
 
-/** With what shows that the server did not invent them. */
+/** The entry with the admission and roster proof that show that the server did not invent the member. */
 export function provenEntry(
     row: MemberRow,
     roster: SignedRoster | undefined,
@@ -68,7 +70,7 @@ export async function updateMember(
         .execute();
 }
 
-/** The same, for a key that may have no row. */
+/** Like `updateMember`, for a key that may have no row yet. */
 export async function putMember(
     tx: Db,
     community: CommunityRow,
@@ -97,8 +99,8 @@ export async function addMember(
     community.roster_size += 1;
     community.roster_sum = toggleInChecksum(community.roster_sum, key);
     await putMember(tx, community, key, {
-        ...BARE,
-        ...UNSERVED,
+        ...NO_IDENTITY,
+        ...NO_KEY_MATERIAL,
         ...columns,
         expires_day: null,
         removed_at: null,

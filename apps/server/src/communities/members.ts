@@ -16,20 +16,25 @@ import {
     type restoreMembers,
 } from "@ecmw/wire/communities";
 
-import type { Service } from "./service.ts";
+import type { CommunityServices } from "./services.ts";
 
 import { primitives } from "../primitives.ts";
 import { usableInvite } from "./invites.ts";
-import { addMember, BARE, UNSERVED, updateMember } from "./memberRows.ts";
+import {
+    addMember,
+    NO_IDENTITY,
+    NO_KEY_MATERIAL,
+    updateMember,
+} from "./memberRows.ts";
 import {
     expiryFrom,
+    findMember,
     isOwner,
-    membershipOf,
-    openCommunity,
     requireMember,
+    requireNoHold,
     requireOwner,
-    requireUnheld,
-    summaryOf,
+    requireUndeleted,
+    rosterSummaryOf,
     withCommunity,
 } from "./rows.ts";
 import { type CommunityRow, type Db, MemberState } from "./tables.ts";
@@ -45,15 +50,19 @@ export function requireSignedCard(
 
 /** Runs a change to the member list, and tells the watchers if there was one. */
 function changeRoster(
-    service: Service,
+    services: CommunityServices,
     id: string,
     work: (tx: Db, community: CommunityRow) => Promise<void>,
 ): Promise<void> {
-    return withCommunity(service, id, async (tx, community) => {
-        const before = openCommunity(community).roster_version;
+    return withCommunity(services, id, async (tx, community) => {
+        const before = requireUndeleted(community).roster_version;
         await work(tx, community);
         if (community.roster_version > before)
-            await service.audience.announceRoster(tx, id, summaryOf(community));
+            await services.watchers.announceRoster(
+                tx,
+                id,
+                rosterSummaryOf(community),
+            );
     });
 }
 
@@ -65,7 +74,7 @@ async function spendInvite(
 ): Promise<void> {
     const { uses } = await usableInvite(tx, community.id, invite, now);
     if (epoch !== community.epoch) throw communityRefusal("community_moved");
-    requireUnheld(community, now);
+    requireNoHold(community, now);
     await tx
         .updateTable("community_invites")
         .set({ uses: uses + 1 })
@@ -75,7 +84,7 @@ async function spendInvite(
 }
 
 export async function join(
-    service: Service,
+    services: CommunityServices,
     key: Uint8Array,
     { admission, card, community: id, greeting, proof, wrap }: Join,
 ): Promise<void> {
@@ -91,28 +100,31 @@ export async function join(
         );
     if (!isAdmitted || !isSignedGreeting(primitives, id, key, greeting))
         throw communityRefusal("unproven_member");
-    await changeRoster(service, id, async (tx, community) => {
-        const state = (await membershipOf(tx, id, key))?.state;
+    await changeRoster(services, id, async (tx, community) => {
+        const state = (await findMember(tx, id, key))?.state;
         if (state === MemberState.banned) throw communityRefusal("banned");
         const root = community.roster_root;
         const isListed =
             root !== null &&
             proof?.epoch === community.epoch &&
             isInRoster(primitives, root, key, proof);
-        const returned = { last_proof: isListed ? encode(proof) : null, wrap };
+        const keyColumns = {
+            last_proof: isListed ? encode(proof) : null,
+            wrap,
+        };
         if (state === MemberState.active) {
             if (isListed && community.damaged)
-                await updateMember(tx, community, key, returned);
+                await updateMember(tx, community, key, keyColumns);
             return;
         }
         if (!isListed && !isOwner(community, key)) {
             if (!admission) throw communityRefusal("not_member");
-            await spendInvite(tx, community, admission, service.now());
+            await spendInvite(tx, community, admission, services.now());
         }
         if (card.epoch !== community.epoch)
             throw communityRefusal("community_moved");
         await addMember(tx, community, key, {
-            ...returned,
+            ...keyColumns,
             admission: admission && encode(admission),
             card: encode(card),
             greeting,
@@ -121,36 +133,37 @@ export async function join(
 }
 
 export function leave(
-    service: Service,
+    services: CommunityServices,
     id: string,
     key: Uint8Array,
     { dropCard }: { dropCard: boolean },
 ): Promise<void> {
-    return changeRoster(service, id, async (tx, community) => {
+    return changeRoster(services, id, async (tx, community) => {
         if (isOwner(community, key)) throw communityRefusal("owner_stays");
-        const member = await membershipOf(tx, id, key);
-        if (member && dropCard) await updateMember(tx, community, key, BARE);
+        const member = await findMember(tx, id, key);
+        if (member && dropCard)
+            await updateMember(tx, community, key, NO_IDENTITY);
         if (member?.state !== MemberState.active) return;
         community.key_stale = 1;
         community.roster_size -= 1;
         community.roster_sum = toggleInChecksum(community.roster_sum, key);
         await updateMember(tx, community, key, {
-            ...UNSERVED,
-            expires_day: expiryFrom(service.now()),
+            ...NO_KEY_MATERIAL,
+            expires_day: expiryFrom(services.now()),
             state: MemberState.left,
         });
-        await service.audience.dismiss(tx, id, key);
+        await services.watchers.unsubscribe(tx, id, key);
     });
 }
 
 export async function changeCard(
-    service: Service,
+    services: CommunityServices,
     id: string,
     key: Uint8Array,
     card: Card,
 ): Promise<void> {
     requireSignedCard(id, key, card);
-    await changeRoster(service, id, async (tx, community) => {
+    await changeRoster(services, id, async (tx, community) => {
         await requireMember(tx, community, key);
         if (card.epoch !== community.epoch)
             throw communityRefusal("community_moved");
@@ -165,17 +178,17 @@ export async function changeCard(
     });
 }
 
-/** They have no wrap here, so the community counts as damaged until the owner rotates. */
+/** Takes back the members that a restore lost. They have no wrap, so the community is damaged until the owner rotates. */
 export function restore(
-    service: Service,
+    services: CommunityServices,
     id: string,
     caller: Uint8Array,
     members: z.output<typeof restoreMembers.body>,
 ): Promise<void> {
-    return changeRoster(service, id, async (tx, community) => {
+    return changeRoster(services, id, async (tx, community) => {
         requireOwner(community, caller);
         for (const { admission, card, greeting, key } of members) {
-            if (await membershipOf(tx, id, key)) continue;
+            if (await findMember(tx, id, key)) continue;
             await addMember(tx, community, key, {
                 admission: admission && encode(admission),
                 card: card && encode(card),

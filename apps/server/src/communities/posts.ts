@@ -3,37 +3,34 @@ import { decode } from "@ecmw/wire";
 import {
     type Ask,
     communityRefusal,
-    firstPage,
     layoutSchema,
     type LoggedPost,
-    POSTS_PER_PAGE,
 } from "@ecmw/wire/communities";
 
-import type { Service } from "./service.ts";
-import type { Db } from "./tables.ts";
+import type { CommunityServices } from "./services.ts";
 
 import { primitives } from "../primitives.ts";
 import {
     expiryFrom,
     isOwner,
     requireMember,
-    requireUnheld,
+    requireNoHold,
     withCommunity,
 } from "./rows.ts";
 
 /** Stores each post once, whatever the number of members, and without its author. */
 export async function publish(
-    service: Service,
+    services: CommunityServices,
     id: string,
     author: Uint8Array,
     { head, posts }: Ask<"publish">,
 ): Promise<void> {
-    const { audience, now } = service;
-    await withCommunity(service, id, async (tx, community) => {
+    const { watchers, now } = services;
+    await withCommunity(services, id, async (tx, community) => {
         await requireMember(tx, community, author);
         if (head !== community.control_seq)
             throw communityRefusal("community_moved");
-        requireUnheld(community, now());
+        requireNoHold(community, now());
         const { channels } = decode(layoutSchema, community.layout);
         const stored = await tx
             .selectFrom("community_posts")
@@ -73,29 +70,6 @@ export async function publish(
         }));
         if (rows.length === 0) return;
         await tx.insertInto("community_posts").values(rows).execute();
-        await audience.announcePosts(tx, id, head, fresh);
+        await watchers.announcePosts(tx, id, head, fresh);
     });
-}
-
-export async function readPosts(
-    db: Db,
-    id: string,
-    { after, upTo }: Ask<"posts">,
-): Promise<LoggedPost[]> {
-    const rows = await db
-        .selectFrom("community_posts")
-        .select(["seq", "previous", "tag", "channel", "ciphertext", "digest"])
-        .where("community", "=", id)
-        .where("seq", "<=", upTo)
-        .where("seq", ">", after)
-        .orderBy("seq", "desc")
-        .limit(POSTS_PER_PAGE)
-        .execute();
-    return firstPage(rows, ({ ciphertext }) => ciphertext?.length ?? 0).map(
-        ({ ciphertext, digest, ...post }) => ({
-            ...post,
-            ciphertext: ciphertext ?? new Uint8Array(),
-            erased: ciphertext ? null : digest,
-        }),
-    );
 }

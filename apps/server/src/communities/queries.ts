@@ -15,74 +15,85 @@ import {
 
 import type { RateLimiter } from "../http/rateLimiter.ts";
 import type { Connection } from "../socket/connection.ts";
-import type { Service } from "./service.ts";
+import type { CommunityServices } from "./services.ts";
 import type { CommunityRow } from "./tables.ts";
 
 import { refusalFor } from "../http/router.ts";
 import { listedEntry, provenEntry } from "./memberRows.ts";
-import { publish, readPosts } from "./posts.ts";
+import { publish } from "./posts.ts";
+import { readPosts } from "./readPosts.ts";
 import {
     findCommunity,
     isOwner,
     requireMember,
     requireOwner,
-    summaryOf,
+    rosterSummaryOf,
     withCommunity,
 } from "./rows.ts";
 import { watch } from "./watch.ts";
 
 const HOLD_FOR = 15 * SECOND;
 
-interface Asker {
+interface Requester {
     community: string;
     connection: Connection;
 }
 
 type Handlers = {
     [Name in QueryName]: (
-        asker: Asker,
+        requester: Requester,
         ask: Ask<Name>,
     ) => Promise<Answer<Name>>;
 };
 
-function handlersOf(service: Service, limiter: RateLimiter): Handlers {
-    const { audience, db, now, rosters } = service;
-    const keyOf = ({ community, connection }: Asker): Uint8Array => {
-        const key = audience.keyOf(community, connection);
-        // A watcher is dismissed on leaving or removal. Watching again tells them which it was.
+function handlersOf(
+    services: CommunityServices,
+    limiter: RateLimiter,
+): Handlers {
+    const { watchers, db, now, rosters } = services;
+    const keyOf = ({ community, connection }: Requester): Uint8Array => {
+        const key = watchers.keyOf(community, connection);
+        // A watcher is unsubscribed by a new record, a leave or a removal. Watching again tells them which it was.
         if (!key) throw communityRefusal("community_moved");
         return key;
     };
-    const at = async (asker: Asker, head: number): Promise<CommunityRow> => {
-        const community = await findCommunity(db, asker.community);
+    const requireHead = async (
+        requester: Requester,
+        head: number,
+    ): Promise<CommunityRow> => {
+        const community = await findCommunity(db, requester.community);
         if (community?.control_seq !== head)
             throw communityRefusal("community_moved");
         return community;
     };
-    /** The head only moves forward, so if it is still the asker's after the read, it was throughout. */
-    const readAt = async <Result>(
-        asker: Asker,
+    /** The head only moves forward, so if it is still the requester's after the read, it was throughout. */
+    const readAtHead = async <Result>(
+        requester: Requester,
         head: number,
         read: (community: CommunityRow) => Promise<Result>,
     ): Promise<Result> => {
-        const community = await at(asker, head);
-        await requireMember(db, community, keyOf(asker));
+        const community = await requireHead(requester, head);
+        await requireMember(db, community, keyOf(requester));
         const result = await read(community);
-        await at(asker, head);
+        await requireHead(requester, head);
         return result;
     };
     const members = db.selectFrom("community_members").selectAll();
     return {
-        async hold(asker) {
-            await withCommunity(service, asker.community, (_, community) => {
-                requireOwner(community, keyOf(asker));
-                community.held_until = now() + HOLD_FOR;
-                return Promise.resolve();
-            });
+        async hold(requester) {
+            await withCommunity(
+                services,
+                requester.community,
+                (_, community) => {
+                    requireOwner(community, keyOf(requester));
+                    community.held_until = now() + HOLD_FOR;
+                    return Promise.resolve();
+                },
+            );
             return null;
         },
-        lookup: (asker, { head, keys }) =>
-            readAt(asker, head, async (community) => {
+        lookup: (requester, { head, keys }) =>
+            readAtHead(requester, head, async (community) => {
                 const roster = await rosters.current(db, community);
                 const rows = await members
                     .where("community", "=", community.id)
@@ -90,10 +101,10 @@ function handlersOf(service: Service, limiter: RateLimiter): Handlers {
                     .execute();
                 return rows.map((row) => provenEntry(row, roster));
             }),
-        posts: (asker, ask) =>
-            readAt(asker, ask.head, ({ id }) => readPosts(db, id, ask)),
-        async publish(asker, ask) {
-            const author = keyOf(asker);
+        posts: (requester, ask) =>
+            readAtHead(requester, ask.head, ({ id }) => readPosts(db, id, ask)),
+        async publish(requester, ask) {
+            const author = keyOf(requester);
             const kilobytes = ask.posts.reduce(
                 (sum, post) => sum + 1 + (post.ciphertext.length >> 10),
                 0,
@@ -103,11 +114,11 @@ function handlersOf(service: Service, limiter: RateLimiter): Handlers {
                 POSTED_KILOBYTES_PER_MINUTE,
                 kilobytes,
             );
-            await publish(service, asker.community, author, ask);
+            await publish(services, requester.community, author, ask);
             return null;
         },
-        roster: (asker, { after, head }) =>
-            readAt(asker, head, async (community) => {
+        roster: (requester, { after, head }) =>
+            readAtHead(requester, head, async (community) => {
                 const roster = await rosters.current(db, community);
                 const rows = await members
                     .where("community", "=", community.id)
@@ -115,17 +126,17 @@ function handlersOf(service: Service, limiter: RateLimiter): Handlers {
                     .orderBy("version")
                     .limit(MEMBERS_PER_PAGE)
                     .execute();
-                const entries = isOwner(community, keyOf(asker))
+                const entries = isOwner(community, keyOf(requester))
                     ? rows.map((row) => ({
                           ...provenEntry(row, roster),
                           greeting: row.greeting,
                       }))
                     : rows.map(listedEntry);
-                return { summary: summaryOf(community), entries };
+                return { summary: rosterSummaryOf(community), entries };
             }),
-        uses: (asker, { head }) =>
-            readAt(asker, head, (community) => {
-                requireOwner(community, keyOf(asker));
+        uses: (requester, { head }) =>
+            readAtHead(requester, head, (community) => {
+                requireOwner(community, keyOf(requester));
                 return db
                     .selectFrom("community_invites")
                     .select(["key", "uses"])
@@ -134,16 +145,16 @@ function handlersOf(service: Service, limiter: RateLimiter): Handlers {
                     .execute();
             }),
         watch: ({ community, connection }, ask) =>
-            watch(service, community, connection, ask),
+            watch(services, community, connection, ask),
     };
 }
 
-/** Gives every query on the socket its validation, its rate limit and an answer. */
+/** Returns the handler that validates, rate-limits and answers each query on the socket. */
 export function answerQueries(
-    service: Service,
+    services: CommunityServices,
     limiter: RateLimiter,
 ): (connection: Connection, frame: AskFrame) => Promise<void> {
-    const handlers = handlersOf(service, limiter);
+    const handlers = handlersOf(services, limiter);
     const run = (
         connection: Connection,
         { body, community, query }: AskFrame,
@@ -155,10 +166,10 @@ export function answerQueries(
         const ask = name && communityQueries[name].ask.safeParse(body);
         if (!name || !ask?.success)
             throw new Refusal(400, "malformed", "The request is malformed.");
-        const asker = { community, connection };
-        if (name !== "watch" && !service.audience.keyOf(community, connection))
+        const requester = { community, connection };
+        if (name !== "watch" && !services.watchers.keyOf(community, connection))
             throw communityRefusal("community_moved");
-        return handlers[name](asker, ask.data as never);
+        return handlers[name](requester, ask.data as never);
     };
     return async (connection, frame) => {
         const answer: AnswerFrame = {

@@ -17,7 +17,7 @@ export class SignedRoster {
     readonly epoch: number;
     readonly keys: Uint8Array[];
     readonly tree: RosterTree;
-    readonly #places: Map<string, number>;
+    readonly #indexByKey: Map<string, number>;
     readonly #wraps: Uint8Array;
 
     private constructor(
@@ -29,7 +29,9 @@ export class SignedRoster {
         this.epoch = epoch;
         this.keys = keys;
         this.tree = tree;
-        this.#places = new Map(keys.map((key, index) => [toHex(key), index]));
+        this.#indexByKey = new Map(
+            keys.map((key, index) => [toHex(key), index]),
+        );
         this.#wraps = wraps;
     }
 
@@ -47,20 +49,20 @@ export class SignedRoster {
     }
 
     keysMissingFrom(next: SignedRoster): Uint8Array[] {
-        return [...this.#places.keys()]
-            .filter((key) => !next.#places.has(key))
+        return [...this.#indexByKey.keys()]
+            .filter((key) => !next.#indexByKey.has(key))
             .map((key) => fromHex(key));
     }
 
     proofOf(key: Uint8Array): MemberEntry["proof"] {
-        const index = this.#places.get(toHex(key));
+        const index = this.#indexByKey.get(toHex(key));
         return index === undefined
             ? null
             : { epoch: this.epoch, index, path: this.tree.pathOf(index) };
     }
 
     wrapOf(key: Uint8Array): null | Uint8Array {
-        const index = this.#places.get(toHex(key));
+        const index = this.#indexByKey.get(toHex(key));
         return index === undefined || this.#wraps.length === 0
             ? null
             : this.#wraps.subarray(
@@ -71,12 +73,12 @@ export class SignedRoster {
 }
 
 /** An epoch's roster never changes, so each process may keep its own copy. */
-export class Rosters {
+export class SignedRosterCache {
     readonly #cache = new LRUCache<string, Promise<SignedRoster>>({
         maxSize: CACHED_MEMBERS,
     });
 
-    /** Undefined before the first rotation, and after one that was put back onto a different member list. */
+    /** Undefined before the first rotation, and after one that was sent again to a restored server whose member list differs. */
     async current(
         db: Db,
         { epoch, id }: CommunityRow,
@@ -110,7 +112,7 @@ export class Rosters {
         return roster;
     }
 
-    /** For a rotation that has been committed. */
+    /** Call it only after the rotation has been committed. */
     remember(id: string, roster: SignedRoster): void {
         this.#cache.delete(`${id} ${roster.epoch - 1}`);
         this.#cache.set(`${id} ${roster.epoch}`, Promise.resolve(roster), {

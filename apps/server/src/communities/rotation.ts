@@ -9,27 +9,27 @@ import {
     WRAP_BYTES,
 } from "@ecmw/wire/communities";
 
-import type { Service } from "./service.ts";
+import type { CommunityServices } from "./services.ts";
 
-import { putMember, UNSERVED, updateMember } from "./memberRows.ts";
+import { NO_KEY_MATERIAL, putMember, updateMember } from "./memberRows.ts";
 import { SignedRoster } from "./rosters.ts";
-import { expiryFrom, isOwner, membershipOf } from "./rows.ts";
+import { expiryFrom, findMember, isOwner } from "./rows.ts";
 import { type CommunityRow, type Db, MemberState } from "./tables.ts";
 
-type Rotation = ControlRecord & { action: ActionOf<"rotate"> };
+type RotationRecord = ControlRecord & { action: ActionOf<"rotate"> };
 
-/** Gives the keys of those who stay, in order. */
+/** Returns the keys of the remaining members, in order. */
 async function dropMembers(
     tx: Db,
     community: CommunityRow,
-    { action: { banned }, seq }: Rotation,
+    { action: { banned }, seq }: RotationRecord,
     strays: Uint8Array[],
     now: number,
 ): Promise<Uint8Array[]> {
     const { id } = community;
     if ([banned, ...strays].some((key) => key && isOwner(community, key)))
         throw communityRefusal("owner_stays");
-    const dropped = { ...UNSERVED, expires_day: expiryFrom(now) };
+    const dropped = { ...NO_KEY_MATERIAL, expires_day: expiryFrom(now) };
     if (banned)
         await putMember(tx, community, banned, {
             ...dropped,
@@ -37,7 +37,7 @@ async function dropMembers(
             state: MemberState.banned,
         });
     for (const key of strays) {
-        if ((await membershipOf(tx, id, key))?.state === MemberState.active)
+        if ((await findMember(tx, id, key))?.state === MemberState.active)
             await updateMember(tx, community, key, { state: MemberState.left });
     }
     await tx
@@ -75,10 +75,10 @@ async function closeInvites(
  * Without `rotation` the record is being put back after a restore, and the owner's next one brings the wraps.
  */
 export async function rotate(
-    { now, rosters }: Service,
+    { now, rosters }: CommunityServices,
     tx: Db,
     community: CommunityRow,
-    record: Rotation,
+    record: RotationRecord,
     rotation: Change["rotation"],
 ): Promise<SignedRoster | undefined> {
     const { id } = community;

@@ -6,7 +6,7 @@ import {
     type RosterSummary,
 } from "@ecmw/wire/communities";
 
-import type { Service } from "./service.ts";
+import type { CommunityServices } from "./services.ts";
 
 import {
     type CommunityRow,
@@ -15,12 +15,12 @@ import {
     MemberState,
 } from "./tables.ts";
 
-/** For a post, and for what is needed to check a former member's posts. */
+/** The day on which a post expires, and with it what is needed to verify a former member's posts. */
 export function expiryFrom(now: number): number {
     return dayOf(now) + POST_DAYS + 1;
 }
 
-export function summaryOf(community: CommunityRow): RosterSummary {
+export function rosterSummaryOf(community: CommunityRow): RosterSummary {
     return {
         version: community.roster_version,
         size: community.roster_size,
@@ -40,7 +40,7 @@ export function findCommunity(
         .executeTakeFirst();
 }
 
-export function openCommunity(row: CommunityRow | undefined): CommunityRow {
+export function requireUndeleted(row: CommunityRow | undefined): CommunityRow {
     if (!row) throw communityRefusal("no_community");
     if (row.closure) throw communityRefusal("community_deleted");
     return row;
@@ -49,19 +49,19 @@ export function openCommunity(row: CommunityRow | undefined): CommunityRow {
 /**
  * Every write to a community goes through here. It runs alone among that community's writes in all server
  * processes, so what `work` compares stays true until the commit. Its changes to the row are saved.
- * `founding` is the row to start from if there is none.
+ * `initial` is the row to start from if there is none.
  */
 export function withCommunity<Result>(
-    { cluster }: Service,
+    { cluster }: CommunityServices,
     id: string,
     work: (tx: Db, community: CommunityRow) => Promise<Result>,
-    founding?: CommunityRow,
+    initial?: CommunityRow,
 ): Promise<Result> {
     return cluster.transact(`community ${id}`, async (tx) => {
-        if (founding)
+        if (initial)
             await tx
                 .insertInto("communities")
-                .values(founding)
+                .values(initial)
                 .onConflict((conflict) => conflict.doNothing())
                 .execute();
         const community = await findCommunity(tx, id);
@@ -85,11 +85,11 @@ export function requireOwner(community: CommunityRow, key: Uint8Array): void {
     if (!isOwner(community, key)) throw communityRefusal("not_owner");
 }
 
-export function requireUnheld(community: CommunityRow, now: number): void {
+export function requireNoHold(community: CommunityRow, now: number): void {
     if (community.held_until > now) throw communityRefusal("community_busy");
 }
 
-export function membershipOf(
+export function findMember(
     db: Db,
     community: string,
     key: Uint8Array,
@@ -107,8 +107,8 @@ export async function requireMember(
     community: CommunityRow,
     key: Uint8Array,
 ): Promise<void> {
-    openCommunity(community);
-    const member = await membershipOf(db, community.id, key);
+    requireUndeleted(community);
+    const member = await findMember(db, community.id, key);
     if (member?.state !== MemberState.active)
         throw communityRefusal("not_member");
 }

@@ -2,7 +2,7 @@ import type { Kysely, Selectable } from "kysely";
 
 export const MemberState = {
     active: 0,
-    /** And still holds the current key. */
+    /** Has left, but still holds the current epoch key. */
     left: 1,
     banned: 2,
     former: 3,

@@ -10,10 +10,10 @@ import {
 } from "@ecmw/wire/communities";
 
 import type { Connection } from "../socket/connection.ts";
-import type { Service } from "./service.ts";
+import type { CommunityServices } from "./services.ts";
 
 import { primitives } from "../primitives.ts";
-import { findCommunity, membershipOf, summaryOf } from "./rows.ts";
+import { findCommunity, findMember, rosterSummaryOf } from "./rows.ts";
 import { type Db, MemberState } from "./tables.ts";
 
 function recordsBetween(
@@ -34,8 +34,8 @@ function recordsBetween(
         .execute();
 }
 
-async function standingOf(
-    { db, rosters }: Service,
+async function currentAnswer(
+    { db, rosters }: CommunityServices,
     id: string,
     { key, since }: Ask<"watch">,
 ): Promise<Answer<"watch">> {
@@ -44,7 +44,7 @@ async function standingOf(
     if (community.closure)
         return { state: "deleted", closure: community.closure };
     const head = { seq: community.control_seq, hash: community.control_hash };
-    const member = await membershipOf(db, id, key);
+    const member = await findMember(db, id, key);
     if (!member) return { state: "unknown", head };
     const removedAt = member.removed_at;
     if (removedAt) {
@@ -65,19 +65,19 @@ async function standingOf(
         wrap: isBehind ? (roster?.wrapOf(key) ?? member.wrap) : null,
         proof: roster?.proofOf(key) ?? null,
         lastPost: { seq: community.post_seq, hash: community.post_hash },
-        roster: summaryOf(community),
+        roster: rosterSummaryOf(community),
         damaged: community.damaged === 1,
     };
 }
 
-/** Starts live frames for a member's socket, and says where the community stands. */
+/** Subscribes a member's socket to the community, and returns its new records and a snapshot. */
 export async function watch(
-    service: Service,
+    services: CommunityServices,
     id: string,
     connection: Connection,
     ask: Ask<"watch">,
 ): Promise<Answer<"watch">> {
-    const { audience } = service;
+    const { watchers } = services;
     if (
         !statements.watch.verify(
             primitives,
@@ -88,18 +88,18 @@ export async function watch(
         )
     )
         throw communityRefusal("unproven_member");
-    const standing = await standingOf(service, id, ask);
-    if (standing.state !== "member" || audience.keyOf(id, connection))
-        return standing;
-    // Only a member may listen, and whatever happened before the listening began must be in the answer.
-    audience.add(id, connection, ask.key);
-    const community = await findCommunity(service.db, id);
+    const first = await currentAnswer(services, id, ask);
+    if (first.state !== "member" || watchers.keyOf(id, connection))
+        return first;
+    // Only a member may subscribe. If anything changed before the subscription began, the answer is read again.
+    watchers.add(id, connection, ask.key);
+    const community = await findCommunity(services.db, id);
     const isCurrent =
-        community?.control_seq === standing.head.seq &&
-        community.post_seq === standing.lastPost.seq &&
-        community.roster_version === standing.roster.version;
-    if (isCurrent) return standing;
-    const second = await standingOf(service, id, ask);
-    if (second.state !== "member") audience.remove(id, connection);
+        community?.control_seq === first.head.seq &&
+        community.post_seq === first.lastPost.seq &&
+        community.roster_version === first.roster.version;
+    if (isCurrent) return first;
+    const second = await currentAnswer(services, id, ask);
+    if (second.state !== "member") watchers.remove(id, connection);
     return second;
 }

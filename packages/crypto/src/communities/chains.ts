@@ -3,7 +3,7 @@ import type { Primitives } from "../primitives/types.ts";
 import { toHex } from "../bytes.ts";
 import { digest } from "../label.ts";
 
-/** It covers the signature, so a good signature on the newest record vouches for every byte before it. */
+/** The hash covers the signature too, so a valid signature on the newest record authenticates every record before it. */
 export function recordHash(
     primitives: Primitives,
     { body, signature }: { body: Uint8Array; signature: Uint8Array },

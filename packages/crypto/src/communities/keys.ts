@@ -79,19 +79,19 @@ export function epochKeyCheck(
 
 export type SealedKind = "card" | "image" | "post" | "preview" | "record";
 
-/** Pads and encrypts. The box opens only as the same kind of thing, in the same place. */
+/** Pads and encrypts. The box opens only with the same kind and context. */
 export function sealAs(
     primitives: Primitives,
     key: Uint8Array,
     kind: SealedKind,
-    place: Part[],
+    context: Part[],
     plaintext: Uint8Array,
 ): Uint8Array {
     return sealBox(
         primitives,
         key,
         pad(plaintext),
-        labelled(`community ${kind} box`, ...place),
+        labelled(`community ${kind} box`, ...context),
     );
 }
 
@@ -99,14 +99,14 @@ export function openAs(
     primitives: Primitives,
     key: Uint8Array,
     kind: SealedKind,
-    place: Part[],
+    context: Part[],
     box: Uint8Array,
 ): null | Uint8Array {
     const padded = openBox(
         primitives,
         key,
         box,
-        labelled(`community ${kind} box`, ...place),
+        labelled(`community ${kind} box`, ...context),
     );
     return padded && unpad(padded);
 }

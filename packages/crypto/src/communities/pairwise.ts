@@ -38,7 +38,7 @@ const storageKeyOf = (
     { root }: MemberKeys,
 ): Uint8Array => derive(primitives, root, "community keepsake key");
 
-function combine(
+function derivePairwiseKey(
     primitives: Primitives,
     community: string,
     member: Uint8Array,
@@ -66,7 +66,7 @@ export function ownerPublicKeys(
 }
 
 /**
- * X25519 with ML-KEM-768. The randomness comes from the seed and the owner's keys,
+ * The member's side of the key agreement: X25519 with ML-KEM-768. The randomness comes from the seed and the owner's keys,
  * so a member who has only the phrase arrives at the same pairwise key again.
  */
 export function greetOwner(
@@ -100,7 +100,7 @@ export function greetOwner(
                 ciphertext,
             ),
         ),
-        pairwiseKey: combine(
+        pairwiseKey: derivePairwiseKey(
             primitives,
             community,
             member.signing.publicKey,
@@ -125,7 +125,7 @@ export function isSignedGreeting(
     );
 }
 
-/** A stand-in for a greeting that the server lost, which only the owner can make or open. */
+/** Encrypts a pairwise key for the owner alone. It takes the place of a greeting that a restored server lost. */
 export function sealPairwiseKey(
     primitives: Primitives,
     owner: MemberKeys,
@@ -140,7 +140,7 @@ export function sealPairwiseKey(
     );
 }
 
-/** The owner's side. Null for a greeting that is not this member's. */
+/** Returns the pairwise key on the owner's side, or null for a greeting that is not this member's. */
 export function answerGreeting(
     primitives: Primitives,
     community: string,
@@ -158,7 +158,7 @@ export function answerGreeting(
     if (!isSignedGreeting(primitives, community, member, greeting)) return null;
     const ciphertext = greeting.subarray(0, CIPHERTEXT_BYTES);
     return orNull(() =>
-        combine(primitives, community, member, ciphertext, [
+        derivePairwiseKey(primitives, community, member, ciphertext, [
             primitives.x25519(
                 exchangeSecretOf(primitives, owner),
                 ciphertext.subarray(0, 32),

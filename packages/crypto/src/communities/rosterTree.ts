@@ -92,7 +92,7 @@ export function isInRoster(
     return equalBytes(hash, root);
 }
 
-/** Adds a key to a roster's checksum, or takes it out again. It shows accidents, and proves nothing. */
+/** Adds a key to a roster's checksum, or takes it out again. It detects accidental differences, and is no defence against a hostile server. */
 export function toggleInChecksum(sum: number, key: Uint8Array): number {
     return sum ^ (readUint32(key, 0) >>> 1);
 }

@@ -20,7 +20,7 @@ export interface Statement<Fields> {
     ): boolean;
 }
 
-/** Something that an Ed25519 key says, which holds in one community alone. */
+/** A kind of Ed25519 signature. It covers the community's id, so it is valid in no other. */
 function statement<Fields>(
     name: string,
     partsOf: (fields: Fields) => Part[],
@@ -70,13 +70,13 @@ export const statements = {
         head,
         content,
     ]),
-    /** By the owner, so that another holder of the link cannot dress the community up. */
+    /** By the owner, so that another holder of the link cannot forge a preview. */
     preview: statement<{ body: Uint8Array; invite: Uint8Array }>(
         "preview",
         ({ body, invite }) => [invite, body],
     ),
     /** By the owner. */
     record: statement<Uint8Array>("record", (body) => [body]),
-    /** By the member, over the device's mailbox: it is good on that device's socket alone. */
+    /** By the member, over the device's mailbox: it is valid on that device's socket alone. */
     watch: statement<Uint8Array>("watch", (mailbox) => [mailbox]),
 };

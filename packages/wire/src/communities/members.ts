@@ -22,7 +22,7 @@ export const cardSchema = z.object({
 });
 export type Card = z.infer<typeof cardSchema>;
 
-/** What gives the owner the pairwise key: the member's KEM ciphertext, or a copy that the owner sealed. */
+/** The owner gets the pairwise key from this: the member's signed KEM ciphertext, or after a restore a copy that the owner sealed. */
 export const greetingSchema = bytesUpTo(1200);
 
 /** A path from a member's key to the roster root that the owner signed for an epoch. */
@@ -31,7 +31,6 @@ export const rosterProofSchema = z.object({
     index: sequenceSchema,
     path: bytesUpTo(32 * 20),
 });
-export type RosterProof = z.infer<typeof rosterProofSchema>;
 
 export const memberEntrySchema = z.object({
     key: publicKeySchema,
@@ -39,7 +38,7 @@ export const memberEntrySchema = z.object({
     /** Null for a former member of whom only the key is left. */
     card: cardSchema.nullable(),
     proof: rosterProofSchema.nullable(),
-    /** Whether the server still serves them. */
+    /** Whether the server counts them as a current member. */
     active: z.boolean(),
     /** Sent to the owner alone. */
     greeting: greetingSchema.nullable(),

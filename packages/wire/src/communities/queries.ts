@@ -32,9 +32,9 @@ export type RosterSummary = z.infer<typeof rosterSummarySchema>;
 const snapshotSchema = z.object({
     state: z.literal("member"),
     head: cursorSchema,
-    /** Those after `since`. A long run takes several pages. */
+    /** The control records after `since`. Many of them take several pages. */
     records: z.array(signedRecordSchema).max(RECORDS_PER_PAGE),
-    /** The asker's own, sent only along with records. */
+    /** The asking member's wrap of the current epoch key. It is sent only along with records. */
     wrap: wrapSchema.nullable(),
     proof: rosterProofSchema.nullable(),
     lastPost: cursorSchema,
@@ -42,13 +42,14 @@ const snapshotSchema = z.object({
     /** Records were put back after a restore from a backup, and the owner has not rotated since. */
     damaged: z.boolean(),
 });
+/** What `watch` answers a current member. */
 export type CommunitySnapshot = z.infer<typeof snapshotSchema>;
 
-/** A query that names the last control record that the asker has is refused if there is a newer one. */
+/** `head` is the number of the newest control record that the device has. The query is refused if the server has a newer one. */
 const atHead = z.object({ head: sequenceSchema });
 const entries = z.array(memberEntrySchema).max(MEMBERS_PER_PAGE);
 
-/** Questions on the socket, which is already signed in. `watch` proves the member's key for the others. */
+/** Queries on the signed-in socket. `watch` comes first: it proves the member key under which the others run. */
 export const communityQueries = {
     watch: {
         ask: z.object({
@@ -142,11 +143,9 @@ export const rosterFrame = z.object({
     community: communityIdSchema,
     roster: rosterSummarySchema,
 });
-export type RosterFrame = z.infer<typeof rosterFrame>;
 
-/** There is a new control record, or the watcher is no longer served: watch again. */
+/** The subscription has ended, because of a new control record, a leave or a deletion. The device watches again. */
 export const changedFrame = z.object({
     type: z.literal("community.changed"),
     community: communityIdSchema,
 });
-export type ChangedFrame = z.infer<typeof changedFrame>;

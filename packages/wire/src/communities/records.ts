@@ -13,12 +13,12 @@ export const hashSchema = bytesOf(32);
 export const signatureSchema = bytesOf(64);
 export const sequenceSchema = countSchema.max(2 ** 31 - 1);
 
-/** A place in a hash-chained log. */
+/** The number and hash of an entry in a hash-chained log. */
 export const cursorSchema = z.object({ seq: sequenceSchema, hash: hashSchema });
 export type Cursor = z.infer<typeof cursorSchema>;
 export const LOG_START: Cursor = { seq: 0, hash: new Uint8Array(32) };
 
-/** What the server needs of the owner's profile in order to enforce it. Names are in the sealed part. */
+/** The part of a community's profile that the server enforces. Names are in the record's private part. */
 export const layoutSchema = z.object({
     channels: z
         .array(z.object({ id: channelIdSchema, ownerOnly: z.boolean() }))
@@ -29,7 +29,7 @@ export const layoutSchema = z.object({
 export type Layout = z.infer<typeof layoutSchema>;
 
 const epochKeyFields = {
-    /** With the seed, it gives the epoch's key to the owner, who so depends on nothing but the log. */
+    /** The owner derives the epoch key from this salt, and so needs nothing but the phrase and the log. */
     keySalt: hexOf(16),
     keyCheck: hashSchema,
 };
@@ -38,7 +38,7 @@ const actionSchema = z.discriminatedUnion("type", [
     z.object({
         type: z.literal("create"),
         ownerKey: publicKeySchema,
-        /** With the seed, it gives the owner's keys, so any of their devices knows the community for its own. */
+        /** The owner's keys derive from this salt, so any of their devices can tell that it owns the community. */
         ownerSalt: hexOf(16),
         /** X25519 and ML-KEM-768, with which each joiner sets up a pairwise key. */
         exchangeKey: bytesOf(32),
@@ -50,7 +50,7 @@ const actionSchema = z.discriminatedUnion("type", [
     z.object({
         type: z.literal("invite"),
         key: publicKeySchema,
-        /** With the seed, it gives the invite's secret back to any of the owner's devices. */
+        /** Any of the owner's devices derives the invite's secret from this salt. */
         salt: hexOf(16),
         expiresAt: countSchema.nullable(),
         maxUses: z.int().min(1).max(MAX_MEMBERS).nullable(),
@@ -85,10 +85,10 @@ export const controlRecordSchema = z.object({
     previous: hashSchema,
     /** The epoch in force from this record on. */
     epoch: sequenceSchema,
-    /** The last post before this record. Nothing can be slipped in under the older rules afterwards. */
+    /** The last post before this record, so that no post can be added under the older rules afterwards. */
     lastPost: cursorSchema,
     action: actionSchema,
-    /** Encrypted under this epoch's key. */
+    /** The private part, encrypted under this epoch's key. */
     sealed: bytesUpTo(9 * 1024),
 });
 export type ControlRecord = z.infer<typeof controlRecordSchema>;

@@ -33,7 +33,7 @@ const previewSchema = bytesUpTo(2100);
 /** A control record with all that must be stored together with it. */
 export const changeSchema = z.object({
     record: signedRecordSchema,
-    /** For each open invite whose view of the community changes. */
+    /** A new sealed preview for each open invite. */
     previews: z
         .array(z.object({ key: publicKeySchema, sealed: previewSchema }))
         .max(MAX_OPEN_INVITES),
@@ -42,7 +42,7 @@ export const changeSchema = z.object({
         .object({
             /** One for each member who stays, in the order of their keys. */
             wraps: bytesUpTo(WRAP_BYTES * MAX_MEMBERS),
-            /** Whom the server serves but the owner does not count, after a restore from a backup. */
+            /** Members on the server's list who get no key, and whom the server must drop. */
             strays: z.array(publicKeySchema).max(MAX_MEMBERS),
         })
         .nullable(),
@@ -62,7 +62,7 @@ export const createCommunity = defineRoute({
     }),
 });
 
-/** The owner's signature speaks for itself, so any member can hand it in again after a restore from a backup. */
+/** The closure is the owner's signature, so any member can send it again after a restore from a backup. */
 export const deleteCommunity = defineRoute({
     auth: "proof",
     method: "DELETE",
@@ -112,7 +112,7 @@ export const readImage = defineRoute({
     reply: z.object({ image: imageSchema }),
 });
 
-export const joinSchema = z.object({
+const joinSchema = z.object({
     community: communityIdSchema,
     admission: admissionSchema.nullable(),
     /** In place of an admission, for a member whom a restore from a backup has lost. */

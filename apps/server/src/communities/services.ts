@@ -1,13 +1,13 @@
 import type { Cluster } from "../database/cluster.ts";
-import type { Audience } from "./audience.ts";
-import type { Rosters } from "./rosters.ts";
+import type { SignedRosterCache } from "./rosters.ts";
 import type { CommunityTables, Db } from "./tables.ts";
+import type { Watchers } from "./watchers.ts";
 
 /** What the parts of this domain share. */
-export interface Service {
-    audience: Audience;
+export interface CommunityServices {
     cluster: Cluster<CommunityTables>;
     db: Db;
     now: () => number;
-    rosters: Rosters;
+    rosters: SignedRosterCache;
+    watchers: Watchers;
 }

@@ -19,12 +19,12 @@ import type { Cluster, Publish } from "../database/cluster.ts";
 import type { Connection } from "../socket/connection.ts";
 import type { CommunityTables, Db } from "./tables.ts";
 
-import { readPosts } from "./posts.ts";
+import { readPosts } from "./readPosts.ts";
 
-/** A notice between processes is small, so larger posts are named in it and read back from the table. */
+/** An event between server processes must be small, so larger posts are only named in it, and are read from the table. */
 const INLINE_BYTES = 5000;
 
-const noticeSchema = z.discriminatedUnion("type", [
+const clusterEventSchema = z.discriminatedUnion("type", [
     postedFrame,
     rosterFrame,
     changedFrame.extend({ member: publicKeySchema.nullable() }),
@@ -34,39 +34,43 @@ const noticeSchema = z.discriminatedUnion("type", [
         upTo: sequenceSchema,
     }),
 ]);
-type Notice = z.infer<typeof noticeSchema>;
+type ClusterEvent = z.infer<typeof clusterEventSchema>;
 
 /**
  * Which of this process's sockets watches which community, and under which key. It is in memory only.
  * Each announcement goes out when its transaction commits. A watcher who misses one notices the gap and fetches it.
  */
-export class Audience {
+export class Watchers {
     readonly #db: Db;
-    readonly #publish: Publish<CommunityTables, Notice>;
-    readonly #watched = new Map<Connection, Set<string>>();
-    readonly #watchers = new Map<string, Map<Connection, Uint8Array>>();
+    readonly #publish: Publish<CommunityTables, ClusterEvent>;
+    readonly #byConnection = new Map<Connection, Set<string>>();
+    readonly #byCommunity = new Map<string, Map<Connection, Uint8Array>>();
 
     constructor(cluster: Cluster<CommunityTables>, db: Db) {
         this.#db = db;
-        this.#publish = cluster.topic("communities", noticeSchema, (notice) =>
-            this.#deliver(notice),
+        this.#publish = cluster.topic(
+            "communities",
+            clusterEventSchema,
+            (event) => this.#deliver(event),
         );
     }
 
     add(community: string, connection: Connection, key: Uint8Array): void {
         if (!connection.isOpen) return;
-        if (this.#watched.get(connection)?.size === MAX_COMMUNITIES)
+        if (this.#byConnection.get(connection)?.size === MAX_COMMUNITIES)
             throw communityRefusal("too_many_communities");
-        this.#watchers.set(
+        this.#byCommunity.set(
             community,
             (
-                this.#watchers.get(community) ??
+                this.#byCommunity.get(community) ??
                 new Map<Connection, Uint8Array>()
             ).set(connection, key),
         );
-        this.#watched.set(
+        this.#byConnection.set(
             connection,
-            (this.#watched.get(connection) ?? new Set<string>()).add(community),
+            (this.#byConnection.get(connection) ?? new Set<string>()).add(
+                community,
+            ),
         );
     }
 
@@ -109,13 +113,13 @@ export class Audience {
     }
 
     disconnect(connection: Connection): void {
-        for (const community of this.#watched.get(connection) ?? [])
+        for (const community of this.#byConnection.get(connection) ?? [])
             this.remove(community, connection);
-        this.#watched.delete(connection);
+        this.#byConnection.delete(connection);
     }
 
-    /** That member, or with null everyone, hears no more until they watch again and so show that they still belong. */
-    dismiss(
+    /** Stops the frames to one member, or with null to everyone. They must watch again, which checks that they are still members. */
+    unsubscribe(
         tx: Db,
         community: string,
         member: null | Uint8Array,
@@ -127,40 +131,40 @@ export class Audience {
     }
 
     keyOf(community: string, connection: Connection): Uint8Array | undefined {
-        return this.#watchers.get(community)?.get(connection);
+        return this.#byCommunity.get(community)?.get(connection);
     }
 
     remove(community: string, connection: Connection): void {
-        const watchers = this.#watchers.get(community);
+        const watchers = this.#byCommunity.get(community);
         watchers?.delete(connection);
-        if (watchers?.size === 0) this.#watchers.delete(community);
-        this.#watched.get(connection)?.delete(community);
+        if (watchers?.size === 0) this.#byCommunity.delete(community);
+        this.#byConnection.get(connection)?.delete(community);
     }
 
-    async #deliver(notice: Notice): Promise<void> {
-        const { community } = notice;
-        const watchers = this.#watchers.get(community);
+    async #deliver(event: ClusterEvent): Promise<void> {
+        const { community } = event;
+        const watchers = this.#byCommunity.get(community);
         if (!watchers) return;
-        if (notice.type === "stored") {
+        if (event.type === "stored") {
             const posts = (
-                await readPosts(this.#db, community, notice)
+                await readPosts(this.#db, community, event)
             ).reverse();
             if (posts.length > 0)
                 await this.#deliver({
                     type: "community.posted",
                     community,
-                    head: notice.head,
+                    head: event.head,
                     posts,
                 });
-        } else if (notice.type === "community.changed") {
-            const frame = encode({ type: notice.type, community });
+        } else if (event.type === "community.changed") {
+            const frame = encode({ type: event.type, community });
             for (const [connection, key] of watchers) {
-                if (notice.member && !equalBytes(notice.member, key)) continue;
+                if (event.member && !equalBytes(event.member, key)) continue;
                 connection.send(frame);
                 this.remove(community, connection);
             }
         } else {
-            const frame = encode(notice);
+            const frame = encode(event);
             for (const connection of watchers.keys()) connection.send(frame);
         }
     }

@@ -19,14 +19,14 @@ import {
 } from "@ecmw/wire/communities";
 
 import type { SignedRoster } from "./rosters.ts";
-import type { Service } from "./service.ts";
+import type { CommunityServices } from "./services.ts";
 import type { CommunityRow, Db } from "./tables.ts";
 
 import { primitives } from "../primitives.ts";
-import { applyAction, storeAttachments } from "./actions.ts";
+import { applyAction, storePreviewsAndImage } from "./actions.ts";
 import { addMember } from "./memberRows.ts";
 import { requireSignedCard } from "./members.ts";
-import { openCommunity, requireOwner, withCommunity } from "./rows.ts";
+import { requireOwner, requireUndeleted, withCommunity } from "./rows.ts";
 
 export function readRecord(signed: SignedRecord): ControlRecord {
     const record = tryDecode(controlRecordSchema, signed.body);
@@ -34,7 +34,7 @@ export function readRecord(signed: SignedRecord): ControlRecord {
     return record;
 }
 
-const PARTS = [
+const COMMUNITY_TABLES = [
     "community_images",
     "community_invites",
     "community_members",
@@ -43,7 +43,7 @@ const PARTS = [
     "community_rosters",
 ] as const;
 
-const BLANK: Omit<CommunityRow, "id"> = {
+const EMPTY_ROW: Omit<CommunityRow, "id"> = {
     closure: null,
     control_hash: LOG_START.hash,
     control_seq: 0,
@@ -62,14 +62,14 @@ const BLANK: Omit<CommunityRow, "id"> = {
 };
 
 /** The row that a first record is appended to. */
-function foundingRow(id: string, { action }: ControlRecord): CommunityRow {
+function initialRow(id: string, { action }: ControlRecord): CommunityRow {
     if (
         action.type !== "create" ||
         communityIdOf(primitives, action.ownerKey) !== id
     )
         throw communityRefusal("bad_record");
     const layout = encode(action.layout);
-    return { ...BLANK, id, layout, owner_key: action.ownerKey };
+    return { ...EMPTY_ROW, id, layout, owner_key: action.ownerKey };
 }
 
 async function isStored(
@@ -86,15 +86,15 @@ async function isStored(
     return stored !== undefined && equalBytes(stored.body, signed.body);
 }
 
-/** The compare-and-swap. `change` is null for a record that is put back after a restore from a backup. */
+/** Appends a record if it names the newest record and the newest post. `change` is null for one that is sent again after a restore. */
 async function append(
-    service: Service,
+    services: CommunityServices,
     tx: Db,
     community: CommunityRow,
     signed: SignedRecord,
     change: Change | null,
 ): Promise<SignedRoster | undefined> {
-    const { epoch, id } = openCommunity(community);
+    const { epoch, id } = requireUndeleted(community);
     const record = readRecord(signed);
     if (
         !statements.record.verify(
@@ -126,8 +126,8 @@ async function append(
             post_seq: lastPost.seq,
         });
     }
-    const roster = await applyAction(service, tx, community, record, change);
-    if (change) await storeAttachments(tx, community, change);
+    const roster = await applyAction(services, tx, community, record, change);
+    if (change) await storePreviewsAndImage(tx, community, change);
     else community.damaged = 1;
     await tx
         .insertInto("community_records")
@@ -143,17 +143,20 @@ async function append(
 }
 
 export async function create(
-    service: Service,
+    services: CommunityServices,
     key: Uint8Array,
     { card, image, record }: z.output<typeof createCommunity.body>,
 ): Promise<void> {
     const first = readRecord(record);
     const id = first.community;
     requireSignedCard(id, key, card);
-    const found = async (tx: Db, community: CommunityRow): Promise<void> => {
-        requireOwner(openCommunity(community), key);
+    const appendFirst = async (
+        tx: Db,
+        community: CommunityRow,
+    ): Promise<void> => {
+        requireOwner(requireUndeleted(community), key);
         if (await isStored(tx, id, record)) return;
-        await append(service, tx, community, record, {
+        await append(services, tx, community, record, {
             image,
             previews: [],
             record,
@@ -161,27 +164,28 @@ export async function create(
         });
         await addMember(tx, community, key, { card: encode(card) });
     };
-    await withCommunity(service, id, found, foundingRow(id, first));
+    await withCommunity(services, id, appendFirst, initialRow(id, first));
 }
 
+/** Deletes all but the id and the closure, which tells members that the owner deleted it. */
 export function close(
-    service: Service,
+    services: CommunityServices,
     id: string,
     closure: Uint8Array,
 ): Promise<void> {
-    return withCommunity(service, id, async (tx, community) => {
-        const owner = openCommunity(community).owner_key;
+    return withCommunity(services, id, async (tx, community) => {
+        const owner = requireUndeleted(community).owner_key;
         if (!statements.closure.verify(primitives, owner, id, null, closure))
             throw communityRefusal("not_owner");
-        for (const table of PARTS)
+        for (const table of COMMUNITY_TABLES)
             await tx.deleteFrom(table).where("community", "=", id).execute();
-        Object.assign(community, BLANK, { closure });
-        await service.audience.dismiss(tx, id, null);
+        Object.assign(community, EMPTY_ROW, { closure });
+        await services.watchers.unsubscribe(tx, id, null);
     });
 }
 
 export async function change(
-    service: Service,
+    services: CommunityServices,
     id: string,
     key: Uint8Array,
     request: Change,
@@ -189,18 +193,18 @@ export async function change(
     const { action } = readRecord(request.record);
     if ((action.type === "rotate") !== (request.rotation !== null))
         throw communityRefusal("bad_record");
-    const roster = await withCommunity(service, id, async (tx, community) => {
-        requireOwner(openCommunity(community), key);
+    const roster = await withCommunity(services, id, async (tx, community) => {
+        requireOwner(requireUndeleted(community), key);
         if (await isStored(tx, id, request.record)) return undefined;
-        await service.audience.dismiss(tx, id, null);
-        return append(service, tx, community, request.record, request);
+        await services.watchers.unsubscribe(tx, id, null);
+        return append(services, tx, community, request.record, request);
     });
-    if (roster) service.rosters.remember(id, roster);
+    if (roster) services.rosters.remember(id, roster);
 }
 
-/** The records speak for themselves, so the caller need not be a member that the backup knew. */
+/** Takes records back after a restore. They carry the owner's signature, so the caller need not be a known member. */
 export async function restore(
-    service: Service,
+    services: CommunityServices,
     id: string,
     records: SignedRecord[],
 ): Promise<void> {
@@ -209,11 +213,11 @@ export async function restore(
         const before = community.control_seq;
         for (const signed of records) {
             if (!(await isStored(tx, id, signed)))
-                await append(service, tx, community, signed, null);
+                await append(services, tx, community, signed, null);
         }
         if (community.control_seq > before)
-            await service.audience.dismiss(tx, id, null);
+            await services.watchers.unsubscribe(tx, id, null);
     };
-    const founding = first?.seq === 1 ? foundingRow(id, first) : undefined;
-    await withCommunity(service, id, putBack, founding);
+    const initial = first?.seq === 1 ? initialRow(id, first) : undefined;
+    await withCommunity(services, id, putBack, initial);
 }
