@@ -20,7 +20,7 @@ export async function pair({
     cast.keys.push(
         secret(
             "the pairing code",
-            parsePairingCode(ana.account.primitives, code).secret,
+            parsePairingCode(ana.primitives, code).secret,
         ),
     );
     const guest = tablet.client.pair(code);

@@ -1,7 +1,7 @@
-import { type Primitives, toHex } from "@ecmw/crypto";
+import { toHex } from "@ecmw/crypto";
 
 import type { Database } from "./core/database/index.ts";
-import type { ClientConfig, Clock, Platform } from "./core/platform.ts";
+import type { ClientConfig, Platform } from "./core/platform.ts";
 import type { PushGateway } from "./core/push/index.ts";
 
 import { Browser } from "./browser/index.ts";
@@ -63,7 +63,7 @@ export class Account {
     readonly browser: Browser;
     readonly chatPayments: ChatPayments;
     readonly chats: Chats;
-    readonly clock: Clock;
+
     readonly communities: Communities;
     readonly config: ClientConfig;
     readonly contacts: Contacts;
@@ -81,7 +81,7 @@ export class Account {
     readonly messenger: Messenger;
     readonly mutes: Mutes;
     readonly prekeys: Prekeys;
-    readonly primitives: Primitives;
+
     readonly privacy: Privacy;
     readonly retractions: Retractions;
     readonly self: Self;
@@ -97,10 +97,10 @@ export class Account {
         const { clock, deviceName, notifier, primitives } = platform;
         const { accountSecret, chatKey: ownKey, device, mailbox } = self;
         const deviceId = device.id;
-        this.clock = clock;
+
         this.config = config;
         this.db = db;
-        this.primitives = primitives;
+
         this.self = self;
         this.vault = vault;
 

@@ -78,7 +78,7 @@ describe("a channel", () => {
 
     it("carries a file, and the longest posts in a burst", async () => {
         const { ann, bob, general } = scene;
-        const bytes = ann.account.primitives.randomBytes(60_000);
+        const bytes = ann.primitives.randomBytes(60_000);
         const sent = await ann.account.files.send(general, {
             bytes,
             name: "route.gpx",
@@ -258,7 +258,10 @@ describe("unread counts", () => {
 describe("the image", () => {
     it("outlasts the posts, and can be replaced and removed", async () => {
         const { world, olga, ann, id } = scene;
-        const { communities, primitives } = olga.account;
+        const {
+            account: { communities },
+            primitives,
+        } = olga;
         const shown = async () => {
             const bytes = await ann.account.communities.image(id);
             return bytes && primitives.sha256(bytes);

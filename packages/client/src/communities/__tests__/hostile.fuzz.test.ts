@@ -131,9 +131,14 @@ it("lists a member whatever their card holds, so that the owner can remove them"
     const { publicKey, secret } = keys.signing;
     const rules = postRulesOf(stateOf(bob, id));
     const genuine = signCard(credentials, rules, { name: "Bob", revision: 1 });
-    const claim = openCard(credentials, rules.epochKey, publicKey, genuine);
+    const cardContent = openCard(
+        credentials,
+        rules.epochKey,
+        publicKey,
+        genuine,
+    );
     let revision = 1;
-    await fuzz(60, mutatedPack(fc.constant(claim)), async (bytes) => {
+    await fuzz(60, mutatedPack(fc.constant(cardContent)), async (bytes) => {
         const box = sealAs(
             primitives,
             rules.epochKey,

@@ -261,7 +261,7 @@ describe("a genuine post", () => {
     it("does not show under a tag by which the owner could not delete it", async () => {
         const { ann, bob, id, general } = scene;
         const sealed = craftPost(bob, general, "Retagged");
-        const tag = postTag(ann.account.primitives, id, bob.chatKey, "other");
+        const tag = postTag(ann.primitives, id, bob.chatKey, "other");
         await slipIn(ann, id, { ...sealed, tag });
         expect(await ann.texts(general)).toEqual([]);
     });

@@ -56,7 +56,8 @@ function wiretap(...phones) {
 
 /** Every 32 bytes that the phone stores, and all that it can derive for the community. */
 async function keysOf(phone, id, link) {
-    const { config, db, primitives, self } = phone.account;
+    const { account, primitives } = phone;
+    const { config, db, self } = account;
     const stored = [];
     for (const collection of definedCollections())
         for (const scope of ["", id])

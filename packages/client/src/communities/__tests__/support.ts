@@ -51,7 +51,8 @@ export function credentialsOf(
     id,
     salt = phone.account.db.peek(memberships, id)?.salt ?? id,
 ) {
-    const { primitives, self } = phone.account;
+    const { primitives } = phone;
+    const { self } = phone.account;
     return {
         id,
         keys: memberKeys(primitives, self.accountSecret, salt),
@@ -135,11 +136,11 @@ export function craftRecord(phone, id, action, privatePart = {}) {
 }
 
 /** Numbers and chains posts as the server does. */
-export function logged({ account }, after, posts) {
+export function logged({ primitives }, after, posts) {
     let { hash, seq } = after;
     return posts.map((post) => {
         const next = { ...post, seq: ++seq, previous: hash, erased: null };
-        hash = postHash(account.primitives, next);
+        hash = postHash(primitives, next);
         return next;
     });
 }
@@ -156,7 +157,7 @@ export async function slipIn(phone, id, ...sealed) {
     );
 }
 
-/** Asks the real server as a changed app could, and gives its answer. */
+/** Asks the real server as a changed app could, and returns its answer. */
 export async function askAs(phone, community, query, fields) {
     const id = 2 ** 30;
     const { promise, resolve } = Promise.withResolvers();
@@ -179,7 +180,7 @@ export async function untilSynced(owner, id, ...phones) {
         );
 }
 
-/** What this member sends to be served, from the first record on. */
+/** This member's `watch` query, from the first record on. */
 export function watchOf(phone, id) {
     const { keys, primitives, self } = credentialsOf(phone, id);
     const { publicKey: key, secret } = keys.signing;
@@ -192,14 +193,14 @@ export function watchOf(phone, id) {
     return { key, signature, since: 0 };
 }
 
-/** All that the real server tells this member. */
+/** The real server's answer to that query. */
 export async function snapshotOf(phone, id) {
     return (await askAs(phone, id, "watch", watchOf(phone, id))).body;
 }
 
 /** From now on the server shows this phone one more record than it has. */
 export function serveRecord(phone, record) {
-    const hash = recordHash(phone.account.primitives, record);
+    const hash = recordHash(phone.primitives, record);
     const watch = (answer, { since }) => ({
         ...answer,
         head: { seq: answer.head.seq + 1, hash },

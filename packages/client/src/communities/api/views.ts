@@ -9,7 +9,7 @@ export const MAX_CHANNEL_NAME = 30;
  * - `refused`: the server said no to that waiting creation or join.
  * - `removed`, `deleted`: by the owner. What this device had stays readable.
  */
-export type CommunityStatus =
+type CommunityStatus =
     | "creating"
     | "deleted"
     | "joining"
@@ -142,7 +142,7 @@ export interface CreateOrJoinResult {
 }
 
 /** A write that waits for the network, or that was refused after it had waited. */
-export interface WriteView {
+interface WriteView {
     id: string;
     /** Such as "Add #trails". */
     label: string;

@@ -122,7 +122,8 @@ describe("deleting the account", () => {
             serverTime: 0,
             status: 200,
         });
-        const { http, primitives, self } = ana.account;
+        const { primitives } = ana;
+        const { http, self } = ana.account;
         const notices = new DeletionNotices({
             accountSecret: self.accountSecret,
             http,

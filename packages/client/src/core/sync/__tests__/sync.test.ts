@@ -207,7 +207,8 @@ test("a blob that does not open changes nothing and is replaced", async () => {
 });
 
 test("a blob in a newer format is left alone", async () => {
-    const { primitives, self, settings, sync } = phone.account;
+    const { account, primitives } = phone;
+    const { self, settings, sync } = account;
     const newer = sealBox(
         primitives,
         derive(primitives, self.accountSecret, "sync"),
