@@ -2,6 +2,9 @@ import * as nodeCrypto from "node:crypto";
 
 type RandomBytes = (length: number) => Uint8Array;
 
+/** What every test's seed starts from. */
+export const SEED = Number(process.env["FUZZ_SEED"] ?? 1);
+
 let seeded: RandomBytes | undefined;
 
 function streamOf(seed: string | Uint8Array): RandomBytes {

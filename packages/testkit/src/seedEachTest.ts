@@ -1,11 +1,12 @@
 // A Vitest setup file. A test's seed is its name, so it draws the same bytes when it runs alone.
+import { configureGlobal } from "fast-check";
 import { beforeEach } from "vitest";
 
-import { seedRandomness } from "./random.ts";
+import { SEED, seedRandomness } from "./random.ts";
 
-const SEED = process.env["FUZZ_SEED"] ?? "1";
 const timesNamed = new Map<string, number>();
 
+configureGlobal({ seed: SEED });
 seedRandomness(`${SEED} before the first test`);
 beforeEach(({ task: { fullTestName } }) => {
     // Tests may share a name and a chain, and must not then share wallets.

@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 
-const SEED = Number(process.env["FUZZ_SEED"] ?? 1);
+import { SEED, seedRandomness } from "../random.ts";
+
 const SCALE = Number(process.env["FUZZ_SCALE"] ?? 1);
 /** Processor time, which a busy machine does not stretch as it does the clock's. */
 const MAX_CPU_MS = 2000;
@@ -39,6 +40,27 @@ export function fuzz<Input>(
             plugins: [fc.unbiased()],
         },
     );
+}
+
+/** That many seeds from `FUZZ_SEED` on, times `FUZZ_SCALE`. */
+export function seedsToRun(count: number): number[] {
+    const length = Math.ceil(count * SCALE);
+    return Array.from({ length }, (_, index) => SEED + index);
+}
+
+/** Runs a simulation whose randomness follows from the seed alone. It must start its own `World`. */
+export async function withSeed<Result>(
+    seed: number,
+    simulate: () => Promise<Result>,
+): Promise<Result> {
+    seedRandomness(seed);
+    try {
+        return await simulate();
+    } catch (error) {
+        if (error instanceof Error)
+            error.message += `\nReplay it with FUZZ_SEED=${seed}.`;
+        throw error;
+    }
 }
 
 /** Gives the result, or undefined for a refusal of one of the named kinds. Any other error is a crash. */

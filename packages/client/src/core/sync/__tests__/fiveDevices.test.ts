@@ -1,7 +1,8 @@
 import * as fc from "fast-check";
-import { afterEach, beforeEach, expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 
-import { until, World } from "@ecmw/testkit";
+import { passTime, until, World } from "@ecmw/testkit";
+import { seedsToRun, withSeed } from "@ecmw/testkit/fuzz";
 
 const TOKENS = ["1", "2", "3"].map((digit) => ({
     contract: `0x${digit.repeat(40)}`,
@@ -11,15 +12,13 @@ const TOKENS = ["1", "2", "3"].map((digit) => ({
 }));
 const SITES = ["a", "b", "c"].map((name) => `https://${name}.test/`);
 
-let world;
-beforeEach(async () => (world = await World.start()));
-afterEach(() => world.close());
-
 async function accountOn(count) {
+    const world = await World.start();
+    onTestFinished(() => world.close());
     const devices = [await world.newPerson()];
     while (devices.length < count)
         devices.push(await world.newPerson({ phrase: devices[0].phrase }));
-    return devices;
+    return { devices, world };
 }
 
 function shared({ account }) {
@@ -41,7 +40,10 @@ async function unbookmark({ account: { browser } }, url) {
 }
 
 test("tokens and bookmarks follow the account, and stay gone once removed", async () => {
-    const [phone, tablet] = await accountOn(2);
+    const {
+        devices: [phone, tablet],
+        world,
+    } = await accountOn(2);
     for (const index of [0, 1]) {
         await phone.account.wallet.tokens.add(TOKENS[index]);
         await phone.account.browser.bookmarks.add(SITES[index], "Site");
@@ -61,70 +63,79 @@ test("tokens and bookmarks follow the account, and stay gone once removed", asyn
         });
 });
 
-test.each([1, 2, 3, 4, 5])(
+test.each(seedsToRun(5))(
     "five devices that edit offline converge by themselves (seed %i)",
-    async (seed) => {
-        const rolls = await fc.sample(fc.noBias(fc.nat(999)), {
-            numRuns: 1000,
-            seed,
-        });
-        const random = () => rolls.pop() / 1000;
-        const pick = (choices) =>
-            choices[Math.floor(random() * choices.length)];
-        const devices = await accountOn(5);
-        const people = [await world.newPerson(), await world.newPerson()];
-        const keys = people.map(({ chatKey }) => chatKey);
-        // Each of these is added once, so its fate does not depend on who wins a conflict.
-        const [kept, deleted] = [new Set(), new Set()];
+    (seed) =>
+        withSeed(seed, async () => {
+            const rolls = await fc.sample(fc.noBias(fc.nat(999)), {
+                numRuns: 1500,
+                seed,
+            });
+            const random = () => rolls.pop() / 1000;
+            const pick = (choices) =>
+                choices[Math.floor(random() * choices.length)];
+            const { devices, world } = await accountOn(5);
+            const people = [await world.newPerson(), await world.newPerson()];
+            const keys = people.map(({ chatKey }) => chatKey);
+            // Each of these is added once, so its fate does not depend on who wins a conflict.
+            const [kept, deleted] = [new Set(), new Set()];
 
-        const moves = [
-            (device) => device.setOnline(random() < 0.3),
-            async (device) => {
-                device.setOnline(true);
-                await device.account.sync.now();
-                device.setOnline(false);
-            },
-            (device) => random() < 0.2 && device.restart(),
-            ({ account }, step) =>
-                account.contacts.setNickname(pick(keys), `Name ${step}`),
-            ({ account }) =>
-                account.contacts.setBlocked(pick(keys), random() < 0.5),
-            ({ account }) =>
-                account.settings.update({
-                    currency: pick(["EUR", "GBP", "USD"]),
-                }),
-            ({ account }) =>
-                account.settings.update({ autoLockMinutes: pick([1, 5, 15]) }),
-            ({ account }) => account.wallet.tokens.add(pick(TOKENS)),
-            ({ account }) =>
-                account.wallet.tokens.remove(pick(TOKENS).contract),
-            ({ account }, step) =>
-                account.browser.bookmarks.add(pick(SITES), `Title ${step}`),
-            (device) => unbookmark(device, pick(SITES)),
-            ({ account }, step) => {
-                const url = `https://once.test/${step}`;
-                kept.add(url);
-                return account.browser.bookmarks.add(url, "Once");
-            },
-            (device) => {
-                const { url } =
-                    pick(device.account.browser.bookmarks.all) ?? {};
-                if (kept.delete(url)) deleted.add(url);
-                return unbookmark(device, url);
-            },
-        ];
-        for (const device of devices) device.setOnline(false);
-        for (let step = 0; step < 200; step++)
-            await pick(moves)(pick(devices), step);
-        expect(Math.min(kept.size, deleted.size)).toBeGreaterThan(0);
+            const moves = [
+                (device) => device.setOnline(random() < 0.3),
+                async (device) => {
+                    device.setOnline(true);
+                    await device.account.sync.now();
+                    device.setOnline(false);
+                },
+                (device) => random() < 0.2 && device.restart(),
+                ({ account }, step) =>
+                    account.contacts.setNickname(pick(keys), `Name ${step}`),
+                ({ account }) =>
+                    account.contacts.setBlocked(pick(keys), random() < 0.5),
+                ({ account }) =>
+                    account.settings.update({
+                        currency: pick(["EUR", "GBP", "USD"]),
+                    }),
+                ({ account }) =>
+                    account.settings.update({
+                        autoLockMinutes: pick([1, 5, 15]),
+                    }),
+                ({ account }) => account.wallet.tokens.add(pick(TOKENS)),
+                ({ account }) =>
+                    account.wallet.tokens.remove(pick(TOKENS).contract),
+                ({ account }, step) =>
+                    account.browser.bookmarks.add(pick(SITES), `Title ${step}`),
+                (device) => unbookmark(device, pick(SITES)),
+                ({ account }, step) => {
+                    const url = `https://once.test/${step}`;
+                    kept.add(url);
+                    return account.browser.bookmarks.add(url, "Once");
+                },
+                (device) => {
+                    const { url } =
+                        pick(device.account.browser.bookmarks.all) ?? {};
+                    if (kept.delete(url)) deleted.add(url);
+                    return unbookmark(device, url);
+                },
+            ];
+            for (const device of devices) device.setOnline(false);
+            for (let step = 0; step < 200; step++) {
+                await pick(moves)(pick(devices), step);
+                await passTime(pick([0, 1, 20]));
+            }
+            expect(Math.min(kept.size, deleted.size)).toBeGreaterThan(0);
 
-        for (const device of devices) device.setOnline(true);
-        await until(() => {
-            const views = devices.map((each) => JSON.stringify(shared(each)));
-            return new Set(views).size === 1;
-        });
-        expect(
-            shared(devices[0]).bookmarks.filter((line) => / Once$/.test(line)),
-        ).toEqual([...kept].map((url) => `${url} Once`).sort());
-    },
+            for (const device of devices) device.setOnline(true);
+            await until(() => {
+                const views = devices.map((each) =>
+                    JSON.stringify(shared(each)),
+                );
+                return new Set(views).size === 1;
+            });
+            expect(
+                shared(devices[0]).bookmarks.filter((line) =>
+                    / Once$/.test(line),
+                ),
+            ).toEqual([...kept].map((url) => `${url} Once`).sort());
+        }),
 );
