@@ -1,5 +1,4 @@
 import * as fc from "fast-check";
-import { randomBytes } from "node:crypto";
 import { once } from "node:events";
 import { rmSync, writeFileSync } from "node:fs";
 import { createServer } from "node:http";
@@ -15,7 +14,7 @@ import {
 
 import { networkLink } from "@ecmw/client/core/transport";
 import { toHex } from "@ecmw/crypto";
-import { PASSCODE } from "@ecmw/testkit";
+import { PASSCODE, randomBytes } from "@ecmw/testkit";
 
 import { misdeclaredColumns } from "../checks/columns.ts";
 import {
@@ -158,7 +157,7 @@ describe("on the server, the audit finds", () => {
     });
 
     test("two accounts' rows that share a random id", async () => {
-        const id = randomBytes(16).toString("hex");
+        const id = toHex(randomBytes(16));
         await plantTable(
             `'${accountOf(ana)}' as sender, '${id}' as id`,
             "sent",
@@ -173,7 +172,7 @@ describe("on the server, the audit finds", () => {
     });
 
     test("an account beside its key in a community", async () => {
-        const memberKey = randomBytes(32).toString("hex");
+        const memberKey = toHex(randomBytes(32));
         stage.cast.recognise("community", "a community", memberKey);
         await plantTable(
             `'${ana.chatKey}' as person, '${memberKey}' as member`,

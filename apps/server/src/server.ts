@@ -104,7 +104,7 @@ export async function startServer(
         drainMs = 0,
         host,
         port,
-        randomBytes = (length) => primitives.randomBytes(length),
+        randomBytes = (length: number): Uint8Array => primitives.randomBytes(length),
         rateScale = 1,
     } = options;
     const now = (): number => clock.now();

@@ -168,13 +168,14 @@ export class World {
 
     /** On the same port. `whileDown` can swap the database file for a backup. */
     async restartServer(whileDown?: () => Promise<void> | void): Promise<void> {
-        using _ = scheduler.pause();
-        await this.idle();
-        await this.server.close();
-        await whileDown?.();
-        // The new server refuses what was signed before it started, so a restart has to take time.
-        await this.advance(SECOND);
-        this.server = await startTestServer(this.#options);
+        await scheduler.pauseDuring(async () => {
+            await this.idle();
+            await this.server.close();
+            await whileDown?.();
+            // The new server refuses what was signed before it started, so a restart has to take time.
+            await this.advance(SECOND);
+            this.server = await startTestServer(this.#options);
+        });
     }
 
     /** Whether every unlocked phone's letters have their receipts. */

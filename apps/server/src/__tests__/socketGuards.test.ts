@@ -2,12 +2,13 @@ import * as fc from "fast-check";
 import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { answerChallenge } from "@ecmw/client/core/transport";
-import { nodePrimitives, World } from "@ecmw/testkit";
+import { nodePrimitives, passTime, World } from "@ecmw/testkit";
 import { BareSocket, enrolBare, mailFor } from "@ecmw/testkit/bare";
 import { fitting } from "@ecmw/testkit/fuzz";
 import { SocketClose } from "@ecmw/wire";
 import { communityQueries } from "@ecmw/wire/communities";
 
+import { SILENCE_LIMIT } from "../socket/hub.ts";
 import { playScene } from "./scene.ts";
 
 const world = await World.start();
@@ -141,3 +142,13 @@ test.each(frames)(
         await AS_A_STRANGER[type](socket);
     },
 );
+
+test("a socket is cut off once it has been silent for too long, and not before", async () => {
+    using socket = await BareSocket.signIn(url, (await enrolBare(url))[0]);
+    await passTime(SILENCE_LIMIT / 2);
+    await socket.send({ type: "ping" });
+    await passTime(SILENCE_LIMIT - 1);
+    expect(socket.closeCode).toBeUndefined();
+    await passTime(1);
+    expect(socket.closeCode).toBeDefined();
+});

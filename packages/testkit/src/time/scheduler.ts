@@ -71,15 +71,15 @@ class Scheduler implements TimeSource {
         return START_DATE + this.#time;
     }
 
-    /** Keeps sleepers from moving time, for a wait that the scheduler cannot see. */
-    pause(): Disposable {
+    /** Keeps sleepers from moving time during a wait that the scheduler cannot see. */
+    async pauseDuring(work: () => Promise<void>): Promise<void> {
         this.#pauses += 1;
-        return {
-            [Symbol.dispose]: () => {
-                this.#pauses -= 1;
-                this.#wake();
-            },
-        };
+        try {
+            await work();
+        } finally {
+            this.#pauses -= 1;
+            if (this.#sleepers > 0) this.#wake();
+        }
     }
 
     /** Lets time move until the promise has settled, even if no test is in `until`. */

@@ -1,11 +1,11 @@
-import { setTimeout as sleep } from "node:timers/promises";
+import { systemClock } from "@ecmw/wire";
 
 import { scheduler } from "./scheduler.ts";
 
 /**
  * Waits for a condition that background work will bring about, and gives its value.
- * It looks whenever all is idle, and skips test time from one timer to the next in between.
- * It fails only when `timeoutMs` has passed in test time and then also in real time, which other processes need.
+ * On test time it looks whenever all is idle, and skips from one timer to the next in between.
+ * While nothing runs on test time, it polls in real time.
  */
 export async function until<Value>(
     read: () => false | Promise<false | Value> | Value,
@@ -15,18 +15,21 @@ export async function until<Value>(
     const timedOut = new Error(
         `Still not true after ${timeoutMs} ms: ${String(read)}`,
     );
+    const isOnTestTime = scheduler.isInUse;
+    const clock = isOnTestTime ? scheduler : systemClock;
+    const latest = clock.monotonic() + timeoutMs;
+    const wait = async (): Promise<boolean> => {
+        if (isOnTestTime) return scheduler.skipToNextTimer(latest);
+        await clock.sleep(2);
+        return clock.monotonic() < latest;
+    };
     // So that what a test does after a wait is later than what it did before.
-    if (scheduler.isInUse) await scheduler.sleep(1);
-    const latest = scheduler.monotonic() + timeoutMs;
-    for (let realEnd = Infinity; performance.now() < realEnd;) {
-        if (scheduler.isInUse) await scheduler.idle();
+    if (isOnTestTime) await clock.sleep(1);
+    do {
+        if (isOnTestTime) await scheduler.idle();
         const value = await read();
         if (value) return value;
-        if (scheduler.isInUse && (await scheduler.skipToNextTimer(latest)))
-            continue;
-        realEnd = Math.min(realEnd, performance.now() + timeoutMs);
-        await sleep(2);
-    }
+    } while (await wait());
     throw timedOut;
 }
 

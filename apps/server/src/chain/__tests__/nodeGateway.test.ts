@@ -1,4 +1,4 @@
-import { Contract, parseEther, Wallet } from "ethers";
+import { Contract, hexlify, parseEther, Wallet } from "ethers";
 import {
     afterAll,
     beforeAll,
@@ -9,7 +9,7 @@ import {
 } from "vitest";
 
 import { CONTRACTS, startDevnet } from "@ecmw/devnet";
-import { scheduler, TestClock } from "@ecmw/testkit";
+import { randomBytes, scheduler, TestClock } from "@ecmw/testkit";
 import { SECOND } from "@ecmw/wire";
 import { transferCall } from "@ecmw/wire/chain";
 
@@ -23,7 +23,7 @@ const ABI = [
     "function pay(address, uint256)",
     "function set(int256, uint256)",
 ];
-const newAddress = () => Wallet.createRandom().address.toLowerCase();
+const newAddress = () => hexlify(randomBytes(20));
 
 let devnet, payer;
 beforeAll(async () => {

@@ -1,4 +1,4 @@
-import { PASSCODE, until } from "@ecmw/testkit";
+import { PASSCODE, randomUuid, until } from "@ecmw/testkit";
 
 /** A stand-in for the WebView, which holds the page that was last opened. */
 export class Tab {
@@ -50,7 +50,7 @@ export class Tab {
 
     open(origin) {
         this.origin = origin;
-        this.page = crypto.randomUUID();
+        this.page = randomUuid();
         this.post({ type: "hello", url: origin, title: "" });
     }
 

@@ -1,7 +1,6 @@
-import { randomBytes } from "node:crypto";
 import { expect, test } from "vitest";
 
-import { until } from "@ecmw/testkit";
+import { randomBytes, until } from "@ecmw/testkit";
 import { DAY, decode, encode, MINUTE } from "@ecmw/wire";
 import { FILE_PART_BYTES, getBlob, MAX_FILE_BYTES } from "@ecmw/wire/blobs";
 
@@ -17,7 +16,7 @@ const storedParts = (phone) =>
         .get();
 
 async function sendFile(size, from = scene.ann, to = scene.bob) {
-    const bytes = randomBytes(size);
+    const bytes = Buffer.from(randomBytes(size));
     const sent = await from.account.files.send(to.chatKey, {
         bytes,
         name: "a.bin",

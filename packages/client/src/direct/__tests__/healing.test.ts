@@ -1,10 +1,10 @@
-import { randomBytes } from "node:crypto";
 import { copyFileSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterEach, beforeEach, describe, expect, test } from "vitest";
 
-import { passTime, until, World } from "@ecmw/testkit";
+import { toHex } from "@ecmw/crypto";
+import { passTime, randomBytes, until, World } from "@ecmw/testkit";
 import { DAY, decode, encode, HOUR, MINUTE } from "@ecmw/wire";
 import { claimPrekeys } from "@ecmw/wire/identity";
 
@@ -29,7 +29,6 @@ const reaches = (phone, message, state) =>
     );
 const deliver = async (from, to, text) =>
     reaches(from, await say(from, to, text), "delivered");
-const random = (length) => new Uint8Array(randomBytes(length));
 
 describe("a device whose files go back five messages", () => {
     beforeEach(async () => {
@@ -177,10 +176,10 @@ describe("a dishonest server", () => {
         const message = await say(ann, bob, "Unseen");
         await reaches(ann, message, "sent");
         const junk = Array.from({ length: 200 }, (_, index) => ({
-            ciphertext: random(index * 20),
-            fromKey: random(32),
+            ciphertext: randomBytes(index * 20),
+            fromKey: randomBytes(32),
             handshake: index % 2 === 0,
-            id: randomBytes(8).toString("hex"),
+            id: toHex(randomBytes(8)),
             type: "message",
         }));
         const confirmed = new Set();
@@ -225,7 +224,10 @@ describe("a dishonest server", () => {
                 body: encode({
                     bundle: {
                         ...bundle,
-                        signed: { ...bundle.signed, exchangeKey: random(32) },
+                        signed: {
+                            ...bundle.signed,
+                            exchangeKey: randomBytes(32),
+                        },
                     },
                 }),
             };

@@ -1,14 +1,15 @@
 import Sqlite from "better-sqlite3";
-import { Wallet as KeyHolder } from "ethers";
+import { hexlify, Wallet as KeyHolder } from "ethers";
 import { SqliteDialect } from "kysely";
 import { expect, it, onTestFinished } from "vitest";
 
 import {
-    nodePrimitives,
+    randomBytes,
     scheduler,
     TEST_TIME,
     TestClock,
     TestLink,
+    testPrimitives,
 } from "@ecmw/testkit";
 import { AUTH_HEADER } from "@ecmw/wire";
 
@@ -23,7 +24,7 @@ const PASSCODE = "its own passcode";
 
 /** A wallet with a key and a database of its own, and no account, vault or chat key. */
 async function standaloneWallet({ network, serverUrl }) {
-    const { address, signingKey } = KeyHolder.createRandom();
+    const { address, signingKey } = new KeyHolder(hexlify(randomBytes(32)));
     const signer = {
         async signDigest(digest, passcode) {
             if (passcode !== PASSCODE) throw new Error("Wrong passcode.");
@@ -33,10 +34,11 @@ async function standaloneWallet({ network, serverUrl }) {
     const faults = [];
     const onFault = (error) => faults.push(error);
     const clock = new TestClock(scheduler, Date.now());
+    const primitives = testPrimitives();
     const platform = {
         clock,
         link: new TestLink(TEST_TIME.network),
-        primitives: nodePrimitives,
+        primitives,
     };
     const requests = [];
     platform.link.intercept = (request, forward) => {
@@ -49,11 +51,11 @@ async function standaloneWallet({ network, serverUrl }) {
     const db = new Database(
         platform,
         storage,
-        nodePrimitives.randomBytes(32),
+        primitives.randomBytes(32),
         onFault,
     );
     await db.open();
-    const tasks = new Tasks(clock, nodePrimitives, onFault);
+    const tasks = new Tasks(clock, primitives, onFault);
     onTestFinished(async () => {
         tasks.stop();
         await db.close();

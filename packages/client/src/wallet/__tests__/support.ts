@@ -1,14 +1,14 @@
-import { Contract, parseEther, toQuantity, Wallet } from "ethers";
+import { Contract, hexlify, parseEther, toQuantity } from "ethers";
 import { afterAll, beforeAll, onTestFinished } from "vitest";
 
 import { CONTRACTS, startDevnet } from "@ecmw/devnet";
 import { createNodeGateway } from "@ecmw/server/chain";
-import { chainClock, PASSCODE, World } from "@ecmw/testkit";
+import { chainClock, PASSCODE, randomBytes, World } from "@ecmw/testkit";
 
 export { CONTRACTS };
 export const CONSENT = { passcode: PASSCODE };
 export const eth = parseEther;
-export const newAddress = () => Wallet.createRandom().address.toLowerCase();
+export const newAddress = () => hexlify(randomBytes(20));
 
 const ABI = [
     "function mint(address, uint256)",

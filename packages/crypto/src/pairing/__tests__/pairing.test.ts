@@ -1,6 +1,7 @@
 import * as nodeCrypto from "node:crypto";
 import { describe, expect, test } from "vitest";
 
+import { seeded } from "../../__tests__/seeded.ts";
 import { noblePrimitives, nodeCryptoPrimitives, utf8 } from "../../index.ts";
 import {
     formatPairingCode,
@@ -9,7 +10,7 @@ import {
     requestPairing,
 } from "../index.ts";
 
-const primitives = nodeCryptoPrimitives(nodeCrypto);
+const primitives = seeded(nodeCryptoPrimitives(nodeCrypto), "pairing tests");
 
 function exchange(offer = offerPairing(primitives)) {
     const request = requestPairing(noblePrimitives, offer.code);

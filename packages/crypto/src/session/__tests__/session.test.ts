@@ -23,7 +23,7 @@ import {
     startSession,
 } from "../index.ts";
 
-const native = nodeCryptoPrimitives(nodeCrypto);
+const native = seeded(nodeCryptoPrimitives(nodeCrypto), "session tests");
 
 function device(primitives, deviceId) {
     const [exchange, signing] = [
