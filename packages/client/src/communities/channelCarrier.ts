@@ -1,17 +1,17 @@
 import { communityRefusal } from "@ecmw/wire/communities";
 
 import type { Contacts } from "../contacts/index.ts";
-import type { History } from "../conversations/index.ts";
+import type {
+    Carrier,
+    Content,
+    History,
+    Message,
+} from "../conversations/index.ts";
 import type { Transaction } from "../core/database/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
 import type { MemberView } from "./api/views.ts";
 import type { CommunityRegistry } from "./registry.ts";
 
-import {
-    type Carrier,
-    type Content,
-    type Message,
-} from "../conversations/index.ts";
 import { InputError } from "../core/errors.ts";
 import { readOnlyReason } from "./posts/permissions.ts";
 import { queuedPosts, sentPosts } from "./posts/records.ts";

@@ -1,20 +1,12 @@
 import { EventEmitter } from "eventemitter3";
 
-import { type Primitives, toHex } from "@ecmw/crypto";
+import { toHex } from "@ecmw/crypto";
 import { postTag } from "@ecmw/crypto/communities";
 import { DAY } from "@ecmw/wire";
 import { communityRefusal } from "@ecmw/wire/communities";
 import { readMemberRows, type StoredTable } from "@ecmw/wire/privacy";
 
-import type { Contacts } from "../contacts/index.ts";
-import type { Chats, History, Mutes } from "../conversations/index.ts";
-import type { Database } from "../core/database/index.ts";
-import type { Clock } from "../core/platform.ts";
-import type { Sync } from "../core/sync/index.ts";
-import type { Tasks } from "../core/tasks/index.ts";
-import type { Http, Socket } from "../core/transport/index.ts";
-import type { Self } from "../identity/index.ts";
-import type { Settings } from "../settings/index.ts";
+import type { MessageRef } from "../conversations/index.ts";
 import type {
     ChannelFields,
     ChannelView,
@@ -31,127 +23,53 @@ import type {
     MemberView,
     WriteOutcome,
 } from "./api/views.ts";
+import type { ChannelCarrier } from "./channelCarrier.ts";
+import type { Community } from "./community.ts";
+import type { NewMemberships } from "./newMemberships.ts";
+import type { Mentions } from "./posts/mentions.ts";
+import type { CommunityRegistry } from "./registry.ts";
 import type { OwnerCommand } from "./writes/requests.ts";
 
-import { type MessageRef } from "../conversations/index.ts";
 import {
     parseChannelName,
     parseCommunityName,
     parseDescription,
     parseInviteTerms,
 } from "./api/input.ts";
-import { ChannelCarrier } from "./channelCarrier.ts";
-import { Community } from "./community.ts";
-import { CommunityEraser } from "./eraser.ts";
 import { sealImage } from "./formats/image.ts";
 import { memberPage } from "./members/memberPage.ts";
 import { NAMELESS } from "./members/names.ts";
-import { NewMemberships } from "./newMemberships.ts";
-import { Mentions, uncountMention } from "./posts/mentions.ts";
-import { CommunityRegistry } from "./registry.ts";
 import {
     conversationIdOf,
     splitConversationId,
 } from "./state/conversationIds.ts";
-import { type Membership, syncedMemberships } from "./state/records.ts";
+import { syncedMemberships } from "./state/records.ts";
 import { applySyncedMemberships } from "./state/syncedMemberships.ts";
-import { QueryClient } from "./transport/queryClient.ts";
 import { falseIfUnavailable } from "./transport/refusals.ts";
+import { type CommunitiesDeps, wireCommunities } from "./wiring.ts";
 import { startsMembership } from "./writes/queue.ts";
 import { queuedWrites } from "./writes/records.ts";
 
 type Outcome = Promise<WriteOutcome>;
 
-interface Deps {
-    chats: Chats;
-    clock: Clock;
-    contacts: Contacts;
-    db: Database;
-    history: History;
-    http: Http;
-    mutes: Mutes;
-    primitives: Primitives;
-    self: Self;
-    serverUrl: string;
-    settings: Settings;
-    socket: Socket;
-    sync: Sync;
-    tasks: Tasks;
-}
-
 /** The account's communities. Their channels are conversations, so `chats` and `history` serve the posts. */
 export class Communities extends EventEmitter<CommunityEvents> {
     readonly #carrier: ChannelCarrier;
-    readonly #deps: Deps;
+    readonly #deps: CommunitiesDeps;
     readonly #mentions: Mentions;
     readonly #newMemberships: NewMemberships;
     readonly #registry: CommunityRegistry;
 
-    constructor(deps: Deps) {
+    constructor(deps: CommunitiesDeps) {
         super();
         this.#deps = deps;
-        const { chats, clock, contacts, db, history, http, mutes } = deps;
-        const { primitives, self, serverUrl, settings, socket, sync, tasks } =
-            deps;
-        const displayName = (): string => settings.values.displayName;
-        const queries = new QueryClient(socket, tasks);
-        const mentions = (this.#mentions = new Mentions({
-            db,
-            deviceId: self.device.id,
-            displayName,
-            ownKey: self.chatKey,
-            primitives,
-        }));
-        const newCommunity = (membership: Membership): Community =>
-            new Community(membership, {
-                announce: (event) => this.emit(event, membership.id),
-                chats,
-                clock,
-                db,
-                displayName,
-                history,
-                http,
-                isBlocked: (chatKey) =>
-                    contacts.relation(chatKey) === "blocked",
-                isOnline: () => socket.isReady,
-                mentions,
-                mutes,
-                primitives,
-                queries,
-                refreshServerTime: () => sync.now(),
-                self,
-                serverUrl,
-                tasks,
-            });
-        const registry = (this.#registry = new CommunityRegistry({
-            announceChange: (id) => this.emit("change", id),
-            db,
-            newCommunity,
-            settings,
-            socket,
-            sync,
-            tasks,
-        }));
-        this.#carrier = new ChannelCarrier({
-            contacts,
-            history,
-            registry,
-            tasks,
-        });
-        const eraser = new CommunityEraser({ db, history, tasks });
-        this.#newMemberships = new NewMemberships({
-            clock,
-            db,
-            eraser,
-            history,
-            http,
-            primitives,
-            registry,
-            self,
-            serverUrl,
-        });
-        chats.registerCarrier("channel", this.#carrier);
-        history.onDiscard(uncountMention);
+        const parts = wireCommunities(deps, (event, id) =>
+            this.emit(event, id),
+        );
+        this.#carrier = parts.carrier;
+        this.#mentions = parts.mentions;
+        this.#newMemberships = parts.newMemberships;
+        this.#registry = parts.registry;
     }
 
     async addChannel(id: string, fields: ChannelFields): Outcome {

@@ -1,5 +1,9 @@
 import type { History } from "../conversations/index.ts";
-import type { Database, Transaction } from "../core/database/index.ts";
+import type {
+    Collection,
+    Database,
+    Transaction,
+} from "../core/database/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
 
 import {
@@ -13,7 +17,6 @@ import {
     tombstonesOf,
     typeOf,
 } from "../conversations/index.ts";
-import { type Collection } from "../core/database/index.ts";
 import { mutex } from "../core/tasks/index.ts";
 import {
     rosterCursors,

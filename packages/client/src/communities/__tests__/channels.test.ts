@@ -130,16 +130,20 @@ describe("a channel", () => {
     });
 });
 
+/** Ann posts this many texts, and Olga has them all. */
+async function postMany(length) {
+    const { olga, ann, general } = scene;
+    const texts = Array.from({ length }, (_, index) => `Post ${index}`);
+    for (const text of texts) await ann.account.chats.send(general, text);
+    await eventually(() => olga.texts(general), texts);
+    return texts;
+}
+
 describe("history", () => {
     it("comes a page at a time to a newcomer, and all at once to a member who was away", async () => {
-        const { olga, ann, bob, id, general } = scene;
+        const { bob, id, general } = scene;
         bob.setOnline(false);
-        const texts = Array.from(
-            { length: 230 },
-            (_, index) => `Post ${index}`,
-        );
-        for (const text of texts) await ann.account.chats.send(general, text);
-        await eventually(() => olga.texts(general), texts);
+        const texts = await postMany(230);
 
         const cem = await newcomer();
         await eventually(
@@ -156,13 +160,8 @@ describe("history", () => {
     });
 
     it("rings for news that arrives while old posts are being read, and not for those", async () => {
-        const { olga, ann, general } = scene;
-        const texts = Array.from(
-            { length: 2 * POSTS_PER_PAGE },
-            (_, index) => `Post ${index}`,
-        );
-        for (const text of texts) await ann.account.chats.send(general, text);
-        await eventually(() => olga.texts(general), texts);
+        const { olga, general } = scene;
+        const texts = await postMany(2 * POSTS_PER_PAGE);
         const cem = await newcomer();
         await eventually(
             () => cem.texts(general),

@@ -10,22 +10,20 @@ import {
 
 import type { Clock } from "../../core/platform.ts";
 import type { Http } from "../../core/transport/index.ts";
-import type { ControlLogSync } from "../controlLog/sync.ts";
+import type { ControlLogSync, SyncPoint } from "../controlLog/sync.ts";
 import type { MemberCredentials } from "../formats/sealing.ts";
 import type { OpenInvites } from "../invites/openInvites.ts";
 import type { RosterRow } from "../members/records.ts";
 import type { ImageCache } from "../transport/images.ts";
 import type { OwnerCommand } from "../writes/requests.ts";
-import type { RecordPlanner } from "./planner.ts";
+import type { RecordPlanner, RotationPlan, SameEpochPlan } from "./planner.ts";
 import type { RekeyRecipients } from "./rekeyRecipients.ts";
 
 import { mutex, pacer } from "../../core/tasks/index.ts";
 import { compareAndSwap } from "../../core/transport/index.ts";
-import { type SyncPoint } from "../controlLog/sync.ts";
 import { ControlLogVerifier } from "../controlLog/verifier.ts";
 import { newEpochKey, signRecord } from "../formats/controlRecord.ts";
 import { postRulesOf } from "../state/communityState.ts";
-import { type RotationPlan, type SameEpochPlan } from "./planner.ts";
 
 const LOST_RACE = {
     attempts: 5,

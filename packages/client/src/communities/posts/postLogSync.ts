@@ -12,14 +12,13 @@ import {
 import type { History } from "../../conversations/index.ts";
 import type { Database, Transaction } from "../../core/database/index.ts";
 import type { Clock } from "../../core/platform.ts";
-import type { ControlLogSync } from "../controlLog/sync.ts";
+import type { ControlLogSync, SyncPoint } from "../controlLog/sync.ts";
 import type { CommunityStore } from "../state/store.ts";
 import type { CommunityJobs } from "../transport/jobs.ts";
 import type { PostReceiver } from "./receiver.ts";
 import type { PostSender } from "./sender.ts";
 
 import { mutex } from "../../core/tasks/index.ts";
-import { type SyncPoint } from "../controlLog/sync.ts";
 import { type CommunityState, isSameCursor } from "../state/communityState.ts";
 import { markMissingPosts } from "./missingPosts.ts";
 import {

@@ -3,7 +3,7 @@ import { EventEmitter } from "eventemitter3";
 import { DAY, MINUTE } from "@ecmw/wire";
 import { communityRefusal, firstPage, POST_DAYS } from "@ecmw/wire/communities";
 
-import type { History } from "../../conversations/index.ts";
+import type { History, MessageRef } from "../../conversations/index.ts";
 import type { Database, Transaction } from "../../core/database/index.ts";
 import type { Clock } from "../../core/platform.ts";
 import type { ControlLogSync } from "../controlLog/sync.ts";
@@ -11,7 +11,6 @@ import type { MemberCredentials } from "../formats/sealing.ts";
 import type { CommunityStore } from "../state/store.ts";
 import type { WriteQueue } from "../writes/queue.ts";
 
-import { type MessageRef } from "../../conversations/index.ts";
 import { InputError } from "../../core/errors.ts";
 import { sealPost } from "../formats/post.ts";
 import { postRulesOf } from "../state/communityState.ts";

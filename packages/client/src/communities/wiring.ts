@@ -1,0 +1,113 @@
+import type { Primitives } from "@ecmw/crypto";
+import type { Clock } from "@ecmw/wire";
+
+import type { Contacts } from "../contacts/index.ts";
+import type { Chats, History, Mutes } from "../conversations/index.ts";
+import type { Database } from "../core/database/index.ts";
+import type { Sync } from "../core/sync/index.ts";
+import type { Tasks } from "../core/tasks/index.ts";
+import type { Http, Socket } from "../core/transport/index.ts";
+import type { Self } from "../identity/index.ts";
+import type { Settings } from "../settings/index.ts";
+import type { CommunityEvents } from "./api/views.ts";
+import type { Membership } from "./state/records.ts";
+
+import { ChannelCarrier } from "./channelCarrier.ts";
+import { Community } from "./community.ts";
+import { CommunityEraser } from "./eraser.ts";
+import { NewMemberships } from "./newMemberships.ts";
+import { Mentions, uncountMention } from "./posts/mentions.ts";
+import { CommunityRegistry } from "./registry.ts";
+import { QueryClient } from "./transport/queryClient.ts";
+
+export interface CommunitiesDeps {
+    chats: Chats;
+    clock: Clock;
+    contacts: Contacts;
+    db: Database;
+    history: History;
+    http: Http;
+    mutes: Mutes;
+    primitives: Primitives;
+    self: Self;
+    serverUrl: string;
+    settings: Settings;
+    socket: Socket;
+    sync: Sync;
+    tasks: Tasks;
+}
+
+interface SharedParts {
+    carrier: ChannelCarrier;
+    mentions: Mentions;
+    newMemberships: NewMemberships;
+    registry: CommunityRegistry;
+}
+
+/** Makes the parts that all of the account's communities share, and starts each community. */
+export function wireCommunities(
+    deps: CommunitiesDeps,
+    announce: (event: keyof CommunityEvents, communityId: string) => void,
+): SharedParts {
+    const { chats, clock, contacts, db, history, http, mutes } = deps;
+    const { primitives, self, serverUrl, settings, socket, sync, tasks } = deps;
+    const displayName = (): string => settings.values.displayName;
+    const queries = new QueryClient(socket, tasks);
+    const mentions = new Mentions({
+        db,
+        deviceId: self.device.id,
+        displayName,
+        ownKey: self.chatKey,
+        primitives,
+    });
+    const newCommunity = (membership: Membership): Community =>
+        new Community(membership, {
+            announce: (event) => announce(event, membership.id),
+            chats,
+            clock,
+            db,
+            displayName,
+            history,
+            http,
+            isBlocked: (chatKey) => contacts.relation(chatKey) === "blocked",
+            isOnline: () => socket.isReady,
+            mentions,
+            mutes,
+            primitives,
+            queries,
+            refreshServerTime: () => sync.now(),
+            self,
+            serverUrl,
+            tasks,
+        });
+    const registry = new CommunityRegistry({
+        announceChange: (id) => announce("change", id),
+        db,
+        newCommunity,
+        settings,
+        socket,
+        sync,
+        tasks,
+    });
+    const carrier = new ChannelCarrier({
+        contacts,
+        history,
+        registry,
+        tasks,
+    });
+    const eraser = new CommunityEraser({ db, history, tasks });
+    const newMemberships = new NewMemberships({
+        clock,
+        db,
+        eraser,
+        history,
+        http,
+        primitives,
+        registry,
+        self,
+        serverUrl,
+    });
+    chats.registerCarrier("channel", carrier);
+    history.onDiscard(uncountMention);
+    return { carrier, mentions, newMemberships, registry };
+}
