@@ -160,30 +160,32 @@ describe("history", () => {
     });
 
     it("rings for news that arrives while old posts are being read, and not for those", async () => {
-        const { olga, general } = scene;
+        const { world, olga, bob, general } = scene;
         const texts = await postMany(2 * POSTS_PER_PAGE);
-        const cem = await newcomer();
+        // They were posted after Bob joined, so on his new device they are old but unread.
+        await bob.account.sync.now();
+        const tablet = await world.newPerson({ phrase: bob.phrase });
         await eventually(
-            () => cem.texts(general),
+            () => tablet.texts(general),
             texts.slice(-POSTS_PER_PAGE),
         );
 
         // The older page and the new post reach the phone in one message.
         const held = [];
-        cem.link.incoming = (frame) => (held.push(frame), []);
-        const scrolling = scrollBack(cem, general);
+        tablet.link.incoming = (frame) => (held.push(frame), []);
+        const scrolling = scrollBack(tablet, general);
         await post(olga, general, "News");
         await until(() =>
             ["community.answer", "community.posted"].every((type) =>
                 held.some((frame) => frame.type === type),
             ),
         );
-        expect(cem.notifications).toEqual([]);
-        cem.link.incoming = null;
-        cem.link.inject(...held);
+        expect(tablet.notifications).toEqual([]);
+        tablet.link.incoming = null;
+        tablet.link.inject(...held);
         await scrolling;
-        await eventually(() => bodiesOf(cem, general), [...texts, "News"]);
-        expect(cem.notifications).toEqual(["New message"]);
+        await eventually(() => bodiesOf(tablet, general), [...texts, "News"]);
+        expect(tablet.notifications).toEqual(["New message"]);
     });
 
     it("marks the gap where posts expired during an absence", async () => {
