@@ -134,8 +134,8 @@ test("nothing that a contact seals in an envelope blocks the message behind it",
 
 test("no handshake blocks the message behind it", async () => {
     await world.befriend(ann, bob);
-    const { directory, http, primitives, self } = (await world.newPerson())
-        .account;
+    const { account, primitives } = await world.newPerson();
+    const { directory, http, self } = account;
     const { chat, device } = bob.account.self;
     const { bundle } = await http.call(claimPrekeys, {
         body: { deviceId: device.id },

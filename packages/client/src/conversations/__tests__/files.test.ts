@@ -97,10 +97,10 @@ test("an upload that keeps failing gets a Retry", async () => {
     ann.link.intercept = async (request, forward) =>
         isUpload(request) ? "slow" : forward(request);
     const { arrival, sent } = await sendFile(10);
-    await until(async () => {
-        await ann.clock.advance(MINUTE / 20);
-        return (await ann.account.history.get(sent)).state === "failed";
-    });
+    await until(
+        async () => (await ann.account.history.get(sent)).state === "failed",
+        5 * MINUTE,
+    );
     ann.link.intercept = null;
     await ann.account.chats.retry(sent);
     await arrival();
