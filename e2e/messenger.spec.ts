@@ -130,7 +130,7 @@ test("two people meet and chat, offline and on (acceptance checks 1, 4 and 5)", 
         await ana.openChat("Ben");
         await ana.send("Unwanted");
         await expect(ana.message("Unwanted")).not.toContainText("Queued");
-        // A mailbox is read in order, so once a later letter shows, Ana's has been dealt with.
+        // A mailbox is read in order, so once a later message shows, Ana's has been dealt with.
         const cleo = await newPerson();
         await cleo.createIdentity();
         await cleo.startChat(benKey);

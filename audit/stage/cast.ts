@@ -97,7 +97,7 @@ export class Cast implements AsyncDisposable {
         this.subjects.push({ ...hexSecret(name, ...hexValues), kind });
     }
 
-    /** Whether every letter has its receipt. */
+    /** Whether everything in the outboxes has its receipt. */
     get isSettled(): boolean {
         return [...this.phones.values()].every(
             ({ client }) => !client.account?.messenger.outstanding,

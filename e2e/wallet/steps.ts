@@ -3,7 +3,7 @@ import { parseEther, toQuantity } from "ethers";
 import { expect } from "../support/index.ts";
 
 /** Signing derives the vault's key, which takes seconds in a browser. */
-export const SIGNING = { timeout: 60_000 };
+const SIGNING = { timeout: 60_000 };
 
 export const shown = (person, testId) =>
     person.page.getByTestId(testId).filter({ visible: true });

@@ -38,7 +38,7 @@ test.each([
         `${CLIENT}/account.ts`,
         `${CLIENT}/direct/a.ts`,
         `${CLIENT}/direct/b.ts`,
-        `${CLIENT}/core/a.ts`,
+        `${CLIENT}/core/errors.ts`,
     ],
     [`${CLIENT}/core/__tests__/a.test.ts`, `${CLIENT}/account.ts`],
     [
@@ -67,7 +67,7 @@ test.each([
     ["no-upward-import", `${CLIENT}/contacts/a.ts`, `${CLIENT}/settings/a.ts`],
     ["no-upward-import", `${CLIENT}/direct/a.ts`, `${CLIENT}/account.ts`],
     ["no-upward-import", `${SERVER}/http/a.ts`, `${SERVER}/relay/a.ts`],
-    ["not-in-a-layer", `${CLIENT}/helpers/a.ts`, `${CLIENT}/core/a.ts`],
+    ["not-in-a-layer", `${CLIENT}/helpers/a.ts`, `${CLIENT}/core/errors.ts`],
     [
         "browser-sees-only-a-wallet",
         `${CLIENT}/browser/a.ts`,
@@ -78,7 +78,7 @@ test.each([
         `${CLIENT}/wallet/send/a.ts`,
         `${CLIENT}/conversations/a.ts`,
     ],
-    ["no-upward-package", `${SERVER}/relay/a.ts`, `${CLIENT}/core/a.ts`],
+    ["no-upward-package", `${SERVER}/relay/a.ts`, `${CLIENT}/core/errors.ts`],
     ["no-upward-package", "apps/mobile/src/a.ts", `${CLIENT}/index.ts`],
 ])("%s stops %s from importing %s", async (rule, ...files) => {
     expect(await brokenBy(...files)).toEqual([rule]);

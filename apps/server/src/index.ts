@@ -1,4 +1,3 @@
-export type { TableDeclaration } from "./database/declaration.ts";
 export { isPostgresUrl } from "./database/open.ts";
 export { InUseError, lockFile } from "./database/sqlite.ts";
 export { declaredTables } from "./domains.ts";

@@ -38,8 +38,8 @@ import { SocketHub } from "./socket/hub.ts";
 export const NEW_SOCKETS_PER_MINUTE = 1200;
 export const HEALTH_CHECKS_PER_MINUTE = 600;
 /** For each process, sockets included. */
-export const MAX_CONNECTIONS = 50_000;
-export const REQUEST_WITHIN = 2 * MINUTE;
+const MAX_CONNECTIONS = 50_000;
+const REQUEST_WITHIN = 2 * MINUTE;
 /** Linux lowers it to net.core.somaxconn. Node's 511 would turn away much of a crowd that reconnects at once. */
 const LISTEN_BACKLOG = 16_384;
 
@@ -104,7 +104,8 @@ export async function startServer(
         drainMs = 0,
         host,
         port,
-        randomBytes = (length: number): Uint8Array => primitives.randomBytes(length),
+        randomBytes = (length: number): Uint8Array =>
+            primitives.randomBytes(length),
         rateScale = 1,
     } = options;
     const now = (): number => clock.now();

@@ -1,6 +1,7 @@
 import { EventEmitter } from "eventemitter3";
 
 import { generatePhrase } from "@ecmw/crypto/identity";
+import { mutex } from "@ecmw/wire";
 
 import type { Database } from "./core/database/index.ts";
 import type { ClientConfig, Platform } from "./core/platform.ts";
@@ -14,7 +15,6 @@ import {
     type PushGateway,
     startDoorbell,
 } from "./core/push/index.ts";
-import { mutex } from "./core/tasks/index.ts";
 import { countingLink, Http } from "./core/transport/index.ts";
 import { Vault } from "./core/vault/index.ts";
 import {

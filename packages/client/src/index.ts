@@ -4,7 +4,7 @@ export * from "./core/errors.ts";
 export * from "./core/names.ts";
 export * from "./core/platform.ts";
 
-export { type Link, networkLink } from "./core/transport/index.ts";
+export { networkLink } from "./core/transport/index.ts";
 export {
     noblePrimitives,
     type NodeCryptoApi,
@@ -12,13 +12,5 @@ export {
     type Primitives,
     withoutInvisibles,
 } from "@ecmw/crypto";
-export {
-    ChatKeyError,
-    normalizeWord,
-    parseChatKey,
-    parsePhrase,
-    PhraseError,
-    phraseOf,
-} from "@ecmw/crypto/identity";
-export { Refusal } from "@ecmw/wire";
-export { MAINNET, type Network, networkSchema } from "@ecmw/wire/chain";
+export { normalizeWord, parsePhrase, phraseOf } from "@ecmw/crypto/identity";
+export { MAINNET, networkSchema } from "@ecmw/wire/chain";

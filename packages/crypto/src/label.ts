@@ -2,10 +2,10 @@ import type { Primitives } from "./primitives/types.ts";
 
 import { concatBytes, uint32, utf8 } from "./bytes.ts";
 
-export type Part = string | Uint8Array;
+export type LabelPart = string | Uint8Array;
 
 /** A context label and its parts, each behind its length, so that no two inputs give the same bytes. */
-export function labelled(label: string, ...parts: Part[]): Uint8Array {
+export function labelled(label: string, ...parts: LabelPart[]): Uint8Array {
     const pieces: Uint8Array[] = [];
     for (const part of [`ecmw/1/${label}`, ...parts]) {
         const bytes = typeof part === "string" ? utf8(part) : part;
@@ -17,7 +17,7 @@ export function labelled(label: string, ...parts: Part[]): Uint8Array {
 export function digest(
     primitives: Primitives,
     label: string,
-    ...parts: Part[]
+    ...parts: LabelPart[]
 ): Uint8Array {
     return primitives.sha256(labelled(label, ...parts));
 }
@@ -27,7 +27,7 @@ export function derive(
     primitives: Primitives,
     key: Uint8Array,
     label: string,
-    ...parts: Part[]
+    ...parts: LabelPart[]
 ): Uint8Array {
     return primitives.hmacSha256(key, labelled(label, ...parts));
 }

@@ -1,16 +1,12 @@
-import {
-    type Link,
-    type LinkRequest,
-    type LinkSocket,
-    networkLink,
-    type SocketEvents,
-} from "@ecmw/client/core/transport";
+import type { Link, LinkRequest, LinkSocket, SocketEvents } from "@ecmw/client";
+
+import { networkLink } from "@ecmw/client/core/transport";
 import { decode, encode, type Frame, frameBatchSchema } from "@ecmw/wire";
 
 export type AnyFrame = Frame & Record<string, unknown>;
 /** Gives the frames that pass in a frame's place: none to lose it, two to repeat it, others to forge. */
 export type FrameFilter = (frame: AnyFrame) => AnyFrame[];
-type Answer = ReturnType<Link["request"]>;
+type LinkResult = ReturnType<Link["request"]>;
 
 const ABNORMAL_CLOSE = 1006;
 
@@ -32,8 +28,8 @@ export class TestLink implements Link {
     intercept:
         | ((
               request: LinkRequest,
-              forward: (request: LinkRequest) => Answer,
-          ) => Answer)
+              forward: (request: LinkRequest) => LinkResult,
+          ) => LinkResult)
         | null = null;
     outgoing: FrameFilter | null = null;
     readonly #network: Link;
@@ -88,9 +84,9 @@ export class TestLink implements Link {
         };
     }
 
-    async request(request: LinkRequest): Answer {
+    async request(request: LinkRequest): LinkResult {
         if (!this.#online) return "unreachable";
-        const forward = (passed: LinkRequest): Answer =>
+        const forward = (passed: LinkRequest): LinkResult =>
             this.#network.request(passed);
         return this.intercept
             ? this.intercept(request, forward)

@@ -178,7 +178,7 @@ export class World {
         });
     }
 
-    /** Whether every unlocked phone's letters have their receipts. */
+    /** Whether everything in each unlocked phone's outbox has its receipt. */
     isSettled(): boolean {
         return this.phones.every(
             ({ client }) => (client.account?.messenger.outstanding ?? 0) === 0,

@@ -1,5 +1,6 @@
 export * from "./codec.ts";
 export * from "./frameWriter.ts";
+export * from "./mutex.ts";
 export * from "./refusal.ts";
 export * from "./registerOnce.ts";
 export * from "./route.ts";

@@ -51,5 +51,5 @@ export function socketTranscript(
 }
 
 export const readyFrame = z.object({ type: z.literal("ready") });
+/** The server answers with a "pong" frame, which has no fields. */
 export const pingFrame = z.object({ type: z.literal("ping") });
-export const pongFrame = z.object({ type: z.literal("pong") });

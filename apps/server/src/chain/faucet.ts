@@ -1,10 +1,12 @@
 import { keccak256, WeiPerEther } from "ethers";
 
+import type { Mutex } from "@ecmw/wire";
+
 import { Refusal } from "@ecmw/wire";
 import { NATIVE_ASSET } from "@ecmw/wire/chain";
 
 import type { ChainGateway } from "./gateway.ts";
-import type { HotWallet, Mutex } from "./hotWallet.ts";
+import type { HotWallet } from "./hotWallet.ts";
 
 /** Sends 1 ETH and returns the transaction's hash. Requests run one at a time, so each gets its own nonce. */
 export function createFaucet(

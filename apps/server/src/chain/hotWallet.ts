@@ -5,7 +5,6 @@ import { gasTermsFor, outbid, transferCall } from "@ecmw/wire/chain";
 import type { ChainGateway } from "./gateway.ts";
 
 /** Runs tasks one at a time, across all of the server's processes. Signing holds it, so that no nonce is used twice. */
-export type Mutex = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** A key that the server itself holds: the faucet's or the on-ramp's. */
 export class HotWallet {

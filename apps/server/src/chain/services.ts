@@ -1,3 +1,5 @@
+import type { Mutex } from "@ecmw/wire";
+
 import { MAINNET } from "@ecmw/wire/chain";
 
 import type { RandomBytes } from "../primitives.ts";
@@ -6,7 +8,7 @@ import type { ChainOptions } from "./options.ts";
 import type { OrderStore } from "./orders/orderStore.ts";
 
 import { createFaucet } from "./faucet.ts";
-import { HotWallet, type Mutex } from "./hotWallet.ts";
+import { HotWallet } from "./hotWallet.ts";
 import { MAINNET_FEEDS } from "./mainnetFeeds.ts";
 import { createNodeGateway } from "./node/index.ts";
 import { localCardProcessor } from "./orders/cardProcessor.ts";

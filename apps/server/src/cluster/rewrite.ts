@@ -4,7 +4,7 @@ import type { ClaimTables } from "./claims.ts";
 
 type Db = Kysely<ClaimTables>;
 
-export interface StoredTable {
+export interface TableLayout {
     /** Its bytea and text columns. */
     columns: string[];
     name: string;
@@ -18,8 +18,8 @@ const GIVE_WAY = sql`set local lock_timeout = '5s'`;
 export async function storedTables(
     db: Db,
     names: string[],
-): Promise<StoredTable[]> {
-    const { rows } = await sql<StoredTable>`
+): Promise<TableLayout[]> {
+    const { rows } = await sql<TableLayout>`
         select tables.relname as name, keys.relname as "primaryKey", array(
             select attname::text from pg_attribute
             where attrelid = tables.oid and atttypid in ('bytea'::regtype, 'text'::regtype)
@@ -40,7 +40,7 @@ export async function storedTables(
  */
 export async function rewriteTable(
     db: Db,
-    { columns, name, primaryKey }: StoredTable,
+    { columns, name, primaryKey }: TableLayout,
 ): Promise<void> {
     const table = sql.id(name);
     const same = columns.map(

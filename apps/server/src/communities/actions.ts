@@ -2,12 +2,12 @@ import { equalBytes } from "@ecmw/crypto";
 import { decode, encode } from "@ecmw/wire";
 import {
     type ActionOf,
-    type Change,
     communityRefusal,
     type ControlRecord,
     type Layout,
     layoutSchema,
     MAX_OPEN_INVITES,
+    type RecordSubmission,
 } from "@ecmw/wire/communities";
 
 import type { SignedRoster } from "./rosters.ts";
@@ -75,7 +75,7 @@ export async function applyAction(
     tx: Db,
     community: CommunityRow,
     record: ControlRecord,
-    change: Change | null,
+    change: RecordSubmission | null,
 ): Promise<SignedRoster | undefined> {
     const { action } = record;
     const { id } = community;
@@ -121,7 +121,7 @@ export async function applyAction(
 export async function storePreviewsAndImage(
     tx: Db,
     community: CommunityRow,
-    { image, previews }: Change,
+    { image, previews }: RecordSubmission,
 ): Promise<void> {
     for (const { key, sealed } of previews) {
         await tx

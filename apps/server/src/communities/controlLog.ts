@@ -8,13 +8,13 @@ import {
 } from "@ecmw/crypto/communities";
 import { encode, tryDecode } from "@ecmw/wire";
 import {
-    type Change,
     communityRefusal,
     continuesLog,
     type ControlRecord,
     controlRecordSchema,
     type createCommunity,
     LOG_START,
+    type RecordSubmission,
     type SignedRecord,
 } from "@ecmw/wire/communities";
 
@@ -92,7 +92,7 @@ async function append(
     tx: Db,
     community: CommunityRow,
     signed: SignedRecord,
-    change: Change | null,
+    change: RecordSubmission | null,
 ): Promise<SignedRoster | undefined> {
     const { epoch, id } = requireUndeleted(community);
     const record = readRecord(signed);
@@ -188,7 +188,7 @@ export async function change(
     services: CommunityServices,
     id: string,
     key: Uint8Array,
-    request: Change,
+    request: RecordSubmission,
 ): Promise<void> {
     const { action } = readRecord(request.record);
     if ((action.type === "rotate") !== (request.rotation !== null))

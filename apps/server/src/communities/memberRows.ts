@@ -4,9 +4,9 @@ import { toggleInChecksum } from "@ecmw/crypto/communities";
 import { decode } from "@ecmw/wire";
 import {
     admissionSchema,
-    cardSchema,
     communityRefusal,
     MAX_MEMBERS,
+    memberCardSchema,
     type MemberEntry,
     rosterProofSchema,
 } from "@ecmw/wire/communities";
@@ -33,7 +33,7 @@ export function listedEntry(row: MemberRow): MemberEntry {
     return {
         key: row.member_key,
         admission: null,
-        card: row.card && decode(cardSchema, row.card),
+        card: row.card && decode(memberCardSchema, row.card),
         proof: null,
         active: row.state === MemberState.active,
         greeting: null,

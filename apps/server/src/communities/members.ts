@@ -9,10 +9,10 @@ import {
 import { decode, encode } from "@ecmw/wire";
 import {
     type Admission,
-    type Card,
-    cardSchema,
     communityRefusal,
     type Join,
+    type MemberCard,
+    memberCardSchema,
     type restoreMembers,
 } from "@ecmw/wire/communities";
 
@@ -42,7 +42,7 @@ import { type CommunityRow, type Db, MemberState } from "./tables.ts";
 export function requireSignedCard(
     id: string,
     key: Uint8Array,
-    card: Card,
+    card: MemberCard,
 ): void {
     if (!statements.card.verify(primitives, key, id, card, card.signature))
         throw communityRefusal("unproven_member");
@@ -160,7 +160,7 @@ export async function changeCard(
     services: CommunityServices,
     id: string,
     key: Uint8Array,
-    card: Card,
+    card: MemberCard,
 ): Promise<void> {
     requireSignedCard(id, key, card);
     await changeRoster(services, id, async (tx, community) => {
@@ -173,7 +173,10 @@ export async function changeCard(
             .where("community", "=", id)
             .where("member_key", "=", key)
             .executeTakeFirstOrThrow();
-        if (!stored || card.revision > decode(cardSchema, stored).revision)
+        if (
+            !stored ||
+            card.revision > decode(memberCardSchema, stored).revision
+        )
             await updateMember(tx, community, key, { card: encode(card) });
     });
 }

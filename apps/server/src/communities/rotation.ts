@@ -3,9 +3,9 @@ import { toggleInChecksum } from "@ecmw/crypto/communities";
 import { encode } from "@ecmw/wire";
 import {
     type ActionOf,
-    type Change,
     communityRefusal,
     type ControlRecord,
+    type RecordSubmission,
     WRAP_BYTES,
 } from "@ecmw/wire/communities";
 
@@ -79,7 +79,7 @@ export async function rotate(
     tx: Db,
     community: CommunityRow,
     record: RotationRecord,
-    rotation: Change["rotation"],
+    rotation: RecordSubmission["rotation"],
 ): Promise<SignedRoster | undefined> {
     const { id } = community;
     const { action, epoch } = record;

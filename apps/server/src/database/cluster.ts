@@ -2,7 +2,7 @@ import type { Kysely } from "kysely";
 
 import { z } from "zod";
 
-import { decode, encode, registerOnce } from "@ecmw/wire";
+import { decode, encode, mutex, type Mutex, registerOnce } from "@ecmw/wire";
 
 import type { Engine } from "./engine.ts";
 
@@ -23,7 +23,7 @@ export type Publish<Tables, Value> = (
 export class Cluster<Tables> {
     readonly #engine: Engine;
     readonly #handlers = new Map<string, (value: unknown) => Promise<void>>();
-    readonly #queues = new Map<string, Promise<unknown>>();
+    readonly #mutexes = new Map<string, Mutex>();
     readonly #unsent = new WeakMap<object, Uint8Array[]>();
 
     constructor(engine: Engine) {
@@ -41,14 +41,11 @@ export class Cluster<Tables> {
         task: () => Promise<Result>,
     ): Promise<Result> {
         const { sharing } = this.#engine;
-        const result = (this.#queues.get(name) ?? Promise.resolve()).then(() =>
+        const queue = this.#mutexes.get(name) ?? mutex();
+        this.#mutexes.set(name, queue);
+        return queue(() =>
             sharing ? sharing.exclusively(name, task) : task(),
         );
-        this.#queues.set(
-            name,
-            result.catch(() => undefined),
-        );
-        return result;
     }
 
     async listen(gap: () => void): Promise<void> {

@@ -7,7 +7,7 @@ export interface Listener {
 }
 
 /** What the processes that share one database need from it. A SQLite file has one process, and needs none of it. */
-export interface Sharing {
+interface Sharing {
     /** Holds the named lock while the task runs. */
     exclusively: <Result>(
         name: string,

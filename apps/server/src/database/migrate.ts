@@ -17,7 +17,7 @@ interface VersionTables {
     schema_versions: { domain: string; version: number };
 }
 
-export class NewerDatabaseError extends Error {
+class NewerDatabaseError extends Error {
     override readonly name = "NewerDatabaseError";
 
     constructor() {

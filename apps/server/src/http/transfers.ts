@@ -7,7 +7,7 @@ import { networkOf } from "./rateLimiter.ts";
 
 const MIB = 1024 * 1024;
 export const TRANSFER_BYTES_PER_ADDRESS = 32 * MIB;
-export const TRANSFER_BYTES_PER_PROCESS = 256 * MIB;
+const TRANSFER_BYTES_PER_PROCESS = 256 * MIB;
 /** Up to this size a transfer passes a full process, so that other people's files hold up no message. */
 export const SMALL_TRANSFER_BYTES = 64 * 1024;
 

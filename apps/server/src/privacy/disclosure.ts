@@ -19,10 +19,10 @@ const OWNER_COLUMNS = [
     { column: "member_key", tiedTo: "member" },
 ] as const;
 
-type Owner = (typeof OWNER_COLUMNS)[number];
-export type OwnerKeys = Partial<Record<Owner["column"], Uint8Array[]>>;
+type OwnerColumn = (typeof OWNER_COLUMNS)[number];
+export type OwnerKeys = Partial<Record<OwnerColumn["column"], Uint8Array[]>>;
 
-export function ownerOf({ columns }: TableDeclaration): Owner | undefined {
+function ownerOf({ columns }: TableDeclaration): OwnerColumn | undefined {
     return OWNER_COLUMNS.find(({ column }) => column in columns);
 }
 

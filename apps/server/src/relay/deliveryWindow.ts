@@ -10,7 +10,7 @@ import type { EnvelopeRef } from "./statements.ts";
 import type { EnvelopeRow } from "./tables.ts";
 
 /** More than strangers can store, so that their mail alone never fills the window. */
-export const WINDOW_BYTES = 4 * 1024 * 1024;
+const WINDOW_BYTES = 4 * 1024 * 1024;
 
 interface SentEnvelope extends EnvelopeRef {
     bytes: number;

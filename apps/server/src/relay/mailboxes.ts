@@ -21,8 +21,7 @@ import { Lane } from "./tables.ts";
 
 type Db = Kysely<RelayTables>;
 
-export type SendOutcome =
-    { refused: RefuseFrame["code"] } | { stored: EnvelopeRow };
+type SendOutcome = { refused: RefuseFrame["code"] } | { stored: EnvelopeRow };
 
 /** One transaction's changes. */
 export interface RelayBatch {

@@ -6,7 +6,7 @@ import { LRUCache } from "lru-cache";
 import { SOCKET_BATCH_BYTES } from "@ecmw/wire";
 
 /** A reader this far behind is cut off. It loses nothing: it catches up from storage. */
-export const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
+const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
 /** For all sockets together. Beyond it, the one that has stood still for longest is cut off. */
 export const MAX_TOTAL_BACKLOG_BYTES = 128 * 1024 * 1024;
 /** An auth frame is a fraction of this, and nothing larger from a stranger is kept or parsed. */

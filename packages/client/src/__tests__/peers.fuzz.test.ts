@@ -122,9 +122,9 @@ test("nothing that a contact seals in an envelope blocks the message behind it",
                         "plumbing",
                     );
                 // An honest app would send them again, since most earn no receipt.
-                for (const letter of tx.all(outboxItems))
-                    if (letter.role === "plumbing")
-                        tx.put(outboxItems, { ...letter, kind: "receipt" });
+                for (const item of tx.all(outboxItems))
+                    if (item.role === "plumbing")
+                        tx.put(outboxItems, { ...item, kind: "receipt" });
             });
             await expectToArrive(ann, bob);
         },

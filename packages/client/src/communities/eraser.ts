@@ -1,3 +1,5 @@
+import { mutex } from "@ecmw/wire";
+
 import type { History } from "../conversations/index.ts";
 import type {
     Collection,
@@ -17,7 +19,6 @@ import {
     tombstonesOf,
     typeOf,
 } from "../conversations/index.ts";
-import { mutex } from "../core/tasks/index.ts";
 import {
     rosterCursors,
     rosterRows,

@@ -6,7 +6,7 @@ import { InputError } from "../core/errors.ts";
 
 export const MAX_BODY_CHARACTERS = 4000;
 /** Room for an edit whose every character JSON has to escape. */
-export const MAX_DATA_LENGTH = 6 * MAX_BODY_CHARACTERS + 512;
+const MAX_DATA_LENGTH = 6 * MAX_BODY_CHARACTERS + 512;
 export const TEXT_KIND = "text";
 
 /** Characters as people count them for the limit: an emoji of one code point is one. */

@@ -1,12 +1,13 @@
 import { EventEmitter } from "eventemitter3";
 
+import { mutex } from "@ecmw/wire";
+
 import type { Database } from "../core/database/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
 import type { Carrier } from "./carrier.ts";
 import type { History } from "./history.ts";
 
 import { type Change } from "../core/database/index.ts";
-import { mutex } from "../core/tasks/index.ts";
 import { quotedKeyOf, type Target } from "./extras.ts";
 import { PAGE_SIZE, type PageOptions } from "./history.ts";
 import {

@@ -2,7 +2,7 @@ import { replaceHidden, withoutInvisibles } from "@ecmw/crypto";
 
 import { InputError } from "./errors.ts";
 
-export const MAX_NAME_CHARACTERS = 40;
+const MAX_NAME_CHARACTERS = 40;
 
 function visible(text: string): string[] {
     const oneLine = text.normalize("NFC").replace(/\s/g, " ");

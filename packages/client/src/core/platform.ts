@@ -4,8 +4,6 @@ import type { Primitives } from "@ecmw/crypto";
 import type { Clock } from "@ecmw/wire";
 import type { Network } from "@ecmw/wire/chain";
 
-import type { Link } from "./transport/link.ts";
-
 /** Small secrets, under 2 kB each, that stay on this device. */
 export interface Keystore {
     delete(name: string): Promise<void>;
@@ -25,6 +23,36 @@ export interface BiometricSlot {
 export interface Notifier {
     /** Does nothing when the permission is denied. */
     show(text: string): void;
+}
+
+export interface LinkRequest {
+    body: Uint8Array<ArrayBuffer> | undefined;
+    headers: Record<string, string>;
+    method: string;
+    timeoutMs: number;
+    url: string;
+}
+
+export interface LinkReply {
+    body: Uint8Array;
+    serverTime: number;
+    status: number;
+}
+
+export interface SocketEvents {
+    close(code: number): void;
+    message(bytes: Uint8Array): void;
+}
+
+export interface LinkSocket {
+    close(): void;
+    send(bytes: Uint8Array<ArrayBuffer>): void;
+}
+
+/** Everything that the client does on the network. Tests pass one that loses, records or alters traffic. */
+export interface Link {
+    openSocket(url: string, events: SocketEvents): LinkSocket;
+    request(request: LinkRequest): Promise<"slow" | "unreachable" | LinkReply>;
 }
 
 export interface Platform {

@@ -44,7 +44,7 @@ const newcomerSchema = z.object({
 export type Newcomer = z.infer<typeof newcomerSchema>;
 
 /** Devices that joined, until the person has been told. Each device keeps its own, so none can silence another. */
-export const newcomers = defineCollection({
+const newcomers = defineCollection({
     name: "newDevices",
     schema: newcomerSchema,
     resident: true,

@@ -1,6 +1,5 @@
 export * from "./devices.ts";
 export * from "./installation.ts";
-export type { SealedChannel } from "./pairing/channel.ts";
 export * from "./pairing/guest.ts";
 export * from "./pairing/historyTransfer.ts";
 export * from "./pairing/host.ts";

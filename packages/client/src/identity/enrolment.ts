@@ -1,7 +1,7 @@
 import { EventEmitter } from "eventemitter3";
 
 import { passHash, type Primitives, signAsIdentity } from "@ecmw/crypto";
-import { dayOf, encode, HOUR, SocketClose } from "@ecmw/wire";
+import { dayOf, encode, HOUR, mutex, SocketClose } from "@ecmw/wire";
 import {
     DEVICE_LIST_LABEL,
     type DeviceEntry,
@@ -28,7 +28,6 @@ import type { Prekeys } from "./prekeys.ts";
 import type { Self } from "./self.ts";
 
 import { InputError } from "../core/errors.ts";
-import { mutex } from "../core/tasks/index.ts";
 import { compareAndSwap } from "../core/transport/index.ts";
 import { VERSIONS_PER_DAY } from "./deletionNotices.ts";
 import { type DeviceLabel, ownEntry, readLabel } from "./deviceLabel.ts";

@@ -1,3 +1,3 @@
 export * from "./cells.ts";
 export * from "./privacy.ts";
-export type { StoredCell, StoredTable } from "@ecmw/wire/privacy";
+export type { StoredTable } from "@ecmw/wire/privacy";

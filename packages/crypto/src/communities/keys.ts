@@ -2,7 +2,7 @@ import type { Primitives } from "../primitives/types.ts";
 
 import { openBox, sealBox } from "../box.ts";
 import { toHex } from "../bytes.ts";
-import { derive, digest, labelled, type Part } from "../label.ts";
+import { derive, digest, labelled, type LabelPart } from "../label.ts";
 import { pad, unpad } from "../padding.ts";
 import { type KeyPair, signingPair } from "../signatures.ts";
 
@@ -84,7 +84,7 @@ export function sealAs(
     primitives: Primitives,
     key: Uint8Array,
     kind: SealedKind,
-    context: Part[],
+    context: LabelPart[],
     plaintext: Uint8Array,
 ): Uint8Array {
     return sealBox(
@@ -99,7 +99,7 @@ export function openAs(
     primitives: Primitives,
     key: Uint8Array,
     kind: SealedKind,
-    context: Part[],
+    context: LabelPart[],
     box: Uint8Array,
 ): null | Uint8Array {
     const padded = openBox(

@@ -1,7 +1,7 @@
 import type { Primitives } from "../primitives/types.ts";
 
 import { uint32 } from "../bytes.ts";
-import { labelled, type Part } from "../label.ts";
+import { labelled, type LabelPart } from "../label.ts";
 import { sign, verify } from "../signatures.ts";
 
 export interface Statement<Fields> {
@@ -23,7 +23,7 @@ export interface Statement<Fields> {
 /** A kind of Ed25519 signature. It covers the community's id, so it is valid in no other. */
 function statement<Fields>(
     name: string,
-    partsOf: (fields: Fields) => Part[],
+    partsOf: (fields: Fields) => LabelPart[],
 ): Statement<Fields> {
     const label = `community ${name}`;
     const message = (community: string, fields: Fields): Uint8Array =>

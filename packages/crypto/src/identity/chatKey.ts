@@ -3,7 +3,7 @@ import { secp256k1 } from "@noble/curves/secp256k1.js";
 import { fromHex, toHex } from "../bytes.ts";
 import { withoutInvisibles } from "../invisible.ts";
 
-export class ChatKeyError extends Error {
+class ChatKeyError extends Error {
     override readonly name = "ChatKeyError";
 
     constructor() {

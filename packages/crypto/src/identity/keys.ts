@@ -21,7 +21,7 @@ export interface IdentityKeys {
 }
 
 /** BIP-39's seed. The app's passphrase is always empty. */
-export function seedOf(
+function seedOf(
     primitives: Primitives,
     entropy: Uint8Array,
     passphrase = "",

@@ -7,7 +7,7 @@ import { withoutInvisibles } from "../invisible.ts";
 const WORD_COUNTS = [12, 15, 18, 21, 24];
 const MAX_PHRASE_CHARACTERS = 2000;
 
-export class PhraseError extends Error {
+class PhraseError extends Error {
     override readonly name = "PhraseError";
 }
 

@@ -17,7 +17,7 @@ export interface PairingCode {
     secret: Uint8Array;
 }
 
-export class PairingCodeError extends Error {
+class PairingCodeError extends Error {
     override readonly name = "PairingCodeError";
 }
 

@@ -1,6 +1,6 @@
 import type { ml_kem768 } from "@noble/post-quantum/ml-kem.js";
 
-export interface ScryptCost {
+interface ScryptCost {
     N: number;
     p: number;
     r: number;

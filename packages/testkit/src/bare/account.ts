@@ -1,11 +1,11 @@
 import { createECDH } from "node:crypto";
 
+import type { Link } from "@ecmw/client";
 import type { SendFrame } from "@ecmw/wire/relay";
 
 import { systemClock, type TransportPlatform } from "@ecmw/client";
 import {
     Http,
-    type Link,
     networkLink,
     type SocketCredentials,
 } from "@ecmw/client/core/transport";

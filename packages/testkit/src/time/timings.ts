@@ -1,10 +1,8 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-import {
-    type Link,
-    type LinkSocket,
-    networkLink,
-} from "@ecmw/client/core/transport";
+import type { Link, LinkSocket } from "@ecmw/client";
+
+import { networkLink } from "@ecmw/client/core/transport";
 import { systemClock } from "@ecmw/wire";
 
 import type { TimeSource } from "./clock.ts";

@@ -14,13 +14,13 @@ export const admissionSchema = z.object({
 export type Admission = z.infer<typeof admissionSchema>;
 
 /** A member's name and chat key, encrypted under an epoch's key and signed by the member. */
-export const cardSchema = z.object({
+export const memberCardSchema = z.object({
     epoch: sequenceSchema,
     revision: sequenceSchema,
     box: bytesUpTo(600),
     signature: signatureSchema,
 });
-export type Card = z.infer<typeof cardSchema>;
+export type MemberCard = z.infer<typeof memberCardSchema>;
 
 /** The owner gets the pairwise key from this: the member's signed KEM ciphertext, or after a restore a copy that the owner sealed. */
 export const greetingSchema = bytesUpTo(1200);
@@ -36,7 +36,7 @@ export const memberEntrySchema = z.object({
     key: publicKeySchema,
     admission: admissionSchema.nullable(),
     /** Null for a former member of whom only the key is left. */
-    card: cardSchema.nullable(),
+    card: memberCardSchema.nullable(),
     proof: rosterProofSchema.nullable(),
     /** Whether the server counts them as a current member. */
     active: z.boolean(),

@@ -12,8 +12,8 @@ import {
 } from "./limits.ts";
 import {
     admissionSchema,
-    cardSchema,
     greetingSchema,
+    memberCardSchema,
     rosterProofSchema,
     WRAP_BYTES,
     wrapSchema,
@@ -31,7 +31,7 @@ export const imageSchema = bytesUpTo(MAX_IMAGE_BYTES + 32 * 1024);
 const previewSchema = bytesUpTo(2100);
 
 /** A control record with all that must be stored together with it. */
-export const changeSchema = z.object({
+export const recordSubmissionSchema = z.object({
     record: signedRecordSchema,
     /** A new sealed preview for each open invite. */
     previews: z
@@ -47,7 +47,7 @@ export const changeSchema = z.object({
         })
         .nullable(),
 });
-export type Change = z.infer<typeof changeSchema>;
+export type RecordSubmission = z.infer<typeof recordSubmissionSchema>;
 
 export const createCommunity = defineRoute({
     auth: "proof",
@@ -58,7 +58,7 @@ export const createCommunity = defineRoute({
     body: z.object({
         record: signedRecordSchema,
         image: imageSchema.nullable(),
-        card: cardSchema,
+        card: memberCardSchema,
     }),
 });
 
@@ -79,7 +79,7 @@ export const changeCommunity = defineRoute({
     perMinute: 120,
     maxBodyBytes: 2 * MEGABYTE,
     params: community,
-    body: changeSchema,
+    body: recordSubmissionSchema,
 });
 
 export const removeMember = defineRoute({
@@ -117,7 +117,7 @@ const joinSchema = z.object({
     admission: admissionSchema.nullable(),
     /** In place of an admission, for a member whom a restore from a backup has lost. */
     proof: rosterProofSchema.nullable(),
-    card: cardSchema,
+    card: memberCardSchema,
     greeting: greetingSchema,
     /** The member's own copy of the epoch's key, for a restore from the phrase. */
     wrap: wrapSchema,
@@ -148,7 +148,7 @@ export const replaceCard = defineRoute({
     path: "/communities/:id/card",
     perMinute: 240,
     params: community,
-    body: cardSchema,
+    body: memberCardSchema,
 });
 
 /** After a restore from a backup, any member can give the owner's records back. */
@@ -175,7 +175,7 @@ export const restoreMembers = defineRoute({
             z.object({
                 key: publicKeySchema,
                 admission: admissionSchema.nullable(),
-                card: cardSchema.nullable(),
+                card: memberCardSchema.nullable(),
                 greeting: greetingSchema,
             }),
         )

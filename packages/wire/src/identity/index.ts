@@ -10,7 +10,7 @@ export const DEVICE_LIST_LABEL = "device list";
 
 export const deviceIdSchema = hexOf(16);
 
-export const deviceEntrySchema = z.object({
+const deviceEntrySchema = z.object({
     id: deviceIdSchema,
     /** Ed25519: signs this device's prekeys. */
     signingKey: bytesOf(32),
@@ -56,7 +56,7 @@ export const prekeySchema = z.object({
     signature: bytesOf(64),
 });
 
-export const prekeyUploadSchema = z.object({
+const prekeyUploadSchema = z.object({
     deviceId: deviceIdSchema,
     signed: prekeySchema,
     oneTime: z.array(prekeySchema).max(ONE_TIME_PREKEYS),

@@ -8,7 +8,7 @@ import { MINUTE } from "../time.ts";
 export const PAIRING_CODE_LIFETIME = 2 * MINUTE;
 /** How long one side may take over its turn, such as choosing a passcode. */
 export const PAIRING_TURN_LIFETIME = 10 * MINUTE;
-export const MAX_PAIRING_MESSAGE_BYTES = 640 * 1024;
+const MAX_PAIRING_MESSAGE_BYTES = 640 * 1024;
 
 const endingSchema = z.enum([
     "cancelled",

@@ -9,7 +9,6 @@ export const MAX_CIPHERTEXT_BYTES = 33 * 1024;
 export const RELAY_WINDOW = 1024;
 
 export const envelopeKinds = ["message", "handshake", "receipt"] as const;
-export type EnvelopeKind = (typeof envelopeKinds)[number];
 
 const envelopeId = hexOf(8);
 const sealed = {

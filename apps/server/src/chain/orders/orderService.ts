@@ -1,5 +1,7 @@
 import { keccak256, Transaction } from "ethers";
 
+import type { Mutex } from "@ecmw/wire";
+
 import { orNull, toHex } from "@ecmw/crypto";
 import { MINUTE, Refusal } from "@ecmw/wire";
 import {
@@ -13,7 +15,6 @@ import {
 } from "@ecmw/wire/chain";
 
 import type { RandomBytes } from "../../primitives.ts";
-import type { Mutex } from "../hotWallet.ts";
 import type { OrderRow } from "./tables.ts";
 
 import { logFault } from "../../log.ts";

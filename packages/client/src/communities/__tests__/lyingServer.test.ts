@@ -18,9 +18,9 @@ import {
 } from "@ecmw/testkit/communities";
 import { decode, encode } from "@ecmw/wire";
 import {
-    changeSchema,
     LOG_START,
     previewInvite,
+    recordSubmissionSchema,
     WRAP_BYTES,
 } from "@ecmw/wire/communities";
 
@@ -137,7 +137,7 @@ describe("an invented member", () => {
         let rotation;
         olga.link.intercept = (request, forward) => {
             if (request.method === "DELETE")
-                ({ rotation } = decode(changeSchema, request.body));
+                ({ rotation } = decode(recordSubmissionSchema, request.body));
             return forward(request);
         };
         await removeFrom(olga, id, bob);

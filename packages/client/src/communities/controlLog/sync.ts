@@ -5,7 +5,7 @@ import {
     greetOwner,
     unwrapEpochKey,
 } from "@ecmw/crypto/communities";
-import { isRefusal } from "@ecmw/wire";
+import { isRefusal, mutex } from "@ecmw/wire";
 import {
     type Answer,
     type Ask,
@@ -27,7 +27,7 @@ import type { MemberRequests } from "../transport/memberRequests.ts";
 import type { QueryClient } from "../transport/queryClient.ts";
 import type { ServerRecovery } from "./serverRecovery.ts";
 
-import { mutex, pacer } from "../../core/tasks/index.ts";
+import { pacer } from "../../core/tasks/index.ts";
 import { compareAndSwap } from "../../core/transport/index.ts";
 import {
     type CommunityState,

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { labelled, signAsIdentity, verifyIdentity } from "@ecmw/crypto";
 import { statements } from "@ecmw/crypto/communities";
 import { bytesOf } from "@ecmw/wire";
-import { type Card, signatureSchema } from "@ecmw/wire/communities";
+import { type MemberCard, signatureSchema } from "@ecmw/wire/communities";
 
 import {
     type CommunityScope,
@@ -27,7 +27,7 @@ export function signCard(
     credentials: MemberCredentials,
     { epoch, epochKey }: EpochKey,
     { name, revision }: { name: string; revision: number },
-): Card {
+): MemberCard {
     const { id, keys, primitives, self } = credentials;
     const { publicKey, secret } = keys.signing;
     const member = labelled(id, publicKey);
@@ -47,7 +47,7 @@ export function openCard(
     scope: CommunityScope,
     epochKey: Uint8Array | undefined,
     member: Uint8Array,
-    card: Card,
+    card: MemberCard,
 ): CardContent | null {
     return openValue(
         scope,

@@ -1,6 +1,6 @@
 import type { z } from "zod";
 
-import { type Part, type Primitives, toHex } from "@ecmw/crypto";
+import { type LabelPart, type Primitives, toHex } from "@ecmw/crypto";
 import {
     type MemberKeys,
     openAs,
@@ -38,7 +38,7 @@ export function memberKeyOf({ keys }: Pick<MemberCredentials, "keys">): string {
 export function sealValue(
     { id, primitives }: CommunityScope,
     key: Uint8Array,
-    [kind, ...context]: [SealedKind, ...Part[]],
+    [kind, ...context]: [SealedKind, ...LabelPart[]],
     value: unknown,
 ): Uint8Array {
     return sealAs(primitives, key, kind, [id, ...context], encode(value));
@@ -48,7 +48,7 @@ export function sealValue(
 export function openValue<Value>(
     { id, primitives }: CommunityScope,
     key: Uint8Array | undefined,
-    [kind, ...context]: [SealedKind, ...Part[]],
+    [kind, ...context]: [SealedKind, ...LabelPart[]],
     schema: z.ZodType<Value>,
     box: Uint8Array,
 ): null | Value {

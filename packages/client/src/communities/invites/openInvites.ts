@@ -1,4 +1,4 @@
-import type { Change } from "@ecmw/wire/communities";
+import type { RecordSubmission } from "@ecmw/wire/communities";
 
 import {
     type InviteKeys,
@@ -57,12 +57,14 @@ export class OpenInvites {
     }
 
     /** Seals a preview of this state for each of its open invites. */
-    async sealPreviews(state: CommunityState): Promise<Change["previews"]> {
+    async sealPreviews(
+        state: CommunityState,
+    ): Promise<RecordSubmission["previews"]> {
         const { clock, credentials } = this.#deps;
         const yieldToUi = pacer(clock);
         const { description, image, invites, name } = state;
         const { epoch, epochKey } = postRulesOf(state);
-        const previews: Change["previews"] = [];
+        const previews: RecordSubmission["previews"] = [];
         for (const { expiresAt, salt } of invites) {
             const keys = this.#keysOf(salt);
             const preview = {

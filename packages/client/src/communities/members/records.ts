@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { bytesOf, countSchema, hexOf } from "@ecmw/wire";
-import { admissionSchema, cardSchema } from "@ecmw/wire/communities";
+import { admissionSchema, memberCardSchema } from "@ecmw/wire/communities";
 
 import { defineCollection } from "../../core/database/index.ts";
 import { communityOf, communityPartSchema } from "../state/records.ts";
@@ -37,7 +37,7 @@ const rekeyInfoSchema = z.object({
     /** The same, for roster proofs alone. */
     listedIn: z.int(),
     admission: admissionSchema.nullable(),
-    card: cardSchema.nullable(),
+    card: memberCardSchema.nullable(),
 });
 /** What the owner keeps of a member in order to wrap the next epoch key for them, or to put them back after a server restore. */
 export type RekeyInfo = z.infer<typeof rekeyInfoSchema>;

@@ -3,6 +3,7 @@ import { EventEmitter } from "eventemitter3";
 import { fromHex, toHex } from "@ecmw/crypto";
 import { toggleInChecksum } from "@ecmw/crypto/communities";
 import { formatChatKey } from "@ecmw/crypto/identity";
+import { mutex } from "@ecmw/wire";
 import {
     type MemberEntry,
     MEMBERS_PER_PAGE,
@@ -17,7 +18,7 @@ import type { CommunityStore } from "../state/store.ts";
 
 import { fold } from "../../conversations/index.ts";
 import { cleanName } from "../../core/names.ts";
-import { mutex, pacer } from "../../core/tasks/index.ts";
+import { pacer } from "../../core/tasks/index.ts";
 import { openCard } from "../formats/memberCard.ts";
 import { type MemberCredentials, memberKeyOf } from "../formats/sealing.ts";
 import { ServerProblem } from "../transport/refusals.ts";

@@ -1,10 +1,10 @@
 import { fromHex, toHex } from "@ecmw/crypto";
-import { MINUTE } from "@ecmw/wire";
+import { MINUTE, mutex } from "@ecmw/wire";
 import {
     type Action,
-    type Change,
     changeCommunity,
     communityRefusal,
+    type RecordSubmission,
     removeMember,
 } from "@ecmw/wire/communities";
 
@@ -19,7 +19,7 @@ import type { OwnerCommand } from "../writes/requests.ts";
 import type { RecordPlanner, RotationPlan, SameEpochPlan } from "./planner.ts";
 import type { RekeyRecipients } from "./rekeyRecipients.ts";
 
-import { mutex, pacer } from "../../core/tasks/index.ts";
+import { pacer } from "../../core/tasks/index.ts";
 import { compareAndSwap } from "../../core/transport/index.ts";
 import { ControlLogVerifier } from "../controlLog/verifier.ts";
 import { newEpochKey, signRecord } from "../formats/controlRecord.ts";
@@ -46,7 +46,7 @@ interface Deps {
 interface UnsignedRecord extends SameEpochPlan {
     epochKey: Uint8Array;
     recipients?: RosterRow[];
-    rotation: Change["rotation"];
+    rotation: RecordSubmission["rotation"];
 }
 
 /** Turns the owner's commands into signed control records, and appends them to the server's log. */
@@ -134,7 +134,7 @@ export class ControlLogWriter {
     }
 
     /** A removal has a route of its own, which names the member. */
-    async #send(action: Action, body: Change): Promise<void> {
+    async #send(action: Action, body: RecordSubmission): Promise<void> {
         const { credentials, http } = this.#deps;
         const { id, keys } = credentials;
         const request = { body, proof: keys.signing, timeoutMs: MINUTE };

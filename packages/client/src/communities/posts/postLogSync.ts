@@ -1,6 +1,6 @@
 import { equalBytes, type Primitives } from "@ecmw/crypto";
 import { postHash } from "@ecmw/crypto/communities";
-import { DAY } from "@ecmw/wire";
+import { DAY, mutex } from "@ecmw/wire";
 import {
     type Cursor,
     LOG_START,
@@ -18,7 +18,6 @@ import type { CommunityJobs } from "../transport/jobs.ts";
 import type { PostReceiver } from "./receiver.ts";
 import type { PostSender } from "./sender.ts";
 
-import { mutex } from "../../core/tasks/index.ts";
 import { type CommunityState, isSameCursor } from "../state/communityState.ts";
 import { markMissingPosts } from "./missingPosts.ts";
 import {

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { messageKey } from "../index.ts";
-import { Timeline, WINDOW_SIZE } from "../timeline.ts";
+import { WINDOW_SIZE } from "../timeline.ts";
 import { exchange, twoFriends } from "./support.ts";
 
 const scene = twoFriends();

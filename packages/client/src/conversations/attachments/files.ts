@@ -1,4 +1,3 @@
-import { base64 } from "@scure/base";
 import { EventEmitter } from "eventemitter3";
 
 import { equalBytes, type Primitives, toHex } from "@ecmw/crypto";

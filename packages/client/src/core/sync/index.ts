@@ -1,3 +1,2 @@
-export type { SyncRules } from "./edits.ts";
 export * from "./records.ts";
 export * from "./sync.ts";

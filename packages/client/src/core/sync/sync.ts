@@ -1,7 +1,7 @@
 import { EventEmitter } from "eventemitter3";
 
 import { type Primitives, toHex } from "@ecmw/crypto";
-import { isRefusal, MINUTE, registerOnce, SECOND } from "@ecmw/wire";
+import { isRefusal, MINUTE, mutex, registerOnce, SECOND } from "@ecmw/wire";
 import {
     MAX_SYNC_BYTES,
     readSync,
@@ -17,7 +17,7 @@ import type { SyncedCollection, SyncRules } from "./edits.ts";
 import type { SyncEntry } from "./entry.ts";
 
 import { ONLY, type Resident } from "../database/index.ts";
-import { backoff, type Job, mutex } from "../tasks/index.ts";
+import { backoff, type Job } from "../tasks/index.ts";
 import { compareAndSwap } from "../transport/index.ts";
 import { openBlob, sealBlob } from "./blob.ts";
 import { deviceSyncs, syncState } from "./records.ts";

@@ -25,15 +25,3 @@ export function backoff(
     const jitter = readUint32(random.randomBytes(4), 0) / 2 ** 32;
     return Math.min(longestMs, 250 * 2 ** failures) * (0.5 + jitter / 2);
 }
-
-/** Returns a function that runs each piece of work after the one before it has ended. */
-export function mutex(): <Result>(
-    work: () => Promise<Result>,
-) => Promise<Result> {
-    let last: Promise<unknown> = Promise.resolve();
-    return (work) => {
-        const result = last.then(work);
-        last = result.catch(() => undefined);
-        return result;
-    };
-}

@@ -17,8 +17,7 @@ import {
     tryDecode,
 } from "@ecmw/wire";
 
-import type { TransportPlatform } from "../platform.ts";
-import type { LinkReply } from "./link.ts";
+import type { LinkReply, TransportPlatform } from "../platform.ts";
 
 import { LockedError, OfflineError } from "../errors.ts";
 import { backoff } from "../tasks/index.ts";

@@ -2,35 +2,7 @@ import axios, { AxiosError } from "axios";
 
 import { CONTENT_TYPE, TIME_HEADER } from "@ecmw/wire";
 
-export interface LinkRequest {
-    body: Uint8Array<ArrayBuffer> | undefined;
-    headers: Record<string, string>;
-    method: string;
-    timeoutMs: number;
-    url: string;
-}
-
-export interface LinkReply {
-    body: Uint8Array;
-    serverTime: number;
-    status: number;
-}
-
-export interface SocketEvents {
-    close(code: number): void;
-    message(bytes: Uint8Array): void;
-}
-
-export interface LinkSocket {
-    close(): void;
-    send(bytes: Uint8Array<ArrayBuffer>): void;
-}
-
-/** Everything that the client does on the network. Tests pass one that loses, records or alters traffic. */
-export interface Link {
-    openSocket(url: string, events: SocketEvents): LinkSocket;
-    request(request: LinkRequest): Promise<"slow" | "unreachable" | LinkReply>;
-}
+import type { Link } from "../platform.ts";
 
 export const networkLink: Link = {
     openSocket(url, events) {

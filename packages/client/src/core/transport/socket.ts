@@ -18,8 +18,7 @@ import {
     tryDecode,
 } from "@ecmw/wire";
 
-import type { TransportPlatform } from "../platform.ts";
-import type { LinkSocket } from "./link.ts";
+import type { LinkSocket, TransportPlatform } from "../platform.ts";
 
 import { backoff } from "../tasks/index.ts";
 

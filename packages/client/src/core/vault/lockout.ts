@@ -1,11 +1,9 @@
 import { EventEmitter } from "eventemitter3";
 import { z } from "zod";
 
-import { MINUTE, SECOND } from "@ecmw/wire";
+import { MINUTE, mutex, SECOND } from "@ecmw/wire";
 
 import type { Clock, Keystore, Platform } from "../platform.ts";
-
-import { mutex } from "../tasks/index.ts";
 
 const FREE_FAILURES = 4;
 const SAVE_EVERY = 5 * SECOND;
@@ -17,7 +15,7 @@ const storedSchema = z.object({
     remainingMs: z.number(),
 });
 
-export class WrongPasscodeError extends Error {
+class WrongPasscodeError extends Error {
     override readonly name = "WrongPasscodeError";
 
     constructor(triesLeft: number) {
@@ -29,7 +27,7 @@ export class WrongPasscodeError extends Error {
     }
 }
 
-export class LockedOutError extends Error {
+class LockedOutError extends Error {
     override readonly name = "LockedOutError";
 
     constructor(remainingMs: number) {

@@ -1,6 +1,6 @@
 import { InputError } from "../errors.ts";
 
-export const PASSCODE_DIGITS = 6;
+const PASSCODE_DIGITS = 6;
 
 export function parsePasscode(text: string): string {
     const digits = text.normalize("NFKC").replace(/\s/g, "");

@@ -39,7 +39,7 @@ type VaultPlatform = Pick<
 >;
 type Owner = Pick<VaultRecord, "account" | "deviceId">;
 
-export class BiometricsChangedError extends Error {
+class BiometricsChangedError extends Error {
     override readonly name = "BiometricsChangedError";
 
     constructor() {

@@ -2,6 +2,8 @@ import { keccak256, Transaction } from "ethers";
 
 import type { Network } from "@ecmw/wire/chain";
 
+import { mutex } from "@ecmw/wire";
+
 import type {
     Database,
     Transaction as DatabaseTransaction,
@@ -13,7 +15,6 @@ import type { ChainScopedStore } from "../shared/chainScopedStore.ts";
 import type { GatewayClient } from "../shared/gatewayClient.ts";
 import type { SendState } from "./sendState.ts";
 
-import { mutex } from "../../core/tasks/index.ts";
 import {
     isDropped,
     nextNonce,
