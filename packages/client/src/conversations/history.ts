@@ -49,8 +49,11 @@ type DiscardListener = (
     message: Message,
 ) => Promise<void> | void;
 
-function withEarlyChanges(message: Message, early: Message): Message {
-    if (early.kind === RETRACTED_KIND) return retracted(message);
+function withEarlyChanges(
+    message: Message,
+    early: Message | undefined,
+): Message {
+    if (!early) return message;
     const { body, edit } = early;
     return {
         ...message,
@@ -102,7 +105,12 @@ export class History {
             tx.put(messages, tombstone(message));
             return false;
         }
-        const whole = known ? withEarlyChanges(message, known) : message;
+        // A sender chooses the kind, and nobody could delete content that came as already retracted.
+        const isRetracted =
+            message.kind === RETRACTED_KIND || known?.kind === RETRACTED_KIND;
+        const whole = isRetracted
+            ? retracted(message)
+            : withEarlyChanges(message, known);
         this.addNew(tx, whole, { read });
         return true;
     }

@@ -168,6 +168,20 @@ describe("a post that the owner deletes", () => {
     });
 });
 
+it("keeps no text or file of a post that poses as a deleted one, which the owner could not delete", async () => {
+    const { ann, bob, general } = scene;
+    const file = { bytes: Uint8Array.of(1, 2, 3), name: "Photo.jpg" };
+    const sent = await bob.account.files.send(general, file, {
+        body: "Free marmots",
+        kind: "retracted",
+    });
+    expect(await until(() => ann.account.history.get(sent))).toMatchObject({
+        body: "",
+        data: null,
+    });
+    expect(await collectionsHolding(ann, "marmots")).toEqual([]);
+});
+
 describe("a member", () => {
     it("cannot edit or delete another's post, or set the timer", async () => {
         const { olga, ann, bob, id, general } = scene;

@@ -23,6 +23,7 @@ function DeletedCaption(): ReactNode {
 export const retractedView: KindView = {
     name: RETRACTED_KIND,
     message: {
+        Body: null,
         Caption: DeletedCaption,
         hasContent: false,
         menuActions: () => [],
