@@ -1,7 +1,5 @@
 import { z } from "zod";
 
-import { withoutInvisibles } from "@ecmw/crypto";
-
 import type { Database, Transaction } from "../core/database/index.ts";
 
 import { defineCollection, ONLY } from "../core/database/index.ts";
@@ -45,14 +43,14 @@ const openPage = defineCollection({
     key: () => ONLY,
 });
 
-/** Normalises text for search, so that case, accents and spacing do not matter. */
+/** Normalises text for search, so that case, accents and spacing do not matter. The index stores the result, so it is a released format. */
 export function fold(text: string): string {
-    return withoutInvisibles(text)
+    return text
         .normalize("NFKD")
         .toUpperCase()
         .toLowerCase()
         .normalize("NFKD")
-        .replace(/\p{Mn}/gu, "")
+        .replace(/[\p{Mn}\p{Cf}]/gu, "")
         .replace(/[æđłøœßς’]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
         .replace(/\s+/g, " ");
 }

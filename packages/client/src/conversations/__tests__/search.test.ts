@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 
 import { randomUuid } from "@ecmw/testkit";
 
+import { fold } from "../index.ts";
 import { exchange, found, twoFriends } from "./support.ts";
 
 const scene = twoFriends();
@@ -83,4 +84,10 @@ test("the database file shows no word of the index", async () => {
     await exchange(ann, bob, "marmalade");
     expect(await found(bob, "marmalade")).toEqual(["marmalade"]);
     expect(bob.copyFiles().database.includes("marmalade")).toBe(false);
+});
+
+test("folds text as release 0.1.0 did, since the index stores the result", () => {
+    expect(fold("Grü\u200bße\u06dd a\u2800b\u3164c")).toBe(
+        "grusse a\u2800b\u1160c",
+    );
 });
