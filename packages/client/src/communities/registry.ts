@@ -158,7 +158,8 @@ export class CommunityRegistry {
     }
 
     #watchSocket(): void {
-        const { socket } = this.#deps;
+        const { socket, tasks } = this.#deps;
+        tasks.onRetryNow(() => this.#each(({ jobs }) => jobs.retryFailed()));
         socket.on("ready", () =>
             this.#each(({ jobs, postSender, roster }) => {
                 postSender.reconnected();

@@ -59,7 +59,7 @@ export class WriteSender {
         this.wake = deps.jobs.add(() => this.#run());
     }
 
-    /** Call it straight after the commit that added the write. It rejects with the reason of a final refusal. */
+    /** Call it straight after the commit that added the write. It rejects with the reason if the write is rejected. */
     async outcomeOf(writeId: string): Promise<WriteOutcome> {
         if (!this.#deps.isOnline()) return "queued";
         const end = await new Promise<Error | WriteOutcome>((resolve) => {
@@ -215,7 +215,7 @@ export class WriteSender {
             try {
                 await this.#complete(write, await this.#send(write.intent));
             } catch (error) {
-                if (!isFinal(error) || write.mustLand) throw error;
+                if (!isRejection(error) || write.mustLand) throw error;
                 await this.#refuse(write, error);
             }
             if (store.isGone) return;

@@ -147,6 +147,27 @@ it("does not bring back a deleted community", async () => {
     await eventually(() => detailOf(bob, id).status, "deleted");
 });
 
+it("keeps a deletion queued for a member whom the server has lost, until they join again", async () => {
+    const { world, olga, ann, bob, id, link, general } = scene;
+    await ann.account.communities.leave(id);
+    await until(() => stateOf(olga, id).epoch === 1);
+    await backUp();
+    await ann.account.communities.join(link);
+    await channelOf(ann, id);
+    const said = await post(ann, general, "Regret", [olga, bob]);
+    await restore();
+    await ann.account.retractions.deleteForEveryone(said);
+    await comeOnline(olga, bob, ann);
+    await until(() => detailOf(ann, id).notice?.includes("Join again"));
+    await world.idle();
+
+    await ann.account.communities.join(link);
+    await eventually(
+        async () => (await bob.account.history.get(said)).kind,
+        "retracted",
+    );
+});
+
 it("keeps a removal when an owner's device that missed it writes to the restored server first", async () => {
     const { world, olga, ann, bob, id, general } = scene;
     await olga.account.sync.now();

@@ -37,7 +37,7 @@ export async function memberPage(
                 row.position > after &&
                 matches(row.name, row.tag) &&
                 row.key !== ownerKey &&
-                roster.isListed(row),
+                roster.isOnServer(row),
         );
 
     await members.load();

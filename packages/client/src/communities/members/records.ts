@@ -51,7 +51,7 @@ const rosterRowSchema = communityPartSchema.extend({
     active: z.boolean(),
     name: z.string(),
     tag: z.string(),
-    /** Null on every device but the owner's. */
+    /** The member's `RekeyInfo`, under its released name. Null on every device but the owner's. */
     custody: rekeyInfoSchema.nullable(),
 });
 export type RosterRow = z.infer<typeof rosterRowSchema>;

@@ -152,7 +152,7 @@ export class Roster extends EventEmitter<{ change: [] }> {
     }
 
     /** Whether the server lists them as a member. */
-    isListed(row: RosterRow): boolean {
+    isOnServer(row: RosterRow): boolean {
         return row.active && row.pass === this.cursor.pass;
     }
 
@@ -173,7 +173,7 @@ export class Roster extends EventEmitter<{ change: [] }> {
     }
 
     #toggleInChecksum(row: RosterRow | undefined): void {
-        if (row && this.isListed(row))
+        if (row && this.isOnServer(row))
             this.#checksum = toggleInChecksum(this.#checksum, fromHex(row.key));
     }
 

@@ -87,7 +87,7 @@ export class RekeyRecipients {
                 !banned.has(key) &&
                 !banned.has(tag);
             if (stays) recipients.push(row);
-            else if (roster.isListed(row)) strays.push(row);
+            else if (roster.isOnServer(row)) strays.push(row);
         }
         return { recipients, strays };
     }
@@ -97,7 +97,7 @@ export class RekeyRecipients {
         const { credentials, http, roster } = this.#deps;
         const { id, keys, primitives } = credentials;
         const lost = recipients.flatMap((row) => {
-            if (roster.isListed(row) || !row.custody?.pairwiseKey) return [];
+            if (roster.isOnServer(row) || !row.custody?.pairwiseKey) return [];
             const { admission, card, pairwiseKey } = row.custody;
             return [{ key: fromHex(row.key), admission, card, pairwiseKey }];
         });

@@ -136,6 +136,7 @@ export class PostLogSync {
         const before = this.#progress;
         if (before && syncPoint === this.#syncPoint) return before;
         const { damaged, knownPost, lastPost, state } = syncPoint;
+        // It changes twice for each restore: when the server is marked damaged, and when the owner repairs it.
         const restores = 2 * state.repairs + Number(damaged);
         const wentBack =
             lastPost.seq <= knownPost.seq && !isSameCursor(lastPost, knownPost);

@@ -16,7 +16,7 @@ import { sealPost } from "../formats/post.ts";
 import { postRulesOf } from "../state/communityState.ts";
 import { conversationIdOf } from "../state/conversationIds.ts";
 import { memberships } from "../state/records.ts";
-import { isFinal } from "../transport/refusals.ts";
+import { isFinal, ServerProblem } from "../transport/refusals.ts";
 import { readOnlyReason } from "./permissions.ts";
 import { type OwnPost, queuedPosts, sentPosts } from "./records.ts";
 
@@ -198,7 +198,8 @@ export class PostSender extends EventEmitter<{ requeued: [] }> {
         try {
             await this.#publish(batch);
         } catch (error) {
-            if (!isFinal(error)) throw error;
+            // A problem with the whole community is not these posts' fault, and must not drop a control message.
+            if (!isFinal(error) || error instanceof ServerProblem) throw error;
             if (batch.length === 1) await this.#fail(batch, error.message);
             else for (const post of batch) await this.#send([post]);
         }

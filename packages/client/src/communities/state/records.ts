@@ -43,7 +43,7 @@ const membershipSchema = syncedMembershipSchema.extend({
     /** "new" waits for its creation or join to be sent, and "gone" is being erased from this device. */
     state: z.enum(["new", "member", "removed", "deleted", "gone"]),
     size: countSchema,
-    /** The highest epoch that the owner is known to have signed, even if its key has not arrived. */
+    /** The epoch of a verified rotation whose key has not arrived. Nothing is posted under an earlier one. */
     epochSeen: countSchema,
     /** The card that this device last knew the server to have. */
     card: z.object({ name: z.string(), revision: countSchema }).nullable(),
@@ -55,7 +55,7 @@ const membershipSchema = syncedMembershipSchema.extend({
 });
 export type Membership = z.infer<typeof membershipSchema>;
 
-/** This device's own record of each community that the account is in, or was in. */
+/** This device's own record of each community that the account is in, or was in. Its released name is not "memberships", which is the synced one's. */
 export const memberships = defineCollection({
     name: "communitySeats",
     schema: membershipSchema,

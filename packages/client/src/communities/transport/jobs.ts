@@ -141,7 +141,7 @@ export class CommunityJobs extends EventEmitter<{ refusal: [] }> {
         this.wakeAll();
     }
 
-    /** Gives each failed job another try. Call it only for what a server cannot cause: a person's act, or a verified record. */
+    /** Gives each failed job another try. A frame from the server must never lead to this, or the server could make the app spin. */
     retryFailed(): void {
         for (const job of this.#jobs) job.retry();
     }

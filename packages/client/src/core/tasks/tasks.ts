@@ -27,6 +27,7 @@ export class Tasks {
     readonly #clock: Clock;
     readonly #onFault: (error: unknown) => void;
     readonly #random: Randomness;
+    readonly #retryListeners: (() => void)[] = [];
     #stopped = false;
 
     constructor(
@@ -93,6 +94,11 @@ export class Tasks {
         return job;
     }
 
+    /** For work that keeps a backoff of its own. */
+    onRetryNow(listener: () => void): void {
+        this.#retryListeners.push(listener);
+    }
+
     onStop(cleanup: () => void): void {
         this.#cleanups.add(cleanup);
     }
@@ -114,8 +120,10 @@ export class Tasks {
         if (!this.#stopped && !isTransient(error)) this.#onFault(error);
     }
 
+    /** Cuts every backoff short, for when the network or the person has returned. */
     retryNow(): void {
         for (const job of this.#backingOff) job.wake();
+        for (const listener of this.#retryListeners) listener();
     }
 
     /** Runs work once, in a microtask, and reports its error. */
