@@ -14,6 +14,8 @@ const CAUSES = {
     "You were removed from this community.": ({ wasOut }) => wasOut("removal"),
     [reason("no_channel")]: ({ channel, hadBegun }) =>
         hadBegun("channelDeletion", channel),
+    [reason("not_member")]: ({ wasOut }) =>
+        wasOut("absence") || wasOut("removal"),
     [reason("owner_only")]: ({ channel, hadBegun, isOwner }) =>
         !isOwner && hadBegun("channelClosing", channel),
     // A post that waits behind a join or a removal fails with it.
