@@ -52,7 +52,7 @@ interface Deps {
     mutes: Mutes;
     primitives: Primitives;
     queries: QueryClient;
-    refreshServerTime: () => Promise<unknown>;
+    syncDevices: () => Promise<unknown>;
     self: Self;
     serverUrl: string;
     tasks: Tasks;
@@ -81,7 +81,7 @@ export class Community {
     constructor(membership: Membership, deps: Deps) {
         const { announce, chats, clock, db, displayName, history, http } = deps;
         const { isBlocked, isOnline, mentions, mutes, primitives } = deps;
-        const { queries, refreshServerTime, self, serverUrl, tasks } = deps;
+        const { queries, syncDevices, self, serverUrl, tasks } = deps;
         const { accountSecret, chatKey: ownKey, mailbox } = self;
         const { id, salt } = membership;
         const keys = memberKeys(primitives, accountSecret, salt);
@@ -248,6 +248,7 @@ export class Community {
             queue,
             requests,
             store,
+            syncDevices,
             writer,
         }));
         sender.on("requeued", writeSender.wake);
@@ -259,7 +260,7 @@ export class Community {
                   jobs,
                   members,
                   planner,
-                  refreshServerTime,
+                  refreshServerTime: syncDevices,
                   rekeyRecipients,
                   roster,
                   store,

@@ -44,7 +44,10 @@ export class CommunityRegistry {
         this.#deps = deps;
         const { db, sync, tasks } = deps;
         for (const membership of db.all(memberships)) this.#track(membership);
-        sync.register(syncedMemberships, { rank: ({ joinedAt }) => joinedAt });
+        sync.register(syncedMemberships, {
+            generation: ({ joinedAt }) => joinedAt,
+            rank: ({ joinedAt }) => joinedAt,
+        });
         this.#watchSocket();
         this.#watchDatabase();
         tasks.onStop(() =>

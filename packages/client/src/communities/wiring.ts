@@ -75,7 +75,7 @@ export function wireCommunities(
             mutes,
             primitives,
             queries,
-            refreshServerTime: () => sync.now(),
+            syncDevices: () => sync.now(),
             self,
             serverUrl,
             tasks,

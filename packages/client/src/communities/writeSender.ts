@@ -24,7 +24,7 @@ import {
     memberships,
     syncedMemberships,
 } from "./state/records.ts";
-import { isFinal, isRejection } from "./transport/refusals.ts";
+import { ignoreRejection, isFinal, isRejection } from "./transport/refusals.ts";
 import { enqueueWrite, rotatesKey, startsMembership } from "./writes/queue.ts";
 import { type QueuedWrite, queuedWrites } from "./writes/records.ts";
 
@@ -41,6 +41,8 @@ interface Deps {
     queue: WriteQueue;
     requests: MemberRequests;
     store: CommunityStore;
+    /** Syncs with the account's other devices. */
+    syncDevices: () => Promise<unknown>;
     writer: ControlLogWriter;
 }
 
@@ -179,6 +181,8 @@ export class WriteSender {
                 // Posts that are still queued get one try first.
                 if (store.isMember && !store.isOwner)
                     await postSender.sendBatch().catch(() => false);
+                // Another device may have joined again, and this leave must end that membership too.
+                await this.#deps.syncDevices().catch(ignoreRejection);
                 await requests.leaveOrDelete({ dropCard: false });
                 return { state: "gone" };
             default:

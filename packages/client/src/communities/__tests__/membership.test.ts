@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { until } from "@ecmw/testkit";
+import { passTime, until } from "@ecmw/testkit";
 import {
     allMembers,
     channelOf,
@@ -8,6 +8,7 @@ import {
     post,
     removeFrom,
 } from "@ecmw/testkit/communities";
+import { MINUTE, SECOND } from "@ecmw/wire";
 
 import { collectionsHolding } from "../../conversations/__tests__/support.ts";
 import { memberships } from "../state/records.ts";
@@ -17,6 +18,7 @@ import {
     hikers,
     lieTo,
     namesIn,
+    reconnect,
     stateOf,
 } from "./support.ts";
 
@@ -233,6 +235,65 @@ describe("several devices", () => {
 
         await ann.account.communities.leave(id);
         await eventually(() => tablet.account.communities.list(), []);
+    });
+
+    describe("a leave that has not synced yet", () => {
+        /** Ann leaves on her tablet, which is then cut off. Her phone joins again. */
+        async function leaveAndRejoin({ phoneSyncs }) {
+            const { world, ann, id, link } = scene;
+            await ann.account.sync.now();
+            const tablet = await world.newPerson({ phrase: ann.phrase });
+            await channelOf(tablet, id);
+            await tablet.account.communities.leave(id);
+            tablet.setOnline(false);
+            await until(() => detailOf(ann, id).notice);
+            await ann.account.communities.join(link);
+            if (phoneSyncs) await ann.account.sync.now();
+            else ann.setOnline(false);
+            return tablet;
+        }
+
+        it.each([true, false])(
+            "does not undo a later join (synced first: %s)",
+            async (phoneSyncs) => {
+                const { olga, ann, id, general } = scene;
+                const tablet = await leaveAndRejoin({ phoneSyncs });
+                for (const phone of [tablet, ann]) {
+                    phone.setOnline(true);
+                    await phone.online();
+                    await phone.account.sync.now();
+                }
+                await channelOf(tablet, id);
+                await post(olga, general, "Welcome back", [ann, tablet]);
+                expect(await ann.texts(general)).toEqual(["Welcome back"]);
+            },
+        );
+    });
+
+    it("takes every device out with a leave that was queued before another device joined again", async () => {
+        const { world, olga, ann, id, link } = scene;
+        await ann.account.sync.now();
+        const tablet = await world.newPerson({ phrase: ann.phrase });
+        await channelOf(tablet, id);
+        tablet.setOnline(false);
+        await tablet.account.communities.leave(id);
+        // The server drops her, so that the phone joins again with no leave of its own in between.
+        lieTo(ann, { answers: { watch: () => ({ state: "left" }) } });
+        await reconnect(ann);
+        await until(() => detailOf(ann, id).notice);
+        lieTo(ann, {});
+        await ann.account.communities.join(link);
+        await ann.account.sync.now();
+
+        tablet.link.intercept = async (request, forward) => {
+            if (request.url.includes("/sync")) await tablet.clock.sleep(SECOND);
+            return forward(request);
+        };
+        tablet.setOnline(true);
+        await eventually(() => namesIn(olga, id), ["Bob", "Olga"]);
+        await passTime(MINUTE);
+        for (const phone of [ann, tablet])
+            expect(phone.account.communities.list()).toEqual([]);
     });
 
     it("lets two of the owner's devices remove different members at once", async () => {

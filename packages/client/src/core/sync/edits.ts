@@ -19,6 +19,8 @@ export interface SyncRules<Item> {
      * When two devices create the same record, a default never replaces a value that someone chose.
      */
     defaults?: Partial<Item>;
+    /** A value that changes when the record is made anew, as by joining again. A deletion removes only the generation that it saw. */
+    generation?(item: Item): number;
     /** For a record that changes as a whole: the copy with the higher rank wins. A whole number. */
     rank?(item: Item): number;
     /** A record stays on this device until this is true of it. */
@@ -96,7 +98,7 @@ function editableEntry<Item extends object>(
 
 /**
  * Applies this device's changes to a record since the last sync on top of the newest entry.
- * Only changed fields are written, and nothing is written to a record that was deleted meanwhile.
+ * Only changed fields are written, and a record that was deleted meanwhile stays deleted unless it was made anew.
  */
 export function applyEdit<Item extends object>(
     synced: SyncedCollection<Item>,
@@ -104,7 +106,12 @@ export function applyEdit<Item extends object>(
     base: LastSynced<Item> | undefined,
     item: Item | undefined,
 ): SyncEntry {
-    if (base && base.life !== entry.life) return entry;
+    const isRenewed = (other: Item | undefined): boolean =>
+        base !== undefined &&
+        other !== undefined &&
+        synced.generation?.(other) !== synced.generation?.(base.item);
+    if (base && base.life !== entry.life && !isRenewed(item)) return entry;
+    if (!item && isRenewed(itemOf(synced.collection, entry))) return entry;
     if (!item)
         return { ...entry, life: entry.life + 1, version: 0, fields: [] };
     const editable = editableEntry(synced, entry);
