@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import { passTime, until } from "@ecmw/testkit";
-import { channelOf, post } from "@ecmw/testkit/communities";
+import { post } from "@ecmw/testkit/communities";
 import { HOUR, MINUTE } from "@ecmw/wire";
 import { communityRefusal } from "@ecmw/wire/communities";
 
