@@ -4,7 +4,7 @@ import { networkLink } from "@ecmw/client/core/transport";
 import { decode, encode, type Frame, frameBatchSchema } from "@ecmw/wire";
 
 export type AnyFrame = Frame & Record<string, unknown>;
-/** Gives the frames that pass in a frame's place: none to lose it, two to repeat it, others to forge. */
+/** Returns the frames that pass in a frame's place: none to lose it, two to repeat it, others to forge. */
 export type FrameFilter = (frame: AnyFrame) => AnyFrame[];
 type LinkResult = ReturnType<Link["request"]>;
 

@@ -63,7 +63,7 @@ export async function withSeed<Result>(
     }
 }
 
-/** Gives the result, or undefined for a refusal of one of the named kinds. Any other error is a crash. */
+/** Returns the result, or undefined for a refusal of one of the named kinds. Any other error is a crash. */
 export async function unlessRefused<Result>(
     names: string[],
     work: () => Promise<Result> | Result,

@@ -30,7 +30,7 @@ import {
 
 const scene = hikers();
 
-const signal = (kind, data) =>
+const control = (kind, data) =>
     contentOf(null, { kind, data: JSON.stringify(data) });
 
 async function refusalOf(phone, id, sealed) {
@@ -114,7 +114,7 @@ describe("a channel", () => {
             senderKey: bob.chatKey,
             conversationId: trails,
         };
-        const edit = signal("edit", { id: unseen.id, body: "Marmot" });
+        const edit = control("edit", { id: unseen.id, body: "Marmot" });
         await refusalOf(bob, id, craftPost(bob, trails, edit));
         await post(bob, trails, "Marmot", [ann]);
         await until(() => ann.account.history.get(unseen));
@@ -186,16 +186,16 @@ describe("a member", () => {
     it("cannot edit or delete another's post, or set the timer", async () => {
         const { olga, ann, bob, id, general } = scene;
         const said = await post(olga, general, "Mine", [ann]);
-        const signals = [
-            signal("edit", { id: said.id, body: "Bob's" }),
-            signal("retract", { id: said.id }),
-            signal("timer", { seconds: 1 }),
+        const controls = [
+            control("edit", { id: said.id, body: "Bob's" }),
+            control("retract", { id: said.id }),
+            control("timer", { seconds: 1 }),
             "Done",
         ];
         await slipIn(
             ann,
             id,
-            ...signals.map((each) => craftPost(bob, general, each)),
+            ...controls.map((each) => craftPost(bob, general, each)),
         );
         expect((await ann.messages(general)).map(({ body }) => body)).toEqual([
             "Mine",

@@ -26,7 +26,7 @@ import {
 const scene = hikers();
 afterEach(() => vi.restoreAllMocks());
 
-/** Gives all that these phones have sent the server since, and each ciphertext in it with its nonce and context. */
+/** Returns all that these phones have sent the server since, and each ciphertext in it with its nonce and context. */
 function wiretap(...phones) {
     const spies = phones.map(({ primitives }) =>
         vi.spyOn(primitives, "encrypt"),

@@ -37,11 +37,11 @@ describe("someone who has shown no message", () => {
         await ann.account.db.transact((tx) =>
             ann.account.chats.sendControlMessage(tx, bob.chatKey, ping, {}),
         );
-        // The handshake, the profile and the signal.
+        // The handshake, the profile and the control message.
         await until(() => confirmedByBob.length === 3);
     });
 
-    test("gets no sign that the device is online, and their signals do nothing", () => {
+    test("gets no sign that the device is online, and their control messages do nothing", () => {
         expect(bob.account.messenger.outstanding).toBe(0);
         expect(sentByBob).toEqual([]);
         expect(pings).toBe(0);
