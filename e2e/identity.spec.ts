@@ -1,6 +1,7 @@
 import { Phone } from "@ecmw/testkit";
 
-import { expect, PASSCODE, test } from "./support/index.ts";
+import { PHONE } from "./support/browser.ts";
+import { expect, PASSCODE, Person, test } from "./support/index.ts";
 
 const PHRASE = `${"abandon ".repeat(11)}about`;
 const OTHER_PHRASE =
@@ -153,6 +154,29 @@ test("the app locks when it has not been used for the chosen time", async ({
     await ana.context.clock.fastForward("15:01");
     await expect(ana.field("Passcode")).toBeVisible();
     await expect(home(ana)).toBeHidden();
+});
+
+test("the web build starts after its first start was cut short", async ({
+    browser,
+    stack,
+}) => {
+    const context = await browser.newContext(PHONE);
+    // SQLite's first start makes a pool of files one by one. A reload can stop it after the first.
+    const page = await context.newPage();
+    await page.goto(`${stack.url}/health`);
+    await page.evaluate(async () => {
+        const root = await navigator.storage.getDirectory();
+        const pool = await root.getDirectoryHandle("expo-sqlite", {
+            create: true,
+        });
+        await pool.getFileHandle("first", { create: true });
+    });
+    await page.close();
+
+    const ana = await Person.arrive(context, stack.url);
+    await ana.createIdentity();
+    await expect(home(ana)).toBeVisible();
+    await context.close();
 });
 
 test("a changed passcode replaces the old one", async ({ newPerson }) => {

@@ -33,7 +33,8 @@ function connect(database: SQLiteDatabase): DatabaseConnection {
                     numAffectedRows: BigInt(result.changes),
                 };
             } finally {
-                await statement.finalizeAsync();
+                // SQLite frees the statement either way. An error here repeats the query's, and would hide its message.
+await statement.finalizeAsync().catch(() => undefined);
             }
         },
         streamQuery() {
