@@ -16,7 +16,7 @@ import { MINUTE } from "@ecmw/wire";
 import { RETRACTED_KIND } from "../../conversations/index.ts";
 import { queuedPosts } from "../posts/records.ts";
 import { MOVES, pick, stepArbitrary } from "./simulation/moves.ts";
-import { PostLedger } from "./simulation/postLedger.ts";
+import { DROPPED, PostLedger } from "./simulation/postLedger.ts";
 import { detailOf, scrollBack, stateOf } from "./support.ts";
 
 const STEPS = 250;
@@ -83,9 +83,13 @@ async function expectAgreement({ id, ledger, owners: [olga], phones }) {
         expect(writes.filter(({ refusal }) => !refusal)).toEqual([]);
         expect(phone.account.db.all(queuedPosts)).toEqual([]);
     }
-    const members = phones.filter(
-        (phone) => detailOf(phone, id)?.status === "member",
-    );
+    // If the leave came last, the device that joined must say that it is out, and the roster must lack it.
+    const members = phones.filter((phone) => {
+        const { notice, status } = detailOf(phone, id) ?? {};
+        const isOut =
+            notice === DROPPED && ledger.leftWhileJoining(phone.chatKey);
+        return status === "member" && !isOut;
+    });
     const view = await viewOf(olga, id);
     for (const phone of members) expect(await viewOf(phone, id)).toEqual(view);
 

@@ -3,14 +3,15 @@ import { expect } from "vitest";
 import { communityRefusal } from "@ecmw/wire/communities";
 
 const reason = (code) => communityRefusal(code).message;
+export const DROPPED =
+    "The server no longer counts you as a member. Join again with an invite.";
 const NO_CHANNELS = "The phone shows no channel.";
 
 /** The only reasons for which a post may be refused, and what must have been going on for each. */
 const CAUSES = {
     [NO_CHANNELS]: ({ wasOut }) => wasOut("absence"),
     // They left on their other device, and this one has yet to hear of it.
-    "The server no longer counts you as a member. Join again with an invite.":
-        ({ wasOut }) => wasOut("absence"),
+    [DROPPED]: ({ wasOut }) => wasOut("absence"),
     "You were removed from this community.": ({ wasOut }) => wasOut("removal"),
     [reason("no_channel")]: ({ channel, hadBegun }) =>
         hadBegun("channelDeletion", channel),
@@ -55,6 +56,16 @@ export class PostLedger {
             });
             return `${attempt.text}: ${outcome}`;
         });
+    }
+
+    /** Whether a leave and a join of this account were under way together, so that the server could take either last. */
+    leftWhileJoining(chatKey) {
+        return this.#eventsOf("absence", chatKey).some((leave) =>
+            this.#eventsOf("join", chatKey).some(
+                (join) =>
+                    leave.begunAt < join.doneAt && join.begunAt < leave.doneAt,
+            ),
+        );
     }
 
     /** Notes what has become of each waiting post on its author's phone. */
