@@ -29,7 +29,7 @@ const LAYERS = {
         ["controlLog"],
         ["invites", "members"],
         ["moderation", "posts"],
-        ["eraser.ts", "presenter.ts", "writeSender.ts"],
+        ["eraser.ts", "presenter.ts", "syncedMemberships.ts", "writeSender.ts"],
         ["community.ts"],
         ["registry.ts"],
         ["channelCarrier.ts", "newMemberships.ts"],

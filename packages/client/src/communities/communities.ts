@@ -44,7 +44,7 @@ import {
     splitConversationId,
 } from "./state/conversationIds.ts";
 import { syncedMemberships } from "./state/records.ts";
-import { applySyncedMemberships } from "./state/syncedMemberships.ts";
+import { applySyncedMemberships } from "./syncedMemberships.ts";
 import { falseIfUnavailable } from "./transport/refusals.ts";
 import { type CommunitiesDeps, wireCommunities } from "./wiring.ts";
 import { startsMembership } from "./writes/queue.ts";

@@ -22,7 +22,7 @@ import {
     memberships,
     syncedMemberships,
 } from "./state/records.ts";
-import { applySyncedMemberships } from "./state/syncedMemberships.ts";
+import { applySyncedMemberships } from "./syncedMemberships.ts";
 import { queuedWrites } from "./writes/records.ts";
 
 interface Deps {

@@ -270,6 +270,25 @@ describe("several devices", () => {
         );
     });
 
+    it("keeps a join that is on its way when word of an earlier leave arrives", async () => {
+        const { world, olga, ann, id, link, general } = scene;
+        await ann.account.sync.now();
+        const tablet = await world.newPerson({ phrase: ann.phrase });
+        await channelOf(tablet, id);
+        await tablet.account.communities.leave(id);
+        await until(() => detailOf(ann, id).notice);
+
+        ann.link.intercept = async (request, forward) => {
+            const reply = await forward(request);
+            if (request.url.endsWith("/join"))
+                await ann.clock.sleep(5 * SECOND);
+            return reply;
+        };
+        expect((await ann.account.communities.join(link)).outcome).toBe("done");
+        await channelOf(tablet, id);
+        await post(olga, general, "Welcome back", [ann, tablet]);
+    });
+
     it("takes every device out with a leave that was queued before another device joined again", async () => {
         const { world, olga, ann, id, link } = scene;
         await ann.account.sync.now();
