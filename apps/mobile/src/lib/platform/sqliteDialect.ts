@@ -34,7 +34,7 @@ function connect(database: SQLiteDatabase): DatabaseConnection {
                 };
             } finally {
                 // SQLite frees the statement either way. An error here repeats the query's, and would hide its message.
-await statement.finalizeAsync().catch(() => undefined);
+                await statement.finalizeAsync().catch(() => undefined);
             }
         },
         streamQuery() {
