@@ -1,5 +1,7 @@
 import * as nodeCrypto from "node:crypto";
 
+import { randomUuid as uuidFrom } from "@ecmw/client/conversations";
+
 type RandomBytes = (length: number) => Uint8Array;
 
 /** What every test's seed starts from. */
@@ -27,8 +29,7 @@ export function randomBytes(length: number): Uint8Array {
 }
 
 export function randomUuid(): string {
-    const hex = Buffer.from(randomBytes(16)).toString("hex");
-    return hex.replace(/(.{8})(.{4}).(.{3}).(.{3})/, "$1-$2-4$3-8$4-");
+    return uuidFrom({ randomBytes });
 }
 
 /** A separate stream for one phone or server, so that its draws do not shift another's. Undefined without a seed. */

@@ -1,6 +1,8 @@
 import { z } from "zod";
 
-import { type Primitives, toHex } from "@ecmw/crypto";
+import { toHex } from "@ecmw/crypto";
+
+import type { Randomness } from "../core/tasks/index.ts";
 
 import { InputError } from "../core/errors.ts";
 
@@ -45,8 +47,8 @@ export function parseBody(text: string): string {
 }
 
 /** RFC 9562, version 4. */
-export function randomUuid(primitives: Primitives): string {
-    const hex = toHex(primitives.randomBytes(16));
+export function randomUuid(random: Randomness): string {
+    const hex = toHex(random.randomBytes(16));
     const variant = (8 + (Number.parseInt(hex.charAt(16), 16) % 4)).toString(
         16,
     );
