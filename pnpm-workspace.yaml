@@ -46,6 +46,8 @@ catalog:
     "@types/ws": ^8.18.2
     "@uniswap/v2-core": 1.0.1
     "@uniswap/v2-periphery": 1.1.0-beta.0
+    "@uniswap/v3-core": 1.0.1
+    "@uniswap/v3-periphery": 1.4.4
     "@wagmi/core": ^3.6.10
     axios: ^1.23.0
     babel-preset-expo: ~58.0.33
