@@ -163,7 +163,7 @@ test("any call data is described or refused", async () => {
             return unlessRefused(["ProviderError"], () =>
                 expect(
                     describeCall(
-                        { to: DOLLAR.toLowerCase(), value: 0n, data },
+                        { to: DOLLAR.toLowerCase(), value: "0", data },
                         CONTEXT,
                     ).rows,
                 ).not.toEqual([]),

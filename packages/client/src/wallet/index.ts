@@ -1,7 +1,7 @@
 export type { Activity, Movement } from "./activity/activity.ts";
 export * from "./assets/fiat.ts";
-export { type CallAction, isUnlimited, spendingOf } from "./calldata/action.ts";
-export { decodeTokenCall } from "./calldata/tokenCall.ts";
+export { actionOf, type CallAction, spendingOf } from "./calldata/action.ts";
+export * from "./calldata/amountScale.ts";
 export { ChatPayments, type ChatPaymentsView } from "./chat/chatPayments.ts";
 export * from "./chat/claims.ts";
 export * from "./chat/kinds.ts";

@@ -120,7 +120,7 @@ describe("transactions", () => {
             },
         ],
         [
-            "Approve spending",
+            "Remove an allowance",
             summarize(
                 encode("approve(address,uint256)", STRANGER, 0n),
                 DOLLAR,
@@ -128,6 +128,7 @@ describe("transactions", () => {
             ),
             {
                 "ETH sent": "0.000000000000000005 ETH",
+                Effect: "Removes this spender's allowance",
                 "Spending limit": "0 TUSD",
                 Token: DOLLAR,
                 Spender: STRANGER,
@@ -152,6 +153,14 @@ describe("transactions", () => {
 
     test.each([
         ["approve", approveAll],
+        [
+            "approve of 10^30 TUSD",
+            encode("approve(address,uint256)", STRANGER, 10n ** 36n),
+        ],
+        [
+            "approve of 10^30 units",
+            encode("approve(address,uint256)", STRANGER, 10n ** 30n),
+        ],
         ["approve with bytes after it", `${approveAll}c0ffee`],
         [
             "increaseAllowance",

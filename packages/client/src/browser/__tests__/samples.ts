@@ -11,6 +11,7 @@ export const MAX = 2n ** 256n - 1n;
 export const CONTEXT = {
     address: WALLET.toLowerCase(),
     chainId: 31337,
+    network: DEVNET_NETWORK,
     origin: "https://a.test",
     findToken: (contract) =>
         DEVNET_NETWORK.tokens.find((token) => token.contract === contract),

@@ -8,6 +8,7 @@ import {
     addressRow,
     type Allowance,
     amountRow,
+    amountWarnings,
     type DecodeContext,
     describeAllowances,
     type Summary,
@@ -143,7 +144,14 @@ export function describePermit(
         return {
             title: "Authorize a transfer",
             rows,
-            warnings,
+            warnings: [
+                ...amountWarnings(
+                    "transfer",
+                    { token: contract, amount: transfer.value },
+                    context,
+                ),
+                ...warnings,
+            ],
             fields: Object.keys(transfer),
         };
     }

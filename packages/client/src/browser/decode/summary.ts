@@ -1,10 +1,10 @@
 import { getAddress } from "ethers";
 
-import type { Asset } from "@ecmw/wire/chain";
+import type { Asset, Network } from "@ecmw/wire/chain";
 
 import { replaceHidden } from "@ecmw/crypto";
 
-import { formatAmount, isUnlimited } from "../../wallet/index.ts";
+import { formatAmount, isUnlimited, isVeryLarge } from "../../wallet/index.ts";
 
 export interface SummaryRow {
     label: string;
@@ -35,6 +35,7 @@ export interface DecodeContext {
     /** The wallet's address, in lower case. */
     address: string;
     chainId: number;
+    network: Network;
     origin: string;
     /** A token in the wallet, whose decimals are pinned. */
     findToken: (contract: string) => Asset | undefined;
@@ -97,6 +98,26 @@ export interface Allowance {
     amount: bigint;
 }
 
+/** Warns of an amount that may well be all that the person holds. */
+export function amountWarnings(
+    what: "approval" | "transfer",
+    { token, amount }: Allowance,
+    context: DecodeContext,
+): SummaryWarning[] {
+    const { decimals, symbol = "tokens of this kind" } =
+        context.findToken(token.toLowerCase()) ?? {};
+    if (!isVeryLarge(amount, decimals)) return [];
+    const alarming = isUnlimited(amount, decimals);
+    const risk =
+        what === "approval"
+            ? `the spender could take all your ${symbol}, now or later, without asking again`
+            : `the recipient could get all your ${symbol}`;
+    const message = alarming
+        ? `Unlimited ${what}: ${risk}.`
+        : `Very large ${what}: unless you hold even more, ${risk}.`;
+    return [{ message, alarming }];
+}
+
 /** An approval and a permit grant the same thing, so they read the same. */
 export function describeAllowances(
     spender: string,
@@ -104,21 +125,20 @@ export function describeAllowances(
     context: DecodeContext,
 ): Pick<Summary, "rows" | "warnings"> {
     const rows = allowances.flatMap(({ token, amount }) => [
-        isUnlimited(amount)
+        isUnlimited(amount, context.findToken(token.toLowerCase())?.decimals)
             ? { label: "Spending limit", value: "Unlimited", alarming: true }
             : amountRow("Spending limit", amount, token, context),
         tokenRow(token, context),
     ]);
-    const symbols = allowances
-        .filter(({ amount }) => isUnlimited(amount))
-        .map(({ token }) => context.findToken(token.toLowerCase())?.symbol);
+    const byMessage = new Map(
+        allowances
+            .flatMap((allowance) =>
+                amountWarnings("approval", allowance, context),
+            )
+            .map((warning) => [warning.message, warning]),
+    );
     return {
         rows: [...rows, addressRow("Spender", spender, context)],
-        warnings: [...new Set(symbols)].map(
-            (symbol = "tokens of this kind") => ({
-                message: `Unlimited approval: the spender could take all your ${symbol}, now or later, without asking again.`,
-                alarming: true,
-            }),
-        ),
+        warnings: [...byMessage.values()],
     };
 }

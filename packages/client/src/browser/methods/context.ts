@@ -38,6 +38,7 @@ export function decodeContextOf({
     return {
         address: wallet.address,
         chainId: wallet.network.chainId,
+        network: wallet.network,
         origin: page.origin,
         findToken: (contract) => wallet.tokens.assets.get(contract),
     };

@@ -3,13 +3,12 @@ import {
     CONFIRMATIONS_NEEDED,
     confirmationsOf,
     type Mined,
-    NATIVE_ASSET,
     type Network,
     type Rejection,
     totalOf,
 } from "@ecmw/wire/chain";
 
-import { actionOf, type CallAction } from "../calldata/action.ts";
+import { actionOf, type CallAction, spendingOf } from "../calldata/action.ts";
 import {
     highestBidAt,
     isDropped,
@@ -83,13 +82,10 @@ function intendedMovements(
     action: CallAction,
     { assets }: WalletState,
 ): Movement[] {
-    if (action.type === "approve" || action.type === "cancel") return [];
-    const [id, amount] =
-        action.type === "call"
-            ? [NATIVE_ASSET, action.value]
-            : [action.asset, action.amount];
-    const asset = assets.get(id);
-    return asset && amount !== "0" ? [{ asset, amount }] : [];
+    return [...assets.values()].flatMap((asset) => {
+        const amount = spendingOf(action, asset.id);
+        return amount > 0n ? { asset, amount: String(amount) } : [];
+    });
 }
 
 type Classification = Pick<Activity, "counterparty" | "kind">;
@@ -100,11 +96,14 @@ function classifyAction(
 ): Classification {
     switch (action.type) {
         case "approve":
+        case "approve-all":
             return { kind: "approve", counterparty: action.spender };
         case "call":
             return { kind: "call", counterparty: action.to };
         case "cancel":
             return { kind: "cancel", counterparty: address };
+        case "deploy":
+            return { kind: "call", counterparty: null };
         case "swap":
             return { kind: "swap", counterparty: network.swap?.router ?? null };
         case "transfer":
@@ -112,6 +111,17 @@ function classifyAction(
                 kind: action.to === network.onRampAddress ? "sell" : "send",
                 counterparty: action.to,
             };
+        case "transfer-from":
+            if (action.to === address)
+                return { kind: "receive", counterparty: action.from };
+            return {
+                kind: action.from === address ? "send" : "call",
+                counterparty: action.to,
+            };
+        case "unwrap":
+            return { kind: "swap", counterparty: action.asset };
+        case "wrap":
+            return { kind: "swap", counterparty: action.assetOut };
     }
 }
 
@@ -148,11 +158,13 @@ function statusInBlock(
     mined: Mined,
     action: CallAction | null,
     confirmations: number,
+    { assets }: WalletState,
 ): Activity["status"] {
     // Some tokens return false and move nothing, in a transaction that the chain counts as a success.
     const movedNothing =
         action?.type === "transfer" &&
         action.amount !== "0" &&
+        (!action.mayBeNft || assets.has(action.asset)) &&
         mined.transfers.length === 0;
     if (!mined.succeeded || movedNothing) return "failed";
     return confirmations < CONFIRMATIONS_NEEDED ? "pending" : "confirmed";
@@ -202,7 +214,7 @@ function toActivity(
             nonce === null ? null : { amount: mined.fee, isEstimate: false };
         return {
             ...row,
-            status: statusInBlock(mined, action, confirmations),
+            status: statusInBlock(mined, action, confirmations, state),
             confirmations,
             fee,
         };

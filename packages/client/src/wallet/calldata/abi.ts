@@ -10,6 +10,11 @@ export const erc20 = new Interface([
     "function symbol()",
 ]);
 
+export const wrappedEth = new Interface([
+    "function deposit()",
+    "function withdraw(uint256 amount)",
+]);
+
 /** These variants check the minimum against what really arrives, so a token's transfer fee cannot bypass it. */
 export const SWAP_FUNCTIONS = {
     fromEth: "swapExactETHForTokensSupportingFeeOnTransferTokens",

@@ -1,15 +1,32 @@
-import type { Interface, Result } from "ethers";
+import { type Interface, type Result, toUtf8String } from "ethers";
 
 import { orNull } from "@ecmw/crypto";
-import { type Call, NATIVE_ASSET, type Network } from "@ecmw/wire/chain";
+import {
+    type Call,
+    NATIVE_ASSET,
+    type Network,
+    type Transfer,
+} from "@ecmw/wire/chain";
 
-import { erc20, router, SWAP_FUNCTIONS } from "./abi.ts";
+import { router, SWAP_FUNCTIONS, wrappedEth } from "./abi.ts";
+import { decodeTokenCall, type TokenAction } from "./tokenCall.ts";
 
 /** What a call does, decoded from its bytes alone. Amounts are in the asset's smallest unit. */
 export type CallAction =
-    | { type: "approve"; asset: string; spender: string; amount: string }
-    | { type: "call"; to: null | string; value: string; data: string }
+    | (TokenAction & {
+          /** ETH that goes along with a token call, and to whom. No token needs it. */
+          strayEth?: { to: string; amount: string };
+      })
+    | {
+          type: "call";
+          to: string;
+          value: string;
+          data: string;
+          /** The token function that it names with malformed arguments, which older contracts repair and run. */
+          malformed?: string;
+      }
     | { type: "cancel" }
+    | { type: "deploy"; value: string; data: string }
     | {
           type: "swap";
           asset: string;
@@ -18,7 +35,14 @@ export type CallAction =
           minimumOut: string;
           deadline: number;
       }
-    | { type: "transfer"; asset: string; to: string; amount: string };
+    | {
+          type: "unwrap" | "wrap";
+          asset: string;
+          amount: string;
+          assetOut: string;
+      };
+
+export type Payment = Omit<Transfer, "from">;
 
 /** Null unless encoding the arguments again gives the very same bytes, so nothing can hide in them. */
 function decodeExactly(
@@ -38,23 +62,30 @@ function field(args: Result, name: string): string {
     return String(args.getValue(name)).toLowerCase();
 }
 
-function tokenAction(asset: string, data: string): CallAction | null {
-    const { args, name } = decodeExactly(erc20, data) ?? {};
-    if (args && name === "transfer")
+function wrapAction({ data, value }: Call, token: string): CallAction | null {
+    const { args, name } =
+        orNull(() => wrappedEth.parseTransaction({ data })) ?? {};
+    if (name === "deposit")
         return {
-            type: "transfer",
-            asset,
-            to: field(args, "to"),
-            amount: field(args, "amount"),
+            type: "wrap",
+            asset: NATIVE_ASSET,
+            amount: value,
+            assetOut: token,
         };
-    if (args && name === "approve")
+    if (args && name === "withdraw" && value === "0")
         return {
-            type: "approve",
-            asset,
-            spender: field(args, "spender"),
+            type: "unwrap",
+            asset: token,
             amount: field(args, "amount"),
+            assetOut: NATIVE_ASSET,
         };
     return null;
+}
+
+/** Encoded arguments are padded with zero bytes, so they never pass for text. */
+function memoOf(data: string): null | string {
+    const text = orNull(() => toUtf8String(data));
+    return text !== null && /^(?:\P{Cc}|[\t\n\r])+$/u.test(text) ? text : null;
 }
 
 function swapAction({ data, value }: Call, owner: string): CallAction | null {
@@ -74,34 +105,52 @@ function swapAction({ data, value }: Call, owner: string): CallAction | null {
     };
 }
 
+/** The one decoder of calls: sheets, reviews, warnings and the history all read its result. `data` is in lower case. */
 export function actionOf(
     call: Call,
     owner: string,
     network: Network,
 ): CallAction {
     const { data, to, value } = call;
+    if (to === null) return { type: "deploy", value, data };
     const unknown: CallAction = { type: "call", to, value, data };
-    if (to === null) return unknown;
+    const payment = { asset: NATIVE_ASSET, to, amount: value };
     if (data === "0x")
         return to === owner && value === "0"
             ? { type: "cancel" }
-            : { type: "transfer", asset: NATIVE_ASSET, to, amount: value };
+            : { type: "transfer", ...payment };
     if (to === network.swap?.router) return swapAction(call, owner) ?? unknown;
-    return (value === "0" ? tokenAction(to, data) : null) ?? unknown;
+
+    const wrap = to === network.swap?.wrappedEth && wrapAction(call, to);
+    if (wrap) return wrap;
+    const token = decodeTokenCall(to, data, owner);
+    if (token && "malformed" in token) return { ...unknown, ...token };
+    if (value === "0") return token ?? unknown;
+    if (token) return { ...token, strayEth: { to, amount: value } };
+    const memo = memoOf(data);
+    return memo === null ? unknown : { type: "transfer", ...payment, memo };
+}
+
+/** What the action pays to an address that its author chose. */
+export function paymentsIn(action: CallAction): Payment[] {
+    const payments: Payment[] = action.type === "transfer" ? [action] : [];
+    if (action.type === "call" && action.value !== "0")
+        payments.push({
+            asset: NATIVE_ASSET,
+            to: action.to,
+            amount: action.value,
+        });
+    if ("strayEth" in action)
+        payments.push({ asset: NATIVE_ASSET, ...action.strayEth });
+    return payments;
 }
 
 /** How much of one asset the action takes from the wallet, apart from the fee. */
 export function spendingOf(action: CallAction, asset: string): bigint {
-    if (action.type === "call")
+    if (action.type === "deploy")
         return asset === NATIVE_ASSET ? BigInt(action.value) : 0n;
-    return (action.type === "transfer" || action.type === "swap") &&
-        action.asset === asset
-        ? BigInt(action.amount)
-        : 0n;
-}
-
-/** No token has a supply of 2^128 − 1. Tokens that count in 96 bits, such as UNI, take 2^96 − 1 as "unlimited". */
-export function isUnlimited(amount: bigint | string): boolean {
-    const units = BigInt(amount);
-    return units >= 2n ** 128n - 1n || units === 2n ** 96n - 1n;
+    const spent = "assetOut" in action ? [action] : paymentsIn(action);
+    return spent
+        .filter((each) => each.asset === asset)
+        .reduce((sum, { amount }) => sum + BigInt(amount), 0n);
 }

@@ -9,7 +9,7 @@ import type {
 } from "../../core/database/index.ts";
 import type { Clock } from "../../core/platform.ts";
 import type { Tasks } from "../../core/tasks/index.ts";
-import type { Payment } from "../send/knownAddresses.ts";
+import type { Payment } from "../calldata/action.ts";
 import type { PreparedTransaction } from "../send/review.ts";
 import type { Consent } from "../send/transactionSender.ts";
 import type { Wallet } from "../wallet.ts";

@@ -1,5 +1,3 @@
-import type { Transfer } from "@ecmw/wire/chain";
-
 import type { WalletState } from "../activity/activity.ts";
 import type {
     SignedHere,
@@ -7,12 +5,15 @@ import type {
 } from "../activity/transactionRecord.ts";
 import type { KnownAddress } from "./warnings.ts";
 
-import { actionOf, type CallAction } from "../calldata/action.ts";
+import {
+    actionOf,
+    type CallAction,
+    type Payment,
+    paymentsIn,
+} from "../calldata/action.ts";
 
 /** Every review reads every past payment, so decoded calls are cached. */
 const actions = new WeakMap<SignedHere, CallAction>();
-
-export type Payment = Omit<Transfer, "from">;
 
 /** Only what this wallet itself signed counts: anyone can make a token report a transfer "from" it. */
 export function paymentsOf(
@@ -26,7 +27,7 @@ export function paymentsOf(
     if (own) {
         const action = actions.get(own) ?? actionOf(own.call, address, network);
         actions.set(own, action);
-        return action.type === "transfer" ? [action] : [];
+        return paymentsIn(action);
     }
     return mined?.from === address
         ? mined.transfers.filter(

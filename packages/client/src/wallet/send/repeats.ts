@@ -1,10 +1,11 @@
 import { HOUR } from "@ecmw/wire";
 
+import type { Payment } from "../calldata/action.ts";
 import type { SendState } from "./sendState.ts";
 import type { Warning } from "./warnings.ts";
 
 import { isInFlight } from "../activity/transactionRecord.ts";
-import { type Payment, paymentsOf } from "./knownAddresses.ts";
+import { paymentsOf } from "./knownAddresses.ts";
 
 /** Warns of an earlier equal payment. One with the same nonce is ignored, since only one of the two can be mined. */
 export function repeatWarnings(

@@ -7,18 +7,17 @@ import {
     NATIVE_ASSET,
     type Network,
     type Simulation,
-    totalOf,
     type Transfer,
 } from "@ecmw/wire/chain";
 
 import type { SendState } from "./sendState.ts";
 
 import { actionOf, type CallAction, spendingOf } from "../calldata/action.ts";
-import { formatAmount } from "../input/amount.ts";
 import { WalletError } from "../shared/errors.ts";
+import { actionWarnings } from "./actionWarnings.ts";
 import { requireFee } from "./funds.ts";
-import { pendingElsewhereWarnings, repeatWarnings } from "./repeats.ts";
-import { feeWarnings, recipientWarnings, type Warning } from "./warnings.ts";
+import { pendingElsewhereWarnings } from "./repeats.ts";
+import { feeWarnings, type Warning } from "./warnings.ts";
 
 /** A transaction that is ready to sign. Its action, nonce and fee are read back out of `unsigned`. */
 export interface PreparedTransaction {
@@ -73,62 +72,6 @@ export function requireSuccess(
     return BigInt(outcome.gas);
 }
 
-function transferWarnings(
-    action: CallAction & { type: "transfer" },
-    transfers: null | Transfer[],
-    recipientKind: Simulation["recipientKind"],
-    state: SendState,
-): Warning[] {
-    const { address, assets, network } = state;
-    // The wallet's own list of tokens overrides what the server says about an address.
-    const isToken =
-        assets.has(action.to) ||
-        action.to === action.asset ||
-        action.to === network.swap?.wrappedEth;
-    const warnings = recipientWarnings(
-        action.to,
-        isToken ? "token" : recipientKind,
-        state.knownAddresses,
-    );
-    if (action.to === network.onRampAddress) {
-        warnings.push({
-            kind: "on-ramp",
-            severe: true,
-            message:
-                "This is the card service's address. It pays nothing for what arrives without an order, so use Sell.",
-        });
-    }
-    if (action.to === address)
-        warnings.push({
-            kind: "own-address",
-            severe: false,
-            message:
-                "This is your own address. Only the fee will leave your wallet.",
-        });
-
-    const arrives =
-        transfers &&
-        totalOf(
-            transfers.filter(
-                ({ asset, to }) => asset === action.asset && to === action.to,
-            ),
-        );
-    const asset = assets.get(action.asset);
-    if (
-        asset &&
-        action.asset !== NATIVE_ASSET &&
-        arrives !== null &&
-        arrives < BigInt(action.amount)
-    ) {
-        warnings.push({
-            kind: "shortfall",
-            severe: false,
-            message: `This token keeps a share. The recipient gets ${formatAmount(arrives, asset)}.`,
-        });
-    }
-    return warnings;
-}
-
 export function serialize(
     call: Call,
     nonce: number,
@@ -164,17 +107,12 @@ export function review(
         fee: { expected: String(expected), max: String(max) },
         transfers,
         warnings: [
-            ...(action.type === "transfer"
-                ? [
-                      ...transferWarnings(
-                          action,
-                          transfers,
-                          simulation.recipientKind,
-                          state,
-                      ),
-                      ...repeatWarnings(action, transaction.nonce, state),
-                  ]
-                : []),
+            ...actionWarnings(
+                action,
+                transaction.nonce,
+                { recipientKind: simulation.recipientKind, transfers },
+                state,
+            ),
             ...pendingElsewhereWarnings(transaction.nonce, state),
             ...feeWarnings(max, maxFeePerGas, spendingOf(action, NATIVE_ASSET)),
         ],

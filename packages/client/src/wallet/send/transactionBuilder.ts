@@ -39,7 +39,7 @@ export function simulate(
     return gateway.call(simulateCall, {
         ...call,
         from: address,
-        recipient: action.type === "transfer" ? action.to : call.to,
+        recipient: "to" in action ? action.to : call.to,
     });
 }
 

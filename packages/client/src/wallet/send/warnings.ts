@@ -17,6 +17,7 @@ export interface Warning {
         | "poor-rate"
         | "repeat"
         | "shortfall"
+        | "stray-eth"
         | "token-contract";
     message: string;
     /** The wallet signs only after a second confirmation. */
@@ -82,17 +83,24 @@ export function recipientWarnings(
             message: `This is a contract. Make sure that it can take this asset.\n${full}`,
         });
     }
+    return [...warnings, ...lookalikeWarnings(address, knownAddresses)];
+}
+
+export function lookalikeWarnings(
+    address: string,
+    knownAddresses: KnownAddress[],
+): Warning[] {
     const original = knownAddresses.find((known) =>
         looksLike(address, known.address),
     );
-    if (original) {
-        warnings.push({
+    if (!original) return [];
+    return [
+        {
             kind: "lookalike",
             severe: true,
-            message: `This looks like ${original.description}, but it is a different address. Thieves make such copies.\nYou entered:\n${full}\nThe one you know:\n${formatAddress(original.address)}`,
-        });
-    }
-    return warnings;
+            message: `This looks like ${original.description}, but it is a different address. Thieves make such copies.\nThis one:\n${formatAddress(address)}\nThe one you know:\n${formatAddress(original.address)}`,
+        },
+    ];
 }
 
 /** The limits are fixed in ETH, since a price would come from the same server as the fee. */

@@ -74,30 +74,62 @@ function contractRows(assetId: string, wallet: WalletView): Detail[] {
           ];
 }
 
+function limitText(
+    { amount, asset }: CallAction & { type: "approve" },
+    wallet: WalletView,
+): string {
+    const token = findAsset(wallet, asset);
+    return isUnlimited(amount, token?.decimals)
+        ? `Unlimited ${token?.symbol ?? "tokens"}`
+        : amountText(asset, amount, wallet);
+}
+
+function approvalRows(
+    action: CallAction & { type: "approve" },
+    wallet: WalletView,
+): Detail[] {
+    const { amount, asset, isIncrease, spender } = action;
+    const label = isIncrease ? "May also spend" : "May spend";
+    const limit: Detail = isUnlimited(
+        amount,
+        findAsset(wallet, asset)?.decimals,
+    )
+        ? {
+              label,
+              value: limitText(action, wallet),
+              mono: true,
+              color: "danger",
+          }
+        : amountRow(label, asset, amount, wallet);
+    return [
+        amount === "0" && !isIncrease
+            ? { ...limit, note: "Removes this spender's allowance" }
+            : limit,
+        addressRow("Spender", spender, wallet),
+        ...contractRows(asset, wallet),
+    ];
+}
+
 function actionRows(action: CallAction, wallet: WalletView): Detail[] {
     switch (action.type) {
-        case "approve": {
-            const allowed = amountRow(
-                "May spend",
-                action.asset,
-                action.amount,
-                wallet,
-            );
-            const unlimited = {
-                ...allowed,
-                value: `Unlimited ${findAsset(wallet, action.asset)?.symbol ?? ""}`.trim(),
-                color: "danger" as const,
-                note: undefined,
-            };
+        case "approve":
+            return approvalRows(action, wallet);
+        case "approve-all":
             return [
-                isUnlimited(action.amount) ? unlimited : allowed,
+                action.isApproved
+                    ? {
+                          label: "May take",
+                          value: "Every NFT of this collection",
+                          color: "danger",
+                      }
+                    : { label: "May take", value: "Nothing" },
                 addressRow("Spender", action.spender, wallet),
-                ...contractRows(action.asset, wallet),
+                ...contractRows(action.collection, wallet),
             ];
-        }
         case "call":
+        case "deploy":
             return [
-                action.to === null
+                action.type === "deploy"
                     ? { label: "Contract", value: "A new one" }
                     : addressRow("Contract", action.to, wallet),
                 amountRow("Amount", ETH.id, action.value, wallet),
@@ -131,6 +163,31 @@ function actionRows(action: CallAction, wallet: WalletView): Detail[] {
                 addressRow("To", action.to, wallet),
                 ...contractRows(action.asset, wallet),
             ];
+        case "transfer-from":
+            return [
+                ...(action.id === null
+                    ? []
+                    : [{ label: "NFT number", value: action.id, mono: true }]),
+                ...(action.amount === null
+                    ? []
+                    : [
+                          amountRow(
+                              "Amount",
+                              action.asset,
+                              action.amount,
+                              wallet,
+                          ),
+                      ]),
+                addressRow("From", action.from, wallet),
+                addressRow("To", action.to, wallet),
+                ...contractRows(action.asset, wallet),
+            ];
+        case "unwrap":
+        case "wrap":
+            return [
+                amountRow("You pay", action.asset, action.amount, wallet),
+                amountRow("You get", action.assetOut, action.amount, wallet),
+            ];
     }
 }
 
@@ -141,7 +198,7 @@ function totalRow(
     const eth = spendingOf(action, ETH.id) + BigInt(fee.expected);
     const ethText = formatBriefly(eth, ETH, "up");
     if (
-        (action.type === "transfer" || action.type === "swap") &&
+        (action.type === "transfer" || "assetOut" in action) &&
         action.asset !== ETH.id
     ) {
         return {
@@ -181,23 +238,45 @@ export function reviewRows(
     ];
 }
 
+function actionSentence(action: CallAction, wallet: WalletView): string {
+    const party = (address: string): string =>
+        [wallet.names[address], formatAddress(address)]
+            .filter(Boolean)
+            .join(", ");
+    const text = (asset: string, amount: string): string =>
+        amountText(asset, amount, wallet);
+    switch (action.type) {
+        case "approve":
+            return action.amount === "0" && !action.isIncrease
+                ? `Remove the allowance of ${party(action.spender)}`
+                : `Let ${party(action.spender)} spend ${limitText(action, wallet)}`;
+        case "approve-all":
+            return action.isApproved
+                ? `Let ${party(action.spender)} take every NFT of this collection`
+                : `Remove the approval of ${party(action.spender)}`;
+        case "call":
+            return `Call the contract with ${text(ETH.id, action.value)}`;
+        case "cancel":
+            return "Cancel the transaction";
+        case "deploy":
+            return `Create a contract with ${text(ETH.id, action.value)}`;
+        case "swap":
+            return `Swap ${text(action.asset, action.amount)} for at least ${text(action.assetOut, action.minimumOut)}`;
+        case "transfer":
+            return `Send ${text(action.asset, action.amount)} to ${party(action.to)}`;
+        case "transfer-from":
+            return `Move tokens from ${party(action.from)} to ${party(action.to)}`;
+        case "unwrap":
+            return `Unwrap ${text(ETH.id, action.amount)}`;
+        case "wrap":
+            return `Wrap ${text(ETH.id, action.amount)}`;
+    }
+}
+
 /** The review as one sentence, for the passcode prompt. */
 export function reviewSentence(
     { action, fee }: PreparedTransaction,
     wallet: WalletView,
 ): string {
-    const cost = `The fee is at most ${formatBriefly(fee.max, ETH, "up")}.`;
-    if (action.type === "cancel") return `Cancel the transaction. ${cost}`;
-    if (action.type === "call")
-        return `Call the contract with ${formatAmount(action.value, ETH)}. ${cost}`;
-    const amount = amountText(action.asset, action.amount, wallet);
-    const party = (address: string): string =>
-        [wallet.names[address], formatAddress(address)]
-            .filter(Boolean)
-            .join(", ");
-    if (action.type === "swap")
-        return `Swap ${amount} for at least ${amountText(action.assetOut, action.minimumOut, wallet)}. ${cost}`;
-    if (action.type === "transfer")
-        return `Send ${amount} to ${party(action.to)}. ${cost}`;
-    return `Let ${party(action.spender)} spend ${isUnlimited(action.amount) ? "all of this token" : amount}. ${cost}`;
+    return `${actionSentence(action, wallet)}. The fee is at most ${formatBriefly(fee.max, ETH, "up")}.`;
 }
