@@ -18,7 +18,7 @@ const LAYERS = {
     ],
     "packages/client/src/core": [
         ["errors.ts", "platform.ts", "walletSigner.ts"],
-        ["names.ts", "tasks"],
+        ["digits.ts", "names.ts", "tasks"],
         ["database", "transport", "vault"],
         ["push", "sync"],
     ],

@@ -17,7 +17,7 @@ import type { GatewayClient } from "../shared/gatewayClient.ts";
 import type { Tokens } from "./tokens.ts";
 
 import { ONLY } from "../../core/database/index.ts";
-import { nameOfChain } from "../input/paymentLink.ts";
+import { nameOfChain } from "../input/chains.ts";
 import { WalletError } from "../shared/errors.ts";
 
 const PRICE_INTERVAL = 10 * SECOND;

@@ -1,17 +1,47 @@
 import { getAddress, isAddress } from "ethers";
 
+import type { Network } from "@ecmw/wire/chain";
+
 import { withoutInvisibles } from "@ecmw/crypto";
 
 import { WalletError } from "../shared/errors.ts";
+import { chainIdOfPrefix, nameOfChain } from "./chains.ts";
+
+export type NamedChain = Pick<Network, "chainId" | "name">;
+
+const WRAPPING = /^[\s"'`“”„‘’«»「<([]+|[\s"'`“”‘’«»」>)\].,;]+$/g;
 
 function refuse(message: string): never {
     throw new WalletError("address", message);
 }
 
+/** Without the quotes, brackets and invisible characters that come along from a mail or a spreadsheet. */
+export function withoutWrapping(pasted: string): string {
+    return withoutInvisibles(pasted).replace(WRAPPING, "");
+}
+
+/** `eth:` is always taken, since test networks stand in for mainnet. */
+function withoutChainPrefix(text: string, network?: NamedChain): string {
+    const [, prefix, address] =
+        /^([\w-]{1,20}(?::\d+)?):(0x.*)$/i.exec(text) ?? [];
+    if (prefix === undefined || address === undefined) return text;
+    const chainId = chainIdOfPrefix(prefix);
+    if (chainId === undefined)
+        refuse(`"${prefix}:" names a network that this wallet does not know.`);
+    if (chainId !== 1 && chainId !== network?.chainId)
+        refuse(
+            `This address is for ${nameOfChain(chainId)}, and this wallet is on ${network?.name ?? "another network"}.`,
+        );
+    return address;
+}
+
 /** Returns the address in lower case, the form in which the wallet stores and compares it. */
-export function parseAddress(typed: string): string {
+export function parseAddress(typed: string, network?: NamedChain): string {
     // Addresses are often written in groups, or wrapped over two lines.
-    const text = withoutInvisibles(typed.slice(0, 500)).replace(/\s/g, "");
+    const joined = withoutWrapping(
+        typed.slice(0, 500).normalize("NFKC"),
+    ).replace(/\s/g, "");
+    const text = withoutChainPrefix(joined, network);
     if (text === "") refuse("Enter an address.");
     if (/^0x04[0-9a-f]{128}$/i.test(text))
         refuse(

@@ -3,6 +3,7 @@ import { formatUnits } from "ethers";
 import { withoutInvisibles } from "@ecmw/crypto";
 import { type Asset, MAX_UINT256 } from "@ecmw/wire/chain";
 
+import { withAsciiDigits } from "../../core/digits.ts";
 import { WalletError } from "../shared/errors.ts";
 
 export type Unit = Pick<Asset, "decimals" | "symbol">;
@@ -14,6 +15,8 @@ const DECIMAL_MARK = /1,5/.test((1.5).toLocaleString()) ? "," : ".";
 /** Whole part, then the mark between its groups of three, then the fraction. */
 const GROUPED =
     /^([1-9]\d{0,2}([., '’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
+/** Lakhs and crores, as in 1,00,000. It has the same captures as `GROUPED`. */
+const GROUPED_IN_TWOS = /^([1-9]\d?(,)(?:\d\d,)+\d{3})(?:\.(\d*))?$/;
 const UNGROUPED = /^(\d*)(?:[.,](\d*))?$/;
 const ONE_MARK_THEN_THREE_DIGITS = /^([1-9]\d{0,2})([.,])(\d{3})$/;
 
@@ -21,16 +24,15 @@ function refuse(message: string): never {
     throw new WalletError("amount", message);
 }
 
-/** Arabic, Persian and East Asian keypads type their own digits. */
-function withPlainDigits(text: string): string {
+/** The Arabic marks for decimals and for groups each have one meaning, so they become marks that are never ambiguous. */
+function withPlainMarks(text: string, decimalMark: string): string {
     return text
-        .replace(/[\uff0c-\uff19\u00a0\u2009\u202f]/g, (wide) =>
+        .replace(/[\uff0c-\uff0e\u00a0\u2009\u202f]/g, (wide) =>
             wide.normalize("NFKC"),
         )
-        .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) =>
-            String(digit.charCodeAt(0) % 16),
-        )
-        .replace("\u066b", ".");
+        .replace(/\u060c/g, ",")
+        .replace(/\u066c/g, "'")
+        .replace(/\u066b/g, decimalMark);
 }
 
 function splitAtMark(
@@ -46,7 +48,8 @@ function splitAtMark(
     const [plain, whole = "", fraction = ""] = UNGROUPED.exec(text) ?? [];
     if (plain !== undefined && whole + fraction !== "")
         return [whole, fraction];
-    const [, groups, , rest = ""] = GROUPED.exec(text) ?? [];
+    const [, groups, , rest = ""] =
+        GROUPED.exec(text) ?? GROUPED_IN_TWOS.exec(text) ?? [];
     if (groups === undefined)
         refuse(`Write the amount in digits, such as 0${decimalMark}5.`);
     return [groups.replace(/\D/g, ""), rest];
@@ -59,7 +62,9 @@ export function parseAmount(
     decimalMark: string = DECIMAL_MARK,
 ): bigint {
     if (typed.length > MAX_TYPED_LENGTH) refuse("That amount is too long.");
-    let text = withoutInvisibles(withPlainDigits(typed)).trim();
+    let text = withoutInvisibles(
+        withPlainMarks(withAsciiDigits(typed), decimalMark),
+    ).trim();
     if (/^\D/.test(symbol) && text.toLowerCase().endsWith(symbol.toLowerCase()))
         text = text.slice(0, -symbol.length).trim();
     if (text === "") refuse("Enter an amount.");

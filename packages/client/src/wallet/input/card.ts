@@ -1,9 +1,16 @@
 import type { Card } from "@ecmw/wire/chain";
 
+import { withoutInvisibles } from "@ecmw/crypto";
+
+import { withAsciiDigits } from "../../core/digits.ts";
 import { WalletError } from "../shared/errors.ts";
 
 function refuse(message: string): never {
     throw new WalletError("card", message);
+}
+
+function plain(typed: string): string {
+    return withoutInvisibles(withAsciiDigits(typed)).trim();
 }
 
 function passesLuhn(digits: string): boolean {
@@ -19,7 +26,7 @@ function passesLuhn(digits: string): boolean {
 }
 
 export function parseCardNumber(typed: string): string {
-    const digits = typed.replace(/[\s-]/g, "");
+    const digits = plain(typed).replace(/[\s-]/g, "");
     if (!/^\d{12,19}$/.test(digits))
         refuse("A card number has 12 to 19 digits.");
     if (!passesLuhn(digits)) refuse("That card number has a typo.");
@@ -32,7 +39,7 @@ export function parseCardExpiry(
     now: number,
 ): Pick<Card, "expiryMonth" | "expiryYear"> {
     const [, month, year] =
-        /^(0?[1-9]|1[0-2])\s*[/.-]?\s*(?:20)?(\d\d)$/.exec(typed.trim()) ?? [];
+        /^(0?[1-9]|1[0-2])\s*[/.-]?\s*(?:20)?(\d\d)$/.exec(plain(typed)) ?? [];
     if (month === undefined) refuse("Write the expiry as MM/YY.");
     const [expiryMonth, expiryYear] = [Number(month), 2000 + Number(year)];
     if (new Date(expiryYear, expiryMonth).getTime() <= now)
@@ -41,7 +48,7 @@ export function parseCardExpiry(
 }
 
 export function parseSecurityCode(typed: string): string {
-    if (!/^\d{3,4}$/.test(typed.trim()))
-        refuse("The security code has 3 or 4 digits.");
-    return typed.trim();
+    const code = plain(typed);
+    if (!/^\d{3,4}$/.test(code)) refuse("The security code has 3 or 4 digits.");
+    return code;
 }

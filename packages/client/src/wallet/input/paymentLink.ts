@@ -1,8 +1,13 @@
-import { withoutInvisibles } from "@ecmw/crypto";
-import { MAX_UINT256, NATIVE_ASSET, type Network } from "@ecmw/wire/chain";
+import { MAX_UINT256, NATIVE_ASSET } from "@ecmw/wire/chain";
 
 import { WalletError } from "../shared/errors.ts";
-import { formatAddress, parseAddress } from "./address.ts";
+import {
+    formatAddress,
+    type NamedChain,
+    parseAddress,
+    withoutWrapping,
+} from "./address.ts";
+import { nameOfChain } from "./chains.ts";
 
 /** What a recipient field holds. A bare address names neither asset nor amount. */
 interface Payee {
@@ -16,22 +21,6 @@ const MAX_LINK_LENGTH = 1000;
 const LINK =
     /^ethereum:(?:\/\/)?(?:pay-)?([^@/?]*)(?:@([^/?]*))?(?:\/([^?]*))?(?:\?(.*))?$/i;
 const NUMBER = /^\+?(\d+)(?:\.(\d+))?(?:e\+?(\d{1,2}))?$/i;
-
-const NETWORK_NAMES: Record<string, string> = {
-    1: "Ethereum mainnet",
-    10: "OP Mainnet",
-    56: "BNB Smart Chain",
-    100: "Gnosis",
-    137: "Polygon",
-    8453: "Base",
-    42161: "Arbitrum One",
-    43114: "Avalanche",
-    11155111: "Sepolia",
-};
-
-export function nameOfChain(chainId: bigint | number): string {
-    return NETWORK_NAMES[String(chainId)] ?? `chain ${String(chainId)}`;
-}
 
 function refuse(message: string): never {
     throw new WalletError("link", message);
@@ -72,15 +61,12 @@ function parseParameters(query: string): Map<string, string> {
 }
 
 /** Reads an address, or an EIP-681 payment request. Gas settings in a request are ignored. */
-export function parsePayee(
-    typed: string,
-    network: Pick<Network, "chainId" | "name">,
-): Payee {
+export function parsePayee(typed: string, network: NamedChain): Payee {
     if (typed.length > MAX_LINK_LENGTH)
         refuse("That is too long for an address or a payment request.");
     const [, target, chain, method = "", query = ""] =
-        LINK.exec(withoutInvisibles(typed).trim()) ?? [];
-    if (target === undefined) return { address: parseAddress(typed) };
+        LINK.exec(withoutWrapping(typed)) ?? [];
+    if (target === undefined) return { address: parseAddress(typed, network) };
 
     if (chain !== undefined && !/^(\d+|0x[0-9a-f]+)$/i.test(chain))
         refuse("This payment request names no valid network.");
