@@ -38,7 +38,7 @@ const BROADCAST_ERRORS: [RegExp, null | Rejection][] = [
         /underpriced|below minimum|price too low|less than block base fee|fee ?too ?low|pool is full/i,
         "fee-too-low",
     ],
-    [/insufficient ?funds/i, "insufficient-funds"],
+    [/insufficient ?funds|enough funds/i, "insufficient-funds"],
 ];
 
 async function readBalances(

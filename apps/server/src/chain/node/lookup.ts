@@ -53,17 +53,21 @@ async function toMined(
         rpc.batch([["trace_transaction", hash]]),
     ]);
     const succeeded = receipt.status === 1;
-    const transfers = [
-        ...(to === null
-            ? []
-            : [{ asset: NATIVE_ASSET, from, to, amount: String(value) }]),
-        ...transfersInTraces(
-            traces instanceof RpcError
-                ? []
-                : (resultOf(z.array(traceSchema).nullable(), traces) ?? []),
-        ),
-        ...transfersInLogs(receipt.logs),
-    ];
+    const logged = transfersInLogs(receipt.logs);
+    const transfers = logged.some(({ asset }) => asset === NATIVE_ASSET)
+        ? logged
+        : [
+              ...(to === null
+                  ? []
+                  : [{ asset: NATIVE_ASSET, from, to, amount: String(value) }]),
+              ...transfersInTraces(
+                  traces instanceof RpcError
+                      ? []
+                      : (resultOf(z.array(traceSchema).nullable(), traces) ??
+                            []),
+              ),
+              ...logged,
+          ];
     return {
         hash,
         from,

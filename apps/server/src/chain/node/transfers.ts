@@ -8,6 +8,8 @@ import { addressSchema, NATIVE_ASSET } from "@ecmw/wire/chain";
 import { hexBigint } from "./rpc.ts";
 
 export const TRANSFER_TOPIC = id("Transfer(address,address,uint256)");
+/** From the Amsterdam fork on, every move of ETH is a Transfer log of this address (EIP-7708). */
+export const ETH_LOG_ADDRESS = `0x${"f".repeat(39)}e`;
 /** `eth_simulateV1` reports moved ETH as Transfer logs of this address (ERC-7528). */
 const ETH_AS_TOKEN = `0x${"e".repeat(40)}`;
 
@@ -30,6 +32,10 @@ export const traceSchema = z.object({
 
 /** ERC-721 shares the event's signature but has a fourth topic and no data. */
 export function transfersInLogs(logs: z.infer<typeof logSchema>[]): Transfer[] {
+    // A simulation after the fork may report each move of ETH in both ways.
+    const ethAddress = logs.some(({ address }) => address === ETH_LOG_ADDRESS)
+        ? ETH_LOG_ADDRESS
+        : ETH_AS_TOKEN;
     return logs.flatMap(({ address, data, topics }) => {
         const [topic, from, to] = topics;
         if (
@@ -37,10 +43,11 @@ export function transfersInLogs(logs: z.infer<typeof logSchema>[]): Transfer[] {
             !from ||
             !to ||
             topics.length !== 3 ||
-            data.length !== 66
+            data.length !== 66 ||
+            (address === ETH_AS_TOKEN && address !== ethAddress)
         )
             return [];
-        const asset = address === ETH_AS_TOKEN ? NATIVE_ASSET : address;
+        const asset = address === ethAddress ? NATIVE_ASSET : address;
         return {
             asset,
             from: dataSlice(from, 12),
