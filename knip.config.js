@@ -13,6 +13,8 @@ export default {
             ],
             vitest: { config: ["{,faults/}vitest.config.ts"] },
         },
-        "packages/devnet": { entry: ["contracts/compile.js"] },
+        "packages/devnet": {
+            entry: ["contracts/compile.js", "src/hardhat/main.ts"],
+        },
     },
 };

@@ -6,6 +6,7 @@ allowBuilds:
     "@foundry-rs/anvil": false
     "@parcel/watcher": false
     better-sqlite3: false
+    esbuild: false
     msgpackr-extract: false
     unrs-resolver: false
 
@@ -84,6 +85,7 @@ catalog:
     fast-xml-parser: ^5.12.2
     fastify: ^5.12.10
     fflate: ^0.8.4
+    hardhat: 3.18.0
     husky: ^9.1.7
     ipaddr.js: ^2.5.0
     jest: ^30.5.2

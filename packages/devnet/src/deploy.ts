@@ -163,7 +163,7 @@ export async function deploy(node: JsonRpcProvider): Promise<void> {
                     ...step,
                     from: DEPLOYER.address,
                     nonce: toQuantity(nonce),
-                    gas: toQuantity(6_000_000),
+                    gas: toQuantity(60_000_000),
                 },
             ]),
         ),

@@ -1,9 +1,7 @@
-import { JsonRpcProvider } from "ethers";
-import { mkdir } from "node:fs/promises";
-import { join } from "node:path";
+import { JsonRpcProvider, toQuantity } from "ethers";
 
-import { startAnvil } from "./anvil.ts";
 import { deploy } from "./deploy.ts";
+import { BLOCK_GAS_LIMIT, type Evm, startEvm, TEST_EVM } from "./evm.ts";
 import {
     CHAIN_ID,
     CONTRACTS,
@@ -11,13 +9,15 @@ import {
     SERVER_SETTINGS,
 } from "./layout.ts";
 
-export { CONTRACTS, DEVNET_NETWORK };
+export { CONTRACTS, DEVNET_NETWORK, TEST_EVM };
 
 export interface DevnetOptions {
     /** Where the chain is kept between runs. Without it the chain lives in memory. */
     dataDir?: string;
     /** 1 by default. With 0, a block comes only on `evm_mine`. */
     blockSeconds?: number;
+    /** By default the one that `TEST_EVM` names, or else anvil. */
+    evm?: Evm;
 }
 
 export interface Devnet {
@@ -35,23 +35,9 @@ export interface Devnet {
 export async function startDevnet({
     blockSeconds = 1,
     dataDir,
+    evm = TEST_EVM,
 }: DevnetOptions = {}): Promise<Devnet> {
-    const flags = [
-        ...["--chain-id", String(CHAIN_ID), "--no-mining", "--no-cors"],
-        ...["--gas-limit", "60000000"],
-        // Otherwise anvil spills old states into the home folder without end.
-        ...["--prune-history", "128"],
-    ];
-    if (dataDir !== undefined) {
-        await mkdir(dataDir, { recursive: true });
-        flags.push(
-            "--state",
-            join(dataDir, "state.json"),
-            "--state-interval",
-            "5",
-        );
-    }
-    const { rpcUrl, stop: stopAnvil } = await startAnvil(flags);
+    const { rpcUrl, stop: stopEvm } = await startEvm(evm, dataDir);
     const node = new JsonRpcProvider(rpcUrl, CHAIN_ID, {
         batchStallTime: 0,
         cacheTimeout: -1,
@@ -60,10 +46,19 @@ export async function startDevnet({
     });
     const stop = async (): Promise<void> => {
         node.destroy();
-        await stopAnvil();
+        await stopEvm();
     };
     try {
-        if ((await node.getCode(CONTRACTS.router)) === "0x") await deploy(node);
+        if ((await node.getCode(CONTRACTS.router)) === "0x") {
+            // After the fork, code costs so much gas that the contracts would not fit in an ordinary block.
+            await node.send("evm_setBlockGasLimit", [
+                toQuantity(100 * BLOCK_GAS_LIMIT),
+            ]);
+            await deploy(node);
+            await node.send("evm_setBlockGasLimit", [
+                toQuantity(BLOCK_GAS_LIMIT),
+            ]);
+        }
         if (blockSeconds > 0)
             await node.send("evm_setIntervalMining", [blockSeconds]);
     } catch (error) {
