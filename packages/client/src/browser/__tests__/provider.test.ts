@@ -209,11 +209,16 @@ describe("signing", () => {
         ).toBe(WALLET);
     });
 
-    test("a sign-in for another domain is warned of", async () => {
-        tab.send("personal_sign", [signIn("b.test"), WALLET]);
-        expect(alarmsOf((await tab.sheet()).summary)).toEqual([
+    test("a sign-in for another domain is refused, and the sheet says why", async () => {
+        const reply = tab.ask("personal_sign", [signIn("b.test"), WALLET]);
+        const { id, state, summary } = await tab.sheet();
+        expect(state).toBe("blocked");
+        expect(alarmsOf(summary)).toEqual([
             expect.stringContaining("to b.test, but a.test is asking"),
         ]);
+        await expect(tab.approve({ despiteWarnings: true })).rejects.toThrow();
+        tab.browser.approvals.reject(id);
+        expect(await reply).toMatchObject({ error: { code: -32602 } });
     });
 
     test("typed data for another chain, or another account, is refused without a sheet", async () => {

@@ -43,11 +43,36 @@ export interface DecodeContext {
 
 const LAST_PRINTABLE_SECOND = 253_402_300_799n;
 
-export function revealHidden(text: string): string {
-    return replaceHidden(text, (character) => {
+/** Joiners, variation selectors and marks take no room, so a run of them can carry data or cover other text. */
+const ZERO_WIDTH_RUN = /(?:\p{M}|\u200c|\u200d){5,}/gu;
+/** Also the zero-width characters that text may keep, or one between each two line breaks would hide the run. */
+const BLANK_RUN = /\s(?:\s|\p{M}|\u200c|\u200d)+/gu;
+const LINE_BREAK = /\r\n|[\n\u2028\u2029]/g;
+/** A sign-in without a statement has three line breaks in a row. */
+const MOST_LINE_BREAKS = 3;
+/** Enough for indented JSON. */
+const MOST_SPACES = 16;
+
+function spellOut(characters: string): string {
+    return characters.replace(/./gsu, (character) => {
         const code = (character.codePointAt(0) ?? 0).toString(16);
         return `[U+${code.toUpperCase().padStart(4, "0")}]`;
     });
+}
+
+function countBlanks(run: string): string {
+    const breaks = run.match(LINE_BREAK)?.length ?? 0;
+    if (breaks > MOST_LINE_BREAKS) return `\n[${breaks} line breaks]\n`;
+    const spaces = run.replace(LINE_BREAK, "").length;
+    if (spaces <= MOST_SPACES) return run;
+    return `${"\n".repeat(breaks) || " "}[${spaces} spaces] `;
+}
+
+/** Spells out invisible characters, and counts blank space that would make the text seem to have ended. */
+export function revealHidden(text: string): string {
+    return replaceHidden(text, spellOut)
+        .replace(ZERO_WIDTH_RUN, spellOut)
+        .replace(BLANK_RUN, countBlanks);
 }
 
 export function addressRow(

@@ -1,4 +1,10 @@
-import { concat, isError, keccak256, TypedDataEncoder } from "ethers";
+import {
+    concat,
+    isError,
+    isHexString,
+    keccak256,
+    TypedDataEncoder,
+} from "ethers";
 import { z } from "zod";
 
 import type { Signable } from "./message.ts";
@@ -30,6 +36,8 @@ const DOMAIN_FIELDS = [
 const MAX_VALUES = 2000;
 /** Fields of the permit standards that give nothing away. */
 const ROUTINE_FIELDS = ["from", "holder", "nonce", "owner", "validAfter"];
+/** A name or a version up to this long is a label. A longer one could be a statement. */
+const LONGEST_LABEL = 32;
 const NO_CHAIN_WARNING = {
     message:
         "This signature names no network, so it may work on other networks where this address holds assets.",
@@ -71,7 +79,7 @@ function parseJson(text: string): unknown {
 function flattenToRows(value: TypedValue, path: string[]): SummaryRow[] {
     if (typeof value !== "object") {
         const text = revealHidden(String(value));
-        const mono = typeof value === "bigint" || text.startsWith("0x");
+        const mono = typeof value === "bigint" || isHexString(text);
         return [{ label: revealHidden(path.join(" › ")), value: text, mono }];
     }
     return Object.entries(value).flatMap(([key, inner]) =>
@@ -79,6 +87,14 @@ function flattenToRows(value: TypedValue, path: string[]): SummaryRow[] {
             ...path,
             Array.isArray(value) ? String(Number(key) + 1) : key,
         ]),
+    );
+}
+
+/** Text can say anything, so it is never left for "Show all that is signed". */
+function holdsText({ label, mono, value }: SummaryRow): boolean {
+    if (mono || /^(true|false)$/.test(value)) return false;
+    return (
+        !/^Domain › (name|version)$/.test(label) || value.length > LONGEST_LABEL
     );
 }
 
@@ -155,14 +171,20 @@ export function decodeTypedData(
         const shownFields = [...permit.fields, ...ROUTINE_FIELDS];
         const others = Object.entries(
             message?.value as Record<string, TypedValue>,
-        )
-            .filter(([field]) => !shownFields.includes(field))
-            .flatMap(([field, value]) => flattenToRows(value, [field]));
+        ).flatMap(([field, value]) =>
+            flattenToRows(value, [field]).filter(
+                (row) => !shownFields.includes(field) || holdsText(row),
+            ),
+        );
         return {
             digest,
             summary: {
                 title: permit.title,
-                rows: [...permit.rows, ...others],
+                rows: [
+                    ...permit.rows,
+                    ...others,
+                    ...domainRows.filter(holdsText),
+                ],
                 warnings: [...permit.warnings, ...chainWarnings],
                 details: [...fields, ...domainRows],
             },
@@ -172,14 +194,15 @@ export function decodeTypedData(
     const rows: SummaryRow[] = [
         { label: "Type", value: revealHidden(data.primaryType) },
     ];
-    if (name) rows.push({ label: "For", value: revealHidden(name) });
+    if (name && name.length <= LONGEST_LABEL)
+        rows.push({ label: "For", value: revealHidden(name) });
     if (verifyingContract)
         rows.push(addressRow("Contract", verifyingContract, context));
     return {
         digest,
         summary: {
             title: "Sign data",
-            rows: [...rows, ...fields],
+            rows: [...rows, ...fields, ...domainRows.filter(holdsText)],
             warnings: verifyingContract
                 ? [
                       {

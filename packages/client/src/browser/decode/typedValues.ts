@@ -18,6 +18,10 @@ export function typesUsedBy(root: string, types: Types): Types {
     const used = new Map<string, Types[string]>();
     const waiting = [root];
     for (const name of waiting) {
+        if (/^u?int$/.test(name))
+            throw invalidParams(
+                `The type ${name} needs a size, such as ${name}256. Wallets hash it in different ways.`,
+            );
         if (used.has(name) || ATOMIC.test(name)) continue;
         const fields = Object.hasOwn(types, name) ? types[name] : undefined;
         if (!fields) throw invalidParams(`The type ${name} is not defined.`);
@@ -39,6 +43,7 @@ function readAtomic(type: string, value: unknown): TypedValue | undefined {
     if (type === "bool") return typeof value === "boolean" ? value : undefined;
     if (typeof value !== "string") return undefined;
     if (type === "string") return value;
+    if (type === "bytes" && value === "") return "0x";
     if (type === "address")
         return isHexString(value, 20)
             ? getAddress(value.toLowerCase())

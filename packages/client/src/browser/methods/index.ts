@@ -20,6 +20,10 @@ const METHODS = new Map<string, ProviderMethod>(
 export function handleRequest(name: string, request: ProviderRequest): unknown {
     const method = METHODS.get(name);
     if (!method)
-        throw new ProviderError("unsupported", `${name} is not supported.`);
+        // These are geth's words. ethers and viem look for them before they fall back to another method.
+        throw new ProviderError(
+            "unsupported",
+            `the method ${name} does not exist / is not available`,
+        );
     return method(request);
 }

@@ -1,11 +1,16 @@
+import { verifyMessage } from "ethers";
 import { z } from "zod";
 
 import { addressSchema } from "@ecmw/wire/chain";
 
 import { withdrawnError } from "../approvals.ts";
-import { decodeMessage, type Signable } from "../decode/message.ts";
+import {
+    decodeMessage,
+    messageBytes,
+    type Signable,
+} from "../decode/message.ts";
 import { decodeTypedData } from "../decode/typedData.ts";
-import { parseParams, ProviderError } from "../providerError.ts";
+import { invalidParams, parseParams, ProviderError } from "../providerError.ts";
 import {
     decodeContextOf,
     type ProviderMethod,
@@ -24,21 +29,36 @@ function requestSignature(
         wallet,
     }: Pick<ProviderRequest, "approvals" | "page" | "wallet">,
     kind: "message" | "typedData",
-    { digest, summary }: Signable,
+    { digest, refusal, summary }: Signable,
 ): Promise<unknown> {
-    return approvals.add(page, kind, summary, () => ({
-        summary,
-        async execute({ passcode }, signal) {
-            const signature = await wallet.signer.signDigest(
-                digest,
-                passcode,
-                () => {
-                    if (signal.aborted) throw withdrawnError();
-                },
-            );
-            return signature.serialized;
-        },
-    }));
+    return approvals.add(page, kind, summary, () => {
+        // The sheet still opens, so that the person learns what the site tried.
+        if (refusal) throw invalidParams(refusal);
+        return {
+            summary,
+            async execute({ passcode }, signal) {
+                const signature = await wallet.signer.signDigest(
+                    digest,
+                    passcode,
+                    () => {
+                        if (signal.aborted) throw withdrawnError();
+                    },
+                );
+                return signature.serialized;
+            },
+        };
+    });
+}
+
+/** It uses no key, so it needs no connection. */
+function recoverSigner({ params }: ProviderRequest): string {
+    const [data, signature] = parseParams(messageParams, params);
+    const bytes = messageBytes(data);
+    try {
+        return verifyMessage(bytes, signature).toLowerCase();
+    } catch {
+        throw invalidParams("The signature is not valid.");
+    }
 }
 
 function signMessage(request: ProviderRequest): Promise<unknown> {
@@ -63,6 +83,7 @@ function signTypedData(request: ProviderRequest): Promise<unknown> {
 }
 
 export const signingMethods: Record<string, ProviderMethod> = {
+    personal_ecRecover: recoverSigner,
     personal_sign: signMessage,
     // Whatever version 3 can express, version 4 hashes the same way.
     eth_signTypedData_v3: signTypedData,
