@@ -23,6 +23,7 @@ catalog:
     "@fastify/static": ^11.0.0
     "@fastify/websocket": ^11.3.8
     "@foundry-rs/anvil": 1.7.1
+    "@metamask/sdk": 0.33.1
     "@metamask/test-dapp": ^9.9.0
     "@noble/ciphers": ^2.5.0
     "@noble/curves": ^2.5.2
@@ -30,6 +31,7 @@ catalog:
     "@noble/post-quantum": ^0.8.2
     "@notifee/react-native": ^9.1.8
     "@playwright/test": ^1.66.1
+    "@rainbow-me/rainbowkit": 2.2.11
     "@react-native-async-storage/async-storage": 2.2.0
     "@react-native/jest-preset": 0.88.2
     "@react-navigation/bottom-tabs": ^7.24.0
@@ -38,6 +40,7 @@ catalog:
     "@reduxjs/toolkit": ^2.17.0
     "@scure/base": ^2.5.1
     "@shopify/flash-list": ~2.3.2
+    "@tanstack/react-query": ^5.109.2
     "@testing-library/react-native": ^14.2.0
     "@types/better-sqlite3": ^9.6.0
     "@types/node": ^24.19.5
@@ -125,12 +128,23 @@ catalog:
     typescript-eslint: ^8.80.0
     viem: ^2.58.15
     vitest: ^5.1.2
+    wagmi: 3.4.2
     ws: ^8.23.4
     zod: ^4.7.3
 
 minimumReleaseAgeExclude:
     - babel-preset-expo@58.0.33
     - zod@4.7.3
+
+overrides:
+    # Only tests use MetaMask's SDK, in a browser. These native add-ons would be linked to every copy of ws.
+    "@metamask/sdk-communication-layer>bufferutil": "-"
+    "@metamask/sdk-communication-layer>utf-8-validate": "-"
+
+peerDependencyRules:
+    allowedVersions:
+        # wagmi 3.4 has the MetaMask connector of wagmi 2, and does not install every other wallet's SDK with it.
+        "@rainbow-me/rainbowkit>wagmi": "3.4"
 
 patchedDependencies:
     expo-sqlite@58.0.20: patches/expo-sqlite@58.0.20.patch
