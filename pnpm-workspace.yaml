@@ -39,6 +39,7 @@ catalog:
     "@react-navigation/native-stack": ^7.22.0
     "@reduxjs/toolkit": ^2.17.0
     "@scure/base": ^2.5.1
+    "@scure/bip39": ^2.5.0
     "@shopify/flash-list": ~2.3.2
     "@tanstack/react-query": ^5.109.2
     "@testing-library/react-native": ^14.2.0
