@@ -50,7 +50,7 @@ export class Cast implements AsyncDisposable {
             displayName: this.markers.mark(`${name}'s name`),
         });
         this.keys.push(
-            secret(`${name}'s phrase`, phrase, parsePhrase(phrase)),
+            secret(`${name}'s phrase`, phrase, parsePhrase(phrase).entropy),
             secret(`${name}'s private keys`, accountSecret, chat.secret),
             hexSecret(
                 `${name}'s wallet key`,

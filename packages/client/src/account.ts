@@ -3,6 +3,7 @@ import { toHex } from "@ecmw/crypto";
 import type { Database } from "./core/database/index.ts";
 import type { ClientConfig, Platform } from "./core/platform.ts";
 import type { PushGateway } from "./core/push/index.ts";
+import type { Vault } from "./core/vault/index.ts";
 
 import { Browser } from "./browser/index.ts";
 import { Communities } from "./communities/index.ts";
@@ -25,7 +26,6 @@ import {
 import { Sync } from "./core/sync/index.ts";
 import { Tasks } from "./core/tasks/index.ts";
 import { Http, Socket } from "./core/transport/index.ts";
-import { type Vault, vaultSigner } from "./core/vault/index.ts";
 import { Devices, HistoryTransfer, PairingHost } from "./devices/index.ts";
 import { Messenger } from "./direct/index.ts";
 import {
@@ -40,8 +40,8 @@ import { Settings, sharedSettingsIn } from "./settings/index.ts";
 import {
     ChatPayments,
     GatewayClient,
-    Wallet,
-    walletTokens,
+    type Wallet,
+    Wallets,
 } from "./wallet/index.ts";
 
 interface Deps {
@@ -91,7 +91,7 @@ export class Account {
     readonly tasks: Tasks;
     readonly timers: DisappearingTimers;
     readonly vault: Vault;
-    readonly wallet: Wallet;
+    readonly wallets: Wallets;
 
     constructor({ config, db, gateway, onFault, platform, self, vault }: Deps) {
         const { clock, deviceName, notifier, primitives } = platform;
@@ -297,20 +297,24 @@ export class Account {
             http,
         });
 
-        const wallet = (this.wallet = new Wallet({
-            address: self.address,
-            network: config.network,
-            signer: vaultSigner(vault),
+        const wallets = (this.wallets = new Wallets({
             clock,
             db,
             gateway: new GatewayClient(http),
+            network: config.network,
+            primitives,
+            self,
+            sync,
             tasks,
+            vault,
         }));
-        sync.register(walletTokens);
-        wallet.setCurrency(settings.values.currency);
-        settings.watch(({ currency }) => wallet.setCurrency(currency));
-        socket.on("ready", () => wallet.pollNow());
-        socket.on("close", () => wallet.pollNow());
+        wallets.onEach((wallet) => {
+            wallet.setCurrency(settings.values.currency);
+            settings.watch(({ currency }) => wallet.setCurrency(currency));
+        });
+        const pollWallets = (): void =>
+            wallets.all.forEach((wallet) => wallet.pollNow());
+        socket.on("ready", pollWallets).on("close", pollWallets);
         this.chatPayments = new ChatPayments({
             addressProof: self.addressProof,
             chats,
@@ -320,7 +324,7 @@ export class Account {
             primitives,
             serverNow: () => http.serverNow(),
             tasks,
-            wallet,
+            wallet: wallets.first,
         });
         this.browser = new Browser({
             clock,
@@ -328,8 +332,13 @@ export class Account {
             sync,
             tasks,
             testSiteUrl: config.testSiteUrl,
-            wallet,
+            wallet: wallets.first,
         });
+    }
+
+    /** The account that the Wallet tab shows. */
+    get wallet(): Wallet {
+        return this.wallets.selected;
     }
 
     async close(): Promise<void> {

@@ -16,10 +16,11 @@ import {
     startDoorbell,
 } from "./core/push/index.ts";
 import { countingLink, Http } from "./core/transport/index.ts";
-import { Vault } from "./core/vault/index.ts";
+import { type RecoveryPhrase, Vault } from "./core/vault/index.ts";
 import {
     Installation,
     PairingGuest,
+    type RestorePreview,
     type StoredStatus,
 } from "./devices/index.ts";
 import { expandSelf, selfRecord } from "./identity/index.ts";
@@ -27,11 +28,12 @@ import { expandSelf, selfRecord } from "./identity/index.ts";
 /** "outdated": a newer release saved the data. */
 export type ClientStatus = "loading" | "outdated" | "unlocked" | StoredStatus;
 
-export interface SetUpOptions {
+export interface SetUpOptions extends RecoveryPhrase {
     passcode: string;
-    phrase: string;
-    /** Needed unless the device is empty. It erases the chats and the seed that were here. */
-    replace?: boolean;
+    /** The person typed the phrase, so the wallet looks for its used accounts. */
+    isRestore?: boolean | undefined;
+    /** Needed unless the device is empty. It erases the chats and the seed that were here, unless they are this phrase's. */
+    replace?: boolean | undefined;
 }
 
 /** The whole app without a screen. Call `open` first. */
@@ -112,11 +114,6 @@ export class Client extends EventEmitter<{
         return generatePhrase(this.platform.primitives);
     }
 
-    /** Whether a phrase is the one whose seed this device holds. Null when it holds none. */
-    holdsPhrase(phrase: string): Promise<boolean | null> {
-        return this.#installation.holdsPhrase(phrase);
-    }
-
     lock(): Promise<void> {
         return this.#mutex(async () => {
             if (!this.#account) return;
@@ -166,29 +163,47 @@ export class Client extends EventEmitter<{
             deviceName,
             http: this.http,
             primitives,
-            setUp: async (passcode, phrase, sealed) => {
-                await this.setUp({ passcode, phrase });
+            setUp: async (passcode, recovery, sealed) => {
+                await this.setUp({ ...recovery, passcode });
                 this.#account?.devices.receiveHistory(sealed);
             },
         });
     }
 
+    previewRestore(recovery: RecoveryPhrase): Promise<RestorePreview> {
+        return this.#installation.previewRestore(recovery);
+    }
+
     /** Starts again from the seed that a removed or damaged device still holds. */
     async rejoin(passcode: string): Promise<void> {
         await this.setUp({
+            ...(await this.vault.revealPhrase(passcode)),
             passcode,
-            phrase: await this.vault.revealPhrase(passcode),
             replace: true,
         });
     }
 
     /** Creates or restores the identity on this device and unlocks it. It needs no network. */
-    setUp({ passcode, phrase, replace = false }: SetUpOptions): Promise<void> {
+    setUp({
+        isRestore = false,
+        passcode,
+        replace = false,
+        ...recovery
+    }: SetUpOptions): Promise<void> {
         return this.#mutex(async () => {
             if (this.#status === "outdated") throw new NewerFormatError();
             if (this.#status !== "empty" && !replace)
                 throw new InputError("This device already holds an identity.");
-            const install = await this.#installation.prepare(phrase, passcode);
+            const install = await this.#installation.prepare(
+                recovery,
+                passcode,
+                {
+                    findAccounts: isRestore,
+                    keepDatabase:
+                        this.#status === "locked" ||
+                        this.#status === "unlocked",
+                },
+            );
             await this.#leave(this.#account ? "loading" : this.#status);
             try {
                 this.#enter(await install());

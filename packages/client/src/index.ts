@@ -5,6 +5,7 @@ export * from "./core/names.ts";
 export * from "./core/platform.ts";
 
 export { networkLink } from "./core/transport/index.ts";
+export type { RecoveryPhrase, VaultState } from "./core/vault/index.ts";
 export {
     noblePrimitives,
     type NodeCryptoApi,

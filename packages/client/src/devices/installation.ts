@@ -1,16 +1,23 @@
 import { accountHash, toHex } from "@ecmw/crypto";
 import {
     deriveIdentity,
+    deriveWalletKey,
     type IdentityKeys,
+    type Mnemonic,
     parsePhrase,
 } from "@ecmw/crypto/identity";
 
 import type { Platform } from "../core/platform.ts";
-import type { Vault } from "../core/vault/index.ts";
+import type {
+    RecoveryPhrase,
+    Vault,
+    VaultRecord,
+} from "../core/vault/index.ts";
 
 import { Database, Storage } from "../core/database/index.ts";
 import { pacer } from "../core/tasks/index.ts";
 import { createSelf, selfRecord } from "../identity/index.ts";
+import { candidateAccounts, deriveAccounts } from "../wallet/index.ts";
 
 const DEVICE_META = "device";
 
@@ -19,6 +26,20 @@ const DEVICE_META = "device";
  * - "removed": another device took this one off the account. Only the encrypted seed is left.
  */
 export type StoredStatus = "damaged" | "empty" | "locked" | "removed";
+
+export interface RestorePreview {
+    /** The first account's. */
+    address: string;
+    /** Whether it is the phrase whose seed this device holds. Null when it holds none. */
+    isSameIdentity: boolean | null;
+}
+
+interface InstallOptions {
+    /** The phrase may have been used in another wallet, so its further accounts are worth a look. */
+    findAccounts: boolean;
+    /** The database here is sound. */
+    keepDatabase: boolean;
+}
 
 type InstallationPlatform = Pick<Platform, "clock" | "database" | "primitives">;
 
@@ -50,11 +71,18 @@ export class Installation {
         await this.#vault.erase();
     }
 
-    /** Whether a phrase is the one whose seed this device holds. Null when it holds none. */
-    async holdsPhrase(phrase: string): Promise<boolean | null> {
-        const entropy = parsePhrase(phrase);
+    /** What restoring from a phrase would do here. It changes nothing. */
+    async previewRestore({
+        phrase,
+        passphrase,
+    }: RecoveryPhrase): Promise<RestorePreview> {
+        const { account, keys } = await this.#derive(
+            parsePhrase(phrase, passphrase),
+        );
+        const { address } = deriveWalletKey(keys.walletRoot, 0);
+        wipeKeys(keys);
         const { owner } = this.#vault;
-        return owner && owner.account === (await this.#derive(entropy)).account;
+        return { address, isSameIdentity: owner && owner.account === account };
     }
 
     async open(): Promise<void> {
@@ -75,37 +103,82 @@ export class Installation {
         return db;
     }
 
-    /** Makes an identity's keys for this device, and changes nothing. The returned function erases what is here and saves them. */
+    /**
+     * Makes an identity's keys for this device, and changes nothing. The returned function saves them.
+     * It erases what is here, unless that is this identity's database and the phrase can open it.
+     */
     async prepare(
-        phrase: string,
+        { phrase, passphrase }: RecoveryPhrase,
         passcode: string,
+        { findAccounts, keepDatabase }: InstallOptions,
     ): Promise<() => Promise<Database>> {
         const { clock, primitives } = this.#platform;
-        const entropy = parsePhrase(phrase);
-        const { account, keys } = await this.#derive(entropy);
-        const earlier =
-            this.#vault.owner?.account === account
-                ? this.#vault.owner.deviceId
-                : await this.#storage.readMeta(DEVICE_META);
-        const self = createSelf(primitives, keys, clock.now(), earlier ?? null);
-        const databaseKey = primitives.randomBytes(32);
-        const record = await this.#vault.wrap(
-            passcode,
-            { account, deviceId: self.device.id },
-            { entropy, walletKey: keys.walletKey },
-            databaseKey,
-        );
-        entropy.fill(0);
-        keys.walletKey.fill(0);
-        return async () => {
-            // The old seed is overwritten last, so a failure on the way never costs it.
-            await this.#storage.erase();
-            const db = await this.openDatabase(databaseKey);
-            await db.transact((tx) => tx.put(selfRecord, self));
-            await this.#storage.writeMeta(DEVICE_META, self.device.id);
-            await this.#vault.install(record);
-            return db;
-        };
+        const vault = this.#vault;
+        const mnemonic = parsePhrase(phrase, passphrase);
+        const { account, keys } = await this.#derive(mnemonic);
+        const earlier = vault.owner?.account === account ? vault.owner : null;
+        const wrap = (
+            deviceId: string,
+            databaseKey: Uint8Array,
+        ): Promise<VaultRecord> =>
+            vault.wrap(
+                passcode,
+                { account, deviceId },
+                {
+                    databaseKey,
+                    seed: { mnemonic, walletRoot: keys.walletRoot },
+                },
+                keys.recoveryKey,
+            );
+        try {
+            const recovered =
+                earlier &&
+                keepDatabase &&
+                (await vault.recoverDatabaseKey(keys.recoveryKey));
+            if (recovered) {
+                const record = await wrap(earlier.deviceId, recovered);
+                return async () => {
+                    await vault.install(record);
+                    return this.openDatabase(recovered);
+                };
+            }
+
+            const replaces =
+                earlier?.deviceId ??
+                (await this.#storage.readMeta(DEVICE_META));
+            const self = createSelf(
+                primitives,
+                keys,
+                clock.now(),
+                replaces ?? null,
+            );
+            const candidates = findAccounts
+                ? await deriveAccounts(
+                      this.#platform,
+                      keys.walletRoot,
+                      keys.chat.publicKey,
+                      1,
+                  )
+                : [];
+            const databaseKey = primitives.randomBytes(32);
+            const record = await wrap(self.device.id, databaseKey);
+            return async () => {
+                // The old seed is overwritten last, so a failure on the way never costs it.
+                await this.#storage.erase();
+                const db = await this.openDatabase(databaseKey);
+                await db.transact((tx) => {
+                    tx.put(selfRecord, self);
+                    for (const candidate of candidates)
+                        tx.put(candidateAccounts, candidate);
+                });
+                await this.#storage.writeMeta(DEVICE_META, self.device.id);
+                await vault.install(record);
+                return db;
+            };
+        } finally {
+            mnemonic.entropy.fill(0);
+            wipeKeys(keys);
+        }
     }
 
     scrub(): Promise<void> {
@@ -127,13 +200,18 @@ export class Installation {
     }
 
     async #derive(
-        entropy: Uint8Array,
+        mnemonic: Mnemonic,
     ): Promise<{ account: string; keys: IdentityKeys }> {
         const { clock, primitives } = this.#platform;
-        const keys = await deriveIdentity(primitives, entropy, pacer(clock));
+        const keys = await deriveIdentity(primitives, mnemonic, pacer(clock));
         return {
             account: toHex(accountHash(primitives, keys.chat.publicKey)),
             keys,
         };
     }
+}
+
+function wipeKeys({ recoveryKey, walletRoot }: IdentityKeys): void {
+    recoveryKey.fill(0);
+    walletRoot.fill(0);
 }

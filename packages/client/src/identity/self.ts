@@ -26,6 +26,7 @@ const pairOf = (publicBytes: number): z.ZodType<KeyPair> =>
 const storedSchema = z.object({
     /** The root of sync and community secrets. */
     accountSecret: bytesOf(32),
+    /** The first wallet account's. */
     address: z.string(),
     addressProof: bytesOf(65),
     chat: pairOf(65),
@@ -64,14 +65,16 @@ export function createSelf(
     now: number,
     replacesDevice: null | string,
 ): StoredSelf {
+    const { address, proof } = proveAddress(
+        primitives,
+        keys.walletRoot,
+        0,
+        keys.chat.publicKey,
+    );
     return {
         accountSecret: keys.accountSecret,
-        address: keys.address,
-        addressProof: proveAddress(
-            primitives,
-            keys.walletKey,
-            keys.chat.publicKey,
-        ),
+        address,
+        addressProof: proof,
         chat: keys.chat,
         createdAt: now,
         device: {

@@ -1,3 +1,5 @@
+export { deriveAccounts } from "./accounts/discovery.ts";
+export { candidateAccounts } from "./accounts/records.ts";
 export type { Activity, Movement } from "./activity/activity.ts";
 export * from "./assets/fiat.ts";
 export { actionOf, type CallAction, spendingOf } from "./calldata/action.ts";
@@ -10,7 +12,6 @@ export * from "./input/amount.ts";
 export * from "./input/card.ts";
 export { nameOfChain } from "./input/chains.ts";
 export * from "./input/paymentLink.ts";
-export { walletTokens } from "./records.ts";
 export type { PreparedTransaction } from "./send/review.ts";
 export type { Consent } from "./send/transactionSender.ts";
 export type { Warning } from "./send/warnings.ts";
@@ -29,6 +30,7 @@ export {
 } from "./trade/swaps.ts";
 export * from "./view.ts";
 export { Wallet } from "./wallet.ts";
+export * from "./wallets.ts";
 export {
     type Asset,
     type Card,

@@ -8,7 +8,7 @@ import {
     requestTestFunds,
 } from "@ecmw/wire/chain";
 
-import type { Collection, Database, Resident } from "../core/database/index.ts";
+import type { Database, Resident } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
 import type { Tasks } from "../core/tasks/index.ts";
 import type { WalletSigner } from "../core/walletSigner.ts";
@@ -51,8 +51,9 @@ interface Deps {
     address: string;
     network: Network;
     signer: WalletSigner;
+    /** Keeps its records apart from those of other wallets in the database. 0 by default. */
+    accountIndex?: number;
     clock: Clock;
-    /** Records are keyed by chain and not by address, so one database holds one wallet. */
     db: Database;
     gateway: GatewayClient;
     tasks: Tasks;
@@ -94,12 +95,18 @@ export class Wallet extends EventEmitter<{ change: [] }> {
         const storeOf = <Value>(
             collection: Resident<ChainScoped<Value>>,
         ): ChainScopedStore<Value> =>
-            new ChainScopedStore(db, network.chainId, collection);
+            new ChainScopedStore(
+                db,
+                network.chainId,
+                collection,
+                deps.accountIndex,
+            );
         const onChange = (): void => this.invalidateView();
         const readState = (): Promise<SendState> => this.#readSendState();
         const records = storeOf(transactionRecords);
         const tokens = new Tokens({
-            added: storeOf(walletTokens),
+            // All accounts follow the same tokens.
+            added: new ChainScopedStore(db, network.chainId, walletTokens),
             address,
             gateway,
             network,
@@ -172,12 +179,10 @@ export class Wallet extends EventEmitter<{ change: [] }> {
             this.invalidateView();
             this.pollNow();
         });
-        const polled: Collection[] = [transactionRecords, walletOrders];
-        for (const collection of polled) {
-            db.watch(collection, (changes) => {
+        for (const store of [records, storeOf(walletOrders)]) {
+            store.watch((hasNew) => {
                 this.invalidateView();
-                if (changes.some(({ before }) => !before))
-                    this.#poller.pollLater();
+                if (hasNew) this.#poller.pollLater();
             });
         }
         this.pollNow();

@@ -4,21 +4,32 @@ import type { Primitives } from "../primitives/types.ts";
 
 import { orNull } from "../bytes.ts";
 import { digest } from "../label.ts";
+import { deriveWalletKey } from "./keys.ts";
 import { prepareWalletCurve, signWithWallet } from "./walletCurve.ts";
 
 // No Ethereum signing method produces this digest, so a site cannot obtain a proof.
 const LABEL = "wallet address";
 
-/** The wallet key's statement that it belongs with this chat key. */
+/** An account's address, with its key's statement that it belongs with a chat key. */
+export interface ProvenAddress {
+    /** With its checksum. */
+    address: string;
+    proof: Uint8Array;
+}
+
 export function proveAddress(
     primitives: Primitives,
-    walletKey: Uint8Array,
+    walletRoot: Uint8Array,
+    index: number,
     chatKey: Uint8Array,
-): Uint8Array {
-    return getBytes(
-        signWithWallet(walletKey, digest(primitives, LABEL, chatKey))
-            .serialized,
+): ProvenAddress {
+    const { address, secret } = deriveWalletKey(walletRoot, index);
+    const { serialized } = signWithWallet(
+        secret,
+        digest(primitives, LABEL, chatKey),
     );
+    secret.fill(0);
+    return { address, proof: getBytes(serialized) };
 }
 
 export function verifyAddress(

@@ -3,44 +3,44 @@ import { getBytes, HDNodeWallet } from "ethers";
 import type { Primitives } from "../primitives/types.ts";
 import type { KeyPair } from "../signatures.ts";
 
-import { utf8 } from "../bytes.ts";
+import { fromUtf8, utf8 } from "../bytes.ts";
 import { derive } from "../label.ts";
-import { phraseOf } from "./phrase.ts";
+import { type Mnemonic, phraseOf } from "./phrase.ts";
 import { prepareWalletCurve } from "./walletCurve.ts";
 
-const WALLET_PATH = "m/44'/60'/0'/0/0";
+/** BIP-44. Its children are the accounts, numbered as other wallets number them. */
+const WALLET_ROOT_PATH = "m/44'/60'/0'/0";
 /** EIP-1581: hardened apart from the wallet, so neither public key leads to the other. */
 const CHAT_PATH = "m/43'/60'/1581'/0'/0";
 
 export interface IdentityKeys {
     /** The root of sync and community secrets. It comes from the seed, never from the chat key. */
     accountSecret: Uint8Array;
-    address: string;
     chat: KeyPair;
-    walletKey: Uint8Array;
+    /** Wraps the database key, so that the phrase can replace a forgotten passcode. It is never stored. */
+    recoveryKey: Uint8Array;
+    /** The BIP-32 extended key that every wallet key derives from. */
+    walletRoot: Uint8Array;
 }
 
-/** BIP-39's seed. The app's passphrase is always empty. */
-function seedOf(
-    primitives: Primitives,
-    entropy: Uint8Array,
-    passphrase = "",
-): Promise<Uint8Array> {
-    return primitives.pbkdf2Sha512(
-        utf8(phraseOf(entropy)),
-        utf8(`mnemonic${passphrase}`),
-        2048,
-        64,
-    );
+export interface WalletKey {
+    /** With its checksum. */
+    address: string;
+    secret: Uint8Array;
 }
 
 /** Each step of a path is curve work, so `yieldToUi` is awaited between them. */
 export async function deriveIdentity(
     primitives: Primitives,
-    entropy: Uint8Array,
+    mnemonic: Mnemonic,
     yieldToUi?: () => Promise<void>,
 ): Promise<IdentityKeys> {
-    const seed = await seedOf(primitives, entropy);
+    const seed = await primitives.pbkdf2Sha512(
+        utf8(phraseOf(mnemonic)),
+        utf8(`mnemonic${mnemonic.passphrase.normalize("NFKD")}`),
+        2048,
+        64,
+    );
     prepareWalletCurve();
     await yieldToUi?.();
     const root = HDNodeWallet.fromSeed(seed);
@@ -52,15 +52,28 @@ export async function deriveIdentity(
         }
         return node;
     };
-    const wallet = await follow(WALLET_PATH);
+    const walletRoot = await follow(WALLET_ROOT_PATH);
     const chat = (await follow(CHAT_PATH)).signingKey;
     return {
         accountSecret: derive(primitives, seed, "account secret"),
-        address: wallet.address,
         chat: {
             publicKey: getBytes(chat.publicKey),
             secret: getBytes(chat.privateKey),
         },
-        walletKey: getBytes(wallet.privateKey),
+        recoveryKey: derive(primitives, seed, "vault recovery"),
+        walletRoot: utf8(walletRoot.extendedKey),
     };
+}
+
+/** The key of the account with this index, counted from 0. */
+export function deriveWalletKey(
+    walletRoot: Uint8Array,
+    index: number,
+): WalletKey {
+    prepareWalletCurve();
+    const root = HDNodeWallet.fromExtendedKey(
+        fromUtf8(walletRoot),
+    ) as HDNodeWallet;
+    const { address, privateKey } = root.deriveChild(index);
+    return { address, secret: getBytes(privateKey) };
 }

@@ -7,9 +7,10 @@ const CLIENT_METHODS = {
     deleteAccount: true,
     erase: true,
     generatePhrase: true,
-    holdsPhrase: true,
+
     networkChanged: true,
     pair: true,
+    previewRestore: true,
     rejoin: true,
     setUp: true,
     unlock: true,
@@ -70,6 +71,13 @@ const ACCOUNT_METHODS = {
         send: true,
         swaps: { plan: true },
         tokens: { add: true, inspect: true, remove: true },
+        watch: true,
+    },
+    wallets: {
+        add: true,
+        findUsed: true,
+        rename: true,
+        select: true,
         watch: true,
     },
 } as const satisfies Allowlist<Account>;

@@ -2,15 +2,16 @@ import type { Mirror } from "../shared/command.ts";
 
 import { walletSlice } from "./slice.ts";
 
-export const mirrorWallet: Mirror = ({ chatPayments, wallet }, dispatch) => {
+export const mirrorWallet: Mirror = ({ chatPayments, wallets }, dispatch) => {
     const publish = (): void =>
         void dispatch(
             walletSlice.actions.changed({
-                ...wallet.view,
+                ...wallets.selected.view,
+                ...wallets.view,
                 ...chatPayments.view,
             }),
         );
-    wallet.on("change", publish);
+    wallets.on("change", publish);
     publish();
-    return () => void wallet.off("change", publish);
+    return () => void wallets.off("change", publish);
 };

@@ -1,10 +1,14 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import type { ChatPaymentsView, WalletView } from "@ecmw/client/wallet";
+import type {
+    ChatPaymentsView,
+    WalletsView,
+    WalletView,
+} from "@ecmw/client/wallet";
 
 import { LockedError } from "@ecmw/client";
 
-type WalletSliceState = ChatPaymentsView & WalletView;
+type WalletSliceState = ChatPaymentsView & WalletsView & WalletView;
 
 export const walletSlice = createSlice({
     name: "wallet",

@@ -38,7 +38,8 @@ export function RestoreScreen({
             proceed();
             return;
         }
-        const same = await client.holdsPhrase(text);
+        const same = (await client.previewRestore({ phrase: text }))
+            .isSameIdentity;
         if (same) proceed();
         else setReplacing(same === null ? "unknown" : "another");
     });

@@ -37,7 +37,10 @@ export function ExportPhraseScreen(): ReactNode {
                     </Text>
                     <PasscodeEntry
                         onSubmit={async (passcode) =>
-                            setPhrase(await client.vault.revealPhrase(passcode))
+                            setPhrase(
+                                (await client.vault.revealPhrase(passcode))
+                                    .phrase,
+                            )
                         }
                     />
                 </>

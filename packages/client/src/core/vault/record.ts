@@ -6,11 +6,12 @@ import { bytesOf, bytesUpTo, encode, hexOf, tryDecode } from "@ecmw/wire";
 
 import { NewerFormatError } from "../errors.ts";
 
-export const VAULT_FORMAT = 1;
-const box = bytesUpTo(256);
+export const VAULT_FORMAT = 2;
+const box = bytesUpTo(1024);
 
 const recordSchema = z.object({
-    format: z.literal(VAULT_FORMAT),
+    /** Format 1 becomes 2 at the next passcode entry. */
+    format: z.literal([1, VAULT_FORMAT]),
     account: hexOf(32),
     /** The database names it too, which shows that the two belong together. */
     deviceId: hexOf(16),
@@ -22,6 +23,8 @@ const recordSchema = z.object({
     /** Null on a device that was removed from its account. */
     databaseKey: box.nullable(),
     biometricDatabaseKey: box.nullable(),
+    /** The database key under a key from the phrase. */
+    recoveryDatabaseKey: box.nullable().default(null),
 });
 export type VaultRecord = z.infer<typeof recordSchema>;
 

@@ -1,37 +1,38 @@
-import {
-    concatBytes,
-    derive,
-    fromHex,
-    labelled,
-    openBox,
-    type Primitives,
-    sealBox,
-    toHex,
-    utf8,
-} from "@ecmw/crypto";
+import { fromHex, type Primitives, toHex } from "@ecmw/crypto";
 import { phraseOf } from "@ecmw/crypto/identity";
 
 import type { Platform } from "../platform.ts";
 
+import { InputError } from "../errors.ts";
+import { pacer } from "../tasks/index.ts";
 import { Lockout } from "./lockout.ts";
 import { parsePasscode } from "./passcode.ts";
+import { formatRecord, parseRecord, type VaultRecord } from "./record.ts";
+import { type Seed, wipeSeed } from "./seed.ts";
 import {
-    formatRecord,
-    parseRecord,
-    VAULT_FORMAT,
-    type VaultRecord,
-} from "./record.ts";
+    unwrapDatabaseKey,
+    unwrapSecrets,
+    type VaultSecrets,
+    wrapDatabaseKey,
+    wrapSecrets,
+} from "./wrapping.ts";
 
 const ENTRY = "vault";
-const COST = { N: 2 ** 16, p: 1, r: 8 };
-const SEED = labelled("vault seed");
-const DATABASE_KEY = labelled("vault database key");
 
-export interface Seed {
-    entropy: Uint8Array;
-    /** Kept beside the entropy, because deriving it takes half a second on a phone. */
-    walletKey: Uint8Array;
+/** What a person keeps, to restore from. */
+export interface RecoveryPhrase {
+    phrase: string;
+    /** BIP-39's optional passphrase. */
+    passphrase?: string | undefined;
 }
+
+/**
+ * - "seedOnly": the device was removed from its account.
+ * - "unavailable": the keystore threw, which may pass.
+ * - "unreadable": its entry is no vault.
+ */
+export type VaultState =
+    "empty" | "seedOnly" | "unavailable" | "unreadable" | "whole";
 
 type VaultPlatform = Pick<
     Platform,
@@ -55,7 +56,7 @@ export class Vault {
     readonly #platform: VaultPlatform;
     readonly #primitives: Primitives;
     #record: null | VaultRecord = null;
-    #unreadable = false;
+    #problem: "unavailable" | "unreadable" | null = null;
 
     constructor(platform: VaultPlatform) {
         this.lockout = new Lockout(platform);
@@ -65,6 +66,14 @@ export class Vault {
 
     get hasBiometricUnlock(): boolean {
         return Boolean(this.#record?.biometricDatabaseKey);
+    }
+
+    /** Whether the phrase can replace the passcode and leave the database readable. */
+    get isRecoverable(): boolean {
+        return (
+            Boolean(this.#record?.recoveryDatabaseKey) ||
+            this.hasBiometricUnlock
+        );
     }
 
     /** Whose seed the vault holds, if it holds one. */
@@ -77,24 +86,22 @@ export class Vault {
         );
     }
 
-    get state(): "empty" | "seedOnly" | "unreadable" | "whole" {
-        if (!this.#record) return this.#unreadable ? "unreadable" : "empty";
+    get state(): VaultState {
+        if (!this.#record) return this.#problem ?? "empty";
         return this.#record.databaseKey ? "whole" : "seedOnly";
     }
 
     async changePasscode(current: string, next: string): Promise<void> {
-        parsePasscode(next);
-        const { databaseKey, seed } = await this.#open(current);
-        const wrapped = await this.wrap(
-            next,
-            this.#stored(),
-            seed,
-            databaseKey,
-        );
-        await this.#save({
-            ...wrapped,
-            biometricDatabaseKey: this.#stored().biometricDatabaseKey,
-        });
+        const digits = parsePasscode(next);
+        if (digits === parsePasscode(current))
+            throw new InputError(
+                "That is the passcode that you use now. Choose another.",
+            );
+        const secrets = await this.#open(current);
+        const wrapped = await wrapSecrets(this.#primitives, digits, secrets);
+        wipeSeed(secrets.seed);
+        secrets.databaseKey?.fill(0);
+        await this.#save({ ...this.#stored(), ...wrapped });
     }
 
     async disableBiometricUnlock(): Promise<void> {
@@ -109,11 +116,10 @@ export class Vault {
         await this.#platform.biometrics.write(toHex(key));
         await this.#save({
             ...this.#stored(),
-            biometricDatabaseKey: sealBox(
+            biometricDatabaseKey: wrapDatabaseKey(
                 this.#primitives,
                 key,
                 databaseKey,
-                DATABASE_KEY,
             ),
         });
     }
@@ -121,7 +127,7 @@ export class Vault {
     async erase(): Promise<void> {
         await this.#platform.keystore.delete(ENTRY);
         this.#record = null;
-        this.#unreadable = false;
+        this.#problem = null;
         await this.#forgetUnlocking();
     }
 
@@ -135,41 +141,56 @@ export class Vault {
             ...this.#stored(),
             biometricDatabaseKey: null,
             databaseKey: null,
+            recoveryDatabaseKey: null,
         });
         await this.#platform.biometrics.delete();
     }
 
     async load(): Promise<void> {
-        const stored = await this.#platform.keystore.get(ENTRY);
+        let stored: null | string;
+        try {
+            stored = await this.#platform.keystore.get(ENTRY);
+            // A vault without its count of wrong passcodes must not open.
+            await this.lockout.load();
+        } catch {
+            [this.#record, this.#problem] = [null, "unavailable"];
+            return;
+        }
         this.#record = stored === null ? null : parseRecord(stored);
-        this.#unreadable = stored !== null && !this.#record;
-        await this.lockout.load();
+        this.#problem = stored !== null && !this.#record ? "unreadable" : null;
     }
 
     async openDatabaseKey(passcode: string): Promise<Uint8Array> {
         const { databaseKey, seed } = await this.#open(passcode);
-        wipe(seed);
+        wipeSeed(seed);
         if (!databaseKey) throw new Error("This device keeps only the seed.");
         return databaseKey;
     }
 
     async openDatabaseKeyWithBiometrics(): Promise<Uint8Array> {
         this.lockout.refuseIfPaused();
-        const wrapped = this.#stored().biometricDatabaseKey;
-        if (!wrapped) throw new Error("Biometric unlock is off.");
-        const key = await this.#platform.biometrics.read();
-        const databaseKey =
-            key === null
-                ? null
-                : openBox(
-                      this.#primitives,
-                      fromHex(key),
-                      wrapped,
-                      DATABASE_KEY,
-                  );
+        if (!this.hasBiometricUnlock)
+            throw new Error("Biometric unlock is off.");
+        const databaseKey = await this.#unwrapWithBiometrics();
         if (databaseKey) return databaseKey;
         await this.disableBiometricUnlock();
         throw new BiometricsChangedError();
+    }
+
+    /** For someone who has typed this vault's phrase. A format 1 vault has no wrap for it, and only biometrics can stand in. */
+    async recoverDatabaseKey(
+        recoveryKey: Uint8Array,
+    ): Promise<null | Uint8Array> {
+        return (
+            unwrapDatabaseKey(
+                this.#primitives,
+                recoveryKey,
+                this.#stored().recoveryDatabaseKey,
+            ) ??
+            (this.hasBiometricUnlock
+                ? await this.#unwrapWithBiometrics()
+                : null)
+        );
     }
 
     /** Rejects if the passcode is wrong, which counts towards the lockout. */
@@ -177,8 +198,11 @@ export class Vault {
         return this.withSeed(passcode, () => undefined);
     }
 
-    revealPhrase(passcode: string): Promise<string> {
-        return this.withSeed(passcode, ({ entropy }) => phraseOf(entropy));
+    revealPhrase(passcode: string): Promise<RecoveryPhrase> {
+        return this.withSeed(passcode, ({ mnemonic }) => ({
+            phrase: phraseOf(mnemonic),
+            passphrase: mnemonic.passphrase,
+        }));
     }
 
     /** The one way to the seed. Its bytes are wiped when `use` ends. */
@@ -191,38 +215,31 @@ export class Vault {
         try {
             return await use(seed);
         } finally {
-            wipe(seed);
+            wipeSeed(seed);
         }
     }
 
     /** Makes a record without storing it. */
     async wrap(
         passcode: string,
-        { account, deviceId }: Owner,
-        seed: Seed,
-        databaseKey: null | Uint8Array,
+        owner: Owner,
+        secrets: VaultSecrets,
+        recoveryKey: Uint8Array,
     ): Promise<VaultRecord> {
-        const kdf = {
-            cost: COST,
-            salt: this.#primitives.randomBytes(16),
-            pepper: this.#primitives.randomBytes(32),
-        };
-        const key = await this.#wrappingKey(parsePasscode(passcode), kdf);
+        const primitives = this.#primitives;
         return {
-            format: VAULT_FORMAT,
-            account,
-            deviceId,
-            ...kdf,
-            seed: sealBox(
-                this.#primitives,
-                key,
-                concatBytes(seed.walletKey, seed.entropy),
-                SEED,
-            ),
-            databaseKey:
-                databaseKey &&
-                sealBox(this.#primitives, key, databaseKey, DATABASE_KEY),
+            ...owner,
+            ...(await wrapSecrets(
+                primitives,
+                parsePasscode(passcode),
+                secrets,
+            )),
             biometricDatabaseKey: null,
+            recoveryDatabaseKey: wrapDatabaseKey(
+                primitives,
+                recoveryKey,
+                secrets.databaseKey,
+            ),
         };
     }
 
@@ -231,32 +248,20 @@ export class Vault {
         await this.lockout.reset();
     }
 
-    #open(
-        passcode: string,
-    ): Promise<{ databaseKey: null | Uint8Array; seed: Seed }> {
+    #open(passcode: string): Promise<VaultSecrets> {
         const digits = parsePasscode(passcode);
         const record = this.#stored();
         return this.lockout.attempt(async () => {
-            const key = await this.#wrappingKey(digits, record);
-            const seed = openBox(this.#primitives, key, record.seed, SEED);
-            const databaseKey =
-                record.databaseKey &&
-                openBox(
-                    this.#primitives,
-                    key,
-                    record.databaseKey,
-                    DATABASE_KEY,
-                );
-            key.fill(0);
-            return (
-                seed && {
-                    databaseKey,
-                    seed: {
-                        entropy: seed.subarray(32),
-                        walletKey: seed.subarray(0, 32),
-                    },
-                }
+            const opened = await unwrapSecrets(
+                this.#primitives,
+                digits,
+                record,
+                pacer(this.#platform.clock),
             );
+            // A failed write must not keep the person out. The next entry tries again.
+            if (opened?.upgraded && this.#record === record)
+                await this.#save(opened.upgraded).catch(() => undefined);
+            return opened?.secrets ?? null;
         });
     }
 
@@ -273,20 +278,14 @@ export class Vault {
         return this.#record;
     }
 
-    async #wrappingKey(
-        digits: string,
-        { cost, pepper, salt }: Pick<VaultRecord, "cost" | "pepper" | "salt">,
-    ): Promise<Uint8Array> {
-        return derive(
-            this.#primitives,
-            pepper,
-            "vault",
-            await this.#primitives.scrypt(utf8(digits), salt, cost),
-        );
+    async #unwrapWithBiometrics(): Promise<null | Uint8Array> {
+        const key = await this.#platform.biometrics.read();
+        return key === null
+            ? null
+            : unwrapDatabaseKey(
+                  this.#primitives,
+                  fromHex(key),
+                  this.#stored().biometricDatabaseKey,
+              );
     }
-}
-
-function wipe({ entropy, walletKey }: Seed): void {
-    entropy.fill(0);
-    walletKey.fill(0);
 }

@@ -1,15 +1,21 @@
-import { signWithWallet } from "@ecmw/crypto/identity";
+import { deriveWalletKey, signWithWallet } from "@ecmw/crypto/identity";
 
 import type { WalletSigner } from "../walletSigner.ts";
 import type { Vault } from "./vault.ts";
 
-/** Signs with the vault's wallet key. The vault counts wrong passcodes, and wipes the key after each use. */
-export function vaultSigner(vault: Vault): WalletSigner {
+/** Signs with one account's key. The vault counts wrong passcodes, and the key is wiped after each use. */
+export function vaultSigner(
+    vault: Pick<Vault, "withSeed">,
+    index: number,
+): WalletSigner {
     return {
         signDigest: (digest, passcode, beforeSigning) =>
-            vault.withSeed(passcode, ({ walletKey }) => {
+            vault.withSeed(passcode, ({ walletRoot }) => {
                 beforeSigning?.();
-                return signWithWallet(walletKey, digest);
+                const { secret } = deriveWalletKey(walletRoot, index);
+                const signature = signWithWallet(secret, digest);
+                secret.fill(0);
+                return signature;
             }),
     };
 }

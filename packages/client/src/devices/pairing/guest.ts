@@ -2,7 +2,7 @@ import { EventEmitter } from "eventemitter3";
 
 import type { Primitives } from "@ecmw/crypto";
 
-import { phraseOf } from "@ecmw/crypto/identity";
+import { type Mnemonic, phraseOf } from "@ecmw/crypto/identity";
 import {
     channelOf,
     type PairingRequest,
@@ -12,6 +12,7 @@ import {
 
 import type { Clock } from "../../core/platform.ts";
 import type { Http } from "../../core/transport/index.ts";
+import type { RecoveryPhrase } from "../../core/vault/index.ts";
 
 import { InputError } from "../../core/errors.ts";
 import { cleanName } from "../../core/names.ts";
@@ -32,14 +33,14 @@ interface Deps {
     /** Puts the account on this device, and starts to receive its history. */
     setUp: (
         passcode: string,
-        phrase: string,
+        recovery: RecoveryPhrase,
         sealed: SealedChannel,
     ) => Promise<void>;
 }
 
 /** One pairing, on the new device. It starts by itself, and throws at once on a mistyped code. */
 export class PairingGuest extends EventEmitter<{ change: [] }> {
-    #approval: null | { entropy: Uint8Array; sealed: SealedChannel } = null;
+    #approval: null | { mnemonic: Mnemonic; sealed: SealedChannel } = null;
     readonly #deps: Deps;
     #isSettingUp = false;
     readonly #channel: PairingChannel;
@@ -69,7 +70,7 @@ export class PairingGuest extends EventEmitter<{ change: [] }> {
         // A device that was refused must not end the pairing of the device that used the code first.
         if (this.#isSettingUp || this.#state.step === "failed") return;
         this.#channel.end("cancelled");
-        this.#approval?.entropy.fill(0);
+        this.#approval?.mnemonic.entropy.fill(0);
         this.#approval = null;
     }
 
@@ -77,15 +78,19 @@ export class PairingGuest extends EventEmitter<{ change: [] }> {
     async setUp(passcode: string): Promise<void> {
         if (!this.#approval)
             throw new InputError("The other device has not approved this one.");
-        const { entropy, sealed } = this.#approval;
+        const { mnemonic, sealed } = this.#approval;
         this.#isSettingUp = true;
         try {
-            await this.#deps.setUp(passcode, phraseOf(entropy), sealed);
+            await this.#deps.setUp(
+                passcode,
+                { phrase: phraseOf(mnemonic), passphrase: mnemonic.passphrase },
+                sealed,
+            );
         } catch (error) {
             this.#isSettingUp = false;
             throw error;
         }
-        entropy.fill(0);
+        mnemonic.entropy.fill(0);
         this.#approval = null;
     }
 
@@ -99,8 +104,8 @@ export class PairingGuest extends EventEmitter<{ change: [] }> {
             deviceName: cleanName(this.#deps.deviceName),
         });
         this.#show({ step: "compare", digits: session.digits });
-        const { entropy } = await sealed.receive(seedTurn);
-        this.#approval = { entropy, sealed };
+        const { mnemonic } = await sealed.receive(seedTurn);
+        this.#approval = { mnemonic, sealed };
         this.#show({ step: "approved" });
     }
 

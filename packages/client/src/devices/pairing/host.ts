@@ -1,6 +1,7 @@
 import { EventEmitter } from "eventemitter3";
 
 import type { Primitives } from "@ecmw/crypto";
+import type { Mnemonic } from "@ecmw/crypto/identity";
 
 import {
     channelOf,
@@ -54,7 +55,7 @@ export class PairingHost extends EventEmitter<{
 }> {
     readonly #deps: Deps;
     /** Set at approval, and wiped once sent. */
-    #entropy: null | Uint8Array = null;
+    #mnemonic: Mnemonic | null = null;
     readonly #channel: PairingChannel;
     #state: HostState = { step: "opening" };
 
@@ -74,11 +75,11 @@ export class PairingHost extends EventEmitter<{
                     reason: message,
                 });
             })
-            .finally(() => this.#entropy?.fill(0));
+            .finally(() => this.#mnemonic?.entropy.fill(0));
     }
 
     get isApproved(): boolean {
-        return this.#entropy !== null;
+        return this.#mnemonic !== null;
     }
 
     get state(): HostState {
@@ -87,11 +88,14 @@ export class PairingHost extends EventEmitter<{
 
     /** Call it once the person has seen the same digits on both screens. Nothing is sent before. */
     async approve(passcode: string): Promise<void> {
-        await this.#deps.vault.withSeed(passcode, ({ entropy }) => {
+        await this.#deps.vault.withSeed(passcode, ({ mnemonic }) => {
             const state = this.#state;
             if (state.step !== "compare")
                 throw new InputError("No device is waiting for approval.");
-            this.#entropy = Uint8Array.from(entropy);
+            this.#mnemonic = {
+                ...mnemonic,
+                entropy: Uint8Array.from(mnemonic.entropy),
+            };
             this.#show({ step: "approved", deviceName: state.deviceName });
         });
     }
@@ -134,14 +138,14 @@ export class PairingHost extends EventEmitter<{
             "New device";
         this.#show({ step: "compare", deviceName, digits });
 
-        const entropy = await channel.waitFor(() => this.#entropy);
+        const mnemonic = await channel.waitFor(() => this.#mnemonic);
         if (enrolment.devices.length >= MAX_DEVICES) {
-            entropy.fill(0);
-            this.#entropy = null;
+            mnemonic.entropy.fill(0);
+            this.#mnemonic = null;
             throw channel.end("full");
         }
-        await sealed.send(seedTurn, { entropy });
-        entropy.fill(0);
+        await sealed.send(seedTurn, { mnemonic });
+        mnemonic.entropy.fill(0);
 
         // Counted while the other person chooses a passcode.
         const total = await historyTransfer.count();

@@ -4,13 +4,15 @@ import { bytesUpTo, countSchema } from "@ecmw/wire";
 import { MAX_BLOB_BYTES } from "@ecmw/wire/blobs";
 import { deviceIdSchema } from "@ecmw/wire/identity";
 
+import { mnemonicSchema } from "../../core/vault/index.ts";
+
 // What the devices say after the key exchange, in order. The code carries the format's version.
 
 /** From the new device. Opening it shows the old one that both hold the same keys. */
 export const introductionTurn = z.object({ deviceName: z.string().max(200) });
 
 /** From the old device, after the digits and the passcode. */
-export const seedTurn = z.object({ entropy: bytesUpTo(32) });
+export const seedTurn = z.object({ mnemonic: mnemonicSchema });
 
 /** From the new device, once it is on the signed list and gets new mail by itself. */
 export const enrolledTurn = z.object({ deviceId: deviceIdSchema });

@@ -65,7 +65,9 @@ test("a sixth device waits until one is evicted, and the evicted one keeps only 
     expect(
         ann.sqlite.prepare("select count(*) as count from records").get().count,
     ).toBe(0);
-    expect(await ann.client.vault.revealPhrase(PASSCODE)).toBe(ann.phrase);
+    expect((await ann.client.vault.revealPhrase(PASSCODE)).phrase).toBe(
+        ann.phrase,
+    );
     await ann.relaunch();
     expect(ann.client.status).toBe("removed");
     await ann.client.rejoin(PASSCODE);

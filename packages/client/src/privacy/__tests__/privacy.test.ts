@@ -110,7 +110,7 @@ describe("deleting the account", () => {
             others.every(({ client }) => client.status === "removed"),
         );
         expect(await isRegistered(account)).toBe(false);
-        expect(await offline.client.vault.revealPhrase(PASSCODE)).toBe(
+        expect((await offline.client.vault.revealPhrase(PASSCODE)).phrase).toBe(
             ana.phrase,
         );
     });

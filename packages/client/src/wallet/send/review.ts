@@ -21,6 +21,8 @@ import { feeWarnings, type Warning } from "./warnings.ts";
 
 /** A transaction that is ready to sign. Its action, nonce and fee are read back out of `unsigned`. */
 export interface PreparedTransaction {
+    /** The account that it was reviewed for, which the unsigned bytes do not name. */
+    from: string;
     unsigned: string;
     action: CallAction;
     nonce: number;
@@ -101,6 +103,7 @@ export function review(
         ? simulation.outcome.transfers
         : null;
     return {
+        from: state.address,
         unsigned,
         action,
         nonce: transaction.nonce,

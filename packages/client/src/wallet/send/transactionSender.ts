@@ -70,6 +70,11 @@ export class TransactionSender {
         { despiteWarnings = false, passcode, signal }: Consent,
         hooks: SendHooks = {},
     ): Promise<OwnRecord> {
+        if (prepared.from !== this.#deps.address)
+            throw new WalletError(
+                "changed",
+                "This was reviewed for another account. Nothing was sent.",
+            );
         const severe = prepared.warnings.find((warning) => warning.severe);
         if (severe && !despiteWarnings)
             throw new WalletError("unacknowledged", severe.message);

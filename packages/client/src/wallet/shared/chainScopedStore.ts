@@ -7,21 +7,24 @@ import {
     type Transaction,
 } from "../../core/database/index.ts";
 
-/** A wallet record belongs to one chain, so a build for another network never reads or resends it. */
-export interface ChainScoped<Value> {
+interface Scope {
     chainId: number;
+    /** The wallet account's index. Absent for the first account, and for what all accounts share. */
+    account?: number | undefined;
+}
+
+/** A wallet record belongs to one chain, so a build for another network never reads or resends it. */
+export interface ChainScoped<Value> extends Scope {
     key: string;
     value: Value;
 }
 
 function storageKeyOf({
+    account,
     chainId,
     key,
-}: {
-    chainId: number;
-    key: string;
-}): string {
-    return `${chainId} ${key}`;
+}: Scope & { key: string }): string {
+    return account ? `${chainId}/${account} ${key}` : `${chainId} ${key}`;
 }
 
 export function defineChainScoped<Value>(
@@ -30,6 +33,7 @@ export function defineChainScoped<Value>(
 ): Resident<ChainScoped<Value>> {
     const schema = z.object({
         chainId: z.int(),
+        account: z.int().optional(),
         key: z.string(),
         value,
     }) as z.ZodType<ChainScoped<Value>>;
@@ -41,9 +45,9 @@ export function defineChainScoped<Value>(
     });
 }
 
-/** One collection's records for one chain. */
+/** One collection's records for one chain and account. */
 export class ChainScopedStore<Value> {
-    readonly #chainId: number;
+    readonly #scope: Scope;
     readonly #collection: Resident<ChainScoped<Value>>;
     readonly #db: Database;
 
@@ -51,8 +55,12 @@ export class ChainScopedStore<Value> {
         db: Database,
         chainId: number,
         collection: Resident<ChainScoped<Value>>,
+        accountIndex = 0,
     ) {
-        this.#chainId = chainId;
+        this.#scope =
+            accountIndex === 0
+                ? { chainId }
+                : { chainId, account: accountIndex };
         this.#collection = collection;
         this.#db = db;
     }
@@ -63,14 +71,14 @@ export class ChainScopedStore<Value> {
     ): undefined | Value {
         return from.peek(
             this.#collection,
-            storageKeyOf({ chainId: this.#chainId, key }),
+            storageKeyOf({ ...this.#scope, key }),
         )?.value;
     }
 
     values(from: Pick<Transaction, "all"> = this.#db): Value[] {
         return from
             .all(this.#collection)
-            .filter(({ chainId }) => chainId === this.#chainId)
+            .filter((record) => this.#holds(record))
             .map(({ value }) => value);
     }
 
@@ -79,7 +87,7 @@ export class ChainScopedStore<Value> {
     }
 
     putIn(tx: Transaction, key: string, value: Value): void {
-        tx.put(this.#collection, { chainId: this.#chainId, key, value });
+        tx.put(this.#collection, { ...this.#scope, key, value });
     }
 
     /** Reads and writes in one step. If `change` returns undefined, nothing is written. */
@@ -109,10 +117,24 @@ export class ChainScopedStore<Value> {
 
     remove(key: string): Promise<void> {
         return this.#db.transact((tx) =>
-            tx.delete(
-                this.#collection,
-                storageKeyOf({ chainId: this.#chainId, key }),
-            ),
+            tx.delete(this.#collection, storageKeyOf({ ...this.#scope, key })),
+        );
+    }
+
+    /** Calls `listener` after this store's records have changed, and says whether one of them is new. */
+    watch(listener: (hasNew: boolean) => void): void {
+        this.#db.watch(this.#collection, (changes) => {
+            const own = changes.filter(({ after, before }) =>
+                this.#holds(after ?? before),
+            );
+            if (own.length > 0) listener(own.some(({ before }) => !before));
+        });
+    }
+
+    #holds(record: Scope | undefined): boolean {
+        return (
+            record?.chainId === this.#scope.chainId &&
+            record.account === this.#scope.account
         );
     }
 }

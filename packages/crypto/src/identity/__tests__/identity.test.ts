@@ -8,6 +8,7 @@ import {
 } from "../../index.ts";
 import {
     deriveIdentity,
+    deriveWalletKey,
     formatChatKey,
     generatePhrase,
     parseChatKey,
@@ -20,12 +21,20 @@ import {
 
 const WORDS = [...Array(11).fill("abandon"), "about"];
 const PHRASE = WORDS.join(" ");
-const keys = await deriveIdentity(primitives, parsePhrase(PHRASE));
+const english = (entropy) => phraseOf({ entropy, language: "en" });
+async function keysOf(phrase) {
+    const keys = await deriveIdentity(primitives, parsePhrase(phrase));
+    return {
+        ...keys,
+        ...proveAddress(primitives, keys.walletRoot, 0, keys.chat.publicKey),
+    };
+}
+const keys = await keysOf(PHRASE);
 const chatKey = formatChatKey(keys.chat.publicKey);
-const other = await deriveIdentity(primitives, new Uint8Array(16).fill(1));
+const other = await keysOf(english(new Uint8Array(16).fill(1)));
 
 describe("a phrase", () => {
-    const distinct = phraseOf(
+    const distinct = english(
         Uint8Array.from({ length: 16 }, (_, index) => index * 13),
     ).split(" ");
     const numbered = distinct.map((word, index) => `${index + 1}. ${word}`);
@@ -55,10 +64,10 @@ describe("a phrase", () => {
     });
 
     test("of 24 words gives the address that ethers gives", async () => {
-        const phrase = phraseOf(new Uint8Array(32).fill(9));
-        expect(
-            (await deriveIdentity(primitives, parsePhrase(phrase))).address,
-        ).toBe(HDNodeWallet.fromPhrase(phrase).address);
+        const phrase = english(new Uint8Array(32).fill(9));
+        expect((await keysOf(phrase)).address).toBe(
+            HDNodeWallet.fromPhrase(phrase).address,
+        );
     });
 
     test.each([
@@ -91,13 +100,19 @@ describe("the keys of a phrase", () => {
         expect(computeAddress(chatKey)).not.toBe(keys.address);
     });
 
+    test("give further accounts the addresses that other wallets show", () => {
+        for (const index of [1, 2, 99])
+            expect(deriveWalletKey(keys.walletRoot, index).address).toBe(
+                HDNodeWallet.fromPhrase(PHRASE, "", `m/44'/60'/0'/0/${index}`)
+                    .address,
+            );
+    });
+
     test("never change", () => {
         expect({
             account: toHex(accountHash(primitives, keys.chat.publicKey)),
             accountSecret: toHex(keys.accountSecret),
-            addressProof: toHex(
-                proveAddress(primitives, keys.walletKey, keys.chat.publicKey),
-            ),
+            addressProof: toHex(keys.proof),
             safetyNumber: safetyNumber(
                 primitives,
                 keys.chat.publicKey,
@@ -114,11 +129,7 @@ describe("the keys of a phrase", () => {
     });
 
     test("prove an address for one chat key only", () => {
-        const proof = proveAddress(
-            primitives,
-            keys.walletKey,
-            keys.chat.publicKey,
-        );
+        const { proof } = keys;
         expect(
             verifyAddress(primitives, keys.chat.publicKey, keys.address, proof),
         ).toBe(true);

@@ -5,21 +5,22 @@ import { useAccount, useAppSelector } from "@ecmw/store";
 import {
     type ChatPaymentsView,
     selectWallet,
+    type WalletsView,
     type WalletView,
 } from "@ecmw/store/wallet";
 
 /** Keeps the wallet up to date for as long as the calling screen is in front. */
 export function useWalletWatch(isEnabled: boolean): void {
-    const { wallet } = useAccount();
+    const { wallets } = useAccount();
     useFocusEffect(
         useCallback(
-            () => (isEnabled ? wallet.watch() : undefined),
-            [wallet, isEnabled],
+            () => (isEnabled ? wallets.watch() : undefined),
+            [wallets, isEnabled],
         ),
     );
 }
 
-export function useWallet(): ChatPaymentsView & WalletView {
+export function useWallet(): ChatPaymentsView & WalletsView & WalletView {
     useWalletWatch(true);
     return useAppSelector(selectWallet);
 }

@@ -50,7 +50,7 @@ test("a changed passcode replaces the old one, and biometric unlock survives it"
     await expect(phone.client.unlock(PASSCODE)).rejects.toThrow(
         "Wrong passcode",
     );
-    expect(await vault().revealPhrase("246802")).toBe(phone.phrase);
+    expect((await vault().revealPhrase("246802")).phrase).toBe(phone.phrase);
     await phone.client.unlockWithBiometrics();
     expect(phone.client.status).toBe("unlocked");
 });
@@ -69,7 +69,7 @@ test("changed biometrics turn biometric unlock off and leave the passcode", asyn
 test("the keystore's entry fits its 2 kB, and no file holds the wallet key in the clear", async () => {
     await vault().enableBiometricUnlock(PASSCODE);
     const walletKey = await vault().withSeed(PASSCODE, (seed) =>
-        Buffer.from(seed.walletKey),
+        Buffer.from(seed.walletRoot),
     );
     const { database, keystore } = phone.copyFiles();
     expect(keystore.get("vault").length).toBeLessThan(2048);
@@ -181,7 +181,9 @@ describe("half a vault", () => {
             ...phone.copyFiles(),
             database: emptyDatabase(),
         });
-        expect(await vault().revealPhrase(PASSCODE)).toBe(phone.phrase);
+        expect((await vault().revealPhrase(PASSCODE)).phrase).toBe(
+            phone.phrase,
+        );
     });
 });
 
@@ -191,9 +193,9 @@ test("a forgotten passcode is replaced by restoring, and a bad phrase changes no
         Array.from({ length: 5 }, () => phone.client.unlock(WRONG)),
     );
     expect([
-        await phone.client.holdsPhrase(phone.phrase),
-        await phone.client.holdsPhrase(OTHER_PHRASE),
-    ]).toEqual([true, false]);
+        await phone.client.previewRestore({ phrase: phone.phrase }),
+        await phone.client.previewRestore({ phrase: OTHER_PHRASE }),
+    ]).toMatchObject([{ isSameIdentity: true }, { isSameIdentity: false }]);
     const before = phone.copyFiles().database;
     await expect(
         phone.client.setUp({
@@ -209,7 +211,7 @@ test("a forgotten passcode is replaced by restoring, and a bad phrase changes no
         phrase: phone.phrase,
         replace: true,
     });
-    expect(await vault().revealPhrase("246802")).toBe(phone.phrase);
+    expect((await vault().revealPhrase("246802")).phrase).toBe(phone.phrase);
 });
 
 test.each([
@@ -222,7 +224,7 @@ test.each([
             );
             phone.keystore.set(
                 "vault",
-                Buffer.from(encode({ ...record, format: 2 })).toString(
+                Buffer.from(encode({ ...record, format: 3 })).toString(
                     "base64",
                 ),
             );

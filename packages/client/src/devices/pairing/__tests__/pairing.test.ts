@@ -114,7 +114,9 @@ test("a new device gets the account, its contacts and its history, and then new 
     expect(sides.guest.state.digits).toMatch(/^\d{6}$/);
     await finish(sides);
 
-    expect(await fresh.client.vault.revealPhrase(PASSCODE)).toBe(old.phrase);
+    expect((await fresh.client.vault.revealPhrase(PASSCODE)).phrase).toBe(
+        old.phrase,
+    );
     expect(await fresh.texts(friend)).toEqual(["Mine", "Read", "Unread"]);
     expect(fresh.account.history.conversation(friend.chatKey).unreadCount).toBe(
         1,
@@ -211,7 +213,7 @@ test("nothing follows the key exchange until the right passcode, and the server 
     );
     const { secret } = parsePairingCode(nodePrimitives, sides.code);
     for (const hidden of [
-        parsePhrase(old.phrase),
+        parsePhrase(old.phrase).entropy,
         secret,
         Buffer.from(secret).toString("hex"),
         "New phone",

@@ -1,0 +1,322 @@
+import { EventEmitter } from "eventemitter3";
+
+import type { Primitives } from "@ecmw/crypto";
+import type { Network } from "@ecmw/wire/chain";
+
+import { mutex } from "@ecmw/wire";
+
+import type { Clock } from "../core/platform.ts";
+import type { Sync } from "../core/sync/index.ts";
+import type { Job, Tasks } from "../core/tasks/index.ts";
+import type { Self } from "../identity/index.ts";
+import type { GatewayClient } from "./shared/gatewayClient.ts";
+
+import { type Database, ONLY } from "../core/database/index.ts";
+import { InputError } from "../core/errors.ts";
+import { parseName } from "../core/names.ts";
+import { type Vault, vaultSigner } from "../core/vault/index.ts";
+import { deriveAccounts, GAP_LIMIT, isUsed } from "./accounts/discovery.ts";
+import {
+    candidateAccounts,
+    MAX_WALLET_ACCOUNTS,
+    selectedAccount,
+    type WalletAccount,
+    walletAccounts,
+} from "./accounts/records.ts";
+import { walletTokens } from "./records.ts";
+import { WalletError } from "./shared/errors.ts";
+import { totalValueOf } from "./view.ts";
+import { Wallet } from "./wallet.ts";
+
+export interface AccountSummary {
+    address: string;
+    name: string;
+    /** As of the last time that this account's balances were read. */
+    total: null | number;
+    hasFunds: boolean;
+}
+
+export interface WalletsView {
+    /** In the order of their paths. */
+    accounts: AccountSummary[];
+    /** A restored phrase's further accounts have yet to be looked up. */
+    isFindingAccounts: boolean;
+}
+
+interface Deps {
+    clock: Clock;
+    db: Database;
+    gateway: GatewayClient;
+    network: Network;
+    primitives: Primitives;
+    self: Pick<Self, "address" | "addressProof" | "chat">;
+    sync: Sync;
+    tasks: Tasks;
+    vault: Pick<Vault, "withSeed">;
+}
+
+/** The accounts of the recovery phrase, each with a `Wallet`. "change" is also emitted when one of those changes. */
+export class Wallets extends EventEmitter<{ change: [] }> {
+    /** The account that every wallet of this phrase starts with. */
+    readonly first: Wallet;
+    readonly #byIndex = new Map<number, Wallet>();
+    readonly #deps: Deps;
+    readonly #discovery: Job;
+    readonly #mutex = mutex();
+    readonly #setUps: ((wallet: Wallet) => void)[] = [];
+    #unwatchSelected: (() => void) | undefined;
+    #watchers = 0;
+
+    constructor(deps: Deps) {
+        super();
+        this.#deps = deps;
+        const { db, self, sync, tasks } = deps;
+        sync.register(walletTokens);
+        sync.register(walletAccounts);
+        this.#discovery = tasks.job(() =>
+            this.#checkCandidates().catch((error: unknown) => {
+                // The wallet's view shows a server on the wrong network, and the next watch looks again.
+                if (!(error instanceof WalletError)) throw error;
+            }),
+        );
+        this.first = this.#open({ address: self.address, index: 0 });
+        this.#openNew();
+        db.watch(walletAccounts, () => {
+            this.#openNew();
+            for (const wallet of this.all) wallet.invalidateView();
+            this.emit("change");
+        });
+        db.watch(selectedAccount, () => {
+            this.#followSelected();
+            this.emit("change");
+        });
+        db.watch(candidateAccounts, () => this.emit("change"));
+    }
+
+    get all(): Wallet[] {
+        return [...this.#byIndex]
+            .sort(([a], [b]) => a - b)
+            .map(([, wallet]) => wallet);
+    }
+
+    get selected(): Wallet {
+        const index = this.#deps.db.peek(selectedAccount, ONLY)?.index ?? 0;
+        return this.#byIndex.get(index) ?? this.first;
+    }
+
+    get view(): WalletsView {
+        return {
+            accounts: this.all.map(({ address, view }) => ({
+                address,
+                name: this.nameOf(address),
+                total: totalValueOf(view).value,
+                hasFunds: view.holdings.some(
+                    ({ amount }) => BigInt(amount ?? 0) > 0n,
+                ),
+            })),
+            isFindingAccounts: this.#deps.db.all(candidateAccounts).length > 0,
+        };
+    }
+
+    /** Adds the first account of the phrase that is not here yet. Returns its address. */
+    add(name: string, passcode: string): Promise<string> {
+        return this.#mutex(async () => {
+            const { db, vault } = this.#deps;
+            const chosen = this.#parseUniqueName(name);
+            let index = 1;
+            while (this.#byIndex.has(index)) index++;
+            const [account] = await vault.withSeed(passcode, ({ walletRoot }) =>
+                this.#derive(walletRoot, index, 1),
+            );
+            if (!account)
+                throw new InputError(
+                    `The wallet holds ${MAX_WALLET_ACCOUNTS} accounts at most.`,
+                );
+            await db.transact((tx) =>
+                tx.put(walletAccounts, { ...account, name: chosen }),
+            );
+            return account.address;
+        });
+    }
+
+    addressProofOf(address: string): Uint8Array {
+        return this.#accountOf(address).proof;
+    }
+
+    find(address: string): undefined | Wallet {
+        return this.all.find(
+            (wallet) => wallet.address === address.toLowerCase(),
+        );
+    }
+
+    /** Looks up the phrase's accounts until twenty in a row are unused. Returns how many it added. */
+    findUsed(passcode: string): Promise<number> {
+        return this.#deps.vault.withSeed(passcode, async ({ walletRoot }) => {
+            const before = this.#byIndex.size;
+            const end = (): number =>
+                Math.min(
+                    Math.max(...this.#byIndex.keys()) + GAP_LIMIT + 1,
+                    MAX_WALLET_ACCOUNTS,
+                );
+            for (let index = 1; index < end(); index++) {
+                for (const account of await this.#derive(walletRoot, index, 1))
+                    await this.#addIfUsed(account);
+            }
+            return this.#byIndex.size - before;
+        });
+    }
+
+    nameOf(address: string): string {
+        const { index, name } = this.#accountOf(address);
+        return name || `Account ${index + 1}`;
+    }
+
+    /** Calls `setUp` with each wallet, now and whenever an account is added. */
+    onEach(setUp: (wallet: Wallet) => void): void {
+        this.#setUps.push(setUp);
+        this.all.forEach(setUp);
+    }
+
+    /** An empty name brings back "Account 2". */
+    async rename(address: string, name: string): Promise<void> {
+        const account = this.#accountOf(address);
+        const chosen = this.#parseUniqueName(name, account.address);
+        await this.#deps.db.transact((tx) =>
+            tx.put(walletAccounts, { ...account, name: chosen }),
+        );
+    }
+
+    async select(address: string): Promise<void> {
+        const { index } = this.#accountOf(address);
+        await this.#deps.db.transact((tx) =>
+            tx.put(selectedAccount, { index }),
+        );
+    }
+
+    /** Keeps whichever account is selected up to date. Returns an unsubscribe function. */
+    watch(): () => void {
+        if (this.#watchers++ === 0) this.#followSelected();
+        this.#discovery.wake();
+        return () => {
+            if (--this.#watchers === 0) this.#followSelected();
+        };
+    }
+
+    #accountOf(address: string): WalletAccount {
+        const { db, self } = this.#deps;
+        const first = {
+            index: 0,
+            address: this.first.address,
+            proof: self.addressProof,
+            name: "",
+        };
+        const account = [...db.all(walletAccounts), first].find(
+            (known) => known.address === address.toLowerCase(),
+        );
+        if (!account) throw new InputError("That is not one of your accounts.");
+        return account;
+    }
+
+    async #addIfUsed(account: WalletAccount): Promise<void> {
+        const { db, gateway, network } = this.#deps;
+        if (this.#byIndex.has(account.index)) return;
+        if (
+            !(await isUsed(
+                gateway,
+                network.chainId,
+                account.address,
+                this.first.tokens.contracts,
+            ))
+        )
+            return;
+        await db.transact((tx) => {
+            if (!tx.peek(walletAccounts, String(account.index)))
+                tx.put(walletAccounts, account);
+        });
+        // So that the list of accounts shows what it holds.
+        await this.#byIndex.get(account.index)?.readLatestBlock();
+    }
+
+    /** Only while a wallet screen is in front, as with every other call that names an address. */
+    async #checkCandidates(): Promise<void> {
+        const { db } = this.#deps;
+        const candidates = db
+            .all(candidateAccounts)
+            .sort((a, b) => a.index - b.index);
+        for (const candidate of candidates) {
+            if (this.#watchers === 0) return;
+            await this.#addIfUsed(candidate);
+            await db.transact((tx) =>
+                tx.delete(candidateAccounts, String(candidate.index)),
+            );
+        }
+    }
+
+    #derive(
+        walletRoot: Uint8Array,
+        from: number,
+        count: number,
+    ): Promise<WalletAccount[]> {
+        return deriveAccounts(
+            this.#deps,
+            walletRoot,
+            this.#deps.self.chat.publicKey,
+            from,
+            count,
+        );
+    }
+
+    #followSelected(): void {
+        this.#unwatchSelected?.();
+        this.#unwatchSelected =
+            this.#watchers > 0 ? this.selected.watch() : undefined;
+    }
+
+    #open({
+        address,
+        index,
+    }: Pick<WalletAccount, "address" | "index">): Wallet {
+        const { clock, db, gateway, network, tasks, vault } = this.#deps;
+        const wallet = new Wallet({
+            address,
+            network,
+            signer: vaultSigner(vault, index),
+            accountIndex: index,
+            clock,
+            db,
+            gateway,
+            tasks,
+        });
+        this.#byIndex.set(index, wallet);
+        wallet.registerNames(() =>
+            Object.fromEntries(
+                this.all
+                    .filter((other) => other !== wallet)
+                    .map((other) => [
+                        other.address,
+                        this.nameOf(other.address),
+                    ]),
+            ),
+        );
+        wallet.on("change", () => this.emit("change"));
+        for (const setUp of this.#setUps) setUp(wallet);
+        return wallet;
+    }
+
+    #openNew(): void {
+        for (const account of this.#deps.db.all(walletAccounts))
+            if (!this.#byIndex.has(account.index)) this.#open(account);
+    }
+
+    /** Two accounts with one name could be mistaken for each other on a review. */
+    #parseUniqueName(typed: string, renamed?: string): string {
+        const name = parseName(typed);
+        const isTaken = this.all.some(
+            ({ address }) =>
+                address !== renamed &&
+                this.nameOf(address).toLowerCase() === name.toLowerCase(),
+        );
+        if (isTaken) throw new InputError("Another account has that name.");
+        return name;
+    }
+}
