@@ -101,6 +101,7 @@ catalog:
     lint-staged: ^17.7.1
     lru-cache: ^11.6.10
     msgpackr: ^2.1.6
+    p-limit: ^7.3.3
     pg: ^8.23.1
     pg-cursor: ^2.22.1
     prettier: ^3.10.3
