@@ -229,6 +229,7 @@ test("an owner runs channels and invites, and members find each other", async ({
         await ana.press("#huts Announcements only");
         await ana.press("Delete channel");
         await ana.press("Delete");
+        await ana.enterPasscode();
         await ana.press("Save changes");
         await expect(ben.text("Hill walkers")).toBeVisible();
         await expect(channelRow(ben, "huts")).toBeHidden();
@@ -261,6 +262,7 @@ test("an owner runs channels and invites, and members find each other", async ({
         await restored.press("Community options");
         await restored.press("Delete community");
         await restored.press("Delete");
+        await restored.enterPasscode();
         await expect(restored.text(EMPTY)).toBeVisible();
         await expect(ben.text(/deleted this community/)).toBeVisible();
     });

@@ -147,8 +147,12 @@ test("three devices hold one conversation, until one is removed", async ({
     await expect(phone.text("60 minutes")).toBeVisible();
 
     await openDevices(phone);
-    await rows(phone).nth(1).getByRole("button").click();
+    await rows(phone)
+        .nth(1)
+        .getByRole("button", { name: /^Remove/ })
+        .click();
     await phone.press("Remove device");
+    await phone.enterPasscode();
     await expect(rows(phone)).toHaveCount(2);
     await expect(tablet.text("This device was removed")).toBeVisible();
     await ben.send("After the removal");

@@ -318,7 +318,8 @@ test("a sixth device evicts one, which keeps only its phrase", async ({
         .first()
         .click();
     await sixth.press("Remove device");
-    await expect(sixth.button("Remove device")).toBeHidden();
+    await sixth.enterPasscode();
+    await expect(sixth.page.getByRole("dialog")).toBeHidden();
     await sixth.press(/^Server/);
     await expect(sixth.text("Connected")).toBeVisible();
 

@@ -119,6 +119,7 @@ export class Account {
         gateway.register(pushToken);
 
         const directory = (this.directory = new Directory({
+            clock,
             db,
             http,
             primitives,
@@ -145,6 +146,7 @@ export class Account {
             self,
             socket,
             tasks,
+            vault,
         }));
         const sync = (this.sync = new Sync({
             accountSecret,
@@ -258,6 +260,7 @@ export class Account {
             socket,
             sync,
             tasks,
+            vault,
         });
 
         const historyTransfer = new HistoryTransfer({

@@ -23,7 +23,7 @@ import {
     type RestorePreview,
     type StoredStatus,
 } from "./devices/index.ts";
-import { expandSelf, selfRecord } from "./identity/index.ts";
+import { expandSelf, selfRecord, StillListedError } from "./identity/index.ts";
 
 /** "outdated": a newer release saved the data. */
 export type ClientStatus = "loading" | "outdated" | "unlocked" | StoredStatus;
@@ -108,6 +108,20 @@ export class Client extends EventEmitter<{
                 await this.#showStored();
             }
         });
+    }
+
+    /** Takes this device off the account's list, and erases it. If the server cannot be told, it is erased only with `evenIfListed`. */
+    async eraseDevice(
+        passcode: string,
+        { evenIfListed = false } = {},
+    ): Promise<void> {
+        const account = this.#account;
+        if (!account) throw new LockedError();
+        await this.vault.verifyPasscode(passcode);
+        await account.enrolment.leave().catch((cause: unknown) => {
+            if (!evenIfListed) throw new StillListedError(cause);
+        });
+        await this.erase();
     }
 
     generatePhrase(): string {

@@ -16,6 +16,7 @@ export * from "./IconTile";
 export * from "./Logo";
 export * from "./Notice";
 export * from "./Panel";
+export * from "./PasscodeDialog";
 export * from "./PasscodeEntry";
 export * from "./PasscodeField";
 export * from "./PasscodePrompt";

@@ -2,7 +2,7 @@ import { vi } from "vitest";
 
 import { Http, networkLink } from "@ecmw/client/core/transport";
 import { toHex } from "@ecmw/crypto";
-import { until } from "@ecmw/testkit";
+import { PASSCODE, until } from "@ecmw/testkit";
 import { wiringOn } from "@ecmw/testkit/bare";
 import { gather, post, removeFrom } from "@ecmw/testkit/communities";
 import { putBlob } from "@ecmw/wire/blobs";
@@ -54,7 +54,10 @@ export async function playScene(world) {
     await until(() => callsTo(replaceCard).length);
     await removeFrom(ann, id, cat);
     await bob.account.communities.leave(id);
-    await communities.delete((await communities.create({ name: "Gone" })).id);
+    await communities.delete(
+        (await communities.create({ name: "Gone" })).id,
+        PASSCODE,
+    );
     await cat.account.privacy.deleteFromServer();
     await Promise.all([
         sync.now(),

@@ -7,6 +7,7 @@ import {
     DEVICE_LIST_LABEL,
     deviceListSchema,
     MAX_DEVICES,
+    maxListVersion,
     type publishIdentity,
 } from "@ecmw/wire/identity";
 
@@ -21,13 +22,21 @@ export async function storeDeviceList(
     db: Kysely<IdentityTables>,
     { account, chatKey }: Caller,
     { list, passHash, prekeys, replaces }: z.infer<typeof publishIdentity.body>,
+    now: number,
 ): Promise<void> {
     const parsed = tryDecode(deviceListSchema, list.body);
     if (!parsed)
         throw new Refusal(
             400,
             "bad_list",
-            `A device list has 1 to ${MAX_DEVICES} different devices.`,
+            `A device list has up to ${MAX_DEVICES} different devices.`,
+        );
+    const maxVersion = maxListVersion(now);
+    if (parsed.version > maxVersion)
+        throw new Refusal(
+            400,
+            "bad_list",
+            "The device list's version is too high. Try again in a few minutes.",
         );
     if (
         !verifyIdentity(
@@ -62,7 +71,13 @@ export async function storeDeviceList(
                   .set(row)
                   .where("account", "=", account)
                   .where("list_version", "=", replaces)
-                  .where("list_version", "<", parsed.version)
+                  // An earlier release stored any version, and nothing could follow the highest.
+                  .where((eb) =>
+                      eb.or([
+                          eb("list_version", "<", parsed.version),
+                          eb("list_version", ">", maxVersion),
+                      ]),
+                  )
                   .returning("account")
                   .execute();
     if (swapped.length === 0)
@@ -78,11 +93,12 @@ export async function storeDeviceList(
         transport_key: transportKey,
     }));
     const mailboxes = devices.map(({ mailbox }) => mailbox);
-    await db
-        .deleteFrom("devices")
-        .where("account", "=", account)
-        .where("mailbox", "not in", mailboxes)
-        .execute();
+    const listed = db.deleteFrom("devices").where("account", "=", account);
+    if (devices.length === 0) {
+        await listed.execute();
+        return;
+    }
+    await listed.where("mailbox", "not in", mailboxes).execute();
     await db
         .insertInto("devices")
         .values(devices)

@@ -72,7 +72,7 @@ export const identity = defineDomain<IdentityTables>({
     name: "identity",
     migrations: identityMigrations,
     tables: identityDeclarations,
-    start({ cluster, db, routes, sockets }) {
+    start({ cluster, db, now, routes, sockets }) {
         const listChanged = cluster.topic(
             "device list",
             bytesOf(32),
@@ -92,7 +92,7 @@ export const identity = defineDomain<IdentityTables>({
             if (body.replaces === null)
                 ration("new identity", NEW_IDENTITIES_PER_MINUTE);
             return cluster.transact(toHex(caller.account), async (tx) => {
-                await storeDeviceList(tx, caller, body);
+                await storeDeviceList(tx, caller, body, now());
                 await listChanged(caller.account, tx);
             });
         });

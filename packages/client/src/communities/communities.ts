@@ -115,16 +115,23 @@ export class Communities extends EventEmitter<CommunityEvents> {
         return invites.views().find((each) => each.key === key) ?? null;
     }
 
-    async delete(id: string): Outcome {
+    async delete(id: string, passcode: string): Outcome {
         const { store, writeSender } = this.#registry.require(id);
         if (!store.isOwner) throw communityRefusal("not_owner");
+        await this.#deps.vault.verifyPasscode(passcode);
         return writeSender.submit(
             { type: "leave", deletes: true },
             "Delete the community",
         );
     }
 
-    deleteChannel(id: string, channelId: string): Outcome {
+    /** It erases every member's copy of the posts, so it takes the passcode as deleting the community does. */
+    async deleteChannel(
+        id: string,
+        channelId: string,
+        passcode: string,
+    ): Outcome {
+        await this.#deps.vault.verifyPasscode(passcode);
         const label = `Delete ${this.#titleOf(id, channelId)}`;
         return this.#submitCommand(id, label, {
             type: "deleteChannel",
@@ -205,9 +212,13 @@ export class Communities extends EventEmitter<CommunityEvents> {
 
     /** Also dismisses a community that was deleted, or that removed this person. Either way its posts are erased from this device. */
     async leave(id: string): Outcome {
-        const { store, writeSender } = this.#registry.require(id);
-        const { isMember, isOwner } = store;
-        if (isOwner && isMember) throw communityRefusal("owner_stays");
+        const { queue, store, writeSender } = this.#registry.require(id);
+        const { isMember, isOwner, membership } = store;
+        // An owner's leave deletes, and a community that another device made is "new" here until it has loaded.
+        const isLoading =
+            membership.state === "new" && !queue.all.some(startsMembership);
+        if (isOwner && (isMember || isLoading))
+            throw communityRefusal("owner_stays");
         return writeSender.submit({ type: "leave", deletes: isOwner }, "Leave");
     }
 

@@ -7,6 +7,7 @@ import type { Database } from "../core/database/index.ts";
 import type { Sync } from "../core/sync/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
 import type { Http, Socket } from "../core/transport/index.ts";
+import type { Vault } from "../core/vault/index.ts";
 import type { Self } from "../identity/index.ts";
 import type { Settings } from "../settings/index.ts";
 import type { CommunityEvents } from "./api/views.ts";
@@ -35,6 +36,7 @@ export interface CommunitiesDeps {
     socket: Socket;
     sync: Sync;
     tasks: Tasks;
+    vault: Pick<Vault, "verifyPasscode">;
 }
 
 interface SharedParts {

@@ -16,7 +16,7 @@ import type { Directory } from "../identity/index.ts";
 import { conversations } from "../conversations/index.ts";
 import { InputError } from "../core/errors.ts";
 import { cleanName, parseName, shortKey } from "../core/names.ts";
-import { type Self } from "../identity/index.ts";
+import { newcomersOf, type Self } from "../identity/index.ts";
 import {
     type Contact,
     contactRecords,
@@ -91,14 +91,10 @@ export class Contacts {
             },
         );
         directory.onChange((tx, after, before) => {
-            const ids = (list: typeof after): string =>
-                list.devices
-                    .map(({ id }) => id)
-                    .sort()
-                    .join();
             if (
                 before &&
-                ids(before) !== ids(after) &&
+                (after.devices.length !== before.devices.length ||
+                    newcomersOf(after, before).length > 0) &&
                 after.chatKey !== self.chatKey &&
                 tx.peek(conversations, after.chatKey)
             ) {

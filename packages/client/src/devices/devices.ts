@@ -13,10 +13,12 @@ import type { SealedChannel } from "./pairing/channel.ts";
 import type { HistoryTransfer } from "./pairing/historyTransfer.ts";
 import type { PairingHost } from "./pairing/host.ts";
 
+import { fold } from "../conversations/index.ts";
 import { defineCollection } from "../core/database/index.ts";
 import { deviceSyncs } from "../core/sync/index.ts";
 import {
     type KnownList,
+    newcomersOf,
     type OwnDevice,
     readLabel,
     type Self,
@@ -27,7 +29,11 @@ import { enrolledTurn } from "./pairing/turns.ts";
 export { MAX_DEVICES } from "@ecmw/wire/identity";
 
 export interface Device extends OwnDevice {
+    /** It was on the account when this device restored from the phrase, and the person has not yet said that they have it. */
+    isUnconfirmed: boolean;
     lastSyncAt: null | number;
+    /** The name, with the start of the id if another device has the same one. */
+    title: string;
 }
 
 /** The history that a newly paired device is getting. */
@@ -40,6 +46,8 @@ const newcomerSchema = z.object({
     id: z.string(),
     name: z.string(),
     pairedAt: z.number(),
+    /** True if it is not new, but the list showed other keys for it. */
+    rekeyed: z.boolean().optional(),
 });
 export type Newcomer = z.infer<typeof newcomerSchema>;
 
@@ -47,6 +55,13 @@ export type Newcomer = z.infer<typeof newcomerSchema>;
 const newcomers = defineCollection({
     name: "newDevices",
     schema: newcomerSchema,
+    resident: true,
+    key: ({ id }) => id,
+});
+
+const unconfirmed = defineCollection({
+    name: "unconfirmedDevices",
+    schema: z.object({ id: z.string() }),
     resident: true,
     key: ({ id }) => id,
 });
@@ -59,7 +74,7 @@ interface Deps {
     newPairing: () => PairingHost;
     notifier: Notifier;
     primitives: Primitives;
-    self: Pick<Self, "accountSecret" | "chatKey" | "device">;
+    self: Pick<Self, "accountSecret" | "chatKey" | "device" | "replacesDevice">;
     settings: Settings;
     sync: Sync;
     tasks: Tasks;
@@ -76,12 +91,13 @@ export class Devices extends EventEmitter<{ change: [] }> {
         this.#deps = deps;
         const { db, directory, enrolment, self, sync, tasks } = deps;
         directory.onChange((tx, after, before) => {
-            if (after.chatKey === self.chatKey && before)
+            if (after.chatKey === self.chatKey)
                 this.#noteChanges(tx, after, before);
         });
         enrolment.on("change", this.#changed);
         sync.on("change", this.#changed);
         db.watch(newcomers, this.#changed);
+        db.watch(unconfirmed, this.#changed);
         tasks.onStop(() => this.#pairing?.cancel());
     }
 
@@ -91,11 +107,20 @@ export class Devices extends EventEmitter<{ change: [] }> {
 
     /** This device first, then the others by age. */
     get list(): Device[] {
-        const { enrolment, sync } = this.#deps;
-        return enrolment.devices
+        const { db, enrolment, sync } = this.#deps;
+        const { devices } = enrolment;
+        const titleOf = ({ id, name }: OwnDevice): string =>
+            devices.some(
+                (other) => other.id !== id && fold(other.name) === fold(name),
+            )
+                ? `${name} (${id.slice(0, 4).toUpperCase()})`
+                : name;
+        return devices
             .map((device) => ({
                 ...device,
+                isUnconfirmed: db.peek(unconfirmed, device.id) !== undefined,
                 lastSyncAt: sync.lastSyncAt(device.id),
+                title: titleOf(device),
             }))
             .sort(
                 (a, b) =>
@@ -117,6 +142,11 @@ export class Devices extends EventEmitter<{ change: [] }> {
         return this.#deps.db.transact((tx) => {
             for (const id of deviceIds) tx.delete(newcomers, id);
         });
+    }
+
+    /** The person still has this device. */
+    confirm(deviceId: string): Promise<void> {
+        return this.#deps.db.transact((tx) => tx.delete(unconfirmed, deviceId));
     }
 
     /** Makes a new code, and ends the pairing before it. */
@@ -161,18 +191,32 @@ export class Devices extends EventEmitter<{ change: [] }> {
 
     readonly #changed = (): void => void this.emit("change");
 
-    #noteChanges(tx: Transaction, after: KnownList, before: KnownList): void {
+    #noteChanges(
+        tx: Transaction,
+        after: KnownList,
+        before: KnownList | undefined,
+    ): void {
         const { notifier, primitives, self, settings } = this.#deps;
         const has = (list: KnownList, id: string): boolean =>
             list.devices.some((device) => device.id === id);
+        if (!before) {
+            if (this.#historyImport) return;
+            for (const { id } of after.devices)
+                if (id !== self.device.id && id !== self.replacesDevice)
+                    tx.put(unconfirmed, { id });
+            return;
+        }
+        for (const { id } of before.devices)
+            if (!has(after, id)) tx.delete(unconfirmed, id);
         if (!has(before, self.device.id)) return;
         for (const { id } of before.devices)
             if (!has(after, id)) tx.delete(deviceSyncs, id);
-        const joined = after.devices.filter(({ id }) => !has(before, id));
+        const joined = newcomersOf(after, before);
         for (const entry of joined)
             tx.put(newcomers, {
                 id: entry.id,
                 ...readLabel(primitives, self.accountSecret, entry),
+                rekeyed: has(before, entry.id),
             });
         if (joined.length > 0 && settings.values.notifications)
             tx.afterCommit(() =>

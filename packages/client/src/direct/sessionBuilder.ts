@@ -75,12 +75,11 @@ export class SessionBuilder {
             deviceId: introduction.deviceId,
         };
         const claimed = directory.verify(tx, peer.chatKey, introduction.list);
-        const known = tx.peek(deviceLists, peer.chatKey);
-        const device = (
-            known && claimed && known.version > claimed.version
-                ? known
-                : claimed
-        )?.devices.find(({ id }) => id === peer.deviceId);
+        const device =
+            claimed &&
+            directory
+                .merge(tx, claimed)
+                .devices.find(({ id }) => id === peer.deviceId);
         const session =
             device &&
             offer.accept({

@@ -1,12 +1,17 @@
 import { derive, equalBytes, type Primitives, toHex } from "@ecmw/crypto";
 import { dayOf } from "@ecmw/wire";
-import { type DeviceList, removalMark } from "@ecmw/wire/identity";
+import {
+    type DeviceList,
+    REMEMBERED_REMOVALS,
+    removalMark,
+    VERSIONS_PER_DAY,
+} from "@ecmw/wire/identity";
 import { readDeletionNotice } from "@ecmw/wire/privacy";
 
 import type { Http } from "../core/transport/index.ts";
 
-/** List versions start from the day, so a list signed after a server lost its data still outranks what peers hold. */
-export const VERSIONS_PER_DAY = 256;
+/** A list's version can be a year ahead, which would be more notices than the server takes. */
+const MAX_USED_DAYS = 16;
 
 interface Deps {
     accountSecret: Uint8Array;
@@ -40,9 +45,14 @@ export class DeletionNotices {
             .filter(({ id }) => id !== ownDeviceId)
             .map(({ id }) => removalMark(id));
         // A removed device may not have heard yet, and the list that would tell it is about to go.
-        const marks = [...others, ...(list?.removed ?? [])];
+        const marks = [
+            ...others,
+            ...(list?.removed ?? []).slice(-REMEMBERED_REMOVALS),
+        ];
+        const today = dayOf(this.#deps.http.serverNow());
         for (
-            let day = dayOf(this.#deps.http.serverNow());
+            let day = today;
+            day < today + MAX_USED_DAYS &&
             day * VERSIONS_PER_DAY < (list?.version ?? 0);
             day++
         )

@@ -13,11 +13,18 @@ import {
 } from "@ecmw/crypto";
 import { encode, tryDecode } from "@ecmw/wire";
 
+import type { DeviceKeys } from "./knownList.ts";
 import type { Self } from "./self.ts";
 
 import { cleanName } from "../core/names.ts";
 
-const labelSchema = z.object({ name: z.string(), pairedAt: z.number() });
+/** A later one cannot be shown. */
+const LAST_DATE = 8.64e15;
+
+const labelSchema = z.object({
+    name: z.string(),
+    pairedAt: z.number().min(0).max(LAST_DATE),
+});
 export type DeviceLabel = z.infer<typeof labelSchema>;
 
 function labelKey(
@@ -27,27 +34,41 @@ function labelKey(
     return derive(primitives, accountSecret, "device label");
 }
 
+export function sealLabel(
+    primitives: Primitives,
+    accountSecret: Uint8Array,
+    deviceId: string,
+    label: DeviceLabel,
+): Uint8Array {
+    return sealBox(
+        primitives,
+        labelKey(primitives, accountSecret),
+        pad(encode(label)),
+        fromHex(deviceId),
+    );
+}
+
+export function ownKeys({ device }: Pick<Self, "device">): DeviceKeys {
+    return {
+        id: device.id,
+        signingKey: device.signing.publicKey,
+        exchangeKey: device.exchange.publicKey,
+        transportKey: device.transport.publicKey,
+    };
+}
+
 export function ownEntry(
     primitives: Primitives,
     self: Self,
     deviceName: string,
 ): DeviceEntry {
-    const { exchange, id, signing, transport } = self.device;
-    const label: DeviceLabel = {
-        name: cleanName(deviceName),
-        pairedAt: self.createdAt,
-    };
+    const { accountSecret, createdAt, device } = self;
     return {
-        id,
-        signingKey: signing.publicKey,
-        exchangeKey: exchange.publicKey,
-        transportKey: transport.publicKey,
-        label: sealBox(
-            primitives,
-            labelKey(primitives, self.accountSecret),
-            pad(encode(label)),
-            fromHex(id),
-        ),
+        ...ownKeys(self),
+        label: sealLabel(primitives, accountSecret, device.id, {
+            name: cleanName(deviceName),
+            pairedAt: createdAt,
+        }),
     };
 }
 
@@ -63,10 +84,9 @@ export function readLabel(
         fromHex(id),
     );
     const bytes = padded && unpad(padded);
-    return (
-        (bytes && tryDecode(labelSchema, bytes)) ?? {
-            name: "Unknown device",
-            pairedAt: 0,
-        }
-    );
+    const read = bytes && tryDecode(labelSchema, bytes);
+    return {
+        name: cleanName(read?.name ?? "") || "Unknown device",
+        pairedAt: read?.pairedAt ?? 0,
+    };
 }

@@ -1,5 +1,3 @@
-import { z } from "zod";
-
 import {
     accountHash,
     equalBytes,
@@ -12,28 +10,16 @@ import { tryDecode } from "@ecmw/wire";
 import {
     DEVICE_LIST_LABEL,
     deviceListSchema,
+    maxListVersion,
     readIdentity,
     type SignedDeviceList,
-    signedDeviceListSchema,
 } from "@ecmw/wire/identity";
 
 import type { Database, Transaction } from "../core/database/index.ts";
+import type { Clock } from "../core/platform.ts";
 import type { Http } from "../core/transport/index.ts";
 
-import { defineCollection } from "../core/database/index.ts";
-
-const knownListSchema = deviceListSchema.extend({
-    chatKey: z.string(),
-    signed: signedDeviceListSchema,
-});
-export type KnownList = z.infer<typeof knownListSchema>;
-
-export const deviceLists = defineCollection({
-    name: "deviceLists",
-    schema: knownListSchema,
-    resident: true,
-    key: ({ chatKey }) => chatKey,
-});
+import { deviceLists, type KnownList, mergeLists } from "./knownList.ts";
 
 export type ListListener = (
     tx: Transaction,
@@ -42,12 +28,13 @@ export type ListListener = (
 ) => Promise<void> | void;
 
 interface Deps {
+    clock: Clock;
     db: Database;
     http: Http;
     primitives: Primitives;
 }
 
-/** The newest signed device list seen for each account, our own included. */
+/** The newest signed device list seen for each account, our own included, without the devices that were ever removed. */
 export class Directory {
     readonly #deps: Deps;
     readonly #listeners: ListListener[] = [];
@@ -56,15 +43,26 @@ export class Directory {
         this.#deps = deps;
     }
 
-    /** Returns the list that the server holds, which may be older than the one that is kept. */
+    /** Returns the list that the server holds, which may be older than the one that is kept. Null if it has none to write to. */
     async fetch(chatKey: string): Promise<KnownList | null> {
+        const list = await this.read(chatKey);
+        return (
+            list &&
+            this.#deps.db.transact(async (tx) => {
+                if (!this.#isUsable(tx, list)) return null;
+                await this.keep(tx, list);
+                return list;
+            })
+        );
+    }
+
+    /** The list that the server holds, just as its owner signed it. Nothing is kept. */
+    async read(chatKey: string): Promise<KnownList | null> {
         const { db, http } = this.#deps;
         const { list } = await http.call(readIdentity, {
             params: { account: toHex(this.hashOf(chatKey)) },
         });
-        return (
-            list && db.transact((tx) => this.verifyAndKeep(tx, chatKey, list))
-        );
+        return list && this.#open(db, chatKey, list);
     }
 
     async verifyAndKeep(
@@ -77,43 +75,43 @@ export class Directory {
         return list;
     }
 
-    /** Does nothing if the same list or a newer one is known. */
+    /** Of a list that is older than the known one, only the removals count. */
     async keep(tx: Transaction, list: KnownList): Promise<void> {
         const before = tx.peek(deviceLists, list.chatKey);
+        if (before && this.#isTooHigh(list)) return;
+        const after = this.merge(tx, list);
         if (
             before &&
-            (list.version < before.version ||
-                equalBytes(before.signed.body, list.signed.body))
+            equalBytes(before.signed.body, after.signed.body) &&
+            before.removed.length === after.removed.length &&
+            before.devices.length === after.devices.length
         )
             return;
-        tx.put(deviceLists, list);
+        tx.put(deviceLists, after);
         for (const listener of this.#listeners)
-            await listener(tx, list, before);
+            await listener(tx, after, before);
     }
 
-    /** Null unless the owner of the chat key signed it. */
+    /** What would be known after keeping the list. Only these devices and keys are to be trusted. */
+    merge(tx: Transaction, list: KnownList): KnownList {
+        return mergeLists(
+            this.#ranked(tx.peek(deviceLists, list.chatKey)),
+            list,
+        );
+    }
+
+    /** Null unless the owner of the chat key signed it, its version is possible, and it leaves a device to write to. */
     verify(
         tx: Transaction,
         chatKey: string,
         signed: SignedDeviceList,
     ): KnownList | null {
-        const known = tx.peek(deviceLists, chatKey);
-        if (known && equalBytes(known.signed.body, signed.body)) return known;
-        const list = tryDecode(deviceListSchema, signed.body);
-        const genuine =
-            list &&
-            verifyIdentity(
-                this.#deps.primitives,
-                chatKeyBytes(chatKey),
-                DEVICE_LIST_LABEL,
-                signed.body,
-                signed.signature,
-            );
-        return genuine ? { ...list, chatKey, signed } : null;
+        const list = this.#open(tx, chatKey, signed);
+        return list && this.#isUsable(tx, list) ? list : null;
     }
 
     get(chatKey: string): KnownList | undefined {
-        return this.#deps.db.peek(deviceLists, chatKey);
+        return this.#ranked(this.#deps.db.peek(deviceLists, chatKey));
     }
 
     hashOf(chatKey: string): Uint8Array {
@@ -123,5 +121,44 @@ export class Directory {
     /** The listener runs inside the transaction that keeps a new list. */
     onChange(listener: ListListener): void {
         this.#listeners.push(listener);
+    }
+
+    #isTooHigh({ version }: KnownList): boolean {
+        const { clock, http } = this.#deps;
+        // The later of the two, or a server could unseat the known list by turning its clock back.
+        return (
+            version > maxListVersion(Math.max(clock.now(), http.serverNow()))
+        );
+    }
+
+    #isUsable(tx: Transaction, list: KnownList): boolean {
+        return (
+            !this.#isTooHigh(list) && this.merge(tx, list).devices.length > 0
+        );
+    }
+
+    #open(
+        records: Pick<Transaction, "peek">,
+        chatKey: string,
+        signed: SignedDeviceList,
+    ): KnownList | null {
+        const list = tryDecode(deviceListSchema, signed.body);
+        if (!list) return null;
+        const known = records.peek(deviceLists, chatKey)?.signed;
+        if (known && equalBytes(known.body, signed.body))
+            return { ...list, chatKey, signed: known };
+        const isGenuine = verifyIdentity(
+            this.#deps.primitives,
+            chatKeyBytes(chatKey),
+            DEVICE_LIST_LABEL,
+            signed.body,
+            signed.signature,
+        );
+        return isGenuine ? { ...list, chatKey, signed } : null;
+    }
+
+    /** A list whose version is impossible, which an earlier release would keep, gives way to any other. */
+    #ranked(list: KnownList | undefined): KnownList | undefined {
+        return list && this.#isTooHigh(list) ? { ...list, version: 0 } : list;
     }
 }

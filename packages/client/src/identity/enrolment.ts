@@ -1,46 +1,63 @@
 import { EventEmitter } from "eventemitter3";
 
-import { passHash, type Primitives, signAsIdentity } from "@ecmw/crypto";
-import { dayOf, encode, HOUR, mutex, SocketClose } from "@ecmw/wire";
+import { passHash, type Primitives } from "@ecmw/crypto";
+import { dayOf, HOUR, mutex, SocketClose } from "@ecmw/wire";
 import {
-    DEVICE_LIST_LABEL,
     type DeviceEntry,
-    type DeviceList,
     type DeviceStatus,
     deviceStatusFrame,
     MAX_DEVICES,
     ONE_TIME_PREKEYS,
     type PrekeyUpload,
     publishIdentity,
-    REMEMBERED_REMOVALS,
     removalMark,
     replacePrekeys,
-    type SignedDeviceList,
 } from "@ecmw/wire/identity";
 import { deleteIdentity } from "@ecmw/wire/privacy";
 
 import type { Database } from "../core/database/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
 import type { Http, Socket } from "../core/transport/index.ts";
+import type { Vault } from "../core/vault/index.ts";
 import type { DeletionNotices } from "./deletionNotices.ts";
 import type { Directory } from "./directory.ts";
 import type { Prekeys } from "./prekeys.ts";
 import type { Self } from "./self.ts";
 
 import { InputError } from "../core/errors.ts";
+import { parseName } from "../core/names.ts";
 import { compareAndSwap } from "../core/transport/index.ts";
-import { VERSIONS_PER_DAY } from "./deletionNotices.ts";
-import { type DeviceLabel, ownEntry, readLabel } from "./deviceLabel.ts";
-import { deviceLists, type KnownList } from "./directory.ts";
+import {
+    type DeviceLabel,
+    ownEntry,
+    ownKeys,
+    readLabel,
+    sealLabel,
+} from "./deviceLabel.ts";
+import { deviceLists, isSameDevice, type KnownList } from "./knownList.ts";
+import { revivedIn, signNextList } from "./nextList.ts";
 import { prekeySecrets } from "./prekeys.ts";
 
 const CONFLICTS = { attempts: 5, codes: ["list_changed"] };
+/** Fetching the list then finds out whether this device was removed, or its keys replaced. */
+const TURNED_AWAY: number[] = [
+    SocketClose.unauthorized,
+    SocketClose.unknownDevice,
+    SocketClose.wrongServer,
+];
+
 /** "full": five other devices are listed, and one must be removed before this one can join. */
 export type EnrolmentState = "enrolled" | "full" | "pending" | "removed";
 
 export interface OwnDevice extends DeviceLabel {
     id: string;
     isCurrent: boolean;
+}
+
+type ListEdit = (devices: DeviceEntry[]) => DeviceEntry[];
+
+function without(deviceId: string): ListEdit {
+    return (devices) => devices.filter(({ id }) => id !== deviceId);
 }
 
 interface Deps {
@@ -54,6 +71,7 @@ interface Deps {
     self: Self;
     socket: Socket;
     tasks: Tasks;
+    vault: Pick<Vault, "verifyPasscode">;
 }
 
 /** Keeps this device on the account's signed list, with prekeys on the server. It works in the background. */
@@ -63,6 +81,8 @@ export class Enrolment extends EventEmitter<{
     rollback: [];
 }> {
     readonly #deps: Deps;
+    /** The version of the list that the server was last found to hold rightly. */
+    #checkedVersion: number | undefined;
     #deleted = false;
     readonly #mutex = mutex();
     #listDue: boolean;
@@ -80,16 +100,11 @@ export class Enrolment extends EventEmitter<{
         );
         socket.onFrame(deviceStatusFrame, (status) => {
             this.#status = status;
-            this.#listDue ||= status.listVersion !== this.#list()?.version;
+            this.#listDue ||= status.listVersion !== this.#checkedVersion;
             job.wake();
         });
         socket.on("close", (code) => {
-            // Fetching the list finds out whether this device was removed.
-            if (
-                code !== SocketClose.unknownDevice &&
-                code !== SocketClose.wrongServer
-            )
-                return;
+            if (!TURNED_AWAY.includes(code)) return;
             this.#listDue = true;
             job.wake();
         });
@@ -121,9 +136,7 @@ export class Enrolment extends EventEmitter<{
         if (list?.devices.some((device) => device.id === id)) return "enrolled";
         // A list that merely lacks us may have been built on an old one, so only a named removal counts.
         if (list?.removed.includes(removalMark(id))) return "removed";
-        return this.#othersWithout(null).length >= MAX_DEVICES
-            ? "full"
-            : "pending";
+        return this.#others().length >= MAX_DEVICES ? "full" : "pending";
     }
 
     /** Deletes the account on the server. Nothing is published during or after that. */
@@ -140,22 +153,57 @@ export class Enrolment extends EventEmitter<{
         });
     }
 
+    /** Takes this device off the list, for the caller to erase it. Nothing is published after that. */
+    leave(): Promise<void> {
+        return this.#mutex(async () => {
+            await this.#reconcile(without(this.#deps.self.device.id));
+            this.#deleted = true;
+        });
+    }
+
     /** Takes another device off the list. If the list was full, this one takes its place. */
-    async remove(deviceId: string): Promise<void> {
-        if (deviceId === this.#deps.self.device.id)
+    async remove(deviceId: string, passcode: string): Promise<void> {
+        const { self, vault } = this.#deps;
+        if (deviceId === self.device.id)
             throw new InputError("A device cannot remove itself.");
-        await this.#mutex(() => this.#reconcile(deviceId));
+        await vault.verifyPasscode(passcode);
+        await this.#mutex(() => this.#reconcile(without(deviceId)));
+    }
+
+    async rename(deviceId: string, text: string): Promise<void> {
+        const { primitives, self } = this.#deps;
+        const name = parseName(text);
+        if (!name) throw new InputError("Give the device a name.");
+        const renamed = (entry: DeviceEntry): DeviceEntry => {
+            const before = readLabel(primitives, self.accountSecret, entry);
+            if (entry.id !== deviceId || before.name === name) return entry;
+            const label = sealLabel(primitives, self.accountSecret, deviceId, {
+                ...before,
+                name,
+            });
+            return { ...entry, label };
+        };
+        await this.#mutex(() =>
+            this.#reconcile((devices) => {
+                if (devices.length > MAX_DEVICES)
+                    throw new InputError("Remove a device first.");
+                if (!devices.some(({ id }) => id === deviceId))
+                    throw new InputError("That device has been removed.");
+                return devices.map(renamed);
+            }),
+        );
     }
 
     #list(): KnownList | undefined {
-        return this.#deps.db.peek(deviceLists, this.#deps.self.chatKey);
+        return this.#deps.directory.get(this.#deps.self.chatKey);
     }
 
     async #maintain(): Promise<void> {
         const { http, prekeys, socket } = this.#deps;
+        if (this.#deleted) return;
         if (this.#listDue) {
             this.#listDue = false;
-            await this.#reconcile(null).catch((error: unknown) => {
+            await this.#reconcile().catch((error: unknown) => {
                 this.#listDue = true;
                 throw error;
             });
@@ -176,60 +224,33 @@ export class Enrolment extends EventEmitter<{
         this.#upload = null;
     }
 
-    #nextList(removing: null | string, day: number): SignedDeviceList {
+    /** Who belongs on the list: those known, with this device in place of an earlier install on the same phone. */
+    #wanted(): DeviceEntry[] {
         const { deviceName, primitives, self } = this.#deps;
-        const before = this.#list();
-        const own =
-            before?.devices.find(({ id }) => id === self.device.id) ??
-            ownEntry(primitives, self, deviceName);
-        const devices = [...this.#othersWithout(removing), own];
-        const dropped = (before?.devices ?? []).filter(
-            (device) => !devices.includes(device),
-        );
-        const list: DeviceList = {
-            format: 1,
-            version: Math.max(
-                (before?.version ?? 0) + 1,
-                day * VERSIONS_PER_DAY,
-            ),
-            devices,
-            removed: [
-                ...(before?.removed ?? []),
-                ...dropped.map(({ id }) => removalMark(id)),
-            ].slice(-REMEMBERED_REMOVALS),
-        };
-        const body = encode(list);
-        return {
-            body,
-            signature: signAsIdentity(
-                primitives,
-                self.chat.secret,
-                DEVICE_LIST_LABEL,
-                body,
-            ),
-        };
+        const known = this.#list()?.devices ?? [];
+        const own = known.find((entry) => isSameDevice(entry, ownKeys(self)));
+        return [
+            ...this.#others(),
+            own ?? ownEntry(primitives, self, deviceName),
+        ];
     }
 
-    #othersWithout(removing: null | string): DeviceEntry[] {
+    #others(): DeviceEntry[] {
         const { device, replacesDevice } = this.#deps.self;
         return (this.#list()?.devices ?? []).filter(
-            ({ id }) => ![device.id, removing, replacesDevice].includes(id),
+            ({ id }) => id !== device.id && id !== replacesDevice,
         );
     }
 
-    async #publish(removing: null | string): Promise<void> {
-        const {
-            db,
-            deletionNotices,
-            directory,
-            http,
-            prekeys,
-            primitives,
-            self,
-        } = this.#deps;
-        const served = await directory.fetch(self.chatKey);
+    async #publish(edit: ListEdit): Promise<void> {
+        const { db, deletionNotices, directory, http, prekeys } = this.#deps;
+        const { primitives, self } = this.#deps;
+        const served = await directory.read(self.chatKey);
+        if (served) await db.transact((tx) => directory.keep(tx, served));
         const known = this.#list();
-        const listed = served?.devices.some(({ id }) => id === self.device.id);
+        const isOwn = (entry: DeviceEntry): boolean =>
+            isSameDevice(entry, ownKeys(self));
+        const listed = served?.devices.some(isOwn);
         if (
             known &&
             !listed &&
@@ -238,37 +259,46 @@ export class Enrolment extends EventEmitter<{
             this.#deleted = true;
             this.emit("change");
         }
-        if (
-            this.state === "removed" ||
-            this.#othersWithout(removing).length >= MAX_DEVICES
-        )
-            return;
+        const devices = edit(this.#wanted());
+        if (this.state === "removed" || devices.length > MAX_DEVICES) return;
+        const stays = devices.some(isOwn);
+        if (!stays && !known) return;
+        const isKnownSound =
+            known !== undefined &&
+            // The directory gives version 0 for an impossible one.
+            known.version > 0 &&
+            !known.rekeyed?.includes(self.device.id) &&
+            revivedIn(served, known).length === 0;
         const isUpToDate =
-            known &&
-            this.state === "enrolled" &&
-            !known.devices.some(({ id }) => id === removing);
-        if (isUpToDate && served?.version === known.version) return;
+            isKnownSound &&
+            devices.length === known.devices.length &&
+            devices.every((entry) => known.devices.includes(entry));
+        if (isUpToDate && served?.version === known.version) {
+            this.#checkedVersion = known.version;
+            return;
+        }
         if (isUpToDate) this.emit("rollback");
         const day = known
             ? dayOf(http.serverNow())
             : await deletionNotices.firstUnusedDay();
-        const list = isUpToDate ? known.signed : this.#nextList(removing, day);
-        if (!listed) this.#upload ??= await prekeys.renew();
+        const list = isUpToDate
+            ? known
+            : signNextList(primitives, self, { day, devices, known, served });
+        if (stays && !listed) this.#upload ??= await prekeys.renew();
         await http.call(publishIdentity, {
             body: {
-                list,
+                list: list.signed,
                 replaces: served?.version ?? null,
                 passHash: passHash(primitives, self.pass),
-                prekeys: this.#upload,
+                prekeys: stays ? this.#upload : null,
             },
         });
         this.#upload = null;
-        await db.transact((tx) =>
-            directory.verifyAndKeep(tx, self.chatKey, list),
-        );
+        this.#checkedVersion = list.version;
+        if (stays) await db.transact((tx) => directory.keep(tx, list));
     }
 
-    #reconcile(removing: null | string): Promise<void> {
-        return compareAndSwap(CONFLICTS, () => this.#publish(removing));
+    #reconcile(edit: ListEdit = (devices) => devices): Promise<void> {
+        return compareAndSwap(CONFLICTS, () => this.#publish(edit));
     }
 }

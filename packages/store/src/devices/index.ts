@@ -7,3 +7,4 @@ export {
     type PairingGuest,
     type TransferProgress,
 } from "@ecmw/client/devices";
+export { StillListedError } from "@ecmw/client/identity";

@@ -6,6 +6,7 @@ import { type Allowlist, expose, type Exposed } from "./expose.ts";
 const CLIENT_METHODS = {
     deleteAccount: true,
     erase: true,
+    eraseDevice: true,
     generatePhrase: true,
 
     networkChanged: true,
@@ -56,9 +57,9 @@ const ACCOUNT_METHODS = {
         setShareAddress: true,
     },
     conversationDeleter: { delete: true },
-    devices: { acknowledge: true },
+    devices: { acknowledge: true, confirm: true },
     edits: { save: true },
-    enrolment: { remove: true },
+    enrolment: { remove: true, rename: true },
     files: { read: true, send: true },
     mutes: { set: true },
     retractions: { deleteForEveryone: true },

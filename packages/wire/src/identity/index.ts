@@ -2,11 +2,22 @@ import { z } from "zod";
 
 import { bytesOf, bytesUpTo, countSchema, hexOf } from "../codec.ts";
 import { defineRoute } from "../route.ts";
+import { DAY } from "../time.ts";
 
 export const MAX_DEVICES = 5;
 export const ONE_TIME_PREKEYS = 20;
 export const REMEMBERED_REMOVALS = 64;
 export const DEVICE_LIST_LABEL = "device list";
+
+/** List versions start from the day, so a list signed after a server lost its data still outranks what peers hold. */
+export const VERSIONS_PER_DAY = 256;
+/** Allows for a phone whose date is a year slow. */
+const VERSION_LEAD = 400 * DAY;
+
+/** The limit rises every few minutes, so no list can use up the versions for good. */
+export function maxListVersion(now: number): number {
+    return Math.floor(((now + VERSION_LEAD) / DAY) * VERSIONS_PER_DAY);
+}
 
 export const deviceIdSchema = hexOf(16);
 
@@ -26,9 +37,9 @@ export type DeviceEntry = z.infer<typeof deviceEntrySchema>;
 export const deviceListSchema = z.object({
     format: z.literal(1),
     version: countSchema,
+    /** Empty once the last device has been erased. */
     devices: z
         .array(deviceEntrySchema)
-        .min(1)
         .max(MAX_DEVICES)
         .refine(
             (devices) =>

@@ -12,6 +12,7 @@ import {
 } from "../../components";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { ConnectionNotice } from "../devices/ConnectionNotice";
+import { DeviceNotices } from "../devices/DeviceNotices";
 import { ChatRow } from "./parts/ChatRow";
 
 export function ChatsScreen(): ReactNode {
@@ -67,7 +68,12 @@ export function ChatsScreen(): ReactNode {
                     />
                 </>
             }
-            banner={<ConnectionNotice />}
+            banner={
+                <>
+                    <ConnectionNotice />
+                    <DeviceNotices />
+                </>
+            }
             scroll={chats.length === 0}
             title="Chats"
         >

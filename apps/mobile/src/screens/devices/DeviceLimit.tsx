@@ -1,16 +1,9 @@
 import { type ReactNode, useState } from "react";
 
-import { useAccount, useAppSelector } from "@ecmw/store";
+import { useAppSelector } from "@ecmw/store";
 
-import {
-    Button,
-    ConfirmDialog,
-    Notice,
-    Row,
-    Section,
-    Sheet,
-    Text,
-} from "../../components";
+import { Button, Notice, Row, Section, Sheet, Text } from "../../components";
+import { RemoveDeviceDialog } from "./RemoveDeviceDialog";
 import { describePaired } from "./wording";
 
 function useIsFull(): boolean {
@@ -44,20 +37,14 @@ export function DeviceLimitNotice(): ReactNode {
 }
 
 function DeviceLimitSheet({ onClose }: { onClose: () => void }): ReactNode {
-    const { enrolment } = useAccount();
     const devices = useAppSelector((state) => state.devices.list);
     const [chosen, setChosen] = useState<(typeof devices)[number]>();
 
     if (chosen) {
         return (
-            <ConfirmDialog
-                confirmLabel="Remove device"
-                danger
-                message="It gets no new messages, and erases its chats when it is next online. This device takes its place."
+            <RemoveDeviceDialog
+                device={chosen}
                 onClose={() => setChosen(undefined)}
-                onConfirm={() => enrolment.remove(chosen.id)}
-                title={`Remove ${chosen.name}?`}
-                visible
             />
         );
     }
@@ -78,7 +65,7 @@ function DeviceLimitSheet({ onClose }: { onClose: () => void }): ReactNode {
                         key={device.id}
                         onPress={() => setChosen(device)}
                         subtitle={describePaired(device)}
-                        title={device.name}
+                        title={device.title}
                     />
                 ))}
             </Section>

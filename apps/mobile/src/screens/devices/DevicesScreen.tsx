@@ -1,23 +1,23 @@
 import { type ReactNode, useState } from "react";
 
-import { useAccount, useAppSelector } from "@ecmw/store";
+import { useAppSelector } from "@ecmw/store";
 import { type Device, MAX_DEVICES } from "@ecmw/store/devices";
 
 import type { ScreenProps } from "../../navigation/types";
 
 import {
     Button,
-    ConfirmDialog,
     EmptyState,
     IconButton,
     Notice,
-    Row,
     Screen,
     Section,
     Text,
 } from "../../components";
 import { DeviceLimitNotice } from "./DeviceLimit";
-import { describeLastSync, describePaired } from "./wording";
+import { DeviceRow } from "./DeviceRow";
+import { RemoveDeviceDialog } from "./RemoveDeviceDialog";
+import { RenameDeviceSheet } from "./RenameDeviceSheet";
 
 const SYNC_PROBLEMS = {
     outdated:
@@ -36,13 +36,20 @@ export function SyncProblemNotice(): ReactNode {
 export function DevicesScreen({
     navigation,
 }: ScreenProps<"Devices">): ReactNode {
-    const { enrolment } = useAccount();
     const devices = useAppSelector((state) => state.devices.list);
     const online = useAppSelector((state) => state.session.online);
     const [removing, setRemoving] = useState<Device>();
+    const [renaming, setRenaming] = useState<Device>();
     const current = devices.find(({ isCurrent }) => isCurrent);
     const others = devices.filter(({ isCurrent }) => !isCurrent);
     const isFull = devices.length >= MAX_DEVICES;
+    const renameButton = (device: Device): ReactNode => (
+        <IconButton
+            icon="pencil-outline"
+            label={`Rename ${device.title}`}
+            onPress={() => setRenaming(device)}
+        />
+    );
 
     return (
         <Screen
@@ -84,57 +91,38 @@ export function DevicesScreen({
                     }
                     title="This device"
                 >
-                    <DeviceRow device={current} />
+                    <DeviceRow device={current}>
+                        {renameButton(current)}
+                    </DeviceRow>
                 </Section>
             )}
             {others.length > 0 && (
                 <Section title="Other devices">
                     {others.map((device) => (
                         <DeviceRow device={device} key={device.id}>
+                            {renameButton(device)}
                             <IconButton
                                 color="danger"
                                 icon="trash-outline"
-                                label={`Remove ${device.name}`}
+                                label={`Remove ${device.title}`}
                                 onPress={() => setRemoving(device)}
                             />
                         </DeviceRow>
                     ))}
                 </Section>
             )}
+            {renaming && (
+                <RenameDeviceSheet
+                    device={renaming}
+                    onClose={() => setRenaming(undefined)}
+                />
+            )}
             {removing && (
-                <ConfirmDialog
-                    confirmLabel="Remove device"
-                    danger
-                    message="It gets no new messages. When it is next unlocked online, it erases its chats and keeps only the encrypted recovery phrase, so no funds are lost."
+                <RemoveDeviceDialog
+                    device={removing}
                     onClose={() => setRemoving(undefined)}
-                    onConfirm={() => enrolment.remove(removing.id)}
-                    title={`Remove ${removing.name}?`}
-                    visible
-                >
-                    <Notice
-                        message="Whoever can unlock that device can enrol it again and spend your funds. If someone else has your passcode or phrase, create a new identity and move your funds to it."
-                        tone="warning"
-                    />
-                </ConfirmDialog>
+                />
             )}
         </Screen>
-    );
-}
-
-function DeviceRow({
-    device,
-    children,
-}: {
-    device: Device;
-    children?: ReactNode;
-}): ReactNode {
-    return (
-        <Row
-            icon="phone-portrait-outline"
-            subtitle={`${describePaired(device)}\n${describeLastSync(device)}`}
-            testID="device-row"
-            title={device.name}
-            trailing={children}
-        />
     );
 }

@@ -40,7 +40,11 @@ export function NewDeviceSheet(): ReactNode {
                     <Row
                         icon="phone-portrait-outline"
                         key={device.id}
-                        subtitle={describePaired(device)}
+                        subtitle={
+                            device.rekeyed
+                                ? "Something tried to take its place with new keys, which were not accepted."
+                                : describePaired(device)
+                        }
                         title={device.name}
                     />
                 ))}

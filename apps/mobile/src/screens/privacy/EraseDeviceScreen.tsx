@@ -1,8 +1,9 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
-import { useClient } from "@ecmw/store";
+import { useAppSelector, useClient } from "@ecmw/store";
+import { StillListedError } from "@ecmw/store/devices";
 
-import { Screen } from "../../components";
+import { Notice, Screen } from "../../components";
 import { BulletList } from "./BulletList";
 import { FundsWarning } from "./FundsWarning";
 import { IrreversibleButton } from "./IrreversibleButton";
@@ -14,27 +15,44 @@ const ERASED = [
 
 const KEPT = [
     "Your account and funds. The phrase brings back your wallet, contacts and communities.",
-    "Your other devices. This one shows under Paired devices until you remove it there.",
+    "Your other devices, with their chats.",
 ];
+
+const LEAVES =
+    "This device is taken off your account's list, so nobody writes to it any more.";
+const STAYS_LISTED =
+    "The server cannot be reached, so this device stays on your account's list, and contacts go on writing to it. Remove it later under Paired devices.";
 
 export function EraseDeviceScreen(): ReactNode {
     const client = useClient();
+    const isOnline = useAppSelector(({ session }) => session.online);
+    const [hasFailed, setHasFailed] = useState(false);
+    const evenIfListed = hasFailed || !isOnline;
+    const listing = evenIfListed ? STAYS_LISTED : LEAVES;
     async function erase(passcode: string): Promise<void> {
-        await client.vault.verifyPasscode(passcode);
-        await client.erase();
+        try {
+            await client.eraseDevice(passcode, { evenIfListed });
+        } catch (error) {
+            if (error instanceof StillListedError) setHasFailed(true);
+            throw error;
+        }
     }
     return (
         <Screen
             footer={
                 <IrreversibleButton
                     label="Erase this device"
-                    message="Entering your passcode erases everything that the app keeps here."
+                    message={`${listing} Entering your passcode erases everything that the app keeps here.`}
                     onSubmit={erase}
                 />
             }
             title="Erase this device"
         >
             <FundsWarning />
+            <Notice
+                message={listing}
+                tone={evenIfListed ? "warning" : "info"}
+            />
             <BulletList kind="loss" points={ERASED} title="What is erased" />
             <BulletList kind="plain" points={KEPT} title="What stays" />
         </Screen>

@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, expect, it } from "vitest";
 
-import { until } from "@ecmw/testkit";
+import { PASSCODE, until } from "@ecmw/testkit";
 import {
     channelOf,
     gather,
@@ -140,7 +140,7 @@ it("does not bring back a deleted community", async () => {
     const { olga, ann, bob, id } = scene;
     await backUp();
     bob.setOnline(false);
-    await olga.account.communities.delete(id);
+    await olga.account.communities.delete(id, PASSCODE);
     await eventually(() => detailOf(ann, id).status, "deleted");
     await restore();
     await comeOnline(bob, ann);

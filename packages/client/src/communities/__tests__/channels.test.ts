@@ -1,6 +1,6 @@
 import { afterAll, describe, expect, it } from "vitest";
 
-import { until } from "@ecmw/testkit";
+import { PASSCODE, until } from "@ecmw/testkit";
 import { channelOf, post } from "@ecmw/testkit/communities";
 import { newDatabase } from "@ecmw/testkit/servers";
 import { DAY, HOUR } from "@ecmw/wire";
@@ -290,9 +290,9 @@ describe("the limits", () => {
         const { olga, id } = scene;
         const { communities } = olga.account;
         const [general] = detailOf(olga, id).channels;
-        await expect(communities.deleteChannel(id, general.id)).rejects.toThrow(
-            "at least one channel",
-        );
+        await expect(
+            communities.deleteChannel(id, general.id, PASSCODE),
+        ).rejects.toThrow("at least one channel");
         await communities.edit(id, {
             name: "🥾".repeat(30),
             description: "🥾".repeat(140),

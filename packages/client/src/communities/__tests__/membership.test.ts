@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { passTime, until } from "@ecmw/testkit";
+import { PASSCODE, passTime, until } from "@ecmw/testkit";
 import {
     allMembers,
     channelOf,
@@ -186,11 +186,22 @@ describe("leaving", () => {
         await expect(olga.account.communities.leave(id)).rejects.toThrow(
             "Delete the community instead",
         );
-        await expect(ann.account.communities.delete(id)).rejects.toThrow(
-            "Only the owner",
-        );
+        await expect(
+            ann.account.communities.delete(id, PASSCODE),
+        ).rejects.toThrow("Only the owner");
         bob.setOnline(false);
-        await olga.account.communities.delete(id);
+        const { channels } = olga.account.communities.detail(id);
+        for (const attempt of [
+            () => olga.account.communities.delete(id, "000000"),
+            () =>
+                olga.account.communities.deleteChannel(
+                    id,
+                    channels[0].id,
+                    "000000",
+                ),
+        ])
+            await expect(attempt()).rejects.toThrow(/^Wrong passcode/);
+        await olga.account.communities.delete(id, PASSCODE);
         bob.setOnline(true);
 
         expect(olga.account.communities.list()).toEqual([]);

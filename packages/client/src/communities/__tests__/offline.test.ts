@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { until } from "@ecmw/testkit";
+import { PASSCODE, until } from "@ecmw/testkit";
 import {
     channelOf,
     inviteLink,
@@ -123,7 +123,7 @@ describe("a refusal", () => {
                 () => communities.create({ name: "Climbers" }),
                 () => communities.edit(id, { name: "Walkers" }),
                 () => removeFrom(olga, id, bob),
-                () => communities.delete(id),
+                () => communities.delete(id, PASSCODE),
                 () => ann.account.communities.leave(id),
             ])
                 await expect(act()).rejects.toThrow("Not today.");

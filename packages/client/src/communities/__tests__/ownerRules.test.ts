@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import { statements } from "@ecmw/crypto/communities";
-import { until } from "@ecmw/testkit";
+import { PASSCODE, until } from "@ecmw/testkit";
 import { allMembers, channelOf, post } from "@ecmw/testkit/communities";
 import {
     changeCommunity,
@@ -122,6 +122,7 @@ describe("a channel", () => {
         await olga.account.communities.deleteChannel(
             id,
             splitConversationId(trails).channel,
+            PASSCODE,
         );
         for (const phone of [ann, bob]) {
             await until(() => !phone.account.history.conversation(trails));
@@ -214,7 +215,7 @@ describe("a member", () => {
             () => communities.edit(id, { name: "Ann's" }),
             () => communities.addChannel(id, { name: "ann" }),
             () => communities.editChannel(id, channel, { ownerOnly: true }),
-            () => communities.deleteChannel(id, channel),
+            () => communities.deleteChannel(id, channel, PASSCODE),
             () => communities.createInvite(id),
             () => communities.revokeInvite(id, key),
             () => communities.removeMember(id, key),

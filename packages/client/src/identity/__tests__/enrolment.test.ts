@@ -57,7 +57,7 @@ test("a sixth device waits until one is evicted, and the evicted one keeps only 
     const [sixth, annKey] = [await world.newPhone(), ann.chatKey];
     await sixth.setUp(ann.phrase);
     await until(() => sixth.account.enrolment.state === "full");
-    await sixth.account.enrolment.remove(idOf(ann));
+    await sixth.account.enrolment.remove(idOf(ann), PASSCODE);
     await sixth.online();
     await until(() => ann.client.status === "removed");
 
@@ -82,7 +82,7 @@ test("a message that waited for an evicted device fails, and goes to the new one
     );
     await reaches(bob, message, "sent");
     const fresh = await world.newPerson({ phrase: ann.phrase });
-    await fresh.account.enrolment.remove(idOf(ann));
+    await fresh.account.enrolment.remove(idOf(ann), PASSCODE);
     await reaches(
         bob,
         await bob.account.chats.send(ann.chatKey, "For the new phone"),

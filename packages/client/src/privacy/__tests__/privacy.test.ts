@@ -101,7 +101,10 @@ describe("deleting the account", () => {
         const { account } = ana.account.self;
         offline.setOnline(false);
         removed.setOnline(false);
-        await ana.account.enrolment.remove(removed.account.self.device.id);
+        await ana.account.enrolment.remove(
+            removed.account.self.device.id,
+            PASSCODE,
+        );
 
         await ana.client.deleteAccount(PASSCODE);
         offline.setOnline(true);

@@ -7,8 +7,8 @@ import type { CommunityProps } from "../parts/withCommunity";
 
 import {
     Button,
-    ConfirmDialog,
     Field,
+    PasscodeDialog,
     Sheet,
     SwitchRow,
     VERBATIM_INPUT,
@@ -42,18 +42,16 @@ export function ChannelSheet({
 
     if (saved && isDeleting) {
         return (
-            <ConfirmDialog
+            <PasscodeDialog
                 confirmLabel="Delete"
-                danger
                 message="The channel and its posts are erased for every member. This cannot be undone."
                 onClose={() => setIsDeleting(false)}
-                onConfirm={() =>
+                onConfirm={(passcode) =>
                     communities
-                        .deleteChannel(community.id, saved.id)
+                        .deleteChannel(community.id, saved.id, passcode)
                         .then(onClose)
                 }
                 title={`Delete #${saved.name}?`}
-                visible
             />
         );
     }

@@ -5,7 +5,7 @@ import { type CommunityDetail, hasEnded } from "@ecmw/store/communities";
 
 import type { CommunityProps } from "../parts/withCommunity";
 
-import { ConfirmDialog } from "../../../components";
+import { ConfirmDialog, PasscodeDialog } from "../../../components";
 import { bidiIsolate } from "../../../lib/format";
 
 const EXITS = {
@@ -14,20 +14,17 @@ const EXITS = {
         verb: "Delete",
         message:
             "Nobody can post or join again, and the server erases its posts. Members keep what their devices already have. This cannot be undone.",
-        method: "delete",
     },
     forget: {
         action: "Remove from list",
         verb: "Remove",
         message: "The posts that you kept are erased. This cannot be undone.",
-        method: "leave",
     },
     leave: {
         action: "Leave community",
         verb: "Leave",
         message:
             "Its posts are erased from your devices. You need an invite to come back.",
-        method: "leave",
     },
 } as const;
 
@@ -45,15 +42,23 @@ interface Props extends CommunityProps {
 
 export function ExitDialog({ community, onClose }: Props): ReactNode {
     const { communities } = useAccount();
-    const { message, method, verb } = exitOf(community);
-    return (
+    const exit = exitOf(community);
+    const dialog = {
+        confirmLabel: exit.verb,
+        message: exit.message,
+        onClose,
+        title: `${exit.verb} ${bidiIsolate(community.name)}?`,
+    };
+    return exit === EXITS.delete ? (
+        <PasscodeDialog
+            {...dialog}
+            onConfirm={(passcode) => communities.delete(community.id, passcode)}
+        />
+    ) : (
         <ConfirmDialog
-            confirmLabel={verb}
+            {...dialog}
             danger
-            message={message}
-            onClose={onClose}
-            onConfirm={() => communities[method](community.id)}
-            title={`${verb} ${bidiIsolate(community.name)}?`}
+            onConfirm={() => communities.leave(community.id)}
             visible
         />
     );

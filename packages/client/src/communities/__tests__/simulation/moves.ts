@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { whileTimePasses } from "@ecmw/testkit";
+import { PASSCODE, whileTimePasses } from "@ecmw/testkit";
 import { allMembers } from "@ecmw/testkit/communities";
 import { DAY } from "@ecmw/wire";
 
@@ -122,7 +122,7 @@ export const MOVES = {
             if (!channel) return undefined;
             return channel.ownerOnly
                 ? ledger.record("channelDeletion", channel.conversationId, () =>
-                      communities.deleteChannel(id, channel.id),
+                      communities.deleteChannel(id, channel.id, PASSCODE),
                   )
                 : ledger.record("channelClosing", channel.conversationId, () =>
                       communities.editChannel(id, channel.id, {
