@@ -154,7 +154,7 @@ export async function startServer(
         { onRequest: limiter.byAddress("health", HEALTH_CHECKS_PER_MINUTE) },
         (_, reply) =>
             sql`select 1`.execute(db).then(
-                () => "ok",
+                () => reply.header(TIME_HEADER, now()).send("ok"),
                 () => reply.code(503).send("The database does not answer."),
             ),
     );

@@ -65,6 +65,7 @@ export class Client extends EventEmitter<{
         };
         this.http = new Http(this.platform, config.serverUrl, null);
         this.vault = new Vault(platform);
+        this.vault.lockout.on("pause", () => this.#catchUpLockout());
         this.#gateway = new LocalPushGateway(platform);
         this.#installation = new Installation(
             platform,
@@ -157,13 +158,18 @@ export class Client extends EventEmitter<{
         const socket = this.#account?.socket ?? this.#doorbell;
         if (!isOnline) return socket?.drop();
         socket?.check();
+        this.#catchUpLockout();
         this.#account?.tasks.retryNow();
     }
 
+    /** Can be called again while the status is "damaged", for a keystore that was unavailable. */
     open(): Promise<void> {
         return this.#mutex(() =>
             this.#unlessOutdated(async () => {
+                if (this.#account) return;
+                this.#show("loading");
                 await this.#installation.open();
+                this.#catchUpLockout();
                 await this.#showStored();
             }),
         );
@@ -236,6 +242,12 @@ export class Client extends EventEmitter<{
         return this.#unlockWith(() =>
             this.vault.openDatabaseKeyWithBiometrics(),
         );
+    }
+
+    #catchUpLockout(): void {
+        this.vault.lockout
+            .catchUp(this.config.serverUrl, () => this.http.readServerTime())
+            .catch(this.#onFault);
     }
 
     #enter(db: Database): void {

@@ -1,5 +1,6 @@
 export type { Account } from "./account.ts";
 export * from "./client.ts";
+export * from "./core/digits.ts";
 export * from "./core/errors.ts";
 export * from "./core/names.ts";
 export * from "./core/platform.ts";
@@ -13,5 +14,5 @@ export {
     type Primitives,
     withoutInvisibles,
 } from "@ecmw/crypto";
-export { normalizeWord, parsePhrase, phraseOf } from "@ecmw/crypto/identity";
+export { normalizeWord, parsePhrase } from "@ecmw/crypto/identity";
 export { MAINNET, networkSchema } from "@ecmw/wire/chain";

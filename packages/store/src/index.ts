@@ -15,5 +15,6 @@ export {
     type Platform,
     type Primitives,
     systemClock,
+    withAsciiDigits,
     withoutInvisibles,
 } from "@ecmw/client";

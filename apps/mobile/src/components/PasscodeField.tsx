@@ -1,6 +1,8 @@
 import { type ReactNode, type Ref, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
+import { withAsciiDigits } from "@ecmw/store";
+
 import { useScreenshotGuard } from "../lib/useScreenshotGuard";
 import { colors, space } from "../theme";
 import { Brackets } from "./Brackets";
@@ -59,7 +61,9 @@ export function PasscodeField({
                     onBlur={() => setFocused(false)}
                     onChangeText={(text) =>
                         onChange(
-                            text.replace(/\D/g, "").slice(0, PASSCODE_LENGTH),
+                            withAsciiDigits(text)
+                                .replace(/\D/g, "")
+                                .slice(0, PASSCODE_LENGTH),
                         )
                     }
                     onFocus={() => setFocused(true)}

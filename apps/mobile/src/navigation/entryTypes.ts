@@ -6,7 +6,13 @@ export type EntryParams = Record<
     undefined
 > &
     Record<"ConfirmWords" | "Create", { phrase: string }> & {
-        SetPasscode: { phrase: string; step: string; replace?: boolean };
+        SetPasscode: {
+            phrase: string;
+            passphrase?: string;
+            isRestore?: boolean;
+            replace?: boolean;
+            step: string;
+        };
     };
 
 export type EntryProps<Name extends keyof EntryParams> = NativeStackScreenProps<

@@ -21,6 +21,7 @@ export interface CommunitiesParams {
 }
 
 export interface WalletParams {
+    Accounts: undefined;
     AddToken: undefined | { contract: string };
     Buy: undefined;
     History: undefined;

@@ -10,6 +10,7 @@ const CLIENT_METHODS = {
     generatePhrase: true,
 
     networkChanged: true,
+    open: true,
     pair: true,
     previewRestore: true,
     rejoin: true,

@@ -41,9 +41,11 @@ export function mirrorClient(
         dispatch(
             changed({
                 biometric: vault.hasBiometricUnlock,
+                isRecoverable: vault.isRecoverable,
                 online: false,
                 serverUrl: config.serverUrl,
                 status,
+                vault: vault.state,
             }),
         );
         for (const unsubscribe of unsubscribes.splice(0)) unsubscribe();

@@ -1,4 +1,4 @@
-import { normalizeWord, parsePhrase, phraseOf } from "@ecmw/client";
+import { normalizeWord } from "@ecmw/client";
 
 /** Counted from 1. */
 export const WORDS_TO_CONFIRM = [3, 7, 11];
@@ -9,9 +9,4 @@ export function isWordAt(
     typed: string,
 ): boolean {
     return phrase.split(" ")[position - 1] === normalizeWord(typed);
-}
-
-/** Throws an error that names what is wrong with the phrase. */
-export function cleanPhrase(typed: string): string {
-    return phraseOf(parsePhrase(typed));
 }

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import type { ClientStatus } from "@ecmw/client";
+import type { ClientStatus, VaultState } from "@ecmw/client";
 
 /** All that the screens know while the app is locked. */
 export interface SessionState {
@@ -11,6 +11,9 @@ export interface SessionState {
     /** When the passcode lockout ends, on the monotonic clock. The vault is what enforces it. */
     lockoutEndsAt: number | undefined;
     online: boolean;
+    /** Whether the phrase can replace a forgotten passcode and keep the chats. */
+    isRecoverable: boolean;
+    vault: VaultState;
     serverUrl: string;
 }
 
@@ -20,6 +23,8 @@ const initialState: SessionState = {
     lockedByHand: false,
     lockoutEndsAt: undefined,
     online: false,
+    isRecoverable: false,
+    vault: "empty",
     serverUrl: "",
 };
 

@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
 
+import { useAppSelector } from "@ecmw/store";
+
 import type { EntryProps } from "../../navigation/entryTypes";
 
 import { DetailPanel, Screen } from "../../components";
@@ -9,6 +11,9 @@ import { RecoveryOptions } from "./RecoveryOptions";
 export function ForgotPasscodeScreen({
     navigation,
 }: EntryProps<"ForgotPasscode">): ReactNode {
+    const keepsChats = useAppSelector(
+        ({ session }) => session.status === "locked" && session.isRecoverable,
+    );
     return (
         <Screen
             footer={
@@ -23,17 +28,26 @@ export function ForgotPasscodeScreen({
                 choose a new one.
             </StepHeading>
             <DetailPanel
-                rows={[
-                    {
-                        label: "Comes back",
-                        value: "Your wallet, chat key, contacts, communities and settings",
-                    },
-                    {
-                        label: "Is erased",
-                        color: "danger",
-                        value: "The direct messages on this device",
-                    },
-                ]}
+                rows={
+                    keepsChats
+                        ? [
+                              {
+                                  label: "Stays",
+                                  value: "Your wallet, chats, contacts, communities and settings",
+                              },
+                          ]
+                        : [
+                              {
+                                  label: "Comes back",
+                                  value: "Your wallet, chat key, contacts, communities and settings",
+                              },
+                              {
+                                  label: "Is erased",
+                                  color: "danger",
+                                  value: "The direct messages on this device",
+                              },
+                          ]
+                }
             />
         </Screen>
     );

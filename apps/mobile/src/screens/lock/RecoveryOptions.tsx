@@ -5,16 +5,22 @@ import { useClient } from "@ecmw/store";
 import { Button, ConfirmDialog } from "../../components";
 
 interface Props {
+    /** Set where the screen has a better way in. */
+    isSecondary?: boolean | undefined;
     onRestore: () => void;
 }
 
 /** The two options when the vault cannot be opened: restore from the phrase, or start over. */
-export function RecoveryOptions({ onRestore }: Props): ReactNode {
+export function RecoveryOptions({ isSecondary, onRestore }: Props): ReactNode {
     const client = useClient();
     const [isPromptOpen, setIsPromptOpen] = useState(false);
     return (
         <>
-            <Button label="Restore from phrase" onPress={onRestore} />
+            <Button
+                kind={isSecondary ? "secondary" : "primary"}
+                label="Restore from phrase"
+                onPress={onRestore}
+            />
             <Button
                 kind="quiet"
                 label="Start over"

@@ -17,31 +17,34 @@ export function PhraseGrid({ phrase }: Props): ReactNode {
     return (
         <>
             <View role="list" style={styles.grid} testID="recovery-phrase">
-                {phrase.split(" ").map((word, index) => (
-                    <View
-                        accessible
-                        key={index}
-                        role="listitem"
-                        style={[styles.cell, { flexBasis }]}
-                    >
-                        <Brackets color="border" size={6} />
-                        <Text
-                            color="muted"
-                            style={styles.number}
-                            variant="mono"
+                {phrase
+                    .normalize("NFC")
+                    .split(" ")
+                    .map((word, index) => (
+                        <View
+                            accessible
+                            key={index}
+                            role="listitem"
+                            style={[styles.cell, { flexBasis }]}
                         >
-                            {index + 1}
-                        </Text>
-                        <Text
-                            selectable={false}
-                            style={styles.word}
-                            testID={`phrase-word-${index + 1}`}
-                            variant="mono"
-                        >
-                            {word}
-                        </Text>
-                    </View>
-                ))}
+                            <Brackets color="border" size={6} />
+                            <Text
+                                color="muted"
+                                style={styles.number}
+                                variant="mono"
+                            >
+                                {index + 1}
+                            </Text>
+                            <Text
+                                selectable={false}
+                                style={styles.word}
+                                testID={`phrase-word-${index + 1}`}
+                                variant="mono"
+                            >
+                                {word}
+                            </Text>
+                        </View>
+                    ))}
             </View>
             <View style={styles.copy}>
                 <CopyButton label="Copy phrase" secret value={phrase} />

@@ -19,11 +19,11 @@ interface FormProps {
 export function SetPasscodeScreen({
     route,
 }: EntryProps<"SetPasscode">): ReactNode {
-    const { phrase, replace = false, step } = route.params;
+    const { step, ...options } = route.params;
     const client = useClient();
     return (
         <SetPasscodeForm
-            setUp={(passcode) => client.setUp({ passcode, phrase, replace })}
+            setUp={(passcode) => client.setUp({ ...options, passcode })}
             step={step}
         />
     );

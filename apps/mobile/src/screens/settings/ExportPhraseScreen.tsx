@@ -1,23 +1,32 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
+import type { RecoveryPhrase } from "@ecmw/store/session";
+
 import { useClient } from "@ecmw/store";
 
-import { Button, Notice, PasscodeEntry, Screen, Text } from "../../components";
+import {
+    Button,
+    DetailPanel,
+    Notice,
+    PasscodeEntry,
+    Screen,
+    Text,
+} from "../../components";
 import { useForeground } from "../../lib/useForeground";
 import { PhraseGrid } from "../onboarding/PhraseGrid";
 
 export function ExportPhraseScreen(): ReactNode {
     const navigation = useNavigation();
     const client = useClient();
-    const [phrase, setPhrase] = useState<string>();
+    const [recovery, setRecovery] = useState<RecoveryPhrase>();
     // The phrase is hidden when the app is left, so that the next person to open it cannot see it.
-    if (!useForeground() && phrase) setPhrase(undefined);
+    if (!useForeground() && recovery) setRecovery(undefined);
 
     return (
         <Screen
             footer={
-                phrase && (
+                recovery && (
                     <Button label="Done" onPress={() => navigation.goBack()} />
                 )
             }
@@ -27,8 +36,22 @@ export function ExportPhraseScreen(): ReactNode {
                 message="Whoever has these words has your identity and your funds. No site, contact or support desk ever needs them."
                 tone="warning"
             />
-            {phrase ? (
-                <PhraseGrid phrase={phrase} />
+            {recovery ? (
+                <>
+                    <PhraseGrid phrase={recovery.phrase} />
+                    {!!recovery.passphrase && (
+                        <DetailPanel
+                            rows={[
+                                {
+                                    label: "Passphrase",
+                                    mono: true,
+                                    value: `“${recovery.passphrase}”`,
+                                    note: "The words alone open another wallet. Keep this too, without the quotation marks.",
+                                },
+                            ]}
+                        />
+                    )}
+                </>
             ) : (
                 <>
                     <Text color="muted">
@@ -37,9 +60,8 @@ export function ExportPhraseScreen(): ReactNode {
                     </Text>
                     <PasscodeEntry
                         onSubmit={async (passcode) =>
-                            setPhrase(
-                                (await client.vault.revealPhrase(passcode))
-                                    .phrase,
+                            setRecovery(
+                                await client.vault.revealPhrase(passcode),
                             )
                         }
                     />

@@ -19,6 +19,7 @@ import {
     Text,
 } from "../../components";
 import { parseField } from "../../lib/parseField";
+import { accountNameOf } from "./accounts/describeAccount";
 import { useWallet } from "./hooks/useWallet";
 import { AmountField } from "./parts/AmountField";
 import { AssetPicker } from "./parts/AssetPicker";
@@ -74,7 +75,7 @@ export function ReceiveScreen(): ReactNode {
                 </>
             ) : null}
             <CopyableValue
-                label="Your address"
+                label={accountNameOf(wallet) ?? "Your address"}
                 testID="wallet-address"
                 value={formatAddress(address)}
             />

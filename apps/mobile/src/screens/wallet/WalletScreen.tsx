@@ -5,17 +5,11 @@ import { StyleSheet, View } from "react-native";
 import { useAccount } from "@ecmw/store";
 import { ETH } from "@ecmw/store/wallet";
 
-import {
-    Button,
-    IconButton,
-    Notice,
-    Screen,
-    Section,
-    Text,
-} from "../../components";
+import { Button, IconButton, Notice, Screen, Section } from "../../components";
 import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { space } from "../../theme";
+import { EmptyAccountPrompt } from "./accounts/EmptyAccountPrompt";
 import { useWallet } from "./hooks/useWallet";
 import { ActionTile } from "./parts/ActionTile";
 import { ActivityRow } from "./parts/ActivityRow";
@@ -46,11 +40,18 @@ export function WalletScreen(): ReactNode {
     return (
         <Screen
             actions={
-                <IconButton
-                    icon="time-outline"
-                    label="History"
-                    onPress={() => navigation.navigate("History")}
-                />
+                <>
+                    <IconButton
+                        icon="wallet-outline"
+                        label="Accounts"
+                        onPress={() => navigation.navigate("Accounts")}
+                    />
+                    <IconButton
+                        icon="time-outline"
+                        label="History"
+                        onPress={() => navigation.navigate("History")}
+                    />
+                </>
             }
             banner={<ConnectivityNotice wallet={wallet} />}
             title="Wallet"
@@ -102,9 +103,12 @@ export function WalletScreen(): ReactNode {
                     />
                 ))}
                 {visibleHoldings.every(({ amount }) => amount === "0") && (
-                    <Text centered color="muted" style={styles.prompt}>
-                        Your wallet is empty. Receive or Buy to add funds.
-                    </Text>
+                    <View style={styles.prompt}>
+                        <EmptyAccountPrompt
+                            accounts={wallet.accounts}
+                            isFindingAccounts={wallet.isFindingAccounts}
+                        />
+                    </View>
                 )}
                 <View style={styles.extras}>
                     <Button
@@ -161,7 +165,7 @@ export function WalletScreen(): ReactNode {
 const styles = StyleSheet.create({
     actions: { flexDirection: "row", gap: space.md },
     half: { flex: 1 },
-    prompt: { paddingTop: space.md },
+    prompt: { gap: space.md, paddingTop: space.md },
     extras: {
         flexDirection: "row",
         flexWrap: "wrap",

@@ -1,6 +1,7 @@
 import type { WalletParams } from "../../navigation/params";
 import type { TabRoutes } from "../../navigation/types";
 
+import { AccountsScreen } from "./accounts/AccountsScreen";
 import { AddTokenScreen } from "./AddTokenScreen";
 import { BuyScreen } from "./BuyScreen";
 import { HistoryScreen } from "./HistoryScreen";
@@ -17,6 +18,7 @@ import { WalletScreen } from "./WalletScreen";
 export const walletRoutes: TabRoutes<WalletParams> = {
     Tab: WalletScreen,
     screens: {
+        Accounts: AccountsScreen,
         AddToken: AddTokenScreen,
         Buy: BuyScreen,
         History: HistoryScreen,

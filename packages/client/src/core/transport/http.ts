@@ -134,6 +134,20 @@ export class Http {
         this.#identity = null;
     }
 
+    /** The time in a fresh reply, which owes nothing to this phone's clock. Null if there is no reply. */
+    async readServerTime(): Promise<null | number> {
+        const reply = await this.#platform.link.request({
+            body: undefined,
+            headers: {},
+            method: "GET",
+            timeoutMs: 10 * SECOND,
+            url: `${this.#serverUrl}/health`,
+        });
+        return typeof reply !== "string" && reply.serverTime > 0
+            ? reply.serverTime
+            : null;
+    }
+
     /** The server's clock as of its last reply, for deadlines that a phone's wrong clock must not move. */
     serverNow(): number {
         return Math.round(this.#platform.clock.now() + this.#serverAheadBy);

@@ -9,10 +9,19 @@ const FREE_FAILURES = 4;
 const SAVE_EVERY = 5 * SECOND;
 const ENTRY = "lockout";
 
+/** How much of a pause was left at one moment, by the phone's clock and the server's. */
+const checkpointSchema = z.object({
+    serverUrl: z.string(),
+    serverTime: z.number(),
+    phoneTime: z.number(),
+    remainingMs: z.number(),
+});
+
 const storedSchema = z.object({
     format: z.literal(1),
     failures: z.int(),
     remainingMs: z.number(),
+    checkpoint: checkpointSchema.optional(),
 });
 
 class WrongPasscodeError extends Error {
@@ -37,9 +46,10 @@ class LockedOutError extends Error {
     }
 }
 
-/** One counter for every passcode prompt. A pause runs down only by monotonic time, so the date cannot shorten it. */
-export class Lockout extends EventEmitter<{ change: [] }> {
+/** One counter for every passcode prompt. A pause runs down by monotonic time, so the phone's date alone cannot shorten it. */
+export class Lockout extends EventEmitter<{ change: []; pause: [] }> {
     #cancelSave: (() => void) | undefined;
+    #checkpoint: undefined | z.infer<typeof checkpointSchema>;
     readonly #clock: Clock;
     #endsAt = 0;
     #failures = 0;
@@ -65,6 +75,7 @@ export class Lockout extends EventEmitter<{ change: [] }> {
                 failures > FREE_FAILURES
                     ? MINUTE * 2 ** (failures - FREE_FAILURES - 1)
                     : 0;
+            this.#checkpoint = undefined;
             // Counted before the answer is known, so that killing the app saves no try.
             await this.#save(failures, pause);
             this.#failures = failures;
@@ -74,18 +85,59 @@ export class Lockout extends EventEmitter<{ change: [] }> {
                 return result;
             }
             this.#pauseFor(pause);
+            if (pause > 0) this.emit("pause");
             throw pause > 0
                 ? new LockedOutError(pause)
                 : new WrongPasscodeError(FREE_FAILURES + 1 - failures);
         });
     }
 
+    /** Takes off the time that passed while the app was closed or asleep, as far as the phone's clock and the server's both show it. */
+    async catchUp(
+        serverUrl: string,
+        readServerTime: () => Promise<null | number>,
+    ): Promise<void> {
+        const { remainingMs } = this;
+        const failures = this.#failures;
+        if (remainingMs === 0) return;
+        const serverTime = await readServerTime();
+        await this.#mutex(async () => {
+            // The reply may belong to a pause that has ended since.
+            if (
+                serverTime === null ||
+                failures !== this.#failures ||
+                this.remainingMs === 0
+            )
+                return;
+            const phoneTime = this.#clock.now();
+            const since = this.#checkpoint;
+            if (since?.serverUrl === serverUrl) {
+                const passed = Math.min(
+                    serverTime - since.serverTime,
+                    phoneTime - since.phoneTime,
+                );
+                this.#pauseFor(
+                    Math.min(this.remainingMs, since.remainingMs - passed),
+                );
+            } else {
+                this.#checkpoint = {
+                    serverUrl,
+                    serverTime,
+                    phoneTime,
+                    remainingMs,
+                };
+            }
+            await this.#save(failures, this.remainingMs);
+        });
+    }
+
     async load(): Promise<void> {
         const stored = await this.#keystore.get(ENTRY);
         if (stored === null) return;
-        const { failures, remainingMs } = storedSchema.parse(
+        const { checkpoint, failures, remainingMs } = storedSchema.parse(
             JSON.parse(stored),
         );
+        this.#checkpoint = checkpoint;
         this.#failures = failures;
         this.#pauseFor(remainingMs);
     }
@@ -132,7 +184,12 @@ export class Lockout extends EventEmitter<{ change: [] }> {
     #save(failures: number, remainingMs: number): Promise<void> {
         return this.#keystore.set(
             ENTRY,
-            JSON.stringify({ format: 1, failures, remainingMs }),
+            JSON.stringify({
+                format: 1,
+                failures,
+                remainingMs,
+                checkpoint: this.#checkpoint,
+            }),
         );
     }
 }

@@ -7,15 +7,17 @@ import {
     formatAddress,
     formatFiat,
     totalValueOf,
+    type WalletsView,
     type WalletView,
 } from "@ecmw/store/wallet";
 
 import { Panel, Tag, Text } from "../../../components";
 import { space } from "../../../theme";
+import { accountNameOf } from "../accounts/describeAccount";
 import { formatMoment } from "../wording";
 
 interface Props {
-    wallet: WalletView;
+    wallet: WalletsView & WalletView;
 }
 
 export function BalanceHeader({ wallet }: Props): ReactNode {
@@ -26,7 +28,7 @@ export function BalanceHeader({ wallet }: Props): ReactNode {
     return (
         <Panel>
             <View style={styles.top}>
-                <Text variant="label">Total</Text>
+                <Text variant="label">{accountNameOf(wallet) ?? "Total"}</Text>
                 {network.isTest && <Tag color="pending" label={network.name} />}
             </View>
             <View>
