@@ -301,12 +301,13 @@ export class Account {
         });
 
         const wallets = (this.wallets = new Wallets({
+            chatKey: self.chat.publicKey,
             clock,
             db,
+            firstAccount: { address: self.address, proof: self.addressProof },
             gateway: new GatewayClient(http),
             network: config.network,
             primitives,
-            self,
             sync,
             tasks,
             vault,

@@ -1,6 +1,7 @@
 import { EventEmitter } from "eventemitter3";
 
 import type { Primitives } from "@ecmw/crypto";
+import type { ProvenAddress } from "@ecmw/crypto/identity";
 import type { Network } from "@ecmw/wire/chain";
 
 import { mutex } from "@ecmw/wire";
@@ -8,7 +9,6 @@ import { mutex } from "@ecmw/wire";
 import type { Clock } from "../core/platform.ts";
 import type { Sync } from "../core/sync/index.ts";
 import type { Job, Tasks } from "../core/tasks/index.ts";
-import type { Self } from "../identity/index.ts";
 import type { GatewayClient } from "./shared/gatewayClient.ts";
 
 import { type Database, ONLY } from "../core/database/index.ts";
@@ -44,12 +44,15 @@ export interface WalletsView {
 }
 
 interface Deps {
+    /** What the accounts' proofs name. */
+    chatKey: Uint8Array;
+    firstAccount: ProvenAddress;
     clock: Clock;
     db: Database;
     gateway: GatewayClient;
     network: Network;
     primitives: Primitives;
-    self: Pick<Self, "address" | "addressProof" | "chat">;
+
     sync: Sync;
     tasks: Tasks;
     vault: Pick<Vault, "withSeed">;
@@ -70,7 +73,7 @@ export class Wallets extends EventEmitter<{ change: [] }> {
     constructor(deps: Deps) {
         super();
         this.#deps = deps;
-        const { db, self, sync, tasks } = deps;
+        const { db, firstAccount, sync, tasks } = deps;
         sync.register(walletTokens);
         sync.register(walletAccounts);
         this.#discovery = tasks.job(() =>
@@ -79,7 +82,7 @@ export class Wallets extends EventEmitter<{ change: [] }> {
                 if (!(error instanceof WalletError)) throw error;
             }),
         );
-        this.first = this.#open({ address: self.address, index: 0 });
+        this.first = this.#open({ address: firstAccount.address, index: 0 });
         this.#openNew();
         db.watch(walletAccounts, () => {
             this.#openNew();
@@ -203,11 +206,11 @@ export class Wallets extends EventEmitter<{ change: [] }> {
     }
 
     #accountOf(address: string): WalletAccount {
-        const { db, self } = this.#deps;
+        const { db, firstAccount } = this.#deps;
         const first = {
             index: 0,
             address: this.first.address,
-            proof: self.addressProof,
+            proof: firstAccount.proof,
             name: "",
         };
         const account = [...db.all(walletAccounts), first].find(
@@ -260,7 +263,7 @@ export class Wallets extends EventEmitter<{ change: [] }> {
         return deriveAccounts(
             this.#deps,
             walletRoot,
-            this.#deps.self.chat.publicKey,
+            this.#deps.chatKey,
             from,
             count,
         );
