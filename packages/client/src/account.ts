@@ -11,6 +11,7 @@ import { Contacts } from "./contacts/index.ts";
 import {
     ANNOTATION_KINDS,
     Annotations,
+    Changes,
     Chats,
     ConversationDeleter,
     DisappearingTimers,
@@ -183,7 +184,8 @@ export class Account {
             notify,
             ownKey,
         }));
-        this.annotations = new Annotations({ chats, db, history });
+        const changes = new Changes({ chats, clock, history, ownKey });
+        this.annotations = new Annotations({ changes, chats, db, history });
         for (const kind of ANNOTATION_KINDS) this.annotations.register(kind);
         this.conversationDeleter = new ConversationDeleter({
             chats,
@@ -193,7 +195,7 @@ export class Account {
             tasks,
         });
         this.drafts = new Drafts({ chats, db, ownKey });
-        this.edits = new Edits({ chats, db, history });
+        this.edits = new Edits({ changes, chats, clock, db, history });
         this.files = new Files({
             chats,
             clock,
@@ -204,8 +206,9 @@ export class Account {
             socket,
             tasks,
         });
-        this.retractions = new Retractions({ chats, db, history });
+        this.retractions = new Retractions({ changes, chats, db, history });
         this.timers = new DisappearingTimers({
+            changes,
             chats,
             db,
             history,

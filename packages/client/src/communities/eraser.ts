@@ -14,10 +14,13 @@ import {
     messageKey,
     messages,
     muteRecords,
+    placeholderBudgets,
     readMarks,
     timers,
     tombstonesOf,
     typeOf,
+    undelivered,
+    untrack,
 } from "../conversations/index.ts";
 import {
     rosterCursors,
@@ -103,7 +106,11 @@ export class CommunityEraser {
             for (const message of page) await history.erase(tx, message);
         });
         await this.#deleteScope(messages, tombstonesOf(conversationId));
+        await this.#deleteScope(placeholderBudgets, conversationId);
         await db.transact((tx) => {
+            for (const record of tx.all(undelivered))
+                if (record.conversationId === conversationId)
+                    untrack(tx, record);
             for (const collection of [
                 conversations,
                 draftRecords,

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { registerOnce } from "@ecmw/wire";
 
 import type { Database } from "../core/database/index.ts";
+import type { Changes } from "./changes.ts";
 import type { Chats } from "./chats.ts";
 import type { History } from "./history.ts";
 
@@ -59,6 +60,7 @@ export function defineAnnotation<Value extends object>({
 }
 
 interface Deps {
+    changes: Changes;
     chats: Chats;
     db: Database;
     history: History;
@@ -73,22 +75,25 @@ export class Annotations {
     }
 
     register<Value extends object>(annotation: AnnotationKind<Value>): void {
-        const { chats, history } = this.#deps;
-        chats.onControlMessage(annotation.kind, (tx, data, arrival) => {
-            const {
-                content: { clock },
-                conversationId,
-                senderKey,
-            } = arrival;
-            const { to, ...value } = data;
-            return history.amend(tx, { ...to, conversationId }, (message) => {
-                const all = annotationsOf(message)[annotation.field] ?? [];
-                const earlier = all.find((one) => one.senderKey === senderKey);
-                if (earlier && earlier.clock > clock) return message;
-                const others = all.filter((one) => one !== earlier);
-                const latest = { senderKey, ...value, clock };
-                return { ...message, [annotation.field]: [...others, latest] };
-            });
+        const { changes, history } = this.#deps;
+        changes.register(annotation.kind, {
+            messageOf: ({ to }) => to,
+            apply(tx, { to, ...value }, { content, senderKey }, ref) {
+                const latest = { senderKey, ...value, clock: content.clock };
+                const annotate = (message: Message): Message => {
+                    const all = annotationsOf(message)[annotation.field] ?? [];
+                    const earlier = all.find(
+                        (one) => one.senderKey === senderKey,
+                    );
+                    if (earlier && earlier.clock > latest.clock) return message;
+                    const others = all.filter((one) => one !== earlier);
+                    return {
+                        ...message,
+                        [annotation.field]: [...others, latest],
+                    };
+                };
+                return history.amend(tx, ref, annotate, senderKey);
+            },
         });
     }
 

@@ -33,5 +33,7 @@ export interface Carrier {
 export interface Arrival {
     content: Content;
     conversationId: string;
+    /** Written on this device just now. */
+    isLocal?: boolean;
     senderKey: string;
 }

@@ -16,23 +16,28 @@ import {
 } from "./content.ts";
 import { expiryOf } from "./expiry.ts";
 import { type Extras, withExtras } from "./extras.ts";
+import { advanceClock } from "./logicalClock.ts";
 import {
+    compareMessages,
     type ConversationType,
     type Message,
     messageKey,
     type MessageRef,
     messages,
+    RETRACTED_KIND,
     timers,
     typeOf,
 } from "./records.ts";
+import { sharesRetry, type Undelivered, undelivered } from "./undelivered.ts";
 
+/** It may resolve to false to refuse the content, which then earns no receipt. */
 type ControlHandler<Data> = (
     tx: Transaction,
     data: Data,
     arrival: Arrival,
-) => Promise<void> | void;
+) => unknown;
 
-type ArrivalListener = (tx: Transaction, arrival: Arrival) => Promise<void>;
+type ArrivalListener = (tx: Transaction, arrival: Arrival) => unknown;
 
 /** A text, or a message of another kind with a body for releases that do not know it. */
 export type OutgoingMessage = Partial<Pick<Content, "data" | "kind">> &
@@ -105,7 +110,7 @@ export class Chats {
     ): void {
         registerOnce(this.#controlHandlers, kind.name, async (tx, arrival) => {
             const data = kind.read(arrival.content);
-            if (data !== null) await handle(tx, data, arrival);
+            return data === null || (await handle(tx, data, arrival));
         });
     }
 
@@ -114,26 +119,24 @@ export class Chats {
         this.#messageListeners.push(listener);
     }
 
-    /** Every carrier passes what it receives to this. */
+    /** Every carrier passes what it receives to this. Resolves to false if the content is refused. */
     async receive(
         tx: Transaction,
         given: Arrival,
         { mayNotify = false, read = false }: ReceiveOptions = {},
-    ): Promise<void> {
+    ): Promise<boolean> {
         const { clock, history, mutes, notify, ownKey } = this.#deps;
         const { conversationId, senderKey } = given;
         const content = {
             ...given.content,
-            clock: history.advanceClock(
-                tx,
-                conversationId,
-                given.content.clock,
-            ),
+            clock: advanceClock(tx, conversationId, given.content.clock),
             sentAt: Math.min(given.content.sentAt, clock.now()),
         };
         const arrival = { ...given, content };
-        if (content.body === null)
-            return this.#controlHandlers.get(content.kind)?.(tx, arrival);
+        if (content.body === null) {
+            const handle = this.#controlHandlers.get(content.kind);
+            return (await handle?.(tx, arrival)) !== false;
+        }
         for (const listener of this.#messageListeners)
             await listener(tx, arrival);
         const isOwn = senderKey === ownKey;
@@ -141,6 +144,7 @@ export class Chats {
         const message: Message = {
             ...content,
             ...(expiresAt && { expiresAt }),
+            arrivedAt: clock.now(),
             body: content.body,
             conversationId,
             deleted: false,
@@ -150,26 +154,30 @@ export class Chats {
         };
         const isNews =
             (await history.add(tx, message, { read })) &&
+            tx.loaded(messages, messageKey(message))?.kind !== RETRACTED_KIND &&
             !isOwn &&
             !read &&
             history.viewing !== conversationId;
         if (isNews && mayNotify && !mutes.has(conversationId))
             tx.afterCommit(notify);
+        return true;
     }
 
     registerCarrier(type: ConversationType, carrier: Carrier): void {
         registerOnce(this.#carriers, type, carrier);
     }
 
+    /** Sends a message again if it failed, and any failed change to it. */
     retry(ref: MessageRef): Promise<void> {
-        const { clock, db } = this.#deps;
-        return db.transact(async (tx) => {
-            const message = await tx.get(messages, messageKey(ref));
-            if (message?.state !== "failed" || message.deleted) return;
-            tx.put(messages, { ...message, failure: null, state: "queued" });
-            if (!resumeUpload(tx, message, clock.now()))
-                await this.enqueue(tx, message);
-        });
+        return this.#retry(({ shownOn }) => shownOn === messageKey(ref));
+    }
+
+    /** The same for all in a conversation that shares one Retry. */
+    retryAll(conversationId: string): Promise<void> {
+        return this.#retry(
+            (record) =>
+                record.conversationId === conversationId && sharesRetry(record),
+        );
     }
 
     /** Resolves once the message is saved as queued, online or not. */
@@ -203,6 +211,7 @@ export class Chats {
         await this.#controlHandlers.get(kind.name)?.(tx, {
             content,
             conversationId,
+            isLocal: true,
             senderKey: ownKey,
         });
     }
@@ -252,5 +261,28 @@ export class Chats {
 
     titleOf(conversationId: string): string {
         return this.carrierOf(conversationId).titleOf(conversationId);
+    }
+
+    #retry(choose: (record: Undelivered) => boolean): Promise<void> {
+        const { clock, db, history, ownKey } = this.#deps;
+        return db.transact(async (tx) => {
+            const failed = tx
+                .all(undelivered)
+                .filter((record) => record.state === "failed" && choose(record))
+                .sort(compareMessages);
+            for (const { change, conversationId, id } of failed) {
+                const ref = { conversationId, id, senderKey: ownKey };
+                await history.setState(tx, ref, "queued");
+                const message = await tx.get(messages, messageKey(ref));
+                const carrier = this.carrierOf(conversationId);
+                if (change)
+                    await carrier.send(tx, conversationId, change.content);
+                else if (
+                    message &&
+                    !(await resumeUpload(tx, message, clock.now()))
+                )
+                    await this.enqueue(tx, message);
+            }
+        });
     }
 }

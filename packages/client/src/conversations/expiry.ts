@@ -14,6 +14,7 @@ import {
     messages,
     typeOf,
 } from "./records.ts";
+import { hasNeverLeft } from "./undelivered.ts";
 
 const ERASED_PER_COMMIT = 256;
 /** How far an author's clock may be behind before a post is taken for an old one. */
@@ -43,7 +44,7 @@ interface Deps {
     tasks: Tasks;
 }
 
-/** Erases disappearing messages when their time is up. */
+/** Erases disappearing messages and placeholders when their time is up. */
 export class ExpirySweeper {
     readonly #deps: Deps;
 
@@ -84,16 +85,16 @@ export class ExpirySweeper {
         now: number,
     ): Promise<void> {
         const message = await tx.get(messages, messageKey(ref));
-        const unsent =
-            message?.state === "queued" || message?.state === "failed";
-        const lifetime = unsent && extrasOf(message).lifetime;
+        const lifetime =
+            message && hasNeverLeft(tx, message) && extrasOf(message).lifetime;
         if (lifetime) {
             const at = now + lifetime * SECOND;
             tx.put(messages, { ...message, expiresAt: at });
             tx.put(expiries, { ...ref, at });
         } else {
             tx.delete(expiries, messageKey(ref));
-            await this.#deps.history.erase(tx, ref);
+            if (message?.awaited) tx.delete(messages, messageKey(ref));
+            else await this.#deps.history.erase(tx, ref);
         }
     }
 }

@@ -7,9 +7,15 @@ import type { Tasks } from "../core/tasks/index.ts";
 
 import { InputError } from "../core/errors.ts";
 import { type Job } from "../core/tasks/index.ts";
-import { type Content, randomUuid, TEXT_KIND } from "./content.ts";
+import { type Content, randomUuid } from "./content.ts";
+import { advanceClock } from "./logicalClock.ts";
+import { newestLeft, pageOf, type PageOptions } from "./pages.ts";
 import {
-    annotationsOf,
+    chargeFor,
+    savePlaceholder,
+    withEarlyChanges,
+} from "./placeholders.ts";
+import {
     compareMessages,
     type Conversation,
     conversations,
@@ -26,41 +32,25 @@ import {
     tombstone,
 } from "./records.ts";
 import { addToIndex, removeFromIndex, searchIndex } from "./searchIndex.ts";
+import {
+    hasNeverLeft,
+    indexUndelivered,
+    isDone,
+    saveState,
+    type SendState,
+    trackMessage,
+    undelivered,
+    undeliveredKey,
+    untrack,
+} from "./undelivered.ts";
 import { Unread } from "./unread.ts";
 
-export const PAGE_SIZE = 50;
 const ERASED_PER_COMMIT = 256;
-/** Later than any real date. Above it a peer moves the clock only in small steps, so nobody can exhaust it. */
-const MAX_FREE_CLOCK = 2 ** 48;
-const MAX_CLOCK_STEP = 2 ** 16;
-
-/** A place in a conversation: a message, or just a clock. */
-type Place = Message | { clock: number; id?: undefined };
-
-export interface PageOptions {
-    /** Lists the messages that follow this one, in place of the newest. */
-    after?: Place | undefined;
-    before?: Place | undefined;
-    limit?: number;
-}
 
 type DiscardListener = (
     tx: Transaction,
     message: Message,
 ) => Promise<void> | void;
-
-function withEarlyChanges(
-    message: Message,
-    early: Message | undefined,
-): Message {
-    if (!early) return message;
-    const { body, edit } = early;
-    return {
-        ...message,
-        ...annotationsOf(early),
-        ...(edit && message.kind === TEXT_KIND && { body, edit }),
-    };
-}
 
 interface Deps {
     clock: Clock;
@@ -86,6 +76,7 @@ export class History {
         this.#scrub = tasks.job(() => db.scrub());
         this.#unread = new Unread({ db, deviceId, ownKey, tasks });
         sync.register(readMarks, { rank: ({ clock }) => clock });
+        tasks.job(() => indexUndelivered(db, ownKey)).wake();
     }
 
     /** The conversation on screen, whose new messages count as read. */
@@ -101,17 +92,12 @@ export class History {
     ): Promise<boolean> {
         const known = await tx.get(messages, messageKey(message));
         if (known && !known.awaited) return false;
+        if (known) tx.delete(expiries, messageKey(message));
         if ((message.expiresAt ?? Infinity) <= this.#deps.clock.now()) {
             tx.put(messages, tombstone(message));
             return false;
         }
-        // A sender chooses the kind, and nobody could delete content that came as already retracted.
-        const isRetracted =
-            message.kind === RETRACTED_KIND || known?.kind === RETRACTED_KIND;
-        const whole = isRetracted
-            ? retracted(message)
-            : withEarlyChanges(message, known);
-        this.addNew(tx, whole, { read });
+        this.addNew(tx, withEarlyChanges(message, known), { read });
         return true;
     }
 
@@ -123,6 +109,7 @@ export class History {
         }
         const { clock, conversationId, expiresAt, senderKey } = message;
         tx.put(messages, addToIndex(tx, message));
+        if (senderKey === this.#deps.ownKey) trackMessage(tx, message);
         if (expiresAt) tx.put(expiries, { ...message, at: expiresAt });
         const { hidden, ...before } = this.ensureConversation(
             tx,
@@ -132,6 +119,10 @@ export class History {
         tx.put(conversations, {
             ...before,
             ...(hidden && senderKey === SYSTEM_SENDER && { hidden }),
+            activeAt: Math.max(
+                before.activeAt ?? before.last?.sentAt ?? 0,
+                message.arrivedAt ?? message.sentAt,
+            ),
             clock: Math.max(before.clock, clock),
             last:
                 before.last && compareMessages(before.last, message) > 0
@@ -143,31 +134,50 @@ export class History {
             this.#unread.markRead(tx, conversationId);
     }
 
-    /** Changes a message. If it has not arrived yet, a placeholder keeps the change for it. */
+    /**
+     * Changes a message. If it has not arrived yet, a placeholder keeps the change for it, at the
+     * expense of whoever sent the change. Resolves to false if they have spent too much that way.
+     */
     async amend(
         tx: Transaction,
         ref: MessageRef,
         change: (message: Message) => Message,
-    ): Promise<void> {
+        by = this.#deps.ownKey,
+    ): Promise<boolean> {
         const known = await tx.get(messages, messageKey(ref));
-        if (known?.kind === RETRACTED_KIND) return;
-        if (known && !known.awaited) return this.update(tx, ref, change);
-        tx.put(messages, change(known ?? { ...tombstone(ref), awaited: true }));
+        if (known?.kind === RETRACTED_KIND) return true;
+        if (known && !known.awaited) {
+            await this.update(tx, ref, change);
+            return true;
+        }
+        const early = change(known ?? { ...tombstone(ref), awaited: true });
+        const now = this.#deps.clock.now();
+        const isKept =
+            by === this.#deps.ownKey || (await chargeFor(tx, early, by, now));
+        if (isKept) savePlaceholder(tx, early, now);
+        return isKept;
     }
 
     /** Erases a conversation's messages up to a clock, and hides it if none is left. */
-    async clear(conversationId: string, upTo = Infinity): Promise<void> {
+    async clear(
+        conversationId: string,
+        upTo = Infinity,
+        { keepsUnsent }: { keepsUnsent?: boolean | undefined } = {},
+    ): Promise<void> {
         const { db } = this.#deps;
-        for (let more = true; more;) {
-            const oldest = await db.list(messages, {
+        for (let after: Message | undefined, more = true; more;) {
+            const oldest = await this.page(conversationId, {
+                after: after ?? { clock: -1 },
                 limit: ERASED_PER_COMMIT,
-                scope: conversationId,
             });
             const due = oldest.filter(({ clock }) => clock <= upTo);
             more = due.length === ERASED_PER_COMMIT;
+            after = due.at(-1);
             await db.transact(async (tx) => {
                 await tx.load(messages, due.map(messageKey));
-                for (const message of due) await this.erase(tx, message);
+                for (const message of due)
+                    if (!keepsUnsent || !hasNeverLeft(tx, message))
+                        await this.erase(tx, message);
                 const left = tx.peek(conversations, conversationId);
                 if (left?.last === null)
                     tx.put(conversations, {
@@ -187,11 +197,7 @@ export class History {
     ): Content {
         const sentAt = Math.max(0, Math.floor(this.#deps.clock.now()));
         const next = (tx.peek(conversations, conversationId)?.clock ?? 0) + 1;
-        const clock = this.advanceClock(
-            tx,
-            conversationId,
-            Math.max(sentAt, next),
-        );
+        const clock = advanceClock(tx, conversationId, Math.max(sentAt, next));
         const id = randomUuid(this.#deps.primitives);
         return { id, kind, clock, sentAt, body, data };
     }
@@ -209,23 +215,13 @@ export class History {
         const message = await tx.get(messages, messageKey(ref));
         if (!message || message.deleted) return;
         await this.#forgetText(tx, message);
-        for (const listener of this.#discardListeners)
-            await listener(tx, message);
+        await this.#discard(tx, message);
         tx.put(messages, tombstone(message));
         if (message.expiresAt) tx.delete(expiries, messageKey(ref));
         const conversation = this.ensureConversation(tx, ref.conversationId);
-        const wasUnread = this.#unread.includes(tx, message);
-        tx.put(conversations, {
-            ...conversation,
-            last:
-                conversation.last?.id === ref.id
-                    ? await this.#newestLeft(tx, ref.conversationId)
-                    : conversation.last,
-            unreadCount: Math.max(
-                0,
-                conversation.unreadCount - Number(wasUnread),
-            ),
-        });
+        if (conversation.last?.id !== ref.id) return;
+        const last = await newestLeft(this.#deps.db, tx, ref.conversationId);
+        tx.put(conversations, { ...conversation, last });
     }
 
     get(ref: MessageRef): Promise<Message | undefined> {
@@ -278,20 +274,8 @@ export class History {
     }
 
     /** Newest first, or oldest first with `after`. For the next page, pass the last message of this one. */
-    page(
-        conversationId: string,
-        { after, before, limit = PAGE_SIZE }: PageOptions = {},
-    ): Promise<Message[]> {
-        const edge = after ?? before;
-        return this.#deps.db.list(messages, {
-            from: edge && {
-                ...(edge.id !== undefined && { key: messageKey(edge) }),
-                position: edge.clock,
-            },
-            limit,
-            order: after ? "asc" : "desc",
-            scope: conversationId,
-        });
+    page(conversationId: string, options?: PageOptions): Promise<Message[]> {
+        return pageOf(this.#deps.db, conversationId, options);
     }
 
     /** One of this person's own messages that can still be changed. It throws for any other. */
@@ -305,8 +289,32 @@ export class History {
     }
 
     /** Leaves a marker in a message's place. The caller has checked that its author or a community's owner asked. */
-    retract(tx: Transaction, ref: MessageRef): Promise<void> {
-        return this.amend(tx, ref, retracted);
+    retract(tx: Transaction, ref: MessageRef, by?: string): Promise<boolean> {
+        return this.amend(tx, ref, retracted, by);
+    }
+
+    /** Carriers report here what became of a message or change of this person's. What is done stays done. */
+    async setState(
+        tx: Transaction,
+        { conversationId, id }: Pick<MessageRef, "conversationId" | "id">,
+        state: SendState,
+        failure: null | string = null,
+    ): Promise<void> {
+        const { clock, ownKey } = this.#deps;
+        const ref = { conversationId, id, senderKey: ownKey };
+        const record = tx.peek(undelivered, undeliveredKey(ref));
+        if (record?.change)
+            return saveState(tx, { ...record, failure, state }, clock.now());
+        await this.update(tx, ref, (before) => {
+            if (
+                isDone(conversationId, before.state) ||
+                (before.kind === RETRACTED_KIND && state !== "delivered")
+            )
+                return before;
+            const after = { ...before, failure, state };
+            trackMessage(tx, after, clock.now());
+            return after;
+        });
     }
 
     /** Messages that hold every word of the query, whatever their case and accents, the last to arrive first. */
@@ -329,9 +337,7 @@ export class History {
             return;
         }
         await this.#forgetText(tx, before);
-        if (after.kind === RETRACTED_KIND)
-            for (const listener of this.#discardListeners)
-                await listener(tx, before);
+        if (after.kind === RETRACTED_KIND) await this.#discard(tx, before);
         tx.put(messages, addToIndex(tx, after));
         const conversation = tx.peek(conversations, ref.conversationId);
         if (conversation?.last?.id === ref.id)
@@ -344,52 +350,15 @@ export class History {
         if (conversationId !== null) await this.markRead(conversationId);
     }
 
-    /** Moves the conversation's clock up to one that an author gave, and returns the value to keep. */
-    advanceClock(
-        tx: Transaction,
-        conversationId: string,
-        given: number,
-    ): number {
-        const conversation = tx.peek(conversations, conversationId);
-        const clock = Math.min(
-            given,
-            Math.max(
-                MAX_FREE_CLOCK,
-                (conversation?.clock ?? 0) + MAX_CLOCK_STEP,
-            ),
-        );
-        if (conversation && clock > conversation.clock)
-            tx.put(conversations, { ...conversation, clock });
-        return clock;
+    async #discard(tx: Transaction, message: Message): Promise<void> {
+        for (const listener of this.#discardListeners)
+            await listener(tx, message);
+        if (message.senderKey === this.#deps.ownKey) untrack(tx, message);
+        this.#unread.uncount(tx, message);
     }
 
     #forgetText(tx: Transaction, message: Message): Promise<void> {
         tx.afterCommit(this.#scrub.wake);
         return removeFromIndex(tx, message);
-    }
-
-    /** The newest message that is not deleted. A page has only committed rows, so this also looks at the transaction's writes. */
-    async #newestLeft(
-        tx: Transaction,
-        conversationId: string,
-    ): Promise<Conversation["last"]> {
-        const isLeft = (message: Message | undefined): message is Message =>
-            message?.conversationId === conversationId && !message.deleted;
-        const left = [...tx.keys(messages)]
-            .map((key) => tx.loaded(messages, key))
-            .filter(isLeft);
-        let page = await this.page(conversationId, { limit: 2 });
-        while (page.length > 0) {
-            await tx.load(messages, page.map(messageKey));
-            const stored = page
-                .map((listed) => tx.loaded(messages, messageKey(listed)))
-                .find(isLeft);
-            if (stored) left.push(stored);
-            page = stored
-                ? []
-                : await this.page(conversationId, { before: page.at(-1) });
-        }
-        const newest = left.sort(compareMessages).at(-1);
-        return newest ? previewOf(newest) : null;
     }
 }

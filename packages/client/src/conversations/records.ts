@@ -16,6 +16,8 @@ const messageSchema = z.object({
     data: z.string().nullable(),
     clock: z.int(),
     sentAt: z.number(),
+    /** When it reached this device, by its own clock. One written here has none. */
+    arrivedAt: z.number().optional(),
     state: z.enum(["queued", "sent", "delivered", "failed"]),
     /** Why it failed. */
     failure: z.string().nullable(),
@@ -96,6 +98,14 @@ export function isFromOthers(
     return senderKey !== ownKey && senderKey !== SYSTEM_SENDER;
 }
 
+/** Whether there is anything in it for this person to read. */
+export function isReadable(
+    message: Pick<Message, "kind" | "senderKey">,
+    ownKey: string,
+): boolean {
+    return isFromOthers(message, ownKey) && message.kind !== RETRACTED_KIND;
+}
+
 /** Oldest first, and the same on every device. */
 export function compareMessages(
     a: Pick<Message, "clock" | "id">,
@@ -135,6 +145,8 @@ const conversationSchema = z.object({
         })
         .nullable(),
     unreadCount: z.int(),
+    /** When its latest message arrived or was written here. No sender's clock decides it. */
+    activeAt: z.number().optional(),
     /** Deleted, and so out of the list until someone writes in it. */
     hidden: z.boolean().optional(),
 });

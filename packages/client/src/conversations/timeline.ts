@@ -9,10 +9,11 @@ import type { History } from "./history.ts";
 
 import { type Change } from "../core/database/index.ts";
 import { quotedKeyOf, type Target } from "./extras.ts";
-import { PAGE_SIZE, type PageOptions } from "./history.ts";
+import { PAGE_SIZE, type PageOptions } from "./pages.ts";
 import {
     compareMessages,
     isFromOthers,
+    isReadable,
     type Message,
     messageKey,
     messages,
@@ -170,7 +171,7 @@ export class Timeline extends EventEmitter<{ change: [] }> {
         if (count === 0) return undefined;
         const theirs = async (options?: PageOptions): Promise<Message[]> =>
             (await this.#deps.history.page(this.#id, options))
-                .filter((message) => isFromOthers(message, this.#deps.ownKey))
+                .filter((message) => isReadable(message, this.#deps.ownKey))
                 .sort(compareMessages);
         return (
             (await theirs()).at(-count) ??

@@ -3,7 +3,7 @@ import type { Tasks } from "../core/tasks/index.ts";
 
 import {
     conversations,
-    isFromOthers,
+    isReadable,
     type Message,
     messages,
     readMarks,
@@ -32,13 +32,19 @@ export class Unread {
         });
     }
 
-    /** Whether a stored message is in its conversation's count. */
-    includes(tx: Transaction, message: Message): boolean {
+    /** Takes a message that is erased or retracted out of the count, if it was in it. */
+    uncount(tx: Transaction, message: Message): void {
+        const conversation = tx.peek(conversations, message.conversationId);
         const mark = tx.peek(readMarks, message.conversationId);
-        return (
-            isFromOthers(message, this.#deps.ownKey) &&
+        if (
+            conversation?.unreadCount &&
+            isReadable(message, this.#deps.ownKey) &&
             message.clock > (mark?.clock ?? -1)
-        );
+        )
+            tx.put(conversations, {
+                ...conversation,
+                unreadCount: conversation.unreadCount - 1,
+            });
     }
 
     /** Whether a message that has just arrived adds to the count. */
@@ -48,7 +54,7 @@ export class Unread {
             mark !== undefined &&
             mark.deviceId !== this.#deps.deviceId &&
             message.clock <= mark.clock;
-        return isFromOthers(message, this.#deps.ownKey) && !readElsewhere;
+        return isReadable(message, this.#deps.ownKey) && !readElsewhere;
     }
 
     markRead(tx: Transaction, conversationId: string): void {
@@ -83,7 +89,7 @@ export class Unread {
             );
             const unreadCount =
                 later.filter((message) =>
-                    isFromOthers(message, this.#deps.ownKey),
+                    isReadable(message, this.#deps.ownKey),
                 ).length + uncommitted;
             if (unreadCount < conversation.unreadCount)
                 tx.put(conversations, { ...conversation, unreadCount });

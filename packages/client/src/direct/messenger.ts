@@ -1,4 +1,4 @@
-import { fromHex, type Primitives } from "@ecmw/crypto";
+import { equalBytes, fromHex, type Primitives } from "@ecmw/crypto";
 
 import type { Contacts } from "../contacts/index.ts";
 import type { Chats, History, Mutes } from "../conversations/index.ts";
@@ -15,15 +15,17 @@ import {
     type Message,
 } from "../conversations/index.ts";
 import { InputError } from "../core/errors.ts";
-import { type Self } from "../identity/index.ts";
+import { type KnownList, type Self } from "../identity/index.ts";
 import { Inbox } from "./inbox.ts";
 import { Outbox } from "./outbox.ts";
-import { outboxItems, outboxKey } from "./outboxItem.ts";
+import { outboxItems } from "./outboxItem.ts";
 import { OutboxSender } from "./outboxSender.ts";
 import { PayloadHandler } from "./payloadHandler.ts";
+import { ReceiptWatch } from "./receiptWatch.ts";
 import { SessionBuilder } from "./sessionBuilder.ts";
 import { SessionRepair } from "./sessionRepair.ts";
 import { peerSessions, Sessions } from "./sessions.ts";
+import { SharedStates } from "./sharedStates.ts";
 import { Strangers } from "./strangers.ts";
 
 interface Deps {
@@ -41,6 +43,18 @@ interface Deps {
     self: Self;
     socket: Socket;
     tasks: Tasks;
+}
+
+/** The ids that are on both lists, but with other keys. */
+function rekeyedDevices(after: KnownList, before?: KnownList): string[] {
+    return after.devices
+        .filter(({ exchangeKey, id }) =>
+            before?.devices.some(
+                (old) =>
+                    old.id === id && !equalBytes(old.exchangeKey, exchangeKey),
+            ),
+        )
+        .map(({ id }) => id);
 }
 
 /** Carries direct chats, end to end, to every device of the other person and to our own. */
@@ -67,6 +81,12 @@ export class Messenger implements Carrier {
         const ownKey = self.chatKey;
         const sessions = new Sessions(primitives);
         const strangers = new Strangers(ownKey);
+        const sharedStates = new SharedStates({
+            chats,
+            clock,
+            history,
+            ownKey,
+        });
         const outbox = new Outbox({
             clock,
             db,
@@ -75,6 +95,7 @@ export class Messenger implements Carrier {
             ownKey,
             primitives,
             sessions,
+            sharedStates,
         });
         const sessionBuilder = new SessionBuilder({
             db,
@@ -94,6 +115,7 @@ export class Messenger implements Carrier {
             db,
             directory,
             outbox,
+            ownKey,
             passFor: (chatKey) => this.#passFor(chatKey),
             primitives,
             sessionBuilder,
@@ -104,11 +126,10 @@ export class Messenger implements Carrier {
             chats,
             clock,
             db,
-            directory,
-            history,
             outbox,
             ownKey,
             primitives,
+            sharedStates,
             strangers,
             tasks,
         });
@@ -118,6 +139,7 @@ export class Messenger implements Carrier {
             directory,
             enrolment,
             outbox,
+            ownKey,
             primitives,
             sessions,
             socket,
@@ -134,22 +156,37 @@ export class Messenger implements Carrier {
             socket,
             tasks,
         });
+        const receiptWatch = new ReceiptWatch({
+            clock,
+            db,
+            directory,
+            history,
+            sharedStates,
+            socket,
+            tasks,
+        });
         this.#outbox = outbox;
         chats.registerCarrier("direct", this);
-        directory.onChange(async (tx, { chatKey }, before) => {
-            await outbox.readdress(tx, chatKey);
+        directory.onChange(async (tx, after, before) => {
+            const { chatKey } = after;
+            const rekeyed = rekeyedDevices(after, before);
+            for (const deviceId of rekeyed)
+                sessions.markBroken(tx, { chatKey, deviceId });
+            outbox.readdress(tx, chatKey, rekeyed);
+            await receiptWatch.review(tx, chatKey);
             if (before) tx.afterCommit(() => sender.restart(chatKey));
         });
     }
 
     /** How many items of the outbox wait for the server or for a receipt. */
     get outstanding(): number {
-        return this.#deps.db.all(outboxItems).length;
+        return this.#deps.db
+            .all(outboxItems)
+            .filter(({ parcels }) => parcels?.length !== 0).length;
     }
 
     cancel(tx: Transaction, { conversationId, id }: Message): void {
-        for (const to of [conversationId, this.#deps.self.chatKey])
-            tx.delete(outboxItems, outboxKey({ id, to }));
+        this.#outbox.cancel(tx, conversationId, id);
     }
 
     isKnown(records: Pick<Transaction, "peek">, chatKey: string): boolean {

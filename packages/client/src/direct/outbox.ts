@@ -1,21 +1,20 @@
 import type { Envelope } from "@ecmw/crypto/session";
 
-import { type Primitives, toHex } from "@ecmw/crypto";
 import { chatKeyBytes } from "@ecmw/crypto/identity";
 import { decode, encode } from "@ecmw/wire";
 
 import type { History } from "../conversations/index.ts";
-import type { Database, Transaction } from "../core/database/index.ts";
-import type { Clock } from "../core/platform.ts";
-import type { Sessions } from "./sessions.ts";
+import type { Transaction } from "../core/database/index.ts";
+import type { SharedStates } from "./sharedStates.ts";
 
 import {
     messageKey,
-    type MessageRef,
     messages,
+    undelivered,
+    undeliveredKey,
 } from "../conversations/index.ts";
-import { deviceLists } from "../identity/index.ts";
 import {
+    awaitsFirstReceipt,
     deliveryTo,
     type DeviceDelivery,
     isUnsealed,
@@ -24,37 +23,24 @@ import {
     outboxItems,
     outboxKey,
 } from "./outboxItem.ts";
+import { OutboxWriter, type OutboxWriterDeps } from "./outboxWriter.ts";
 import { type EnvelopePayload, envelopePayloadSchema } from "./payload.ts";
 import { type PeerDevice } from "./sessions.ts";
 
-interface Deps {
-    clock: Clock;
-    db: Database;
-    deviceId: string;
+interface Deps extends OutboxWriterDeps {
     history: History;
-    ownKey: string;
-    primitives: Primitives;
-    sessions: Sessions;
+    sharedStates: SharedStates;
 }
 
 /** What was sent and has no receipt yet. Every change here is part of the caller's transaction. */
 export class Outbox {
     readonly #deps: Deps;
     readonly #acks = new Set<{ envelopeId: string; key: string }>();
-    #lastStamp: number;
+    readonly #writer: OutboxWriter;
 
     constructor(deps: Deps) {
         this.#deps = deps;
-        const stamps = deps.db
-            .all(outboxItems)
-            .flatMap(({ parcels, postedAt }) => [
-                postedAt,
-                ...(parcels ?? []).map(({ ackedAt }) => ackedAt ?? 0),
-            ]);
-        this.#lastStamp = stamps.reduce(
-            (latest, stamp) => Math.max(latest, stamp),
-            0,
-        );
+        this.#writer = new OutboxWriter(deps);
     }
 
     /** The server has stored this envelope. Nothing changes until `saveAcks`, and an ack that is never saved only causes a repeat. */
@@ -83,7 +69,7 @@ export class Outbox {
                       ? [
                             {
                                 ...delivery,
-                                ackedAt: this.#stamp(),
+                                ackedAt: this.#writer.stamp(),
                                 envelope: null,
                             },
                         ]
@@ -97,11 +83,32 @@ export class Outbox {
         }
     }
 
-    /** Gives up on a message that the server never took. The person can retry it. */
+    /** For what the server never took. A message then waits for Retry. A change shows as failed too, but keeps trying. */
     async fail(tx: Transaction, key: string, reason: string): Promise<void> {
         const item = tx.peek(outboxItems, key);
-        if (item?.role === "message" && item.state === "queued")
-            await this.#setState(tx, item, "failed", reason);
+        if (item?.state !== "queued" || item.role === "plumbing") return;
+        if (item.role === "message")
+            this.#writer.save(tx, { ...item, state: "failed" });
+        const ref = { conversationId: item.to, id: item.id };
+        await this.#deps.history.setState(tx, ref, "failed", reason);
+    }
+
+    /** Drops an item's content. If it has left, its receipt is still awaited for our other devices, which show it. */
+    cancel(tx: Transaction, to: string, id: string): void {
+        const { ownKey } = this.#deps;
+        const item = tx.peek(outboxItems, outboxKey({ id, to }));
+        const parcels = (item?.parcels ?? [])
+            .filter(({ ackedAt }) => ackedAt !== null)
+            .map((delivery) => ({ ...delivery, resends: MAX_RESENDS }));
+        for (const each of [to, ownKey])
+            if (tx.peek(outboxItems, outboxKey({ id, to: each })))
+                tx.delete(outboxItems, outboxKey({ id, to: each }));
+        if (item && awaitsFirstReceipt(item) && this.#hasOtherDevices(tx))
+            tx.put(outboxItems, {
+                ...item,
+                parcels,
+                payload: new Uint8Array(),
+            });
     }
 
     itemsTo(tx: Transaction, chatKey: string): OutboxItem[] {
@@ -116,14 +123,14 @@ export class Outbox {
         payload: EnvelopePayload,
         role: OutboxItem["role"],
     ): void {
-        this.#sealAndSave(tx, {
+        this.#writer.sealAndSave(tx, {
             id,
             to: typeof to === "string" ? to : to.chatKey,
             kind: payload.type === "receipt" ? "receipt" : "message",
             payload: encode(payload),
             role,
             toAll: typeof to === "string",
-            postedAt: this.#stamp(),
+            postedAt: this.#writer.stamp(),
             state: "queued",
             parcels: typeof to === "string" ? null : [deliveryTo(to.deviceId)],
         });
@@ -138,7 +145,11 @@ export class Outbox {
         const parcels = [
             {
                 ...deliveryTo(deviceId),
-                envelope: { ...envelope, id: this.#envelopeId(), sessionId },
+                envelope: {
+                    ...envelope,
+                    id: this.#writer.envelopeId(),
+                    sessionId,
+                },
             },
         ];
         tx.put(outboxItems, {
@@ -148,76 +159,70 @@ export class Outbox {
             payload: new Uint8Array(),
             role: "plumbing",
             toAll: false,
-            postedAt: this.#stamp(),
+            postedAt: this.#writer.stamp(),
             state: "queued",
             parcels,
         });
     }
 
-    /** Follows a changed device list. What the server already took is never given to a new device unasked. */
-    async readdress(tx: Transaction, chatKey: string): Promise<void> {
-        const devices = this.#devicesOf(tx, chatKey) ?? [];
+    /**
+     * Follows a changed device list. What the server already took is never given to a new device
+     * unasked, and `rekeyed` are those that are new under an old id.
+     */
+    readdress(tx: Transaction, chatKey: string, rekeyed: string[]): void {
+        const devices = this.#writer.devicesOf(tx, chatKey);
         for (const item of this.itemsTo(tx, chatKey)) {
-            const kept = (item.parcels ?? []).filter(({ deviceId }) =>
-                devices.includes(deviceId),
+            const kept = (item.parcels ?? []).filter(
+                ({ deviceId }) =>
+                    devices?.includes(deviceId) && !rekeyed.includes(deviceId),
             );
-            const isOpen = item.toAll && item.state === "queued";
-            const added = isOpen
-                ? devices
-                      .filter(
-                          (id) => !kept.some(({ deviceId }) => deviceId === id),
+            const parcels =
+                item.toAll && item.state === "queued"
+                    ? devices?.map(
+                          (id) =>
+                              kept.find(({ deviceId }) => deviceId === id) ??
+                              deliveryTo(id),
                       )
-                      .map(deliveryTo)
-                : [];
-            const changed = { ...item, parcels: [...kept, ...added] };
-            if (
-                changed.parcels.length === 0 &&
-                item.role === "message" &&
-                item.state === "sent"
-            ) {
-                await this.#setState(
-                    tx,
-                    changed,
-                    "failed",
-                    "Their devices changed before this arrived",
-                );
-            } else {
-                this.#sealAndSave(tx, changed);
-            }
+                    : kept;
+            this.#writer.sealAndSave(tx, { ...item, parcels: parcels ?? null });
         }
     }
 
-    /** A device has saved these items. Returns the messages that count as delivered from now on. */
+    /** A device has saved these items. */
     async applyReceipt(
         tx: Transaction,
         from: PeerDevice,
         ids: string[],
-    ): Promise<string[]> {
-        const keys = ids.map((id) => outboxKey({ id, to: from.chatKey }));
-        await this.#loadMessages(tx, keys);
+    ): Promise<void> {
+        const { history, sharedStates } = this.#deps;
+        const to = from.chatKey;
+        await this.#loadMessages(
+            tx,
+            ids.map((id) => outboxKey({ id, to })),
+        );
         const delivered: string[] = [];
         let newest = 0;
-        for (const key of keys) {
-            const item = tx.peek(outboxItems, key);
+        for (const id of ids) {
+            const item = tx.peek(outboxItems, outboxKey({ id, to }));
             const arrived = item?.parcels?.find(
                 ({ deviceId }) => deviceId === from.deviceId,
             );
-            if (!item?.parcels || !arrived) continue;
+            const ref = { conversationId: to, id };
+            if (!item?.parcels || !arrived) {
+                // It came after the outbox had given up.
+                if (!tx.peek(undelivered, undeliveredKey(ref))?.leftAt)
+                    continue;
+                await history.setState(tx, ref, "delivered");
+                delivered.push(id);
+                continue;
+            }
             // The receipt of an item that was sent twice may be for its first copy, and so proves no order.
             if (arrived.resends === 0)
                 newest = Math.max(newest, arrived.ackedAt ?? 0);
-            if (item.role === "message" && item.state !== "delivered")
-                delivered.push(item.id);
-            await this.#setState(
-                tx,
-                {
-                    ...item,
-                    parcels: item.parcels.filter(
-                        (delivery) => delivery !== arrived,
-                    ),
-                },
-                "delivered",
-            );
+            if (item.role !== "plumbing" && item.state !== "delivered")
+                delivered.push(id);
+            const parcels = item.parcels.filter((other) => other !== arrived);
+            await this.#setState(tx, { ...item, parcels }, "delivered");
         }
         // A mailbox is read in order, so whatever went in earlier and has no receipt was lost.
         this.resend(
@@ -225,7 +230,7 @@ export class Outbox {
             from,
             ({ ackedAt }) => ackedAt !== null && ackedAt < newest,
         );
-        return delivered;
+        await sharedStates.share(tx, to, delivered, "delivered");
     }
 
     /** Seals the chosen deliveries again, for the same device and a limited number of times. */
@@ -243,7 +248,7 @@ export class Outbox {
                     choose(delivery, item),
             );
             if (!item.parcels || !chosen || item.kind === "handshake") continue;
-            this.#sealAndSave(tx, {
+            this.#writer.sealAndSave(tx, {
                 ...item,
                 parcels: item.parcels.map((delivery) =>
                     delivery === chosen
@@ -261,48 +266,13 @@ export class Outbox {
     sealWaiting(tx: Transaction, chatKey: string): void {
         for (const item of this.itemsTo(tx, chatKey)) {
             if (item.state !== "failed" && item.parcels?.some(isUnsealed))
-                this.#sealAndSave(tx, item);
+                this.#writer.sealAndSave(tx, item);
         }
-    }
-
-    #sealAndSave(tx: Transaction, item: OutboxItem): void {
-        const parcels =
-            item.parcels ??
-            this.#devicesOf(tx, item.to)?.map(deliveryTo) ??
-            null;
-        const purpose =
-            item.kind === "receipt"
-                ? "receipt"
-                : item.role === "message"
-                  ? "loud"
-                  : "quiet";
-        const seal = (delivery: DeviceDelivery): DeviceDelivery => {
-            const sealed =
-                isUnsealed(delivery) &&
-                this.#deps.sessions.seal(
-                    tx,
-                    { chatKey: item.to, deviceId: delivery.deviceId },
-                    item.payload,
-                    purpose,
-                );
-            return sealed
-                ? {
-                      ...delivery,
-                      envelope: { ...sealed, id: this.#envelopeId() },
-                  }
-                : delivery;
-        };
-        this.#save(tx, {
-            ...item,
-            parcels:
-                parcels &&
-                (item.state === "failed" ? parcels : parcels.map(seal)),
-        });
     }
 
     #copyToOwnDevices(tx: Transaction, { id, payload, to }: OutboxItem): void {
         const { ownKey } = this.#deps;
-        if (to === ownKey || this.#devicesOf(tx, ownKey)?.length === 0) return;
+        if (to === ownKey || !this.#hasOtherDevices(tx)) return;
         const original = decode(envelopePayloadSchema, payload);
         if (original.type === "content")
             this.add(
@@ -314,20 +284,8 @@ export class Outbox {
             );
     }
 
-    #devicesOf(tx: Transaction, chatKey: string): string[] | undefined {
-        const { deviceId, ownKey } = this.#deps;
-        const ids = tx.peek(deviceLists, chatKey)?.devices.map(({ id }) => id);
-        return chatKey === ownKey ? ids?.filter((id) => id !== deviceId) : ids;
-    }
-
-    #envelopeId(): string {
-        return toHex(this.#deps.primitives.randomBytes(8));
-    }
-
-    #save(tx: Transaction, item: OutboxItem): void {
-        if (item.parcels?.length !== 0) tx.put(outboxItems, item);
-        else if (tx.peek(outboxItems, outboxKey(item)))
-            tx.delete(outboxItems, outboxKey(item));
+    #hasOtherDevices(tx: Transaction): boolean {
+        return this.#writer.devicesOf(tx, this.#deps.ownKey)?.length !== 0;
     }
 
     #loadMessages(tx: Transaction, keys: string[]): Promise<void> {
@@ -336,44 +294,29 @@ export class Outbox {
             .filter(({ role }) => role === "message");
         return tx.load(
             messages,
-            found.map((item) => messageKey(this.#refOf(item))),
+            found.map(({ id, to }) =>
+                messageKey({
+                    conversationId: to,
+                    id,
+                    senderKey: this.#deps.ownKey,
+                }),
+            ),
         );
     }
 
     async #setState(
         tx: Transaction,
         item: OutboxItem,
-        state: OutboxItem["state"],
-        failure: null | string = null,
+        state: "delivered" | "sent",
     ): Promise<void> {
-        this.#save(tx, { ...item, state });
+        const { history, sharedStates } = this.#deps;
+        this.#writer.save(tx, { ...item, state });
         if (state === item.state || item.role === "plumbing") return;
-        const hasJustLeft =
-            state !== "failed" &&
-            (item.state === "queued" || item.state === "failed");
-        if (hasJustLeft) this.#copyToOwnDevices(tx, item);
-        if (item.role === "message")
-            await this.#deps.history.update(
-                tx,
-                this.#refOf(item),
-                (message) => ({ ...message, failure, state }),
-            );
-    }
-
-    #refOf({ id, to }: OutboxItem): MessageRef {
-        return {
-            conversationId: to,
-            id,
-            senderKey: this.#deps.ownKey,
-        };
-    }
-
-    /** The time, but always later than the stamp before. */
-    #stamp(): number {
-        this.#lastStamp = Math.max(
-            this.#lastStamp + 1,
-            Math.floor(this.#deps.clock.now()),
-        );
-        return this.#lastStamp;
+        if (item.state !== "sent") this.#copyToOwnDevices(tx, item);
+        const ref = { conversationId: item.to, id: item.id };
+        const hadLeft = tx.peek(undelivered, undeliveredKey(ref))?.leftAt;
+        await history.setState(tx, ref, state);
+        if (hadLeft && state === "sent")
+            await sharedStates.share(tx, item.to, [item.id], "sent");
     }
 }

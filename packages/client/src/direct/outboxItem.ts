@@ -78,3 +78,28 @@ export function isWaiting({ parcels, state }: OutboxItem): boolean {
         (parcels?.some(({ ackedAt }) => ackedAt === null) ?? true)
     );
 }
+
+/** Whether it is something that the person said or did, which the server has and no device has receipted. */
+export function awaitsFirstReceipt({ role, state }: OutboxItem): boolean {
+    return role !== "plumbing" && state === "sent";
+}
+
+/** Whether it is our profile, or the like: for someone else's account, and shown nowhere. */
+export function isProfile(
+    { role, to, toAll }: OutboxItem,
+    ownKey: string,
+): boolean {
+    return role === "plumbing" && toAll && to !== ownKey;
+}
+
+/** Profiles, probes, their handshakes and repeats of what was sent give way to everything else. */
+export function isUrgent(
+    { kind, role, state, to }: OutboxItem,
+    ownKey: string,
+): boolean {
+    return (
+        to === ownKey ||
+        kind === "receipt" ||
+        (role !== "plumbing" && state === "queued")
+    );
+}

@@ -21,17 +21,21 @@ import type { SessionBuilder } from "./sessionBuilder.ts";
 import {
     type DeviceDelivery,
     isUnsealed,
+    isUrgent,
     isWaiting,
     type OutboxItem,
     outboxItems,
     outboxKey,
 } from "./outboxItem.ts";
+import { PacedSessions } from "./pacedSessions.ts";
 
 /** The first try and three retries take two minutes. */
 const ROUND_MS = 30 * SECOND;
 const ROUNDS = 4;
 const LONGEST_ROUND_MS = 10 * MINUTE;
 const IN_FLIGHT = RELAY_WINDOW / 2;
+/** What is not urgent leaves the rest of the window free. */
+const IN_FLIGHT_UNHURRIED = 32;
 /** A receipt often follows within this time, and then one commit saves both. */
 const ACK_DELAY_MS = 50;
 
@@ -57,6 +61,7 @@ interface Deps {
     db: Database;
     directory: Directory;
     outbox: Outbox;
+    ownKey: string;
     /** The pass that selects the contacts' quota in someone's mailbox, if we have it. */
     passFor: (chatKey: string) => null | Uint8Array;
     primitives: Primitives;
@@ -74,11 +79,13 @@ export class OutboxSender {
     /** By envelope id. An entry outlives a refusal, which may be of an earlier try whose successor is still to be acknowledged. */
     readonly #itemKeys = new Map<string, string>();
     readonly #mailboxes = new LRUCache<string, Uint8Array>({ max: 512 });
+    readonly #paced: PacedSessions;
 
     #timer: null | { cancel: () => void; dueAt: number } = null;
 
     constructor(deps: Deps) {
         this.#deps = deps;
+        this.#paced = new PacedSessions(deps);
         const { db, outbox, socket, tasks } = deps;
         for (const item of db.all(outboxItems))
             this.#track(outboxKey(item), item);
@@ -108,6 +115,7 @@ export class OutboxSender {
         socket.onFrame(refuseFrame, (frame) => this.#onRefusal(frame));
         socket.on("ready", () => this.#dispatch());
         socket.on("close", () => {
+            this.#paced.clear();
             for (const attempt of this.#attempts.values())
                 this.#endRound(attempt);
         });
@@ -129,15 +137,21 @@ export class OutboxSender {
         if (!this.#deps.socket.isReady) return;
         // An envelope waits for its handshake to be acknowledged, since it could not be opened before that.
         const pendingHandshakes = new Set<string>();
+        const urgent = new Set<string>();
         for (const attempt of this.#attempts.values()) {
-            if (attempt.item.kind !== "handshake") continue;
-            pendingHandshakes.add(attempt.item.id);
+            const { item } = attempt;
+            if (isUrgent(item, this.#deps.ownKey)) urgent.add(item.to);
+            if (item.kind !== "handshake") continue;
+            pendingHandshakes.add(item.id);
             this.#run(attempt, new Set());
         }
-        for (const attempt of this.#attempts.values()) {
-            if (this.#inFlight.size >= IN_FLIGHT) break;
-            this.#run(attempt, pendingHandshakes);
-        }
+        // By recipient, so that each still gets their mail in the order in which it was written.
+        for (const limit of [IN_FLIGHT, IN_FLIGHT_UNHURRIED])
+            for (const attempt of this.#attempts.values()) {
+                if (this.#inFlight.size >= limit) break;
+                if (urgent.has(attempt.item.to) === (limit === IN_FLIGHT))
+                    this.#run(attempt, pendingHandshakes);
+            }
     }
 
     #endRound(attempt: SendAttempt): void {
@@ -159,21 +173,18 @@ export class OutboxSender {
                 continue;
             }
             attempt.failedRounds += 1;
-            if (
-                attempt.failedRounds >= ROUNDS &&
-                attempt.item.role === "message" &&
-                attempt.item.state === "queued"
-            ) {
-                attempt.dueAt = clock.monotonic() + ROUND_MS;
-                this.#setTimer(attempt.dueAt);
+            const { role, state } = attempt.item;
+            const fails = attempt.failedRounds >= ROUNDS && state === "queued";
+            if (fails && role !== "plumbing")
                 tasks.run(() =>
                     db.transact((tx) =>
                         this.#deps.outbox.fail(tx, key, attempt.reason),
                     ),
                 );
-            } else {
-                this.#endRound(attempt);
-            }
+            if (fails && role === "message") {
+                attempt.dueAt = clock.monotonic() + ROUND_MS;
+                this.#setTimer(attempt.dueAt);
+            } else this.#endRound(attempt);
         }
         this.#dispatch();
     }
@@ -183,10 +194,12 @@ export class OutboxSender {
         if (!item || !isWaiting(item)) {
             if (attempt) this.#endRound(attempt);
             this.#attempts.delete(key);
-        } else if (attempt) {
+        } else if (attempt?.item.postedAt === item.postedAt) {
             attempt.item = item;
             if (attempt.dueAt !== null) this.#askForSessions(item);
         } else {
+            // A Retry starts its count of rounds again.
+            if (attempt) this.#endRound(attempt);
             this.#attempts.set(key, {
                 dueAt: null,
                 failedRounds: 0,
@@ -197,9 +210,13 @@ export class OutboxSender {
         }
     }
 
-    #askForSessions({ parcels, to }: OutboxItem): void {
-        if (parcels?.some(isUnsealed) ?? true)
-            this.#deps.sessionBuilder.ensureSessions(to);
+    #askForSessions(item: OutboxItem): void {
+        const { directory, ownKey, sessionBuilder } = this.#deps;
+        const { parcels, to } = item;
+        if (parcels && !parcels.some(isUnsealed)) return;
+        if (!isUrgent(item, ownKey)) this.#paced.ensureSessions(to);
+        else if (!parcels && directory.get(to)) sessionBuilder.refresh(to);
+        else sessionBuilder.ensureSessions(to);
     }
 
     #onRefusal({ code, id }: RefuseFrame): void {

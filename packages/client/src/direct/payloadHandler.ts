@@ -1,47 +1,27 @@
-import { z } from "zod";
-
 import { type Primitives, toHex } from "@ecmw/crypto";
 import { formatChatKey } from "@ecmw/crypto/identity";
 import { dayOf } from "@ecmw/wire";
 
-import type { Chats, History } from "../conversations/index.ts";
+import type { Chats } from "../conversations/index.ts";
 import type { Database, Transaction } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { Directory } from "../identity/index.ts";
 import type { Outbox } from "./outbox.ts";
 import type { Strangers } from "./strangers.ts";
 
 import { contactRecords, profileKind, relationOf } from "../contacts/index.ts";
-import {
-    type Arrival,
-    defineKind,
-    messageKey,
-    type MessageRef,
-    messages,
-} from "../conversations/index.ts";
+import { type Arrival, messageKey, messages } from "../conversations/index.ts";
 import { pacer } from "../core/tasks/index.ts";
 import { type EnvelopePayload, IDS_PER_RECEIPT } from "./payload.ts";
 import { seen } from "./seen.ts";
 import { type PeerDevice, peerKey, peerSessions } from "./sessions.ts";
+import { deliveredEarlyKey, type SharedStates } from "./sharedStates.ts";
 
-const IDS_PER_DELIVERED = 64;
 const MAX_WITHHELD = 16;
-
-/** Reports a delivery to our other devices, since only the sending device gets the receipt. */
-const deliveredKind = defineKind(
-    "delivered",
-    z.object({ conversationId: z.string(), ids: z.array(z.uuid()) }),
-);
 
 export interface OpenedPayload {
     from: PeerDevice;
     payload: EnvelopePayload;
-}
-
-/** Marks a message from another of our devices that was reported delivered before its copy got here. */
-function deliveredEarlyKey(id: string): string {
-    return `delivered ${id}`;
 }
 
 function seenKey({ content, senderKey }: Arrival): string {
@@ -52,11 +32,10 @@ interface Deps {
     chats: Chats;
     clock: Clock;
     db: Database;
-    directory: Directory;
-    history: History;
     outbox: Outbox;
     ownKey: string;
     primitives: Primitives;
+    sharedStates: SharedStates;
     strangers: Strangers;
     tasks: Tasks;
 }
@@ -67,7 +46,7 @@ export class PayloadHandler {
 
     constructor(deps: Deps) {
         this.#deps = deps;
-        const { chats, clock, db, ownKey, tasks } = deps;
+        const { db, tasks } = deps;
         const release = tasks.job(() =>
             db.transact((tx) => {
                 for (const peer of tx.all(peerSessions))
@@ -77,23 +56,6 @@ export class PayloadHandler {
         );
         db.watch(contactRecords, release.wake);
         release.wake();
-        chats.onControlMessage(
-            deliveredKind,
-            async (tx, { conversationId, ids }, { senderKey }) => {
-                if (senderKey !== ownKey) return;
-                for (const id of ids) {
-                    const ref = { conversationId, id, senderKey };
-                    if (await tx.get(messages, messageKey(ref)))
-                        await this.#showDelivered(tx, ref);
-                    else
-                        tx.put(seen, {
-                            key: deliveredEarlyKey(id),
-                            day: dayOf(clock.now()),
-                            dropped: false,
-                        });
-                }
-            },
-        );
     }
 
     async handle(tx: Transaction, payloads: OpenedPayload[]): Promise<void> {
@@ -120,7 +82,7 @@ export class PayloadHandler {
             const arrival = arrivals[index];
             let id: null | string = null;
             if (payload.type === "receipt")
-                await this.#onReceipt(tx, from, payload.ids);
+                await this.#deps.outbox.applyReceipt(tx, from, payload.ids);
             else if (payload.type === "probe")
                 id = tx.peek(contactRecords, from.chatKey)?.blocked
                     ? null
@@ -173,22 +135,6 @@ export class PayloadHandler {
         };
     }
 
-    async #onReceipt(
-        tx: Transaction,
-        from: PeerDevice,
-        ids: string[],
-    ): Promise<void> {
-        const { chats, directory, ownKey } = this.#deps;
-        const delivered = await this.#deps.outbox.applyReceipt(tx, from, ids);
-        if (directory.get(ownKey)?.devices.length === 1) return;
-        while (delivered.length > 0) {
-            await chats.sendControlMessage(tx, ownKey, deliveredKind, {
-                conversationId: from.chatKey,
-                ids: delivered.splice(0, IDS_PER_DELIVERED),
-            });
-        }
-    }
-
     /** Returns whether the content is saved, now or earlier, and so earns a receipt. */
     async #save(tx: Transaction, arrival: Arrival): Promise<boolean> {
         const { chats, clock, ownKey, tasks } = this.#deps;
@@ -207,30 +153,21 @@ export class PayloadHandler {
             !this.#deps.strangers.mayAnswer(tx, senderKey);
         if (isHiddenStranger && content.kind !== profileKind.name) return false;
         try {
-            if (!dropped)
-                await tx.attempt((inner) =>
+            const isTaken =
+                dropped ||
+                (await tx.attempt((inner) =>
                     chats.receive(inner, arrival, { mayNotify }),
-                );
+                ));
+            if (!isTaken) return false;
         } catch (error) {
             // One content that cannot be saved must not block those behind it.
             tasks.report(error);
             return false;
         }
-        if (
-            senderKey === ownKey &&
-            (await tx.get(seen, deliveredEarlyKey(content.id)))
-        )
-            await this.#showDelivered(tx, { ...arrival, id: content.id });
+        if (senderKey === ownKey)
+            await this.#deps.sharedStates.onCopy(tx, arrival);
         if (!isHiddenStranger)
             tx.put(seen, { key, day: dayOf(clock.now()), dropped });
         return !dropped;
-    }
-
-    #showDelivered(tx: Transaction, ref: MessageRef): Promise<void> {
-        return this.#deps.history.update(tx, ref, (message) =>
-            message.state === "sent"
-                ? { ...message, state: "delivered" }
-                : message,
-        );
     }
 }

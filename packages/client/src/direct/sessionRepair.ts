@@ -12,7 +12,13 @@ import type { Sessions } from "./sessions.ts";
 import type { Strangers } from "./strangers.ts";
 
 import { type KnownList } from "../identity/index.ts";
-import { MAX_RESENDS, outboxItems, outboxKey } from "./outboxItem.ts";
+import {
+    isProfile,
+    MAX_RESENDS,
+    type OutboxItem,
+    outboxItems,
+    outboxKey,
+} from "./outboxItem.ts";
 import { forgetOldSeen } from "./seen.ts";
 import { type PeerDevice, peerKey, peerSessions } from "./sessions.ts";
 
@@ -31,6 +37,7 @@ interface Deps {
     directory: Directory;
     enrolment: Enrolment;
     outbox: Outbox;
+    ownKey: string;
     primitives: Primitives;
     sessions: Sessions;
     socket: Socket;
@@ -91,6 +98,14 @@ export class SessionRepair {
         }
     }
 
+    #expire(tx: Transaction, item: OutboxItem): void {
+        tx.delete(outboxItems, outboxKey(item));
+        if (!isProfile(item, this.#deps.ownKey)) return;
+        // No probe has renewed its session, whose handshake may have expired with it.
+        for (const { deviceId } of item.parcels ?? [])
+            this.#deps.sessions.markBroken(tx, { chatKey: item.to, deviceId });
+    }
+
     #inspect(tx: Transaction): void {
         const now = this.#deps.clock.now();
         for (const peer of tx.all(peerSessions)) {
@@ -98,8 +113,8 @@ export class SessionRepair {
                 tx.delete(peerSessions, peerKey(peer));
         }
         for (const item of tx.all(outboxItems)) {
-            const isUnsentMessage =
-                item.role === "message" && item.state === "queued";
+            const isUnsent =
+                item.role !== "plumbing" && item.state === "queued";
             const lastMoved = Math.max(
                 item.postedAt,
                 ...(item.parcels ?? []).map(({ ackedAt, resends }) =>
@@ -107,18 +122,18 @@ export class SessionRepair {
                 ),
             );
             if (
-                !isUnsentMessage &&
+                !isUnsent &&
                 item.kind !== "handshake" &&
                 now - lastMoved > MAIL_DAYS * DAY
             )
-                tx.delete(outboxItems, outboxKey(item));
+                this.#expire(tx, item);
         }
         this.#probeSilentDevices(tx, false);
     }
 
     #probeSilentDevices(tx: Transaction, atOnce: boolean): void {
         const now = this.#deps.clock.now();
-        const missing = missingReceipts(tx);
+        const missing = missingReceipts(tx, this.#deps.ownKey);
         for (const peer of tx.all(peerSessions)) {
             const oldest = missing.get(peerKey(peer));
             if (!oldest) {
@@ -161,10 +176,15 @@ interface MissingReceipt {
     since: number;
 }
 
-/** The oldest missing receipt of each device, among items that can still be sent again. */
-function missingReceipts(tx: Transaction): Map<string, MissingReceipt> {
+/** The oldest missing receipt of each device, among items that can still be sent again. A profile is not worth a probe. */
+function missingReceipts(
+    tx: Transaction,
+    ownKey: string,
+): Map<string, MissingReceipt> {
     const missing = new Map<string, MissingReceipt>();
-    for (const { parcels, to, toAll } of tx.all(outboxItems)) {
+    for (const item of tx.all(outboxItems)) {
+        if (isProfile(item, ownKey)) continue;
+        const { parcels, to, toAll } = item;
         for (const { ackedAt, deviceId, resends } of parcels ?? []) {
             if (ackedAt === null || resends >= MAX_RESENDS) continue;
             const name = peerKey({ chatKey: to, deviceId });

@@ -13,7 +13,7 @@ import { seedsToRun, unlessRefused, withSeed } from "@ecmw/testkit/fuzz";
 import { TEST_POSTGRES } from "@ecmw/testkit/servers";
 import { MINUTE } from "@ecmw/wire";
 
-import { RETRACTED_KIND } from "../../conversations/index.ts";
+import { RETRACTED_KIND, undelivered } from "../../conversations/index.ts";
 import { queuedPosts } from "../posts/records.ts";
 import { MOVES, pick, stepArbitrary } from "./simulation/moves.ts";
 import { DROPPED, PostLedger } from "./simulation/postLedger.ts";
@@ -51,7 +51,15 @@ async function start(world) {
     };
 }
 
-async function viewOf(phone, id) {
+/** The edits that their author's phone shows as failed. Only that phone may have their text. */
+function failedEditsOn(phones) {
+    return phones
+        .flatMap(({ account }) => account.db.all(undelivered))
+        .filter(({ change, state }) => change && state === "failed")
+        .map(({ change }) => JSON.parse(change.content.data).id);
+}
+
+async function viewOf(phone, id, failedEdits) {
     const { channels, memberCount, notice } = detailOf(phone, id);
     const posts = {};
     for (const { conversationId, name } of channels) {
@@ -62,7 +70,11 @@ async function viewOf(phone, id) {
                 ({ kind, state }) =>
                     state !== "failed" && kind !== RETRACTED_KIND,
             )
-            .map(({ body, id, senderKey }) => ({ body, id, senderKey }));
+            .map(({ body, id, senderKey }) => ({
+                body: failedEdits.includes(id) ? null : body,
+                id,
+                senderKey,
+            }));
     }
     const roster = (await allMembers(phone, id))
         .map(({ chatKey, name }) => `${name} ${chatKey}`)
@@ -82,6 +94,8 @@ async function expectAgreement({ id, ledger, owners: [olga], phones }) {
         const { writes = [] } = detailOf(phone, id) ?? {};
         expect(writes.filter(({ refusal }) => !refusal)).toEqual([]);
         expect(phone.account.db.all(queuedPosts)).toEqual([]);
+        for (const { state } of phone.account.db.all(undelivered))
+            expect(state).toBe("failed");
     }
     // If the leave came last, the device that joined must say that it is out, and the roster must lack it.
     const members = phones.filter((phone) => {
@@ -90,8 +104,10 @@ async function expectAgreement({ id, ledger, owners: [olga], phones }) {
             notice === DROPPED && ledger.leftWhileJoining(phone.chatKey);
         return status === "member" && !isOut;
     });
-    const view = await viewOf(olga, id);
-    for (const phone of members) expect(await viewOf(phone, id)).toEqual(view);
+    const failedEdits = failedEditsOn(phones);
+    const view = await viewOf(olga, id, failedEdits);
+    for (const phone of members)
+        expect(await viewOf(phone, id, failedEdits)).toEqual(view);
 
     const believers = members.map(
         ({ account, chatKey }) =>

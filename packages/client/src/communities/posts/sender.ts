@@ -67,13 +67,10 @@ export class PostSender extends EventEmitter<{ requeued: [] }> {
             await this.failMessages(reason);
     }
 
-    /** Control messages stay queued, since they have no bubble on which to tap Retry. */
+    /** Control messages show as failed too, but stay queued: a deletion should not need Retry to go once it can. */
     failMessages(reason: string): Promise<void> {
         this.#failures = 0;
-        const shown = this.#queued.filter(
-            ({ content }) => content.body !== null,
-        );
-        return this.#fail(shown, reason);
+        return this.#fail(this.#queued, reason, { keepsControl: true });
     }
 
     /** Deletes the copies of sent posts that the server no longer keeps either. */
@@ -98,11 +95,7 @@ export class PostSender extends EventEmitter<{ requeued: [] }> {
             tx.delete(queuedPosts, ref.id);
             tx.put(sentPosts, post);
         }
-        await this.#deps.history.update(tx, ref, (message) =>
-            message.state === "sent"
-                ? message
-                : { ...message, failure: null, state: "sent" },
-        );
+        await this.#deps.history.setState(tx, ref, "sent");
     }
 
     /** Time offline does not count towards failing. */
@@ -138,15 +131,21 @@ export class PostSender extends EventEmitter<{ requeued: [] }> {
         return batch.length > 0;
     }
 
-    #fail(posts: OwnPost[], failure: string): Promise<void> {
+    #fail(
+        posts: OwnPost[],
+        failure: string,
+        { keepsControl = false } = {},
+    ): Promise<void> {
         const { history, store } = this.#deps;
         return store.transact(async (tx) => {
             for (const post of posts) {
-                tx.delete(queuedPosts, post.content.id);
-                await history.update(tx, this.#refOf(post), (message) =>
-                    message.state === "queued"
-                        ? { ...message, failure, state: "failed" }
-                        : message,
+                if (!keepsControl || post.content.body !== null)
+                    tx.delete(queuedPosts, post.content.id);
+                await history.setState(
+                    tx,
+                    this.#refOf(post),
+                    "failed",
+                    failure,
                 );
             }
         });

@@ -1,12 +1,18 @@
 import { z } from "zod";
 
 import { bytesUpTo, DAY } from "@ecmw/wire";
-import { MAX_BLOB_BYTES } from "@ecmw/wire/blobs";
+import { BLOB_DAYS, MAX_BLOB_BYTES } from "@ecmw/wire/blobs";
 
 import type { Transaction } from "../../core/database/index.ts";
 
 import { defineCollection } from "../../core/database/index.ts";
-import { messageKey, type MessageRef, messages } from "../records.ts";
+import { InputError } from "../../core/errors.ts";
+import {
+    type Message,
+    messageKey,
+    type MessageRef,
+    messages,
+} from "../records.ts";
 import { attachmentOf } from "./attachment.ts";
 
 export function partKey(ref: MessageRef, index: number): string {
@@ -40,18 +46,31 @@ export const uploads = defineCollection({
     position: ({ sentAt }) => sentAt,
 });
 
-/** Returns false if the message has no upload to finish. */
-export function resumeUpload(
+/** For a message that is sent again. Resolves to false if it needs no upload first. */
+export async function resumeUpload(
     tx: Transaction,
-    ref: MessageRef,
+    message: Message,
     now: number,
-): boolean {
-    const upload = tx.peek(uploads, messageKey(ref));
-    if (!upload) return false;
-    // Parts from another day would leave the server sooner than the rest.
-    const partsSent = now - upload.sentAt > DAY ? 0 : upload.partsSent;
-    tx.put(uploads, { ...upload, failed: false, partsSent });
-    return true;
+): Promise<boolean> {
+    const upload = tx.peek(uploads, messageKey(message));
+    // Parts from another day would leave the server sooner than the message.
+    const isStale = now - message.sentAt > DAY;
+    if (upload && !isStale) {
+        tx.put(uploads, { ...upload, failed: false });
+        return true;
+    }
+    const attachment = attachmentOf(message);
+    if (!attachment || !isStale) return false;
+    // Parts are saved in order, so a device that has the last has them all.
+    const lastPart = partKey(message, attachment.blobNames.length - 1);
+    if (await tx.get(fileParts, lastPart)) {
+        tx.put(uploads, { ...message, failed: false, partsSent: 0 });
+        return true;
+    }
+    if (now - message.sentAt < BLOB_DAYS * DAY) return false;
+    throw new InputError(
+        "This device does not have the file. Retry on the one that sent it, or delete it here.",
+    );
 }
 
 /** Saves a part that has just arrived. Returns false if its message was deleted or disappeared meanwhile. */

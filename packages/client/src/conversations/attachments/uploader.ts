@@ -85,11 +85,7 @@ export class Uploader {
         return db.transact(async (tx) => {
             if (!tx.peek(uploads, messageKey(upload))) return;
             tx.put(uploads, { ...upload, failed: true });
-            await history.update(tx, upload, (message) => ({
-                ...message,
-                failure,
-                state: "failed",
-            }));
+            await history.setState(tx, upload, "failed", failure);
         });
     }
 

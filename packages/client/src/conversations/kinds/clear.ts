@@ -17,7 +17,10 @@ const clearKind = defineKind("clear", clearSchema);
 /** Deletions under way, so that one which a lock interrupts is finished later. */
 const pendingClears = defineCollection({
     name: "clearings",
-    schema: clearSchema,
+    schema: clearSchema.extend({
+        /** Asked for on another device, which could not warn of what has not left this one. */
+        keepsUnsent: z.boolean().optional(),
+    }),
     resident: true,
     key: ({ conversationId }) => conversationId,
 });
@@ -37,9 +40,9 @@ export class ConversationDeleter {
     constructor(deps: Deps) {
         this.#deps = deps;
         const { chats, db, ownKey, tasks } = deps;
-        chats.onControlMessage(clearKind, (tx, clear, { senderKey }) => {
-            if (senderKey !== ownKey) return;
-            tx.put(pendingClears, clear);
+        chats.onControlMessage(clearKind, (tx, clear, arrival) => {
+            if (arrival.senderKey !== ownKey) return;
+            tx.put(pendingClears, { ...clear, keepsUnsent: !arrival.isLocal });
             tx.delete(draftRecords, clear.conversationId);
         });
         const job = tasks.job(() => this.#finishPending());
@@ -60,8 +63,10 @@ export class ConversationDeleter {
 
     async #finishPending(): Promise<void> {
         const { db, history } = this.#deps;
-        for (const { conversationId, upTo } of db.all(pendingClears)) {
-            await history.clear(conversationId, upTo);
+        for (const { conversationId, upTo, ...options } of db.all(
+            pendingClears,
+        )) {
+            await history.clear(conversationId, upTo, options);
             await db.transact((tx) => {
                 if (tx.peek(pendingClears, conversationId)?.upTo === upTo)
                     tx.delete(pendingClears, conversationId);

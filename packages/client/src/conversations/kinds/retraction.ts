@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import type { Database } from "../../core/database/index.ts";
+import type { Changes } from "../changes.ts";
 import type { Chats } from "../chats.ts";
 import type { History } from "../history.ts";
 import type { MessageRef } from "../records.ts";
@@ -8,9 +9,10 @@ import type { MessageRef } from "../records.ts";
 import { defineKind } from "../kind.ts";
 
 /** It names no author, so it can only ever reach its sender's own message. */
-const retractionKind = defineKind("retract", z.object({ id: z.uuid() }));
+export const retractionKind = defineKind("retract", z.object({ id: z.uuid() }));
 
 interface Deps {
+    changes: Changes;
     chats: Chats;
     db: Database;
     history: History;
@@ -22,9 +24,12 @@ export class Retractions {
 
     constructor(deps: Deps) {
         this.#deps = deps;
-        deps.chats.onControlMessage(retractionKind, (tx, { id }, arrival) =>
-            deps.history.retract(tx, { ...arrival, id }),
-        );
+        deps.changes.register(retractionKind, {
+            messageOf: ({ id }, { senderKey }) => ({ id, senderKey }),
+            outlivesMessage: true,
+            apply: (tx, _, { senderKey }, ref) =>
+                deps.history.retract(tx, ref, senderKey),
+        });
     }
 
     deleteForEveryone(ref: MessageRef): Promise<void> {

@@ -5,6 +5,7 @@ import { DAY, HOUR, MINUTE, SECOND } from "@ecmw/wire";
 import type { Database, Transaction } from "../../core/database/index.ts";
 import type { Sync } from "../../core/sync/index.ts";
 import type { Arrival } from "../carrier.ts";
+import type { Changes } from "../changes.ts";
 import type { Chats } from "../chats.ts";
 import type { History } from "../history.ts";
 
@@ -13,6 +14,7 @@ import { extrasOf, timerSecondsSchema } from "../extras.ts";
 import { defineKind } from "../kind.ts";
 import {
     messageKey,
+    type MessageRef,
     messages,
     SYSTEM_SENDER,
     timers,
@@ -21,7 +23,10 @@ import {
 
 const UNITS = { week: 7 * DAY, day: DAY, hour: HOUR, minute: MINUTE };
 
-const timerKind = defineKind(
+/** The id of the line that stands in for a change which this device has not seen. */
+const STAND_IN_ID = "timer";
+
+export const timerKind = defineKind(
     "timer",
     z.object({ seconds: timerSecondsSchema }),
 );
@@ -34,7 +39,12 @@ export function describeTimer(seconds: number): string {
     return `${count} ${unit}${count === 1 ? "" : "s"}`;
 }
 
+function standInText(seconds: number): string {
+    return `New messages disappear after ${describeTimer(seconds)}.`;
+}
+
 interface Deps {
+    changes: Changes;
     chats: Chats;
     db: Database;
     history: History;
@@ -48,16 +58,14 @@ export class DisappearingTimers {
 
     constructor(deps: Deps) {
         this.#deps = deps;
-        const { chats, sync } = deps;
-        chats.onControlMessage(timerKind, (tx, { seconds }, arrival) =>
-            this.#adopt(tx, seconds, arrival),
-        );
-        chats.onMessage(async (tx, arrival) => {
-            const { lifetime } = extrasOf(arrival.content);
-            // A device that missed the change learns it from the messages.
-            if (lifetime && !tx.peek(timers, arrival.conversationId))
-                await this.#adopt(tx, lifetime, arrival);
+        const { changes, chats, sync } = deps;
+        changes.register(timerKind, {
+            messageOf: (_, arrival) => this.#lineOf(arrival),
+            outlivesMessage: true,
+            apply: (tx, { seconds }, arrival, line) =>
+                this.#apply(tx, seconds, arrival, line),
         });
+        chats.onMessage((tx, arrival) => this.#learnFrom(tx, arrival));
         sync.register(timers, {
             rank: ({ clock }) => clock,
             // Anyone can set a timer, and strangers must not be able to fill the sync blob.
@@ -84,34 +92,71 @@ export class DisappearingTimers {
         });
     }
 
-    async #adopt(
+    async #apply(
         tx: Transaction,
         seconds: number,
         { content, conversationId, senderKey }: Arrival,
-    ): Promise<void> {
-        if (!this.maySet(conversationId, senderKey)) return;
-        const { clock, id } = content;
+        line: MessageRef,
+    ): Promise<boolean> {
+        const { history, ownKey } = this.#deps;
+        if (!this.maySet(conversationId, senderKey)) return false;
+        // An id that has had its line changes nothing more, so no change goes without one.
+        if (await tx.get(messages, messageKey(line))) return true;
+        const { clock, sentAt } = content;
         const before = tx.peek(timers, conversationId);
         // When two people set it at the same moment, both ends must choose the same one.
         if (!before || (clock - before.clock || seconds - before.seconds) > 0)
             tx.put(timers, { conversationId, seconds, clock });
 
-        const ref = { conversationId, id, senderKey: SYSTEM_SENDER };
-        if (await tx.get(messages, messageKey(ref))) return;
-        const isOwn = senderKey === this.#deps.ownKey;
         const other =
             typeOf(conversationId) === "direct" ? "They" : "The owner";
-        const who = isOwn ? "You" : other;
-        this.#deps.history.addSystemMessage(
+        const who = senderKey === ownKey ? "You" : other;
+        history.addSystemMessage(
             tx,
             conversationId,
             seconds === 0
                 ? `${who} turned off disappearing messages.`
                 : `${who} set new messages to disappear after ${describeTimer(seconds)}.`,
-            {
-                ...content,
-                clock: content.body === null ? clock : Math.max(0, clock - 1),
-            },
+            { clock, id: line.id, sentAt },
         );
+        const standIn = await tx.get(
+            messages,
+            messageKey({ ...line, id: STAND_IN_ID }),
+        );
+        if (standIn?.body === standInText(seconds) && clock <= standIn.clock)
+            await history.erase(tx, standIn);
+        return true;
+    }
+
+    /** A device that missed the change, or has yet to get it, learns it from the messages. */
+    #learnFrom(
+        tx: Transaction,
+        { content, conversationId, senderKey }: Arrival,
+    ): void {
+        const { lifetime: seconds } = extrasOf(content);
+        if (
+            !seconds ||
+            tx.peek(timers, conversationId) ||
+            !this.maySet(conversationId, senderKey)
+        )
+            return;
+        const { clock, sentAt } = content;
+        tx.put(timers, { conversationId, seconds, clock });
+        this.#deps.history.addSystemMessage(
+            tx,
+            conversationId,
+            standInText(seconds),
+            { clock: Math.max(0, clock - 1), id: STAND_IN_ID, sentAt },
+        );
+    }
+
+    /** Each side of a chat chooses its own ids, so their lines are kept apart. */
+    #lineOf({
+        content: { id },
+        conversationId,
+        senderKey,
+    }: Arrival): Pick<MessageRef, "id" | "senderKey"> {
+        const isTheirs = senderKey === conversationId;
+        return { id: isTheirs ? `${id}-theirs` : id, senderKey: SYSTEM_SENDER };
     }
 }
