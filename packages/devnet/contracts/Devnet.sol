@@ -130,3 +130,49 @@ contract TestSafe {
         require(sent, "not sent");
     }
 }
+
+interface V3Factory {
+    function createPool(address, address, uint24) external returns (V3Pool);
+}
+
+interface V3Pool {
+    function token0() external view returns (address);
+    function token1() external view returns (address);
+    function tickSpacing() external view returns (int24);
+    function slot0() external view returns (uint160, int24);
+    function initialize(uint160) external;
+    function mint(address, int24, int24, uint128, bytes calldata) external;
+}
+
+/// Opens Uniswap v3 pools. It mints the test tokens that a pool asks for, and wraps the ETH that it was sent.
+contract TestLiquidity {
+    V3Factory private immutable factory;
+    address private immutable wrappedEth;
+
+    constructor(V3Factory factory_, address wrappedEth_) {
+        (factory, wrappedEth) = (factory_, wrappedEth_);
+    }
+
+    /// The liquidity reaches about `ticks` to either side of the price.
+    function open(address token0, address token1, uint24 fee, uint160 sqrtPriceX96, uint128 liquidity, int24 ticks)
+        external
+        payable
+    {
+        V3Pool pool = factory.createPool(token0, token1, fee);
+        pool.initialize(sqrtPriceX96);
+        (, int24 tick) = pool.slot0();
+        int24 step = pool.tickSpacing();
+        pool.mint(address(this), (tick - ticks) / step * step, (tick + ticks) / step * step, liquidity, "");
+    }
+
+    function uniswapV3MintCallback(uint256 owed0, uint256 owed1, bytes calldata) external {
+        pay(V3Pool(msg.sender).token0(), owed0);
+        pay(V3Pool(msg.sender).token1(), owed1);
+    }
+
+    function pay(address token, uint256 amount) private {
+        if (token != wrappedEth) return TestToken(token).mint(msg.sender, amount);
+        (bool wrapped,) = token.call{value: amount}(abi.encodeWithSignature("deposit()"));
+        require(wrapped && TestToken(token).transfer(msg.sender, amount), "not paid");
+    }
+}

@@ -15,14 +15,17 @@ import { z } from "zod";
 import type { ContractName } from "./layout.ts";
 
 import bytecode from "../contracts/bytecode.json" with { type: "json" };
+import { BLOCK_GAS_LIMIT } from "./evm.ts";
 import {
-    CONTRACT_NAMES,
     CONTRACTS,
     DEPLOYER,
     DOLLAR,
     FAUCET,
+    FIRST_CONTRACTS,
+    LATER_CONTRACTS,
     ON_RAMP,
 } from "./layout.ts";
+import { v3Pool } from "./v3Pool.ts";
 
 const USD_PER_ETH = 2500n;
 const POOL_ETH = 1000n;
@@ -31,6 +34,7 @@ const QUIRK = { none: 0, legacy: 1, returnsFalse: 2, takesFee: 3 };
 const calls = new Interface([
     "function mint(address, uint256)",
     "function approve(address, uint256)",
+    "function enableFeeAmount(uint24, int24)",
     "function addLiquidityETH(address, uint256, uint256, uint256, address, uint256)",
 ]);
 
@@ -49,7 +53,7 @@ function uniswap(artifact: string, ...addresses: string[]): string {
         .object({ bytecode: z.string() })
         .parse(createRequire(import.meta.url)(`@uniswap/${artifact}.json`));
     return creation(
-        `0x${built.bytecode}`,
+        built.bytecode.replace(/^(0x)?/, "0x"),
         addresses.map(() => "address"),
         addresses,
     );
@@ -72,8 +76,9 @@ function feed(dollars: string): string {
     return creation(bytecode.TestFeed, ["int256"], [parseUnits(dollars, 8)]);
 }
 
-function creations(): Step[] {
-    const code: Record<ContractName, string> = {
+function creationCodes(): Record<ContractName, string> {
+    const onV3 = [CONTRACTS.v3Factory, CONTRACTS.wrappedEth];
+    return {
         wrappedEth: uniswap("v2-periphery/build/WETH9"),
         factory: uniswap("v2-core/build/UniswapV2Factory", DEPLOYER.address),
         router: uniswap(
@@ -95,8 +100,24 @@ function creations(): Step[] {
         cadFeed: feed("0.72"),
         audFeed: feed("0.66"),
         safe: bytecode.TestSafe,
+        v3Factory: uniswap(
+            "v3-core/artifacts/contracts/UniswapV3Factory.sol/UniswapV3Factory",
+        ),
+        v3Router: uniswap(
+            "v3-periphery/artifacts/contracts/SwapRouter.sol/SwapRouter",
+            ...onV3,
+        ),
+        v3Quoter: uniswap(
+            "v3-periphery/artifacts/contracts/lens/QuoterV2.sol/QuoterV2",
+            ...onV3,
+        ),
+        v3Liquidity: creation(
+            bytecode.TestLiquidity,
+            ["address", "address"],
+            onV3,
+        ),
+        secondDollar: token("Second Dollar", "DUO", 18, QUIRK.none),
     };
-    return CONTRACT_NAMES.map((name) => ({ data: code[name] }));
 }
 
 function mint(contract: string, holder: string, amount: bigint): Step {
@@ -133,10 +154,50 @@ function pool(contract: string, decimals: number): Step[] {
     ];
 }
 
-/** Puts every contract into one block, so that a chain is either set up or empty. */
-export async function deploy(node: JsonRpcProvider): Promise<void> {
-    const steps = [
-        ...creations(),
+/** Pools of the lowest fee between dollar tokens, and one for ETH that is twice as deep as on v2. */
+function v3Pools(): Step[] {
+    const billion = (decimals: number): bigint =>
+        parseUnits("1000000000", decimals);
+    const againstDollar = (contract: string, decimals: number): Step =>
+        v3Pool({
+            reserves: [
+                [CONTRACTS.dollar, billion(DOLLAR.decimals)],
+                [contract, billion(decimals)],
+            ],
+            fee: 100,
+            ticks: 50,
+        });
+    return [
+        // Uniswap's governance added this tier after the factory was written.
+        {
+            to: CONTRACTS.v3Factory,
+            data: calls.encodeFunctionData("enableFeeAmount", [100, 1]),
+        },
+        againstDollar(CONTRACTS.secondDollar, 18),
+        againstDollar(CONTRACTS.legacyToken, 6),
+        v3Pool({
+            reserves: [
+                [CONTRACTS.wrappedEth, parseEther(String(2n * POOL_ETH))],
+                [
+                    CONTRACTS.dollar,
+                    parseUnits(
+                        String(2n * POOL_ETH * USD_PER_ETH),
+                        DOLLAR.decimals,
+                    ),
+                ],
+            ],
+            fee: 500,
+            ticks: 7000,
+        }),
+    ];
+}
+
+/** The deployer's transactions, by nonce. Add only at the end: a chain from an earlier release has made the first ones. */
+export function allSteps(): Step[] {
+    const codes = creationCodes();
+    const create = (name: ContractName): Step => ({ data: codes[name] });
+    return [
+        ...FIRST_CONTRACTS.map(create),
         ...pool(CONTRACTS.dollar, DOLLAR.decimals),
         ...pool(CONTRACTS.legacyToken, 6),
         ...pool(CONTRACTS.wholeToken, 0),
@@ -146,8 +207,24 @@ export async function deploy(node: JsonRpcProvider): Promise<void> {
             ON_RAMP.address,
             parseUnits("1000000000", DOLLAR.decimals),
         ),
+        ...LATER_CONTRACTS.map(create),
+        ...v3Pools(),
     ];
+}
+
+/** Puts whatever the chain still lacks into one block, so that it is never half set up. */
+export async function deploy(
+    node: JsonRpcProvider,
+    wanted: Step[] = allSteps(),
+): Promise<void> {
+    const done = await node.getTransactionCount(DEPLOYER.address);
+    const steps = wanted.slice(done);
+    if (steps.length === 0) return;
+    const setBlockGasLimit = (gas: number): Promise<unknown> =>
+        node.send("evm_setBlockGasLimit", [toQuantity(gas)]);
     await Promise.all([
+        // After the fork, code costs so much gas that the contracts would not fit in an ordinary block.
+        setBlockGasLimit(100 * BLOCK_GAS_LIMIT),
         node.send("anvil_impersonateAccount", [DEPLOYER.address]),
         ...[DEPLOYER, FAUCET, ON_RAMP].map(({ address }) =>
             node.send("anvil_setBalance", [
@@ -157,18 +234,23 @@ export async function deploy(node: JsonRpcProvider): Promise<void> {
         ),
     ]);
     const hashes = await Promise.all(
-        steps.map((step, nonce) =>
+        steps.map((step, index) =>
             node.send("eth_sendTransaction", [
                 {
                     ...step,
                     from: DEPLOYER.address,
-                    nonce: toQuantity(nonce),
-                    gas: toQuantity(60_000_000),
+                    nonce: toQuantity(done + index),
+                    gas: toQuantity(BLOCK_GAS_LIMIT),
                 },
             ]),
         ),
     );
     await node.send("evm_mine", []);
+    await Promise.all([
+        setBlockGasLimit(BLOCK_GAS_LIMIT),
+        // A v2 pool does extra work once, in its first swap of a later second. An estimate in this second would miss it.
+        node.send("evm_increaseTime", [1]),
+    ]);
     const receipts = await Promise.all(
         hashes.map((hash) => node.send("eth_getTransactionReceipt", [hash])),
     );

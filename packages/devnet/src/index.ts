@@ -1,7 +1,7 @@
-import { JsonRpcProvider, toQuantity } from "ethers";
+import { JsonRpcProvider } from "ethers";
 
 import { deploy } from "./deploy.ts";
-import { BLOCK_GAS_LIMIT, type Evm, startEvm, TEST_EVM } from "./evm.ts";
+import { type Evm, startEvm, TEST_EVM } from "./evm.ts";
 import {
     CHAIN_ID,
     CONTRACTS,
@@ -9,6 +9,7 @@ import {
     SERVER_SETTINGS,
 } from "./layout.ts";
 
+export { v3Pool } from "./v3Pool.ts";
 export { CONTRACTS, DEVNET_NETWORK, TEST_EVM };
 
 export interface DevnetOptions {
@@ -49,16 +50,7 @@ export async function startDevnet({
         await stopEvm();
     };
     try {
-        if ((await node.getCode(CONTRACTS.router)) === "0x") {
-            // After the fork, code costs so much gas that the contracts would not fit in an ordinary block.
-            await node.send("evm_setBlockGasLimit", [
-                toQuantity(100 * BLOCK_GAS_LIMIT),
-            ]);
-            await deploy(node);
-            await node.send("evm_setBlockGasLimit", [
-                toQuantity(BLOCK_GAS_LIMIT),
-            ]);
-        }
+        await deploy(node);
         if (blockSeconds > 0)
             await node.send("evm_setIntervalMining", [blockSeconds]);
     } catch (error) {

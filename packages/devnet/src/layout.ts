@@ -11,8 +11,8 @@ export const DEPLOYER = publicKnowledgeKey("deployer");
 export const FAUCET = publicKnowledgeKey("faucet");
 export const ON_RAMP = publicKnowledgeKey("on-ramp");
 
-/** In order of deployment. Each address follows from its place, so add only at the end. */
-export const CONTRACT_NAMES = [
+/** In order of deployment. Each address follows from the deployer's nonce. */
+export const FIRST_CONTRACTS = [
     "wrappedEth",
     "factory",
     "router",
@@ -31,14 +31,38 @@ export const CONTRACT_NAMES = [
     "audFeed",
     "safe",
 ] as const;
-export type ContractName = (typeof CONTRACT_NAMES)[number];
 
-export const CONTRACTS = Object.fromEntries(
-    CONTRACT_NAMES.map((name, nonce) => [
+/** These follow the transactions that fill the v2 pools, and so start at this nonce. */
+const LATER_NONCE = 30;
+export const LATER_CONTRACTS = [
+    "v3Factory",
+    "v3Router",
+    "v3Quoter",
+    "v3Liquidity",
+    "secondDollar",
+] as const;
+
+export type ContractName = (
+    typeof FIRST_CONTRACTS | typeof LATER_CONTRACTS
+)[number];
+
+function addressesOf(
+    names: readonly ContractName[],
+    firstNonce: number,
+): [ContractName, string][] {
+    return names.map((name, index) => [
         name,
-        getCreateAddress({ from: DEPLOYER.address, nonce }).toLowerCase(),
-    ]),
-) as Record<ContractName, string>;
+        getCreateAddress({
+            from: DEPLOYER.address,
+            nonce: firstNonce + index,
+        }).toLowerCase(),
+    ]);
+}
+
+export const CONTRACTS = Object.fromEntries([
+    ...addressesOf(FIRST_CONTRACTS, 0),
+    ...addressesOf(LATER_CONTRACTS, LATER_NONCE),
+]) as Record<ContractName, string>;
 
 export const DOLLAR = {
     contract: CONTRACTS.dollar,
@@ -54,7 +78,11 @@ export const DEVNET_NETWORK = {
     isTest: true,
     blockSeconds: 1,
     tokens: [DOLLAR],
-    swap: { router: CONTRACTS.router, wrappedEth: CONTRACTS.wrappedEth },
+    swap: {
+        router: CONTRACTS.router,
+        wrappedEth: CONTRACTS.wrappedEth,
+        v3: { router: CONTRACTS.v3Router, quoter: CONTRACTS.v3Quoter },
+    },
     onRampAddress: ON_RAMP.address.toLowerCase(),
 };
 

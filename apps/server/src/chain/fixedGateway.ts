@@ -77,7 +77,7 @@ export function createFixedGateway(
                 reachedBlock: firstBlock,
                 horizon: null,
             }),
-        quote: () => Promise.resolve(null),
+        quote: () => Promise.resolve({ quotes: [], wei: null }),
         read: () =>
             Promise.resolve({
                 error: {

@@ -8,6 +8,7 @@ import type {
     LookupResult,
     Prices,
     QuoteQuery,
+    Quotes,
     ReadQuery,
     ReadReply,
     Rejection,
@@ -26,7 +27,7 @@ export interface ChainGateway {
     /** One result for each hash, in order. */
     lookUp: (query: LookupQuery) => Promise<LookupResult[]>;
     history: (query: HistoryQuery) => Promise<HistoryPage>;
-    /** The swap's output amount, or null if there is no pool for it. */
-    quote: (query: QuoteQuery) => Promise<null | string>;
+    /** The routes that could take the swap. None if it has no pool. */
+    quote: (query: QuoteQuery) => Promise<Quotes>;
     read: (query: ReadQuery) => Promise<ReadReply>;
 }

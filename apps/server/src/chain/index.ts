@@ -87,9 +87,7 @@ export const chain = defineDomain<OrderTables, { chain?: ChainOptions }>({
         serve(api.searchHistory, (query, { gateway }) =>
             gateway.history(query),
         );
-        serve(api.quoteSwap, async (query, { gateway }) => ({
-            amount: await gateway.quote(query),
-        }));
+        serve(api.quoteSwap, (query, { gateway }) => gateway.quote(query));
         serve(api.readChain, (query, { gateway }) => gateway.read(query));
         serve(api.requestTestFunds, async ({ address }, { faucet }) => ({
             hash: await requireOffered(faucet, "Test funds are")(address),

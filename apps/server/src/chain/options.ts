@@ -20,6 +20,8 @@ export interface NodeOptions {
     /** For timeouts, and for the age of blocks and prices. The system's by default, since the node keeps the real date. */
     clock?: Clock;
     feeds?: FeedOptions;
+    /** Names the exchanges. Without it there are no quotes. */
+    network?: Network;
     /** How many blocks below the head are scanned for history if the node has no address index. */
     scanDepth?: number;
     /** How long the node has for one batch of calls. 10 s by default. */

@@ -41,15 +41,12 @@ export function createServices(
     const gateway =
         "gateway" in options
             ? options.gateway
-            : createNodeGateway(
-                  {
-                      ...(network.chainId === MAINNET.chainId && {
-                          feeds: MAINNET_FEEDS,
-                      }),
-                      ...options,
-                  },
-                  network.swap?.router,
-              );
+            : createNodeGateway({
+                  ...(network.chainId === MAINNET.chainId && {
+                      feeds: MAINNET_FEEDS,
+                  }),
+                  ...options,
+              });
     const faucet =
         faucetKey === undefined
             ? undefined

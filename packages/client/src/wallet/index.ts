@@ -17,12 +17,13 @@ export type { Consent } from "./send/transactionSender.ts";
 export type { Warning } from "./send/warnings.ts";
 export * from "./shared/errors.ts";
 export { GatewayClient } from "./shared/gatewayClient.ts";
+export type { Order } from "./trade/orders.ts";
 export {
+    formatOrderLimits,
     formatOrderPrice,
-    type Order,
     termsOfPurchase,
     termsOfSale,
-} from "./trade/orders.ts";
+} from "./trade/orderTerms.ts";
 export {
     DEFAULT_SLIPPAGE_PERCENT,
     parseSlippage,
@@ -33,9 +34,12 @@ export { Wallet } from "./wallet.ts";
 export * from "./wallets.ts";
 export {
     type Asset,
+    assetOf,
     type Card,
     CONFIRMATIONS_NEEDED,
     ETH,
     isSettled,
+    shareAfterFees,
     TEST_CARDS,
+    wrappedEthToken,
 } from "@ecmw/wire/chain";

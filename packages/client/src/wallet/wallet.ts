@@ -157,6 +157,7 @@ export class Wallet extends EventEmitter<{ change: [] }> {
             gateway,
             network,
             orders: storeOf(walletOrders),
+            readState,
             sender,
         });
         this.builder = builder;

@@ -69,9 +69,15 @@ const ACCOUNT_METHODS = {
     wallet: {
         builder: { replacement: true, transfer: true, transferAll: true },
         getTestFunds: true,
-        orders: { buy: true, isAvailable: true, prepareSale: true, sell: true },
+        orders: {
+            buy: true,
+            isAvailable: true,
+            maxSale: true,
+            prepareSale: true,
+            sell: true,
+        },
         send: true,
-        swaps: { plan: true },
+        swaps: { maxAmount: true, plan: true },
         tokens: { add: true, inspect: true, remove: true },
         watch: true,
     },

@@ -110,12 +110,6 @@ export const historyPageSchema = z.object({
 });
 export type HistoryPage = z.infer<typeof historyPageSchema>;
 
-export const quoteQuerySchema = z.object({
-    path: z.array(addressSchema).min(2).max(3),
-    amount: quantitySchema,
-});
-export type QuoteQuery = z.infer<typeof quoteQuerySchema>;
-
 /** The JSON-RPC methods that a site may use through the wallet. All are read-only, and none installs a filter. */
 export const READ_METHODS = [
     "eth_blockNumber",

@@ -24,7 +24,14 @@ export const networkSchema = z
         tokens: z.array(tokenSchema).default([]),
         /** A Uniswap v2 router and the wrapped ETH that its pools use. Without it there is no Swap. */
         swap: z
-            .object({ router: addressSchema, wrappedEth: addressSchema })
+            .object({
+                router: addressSchema,
+                wrappedEth: addressSchema,
+                /** Uniswap v3's SwapRouter (not SwapRouter02) and QuoterV2. Without them Swap uses v2 alone. */
+                v3: z
+                    .object({ router: addressSchema, quoter: addressSchema })
+                    .optional(),
+            })
             .optional(),
         /** Where Sell sends assets and Buy delivers from. Without it there is neither. */
         onRampAddress: addressSchema.optional(),
@@ -49,6 +56,10 @@ export const ETH: Asset = {
     name: "Ether",
     decimals: 18,
 };
+
+export function wrappedEthToken(contract: string): Token {
+    return { contract, symbol: "WETH", name: "Wrapped Ether", decimals: 18 };
+}
 
 export function assetOf({ contract, decimals, name, symbol }: Token): Asset {
     return { id: contract, symbol, name, decimals };

@@ -1,10 +1,12 @@
 import { z } from "zod";
 
+import type { Prices } from "./gateway.ts";
+
 import { hexOf } from "../codec.ts";
 import { assetIdSchema, hashSchema, quantitySchema } from "./values.ts";
 
-export const MIN_ORDER_USD = 1;
-export const MAX_ORDER_USD = 10_000;
+const MIN_ORDER_USD = 1;
+const MAX_ORDER_USD = 10_000;
 
 /** The two cards that the local processor knows. */
 export const TEST_CARDS = {
@@ -55,4 +57,18 @@ export function minorDigitsOf(currency: string): number {
             style: "currency",
         }).resolvedOptions().maximumFractionDigits ?? 2
     );
+}
+
+/** The least and the most that an order can be worth, in the currency's smallest unit. Null without a rate. */
+export function orderLimitsOf(
+    currency: string,
+    { rates }: Prices,
+): null | { min: number; max: number } {
+    const rate = currency === "USD" ? 1 : rates[currency];
+    if (rate === undefined) return null;
+    const perDollar = rate * 10 ** minorDigitsOf(currency);
+    return {
+        min: Math.round(MIN_ORDER_USD * perDollar),
+        max: Math.round(MAX_ORDER_USD * perDollar),
+    };
 }

@@ -9,7 +9,6 @@ import {
     historyQuerySchema,
     lookupQuerySchema,
     pricesSchema,
-    quoteQuerySchema,
     readQuerySchema,
     readReplySchema,
     rejectionSchema,
@@ -22,13 +21,9 @@ import {
     orderProgressSchema,
     orderTermsSchema,
 } from "./orders.ts";
+import { quoteQuerySchema, quotesSchema } from "./quotes.ts";
 import { lookupResultSchema } from "./transactions.ts";
-import {
-    addressSchema,
-    hashSchema,
-    hexDataSchema,
-    quantitySchema,
-} from "./values.ts";
+import { addressSchema, hashSchema, hexDataSchema } from "./values.ts";
 
 const WITH_CALL_DATA = { maxBodyBytes: 300 * 1024 };
 
@@ -78,7 +73,7 @@ export const searchHistory = unsignedRoute(
 export const quoteSwap = unsignedRoute(
     "/chain/quote",
     quoteQuerySchema,
-    z.object({ amount: quantitySchema.nullable() }),
+    quotesSchema,
 );
 export const readChain = unsignedRoute(
     "/chain/read",

@@ -2,9 +2,11 @@ import { type ReactNode, useState } from "react";
 
 import { useAccount } from "@ecmw/store";
 import {
+    type Card,
     ETH,
     fiatUnit,
     findAsset,
+    formatOrderLimits,
     formatOrderPrice,
     parseAmount,
     termsOfPurchase,
@@ -29,7 +31,6 @@ export function BuyScreen({ navigation }: ScreenProps<"Buy">): ReactNode {
     const { currency, prices } = wallet;
     const [assetId, setAssetId] = useState(ETH.id);
     const [typed, setTyped] = useState("");
-    const { card, fields } = useCardForm(wallet.network.isTest);
     const asset = findAsset(wallet, assetId) ?? ETH;
     const { error, value: terms } = parseField(typed, (text) =>
         termsOfPurchase(
@@ -39,12 +40,14 @@ export function BuyScreen({ navigation }: ScreenProps<"Buy">): ReactNode {
             prices,
         ),
     );
-    const pay = useAsyncCallback(async () => {
-        if (terms && card)
+    const pay = useAsyncCallback(async (card: Card) => {
+        if (terms)
             navigation.replace("Order", {
                 id: await account.wallet.orders.buy(terms, card),
             });
     });
+    const { card, fields } = useCardForm(wallet.network.isTest, pay.clearError);
+    const limits = formatOrderLimits(currency, prices);
 
     return (
         <OrderFrame
@@ -55,7 +58,7 @@ export function BuyScreen({ navigation }: ScreenProps<"Buy">): ReactNode {
                         busy={pay.busy}
                         disabled={!terms || !card || isChainUnreachable(wallet)}
                         label={terms ? `Pay ${formatOrderPrice(terms)}` : "Pay"}
-                        onPress={pay.run}
+                        onPress={() => card && pay.run(card)}
                     />
                 </>
             }
@@ -64,12 +67,19 @@ export function BuyScreen({ navigation }: ScreenProps<"Buy">): ReactNode {
         >
             <AssetPicker
                 holdings={wallet.holdings.filter(({ isListed }) => isListed)}
-                onSelect={setAssetId}
+                onSelect={(id) => {
+                    setAssetId(id);
+                    pay.clearError();
+                }}
                 selected={asset}
             />
             <AmountField
                 error={error}
-                onChange={setTyped}
+                hint={limits && `An order can be ${limits}.`}
+                onChange={(text) => {
+                    setTyped(text);
+                    pay.clearError();
+                }}
                 unit={currency}
                 value={typed}
             />

@@ -5,6 +5,7 @@ import {
     type Consent,
     ETH,
     findAsset,
+    formatOrderLimits,
     formatOrderPrice,
     parseAmount,
     type PreparedTransaction,
@@ -13,7 +14,9 @@ import {
 
 import type { ScreenProps } from "../../navigation/types";
 
+import { LoadingState } from "../../components";
 import { parseField } from "../../lib/parseField";
+import { useAmountWithMax } from "./hooks/useAmountWithMax";
 import { useCardForm } from "./hooks/useCardForm";
 import { usePolledQuery } from "./hooks/usePolledQuery";
 import { useWallet } from "./hooks/useWallet";
@@ -26,17 +29,18 @@ import { TransactionReview } from "./parts/TransactionReview";
 export function SellScreen({ navigation }: ScreenProps<"Sell">): ReactNode {
     const account = useAccount();
     const wallet = useWallet();
+    const { currency, prices } = wallet;
     const [assetId, setAssetId] = useState(ETH.id);
-    const [typed, setTyped] = useState("");
     const { card, fields } = useCardForm(wallet.network.isTest);
     const asset = findAsset(wallet, assetId) ?? ETH;
+    const { isFindingMax, maxError, onChange, onMax, typed } = useAmountWithMax(
+        asset,
+        [currency],
+        () => account.wallet.orders.maxSale(asset, currency, prices),
+    );
+    const limits = formatOrderLimits(currency, prices);
     const { error, value: terms } = parseField(typed, (text) =>
-        termsOfSale(
-            parseAmount(text, asset),
-            asset,
-            wallet.currency,
-            wallet.prices,
-        ),
+        termsOfSale(parseAmount(text, asset), asset, currency, prices),
     );
     const prepared = usePolledQuery(
         terms && [terms.asset, terms.amount],
@@ -76,12 +80,18 @@ export function SellScreen({ navigation }: ScreenProps<"Sell">): ReactNode {
                 selected={asset}
             />
             <AmountField
-                error={error ?? prepared.error}
-                hint={terms && `Your card gets ${formatOrderPrice(terms)}.`}
-                onChange={setTyped}
+                error={maxError ?? error ?? prepared.error}
+                hint={
+                    terms
+                        ? `Your card gets ${formatOrderPrice(terms)}.`
+                        : limits && `An order can be worth ${limits}.`
+                }
+                onChange={onChange}
+                onMax={onMax}
                 unit={asset.symbol}
                 value={typed}
             />
+            {isFindingMax && <LoadingState label="Working out the fee" />}
             {fields}
             {terms && prepared.value && (
                 <TransactionReview

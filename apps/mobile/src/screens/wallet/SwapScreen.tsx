@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useAccount } from "@ecmw/store";
 import {
     type Asset,
+    assetOf,
     type Consent,
     DEFAULT_SLIPPAGE_PERCENT,
     ETH,
@@ -12,11 +13,13 @@ import {
     parseSlippage,
     type PreparedTransaction,
     type SwapPlan,
+    wrappedEthToken,
 } from "@ecmw/store/wallet";
 
 import type { ScreenProps } from "../../navigation/types";
 
 import {
+    DetailPanel,
     EmptyState,
     Field,
     LoadingState,
@@ -24,7 +27,9 @@ import {
     Screen,
 } from "../../components";
 import { parseField } from "../../lib/parseField";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { space } from "../../theme";
+import { useAmountWithMax } from "./hooks/useAmountWithMax";
 import { usePolledQuery } from "./hooks/usePolledQuery";
 import { useWallet } from "./hooks/useWallet";
 import { AmountField } from "./parts/AmountField";
@@ -34,13 +39,18 @@ import {
     ConnectivityNotice,
     isChainUnreachable,
 } from "./parts/ConnectivityNotice";
-import { amountRow } from "./parts/reviewRows";
+import { swapRows } from "./parts/swapRows";
 import { TransactionReview } from "./parts/TransactionReview";
 
-function stepOf({ prepared }: SwapPlan, { symbol }: Asset): string | undefined {
+function stepOf(
+    { leavesApproval, prepared }: SwapPlan,
+    { symbol }: Asset,
+): string | undefined {
     if (!prepared)
         return `Waiting for your last ${symbol} transaction to reach a block.`;
     if (prepared.action.type !== "approve") return undefined;
+    if (leavesApproval)
+        return `The exchange that you allowed now gives less than this one, by more than your slippage. This one needs its own allowance first.`;
     if (prepared.action.amount === "0")
         return `${symbol} needs its old allowance cleared first. A new one follows, then the swap.`;
     return `First allow the exchange to take exactly this much ${symbol}. The swap is the next step.`;
@@ -53,7 +63,6 @@ export function SwapScreen({ navigation }: ScreenProps<"Swap">): ReactNode {
         from: ETH.id,
         to: wallet.holdings[1]?.asset.id ?? ETH.id,
     });
-    const [typed, setTyped] = useState("");
     const [typedSlippage, setTypedSlippage] = useState(
         DEFAULT_SLIPPAGE_PERCENT,
     );
@@ -62,33 +71,50 @@ export function SwapScreen({ navigation }: ScreenProps<"Swap">): ReactNode {
         findAsset(wallet, pair.from) ?? ETH,
         findAsset(wallet, pair.to) ?? ETH,
     ];
-    const amount = parseField(typed, (text) => parseAmount(text, from));
     const slippage = parseField(
         typedSlippage.trim() || DEFAULT_SLIPPAGE_PERCENT,
         parseSlippage,
     );
+    const market =
+        slippage.value && !isChainUnreachable(wallet)
+            ? { asset: from.id, assetOut: to.id, slippage: slippage.value }
+            : undefined;
+    const { isFindingMax, maxError, onChange, onMax, typed } = useAmountWithMax(
+        from,
+        Object.values(market ?? {}),
+        () => market && account.wallet.swaps.maxAmount(market),
+    );
+    const amount = parseField(typed, (text) => parseAmount(text, from));
     const terms =
-        amount.value && slippage.value && !isChainUnreachable(wallet)
-            ? {
-                  asset: from.id,
-                  assetOut: to.id,
-                  amount: amount.value,
-                  slippage: slippage.value,
-              }
+        market && amount.value
+            ? { ...market, amount: amount.value }
             : undefined;
     const plan = usePolledQuery(
         terms && [...Object.values(terms), approvals],
         () => terms && account.wallet.swaps.plan(terms),
     );
 
+    const rows = plan.value && swapRows(plan.value, to.id, wallet);
+
+    // Wrapping is offered also where the network does not list wrapped ETH. Choosing it adds the token.
+    const wrapped =
+        wallet.network.swap && wrappedEthToken(wallet.network.swap.wrappedEth);
+    const unfollowed =
+        wrapped && !findAsset(wallet, wrapped.contract) ? [wrapped] : [];
+    const chooseTo = useAsyncCallback(async (id: string) => {
+        const token = unfollowed.find(({ contract }) => contract === id);
+        if (token) await account.wallet.tokens.add(token);
+        setPair({ to: id, from: id === pair.from ? pair.to : pair.from });
+    });
+
     async function sign(
         prepared: PreparedTransaction,
         consent: Consent,
     ): Promise<void> {
         const hash = await account.wallet.send(prepared, consent);
-        if (prepared.action.type === "swap")
-            navigation.replace("Transaction", { hash });
-        else setApprovals((count) => count + 1);
+        if (prepared.action.type === "approve")
+            setApprovals((count) => count + 1);
+        else navigation.replace("Transaction", { hash });
     }
 
     if (!wallet.network.swap) {
@@ -125,21 +151,25 @@ export function SwapScreen({ navigation }: ScreenProps<"Swap">): ReactNode {
                 selected={from}
             />
             <AssetPicker
-                holdings={wallet.holdings}
+                holdings={[
+                    ...wallet.holdings,
+                    ...unfollowed.map((token) => ({
+                        asset: assetOf(token),
+                        amount: null,
+                        isListed: false,
+                        isAdded: false,
+                    })),
+                ]}
                 label="To"
-                onSelect={(id) =>
-                    setPair({
-                        to: id,
-                        from: id === pair.from ? pair.to : pair.from,
-                    })
-                }
+                onSelect={chooseTo.run}
                 selected={to}
             />
             <View style={styles.pair}>
                 <View style={styles.wide}>
                     <AmountField
-                        error={amount.error}
-                        onChange={setTyped}
+                        error={maxError ?? amount.error}
+                        onChange={onChange}
+                        onMax={onMax}
                         unit={from.symbol}
                         value={typed}
                     />
@@ -155,17 +185,22 @@ export function SwapScreen({ navigation }: ScreenProps<"Swap">): ReactNode {
                     />
                 </View>
             </View>
-            <Notice message={slippage.error ?? plan.error} tone="error" />
-            {plan.isLoading && <LoadingState label="Getting a quote" />}
+            <Notice
+                message={chooseTo.error ?? slippage.error ?? plan.error}
+                tone="error"
+            />
+            {(isFindingMax || plan.isLoading) && (
+                <LoadingState label="Getting a quote" />
+            )}
             <Notice message={plan.value && stepOf(plan.value, from)} />
-            {plan.value?.prepared && (
+            {plan.value?.prepared ? (
                 <TransactionReview
-                    leadingRows={[
-                        amountRow("Quote", to.id, plan.value.quote, wallet),
-                    ]}
+                    leadingRows={rows}
                     prepared={plan.value.prepared}
                     wallet={wallet}
                 />
+            ) : (
+                rows && <DetailPanel rows={rows} />
             )}
         </Screen>
     );

@@ -10,7 +10,10 @@ const getters = new Interface([
     "function decimals()",
     "function totalSupply()",
     "function latestRoundData()",
-    "function getAmountsOut(uint256, address[])",
+    "function factory()",
+    "function getReserves()",
+    "function slot0()",
+    "function quoteExactInputSingle((address, address, uint256, uint24, uint160))",
 ]);
 
 export function getter(

@@ -15,6 +15,7 @@ import { readFee } from "./fee.ts";
 import { searchHistory } from "./history.ts";
 import { lookUp } from "./lookup.ts";
 import { readPrices } from "./prices.ts";
+import { createQuoter } from "./quote/index.ts";
 import {
     hexBigint,
     hexNumber,
@@ -69,16 +70,14 @@ async function readBalances(
 }
 
 /** The gateway to any node that speaks Ethereum's JSON-RPC. It keeps nothing between calls. */
-export function createNodeGateway(
-    {
-        clock = systemClock,
-        feeds = NO_FEEDS,
-        rpcUrl,
-        scanDepth = DEFAULT_SCAN_DEPTH,
-        timeoutMs,
-    }: NodeOptions,
-    router?: string,
-): ChainGateway {
+export function createNodeGateway({
+    clock = systemClock,
+    feeds = NO_FEEDS,
+    network,
+    rpcUrl,
+    scanDepth = DEFAULT_SCAN_DEPTH,
+    timeoutMs,
+}: NodeOptions): ChainGateway {
     const rpc = new Rpc(rpcUrl, clock, timeoutMs);
     return {
         balances: (query) => readBalances(rpc, query),
@@ -87,6 +86,7 @@ export function createNodeGateway(
         simulate: (query) => simulate(rpc, query),
         lookUp: (query) => lookUp(rpc, query),
         history: (query) => searchHistory(rpc, query, scanDepth),
+        quote: createQuoter(rpc, network),
 
         async broadcast(signed) {
             const [response] = await rpc.batch([
@@ -100,14 +100,6 @@ export function createNodeGateway(
             if (response.isNodeFailure)
                 throw new NodeUnavailable("The node gave no verdict.");
             return "other";
-        },
-
-        async quote({ amount, path }) {
-            if (router === undefined) return null;
-            const [response] = await rpc.batch([
-                getter(router, "getAmountsOut", [amount, path]),
-            ]);
-            return wordsOf(response).at(-1)?.toString() ?? null;
         },
 
         async read({ method, params }) {

@@ -6,8 +6,6 @@ import { orNull, toHex } from "@ecmw/crypto";
 import { MINUTE, Refusal } from "@ecmw/wire";
 import {
     type Card,
-    MAX_ORDER_USD,
-    MIN_ORDER_USD,
     NATIVE_ASSET,
     type OrderProgress,
     type OrderTerms,
@@ -19,7 +17,7 @@ import type { OrderRow } from "./tables.ts";
 
 import { logFault } from "../../log.ts";
 import { NodeUnavailable } from "../node/index.ts";
-import { comparePrice } from "./pricing.ts";
+import { requireFairTerms } from "./pricing.ts";
 import { advance, type OnRamp } from "./settlement.ts";
 
 const PRICE_HOLD = 15 * MINUTE;
@@ -69,7 +67,8 @@ export class OrderService {
     }: OrderTerms & { address: string; card: Card }): Promise<
         OrderProgress & { id: string }
     > {
-        await this.#checkPrice(terms);
+        const { gateway, network } = this.#ramp;
+        requireFairTerms(terms, await gateway.prices(), network);
         if (terms.side === "buy") await this.#checkStock(terms);
         const { cardToken, takesPayouts } =
             await this.#ramp.processor.tokenize(card);
@@ -175,35 +174,5 @@ export class OrderService {
                 "out_of_stock",
                 "The card service cannot deliver that much right now. Try a smaller amount.",
             );
-    }
-
-    async #checkPrice(terms: OrderTerms): Promise<void> {
-        const { gateway, network } = this.#ramp;
-        const comparison = comparePrice(terms, await gateway.prices(), network);
-        if (!comparison) {
-            throw new Refusal(
-                409,
-                "no_price",
-                "There is no price for this asset in this currency right now.",
-            );
-        }
-        const { perDollar, price } = comparison;
-        if (price !== "held") {
-            throw new Refusal(
-                409,
-                "price_moved",
-                "The price has moved. Check the new amount and try again.",
-            );
-        }
-        if (
-            terms.fiatMinor < Math.floor(MIN_ORDER_USD * perDollar) ||
-            terms.fiatMinor > MAX_ORDER_USD * perDollar
-        ) {
-            throw new Refusal(
-                400,
-                "order_size",
-                `An order must be worth between ${MIN_ORDER_USD} and ${MAX_ORDER_USD} US dollars.`,
-            );
-        }
     }
 }

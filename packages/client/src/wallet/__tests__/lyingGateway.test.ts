@@ -128,7 +128,18 @@ it("warns of a quote that is too low, and the chain holds the server to one that
         transfers: null,
     };
     const { ana } = await deceived((honest) => ({
-        quote: async () => quote,
+        quote: async () => ({
+            quotes: [
+                {
+                    exchange: "v3",
+                    fees: [500],
+                    amountOut: quote,
+                    gas: 0,
+                    priceImpact: 0,
+                },
+            ],
+            wei: null,
+        }),
         simulate: async (query) => ({
             ...(await honest.simulate(query)),
             outcome,

@@ -46,10 +46,10 @@ export function useChain() {
             processor = "local",
             ...options
         } = {}) {
-            const gateway = createNodeGateway(
-                { ...devnet.chain, clock: chainClock },
-                CONTRACTS.router,
-            );
+            const gateway = createNodeGateway({
+                ...devnet.chain,
+                clock: chainClock,
+            });
             // The tip is fixed, or on this nearly empty chain one test's speed-up would raise the next test's fee.
             const honest = {
                 ...gateway,

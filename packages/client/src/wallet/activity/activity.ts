@@ -9,6 +9,7 @@ import {
 } from "@ecmw/wire/chain";
 
 import { actionOf, type CallAction, spendingOf } from "../calldata/action.ts";
+import { isSwapRouter } from "../calldata/swap.ts";
 import {
     highestBidAt,
     isDropped,
@@ -105,7 +106,7 @@ function classifyAction(
         case "deploy":
             return { kind: "call", counterparty: null };
         case "swap":
-            return { kind: "swap", counterparty: network.swap?.router ?? null };
+            return { kind: "swap", counterparty: action.router };
         case "transfer":
             return {
                 kind: action.to === network.onRampAddress ? "sell" : "send",
@@ -135,7 +136,7 @@ function classifyMined(
     const into = followed.find(({ from }) => from !== address);
     if (
         (out && into) ||
-        (mined.from === address && mined.to === network.swap?.router)
+        (mined.from === address && isSwapRouter(mined.to, network))
     )
         return { kind: "swap", counterparty: mined.to };
     if (out)

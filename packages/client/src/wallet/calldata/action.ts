@@ -1,4 +1,4 @@
-import { type Interface, type Result, toUtf8String } from "ethers";
+import { toUtf8String } from "ethers";
 
 import { orNull } from "@ecmw/crypto";
 import {
@@ -8,7 +8,8 @@ import {
     type Transfer,
 } from "@ecmw/wire/chain";
 
-import { router, SWAP_FUNCTIONS, wrappedEth } from "./abi.ts";
+import { wrappedEth } from "./abi.ts";
+import { decodeSwap, isSwapRouter, type SwapAction } from "./swap.ts";
 import { decodeTokenCall, type TokenAction } from "./tokenCall.ts";
 
 /** What a call does, decoded from its bytes alone. Amounts are in the asset's smallest unit. */
@@ -27,14 +28,7 @@ export type CallAction =
       }
     | { type: "cancel" }
     | { type: "deploy"; value: string; data: string }
-    | {
-          type: "swap";
-          asset: string;
-          amount: string;
-          assetOut: string;
-          minimumOut: string;
-          deadline: number;
-      }
+    | SwapAction
     | {
           type: "unwrap" | "wrap";
           asset: string;
@@ -43,24 +37,6 @@ export type CallAction =
       };
 
 export type Payment = Omit<Transfer, "from">;
-
-/** Null unless encoding the arguments again gives the very same bytes, so nothing can hide in them. */
-function decodeExactly(
-    abi: Interface,
-    data: string,
-): null | { name: string; args: Result } {
-    return orNull(() => {
-        const parsed = abi.parseTransaction({ data });
-        return parsed &&
-            abi.encodeFunctionData(parsed.fragment, parsed.args) === data
-            ? parsed
-            : null;
-    });
-}
-
-function field(args: Result, name: string): string {
-    return String(args.getValue(name)).toLowerCase();
-}
 
 function wrapAction({ data, value }: Call, token: string): CallAction | null {
     const { args, name } =
@@ -76,7 +52,7 @@ function wrapAction({ data, value }: Call, token: string): CallAction | null {
         return {
             type: "unwrap",
             asset: token,
-            amount: field(args, "amount"),
+            amount: String(args.getValue("amount")),
             assetOut: NATIVE_ASSET,
         };
     return null;
@@ -86,23 +62,6 @@ function wrapAction({ data, value }: Call, token: string): CallAction | null {
 function memoOf(data: string): null | string {
     const text = orNull(() => toUtf8String(data));
     return text !== null && /^(?:\P{Cc}|[\t\n\r])+$/u.test(text) ? text : null;
-}
-
-function swapAction({ data, value }: Call, owner: string): CallAction | null {
-    const { args, name } = decodeExactly(router, data) ?? {};
-    const paysEth = name === SWAP_FUNCTIONS.fromEth;
-    if (!args || field(args, "to") !== owner || (!paysEth && value !== "0"))
-        return null;
-    const path = field(args, "path").split(",");
-    return {
-        type: "swap",
-        asset: paysEth ? NATIVE_ASSET : (path[0] ?? ""),
-        amount: paysEth ? value : field(args, "amount"),
-        assetOut:
-            name === SWAP_FUNCTIONS.toEth ? NATIVE_ASSET : (path.at(-1) ?? ""),
-        minimumOut: field(args, "minimumOut"),
-        deadline: Number(field(args, "deadline")) * 1000,
-    };
 }
 
 /** The one decoder of calls: sheets, reviews, warnings and the history all read its result. `data` is in lower case. */
@@ -119,7 +78,8 @@ export function actionOf(
         return to === owner && value === "0"
             ? { type: "cancel" }
             : { type: "transfer", ...payment };
-    if (to === network.swap?.router) return swapAction(call, owner) ?? unknown;
+    if (isSwapRouter(to, network))
+        return decodeSwap(call, owner, network) ?? unknown;
 
     const wrap = to === network.swap?.wrappedEth && wrapAction(call, to);
     if (wrap) return wrap;

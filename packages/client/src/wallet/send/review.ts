@@ -36,10 +36,13 @@ export interface PreparedTransaction {
 
 const PLAIN_REASONS: [RegExp, string][] = [
     [
-        /INSUFFICIENT_OUTPUT_AMOUNT/,
+        /INSUFFICIENT_OUTPUT_AMOUNT|Too little received/,
         "the swap would give less than the minimum. The price has moved, or the token charges a fee; allow more slippage to go on",
     ],
-    [/Router: EXPIRED/, "its deadline has passed. Check this phone's clock"],
+    [
+        /Router: EXPIRED|Transaction too old/,
+        "its deadline has passed. Check this phone's clock",
+    ],
     [
         /^execution reverted\W*$|^require\(false\)$|^EVM error/i,
         "the contract turns it down without a reason",

@@ -7,7 +7,6 @@ import {
     createOrder,
     forgetOrder,
     isSettled,
-    minorDigitsOf,
     type Network,
     orderIdSchema,
     type OrderProgress,
@@ -23,13 +22,15 @@ import {
 import type { Clock } from "../../core/platform.ts";
 import type { TransactionRecord } from "../activity/transactionRecord.ts";
 import type { PreparedTransaction } from "../send/review.ts";
+import type { SendState } from "../send/sendState.ts";
 import type { TransactionBuilder } from "../send/transactionBuilder.ts";
 import type { Consent, TransactionSender } from "../send/transactionSender.ts";
 import type { ChainScopedStore } from "../shared/chainScopedStore.ts";
 import type { GatewayClient } from "../shared/gatewayClient.ts";
 
-import { amountFor, fiatValueOf, formatFiat } from "../assets/fiat.ts";
 import { WalletError } from "../shared/errors.ts";
+import { maxAmountOf } from "./maxAmount.ts";
+import { largestSaleOf } from "./orderTerms.ts";
 
 export const orderSchema = z.object({
     id: orderIdSchema,
@@ -40,78 +41,6 @@ export const orderSchema = z.object({
     isForgotten: z.boolean(),
 });
 export type Order = z.infer<typeof orderSchema>;
-
-function noPrice({ symbol }: Asset, currency: string): never {
-    throw new WalletError(
-        "unavailable",
-        `There is no price for ${symbol} in ${currency} right now.`,
-    );
-}
-
-function requireValidTerms(terms: OrderTerms): OrderTerms {
-    if (terms.amount === "0" || terms.fiatMinor === 0)
-        throw new WalletError(
-            "amount",
-            "That amount is too small for an order.",
-        );
-    if (!orderTermsSchema.safeParse(terms).success)
-        throw new WalletError(
-            "amount",
-            "That amount is too large for an order.",
-        );
-    return terms;
-}
-
-export function termsOfPurchase(
-    fiatMinor: bigint,
-    asset: Asset,
-    fiatCurrency: string,
-    prices: Prices,
-): OrderTerms {
-    const terms = requireValidTerms({
-        side: "buy",
-        asset: asset.id,
-        amount: "1",
-        fiatMinor: Number(fiatMinor),
-        fiatCurrency,
-    });
-    const amount =
-        amountFor(
-            terms.fiatMinor / 10 ** minorDigitsOf(fiatCurrency),
-            asset,
-            fiatCurrency,
-            prices,
-        ) ?? noPrice(asset, fiatCurrency);
-    return requireValidTerms({ ...terms, amount: String(amount) });
-}
-
-export function termsOfSale(
-    amount: bigint,
-    asset: Asset,
-    fiatCurrency: string,
-    prices: Prices,
-): OrderTerms {
-    const worth =
-        fiatValueOf(amount, asset, fiatCurrency, prices) ??
-        noPrice(asset, fiatCurrency);
-    return requireValidTerms({
-        side: "sell",
-        asset: asset.id,
-        amount: String(amount),
-        fiatMinor: Math.round(worth * 10 ** minorDigitsOf(fiatCurrency)),
-        fiatCurrency,
-    });
-}
-
-export function formatOrderPrice({
-    fiatCurrency,
-    fiatMinor,
-}: OrderTerms): string {
-    return formatFiat(
-        fiatMinor / 10 ** minorDigitsOf(fiatCurrency),
-        fiatCurrency,
-    );
-}
 
 /** Adds a sale's transfer from the wallet's own records, since the server reports it only at 12 confirmations. */
 function withDeposit(order: Order, records: TransactionRecord[]): Order {
@@ -140,6 +69,7 @@ interface Deps {
     gateway: GatewayClient;
     network: Network;
     orders: ChainScopedStore<Order>;
+    readState: () => Promise<SendState>;
     sender: TransactionSender;
 }
 
@@ -183,11 +113,27 @@ export class Orders {
         return order.id;
     }
 
+    /** All of the asset that can be spent, or as much as the largest order takes. */
+    async maxSale(
+        asset: Asset,
+        currency: string,
+        prices: Prices,
+    ): Promise<bigint> {
+        const largest = largestSaleOf(asset, currency, prices);
+        const spendable = await maxAmountOf(
+            asset.id,
+            await this.#deps.readState(),
+            (amount) =>
+                this.prepareSale({ asset: asset.id, amount: String(amount) }),
+        );
+        return spendable < largest ? spendable : largest;
+    }
+
     /** The recipient is the configuration's on-ramp address. The server is never asked for one. */
     async prepareSale({
         amount,
         asset,
-    }: OrderTerms): Promise<PreparedTransaction> {
+    }: Pick<OrderTerms, "amount" | "asset">): Promise<PreparedTransaction> {
         const { name, onRampAddress } = this.#deps.network;
         if (onRampAddress === undefined)
             throw new WalletError(

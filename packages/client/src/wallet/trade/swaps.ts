@@ -1,9 +1,14 @@
-import { MINUTE } from "@ecmw/wire";
+import { MINUTE, SECOND } from "@ecmw/wire";
 import {
     type Call,
+    type Fee,
+    gasTermsFor,
+    MAX_UINT256,
     NATIVE_ASSET,
     type Network,
+    type Quote,
     quoteSwap,
+    readFee,
 } from "@ecmw/wire/chain";
 
 import type { Clock } from "../../core/platform.ts";
@@ -11,25 +16,28 @@ import type { BalanceMonitor } from "../assets/balanceMonitor.ts";
 import type { PreparedTransaction } from "../send/review.ts";
 import type { SendState } from "../send/sendState.ts";
 import type { TransactionBuilder } from "../send/transactionBuilder.ts";
-import type { Warning } from "../send/warnings.ts";
 import type { GatewayClient } from "../shared/gatewayClient.ts";
 
 import { isInFlight } from "../activity/transactionRecord.ts";
-import { fiatValueOf } from "../assets/fiat.ts";
 import { readNumber } from "../assets/tokens.ts";
-import { erc20, router, SWAP_FUNCTIONS } from "../calldata/abi.ts";
+import { erc20, wrappedEth } from "../calldata/abi.ts";
 import { actionOf } from "../calldata/action.ts";
+import {
+    poolTokenOf,
+    routerOf,
+    type SwapAction,
+    swapCall,
+    type SwapContracts,
+} from "../calldata/swap.ts";
 import { parseAmount } from "../input/amount.ts";
-import { requireAmounts } from "../send/funds.ts";
+import { requireAmounts, requireFee } from "../send/funds.ts";
 import { WalletError } from "../shared/errors.ts";
+import { rateWarnings, weiByFeeds } from "./marketValue.ts";
+import { maxAmountOf } from "./maxAmount.ts";
+import { BASIS_POINTS, chooseOffer, type Offer } from "./quoteChoice.ts";
 
 const DEADLINE = 20 * MINUTE;
-const BASIS_POINTS = 10_000n;
 const MAX_SLIPPAGE = 1500n;
-/** A swap that may lose more than this share of its value needs a second confirmation. */
-const MAX_VALUE_LOSS = 0.05;
-/** A quote for the amount divided by this gives the pool's rate without the swap's own price impact. */
-const SAMPLE_DIVISOR = 100n;
 
 export const DEFAULT_SLIPPAGE_PERCENT = "0.5";
 
@@ -44,8 +52,12 @@ interface SwapTerms {
 export interface SwapPlan {
     quote: string;
     minimumOut: string;
+    /** Null for a wrap or an unwrap, which needs no pool. */
+    route: null | Pick<Quote, "exchange" | "fees" | "priceImpact">;
+    /** The other exchange was approved for this amount, and has since become worse by more than the slippage. */
+    leavesApproval: boolean;
     /** The next transaction to sign: an approval or the swap. Null while an approval waits for its block. */
-    prepared: PreparedTransaction | null;
+    prepared: null | PreparedTransaction;
 }
 
 export function parseSlippage(typed: string): bigint {
@@ -58,26 +70,28 @@ export function parseSlippage(typed: string): bigint {
     return slippage;
 }
 
-function swapCall(
-    { amount, asset, assetOut }: SwapTerms,
-    to: string,
-    rest: unknown[],
-): Call {
-    if (asset === NATIVE_ASSET)
-        return {
-            to,
-            value: String(amount),
-            data: router.encodeFunctionData(SWAP_FUNCTIONS.fromEth, rest),
-        };
-    const name =
-        assetOut === NATIVE_ASSET
-            ? SWAP_FUNCTIONS.toEth
-            : SWAP_FUNCTIONS.betweenTokens;
-    return {
-        to,
-        value: "0",
-        data: router.encodeFunctionData(name, [amount, ...rest]),
-    };
+function wrapCall({ amount, asset }: SwapTerms, to: string): Call {
+    return asset === NATIVE_ASSET
+        ? {
+              to,
+              value: String(amount),
+              data: wrappedEth.encodeFunctionData("deposit"),
+          }
+        : {
+              to,
+              value: "0",
+              data: wrappedEth.encodeFunctionData("withdraw", [amount]),
+          };
+}
+
+/** This wallet's calls to a token that are not in a block yet. */
+function waitingCalls(token: string, { balances, records }: SendState): Call[] {
+    return records
+        .filter(isInFlight)
+        .filter(
+            ({ own }) => own.nonce >= balances.nonce && own.call.to === token,
+        )
+        .map(({ own }) => own.call);
 }
 
 interface Deps {
@@ -90,7 +104,7 @@ interface Deps {
     readState: () => Promise<SendState>;
 }
 
-/** Swaps through the router that the app's configuration names. The server gives only the quote. */
+/** Swaps through the routers that the app's configuration names. The server gives only quotes. */
 export class Swaps {
     readonly #deps: Deps;
 
@@ -98,157 +112,174 @@ export class Swaps {
         this.#deps = deps;
     }
 
+    async maxAmount(terms: Omit<SwapTerms, "amount">): Promise<bigint> {
+        return maxAmountOf(
+            terms.asset,
+            await this.#deps.readState(),
+            async (amount) => (await this.plan({ ...terms, amount })).prepared,
+        );
+    }
+
     async plan(terms: SwapTerms): Promise<SwapPlan> {
-        const { address, gateway, network, clock } = this.#deps;
-        const { amount, asset, assetOut, slippage } = terms;
-        if (!network.swap)
+        const { builder, network } = this.#deps;
+        const { asset, assetOut } = terms;
+        const contracts = network.swap;
+        if (!contracts)
             throw new WalletError(
                 "unavailable",
                 `Swap is unavailable on ${network.name}.`,
             );
         if (asset === assetOut)
             throw new WalletError("token", "Choose two different assets.");
-        const { router: spender, wrappedEth } = network.swap;
-        const path = [
-            ...new Set(
-                [asset, wrappedEth, assetOut].map((id) =>
-                    id === NATIVE_ASSET ? wrappedEth : id,
-                ),
-            ),
-        ];
-        const quoteFor = async (units: bigint): Promise<null | string> =>
-            path.length < 2
-                ? null
-                : (
-                      await gateway.call(quoteSwap, {
-                          path,
-                          amount: String(units),
-                      })
-                  ).amount;
-        const [quote, sampleQuote] = await Promise.all([
-            quoteFor(amount),
-            quoteFor(amount / SAMPLE_DIVISOR),
+        if (poolTokenOf(asset, contracts) !== poolTokenOf(assetOut, contracts))
+            return this.#planSwap(terms, contracts);
+        const amount = String(terms.amount);
+        return {
+            quote: amount,
+            minimumOut: amount,
+            route: null,
+            leavesApproval: false,
+            prepared: await builder.call(wrapCall(terms, contracts.wrappedEth)),
+        };
+    }
+
+    async #planSwap(
+        terms: SwapTerms,
+        contracts: SwapContracts,
+    ): Promise<SwapPlan> {
+        const { address, builder, clock, gateway, monitor } = this.#deps;
+        const { amount, asset, assetOut, slippage } = terms;
+        const [state, fee, { quotes, wei }] = await Promise.all([
+            this.#deps.readState(),
+            gateway.call(readFee, {}),
+            gateway.call(quoteSwap, {
+                address,
+                tokenIn: poolTokenOf(asset, contracts),
+                tokenOut: poolTokenOf(assetOut, contracts),
+                amount: String(amount),
+            }),
         ]);
-        if (quote === null)
+        const paid = { asset, assetOut, amount: String(amount) };
+        requireAmounts(
+            { type: "transfer", to: address, asset, amount: paid.amount },
+            state,
+        );
+
+        const market = { assets: state.assets, prices: monitor.prices };
+        const offers = await this.#offersOf(quotes, asset, contracts, state);
+        const offer = chooseOffer(offers, {
+            amount,
+            gasPrice: BigInt(fee.baseFee) + BigInt(fee.tip),
+            slippage,
+            wei: wei === null ? weiByFeeds(paid, quotes, market) : BigInt(wei),
+        });
+        if (!offer)
             throw new WalletError(
                 "unavailable",
-                "There is no pool for these two assets.",
+                "There is no pool that can swap this amount of these two assets.",
             );
-        const minimumOut = String(
-            (BigInt(quote) * (BASIS_POINTS - slippage)) / BASIS_POINTS,
-        );
-        if (minimumOut === "0")
+        const { amountOut, exchange, fees, priceImpact, router } = offer;
+        if (amountOut === "0")
             throw new WalletError(
                 "amount",
                 "That amount is too small to swap.",
             );
 
-        const call = swapCall(terms, spender, [
-            minimumOut,
-            path,
-            address,
-            Math.floor((clock.now() + DEADLINE) / 1000),
-        ]);
-        const state = await this.#deps.readState();
-        requireAmounts(actionOf(call, address, network), state);
-        if (asset !== NATIVE_ASSET) {
-            const isApproving = state.records
-                .filter(isInFlight)
-                .some(
-                    ({ own }) =>
-                        own.nonce >= state.balances.nonce &&
-                        own.call.to === asset,
-                );
-            if (isApproving) return { quote, minimumOut, prepared: null };
-            const allowance =
+        // Rounded in the wallet's favour, or 10 of a whole-unit token could become 9.
+        const allowedLoss = (BigInt(amountOut) * slippage) / BASIS_POINTS;
+        const swap: SwapAction = {
+            type: "swap",
+            ...paid,
+            minimumOut: String(BigInt(amountOut) - allowedLoss),
+            deadline: Math.floor((clock.now() + DEADLINE) / SECOND) * SECOND,
+            router,
+        };
+        const needsApproval = offer.allowance < amount;
+        const plan = {
+            quote: amountOut,
+            minimumOut: swap.minimumOut,
+            route: { exchange, fees, priceImpact },
+            leavesApproval:
+                needsApproval &&
+                offers.some(({ allowance }) => allowance === amount),
+        };
+        if (waitingCalls(asset, state).length > 0)
+            return { ...plan, prepared: null };
+
+        const prepared = await (needsApproval
+            ? this.#approval(swap, offer, fee, state)
+            : builder.call(swapCall(swap, fees, address, contracts)));
+        const warnings = [
+            ...prepared.warnings,
+            ...rateWarnings(swap, offer, market),
+        ];
+        return { ...plan, prepared: { ...prepared, warnings } };
+    }
+
+    /** A quote for an exchange that the app's configuration lacks is dropped. An approval that is on its way counts. */
+    async #offersOf(
+        quotes: Quote[],
+        asset: string,
+        contracts: SwapContracts,
+        state: SendState,
+    ): Promise<Offer[]> {
+        const { address, gateway, network } = this.#deps;
+        const waiting = waitingCalls(asset, state).map((call) =>
+            actionOf(call, address, network),
+        );
+        const allowanceOf = async (router: string): Promise<bigint> => {
+            if (asset === NATIVE_ASSET) return MAX_UINT256;
+            for (const action of waiting)
+                if (action.type === "approve" && action.spender === router)
+                    return BigInt(action.amount);
+            return (
                 (await readNumber(gateway, asset, "allowance", [
                     address,
-                    spender,
-                ])) ?? 0n;
-            if (allowance < amount)
-                return {
-                    quote,
-                    minimumOut,
-                    prepared: await this.#approval(
-                        asset,
-                        spender,
-                        amount,
-                        allowance,
-                    ),
-                };
-        }
-        const prepared = await this.#deps.builder.call(call);
-        return {
-            quote,
-            minimumOut,
-            prepared: {
-                ...prepared,
-                warnings: [
-                    ...prepared.warnings,
-                    ...this.#rateWarnings(
-                        terms,
-                        minimumOut,
-                        sampleQuote,
-                        state,
-                    ),
-                ],
-            },
+                    router,
+                ])) ?? 0n
+            );
         };
+        const exchanges = new Set(quotes.map(({ exchange }) => exchange));
+        const offers = [...exchanges].map(async (exchange) => {
+            const router = routerOf(exchange, contracts);
+            if (router === undefined) return [];
+            const allowance = await allowanceOf(router);
+            return quotes
+                .filter((quote) => quote.exchange === exchange)
+                .map((quote) => ({ ...quote, allowance, router }));
+        });
+        return (await Promise.all(offers)).flat();
     }
 
     /** Approves exactly the amount. Tokens such as USDT take a new allowance only after the old one is set to 0. */
     async #approval(
-        token: string,
-        spender: string,
-        amount: bigint,
-        allowance: bigint,
+        swap: SwapAction,
+        { allowance, gas }: Offer,
+        fee: Fee,
+        state: SendState,
     ): Promise<PreparedTransaction> {
-        const approve = (value: bigint): Promise<PreparedTransaction> =>
+        const approve = (value: string): Promise<PreparedTransaction> =>
             this.#deps.builder.call({
-                to: token,
+                to: swap.asset,
                 value: "0",
-                data: erc20.encodeFunctionData("approve", [spender, value]),
+                data: erc20.encodeFunctionData("approve", [swap.router, value]),
             });
-        return approve(amount).catch((error: unknown) => {
+        const approval = await approve(swap.amount).catch((error: unknown) => {
             if (
                 allowance > 0n &&
                 error instanceof WalletError &&
                 error.problem === "would-fail"
             )
-                return approve(0n);
+                return approve("0");
             throw error;
         });
-    }
-
-    #rateWarnings(
-        { amount, asset, assetOut }: SwapTerms,
-        minimumOut: string,
-        sampleQuote: null | string,
-        { assets }: SendState,
-    ): Warning[] {
-        const worth = (id: string, units: bigint | string): null | number => {
-            const known = assets.get(id);
-            return known
-                ? fiatValueOf(units, known, "USD", this.#deps.monitor.prices)
-                : null;
-        };
-        const [given, got] = [
-            worth(asset, amount),
-            worth(assetOut, minimumOut),
-        ];
-        // Without price feeds, the pool's own rate serves as the market price.
-        const kept =
-            given === null || got === null
-                ? Number(minimumOut) /
-                  (Number(sampleQuote) * Number(SAMPLE_DIVISOR))
-                : got / given;
-        if (1 - kept <= MAX_VALUE_LOSS) return [];
-        return [
-            {
-                kind: "poor-rate",
-                severe: true,
-                message: `At market prices, you may get ${Math.round(100 * (1 - kept))} % less than you pay.`,
-            },
-        ];
+        // An approval is wasted if it leaves no ETH for the swap's own fee.
+        const { gasLimit, maxFeePerGas } = gasTermsFor(BigInt(gas), fee);
+        requireFee(
+            swap,
+            BigInt(approval.fee.expected) + gasLimit * maxFeePerGas,
+            state,
+        );
+        return approval;
     }
 }

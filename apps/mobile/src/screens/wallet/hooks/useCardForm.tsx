@@ -18,7 +18,10 @@ const inFours = (digits: string): string =>
 const TEST_HINT = `Test cards only. Any future date and code.\nAccepted: ${inFours(TEST_CARDS.accepted)}\nDeclined: ${inFours(TEST_CARDS.declined)}`;
 
 /** The card lives in this hook's state alone: never in the store, and never on disk. */
-export function useCardForm(isTest: boolean): {
+export function useCardForm(
+    isTest: boolean,
+    onChange?: () => void,
+): {
     card: Card | undefined;
     fields: ReactNode;
 } {
@@ -42,9 +45,10 @@ export function useCardForm(isTest: boolean): {
             label={label}
             mono
             onBlur={() => setEditing(undefined)}
-            onChangeText={(text) =>
-                setTyped((old) => ({ ...old, [name]: text }))
-            }
+            onChangeText={(text) => {
+                setTyped((old) => ({ ...old, [name]: text }));
+                onChange?.();
+            }}
             onFocus={() => setEditing(name)}
             placeholder={placeholder}
             value={typed[name]}
