@@ -47,7 +47,7 @@ const LAYERS = {
         ["chainPoller.ts", "records.ts", "view.ts"],
         ["wallet.ts"],
         ["wallets.ts"],
-        ["chat"],
+        ["addressBook", "chat"],
         ["index.ts"],
     ],
     "apps/server/src": [

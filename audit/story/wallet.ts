@@ -58,6 +58,7 @@ export async function pay(scene: Scene): Promise<void> {
     await confirmed(
         await whileAway(scene, [ben], () =>
             ana.account.chatPayments.pay(payment, CONSENT, {
+                from: ana.account.wallet.address,
                 contactKey: ben.chatKey,
             }),
         ),

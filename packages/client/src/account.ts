@@ -39,8 +39,10 @@ import {
 import { Privacy } from "./privacy/index.ts";
 import { Settings, sharedSettingsIn } from "./settings/index.ts";
 import {
+    AddressBook,
     ChatPayments,
     GatewayClient,
+    provedAccount,
     type Wallet,
     Wallets,
 } from "./wallet/index.ts";
@@ -60,6 +62,7 @@ interface Deps {
 
 /** The unlocked account. It makes each service, layer by layer, and passes it what it uses. No service is given the account. */
 export class Account {
+    readonly addressBook: AddressBook;
     readonly annotations: Annotations;
     readonly browser: Browser;
     readonly chatPayments: ChatPayments;
@@ -228,6 +231,7 @@ export class Account {
             self,
             sync,
             tasks,
+            walletAccount: (address) => provedAccount(this.wallets, address),
         }));
         settings.onRename((tx) => contacts.sendProfileToAll(tx));
 
@@ -323,16 +327,20 @@ export class Account {
             wallets.all.forEach((wallet) => wallet.pollNow());
         socket.on("ready", pollWallets).on("close", pollWallets);
         this.chatPayments = new ChatPayments({
-            addressProof: self.addressProof,
+            annotations: this.annotations,
             chats,
             clock,
             contacts,
             db,
+            history,
+            ownKey,
             primitives,
             serverNow: () => http.serverNow(),
             tasks,
-            wallet: wallets.first,
+            wallets,
         });
+        // After the contacts' names, so that the person's own name for an address wins.
+        this.addressBook = new AddressBook({ db, sync, wallets });
         this.browser = new Browser({
             clock,
             db,

@@ -29,6 +29,7 @@ export interface WalletParams {
     Receive: undefined;
     Replace: { hash: string; way: "cancel" | "speed-up" };
     RequestPayment: { contactKey: string };
+    SavedAddresses: undefined;
     Sell: undefined;
     Send:
         | undefined

@@ -42,9 +42,13 @@ interface Deps {
     displayName: (tx: Transaction) => string;
     history: History;
     primitives: Primitives;
-    self: Pick<Self, "address" | "addressProof" | "chat" | "chatKey" | "pass">;
+    self: Pick<Self, "chat" | "chatKey" | "pass">;
     sync: Sync;
     tasks: Tasks;
+    /** The wallet account with this address, or the first one. Null if this device does not have it. */
+    walletAccount: (
+        address?: string,
+    ) => null | { address: string; proof: string };
 }
 
 export class Contacts {
@@ -168,6 +172,18 @@ export class Contacts {
         );
     }
 
+    setAccount(chatKey: string, address: string): Promise<void> {
+        return this.#deps.db.transact((tx) => {
+            const earlier = tx.peek(contactRecords, chatKey)?.accounts ?? [];
+            return this.#change(tx, chatKey, {
+                accounts: [
+                    ...earlier.filter((other) => other !== address),
+                    address,
+                ],
+            });
+        });
+    }
+
     setBlocked(chatKey: string, blocked: boolean): Promise<void> {
         return this.#deps.db.transact((tx) =>
             this.#change(tx, chatKey, { blocked }),
@@ -221,7 +237,7 @@ export class Contacts {
             name: displayName(tx),
             pass: toHex(self.pass),
             wallet: contact.shareAddress
-                ? { address: self.address, proof: toHex(self.addressProof) }
+                ? this.#deps.walletAccount(contact.accounts?.at(-1))
                 : null,
         });
     }

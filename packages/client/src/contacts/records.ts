@@ -13,6 +13,8 @@ const contactSchema = z.object({
     accepted: z.boolean(),
     blocked: z.boolean(),
     shareAddress: z.boolean(),
+    /** The addresses of the wallet accounts chosen for them, the present one last. Without any, it is the first account. */
+    accounts: z.array(z.string()).optional(),
 });
 export type Contact = z.infer<typeof contactSchema>;
 

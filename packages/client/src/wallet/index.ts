@@ -1,12 +1,25 @@
 export { deriveAccounts } from "./accounts/discovery.ts";
 export { candidateAccounts } from "./accounts/records.ts";
 export type { Activity, Movement } from "./activity/activity.ts";
+export { AddressBook, type SavedAddress } from "./addressBook/addressBook.ts";
 export * from "./assets/fiat.ts";
+export { parseFiatAmount } from "./assets/fiatAmount.ts";
 export { actionOf, type CallAction, spendingOf } from "./calldata/action.ts";
 export * from "./calldata/amountScale.ts";
 export { ChatPayments, type ChatPaymentsView } from "./chat/chatPayments.ts";
-export * from "./chat/claims.ts";
+export {
+    type CheckedClaim,
+    checkPayment,
+    type PaymentCheck,
+    type PaymentState,
+} from "./chat/claims.ts";
 export * from "./chat/kinds.ts";
+export { provedAccount } from "./chat/payees.ts";
+export {
+    checkPaymentRequest,
+    type Closing,
+    type RequestCheck,
+} from "./chat/requests.ts";
 export { formatAddress, parseAddress } from "./input/address.ts";
 export * from "./input/amount.ts";
 export * from "./input/card.ts";

@@ -21,6 +21,7 @@ const CLIENT_METHODS = {
 
 /** What screens may call on the unlocked account. The database, the keys, the transport and the vault stay out. */
 const ACCOUNT_METHODS = {
+    addressBook: { remove: true, save: true },
     annotations: { set: true },
     browser: {
         approvals: { approve: true, reject: true },
@@ -28,7 +29,14 @@ const ACCOUNT_METHODS = {
         bookmarks: { add: true, remove: true },
         connections: { revoke: true },
     },
-    chatPayments: { pay: true, requestAddress: true, requestPayment: true },
+    chatPayments: {
+        closeRequest: true,
+        openRequests: true,
+        pay: true,
+        requestAddress: true,
+        requestPayment: true,
+        setAccount: true,
+    },
     chats: { deleteLocally: true, retry: true, send: true },
     communities: {
         addChannel: true,

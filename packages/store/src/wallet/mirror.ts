@@ -2,13 +2,20 @@ import type { Mirror } from "../shared/command.ts";
 
 import { walletSlice } from "./slice.ts";
 
-export const mirrorWallet: Mirror = ({ chatPayments, wallets }, dispatch) => {
+export const mirrorWallet: Mirror = (
+    { addressBook, chatPayments, wallets },
+    dispatch,
+) => {
     const publish = (): void =>
         void dispatch(
             walletSlice.actions.changed({
                 ...wallets.selected.view,
                 ...wallets.view,
                 ...chatPayments.view,
+                savedAddresses: addressBook.all,
+                views: Object.fromEntries(
+                    wallets.all.map(({ address, view }) => [address, view]),
+                ),
             }),
         );
     wallets.on("change", publish);

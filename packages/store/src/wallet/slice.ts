@@ -2,13 +2,20 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type {
     ChatPaymentsView,
+    SavedAddress,
     WalletsView,
     WalletView,
 } from "@ecmw/client/wallet";
 
 import { LockedError } from "@ecmw/client";
 
-type WalletSliceState = ChatPaymentsView & WalletsView & WalletView;
+type WalletSliceState = ChatPaymentsView &
+    WalletsView &
+    WalletView & {
+        savedAddresses: SavedAddress[];
+        /** Every account's, by address, for screens that do not use the selected one. */
+        views: Record<string, WalletView>;
+    };
 
 export const walletSlice = createSlice({
     name: "wallet",

@@ -20,6 +20,7 @@ import {
 import { bidiIsolate } from "../../lib/format";
 import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { space } from "../../theme";
+import { ContactAccountRow } from "../wallet/chat/ContactAccountRow";
 import { useChat } from "./hooks/useChat";
 import { DeleteConversationDialog } from "./parts/DeleteConversationDialog";
 import { NicknameRow } from "./parts/NicknameRow";
@@ -78,6 +79,7 @@ export function ChatDetailsScreen({
             </Section>
             {isAccepted && (
                 <Section title="Payments">
+                    <ContactAccountRow contactKey={id} />
                     <ShareAddressRow
                         onChange={(share) =>
                             change.run(() =>

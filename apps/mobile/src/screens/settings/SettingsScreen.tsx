@@ -24,6 +24,11 @@ export function SettingsScreen(): ReactNode {
             <ProfileRow />
             <Section title="Account">
                 <CurrencySettingsRow />
+                <Row
+                    icon="bookmark-outline"
+                    onPress={() => navigation.navigate("SavedAddresses")}
+                    title="Saved addresses"
+                />
                 <DevicesSettingsRows />
                 <BrowserSettingsRows />
                 <NotificationsRow />

@@ -1,32 +1,32 @@
 import { type ReactNode, useState } from "react";
 
-import { useAccount } from "@ecmw/store";
-import { ETH, findAsset, parseAmount } from "@ecmw/store/wallet";
+import { useAccount, useAppSelector } from "@ecmw/store";
+import { ETH, findAsset, selectWallet } from "@ecmw/store/wallet";
 
 import type { ScreenProps } from "../../navigation/types";
 
-import { Button, Notice, Screen } from "../../components";
-import { parseField } from "../../lib/parseField";
+import { Button, Notice, Row, Screen } from "../../components";
 import { useAsyncCallback } from "../../lib/useAsyncCallback";
-import { useWallet } from "./hooks/useWallet";
+import { useAccountsWatch } from "./hooks/useAccountsWatch";
+import { useTypedAmount } from "./hooks/useTypedAmount";
 import { AmountField } from "./parts/AmountField";
 import { AssetPicker } from "./parts/AssetPicker";
-import { SHARING_WARNING, worthNote } from "./wording";
+import { SHARING_WARNING } from "./wording";
 
 export function RequestPaymentScreen({
     navigation,
     route,
 }: ScreenProps<"RequestPayment">): ReactNode {
     const { chatPayments } = useAccount();
-    const wallet = useWallet();
+    const selected = useAppSelector(selectWallet);
     const { contactKey } = route.params;
-    const contact = wallet.payees[contactKey];
+    const contact = selected.payees[contactKey];
+    const wallet =
+        selected.views[contact?.account ?? selected.address] ?? selected;
+    useAccountsWatch([wallet.address]);
     const [assetId, setAssetId] = useState(ETH.id);
-    const [typed, setTyped] = useState("");
     const asset = findAsset(wallet, assetId) ?? ETH;
-    const { error, value: amount } = parseField(typed, (text) =>
-        parseAmount(text, asset),
-    );
+    const { amount, field } = useTypedAmount(asset, wallet);
     const send = useAsyncCallback(async () => {
         if (amount)
             await chatPayments.requestPayment(contactKey, asset, amount);
@@ -51,17 +51,18 @@ export function RequestPaymentScreen({
                 onSelect={setAssetId}
                 selected={asset}
             />
-            <AmountField
-                error={error ?? send.error}
-                hint={
-                    amount
-                        ? worthNote({ asset, amount: String(amount) }, wallet)
-                        : undefined
-                }
-                onChange={setTyped}
-                unit={asset.symbol}
-                value={typed}
-            />
+            <AmountField {...field} error={field.error ?? send.error} />
+            {selected.accounts.length > 1 && (
+                <Row
+                    icon="wallet-outline"
+                    subtitle={
+                        selected.accounts.find(
+                            ({ address }) => address === wallet.address,
+                        )?.name
+                    }
+                    title="Paid into"
+                />
+            )}
             {!contact?.knowsMine && (
                 <Notice
                     message={`A request shares your wallet address. ${SHARING_WARNING}`}

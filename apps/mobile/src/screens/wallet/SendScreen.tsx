@@ -1,14 +1,16 @@
 import { type ReactNode, useState } from "react";
 
-import { useAccount } from "@ecmw/store";
+import { useAccount, useAppDispatch, useAppSelector } from "@ecmw/store";
 import {
     type Consent,
     ETH,
     findAsset,
     formatAddress,
-    parseAmount,
     parsePayee,
     type PreparedTransaction,
+    prepareTransfer,
+    selectWallet,
+    sendFrom,
     spendingOf,
     writeAmount,
 } from "@ecmw/store/wallet";
@@ -17,8 +19,11 @@ import type { ScreenProps } from "../../navigation/types";
 
 import { Button, LoadingState, Screen } from "../../components";
 import { parseField } from "../../lib/parseField";
+import { AccountPicker } from "./accounts/AccountPicker";
+import { useChatPayee } from "./chat/useChatPayee";
+import { useAccountsWatch } from "./hooks/useAccountsWatch";
 import { usePolledQuery } from "./hooks/usePolledQuery";
-import { useWallet } from "./hooks/useWallet";
+import { useTypedAmount } from "./hooks/useTypedAmount";
 import { AmountField } from "./parts/AmountField";
 import { AssetPicker } from "./parts/AssetPicker";
 import { ConfirmTransaction } from "./parts/ConfirmTransaction";
@@ -36,69 +41,78 @@ export function SendScreen(props: ScreenProps<"Send">): ReactNode {
 }
 
 function SendForm({ navigation, route }: ScreenProps<"Send">): ReactNode {
-    const account = useAccount();
-    const wallet = useWallet();
+    const { chatPayments, wallets } = useAccount();
+    const dispatch = useAppDispatch();
+    const selected = useAppSelector(selectWallet);
     const {
         asset: firstAsset = ETH.id,
         contactKey,
         recipient,
         request,
     } = route.params ?? {};
-    const contactAddress =
-        contactKey === undefined
-            ? undefined
-            : wallet.payees[contactKey]?.address;
-    const [typedRecipient, setTypedRecipient] = useState(
-        contactAddress ? formatAddress(contactAddress) : (recipient ?? ""),
+    const contact =
+        contactKey === undefined ? undefined : selected.payees[contactKey];
+    const [chosenAccount, setChosenAccount] = useState(
+        contact?.account ?? selected.address,
     );
+    const wallet = selected.views[chosenAccount] ?? selected;
+    const from = wallet.address;
+    useAccountsWatch([from]);
+
+    const [entered, setEntered] = useState({
+        text: contact?.address
+            ? formatAddress(contact.address)
+            : (recipient ?? ""),
+        chosenKey: contactKey,
+    });
     const [chosenAsset, setChosenAsset] = useState(firstAsset);
-    const [typedAmount, setTypedAmount] = useState("");
     const [wantsMax, setWantsMax] = useState(false);
 
-    const payee = parseField(typedRecipient, (text) =>
+    const parsed = parseField(entered.text, (text) =>
         parsePayee(text, wallet.network),
     );
-    const to = payee.value?.address;
-    const requested = request ?? payee.value;
+    const to = parsed.value?.address;
+    const requested = request ?? parsed.value;
     const assetId = requested?.asset ?? chosenAsset;
     const asset = findAsset(wallet, assetId);
-    const typed = parseField(typedAmount, (text) =>
-        parseAmount(text, asset ?? ETH),
-    );
+    const typed = useTypedAmount(asset ?? ETH, wallet);
     const amount = requested?.amount
         ? BigInt(requested.amount)
         : wantsMax
           ? "max"
-          : typed.value;
+          : typed.amount;
     const transfer =
         asset && to && amount && !isChainUnreachable(wallet)
-            ? ({ assetId: asset.id, to, amount } as const)
+            ? ({ from, assetId, to, amount } as const)
             : undefined;
-    const prepared = usePolledQuery(transfer && Object.values(transfer), () => {
-        if (!transfer) return undefined;
-        const { builder } = account.wallet;
-        return transfer.amount === "max"
-            ? builder.transferAll(transfer.assetId, transfer.to)
-            : builder.transfer(transfer.assetId, transfer.to, transfer.amount);
-    });
+    const prepared = usePolledQuery(
+        transfer && Object.values(transfer),
+        () => transfer && dispatch(prepareTransfer(transfer)),
+    );
     const finalAmount =
-        requested?.amount ??
-        (prepared.value && spendingOf(prepared.value.action, assetId));
+        amount === "max"
+            ? prepared.value && spendingOf(prepared.value.action, assetId)
+            : amount;
     const isTyped = !requested?.amount && !wantsMax;
+    const { payee, rows } = useChatPayee({
+        from,
+        to,
+        assetId,
+        amount: finalAmount,
+        chosenKey: entered.chosenKey,
+        requestId: request?.id,
+    });
 
     async function sign(
         reviewed: PreparedTransaction,
         consent: Consent,
     ): Promise<void> {
-        const inChat =
-            contactKey !== undefined &&
-            (request !== undefined || to === contactAddress);
-        const hash = await (inChat
-            ? account.chatPayments.pay(reviewed, consent, {
-                  contactKey,
-                  requestId: request?.id,
-              })
-            : account.wallet.send(reviewed, consent));
+        const hash = await (payee
+            ? chatPayments.pay(reviewed, consent, payee)
+            : dispatch(sendFrom(from, reviewed, consent)));
+        if (payee && payee.contactKey === contactKey)
+            return navigation.goBack();
+        await wallets.select(from);
         navigation.replace("Transaction", { hash });
     }
 
@@ -127,12 +141,19 @@ function SendForm({ navigation, route }: ScreenProps<"Send">): ReactNode {
             }
             title="Send"
         >
+            <AccountPicker
+                label="From"
+                onChange={setChosenAccount}
+                value={from}
+            />
             <RecipientField
-                error={payee.error}
+                address={to}
+                error={parsed.error}
                 locked={request !== undefined}
-                name={to && wallet.names[to]}
-                onChange={setTypedRecipient}
-                value={typedRecipient}
+                onChange={(text, chosenKey = contactKey) =>
+                    setEntered({ text, chosenKey })
+                }
+                value={entered.text}
             />
             {asset ? (
                 <>
@@ -143,34 +164,37 @@ function SendForm({ navigation, route }: ScreenProps<"Send">): ReactNode {
                         selected={asset}
                     />
                     <AmountField
+                        {...(isTyped
+                            ? typed.field
+                            : {
+                                  unit: asset.symbol,
+                                  value: finalAmount
+                                      ? writeAmount(finalAmount, asset.decimals)
+                                      : "",
+                                  hint:
+                                      wantsMax && !to
+                                          ? "Enter the recipient first. The fee depends on it."
+                                          : undefined,
+                              })}
                         error={
-                            (isTyped ? typed.error : undefined) ??
+                            (isTyped ? typed.field.error : undefined) ??
                             prepared.error
-                        }
-                        hint={
-                            wantsMax && !to
-                                ? "Enter the recipient first. The fee depends on it."
-                                : undefined
                         }
                         locked={requested?.amount !== undefined}
                         onChange={(text) => {
                             setWantsMax(false);
-                            setTypedAmount(text);
+                            typed.field.onChange(text);
                         }}
-                        onMax={() => setWantsMax(true)}
-                        unit={asset.symbol}
-                        value={
-                            isTyped
-                                ? typedAmount
-                                : finalAmount
-                                  ? writeAmount(finalAmount, asset.decimals)
-                                  : ""
-                        }
+                        onMax={() => {
+                            typed.clear();
+                            setWantsMax(true);
+                        }}
                     />
                 </>
             ) : (
                 <UnknownTokenNotice contract={assetId} />
             )}
+            {rows}
             {prepared.isLoading && <LoadingState label="Working out the fee" />}
             {prepared.value && (
                 <TransactionReview prepared={prepared.value} wallet={wallet} />

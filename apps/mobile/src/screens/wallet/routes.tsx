@@ -2,6 +2,7 @@ import type { WalletParams } from "../../navigation/params";
 import type { TabRoutes } from "../../navigation/types";
 
 import { AccountsScreen } from "./accounts/AccountsScreen";
+import { SavedAddressesScreen } from "./addressBook/SavedAddressesScreen";
 import { AddTokenScreen } from "./AddTokenScreen";
 import { BuyScreen } from "./BuyScreen";
 import { HistoryScreen } from "./HistoryScreen";
@@ -26,6 +27,7 @@ export const walletRoutes: TabRoutes<WalletParams> = {
         Receive: ReceiveScreen,
         Replace: ReplaceScreen,
         RequestPayment: RequestPaymentScreen,
+        SavedAddresses: SavedAddressesScreen,
         Sell: SellScreen,
         Send: SendScreen,
         Swap: SwapScreen,

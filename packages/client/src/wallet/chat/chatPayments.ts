@@ -1,61 +1,62 @@
-import { type Primitives, toHex } from "@ecmw/crypto";
-import { DAY } from "@ecmw/wire";
-import { type Asset, MAX_LOOKUPS } from "@ecmw/wire/chain";
+import type { Asset } from "@ecmw/wire/chain";
 
-import type {
-    Collection,
-    Database,
-    Transaction,
-} from "../../core/database/index.ts";
-import type { Clock } from "../../core/platform.ts";
-import type { Tasks } from "../../core/tasks/index.ts";
+import { toHex } from "@ecmw/crypto";
+
+import type { Collection, Transaction } from "../../core/database/index.ts";
+import type { OwnRecord } from "../activity/transactionRecord.ts";
 import type { Payment } from "../calldata/action.ts";
 import type { PreparedTransaction } from "../send/review.ts";
 import type { Consent } from "../send/transactionSender.ts";
 import type { Wallet } from "../wallet.ts";
+import type { CheckedClaim } from "./claims.ts";
 
+import { contactRecords, profiles } from "../../contacts/index.ts";
 import {
-    contactRecords,
-    type Contacts,
-    profiles,
-    relationOf,
-} from "../../contacts/index.ts";
-import {
-    type Chats,
+    type Annotations,
     type Message,
+    messageKey,
+    type MessageRef,
     messages,
 } from "../../conversations/index.ts";
-import {
-    minedAt,
-    type OwnRecord,
-    type TransactionRecord,
-} from "../activity/transactionRecord.ts";
 import { formatAmount } from "../input/amount.ts";
-import { ChainScopedStore } from "../shared/chainScopedStore.ts";
 import { WalletError } from "../shared/errors.ts";
-import { type CheckedClaim, SETTLING_STATES } from "./claims.ts";
-import { ClaimStore } from "./claimStore.ts";
+import { ClaimStore, type ClaimStoreDeps } from "./claimStore.ts";
+import { ClaimTracker, type ClaimTrackerDeps } from "./claimTracker.ts";
 import {
     addressRequestKind,
     paymentKind,
     paymentRequestKind,
+    requestClosingKind,
 } from "./kinds.ts";
+import { type ContactPayee, payeesOf } from "./payees.ts";
 import { walletClaims } from "./records.ts";
+import {
+    checkPaymentRequest,
+    type Closing,
+    mayClose,
+    type RequestState,
+} from "./requests.ts";
 
-/** How long an unmined claim is looked up by its hash. The history scan can still find it later. */
-const LOOKUP_PERIOD = 30 * DAY;
+/** Begins a request's text, by which the search index finds it. */
+const REQUEST_TITLE = "Payment request";
+const MAX_REQUESTS_SEARCHED = 200;
 
-/** The contact that a transfer pays, and the request that it settles. */
+const WHY_NOT_DUE: Record<RequestState, string> = {
+    confirming: "You have already paid this request",
+    declined: "You have declined this request",
+    paid: "You have already paid this request",
+    partial: "Part of this request has been paid",
+    settled: "They have marked this request as settled",
+    unpaid: "This is not what they asked for",
+    unseen: "You have already paid this request",
+    withdrawn: "They have withdrawn this request",
+};
+
+/** The account that pays, the contact that it pays, and the request that it settles. */
 interface ChatPayee {
+    from: string;
     contactKey: string;
     requestId?: string | undefined;
-}
-
-interface ContactPayee {
-    name: string;
-    /** The address that they have proved, if they share one. */
-    address: null | string;
-    knowsMine: boolean;
 }
 
 export interface ChatPaymentsView {
@@ -64,53 +65,78 @@ export interface ChatPaymentsView {
     claims: CheckedClaim[];
 }
 
-interface Deps {
-    /** The wallet key's signature of this account's chat key. */
-    addressProof: Uint8Array;
-    chats: Chats;
-    clock: Clock;
-    contacts: Contacts;
-    db: Database;
-    primitives: Primitives;
-    serverNow: () => number;
-    tasks: Tasks;
-    wallet: Wallet;
+interface Deps extends ClaimStoreDeps, ClaimTrackerDeps {
+    annotations: Annotations;
 }
 
 /** Sends payments and requests in direct chats, and checks what payment messages claim against the chain. */
 export class ChatPayments {
     readonly #deps: Deps;
     readonly #claims: ClaimStore;
+    readonly #tracker: ClaimTracker;
 
     constructor(deps: Deps) {
-        const { db, primitives, serverNow, tasks, wallet } = deps;
+        const { annotations, db, wallets } = deps;
         this.#deps = deps;
-        this.#claims = new ClaimStore({
-            claims: new ChainScopedStore(
-                db,
-                wallet.network.chainId,
+        this.#claims = new ClaimStore(deps);
+        this.#tracker = new ClaimTracker(this.#claims, deps);
+        annotations.register(requestClosingKind);
+        wallets.onEach((wallet) => {
+            wallet.registerNames(() => this.#namesByAddress());
+            const shown: Collection[] = [
+                contactRecords,
+                profiles,
                 walletClaims,
-            ),
-            primitives,
-            serverNow,
-            wallet,
+            ];
+            for (const collection of shown)
+                db.watch(collection, () => wallet.invalidateView());
         });
-        db.watch(messages, (changes) => {
-            for (const { after } of changes) {
-                if (after?.kind === paymentKind.name)
-                    tasks.run(() => this.recordClaim(after));
-            }
-        });
-        wallet.registerNames(() => this.#namesByAddress());
-        wallet.registerLookups((records) => this.#unminedHashes(records));
-        const shown: Collection[] = [contactRecords, profiles, walletClaims];
-        for (const collection of shown)
-            db.watch(collection, () => wallet.invalidateView());
     }
 
-    /** The wallet's "change" event covers this view too. */
+    /** The wallets' "change" event covers this view too. */
     get view(): ChatPaymentsView {
         return { payees: this.#payees(), claims: this.#claims.checked() };
+    }
+
+    /** Declines a contact's request, or withdraws one's own or marks it as settled. */
+    async closeRequest(request: MessageRef, closing: Closing): Promise<void> {
+        const { annotations, history, ownKey } = this.#deps;
+        if (!mayClose(request, ownKey, closing))
+            throw new WalletError(
+                "unavailable",
+                "Only the other side can do that.",
+            );
+        const message = await history.get(request);
+        const state =
+            message &&
+            checkPaymentRequest(message, this.#claims.checked())?.state;
+        if (!state) throw new WalletError("changed", "This request is gone.");
+        if (
+            state === "paid" ||
+            (closing === "declined" &&
+                (state === "unseen" || state === "confirming"))
+        )
+            throw new WalletError(
+                "changed",
+                "This request has been paid meanwhile.",
+            );
+        await annotations.set(request, requestClosingKind, { closing });
+    }
+
+    /** The contact's requests that something is due on, newest first. */
+    async openRequests(contactKey: string): Promise<Message[]> {
+        const found: Message[] = [];
+        for await (const message of this.#deps.history.search(
+            REQUEST_TITLE,
+            contactKey,
+        ))
+            if (found.push(message) === MAX_REQUESTS_SEARCHED) break;
+        const claims = this.#claims.checked();
+        return found.filter(
+            (message) =>
+                message.senderKey === contactKey &&
+                checkPaymentRequest(message, claims)?.due,
+        );
     }
 
     /** Sends the transfer and posts it in the contact's chat. Returns the transaction's hash. */
@@ -123,13 +149,12 @@ export class ChatPayments {
         if (
             action.type !== "transfer" ||
             action.to !== this.#payees()[payee.contactKey]?.address
-        ) {
+        )
             throw new WalletError(
                 "changed",
                 "This contact no longer shares that address. Nothing was sent.",
             );
-        }
-        return this.#deps.wallet.send(prepared, consent, {
+        return this.#walletOf(payee.from).send(prepared, consent, {
             onStore: (tx, record) =>
                 this.#postPayment(tx, payee, record, action),
         });
@@ -143,15 +168,15 @@ export class ChatPayments {
         });
     }
 
-    /** Shares this wallet's address too, since nobody could pay without it. */
+    /** Shares the address of the contact's account too, since nobody could pay without it. */
     async requestPayment(
         contactKey: string,
         asset: Asset,
         amount: bigint,
     ): Promise<void> {
-        const { chats, contacts, wallet } = this.#deps;
+        const { chats, contacts } = this.#deps;
+        const wallet = this.#walletOf(this.#requireContact(contactKey).account);
         const afterBlock = await wallet.readLatestBlock();
-        this.#requireContact(contactKey);
         await contacts.setShareAddress(contactKey, true);
         await chats.send(contactKey, {
             ...paymentRequestKind.write({
@@ -160,14 +185,23 @@ export class ChatPayments {
                 amount: String(amount),
                 afterBlock,
             }),
-            body: `Payment request: ${formatAmount(amount, asset)}`,
+            body: `${REQUEST_TITLE}: ${formatAmount(amount, asset)}`,
         });
     }
 
-    /** Records a payment message's claim, unless its transaction already counts for another message. */
+    /** Records a message's claims, unless their transactions already count for other messages. */
     recordClaim(message: Message): Promise<void> {
         return this.#deps.db.transact((tx) =>
             this.#claims.recordIn(tx, message),
+        );
+    }
+
+    /** Chooses the account whose address the contact is given. Payments to earlier ones still count. */
+    async setAccount(contactKey: string, address: string): Promise<void> {
+        this.#requireContact(contactKey);
+        await this.#deps.contacts.setAccount(
+            contactKey,
+            this.#walletOf(address).address,
         );
     }
 
@@ -180,87 +214,92 @@ export class ChatPayments {
     }
 
     #payees(): Record<string, ContactPayee> {
-        const { contacts } = this.#deps;
-        return Object.fromEntries(
-            contacts
-                .all()
-                .filter((contact) => relationOf(contact) === "accepted")
-                .map(({ publicKey, shareAddress }) => [
-                    publicKey,
-                    {
-                        name: contacts.nameOf(publicKey),
-                        address:
-                            contacts
-                                .profile(publicKey)
-                                ?.address?.toLowerCase() ?? null,
-                        knowsMine: shareAddress,
-                    },
-                ]),
-        );
+        return payeesOf(this.#deps.contacts, this.#deps.wallets.first.address);
     }
 
     /** Runs in the commit that stores the signed transaction, so neither exists without the other. */
     async #postPayment(
         tx: Transaction,
-        { contactKey, requestId }: ChatPayee,
+        { contactKey, from, requestId }: ChatPayee,
         { hash, own }: OwnRecord,
         { amount, asset, to }: Payment,
     ): Promise<void> {
-        const { addressProof, chats, wallet } = this.#deps;
-        const isAlreadyPaid = this.#claims
-            .checked(tx)
-            .some(
-                (claim) =>
-                    claim.isOwn &&
-                    claim.requestId === requestId &&
-                    claim.conversationId === contactKey &&
-                    SETTLING_STATES.includes(claim.state),
+        const { chats, wallets } = this.#deps;
+        if (requestId !== undefined)
+            await this.#requireDue(
+                tx,
+                {
+                    conversationId: contactKey,
+                    id: requestId,
+                    senderKey: contactKey,
+                },
+                { amount, asset, to },
             );
-        if (isAlreadyPaid)
-            throw new WalletError(
-                "changed",
-                "You have already paid this request, so nothing was sent.",
-            );
+        const payment = {
+            chainId: wallets.first.network.chainId,
+            asset,
+            amount,
+            from,
+            to,
+            nonce: own.nonce,
+            hash,
+            requestId: requestId ?? null,
+        };
         const message = await chats.sendIn(tx, contactKey, {
             ...paymentKind.write({
-                chainId: wallet.network.chainId,
-                asset,
-                amount,
-                from: wallet.address,
-                to,
-                nonce: own.nonce,
-                hash,
-                requestId: requestId ?? null,
-                proof: toHex(addressProof),
+                ...payment,
+                proof: toHex(wallets.addressProofOf(from)),
             }),
             // A preview shows this text unverified, so it names no amount.
             body: "Payment",
         });
-        this.#claims.recordIn(tx, message);
+        await this.#claims.recordIn(tx, message);
+        if (requestId !== undefined)
+            await this.#tracker.report(
+                tx,
+                {
+                    ...payment,
+                    conversationId: contactKey,
+                    messageId: message.id,
+                },
+                { latestHash: hash, isDropped: false },
+            );
     }
 
-    #requireContact(contactKey: string): void {
-        if (this.#deps.contacts.relation(contactKey) !== "accepted") {
+    #requireContact(contactKey: string): ContactPayee {
+        const payee = this.#payees()[contactKey];
+        if (!payee)
             throw new WalletError(
                 "unavailable",
                 "Payments work in a direct chat with a contact.",
             );
-        }
+        return payee;
     }
 
-    /** These are looked up by hash, since a node without an index searches only recent blocks. */
-    #unminedHashes(records: TransactionRecord[]): string[] {
-        const { clock, contacts } = this.#deps;
-        return this.#claims
-            .all()
-            .filter(
-                ({ conversationId, datedAt, from, nonce }) =>
-                    clock.now() - datedAt < LOOKUP_PERIOD &&
-                    contacts.relation(conversationId) === "accepted" &&
-                    !minedAt(records, from, nonce),
-            )
-            .sort((a, b) => b.datedAt - a.datedAt)
-            .slice(0, MAX_LOOKUPS)
-            .map(({ hash }) => hash);
+    /** The review may have been open while another device paid, or the contact closed the request. */
+    async #requireDue(
+        tx: Transaction,
+        request: MessageRef,
+        { amount, asset }: Payment,
+    ): Promise<void> {
+        const message = await tx.get(messages, messageKey(request));
+        const check =
+            message && checkPaymentRequest(message, this.#claims.checked(tx));
+        if (check?.request.asset === asset && BigInt(amount) <= check.due)
+            return;
+        const reason = check
+            ? WHY_NOT_DUE[check.state]
+            : "This request is gone";
+        throw new WalletError("changed", `${reason}, so nothing was sent.`);
+    }
+
+    #walletOf(address: string): Wallet {
+        const wallet = this.#deps.wallets.find(address);
+        if (!wallet)
+            throw new WalletError(
+                "unavailable",
+                "That is not one of your accounts.",
+            );
+        return wallet;
     }
 }

@@ -10,6 +10,7 @@ import type { BodyProps, KindView } from "../kindView";
 import { Button, Notice, Tag, Text } from "../../../components";
 import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { space } from "../../../theme";
+import { ContactAccountRow } from "../../wallet/chat/ContactAccountRow";
 import { SHARING_WARNING } from "../../wallet/wording";
 
 function AddressRequestBody({
@@ -29,12 +30,17 @@ function AddressRequestBody({
                     ? "You asked for their wallet address."
                     : "Asks for your wallet address."}
             </Text>
-            {isShared && <Tag color="success" label="Address shared" />}
+            {isShared && (
+                <View style={styles.tag}>
+                    <Tag color="success" label="Address shared" />
+                </View>
+            )}
             {contact && !own && !isShared && (
                 <>
                     <Text color="secondary" variant="caption">
                         {SHARING_WARNING}
                     </Text>
+                    <ContactAccountRow contactKey={conversationId} />
                     <Button
                         busy={share.busy}
                         compact
@@ -56,5 +62,6 @@ export const addressRequestView: KindView = {
 };
 
 const styles = StyleSheet.create({
-    body: { alignItems: "flex-start", gap: space.sm },
+    body: { gap: space.sm },
+    tag: { alignItems: "flex-start" },
 });

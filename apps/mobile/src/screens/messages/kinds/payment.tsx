@@ -1,58 +1,51 @@
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import {
-    checkPayment,
-    paymentKind,
-    recordPaymentClaim,
-    selectWallet,
-} from "@ecmw/store/wallet";
+import { useAccount, useAppSelector } from "@ecmw/store";
+import { checkPayment, paymentKind, selectWallet } from "@ecmw/store/wallet";
 
 import type { BodyProps, KindView } from "../kindView";
 
-import { Button, Text } from "../../../components";
+import { Button, Notice } from "../../../components";
+import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { AmountCard } from "../../wallet/chat/AmountCard";
 import { paymentStatus } from "../../wallet/chat/paymentStatus";
-import { useWalletWatch } from "../../wallet/hooks/useWallet";
+import { useClaims } from "../../wallet/chat/useClaims";
 
 function PaymentBody({ message, own }: BodyProps): ReactNode {
-    const dispatch = useAppDispatch();
+    const { wallets } = useAccount();
     const navigation = useAppNavigation();
-    const wallet = useAppSelector(selectWallet);
-    const check = checkPayment(message, wallet.claims);
-    const { detail, ...status } = paymentStatus(check);
+    const selected = useAppSelector(selectWallet);
+    const check = checkPayment(message, selected.claims);
+    const { claim } = check;
+    useClaims(message, claim ? [claim] : []);
+    const wallet = (claim && selected.views[claim.account]) ?? selected;
+    // The latest is the one that can be sped up or cancelled.
+    const latest =
+        check.state === "unseen" ? claim?.progress?.latestHash : undefined;
     const hash =
-        check.claim?.mined?.hash ?? (own ? check.claim?.hash : undefined);
-    // A stranger must not be able to make the app show the server its address.
-    const isFromContact = message.conversationId in wallet.payees;
-    useWalletWatch(
-        isFromContact &&
-            (check.state === "unseen" || check.state === "confirming"),
-    );
-    // The app may have locked between saving the message and saving its claim.
-    useEffect(() => dispatch(recordPaymentClaim(message)), [dispatch, message]);
+        claim?.mined?.hash ?? (own ? (latest ?? claim?.hash) : undefined);
+    const show = useAsyncCallback(async (shown: string) => {
+        await wallets.select(wallet.address);
+        navigation.navigate("Transaction", { hash: shown });
+    });
 
     return (
         <AmountCard
-            status={status}
+            statusIn={(asset) => paymentStatus(check, asset)}
             sum={paymentKind.read(message)}
             title={own ? "Your payment" : "Payment to you"}
             wallet={wallet}
         >
-            {detail !== undefined && (
-                <Text color="secondary" variant="caption">
-                    {detail}
-                </Text>
-            )}
             {hash !== undefined && (
                 <Button
                     compact
                     kind="secondary"
                     label="Show transaction"
-                    onPress={() => navigation.navigate("Transaction", { hash })}
+                    onPress={() => show.run(hash)}
                 />
             )}
+            <Notice message={show.error} tone="error" />
         </AmountCard>
     );
 }

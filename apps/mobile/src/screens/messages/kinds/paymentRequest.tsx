@@ -9,55 +9,42 @@ import {
 
 import type { BodyProps, KindView } from "../kindView";
 
-import { Button, Text } from "../../../components";
-import { useAppNavigation } from "../../../navigation/useAppNavigation";
+import { Text } from "../../../components";
 import { AmountCard } from "../../wallet/chat/AmountCard";
-import { paymentStatus } from "../../wallet/chat/paymentStatus";
-import { useWalletWatch } from "../../wallet/hooks/useWallet";
+import { requestStatus } from "../../wallet/chat/paymentStatus";
+import { RequestActions } from "../../wallet/chat/RequestActions";
+import { useClaims } from "../../wallet/chat/useClaims";
 
 function PaymentRequestBody({ message, own }: BodyProps): ReactNode {
-    const navigation = useAppNavigation();
-    const wallet = useAppSelector(selectWallet);
-    const sum = paymentRequestKind.read(message);
-    const check = checkPaymentRequest(message, wallet.claims);
-    const contactKey = message.conversationId;
-    useWalletWatch(check !== undefined && check.state !== "paid");
+    const selected = useAppSelector(selectWallet);
+    const check = checkPaymentRequest(message, selected.claims);
+    const contact = selected.payees[message.conversationId];
+    useClaims(message, check?.payments ?? []);
+    if (!check)
+        return <Text color="secondary">This request cannot be read.</Text>;
 
     return (
         <AmountCard
-            status={
-                check
-                    ? paymentStatus(check)
-                    : { label: "Unpaid", color: "muted" }
-            }
-            sum={sum}
+            statusIn={(asset) => requestStatus(check, !own, asset)}
+            sum={check.request}
             title={own ? "Your request" : "Payment request"}
-            wallet={wallet}
+            wallet={(contact && selected.views[contact.account]) ?? selected}
         >
-            {sum &&
-                !own &&
-                !check &&
-                (wallet.payees[contactKey]?.address ? (
-                    <Button
-                        compact
-                        label="Pay"
-                        onPress={() =>
-                            navigation.navigate("Send", {
-                                contactKey,
-                                request: {
-                                    id: message.id,
-                                    asset: sum.asset,
-                                    amount: sum.amount,
-                                },
-                            })
-                        }
-                    />
-                ) : (
-                    <Text color="secondary" variant="caption">
-                        Only a contact who shares an address with you can be
-                        paid.
-                    </Text>
-                ))}
+            {/* The list reuses its rows, and an open question must not pass to another request. */}
+            {contact && (
+                <RequestActions
+                    canPay={contact.address !== null}
+                    check={check}
+                    key={message.id}
+                    message={message}
+                    own={own}
+                />
+            )}
+            {!own && check.due > 0n && !contact?.address && (
+                <Text color="secondary" variant="caption">
+                    Only a contact who shares an address with you can be paid.
+                </Text>
+            )}
         </AmountCard>
     );
 }

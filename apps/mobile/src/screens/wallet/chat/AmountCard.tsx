@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import {
+    type Asset,
     findAsset,
     formatAmount,
     nameOfChain,
@@ -10,16 +11,18 @@ import {
     type WalletView,
 } from "@ecmw/store/wallet";
 
+import type { PaymentStatus } from "./paymentStatus";
+
 import { Tag, Text } from "../../../components";
 import { space } from "../../../theme";
 import { UnknownTokenNotice } from "../parts/UnknownTokenNotice";
-import { type StatusTag, worthNote } from "../wording";
+import { worthNote } from "../wording";
 
 interface Props {
     title: string;
     /** Null if the message's fields cannot be read. */
     sum: null | Sum;
-    status: StatusTag;
+    statusIn: (asset: Asset) => PaymentStatus;
     wallet: WalletView;
     children?: ReactNode;
 }
@@ -28,7 +31,7 @@ interface Props {
 export function AmountCard({
     title,
     sum,
-    status,
+    statusIn,
     wallet,
     children,
 }: Props): ReactNode {
@@ -36,12 +39,13 @@ export function AmountCard({
     const asset = isHere ? findAsset(wallet, sum.asset) : undefined;
     const worth =
         sum && asset && worthNote({ asset, amount: sum.amount }, wallet);
+    const status = asset && statusIn(asset);
     return (
         <View style={styles.card}>
             <Text color="secondary" variant="label">
                 {title}
             </Text>
-            {sum && asset ? (
+            {sum && status ? (
                 <>
                     <View>
                         <Text style={styles.amount} variant="mono">
@@ -54,8 +58,13 @@ export function AmountCard({
                         )}
                     </View>
                     <View style={styles.status} testID="payment-status">
-                        <Tag {...status} />
+                        <Tag color={status.color} label={status.label} />
                     </View>
+                    {!!status.detail && (
+                        <Text color="secondary" variant="caption">
+                            {status.detail}
+                        </Text>
+                    )}
                     {children}
                 </>
             ) : isHere ? (

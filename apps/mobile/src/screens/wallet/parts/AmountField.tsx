@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button, Field, Text } from "../../../components";
 import { space } from "../../../theme";
@@ -13,6 +13,8 @@ interface Props {
     hint?: string | undefined;
     onMax?: (() => void) | undefined;
     locked?: boolean | undefined;
+    /** The unit that the person can switch to. */
+    otherUnit?: undefined | { symbol: string; onSelect: () => void };
 }
 
 export function AmountField({
@@ -23,29 +25,57 @@ export function AmountField({
     hint,
     onMax,
     locked = false,
+    otherUnit,
 }: Props): ReactNode {
     return (
-        <Field
-            error={error}
-            hint={hint}
-            inputMode="decimal"
-            label="Amount"
-            mono
-            onChangeText={onChange}
-            placeholder="0"
-            readOnly={locked}
-            trailing={
-                onMax && !locked ? (
-                    <Button compact kind="quiet" label="Max" onPress={onMax} />
-                ) : (
-                    <Text color="muted" style={styles.unit} variant="mono">
-                        {unit}
-                    </Text>
-                )
-            }
-            value={value}
-        />
+        <View>
+            <Field
+                error={error}
+                hint={hint}
+                inputMode="decimal"
+                label="Amount"
+                mono
+                onChangeText={onChange}
+                placeholder="0"
+                readOnly={locked}
+                trailing={
+                    <>
+                        <Text
+                            color="muted"
+                            numberOfLines={1}
+                            style={styles.unit}
+                            variant="mono"
+                        >
+                            {unit}
+                        </Text>
+                        {onMax && !locked && (
+                            <Button
+                                compact
+                                kind="quiet"
+                                label="Max"
+                                onPress={onMax}
+                            />
+                        )}
+                    </>
+                }
+                value={value}
+            />
+            {otherUnit && !locked && (
+                <View style={styles.switch}>
+                    <Button
+                        compact
+                        icon="swap-vertical"
+                        kind="quiet"
+                        label={`Enter in ${otherUnit.symbol}`}
+                        onPress={otherUnit.onSelect}
+                    />
+                </View>
+            )}
+        </View>
     );
 }
 
-const styles = StyleSheet.create({ unit: { paddingRight: space.md } });
+const styles = StyleSheet.create({
+    unit: { maxWidth: "40%", paddingRight: space.md },
+    switch: { alignItems: "flex-end" },
+});

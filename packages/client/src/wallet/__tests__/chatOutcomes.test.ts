@@ -1,0 +1,322 @@
+import { describe, expect, it } from "vitest";
+
+import { toHex } from "@ecmw/crypto";
+import { PASSCODE, randomUuid, until } from "@ecmw/testkit";
+import { MINUTE } from "@ecmw/wire";
+
+import { paymentReportKind } from "../chat/kinds.ts";
+import { checkPaymentRequest, paymentKind } from "../index.ts";
+import { copyAt, friends, stateAt } from "./chatSupport.ts";
+import { CONSENT, CONTRACTS, eth, holderOf, useChain } from "./support.ts";
+
+const chain = useChain();
+
+async function replace(payer, payment, way) {
+    const { hash } = paymentKind.read(payment);
+    await payer.wallet.send(
+        await payer.wallet.builder.replacement(hash, way),
+        CONSENT,
+    );
+}
+
+describe("both sides show one state", () => {
+    it("after a cancellation, and the request can be paid again", async () => {
+        const { ana, bothSee, pay, request } = await friends(chain);
+        const asked = await request(5n);
+        const payment = await pay(5n, { requestId: asked.id });
+        await replace(ana, payment, "cancel");
+        // The payment can still win the race.
+        expect(await bothSee(asked)).toEqual(["unseen", "unseen"]);
+        await chain.mine();
+        expect(await bothSee(payment)).toEqual(["cancelled", "cancelled"]);
+        expect(await bothSee(asked)).toEqual(["unpaid", "unpaid"]);
+
+        await pay(5n, { requestId: asked.id });
+        await chain.mine(12);
+        expect(await bothSee(asked)).toEqual(["paid", "paid"]);
+    });
+
+    it("after the node turns a payment down", async () => {
+        const { bothSee, pay, request } = await friends(chain);
+        const asked = await request(5n);
+        const payment = await pay(5n, { requestId: asked.id, isDropped: true });
+        expect(await bothSee(payment)).toEqual(["dropped", "dropped"]);
+        expect(await bothSee(asked)).toEqual(["unpaid", "unpaid"]);
+
+        const second = await pay(5n, { requestId: asked.id });
+        expect([await bothSee(payment), await bothSee(second)]).toEqual([
+            ["dropped", "dropped"],
+            ["unseen", "unseen"],
+        ]);
+        await chain.mine(12);
+        expect(await bothSee(payment)).toEqual(["replaced", "replaced"]);
+        expect(await bothSee(asked)).toEqual(["paid", "paid"]);
+    });
+
+    it("after a payment reverts", async () => {
+        const { ben, bothSee, pay } = await friends(chain);
+        const payment = await pay(5n, { asset: CONTRACTS.dollar });
+        await chain.contract("dollar").freeze(ben.address, {
+            maxPriorityFeePerGas: eth("0.0000001"),
+            maxFeePerGas: eth("0.000001"),
+        });
+        await chain.mine();
+        expect(await bothSee(payment)).toEqual(["failed", "failed"]);
+    });
+
+    it("when a token keeps a share, and only the rest can still be paid", async () => {
+        const { ana, ben, bothSee, pay, request } = await friends(chain, {
+            tokens: { feeToken: eth("50") },
+        });
+        await ben.addToken("feeToken");
+        const asset = CONTRACTS.feeToken;
+        const asked = await request(
+            eth("10"),
+            ben.wallet.tokens.assets.get(asset),
+        );
+        const payment = await pay(eth("10"), { asset, requestId: asked.id });
+        await chain.mine(12);
+        expect(await bothSee(payment)).toEqual(["partial", "partial"]);
+        for (const [reader, peer] of [
+            [ana, ben],
+            [ben, ana],
+        ])
+            expect(
+                checkPaymentRequest(
+                    await copyAt(reader, peer, asked),
+                    await reader.claims(),
+                ),
+            ).toMatchObject({
+                state: "partial",
+                received: eth("9.9"),
+                due: eth("0.1"),
+            });
+        await expect(
+            pay(eth("1"), { asset, requestId: asked.id }),
+        ).rejects.toThrow(/Part of this request has been paid/);
+    });
+
+    it("when a request is paid in two parts", async () => {
+        const { bothSee, pay, request } = await friends(chain);
+        const asked = await request(5n);
+        await pay(2n, { requestId: asked.id });
+        await chain.mine(12);
+        await bothSee(asked);
+        await pay(3n, { requestId: asked.id });
+        await chain.mine(11);
+        expect(await bothSee(asked)).toEqual(["confirming", "confirming"]);
+        await chain.mine();
+        expect(await bothSee(asked)).toEqual(["paid", "paid"]);
+    });
+
+    it("when a request is paid twice", async () => {
+        const { ana, ben, claim, pay, request } = await friends(chain);
+        const asked = await request(5n);
+        await pay(5n, { requestId: asked.id });
+        await chain.mine();
+        await claim({
+            hash: await ana.send(ben.address, 5n),
+            nonce: 1,
+            requestId: asked.id,
+        });
+        await chain.mine(12);
+        for (const [reader, peer] of [
+            [ana, ben],
+            [ben, ana],
+        ])
+            expect(
+                checkPaymentRequest(
+                    await copyAt(reader, peer, asked),
+                    await reader.claims(),
+                ),
+            ).toMatchObject({
+                state: "paid",
+                received: 10n,
+            });
+    });
+
+    it.each([
+        [
+            "deleted for everyone",
+            ({ retractions }, message) =>
+                retractions.deleteForEveryone(message),
+        ],
+        [
+            "deleted before it left",
+            ({ chats }, message) => chats.deleteLocally(message),
+        ],
+    ])(
+        "when the payment's message is %s while the receiver is locked",
+        async (way, remove) => {
+            const { ana, ben, bothSee, request, toBen, world } =
+                await friends(chain);
+            const asked = await request(5n);
+            const { account } = ana.phone;
+            const payee = toBen(asked.id);
+            await ben.phone.relaunch();
+            if (way === "deleted before it left") account.socket.stop();
+            await ana.chatPayments.pay(
+                await ana.prepare(ben.address, 5n),
+                CONSENT,
+                payee,
+            );
+            await remove(
+                account,
+                (await ana.phone.messages(payee.contactKey)).at(-1),
+            );
+            await chain.mine(12);
+            await ana.phone.restart();
+            await ben.phone.client.unlock(PASSCODE);
+            expect(await bothSee(asked)).toEqual(["paid", "paid"]);
+            expect(
+                (await ben.phone.messages(ana.phone)).map(({ kind }) => kind),
+            ).not.toContain(paymentKind.name);
+        },
+    );
+
+    it("when the payment's message expires before it is confirmed", async () => {
+        const { ana, ben, bothSee, pay, request, world } = await friends(chain);
+        const asked = await request(5n);
+        await ana.phone.account.timers.set(ben.phone.chatKey, 60);
+        const payment = await pay(5n, { requestId: asked.id });
+        await world.advance(2 * MINUTE);
+        await until(async () => (await copyAt(ben, ana, payment)).deleted);
+        await chain.mine(12);
+        expect(await bothSee(asked)).toEqual(["paid", "paid"]);
+    });
+
+    it("on the payer's second device", async () => {
+        const { ana, ben, pay, request, world } = await friends(chain);
+        await ana.phone.account.sync.now();
+        const tablet = holderOf(
+            await world.newPerson({ phrase: ana.phone.phrase }),
+        );
+        await until(() => tablet.wallet.view.names[ben.address]);
+        const asked = await request(5n);
+        const payment = await pay(5n, { requestId: asked.id, isDropped: true });
+        await ana.wallet.refresh();
+        await world.settle();
+        expect([
+            await stateAt(tablet, ben, payment),
+            await stateAt(tablet, ben, asked),
+        ]).toEqual(["dropped", "unpaid"]);
+    });
+
+    it("on a device that is given a copy of the chat without the payment's message", async () => {
+        const { ana, ben, pay, request, world } = await friends(chain);
+        const asked = await request(5n);
+        await ben.phone.account.chats.deleteLocally(
+            await pay(5n, { requestId: asked.id }),
+        );
+        await chain.mine(12);
+        const tablet = holderOf(
+            await world.newPerson({ phrase: ben.phone.phrase }),
+        );
+        const { db, history } = tablet.phone.account;
+        const copy = await copyAt(ben, ana, asked);
+        await db.transact((tx) => history.add(tx, copy));
+        await world.idle();
+        expect(await stateAt(tablet, ana, asked)).toBe("paid");
+    });
+});
+
+describe("a payer who says nothing more", () => {
+    it.each([
+        ["cancel", "replaced", "unpaid"],
+        ["speed-up", "paid", "paid"],
+    ])("is found out after a %s", async (way, paymentState, requestState) => {
+        const { ana, ben, pay, request, world } = await friends(chain);
+        const asked = await request(5n);
+        const payment = await pay(5n, { requestId: asked.id });
+        await ana.phone.account.contacts.setBlocked(ben.phone.chatKey, true);
+        await replace(ana, payment, way);
+        await chain.mine(12);
+        await ben.wallet.refresh();
+        await world.idle();
+        expect([
+            await stateAt(ben, ana, payment),
+            await stateAt(ben, ana, asked),
+        ]).toEqual([paymentState, requestState]);
+    });
+});
+
+describe("a hostile report", () => {
+    async function report({ ana, ben, world }, messageId, fields) {
+        const { chats, db, wallets } = ana.phone.account;
+        const payment = {
+            chainId: 31337,
+            asset: "ETH",
+            amount: "5",
+            from: ana.address,
+            to: ben.address,
+            nonce: 0,
+            requestId: null,
+            proof: toHex(wallets.addressProofOf(ana.address)),
+            ...fields,
+        };
+        await db.transact((tx) =>
+            chats.sendControlMessage(tx, ben.phone.chatKey, paymentReportKind, {
+                messageId,
+                payment,
+                progress: { latestHash: fields.hash, isDropped: true },
+            }),
+        );
+        await world.settle();
+    }
+
+    it("neither takes a payment back nor moves it to another request", async () => {
+        const pair = await friends(chain);
+        const { ana, ben, pay, request } = pair;
+        const [first, second] = [await request(5n), await request(5n)];
+        const payment = await pay(5n, { requestId: first.id });
+        await chain.mine(12);
+        await ben.wallet.refresh();
+        const { hash } = paymentKind.read(payment);
+        for (const id of [payment.id, randomUuid()])
+            await report(pair, id, { hash, requestId: second.id });
+        expect([
+            await stateAt(ben, ana, first),
+            await stateAt(ben, ana, second),
+        ]).toEqual(["paid", "unpaid"]);
+    });
+
+    it("does not vouch for a message that names a larger amount", async () => {
+        const pair = await friends(chain);
+        const { ana, ben, request, stateOf } = pair;
+        const asked = await request(5n);
+        const hash = await ana.send(ben.address, 5n);
+        await chain.mine(12);
+        const id = randomUuid();
+        await report(pair, id, { hash, requestId: asked.id });
+        const data = {
+            ...ben.chatPayments.view.claims[0],
+            amount: "500",
+            proof: "0".repeat(130),
+        };
+        const message = {
+            ...paymentKind.write(data),
+            id,
+            conversationId: ana.phone.chatKey,
+            senderKey: ana.phone.chatKey,
+            clock: asked.clock,
+            sentAt: asked.sentAt,
+        };
+        expect(await stateOf(message)).toBe("unverified");
+        expect(await stateAt(ben, ana, asked)).toBe("paid");
+    });
+
+    it("makes the app keep nothing unless it names a request, and then only so much", async () => {
+        const pair = await friends(chain);
+        const hash = `0x${"1".repeat(64)}`;
+        const asked = await pair.request(5n);
+        await report(pair, randomUuid(), { hash, requestId: randomUuid() });
+        expect(pair.ben.chatPayments.view.claims).toEqual([]);
+        for (let nonce = 0; nonce < 34; nonce++)
+            await report(pair, randomUuid(), {
+                hash,
+                nonce,
+                requestId: asked.id,
+            });
+        expect(pair.ben.chatPayments.view.claims).toHaveLength(32);
+    });
+});
