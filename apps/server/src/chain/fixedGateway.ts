@@ -37,6 +37,7 @@ export function createFixedGateway(
                 outcome: {
                     succeeds: true,
                     gas: String(GAS),
+                    isFixedGas: true,
                     returned: "0x",
                     transfers: null,
                 },

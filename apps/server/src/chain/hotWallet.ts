@@ -1,6 +1,11 @@
 import { type Transaction, Wallet } from "ethers";
 
-import { gasTermsFor, outbid, transferCall } from "@ecmw/wire/chain";
+import {
+    gasLimitFor,
+    gasTermsFor,
+    outbid,
+    transferCall,
+} from "@ecmw/wire/chain";
 
 import type { ChainGateway } from "./gateway.ts";
 
@@ -41,7 +46,7 @@ export class HotWallet {
         while (takenNonces.includes(nonce)) nonce += 1;
         return this.#signer.signTransaction({
             ...call,
-            ...gasTermsFor(BigInt(outcome.gas), fee),
+            ...gasTermsFor(gasLimitFor(call, outcome, fee), fee),
             chainId: this.#chainId,
             nonce,
             type: 2,

@@ -66,6 +66,13 @@ interface PendingApproval {
 const REPEAT_WINDOW_MS = 3000;
 const KINDS_THAT_SIGN: RequestKind[] = ["message", "transaction", "typedData"];
 
+function warn(summary: Summary, message: string): Summary {
+    return {
+        ...summary,
+        warnings: [...summary.warnings, { message, alarming: true }],
+    };
+}
+
 /** The requests that wait for the user: at most one for each origin and kind. */
 export class Approvals extends EventEmitter<{ change: [] }> {
     readonly #pending = new Map<number, PendingApproval>();
@@ -101,6 +108,11 @@ export class Approvals extends EventEmitter<{ change: [] }> {
             if (!this.#pending.has(id)) pending.reject(pending.refusal);
             else if (error instanceof StaleRequestError)
                 void this.#prepare(pending, error.message);
+            else if (error instanceof ProviderError) {
+                // The site has its answer at once, and the sheet stays to say why.
+                pending.reject(error);
+                this.#block(pending, error);
+            }
             throw error;
         } finally {
             pending.isExecuting = false;
@@ -173,10 +185,6 @@ export class Approvals extends EventEmitter<{ change: [] }> {
         pending: PendingApproval,
         staleReason?: string,
     ): Promise<void> {
-        const warn = (summary: Summary, message: string): Summary => ({
-            ...summary,
-            warnings: [...summary.warnings, { message, alarming: true }],
-        });
         pending.prepared = undefined;
         this.#revise(pending, { state: "preparing" });
         try {
@@ -189,14 +197,18 @@ export class Approvals extends EventEmitter<{ change: [] }> {
                 needsSecondConfirmation,
             });
         } catch (error) {
-            pending.refusal = toProviderError(error);
-            const problem =
-                error instanceof Error ? error.message : String(error);
-            this.#revise(pending, {
-                state: "blocked",
-                summary: warn(pending.request.summary, problem),
-            });
+            this.#block(pending, error);
         }
+    }
+
+    #block(pending: PendingApproval, error: unknown): void {
+        pending.prepared = undefined;
+        pending.refusal = toProviderError(error);
+        const problem = error instanceof Error ? error.message : String(error);
+        this.#revise(pending, {
+            state: "blocked",
+            summary: warn(pending.request.summary, problem),
+        });
     }
 
     #refuse(pending: PendingApproval): void {

@@ -25,6 +25,7 @@ export * from "./input/amount.ts";
 export * from "./input/card.ts";
 export { nameOfChain } from "./input/chains.ts";
 export * from "./input/paymentLink.ts";
+export { describeChanges, describeUnits } from "./send/effects.ts";
 export type { PreparedTransaction } from "./send/review.ts";
 export type { Consent } from "./send/transactionSender.ts";
 export type { Warning } from "./send/warnings.ts";

@@ -45,6 +45,10 @@ export const feeSchema = z.object({
     /** Per gas, for the next block. */
     baseFee: quantitySchema,
     tip: quantitySchema,
+    /** The highest gas limit that a transaction can have, if the Amsterdam fork has lifted EIP-7825's. */
+    maxGas: quantitySchema.optional(),
+    /** That fork raises gas costs, and is due so soon that a transaction signed now may be mined after it. */
+    isForkNear: z.boolean().optional(),
 });
 export type Fee = z.infer<typeof feeSchema>;
 
@@ -52,8 +56,24 @@ export const simulationQuerySchema = callSchema.extend({
     from: addressSchema,
     /** The address that the call pays, which for a token is not `to`. */
     recipient: addressSchema.nullable(),
+    /** Without these the call runs at a gas price of 0, which a contract can see. */
+    terms: z
+        .object({
+            gasLimit: quantitySchema,
+            maxFeePerGas: quantitySchema,
+            maxPriorityFeePerGas: quantitySchema,
+        })
+        .optional(),
 });
 export type SimulationQuery = z.infer<typeof simulationQuerySchema>;
+
+/** A right to take the sender's tokens. For one NFT the amount is its number, and for a whole collection 2^256 − 1. */
+const grantSchema = z.object({
+    asset: addressSchema,
+    spender: addressSchema,
+    amount: quantitySchema,
+});
+export type Grant = z.infer<typeof grantSchema>;
 
 export const simulationSchema = z.object({
     /** The sender's next nonce, counting what waits in the node's pool. */
@@ -63,9 +83,13 @@ export const simulationSchema = z.object({
         z.object({
             succeeds: z.literal(true),
             gas: quantitySchema,
+            /** The call runs no code, so its gas cannot vary. */
+            isFixedGas: z.boolean().optional(),
             returned: hexDataSchema,
             /** Null if the node cannot tell. */
             transfers: z.array(transferSchema).nullable(),
+            /** The allowances that the call makes or raises. */
+            grants: z.array(grantSchema).optional(),
         }),
         z.object({ succeeds: z.literal(false), reason: z.string().max(200) }),
     ]),

@@ -6,6 +6,7 @@ import type { RpcCall } from "./rpc.ts";
 const GETTER_GAS = "0xf4240";
 
 const getters = new Interface([
+    "function allowance(address, address)",
     "function balanceOf(address)",
     "function decimals()",
     "function totalSupply()",

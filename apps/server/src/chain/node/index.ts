@@ -83,7 +83,7 @@ export function createNodeGateway({
         balances: (query) => readBalances(rpc, query),
         prices: () => readPrices(rpc, feeds),
         fee: () => readFee(rpc),
-        simulate: (query) => simulate(rpc, query),
+        simulate: (query) => simulate(rpc, query, network?.swap?.wrappedEth),
         lookUp: (query) => lookUp(rpc, query),
         history: (query) => searchHistory(rpc, query, scanDepth),
         quote: createQuoter(rpc, network),

@@ -18,6 +18,7 @@ export const logSchema = z.object({
     topics: z.array(z.string()),
     data: z.string(),
 });
+export type Log = z.infer<typeof logSchema>;
 
 export const traceSchema = z.object({
     action: z.object({

@@ -1,16 +1,29 @@
-import { getAddress } from "ethers";
 import { z } from "zod";
 
-import { addressSchema, type Call, ETH, hexDataSchema } from "@ecmw/wire/chain";
-
-import type { DecodeContext, SummaryRow } from "../decode/summary.ts";
+import {
+    addressSchema,
+    type Call,
+    ETH,
+    type Grant,
+    hexDataSchema,
+} from "@ecmw/wire/chain";
 
 import {
-    formatAmount,
+    type DecodeContext,
+    describeAllowances,
+    type Summary,
+    type SummaryRow,
+} from "../decode/summary.ts";
+
+import {
+    describeChanges,
+    fiatValueOf,
     formatBriefly,
+    formatFiat,
     type PreparedTransaction,
     type Wallet,
     WalletError,
+    type WalletView,
 } from "../../wallet/index.ts";
 import { type PreparedRequest, StaleRequestError } from "../approvals.ts";
 import { describeCall } from "../decode/call.ts";
@@ -26,13 +39,15 @@ import {
 const absent = z.null("is not supported").optional();
 const dataParam = z.union([hexDataSchema, z.literal("")]).nullish();
 
-/** The gas limit and fees that a site suggests are not read: the wallet works out its own. */
+/** The fees that a site suggests are not read, and its gas limit is only the least that the wallet gives. */
 const transactionSchema = z.object({
     from: addressSchema.nullish(),
     to: addressSchema.nullish(),
     value: quantityParam.nullish(),
     data: dataParam,
     input: dataParam,
+    gas: quantityParam.nullish(),
+    gasLimit: quantityParam.nullish(),
     chainId: quantityParam.nullish(),
     nonce: quantityParam.nullish(),
     authorizationList: absent,
@@ -54,44 +69,57 @@ function callOf(given: z.infer<typeof transactionSchema>): Call {
     return { to: given.to ?? null, value: String(given.value ?? 0n), data };
 }
 
-function balanceRows(
-    { transfers }: PreparedTransaction,
+/** Allowances that only the simulation shows, because the call does not name them. */
+function describeGrants(
+    { action, grants = [] }: PreparedTransaction,
     context: DecodeContext,
-): SummaryRow[] {
-    const label = "Balance change";
-    if (!transfers) return [{ label, value: "The node cannot tell" }];
-    const changes = new Map<string, bigint>();
-    for (const { asset, amount, from, to } of transfers) {
-        const sign =
-            Number(to === context.address) - Number(from === context.address);
-        changes.set(
-            asset,
-            (changes.get(asset) ?? 0n) + BigInt(sign) * BigInt(amount),
+): Pick<Summary, "rows" | "warnings">[] {
+    const isNamed = ({ amount, asset, spender }: Grant): boolean =>
+        "spender" in action &&
+        action.spender === spender &&
+        (action.type === "approve-all"
+            ? action.collection === asset
+            : action.asset === asset &&
+              (action.isIncrease ?? action.amount === amount));
+    return grants
+        .filter((grant) => !isNamed(grant))
+        .map(({ amount, asset, spender }) =>
+            describeAllowances(
+                spender,
+                [{ token: asset, amount: BigInt(amount) }],
+                context,
+            ),
         );
-    }
-    const lines = [...changes]
-        .filter(([, change]) => change !== 0n)
-        .map(([id, change]) => {
-            const asset = context.findToken(id);
-            const size = change < 0n ? -change : change;
-            const amount = asset
-                ? formatAmount(size, asset)
-                : `${String(size)} units of ${getAddress(id)}`;
-            return `${change < 0n ? "−" : "+"}${amount}`;
-        });
-    const note = "Simulated, without the fee or NFTs";
-    return [{ label, value: lines.join("\n") || "None", mono: true, note }];
+}
+
+function feeRow(
+    { fee }: PreparedTransaction,
+    { currency, prices }: WalletView,
+): SummaryRow {
+    const worth = fiatValueOf(fee.expected, ETH, currency, prices);
+    const most = formatBriefly(fee.max, ETH, "up");
+    return {
+        label: "Network fee",
+        value: formatBriefly(fee.expected, ETH, "up"),
+        note:
+            worth === null
+                ? `At most ${most}`
+                : `${formatFiat(worth, currency)} · at most ${most}`,
+        mono: true,
+    };
 }
 
 async function prepareCall(
     wallet: Wallet,
     call: Call,
-    nonce: bigint | null | undefined,
+    { gas, gasLimit, nonce }: z.infer<typeof transactionSchema>,
 ): Promise<PreparedTransaction> {
-    const prepared = await wallet.builder.call(call).catch((error: unknown) => {
-        if (!(error instanceof WalletError)) throw error;
-        throw new ProviderError("transactionRejected", error.message);
-    });
+    const prepared = await wallet.builder
+        .call(call, gas ?? gasLimit ?? 0n)
+        .catch((error: unknown) => {
+            if (!(error instanceof WalletError)) throw error;
+            throw new ProviderError("transactionRejected", error.message);
+        });
     // A site that names an earlier nonce means to replace a payment. Ignoring it would pay twice.
     if (nonce != null && nonce !== BigInt(prepared.nonce))
         throw invalidParams(
@@ -100,29 +128,49 @@ async function prepareCall(
     return prepared;
 }
 
+/** A review that is out of date is shown again. A refusal by the network is the site's answer. */
+function toRequestError(error: unknown): unknown {
+    if (!(error instanceof WalletError)) return error;
+    if (error.problem === "refused")
+        return new ProviderError("transactionRejected", error.message);
+    return error.needsNewReview ? new StaleRequestError(error.message) : error;
+}
+
 function toPreparedRequest(
     wallet: Wallet,
     context: DecodeContext,
     prepared: PreparedTransaction,
     described: PreparedRequest["summary"],
 ): PreparedRequest {
-    const fee = (wei: string): string => formatBriefly(wei, ETH, "up");
+    const granted = describeGrants(prepared, context);
     return {
         summary: {
             ...described,
             rows: [
                 ...described.rows,
-                ...balanceRows(prepared, context),
                 {
-                    label: "Network fee",
-                    value: fee(prepared.fee.expected),
-                    note: `At most ${fee(prepared.fee.max)}`,
-                    mono: true,
+                    label: "Balance change",
+                    value: describeChanges(prepared, wallet.state),
+                    note: prepared.transfers
+                        ? "Simulated, without the fee or NFTs"
+                        : undefined,
+                    mono: prepared.transfers !== null,
                 },
+                ...granted.flatMap(({ rows }) => rows),
+                feeRow(prepared, wallet.view),
                 { label: "Network", value: wallet.network.name },
             ],
             warnings: [
                 ...described.warnings,
+                ...(granted.length > 0
+                    ? [
+                          {
+                              message:
+                                  "This call also lets someone else take your tokens later.",
+                          },
+                      ]
+                    : []),
+                ...granted.flatMap(({ warnings }) => warnings),
                 ...prepared.warnings.map(({ severe, message }) => ({
                     message,
                     alarming: severe,
@@ -134,12 +182,7 @@ function toPreparedRequest(
             wallet
                 .send(prepared, { ...input, signal })
                 .catch((error: unknown) => {
-                    const isStale =
-                        error instanceof WalletError &&
-                        ["changed", "would-fail"].includes(error.problem);
-                    throw isStale
-                        ? new StaleRequestError(error.message)
-                        : error;
+                    throw toRequestError(error);
                 }),
     };
 }
@@ -164,7 +207,7 @@ export function sendTransaction(request: ProviderRequest): Promise<unknown> {
             toPreparedRequest(
                 request.wallet,
                 context,
-                await prepareCall(request.wallet, call, given.nonce),
+                await prepareCall(request.wallet, call, given),
                 described,
             ),
     );

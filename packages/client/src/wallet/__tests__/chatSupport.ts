@@ -1,3 +1,5 @@
+import { expect } from "vitest";
+
 import { toHex } from "@ecmw/crypto";
 
 import {
@@ -59,11 +61,14 @@ export async function friends(
         /** Pays Ben in the chat, and returns the message. */
         async pay(amount, { asset, requestId, isDropped = false } = {}) {
             node.isFull = isDropped;
-            await ana.chatPayments.pay(
+            const paying = ana.chatPayments.pay(
                 await ana.prepare(ben.address, amount, asset),
                 CONSENT,
                 toBen(requestId),
             );
+            await (isDropped
+                ? expect(paying).rejects.toThrow(/Nothing was sent/)
+                : paying);
             node.isFull = false;
             return lastAt(ben, ana);
         },

@@ -236,10 +236,12 @@ describe("nonces", () => {
             alter: () => ({ broadcast: async () => "fee-too-low" }),
         });
         const ana = await chain.holder(world);
-        expect(await ana.row(await ana.send(newAddress(), 1n))).toMatchObject({
-            status: "dropped",
-            rejection: "fee-too-low",
-        });
+        await expect(ana.send(newAddress(), 1n)).rejects.toThrow(
+            /fee is too low. Nothing was sent/,
+        );
+        expect((await ana.view()).activity).toMatchObject([
+            { status: "dropped", rejection: "fee-too-low" },
+        ]);
         expect((await ana.prepare(newAddress(), 1n)).nonce).toBe(0);
     });
 });

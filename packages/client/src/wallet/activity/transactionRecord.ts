@@ -23,6 +23,8 @@ const signedHereSchema = z.object({
     orderId: orderIdSchema.nullable(),
     /** Why the node last rejected it. */
     rejection: rejectionSchema.nullable(),
+    /** It sends all the ETH that its fee left, so a higher fee has to come out of the amount. */
+    isMax: z.boolean().optional(),
 });
 export type SignedHere = z.infer<typeof signedHereSchema>;
 

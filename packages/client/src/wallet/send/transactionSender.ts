@@ -1,6 +1,10 @@
 import { keccak256, Transaction } from "ethers";
 
-import type { Network } from "@ecmw/wire/chain";
+import {
+    lookUpTransactions,
+    type Network,
+    type Rejection,
+} from "@ecmw/wire/chain";
 
 import { mutex } from "@ecmw/wire";
 
@@ -22,8 +26,10 @@ import {
     type TransactionRecord,
 } from "../activity/transactionRecord.ts";
 import { WalletError } from "../shared/errors.ts";
-import { callOf, type PreparedTransaction, requireSuccess } from "./review.ts";
-import { alreadyMined, simulate } from "./transactionBuilder.ts";
+import { worseningOf } from "./effects.ts";
+import { callOf, type PreparedTransaction, termsOf } from "./review.ts";
+import { requireSuccess, simulate } from "./simulation.ts";
+import { alreadyMined } from "./transactionBuilder.ts";
 
 export interface Consent {
     passcode: string;
@@ -39,6 +45,14 @@ export interface SendHooks {
     /** Runs in the commit that stores the signed transaction. If it throws, nothing is sent. */
     onStore?: (tx: DatabaseTransaction, record: OwnRecord) => Promise<void>;
 }
+
+const REFUSALS: Record<Rejection, string> = {
+    "fee-too-low": ", because its fee is too low",
+    "insufficient-funds": ", because the wallet could not cover it",
+    "nonce-used": ", because another transaction of this wallet came first",
+    "order-closed": ", because its order has closed",
+    other: "",
+};
 
 interface Deps {
     address: string;
@@ -63,6 +77,7 @@ export class TransactionSender {
 
     /**
      * Signs the prepared bytes, stores them, and only then broadcasts. If this throws, nothing was sent.
+     * If the node refuses it, it throws too, and the history keeps it as dropped.
      * Once it resolves the wallet tracks the transaction to its end, also across a restart.
      */
     async send(
@@ -90,7 +105,28 @@ export class TransactionSender {
         );
         // It is stored and will be rebroadcast, so reporting a failure now could make the person pay twice.
         await this.#deps.tracker.broadcast(record).catch(() => undefined);
-        return record;
+        const rejection = await this.#rejectionOf(record.hash);
+        if (rejection === null) return record;
+        throw new WalletError(
+            "refused",
+            `The network turned this transaction down${REFUSALS[rejection]}. Nothing was sent.`,
+        );
+    }
+
+    /** A node may also object to a transaction that it has just taken from an earlier try, so it is asked for it. */
+    async #rejectionOf(hash: string): Promise<null | Rejection> {
+        const { address, gateway, records } = this.#deps;
+        const rejection = records.get(hash)?.own?.rejection ?? null;
+        if (rejection === null) return null;
+        const [lookup] = await gateway
+            .call(lookUpTransactions, { address, hashes: [hash] })
+            .catch(() => []);
+        // A used nonce may be its own, and a second payment would then take the next one.
+        const mayBeSent =
+            lookup === undefined
+                ? rejection === "nonce-used"
+                : lookup !== "unknown";
+        return mayBeSent ? null : rejection;
     }
 
     async #store(
@@ -123,6 +159,7 @@ export class TransactionSender {
             mostFee: prepared.fee.max,
             orderId: (await createSale?.()) ?? replaced?.own?.orderId ?? null,
             rejection: null,
+            ...(prepared.isMax && { isMax: true }),
         };
         const record: OwnRecord = {
             hash,
@@ -140,16 +177,24 @@ export class TransactionSender {
         return record;
     }
 
-    /** The review may have been open for minutes, while another device or a site sent something. */
+    /** The review may have been open for minutes, while prices moved or another device sent something. */
     async #recheck(
         prepared: PreparedTransaction,
         transaction: Transaction,
     ): Promise<void> {
-        const [{ balances }, simulation] = await Promise.all([
+        const [state, simulation] = await Promise.all([
             this.#deps.readState(),
-            simulate(this.#deps.gateway, callOf(transaction), this.#deps),
+            simulate(
+                this.#deps.gateway,
+                callOf(transaction),
+                this.#deps,
+                termsOf(transaction),
+            ),
         ]);
-        if (prepared.replaces !== null && transaction.nonce < balances.nonce)
+        if (
+            prepared.replaces !== null &&
+            transaction.nonce < state.balances.nonce
+        )
             throw alreadyMined();
         if (
             prepared.replaces === null &&
@@ -161,6 +206,16 @@ export class TransactionSender {
                 "This wallet has sent something else since this review. Nothing was sent; check it again.",
             );
         }
-        requireSuccess(prepared.action, simulation);
+        const latest = requireSuccess(
+            prepared.action,
+            simulation,
+            transaction.gasLimit,
+        );
+        const worsening = worseningOf(prepared, latest, state);
+        if (worsening !== undefined)
+            throw new WalletError(
+                "changed",
+                `The outcome has changed since this review: ${worsening}. Nothing was sent; check it again.`,
+            );
     }
 }

@@ -15,6 +15,7 @@ export interface Warning {
         | "own-address"
         | "pending-elsewhere"
         | "poor-rate"
+        | "reduced"
         | "repeat"
         | "shortfall"
         | "stray-eth"
@@ -105,13 +106,14 @@ export function lookalikeWarnings(
 
 /** The limits are fixed in ETH, since a price would come from the same server as the fee. */
 export function feeWarnings(
-    maxFee: bigint,
+    { expected, max }: { expected: bigint; max: bigint },
     maxFeePerGas: bigint,
     ethSent: bigint,
 ): Warning[] {
+    // Most of a gas limit is spare, so the amount is compared with what the call is expected to cost.
     const exceedsAmount =
-        ethSent > 0n && maxFee > ethSent && maxFee > SMALL_FEE;
-    if (maxFee <= HIGH_FEE && maxFeePerGas <= HIGH_GAS_PRICE && !exceedsAmount)
+        ethSent > 0n && expected > ethSent && expected > SMALL_FEE;
+    if (max <= HIGH_FEE && maxFeePerGas <= HIGH_GAS_PRICE && !exceedsAmount)
         return [];
     const comparison = exceedsAmount
         ? "more than the amount"
@@ -120,7 +122,7 @@ export function feeWarnings(
         {
             kind: "high-fee",
             severe: true,
-            message: `The network fee can reach ${formatBriefly(maxFee, ETH, "up")}, which is ${comparison}.`,
+            message: `The network fee can reach ${formatBriefly(max, ETH, "up")}, which is ${comparison}.`,
         },
     ];
 }

@@ -5,6 +5,7 @@ type WalletProblem =
     | "changed"
     | "insufficient-funds"
     | "link"
+    | "refused"
     | "token"
     | "unacknowledged"
     | "unavailable"
@@ -18,5 +19,10 @@ export class WalletError extends Error {
     constructor(problem: WalletProblem, message: string) {
         super(message);
         this.problem = problem;
+    }
+
+    /** Signing the same review again cannot help. */
+    get needsNewReview(): boolean {
+        return ["changed", "refused", "would-fail"].includes(this.problem);
     }
 }

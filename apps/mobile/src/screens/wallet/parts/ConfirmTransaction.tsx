@@ -1,15 +1,16 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 
-import type {
-    Consent,
-    PreparedTransaction,
-    WalletView,
+import {
+    type Consent,
+    type PreparedTransaction,
+    WalletError,
+    type WalletView,
 } from "@ecmw/store/wallet";
 
-import { Button, PasscodePrompt, Sheet } from "../../../components";
+import { Button, Notice, PasscodePrompt, Sheet } from "../../../components";
 import { haptics } from "../../../lib/haptics";
 import { isChainUnreachable } from "./ConnectivityNotice";
-import { reviewSentence } from "./reviewRows";
+import { reviewSentence } from "./reviewSentence";
 import { Warnings } from "./TransactionReview";
 
 interface Props {
@@ -29,6 +30,12 @@ interface FrozenReview {
     step: "passcode" | "warnings";
 }
 
+/** A review that was signed in vain, and why. */
+interface Setback {
+    prepared: PreparedTransaction;
+    message: string;
+}
+
 /** The button, the second confirmation if one is due, and the passcode. */
 export function ConfirmTransaction({
     prepared,
@@ -44,27 +51,52 @@ export function ConfirmTransaction({
         ) ?? [];
     const close = (): void => setFrozen(undefined);
 
+    const [setback, setSetback] = useState<Setback>();
+    // The message goes with the review that it is about, such as when the form is changed.
+    const hasReview = !!prepared;
+    useEffect(
+        () => (hasReview ? () => setSetback(undefined) : undefined),
+        [hasReview],
+    );
+
     async function sign(passcode: string): Promise<void> {
-        await frozen?.sign(frozen.prepared, {
-            passcode,
-            despiteWarnings: severe.length > 0,
+        if (!frozen) return;
+        try {
+            await frozen.sign(frozen.prepared, {
+                passcode,
+                despiteWarnings: severe.length > 0,
+            });
+            haptics.succeeded();
+        } catch (error) {
+            if (!(error instanceof WalletError && error.needsNewReview))
+                throw error;
+            // Returning closes the prompt, so the person sees the new review before signing again.
+            setSetback({ prepared: frozen.prepared, message: error.message });
+            haptics.refused();
+        }
+    }
+
+    function start(): void {
+        if (!prepared) return;
+        setSetback(undefined);
+        setFrozen({
+            prepared,
+            sign: onSign,
+            step: severe.length > 0 ? "warnings" : "passcode",
         });
-        haptics.succeeded();
     }
 
     return (
         <>
+            <Notice message={setback?.message} tone="error" />
             <Button
-                disabled={!prepared || isChainUnreachable(wallet)}
-                label={label}
-                onPress={() =>
-                    prepared &&
-                    setFrozen({
-                        prepared,
-                        sign: onSign,
-                        step: severe.length > 0 ? "warnings" : "passcode",
-                    })
+                disabled={
+                    !prepared ||
+                    prepared === setback?.prepared ||
+                    isChainUnreachable(wallet)
                 }
+                label={label}
+                onPress={start}
             />
             <Sheet
                 footer={

@@ -17,9 +17,9 @@ interface Props {
 }
 
 export function Warnings({ warnings }: { warnings: Warning[] }): ReactNode {
-    return warnings.map(({ severe, kind, message }) => (
+    return warnings.map(({ severe, message }) => (
         <Notice
-            key={kind}
+            key={message}
             message={message}
             tone={severe ? "error" : "warning"}
         />

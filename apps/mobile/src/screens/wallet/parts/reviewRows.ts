@@ -1,10 +1,14 @@
 import {
+    type Asset,
     type CallAction,
+    describeChanges,
+    describeUnits,
     ETH,
+    fiatValueOf,
     findAsset,
     formatAddress,
-    formatAmount,
     formatBriefly,
+    formatFiat,
     isUnlimited,
     type PreparedTransaction,
     spendingOf,
@@ -15,13 +19,19 @@ import type { Detail } from "../../../components";
 
 import { formatMoment, worthNote } from "../wording";
 
-function amountText(
+function assetsOf({ holdings }: WalletView): Map<string, Asset> {
+    return new Map(holdings.map(({ asset }) => [asset.id, asset]));
+}
+
+export function amountText(
     assetId: string,
     amount: string,
     wallet: WalletView,
 ): string {
-    const asset = findAsset(wallet, assetId);
-    return asset ? formatAmount(amount, asset) : `${amount} raw units`;
+    return describeUnits(amount, assetId, {
+        ...wallet,
+        assets: assetsOf(wallet),
+    });
 }
 
 /** An added token's decimals came from the server unverified, so its raw units are shown too. */
@@ -74,7 +84,7 @@ function contractRows(assetId: string, wallet: WalletView): Detail[] {
           ];
 }
 
-function limitText(
+export function limitText(
     { amount, asset }: CallAction & { type: "approve" },
     wallet: WalletView,
 ): string {
@@ -191,27 +201,59 @@ function actionRows(action: CallAction, wallet: WalletView): Detail[] {
     }
 }
 
+/** What the simulation found, for a call whose bytes do not say what it does. */
+function effectRows(
+    prepared: PreparedTransaction,
+    wallet: WalletView,
+): Detail[] {
+    if (!["call", "deploy"].includes(prepared.action.type)) return [];
+    return [
+        {
+            label: "Balance change",
+            value: describeChanges(prepared, {
+                ...wallet,
+                assets: assetsOf(wallet),
+            }),
+            mono: prepared.transfers !== null,
+        },
+        ...(prepared.grants ?? []).flatMap((grant) =>
+            approvalRows({ type: "approve", ...grant }, wallet),
+        ),
+    ];
+}
+
 function totalRow(
     { action, fee }: PreparedTransaction,
     wallet: WalletView,
 ): Detail {
+    const { currency, prices } = wallet;
     const eth = spendingOf(action, ETH.id) + BigInt(fee.expected);
-    const ethText = formatBriefly(eth, ETH, "up");
+    const parts = [
+        {
+            text: formatBriefly(eth, ETH, "up"),
+            worth: fiatValueOf(eth, ETH, currency, prices),
+        },
+    ];
     if (
         (action.type === "transfer" || "assetOut" in action) &&
         action.asset !== ETH.id
     ) {
-        return {
-            label: "Total",
-            value: `${amountText(action.asset, action.amount, wallet)} + ${ethText}`,
-            mono: true,
-        };
+        const token = findAsset(wallet, action.asset);
+        parts.unshift({
+            text: amountText(action.asset, action.amount, wallet),
+            worth: token
+                ? fiatValueOf(action.amount, token, currency, prices)
+                : null,
+        });
     }
+    // The fee's worth alone would pass for the total's.
+    const isPriced = parts.every(({ worth }) => worth !== null);
+    const total = parts.reduce((sum, { worth }) => sum + (worth ?? 0), 0);
     return {
         label: "Total",
-        value: ethText,
+        value: parts.map(({ text }) => text).join(" + "),
         mono: true,
-        note: worthNote({ asset: ETH, amount: String(eth) }, wallet),
+        note: isPriced ? formatFiat(total, currency) : undefined,
     };
 }
 
@@ -227,6 +269,7 @@ export function reviewRows(
     ];
     return [
         ...actionRows(prepared.action, wallet),
+        ...effectRows(prepared, wallet),
         {
             label: "Network fee",
             value: formatBriefly(expected, ETH, "up"),
@@ -236,47 +279,4 @@ export function reviewRows(
         totalRow(prepared, wallet),
         { label: "Network", value: wallet.network.name },
     ];
-}
-
-function actionSentence(action: CallAction, wallet: WalletView): string {
-    const party = (address: string): string =>
-        [wallet.names[address], formatAddress(address)]
-            .filter(Boolean)
-            .join(", ");
-    const text = (asset: string, amount: string): string =>
-        amountText(asset, amount, wallet);
-    switch (action.type) {
-        case "approve":
-            return action.amount === "0" && !action.isIncrease
-                ? `Remove the allowance of ${party(action.spender)}`
-                : `Let ${party(action.spender)} spend ${limitText(action, wallet)}`;
-        case "approve-all":
-            return action.isApproved
-                ? `Let ${party(action.spender)} take every NFT of this collection`
-                : `Remove the approval of ${party(action.spender)}`;
-        case "call":
-            return `Call the contract with ${text(ETH.id, action.value)}`;
-        case "cancel":
-            return "Cancel the transaction";
-        case "deploy":
-            return `Create a contract with ${text(ETH.id, action.value)}`;
-        case "swap":
-            return `Swap ${text(action.asset, action.amount)} for at least ${text(action.assetOut, action.minimumOut)}`;
-        case "transfer":
-            return `Send ${text(action.asset, action.amount)} to ${party(action.to)}`;
-        case "transfer-from":
-            return `Move tokens from ${party(action.from)} to ${party(action.to)}`;
-        case "unwrap":
-            return `Unwrap ${text(ETH.id, action.amount)}`;
-        case "wrap":
-            return `Wrap ${text(ETH.id, action.amount)}`;
-    }
-}
-
-/** The review as one sentence, for the passcode prompt. */
-export function reviewSentence(
-    { action, fee }: PreparedTransaction,
-    wallet: WalletView,
-): string {
-    return `${actionSentence(action, wallet)}. The fee is at most ${formatBriefly(fee.max, ETH, "up")}.`;
 }
