@@ -42,6 +42,10 @@ export function SellScreen({ navigation }: ScreenProps<"Sell">): ReactNode {
     const { error, value: terms } = parseField(typed, (text) =>
         termsOfSale(parseAmount(text, asset), asset, currency, prices),
     );
+    const hints = [
+        terms && `Your card gets ${formatOrderPrice(terms)}.`,
+        limits && `An order can be worth ${limits}.`,
+    ];
     const prepared = usePolledQuery(
         terms && [terms.asset, terms.amount],
         () => terms && account.wallet.orders.prepareSale(terms),
@@ -81,11 +85,7 @@ export function SellScreen({ navigation }: ScreenProps<"Sell">): ReactNode {
             />
             <AmountField
                 error={maxError ?? error ?? prepared.error}
-                hint={
-                    terms
-                        ? `Your card gets ${formatOrderPrice(terms)}.`
-                        : limits && `An order can be worth ${limits}.`
-                }
+                hint={hints.filter(Boolean).join("\n")}
                 onChange={onChange}
                 onMax={onMax}
                 unit={asset.symbol}

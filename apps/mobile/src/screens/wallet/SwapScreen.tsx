@@ -71,8 +71,13 @@ export function SwapScreen({ navigation }: ScreenProps<"Swap">): ReactNode {
         findAsset(wallet, pair.from) ?? ETH,
         findAsset(wallet, pair.to) ?? ETH,
     ];
+    const wrapped =
+        wallet.network.swap && wrappedEthToken(wallet.network.swap.wrappedEth);
+    const isWrap = [from, to].every(
+        ({ id }) => id === ETH.id || id === wrapped?.contract,
+    );
     const slippage = parseField(
-        typedSlippage.trim() || DEFAULT_SLIPPAGE_PERCENT,
+        (!isWrap && typedSlippage.trim()) || DEFAULT_SLIPPAGE_PERCENT,
         parseSlippage,
     );
     const market =
@@ -97,8 +102,6 @@ export function SwapScreen({ navigation }: ScreenProps<"Swap">): ReactNode {
     const rows = plan.value && swapRows(plan.value, to.id, wallet);
 
     // Wrapping is offered also where the network does not list wrapped ETH. Choosing it adds the token.
-    const wrapped =
-        wallet.network.swap && wrappedEthToken(wallet.network.swap.wrappedEth);
     const unfollowed =
         wrapped && !findAsset(wallet, wrapped.contract) ? [wrapped] : [];
     const chooseTo = useAsyncCallback(async (id: string) => {
@@ -174,16 +177,18 @@ export function SwapScreen({ navigation }: ScreenProps<"Swap">): ReactNode {
                         value={typed}
                     />
                 </View>
-                <View style={styles.narrow}>
-                    <Field
-                        inputMode="decimal"
-                        label="Slippage (%)"
-                        mono
-                        onChangeText={setTypedSlippage}
-                        placeholder={DEFAULT_SLIPPAGE_PERCENT}
-                        value={typedSlippage}
-                    />
-                </View>
+                {!isWrap && (
+                    <View style={styles.narrow}>
+                        <Field
+                            inputMode="decimal"
+                            label="Slippage (%)"
+                            mono
+                            onChangeText={setTypedSlippage}
+                            placeholder={DEFAULT_SLIPPAGE_PERCENT}
+                            value={typedSlippage}
+                        />
+                    </View>
+                )}
             </View>
             <Notice
                 message={chooseTo.error ?? slippage.error ?? plan.error}

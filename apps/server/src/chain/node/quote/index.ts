@@ -149,7 +149,7 @@ export function createQuoter(
             ]);
             return { quotes: quotes.filter((_, index) => works[index]), wei };
         };
-        const found = await Promise.all([
+        const searches = [
             factoryOf(router).then((factory) =>
                 search("v2", v2Pools(rpc, factory)),
             ),
@@ -157,7 +157,10 @@ export function createQuoter(
                 factoryOf(v3.quoter).then((factory) =>
                     search("v3", v3Pools(rpc, factory, v3.quoter)),
                 ),
-        ]);
+        ] as const;
+        // If one fails, the other's node calls must not outlive the request.
+        await Promise.allSettled(searches);
+        const found = await Promise.all(searches);
         const [wei] = found
             .flatMap((exchange) => exchange?.wei ?? [])
             .sort((a, b) => Number(b - a));
