@@ -42,6 +42,8 @@ export const ACTIVITY_KINDS: Record<
         icon: "swap-horizontal-outline",
         party: "Through",
     },
+    unwrap: { title: "Unwrap", icon: "cube-outline", party: "Through" },
+    wrap: { title: "Wrap", icon: "cube-outline", party: "Through" },
 };
 
 const STATUSES: Record<Activity["status"], StatusTag> = {

@@ -1,4 +1,4 @@
-import { Contract, hexlify, parseEther, Wallet } from "ethers";
+import { Contract, hexlify, Wallet } from "ethers";
 import {
     afterAll,
     beforeAll,

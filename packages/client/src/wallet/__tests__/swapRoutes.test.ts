@@ -335,6 +335,10 @@ it("wraps and unwraps one for one, with no approval", async () => {
     expect(await balanceOf("ETH", ana.address)).toBe(
         eth("0.7") - wrap.fee - unwrap.fee,
     );
+    expect([
+        (await ana.row(wrap.hash)).kind,
+        (await ana.row(unwrap.hash)).kind,
+    ]).toEqual(["wrap", "unwrap"]);
 });
 
 it("swaps Max: all of a token, and ETH less a fee that can still be raised", async () => {

@@ -3,6 +3,7 @@ import {
     CONFIRMATIONS_NEEDED,
     confirmationsOf,
     type Mined,
+    NATIVE_ASSET,
     type Network,
     type Rejection,
     totalOf,
@@ -33,7 +34,9 @@ export interface Activity {
         | "receive"
         | "sell"
         | "send"
-        | "swap";
+        | "swap"
+        | "unwrap"
+        | "wrap";
     status: "confirmed" | "dropped" | "failed" | "pending" | "replaced";
     confirmations: number;
     counterparty: null | string;
@@ -120,9 +123,9 @@ function classifyAction(
                 counterparty: action.to,
             };
         case "unwrap":
-            return { kind: "swap", counterparty: action.asset };
+            return { kind: "unwrap", counterparty: action.asset };
         case "wrap":
-            return { kind: "swap", counterparty: action.assetOut };
+            return { kind: "wrap", counterparty: action.assetOut };
     }
 }
 
@@ -134,6 +137,11 @@ function classifyMined(
     const followed = mined.transfers.filter(({ asset }) => assets.has(asset));
     const out = followed.find(({ from }) => from === address);
     const into = followed.find(({ from }) => from !== address);
+    if (out && into && mined.to === network.swap?.wrappedEth)
+        return {
+            kind: out.asset === NATIVE_ASSET ? "wrap" : "unwrap",
+            counterparty: mined.to,
+        };
     if (
         (out && into) ||
         (mined.from === address && isSwapRouter(mined.to, network))

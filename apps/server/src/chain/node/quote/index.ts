@@ -153,19 +153,21 @@ export function createQuoter(
             factoryOf(router).then((factory) =>
                 search("v2", v2Pools(rpc, factory)),
             ),
-            v3 &&
+        ];
+        if (v3)
+            searches.push(
                 factoryOf(v3.quoter).then((factory) =>
                     search("v3", v3Pools(rpc, factory, v3.quoter)),
                 ),
-        ] as const;
+            );
         // If one fails, the other's node calls must not outlive the request.
         await Promise.allSettled(searches);
         const found = await Promise.all(searches);
         const [wei] = found
-            .flatMap((exchange) => exchange?.wei ?? [])
+            .flatMap((exchange) => exchange.wei ?? [])
             .sort((a, b) => Number(b - a));
         return {
-            quotes: found.flatMap((exchange) => exchange?.quotes ?? []),
+            quotes: found.flatMap((exchange) => exchange.quotes),
             wei: wei?.toString() ?? null,
         };
     };

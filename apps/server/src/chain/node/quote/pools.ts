@@ -23,7 +23,7 @@ const DRY_PRICES = [
 /** The quoter's own gas figure includes a new balance for the quoter, so it would not compare with v2's. */
 const GAS = { v2Pool: 60_000, v3Pool: 80_000, v3Tick: 25_000 };
 
-export interface Step {
+interface Step {
     tokenIn: string;
     tokenOut: string;
     amountIn: bigint;
