@@ -5,7 +5,11 @@ import type { Evidence, Subject } from "../evidence.ts";
 import { findSecrets } from "../search.ts";
 
 /** Deadlines that are seconds or minutes away, and that go soon after. */
-const SHORT_DEADLINES = ["communities.held_until", "pairings.expires_at"];
+const SHORT_DEADLINES = [
+    "communities.held_until",
+    "history_copies.expires_at",
+    "pairings.expires_at",
+];
 const NEAR = 100 * 24 * HOUR;
 
 const walletsIn = ({ subjects }: Evidence): Subject[] =>

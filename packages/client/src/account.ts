@@ -27,7 +27,7 @@ import {
 import { Sync } from "./core/sync/index.ts";
 import { Tasks } from "./core/tasks/index.ts";
 import { Http, Socket } from "./core/transport/index.ts";
-import { Devices, HistoryTransfer, PairingHost } from "./devices/index.ts";
+import { Devices, HistoryCopies, PairingHost } from "./devices/index.ts";
 import { Messenger } from "./direct/index.ts";
 import {
     DeletionNotices,
@@ -80,6 +80,7 @@ export class Account {
     readonly enrolment: Enrolment;
     readonly files: Files;
     readonly history: History;
+    readonly historyCopies: HistoryCopies;
     /** Signs with the chat key, on the routes that ask for it. */
     readonly http: Http;
     readonly messenger: Messenger;
@@ -270,29 +271,34 @@ export class Account {
             vault,
         });
 
-        const historyTransfer = new HistoryTransfer({
+        const historyCopies = (this.historyCopies = new HistoryCopies({
+            chats,
             clock,
             db,
+            deviceId,
+            directory,
+            enrolment,
             history,
+            http,
             ownKey,
-        });
+            primitives,
+            sync,
+            tasks,
+        }));
         const newPairing = (): PairingHost =>
             new PairingHost({
                 clock,
-                directory,
                 enrolment,
-                historyTransfer,
+                historyCopies,
                 http,
-                ownKey,
                 primitives,
-                sync,
                 vault,
             });
         this.devices = new Devices({
+            copies: historyCopies,
             db,
             directory,
             enrolment,
-            historyTransfer,
             newPairing,
             notifier,
             primitives,

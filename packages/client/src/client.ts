@@ -183,9 +183,9 @@ export class Client extends EventEmitter<{
             deviceName,
             http: this.http,
             primitives,
-            setUp: async (passcode, recovery, sealed) => {
+            setUp: async (passcode, recovery, copySecret) => {
                 await this.setUp({ ...recovery, passcode });
-                this.#account?.devices.receiveHistory(sealed);
+                await this.#account?.historyCopies.begin("in", copySecret);
             },
         });
     }

@@ -39,6 +39,7 @@ const UNSIGNED_ON_PURPOSE = [
     "GET /blobs/:name",
     "GET /communities/:id/images/:hash",
     "GET /communities/:id/invites/:key",
+    "GET /devices/copy/:channel",
     "GET /privacy/notices/:name",
 ];
 
@@ -72,6 +73,7 @@ const FOR_A_STRANGER = {
     "POST /identity": "bad_list",
     "POST /identity/:account/prekeys": { bundle: expect.anything() },
     "PUT /communities/:id/card": "unproven_member",
+    "PUT /devices/copy/:channel": "pairing_finished",
     "PUT /prekeys": "unknown_device",
     "PUT /sync": undefined,
 };

@@ -13,7 +13,7 @@ import {
     restoreRecords,
 } from "@ecmw/wire/communities";
 import { publishIdentity, replacePrekeys } from "@ecmw/wire/identity";
-import { openPairing } from "@ecmw/wire/pairing";
+import { openPairing, writeCopy } from "@ecmw/wire/pairing";
 
 import { credentialsOf, random } from "./support.ts";
 
@@ -67,6 +67,10 @@ export async function playScene(world) {
 
     await http.call(putBlob, { body: { ciphertext: random(100) } });
     await http.call(openPairing, { body: { channel: toHex(random(16)) } });
+    await http.call(writeCopy, {
+        body: { part: "request", message: random(100) },
+        params: { channel: toHex(random(16)) },
+    });
     await http.call(replacePrekeys, {
         body: callsTo(publishIdentity)[0].body.prekeys,
     });

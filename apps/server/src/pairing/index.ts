@@ -9,13 +9,16 @@ import {
     PAIRING_CODE_LIFETIME,
     PAIRING_TURN_LIFETIME,
     pairingRefusal,
+    readCopy,
     readPairing,
+    writeCopy,
     writePairing,
 } from "@ecmw/wire/pairing";
 
 import type { IdentityTables } from "../identity/tables.ts";
 
 import { defineDomain } from "../domain.ts";
+import { findCopyPart, storeCopyPart } from "./copies.ts";
 import {
     pairingDeclarations,
     pairingMigrations,
@@ -41,6 +44,25 @@ async function findPairing(
     return found;
 }
 
+/** It refuses an account that has none. */
+async function countDevices(
+    db: Kysely<Tables>,
+    account: Uint8Array,
+): Promise<number> {
+    const devices = await db
+        .selectFrom("devices")
+        .select("mailbox")
+        .where("account", "=", account)
+        .execute();
+    if (devices.length === 0)
+        throw new Refusal(
+            403,
+            "unregistered",
+            "This device is not registered yet. Try again in a moment.",
+        );
+    return devices.length;
+}
+
 function assertOpen(pairing: Pairing, now: number): void {
     if (pairing.ending) throw pairingRefusal(pairing.ending);
     if (pairing.expires_at <= now)
@@ -54,18 +76,8 @@ export const pairing = defineDomain<Tables>({
     tables: pairingDeclarations,
     start({ db, now, repeat, routes }) {
         routes.serve(openPairing, async ({ body, caller: { account } }) => {
-            const devices = await db
-                .selectFrom("devices")
-                .select("mailbox")
-                .where("account", "=", account)
-                .execute();
-            if (devices.length === 0)
-                throw new Refusal(
-                    403,
-                    "unregistered",
-                    "This device is not registered yet. Try again in a moment.",
-                );
-            if (devices.length >= MAX_DEVICES) throw pairingRefusal("full");
+            if ((await countDevices(db, account)) >= MAX_DEVICES)
+                throw pairingRefusal("full");
             const holder = await db
                 .selectFrom("pairings")
                 .select("account")
@@ -142,7 +154,30 @@ export const pairing = defineDomain<Tables>({
             await open.set({ message: null }).execute();
         });
 
+        const copies = db.$pickTables<keyof PairingTables>();
+        routes.serve(
+            writeCopy,
+            async ({ body, caller: { account }, params }) => {
+                await countDevices(db, account);
+                await storeCopyPart(
+                    copies,
+                    account,
+                    params.channel,
+                    body,
+                    now(),
+                );
+            },
+        );
+
+        routes.serve(readCopy, ({ params }) =>
+            findCopyPart(copies, params.channel, params.part),
+        );
+
         repeat(MINUTE, async () => {
+            await db
+                .deleteFrom("history_copies")
+                .where("expires_at", "<", now())
+                .execute();
             await db
                 .deleteFrom("pairings")
                 .where("expires_at", "<", now() - KEPT_AFTER_EXPIRY)

@@ -1,8 +1,15 @@
-import type { PairingEnding } from "@ecmw/wire/pairing";
+import type { CopyPart, PairingEnding } from "@ecmw/wire/pairing";
 
 import type { Migration, MigrationTools } from "../database/migrate.ts";
 
 export interface PairingTables {
+    history_copies: {
+        account: Uint8Array;
+        channel: string;
+        expires_at: number;
+        message: Uint8Array;
+        part: CopyPart;
+    };
     pairings: {
         account: Uint8Array;
         channel: string;
@@ -30,6 +37,20 @@ export const pairingDeclarations = {
             ending: "Why the pairing ended, so that the other device can say so.",
         },
     },
+    history_copies: {
+        holds: "The latest step of copying your chats to a newly paired device.",
+        deleted: "Within 15 minutes of that step, or with the account.",
+        columns: {
+            channel:
+                "A name that only the two devices can work out, by which they find each other.",
+            account:
+                "The identity whose devices these are, so that it has only a few copies at a time.",
+            part: "Whether it is the new device's request or the old device's answer.",
+            message:
+                "The request, or one page of messages or part of a file, encrypted.",
+            expires_at: "When it is deleted.",
+        },
+    },
 };
 
 export const pairingMigrations: Migration[] = [
@@ -52,6 +73,25 @@ export const pairingMigrations: Migration[] = [
             .unique()
             .on("pairings")
             .column("channel")
+            .execute();
+    },
+    async ({ createTable, db }: MigrationTools): Promise<void> => {
+        await createTable("history_copies")
+            .addColumn("channel", "text", (column) => column.primaryKey())
+            .addColumn("account", "bytea", (column) =>
+                column
+                    .notNull()
+                    .references("accounts.account")
+                    .onDelete("cascade"),
+            )
+            .addColumn("part", "text", (column) => column.notNull())
+            .addColumn("expires_at", "bigint", (column) => column.notNull())
+            .addColumn("message", "bytea", (column) => column.notNull())
+            .execute();
+        await db.schema
+            .createIndex("history_copies_by_account")
+            .on("history_copies")
+            .column("account")
             .execute();
     },
 ];

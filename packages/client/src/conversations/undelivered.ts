@@ -118,7 +118,10 @@ export function untrack(
 }
 
 /** Whether one of this person's own messages has yet to get past this device. */
-export function hasNeverLeft(tx: Transaction, message: Message): boolean {
+export function hasNeverLeft(
+    tx: Pick<Transaction, "peek">,
+    message: Message,
+): boolean {
     return (
         (message.state === "queued" || message.state === "failed") &&
         !tx.peek(undelivered, undeliveredKey(message))?.leftAt

@@ -9,8 +9,7 @@ import type { Sync } from "../core/sync/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
 import type { Directory, Enrolment } from "../identity/index.ts";
 import type { Settings } from "../settings/index.ts";
-import type { SealedChannel } from "./pairing/channel.ts";
-import type { HistoryTransfer } from "./pairing/historyTransfer.ts";
+import type { HistoryCopies } from "./copy/copies.ts";
 import type { PairingHost } from "./pairing/host.ts";
 
 import { fold } from "../conversations/index.ts";
@@ -23,8 +22,7 @@ import {
     readLabel,
     type Self,
 } from "../identity/index.ts";
-import { type TransferProgress } from "./pairing/historyTransfer.ts";
-import { enrolledTurn } from "./pairing/turns.ts";
+import { historyCopies } from "./copy/records.ts";
 
 export { MAX_DEVICES } from "@ecmw/wire/identity";
 
@@ -35,12 +33,6 @@ export interface Device extends OwnDevice {
     /** The name, with the start of the id if another device has the same one. */
     title: string;
 }
-
-/** The history that a newly paired device is getting. */
-export type HistoryImport =
-    | ({ step: "copying" } & TransferProgress)
-    | { step: "done" }
-    | { step: "failed"; reason: string };
 
 const newcomerSchema = z.object({
     id: z.string(),
@@ -67,10 +59,10 @@ const unconfirmed = defineCollection({
 });
 
 interface Deps {
+    copies: HistoryCopies;
     db: Database;
     directory: Directory;
     enrolment: Enrolment;
-    historyTransfer: HistoryTransfer;
     newPairing: () => PairingHost;
     notifier: Notifier;
     primitives: Primitives;
@@ -83,26 +75,23 @@ interface Deps {
 /** The account's devices: who they are, who is new, and the pairing of another. */
 export class Devices extends EventEmitter<{ change: [] }> {
     readonly #deps: Deps;
-    #historyImport: HistoryImport | null = null;
     #pairing: null | PairingHost = null;
 
     constructor(deps: Deps) {
         super();
         this.#deps = deps;
-        const { db, directory, enrolment, self, sync, tasks } = deps;
+        const { copies, db, directory, enrolment, self, sync, tasks } = deps;
         directory.onChange((tx, after, before) => {
             if (after.chatKey === self.chatKey)
                 this.#noteChanges(tx, after, before);
         });
+        copies.on("change", this.#changed);
+        copies.on("paired", (tx, id) => tx.delete(newcomers, id));
         enrolment.on("change", this.#changed);
         sync.on("change", this.#changed);
         db.watch(newcomers, this.#changed);
         db.watch(unconfirmed, this.#changed);
         tasks.onStop(() => this.#pairing?.cancel());
-    }
-
-    get historyImport(): HistoryImport | null {
-        return this.#historyImport;
     }
 
     /** This device first, then the others by age. */
@@ -152,41 +141,9 @@ export class Devices extends EventEmitter<{ change: [] }> {
     /** Makes a new code, and ends the pairing before it. */
     startPairing(): PairingHost {
         this.#pairing?.cancel();
-        this.#pairing = this.#deps
-            .newPairing()
-            .on("change", this.#changed)
-            .on("paired", (id) =>
-                this.#deps.tasks.run(() => this.acknowledge([id])),
-            );
+        this.#pairing = this.#deps.newPairing().on("change", this.#changed);
         this.#changed();
         return this.#pairing;
-    }
-
-    /** The last part of a pairing, on the new device. */
-    receiveHistory(sealed: SealedChannel): void {
-        const { enrolment, historyTransfer, self, tasks } = this.#deps;
-        const show = (state: HistoryImport): void => {
-            this.#historyImport = state;
-            this.#changed();
-        };
-        const receive = async (): Promise<void> => {
-            await sealed.channel.waitFor(
-                () => enrolment.state !== "pending" || null,
-            );
-            await sealed.send(enrolledTurn, { deviceId: self.device.id });
-            await historyTransfer.receive(sealed, (progress) =>
-                show({ step: "copying", ...progress }),
-            );
-        };
-        tasks.onStop(() => sealed.channel.end("cancelled"));
-        show({ step: "copying", copied: 0, total: 0 });
-        receive().then(
-            () => show({ step: "done" }),
-            (error: unknown) => {
-                sealed.channel.end("cancelled");
-                show({ step: "failed", reason: (error as Error).message });
-            },
-        );
     }
 
     readonly #changed = (): void => void this.emit("change");
@@ -200,7 +157,8 @@ export class Devices extends EventEmitter<{ change: [] }> {
         const has = (list: KnownList, id: string): boolean =>
             list.devices.some((device) => device.id === id);
         if (!before) {
-            if (this.#historyImport) return;
+            const isPaired = tx.all(historyCopies).length > 0;
+            if (isPaired) return;
             for (const { id } of after.devices)
                 if (id !== self.device.id && id !== self.replacesDevice)
                     tx.put(unconfirmed, { id });

@@ -1,5 +1,5 @@
+export * from "./copy/copies.ts";
 export * from "./devices.ts";
 export * from "./installation.ts";
 export * from "./pairing/guest.ts";
-export * from "./pairing/historyTransfer.ts";
 export * from "./pairing/host.ts";

@@ -27,6 +27,8 @@ const OPENING_BYTES = 2 * KEY_BYTES;
 
 /** What both devices hold once the keys are agreed. */
 export interface PairingSession {
+    /** Both devices store it until the history has been copied. It opens no turn, and so not the phrase. */
+    copySecret: Uint8Array;
     /** Six digits, equal on both screens only if nobody stands between them. */
     digits: string;
     open: (turn: number, box: Uint8Array) => null | Uint8Array;
@@ -58,7 +60,7 @@ function commitTo(primitives: Primitives, opening: Uint8Array): Uint8Array {
 function turnsUnder(
     primitives: Primitives,
     key: Uint8Array,
-): Omit<PairingSession, "digits"> {
+): Pick<PairingSession, "open" | "seal"> {
     const context = (turn: number): Uint8Array =>
         labelled("pairing turn", uint32(turn));
     return {
@@ -75,7 +77,7 @@ function turnsUnder(
 function turnsUnderCode(
     primitives: Primitives,
     { commitment, secret }: PairingCode,
-): Omit<PairingSession, "digits"> {
+): Pick<PairingSession, "open" | "seal"> {
     return turnsUnder(
         primitives,
         digest(primitives, "pairing code key", secret, commitment),
@@ -111,6 +113,7 @@ function agree(
         session: {
             digits: String(number % 1_000_000).padStart(6, "0"),
             ...turnsUnder(primitives, next()),
+            copySecret: next(),
         },
     };
 }

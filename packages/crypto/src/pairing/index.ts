@@ -1,2 +1,3 @@
 export * from "./code.ts";
+export * from "./copy.ts";
 export * from "./exchange.ts";

@@ -12,7 +12,6 @@ export const approvePairing = command(
 );
 
 /** An approved pairing goes on in the background, so that the history still arrives. */
-export const leavePairing = clientCommand(({ client }) => {
-    const pairing = client.account?.devices.pairing;
-    if (!pairing?.isApproved) pairing?.cancel();
-});
+export const leavePairing = clientCommand(({ client }) =>
+    client.account?.devices.pairing?.cancel(),
+);

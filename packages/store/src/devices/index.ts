@@ -2,9 +2,9 @@ export * from "./commands.ts";
 export * from "./selectors.ts";
 export {
     type Device,
+    type HistoryCopy,
     type HostState,
     MAX_DEVICES,
     type PairingGuest,
-    type TransferProgress,
 } from "@ecmw/client/devices";
 export { StillListedError } from "@ecmw/client/identity";

@@ -2,11 +2,14 @@ import type { Mirror } from "../shared/command.ts";
 
 import { devicesSlice } from "./slice.ts";
 
-export const mirrorDevices: Mirror = ({ devices, sync }, dispatch) => {
+export const mirrorDevices: Mirror = (
+    { devices, historyCopies, sync },
+    dispatch,
+) => {
     function publish(): void {
         dispatch(
             devicesSlice.actions.changed({
-                historyImport: devices.historyImport,
+                copies: historyCopies.all,
                 list: devices.list,
                 newcomers: devices.newcomers,
                 pairing:

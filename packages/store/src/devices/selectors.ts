@@ -4,7 +4,7 @@ import type { DevicesState } from "./slice.ts";
 
 const COPY_MINUTES = 30;
 
-/** A lock would abort a history transfer for good, so auto-lock waits longer during one. */
+/** A lock pauses a copy of the history, so auto-lock waits longer during one. */
 export function selectAutoLockMinutes({
     devices,
     settings,
@@ -12,8 +12,6 @@ export function selectAutoLockMinutes({
     devices: DevicesState;
     settings: SettingValues;
 }): number {
-    const isCopying =
-        devices.pairing.step === "history" ||
-        devices.historyImport?.step === "copying";
+    const isCopying = devices.copies.some(({ step }) => step === "copying");
     return Math.max(settings.autoLockMinutes, isCopying ? COPY_MINUTES : 0);
 }

@@ -3,13 +3,13 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { SyncProblem } from "@ecmw/client/core/sync";
 import type {
     Device,
-    HistoryImport,
+    HistoryCopy,
     HostState,
     Newcomer,
 } from "@ecmw/client/devices";
 
 export interface DevicesState {
-    historyImport: HistoryImport | null;
+    copies: HistoryCopy[];
     list: Device[];
     newcomers: Newcomer[];
     /** The latest pairing that this device started. */
@@ -18,7 +18,7 @@ export interface DevicesState {
 }
 
 const initialState: DevicesState = {
-    historyImport: null,
+    copies: [],
     list: [],
     newcomers: [],
     pairing: { step: "opening" },

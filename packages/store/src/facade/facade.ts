@@ -70,6 +70,7 @@ const ACCOUNT_METHODS = {
     edits: { save: true },
     enrolment: { remove: true, rename: true },
     files: { read: true, send: true },
+    historyCopies: { stop: true },
     mutes: { set: true },
     retractions: { deleteForEveryone: true },
     settings: { update: true },

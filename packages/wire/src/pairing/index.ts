@@ -90,3 +90,30 @@ export const endPairing = defineRoute({
     perMinute: 60,
     params: channelSchema.extend({ ending: endingSchema }),
 });
+
+const copyPartSchema = z.enum(["request", "page"]);
+export type CopyPart = z.infer<typeof copyPartSchema>;
+
+/** Replaces what the channel of a history copy holds: the new device's request, or the old device's page. */
+export const writeCopy = defineRoute({
+    auth: "identity",
+    method: "PUT",
+    path: "/devices/copy/:channel",
+    maxBodyBytes: MAX_PAIRING_MESSAGE_BYTES + 1024,
+    perMinute: 1200,
+    params: channelSchema,
+    body: z.object({ part: copyPartSchema, message: messageSchema }),
+});
+
+export const readCopy = defineRoute({
+    auth: "none",
+    method: "GET",
+    path: "/devices/copy/:channel",
+    perMinute: 3600,
+    params: channelSchema.extend({ part: copyPartSchema }),
+    /** The message is given only if it is the part that was asked for. */
+    reply: z.object({
+        holds: copyPartSchema.nullable(),
+        message: messageSchema.nullable(),
+    }),
+});

@@ -2,27 +2,24 @@ import { type ReactNode, useState } from "react";
 
 import { useAppSelector } from "@ecmw/store";
 
-import { Notice, Sheet, Text } from "../../components";
+import { Sheet } from "../../components";
 import { HistoryProgress } from "./HistoryProgress";
 
-/** Shows the history transfer on a newly paired device. Closing it does not stop the transfer, and a failure reopens it. */
+/** Shows the history arriving on a newly paired device. Once it is closed or the copy pauses, the Chats list takes over. */
 export function HistoryImportSheet(): ReactNode {
-    const state = useAppSelector(({ devices }) => devices.historyImport);
-    const [closedAt, setClosedAt] = useState<string>();
-    if (!state || state.step === "done" || state.step === closedAt) return null;
-    const close = (): void => setClosedAt(state.step);
-
-    return state.step === "copying" ? (
-        <Sheet onClose={close} title="Bringing your chats across" visible>
-            <HistoryProgress {...state} />
-        </Sheet>
-    ) : (
-        <Sheet onClose={close} title="Some history is missing" visible>
-            <Text color="secondary">
-                This device is paired and gets new messages. Older ones that did
-                not come across are still on your other device.
-            </Text>
-            <Notice message={state.reason} tone="warning" />
+    const copy = useAppSelector(({ devices }) =>
+        devices.copies.find(({ direction }) => direction === "in"),
+    );
+    const [isClosed, setIsClosed] = useState(false);
+    if (copy?.step === "waiting" && !isClosed) setIsClosed(true);
+    if (isClosed || copy?.step !== "copying") return null;
+    return (
+        <Sheet
+            onClose={() => setIsClosed(true)}
+            title="Bringing your chats across"
+            visible
+        >
+            <HistoryProgress copy={copy} />
         </Sheet>
     );
 }

@@ -1,18 +1,14 @@
 import type { ReactNode } from "react";
 
-import type { TransferProgress } from "@ecmw/store/devices";
+import type { HistoryCopy } from "@ecmw/store/devices";
 
-import { LoadingState } from "../../components";
+import { LoadingState, Notice } from "../../components";
+import { describeCopy, shareCopied } from "./wording";
 
-export function HistoryProgress({
-    copied,
-    total,
-}: TransferProgress): ReactNode {
-    const progress = copied / Math.max(total, 1);
-    return (
-        <LoadingState
-            label={`${Math.floor(progress * 100)}% of your messages and files copied. Keep the app open on both devices.`}
-            progress={progress}
-        />
+export function HistoryProgress({ copy }: { copy: HistoryCopy }): ReactNode {
+    return copy.step === "copying" ? (
+        <LoadingState label={describeCopy(copy)} progress={shareCopied(copy)} />
+    ) : (
+        <Notice message={describeCopy(copy)} tone="warning" />
     );
 }

@@ -11,7 +11,14 @@ import { describePaired } from "./wording";
 export function NewDeviceSheet(): ReactNode {
     const { devices } = useAccount();
     const navigation = useAppNavigation();
-    const { newcomers, pairing } = useAppSelector((state) => state.devices);
+    const { newcomers: all, pairing } = useAppSelector(
+        (state) => state.devices,
+    );
+    // A device that this one is pairing joins the list before the pairing learns its id.
+    const newcomers = all.filter(
+        ({ name }) =>
+            pairing.step !== "approved" || name !== pairing.deviceName,
+    );
     const dismiss = useAsyncCallback(() =>
         devices.acknowledge(newcomers.map(({ id }) => id)),
     );
@@ -32,8 +39,7 @@ export function NewDeviceSheet(): ReactNode {
             }
             onClose={dismiss.run}
             title="A new device joined your account"
-            // A device that this one is pairing joins the list before the pairing learns its id.
-            visible={newcomers.length > 0 && pairing.step !== "approved"}
+            visible={newcomers.length > 0}
         >
             <Section>
                 {newcomers.map((device) => (

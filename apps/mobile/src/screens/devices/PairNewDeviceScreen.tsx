@@ -83,7 +83,7 @@ function PairingStepContent({ pairing }: { pairing: HostState }): ReactNode {
                 />
             );
         case "history":
-            return <HistoryProgress {...pairing} />;
+            return <HistoryProgress copy={pairing.copy} />;
         case "done":
             return (
                 <EmptyState
@@ -102,7 +102,7 @@ function PairingStepContent({ pairing }: { pairing: HostState }): ReactNode {
                     />
                     {pairing.approved && (
                         <Notice
-                            message="You had approved it, so the new device may hold your account without all of its history. Check Paired devices."
+                            message="You had approved it, so the new device may hold your account. Check Paired devices. Any copy of your chats that still waits shows above the Chats list."
                             tone="warning"
                         />
                     )}

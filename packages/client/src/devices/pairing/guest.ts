@@ -34,13 +34,13 @@ interface Deps {
     setUp: (
         passcode: string,
         recovery: RecoveryPhrase,
-        sealed: SealedChannel,
+        copySecret: Uint8Array,
     ) => Promise<void>;
 }
 
 /** One pairing, on the new device. It starts by itself, and throws at once on a mistyped code. */
 export class PairingGuest extends EventEmitter<{ change: [] }> {
-    #approval: null | { mnemonic: Mnemonic; sealed: SealedChannel } = null;
+    #approval: null | { copySecret: Uint8Array; mnemonic: Mnemonic } = null;
     readonly #deps: Deps;
     #isSettingUp = false;
     readonly #channel: PairingChannel;
@@ -74,17 +74,17 @@ export class PairingGuest extends EventEmitter<{ change: [] }> {
         this.#approval = null;
     }
 
-    /** Puts the approved account on this device. Its history then arrives through `account.devices`. */
+    /** Puts the approved account on this device. Its history then arrives through `account.historyCopies`. */
     async setUp(passcode: string): Promise<void> {
         if (!this.#approval)
             throw new InputError("The other device has not approved this one.");
-        const { mnemonic, sealed } = this.#approval;
+        const { copySecret, mnemonic } = this.#approval;
         this.#isSettingUp = true;
         try {
             await this.#deps.setUp(
                 passcode,
                 { phrase: phraseOf(mnemonic), passphrase: mnemonic.passphrase },
-                sealed,
+                copySecret,
             );
         } catch (error) {
             this.#isSettingUp = false;
@@ -92,6 +92,7 @@ export class PairingGuest extends EventEmitter<{ change: [] }> {
         }
         mnemonic.entropy.fill(0);
         this.#approval = null;
+        this.#channel.end("finished");
     }
 
     async #run(request: PairingRequest): Promise<void> {
@@ -105,7 +106,7 @@ export class PairingGuest extends EventEmitter<{ change: [] }> {
         });
         this.#show({ step: "compare", digits: session.digits });
         const { mnemonic } = await sealed.receive(seedTurn);
-        this.#approval = { mnemonic, sealed };
+        this.#approval = { copySecret: session.copySecret, mnemonic };
         this.#show({ step: "approved" });
     }
 

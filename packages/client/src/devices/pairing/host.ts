@@ -8,22 +8,22 @@ import {
     formatPairingCode,
     offerPairing,
     type PairingOffer,
+    type PairingSession,
 } from "@ecmw/crypto/pairing";
+import { isRefusal } from "@ecmw/wire";
 import { MAX_DEVICES } from "@ecmw/wire/identity";
 import { openPairing, PAIRING_CODE_LIFETIME } from "@ecmw/wire/pairing";
 
 import type { Clock } from "../../core/platform.ts";
-import type { Sync } from "../../core/sync/index.ts";
 import type { Http } from "../../core/transport/index.ts";
 import type { Vault } from "../../core/vault/index.ts";
-import type { Directory, Enrolment } from "../../identity/index.ts";
-import type { HistoryTransfer } from "./historyTransfer.ts";
+import type { Enrolment } from "../../identity/index.ts";
+import type { HistoryCopies, HistoryCopy } from "../copy/copies.ts";
 
 import { InputError } from "../../core/errors.ts";
 import { cleanName } from "../../core/names.ts";
 import { PairingChannel, SealedChannel } from "./channel.ts";
-import { type TransferProgress } from "./historyTransfer.ts";
-import { enrolledTurn, introductionTurn, seedTurn } from "./turns.ts";
+import { introductionTurn, seedTurn } from "./turns.ts";
 
 export type HostState =
     | { step: "opening" }
@@ -31,32 +31,30 @@ export type HostState =
     | { step: "code"; code: string; expiresAt: number }
     | { step: "compare"; deviceName: string; digits: string }
     | { step: "approved"; deviceName: string }
-    | ({ step: "history"; deviceName: string } & TransferProgress)
+    | { step: "history"; copy: HistoryCopy }
     | { step: "done"; deviceName: string }
     /** `approved`: the new device may hold the account, though not all of the history. */
     | { step: "failed"; approved: boolean; reason: string };
 
+const NAMELESS = "New device";
+
 interface Deps {
     clock: Clock;
-    directory: Directory;
     enrolment: Enrolment;
-    historyTransfer: HistoryTransfer;
+    historyCopies: HistoryCopies;
     http: Http;
-    ownKey: string;
     primitives: Primitives;
-    sync: Sync;
     vault: Pick<Vault, "withSeed">;
 }
 
 /** One pairing, on the device that has the account. It starts by itself. */
-export class PairingHost extends EventEmitter<{
-    change: [];
-    paired: [deviceId: string];
-}> {
+export class PairingHost extends EventEmitter<{ change: [] }> {
+    #copyId: null | string = null;
     readonly #deps: Deps;
     /** Set at approval, and wiped once sent. */
     #mnemonic: Mnemonic | null = null;
     readonly #channel: PairingChannel;
+    #session: null | PairingSession = null;
     #state: HostState = { step: "opening" };
 
     constructor(deps: Deps) {
@@ -67,7 +65,7 @@ export class PairingHost extends EventEmitter<{
         this.#channel = new PairingChannel(deps.http, deps.clock, name);
         this.#run(offer, name)
             .catch((error: unknown) => {
-                this.cancel();
+                this.#channel.end("cancelled");
                 const { message } = error as Error;
                 this.#show({
                     step: "failed",
@@ -82,32 +80,60 @@ export class PairingHost extends EventEmitter<{
         return this.#mnemonic !== null;
     }
 
+    /** Once the new device is set up, this follows the copy of the history, whose changes `HistoryCopies` announces. */
     get state(): HostState {
-        return this.#state;
+        const copy = this.#copy();
+        if (!copy && this.#state.step === "approved")
+            return {
+                step: "failed",
+                approved: true,
+                reason: "The copy was stopped.",
+            };
+        if (!copy || copy.step === "offered") return this.#state;
+        return copy.step === "done"
+            ? { step: "done", deviceName: copy.deviceName ?? NAMELESS }
+            : { step: "history", copy };
     }
 
     /** Call it once the person has seen the same digits on both screens. Nothing is sent before. */
     async approve(passcode: string): Promise<void> {
-        await this.#deps.vault.withSeed(passcode, ({ mnemonic }) => {
-            const state = this.#state;
-            if (state.step !== "compare")
+        const { historyCopies, vault } = this.#deps;
+        await vault.withSeed(passcode, async ({ mnemonic }) => {
+            const [session, state] = [this.#session, this.#state];
+            if (!session || state.step !== "compare")
                 throw new InputError("No device is waiting for approval.");
-            this.#mnemonic = {
+            const { deviceName } = state;
+            // Stored before the phrase leaves, so that no lock or restart comes between the two.
+            const id = await historyCopies.begin(
+                "out",
+                session.copySecret,
+                deviceName,
+            );
+            if (this.#state.step === "failed") return historyCopies.stop(id);
+            this.#copyId = id;
+            this.#mnemonic ??= {
                 ...mnemonic,
                 entropy: Uint8Array.from(mnemonic.entropy),
             };
-            this.#show({ step: "approved", deviceName: state.deviceName });
+            this.#show({ step: "approved", deviceName });
         });
     }
 
+    /** An approved pairing goes on, also while the app is locked. */
     cancel(): void {
-        this.#channel.end("cancelled");
+        if (!this.isApproved) this.#channel.end("cancelled");
+    }
+
+    #copy(): HistoryCopy | undefined {
+        return this.#deps.historyCopies.all.find(
+            ({ id }) => id === this.#copyId,
+        );
     }
 
     async #exchangeKeys(
         offer: PairingOffer,
         name: string,
-    ): Promise<{ digits: string; sealed: SealedChannel }> {
+    ): Promise<PairingSession> {
         const { clock, http, primitives } = this.#deps;
         const channel = this.#channel;
         const expiresAt = clock.monotonic() + PAIRING_CODE_LIFETIME;
@@ -122,43 +148,44 @@ export class PairingHost extends EventEmitter<{
         );
         if (!answer) throw channel.end("mismatch");
         await channel.send(answer.reveal);
-        return {
-            digits: answer.session.digits,
-            sealed: new SealedChannel(channel, answer.session),
-        };
+        return answer.session;
     }
 
     async #run(offer: PairingOffer, name: string): Promise<void> {
-        const { directory, enrolment, historyTransfer, ownKey, sync } =
-            this.#deps;
         const channel = this.#channel;
-        const { digits, sealed } = await this.#exchangeKeys(offer, name);
+        const session = (this.#session = await this.#exchangeKeys(offer, name));
+        const sealed = new SealedChannel(channel, session);
         const deviceName =
             cleanName((await sealed.receive(introductionTurn)).deviceName) ||
-            "New device";
-        this.#show({ step: "compare", deviceName, digits });
+            NAMELESS;
+        this.#show({ step: "compare", deviceName, digits: session.digits });
 
+        try {
+            await this.#handOver(sealed);
+        } catch (error) {
+            if (isRefusal(error, "pairing_finished")) return;
+            // After any other failure the new device may hold the phrase, and still ask for the history.
+            const isOff = ["pairing_cancelled", "pairing_full"].some((code) =>
+                isRefusal(error, code),
+            );
+            if (isOff && this.#copyId)
+                await this.#deps.historyCopies.stop(this.#copyId);
+            throw error;
+        }
+    }
+
+    /** Sends the phrase once the person has approved, and listens for a cancellation until the new device is set up. */
+    async #handOver(sealed: SealedChannel): Promise<void> {
+        const channel = this.#channel;
         const mnemonic = await channel.waitFor(() => this.#mnemonic);
-        if (enrolment.devices.length >= MAX_DEVICES) {
+        if (this.#deps.enrolment.devices.length >= MAX_DEVICES) {
             mnemonic.entropy.fill(0);
             this.#mnemonic = null;
             throw channel.end("full");
         }
         await sealed.send(seedTurn, { mnemonic });
         mnemonic.entropy.fill(0);
-
-        // Counted while the other person chooses a passcode.
-        const total = await historyTransfer.count();
-        const { deviceId } = await sealed.receive(enrolledTurn);
-        // From here on our own messages go to the new device too, so the copy leaves no gap.
-        await channel.withRetries(() => directory.fetch(ownKey));
-        this.emit("paired", deviceId);
-        await channel.withRetries(() => sync.now());
-        await historyTransfer.send(sealed, total, (progress) =>
-            this.#show({ step: "history", deviceName, ...progress }),
-        );
-        channel.end("finished");
-        this.#show({ step: "done", deviceName });
+        await channel.waitFor(() => this.#copy()?.step !== "offered" || null);
     }
 
     #show(state: HostState): void {

@@ -1,0 +1,91 @@
+import type { Conversation, History, Message } from "../conversations/index.ts";
+import type { Transaction } from "../core/database/index.ts";
+import type { Clock } from "../core/platform.ts";
+import type { HistoryRecord } from "./historyRecords.ts";
+
+import { profiles } from "../contacts/index.ts";
+import {
+    conversations,
+    messageKey,
+    messages,
+    saveFilePart,
+} from "../conversations/index.ts";
+import { pacer } from "../core/tasks/index.ts";
+import { fromVersioned } from "./historyRecords.ts";
+
+/** Whether its conversation was deleted here, with everything up to this message. */
+function isCleared(
+    tx: Transaction,
+    { clock, conversationId }: Message,
+): boolean {
+    const conversation = tx.peek(conversations, conversationId);
+    return conversation?.hidden === true && clock <= conversation.clock;
+}
+
+interface Deps {
+    clock: Clock;
+    history: History;
+}
+
+/** Merges exported records into the history. What is already here, or was deleted here, stays as it is. */
+export class HistoryImporter {
+    readonly #deps: Deps;
+
+    constructor(deps: Deps) {
+        this.#deps = deps;
+    }
+
+    /** Resolves to the number of messages that were new. It throws `NewerFormatError` for a later release's records. */
+    async merge(tx: Transaction, records: HistoryRecord[]): Promise<number> {
+        const { clock, history } = this.#deps;
+        const yieldToUi = pacer(clock);
+        const opened = records.map((record) =>
+            record.type === "message"
+                ? {
+                      ...record,
+                      message: fromVersioned(messages, record.message),
+                  }
+                : record,
+        );
+        await tx.load(
+            messages,
+            opened.flatMap((record) =>
+                record.type === "message" ? messageKey(record.message) : [],
+            ),
+        );
+        let added = 0;
+        for (const record of opened) {
+            if (record.type === "conversation") {
+                this.#mergeConversation(
+                    tx,
+                    fromVersioned(conversations, record.conversation),
+                );
+                const profile =
+                    record.profile && fromVersioned(profiles, record.profile);
+                if (profile && !tx.peek(profiles, profile.publicKey))
+                    tx.put(profiles, profile);
+            } else if (record.type === "part") {
+                await saveFilePart(tx, record, record.index, record.blob);
+            } else if (!isCleared(tx, record.message)) {
+                const { message, read } = record;
+                added += Number(await history.add(tx, message, { read }));
+            }
+            await yieldToUi();
+        }
+        return added;
+    }
+
+    /** Every contact gets an empty chat on a new device, so one that was deleted has to be hidden again. */
+    #mergeConversation(
+        tx: Transaction,
+        { clock, createdAt, hidden, id }: Conversation,
+    ): void {
+        const own = this.#deps.history.ensureConversation(tx, id);
+        if (own.last) return;
+        tx.put(conversations, {
+            ...own,
+            createdAt: Math.min(own.createdAt, createdAt),
+            ...(hidden && { clock: Math.max(own.clock, clock), hidden }),
+        });
+    }
+}

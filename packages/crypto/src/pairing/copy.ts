@@ -1,0 +1,42 @@
+import type { Primitives } from "../primitives/types.ts";
+
+import { openBox, sealBox } from "../box.ts";
+import { toHex } from "../bytes.ts";
+import { derive, labelled } from "../label.ts";
+import { pad, unpad } from "../padding.ts";
+
+/** What protects the copy of the history that follows a pairing. */
+export interface CopyKeys {
+    /** Its name on the server. */
+    channel: string;
+    open: (part: string, box: Uint8Array) => null | Uint8Array;
+    /** Shows that a device which holds the secret says this. */
+    prove: (event: string, deviceId: string) => Uint8Array;
+    /** Each part is bound to its name, so neither device takes its own for the other's. */
+    seal: (part: string, plaintext: Uint8Array) => Uint8Array;
+}
+
+export function copyKeys(primitives: Primitives, secret: Uint8Array): CopyKeys {
+    const key = derive(primitives, secret, "copy key");
+    return {
+        channel: toHex(derive(primitives, secret, "copy channel").slice(0, 16)),
+        open(part, box) {
+            const padded = openBox(
+                primitives,
+                key,
+                box,
+                labelled("copy part", part),
+            );
+            return padded && unpad(padded);
+        },
+        prove: (event, deviceId) =>
+            derive(primitives, secret, "copy notice", event, deviceId),
+        seal: (part, plaintext) =>
+            sealBox(
+                primitives,
+                key,
+                pad(plaintext),
+                labelled("copy part", part),
+            ),
+    };
+}
