@@ -6,3 +6,4 @@ export * from "./registerOnce.ts";
 export * from "./route.ts";
 export * from "./socket.ts";
 export * from "./time.ts";
+export * from "./tokenBucket.ts";

@@ -113,6 +113,15 @@ const AS_A_STRANGER = {
         using theirs = await BareSocket.signIn(url, victim);
         expect((await theirs.take("message"))[0].id).toBe(mail[0].id);
     },
+    async listen(socket) {
+        const [victim] = await enrolBare(url);
+        const mail = mailFor(victim, 10);
+        using theirs = await BareSocket.signIn(url, victim);
+        await socket.send({ type: "listen" });
+        await socket.ask(mail);
+        expect((await theirs.take("message"))[0].ciphertext).toHaveLength(10);
+        expect(await socket.take("message", 0)).toEqual([]);
+    },
     async ping(socket) {
         await socket.send({ type: "ping" });
         expect(await socket.take("pong")).toEqual([{ type: "pong" }]);

@@ -3,30 +3,7 @@ import type { onRequestHookHandler } from "fastify";
 import ipaddr from "ipaddr.js";
 import { LRUCache } from "lru-cache";
 
-import { type Clock, MINUTE, Refusal } from "@ecmw/wire";
-
-/** Holds a minute's allowance, and fills evenly. */
-export class TokenBucket {
-    #filledAt: number;
-    readonly #perMinute: number;
-    #tokens: number;
-
-    /** `now` is monotonic time, here and in `take`. */
-    constructor(perMinute: number, now: number) {
-        this.#filledAt = now;
-        this.#perMinute = perMinute;
-        this.#tokens = perMinute;
-    }
-
-    take(count: number, now: number): boolean {
-        const refill = ((now - this.#filledAt) * this.#perMinute) / MINUTE;
-        this.#tokens = Math.min(this.#perMinute, this.#tokens + refill);
-        this.#filledAt = now;
-        if (this.#tokens < count) return false;
-        this.#tokens -= count;
-        return true;
-    }
-}
+import { type Clock, MINUTE, Refusal, TokenBucket } from "@ecmw/wire";
 
 /** One IPv6 subscriber has a whole /64, so that counts as one address. */
 export function networkOf(ip: string): string {

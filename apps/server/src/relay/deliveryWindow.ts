@@ -7,9 +7,9 @@ import {
 
 import type { Connection } from "../socket/connection.ts";
 import type { EnvelopeRef } from "./statements.ts";
-import type { EnvelopeRow } from "./tables.ts";
 
-/** More than strangers can store, so that their mail alone never fills the window. */
+import { type EnvelopeRow, Lane } from "./tables.ts";
+
 const WINDOW_BYTES = 4 * 1024 * 1024;
 
 interface SentEnvelope extends EnvelopeRef {
@@ -25,6 +25,10 @@ export class DeliveryWindow {
     /** Its own sends that wait for a commit. */
     pendingSends = 0;
     #bytes = 0;
+    #hasCaughtUp = false;
+    #isListening = false;
+    /** A listener has to try each envelope against all its keys, so strangers get only so many. */
+    #strangersAnnounced = 0;
     /** Sent to the device and still stored, in order. */
     #sent: SentEnvelope[] = [];
 
@@ -60,6 +64,12 @@ export class DeliveryWindow {
         this.#bytes = this.#sent.reduce((sum, { bytes }) => sum + bytes, 0);
     }
 
+    /** The device will confirm nothing, so what it was sent must not hold up what follows. */
+    listen(): void {
+        this.#isListening = true;
+        this.#keepOnlyCursor();
+    }
+
     /** Passes on an envelope that was just stored, if it is the next one and there is room. */
     offer(row: EnvelopeRow): void {
         if (row.seq <= this.cursor) this.rewind();
@@ -68,7 +78,16 @@ export class DeliveryWindow {
         else this.push(row);
     }
 
-    push({ ciphertext, from_key: fromKey, id, kind, seq }: EnvelopeRow): void {
+    push({
+        ciphertext,
+        from_key: fromKey,
+        id,
+        kind,
+        lane,
+        seq,
+    }: EnvelopeRow): void {
+        const name = envelopeKinds[kind];
+        const withoutPass = lane !== Lane.contact;
         const bytes = ciphertext.length;
         this.#bytes += bytes;
         this.#sent.push({
@@ -78,23 +97,38 @@ export class DeliveryWindow {
             mailbox: this.connection.mailbox,
             seq,
         });
-        const name = envelopeKinds[kind];
+        if (this.#isListening) {
+            this.#keepOnlyCursor();
+            if (name !== "message") return;
+            if (withoutPass && this.#strangersAnnounced++ >= RELAY_WINDOW)
+                return;
+        }
+        const mail = {
+            id,
+            fromKey,
+            ciphertext: this.#isListening ? new Uint8Array() : ciphertext,
+            ...(withoutPass && { withoutPass }),
+        };
         this.connection.send<DeliverFrame | MessageFrame>(
             name === "receipt"
-                ? { type: "deliver", id, fromKey, ciphertext }
-                : {
-                      type: "message",
-                      id,
-                      fromKey,
-                      ciphertext,
-                      handshake: name === "handshake",
-                  },
+                ? { type: "deliver", ...mail }
+                : { type: "message", ...mail, handshake: name === "handshake" },
         );
+    }
+
+    /** A read found no more mail. The device is told the first time. */
+    reachedEnd(): void {
+        if (!this.#hasCaughtUp) this.connection.send({ type: "caught_up" });
+        this.#hasCaughtUp = true;
     }
 
     /** For when a sweep or the device's earlier socket deleted held mail, whose places may be in use again. */
     rewind(): void {
         this.forget(this.#sent);
         this.behind = true;
+    }
+
+    #keepOnlyCursor(): void {
+        this.forget(this.#sent.slice(0, -1));
     }
 }

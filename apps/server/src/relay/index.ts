@@ -1,6 +1,6 @@
 import { toHex } from "@ecmw/crypto";
 import { dayOf, HOUR } from "@ecmw/wire";
-import { confirmFrame, sendFrame } from "@ecmw/wire/relay";
+import { confirmFrame, listenFrame, sendFrame } from "@ecmw/wire/relay";
 
 import { defineDomain } from "../domain.ts";
 import { deleteExpired, mailboxesWithExpiredMail } from "./mailboxes.ts";
@@ -31,6 +31,7 @@ export const relay = defineDomain<RelayTables>({
         sockets.onFrame(confirmFrame, (connection, { ids }) =>
             mail.confirm(connection, ids),
         );
+        sockets.onFrame(listenFrame, (connection) => mail.listen(connection));
         repeat(HOUR, async () => {
             const today = dayOf(now());
             for (const mailbox of await mailboxesWithExpiredMail(db, today))

@@ -127,6 +127,11 @@ export class Relay {
         this.#windows.delete(connection.mailboxId);
     }
 
+    listen(connection: Connection): void {
+        this.#windows.get(connection.mailboxId)?.listen();
+        this.resume(connection);
+    }
+
     resume(connection: Connection): void {
         const window = this.#windows.get(connection.mailboxId);
         if (window) this.#follow(window);
@@ -163,6 +168,7 @@ export class Relay {
             );
             for (const row of rows) window.push(row);
             if (rows.length === limit) window.behind = true;
+            else window.reachedEnd();
             this.#follow(window);
         } catch (error) {
             connection.fail("mailbox", error);

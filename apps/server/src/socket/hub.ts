@@ -19,12 +19,12 @@ import {
     SOCKET_LABEL,
     SocketClose,
     socketTranscript,
+    TokenBucket,
     tryDecode,
 } from "@ecmw/wire";
 
 import type { IsOwnOrigin } from "../http/ownOrigins.ts";
 
-import { TokenBucket } from "../http/rateLimiter.ts";
 import { logFault } from "../log.ts";
 import { primitives, type RandomBytes } from "../primitives.ts";
 import { BoundedSocket, MAX_AUTH_BYTES, newBacklogs } from "./boundedSocket.ts";

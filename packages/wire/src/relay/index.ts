@@ -38,16 +38,31 @@ export const refuseFrame = z.object({
 });
 export type RefuseFrame = z.infer<typeof refuseFrame>;
 
+const forwarded = {
+    ...sealed,
+    /** Set on mail that counted against the strangers' quotas. */
+    withoutPass: z.boolean().optional(),
+};
+
 export const messageFrame = z.object({
     type: z.literal("message"),
-    ...sealed,
+    ...forwarded,
     handshake: z.boolean(),
 });
 export type MessageFrame = z.infer<typeof messageFrame>;
 
 /** A peer's encrypted receipt. */
-export const deliverFrame = z.object({ type: z.literal("deliver"), ...sealed });
+export const deliverFrame = z.object({
+    type: z.literal("deliver"),
+    ...forwarded,
+});
 export type DeliverFrame = z.infer<typeof deliverFrame>;
+
+/** Follows the last of the mail that was waiting when the socket opened. */
+export const caughtUpFrame = z.object({ type: z.literal("caught_up") });
+
+/** From a locked app, which confirms nothing: the server then announces all mail, without its ciphertext. */
+export const listenFrame = z.object({ type: z.literal("listen") });
 
 /** Sent after the recipient's durable write. The server then deletes the envelopes. */
 export const confirmFrame = z.object({

@@ -22,7 +22,7 @@ export function startDoorbell(
     keys: DoorbellKeys,
 ): Socket {
     const socket = new Socket(platform, serverUrl, keys);
-    const heard = new LRUCache<string, true>({ max: 2 * RELAY_WINDOW });
+    const heard = new LRUCache<string, true>({ max: 8 * RELAY_WINDOW });
     socket.onFrame(messageFrame, ({ fromKey, handshake, id }) => {
         if (handshake || heard.has(id)) return;
         heard.set(id, true);
@@ -34,6 +34,7 @@ export function startDoorbell(
         )
             gateway.notify(toHex(keys.mailbox));
     });
+    socket.on("ready", () => socket.send({ type: "listen" }));
     socket.check();
     return socket;
 }
