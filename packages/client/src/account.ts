@@ -1,4 +1,4 @@
-import { toHex } from "@ecmw/crypto";
+import { passHash, toHex } from "@ecmw/crypto";
 
 import type { Database } from "./core/database/index.ts";
 import type { ClientConfig, Platform } from "./core/platform.ts";
@@ -7,7 +7,7 @@ import type { Vault } from "./core/vault/index.ts";
 
 import { Browser } from "./browser/index.ts";
 import { Communities } from "./communities/index.ts";
-import { Contacts } from "./contacts/index.ts";
+import { Contacts, currentPass } from "./contacts/index.ts";
 import {
     ANNOTATION_KINDS,
     Annotations,
@@ -160,6 +160,8 @@ export class Account {
             deviceId,
             hasOtherDevices: () => enrolment.devices.length > 1,
             http,
+            passHash: (tx) =>
+                passHash(primitives, currentPass(primitives, self, tx)),
             primitives,
             socket,
             tasks,
@@ -234,7 +236,7 @@ export class Account {
             tasks,
             walletAccount: (address) => provedAccount(this.wallets, address),
         }));
-        settings.onRename((tx) => contacts.sendProfileToAll(tx));
+        settings.onRename((tx) => contacts.ownProfile.sendChanges(tx));
 
         this.messenger = new Messenger({
             chats,
@@ -250,6 +252,7 @@ export class Account {
             primitives,
             self,
             socket,
+            sync,
             tasks,
         });
 

@@ -56,13 +56,12 @@ export async function storeDeviceList(
     const row = {
         device_list: encode(list),
         list_version: parsed.version,
-        pass_hash: passHash,
     };
     const swapped =
         replaces === null
             ? await db
                   .insertInto("accounts")
-                  .values({ account, ...row })
+                  .values({ account, ...row, pass_hash: passHash })
                   .onConflict((conflict) => conflict.doNothing())
                   .returning("account")
                   .execute()

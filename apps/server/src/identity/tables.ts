@@ -28,7 +28,7 @@ export const identityDeclarations = {
             list_version:
                 "The list's version, so that mail for an outdated list is refused. It shows the day of the last change.",
             pass_hash:
-                "A hash of the one pass that all your contacts share, so that strangers cannot fill your mailbox.",
+                "A hash of the one pass that all your contacts share, so that strangers cannot fill your mailbox. It changes when you block or unblock a contact.",
         },
     },
     devices: {

@@ -1,6 +1,8 @@
+import type { Kysely } from "kysely";
+
 import { z } from "zod";
 
-import { toHex } from "@ecmw/crypto";
+import { equalBytes, toHex } from "@ecmw/crypto";
 import { bytesOf, Refusal } from "@ecmw/wire";
 import { readSync, type SyncFrame, writeSync } from "@ecmw/wire/sync";
 
@@ -41,38 +43,55 @@ export const sync = defineDomain<IdentityTables & SyncTables>({
             return row ?? { tag: null, blob: null };
         });
 
-        routes.serve(writeSync, async ({ body, caller: { account } }) => {
-            const { blob, replaces } = body;
-            const tag = toHex(primitives.sha256(blob));
-            const registered = await db
-                .selectFrom("accounts")
-                .select("account")
-                .where("account", "=", account)
-                .executeTakeFirst();
-            if (!registered)
-                throw new Refusal(
-                    403,
-                    "unregistered",
-                    "This identity is not registered on this server.",
-                );
-            const swapped = await db
-                .insertInto("sync_blobs")
-                .values({ account, blob, tag })
-                .onConflict((conflict) =>
-                    conflict
-                        .column("account")
-                        .doUpdateSet({ blob, tag })
-                        .where("sync_blobs.tag", "=", replaces ?? ""),
-                )
-                .returning("tag")
-                .executeTakeFirst();
-            if (!swapped)
-                throw new Refusal(
-                    409,
-                    "sync_changed",
-                    "Another device synced first. Try again.",
-                );
-            await changed({ account, tag });
-        });
+        routes.serve(writeSync, ({ body, caller: { account } }) =>
+            cluster.transact(toHex(account), async (tx) => {
+                const tag = await storeBlob(tx, account, body);
+                await changed({ account, tag }, tx);
+            }),
+        );
     },
 });
+
+/** Returns the new blob's tag. */
+async function storeBlob(
+    db: Kysely<IdentityTables & SyncTables>,
+    account: Uint8Array,
+    { blob, passHash, replaces }: z.infer<typeof writeSync.body>,
+): Promise<string> {
+    const tag = toHex(primitives.sha256(blob));
+    const registered = await db
+        .selectFrom("accounts")
+        .select("pass_hash")
+        .where("account", "=", account)
+        .executeTakeFirst();
+    if (!registered)
+        throw new Refusal(
+            403,
+            "unregistered",
+            "This identity is not registered on this server.",
+        );
+    const swapped = await db
+        .insertInto("sync_blobs")
+        .values({ account, blob, tag })
+        .onConflict((conflict) =>
+            conflict
+                .column("account")
+                .doUpdateSet({ blob, tag })
+                .where("sync_blobs.tag", "=", replaces ?? ""),
+        )
+        .returning("tag")
+        .executeTakeFirst();
+    if (!swapped)
+        throw new Refusal(
+            409,
+            "sync_changed",
+            "Another device synced first. Try again.",
+        );
+    if (passHash && !equalBytes(passHash, registered.pass_hash))
+        await db
+            .updateTable("accounts")
+            .set({ pass_hash: passHash })
+            .where("account", "=", account)
+            .execute();
+    return tag;
+}

@@ -1,4 +1,4 @@
-import { fromHex, type Primitives, toHex } from "@ecmw/crypto";
+import { fromHex } from "@ecmw/crypto";
 import {
     chatKeyBytes,
     parseChatKey,
@@ -6,58 +6,43 @@ import {
     verifyAddress,
 } from "@ecmw/crypto/identity";
 
-import type { Chats, History } from "../conversations/index.ts";
-import type { Database, Transaction } from "../core/database/index.ts";
-import type { Clock } from "../core/platform.ts";
-import type { Sync } from "../core/sync/index.ts";
-import type { Tasks } from "../core/tasks/index.ts";
+import type { Transaction } from "../core/database/index.ts";
 import type { Directory } from "../identity/index.ts";
 
-import { conversations } from "../conversations/index.ts";
+import { conversations, SYSTEM_SENDER } from "../conversations/index.ts";
 import { InputError } from "../core/errors.ts";
 import { cleanName, parseName, shortKey } from "../core/names.ts";
 import { newcomersOf, type Self } from "../identity/index.ts";
+import { OwnProfile, type OwnProfileDeps } from "./ownProfile.ts";
 import {
     type Contact,
     contactRecords,
     type Profile,
     profileKind,
     profiles,
+    type Relation,
+    relationOf,
 } from "./records.ts";
 
-/** "stranger": their messages show as a request, to accept or block. */
-export type Relation = "accepted" | "blocked" | "stranger";
+const DEVICES_CHANGED = "This person's devices changed.";
 
-export function relationOf(contact: Contact | undefined): Relation {
-    if (contact?.blocked) return "blocked";
-    return contact?.accepted ? "accepted" : "stranger";
-}
-
-interface Deps {
-    chats: Chats;
-    clock: Clock;
-    db: Database;
+interface Deps extends OwnProfileDeps {
     directory: Directory;
-    /** This person's own name, which contacts are told. */
-    displayName: (tx: Transaction) => string;
-    history: History;
-    primitives: Primitives;
-    self: Pick<Self, "chat" | "chatKey" | "pass">;
-    sync: Sync;
-    tasks: Tasks;
-    /** The wallet account with this address, or the first one. Null if this device does not have it. */
-    walletAccount: (
-        address?: string,
-    ) => null | { address: string; proof: string };
+    self: OwnProfileDeps["self"] & Pick<Self, "chat" | "chatKey">;
 }
+
+type BlockListener = (tx: Transaction, chatKey: string) => Promise<void>;
 
 export class Contacts {
+    readonly ownProfile: OwnProfile;
+    readonly #blockListeners: BlockListener[] = [];
     readonly #deps: Deps;
 
     constructor(deps: Deps) {
         this.#deps = deps;
         const { chats, db, directory, history, primitives, self, sync, tasks } =
             deps;
+        this.ownProfile = new OwnProfile(deps);
         sync.register(contactRecords);
         sync.register(profiles, {
             rank: ({ clock }) => clock,
@@ -95,18 +80,21 @@ export class Contacts {
             },
         );
         directory.onChange((tx, after, before) => {
+            const conversation = tx.peek(conversations, after.chatKey);
+            // The blocked get one line, so that they cannot write in the chat by changing their list.
+            const isRepeat =
+                tx.peek(contactRecords, after.chatKey)?.blocked &&
+                conversation?.last?.body === DEVICES_CHANGED &&
+                conversation.last.senderKey === SYSTEM_SENDER;
             if (
                 before &&
                 (after.devices.length !== before.devices.length ||
                     newcomersOf(after, before).length > 0) &&
                 after.chatKey !== self.chatKey &&
-                tx.peek(conversations, after.chatKey)
+                conversation &&
+                !isRepeat
             ) {
-                history.addSystemMessage(
-                    tx,
-                    after.chatKey,
-                    "This person's devices changed.",
-                );
+                history.addSystemMessage(tx, after.chatKey, DEVICES_CHANGED);
             }
         });
         // A contact that another device added gets its chat here too.
@@ -154,6 +142,11 @@ export class Contacts {
             this.get(chatKey)?.nickname ??
             (this.profile(chatKey)?.name || shortKey(chatKey))
         );
+    }
+
+    /** The listener runs inside the transaction in which this device blocks or unblocks someone. */
+    onBlockChange(listener: BlockListener): void {
+        this.#blockListeners.push(listener);
     }
 
     profile(chatKey: string): Profile | undefined {
@@ -205,12 +198,6 @@ export class Contacts {
         );
     }
 
-    /** Tells every accepted contact of a new display name. */
-    async sendProfileToAll(tx: Transaction): Promise<void> {
-        for (const contact of tx.all(contactRecords))
-            await this.#sendProfile(tx, contact);
-    }
-
     async #change(
         tx: Transaction,
         publicKey: string,
@@ -227,18 +214,13 @@ export class Contacts {
         };
         const after = { ...blank, ...before, ...change };
         tx.put(contactRecords, after);
-        if (!("nickname" in change)) await this.#sendProfile(tx, after);
-    }
-
-    async #sendProfile(tx: Transaction, contact: Contact): Promise<void> {
-        if (relationOf(contact) !== "accepted") return;
-        const { chats, displayName, self } = this.#deps;
-        await chats.sendControlMessage(tx, contact.publicKey, profileKind, {
-            name: displayName(tx),
-            pass: toHex(self.pass),
-            wallet: contact.shareAddress
-                ? this.#deps.walletAccount(contact.accounts?.at(-1))
-                : null,
-        });
+        if (after.blocked !== (before?.blocked ?? false)) {
+            for (const listener of this.#blockListeners)
+                await listener(tx, publicKey);
+            // The server and the other devices should know before more mail comes.
+            tx.afterCommit(() => this.#deps.sync.wake());
+        }
+        if (!("nickname" in change))
+            await this.ownProfile.sendChanges(tx, publicKey);
     }
 }

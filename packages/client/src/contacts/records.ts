@@ -18,6 +18,14 @@ const contactSchema = z.object({
 });
 export type Contact = z.infer<typeof contactSchema>;
 
+/** "stranger": their messages show as a request, to accept or block. */
+export type Relation = "accepted" | "blocked" | "stranger";
+
+export function relationOf(contact: Contact | undefined): Relation {
+    if (contact?.blocked) return "blocked";
+    return contact?.accepted ? "accepted" : "stranger";
+}
+
 /** What this person decided about someone. */
 export const contactRecords = defineCollection({
     name: "contacts",

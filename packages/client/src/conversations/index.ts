@@ -12,6 +12,7 @@ export * from "./extras.ts";
 export * from "./history.ts";
 export * from "./kind.ts";
 export * from "./kinds/index.ts";
+export * from "./logicalClock.ts";
 export * from "./mutes.ts";
 export { PAGE_SIZE } from "./pages.ts";
 export { placeholderBudgets } from "./placeholders.ts";

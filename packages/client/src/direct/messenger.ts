@@ -4,6 +4,7 @@ import type { Contacts } from "../contacts/index.ts";
 import type { Chats, History, Mutes } from "../conversations/index.ts";
 import type { Database, Transaction } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
+import type { Sync } from "../core/sync/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
 import type { Http, Socket } from "../core/transport/index.ts";
 import type { Directory, Enrolment, Prekeys } from "../identity/index.ts";
@@ -16,6 +17,9 @@ import {
 } from "../conversations/index.ts";
 import { InputError } from "../core/errors.ts";
 import { type KnownList, type Self } from "../identity/index.ts";
+import { blockSpans } from "./blockRecords.ts";
+import { Blocks } from "./blocks.ts";
+import { Budgets } from "./budgets.ts";
 import { Inbox } from "./inbox.ts";
 import { Outbox } from "./outbox.ts";
 import { outboxItems } from "./outboxItem.ts";
@@ -23,6 +27,7 @@ import { OutboxSender } from "./outboxSender.ts";
 import { PayloadHandler } from "./payloadHandler.ts";
 import { ReceiptWatch } from "./receiptWatch.ts";
 import { SessionBuilder } from "./sessionBuilder.ts";
+import { SessionExpiry } from "./sessionExpiry.ts";
 import { SessionRepair } from "./sessionRepair.ts";
 import { peerSessions, Sessions } from "./sessions.ts";
 import { SharedStates } from "./sharedStates.ts";
@@ -42,6 +47,7 @@ interface Deps {
     primitives: Primitives;
     self: Self;
     socket: Socket;
+    sync: Sync;
     tasks: Tasks;
 }
 
@@ -67,6 +73,7 @@ export class Messenger implements Carrier {
         const {
             chats,
             clock,
+            contacts,
             db,
             directory,
             enrolment,
@@ -76,11 +83,13 @@ export class Messenger implements Carrier {
             primitives,
             self,
             socket,
+            sync,
             tasks,
         } = deps;
         const ownKey = self.chatKey;
-        const sessions = new Sessions(primitives);
-        const strangers = new Strangers(ownKey);
+        const budgets = new Budgets(clock, ownKey);
+        const sessions = new Sessions({ budgets, clock, primitives });
+        const strangers = new Strangers(budgets);
         const sharedStates = new SharedStates({
             chats,
             clock,
@@ -98,6 +107,7 @@ export class Messenger implements Carrier {
             sharedStates,
         });
         const sessionBuilder = new SessionBuilder({
+            budgets,
             db,
             directory,
             enrolment,
@@ -122,7 +132,16 @@ export class Messenger implements Carrier {
             socket,
             tasks,
         });
+        const blocks: Blocks = new Blocks({
+            clock,
+            history,
+            isCaughtUp: () => inbox.isCaughtUp,
+            save: (tx, arrival) => payloadHandler.save(tx, arrival),
+            self,
+        });
         const payloadHandler = new PayloadHandler({
+            blocks,
+            budgets,
             chats,
             clock,
             db,
@@ -146,14 +165,17 @@ export class Messenger implements Carrier {
             strangers,
             tasks,
         });
-        new Inbox({
+        const inbox = new Inbox({
+            budgets,
             clock,
             db,
+            ownProfile: contacts.ownProfile,
             payloadHandler,
             sessionBuilder,
             sessionRepair,
             sessions,
             socket,
+            sync,
             tasks,
         });
         const receiptWatch = new ReceiptWatch({
@@ -165,6 +187,20 @@ export class Messenger implements Carrier {
             socket,
             tasks,
         });
+        new SessionExpiry({
+            budgets,
+            clock,
+            db,
+            inbox,
+            ownKey,
+            strangers,
+            tasks,
+        });
+        sync.register(blockSpans);
+        contacts.onBlockChange((tx, chatKey) => blocks.review(tx, chatKey));
+        const reviewBlocks = inbox.afterMail((tx) => blocks.reviewAll(tx));
+        db.watch(contactRecords, reviewBlocks.wake);
+        db.watch(blockSpans, reviewBlocks.wake);
         this.#outbox = outbox;
         chats.registerCarrier("direct", this);
         directory.onChange(async (tx, after, before) => {
@@ -245,7 +281,7 @@ export class Messenger implements Carrier {
 
     #passFor(chatKey: string): null | Uint8Array {
         const { contacts, self } = this.#deps;
-        if (chatKey === self.chatKey) return self.pass;
+        if (chatKey === self.chatKey) return contacts.ownProfile.pass;
         const pass = contacts.profile(chatKey)?.pass;
         return pass === undefined ? null : fromHex(pass);
     }

@@ -1,12 +1,14 @@
 import { z } from "zod";
 
+import { utf8 } from "@ecmw/crypto";
 import { bytesOf, hexOf } from "@ecmw/wire";
 import { deviceIdSchema, signedDeviceListSchema } from "@ecmw/wire/identity";
 
-import { contentSchema } from "../conversations/index.ts";
+import { type Content, contentSchema } from "../conversations/index.ts";
 
 export const IDS_PER_RECEIPT = 256;
 export const SESSIONS_PER_DEVICE = 5;
+const RECORD_BYTES = 512;
 
 /** What an envelope holds. */
 export const envelopePayloadSchema = z.discriminatedUnion("type", [
@@ -24,6 +26,11 @@ export const envelopePayloadSchema = z.discriminatedUnion("type", [
     z.object({ type: z.literal("probe"), id: hexOf(16) }),
 ]);
 export type EnvelopePayload = z.infer<typeof envelopePayloadSchema>;
+
+/** Roughly what storing it takes, with the records around it. */
+export function weightOf({ body, data }: Content): number {
+    return RECORD_BYTES + utf8(body ?? "").length + utf8(data ?? "").length;
+}
 
 /** What a handshake holds. */
 export const handshakePayloadSchema = z.object({

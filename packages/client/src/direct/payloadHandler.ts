@@ -6,6 +6,8 @@ import type { Chats } from "../conversations/index.ts";
 import type { Database, Transaction } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
 import type { Tasks } from "../core/tasks/index.ts";
+import type { Blocks } from "./blocks.ts";
+import type { Budgets } from "./budgets.ts";
 import type { Outbox } from "./outbox.ts";
 import type { Strangers } from "./strangers.ts";
 
@@ -18,6 +20,8 @@ import { type PeerDevice, peerKey, peerSessions } from "./sessions.ts";
 import { deliveredEarlyKey, type SharedStates } from "./sharedStates.ts";
 
 const MAX_WITHHELD = 16;
+/** Receipts pile up for someone who keeps their mailbox full. Without one, they only send again. */
+const MAX_WAITING_RECEIPTS = 256;
 
 export interface OpenedPayload {
     from: PeerDevice;
@@ -29,6 +33,8 @@ function seenKey({ content, senderKey }: Arrival): string {
 }
 
 interface Deps {
+    blocks: Pick<Blocks, "admits">;
+    budgets: Budgets;
     chats: Chats;
     clock: Clock;
     db: Database;
@@ -87,7 +93,11 @@ export class PayloadHandler {
                 id = tx.peek(contactRecords, from.chatKey)?.blocked
                     ? null
                     : payload.id;
-            else if (arrival && (await this.#save(tx, arrival)))
+            else if (
+                arrival &&
+                (await this.#deps.blocks.admits(tx, arrival)) &&
+                (await this.save(tx, arrival))
+            )
                 id = arrival.content.id;
             if (id === null) continue;
             const receipt = owed.get(peerKey(from)) ?? { ids: [], to: from };
@@ -96,6 +106,45 @@ export class PayloadHandler {
         }
         for (const { ids, to } of owed.values())
             this.#sendReceipts(tx, to, ids);
+    }
+
+    /** Returns whether the content is saved, now or earlier, and so earns a receipt. */
+    async save(tx: Transaction, arrival: Arrival): Promise<boolean> {
+        const { budgets, chats, clock, ownKey, strangers, tasks } = this.#deps;
+        const key = seenKey(arrival);
+        const earlier = await tx.get(seen, key);
+        if (earlier) return !earlier.dropped;
+        const { content, senderKey } = arrival;
+        const isControl = content.body === null;
+        const relation = relationOf(tx.peek(contactRecords, senderKey));
+        const isStranger = relation === "stranger" && senderKey !== ownKey;
+        // A stranger's profile replaces their last one. It is all that they may store while no request shows.
+        const isFree =
+            isStranger && isControl && content.kind === profileKind.name;
+        if (isStranger && !isFree) {
+            const isUnseen = isControl && !strangers.mayAnswer(tx, senderKey);
+            if (isUnseen || !strangers.charge(tx, arrival)) return false;
+        }
+        const mayNotify = relation === "accepted";
+        try {
+            const isTaken = await tx.attempt((inner) =>
+                chats.receive(inner, arrival, { mayNotify }),
+            );
+            if (!isTaken) return false;
+        } catch (error) {
+            // One content that cannot be saved must not block those behind it.
+            tasks.report(error);
+            return false;
+        }
+        if (senderKey === ownKey)
+            await this.#deps.sharedStates.onCopy(tx, arrival);
+        // Control messages leave nothing to see or delete, so only so many are remembered. A repeat of one changes nothing.
+        if (
+            !isControl ||
+            (!isFree && budgets.spend(tx, senderKey, "rememberedControls"))
+        )
+            tx.put(seen, { key, day: dayOf(clock.now()), dropped: false });
+        return true;
     }
 
     #sendReceipts(tx: Transaction, to: PeerDevice, saved: string[]): void {
@@ -112,6 +161,10 @@ export class PayloadHandler {
         }
         if (peer.withheld.length > 0)
             tx.put(peerSessions, { ...peer, withheld: [] });
+        const waiting = this.#deps.outbox
+            .itemsTo(tx, to.chatKey)
+            .filter(({ kind }) => kind === "receipt");
+        if (waiting.length >= MAX_WAITING_RECEIPTS) return;
         while (ids.length > 0) {
             this.#deps.outbox.add(
                 tx,
@@ -133,41 +186,5 @@ export class PayloadHandler {
                 isOwn && payload.to ? formatChatKey(payload.to) : chatKey,
             senderKey: chatKey,
         };
-    }
-
-    /** Returns whether the content is saved, now or earlier, and so earns a receipt. */
-    async #save(tx: Transaction, arrival: Arrival): Promise<boolean> {
-        const { chats, clock, ownKey, tasks } = this.#deps;
-        const key = seenKey(arrival);
-        const dropped =
-            tx.peek(contactRecords, arrival.senderKey)?.blocked ?? false;
-        const earlier = await tx.get(seen, key);
-        if (earlier) return !earlier.dropped && !dropped;
-        const { content, senderKey } = arrival;
-        const mayNotify =
-            relationOf(tx.peek(contactRecords, senderKey)) === "accepted";
-        // A stranger with no request on screen may store only a profile, which replaces their last one.
-        const isHiddenStranger =
-            !dropped &&
-            content.body === null &&
-            !this.#deps.strangers.mayAnswer(tx, senderKey);
-        if (isHiddenStranger && content.kind !== profileKind.name) return false;
-        try {
-            const isTaken =
-                dropped ||
-                (await tx.attempt((inner) =>
-                    chats.receive(inner, arrival, { mayNotify }),
-                ));
-            if (!isTaken) return false;
-        } catch (error) {
-            // One content that cannot be saved must not block those behind it.
-            tasks.report(error);
-            return false;
-        }
-        if (senderKey === ownKey)
-            await this.#deps.sharedStates.onCopy(tx, arrival);
-        if (!isHiddenStranger)
-            tx.put(seen, { key, day: dayOf(clock.now()), dropped });
-        return !dropped;
     }
 }

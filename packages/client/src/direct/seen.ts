@@ -11,7 +11,7 @@ import { KEEP_RETIRED_PREKEYS } from "../identity/index.ts";
 const KEEP_DAYS = KEEP_RETIRED_PREKEYS / DAY + 30;
 const SWEEP_PAGE = 500;
 
-/** Handshakes and contents that have been dealt with. `dropped` keeps a blocked sender's content out after an unblock. */
+/** Handshakes and contents that have been dealt with. `dropped` marks what release 0.1.0 dropped of a blocked sender. */
 export const seen = defineCollection({
     name: "seen",
     schema: z.object({ key: z.string(), day: z.int(), dropped: z.boolean() }),

@@ -14,8 +14,9 @@ import type { Database, Transaction } from "../core/database/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
 import type { Http } from "../core/transport/index.ts";
 import type { Directory, Enrolment, Prekeys } from "../identity/index.ts";
+import type { Budgets } from "./budgets.ts";
 import type { Outbox } from "./outbox.ts";
-import type { Sessions } from "./sessions.ts";
+import type { PeerDevice, Sessions } from "./sessions.ts";
 import type { Strangers } from "./strangers.ts";
 
 import { isTransient, type Job } from "../core/tasks/index.ts";
@@ -24,6 +25,7 @@ import { isUnsealed, NOT_JOINED, outboxKey } from "./outboxItem.ts";
 import { type HandshakePayload, handshakePayloadSchema } from "./payload.ts";
 
 interface Deps {
+    budgets: Budgets;
     db: Database;
     directory: Directory;
     enrolment: Enrolment;
@@ -58,9 +60,13 @@ export class SessionBuilder {
         deps.enrolment.on("change", this.#job.wake);
     }
 
-    /** Returns whether the handshake gave a session. Nothing is kept of one that does not prove its sender. */
-    async accept(tx: Transaction, envelope: Envelope): Promise<boolean> {
-        const { directory, prekeys, primitives } = this.#deps;
+    /** Returns the sender, if the handshake gave a session. Nothing is kept of one that does not prove its sender. */
+    async accept(
+        tx: Transaction,
+        envelope: Envelope,
+    ): Promise<null | PeerDevice> {
+        const { budgets, directory, prekeys, primitives, sessions, strangers } =
+            this.#deps;
         const offer = readHandshake(
             primitives,
             this.#own,
@@ -69,7 +75,7 @@ export class SessionBuilder {
         );
         const introduction =
             offer && tryDecode(handshakePayloadSchema, offer.introduction);
-        if (!offer || !introduction) return false;
+        if (!offer || !introduction) return null;
         const peer = {
             chatKey: formatChatKey(introduction.chatKey),
             deviceId: introduction.deviceId,
@@ -87,17 +93,23 @@ export class SessionBuilder {
                 deviceId: device.id,
                 exchangeKey: device.exchangeKey,
             });
-        if (!claimed || !session || !this.#deps.strangers.admit(tx, peer))
-            return false;
+        if (
+            !claimed ||
+            !session ||
+            sessions.has(tx, peer, session.id) ||
+            !budgets.spend(tx, peer.chatKey, "handshakes") ||
+            !strangers.admit(tx, peer)
+        )
+            return null;
         if (offer.oneTimePrekeyId !== null)
             prekeys.spend(tx, offer.oneTimePrekeyId);
-        this.#deps.sessions.markBroken(tx, peer, introduction.broken);
-        this.#deps.sessions.activate(tx, peer, session);
+        sessions.markBroken(tx, peer, introduction.broken);
+        sessions.activate(tx, peer, session);
         await directory.keep(tx, claimed);
         if (introduction.broken.length > 0)
             this.#deps.outbox.resend(tx, peer, () => true);
         this.#deps.outbox.sealWaiting(tx, peer.chatKey);
-        return true;
+        return peer;
     }
 
     /** Starts the sessions that the outbox lacks for this account. */

@@ -55,7 +55,7 @@ export interface Self extends StoredSelf {
     account: Uint8Array;
     chatKey: string;
     mailbox: Uint8Array;
-    /** Given to contacts. With it, their mail counts against the larger quota. */
+    /** The pass of an account that has blocked no contact. With the pass, mail counts against the larger quota. */
     pass: Uint8Array;
 }
 

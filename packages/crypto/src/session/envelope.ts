@@ -8,12 +8,20 @@ import {
     uint32,
 } from "../bytes.ts";
 import { pad, unpad } from "../padding.ts";
-import { nextSendingKey, type Ratchet, receivingKey } from "./ratchet.ts";
+import {
+    type MaySkip,
+    nextSendingKey,
+    type Ratchet,
+    receivingKey,
+} from "./ratchet.ts";
 
 const ENVELOPE_FORMAT = 1;
 const SALT_BYTES = 16;
 const NONCE_BYTES = 12;
 const HEADER_END = 1 + 32 + 4 + 4 + 16;
+/** The header, the smallest padded content and its tag. */
+export const MIN_ENVELOPE_BYTES =
+    HEADER_END + pad(new Uint8Array()).length + 16;
 
 /** Fixed for a session's life, one for each direction. Neither key opens content. */
 export interface Direction {
@@ -101,6 +109,7 @@ export function openEnvelope(
     primitives: Primitives,
     session: Session,
     { ciphertext, fromKey }: Envelope,
+    maySkip: MaySkip = () => true,
 ): null | { plaintext: Uint8Array; session: Session } {
     if (ciphertext[0] !== ENVELOPE_FORMAT || ciphertext.length <= HEADER_END)
         return null;
@@ -118,7 +127,7 @@ export function openEnvelope(
         ratchetKey: headerBytes.slice(0, 32),
     };
     const next = orNull(() =>
-        receivingKey(primitives, session.ratchet, header),
+        receivingKey(primitives, session.ratchet, header, maySkip),
     );
     if (!next) return null;
     const context = concatBytes(session.associatedData, fromKey, headerBytes);

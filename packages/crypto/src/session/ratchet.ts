@@ -39,6 +39,9 @@ export interface Ratchet {
     turn: number;
 }
 
+/** Asked before the keys of a gap are derived, so that the caller can ration that work. */
+export type MaySkip = (count: number) => boolean;
+
 export interface RatchetHeader {
     index: number;
     previousLength: number;
@@ -165,15 +168,17 @@ export function nextSendingKey(
     };
 }
 
-/** SkipMessageKeys, section 3.5. Null if the peer asks for more than MAX_SKIP. */
+/** SkipMessageKeys, section 3.5. Null if the peer asks for more than it may. */
 function skipMessageKeys(
     primitives: Primitives,
     ratchet: Ratchet,
     index: number,
+    maySkip: MaySkip,
 ): null | Ratchet {
     let chain = ratchet.receiving;
     if (chain === null || index <= chain.index) return ratchet;
-    if (index - chain.index > MAX_SKIP) return null;
+    const count = index - chain.index;
+    if (count > MAX_SKIP || !maySkip(count)) return null;
     const skipped = [...ratchet.skipped];
     while (chain.index < index) {
         const next = kdfChainKey(primitives, chain);
@@ -193,8 +198,14 @@ function dhRatchet(
     primitives: Primitives,
     before: Ratchet,
     header: RatchetHeader,
+    maySkip: MaySkip,
 ): null | Ratchet {
-    const ratchet = skipMessageKeys(primitives, before, header.previousLength);
+    const ratchet = skipMessageKeys(
+        primitives,
+        before,
+        header.previousLength,
+        maySkip,
+    );
     if (!ratchet?.sending) return null;
     const { chain, rootKey } = kdfRootKey(
         primitives,
@@ -222,6 +233,7 @@ export function receivingKey(
     primitives: Primitives,
     before: Ratchet,
     header: RatchetHeader,
+    maySkip: MaySkip,
 ): null | { messageKey: Uint8Array; ratchet: Ratchet } {
     const late = before.skipped.find(
         ({ index, ratchetKey }) =>
@@ -238,9 +250,9 @@ export function receivingKey(
     }
     const stepped = equalBytes(header.ratchetKey, before.remoteKey)
         ? before
-        : dhRatchet(primitives, before, header);
+        : dhRatchet(primitives, before, header, maySkip);
     const ratchet =
-        stepped && skipMessageKeys(primitives, stepped, header.index);
+        stepped && skipMessageKeys(primitives, stepped, header.index, maySkip);
     if (ratchet?.receiving?.index !== header.index) return null;
     const { chain, messageKey } = kdfChainKey(primitives, ratchet.receiving);
     return { messageKey, ratchet: { ...ratchet, receiving: chain } };

@@ -90,6 +90,7 @@ export const publishIdentity = defineRoute({
     body: z.object({
         list: signedDeviceListSchema,
         replaces: countSchema.nullable(),
+        /** Counts only for a new account. After that the pass comes with the sync blob. */
         passHash: bytesOf(32),
         /** With the list, so that nobody sees a device that cannot be written to yet. */
         prekeys: prekeyUploadSchema.nullable(),

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { bytesUpTo, hexOf } from "../codec.ts";
+import { bytesOf, bytesUpTo, hexOf } from "../codec.ts";
 import { defineRoute } from "../route.ts";
 
 export const MAX_SYNC_BYTES = 4 * 1024 * 1024;
@@ -28,7 +28,12 @@ export const writeSync = defineRoute({
     path: "/sync",
     maxBodyBytes: MAX_SYNC_BYTES + 1024,
     perMinute: 300,
-    body: z.object({ replaces: tagSchema.nullable(), blob: blobSchema }),
+    body: z.object({
+        replaces: tagSchema.nullable(),
+        blob: blobSchema,
+        /** Replaces the account's pass, if the swap succeeds. */
+        passHash: bytesOf(32).optional(),
+    }),
 });
 
 /** Tells an account's devices that the blob has changed. */

@@ -41,6 +41,8 @@ interface Deps {
     deviceId: string;
     hasOtherDevices: () => boolean;
     http: Http;
+    /** The pass follows from synced records, so the server takes it with them, and a device that is behind cannot undo it. */
+    passHash: (tx: Transaction) => Uint8Array;
     primitives: Primitives;
     socket: Socket;
     tasks: Tasks;
@@ -142,15 +144,18 @@ export class Sync extends EventEmitter<{ change: [] }> {
         });
         const served = blob ? openBlob(primitives, accountSecret, blob) : [];
         if (served === "newer") return "outdated";
-        const serverLacks = await db.transact((tx) =>
-            this.#reconcile(tx, replica, tag === known ? null : served, tag),
+        const entries = tag === known ? null : served;
+        const upload = await db.transact((tx) =>
+            this.#reconcile(tx, replica, entries, tag)
+                ? { replaces: tag, passHash: this.#deps.passHash(tx) }
+                : null,
         );
-        if (!serverLacks) return null;
+        if (!upload) return null;
 
         const sealed = sealBlob(primitives, accountSecret, replica.entries);
         if (sealed.length > MAX_SYNC_BYTES) return "too_large";
         await http.call(writeSync, {
-            body: { replaces: tag, blob: sealed },
+            body: { ...upload, blob: sealed },
             timeoutMs: TRANSFER_TIMEOUT,
         });
         this.#quietUntil =

@@ -1,0 +1,154 @@
+import { z } from "zod";
+
+import { digest, type Primitives, toHex } from "@ecmw/crypto";
+import { DAY } from "@ecmw/wire";
+
+import type { Chats, History } from "../conversations/index.ts";
+import type { Database, Transaction } from "../core/database/index.ts";
+import type { Clock } from "../core/platform.ts";
+import type { Sync } from "../core/sync/index.ts";
+import type { Tasks } from "../core/tasks/index.ts";
+import type { Self } from "../identity/index.ts";
+
+import { advanceClock } from "../conversations/index.ts";
+import { defineCollection } from "../core/database/index.ts";
+import { currentPass } from "./pass.ts";
+import {
+    type Contact,
+    contactRecords,
+    profileKind,
+    relationOf,
+} from "./records.ts";
+
+/** The profile that a contact ends up with: of those that our devices sent, the one with the highest clock. */
+const sentProfiles = defineCollection({
+    name: "sentProfiles",
+    schema: z.object({
+        publicKey: z.string(),
+        digest: z.string(),
+        clock: z.int(),
+    }),
+    resident: true,
+    key: ({ publicKey }) => publicKey,
+});
+
+/** What every contact is told alike. */
+interface CommonFields {
+    name: string;
+    pass: string;
+}
+
+export interface OwnProfileDeps {
+    chats: Chats;
+    clock: Clock;
+    db: Database;
+    /** This person's own name, which contacts are told. */
+    displayName: (tx: Transaction) => string;
+    history: History;
+    primitives: Primitives;
+    self: Pick<Self, "accountSecret" | "pass">;
+    sync: Sync;
+    tasks: Tasks;
+    /** The wallet account with this address, or the first one. Null if this device does not have it. */
+    walletAccount: (
+        address?: string,
+    ) => null | { address: string; proof: string };
+}
+
+/** Keeps what each contact knows of this person equal to what the devices show, whichever of them changed it. */
+export class OwnProfile {
+    readonly #deps: OwnProfileDeps;
+    /** Contacts whom two devices told different things at the same clock, so that nobody knows which they kept. */
+    readonly #tied = new Set<string>();
+    #pass: null | Uint8Array = null;
+    readonly #reminded = new Set<string>();
+
+    constructor(deps: OwnProfileDeps) {
+        this.#deps = deps;
+        const { db, sync, tasks } = deps;
+        sync.register(sentProfiles, { rank: ({ clock }) => clock });
+        // Only a sync can merge two devices' changes into a profile that neither has sent.
+        const job = tasks.job(() => db.transact((tx) => this.sendChanges(tx)));
+        sync.on("change", () => {
+            if (sync.problem === null) job.wake();
+        });
+        db.watch(sentProfiles, (changes) => {
+            for (const { after, before, key } of changes)
+                if (after?.clock === before?.clock) this.#tied.add(key);
+        });
+        db.watch(contactRecords, () => (this.#pass = null));
+    }
+
+    get pass(): Uint8Array {
+        const { db, primitives, self } = this.#deps;
+        return (this.#pass ??= currentPass(primitives, self, db));
+    }
+
+    /** For a contact who wrote without the pass. A profile that is a day old is no longer on its way to them. */
+    async remind(tx: Transaction, chatKey: string): Promise<void> {
+        const sentAt = tx.peek(sentProfiles, chatKey)?.clock;
+        if (
+            sentAt === undefined ||
+            Math.abs(this.#deps.clock.now() - sentAt) < DAY ||
+            this.#reminded.has(chatKey)
+        )
+            return;
+        this.#reminded.add(chatKey);
+        await this.sendChanges(tx, chatKey);
+    }
+
+    /** Sends the profile to each accepted contact who has another, and in any case to the one who is named. */
+    async sendChanges(tx: Transaction, always?: string): Promise<void> {
+        const { displayName, primitives, self } = this.#deps;
+        const common = {
+            name: displayName(tx),
+            pass: toHex(currentPass(primitives, self, tx)),
+        };
+        for (const contact of tx.all(contactRecords)) {
+            const { publicKey } = contact;
+            if (relationOf(contact) !== "accepted") continue;
+            const isCurrent =
+                tx.peek(sentProfiles, publicKey)?.digest ===
+                this.#digestOf(contact, common);
+            if (!isCurrent || publicKey === always || this.#tied.has(publicKey))
+                await this.#send(tx, contact, common);
+        }
+    }
+
+    /** It covers only what is synced, or two devices could correct each other for ever. */
+    #digestOf(contact: Contact, { name, pass }: CommonFields): string {
+        const wallet = contact.shareAddress && contact.accounts?.at(-1);
+        const fields = JSON.stringify([name, pass, wallet]);
+        return toHex(
+            digest(this.#deps.primitives, "profile", fields).subarray(0, 8),
+        );
+    }
+
+    async #send(
+        tx: Transaction,
+        contact: Contact,
+        common: CommonFields,
+    ): Promise<void> {
+        const { chats, history, walletAccount } = this.#deps;
+        const { publicKey } = contact;
+        // It must outrank the last one, which may be from a device whose clock is ahead.
+        history.ensureConversation(tx, publicKey);
+        advanceClock(
+            tx,
+            publicKey,
+            tx.peek(sentProfiles, publicKey)?.clock ?? 0,
+        );
+        await chats.sendControlMessage(tx, publicKey, profileKind, {
+            ...common,
+            wallet: contact.shareAddress
+                ? walletAccount(contact.accounts?.at(-1))
+                : null,
+        });
+        tx.put(sentProfiles, {
+            publicKey,
+            digest: this.#digestOf(contact, common),
+            clock: history.ensureConversation(tx, publicKey).clock,
+        });
+        tx.afterCommit(() => this.#tied.delete(publicKey));
+    }
+}
