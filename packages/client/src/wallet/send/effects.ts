@@ -4,6 +4,7 @@ import {
     type Network,
     totalOf,
     type Transfer,
+    wrappedEthToken,
 } from "@ecmw/wire/chain";
 
 import { formatAddress } from "../input/address.ts";
@@ -50,9 +51,7 @@ export function describeUnits(
 ): string {
     const unit =
         assets.get(id) ??
-        (id === network.swap?.wrappedEth
-            ? { symbol: "WETH", decimals: 18 }
-            : undefined);
+        (id === network.swap?.wrappedEth ? wrappedEthToken(id) : undefined);
     return unit
         ? formatAmount(units, unit)
         : `${String(units)} units of ${formatAddress(id)}`;

@@ -1,12 +1,11 @@
 import { keccak256, Transaction } from "ethers";
 
+import { mutex } from "@ecmw/wire";
 import {
     lookUpTransactions,
     type Network,
     type Rejection,
 } from "@ecmw/wire/chain";
-
-import { mutex } from "@ecmw/wire";
 
 import type {
     Database,
@@ -215,7 +214,7 @@ export class TransactionSender {
         if (worsening !== undefined)
             throw new WalletError(
                 "changed",
-                `The outcome has changed since this review: ${worsening}. Nothing was sent; check it again.`,
+                `Nothing was sent. The outcome has changed: ${worsening}.`,
             );
     }
 }

@@ -251,6 +251,7 @@ function totalRow(
     const total = parts.reduce((sum, { worth }) => sum + (worth ?? 0), 0);
     return {
         label: "Total",
+        testID: "send-total",
         value: parts.map(({ text }) => text).join(" + "),
         mono: true,
         note: isPriced ? formatFiat(total, currency) : undefined,

@@ -1,0 +1,82 @@
+import { afterAll, beforeAll, expect, it, onTestFinished } from "vitest";
+
+import { startDevnet } from "@ecmw/devnet";
+
+import { createNodeGateway } from "../node/index.ts";
+import { startStrictNode, unsupported } from "./strictNode.ts";
+
+let devnet;
+beforeAll(async () => {
+    devnet = await startDevnet({ blockSeconds: 0, evm: "anvil" });
+});
+afterAll(() => devnet.stop());
+
+async function gatewayWith(quirk) {
+    const node = await startStrictNode(devnet.rpcUrl, quirk);
+    onTestFinished(() => node.stop());
+    return createNodeGateway({ ...devnet.chain, rpcUrl: node.rpcUrl });
+}
+
+it.each([
+    [1, true],
+    [48, undefined],
+    [null, undefined],
+])(
+    "with a fork that is %s hours away, isForkNear is %s",
+    async (hours, isForkNear) => {
+        const { timestamp } = await devnet.node.getBlock("latest");
+        const config =
+            hours === null
+                ? unsupported("eth_config")
+                : {
+                      result: {
+                          next: { activationTime: timestamp + hours * 3600 },
+                      },
+                  };
+        const gateway = await gatewayWith((method) =>
+            method === "eth_config" ? config : undefined,
+        );
+        expect((await gateway.fee()).isForkNear).toBe(isForkNear);
+    },
+);
+
+const payment = {
+    from: `0x${"a".repeat(40)}`,
+    to: `0x${"b".repeat(40)}`,
+    value: "0",
+    data: "0x",
+    recipient: null,
+};
+
+it("fails a call whose price is below the base fee", async () => {
+    const terms = {
+        gasLimit: "21000",
+        maxFeePerGas: "1",
+        maxPriorityFeePerGas: "1",
+    };
+    const { outcome } = await createNodeGateway(devnet.chain).simulate({
+        ...payment,
+        terms,
+    });
+    expect(outcome).toEqual({
+        succeeds: false,
+        reason: expect.stringContaining("base fee"),
+    });
+});
+
+it("does not take a call that fails only in the next block for one that moves nothing", async () => {
+    const calls = [
+        {
+            status: "0x0",
+            logs: [],
+            error: { message: "execution reverted: too late" },
+        },
+    ];
+    const gateway = await gatewayWith((method) =>
+        method === "eth_simulateV1" ? { result: [{ calls }] } : undefined,
+    );
+    expect((await gateway.simulate(payment)).outcome).toEqual({
+        succeeds: false,
+        reason: "execution reverted: too late",
+    });
+});
