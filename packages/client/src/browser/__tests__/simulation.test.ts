@@ -225,7 +225,7 @@ describe("a broadcast that the node objects to", () => {
     it.each(["fee-too-low", "nonce-used", "other"])(
         "with %s gives the site an error, and the sheet says why",
         async (rejection) => {
-            const { ask, tab } = await visit({
+            const { ana, ask, tab } = await visit({
                 alter: () => ({ broadcast: async () => rejection }),
             });
             const { id } = await ask(payment());
@@ -233,6 +233,7 @@ describe("a broadcast that the node objects to", () => {
                 /turned this transaction down/,
             );
             expect(tab.replyTo(id)).toMatchObject({ error: { code: -32003 } });
+            expect(ana.wallet.view.activity[0].status).toBe("dropped");
             const { state, summary } = await tab.sheet();
             expect([state, alarmsOf(summary)]).toEqual([
                 "blocked",

@@ -9,13 +9,6 @@ import {
 } from "@ecmw/wire/chain";
 
 import {
-    type DecodeContext,
-    describeAllowances,
-    type Summary,
-    type SummaryRow,
-} from "../decode/summary.ts";
-
-import {
     describeChanges,
     fiatValueOf,
     formatBriefly,
@@ -27,6 +20,12 @@ import {
 } from "../../wallet/index.ts";
 import { type PreparedRequest, StaleRequestError } from "../approvals.ts";
 import { describeCall } from "../decode/call.ts";
+import {
+    type DecodeContext,
+    describeAllowances,
+    type Summary,
+    type SummaryRow,
+} from "../decode/summary.ts";
 import { invalidParams, parseParams, ProviderError } from "../providerError.ts";
 import {
     decodeContextOf,

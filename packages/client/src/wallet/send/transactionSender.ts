@@ -125,7 +125,14 @@ export class TransactionSender {
             lookup === undefined
                 ? rejection === "nonce-used"
                 : lookup !== "unknown";
-        return mayBeSent ? null : rejection;
+        if (mayBeSent) return null;
+        // The nonce went to another, so this one must neither read as pending nor be broadcast again.
+        if (rejection === "nonce-used")
+            await records.update(hash, (record) => ({
+                ...record,
+                own: record.own && { ...record.own, rejection: "other" },
+            }));
+        return rejection;
     }
 
     async #store(
