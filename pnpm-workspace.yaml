@@ -142,11 +142,8 @@ overrides:
     # Only tests use MetaMask's SDK, in a browser. These native add-ons would be linked to every copy of ws.
     "@metamask/sdk-communication-layer>bufferutil": "-"
     "@metamask/sdk-communication-layer>utf-8-validate": "-"
-
-peerDependencyRules:
-    allowedVersions:
-        # wagmi 3.4 has the MetaMask connector of wagmi 2, and does not install every other wallet's SDK with it.
-        "@rainbow-me/rainbowkit>wagmi": "3.4"
+    # wagmi 3.4 has the MetaMask connector of wagmi 2, and does not install every other wallet's SDK with it.
+    "@rainbow-me/rainbowkit>wagmi:peer": "3.4"
 
 patchedDependencies:
     expo-sqlite@58.0.20: patches/expo-sqlite@58.0.20.patch
