@@ -5,7 +5,11 @@ import { readdirSync, readFileSync } from "node:fs";
 import { createServer } from "node:http";
 import path from "node:path";
 
-import { FORGET_PATH, PROVIDER_SCRIPT } from "@ecmw/client/browser";
+import {
+    CLEARABLE_PATH,
+    FORGET_PATH,
+    PROVIDER_SCRIPT,
+} from "@ecmw/client/browser";
 
 const PROVIDER_PATH = "/ecmw/provider.js";
 const TYPES: Record<string, string> = {
@@ -37,7 +41,10 @@ export function readSiteFiles(folder: string): SiteFiles {
  * clears its data. The web build's frame can do neither, so this server does both for it.
  */
 export async function serveSite(files: SiteFiles, port = 0): Promise<Site> {
-    const pages = new Map([[PROVIDER_PATH, PROVIDER_SCRIPT]]);
+    const pages = new Map([
+        [PROVIDER_PATH, PROVIDER_SCRIPT],
+        [CLEARABLE_PATH, '<svg xmlns="http://www.w3.org/2000/svg"/>'],
+    ]);
     for (const [name, text] of Object.entries(files)) {
         const script = `$&<script src="${PROVIDER_PATH}"></script>`;
         pages.set(
@@ -51,6 +58,8 @@ export async function serveSite(files: SiteFiles, port = 0): Promise<Site> {
         const name = asked === "/" ? "/index.html" : asked;
         const page = pages.get(name);
         response.setHeader("cache-control", "no-store");
+        if (name === CLEARABLE_PATH)
+            response.setHeader("access-control-allow-origin", "*");
         if (name === FORGET_PATH) {
             response.setHeader("clear-site-data", '"cookies", "storage"');
             response.setHeader("content-type", "text/plain").end();

@@ -356,7 +356,7 @@ export class Account {
             sync,
             tasks,
             testSiteUrl: config.testSiteUrl,
-            wallet: wallets.first,
+            wallets,
         });
     }
 

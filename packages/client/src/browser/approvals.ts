@@ -3,7 +3,8 @@ import { EventEmitter } from "eventemitter3";
 import type { Clock } from "../core/platform.ts";
 import type { Summary } from "./decode/summary.ts";
 
-import { InputError } from "../core/errors.ts";
+import { InputError, OfflineError } from "../core/errors.ts";
+import { isTransient, type Job, type Tasks } from "../core/tasks/index.ts";
 import { ProviderError, toProviderError } from "./providerError.ts";
 
 type RequestKind =
@@ -34,6 +35,8 @@ interface ApprovalInput {
     /** Empty for a request that needs none. */
     passcode: string;
     despiteWarnings?: boolean | undefined;
+    /** The address to connect, for a request to connect. */
+    account?: string | undefined;
 }
 
 export interface PreparedRequest {
@@ -50,6 +53,17 @@ export function withdrawnError(): InputError {
     return new InputError("The site no longer asks for this.");
 }
 
+function rejectedError(): ProviderError {
+    return new ProviderError("rejected", "User rejected the request.");
+}
+
+function withAlarm(summary: Summary, message: string): Summary {
+    return {
+        ...summary,
+        warnings: [...summary.warnings, { message, alarming: true }],
+    };
+}
+
 interface PendingApproval {
     request: SiteRequest;
     page: SitePage;
@@ -57,21 +71,20 @@ interface PendingApproval {
     prepared?: PreparedRequest | undefined;
     /** What the site is told if the user closes the request. */
     refusal: ProviderError;
+    /** It is blocked only because the network is out of reach. */
+    isOffline?: boolean;
+    /** The last summary, without the warning that blocks it or says why it changed. */
+    summary: Summary;
     isExecuting: boolean;
     abort: AbortController;
     resolve: (result: unknown) => void;
     reject: (error: unknown) => void;
 }
 
+const CONNECTION_LOST =
+    "The connection was lost. Nothing was sent; check it again.";
 const REPEAT_WINDOW_MS = 3000;
 const KINDS_THAT_SIGN: RequestKind[] = ["message", "transaction", "typedData"];
-
-function warn(summary: Summary, message: string): Summary {
-    return {
-        ...summary,
-        warnings: [...summary.warnings, { message, alarming: true }],
-    };
-}
 
 /** The requests that wait for the user: at most one for each origin and kind. */
 export class Approvals extends EventEmitter<{ change: [] }> {
@@ -79,10 +92,15 @@ export class Approvals extends EventEmitter<{ change: [] }> {
     #lastId = 0;
     #lastRejectedAt = -Infinity;
     readonly #clock: Clock;
+    readonly #retry: Job;
 
-    constructor(clock: Clock) {
+    constructor(clock: Clock, tasks: Tasks) {
         super();
         this.#clock = clock;
+        this.#retry = tasks.job(async () => {
+            for (const pending of this.#pending.values())
+                if (pending.isOffline) await this.#tryToPrepare(pending);
+        });
     }
 
     get waiting(): SiteRequest[] {
@@ -112,7 +130,8 @@ export class Approvals extends EventEmitter<{ change: [] }> {
                 // The site has its answer at once, and the sheet stays to say why.
                 pending.reject(error);
                 this.#block(pending, error);
-            }
+            } else if (error instanceof OfflineError)
+                void this.#prepare(pending, CONNECTION_LOST);
             throw error;
         } finally {
             pending.isExecuting = false;
@@ -146,15 +165,12 @@ export class Approvals extends EventEmitter<{ change: [] }> {
                     this.#clock.monotonic() - this.#lastRejectedAt <
                     REPEAT_WINDOW_MS,
             };
-            const refusal = new ProviderError(
-                "rejected",
-                "User rejected the request.",
-            );
             const pending = {
                 request,
                 page,
                 prepare,
-                refusal,
+                refusal: rejectedError(),
+                summary,
                 isExecuting: false,
                 abort: new AbortController(),
                 resolve,
@@ -187,27 +203,42 @@ export class Approvals extends EventEmitter<{ change: [] }> {
     ): Promise<void> {
         pending.prepared = undefined;
         this.#revise(pending, { state: "preparing" });
+        await this.#tryToPrepare(pending, staleReason).catch(this.#retry.wake);
+    }
+
+    /** Throws if the network is out of reach, for the caller to try again. */
+    async #tryToPrepare(
+        pending: PendingApproval,
+        staleReason?: string,
+    ): Promise<void> {
         try {
             pending.prepared = await pending.prepare();
             const { summary, needsSecondConfirmation = false } =
                 pending.prepared;
+            pending.summary = summary;
+            pending.refusal = rejectedError();
+            pending.isOffline = false;
             this.#revise(pending, {
                 state: "ready",
-                summary: staleReason ? warn(summary, staleReason) : summary,
+                summary: staleReason
+                    ? withAlarm(summary, staleReason)
+                    : summary,
                 needsSecondConfirmation,
             });
         } catch (error) {
             this.#block(pending, error);
+            if (pending.isOffline) throw error;
         }
     }
 
     #block(pending: PendingApproval, error: unknown): void {
         pending.prepared = undefined;
         pending.refusal = toProviderError(error);
+        pending.isOffline = isTransient(error);
         const problem = error instanceof Error ? error.message : String(error);
         this.#revise(pending, {
             state: "blocked",
-            summary: warn(pending.request.summary, problem),
+            summary: withAlarm(pending.summary, problem),
         });
     }
 

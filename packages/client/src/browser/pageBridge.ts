@@ -1,8 +1,10 @@
 import { toQuantity } from "ethers";
 
-import type { Wallet } from "../wallet/index.ts";
+import type { Network } from "@ecmw/wire/chain";
+
 import type { Approvals, SitePage } from "./approvals.ts";
 import type { Connections } from "./connections.ts";
+import type { MetaMaskSites } from "./metaMaskSites.ts";
 
 import { openableOrigin } from "./address.ts";
 import { handleRequest } from "./methods/index.ts";
@@ -25,13 +27,16 @@ export type Deliver = (origin: string, message: string) => void;
 interface OpenPage extends SitePage {
     token: string;
     openRequests: number;
+    /** The address that the page was last told of. */
+    account?: string | undefined;
 }
 
 interface Deps {
     approvals: Approvals;
     connections: Connections;
     deliver: Deliver;
-    wallet: Wallet;
+    metaMaskSites: MetaMaskSites;
+    network: Network;
 }
 
 /** Joins one WebView, or the web build's frame, to the wallet. */
@@ -39,29 +44,38 @@ export class PageBridge {
     readonly #deps: Deps;
     #isClosed = false;
     #page: OpenPage | undefined;
-    readonly #stopWatching: () => void;
+    readonly #unsubscribes: (() => void)[];
 
     constructor(deps: Deps) {
-        const { approvals, connections } = deps;
+        const { approvals, connections, metaMaskSites } = deps;
         this.#deps = deps;
-        this.#stopWatching = connections.watch((origin) => {
+        const unwatchConnections = connections.watch((origin) => {
             const page = this.#page;
             if (page?.origin !== origin) return;
-            if (!connections.find(origin))
+            const [account] = connections.accountsOf(origin);
+            if (page.account && page.account !== account)
                 approvals.cancel(
                     page,
                     new ProviderError(
                         "unauthorized",
-                        "The site was disconnected.",
+                        account
+                            ? "The account was changed."
+                            : "The site was disconnected.",
                     ),
                 );
             this.#sendState(page);
         });
+        this.#unsubscribes = [
+            unwatchConnections,
+            metaMaskSites.watch(() => {
+                if (this.#page) this.#sendState(this.#page);
+            }),
+        ];
     }
 
     close(): void {
         this.#isClosed = true;
-        this.#stopWatching();
+        for (const unsubscribe of this.#unsubscribes) unsubscribe();
         this.leavePage();
     }
 
@@ -83,7 +97,7 @@ export class PageBridge {
 
     /** Undefined for a URL that the browser must not open. */
     originOf(url: string): string | undefined {
-        return openableOrigin(url, this.#deps.wallet.network);
+        return openableOrigin(url, this.#deps.network);
     }
 
     receive({ data, url, isTopFrame }: FrameMessage): void {
@@ -117,11 +131,11 @@ export class PageBridge {
                     "limitExceeded",
                     "Too many requests at once.",
                 );
-            const { approvals, connections, wallet } = this.#deps;
+            const { approvals, connections } = this.#deps;
             const result = await handleRequest(method, {
                 approvals,
                 connections,
-                wallet,
+                wallet: connections.walletOf(page.origin),
                 page,
                 params,
             });
@@ -147,11 +161,14 @@ export class PageBridge {
     }
 
     #sendState(page: OpenPage): void {
-        const { connections, wallet } = this.#deps;
+        const { connections, metaMaskSites, network } = this.#deps;
+        const accounts = connections.accountsOf(page.origin);
+        [page.account] = accounts;
         this.#send(page, {
             type: "state",
-            accounts: connections.accountsOf(page.origin),
-            chainId: toQuantity(wallet.network.chainId),
+            accounts,
+            appearsAsMetaMask: metaMaskSites.has(page.origin),
+            chainId: toQuantity(network.chainId),
         });
     }
 }

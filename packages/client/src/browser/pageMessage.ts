@@ -14,7 +14,11 @@ const pageMessageSchema = z.discriminatedUnion("type", [
         type: z.literal("hello"),
         url: z.string(),
         title: z.string(),
+        /** The URL took the place of the last one in the page's history. */
+        replaces: z.boolean().optional(),
     }),
+    /** Only for the web build's history. A page can send it at will, so it is no proof of a touch. */
+    envelope.extend({ type: z.literal("used") }),
     envelope.extend({ type: z.literal("bye") }),
     envelope.extend({
         type: z.literal("request"),

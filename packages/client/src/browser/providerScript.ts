@@ -51,7 +51,13 @@ if (phone && window !== top) {
 }
 if (!phone && (window === top || parent !== top)) return;
 
-const hello = () => post({ type: "hello", url: location.href.slice(0, 8192), title: document.title.slice(0, 200) });
+let lastNavigation = window.navigation?.activation?.navigationType;
+const hello = () => post({
+    type: "hello",
+    url: location.href.slice(0, 8192),
+    title: document.title.slice(0, 200),
+    replaces: lastNavigation === "replace",
+});
 addEventListener(phone ? "${DELIVERY_EVENT}" : "message", ({ data, source }) => {
     if (!phone && source !== parent) return;
     if (typeof data !== "string" || !data.startsWith('{"ecmw":1,')) return;
@@ -65,7 +71,40 @@ addEventListener("pagehide", () => {
     // A page that comes back from the history cache must not wait for ever.
     for (const id of [...waiting.keys()]) receive({ id, error: { code: 4001, message: "The page was left." } });
 });
-if (!phone) window.navigation?.addEventListener("currententrychange", hello);
+if (!phone) {
+    // The app keeps the frame's history, and must tell a redirect from a link that was followed.
+    window.navigation?.addEventListener("currententrychange", ({ navigationType }) => {
+        lastNavigation = navigationType;
+        hello();
+    });
+    for (const name of ["click", "keydown", "pointerdown"]) addEventListener(name, () => post({ type: "used" }), true);
+}
+`;
+
+/**
+ * MetaMask's SDK uses the page's provider only in what looks like MetaMask's own WebView. A site may look
+ * before the app's first message arrives, so the choice is kept in the page's session, and a change reloads it.
+ */
+const METAMASK_WEBVIEW = `
+const METAMASK_KEY = "ecmw#metamask";
+const withSession = (use) => {
+    try {
+        return use(sessionStorage);
+    } catch {
+        // A sandboxed page has no storage.
+    }
+};
+const appearsAsMetaMask = !!withSession((session) => session.getItem(METAMASK_KEY));
+if (appearsAsMetaMask) {
+    Object.defineProperty(navigator, "userAgent", { configurable: true, value: navigator.userAgent + " MetaMaskMobile" });
+    window.ReactNativeWebView ??= { postMessage() {} };
+}
+const appearAsMetaMask = (isOn) => withSession((session) => {
+    if (isOn === appearsAsMetaMask) return;
+    if (isOn) session.setItem(METAMASK_KEY, "on");
+    else session.removeItem(METAMASK_KEY);
+    location.reload();
+});
 `;
 
 const PROVIDER = `
@@ -80,6 +119,7 @@ const emit = (name, value) => {
 
 function receive(message) {
     if (message.type === "state") {
+        appearAsMetaMask(message.appearsAsMetaMask);
         const [account = null] = message.accounts;
         const isFirst = provider.chainId === null;
         const hasChanged = provider.selectedAddress !== account;
@@ -154,11 +194,14 @@ export const PROVIDER_SCRIPT = `(() => {
 const installed = Symbol.for("ecmw");
 if (window[installed]) return;
 window[installed] = true;
-${NO_REFERRER}${TRANSPORT}${PROVIDER}
+${NO_REFERRER}${TRANSPORT}${METAMASK_WEBVIEW}${PROVIDER}
 })();`;
 
 /** Where a site that inserts the script for the web build answers with `Clear-Site-Data`. */
 export const FORGET_PATH = "/ecmw/forget";
+
+/** Where such a site serves an image, which tells the web build beforehand that it can be cleared. */
+export const CLEARABLE_PATH = "/ecmw/clearable.svg";
 
 /** Asks the page in the web build's frame to say hello again. */
 export const PING = JSON.stringify({ ecmw: 1, type: "ping" });

@@ -35,6 +35,14 @@ export const sitePermissions = defineCollection({
     key: ({ origin }) => origin,
 });
 
+/** Not synced, like a connection. */
+export const metaMaskSites = defineCollection({
+    name: "metaMaskSites",
+    schema: z.object({ origin: z.string() }),
+    resident: true,
+    key: ({ origin }) => origin,
+});
+
 /** The test site's address comes from the configuration, so only its removal is stored. */
 export const testSiteChoice = defineCollection({
     name: "testSiteChoice",

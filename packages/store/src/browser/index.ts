@@ -1,6 +1,7 @@
 export * from "./commands.ts";
 export type { Visit } from "./slice.ts";
 export {
+    CLEARABLE_PATH,
     deliveryScript,
     FORGET_PATH,
     type PageBridge,

@@ -16,6 +16,7 @@ interface BrowserState {
     /** Undefined until they are loaded, which differs from an empty list. */
     bookmarks: Bookmark[] | undefined;
     sites: SitePermission[];
+    metaMaskSites: string[];
     requests: SiteRequest[];
     visit: undefined | Visit;
     /** Why the last address was not opened. */
@@ -25,6 +26,7 @@ interface BrowserState {
 const initialState: BrowserState = {
     bookmarks: undefined,
     sites: [],
+    metaMaskSites: [],
     requests: [],
     visit: undefined,
     addressProblem: undefined,

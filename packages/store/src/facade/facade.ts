@@ -27,7 +27,8 @@ const ACCOUNT_METHODS = {
         approvals: { approve: true, reject: true },
         attach: true,
         bookmarks: { add: true, remove: true },
-        connections: { revoke: true },
+        connections: { changeAccount: true, revoke: true },
+        metaMaskSites: { set: true },
     },
     chatPayments: {
         closeRequest: true,

@@ -2,7 +2,6 @@ import { z } from "zod";
 
 import type { ProviderMethod, ProviderRequest } from "./context.ts";
 
-import { formatAddress } from "../../wallet/index.ts";
 import { parseParams } from "../providerError.ts";
 
 const ACCOUNTS = "eth_accounts";
@@ -40,9 +39,7 @@ async function connect({
         rows: [
             {
                 label: "It will see",
-                value: formatAddress(wallet.address),
-                mono: true,
-                note: "Your wallet address, and so its balances and history",
+                value: "This account's address, and so its balances and history",
             },
             {
                 label: "It can ask you to",
@@ -54,7 +51,7 @@ async function connect({
     };
     await approvals.add(page, "connect", summary, () => ({
         summary,
-        execute: () => connections.grant(page.origin),
+        execute: ({ account }) => connections.grant(page.origin, account),
     }));
 }
 

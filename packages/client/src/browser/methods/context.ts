@@ -13,6 +13,7 @@ export interface ProviderRequest {
     connections: Connections;
     page: SitePage;
     params: unknown;
+    /** The account that the site is connected to. */
     wallet: Wallet;
 }
 

@@ -7,7 +7,7 @@ import type { PreparedRequest } from "../approvals.ts";
 import type { Summary } from "../decode/summary.ts";
 import type { ProviderRequest } from "./context.ts";
 
-import { formatAmount, WalletError } from "../../wallet/index.ts";
+import { formatAmount, type Wallet, WalletError } from "../../wallet/index.ts";
 import { invalidParams, parseParams } from "../providerError.ts";
 
 /** The site's symbol and image are ignored: the symbol comes from the contract, and no image is fetched. */
@@ -20,17 +20,12 @@ const assetSchema = z.object({
 });
 
 async function toPreparedRequest(
-    {
-        connections,
-        page,
-        wallet,
-    }: Pick<ProviderRequest, "connections" | "page" | "wallet">,
+    { tokens }: Wallet,
+    isConnected: boolean,
     { address, decimals }: z.infer<typeof assetSchema>["options"],
     summary: Summary,
 ): Promise<PreparedRequest> {
-    const { tokens } = wallet;
     // The site may control the token and learns whether `balanceOf` reverted, which could leak the address bit by bit.
-    const isConnected = !!connections.find(page.origin);
     const { balance, sameSymbolAs, token } = await tokens
         .inspect(address, isConnected ? undefined : ZeroAddress)
         .catch((error: unknown) => {
@@ -65,7 +60,9 @@ async function toPreparedRequest(
 
 /** `wallet_watchAsset` (EIP-747). It asks even for a token that is there already, so a site cannot probe the list. */
 export function watchAsset(request: ProviderRequest): Promise<unknown> {
-    const { approvals, page, params } = request;
+    const { approvals, connections, page, params, wallet } = request;
+    // Read now, with the wallet: a later connection may be to another account.
+    const isConnected = !!connections.find(page.origin);
     const { options } = parseParams(assetSchema, [params].flat()[0]);
     const summary = {
         title: "Add token",
@@ -79,6 +76,6 @@ export function watchAsset(request: ProviderRequest): Promise<unknown> {
         warnings: [],
     };
     return approvals.add(page, "token", summary, () =>
-        toPreparedRequest(request, options, summary),
+        toPreparedRequest(wallet, isConnected, options, summary),
     );
 }
