@@ -9,6 +9,7 @@ export default {
                 "{audit/run,bench/*.bench,bench/docsPage,fixtures/write,scripts/*}.ts",
                 "faults/{*.test,support/memoryProbe,support/phoneMain}.ts",
                 "scripts/testSite/public/site.js",
+                "e2e/browser/*Site.js",
                 "dependency-cruiser.config.js",
             ],
             vitest: { config: ["{,faults/}vitest.config.ts"] },

@@ -1,6 +1,5 @@
 import { createRequire } from "node:module";
 import path from "node:path";
-import { build } from "rolldown";
 import {
     parseEther,
     recoverMessageAddress,
@@ -10,6 +9,7 @@ import {
 import { readSiteFiles } from "../scripts/testSite/serveSite.ts";
 import {
     approve,
+    bundleSite,
     html,
     inSite,
     openSite,
@@ -54,6 +54,7 @@ test("check 9: an approved site is listed, and once revoked it has to ask again"
     await pressInSite(user, "Sign in elsewhere");
     await expect(user.text(/signs you in to bank\.example/)).toBeVisible();
     await inspect(user, "sign-in");
+    await expect(user.button("Approve")).toBeDisabled();
     await user.press("Reject");
     await pressInSite(user, "Swap 0.01 ETH");
     await expect(user.text(/−0\.01 ETH\s+\+[\d.]+ TUSD/)).toBeVisible();
@@ -127,17 +128,7 @@ test("a wagmi client connects, signs, sends and disconnects", async ({
     stack,
     user,
 }) => {
-    const { output } = await build({
-        input: path.join(import.meta.dirname, "browser/wagmiSite.js"),
-        logLevel: "silent",
-        output: { codeSplitting: false },
-        write: false,
-    });
-    const page = html("", '<script type="module" src="dapp.js"></script>');
-    await openSite(
-        user,
-        await serve({ "index.html": page, "dapp.js": output[0].code }),
-    );
+    await openSite(user, await serve(await bundleSite("wagmiSite.js")));
     const call = (name, argument?) =>
         inSite(user, (_, [name, argument]) => window.dapp[name](argument), [
             name,
@@ -309,11 +300,11 @@ test("addresses, history and bookmarks work, and only a bookmarked site keeps it
     await user.press("Add bookmark");
     await close();
     await user.press(/^Counter/);
-    await expect(heading()).toHaveText("1");
+    await expect(heading()).toHaveText("2");
     await user.restart();
     await user.tab("Browser");
     await user.press(/^Counter/);
-    await expect(heading()).toHaveText("2");
+    await expect(heading()).toHaveText("3");
 
     await user.press("Remove bookmark");
     await close();

@@ -117,6 +117,26 @@ test("an injected provider is there before the site's first script, and signs", 
     ).toBe(-32005);
 });
 
+test("only a site whose switch is on sees MetaMask's user agent, from its first script", async ({
+    account,
+    page,
+    web,
+}) => {
+    web.pages["/"] = html(
+        "<script>document.write(`<h1>${navigator.userAgent}</h1>`)</script>",
+    );
+    const { metaMaskSites } = account.browser;
+    const seen = page.locator("h1");
+    await metaMaskSites.set(web.a, true);
+    await page.goto(web.a, { waitUntil: "commit" });
+    await expect(seen).toHaveText(/ MetaMaskMobile$/);
+    await page.goto(web.b);
+    await expect(seen).toHaveText(/Safari\/[\d.]+$/);
+    await page.goto(web.a);
+    await metaMaskSites.set(web.a, false);
+    await expect(seen).toHaveText(/Safari\/[\d.]+$/);
+});
+
 test("a reply that is run in another site's page shows it nothing", async ({
     page,
     web,

@@ -1,3 +1,5 @@
+import path from "node:path";
+import { build } from "rolldown";
 import { parseEther, toHex } from "viem";
 
 import { serveSite } from "../../scripts/testSite/serveSite.ts";
@@ -12,13 +14,15 @@ export const html = (body, head = "") =>
     `<!doctype html><html><head>${head}</head><body>${body}</body></html>`;
 
 export const test = base.extend({
+    phoneOptions: [{}, { option: true }],
+
     /** Someone with 1 ETH at WALLET, on the Browser tab. */
-    async user({ newPerson, stack }, use) {
+    async user({ newPerson, phoneOptions, stack }, use) {
         await stack.node.send("anvil_setBalance", [
             WALLET,
             toHex(parseEther("1")),
         ]);
-        const user = await newPerson();
+        const user = await newPerson(phoneOptions);
         await user.restoreIdentity(`${"abandon ".repeat(11)}about`);
         await user.tab("Browser");
         await use(user);
@@ -31,6 +35,23 @@ export const test = base.extend({
         await use(async (files) => sites.use(await serveSite(files)).url);
     },
 });
+
+/** The files of a site whose script, in this folder, uses real libraries. */
+export async function bundleSite(script, head = "") {
+    const { output } = await build({
+        input: path.join(import.meta.dirname, script),
+        logLevel: "silent",
+        output: { codeSplitting: false },
+        write: false,
+    });
+    return {
+        "index.html": html(
+            "",
+            `${head}<meta name="viewport" content="width=device-width"><script type="module" src="dapp.js"></script>`,
+        ),
+        "dapp.js": output[0].code,
+    };
+}
 
 export const siteOf = (user) => user.page.frameLocator('iframe[title="Site"]');
 
@@ -47,6 +68,11 @@ export async function approve(user, title) {
     await expect(
         user.page.getByRole("heading", { name: title, exact: true }),
     ).toBeVisible();
+    const readOn = user.button("Read to the end");
+    await expect(async () => {
+        if (await readOn.isVisible()) await readOn.click({ timeout: 1000 });
+        await expect(user.button("Approve")).toBeEnabled({ timeout: 200 });
+    }).toPass({ intervals: [0], timeout: 30_000 });
     await user.press("Approve");
     if (title === "Connect wallet" || title === "Add token") return;
     await user.enterPasscode();

@@ -1,4 +1,9 @@
-import { type ReactNode, useEffect, useState } from "react";
+import {
+    type ComponentPropsWithRef,
+    type ReactNode,
+    useEffect,
+    useState,
+} from "react";
 import {
     Animated,
     KeyboardAvoidingView,
@@ -23,6 +28,7 @@ interface Props {
     children: ReactNode;
     /** Buttons that stay in view while the content scrolls. */
     footer?: ReactNode;
+    scrollProps?: ComponentPropsWithRef<typeof ScrollView>;
 }
 
 /** A bottom sheet. Its content is unmounted while it is closed. */
@@ -35,6 +41,7 @@ function OpenSheet({
     onClose,
     children,
     footer,
+    scrollProps,
 }: Omit<Props, "visible">): ReactNode {
     const insets = useSafeAreaInsets();
     const isMotionReduced = useReducedMotion();
@@ -90,6 +97,7 @@ function OpenSheet({
                         />
                     </View>
                     <ScrollView
+                        {...scrollProps}
                         contentContainerStyle={styles.content}
                         keyboardShouldPersistTaps="handled"
                     >

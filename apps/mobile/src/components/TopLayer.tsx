@@ -3,6 +3,8 @@ import type { ReactNode } from "react";
 import { Modal, Platform } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 
+import { TapShield } from "./TapShield";
+
 interface Props {
     children: ReactNode;
     label: string;
@@ -14,7 +16,12 @@ interface Props {
 export function TopLayer({ children, label, onDismiss }: Props): ReactNode {
     // iOS does not show a modal that opens while a sibling modal is open, such as a passcode prompt over a review.
     if (Platform.OS === "ios")
-        return <FullWindowOverlay>{children}</FullWindowOverlay>;
+        return (
+            <FullWindowOverlay>
+                {children}
+                <TapShield />
+            </FullWindowOverlay>
+        );
     return (
         <Modal
             aria-label={label}
@@ -24,6 +31,7 @@ export function TopLayer({ children, label, onDismiss }: Props): ReactNode {
             transparent
         >
             {children}
+            <TapShield />
         </Modal>
     );
 }

@@ -30,6 +30,7 @@ export * from "./Sheet";
 export * from "./States";
 export * from "./SwitchRow";
 export * from "./Tag";
+export * from "./TapShield";
 export * from "./Text";
 export * from "./TopLayer";
 export * from "./UnreadPill";

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
 import { useAppDispatch, useAppSelector } from "@ecmw/store";
@@ -41,10 +41,15 @@ export function AddressBar({ url = "", failed }: Props): ReactNode {
         if (dispatch(openSite(typed ?? url))) setTyped(undefined);
     }
 
-    // The typed text stays while its error shows, but must never be taken for the address of another site's page.
-    const showsTyped = focused || !url || !!problem;
-    const draft = showsTyped ? typed : undefined;
-    const showsDisplayAddress = !focused && draft === undefined && !!url;
+    // A refusal belongs to the page over which it was typed.
+    useEffect(
+        () => () => void dispatch(clearAddressProblem()),
+        [dispatch, url],
+    );
+
+    // Over a page, typed text shows only while it is being edited, or it could be taken for that page's address.
+    const showsDisplayAddress = !focused && !!url;
+    const draft = showsDisplayAddress ? undefined : typed;
     return (
         <View style={styles.bar}>
             <View style={[styles.box, !!problem && styles.invalid]}>
@@ -74,7 +79,7 @@ export function AddressBar({ url = "", failed }: Props): ReactNode {
                             if (problem) dispatch(clearAddressProblem());
                         }}
                         onFocus={() => {
-                            setTyped(draft);
+                            if (url && !problem) setTyped(undefined);
                             setFocused(true);
                         }}
                         onSubmitEditing={submit}

@@ -4,8 +4,16 @@ import { StyleSheet, View } from "react-native";
 
 import { useAccount, useAppSelector } from "@ecmw/store";
 
-import { EmptyState, IconButton, Notice, Row, Section } from "../../components";
+import {
+    EmptyState,
+    IconButton,
+    Notice,
+    Row,
+    Section,
+    singleTap,
+} from "../../components";
 import { useAsyncCallback } from "../../lib/useAsyncCallback";
+import { SITE_DATA_NOTE } from "./siteData/erase";
 
 interface Props {
     title?: string | undefined;
@@ -23,16 +31,13 @@ export function BookmarkList({ title, onOpen }: Props): ReactNode {
         return (
             <EmptyState
                 icon="star-outline"
-                message="Open a site and tap the star to keep it here. Other sites' data is cleared when you close them."
+                message={`Open a site and tap the star to keep it here. ${SITE_DATA_NOTE}`}
                 title="No bookmarks yet"
             />
         );
     }
     return (
-        <Section
-            note="Only bookmarked sites keep their data. The rest is cleared when you close the site or lock the app."
-            title={title}
-        >
+        <Section note={SITE_DATA_NOTE} title={title}>
             <Notice message={remove.error} tone="error" />
             {bookmarks.map(({ id, title, url }) => (
                 <View key={id} style={styles.row}>
@@ -40,7 +45,7 @@ export function BookmarkList({ title, onOpen }: Props): ReactNode {
                         <Row
                             icon="globe-outline"
                             oneLine
-                            onPress={() => onOpen(url)}
+                            onPress={singleTap(() => onOpen(url))}
                             subtitle={new URL(url).host}
                             title={title}
                             trailing={null}
@@ -50,7 +55,7 @@ export function BookmarkList({ title, onOpen }: Props): ReactNode {
                         color="muted"
                         icon="trash-outline"
                         label={`Remove ${title}`}
-                        onPress={() => remove.run(id)}
+                        onPress={singleTap(() => remove.run(id))}
                     />
                 </View>
             ))}

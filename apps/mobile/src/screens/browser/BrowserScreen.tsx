@@ -6,6 +6,7 @@ import { openSite } from "@ecmw/store/browser";
 import { Screen } from "../../components";
 import { AddressBar } from "./AddressBar";
 import { BookmarkList } from "./BookmarkList";
+import { UnclearedDataNotice } from "./siteData/UnclearedDataNotice";
 import { SiteScreen } from "./SiteScreen";
 
 export function BrowserScreen(): ReactNode {
@@ -15,6 +16,7 @@ export function BrowserScreen(): ReactNode {
     return (
         <Screen title="Browser">
             <AddressBar />
+            <UnclearedDataNotice />
             <BookmarkList
                 onOpen={(url) => dispatch(openSite(url))}
                 title="Bookmarks"

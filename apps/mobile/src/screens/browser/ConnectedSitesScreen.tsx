@@ -1,6 +1,5 @@
-import type { ReactNode } from "react";
-
 import { format } from "date-fns/format";
+import { Fragment, type ReactNode } from "react";
 
 import { useAccount, useAppSelector } from "@ecmw/store";
 
@@ -11,12 +10,18 @@ import {
     Row,
     Screen,
     Section,
+    singleTap,
 } from "../../components";
 import { useAsyncCallback } from "../../lib/useAsyncCallback";
+import { MetaMaskSwitch } from "./MetaMaskSwitch";
+import { SiteAccount } from "./SiteAccount";
 
 export function ConnectedSitesScreen(): ReactNode {
     const { browser } = useAccount();
     const sites = useAppSelector((state) => state.browser.sites);
+    const metaMaskSites = useAppSelector(
+        (state) => state.browser.metaMaskSites,
+    );
     const revoke = useAsyncCallback((origin: string) =>
         browser.connections.revoke(origin),
     );
@@ -30,21 +35,36 @@ export function ConnectedSitesScreen(): ReactNode {
                     title="No connected sites"
                 />
             ) : (
-                <Section note="These sites see your wallet address and can ask you to sign. Revoking ends that. It does not undo a token approval or a permit that you have signed.">
+                <Section note="Each site sees the address of one account, and can ask you to sign. Revoking ends that. It does not undo a token approval or a permit that you have signed.">
                     {sites.map(({ origin, grantedAt }) => (
-                        <Row
+                        <Fragment key={origin}>
+                            <Row
+                                subtitle={`Connected ${format(grantedAt, "d MMM yyyy")}`}
+                                title={origin}
+                                trailing={
+                                    <Button
+                                        compact
+                                        kind="danger"
+                                        label="Revoke"
+                                        name={`Revoke ${origin}`}
+                                        onPress={singleTap(() =>
+                                            revoke.run(origin),
+                                        )}
+                                    />
+                                }
+                            />
+                            <SiteAccount origin={origin} />
+                        </Fragment>
+                    ))}
+                </Section>
+            )}
+            {metaMaskSites.length > 0 && (
+                <Section title="Appear as MetaMask">
+                    {metaMaskSites.map((origin) => (
+                        <MetaMaskSwitch
                             key={origin}
-                            subtitle={`Connected ${format(grantedAt, "d MMM yyyy")}`}
+                            origin={origin}
                             title={origin}
-                            trailing={
-                                <Button
-                                    compact
-                                    kind="danger"
-                                    label="Revoke"
-                                    name={`Revoke ${origin}`}
-                                    onPress={() => revoke.run(origin)}
-                                />
-                            }
                         />
                     ))}
                 </Section>

@@ -1,12 +1,13 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useAccount, useAppDispatch } from "@ecmw/store";
+import { useAccount, useAppDispatch, useAppSelector } from "@ecmw/store";
 import {
     closeSite,
     type SiteRequest,
     type SummaryRow,
 } from "@ecmw/store/browser";
+import { selectWallet } from "@ecmw/store/wallet";
 
 import {
     Button,
@@ -15,13 +16,17 @@ import {
     Notice,
     PasscodePrompt,
     Sheet,
+    singleTap,
     SwitchRow,
 } from "../../components";
 import { haptics } from "../../lib/haptics";
 import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { space } from "../../theme";
+import { AccountPicker } from "../wallet/accounts/AccountPicker";
+import { useAccountDetail } from "./useAccountDetail";
+import { useReadToEnd } from "./useReadToEnd";
 
-/** A site chooses when the sheet opens, so a tap that was meant for the page must not approve. */
+/** A site chooses when the sheet opens, so a tap that was meant for the page must not approve or dismiss it. */
 const ARMING_MS = 500;
 
 function toDetail({ alarming, ...row }: SummaryRow): Detail {
@@ -42,21 +47,41 @@ export function RequestSheet({ request }: { request: SiteRequest }): ReactNode {
         return () => clearTimeout(timer);
     }, [revision]);
 
+    const selected = useAppSelector((state) => selectWallet(state).address);
+    const [chosen, setChosen] = useState(selected);
+    const connected = useAppSelector(
+        (state) =>
+            state.browser.sites.find((site) => site.origin === origin)?.address,
+    );
+    const isConnecting = request.kind === "connect";
+    const account = useAccountDetail(
+        isConnecting ? chosen : connected,
+        isConnecting,
+    );
+
     const despiteWarnings = accepted === revision;
     async function approve(passcode = ""): Promise<void> {
-        await browser.approvals.approve(request, { passcode, despiteWarnings });
+        await browser.approvals.approve(request, {
+            passcode,
+            despiteWarnings,
+            account: chosen,
+        });
         haptics.succeeded();
     }
     const approval = useAsyncCallback(() =>
         request.needsPasscode ? setSigning(revision) : approve(),
     );
-    const reject = (): void => browser.approvals.reject(request.id);
+    const reject = singleTap(() => browser.approvals.reject(request.id));
+    const reading = useReadToEnd();
+    const signsText =
+        request.kind === "message" || request.kind === "typedData";
+    const hasUnread = signsText && state === "ready" && reading.hasMore;
 
     if (signing === revision) {
         return (
             <PasscodePrompt
                 message={`${summary.title}, for ${origin}.`}
-                onClose={() => setSigning(undefined)}
+                onClose={singleTap(() => setSigning(undefined))}
                 onSubmit={approve}
                 visible
             />
@@ -66,11 +91,21 @@ export function RequestSheet({ request }: { request: SiteRequest }): ReactNode {
     const mayApprove =
         state === "ready" &&
         armed === revision &&
+        !hasUnread &&
         (despiteWarnings || !request.needsSecondConfirmation);
     return (
         <Sheet
             footer={
                 <>
+                    {hasUnread && (
+                        <Button
+                            compact
+                            icon="arrow-down"
+                            kind="secondary"
+                            label="Read to the end"
+                            onPress={reading.scrollOn}
+                        />
+                    )}
                     <View style={styles.choices}>
                         <Button
                             kind="secondary"
@@ -82,7 +117,7 @@ export function RequestSheet({ request }: { request: SiteRequest }): ReactNode {
                             busy={approval.busy || state === "preparing"}
                             disabled={!mayApprove}
                             label="Approve"
-                            onPress={approval.run}
+                            onPress={singleTap(approval.run)}
                             style={styles.choice}
                         />
                     </View>
@@ -91,12 +126,15 @@ export function RequestSheet({ request }: { request: SiteRequest }): ReactNode {
                             compact
                             kind="quiet"
                             label="Leave this site"
-                            onPress={() => dispatch(closeSite())}
+                            onPress={singleTap(() => dispatch(closeSite()))}
                         />
                     )}
                 </>
             }
-            onClose={reject}
+            onClose={() => {
+                if (armed !== undefined) reject();
+            }}
+            scrollProps={reading.scrollProps}
             title={summary.title}
             visible
         >
@@ -115,6 +153,13 @@ export function RequestSheet({ request }: { request: SiteRequest }): ReactNode {
                     value={despiteWarnings}
                 />
             )}
+            {isConnecting && (
+                <AccountPicker
+                    label="Account to connect"
+                    onChange={setChosen}
+                    value={chosen}
+                />
+            )}
             <DetailPanel
                 rows={[
                     {
@@ -123,6 +168,7 @@ export function RequestSheet({ request }: { request: SiteRequest }): ReactNode {
                         mono: true,
                         testID: "request-origin",
                     },
+                    account,
                     ...summary.rows.map(toDetail),
                 ]}
             />

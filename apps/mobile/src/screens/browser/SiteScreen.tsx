@@ -13,12 +13,14 @@ import {
     Notice,
     Screen,
     Sheet,
+    singleTap,
 } from "../../components";
 import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { colors, space } from "../../theme";
 import { AddressBar } from "./AddressBar";
 import { BookmarkList } from "./BookmarkList";
 import { RequestSheet } from "./RequestSheet";
+import { SiteSettings } from "./SiteSettings";
 import { SiteHost } from "./siteView/SiteHost";
 
 const BLANK: PageState = {
@@ -35,7 +37,8 @@ export function SiteScreen({ visit }: { visit: Visit }): ReactNode {
     const isFocused = useIsFocused();
     const controls = useRef<SiteControls>(null);
     const [page, setPage] = useState({ ...BLANK, url: visit.url, visit });
-    const [showsBookmarks, setShowsBookmarks] = useState(false);
+    const [sheet, setSheet] = useState<"bookmarks" | "settings">();
+    const closeSheet = singleTap(() => setSheet(undefined));
     const { failure } = page;
     if (page.visit !== visit)
         setPage({ ...(failure ? { ...BLANK, url: visit.url } : page), visit });
@@ -125,31 +128,43 @@ export function SiteScreen({ visit }: { visit: Visit }): ReactNode {
                     disabled={!url}
                     icon={bookmark ? "star" : "star-outline"}
                     label={bookmark ? "Remove bookmark" : "Add bookmark"}
-                    onPress={toggleBookmark.run}
+                    onPress={singleTap(toggleBookmark.run)}
                 />
                 <IconButton
                     icon="bookmarks-outline"
                     label="Bookmarks"
-                    onPress={() => setShowsBookmarks(true)}
+                    onPress={singleTap(() => setSheet("bookmarks"))}
+                />
+                <IconButton
+                    disabled={!url}
+                    icon="options-outline"
+                    label="Site settings"
+                    onPress={singleTap(() => setSheet("settings"))}
                 />
                 <IconButton
                     icon="close"
                     label="Close site"
-                    onPress={() => dispatch(closeSite())}
+                    onPress={singleTap(() => dispatch(closeSite()))}
                 />
             </View>
             <Sheet
-                onClose={() => setShowsBookmarks(false)}
+                onClose={closeSheet}
                 title="Bookmarks"
-                visible={showsBookmarks}
+                visible={sheet === "bookmarks"}
             >
                 <BookmarkList
                     onOpen={(chosen) => {
-                        setShowsBookmarks(false);
+                        setSheet(undefined);
                         dispatch(openSite(chosen));
                     }}
                 />
             </Sheet>
+            {sheet === "settings" && !!url && (
+                <SiteSettings
+                    onClose={closeSheet}
+                    origin={new URL(url).origin}
+                />
+            )}
             {/* Over another tab, a site's request could pass for the app's own. */}
             {isFocused && request && (
                 <RequestSheet key={request.id} request={request} />

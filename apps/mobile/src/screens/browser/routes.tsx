@@ -5,7 +5,7 @@ import { useAppSelector } from "@ecmw/store";
 import type { BrowserParams } from "../../navigation/params";
 import type { TabRoutes } from "../../navigation/types";
 
-import { Row } from "../../components";
+import { Row, TapShield } from "../../components";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { BrowserScreen } from "./BrowserScreen";
 import { ConnectedSitesScreen } from "./ConnectedSitesScreen";
@@ -13,6 +13,7 @@ import { ConnectedSitesScreen } from "./ConnectedSitesScreen";
 export const browserRoutes: TabRoutes<BrowserParams> = {
     Tab: BrowserScreen,
     screens: { ConnectedSites: ConnectedSitesScreen },
+    Overlay: TapShield,
     useBadge: () => useAppSelector((state) => state.browser.requests.length),
 };
 

@@ -1,7 +1,16 @@
-import { type ReactNode, useEffect, useEffectEvent, useRef } from "react";
+import {
+    createContext,
+    type ReactNode,
+    useEffect,
+    useEffectEvent,
+    useRef,
+} from "react";
 import { AppState, StyleSheet, View } from "react-native";
 
 const CHECK_EVERY_MS = 1000;
+
+/** For a part of the screen whose touches do not bubble. Never call it on the word of a site. */
+export const RecordActivity = createContext((): void => undefined);
 
 interface Props {
     minutes: number;
@@ -45,7 +54,7 @@ export function AutoLock({ minutes, onIdle, children }: Props): ReactNode {
         if (!isIdle()) lastActivity.current = now();
     }
 
-    // All of these bubble: touches and text changes on a phone, pointers and keys on the web.
+    // All of these bubble: touches (also in a WebView) and text changes on a phone, pointers and keys on the web.
     const listeners = {
         onChange: recordActivity,
         onKeyUp: recordActivity,
@@ -55,7 +64,7 @@ export function AutoLock({ minutes, onIdle, children }: Props): ReactNode {
     };
     return (
         <View style={styles.fill} testID="auto-lock" {...listeners}>
-            {children}
+            <RecordActivity value={recordActivity}>{children}</RecordActivity>
         </View>
     );
 }

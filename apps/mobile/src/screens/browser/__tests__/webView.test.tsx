@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
 
 import { PROVIDER_SCRIPT } from "@ecmw/store/browser";
@@ -13,90 +13,22 @@ import {
 } from "../../../__tests__/support/app";
 import { phone } from "../../../__tests__/support/phone";
 import { nativeModule } from "../../../__tests__/support/webView";
-
-const WALLET = "0x9858EfFD232B4033E47d90003D41EC34EcaEda94";
-const A = "https://a.test";
-const B = "https://b.test";
-
-const nativeProps = () =>
-    screen.getByTestId("web-view", { includeHiddenElements: true }).props;
-const callsTo = (name) =>
-    phone.webViewCalls
-        .filter(([called]) => called === name)
-        .map((call) => call.slice(1));
-const addressShown = () => screen.getByLabelText("Address bar").props.value;
-
-const emit = (name, nativeEvent) =>
-    act(async () =>
-        nativeProps()[name]({
-            nativeEvent,
-            persist() {},
-            isDefaultPrevented: () => false,
-        }),
-    );
-const commit = (url, more) =>
-    emit("onLoadingStart", {
-        url,
-        title: "",
-        canGoBack: false,
-        canGoForward: false,
-        ...more,
-    });
-
-function ask(url, method, params, frame = { isTopFrame: true }) {
-    const data = JSON.stringify({
-        ecmw: 1,
-        page: url,
-        type: "request",
-        id: 1,
-        method,
-        params,
-    });
-    return emit("onMessage", { data, url, ...frame });
-}
-
-/** The replies that a page of this origin gets, were every injected script to run in it. */
-function repliesAt(origin) {
-    const heard = [];
-    for (const [script] of callsTo("injectJavaScript"))
-        new Function("location", "dispatchEvent", "MessageEvent", script)(
-            { origin },
-            (event) => heard.push(JSON.parse(event.data)),
-            function (_, init) {
-                return init;
-            },
-        );
-    return heard.filter((message) => message.type === "reply");
-}
-
-async function mayLoad(url, isTopFrame = true) {
-    await emit("onShouldStartLoadWithRequest", {
-        url,
-        lockIdentifier: 1,
-        ...(Platform.OS === "ios" && { isTopFrame }),
-    });
-    return callsTo("shouldStart").at(-1)[0];
-}
-
-async function open(address) {
-    await type("Address bar", address);
-    await fireEvent(screen.getByLabelText("Address bar"), "submitEditing");
-    await commit(nativeProps().newSource.uri);
-}
-
-async function browse(address) {
-    await startApp();
-    await restoreIdentity();
-    await press("Browser", "tab");
-    await open(address);
-}
-
-async function approve() {
-    await waitFor(() =>
-        expect(screen.getByRole("button", { name: "Approve" })).toBeEnabled(),
-    );
-    await press("Approve");
-}
+import {
+    A,
+    addressShown,
+    approve,
+    ask,
+    B,
+    browse,
+    callsTo,
+    commit,
+    emit,
+    mayLoad,
+    nativeProps,
+    open,
+    repliesAt,
+    WALLET,
+} from "./site";
 
 test("the native view is private, and loads nothing but HTTPS", async () => {
     await browse("аpple.test");

@@ -8,6 +8,9 @@ interface PatchedModule extends TurboModule {
     ) => Promise<void>;
 }
 
+export const SITE_DATA_NOTE =
+    "Only bookmarked sites keep their data. The rest is cleared when you close the site or lock the app.";
+
 const hostOf = (origin: string): string => new URL(origin).hostname;
 
 /** If `keep` is empty, all site data is erased, including that of origins which are not listed. */

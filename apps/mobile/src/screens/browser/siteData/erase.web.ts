@@ -2,6 +2,9 @@ import { FORGET_PATH } from "@ecmw/store/browser";
 
 const GIVE_UP_MS = 3000;
 
+export const SITE_DATA_NOTE =
+    "Closing a site clears its data, unless it is bookmarked. The web build can do this only for a site that shows the wallet. Any other keeps its data, and loses it once when you bookmark it.";
+
 function loadUnseen(url: string, credentialless: boolean): Promise<void> {
     const frame = document.createElement("iframe");
     frame.hidden = true;

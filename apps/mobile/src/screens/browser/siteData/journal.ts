@@ -75,6 +75,11 @@ export function isBookmarked(url: string): boolean {
     return bookmarked.has(new URL(url).origin);
 }
 
+/** Resolves when the clearings that have begun are over. */
+export function whenSiteDataCleared(): Promise<void> {
+    return lastChange;
+}
+
 /** Call it with every URL that the WebView is seen to load. */
 export function recordSiteVisit(url: string): void {
     if (!/^https?:/.test(url) || !URL.canParse(url)) return;

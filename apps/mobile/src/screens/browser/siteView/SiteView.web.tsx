@@ -12,10 +12,13 @@ import { PING, readPageMessage } from "@ecmw/store/browser";
 import type { SiteViewProps } from "./types";
 
 import { colors } from "../../../theme";
-import { isBookmarked, recordSiteVisit } from "../siteData/journal";
+import { storageFor } from "../siteData/frameStorage";
+import { recordSiteVisit } from "../siteData/journal";
+import { FrameHistory } from "./frameHistory";
+import { useFrameActivity } from "./useFrameActivity";
 
 const NO_WALLET =
-    "The web build can't add the wallet to this site. If no page shows, the site is out of reach or refuses to be framed. The phone app opens any site.";
+    "The web build can't add the wallet to this site, or clear its data on Close. If no page shows, the site is out of reach or refuses to be framed. The phone app opens any site.";
 const HELLO_WAIT_MS = 1500;
 
 /** A frame in place of the WebView. The provider is in it only if the site's own server put it there. */
@@ -26,49 +29,47 @@ export function SiteView({
     ref,
 }: SiteViewProps): ReactNode {
     const frame = useRef<HTMLIFrameElement>(null);
-    // Another origin's history can be neither read nor moved, so the frame's is kept here.
-    const history = useRef({ urls: [] as string[], index: -1 });
+    const [history] = useState(() => new FrameHistory());
     const [load, setLoad] = useState<{
         key: number;
         url: string;
-        isKept: boolean;
+        isTemporary: boolean;
     }>();
+    const lastOpened = useRef(0);
     const loadsOfFrame = useRef(0);
     const helloTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+    useFrameActivity();
 
-    function recordNavigation(url: string, title: string): void {
-        const { urls, index } = history.current;
-        if (urls[index] !== url)
-            history.current = {
-                urls: [...urls.slice(0, index + 1), url],
-                index: index + 1,
-            };
-        const now = history.current;
-        onChange({
-            url,
-            title,
-            canGoBack: now.index > 0,
-            canGoForward: now.index < now.urls.length - 1,
-            notice: undefined,
-        });
+    function show(url: string, title: string, notice?: string): void {
+        const { canGoBack, canGoForward } = history;
+        onChange({ url, title, canGoBack, canGoForward, notice });
     }
 
-    function open(url: string): void {
+    async function open(url: string | undefined): Promise<void> {
+        if (url === undefined) return;
+        const key = ++lastOpened.current;
         bridge.leavePage();
         clearTimeout(helloTimer.current);
         loadsOfFrame.current = 0;
-        recordNavigation(url, "");
+        setLoad(undefined);
+        show(url, "");
         onChange({ progress: 0.3 });
-        const isKept = isBookmarked(url);
-        setLoad((last) => ({ key: (last?.key ?? 0) + 1, url, isKept }));
+        const isTemporary = (await storageFor(url)) === "temporary";
+        if (key === lastOpened.current) setLoad({ key, url, isTemporary });
     }
 
-    function move(steps: number): void {
-        const { urls, index } = history.current;
-        const url = urls[index + steps];
-        if (url === undefined) return;
-        history.current = { urls, index: index + steps };
-        open(url);
+    /** A frame keeps the storage that it began with, so a link out of temporary storage needs a new frame. */
+    async function leaveTemporaryStorage(url: string): Promise<void> {
+        if (
+            !load?.isTemporary ||
+            bridge.originOf(load.url) === bridge.originOf(url)
+        )
+            return;
+        if (
+            (await storageFor(url)) === "lasting" &&
+            load.key === lastOpened.current
+        )
+            await open(history.move(0));
     }
 
     function pingPage(url: string): void {
@@ -85,11 +86,11 @@ export function SiteView({
                 });
                 return;
             }
+            if (!isFirst) history.arrivedAtUnknown();
+            // Such a page cannot say when it is touched. It has stayed, so it is no redirect.
+            history.markUsed();
             // After a link is followed, the frame's site is unknown, so the address bar must stay empty.
-            onChange({
-                notice: NO_WALLET,
-                ...(!isFirst && { url: "", title: "" }),
-            });
+            show(isFirst ? url : "", "", NO_WALLET);
         }, HELLO_WAIT_MS);
     }
 
@@ -101,11 +102,15 @@ export function SiteView({
             source === frame.current?.contentWindow ||
             (source === null && message?.type === "bye");
         bridge.receive({ data, url: origin, isTopFrame });
+        if (isTopFrame && message?.type === "used") history.markUsed();
         if (!isTopFrame || message?.type !== "hello") return;
         if (bridge.originOf(message.url) !== origin) return;
         clearTimeout(helloTimer.current);
         recordSiteVisit(origin);
-        recordNavigation(new URL(message.url).href, message.title);
+        const url = new URL(message.url).href;
+        history.arrived(url, message.replaces);
+        show(url, message.title);
+        void leaveTemporaryStorage(url);
     });
     useEffect(() => {
         const listener = (event: MessageEvent<unknown>): void =>
@@ -117,13 +122,16 @@ export function SiteView({
         };
     }, []);
 
-    const openVisit = useEffectEvent(() => open(visit.url));
+    const openVisit = useEffectEvent(() => {
+        history.add(visit.url);
+        void open(visit.url);
+    });
     useEffect(() => openVisit(), [visit]);
 
     useImperativeHandle(ref, () => ({
-        goBack: () => move(-1),
-        goForward: () => move(1),
-        reload: () => move(0),
+        goBack: () => void open(history.move(-1)),
+        goForward: () => void open(history.move(1)),
+        reload: () => void open(history.move(0)),
         deliver: (origin, message) =>
             frame.current?.contentWindow?.postMessage(message, origin),
     }));
@@ -146,7 +154,7 @@ export function SiteView({
                 }}
                 title="Site"
                 // A credentialless frame gets empty storage that is never written to disk.
-                {...(!load.isKept && { credentialless: "true" })}
+                {...(load.isTemporary && { credentialless: "true" })}
             />
         )
     );

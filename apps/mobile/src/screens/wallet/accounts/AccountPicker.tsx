@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useAppSelector } from "@ecmw/store";
 import { selectWallet } from "@ecmw/store/wallet";
 
-import { ChoiceSheet, Icon, Row } from "../../../components";
+import { ChoiceSheet, Icon, Row, singleTap } from "../../../components";
 import { describeAccount } from "./describeAccount";
 
 interface Props {
@@ -30,7 +30,7 @@ export function AccountPicker({
         <>
             <Row
                 icon="wallet-outline"
-                onPress={() => setIsOpen(true)}
+                onPress={singleTap(() => setIsOpen(true))}
                 subtitle={chosen?.name}
                 title={label}
                 trailing={<Icon color="muted" name="chevron-down" size={16} />}
@@ -41,7 +41,7 @@ export function AccountPicker({
                     title: account.name,
                     subtitle: describeAccount(account, currency),
                 }))}
-                onClose={() => setIsOpen(false)}
+                onClose={singleTap(() => setIsOpen(false))}
                 onSelect={onChange}
                 selected={chosen?.address}
                 title="Choose an account"

@@ -1,0 +1,31 @@
+import { type ReactNode, useState } from "react";
+
+import { DetailPanel, Sheet } from "../../components";
+import { MetaMaskSwitch } from "./MetaMaskSwitch";
+import { SiteAccount } from "./SiteAccount";
+
+interface Props {
+    origin: string;
+    onClose: () => void;
+}
+
+export function SiteSettings({
+    origin: shownOrigin,
+    onClose,
+}: Props): ReactNode {
+    // The page could move to another site just before a tap.
+    const [origin] = useState(shownOrigin);
+    return (
+        <Sheet onClose={onClose} title="Site settings" visible>
+            <DetailPanel
+                rows={[{ label: "Site", value: origin, mono: true }]}
+            />
+            <SiteAccount origin={origin} />
+            <MetaMaskSwitch
+                origin={origin}
+                subtitle="For a site that doesn't list this wallet. Turn this on, then choose MetaMask there. The page reloads."
+                title="Appear as MetaMask"
+            />
+        </Sheet>
+    );
+}

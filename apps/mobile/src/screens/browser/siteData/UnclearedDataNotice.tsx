@@ -1,0 +1,4 @@
+/** A phone clears every site. */
+export function UnclearedDataNotice(): null {
+    return null;
+}
