@@ -46,7 +46,7 @@ async function movePrice(stack, ether) {
 const askToSend = (user, call) =>
     inSite(
         user,
-        (transaction) => {
+        (_, transaction) => {
             window.ethereum
                 .request({
                     method: "eth_sendTransaction",

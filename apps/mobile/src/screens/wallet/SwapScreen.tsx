@@ -212,7 +212,7 @@ export function SwapScreen({ navigation }: ScreenProps<"Swap">): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    pair: { flexDirection: "row", gap: space.md },
-    wide: { flex: 3 },
-    narrow: { flex: 2 },
+    pair: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
+    wide: { flexBasis: 200, flexGrow: 3 },
+    narrow: { flexBasis: 110, flexGrow: 2 },
 });
