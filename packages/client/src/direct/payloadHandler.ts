@@ -21,7 +21,7 @@ import { deliveredEarlyKey, type SharedStates } from "./sharedStates.ts";
 
 const MAX_WITHHELD = 16;
 /** Receipts pile up for someone who keeps their mailbox full. Without one, they only send again. */
-const MAX_WAITING_RECEIPTS = 256;
+export const MAX_WAITING_RECEIPTS = 256;
 
 export interface OpenedPayload {
     from: PeerDevice;

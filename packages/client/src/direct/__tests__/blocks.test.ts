@@ -1,3 +1,4 @@
+import * as fc from "fast-check";
 import { afterEach, beforeEach, describe, expect, test } from "vitest";
 
 import { PASSCODE, passTime, randomUuid, until, World } from "@ecmw/testkit";
@@ -31,7 +32,7 @@ const setBlocked = (device, blocked) =>
     then(device.account.contacts.setBlocked(cat.chatKey, blocked));
 const block = (device = phone) => setBlocked(device, true);
 const unblock = (device = phone) => setBlocked(device, false);
-const unlock = () => then(tablet.client.unlock(PASSCODE));
+const unlock = (device = tablet) => then(device.client.unlock(PASSCODE));
 const setOnline = (device, online) => then(device.setOnline(online));
 
 /** Sends content with a clock of the sender's choice, as an altered app could. */
@@ -59,7 +60,7 @@ async function expectBothToShow(texts) {
     expect(await shown()).toEqual([all, all]);
 }
 
-describe("every device keeps and drops the same messages", () => {
+describe("every device keeps and drops the same messages", async () => {
     test("after an unblock while the tablet was locked", async () => {
         await block();
         await tablet.client.lock();
@@ -130,6 +131,38 @@ describe("every device keeps and drops the same messages", () => {
         await write("kept");
         await expectBothToShow(["kept"]);
     });
+
+    const step = fc.tuple(
+        fc.constantFrom("write", "write", "block", "lock"),
+        fc.nat(1),
+    );
+    const stories = await fc.sample(
+        fc.array(step, { minLength: 20, maxLength: 20 }),
+        {
+            numRuns: Math.ceil(3 * Number(process.env.FUZZ_SCALE ?? 1)),
+            seed: Number(process.env.FUZZ_SEED ?? 1),
+        },
+    );
+    test.each(stories.map((steps) => [steps]))(
+        "in story %# of blocks and locks on either device",
+        async (steps) => {
+            const kept = [];
+            let isBlocked = false;
+            for (const [index, [action, which]] of steps.entries()) {
+                const device = [phone, tablet][which];
+                if (action === "write") {
+                    await write(`${index}`);
+                    if (!isBlocked) kept.push(`${index}`);
+                } else if (action === "lock") await device.client.lock();
+                else {
+                    await unlock(device);
+                    await setBlocked(device, (isBlocked = !isBlocked));
+                }
+            }
+            for (const device of [phone, tablet]) await unlock(device);
+            await expectBothToShow(kept);
+        },
+    );
 });
 
 test("a blocked person gets nothing in by giving it an early clock", async () => {

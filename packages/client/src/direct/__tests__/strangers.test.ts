@@ -1,11 +1,12 @@
 import { afterEach, beforeEach, describe, expect, test } from "vitest";
 import { z } from "zod";
 
-import { until, World } from "@ecmw/testkit";
+import { PASSCODE, until, World } from "@ecmw/testkit";
 import { HOUR, MINUTE } from "@ecmw/wire";
 
 import { defineKind } from "../../conversations/index.ts";
 import { deviceLists } from "../../identity/index.ts";
+import { MAX_WAITING_RECEIPTS } from "../payloadHandler.ts";
 import { peerSessions } from "../sessions.ts";
 import { MAX_STRANGER_DEVICES } from "../strangers.ts";
 
@@ -76,6 +77,34 @@ test("a blocked person cannot draw an answer with an envelope that does not open
     await until(() => confirmedByBob.includes(damaged));
     expect(bob.account.messenger.outstanding).toBe(0);
     expect(sentByBob).toEqual([]);
+});
+
+test("an account that keeps replacing its devices has sessions for ten at most", async () => {
+    await world.befriend(ann, bob);
+    for (let count = 0; count < 12; count++) {
+        const next = await world.newPerson({ phrase: ann.phrase });
+        await next.account.enrolment.remove(
+            ann.account.self.device.id,
+            PASSCODE,
+        );
+        ann = next;
+        await until(() => ann.account.contacts.get(bob.chatKey));
+        await ann.account.chats.send(bob.chatKey, `${count}`);
+        await until(async () => (await bob.texts(ann)).includes(`${count}`));
+    }
+    expect(bob.account.db.all(peerSessions)).toHaveLength(10);
+});
+
+test("receipts do not pile up for someone whose mailbox takes none", async () => {
+    await world.befriend(ann, bob);
+    await world.settle();
+    bob.link.outgoing = (frame) => (frame.type === "send" ? [] : [frame]);
+    for (let count = 0; count < MAX_WAITING_RECEIPTS + 10; count++) {
+        await ann.account.chats.send(bob.chatKey, "Again");
+        await world.idle();
+    }
+    expect(await bob.texts(ann)).toHaveLength(MAX_WAITING_RECEIPTS + 10);
+    expect(bob.account.messenger.outstanding).toBe(MAX_WAITING_RECEIPTS);
 });
 
 describe("with every place for strangers taken", () => {
