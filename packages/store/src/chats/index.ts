@@ -5,6 +5,7 @@ export { getChat } from "./mirror.ts";
 export * from "./rows.ts";
 export * from "./search.ts";
 export * from "./selectors.ts";
+export type { ChangeState } from "./sendStates.ts";
 export type { Chat, TimelineState } from "./slice.ts";
 export * from "./timeline.ts";
 export { parseName, shortKey } from "@ecmw/client";
@@ -15,8 +16,10 @@ export {
     attachmentOf,
     countCharacters,
     MAX_BODY_CHARACTERS,
+    mayStillEdit,
     type Message,
     messageKey,
+    NEW_DEVICE,
     type OutgoingFile,
     type OutgoingMessage,
     quotedKeyOf,

@@ -7,10 +7,13 @@ import {
     draftRecords,
     muteRecords,
     timers,
+    type Undelivered,
+    undelivered,
 } from "@ecmw/client/conversations";
 
 import { command, type Mirror } from "../shared/command.ts";
 import { throttled } from "../shared/throttled.ts";
+import { byConversation, sendStatesOf } from "./sendStates.ts";
 import { type Chat, chatsChanged, transferChanged } from "./slice.ts";
 
 /** The collections that a Chat is made from. Each is keyed by the conversation's id. */
@@ -23,22 +26,33 @@ const SOURCES: Collection[] = [
     timers,
 ];
 
-function chatOf({ chats, db, mutes }: Account, id: string): Chat {
+function chatOf(
+    { chats, db, mutes }: Account,
+    id: string,
+    pending: Map<string, Undelivered[]>,
+): Chat {
     const conversation = db.peek(conversations, id);
     const contact = db.peek(contactRecords, id);
-    const isStarted = contact?.accepted && conversation;
+    const sendStates = sendStatesOf(pending.get(id) ?? []);
+    // A deleted conversation comes back for a deletion or timer that failed.
+    const isListed =
+        sendStates.failed > 0 ||
+        (!conversation?.hidden && (conversation?.last ?? contact?.accepted));
     return {
         id,
         title: chats.titleOf(id),
         last: conversation?.last ?? null,
         unreadCount: conversation?.unreadCount ?? 0,
-        activeAt: conversation?.hidden
-            ? null
-            : (conversation?.last?.sentAt ??
-              (isStarted ? conversation.createdAt : null)),
+        activeAt:
+            conversation && isListed
+                ? (conversation.activeAt ??
+                  conversation.last?.sentAt ??
+                  conversation.createdAt)
+                : null,
         draft: db.peek(draftRecords, id)?.text ?? "",
         muted: mutes.has(id),
         timerSeconds: db.peek(timers, id)?.seconds ?? 0,
+        sendStates,
         relation: relationOf(contact),
         nickname: contact?.nickname ?? "",
         ownName: db.peek(profiles, id)?.name ?? "",
@@ -56,7 +70,8 @@ export const mirrorChats: Mirror = (account, dispatch) => {
         ),
     ]);
     function publish(): void {
-        const changed = [...stale].map((id) => chatOf(account, id));
+        const pending = byConversation(db.all(undelivered));
+        const changed = [...stale].map((id) => chatOf(account, id, pending));
         stale.clear();
         dispatch(chatsChanged(changed));
     }
@@ -71,6 +86,15 @@ export const mirrorChats: Mirror = (account, dispatch) => {
             publishSoon();
         }),
     );
+    unsubscribes.push(
+        db.watch(undelivered, (changes) => {
+            for (const { after, before } of changes) {
+                const record = after ?? before;
+                if (record) stale.add(record.conversationId);
+            }
+            publishSoon();
+        }),
+    );
     files.on("progress", publishProgress);
     publish();
     return () => {
@@ -81,5 +105,5 @@ export const mirrorChats: Mirror = (account, dispatch) => {
 
 /** Also works for a conversation that the state does not hold yet. */
 export const getChat = command(({ account }, id: string) =>
-    chatOf(account, id),
+    chatOf(account, id, byConversation(account.db.all(undelivered))),
 );

@@ -16,7 +16,11 @@ const selectDirect = createSelector(
 export const selectChatList = createSelector(selectDirect, (chats) =>
     chats
         .filter((chat) => chat.activeAt !== null && chat.relation !== "blocked")
-        .sort((a, b) => (b.activeAt ?? 0) - (a.activeAt ?? 0)),
+        .sort(
+            (a, b) =>
+                (b.activeAt ?? 0) - (a.activeAt ?? 0) ||
+                (b.last?.sentAt ?? 0) - (a.last?.sentAt ?? 0),
+        ),
 );
 
 /** Muted chats do not count. */

@@ -3,17 +3,20 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Relation } from "@ecmw/client/contacts";
 import type { Conversation, TimelineView } from "@ecmw/client/conversations";
 
+import type { SendStates } from "./sendStates.ts";
+
 /** A direct chat or a channel, with this person's settings for it. */
 export interface Chat extends Pick<
     Conversation,
     "id" | "last" | "unreadCount"
 > {
     title: string;
-    /** The time of its last message, or else of its start. Null keeps it out of the list. */
+    /** When its last message arrived, or else when it started. Null keeps it out of the list. */
     activeAt: null | number;
     draft: string;
     muted: boolean;
     timerSeconds: number;
+    sendStates: SendStates;
     relation: Relation;
     nickname: string;
     /** The name that the other person chose. */

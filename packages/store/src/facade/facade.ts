@@ -38,7 +38,7 @@ const ACCOUNT_METHODS = {
         requestPayment: true,
         setAccount: true,
     },
-    chats: { deleteLocally: true, retry: true, send: true },
+    chats: { deleteLocally: true, retry: true, retryAll: true, send: true },
     communities: {
         addChannel: true,
         author: true,

@@ -38,6 +38,7 @@ import {
 } from "./conversation/MessageList";
 import { MessageMenu } from "./conversation/MessageMenu";
 import { BlockedBar, RequestBar } from "./conversation/RequestBar";
+import { RetryBar } from "./conversation/RetryBar";
 import { useAuthorNames } from "./conversation/useAuthorNames";
 import { useChat } from "./hooks/useChat";
 import { useOpenLink } from "./hooks/useOpenLink";
@@ -211,6 +212,7 @@ function ConversationContent({ navigation, route }: Props): ReactNode {
                     tone="error"
                 />
             ))}
+            <RetryBar chat={chat} />
             {footer()}
             {chosen && overlay.type === "menu" && (
                 <MessageMenu

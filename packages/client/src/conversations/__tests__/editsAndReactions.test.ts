@@ -4,28 +4,16 @@ import { expect, test } from "vitest";
 import { randomUuid, until } from "@ecmw/testkit";
 
 import { extrasOf, reactionKind } from "../index.ts";
-import { collectionsHolding, exchange, found, twoFriends } from "./support.ts";
+import {
+    arrive,
+    collectionsHolding,
+    control,
+    exchange,
+    found,
+    twoFriends,
+} from "./support.ts";
 
 const scene = twoFriends();
-
-function arrive(phone, senderKey, conversationId, fields) {
-    const content = {
-        id: randomUuid(),
-        sentAt: 1,
-        body: null,
-        data: null,
-        ...fields,
-    };
-    const { chats, db } = phone.account;
-    return db.transact((tx) =>
-        chats.receive(tx, { content, conversationId, senderKey }),
-    );
-}
-const control = (kind, clock, data) => ({
-    kind,
-    clock,
-    data: JSON.stringify(data),
-});
 
 test("an edit, a reaction and a reply reach the other person and a second device", async () => {
     const { ann, bob, world } = scene;

@@ -1,8 +1,9 @@
-import { afterEach, beforeEach } from "vitest";
+import { afterEach, beforeEach, expect } from "vitest";
 
-import { until, World } from "@ecmw/testkit";
+import { randomUuid, until, untilPasses, World } from "@ecmw/testkit";
 
 import { definedCollections } from "../../core/database/index.ts";
+import { compareMessages, undelivered } from "../index.ts";
 
 /** A real server, and two people who have added each other. */
 export function twoFriends(serverOptions = {}) {
@@ -53,4 +54,53 @@ export async function collectionsHolding(phone, text) {
         }
     }
     return holders;
+}
+
+/** Gives a phone content as a changed app could send it. Resolves to whether it is taken. */
+export function arrive(phone, senderKey, conversationId, fields) {
+    const content = {
+        id: randomUuid(),
+        sentAt: 1,
+        body: null,
+        data: null,
+        ...fields,
+    };
+    const { chats, db } = phone.account;
+    return db.transact((tx) =>
+        chats.receive(tx, { content, conversationId, senderKey }),
+    );
+}
+
+export const control = (kind, clock, data) => ({
+    kind,
+    clock,
+    data: JSON.stringify(data),
+});
+
+/** What a phone shows as not having reached the others, such as "edit queued" or "message failed: why". */
+export function undeliveredOn(phone) {
+    return phone.account.db
+        .all(undelivered)
+        .sort(compareMessages)
+        .map(({ change, failure, state }) =>
+            [`${change?.content.kind ?? "message"} ${state}`, failure]
+                .filter(Boolean)
+                .join(": "),
+        );
+}
+
+export function untilShown(phone, states, within?) {
+    return untilPasses(
+        () => expect(undeliveredOn(phone)).toEqual(states),
+        within,
+    );
+}
+
+/** A second device, which the first already knows of. */
+export async function tabletOf(world, phone) {
+    await phone.account.sync.now();
+    const tablet = await world.newPerson({ phrase: phone.phrase });
+    await tablet.account.sync.now();
+    await until(() => phone.account.enrolment.devices.length === 2);
+    return tablet;
 }

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 
 import { type MessageRow, SYSTEM_SENDER } from "@ecmw/store/chats";
 
-import { Avatar, Button, Icon, Text } from "../../../components";
+import { Avatar, Icon, Text } from "../../../components";
 import { formatDay } from "../../../lib/format";
 import {
     colors,
@@ -15,6 +15,8 @@ import {
 import { useMessageActions } from "../../messages/MessageActions";
 import { kindsIn } from "../../messages/viewOf";
 import { Bubble, type BubbleProps } from "./Bubble";
+import { FailureRow } from "./FailureRow";
+import { SystemLine } from "./SystemLine";
 
 interface Props extends Omit<BubbleProps, "heading">, Omit<MessageRow, "key"> {
     isByOwner: boolean;
@@ -103,24 +105,7 @@ function AuthoredMessage({
                             <annotation.Footer key={name} message={message} />
                         ),
                 )}
-                {message.state === "failed" && (
-                    <View style={styles.failure}>
-                        <Text
-                            color="danger"
-                            style={styles.reason}
-                            variant="caption"
-                        >
-                            {message.failure}
-                        </Text>
-                        <Button
-                            compact
-                            icon="refresh"
-                            kind="danger"
-                            label="Retry"
-                            onPress={() => actions().retry(message)}
-                        />
-                    </View>
-                )}
+                <FailureRow message={message} />
             </View>
         </View>
     );
@@ -132,20 +117,13 @@ export const MessageItem = memo(function MessageItem({
     startsUnread,
     ...rest
 }: Props) {
-    const { body, senderKey, sentAt } = rest.message;
+    const { senderKey, sentAt } = rest.message;
     return (
         <>
             {startsDay && <Divider label={formatDay(sentAt)} />}
             {startsUnread && <Divider accent label="New messages" />}
             {senderKey === SYSTEM_SENDER ? (
-                <Text
-                    centered
-                    style={styles.note}
-                    testID="chat-note"
-                    variant="caption"
-                >
-                    {body}
-                </Text>
+                <SystemLine message={rest.message} />
             ) : (
                 <AuthoredMessage {...rest} />
             )}
@@ -164,11 +142,6 @@ const styles = StyleSheet.create({
     },
     rule: { backgroundColor: colors.borderSubtle, flex: 1, height: 1 },
     accentRule: { backgroundColor: colors.accentBorder },
-    note: {
-        paddingBottom: space.xs,
-        paddingHorizontal: space.xl,
-        paddingTop: space.md,
-    },
     row: { flexDirection: "row", paddingHorizontal: space.md, paddingTop: 2 },
     ownRow: { justifyContent: "flex-end" },
     besideAvatar: { paddingLeft: TOUCH_TARGET + space.xs },
@@ -186,12 +159,4 @@ const styles = StyleSheet.create({
     ownColumn: { alignItems: "flex-end" },
     heading: { alignItems: "center", flexDirection: "row", gap: 6 },
     author: { flexShrink: 1, fontFamily: fonts.strong },
-    failure: {
-        alignItems: "center",
-        flexDirection: "row",
-        gap: space.sm,
-        maxWidth: "100%",
-        paddingVertical: 6,
-    },
-    reason: { flexShrink: 1, textAlign: "right" },
 });

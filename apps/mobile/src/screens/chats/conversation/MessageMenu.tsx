@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from "react";
 
-import type { Message } from "@ecmw/store/chats";
-
 import { useAccount } from "@ecmw/store";
+import { type Message, retractionKind } from "@ecmw/store/chats";
 
 import type { MessageActions, NameOf } from "../../messages/kindView";
 
@@ -14,6 +13,7 @@ import {
 } from "../../../components";
 import { bidiIsolate } from "../../../lib/format";
 import { useOwnKey } from "../../../lib/useOwnKey";
+import { useChanges } from "../../messages/sendStates";
 import { kindsIn, previewOf, viewOf } from "../../messages/viewOf";
 
 const DELETIONS = {
@@ -49,13 +49,22 @@ export function MessageMenu({
     const { chats, retractions } = useAccount();
     const ownKey = useOwnKey();
     const [confirming, setConfirming] = useState<keyof typeof DELETIONS>();
+    const hasUnsentChange = useChanges(message).some(
+        ({ kind, state }) => state !== "sent" && kind !== retractionKind.name,
+    );
 
     if (confirming) {
-        const { title, ...dialog } = DELETIONS[confirming];
+        const { title, message: effect } = DELETIONS[confirming];
+        const isChangeLost = confirming === "here" && hasUnsentChange;
         return (
             <ConfirmDialog
                 confirmLabel="Delete"
                 danger
+                message={
+                    isChangeLost
+                        ? `${effect} Your latest change to it has not reached them, and will not be sent.`
+                        : effect
+                }
                 onClose={onClose}
                 onConfirm={() =>
                     confirming === "here"
@@ -64,7 +73,6 @@ export function MessageMenu({
                 }
                 title={`${title}?`}
                 visible
-                {...dialog}
             />
         );
     }

@@ -2,25 +2,20 @@ import type { ReactNode } from "react";
 
 import { StyleSheet, View } from "react-native";
 
-import type { Message } from "@ecmw/store/chats";
+import { editKind, type Message } from "@ecmw/store/chats";
 
 import { Icon, Text } from "../../../components";
 import { formatTime } from "../../../lib/format";
 import { fonts, space } from "../../../theme";
+import {
+    describeChange,
+    STATE_COLORS,
+    STATE_NAMES,
+    useChanges,
+    worstOf,
+} from "../../messages/sendStates";
 import { viewOf } from "../../messages/viewOf";
 
-const STATES: Record<Message["state"], string> = {
-    queued: "Queued",
-    sent: "Sent",
-    delivered: "Delivered",
-    failed: "Failed",
-};
-const STATE_COLORS = {
-    queued: "pending",
-    sent: "muted",
-    delivered: "muted",
-    failed: "danger",
-} as const;
 const OPENS_MENU = [{ name: "activate", label: "Message actions" }];
 
 interface Props {
@@ -38,11 +33,20 @@ export function MessageMeta({
     onMenu,
 }: Props): ReactNode {
     const { edit, expiresAt, sentAt, state } = message;
+    const changes = useChanges(message);
+    // "Delivered" would be said of the text on screen, which the others do not have yet.
+    const isEditPending = changes.some(({ kind }) => kind === editKind.name);
+    const showsState =
+        own &&
+        viewOf(message).hasContent &&
+        !(isEditPending && state !== "queued" && state !== "failed");
     const facts = [
-        edit && "Edited",
+        edit && !isEditPending && "Edited",
         formatTime(sentAt),
-        own && viewOf(message).hasContent && STATES[state],
+        showsState && STATE_NAMES[state],
+        ...changes.map(describeChange),
     ].filter(Boolean);
+    const worst = worstOf([message, ...changes].map((each) => each.state));
     return (
         <View
             accessibilityActions={OPENS_MENU}
@@ -63,7 +67,7 @@ export function MessageMeta({
                 <Icon color="muted" name="timer-outline" size={12} />
             )}
             <Text
-                color={STATE_COLORS[state]}
+                color={STATE_COLORS[worst]}
                 style={styles.facts}
                 variant="micro"
             >

@@ -7,6 +7,7 @@ import { Avatar, Icon, Row, Text, UnreadPill } from "../../../components";
 import { formatRecency } from "../../../lib/format";
 import { space } from "../../../theme";
 import { previewOf, viewOf } from "../../messages/viewOf";
+import { SendStateMark } from "./SendStateMark";
 
 interface Props {
     chat: Chat;
@@ -42,7 +43,7 @@ export const ChatRow = memo(function ChatRow({
     onOpen,
     onLongPress,
 }: Props) {
-    const { activeAt, id, muted, relation, title, unreadCount } = chat;
+    const { activeAt, id, last, muted, relation, title, unreadCount } = chat;
     return (
         <Row
             highlighted={unreadCount > 0 && !muted}
@@ -62,11 +63,12 @@ export const ChatRow = memo(function ChatRow({
                     ) : (
                         activeAt !== null && (
                             <Text variant="caption">
-                                {formatRecency(activeAt)}
+                                {formatRecency(last?.sentAt ?? activeAt)}
                             </Text>
                         )
                     )}
                     <View style={styles.marks}>
+                        <SendStateMark id={id} />
                         {muted && (
                             <View aria-label="Muted" role="img">
                                 <Icon

@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { useAccount } from "@ecmw/store";
 import { type Chat, typeOf } from "@ecmw/store/chats";
 
-import { ConfirmDialog } from "../../../components";
+import { ConfirmDialog, Notice } from "../../../components";
+import { countOf } from "../../../lib/countOf";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 
 interface Props {
@@ -22,6 +23,7 @@ export function DeleteConversationDialog({
         typeOf(chat.id) === "direct"
             ? "The other person keeps their copy."
             : "You stay in the community, and other members keep their copies.";
+    const { failed, lostOnDelete, queued } = chat.sendStates;
     return (
         <ConfirmDialog
             confirmLabel="Delete"
@@ -33,6 +35,16 @@ export function DeleteConversationDialog({
             }}
             title="Delete this conversation?"
             {...dialog}
-        />
+        >
+            {lostOnDelete > 0 && (
+                <Notice
+                    message={`${countOf(lostOnDelete, "message")} of yours ${lostOnDelete === 1 ? "has" : "have"} not reached them, counting edits and reactions, and will never be sent.`}
+                    tone="warning"
+                />
+            )}
+            {queued + failed > lostOnDelete && (
+                <Notice message="A deletion for everyone or a timer has not reached them yet. It is not given up." />
+            )}
+        </ConfirmDialog>
     );
 }

@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from "react";
 
 import { useAccount } from "@ecmw/store";
-import { type Chat, describeTimer } from "@ecmw/store/chats";
+import { type Chat, describeTimer, timerKind } from "@ecmw/store/chats";
 
 import { ChoiceSheet, Notice, Row } from "../../../components";
 import { useAsyncCallback } from "../../../lib/useAsyncCallback";
+import { describeChange } from "../../messages/sendStates";
 
 const HOUR = 3600;
 const DAY = 24 * HOUR;
@@ -25,12 +26,20 @@ export function TimerRow({ chat }: { chat: Chat }): ReactNode {
     const choose = useAsyncCallback(async (seconds: number) => {
         if (seconds !== chat.timerSeconds) await timers.set(chat.id, seconds);
     });
+    const change = Object.values(chat.sendStates.changes)
+        .flat()
+        .filter((each) => each?.kind === timerKind.name)
+        .at(-1);
     return (
         <>
             <Row
                 icon="timer-outline"
                 onPress={maySet ? () => setIsOpen(true) : undefined}
-                subtitle={!maySet && "Only the owner can change this."}
+                subtitle={
+                    maySet
+                        ? change && describeChange(change)
+                        : "Only the owner can change this."
+                }
                 title="Disappearing messages"
                 value={nameOf(chat.timerSeconds)}
             />

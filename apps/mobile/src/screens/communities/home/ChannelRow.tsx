@@ -10,6 +10,7 @@ import { Row, Text, UnreadPill } from "../../../components";
 import { countOf } from "../../../lib/countOf";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { colors, radius, space } from "../../../theme";
+import { SendStateMark } from "../../chats/parts/SendStateMark";
 import { previewOf } from "../../messages/viewOf";
 import { NamedIcon } from "../parts/NamedIcon";
 
@@ -44,6 +45,7 @@ export function ChannelRow({
             title={`#${name}`}
             trailing={
                 <View style={styles.marks}>
+                    <SendStateMark id={conversationId} />
                     {ownerOnly && (
                         <NamedIcon
                             icon="megaphone-outline"

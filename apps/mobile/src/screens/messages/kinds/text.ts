@@ -1,4 +1,4 @@
-import { TEXT_KIND } from "@ecmw/store/chats";
+import { mayStillEdit, TEXT_KIND } from "@ecmw/store/chats";
 
 import type { KindView } from "../kindView";
 
@@ -10,7 +10,8 @@ export const textView: KindView = {
         menuActions: ({ actions, mayRespond, message, own }) => [
             copyAction(message),
             mayRespond &&
-                own && {
+                own &&
+                mayStillEdit(message, Date.now()) && {
                     icon: "pencil-outline",
                     label: "Edit",
                     onPress: () => actions.edit(message),
