@@ -102,8 +102,9 @@ export function trackMessage(
 ): void {
     if (message.kind === RETRACTED_KIND) return untrack(tx, message);
     const { clock, conversationId, failure, id, state } = message;
-    const { leftAt = null } =
-        tx.peek(undelivered, undeliveredKey(message)) ?? {};
+    const leftAt =
+        tx.peek(undelivered, undeliveredKey(message))?.leftAt ??
+        (hasLeft(message) ? since : null);
     const shownOn = messageKey(message);
     const fields = { clock, conversationId, failure, id, leftAt, shownOn };
     saveState(tx, { ...fields, change: null, state }, since);
@@ -117,13 +118,20 @@ export function untrack(
         tx.delete(undelivered, undeliveredKey(ref));
 }
 
-/** Whether one of this person's own messages has yet to get past this device. */
+/** Whether its state shows that the server took it. */
+function hasLeft({ failure, state }: Message): boolean {
+    return state === "failed"
+        ? failure === NEW_DEVICE || failure === NOT_DELIVERED
+        : state !== "queued";
+}
+
+/** Unlike `hasLeft`, this also knows of a message that left once and is being retried. */
 export function hasNeverLeft(
     tx: Pick<Transaction, "peek">,
     message: Message,
 ): boolean {
     return (
-        (message.state === "queued" || message.state === "failed") &&
+        !hasLeft(message) &&
         !tx.peek(undelivered, undeliveredKey(message))?.leftAt
     );
 }
