@@ -33,19 +33,13 @@ import {
 } from "./records.ts";
 import { addToIndex, removeFromIndex, searchIndex } from "./searchIndex.ts";
 import {
-    hasNeverLeft,
+    changeState,
     indexUndelivered,
-    isDone,
-    saveState,
     type SendState,
     trackMessage,
-    undelivered,
-    undeliveredKey,
     untrack,
 } from "./undelivered.ts";
 import { Unread } from "./unread.ts";
-
-const ERASED_PER_COMMIT = 256;
 
 type DiscardListener = (
     tx: Transaction,
@@ -158,37 +152,6 @@ export class History {
         return isKept;
     }
 
-    /** Erases a conversation's messages up to a clock, and hides it if none is left. */
-    async clear(
-        conversationId: string,
-        upTo = Infinity,
-        { keepsUnsent }: { keepsUnsent?: boolean | undefined } = {},
-    ): Promise<void> {
-        const { db } = this.#deps;
-        for (let after: Message | undefined, more = true; more;) {
-            const oldest = await this.page(conversationId, {
-                after: after ?? { clock: -1 },
-                limit: ERASED_PER_COMMIT,
-            });
-            const due = oldest.filter(({ clock }) => clock <= upTo);
-            more = due.length === ERASED_PER_COMMIT;
-            after = due.at(-1);
-            await db.transact(async (tx) => {
-                await tx.load(messages, due.map(messageKey));
-                for (const message of due)
-                    if (!keepsUnsent || !hasNeverLeft(tx, message))
-                        await this.erase(tx, message);
-                const left = tx.peek(conversations, conversationId);
-                if (left?.last === null)
-                    tx.put(conversations, {
-                        ...left,
-                        hidden: true,
-                        unreadCount: 0,
-                    });
-            });
-        }
-    }
-
     /** Makes new content, with a fresh id and a clock later than any that this device has seen in the conversation. */
     compose(
         tx: Transaction,
@@ -294,27 +257,15 @@ export class History {
     }
 
     /** Carriers report here what became of a message or change of this person's. What is done stays done. */
-    async setState(
+    setState(
         tx: Transaction,
         { conversationId, id }: Pick<MessageRef, "conversationId" | "id">,
         state: SendState,
         failure: null | string = null,
     ): Promise<void> {
-        const { clock, ownKey } = this.#deps;
-        const ref = { conversationId, id, senderKey: ownKey };
-        const record = tx.peek(undelivered, undeliveredKey(ref));
-        if (record?.change)
-            return saveState(tx, { ...record, failure, state }, clock.now());
-        await this.update(tx, ref, (before) => {
-            if (
-                isDone(conversationId, before.state) ||
-                (before.kind === RETRACTED_KIND && state !== "delivered")
-            )
-                return before;
-            const after = { ...before, failure, state };
-            trackMessage(tx, after, clock.now());
-            return after;
-        });
+        const { clock, ownKey: senderKey } = this.#deps;
+        const ref = { conversationId, id, senderKey };
+        return changeState(tx, ref, { failure, state }, clock.now());
     }
 
     /** Messages that hold every word of the query, whatever their case and accents, the last to arrive first. */

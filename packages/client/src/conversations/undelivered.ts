@@ -65,7 +65,7 @@ const undeliveredIndexed = defineCollection({
 });
 
 /** A channel has no receipts, so a post is done once the server has it. */
-export function isDone(conversationId: string, state: SendState): boolean {
+function isDone(conversationId: string, state: SendState): boolean {
     return (
         state === "delivered" ||
         (state === "sent" && typeOf(conversationId) === "channel")
@@ -108,6 +108,27 @@ export function trackMessage(
     const shownOn = messageKey(message);
     const fields = { clock, conversationId, failure, id, leftAt, shownOn };
     saveState(tx, { ...fields, change: null, state }, since);
+}
+
+export async function changeState(
+    tx: Transaction,
+    ref: MessageRef,
+    next: Pick<Message, "failure" | "state">,
+    now: number,
+): Promise<void> {
+    const record = tx.peek(undelivered, undeliveredKey(ref));
+    if (record?.change) return saveState(tx, { ...record, ...next }, now);
+    const before = await tx.get(messages, messageKey(ref));
+    if (
+        !before ||
+        before.deleted ||
+        before.kind === RETRACTED_KIND ||
+        isDone(ref.conversationId, before.state)
+    )
+        return;
+    const after = { ...before, ...next };
+    tx.put(messages, after);
+    trackMessage(tx, after, now);
 }
 
 export function untrack(

@@ -38,8 +38,10 @@ export function sendStatesOf(records: Undelivered[]): SendStates {
         failed: failed.length,
         sharingRetry: failed.filter(sharesRetry).length,
         hasNewDevice: failed.some(({ failure }) => failure === NEW_DEVICE),
-        lostOnDelete: unsent.filter(({ change }) => !change?.outlivesMessage)
-            .length,
+        lostOnDelete: unsent.filter(
+            ({ change, state }) =>
+                state === "failed" || !change?.outlivesMessage,
+        ).length,
         changes,
     };
 }

@@ -7,8 +7,16 @@ import type { History } from "../history.ts";
 
 import { defineCollection } from "../../core/database/index.ts";
 import { defineKind } from "../kind.ts";
-import { conversations } from "../records.ts";
+import {
+    conversations,
+    type Message,
+    messageKey,
+    messages,
+} from "../records.ts";
+import { hasNeverLeft, undelivered, untrack } from "../undelivered.ts";
 import { draftRecords } from "./draft.ts";
+
+const ERASED_PER_COMMIT = 256;
 
 const clearSchema = z.object({ conversationId: z.string(), upTo: z.int() });
 
@@ -44,6 +52,15 @@ export class ConversationDeleter {
             if (arrival.senderKey !== ownKey) return;
             tx.put(pendingClears, { ...clear, keepsUnsent: !arrival.isLocal });
             tx.delete(draftRecords, clear.conversationId);
+            // Otherwise a deletion or timer that can never arrive would keep the conversation in the list.
+            for (const record of tx.all(undelivered))
+                if (
+                    record.conversationId === clear.conversationId &&
+                    record.change?.outlivesMessage &&
+                    record.state === "failed" &&
+                    (arrival.isLocal ?? record.leftAt)
+                )
+                    untrack(tx, record);
         });
         const job = tasks.job(() => this.#finishPending());
         db.watch(pendingClears, job.wake);
@@ -61,12 +78,43 @@ export class ConversationDeleter {
         await this.#finishPending();
     }
 
-    async #finishPending(): Promise<void> {
+    /** Erases a conversation's messages up to a clock, and hides it if none is left. */
+    async #erase(
+        conversationId: string,
+        upTo: number,
+        keepsUnsent = false,
+    ): Promise<void> {
         const { db, history } = this.#deps;
-        for (const { conversationId, upTo, ...options } of db.all(
+        for (let after: Message | undefined, more = true; more;) {
+            const oldest = await history.page(conversationId, {
+                after: after ?? { clock: -1 },
+                limit: ERASED_PER_COMMIT,
+            });
+            const due = oldest.filter(({ clock }) => clock <= upTo);
+            more = due.length === ERASED_PER_COMMIT;
+            after = due.at(-1);
+            await db.transact(async (tx) => {
+                await tx.load(messages, due.map(messageKey));
+                for (const message of due)
+                    if (!keepsUnsent || !hasNeverLeft(tx, message))
+                        await history.erase(tx, message);
+                const left = tx.peek(conversations, conversationId);
+                if (left?.last === null)
+                    tx.put(conversations, {
+                        ...left,
+                        hidden: true,
+                        unreadCount: 0,
+                    });
+            });
+        }
+    }
+
+    async #finishPending(): Promise<void> {
+        const { db } = this.#deps;
+        for (const { conversationId, keepsUnsent, upTo } of db.all(
             pendingClears,
         )) {
-            await history.clear(conversationId, upTo, options);
+            await this.#erase(conversationId, upTo, keepsUnsent);
             await db.transact((tx) => {
                 if (tx.peek(pendingClears, conversationId)?.upTo === upTo)
                     tx.delete(pendingClears, conversationId);

@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, test } from "vitest";
 
 import { passTime, until, World } from "@ecmw/testkit";
-import { HOUR, MINUTE } from "@ecmw/wire";
+import { DAY, HOUR, MINUTE } from "@ecmw/wire";
 
 import { createStore } from "../../index.ts";
 import { messageKey, selectChatList } from "../index.ts";
@@ -59,5 +59,18 @@ test("a chat says what is waiting, and once deleted comes back only for a failur
     ann.link.outgoing = null;
     await chats.retryAll(bob.chatKey);
     await until(async () => (await bob.texts(ann)).includes(""));
+    expect(await chatList()).toEqual([]);
+});
+
+test("a change that can never arrive does not keep a deleted chat in the list", async () => {
+    bob.setOnline(false);
+    await ann.account.timers.set(bob.chatKey, 300);
+    await passTime(MINUTE);
+    await world.advance(31 * DAY);
+    await passTime(MINUTE);
+    expect(await chatList()).toMatchObject([
+        { sendStates: { failed: 1, lostOnDelete: 1 } },
+    ]);
+    await ann.account.conversationDeleter.delete(bob.chatKey);
     expect(await chatList()).toEqual([]);
 });

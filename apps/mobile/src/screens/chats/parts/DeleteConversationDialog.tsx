@@ -38,12 +38,12 @@ export function DeleteConversationDialog({
         >
             {lostOnDelete > 0 && (
                 <Notice
-                    message={`${countOf(lostOnDelete, "message")} of yours ${lostOnDelete === 1 ? "has" : "have"} not reached them, counting edits and reactions, and will never be sent.`}
+                    message={`${countOf(lostOnDelete, "message")} of yours, counting edits and reactions, ${lostOnDelete === 1 ? "has" : "have"} not reached them. Deleting gives ${lostOnDelete === 1 ? "it" : "these"} up.`}
                     tone="warning"
                 />
             )}
             {queued + failed > lostOnDelete && (
-                <Notice message="A deletion for everyone or a timer has not reached them yet. It is not given up." />
+                <Notice message="A deletion for everyone or a timer is still queued, and will be sent." />
             )}
         </ConfirmDialog>
     );
