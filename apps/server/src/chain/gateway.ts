@@ -29,5 +29,7 @@ export interface ChainGateway {
     history: (query: HistoryQuery) => Promise<HistoryPage>;
     /** The routes that could take the swap. None if it has no pool. */
     quote: (query: QuoteQuery) => Promise<Quotes>;
+    /** Work that need not wait for the first wallet. If it fails, that wallet's call does it. */
+    prepare?: () => Promise<unknown>;
     read: (query: ReadQuery) => Promise<ReadReply>;
 }

@@ -53,6 +53,8 @@ export const chain = defineDomain<OrderTables, { chain?: ChainOptions }>({
                 randomBytes,
             });
 
+        services?.gateway.prepare?.().catch(() => undefined);
+
         function serve<Served extends Route>(
             route: Served,
             handle: (

@@ -135,6 +135,7 @@ export class Wallet extends EventEmitter<{ change: [] }> {
         });
         this.#scanner = new HistoryScanner({
             address,
+            clock,
             gateway,
             onChange,
             records,
@@ -210,9 +211,15 @@ export class Wallet extends EventEmitter<{ change: [] }> {
         return this.#poller.watch();
     }
 
-    /** Resolves when balances, transactions, orders and history are as of the newest block. */
+    /** Resolves when balances, transactions, orders and the newest history are as of the newest block. */
     refresh(): Promise<void> {
         return this.#poller.refresh();
+    }
+
+    /** Searches further back while the wallet is watched. The view's `history` shows how far it has come. */
+    loadOlderHistory(): void {
+        this.#scanner.wantOlder();
+        this.pollNow();
     }
 
     /** Signs the transaction, stores it and broadcasts it. Returns its hash. */

@@ -79,6 +79,7 @@ const ACCOUNT_METHODS = {
     wallet: {
         builder: { replacement: true, transfer: true, transferAll: true },
         getTestFunds: true,
+        loadOlderHistory: true,
         orders: {
             buy: true,
             isAvailable: true,

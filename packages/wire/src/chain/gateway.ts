@@ -100,6 +100,7 @@ export const rejectionSchema = z.enum([
     "nonce-used",
     "fee-too-low",
     "insufficient-funds",
+    "one-at-a-time",
     "order-closed",
     "other",
 ]);
@@ -119,18 +120,39 @@ export const historySearchSchema = z.object({
 });
 export type HistorySearch = z.infer<typeof historySearchSchema>;
 
+/** The node calls that the newest page may take, over all its searches, and that an older page may take. */
+export const FIRST_PAGE_CALLS = 20;
+export const MAX_PAGE_CALLS = 120;
+export const HISTORY_PAGE_SIZE = 25;
+
 export const historyQuerySchema = historySearchSchema.extend({
     address: addressSchema,
+    maxCalls: countSchema.max(MAX_PAGE_CALLS).optional(),
 });
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;
+
+/** What a node could not see in blocks that were searched. */
+export const blindSpotSchema = z.enum([
+    "eth-from-contracts",
+    "oversized-blocks",
+    "unlogged-sends",
+]);
+export type BlindSpot = z.infer<typeof blindSpotSchema>;
 
 /** A search runs from its last block backwards, for a bounded amount of work. */
 export const historyPageSchema = z.object({
     transactions: z.array(minedSchema),
     /** The lowest block that this page covers. */
     reachedBlock: countSchema,
+    /** That block's time, unless the search is over. */
+    reachedTime: countSchema.optional(),
     /** Set if the node has no older history: the time at which its history begins. */
     horizon: countSchema.nullable(),
+    /** The page stopped short of transactions that are known to be there. */
+    isCut: z.boolean().optional(),
+    blindSpots: z.array(blindSpotSchema).optional(),
+    /** The node calls that it took. */
+    calls: countSchema.optional(),
 });
 export type HistoryPage = z.infer<typeof historyPageSchema>;
 

@@ -3,23 +3,15 @@ import type { ReactNode } from "react";
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 
-import type { Activity, Order, WalletView } from "@ecmw/store/wallet";
+import type { Activity, Order } from "@ecmw/store/wallet";
 
-import { EmptyState, Screen, Text } from "../../components";
+import { EmptyState, Screen } from "../../components";
 import { space } from "../../theme";
 import { useWallet } from "./hooks/useWallet";
 import { ActivityRow } from "./parts/ActivityRow";
 import { ConnectivityNotice } from "./parts/ConnectivityNotice";
+import { HistoryCoverage, OlderHistory } from "./parts/HistoryCoverage";
 import { OrderRow } from "./parts/OrderRow";
-import { formatMoment } from "./wording";
-
-function describeCoverage({
-    history: { completeSince, isLoading },
-}: WalletView): string {
-    if (isLoading) return "Still looking for older transactions…";
-    if (completeSince === null) return "Complete since the network began.";
-    return `Complete since ${formatMoment(completeSince)}. The server's node cannot look further back. Your balance is not affected.`;
-}
 
 function timeOf(item: Activity | Order): number {
     return "hash" in item ? item.time : item.createdAt;
@@ -43,12 +35,16 @@ export function HistoryScreen(): ReactNode {
                 ListEmptyComponent={
                     <EmptyState
                         icon="time-outline"
-                        message="No transactions yet. What you send and receive shows here."
+                        message={
+                            wallet.history.isLoading ||
+                            wallet.history.completeSince !== null
+                                ? "No transactions found so far. What you send and receive shows here."
+                                : "No transactions yet. What you send and receive shows here."
+                        }
                     />
                 }
-                ListHeaderComponent={
-                    <Text variant="caption">{describeCoverage(wallet)}</Text>
-                }
+                ListFooterComponent={<OlderHistory wallet={wallet} />}
+                ListHeaderComponent={<HistoryCoverage wallet={wallet} />}
                 maintainVisibleContentPosition={{ disabled: true }}
                 renderItem={({ item }) => (
                     <View style={styles.row}>

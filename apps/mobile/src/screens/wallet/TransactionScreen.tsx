@@ -35,6 +35,7 @@ const REJECTIONS: Partial<Record<NonNullable<Activity["rejection"]>, string>> =
     {
         "fee-too-low": "its fee is too low",
         "insufficient-funds": "the wallet could not cover it",
+        "one-at-a-time": "this account can have only one transaction waiting",
         "order-closed": "its order has closed",
     };
 

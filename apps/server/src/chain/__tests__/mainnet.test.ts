@@ -21,7 +21,7 @@ it("has no typo in a mainnet address", () => {
 it("prices every listed asset on mainnet with no feeds given, and asks no other chain for those feeds", async () => {
     const words = (...values) =>
         AbiCoder.defaultAbiCoder().encode([`uint[${values.length}]`], [values]);
-    const node = await startStrictNode("", (_, [{ input }]) => ({
+    const node = await startStrictNode("", (_, [{ input = "" } = {}]) => ({
         result: id("decimals()").startsWith(input)
             ? words(8)
             : words(1, 2e8, 0, Math.floor(Date.now() / 1000), 1),

@@ -1,28 +1,29 @@
 import { toQuantity } from "ethers";
-import { z } from "zod";
 
-import type { Balances, BalancesQuery, Rejection } from "@ecmw/wire/chain";
+import type { Balances, BalancesQuery } from "@ecmw/wire/chain";
 
-import { systemClock } from "@ecmw/wire";
+import { SECOND, systemClock } from "@ecmw/wire";
 import { NATIVE_ASSET } from "@ecmw/wire/chain";
 
 import type { ChainGateway } from "../gateway.ts";
 import type { NodeOptions } from "../options.ts";
 
 import { readHead } from "./blocks.ts";
+import { broadcast } from "./broadcast.ts";
 import { getter, wordsOf } from "./contracts.ts";
 import { readFee } from "./fee.ts";
-import { searchHistory } from "./history.ts";
+import { createHistory } from "./history/index.ts";
 import { lookUp } from "./lookup.ts";
-import { readPrices } from "./prices.ts";
+import { MAX_READ_BYTES, passThrough } from "./passThrough.ts";
+import { createPriceCache } from "./prices.ts";
 import { createQuoter } from "./quote/index.ts";
 import {
+    createLane,
     hexBigint,
     hexNumber,
-    NodeUnavailable,
+    type Lane,
     resultOf,
     Rpc,
-    RpcError,
 } from "./rpc.ts";
 import { simulate } from "./simulate.ts";
 
@@ -31,16 +32,8 @@ export { NodeUnavailable, RpcError } from "./rpc.ts";
 const DEFAULT_SCAN_DEPTH = 10_000;
 const NO_FEEDS = { assets: {}, currencies: {}, maxAgeSeconds: 0 };
 
-/** The specification has codes for these, but geth returns -32000 for all of them, so the message is matched. */
-const BROADCAST_ERRORS: [RegExp, null | Rejection][] = [
-    [/already ?(known|imported)|known transaction/i, null],
-    [/nonce too low|old ?nonce/i, "nonce-used"],
-    [
-        /underpriced|below minimum|price too low|less than block base fee|fee ?too ?low|pool is full/i,
-        "fee-too-low",
-    ],
-    [/insufficient ?funds|enough funds/i, "insufficient-funds"],
-];
+/** Less than the app waits for balances, so that it hears why they are late. */
+const BALANCES_TIMEOUT_MS = 4 * SECOND;
 
 async function readBalances(
     rpc: Rpc,
@@ -69,7 +62,7 @@ async function readBalances(
     };
 }
 
-/** The gateway to any node that speaks Ethereum's JSON-RPC. It keeps nothing between calls. */
+/** The gateway to any node that speaks Ethereum's JSON-RPC. It keeps nothing about a wallet between calls. */
 export function createNodeGateway({
     clock = systemClock,
     feeds = NO_FEEDS,
@@ -78,38 +71,27 @@ export function createNodeGateway({
     scanDepth = DEFAULT_SCAN_DEPTH,
     timeoutMs,
 }: NodeOptions): ChainGateway {
-    const rpc = new Rpc(rpcUrl, clock, timeoutMs);
+    const newLane = (limits = {}): Lane =>
+        createLane(rpcUrl, clock, { timeoutMs, ...limits });
+    const balances = new Rpc(
+        newLane({ timeoutMs: timeoutMs ?? BALANCES_TIMEOUT_MS }),
+    );
+    const payments = new Rpc(newLane());
+    const lookups = new Rpc(newLane());
+    const simulations = new Rpc(newLane());
+    const sites = new Rpc(newLane({ maxReplyBytes: MAX_READ_BYTES }));
+    const history = createHistory(newLane(), scanDepth);
     return {
-        balances: (query) => readBalances(rpc, query),
-        prices: () => readPrices(rpc, feeds),
-        fee: () => readFee(rpc),
-        simulate: (query) => simulate(rpc, query, network?.swap?.wrappedEth),
-        lookUp: (query) => lookUp(rpc, query),
-        history: (query) => searchHistory(rpc, query, scanDepth),
-        quote: createQuoter(rpc, network),
-
-        async broadcast(signed) {
-            const [response] = await rpc.batch([
-                ["eth_sendRawTransaction", signed],
-            ]);
-            if (!(response instanceof RpcError)) return null;
-            const known = BROADCAST_ERRORS.find(([words]) =>
-                words.test(response.message),
-            );
-            if (known) return known[1];
-            if (response.isNodeFailure)
-                throw new NodeUnavailable("The node gave no verdict.");
-            return "other";
-        },
-
-        async read({ method, params }) {
-            const [response] = await rpc.batch([[method, ...params]]);
-            if (!(response instanceof RpcError))
-                return { result: resultOf(z.json(), response) };
-            const { code, data, message } = response;
-            return {
-                error: { code, message, ...(data !== undefined && { data }) },
-            };
-        },
+        balances: (query) => readBalances(balances, query),
+        prices: createPriceCache(payments, feeds),
+        fee: () => readFee(payments),
+        broadcast: (signed) => broadcast(payments, signed),
+        lookUp: (query) => lookUp(lookups, query),
+        simulate: (query) =>
+            simulate(simulations, query, network?.swap?.wrappedEth),
+        quote: createQuoter(simulations, network),
+        read: (query) => passThrough(sites, query),
+        history: history.search,
+        prepare: history.prepare,
     };
 }

@@ -1,9 +1,14 @@
+import { LRUCache } from "lru-cache";
+
 import type { Prices } from "@ecmw/wire/chain";
+
+import { MINUTE } from "@ecmw/wire";
 
 import type { FeedOptions } from "../options.ts";
 import type { Rpc } from "./rpc.ts";
 
 import { getter, wordsOf } from "./contracts.ts";
+import { hexNumber } from "./rpc.ts";
 
 /** US dollars for one unit of each name, leaving out feeds that are broken or stale. */
 async function readFeeds(
@@ -28,7 +33,7 @@ async function readFeeds(
     });
 }
 
-export async function readPrices(
+async function readPrices(
     rpc: Rpc,
     { assets, currencies, maxAgeSeconds }: FeedOptions,
 ): Promise<Prices> {
@@ -44,5 +49,27 @@ export async function readPrices(
             ),
             USD: 1,
         },
+    };
+}
+
+/** A price changes only with a block, so the feeds are read once in each, however many wallets ask. */
+export function createPriceCache(
+    rpc: Rpc,
+    feeds: FeedOptions,
+): () => Promise<Prices> {
+    const byBlock = new LRUCache<number, Prices>({
+        fetchMethod: () => readPrices(rpc, feeds),
+        // A read that the next block overtakes still serves those who wait for it.
+        ignoreFetchAbort: true,
+        max: 4,
+        // On a chain that has stopped, a price must still go stale.
+        ttl: MINUTE,
+    });
+    let head: Promise<number> | undefined;
+    return async () => {
+        head ??= rpc
+            .one(hexNumber, "eth_blockNumber")
+            .finally(() => (head = undefined));
+        return byBlock.forceFetch(await head);
     };
 }

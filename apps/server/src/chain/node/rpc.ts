@@ -1,3 +1,5 @@
+import { toQuantity } from "ethers";
+import pLimit, { type LimitFunction } from "p-limit";
 import { z } from "zod";
 
 import type { Clock } from "@ecmw/wire";
@@ -5,6 +7,12 @@ import type { Clock } from "@ecmw/wire";
 const TIMEOUT_MS = 10_000;
 /** Geth takes 1,000 calls and 25 MB in a batch; other nodes stop at 100 calls. */
 const BATCH_SIZE = 100;
+/** Room for a full block. Parsing holds up every chat, and this much takes under a tenth of a second. */
+const MAX_REPLY_BYTES = 8 * 1024 * 1024;
+/** Enough to deploy the largest contract after the fork. Geth and Nethermind would allow four times as much. */
+const MAX_CALL_GAS = 50_000_000;
+const MAX_OPEN_REQUESTS = 4;
+const MAX_WAITING_REQUESTS = 500;
 
 const responseSchema = z.object({
     id: z.int(),
@@ -50,9 +58,9 @@ export class RpcError extends Error {
         return this.code === -32601 || this.code === -32004;
     }
 
-    /** A timeout (geth's -32002), a rate limit or an internal error. The call itself may be valid. */
+    /** A timeout (geth's -32002, Nethermind's -32016 and -32017), a rate limit or an internal error. The call itself may be valid. */
     get isNodeFailure(): boolean {
-        return [-32002, -32005, -32603].includes(this.code);
+        return [-32002, -32005, -32016, -32017, -32603].includes(this.code);
     }
 
     /** The node no longer keeps those blocks. */
@@ -66,6 +74,16 @@ export class NodeUnavailable extends Error {}
 
 export class NodeTooSlow extends NodeUnavailable {}
 
+export class ReplyTooLarge extends NodeUnavailable {}
+
+/** Geth and Erigon answer 403 to a host name that they were not told of. */
+export class NodeForbids extends NodeUnavailable {}
+
+export function unlessTooLarge(error: unknown): null {
+    if (error instanceof ReplyTooLarge) return null;
+    throw error;
+}
+
 export function resultOf<T>(schema: z.ZodType<T>, response: unknown): T {
     if (response instanceof RpcError) throw response;
     const parsed = schema.safeParse(response);
@@ -74,15 +92,78 @@ export function resultOf<T>(schema: z.ZodType<T>, response: unknown): T {
     return parsed.data;
 }
 
+/** A way to the node with a queue of its own, so that one kind of work cannot hold up another. */
+export interface Lane {
+    clock: Clock;
+    maxReplyBytes: number;
+    queue: LimitFunction;
+    timeoutMs: number;
+    url: string;
+}
+
+export function createLane(
+    url: string,
+    clock: Clock,
+    {
+        maxReplyBytes = MAX_REPLY_BYTES,
+        timeoutMs = TIMEOUT_MS,
+    }: { maxReplyBytes?: number; timeoutMs?: number | undefined } = {},
+): Lane {
+    return {
+        clock,
+        maxReplyBytes,
+        queue: pLimit(MAX_OPEN_REQUESTS),
+        timeoutMs,
+        url,
+    };
+}
+
+function withBoundedGas(call: RpcCall): RpcCall {
+    const [method, transaction, ...rest] = call;
+    if (method !== "eth_call" && method !== "eth_estimateGas") return call;
+    const fields = z
+        .record(z.string(), z.unknown())
+        .safeParse(transaction).data;
+    if (!fields) return call;
+    // Go reads "Gas" as "gas", and other nodes read "gasLimit" so.
+    const others = Object.entries(fields).filter(
+        ([name]) => !/^gas(_?limit)?$/iu.test(name),
+    );
+    const gas = Math.min(
+        hexNumber.safeParse(fields["gas"]).data || Infinity,
+        MAX_CALL_GAS,
+    );
+    return [
+        method,
+        { ...Object.fromEntries(others), gas: toQuantity(gas) },
+        ...rest,
+    ];
+}
+
+/** Stops reading at `maxBytes`, which closes the connection. */
+async function readJson(
+    { body, status }: Response,
+    maxBytes: number,
+): Promise<unknown> {
+    const chunks: Uint8Array[] = [];
+    let bytes = 0;
+    for await (const chunk of (body ?? []) as AsyncIterable<Uint8Array>) {
+        bytes += chunk.length;
+        if (bytes > maxBytes)
+            throw new ReplyTooLarge("The node's answer is too large.");
+        chunks.push(chunk);
+    }
+    if (status === 403) throw new NodeForbids("The node refuses this server.");
+    return JSON.parse(Buffer.concat(chunks).toString());
+}
+
 export class Rpc {
     readonly clock: Clock;
-    readonly #timeoutMs: number;
-    readonly #url: string;
+    readonly #lane: Lane;
 
-    constructor(url: string, clock: Clock, timeoutMs: number = TIMEOUT_MS) {
-        this.clock = clock;
-        this.#timeoutMs = timeoutMs;
-        this.#url = url;
+    constructor(lane: Lane) {
+        this.clock = lane.clock;
+        this.#lane = lane;
     }
 
     async one<T>(schema: z.ZodType<T>, ...call: RpcCall): Promise<T> {
@@ -108,24 +189,33 @@ export class Rpc {
     }
 
     async #post(calls: RpcCall[]): Promise<unknown[]> {
+        const { maxReplyBytes, queue, timeoutMs, url } = this.#lane;
+        if (queue.pendingCount >= MAX_WAITING_REQUESTS)
+            throw new NodeUnavailable("Too many calls wait for the node.");
+        // The wait in the queue counts, so that nobody's call is made after they have given up.
         const timeout = new AbortController();
         const { signal } = timeout;
-        const cancel = this.clock.after(this.#timeoutMs, () => timeout.abort());
-        const body = await fetch(this.#url, {
-            method: "POST",
-            headers: { "content-type": "application/json" },
-            body: JSON.stringify(
-                calls.map(([method, ...params], id) => ({
-                    jsonrpc: "2.0",
-                    id,
-                    method,
-                    params,
-                })),
-            ),
-            signal,
+        const cancel = this.clock.after(timeoutMs, () => timeout.abort());
+        const body = await queue(async () => {
+            const response = await fetch(url, {
+                method: "POST",
+                headers: { "content-type": "application/json" },
+                body: JSON.stringify(
+                    calls
+                        .map(withBoundedGas)
+                        .map(([method, ...params], id) => ({
+                            jsonrpc: "2.0",
+                            id,
+                            method,
+                            params,
+                        })),
+                ),
+                signal,
+            });
+            return readJson(response, maxReplyBytes);
         })
-            .then((response) => response.json())
-            .catch(() => {
+            .catch((error: unknown) => {
+                if (error instanceof NodeUnavailable) throw error;
                 throw signal.aborted
                     ? new NodeTooSlow("The node took too long.")
                     : new NodeUnavailable("The node did not answer.");

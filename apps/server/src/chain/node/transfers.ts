@@ -1,11 +1,11 @@
-import { dataSlice, id } from "ethers";
+import { dataSlice, id, zeroPadValue } from "ethers";
 import { z } from "zod";
 
 import type { Transfer } from "@ecmw/wire/chain";
 
-import { addressSchema, NATIVE_ASSET } from "@ecmw/wire/chain";
+import { addressSchema, hashSchema, NATIVE_ASSET } from "@ecmw/wire/chain";
 
-import { hexBigint } from "./rpc.ts";
+import { hexBigint, hexNumber, type RpcCall } from "./rpc.ts";
 
 export const TRANSFER_TOPIC = id("Transfer(address,address,uint256)");
 /** From the Amsterdam fork on, every move of ETH is a Transfer log of this address (EIP-7708). */
@@ -20,12 +20,35 @@ export const logSchema = z.object({
 });
 export type Log = z.infer<typeof logSchema>;
 
+export const minedLogSchema = logSchema.extend({
+    transactionHash: hashSchema,
+    blockNumber: hexNumber,
+    blockTimestamp: hexNumber.nullish(),
+});
+
+/** The two log queries for what an address sent and what it received. */
+export function transferLogCalls(
+    address: string,
+    filter: object,
+    sentTopics = [TRANSFER_TOPIC],
+): RpcCall[] {
+    const holder = zeroPadValue(address, 32);
+    return [
+        [sentTopics, holder],
+        [TRANSFER_TOPIC, null, holder],
+    ].map((topics) => ["eth_getLogs", { ...filter, topics }]);
+}
+
 export const traceSchema = z.object({
     action: z.object({
         callType: z.string().optional(),
         from: addressSchema.optional(),
         to: addressSchema.nullish(),
         value: hexBigint.optional(),
+        // These three describe a self-destruct.
+        address: addressSchema.optional(),
+        refundAddress: addressSchema.optional(),
+        balance: hexBigint.optional(),
     }),
     traceAddress: z.array(z.int()),
     error: z.string().nullish(),
@@ -65,22 +88,17 @@ export function transfersInTraces(
     const reverted = traces
         .filter(({ error }) => error)
         .map(({ traceAddress }) => traceAddress);
-    return traces.flatMap(
-        ({ action: { callType, from, to, value = 0n }, traceAddress }) => {
-            const undone = reverted.some((parent) =>
-                parent.every((step, depth) => traceAddress[depth] === step),
-            );
-            if (
-                traceAddress.length === 0 ||
-                undone ||
-                callType !== "call" ||
-                !from ||
-                !to
-            )
-                return [];
-            return { asset: NATIVE_ASSET, from, to, amount: String(value) };
-        },
-    );
+    return traces.flatMap(({ action, traceAddress }) => {
+        const undone = reverted.some((parent) =>
+            parent.every((step, depth) => traceAddress[depth] === step),
+        );
+        const [from, to, amount = 0n] =
+            action.callType === "call"
+                ? [action.from, action.to, action.value]
+                : [action.address, action.refundAddress, action.balance];
+        if (traceAddress.length === 0 || undone || !from || !to) return [];
+        return { asset: NATIVE_ASSET, from, to, amount: String(amount) };
+    });
 }
 
 export function transfersInvolving(

@@ -52,6 +52,8 @@ describe("history", () => {
         expect(restored.wallet.view.history).toEqual({
             isLoading: false,
             completeSince: null,
+            hasOlder: false,
+            blindSpots: [],
         });
         await restored.addToken("wholeToken");
         expect(summary(await restored.view())).toEqual(
@@ -91,6 +93,8 @@ describe("history", () => {
         expect((await ana.view()).history).toEqual({
             isLoading: false,
             completeSince: 1234,
+            hasOlder: false,
+            blindSpots: [],
         });
     });
 
@@ -156,11 +160,11 @@ describe("balances", () => {
     });
 
     it.each([
-        ["down", () => Promise.reject(new NodeUnavailable())],
-        ["slow", null],
+        ["down", "node-down", () => Promise.reject(new NodeUnavailable())],
+        ["slow", "offline", null],
     ])(
         "keeps the last ones, across a restart, while the node is %s",
-        async (_, failure) => {
+        async (_, connectivity, failure) => {
             let isUp = true;
             const world = await chain.world({
                 alter: (honest) => ({
@@ -177,7 +181,7 @@ describe("balances", () => {
                     : forward(request);
             await ana.phone.restart();
             ana.wallet.watch();
-            await until(() => ana.wallet.view.connectivity === "offline");
+            await until(() => ana.wallet.view.connectivity === connectivity);
             expect(ana.wallet.view).toMatchObject({
                 updatedAt,
                 holdings: [{ amount: String(eth("1")) }, { amount: "0" }],

@@ -1,12 +1,18 @@
 import {
     type Balances,
+    type BlindSpot,
     CONFIRMATIONS_NEEDED,
     confirmationsOf,
+    FIRST_PAGE_CALLS,
+    type HistorySearch,
     lookUpTransactions,
+    MAX_PAGE_CALLS,
     type Mined,
+    NATIVE_ASSET,
     searchHistory,
 } from "@ecmw/wire/chain";
 
+import type { Clock } from "../../core/platform.ts";
 import type { Tokens } from "../assets/tokens.ts";
 import type { ChainScopedStore } from "../shared/chainScopedStore.ts";
 import type { GatewayClient } from "../shared/gatewayClient.ts";
@@ -15,23 +21,33 @@ import type { TransactionRecord } from "./transactionRecord.ts";
 import { ONLY } from "../../core/database/index.ts";
 import {
     afterPage,
+    isDue,
+    isNew,
     NEW_PLAN,
     planUpTo,
     type SearchPlan,
+    withOlder,
 } from "./searchPlan.ts";
 
 /** How often a plan is saved when only its block has changed. Searching those blocks again costs little. */
 const SAVE_EVERY_BLOCKS = 100;
+/** Tokens go first, and leave most of the calls to ETH, which is harder to find. */
+const FIRST_TOKEN_PAGE_CALLS = 7;
 
 export interface HistoryCoverage {
     /** Older blocks are still being searched. */
     isLoading: boolean;
     /** Null if the history goes back to the first block. */
     completeSince: null | number;
+    /** There are older blocks to search on request. */
+    hasOlder: boolean;
+    /** What the node could not see, even after `completeSince`. */
+    blindSpots: BlindSpot[];
 }
 
 interface Deps {
     address: string;
+    clock: Clock;
     gateway: GatewayClient;
     onChange: () => void;
     records: ChainScopedStore<TransactionRecord>;
@@ -44,6 +60,9 @@ export class HistoryScanner {
     readonly #deps: Deps;
     #plan: SearchPlan;
     #newBalances: Balances | undefined;
+    #isOlderWanted = false;
+    /** What the tokens' first page left for that of ETH. */
+    #firstPageCalls = FIRST_PAGE_CALLS;
     #running: Promise<void> | undefined;
 
     constructor(deps: Deps) {
@@ -52,17 +71,30 @@ export class HistoryScanner {
     }
 
     get coverage(): HistoryCoverage {
-        const { block, horizon, searches } = this.#plan;
-        const isLoading =
-            this.#plan === NEW_PLAN ||
-            searches.some(
-                ({ firstBlock }) =>
-                    block - firstBlock > 2 * CONFIRMATIONS_NEEDED,
-            );
-        return { isLoading, completeSince: horizon };
+        const { blindSpots = [], horizon, searches } = this.#plan;
+        const limits = [horizon, ...searches.map(({ since }) => since)].filter(
+            (time) => typeof time === "number",
+        );
+        return {
+            isLoading:
+                this.#plan === NEW_PLAN ||
+                this.#isOlderWanted ||
+                searches.some(
+                    (search) => isDue(search) && !this.#isRoutine(search),
+                ),
+            completeSince: limits.length > 0 ? Math.max(...limits) : null,
+            hasOlder: !searches.every(isDue),
+            blindSpots,
+        };
     }
 
-    /** Searches every block up to that of `balances`. If it stops early, the next call resumes. */
+    /** The next `catchUp` searches further back. */
+    wantOlder(): void {
+        this.#isOlderWanted = true;
+        this.#deps.onChange();
+    }
+
+    /** Searches the new blocks up to that of `balances`, and the older ones that are due. If it stops early, the next call resumes. */
     async catchUp(
         balances: Balances,
         shouldContinue = (): boolean => true,
@@ -117,12 +149,19 @@ export class HistoryScanner {
 
     #hasWork(): boolean {
         return (
-            this.#newBalances !== undefined || this.#plan.searches.length > 0
+            this.#newBalances !== undefined ||
+            this.#isOlderWanted ||
+            this.#plan.searches.some(isDue)
         );
     }
 
+    /** Whether it covers only the blocks since the last poll. */
+    #isRoutine({ firstBlock }: HistorySearch): boolean {
+        return this.#plan.block - firstBlock <= 2 * CONFIRMATIONS_NEEDED;
+    }
+
     async #searchPage(): Promise<void> {
-        const { address, gateway } = this.#deps;
+        const { address, clock, gateway, onChange } = this.#deps;
         if (this.#newBalances)
             this.#plan = planUpTo(
                 this.#plan,
@@ -130,13 +169,34 @@ export class HistoryScanner {
                 this.#deps.tokens.contracts,
             );
         this.#newBalances = undefined;
-        const [search] = this.#plan.searches;
+        if (this.#isOlderWanted) this.#plan = withOlder(this.#plan);
+        this.#isOlderWanted = false;
+        const search = this.#plan.searches.find(isDue);
         if (!search) return;
-        const page = await gateway.call(searchHistory, { ...search, address });
+        const { assets, firstBlock, lastBlock } = search;
+        const isFirstPage = isNew(search) && !this.#isRoutine(search);
+        const share =
+            assets === NATIVE_ASSET
+                ? this.#firstPageCalls
+                : FIRST_TOKEN_PAGE_CALLS;
+        const page = await gateway.call(searchHistory, {
+            address,
+            assets,
+            firstBlock,
+            lastBlock,
+            maxCalls: isFirstPage ? share : MAX_PAGE_CALLS,
+        });
+        if (isFirstPage)
+            this.#firstPageCalls =
+                FIRST_PAGE_CALLS -
+                (assets === NATIVE_ASSET
+                    ? 0
+                    : Math.min(share, page.calls ?? 0));
         for (const mined of page.transactions)
             if (this.#isRelevant(mined))
                 await this.#record(mined, this.#plan.block);
-        this.#plan = afterPage(this.#plan, page);
+        this.#plan = afterPage(this.#plan, search, page, clock.now());
+        if (!this.#isRoutine(search)) onChange();
         await this.#save(this.#plan);
     }
 

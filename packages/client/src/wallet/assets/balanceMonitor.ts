@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { countSchema, HOUR, SECOND } from "@ecmw/wire";
+import { countSchema, HOUR, isRefusal, SECOND } from "@ecmw/wire";
 import {
     type Balances,
     balancesSchema,
@@ -35,7 +35,7 @@ export const balanceSnapshotSchema = z.object({
 type BalanceSnapshot = z.infer<typeof balanceSnapshotSchema>;
 
 export type Connectivity =
-    "connecting" | "offline" | "online" | "wrong-network";
+    "connecting" | "node-down" | "offline" | "online" | "wrong-network";
 
 interface Deps {
     address: string;
@@ -90,7 +90,10 @@ export class BalanceMonitor {
                 ? gateway.call(readPrices, {}).catch(() => undefined)
                 : undefined,
         ]).catch((error: unknown) => {
-            this.#finish(sequence, "offline");
+            this.#finish(
+                sequence,
+                isRefusal(error, "unavailable") ? "node-down" : "offline",
+            );
             throw error;
         });
         if (balances.chainId !== network.chainId) {

@@ -49,6 +49,8 @@ const REFUSALS: Record<Rejection, string> = {
     "fee-too-low": ", because its fee is too low",
     "insufficient-funds": ", because the wallet could not cover it",
     "nonce-used": ", because another transaction of this wallet came first",
+    "one-at-a-time":
+        ", because this account can have only one transaction waiting",
     "order-closed": ", because its order has closed",
     other: "",
 };

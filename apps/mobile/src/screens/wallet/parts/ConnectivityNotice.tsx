@@ -9,7 +9,7 @@ interface Props {
 }
 
 export function isChainUnreachable({ connectivity }: WalletView): boolean {
-    return connectivity === "offline" || connectivity === "wrong-network";
+    return connectivity !== "connecting" && connectivity !== "online";
 }
 
 export function ConnectivityNotice({
@@ -20,6 +20,14 @@ export function ConnectivityNotice({
             <Notice
                 message={`The server is not on ${network.name}, so nothing can be sent. Check the server's address in Settings.`}
                 tone="error"
+            />
+        );
+    }
+    if (connectivity === "node-down") {
+        return (
+            <Notice
+                message="The server cannot reach the Ethereum network. Chats still work."
+                tone="offline"
             />
         );
     }
