@@ -130,7 +130,12 @@ export class SessionBuilder {
             (refresh || !directory.get(chatKey)) &&
             !(await directory.fetch(chatKey))
         )
-            return this.#failAll(chatKey, NOT_JOINED);
+            return this.#failAll(
+                chatKey,
+                directory.get(chatKey)
+                    ? "This person has no device now"
+                    : NOT_JOINED,
+            );
         const needed = await db.transact((tx) => {
             const waiting = this.#deps.outbox
                 .itemsTo(tx, chatKey)

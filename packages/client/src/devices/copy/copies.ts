@@ -149,9 +149,12 @@ export class HistoryCopies extends EventEmitter<{
         copy: CopyRecord,
         { deviceId, event }: CopyNotice,
     ): void {
-        if (event === "finished") return this.#finish(tx, copy);
-        if (event === "stopped")
-            return fail(tx, copy, "It was stopped on the other device.");
+        if (event === "ready") this.#onReady(tx, copy, deviceId);
+        else if (event === "finished") this.#finish(tx, copy);
+        else fail(tx, copy, "It was stopped on the other device.");
+    }
+
+    #onReady(tx: Transaction, copy: CopyRecord, deviceId: string): void {
         tx.afterCommit(() => this.#runners.get(copy.id)?.hurry());
         if (copy.peerId !== null) return;
         tx.put(historyCopies, { ...copy, peerId: deviceId });
@@ -170,7 +173,8 @@ export class HistoryCopies extends EventEmitter<{
             );
             const { deviceId: peerId, next: cursor, total } = page;
             const moved = { ...copy, cursor, peerId, total };
-            if (cursor) return tx.put(historyCopies, moved);
+            tx.put(historyCopies, moved);
+            if (cursor) return;
             await this.#notices.send(tx, copy, "finished");
             this.#finish(tx, moved);
         });

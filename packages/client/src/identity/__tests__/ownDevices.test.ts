@@ -87,7 +87,9 @@ test("after the last device is erased a message fails at once, and reaches a res
     await ann.client.eraseDevice(PASSCODE);
     const message = await bob.account.chats.send(chatKey, "Anyone?");
     await until(
-        async () => (await bob.account.history.get(message)).state === "failed",
+        async () =>
+            (await bob.account.history.get(message)).failure ===
+            "This person has no device now",
     );
 
     const fresh = await restore("Fresh");
