@@ -3,11 +3,18 @@ import { expect, it } from "vitest";
 import { MINUTE } from "@ecmw/wire";
 
 import { parseSlippage } from "../index.ts";
-import { CONSENT, CONTRACTS, eth, kindsOf, useChain } from "./support.ts";
+import {
+    CONSENT,
+    CONTRACTS,
+    eth,
+    holderOf,
+    kindsOf,
+    useChain,
+} from "./support.ts";
 import { swapsOn, termsOf } from "./swapSupport.ts";
 
 const chain = useChain();
-const { frontRun, start, step } = swapsOn(chain);
+const { balanceOf, frontRun, start, step } = swapsOn(chain);
 
 it("warns of a swap that moves the pool's price, also for a token without a price feed", async () => {
     const ana = await start({ ether: "500", tokens: { legacyToken: 1 } });
@@ -95,6 +102,62 @@ it("names the cause when there is nothing to swap", async () => {
         swaps.plan(termsOf("ETH", "dollar", eth("2"))),
     ).rejects.toThrow(/Insufficient funds/);
     expect(() => parseSlippage("50")).toThrow(/15 % at most/);
+});
+
+it("wraps and unwraps one for one, with no approval, and names both also after a restore", async () => {
+    const world = await chain.world();
+    const ana = await chain.holder(world);
+    await ana.addToken("wrappedEth");
+    const wrap = await step(ana, termsOf("ETH", "wrappedEth", eth("0.5")));
+    const unwrap = await step(ana, termsOf("wrappedEth", "ETH", eth("0.2")));
+    expect([wrap.action.type, unwrap.action.type]).toEqual(["wrap", "unwrap"]);
+    expect(await balanceOf("wrappedEth", ana.address)).toBe(eth("0.3"));
+    expect(await balanceOf("ETH", ana.address)).toBe(
+        eth("0.7") - wrap.fee - unwrap.fee,
+    );
+
+    const restored = holderOf(
+        await world.newPerson({ phrase: ana.phone.phrase }),
+    );
+    await restored.addToken("wrappedEth");
+    const moved = (symbol, amount) => [
+        { asset: { symbol }, amount: String(eth(amount)) },
+    ];
+    for (const holder of [ana, restored])
+        expect([
+            await holder.row(wrap.hash),
+            await holder.row(unwrap.hash),
+        ]).toMatchObject([
+            {
+                kind: "wrap",
+                sent: moved("ETH", "0.5"),
+                received: moved("WETH", "0.5"),
+            },
+            {
+                kind: "unwrap",
+                sent: moved("WETH", "0.2"),
+                received: moved("ETH", "0.2"),
+            },
+        ]);
+});
+
+it("swaps Max: all of a token, and ETH less a fee that can still be raised", async () => {
+    const ana = await start({ tokens: { dollar: 123_456_789 } });
+    const { builder, swaps } = ana.wallet;
+    expect(await swaps.maxAmount(termsOf("dollar", "ETH", 0n))).toBe(
+        123_456_789n,
+    );
+    const amount = await swaps.maxAmount(termsOf("ETH", "dollar", 0n));
+    expect(amount).toBeGreaterThan(eth("0.997"));
+    const { prepared } = await swaps.plan(termsOf("ETH", "dollar", amount));
+    const slow = await ana.wallet.send(prepared, CONSENT);
+    const fast = await ana.wallet.send(
+        await builder.replacement(slow, "speed-up"),
+        CONSENT,
+    );
+    await chain.mine();
+    const { fee } = await chain.node.getTransactionReceipt(fast);
+    expect(await balanceOf("ETH", ana.address)).toBe(eth("1") - amount - fee);
 });
 
 it("fails on v2 if the price moves past the minimum first", async () => {

@@ -30,6 +30,10 @@ export function swapsOn(chain) {
     }
     return {
         step,
+        balanceOf: (name, address) =>
+            name === "ETH"
+                ? chain.node.getBalance(address)
+                : chain.contract(name).balanceOf(address),
         start: async (options?) => chain.holder(await chain.world(), options),
 
         /** The approvals and the swap. The fee is that of all of them. */

@@ -3,10 +3,10 @@ import {
     CONFIRMATIONS_NEEDED,
     confirmationsOf,
     type Mined,
-    NATIVE_ASSET,
     type Network,
     type Rejection,
     totalOf,
+    type Transfer,
 } from "@ecmw/wire/chain";
 
 import { actionOf, type CallAction, spendingOf } from "../calldata/action.ts";
@@ -17,6 +17,7 @@ import {
     minedAt,
     type TransactionRecord,
 } from "./transactionRecord.ts";
+import { transfersOf, wrapIn } from "./wraps.ts";
 
 export interface Movement {
     asset: Asset;
@@ -68,13 +69,13 @@ export interface WalletState {
 
 /** Only assets that the wallet follows, so that a made-up token cannot put a row into the history. */
 function movements(
-    mined: Mined,
+    transfers: Transfer[],
     side: "from" | "to",
     { address, assets }: WalletState,
 ): Movement[] {
     return [...assets.values()].flatMap((asset) => {
         const amount = totalOf(
-            mined.transfers.filter(
+            transfers.filter(
                 (moved) => moved.asset === asset.id && moved[side] === address,
             ),
         );
@@ -137,11 +138,6 @@ function classifyMined(
     const followed = mined.transfers.filter(({ asset }) => assets.has(asset));
     const out = followed.find(({ from }) => from === address);
     const into = followed.find(({ from }) => from !== address);
-    if (out && into && mined.to === network.swap?.wrappedEth)
-        return {
-            kind: out.asset === NATIVE_ASSET ? "wrap" : "unwrap",
-            counterparty: mined.to,
-        };
     if (
         (out && into) ||
         (mined.from === address && isSwapRouter(mined.to, network))
@@ -185,15 +181,19 @@ function toActivity(
     recent: TransactionRecord[],
 ): Activity | null {
     const { hash, mined, own, place } = record;
-    const action = own && actionOf(own.call, state.address, state.network);
+    const action = own
+        ? actionOf(own.call, state.address, state.network)
+        : mined && wrapIn(mined, state.address, state.network);
     const classification = action
         ? classifyAction(action, state)
         : mined && classifyMined(mined, state);
     const nonce =
         own?.nonce ?? (mined?.from === state.address ? mined.nonce : null);
-    const [sent, received] = mined
-        ? [movements(mined, "from", state), movements(mined, "to", state)]
-        : [[], []];
+    const transfers = mined ? transfersOf(mined, action) : [];
+    const [sent, received] = [
+        movements(transfers, "from", state),
+        movements(transfers, "to", state),
+    ];
     if (
         !classification ||
         (nonce === null && sent.length + received.length === 0)
