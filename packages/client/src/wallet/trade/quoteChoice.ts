@@ -1,8 +1,8 @@
 import type { Quote } from "@ecmw/wire/chain";
 
+import { APPROVAL_GAS } from "./approval.ts";
+
 export const BASIS_POINTS = 10_000n;
-/** About what an ERC-20 `approve` takes. */
-const APPROVAL_GAS = 46_000n;
 
 /** A quote, with what its router may already take. */
 export interface Offer extends Quote {

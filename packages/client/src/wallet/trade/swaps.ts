@@ -1,8 +1,6 @@
 import { MINUTE, SECOND } from "@ecmw/wire";
 import {
     type Call,
-    type Fee,
-    gasTermsFor,
     MAX_UINT256,
     NATIVE_ASSET,
     type Network,
@@ -20,7 +18,7 @@ import type { GatewayClient } from "../shared/gatewayClient.ts";
 
 import { isInFlight } from "../activity/transactionRecord.ts";
 import { readNumber } from "../assets/tokens.ts";
-import { erc20, wrappedEth } from "../calldata/abi.ts";
+import { wrappedEth } from "../calldata/abi.ts";
 import { actionOf } from "../calldata/action.ts";
 import {
     poolTokenOf,
@@ -30,8 +28,9 @@ import {
     type SwapContracts,
 } from "../calldata/swap.ts";
 import { parseAmount } from "../input/amount.ts";
-import { requireAmounts, requireFee } from "../send/funds.ts";
+import { requireAmounts } from "../send/funds.ts";
 import { WalletError } from "../shared/errors.ts";
+import { prepareApproval, requireSwapFee } from "./approval.ts";
 import { rateWarnings, weiByFeeds } from "./marketValue.ts";
 import { maxAmountOf } from "./maxAmount.ts";
 import { BASIS_POINTS, chooseOffer, type Offer } from "./quoteChoice.ts";
@@ -206,9 +205,17 @@ export class Swaps {
         if (waitingCalls(asset, state).length > 0)
             return { ...plan, prepared: null };
 
+        const call = swapCall(swap, fees, address, contracts);
         const prepared = await (needsApproval
-            ? this.#approval(swap, offer, fee, state)
-            : builder.call(swapCall(swap, fees, address, contracts)));
+            ? prepareApproval(builder, swap, offer.allowance)
+            : builder.call(call));
+        if (needsApproval)
+            requireSwapFee(
+                prepared,
+                { action: swap, call, gas: offer.gas },
+                fee,
+                state,
+            );
         const warnings = [
             ...prepared.warnings,
             ...rateWarnings(swap, offer, market),
@@ -249,37 +256,5 @@ export class Swaps {
                 .map((quote) => ({ ...quote, allowance, router }));
         });
         return (await Promise.all(offers)).flat();
-    }
-
-    /** Approves exactly the amount. Tokens such as USDT take a new allowance only after the old one is set to 0. */
-    async #approval(
-        swap: SwapAction,
-        { allowance, gas }: Offer,
-        fee: Fee,
-        state: SendState,
-    ): Promise<PreparedTransaction> {
-        const approve = (value: string): Promise<PreparedTransaction> =>
-            this.#deps.builder.call({
-                to: swap.asset,
-                value: "0",
-                data: erc20.encodeFunctionData("approve", [swap.router, value]),
-            });
-        const approval = await approve(swap.amount).catch((error: unknown) => {
-            if (
-                allowance > 0n &&
-                error instanceof WalletError &&
-                error.problem === "would-fail"
-            )
-                return approve("0");
-            throw error;
-        });
-        // An approval is wasted if it leaves no ETH for the swap's own fee.
-        const { gasLimit, maxFeePerGas } = gasTermsFor(BigInt(gas), fee);
-        requireFee(
-            swap,
-            BigInt(approval.fee.expected) + gasLimit * maxFeePerGas,
-            state,
-        );
-        return approval;
     }
 }
