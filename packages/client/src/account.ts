@@ -78,6 +78,7 @@ export class Account {
     readonly drafts: Drafts;
     readonly edits: Edits;
     readonly enrolment: Enrolment;
+    readonly expirySweeper: ExpirySweeper;
     readonly files: Files;
     readonly history: History;
     readonly historyCopies: HistoryCopies;
@@ -200,7 +201,7 @@ export class Account {
             ownKey,
             tasks,
         });
-        this.drafts = new Drafts({ chats, db, ownKey });
+
         this.edits = new Edits({ changes, chats, clock, db, history });
         this.files = new Files({
             chats,
@@ -212,6 +213,13 @@ export class Account {
             socket,
             tasks,
         });
+        this.drafts = new Drafts({
+            chats,
+            db,
+            files: this.files,
+            ownKey,
+            primitives,
+        });
         this.retractions = new Retractions({ changes, chats, db, history });
         this.timers = new DisappearingTimers({
             changes,
@@ -221,7 +229,7 @@ export class Account {
             ownKey,
             sync,
         });
-        new ExpirySweeper({ clock, db, history, tasks });
+        this.expirySweeper = new ExpirySweeper({ clock, db, history, tasks });
 
         const contacts = (this.contacts = new Contacts({
             chats,

@@ -226,7 +226,7 @@ export class Client extends EventEmitter<{
             );
             await this.#leave(this.#account ? "loading" : this.#status);
             try {
-                this.#enter(await install());
+                await this.#enter(await install());
             } catch (error) {
                 await this.#showStored();
                 throw error;
@@ -250,7 +250,7 @@ export class Client extends EventEmitter<{
             .catch(this.#onFault);
     }
 
-    #enter(db: Database): void {
+    async #enter(db: Database): Promise<void> {
         const stored = db.peek(selfRecord, ONLY);
         if (!stored) {
             this.#show("damaged");
@@ -267,6 +267,7 @@ export class Client extends EventEmitter<{
             self: expandSelf(platform.primitives, stored),
             vault,
         });
+        await account.expirySweeper.catchUp().catch(this.#onFault);
         this.#account = account;
         const leaveIfRemoved = (): void => {
             if (account.enrolment.state === "removed")

@@ -4,6 +4,7 @@ export * from "./launch.ts";
 export * from "./store.ts";
 export {
     type BiometricSlot,
+    describeOutage,
     type Keystore,
     MAINNET,
     networkLink,

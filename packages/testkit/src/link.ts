@@ -49,6 +49,10 @@ export class TestLink implements Link {
         }
     }
 
+    hasNetwork(): boolean {
+        return this.#online;
+    }
+
     /** Hands frames to the client as if the server had sent them. */
     inject(...frames: AnyFrame[]): void {
         for (const events of this.#sockets.values())

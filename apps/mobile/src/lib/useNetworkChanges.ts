@@ -1,8 +1,8 @@
-import { addNetworkStateListener } from "expo-network";
 import { useEffect } from "react";
 
 import { useClient } from "@ecmw/store";
 
+import { hasNetwork, onNetworkChange } from "./network";
 import { useForeground } from "./useForeground";
 
 /** Tells the client when its socket has probably died or could come back, sooner than a ping would. */
@@ -12,10 +12,8 @@ export function useNetworkChanges(): void {
     useEffect(() => {
         if (foreground) client.networkChanged(true);
     }, [client, foreground]);
-    useEffect(() => {
-        const listener = addNetworkStateListener(({ isConnected }) =>
-            client.networkChanged(isConnected !== false),
-        );
-        return () => listener.remove();
-    }, [client]);
+    useEffect(
+        () => onNetworkChange(() => client.networkChanged(hasNetwork())),
+        [client],
+    );
 }

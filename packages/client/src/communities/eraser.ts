@@ -10,7 +10,7 @@ import type { Tasks } from "../core/tasks/index.ts";
 
 import {
     conversations,
-    draftRecords,
+    discardDraft,
     messageKey,
     messages,
     muteRecords,
@@ -111,9 +111,9 @@ export class CommunityEraser {
             for (const record of tx.all(undelivered))
                 if (record.conversationId === conversationId)
                     untrack(tx, record);
+            discardDraft(tx, conversationId);
             for (const collection of [
                 conversations,
-                draftRecords,
                 muteRecords,
                 readMarks,
                 unreadMentions,

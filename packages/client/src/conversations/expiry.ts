@@ -60,7 +60,13 @@ export class ExpirySweeper {
                 cancel = tasks.after(Math.min(wait, MINUTE), job.wake);
         });
         db.watch(expiries, job.wake);
+        tasks.onRetryNow(job.wake);
         job.wake();
+    }
+
+    /** Resolves when nothing is overdue, so that a screen can open without showing what has expired. */
+    async catchUp(): Promise<void> {
+        while ((await this.#eraseDue()) === 0);
     }
 
     /** Returns the time until the next one is due, or null if there is none. */

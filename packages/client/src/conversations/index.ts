@@ -6,6 +6,7 @@ export * from "./carrier.ts";
 export * from "./changes.ts";
 export * from "./chats.ts";
 export * from "./content.ts";
+export { discardDraft, draftRecords } from "./draftRecords.ts";
 export { mayStillEdit } from "./editWindow.ts";
 export * from "./expiry.ts";
 export * from "./extras.ts";

@@ -24,11 +24,16 @@ export class StorageFullError extends Error {
     }
 }
 
+/** Why the server gave no answer, as far as the phone can tell. */
+export function describeOutage(hasNetwork: boolean): string {
+    return hasNetwork ? "The server can't be reached." : "You're offline.";
+}
+
 export class OfflineError extends Error {
     override readonly name = "OfflineError";
 
-    constructor() {
-        super("You're offline.");
+    constructor(hasNetwork: boolean) {
+        super(describeOutage(hasNetwork));
     }
 }
 

@@ -51,6 +51,8 @@ export interface LinkSocket {
 
 /** Everything that the client does on the network. Tests pass one that loses, records or alters traffic. */
 export interface Link {
+    /** What the system last said. It only chooses the words for an outage, and never stops a request. */
+    hasNetwork(): boolean;
     openSocket(url: string, events: SocketEvents): LinkSocket;
     request(request: LinkRequest): Promise<"slow" | "unreachable" | LinkReply>;
 }

@@ -1,8 +1,11 @@
 import { parseName } from "@ecmw/client";
 import {
+    draftRecords,
+    type Message,
     messageKey,
     type MessageRef,
     messages,
+    type Target,
 } from "@ecmw/client/conversations";
 
 import { clientCommand, command } from "../shared/command.ts";
@@ -37,6 +40,30 @@ export const watchDeletion = command(
                 onDeleted();
         });
     },
+);
+
+/** Calls back with the message that a conversation's draft replies to. If that is gone, the draft stops being a reply. */
+export const readDraftReply = command(
+    (
+        { account: { db, drafts, history, tasks } },
+        conversationId: string,
+        onRead: (message: Message) => void,
+    ) =>
+        tasks.run(async () => {
+            const target = db.peek(draftRecords, conversationId)?.replyTo;
+            if (!target) return;
+            const message = await history.get({ ...target, conversationId });
+            if (message?.body) onRead(message);
+            else await drafts.setReply(conversationId, undefined);
+        }),
+);
+
+export const saveDraftReply = command(
+    (
+        { account: { drafts, tasks } },
+        conversationId: string,
+        target: Target | undefined,
+    ) => tasks.run(() => drafts.setReply(conversationId, target)),
 );
 
 /** Does nothing while the app is locked. A composer saves when it unmounts, which a lock also causes. */

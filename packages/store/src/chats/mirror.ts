@@ -32,6 +32,7 @@ function chatOf(
     pending: Map<string, Undelivered[]>,
 ): Chat {
     const conversation = db.peek(conversations, id);
+    const draft = db.peek(draftRecords, id);
     const contact = db.peek(contactRecords, id);
     const sendStates = sendStatesOf(pending.get(id) ?? []);
     // A deleted conversation comes back for a deletion or timer that failed.
@@ -49,7 +50,8 @@ function chatOf(
                   conversation.last?.sentAt ??
                   conversation.createdAt)
                 : null,
-        draft: db.peek(draftRecords, id)?.text ?? "",
+        draft: draft?.text ?? "",
+        draftFile: draft?.file ?? null,
         muted: mutes.has(id),
         timerSeconds: db.peek(timers, id)?.seconds ?? 0,
         sendStates,

@@ -1,5 +1,6 @@
 import type { Account } from "@ecmw/client";
 
+import { contactRecords } from "@ecmw/client/contacts";
 import {
     fold,
     type Message,
@@ -58,6 +59,9 @@ export const watchSearch = command(
             const hits: SearchHit[] = [];
             for await (const message of history.search(query, within)) {
                 const { conversationId, senderKey } = message;
+                // As in the Chats list, a blocked person shows only under Blocked.
+                if (!within && db.peek(contactRecords, conversationId)?.blocked)
+                    continue;
                 found.add(messageKey(message));
                 hits.push({
                     message,

@@ -14,6 +14,8 @@ export interface Chat extends Pick<
     /** When its last message arrived, or else when it started. Null keeps it out of the list. */
     activeAt: null | number;
     draft: string;
+    /** `data` is read with `attachmentOf`. */
+    draftFile: null | { data: string; note: string; title: string };
     muted: boolean;
     timerSeconds: number;
     sendStates: SendStates;

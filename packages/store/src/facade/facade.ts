@@ -68,6 +68,7 @@ const ACCOUNT_METHODS = {
     },
     conversationDeleter: { delete: true },
     devices: { acknowledge: true, confirm: true },
+    drafts: { attach: true, detach: true, readFile: true, send: true },
     edits: { save: true },
     enrolment: { remove: true, rename: true },
     files: { read: true, send: true },

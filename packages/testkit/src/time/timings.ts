@@ -26,6 +26,7 @@ const patientLink: Link = {
 
 /** The real network, one request, reply or socket message at a time, so that their order is the same in every run. */
 const orderedLink: Link = {
+    ...networkLink,
     openSocket(url, events) {
         const channel = channels++;
         let socket: LinkSocket | undefined;

@@ -25,6 +25,7 @@ jest.mock(
 );
 jest.mock("expo-network", () => ({
     addNetworkStateListener: () => ({ remove: () => undefined }),
+    getNetworkStateAsync: async () => ({ isConnected: false }),
 }));
 jest.mock("expo-secure-store", () => require("./nativeModules").secureStore);
 jest.mock("expo-sqlite", () => require("./nativeModules").sqlite);

@@ -2,6 +2,7 @@ import Constants from "expo-constants";
 
 import { networkLink, type Platform, systemClock } from "@ecmw/store";
 
+import { hasNetwork } from "../network";
 import { biometrics, keystore } from "./keystore";
 import { notifier } from "./notifier";
 import { primitives } from "./primitives";
@@ -13,7 +14,7 @@ export const platform: Platform = {
     database: sqliteDialect,
     deviceName: Constants.deviceName ?? "Phone",
     keystore,
-    link: networkLink,
+    link: { ...networkLink, hasNetwork },
     notifier,
     primitives,
 };

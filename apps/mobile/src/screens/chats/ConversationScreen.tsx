@@ -31,7 +31,7 @@ import { ConnectionNotice } from "../devices/ConnectionNotice";
 import { MessageActionsProvider } from "../messages/MessageActions";
 import { viewOf } from "../messages/viewOf";
 import { SendAssetButton } from "../wallet/chat/SendAssetButton";
-import { Composer, type ComposerMode } from "./composer/Composer";
+import { Composer } from "./composer/Composer";
 import {
     MessageList,
     type MessageListHandle,
@@ -41,6 +41,7 @@ import { BlockedBar, RequestBar } from "./conversation/RequestBar";
 import { RetryBar } from "./conversation/RetryBar";
 import { useAuthorNames } from "./conversation/useAuthorNames";
 import { useChat } from "./hooks/useChat";
+import { useComposerMode } from "./hooks/useComposerMode";
 import { useOpenLink } from "./hooks/useOpenLink";
 import { useTimeline } from "./hooks/useTimeline";
 
@@ -82,7 +83,7 @@ function ConversationContent({ navigation, route }: Props): ReactNode {
     );
     const nameOf = useAuthorNames(timeline);
     const list = useRef<MessageListHandle>(null);
-    const [mode, setMode] = useState<ComposerMode>();
+    const [mode, setMode] = useComposerMode(conversationId);
     const [overlay, setOverlay] = useState<{
         type: "menu" | "viewer";
         key: string;
@@ -144,6 +145,7 @@ function ConversationContent({ navigation, route }: Props): ReactNode {
             return (
                 <Composer
                     conversationId={conversationId}
+                    draftFile={chat.draftFile}
                     mode={mode}
                     nameOf={nameOf}
                     onModeEnd={() => setMode(undefined)}

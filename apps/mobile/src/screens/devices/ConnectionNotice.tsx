@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { useAppSelector } from "@ecmw/store";
 
 import { Notice } from "../../components";
+import { useOutageReason } from "../../lib/network";
 import { DeviceLimitNotice } from "./DeviceLimit";
 
 /** Connecting takes a moment after every unlock, which is not worth a notice. */
@@ -18,6 +19,7 @@ export function ConnectionNotice(): ReactNode {
 }
 
 function OfflineNotice(): ReactNode {
+    const outage = useOutageReason();
     const [isDue, setIsDue] = useState(false);
     useEffect(() => {
         const timer = setTimeout(() => setIsDue(true), GRACE_MS);
@@ -26,7 +28,7 @@ function OfflineNotice(): ReactNode {
     return (
         isDue && (
             <Notice
-                message="You're offline. Messages will be sent when you're back."
+                message={`${outage} Messages will be sent once you're connected.`}
                 tone="offline"
             />
         )

@@ -14,6 +14,7 @@ import {
     Section,
     Text,
 } from "../../components";
+import { useOutageReason } from "../../lib/network";
 import { DeviceLimitNotice } from "./DeviceLimit";
 import { DeviceRow } from "./DeviceRow";
 import { RemoveDeviceDialog } from "./RemoveDeviceDialog";
@@ -36,6 +37,7 @@ export function SyncProblemNotice(): ReactNode {
 export function DevicesScreen({
     navigation,
 }: ScreenProps<"Devices">): ReactNode {
+    const outage = useOutageReason();
     const devices = useAppSelector((state) => state.devices.list);
     const online = useAppSelector((state) => state.session.online);
     const [removing, setRemoving] = useState<Device>();
@@ -53,9 +55,7 @@ export function DevicesScreen({
 
     return (
         <Screen
-            banner={
-                !online && <Notice message="You're offline." tone="offline" />
-            }
+            banner={!online && <Notice message={outage} tone="offline" />}
             footer={
                 <>
                     {isFull && (

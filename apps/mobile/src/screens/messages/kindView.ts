@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 
+import type { DraftFile } from "@ecmw/store/chats";
 import type {
     AnnotationKind,
     Message,
@@ -53,14 +54,6 @@ export interface MenuContext {
     closeMenu: () => void;
 }
 
-/** A file that waits in the composer for its caption. */
-export interface PickedFile extends OutgoingFile {
-    title: string;
-    /** Shown after the size. */
-    note: string;
-    previewUri?: string;
-}
-
 interface AttachFormProps {
     /** Sends as the composer does, so as a reply if one was begun. */
     send: (message: OutgoingMessage, file?: OutgoingFile) => Promise<void>;
@@ -70,7 +63,7 @@ interface AttachFormProps {
 /** An entry of the Attach menu. It opens either a system picker or a form of the kind's own. */
 export type AttachOption = { icon: IconName; label: string } & (
     | { Form: ComponentType<AttachFormProps> }
-    | { pick: () => Promise<PickedFile | undefined> }
+    | { pick: () => Promise<DraftFile | undefined> }
 );
 
 /** How a message is drawn. A kind overrides only what differs from the defaults in viewOf.ts. */

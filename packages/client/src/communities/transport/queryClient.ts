@@ -30,7 +30,9 @@ export class QueryClient {
         socket.onFrame(answerFrame, (frame) =>
             this.#waiting.get(frame.id)?.(frame),
         );
-        socket.on("close", () => this.#rejectAll(new OfflineError()));
+        socket.on("close", () =>
+            this.#rejectAll(new OfflineError(socket.hasNetwork)),
+        );
         tasks.onStop(() => this.#rejectAll(new LockedError()));
     }
 
@@ -39,10 +41,11 @@ export class QueryClient {
         query: Name,
         body: Ask<Name>,
     ): Promise<Answer<Name>> {
-        if (!this.#socket.isReady) throw new OfflineError();
+        if (!this.#socket.isReady)
+            throw new OfflineError(this.#socket.hasNetwork);
         const id = ++this.#lastId;
         const cancel = this.#tasks.after(ANSWER_WITHIN, () =>
-            this.#waiting.get(id)?.(new OfflineError()),
+            this.#waiting.get(id)?.(new OfflineError(this.#socket.hasNetwork)),
         );
         const reply = await new Promise<AnswerFrame | Error>((resolve) => {
             this.#waiting.set(id, resolve);

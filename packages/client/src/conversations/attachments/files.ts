@@ -5,7 +5,7 @@ import { blobName, openFilePart, sealFilePart } from "@ecmw/crypto/blobs";
 import { MINUTE } from "@ecmw/wire";
 import { FILE_PART_BYTES, getBlob, MAX_FILE_BYTES } from "@ecmw/wire/blobs";
 
-import type { Database } from "../../core/database/index.ts";
+import type { Database, Transaction } from "../../core/database/index.ts";
 import type { Clock } from "../../core/platform.ts";
 import type { Tasks } from "../../core/tasks/index.ts";
 import type { Http, Socket } from "../../core/transport/index.ts";
@@ -31,6 +31,12 @@ export interface OutgoingFile {
     bytes: Uint8Array;
     name: string;
     photo?: Attachment["photo"];
+}
+
+/** A file that is ready to send. */
+export interface SealedFile {
+    attachment: Attachment;
+    blobs: Uint8Array[];
 }
 
 const MEGABYTE = 1024 * 1024;
@@ -117,19 +123,10 @@ export class Files extends EventEmitter<{ progress: ReportProgress }> {
         return file;
     }
 
-    /** Attaches the file to a message of any kind. Resolves once both are saved and queued, online or not. */
-    async send(
-        conversationId: string,
-        { bytes, name: givenName, photo }: OutgoingFile,
-        {
-            body = "",
-            data = null,
-            kind = fileKind.name,
-            replyTo,
-        }: Partial<OutgoingMessage> = {},
-    ): Promise<Message> {
+    /** Encrypts a file under a key of its own. Nothing is saved. */
+    async seal({ bytes, name, photo }: OutgoingFile): Promise<SealedFile> {
         assertFileFits(bytes.length);
-        const { chats, clock, db, primitives } = this.#deps;
+        const { clock, primitives } = this.#deps;
         const yieldToUi = pacer(clock);
         const key = primitives.randomBytes(32);
         const blobs: Uint8Array[] = [];
@@ -142,26 +139,50 @@ export class Files extends EventEmitter<{ progress: ReportProgress }> {
             names.push(blobName(primitives, blob));
             await yieldToUi();
         }
-        const name = safeFileName(givenName);
         const attachment = {
             blobNames: names,
             key,
-            name,
+            name: safeFileName(name),
             photo,
             size: bytes.length,
         };
-        return db.transact((tx) => {
-            const message = chats.stage(tx, conversationId, {
-                body: body.trim() || name,
-                data: withAttachment(data, attachment),
-                kind,
-                replyTo,
-            });
-            for (const [index, blob] of blobs.entries())
-                tx.put(fileParts, { key: partKey(message, index), blob });
-            tx.put(uploads, { ...message, failed: false, partsSent: 0 });
-            return message;
+        return { attachment, blobs };
+    }
+
+    /** Attaches the file to a message of any kind. Resolves once both are saved and queued, online or not. */
+    async send(
+        conversationId: string,
+        file: OutgoingFile,
+        outgoing: Partial<OutgoingMessage> = {},
+    ): Promise<Message> {
+        const sealed = await this.seal(file);
+        return this.#deps.db.transact((tx) =>
+            this.sendIn(tx, conversationId, sealed, outgoing),
+        );
+    }
+
+    /** Like `send`, as part of the caller's transaction. */
+    sendIn(
+        tx: Transaction,
+        conversationId: string,
+        { attachment, blobs }: SealedFile,
+        {
+            body = "",
+            data = null,
+            kind = fileKind.name,
+            replyTo,
+        }: Partial<OutgoingMessage>,
+    ): Message {
+        const message = this.#deps.chats.stage(tx, conversationId, {
+            body: body.trim() || attachment.name,
+            data: withAttachment(data, attachment),
+            kind,
+            replyTo,
         });
+        for (const [index, blob] of blobs.entries())
+            tx.put(fileParts, { key: partKey(message, index), blob });
+        tx.put(uploads, { ...message, failed: false, partsSent: 0 });
+        return message;
     }
 
     async #download(

@@ -6,6 +6,7 @@ import type { Chats } from "../chats.ts";
 import type { History } from "../history.ts";
 
 import { defineCollection } from "../../core/database/index.ts";
+import { discardDraft } from "../draftRecords.ts";
 import { defineKind } from "../kind.ts";
 import {
     conversations,
@@ -14,7 +15,6 @@ import {
     messages,
 } from "../records.ts";
 import { hasNeverLeft, undelivered, untrack } from "../undelivered.ts";
-import { draftRecords } from "./draft.ts";
 
 const ERASED_PER_COMMIT = 256;
 
@@ -51,7 +51,7 @@ export class ConversationDeleter {
         chats.onControlMessage(clearKind, (tx, clear, arrival) => {
             if (arrival.senderKey !== ownKey) return;
             tx.put(pendingClears, { ...clear, keepsUnsent: !arrival.isLocal });
-            tx.delete(draftRecords, clear.conversationId);
+            discardDraft(tx, clear.conversationId);
             // Otherwise a deletion or timer that can never arrive would keep the conversation in the list.
             for (const record of tx.all(undelivered))
                 if (

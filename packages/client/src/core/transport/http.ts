@@ -114,9 +114,10 @@ export class Http {
             if (outcome === "unreachable") {
                 // Retry once without a pause, since a kept-alive connection may have died unnoticed.
                 if (++failures >= Math.min(2, attempts))
-                    throw new OfflineError();
+                    throw new OfflineError(link.hasNetwork());
             } else if (outcome === "slow") {
-                if (++failures >= attempts) throw new OfflineError();
+                if (++failures >= attempts)
+                    throw new OfflineError(link.hasNetwork());
                 await clock.sleep(backoff(primitives, failures, 5 * SECOND));
             } else if (!(outcome instanceof Refusal)) {
                 return outcome.value as z.output<Called["reply"]>;

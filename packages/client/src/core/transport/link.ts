@@ -5,6 +5,8 @@ import { CONTENT_TYPE, TIME_HEADER } from "@ecmw/wire";
 import type { Link } from "../platform.ts";
 
 export const networkLink: Link = {
+    hasNetwork: () => true,
+
     openSocket(url, events) {
         const socket = new WebSocket(url);
         socket.binaryType = "arraybuffer";
@@ -52,6 +54,7 @@ export function countingLink(link: Link, counts: Map<string, number>): Link {
         counts.set(host, (counts.get(host) ?? 0) + 1);
     };
     return {
+        hasNetwork: () => link.hasNetwork(),
         openSocket(url, events) {
             count(url);
             return link.openSocket(url, events);

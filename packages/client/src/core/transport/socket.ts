@@ -83,6 +83,10 @@ export class Socket extends EventEmitter<{ close: [code: number]; ready: [] }> {
         });
     }
 
+    get hasNetwork(): boolean {
+        return this.#platform.link.hasNetwork();
+    }
+
     get isReady(): boolean {
         return this.#ready;
     }

@@ -9,21 +9,22 @@ import { StyleSheet, View } from "react-native";
 
 import { useAccount, useAppDispatch } from "@ecmw/store";
 import {
+    type Chat,
     completeMention,
     countCharacters,
     MAX_BODY_CHARACTERS,
     mentionAt,
-    type Message,
     type OutgoingFile,
     type OutgoingMessage,
     watchDeletion,
 } from "@ecmw/store/chats";
 
 import type { ChannelParts } from "../../communities/useChannelParts";
-import type { AttachOption, NameOf, PickedFile } from "../../messages/kindView";
+import type { AttachOption, NameOf } from "../../messages/kindView";
+import type { ComposerMode } from "../hooks/useComposerMode";
 
 import { IconButton, type InputHandle, Notice } from "../../../components";
-import { bidiIsolate, formatSize } from "../../../lib/format";
+import { bidiIsolate } from "../../../lib/format";
 import { haptics } from "../../../lib/haptics";
 import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { colors, space } from "../../../theme";
@@ -31,18 +32,14 @@ import { attachOptionsIn, previewOf } from "../../messages/viewOf";
 import { useDraft } from "../hooks/useDraft";
 import { AttachButton } from "./AttachButton";
 import { ComposerBanner } from "./ComposerBanner";
+import { DraftFileBanner } from "./DraftFileBanner";
 import { LengthCounter } from "./LengthCounter";
 import { MentionPicker } from "./MentionPicker";
 import { MessageInput } from "./MessageInput";
 
-/** Makes the next press of Send edit an earlier message, or reply to it. */
-export interface ComposerMode {
-    type: "edit" | "reply";
-    message: Message;
-}
-
 interface Props {
     conversationId: string;
+    draftFile: Chat["draftFile"];
     mode: ComposerMode | undefined;
     nameOf: NameOf;
     suggestMentions: ChannelParts["suggestMentions"];
@@ -53,6 +50,7 @@ interface Props {
 /** Holds the typed text itself, so that a keystroke renders nothing else. */
 export function Composer({
     conversationId,
+    draftFile,
     mode,
     nameOf,
     suggestMentions,
@@ -60,15 +58,15 @@ export function Composer({
     onSent,
 }: Props): ReactNode {
     const dispatch = useAppDispatch();
-    const { chats, edits, files } = useAccount();
+    const { chats, drafts, edits, files } = useAccount();
     const input = useRef<InputHandle>(null);
-    const [draft, setDraft] = useDraft(conversationId);
+    const draft = useDraft(conversationId);
     // An edit has a text of its own, so the draft is still there afterwards.
     const [editText, setEditText] = useState<{
         of: ComposerMode;
         text: string;
     }>();
-    const [picked, setPicked] = useState<PickedFile>();
+
     const [form, setForm] =
         useState<Extract<AttachOption, { Form: unknown }>>();
     const [afterCaret, setAfterCaret] = useState(0);
@@ -77,8 +75,8 @@ export function Composer({
     const text =
         editText && editText.of === edit
             ? editText.text
-            : (edit?.message.body ?? draft);
-    const file = edit ? undefined : picked;
+            : (edit?.message.body ?? draft.text);
+
     const length = countCharacters(text.trim());
     const caret = Math.max(0, text.length - afterCaret);
     const mention = suggestMentions && mentionAt(text, caret);
@@ -87,10 +85,15 @@ export function Composer({
         if ("Form" in option) setForm(option);
         else {
             const chosen = await option.pick();
-            if (chosen) setPicked(chosen);
+            if (chosen) await drafts.attach(conversationId, chosen);
         }
     });
-    async function send(
+    const detach = useAsyncCallback(() => drafts.detach(conversationId));
+    function finish(): void {
+        haptics.committed();
+        if (mode) onModeEnd();
+    }
+    async function sendFromForm(
         message: OutgoingMessage,
         attached?: OutgoingFile,
     ): Promise<void> {
@@ -99,29 +102,24 @@ export function Composer({
             ? files.send(conversationId, attached, outgoing)
             : chats.send(conversationId, outgoing));
         onSent();
-    }
-    function finish(): void {
-        haptics.committed();
-        if (mode) onModeEnd();
+        finish();
     }
     const submit = useAsyncCallback(async () => {
         attach.clearError();
         if (edit) {
             await edits.save(edit.message, text);
         } else {
-            await send({ body: text }, file);
-            // Whatever was typed while it was being saved stays.
-            setDraft((now) =>
-                now.startsWith(text) ? now.slice(text.length) : "",
-            );
-            setPicked(undefined);
+            await draft.send();
+            onSent();
         }
         finish();
     });
+    // Once Send is pressed the file is on its way, and can no longer be taken off.
+    const file = edit || submit.busy ? null : draftFile;
 
     function change(typed: string): void {
         if (edit) setEditText({ of: edit, text: typed });
-        else setDraft(typed);
+        else draft.setText(typed);
         submit.clearError();
         attach.clearError();
     }
@@ -145,7 +143,10 @@ export function Composer({
                     typed={mention}
                 />
             )}
-            <Notice message={submit.error ?? attach.error} tone="error" />
+            <Notice
+                message={submit.error ?? attach.error ?? detach.error}
+                tone="error"
+            />
             {mode && (
                 <ComposerBanner
                     closeLabel={edit ? "Cancel edit" : "Cancel reply"}
@@ -160,28 +161,24 @@ export function Composer({
                 />
             )}
             {file && (
-                <ComposerBanner
-                    closeLabel="Remove attachment"
-                    detail={`${formatSize(file.bytes.length)} · ${file.note}`}
-                    icon="document-outline"
-                    imageUri={file.previewUri}
-                    onClose={() => setPicked(undefined)}
-                    title={file.title}
+                <DraftFileBanner
+                    conversationId={conversationId}
+                    file={file}
+                    key={file.data}
+                    onRemove={detach.run}
                 />
             )}
             {form && (
                 <form.Form
                     onClose={() => setForm(undefined)}
-                    send={(message, attached) =>
-                        send(message, attached).then(finish)
-                    }
+                    send={sendFromForm}
                 />
             )}
             <LengthCounter length={length} />
             <View style={styles.row}>
                 {!edit && (
                     <AttachButton
-                        busy={attach.busy || (submit.busy && !!file)}
+                        busy={attach.busy || (submit.busy && !!draftFile)}
                         onChoose={attach.run}
                         options={attachOptionsIn(conversationId)}
                     />

@@ -1,13 +1,6 @@
-import {
-    type Dispatch,
-    type SetStateAction,
-    useEffect,
-    useEffectEvent,
-    useRef,
-    useState,
-} from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 
-import { useAppDispatch } from "@ecmw/store";
+import { useAccount, useAppDispatch } from "@ecmw/store";
 import { getChat, saveDraft } from "@ecmw/store/chats";
 
 import { useDebouncedEffect } from "../../../lib/useDebouncedEffect";
@@ -15,20 +8,30 @@ import { useForeground } from "../../../lib/useForeground";
 
 const SAVE_AFTER_MS = 400;
 
+interface DraftText {
+    text: string;
+    setText: (text: string) => void;
+    /** Empties the field at once, so that what is typed next is a new draft. If it rejects, the text is back. */
+    send: () => Promise<void>;
+}
+
 /** The composer's text. It is saved at each pause, and sent to the person's other devices when they leave the conversation. */
-export function useDraft(
-    conversationId: string,
-): [string, Dispatch<SetStateAction<string>>] {
+export function useDraft(conversationId: string): DraftText {
     const dispatch = useAppDispatch();
+    const { drafts } = useAccount();
     const isInFront = useForeground();
-    const [text, setText] = useState(
+    const [text, show] = useState(
         () => dispatch(getChat(conversationId)).draft,
     );
-    // An untouched composer must not wipe a draft that another device has sent since.
-    const isTouched = useRef(false);
+    // Unset until the field is touched, since an untouched composer must not wipe a draft that another device has sent since.
+    const typed = useRef<string>(undefined);
+    function setText(next: string): void {
+        typed.current = next;
+        show(next);
+    }
     function save(share: boolean): void {
-        if (isTouched.current)
-            dispatch(saveDraft(conversationId, text, { share }));
+        if (typed.current !== undefined)
+            dispatch(saveDraft(conversationId, typed.current, { share }));
     }
 
     useDebouncedEffect([text], text ? SAVE_AFTER_MS : 0, () => {
@@ -40,11 +43,18 @@ export function useDraft(
         [isInFront],
     );
 
-    return [
-        text,
-        (change) => {
-            isTouched.current = true;
-            setText(change);
-        },
-    ];
+    async function send(): Promise<void> {
+        const sending = typed.current ?? text;
+        setText("");
+        try {
+            await drafts.send(conversationId, sending);
+        } catch (error) {
+            setText(sending + (typed.current ?? ""));
+            // The person may have left by now.
+            save(false);
+            throw error;
+        }
+    }
+
+    return { text, setText, send };
 }

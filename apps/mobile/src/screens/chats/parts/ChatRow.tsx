@@ -15,15 +15,21 @@ interface Props {
     onLongPress?: ((conversationId: string) => void) | undefined;
 }
 
-function subtitleOf({ draft, id, last, unreadCount }: Chat): ReactNode {
-    if (draft && unreadCount === 0)
+function subtitleOf({
+    draft,
+    draftFile,
+    id,
+    last,
+    unreadCount,
+}: Chat): ReactNode {
+    if ((draft || draftFile) && unreadCount === 0)
         return (
             <>
                 <Text color="danger" variant="caption">
                     Draft:
                 </Text>{" "}
                 {previewOf({
-                    body: draft,
+                    body: draft || (draftFile?.title ?? ""),
                     conversationId: id,
                     kind: TEXT_KIND,
                 })}

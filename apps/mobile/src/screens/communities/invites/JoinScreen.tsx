@@ -19,6 +19,7 @@ import {
     Text,
 } from "../../../components";
 import { haptics } from "../../../lib/haptics";
+import { useOutageReason } from "../../../lib/network";
 import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { space } from "../../../theme";
 import { ProfileRow } from "../../settings/ProfileRow";
@@ -34,6 +35,7 @@ export function JoinScreen({ route }: ScreenProps<"JoinCommunity">): ReactNode {
 }
 
 function JoinForm({ initialLink }: { initialLink: string }): ReactNode {
+    const outage = useOutageReason();
     const { communities } = useAccount();
     const open = useOpenCommunity();
     const [text, setText] = useState(initialLink);
@@ -110,7 +112,7 @@ function JoinForm({ initialLink }: { initialLink: string }): ReactNode {
             {lookup.state === "offline" && (
                 <Notice
                     action={{ label: "Try again", onPress: retry }}
-                    message="You're offline, so there is no preview. If you join now, it happens once you're back, and members then see your name and chat key."
+                    message={`${outage} There is no preview. If you join now, it happens once you're connected, and members then see your name and chat key.`}
                     tone="offline"
                 />
             )}

@@ -14,6 +14,7 @@ import {
     Screen,
     Section,
 } from "../../../components";
+import { useOutageReason } from "../../../lib/network";
 import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { PendingWrites } from "../parts/PendingWrites";
 import { describeExpiry, describeUses } from "../wording";
@@ -21,6 +22,7 @@ import { InviteDetails } from "./InviteDetails";
 import { NewInviteSheet } from "./NewInviteSheet";
 
 export function ShareInviteScreen({ community }: CommunityProps): ReactNode {
+    const outage = useOutageReason();
     const dispatch = useAppDispatch();
     const { id, invites, name, status } = community;
     const isOnline = useAppSelector(({ session }) => session.online);
@@ -71,7 +73,7 @@ export function ShareInviteScreen({ community }: CommunityProps): ReactNode {
                         message={
                             isOnline
                                 ? "No invite is open, so nobody can join. Make one to let people in."
-                                : "You're offline. An invite can be made once you're back."
+                                : `${outage} An invite can be made once you're connected.`
                         }
                     />
                 )}

@@ -1,13 +1,10 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Platform } from "react-native";
 
-import { assertFileFits } from "@ecmw/store/chats";
-
-import type { PickedFile } from "../kindView";
+import { assertFileFits, type DraftFile } from "@ecmw/store/chats";
 
 import { discardFile } from "../../../lib/discardFile";
 import { readDocument } from "../../../lib/documents";
-import { jpegUri } from "../../../lib/jpeg";
 import { pickPhoto } from "../../../lib/pickPhoto";
 
 /** Every photo is sent under this name, since a camera's own names tell the date and the make. */
@@ -15,7 +12,7 @@ export const PHOTO_NAME = "Photo.jpg";
 
 const PHOTO_SIDE = 2048;
 
-export async function choosePhoto(): Promise<PickedFile | undefined> {
+export async function choosePhoto(): Promise<DraftFile | undefined> {
     const picked = await pickPhoto({ maxSide: PHOTO_SIDE });
     if (!picked) return undefined;
     const { bytes, ...photo } = picked;
@@ -24,12 +21,12 @@ export async function choosePhoto(): Promise<PickedFile | undefined> {
         name: PHOTO_NAME,
         note: "Metadata removed",
         photo,
-        previewUri: jpegUri(bytes),
+
         title: "Photo",
     };
 }
 
-export async function chooseFile(): Promise<PickedFile | undefined> {
+export async function chooseFile(): Promise<DraftFile | undefined> {
     const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
     const [picked] = assets ?? [];
     if (!picked) return undefined;

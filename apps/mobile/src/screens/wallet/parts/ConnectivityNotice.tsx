@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import type { WalletView } from "@ecmw/store/wallet";
 
 import { Notice } from "../../../components";
+import { useOutageReason } from "../../../lib/network";
 
 interface Props {
     wallet: WalletView;
@@ -15,6 +16,7 @@ export function isChainUnreachable({ connectivity }: WalletView): boolean {
 export function ConnectivityNotice({
     wallet: { network, connectivity },
 }: Props): ReactNode {
+    const outage = useOutageReason();
     if (connectivity === "wrong-network") {
         return (
             <Notice
@@ -32,8 +34,6 @@ export function ConnectivityNotice({
         );
     }
     return (
-        connectivity === "offline" && (
-            <Notice message="You're offline." tone="offline" />
-        )
+        connectivity === "offline" && <Notice message={outage} tone="offline" />
     );
 }

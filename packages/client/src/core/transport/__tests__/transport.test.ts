@@ -22,7 +22,7 @@ const page = (status) => ({
     status,
 });
 
-test("a slow request is signed afresh and sent again, and then counts as offline", async () => {
+test("a slow request is signed afresh and sent again, and then counts as an outage", async () => {
     const answers = ["slow", page(503)];
     const signatures = new Set();
     ann.link.intercept = async (request, forward) => (
@@ -32,6 +32,10 @@ test("a slow request is signed afresh and sent again, and then counts as offline
     expect(await lookUp()).toEqual({ list: null });
     expect(signatures.size).toBe(3);
     ann.link.intercept = async () => "slow";
+    await expect(lookUp({ attempts: 1 })).rejects.toThrow(
+        "The server can't be reached.",
+    );
+    ann.link.setOnline(false);
     await expect(lookUp({ attempts: 1 })).rejects.toThrow("You're offline.");
 });
 

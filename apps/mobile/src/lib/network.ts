@@ -1,0 +1,33 @@
+import {
+    addNetworkStateListener,
+    getNetworkStateAsync,
+    type NetworkState,
+} from "expo-network";
+import { useSyncExternalStore } from "react";
+
+import { describeOutage } from "@ecmw/store";
+
+const listeners = new Set<() => void>();
+let isConnected = true;
+
+function publish(state: NetworkState): void {
+    isConnected = state.isConnected !== false;
+    for (const listener of listeners) listener();
+}
+addNetworkStateListener(publish);
+getNetworkStateAsync().then(publish, () => undefined);
+
+export function hasNetwork(): boolean {
+    return isConnected;
+}
+
+/** Also called when the phone moves from one network to another. Returns an unsubscribe function. */
+export function onNetworkChange(listener: () => void): () => void {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+}
+
+/** The sentence that says why the server does not answer. */
+export function useOutageReason(): string {
+    return describeOutage(useSyncExternalStore(onNetworkChange, hasNetwork));
+}
