@@ -146,5 +146,6 @@ overrides:
     "@rainbow-me/rainbowkit>wagmi:peer": "3.4"
 
 patchedDependencies:
+    "@shopify/flash-list@2.3.3": patches/@shopify__flash-list@2.3.3.patch
     expo-sqlite@58.0.20: patches/expo-sqlite@58.0.20.patch
     react-native-webview@14.0.1: patches/react-native-webview@14.0.1.patch

@@ -9,6 +9,9 @@ async function scrollUntil({ direction, last }) {
     const list = [...document.querySelectorAll('[data-testid="messages"]')].at(
         -1,
     );
+    const STALL_MS = 15_000;
+    // Leaves room for a date or a gap between rows.
+    const MARGIN = 60;
     const frame = () => new Promise(requestAnimationFrame);
     function inView() {
         const { bottom, top } = list.getBoundingClientRect();
@@ -22,9 +25,19 @@ async function scrollUntil({ direction, last }) {
             .map(({ text }) => Number(/Line (\d+)\./.exec(text)?.[1]))
             .filter((number) => !Number.isNaN(number));
     }
+    function isDrawn() {
+        const { bottom, top } = list.getBoundingClientRect();
+        const boxes = [...list.querySelectorAll('[data-testid="message"]')].map(
+            (row) => row.getBoundingClientRect(),
+        );
+        const edge = direction > 0 ? bottom - MARGIN : top + MARGIN;
+        return boxes.some(
+            (box) => box.top - MARGIN < edge && box.bottom + MARGIN > edge,
+        );
+    }
     const seen = [];
     let before = [];
-    for (let idleSince = Date.now(); Date.now() - idleSince < 15_000;) {
+    for (let idleSince = Date.now(); Date.now() - idleSince < STALL_MS;) {
         const now = inView();
         const fresh = now.filter((number) => !before.includes(number));
         if (fresh.length > 0) idleSince = Date.now();
@@ -32,9 +45,12 @@ async function scrollUntil({ direction, last }) {
         before = now;
         if (now.includes(last)) break;
         list.scrollTop += direction * 0.7 * list.clientHeight;
-        // The list draws what has come into view within a few frames, as it does under a finger.
-        for (let drawn; drawn !== (drawn = String(inView()));)
-            await frame().then(frame);
+        await frame();
+        // A jump can outrun the rows that the list has drawn ahead. A finger would keep moving until they show.
+        while (!isDrawn() && Date.now() - idleSince < STALL_MS) {
+            list.scrollTop += direction;
+            await frame();
+        }
     }
     return seen;
 }

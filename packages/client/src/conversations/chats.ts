@@ -40,7 +40,7 @@ type ControlHandler<Data> = (
 type ArrivalListener = (tx: Transaction, arrival: Arrival) => unknown;
 
 /** A text, or a message of another kind with a body for releases that do not know it. */
-export type OutgoingMessage = Partial<Pick<Content, "data" | "kind">> &
+export type OutgoingMessage = Partial<Pick<Content, "data" | "id" | "kind">> &
     Pick<Extras, "replyTo"> & { body: string };
 
 interface ReceiveOptions {
@@ -238,13 +238,14 @@ export class Chats {
         outgoing: OutgoingMessage,
     ): Message {
         const { history, ownKey } = this.#deps;
-        const { kind = TEXT_KIND, replyTo } = outgoing;
+        const { id, kind = TEXT_KIND, replyTo } = outgoing;
         const body = parseBody(outgoing.body);
         const lifetime = tx.peek(timers, conversationId)?.seconds || undefined;
         const data = withExtras(outgoing.data ?? null, { lifetime, replyTo });
-        const content = contentSchema.parse(
-            history.compose(tx, conversationId, { kind, body, data }),
-        );
+        const content = contentSchema.parse({
+            ...history.compose(tx, conversationId, { kind, body, data }),
+            ...(id && { id }),
+        });
         const message: Message = {
             ...content,
             ...(lifetime && { expiresAt: content.sentAt + lifetime * SECOND }),

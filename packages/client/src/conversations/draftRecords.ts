@@ -4,7 +4,7 @@ import type { Transaction } from "../core/database/index.ts";
 
 import { defineCollection } from "../core/database/index.ts";
 import { attachmentOf } from "./attachments/attachment.ts";
-import { fileParts } from "./attachments/records.ts";
+import { fileParts, partKey } from "./attachments/records.ts";
 import { targetSchema } from "./extras.ts";
 
 const draftSchema = z.object({
@@ -13,12 +13,12 @@ const draftSchema = z.object({
     /** The text that the person's other devices have. The reply and the file stay on this one. */
     shared: z.string(),
     replyTo: targetSchema.optional(),
-    /** `data` is the attachment as a message carries it. The rest is how the composer describes it. */
-    file: z
-        .object({ data: z.string(), note: z.string(), title: z.string() })
+    /** `data` is the attachment as a message carries it. Its parts are stored under the id that the message will have. */
+    file: targetSchema
+        .extend({ data: z.string(), note: z.string(), title: z.string() })
         .optional(),
 });
-export type Draft = z.infer<typeof draftSchema>;
+type Draft = z.infer<typeof draftSchema>;
 
 export const draftRecords = defineCollection({
     name: "drafts",
@@ -27,16 +27,7 @@ export const draftRecords = defineCollection({
     key: ({ conversationId }) => conversationId,
 });
 
-/** Where `fileParts` has each part of a draft's file. */
-export function draftPartKeys({
-    conversationId,
-    file,
-}: Pick<Draft, "conversationId" | "file">): string[] {
-    const names = (file && attachmentOf(file)?.blobNames) ?? [];
-    return names.map((_, index) => `${index} draft ${conversationId}`);
-}
-
-/** Keeps no record of an empty draft, and no parts of a file that was taken off. */
+/** Keeps no record of an empty draft. */
 export function changeDraft(
     tx: Transaction,
     conversationId: string,
@@ -48,17 +39,27 @@ export function changeDraft(
         text: "",
     };
     const after = { ...before, ...change };
-    if (after.file !== before.file)
-        for (const key of draftPartKeys(before)) tx.delete(fileParts, key);
     if (after.text || after.shared || after.replyTo || after.file)
         tx.put(draftRecords, after);
     else if (tx.peek(draftRecords, conversationId))
         tx.delete(draftRecords, conversationId);
 }
 
+/** Takes the file off a draft, with its parts. */
+export function discardDraftFile(
+    tx: Transaction,
+    conversationId: string,
+): void {
+    const file = tx.peek(draftRecords, conversationId)?.file;
+    if (!file) return;
+    for (const index of attachmentOf(file)?.blobNames.keys() ?? [])
+        tx.delete(fileParts, partKey({ ...file, conversationId }, index));
+    changeDraft(tx, conversationId, { file: undefined });
+}
+
 export function discardDraft(tx: Transaction, conversationId: string): void {
+    discardDraftFile(tx, conversationId);
     changeDraft(tx, conversationId, {
-        file: undefined,
         replyTo: undefined,
         shared: "",
         text: "",

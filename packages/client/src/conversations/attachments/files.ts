@@ -16,7 +16,7 @@ import { InputError } from "../../core/errors.ts";
 import { pacer } from "../../core/tasks/index.ts";
 import { type OutgoingMessage } from "../chats.ts";
 import { fileKind } from "../kinds/file.ts";
-import { type Message, messageKey } from "../records.ts";
+import { type Message, messageKey, type MessageRef } from "../records.ts";
 import {
     type Attachment,
     attachmentOf,
@@ -24,7 +24,13 @@ import {
     safeFileName,
     withAttachment,
 } from "./attachment.ts";
-import { fileParts, partKey, saveFilePart, uploads } from "./records.ts";
+import {
+    fileParts,
+    partKey,
+    putFileParts,
+    saveFilePart,
+    uploads,
+} from "./records.ts";
 import { type ReportProgress, Uploader } from "./uploader.ts";
 
 export interface OutgoingFile {
@@ -34,7 +40,7 @@ export interface OutgoingFile {
 }
 
 /** A file that is ready to send. */
-export interface SealedFile {
+interface SealedFile {
     attachment: Attachment;
     blobs: Uint8Array[];
 }
@@ -90,7 +96,9 @@ export class Files extends EventEmitter<{ progress: ReportProgress }> {
     }
 
     /** Returns the file, and downloads whichever parts this device lacks. */
-    async read(message: Message): Promise<Uint8Array<ArrayBuffer>> {
+    async read(
+        message: MessageRef & Pick<Message, "data">,
+    ): Promise<Uint8Array<ArrayBuffer>> {
         const { clock, db, primitives } = this.#deps;
         const attachment = attachmentOf(message);
         if (!attachment) throw new Error(DAMAGED);
@@ -155,38 +163,43 @@ export class Files extends EventEmitter<{ progress: ReportProgress }> {
         file: OutgoingFile,
         outgoing: Partial<OutgoingMessage> = {},
     ): Promise<Message> {
-        const sealed = await this.seal(file);
-        return this.#deps.db.transact((tx) =>
-            this.sendIn(tx, conversationId, sealed, outgoing),
-        );
+        const { attachment, blobs } = await this.seal(file);
+        return this.#deps.db.transact((tx) => {
+            const message = this.stage(
+                tx,
+                conversationId,
+                attachment,
+                outgoing,
+            );
+            putFileParts(tx, message, blobs);
+            return message;
+        });
     }
 
-    /** Like `send`, as part of the caller's transaction. */
-    sendIn(
+    /** Queues a message with a sealed file. The caller stores the file's parts. */
+    stage(
         tx: Transaction,
         conversationId: string,
-        { attachment, blobs }: SealedFile,
+        attachment: Attachment,
         {
             body = "",
             data = null,
             kind = fileKind.name,
-            replyTo,
+            ...rest
         }: Partial<OutgoingMessage>,
     ): Message {
         const message = this.#deps.chats.stage(tx, conversationId, {
             body: body.trim() || attachment.name,
             data: withAttachment(data, attachment),
             kind,
-            replyTo,
+            ...rest,
         });
-        for (const [index, blob] of blobs.entries())
-            tx.put(fileParts, { key: partKey(message, index), blob });
         tx.put(uploads, { ...message, failed: false, partsSent: 0 });
         return message;
     }
 
     async #download(
-        message: Message,
+        message: MessageRef,
         index: number,
         name: Uint8Array,
     ): Promise<Uint8Array> {

@@ -26,6 +26,15 @@ export const fileParts = defineCollection({
     key: ({ key }) => key,
 });
 
+export function putFileParts(
+    tx: Transaction,
+    ref: MessageRef,
+    blobs: Uint8Array[],
+): void {
+    for (const [index, blob] of blobs.entries())
+        tx.put(fileParts, { key: partKey(ref, index), blob });
+}
+
 const uploadSchema = z.object({
     conversationId: z.string(),
     id: z.string(),

@@ -1,17 +1,24 @@
 import { z } from "zod";
 
-import { concatBytes, type Primitives } from "@ecmw/crypto";
-import { openFilePart } from "@ecmw/crypto/blobs";
+import type { Primitives } from "@ecmw/crypto";
 
 import type { Database, Transaction } from "../../core/database/index.ts";
-import type { Files, OutgoingFile, SealedFile } from "../attachments/files.ts";
+import type { Files, OutgoingFile } from "../attachments/files.ts";
 import type { Chats } from "../chats.ts";
 import type { Message } from "../records.ts";
 
 import { attachmentOf, withAttachment } from "../attachments/attachment.ts";
-import { fileParts } from "../attachments/records.ts";
-import { countCharacters, MAX_BODY_CHARACTERS } from "../content.ts";
-import { changeDraft, draftPartKeys, draftRecords } from "../draftRecords.ts";
+import { putFileParts } from "../attachments/records.ts";
+import {
+    countCharacters,
+    MAX_BODY_CHARACTERS,
+    randomUuid,
+} from "../content.ts";
+import {
+    changeDraft,
+    discardDraftFile,
+    draftRecords,
+} from "../draftRecords.ts";
 import { type Target, targetSchema } from "../extras.ts";
 import { defineKind } from "../kind.ts";
 
@@ -58,46 +65,33 @@ export class Drafts {
 
     /** Replaces the draft's file. It is sealed now, so that Send has nothing left to wait for. */
     async attach(conversationId: string, picked: DraftFile): Promise<void> {
-        const { attachment, blobs } = await this.#deps.files.seal(picked);
+        const { db, files, ownKey, primitives } = this.#deps;
+        const { attachment, blobs } = await files.seal(picked);
+        const ref = { id: randomUuid(primitives), senderKey: ownKey };
         const file = {
+            ...ref,
             data: withAttachment(null, attachment),
             note: picked.note,
             title: picked.title,
         };
-        const keys = draftPartKeys({ conversationId, file });
-        await this.#deps.db.transact((tx) => {
+        await db.transact((tx) => {
+            discardDraftFile(tx, conversationId);
             changeDraft(tx, conversationId, { file });
-            for (const [index, blob] of blobs.entries())
-                tx.put(fileParts, { blob, key: keys[index] ?? "" });
+            putFileParts(tx, { ...ref, conversationId }, blobs);
         });
     }
 
     detach(conversationId: string): Promise<void> {
         return this.#deps.db.transact((tx) =>
-            changeDraft(tx, conversationId, { file: undefined }),
+            discardDraftFile(tx, conversationId),
         );
     }
 
     /** The bytes of the draft's file, for a preview. */
     async readFile(conversationId: string): Promise<Uint8Array | undefined> {
-        const { db, primitives } = this.#deps;
-        const sealed = await db.transact((tx) =>
-            sealedFileOf(tx, conversationId),
-        );
-        return (
-            sealed &&
-            concatBytes(
-                ...sealed.blobs.flatMap(
-                    (blob, index) =>
-                        openFilePart(
-                            primitives,
-                            sealed.attachment.key,
-                            index,
-                            blob,
-                        ) ?? [],
-                ),
-            )
-        );
+        const { db, files } = this.#deps;
+        const file = db.peek(draftRecords, conversationId)?.file;
+        return file && (await files.read({ ...file, conversationId }));
     }
 
     /** Pass `share` only when the person leaves or sends, so that the server cannot watch them type. */
@@ -118,14 +112,16 @@ export class Drafts {
     send(conversationId: string, body: string): Promise<Message> {
         const { chats, db, files } = this.#deps;
         return db.transact(async (tx) => {
-            const outgoing = {
-                body,
-                replyTo: tx.peek(draftRecords, conversationId)?.replyTo,
-            };
-            const sealed = await sealedFileOf(tx, conversationId);
-            const message = sealed
-                ? files.sendIn(tx, conversationId, sealed, outgoing)
-                : await chats.sendIn(tx, conversationId, outgoing);
+            const { file, replyTo } =
+                tx.peek(draftRecords, conversationId) ?? {};
+            const attachment = file && attachmentOf(file);
+            const message = attachment
+                ? files.stage(tx, conversationId, attachment, {
+                      body,
+                      id: file.id,
+                      replyTo,
+                  })
+                : await chats.sendIn(tx, conversationId, { body, replyTo });
             changeDraft(tx, conversationId, {
                 file: undefined,
                 replyTo: undefined,
@@ -160,23 +156,4 @@ export class Drafts {
                 text,
             });
     }
-}
-
-async function sealedFileOf(
-    tx: Transaction,
-    conversationId: string,
-): Promise<SealedFile | undefined> {
-    const draft = tx.peek(draftRecords, conversationId);
-    const attachment = draft?.file && attachmentOf(draft.file);
-    if (!attachment) return undefined;
-    const blobs: Uint8Array[] = [];
-    for (const key of draftPartKeys(draft)) {
-        const part = await tx.get(fileParts, key);
-        if (!part)
-            throw new Error(
-                "Part of the attachment is missing. Attach it again.",
-            );
-        blobs.push(part.blob);
-    }
-    return { attachment, blobs };
 }

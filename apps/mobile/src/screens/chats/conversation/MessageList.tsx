@@ -29,7 +29,9 @@ import { colors, radius, space } from "../../../theme";
 import { MessageItem } from "./MessageItem";
 import { useStickToEnd } from "./useStickToEnd";
 
-const FROM_THE_END = { startRenderingFromBottom: true };
+const KEEP_POSITION = { startRenderingFromBottom: true };
+/** At the end, the rows in view must make way for new ones. */
+const FOLLOW_END = { ...KEEP_POSITION, disabled: true };
 /** Leaves part of the previous message in view. */
 const WITH_CONTEXT = { viewOffset: -64 };
 const HIGHLIGHT_MS = 2000;
@@ -133,7 +135,9 @@ export function MessageList({
                         onPress={() => timelineActions.extend("older")}
                     />
                 }
-                maintainVisibleContentPosition={FROM_THE_END}
+                maintainVisibleContentPosition={
+                    isAtEnd && !hasNewer ? FOLLOW_END : KEEP_POSITION
+                }
                 onEndReached={
                     hasNewer ? () => timelineActions.extend("newer") : undefined
                 }
