@@ -1,4 +1,6 @@
-import { parseEther } from "ethers";
+import { Contract, parseEther } from "ethers";
+
+import { CONTRACTS } from "@ecmw/devnet";
 
 import { ROOMS } from "./chats/rooms.ts";
 import { expect, test } from "./support/index.ts";
@@ -14,7 +16,20 @@ async function addressOf(person) {
     return address;
 }
 
-test("a request in a chat shows as paid only once the chain bears it out", async ({
+/** From the top of the screen down. The list reuses its rows, so their order in the page is another. */
+function statusesAt(person) {
+    return shown(person, "payment-status").evaluateAll((tags) =>
+        tags
+            .sort(
+                (a, b) =>
+                    a.getBoundingClientRect().top -
+                    b.getBoundingClientRect().top,
+            )
+            .map((tag) => tag.textContent),
+    );
+}
+
+test("both sides of a chat show what the chain bears out", async ({
     newUser,
     stack,
 }) => {
@@ -37,16 +52,132 @@ test("a request in a chat shows as paid only once the chain bears it out", async
     const statuses = shown(ben, "payment-status");
     await expect(statuses).toHaveText(["Unpaid"]);
 
+    const anasStatuses = shown(ana, "payment-status");
+    async function bothShow(labels) {
+        for (const person of [ana, ben])
+            await expect
+                .poll(async () =>
+                    (await statusesAt(person)).slice(-labels.length),
+                )
+                .toEqual(labels);
+    }
     await ana.press("Pay");
     await expect(shown(ana, "send-amount")).toHaveText("0.25 ETH");
     await inspect(ana, "pay-request");
     await confirm(ana);
-    await expect(statuses).toHaveCount(2);
-    await expect(statuses.filter({ hasText: /^Paid$/ })).toHaveCount(0);
+    await expect(anasStatuses).toHaveText(["Pending", "Pending"]);
+    await expect(statuses).toHaveText([
+        "Not on the network yet",
+        "Not on the network yet",
+    ]);
 
+    await ana.press("Show transaction");
+    await ana.press(/^Cancel/);
+    await confirm(ana);
+    await mine(stack);
+    await ana.tab("Chats");
+    await ana.openChat("Ben");
+    await bothShow(["Unpaid", "Cancelled"]);
+    await inspect(ben, "cancelled");
+
+    await ana.press("Send asset");
+    await ana.field("Amount").fill("0.25");
+    await expect(
+        ana.page.getByRole("switch", { name: /Settle their request/ }),
+    ).toBeChecked();
+    await expect(shown(ana, "send-amount")).toHaveText("0.25 ETH");
+    await inspect(ana, "settle-request");
+    await confirm(ana);
     await mine(stack, 12);
-    await expect(statuses).toHaveText(["Paid", "Paid"]);
+    await bothShow(["Paid", "Cancelled", "Paid"]);
     await expect(ana.button("Pay")).toBeHidden();
-    await inspect(ben, "paid");
     expect(await stack.node.getBalance(bensAddress)).toBe(parseEther("0.25"));
+
+    // Ben's Wallet tab stays on his first account, while Ana is given his second.
+    await ben.tab("Wallet");
+    await ben.press("Accounts");
+    await ben.press("Add account");
+    await ben.enterPasscode();
+    await ben.field("Name").fill("Shop");
+    await ben.press("Save");
+    await expect(ben.button("Rename Shop")).toBeVisible();
+    await ben.tab("Chats");
+    await ben.openChat("Ana");
+    await ben.press("Chat details");
+    await ben.press(/Account for this contact/);
+    await ben.page.getByRole("radio", { name: /Shop/ }).click();
+    await expect(ben.button(/Account for this contact.*Shop/)).toBeVisible();
+    await ben.screenshot("contact-account");
+    await ben.press(/Request a payment/);
+    await ben.field("Amount").fill("0.1");
+    await ben.press("Send request");
+    await ana.press("Pay");
+    await expect(shown(ana, "send-amount")).toHaveText("0.1 ETH");
+    const shop = await ana.field("Recipient").inputValue();
+    expect(shop).not.toBe(bensAddress);
+    await confirm(ana);
+    await mine(stack, 12);
+    await bothShow(["Paid", "Paid", "Paid"]);
+    expect(await stack.node.getBalance(shop)).toBe(parseEther("0.1"));
+
+    await ben.press("Send asset");
+    await expect(ben.button(/From.*Shop/)).toBeVisible();
+    await ben.press("Request instead");
+    await ben.field("Amount").fill("9");
+    await ben.press("Send request");
+    await expect(ana.button("Decline")).toBeVisible();
+    await ana.screenshot("open-request");
+    await ana.press("Decline");
+    await ana.press("Confirm");
+    await bothShow(["Declined"]);
+    await ben.press("Mark as settled");
+    await ben.press("Confirm");
+    await bothShow(["Marked as settled"]);
+});
+
+test("Send picks a saved address, and holds an amount in dollars while the price moves", async ({
+    newUser,
+    stack,
+}) => {
+    const LANDLORD = "0x5aAeb6053F3E94C9b9A09f33669435E7Ef1BeAed";
+    const feed = new Contract(
+        CONTRACTS.ethFeed,
+        ["function set(int256, uint256)"],
+        await stack.node.getSigner(0),
+    );
+    const ana = await newUser("Ana");
+    await fund(stack, await addressOf(ana), "1");
+    await ana.tab("Wallet");
+    await ana.press("Send");
+    await ana.field("Recipient").fill(`"eth:${LANDLORD}"`);
+    await ana.press("Save this address");
+    await ana.field("Name").fill("Landlord");
+    await inspect(ana, "save-address");
+    await ana.press("Save");
+    await expect(ana.text("Saved as Landlord")).toBeVisible();
+
+    await ana.field("Recipient").fill(`0x5aae${"0".repeat(32)}eaed`);
+    await ana.press("Enter in USD");
+    await ana.field("Amount").fill("$100");
+    await expect(ana.text(/looks like the address of Landlord/)).toBeVisible();
+    await ana.press("Choose a contact or saved address");
+    await inspect(ana, "choose-recipient");
+    await ana.press(/Landlord/);
+    await expect(shown(ana, "send-amount")).toHaveText("0.04 ETH");
+    await inspect(ana, "send-in-dollars");
+
+    await feed.set(5000e8, 0);
+    await mine(stack);
+    await expect(ana.text("$200.00")).toBeVisible({ timeout: 45_000 });
+    await expect(ana.text("That is 0.04 ETH")).toBeVisible();
+    await confirm(ana);
+    await mine(stack);
+    expect(await stack.node.getBalance(LANDLORD)).toBe(parseEther("0.04"));
+
+    await ana.tab("Settings");
+    await ana.press(/Saved addresses/);
+    await inspect(ana, "saved-addresses");
+    await ana.press(/Landlord/);
+    await ana.press("Remove");
+    await expect(ana.text("No saved addresses")).toBeVisible();
 });
