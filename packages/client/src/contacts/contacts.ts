@@ -26,6 +26,23 @@ import {
 
 const DEVICES_CHANGED = "This person's devices changed.";
 
+interface AddressSharing {
+    shareAddress: boolean;
+    /** The address of the wallet account for this contact. Without it, the choice stays as it is. */
+    account?: string | undefined;
+}
+
+function withAccount(
+    tx: Transaction,
+    chatKey: string,
+    address: string,
+): Pick<Contact, "accounts"> {
+    const earlier = tx.peek(contactRecords, chatKey)?.accounts ?? [];
+    return {
+        accounts: [...earlier.filter((other) => other !== address), address],
+    };
+}
+
 interface Deps extends OwnProfileDeps {
     directory: Directory;
     self: OwnProfileDeps["self"] & Pick<Self, "chat" | "chatKey">;
@@ -116,14 +133,18 @@ export class Contacts {
     /** Adds a contact, or accepts a request, from a key as typed or scanned. Returns the conversation's id. */
     async add(
         keyText: string,
-        { shareAddress }: { shareAddress: boolean },
+        { account, shareAddress }: AddressSharing,
     ): Promise<string> {
         const chatKey = parseChatKey(keyText);
         if (chatKey === this.#deps.self.chatKey)
             throw new InputError("This is your own chat key.");
         await this.#deps.db.transact((tx) => {
             this.#deps.history.ensureConversation(tx, chatKey);
-            return this.#change(tx, chatKey, { accepted: true, shareAddress });
+            return this.#change(tx, chatKey, {
+                accepted: true,
+                shareAddress,
+                ...(account !== undefined && withAccount(tx, chatKey, account)),
+            });
         });
         return chatKey;
     }
@@ -166,15 +187,9 @@ export class Contacts {
     }
 
     setAccount(chatKey: string, address: string): Promise<void> {
-        return this.#deps.db.transact((tx) => {
-            const earlier = tx.peek(contactRecords, chatKey)?.accounts ?? [];
-            return this.#change(tx, chatKey, {
-                accounts: [
-                    ...earlier.filter((other) => other !== address),
-                    address,
-                ],
-            });
-        });
+        return this.#deps.db.transact((tx) =>
+            this.#change(tx, chatKey, withAccount(tx, chatKey, address)),
+        );
     }
 
     setBlocked(chatKey: string, blocked: boolean): Promise<void> {

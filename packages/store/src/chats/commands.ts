@@ -17,11 +17,15 @@ export const addContact = command(
         keyText: string,
         {
             nickname = "",
-            shareAddress,
-        }: { nickname?: string; shareAddress: boolean },
+            ...sharing
+        }: {
+            account?: string | undefined;
+            nickname?: string;
+            shareAddress: boolean;
+        },
     ) => {
         const name = parseName(nickname);
-        const chatKey = await contacts.add(keyText, { shareAddress });
+        const chatKey = await contacts.add(keyText, sharing);
         if (name) await contacts.setNickname(chatKey, name);
         return chatKey;
     },

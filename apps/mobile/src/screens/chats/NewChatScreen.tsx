@@ -20,7 +20,7 @@ import {
     Section,
 } from "../../components";
 import { describeError, useAsyncCallback } from "../../lib/useAsyncCallback";
-import { ShareAddressRow } from "./parts/ShareAddressRow";
+import { NewContactAddressRows } from "./parts/ShareAddressRow";
 
 function validateNickname(nickname: string): string | undefined {
     try {
@@ -41,6 +41,7 @@ export function NewChatScreen({
     const [nickname, setNickname] = useState("");
     // On for a key that was typed or scanned, and off for one from a member's card.
     const [shareAddress, setShareAddress] = useState(!route.params?.chatKey);
+    const [account, setAccount] = useState<string>();
     const [isScanning, setIsScanning] = useState(false);
     const nicknameError = validateNickname(nickname);
 
@@ -48,7 +49,11 @@ export function NewChatScreen({
         navigation.replace("Conversation", { conversationId });
     }
     const start = useAsyncCallback(async () =>
-        open(await dispatch(addContact(keyText, { nickname, shareAddress }))),
+        open(
+            await dispatch(
+                addContact(keyText, { account, nickname, shareAddress }),
+            ),
+        ),
     );
     function changeKey(text: string): void {
         setKeyText(text);
@@ -91,7 +96,12 @@ export function NewChatScreen({
                 onChangeText={setNickname}
                 value={nickname}
             />
-            <ShareAddressRow onChange={setShareAddress} value={shareAddress} />
+            <NewContactAddressRows
+                account={account}
+                onAccountChange={setAccount}
+                onChange={setShareAddress}
+                value={shareAddress}
+            />
             {known.length > 0 && (
                 <Section title="Or write to a contact">
                     {known.map(({ id, title }) => (

@@ -118,19 +118,6 @@ function SendForm({ navigation, route }: ScreenProps<"Send">): ReactNode {
 
     return (
         <Screen
-            actions={
-                contactKey !== undefined &&
-                !request && (
-                    <Button
-                        compact
-                        kind="quiet"
-                        label="Request instead"
-                        onPress={() =>
-                            navigation.replace("RequestPayment", { contactKey })
-                        }
-                    />
-                )
-            }
             banner={<ConnectivityNotice wallet={wallet} />}
             footer={
                 <ConfirmTransaction
@@ -195,6 +182,15 @@ function SendForm({ navigation, route }: ScreenProps<"Send">): ReactNode {
                 <UnknownTokenNotice contract={assetId} />
             )}
             {rows}
+            {contactKey !== undefined && !amount && (
+                <Button
+                    kind="secondary"
+                    label="Request instead"
+                    onPress={() =>
+                        navigation.replace("RequestPayment", { contactKey })
+                    }
+                />
+            )}
             {prepared.isLoading && <LoadingState label="Working out the fee" />}
             {prepared.value && (
                 <TransactionReview prepared={prepared.value} wallet={wallet} />

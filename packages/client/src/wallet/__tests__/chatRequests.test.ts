@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 
 import { PASSCODE, until } from "@ecmw/testkit";
 
+import { profiles } from "../../contacts/index.ts";
 import { requestClosingKind } from "../chat/kinds.ts";
 import { checkPayment, checkPaymentRequest } from "../index.ts";
 import { copyAt, friends } from "./chatSupport.ts";
@@ -148,6 +149,25 @@ describe("the account chosen for a contact", () => {
                 await stateIn(ben, ana, asked),
             ]).toEqual(["paid", "paid"]);
         expect(await chain.node.getBalance(shop)).toBe(6n);
+    });
+
+    it("can be chosen before they are given any", async () => {
+        const world = await chain.world();
+        const [ana, ben] = [await world.newPerson(), await world.newPerson()];
+        const account = await ben.account.wallets.add("Shop", PASSCODE);
+        const given = [];
+        ana.account.db.watch(profiles, (changes) =>
+            given.push(
+                ...changes.map(({ after }) => after.address.toLowerCase()),
+            ),
+        );
+        await ben.account.contacts.add(ana.chatKey, {
+            account,
+            shareAddress: true,
+        });
+        await until(() => given.length > 0);
+        await world.idle();
+        expect(new Set(given)).toEqual(new Set([account]));
     });
 
     it("follows the person to another device", async () => {

@@ -7,7 +7,7 @@ import { addContact, type Chat, shortKey } from "@ecmw/store/chats";
 import { Button, Notice, Text } from "../../../components";
 import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { colors, space } from "../../../theme";
-import { ShareAddressRow } from "../parts/ShareAddressRow";
+import { NewContactAddressRows } from "../parts/ShareAddressRow";
 
 interface Props {
     chat: Chat;
@@ -18,8 +18,9 @@ export function RequestBar({ chat: { id } }: Props): ReactNode {
     const dispatch = useAppDispatch();
     const { contacts } = useAccount();
     const [shareAddress, setShareAddress] = useState(false);
+    const [account, setAccount] = useState<string>();
     const accept = useAsyncCallback(() =>
-        dispatch(addContact(id, { shareAddress })),
+        dispatch(addContact(id, { account, shareAddress })),
     );
     const block = useAsyncCallback(() => contacts.setBlocked(id, true));
     return (
@@ -29,7 +30,9 @@ export function RequestBar({ chat: { id } }: Props): ReactNode {
                     {shortKey(id)} is not one of your contacts, and could have
                     chosen any name. Accept to reply and to tell them yours.
                 </Text>
-                <ShareAddressRow
+                <NewContactAddressRows
+                    account={account}
+                    onAccountChange={setAccount}
                     onChange={setShareAddress}
                     value={shareAddress}
                 />

@@ -9,18 +9,9 @@ import {
     type WalletView,
 } from "@ecmw/store/wallet";
 
-/** Keeps the wallet up to date for as long as the calling screen is in front. */
-export function useWalletWatch(isEnabled: boolean): void {
-    const { wallets } = useAccount();
-    useFocusEffect(
-        useCallback(
-            () => (isEnabled ? wallets.watch() : undefined),
-            [wallets, isEnabled],
-        ),
-    );
-}
-
+/** The selected account, which stays up to date for as long as the calling screen is in front. */
 export function useWallet(): ChatPaymentsView & WalletsView & WalletView {
-    useWalletWatch(true);
+    const { wallets } = useAccount();
+    useFocusEffect(useCallback(() => wallets.watch(), [wallets]));
     return useAppSelector(selectWallet);
 }
