@@ -110,8 +110,10 @@ function SendForm({ navigation, route }: ScreenProps<"Send">): ReactNode {
         const hash = await (payee
             ? chatPayments.pay(reviewed, consent, payee)
             : dispatch(sendFrom(from, reviewed, consent)));
-        if (payee && payee.contactKey === contactKey)
-            return navigation.goBack();
+        if (payee && payee.contactKey === contactKey) {
+            navigation.goBack();
+            return;
+        }
         await wallets.select(from);
         navigation.replace("Transaction", { hash });
     }

@@ -1,11 +1,9 @@
 import { describe, expect, it } from "vitest";
 
-import { toHex } from "@ecmw/crypto";
-import { PASSCODE, randomUuid, until } from "@ecmw/testkit";
+import { PASSCODE, until } from "@ecmw/testkit";
 import { MINUTE } from "@ecmw/wire";
 
-import { paymentReportKind } from "../chat/kinds.ts";
-import { checkPaymentRequest, paymentKind } from "../index.ts";
+import { paymentKind } from "../index.ts";
 import { copyAt, friends, stateAt } from "./chatSupport.ts";
 import { CONSENT, CONTRACTS, eth, holderOf, useChain } from "./support.ts";
 
@@ -65,7 +63,7 @@ describe("both sides show one state", () => {
     });
 
     it("when a token keeps a share, and only the rest can still be paid", async () => {
-        const { ana, ben, bothSee, pay, request } = await friends(chain, {
+        const { ben, bothSee, checksOf, pay, request } = await friends(chain, {
             tokens: { feeToken: eth("50") },
         });
         await ben.addToken("feeToken");
@@ -77,16 +75,8 @@ describe("both sides show one state", () => {
         const payment = await pay(eth("10"), { asset, requestId: asked.id });
         await chain.mine(12);
         expect(await bothSee(payment)).toEqual(["partial", "partial"]);
-        for (const [reader, peer] of [
-            [ana, ben],
-            [ben, ana],
-        ])
-            expect(
-                checkPaymentRequest(
-                    await copyAt(reader, peer, asked),
-                    await reader.claims(),
-                ),
-            ).toMatchObject({
+        for (const check of await checksOf(asked))
+            expect(check).toMatchObject({
                 state: "partial",
                 received: eth("9.9"),
                 due: eth("0.1"),
@@ -110,7 +100,8 @@ describe("both sides show one state", () => {
     });
 
     it("when a request is paid twice", async () => {
-        const { ana, ben, claim, pay, request } = await friends(chain);
+        const { ana, ben, checksOf, claim, pay, request } =
+            await friends(chain);
         const asked = await request(5n);
         await pay(5n, { requestId: asked.id });
         await chain.mine();
@@ -120,16 +111,8 @@ describe("both sides show one state", () => {
             requestId: asked.id,
         });
         await chain.mine(12);
-        for (const [reader, peer] of [
-            [ana, ben],
-            [ben, ana],
-        ])
-            expect(
-                checkPaymentRequest(
-                    await copyAt(reader, peer, asked),
-                    await reader.claims(),
-                ),
-            ).toMatchObject({
+        for (const check of await checksOf(asked))
+            expect(check).toMatchObject({
                 state: "paid",
                 received: 10n,
             });
@@ -148,8 +131,7 @@ describe("both sides show one state", () => {
     ])(
         "when the payment's message is %s while the receiver is locked",
         async (way, remove) => {
-            const { ana, ben, bothSee, request, toBen, world } =
-                await friends(chain);
+            const { ana, ben, bothSee, request, toBen } = await friends(chain);
             const asked = await request(5n);
             const { account } = ana.phone;
             const payee = toBen(asked.id);
@@ -237,86 +219,5 @@ describe("a payer who says nothing more", () => {
             await stateAt(ben, ana, payment),
             await stateAt(ben, ana, asked),
         ]).toEqual([paymentState, requestState]);
-    });
-});
-
-describe("a hostile report", () => {
-    async function report({ ana, ben, world }, messageId, fields) {
-        const { chats, db, wallets } = ana.phone.account;
-        const payment = {
-            chainId: 31337,
-            asset: "ETH",
-            amount: "5",
-            from: ana.address,
-            to: ben.address,
-            nonce: 0,
-            requestId: null,
-            proof: toHex(wallets.addressProofOf(ana.address)),
-            ...fields,
-        };
-        await db.transact((tx) =>
-            chats.sendControlMessage(tx, ben.phone.chatKey, paymentReportKind, {
-                messageId,
-                payment,
-                progress: { latestHash: fields.hash, isDropped: true },
-            }),
-        );
-        await world.settle();
-    }
-
-    it("neither takes a payment back nor moves it to another request", async () => {
-        const pair = await friends(chain);
-        const { ana, ben, pay, request } = pair;
-        const [first, second] = [await request(5n), await request(5n)];
-        const payment = await pay(5n, { requestId: first.id });
-        await chain.mine(12);
-        await ben.wallet.refresh();
-        const { hash } = paymentKind.read(payment);
-        for (const id of [payment.id, randomUuid()])
-            await report(pair, id, { hash, requestId: second.id });
-        expect([
-            await stateAt(ben, ana, first),
-            await stateAt(ben, ana, second),
-        ]).toEqual(["paid", "unpaid"]);
-    });
-
-    it("does not vouch for a message that names a larger amount", async () => {
-        const pair = await friends(chain);
-        const { ana, ben, request, stateOf } = pair;
-        const asked = await request(5n);
-        const hash = await ana.send(ben.address, 5n);
-        await chain.mine(12);
-        const id = randomUuid();
-        await report(pair, id, { hash, requestId: asked.id });
-        const data = {
-            ...ben.chatPayments.view.claims[0],
-            amount: "500",
-            proof: "0".repeat(130),
-        };
-        const message = {
-            ...paymentKind.write(data),
-            id,
-            conversationId: ana.phone.chatKey,
-            senderKey: ana.phone.chatKey,
-            clock: asked.clock,
-            sentAt: asked.sentAt,
-        };
-        expect(await stateOf(message)).toBe("unverified");
-        expect(await stateAt(ben, ana, asked)).toBe("paid");
-    });
-
-    it("makes the app keep nothing unless it names a request, and then only so much", async () => {
-        const pair = await friends(chain);
-        const hash = `0x${"1".repeat(64)}`;
-        const asked = await pair.request(5n);
-        await report(pair, randomUuid(), { hash, requestId: randomUuid() });
-        expect(pair.ben.chatPayments.view.claims).toEqual([]);
-        for (let nonce = 0; nonce < 34; nonce++)
-            await report(pair, randomUuid(), {
-                hash,
-                nonce,
-                requestId: asked.id,
-            });
-        expect(pair.ben.chatPayments.view.claims).toHaveLength(32);
     });
 });

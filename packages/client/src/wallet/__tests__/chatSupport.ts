@@ -52,7 +52,19 @@ export async function friends(
         await world.settle();
         return (await reader.phone.messages(peer.phone)).at(-1);
     };
+    const paymentWith = (fields) => ({
+        chainId: 31337,
+        asset: "ETH",
+        amount: "5",
+        from: ana.address,
+        to: ben.address,
+        nonce: 0,
+        requestId: null,
+        proof: toHex(ana.phone.account.wallets.addressProofOf(ana.address)),
+        ...fields,
+    });
     return {
+        paymentWith,
         ana,
         ben,
         world,
@@ -90,6 +102,16 @@ export async function friends(
                 await stateAt(ben, ana, message),
             ];
         },
+        checksOf: async (request) => [
+            checkPaymentRequest(
+                await copyAt(ana, ben, request),
+                await ana.claims(),
+            ),
+            checkPaymentRequest(
+                await copyAt(ben, ana, request),
+                await ben.claims(),
+            ),
+        ],
         /** The state that Ben's app gives a payment message from Ana. */
         async stateOf(message) {
             await ben.chatPayments.recordClaim(message);
@@ -97,21 +119,8 @@ export async function friends(
         },
         /** A payment message as an altered app could write it. */
         async claim(fields) {
-            const data = {
-                chainId: 31337,
-                asset: "ETH",
-                amount: "5",
-                from: ana.address,
-                to: ben.address,
-                nonce: 0,
-                requestId: null,
-                proof: toHex(
-                    ana.phone.account.wallets.addressProofOf(ana.address),
-                ),
-                ...fields,
-            };
             await ana.phone.account.chats.send(ben.phone.chatKey, {
-                ...paymentKind.write(data),
+                ...paymentKind.write(paymentWith(fields)),
                 body: "Payment",
             });
             return lastAt(ben, ana);

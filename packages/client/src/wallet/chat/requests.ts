@@ -1,13 +1,17 @@
 import { CONFIRMATIONS_NEEDED } from "@ecmw/wire/chain";
+
 import type { Message } from "../../conversations/index.ts";
 
 import { type CheckedClaim, isFromPeer } from "./claims.ts";
 import { paymentRequestKind, requestClosingKind, type Sum } from "./kinds.ts";
 
-export type Closing = ReturnType<typeof requestClosingKind.on>[number]["closing"];
+export type Closing = ReturnType<
+    typeof requestClosingKind.on
+>[number]["closing"];
 
 /** Only the chain makes a request "paid" or "partial". A closing is somebody's word. */
-export type RequestState = "confirming" | "paid" | "partial" | "unpaid" | "unseen" | Closing;
+export type RequestState =
+    "confirming" | "paid" | "partial" | "unpaid" | "unseen" | Closing;
 
 export interface RequestCheck {
     request: Sum;
@@ -22,7 +26,11 @@ export interface RequestCheck {
     confirmations: number;
 }
 
-export function mayClose(request: Pick<Message, "senderKey">, senderKey: string, closing: Closing): boolean {
+export function mayClose(
+    request: Pick<Message, "senderKey">,
+    senderKey: string,
+    closing: Closing,
+): boolean {
     return (senderKey === request.senderKey) !== (closing === "declined");
 }
 
@@ -30,7 +38,9 @@ export function mayClose(request: Pick<Message, "senderKey">, senderKey: string,
 function closingOf(message: Message): Closing | undefined {
     const closings = requestClosingKind
         .on(message)
-        .filter(({ closing, senderKey }) => mayClose(message, senderKey, closing))
+        .filter(({ closing, senderKey }) =>
+            mayClose(message, senderKey, closing),
+        )
         .map(({ closing }) => closing);
     return closings.find((closing) => closing !== "declined") ?? closings[0];
 }
@@ -40,7 +50,10 @@ function receivedBy(payments: CheckedClaim[]): bigint {
 }
 
 /** Undefined if the message is no request, or no longer one. */
-export function checkPaymentRequest(message: Message, claims: CheckedClaim[]): RequestCheck | undefined {
+export function checkPaymentRequest(
+    message: Message,
+    claims: CheckedClaim[],
+): RequestCheck | undefined {
     const request = paymentRequestKind.read(message);
     if (!request) return undefined;
 
@@ -74,6 +87,9 @@ export function checkPaymentRequest(message: Message, claims: CheckedClaim[]): R
         payments,
         received,
         due: state === "partial" || state === "unpaid" ? asked - received : 0n,
-        confirmations: Math.min(...confirming.map((claim) => claim.confirmations), CONFIRMATIONS_NEEDED),
+        confirmations: Math.min(
+            ...confirming.map((claim) => claim.confirmations),
+            CONFIRMATIONS_NEEDED,
+        ),
     };
 }
