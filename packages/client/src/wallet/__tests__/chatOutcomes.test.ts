@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import { PASSCODE, until } from "@ecmw/testkit";
-import { MINUTE } from "@ecmw/wire";
+import { DAY, MINUTE } from "@ecmw/wire";
 
 import { paymentKind } from "../index.ts";
 import { copyAt, friends, stateAt } from "./chatSupport.ts";
@@ -199,6 +199,24 @@ describe("both sides show one state", () => {
         await db.transact((tx) => history.add(tx, copy));
         await world.idle();
         expect(await stateAt(tablet, ana, asked)).toBe("paid");
+    });
+
+    it("on a device that is given a copy of a cancelled payment a month later", async () => {
+        const { ana, ben, bothSee, pay, world } = await friends(chain);
+        const payment = await pay(5n);
+        await replace(ana, payment, "cancel");
+        await chain.mine(12);
+        await bothSee(payment);
+        await world.advance(31 * DAY);
+        const tablet = holderOf(
+            await world.newPerson({ phrase: ben.phone.phrase }),
+        );
+        await until(() => tablet.wallet.view.names[ana.address]);
+        const { db, history } = tablet.phone.account;
+        const copy = await copyAt(ben, ana, payment);
+        await db.transact((tx) => history.add(tx, copy));
+        await world.idle();
+        expect(await stateAt(tablet, ana, payment)).toBe("cancelled");
     });
 });
 

@@ -50,9 +50,9 @@ const keptSchema = z.object({
     claim: paymentClaimSchema,
 });
 
-/** A request carries the claims that name it, so a copy of the chat has them even if their messages are gone. */
-function claimsKeptOn(request: Message): z.infer<typeof keptSchema>[] {
-    return (annotationsOf(request)[KEPT_FIELD] ?? []).flatMap(
+/** A payment carries its claim, and a request those that name it, so that a copy of the chat lacks no report. */
+function claimsKeptOn(message: Message): z.infer<typeof keptSchema>[] {
+    return (annotationsOf(message)[KEPT_FIELD] ?? []).flatMap(
         (kept) => keptSchema.safeParse(kept).data ?? [],
     );
 }
@@ -145,9 +145,8 @@ export class ClaimStore {
         );
     }
 
-    /** Records a payment's claim, or those that a request carries. */
+    /** Records the claims that a message carries or makes. */
     async recordIn(tx: Transaction, message: Message): Promise<void> {
-        await this.#recordPayment(tx, message);
         for (const { claim, senderKey } of claimsKeptOn(message)) {
             const key = messageKey({
                 ...claim,
@@ -160,6 +159,7 @@ export class ClaimStore {
             )
                 this.#claims.putIn(tx, key, claim);
         }
+        await this.#recordPayment(tx, message);
     }
 
     /** The author can backdate `sentAt`, but a message sorts among recent ones only if its `clock` is recent. */
@@ -278,16 +278,18 @@ export class ClaimStore {
         };
         this.#claims.putIn(tx, messageKey(ref), claim);
         const request = await this.#requestWithRoom(tx, claim, ref);
-        if (!request) return;
-        const others = claimsKeptOn(request).filter(
-            (kept) => kept.claim.messageId !== claim.messageId,
+        const carriers = [request, claim.reported && ref].filter(
+            (one) => one !== undefined,
         );
-        await this.#deps.history.update(tx, request, (message) => ({
-            ...message,
-            [KEPT_FIELD]: [
-                ...others,
-                { senderKey, clock: claim.clock ?? 0, claim },
-            ],
-        }));
+        for (const carrier of carriers)
+            await this.#deps.history.update(tx, carrier, (message) => ({
+                ...message,
+                [KEPT_FIELD]: [
+                    ...claimsKeptOn(message).filter(
+                        (kept) => kept.claim.messageId !== claim.messageId,
+                    ),
+                    { senderKey, clock: claim.clock ?? 0, claim },
+                ],
+            }));
     }
 }

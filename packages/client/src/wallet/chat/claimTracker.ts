@@ -16,9 +16,13 @@ import type { ClaimStore } from "./claimStore.ts";
 
 import { transactionRecords } from "../records.ts";
 import { WalletError } from "../shared/errors.ts";
-import { type PaymentClaim, paymentReportKind, type Progress } from "./kinds.ts";
+import {
+    type PaymentClaim,
+    paymentReportKind,
+    type Progress,
+} from "./kinds.ts";
 
-/** How long an unmined claim is followed. The history scan can still find it later. */
+/** How long a claim is followed once it has an outcome, such as "dropped". */
 const TRACKING_PERIOD = 30 * DAY;
 const MAX_NONCE_READS = 5;
 
@@ -53,14 +57,39 @@ export class ClaimTracker {
     }
 
     /** Runs the report's handler on this device too. */
-    report(tx: Transaction, claim: Omit<PaymentClaim, "datedAt">, progress: Progress): Promise<void> {
-        const { amount, asset, chainId, conversationId, from, hash, messageId, nonce, requestId, to } = claim;
+    report(
+        tx: Transaction,
+        claim: Omit<PaymentClaim, "datedAt">,
+        progress: Progress,
+    ): Promise<void> {
+        const {
+            amount,
+            asset,
+            chainId,
+            conversationId,
+            from,
+            hash,
+            messageId,
+            nonce,
+            requestId,
+            to,
+        } = claim;
         const { chats, wallets } = this.#deps;
         const proof = toHex(wallets.addressProofOf(from));
         tx.afterCommit(() => this.#lastReports.set(messageId, keyOf(progress)));
         return chats.sendControlMessage(tx, conversationId, paymentReportKind, {
             messageId,
-            payment: { chainId, asset, amount, from, to, nonce, hash, requestId, proof },
+            payment: {
+                chainId,
+                asset,
+                amount,
+                from,
+                to,
+                nonce,
+                hash,
+                requestId,
+                proof,
+            },
             progress,
         });
     }
@@ -72,7 +101,8 @@ export class ClaimTracker {
             const { block } = wallet.state;
             if (block < nextBlock) return;
             try {
-                if (await this.#findSpentNonces(wallet, block)) nextBlock = block + CONFIRMATIONS_NEEDED;
+                if (await this.#findSpentNonces(wallet, block))
+                    nextBlock = block + CONFIRMATIONS_NEEDED;
             } catch (error) {
                 // The wallet's view shows what is wrong with the server.
                 if (!(error instanceof WalletError)) throw error;
@@ -83,8 +113,14 @@ export class ClaimTracker {
             const unmined = this.#unmined(wallet);
             if (unmined.length === 0) return [];
             nonces.wake();
-            const hashes = new Set(unmined.flatMap(({ hash, reported }) => [hash, reported?.latestHash ?? hash]));
-            for (const { hash, place } of records) if (place === "block") hashes.delete(hash);
+            const hashes = new Set(
+                unmined.flatMap(({ hash, reported }) => [
+                    hash,
+                    reported?.latestHash ?? hash,
+                ]),
+            );
+            for (const { hash, place } of records)
+                if (place === "block") hashes.delete(hash);
             return [...hashes].slice(0, MAX_LOOKUPS);
         });
     }
@@ -93,50 +129,75 @@ export class ClaimTracker {
     async #findSpentNonces(wallet: Wallet, block: number): Promise<boolean> {
         const isSearched = ({ asset, isNonceSpent }: CheckedClaim): boolean =>
             !isNonceSpent && wallet.tokens.assets.has(asset);
-        const payers = [...new Set(this.#unmined(wallet).filter(isSearched).map(({ from }) => from))];
+        const payers = [
+            ...new Set(
+                this.#unmined(wallet)
+                    .filter(isSearched)
+                    .map(({ from }) => from),
+            ),
+        ];
         const counts = new Map<string, number>();
         for (const payer of payers.slice(0, MAX_NONCE_READS)) {
             const reply = await wallet.readChain({
                 method: "eth_getTransactionCount",
-                params: [payer, toQuantity(Math.max(0, block - CONFIRMATIONS_NEEDED + 1))],
+                params: [
+                    payer,
+                    toQuantity(Math.max(0, block - CONFIRMATIONS_NEEDED + 1)),
+                ],
             });
             if ("result" in reply) counts.set(payer, Number(reply.result));
         }
         const spent = (): CheckedClaim[] =>
-            this.#unmined(wallet).filter((claim) => isSearched(claim) && claim.nonce < (counts.get(claim.from) ?? 0));
+            this.#unmined(wallet).filter(
+                (claim) =>
+                    isSearched(claim) &&
+                    claim.nonce < (counts.get(claim.from) ?? 0),
+            );
         if (spent().length === 0) return payers.length > 0;
 
         // A speed-up spends the nonce too, so the history must first have been searched for one.
         await wallet.refresh();
         const { completeSince, isLoading } = wallet.view.history;
         for (const claim of spent())
-            if (!isLoading && (completeSince ?? 0) <= claim.datedAt) await this.#claims.markNonceSpent(claim);
+            if (!isLoading && (completeSince ?? 0) <= claim.datedAt)
+                await this.#claims.markNonceSpent(claim);
         return true;
     }
 
-    #recent(): CheckedClaim[] {
+    /** An unseen one of any age, since a new device loads old history only on request. */
+    #followed(): CheckedClaim[] {
         const { clock, contacts } = this.#deps;
         return this.#claims
             .checked()
             .filter(
-                ({ conversationId, datedAt }) =>
-                    clock.now() - datedAt < TRACKING_PERIOD && contacts.relation(conversationId) === "accepted",
+                ({ conversationId, datedAt, state }) =>
+                    (state === "unseen" ||
+                        clock.now() - datedAt < TRACKING_PERIOD) &&
+                    contacts.relation(conversationId) === "accepted",
             );
     }
 
     async #reportChanges(): Promise<void> {
-        for (const claim of this.#recent()) {
+        for (const claim of this.#followed()) {
             const { hash, messageId, progress, reported } = claim;
-            const told = [keyOf(reported ?? { latestHash: hash, isDropped: false }), this.#lastReports.get(messageId)];
+            const told = [
+                keyOf(reported ?? { latestHash: hash, isDropped: false }),
+                this.#lastReports.get(messageId),
+            ];
             if (progress && !told.includes(keyOf(progress)))
-                await this.#deps.db.transact((tx) => this.report(tx, claim, progress));
+                await this.#deps.db.transact((tx) =>
+                    this.report(tx, claim, progress),
+                );
         }
     }
 
     /** Newest first. */
     #unmined({ address }: Wallet): CheckedClaim[] {
-        return this.#recent()
-            .filter(({ account, confirmations }) => account === address && confirmations === 0)
+        return this.#followed()
+            .filter(
+                ({ account, confirmations }) =>
+                    account === address && confirmations === 0,
+            )
             .sort((a, b) => b.datedAt - a.datedAt);
     }
 }
