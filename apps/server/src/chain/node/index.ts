@@ -80,15 +80,15 @@ export function createNodeGateway({
     const lookups = new Rpc(newLane());
     const simulations = new Rpc(newLane());
     const sites = new Rpc(newLane({ maxReplyBytes: MAX_READ_BYTES }));
-    const history = createHistory(newLane(), scanDepth);
+    const wrappedEth = network?.swap?.wrappedEth;
+    const history = createHistory(newLane(), scanDepth, wrappedEth);
     return {
         balances: (query) => readBalances(balances, query),
         prices: createPriceCache(payments, feeds),
         fee: () => readFee(payments),
         broadcast: (signed) => broadcast(payments, signed),
-        lookUp: (query) => lookUp(lookups, query),
-        simulate: (query) =>
-            simulate(simulations, query, network?.swap?.wrappedEth),
+        lookUp: (query) => lookUp(lookups, query, { wrappedEth }),
+        simulate: (query) => simulate(simulations, query, wrappedEth),
         quote: createQuoter(simulations, network),
         read: (query) => passThrough(sites, query),
         history: history.search,

@@ -24,6 +24,7 @@ import {
     transfersInTraces,
     transfersInvolving,
 } from "./transfers.ts";
+import { unwrappedEthOf, wrapsInLogs } from "./wraps.ts";
 
 const PLAIN_TRANSFER_GAS = 21_000n;
 /** A stranger's contract can log tens of thousands in one transaction. */
@@ -53,8 +54,9 @@ interface InBlock {
     receipt: z.infer<typeof receiptSchema>;
 }
 
-/** What the caller knows already, which saves calls. */
+/** What the caller knows already. */
 interface Known {
+    wrappedEth?: string | undefined;
     /** By block. */
     times?: Map<number, number>;
     needsTrace?: (block: number) => boolean;
@@ -94,24 +96,27 @@ function toMined(
     found: InBlock,
     time: number,
     traces: unknown,
+    wrappedEth: string | undefined,
 ): Mined {
     const { receipt, transaction } = found;
     const { from, hash, nonce, to = null, value } = transaction;
     const paid = to ?? receipt.contractAddress;
     const succeeded = receipt.status === 1;
+    const wraps = wrapsInLogs(receipt.logs, wrappedEth);
+    const traced =
+        traces instanceof RpcError
+            ? null
+            : resultOf(z.array(traceSchema).nullish(), traces);
     const unlogged = [
         ...(paid
             ? [{ asset: NATIVE_ASSET, from, to: paid, amount: String(value) }]
             : []),
-        ...transfersInTraces(
-            traces instanceof RpcError
-                ? []
-                : (resultOf(z.array(traceSchema).nullish(), traces) ?? []),
-        ),
+        ...(traced?.length ? transfersInTraces(traced) : unwrappedEthOf(wraps)),
     ];
     const transfers = [
         ...(logsItsEth(found) ? [] : unlogged),
         ...transfersInLogs(receipt.logs),
+        ...wraps,
     ];
     return {
         hash,
@@ -133,7 +138,7 @@ async function complete(
     rpc: Rpc,
     address: string,
     places: ReturnType<typeof placeOf>[],
-    { needsTrace = () => true, times: given }: Known,
+    { needsTrace = () => true, times: given, wrappedEth }: Known,
 ): Promise<LookupResult[]> {
     const mined = places.filter((place) => typeof place !== "string");
     const times = new Map(given);
@@ -169,6 +174,7 @@ async function complete(
                   place,
                   times.get(place.receipt.blockNumber) ?? 0,
                   responses[traced.indexOf(place)],
+                  wrappedEth,
               ),
     );
 }

@@ -1,6 +1,6 @@
 import { dataSlice, id, ZeroAddress } from "ethers";
 
-import type { Transfer } from "@ecmw/wire/chain";
+import { NATIVE_ASSET, type Transfer } from "@ecmw/wire/chain";
 
 import { type Log, transfersInLogs } from "./transfers.ts";
 
@@ -34,4 +34,16 @@ export function wrapsInLogs(
             topic === DEPOSIT_TOPIC ? [address, holder] : [holder, address];
         return { asset: address, from, to, amount: String(BigInt(data)) };
     });
+}
+
+/** The ETH that each unwrap paid out, for a node that neither logs nor traces it. */
+export function unwrappedEthOf(wraps: Transfer[]): Transfer[] {
+    return wraps
+        .filter(({ asset, to }) => to === asset)
+        .map(({ amount, from, to }) => ({
+            asset: NATIVE_ASSET,
+            from: to,
+            to: from,
+            amount,
+        }));
 }

@@ -68,12 +68,13 @@ async function toPage(
     found: Findings,
     reserved = 0,
 ): Promise<Page> {
-    const { address, head, node, rpc } = search;
+    const { address, head, node, rpc, wrappedEth } = search;
     const { hits, ...progress } = newestOf(search, found, reserved);
     const results = await lookUp(
         rpc,
         { address, hashes: hits.map(({ hash }) => hash) },
         {
+            wrappedEth,
             needsTrace: (block) => needsTrace(node, block),
             times: new Map(
                 hits.flatMap(({ block, time }: Hit) =>
@@ -156,7 +157,11 @@ interface History {
     prepare: () => Promise<unknown>;
 }
 
-export function createHistory(lane: Lane, scanDepth: number): History {
+export function createHistory(
+    lane: Lane,
+    scanDepth: number,
+    wrappedEth: string | undefined,
+): History {
     const profileAt = createProfileCache(new Rpc(lane));
     let last: undefined | { head: BlockHeader; readAt: number };
     /** A wallet's searches come one after the other, and can share a head. */
@@ -185,6 +190,7 @@ export function createHistory(lane: Lane, scanDepth: number): History {
                 head: head.number,
                 node: await profileAt(head),
                 rpc,
+                wrappedEth,
             };
             const page =
                 assets === NATIVE_ASSET

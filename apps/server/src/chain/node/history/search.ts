@@ -45,6 +45,7 @@ export interface Search {
     head: number;
     node: NodeProfile;
     rpc: PageRpc;
+    wrappedEth: string | undefined;
 }
 
 export interface Hit {
