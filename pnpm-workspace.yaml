@@ -45,6 +45,7 @@ catalog:
     "@testing-library/react-native": ^14.2.0
     "@types/better-sqlite3": ^9.6.0
     "@types/node": ^24.19.5
+    "@types/papaparse": ^5.5.3
     "@types/pg": ^8.23.1
     "@types/pg-cursor": ^2.7.2
     "@types/react": ~19.3.5
@@ -102,6 +103,7 @@ catalog:
     lru-cache: ^11.6.10
     msgpackr: ^2.1.6
     p-limit: ^7.3.3
+    papaparse: ^5.7.2
     pg: ^8.23.1
     pg-cursor: ^2.22.1
     prettier: ^3.10.3
