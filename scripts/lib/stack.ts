@@ -27,6 +27,8 @@ export interface Stack
     dataDir: string;
     /** Stops the server alone, as an outage does. */
     stopServer: () => Promise<void>;
+    /** Stops the node for good, and leaves the server up. */
+    stopChain: () => Promise<void>;
     /** Brings the server back on the same address and data. */
     startServer: () => Promise<void>;
 }
@@ -75,6 +77,7 @@ export async function startStack({
         rpcUrl,
         testSiteUrl,
         url: first.url,
+        stopChain: stop,
         stopServer,
         async startServer() {
             const samePort = Number(new URL(first.url).port);

@@ -22,7 +22,7 @@ export interface NodeOptions {
     feeds?: FeedOptions;
     /** Names the exchanges. Without it there are no quotes. */
     network?: Network;
-    /** How many blocks below the head are scanned for history if the node has no address index. */
+    /** How many blocks below the head are read whole for ETH from before the fork. */
     scanDepth?: number;
     /** How long the node has for one batch of calls. 10 s by default. */
     timeoutMs?: number;
