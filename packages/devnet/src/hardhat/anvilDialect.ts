@@ -104,7 +104,8 @@ export class AnvilDialect {
             case "eth_simulateV1":
                 return simulate(this.#send, first);
             case "evm_mine":
-                return this.#mineOne(params);
+                await this.#mineOne(params);
+                return "0x0";
             case "evm_setIntervalMining":
                 clearInterval(this.#interval);
                 if (Number(first) > 0)

@@ -212,3 +212,23 @@ describe.each([
         ]);
     });
 });
+
+it.each([
+    [
+        "before the fork, where its scan of whole blocks ends",
+        Infinity,
+        299,
+        "eth-from-contracts",
+    ],
+    ["after the fork, where its indexes end", 0, 2_350_000, "unlogged-sends"],
+])("ends geth's history %s", async (_, forkBlock, depth, blindSpot) => {
+    const { wallet } = await restoreThrough(NODES.geth, forkBlock);
+    wallet.loadOlderHistory();
+    await wallet.refresh();
+    expect(wallet.view.history).toEqual({
+        blindSpots: [blindSpot],
+        completeSince: chain.secondsAt(head - depth) * 1000,
+        hasOlder: false,
+        isLoading: false,
+    });
+});

@@ -125,3 +125,36 @@ it("shows the newest transactions of a long history, and keeps the rest until as
         { completeSince: null, hasOlder: false },
     ]);
 });
+
+it("finishes a long search while polls come faster than its pages", async () => {
+    let ana;
+    const alter = (honest) => ({
+        async history(query) {
+            ana.wallet.pollNow();
+            await ana.wallet.readLatestBlock();
+            await ana.wallet.readLatestBlock();
+            const isOver = query.lastBlock - query.firstBlock < 20;
+            const reachedBlock = isOver
+                ? query.firstBlock
+                : query.lastBlock - 9;
+            return {
+                ...(await honest.history(query)),
+                reachedBlock,
+                isCut: !isOver,
+            };
+        },
+    });
+    ana = await chain.holder(await chain.world({ alter }));
+    await chain.mine(40);
+    const stopLooking = ana.wallet.watch();
+    await new Promise((resolve) => {
+        const check = () =>
+            ana.wallet.view.history.isLoading || resolve(stopLooking());
+        ana.wallet.on("change", check);
+        check();
+    });
+    expect(ana.wallet.view.history).toMatchObject({
+        completeSince: null,
+        hasOlder: false,
+    });
+});

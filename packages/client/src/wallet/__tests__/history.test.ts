@@ -187,7 +187,7 @@ describe("balances", () => {
                 holdings: [{ amount: String(eth("1")) }, { amount: "0" }],
             });
             await expect(ana.prepare(newAddress(), 1n)).rejects.toThrow(
-                /offline|cannot reach/,
+                /can't be reached|cannot reach/,
             );
             isUp = true;
             await until(() => ana.wallet.view.connectivity === "online");

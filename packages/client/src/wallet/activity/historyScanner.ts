@@ -63,6 +63,7 @@ export class HistoryScanner {
     #isOlderWanted = false;
     /** What the tokens' first page left for that of ETH. */
     #firstPageCalls = FIRST_PAGE_CALLS;
+    #wasRoutine = false;
     #running: Promise<void> | undefined;
 
     constructor(deps: Deps) {
@@ -162,13 +163,17 @@ export class HistoryScanner {
 
     async #searchPage(): Promise<void> {
         const { address, clock, gateway, onChange } = this.#deps;
-        if (this.#newBalances)
+        // Polls can come faster than pages, and their blocks would then never give a long search its turn.
+        const isOthersTurn =
+            this.#wasRoutine && this.#plan.searches.some(isDue);
+        if (this.#newBalances && !isOthersTurn) {
             this.#plan = planUpTo(
                 this.#plan,
                 this.#newBalances,
                 this.#deps.tokens.contracts,
             );
-        this.#newBalances = undefined;
+            this.#newBalances = undefined;
+        }
         if (this.#isOlderWanted) this.#plan = withOlder(this.#plan);
         this.#isOlderWanted = false;
         const search = this.#plan.searches.find(isDue);
@@ -192,11 +197,14 @@ export class HistoryScanner {
                 (assets === NATIVE_ASSET
                     ? 0
                     : Math.min(share, page.calls ?? 0));
-        for (const mined of page.transactions)
-            if (this.#isRelevant(mined))
-                await this.#record(mined, this.#plan.block);
+        await Promise.all(
+            page.transactions
+                .filter((mined) => this.#isRelevant(mined))
+                .map((mined) => this.#record(mined, this.#plan.block)),
+        );
         this.#plan = afterPage(this.#plan, search, page, clock.now());
-        if (!this.#isRoutine(search)) onChange();
+        this.#wasRoutine = this.#isRoutine(search);
+        if (!this.#wasRoutine) onChange();
         await this.#save(this.#plan);
     }
 
