@@ -10,7 +10,7 @@ import {
 } from "./layout.ts";
 
 export { v3Pool } from "./v3Pool.ts";
-export { CONTRACTS, DEVNET_NETWORK, TEST_EVM };
+export { CONTRACTS, DEVNET_NETWORK };
 
 export interface DevnetOptions {
     /** Where the chain is kept between runs. Without it the chain lives in memory. */

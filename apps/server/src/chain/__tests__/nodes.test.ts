@@ -12,7 +12,8 @@ import { CONTRACTS, startDevnet } from "@ecmw/devnet";
 import { chainClock, World } from "@ecmw/testkit";
 
 import { createNodeGateway } from "../node/index.ts";
-import { NODES, startStandIn, TallChain } from "./standIns.ts";
+import { NODES } from "./nodeHabits.ts";
+import { startStandIn, TallChain } from "./standIns.ts";
 import { startStrictNode } from "./strictNode.ts";
 
 const PHRASE =

@@ -30,7 +30,7 @@ const PLAIN_TRANSFER_GAS = 21_000n;
 /** A stranger's contract can log tens of thousands in one transaction. */
 const MAX_TRANSFERS = 500;
 
-const transactionSchema = z.object({
+export const transactionSchema = z.object({
     hash: hashSchema,
     from: addressSchema,
     to: addressSchema.nullish(),

@@ -127,7 +127,6 @@ it("shows the newest transactions of a long history, and keeps the rest until as
 });
 
 it("finishes a long search while polls come faster than its pages", async () => {
-    let ana;
     const alter = (honest) => ({
         async history(query) {
             ana.wallet.pollNow();
@@ -144,7 +143,7 @@ it("finishes a long search while polls come faster than its pages", async () => 
             };
         },
     });
-    ana = await chain.holder(await chain.world({ alter }));
+    const ana = await chain.holder(await chain.world({ alter }));
     await chain.mine(40);
     const stopLooking = ana.wallet.watch();
     await new Promise((resolve) => {

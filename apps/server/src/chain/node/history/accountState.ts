@@ -1,10 +1,9 @@
 import { toQuantity } from "ethers";
 import { z } from "zod";
 
-import { addressSchema, hashSchema } from "@ecmw/wire/chain";
-
 import type { Hit, Search } from "./search.ts";
 
+import { transactionSchema } from "../lookup.ts";
 import {
     hexBigint,
     hexNumber,
@@ -17,20 +16,15 @@ import {
 /** Geth and Nethermind keep the state of about 128 blocks, a pruned reth of 10,064, and Erigon of 100,000 or more. */
 const STATE_DEPTHS = [64, 120, 10_000, 100_000, Infinity];
 
-const transactionSchema = z.object({
-    hash: hashSchema,
-    from: addressSchema,
-    to: addressSchema.nullish(),
-    nonce: hexNumber,
-    value: hexBigint,
+const pricedSchema = transactionSchema.extend({
     gas: hexBigint,
     gasPrice: hexBigint.default(0n),
 });
-export type BlockHit = Hit & z.infer<typeof transactionSchema>;
+export type BlockHit = Hit & z.infer<typeof pricedSchema>;
 
 const blockSchema = z.object({
     timestamp: hexNumber,
-    transactions: z.array(transactionSchema),
+    transactions: z.array(pricedSchema),
 });
 
 /** Reads one value of the account as of a block, each block once. Null if the node no longer has that state. */
