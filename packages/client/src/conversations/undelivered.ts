@@ -88,8 +88,10 @@ export function saveState(
     now: number,
 ): void {
     const { conversationId, state } = record;
-    if (state === "delivered" || isDone(conversationId, state))
-        return untrack(tx, record);
+    if (state === "delivered" || isDone(conversationId, state)) {
+        untrack(tx, record);
+        return;
+    }
     const leftAt = state === "sent" ? now : record.leftAt;
     tx.put(undelivered, { ...record, leftAt, state });
 }
@@ -100,7 +102,10 @@ export function trackMessage(
     message: Message,
     since = message.arrivedAt ?? message.sentAt,
 ): void {
-    if (message.kind === RETRACTED_KIND) return untrack(tx, message);
+    if (message.kind === RETRACTED_KIND) {
+        untrack(tx, message);
+        return;
+    }
     const { clock, conversationId, failure, id, state } = message;
     const leftAt =
         tx.peek(undelivered, undeliveredKey(message))?.leftAt ??
@@ -117,7 +122,10 @@ export async function changeState(
     now: number,
 ): Promise<void> {
     const record = tx.peek(undelivered, undeliveredKey(ref));
-    if (record?.change) return saveState(tx, { ...record, ...next }, now);
+    if (record?.change) {
+        saveState(tx, { ...record, ...next }, now);
+        return;
+    }
     const before = await tx.get(messages, messageKey(ref));
     if (
         !before ||

@@ -31,8 +31,10 @@ export class PacedSessions {
     }
 
     ensureSessions(chatKey: string): void {
-        if (this.#turn.has(chatKey))
-            return this.#deps.sessionBuilder.ensureSessions(chatKey);
+        if (this.#turn.has(chatKey)) {
+            this.#deps.sessionBuilder.ensureSessions(chatKey);
+            return;
+        }
         this.#queue.add(chatKey);
         this.#fillTurn();
     }
