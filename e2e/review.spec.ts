@@ -39,6 +39,7 @@ async function movePrice(stack, ether) {
         to: CONTRACTS.router,
         value: parseEther(ether),
         data: buyDollars(STRANGER),
+        gasLimit: 1_000_000,
     });
     await mine(stack);
 }

@@ -103,9 +103,11 @@ describe("an outcome that changes under the sheet", () => {
                 chain.stranger.address,
                 toQuantity(eth("100000")),
             ]);
-            await chain.stranger.sendTransaction(
-                buyDollars(newAddress(), ether),
-            );
+            // An estimate made in the same second as the pool's last swap is too low a second later.
+            await chain.stranger.sendTransaction({
+                ...buyDollars(newAddress(), ether),
+                gasLimit: 1_000_000,
+            });
             await chain.mine();
         }
         const calm = await ask(buyDollars(ana.address, "0.01"));
