@@ -268,7 +268,7 @@ describe.each([
             "This message was deleted.",
         );
         expect(screen.getByTestId("message")).toHaveTextContent(
-            /^This message was deleted\.\d\d:\d\d$/,
+            /^This message was deleted\.\d\d:\d\d · Deletion queued$/,
         );
         await openMenu();
         expect(menuEntries()).toEqual(["Delete for me"]);
