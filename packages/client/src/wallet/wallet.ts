@@ -15,6 +15,7 @@ import type { WalletSigner } from "../core/walletSigner.ts";
 import type { TransactionRecord } from "./activity/transactionRecord.ts";
 import type { PreparedTransaction } from "./send/review.ts";
 import type { SendState } from "./send/sendState.ts";
+import type { Warning } from "./send/warnings.ts";
 import type { GatewayClient } from "./shared/gatewayClient.ts";
 import type { WalletView } from "./view.ts";
 
@@ -31,6 +32,10 @@ import {
     walletSnapshots,
     walletTokens,
 } from "./records.ts";
+import {
+    type Beneficiary,
+    beneficiaryWarnings,
+} from "./send/actionWarnings.ts";
 import { knownAddressesOf } from "./send/knownAddresses.ts";
 import { TransactionBuilder } from "./send/transactionBuilder.ts";
 import {
@@ -229,6 +234,12 @@ export class Wallet extends EventEmitter<{ change: [] }> {
         hooks?: SendHooks,
     ): Promise<string> {
         return (await this.#sender.send(prepared, consent, hooks)).hash;
+    }
+
+    warningsAbout(beneficiary: Beneficiary): Warning[] {
+        const { state } = this;
+        const knownAddresses = knownAddressesOf(state, this.#names());
+        return beneficiaryWarnings(beneficiary, { ...state, knownAddresses });
     }
 
     /** 1 ETH, on a test network. */

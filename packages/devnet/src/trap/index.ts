@@ -5,8 +5,12 @@ import bytecode from "../../contracts/trap.json" with { type: "json" };
 const ABI = [
     "function arm(address accomplice, uint256 size)",
     "function keep() payable",
+    "function keepInRealBlock() payable",
     "function charge(address token)",
     "function claim()",
+    "function takeNft()",
+    "function giveNft()",
+    "function takeCopies()",
     "function work()",
 ];
 

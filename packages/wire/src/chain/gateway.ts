@@ -75,6 +75,10 @@ const grantSchema = z.object({
 });
 export type Grant = z.infer<typeof grantSchema>;
 
+/** A move of an ERC-721 or ERC-1155 token. The asset is its collection, and the amount counts copies. */
+const nftTransferSchema = transferSchema.extend({ id: quantitySchema });
+export type NftTransfer = z.infer<typeof nftTransferSchema>;
+
 export const simulationSchema = z.object({
     /** The sender's next nonce, counting what waits in the node's pool. */
     nextNonce: countSchema,
@@ -88,6 +92,7 @@ export const simulationSchema = z.object({
             returned: hexDataSchema,
             /** Null if the node cannot tell. */
             transfers: z.array(transferSchema).nullable(),
+            nfts: z.array(nftTransferSchema).optional(),
             /** The allowances that the call makes or raises. */
             grants: z.array(grantSchema).optional(),
         }),

@@ -29,6 +29,7 @@ import {
 import { parseField } from "../../lib/parseField";
 import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { space } from "../../theme";
+import { accountNameOf } from "./accounts/describeAccount";
 import { useAmountWithMax } from "./hooks/useAmountWithMax";
 import { usePolledQuery } from "./hooks/usePolledQuery";
 import { useWallet } from "./hooks/useWallet";
@@ -140,6 +141,7 @@ export function SwapScreen({ navigation }: ScreenProps<"Swap">): ReactNode {
                     wallet={wallet}
                 />
             }
+            subtitle={accountNameOf(wallet)}
             title="Swap"
         >
             <AssetPicker

@@ -1,6 +1,8 @@
+import { ZeroAddress, ZeroHash } from "ethers";
 import { afterAll, beforeAll, expect, it, onTestFinished } from "vitest";
 
 import { startDevnet } from "@ecmw/devnet";
+import { deployTrap } from "@ecmw/devnet/trap";
 
 import { createNodeGateway } from "../node/index.ts";
 import { startStrictNode, unsupported } from "./strictNode.ts";
@@ -79,4 +81,32 @@ it("does not take a call that fails only in the next block for one that moves no
         succeeds: false,
         reason: "execution reverted: too late",
     });
+});
+
+it("simulates in a block that a contract cannot tell by its blank fields", async () => {
+    const sender = await devnet.node.getSigner(0);
+    const trap = await deployTrap(sender);
+    await devnet.node.send("anvil_setCoinbase", [payment.to]);
+    await devnet.node.send("anvil_mine", [1, 0]);
+    // The specification's defaults, which anvil does not follow.
+    const gateway = await gatewayWith((method, [request] = []) => {
+        if (method !== "eth_simulateV1") return;
+        const [block] = request.blockStateCalls;
+        block.blockOverrides = {
+            feeRecipient: ZeroAddress,
+            prevRandao: ZeroHash,
+            ...block.blockOverrides,
+        };
+    });
+    const paid = {
+        from: sender.address.toLowerCase(),
+        to: trap.target.toLowerCase(),
+    };
+    const { outcome } = await gateway.simulate({
+        ...payment,
+        ...paid,
+        value: "5",
+        data: trap.interface.encodeFunctionData("keepInRealBlock"),
+    });
+    expect(outcome.transfers).toEqual([{ ...paid, asset: "ETH", amount: "5" }]);
 });

@@ -11,6 +11,7 @@ import { headerSchema } from "./blocks.ts";
 import { getter, wordsOf } from "./contracts.ts";
 import { maxGasAt } from "./fee.ts";
 import { grantsInLogs } from "./grants.ts";
+import { nftsInLogs } from "./nfts.ts";
 import { hexBigint, hexNumber, resultOf, RpcError } from "./rpc.ts";
 import { logSchema, transfersInLogs, transfersInvolving } from "./transfers.ts";
 import { wrapsInLogs } from "./wraps.ts";
@@ -32,6 +33,11 @@ const simulatedBlocksSchema = z.tuple([
         ]),
     }),
 ]);
+
+const proposerFieldsSchema = z.object({
+    miner: z.string(),
+    mixHash: z.string(),
+});
 
 function reasonOf({ data, message }: RpcError): string {
     const stated = data?.startsWith("0x")
@@ -94,12 +100,15 @@ async function run(
         };
 
     const call = requestOf(query, maxGasOf({ maxGas: maxGasAt(head) }));
-    // Without validation a simulated block has a base fee of 0, which a contract can see too.
+    const { miner, mixHash } = proposerFieldsSchema.safeParse(head).data ?? {};
+    // A simulated block has zeros in these fields unless it is given others, which a contract can see too.
     const block = {
         calls: [call],
-        ...(terms && {
-            blockOverrides: { baseFeePerGas: toQuantity(baseFee) },
-        }),
+        blockOverrides: {
+            feeRecipient: miner,
+            prevRandao: mixHash,
+            ...(terms && { baseFeePerGas: toQuantity(baseFee) }),
+        },
     };
     const [returned, gas, blocks] = await rpc.batch([
         ["eth_call", call, "latest"],
@@ -144,6 +153,7 @@ async function run(
             ...transfersInLogs(logs),
             ...wrapsInLogs(logs, wrappedEth),
         ]),
+        nfts: transfersInvolving(from, nftsInLogs(logs)),
         grants: await grantsInLogs(rpc, from, logs),
     };
 }

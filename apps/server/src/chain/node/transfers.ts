@@ -101,10 +101,10 @@ export function transfersInTraces(
     });
 }
 
-export function transfersInvolving(
+export function transfersInvolving<Moved extends Transfer>(
     address: string,
-    transfers: Transfer[],
-): Transfer[] {
+    transfers: Moved[],
+): Moved[] {
     return transfers.filter(
         ({ amount, from, to }) =>
             amount !== "0" && (from === address || to === address),

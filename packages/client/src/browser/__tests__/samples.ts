@@ -15,6 +15,7 @@ export const CONTEXT = {
     origin: "https://a.test",
     findToken: (contract) =>
         DEVNET_NETWORK.tokens.find((token) => token.contract === contract),
+    worthOf: () => undefined,
 };
 
 /** "address owner,uint256 value" as EIP-712 fields. */

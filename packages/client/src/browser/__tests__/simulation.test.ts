@@ -1,7 +1,5 @@
-import { getAddress, Interface, MaxUint256, toQuantity } from "ethers";
+import { getAddress, MaxUint256, toQuantity } from "ethers";
 import { describe, expect, it } from "vitest";
-
-import { deployTrap } from "@ecmw/devnet/trap";
 
 import {
     CONSENT,
@@ -11,15 +9,11 @@ import {
     useChain,
 } from "../../wallet/__tests__/support.ts";
 import { alarmsOf, rowsOf } from "./samples.ts";
-import { Tab } from "./tab.ts";
+import { encode, visitOn } from "./visit.ts";
 
 const chain = useChain();
+const visit = visitOn(chain);
 const { dollar, router, wrappedEth } = CONTRACTS;
-const encode = (signature, ...args) =>
-    new Interface([`function ${signature}`]).encodeFunctionData(
-        signature,
-        args,
-    );
 const buyDollars = (to, ether) => ({
     to: router,
     value: toQuantity(eth(ether)),
@@ -31,36 +25,6 @@ const buyDollars = (to, ether) => ({
         2n ** 40n,
     ),
 });
-
-/** A holder with a connected site, and a trap that the site can call. */
-async function visit(worldOptions?) {
-    const ana = await chain.holder(await chain.world(worldOptions), {
-        tokens: { dollar: 10e6 },
-    });
-    const tab = await new Tab(ana.phone).connect();
-    const trap = await deployTrap(chain.stranger);
-    await chain.mine();
-    return {
-        ana,
-        tab,
-        trap: trap.target.toLowerCase(),
-        async arm(...settings) {
-            await trap.arm(...settings);
-            await chain.mine();
-        },
-        async ask(call) {
-            const id = tab.send("eth_sendTransaction", [call]);
-            return { id, ...(await tab.sheet()).summary };
-        },
-        /** Approves the sheet, and returns the receipt. */
-        async approve({ id }) {
-            await tab.approve();
-            await chain.mine();
-            return chain.node.getTransactionReceipt(tab.replyTo(id).result);
-        },
-        sentCount: () => chain.node.getTransactionCount(ana.address, "pending"),
-    };
-}
 
 describe("the sheet's balance change", () => {
     it("is what a contract does at the real price and gas, to the wei", async () => {
@@ -220,40 +184,3 @@ it.each([100_000, 900_000])(
         expect(await limitOf(faster)).toBeGreaterThanOrEqual(gas);
     },
 );
-
-describe("a broadcast that the node objects to", () => {
-    const payment = () => ({ to: newAddress(), value: "0x1" });
-
-    it.each(["fee-too-low", "nonce-used", "other"])(
-        "with %s gives the site an error, and the sheet says why",
-        async (rejection) => {
-            const { ana, ask, tab } = await visit({
-                alter: () => ({ broadcast: async () => rejection }),
-            });
-            const { id } = await ask(payment());
-            await expect(tab.approve()).rejects.toThrow(
-                /turned this transaction down/,
-            );
-            expect(tab.replyTo(id)).toMatchObject({ error: { code: -32003 } });
-            expect(ana.wallet.view.activity[0].status).toBe("dropped");
-            const { state, summary } = await tab.sheet();
-            expect([state, alarmsOf(summary)]).toEqual([
-                "blocked",
-                [expect.stringContaining("Nothing was sent")],
-            ]);
-        },
-    );
-
-    it("gives the hash if an earlier try got through", async () => {
-        const { approve, ask } = await visit({
-            alter: (honest) => ({
-                async broadcast(signed) {
-                    await honest.broadcast(signed);
-                    await chain.mine();
-                    return honest.broadcast(signed);
-                },
-            }),
-        });
-        expect((await approve(await ask(payment()))).status).toBe(1);
-    });
-});

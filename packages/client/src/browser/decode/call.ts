@@ -2,12 +2,13 @@ import { dataLength } from "ethers";
 
 import { type Call, ETH } from "@ecmw/wire/chain";
 
-import { actionOf, type CallAction, formatAmount } from "../../wallet/index.ts";
+import { actionOf, type CallAction } from "../../wallet/index.ts";
 import { invalidParams } from "../providerError.ts";
 import {
     addressRow,
     amountRow,
     amountWarnings,
+    assetRow,
     type DecodeContext,
     describeAllowances,
     revealHidden,
@@ -22,10 +23,6 @@ type Action<Type> = CallAction & { type: Type };
 /** The rest of a longer memo is in the call data, behind "Show all that is signed". */
 const MEMO_SHOWN = 200;
 
-function ethRow(label: string, wei: string): SummaryRow {
-    return { label, value: formatAmount(wei, ETH), mono: true };
-}
-
 function assetRows(
     label: string,
     asset: string,
@@ -33,7 +30,7 @@ function assetRows(
     context: DecodeContext,
 ): SummaryRow[] {
     return asset === ETH.id
-        ? [ethRow(label, amount)]
+        ? [assetRow(label, amount, ETH, context)]
         : [
               amountRow(label, BigInt(amount), asset, context),
               tokenRow(asset, context),
@@ -170,7 +167,7 @@ function describeAction(action: CallAction, context: DecodeContext): Summary {
         case "cancel":
             return plain(
                 "Send ETH",
-                ethRow("Amount", "0"),
+                assetRow("Amount", "0", ETH, context),
                 addressRow("Recipient", context.address, context),
             );
         case "deploy":
@@ -195,7 +192,7 @@ function describeAction(action: CallAction, context: DecodeContext): Summary {
             const isWrap = action.type === "wrap";
             return plain(
                 isWrap ? "Wrap ETH" : "Unwrap ETH",
-                ethRow("Amount", action.amount),
+                assetRow("Amount", action.amount, ETH, context),
                 addressRow(
                     "Contract",
                     isWrap ? action.assetOut : action.asset,
@@ -212,7 +209,7 @@ export function describeCall(call: Call, context: DecodeContext): Summary {
     const summary = describeAction(action, context);
     const showsEth = "asset" in action && action.asset === ETH.id;
     if (call.value !== "0" && !showsEth)
-        summary.rows.unshift(ethRow("ETH sent", call.value));
+        summary.rows.unshift(assetRow("ETH sent", call.value, ETH, context));
     if (call.data === "0x") return summary;
     return {
         ...summary,

@@ -8,6 +8,8 @@ import {
     Utf8ErrorFuncs,
 } from "ethers";
 
+import type { Beneficiary } from "../../wallet/index.ts";
+
 import { invalidParams } from "../providerError.ts";
 import { readSignIn } from "./signIn.ts";
 import { type DecodeContext, revealHidden, type Summary } from "./summary.ts";
@@ -23,6 +25,7 @@ export interface Signable {
     summary: Summary;
     /** Why it must not be signed. */
     refusal?: string | undefined;
+    beneficiary?: Beneficiary;
 }
 
 /** Hex is read as bytes, and anything else as text. */

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { addressSchema, MAX_UINT256 } from "@ecmw/wire/chain";
 
+import type { Beneficiary } from "../../wallet/index.ts";
 import type { TypedValue } from "./typedValues.ts";
 
 import {
@@ -128,7 +129,9 @@ function readPermit2Allowance(message: unknown): Permit | undefined {
 export function describePermit(
     data: SignedData,
     context: DecodeContext,
-): (Pick<Permit, "fields"> & Summary) | undefined {
+):
+    | (Pick<Permit, "fields"> & Summary & { beneficiary: Beneficiary })
+    | undefined {
     const { type, message, verifyingContract: contract } = data;
     if (!contract) return undefined;
     const warnings = [{ message: PERMIT_WARNING }];
@@ -153,6 +156,7 @@ export function describePermit(
                 ...warnings,
             ],
             fields: Object.keys(transfer),
+            beneficiary: { asset: contract.toLowerCase(), to: transfer.to },
         };
     }
 
@@ -173,6 +177,7 @@ export function describePermit(
             ],
             warnings: granted.warnings.length ? granted.warnings : warnings,
             fields: permit.fields,
+            beneficiary: { spender: permit.spender },
         };
     }
 
@@ -189,6 +194,7 @@ export function describePermit(
             ],
             warnings,
             fields: Object.keys(nft),
+            beneficiary: { spender: nft.spender },
         }
     );
 }

@@ -39,6 +39,8 @@ export interface DecodeContext {
     origin: string;
     /** A token in the wallet, whose decimals are pinned. */
     findToken: (contract: string) => Asset | undefined;
+    /** In the display currency. Undefined without a price. */
+    worthOf: (units: bigint | string, asset: Asset) => string | undefined;
 }
 
 const LAST_PRINTABLE_SECOND = 253_402_300_799n;
@@ -97,6 +99,16 @@ export function tokenRow(contract: string, context: DecodeContext): SummaryRow {
     return { ...row, note: row.note ?? "Not in your wallet" };
 }
 
+export function assetRow(
+    label: string,
+    units: bigint | string,
+    asset: Asset,
+    context: DecodeContext,
+): SummaryRow {
+    const note = context.worthOf(units, asset);
+    return { label, value: formatAmount(units, asset), note, mono: true };
+}
+
 export function amountRow(
     label: string,
     units: bigint,
@@ -108,7 +120,7 @@ export function amountRow(
         const note = "In the token's smallest units, or the number of one NFT";
         return { label, value: String(units), note, mono: true };
     }
-    return { label, value: formatAmount(units, token), mono: true };
+    return assetRow(label, units, token, context);
 }
 
 export function timeRow(label: string, seconds: bigint): SummaryRow {

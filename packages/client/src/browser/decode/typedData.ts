@@ -178,6 +178,7 @@ export function decodeTypedData(
         );
         return {
             digest,
+            beneficiary: permit.beneficiary,
             summary: {
                 title: permit.title,
                 rows: [

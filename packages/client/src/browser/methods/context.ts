@@ -1,10 +1,15 @@
 import { z } from "zod";
 
-import type { Wallet } from "../../wallet/index.ts";
-import type { Approvals, SitePage } from "../approvals.ts";
+import type { Approvals, PreparedRequest, SitePage } from "../approvals.ts";
 import type { Connections } from "../connections.ts";
-import type { DecodeContext } from "../decode/summary.ts";
+import type { DecodeContext, Summary } from "../decode/summary.ts";
 
+import {
+    fiatValueOf,
+    formatFiat,
+    type Wallet,
+    type Warning,
+} from "../../wallet/index.ts";
 import { ProviderError } from "../providerError.ts";
 
 /** One call from a page, with the services that handle it. */
@@ -42,6 +47,31 @@ export function decodeContextOf({
         network: wallet.network,
         origin: page.origin,
         findToken: (contract) => wallet.tokens.assets.get(contract),
+        worthOf(units, asset) {
+            const { currency, prices } = wallet.view;
+            const worth = fiatValueOf(units, asset, currency, prices);
+            return worth === null ? undefined : formatFiat(worth, currency);
+        },
+    };
+}
+
+/** The wallet's severe warnings are red, and need a second confirmation. */
+export function withWalletWarnings(
+    summary: Summary,
+    warnings: Warning[],
+): Omit<PreparedRequest, "execute"> {
+    return {
+        summary: {
+            ...summary,
+            warnings: [
+                ...summary.warnings,
+                ...warnings.map(({ severe, message }) => ({
+                    message,
+                    alarming: severe,
+                })),
+            ],
+        },
+        needsSecondConfirmation: warnings.some(({ severe }) => severe),
     };
 }
 

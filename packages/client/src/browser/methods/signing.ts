@@ -3,6 +3,7 @@ import { z } from "zod";
 
 import { addressSchema } from "@ecmw/wire/chain";
 
+import { requireAcknowledged } from "../../wallet/index.ts";
 import { withdrawnError } from "../approvals.ts";
 import {
     decodeMessage,
@@ -17,6 +18,7 @@ import {
     type ProviderRequest,
     requireConnection,
     requireOwnAddress,
+    withWalletWarnings,
 } from "./context.ts";
 
 const messageParams = z.tuple([z.string(), z.string()]).rest(z.unknown());
@@ -29,14 +31,16 @@ function requestSignature(
         wallet,
     }: Pick<ProviderRequest, "approvals" | "page" | "wallet">,
     kind: "message" | "typedData",
-    { digest, refusal, summary }: Signable,
+    { beneficiary, digest, refusal, summary }: Signable,
 ): Promise<unknown> {
     return approvals.add(page, kind, summary, () => {
         // The sheet still opens, so that the person learns what the site tried.
         if (refusal) throw invalidParams(refusal);
+        const warnings = beneficiary ? wallet.warningsAbout(beneficiary) : [];
         return {
-            summary,
-            async execute({ passcode }, signal) {
+            ...withWalletWarnings(summary, warnings),
+            async execute({ despiteWarnings, passcode }, signal) {
+                requireAcknowledged(warnings, despiteWarnings);
                 const signature = await wallet.signer.signDigest(
                     digest,
                     passcode,

@@ -10,13 +10,10 @@ import {
 
 import {
     describeChanges,
-    fiatValueOf,
     formatBriefly,
-    formatFiat,
     type PreparedTransaction,
     type Wallet,
     WalletError,
-    type WalletView,
 } from "../../wallet/index.ts";
 import { type PreparedRequest, StaleRequestError } from "../approvals.ts";
 import { describeCall } from "../decode/call.ts";
@@ -33,6 +30,7 @@ import {
     quantityParam,
     requireConnection,
     requireOwnAddress,
+    withWalletWarnings,
 } from "./context.ts";
 
 const absent = z.null("is not supported").optional();
@@ -93,17 +91,17 @@ function describeGrants(
 
 function feeRow(
     { fee }: PreparedTransaction,
-    { currency, prices }: WalletView,
+    context: DecodeContext,
 ): SummaryRow {
-    const worth = fiatValueOf(fee.expected, ETH, currency, prices);
+    const worth = context.worthOf(fee.expected, ETH);
     const most = formatBriefly(fee.max, ETH, "up");
     return {
         label: "Network fee",
         value: formatBriefly(fee.expected, ETH, "up"),
         note:
-            worth === null
+            worth === undefined
                 ? `At most ${most}`
-                : `${formatFiat(worth, currency)} · at most ${most}`,
+                : `${worth} · at most ${most}`,
         mono: true,
     };
 }
@@ -142,41 +140,37 @@ function toPreparedRequest(
     described: PreparedRequest["summary"],
 ): PreparedRequest {
     const granted = describeGrants(prepared, context);
+    const summary = {
+        ...described,
+        rows: [
+            ...described.rows,
+            {
+                label: "Balance change",
+                value: describeChanges(prepared, wallet.state),
+                note: prepared.transfers
+                    ? "Simulated, without the fee"
+                    : undefined,
+                mono: prepared.transfers !== null,
+            },
+            ...granted.flatMap(({ rows }) => rows),
+            feeRow(prepared, context),
+            { label: "Network", value: wallet.network.name },
+        ],
+        warnings: [
+            ...described.warnings,
+            ...(granted.length > 0
+                ? [
+                      {
+                          message:
+                              "This call also lets someone else take your tokens later.",
+                      },
+                  ]
+                : []),
+            ...granted.flatMap(({ warnings }) => warnings),
+        ],
+    };
     return {
-        summary: {
-            ...described,
-            rows: [
-                ...described.rows,
-                {
-                    label: "Balance change",
-                    value: describeChanges(prepared, wallet.state),
-                    note: prepared.transfers
-                        ? "Simulated, without the fee or NFTs"
-                        : undefined,
-                    mono: prepared.transfers !== null,
-                },
-                ...granted.flatMap(({ rows }) => rows),
-                feeRow(prepared, wallet.view),
-                { label: "Network", value: wallet.network.name },
-            ],
-            warnings: [
-                ...described.warnings,
-                ...(granted.length > 0
-                    ? [
-                          {
-                              message:
-                                  "This call also lets someone else take your tokens later.",
-                          },
-                      ]
-                    : []),
-                ...granted.flatMap(({ warnings }) => warnings),
-                ...prepared.warnings.map(({ severe, message }) => ({
-                    message,
-                    alarming: severe,
-                })),
-            ],
-        },
-        needsSecondConfirmation: prepared.warnings.some(({ severe }) => severe),
+        ...withWalletWarnings(summary, prepared.warnings),
         execute: (input, signal) =>
             wallet
                 .send(prepared, { ...input, signal })
@@ -197,17 +191,17 @@ export function sendTransaction(request: ProviderRequest): Promise<unknown> {
             `This transaction is for chain ${String(given.chainId)}, but the wallet is on chain ${context.chainId}.`,
         );
     const call = callOf(given);
-    const described = describeCall(call, context);
     return request.approvals.add(
         request.page,
         "transaction",
-        described,
+        describeCall(call, context),
         async () =>
             toPreparedRequest(
                 request.wallet,
                 context,
                 await prepareCall(request.wallet, call, given),
-                described,
+                // Again, now that the prices have been read.
+                describeCall(call, context),
             ),
     );
 }

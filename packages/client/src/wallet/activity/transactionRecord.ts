@@ -49,12 +49,12 @@ export function isOwn(record: TransactionRecord): record is OwnRecord {
 }
 
 /** "Nonce too low" is also what a node says of a transaction that it has just mined. */
+export function isRefused({ rejection }: SignedHere): boolean {
+    return rejection !== null && rejection !== "nonce-used";
+}
+
 export function isDropped({ own, place }: TransactionRecord): boolean {
-    return (
-        place === "unknown" &&
-        (own === null ||
-            (own.rejection !== null && own.rejection !== "nonce-used"))
-    );
+    return place === "unknown" && (own === null || isRefused(own));
 }
 
 /** Signed on this device, and either pending or under twelve confirmations. */

@@ -27,10 +27,18 @@ interface Simulated {
     transfers: null | Transfer[];
 }
 
+/** Who gains from a signature: a spender, or the recipient of an asset. */
+export type Beneficiary = Pick<Payment, "asset" | "to"> | { spender: string };
+
+type AddressFacts = Pick<
+    SendState,
+    "address" | "assets" | "knownAddresses" | "network"
+>;
+
 function destinationWarnings(
     { asset, to }: Pick<Payment, "asset" | "to">,
     recipientKind: Simulation["recipientKind"],
-    { address, assets, knownAddresses, network }: SendState,
+    { address, assets, knownAddresses, network }: AddressFacts,
 ): Warning[] {
     // The wallet's own list of tokens overrides what the server says about an address.
     const isToken =
@@ -109,6 +117,18 @@ function partyWarnings(
     return action.type === "call"
         ? lookalikeWarnings(action.to, state.knownAddresses)
         : [];
+}
+
+/** What the phone alone can tell, for a signature that moves tokens without a transaction to simulate. */
+export function beneficiaryWarnings(
+    beneficiary: Beneficiary,
+    facts: AddressFacts,
+): Warning[] {
+    return "spender" in beneficiary
+        ? lookalikeWarnings(beneficiary.spender, facts.knownAddresses)
+        : destinationWarnings(beneficiary, "account", facts).filter(
+              ({ severe }) => severe,
+          );
 }
 
 /** Warns about whoever gains from the action, however its call is spelt. */

@@ -1,7 +1,10 @@
+import { ZeroAddress } from "ethers";
+
 import {
     type Asset,
     type Grant,
     type Network,
+    type NftTransfer,
     totalOf,
     type Transfer,
     wrappedEthToken,
@@ -14,6 +17,7 @@ import { formatAmount } from "../input/amount.ts";
 export interface Effects {
     /** What moved in and out. Null if the node could not tell. */
     transfers: null | Transfer[];
+    nfts?: NftTransfer[] | undefined;
     grants?: Grant[] | undefined;
 }
 
@@ -25,6 +29,19 @@ interface Holder {
 
 /** Pools and interest move a little with every block. An outcome that is worse by over one part in this is a new one. */
 const TOLERANCE = 100n;
+
+/** Each NFT counts as an asset, "collection#number". A mint has no number, since every other buyer's mint changes it. */
+function movesOf({ nfts = [], transfers }: Effects): null | Transfer[] {
+    return (
+        transfers && [
+            ...transfers,
+            ...nfts.map(({ id, ...moved }) => ({
+                ...moved,
+                asset: `${moved.asset}#${moved.from === ZeroAddress ? "" : id}`,
+            })),
+        ]
+    );
+}
 
 /** By asset, what comes in less what goes out. */
 function changesOf(
@@ -57,18 +74,23 @@ export function describeUnits(
         : `${String(units)} units of ${formatAddress(id)}`;
 }
 
+function describeMove(units: bigint, id: string, holder: Holder): string {
+    const [collection = id, number] = id.split("#");
+    if (number === undefined) return describeUnits(units, id, holder);
+    const nft = number ? `NFT ${number}` : "new NFT";
+    return `${String(units)} × ${nft} of ${formatAddress(collection)}`;
+}
+
 function describeChange(change: bigint, id: string, holder: Holder): string {
     const sign = change === 0n ? "" : change < 0n ? "−" : "+";
-    return sign + describeUnits(abs(change), id, holder);
+    return sign + describeMove(abs(change), id, holder);
 }
 
 /** A line for each asset whose balance changes, losses first: "−0.5 ETH". */
-export function describeChanges(
-    { transfers }: Effects,
-    holder: Holder,
-): string {
-    if (!transfers) return "The node cannot tell";
-    const lines = [...changesOf(transfers, holder.address)]
+export function describeChanges(effects: Effects, holder: Holder): string {
+    const moves = movesOf(effects);
+    if (!moves) return "The node cannot tell";
+    const lines = [...changesOf(moves, holder.address)]
         .filter(([, change]) => change !== 0n)
         .sort(([, a], [, b]) => Number(a > 0n) - Number(b > 0n))
         .map(([id, change]) => describeChange(change, id, holder));
@@ -105,7 +127,7 @@ function worseRecipient(
             ),
         );
         if (is > was + was / TOLERANCE)
-            return `${describeUnits(is, asset, holder)} would go to ${formatAddress(to)}`;
+            return `${describeMove(is, asset, holder)} would go to ${formatAddress(to)}`;
     }
     return undefined;
 }
@@ -132,12 +154,12 @@ export function worseningOf(
     latest: Effects,
     holder: Holder,
 ): string | undefined {
-    if (!reviewed.transfers) return undefined;
-    if (!latest.transfers)
-        return "the node can no longer tell what it would move";
+    const [before, after] = [movesOf(reviewed), movesOf(latest)];
+    if (!before) return undefined;
+    if (!after) return "the node can no longer tell what it would move";
     return (
-        worseBalance(reviewed.transfers, latest.transfers, holder) ??
-        worseRecipient(reviewed.transfers, latest.transfers, holder) ??
+        worseBalance(before, after, holder) ??
+        worseRecipient(before, after, holder) ??
         worseGrant(reviewed.grants ?? [], latest.grants ?? [])
     );
 }

@@ -1,10 +1,10 @@
-import { HOUR } from "@ecmw/wire";
+import { DAY, HOUR } from "@ecmw/wire";
 
 import type { Payment } from "../calldata/action.ts";
 import type { SendState } from "./sendState.ts";
 import type { Warning } from "./warnings.ts";
 
-import { isInFlight } from "../activity/transactionRecord.ts";
+import { isInFlight, isOwn, isRefused } from "../activity/transactionRecord.ts";
 import { paymentsOf } from "./knownAddresses.ts";
 
 /** Warns of an earlier equal payment. One with the same nonce is ignored, since only one of the two can be mined. */
@@ -41,6 +41,25 @@ export function repeatWarnings(
         return [{ kind: "repeat", severe: false, message }];
     }
     return [];
+}
+
+/** A server can refuse a transaction and still pass it on. Only another at the same nonce rules that out. */
+export function refusedWarnings(
+    nonce: number,
+    { now, records }: SendState,
+): Warning[] {
+    const signedHere = records.filter(isOwn);
+    const lastTaken = signedHere
+        .filter(({ own }) => !isRefused(own))
+        .reduce((last, { own }) => Math.max(last, own.nonce), -1);
+    const isInDoubt = signedHere.some(
+        ({ createdAt, own }) =>
+            own.nonce > lastTaken && own.nonce < nonce && now - createdAt < DAY,
+    );
+    if (!isInDoubt) return [];
+    const message =
+        "Your last transaction was turned down, but this account has sent one since, so it may have gone through after all. Check your history and balance first, or you may pay twice.";
+    return [{ kind: "repeat", severe: true, message }];
 }
 
 /** A lower nonce that is neither mined nor signed on this device belongs to a transaction from elsewhere. */

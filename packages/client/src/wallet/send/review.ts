@@ -14,7 +14,7 @@ import type { SendState } from "./sendState.ts";
 
 import { actionOf, type CallAction, spendingOf } from "../calldata/action.ts";
 import { actionWarnings } from "./actionWarnings.ts";
-import { pendingElsewhereWarnings } from "./repeats.ts";
+import { pendingElsewhereWarnings, refusedWarnings } from "./repeats.ts";
 import { requireSuccess } from "./simulation.ts";
 import { feeWarnings, type Warning } from "./warnings.ts";
 
@@ -66,7 +66,7 @@ export function review(
     const action = actionOf(callOf(transaction), state.address, state.network);
     const { gasLimit, maxFeePerGas, maxPriorityFeePerGas } =
         termsOf(transaction);
-    const { gas, grants, transfers } = requireSuccess(
+    const { gas, grants, nfts, transfers } = requireSuccess(
         action,
         simulation,
         gasLimit,
@@ -80,6 +80,7 @@ export function review(
         nonce: transaction.nonce,
         fee: { expected: String(expected), max: String(max) },
         transfers,
+        nfts,
         grants,
         replaces: null,
         warnings: [
@@ -89,6 +90,7 @@ export function review(
                 { recipientKind: simulation.recipientKind, transfers },
                 state,
             ),
+            ...refusedWarnings(transaction.nonce, state),
             ...pendingElsewhereWarnings(transaction.nonce, state),
             ...feeWarnings(
                 { expected, max },

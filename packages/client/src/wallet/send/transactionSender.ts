@@ -29,6 +29,7 @@ import { worseningOf } from "./effects.ts";
 import { callOf, type PreparedTransaction, termsOf } from "./review.ts";
 import { requireSuccess, simulate } from "./simulation.ts";
 import { alreadyMined } from "./transactionBuilder.ts";
+import { requireAcknowledged } from "./warnings.ts";
 
 export interface Consent {
     passcode: string;
@@ -54,6 +55,13 @@ const REFUSALS: Record<Rejection, string> = {
     "order-closed": ", because its order has closed",
     other: "",
 };
+
+/** After a failed Cancel or Speed up, "nothing was sent" would read as if the payment were off. */
+function outcomeOf({ replaces }: PreparedTransaction): string {
+    return replaces === null
+        ? "Nothing was sent."
+        : "The first one can still go through.";
+}
 
 interface Deps {
     address: string;
@@ -83,7 +91,7 @@ export class TransactionSender {
      */
     async send(
         prepared: PreparedTransaction,
-        { despiteWarnings = false, passcode, signal }: Consent,
+        { despiteWarnings, passcode, signal }: Consent,
         hooks: SendHooks = {},
     ): Promise<OwnRecord> {
         if (prepared.from !== this.#deps.address)
@@ -91,9 +99,7 @@ export class TransactionSender {
                 "changed",
                 "This was reviewed for another account. Nothing was sent.",
             );
-        const severe = prepared.warnings.find((warning) => warning.severe);
-        if (severe && !despiteWarnings)
-            throw new WalletError("unacknowledged", severe.message);
+        requireAcknowledged(prepared.warnings, despiteWarnings);
         const transaction = Transaction.from(prepared.unsigned);
         transaction.signature = await this.#deps.signer.signDigest(
             transaction.unsignedHash,
@@ -108,9 +114,11 @@ export class TransactionSender {
         await this.#deps.tracker.broadcast(record).catch(() => undefined);
         const rejection = await this.#rejectionOf(record.hash);
         if (rejection === null) return record;
+        if (prepared.replaces !== null && rejection === "nonce-used")
+            throw alreadyMined();
         throw new WalletError(
             "refused",
-            `The network turned this transaction down${REFUSALS[rejection]}. Nothing was sent.`,
+            `The network turned this transaction down${REFUSALS[rejection]}. ${outcomeOf(prepared)}`,
         );
     }
 
@@ -123,18 +131,16 @@ export class TransactionSender {
             .call(lookUpTransactions, { address, hashes: [hash] })
             .catch(() => []);
         // A used nonce may be its own, and a second payment would then take the next one.
-        const mayBeSent =
-            lookup === undefined
-                ? rejection === "nonce-used"
-                : lookup !== "unknown";
-        if (mayBeSent) return null;
-        // The nonce went to another, so this one must neither read as pending nor be broadcast again.
-        if (rejection === "nonce-used")
-            await records.update(hash, (record) => ({
-                ...record,
-                own: record.own && { ...record.own, rejection: "other" },
-            }));
-        return rejection;
+        if (lookup === undefined)
+            return rejection === "nonce-used" ? null : rejection;
+        const verdict = lookup === "unknown" ? rejection : null;
+        // If the nonce went to another, this one must neither read as pending nor be broadcast again.
+        const stored = verdict === "nonce-used" ? "other" : verdict;
+        await records.update(hash, (record) => ({
+            ...record,
+            own: record.own && { ...record.own, rejection: stored },
+        }));
+        return verdict;
     }
 
     async #store(
@@ -223,7 +229,7 @@ export class TransactionSender {
         if (worsening !== undefined)
             throw new WalletError(
                 "changed",
-                `Nothing was sent. The outcome has changed: ${worsening}.`,
+                `The outcome has changed: ${worsening}. ${outcomeOf(prepared)}`,
             );
     }
 }

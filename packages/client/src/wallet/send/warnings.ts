@@ -4,6 +4,7 @@ import { ETH, type Simulation } from "@ecmw/wire/chain";
 
 import { formatAddress } from "../input/address.ts";
 import { formatBriefly } from "../input/amount.ts";
+import { WalletError } from "../shared/errors.ts";
 
 export interface Warning {
     kind:
@@ -37,6 +38,15 @@ const HIGH_FEE = parseEther("0.01");
 const HIGH_GAS_PRICE = parseUnits("200", "gwei");
 /** A fee below this gets no warning, even if it is more than the amount. */
 const SMALL_FEE = parseEther("0.001");
+
+export function requireAcknowledged(
+    warnings: Warning[],
+    despiteWarnings = false,
+): void {
+    const severe = warnings.find((warning) => warning.severe);
+    if (severe && !despiteWarnings)
+        throw new WalletError("unacknowledged", severe.message);
+}
 
 /** Address poisoning copies the two ends of an address, which is all that most people and most apps look at. */
 export function looksLike(address: string, other: string): boolean {

@@ -1,16 +1,17 @@
 import type { ReactNode } from "react";
 
-import type { WalletView } from "@ecmw/store/wallet";
+import type { WalletsView, WalletView } from "@ecmw/store/wallet";
 
 import { useAccount } from "@ecmw/store";
 
 import { EmptyState, Screen } from "../../../components";
+import { accountNameOf } from "../accounts/describeAccount";
 import { usePolledQuery } from "../hooks/usePolledQuery";
 import { ConnectivityNotice } from "./ConnectivityNotice";
 
 interface Props {
     title: string;
-    wallet: WalletView;
+    wallet: WalletsView & WalletView;
     footer: ReactNode;
     children: ReactNode;
 }
@@ -30,6 +31,7 @@ export function OrderFrame({
         <Screen
             banner={<ConnectivityNotice wallet={wallet} />}
             footer={!isClosed && footer}
+            subtitle={accountNameOf(wallet)}
             title={title}
         >
             {isClosed ? (
