@@ -180,7 +180,17 @@ export class Storage {
         work: (tx: Kysely<Tables>) => Promise<unknown>,
     ): Promise<void> {
         try {
-            await this.#db.transaction().execute(work);
+            await this.#db.connection().execute(async (tx) => {
+                await sql`begin`.execute(tx);
+                try {
+                    await work(tx);
+                    await sql`commit`.execute(tx);
+                } catch (error) {
+                    // On a full disk SQLite may have rolled back already. Kysely's own transaction would report that instead of the cause.
+                    await sql`rollback`.execute(tx).catch(() => undefined);
+                    throw error;
+                }
+            });
         } catch (error) {
             // The drivers share no error code, only SQLite's message.
             throw String(error).includes("disk is full")
