@@ -27,7 +27,12 @@ import {
 import { Sync } from "./core/sync/index.ts";
 import { Tasks } from "./core/tasks/index.ts";
 import { Http, Socket } from "./core/transport/index.ts";
-import { Devices, HistoryCopies, PairingHost } from "./devices/index.ts";
+import {
+    Backups,
+    Devices,
+    HistoryCopies,
+    PairingHost,
+} from "./devices/index.ts";
 import { Messenger } from "./direct/index.ts";
 import {
     DeletionNotices,
@@ -64,6 +69,7 @@ interface Deps {
 export class Account {
     readonly addressBook: AddressBook;
     readonly annotations: Annotations;
+    readonly backups: Backups;
     readonly browser: Browser;
     readonly chatPayments: ChatPayments;
     readonly chats: Chats;
@@ -199,6 +205,7 @@ export class Account {
             db,
             history,
             ownKey,
+            sync,
             tasks,
         });
 
@@ -317,6 +324,18 @@ export class Account {
             settings,
             sync,
             tasks,
+        });
+        this.backups = new Backups({
+            accountSecret,
+            clock,
+            communities: this.communities,
+            db,
+            history,
+            ownKey,
+            primitives,
+            sync,
+            tasks,
+            vault,
         });
         this.privacy = new Privacy({
             communities: this.communities,

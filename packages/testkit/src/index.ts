@@ -1,3 +1,4 @@
+export * from "./backups.ts";
 export * from "./link.ts";
 export * from "./phone.ts";
 export * from "./primitives.ts";

@@ -18,19 +18,22 @@ function unusedName(folder: Directory, name: string): string {
     return free;
 }
 
-/**
- * Writes straight into a folder that the person chooses: the share sheet would need a readable
- * copy in the cache. Returns false if they cancel.
- */
+/** An empty file in a folder that the person chooses, or undefined if they cancel. */
+export async function createDocument(name: string): Promise<File | undefined> {
+    // The picker reports a cancel by rejecting.
+    const folder = await Directory.pickDirectoryAsync().catch(() => undefined);
+    return folder?.createFile(
+        unusedName(folder, name),
+        "application/octet-stream",
+    );
+}
+
+/** Writes straight into a folder: the share sheet would need a readable copy in the cache. Returns false if they cancel. */
 export async function saveDocument(
     name: string,
     bytes: Uint8Array<ArrayBuffer>,
 ): Promise<boolean> {
-    // The picker reports a cancel by rejecting.
-    const folder = await Directory.pickDirectoryAsync().catch(() => undefined);
-    if (!folder) return false;
-    await folder
-        .createFile(unusedName(folder, name), "application/octet-stream")
-        .write(bytes);
-    return true;
+    const file = await createDocument(name);
+    await file?.write(bytes);
+    return file !== undefined;
 }

@@ -64,6 +64,7 @@ export interface PrivacyParams {
 }
 
 export interface SettingsParams {
+    Backup: undefined;
     ChangePasscode: undefined;
     ExportPhrase: undefined;
     Server: undefined;

@@ -87,6 +87,19 @@ export class Communities extends EventEmitter<CommunityEvents> {
         return this.#carrier.authorOf(conversationId, senderKey);
     }
 
+    /** Fetches a page of what this device lacks of a channel's community. Resolves to false once no more can be had. */
+    async catchUp(conversationId: string): Promise<boolean> {
+        await this.#deps.db.transact(applySyncedMemberships);
+        const community = this.#registry.ofConversation(conversationId);
+        if (!community?.store.isMember) return false;
+        const { postLog } = community;
+        // The community's own jobs show and retry whatever goes wrong here.
+        return postLog.fetchNext().then(
+            () => postLog.hasOlder,
+            () => false,
+        );
+    }
+
     channel(conversationId: string): undefined | ChannelView {
         return this.#registry
             .ofConversation(conversationId)
@@ -204,6 +217,13 @@ export class Communities extends EventEmitter<CommunityEvents> {
     async image(id: string): Promise<null | Uint8Array> {
         const community = this.#registry.get(id);
         return community ? community.image.read() : null;
+    }
+
+    isInChannel(conversationId: string): boolean {
+        return (
+            this.#registry.ofConversation(conversationId)?.store.isMember ===
+                true && this.#carrier.channelTitle(conversationId) !== undefined
+        );
     }
 
     join(link: string): Promise<CreateOrJoinResult> {

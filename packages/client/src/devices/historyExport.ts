@@ -156,7 +156,11 @@ export class HistoryExporter {
                 cursor: { ...start, index: unread },
                 record: {
                     type: "conversation",
-                    conversation: versioned(conversations, conversation),
+                    // The preview may be of a message that is not selected.
+                    conversation: versioned(conversations, {
+                        ...conversation,
+                        last: null,
+                    }),
                     profile: profile ? versioned(profiles, profile) : null,
                 },
             };

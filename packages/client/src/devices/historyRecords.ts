@@ -9,7 +9,7 @@ import { upgrade, versionOf } from "../core/database/index.ts";
 import { NewerFormatError } from "../core/errors.ts";
 
 /** A record as its collection stored it, so that a later release can migrate it. */
-const versionedSchema = z.object({
+export const versionedSchema = z.object({
     version: countSchema.min(1),
     item: z.unknown(),
 });

@@ -1,3 +1,6 @@
+export * from "./backup/backups.ts";
+export type { FileReader, FileWriter } from "./backup/file.ts";
+export type { BackupOutcome } from "./backup/records.ts";
 export * from "./copy/copies.ts";
 export * from "./devices.ts";
 export * from "./installation.ts";

@@ -1,7 +1,11 @@
 export * from "./commands.ts";
 export * from "./selectors.ts";
 export {
+    type BackupOutcome,
+    type BackupProgress,
     type Device,
+    type FileReader,
+    type FileWriter,
     type HistoryCopy,
     type HostState,
     MAX_DEVICES,

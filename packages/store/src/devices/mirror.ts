@@ -3,12 +3,13 @@ import type { Mirror } from "../shared/command.ts";
 import { devicesSlice } from "./slice.ts";
 
 export const mirrorDevices: Mirror = (
-    { devices, historyCopies, sync },
+    { backups, devices, historyCopies, sync },
     dispatch,
 ) => {
     function publish(): void {
         dispatch(
             devicesSlice.actions.changed({
+                backup: backups.state,
                 copies: historyCopies.all,
                 list: devices.list,
                 newcomers: devices.newcomers,
@@ -19,7 +20,11 @@ export const mirrorDevices: Mirror = (
             }),
         );
     }
+    backups.on("change", publish);
     devices.on("change", publish);
     publish();
-    return () => void devices.off("change", publish);
+    return () => {
+        backups.off("change", publish);
+        devices.off("change", publish);
+    };
 };

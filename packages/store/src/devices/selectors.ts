@@ -4,7 +4,7 @@ import type { DevicesState } from "./slice.ts";
 
 const COPY_MINUTES = 30;
 
-/** A lock pauses a copy of the history, so auto-lock waits longer during one. */
+/** A lock pauses a copy of the history and ends a backup, so auto-lock waits longer during one. */
 export function selectAutoLockMinutes({
     devices,
     settings,
@@ -12,6 +12,8 @@ export function selectAutoLockMinutes({
     devices: DevicesState;
     settings: SettingValues;
 }): number {
-    const isCopying = devices.copies.some(({ step }) => step === "copying");
+    const isCopying =
+        devices.backup.progress !== null ||
+        devices.copies.some(({ step }) => step === "copying");
     return Math.max(settings.autoLockMinutes, isCopying ? COPY_MINUTES : 0);
 }

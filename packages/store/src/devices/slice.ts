@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { SyncProblem } from "@ecmw/client/core/sync";
 import type {
+    BackupState,
     Device,
     HistoryCopy,
     HostState,
@@ -9,6 +10,7 @@ import type {
 } from "@ecmw/client/devices";
 
 export interface DevicesState {
+    backup: BackupState;
     copies: HistoryCopy[];
     list: Device[];
     newcomers: Newcomer[];
@@ -18,6 +20,7 @@ export interface DevicesState {
 }
 
 const initialState: DevicesState = {
+    backup: { lastMadeAt: null, outcome: null, progress: null },
     copies: [],
     list: [],
     newcomers: [],

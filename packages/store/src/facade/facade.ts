@@ -23,6 +23,7 @@ const CLIENT_METHODS = {
 const ACCOUNT_METHODS = {
     addressBook: { remove: true, save: true },
     annotations: { set: true },
+    backups: { cancel: true, dismiss: true, import: true, save: true },
     browser: {
         approvals: { approve: true, reject: true },
         attach: true,

@@ -5,6 +5,7 @@ import { lock } from "@ecmw/store/session";
 
 import { Row, Screen, Section } from "../../components";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
+import { BackupSettingsRow } from "../backup/BackupSettingsRow";
 import { BrowserSettingsRows } from "../browser/routes";
 import { DeviceLimitNotice } from "../devices/DeviceLimit";
 import { DevicesSettingsRows } from "../devices/routes";
@@ -54,6 +55,7 @@ export function SettingsScreen(): ReactNode {
                 />
             </Section>
             <Section title="Your data">
+                <BackupSettingsRow />
                 <PrivacySettingsRows />
                 <Row
                     icon="server-outline"

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import type { SettingsParams } from "../../navigation/params";
 import type { TabRoutes } from "../../navigation/types";
 
+import { BackupScreen } from "../backup/BackupScreen";
 import { DeviceLimitPrompt } from "../devices/DeviceLimit";
 import { ChangePasscodeScreen } from "./ChangePasscodeScreen";
 import { ExportPhraseScreen } from "./ExportPhraseScreen";
@@ -13,6 +14,7 @@ import { SettingsScreen } from "./SettingsScreen";
 export const settingsRoutes: TabRoutes<SettingsParams> = {
     Tab: SettingsScreen,
     screens: {
+        Backup: BackupScreen,
         ChangePasscode: ChangePasscodeScreen,
         ExportPhrase: ExportPhraseScreen,
         Server: ServerScreen,

@@ -70,10 +70,15 @@ export class PostLogSync {
     async fetchOlder(channel: string): Promise<void> {
         let posts: LoggedPost[] = [];
         while (this.hasOlder && !posts.some((post) => post.channel === channel))
-            posts = await this.#mutex(async () => {
-                const [range] = (await this.#findMissed()).spans;
-                return range ? this.#fetchPage(range) : [];
-            });
+            posts = await this.fetchNext();
+    }
+
+    /** Fetches the newest page that this device lacks, if there is one. */
+    fetchNext(): Promise<LoggedPost[]> {
+        return this.#mutex(async () => {
+            const [range] = (await this.#findMissed()).spans;
+            return range ? this.#fetchPage(range) : [];
+        });
     }
 
     receiveFrame(frame: PostedFrame): void {

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import type { Database } from "../../core/database/index.ts";
+import type { Sync } from "../../core/sync/index.ts";
 import type { Tasks } from "../../core/tasks/index.ts";
 import type { Chats } from "../chats.ts";
 import type { History } from "../history.ts";
@@ -22,6 +23,14 @@ const clearSchema = z.object({ conversationId: z.string(), upTo: z.int() });
 
 const clearKind = defineKind("clear", clearSchema);
 
+/** How far each conversation was deleted. It syncs, so that a backup brings none of that back to a later device. */
+export const clearMarks = defineCollection({
+    name: "clearMarks",
+    schema: clearSchema,
+    resident: true,
+    key: ({ conversationId }) => conversationId,
+});
+
 /** Deletions under way, so that one which a lock interrupts is finished later. */
 const pendingClears = defineCollection({
     name: "clearings",
@@ -38,6 +47,7 @@ interface Deps {
     db: Database;
     history: History;
     ownKey: string;
+    sync: Sync;
     tasks: Tasks;
 }
 
@@ -47,9 +57,15 @@ export class ConversationDeleter {
 
     constructor(deps: Deps) {
         this.#deps = deps;
-        const { chats, db, ownKey, tasks } = deps;
+        const { chats, db, ownKey, sync, tasks } = deps;
+        sync.register(clearMarks, { rank: ({ upTo }) => upTo });
         chats.onControlMessage(clearKind, (tx, clear, arrival) => {
             if (arrival.senderKey !== ownKey) return;
+            if (
+                clear.upTo >
+                (tx.peek(clearMarks, clear.conversationId)?.upTo ?? 0)
+            )
+                tx.put(clearMarks, clear);
             tx.put(pendingClears, { ...clear, keepsUnsent: !arrival.isLocal });
             discardDraft(tx, clear.conversationId);
             // Otherwise a deletion or timer that can never arrive would keep the conversation in the list.
