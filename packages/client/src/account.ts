@@ -7,7 +7,7 @@ import type { Vault } from "./core/vault/index.ts";
 
 import { Browser } from "./browser/index.ts";
 import { Communities } from "./communities/index.ts";
-import { Contacts, currentPass } from "./contacts/index.ts";
+import { contactRecords, Contacts, currentPass } from "./contacts/index.ts";
 import {
     ANNOTATION_KINDS,
     Annotations,
@@ -21,6 +21,7 @@ import {
     Files,
     History,
     Mutes,
+    Prefetcher,
     Retractions,
     Timeline,
 } from "./conversations/index.ts";
@@ -325,7 +326,7 @@ export class Account {
             sync,
             tasks,
         });
-        this.backups = new Backups({
+        const backups = (this.backups = new Backups({
             accountSecret,
             clock,
             communities: this.communities,
@@ -336,7 +337,29 @@ export class Account {
             sync,
             tasks,
             vault,
+        }));
+        const prefetcher = new Prefetcher({
+            chats,
+            clock,
+            db,
+            history,
+            http,
+            isAccepted: (chatKey) => contacts.relation(chatKey) === "accepted",
+            isImporting: () =>
+                backups.state.progress?.stage === "merging" ||
+                historyCopies.all.some(
+                    ({ direction, step }) =>
+                        direction === "in" && step === "copying",
+                ),
+            isUnmetered: () => platform.link.isUnmetered(),
+            ownKey,
+            primitives,
+            socket,
+            tasks,
         });
+        db.watch(contactRecords, prefetcher.wake);
+        backups.on("change", prefetcher.wake);
+        historyCopies.on("change", prefetcher.wake);
         this.privacy = new Privacy({
             communities: this.communities,
             enrolment,

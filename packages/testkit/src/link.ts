@@ -31,6 +31,7 @@ export class TestLink implements Link {
               forward: (request: LinkRequest) => LinkResult,
           ) => LinkResult)
         | null = null;
+    isOnWifi = false;
     outgoing: FrameFilter | null = null;
     readonly #network: Link;
     #online = true;
@@ -57,6 +58,10 @@ export class TestLink implements Link {
     inject(...frames: AnyFrame[]): void {
         for (const events of this.#sockets.values())
             events.message(encode(frames));
+    }
+
+    isUnmetered(): boolean {
+        return this.isOnWifi;
     }
 
     openSocket(url: string, events: SocketEvents): LinkSocket {

@@ -7,11 +7,15 @@ import { useSyncExternalStore } from "react";
 
 import { describeOutage } from "@ecmw/store";
 
+import { isUnmeteredType } from "./networkType";
+
 const listeners = new Set<() => void>();
 let isConnected = true;
+let type: NetworkState["type"];
 
 function publish(state: NetworkState): void {
     isConnected = state.isConnected !== false;
+    ({ type } = state);
     for (const listener of listeners) listener();
 }
 addNetworkStateListener(publish);
@@ -19,6 +23,10 @@ getNetworkStateAsync().then(publish, () => undefined);
 
 export function hasNetwork(): boolean {
     return isConnected;
+}
+
+export function isUnmetered(): boolean {
+    return isUnmeteredType(type);
 }
 
 /** Also called when the phone moves from one network to another. Returns an unsubscribe function. */

@@ -1,6 +1,8 @@
 export * from "./annotations.ts";
 export * from "./attachments/attachment.ts";
 export * from "./attachments/files.ts";
+export * from "./attachments/prefetcher.ts";
+export { queuePrefetch } from "./attachments/prefetchQueue.ts";
 export * from "./attachments/records.ts";
 export * from "./carrier.ts";
 export * from "./changes.ts";

@@ -53,6 +53,8 @@ export interface LinkSocket {
 export interface Link {
     /** What the system last said. It only chooses the words for an outage, and never stops a request. */
     hasNetwork(): boolean;
+    /** Whether the phone is on Wi-Fi or a cable. */
+    isUnmetered(): boolean;
     openSocket(url: string, events: SocketEvents): LinkSocket;
     request(request: LinkRequest): Promise<"slow" | "unreachable" | LinkReply>;
 }

@@ -80,7 +80,8 @@ export class HistoryExporter {
         let page: ExportPage = { next: from, records: [] };
         let bytes = 0;
         for await (const { cursor, record } of this.#steps(from)) {
-            const { length } = encode(record);
+            const { length } =
+                record.type === "part" ? record.blob : encode(record);
             const { length: held } = page.records;
             if (
                 held === MESSAGES_PER_READ ||

@@ -8,6 +8,7 @@ import {
     conversations,
     messageKey,
     messages,
+    queuePrefetch,
     saveFilePart,
 } from "../conversations/index.ts";
 import { pacer } from "../core/tasks/index.ts";
@@ -25,6 +26,7 @@ function isCleared(
 interface Deps {
     clock: Clock;
     history: History;
+    ownKey: string;
 }
 
 /** Merges exported records into the history. What is already here, or was deleted here, stays as it is. */
@@ -37,7 +39,7 @@ export class HistoryImporter {
 
     /** Resolves to the number of messages that were new. It throws `NewerFormatError` for a later release's records. */
     async merge(tx: Transaction, records: HistoryRecord[]): Promise<number> {
-        const { clock, history } = this.#deps;
+        const { clock, history, ownKey } = this.#deps;
         const yieldToUi = pacer(clock);
         const opened = records.map((record) =>
             record.type === "message"
@@ -68,7 +70,14 @@ export class HistoryImporter {
                 await saveFilePart(tx, record, record.index, record.blob);
             } else if (!isCleared(tx, record.message)) {
                 const { message, read } = record;
-                added += Number(await history.add(tx, message, { read }));
+                if (await history.add(tx, message, { read })) {
+                    added += 1;
+                    // The device that it comes from may never have fetched its file.
+                    await queuePrefetch(tx, message, {
+                        now: clock.now(),
+                        ownKey,
+                    });
+                }
             }
             await yieldToUi();
         }

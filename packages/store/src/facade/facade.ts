@@ -72,7 +72,7 @@ const ACCOUNT_METHODS = {
     drafts: { attach: true, detach: true, readFile: true, send: true },
     edits: { save: true },
     enrolment: { remove: true, rename: true },
-    files: { read: true, send: true },
+    files: { isDropped: true, read: true, send: true },
     historyCopies: { stop: true },
     mutes: { set: true },
     retractions: { deleteForEveryone: true },

@@ -25,6 +25,7 @@ jest.mock(
 );
 jest.mock("expo-network", () => ({
     addNetworkStateListener: () => ({ remove: () => undefined }),
+    NetworkStateType: { ETHERNET: "ETHERNET", WIFI: "WIFI" },
     getNetworkStateAsync: async () => ({ isConnected: false }),
 }));
 jest.mock("expo-secure-store", () => require("./nativeModules").secureStore);

@@ -2,7 +2,7 @@ import Constants from "expo-constants";
 
 import { networkLink, type Platform, systemClock } from "@ecmw/store";
 
-import { hasNetwork } from "../network";
+import { hasNetwork, isUnmetered } from "../network";
 import { biometrics, keystore } from "./keystore";
 import { notifier } from "./notifier";
 import { primitives } from "./primitives";
@@ -14,7 +14,7 @@ export const platform: Platform = {
     database: sqliteDialect,
     deviceName: Constants.deviceName ?? "Phone",
     keystore,
-    link: { ...networkLink, hasNetwork },
+    link: { ...networkLink, hasNetwork, isUnmetered },
     notifier,
     primitives,
 };

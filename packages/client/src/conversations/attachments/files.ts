@@ -1,9 +1,9 @@
 import { EventEmitter } from "eventemitter3";
 
-import { equalBytes, type Primitives, toHex } from "@ecmw/crypto";
+import type { Primitives } from "@ecmw/crypto";
+
 import { blobName, openFilePart, sealFilePart } from "@ecmw/crypto/blobs";
-import { MINUTE } from "@ecmw/wire";
-import { FILE_PART_BYTES, getBlob, MAX_FILE_BYTES } from "@ecmw/wire/blobs";
+import { FILE_PART_BYTES, MAX_FILE_BYTES } from "@ecmw/wire/blobs";
 
 import type { Database, Transaction } from "../../core/database/index.ts";
 import type { Clock } from "../../core/platform.ts";
@@ -24,6 +24,13 @@ import {
     safeFileName,
     withAttachment,
 } from "./attachment.ts";
+import { DAMAGED, downloadPart } from "./download.ts";
+import {
+    arrivalOf,
+    forgetPrefetch,
+    isPastKeeping,
+    prefetches,
+} from "./prefetchQueue.ts";
 import {
     fileParts,
     partKey,
@@ -46,7 +53,6 @@ interface SealedFile {
 }
 
 const MEGABYTE = 1024 * 1024;
-const DAMAGED = "This file arrived damaged. Ask for it again.";
 
 /** Call it before reading a file, so that a huge one is refused at once. */
 export function assertFileFits(size: number): void {
@@ -95,11 +101,24 @@ export class Files extends EventEmitter<{ progress: ReportProgress }> {
         });
     }
 
+    /** Whether this device lacks the file and the server has dropped it, as far as is known without asking. */
+    async isDropped(message: Message): Promise<boolean> {
+        const { clock, db } = this.#deps;
+        const parts = attachmentOf(message)?.blobNames.length;
+        const isOffServer =
+            isPastKeeping(arrivalOf(message), clock.now()) ||
+            (await db.get(prefetches, messageKey(message)))?.state ===
+                "dropped";
+        if (!parts || !isOffServer) return false;
+        // Parts are saved in order, so a device that has the last has them all.
+        return !(await db.get(fileParts, partKey(message, parts - 1)));
+    }
+
     /** Returns the file, and downloads whichever parts this device lacks. */
     async read(
         message: MessageRef & Pick<Message, "data">,
     ): Promise<Uint8Array<ArrayBuffer>> {
-        const { clock, db, primitives } = this.#deps;
+        const { clock, db, primitives, tasks } = this.#deps;
         const attachment = attachmentOf(message);
         if (!attachment) throw new Error(DAMAGED);
         const { blobNames, key, size } = attachment;
@@ -128,6 +147,7 @@ export class Files extends EventEmitter<{ progress: ReportProgress }> {
         } finally {
             if (downloading) this.emit("progress", messageKey(message), null);
         }
+        tasks.run(() => db.transact((tx) => forgetPrefetch(tx, message)));
         return file;
     }
 
@@ -203,13 +223,8 @@ export class Files extends EventEmitter<{ progress: ReportProgress }> {
         index: number,
         name: Uint8Array,
     ): Promise<Uint8Array> {
-        const { db, http, primitives } = this.#deps;
-        const { ciphertext: blob } = await http.call(getBlob, {
-            params: { name: toHex(name) },
-            timeoutMs: 2 * MINUTE,
-        });
-        if (!equalBytes(blobName(primitives, blob), name))
-            throw new Error(DAMAGED);
+        const { db } = this.#deps;
+        const blob = await downloadPart(this.#deps, name);
         if (
             !(await db.transact((tx) => saveFilePart(tx, message, index, blob)))
         )

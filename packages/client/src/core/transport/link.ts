@@ -6,6 +6,7 @@ import type { Link } from "../platform.ts";
 
 export const networkLink: Link = {
     hasNetwork: () => true,
+    isUnmetered: () => false,
 
     openSocket(url, events) {
         const socket = new WebSocket(url);
@@ -55,6 +56,7 @@ export function countingLink(link: Link, counts: Map<string, number>): Link {
     };
     return {
         hasNetwork: () => link.hasNetwork(),
+        isUnmetered: () => link.isUnmetered(),
         openSocket(url, events) {
             count(url);
             return link.openSocket(url, events);

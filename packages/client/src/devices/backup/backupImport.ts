@@ -59,6 +59,7 @@ interface Deps {
     history: History;
     /** Whether the person is still in this channel. */
     isInChannel: (conversationId: string) => boolean;
+    ownKey: string;
 }
 
 /** Merges the parts of one backup into the history. It sends nothing. */

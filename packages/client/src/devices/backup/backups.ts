@@ -140,7 +140,7 @@ export class Backups extends EventEmitter<{ change: [] }> {
     }
 
     async #import(file: FileReader, checkpoint: Checkpoint): Promise<void> {
-        const { clock, communities, db, history } = this.#deps;
+        const { clock, communities, db, history, ownKey } = this.#deps;
         const manifest = await this.#check(file, checkpoint);
         await this.#learnDeletions(manifest, checkpoint);
         await checkpoint({ fraction: 0, stage: "merging" });
@@ -148,7 +148,7 @@ export class Backups extends EventEmitter<{ change: [] }> {
         const isInChannel = (id: string): boolean =>
             communities.isInChannel(id);
         const importer = new BackupImporter(
-            { clock, history, isInChannel },
+            { clock, history, isInChannel, ownKey },
             manifest,
         );
         for await (const { fraction, part } of readParts(this.#deps, file)) {

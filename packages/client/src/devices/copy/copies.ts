@@ -163,11 +163,11 @@ export class HistoryCopies extends EventEmitter<{
     }
 
     async #savePage(id: string, page: CopyMessage<"page">): Promise<void> {
-        const { clock, db, history } = this.#deps;
+        const { clock, db, history, ownKey } = this.#deps;
         await db.transact(async (tx) => {
             const copy = tx.peek(historyCopies, id);
             if (!copy?.secret) return;
-            await new HistoryImporter({ clock, history }).merge(
+            await new HistoryImporter({ clock, history, ownKey }).merge(
                 tx,
                 page.records,
             );

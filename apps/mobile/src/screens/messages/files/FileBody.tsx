@@ -9,21 +9,24 @@ import { formatSize } from "../../../lib/format";
 import { colors, fonts, space } from "../../../theme";
 import { useMessageActions } from "../MessageActions";
 import { TransferBar } from "./TransferBar";
-import { useSaveFile } from "./useFile";
+import { useIsDropped, useSaveFile } from "./useFile";
 
 interface Props {
     message: Message;
     attachment: Attachment;
 }
 
-/** Nothing is downloaded until it is tapped. The name is never cut, since its ending says what it is. */
+/** The name is never cut, since its ending says what it is. */
 export function FileBody({
     message,
     attachment: { name, size },
 }: Props): ReactNode {
     const actions = useMessageActions();
     const save = useSaveFile(message, name);
-    const status = save.isSaved ? "Saved" : "Tap to save";
+    const unsaved = useIsDropped(message)
+        ? "No longer on the server"
+        : "Tap to save";
+    const status = save.isSaved ? "Saved" : unsaved;
     return (
         <>
             <Pressable

@@ -42,6 +42,18 @@ export function usePhoto(
     return [state, load];
 }
 
+export function useIsDropped(message: Message): boolean {
+    const { files } = useAccount();
+    const [dropped, setDropped] = useState<Message>();
+    useEffect(() => {
+        // If the look fails, as it does after a lock, a tap still tells.
+        (async () => {
+            if (await files.isDropped(message)) setDropped(message);
+        })().catch(() => undefined);
+    }, [files, message]);
+    return dropped?.id === message.id;
+}
+
 export function useSaveFile(
     message: Message,
     name: string,
