@@ -111,6 +111,9 @@ test("check 12, test funds in the history, and going offline", async ({
     await ana.press("Get test funds");
     await expect(shown(ana, "wallet-total")).toHaveText("$2,500.00");
     await expect(shown(ana, "activity")).toContainText("+1 ETH");
+    await shown(ana, "activity").click();
+    await expect(ana.text("$2,500.00 at today's price")).toBeVisible();
+    await ana.press("Back");
     await ana.tab("Settings");
     await ana.press(/^Display currency/);
     await ana.page.getByRole("radio", { name: "EUR" }).click();
@@ -257,4 +260,7 @@ test("check 10: a declined card gives no credit; then a buy and a sell", async (
     expect(await stack.node.getBalance(OWN)).toBeLessThan(parseEther("0.06"));
     await ana.back();
     await inspect(ana, "orders");
+    await ana.press("History");
+    await expect(shown(ana, "order")).toHaveCount(3);
+    await expect(shown(ana, "activity")).toHaveCount(0);
 });

@@ -3,7 +3,11 @@
 import { readFileSync, writeFileSync } from "node:fs";
 import solc from "solc";
 
-const OUTPUTS = { "Devnet.sol": "bytecode.json", "Trap.sol": "trap.json" };
+const OUTPUTS = {
+    "Devnet.sol": "bytecode.json",
+    "Grantors.sol": "grantors.json",
+    "Trap.sol": "trap.json",
+};
 
 for (const [source, output] of Object.entries(OUTPUTS)) {
     const content = readFileSync(new URL(source, import.meta.url), "utf8");

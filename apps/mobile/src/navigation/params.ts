@@ -1,4 +1,5 @@
 import type { Target } from "@ecmw/store/chats";
+import type { AllowanceKey } from "@ecmw/store/wallet";
 
 export interface ChatsParams {
     Blocked: undefined;
@@ -23,12 +24,14 @@ export interface CommunitiesParams {
 export interface WalletParams {
     Accounts: undefined;
     AddToken: undefined | { contract: string };
+    Allowances: undefined;
     Buy: undefined;
     History: undefined;
     Order: { id: string };
     Receive: undefined;
     Replace: { hash: string; way: "cancel" | "speed-up" };
     RequestPayment: { contactKey: string };
+    Revoke: { address: string; allowance: AllowanceKey };
     SavedAddresses: undefined;
     Sell: undefined;
     Send:
@@ -42,6 +45,8 @@ export interface WalletParams {
               /** A request from that chat, which fixes the asset and the amount. */
               request?: { id: string; asset: string; amount: string };
           };
+    /** What is left of a site that has just been disconnected. */
+    SiteAllowances: { origin: string };
     Swap: undefined;
     Transaction: { hash: string };
 }

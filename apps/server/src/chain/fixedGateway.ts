@@ -78,6 +78,9 @@ export function createFixedGateway(
                 reachedBlock: firstBlock,
                 horizon: null,
             }),
+        approvals: () =>
+            Promise.resolve({ logged: [], reached: null, isFlooded: false }),
+        allowances: ({ keys }) => Promise.resolve(keys.map(() => null)),
         quote: () => Promise.resolve({ quotes: [], wei: null }),
         read: () =>
             Promise.resolve({

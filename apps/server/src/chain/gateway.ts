@@ -1,4 +1,8 @@
 import type {
+    AllowanceLimit,
+    AllowancesQuery,
+    ApprovalsPage,
+    ApprovalsQuery,
     Balances,
     BalancesQuery,
     Fee,
@@ -27,6 +31,9 @@ export interface ChainGateway {
     /** One result for each hash, in order. */
     lookUp: (query: LookupQuery) => Promise<LookupResult[]>;
     history: (query: HistoryQuery) => Promise<HistoryPage>;
+    approvals: (query: ApprovalsQuery) => Promise<ApprovalsPage>;
+    /** One result for each key, in order. Null if the contract does not answer. */
+    allowances: (query: AllowancesQuery) => Promise<(AllowanceLimit | null)[]>;
     /** The routes that could take the swap. None if it has no pool. */
     quote: (query: QuoteQuery) => Promise<Quotes>;
     /** Work that need not wait for the first wallet. If it fails, that wallet's call does it. */

@@ -89,6 +89,12 @@ export const chain = defineDomain<OrderTables, { chain?: ChainOptions }>({
         serve(api.searchHistory, (query, { gateway }) =>
             gateway.history(query),
         );
+        serve(api.searchApprovals, (query, { gateway }) =>
+            gateway.approvals(query),
+        );
+        serve(api.readAllowances, (query, { gateway }) =>
+            gateway.allowances(query),
+        );
         serve(api.quoteSwap, (query, { gateway }) => gateway.quote(query));
         serve(api.readChain, (query, { gateway }) => gateway.read(query));
         serve(api.requestTestFunds, async ({ address }, { faucet }) => ({

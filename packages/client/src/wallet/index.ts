@@ -2,8 +2,11 @@ export { deriveAccounts } from "./accounts/discovery.ts";
 export { candidateAccounts } from "./accounts/records.ts";
 export type { Activity, Movement } from "./activity/activity.ts";
 export { AddressBook, type SavedAddress } from "./addressBook/addressBook.ts";
+export { type OpenAllowance } from "./allowances/allowances.ts";
+export type { Grantee } from "./allowances/siteGrants.ts";
 export * from "./assets/fiat.ts";
 export { parseFiatAmount } from "./assets/fiatAmount.ts";
+export { describeLimit } from "./assets/limit.ts";
 export { actionOf, type CallAction, spendingOf } from "./calldata/action.ts";
 export * from "./calldata/amountScale.ts";
 export { ChatPayments, type ChatPaymentsView } from "./chat/chatPayments.ts";
@@ -20,6 +23,12 @@ export {
     type Closing,
     type RequestCheck,
 } from "./chat/requests.ts";
+export { historyCsvOf } from "./history/csv.ts";
+export {
+    type HistoryRow,
+    historyRowsOf,
+    transactionsOf,
+} from "./history/rows.ts";
 export { formatAddress, parseAddress } from "./input/address.ts";
 export * from "./input/amount.ts";
 export * from "./input/card.ts";
@@ -48,6 +57,8 @@ export * from "./view.ts";
 export { Wallet } from "./wallet.ts";
 export * from "./wallets.ts";
 export {
+    allowanceIdOf,
+    type AllowanceKey,
     type Asset,
     assetOf,
     type Card,

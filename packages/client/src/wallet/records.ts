@@ -6,7 +6,7 @@ import { balanceSnapshotSchema } from "./assets/balanceMonitor.ts";
 import { defineChainScoped } from "./shared/chainScopedStore.ts";
 import { orderSchema } from "./trade/orders.ts";
 
-/** By contract. The only wallet records that follow the account to its other devices. */
+/** By contract. They follow the account to its other devices. */
 export const walletTokens = defineChainScoped("walletTokens", tokenSchema);
 /** By transaction hash. */
 export const transactionRecords = defineChainScoped(

@@ -4,6 +4,7 @@ import { MINUTE } from "@ecmw/wire";
 
 import type { Activity } from "./activity/activity.ts";
 import type { HistoryCoverage } from "./activity/historyScanner.ts";
+import type { AllowancesView } from "./allowances/allowances.ts";
 import type { Connectivity } from "./assets/balanceMonitor.ts";
 import type { Order } from "./trade/orders.ts";
 
@@ -32,6 +33,7 @@ export interface WalletView {
     activity: Activity[];
     history: HistoryCoverage;
     orders: Order[];
+    allowances: AllowancesView;
     /** The names of known people, by address. */
     names: Record<string, string>;
 }

@@ -22,8 +22,11 @@ import type { WalletView } from "./view.ts";
 import { activityOf, type WalletState } from "./activity/activity.ts";
 import { HistoryScanner } from "./activity/historyScanner.ts";
 import { TransactionTracker } from "./activity/transactionTracker.ts";
+import { Allowances } from "./allowances/allowances.ts";
+import { allowanceScans, siteGrantRecords } from "./allowances/records.ts";
+import { SiteGrants } from "./allowances/siteGrants.ts";
 import { BalanceMonitor } from "./assets/balanceMonitor.ts";
-import { Tokens } from "./assets/tokens.ts";
+import { hiddenTokens, Tokens } from "./assets/tokens.ts";
 import { ChainPoller, type LookupSource } from "./chainPoller.ts";
 import {
     transactionRecords,
@@ -68,10 +71,12 @@ interface Deps {
 export class Wallet extends EventEmitter<{ change: [] }> {
     /** In lower case. */
     readonly address: string;
+    readonly allowances: Allowances;
     readonly builder: TransactionBuilder;
     readonly network: Network;
     readonly orders: Orders;
     readonly signer: WalletSigner;
+    readonly siteGrants: SiteGrants;
     readonly swaps: Swaps;
     readonly tokens: Tokens;
     readonly #clock: Clock;
@@ -114,6 +119,7 @@ export class Wallet extends EventEmitter<{ change: [] }> {
             added: new ChainScopedStore(db, network.chainId, walletTokens),
             address,
             gateway,
+            hidden: new ChainScopedStore(db, network.chainId, hiddenTokens),
             network,
         });
         const monitor = new BalanceMonitor({
@@ -166,6 +172,17 @@ export class Wallet extends EventEmitter<{ change: [] }> {
             readState,
             sender,
         });
+        this.siteGrants = new SiteGrants(storeOf(siteGrantRecords));
+        this.allowances = new Allowances({
+            address,
+            builder,
+            gateway,
+            readBalances: () => monitor.update(),
+            readState: () => this.state,
+            saved: storeOf(allowanceScans),
+            siteGrants: this.siteGrants,
+            tokens,
+        });
         this.builder = builder;
         this.tokens = tokens;
         this.#monitor = monitor;
@@ -181,11 +198,14 @@ export class Wallet extends EventEmitter<{ change: [] }> {
             tracker,
         });
 
-        db.watch(walletTokens, () => {
-            tokens.reload();
-            this.invalidateView();
-            this.pollNow();
-        });
+        storeOf(allowanceScans).watch(onChange);
+        storeOf(siteGrantRecords).watch(onChange);
+        for (const collection of [walletTokens, hiddenTokens])
+            db.watch(collection, () => {
+                tokens.reload();
+                this.invalidateView();
+                this.pollNow();
+            });
         for (const store of [records, storeOf(walletOrders)]) {
             store.watch((hasNew) => {
                 this.invalidateView();
@@ -300,7 +320,8 @@ export class Wallet extends EventEmitter<{ change: [] }> {
             })),
             prices,
             currency: this.#currency,
-            activity: activityOf(state),
+            activity: activityOf({ ...state, assets: tokens.known }),
+            allowances: this.allowances.view,
             history: this.#scanner.coverage,
             orders: this.orders.list(state.records),
             names: this.#names(),

@@ -23,6 +23,7 @@ import {
     type WalletAccount,
     walletAccounts,
 } from "./accounts/records.ts";
+import { hiddenTokens } from "./assets/tokens.ts";
 import { walletTokens } from "./records.ts";
 import { WalletError } from "./shared/errors.ts";
 import { totalValueOf } from "./view.ts";
@@ -75,6 +76,7 @@ export class Wallets extends EventEmitter<{ change: [] }> {
         this.#deps = deps;
         const { db, firstAccount, sync, tasks } = deps;
         sync.register(walletTokens);
+        sync.register(hiddenTokens);
         sync.register(walletAccounts);
         this.#discovery = tasks.job(() =>
             this.#checkCandidates().catch((error: unknown) => {

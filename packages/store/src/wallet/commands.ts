@@ -1,5 +1,10 @@
 import type { Message } from "@ecmw/client/conversations";
-import type { Consent, PreparedTransaction, Wallet } from "@ecmw/client/wallet";
+import type {
+    AllowanceKey,
+    Consent,
+    PreparedTransaction,
+    Wallet,
+} from "@ecmw/client/wallet";
 
 import { type Account, InputError } from "@ecmw/client";
 
@@ -53,4 +58,17 @@ export const sendFrom = command(
         prepared: PreparedTransaction,
         consent: Consent,
     ) => walletOf(account, from).send(prepared, consent),
+);
+
+export const refreshAllowances = command(({ account }, address: string) =>
+    walletOf(account, address).allowances.refresh(),
+);
+
+export const loadOlderAllowances = command(({ account }, address: string) =>
+    walletOf(account, address).allowances.loadOlder(),
+);
+
+export const prepareRevocation = command(
+    ({ account }, address: string, key: AllowanceKey) =>
+        walletOf(account, address).allowances.prepareRevocation(key),
 );

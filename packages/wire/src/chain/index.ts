@@ -1,3 +1,4 @@
+export * from "./allowances.ts";
 export * from "./gas.ts";
 export * from "./gateway.ts";
 export * from "./mainnet.ts";

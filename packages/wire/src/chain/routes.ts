@@ -2,6 +2,12 @@ import { z } from "zod";
 
 import { defineRoute, type Route } from "../route.ts";
 import {
+    allowanceLimitSchema,
+    allowancesQuerySchema,
+    approvalsPageSchema,
+    approvalsQuerySchema,
+} from "./allowances.ts";
+import {
     balancesQuerySchema,
     balancesSchema,
     feeSchema,
@@ -69,6 +75,16 @@ export const searchHistory = unsignedRoute(
     "/chain/history",
     historyQuerySchema,
     historyPageSchema,
+);
+export const searchApprovals = unsignedRoute(
+    "/chain/approvals",
+    approvalsQuerySchema,
+    approvalsPageSchema,
+);
+export const readAllowances = unsignedRoute(
+    "/chain/allowances",
+    allowancesQuerySchema,
+    z.array(allowanceLimitSchema.nullable()),
 );
 export const quoteSwap = unsignedRoute(
     "/chain/quote",

@@ -33,6 +33,10 @@ export const minedSchema = z.object({
     fee: quantitySchema,
     /** What moved to or from that address. Nothing with an amount of zero. */
     transfers: z.array(transferSchema),
+    /** Only if that address sent it. Long data is cut short. */
+    input: z.object({ value: quantitySchema, data: hexDataSchema }).optional(),
+    /** The contract that it deployed. */
+    created: addressSchema.optional(),
 });
 export type Mined = z.infer<typeof minedSchema>;
 

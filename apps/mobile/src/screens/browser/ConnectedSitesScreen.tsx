@@ -1,7 +1,7 @@
 import { format } from "date-fns/format";
 import { Fragment, type ReactNode } from "react";
 
-import { useAccount, useAppSelector } from "@ecmw/store";
+import { useAppSelector } from "@ecmw/store";
 
 import {
     Button,
@@ -12,19 +12,16 @@ import {
     Section,
     singleTap,
 } from "../../components";
-import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { MetaMaskSwitch } from "./MetaMaskSwitch";
 import { SiteAccount } from "./SiteAccount";
+import { useDisconnect } from "./useDisconnect";
 
 export function ConnectedSitesScreen(): ReactNode {
-    const { browser } = useAccount();
     const sites = useAppSelector((state) => state.browser.sites);
     const metaMaskSites = useAppSelector(
         (state) => state.browser.metaMaskSites,
     );
-    const revoke = useAsyncCallback((origin: string) =>
-        browser.connections.revoke(origin),
-    );
+    const revoke = useDisconnect();
     return (
         <Screen title="Connected sites">
             <Notice message={revoke.error} tone="error" />
@@ -35,7 +32,7 @@ export function ConnectedSitesScreen(): ReactNode {
                     title="No connected sites"
                 />
             ) : (
-                <Section note="Each site sees the address of one account, and can ask you to sign. Revoking ends that. It does not undo a token approval or a permit that you have signed.">
+                <Section note="Each site sees the address of one account, and can ask you to sign. Revoking ends that. You are then shown the token allowances that you gave through it, which stay open until you revoke them too.">
                     {sites.map(({ origin, grantedAt }) => (
                         <Fragment key={origin}>
                             <Row

@@ -1,8 +1,17 @@
 import { type ReactNode, useState } from "react";
 
-import { DetailPanel, Sheet } from "../../components";
+import { useAppSelector } from "@ecmw/store";
+
+import {
+    Button,
+    DetailPanel,
+    Notice,
+    Sheet,
+    singleTap,
+} from "../../components";
 import { MetaMaskSwitch } from "./MetaMaskSwitch";
 import { SiteAccount } from "./SiteAccount";
+import { useDisconnect } from "./useDisconnect";
 
 interface Props {
     origin: string;
@@ -15,6 +24,10 @@ export function SiteSettings({
 }: Props): ReactNode {
     // The page could move to another site just before a tap.
     const [origin] = useState(shownOrigin);
+    const isConnected = useAppSelector(({ browser }) =>
+        browser.sites.some((site) => site.origin === origin),
+    );
+    const disconnect = useDisconnect(onClose);
     return (
         <Sheet onClose={onClose} title="Site settings" visible>
             <DetailPanel
@@ -26,6 +39,14 @@ export function SiteSettings({
                 subtitle="For a site that doesn't list this wallet. Turn this on, then choose MetaMask there. The page reloads."
                 title="Appear as MetaMask"
             />
+            <Notice message={disconnect.error} tone="error" />
+            {isConnected && (
+                <Button
+                    kind="danger"
+                    label="Disconnect"
+                    onPress={singleTap(() => disconnect.run(origin))}
+                />
+            )}
         </Sheet>
     );
 }

@@ -1,37 +1,37 @@
-import type { ReactNode } from "react";
-
 import { FlashList } from "@shopify/flash-list";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { Activity, Order } from "@ecmw/store/wallet";
+import { historyRowsOf } from "@ecmw/store/wallet";
 
-import { EmptyState, Screen } from "../../components";
+import { EmptyState, IconButton, Screen } from "../../components";
 import { space } from "../../theme";
 import { useWallet } from "./hooks/useWallet";
-import { ActivityRow } from "./parts/ActivityRow";
 import { ConnectivityNotice } from "./parts/ConnectivityNotice";
+import { ExportHistorySheet } from "./parts/ExportHistorySheet";
 import { HistoryCoverage, OlderHistory } from "./parts/HistoryCoverage";
-import { OrderRow } from "./parts/OrderRow";
-
-function timeOf(item: Activity | Order): number {
-    return "hash" in item ? item.time : item.createdAt;
-}
+import { HistoryItem, keyOfRow } from "./parts/HistoryItem";
 
 export function HistoryScreen(): ReactNode {
     const wallet = useWallet();
-    const items = [...wallet.activity, ...wallet.orders].sort(
-        (a, b) => timeOf(b) - timeOf(a),
-    );
+    const [isExporting, setIsExporting] = useState(false);
     return (
         <Screen
+            actions={
+                <IconButton
+                    icon="download-outline"
+                    label="Export history"
+                    onPress={() => setIsExporting(true)}
+                />
+            }
             banner={<ConnectivityNotice wallet={wallet} />}
             scroll={false}
             title="History"
         >
             <FlashList
                 contentContainerStyle={styles.list}
-                data={items}
-                keyExtractor={(item) => ("hash" in item ? item.hash : item.id)}
+                data={historyRowsOf(wallet)}
+                keyExtractor={keyOfRow}
                 ListEmptyComponent={
                     <EmptyState
                         icon="time-outline"
@@ -48,14 +48,16 @@ export function HistoryScreen(): ReactNode {
                 maintainVisibleContentPosition={{ disabled: true }}
                 renderItem={({ item }) => (
                     <View style={styles.row}>
-                        {"hash" in item ? (
-                            <ActivityRow activity={item} wallet={wallet} />
-                        ) : (
-                            <OrderRow order={item} />
-                        )}
+                        <HistoryItem row={item} wallet={wallet} />
                     </View>
                 )}
             />
+            {isExporting && (
+                <ExportHistorySheet
+                    onClose={() => setIsExporting(false)}
+                    wallet={wallet}
+                />
+            )}
         </Screen>
     );
 }

@@ -1,11 +1,17 @@
 import type { ReactNode } from "react";
 
-import { formatOrderPrice, isSettled, type Order } from "@ecmw/store/wallet";
+import {
+    formatOrderPrice,
+    isSettled,
+    type Order,
+    transactionsOf,
+} from "@ecmw/store/wallet";
 
 import type { ScreenProps } from "../../navigation/types";
 
 import { Button, DetailPanel, Notice, Screen } from "../../components";
 import { useWallet } from "./hooks/useWallet";
+import { ActivityRow } from "./parts/ActivityRow";
 import { ConnectivityNotice } from "./parts/ConnectivityNotice";
 import { amountRow } from "./parts/reviewRows";
 import { ACTIVITY_KINDS, formatMoment, ORDER_STATUSES } from "./wording";
@@ -90,6 +96,15 @@ export function OrderScreen({
                     }
                 />
             )}
+            {transactionsOf(order, wallet.activity)
+                .filter(({ hash }) => hash !== txHash)
+                .map((activity) => (
+                    <ActivityRow
+                        activity={activity}
+                        key={activity.hash}
+                        wallet={wallet}
+                    />
+                ))}
         </Screen>
     );
 }

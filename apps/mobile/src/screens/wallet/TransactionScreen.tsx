@@ -5,9 +5,13 @@ import { StyleSheet, View } from "react-native";
 import {
     type Activity,
     CONFIRMATIONS_NEEDED,
+    describeLimit,
     ETH,
+    formatAddress,
     formatAmount,
     formatBriefly,
+    type Movement,
+    type WalletView,
 } from "@ecmw/store/wallet";
 
 import type { ScreenProps } from "../../navigation/types";
@@ -15,6 +19,7 @@ import type { ScreenProps } from "../../navigation/types";
 import {
     Button,
     CopyableValue,
+    type Detail,
     DetailPanel,
     EmptyState,
     Notice,
@@ -28,8 +33,8 @@ import {
     ConnectivityNotice,
     isChainUnreachable,
 } from "./parts/ConnectivityNotice";
-import { addressRow, amountRow } from "./parts/reviewRows";
-import { ACTIVITY_KINDS, formatMoment, statusOf } from "./wording";
+import { addressRow } from "./parts/reviewRows";
+import { ACTIVITY_KINDS, formatMoment, statusOf, worthNote } from "./wording";
 
 const REJECTIONS: Partial<Record<NonNullable<Activity["rejection"]>, string>> =
     {
@@ -65,6 +70,38 @@ function explanationOf({
         : undefined;
 }
 
+/** No past prices are known, and the note says so. */
+function movementRow(
+    label: string,
+    movement: Movement,
+    wallet: WalletView,
+): Detail {
+    const worth = worthNote(movement, wallet);
+    return {
+        label,
+        value: formatAmount(movement.amount, movement.asset),
+        mono: true,
+        note: worth && `${worth} at today's price`,
+    };
+}
+
+function contractRows(
+    { approval, received, sent }: Activity,
+    { network }: WalletView,
+): Detail[] {
+    const listed = [ETH.id, ...network.tokens.map(({ contract }) => contract)];
+    const ids = [...sent, ...received, ...(approval ? [approval] : [])].map(
+        ({ asset }) => asset.id,
+    );
+    return [...new Set(ids)]
+        .filter((id) => !listed.includes(id))
+        .map((id) => ({
+            label: "Token contract",
+            value: formatAddress(id),
+            mono: true,
+        }));
+}
+
 export function TransactionScreen({
     navigation,
     route,
@@ -86,6 +123,7 @@ export function TransactionScreen({
         );
     }
     const {
+        approval,
         canReplace,
         confirmations,
         counterparty,
@@ -175,12 +213,25 @@ export function TransactionScreen({
                         value: `${confirmations} of ${CONFIRMATIONS_NEEDED}`,
                         mono: true,
                     },
-                    ...sent.map(({ amount, asset }) =>
-                        amountRow("Amount out", asset.id, amount, wallet),
+                    approval && {
+                        label: approval.isIncrease
+                            ? "Limit raised by"
+                            : "Limit",
+                        value: describeLimit(approval),
+                        mono: true,
+                        color: approval.isUnlimited ? "danger" : undefined,
+                    },
+                    ...sent.map((moved) =>
+                        movementRow(
+                            kind === "self" ? "Amount" : "Amount out",
+                            moved,
+                            wallet,
+                        ),
                     ),
-                    ...received.map(({ amount, asset }) =>
-                        amountRow("Amount in", asset.id, amount, wallet),
+                    ...(kind === "self" ? [] : received).map((moved) =>
+                        movementRow("Amount in", moved, wallet),
                     ),
+                    ...contractRows(activity, wallet),
                     counterparty !== null &&
                         addressRow(
                             ACTIVITY_KINDS[kind].party,

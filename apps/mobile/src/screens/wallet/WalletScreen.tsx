@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAccount } from "@ecmw/store";
-import { ETH } from "@ecmw/store/wallet";
+import { ETH, historyRowsOf } from "@ecmw/store/wallet";
 
 import { Button, IconButton, Notice, Screen, Section } from "../../components";
 import { useAsyncCallback } from "../../lib/useAsyncCallback";
@@ -12,12 +12,12 @@ import { space } from "../../theme";
 import { EmptyAccountPrompt } from "./accounts/EmptyAccountPrompt";
 import { useWallet } from "./hooks/useWallet";
 import { ActionTile } from "./parts/ActionTile";
-import { ActivityRow } from "./parts/ActivityRow";
 import { BalanceHeader } from "./parts/BalanceHeader";
 import {
     ConnectivityNotice,
     isChainUnreachable,
 } from "./parts/ConnectivityNotice";
+import { HistoryItem, keyOfRow } from "./parts/HistoryItem";
 import { HoldingRow } from "./parts/HoldingRow";
 import { OrderRow } from "./parts/OrderRow";
 
@@ -35,6 +35,9 @@ export function WalletScreen(): ReactNode {
     );
     const orders = wallet.orders.filter(
         (order, index) => index === 0 || !order.isForgotten,
+    );
+    const recent = historyRowsOf(wallet).filter(
+        ({ order }) => !order || !orders.includes(order),
     );
 
     return (
@@ -118,6 +121,13 @@ export function WalletScreen(): ReactNode {
                         label="Add token"
                         onPress={() => navigation.navigate("AddToken")}
                     />
+                    <Button
+                        compact
+                        icon="key-outline"
+                        kind="quiet"
+                        label="Allowances"
+                        onPress={() => navigation.navigate("Allowances")}
+                    />
                     {wallet.network.isTest && (
                         <Button
                             busy={testFunds.busy}
@@ -136,20 +146,24 @@ export function WalletScreen(): ReactNode {
             {orders.length > 0 && (
                 <Section title="Card orders">
                     {orders.map((order) => (
-                        <OrderRow key={order.id} order={order} />
-                    ))}
-                </Section>
-            )}
-            {wallet.activity.length > 0 && (
-                <Section title="Recent">
-                    {wallet.activity.slice(0, RECENT_ROWS).map((activity) => (
-                        <ActivityRow
-                            activity={activity}
-                            key={activity.hash}
+                        <OrderRow
+                            key={order.id}
+                            order={order}
                             wallet={wallet}
                         />
                     ))}
-                    {wallet.activity.length > RECENT_ROWS && (
+                </Section>
+            )}
+            {recent.length > 0 && (
+                <Section title="Recent">
+                    {recent.slice(0, RECENT_ROWS).map((row) => (
+                        <HistoryItem
+                            key={keyOfRow(row)}
+                            row={row}
+                            wallet={wallet}
+                        />
+                    ))}
+                    {recent.length > RECENT_ROWS && (
                         <Button
                             kind="quiet"
                             label="See all"

@@ -4,6 +4,9 @@ import type { TabRoutes } from "../../navigation/types";
 import { AccountsScreen } from "./accounts/AccountsScreen";
 import { SavedAddressesScreen } from "./addressBook/SavedAddressesScreen";
 import { AddTokenScreen } from "./AddTokenScreen";
+import { AllowancesScreen } from "./allowances/AllowancesScreen";
+import { RevokeScreen } from "./allowances/RevokeScreen";
+import { SiteAllowancesScreen } from "./allowances/SiteAllowancesScreen";
 import { BuyScreen } from "./BuyScreen";
 import { HistoryScreen } from "./HistoryScreen";
 import { OrderScreen } from "./OrderScreen";
@@ -21,15 +24,18 @@ export const walletRoutes: TabRoutes<WalletParams> = {
     screens: {
         Accounts: AccountsScreen,
         AddToken: AddTokenScreen,
+        Allowances: AllowancesScreen,
         Buy: BuyScreen,
         History: HistoryScreen,
         Order: OrderScreen,
         Receive: ReceiveScreen,
         Replace: ReplaceScreen,
         RequestPayment: RequestPaymentScreen,
+        Revoke: RevokeScreen,
         SavedAddresses: SavedAddressesScreen,
         Sell: SellScreen,
         Send: SendScreen,
+        SiteAllowances: SiteAllowancesScreen,
         Swap: SwapScreen,
         Transaction: TransactionScreen,
     },

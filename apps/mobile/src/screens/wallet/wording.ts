@@ -34,7 +34,14 @@ export const ACTIVITY_KINDS: Record<
     buy: { title: "Purchase", icon: "card-outline", party: "From" },
     call: { title: "Contract call", icon: "code-slash-outline", party: "To" },
     cancel: { title: "Cancellation", icon: "close-outline", party: "To" },
+    deploy: {
+        title: "Deployment",
+        icon: "construct-outline",
+        party: "New contract",
+    },
     receive: { title: "Incoming", icon: "arrow-down-outline", party: "From" },
+    revoke: { title: "Revocation", icon: "lock-closed-outline", party: "For" },
+    self: { title: "To yourself", icon: "repeat-outline", party: "To" },
     sell: { title: "Sale", icon: "cash-outline", party: "To" },
     send: { title: "Outgoing", icon: "arrow-up-outline", party: "To" },
     swap: {

@@ -1,4 +1,4 @@
-import { Interface } from "ethers";
+import { type FunctionFragment, Interface } from "ethers";
 
 import type { RpcCall } from "./rpc.ts";
 
@@ -7,6 +7,7 @@ const GETTER_GAS = "0xf4240";
 
 const getters = new Interface([
     "function allowance(address, address)",
+    "function isApprovedForAll(address, address)",
     "function balanceOf(address)",
     "function decimals()",
     "function totalSupply()",
@@ -19,7 +20,7 @@ const getters = new Interface([
 
 export function getter(
     contract: string,
-    name: string,
+    name: FunctionFragment | string,
     args: unknown[] = [],
     block = "latest",
 ): RpcCall {

@@ -1,6 +1,6 @@
 import { dataSlice, id } from "ethers";
 
-import { type Grant, MAX_UINT256 } from "@ecmw/wire/chain";
+import { type AllowanceKey, type Grant, MAX_UINT256 } from "@ecmw/wire/chain";
 
 import type { Rpc } from "./rpc.ts";
 import type { Log } from "./transfers.ts";
@@ -13,14 +13,16 @@ const PERMIT2_TOPICS = [
     id("Approval(address,address,address,uint160,uint48)"),
     id("Permit(address,address,address,uint160,uint48,uint48)"),
 ];
+/** In all of these logs the owner is the first indexed argument. */
+export const GRANT_TOPICS = [APPROVAL, APPROVAL_FOR_ALL, ...PERMIT2_TOPICS];
 /** A contract can log any number of approvals. Those past this many are taken as raised. */
 const MAX_CHECKED = 20;
 
 interface LoggedGrant extends Grant {
-    isErc20?: true;
+    kind: "nft" | AllowanceKey["kind"];
 }
 
-function grantIn(
+export function grantIn(
     { address, data, topics }: Log,
     owner: string,
 ): LoggedGrant | null {
@@ -31,15 +33,20 @@ function grantIn(
     const grant = { asset: address, spender: second };
     // ERC-721 indexes the NFT's number.
     if (topic === APPROVAL && indexed[2])
-        return { ...grant, amount: String(BigInt(indexed[2])) };
+        return { ...grant, amount: String(BigInt(indexed[2])), kind: "nft" };
     if (word === undefined) return null;
     if (topic === APPROVAL)
-        return { ...grant, amount: String(word), isErc20: true };
+        return { ...grant, amount: String(word), kind: "token" };
     if (word === 0n) return null;
     if (topic === APPROVAL_FOR_ALL)
-        return { ...grant, amount: String(MAX_UINT256) };
+        return { ...grant, amount: String(MAX_UINT256), kind: "collection" };
     return PERMIT2_TOPICS.includes(topic) && third
-        ? { asset: second, spender: third, amount: String(word) }
+        ? {
+              asset: second,
+              spender: third,
+              amount: String(word),
+              kind: "permit2",
+          }
         : null;
 }
 
@@ -56,7 +63,7 @@ export async function grantsInLogs(
     );
     const grants = [...lastByPair.values()];
     const checked = grants
-        .filter(({ isErc20 }) => isErc20)
+        .filter(({ kind }) => kind === "token")
         .slice(0, MAX_CHECKED);
     const before = await rpc.batch(
         checked.map(({ asset, spender }) =>

@@ -8,6 +8,7 @@ import { NATIVE_ASSET } from "@ecmw/wire/chain";
 import type { ChainGateway } from "../gateway.ts";
 import type { NodeOptions } from "../options.ts";
 
+import { readAllowances } from "./allowances.ts";
 import { readHead } from "./blocks.ts";
 import { broadcast } from "./broadcast.ts";
 import { getter, wordsOf } from "./contracts.ts";
@@ -79,6 +80,7 @@ export function createNodeGateway({
     const payments = new Rpc(newLane());
     const lookups = new Rpc(newLane());
     const simulations = new Rpc(newLane());
+    const allowances = new Rpc(newLane());
     const sites = new Rpc(newLane({ maxReplyBytes: MAX_READ_BYTES }));
     const wrappedEth = network?.swap?.wrappedEth;
     const history = createHistory(newLane(), scanDepth, wrappedEth);
@@ -92,6 +94,8 @@ export function createNodeGateway({
         quote: createQuoter(simulations, network),
         read: (query) => passThrough(sites, query),
         history: history.search,
+        approvals: history.searchApprovals,
+        allowances: (query) => readAllowances(allowances, query),
         prepare: history.prepare,
     };
 }

@@ -30,12 +30,16 @@ const PLAIN_TRANSFER_GAS = 21_000n;
 /** A stranger's contract can log tens of thousands in one transaction. */
 const MAX_TRANSFERS = 500;
 
+/** Enough for any call that the app decodes, as hex. It stores this with each transaction. */
+const MAX_INPUT_LENGTH = 2 + 2 * 1024;
+
 export const transactionSchema = z.object({
     hash: hashSchema,
     from: addressSchema,
     to: addressSchema.nullish(),
     nonce: hexNumber,
     value: hexBigint,
+    input: z.string().optional(),
     blockTimestamp: hexNumber.nullish(),
 });
 
@@ -99,7 +103,7 @@ function toMined(
     wrappedEth: string | undefined,
 ): Mined {
     const { receipt, transaction } = found;
-    const { from, hash, nonce, to = null, value } = transaction;
+    const { from, hash, input, nonce, to = null, value } = transaction;
     const paid = to ?? receipt.contractAddress;
     const succeeded = receipt.status === 1;
     const wraps = wrapsInLogs(receipt.logs, wrappedEth);
@@ -130,6 +134,15 @@ function toMined(
         transfers: succeeded
             ? transfersInvolving(address, transfers).slice(0, MAX_TRANSFERS)
             : [],
+        ...(from === address &&
+            input !== undefined && {
+                input: {
+                    value: String(value),
+                    data: input.slice(0, MAX_INPUT_LENGTH),
+                },
+            }),
+        ...(succeeded &&
+            receipt.contractAddress && { created: receipt.contractAddress }),
     };
 }
 

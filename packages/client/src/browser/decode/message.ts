@@ -8,7 +8,7 @@ import {
     Utf8ErrorFuncs,
 } from "ethers";
 
-import type { Beneficiary } from "../../wallet/index.ts";
+import type { Beneficiary, Grantee } from "../../wallet/index.ts";
 
 import { invalidParams } from "../providerError.ts";
 import { readSignIn } from "./signIn.ts";
@@ -23,6 +23,8 @@ const NOT_TEXT_WARNING = {
 export interface Signable {
     digest: string;
     summary: Summary;
+    /** Whom a permit lets take which token. */
+    grantees?: Grantee[] | undefined;
     /** Why it must not be signed. */
     refusal?: string | undefined;
     beneficiary?: Beneficiary;

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { addressSchema, MAX_UINT256 } from "@ecmw/wire/chain";
 
-import type { Beneficiary } from "../../wallet/index.ts";
+import type { Beneficiary, Grantee } from "../../wallet/index.ts";
 import type { TypedValue } from "./typedValues.ts";
 
 import {
@@ -130,7 +130,8 @@ export function describePermit(
     data: SignedData,
     context: DecodeContext,
 ):
-    | (Pick<Permit, "fields"> & Summary & { beneficiary: Beneficiary })
+    | (Pick<Permit, "fields"> &
+          Summary & { beneficiary: Beneficiary; grantees?: Grantee[] })
     | undefined {
     const { type, message, verifyingContract: contract } = data;
     if (!contract) return undefined;
@@ -178,6 +179,12 @@ export function describePermit(
             warnings: granted.warnings.length ? granted.warnings : warnings,
             fields: permit.fields,
             beneficiary: { spender: permit.spender },
+            grantees: permit.allowances
+                .filter(({ amount }) => amount > 0n)
+                .map(({ token }) => ({
+                    asset: token.toLowerCase(),
+                    spender: permit.spender,
+                })),
         };
     }
 

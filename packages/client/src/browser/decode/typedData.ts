@@ -179,6 +179,7 @@ export function decodeTypedData(
         return {
             digest,
             beneficiary: permit.beneficiary,
+            grantees: permit.grantees,
             summary: {
                 title: permit.title,
                 rows: [

@@ -31,7 +31,7 @@ function requestSignature(
         wallet,
     }: Pick<ProviderRequest, "approvals" | "page" | "wallet">,
     kind: "message" | "typedData",
-    { beneficiary, digest, refusal, summary }: Signable,
+    { beneficiary, digest, grantees = [], refusal, summary }: Signable,
 ): Promise<unknown> {
     return approvals.add(page, kind, summary, () => {
         // The sheet still opens, so that the person learns what the site tried.
@@ -48,6 +48,7 @@ function requestSignature(
                         if (signal.aborted) throw withdrawnError();
                     },
                 );
+                await wallet.siteGrants.addPermit(page.origin, grantees);
                 return signature.serialized;
             },
         };

@@ -173,7 +173,20 @@ function toPreparedRequest(
         ...withWalletWarnings(summary, prepared.warnings),
         execute: (input, signal) =>
             wallet
-                .send(prepared, { ...input, signal })
+                .send(
+                    prepared,
+                    { ...input, signal },
+                    {
+                        onStore: (tx) =>
+                            Promise.resolve(
+                                wallet.siteGrants.addTransaction(
+                                    tx,
+                                    context.origin,
+                                    prepared,
+                                ),
+                            ),
+                    },
+                )
                 .catch((error: unknown) => {
                     throw toRequestError(error);
                 }),

@@ -3,18 +3,21 @@ import {
     CONFIRMATIONS_NEEDED,
     confirmationsOf,
     type Mined,
+    NATIVE_ASSET,
     type Network,
     type Rejection,
     totalOf,
     type Transfer,
 } from "@ecmw/wire/chain";
 
+import { assetOrUnits, type Limit, limitOf } from "../assets/limit.ts";
 import { actionOf, type CallAction, spendingOf } from "../calldata/action.ts";
-import { isSwapRouter } from "../calldata/swap.ts";
+import { type Classification, classify } from "./classify.ts";
 import {
     highestBidAt,
     isDropped,
     minedAt,
+    sentCallOf,
     type TransactionRecord,
 } from "./transactionRecord.ts";
 import { transfersOf, wrapIn } from "./wraps.ts";
@@ -25,22 +28,14 @@ export interface Movement {
 }
 
 /** One row of the history. */
-export interface Activity {
+export interface Activity extends Classification {
     hash: string;
-    kind:
-        | "approve"
-        | "buy"
-        | "call"
-        | "cancel"
-        | "receive"
-        | "sell"
-        | "send"
-        | "swap"
-        | "unwrap"
-        | "wrap";
     status: "confirmed" | "dropped" | "failed" | "pending" | "replaced";
     confirmations: number;
-    counterparty: null | string;
+    /** What an approval lets its counterparty take, in place of the earlier limit or on top of it. */
+    approval: (Limit & { isIncrease: boolean }) | null;
+    /** The sale that it pays for. */
+    orderId: null | string;
     /** What left and what arrived or, for a transaction that is not in a block, the intended amounts. */
     sent: Movement[];
     received: Movement[];
@@ -83,79 +78,36 @@ function movements(
     });
 }
 
-function intendedMovements(
-    action: CallAction,
-    { assets }: WalletState,
-): Movement[] {
-    return [...assets.values()].flatMap((asset) => {
-        const amount = spendingOf(action, asset.id);
-        return amount > 0n ? { asset, amount: String(amount) } : [];
+/** The wallet signed for these, so a token that it does not know counts too. */
+function intendedMovements(action: CallAction, state: WalletState): Movement[] {
+    const isToken =
+        "asset" in action &&
+        (state.assets.has(action.asset) || !("mayBeNft" in action));
+    return [
+        ...new Set([...(isToken ? [action.asset] : []), NATIVE_ASSET]),
+    ].flatMap((id) => {
+        const amount = spendingOf(action, id);
+        return amount > 0n
+            ? { asset: assetOrUnits(id, state), amount: String(amount) }
+            : [];
     });
 }
 
-type Classification = Pick<Activity, "counterparty" | "kind">;
-
-function classifyAction(
+function approvalIn(
     action: CallAction,
-    { address, network }: WalletState,
-): Classification {
-    switch (action.type) {
-        case "approve":
-        case "approve-all":
-            return { kind: "approve", counterparty: action.spender };
-        case "call":
-            return { kind: "call", counterparty: action.to };
-        case "cancel":
-            return { kind: "cancel", counterparty: address };
-        case "deploy":
-            return { kind: "call", counterparty: null };
-        case "swap":
-            return { kind: "swap", counterparty: action.router };
-        case "transfer":
-            return {
-                kind: action.to === network.onRampAddress ? "sell" : "send",
-                counterparty: action.to,
-            };
-        case "transfer-from":
-            if (action.to === address)
-                return { kind: "receive", counterparty: action.from };
-            return {
-                kind: action.from === address ? "send" : "call",
-                counterparty: action.to,
-            };
-        case "unwrap":
-            return { kind: "unwrap", counterparty: action.asset };
-        case "wrap":
-            return { kind: "wrap", counterparty: action.assetOut };
+    state: WalletState,
+): Activity["approval"] {
+    if (action.type === "approve-all") {
+        const amount = action.isApproved ? "1" : "0";
+        return {
+            ...limitOf(action.collection, amount, true, state),
+            isIncrease: false,
+        };
     }
-}
-
-/** For a transaction that was signed elsewhere: by another device, before a restore, or by somebody else. */
-function classifyMined(
-    mined: Mined,
-    { address, assets, network }: WalletState,
-): Classification {
-    const followed = mined.transfers.filter(({ asset }) => assets.has(asset));
-    const out = followed.find(({ from }) => from === address);
-    const into = followed.find(({ from }) => from !== address);
-    if (
-        (out && into) ||
-        (mined.from === address && isSwapRouter(mined.to, network))
-    )
-        return { kind: "swap", counterparty: mined.to };
-    if (out)
-        return {
-            kind: out.to === network.onRampAddress ? "sell" : "send",
-            counterparty: out.to,
-        };
-    if (into)
-        return {
-            kind: into.from === network.onRampAddress ? "buy" : "receive",
-            counterparty: into.from,
-        };
+    if (action.type !== "approve") return null;
     return {
-        kind: mined.to === address ? "cancel" : "call",
-        counterparty: mined.to,
+        ...limitOf(action.asset, action.amount, false, state),
+        isIncrease: action.isIncrease ?? false,
     };
 }
 
@@ -181,12 +133,11 @@ function toActivity(
     recent: TransactionRecord[],
 ): Activity | null {
     const { hash, mined, own, place } = record;
-    const action = own
-        ? actionOf(own.call, state.address, state.network)
+    const call = sentCallOf(record);
+    const action = call
+        ? actionOf(call, state.address, state.network)
         : mined && wrapIn(mined, state.address, state.network);
-    const classification = action
-        ? classifyAction(action, state)
-        : mined && classifyMined(mined, state);
+    const classification = classify(action, mined, state);
     const nonce =
         own?.nonce ?? (mined?.from === state.address ? mined.nonce : null);
     const transfers = mined ? transfersOf(mined, action) : [];
@@ -203,6 +154,8 @@ function toActivity(
     const row = {
         ...classification,
         hash,
+        approval: action && approvalIn(action, state),
+        orderId: own?.orderId ?? null,
         sent:
             action && sent.length === 0
                 ? intendedMovements(action, state)
@@ -259,6 +212,11 @@ function toActivity(
     };
 }
 
+/** Pending, and not in a block yet. */
+export function isWaiting({ confirmations, status }: Activity): boolean {
+    return status === "pending" && confirmations === 0;
+}
+
 /** Caches the rows of final transactions for each set of assets, so that a long history is built only once. */
 const finishedRows = new WeakMap<
     WalletState["assets"],
@@ -277,13 +235,11 @@ export function activityOf(state: WalletState): Activity[] {
         if (record.final && record.place === "block") finished.set(record, row);
         return row;
     };
-    const isWaiting = ({ confirmations, status }: Activity): number =>
-        Number(status === "pending" && confirmations === 0);
     return state.records
         .flatMap((record) => rowOf(record) ?? [])
         .sort(
             (a, b) =>
-                isWaiting(b) - isWaiting(a) ||
+                Number(isWaiting(b)) - Number(isWaiting(a)) ||
                 b.time - a.time ||
                 (b.nonce ?? 0) - (a.nonce ?? 0),
         );

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { countSchema } from "@ecmw/wire";
 import {
+    type Call,
     callSchema,
     hashSchema,
     hexDataSchema,
@@ -46,6 +47,13 @@ export type OwnRecord = TransactionRecord & { own: SignedHere };
 
 export function isOwn(record: TransactionRecord): record is OwnRecord {
     return record.own !== null;
+}
+
+/** The call of a transaction that the wallet's address sent, from any device. */
+export function sentCallOf({ mined, own }: TransactionRecord): Call | null {
+    return (
+        own?.call ?? (mined?.input ? { to: mined.to, ...mined.input } : null)
+    );
 }
 
 /** "Nonce too low" is also what a node says of a transaction that it has just mined. */

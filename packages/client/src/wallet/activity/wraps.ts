@@ -7,7 +7,7 @@ import {
 
 import type { CallAction } from "../calldata/action.ts";
 
-/** For a transaction of this wallet that was signed elsewhere: ETH to or from the wrapped ETH that it called. */
+/** For a transaction of this wallet that was recorded without its call: ETH to or from the wrapped ETH that it called. */
 export function wrapIn(
     { from, to, transfers }: Mined,
     owner: string,

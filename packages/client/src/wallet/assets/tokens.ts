@@ -12,11 +12,20 @@ import {
     tokenSchema,
 } from "@ecmw/wire/chain";
 
-import type { ChainScopedStore } from "../shared/chainScopedStore.ts";
 import type { GatewayClient } from "../shared/gatewayClient.ts";
 
 import { erc20 } from "../calldata/abi.ts";
+import {
+    type ChainScopedStore,
+    defineChainScoped,
+} from "../shared/chainScopedStore.ts";
 import { WalletError } from "../shared/errors.ts";
+
+/** By contract. Their details stay, so that the history keeps their amounts. */
+export const hiddenTokens = defineChainScoped(
+    "walletHiddenTokens",
+    tokenSchema,
+);
 
 interface TokenDetails {
     token: Token;
@@ -78,10 +87,24 @@ function sharesSymbol(one: Asset, other: Asset): boolean {
     return one.id !== other.id && bare(one) === bare(other);
 }
 
+/** A token that shares a symbol gets the last four characters of its contract as a suffix. */
+function toldApart(assets: Asset[], others: Asset[]): Asset[] {
+    return assets.map((asset) =>
+        [...others, ...assets].some((other) => sharesSymbol(asset, other))
+            ? { ...asset, symbol: `${asset.symbol}·${asset.id.slice(-4)}` }
+            : asset,
+    );
+}
+
+function byId(assets: Asset[]): Map<string, Asset> {
+    return new Map(assets.map((asset) => [asset.id, asset]));
+}
+
 interface Deps {
     added: ChainScopedStore<Token>;
     address: string;
     gateway: GatewayClient;
+    hidden: ChainScopedStore<Token>;
     network: Network;
 }
 
@@ -89,6 +112,8 @@ interface Deps {
 export class Tokens {
     /** By id. The map is replaced rather than changed, so that it can be a cache key. */
     assets = new Map<string, Asset>();
+    /** `assets`, and the tokens that were hidden. */
+    known = new Map<string, Asset>();
     contracts: string[] = [];
     readonly #deps: Deps;
     readonly #listed: Asset[];
@@ -107,21 +132,28 @@ export class Tokens {
         return this.#deps.added.get(id) !== undefined;
     }
 
-    /** An added token that shares a symbol gets the last four characters of its contract as a suffix. */
     reload(): void {
-        const added = this.#deps.added
-            .values()
-            .map(assetOf)
-            .filter(({ id }) => !this.isListed(id));
-        const named = added.map((asset) =>
-            [...this.#listed, ...added].some((other) =>
-                sharesSymbol(asset, other),
-            )
-                ? { ...asset, symbol: `${asset.symbol}·${asset.id.slice(-4)}` }
-                : asset,
+        const [added = [], hidden = []] = [
+            this.#deps.added,
+            this.#deps.hidden,
+        ].map((store) =>
+            store
+                .values()
+                .map(assetOf)
+                .filter(({ id }) => !this.isListed(id)),
         );
-        const followed = [...this.#listed, ...named].slice(0, 1 + MAX_TOKENS);
-        this.assets = new Map(followed.map((asset) => [asset.id, asset]));
+        const followed = [
+            ...this.#listed,
+            ...toldApart(added, this.#listed),
+        ].slice(0, 1 + MAX_TOKENS);
+        this.assets = byId(followed);
+        this.known = byId([
+            ...followed,
+            ...toldApart(
+                hidden.filter(({ id }) => !this.assets.has(id)),
+                [...this.#listed, ...added],
+            ),
+        ]);
         this.contracts = followed.slice(1).map(({ id }) => id);
     }
 
@@ -177,8 +209,11 @@ export class Tokens {
         );
     }
 
-    remove(contract: string): Promise<void> {
-        return this.#deps.added.remove(contract);
+    async remove(contract: string): Promise<void> {
+        const { added, hidden } = this.#deps;
+        const token = added.get(contract);
+        if (token) await hidden.put(contract, token);
+        await added.remove(contract);
     }
 
     #pinned(contract: string): Token | undefined {

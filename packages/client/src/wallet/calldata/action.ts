@@ -91,6 +91,14 @@ export function actionOf(
     return memo === null ? unknown : { type: "transfer", ...payment, memo };
 }
 
+/** Whether it takes an allowance away. */
+export function isRevocation(action: CallAction): boolean {
+    if (action.type === "approve-all") return !action.isApproved;
+    return (
+        action.type === "approve" && action.amount === "0" && !action.isIncrease
+    );
+}
+
 /** What the action pays to an address that its author chose. */
 export function paymentsIn(action: CallAction): Payment[] {
     const payments: Payment[] = action.type === "transfer" ? [action] : [];

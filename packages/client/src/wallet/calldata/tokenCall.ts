@@ -3,7 +3,7 @@ import { dataLength, Interface } from "ethers";
 import { orNull } from "@ecmw/crypto";
 
 /** The calls that move tokens or let someone else move them: ERC-20, ERC-677, ERC-721, ERC-1155, ERC-1363 and Permit2. */
-const TOKEN_CALLS = new Interface([
+export const TOKEN_CALLS = new Interface([
     "function transfer(address to, uint256 amount)",
     "function transferAndCall(address to, uint256 amount)",
     "function transferAndCall(address to, uint256 amount, bytes data)",

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import {
     type Activity,
+    describeLimit,
     formatBriefly,
     type WalletView,
 } from "@ecmw/store/wallet";
@@ -16,12 +17,32 @@ interface Props {
     wallet: WalletView;
 }
 
+/** What a row shows on its right, and whether that came in. */
+function figureOf({ approval, kind, received, sent }: Activity): {
+    figure: string;
+    isIncoming: boolean;
+} {
+    const [incoming] = kind === "send" || kind === "self" ? [] : received;
+    const moved = incoming ?? sent[0];
+    if (!moved)
+        return {
+            figure: approval
+                ? `${approval.isIncrease ? "Extra " : ""}${describeLimit(approval)}`
+                : "",
+            isIncoming: false,
+        };
+    const sign = incoming ? "+" : kind === "self" ? "" : "−";
+    return {
+        figure: sign + formatBriefly(moved.amount, moved.asset),
+        isIncoming: incoming !== undefined,
+    };
+}
+
 export function ActivityRow({ activity, wallet }: Props): ReactNode {
     const navigation = useAppNavigation();
     const { counterparty, hash, kind, status, time } = activity;
     const { icon, title } = ACTIVITY_KINDS[kind];
-    const [received] = kind === "send" ? [] : activity.received;
-    const moved = received ?? activity.sent[0];
+    const { figure, isIncoming } = figureOf(activity);
     const counts =
         status === "confirmed" ||
         (status === "pending" && activity.replacedBy === null);
@@ -40,13 +61,9 @@ export function ActivityRow({ activity, wallet }: Props): ReactNode {
                 <RowAmount
                     caption={label}
                     captionColor={status === "confirmed" ? "muted" : color}
-                    figure={
-                        moved
-                            ? `${received ? "+" : "−"}${formatBriefly(moved.amount, moved.asset)}`
-                            : ""
-                    }
+                    figure={figure}
                     figureColor={
-                        !counts ? "muted" : received ? "success" : "text"
+                        !counts ? "muted" : isIncoming ? "success" : "text"
                     }
                 />
             }

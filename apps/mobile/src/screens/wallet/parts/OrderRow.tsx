@@ -1,6 +1,12 @@
 import type { ReactNode } from "react";
 
-import { formatOrderPrice, type Order } from "@ecmw/store/wallet";
+import {
+    findAsset,
+    formatBriefly,
+    formatOrderPrice,
+    type Order,
+    type WalletView,
+} from "@ecmw/store/wallet";
 
 import { Row } from "../../../components";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
@@ -9,24 +15,37 @@ import { RowAmount } from "./RowAmount";
 
 interface Props {
     order: Order;
+    wallet: WalletView;
 }
 
-export function OrderRow({ order }: Props): ReactNode {
+export function OrderRow({ order, wallet }: Props): ReactNode {
     const navigation = useAppNavigation();
     const { color, label } = ORDER_STATUSES[order.status];
+    const asset = findAsset(wallet, order.asset);
+    const price = formatOrderPrice(order);
+    const isBuy = order.side === "buy";
+    const isVoid = order.status === "refused" || order.status === "refunded";
+    const hasArrived = isBuy && order.status === "delivered";
     return (
         <Row
             icon={ACTIVITY_KINDS[order.side].icon}
             oneLine
             onPress={() => navigation.navigate("Order", { id: order.id })}
-            subtitle={formatMoment(order.createdAt)}
+            subtitle={`${price} · ${formatMoment(order.createdAt)}`}
             testID="order"
             title={ACTIVITY_KINDS[order.side].title}
             trailing={
                 <RowAmount
                     caption={label}
                     captionColor={color}
-                    figure={formatOrderPrice(order)}
+                    figure={
+                        asset
+                            ? `${isBuy ? "+" : "−"}${formatBriefly(order.amount, asset)}`
+                            : ""
+                    }
+                    figureColor={
+                        isVoid ? "muted" : hasArrived ? "success" : "text"
+                    }
                 />
             }
         />

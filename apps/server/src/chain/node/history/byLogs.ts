@@ -47,20 +47,21 @@ async function readWindow(
 }
 
 /**
- * Reads the contracts' logs backwards, a window at a time. Nodes limit a query's range and results
+ * Reads logs backwards, a window at a time. Nodes limit a query's range and results
  * with errors of their own, so any error narrows the window.
  */
-export async function byLogs(
+export async function readWindows<Found>(
     search: Search,
-    contracts: string[],
-): Promise<Findings> {
+    maxWindows: number,
+    read: (from: number, to: number) => Promise<Found[]>,
+): Promise<Omit<Findings, "hits"> & { hits: Found[] }> {
     const { node, rpc } = search;
     const floor = Math.max(search.firstBlock, node.oldestIndexed);
-    const hits: Hit[] = [];
+    const hits: Found[] = [];
     const blindSpots: BlindSpot[] = [];
     let reachedBlock = search.lastBlock + 1;
     let width = node.logRange;
-    let windows = Math.max(1, Math.floor(rpc.callsLeft / CALLS_PER_WINDOW));
+    let windows = Math.max(1, maxWindows);
     let wasSlow = false;
     while (
         windows > 0 &&
@@ -69,14 +70,7 @@ export async function byLogs(
     ) {
         const from = Math.max(floor, reachedBlock - width);
         try {
-            hits.push(
-                ...(await readWindow(
-                    search,
-                    contracts,
-                    from,
-                    reachedBlock - 1,
-                )),
-            );
+            hits.push(...(await read(from, reachedBlock - 1)));
             reachedBlock = from;
             windows -= 1;
         } catch (error) {
@@ -105,4 +99,12 @@ export async function byLogs(
         atHorizon: reachedBlock <= floor && floor > search.firstBlock,
         isCut: reachedBlock > search.lastBlock,
     };
+}
+
+export function byLogs(search: Search, contracts: string[]): Promise<Findings> {
+    return readWindows(
+        search,
+        Math.floor(search.rpc.callsLeft / CALLS_PER_WINDOW),
+        (from, to) => readWindow(search, contracts, from, to),
+    );
 }

@@ -1,4 +1,10 @@
-import type { HistoryPage, HistoryQuery, Mined } from "@ecmw/wire/chain";
+import type {
+    ApprovalsPage,
+    ApprovalsQuery,
+    HistoryPage,
+    HistoryQuery,
+    Mined,
+} from "@ecmw/wire/chain";
 
 import { SECOND } from "@ecmw/wire";
 import {
@@ -12,6 +18,7 @@ import { type BlockHeader, readHead, readHeader } from "../blocks.ts";
 import { lookUp } from "../lookup.ts";
 import { type Lane, NodeUnavailable, Rpc } from "../rpc.ts";
 import { ETH_LOG_ADDRESS } from "../transfers.ts";
+import { searchApprovals } from "./approvals.ts";
 import { byBalance } from "./byBalance.ts";
 import { byLogs } from "./byLogs.ts";
 import { byNonce, NONCE_CHECK_CALLS } from "./byNonce.ts";
@@ -153,6 +160,7 @@ async function timeReached(
 
 interface History {
     search: (query: HistoryQuery) => Promise<HistoryPage>;
+    searchApprovals: (query: ApprovalsQuery) => Promise<ApprovalsPage>;
     /** Learns how the node can be searched, so that the first wallet does not wait for it. */
     prepare: () => Promise<unknown>;
 }
@@ -175,23 +183,30 @@ export function createHistory(
             last = { head: await readHead(rpc), readAt: now };
         return last.head;
     }
+    async function begin({
+        maxCalls,
+        ...range
+    }: ApprovalsQuery): Promise<Search> {
+        const rpc = new PageRpc(lane, maxCalls);
+        const head = await headFor(rpc, range.lastBlock);
+        // Some nodes count down through every block number that they are given, mined or not.
+        if (range.lastBlock > head.number)
+            throw new NodeUnavailable(
+                "The node has not reached that block yet.",
+            );
+        return {
+            ...range,
+            head: head.number,
+            node: await profileAt(head),
+            rpc,
+            wrappedEth,
+        };
+    }
     return {
         prepare: () => profileAt(),
+        searchApprovals: async (query) => searchApprovals(await begin(query)),
         async search({ assets, maxCalls = MAX_PAGE_CALLS, ...range }) {
-            const rpc = new PageRpc(lane, maxCalls);
-            const head = await headFor(rpc, range.lastBlock);
-            // Some nodes count down through every block number that they are given, mined or not.
-            if (range.lastBlock > head.number)
-                throw new NodeUnavailable(
-                    "The node has not reached that block yet.",
-                );
-            const search = {
-                ...range,
-                head: head.number,
-                node: await profileAt(head),
-                rpc,
-                wrappedEth,
-            };
+            const search = await begin({ ...range, maxCalls });
             const page =
                 assets === NATIVE_ASSET
                     ? await searchEth(search, scanDepth)
@@ -214,7 +229,7 @@ export function createHistory(
                 horizon: (atHorizon ? time : null) ?? null,
                 isCut,
                 blindSpots: [...new Set(blindSpots)],
-                calls: rpc.calls,
+                calls: search.rpc.calls,
             };
         },
     };
