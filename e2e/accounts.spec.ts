@@ -46,6 +46,14 @@ test("a restore from a steel plate and a passphrase finds the funded account, wh
     await ana.screenshot("accounts");
     await ana.back();
 
+    for (const screen of ["Swap", "Buy", "Sell"]) {
+        await ana.press(screen);
+        await expect(ana.field("Amount")).toBeVisible();
+        await expect(ana.text("Account 2")).toBeVisible();
+        await ana.screenshot(screen);
+        await ana.back();
+    }
+
     await ana.press("Send");
     await ana.field("Recipient").fill(THIRD);
     await ana.field("Amount").fill("0.5");
