@@ -15,6 +15,7 @@ import { cleanName, parseName, shortKey } from "../core/names.ts";
 import { newcomersOf, type Self } from "../identity/index.ts";
 import { OwnProfile, type OwnProfileDeps } from "./ownProfile.ts";
 import {
+    chosenAccounts,
     type Contact,
     contactRecords,
     type Profile,
@@ -30,17 +31,6 @@ interface AddressSharing {
     shareAddress: boolean;
     /** The address of the wallet account for this contact. Without it, the choice stays as it is. */
     account?: string | undefined;
-}
-
-function withAccount(
-    tx: Transaction,
-    chatKey: string,
-    address: string,
-): Pick<Contact, "accounts"> {
-    const earlier = tx.peek(contactRecords, chatKey)?.accounts ?? [];
-    return {
-        accounts: [...earlier.filter((other) => other !== address), address],
-    };
 }
 
 interface Deps extends OwnProfileDeps {
@@ -61,6 +51,7 @@ export class Contacts {
             deps;
         this.ownProfile = new OwnProfile(deps);
         sync.register(contactRecords);
+        sync.register(chosenAccounts);
         sync.register(profiles, {
             rank: ({ clock }) => clock,
             // Anyone can send a profile, and strangers must not be able to fill the sync blob.
@@ -143,7 +134,7 @@ export class Contacts {
             return this.#change(tx, chatKey, {
                 accepted: true,
                 shareAddress,
-                ...(account !== undefined && withAccount(tx, chatKey, account)),
+                ...(account !== undefined && { account }),
             });
         });
         return chatKey;
@@ -188,7 +179,7 @@ export class Contacts {
 
     setAccount(chatKey: string, address: string): Promise<void> {
         return this.#deps.db.transact((tx) =>
-            this.#change(tx, chatKey, withAccount(tx, chatKey, address)),
+            this.#change(tx, chatKey, { account: address }),
         );
     }
 
@@ -229,6 +220,8 @@ export class Contacts {
         };
         const after = { ...blank, ...before, ...change };
         tx.put(contactRecords, after);
+        if (change.account !== undefined)
+            tx.put(chosenAccounts, { publicKey, address: change.account });
         if (after.blocked !== (before?.blocked ?? false)) {
             for (const listener of this.#blockListeners)
                 await listener(tx, publicKey);

@@ -117,7 +117,7 @@ export class OwnProfile {
 
     /** It covers only what is synced, or two devices could correct each other for ever. */
     #digestOf(contact: Contact, { name, pass }: CommonFields): string {
-        const wallet = contact.shareAddress && contact.accounts?.at(-1);
+        const wallet = contact.shareAddress && contact.account;
         const fields = JSON.stringify([name, pass, wallet]);
         return toHex(
             digest(this.#deps.primitives, "profile", fields).subarray(0, 8),
@@ -141,7 +141,7 @@ export class OwnProfile {
         await chats.sendControlMessage(tx, publicKey, profileKind, {
             ...common,
             wallet: contact.shareAddress
-                ? walletAccount(contact.accounts?.at(-1))
+                ? walletAccount(contact.account)
                 : null,
         });
         tx.put(sentProfiles, {

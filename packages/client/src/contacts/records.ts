@@ -13,8 +13,8 @@ const contactSchema = z.object({
     accepted: z.boolean(),
     blocked: z.boolean(),
     shareAddress: z.boolean(),
-    /** The addresses of the wallet accounts chosen for them, the present one last. Without any, it is the first account. */
-    accounts: z.array(z.string()).optional(),
+    /** The address of the wallet account chosen for them. Without one, it is the first account. */
+    account: z.string().optional(),
 });
 export type Contact = z.infer<typeof contactSchema>;
 
@@ -32,6 +32,26 @@ export const contactRecords = defineCollection({
     schema: contactSchema,
     resident: true,
     key: ({ publicKey }) => publicKey,
+});
+
+const chosenAccountSchema = z.object({
+    publicKey: z.string(),
+    address: z.string(),
+});
+
+export function chosenAccountKey({
+    address,
+    publicKey,
+}: z.infer<typeof chosenAccountSchema>): string {
+    return `${publicKey} ${address}`;
+}
+
+/** Every wallet account ever chosen for a contact. Each has its own record, so that two devices' choices both stay. */
+export const chosenAccounts = defineCollection({
+    name: "chosenAccounts",
+    schema: chosenAccountSchema,
+    resident: true,
+    key: chosenAccountKey,
 });
 
 const profileSchema = z.object({

@@ -2,7 +2,7 @@ import type { Balances } from "@ecmw/wire/chain";
 
 import { SECOND } from "@ecmw/wire";
 
-import type { HistoryScanner } from "./activity/historyScanner.ts";
+import type { HistoryScanner, Sought } from "./activity/historyScanner.ts";
 import type { TransactionTracker } from "./activity/transactionTracker.ts";
 import type { BalanceMonitor } from "./assets/balanceMonitor.ts";
 import type { ChainScopedStore } from "./shared/chainScopedStore.ts";
@@ -15,8 +15,8 @@ import {
 } from "./activity/transactionRecord.ts";
 import { WalletError } from "./shared/errors.ts";
 
-/** Returns up to `MAX_LOOKUPS` hashes of transactions to look for, given those that the wallet knows. */
-export type LookupSource = (records: TransactionRecord[]) => string[];
+/** Returns up to `MAX_LOOKUPS` transactions to look for, given those that the wallet knows. */
+export type LookupSource = (records: TransactionRecord[]) => Sought[];
 
 interface Deps {
     blockSeconds: number;

@@ -281,7 +281,7 @@ export class Wallet extends EventEmitter<{ change: [] }> {
         this.#nameSources.push(source);
     }
 
-    /** Each poll looks up the source's hashes, and records those that are mined. */
+    /** Each poll looks up the source's transactions, and records those that are mined. */
     registerLookups(source: LookupSource): void {
         this.#poller.registerLookups(source);
     }

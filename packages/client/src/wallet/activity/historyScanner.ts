@@ -45,6 +45,9 @@ export interface HistoryCoverage {
     blindSpots: BlindSpot[];
 }
 
+/** Anyone can name any hash, so a transaction is recorded only if it has this sender and nonce. */
+export type Sought = Pick<Mined, "from" | "hash" | "nonce">;
+
 interface Deps {
     address: string;
     clock: Clock;
@@ -111,14 +114,21 @@ export class HistoryScanner {
     }
 
     /** Records those of the transactions that are mined, even if they moved no followed asset. */
-    async lookUp(hashes: string[], block: number): Promise<void> {
-        if (hashes.length === 0) return;
+    async lookUp(sought: Sought[], block: number): Promise<void> {
+        if (sought.length === 0) return;
         const { address, gateway } = this.#deps;
         for (const found of await gateway.call(lookUpTransactions, {
             address,
-            hashes,
+            hashes: [...new Set(sought.map(({ hash }) => hash))],
         }))
-            if (typeof found !== "string") await this.#record(found, block);
+            if (
+                typeof found !== "string" &&
+                sought.some(
+                    ({ from, nonce }) =>
+                        from === found.from && nonce === found.nonce,
+                )
+            )
+                await this.#record(found, block);
     }
 
     /** Leaves out spam: a stranger's transaction that moved no followed asset. */

@@ -10,7 +10,11 @@ import type { Consent } from "../send/transactionSender.ts";
 import type { Wallet } from "../wallet.ts";
 import type { CheckedClaim } from "./claims.ts";
 
-import { contactRecords, profiles } from "../../contacts/index.ts";
+import {
+    chosenAccounts,
+    contactRecords,
+    profiles,
+} from "../../contacts/index.ts";
 import {
     type Annotations,
     type Message,
@@ -84,6 +88,7 @@ export class ChatPayments {
         wallets.onEach((wallet) => {
             wallet.registerNames(() => this.#namesByAddress());
             const shown: Collection[] = [
+                chosenAccounts,
                 contactRecords,
                 profiles,
                 walletClaims,

@@ -1,5 +1,3 @@
-import { z } from "zod";
-
 import { fromHex, type Primitives } from "@ecmw/crypto";
 import { chatKeyBytes, verifyAddress } from "@ecmw/crypto/identity";
 
@@ -7,9 +5,8 @@ import type { Database, Transaction } from "../../core/database/index.ts";
 import type { Tasks } from "../../core/tasks/index.ts";
 import type { Wallets } from "../wallets.ts";
 
-import { contactRecords } from "../../contacts/index.ts";
+import { chosenAccountKey, chosenAccounts } from "../../contacts/index.ts";
 import {
-    annotationsOf,
     type Arrival,
     type Chats,
     type History,
@@ -28,8 +25,13 @@ import {
     nonceKeyOf,
 } from "./claims.ts";
 import {
+    claimsKeptOn,
+    hasRoom,
+    requestNamedBy,
+    withKeptClaim,
+} from "./keptClaims.ts";
+import {
     type PaymentClaim,
-    paymentClaimSchema,
     paymentKind,
     paymentReportKind,
     paymentRequestKind,
@@ -38,24 +40,7 @@ import {
 } from "./kinds.ts";
 import { walletClaims } from "./records.ts";
 
-/** Reports are never shown, so what a contact can make this app keep with them is bounded. */
-const MAX_CLAIMS_PER_REQUEST = 32;
-
 type Dated = MessageRef & Pick<Message, "clock" | "sentAt">;
-
-const KEPT_FIELD = "claims";
-const keptSchema = z.object({
-    senderKey: z.string(),
-    clock: z.int(),
-    claim: paymentClaimSchema,
-});
-
-/** A payment carries its claim, and a request those that name it, so that a copy of the chat lacks no report. */
-function claimsKeptOn(message: Message): z.infer<typeof keptSchema>[] {
-    return (annotationsOf(message)[KEPT_FIELD] ?? []).flatMap(
-        (kept) => keptSchema.safeParse(kept).data ?? [],
-    );
-}
 
 export interface ClaimStoreDeps {
     chats: Chats;
@@ -92,7 +77,7 @@ export class ClaimStore {
         );
         // Messages also come from a paired device or a backup.
         db.watch(messages, (changes) => {
-            for (const { after } of changes) {
+            for (const { after, key } of changes) {
                 if (
                     after?.kind === paymentKind.name ||
                     after?.kind === paymentRequestKind.name
@@ -100,34 +85,16 @@ export class ClaimStore {
                     tasks.run(() =>
                         db.transact((tx) => this.recordIn(tx, after)),
                     );
+                else if (this.#claims.get(key))
+                    tasks.run(() =>
+                        db.transact((tx) => this.#forgetIfUnused(tx, key)),
+                    );
             }
         });
     }
 
     checked(tx?: Transaction): CheckedClaim[] {
-        const { wallets } = this.#deps;
-        const byAccount = new Map<
-            string,
-            (PaymentClaim & { isOwn: boolean })[]
-        >();
-        for (const claim of this.#claims.values(tx)) {
-            const isOwn = claim.isOwn ?? claim.from === wallets.first.address;
-            const account = isOwn ? claim.from : this.#receiverOf(claim);
-            const claims = byAccount.get(account) ?? [];
-            claims.push({ ...claim, isOwn });
-            byAccount.set(account, claims);
-        }
-        return [...byAccount].flatMap(([account, claims]) =>
-            checkClaims(
-                claims,
-                // An account that another device added may not have synced yet.
-                wallets.find(account)?.state ?? {
-                    ...wallets.first.state,
-                    address: account,
-                    records: [],
-                },
-            ),
-        );
+        return this.#check(this.#claims.values(tx));
     }
 
     async markNonceSpent({
@@ -162,9 +129,59 @@ export class ClaimStore {
         await this.#recordPayment(tx, message);
     }
 
+    #check(all: PaymentClaim[]): CheckedClaim[] {
+        const { wallets } = this.#deps;
+        const byAccount = new Map<
+            string,
+            (PaymentClaim & { isOwn: boolean })[]
+        >();
+        for (const claim of all) {
+            const isOwn = claim.isOwn ?? claim.from === wallets.first.address;
+            const account = isOwn ? claim.from : this.#receiverOf(claim);
+            const claims = byAccount.get(account) ?? [];
+            claims.push({ ...claim, isOwn });
+            byAccount.set(account, claims);
+        }
+        return [...byAccount].flatMap(([account, claims]) =>
+            checkClaims(
+                claims,
+                // An account that another device added may not have synced yet.
+                wallets.find(account)?.state ?? {
+                    ...wallets.first.state,
+                    address: account,
+                    records: [],
+                },
+            ),
+        );
+    }
+
+    /** The claims that a transaction with this sender and nonce has matched. */
+    #countedAt(
+        tx: Transaction,
+        claimed: Pick<PaymentClaim, "from" | "nonce">,
+    ): CheckedClaim[] {
+        const rivals = this.#claims
+            .values(tx)
+            .filter((claim) => nonceKeyOf(claim) === nonceKeyOf(claimed));
+        return this.#check(rivals).filter(({ mined }) => mined);
+    }
+
     /** The author can backdate `sentAt`, but a message sorts among recent ones only if its `clock` is recent. */
     #dateOf({ clock, sentAt }: Dated): number {
         return Math.min(Math.max(sentAt, clock), this.#deps.serverNow());
+    }
+
+    /** For a message that is gone. Otherwise a contact could pile up claims that nobody sees. */
+    async #forgetIfUnused(tx: Transaction, key: string): Promise<void> {
+        const claim = this.#claims.get(key, tx);
+        // A claim of 0.1.0 does not say whose it is.
+        if (claim?.isOwn !== false) return;
+        const request = await requestNamedBy(tx, claim, this.#deps.ownKey);
+        const isUsed = [
+            ...(request ? claimsKeptOn(request).map((kept) => kept.claim) : []),
+            ...this.#countedAt(tx, claim),
+        ].some(({ messageId }) => messageId === claim.messageId);
+        if (!isUsed) this.#claims.removeIn(tx, key);
     }
 
     /** Undefined if the author has not proved the paying address, or the transaction already counts for another message. */
@@ -178,10 +195,7 @@ export class ClaimStore {
         const isValid =
             claimed.chainId === wallets.first.network.chainId &&
             typeOf(conversationId) === "direct" &&
-            !this.checked(tx).some(
-                (claim) =>
-                    claim.mined && nonceKeyOf(claim) === nonceKeyOf(claimed),
-            ) &&
+            this.#countedAt(tx, claimed).length === 0 &&
             verifyAddress(
                 primitives,
                 chatKeyBytes(senderKey),
@@ -199,10 +213,13 @@ export class ClaimStore {
         };
     }
 
-    /** Only an account that the contact was given counts, so nobody can test a guess at another. */
+    /** Only the first account and those chosen for the contact count, so nobody can test a guess at another. */
     #receiverOf({ conversationId, to }: PaymentClaim): string {
         const { db, wallets } = this.#deps;
-        return db.peek(contactRecords, conversationId)?.accounts?.includes(to)
+        return db.peek(
+            chosenAccounts,
+            chosenAccountKey({ publicKey: conversationId, address: to }),
+        )
             ? to
             : wallets.first.address;
     }
@@ -251,19 +268,14 @@ export class ClaimStore {
         { requestId }: Pick<PaymentClaim, "requestId">,
         payment: MessageRef,
     ): Promise<Message | undefined> {
-        if (requestId === null) return undefined;
         const { conversationId } = payment;
-        const senderKey = isFromPeer(payment)
-            ? this.#deps.ownKey
-            : conversationId;
-        const request = await tx.get(
-            messages,
-            messageKey({ conversationId, id: requestId, senderKey }),
+        const author = isFromPeer(payment) ? this.#deps.ownKey : conversationId;
+        const request = await requestNamedBy(
+            tx,
+            { conversationId, requestId },
+            author,
         );
-        return request?.kind === paymentRequestKind.name &&
-            claimsKeptOn(request).length < MAX_CLAIMS_PER_REQUEST
-            ? request
-            : undefined;
+        return request && hasRoom(request) ? request : undefined;
     }
 
     async #save(
@@ -282,14 +294,8 @@ export class ClaimStore {
             (one) => one !== undefined,
         );
         for (const carrier of carriers)
-            await this.#deps.history.update(tx, carrier, (message) => ({
-                ...message,
-                [KEPT_FIELD]: [
-                    ...claimsKeptOn(message).filter(
-                        (kept) => kept.claim.messageId !== claim.messageId,
-                    ),
-                    { senderKey, clock: claim.clock ?? 0, claim },
-                ],
-            }));
+            await this.#deps.history.update(tx, carrier, (message) =>
+                withKeptClaim(message, senderKey, claim),
+            );
     }
 }

@@ -113,15 +113,19 @@ export class ClaimTracker {
             const unmined = this.#unmined(wallet);
             if (unmined.length === 0) return [];
             nonces.wake();
-            const hashes = new Set(
-                unmined.flatMap(({ hash, reported }) => [
-                    hash,
-                    reported?.latestHash ?? hash,
-                ]),
+            const inBlocks = new Set(
+                records
+                    .filter(({ place }) => place === "block")
+                    .map(({ hash }) => hash),
             );
-            for (const { hash, place } of records)
-                if (place === "block") hashes.delete(hash);
-            return [...hashes].slice(0, MAX_LOOKUPS);
+            return unmined
+                .flatMap(({ from, hash: first, nonce, reported }) =>
+                    [...new Set([first, reported?.latestHash ?? first])].map(
+                        (hash) => ({ from, hash, nonce }),
+                    ),
+                )
+                .filter(({ hash }) => !inBlocks.has(hash))
+                .slice(0, MAX_LOOKUPS);
         });
     }
 

@@ -56,23 +56,34 @@ export interface CheckedClaim extends PaymentClaim {
 type AccountClaim = PaymentClaim & Pick<CheckedClaim, "isOwn">;
 
 /** Identifies a sender's nonce, which one mined transaction at most can have. */
-export function nonceKeyOf({ from, nonce }: Pick<Mined, "from" | "nonce">): string {
+export function nonceKeyOf({
+    from,
+    nonce,
+}: Pick<Mined, "from" | "nonce">): string {
     return `${from} ${nonce}`;
 }
 
 /** Both sides count what arrived, since a token may keep a share. */
-function receivedIn({ transfers }: Mined, claim: AccountClaim, account: string): bigint {
-    const receiver = claim.isOwn ? claim.to : account;
+function receivedIn(
+    { transfers }: Mined,
+    claim: AccountClaim,
+    account: string,
+): bigint {
+    if (!claim.isOwn && claim.to !== account) return 0n;
     return totalOf(
         transfers.filter(
-            ({ asset, from, to }) => asset === claim.asset && from === claim.from && to === receiver,
+            ({ asset, from, to }) =>
+                asset === claim.asset && from === claim.from && to === claim.to,
         ),
     );
 }
 
 /** The order never changes, or a payer could move one payment from request to request. */
 function newestFirst(a: PaymentClaim, b: PaymentClaim): number {
-    return (b.clock ?? b.datedAt) - (a.clock ?? a.datedAt) || a.messageId.localeCompare(b.messageId);
+    return (
+        (b.clock ?? b.datedAt) - (a.clock ?? a.datedAt) ||
+        a.messageId.localeCompare(b.messageId)
+    );
 }
 
 function whyNothingArrived(claim: PaymentClaim, mined: Mined): PaymentState {
@@ -92,8 +103,12 @@ function checkSameNonce(
     const mined = record?.mined;
     if (!mined) {
         return sameNonce.map((claim, index) => {
-            const progress = claim.isOwn ? progressOf(claim, sameNonce.slice(0, index), wallet) : undefined;
-            const waiting = (progress ?? claim.reported)?.isDropped ? "dropped" : "unseen";
+            const progress = claim.isOwn
+                ? progressOf(claim, sameNonce.slice(0, index), wallet)
+                : undefined;
+            const waiting = (progress ?? claim.reported)?.isDropped
+                ? "dropped"
+                : "unseen";
             return {
                 ...claim,
                 account,
@@ -107,11 +122,19 @@ function checkSameNonce(
         });
     }
 
-    const confirmations = record.final ? CONFIRMATIONS_NEEDED : confirmationsOf(mined, block);
-    const matching = sameNonce.filter((claim) => receivedIn(mined, claim, account) > 0n);
+    // The block may have been replaced since, so only a new look-up gives the last confirmation.
+    const confirmations = record.final
+        ? CONFIRMATIONS_NEEDED
+        : Math.min(confirmationsOf(mined, block), CONFIRMATIONS_NEEDED - 1);
+    const matching = sameNonce.filter(
+        (claim) => receivedIn(mined, claim, account) > 0n,
+    );
     const winner =
         matching.find(({ hash }) => hash === mined.hash) ??
-        matching.find((claim) => receivedIn(mined, claim, account) >= BigInt(claim.amount)) ??
+        matching.find(
+            (claim) =>
+                receivedIn(mined, claim, account) >= BigInt(claim.amount),
+        ) ??
         matching[0];
     const received = winner ? receivedIn(mined, winner, account) : 0n;
 
@@ -138,8 +161,14 @@ function checkSameNonce(
 }
 
 /** Checks the claims that concern one account. */
-export function checkClaims(claims: AccountClaim[], state: WalletState): CheckedClaim[] {
-    const byNonce = new Map<string, { sameNonce: AccountClaim[]; record?: TransactionRecord }>();
+export function checkClaims(
+    claims: AccountClaim[],
+    state: WalletState,
+): CheckedClaim[] {
+    const byNonce = new Map<
+        string,
+        { sameNonce: AccountClaim[]; record?: TransactionRecord }
+    >();
     for (const claim of claims) {
         const group = byNonce.get(nonceKeyOf(claim)) ?? { sameNonce: [] };
         group.sameNonce.push(claim);
@@ -149,7 +178,9 @@ export function checkClaims(claims: AccountClaim[], state: WalletState): Checked
         const group = record.mined && byNonce.get(nonceKeyOf(record.mined));
         if (group && record.place === "block") group.record = record;
     }
-    return [...byNonce.values()].flatMap(({ record, sameNonce }) => checkSameNonce(sameNonce, record, state));
+    return [...byNonce.values()].flatMap(({ record, sameNonce }) =>
+        checkSameNonce(sameNonce, record, state),
+    );
 }
 
 export interface PaymentCheck {
@@ -157,12 +188,18 @@ export interface PaymentCheck {
     claim: CheckedClaim | undefined;
 }
 
-export function isFromPeer({ conversationId, senderKey }: Pick<Message, "conversationId" | "senderKey">): boolean {
+export function isFromPeer({
+    conversationId,
+    senderKey,
+}: Pick<Message, "conversationId" | "senderKey">): boolean {
     return senderKey === conversationId;
 }
 
 /** A report and its message could disagree, so every field that the bubble shows is compared. */
-export function checkPayment(message: Message, claims: CheckedClaim[]): PaymentCheck {
+export function checkPayment(
+    message: Message,
+    claims: CheckedClaim[],
+): PaymentCheck {
     const payment = paymentKind.read(message);
     const claim = claims.find(
         (one) =>

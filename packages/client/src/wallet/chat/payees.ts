@@ -44,14 +44,14 @@ export function payeesOf(
         contacts
             .all()
             .filter((contact) => relationOf(contact) === "accepted")
-            .map(({ accounts, publicKey, shareAddress }) => [
+            .map(({ account, publicKey, shareAddress }) => [
                 publicKey,
                 {
                     name: nameOf(contacts, publicKey),
                     address:
                         contacts.profile(publicKey)?.address?.toLowerCase() ??
                         null,
-                    account: accounts?.at(-1) ?? firstAccount,
+                    account: account ?? firstAccount,
                     knowsMine: shareAddress,
                 },
             ]),

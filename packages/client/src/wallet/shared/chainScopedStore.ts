@@ -116,9 +116,11 @@ export class ChainScopedStore<Value> {
     }
 
     remove(key: string): Promise<void> {
-        return this.#db.transact((tx) =>
-            tx.delete(this.#collection, storageKeyOf({ ...this.#scope, key })),
-        );
+        return this.#db.transact((tx) => this.removeIn(tx, key));
+    }
+
+    removeIn(tx: Transaction, key: string): void {
+        tx.delete(this.#collection, storageKeyOf({ ...this.#scope, key }));
     }
 
     /** Calls `listener` after this store's records have changed, and says whether one of them is new. */
