@@ -62,10 +62,10 @@ export const chain = defineDomain<OrderTables, { chain?: ChainOptions }>({
                 services: ChainServices,
             ) => ReturnType<Handler<Served>>,
         ): void {
-            routes.serve(route, async ({ body }) => {
+            routes.serve(route, async ({ body, queueFairly }) => {
                 if (!services) throw unreachable();
                 try {
-                    return await handle(body, services);
+                    return await queueFairly(() => handle(body, services));
                 } catch (error) {
                     throw error instanceof NodeUnavailable ||
                         error instanceof RpcError

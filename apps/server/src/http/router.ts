@@ -16,6 +16,7 @@ import {
 import type { Authenticator, Caller } from "./authenticator.ts";
 
 import { logFault } from "../log.ts";
+import { onBehalfOf } from "./fairQueue.ts";
 import { networkOf, type RateLimiter } from "./rateLimiter.ts";
 import { SMALL_TRANSFER_BYTES, type Transfers } from "./transfers.ts";
 
@@ -32,6 +33,8 @@ export interface RouteCall<Served extends Route> {
     body: z.output<Served["body"]>;
     caller: Callers[Served["auth"]];
     params: z.output<Served["params"]>;
+    /** Runs a task whose places in a `FairQueue` count for the call's network address. */
+    queueFairly: <Result>(task: () => Result) => Result;
     /** Refuses the call if its network address, which no handler sees, has done this too often. */
     ration: (what: string, perMinute: number) => void;
 }
@@ -204,6 +207,8 @@ export class Router {
                     body,
                     caller,
                     params,
+                    queueFairly: (task) =>
+                        onBehalfOf(networkOf(request.ip), task),
                     ration: (what, perMinute) =>
                         this.#limiter.spend(
                             `${what} ${networkOf(request.ip)}`,

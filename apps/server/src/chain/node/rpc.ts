@@ -1,8 +1,9 @@
 import { toQuantity } from "ethers";
-import pLimit, { type LimitFunction } from "p-limit";
 import { z } from "zod";
 
 import type { Clock } from "@ecmw/wire";
+
+import { FairQueue } from "../../http/fairQueue.ts";
 
 const TIMEOUT_MS = 10_000;
 /** Geth takes 1,000 calls and 25 MB in a batch; other nodes stop at 100 calls. */
@@ -96,7 +97,7 @@ export function resultOf<T>(schema: z.ZodType<T>, response: unknown): T {
 export interface Lane {
     clock: Clock;
     maxReplyBytes: number;
-    queue: LimitFunction;
+    queue: FairQueue;
     timeoutMs: number;
     url: string;
 }
@@ -112,7 +113,7 @@ export function createLane(
     return {
         clock,
         maxReplyBytes,
-        queue: pLimit(MAX_OPEN_REQUESTS),
+        queue: new FairQueue(MAX_OPEN_REQUESTS),
         timeoutMs,
         url,
     };
@@ -190,30 +191,31 @@ export class Rpc {
 
     async #post(calls: RpcCall[]): Promise<unknown[]> {
         const { maxReplyBytes, queue, timeoutMs, url } = this.#lane;
-        if (queue.pendingCount >= MAX_WAITING_REQUESTS)
+        if (queue.waiting >= MAX_WAITING_REQUESTS)
             throw new NodeUnavailable("Too many calls wait for the node.");
         // The wait in the queue counts, so that nobody's call is made after they have given up.
         const timeout = new AbortController();
         const { signal } = timeout;
         const cancel = this.clock.after(timeoutMs, () => timeout.abort());
-        const body = await queue(async () => {
-            const response = await fetch(url, {
-                method: "POST",
-                headers: { "content-type": "application/json" },
-                body: JSON.stringify(
-                    calls
-                        .map(withBoundedGas)
-                        .map(([method, ...params], id) => ({
-                            jsonrpc: "2.0",
-                            id,
-                            method,
-                            params,
-                        })),
-                ),
-                signal,
-            });
-            return readJson(response, maxReplyBytes);
-        })
+        const body = await queue
+            .run(async () => {
+                const response = await fetch(url, {
+                    method: "POST",
+                    headers: { "content-type": "application/json" },
+                    body: JSON.stringify(
+                        calls
+                            .map(withBoundedGas)
+                            .map(([method, ...params], id) => ({
+                                jsonrpc: "2.0",
+                                id,
+                                method,
+                                params,
+                            })),
+                    ),
+                    signal,
+                });
+                return readJson(response, maxReplyBytes);
+            })
             .catch((error: unknown) => {
                 if (error instanceof NodeUnavailable) throw error;
                 throw signal.aborted
