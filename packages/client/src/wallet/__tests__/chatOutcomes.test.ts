@@ -5,7 +5,14 @@ import { DAY, MINUTE } from "@ecmw/wire";
 
 import { paymentKind } from "../index.ts";
 import { copyAt, friends, stateAt } from "./chatSupport.ts";
-import { CONSENT, CONTRACTS, eth, holderOf, useChain } from "./support.ts";
+import {
+    CONSENT,
+    CONTRACTS,
+    eth,
+    holderOf,
+    kindsOf,
+    useChain,
+} from "./support.ts";
 
 const chain = useChain();
 
@@ -19,7 +26,7 @@ async function replace(payer, payment, way) {
 
 describe("both sides show one state", () => {
     it("after a cancellation, and the request can be paid again", async () => {
-        const { ana, bothSee, pay, request } = await friends(chain);
+        const { ana, ben, bothSee, pay, request } = await friends(chain);
         const asked = await request(5n);
         const payment = await pay(5n, { requestId: asked.id });
         await replace(ana, payment, "cancel");
@@ -29,6 +36,7 @@ describe("both sides show one state", () => {
         expect(await bothSee(payment)).toEqual(["cancelled", "cancelled"]);
         expect(await bothSee(asked)).toEqual(["unpaid", "unpaid"]);
 
+        expect(kindsOf(await ana.prepare(ben.address, 5n))).toEqual([]);
         await pay(5n, { requestId: asked.id });
         await chain.mine(12);
         expect(await bothSee(asked)).toEqual(["paid", "paid"]);

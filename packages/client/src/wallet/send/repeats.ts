@@ -4,8 +4,25 @@ import type { Payment } from "../calldata/action.ts";
 import type { SendState } from "./sendState.ts";
 import type { Warning } from "./warnings.ts";
 
-import { isInFlight, isOwn, isRefused } from "../activity/transactionRecord.ts";
+import {
+    isInFlight,
+    isOwn,
+    isRefused,
+    minedAt,
+    type TransactionRecord,
+} from "../activity/transactionRecord.ts";
 import { paymentsOf } from "./knownAddresses.ts";
+
+/** It failed, or another transaction took its nonce, as a cancellation does. */
+function isVoid(
+    record: TransactionRecord,
+    { address, records }: SendState,
+): boolean {
+    const taker = record.own && minedAt(records, address, record.own.nonce);
+    return taker
+        ? taker.hash !== record.hash || !taker.mined?.succeeded
+        : false;
+}
 
 /** Warns of an earlier equal payment. One with the same nonce is ignored, since only one of the two can be mined. */
 export function repeatWarnings(
@@ -22,7 +39,8 @@ export function repeatWarnings(
                     to === payment.to &&
                     asset === payment.asset &&
                     amount === payment.amount,
-            ),
+            ) &&
+            !isVoid(record, state),
     );
     // A dropped one counts, since another node may still hold it.
     if (duplicates.some(({ own }) => own && own.nonce >= balances.nonce)) {
