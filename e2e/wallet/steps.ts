@@ -21,3 +21,11 @@ export async function confirm(person) {
     await person.enterPasscode();
     await expect(person.field("Passcode")).toBeHidden(SIGNING);
 }
+
+export async function chooseAsset(person, symbol) {
+    await person
+        .button(/ETH Balance/)
+        .first()
+        .click();
+    await person.page.getByRole("radio", { name: symbol }).click();
+}
