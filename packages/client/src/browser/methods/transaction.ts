@@ -177,14 +177,13 @@ function toPreparedRequest(
                     prepared,
                     { ...input, signal },
                     {
-                        onStore: (tx) =>
-                            Promise.resolve(
-                                wallet.siteGrants.addTransaction(
-                                    tx,
-                                    context.origin,
-                                    prepared,
-                                ),
-                            ),
+                        onStore(tx) {
+                            wallet.siteGrants.addTransaction(
+                                tx,
+                                context.origin,
+                                prepared,
+                            );
+                        },
                     },
                 )
                 .catch((error: unknown) => {

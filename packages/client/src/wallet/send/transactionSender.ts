@@ -43,7 +43,10 @@ export interface SendHooks {
     /** Runs after every check has passed. Returns the id of the sale that the transaction pays for. */
     createSale?: () => Promise<string>;
     /** Runs in the commit that stores the signed transaction. If it throws, nothing is sent. */
-    onStore?: (tx: DatabaseTransaction, record: OwnRecord) => Promise<void>;
+    onStore?: (
+        tx: DatabaseTransaction,
+        record: OwnRecord,
+    ) => Promise<void> | void;
 }
 
 const REFUSALS: Record<Rejection, string> = {
