@@ -45,19 +45,21 @@ test.each([
     [
         "an iOS reinstall keeps the keystore alone",
         () => (phone.database = new Sqlite(":memory:")),
+        "Your keys are still here",
     ],
     [
         "a copy to a new phone brings the files alone",
         () => phone.keychain.clear(),
+        "Your identity can't be opened",
     ],
-])("offers Restore and changes nothing when %s", async (_, loseHalf) => {
+])("offers Restore and changes nothing when %s", async (_, loseHalf, title) => {
     await restoreIdentity();
     await screen.unmount();
     loseHalf();
     const kept = new Map(phone.keychain);
 
     await startApp();
-    await screen.findByText("Your identity can't be opened");
+    await screen.findByText(title);
     expect(
         screen.getByRole("button", { name: "Restore from phrase" }),
     ).toBeOnTheScreen();
@@ -72,7 +74,10 @@ test("a keystore that fails to answer is an error to retry, not a fresh install"
     });
 
     await restartApp();
-    await screen.findByText("User interaction is not allowed.");
+    await screen.findByText("The keystore does not answer");
+    expect(
+        screen.getByRole("button", { name: "Restore from phrase" }),
+    ).toBeOnTheScreen();
     await press("Try again");
     await type("Passcode", PASSCODE);
     await findHome();

@@ -134,6 +134,7 @@ export const clipboard = {
 };
 
 export const offlineLink = {
+    hasNetwork: () => false,
     openSocket(url) {
         phone.contactedHosts.add(new URL(url).host);
         return { close: () => undefined, send: () => undefined };
