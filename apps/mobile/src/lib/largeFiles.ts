@@ -19,7 +19,7 @@ export async function createLargeFile(
             Promise.resolve()
                 .then(() => handle.close())
                 .finally(() => file.delete()),
-        close: () => Promise.resolve(handle.close()),
+        close: () => Promise.resolve().then(() => handle.close()),
         name: file.name,
         write: (bytes) => handle.writeBytes(bytes),
     };

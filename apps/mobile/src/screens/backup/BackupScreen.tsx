@@ -27,7 +27,7 @@ const HOLDS = [
     "It is encrypted, and you keep it. The server never gets it.",
 ];
 const LIMITS = [
-    "Your recovery phrase alone opens it, with no passcode. Whoever has both can read it.",
+    "Your recovery phrase alone opens it. Anyone with the file and the phrase can read your chats.",
     "It does not hold the phrase, or any disappearing message.",
 ];
 const NEXT_STEP = Platform.select({

@@ -1,7 +1,7 @@
 import { importBackup, saveBackup, whileTimePasses } from "@ecmw/testkit";
 
 /** A file in memory. `beforeWrite` gets the number of writes so far. */
-export function newFile(beforeWrite = (count) => undefined) {
+export function newFile(beforeWrite?) {
     const file = {
         name: "backup.ecmw",
         /** The header, then each part. */
@@ -10,7 +10,7 @@ export function newFile(beforeWrite = (count) => undefined) {
         abort: async () => void (file.state = "deleted"),
         close: async () => void (file.state = "whole"),
         async write(bytes) {
-            await beforeWrite(file.pieces.length);
+            await beforeWrite?.(file.pieces.length);
             file.pieces.push(bytes);
         },
     };
