@@ -233,3 +233,17 @@ it.each([
         isLoading: false,
     });
 });
+
+it("says so when a node finds a contract's payment but cannot trace it", async () => {
+    const { wallet } = await restoreThrough(
+        {
+            ...NODES["Erigon as an archive with ots and trace"],
+            stateDepth: 128,
+        },
+        Infinity,
+    );
+    wallet.loadOlderHistory();
+    await wallet.refresh();
+    expect(expectTrueCoverage(wallet)).toBe(9);
+    expect(wallet.view.history.blindSpots).toEqual(["eth-from-contracts"]);
+});

@@ -64,6 +64,8 @@ interface Known {
     /** By block. */
     times?: Map<number, number>;
     needsTrace?: (block: number) => boolean;
+    /** Called when a needed trace cannot be had, so that ETH from a contract may be missing. */
+    onMissingTrace?: () => void;
 }
 
 /** Geth gives this error in place of null until its index is built. It does not mean "unknown". */
@@ -151,7 +153,12 @@ async function complete(
     rpc: Rpc,
     address: string,
     places: ReturnType<typeof placeOf>[],
-    { needsTrace = () => true, times: given, wrappedEth }: Known,
+    {
+        needsTrace = () => true,
+        onMissingTrace,
+        times: given,
+        wrappedEth,
+    }: Known,
 ): Promise<LookupResult[]> {
     const mined = places.filter((place) => typeof place !== "string");
     const times = new Map(given);
@@ -166,8 +173,8 @@ async function complete(
         return (
             status === 1 &&
             gasUsed !== PLAIN_TRANSFER_GAS &&
-            needsTrace(blockNumber) &&
-            !logsItsEth(found)
+            !logsItsEth(found) &&
+            needsTrace(blockNumber)
         );
     });
     const responses = await rpc.batch([
@@ -179,6 +186,7 @@ async function complete(
     ]);
     for (const block of undated)
         times.set(block, resultOf(headerSchema, responses.shift()).time);
+    if (responses.some((traces) => !Array.isArray(traces))) onMissingTrace?.();
     return places.map((place) =>
         typeof place === "string"
             ? place
@@ -259,7 +267,13 @@ export async function lookUp(
     );
     if (together) return together;
     const { address, hashes } = query;
-    const untraced = { ...known, needsTrace: () => false };
+    const untraced = {
+        ...known,
+        needsTrace(block: number): boolean {
+            if (known.needsTrace?.(block)) known.onMissingTrace?.();
+            return false;
+        },
+    };
     const results: LookupResult[] = [];
     for (const hash of hashes) {
         const one = { address, hashes: [hash] };

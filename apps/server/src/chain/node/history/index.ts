@@ -77,12 +77,14 @@ async function toPage(
 ): Promise<Page> {
     const { address, head, node, rpc, wrappedEth } = search;
     const { hits, ...progress } = newestOf(search, found, reserved);
+    const blindSpots = [...(progress.blindSpots ?? [])];
     const results = await lookUp(
         rpc,
         { address, hashes: hits.map(({ hash }) => hash) },
         {
             wrappedEth,
             needsTrace: (block) => needsTrace(node, block),
+            onMissingTrace: () => void blindSpots.push("eth-from-contracts"),
             times: new Map(
                 hits.flatMap(({ block, time }: Hit) =>
                     time ? [[block, time]] : [],
@@ -102,6 +104,7 @@ async function toPage(
         );
     return {
         ...progress,
+        blindSpots,
         transactions,
         ...(forgotten && {
             atHorizon: true,
