@@ -1,8 +1,11 @@
+import { toBeHex } from "ethers";
 import { describe, expect, it } from "vitest";
 
+import { toHex } from "@ecmw/crypto";
 import { PASSCODE, until } from "@ecmw/testkit";
+import { MAX_LOOKUPS } from "@ecmw/wire/chain";
 
-import { checkPayment } from "../index.ts";
+import { checkPayment, paymentKind } from "../index.ts";
 import { copyAt, friends, stateAt } from "./chatSupport.ts";
 import { holderOf, newAddress, useChain } from "./support.ts";
 
@@ -79,6 +82,7 @@ it("does not call a payment paid that has left its block since it was last looke
         state: "confirming",
         claim: { isFinal: false },
     });
+    expect(ben.wallet.view.activity).toMatchObject([{ status: "pending" }]);
     expect(await stateAt(ben, ana, payment)).toBe("unseen");
 });
 
@@ -93,6 +97,34 @@ describe("a hostile contact", () => {
         await claim({ hash });
         await ben.wallet.refresh();
         expect(ben.wallet.state.records).toEqual([]);
+    });
+
+    it("cannot keep another contact's payment from being looked up", async () => {
+        const { ana, ben, claim, paymentWith, world } = await friends(chain);
+        // A transfer to oneself is in nobody else's history, so only its hash finds it.
+        const payment = await claim({ hash: await ana.send(ana.address, 5n) });
+        await chain.mine();
+        const { account } = await world.newPerson();
+        await account.contacts.add(ben.phone.chatKey, { shareAddress: false });
+        await ben.phone.account.contacts.add(account.self.chatKey, {
+            shareAddress: false,
+        });
+        const from = account.wallet.address;
+        const proof = toHex(account.wallets.addressProofOf(from));
+        for (let nonce = 0; nonce < MAX_LOOKUPS; nonce++)
+            await account.chats.send(ben.phone.chatKey, {
+                ...paymentKind.write(
+                    paymentWith({
+                        from,
+                        hash: toBeHex(nonce, 32),
+                        nonce,
+                        proof,
+                    }),
+                ),
+                body: "Payment",
+            });
+        await until(() => ben.chatPayments.view.claims.length > MAX_LOOKUPS);
+        expect(await stateAt(ben, ana, payment)).toBe("mismatch");
     });
 
     it("leaves nothing behind by deleting made-up payments, and cannot claim a true one again", async () => {

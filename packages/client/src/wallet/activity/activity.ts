@@ -1,7 +1,6 @@
 import {
     type Asset,
     CONFIRMATIONS_NEEDED,
-    confirmationsOf,
     type Mined,
     NATIVE_ASSET,
     type Network,
@@ -14,6 +13,7 @@ import { assetOrUnits, type Limit, limitOf } from "../assets/limit.ts";
 import { actionOf, type CallAction, spendingOf } from "../calldata/action.ts";
 import { type Classification, classify } from "./classify.ts";
 import {
+    confirmationsAt,
     highestBidAt,
     isDropped,
     minedAt,
@@ -169,9 +169,7 @@ function toActivity(
         canReplace: false,
     };
     if (mined && place === "block") {
-        const confirmations = record.final
-            ? CONFIRMATIONS_NEEDED
-            : confirmationsOf(mined, state.block);
+        const confirmations = confirmationsAt(record, state.block);
         const fee =
             nonce === null ? null : { amount: mined.fee, isEstimate: false };
         return {

@@ -4,6 +4,8 @@ import { countSchema } from "@ecmw/wire";
 import {
     type Call,
     callSchema,
+    CONFIRMATIONS_NEEDED,
+    confirmationsOf,
     hashSchema,
     hexDataSchema,
     minedSchema,
@@ -54,6 +56,17 @@ export function sentCallOf({ mined, own }: TransactionRecord): Call | null {
     return (
         own?.call ?? (mined?.input ? { to: mined.to, ...mined.input } : null)
     );
+}
+
+/** Its block may have been replaced since it was last looked up, so only a look-up gives the last confirmation. */
+export function confirmationsAt(
+    { final, mined }: TransactionRecord,
+    block: number,
+): number {
+    if (!mined) return 0;
+    return final
+        ? CONFIRMATIONS_NEEDED
+        : Math.min(confirmationsOf(mined, block), CONFIRMATIONS_NEEDED - 1);
 }
 
 /** "Nonce too low" is also what a node says of a transaction that it has just mined. */

@@ -195,13 +195,21 @@ export class ClaimTracker {
         }
     }
 
-    /** Newest first. */
+    /** Each chat's newest first, then each one's next, so that one contact cannot take every look-up. */
     #unmined({ address }: Wallet): CheckedClaim[] {
+        const countByChat = new Map<string, number>();
         return this.#followed()
             .filter(
                 ({ account, confirmations }) =>
                     account === address && confirmations === 0,
             )
-            .sort((a, b) => b.datedAt - a.datedAt);
+            .sort((a, b) => b.datedAt - a.datedAt)
+            .map((claim) => {
+                const turn = countByChat.get(claim.conversationId) ?? 0;
+                countByChat.set(claim.conversationId, turn + 1);
+                return { claim, turn };
+            })
+            .sort((a, b) => a.turn - b.turn)
+            .map(({ claim }) => claim);
     }
 }

@@ -1,15 +1,13 @@
 import { DAY } from "@ecmw/wire";
-import {
-    CONFIRMATIONS_NEEDED,
-    confirmationsOf,
-    type Mined,
-    totalOf,
-} from "@ecmw/wire/chain";
+import { CONFIRMATIONS_NEEDED, type Mined, totalOf } from "@ecmw/wire/chain";
 
 import type { Message } from "../../conversations/index.ts";
 import type { WalletState } from "../activity/activity.ts";
-import type { TransactionRecord } from "../activity/transactionRecord.ts";
 
+import {
+    confirmationsAt,
+    type TransactionRecord,
+} from "../activity/transactionRecord.ts";
 import { type PaymentClaim, paymentKind, type Progress } from "./kinds.ts";
 import { progressOf } from "./progress.ts";
 
@@ -122,10 +120,7 @@ function checkSameNonce(
         });
     }
 
-    // The block may have been replaced since, so only a new look-up gives the last confirmation.
-    const confirmations = record.final
-        ? CONFIRMATIONS_NEEDED
-        : Math.min(confirmationsOf(mined, block), CONFIRMATIONS_NEEDED - 1);
+    const confirmations = confirmationsAt(record, block);
     const matching = sameNonce.filter(
         (claim) => receivedIn(mined, claim, account) > 0n,
     );
