@@ -105,6 +105,11 @@ export class Contacts {
                 history.addSystemMessage(tx, after.chatKey, DEVICES_CHANGED);
             }
         });
+        directory.onChange(async (tx, after, before) => {
+            if (before && newcomersOf(after, before).length > 0)
+                await this.ownProfile.repeatIfMissed(tx, after.chatKey);
+        });
+
         // A contact that another device added gets its chat here too.
         db.watch(contactRecords, (changes) => {
             const added = changes.filter(

@@ -10,7 +10,7 @@ import type { Sync } from "../core/sync/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
 import type { Self } from "../identity/index.ts";
 
-import { advanceClock } from "../conversations/index.ts";
+import { outrank } from "../conversations/index.ts";
 import { defineCollection } from "../core/database/index.ts";
 import { currentPass } from "./pass.ts";
 import {
@@ -31,6 +31,21 @@ const sentProfiles = defineCollection({
     resident: true,
     key: ({ publicKey }) => publicKey,
 });
+
+/** The clock of the latest profile that a device of each contact has receipted. */
+const receiptedProfiles = defineCollection({
+    name: "receiptedProfiles",
+    schema: z.object({ publicKey: z.string(), clock: z.int() }),
+    resident: true,
+    key: ({ publicKey }) => publicKey,
+});
+
+function lacksReceipt(tx: Transaction, chatKey: string): boolean {
+    return (
+        (tx.peek(sentProfiles, chatKey)?.clock ?? 0) >
+        (tx.peek(receiptedProfiles, chatKey)?.clock ?? 0)
+    );
+}
 
 /** What every contact is told alike. */
 interface CommonFields {
@@ -61,12 +76,14 @@ export class OwnProfile {
     /** Contacts whom two devices told different things at the same clock, so that nobody knows which they kept. */
     readonly #tied = new Set<string>();
     #pass: null | Uint8Array = null;
-    readonly #reminded = new Set<string>();
+    /** By chat key, in monotonic time. */
+    readonly #remindedAt = new Map<string, number>();
 
     constructor(deps: OwnProfileDeps) {
         this.#deps = deps;
         const { db, sync, tasks } = deps;
         sync.register(sentProfiles, { rank: ({ clock }) => clock });
+        sync.register(receiptedProfiles, { rank: ({ clock }) => clock });
         // Only a sync can merge two devices' changes into a profile that neither has sent.
         const job = tasks.job(() => db.transact((tx) => this.sendChanges(tx)));
         sync.on("change", () => {
@@ -84,17 +101,33 @@ export class OwnProfile {
         return (this.#pass ??= currentPass(primitives, self, db));
     }
 
-    /** For a contact who wrote without the pass. A profile that is a day old is no longer on its way to them. */
-    async remind(tx: Transaction, chatKey: string): Promise<void> {
+    noteReceipt(tx: Transaction, publicKey: string, clock: number): void {
+        if (clock > (tx.peek(receiptedProfiles, publicKey)?.clock ?? 0))
+            tx.put(receiptedProfiles, { publicKey, clock });
+    }
+
+    /** For a contact who wrote, and may lack the profile. One that is a day old is no longer on its way to them. */
+    async remind(
+        tx: Transaction,
+        chatKey: string,
+        { hasPass }: { hasPass: boolean },
+    ): Promise<void> {
+        const { clock } = this.#deps;
         const sentAt = tx.peek(sentProfiles, chatKey)?.clock;
         if (
             sentAt === undefined ||
-            Math.abs(this.#deps.clock.now() - sentAt) < DAY ||
-            this.#reminded.has(chatKey)
+            (hasPass && !lacksReceipt(tx, chatKey)) ||
+            Math.abs(clock.now() - sentAt) < DAY ||
+            clock.monotonic() - (this.#remindedAt.get(chatKey) ?? -DAY) < DAY
         )
             return;
-        this.#reminded.add(chatKey);
+        this.#remindedAt.set(chatKey, clock.monotonic());
         await this.sendChanges(tx, chatKey);
+    }
+
+    /** For a contact with a new device, since the profile may be waiting for one that they have lost. */
+    async repeatIfMissed(tx: Transaction, chatKey: string): Promise<void> {
+        if (lacksReceipt(tx, chatKey)) await this.sendChanges(tx, chatKey);
     }
 
     /** Sends the profile to each accepted contact who has another, and in any case to the one who is named. */
@@ -131,12 +164,10 @@ export class OwnProfile {
     ): Promise<void> {
         const { chats, history, walletAccount } = this.#deps;
         const { publicKey } = contact;
-        // It must outrank the last one, which may be from a device whose clock is ahead.
-        history.ensureConversation(tx, publicKey);
-        advanceClock(
+        outrank(
             tx,
-            publicKey,
-            tx.peek(sentProfiles, publicKey)?.clock ?? 0,
+            history.ensureConversation(tx, publicKey),
+            tx.peek(sentProfiles, publicKey),
         );
         await chats.sendControlMessage(tx, publicKey, profileKind, {
             ...common,

@@ -10,11 +10,14 @@ import type { History } from "./history.ts";
 import { InputError } from "../core/errors.ts";
 import { type Target, targetSchema } from "./extras.ts";
 import { defineKind, type Kind } from "./kind.ts";
+import { outrank } from "./logicalClock.ts";
 import {
     annotationsOf,
     isMessageField,
     type Message,
+    messageKey,
     type MessageRef,
+    messages,
 } from "./records.ts";
 
 /** What one person has attached to a message. */
@@ -99,14 +102,23 @@ export class Annotations {
 
     /** Replaces this person's annotation of that kind on the message. */
     set<Value extends object>(
-        { conversationId, id, senderKey }: MessageRef,
-        { kind, schema }: AnnotationKind<Value>,
+        ref: MessageRef,
+        { field, kind, schema }: AnnotationKind<Value>,
         value: Value,
     ): Promise<void> {
-        const { chats, db } = this.#deps;
-        return db.transact((tx) => {
+        const { chats, db, history } = this.#deps;
+        const { conversationId, id, senderKey } = ref;
+        return db.transact(async (tx) => {
             const { data, error } = schema.safeParse(value);
             if (error) throw new InputError(error.issues[0]?.message);
+            const message = await tx.get(messages, messageKey(ref));
+            for (const earlier of (message && annotationsOf(message)[field]) ??
+                [])
+                outrank(
+                    tx,
+                    history.ensureConversation(tx, conversationId),
+                    earlier,
+                );
             const to = { id, senderKey };
             return chats.sendControlMessage(tx, conversationId, kind, {
                 to,

@@ -7,6 +7,7 @@ import type { History } from "./history.ts";
 import type { Kind } from "./kind.ts";
 import type { Mutes } from "./mutes.ts";
 
+import { InputError } from "../core/errors.ts";
 import { resumeUpload } from "./attachments/records.ts";
 import {
     type Content,
@@ -264,26 +265,40 @@ export class Chats {
         return this.carrierOf(conversationId).titleOf(conversationId);
     }
 
-    #retry(choose: (record: Undelivered) => boolean): Promise<void> {
-        const { clock, db, history, ownKey } = this.#deps;
-        return db.transact(async (tx) => {
+    /** One that is refused holds up none of the others, and its refusal is thrown once they are saved. */
+    async #retry(choose: (record: Undelivered) => boolean): Promise<void> {
+        let refusal: InputError | undefined;
+        await this.#deps.db.transact(async (tx) => {
             const failed = tx
                 .all(undelivered)
                 .filter((record) => record.state === "failed" && choose(record))
                 .sort(compareMessages);
-            for (const { change, conversationId, id } of failed) {
-                const ref = { conversationId, id, senderKey: ownKey };
-                await history.setState(tx, ref, "queued");
-                const message = await tx.get(messages, messageKey(ref));
-                const carrier = this.carrierOf(conversationId);
-                if (change)
-                    await carrier.send(tx, conversationId, change.content);
-                else if (
-                    message &&
-                    !(await resumeUpload(tx, message, clock.now()))
-                )
-                    await this.enqueue(tx, message);
-            }
+            for (const record of failed)
+                try {
+                    await tx.attempt((inner) => this.#sendAgain(inner, record));
+                } catch (error) {
+                    if (!(error instanceof InputError)) throw error;
+                    refusal ??= error;
+                }
         });
+        if (refusal) throw refusal;
+    }
+
+    async #sendAgain(
+        tx: Transaction,
+        { change, conversationId, id }: Undelivered,
+    ): Promise<void> {
+        const { clock, history, ownKey } = this.#deps;
+        const ref = { conversationId, id, senderKey: ownKey };
+        await history.setState(tx, ref, "queued");
+        const message = await tx.get(messages, messageKey(ref));
+        if (change)
+            await this.carrierOf(conversationId).send(
+                tx,
+                conversationId,
+                change.content,
+            );
+        else if (message && !(await resumeUpload(tx, message, clock.now())))
+            await this.enqueue(tx, message);
     }
 }

@@ -1,6 +1,6 @@
 import type { Transaction } from "../core/database/index.ts";
 
-import { conversations } from "./records.ts";
+import { type Conversation, conversations } from "./records.ts";
 
 /** Later than any real date. Above it a peer moves the clock only in small steps, so nobody can exhaust it. */
 const MAX_FREE_CLOCK = 2 ** 48;
@@ -20,4 +20,17 @@ export function advanceClock(
     if (conversation && clock > conversation.clock)
         tx.put(conversations, { ...conversation, clock });
     return clock;
+}
+
+/**
+ * Makes what is written next outrank something stored, which may have come by sync or by a pairing's copy,
+ * and from a device whose clock is ahead.
+ */
+export function outrank(
+    tx: Transaction,
+    conversation: Conversation,
+    stored: undefined | { clock: number },
+): void {
+    if (stored && stored.clock > conversation.clock)
+        tx.put(conversations, { ...conversation, clock: stored.clock });
 }

@@ -173,7 +173,7 @@ export class Inbox {
             this.#deps;
         const yieldToUi = pacer(clock);
         const payloads: OpenedPayload[] = [];
-        const lackPass = new Set<string>();
+        const hasPass = new Map<string, boolean>();
         const recent = new RecentEnvelopes(tx);
         let unknown = [...held];
         const open = (incoming: IncomingEnvelope, from?: PeerDevice): void => {
@@ -185,7 +185,7 @@ export class Inbox {
                 return;
             }
             recent.add(incoming.fromKey);
-            if (incoming.withoutPass) lackPass.add(opened.peer.chatKey);
+            hasPass.set(opened.peer.chatKey, !incoming.withoutPass);
             const payload = tryDecode(envelopePayloadSchema, opened.plaintext);
             if (payload) payloads.push({ from: opened.peer, payload });
         };
@@ -203,7 +203,8 @@ export class Inbox {
             for (const envelope of earlier) open(envelope, from);
         }
         await payloadHandler.handle(tx, payloads);
-        for (const chatKey of lackPass) await ownProfile.remind(tx, chatKey);
+        for (const [chatKey, has] of hasPass)
+            await ownProfile.remind(tx, chatKey, { hasPass: has });
         return unknown;
     }
 

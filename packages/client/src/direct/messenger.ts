@@ -26,6 +26,7 @@ import { outboxItems } from "./outboxItem.ts";
 import { OutboxSender } from "./outboxSender.ts";
 import { PayloadHandler } from "./payloadHandler.ts";
 import { ReceiptWatch } from "./receiptWatch.ts";
+import { RecentRemovals } from "./recentRemovals.ts";
 import { SessionBuilder } from "./sessionBuilder.ts";
 import { SessionExpiry } from "./sessionExpiry.ts";
 import { SessionRepair } from "./sessionRepair.ts";
@@ -102,6 +103,7 @@ export class Messenger implements Carrier {
             deviceId: self.device.id,
             history,
             ownKey,
+            ownProfile: contacts.ownProfile,
             primitives,
             sessions,
             sharedStates,
@@ -115,6 +117,7 @@ export class Messenger implements Carrier {
             outbox,
             prekeys,
             primitives,
+            recentRemovals: new RecentRemovals(clock, directory, ownKey),
             self,
             sessions,
             strangers,

@@ -1,8 +1,9 @@
 import type { Envelope } from "@ecmw/crypto/session";
 
 import { chatKeyBytes } from "@ecmw/crypto/identity";
-import { decode, encode } from "@ecmw/wire";
+import { encode } from "@ecmw/wire";
 
+import type { OwnProfile } from "../contacts/index.ts";
 import type { History } from "../conversations/index.ts";
 import type { Transaction } from "../core/database/index.ts";
 import type { SharedStates } from "./sharedStates.ts";
@@ -15,8 +16,10 @@ import {
 } from "../conversations/index.ts";
 import {
     awaitsFirstReceipt,
+    contentOf,
     deliveryTo,
     type DeviceDelivery,
+    isProfile,
     isUnsealed,
     MAX_RESENDS,
     type OutboxItem,
@@ -24,11 +27,12 @@ import {
     outboxKey,
 } from "./outboxItem.ts";
 import { OutboxWriter, type OutboxWriterDeps } from "./outboxWriter.ts";
-import { type EnvelopePayload, envelopePayloadSchema } from "./payload.ts";
+import { type EnvelopePayload } from "./payload.ts";
 import { type PeerDevice } from "./sessions.ts";
 
 interface Deps extends OutboxWriterDeps {
     history: History;
+    ownProfile: Pick<OwnProfile, "noteReceipt">;
     sharedStates: SharedStates;
 }
 
@@ -194,7 +198,7 @@ export class Outbox {
         from: PeerDevice,
         ids: string[],
     ): Promise<void> {
-        const { history, sharedStates } = this.#deps;
+        const { history, ownKey, ownProfile, sharedStates } = this.#deps;
         const to = from.chatKey;
         await this.#loadMessages(
             tx,
@@ -221,6 +225,8 @@ export class Outbox {
                 newest = Math.max(newest, arrived.ackedAt ?? 0);
             if (item.role !== "plumbing" && item.state !== "delivered")
                 delivered.push(id);
+            const profile = isProfile(item, ownKey) && contentOf(item);
+            if (profile) ownProfile.noteReceipt(tx, to, profile.clock);
             const parcels = item.parcels.filter((other) => other !== arrived);
             await this.#setState(tx, { ...item, parcels }, "delivered");
         }
@@ -270,16 +276,17 @@ export class Outbox {
         }
     }
 
-    #copyToOwnDevices(tx: Transaction, { id, payload, to }: OutboxItem): void {
+    #copyToOwnDevices(tx: Transaction, item: OutboxItem): void {
         const { ownKey } = this.#deps;
+        const { id, to } = item;
         if (to === ownKey || !this.#hasOtherDevices(tx)) return;
-        const original = decode(envelopePayloadSchema, payload);
-        if (original.type === "content")
+        const content = contentOf(item);
+        if (content)
             this.add(
                 tx,
                 ownKey,
                 id,
-                { ...original, to: chatKeyBytes(to) },
+                { type: "content", content, to: chatKeyBytes(to) },
                 "plumbing",
             );
     }

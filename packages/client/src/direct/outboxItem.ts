@@ -1,13 +1,16 @@
 import { z } from "zod";
 
-import { bytesOf, bytesUpTo } from "@ecmw/wire";
+import { bytesOf, bytesUpTo, tryDecode } from "@ecmw/wire";
 import {
     envelopeKinds,
     MAX_CIPHERTEXT_BYTES,
     MAX_CONTENT_BYTES,
 } from "@ecmw/wire/relay";
 
+import type { Content } from "../conversations/index.ts";
+
 import { defineCollection } from "../core/database/index.ts";
+import { envelopePayloadSchema } from "./payload.ts";
 
 export const NOT_JOINED = "This person hasn't joined yet";
 export const MAX_RESENDS = 5;
@@ -62,6 +65,11 @@ export const outboxItems = defineCollection({
     key: outboxKey,
     position: ({ postedAt }) => postedAt,
 });
+
+export function contentOf({ payload }: OutboxItem): Content | null {
+    const opened = tryDecode(envelopePayloadSchema, payload);
+    return opened?.type === "content" ? opened.content : null;
+}
 
 export function deliveryTo(deviceId: string): DeviceDelivery {
     return { deviceId, envelope: null, ackedAt: null, resends: 0 };

@@ -16,6 +16,7 @@ import type { Http } from "../core/transport/index.ts";
 import type { Directory, Enrolment, Prekeys } from "../identity/index.ts";
 import type { Budgets } from "./budgets.ts";
 import type { Outbox } from "./outbox.ts";
+import type { RecentRemovals } from "./recentRemovals.ts";
 import type { PeerDevice, Sessions } from "./sessions.ts";
 import type { Strangers } from "./strangers.ts";
 
@@ -33,6 +34,7 @@ interface Deps {
     outbox: Outbox;
     prekeys: Prekeys;
     primitives: Primitives;
+    recentRemovals: RecentRemovals;
     self: Pick<Self, "chat" | "chatKey" | "device">;
     sessions: Sessions;
     strangers: Strangers;
@@ -81,11 +83,11 @@ export class SessionBuilder {
             deviceId: introduction.deviceId,
         };
         const claimed = directory.verify(tx, peer.chatKey, introduction.list);
-        const device =
+        const forgetAt = this.#deps.recentRemovals.heardUntil(peer);
+        const trusted =
             claimed &&
-            directory
-                .merge(tx, claimed)
-                .devices.find(({ id }) => id === peer.deviceId);
+            (forgetAt === null ? directory.merge(tx, claimed) : claimed);
+        const device = trusted?.devices.find(({ id }) => id === peer.deviceId);
         const session =
             device &&
             offer.accept({
@@ -104,7 +106,7 @@ export class SessionBuilder {
         if (offer.oneTimePrekeyId !== null)
             prekeys.spend(tx, offer.oneTimePrekeyId);
         sessions.markBroken(tx, peer, introduction.broken);
-        sessions.activate(tx, peer, session);
+        sessions.activate(tx, peer, session, forgetAt);
         await directory.keep(tx, claimed);
         if (introduction.broken.length > 0)
             this.#deps.outbox.resend(tx, peer, () => true);

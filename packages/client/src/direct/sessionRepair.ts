@@ -19,6 +19,7 @@ import {
     outboxItems,
     outboxKey,
 } from "./outboxItem.ts";
+import { DROPPED_DEVICE_GRACE } from "./recentRemovals.ts";
 import { forgetOldSeen } from "./seen.ts";
 import { type PeerDevice, peerKey, peerSessions } from "./sessions.ts";
 
@@ -26,8 +27,7 @@ import { type PeerDevice, peerKey, peerSessions } from "./sessions.ts";
 const PROBE_AFTER = [HOUR, DAY];
 /** Then this often, so that the handshake of the session in use has never expired on the server. */
 const PROBE_EVERY = 7 * DAY;
-/** Mail that a device sent before its removal may still be in our mailbox. */
-const DROPPED_DEVICE_GRACE = 10 * MINUTE;
+
 const SETTLE_MS = 20 * SECOND;
 const INSPECT_EVERY = 5 * MINUTE;
 

@@ -143,6 +143,7 @@ export class Sessions {
         tx: Transaction,
         { chatKey, deviceId }: PeerDevice,
         session: Session,
+        forgetAt: null | number = null,
     ): void {
         const known = tx.peek(peerSessions, peerKey({ chatKey, deviceId }));
         const sessions = withinBudget(
@@ -161,7 +162,7 @@ export class Sessions {
             chatKey,
             deviceId,
             sessions,
-            forgetAt: null,
+            forgetAt,
         });
     }
 

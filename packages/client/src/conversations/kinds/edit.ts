@@ -11,6 +11,7 @@ import { InputError } from "../../core/errors.ts";
 import { MAX_BODY_CHARACTERS, parseBody, TEXT_KIND } from "../content.ts";
 import { isPastEditing, mayStillEdit, wasEditedInTime } from "../editWindow.ts";
 import { defineKind } from "../kind.ts";
+import { outrank } from "../logicalClock.ts";
 import {
     compareMessages,
     type Message,
@@ -66,6 +67,11 @@ export class Edits {
             if (!mayStillEdit(message, clock.now()))
                 throw new InputError("A message can be edited for a day.");
             await this.#cancelLatest(tx, message);
+            outrank(
+                tx,
+                history.ensureConversation(tx, ref.conversationId),
+                message.edit,
+            );
             await chats.sendControlMessage(tx, ref.conversationId, editKind, {
                 id: ref.id,
                 body,

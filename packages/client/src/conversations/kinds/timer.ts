@@ -12,6 +12,7 @@ import type { History } from "../history.ts";
 import { InputError } from "../../core/errors.ts";
 import { extrasOf, timerSecondsSchema } from "../extras.ts";
 import { defineKind } from "../kind.ts";
+import { outrank } from "../logicalClock.ts";
 import {
     messageKey,
     type MessageRef,
@@ -82,10 +83,15 @@ export class DisappearingTimers {
     }
 
     set(conversationId: string, seconds: number): Promise<void> {
-        const { chats, db } = this.#deps;
+        const { chats, db, history } = this.#deps;
         return db.transact((tx) => {
             if (!this.maySet(conversationId))
                 throw new InputError("Only the owner can change this.");
+            outrank(
+                tx,
+                history.ensureConversation(tx, conversationId),
+                tx.peek(timers, conversationId),
+            );
             return chats.sendControlMessage(tx, conversationId, timerKind, {
                 seconds: timerSecondsSchema.parse(seconds),
             });
