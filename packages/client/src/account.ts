@@ -258,6 +258,7 @@ export class Account {
             chats,
             clock,
             contacts,
+            conversationDeleter: this.conversationDeleter,
             db,
             directory,
             enrolment,

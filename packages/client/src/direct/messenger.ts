@@ -13,7 +13,9 @@ import { contactRecords, profileKind, relationOf } from "../contacts/index.ts";
 import {
     type Carrier,
     type Content,
+    type ConversationDeleter,
     type Message,
+    untoldClears,
 } from "../conversations/index.ts";
 import { InputError } from "../core/errors.ts";
 import { type KnownList, type Self } from "../identity/index.ts";
@@ -38,6 +40,7 @@ interface Deps {
     chats: Chats;
     clock: Clock;
     contacts: Contacts;
+    conversationDeleter: Pick<ConversationDeleter, "tellOtherDevices">;
     db: Database;
     directory: Directory;
     enrolment: Enrolment;
@@ -204,6 +207,10 @@ export class Messenger implements Carrier {
         const reviewBlocks = inbox.afterMail((tx) => blocks.reviewAll(tx));
         db.watch(contactRecords, reviewBlocks.wake);
         db.watch(blockSpans, reviewBlocks.wake);
+        const tellOfClears = inbox.afterMail((tx) =>
+            deps.conversationDeleter.tellOtherDevices(tx),
+        );
+        db.watch(untoldClears, tellOfClears.wake);
         this.#outbox = outbox;
         chats.registerCarrier("direct", this);
         directory.onChange(async (tx, after, before) => {

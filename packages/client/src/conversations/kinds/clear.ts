@@ -1,8 +1,9 @@
 import { z } from "zod";
 
-import type { Database } from "../../core/database/index.ts";
+import type { Database, Transaction } from "../../core/database/index.ts";
 import type { Sync } from "../../core/sync/index.ts";
 import type { Tasks } from "../../core/tasks/index.ts";
+import type { Arrival } from "../carrier.ts";
 import type { Chats } from "../chats.ts";
 import type { History } from "../history.ts";
 
@@ -18,10 +19,15 @@ import {
 import { hasNeverLeft, undelivered, untrack } from "../undelivered.ts";
 
 const ERASED_PER_COMMIT = 256;
+/** As many ids as fit in one control message. */
+const MAX_LATE = 500;
 
 const clearSchema = z.object({ conversationId: z.string(), upTo: z.int() });
 
-const clearKind = defineKind("clear", clearSchema);
+/** The ids of messages up to that clock which came after the deletion, so that nobody has seen them yet. */
+const lateSchema = z.array(z.uuid()).max(MAX_LATE).optional();
+
+const clearKind = defineKind("clear", clearSchema.extend({ late: lateSchema }));
 
 /** How far each conversation was deleted. It syncs, so that a backup brings none of that back to a later device. */
 export const clearMarks = defineCollection({
@@ -37,10 +43,60 @@ const pendingClears = defineCollection({
     schema: clearSchema.extend({
         /** Asked for on another device, which could not warn of what has not left this one. */
         keepsUnsent: z.boolean().optional(),
+        late: lateSchema,
     }),
     resident: true,
     key: ({ conversationId }) => conversationId,
 });
+
+type PendingClear = z.infer<typeof pendingClears.schema>;
+
+/** Deletions of which the other devices are told once this one has read its mail, and so knows what came late. */
+export const untoldClears = defineCollection({
+    name: "untoldClearings",
+    schema: clearSchema.extend({ late: lateSchema }),
+    resident: true,
+    key: ({ conversationId }) => conversationId,
+});
+
+function begin(tx: Transaction, clear: PendingClear): void {
+    const { conversationId, keepsUnsent } = clear;
+    // An earlier one that is still under way may reach further.
+    const upTo = Math.max(
+        clear.upTo,
+        tx.peek(pendingClears, conversationId)?.upTo ?? 0,
+    );
+    tx.put(pendingClears, { ...clear, upTo });
+    if (upTo > (tx.peek(clearMarks, conversationId)?.upTo ?? 0)) tx.put(clearMarks, { conversationId, upTo });
+discardDraft(tx, conversationId);
+    // Otherwise a deletion or timer that can never arrive would keep the conversation in the list.
+    for (const record of tx.all(undelivered))
+        if (
+            record.conversationId === conversationId &&
+            record.change?.outlivesMessage &&
+            record.state === "failed" &&
+            (!keepsUnsent || record.leftAt)
+        )
+            untrack(tx, record);
+}
+
+/** A sender's clock can be behind, so a place before the deletion does not show that a message came before it. */
+async function noteLate(
+    tx: Transaction,
+    { content: { clock, id }, conversationId, senderKey }: Arrival,
+): Promise<void> {
+    for (const collection of [pendingClears, untoldClears]) {
+        const clear = tx.peek(collection, conversationId);
+        const late = clear?.late ?? [];
+        if (!clear || clock > clear.upTo || late.length === MAX_LATE) continue;
+        const known = await tx.get(
+            messages,
+            messageKey({ conversationId, id, senderKey }),
+        );
+        if (!known || known.awaited)
+            tx.put(collection, { ...clear, late: [...late, id] });
+    }
+}
 
 interface Deps {
     chats: Chats;
@@ -58,48 +114,44 @@ export class ConversationDeleter {
     constructor(deps: Deps) {
         this.#deps = deps;
         const { chats, db, ownKey, sync, tasks } = deps;
-        sync.register(clearMarks, { rank: ({ upTo }) => upTo });
-        chats.onControlMessage(clearKind, (tx, clear, arrival) => {
-            if (arrival.senderKey !== ownKey) return;
-            if (
-                clear.upTo >
-                (tx.peek(clearMarks, clear.conversationId)?.upTo ?? 0)
-            )
-                tx.put(clearMarks, clear);
-            tx.put(pendingClears, { ...clear, keepsUnsent: !arrival.isLocal });
-            discardDraft(tx, clear.conversationId);
-            // Otherwise a deletion or timer that can never arrive would keep the conversation in the list.
-            for (const record of tx.all(undelivered))
-                if (
-                    record.conversationId === clear.conversationId &&
-                    record.change?.outlivesMessage &&
-                    record.state === "failed" &&
-                    (arrival.isLocal ?? record.leftAt)
-                )
-                    untrack(tx, record);
-        });
+sync.register(clearMarks, { rank: ({ upTo }) => upTo });
+        chats.onControlMessage(
+            clearKind,
+            (tx, clear, { isLocal, senderKey }) => {
+                if (senderKey === ownKey && !isLocal)
+                    begin(tx, { ...clear, keepsUnsent: true });
+            },
+        );
+        chats.onMessage(noteLate);
         const job = tasks.job(() => this.#finishPending());
         db.watch(pendingClears, job.wake);
         job.wake();
     }
 
     async delete(conversationId: string): Promise<void> {
-        const { chats, db, ownKey } = this.#deps;
-        await db.transact((tx) =>
-            chats.sendControlMessage(tx, ownKey, clearKind, {
-                conversationId,
-                upTo: tx.peek(conversations, conversationId)?.clock ?? 0,
-            }),
-        );
+        await this.#deps.db.transact((tx) => {
+            const upTo = tx.peek(conversations, conversationId)?.clock ?? 0;
+            begin(tx, { conversationId, upTo });
+            tx.put(untoldClears, { conversationId, upTo });
+        });
         await this.#finishPending();
     }
 
+    /** Call it only once the mail that was waiting has been read. */
+    async tellOtherDevices(tx: Transaction): Promise<void> {
+        const { chats, ownKey } = this.#deps;
+        for (const clear of tx.all(untoldClears)) {
+            tx.delete(untoldClears, clear.conversationId);
+            await chats.sendControlMessage(tx, ownKey, clearKind, clear);
+        }
+    }
+
     /** Erases a conversation's messages up to a clock, and hides it if none is left. */
-    async #erase(
-        conversationId: string,
-        upTo: number,
-        keepsUnsent = false,
-    ): Promise<void> {
+    async #erase({
+        conversationId,
+        keepsUnsent,
+        upTo,
+    }: PendingClear): Promise<void> {
         const { db, history } = this.#deps;
         for (let after: Message | undefined, more = true; more;) {
             const oldest = await history.page(conversationId, {
@@ -111,8 +163,14 @@ export class ConversationDeleter {
             after = due.at(-1);
             await db.transact(async (tx) => {
                 await tx.load(messages, due.map(messageKey));
+                const late = new Set(
+                    tx.peek(pendingClears, conversationId)?.late,
+                );
                 for (const message of due)
-                    if (!keepsUnsent || !hasNeverLeft(tx, message))
+                    if (
+                        !late.has(message.id) &&
+                        !(keepsUnsent && hasNeverLeft(tx, message))
+                    )
                         await history.erase(tx, message);
                 const left = tx.peek(conversations, conversationId);
                 if (left?.last === null)
@@ -127,10 +185,9 @@ export class ConversationDeleter {
 
     async #finishPending(): Promise<void> {
         const { db } = this.#deps;
-        for (const { conversationId, keepsUnsent, upTo } of db.all(
-            pendingClears,
-        )) {
-            await this.#erase(conversationId, upTo, keepsUnsent);
+        for (const clear of db.all(pendingClears)) {
+            const { conversationId, upTo } = clear;
+            await this.#erase(clear);
             await db.transact((tx) => {
                 if (tx.peek(pendingClears, conversationId)?.upTo === upTo)
                     tx.delete(pendingClears, conversationId);
