@@ -98,6 +98,13 @@ export class Changes {
         const earlier = changesOn(tx, ref).find(
             ({ change }) => change?.content.kind === content.kind,
         );
+        // A pairing copied it before it had left the other device.
+        if (
+            earlier?.id === content.id &&
+            earlier.leftAt === null &&
+            earlier.state === "failed"
+        )
+            return this.#deps.history.setState(tx, earlier, "sent");
         if (earlier && compareMessages(earlier, content) >= 0) return;
         if (earlier) await this.#cancel(tx, earlier, message);
         saveState(
@@ -117,9 +124,12 @@ export class Changes {
     }
 }
 
-function changesOn(tx: Transaction, ref: MessageRef): Undelivered[] {
+export function changesOn(
+    records: Pick<Transaction, "all">,
+    ref: MessageRef,
+): Undelivered[] {
     const key = messageKey(ref);
-    return tx
+    return records
         .all(undelivered)
         .filter(({ change, shownOn }) => change && shownOn === key);
 }

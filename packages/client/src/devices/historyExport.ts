@@ -7,12 +7,14 @@ import type { ExportCursor, HistoryRecord } from "./historyRecords.ts";
 import { profiles } from "../contacts/index.ts";
 import {
     attachmentOf,
+    changesOn,
     conversations,
     fileParts,
     isReadable,
     messages,
     partKey,
     tombstone,
+    undelivered,
 } from "../conversations/index.ts";
 import { versioned } from "./historyRecords.ts";
 
@@ -173,6 +175,9 @@ export class HistoryExporter {
         )) {
             const read = unread === 0 || !isReadable(message, ownKey);
             if (!read) unread -= 1;
+            const changes = changesOn(db, message).map((change) =>
+                versioned(undelivered, change),
+            );
             count += 1;
             yield {
                 cursor: {
@@ -185,6 +190,7 @@ export class HistoryExporter {
                     type: "message",
                     message: versioned(messages, message),
                     read,
+                    ...(changes.length > 0 && { changes }),
                 },
             };
         }

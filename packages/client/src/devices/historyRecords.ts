@@ -9,7 +9,7 @@ import { upgrade, versionOf } from "../core/database/index.ts";
 import { NewerFormatError } from "../core/errors.ts";
 
 /** A record as its collection stored it, so that a later release can migrate it. */
-export const versionedSchema = z.object({
+const versionedSchema = z.object({
     version: countSchema.min(1),
     item: z.unknown(),
 });
@@ -42,6 +42,8 @@ export const historyRecordSchema = z.discriminatedUnion("type", [
         type: z.literal("message"),
         message: versionedSchema,
         read: z.boolean(),
+        /** Its edit, reaction or deletion that has not reached the others. */
+        changes: z.array(versionedSchema).optional(),
     }),
     z.object({
         type: z.literal("part"),

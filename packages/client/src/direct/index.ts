@@ -1,2 +1,3 @@
 export * from "./messenger.ts";
 export { NOT_JOINED } from "./outboxItem.ts";
+export { wasDeliveredEarly } from "./sharedStates.ts";

@@ -35,6 +35,13 @@ export function deliveredEarlyKey(id: string): string {
     return `delivered ${id}`;
 }
 
+export async function wasDeliveredEarly(
+    tx: Transaction,
+    id: string,
+): Promise<boolean> {
+    return (await tx.get(seen, deliveredEarlyKey(id))) !== undefined;
+}
+
 interface Deps {
     chats: Chats;
     clock: Clock;
@@ -69,7 +76,7 @@ export class SharedStates {
         tx: Transaction,
         { content: { id }, conversationId }: Arrival,
     ): Promise<void> {
-        if (await tx.get(seen, deliveredEarlyKey(id)))
+        if (await wasDeliveredEarly(tx, id))
             await this.#deps.history.setState(
                 tx,
                 { conversationId, id },

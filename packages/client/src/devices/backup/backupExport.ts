@@ -1,8 +1,7 @@
 import type { History, Message } from "../../conversations/index.ts";
 import type { Database } from "../../core/database/index.ts";
 import type { Clock } from "../../core/platform.ts";
-import type { HistoryRecord } from "../historyRecords.ts";
-import type { BackupPart, PartOf } from "./records.ts";
+import type { BackupPart } from "./records.ts";
 
 import {
     clearMarks,
@@ -12,10 +11,8 @@ import {
     RETRACTED_KIND,
     tombstonesOf,
     typeOf,
-    undelivered,
 } from "../../conversations/index.ts";
 import { HistoryExporter } from "../historyExport.ts";
-import { fromVersioned, versioned } from "../historyRecords.ts";
 
 const PART_BYTES = 256 * 1024;
 const TOMBSTONES_PER_PART = 500;
@@ -29,24 +26,6 @@ interface Deps {
 
 function isLasting(message: Message): boolean {
     return message.expiresAt === undefined && !extrasOf(message).lifetime;
-}
-
-function changesTo(
-    db: Database,
-    records: HistoryRecord[],
-): PartOf<"history">["changes"] {
-    const changes = db.all(undelivered).filter(({ change }) => change);
-    if (changes.length === 0) return [];
-    const keys = new Set(
-        records.flatMap((record) =>
-            record.type === "message"
-                ? messageKey(fromVersioned(messages, record.message))
-                : [],
-        ),
-    );
-    return changes
-        .filter(({ shownOn }) => shownOn !== null && keys.has(shownOn))
-        .map((change) => versioned(undelivered, change));
 }
 
 /** With these, an older backup that is imported afterwards brings back nothing that was deleted in between. */
@@ -102,6 +81,6 @@ export async function* exportParts(
         yield {
             fraction: next ? next.count / Math.max(next.count, total, 1) : 1,
             isLast: next === null,
-            part: { type: "history", records, changes: changesTo(db, records) },
+            part: { type: "history", records },
         };
 }

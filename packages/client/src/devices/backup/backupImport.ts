@@ -20,7 +20,7 @@ import {
     uploads,
 } from "../../conversations/index.ts";
 import { NewerFormatError } from "../../core/errors.ts";
-import { HistoryImporter } from "../historyImport.ts";
+import { HistoryImporter, unqueued } from "../historyImport.ts";
 import { fromVersioned, versioned } from "../historyRecords.ts";
 import { type BackupPart, type PartOf, partSchema } from "./records.ts";
 
@@ -36,22 +36,17 @@ export function parsePart(bytes: Uint8Array): BackupPart {
 /** Throws if merging the part would. */
 export function checkPart(part: BackupPart): void {
     if (part.type !== "history") return;
-    for (const change of part.changes) fromVersioned(undelivered, change);
+
     for (const record of part.records) {
-        if (record.type === "message") fromVersioned(messages, record.message);
+        if (record.type === "message") {
+            fromVersioned(messages, record.message);
+            for (const change of record.changes ?? [])
+                fromVersioned(undelivered, change);
+        }
         if (record.type !== "conversation") continue;
         fromVersioned(conversations, record.conversation);
         if (record.profile) fromVersioned(profiles, record.profile);
     }
-}
-
-/** Nothing on this device will send what was queued on another, so it waits for Retry. */
-function unqueued<Item extends Pick<Message, "failure" | "state">>(
-    item: Item,
-): Item {
-    return item.state === "queued"
-        ? { ...item, failure: UNSENT_AT_BACKUP, state: "failed" }
-        : item;
 }
 
 interface Deps {
@@ -95,7 +90,7 @@ export class BackupImporter {
 
     async #mergeHistory(
         tx: Transaction,
-        { changes, records }: PartOf<"history">,
+        { records }: PartOf<"history">,
     ): Promise<void> {
         const { history } = this.#deps;
         const kept: HistoryRecord[] = [];
@@ -104,6 +99,7 @@ export class BackupImporter {
             if (record.type === "message") {
                 const message = unqueued(
                     fromVersioned(messages, record.message),
+                    UNSENT_AT_BACKUP,
                 );
                 if (!this.#hasPlaceFor(message.conversationId))
                     this.leftOut += 1;
@@ -129,9 +125,12 @@ export class BackupImporter {
         const missing = new Set(
             keptMessages.map(messageKey).filter((key) => !isShown(key)),
         );
-        const isNew = (key: null | string): boolean =>
-            key !== null && missing.has(key) && isShown(key);
-        this.added += await new HistoryImporter(this.#deps).merge(tx, kept);
+        const isNew = (key: string): boolean =>
+            missing.has(key) && isShown(key);
+        this.added += await new HistoryImporter({
+            ...this.#deps,
+            unsentReason: UNSENT_AT_BACKUP,
+        }).merge(tx, kept);
 
         for (const message of keptMessages) {
             const key = messageKey(message);
@@ -144,10 +143,6 @@ export class BackupImporter {
                 attachmentOf(message)
             )
                 tx.put(uploads, { ...message, failed: true, partsSent: 0 });
-        }
-        for (const stored of changes) {
-            const change = fromVersioned(undelivered, stored);
-            if (isNew(change.shownOn)) tx.put(undelivered, unqueued(change));
         }
     }
 

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { countSchema } from "@ecmw/wire";
 
 import { defineCollection, ONLY } from "../../core/database/index.ts";
-import { historyRecordSchema, versionedSchema } from "../historyRecords.ts";
+import { historyRecordSchema } from "../historyRecords.ts";
 
 /** What one sealed part of a backup holds. The manifest comes first, then the tombstones, then the history. */
 export const partSchema = z.discriminatedUnion("type", [
@@ -27,8 +27,6 @@ export const partSchema = z.discriminatedUnion("type", [
     z.object({
         type: z.literal("history"),
         records: z.array(historyRecordSchema),
-        /** Edits, reactions and the like of these messages that had not reached the others. */
-        changes: z.array(versionedSchema),
     }),
 ]);
 export type BackupPart = z.infer<typeof partSchema>;

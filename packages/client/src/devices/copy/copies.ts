@@ -167,10 +167,12 @@ export class HistoryCopies extends EventEmitter<{
         await db.transact(async (tx) => {
             const copy = tx.peek(historyCopies, id);
             if (!copy?.secret) return;
-            await new HistoryImporter({ clock, history, ownKey }).merge(
-                tx,
-                page.records,
-            );
+            await new HistoryImporter({
+                clock,
+                history,
+                ownKey,
+                unsentReason: "Still waiting on your other device",
+            }).merge(tx, page.records);
             const { deviceId: peerId, next: cursor, total } = page;
             const moved = { ...copy, cursor, peerId, total };
             tx.put(historyCopies, moved);

@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 
+import { equalBytes } from "@ecmw/crypto";
 import { PASSCODE, passTime, until } from "@ecmw/testkit";
 import { DAY, HOUR, MINUTE, SECOND } from "@ecmw/wire";
 
@@ -59,6 +60,36 @@ test("a new device replaces a timer, an edit and a reaction from a clock that is
         body: "Three",
         reactions: [{ emoji: "🎉" }],
     });
+});
+
+test("a paired device shows an edit as waiting until it arrives", async () => {
+    const { ann, bob } = scene;
+    const { sent } = await exchange(ann, bob, "Pay 100");
+    bob.setOnline(false);
+    await ann.account.edits.save(sent, "Pay 10");
+    const tablet = await pairWith(ann);
+    expect(undeliveredOn(tablet)).toEqual(["edit sent"]);
+    bob.setOnline(true);
+    await untilShown(tablet, []);
+});
+
+test("a paired device follows an edit that had not left the other one", async () => {
+    const { ann, bob } = scene;
+    const { sent } = await exchange(ann, bob, "Pay 100");
+    await quiet();
+    bob.setOnline(false);
+    const { mailbox } = bob.account.self;
+    ann.link.outgoing = (frame) =>
+        frame.type === "send" && equalBytes(frame.toHash, mailbox)
+            ? []
+            : [frame];
+    await ann.account.edits.save(sent, "Pay 10");
+    const tablet = await pairWith(ann);
+    expect(undeliveredOn(tablet)).toEqual([
+        "edit failed: Still waiting on your other device",
+    ]);
+    ann.link.outgoing = null;
+    await untilShown(tablet, ["edit sent"], 2 * MINUTE);
 });
 
 describe("a new name reaches a contact", () => {
@@ -128,6 +159,48 @@ describe("a first message from an own device that was then removed", () => {
     test("is refused later", async () => {
         expect(await textsAfter(11 * MINUTE)).toEqual([]);
     });
+});
+
+describe("deleting a conversation spares, on every device, a message that the person has not seen", () => {
+    async function expectSpared(steps) {
+        const { ann, bob, world } = scene;
+        const tablet = await tabletOf(world, ann);
+        await exchange(bob, ann, "Seen");
+        await steps({
+            async deleteConversation() {
+                await ann.account.chats.send(bob.chatKey, "Goodbye");
+                await ann.account.conversationDeleter.delete(bob.chatKey);
+                await quiet();
+            },
+            async write() {
+                await bob.account.chats.send(ann.chatKey, "Unseen");
+                await quiet();
+            },
+            tablet,
+        });
+        await quiet();
+        for (const phone of [ann, tablet])
+            expect(await phone.texts(bob)).toEqual(["Unseen"]);
+    }
+
+    test("because the deleting phone was offline", () =>
+        expectSpared(async ({ deleteConversation, write }) => {
+            scene.ann.setOnline(false);
+            await write();
+            await deleteConversation();
+            scene.ann.setOnline(true);
+        }));
+
+    test("because its sender was, while the tablet was locked", () =>
+        expectSpared(async ({ deleteConversation, tablet, write }) => {
+            await tablet.client.lock();
+            scene.bob.setOnline(false);
+            await write();
+            await deleteConversation();
+            scene.bob.setOnline(true);
+            await quiet();
+            await tablet.client.unlock(PASSCODE);
+        }));
 });
 
 test("a file that cannot be retried holds up no other message", async () => {

@@ -45,7 +45,7 @@ test("a cut, damaged, foreign or newer file is refused with its cause, and chang
     const write = await beginFile(keys, newerRecord);
     const message = { version: 99, item: {} };
     const records = [{ type: "message", message, read: true }];
-    await write(encode({ type: "history", records, changes: [] }), true);
+    await write(encode({ type: "history", records }), true);
 
     const cases = [
         ["cut short", []],
