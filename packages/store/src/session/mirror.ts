@@ -35,6 +35,11 @@ export function mirrorClient(
         );
     }
 
+    function publishUnlocking(): void {
+        const { hasBiometricUnlock, isRecoverable } = client.vault;
+        dispatch(changed({ biometric: hasBiometricUnlock, isRecoverable }));
+    }
+
     function publishStatus(): void {
         const { account, config, status, vault } = client;
         // The status goes first, so that a lock blanks the state even if an unsubscribe throws.
@@ -56,6 +61,7 @@ export function mirrorClient(
     }
 
     lockout.on("change", publishLockout);
+    client.vault.on("change", publishUnlocking);
     client.on("status", publishStatus);
     publishLockout();
     publishStatus();

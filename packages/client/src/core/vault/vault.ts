@@ -1,3 +1,5 @@
+import { EventEmitter } from "eventemitter3";
+
 import { fromHex, type Primitives, toHex } from "@ecmw/crypto";
 import { phraseOf } from "@ecmw/crypto/identity";
 
@@ -5,9 +7,10 @@ import type { Platform } from "../platform.ts";
 
 import { InputError } from "../errors.ts";
 import { pacer } from "../tasks/index.ts";
+import { VAULT_ENTRY, VaultEntry } from "./entry.ts";
 import { Lockout } from "./lockout.ts";
 import { parsePasscode } from "./passcode.ts";
-import { formatRecord, parseRecord, type VaultRecord } from "./record.ts";
+import { parseRecord, type VaultRecord } from "./record.ts";
 import { type Seed, wipeSeed } from "./seed.ts";
 import {
     unwrapDatabaseKey,
@@ -16,8 +19,6 @@ import {
     wrapDatabaseKey,
     wrapSecrets,
 } from "./wrapping.ts";
-
-const ENTRY = "vault";
 
 /** What a person keeps, to restore from. */
 export interface RecoveryPhrase {
@@ -43,52 +44,50 @@ type Owner = Pick<VaultRecord, "account" | "deviceId">;
 class BiometricsChangedError extends Error {
     override readonly name = "BiometricsChangedError";
 
-    constructor() {
-        super(
-            "This phone's biometrics have changed. Unlock with your passcode, then turn biometric unlock on again.",
-        );
+    constructor(advice: string) {
+        super(`This phone's biometrics have changed. ${advice}`);
     }
 }
 
 /** The seed and the database key, wrapped by the passcode, in the platform's keystore. */
-export class Vault {
+export class Vault extends EventEmitter<{ change: [] }> {
     readonly lockout: Lockout;
+    readonly #entry: VaultEntry;
     readonly #platform: VaultPlatform;
     readonly #primitives: Primitives;
-    #record: null | VaultRecord = null;
     #problem: "unavailable" | "unreadable" | null = null;
 
     constructor(platform: VaultPlatform) {
+        super();
         this.lockout = new Lockout(platform);
+        this.#entry = new VaultEntry(platform.keystore);
+        this.#entry.on("change", () => this.emit("change"));
         this.#platform = platform;
         this.#primitives = platform.primitives;
     }
 
     get hasBiometricUnlock(): boolean {
-        return Boolean(this.#record?.biometricDatabaseKey);
+        return Boolean(this.#entry.record?.biometricDatabaseKey);
     }
 
     /** Whether the phrase can replace the passcode and leave the database readable. */
     get isRecoverable(): boolean {
         return (
-            Boolean(this.#record?.recoveryDatabaseKey) ||
+            Boolean(this.#entry.record?.recoveryDatabaseKey) ||
             this.hasBiometricUnlock
         );
     }
 
     /** Whose seed the vault holds, if it holds one. */
     get owner(): null | Owner {
-        return (
-            this.#record && {
-                account: this.#record.account,
-                deviceId: this.#record.deviceId,
-            }
-        );
+        const { record } = this.#entry;
+        return record && { account: record.account, deviceId: record.deviceId };
     }
 
     get state(): VaultState {
-        if (!this.#record) return this.#problem ?? "empty";
-        return this.#record.databaseKey ? "whole" : "seedOnly";
+        const { record } = this.#entry;
+        if (!record) return this.#problem ?? "empty";
+        return record.databaseKey ? "whole" : "seedOnly";
     }
 
     async changePasscode(current: string, next: string): Promise<void> {
@@ -97,67 +96,58 @@ export class Vault {
             throw new InputError(
                 "That is the passcode that you use now. Choose another.",
             );
+        const opened = this.#entry.require();
         const secrets = await this.#open(current);
         const wrapped = await wrapSecrets(this.#primitives, digits, secrets);
         wipeSeed(secrets.seed);
         secrets.databaseKey?.fill(0);
-        await this.#save({ ...this.#stored(), ...wrapped });
+        await this.#entry.amend(wrapped, opened);
     }
 
     async disableBiometricUnlock(): Promise<void> {
-        await this.#save({ ...this.#stored(), biometricDatabaseKey: null });
+        await this.#entry.amend({ biometricDatabaseKey: null });
         await this.#platform.biometrics.delete();
     }
 
     /** A second wrap of the database key alone. The seed always takes the passcode. */
     async enableBiometricUnlock(passcode: string): Promise<void> {
+        const opened = this.#entry.require();
         const databaseKey = await this.openDatabaseKey(passcode);
         const key = this.#primitives.randomBytes(32);
         await this.#platform.biometrics.write(toHex(key));
-        await this.#save({
-            ...this.#stored(),
-            biometricDatabaseKey: wrapDatabaseKey(
-                this.#primitives,
-                key,
-                databaseKey,
-            ),
-        });
+        const box = wrapDatabaseKey(this.#primitives, key, databaseKey);
+        await this.#entry.amend({ biometricDatabaseKey: box }, opened);
     }
 
     async erase(): Promise<void> {
-        await this.#platform.keystore.delete(ENTRY);
-        this.#record = null;
+        await this.#entry.replace(null);
         this.#problem = null;
         await this.#forgetUnlocking();
     }
 
     async install(record: VaultRecord): Promise<void> {
-        await this.#save(record);
+        await this.#entry.replace(record);
         await this.#forgetUnlocking();
     }
 
     async keepOnlySeed(): Promise<void> {
-        await this.#save({
-            ...this.#stored(),
-            biometricDatabaseKey: null,
-            databaseKey: null,
-            recoveryDatabaseKey: null,
-        });
+        await this.#entry.amend({ databaseKey: null });
         await this.#platform.biometrics.delete();
     }
 
     async load(): Promise<void> {
         let stored: null | string;
         try {
-            stored = await this.#platform.keystore.get(ENTRY);
+            stored = await this.#platform.keystore.get(VAULT_ENTRY);
             // A vault without its count of wrong passcodes must not open.
             await this.lockout.load();
         } catch {
-            [this.#record, this.#problem] = [null, "unavailable"];
+            [this.#entry.record, this.#problem] = [null, "unavailable"];
             return;
         }
-        this.#record = stored === null ? null : parseRecord(stored);
-        this.#problem = stored !== null && !this.#record ? "unreadable" : null;
+        this.#entry.record = stored === null ? null : parseRecord(stored);
+        this.#problem =
+            stored !== null && !this.#entry.record ? "unreadable" : null;
     }
 
     async openDatabaseKey(passcode: string): Promise<Uint8Array> {
@@ -171,10 +161,9 @@ export class Vault {
         this.lockout.refuseIfPaused();
         if (!this.hasBiometricUnlock)
             throw new Error("Biometric unlock is off.");
-        const databaseKey = await this.#unwrapWithBiometrics();
-        if (databaseKey) return databaseKey;
-        await this.disableBiometricUnlock();
-        throw new BiometricsChangedError();
+        return this.#unwrapWithBiometrics(
+            "Unlock with your passcode, then turn biometric unlock on again.",
+        );
     }
 
     /** For someone who has typed this vault's phrase. A format 1 vault has no wrap for it, and only biometrics can stand in. */
@@ -185,10 +174,12 @@ export class Vault {
             unwrapDatabaseKey(
                 this.#primitives,
                 recoveryKey,
-                this.#stored().recoveryDatabaseKey,
+                this.#entry.require().recoveryDatabaseKey,
             ) ??
             (this.hasBiometricUnlock
-                ? await this.#unwrapWithBiometrics()
+                ? await this.#unwrapWithBiometrics(
+                      "Only the old passcode now opens your chats. Going on erases the direct messages on this device.",
+                  )
                 : null)
         );
     }
@@ -250,7 +241,7 @@ export class Vault {
 
     #open(passcode: string): Promise<VaultSecrets> {
         const digits = parsePasscode(passcode);
-        const record = this.#stored();
+        const record = this.#entry.require();
         return this.lockout.attempt(async () => {
             const opened = await unwrapSecrets(
                 this.#primitives,
@@ -259,33 +250,26 @@ export class Vault {
                 pacer(this.#platform.clock),
             );
             // A failed write must not keep the person out. The next entry tries again.
-            if (opened?.upgraded && this.#record === record)
-                await this.#save(opened.upgraded).catch(() => undefined);
+            if (opened?.upgrade)
+                await this.#entry
+                    .amend(opened.upgrade, record)
+                    .catch(() => undefined);
             return opened?.secrets ?? null;
         });
     }
 
-    async #save(record: VaultRecord): Promise<void> {
-        await this.#platform.keystore.set(ENTRY, formatRecord(record));
-        this.#record = record;
-    }
-
-    #stored(): VaultRecord {
-        if (!this.#record)
-            throw new Error(
-                "This device holds no identity. Restore it from its phrase.",
-            );
-        return this.#record;
-    }
-
-    async #unwrapWithBiometrics(): Promise<null | Uint8Array> {
+    /** If the biometrics have changed, it turns their unlock off, and throws with the advice. */
+    async #unwrapWithBiometrics(advice: string): Promise<Uint8Array> {
         const key = await this.#platform.biometrics.read();
-        return key === null
-            ? null
-            : unwrapDatabaseKey(
-                  this.#primitives,
-                  fromHex(key),
-                  this.#stored().biometricDatabaseKey,
-              );
+        const databaseKey =
+            key !== null &&
+            unwrapDatabaseKey(
+                this.#primitives,
+                fromHex(key),
+                this.#entry.require().biometricDatabaseKey,
+            );
+        if (databaseKey) return databaseKey;
+        await this.disableBiometricUnlock();
+        throw new BiometricsChangedError(advice);
     }
 }

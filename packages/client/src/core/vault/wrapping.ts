@@ -62,13 +62,13 @@ export async function wrapSecrets(
     return { ...kdf, ...boxes };
 }
 
-/** Null for a wrong passcode. `upgraded` is the record in today's format, if it was in an older one. */
+/** Null for a wrong passcode. `upgrade` brings a record of an older format to today's. */
 export async function unwrapSecrets(
     primitives: Primitives,
     digits: string,
     record: VaultRecord,
     yieldToUi: () => Promise<void>,
-): Promise<null | { secrets: VaultSecrets; upgraded?: VaultRecord }> {
+): Promise<null | { secrets: VaultSecrets; upgrade?: Partial<VaultRecord> }> {
     const key = await passcodeKey(primitives, digits, record);
     const bytes = openBox(primitives, key, record.seed, SEED);
     try {
@@ -88,8 +88,7 @@ export async function unwrapSecrets(
             yieldToUi,
         );
         const secrets = { databaseKey, seed: { mnemonic, walletRoot } };
-        const upgraded = {
-            ...record,
+        const upgrade = {
             ...sealSecrets(primitives, key, secrets),
             recoveryDatabaseKey: wrapDatabaseKey(
                 primitives,
@@ -98,7 +97,7 @@ export async function unwrapSecrets(
             ),
         };
         recoveryKey.fill(0);
-        return { secrets, upgraded };
+        return { secrets, upgrade };
     } finally {
         key.fill(0);
         bytes?.fill(0);
