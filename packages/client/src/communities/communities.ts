@@ -232,13 +232,9 @@ export class Communities extends EventEmitter<CommunityEvents> {
 
     /** Also dismisses a community that was deleted, or that removed this person. Either way its posts are erased from this device. */
     async leave(id: string): Outcome {
-        const { queue, store, writeSender } = this.#registry.require(id);
-        const { isMember, isOwner, membership } = store;
-        // An owner's leave deletes, and a community that another device made is "new" here until it has loaded.
-        const isLoading =
-            membership.state === "new" && !queue.all.some(startsMembership);
-        if (isOwner && (isMember || isLoading))
-            throw communityRefusal("owner_stays");
+        const { store, writeSender } = this.#registry.require(id);
+        const { isMember, isOwner } = store;
+        if (isOwner && isMember) throw communityRefusal("owner_stays");
         return writeSender.submit({ type: "leave", deletes: isOwner }, "Leave");
     }
 

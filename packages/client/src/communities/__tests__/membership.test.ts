@@ -235,6 +235,26 @@ describe("several devices", () => {
         await eventually(() => detailOf(bob, id).status, "removed");
     });
 
+    it("lets no owner leave, and so delete, a community that is still loading", async () => {
+        const { world, olga, ann, id, general } = scene;
+        await olga.account.sync.now();
+        const tablet = await world.newPhone();
+        tablet.link.outgoing = (frame) =>
+            frame.type === "community.ask" ? [] : [frame];
+        await tablet.setUp(olga.phrase);
+        const { communities } = tablet.account;
+        await until(() => communities.list().length > 0);
+        expect(stateOf(tablet, id)).toBeUndefined();
+        await expect(communities.leave(id)).rejects.toThrow(
+            "Delete the community instead",
+        );
+
+        tablet.link.outgoing = null;
+        await reconnect(tablet);
+        await channelOf(tablet, id);
+        await post(tablet, general, "Still here", [ann]);
+    });
+
     it("brings a member back after the key has changed, and follows their leaving", async () => {
         const { world, olga, ann, bob, id, general } = scene;
         await removeFrom(olga, id, bob);
