@@ -135,6 +135,7 @@ export class Account {
             clock,
             db,
             http,
+            ownKey,
             primitives,
         }));
         const prekeys = (this.prekeys = new Prekeys({

@@ -165,11 +165,13 @@ export class Devices extends EventEmitter<{ change: [] }> {
             return;
         }
         for (const { id } of before.devices)
-            if (!has(after, id)) tx.delete(unconfirmed, id);
-        if (!has(before, self.device.id)) return;
-        for (const { id } of before.devices)
-            if (!has(after, id)) tx.delete(deviceSyncs, id);
-        const joined = newcomersOf(after, before);
+            if (!has(after, id)) {
+                tx.delete(unconfirmed, id);
+                tx.delete(deviceSyncs, id);
+            }
+        const joined = newcomersOf(after, before).filter(
+            ({ id }) => id !== self.device.id || has(before, id),
+        );
         for (const entry of joined)
             tx.put(newcomers, {
                 id: entry.id,

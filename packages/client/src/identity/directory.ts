@@ -31,6 +31,7 @@ interface Deps {
     clock: Clock;
     db: Database;
     http: Http;
+    ownKey: string;
     primitives: Primitives;
 }
 
@@ -97,6 +98,8 @@ export class Directory {
         return mergeLists(
             this.#ranked(tx.peek(deviceLists, list.chatKey)),
             list,
+            // An own device puts the higher list back on the server, and the new one then enrols again.
+            { followsForks: list.chatKey !== this.#deps.ownKey },
         );
     }
 

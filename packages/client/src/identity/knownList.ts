@@ -7,6 +7,7 @@ import {
     REMEMBERED_REMOVALS,
     removalMark,
     signedDeviceListSchema,
+    VERSIONS_PER_DAY,
 } from "@ecmw/wire/identity";
 
 import { defineCollection } from "../core/database/index.ts";
@@ -56,14 +57,36 @@ export function newcomersOf(
 }
 
 /**
+ * Whether `seen` was built beside `known`, on a server that had lost the latest lists. A list that came before `known`
+ * has no device that `known` neither lists nor names as removed. Another day's may be a deleted account's.
+ */
+function isForkOf(seen: KnownList, known: KnownList): boolean {
+    const dayOf = ({ version }: KnownList): number =>
+        Math.floor(version / VERSIONS_PER_DAY);
+    return (
+        dayOf(seen) === dayOf(known) &&
+        seen.devices.some(
+            ({ id }) =>
+                !known.devices.some((device) => device.id === id) &&
+                !known.removed.includes(removalMark(id)),
+        )
+    );
+}
+
+/**
  * Two lists of one account as one. The newer says who is on it, but a device that either names as removed stays off.
  * A device never changes its keys, so it keeps those that `known` has.
  */
 export function mergeLists(
     known: KnownList | undefined,
     seen: KnownList,
+    { followsForks }: { followsForks: boolean },
 ): KnownList {
-    const newer = known && known.version > seen.version ? known : seen;
+    const isOlder =
+        known &&
+        known.version > seen.version &&
+        !(followsForks && isForkOf(seen, known));
+    const newer = isOlder ? known : seen;
     const marks = new Set([...(known?.removed ?? []), ...seen.removed]);
     const rekeyed = [...(newer.rekeyed ?? [])];
     const devices = newer.devices

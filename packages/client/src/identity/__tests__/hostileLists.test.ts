@@ -200,3 +200,60 @@ test("a removal counts even when its list comes after a newer one", async () => 
     await directory.fetch(annKey);
     expect(idsOn(bob)).toEqual([idOf(second)]);
 });
+
+describe("a phone that restores from an old list, and so signs a lower version than contacts hold,", () => {
+    let fresh, old;
+    beforeEach(async () => {
+        old = listOn(ann);
+        for (const name of ["One", "Two", "Three"])
+            await ann.account.enrolment.rename(idOf(ann), name);
+        await bob.account.directory.fetch(annKey);
+        const { account } = ann.account.self;
+        await ann.relaunch();
+        await plant(account, old);
+        fresh = await restore();
+        expect(listOn(fresh).version).toBeLessThan(listOn(bob).version);
+    });
+
+    test("is heard", async () => {
+        await fresh.account.chats.send(bob.chatKey, "It's me");
+        await until(async () => (await bob.texts(annKey)).includes("It's me"));
+        await reaches(fresh, "Welcome back");
+    });
+
+    test("is written to, and the list before it does not count again", async () => {
+        const { db, directory } = bob.account;
+        await directory.fetch(annKey);
+        await db.transact((tx) =>
+            directory.verifyAndKeep(tx, annKey, old.signed),
+        );
+        expect(idsOn(bob)).toEqual(idsOn(fresh));
+        await reaches(fresh, "Found you");
+    });
+});
+
+test("the list of a deleted account brings no device into the one that follows it", async () => {
+    await ann.account.enrolment.rename(idOf(ann), "Renamed today");
+    const { signed } = listOn(ann);
+    await ann.client.deleteAccount(PASSCODE);
+    const fresh = await restore();
+    const { db, directory } = bob.account;
+    await directory.fetch(annKey);
+    await db.transact((tx) => directory.verifyAndKeep(tx, annKey, signed));
+    expect(idsOn(bob)).toEqual([idOf(fresh)]);
+});
+
+test("a device that joins while this one is off the list is announced", async () => {
+    const { devices, version } = listOn(ann);
+    const intruder = { ...devices[0], id: "ab".repeat(16) };
+    const lists = [[], [intruder]].map((devices, index) =>
+        forge(ann, { devices, version: version + 1 + index }),
+    );
+    const { db, directory } = ann.account;
+    ann.setOnline(false);
+    for (const list of lists)
+        await db.transact((tx) => directory.keep(tx, list));
+    ann.setOnline(true);
+    await ann.online();
+    expect(ann.account.devices.newcomers).toMatchObject([{ id: intruder.id }]);
+});
