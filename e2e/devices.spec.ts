@@ -164,6 +164,16 @@ test("three devices hold one conversation, until one is removed", async ({
     await ben.send("Welcome back");
     await tablet.openChat("Welcome back");
     await expect(tablet.message(/./)).toHaveText([/Welcome back/]);
+
+    await phone.press("That was me");
+    await phone.page
+        .getByRole("button", { name: /^Copy to/ })
+        .last()
+        .click();
+    await phone.enterPasscode();
+    await expect(tablet.message("An old answer")).toHaveCount(1);
+    await expect(phone.text(/^Your chats were copied to/)).toBeVisible();
+    await inspect(phone, "chats-copied");
 });
 
 test("a restore asks which devices are left, and an erased one leaves the list", async ({

@@ -30,6 +30,7 @@ import { Tasks } from "./core/tasks/index.ts";
 import { Http, Socket } from "./core/transport/index.ts";
 import {
     Backups,
+    CopyOffers,
     Devices,
     HistoryCopies,
     PairingHost,
@@ -79,6 +80,7 @@ export class Account {
     readonly config: ClientConfig;
     readonly contacts: Contacts;
     readonly conversationDeleter: ConversationDeleter;
+    readonly copyOffers: CopyOffers;
     readonly db: Database;
     readonly devices: Devices;
     readonly directory: Directory;
@@ -306,6 +308,13 @@ export class Account {
             sync,
             tasks,
         }));
+        this.copyOffers = new CopyOffers({
+            chats,
+            db,
+            primitives,
+            self,
+            vault,
+        });
         const newPairing = (): PairingHost =>
             new PairingHost({
                 clock,

@@ -68,6 +68,7 @@ const ACCOUNT_METHODS = {
         setShareAddress: true,
     },
     conversationDeleter: { delete: true },
+    copyOffers: { send: true },
     devices: { acknowledge: true, confirm: true },
     drafts: { attach: true, detach: true, readFile: true, send: true },
     edits: { save: true },

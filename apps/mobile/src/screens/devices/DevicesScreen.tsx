@@ -15,6 +15,7 @@ import {
     Text,
 } from "../../components";
 import { useOutageReason } from "../../lib/network";
+import { CopyChatsSection } from "./CopyChatsSection";
 import { DeviceLimitNotice } from "./DeviceLimit";
 import { DeviceRow } from "./DeviceRow";
 import { RemoveDeviceDialog } from "./RemoveDeviceDialog";
@@ -111,6 +112,7 @@ export function DevicesScreen({
                     ))}
                 </Section>
             )}
+            {others.length > 0 && <CopyChatsSection others={others} />}
             {renaming && (
                 <RenameDeviceSheet
                     device={renaming}

@@ -38,7 +38,7 @@ export function HistoryCopyNotices(): ReactNode {
                 <ConfirmDialog
                     confirmLabel="Confirm"
                     danger
-                    message="The new device keeps what it has, and still gets new messages. To copy the rest later, erase it and pair it again."
+                    message="The new device keeps what it has, and still gets new messages. You can start again under Paired devices, on the device that has the chats."
                     onClose={() => setStopping(undefined)}
                     onConfirm={() => historyCopies.stop(stopping)}
                     title="Stop copying your chats?"

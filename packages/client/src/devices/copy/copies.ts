@@ -2,7 +2,6 @@ import { EventEmitter } from "eventemitter3";
 
 import type { Primitives } from "@ecmw/crypto";
 
-import { copyKeys } from "@ecmw/crypto/pairing";
 import { removalMark } from "@ecmw/wire/identity";
 
 import type { Chats, History } from "../../conversations/index.ts";
@@ -19,13 +18,14 @@ import { HistoryExporter } from "../historyExport.ts";
 import { HistoryImporter } from "../historyImport.ts";
 import { CopyChannel, type CopyMessage } from "./channel.ts";
 import { type CopyNotice, CopyNotices } from "./notices.ts";
-import { type CopyRecord, historyCopies } from "./records.ts";
+import { type CopyRecord, historyCopies, newCopy } from "./records.ts";
 import { CopyRunner } from "./runner.ts";
 import { copyReceiver, copySender, type CopySide } from "./sides.ts";
 
 export interface HistoryCopy {
     copied: number;
     /** The other device's, once it is known. */
+    deviceId: null | string;
     deviceName: null | string;
     direction: CopyRecord["direction"];
     id: string;
@@ -51,7 +51,7 @@ interface Deps {
     tasks: Tasks;
 }
 
-/** Copies direct chats and their files to a newly paired device. Both devices store the copy, so it outlives locks and restarts. */
+/** Copies direct chats and their files to another device. Both devices store the copy, so it outlives locks and restarts. */
 export class HistoryCopies extends EventEmitter<{
     change: [];
     /** The device that this one paired is on the list. */
@@ -100,21 +100,12 @@ export class HistoryCopies extends EventEmitter<{
         peerName: null | string = null,
     ): Promise<string> {
         const { db, primitives } = this.#deps;
-        const id = copyKeys(primitives, secret).channel;
-        const blank = { cursor: null, failure: null, peerId: null, total: 0 };
-        await db.transact((tx) =>
-            tx.put(historyCopies, {
-                ...blank,
-                direction,
-                id,
-                peerName,
-                secret,
-            }),
-        );
-        return id;
+        const copy = { ...newCopy(primitives, direction, secret), peerName };
+        await db.transact((tx) => tx.put(historyCopies, copy));
+        return copy.id;
     }
 
-    /** Ends a copy for good and tells the other device, or clears one that failed. */
+    /** Ends a copy and tells the other device, or clears one that failed. */
     stop(id: string): Promise<void> {
         return this.#deps.db.transact(async (tx) => {
             const copy = tx.peek(historyCopies, id);
@@ -249,6 +240,7 @@ export class HistoryCopies extends EventEmitter<{
         const active = isWaiting || reason ? "waiting" : "copying";
         return {
             copied,
+            deviceId: peerId,
             deviceName:
                 enrolment.devices.find((device) => device.id === peerId)
                     ?.name ?? peerName,
