@@ -70,4 +70,13 @@ test("a restore from a steel plate and a passphrase finds the funded account, wh
     await ana.enterPasscode();
     await expect(ana.text(`“${PASSPHRASE}”`)).toBeVisible();
     await ana.screenshot("export");
+
+    await ana.tab("Wallet");
+    await ana.press("Accounts");
+    await ana.page.getByRole("radio", { name: /^Account 1/ }).click();
+    await ana.tab("Settings");
+    await ana.press(/^Privacy/);
+    await ana.press("Erase this device");
+    await expect(ana.text(/^There are funds in .*Account 2/)).toBeVisible();
+    await ana.screenshot("erase");
 });
