@@ -80,7 +80,7 @@ export function RestoreScreen({
             <StepHeading step="Step 1 of 2" title="Enter your phrase">
                 {status === "locked" && isRecoverable
                     ? "This device's own phrase lets you choose a new passcode, and keeps everything here."
-                    : "It brings back your wallet, contacts and communities. Direct messages come back only from a backup."}
+                    : "It brings back your wallet, contacts and communities. Direct messages come back only from a backup or another of your devices."}
             </StepHeading>
             <BrowserWarning />
             <PhraseField

@@ -10,7 +10,7 @@ import { IrreversibleButton } from "./IrreversibleButton";
 
 const ERASED = [
     "Your keys and recovery phrase on this device.",
-    "Its messages, unsent ones included. The phrase does not bring direct chats back; only a paired device does.",
+    "Its messages, unsent ones included. The phrase does not bring direct chats back; only a backup or another of your devices does.",
 ];
 
 const KEPT = [
