@@ -3,10 +3,23 @@ import { Postgres } from "@ecmw/testkit/servers";
 import { runCommand, succeeds } from "./lib/command.ts";
 import { ensurePostgres } from "./lib/postgres.ts";
 
-/** The client's tests are here because they drive the server's domains. */
+/** These of the client's tests drive the server's tables. Of the wallet's, only orders have any. */
+const CLIENT_TESTS = [
+    "__tests__",
+    "communities",
+    "contacts",
+    "conversations",
+    "core/sync",
+    "core/transport",
+    "devices",
+    "direct",
+    "identity",
+    "privacy",
+    "wallet/__tests__/order",
+];
 const SERVER_TESTS = [
     "apps/server",
-    "packages/client",
+    ...CLIENT_TESTS.map((folder) => `packages/client/src/${folder}`),
     "audit/__tests__/story",
     "audit/__tests__/planted",
 ];
