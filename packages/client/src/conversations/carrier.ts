@@ -27,12 +27,20 @@ export interface Carrier {
         content: Content,
     ): Promise<void> | void;
     titleOf(conversationId: string): string;
+    /** Ids of what was written here, and has yet to reach that other device of ours. */
+    unknownTo?(
+        tx: Transaction,
+        deviceId: string,
+        conversationId: string,
+    ): string[];
 }
 
 /** Content whose author a carrier has verified. The author may be one of our own devices. */
 export interface Arrival {
     content: Content;
     conversationId: string;
+    /** The device that sent it, where the carrier knows. */
+    deviceId?: string;
     /** Written on this device just now. */
     isLocal?: boolean;
     senderKey: string;

@@ -120,7 +120,7 @@ export class Messenger implements Carrier {
             outbox,
             prekeys,
             primitives,
-            recentRemovals: new RecentRemovals(clock, directory, ownKey),
+            recentRemovals: new RecentRemovals(budgets, clock, directory),
             self,
             sessions,
             strangers,
@@ -287,6 +287,17 @@ export class Messenger implements Carrier {
 
     titleOf(chatKey: string): string {
         return this.#deps.contacts.nameOf(chatKey);
+    }
+
+    unknownTo(tx: Transaction, deviceId: string, chatKey: string): string[] {
+        return tx
+            .all(outboxItems)
+            .filter(({ parcels, state, to }) =>
+                to === this.#deps.self.chatKey
+                    ? parcels?.some((one) => one.deviceId === deviceId)
+                    : to === chatKey && state === "queued",
+            )
+            .map(({ id }) => id);
     }
 
     #passFor(chatKey: string): null | Uint8Array {

@@ -177,13 +177,17 @@ export class PayloadHandler {
     }
 
     /** Only our own devices may name a conversation. Anyone else writes in their own. */
-    #arrivalOf({ from: { chatKey }, payload }: OpenedPayload): Arrival | null {
+    #arrivalOf({
+        from: { chatKey, deviceId },
+        payload,
+    }: OpenedPayload): Arrival | null {
         if (payload.type !== "content") return null;
         const isOwn = chatKey === this.#deps.ownKey;
         return {
             content: payload.content,
             conversationId:
                 isOwn && payload.to ? formatChatKey(payload.to) : chatKey,
+            deviceId,
             senderKey: chatKey,
         };
     }

@@ -25,7 +25,7 @@ const MAX_LATE = 500;
 const clearSchema = z.object({ conversationId: z.string(), upTo: z.int() });
 
 /** The ids of messages up to that clock which came after the deletion, so that nobody has seen them yet. */
-const lateSchema = z.array(z.uuid()).max(MAX_LATE).optional();
+const lateSchema = z.array(z.string()).max(MAX_LATE).optional();
 
 const clearKind = defineKind("clear", clearSchema.extend({ late: lateSchema }));
 
@@ -67,8 +67,9 @@ function begin(tx: Transaction, clear: PendingClear): void {
         tx.peek(pendingClears, conversationId)?.upTo ?? 0,
     );
     tx.put(pendingClears, { ...clear, upTo });
-    if (upTo > (tx.peek(clearMarks, conversationId)?.upTo ?? 0)) tx.put(clearMarks, { conversationId, upTo });
-discardDraft(tx, conversationId);
+    if (upTo > (tx.peek(clearMarks, conversationId)?.upTo ?? 0))
+        tx.put(clearMarks, { conversationId, upTo });
+    discardDraft(tx, conversationId);
     // Otherwise a deletion or timer that can never arrive would keep the conversation in the list.
     for (const record of tx.all(undelivered))
         if (
@@ -114,12 +115,21 @@ export class ConversationDeleter {
     constructor(deps: Deps) {
         this.#deps = deps;
         const { chats, db, ownKey, sync, tasks } = deps;
-sync.register(clearMarks, { rank: ({ upTo }) => upTo });
+        sync.register(clearMarks, { rank: ({ upTo }) => upTo });
         chats.onControlMessage(
             clearKind,
-            (tx, clear, { isLocal, senderKey }) => {
-                if (senderKey === ownKey && !isLocal)
-                    begin(tx, { ...clear, keepsUnsent: true });
+            (tx, clear, { deviceId = "", isLocal, senderKey }) => {
+                if (senderKey !== ownKey || isLocal) return;
+                const { conversationId } = clear;
+                // A device sends what it had queued before it reads of the deletion.
+                const unknown = chats
+                    .carrierOf(conversationId)
+                    .unknownTo?.(tx, deviceId, conversationId);
+                const late = [...(clear.late ?? []), ...(unknown ?? [])].slice(
+                    0,
+                    MAX_LATE,
+                );
+                begin(tx, { ...clear, keepsUnsent: true, late });
             },
         );
         chats.onMessage(noteLate);

@@ -126,40 +126,49 @@ describe("a new name reaches a contact", () => {
     });
 });
 
-describe("a first message from an own device that was then removed", () => {
-    /** Gives the tablet's texts when the mail reaches it this long after the news of the removal. */
-    async function textsAfter(delay) {
-        const { ann, bob, world } = scene;
-        const tablet = await tabletOf(world, ann);
-        await tablet.client.lock();
-        const lost = await world.newPerson({ phrase: ann.phrase });
-        await lost.account.sync.now();
-        await lost.account.chats.send(bob.chatKey, "Last words");
-        await quiet();
-        lost.setOnline(false);
-        await ann.account.enrolment.remove(
-            lost.account.self.device.id,
-            PASSCODE,
-        );
+describe.each(["ann", "bob"])(
+    "a first message to Ann from a device of %s that was then removed",
+    (name) => {
+        /** Gives the tablet's texts when the mail reaches it this long after the news of the removal. */
+        async function textsAfter(delay) {
+            const { ann, bob, world } = scene;
+            const tablet = await tabletOf(world, ann);
+            await bob.account.sync.now();
+            await tablet.account.directory.fetch(bob.chatKey);
+            await tablet.client.lock();
+            const lost = await world.newPerson({ phrase: scene[name].phrase });
+            await lost.account.sync.now();
+            await lost.account.chats.send(
+                (name === "ann" ? bob : ann).chatKey,
+                "Last words",
+            );
+            await quiet();
+            lost.setOnline(false);
+            await scene[name].account.enrolment.remove(
+                lost.account.self.device.id,
+                PASSCODE,
+            );
 
-        const mail = [];
-        tablet.link.incoming = (frame) =>
-            frame.type === "message" && mail.push(frame) ? [] : [frame];
-        await tablet.client.unlock(PASSCODE);
-        await passTime(delay);
-        tablet.link.inject(...mail);
-        await quiet();
-        return tablet.texts(bob);
-    }
+            const mail = [];
+            tablet.link.incoming = (frame) =>
+                frame.type === "message" && mail.push(frame) ? [] : [frame];
+            await tablet.client.unlock(PASSCODE);
+            await tablet.account.directory.fetch(bob.chatKey);
+            await passTime(delay);
+            tablet.link.inject(...mail);
+            await quiet();
+            return tablet.texts(bob);
+        }
 
-    test("is read by a tablet that hears of the removal just before", async () => {
-        expect(await textsAfter(SECOND)).toEqual(["Last words"]);
-    });
+        test("is read by a tablet that hears of the removal just before", async () => {
+            expect(await textsAfter(SECOND)).toEqual(["Last words"]);
+        });
 
-    test("is refused later", async () => {
-        expect(await textsAfter(11 * MINUTE)).toEqual([]);
-    });
-});
+        test("is refused later", async () => {
+            expect(await textsAfter(11 * MINUTE)).toEqual([]);
+        });
+    },
+);
 
 describe("deleting a conversation spares, on every device, a message that the person has not seen", () => {
     async function expectSpared(steps) {
@@ -189,6 +198,15 @@ describe("deleting a conversation spares, on every device, a message that the pe
             await write();
             await deleteConversation();
             scene.ann.setOnline(true);
+        }));
+
+    test("because it waited on the tablet, which was offline", () =>
+        expectSpared(async ({ deleteConversation, tablet }) => {
+            await quiet();
+            tablet.setOnline(false);
+            await tablet.account.chats.send(scene.bob.chatKey, "Unseen");
+            await deleteConversation();
+            tablet.setOnline(true);
         }));
 
     test("because its sender was, while the tablet was locked", () =>
