@@ -19,6 +19,17 @@ test("a draft keeps its file and reply, and Send takes exactly the draft", async
     await room.meet(ana, ben);
     await expect(ben.field("Message")).toBeVisible();
 
+    await test.step("a short chat is still at its end after its details", async () => {
+        for (const person of [ana, ben]) {
+            await person.press("Chat details");
+            await expect(person.button("Search this chat")).toBeVisible();
+            await person.back();
+            await person.field("Message").fill("Back");
+            await expect(person.button("Jump to latest")).toBeHidden();
+            await person.field("Message").clear();
+        }
+    });
+
     await test.step("the photo and the reply outlast a restart", async () => {
         await ben.chooseForMessage("Hello", "Reply");
         await ben.press("Attach");

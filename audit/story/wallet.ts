@@ -81,6 +81,13 @@ export async function pay(scene: Scene): Promise<void> {
         1n,
     );
     await confirmed(await wallet.send(dollars, CONSENT));
+    await wallet.allowances.refresh();
+    const savings = await ana.account.wallets.add(
+        scene.mark("an account's name"),
+        PASSCODE,
+    );
+    cast.recognise("wallet", "Ana's wallet", savings);
+    await ana.account.wallets.find(savings)?.refresh();
     await ana.account.sync.now();
     await witness();
 }

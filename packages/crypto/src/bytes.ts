@@ -11,11 +11,6 @@ export function utf8(text: string): Uint8Array {
     return encoder.encode(text);
 }
 
-/** A leading byte order mark stays, so that `utf8` gives the same bytes back. */
-export function fromUtf8(bytes: Uint8Array): string {
-    return new TextDecoder("utf-8", { ignoreBOM: true }).decode(bytes);
-}
-
 /** For library calls that throw on a forged or malformed input, where that only means "no". */
 export function orNull<Result>(attempt: () => Result): null | Result {
     try {

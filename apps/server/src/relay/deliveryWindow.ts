@@ -45,6 +45,10 @@ export class DeliveryWindow {
         return this.#sent.at(-1)?.seq ?? -1;
     }
 
+    get isListening(): boolean {
+        return this.#isListening;
+    }
+
     /** How many more envelopes the window takes. */
     get room(): number {
         return this.#bytes < WINDOW_BYTES && !this.connection.isBackedUp

@@ -133,18 +133,29 @@ export async function mailboxesWithExpiredMail(
     return rows.map(({ mailbox }) => mailbox);
 }
 
-export function readMail(
+export async function readMail(
     db: Db,
     mailbox: Uint8Array,
     afterSeq: number,
     limit: number,
+    { withCiphertext }: { withCiphertext: boolean },
 ): Promise<EnvelopeRow[]> {
-    return db
+    const rows = await db
         .selectFrom("envelopes")
-        .selectAll()
+        .select([
+            "expires_day",
+            "from_key",
+            "id",
+            "kind",
+            "lane",
+            "mailbox",
+            "seq",
+        ])
+        .$if(withCiphertext, (query) => query.select("ciphertext"))
         .where("mailbox", "=", mailbox)
         .where("seq", ">", afterSeq)
         .orderBy("seq")
         .limit(limit)
         .execute();
+    return rows.map((row) => ({ ciphertext: new Uint8Array(), ...row }));
 }

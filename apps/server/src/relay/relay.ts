@@ -165,6 +165,8 @@ export class Relay {
                 connection.mailbox,
                 window.cursor,
                 limit,
+                // A listener has no window to fill, so it could make the server read its whole mailbox for nothing.
+                { withCiphertext: !window.isListening },
             );
             for (const row of rows) window.push(row);
             if (rows.length === limit) window.behind = true;

@@ -35,6 +35,7 @@ export interface AccountSummary {
     /** As of the last time that this account's balances were read. */
     total: null | number;
     hasFunds: boolean;
+    hasOpenOrder: boolean;
 }
 
 export interface WalletsView {
@@ -57,6 +58,10 @@ interface Deps {
     sync: Sync;
     tasks: Tasks;
     vault: Pick<Vault, "withSeed">;
+}
+
+function defaultName({ index }: WalletAccount): string {
+    return `Account ${index + 1}`;
 }
 
 /** The accounts of the recovery phrase, each with a `Wallet`. "change" is also emitted when one of those changes. */
@@ -115,6 +120,11 @@ export class Wallets extends EventEmitter<{ change: [] }> {
                 address,
                 name: this.nameOf(address),
                 total: totalValueOf(view).value,
+                hasOpenOrder: view.orders.some(
+                    ({ isForgotten, status }) =>
+                        !isForgotten &&
+                        (status === "created" || status === "paid"),
+                ),
                 hasFunds: view.holdings.some(
                     ({ amount }) => BigInt(amount ?? 0) > 0n,
                 ),
@@ -172,8 +182,8 @@ export class Wallets extends EventEmitter<{ change: [] }> {
     }
 
     nameOf(address: string): string {
-        const { index, name } = this.#accountOf(address);
-        return name || `Account ${index + 1}`;
+        const account = this.#accountOf(address);
+        return account.name || defaultName(account);
     }
 
     /** Calls `setUp` with each wallet, now and whenever an account is added. */
@@ -321,7 +331,14 @@ export class Wallets extends EventEmitter<{ change: [] }> {
                 address !== renamed &&
                 this.nameOf(address).toLowerCase() === name.toLowerCase(),
         );
-        if (isTaken) throw new InputError("Another account has that name.");
+        // A later account may come with that name.
+        const isReserved =
+            /^account \d+$/i.test(name) &&
+            (renamed === undefined ||
+                name.toLowerCase() !==
+                    defaultName(this.#accountOf(renamed)).toLowerCase());
+        if (isTaken || isReserved)
+            throw new InputError("Another account has that name.");
         return name;
     }
 }

@@ -1,9 +1,9 @@
-import { getBytes, HDNodeWallet } from "ethers";
+import { getBytes, HDNodeWallet, toUtf8String } from "ethers";
 
 import type { Primitives } from "../primitives/types.ts";
 import type { KeyPair } from "../signatures.ts";
 
-import { fromUtf8, utf8 } from "../bytes.ts";
+import { utf8 } from "../bytes.ts";
 import { derive } from "../label.ts";
 import { type Mnemonic, phraseOf } from "./phrase.ts";
 import { prepareWalletCurve } from "./walletCurve.ts";
@@ -72,7 +72,7 @@ export function deriveWalletKey(
 ): WalletKey {
     prepareWalletCurve();
     const root = HDNodeWallet.fromExtendedKey(
-        fromUtf8(walletRoot),
+        toUtf8String(walletRoot),
     ) as HDNodeWallet;
     const { address, privateKey } = root.deriveChild(index);
     return { address, secret: getBytes(privateKey) };

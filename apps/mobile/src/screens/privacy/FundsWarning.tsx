@@ -40,9 +40,8 @@ export function FundsWarning(): ReactNode {
     const navigation = useAppNavigation();
     const wallet = useWallet();
     const funds = describeFunds(wallet);
-    const hasOpenOrder = wallet.orders.some(
-        ({ isForgotten, status }) =>
-            !isForgotten && (status === "created" || status === "paid"),
+    const hasOpenOrder = wallet.accounts.some(
+        (account) => account.hasOpenOrder,
     );
     return (
         <>

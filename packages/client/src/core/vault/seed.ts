@@ -1,6 +1,7 @@
+import { toUtf8String } from "ethers";
 import { z } from "zod";
 
-import { concatBytes, fromUtf8, utf8 } from "@ecmw/crypto";
+import { concatBytes, utf8 } from "@ecmw/crypto";
 import {
     MAX_PASSPHRASE_BYTES,
     type Mnemonic,
@@ -40,8 +41,8 @@ export function decodeSeed(bytes: Uint8Array): Seed {
     const walletRoot = field();
     const mnemonic = mnemonicSchema.parse({
         entropy: field(),
-        language: fromUtf8(field()),
-        passphrase: fromUtf8(bytes.subarray(offset)),
+        language: toUtf8String(field()),
+        passphrase: toUtf8String(bytes.subarray(offset)),
     });
     return { mnemonic, walletRoot };
 }

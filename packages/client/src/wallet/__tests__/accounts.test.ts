@@ -100,6 +100,9 @@ it("brings accounts and their names to the other devices, each of which selects 
     await expect(wallets.add("daily", PASSCODE)).rejects.toThrow(
         "has that name",
     );
+    await expect(wallets.rename(address, "account 3")).rejects.toThrow(
+        "has that name",
+    );
     await until(() => namesOf(tablet).join() === "Daily,Account 2");
     expect(tablet.account.wallet.address).toBe(address);
 });
