@@ -19,6 +19,8 @@ import { outcomeOf, signedRequest } from "./support.ts";
 
 const UNSIGNED_ON_PURPOSE = [
     ...[
+        "allowances",
+        "approvals",
         "balances",
         "broadcast",
         "faucet",
