@@ -6,6 +6,7 @@ import { expect, it } from "vitest";
 
 import { passTime, World } from "@ecmw/testkit";
 import { seedsToRun, unlessRefused, withSeed } from "@ecmw/testkit/fuzz";
+import { newDatabase } from "@ecmw/testkit/servers";
 import { DAY, HOUR, MINUTE, SECOND } from "@ecmw/wire";
 
 import { checkAgreement, checkBlocks } from "./simulation/agreement.ts";
@@ -183,10 +184,7 @@ async function finish(run) {
 
 async function simulate(seed) {
     await using cleanUp = new AsyncDisposableStack();
-    const folder = cleanUp.use(
-        await mkdtempDisposable(join(tmpdir(), "ecmw-simulation-")),
-    );
-    const database = join(folder.path, "server.db");
+    const { url: database } = cleanUp.use(await newDatabase());
     const world = cleanUp.adopt(await World.start({ database }), (made) =>
         made.close(),
     );
