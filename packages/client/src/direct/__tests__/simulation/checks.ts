@@ -100,16 +100,19 @@ export async function checkHostile(
     model,
     { hasWaitedMonth, hostile, promise, victim },
 ) {
+    // One for a message that the model knows holds the victim's own change.
+    const isTheirPlaceholder = ({ awaited, conversationId, id, senderKey }) =>
+        awaited &&
+        conversationId === hostile.key &&
+        model.acts.get(id)?.from.key !== senderKey;
     for (const device of victim.devices.filter((one) => one.isUnlocked)) {
         const { db, history } = device.account;
         const erased = await db.list(messages, { scope: "" });
         const used = {
             heldBytes: encode(await db.list(blockedMail)).length,
             placeholders:
-                erased.filter(
-                    ({ awaited, conversationId }) =>
-                        awaited && conversationId === hostile.key,
-                ).length / (hasWaitedMonth ? 2 : 1),
+                erased.filter(isTheirPlaceholder).length /
+                (hasWaitedMonth ? 2 : 1),
             sessions: db
                 .all(peerSessions)
                 .filter(({ chatKey }) => chatKey === hostile.key)
