@@ -1,7 +1,4 @@
 import * as fc from "fast-check";
-import { mkdtempDisposable } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { expect, it } from "vitest";
 
 import { passTime, World } from "@ecmw/testkit";
