@@ -12,7 +12,7 @@ import type { Clock } from "../core/platform.ts";
 import type { Self } from "../identity/index.ts";
 
 import { contactRecords } from "../contacts/index.ts";
-import { advanceClock } from "../conversations/index.ts";
+import { advanceClock, noteLate } from "../conversations/index.ts";
 import { deviceLists } from "../identity/index.ts";
 import {
     type BlockedMail,
@@ -33,6 +33,8 @@ interface Deps {
     /** Whether this device is online and has read its mailbox. */
     isCaughtUp: () => boolean;
     save: (tx: Transaction, arrival: Arrival) => Promise<unknown>;
+    /** The sender's clock is nearer to this than to a phone that is set wrong. */
+    serverNow: () => number;
     self: Pick<Self, "chatKey" | "createdAt">;
 }
 
@@ -65,6 +67,8 @@ export class Blocks {
         )
             return true;
         this.#hold(tx, mail, content);
+        // Another of our devices may show it, and must spare it if it came after a deletion here.
+        if (content.body !== null) await noteLate(tx, arrival);
         return false;
     }
 
@@ -116,9 +120,9 @@ export class Blocks {
 
     /** A device that was offline, or not yet there, has not seen all that was dropped, and so goes by the time. */
     #endOf({ at }: BlockSpan, { newest }: BlockedMail): number {
-        const { clock, isCaughtUp, self } = this.#deps;
+        const { isCaughtUp, self, serverNow } = this.#deps;
         const joinedAt = self.createdAt > at ? self.createdAt : 0;
-        const unseenUpTo = isCaughtUp() ? joinedAt : clock.now();
+        const unseenUpTo = isCaughtUp() ? joinedAt : serverNow();
         return Math.max(newest, Math.floor(unseenUpTo));
     }
 

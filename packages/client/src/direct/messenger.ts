@@ -144,6 +144,7 @@ export class Messenger implements Carrier {
             isCaughtUp: () => inbox.isCaughtUp,
             save: (tx, arrival) => payloadHandler.save(tx, arrival),
             self,
+            serverNow: () => http.serverNow(),
         });
         const payloadHandler = new PayloadHandler({
             blocks,

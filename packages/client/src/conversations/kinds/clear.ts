@@ -82,7 +82,7 @@ function begin(tx: Transaction, clear: PendingClear): void {
 }
 
 /** A sender's clock can be behind, so a place before the deletion does not show that a message came before it. */
-async function noteLate(
+export async function noteLate(
     tx: Transaction,
     { content: { clock, id }, conversationId, senderKey }: Arrival,
 ): Promise<void> {

@@ -123,6 +123,17 @@ describe("every device keeps and drops the same messages", async () => {
         await expectBothToShow(["kept"]);
     });
 
+    test("after an unblock made offline on a phone whose clock is ahead", async () => {
+        phone.clock.wrongBy = 3 * HOUR;
+        await block();
+        await setOnline(phone, false);
+        await write("dropped");
+        await unblock();
+        await write("kept");
+        await setOnline(phone, true);
+        await expectBothToShow(["kept"]);
+    });
+
     test("after an unblock on a phone that was restored during the block", async () => {
         await block();
         await write("dropped");

@@ -12,7 +12,10 @@ import { parseAddress } from "../input/address.ts";
 
 const MAX_SAVED_ADDRESSES = 200;
 
-const savedAddressSchema = z.object({ address: addressSchema, name: z.string() });
+const savedAddressSchema = z.object({
+    address: addressSchema,
+    name: z.string(),
+});
 export type SavedAddress = z.infer<typeof savedAddressSchema>;
 
 const savedAddresses = defineCollection({
@@ -37,18 +40,26 @@ export class AddressBook {
         this.#deps = deps;
         sync.register(savedAddresses);
         wallets.onEach((wallet) => {
-            wallet.registerNames(() => Object.fromEntries(this.all.map(({ address, name }) => [address, name])));
+            wallet.registerNames(() =>
+                Object.fromEntries(
+                    this.all.map(({ address, name }) => [address, name]),
+                ),
+            );
             db.watch(savedAddresses, () => wallet.invalidateView());
         });
     }
 
     /** By name. The wallets' "change" event covers this list too. */
     get all(): SavedAddress[] {
-        return this.#deps.db.all(savedAddresses).sort((a, b) => a.name.localeCompare(b.name));
+        return this.#deps.db
+            .all(savedAddresses)
+            .sort((a, b) => a.name.localeCompare(b.name));
     }
 
     remove(address: string): Promise<void> {
-        return this.#deps.db.transact((tx) => tx.delete(savedAddresses, address));
+        return this.#deps.db.transact((tx) =>
+            tx.delete(savedAddresses, address),
+        );
     }
 
     /** Takes both as typed. Saving an address again renames it. */
@@ -57,14 +68,23 @@ export class AddressBook {
         const address = parseAddress(typedAddress, wallets.first.network);
         const name = parseName(typedName);
         if (name === "") throw new InputError("Enter a name.");
-        if (wallets.find(address)) throw new InputError("That is one of your own accounts.");
+        if (wallets.find(address))
+            throw new InputError("That is one of your own accounts.");
         await db.transact((tx) => {
-            const others = tx.all(savedAddresses).filter((saved) => saved.address !== address);
+            const others = tx
+                .all(savedAddresses)
+                .filter((saved) => saved.address !== address);
             // A list with one name twice would leave only the addresses to tell them apart.
-            if (others.some((saved) => saved.name.toLowerCase() === name.toLowerCase()))
+            if (
+                others.some(
+                    (saved) => saved.name.toLowerCase() === name.toLowerCase(),
+                )
+            )
                 throw new InputError("Another saved address has that name.");
             if (others.length >= MAX_SAVED_ADDRESSES)
-                throw new InputError(`You have ${MAX_SAVED_ADDRESSES} saved addresses, which is the most. Remove one first.`);
+                throw new InputError(
+                    `You have ${MAX_SAVED_ADDRESSES} saved addresses, which is the most. Remove one first.`,
+                );
             tx.put(savedAddresses, { address, name });
         });
     }

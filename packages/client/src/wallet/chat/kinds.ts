@@ -64,7 +64,11 @@ export type Progress = z.infer<typeof progressSchema>;
 /** A control message, so it arrives even if the payment's own message is deleted or expires on the way. */
 export const paymentReportKind = defineKind(
     "payment-report",
-    z.object({ messageId: z.uuid(), payment: provedPaymentSchema, progress: progressSchema }),
+    z.object({
+        messageId: z.uuid(),
+        payment: provedPaymentSchema,
+        progress: progressSchema,
+    }),
 );
 
 /** What a payment message says, once its author has proved the paying address. 0.1.0 wrote none of the optional fields. */

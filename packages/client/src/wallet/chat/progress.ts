@@ -10,8 +10,11 @@ export function progressOf(
     laterAtSameNonce: PaymentClaim[],
     state: WalletState,
 ): Progress | undefined {
-    const signed = state.records.filter(({ own }) => own?.nonce === claim.nonce);
-    const isSignedHere = ({ hash }: PaymentClaim): boolean => signed.some((record) => record.hash === hash);
+    const signed = state.records.filter(
+        ({ own }) => own?.nonce === claim.nonce,
+    );
+    const isSignedHere = ({ hash }: PaymentClaim): boolean =>
+        signed.some((record) => record.hash === hash);
     if (!isSignedHere(claim)) return undefined;
 
     // A device gives a nonce to a new payment only once the last one was dropped.
