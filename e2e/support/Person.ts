@@ -11,7 +11,6 @@ export const PASSCODE = "482915";
 
 /** Deriving the vault's key in JavaScript takes seconds on a busy machine. */
 const VAULT = { timeout: 60_000 };
-const LONG_PRESS_MS = 700;
 
 /** One person with one phone. Controls are found by their accessible names, on the screen in front. */
 export class Person {
@@ -60,8 +59,12 @@ export class Person {
         await this.button(name).click();
     }
 
+    /** Holds until the menu opens, as a finger does. On a busy page a release after a fixed time can overtake the press's timer. */
     async longPress(target: Locator) {
-        await target.click({ delay: LONG_PRESS_MS });
+        await target.hover();
+        await this.page.mouse.down();
+        await expect(this.page.getByRole("dialog")).toBeVisible();
+        await this.page.mouse.up();
     }
 
     /** Presses a button that opens the file picker. `file` is what Playwright's `setFiles` takes. */
@@ -79,7 +82,9 @@ export class Person {
     async tab(name: string) {
         const tab = this.page.getByRole("tab", { exact: true, name });
         await expect(async () => {
-            if (await this.button("Back").isVisible()) await this.back();
+            // A screen may be closing by itself.
+            const back = this.button("Back");
+            if (await back.isVisible()) await back.click({ timeout: 1000 });
             await tab.click({ timeout: 1000 });
         }).toPass({ intervals: [0], timeout: 30_000 });
     }
