@@ -7,6 +7,7 @@ export default defineConfig({
             "{packages/*,apps/server}/src/**/__tests__/**/*.test.ts",
             "{audit,bench,fixtures,scripts}/**/__tests__/**/*.test.ts",
         ],
+        maxWorkers: "100%",
         setupFiles: ["packages/testkit/src/seedEachTest.ts"],
         testTimeout: 60_000,
     },

@@ -3,22 +3,27 @@ import { Postgres } from "@ecmw/testkit/servers";
 import { runCommand, succeeds } from "./lib/command.ts";
 import { ensurePostgres } from "./lib/postgres.ts";
 
-/** These of the client's tests drive the server's tables. Of the wallet's, only orders have any. */
+/** These of the client's tests drive the server's tables. The rest only send more messages or ask the chain. */
 const CLIENT_TESTS = [
     "__tests__",
     "communities",
     "contacts",
-    "conversations",
+    "conversations/__tests__/files",
     "core/sync",
     "core/transport",
-    "devices",
-    "direct",
+    "devices/copy",
+    "devices/pairing",
+    ...["chat", "healing", "strangers", "unreliable"].map(
+        (name) => `direct/__tests__/${name}`,
+    ),
     "identity",
     "privacy",
-    "wallet/__tests__/order",
+    "wallet/__tests__/orders",
 ];
 const SERVER_TESTS = [
-    "apps/server",
+    ...["__tests__", "cluster", "config", "database", "privacy"].map(
+        (folder) => `apps/server/src/${folder}`,
+    ),
     ...CLIENT_TESTS.map((folder) => `packages/client/src/${folder}`),
     "audit/__tests__/story",
     "audit/__tests__/planted",
