@@ -11,7 +11,7 @@ const SAVE_AFTER_MS = 400;
 interface DraftText {
     text: string;
     setText: (text: string) => void;
-    /** Empties the field at once, so that what is typed next is a new draft. If it rejects, the text is back. */
+    /** The text leaves the field once it is saved as a message. What was typed meanwhile stays. */
     send: () => Promise<void>;
 }
 
@@ -25,13 +25,22 @@ export function useDraft(conversationId: string): DraftText {
     );
     // Unset until the field is touched, since an untouched composer must not wipe a draft that another device has sent since.
     const typed = useRef<string>(undefined);
+    const sending = useRef("");
+    /** The text without the part that is being sent, which must never be saved as a draft again. */
+    function unsent(all: string): string {
+        return all.startsWith(sending.current)
+            ? all.slice(sending.current.length)
+            : all;
+    }
     function setText(next: string): void {
         typed.current = next;
         show(next);
     }
     function save(share: boolean): void {
         if (typed.current !== undefined)
-            dispatch(saveDraft(conversationId, typed.current, { share }));
+            dispatch(
+                saveDraft(conversationId, unsent(typed.current), { share }),
+            );
     }
 
     useDebouncedEffect([text], text ? SAVE_AFTER_MS : 0, () => {
@@ -44,15 +53,14 @@ export function useDraft(conversationId: string): DraftText {
     );
 
     async function send(): Promise<void> {
-        const sending = typed.current ?? text;
-        setText("");
+        sending.current = typed.current ??= text;
         try {
-            await drafts.send(conversationId, sending);
-        } catch (error) {
-            setText(sending + (typed.current ?? ""));
-            // The person may have left by now.
+            await drafts.send(conversationId, sending.current);
+            setText(unsent(typed.current));
+        } finally {
+            sending.current = "";
+            // The person may have left by now, and a text that was refused is a draft again.
             save(false);
-            throw error;
         }
     }
 
