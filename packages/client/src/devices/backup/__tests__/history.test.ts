@@ -1,6 +1,5 @@
 import { expect, test } from "vitest";
 
-import { fromUtf8 } from "@ecmw/crypto";
 import { passTime, randomBytes, until, untilPasses } from "@ecmw/testkit";
 import { gather, post } from "@ecmw/testkit/communities";
 import { DAY, MINUTE } from "@ecmw/wire";
@@ -156,5 +155,5 @@ test("what was unsent shows as failed, and leaves only on Retry", async () => {
     const received = (await bob.messages(next)).find(
         ({ id }) => id === file.id,
     );
-    expect(fromUtf8(await bob.account.files.read(received))).toBe("notes");
+    expect(await bob.account.files.read(received)).toEqual(bytes);
 });
