@@ -1,5 +1,6 @@
 import { accountHash, toHex } from "@ecmw/crypto";
 import {
+    addressOfKey,
     deriveIdentity,
     deriveWalletKey,
     type IdentityKeys,
@@ -79,7 +80,7 @@ export class Installation {
         const { account, keys } = await this.#derive(
             parsePhrase(phrase, passphrase),
         );
-        const { address } = deriveWalletKey(keys.walletRoot, 0);
+        const address = addressOfKey(deriveWalletKey(keys.walletRoot, 0));
         wipeKeys(keys);
         const { owner } = this.#vault;
         return { address, isSameIdentity: owner && owner.account === account };

@@ -4,7 +4,7 @@ import type { Primitives } from "../primitives/types.ts";
 
 import { orNull } from "../bytes.ts";
 import { digest } from "../label.ts";
-import { deriveWalletKey } from "./keys.ts";
+import { addressOfKey, deriveWalletKey } from "./keys.ts";
 import { prepareWalletCurve, signWithWallet } from "./walletCurve.ts";
 
 // No Ethereum signing method produces this digest, so a site cannot obtain a proof.
@@ -23,7 +23,8 @@ export function proveAddress(
     index: number,
     chatKey: Uint8Array,
 ): ProvenAddress {
-    const { address, secret } = deriveWalletKey(walletRoot, index);
+    const secret = deriveWalletKey(walletRoot, index);
+    const address = addressOfKey(secret);
     const { serialized } = signWithWallet(
         secret,
         digest(primitives, LABEL, chatKey),

@@ -1,9 +1,18 @@
-import { getBytes, HDNodeWallet, toUtf8String } from "ethers";
+import { secp256k1 } from "@noble/curves/secp256k1.js";
+import { hmac } from "@noble/hashes/hmac.js";
+import { sha512 } from "@noble/hashes/sha2.js";
+import {
+    computeAddress,
+    concat,
+    getBytes,
+    HDNodeWallet,
+    hexlify,
+} from "ethers";
 
 import type { Primitives } from "../primitives/types.ts";
 import type { KeyPair } from "../signatures.ts";
 
-import { utf8 } from "../bytes.ts";
+import { concatBytes, uint32, utf8 } from "../bytes.ts";
 import { derive } from "../label.ts";
 import { type Mnemonic, phraseOf } from "./phrase.ts";
 import { prepareWalletCurve } from "./walletCurve.ts";
@@ -19,14 +28,8 @@ export interface IdentityKeys {
     chat: KeyPair;
     /** Wraps the database key, so that the phrase can replace a forgotten passcode. It is never stored. */
     recoveryKey: Uint8Array;
-    /** The BIP-32 extended key that every wallet key derives from. */
+    /** The parent of every wallet key: its private key, chain code and compressed public key. */
     walletRoot: Uint8Array;
-}
-
-export interface WalletKey {
-    /** With its checksum. */
-    address: string;
-    secret: Uint8Array;
 }
 
 /** Each step of a path is curve work, so `yieldToUi` is awaited between them. */
@@ -61,19 +64,37 @@ export async function deriveIdentity(
             secret: getBytes(chat.privateKey),
         },
         recoveryKey: derive(primitives, seed, "vault recovery"),
-        walletRoot: utf8(walletRoot.extendedKey),
+        walletRoot: getBytes(
+            concat([
+                walletRoot.privateKey,
+                walletRoot.chainCode,
+                walletRoot.publicKey,
+            ]),
+        ),
     };
 }
 
-/** The key of the account with this index, counted from 0. */
+/**
+ * The private key of the account with this index, counted from 0: BIP-32's CKDpriv for a normal child. The libraries
+ * also compute two public keys, which would triple the curve work of each signature on a phone.
+ */
 export function deriveWalletKey(
     walletRoot: Uint8Array,
     index: number,
-): WalletKey {
+): Uint8Array {
+    const { Fn } = secp256k1.Point;
+    const tweak = hmac(
+        sha512,
+        walletRoot.subarray(32, 64),
+        concatBytes(walletRoot.subarray(64), uint32(index)),
+    ).subarray(0, 32);
+    return Fn.toBytes(
+        Fn.add(Fn.fromBytes(tweak), Fn.fromBytes(walletRoot.subarray(0, 32))),
+    );
+}
+
+/** With its checksum. */
+export function addressOfKey(walletKey: Uint8Array): string {
     prepareWalletCurve();
-    const root = HDNodeWallet.fromExtendedKey(
-        toUtf8String(walletRoot),
-    ) as HDNodeWallet;
-    const { address, privateKey } = root.deriveChild(index);
-    return { address, secret: getBytes(privateKey) };
+    return computeAddress(hexlify(walletKey));
 }

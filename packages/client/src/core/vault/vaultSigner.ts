@@ -12,7 +12,7 @@ export function vaultSigner(
         signDigest: (digest, passcode, beforeSigning) =>
             vault.withSeed(passcode, ({ walletRoot }) => {
                 beforeSigning?.();
-                const { secret } = deriveWalletKey(walletRoot, index);
+                const secret = deriveWalletKey(walletRoot, index);
                 const signature = signWithWallet(secret, digest);
                 secret.fill(0);
                 return signature;

@@ -7,6 +7,7 @@ import {
     toHex,
 } from "../../index.ts";
 import {
+    addressOfKey,
     deriveIdentity,
     deriveWalletKey,
     formatChatKey,
@@ -101,8 +102,8 @@ describe("the keys of a phrase", () => {
     });
 
     test("give further accounts the addresses that other wallets show", () => {
-        for (const index of [1, 2, 99])
-            expect(deriveWalletKey(keys.walletRoot, index).address).toBe(
+        for (const index of Array(100).keys())
+            expect(addressOfKey(deriveWalletKey(keys.walletRoot, index))).toBe(
                 HDNodeWallet.fromPhrase(PHRASE, "", `m/44'/60'/0'/0/${index}`)
                     .address,
             );

@@ -4,6 +4,7 @@ import { expect, test } from "vitest";
 
 import { noblePrimitives as primitives } from "../../index.ts";
 import {
+    addressOfKey,
     deriveIdentity,
     deriveWalletKey,
     parsePhrase,
@@ -20,7 +21,7 @@ async function addressOf(text, passphrase) {
         primitives,
         parsePhrase(text, passphrase),
     );
-    return deriveWalletKey(walletRoot, 0).address;
+    return addressOfKey(deriveWalletKey(walletRoot, 0));
 }
 
 test.each(PHRASE_LANGUAGES)(
