@@ -81,6 +81,8 @@ test("a blocked person cannot draw an answer with an envelope that does not open
 
 test("an account that keeps replacing its devices has sessions for ten at most", async () => {
     await world.befriend(ann, bob);
+    // The first device may be removed before it has synced the contact by itself.
+    await ann.account.sync.now();
     for (let count = 0; count < 12; count++) {
         const next = await world.newPerson({ phrase: ann.phrase });
         await next.account.enrolment.remove(
