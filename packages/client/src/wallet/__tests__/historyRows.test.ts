@@ -4,6 +4,7 @@ import { describe, expect, it } from "vitest";
 
 import { until } from "@ecmw/testkit";
 
+import { activityOf } from "../activity/activity.ts";
 import { erc20 } from "../calldata/abi.ts";
 import {
     describeLimit,
@@ -142,6 +143,26 @@ describe("the history's rows", () => {
             "2 TIX",
             to,
         ]);
+    });
+
+    it("that share a time are in the order of their blocks, however they were loaded", async () => {
+        const ana = await chain.holder(await chain.world(), {
+            tokens: { wholeToken: 5 },
+        });
+        await ana.send(newAddress(), 2n, CONTRACTS.wholeToken);
+        await chain.mine();
+        await ana.view();
+        const { state } = ana.wallet;
+        const records = state.records.map((record) => ({
+            ...record,
+            mined: { ...record.mined, time: 0 },
+        }));
+        for (const loaded of [records, records.toReversed()])
+            expect(
+                activityOf({ ...state, records: loaded }).map(
+                    ({ kind }) => kind,
+                ),
+            ).toEqual(["send", "receive"]);
     });
 
     it("are one for each order, at every step and in the export", async () => {

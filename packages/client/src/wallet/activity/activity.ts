@@ -233,12 +233,19 @@ export function activityOf(state: WalletState): Activity[] {
         if (record.final && record.place === "block") finished.set(record, row);
         return row;
     };
+    // Rows can share a time, and records load in no fixed order, so every tie is broken.
     return state.records
-        .flatMap((record) => rowOf(record) ?? [])
+        .flatMap((record) => {
+            const row = rowOf(record);
+            return row ? { block: record.mined?.block ?? 0, row } : [];
+        })
         .sort(
             (a, b) =>
-                Number(isWaiting(b)) - Number(isWaiting(a)) ||
-                b.time - a.time ||
-                (b.nonce ?? 0) - (a.nonce ?? 0),
-        );
+                Number(isWaiting(b.row)) - Number(isWaiting(a.row)) ||
+                b.row.time - a.row.time ||
+                b.block - a.block ||
+                (b.row.nonce ?? -1) - (a.row.nonce ?? -1) ||
+                (a.row.hash < b.row.hash ? -1 : 1),
+        )
+        .map(({ row }) => row);
 }
