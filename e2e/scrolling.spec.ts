@@ -31,8 +31,16 @@ async function scrollUntil({ direction, last }) {
             (row) => row.getBoundingClientRect(),
         );
         const edge = direction > 0 ? bottom - MARGIN : top + MARGIN;
-        return boxes.some(
-            (box) => box.top - MARGIN < edge && box.bottom + MARGIN > edge,
+        const numbers = inView();
+        // After a turn, a recycled row can still lie at the edge while those before it are not drawn.
+        const hasNoHole = numbers.every(
+            (number, index) => number === numbers[0] + direction * index,
+        );
+        return (
+            hasNoHole &&
+            boxes.some(
+                (box) => box.top - MARGIN < edge && box.bottom + MARGIN > edge,
+            )
         );
     }
     const seen = [];
