@@ -12,6 +12,7 @@ const LAYERS = {
         ["wallet"],
         ["browser"],
         ["devices", "privacy"],
+        ["wiring"],
         ["account.ts"],
         ["client.ts"],
         ["index.ts"],

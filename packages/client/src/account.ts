@@ -4,10 +4,16 @@ import type { Database } from "./core/database/index.ts";
 import type { ClientConfig, Platform } from "./core/platform.ts";
 import type { PushGateway } from "./core/push/index.ts";
 import type { Vault } from "./core/vault/index.ts";
+import type {
+    Backups,
+    CopyOffers,
+    Devices,
+    HistoryCopies,
+} from "./devices/index.ts";
 
 import { Browser } from "./browser/index.ts";
 import { Communities } from "./communities/index.ts";
-import { contactRecords, Contacts, currentPass } from "./contacts/index.ts";
+import { Contacts, currentPass } from "./contacts/index.ts";
 import {
     ANNOTATION_KINDS,
     Annotations,
@@ -21,20 +27,12 @@ import {
     Files,
     History,
     Mutes,
-    Prefetcher,
     Retractions,
     Timeline,
 } from "./conversations/index.ts";
 import { Sync } from "./core/sync/index.ts";
 import { Tasks } from "./core/tasks/index.ts";
 import { Http, Socket } from "./core/transport/index.ts";
-import {
-    Backups,
-    CopyOffers,
-    Devices,
-    HistoryCopies,
-    PairingHost,
-} from "./devices/index.ts";
 import { Messenger } from "./direct/index.ts";
 import {
     DeletionNotices,
@@ -46,13 +44,14 @@ import {
 import { Privacy } from "./privacy/index.ts";
 import { Settings, sharedSettingsIn } from "./settings/index.ts";
 import {
-    AddressBook,
-    ChatPayments,
-    GatewayClient,
+    type AddressBook,
+    type ChatPayments,
     provedAccount,
     type Wallet,
-    Wallets,
+    type Wallets,
 } from "./wallet/index.ts";
+import { wireDevices } from "./wiring/devices.ts";
+import { wireWallet } from "./wiring/wallet.ts";
 
 interface Deps {
     config: ClientConfig;
@@ -109,7 +108,7 @@ export class Account {
     readonly wallets: Wallets;
 
     constructor({ config, db, gateway, onFault, platform, self, vault }: Deps) {
-        const { clock, deviceName, notifier, primitives } = platform;
+        const { clock, deviceName, link, notifier, primitives } = platform;
         const { accountSecret, chatKey: ownKey, device, mailbox } = self;
         const deviceId = device.id;
 
@@ -294,130 +293,56 @@ export class Account {
             vault,
         });
 
-        const historyCopies = (this.historyCopies = new HistoryCopies({
+        const shared = {
             chats,
             clock,
+            contacts,
             db,
-            deviceId,
-            directory,
-            enrolment,
             history,
             http,
-            ownKey,
-            primitives,
-            sync,
-            tasks,
-        }));
-        this.copyOffers = new CopyOffers({
-            chats,
-            db,
-            primitives,
-            self,
-            vault,
-        });
-        const newPairing = (): PairingHost =>
-            new PairingHost({
-                clock,
-                enrolment,
-                historyCopies,
-                http,
-                primitives,
-                vault,
-            });
-        this.devices = new Devices({
-            copies: historyCopies,
-            db,
-            directory,
-            enrolment,
-            newPairing,
-            notifier,
             primitives,
             self,
             settings,
-            sync,
-            tasks,
-        });
-        const backups = (this.backups = new Backups({
-            accountSecret,
-            clock,
-            communities: this.communities,
-            db,
-            history,
-            ownKey,
-            primitives,
+            socket,
             sync,
             tasks,
             vault,
+        };
+        ({
+            backups: this.backups,
+            copyOffers: this.copyOffers,
+            devices: this.devices,
+            historyCopies: this.historyCopies,
+        } = wireDevices({
+            ...shared,
+            communities: this.communities,
+            directory,
+            enrolment,
+            link,
+            notifier,
         }));
-        const prefetcher = new Prefetcher({
-            chats,
-            clock,
-            db,
-            history,
-            http,
-            isAccepted: (chatKey) => contacts.relation(chatKey) === "accepted",
-            isImporting: () =>
-                backups.state.progress?.stage === "merging" ||
-                historyCopies.all.some(
-                    ({ direction, step }) =>
-                        direction === "in" && step === "copying",
-                ),
-            isUnmetered: () => platform.link.isUnmetered(),
-            ownKey,
-            primitives,
-            socket,
-            tasks,
-        });
-        db.watch(contactRecords, prefetcher.wake);
-        backups.on("change", prefetcher.wake);
-        historyCopies.on("change", prefetcher.wake);
         this.privacy = new Privacy({
             communities: this.communities,
             enrolment,
             http,
         });
 
-        const wallets = (this.wallets = new Wallets({
-            chatKey: self.chat.publicKey,
-            clock,
-            db,
-            firstAccount: { address: self.address, proof: self.addressProof },
-            gateway: new GatewayClient(http),
-            network: config.network,
-            primitives,
-            sync,
-            tasks,
-            vault,
-        }));
-        wallets.onEach((wallet) => {
-            wallet.setCurrency(settings.values.currency);
-            settings.watch(({ currency }) => wallet.setCurrency(currency));
-        });
-        const pollWallets = (): void =>
-            wallets.all.forEach((wallet) => wallet.pollNow());
-        socket.on("ready", pollWallets).on("close", pollWallets);
-        this.chatPayments = new ChatPayments({
+        ({
+            addressBook: this.addressBook,
+            chatPayments: this.chatPayments,
+            wallets: this.wallets,
+        } = wireWallet({
+            ...shared,
             annotations: this.annotations,
-            chats,
-            clock,
-            contacts,
-            db,
-            history,
-            ownKey,
-            primitives,
-            serverNow: () => http.serverNow(),
-            tasks,
-            wallets,
-        });
-        // After the contacts' names, so that the person's own name for an address wins.
-        this.addressBook = new AddressBook({ db, sync, wallets });
+            network: config.network,
+        }));
         this.browser = new Browser({
             clock,
             db,
             sync,
             tasks,
             testSiteUrl: config.testSiteUrl,
-            wallets,
+            wallets: this.wallets,
         });
     }
 
