@@ -146,19 +146,6 @@ export class Messenger implements Carrier {
             self,
             serverNow: () => http.serverNow(),
         });
-        const payloadHandler = new PayloadHandler({
-            blocks,
-            budgets,
-            chats,
-            clock,
-            db,
-            outbox,
-            ownKey,
-            primitives,
-            sharedStates,
-            strangers,
-            tasks,
-        });
         const sessionRepair = new SessionRepair({
             clock,
             db,
@@ -169,6 +156,20 @@ export class Messenger implements Carrier {
             primitives,
             sessions,
             socket,
+            strangers,
+            tasks,
+        });
+        const payloadHandler = new PayloadHandler({
+            blocks,
+            budgets,
+            chats,
+            clock,
+            db,
+            outbox,
+            ownKey,
+            primitives,
+            sessionRepair,
+            sharedStates,
             strangers,
             tasks,
         });

@@ -9,6 +9,7 @@ import type { Tasks } from "../core/tasks/index.ts";
 import type { Blocks } from "./blocks.ts";
 import type { Budgets } from "./budgets.ts";
 import type { Outbox } from "./outbox.ts";
+import type { SessionRepair } from "./sessionRepair.ts";
 import type { Strangers } from "./strangers.ts";
 
 import { contactRecords, profileKind, relationOf } from "../contacts/index.ts";
@@ -41,6 +42,7 @@ interface Deps {
     outbox: Outbox;
     ownKey: string;
     primitives: Primitives;
+    sessionRepair: Pick<SessionRepair, "noteMissedMail">;
     sharedStates: SharedStates;
     strangers: Strangers;
     tasks: Tasks;
@@ -114,7 +116,7 @@ export class PayloadHandler {
         const key = seenKey(arrival);
         const earlier = await tx.get(seen, key);
         if (earlier) return !earlier.dropped;
-        const { content, senderKey } = arrival;
+        const { content, deviceId, senderKey } = arrival;
         const isControl = content.body === null;
         const relation = relationOf(tx.peek(contactRecords, senderKey));
         const isStranger = relation === "stranger" && senderKey !== ownKey;
@@ -123,7 +125,14 @@ export class PayloadHandler {
             isStranger && isControl && content.kind === profileKind.name;
         if (isStranger && !isFree) {
             const isUnseen = isControl && !strangers.mayAnswer(tx, senderKey);
-            if (isUnseen || !strangers.charge(tx, arrival)) return false;
+            if (isUnseen || !strangers.charge(tx, arrival)) {
+                if (deviceId !== undefined)
+                    this.#deps.sessionRepair.noteMissedMail(tx, {
+                        chatKey: senderKey,
+                        deviceId,
+                    });
+                return false;
+            }
         }
         const mayNotify = relation === "accepted";
         try {

@@ -11,6 +11,7 @@ import type { Outbox } from "./outbox.ts";
 import type { Sessions } from "./sessions.ts";
 import type { Strangers } from "./strangers.ts";
 
+import { contactRecords, relationOf } from "../contacts/index.ts";
 import { type KnownList } from "../identity/index.ts";
 import {
     isProfile,
@@ -69,6 +70,18 @@ export class SessionRepair {
         socket.on("ready", () => inspectIn(SETTLE_MS));
         socket.on("close", () => cancel());
         tasks.repeat(DAY, () => forgetOldSeen(db, clock.now()));
+        const askAgain = tasks.job(() =>
+            db.transact((tx) => this.#askForMissedMail(tx)),
+        );
+        db.watch(contactRecords, askAgain.wake);
+        askAgain.wake();
+    }
+
+    /** A stranger may yet be accepted, or be a contact already on another of our devices that has still to sync. */
+    noteMissedMail(tx: Transaction, from: PeerDevice): void {
+        const peer = tx.peek(peerSessions, peerKey(from));
+        if (peer && !peer.hasMissedMail)
+            tx.put(peerSessions, { ...peer, hasMissedMail: true });
     }
 
     /**
@@ -78,10 +91,23 @@ export class SessionRepair {
     startOver(tx: Transaction, peer: PeerDevice): void {
         if (tx.peek(peerSessions, peerKey(peer))?.forgetAt !== null) return;
         this.#deps.sessions.markBroken(tx, peer);
-        if (!this.#deps.strangers.mayAnswer(tx, peer.chatKey)) return;
+        if (!this.#deps.strangers.mayAnswer(tx, peer.chatKey)) {
+            this.noteMissedMail(tx, peer);
+            return;
+        }
         this.#deps.outbox.resend(tx, peer, ({ ackedAt }) => ackedAt === null);
         const id = toHex(this.#deps.primitives.randomBytes(16));
         this.#deps.outbox.add(tx, peer, id, { type: "probe", id }, "plumbing");
+    }
+
+    #askForMissedMail(tx: Transaction): void {
+        for (const peer of tx.all(peerSessions)) {
+            if (!peer.hasMissedMail) continue;
+            const contact = tx.peek(contactRecords, peer.chatKey);
+            if (relationOf(contact) !== "accepted") continue;
+            tx.put(peerSessions, { ...peer, hasMissedMail: false });
+            this.startOver(tx, peer);
+        }
     }
 
     #dropUnlisted(tx: Transaction, { chatKey, devices }: KnownList): void {

@@ -69,6 +69,8 @@ const peerSchema = z.object({
     probedAt: z.number(),
     /** Receipts that wait until the person has a request from this sender, or adds them. */
     withheld: z.array(z.string()),
+    /** Some of its mail was lost while it was not a contact's, and is asked for again once it is. */
+    hasMissedMail: z.boolean().optional(),
     /** Set once the device has left its account's list. */
     forgetAt: z.number().nullable(),
 });
