@@ -12,7 +12,7 @@ import type {
 } from "./devices/index.ts";
 
 import { Browser } from "./browser/index.ts";
-import { Communities } from "./communities/index.ts";
+import { Communities, type Moderation } from "./communities/index.ts";
 import { Contacts, currentPass } from "./contacts/index.ts";
 import {
     ANNOTATION_KINDS,
@@ -93,6 +93,7 @@ export class Account {
     /** Signs with the chat key, on the routes that ask for it. */
     readonly http: Http;
     readonly messenger: Messenger;
+    readonly moderation: Moderation;
     readonly mutes: Mutes;
     readonly prekeys: Prekeys;
 
@@ -292,6 +293,7 @@ export class Account {
             tasks,
             vault,
         });
+        this.moderation = this.communities.moderation;
 
         const shared = {
             chats,

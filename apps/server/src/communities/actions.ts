@@ -6,6 +6,7 @@ import {
     type ControlRecord,
     type Layout,
     layoutSchema,
+    MAX_MODERATORS,
     MAX_OPEN_INVITES,
     type RecordSubmission,
 } from "@ecmw/wire/communities";
@@ -15,7 +16,7 @@ import type { CommunityServices } from "./services.ts";
 
 import { primitives } from "../primitives.ts";
 import { rotate } from "./rotation.ts";
-import { expiryFrom } from "./rows.ts";
+import { expiryFrom, moderatorsOf } from "./rows.ts";
 import { type CommunityRow, type Db, MemberState } from "./tables.ts";
 
 async function setLayout(
@@ -80,6 +81,13 @@ export async function applyAction(
     const { action } = record;
     const { id } = community;
     switch (action.type) {
+        case "appoint": {
+            const moderators = [...moderatorsOf(community), action.key];
+            if (moderators.length > MAX_MODERATORS)
+                throw communityRefusal("too_many_moderators");
+            community.moderators = encode(moderators);
+            break;
+        }
         case "create":
         case "edit":
             await setLayout(tx, community, action.layout);

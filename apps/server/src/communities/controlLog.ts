@@ -35,6 +35,7 @@ export function readRecord(signed: SignedRecord): ControlRecord {
 }
 
 const COMMUNITY_TABLES = [
+    "community_acts",
     "community_images",
     "community_invites",
     "community_members",
@@ -51,7 +52,9 @@ const EMPTY_ROW: Omit<CommunityRow, "id"> = {
     epoch: 0,
     held_until: 0,
     key_stale: 0,
+    last_act: null,
     layout: encode(null),
+    moderators: null,
     owner_key: new Uint8Array(32),
     post_hash: LOG_START.hash,
     post_seq: 0,

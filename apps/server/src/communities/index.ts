@@ -24,7 +24,7 @@ import * as controlLog from "./controlLog.ts";
 import { preview } from "./invites.ts";
 import { NO_IDENTITY } from "./memberRows.ts";
 import * as members from "./members.ts";
-import { communityMigrations } from "./migrations.ts";
+import { communityMigrations } from "./migrations/index.ts";
 import { answerQueries } from "./queries.ts";
 import { SignedRosterCache } from "./rosters.ts";
 import {
@@ -100,8 +100,7 @@ export const communities = defineDomain<
             const { action } = controlLog.readRecord(body.record);
             if (
                 action.type !== "rotate" ||
-                !action.banned ||
-                toHex(action.banned) !== params.key
+                !action.banned.some((key) => toHex(key) === params.key)
             )
                 throw communityRefusal("bad_record");
             return controlLog.change(

@@ -27,11 +27,11 @@ async function dropMembers(
     now: number,
 ): Promise<Uint8Array[]> {
     const { id } = community;
-    if ([banned, ...strays].some((key) => key && isOwner(community, key)))
+    if ([...banned, ...strays].some((key) => isOwner(community, key)))
         throw communityRefusal("owner_stays");
     const dropped = { ...NO_KEY_MATERIAL, expires_day: expiryFrom(now) };
-    if (banned)
-        await putMember(tx, community, banned, {
+    for (const key of banned)
+        await putMember(tx, community, key, {
             ...dropped,
             removed_at: seq,
             state: MemberState.banned,
@@ -98,6 +98,7 @@ export async function rotate(
     Object.assign(community, {
         damaged: 0,
         key_stale: 0,
+        moderators: encode(action.moderators),
         roster_root: action.roster,
         roster_size: keys.length,
         roster_sum: keys.reduce(toggleInChecksum, 0),

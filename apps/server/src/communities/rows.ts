@@ -1,8 +1,15 @@
+import { z } from "zod";
+
 import { equalBytes } from "@ecmw/crypto";
-import { dayOf } from "@ecmw/wire";
+import { dayOf, decode } from "@ecmw/wire";
 import {
     communityRefusal,
+    lackOf,
+    may,
     POST_DAYS,
+    type Power,
+    publicKeySchema,
+    type Role,
     type RosterSummary,
 } from "@ecmw/wire/communities";
 
@@ -81,8 +88,30 @@ export function isOwner(community: CommunityRow, key: Uint8Array): boolean {
     return equalBytes(community.owner_key, key);
 }
 
+const keysSchema = z.array(publicKeySchema);
+
+export function moderatorsOf({ moderators }: CommunityRow): Uint8Array[] {
+    return moderators ? decode(keysSchema, moderators) : [];
+}
+
+export function roleOf(community: CommunityRow, key: Uint8Array): Role {
+    if (isOwner(community, key)) return "owner";
+    return moderatorsOf(community).some((each) => equalBytes(each, key))
+        ? "moderator"
+        : "member";
+}
+
+export function requirePower(
+    community: CommunityRow,
+    key: Uint8Array,
+    power: Power,
+): void {
+    if (!may(roleOf(community, key), power))
+        throw communityRefusal(lackOf(power));
+}
+
 export function requireOwner(community: CommunityRow, key: Uint8Array): void {
-    if (!isOwner(community, key)) throw communityRefusal("not_owner");
+    requirePower(community, key, "manage");
 }
 
 export function requireNoHold(community: CommunityRow, now: number): void {

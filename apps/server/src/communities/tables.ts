@@ -6,6 +6,8 @@ export const MemberState = {
     left: 1,
     banned: 2,
     former: 3,
+    /** Served nothing, until the owner's next rotation bans them. */
+    suspended: 4,
 } as const;
 
 export interface CommunityTables {
@@ -18,7 +20,9 @@ export interface CommunityTables {
         held_until: number;
         id: string;
         key_stale: number;
+        last_act: null | number;
         layout: Uint8Array;
+        moderators: null | Uint8Array;
         owner_key: Uint8Array;
         post_hash: Uint8Array;
         post_seq: number;
@@ -26,6 +30,13 @@ export interface CommunityTables {
         roster_size: number;
         roster_sum: number;
         roster_version: number;
+    };
+    community_acts: {
+        community: string;
+        member_key: null | Uint8Array;
+        seq: number;
+        subject: string;
+        tag: null | string;
     };
     community_images: {
         community: string;
@@ -55,11 +66,14 @@ export interface CommunityTables {
         wrap: null | Uint8Array;
     };
     community_posts: {
+        act: null | Uint8Array;
         channel: string;
         ciphertext: null | Uint8Array;
         community: string;
         digest: Uint8Array;
         expires_day: number;
+        expires_hour: null | number;
+        first_seq: null | number;
         previous: Uint8Array;
         seq: number;
         tag: string;
@@ -99,6 +113,10 @@ export const communityDeclarations = {
                 "The hash of the newest change, which the next one must name.",
             epoch: "How often the community's key has been replaced.",
             layout: "The channels' random ids, which of them only the owner may post in, and the hash of the encrypted image.",
+            moderators:
+                "The public keys that the moderators use here, to check their acts.",
+            last_act:
+                "The place of the newest act that changed what is pinned or who is suspended, so that a phone knows when to look.",
             post_seq: "How many posts there have been, to number the next.",
             post_hash:
                 "The hash of the newest post, which lets members notice a changed history.",
@@ -117,6 +135,19 @@ export const communityDeclarations = {
             damaged:
                 "Whether the owner still has to repair it after a restore from a backup.",
             closure: "The owner's signature on its deletion.",
+        },
+    },
+    community_acts: {
+        holds: "One moderator's act that is still in force, such as a pin or a suspension.",
+        deleted:
+            "When it is undone or replaced, when the owner completes the suspension, or with the community.",
+        columns: {
+            community: OF_COMMUNITY,
+            subject: "What the act is about, so that a later one replaces it.",
+            seq: "Its place among the posts, where it is kept meanwhile.",
+            tag: "The pinned post, which is kept past its 30 days.",
+            member_key:
+                "The suspended member, or the pinned post's author, whose card is kept with the post.",
         },
     },
     community_images: {
@@ -151,7 +182,7 @@ export const communityDeclarations = {
             community: OF_COMMUNITY,
             member_key:
                 "The member's public key here, to check their requests.",
-            state: "Whether they are a member, have left or were removed.",
+            state: "Whether they are a member, have left, are suspended or were removed.",
             admission:
                 "An invite's signature on the key, which shows other members that the server did not add it.",
             card: "Their name and chat key, encrypted for the community.",
@@ -167,20 +198,24 @@ export const communityDeclarations = {
         },
     },
     community_posts: {
-        holds: "One encrypted post, stored once for all members. Nothing in it names the author.",
+        holds: "One encrypted post, stored once for all members, or one act of a moderator. Nothing in a post names its author.",
         deleted:
-            "After 30 days, or with the community. The ciphertext goes at once when the owner deletes the post or its channel.",
+            "After 30 days unless it is pinned, or with the community. A moderator's deletion is kept for a year. The ciphertext goes at once when the post is edited or deleted, or its channel is.",
         columns: {
             community: OF_COMMUNITY,
             seq: "Its place in the community, to hand posts out in order.",
             previous: "The hash of the post before it.",
-            tag: "A random-looking name, so that a post sent twice is stored once and the owner can delete it.",
+            tag: "A random-looking name, so that a post sent twice is stored once, and its author or a moderator can delete it.",
             channel:
                 "The channel's random id, to keep an announcement channel for the owner.",
             ciphertext:
                 "The post and its author's signature, padded and encrypted.",
             digest: "The hash of the ciphertext, which keeps the history checkable once it is deleted.",
             expires_day: "The day on which it is deleted.",
+            expires_hour:
+                "For a disappearing post, the hour at which its ciphertext goes.",
+            first_seq: "For an edited post, the place of its first version.",
+            act: "For an act: the moderator's key and signature, the kind of act, and the member key or post that it concerns.",
         },
     },
     community_records: {

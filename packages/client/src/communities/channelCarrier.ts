@@ -53,7 +53,7 @@ export class ChannelCarrier implements Carrier {
     }
 
     moderates(conversationId: string, senderKey: string): boolean {
-        return this.authorOf(conversationId, senderKey)?.isOwner === true;
+        return this.authorOf(conversationId, senderKey)?.role === "owner";
     }
 
     /** The name has their tag if another member has the same name. */

@@ -36,9 +36,11 @@ import {
     parseDescription,
     parseInviteTerms,
 } from "./api/input.ts";
+import { submitCommand } from "./commands.ts";
 import { sealImage } from "./formats/image.ts";
 import { memberPage } from "./members/memberPage.ts";
 import { NAMELESS } from "./members/names.ts";
+import { Moderation } from "./moderationCommands.ts";
 import {
     conversationIdOf,
     splitConversationId,
@@ -54,6 +56,7 @@ type Outcome = Promise<WriteOutcome>;
 
 /** The account's communities. Their channels are conversations, so `chats` and `history` serve the posts. */
 export class Communities extends EventEmitter<CommunityEvents> {
+    readonly moderation: Moderation;
     readonly #carrier: ChannelCarrier;
     readonly #deps: CommunitiesDeps;
     readonly #mentions: Mentions;
@@ -70,6 +73,7 @@ export class Communities extends EventEmitter<CommunityEvents> {
         this.#mentions = parts.mentions;
         this.#newMemberships = parts.newMemberships;
         this.#registry = parts.registry;
+        this.moderation = new Moderation(parts.registry);
     }
 
     async addChannel(id: string, fields: ChannelFields): Outcome {
@@ -312,14 +316,7 @@ export class Communities extends EventEmitter<CommunityEvents> {
         label: string,
         command: OwnerCommand,
     ): Outcome {
-        const { planner, queue, store, writeSender } =
-            this.#registry.require(id);
-        const { isOwner, state } = store;
-        if (!isOwner) throw communityRefusal("not_owner");
-        // Planning throws for a command that is not allowed, so that shows at once, even offline.
-        if (state && queue.all.length === 0)
-            planner.plan({ damaged: false, state }, command);
-        return writeSender.submit(command, label);
+        return submitCommand(this.#registry.require(id), label, command);
     }
 
     #shown(): Community[] {

@@ -86,7 +86,11 @@ export class Community {
         const { id, salt } = membership;
         const keys = memberKeys(primitives, accountSecret, salt);
         const credentials = (this.credentials = { id, keys, primitives, self });
-        const store = (this.store = new CommunityStore(db, membership));
+        const store = (this.store = new CommunityStore(
+            db,
+            membership,
+            memberKeyOf(credentials),
+        ));
 
         const jobs = (this.jobs = new CommunityJobs({
             canRun: () => isOnline() && !store.isGone,
@@ -145,8 +149,13 @@ export class Community {
             http,
             store,
         }));
-        members.on("ownerVerified", () => announce("change"));
+        members.on("staffVerified", () => announce("change"));
         members.on("rename", () => announce("members"));
+        jobs.add(async () => {
+            if (!store.isMember) return;
+            await controlLog.ensureSynced();
+            await members.verifyStaff();
+        });
         const roster = (this.roster = new Roster({
             clock,
             controlLog,

@@ -2,3 +2,5 @@ export * from "./api/input.ts";
 export * from "./api/views.ts";
 export * from "./communities.ts";
 export * from "./formats/inviteLink.ts";
+export type { Moderation } from "./moderationCommands.ts";
+export { may, outranks, type Role } from "@ecmw/wire/communities";

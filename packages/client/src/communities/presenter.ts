@@ -68,8 +68,7 @@ export class CommunityPresenter {
                 .map((ban) => members.viewOf(ban)),
             channels: this.channels(),
             invites: invites.views(),
-            ownerChatKey:
-                (state && members.get(toHex(state.ownerKey))?.chatKey) ?? null,
+            staff: members.staff.map((member) => members.viewOf(member)),
             writes: queue.all.map(({ id, label, refusal }) => ({
                 id,
                 label,
@@ -96,6 +95,7 @@ export class CommunityPresenter {
             ),
             muted: mutes.has(id),
             name: state?.name ?? membership.name,
+            role: store.role,
             unreadCount: channels
                 .filter(({ muted }) => !muted)
                 .reduce((sum, each) => sum + each.unreadCount, 0),

@@ -75,6 +75,7 @@ const ACCOUNT_METHODS = {
     enrolment: { remove: true, rename: true },
     files: { isDropped: true, read: true, send: true },
     historyCopies: { stop: true },
+    moderation: { appoint: true, dismiss: true },
     mutes: { set: true },
     retractions: { deleteForEveryone: true },
     settings: { update: true },

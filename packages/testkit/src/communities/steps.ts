@@ -85,13 +85,40 @@ export async function allMembers(
     return all;
 }
 
+/** Their member key, once the asker lists them. */
+export async function memberKeyIn(
+    asker: Phone,
+    id: string,
+    { chatKey }: Pick<Phone, "chatKey">,
+): Promise<string> {
+    const { key } = await until(async () =>
+        (await allMembers(asker, id)).find((each) => each.chatKey === chatKey),
+    );
+    return key;
+}
+
+/** Makes a moderator, and waits until their phone knows. */
+export async function appoint(
+    owner: Phone,
+    id: string,
+    member: Phone,
+): Promise<void> {
+    await owner.account.moderation.appoint(
+        id,
+        await memberKeyIn(owner, id, member),
+    );
+    await until(
+        () => member.account.communities.detail(id)?.role === "moderator",
+    );
+}
+
 export async function removeFrom(
     owner: Phone,
     id: string,
-    { chatKey }: Pick<Phone, "chatKey">,
+    member: Pick<Phone, "chatKey">,
 ): Promise<void> {
-    const { key } = await until(async () =>
-        (await allMembers(owner, id)).find((each) => each.chatKey === chatKey),
+    await owner.account.communities.removeMember(
+        id,
+        await memberKeyIn(owner, id, member),
     );
-    await owner.account.communities.removeMember(id, key);
 }

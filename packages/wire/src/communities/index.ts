@@ -4,4 +4,5 @@ export * from "./posts.ts";
 export * from "./queries.ts";
 export * from "./records.ts";
 export * from "./refusals.ts";
+export * from "./roles.ts";
 export * from "./routes.ts";

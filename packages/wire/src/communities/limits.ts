@@ -3,6 +3,9 @@ export const MAX_COMMUNITIES = 100;
 export const MAX_MEMBERS = 20_000;
 export const MAX_CHANNELS = 50;
 export const MAX_OPEN_INVITES = 20;
+export const MAX_MODERATORS = 50;
+/** Any more wait for the next rotation. */
+export const BANS_PER_ROTATION = 200;
 export const MAX_IMAGE_BYTES = 200 * 1024;
 /** Room for the largest content, its author's signature and the padding. */
 export const MAX_POST_BYTES = 40 * 1024;

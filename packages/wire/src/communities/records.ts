@@ -1,7 +1,13 @@
 import { z } from "zod";
 
 import { bytesOf, bytesUpTo, countSchema, hexOf } from "../codec.ts";
-import { MAX_CHANNELS, MAX_MEMBERS, MAX_OPEN_INVITES } from "./limits.ts";
+import {
+    BANS_PER_ROTATION,
+    MAX_CHANNELS,
+    MAX_MEMBERS,
+    MAX_MODERATORS,
+    MAX_OPEN_INVITES,
+} from "./limits.ts";
 
 /** The fingerprint of the owner's key, so nobody else can make a community with this id. */
 export const communityIdSchema = hexOf(16);
@@ -34,6 +40,17 @@ const epochKeyFields = {
     keyCheck: hashSchema,
 };
 
+/** A list, which a record of 0.1.0 gives as its one item or as null. */
+export function listOf<Item>(
+    item: z.ZodType<Item>,
+    most: number,
+): z.ZodType<Item[]> {
+    return z.union([
+        z.array(item).max(most),
+        item.nullable().transform((one) => (one ? [one] : [])),
+    ]);
+}
+
 const actionSchema = z.discriminatedUnion("type", [
     z.object({
         type: z.literal("create"),
@@ -60,12 +77,15 @@ const actionSchema = z.discriminatedUnion("type", [
         ...epochKeyFields,
         /** The Merkle root of the keys of everyone who stays. */
         roster: hashSchema,
-        banned: publicKeySchema.nullable(),
+        banned: listOf(publicKeySchema, BANS_PER_ROTATION),
+        /** The moderators who stay. */
+        moderators: z.array(publicKeySchema).max(MAX_MODERATORS).default([]),
         /** The invites that stay open. */
         invites: z.array(publicKeySchema).max(MAX_OPEN_INVITES),
     }),
     z.object({ type: z.literal("unban"), key: publicKeySchema }),
-    /** A post and its latest edit. */
+    z.object({ type: z.literal("appoint"), key: publicKeySchema }),
+    /** How 0.1.0 deleted a post and its latest edit. */
     z.object({
         type: z.literal("erase"),
         tags: z.array(postTagSchema).min(1).max(2),
@@ -89,12 +109,12 @@ export const controlRecordSchema = z.object({
     lastPost: cursorSchema,
     action: actionSchema,
     /** The private part, encrypted under this epoch's key. */
-    sealed: bytesUpTo(9 * 1024),
+    sealed: bytesUpTo(96 * 1024),
 });
 export type ControlRecord = z.infer<typeof controlRecordSchema>;
 
 export const signedRecordSchema = z.object({
-    body: bytesUpTo(13 * 1024),
+    body: bytesUpTo(112 * 1024),
     signature: signatureSchema,
 });
 export type SignedRecord = z.infer<typeof signedRecordSchema>;

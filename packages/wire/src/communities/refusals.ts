@@ -1,5 +1,10 @@
 import { Refusal } from "../refusal.ts";
-import { MAX_COMMUNITIES, MAX_MEMBERS, MAX_OPEN_INVITES } from "./limits.ts";
+import {
+    MAX_COMMUNITIES,
+    MAX_MEMBERS,
+    MAX_MODERATORS,
+    MAX_OPEN_INVITES,
+} from "./limits.ts";
 
 const REASONS = {
     bad_record: [403, "That change is not signed by the community's owner."],
@@ -41,6 +46,7 @@ const REASONS = {
     no_community: [404, "The server doesn't know this community."],
     no_image: [404, "The server doesn't have that image."],
     not_member: [403, "You are not a member of this community."],
+    not_moderator: [403, "Only the owner or a moderator can do that."],
     not_owner: [403, "Only the owner can do that."],
     owner_only: [403, "Only the owner can post in this channel."],
     owner_stays: [
@@ -51,6 +57,7 @@ const REASONS = {
         409,
         "The server's member list differs from yours. Try again.",
     ],
+    suspended: [403, "A moderator has suspended you from this community."],
     too_many_communities: [
         409,
         `You can be in ${MAX_COMMUNITIES} communities. Leave one first.`,
@@ -58,6 +65,10 @@ const REASONS = {
     too_many_invites: [
         409,
         `A community can have ${MAX_OPEN_INVITES} open invites. Revoke one first.`,
+    ],
+    too_many_moderators: [
+        409,
+        `A community can have ${MAX_MODERATORS} moderators.`,
     ],
     unproven_member: [401, "The member's signature is wrong."],
 } as const;

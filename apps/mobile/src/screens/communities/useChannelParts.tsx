@@ -129,7 +129,9 @@ export function useChannelParts(
         ),
         readOnlyReason: channel.readOnlyReason ?? undefined,
         messageActions: mayManage(community) ? moderation : undefined,
-        ownerKey: community.ownerChatKey ?? undefined,
+        ownerKey:
+            community.staff.find(({ role }) => role === "owner")?.chatKey ??
+            undefined,
         onAuthorPress(chatKey) {
             Keyboard.dismiss();
             setAuthor(communities.author(conversationId, chatKey));

@@ -207,7 +207,7 @@ describe("a forged author", () => {
         expect((await allMembers(ann, id))[2]).toMatchObject({
             name: "Anonymous",
             chatKey: null,
-            isOwner: false,
+            role: "member",
         });
     });
 

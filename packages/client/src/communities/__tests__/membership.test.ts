@@ -46,15 +46,15 @@ describe("joining", () => {
         });
         await eventually(() => cem.texts(general), ["Welcome"]);
         expect(detailOf(cem, id)).toMatchObject({
-            ownerChatKey,
+            staff: [{ chatKey: ownerChatKey }],
             unreadCount: 0,
         });
         await post(cem, general, "Hello", [ann]);
         expect(
             ann.account.communities.author(general, cem.chatKey),
-        ).toMatchObject({ name: "Cem", isOwner: false });
+        ).toMatchObject({ name: "Cem", role: "member" });
         expect(await allMembers(cem, id)).toMatchObject([
-            { name: "Olga", isOwner: true, chatKey: ownerChatKey },
+            { name: "Olga", role: "owner", chatKey: ownerChatKey },
             { name: "Ann", chatKey: ann.chatKey },
             { name: "Bob" },
             { name: "Cem", isSelf: true },
@@ -393,9 +393,9 @@ describe("the member list", () => {
         ]);
 
         const [owner, other] = await search("olga");
-        expect(owner).toMatchObject({ isOwner: true, chatKey: olga.chatKey });
+        expect(owner).toMatchObject({ role: "owner", chatKey: olga.chatKey });
         expect(other).toMatchObject({
-            isOwner: false,
+            role: "member",
             mention: `@Olga#${other.tag}`,
         });
         expect(other.tag).not.toBe(owner.tag);

@@ -181,6 +181,8 @@ describe.each([
             ],
         ];
 
+        const withBanList = (part) =>
+            part.banned ? { ...part, banned: [part.banned] } : part;
         const records = [];
         let head = LOG_START;
         for (const [action, rest] of log) {
@@ -203,8 +205,14 @@ describe.each([
                 signature: vector(`${name} signature`, made.signature),
             };
             const record = decode(controlRecordSchema, signed.body);
-            expect(record).toMatchObject({ community: id, ...fields });
-            expect(openPrivatePart(scope, key, record)).toEqual(privatePart);
+            expect(record).toMatchObject({
+                community: id,
+                ...fields,
+                action: withBanList(action),
+            });
+            expect(openPrivatePart(scope, key, record)).toEqual(
+                withBanList(privatePart),
+            );
             const hash = vector(`${name} hash`, recordHash(primitives, signed));
             head = { seq, hash };
             records.push(signed);

@@ -1,3 +1,5 @@
+import type { Role } from "@ecmw/wire/communities";
+
 export const MIN_COMMUNITY_NAME = 3;
 export const MAX_COMMUNITY_NAME = 30;
 export const MAX_DESCRIPTION = 140;
@@ -32,6 +34,7 @@ export interface CommunitySummary {
     name: string;
     /** A sentence for a banner: the status, a problem with the server, or why the server refuses background work. */
     notice: null | string;
+    role: Role;
     status: CommunityStatus;
     /** Muted channels do not count here. */
     unreadCount: number;
@@ -43,8 +46,8 @@ export interface CommunityDetail extends CommunitySummary {
     channels: ChannelView[];
     /** The open ones, newest first. Empty for anyone but the owner. */
     invites: InviteView[];
-    /** Null until one of their posts or the member list has been seen. */
-    ownerChatKey: null | string;
+    /** The owner, and then the moderators, as far as this device has verified them. */
+    staff: MemberView[];
     /** Oldest first. */
     writes: WriteView[];
 }
@@ -67,7 +70,6 @@ export interface ChannelView {
 export interface MemberView {
     /** Null unless their card has a valid signature by this chat key. */
     chatKey: null | string;
-    isOwner: boolean;
     isSelf: boolean;
     /** Their key in this community, in hex. */
     key: string;
@@ -75,6 +77,7 @@ export interface MemberView {
     mention: string;
     /** Never empty. */
     name: string;
+    role: Role;
     /** Comes from their key, so it tells two people with one name apart. */
     tag: string;
 }

@@ -45,6 +45,8 @@ export function emptyState(
         eras: [],
         invites: [],
         bans: [],
+        terms: [],
+        adopted: [],
         repairs: 0,
     };
 }
@@ -54,8 +56,19 @@ function effectOf(
     record: OpenedRecord,
 ): Partial<CommunityState> {
     const { action, epoch, epochKey: key, privatePart } = record;
-    const { bans, epochs, invites } = before;
+    const { bans, epochs, invites, terms } = before;
     switch (action.type) {
+        case "appoint": {
+            const term = {
+                key: toHex(action.key),
+                afterPost: record.lastPost.seq,
+                epoch,
+                endEpoch: null,
+            };
+            return term.key === toHex(before.ownerKey)
+                ? {}
+                : { terms: [...terms, term] };
+        }
         case "create":
             return {
                 ...joinProfile(action.layout, privatePart),
@@ -78,14 +91,23 @@ function effectOf(
         }
         case "rotate": {
             const open = action.invites.map((invite) => toHex(invite));
-            const ban = action.banned && {
-                ...(privatePart.banned ?? { chatKey: null, name: "" }),
-                key: toHex(action.banned),
+            const staying = action.moderators.map((each) => toHex(each));
+            const newBans = action.banned.map((banned, index) => ({
+                ...(privatePart.banned?.[index] ?? { chatKey: null, name: "" }),
+                key: toHex(banned),
                 epoch,
                 lifted: false,
-            };
+            }));
             return {
-                bans: ban ? [...bans, ban] : bans,
+                adopted:
+                    privatePart.adopted?.map((each) => toHex(each)) ??
+                    before.adopted,
+                bans: [...bans, ...newBans],
+                terms: terms.map((term) =>
+                    term.endEpoch !== null || staying.includes(term.key)
+                        ? term
+                        : { ...term, endEpoch: epoch },
+                ),
                 epochs: [
                     ...epochs,
                     { key, roster: action.roster, invites: open },

@@ -40,8 +40,7 @@ export function verifyMembershipEnd(
     const { action, seq = 0 } = tryDecode(controlRecordSchema, body) ?? {};
     const isGenuine =
         action?.type === "rotate" &&
-        action.banned !== null &&
-        equalBytes(action.banned, keys.signing.publicKey) &&
+        action.banned.some((key) => equalBytes(key, keys.signing.publicKey)) &&
         seq > headSeq &&
         statements.record.verify(...owner, body, signature);
     if (!isGenuine) throw new ServerProblem("dropped");

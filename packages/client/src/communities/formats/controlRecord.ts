@@ -8,8 +8,11 @@ import {
 } from "@ecmw/crypto/communities";
 import { bytesOf, countSchema, encode } from "@ecmw/wire";
 import {
+    BANS_PER_ROTATION,
     channelIdSchema,
     type ControlRecord,
+    hashSchema,
+    listOf,
     type SignedRecord,
 } from "@ecmw/wire/communities";
 
@@ -27,6 +30,10 @@ export const identitySchema = z.object({
     chatKey: targetSchema.shape.senderKey.nullable(),
     name: z.string(),
 });
+export const banSchema = identitySchema.extend({
+    /** The place in the post log of the suspension that this ban completes. */
+    suspendedAt: countSchema.optional(),
+});
 export const erasedSchema = targetSchema.extend({ channel: channelIdSchema });
 
 const privatePartSchema = z.object({
@@ -42,7 +49,10 @@ const privatePartSchema = z.object({
         })
         .optional(),
     previousKey: bytesOf(32).optional(),
-    banned: identitySchema.optional(),
+    /** In the order of the action's keys. */
+    banned: listOf(banSchema, BANS_PER_ROTATION).optional(),
+    /** In a rotation that unmakes a moderator: the digests of former moderators' acts that stay in force. */
+    adopted: z.array(hashSchema).optional(),
     /** Marks a rotation that repairs a restored server. */
     repair: z.boolean().optional(),
     erased: erasedSchema.optional(),

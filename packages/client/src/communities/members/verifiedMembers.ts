@@ -27,6 +27,7 @@ import {
     listedIn,
     postRulesOf,
 } from "../state/communityState.ts";
+import { moderatorsOf, roleOf } from "../state/roles.ts";
 import { memberTagOf, mentionOf, NAMELESS } from "./names.ts";
 import { type VerifiedMember, verifiedMembers } from "./records.ts";
 
@@ -45,8 +46,8 @@ interface Deps {
 
 /** The members whom this device has verified. Each is verified when first shown, and again in each later epoch. */
 export class VerifiedMembers extends EventEmitter<{
-    ownerVerified: [];
     rename: [];
+    staffVerified: [];
 }> {
     readonly #byChatKey = new Map<string, VerifiedMember>();
     readonly #byKey = new Map<string, VerifiedMember>();
@@ -75,6 +76,16 @@ export class VerifiedMembers extends EventEmitter<{
         };
     }
 
+    /** The owner and then the moderators, without any who have yet to be verified. */
+    get staff(): VerifiedMember[] {
+        return this.#staffKeys.flatMap((key) => this.get(key) ?? []);
+    }
+
+    get #staffKeys(): string[] {
+        const { state } = this.#deps.store;
+        return state ? [toHex(state.ownerKey), ...moderatorsOf(state)] : [];
+    }
+
     byChatKey(chatKey: string): undefined | VerifiedMember {
         const isOwn = chatKey === this.#deps.credentials.self.chatKey;
         return isOwn ? this.#own : this.#byChatKey.get(chatKey);
@@ -95,6 +106,7 @@ export class VerifiedMembers extends EventEmitter<{
                 this.#remember(member);
                 await yieldToUi();
             }
+            this.emit("staffVerified");
         };
         return (this.#loading ??= read().catch((error: unknown) => {
             this.#loading = undefined;
@@ -147,7 +159,20 @@ export class VerifiedMembers extends EventEmitter<{
             );
             for (const member of verified) this.#remember(member);
             if (isRenamed) this.emit("rename");
+            if (this.#staffKeys.some((key) => page.includes(key)))
+                this.emit("staffVerified");
         }
+    }
+
+    /** Verifies those of these members whom this device does not know yet. */
+    async verifyUnknown(keys: string[]): Promise<void> {
+        await this.load();
+        await this.verify(keys.filter((key) => !this.get(key)));
+    }
+
+    /** So that their badges show, and names like theirs are marked, before they have posted. */
+    verifyStaff(): Promise<void> {
+        return this.verifyUnknown(this.#staffKeys);
     }
 
     viewOf({
@@ -156,17 +181,18 @@ export class VerifiedMembers extends EventEmitter<{
         name,
     }: Pick<VerifiedMember, "chatKey" | "key" | "name">): MemberView {
         const { credentials, displayName, store } = this.#deps;
-        const { ownerKey } = store.membership;
+        const { state } = store;
         const tag = memberTagOf(credentials.primitives, chatKey ?? key);
         const namesakes = new Set(this.#keysByName.get(fold(name))).add(key);
         if (fold(displayName()) === fold(name)) namesakes.add(this.#ownKey);
         return {
             chatKey,
-            isOwner: ownerKey !== null && key === toHex(ownerKey),
+
             isSelf: key === this.#ownKey,
             key,
             mention: mentionOf(name, tag, namesakes.size > 1),
             name: name || NAMELESS,
+            role: state ? roleOf(state, key) : "member",
             tag,
         };
     }
@@ -186,8 +212,6 @@ export class VerifiedMembers extends EventEmitter<{
         this.#keysByName.set(name, namesakes.add(key));
         this.#byKey.set(key, member);
         if (chatKey) this.#byChatKey.set(chatKey, member);
-        if (!before && member.provenUntil === EVERY_EPOCH)
-            this.emit("ownerVerified");
     }
 
     #verifyCard(

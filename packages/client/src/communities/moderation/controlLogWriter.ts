@@ -24,6 +24,7 @@ import { compareAndSwap } from "../../core/transport/index.ts";
 import { ControlLogVerifier } from "../controlLog/verifier.ts";
 import { newEpochKey, signRecord } from "../formats/controlRecord.ts";
 import { postRulesOf } from "../state/communityState.ts";
+import { moderatorsOf } from "../state/roles.ts";
 
 const LOST_RACE = {
     attempts: 5,
@@ -94,13 +95,18 @@ export class ControlLogWriter {
 
     async #prepareRotation(
         { damaged, state }: SyncPoint,
-        { ban, stayOpen }: RotationPlan,
+        { ban, dismissed, stayOpen }: RotationPlan,
     ): Promise<UnsignedRecord> {
         const { credentials, image, rekeyRecipients } = this.#deps;
+        const bans = ban ? [ban] : [];
         await rekeyRecipients.update();
         const { recipients, strays } = await rekeyRecipients.partition(
             state,
-            ban,
+            bans,
+        );
+        const moderators = moderatorsOf(state).filter(
+            (key) =>
+                key !== dismissed && recipients.some((row) => row.key === key),
         );
         const repair =
             (await rekeyRecipients.resendLost(recipients)) || damaged;
@@ -116,16 +122,15 @@ export class ControlLogWriter {
                 keySalt,
                 keyCheck,
                 roster: root,
-                banned: ban ? fromHex(ban.key) : null,
+                banned: bans.map(({ key }) => fromHex(key)),
+                moderators: moderators.map((key) => fromHex(key)),
                 invites: stayOpen.map(({ key }) => fromHex(key)),
             },
             epochKey,
             image: repair ? await image.stored(state.image) : undefined,
             privatePart: {
                 previousKey: postRulesOf(state).epochKey,
-                ...(ban && {
-                    banned: { chatKey: ban.chatKey, name: ban.name },
-                }),
+                banned: bans.map(({ chatKey, name }) => ({ chatKey, name })),
                 ...(repair && { repair }),
             },
             recipients,
@@ -138,10 +143,11 @@ export class ControlLogWriter {
         const { credentials, http } = this.#deps;
         const { id, keys } = credentials;
         const request = { body, proof: keys.signing, timeoutMs: MINUTE };
-        await (action.type === "rotate" && action.banned
+        const [banned] = action.type === "rotate" ? action.banned : [];
+        await (banned
             ? http.call(removeMember, {
                   ...request,
-                  params: { id, key: toHex(action.banned) },
+                  params: { id, key: toHex(banned) },
               })
             : http.call(changeCommunity, { ...request, params: { id } }));
     }

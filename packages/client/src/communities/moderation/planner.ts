@@ -4,6 +4,7 @@ import {
     type Action,
     communityRefusal,
     MAX_CHANNELS,
+    MAX_MODERATORS,
     MAX_OPEN_INVITES,
 } from "@ecmw/wire/communities";
 
@@ -23,6 +24,7 @@ import {
     splitProfile,
     type UndatedPrivatePart,
 } from "../controlLog/profile.ts";
+import { moderatorsOf, roleOf } from "../state/roles.ts";
 
 /** A record that keeps the epoch key. */
 export interface SameEpochPlan {
@@ -35,6 +37,8 @@ export interface SameEpochPlan {
 /** A record that starts a new epoch. */
 export interface RotationPlan {
     ban?: Extract<OwnerCommand, { type: "remove" }>;
+    /** The moderator whom it unmakes. */
+    dismissed?: string;
     stayOpen: Invite[];
 }
 
@@ -118,11 +122,28 @@ export class RecordPlanner {
                     { id, name, ownerOnly, timer: null },
                 ]);
             }
+            case "appoint":
+                if (roleOf(state, command.key) !== "member") return null;
+                if (hasBan(command.key))
+                    throw new InputError(
+                        "They were removed from this community.",
+                    );
+                if (moderatorsOf(state).length >= MAX_MODERATORS)
+                    throw communityRefusal("too_many_moderators");
+                return {
+                    action: { type: "appoint", key: fromHex(command.key) },
+                    privatePart: {},
+                };
             case "deleteChannel":
                 return planChannels(
                     state,
                     channels.filter(({ id }) => id !== command.id),
                 );
+            case "dismiss":
+                // A new epoch fixes what they did, so that they cannot date an act or an approval back.
+                return roleOf(state, command.key) === "moderator"
+                    ? { dismissed: command.key, stayOpen: usable }
+                    : null;
             case "edit": {
                 const { description = state.description, name = state.name } =
                     command;

@@ -62,19 +62,18 @@ export class RekeyRecipients {
     /** Returns the members who get the next key, and the strays: those on the server's list who do not. */
     async partition(
         { bans, epoch }: CommunityState,
-        newBan?: { chatKey: null | string; key: string },
+        newBans: { chatKey: null | string; key: string }[] = [],
     ): Promise<{ recipients: RosterRow[]; strays: RosterRow[] }> {
         const { credentials, roster } = this.#deps;
         const { isConfirmed } = this;
         // A row has its chat key only as a tag, so the bans' chat keys are compared as tags.
         const banned = new Set(
-            [
-                ...bans.filter(({ lifted }) => !lifted),
-                ...(newBan ? [newBan] : []),
-            ].flatMap(({ chatKey, key }) => [
-                key,
-                memberTagOf(credentials.primitives, chatKey ?? key),
-            ]),
+            [...bans.filter(({ lifted }) => !lifted), ...newBans].flatMap(
+                ({ chatKey, key }) => [
+                    key,
+                    memberTagOf(credentials.primitives, chatKey ?? key),
+                ],
+            ),
         );
         const recipients: RosterRow[] = [];
         const strays: RosterRow[] = [];

@@ -1,4 +1,4 @@
-import type { Cursor, LoggedPost } from "@ecmw/wire/communities";
+import type { Cursor, LoggedPost, Role } from "@ecmw/wire/communities";
 
 import { equalBytes, type Primitives, toHex } from "@ecmw/crypto";
 import { postHash } from "@ecmw/crypto/communities";
@@ -8,6 +8,7 @@ import type { CommunityScope } from "../formats/sealing.ts";
 
 import { openPost } from "../formats/post.ts";
 import { type CommunityState, postRulesOf } from "../state/communityState.ts";
+import { roleAt } from "../state/roles.ts";
 
 /** A post with a valid signature, whose author has yet to be verified as a member. */
 export interface SignedPost {
@@ -17,6 +18,9 @@ export interface SignedPost {
     /** The epoch in which the author must have been a member. */
     epoch: number;
     revision: number;
+    /** The author's, at the post's place. */
+    role: Role;
+    seq: number;
     tag: string;
 }
 
@@ -62,9 +66,12 @@ export function verifyPost(
         ownerOnly.includes(channel),
     );
     if (isOwnerOnly && !equalBytes(opened.author, state.ownerKey)) return null;
+    const author = toHex(opened.author);
     return {
         ...opened,
-        author: toHex(opened.author),
+        author,
+        role: roleAt(state, author, { epoch: enforced.epoch, seq }),
+        seq,
         channel,
         epoch: enforced.epoch,
         tag,

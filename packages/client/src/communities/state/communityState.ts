@@ -16,7 +16,7 @@ import {
 import type { PostRules } from "../formats/post.ts";
 import type { CommunityScope } from "../formats/sealing.ts";
 
-import { identitySchema, timerSchema } from "../formats/controlRecord.ts";
+import { banSchema, timerSchema } from "../formats/controlRecord.ts";
 import { imageRefSchema } from "../formats/image.ts";
 
 const channelSchema = z.object({
@@ -70,12 +70,25 @@ export const communityStateSchema = z.object({
     eras: z.array(postSegmentSchema),
     invites: z.array(inviteSchema),
     bans: z.array(
-        identitySchema.extend({
+        banSchema.extend({
             key: hexOf(32),
             epoch: countSchema,
             lifted: z.boolean(),
         }),
     ),
+    /** Each time that someone was a moderator: from the post after `afterPost`, until the rotation that began `endEpoch`. */
+    terms: z
+        .array(
+            z.object({
+                key: hexOf(32),
+                afterPost: countSchema,
+                epoch: countSchema,
+                endEpoch: countSchema.nullable(),
+            }),
+        )
+        .default([]),
+    /** The digests of former moderators' acts that the owner has left in force. */
+    adopted: z.array(hexOf(32)).default([]),
     /** How many rotations repaired a restored server. */
     repairs: countSchema,
 });
@@ -126,11 +139,12 @@ export function isBanned(
     { bans }: CommunityState,
     { chatKey, key }: { chatKey: null | string; key: string },
     epoch: number,
+    seq = 0,
 ): boolean {
     return bans.some(
         (ban) =>
             !ban.lifted &&
-            ban.epoch <= epoch &&
+            (ban.epoch <= epoch || (ban.suspendedAt ?? Infinity) < seq) &&
             (ban.key === key || (chatKey !== null && ban.chatKey === chatKey)),
     );
 }

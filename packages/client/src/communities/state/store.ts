@@ -1,19 +1,23 @@
-import { communityRefusal } from "@ecmw/wire/communities";
+import { communityRefusal, type Role } from "@ecmw/wire/communities";
 
 import type { Database, Transaction } from "../../core/database/index.ts";
 import type { CommunityState } from "./communityState.ts";
 
 import { communityStates, type Membership, memberships } from "./records.ts";
+import { roleOf } from "./roles.ts";
 
 /** One community's membership and state on this device. */
 export class CommunityStore {
     readonly id: string;
     readonly isOwner: boolean;
+    /** This account's member key, in hex. */
+    readonly ownKey: string;
     /** As last committed. The registry keeps it up to date. */
     membership: Membership;
     readonly #db: Database;
 
-    constructor(db: Database, membership: Membership) {
+    constructor(db: Database, membership: Membership, ownKey: string) {
+        this.ownKey = ownKey;
         this.#db = db;
         this.id = membership.id;
         this.isOwner = membership.salt !== membership.id;
@@ -26,6 +30,12 @@ export class CommunityStore {
 
     get isMember(): boolean {
         return this.membership.state === "member";
+    }
+
+    get role(): Role {
+        const { state } = this;
+        if (this.isOwner) return "owner";
+        return state && this.isMember ? roleOf(state, this.ownKey) : "member";
     }
 
     /** Undefined until the control log has been fetched. */

@@ -9,7 +9,7 @@ export const startsMembership = ({ intent }: QueuedWrite): boolean =>
     intent.type === "create" || intent.type === "join";
 
 export const rotatesKey = ({ intent }: QueuedWrite): boolean =>
-    ["remove", "renew", "revoke"].includes(intent.type);
+    ["dismiss", "remove", "renew", "revoke"].includes(intent.type);
 
 /** Adds a write to the end of a community's queue, and returns its id. */
 export function enqueueWrite(

@@ -49,6 +49,9 @@ const ownerCommandSchema = z.discriminatedUnion("type", [
         retire: countSchema.optional(),
     }),
     z.object({ type: z.literal("unban"), key: hexOf(32) }),
+    z.object({ type: z.literal("appoint"), key: hexOf(32) }),
+    z.object({ type: z.literal("dismiss"), key: hexOf(32) }),
+    /** Only 0.1.0 queued these. */
     z.object({
         type: z.literal("erase"),
         post: erasedSchema,

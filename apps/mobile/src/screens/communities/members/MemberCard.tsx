@@ -27,7 +27,7 @@ interface Props extends CommunityProps {
 export function MemberCard({ community, member, onClose }: Props): ReactNode {
     const { communities } = useAccount();
     const navigation = useAppNavigation();
-    const { chatKey, isOwner, isSelf, key, name, tag } = member;
+    const { chatKey, isSelf, key, name, role, tag } = member;
     const chat = useAppSelector(({ chats }) => chats.byId[chatKey ?? ""]);
     const [isRemoving, setIsRemoving] = useState(false);
     const known = chat?.relation === "stranger" ? undefined : chat;
@@ -82,7 +82,7 @@ export function MemberCard({ community, member, onClose }: Props): ReactNode {
         >
             <DetailPanel
                 rows={[
-                    isOwner
+                    role === "owner"
                         ? { label: "Role", color: "owner", value: "Owner" }
                         : {
                               label: "Role",

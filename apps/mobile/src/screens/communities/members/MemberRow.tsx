@@ -21,7 +21,7 @@ export function MemberAvatar({
 }
 
 export function MemberRow({ member, ...row }: Props): ReactNode {
-    const { isOwner, isSelf, name, tag } = member;
+    const { isSelf, name, role, tag } = member;
     return (
         <Row
             leading={<MemberAvatar member={member} size={36} />}
@@ -30,7 +30,7 @@ export function MemberRow({ member, ...row }: Props): ReactNode {
             testID="member-row"
             title={name}
             trailing={
-                isOwner && (
+                role === "owner" && (
                     <NamedIcon color="owner" icon="crown" label="Owner" />
                 )
             }

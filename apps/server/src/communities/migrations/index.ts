@@ -1,0 +1,9 @@
+import type { Migration } from "../../database/migrate.ts";
+
+import { createFirstTables } from "./firstTables.ts";
+import { addModeration } from "./moderation.ts";
+
+export const communityMigrations: Migration[] = [
+    createFirstTables,
+    addModeration,
+];
