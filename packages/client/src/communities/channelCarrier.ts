@@ -84,6 +84,21 @@ export class ChannelCarrier implements Carrier {
         return postLog.hasOlder;
     }
 
+    async refreshNames(
+        conversationId: string,
+        senderKeys: string[],
+    ): Promise<void> {
+        const community = this.#deps.registry.ofConversation(conversationId);
+        if (!community?.store.isMember) return;
+        const { memberRefresh, members } = community;
+        await members.load();
+        await memberRefresh
+            .refresh(
+                senderKeys.flatMap((key) => members.byChatKey(key)?.key ?? []),
+            )
+            .catch(falseIfUnavailable);
+    }
+
     send(tx: Transaction, conversationId: string, content: Content): void {
         const community = this.#deps.registry.ofConversation(conversationId);
         if (!community) throw communityRefusal("not_member");

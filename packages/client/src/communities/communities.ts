@@ -239,7 +239,10 @@ export class Communities extends EventEmitter<CommunityEvents> {
         const { store, writeSender } = this.#registry.require(id);
         const { isMember, isOwner } = store;
         if (isOwner && isMember) throw communityRefusal("owner_stays");
-        return writeSender.submit({ type: "leave", deletes: isOwner }, "Leave");
+        return writeSender.submit(
+            { type: "leave", deletes: isOwner },
+            "Leave the community",
+        );
     }
 
     /** For deleting the account: deletes the owned communities, and leaves the others with their cards dropped. It fails offline. */
@@ -319,8 +322,11 @@ export class Communities extends EventEmitter<CommunityEvents> {
         return submitCommand(this.#registry.require(id), label, command);
     }
 
+    /** One that the account is not in leaves the list at once, since the server has no membership to end. */
     #shown(): Community[] {
-        return this.#registry.all.filter(({ queue }) => !queue.isLeaving);
+        return this.#registry.all.filter(
+            ({ queue, store }) => store.isMember || !queue.isLeaving,
+        );
     }
 
     #titleOf(id: string, channelId: string): string {

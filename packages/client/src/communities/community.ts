@@ -19,6 +19,7 @@ import { ControlLogSync } from "./controlLog/sync.ts";
 import { type MemberCredentials, memberKeyOf } from "./formats/sealing.ts";
 import { joinByInvite } from "./invites/joining.ts";
 import { OpenInvites } from "./invites/openInvites.ts";
+import { MemberRefresh } from "./members/memberRefresh.ts";
 import { Roster } from "./members/roster.ts";
 import { VerifiedMembers } from "./members/verifiedMembers.ts";
 import { ControlLogWriter } from "./moderation/controlLogWriter.ts";
@@ -67,6 +68,7 @@ export class Community {
     readonly jobs: CommunityJobs;
     /** Null for anyone but the owner. */
     readonly maintenance: null | OwnerMaintenance;
+    readonly memberRefresh: MemberRefresh;
     readonly members: VerifiedMembers;
     readonly planner: RecordPlanner;
     readonly postLog: PostLogSync;
@@ -164,6 +166,7 @@ export class Community {
             store,
         }));
         controlLog.on("roster", (summary) => roster.receiveSummary(summary));
+        this.memberRefresh = new MemberRefresh({ controlLog, members, roster });
 
         const sender = (this.postSender = new PostSender({
             clock,

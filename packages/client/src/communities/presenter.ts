@@ -115,6 +115,7 @@ export class CommunityPresenter {
                       status: "joining",
                       notice: "You will join once the server can be reached.",
                   };
+        if (queue.isLeaving) return { status: "leaving", notice: null };
         switch (store.membership.state) {
             case "deleted":
                 return {

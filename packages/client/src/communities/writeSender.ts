@@ -100,9 +100,17 @@ export class WriteSender {
     ): Promise<void> {
         const { controlLog, store } = this.#deps;
         await store.transact((tx, before) => {
-            // A new join has cancelled this leave while it was being sent.
-            if (change.state === "gone" && !tx.peek(queuedWrites, write.id))
-                return;
+            // A new join has cancelled this leave while it was being sent. An Undo by then is too late.
+            const isOvertaken =
+                !tx.peek(queuedWrites, write.id) &&
+                tx
+                    .all(queuedWrites)
+                    .some(
+                        (other) =>
+                            other.community === store.id &&
+                            startsMembership(other),
+                    );
+            if (change.state === "gone" && isOvertaken) return;
             const membership = { ...before, ...change };
             tx.delete(queuedWrites, write.id);
             if (change.state) tx.put(memberships, membership);
@@ -183,6 +191,7 @@ export class WriteSender {
                     await postSender.sendBatch().catch(() => false);
                 // Another device may have joined again, and this leave must end that membership too.
                 await this.#deps.syncDevices().catch(ignoreRejection);
+                if (!this.#deps.queue.isLeaving) return {};
                 await requests.leaveOrDelete({ dropCard: false });
                 return { state: "gone" };
             default:

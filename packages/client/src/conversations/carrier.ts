@@ -20,6 +20,8 @@ export interface Carrier {
     moderates?(conversationId: string, senderKey: string): boolean;
     /** The name that someone goes by in this conversation. */
     nameOf(conversationId: string, senderKey: string): string;
+    /** Fetches what has changed about these people, whose names are on screen. */
+    refreshNames?(conversationId: string, senderKeys: string[]): Promise<void>;
     /** Queues the content. It may throw to refuse, and then nothing is saved. */
     send(
         tx: Transaction,

@@ -19,6 +19,18 @@ export function cleanName(text: string, limit = MAX_NAME_CHARACTERS): string {
     return visible(text).slice(0, limit).join("");
 }
 
+/** Like `cleanName`, for text of several lines. It keeps the line breaks, with at most one blank line in a row. */
+export function cleanLines(text: string, limit = Infinity): string {
+    const lines = text
+        .split(/\r\n|[\n\r\u2028\u2029]/)
+        .map((line) => visible(line).join(""));
+    const cleaned = lines
+        .join("\n")
+        .replace(/\n{3,}/g, "\n\n")
+        .trim();
+    return Array.from(cleaned).slice(0, limit).join("");
+}
+
 /** For a name that this person typed, which is refused and never cut. */
 export function parseName(text: string, limit = MAX_NAME_CHARACTERS): string {
     const characters = visible(text);

@@ -6,9 +6,12 @@ import {
     type Message,
     messageKey,
     reactionKind,
+    TEXT_KIND,
 } from "@ecmw/client/conversations";
 
 const GROUP_WITHIN_MS = 5 * 60_000;
+const LINES_BETWEEN_AUTHORS = 8;
+const CHARACTERS_PER_LINE = 30;
 
 export interface MessageRow {
     key: string;
@@ -46,6 +49,41 @@ export function buildRows({
                 message.sentAt - previous.sentAt > GROUP_WITHIN_MS,
         };
     });
+}
+
+/** Roughly how many lines of a narrow phone a post fills, with its time stamp. */
+function linesOf(message: Message): number {
+    if (message.kind !== TEXT_KIND && message.body)
+        return LINES_BETWEEN_AUTHORS;
+    return message.body
+        .split("\n")
+        .reduce(
+            (sum, line) =>
+                sum + Math.max(1, Math.ceil(line.length / CHARACTERS_PER_LINE)),
+            1,
+        );
+}
+
+/**
+ * Returns a function that breaks a long run of one author's posts into groups, so that every screenful names them.
+ * It remembers its breaks, since rows must keep their height as pages are added and dropped.
+ */
+export function runBreaker(): (rows: MessageRow[]) => MessageRow[] {
+    let breaks = new Set<string>();
+    return (rows) => {
+        const earlier = breaks;
+        breaks = new Set();
+        let lines = 0;
+        return rows.map((row) => {
+            const startsGroup =
+                row.startsGroup ||
+                earlier.has(row.key) ||
+                lines >= LINES_BETWEEN_AUTHORS;
+            if (startsGroup) breaks.add(row.key);
+            lines = (startsGroup ? 0 : lines) + linesOf(row.message);
+            return { ...row, startsGroup };
+        });
+    };
 }
 
 export interface ReactionTally {

@@ -18,9 +18,15 @@ export const watchTimeline = command(
         screenId: string,
         conversationId: string,
     ): TimelineControls => {
-        const { chats, db } = account;
+        const { chats, communities, db } = account;
         const timeline = account.timeline(conversationId);
         let isOpen = true;
+        let authorKeys: string[] = [];
+        const refreshNames = throttled(account.tasks, () =>
+            chats
+                .carrierOf(conversationId)
+                .refreshNames?.(conversationId, authorKeys),
+        );
         const publish = throttled(account.tasks, async () => {
             const view = await timeline.view();
             const names: TimelineState["names"] = {};
@@ -30,14 +36,21 @@ export const watchTimeline = command(
                         conversationId,
                         one.senderKey,
                     );
-            if (isOpen && view.anchor.count > 0)
-                dispatch(timelineChanged([screenId, { ...view, names }]));
+            if (!isOpen || view.anchor.count === 0) return;
+            dispatch(timelineChanged([screenId, { ...view, names }]));
+            authorKeys = Object.keys(names);
+            refreshNames();
         });
+        function onMembersChange(communityId: string): void {
+            if (conversationId.startsWith(communityId)) publish();
+        }
         timeline.on("change", publish);
+        communities.on("members", onMembersChange);
         const unsubscribes = [
             timeline.close,
             db.watch(contactRecords, publish),
             db.watch(profiles, publish),
+            () => void communities.off("members", onMembersChange),
         ];
         return {
             open: (target) => timeline.open(target),

@@ -23,6 +23,7 @@ import {
 } from "../../components";
 import { haptics } from "../../lib/haptics";
 import { useAsyncCallback } from "../../lib/useAsyncCallback";
+import { GoneChannel } from "../communities/parts/GoneChannel";
 import {
     type ChannelParts,
     useChannelParts,
@@ -72,11 +73,7 @@ function ConversationContent({ navigation, route }: Props): ReactNode {
     const openLink = useOpenLink();
     const chat = useChat(conversationId);
     const isDirect = typeOf(conversationId) === "direct";
-    const channel: ChannelParts | undefined =
-        useChannelParts(conversationId) ??
-        (isDirect
-            ? undefined
-            : { title: chat.title, readOnlyReason: "This channel is gone." });
+    const channel = useChannelParts(conversationId);
     const { error, timelineActions, timeline } = useTimeline(
         conversationId,
         at,
@@ -90,6 +87,9 @@ function ConversationContent({ navigation, route }: Props): ReactNode {
     }>();
     const annotate = useAsyncCallback((save: () => Promise<void>) => save());
     const retry = useAsyncCallback((message: Message) => chats.retry(message));
+
+    if (!isDirect && !channel)
+        return <GoneChannel conversationId={conversationId} />;
 
     const isTrusted = !isDirect || chat.relation === "accepted";
     const mayWrite = isTrusted && !channel?.readOnlyReason;

@@ -3,7 +3,7 @@ import { MAX_MEMBERS } from "@ecmw/wire/communities";
 
 import { countCharacters } from "../../conversations/index.ts";
 import { InputError } from "../../core/errors.ts";
-import { cleanName, parseName } from "../../core/names.ts";
+import { cleanLines, cleanName, parseName } from "../../core/names.ts";
 import {
     type InviteTerms,
     MAX_CHANNEL_NAME,
@@ -24,7 +24,7 @@ export function parseCommunityName(text: string): string {
 }
 
 export function parseDescription(text: string): string {
-    const description = cleanName(text, Infinity);
+    const description = cleanLines(text);
     if (countCharacters(description) > MAX_DESCRIPTION)
         throw new InputError(
             `A description can have ${MAX_DESCRIPTION} characters at most.`,

@@ -8,6 +8,7 @@ export const MAX_CHANNEL_NAME = 30;
 /**
  * - `loading`: it was synced from another device or restored from the phrase, and has not been fetched yet.
  * - `creating`, `joining`: it waits for the network.
+ * - `leaving`: a leave, or the owner's deletion, waits for the network.
  * - `refused`: the server said no to that waiting creation or join.
  * - `removed`, `deleted`: by the owner. What this device had stays readable.
  */
@@ -15,6 +16,7 @@ type CommunityStatus =
     | "creating"
     | "deleted"
     | "joining"
+    | "leaving"
     | "loading"
     | "member"
     | "refused"
@@ -78,6 +80,8 @@ export interface MemberView {
     /** Never empty. */
     name: string;
     role: Role;
+    /** Someone who is no longer a member is still the author of their posts. */
+    status: "banned" | "left" | "member";
     /** Comes from their key, so it tells two people with one name apart. */
     tag: string;
 }

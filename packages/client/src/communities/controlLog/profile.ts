@@ -3,7 +3,7 @@ import type { Layout } from "@ecmw/wire/communities";
 import type { PrivatePart } from "../formats/controlRecord.ts";
 import type { CommunityProfile } from "../state/communityState.ts";
 
-import { cleanName } from "../../core/names.ts";
+import { cleanLines, cleanName } from "../../core/names.ts";
 import {
     MAX_CHANNEL_NAME,
     MAX_COMMUNITY_NAME,
@@ -52,7 +52,7 @@ export function joinProfile(
     } = profile ?? {};
     return {
         name: cleanName(name, MAX_COMMUNITY_NAME),
-        description: cleanName(description, MAX_DESCRIPTION),
+        description: cleanLines(description, MAX_DESCRIPTION),
         image:
             layout.image && imageKey
                 ? { hash: layout.image, key: imageKey }

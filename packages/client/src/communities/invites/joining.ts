@@ -17,7 +17,7 @@ import type { CommunityStore } from "../state/store.ts";
 import type { MemberRequests } from "../transport/memberRequests.ts";
 
 import { InputError } from "../../core/errors.ts";
-import { cleanName } from "../../core/names.ts";
+import { cleanLines, cleanName } from "../../core/names.ts";
 import { pacer } from "../../core/tasks/index.ts";
 import { MAX_COMMUNITY_NAME, MAX_DESCRIPTION } from "../api/views.ts";
 import { ControlLogVerifier } from "../controlLog/verifier.ts";
@@ -66,7 +66,7 @@ export async function fetchInvite(
     return {
         ...preview,
         name: cleanName(preview.name, MAX_COMMUNITY_NAME),
-        description: cleanName(preview.description, MAX_DESCRIPTION),
+        description: cleanLines(preview.description, MAX_DESCRIPTION),
         members,
         owner,
     };

@@ -14,6 +14,8 @@ const verifiedMemberSchema = communityPartSchema.extend({
     chatKey: z.string().nullable(),
     name: z.string(),
     revision: countSchema,
+    /** By the server's word. */
+    hasLeft: z.boolean().optional(),
     /** The last epoch in which they are proven to have been a member. */
     provenUntil: countSchema,
     /** The version of the server's row when it was verified. */

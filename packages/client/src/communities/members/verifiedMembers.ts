@@ -24,6 +24,7 @@ import { type MemberCredentials, memberKeyOf } from "../formats/sealing.ts";
 import {
     admittedIn,
     type CommunityState,
+    isBanned,
     listedIn,
     postRulesOf,
 } from "../state/communityState.ts";
@@ -46,6 +47,7 @@ interface Deps {
 
 /** The members whom this device has verified. Each is verified when first shown, and again in each later epoch. */
 export class VerifiedMembers extends EventEmitter<{
+    /** A known member has changed their name, left or come back. */
     rename: [];
     staffVerified: [];
 }> {
@@ -151,12 +153,22 @@ export class VerifiedMembers extends EventEmitter<{
                 if (member) verified.push(member);
                 await yieldToUi();
             }
+            const listed = new Set(entries.map(({ key }) => toHex(key)));
+            for (const key of page) {
+                const known = this.#byKey.get(key);
+                if (known && !listed.has(key))
+                    verified.push({ ...known, hasLeft: true });
+            }
             await store.transact((tx) => {
                 for (const member of verified) tx.put(verifiedMembers, member);
             });
-            const isRenamed = verified.some(
-                ({ key, name }) => (this.get(key)?.name ?? name) !== name,
-            );
+            const isRenamed = verified.some(({ hasLeft, key, name }) => {
+                const known = this.get(key);
+                return (
+                    known &&
+                    (known.name !== name || !known.hasLeft !== !hasLeft)
+                );
+            });
             for (const member of verified) this.#remember(member);
             if (isRenamed) this.emit("rename");
             if (this.#staffKeys.some((key) => page.includes(key)))
@@ -193,6 +205,7 @@ export class VerifiedMembers extends EventEmitter<{
             mention: mentionOf(name, tag, namesakes.size > 1),
             name: name || NAMELESS,
             role: state ? roleOf(state, key) : "member",
+            status: this.#statusOf({ chatKey, key }),
             tag,
         };
     }
@@ -212,6 +225,14 @@ export class VerifiedMembers extends EventEmitter<{
         this.#keysByName.set(name, namesakes.add(key));
         this.#byKey.set(key, member);
         if (chatKey) this.#byChatKey.set(chatKey, member);
+    }
+
+    #statusOf(
+        member: Pick<VerifiedMember, "chatKey" | "key">,
+    ): MemberView["status"] {
+        const { state } = this.#deps.store;
+        if (state && isBanned(state, member, state.epoch)) return "banned";
+        return this.get(member.key)?.hasLeft ? "left" : "member";
     }
 
     #verifyCard(
@@ -254,13 +275,14 @@ export class VerifiedMembers extends EventEmitter<{
             name = "",
             revision = 0,
         } = this.#verifyCard(entry, state) ?? before ?? {};
-        const { version } = entry;
+        const { active, version } = entry;
         return {
             community: state.id,
             key,
             chatKey,
             name,
             revision,
+            hasLeft: !active,
             provenUntil,
             version,
         };

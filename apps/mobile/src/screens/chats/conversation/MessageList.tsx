@@ -15,6 +15,7 @@ import {
     buildRows,
     type MessageRow,
     quotedKeyOf,
+    runBreaker,
     SYSTEM_SENDER,
     type TimelineState,
 } from "@ecmw/store/chats";
@@ -61,7 +62,11 @@ export function MessageList({
     const { firstUnread, hasNewer, hasOlder, anchor, missed } = timeline;
     const ownKey = useOwnKey();
     const list = useRef<FlashListRef<MessageRow>>(null);
-    const rows = useMemo(() => buildRows(timeline), [timeline]);
+    const [breakRuns] = useState(() => channel && runBreaker());
+    const rows = useMemo(() => {
+        const built = buildRows(timeline);
+        return breakRuns?.(built) ?? built;
+    }, [breakRuns, timeline]);
     const [startIndex] = useState(() => {
         const index = rows.findIndex(({ key }) => key === anchor.key);
         return index < 0 ? undefined : index;

@@ -12,6 +12,7 @@ import {
     IconButton,
     type IconName,
     Notice,
+    Section,
     Text,
 } from "../../../components";
 import { countOf } from "../../../lib/countOf";
@@ -93,17 +94,20 @@ export function CommunityPane({ community }: CommunityProps): ReactNode {
                     />
                 )}
             </View>
-            {!!description && (
-                <Text color="secondary" variant="caption">
-                    {description}
-                </Text>
-            )}
             <Notice
                 message={notice}
                 tone={isEnded || isMember ? "warning" : "info"}
             />
             <PendingWrites community={community} />
             <Notice message={mute.error} tone="error" />
+            <Channels community={community} />
+            {!!description && (
+                <Section title="About">
+                    <Text color="secondary" variant="caption">
+                        {description}
+                    </Text>
+                </Section>
+            )}
             {(isMember || manages) && (
                 <View style={styles.links}>
                     {link("Members", "people-outline", "Members")}
@@ -111,7 +115,6 @@ export function CommunityPane({ community }: CommunityProps): ReactNode {
                     {manages && link("Invite", "person-add-outline", "Invite")}
                 </View>
             )}
-            <Channels community={community} />
             {isMember && <MembersPreview community={community} />}
             {isEnded && <Button compact kind="danger" {...exit} />}
             <ActionMenu
@@ -123,7 +126,7 @@ export function CommunityPane({ community }: CommunityProps): ReactNode {
                         label: muted ? "Unmute community" : "Mute community",
                         onPress: mute.run,
                     },
-                    {
+                    community.status !== "leaving" && {
                         danger: true,
                         icon: manages ? "trash-outline" : "exit-outline",
                         ...exit,

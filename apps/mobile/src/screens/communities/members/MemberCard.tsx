@@ -19,6 +19,12 @@ import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { space } from "../../../theme";
 import { MemberAvatar, MemberRow } from "./MemberRow";
 
+const STATUS_NAMES: Record<MemberView["status"], string> = {
+    banned: "Banned",
+    left: "Left the community",
+    member: "Member",
+};
+
 interface Props extends CommunityProps {
     member: MemberView;
     onClose: () => void;
@@ -31,7 +37,7 @@ export function MemberCard({ community, member, onClose }: Props): ReactNode {
     const chat = useAppSelector(({ chats }) => chats.byId[chatKey ?? ""]);
     const [isRemoving, setIsRemoving] = useState(false);
     const known = chat?.relation === "stranger" ? undefined : chat;
-    const isBanned = community.bans.some((banned) => banned.key === key);
+    const isBanned = member.status === "banned";
 
     function message(to: string): void {
         onClose();
@@ -86,7 +92,7 @@ export function MemberCard({ community, member, onClose }: Props): ReactNode {
                         ? { label: "Role", color: "owner", value: "Owner" }
                         : {
                               label: "Role",
-                              value: isBanned ? "Banned" : "Member",
+                              value: STATUS_NAMES[member.status],
                           },
                     { label: "Tag", mono: true, value: tag },
                     chatKey
