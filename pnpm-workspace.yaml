@@ -130,6 +130,7 @@ catalog:
     test-renderer: ^1.3.3
     typescript: ~6.0.3
     typescript-eslint: ^8.80.0
+    unhomoglyph: ^1.0.6
     viem: ^2.58.15
     vitest: ^5.1.2
     wagmi: 3.4.2
