@@ -74,7 +74,6 @@ async function spendInvite(
 ): Promise<void> {
     const { uses } = await usableInvite(tx, community.id, invite, now);
     if (epoch !== community.epoch) throw communityRefusal("community_moved");
-    requireNoHold(community, now);
     await tx
         .updateTable("community_invites")
         .set({ uses: uses + 1 })
@@ -112,12 +111,13 @@ export async function join(
             last_proof: isListed ? encode(proof) : null,
             wrap,
         };
-        if (state === MemberState.active) {
-            if (isListed && community.damaged)
-                await updateMember(tx, community, key, keyColumns);
-            return;
-        }
-        if (!isListed && !isOwner(community, key)) {
+        const isActive = state === MemberState.active;
+        if (isActive && !(isListed && community.damaged)) return;
+        requireNoHold(community, services.now());
+        if (isActive) return updateMember(tx, community, key, keyColumns);
+        // A leaver's row stays for as long as their proof is current, so only a restore can have lost it.
+        const wasLost = isListed && state === undefined;
+        if (!wasLost && !isOwner(community, key)) {
             if (!admission) throw communityRefusal("not_member");
             await spendInvite(tx, community, admission, services.now());
         }
@@ -132,6 +132,7 @@ export async function join(
     });
 }
 
+/** A hold does not pause this, or an owner could keep a member from leaving. */
 export function leave(
     services: CommunityServices,
     id: string,
@@ -141,8 +142,14 @@ export function leave(
     return changeRoster(services, id, async (tx, community) => {
         if (isOwner(community, key)) throw communityRefusal("owner_stays");
         const member = await findMember(tx, id, key);
-        if (member && dropCard)
-            await updateMember(tx, community, key, NO_IDENTITY);
+        // The row keeps its version, by which a rotation tells when they left.
+        if (dropCard)
+            await tx
+                .updateTable("community_members")
+                .set(NO_IDENTITY)
+                .where("community", "=", id)
+                .where("member_key", "=", key)
+                .execute();
         if (member?.state !== MemberState.active) return;
         community.key_stale = 1;
         community.roster_size -= 1;
@@ -165,6 +172,7 @@ export async function changeCard(
     requireSignedCard(id, key, card);
     await changeRoster(services, id, async (tx, community) => {
         await requireMember(tx, community, key);
+        requireNoHold(community, services.now());
         if (card.epoch !== community.epoch)
             throw communityRefusal("community_moved");
         const { card: stored } = await tx

@@ -14,22 +14,30 @@ import type { CommunityServices } from "./services.ts";
 import { NO_KEY_MATERIAL, putMember, updateMember } from "./memberRows.ts";
 import { SignedRoster } from "./rosters.ts";
 import { expiryFrom, findMember, isOwner } from "./rows.ts";
-import { type CommunityRow, type Db, MemberState } from "./tables.ts";
+import {
+    type CommunityRow,
+    type Db,
+    type MemberRow,
+    MemberState,
+} from "./tables.ts";
 
 type RotationRecord = ControlRecord & { action: ActionOf<"rotate"> };
 
-/** Returns the keys of the remaining members, in order. */
+/** Returns the rows of the new roster, in order. Someone who left after the owner last read the list is still in it. */
 async function dropMembers(
     tx: Db,
     community: CommunityRow,
     { action: { banned }, seq }: RotationRecord,
-    strays: Uint8Array[],
+    rotation: RecordSubmission["rotation"],
     now: number,
-): Promise<Uint8Array[]> {
+): Promise<Pick<MemberRow, "member_key" | "state">[]> {
     const { id } = community;
+    const { rosterVersion = community.roster_version, strays = [] } =
+        rotation ?? {};
     if ([...banned, ...strays].some((key) => isOwner(community, key)))
         throw communityRefusal("owner_stays");
     const dropped = { ...NO_KEY_MATERIAL, expires_day: expiryFrom(now) };
+    const former = { ...dropped, state: MemberState.former };
     for (const key of banned)
         await putMember(tx, community, key, {
             ...dropped,
@@ -37,23 +45,24 @@ async function dropMembers(
             state: MemberState.banned,
         });
     for (const key of strays) {
-        if ((await findMember(tx, id, key))?.state === MemberState.active)
-            await updateMember(tx, community, key, { state: MemberState.left });
+        const state = (await findMember(tx, id, key))?.state;
+        if (state === MemberState.active || state === MemberState.left)
+            await updateMember(tx, community, key, former);
     }
     await tx
         .updateTable("community_members")
-        .set({ ...dropped, state: MemberState.former })
+        .set(former)
         .where("community", "=", id)
         .where("state", "=", MemberState.left)
+        .where("version", "<=", rosterVersion)
         .execute();
-    const rows = await tx
+    return tx
         .selectFrom("community_members")
-        .select("member_key")
+        .select(["member_key", "state"])
         .where("community", "=", id)
-        .where("state", "=", MemberState.active)
+        .where("state", "in", [MemberState.active, MemberState.left])
         .orderBy("member_key")
         .execute();
-    return rows.map((row) => row.member_key);
 }
 
 async function closeInvites(
@@ -83,9 +92,13 @@ export async function rotate(
 ): Promise<SignedRoster | undefined> {
     const { id } = community;
     const { action, epoch } = record;
-    const { strays = [], wraps = new Uint8Array() } = rotation ?? {};
+    const wraps = rotation?.wraps ?? new Uint8Array();
     const outgoing = await rosters.current(tx, community);
-    const keys = await dropMembers(tx, community, record, strays, now());
+    const rows = await dropMembers(tx, community, record, rotation, now());
+    const keys = rows.map((row) => row.member_key);
+    const active = rows
+        .filter(({ state }) => state === MemberState.active)
+        .map((row) => row.member_key);
     await closeInvites(tx, id, action.invites);
     const roster = await SignedRoster.of(epoch, keys, wraps);
     const isAsSigned = equalBytes(roster.tree.root, action.roster);
@@ -97,11 +110,11 @@ export async function rotate(
         });
     Object.assign(community, {
         damaged: 0,
-        key_stale: 0,
+        key_stale: Number(active.length < keys.length),
         moderators: encode(action.moderators),
         roster_root: action.roster,
-        roster_size: keys.length,
-        roster_sum: keys.reduce(toggleInChecksum, 0),
+        roster_size: active.length,
+        roster_sum: active.reduce(toggleInChecksum, 0),
     });
     await tx
         .deleteFrom("community_rosters")

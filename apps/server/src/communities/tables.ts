@@ -166,7 +166,8 @@ export const communityDeclarations = {
         columns: {
             community: OF_COMMUNITY,
             key: "The invite's public key, to check that a joiner has the link.",
-            expires_at: "The hour at which it stops working.",
+            expires_at:
+                "When it stops working: the hour, or the minute for a short invite.",
             max_uses: "How many people may join by it.",
             uses: "How many have.",
             revoked: "Whether the owner has closed it.",

@@ -275,6 +275,7 @@ export class Community {
                   refreshServerTime: syncDevices,
                   rekeyRecipients,
                   roster,
+                  serverNow: () => http.serverNow(),
                   store,
                   tasks,
                   writer,

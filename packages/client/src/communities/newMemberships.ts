@@ -1,4 +1,5 @@
 import { type Primitives, toHex } from "@ecmw/crypto";
+import { inviteKeys } from "@ecmw/crypto/communities";
 import { communityRefusal, MAX_COMMUNITIES } from "@ecmw/wire/communities";
 
 import type { History } from "../conversations/index.ts";
@@ -18,7 +19,7 @@ import { parseCommunityName, parseDescription } from "./api/input.ts";
 import { signFirstRecord } from "./controlLog/firstRecord.ts";
 import { saveRecords } from "./controlLog/storage.ts";
 import { openImage, sealImage } from "./formats/image.ts";
-import { parseInviteLink } from "./formats/inviteLink.ts";
+import { type InviteLink, parseInviteLink } from "./formats/inviteLink.ts";
 import { fetchInvite } from "./invites/joining.ts";
 import {
     images,
@@ -110,22 +111,10 @@ export class NewMemberships {
     }
 
     async preview(text: string): Promise<InvitePreview> {
-        const { clock, http, primitives, registry, serverUrl } = this.#deps;
+        const { clock, http, primitives, serverUrl } = this.#deps;
         const link = parseInviteLink(text, serverUrl);
         const { communityId } = link;
-        if (this.#isAlreadyIn(communityId)) {
-            const { image, presenter } = registry.require(communityId);
-            const { description, memberCount, name } = presenter.summary();
-            return {
-                alreadyMember: true,
-                communityId,
-                description,
-                expiresAt: null,
-                image: (await image.read().catch(falseIfUnavailable)) || null,
-                memberCount,
-                name,
-            };
-        }
+        if (this.#isAlreadyIn(communityId)) return this.#previewAsMember(link);
         const { description, expiresAt, image, members, name } =
             await fetchInvite({ clock, http, primitives }, link);
         this.#previewedNames.set(communityId, name);
@@ -142,6 +131,7 @@ export class NewMemberships {
                     image,
                     await downloadImage(http, scope, image),
                 ),
+            isClosed: false,
             memberCount: members,
             name,
         };
@@ -169,6 +159,30 @@ export class NewMemberships {
             store.isOwner ||
             (store.isMember && !queue.isLeaving && !controlLog.problem)
         );
+    }
+
+    /** A member has the control log, which says whether the link is still open. */
+    async #previewAsMember({
+        communityId,
+        secret,
+    }: InviteLink): Promise<InvitePreview> {
+        const { primitives, registry } = this.#deps;
+        const { controlLog, image, invites, presenter, store } =
+            registry.require(communityId);
+        await controlLog.ensureSynced().catch(falseIfUnavailable);
+        const key = toHex(inviteKeys(primitives, secret).signing.publicKey);
+        const invite = store.state?.invites.find((each) => each.key === key);
+        const { description, memberCount, name } = presenter.summary();
+        return {
+            alreadyMember: true,
+            communityId,
+            description,
+            expiresAt: invite?.expiresAt ?? null,
+            image: (await image.read().catch(falseIfUnavailable)) || null,
+            isClosed: !invite || invites.isSpent(invite),
+            memberCount,
+            name,
+        };
     }
 
     /** `enqueue` saves the membership with its first write, and returns that write's id. */

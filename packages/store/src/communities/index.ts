@@ -1,4 +1,3 @@
-export * from "./commands.ts";
 export * from "./members.ts";
 export * from "./selectors.ts";
 export { chooseCommunity } from "./slice.ts";

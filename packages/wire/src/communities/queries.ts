@@ -99,7 +99,7 @@ export const communityQueries = {
             .array(z.object({ key: publicKeySchema, uses: countSchema }))
             .max(MAX_OPEN_INVITES),
     },
-    /** Pauses posts and joins for a few seconds, so that the owner's change can land in a busy community. */
+    /** Pauses posts, joins and card changes for a few seconds, so that the owner's change can land in a busy community. */
     hold: { ask: atHead, answer: z.null() },
 };
 

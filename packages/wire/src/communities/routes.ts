@@ -21,6 +21,7 @@ import {
 import {
     communityIdSchema,
     publicKeySchema,
+    sequenceSchema,
     signatureSchema,
     signedRecordSchema,
 } from "./records.ts";
@@ -44,6 +45,8 @@ export const recordSubmissionSchema = z.object({
             wraps: bytesUpTo(WRAP_BYTES * MAX_MEMBERS),
             /** Members on the server's list who get no key, and whom the server must drop. */
             strays: z.array(publicKeySchema).max(MAX_MEMBERS),
+            /** How far the owner had read the list. Whoever left after that has a wrap, and goes in the next rotation. */
+            rosterVersion: sequenceSchema,
         })
         .nullable(),
 });

@@ -7,7 +7,7 @@ import {
     post,
     removeFrom,
 } from "@ecmw/testkit/communities";
-import { AUTH_HEADER, DAY, HOUR } from "@ecmw/wire";
+import { AUTH_HEADER, DAY, HOUR, MINUTE } from "@ecmw/wire";
 import { MAX_OPEN_INVITES } from "@ecmw/wire/communities";
 
 import { formatInviteLink, parseInviteLink } from "../formats/inviteLink.ts";
@@ -41,6 +41,7 @@ it("previews a community without saying who looks, and without joining", async (
         name: "Hikers",
         description: "Uphill",
         image,
+        isClosed: false,
         memberCount: 3,
     };
     expect(await cem.account.communities.preview(link)).toEqual({
@@ -56,8 +57,33 @@ it("previews a community without saying who looks, and without joining", async (
     await eventually(() => ann.account.communities.preview(link), {
         ...shown,
         alreadyMember: true,
-        expiresAt: null,
+        expiresAt: detailOf(olga, id).invites[0].expiresAt,
     });
+});
+
+it("tells a member that a revoked link no longer works", async () => {
+    const { olga, ann, id, link } = scene;
+    const [{ key }] = detailOf(olga, id).invites;
+    await olga.account.communities.revokeInvite(id, key);
+    await eventually(
+        async () => (await ann.account.communities.preview(link)).isClosed,
+        true,
+    );
+});
+
+it("ends a ten-minute invite within its ten minutes, on the server and in the owner's app", async () => {
+    const { world, olga, id } = scene;
+    await world.advance(HOUR - (world.now() % HOUR) + 5 * MINUTE);
+    const cem = await world.newPerson();
+    const link = await inviteLink(olga, id, { lifetime: 10 * MINUTE });
+    await world.advance(8 * MINUTE);
+    await cem.account.communities.preview(link);
+    await world.advance(2 * MINUTE);
+    await cem.online();
+    await expect(cem.account.communities.join(link)).rejects.toMatchObject({
+        code: "invite_expired",
+    });
+    await eventually(() => stateOf(olga, id).invites.length, 1);
 });
 
 describe("a link that does not work", () => {

@@ -123,6 +123,8 @@ export interface InvitePreview {
     expiresAt: null | number;
     /** A JPEG. */
     image: null | Uint8Array;
+    /** Whether it was revoked, used up or has expired. Only a member gets a preview of such a link. */
+    isClosed: boolean;
     /** Unverified: it comes from the server. The owner signed the other fields. */
     memberCount: number;
     name: string;

@@ -5,7 +5,7 @@ import {
     inviteKeys,
     inviteSecret,
 } from "@ecmw/crypto/communities";
-import { HOUR } from "@ecmw/wire";
+import { HOUR, MINUTE } from "@ecmw/wire";
 
 import type { Clock } from "../../core/platform.ts";
 import type { InviteView } from "../api/views.ts";
@@ -37,10 +37,11 @@ export class OpenInvites {
         this.#deps = deps;
     }
 
-    /** Rounds up to a whole hour, so that the server does not store when the invite was made. */
+    /** Rounds down, by at most a tenth of the lifetime, so that the server does not store exactly when the invite was made. */
     expiryAfter(lifetime: null | number): null | number {
         if (lifetime === null) return null;
-        return Math.ceil((this.#deps.serverNow() + lifetime) / HOUR) * HOUR;
+        const step = [HOUR, MINUTE].find((each) => each <= lifetime / 10) ?? 1;
+        return Math.floor((this.#deps.serverNow() + lifetime) / step) * step;
     }
 
     /** Whether it has expired or reached its use limit. */

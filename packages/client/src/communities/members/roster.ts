@@ -93,8 +93,10 @@ export class Roster extends EventEmitter<{ change: [] }> {
         });
     }
 
+    /** It stops once it is past the version that it set out for, since a busy list never ends. */
     async fetchAll(): Promise<void> {
-        while (await this.fetchPage());
+        const target = this.summary?.version ?? Infinity;
+        while ((await this.fetchPage()) && this.cursor.version <= target);
     }
 
     /** Returns whether there may be more. A list that does not match the server's checksum is fetched again, once. */

@@ -68,7 +68,7 @@ export class ControlLogWriter {
         );
     }
 
-    /** A hold makes the server pause posts and joins, so that the record can land in a busy community. */
+    /** A hold makes the server pause posts, joins and card changes, so that the record can land in a busy community. */
     async #attempt(
         command: OwnerCommand,
         { holdFirst }: { holdFirst: boolean },
@@ -100,10 +100,8 @@ export class ControlLogWriter {
         const { credentials, image, rekeyRecipients } = this.#deps;
         const bans = ban ? [ban] : [];
         await rekeyRecipients.update();
-        const { recipients, strays } = await rekeyRecipients.partition(
-            state,
-            bans,
-        );
+        const { recipients, rosterVersion, strays } =
+            await rekeyRecipients.partition(state, bans);
         const moderators = moderatorsOf(state).filter(
             (key) =>
                 key !== dismissed && recipients.some((row) => row.key === key),
@@ -134,7 +132,11 @@ export class ControlLogWriter {
                 ...(repair && { repair }),
             },
             recipients,
-            rotation: { wraps, strays: strays.map(({ key }) => fromHex(key)) },
+            rotation: {
+                rosterVersion,
+                wraps,
+                strays: strays.map(({ key }) => fromHex(key)),
+            },
         };
     }
 

@@ -1,5 +1,5 @@
 import { toHex } from "@ecmw/crypto";
-import { MINUTE, SECOND } from "@ecmw/wire";
+import { HOUR, MINUTE, SECOND } from "@ecmw/wire";
 
 import type { Database } from "../../core/database/index.ts";
 import type { Tasks } from "../../core/tasks/index.ts";
@@ -32,6 +32,7 @@ interface Deps {
     refreshServerTime: () => Promise<unknown>;
     rekeyRecipients: RekeyRecipients;
     roster: Roster;
+    serverNow: () => number;
     store: CommunityStore;
     tasks: Tasks;
     writer: ControlLogWriter;
@@ -40,6 +41,7 @@ interface Deps {
 /** The owner's background job: it records timers, counts invite uses, verifies joins, and rotates the key when that is due. */
 export class OwnerMaintenance {
     readonly wake: () => void;
+    #cancelExpiryTimer = (): void => undefined;
     readonly #deps: Deps;
     #isPausing = false;
     /** Doubles with each rotation, so that many leaves in a row share a few. */
@@ -132,9 +134,23 @@ export class OwnerMaintenance {
         const { controlLog, store } = this.#deps;
         if (!store.isMember) return;
         const { state } = await controlLog.ensureSynced();
+        this.#wakeAtNextExpiry(state);
         await this.#recordTimers(state);
         await this.#countInviteUses(state);
         await this.#reviewRoster(state);
         await this.#rotateIfDue();
+    }
+
+    /** The hourly check comes in time for any later one. */
+    #wakeAtNextExpiry({ invites }: CommunityState): void {
+        const { serverNow, tasks } = this.#deps;
+        const wait = Math.min(
+            ...invites
+                .map(({ expiresAt }) => (expiresAt ?? Infinity) - serverNow())
+                .filter((left) => left > 0),
+        );
+        this.#cancelExpiryTimer();
+        if (wait <= HOUR)
+            this.#cancelExpiryTimer = tasks.after(wait, this.wake);
     }
 }

@@ -63,7 +63,11 @@ export class RekeyRecipients {
     async partition(
         { bans, epoch }: CommunityState,
         newBans: { chatKey: null | string; key: string }[] = [],
-    ): Promise<{ recipients: RosterRow[]; strays: RosterRow[] }> {
+    ): Promise<{
+        recipients: RosterRow[];
+        rosterVersion: number;
+        strays: RosterRow[];
+    }> {
         const { credentials, roster } = this.#deps;
         const { isConfirmed } = this;
         // A row has its chat key only as a tag, so the bans' chat keys are compared as tags.
@@ -88,7 +92,7 @@ export class RekeyRecipients {
             if (stays) recipients.push(row);
             else if (roster.isOnServer(row)) strays.push(row);
         }
-        return { recipients, strays };
+        return { recipients, rosterVersion: roster.cursor.version, strays };
     }
 
     /** Sends a restored server those recipients whom it has lost. Returns whether there were any. */

@@ -133,6 +133,7 @@ function InviteSummary({
     description,
     expiresAt,
     image,
+    isClosed,
     memberCount,
     name,
 }: InvitePreview): ReactNode {
@@ -146,10 +147,16 @@ function InviteSummary({
             <DetailPanel
                 rows={[
                     { label: "Members", value: memberCount.toLocaleString() },
-                    {
-                        label: "Invite expires",
-                        value: describeExpiry(expiresAt),
-                    },
+                    isClosed
+                        ? {
+                              label: "Invite",
+                              color: "pending",
+                              value: "No longer works",
+                          }
+                        : {
+                              label: "Invite expires",
+                              value: describeExpiry(expiresAt),
+                          },
                 ]}
             >
                 <View style={styles.portrait}>

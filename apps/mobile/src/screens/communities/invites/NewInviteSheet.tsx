@@ -1,6 +1,8 @@
 import { milliseconds } from "date-fns/milliseconds";
 import { type ReactNode, useState } from "react";
 
+import type { InviteView } from "@ecmw/store/communities";
+
 import { useAccount } from "@ecmw/store";
 
 import { Button, Notice, Sheet } from "../../../components";
@@ -27,7 +29,8 @@ const USE_LIMITS = {
 
 interface Props {
     communityId: string;
-    onMade: () => void;
+    /** With null if the invite waits for the network. */
+    onMade: (invite: InviteView | null) => void;
     onClose: () => void;
 }
 
@@ -40,11 +43,11 @@ export function NewInviteSheet({
     const [lifetime, setLifetime] = useState<keyof typeof LIFETIMES>("7 days");
     const [limit, setLimit] = useState<keyof typeof USE_LIMITS>("No limit");
     const make = useAsyncCallback(async () => {
-        await communities.createInvite(communityId, {
+        const invite = await communities.createInvite(communityId, {
             lifetime: LIFETIMES[lifetime],
             maxUses: USE_LIMITS[limit],
         });
-        onMade();
+        onMade(invite);
         onClose();
     });
     return (

@@ -1,21 +1,11 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { type ReactNode, useState } from "react";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import { ensureInvite } from "@ecmw/store/communities";
+import { useAppSelector } from "@ecmw/store";
 
 import type { CommunityProps } from "../parts/withCommunity";
 
-import {
-    Button,
-    EmptyState,
-    LoadingState,
-    Notice,
-    Row,
-    Screen,
-    Section,
-} from "../../../components";
+import { Button, EmptyState, Row, Screen, Section } from "../../../components";
 import { useOutageReason } from "../../../lib/network";
-import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { PendingWrites } from "../parts/PendingWrites";
 import { describeExpiry, describeUses } from "../wording";
 import { InviteDetails } from "./InviteDetails";
@@ -23,24 +13,20 @@ import { NewInviteSheet } from "./NewInviteSheet";
 
 export function ShareInviteScreen({ community }: CommunityProps): ReactNode {
     const outage = useOutageReason();
-    const dispatch = useAppDispatch();
-    const { id, invites, name, status } = community;
+    const { id, invites, name } = community;
     const isOnline = useAppSelector(({ session }) => session.online);
-    const [chosenKey, setChosenKey] = useState<string>();
+    // When the shown invite is used up, no other takes its place: someone may still be pointing a camera at the screen.
+    const [chosenKey, setChosenKey] = useState(invites[0]?.key);
     const [isAdding, setIsAdding] = useState(false);
-    const current = invites.find(({ key }) => key === chosenKey) ?? invites[0];
+    const current = invites.find(({ key }) => key === chosenKey);
     const others = invites.filter((invite) => invite !== current);
 
-    // Only when the screen opens: someone who revokes their last invite does not want another.
-    const [isFirstLoad, setIsFirstLoad] = useState(true);
-    const prepare = useAsyncCallback(() =>
-        dispatch(ensureInvite(id)).finally(() => setIsFirstLoad(false)),
-    );
-    const isPreparing = isFirstLoad && isOnline && status === "member";
-    const startPreparing = useEffectEvent(prepare.run);
-    useEffect(() => {
-        if (isPreparing) startPreparing();
-    }, [isPreparing]);
+    function emptyMessage(): string {
+        if (others.length > 0) return "Pick an open invite, or make a new one.";
+        return isOnline
+            ? "No invite is open, so nobody can join. Make one to let people in."
+            : `${outage} An invite can be made once you're connected.`;
+    }
 
     return (
         <>
@@ -50,7 +36,7 @@ export function ShareInviteScreen({ community }: CommunityProps): ReactNode {
                     <Button
                         compact
                         icon="add"
-                        kind="secondary"
+                        kind={current ? "secondary" : "primary"}
                         label="New invite"
                         onPress={() => setIsAdding(true)}
                     />
@@ -60,25 +46,20 @@ export function ShareInviteScreen({ community }: CommunityProps): ReactNode {
                 subtitle={name}
                 title="Invite"
             >
-                <Notice message={prepare.error} tone="error" />
-                {current && <InviteDetails communityId={id} invite={current} />}
-                {!current && isPreparing && (
-                    <LoadingState label="Making an invite" />
-                )}
-                {!current && !isPreparing && (
+                {current ? (
+                    <InviteDetails communityId={id} invite={current} />
+                ) : (
                     <EmptyState
                         icon={
                             isOnline ? "link-outline" : "cloud-offline-outline"
                         }
-                        message={
-                            isOnline
-                                ? "No invite is open, so nobody can join. Make one to let people in."
-                                : `${outage} An invite can be made once you're connected.`
-                        }
+                        message={emptyMessage()}
                     />
                 )}
                 {others.length > 0 && (
-                    <Section title="Other open invites">
+                    <Section
+                        title={current ? "Other open invites" : "Open invites"}
+                    >
                         {others.map((invite) => (
                             <Row
                                 icon="link-outline"
@@ -95,7 +76,7 @@ export function ShareInviteScreen({ community }: CommunityProps): ReactNode {
                 <NewInviteSheet
                     communityId={id}
                     onClose={() => setIsAdding(false)}
-                    onMade={() => setChosenKey(undefined)}
+                    onMade={(invite) => setChosenKey(invite?.key)}
                 />
             )}
         </>
