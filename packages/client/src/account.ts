@@ -12,7 +12,11 @@ import type {
 } from "./devices/index.ts";
 
 import { Browser } from "./browser/index.ts";
-import { Communities, type Moderation } from "./communities/index.ts";
+import {
+    Communities,
+    CommunityPreferences,
+    type Moderation,
+} from "./communities/index.ts";
 import { Contacts, currentPass } from "./contacts/index.ts";
 import {
     ANNOTATION_KINDS,
@@ -76,6 +80,7 @@ export class Account {
     readonly chats: Chats;
 
     readonly communities: Communities;
+    readonly communityPreferences: CommunityPreferences;
     readonly config: ClientConfig;
     readonly contacts: Contacts;
     readonly conversationDeleter: ConversationDeleter;
@@ -276,7 +281,9 @@ export class Account {
             tasks,
         });
 
+        this.communityPreferences = new CommunityPreferences(db, sync);
         this.communities = new Communities({
+            preferences: this.communityPreferences,
             chats,
             clock,
             contacts,

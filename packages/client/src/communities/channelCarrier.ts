@@ -92,10 +92,14 @@ export class ChannelCarrier implements Carrier {
         if (!community?.store.isMember) return;
         const { memberRefresh, members } = community;
         await members.load();
+        // A name is marked if it looks like one of the staff's, so theirs must be up to date too.
         await memberRefresh
-            .refresh(
-                senderKeys.flatMap((key) => members.byChatKey(key)?.key ?? []),
-            )
+            .refresh([
+                ...members.staffKeys,
+                ...senderKeys.flatMap(
+                    (key) => members.byChatKey(key)?.key ?? [],
+                ),
+            ])
             .catch(falseIfUnavailable);
     }
 

@@ -10,6 +10,7 @@ import type { MessageRef } from "../conversations/index.ts";
 import type {
     ChannelFields,
     ChannelView,
+    CommunityChanges,
     CommunityDetail,
     CommunityEvents,
     CommunityFields,
@@ -35,6 +36,7 @@ import {
     parseCommunityName,
     parseDescription,
     parseInviteTerms,
+    parseRules,
 } from "./api/input.ts";
 import { submitCommand } from "./commands.ts";
 import { sealImage } from "./formats/image.ts";
@@ -191,12 +193,13 @@ export class Communities extends EventEmitter<CommunityEvents> {
 
     async edit(
         id: string,
-        { description, image, name }: Partial<CommunityFields>,
+        { description, image, name, rules }: CommunityChanges,
     ): Outcome {
         return this.#submitCommand(id, "Edit the community", {
             type: "edit",
             name: name === undefined ? name : parseCommunityName(name),
             description: description && parseDescription(description),
+            rules: rules && parseRules(rules),
             image: image && sealImage(this.#deps.primitives, image),
         });
     }

@@ -11,6 +11,7 @@ import type { Http } from "../core/transport/index.ts";
 import type { Self } from "../identity/index.ts";
 import type { CommunityEvents } from "./api/views.ts";
 import type { Mentions } from "./posts/mentions.ts";
+import type { CommunityPreferences } from "./state/preferences.ts";
 import type { Membership } from "./state/records.ts";
 import type { QueryClient } from "./transport/queryClient.ts";
 
@@ -51,6 +52,7 @@ interface Deps {
     isOnline: () => boolean;
     mentions: Mentions;
     mutes: Mutes;
+    preferences: CommunityPreferences;
     primitives: Primitives;
     queries: QueryClient;
     syncDevices: () => Promise<unknown>;
@@ -150,6 +152,7 @@ export class Community {
             displayName,
             http,
             store,
+            syncDevices,
         }));
         members.on("staffVerified", () => announce("change"));
         members.on("rename", () => announce("members"));
@@ -301,6 +304,7 @@ export class Community {
             mutes,
             queue,
             roster,
+            preferences: deps.preferences,
             serverNotice: () => controlLog.problem ?? jobs.refusal,
             store,
         });

@@ -34,6 +34,7 @@ import {
     unreadMentions,
 } from "./posts/records.ts";
 import { splitConversationId } from "./state/conversationIds.ts";
+import { preferenceRecords } from "./state/preferences.ts";
 import {
     communityStates,
     controlRecords,
@@ -142,6 +143,7 @@ export class CommunityEraser {
                 postLogProgress,
                 images,
                 muteRecords,
+                preferenceRecords,
                 rosterCursors,
                 memberships,
             ])

@@ -11,6 +11,7 @@ import type { OpenInvites } from "./invites/openInvites.ts";
 import type { Roster } from "./members/roster.ts";
 import type { VerifiedMembers } from "./members/verifiedMembers.ts";
 import type { Mentions } from "./posts/mentions.ts";
+import type { CommunityPreferences } from "./state/preferences.ts";
 import type { CommunityStore } from "./state/store.ts";
 import type { WriteQueue } from "./writes/queue.ts";
 
@@ -24,6 +25,7 @@ interface Deps {
     members: VerifiedMembers;
     mentions: Mentions;
     mutes: Mutes;
+    preferences: CommunityPreferences;
     queue: WriteQueue;
     roster: Roster;
     /** What is wrong between this device and the server, if anything is. */
@@ -61,6 +63,8 @@ export class CommunityPresenter {
     detail(): CommunityDetail {
         const { invites, members, queue, store } = this.#deps;
         const { isOwner, state } = store;
+        const { hasReadRules, ownName } = this.#deps.preferences.of(store.id);
+        const rules = state?.rules ?? "";
         return {
             ...this.summary(),
             bans: (state?.bans ?? [])
@@ -69,6 +73,10 @@ export class CommunityPresenter {
             channels: this.channels(),
             invites: invites.views(),
             staff: members.staff.map((member) => members.viewOf(member)),
+            mustReadRules:
+                !!rules && !hasReadRules && !store.isOwner && store.isMember,
+            ownName,
+            rules,
             writes: queue.all.map(({ id, label, refusal }) => ({
                 id,
                 label,

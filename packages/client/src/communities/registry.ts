@@ -16,6 +16,7 @@ import type { Community } from "./community.ts";
 import { conversations, muteRecords, timers } from "../conversations/index.ts";
 import { unreadMentions } from "./posts/records.ts";
 import { splitConversationId } from "./state/conversationIds.ts";
+import { preferenceRecords } from "./state/preferences.ts";
 import {
     communityStates,
     type Membership,
@@ -153,6 +154,10 @@ export class CommunityRegistry {
         db.watch(timers, (changes) => {
             for (const { key } of changes)
                 this.ofConversation(key)?.maintenance?.wake();
+        });
+        db.watch(preferenceRecords, (changes) => {
+            for (const { key } of changes) this.get(key)?.writeSender.sendNow();
+            announceAll(changes);
         });
         // The display name may have changed, which needs a new card.
         settings.watch(() =>

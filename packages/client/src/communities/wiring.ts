@@ -11,6 +11,7 @@ import type { Vault } from "../core/vault/index.ts";
 import type { Self } from "../identity/index.ts";
 import type { Settings } from "../settings/index.ts";
 import type { CommunityEvents } from "./api/views.ts";
+import type { CommunityPreferences } from "./state/preferences.ts";
 import type { Membership } from "./state/records.ts";
 
 import { ChannelCarrier } from "./channelCarrier.ts";
@@ -29,6 +30,7 @@ export interface CommunitiesDeps {
     history: History;
     http: Http;
     mutes: Mutes;
+    preferences: CommunityPreferences;
     primitives: Primitives;
     self: Self;
     serverUrl: string;
@@ -68,7 +70,9 @@ export function wireCommunities(
             chats,
             clock,
             db,
-            displayName,
+            displayName: () =>
+                deps.preferences.of(membership.id).ownName || displayName(),
+            preferences: deps.preferences,
             history,
             http,
             isBlocked: (chatKey) => contacts.relation(chatKey) === "blocked",

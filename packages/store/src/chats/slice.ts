@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import type { MemberView } from "@ecmw/client/communities";
 import type { Relation } from "@ecmw/client/contacts";
 import type { Conversation, TimelineView } from "@ecmw/client/conversations";
 
@@ -29,6 +30,8 @@ export interface Chat extends Pick<
 export interface TimelineState extends TimelineView {
     /** The authors' names, by chat key. */
     names: Partial<Record<string, string>>;
+    /** The same authors, in a channel. */
+    members: Partial<Record<string, MemberView>>;
 }
 
 type ByKey<Value> = Partial<Record<string, Value>>;

@@ -37,8 +37,14 @@ export const watchTimeline = command(
                         one.senderKey,
                     );
             if (!isOpen || view.anchor.count === 0) return;
-            dispatch(timelineChanged([screenId, { ...view, names }]));
             authorKeys = Object.keys(names);
+            const members = Object.fromEntries(
+                authorKeys.map((key) => [
+                    key,
+                    communities.author(conversationId, key),
+                ]),
+            );
+            dispatch(timelineChanged([screenId, { ...view, members, names }]));
             refreshNames();
         });
         function onMembersChange(communityId: string): void {

@@ -4,13 +4,14 @@ export { chooseCommunity } from "./slice.ts";
 export { OfflineError } from "@ecmw/client";
 export {
     type ChannelView,
+    type CommunityChanges,
     type CommunityDetail,
-    type CommunityFields,
     type InvitePreview,
     type InviteView,
     isInviteLink,
     MAX_COMMUNITY_NAME,
     MAX_DESCRIPTION,
+    MAX_RULES,
     may,
     type MemberView,
     MIN_COMMUNITY_NAME,
@@ -18,4 +19,5 @@ export {
     parseChannelName,
     parseCommunityName,
     parseDescription,
+    parseRules,
 } from "@ecmw/client/communities";

@@ -1,4 +1,8 @@
-import type { CommunityDetail } from "@ecmw/client/communities";
+import {
+    type CommunityDetail,
+    imitatedRole,
+    type MemberView,
+} from "@ecmw/client/communities";
 
 import type { CommunitiesState } from "./slice.ts";
 
@@ -28,6 +32,21 @@ export function selectCommunityOfChannel(
     return communities.list.find(({ channels }) =>
         channels.some((channel) => channel.conversationId === conversationId),
     );
+}
+
+/** The first community whose owner or moderator this stranger could be taken for, and is not. */
+export function findImitated(
+    list: CommunityDetail[],
+    chatKey: string,
+    name: string,
+): undefined | { community: string; role: MemberView["role"] } {
+    for (const community of list) {
+        const { staff } = community;
+        const own = staff.find((each) => each.chatKey === chatKey);
+        const role = imitatedRole({ name, role: own?.role ?? "member" }, staff);
+        if (role) return { community: community.name, role };
+    }
+    return undefined;
 }
 
 /** Counts unread posts, or only mentions in a muted channel or community. */

@@ -61,6 +61,7 @@ const ACCOUNT_METHODS = {
         setMuted: true,
         unban: true,
     },
+    communityPreferences: { markRulesRead: true, setOwnName: true },
     contacts: {
         safetyNumber: true,
         setBlocked: true,

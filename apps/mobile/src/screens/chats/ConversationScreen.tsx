@@ -141,6 +141,7 @@ function ConversationContent({ navigation, route }: Props): ReactNode {
     }
 
     function footer(): ReactNode {
+        if (mayWrite && channel?.beforePosting) return channel.beforePosting;
         if (mayWrite)
             return (
                 <Composer

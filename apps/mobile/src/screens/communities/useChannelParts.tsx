@@ -20,6 +20,7 @@ import {
 import { useOwnKey } from "../../lib/useOwnKey";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { viewOf } from "../messages/viewOf";
+import { RulesPrompt } from "./home/Rules";
 import { MemberCard } from "./members/MemberCard";
 import { CommunityTile } from "./parts/CommunityTile";
 import { PendingWrites } from "./parts/PendingWrites";
@@ -38,10 +39,10 @@ export interface ChannelParts {
     banner?: ReactNode;
     /** Shown in place of the composer, when this person cannot post. */
     readOnlyReason?: string | undefined;
+    /** Shown in place of the composer, until this person has done what it asks. */
+    beforePosting?: ReactNode;
     /** Added to a message's long-press menu. */
     messageActions?: ((message: Message) => MenuAction[]) | undefined;
-    /** This author's posts get the crown. */
-    ownerKey?: string | undefined;
     /** Called on a tap on an author's avatar. */
     onAuthorPress?: ((chatKey: string) => void) | undefined;
     /** Finds the members to suggest for what is typed after an @. Choosing one writes `@name `. */
@@ -127,11 +128,11 @@ export function useChannelParts(
                 )}
             </>
         ),
+        beforePosting: community.mustReadRules && (
+            <RulesPrompt community={community} />
+        ),
         readOnlyReason: channel.readOnlyReason ?? undefined,
         messageActions: mayManage(community) ? moderation : undefined,
-        ownerKey:
-            community.staff.find(({ role }) => role === "owner")?.chatKey ??
-            undefined,
         onAuthorPress(chatKey) {
             Keyboard.dismiss();
             setAuthor(communities.author(conversationId, chatKey));

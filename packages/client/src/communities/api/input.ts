@@ -9,6 +9,7 @@ import {
     MAX_CHANNEL_NAME,
     MAX_COMMUNITY_NAME,
     MAX_DESCRIPTION,
+    MAX_RULES,
     MIN_COMMUNITY_NAME,
 } from "./views.ts";
 
@@ -30,6 +31,15 @@ export function parseDescription(text: string): string {
             `A description can have ${MAX_DESCRIPTION} characters at most.`,
         );
     return description;
+}
+
+export function parseRules(text: string): string {
+    const rules = cleanLines(text);
+    if (countCharacters(rules) > MAX_RULES)
+        throw new InputError(
+            `Rules can have ${MAX_RULES.toLocaleString("en")} characters at most.`,
+        );
+    return rules;
 }
 
 /** "# Trail Reports" becomes "trail-reports". */

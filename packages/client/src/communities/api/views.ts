@@ -3,6 +3,7 @@ import type { Role } from "@ecmw/wire/communities";
 export const MIN_COMMUNITY_NAME = 3;
 export const MAX_COMMUNITY_NAME = 30;
 export const MAX_DESCRIPTION = 140;
+export const MAX_RULES = 2000;
 export const MAX_CHANNEL_NAME = 30;
 
 /**
@@ -50,6 +51,12 @@ export interface CommunityDetail extends CommunitySummary {
     invites: InviteView[];
     /** The owner, and then the moderators, as far as this device has verified them. */
     staff: MemberView[];
+    /** There are rules, and this person has yet to be shown them. */
+    mustReadRules: boolean;
+    /** This person's name in this community alone, or empty if they go by their display name. */
+    ownName: string;
+    /** Empty if the owner has written none. */
+    rules: string;
     /** Oldest first. */
     writes: WriteView[];
 }
@@ -72,6 +79,8 @@ export interface ChannelView {
 export interface MemberView {
     /** Null unless their card has a valid signature by this chat key. */
     chatKey: null | string;
+    /** The role of the owner or moderator whose name theirs looks like. */
+    imitates: null | Role;
     isSelf: boolean;
     /** Their key in this community, in hex. */
     key: string;
@@ -95,7 +104,7 @@ export interface MemberQuery {
 }
 
 export interface MemberPage {
-    /** The owner comes first. */
+    /** The owner and the moderators come first. */
     members: MemberView[];
     next: null | number;
 }
@@ -135,6 +144,11 @@ export interface CommunityFields {
     /** A JPEG of 200 kB at most. In an edit, null removes it and undefined keeps it. */
     image?: null | Uint8Array | undefined;
     name: string;
+}
+
+export interface CommunityChanges extends Partial<CommunityFields> {
+    /** Empty removes them. */
+    rules?: string | undefined;
 }
 
 export interface ChannelFields {

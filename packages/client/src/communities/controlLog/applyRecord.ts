@@ -9,6 +9,8 @@ import {
 import type { PrivatePart } from "../formats/controlRecord.ts";
 import type { CommunityState } from "../state/communityState.ts";
 
+import { cleanLines } from "../../core/names.ts";
+import { MAX_RULES } from "../api/views.ts";
 import { joinProfile } from "./profile.ts";
 
 /** A record that follows the one before it in the hash chain. */
@@ -38,6 +40,7 @@ export function emptyState(
         signedAt: 0,
         name: "",
         description: "",
+        rules: "",
         image: null,
         channels: [],
         epoch: 0,
@@ -75,7 +78,10 @@ function effectOf(
                 epochs: [{ key, roster: null, invites: [] }],
             };
         case "edit":
-            return joinProfile(action.layout, privatePart);
+            return {
+                ...joinProfile(action.layout, privatePart),
+                rules: cleanLines(privatePart.rules ?? before.rules, MAX_RULES),
+            };
         case "erase":
             return {};
         case "invite": {

@@ -48,6 +48,8 @@ const privatePartSchema = z.object({
             channels: z.array(z.tuple([z.string(), timerSchema.nullable()])),
         })
         .optional(),
+    /** Only in an `edit` that changes them, since they are long. */
+    rules: z.string().optional(),
     previousKey: bytesOf(32).optional(),
     /** In the order of the action's keys. */
     banned: listOf(banSchema, BANS_PER_ROTATION).optional(),

@@ -1,5 +1,3 @@
-import { toHex } from "@ecmw/crypto";
-
 import type { MemberPage, MemberQuery, MemberView } from "../api/views.ts";
 import type { ControlLogSync } from "../controlLog/sync.ts";
 import type { CommunityStore } from "../state/store.ts";
@@ -25,20 +23,21 @@ export async function memberPage(
     { controlLog, members, roster, store }: Deps,
     { after = 0, limit = PAGE_SIZE, search = "" }: MemberQuery,
 ): Promise<MemberPage> {
-    const ownerKey = toHex(store.membership.ownerKey ?? new Uint8Array());
     const wanted = fold(search).trim().replace(/^@/, "");
     const matches = (name: string, tag: string): boolean =>
         name.includes(wanted) ||
         (wanted.length > 3 && tag.startsWith(wanted)) ||
         (wanted.includes("#") && `${name}#${tag}`.includes(wanted));
-    const find = async (): Promise<RosterRow[]> =>
-        (await roster.rows()).filter(
+    const find = async (): Promise<RosterRow[]> => {
+        const staff = new Set(members.staffKeys);
+        return (await roster.rows()).filter(
             (row) =>
                 row.position > after &&
                 matches(row.name, row.tag) &&
-                row.key !== ownerKey &&
+                !staff.has(row.key) &&
                 roster.isOnServer(row),
         );
+    };
 
     await members.load();
     const isOnline = await controlLog
@@ -55,7 +54,9 @@ export async function memberPage(
 
     const page = matching.slice(0, limit);
     const shown: (Partial<RosterRow> & { key: string })[] =
-        after === 0 ? [{ key: ownerKey }, ...page] : page;
+        after === 0
+            ? [...members.staffKeys.map((key) => ({ key })), ...page]
+            : page;
     const due = shown.filter(({ key, version }) => {
         const member = members.get(key);
         return (
@@ -75,6 +76,7 @@ export async function memberPage(
             return [];
         if (isVerified && member.provenUntil < state.epoch) return [];
         const view = members.viewOf(member);
+        if (view.role !== "member" && view.status === "left") return [];
         return matches(fold(view.name), view.tag) ? [view] : [];
     });
     const last = matching.length > limit ? page.at(-1) : undefined;

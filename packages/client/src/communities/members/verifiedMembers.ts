@@ -7,6 +7,7 @@ import {
     type MemberEntry,
     MEMBERS_PER_PAGE,
     replaceCard,
+    type Role,
 } from "@ecmw/wire/communities";
 
 import type { Database } from "../../core/database/index.ts";
@@ -29,6 +30,7 @@ import {
     postRulesOf,
 } from "../state/communityState.ts";
 import { moderatorsOf, roleOf } from "../state/roles.ts";
+import { imitatedRole } from "./lookalikes.ts";
 import { memberTagOf, mentionOf, NAMELESS } from "./names.ts";
 import { type VerifiedMember, verifiedMembers } from "./records.ts";
 
@@ -43,6 +45,7 @@ interface Deps {
     displayName: () => string;
     http: Http;
     store: CommunityStore;
+    syncDevices: () => Promise<unknown>;
 }
 
 /** The members whom this device has verified. Each is verified when first shown, and again in each later epoch. */
@@ -64,7 +67,7 @@ export class VerifiedMembers extends EventEmitter<{
         this.#ownKey = memberKeyOf(deps.credentials);
     }
 
-    /** This account, with the name from its settings. */
+    /** This account, with the name that it has chosen. */
     get #own(): VerifiedMember {
         const { credentials, displayName } = this.#deps;
         return {
@@ -80,10 +83,10 @@ export class VerifiedMembers extends EventEmitter<{
 
     /** The owner and then the moderators, without any who have yet to be verified. */
     get staff(): VerifiedMember[] {
-        return this.#staffKeys.flatMap((key) => this.get(key) ?? []);
+        return this.staffKeys.flatMap((key) => this.get(key) ?? []);
     }
 
-    get #staffKeys(): string[] {
+    get staffKeys(): string[] {
         const { state } = this.#deps.store;
         return state ? [toHex(state.ownerKey), ...moderatorsOf(state)] : [];
     }
@@ -116,15 +119,21 @@ export class VerifiedMembers extends EventEmitter<{
         }));
     }
 
-    /** Replaces this account's card if its display name has changed. */
+    /** Replaces this account's card if its name here has changed. */
     async publishOwnCard(): Promise<void> {
         const { credentials, displayName, http, store } = this.#deps;
         const lastSent = store.membership.card;
-        const name = displayName();
-        if (lastSent?.name === name) return;
+        if (lastSent?.name === displayName()) return;
         const [[entry], state] = await this.#lookUp([this.#ownKey]);
         const onServer = entry && this.#verifyCard(entry, state);
         let revision = onServer?.revision ?? 0;
+        // Another device wrote that card, perhaps for a name that this one has yet to hear of.
+        if (
+            revision > (lastSent?.revision ?? 0) &&
+            onServer?.name !== displayName()
+        )
+            await this.#deps.syncDevices();
+        const name = displayName();
         if (onServer?.name !== name) {
             revision = Math.max(revision, lastSent?.revision ?? 0) + 1;
             await http.call(replaceCard, {
@@ -171,7 +180,7 @@ export class VerifiedMembers extends EventEmitter<{
             });
             for (const member of verified) this.#remember(member);
             if (isRenamed) this.emit("rename");
-            if (this.#staffKeys.some((key) => page.includes(key)))
+            if (this.staffKeys.some((key) => page.includes(key)))
                 this.emit("staffVerified");
         }
     }
@@ -184,7 +193,7 @@ export class VerifiedMembers extends EventEmitter<{
 
     /** So that their badges show, and names like theirs are marked, before they have posted. */
     verifyStaff(): Promise<void> {
-        return this.verifyUnknown(this.#staffKeys);
+        return this.verifyUnknown(this.staffKeys);
     }
 
     viewOf({
@@ -197,14 +206,22 @@ export class VerifiedMembers extends EventEmitter<{
         const tag = memberTagOf(credentials.primitives, chatKey ?? key);
         const namesakes = new Set(this.#keysByName.get(fold(name))).add(key);
         if (fold(displayName()) === fold(name)) namesakes.add(this.#ownKey);
+        const roleFor = (each: string): Role =>
+            state ? roleOf(state, each) : "member";
+        const role = roleFor(key);
+        const staff = this.staff.map((each) => ({
+            name: each.name,
+            role: roleFor(each.key),
+        }));
         return {
             chatKey,
+            imitates: imitatedRole({ name, role }, staff),
 
             isSelf: key === this.#ownKey,
             key,
             mention: mentionOf(name, tag, namesakes.size > 1),
             name: name || NAMELESS,
-            role: state ? roleOf(state, key) : "member",
+            role,
             status: this.#statusOf({ chatKey, key }),
             tag,
         };

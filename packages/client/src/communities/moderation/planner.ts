@@ -54,12 +54,15 @@ type PlanBasis = Pick<SyncPoint, "damaged" | "state">;
 function planProfile(
     state: CommunityState,
     change: Partial<CommunityProfile>,
+    rules = state.rules,
 ): SameEpochPlan | null {
     const parts = splitProfile({ ...state, ...change });
-    if (equalBytes(encode(parts), encode(splitProfile(state)))) return null;
+    const hasNewRules = rules !== state.rules;
+    if (!hasNewRules && equalBytes(encode(parts), encode(splitProfile(state))))
+        return null;
     return {
         action: { type: "edit", layout: parts.layout },
-        privatePart: parts.privatePart,
+        privatePart: { ...parts.privatePart, ...(hasNewRules && { rules }) },
     };
 }
 
@@ -152,11 +155,15 @@ export class RecordPlanner {
                     hash: primitives.sha256(given.sealed),
                     key: given.key,
                 };
-                const plan = planProfile(state, {
-                    description,
-                    name,
-                    ...(image !== undefined && { image }),
-                });
+                const plan = planProfile(
+                    state,
+                    {
+                        description,
+                        name,
+                        ...(image !== undefined && { image }),
+                    },
+                    command.rules,
+                );
                 return plan && { ...plan, image: given?.sealed };
             }
             case "editChannel": {

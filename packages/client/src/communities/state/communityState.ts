@@ -55,6 +55,7 @@ export const communityStateSchema = z.object({
     signedAt: countSchema,
     name: z.string(),
     description: z.string(),
+    rules: z.string().default(""),
     image: imageRefSchema.nullable(),
     channels: z.array(channelSchema),
     epoch: countSchema,

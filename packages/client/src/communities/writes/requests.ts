@@ -18,6 +18,7 @@ const ownerCommandSchema = z.discriminatedUnion("type", [
         type: z.literal("edit"),
         name: z.string().optional(),
         description: z.string().optional(),
+        rules: z.string().optional(),
         image: z.object({ key: bytesOf(32), sealed: imageSchema }).nullish(),
     }),
     z.object({

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 
 import { type MessageRow, SYSTEM_SENDER } from "@ecmw/store/chats";
 
-import { Avatar, Icon, Text } from "../../../components";
+import { Avatar, Text } from "../../../components";
 import { formatDay } from "../../../lib/format";
 import {
     colors,
@@ -12,14 +12,19 @@ import {
     space,
     TOUCH_TARGET,
 } from "../../../theme";
+import {
+    LookalikeTag,
+    RoleBadge,
+    type Standing,
+} from "../../communities/members/Standing";
 import { useMessageActions } from "../../messages/MessageActions";
 import { kindsIn } from "../../messages/viewOf";
 import { Bubble, type BubbleProps } from "./Bubble";
 import { FailureRow } from "./FailureRow";
 import { SystemLine } from "./SystemLine";
 
-interface Props extends Omit<BubbleProps, "heading">, Omit<MessageRow, "key"> {
-    isByOwner: boolean;
+interface Props
+    extends Omit<BubbleProps, "heading">, Omit<MessageRow, "key">, Standing {
     /** True for someone else's post in a channel. */
     showsAuthor: boolean;
 }
@@ -44,7 +49,8 @@ function Divider({
 }
 
 function AuthoredMessage({
-    isByOwner,
+    imitates,
+    role,
     showsAuthor,
     ...bubble
 }: Omit<Props, "startsDay" | "startsUnread">): ReactNode {
@@ -63,11 +69,8 @@ function AuthoredMessage({
             >
                 {author}
             </Text>
-            {isByOwner && (
-                <View accessible aria-label="Owner" role="img">
-                    <Icon color="owner" name="crown" size={13} />
-                </View>
-            )}
+            <RoleBadge role={role} />
+            <LookalikeTag imitates={imitates} />
         </View>
     );
     return (
@@ -157,6 +160,11 @@ const styles = StyleSheet.create({
     pressed: { opacity: 0.6 },
     column: { alignItems: "flex-start", maxWidth: "86%" },
     ownColumn: { alignItems: "flex-end" },
-    heading: { alignItems: "center", flexDirection: "row", gap: 6 },
+    heading: {
+        alignItems: "center",
+        flexDirection: "row",
+        flexWrap: "wrap",
+        gap: 6,
+    },
     author: { flexShrink: 1, fontFamily: fonts.strong },
 });

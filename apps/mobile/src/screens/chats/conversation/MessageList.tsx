@@ -104,13 +104,14 @@ export function MessageList({
         return (
             <MessageItem
                 author={nameOf(senderKey)}
-                isByOwner={senderKey === channel?.ownerKey}
+                imitates={timeline.members[senderKey]?.imitates}
                 isHighlighted={key === highlighted}
                 isTrusted={isTrusted}
                 mentionsMe={!own && !!channel?.mentionsMe?.(row.message)}
                 own={own}
                 quoted={quoted}
                 quotedAuthor={quoted ? nameOf(quoted.senderKey) : ""}
+                role={timeline.members[senderKey]?.role}
                 showsAuthor={!own && !!channel}
                 {...row}
             />

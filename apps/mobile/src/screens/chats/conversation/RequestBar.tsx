@@ -7,6 +7,7 @@ import { addContact, type Chat, shortKey } from "@ecmw/store/chats";
 import { Button, Notice, Text } from "../../../components";
 import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { colors, space } from "../../../theme";
+import { RequestLookalike } from "../../communities/members/Standing";
 import { NewContactAddressRows } from "../parts/ShareAddressRow";
 
 interface Props {
@@ -14,7 +15,8 @@ interface Props {
 }
 
 /** In place of the composer, until a stranger is accepted. */
-export function RequestBar({ chat: { id } }: Props): ReactNode {
+export function RequestBar({ chat }: Props): ReactNode {
+    const { id } = chat;
     const dispatch = useAppDispatch();
     const { contacts } = useAccount();
     const [shareAddress, setShareAddress] = useState(false);
@@ -26,6 +28,7 @@ export function RequestBar({ chat: { id } }: Props): ReactNode {
     return (
         <View style={styles.bar}>
             <ScrollView contentContainerStyle={styles.terms}>
+                <RequestLookalike chat={chat} />
                 <Text color="secondary" variant="caption">
                     {shortKey(id)} is not one of your contacts, and could have
                     chosen any name. Accept to reply and to tell them yours.

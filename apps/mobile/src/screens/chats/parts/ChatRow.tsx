@@ -6,6 +6,7 @@ import { type Chat, SYSTEM_SENDER, TEXT_KIND } from "@ecmw/store/chats";
 import { Avatar, Icon, Row, Text, UnreadPill } from "../../../components";
 import { formatRecency } from "../../../lib/format";
 import { space } from "../../../theme";
+import { RequestLookalike } from "../../communities/members/Standing";
 import { previewOf, viewOf } from "../../messages/viewOf";
 import { SendStateMark } from "./SendStateMark";
 
@@ -74,6 +75,9 @@ export const ChatRow = memo(function ChatRow({
                         )
                     )}
                     <View style={styles.marks}>
+                        {relation === "stranger" && (
+                            <RequestLookalike brief chat={chat} />
+                        )}
                         <SendStateMark id={id} />
                         {muted && (
                             <View aria-label="Muted" role="img">

@@ -2,13 +2,15 @@ import { type ReactNode, useState } from "react";
 
 import { countCharacters } from "@ecmw/store/chats";
 import {
+    type CommunityChanges,
     type CommunityDetail,
-    type CommunityFields,
     MAX_COMMUNITY_NAME,
     MAX_DESCRIPTION,
+    MAX_RULES,
     MIN_COMMUNITY_NAME,
     parseCommunityName,
     parseDescription,
+    parseRules,
 } from "@ecmw/store/communities";
 
 import { Button, Field, Notice, Screen } from "../../../components";
@@ -20,7 +22,7 @@ import { ImageField } from "./ImageField";
 
 type SavedCommunity = Pick<
     CommunityDetail,
-    "description" | "id" | "imageId" | "name"
+    "description" | "id" | "imageId" | "name" | "rules"
 >;
 
 const BLANK: SavedCommunity = {
@@ -28,6 +30,7 @@ const BLANK: SavedCommunity = {
     id: "new",
     imageId: null,
     name: "",
+    rules: "",
 };
 
 interface Props {
@@ -35,7 +38,7 @@ interface Props {
     submitLabel: string;
     saved?: SavedCommunity;
     /** Called with only the changed fields, and expected to leave the screen. A rejection shows above the button. */
-    onSubmit: (changes: Partial<CommunityFields>) => Promise<void>;
+    onSubmit: (changes: CommunityChanges) => Promise<void>;
     /** Below the fields. */
     children?: ReactNode;
 }
@@ -48,30 +51,33 @@ export function CommunityForm({
     onSubmit,
     children,
 }: Props): ReactNode {
-    const [changes, setChanges] = useState<Partial<CommunityFields>>({});
+    const [changes, setChanges] = useState<CommunityChanges>({});
     const [wasSubmitted, setWasSubmitted] = useState(false);
     const {
         description = saved.description,
         image,
         name = saved.name,
+        rules = saved.rules,
     } = changes;
     const parsedName = parseField(name, parseCommunityName);
     const nameError = parsedName.value
         ? undefined
         : (parsedName.error ?? "Give the community a name.");
     const descriptionError = parseField(description, parseDescription).error;
+    const rulesError = parseField(rules, parseRules).error;
     const submit = useAsyncCallback(async () => {
         setWasSubmitted(true);
-        if (nameError ?? descriptionError) haptics.refused();
+        if (nameError ?? descriptionError ?? rulesError) haptics.refused();
         else await onSubmit(changes);
     });
-    function change(fields: Partial<CommunityFields>): void {
+    function change(fields: CommunityChanges): void {
         setChanges((before) => ({ ...before, ...fields }));
         submit.clearError();
     }
     const hasChanges =
         name !== saved.name ||
         description !== saved.description ||
+        rules !== saved.rules ||
         (image !== undefined && image !== saved.imageId);
 
     return (
@@ -110,6 +116,16 @@ export function CommunityForm({
                 onChangeText={(text) => change({ description: text })}
                 value={description}
             />
+            {saved !== BLANK && (
+                <Field
+                    error={rulesError}
+                    hint={`Optional. Members see them before their first post. ${countCharacters(rules).toLocaleString()} of ${MAX_RULES.toLocaleString()} characters.`}
+                    label="Rules"
+                    multiline
+                    onChangeText={(text) => change({ rules: text })}
+                    value={rules}
+                />
+            )}
             {children}
             <DiscardGuard hasChanges={hasChanges && !submit.busy} />
         </Screen>

@@ -19,18 +19,20 @@ import { countOf } from "../../../lib/countOf";
 import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { space } from "../../../theme";
+import { OwnNameSheet } from "../forms/OwnName";
 import { MembersPreview } from "../members/MembersPreview";
 import { NamedIcon } from "../parts/NamedIcon";
 import { PendingWrites } from "../parts/PendingWrites";
 import { Channels } from "./Channels";
 import { ExitDialog, exitOf } from "./ExitDialog";
+import { RulesRow } from "./Rules";
 
 /** One community, beside the rail. */
 export function CommunityPane({ community }: CommunityProps): ReactNode {
     const { communities } = useAccount();
     const navigation = useAppNavigation();
     const { description, id, memberCount, muted, name, notice } = community;
-    const [sheet, setSheet] = useState<"exit" | "options">();
+    const [sheet, setSheet] = useState<"exit" | "name" | "options">();
     const mute = useAsyncCallback(() => communities.setMuted(id, !muted));
     const isMember = community.status === "member";
     const isEnded = hasEnded(community);
@@ -108,6 +110,7 @@ export function CommunityPane({ community }: CommunityProps): ReactNode {
                     </Text>
                 </Section>
             )}
+            <RulesRow community={community} />
             {(isMember || manages) && (
                 <View style={styles.links}>
                     {link("Members", "people-outline", "Members")}
@@ -126,6 +129,11 @@ export function CommunityPane({ community }: CommunityProps): ReactNode {
                         label: muted ? "Unmute community" : "Mute community",
                         onPress: mute.run,
                     },
+                    {
+                        icon: "person-outline",
+                        label: "Change your name here",
+                        onPress: () => setSheet("name"),
+                    },
                     community.status !== "leaving" && {
                         danger: true,
                         icon: manages ? "trash-outline" : "exit-outline",
@@ -136,6 +144,12 @@ export function CommunityPane({ community }: CommunityProps): ReactNode {
                 title={name}
                 visible={sheet === "options"}
             />
+            {sheet === "name" && (
+                <OwnNameSheet
+                    community={community}
+                    onClose={() => setSheet(undefined)}
+                />
+            )}
             {sheet === "exit" && (
                 <ExitDialog
                     community={community}

@@ -23,6 +23,7 @@ import { useOutageReason } from "../../../lib/network";
 import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { space } from "../../../theme";
 import { ProfileRow } from "../../settings/ProfileRow";
+import { OwnNameField } from "../forms/OwnName";
 import { CommunityTile } from "../parts/CommunityTile";
 import { useOpenCommunity } from "../parts/useOpenCommunity";
 import { describeExpiry } from "../wording";
@@ -36,13 +37,16 @@ export function JoinScreen({ route }: ScreenProps<"JoinCommunity">): ReactNode {
 
 function JoinForm({ initialLink }: { initialLink: string }): ReactNode {
     const outage = useOutageReason();
-    const { communities } = useAccount();
+    const { communities, communityPreferences } = useAccount();
     const open = useOpenCommunity();
     const [text, setText] = useState(initialLink);
     const [isScanning, setIsScanning] = useState(false);
     const [lookup, retry] = useInvitePreview(text.trim());
     const preview = lookup.state === "found" ? lookup.preview : undefined;
+    const [ownName, setOwnName] = useState<string>();
     const join = useAsyncCallback(async () => {
+        if (preview && ownName !== undefined)
+            await communityPreferences.setOwnName(preview.communityId, ownName);
         const { id } = await communities.join(text);
         open(id);
         haptics.succeeded();
@@ -117,6 +121,13 @@ function JoinForm({ initialLink }: { initialLink: string }): ReactNode {
                 />
             )}
             {preview && <InviteSummary {...preview} />}
+            {preview && !preview.alreadyMember && (
+                <OwnNameField
+                    communityId={preview.communityId}
+                    onChangeText={setOwnName}
+                    value={ownName}
+                />
+            )}
             <QrScanner
                 onClose={() => setIsScanning(false)}
                 onScan={changeLink}
@@ -187,7 +198,7 @@ function InviteSummary({
                 </View>
             </DetailPanel>
             {!alreadyMember && (
-                <Notice message="Members will see your display name and chat key, never your wallet. You can read the posts of the last 30 days, and so can whoever joins after you." />
+                <Notice message="Members will see your name and chat key, never your wallet. You can read the posts of the last 30 days, and so can whoever joins after you." />
             )}
             {needsName && <ProfileRow />}
         </>

@@ -18,6 +18,7 @@ import { bidiIsolate } from "../../../lib/format";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { space } from "../../../theme";
 import { MemberAvatar, MemberRow } from "./MemberRow";
+import { LookalikeNotice } from "./Standing";
 
 const STATUS_NAMES: Record<MemberView["status"], string> = {
     banned: "Banned",
@@ -86,6 +87,10 @@ export function MemberCard({ community, member, onClose }: Props): ReactNode {
             title={name}
             visible
         >
+            <LookalikeNotice
+                community={community.name}
+                imitates={member.imitates}
+            />
             <DetailPanel
                 rows={[
                     role === "owner"
@@ -119,7 +124,7 @@ export function MemberCard({ community, member, onClose }: Props): ReactNode {
                     <MemberAvatar member={member} size={56} />
                     <Text style={styles.note} variant="caption">
                         {isSelf
-                            ? "This is you. Members see the display name that you choose in Settings."
+                            ? "This is you. You can change your name in the community's options."
                             : "Anyone can choose any name. The tag comes from their key."}
                     </Text>
                 </View>

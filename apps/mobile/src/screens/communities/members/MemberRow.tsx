@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 
 import type { MemberView } from "@ecmw/store/communities";
 
-import { Avatar, Row, type RowProps } from "../../../components";
-import { NamedIcon } from "../parts/NamedIcon";
+import { Avatar, Row, type RowProps, Text } from "../../../components";
+import { denialOf, RoleBadge } from "./Standing";
 
 interface Props extends Pick<RowProps, "onPress" | "trailing"> {
     member: MemberView;
@@ -21,19 +21,24 @@ export function MemberAvatar({
 }
 
 export function MemberRow({ member, ...row }: Props): ReactNode {
-    const { isSelf, name, role, tag } = member;
+    const { imitates, isSelf, name, role, tag } = member;
     return (
         <Row
             leading={<MemberAvatar member={member} size={36} />}
             oneLine
-            subtitle={isSelf ? `${tag} · You` : tag}
+            subtitle={
+                <>
+                    {imitates && (
+                        <Text color="pending" variant="caption">
+                            {denialOf(imitates)} ·{" "}
+                        </Text>
+                    )}
+                    {isSelf ? `${tag} · You` : tag}
+                </>
+            }
             testID="member-row"
             title={name}
-            trailing={
-                role === "owner" && (
-                    <NamedIcon color="owner" icon="crown" label="Owner" />
-                )
-            }
+            trailing={<RoleBadge role={role} />}
             {...row}
         />
     );

@@ -21,7 +21,7 @@ export function MembersPreview({ community }: CommunityProps): ReactNode {
     if (members.length === 0) return null;
     return (
         <Section title="Who is here">
-            {members.map((member) => (
+            {members.slice(0, PREVIEW_SIZE).map((member) => (
                 <MemberRow
                     key={member.key}
                     member={member}
