@@ -119,9 +119,9 @@ export class ChannelCarrier implements Carrier {
 
     channelTitle(conversationId: string): string | undefined {
         const { channel } = splitConversationId(conversationId);
-        const found = this.#deps.registry
-            .ofConversation(conversationId)
-            ?.store.state?.channels.find(({ id }) => id === channel);
-        return found && `#${found.name}`;
+        const state =
+            this.#deps.registry.ofConversation(conversationId)?.store.state;
+        const found = state?.channels.find(({ id }) => id === channel);
+        return found && (state?.isGroup ? state.name : `#${found.name}`);
     }
 }

@@ -59,6 +59,11 @@ type Outcome = Promise<WriteOutcome>;
 /** The account's communities. Their channels are conversations, so `chats` and `history` serve the posts. */
 export class Communities extends EventEmitter<CommunityEvents> {
     readonly moderation: Moderation;
+    /** For `Groups`, which builds on them. */
+    readonly parts: {
+        newMemberships: NewMemberships;
+        registry: CommunityRegistry;
+    };
     readonly #carrier: ChannelCarrier;
     readonly #deps: CommunitiesDeps;
     readonly #mentions: Mentions;
@@ -71,6 +76,7 @@ export class Communities extends EventEmitter<CommunityEvents> {
         const parts = wireCommunities(deps, (event, id) =>
             this.emit(event, id),
         );
+        this.parts = parts;
         this.#carrier = parts.carrier;
         this.#mentions = parts.mentions;
         this.#newMemberships = parts.newMemberships;

@@ -80,6 +80,7 @@ export class Community {
     readonly requests: MemberRequests;
     readonly roster: Roster;
     readonly store: CommunityStore;
+    readonly writer: ControlLogWriter;
     readonly writeSender: WriteSender;
 
     constructor(membership: Membership, deps: Deps) {
@@ -229,7 +230,7 @@ export class Community {
             roster,
             store,
         });
-        const writer = new ControlLogWriter({
+        const writer = (this.writer = new ControlLogWriter({
             clock,
             controlLog,
             credentials,
@@ -238,7 +239,7 @@ export class Community {
             invites,
             planner,
             rekeyRecipients,
-        });
+        }));
         const writeSender = (this.writeSender = new WriteSender({
             clock,
             controlLog,

@@ -47,16 +47,33 @@ interface Deps {
 /** Starts a membership, by creating a community or by joining one with an invite. */
 export class NewMemberships {
     readonly #deps: Deps;
-    /** Community names from previews, to show while a join is queued. */
-    readonly #previewedNames = new Map<string, string>();
+    /** What previews said of each community, to show while a join is queued. */
+    readonly #previewed = new Map<
+        string,
+        Pick<SyncedMembership, "isGroup" | "name">
+    >();
 
     constructor(deps: Deps) {
         this.#deps = deps;
     }
 
     async create(fields: CommunityFields): Promise<CreateOrJoinResult> {
-        const { clock, history, primitives, self } = this.#deps;
         const name = parseCommunityName(fields.name);
+        const { id, writeId } = await this.queueCreation({
+            ...fields,
+            isGroup: false,
+            name,
+        });
+        const { writeSender } = this.#deps.registry.require(id);
+        return { id, outcome: await writeSender.outcomeOf(writeId) };
+    }
+
+    /** Saves a new community, which is sent in the background. The caller has checked the name, and `alsoSave` runs in the same commit. */
+    async queueCreation(
+        { isGroup, name, ...fields }: CommunityFields & { isGroup: boolean },
+        alsoSave?: (tx: Transaction, communityId: string) => void,
+    ): Promise<{ id: string; writeId: string }> {
+        const { clock, db, history, primitives, self } = this.#deps;
         const image = fields.image ? sealImage(primitives, fields.image) : null;
         const general = toHex(primitives.randomBytes(8));
         const { salt, ...first } = await signFirstRecord(
@@ -65,6 +82,7 @@ export class NewMemberships {
                 name,
                 description: parseDescription(fields.description ?? ""),
                 image,
+                isGroup,
                 channels: [
                     {
                         id: general,
@@ -76,8 +94,9 @@ export class NewMemberships {
             },
         );
         const { id, ownerKey } = first.state;
-        return this.#submit(id, async (tx) => {
-            this.#addMembership(tx, { id, name, ownerKey, salt });
+        const writeId = await db.transact(async (tx) => {
+            this.#addMembership(tx, { id, isGroup, name, ownerKey, salt });
+            alsoSave?.(tx, id);
             await saveRecords(tx, history, first);
             if (image) tx.put(images, { ...image, community: id });
             return enqueueWrite(
@@ -87,6 +106,7 @@ export class NewMemberships {
                 `Create ${name}`,
             );
         });
+        return { id, writeId };
     }
 
     async join(link: string): Promise<CreateOrJoinResult> {
@@ -95,10 +115,15 @@ export class NewMemberships {
         if (this.#isAlreadyIn(id)) return { id, outcome: "done" };
         // An earlier membership of the same community may still be being erased.
         await eraser.eraseGone();
-        const name = this.#previewedNames.get(id) ?? "New community";
+        const previewed = this.#previewed.get(id) ?? { name: "New community" };
         return this.#submit(id, (tx) => {
             if (!tx.peek(memberships, id))
-                this.#addMembership(tx, { id, name, ownerKey: null, salt: id });
+                this.#addMembership(tx, {
+                    ...previewed,
+                    id,
+                    ownerKey: null,
+                    salt: id,
+                });
             for (const write of tx.all(queuedWrites))
                 if (write.community === id) tx.delete(queuedWrites, write.id);
             return enqueueWrite(
@@ -115,9 +140,15 @@ export class NewMemberships {
         const link = parseInviteLink(text, serverUrl);
         const { communityId } = link;
         if (this.#isAlreadyIn(communityId)) return this.#previewAsMember(link);
-        const { description, expiresAt, image, members, name } =
-            await fetchInvite({ clock, http, primitives }, link);
-        this.#previewedNames.set(communityId, name);
+        const {
+            description,
+            expiresAt,
+            image,
+            isGroup = false,
+            members,
+            name,
+        } = await fetchInvite({ clock, http, primitives }, link);
+        this.#previewed.set(communityId, { isGroup, name });
         const scope = { id: communityId, primitives };
         return {
             alreadyMember: false,
@@ -132,6 +163,7 @@ export class NewMemberships {
                     await downloadImage(http, scope, image),
                 ),
             isClosed: false,
+            isGroup,
             memberCount: members,
             name,
         };
@@ -172,7 +204,7 @@ export class NewMemberships {
         await controlLog.ensureSynced().catch(falseIfUnavailable);
         const key = toHex(inviteKeys(primitives, secret).signing.publicKey);
         const invite = store.state?.invites.find((each) => each.key === key);
-        const { description, memberCount, name } = presenter.summary();
+        const { description, isGroup, memberCount, name } = presenter.summary();
         return {
             alreadyMember: true,
             communityId,
@@ -180,6 +212,7 @@ export class NewMemberships {
             expiresAt: invite?.expiresAt ?? null,
             image: (await image.read().catch(falseIfUnavailable)) || null,
             isClosed: !invite || invites.isSpent(invite),
+            isGroup,
             memberCount,
             name,
         };

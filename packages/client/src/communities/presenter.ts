@@ -94,6 +94,7 @@ export class CommunityPresenter {
             description: state?.description ?? "",
             id,
             imageId: state?.image ? toHex(state.image.hash) : null,
+            isGroup: store.isGroup,
             isOwner,
             joinedAt: membership.joinedAt,
             memberCount: roster.summary?.size ?? membership.size,

@@ -42,6 +42,7 @@ it("previews a community without saying who looks, and without joining", async (
         description: "Uphill",
         image,
         isClosed: false,
+        isGroup: false,
         memberCount: 3,
     };
     expect(await cem.account.communities.preview(link)).toEqual({

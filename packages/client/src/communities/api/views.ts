@@ -28,6 +28,8 @@ export interface CommunitySummary {
     id: string;
     /** Changes with the image. `Communities.image` returns the bytes. */
     imageId: null | string;
+    /** A small group shows in Chats, and not in Communities. */
+    isGroup: boolean;
     isOwner: boolean;
     joinedAt: number;
     memberCount: number;
@@ -134,6 +136,7 @@ export interface InvitePreview {
     image: null | Uint8Array;
     /** Whether it was revoked, used up or has expired. Only a member gets a preview of such a link. */
     isClosed: boolean;
+    isGroup: boolean;
     /** Unverified: it comes from the server. The owner signed the other fields. */
     memberCount: number;
     name: string;

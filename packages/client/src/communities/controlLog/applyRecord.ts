@@ -43,6 +43,7 @@ export function emptyState(
         rules: "",
         image: null,
         channels: [],
+        isGroup: false,
         epoch: 0,
         epochs: [],
         eras: [],
@@ -77,11 +78,14 @@ function effectOf(
                 ...joinProfile(action.layout, privatePart),
                 epochs: [{ key, roster: null, invites: [] }],
             };
-        case "edit":
+        case "edit": {
+            const profile = joinProfile(action.layout, privatePart);
             return {
-                ...joinProfile(action.layout, privatePart),
+                ...profile,
+                isGroup: before.isGroup && profile.isGroup,
                 rules: cleanLines(privatePart.rules ?? before.rules, MAX_RULES),
             };
+        }
         case "erase":
             return {};
         case "invite": {

@@ -18,6 +18,7 @@ export function splitProfile({
     channels,
     description,
     image,
+    isGroup,
     name,
 }: CommunityProfile): {
     layout: Layout;
@@ -33,6 +34,7 @@ export function splitProfile({
                 name,
                 description,
                 imageKey: image?.key ?? null,
+                ...(isGroup && { isGroup }),
                 channels: channels.map((each) => [each.name, each.timer]),
             },
         },
@@ -57,6 +59,7 @@ export function joinProfile(
             layout.image && imageKey
                 ? { hash: layout.image, key: imageKey }
                 : null,
+        isGroup: profile?.isGroup === true && layout.channels.length === 1,
         channels: layout.channels.map((channel, index) => ({
             ...channel,
             name: cleanName(channels[index]?.[0] ?? "", MAX_CHANNEL_NAME),

@@ -44,6 +44,7 @@ const privatePartSchema = z.object({
             name: z.string(),
             description: z.string(),
             imageKey: bytesOf(32).nullable(),
+            isGroup: z.boolean().optional(),
             /** The name and timer of each channel, in the layout's order. */
             channels: z.array(z.tuple([z.string(), timerSchema.nullable()])),
         })

@@ -18,6 +18,7 @@ const previewSchema = z.object({
     image: imageRefSchema.nullable(),
     expiresAt: countSchema.nullable(),
     epoch: sequenceSchema,
+    isGroup: z.boolean().optional(),
     epochKey: bytesOf(32),
 });
 export type PreviewContent = z.infer<typeof previewSchema>;

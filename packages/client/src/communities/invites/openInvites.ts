@@ -72,6 +72,7 @@ export class OpenInvites {
                 name,
                 description,
                 image,
+                ...(state.isGroup && { isGroup: true }),
                 expiresAt,
                 epoch,
                 epochKey,

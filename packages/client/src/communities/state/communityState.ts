@@ -58,6 +58,8 @@ export const communityStateSchema = z.object({
     rules: z.string().default(""),
     image: imageRefSchema.nullable(),
     channels: z.array(channelSchema),
+    /** A small group, which has one channel and shows in Chats. Only the first record can make it one. */
+    isGroup: z.boolean().default(false),
     epoch: countSchema,
     epochs: z.array(
         z.object({
@@ -97,7 +99,7 @@ export const communityStateSchema = z.object({
 export type CommunityState = z.infer<typeof communityStateSchema>;
 export type CommunityProfile = Pick<
     CommunityState,
-    "channels" | "description" | "image" | "name"
+    "channels" | "description" | "image" | "isGroup" | "name"
 >;
 
 /** For the current segment, unless another is given. */

@@ -28,6 +28,8 @@ const syncedMembershipSchema = z.object({
     /** The name at the time of joining, shown until the control log has been fetched. */
     name: z.string(),
     joinedAt: countSchema,
+    /** Like the name, it counts until the control log has been fetched. */
+    isGroup: z.boolean().optional(),
 });
 export type SyncedMembership = z.infer<typeof syncedMembershipSchema>;
 

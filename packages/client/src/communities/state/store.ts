@@ -28,6 +28,10 @@ export class CommunityStore {
         return this.membership.state === "gone";
     }
 
+    get isGroup(): boolean {
+        return this.state?.isGroup ?? this.membership.isGroup ?? false;
+    }
+
     get isMember(): boolean {
         return this.membership.state === "member";
     }
