@@ -9,6 +9,7 @@ const LAYERS = {
         ["contacts", "settings"],
         ["direct"],
         ["communities"],
+        ["groups"],
         ["wallet"],
         ["browser"],
         ["devices", "privacy"],

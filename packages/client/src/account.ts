@@ -38,6 +38,7 @@ import { Sync } from "./core/sync/index.ts";
 import { Tasks } from "./core/tasks/index.ts";
 import { Http, Socket } from "./core/transport/index.ts";
 import { Messenger } from "./direct/index.ts";
+import { Groups } from "./groups/index.ts";
 import {
     DeletionNotices,
     Directory,
@@ -93,6 +94,7 @@ export class Account {
     readonly enrolment: Enrolment;
     readonly expirySweeper: ExpirySweeper;
     readonly files: Files;
+    readonly groups: Groups;
     readonly history: History;
     readonly historyCopies: HistoryCopies;
     /** Signs with the chat key, on the routes that ask for it. */
@@ -301,6 +303,25 @@ export class Account {
             vault,
         });
         this.moderation = this.communities.moderation;
+
+        this.groups = new Groups({
+            chats,
+            clock,
+            communities: this.communities,
+            contacts,
+            db,
+            history,
+            messenger: this.messenger,
+            mutes,
+            notify,
+            ownKey,
+            primitives,
+            serverNow: () => http.serverNow(),
+            serverUrl: config.serverUrl,
+            socket,
+            sync,
+            tasks,
+        });
 
         const shared = {
             chats,

@@ -4,6 +4,7 @@ import { browserSlice } from "./browser/slice.ts";
 import { chatsSlice } from "./chats/slice.ts";
 import { communitiesSlice } from "./communities/slice.ts";
 import { devicesSlice } from "./devices/slice.ts";
+import { groupsSlice } from "./groups/slice.ts";
 import { privacySlice } from "./privacy/slice.ts";
 import { preferencesSlice } from "./session/preferences.ts";
 import { sessionSlice } from "./session/slice.ts";
@@ -17,6 +18,7 @@ const combined = combineReducers({
     chats: chatsSlice.reducer,
     communities: communitiesSlice.reducer,
     devices: devicesSlice.reducer,
+    groups: groupsSlice.reducer,
     privacy: privacySlice.reducer,
     settings: settingsSlice.reducer,
     wallet: walletSlice.reducer,

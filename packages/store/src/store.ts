@@ -9,6 +9,7 @@ import { mirrorChats } from "./chats/mirror.ts";
 import { mirrorCommunities } from "./communities/mirror.ts";
 import { mirrorDevices } from "./devices/mirror.ts";
 import { createFacades, type Facades } from "./facade/facade.ts";
+import { mirrorGroups } from "./groups/mirror.ts";
 import { rootReducer, type RootState } from "./reducer.ts";
 import { mirrorClient } from "./session/mirror.ts";
 import { mirrorSettings } from "./settings/mirror.ts";
@@ -18,6 +19,7 @@ const MIRRORS = [
     mirrorSettings,
     mirrorChats,
     mirrorCommunities,
+    mirrorGroups,
     mirrorWallet,
     mirrorBrowser,
     mirrorDevices,

@@ -21,6 +21,12 @@ export interface CommunitiesParams {
     Members: { communityId: string };
 }
 
+export interface GroupsParams {
+    AddPeople: { communityId: string };
+    GroupRequest: { groupId: string; inviter: string };
+    NewGroup: undefined;
+}
+
 export interface WalletParams {
     Accounts: undefined;
     AddToken: undefined | { contract: string };

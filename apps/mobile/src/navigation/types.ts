@@ -10,6 +10,7 @@ import type {
     ChatsParams,
     CommunitiesParams,
     DevicesParams,
+    GroupsParams,
     PrivacyParams,
     SettingsParams,
     WalletParams,
@@ -22,6 +23,7 @@ type AllParams = BrowserParams &
     ChatsParams &
     CommunitiesParams &
     DevicesParams &
+    GroupsParams &
     PrivacyParams &
     SettingsParams &
     WalletParams & {

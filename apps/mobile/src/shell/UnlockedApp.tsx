@@ -12,6 +12,7 @@ import { browserRoutes } from "../screens/browser/routes";
 import { chatsRoutes } from "../screens/chats/routes";
 import { communitiesRoutes } from "../screens/communities/routes";
 import { devicesRoutes } from "../screens/devices/routes";
+import { groupsRoutes } from "../screens/groups/routes";
 import { privacyRoutes } from "../screens/privacy/routes";
 import { settingsRoutes } from "../screens/settings/routes";
 import { walletRoutes } from "../screens/wallet/routes";
@@ -22,6 +23,7 @@ import { useStackOptions } from "./useStackOptions";
 const DOMAINS = [
     chatsRoutes,
     communitiesRoutes,
+    groupsRoutes,
     walletRoutes,
     browserRoutes,
     devicesRoutes,

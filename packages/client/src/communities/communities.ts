@@ -31,6 +31,7 @@ import type { Mentions } from "./posts/mentions.ts";
 import type { CommunityRegistry } from "./registry.ts";
 import type { OwnerCommand } from "./writes/requests.ts";
 
+import { asGroup } from "./api/groupWording.ts";
 import {
     parseChannelName,
     parseCommunityName,
@@ -180,9 +181,10 @@ export class Communities extends EventEmitter<CommunityEvents> {
     }
 
     detail(id: string): undefined | CommunityDetail {
-        return this.#shown()
+        const detail = this.#shown()
             .find(({ store }) => store.id === id)
             ?.presenter.detail();
+        return detail?.isGroup ? asGroup(detail) : detail;
     }
 
     /** Cancels a write that waits, or clears one that was refused. */

@@ -1,8 +1,13 @@
+export { inGroupWords } from "./api/groupWording.ts";
 export * from "./api/input.ts";
 export * from "./api/views.ts";
 export * from "./communities.ts";
+export type { Community } from "./community.ts";
 export * from "./formats/inviteLink.ts";
 export { imitatedRole } from "./members/lookalikes.ts";
 export type { Moderation } from "./moderationCommands.ts";
+export { splitConversationId } from "./state/conversationIds.ts";
 export { CommunityPreferences } from "./state/preferences.ts";
+export { memberships, syncedMemberships } from "./state/records.ts";
+export { isFinal, isRejection } from "./transport/refusals.ts";
 export { may, outranks, type Role } from "@ecmw/wire/communities";

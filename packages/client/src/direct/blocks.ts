@@ -32,6 +32,7 @@ interface Deps {
     history: History;
     /** Whether this device is online and has read its mailbox. */
     isCaughtUp: () => boolean;
+    isRequestKind: (name: string) => boolean;
     save: (tx: Transaction, arrival: Arrival) => Promise<unknown>;
     /** The sender's clock is nearer to this than to a phone that is set wrong. */
     serverNow: () => number;
@@ -53,7 +54,7 @@ export class Blocks {
     async admits(tx: Transaction, arrival: Arrival): Promise<boolean> {
         const { content, senderKey } = arrival;
         const spans = tx.peek(blockSpans, senderKey)?.spans ?? [];
-        if (isDropped(content, spans)) return false;
+        if (this.#isDropped(content, spans)) return false;
         if (!tx.peek(contactRecords, senderKey)?.blocked) return true;
         const mail = await mailOf(tx, senderKey);
         const open = spans.find(isOpen);
@@ -63,7 +64,7 @@ export class Blocks {
             open.after > (mail.settled ?? -1) &&
             content.clock > (mail.settled ?? -1) &&
             content.clock <=
-                Math.max(open.after, content.body === null ? open.at : 0)
+                Math.max(open.after, this.#isControl(content) ? open.at : 0)
         )
             return true;
         this.#hold(tx, mail, content);
@@ -85,7 +86,7 @@ export class Blocks {
             ...(open ? [] : mail.controls),
         ];
         for (const { content } of due)
-            if (!isDropped(content, spans))
+            if (!this.#isDropped(content, spans))
                 await this.#deps.save(tx, {
                     content,
                     conversationId: chatKey,
@@ -132,7 +133,7 @@ export class Blocks {
         const place = advanceClock(tx, mail.chatKey, content.clock);
         const hasOtherDevices =
             (tx.peek(deviceLists, self.chatKey)?.devices.length ?? 0) > 1;
-        const list = content.body === null ? "controls" : "disputed";
+        const list = this.#isControl(content) ? "controls" : "disputed";
         const isNew = mail[list].every((one) => one.content.id !== content.id);
         const held = [...mail[list], { content, heldAt: clock.now() }];
         const isHeld = isNew && (list === "controls" || hasOtherDevices);
@@ -147,6 +148,23 @@ export class Blocks {
             }),
             newest: Math.max(mail.newest, place),
         });
+    }
+
+    /** A request has no bubble, but a block drops it as it does a message. */
+    #isControl({ body, kind }: Content): boolean {
+        return body === null && !this.#deps.isRequestKind(kind);
+    }
+
+    /** Whether it is a message from a block that has ended. */
+    #isDropped(content: Content, spans: BlockSpan[]): boolean {
+        const { clock } = content;
+        return (
+            !this.#isControl(content) &&
+            spans.some(
+                ({ after, upTo }) =>
+                    upTo !== null && clock > after && clock <= upTo,
+            )
+        );
     }
 
     /** The clock of the last of their messages in the span that this device shows, or else the span's start. */
@@ -195,17 +213,6 @@ function firstThatFit(held: Held): Held {
     let bytes = 0;
     return held.filter(
         ({ content }) => (bytes += weightOf(content)) <= HELD_BYTES,
-    );
-}
-
-/** Whether it is a message from a block that has ended. */
-function isDropped({ body, clock }: Content, spans: BlockSpan[]): boolean {
-    return (
-        body !== null &&
-        spans.some(
-            ({ after, upTo }) =>
-                upTo !== null && clock > after && clock <= upTo,
-        )
     );
 }
 

@@ -34,7 +34,7 @@ import { SessionExpiry } from "./sessionExpiry.ts";
 import { SessionRepair } from "./sessionRepair.ts";
 import { peerSessions, Sessions } from "./sessions.ts";
 import { SharedStates } from "./sharedStates.ts";
-import { Strangers } from "./strangers.ts";
+import { type RequestKind, Strangers } from "./strangers.ts";
 
 interface Deps {
     chats: Chats;
@@ -71,6 +71,7 @@ function rekeyedDevices(after: KnownList, before?: KnownList): string[] {
 export class Messenger implements Carrier {
     readonly #deps: Deps;
     readonly #outbox: Outbox;
+    readonly #strangers: Strangers;
 
     constructor(deps: Deps) {
         this.#deps = deps;
@@ -142,6 +143,7 @@ export class Messenger implements Carrier {
             clock,
             history,
             isCaughtUp: () => inbox.isCaughtUp,
+            isRequestKind: (name) => strangers.isRequestKind(name),
             save: (tx, arrival) => payloadHandler.save(tx, arrival),
             self,
             serverNow: () => http.serverNow(),
@@ -214,6 +216,7 @@ export class Messenger implements Carrier {
         );
         db.watch(untoldClears, tellOfClears.wake);
         this.#outbox = outbox;
+        this.#strangers = strangers;
         chats.registerCarrier("direct", this);
         directory.onChange(async (tx, after, before) => {
             const { chatKey } = after;
@@ -245,6 +248,11 @@ export class Messenger implements Carrier {
         return this.#deps.contacts.nameOf(chatKey);
     }
 
+    /** It is then sent as a message is, so it rings a locked phone, and a stranger may send it. */
+    registerRequestKind(kind: RequestKind): void {
+        this.#strangers.registerRequestKind(kind);
+    }
+
     send(tx: Transaction, chatKey: string, content: Content): void {
         const isOwn = chatKey === this.#deps.self.chatKey;
         if (isOwn && content.body !== null)
@@ -257,7 +265,7 @@ export class Messenger implements Carrier {
         if (relation === "stranger")
             throw new InputError("Accept this request to reply.");
         const role =
-            content.body !== null
+            content.body !== null || this.#strangers.isRequestKind(content.kind)
                 ? "message"
                 : isOwn || content.kind === profileKind.name
                   ? "plumbing"

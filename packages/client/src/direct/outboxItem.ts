@@ -39,7 +39,7 @@ const outboxItemSchema = z.object({
     kind: z.enum(envelopeKinds),
     payload: bytesUpTo(MAX_CONTENT_BYTES),
     /**
-     * - "message": has a bubble whose state follows it, and is copied to our other devices.
+     * - "message": has a bubble whose state follows it, or is a request. It is copied to our other devices.
      * - "signal": a control message that is copied to our other devices.
      * - "plumbing": anything else, such as a receipt, a profile or one of those copies.
      */

@@ -124,7 +124,10 @@ export class PayloadHandler {
         const isFree =
             isStranger && isControl && content.kind === profileKind.name;
         if (isStranger && !isFree) {
-            const isUnseen = isControl && !strangers.mayAnswer(tx, senderKey);
+            const isUnseen =
+                isControl &&
+                !strangers.isRequestKind(content.kind) &&
+                !strangers.mayAnswer(tx, senderKey);
             if (isUnseen || !strangers.charge(tx, arrival)) {
                 if (deviceId !== undefined)
                     this.#deps.sessionRepair.noteMissedMail(tx, {

@@ -33,9 +33,17 @@ const requestSizes = defineCollection({
     key: ({ chatKey }) => chatKey,
 });
 
+/** A control message that shows as a request of its own, such as an invite to a group. Its handler limits how many wait. */
+export interface RequestKind {
+    /** Whether one from this person waits for an answer. */
+    isWaiting: (tx: Transaction, chatKey: string) => boolean;
+    name: string;
+}
+
 /** Bounds what someone who merely knows our chat key can learn of us, and make us keep. */
 export class Strangers {
     readonly #budgets: Budgets;
+    readonly #requestKinds: RequestKind[] = [];
 
     constructor(budgets: Budgets) {
         this.#budgets = budgets;
@@ -97,6 +105,14 @@ export class Strangers {
         }
     }
 
+    isRequestKind(name: string): boolean {
+        return this.#requestKinds.some((kind) => kind.name === name);
+    }
+
+    registerRequestKind(kind: RequestKind): void {
+        this.#requestKinds.push(kind);
+    }
+
     /** Whether to send them receipts and probes. Those show when this device is online, so the person must be able to see and block them. */
     mayAnswer(tx: Transaction, chatKey: string): boolean {
         return (
@@ -107,9 +123,11 @@ export class Strangers {
 
     #hasRequest(tx: Transaction, chatKey: string): boolean {
         const conversation = tx.peek(conversations, chatKey);
+        const isShown =
+            (conversation !== undefined && !conversation.hidden) ||
+            this.#requestKinds.some(({ isWaiting }) => isWaiting(tx, chatKey));
         return (
-            conversation !== undefined &&
-            !conversation.hidden &&
+            isShown &&
             !this.#budgets.isContact(tx, chatKey) &&
             !tx.peek(contactRecords, chatKey)?.blocked
         );

@@ -42,7 +42,9 @@ function qualifiedTitle(
     const title = chats.titleOf(conversationId);
     const channel = communities.channel(conversationId);
     const community = channel && communities.detail(channel.communityId);
-    return community ? `${title} · ${community.name}` : title;
+    return community && !community.isGroup
+        ? `${title} · ${community.name}`
+        : title;
 }
 
 /** Searches, and again whenever a hit is edited, deleted or disappears. Returns an unsubscribe function. */

@@ -1,31 +1,103 @@
 import { createSelector } from "@reduxjs/toolkit";
 
+import type { CommunityDetail } from "@ecmw/client/communities";
+
 import { typeOf } from "@ecmw/client/conversations";
 
+import type { GroupRequestRow, GroupsState } from "../groups/slice.ts";
 import type { Chat, ChatsState } from "./slice.ts";
 
-const selectDirect = createSelector(
-    ({ chats }: { chats: ChatsState }) => chats.byId,
-    (byId) =>
-        Object.values(byId).filter(
-            (chat): chat is Chat => !!chat && typeOf(chat.id) === "direct",
-        ),
+import { badgeOf } from "../communities/selectors.ts";
+import { selectGroups } from "../groups/selectors.ts";
+
+const selectById = ({ chats }: { chats: ChatsState }): ChatsState["byId"] =>
+    chats.byId;
+
+const selectDirect = createSelector(selectById, (byId) =>
+    Object.values(byId).filter(
+        (chat): chat is Chat => !!chat && typeOf(chat.id) === "direct",
+    ),
 );
 
-/** The Chats list, latest first. */
-export const selectChatList = createSelector(selectDirect, (chats) =>
-    chats
-        .filter((chat) => chat.activeAt !== null && chat.relation !== "blocked")
-        .sort(
-            (a, b) =>
-                (b.activeAt ?? 0) - (a.activeAt ?? 0) ||
-                (b.last?.sentAt ?? 0) - (a.last?.sentAt ?? 0),
-        ),
+/** A row of the Chats list. A group is `unfetched` until this device has its conversation. */
+export type ChatListRow = { at: number; key: string } & (
+    | { chat: Chat }
+    | { request: GroupRequestRow }
+    | { unfetched: CommunityDetail }
 );
 
-/** Muted chats do not count. */
-export const selectUnreadTotal = createSelector(selectChatList, (chats) =>
-    chats.reduce((sum, chat) => sum + (chat.muted ? 0 : chat.unreadCount), 0),
+const selectRequests = ({
+    groups,
+}: {
+    groups: GroupsState;
+}): GroupRequestRow[] => groups.requests;
+
+const selectGroupChats = createSelector(
+    [selectById, selectGroups],
+    (byId, groups) =>
+        groups.flatMap(({ channels: [channel], joinedAt, name }): Chat[] => {
+            const chat = channel && byId[channel.conversationId];
+            if (!chat) return [];
+            return [
+                { ...chat, activeAt: chat.activeAt ?? joinedAt, title: name },
+            ];
+        }),
+);
+
+const isListed = ({ activeAt, relation }: Chat): boolean =>
+    activeAt !== null && relation !== "blocked";
+
+/** Direct chats and groups, latest first. */
+export const selectChatList = createSelector(
+    [selectDirect, selectGroupChats],
+    (direct, groups) =>
+        [...direct, ...groups]
+            .filter(isListed)
+            .sort(
+                (a, b) =>
+                    (b.activeAt ?? 0) - (a.activeAt ?? 0) ||
+                    (b.last?.sentAt ?? 0) - (a.last?.sentAt ?? 0),
+            ),
+);
+
+export const selectChatRows = createSelector(
+    [selectChatList, selectGroups, selectRequests],
+    (chats, groups, requests): ChatListRow[] =>
+        [
+            ...requests.map((request) => ({
+                at: request.receivedAt,
+                key: request.key,
+                request,
+            })),
+            ...groups
+                .filter(
+                    ({ channels, id }) =>
+                        channels.length === 0 &&
+                        !requests.some(({ groupId }) => groupId === id),
+                )
+                .map((unfetched) => ({
+                    at: unfetched.joinedAt,
+                    key: unfetched.id,
+                    unfetched,
+                })),
+            ...chats.map((chat) => ({
+                at: chat.activeAt ?? 0,
+                chat,
+                key: chat.id,
+            })),
+        ].sort((a, b) => b.at - a.at),
+);
+
+/** Muted chats do not count. A group counts as a channel does, and a group request counts until it is answered. */
+export const selectUnreadTotal = createSelector(
+    [selectDirect, selectGroups, selectRequests],
+    (chats, groups, requests) =>
+        chats
+            .filter((chat) => isListed(chat) && !chat.muted)
+            .reduce((sum, chat) => sum + chat.unreadCount, 0) +
+        groups.reduce((sum, group) => sum + badgeOf(group), 0) +
+        requests.filter(({ isAccepted, problem }) => !isAccepted && !problem)
+            .length,
 );
 
 function byTitle(chats: Chat[], relation: Chat["relation"]): Chat[] {
@@ -36,6 +108,10 @@ function byTitle(chats: Chat[], relation: Chat["relation"]): Chat[] {
 
 export const selectBlocked = createSelector(selectDirect, (chats) =>
     byTitle(chats, "blocked"),
+);
+
+export const selectContacts = createSelector(selectDirect, (chats) =>
+    byTitle(chats, "accepted"),
 );
 
 /** Contacts whose conversation was deleted. The Chats list has no row for them. */

@@ -20,4 +20,5 @@ export {
     parseCommunityName,
     parseDescription,
     parseRules,
+    splitConversationId,
 } from "@ecmw/client/communities";

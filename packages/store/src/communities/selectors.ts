@@ -1,3 +1,5 @@
+import { createSelector } from "@reduxjs/toolkit";
+
 import {
     type CommunityDetail,
     imitatedRole,
@@ -10,6 +12,12 @@ interface State {
     communities: CommunitiesState;
 }
 
+/** Those of the Communities tab. Groups show in Chats. */
+export const selectCommunities = createSelector(
+    ({ communities }: State) => communities.list,
+    (list) => list.filter(({ isGroup }) => !isGroup),
+);
+
 export function selectCommunity(
     { communities }: State,
     communityId: null | string,
@@ -21,8 +29,8 @@ export function selectCommunity(
 export function selectChosenCommunity(
     state: State,
 ): CommunityDetail | undefined {
-    const { list, chosenId } = state.communities;
-    return selectCommunity(state, chosenId) ?? list[0];
+    const list = selectCommunities(state);
+    return list.find(({ id }) => id === state.communities.chosenId) ?? list[0];
 }
 
 export function selectCommunityOfChannel(
@@ -61,8 +69,11 @@ export function badgeOf({ channels, muted }: CommunityDetail): number {
     );
 }
 
-export function selectCommunitiesBadge({ communities }: State): number {
-    return communities.list.reduce((sum, each) => sum + badgeOf(each), 0);
+export function selectCommunitiesBadge(state: State): number {
+    return selectCommunities(state).reduce(
+        (sum, each) => sum + badgeOf(each),
+        0,
+    );
 }
 
 /** Nothing more will arrive, and only what this device kept can be read. */

@@ -1,7 +1,11 @@
 import { type ReactNode, useCallback } from "react";
 
 import { useAppSelector } from "@ecmw/store";
-import { type Chat, selectBlocked, selectChatList } from "@ecmw/store/chats";
+import {
+    type ChatListRow,
+    selectBlocked,
+    selectChatRows,
+} from "@ecmw/store/chats";
 
 import {
     Button,
@@ -13,11 +17,12 @@ import {
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { ConnectionNotice } from "../devices/ConnectionNotice";
 import { DeviceNotices } from "../devices/DeviceNotices";
+import { RequestRow, UnfetchedGroupRow } from "../groups/GroupRows";
 import { ChatRow } from "./parts/ChatRow";
 
 export function ChatsScreen(): ReactNode {
     const navigation = useAppNavigation();
-    const chats = useAppSelector(selectChatList);
+    const rows = useAppSelector(selectChatRows);
     const blockedCount = useAppSelector((state) => selectBlocked(state).length);
     const open = useCallback(
         (conversationId: string) =>
@@ -29,10 +34,19 @@ export function ChatsScreen(): ReactNode {
             navigation.navigate("ChatDetails", { conversationId }),
         [navigation],
     );
-    const renderChat = useCallback(
-        ({ item }: { item: Chat }) => (
-            <ChatRow chat={item} onLongPress={showDetails} onOpen={open} />
-        ),
+    const renderRow = useCallback(
+        ({ item }: { item: ChatListRow }) => {
+            if ("request" in item) return <RequestRow request={item.request} />;
+            if ("unfetched" in item)
+                return <UnfetchedGroupRow community={item.unfetched} />;
+            return (
+                <ChatRow
+                    chat={item.chat}
+                    onLongPress={showDetails}
+                    onOpen={open}
+                />
+            );
+        },
         [open, showDetails],
     );
     const blocked =
@@ -61,6 +75,11 @@ export function ChatsScreen(): ReactNode {
                         onPress={() => navigation.navigate("MyChatKey")}
                     />
                     <IconButton
+                        icon="people-outline"
+                        label="New group"
+                        onPress={() => navigation.navigate("NewGroup")}
+                    />
+                    <IconButton
                         accent
                         icon="add"
                         label="New chat"
@@ -74,10 +93,10 @@ export function ChatsScreen(): ReactNode {
                     <DeviceNotices />
                 </>
             }
-            scroll={chats.length === 0}
+            scroll={rows.length === 0}
             title="Chats"
         >
-            {chats.length === 0 ? (
+            {rows.length === 0 ? (
                 <EmptyState
                     icon="chatbox-outline"
                     message="No chats yet. Add a contact to start."
@@ -91,10 +110,10 @@ export function ChatsScreen(): ReactNode {
                 </EmptyState>
             ) : (
                 <RowList
-                    data={chats}
-                    keyExtractor={({ id }) => id}
+                    data={rows}
+                    keyExtractor={({ key }) => key}
                     ListFooterComponent={blocked}
-                    renderItem={renderChat}
+                    renderItem={renderRow}
                 />
             )}
         </Screen>

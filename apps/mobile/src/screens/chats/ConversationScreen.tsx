@@ -11,6 +11,7 @@ import {
 } from "@ecmw/store/chats";
 
 import type { ScreenProps } from "../../navigation/types";
+import type { ChannelParts } from "../communities/useChannelParts";
 import type { MessageActions } from "../messages/kindView";
 
 import {
@@ -24,11 +25,8 @@ import {
 import { haptics } from "../../lib/haptics";
 import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { GoneChannel } from "../communities/parts/GoneChannel";
-import {
-    type ChannelParts,
-    useChannelParts,
-} from "../communities/useChannelParts";
 import { ConnectionNotice } from "../devices/ConnectionNotice";
+import { useGroupParts } from "../groups/useGroupParts";
 import { MessageActionsProvider } from "../messages/MessageActions";
 import { viewOf } from "../messages/viewOf";
 import { SendAssetButton } from "../wallet/chat/SendAssetButton";
@@ -73,7 +71,7 @@ function ConversationContent({ navigation, route }: Props): ReactNode {
     const openLink = useOpenLink();
     const chat = useChat(conversationId);
     const isDirect = typeOf(conversationId) === "direct";
-    const channel = useChannelParts(conversationId);
+    const channel = useGroupParts(conversationId);
     const { error, timelineActions, timeline } = useTimeline(
         conversationId,
         at,

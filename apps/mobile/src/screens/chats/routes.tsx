@@ -4,8 +4,8 @@ import { selectUnreadTotal } from "@ecmw/store/chats";
 import type { ChatsParams } from "../../navigation/params";
 import type { TabRoutes } from "../../navigation/types";
 
+import { DetailsRoute } from "../groups/GroupDetails";
 import { BlockedScreen } from "./BlockedScreen";
-import { ChatDetailsScreen } from "./ChatDetailsScreen";
 import { ChatsScreen } from "./ChatsScreen";
 import { ConversationScreen } from "./ConversationScreen";
 import { MyChatKeyScreen } from "./MyChatKeyScreen";
@@ -18,7 +18,7 @@ export const chatsRoutes: TabRoutes<ChatsParams> = {
     useBadge: () => useAppSelector(selectUnreadTotal),
     screens: {
         Blocked: BlockedScreen,
-        ChatDetails: ChatDetailsScreen,
+        ChatDetails: DetailsRoute,
         Conversation: ConversationScreen,
         MyChatKey: MyChatKeyScreen,
         NewChat: NewChatScreen,

@@ -95,7 +95,7 @@ export function useChannelParts(
         title: `#${channel.name}`,
         subtitle: name,
         leading: <CommunityTile id={communityId} name={name} size={36} />,
-        actions: !isEnded && (
+        actions: !isEnded && !community.isGroup && (
             <IconButton
                 icon="people-outline"
                 label="Members"

@@ -109,6 +109,8 @@ export class ControlLogWriter {
         const repair =
             (await rekeyRecipients.resendLost(recipients)) || damaged;
         const { epochKey, keyCheck, keySalt } = newEpochKey(credentials);
+        // A group has no approval links. A removal closes its links, and `InviteSender` replaces them.
+        const stillOpen = state.isGroup && ban ? [] : stayOpen;
         const { root, wraps } = await rekeyRecipients.wrap(
             recipients,
             epochKey,
@@ -122,7 +124,7 @@ export class ControlLogWriter {
                 roster: root,
                 banned: bans.map(({ key }) => fromHex(key)),
                 moderators: moderators.map((key) => fromHex(key)),
-                invites: stayOpen.map(({ key }) => fromHex(key)),
+                invites: stillOpen.map(({ key }) => fromHex(key)),
             },
             epochKey,
             image: repair ? await image.stored(state.image) : undefined,

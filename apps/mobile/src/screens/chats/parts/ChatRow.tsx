@@ -1,10 +1,13 @@
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { type Chat, SYSTEM_SENDER, TEXT_KIND } from "@ecmw/store/chats";
+import { useAppSelector } from "@ecmw/store";
+import { type Chat, TEXT_KIND, typeOf } from "@ecmw/store/chats";
+import { splitConversationId } from "@ecmw/store/communities";
 
 import { Avatar, Icon, Row, Text, UnreadPill } from "../../../components";
-import { formatRecency } from "../../../lib/format";
+import { bidiIsolate, formatRecency } from "../../../lib/format";
+import { useOwnKey } from "../../../lib/useOwnKey";
 import { space } from "../../../theme";
 import { RequestLookalike } from "../../communities/members/Standing";
 import { previewOf, viewOf } from "../../messages/viewOf";
@@ -16,13 +19,10 @@ interface Props {
     onLongPress?: ((conversationId: string) => void) | undefined;
 }
 
-function subtitleOf({
-    draft,
-    draftFile,
-    id,
-    last,
-    unreadCount,
-}: Chat): ReactNode {
+function subtitleOf(
+    { draft, draftFile, id, last, unreadCount }: Chat,
+    author: string | undefined,
+): ReactNode {
     if ((draft || draftFile) && unreadCount === 0)
         return (
             <>
@@ -38,9 +38,8 @@ function subtitleOf({
         );
     if (!last) return "No messages yet";
     const message = { ...last, conversationId: id };
-    const isOwn = last.senderKey !== id && last.senderKey !== SYSTEM_SENDER;
     return (
-        (isOwn && viewOf(message).hasContent ? "You: " : "") +
+        (author && viewOf(message).hasContent ? `${author}: ` : "") +
         previewOf(message)
     );
 }
@@ -51,19 +50,30 @@ export const ChatRow = memo(function ChatRow({
     onLongPress,
 }: Props) {
     const { activeAt, id, last, muted, relation, title, unreadCount } = chat;
+    const isGroup = typeOf(id) === "channel";
+    const ownKey = useOwnKey();
+    const member = useAppSelector(({ groups }) => groups.lastAuthors[id]);
+    const author =
+        last?.senderKey === ownKey ? "You" : member && bidiIsolate(member);
     return (
         <Row
             highlighted={unreadCount > 0 && !muted}
-            leading={<Avatar colorKey={id} name={title} />}
+            leading={
+                <Avatar
+                    colorKey={isGroup ? splitConversationId(id).community : id}
+                    name={title}
+                    square={isGroup}
+                />
+            }
             oneLine
             onLongPress={onLongPress && (() => onLongPress(id))}
             onPress={() => onOpen(id)}
-            subtitle={subtitleOf(chat)}
+            subtitle={subtitleOf(chat, author)}
             testID="chat-row"
             title={title}
             trailing={
                 <View style={styles.facts}>
-                    {relation === "stranger" ? (
+                    {relation === "stranger" && !isGroup ? (
                         <Text color="pending" variant="caption">
                             Request
                         </Text>

@@ -2,7 +2,12 @@ import { memo, type ReactNode } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 
 import { useAppDispatch, useAppSelector } from "@ecmw/store";
-import { badgeOf, chooseCommunity, hasEnded } from "@ecmw/store/communities";
+import {
+    badgeOf,
+    chooseCommunity,
+    hasEnded,
+    selectCommunities,
+} from "@ecmw/store/communities";
 
 import type { CommunityProps } from "../parts/withCommunity";
 
@@ -19,7 +24,7 @@ interface Props {
 }
 
 export function Rail({ chosenId }: Props): ReactNode {
-    const list = useAppSelector(({ communities }) => communities.list);
+    const list = useAppSelector(selectCommunities);
     return (
         <View style={styles.rail}>
             <ScrollView

@@ -1,0 +1,3 @@
+export * from "./groups.ts";
+export { parseGroupName } from "./input.ts";
+export * from "./views.ts";
