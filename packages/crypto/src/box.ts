@@ -1,6 +1,6 @@
 import type { Primitives } from "./primitives/types.ts";
 
-import { concatBytes } from "./bytes.ts";
+import { concatAndRelease } from "./release.ts";
 
 const BOX_FORMAT = 1;
 const NONCE_BYTES = 12;
@@ -13,7 +13,7 @@ export function sealBox(
     context: Uint8Array,
 ): Uint8Array {
     const nonce = primitives.randomBytes(NONCE_BYTES);
-    return concatBytes(
+    return concatAndRelease(
         Uint8Array.of(BOX_FORMAT),
         nonce,
         primitives.encrypt(key, nonce, plaintext, context),

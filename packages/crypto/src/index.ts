@@ -8,4 +8,5 @@ export * from "./padding.ts";
 export * from "./primitives/noble.ts";
 export * from "./primitives/nodeCrypto.ts";
 export * from "./primitives/types.ts";
+export * from "./release.ts";
 export * from "./signatures.ts";

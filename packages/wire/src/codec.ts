@@ -1,4 +1,4 @@
-import { Packr } from "msgpackr";
+import { Packr, RESET_BUFFER_MODE, REUSE_BUFFER_MODE } from "msgpackr";
 import { z } from "zod";
 
 import { requirePlainData } from "./plainData.ts";
@@ -13,9 +13,19 @@ const packer = new Packr({
     variableMapSize: true,
 });
 
+/** The 8 KiB that the packer starts with. */
+const smallBuffer = packer.pack(null, REUSE_BUFFER_MODE | RESET_BUFFER_MODE);
+
 /** MessagePack bytes in a buffer of their own, since the packer reuses a shared one. */
 export function encode(value: unknown): Uint8Array<ArrayBuffer> {
-    return new Uint8Array(packer.pack(value));
+    const packed = packer.pack(value, RESET_BUFFER_MODE);
+    // A grown buffer serves a run of large values, and then goes: on Hermes each long string costs by the buffer's size.
+    if (
+        packed.buffer !== smallBuffer.buffer &&
+        packed.length < smallBuffer.length
+    )
+        packer.useBuffer(smallBuffer);
+    return new Uint8Array(packed);
 }
 
 const USES_BEFORE_COMPILING = 64;

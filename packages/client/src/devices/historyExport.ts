@@ -18,7 +18,9 @@ import {
 } from "../conversations/index.ts";
 import { versioned } from "./historyRecords.ts";
 
-const MESSAGES_PER_READ = 500;
+/** Few enough to be garbage before the collector would move them to its old generation. */
+const MESSAGES_PER_READ = 100;
+const RECORDS_PER_PAGE = 500;
 
 export interface ExportPage {
     /** Where to go on from. Null on the last page. */
@@ -86,7 +88,7 @@ export class HistoryExporter {
                 record.type === "part" ? record.blob : encode(record);
             const { length: held } = page.records;
             if (
-                held === MESSAGES_PER_READ ||
+                held === RECORDS_PER_PAGE ||
                 (held > 0 && bytes + length > maxBytes)
             ) {
                 yield page;

@@ -7,6 +7,7 @@ import { base64urlnopad } from "@scure/base";
 import type { Primitives } from "./types.ts";
 
 import { concatBytes, fromHex, orNull } from "../bytes.ts";
+import { concatAndRelease } from "../release.ts";
 
 export type NodeCryptoApi = Pick<
     typeof NodeCrypto,
@@ -88,7 +89,10 @@ export function nodeCryptoPrimitives(api: NodeCryptoApi): Primitives {
                 });
                 decipher.setAAD(context, { plaintextLength: body.length });
                 decipher.setAuthTag(ciphertext.subarray(-TAG_BYTES));
-                return concatBytes(decipher.update(body), decipher.final());
+                return concatAndRelease(
+                    decipher.update(body),
+                    decipher.final(),
+                );
             }),
         ed25519PublicKey: (secret) => publicHalf("Ed25519", secret),
         ed25519Sign: (secret, message) =>
@@ -102,7 +106,7 @@ export function nodeCryptoPrimitives(api: NodeCryptoApi): Primitives {
                 authTagLength: TAG_BYTES,
             });
             cipher.setAAD(context, { plaintextLength: plaintext.length });
-            return concatBytes(
+            return concatAndRelease(
                 cipher.update(plaintext),
                 cipher.final(),
                 cipher.getAuthTag(),

@@ -6,6 +6,7 @@ import {
     openBox,
     type Primitives,
     readUint32,
+    release,
     sealBox,
     utf8,
 } from "@ecmw/crypto";
@@ -74,10 +75,14 @@ export class RecordCipher {
         this.#scopes.clear();
     }
 
+    /** The row cannot be opened a second time. */
     open<Item>(collection: Collection<Item>, { key, value }: SealedRow): Item {
         const plaintext = openBox(this.#primitives, this.#valueKey, value, key);
         if (!plaintext) throw new Error("A record on this device is damaged.");
-        return upgrade(collection, ...decode(storedSchema, plaintext));
+        const stored = decode(storedSchema, plaintext);
+        release(value);
+        release(plaintext);
+        return upgrade(collection, ...stored);
     }
 
     seal<Item>(collection: Collection<Item>, item: Item): RecordRow {
@@ -86,12 +91,9 @@ export class RecordCipher {
             collection,
             collection.scope(item),
         );
-        const value = sealBox(
-            this.#primitives,
-            this.#valueKey,
-            encode([versionOf(collection), item]),
-            key,
-        );
+        const plaintext = encode([versionOf(collection), item]);
+        const value = sealBox(this.#primitives, this.#valueKey, plaintext, key);
+        release(plaintext);
         return {
             key,
             collection: collection.name,

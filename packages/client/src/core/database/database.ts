@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { release } from "@ecmw/crypto";
+
 import type { Clock, Platform } from "../platform.ts";
 import type { Storage } from "./storage.ts";
 
@@ -270,6 +272,7 @@ export class Database {
         }
         if (rows.length + deletedKeys.length > 0)
             await this.#storage.write(rows, deletedKeys);
+        for (const { value } of rows) release(value);
     }
 
     #requireCipher(): RecordCipher {

@@ -129,6 +129,8 @@ export class Storage {
             "journal_mode = WAL",
             "synchronous = FULL",
             "secure_delete = ON",
+            // SQLite's own 2 MB. Some drivers are built with eight times that, which files passing through would fill.
+            "cache_size = -2000",
         ]) {
             await sql.raw(`pragma ${setting}`).execute(this.#db);
         }

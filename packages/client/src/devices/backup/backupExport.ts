@@ -14,7 +14,8 @@ import {
 } from "../../conversations/index.ts";
 import { HistoryExporter } from "../historyExport.ts";
 
-const PART_BYTES = 256 * 1024;
+/** About 100 messages. An import holds a part's records until they are committed, and more would outlive the young generation. */
+const PART_BYTES = 48 * 1024;
 const TOMBSTONES_PER_PART = 500;
 
 interface Deps {

@@ -1,7 +1,6 @@
 import { EventEmitter } from "eventemitter3";
 
-import type { Primitives } from "@ecmw/crypto";
-
+import { type Primitives, release } from "@ecmw/crypto";
 import { encode } from "@ecmw/wire";
 
 import type { Communities } from "../../communities/index.ts";
@@ -34,6 +33,7 @@ import {
     type BackupStatus,
     backupStatus,
     type PartOf,
+    releaseFiles,
 } from "./records.ts";
 
 const PROGRESS_STEP = 0.01;
@@ -132,6 +132,7 @@ export class Backups extends EventEmitter<{ change: [] }> {
         for await (const { fraction, part } of readParts(this.#deps, file)) {
             const parsed = parsePart(part);
             checkPart(parsed);
+            releaseFiles(parsed);
             if (parsed.type === "manifest") manifest = parsed;
             await checkpoint({ fraction, stage: "checking" });
         }
@@ -153,7 +154,9 @@ export class Backups extends EventEmitter<{ change: [] }> {
         );
         for await (const { fraction, part } of readParts(this.#deps, file)) {
             await checkpoint({ fraction, stage: "merging" });
-            await db.transact((tx) => importer.merge(tx, parsePart(part)));
+            const parsed = parsePart(part);
+            await db.transact((tx) => importer.merge(tx, parsed));
+            releaseFiles(parsed);
         }
         const { added, leftOut } = importer;
         await this.#record({
@@ -261,7 +264,10 @@ export class Backups extends EventEmitter<{ change: [] }> {
             this.#deps,
         )) {
             await checkpoint({ fraction, stage: "saving" });
-            await writePart(encode(part), isLast);
+            const encoded = encode(part);
+            await writePart(encoded, isLast);
+            release(encoded);
+            releaseFiles(part);
         }
         await file.close();
     }

@@ -1,10 +1,12 @@
 import {
+    concatAndRelease,
     concatBytes,
     derive,
     digest,
     equalBytes,
     type Primitives,
     readUint32,
+    release,
     uint32,
     utf8,
 } from "@ecmw/crypto";
@@ -45,12 +47,13 @@ export interface FileWriter {
     /** Resolves once the file is whole. */
     close(): Promise<void>;
     name: string;
+    /** The bytes are released once it resolves, so a writer that keeps them must copy them. */
     write(bytes: Uint8Array<ArrayBuffer>): Promise<void>;
 }
 
 export interface FileReader {
     close(): void;
-    /** Gives fewer bytes only at the end of the file. */
+    /** Gives fewer bytes only at the end of the file. The caller may release them. */
     read(offset: number, length: number): Promise<Uint8Array>;
     size: number;
 }
@@ -109,10 +112,12 @@ export async function beginFile(
     const salt = keys.primitives.randomBytes(SALT_BYTES);
     const { header, seal } = cipherOf(keys, salt);
     await file.write(header);
-    return (part, isLast) => {
+    return async (part, isLast) => {
         const last = Uint8Array.of(Number(isLast));
         const prefix = seal(concatBytes(uint32(part.length), last));
-        return file.write(concatBytes(prefix, seal(part)));
+        const sealed = concatAndRelease(prefix, seal(part));
+        await file.write(sealed);
+        release(sealed);
     };
 }
 
@@ -131,7 +136,7 @@ function openHeader(keys: Keys, header: Uint8Array): BackupCipher {
     return cipher;
 }
 
-/** Each part in turn, with the share of the file that has been read. It throws at the first fault. */
+/** Each part in turn, with the share of the file that has been read. A part lasts until the next is asked for. It throws at the first fault. */
 export async function* readParts(
     keys: Keys,
     file: FileReader,
@@ -142,6 +147,7 @@ export async function* readParts(
         const sealed = await file.read(offset, length);
         if (sealed.length < length) throw new BackupFileError("cut");
         const opened = cipher.open(sealed);
+        release(sealed);
         if (!opened) throw new BackupFileError("damaged");
         offset += length;
         return opened;
@@ -152,5 +158,6 @@ export async function* readParts(
         isLast = prefix[4] === 1;
         if (isLast && offset < file.size) throw new BackupFileError("damaged");
         yield { fraction: offset / file.size, part };
+        release(part);
     }
 }

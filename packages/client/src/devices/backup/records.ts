@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { release } from "@ecmw/crypto";
 import { countSchema } from "@ecmw/wire";
 
 import { defineCollection, ONLY } from "../../core/database/index.ts";
@@ -31,6 +32,13 @@ export const partSchema = z.discriminatedUnion("type", [
 ]);
 export type BackupPart = z.infer<typeof partSchema>;
 export type PartOf<Type> = Extract<BackupPart, { type: Type }>;
+
+/** For when a part has been written, checked or merged. */
+export function releaseFiles(part: BackupPart): void {
+    if (part.type !== "history") return;
+    for (const record of part.records)
+        if (record.type === "part") release(record.blob);
+}
 
 const actionSchema = z.enum(["import", "save"]);
 export type BackupAction = z.infer<typeof actionSchema>;

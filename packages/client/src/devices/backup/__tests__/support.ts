@@ -11,7 +11,7 @@ export function newFile(beforeWrite?) {
         close: async () => void (file.state = "whole"),
         async write(bytes) {
             await beforeWrite?.(file.pieces.length);
-            file.pieces.push(bytes);
+            file.pieces.push(bytes.slice());
         },
     };
     return file;
