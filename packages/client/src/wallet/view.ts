@@ -20,8 +20,8 @@ export interface Holding {
     isAdded: boolean;
 }
 
-/** All that the wallet's screens show. */
-export interface WalletView {
+/** What screens show of an account, but for its transactions, which are costly to list. */
+export interface WalletOverview {
     address: string;
     network: Network;
     connectivity: Connectivity;
@@ -30,12 +30,16 @@ export interface WalletView {
     holdings: Holding[];
     prices: Prices;
     currency: string;
-    activity: Activity[];
     history: HistoryCoverage;
     orders: Order[];
     allowances: AllowancesView;
     /** The names of known people, by address. */
     names: Record<string, string>;
+}
+
+/** All that the wallet's screens show. */
+export interface WalletView extends WalletOverview {
+    activity: Activity[];
 }
 
 export function isStillPending(
@@ -46,7 +50,7 @@ export function isStillPending(
 }
 
 export function findAsset(
-    { holdings }: WalletView,
+    { holdings }: WalletOverview,
     id: string,
 ): Asset | undefined {
     return holdings.find(({ asset }) => asset.id === id)?.asset;
@@ -58,7 +62,7 @@ export function totalValueOf({
     holdings,
     prices,
     updatedAt,
-}: WalletView): { value: null | number; isPartial: boolean } {
+}: WalletOverview): { value: null | number; isPartial: boolean } {
     const values = holdings.flatMap(({ amount, asset }) =>
         amount === null || amount === "0"
             ? []

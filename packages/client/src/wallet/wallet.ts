@@ -17,7 +17,7 @@ import type { PreparedTransaction } from "./send/review.ts";
 import type { SendState } from "./send/sendState.ts";
 import type { Warning } from "./send/warnings.ts";
 import type { GatewayClient } from "./shared/gatewayClient.ts";
-import type { WalletView } from "./view.ts";
+import type { WalletOverview, WalletView } from "./view.ts";
 
 import { activityOf, type WalletState } from "./activity/activity.ts";
 import { HistoryScanner } from "./activity/historyScanner.ts";
@@ -89,6 +89,7 @@ export class Wallet extends EventEmitter<{ change: [] }> {
     readonly #sender: TransactionSender;
     readonly #tasks: Tasks;
     #currency = "USD";
+    #overview: undefined | WalletOverview;
     #view: undefined | WalletView;
 
     constructor(deps: Deps) {
@@ -227,8 +228,15 @@ export class Wallet extends EventEmitter<{ change: [] }> {
         };
     }
 
+    get overview(): WalletOverview {
+        return (this.#overview ??= this.#buildOverview());
+    }
+
     get view(): WalletView {
-        return (this.#view ??= this.#buildView());
+        return (this.#view ??= {
+            ...this.overview,
+            activity: activityOf({ ...this.state, assets: this.tokens.known }),
+        });
     }
 
     /** Keeps the view up to date. Returns an unsubscribe function. */
@@ -291,10 +299,10 @@ export class Wallet extends EventEmitter<{ change: [] }> {
         this.invalidateView();
     }
 
-    /** Emits "change", unless nobody has read the view since the last time. */
+    /** Emits "change", unless nobody has read the view or the overview since the last time. */
     invalidateView(): void {
-        const wasRead = this.#view !== undefined;
-        this.#view = undefined;
+        const wasRead = this.#overview !== undefined;
+        this.#overview = this.#view = undefined;
         if (wasRead)
             this.#tasks.run(() => this.#tasks.stopped || this.emit("change"));
     }
@@ -304,7 +312,7 @@ export class Wallet extends EventEmitter<{ change: [] }> {
         this.#poller.pollNow();
     }
 
-    #buildView(): WalletView {
+    #buildOverview(): WalletOverview {
         const { state, tokens } = this;
         const { connectivity, prices, snapshot } = this.#monitor;
         return {
@@ -320,7 +328,6 @@ export class Wallet extends EventEmitter<{ change: [] }> {
             })),
             prices,
             currency: this.#currency,
-            activity: activityOf({ ...state, assets: tokens.known }),
             allowances: this.allowances.view,
             history: this.#scanner.coverage,
             orders: this.orders.list(state.records),

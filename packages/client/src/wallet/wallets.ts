@@ -8,14 +8,14 @@ import { mutex } from "@ecmw/wire";
 
 import type { Clock } from "../core/platform.ts";
 import type { Sync } from "../core/sync/index.ts";
-import type { Job, Tasks } from "../core/tasks/index.ts";
+import type { Tasks } from "../core/tasks/index.ts";
 import type { GatewayClient } from "./shared/gatewayClient.ts";
 
 import { type Database, ONLY } from "../core/database/index.ts";
 import { InputError } from "../core/errors.ts";
 import { parseName } from "../core/names.ts";
 import { type Vault, vaultSigner } from "../core/vault/index.ts";
-import { deriveAccounts, GAP_LIMIT, isUsed } from "./accounts/discovery.ts";
+import { AccountDiscovery, deriveAccounts } from "./accounts/discovery.ts";
 import {
     candidateAccounts,
     MAX_WALLET_ACCOUNTS,
@@ -25,7 +25,6 @@ import {
 } from "./accounts/records.ts";
 import { hiddenTokens } from "./assets/tokens.ts";
 import { walletTokens } from "./records.ts";
-import { WalletError } from "./shared/errors.ts";
 import { totalValueOf } from "./view.ts";
 import { Wallet } from "./wallet.ts";
 
@@ -70,7 +69,7 @@ export class Wallets extends EventEmitter<{ change: [] }> {
     readonly first: Wallet;
     readonly #byIndex = new Map<number, Wallet>();
     readonly #deps: Deps;
-    readonly #discovery: Job;
+    readonly #discovery: AccountDiscovery;
     readonly #mutex = mutex();
     readonly #setUps: ((wallet: Wallet) => void)[] = [];
     #unwatchSelected: (() => void) | undefined;
@@ -79,16 +78,18 @@ export class Wallets extends EventEmitter<{ change: [] }> {
     constructor(deps: Deps) {
         super();
         this.#deps = deps;
-        const { db, firstAccount, sync, tasks } = deps;
+        const { db, firstAccount, sync } = deps;
         sync.register(walletTokens);
         sync.register(hiddenTokens);
         sync.register(walletAccounts);
-        this.#discovery = tasks.job(() =>
-            this.#checkCandidates().catch((error: unknown) => {
-                // The wallet's view shows a server on the wrong network, and the next watch looks again.
-                if (!(error instanceof WalletError)) throw error;
-            }),
-        );
+        this.#discovery = new AccountDiscovery({
+            ...deps,
+            isWatched: () => this.#watchers > 0,
+            // So that the list of accounts shows what it holds.
+            onFound: async ({ address }) =>
+                this.find(address)?.readLatestBlock(),
+            tokens: () => this.first.tokens.contracts,
+        });
         this.first = this.#open({ address: firstAccount.address, index: 0 });
         this.#openNew();
         db.watch(walletAccounts, () => {
@@ -116,16 +117,16 @@ export class Wallets extends EventEmitter<{ change: [] }> {
 
     get view(): WalletsView {
         return {
-            accounts: this.all.map(({ address, view }) => ({
+            accounts: this.all.map(({ address, overview }) => ({
                 address,
                 name: this.nameOf(address),
-                total: totalValueOf(view).value,
-                hasOpenOrder: view.orders.some(
+                total: totalValueOf(overview).value,
+                hasOpenOrder: overview.orders.some(
                     ({ isForgotten, status }) =>
                         !isForgotten &&
                         (status === "created" || status === "paid"),
                 ),
-                hasFunds: view.holdings.some(
+                hasFunds: overview.holdings.some(
                     ({ amount }) => BigInt(amount ?? 0) > 0n,
                 ),
             })),
@@ -136,12 +137,12 @@ export class Wallets extends EventEmitter<{ change: [] }> {
     /** Adds the first account of the phrase that is not here yet. Returns its address. */
     add(name: string, passcode: string): Promise<string> {
         return this.#mutex(async () => {
-            const { db, vault } = this.#deps;
+            const { chatKey, db, vault } = this.#deps;
             const chosen = this.#parseUniqueName(name);
             let index = 1;
             while (this.#byIndex.has(index)) index++;
             const [account] = await vault.withSeed(passcode, ({ walletRoot }) =>
-                this.#derive(walletRoot, index, 1),
+                deriveAccounts(this.#deps, walletRoot, chatKey, index, 1),
             );
             if (!account)
                 throw new InputError(
@@ -164,21 +165,11 @@ export class Wallets extends EventEmitter<{ change: [] }> {
         );
     }
 
-    /** Looks up the phrase's accounts until twenty in a row are unused. Returns how many it added. */
+    /** Looks for accounts of the phrase that have been used. Returns how many it added. */
     findUsed(passcode: string): Promise<number> {
-        return this.#deps.vault.withSeed(passcode, async ({ walletRoot }) => {
-            const before = this.#byIndex.size;
-            const end = (): number =>
-                Math.min(
-                    Math.max(...this.#byIndex.keys()) + GAP_LIMIT + 1,
-                    MAX_WALLET_ACCOUNTS,
-                );
-            for (let index = 1; index < end(); index++) {
-                for (const account of await this.#derive(walletRoot, index, 1))
-                    await this.#addIfUsed(account);
-            }
-            return this.#byIndex.size - before;
-        });
+        return this.#deps.vault.withSeed(passcode, ({ walletRoot }) =>
+            this.#discovery.search(walletRoot),
+        );
     }
 
     nameOf(address: string): string {
@@ -230,55 +221,6 @@ export class Wallets extends EventEmitter<{ change: [] }> {
         );
         if (!account) throw new InputError("That is not one of your accounts.");
         return account;
-    }
-
-    async #addIfUsed(account: WalletAccount): Promise<void> {
-        const { db, gateway, network } = this.#deps;
-        if (this.#byIndex.has(account.index)) return;
-        if (
-            !(await isUsed(
-                gateway,
-                network.chainId,
-                account.address,
-                this.first.tokens.contracts,
-            ))
-        )
-            return;
-        await db.transact((tx) => {
-            if (!tx.peek(walletAccounts, String(account.index)))
-                tx.put(walletAccounts, account);
-        });
-        // So that the list of accounts shows what it holds.
-        await this.#byIndex.get(account.index)?.readLatestBlock();
-    }
-
-    /** Only while a wallet screen is in front, as with every other call that names an address. */
-    async #checkCandidates(): Promise<void> {
-        const { db } = this.#deps;
-        const candidates = db
-            .all(candidateAccounts)
-            .sort((a, b) => a.index - b.index);
-        for (const candidate of candidates) {
-            if (this.#watchers === 0) return;
-            await this.#addIfUsed(candidate);
-            await db.transact((tx) =>
-                tx.delete(candidateAccounts, String(candidate.index)),
-            );
-        }
-    }
-
-    #derive(
-        walletRoot: Uint8Array,
-        from: number,
-        count: number,
-    ): Promise<WalletAccount[]> {
-        return deriveAccounts(
-            this.#deps,
-            walletRoot,
-            this.#deps.chatKey,
-            from,
-            count,
-        );
     }
 
     #followSelected(): void {

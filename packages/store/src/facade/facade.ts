@@ -103,7 +103,6 @@ const ACCOUNT_METHODS = {
         send: true,
         swaps: { maxAmount: true, plan: true },
         tokens: { add: true, inspect: true, remove: true },
-        watch: true,
     },
     wallets: {
         add: true,

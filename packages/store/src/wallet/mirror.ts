@@ -14,7 +14,10 @@ export const mirrorWallet: Mirror = (
                 ...chatPayments.view,
                 savedAddresses: addressBook.all,
                 views: Object.fromEntries(
-                    wallets.all.map(({ address, view }) => [address, view]),
+                    wallets.all.map(({ address, overview }) => [
+                        address,
+                        overview,
+                    ]),
                 ),
             }),
         );

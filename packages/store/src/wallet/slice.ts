@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type {
     ChatPaymentsView,
     SavedAddress,
+    WalletOverview,
     WalletsView,
     WalletView,
 } from "@ecmw/client/wallet";
@@ -14,7 +15,7 @@ type WalletSliceState = ChatPaymentsView &
     WalletView & {
         savedAddresses: SavedAddress[];
         /** Every account's, by address, for screens that do not use the selected one. */
-        views: Record<string, WalletView>;
+        views: Record<string, WalletOverview>;
     };
 
 export const walletSlice = createSlice({

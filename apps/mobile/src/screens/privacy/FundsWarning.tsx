@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 
 import {
     formatBriefly,
+    type WalletOverview,
     type WalletsView,
-    type WalletView,
 } from "@ecmw/store/wallet";
 
 import { Button, Notice } from "../../components";
@@ -18,7 +18,7 @@ const OPEN_ORDER =
 function describeFunds({
     accounts,
     holdings,
-}: WalletsView & WalletView): null | string {
+}: WalletsView & WalletOverview): null | string {
     if (accounts.length > 1) {
         const names = accounts.flatMap(({ hasFunds, name }) =>
             hasFunds ? bidiIsolate(name) : [],

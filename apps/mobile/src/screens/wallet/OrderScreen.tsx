@@ -14,7 +14,12 @@ import { useWallet } from "./hooks/useWallet";
 import { ActivityRow } from "./parts/ActivityRow";
 import { ConnectivityNotice } from "./parts/ConnectivityNotice";
 import { amountRow } from "./parts/reviewRows";
-import { ACTIVITY_KINDS, formatMoment, ORDER_STATUSES } from "./wording";
+import {
+    ACTIVITY_KINDS,
+    describeRejection,
+    formatMoment,
+    ORDER_STATUSES,
+} from "./wording";
 
 const EXPLANATIONS: Record<Order["side"], Record<Order["status"], string>> = {
     buy: {
@@ -30,12 +35,19 @@ const EXPLANATIONS: Record<Order["side"], Record<Order["status"], string>> = {
         created: "Your card is paid once your transfer has 12 confirmations.",
         paid: "Your transfer arrived. If your card cannot be paid in 24 hours, the asset comes back.",
         delivered: "The money was sent to your card.",
-        refused:
-            "The card or the transfer was turned down, and nothing was sold.",
+        refused: "The transfer did not arrive, so nothing was sold.",
         refunded:
             "Your card could not be paid, so the asset went back to your wallet.",
     },
 };
+
+function explanationOf({ refusal, side, status }: Order): string {
+    if (refusal === "card")
+        return "This card cannot take payouts, so nothing was sold. Try another card.";
+    if (refusal === null || refusal === "transfer")
+        return EXPLANATIONS[side][status];
+    return `The transfer was turned down, because ${describeRejection(refusal)}. Nothing was sold.`;
+}
 
 export function OrderScreen({
     navigation,
@@ -83,7 +95,7 @@ export function OrderScreen({
                 />
             ) : (
                 <Notice
-                    message={EXPLANATIONS[order.side][order.status]}
+                    message={explanationOf(order)}
                     tone={order.status === "refused" ? "error" : "info"}
                 />
             )}

@@ -11,7 +11,7 @@ import {
     formatAmount,
     formatBriefly,
     type Movement,
-    type WalletView,
+    type WalletOverview,
 } from "@ecmw/store/wallet";
 
 import type { ScreenProps } from "../../navigation/types";
@@ -34,15 +34,13 @@ import {
     isChainUnreachable,
 } from "./parts/ConnectivityNotice";
 import { addressRow } from "./parts/reviewRows";
-import { ACTIVITY_KINDS, formatMoment, statusOf, worthNote } from "./wording";
-
-const REJECTIONS: Partial<Record<NonNullable<Activity["rejection"]>, string>> =
-    {
-        "fee-too-low": "its fee is too low",
-        "insufficient-funds": "the wallet could not cover it",
-        "one-at-a-time": "this account can have only one transaction waiting",
-        "order-closed": "its order has closed",
-    };
+import {
+    ACTIVITY_KINDS,
+    describeRejection,
+    formatMoment,
+    statusOf,
+    worthNote,
+} from "./wording";
 
 function explanationOf({
     fee,
@@ -58,11 +56,8 @@ function explanationOf({
         return "Another transaction of this wallet took its place. This one moved nothing and cost nothing.";
     if (status === "dropped" && nonce === null)
         return "The network took back the block that held it. Do not count on these funds.";
-    if (status === "dropped") {
-        const why =
-            (rejection && REJECTIONS[rejection]) ?? "the node turned it down";
-        return `The network does not hold it, because ${why}. Nothing has moved. Cancel it to be sure that it never does.`;
-    }
+    if (status === "dropped")
+        return `The network does not hold it, because ${describeRejection(rejection)}. Nothing has moved. Cancel it to be sure that it never does.`;
     if (replacedBy !== null)
         return "A newer transaction is bidding for its place. Only one of the two can go through.";
     return isQueued
@@ -74,7 +69,7 @@ function explanationOf({
 function movementRow(
     label: string,
     movement: Movement,
-    wallet: WalletView,
+    wallet: WalletOverview,
 ): Detail {
     const worth = worthNote(movement, wallet);
     return {
@@ -87,7 +82,7 @@ function movementRow(
 
 function contractRows(
     { approval, received, sent }: Activity,
-    { network }: WalletView,
+    { network }: WalletOverview,
 ): Detail[] {
     const listed = [ETH.id, ...network.tokens.map(({ contract }) => contract)];
     const ids = [...sent, ...received, ...(approval ? [approval] : [])].map(

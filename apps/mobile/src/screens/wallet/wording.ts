@@ -10,7 +10,7 @@ import {
     type Movement,
     NO_PRICE,
     type Order,
-    type WalletView,
+    type WalletOverview,
 } from "@ecmw/store/wallet";
 
 import type { IconName } from "../../components";
@@ -69,6 +69,19 @@ export const ORDER_STATUSES: Record<Order["status"], StatusTag> = {
     refunded: { label: "Refunded", color: "muted" },
 };
 
+const REJECTIONS: Partial<Record<NonNullable<Activity["rejection"]>, string>> =
+    {
+        "fee-too-low": "its fee is too low",
+        "insufficient-funds": "the wallet could not cover it",
+        "one-at-a-time": "this account can have only one transaction waiting",
+        "order-closed": "its order has closed",
+    };
+
+/** To follow "because". */
+export function describeRejection(rejection: Activity["rejection"]): string {
+    return (rejection && REJECTIONS[rejection]) ?? "the node turned it down";
+}
+
 export function statusOf(activity: Activity): StatusTag {
     const { replacedBy, status } = activity;
     if (status !== "pending") return STATUSES[status];
@@ -82,13 +95,13 @@ export function formatMoment(time: number): string {
     return format(time, isToday(time) ? "HH:mm" : "d MMM yyyy, HH:mm");
 }
 
-export function partyName(address: string, { names }: WalletView): string {
+export function partyName(address: string, { names }: WalletOverview): string {
     return names[address] ?? shorten(formatAddress(address));
 }
 
 export function worthOf(
     { amount, asset }: Movement,
-    { currency, prices }: WalletView,
+    { currency, prices }: WalletOverview,
 ): string {
     return formatFiat(fiatValueOf(amount, asset, currency, prices), currency);
 }
@@ -96,7 +109,7 @@ export function worthOf(
 /** The fiat value for a caption, which is left out when there is no price. */
 export function worthNote(
     movement: Movement,
-    wallet: WalletView,
+    wallet: WalletOverview,
 ): string | undefined {
     const worth = worthOf(movement, wallet);
     return worth === NO_PRICE ? undefined : worth;

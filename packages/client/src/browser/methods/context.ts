@@ -48,7 +48,7 @@ export function decodeContextOf({
         origin: page.origin,
         findToken: (contract) => wallet.tokens.assets.get(contract),
         worthOf(units, asset) {
-            const { currency, prices } = wallet.view;
+            const { currency, prices } = wallet.overview;
             const worth = fiatValueOf(units, asset, currency, prices);
             return worth === null ? undefined : formatFiat(worth, currency);
         },

@@ -7,7 +7,7 @@ import { describe, expect, it, onTestFinished } from "vitest";
 import { DEVNET_NETWORK } from "@ecmw/devnet";
 import { createFixedGateway, NodeUnavailable } from "@ecmw/server/chain";
 import { until, World } from "@ecmw/testkit";
-import { HOUR } from "@ecmw/wire";
+import { encode, HOUR } from "@ecmw/wire";
 import {
     broadcastTransaction,
     createOrder,
@@ -310,10 +310,35 @@ describe("selling", () => {
             /nothing was sent/,
         );
         expect(await ana.view()).toMatchObject({
-            orders: [{ status: "refused" }],
+            orders: [{ refusal: "card", status: "refused" }],
             activity: [],
         });
     });
+
+    it.each(["fee-too-low", "other", "order-closed"])(
+        "shows a sale as refused, with the reason, if the server answers its transfer with %s",
+        async (rejection) => {
+            const ana = await chain.holder(await chain.world());
+            ana.phone.link.intercept = async (request, forward) =>
+                request.url.endsWith(broadcastTransaction.path)
+                    ? {
+                          body: encode({ rejection }),
+                          serverTime: NaN,
+                          status: 200,
+                      }
+                    : forward(request);
+            await expect(sell(ana)).rejects.toThrow(
+                /turned this transaction down/,
+            );
+            expect(await orderOf(ana)).toMatchObject({
+                refusal: rejection,
+                status: "refused",
+            });
+            expect(
+                ana.phone.account.wallets.view.accounts[0].hasOpenOrder,
+            ).toBe(false);
+        },
+    );
 
     it("refuses a sale whose transfer was cancelled, and the server then forgets it", async () => {
         const ana = await chain.holder(await chain.world());
@@ -325,7 +350,7 @@ describe("selling", () => {
             ),
             CONSENT,
         );
-        await mineUntil(ana, "refused");
+        expect((await mineUntil(ana, "refused")).refusal).toBe("transfer");
         await until(async () => {
             await chain.mine(4);
             return (await orderOf(ana)).isForgotten;

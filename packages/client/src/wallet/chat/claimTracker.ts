@@ -161,7 +161,7 @@ export class ClaimTracker {
 
         // A speed-up spends the nonce too, so the history must first have been searched for one.
         await wallet.refresh();
-        const { completeSince, isLoading } = wallet.view.history;
+        const { completeSince, isLoading } = wallet.overview.history;
         for (const claim of spent())
             if (!isLoading && (completeSince ?? 0) <= claim.datedAt)
                 await this.#claims.markNonceSpent(claim);

@@ -17,10 +17,10 @@ import {
     type Prices,
     readOrder,
     readOrderAvailability,
+    type Rejection,
 } from "@ecmw/wire/chain";
 
 import type { Clock } from "../../core/platform.ts";
-import type { TransactionRecord } from "../activity/transactionRecord.ts";
 import type { PreparedTransaction } from "../send/review.ts";
 import type { SendState } from "../send/sendState.ts";
 import type { TransactionBuilder } from "../send/transactionBuilder.ts";
@@ -28,6 +28,10 @@ import type { Consent, TransactionSender } from "../send/transactionSender.ts";
 import type { ChainScopedStore } from "../shared/chainScopedStore.ts";
 import type { GatewayClient } from "../shared/gatewayClient.ts";
 
+import {
+    isDropped,
+    type TransactionRecord,
+} from "../activity/transactionRecord.ts";
 import { WalletError } from "../shared/errors.ts";
 import { maxAmountOf } from "./maxAmount.ts";
 import { largestSaleOf } from "./orderTerms.ts";
@@ -40,25 +44,36 @@ export const orderSchema = z.object({
     /** The server has no record of it any more. If it was not settled by then, its outcome is unknown. */
     isForgotten: z.boolean(),
 });
-export type Order = z.infer<typeof orderSchema>;
+type StoredOrder = z.infer<typeof orderSchema>;
+
+export interface Order extends StoredOrder {
+    /** Why a sale was refused: for its card, for a transfer that brought nothing, or for what the server said of that transfer. */
+    refusal: "card" | "transfer" | null | Rejection;
+}
 
 /** Adds a sale's transfer from the wallet's own records, since the server reports it only at 12 confirmations. */
-function withDeposit(order: Order, records: TransactionRecord[]): Order {
-    if (order.side !== "sell" || order.status !== "created") return order;
+function withDeposit(order: StoredOrder, records: TransactionRecord[]): Order {
+    const { side, status } = order;
+    if (side !== "sell" || (status !== "created" && status !== "refused"))
+        return { ...order, refusal: null };
     const deposits = records
         .filter(({ own }) => own?.orderId === order.id)
         .sort((a, b) => b.createdAt - a.createdAt);
+    const [newest] = deposits;
+    if (!newest)
+        return { ...order, refusal: status === "refused" ? "card" : null };
     const mined = deposits.find(({ place }) => place === "block");
     const hasFailed =
-        !mined &&
-        deposits.length > 0 &&
-        deposits.every(
-            ({ final, own }) => final || own?.rejection === "order-closed",
-        );
+        status === "refused" ||
+        (!mined &&
+            deposits.every((record) => record.final || isDropped(record)));
+    const rejection =
+        !mined && isDropped(newest) ? newest.own?.rejection : null;
     return {
         ...order,
+        refusal: hasFailed ? (rejection ?? "transfer") : null,
         status: hasFailed ? "refused" : "created",
-        txHash: (mined ?? deposits[0])?.hash ?? null,
+        txHash: (mined ?? newest).hash,
     };
 }
 
@@ -68,7 +83,7 @@ interface Deps {
     clock: Clock;
     gateway: GatewayClient;
     network: Network;
-    orders: ChainScopedStore<Order>;
+    orders: ChainScopedStore<StoredOrder>;
     readState: () => Promise<SendState>;
     sender: TransactionSender;
 }
@@ -189,7 +204,7 @@ export class Orders {
             if (!order.isForgotten) await this.#pollOrder(order);
     }
 
-    async #create(terms: OrderTerms, card: Card): Promise<Order> {
+    async #create(terms: OrderTerms, card: Card): Promise<StoredOrder> {
         const { address, gateway, clock } = this.#deps;
         const order = {
             ...terms,
@@ -201,7 +216,7 @@ export class Orders {
         return order;
     }
 
-    async #pollOrder({ id, side, status }: Order): Promise<void> {
+    async #pollOrder({ id, side, status }: StoredOrder): Promise<void> {
         const progress = await (side === "buy" && status === "created"
             ? this.#pay(id)
             : this.#deps.gateway.call(readOrder, { id }));

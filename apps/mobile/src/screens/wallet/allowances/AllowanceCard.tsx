@@ -7,7 +7,7 @@ import {
     describeLimit,
     formatAddress,
     type OpenAllowance,
-    type WalletView,
+    type WalletOverview,
 } from "@ecmw/store/wallet";
 
 import { Button, DetailPanel } from "../../../components";
@@ -20,7 +20,7 @@ import { formatMoment, partyName } from "../wording";
 
 interface Props {
     allowance: OpenAllowance;
-    wallet: WalletView;
+    wallet: WalletOverview;
 }
 
 /** The end of the year 9999. Sites write "never" as a much later second, which no date can hold. */

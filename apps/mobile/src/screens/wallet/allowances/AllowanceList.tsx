@@ -6,7 +6,7 @@ import {
     loadOlderAllowances,
     type OpenAllowance,
     refreshAllowances,
-    type WalletView,
+    type WalletOverview,
 } from "@ecmw/store/wallet";
 
 import {
@@ -25,12 +25,12 @@ import { formatMoment } from "../wording";
 import { AllowanceCard } from "./AllowanceCard";
 
 interface Props {
-    wallet: WalletView;
+    wallet: WalletOverview;
     /** Lists only what was given through this site. */
     origin?: string | undefined;
 }
 
-type Coverage = NonNullable<WalletView["allowances"]["coverage"]>;
+type Coverage = NonNullable<WalletOverview["allowances"]["coverage"]>;
 
 function describeCoverage({
     completeSince,

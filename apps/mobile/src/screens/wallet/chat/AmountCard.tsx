@@ -8,7 +8,7 @@ import {
     formatAmount,
     nameOfChain,
     type Sum,
-    type WalletView,
+    type WalletOverview,
 } from "@ecmw/store/wallet";
 
 import type { PaymentStatus } from "./paymentStatus";
@@ -23,7 +23,7 @@ interface Props {
     /** Null if the message's fields cannot be read. */
     sum: null | Sum;
     statusIn: (asset: Asset) => PaymentStatus;
-    wallet: WalletView;
+    wallet: WalletOverview;
     children?: ReactNode;
 }
 

@@ -6,7 +6,7 @@ import {
     formatAmount,
     parseAmount,
     parseFiatAmount,
-    type WalletView,
+    type WalletOverview,
     writeAmount,
 } from "@ecmw/store/wallet";
 
@@ -29,7 +29,10 @@ interface TypedAmount {
 }
 
 /** An amount that is typed in the asset or in the display currency. */
-export function useTypedAmount(asset: Asset, wallet: WalletView): TypedAmount {
+export function useTypedAmount(
+    asset: Asset,
+    wallet: WalletOverview,
+): TypedAmount {
     const { currency, prices } = wallet;
     const [text, setText] = useState("");
     const [isFiat, setIsFiat] = useState(false);

@@ -4,7 +4,7 @@ import {
     type Activity,
     describeLimit,
     formatBriefly,
-    type WalletView,
+    type WalletOverview,
 } from "@ecmw/store/wallet";
 
 import { Row } from "../../../components";
@@ -14,7 +14,7 @@ import { RowAmount } from "./RowAmount";
 
 interface Props {
     activity: Activity;
-    wallet: WalletView;
+    wallet: WalletOverview;
 }
 
 /** What a row shows on its right, and whether that came in. */

@@ -7,8 +7,8 @@ import {
     formatAddress,
     formatFiat,
     totalValueOf,
+    type WalletOverview,
     type WalletsView,
-    type WalletView,
 } from "@ecmw/store/wallet";
 
 import { Panel, Tag, Text } from "../../../components";
@@ -17,7 +17,7 @@ import { accountNameOf } from "../accounts/describeAccount";
 import { formatMoment } from "../wording";
 
 interface Props {
-    wallet: WalletsView & WalletView;
+    wallet: WalletsView & WalletOverview;
 }
 
 export function BalanceHeader({ wallet }: Props): ReactNode {

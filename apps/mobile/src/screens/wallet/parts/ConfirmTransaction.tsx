@@ -4,7 +4,7 @@ import {
     type Consent,
     type PreparedTransaction,
     WalletError,
-    type WalletView,
+    type WalletOverview,
 } from "@ecmw/store/wallet";
 
 import { Button, Notice, PasscodePrompt, Sheet } from "../../../components";
@@ -16,7 +16,7 @@ import { Warnings } from "./TransactionReview";
 interface Props {
     /** The button is disabled while this is undefined. */
     prepared: PreparedTransaction | null | undefined;
-    wallet: WalletView;
+    wallet: WalletOverview;
     label?: string | undefined;
     onSign: (
         prepared: PreparedTransaction,

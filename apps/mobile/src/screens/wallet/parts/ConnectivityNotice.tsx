@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 
-import type { WalletView } from "@ecmw/store/wallet";
+import type { WalletOverview } from "@ecmw/store/wallet";
 
 import { Notice } from "../../../components";
 import { useOutageReason } from "../../../lib/network";
 
 interface Props {
-    wallet: WalletView;
+    wallet: WalletOverview;
 }
 
-export function isChainUnreachable({ connectivity }: WalletView): boolean {
+export function isChainUnreachable({ connectivity }: WalletOverview): boolean {
     return connectivity !== "connecting" && connectivity !== "online";
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { StyleSheet } from "react-native";
 
-import type { WalletView } from "@ecmw/store/wallet";
+import type { WalletOverview } from "@ecmw/store/wallet";
 
 import { useAccount } from "@ecmw/store";
 
@@ -11,7 +11,7 @@ import { space } from "../../../theme";
 import { formatMoment } from "../wording";
 import { isChainUnreachable } from "./ConnectivityNotice";
 
-type Coverage = WalletView["history"];
+type Coverage = WalletOverview["history"];
 
 const BLIND_SPOTS: Record<Coverage["blindSpots"][number], string> = {
     "eth-from-contracts": "some ETH that contracts sent you",
@@ -21,7 +21,7 @@ const BLIND_SPOTS: Record<Coverage["blindSpots"][number], string> = {
 };
 
 interface Props {
-    wallet: WalletView;
+    wallet: WalletOverview;
 }
 
 function describeCoverage({

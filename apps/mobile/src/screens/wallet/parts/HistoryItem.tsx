@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 
-import type { HistoryRow, WalletView } from "@ecmw/store/wallet";
+import type { HistoryRow, WalletOverview } from "@ecmw/store/wallet";
 
 import { ActivityRow } from "./ActivityRow";
 import { OrderRow } from "./OrderRow";
 
 interface Props {
     row: HistoryRow;
-    wallet: WalletView;
+    wallet: WalletOverview;
 }
 
 export function keyOfRow(row: HistoryRow): string {

@@ -8,7 +8,7 @@ import {
     formatBriefly,
     type Holding,
     NO_PRICE,
-    type WalletView,
+    type WalletOverview,
 } from "@ecmw/store/wallet";
 
 import { ActionMenu, DetailPanel, Notice, Row } from "../../../components";
@@ -21,7 +21,7 @@ import { RowAmount } from "./RowAmount";
 
 interface Props {
     holding: Holding;
-    wallet: WalletView;
+    wallet: WalletOverview;
 }
 
 export function HoldingRow({

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import type { WalletsView, WalletView } from "@ecmw/store/wallet";
+import type { WalletOverview, WalletsView } from "@ecmw/store/wallet";
 
 import { useAccount } from "@ecmw/store";
 
@@ -11,7 +11,7 @@ import { ConnectivityNotice } from "./ConnectivityNotice";
 
 interface Props {
     title: string;
-    wallet: WalletsView & WalletView;
+    wallet: WalletsView & WalletOverview;
     footer: ReactNode;
     children: ReactNode;
 }

@@ -5,7 +5,7 @@ import {
     formatBriefly,
     formatOrderPrice,
     type Order,
-    type WalletView,
+    type WalletOverview,
 } from "@ecmw/store/wallet";
 
 import { Row } from "../../../components";
@@ -15,7 +15,7 @@ import { RowAmount } from "./RowAmount";
 
 interface Props {
     order: Order;
-    wallet: WalletView;
+    wallet: WalletOverview;
 }
 
 export function OrderRow({ order, wallet }: Props): ReactNode {

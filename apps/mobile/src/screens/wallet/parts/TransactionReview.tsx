@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import type {
     PreparedTransaction,
-    WalletView,
+    WalletOverview,
     Warning,
 } from "@ecmw/store/wallet";
 
@@ -11,7 +11,7 @@ import { reviewRows } from "./reviewRows";
 
 interface Props {
     prepared: PreparedTransaction;
-    wallet: WalletView;
+    wallet: WalletOverview;
     /** Shown first, such as a quote. */
     leadingRows?: Detail[] | undefined;
 }

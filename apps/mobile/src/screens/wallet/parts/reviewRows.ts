@@ -12,21 +12,21 @@ import {
     isUnlimited,
     type PreparedTransaction,
     spendingOf,
-    type WalletView,
+    type WalletOverview,
 } from "@ecmw/store/wallet";
 
 import type { Detail } from "../../../components";
 
 import { formatMoment, worthNote } from "../wording";
 
-function assetsOf({ holdings }: WalletView): Map<string, Asset> {
+function assetsOf({ holdings }: WalletOverview): Map<string, Asset> {
     return new Map(holdings.map(({ asset }) => [asset.id, asset]));
 }
 
 export function amountText(
     assetId: string,
     amount: string,
-    wallet: WalletView,
+    wallet: WalletOverview,
 ): string {
     return describeUnits(amount, assetId, {
         ...wallet,
@@ -39,7 +39,7 @@ export function amountRow(
     label: string,
     assetId: string,
     amount: string,
-    wallet: WalletView,
+    wallet: WalletOverview,
 ): Detail {
     const holding = wallet.holdings.find(({ asset }) => asset.id === assetId);
     const notes = holding
@@ -59,7 +59,7 @@ export function amountRow(
 export function addressRow(
     label: string,
     address: string,
-    { names }: WalletView,
+    { names }: WalletOverview,
 ): Detail {
     const name = names[address];
     return {
@@ -69,7 +69,7 @@ export function addressRow(
     };
 }
 
-function contractRows(assetId: string, wallet: WalletView): Detail[] {
+function contractRows(assetId: string, wallet: WalletOverview): Detail[] {
     const isListed = wallet.holdings.some(
         (holding) => holding.asset.id === assetId && holding.isListed,
     );
@@ -86,7 +86,7 @@ function contractRows(assetId: string, wallet: WalletView): Detail[] {
 
 export function limitText(
     { amount, asset }: CallAction & { type: "approve" },
-    wallet: WalletView,
+    wallet: WalletOverview,
 ): string {
     const token = findAsset(wallet, asset);
     return isUnlimited(amount, token?.decimals)
@@ -96,7 +96,7 @@ export function limitText(
 
 function approvalRows(
     action: CallAction & { type: "approve" },
-    wallet: WalletView,
+    wallet: WalletOverview,
 ): Detail[] {
     const { amount, asset, isIncrease, spender } = action;
     const label = isIncrease ? "May also spend" : "May spend";
@@ -120,7 +120,7 @@ function approvalRows(
     ];
 }
 
-function actionRows(action: CallAction, wallet: WalletView): Detail[] {
+function actionRows(action: CallAction, wallet: WalletOverview): Detail[] {
     switch (action.type) {
         case "approve":
             return approvalRows(action, wallet);
@@ -204,7 +204,7 @@ function actionRows(action: CallAction, wallet: WalletView): Detail[] {
 /** What the simulation found, for a call whose bytes do not say what it does. */
 function effectRows(
     prepared: PreparedTransaction,
-    wallet: WalletView,
+    wallet: WalletOverview,
 ): Detail[] {
     if (!["call", "deploy"].includes(prepared.action.type)) return [];
     return [
@@ -224,7 +224,7 @@ function effectRows(
 
 function totalRow(
     { action, fee }: PreparedTransaction,
-    wallet: WalletView,
+    wallet: WalletOverview,
 ): Detail {
     const { currency, prices } = wallet;
     const eth = spendingOf(action, ETH.id) + BigInt(fee.expected);
@@ -261,7 +261,7 @@ function totalRow(
 /** Everything that signing the transaction commits to. */
 export function reviewRows(
     prepared: PreparedTransaction,
-    wallet: WalletView,
+    wallet: WalletOverview,
 ): Detail[] {
     const { expected, max } = prepared.fee;
     const feeNotes = [

@@ -4,12 +4,12 @@ import {
     formatAddress,
     formatBriefly,
     type PreparedTransaction,
-    type WalletView,
+    type WalletOverview,
 } from "@ecmw/store/wallet";
 
 import { amountText, limitText } from "./reviewRows";
 
-function actionSentence(action: CallAction, wallet: WalletView): string {
+function actionSentence(action: CallAction, wallet: WalletOverview): string {
     const party = (address: string): string =>
         [wallet.names[address], formatAddress(address)]
             .filter(Boolean)
@@ -47,7 +47,7 @@ function actionSentence(action: CallAction, wallet: WalletView): string {
 /** The review as one sentence, for the passcode prompt. */
 export function reviewSentence(
     { action, fee }: PreparedTransaction,
-    wallet: WalletView,
+    wallet: WalletOverview,
 ): string {
     return `${actionSentence(action, wallet)}. The fee is at most ${formatBriefly(fee.max, ETH, "up")}.`;
 }

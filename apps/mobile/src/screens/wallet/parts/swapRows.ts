@@ -1,7 +1,7 @@
 import {
     shareAfterFees,
     type SwapPlan,
-    type WalletView,
+    type WalletOverview,
 } from "@ecmw/store/wallet";
 
 import type { Detail } from "../../../components";
@@ -23,7 +23,7 @@ function percentText(share: number): string {
 export function swapRows(
     { minimumOut, prepared, quote, route }: SwapPlan,
     assetOut: string,
-    wallet: WalletView,
+    wallet: WalletOverview,
 ): Detail[] {
     if (!route) return [];
     const { exchange, fees, priceImpact } = route;
