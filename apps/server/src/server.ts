@@ -6,10 +6,13 @@ import { maxHeaderSize } from "node:http";
 
 import {
     AUTH_HEADER,
+    isTooOld,
     MAX_SOCKET_MESSAGE_BYTES,
     MINUTE,
+    PROTOCOL_FIELD,
     type Route,
     SOCKET_PATH,
+    SocketClose,
     systemClock,
     TIME_HEADER,
 } from "@ecmw/wire";
@@ -69,7 +72,7 @@ async function createApp({
     app.server.maxConnections = MAX_CONNECTIONS;
     // No route relies on cookies, so any origin may call.
     await app.register(cors, {
-        allowedHeaders: [AUTH_HEADER, "content-type"],
+        allowedHeaders: [AUTH_HEADER, PROTOCOL_FIELD, "content-type"],
         exposedHeaders: [TIME_HEADER],
         methods: ["GET", "POST", "PUT", "DELETE"],
     });
@@ -141,13 +144,18 @@ export async function startServer(
     // Clients catch up from storage when they connect, so this makes good any missed notice.
     await cluster.listen(() => sockets.closeAll());
 
-    app.get(
+    app.get<{ Querystring: Record<string, unknown> }>(
         SOCKET_PATH,
         {
             onRequest: limiter.byAddress("socket", NEW_SOCKETS_PER_MINUTE),
             websocket: true,
         },
-        (socket, request) => sockets.accept(socket, request.socket),
+        (socket, request) => {
+            // An app cannot read why a handshake failed, but it can read a close code.
+            if (isTooOld(request.query[PROTOCOL_FIELD]))
+                socket.close(SocketClose.appTooOld);
+            else sockets.accept(socket, request.socket);
+        },
     );
     app.get(
         "/health",

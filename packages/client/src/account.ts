@@ -137,6 +137,10 @@ export class Account {
             transportSecret: device.transport.secret,
         }));
         socket.on("ready", () => tasks.retryNow());
+        // The banner follows the socket, which a device that has yet to enrol has not opened.
+        http.on("tooOld", () => {
+            if (!socket.isTooOld) socket.check();
+        });
         const pushToken = toHex(mailbox);
         gateway.register(pushToken);
 

@@ -1,7 +1,13 @@
 import type { Link, LinkRequest, LinkSocket, SocketEvents } from "@ecmw/client";
 
 import { networkLink } from "@ecmw/client/core/transport";
-import { decode, encode, type Frame, frameBatchSchema } from "@ecmw/wire";
+import {
+    decode,
+    encode,
+    type Frame,
+    frameBatchSchema,
+    PROTOCOL_FIELD,
+} from "@ecmw/wire";
 
 export type AnyFrame = Frame & Record<string, unknown>;
 /** Returns the frames that pass in a frame's place: none to lose it, two to repeat it, others to forge. */
@@ -33,6 +39,8 @@ export class TestLink implements Link {
         | null = null;
     isOnWifi = false;
     outgoing: FrameFilter | null = null;
+    /** Stated in place of the app's own protocol version. */
+    protocol: null | number = null;
     readonly #network: Link;
     #online = true;
     readonly #sockets = new Map<LinkSocket, SocketEvents>();
@@ -69,7 +77,10 @@ export class TestLink implements Link {
             setImmediate(() => events.close(ABNORMAL_CLOSE));
             return { close: () => undefined, send: () => undefined };
         }
-        const socket = this.#network.openSocket(url, {
+        const stated = new URL(url);
+        if (this.protocol !== null)
+            stated.searchParams.set(PROTOCOL_FIELD, String(this.protocol));
+        const socket = this.#network.openSocket(stated.href, {
             close: (code) => {
                 if (this.#sockets.delete(socket)) events.close(code);
             },
@@ -95,6 +106,8 @@ export class TestLink implements Link {
 
     async request(request: LinkRequest): LinkResult {
         if (!this.#online) return "unreachable";
+        if (this.protocol !== null)
+            request.headers[PROTOCOL_FIELD] = String(this.protocol);
         const forward = (passed: LinkRequest): LinkResult =>
             this.#network.request(passed);
         return this.intercept

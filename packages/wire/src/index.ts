@@ -7,3 +7,4 @@ export * from "./route.ts";
 export * from "./socket.ts";
 export * from "./time.ts";
 export * from "./tokenBucket.ts";
+export * from "./version.ts";

@@ -15,6 +15,7 @@ export const SocketClose = {
     unknownDevice: 4404,
     replaced: 4409,
     wrongServer: 4421,
+    appTooOld: 4426,
     tooFast: 4429,
 } as const;
 

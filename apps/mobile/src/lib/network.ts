@@ -5,7 +5,7 @@ import {
 } from "expo-network";
 import { useSyncExternalStore } from "react";
 
-import { describeOutage } from "@ecmw/store";
+import { describeOutage, useAppSelector } from "@ecmw/store";
 
 import { isUnmeteredType } from "./networkType";
 
@@ -35,7 +35,10 @@ export function onNetworkChange(listener: () => void): () => void {
     return () => void listeners.delete(listener);
 }
 
-/** The sentence that says why the server does not answer. */
+/** The sentence that says why the server cannot be used. */
 export function useOutageReason(): string {
-    return describeOutage(useSyncExternalStore(onNetworkChange, hasNetwork));
+    return describeOutage(
+        useSyncExternalStore(onNetworkChange, hasNetwork),
+        useAppSelector(({ session }) => session.isTooOld),
+    );
 }

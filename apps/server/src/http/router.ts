@@ -3,11 +3,14 @@ import type { z } from "zod";
 
 import { toHex } from "@ecmw/crypto";
 import {
+    APP_TOO_OLD,
     AUTH_HEADER,
     CONTENT_TYPE,
     decode,
     encode,
+    isTooOld,
     MAX_REQUEST_VALUES,
+    PROTOCOL_FIELD,
     Refusal,
     type Route,
     TIME_HEADER,
@@ -125,8 +128,11 @@ export class Router {
             { parseAs: "buffer" },
             (_, body, done) => done(null, body),
         );
-        app.addHook("onRequest", (_, reply, done) => {
+        app.addHook("onRequest", ({ headers }, reply, done) => {
             reply.header(TIME_HEADER, now());
+            // Before the route is looked at, since an old app may call one that is gone.
+            if (isTooOld(headers[PROTOCOL_FIELD]))
+                throw new Refusal(426, APP_TOO_OLD.code, APP_TOO_OLD.message);
             done();
         });
         app.setErrorHandler((error, request, reply) => {

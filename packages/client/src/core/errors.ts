@@ -1,3 +1,5 @@
+import { APP_TOO_OLD } from "@ecmw/wire";
+
 export class LockedError extends Error {
     override readonly name = "LockedError";
 
@@ -24,16 +26,18 @@ export class StorageFullError extends Error {
     }
 }
 
-/** Why the server gave no answer, as far as the phone can tell. */
-export function describeOutage(hasNetwork: boolean): string {
+/** Why the server cannot be used, as far as the phone can tell. */
+export function describeOutage(hasNetwork: boolean, isTooOld = false): string {
+    if (isTooOld) return APP_TOO_OLD.message;
     return hasNetwork ? "The server can't be reached." : "You're offline.";
 }
 
+/** A server that refuses the app as too old counts as an outage, so that what is queued waits for the update. */
 export class OfflineError extends Error {
     override readonly name = "OfflineError";
 
-    constructor(hasNetwork: boolean) {
-        super(describeOutage(hasNetwork));
+    constructor(hasNetwork: boolean, isTooOld = false) {
+        super(describeOutage(hasNetwork, isTooOld));
     }
 }
 

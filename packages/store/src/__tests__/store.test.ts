@@ -87,3 +87,18 @@ test("a saved server is used, until the device is erased", async () => {
     await close();
     expect(items.get("persist:ecmw")).not.toContain("localhost");
 });
+
+test("the session says when the server refuses the app as too old, and when it no longer does", async () => {
+    const ana = await world.newPerson();
+    const store = createStore(ana.client);
+    const session = () => store.getState().session;
+    ana.link.protocol = 0;
+    ana.link.cut();
+    await until(() => session().isTooOld);
+    expect(session().online).toBe(false);
+
+    ana.link.protocol = null;
+    ana.setOnline(true);
+    await until(() => session().online);
+    expect(session().isTooOld).toBe(false);
+});

@@ -8,7 +8,9 @@ const { changed } = sessionSlice.actions;
 
 const mirrorOnline: Mirror = ({ socket }, dispatch) => {
     const publish = (): void =>
-        void dispatch(changed({ online: socket.isReady }));
+        void dispatch(
+            changed({ isTooOld: socket.isTooOld, online: socket.isReady }),
+        );
     socket.on("ready", publish).on("close", publish);
     publish();
     return () => void socket.off("ready", publish).off("close", publish);
@@ -47,6 +49,7 @@ export function mirrorClient(
             changed({
                 biometric: vault.hasBiometricUnlock,
                 isRecoverable: vault.isRecoverable,
+                isTooOld: false,
                 online: false,
                 serverUrl: config.serverUrl,
                 status,

@@ -10,6 +10,8 @@ export interface SessionState {
     lockedByHand: boolean;
     /** When the passcode lockout ends, on the monotonic clock. The vault is what enforces it. */
     lockoutEndsAt: number | undefined;
+    /** The server refuses this release of the app. */
+    isTooOld: boolean;
     online: boolean;
     /** Whether the phrase can replace a forgotten passcode and keep the chats. */
     isRecoverable: boolean;
@@ -22,6 +24,7 @@ const initialState: SessionState = {
     biometric: false,
     lockedByHand: false,
     lockoutEndsAt: undefined,
+    isTooOld: false,
     online: false,
     isRecoverable: false,
     vault: "empty",

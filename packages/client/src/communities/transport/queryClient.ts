@@ -12,7 +12,7 @@ import {
 import type { Tasks } from "../../core/tasks/index.ts";
 import type { Socket } from "../../core/transport/index.ts";
 
-import { LockedError, OfflineError } from "../../core/errors.ts";
+import { LockedError } from "../../core/errors.ts";
 import { ServerProblem } from "./refusals.ts";
 
 const ANSWER_WITHIN = 30 * SECOND;
@@ -30,9 +30,7 @@ export class QueryClient {
         socket.onFrame(answerFrame, (frame) =>
             this.#waiting.get(frame.id)?.(frame),
         );
-        socket.on("close", () =>
-            this.#rejectAll(new OfflineError(socket.hasNetwork)),
-        );
+        socket.on("close", () => this.#rejectAll(socket.outage()));
         tasks.onStop(() => this.#rejectAll(new LockedError()));
     }
 
@@ -41,11 +39,10 @@ export class QueryClient {
         query: Name,
         body: Ask<Name>,
     ): Promise<Answer<Name>> {
-        if (!this.#socket.isReady)
-            throw new OfflineError(this.#socket.hasNetwork);
+        if (!this.#socket.isReady) throw this.#socket.outage();
         const id = ++this.#lastId;
         const cancel = this.#tasks.after(ANSWER_WITHIN, () =>
-            this.#waiting.get(id)?.(new OfflineError(this.#socket.hasNetwork)),
+            this.#waiting.get(id)?.(this.#socket.outage()),
         );
         const reply = await new Promise<AnswerFrame | Error>((resolve) => {
             this.#waiting.set(id, resolve);

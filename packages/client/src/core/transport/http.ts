@@ -1,12 +1,16 @@
 import type { z } from "zod";
 
 import { base64 } from "@scure/base";
+import { EventEmitter } from "eventemitter3";
 
 import { type KeyPair, sign, signAsIdentity } from "@ecmw/crypto";
 import {
+    APP_TOO_OLD,
     AUTH_HEADER,
     encode,
     PROOF_LABEL,
+    PROTOCOL_FIELD,
+    PROTOCOL_VERSION,
     Refusal,
     refusalSchema,
     REQUEST_LABEL,
@@ -59,7 +63,7 @@ function pathOf(
 }
 
 /** Calls the server's routes. It rejects with a `Refusal` that carries the server's reason, or an `OfflineError`. */
-export class Http {
+export class Http extends EventEmitter<{ tooOld: [] }> {
     #identity: KeyPair | null;
     readonly #origin: string;
     readonly #platform: TransportPlatform;
@@ -71,6 +75,7 @@ export class Http {
         serverUrl: string,
         identity: KeyPair | null,
     ) {
+        super();
         this.#identity = identity;
         this.#origin = new URL(serverUrl).origin;
         this.#platform = platform;
@@ -102,7 +107,10 @@ export class Http {
             const sentAt = clock.now();
             const reply = await link.request({
                 body,
-                headers,
+                headers: {
+                    ...headers,
+                    [PROTOCOL_FIELD]: String(PROTOCOL_VERSION),
+                },
                 method: route.method,
                 timeoutMs,
                 url: this.#serverUrl + path,
@@ -121,6 +129,9 @@ export class Http {
                 await clock.sleep(backoff(primitives, failures, 5 * SECOND));
             } else if (!(outcome instanceof Refusal)) {
                 return outcome.value as z.output<Called["reply"]>;
+            } else if (outcome.code === APP_TOO_OLD.code) {
+                this.emit("tooOld");
+                throw new OfflineError(true, true);
             } else if (outcome.code === "stale_time" && !clockCorrected) {
                 clockCorrected = true;
                 if (serverTime > 0)

@@ -8,6 +8,9 @@ import {
     frameBatchSchema,
     type FrameSchema,
     FrameWriter,
+    HOUR,
+    PROTOCOL_FIELD,
+    PROTOCOL_VERSION,
     readyFrame,
     registerOnce,
     SECOND,
@@ -20,12 +23,20 @@ import {
 
 import type { LinkSocket, TransportPlatform } from "../platform.ts";
 
+import { OfflineError } from "../errors.ts";
 import { backoff } from "../tasks/index.ts";
 
 const PING_EVERY = 15 * SECOND;
 const ANSWER_WITHIN = 10 * SECOND;
 /** Short enough that a queued message leaves within 10 s of the network's return. */
 const LONGEST_PAUSE = 5 * SECOND;
+/** After these, trying again at once would not help. */
+const PAUSE_AFTER: Partial<Record<number, number>> = {
+    // Only a server that is rolled back would answer otherwise.
+    [SocketClose.appTooOld]: HOUR,
+    // Two copies of one device would knock each other off without a pause.
+    [SocketClose.replaced]: LONGEST_PAUSE,
+};
 
 export interface SocketCredentials {
     mailbox: Uint8Array;
@@ -50,6 +61,7 @@ export class Socket extends EventEmitter<{ close: [code: number]; ready: [] }> {
     #failures = 0;
     readonly #handlers = new Map<string, (frame: Frame) => void>();
     #heard = false;
+    #isTooOld = false;
     #connection: null | { socket: LinkSocket; writer: FrameWriter } = null;
     readonly #platform: TransportPlatform;
     #ready = false;
@@ -63,8 +75,9 @@ export class Socket extends EventEmitter<{ close: [code: number]; ready: [] }> {
     ) {
         super();
         this.#platform = platform;
-        this.#url = serverUrl.replace(/^http/, "ws") + SOCKET_PATH;
-        this.onFrame(challengeFrame, ({ nonce }) =>
+        this.#url = `${serverUrl.replace(/^http/, "ws")}${SOCKET_PATH}?${PROTOCOL_FIELD}=${PROTOCOL_VERSION}`;
+        this.onFrame(challengeFrame, ({ nonce }) => {
+            this.#isTooOld = false;
             this.#connection?.writer.push(
                 answerChallenge(
                     platform.primitives,
@@ -72,8 +85,8 @@ export class Socket extends EventEmitter<{ close: [code: number]; ready: [] }> {
                     credentials,
                     nonce,
                 ),
-            ),
-        );
+            );
+        });
         this.onFrame(readyFrame, () => {
             if (this.#ready) return;
             this.#ready = true;
@@ -83,12 +96,13 @@ export class Socket extends EventEmitter<{ close: [code: number]; ready: [] }> {
         });
     }
 
-    get hasNetwork(): boolean {
-        return this.#platform.link.hasNetwork();
-    }
-
     get isReady(): boolean {
         return this.#ready;
+    }
+
+    /** Whether the server's last word was that this app is too old. */
+    get isTooOld(): boolean {
+        return this.#isTooOld;
     }
 
     /** Connects now if the socket is down, and otherwise makes sure that it is alive. */
@@ -114,15 +128,10 @@ export class Socket extends EventEmitter<{ close: [code: number]; ready: [] }> {
         this.#connection = null;
         this.#ready = false;
         socket.close();
-        // Two copies of one device would otherwise knock each other off without a pause.
+        this.#isTooOld ||= code === SocketClose.appTooOld;
         const pause =
-            code === SocketClose.replaced
-                ? LONGEST_PAUSE
-                : backoff(
-                      this.#platform.primitives,
-                      this.#failures++,
-                      LONGEST_PAUSE,
-                  );
+            PAUSE_AFTER[code] ??
+            backoff(this.#platform.primitives, this.#failures++, LONGEST_PAUSE);
         this.#setTimer(pause, () => this.#connect());
         this.emit("close", code);
     }
@@ -136,6 +145,14 @@ export class Socket extends EventEmitter<{ close: [code: number]; ready: [] }> {
             const parsed = schema.safeParse(frame);
             if (parsed.success) handle(parsed.data);
         });
+    }
+
+    /** The error for a question that this socket cannot get answered. */
+    outage(): OfflineError {
+        return new OfflineError(
+            this.#platform.link.hasNetwork(),
+            this.#isTooOld,
+        );
     }
 
     /** The frame is dropped unless the socket is ready. Whoever needs an answer sends again on "ready". */

@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 
 import { createFixedGateway, NodeUnavailable } from "@ecmw/server/chain";
 import { until } from "@ecmw/testkit";
-import { DAY, MINUTE } from "@ecmw/wire";
+import { DAY, MINUTE, PROTOCOL_FIELD } from "@ecmw/wire";
 
 import { isStillPending, totalValueOf } from "../index.ts";
 import {
@@ -212,7 +212,7 @@ describe("balances", () => {
             `receive ${eth("1")} ETH`,
         ]);
         expect(requests.flatMap(({ headers }) => Object.keys(headers))).toEqual(
-            [],
+            requests.map(() => PROTOCOL_FIELD),
         );
     });
 
