@@ -196,7 +196,9 @@ test("an owner runs channels and invites, and members find each other", async ({
     await test.step("a mention shows in a muted channel", async () => {
         await ana.tab("Communities");
         await ana.longPress(channelRow(ana));
-        await ana.press("Mute channel");
+        await ana.press("Notifications");
+        await inspect(ana, "notification-levels");
+        await ana.page.getByRole("radio", { name: /^None/ }).click();
         await openChannel(ben);
         await ben.send("Buy cheap boots");
         await ben.field("Message").fill("Ready, @a");

@@ -16,6 +16,7 @@ import {
     Communities,
     CommunityPreferences,
     type Moderation,
+    NotificationLevels,
 } from "./communities/index.ts";
 import { Contacts, currentPass } from "./contacts/index.ts";
 import {
@@ -102,6 +103,7 @@ export class Account {
     readonly messenger: Messenger;
     readonly moderation: Moderation;
     readonly mutes: Mutes;
+    readonly notificationLevels: NotificationLevels;
     readonly prekeys: Prekeys;
 
     readonly privacy: Privacy;
@@ -213,7 +215,13 @@ export class Account {
             ownKey,
         }));
         const changes = new Changes({ chats, clock, history, ownKey });
-        this.annotations = new Annotations({ changes, chats, db, history });
+        this.annotations = new Annotations({
+            changes,
+            chats,
+            db,
+            history,
+            ownKey,
+        });
         for (const kind of ANNOTATION_KINDS) this.annotations.register(kind);
         this.conversationDeleter = new ConversationDeleter({
             chats,
@@ -288,7 +296,9 @@ export class Account {
         });
 
         this.communityPreferences = new CommunityPreferences(db, sync);
+        this.notificationLevels = new NotificationLevels(db, sync);
         this.communities = new Communities({
+            levels: this.notificationLevels,
             preferences: this.communityPreferences,
             chats,
             clock,

@@ -1,14 +1,8 @@
 import { communityRefusal } from "@ecmw/wire/communities";
 
 import type { Contacts } from "../contacts/index.ts";
-import type {
-    Carrier,
-    Content,
-    History,
-    Message,
-} from "../conversations/index.ts";
+import type { Carrier, Content, Message } from "../conversations/index.ts";
 import type { Transaction } from "../core/database/index.ts";
-import type { Tasks } from "../core/tasks/index.ts";
 import type { MemberView } from "./api/views.ts";
 import type { CommunityRegistry } from "./registry.ts";
 
@@ -20,9 +14,7 @@ import { falseIfUnavailable } from "./transport/refusals.ts";
 
 interface Deps {
     contacts: Contacts;
-    history: History;
     registry: CommunityRegistry;
-    tasks: Tasks;
 }
 
 /** Lets `Chats` treat a channel like any other conversation. */
@@ -69,18 +61,16 @@ export class ChannelCarrier implements Carrier {
         conversationId: string,
         { older }: { older: boolean },
     ): Promise<boolean> {
-        const { history, registry, tasks } = this.#deps;
-        const community = registry.ofConversation(conversationId);
+        const community = this.#deps.registry.ofConversation(conversationId);
         if (!community) return false;
         const { jobs, members, postLog } = community;
-        const fetchOlder = (): Promise<boolean> =>
-            postLog
+        await members.load();
+        if (older)
+            return postLog
                 .fetchOlder(splitConversationId(conversationId).channel)
                 .then(() => postLog.hasOlder, falseIfUnavailable);
-        await members.load();
-        if (older) return fetchOlder();
         jobs.retryFailed();
-        if (!history.conversation(conversationId)?.last) tasks.run(fetchOlder);
+        postLog.fill(conversationId);
         return postLog.hasOlder;
     }
 

@@ -6,7 +6,7 @@ import { DAY } from "@ecmw/wire";
 import { communityRefusal } from "@ecmw/wire/communities";
 import { readMemberRows, type StoredTable } from "@ecmw/wire/privacy";
 
-import type { MessageRef } from "../conversations/index.ts";
+import type { Message, MessageRef } from "../conversations/index.ts";
 import type {
     ChannelFields,
     ChannelView,
@@ -280,8 +280,8 @@ export class Communities extends EventEmitter<CommunityEvents> {
         return memberPage({ controlLog, members, roster, store }, query);
     }
 
-    mentionsMe(body: string): boolean {
-        return this.#mentions.isIn(body);
+    mentionsMe(message: Message): boolean {
+        return this.#mentions.isIn(message);
     }
 
     preview(link: string): Promise<InvitePreview> {

@@ -11,6 +11,7 @@ import type { Http } from "../core/transport/index.ts";
 import type { Self } from "../identity/index.ts";
 import type { CommunityEvents } from "./api/views.ts";
 import type { Mentions } from "./posts/mentions.ts";
+import type { NotificationLevels } from "./posts/notificationLevels.ts";
 import type { CommunityPreferences } from "./state/preferences.ts";
 import type { Membership } from "./state/records.ts";
 import type { QueryClient } from "./transport/queryClient.ts";
@@ -28,7 +29,11 @@ import { repeatLostRemovals } from "./moderation/lostRemovals.ts";
 import { OwnerMaintenance } from "./moderation/ownerMaintenance.ts";
 import { RecordPlanner } from "./moderation/planner.ts";
 import { RekeyRecipients } from "./moderation/rekeyRecipients.ts";
+import { PostArrivals } from "./posts/arrivals.ts";
+import { MentionWriter } from "./posts/mentionWriter.ts";
+import { OrderRepair } from "./posts/orderRepair.ts";
 import { PostLogSync } from "./posts/postLogSync.ts";
+import { ReadProgress } from "./posts/readProgress.ts";
 import { PostReceiver } from "./posts/receiver.ts";
 import { postLogProgress } from "./posts/records.ts";
 import { PostSender } from "./posts/sender.ts";
@@ -50,6 +55,7 @@ interface Deps {
     http: Http;
     isBlocked: (chatKey: string) => boolean;
     isOnline: () => boolean;
+    levels: NotificationLevels;
     mentions: Mentions;
     mutes: Mutes;
     preferences: CommunityPreferences;
@@ -77,6 +83,7 @@ export class Community {
     readonly postSender: PostSender;
     readonly presenter: CommunityPresenter;
     readonly queue: WriteQueue;
+    readonly readProgress: ReadProgress;
     readonly requests: MemberRequests;
     readonly roster: Roster;
     readonly store: CommunityStore;
@@ -85,7 +92,8 @@ export class Community {
 
     constructor(membership: Membership, deps: Deps) {
         const { announce, chats, clock, db, displayName, history, http } = deps;
-        const { isBlocked, isOnline, mentions, mutes, primitives } = deps;
+        const { isBlocked, isOnline, levels, mentions, mutes, primitives } =
+            deps;
         const { queries, syncDevices, self, serverUrl, tasks } = deps;
         const { accountSecret, chatKey: ownKey, mailbox } = self;
         const { id, salt } = membership;
@@ -179,21 +187,39 @@ export class Community {
             db,
             history,
             isOnline,
+            mentionWriter: new MentionWriter({
+                history,
+                members,
+                ownKey,
+                roster,
+            }),
             queue,
             store,
         }));
-        const receiver = new PostReceiver({
+        const readProgress = (this.readProgress = new ReadProgress({
+            deviceId: self.device.id,
+            mentions,
+            store,
+        }));
+        const arrivals = new PostArrivals({
             chats,
+            db,
+            history,
+            levels,
+            mentions,
+            ownKey,
+            readProgress,
+            tasks,
+        });
+        const receiver = new PostReceiver({
+            arrivals,
             clock,
             isBlocked,
             members,
-            mentions,
-            mutes,
             ownKey,
             primitives,
             sender,
             store,
-            tasks,
         });
         const postLog = (this.postLog = new PostLogSync({
             clock,
@@ -202,7 +228,9 @@ export class Community {
             history,
             jobs,
             primitives,
+            readProgress,
             receiver,
+            repair: new OrderRepair({ db, store, tasks }),
             rosterVersion: () => roster.summary?.version,
             sender,
             store,
@@ -300,9 +328,11 @@ export class Community {
         this.presenter = new CommunityPresenter({
             history,
             invites,
+            levels,
             members,
             mentions,
             mutes,
+            postLog,
             queue,
             roster,
             preferences: deps.preferences,

@@ -27,6 +27,7 @@ import {
     rosterRows,
     verifiedMembers,
 } from "./members/records.ts";
+import { channelLevels } from "./posts/notificationLevels.ts";
 import {
     postLogProgress,
     queuedPosts,
@@ -115,6 +116,7 @@ export class CommunityEraser {
             discardDraft(tx, conversationId);
             for (const collection of [
                 conversations,
+                channelLevels,
                 muteRecords,
                 readMarks,
                 unreadMentions,
@@ -144,6 +146,7 @@ export class CommunityEraser {
                 images,
                 muteRecords,
                 preferenceRecords,
+                readMarks,
                 rosterCursors,
                 memberships,
             ])

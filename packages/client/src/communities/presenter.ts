@@ -11,6 +11,8 @@ import type { OpenInvites } from "./invites/openInvites.ts";
 import type { Roster } from "./members/roster.ts";
 import type { VerifiedMembers } from "./members/verifiedMembers.ts";
 import type { Mentions } from "./posts/mentions.ts";
+import type { NotificationLevels } from "./posts/notificationLevels.ts";
+import type { PostLogSync } from "./posts/postLogSync.ts";
 import type { CommunityPreferences } from "./state/preferences.ts";
 import type { CommunityStore } from "./state/store.ts";
 import type { WriteQueue } from "./writes/queue.ts";
@@ -22,10 +24,12 @@ import { startsMembership } from "./writes/queue.ts";
 interface Deps {
     history: History;
     invites: OpenInvites;
+    levels: NotificationLevels;
     members: VerifiedMembers;
     mentions: Mentions;
     mutes: Mutes;
     preferences: CommunityPreferences;
+    postLog: Pick<PostLogSync, "hasOlder">;
     queue: WriteQueue;
     roster: Roster;
     /** What is wrong between this device and the server, if anything is. */
@@ -42,15 +46,19 @@ export class CommunityPresenter {
     }
 
     channels(): ChannelView[] {
-        const { history, mentions, mutes, store } = this.#deps;
+        const { history, levels, mentions, postLog, store } = this.#deps;
         return (store.state?.channels ?? []).map(({ id, name, ownerOnly }) => {
             const conversationId = conversationIdOf(store.id, id);
+            const level = levels.of(conversationId);
             return {
                 communityId: store.id,
                 conversationId,
                 id,
+                hasOwnLevel: levels.own(conversationId) !== null,
+                lacksPosts: postLog.hasOlder,
+                level,
                 mentionCount: mentions.unreadIn(conversationId),
-                muted: mutes.has(conversationId),
+                muted: level === "none",
                 name,
                 ownerOnly,
                 readOnlyReason: readOnlyReason(store, id),
@@ -106,7 +114,7 @@ export class CommunityPresenter {
             name: state?.name ?? membership.name,
             role: store.role,
             unreadCount: channels
-                .filter(({ muted }) => !muted)
+                .filter(({ level }) => level === "all")
                 .reduce((sum, each) => sum + each.unreadCount, 0),
         };
     }

@@ -13,8 +13,18 @@ import type { Socket } from "../core/transport/index.ts";
 import type { Settings } from "../settings/index.ts";
 import type { Community } from "./community.ts";
 
-import { conversations, muteRecords, timers } from "../conversations/index.ts";
-import { unreadMentions } from "./posts/records.ts";
+import {
+    conversations,
+    muteRecords,
+    readMarks,
+    timers,
+} from "../conversations/index.ts";
+import { channelLevels } from "./posts/notificationLevels.ts";
+import {
+    lacksPosts,
+    postLogProgress,
+    unreadMentions,
+} from "./posts/records.ts";
 import { splitConversationId } from "./state/conversationIds.ts";
 import { preferenceRecords } from "./state/preferences.ts";
 import {
@@ -136,6 +146,20 @@ export class CommunityRegistry {
         });
         db.watch(unreadMentions, announceAll);
         db.watch(muteRecords, announceAll);
+        db.watch(channelLevels, announceAll);
+        db.watch(readMarks, (changes) =>
+            announceAll(
+                changes.filter(({ key }) => db.peek(unreadMentions, key)),
+            ),
+        );
+        db.watch(postLogProgress, (changes) =>
+            announceAll(
+                changes.filter(
+                    ({ after, before }) =>
+                        lacksPosts(after) !== lacksPosts(before),
+                ),
+            ),
+        );
         db.watch(conversations, (changes) =>
             announceAll(
                 changes.filter(

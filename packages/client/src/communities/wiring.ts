@@ -11,6 +11,7 @@ import type { Vault } from "../core/vault/index.ts";
 import type { Self } from "../identity/index.ts";
 import type { Settings } from "../settings/index.ts";
 import type { CommunityEvents } from "./api/views.ts";
+import type { NotificationLevels } from "./posts/notificationLevels.ts";
 import type { CommunityPreferences } from "./state/preferences.ts";
 import type { Membership } from "./state/records.ts";
 
@@ -18,7 +19,7 @@ import { ChannelCarrier } from "./channelCarrier.ts";
 import { Community } from "./community.ts";
 import { CommunityEraser } from "./eraser.ts";
 import { NewMemberships } from "./newMemberships.ts";
-import { Mentions, uncountMention } from "./posts/mentions.ts";
+import { clearMentions, Mentions, uncountMention } from "./posts/mentions.ts";
 import { CommunityRegistry } from "./registry.ts";
 import { QueryClient } from "./transport/queryClient.ts";
 
@@ -29,6 +30,7 @@ export interface CommunitiesDeps {
     db: Database;
     history: History;
     http: Http;
+    levels: NotificationLevels;
     mutes: Mutes;
     preferences: CommunityPreferences;
     primitives: Primitives;
@@ -64,6 +66,7 @@ export function wireCommunities(
         ownKey: self.chatKey,
         primitives,
     });
+    const { levels } = deps;
     const newCommunity = (membership: Membership): Community =>
         new Community(membership, {
             announce: (event) => announce(event, membership.id),
@@ -77,6 +80,7 @@ export function wireCommunities(
             http,
             isBlocked: (chatKey) => contacts.relation(chatKey) === "blocked",
             isOnline: () => socket.isReady,
+            levels,
             mentions,
             mutes,
             primitives,
@@ -97,9 +101,7 @@ export function wireCommunities(
     });
     const carrier = new ChannelCarrier({
         contacts,
-        history,
         registry,
-        tasks,
     });
     const eraser = new CommunityEraser({ db, history, tasks });
     const newMemberships = new NewMemberships({
@@ -115,5 +117,12 @@ export function wireCommunities(
     });
     chats.registerCarrier("channel", carrier);
     history.onDiscard(uncountMention);
+    history.onRead({
+        hasUnread: (tx, id) => mentions.unreadIn(id, tx) > 0,
+        onRead(tx, id) {
+            clearMentions(tx, id);
+            registry.ofConversation(id)?.readProgress.save(tx);
+        },
+    });
     return { carrier, mentions, newMemberships, registry };
 }

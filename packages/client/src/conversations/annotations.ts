@@ -67,6 +67,14 @@ interface Deps {
     chats: Chats;
     db: Database;
     history: History;
+    ownKey: string;
+}
+
+/** Two with one clock are ranked by their values, so that every reader keeps the same one. */
+function outranks(a: Annotation<object>, b: Annotation<object>): boolean {
+    const valueOf = ({ clock, senderKey, ...value }: typeof a): string =>
+        JSON.stringify(value);
+    return a.clock === b.clock ? valueOf(a) > valueOf(b) : a.clock > b.clock;
 }
 
 /** Sends and applies annotations of every kind. They give the same result in any order of arrival. */
@@ -88,7 +96,7 @@ export class Annotations {
                     const earlier = all.find(
                         (one) => one.senderKey === senderKey,
                     );
-                    if (earlier && earlier.clock > latest.clock) return message;
+                    if (earlier && outranks(earlier, latest)) return message;
                     const others = all.filter((one) => one !== earlier);
                     return {
                         ...message,
@@ -106,18 +114,19 @@ export class Annotations {
         { field, kind, schema }: AnnotationKind<Value>,
         value: Value,
     ): Promise<void> {
-        const { chats, db, history } = this.#deps;
+        const { chats, db, history, ownKey } = this.#deps;
         const { conversationId, id, senderKey } = ref;
         return db.transact(async (tx) => {
             const { data, error } = schema.safeParse(value);
             if (error) throw new InputError(error.issues[0]?.message);
             const message = await tx.get(messages, messageKey(ref));
-            for (const earlier of (message && annotationsOf(message)[field]) ??
-                [])
+            const all = (message && annotationsOf(message)[field]) ?? [];
+            const own = all.find((one) => one.senderKey === ownKey);
+            if (own)
                 outrank(
                     tx,
                     history.ensureConversation(tx, conversationId),
-                    earlier,
+                    own,
                 );
             const to = { id, senderKey };
             return chats.sendControlMessage(tx, conversationId, kind, {

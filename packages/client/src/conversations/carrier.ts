@@ -45,5 +45,7 @@ export interface Arrival {
     deviceId?: string;
     /** Written on this device just now. */
     isLocal?: boolean;
+    /** A post's place in its channel, which orders it instead of its author's clock. */
+    place?: number;
     senderKey: string;
 }

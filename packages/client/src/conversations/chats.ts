@@ -127,10 +127,15 @@ export class Chats {
         { mayNotify = false, read = false }: ReceiveOptions = {},
     ): Promise<boolean> {
         const { clock, history, mutes, notify, ownKey } = this.#deps;
-        const { conversationId, senderKey } = given;
+        const { conversationId, place, senderKey } = given;
+        const kept = advanceClock(
+            tx,
+            conversationId,
+            place ?? given.content.clock,
+        );
         const content = {
             ...given.content,
-            clock: advanceClock(tx, conversationId, given.content.clock),
+            clock: place === undefined ? kept : given.content.clock,
             sentAt: Math.min(given.content.sentAt, clock.now()),
         };
         const arrival = { ...given, content };
@@ -147,6 +152,7 @@ export class Chats {
             ...(expiresAt && { expiresAt }),
             arrivedAt: clock.now(),
             body: content.body,
+            clock: kept,
             conversationId,
             deleted: false,
             failure: null,

@@ -16,11 +16,25 @@ export function countCharacters(text: string): number {
     return Array.from(text).length;
 }
 
+export const MAX_MENTIONS = 20;
+export const MAX_MENTION_LENGTH = 120;
+
+/** Whom a post mentions: a member's tag, which comes from their key, and the name that stands for it in the text. */
+export const mentionsSchema = z
+    .array(
+        z.object({
+            tag: z.string().max(16),
+            name: z.string().max(MAX_MENTION_LENGTH),
+        }),
+    )
+    .max(MAX_MENTIONS);
+export type Mention = z.infer<typeof mentionsSchema>[number];
+
 /** What an author says, the same in a direct chat and in a channel. */
 export const contentSchema = z.object({
     id: z.uuid(),
     kind: z.string().max(32),
-    /** The conversation's logical clock, which orders messages whatever the phones' clocks say. */
+    /** The conversation's logical clock. It orders a direct chat, and in a channel only one author's own changes. */
     clock: z.int().nonnegative(),
     sentAt: z.int().nonnegative(),
     /** Shown by a release that does not know the kind. Null marks a control message, which is never shown. */
@@ -30,6 +44,8 @@ export const contentSchema = z.object({
         .nullable(),
     /** The kind's own fields, as JSON. */
     data: z.string().max(MAX_DATA_LENGTH).nullable(),
+    /** Added to a post that has an "@" as it is sent. A post of release 0.1.0 has none. */
+    mentions: mentionsSchema.optional(),
 });
 export type Content = z.infer<typeof contentSchema>;
 

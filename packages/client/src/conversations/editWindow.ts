@@ -16,6 +16,7 @@ export function mayStillEdit({ sentAt }: Message, now: number): boolean {
 /**
  * The reader's side. A message's clock is never below the time at which it was written, so this
  * passes whatever its author was allowed, however late it comes and whatever the reader's date.
+ * A post's place is later than any date, so in a channel only `isPastEditing` binds a reader.
  */
 export function wasEditedInTime({ clock }: Message, editedAt: number): boolean {
     return editedAt - clock <= EDIT_WITHIN;

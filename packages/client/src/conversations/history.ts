@@ -8,7 +8,7 @@ import type { Tasks } from "../core/tasks/index.ts";
 import { InputError } from "../core/errors.ts";
 import { type Job } from "../core/tasks/index.ts";
 import { type Content, randomUuid } from "./content.ts";
-import { advanceClock } from "./logicalClock.ts";
+import { nextClock } from "./logicalClock.ts";
 import { newestLeft, pageOf, type PageOptions } from "./pages.ts";
 import {
     chargeFor,
@@ -39,7 +39,7 @@ import {
     trackMessage,
     untrack,
 } from "./undelivered.ts";
-import { Unread } from "./unread.ts";
+import { type ReadListener, Unread } from "./unread.ts";
 
 type DiscardListener = (
     tx: Transaction,
@@ -69,7 +69,9 @@ export class History {
         const { db, deviceId, ownKey, sync, tasks } = deps;
         this.#scrub = tasks.job(() => db.scrub());
         this.#unread = new Unread({ db, deviceId, ownKey, tasks });
-        sync.register(readMarks, { rank: ({ clock }) => clock });
+        sync.register(readMarks, {
+            rank: ({ clock, rewound = 0 }) => clock + rewound,
+        });
         tasks.job(() => indexUndelivered(db, ownKey)).wake();
     }
 
@@ -159,8 +161,7 @@ export class History {
         { body, data, kind }: Pick<Content, "body" | "data" | "kind">,
     ): Content {
         const sentAt = Math.max(0, Math.floor(this.#deps.clock.now()));
-        const next = (tx.peek(conversations, conversationId)?.clock ?? 0) + 1;
-        const clock = advanceClock(tx, conversationId, Math.max(sentAt, next));
+        const clock = nextClock(tx, conversationId, sentAt);
         const id = randomUuid(this.#deps.primitives);
         return { id, kind, clock, sentAt, body, data };
     }
@@ -219,6 +220,10 @@ export class History {
     /** The listener runs when a message is erased or retracted, to drop whatever else holds its content. */
     onDiscard(listener: DiscardListener): void {
         this.#discardListeners.push(listener);
+    }
+
+    onRead(listener: ReadListener): void {
+        this.#unread.listeners.push(listener);
     }
 
     /** Returns the conversation, and creates it if it is new. */

@@ -81,12 +81,12 @@ export function withEarlyChanges(
     if (message.kind === RETRACTED_KIND || early?.kind === RETRACTED_KIND)
         return retracted(message);
     if (!early) return message;
-    const { body, edit, sentAt } = early;
+    const { body, edit, mentions, sentAt } = early;
     const isEdited =
         edit && message.kind === TEXT_KIND && wasEditedInTime(message, sentAt);
     return {
         ...message,
         ...annotationsOf(early),
-        ...(isEdited && { body, edit }),
+        ...(isEdited && { body, edit, mentions }),
     };
 }

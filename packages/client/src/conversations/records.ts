@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { defineCollection } from "../core/database/index.ts";
+import { mentionsSchema } from "./content.ts";
 
 /** The sender of lines that the app itself writes, such as "devices changed". No peer can have it. */
 export const SYSTEM_SENDER = "system";
@@ -27,6 +28,8 @@ const messageSchema = z.object({
     awaited: z.boolean().optional(),
     /** The edit that gave it its present body. */
     edit: z.object({ id: z.string(), clock: z.int() }).optional(),
+    /** Those of its present body. */
+    mentions: mentionsSchema.optional(),
     /** When it disappears, by this device's clock. */
     expiresAt: z.int().optional(),
     /** Where this device's search index has it. */
@@ -85,7 +88,7 @@ export function tombstone({
 /** What stays in the place of a message that its author deleted for everyone. */
 export function retracted(message: Message): Message {
     // Parsing drops the annotations.
-    const { edit, ...rest } = messageSchema.parse(message);
+    const { edit, mentions, ...rest } = messageSchema.parse(message);
     const state = message.state === "delivered" ? "delivered" : "sent";
     return { ...rest, kind: RETRACTED_KIND, body: "", data: null, state };
 }
@@ -164,14 +167,19 @@ export const conversations = defineCollection({
     key: ({ id }) => id,
 });
 
+const readMarkSchema = z.object({
+    conversationId: z.string(),
+    clock: z.int(),
+    deviceId: z.string(),
+    /** How far it was ever moved back. Sync adds this to the clock, so that such a move is not undone. */
+    rewound: z.int().optional(),
+});
+export type ReadMark = z.infer<typeof readMarkSchema>;
+
 /** How far the person has read, and on which device. */
 export const readMarks = defineCollection({
     name: "readMarks",
-    schema: z.object({
-        conversationId: z.string(),
-        clock: z.int(),
-        deviceId: z.string(),
-    }),
+    schema: readMarkSchema,
     resident: true,
     key: ({ conversationId }) => conversationId,
 });

@@ -156,6 +156,7 @@ export class Timeline extends EventEmitter<{ change: [] }> {
             }
             if (after.clock >= from && after.clock <= to)
                 this.#window.set(key, after);
+            else this.#window.delete(key);
             if (after.clock > seen && isFromOthers(after, this.#deps.ownKey))
                 this.#missed.add(key);
         }

@@ -1,13 +1,22 @@
 import type { Database, Transaction } from "../core/database/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
 
+import { moveReadMark } from "./moves.ts";
 import {
     conversations,
     isReadable,
     type Message,
     messages,
     readMarks,
+    typeOf,
 } from "./records.ts";
+
+export interface ReadListener {
+    /** Whether the conversation has something to read that its unread count leaves out. */
+    hasUnread(tx: Transaction, conversationId: string): boolean;
+    /** Runs once the person has read it on this device. */
+    onRead(tx: Transaction, conversationId: string): void;
+}
 
 interface Deps {
     db: Database;
@@ -18,6 +27,7 @@ interface Deps {
 
 /** Counts what is unread, in step with how far the person's other devices have read. */
 export class Unread {
+    readonly listeners: ReadListener[] = [];
     readonly #deps: Deps;
 
     constructor(deps: Deps) {
@@ -59,17 +69,25 @@ export class Unread {
 
     markRead(tx: Transaction, conversationId: string): void {
         const conversation = tx.peek(conversations, conversationId);
-        if (!conversation || conversation.unreadCount === 0) return;
-        const clock = Math.max(
-            conversation.last?.clock ?? 0,
-            tx.peek(readMarks, conversationId)?.clock ?? 0,
-        );
-        tx.put(conversations, { ...conversation, unreadCount: 0 });
-        tx.put(readMarks, {
+        if (!conversation) return;
+        if (
+            conversation.unreadCount === 0 &&
+            !this.listeners.some((each) => each.hasUnread(tx, conversationId))
+        )
+            return;
+        const { deviceId } = this.#deps;
+        const mark = tx.peek(readMarks, conversationId) ?? {
             conversationId,
-            clock,
-            deviceId: this.#deps.deviceId,
-        });
+            clock: 0,
+        };
+        // A channel's own clock also covers its edits, which can add a mention.
+        const newest =
+            typeOf(conversationId) === "channel"
+                ? conversation.clock
+                : (conversation.last?.clock ?? 0);
+        tx.put(conversations, { ...conversation, unreadCount: 0 });
+        moveReadMark(tx, { ...mark, deviceId }, Math.max(newest, mark.clock));
+        for (const each of this.listeners) each.onRead(tx, conversationId);
     }
 
     /** Another device has read up to this clock. */

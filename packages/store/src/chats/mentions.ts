@@ -1,5 +1,5 @@
 /** Names can hold spaces, so a mention runs from its @ to the caret. An e-mail address starts none. */
-const OPEN_MENTION = /(?<=^|[\s(])@(?!\s)([^@\n]{0,40})$/u;
+const OPEN_MENTION = /(?<![\w.+-])@(?!\s)([^@\n]{0,40})$/u;
 
 /** What has been typed of a mention that ends at the caret. */
 export function mentionAt(text: string, caret: number): string | undefined {

@@ -57,12 +57,12 @@ export function findImitated(
     return undefined;
 }
 
-/** Counts unread posts, or only mentions in a muted channel or community. */
-export function badgeOf({ channels, muted }: CommunityDetail): number {
+/** Counts unread posts, or only mentions in a channel that does not notify of all. */
+export function badgeOf({ channels }: CommunityDetail): number {
     return channels.reduce(
         (sum, channel) =>
             sum +
-            (muted || channel.muted
+            (channel.level !== "all"
                 ? channel.mentionCount
                 : channel.unreadCount),
         0,

@@ -86,6 +86,7 @@ const ACCOUNT_METHODS = {
     historyCopies: { stop: true },
     moderation: { appoint: true, dismiss: true },
     mutes: { set: true },
+    notificationLevels: { set: true },
     retractions: { deleteForEveryone: true },
     settings: { update: true },
     timers: { maySet: true, set: true },

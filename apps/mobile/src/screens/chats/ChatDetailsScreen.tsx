@@ -20,6 +20,7 @@ import {
 import { bidiIsolate } from "../../lib/format";
 import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { space } from "../../theme";
+import { NotificationLevelRow } from "../communities/parts/NotificationLevel";
 import { ContactAccountRow } from "../wallet/chat/ContactAccountRow";
 import { useChat } from "./hooks/useChat";
 import { DeleteConversationDialog } from "./parts/DeleteConversationDialog";
@@ -69,12 +70,18 @@ export function ChatDetailsScreen({
                     }
                     title="Search this chat"
                 />
-                <SwitchRow
-                    icon="notifications-off-outline"
-                    onChange={(muted) => change.run(() => mutes.set(id, muted))}
-                    title="Mute"
-                    value={chat.muted}
-                />
+                {isDirect ? (
+                    <SwitchRow
+                        icon="notifications-off-outline"
+                        onChange={(muted) =>
+                            change.run(() => mutes.set(id, muted))
+                        }
+                        title="Mute"
+                        value={chat.muted}
+                    />
+                ) : (
+                    <NotificationLevelRow conversationId={id} />
+                )}
                 {(isAccepted || !isDirect) && <TimerRow chat={chat} />}
             </Section>
             {isAccepted && (

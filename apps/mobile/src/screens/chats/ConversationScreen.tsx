@@ -118,7 +118,9 @@ function ConversationContent({ navigation, route }: Props): ReactNode {
 
     function content(): ReactNode {
         if (!timeline) return <LoadingState label="Opening" />;
-        if (timeline.messages.length === 0 && !timeline.hasOlder)
+        if (timeline.messages.length === 0 && channel?.pending)
+            return channel.pending;
+        if (timeline.messages.length === 0 && (channel || !timeline.hasOlder))
             return (
                 <EmptyState
                     icon="lock-closed-outline"

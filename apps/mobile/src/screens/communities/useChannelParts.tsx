@@ -5,7 +5,9 @@ import type { Message } from "@ecmw/store/chats";
 
 import { useAccount, useAppSelector } from "@ecmw/store";
 import {
+    EVERYONE,
     hasEnded,
+    may,
     mayManage,
     type MemberView,
     selectCommunityOfChannel,
@@ -24,6 +26,7 @@ import { RulesPrompt } from "./home/Rules";
 import { MemberCard } from "./members/MemberCard";
 import { CommunityTile } from "./parts/CommunityTile";
 import { PendingWrites } from "./parts/PendingWrites";
+import { PostsPending } from "./parts/PostsPending";
 
 const MOST_SUGGESTED = 9;
 
@@ -37,6 +40,8 @@ export interface ChannelParts {
     actions?: ReactNode;
     /** Under the header. Sheets can go here too. */
     banner?: ReactNode;
+    /** Shown in place of an empty list, while there may be posts to fetch. */
+    pending?: ReactNode;
     /** Shown in place of the composer, when this person cannot post. */
     readOnlyReason?: string | undefined;
     /** Shown in place of the composer, until this person has done what it asks. */
@@ -52,7 +57,8 @@ export interface ChannelParts {
 }
 
 export interface Mentionable {
-    chatKey: string;
+    /** Null for "@everyone". */
+    chatKey: null | string;
     name: string;
 }
 
@@ -131,19 +137,27 @@ export function useChannelParts(
         beforePosting: community.mustReadRules && (
             <RulesPrompt community={community} />
         ),
+        pending: channel.lacksPosts && (
+            <PostsPending problem={community.notice} />
+        ),
         readOnlyReason: channel.readOnlyReason ?? undefined,
         messageActions: mayManage(community) ? moderation : undefined,
         onAuthorPress(chatKey) {
             Keyboard.dismiss();
             setAuthor(communities.author(conversationId, chatKey));
         },
-        suggestMentions: async (typed) =>
-            (
+        suggestMentions: async (typed) => [
+            ...(may(community.role, "mentionEveryone") &&
+            EVERYONE.startsWith(typed.toLowerCase())
+                ? [{ chatKey: null, name: EVERYONE }]
+                : []),
+            ...(
                 await communities.members(communityId, {
                     limit: MOST_SUGGESTED,
                     search: typed,
                 })
             ).members.flatMap(mentionable),
-        mentionsMe: ({ body }) => communities.mentionsMe(body),
+        ],
+        mentionsMe: (message) => communities.mentionsMe(message),
     };
 }

@@ -69,7 +69,7 @@ it("gets lost posts back from their authors, and shows none twice", async () => 
     for (const phone of [olga, ann, bob])
         await eventually(
             () => phone.texts(general),
-            ["Kept", "Lost", "Meanwhile", "And more"],
+            ["Kept", "Meanwhile", "And more", "Lost"],
         );
 });
 

@@ -162,7 +162,9 @@ describe("history", () => {
     it("rings for news that arrives while old posts are being read, and not for those", async () => {
         const { world, olga, bob, general } = scene;
         const texts = await postMany(2 * POSTS_PER_PAGE);
-        // They were posted after Bob joined, so on his new device they are old but unread.
+        // Bob has read them, so his new device fetches only the newest page.
+        await eventually(() => bob.texts(general), texts);
+        await bob.account.history.markRead(general);
         await bob.account.sync.now();
         const tablet = await world.newPerson({ phrase: bob.phrase });
         await eventually(

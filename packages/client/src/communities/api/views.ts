@@ -41,7 +41,7 @@ export interface CommunitySummary {
     notice: null | string;
     role: Role;
     status: CommunityStatus;
-    /** Muted channels do not count here. */
+    /** Only channels whose level is `all` count here. */
     unreadCount: number;
 }
 
@@ -63,12 +63,22 @@ export interface CommunityDetail extends CommunitySummary {
     writes: WriteView[];
 }
 
+/** Which of a channel's posts notify. Unless it is `all`, only mentions count in the totals. */
+export type NotificationLevel = "all" | "mentions" | "none";
+
 export interface ChannelView {
     communityId: string;
     /** For `chats`, `history` and the other services of a conversation. */
     conversationId: string;
     id: string;
+    /** False if it follows its community. */
+    hasOwnLevel: boolean;
+    /** The server may have posts for it that this device has not fetched. */
+    lacksPosts: boolean;
+    /** Its own, or else `none` in a muted community and `all` in any other. */
+    level: NotificationLevel;
     mentionCount: number;
+    /** Its level is `none`. */
     muted: boolean;
     /** Without the "#". */
     name: string;

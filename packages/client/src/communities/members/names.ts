@@ -2,7 +2,11 @@ import { base32crockford } from "@scure/base";
 
 import { digest, type Primitives } from "@ecmw/crypto";
 
+import { fold } from "../../conversations/index.ts";
+
 export const NAMELESS = "Anonymous";
+/** "@everyone" is this, as a mention's name and as its tag. */
+export const EVERYONE = "everyone";
 const TAG_LENGTH = 10;
 
 /** Fifty bits of a key's hash, which tell two members with the same name apart. */
@@ -19,5 +23,6 @@ export function mentionOf(
     tag: string,
     isShared: boolean,
 ): string {
-    return name && !isShared ? `@${name}` : `@${name || NAMELESS}#${tag}`;
+    const isPlain = name && !isShared && fold(name) !== EVERYONE;
+    return isPlain ? `@${name}` : `@${name || NAMELESS}#${tag}`;
 }

@@ -2,10 +2,12 @@ import { POST_DAYS } from "@ecmw/wire/communities";
 
 import type { History } from "../../conversations/index.ts";
 import type { Transaction } from "../../core/database/index.ts";
+import type { PostRange } from "./records.ts";
 
 import {
     messageKey,
     messages,
+    placeOfPost,
     SYSTEM_SENDER,
 } from "../../conversations/index.ts";
 import { conversationIdOf } from "../state/conversationIds.ts";
@@ -18,9 +20,10 @@ export async function markMissingPosts(
     tx: Transaction,
     history: History,
     communityId: string,
-    at: number,
+    { floor, since: at }: Pick<PostRange, "floor" | "since">,
 ): Promise<void> {
-    const place = { id: `missing-${at}`, clock: at, sentAt: at };
+    const clock = placeOfPost(floor.seq + 1) - 1;
+    const place = { id: `missing-${at}`, clock, sentAt: at };
     for (const { id } of tx.peek(communityStates, communityId)?.channels ??
         []) {
         const conversationId = conversationIdOf(communityId, id);

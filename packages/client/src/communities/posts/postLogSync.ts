@@ -15,12 +15,16 @@ import type { Clock } from "../../core/platform.ts";
 import type { ControlLogSync, SyncPoint } from "../controlLog/sync.ts";
 import type { CommunityStore } from "../state/store.ts";
 import type { CommunityJobs } from "../transport/jobs.ts";
+import type { OrderRepair } from "./orderRepair.ts";
+import type { ReadProgress } from "./readProgress.ts";
 import type { PostReceiver } from "./receiver.ts";
 import type { PostSender } from "./sender.ts";
 
 import { type CommunityState, isSameCursor } from "../state/communityState.ts";
 import { markMissingPosts } from "./missingPosts.ts";
+import { withSecondReading } from "./orderRepair.ts";
 import {
+    lacksPosts,
     type PostLogProgress,
     postLogProgress,
     type PostRange,
@@ -36,7 +40,9 @@ interface Deps {
     history: History;
     jobs: CommunityJobs;
     primitives: Primitives;
+    readProgress: ReadProgress;
     receiver: PostReceiver;
+    repair: OrderRepair;
     rosterVersion: () => number | undefined;
     sender: PostSender;
     store: CommunityStore;
@@ -46,6 +52,8 @@ interface Deps {
 export class PostLogSync {
     readonly wake: () => void;
     readonly #deps: Deps;
+    /** The channel that was opened last. */
+    #opened: string | undefined;
     #frames: PostedFrame[] = [];
     readonly #mutex = mutex();
     #rosterVersion: number | undefined;
@@ -58,7 +66,7 @@ export class PostLogSync {
     }
 
     get hasOlder(): boolean {
-        return this.#deps.store.isMember && this.#progress?.spans.length !== 0;
+        return this.#deps.store.isMember && lacksPosts(this.#progress);
     }
 
     get #progress(): PostLogProgress | undefined {
@@ -79,6 +87,12 @@ export class PostLogSync {
             const [range] = (await this.#findMissed()).spans;
             return range ? this.#fetchPage(range) : [];
         });
+    }
+
+    /** Fetches older pages in the background, for as long as this channel has nothing to show. */
+    fill(conversationId: string): void {
+        this.#opened = conversationId;
+        this.wake();
     }
 
     receiveFrame(frame: PostedFrame): void {
@@ -110,9 +124,11 @@ export class PostLogSync {
         if (isFork) await sender.requeueSent();
         const from = { kind, trusted: hash && { seq: top, hash } };
         await receiver.receive(state, posts, from, async (tx, trusted) => {
+            const { readProgress } = this.#deps;
+            const isRead = kind === "backlog" && readProgress.covers(tx, below);
             const rest: PostRange = {
                 ...range,
-                kind: kind === "backlog" ? "older" : kind,
+                kind: isRead ? "older" : kind,
                 top: below,
                 hash: trusted?.hash ?? null,
             };
@@ -128,15 +144,17 @@ export class PostLogSync {
                     each === range ? next : [each],
                 ),
             }));
+            if (kind === "backlog") readProgress.save(tx);
             if (kind !== "again" && posts.length < top - below)
-                await markMissingPosts(tx, history, store.id, range.since);
+                await markMissingPosts(tx, history, store.id, range);
         });
         return posts;
     }
 
     /** Records which posts the server has and this device lacks. After a server restore, that is the whole log again. */
     async #findMissed(): Promise<PostLogProgress> {
-        const { controlLog, sender, store } = this.#deps;
+        const { controlLog, readProgress, repair, sender, store } = this.#deps;
+        await repair.mendClocks();
         const syncPoint = await controlLog.ensureSynced();
         const before = this.#progress;
         if (before && syncPoint === this.#syncPoint) return before;
@@ -152,8 +170,9 @@ export class PostLogSync {
             heardAt: Math.max(0, this.#now() - POST_DAYS * DAY),
             spans: [],
             restores,
+            hasPlaces: true as const,
         };
-        const progress =
+        let progress =
             before && !isRestored
                 ? this.#withRangeUpTo(before, state, lastPost, "news")
                 : {
@@ -165,9 +184,20 @@ export class PostLogSync {
                       ),
                       heardAt: this.#now(),
                   };
-        if (isRestored) await sender.requeueSent();
+        if (!progress.hasPlaces)
+            progress = withSecondReading(
+                progress,
+                this.#withRangeUpTo(start, state, lastPost, "again").spans,
+            );
+        if (isRestored) {
+            await repair.rewindTo(lastPost.seq);
+            await sender.requeueSent();
+        }
         if (progress !== before)
-            await store.transact((tx) => tx.put(postLogProgress, progress));
+            await store.transact((tx) => {
+                tx.put(postLogProgress, progress);
+                if (!before) readProgress.save(tx);
+            });
         this.#syncPoint = syncPoint;
         return this.#progress ?? progress;
     }
@@ -226,7 +256,7 @@ export class PostLogSync {
     }
 
     async #run(): Promise<void> {
-        const { receiver, rosterVersion, store } = this.#deps;
+        const { history, receiver, rosterVersion, store } = this.#deps;
         if (!store.isMember) return;
         const progress = await this.#findMissed();
         if (this.#syncPoint)
@@ -235,8 +265,11 @@ export class PostLogSync {
             this.#rosterVersion = rosterVersion();
             await receiver.retryDeferred();
         }
+        const needsOlder =
+            this.#opened !== undefined &&
+            !history.conversation(this.#opened)?.last;
         const range = this.#progress?.spans.find(
-            ({ kind }) => kind !== "older",
+            ({ kind }) => needsOlder || kind !== "older",
         );
         if (!range) return;
         await this.#fetchPage(range);

@@ -3,26 +3,19 @@ import type { Cursor, LoggedPost } from "@ecmw/wire/communities";
 
 import { postTag } from "@ecmw/crypto/communities";
 
-import type { Chats, Mutes } from "../../conversations/index.ts";
 import type { Transaction } from "../../core/database/index.ts";
 import type { Clock } from "../../core/platform.ts";
-import type { Tasks } from "../../core/tasks/index.ts";
 import type { VerifiedMembers } from "../members/verifiedMembers.ts";
 import type { CommunityStore } from "../state/store.ts";
-import type { Mentions } from "./mentions.ts";
+import type { PostArrivals } from "./arrivals.ts";
+import type { PostRange } from "./records.ts";
 import type { PostSender } from "./sender.ts";
 
-import {
-    conversations,
-    messageKey,
-    messages,
-} from "../../conversations/index.ts";
+import { messageKey, messages } from "../../conversations/index.ts";
 import { pacer } from "../../core/tasks/index.ts";
 import { type CommunityState, isBanned } from "../state/communityState.ts";
 import { conversationIdOf } from "../state/conversationIds.ts";
 import { communityStates } from "../state/records.ts";
-import { countMention } from "./mentions.ts";
-import { type PostRange, unreadMentions } from "./records.ts";
 import { isChained, type SignedPost, verifyPost } from "./verification.ts";
 
 /** Few enough that the newest posts show before the rest are verified. */
@@ -30,17 +23,14 @@ const POSTS_PER_COMMIT = 25;
 const MOST_DEFERRED = 100;
 
 interface Deps {
-    chats: Chats;
+    arrivals: PostArrivals;
     clock: Clock;
     isBlocked: (chatKey: string) => boolean;
     members: VerifiedMembers;
-    mentions: Mentions;
-    mutes: Mutes;
     ownKey: string;
     primitives: Primitives;
     sender: PostSender;
     store: CommunityStore;
-    tasks: Tasks;
 }
 
 /** Verifies posts, and adds those that pass to the history. One that fails is skipped. */
@@ -102,38 +92,21 @@ export class PostReceiver {
         posts: SignedPost[],
         kind: PostRange["kind"],
     ): Promise<void> {
-        const { chats, mentions, mutes, ownKey, sender, store, tasks } =
-            this.#deps;
-        const { id, membership } = store;
+        const { ownKey, sender, store } = this.#deps;
+        const { id } = store;
         const state = tx.peek(communityStates, id);
         const arrivals = posts.flatMap((post) => {
             const senderKey = state && this.#senderOf(state, post);
             const conversationId = conversationIdOf(id, post.channel);
-            const { content } = post;
             return senderKey
-                ? [{ content, conversationId, id: content.id, senderKey }]
+                ? [{ ...post, conversationId, id: post.content.id, senderKey }]
                 : [];
         });
         await tx.load(messages, arrivals.map(messageKey));
-        const mayNotify = kind === "news" && !mutes.has(id);
-        for (const arrival of arrivals.reverse()) {
-            const { content, conversationId, senderKey } = arrival;
-            const unread = (): number =>
-                tx.peek(conversations, conversationId)?.unreadCount ?? 0;
-            const before = unread();
-            if (before === 0 && tx.peek(unreadMentions, conversationId))
-                tx.delete(unreadMentions, conversationId);
-            if (senderKey === ownKey) await sender.markSent(tx, arrival);
-            const read =
-                kind !== "news" && content.sentAt <= membership.joinedAt;
-            await tx
-                .attempt((inner) =>
-                    chats.receive(inner, arrival, { mayNotify, read }),
-                )
-                .catch((error: unknown) => tasks.report(error));
-            if (unread() > before && mentions.isIn(content.body ?? ""))
-                countMention(tx, conversationId, content.clock);
-        }
+        for (const arrival of arrivals)
+            if (arrival.senderKey === ownKey)
+                await sender.markSent(tx, arrival);
+        await this.#deps.arrivals.add(tx, arrivals, kind);
     }
 
     /** Returns the author's chat key, or null if the post is not to be shown now. */

@@ -14,8 +14,8 @@ import { communityOf, communityPartSchema } from "../state/records.ts";
 const postRangeSchema = z.object({
     /**
      * - `news`: posted since this device last looked. Only these notify.
-     * - `again`: read again after a server restore.
-     * - `backlog`: from before this device joined. After its first page it becomes `older`.
+     * - `again`: read again after a server restore, or to place what release 0.1.0 stored.
+     * - `backlog`: from before this device first looked. It becomes `older` once it reaches what the person has read.
      * - `older`: fetched only when someone scrolls back.
      */
     kind: z.enum(["news", "again", "backlog", "older"]),
@@ -37,6 +37,10 @@ const progressSchema = communityPartSchema.extend({
     spans: z.array(postRangeSchema),
     /** Changes whenever the server is found restored, and again once it is repaired. */
     restores: countSchema,
+    /** Absent while this device has posts that release 0.1.0 ordered by their authors' clocks, and no range to place them. */
+    hasPlaces: z.literal(true).optional(),
+    /** Set once those of their clocks that are far from their dates have been replaced. */
+    isMended: z.literal(true).optional(),
 });
 export type PostLogProgress = z.infer<typeof progressSchema>;
 
@@ -46,6 +50,11 @@ export const postLogProgress = defineCollection({
     resident: true,
     key: communityOf,
 });
+
+/** Whether the server may have posts that this device has not fetched. */
+export function lacksPosts(progress: PostLogProgress | undefined): boolean {
+    return progress?.spans.length !== 0;
+}
 
 const ownPostSchema = communityPartSchema.extend({
     channel: channelIdSchema,
@@ -71,10 +80,18 @@ export const sentPosts = defineCollection({
     position: ({ content }) => content.sentAt,
 });
 
-/** The clocks of a channel's unread posts that mention this person. */
+/** A channel's unread mentions of this person. */
 export const unreadMentions = defineCollection({
     name: "communityMentions",
-    schema: z.object({ conversationId: z.string(), clocks: z.array(z.int()) }),
+    schema: z.object({
+        conversationId: z.string(),
+        /** Those that release 0.1.0 counted, until the log is read again. */
+        clocks: z.array(z.int()),
+        /** Each message's key, and the place of the post or edit that brought the mention. */
+        posts: z
+            .array(z.object({ key: z.string(), place: z.int() }))
+            .optional(),
+    }),
     resident: true,
     key: ({ conversationId }) => conversationId,
 });

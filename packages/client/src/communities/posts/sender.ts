@@ -10,6 +10,7 @@ import type { ControlLogSync } from "../controlLog/sync.ts";
 import type { MemberCredentials } from "../formats/sealing.ts";
 import type { CommunityStore } from "../state/store.ts";
 import type { WriteQueue } from "../writes/queue.ts";
+import type { MentionWriter } from "./mentionWriter.ts";
 
 import { InputError } from "../../core/errors.ts";
 import { sealPost } from "../formats/post.ts";
@@ -33,6 +34,7 @@ interface Deps {
     db: Database;
     history: History;
     isOnline: () => boolean;
+    mentionWriter: MentionWriter;
     queue: WriteQueue;
     store: CommunityStore;
 }
@@ -161,13 +163,14 @@ export class PostSender extends EventEmitter<{ requeued: [] }> {
         };
         // If the sync finds this member removed, that is the reason to show.
         await controlLog.ensureSynced().finally(requireAllowed);
+        const named = await this.#deps.mentionWriter.addTo(batch);
         await controlLog.ask("publish", (state) => {
             requireAllowed();
             if (queue.hasRotation) throw communityRefusal("community_busy");
             const revision = store.membership.card?.revision ?? 0;
             const rules = postRulesOf(state);
             return {
-                posts: batch.map((post) =>
+                posts: named.map((post) =>
                     sealPost(credentials, rules, post, revision),
                 ),
             };

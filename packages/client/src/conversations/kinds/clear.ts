@@ -84,8 +84,14 @@ function begin(tx: Transaction, clear: PendingClear): void {
 /** A sender's clock can be behind, so a place before the deletion does not show that a message came before it. */
 export async function noteLate(
     tx: Transaction,
-    { content: { clock, id }, conversationId, senderKey }: Arrival,
+    {
+        content: { clock: given, id },
+        conversationId,
+        place,
+        senderKey,
+    }: Arrival,
 ): Promise<void> {
+    const clock = place ?? given;
     for (const collection of [pendingClears, untoldClears]) {
         const clear = tx.peek(collection, conversationId);
         const late = clear?.late ?? [];

@@ -13,6 +13,7 @@ import { InputError } from "../../core/errors.ts";
 import { extrasOf, timerSecondsSchema } from "../extras.ts";
 import { defineKind } from "../kind.ts";
 import { outrank } from "../logicalClock.ts";
+import { FIRST_PLACE } from "../places.ts";
 import {
     messageKey,
     type MessageRef,
@@ -101,18 +102,22 @@ export class DisappearingTimers {
     async #apply(
         tx: Transaction,
         seconds: number,
-        { content, conversationId, senderKey }: Arrival,
+        { content, conversationId, place = content.clock, senderKey }: Arrival,
         line: MessageRef,
     ): Promise<boolean> {
         const { history, ownKey } = this.#deps;
         if (!this.maySet(conversationId, senderKey)) return false;
-        // An id that has had its line changes nothing more, so no change goes without one.
-        if (await tx.get(messages, messageKey(line))) return true;
         const { clock, sentAt } = content;
+        const hasLine = !!(await tx.get(messages, messageKey(line)));
+        // An id that has had its line changes nothing more, so no change goes without one.
+        // A post of release 0.1.0 is ranked again, since that release may have stored another clock for it.
+        if (hasLine && !(clock < FIRST_PLACE && place >= FIRST_PLACE))
+            return true;
         const before = tx.peek(timers, conversationId);
         // When two people set it at the same moment, both ends must choose the same one.
         if (!before || (clock - before.clock || seconds - before.seconds) > 0)
             tx.put(timers, { conversationId, seconds, clock });
+        if (hasLine) return true;
 
         const other =
             typeOf(conversationId) === "direct" ? "They" : "The owner";
@@ -123,13 +128,13 @@ export class DisappearingTimers {
             seconds === 0
                 ? `${who} turned off disappearing messages.`
                 : `${who} set new messages to disappear after ${describeTimer(seconds)}.`,
-            { clock, id: line.id, sentAt },
+            { clock: place, id: line.id, sentAt },
         );
         const standIn = await tx.get(
             messages,
             messageKey({ ...line, id: STAND_IN_ID }),
         );
-        if (standIn?.body === standInText(seconds) && clock <= standIn.clock)
+        if (standIn?.body === standInText(seconds) && place <= standIn.clock)
             await history.erase(tx, standIn);
         return true;
     }
@@ -137,7 +142,7 @@ export class DisappearingTimers {
     /** A device that missed the change, or has yet to get it, learns it from the messages. */
     #learnFrom(
         tx: Transaction,
-        { content, conversationId, senderKey }: Arrival,
+        { content, conversationId, place = content.clock, senderKey }: Arrival,
     ): void {
         const { lifetime: seconds } = extrasOf(content);
         if (
@@ -152,7 +157,7 @@ export class DisappearingTimers {
             tx,
             conversationId,
             standInText(seconds),
-            { clock: Math.max(0, clock - 1), id: STAND_IN_ID, sentAt },
+            { clock: Math.max(0, place - 1), id: STAND_IN_ID, sentAt },
         );
     }
 

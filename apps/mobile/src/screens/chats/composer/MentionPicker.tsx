@@ -40,15 +40,18 @@ export function MentionPicker({ typed, suggest, onChoose }: Props): ReactNode {
         >
             {people.map(({ chatKey, name }) => (
                 <Row
-                    key={chatKey}
+                    icon={chatKey ? undefined : "people-outline"}
+                    key={chatKey ?? name}
                     leading={
-                        <Avatar colorKey={chatKey} name={name} size={32} />
+                        chatKey && (
+                            <Avatar colorKey={chatKey} name={name} size={32} />
+                        )
                     }
                     oneLine
                     onPress={() => onChoose(name)}
                     title={name}
                     trailing={null}
-                    value={shortKey(chatKey)}
+                    value={chatKey ? shortKey(chatKey) : "All members"}
                 />
             ))}
         </ScrollView>

@@ -16,22 +16,17 @@ import { NamedIcon } from "../parts/NamedIcon";
 
 interface Props {
     channel: ChannelView;
-    /** The channel or its community is muted. */
-    isQuiet: boolean;
     onLongPress: () => void;
 }
 
-export function ChannelRow({
-    channel,
-    isQuiet,
-    onLongPress,
-}: Props): ReactNode {
+export function ChannelRow({ channel, onLongPress }: Props): ReactNode {
     const navigation = useAppNavigation();
-    const { conversationId, mentionCount, muted, name, ownerOnly } = channel;
+    const { conversationId, level, mentionCount, muted, name, ownerOnly } =
+        channel;
     const last = useAppSelector(
         ({ chats }) => chats.byId[conversationId]?.last,
     );
-    const unreadCount = isQuiet ? 0 : channel.unreadCount;
+    const unreadCount = level === "all" ? channel.unreadCount : 0;
     return (
         <Row
             highlighted={unreadCount + mentionCount > 0}
@@ -57,6 +52,9 @@ export function ChannelRow({
                             icon="notifications-off-outline"
                             label="Muted"
                         />
+                    )}
+                    {level === "mentions" && (
+                        <NamedIcon icon="at-outline" label="Mentions only" />
                     )}
                     {mentionCount > 0 && (
                         <View

@@ -1,30 +1,23 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useAccount } from "@ecmw/store";
 import { type ChannelView, mayManage } from "@ecmw/store/communities";
 
 import type { CommunityProps } from "../parts/withCommunity";
 
-import {
-    ActionMenu,
-    IconButton,
-    Notice,
-    Section,
-    Text,
-} from "../../../components";
-import { useAsyncCallback } from "../../../lib/useAsyncCallback";
+import { ActionMenu, IconButton, Section, Text } from "../../../components";
 import { space, TOUCH_TARGET } from "../../../theme";
 import { ChannelSheet } from "../forms/ChannelSheet";
+import { NotificationLevelSheet } from "../parts/NotificationLevel";
 import { ChannelRow } from "./ChannelRow";
 
 export function Channels({ community }: CommunityProps): ReactNode {
-    const { mutes } = useAccount();
     const [menuChannel, setMenuChannel] = useState<ChannelView>();
     const [editing, setEditing] = useState<"new" | ChannelView>();
-    const mute = useAsyncCallback(({ conversationId, muted }: ChannelView) =>
-        mutes.set(conversationId, !muted),
-    );
+    const [levelMenu, setLevelMenu] = useState<{
+        channel: ChannelView;
+        visible: boolean;
+    }>();
     const manages = mayManage(community);
     if (community.channels.length === 0 && !manages) return null;
 
@@ -42,11 +35,18 @@ export function Channels({ community }: CommunityProps): ReactNode {
                     />
                 )}
             </View>
-            <Notice message={mute.error} tone="error" />
+            {levelMenu && (
+                <NotificationLevelSheet
+                    {...levelMenu}
+                    isCommunityMuted={community.muted}
+                    onClose={() =>
+                        setLevelMenu({ ...levelMenu, visible: false })
+                    }
+                />
+            )}
             {community.channels.map((channel) => (
                 <ChannelRow
                     channel={channel}
-                    isQuiet={community.muted || channel.muted}
                     key={channel.id}
                     onLongPress={() => setMenuChannel(channel)}
                 />
@@ -55,11 +55,13 @@ export function Channels({ community }: CommunityProps): ReactNode {
                 <ActionMenu
                     actions={[
                         {
-                            icon: "notifications-off-outline",
-                            label: menuChannel.muted
-                                ? "Unmute channel"
-                                : "Mute channel",
-                            onPress: () => mute.run(menuChannel),
+                            icon: "notifications-outline",
+                            label: "Notifications",
+                            onPress: () =>
+                                setLevelMenu({
+                                    channel: menuChannel,
+                                    visible: true,
+                                }),
                         },
                         manages && {
                             icon: "pencil-outline",

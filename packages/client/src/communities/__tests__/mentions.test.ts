@@ -1,0 +1,245 @@
+import { describe, expect, it } from "vitest";
+
+import { until } from "@ecmw/testkit";
+import {
+    allMembers,
+    appoint,
+    channelOf,
+    post,
+} from "@ecmw/testkit/communities";
+import { MINUTE } from "@ecmw/wire";
+import { POSTS_PER_PAGE } from "@ecmw/wire/communities";
+
+import { findMentions } from "../posts/mentionText.ts";
+import {
+    craftPost,
+    detailOf,
+    eventually,
+    hikers,
+    postLogProgressOf,
+    slipIn,
+} from "./support.ts";
+
+const scene = hikers();
+
+const channelAt = (phone, conversationId = scene.general) =>
+    phone.account.communities.channel(conversationId);
+const mentionsAt = (...phones) =>
+    phones.map((phone) => channelAt(phone).mentionCount);
+const isHighlighted = async ({ account }, message) =>
+    account.communities.mentionsMe(await account.history.get(message));
+
+async function join(name) {
+    const phone = await scene.world.newPerson({ name });
+    await phone.account.communities.join(scene.link);
+    await until(() => postLogProgressOf(phone, scene.id));
+    return phone;
+}
+
+async function rename(phone, displayName) {
+    await phone.account.settings.update({ displayName });
+    await until(async () =>
+        (await allMembers(scene.olga, scene.id)).some(
+            ({ chatKey, name }) =>
+                chatKey === phone.chatKey && name === displayName,
+        ),
+    );
+}
+
+async function edit(author, message, text, readers) {
+    await author.account.edits.save(message, text);
+    for (const { account } of [author, ...readers])
+        await eventually(
+            async () => (await account.history.get(message)).body,
+            text,
+        );
+    await scene.world.settle();
+}
+
+describe("a mention", () => {
+    it("takes the longest name, in any script", () => {
+        const names = ["ben", "ben lee", "ben#abc", "田中", "小明", "zoe"];
+        const named = (text) =>
+            findMentions(text, (name) =>
+                names.includes(name) ? [name] : undefined,
+            ).map(({ tag }) => tag);
+        expect(named("@Ben Lee, hi")).toEqual(["ben lee"]);
+        expect(named("(@ben) @Ben Leeds @BEN")).toEqual(["ben"]);
+        expect(named("@Ben#abc @Zoë's")).toEqual(["ben#abc", "zoe"]);
+        expect(named("@田中さん 请问@小明")).toEqual(["田中", "小明"]);
+        expect(named("ann@ben.test @Benny @Ben#xyz @ Ben")).toEqual([]);
+    });
+
+    it("names a key, so a shorter name, a rename and a namesake change nothing", async () => {
+        const { olga, ann, bob, general } = scene;
+        const lee = await join("Bob Lee");
+        const message = await post(ann, general, "@Bob Lee, coming?", [
+            bob,
+            lee,
+        ]);
+        expect(mentionsAt(bob, lee)).toEqual([0, 1]);
+
+        await rename(lee, "Robert");
+        await rename(bob, "Bob Lee");
+        await allMembers(ann, scene.id);
+        await edit(ann, message, "@Bob Lee, are you coming?", [bob, lee]);
+        expect(mentionsAt(bob, lee)).toEqual([0, 1]);
+        for (const [phone, expected] of [
+            [lee, true],
+            [bob, false],
+            [olga, false],
+        ])
+            expect(await isHighlighted(phone, message)).toBe(expected);
+    });
+
+    it("tells namesakes apart by what the picker writes", async () => {
+        const { ann, bob, id, general } = scene;
+        const other = await join("Bob");
+        const { mention } = (await allMembers(ann, id)).find(
+            ({ chatKey }) => chatKey === other.chatKey,
+        );
+        await post(ann, general, `${mention} hello`, [bob, other]);
+        expect(mentionsAt(bob, other)).toEqual([0, 1]);
+    });
+
+    it("counts once when an edit adds it, and no longer when one removes it", async () => {
+        const { world, ann, bob, general } = scene;
+        const tablet = await world.newPerson({ phrase: bob.phrase });
+        const message = await post(ann, general, "Who drives?", [bob, tablet]);
+        await bob.account.history.markRead(general);
+        for (const [text, count] of [
+            ["@Bob drives", 1],
+            ["@Bob, you drive", 1],
+            ["I drive", 0],
+            ["No, @Bob", 1],
+        ]) {
+            await edit(ann, message, text, [bob, tablet]);
+            expect(mentionsAt(bob, tablet), text).toEqual([count, count]);
+            expect(await isHighlighted(bob, message)).toBe(count === 1);
+        }
+        await bob.account.history.markRead(general);
+        await eventually(() => mentionsAt(bob, tablet), [0, 0]);
+        await edit(ann, message, "No, @Bob!", [bob, tablet]);
+        expect(mentionsAt(bob, tablet)).toEqual([0, 0]);
+    });
+
+    it("goes by name in a post of release 0.1.0, where @everyone means nothing", async () => {
+        const { olga, bob, id, general } = scene;
+        const posts = ["@Bob Lee", "@everyone"].map((text) =>
+            craftPost(olga, general, text),
+        );
+        await slipIn(bob, id, ...posts);
+        expect(channelAt(bob)).toMatchObject({
+            mentionCount: 1,
+            unreadCount: 2,
+        });
+    });
+
+    it("reaches everyone only from the owner or a moderator", async () => {
+        const { olga, ann, bob, general } = scene;
+        const plain = await post(ann, general, "@everyone buy boots", [
+            olga,
+            bob,
+        ]);
+        expect(mentionsAt(olga, bob)).toEqual([0, 0]);
+        expect(await isHighlighted(bob, plain)).toBe(false);
+        await post(olga, general, "@Everyone: the hut is open", [ann, bob]);
+        expect(mentionsAt(olga, ann, bob)).toEqual([0, 1, 1]);
+        await appoint(olga, scene.id, ann);
+        await post(ann, general, "@everyone bring boots", [olga, bob]);
+        expect(mentionsAt(olga, bob)).toEqual([1, 2]);
+    });
+});
+
+describe("a restored device", () => {
+    async function postMany(conversationId, count) {
+        const { olga, bob } = scene;
+        for (let index = 1; index < count; index++)
+            await olga.account.chats.send(conversationId, `Post ${index}`);
+        await post(olga, conversationId, "The last", [bob]);
+    }
+
+    it("counts what is unread behind other channels' posts, and fetches no further", async () => {
+        const { world, olga, ann, bob, id, general } = scene;
+        await olga.account.communities.addChannel(id, { name: "trails" });
+        await olga.account.communities.addChannel(id, { name: "quiet" });
+        const trails = await channelOf(bob, id, "trails");
+        const quiet = await channelOf(bob, id, "quiet");
+        await world.advance(MINUTE);
+        await post(olga, quiet, "@Bob, long ago", [bob]);
+        await postMany(trails, POSTS_PER_PAGE + 20);
+        for (const read of [quiet, trails])
+            await bob.account.history.markRead(read);
+        await post(ann, general, "@Bob, the keys?", [bob]);
+        await postMany(trails, 121);
+        await bob.account.sync.now();
+
+        const restored = await world.newPerson({ phrase: bob.phrase });
+        const counts = (phone) =>
+            detailOf(phone, id)?.channels.map(
+                (each) => `${each.unreadCount} @${each.mentionCount}`,
+            );
+        expect(counts(bob)).toEqual(["1 @1", "121 @0", "0 @0"]);
+        await eventually(() => counts(restored), counts(bob));
+        await world.settle();
+        expect(postLogProgressOf(restored, id).spans).toMatchObject([
+            { kind: "older", top: 43 },
+        ]);
+
+        expect(restored.notifications).toEqual([]);
+
+        // An opened channel with nothing to show is filled, also if that has to wait for the network.
+        restored.setOnline(false);
+        await restored.account.chats
+            .carrierOf(quiet)
+            .backfill(quiet, { older: false });
+        expect(channelAt(restored, quiet).lacksPosts).toBe(true);
+        restored.setOnline(true);
+        await eventually(() => restored.texts(quiet), ["@Bob, long ago"]);
+        expect(channelAt(restored, quiet).lacksPosts).toBe(false);
+        expect(counts(restored)).toEqual(counts(bob));
+    });
+});
+
+describe("a channel's notifications", () => {
+    it("follow its level, or else its community's mute, on every device", async () => {
+        const { world, ann, bob, id, general } = scene;
+        const { communities, mutes, notificationLevels } = bob.account;
+        async function notified() {
+            const rung = [];
+            for (const text of ["Hello", "Hello @Bob"]) {
+                const before = bob.notifications.length;
+                await post(ann, general, text, [bob]);
+                await world.advance(MINUTE);
+                rung.push(bob.notifications.length > before);
+            }
+            return rung;
+        }
+        expect(await notified()).toEqual([true, true]);
+        await communities.setMuted(id, true);
+        expect(channelAt(bob)).toMatchObject({
+            hasOwnLevel: false,
+            level: "none",
+            muted: true,
+        });
+        expect(await notified()).toEqual([false, false]);
+        await notificationLevels.set(general, "all");
+        expect(await notified()).toEqual([true, true]);
+        await notificationLevels.set(general, "mentions");
+        expect(await notified()).toEqual([false, true]);
+        expect(detailOf(bob, id)).toMatchObject({
+            mentionCount: 4,
+            unreadCount: 0,
+        });
+
+        await bob.account.sync.now();
+        const tablet = await world.newPerson({ phrase: bob.phrase });
+        await eventually(() => channelAt(tablet)?.level, "mentions");
+        await communities.setMuted(id, false);
+        await mutes.set(general, true);
+        expect(await notified()).toEqual([false, false]);
+        await eventually(() => channelAt(tablet).level, "none");
+        await notificationLevels.set(general, null);
+        await eventually(() => channelAt(tablet).level, "all");
+    });
+});

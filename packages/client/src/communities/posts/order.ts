@@ -1,0 +1,100 @@
+import type { MessageRef } from "../../conversations/index.ts";
+import type { Database, Transaction } from "../../core/database/index.ts";
+import type { SignedPost } from "./verification.ts";
+
+import {
+    FIRST_PLACE,
+    isPlace,
+    messageKey,
+    messages,
+    moveMessage,
+    moveReadMark,
+    nextClock,
+    PAGE_SIZE,
+    placeOfPost,
+    readMarks,
+    SYSTEM_SENDER,
+    timerKind,
+    undelivered,
+} from "../../conversations/index.ts";
+import { type PostRange, unreadMentions } from "./records.ts";
+
+export interface VerifiedPost extends MessageRef, SignedPost {
+    /** For an entry that replaces a post, the number that the post first had. */
+    firstSeq?: null | number | undefined;
+}
+
+/** The log alone orders a channel, so the order is the same for every reader and no author has a say in it. */
+export function placeOf({ firstSeq, seq }: VerifiedPost): number {
+    return placeOfPost(firstSeq ?? seq);
+}
+
+/**
+ * Moves a message that this device already has to its post's place, and resolves to whether it did. It may have been
+ * written here, stored by release 0.1.0, or sent again after a server restore. Call it for the newest post first.
+ */
+export async function placeKnown(
+    db: Database,
+    tx: Transaction,
+    post: VerifiedPost,
+    kind: PostRange["kind"],
+): Promise<boolean> {
+    const { content, conversationId } = post;
+    const place = placeOf(post);
+    const isTimer = content.body === null && content.kind === timerKind.name;
+    const ref = isTimer ? { ...post, senderKey: SYSTEM_SENDER } : post;
+    const stored =
+        isTimer || content.body !== null
+            ? await tx.get(messages, messageKey(ref))
+            : undefined;
+    const known = stored?.deleted === false ? stored : undefined;
+
+    // A mark of release 0.1.0 goes to the newest post that it covered.
+    const mark = tx.peek(readMarks, conversationId);
+    if (
+        mark &&
+        mark.clock < FIRST_PLACE &&
+        (known ? known.clock <= mark.clock : content.clock === mark.clock)
+    )
+        moveReadMark(tx, mark, place);
+
+    if (!known || known.clock === place) return false;
+    // Of two posts with one id, the later has the place, whichever is read first.
+    if (isPlace(known.clock) && known.clock > place && kind !== "again")
+        return false;
+    // Its channel's mentions are counted again as the log is read.
+    const counted = tx.peek(unreadMentions, conversationId);
+    if (kind === "again" && counted?.clocks.length)
+        tx.put(unreadMentions, { ...counted, clocks: [] });
+    await moveMessage(db, tx, known, place);
+    return true;
+}
+
+/** Keeps what waits to be sent below the posts that have just got their places, in the order that it was written. */
+export async function keepUnsentLast(
+    db: Database,
+    tx: Transaction,
+    conversationId: string,
+    senderKey: string,
+): Promise<void> {
+    const unsent = tx
+        .all(undelivered)
+        .filter(
+            (each) => each.conversationId === conversationId && !each.change,
+        )
+        .filter(({ clock, state }) => state === "queued" || clock < FIRST_PLACE)
+        .sort((a, b) => a.clock - b.clock);
+    // A longer queue would be moved again after each batch. It gets its places as it is sent.
+    if (unsent.length > PAGE_SIZE) return;
+    for (const { id } of unsent) {
+        const key = messageKey({ conversationId, id, senderKey });
+        const message = await tx.get(messages, key);
+        if (message?.deleted === false)
+            await moveMessage(
+                db,
+                tx,
+                message,
+                nextClock(tx, conversationId, 0),
+            );
+    }
+}
