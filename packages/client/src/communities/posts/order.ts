@@ -41,7 +41,10 @@ export async function placeKnown(
 ): Promise<boolean> {
     const { content, conversationId } = post;
     const place = placeOf(post);
-    const isTimer = content.body === null && content.kind === timerKind.name;
+    const isTimer =
+        post.role !== "member" &&
+        timerKind.read(content) !== null &&
+        content.body === null;
     const ref = isTimer ? { ...post, senderKey: SYSTEM_SENDER } : post;
     const stored =
         isTimer || content.body !== null

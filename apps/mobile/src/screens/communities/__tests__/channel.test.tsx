@@ -1,0 +1,96 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import {
+    press,
+    restoreIdentity,
+    startApp,
+    type,
+} from "../../../__tests__/support/app";
+
+let mockStore;
+jest.mock("@ecmw/store", () => {
+    const actual = jest.requireActual("@ecmw/store");
+    return {
+        ...actual,
+        async launch(options) {
+            const app = await actual.launch(options);
+            mockStore = app.store;
+            return app;
+        },
+    };
+});
+
+/** A community has no channel until a server has made it, so this one's is a stand-in. */
+async function showCommunity(fields = {}) {
+    await startApp();
+    await restoreIdentity();
+    const { communities, notificationLevels } = mockStore.dispatch(
+        (_dispatch, _getState, client) => client.account,
+    );
+    const detail = communities.detail.bind(communities);
+    jest.spyOn(communities, "detail").mockImplementation((id) => {
+        const conversationId = `${id}.${"b".repeat(16)}`;
+        const channel = {
+            conversationId,
+            hasOwnLevel: notificationLevels.own(conversationId) !== null,
+            id: "general",
+            lacksPosts: true,
+            level: notificationLevels.of(conversationId),
+            mentionCount: 0,
+            name: "general",
+            unreadCount: 0,
+        };
+        return { ...detail(id), channels: [channel], notice: null, ...fields };
+    });
+    await press("Communities", "tab");
+    await press("Create");
+    await type("Name", "Hikers");
+    await press("Create");
+    return screen.findByTestId("channel-row");
+}
+
+test("a channel whose posts are not fetched yet never says that it has none", async () => {
+    await fireEvent.press(await showCommunity());
+    expect(await screen.findByText(/^Posts will load once/)).toBeOnTheScreen();
+    await act(() =>
+        mockStore.dispatch({
+            type: "session/changed",
+            payload: { online: true },
+        }),
+    );
+    expect(await screen.findByText("Loading posts")).toBeOnTheScreen();
+    expect(screen.queryByText(/^No messages yet/)).toBeNull();
+});
+
+test("a channel of a muted community reads None, until it gets a level of its own", async () => {
+    await showCommunity();
+    await press("Community options");
+    await press(/Mute community/);
+    await fireEvent.press(await screen.findByTestId("channel-row"));
+    await press("Chat details");
+    expect(
+        await screen.findByText("The community is muted."),
+    ).toBeOnTheScreen();
+    await press(/Notifications.*None/);
+    await press(/Mentions only/, "radio");
+    expect(
+        await screen.findByRole("button", {
+            name: /Notifications.*Mentions only/,
+        }),
+    ).toBeOnTheScreen();
+});
+
+test.each([
+    ["moderator", 1],
+    ["member", 0],
+])("a %s is offered @everyone %i times", async (role, times) => {
+    await fireEvent.press(await showCommunity({ role }));
+    const { communities } = mockStore.dispatch(
+        (_dispatch, _getState, client) => client.account,
+    );
+    const members = [{ chatKey: `0x04${"e".repeat(128)}`, mention: "@Eve" }];
+    jest.spyOn(communities, "members").mockResolvedValue({ members });
+    await type("Message", "@ev");
+    await screen.findByText("Eve");
+    expect(screen.queryAllByText("everyone")).toHaveLength(times);
+});
