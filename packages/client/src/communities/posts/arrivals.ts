@@ -66,15 +66,18 @@ export class PostArrivals {
         kind: PostRange["kind"],
     ): Promise<void> {
         const { db, ownKey, tasks } = this.#deps;
-        const moved = new Set<string>();
-        for (const post of posts)
-            if (await placeKnown(db, tx, post, kind))
-                moved.add(post.conversationId);
+        for (const post of posts) await placeKnown(db, tx, post, kind);
         for (const post of [...posts].reverse())
             await tx
                 .attempt((inner) => this.#add(inner, post, kind))
                 .catch((error: unknown) => tasks.report(error));
-        for (const id of moved) await keepUnsentLast(db, tx, id, ownKey);
+        for (const id of new Set(posts.map((post) => post.conversationId)))
+            await keepUnsentLast(
+                db,
+                tx,
+                { conversationId: id, senderKey: ownKey },
+                posts.filter((post) => post.conversationId === id),
+            );
     }
 
     async #add(

@@ -3,6 +3,7 @@ import type { Database, Transaction } from "../../core/database/index.ts";
 import type { SignedPost } from "./verification.ts";
 
 import {
+    conversations,
     FIRST_PLACE,
     isPlace,
     messageKey,
@@ -12,6 +13,7 @@ import {
     nextClock,
     PAGE_SIZE,
     placeOfPost,
+    postAt,
     readMarks,
     SYSTEM_SENDER,
     timerKind,
@@ -30,7 +32,7 @@ export function placeOf({ firstSeq, seq }: VerifiedPost): number {
 }
 
 /**
- * Moves a message that this device already has to its post's place, and resolves to whether it did. It may have been
+ * Moves a message that this device already has to its post's place. It may have been
  * written here, stored by release 0.1.0, or sent again after a server restore. Call it for the newest post first.
  */
 export async function placeKnown(
@@ -38,7 +40,7 @@ export async function placeKnown(
     tx: Transaction,
     post: VerifiedPost,
     kind: PostRange["kind"],
-): Promise<boolean> {
+): Promise<void> {
     const { content, conversationId } = post;
     const place = placeOf(post);
     const isTimer =
@@ -61,38 +63,42 @@ export async function placeKnown(
     )
         moveReadMark(tx, mark, place);
 
-    if (!known || known.clock === place) return false;
+    if (!known || known.clock === place) return;
     // Of two posts with one id, the later has the place, whichever is read first.
-    if (isPlace(known.clock) && known.clock > place && kind !== "again")
-        return false;
+    if (isPlace(known.clock) && known.clock > place && kind !== "again") return;
     // Its channel's mentions are counted again as the log is read.
     const counted = tx.peek(unreadMentions, conversationId);
     if (kind === "again" && counted?.clocks.length)
         tx.put(unreadMentions, { ...counted, clocks: [] });
     await moveMessage(db, tx, known, place);
-    return true;
 }
 
-/** Keeps what waits to be sent below the posts that have just got their places, in the order that it was written. */
+/**
+ * Keeps this person's queued posts below a channel's posts that have just arrived, in the order that they were written.
+ * A failed one is kept below those that were written before it.
+ */
 export async function keepUnsentLast(
     db: Database,
     tx: Transaction,
-    conversationId: string,
-    senderKey: string,
+    { conversationId, senderKey }: Omit<MessageRef, "id">,
+    posts: VerifiedPost[],
 ): Promise<void> {
-    const unsent = tx
+    const newest = postAt(tx.peek(conversations, conversationId)?.clock ?? 0);
+    const passed = tx
         .all(undelivered)
         .filter(
             (each) => each.conversationId === conversationId && !each.change,
         )
-        .filter(({ clock, state }) => state === "queued" || clock < FIRST_PLACE)
+        .filter(({ clock }) => clock < placeOfPost(newest))
         .sort((a, b) => a.clock - b.clock);
     // A longer queue would be moved again after each batch. It gets its places as it is sent.
-    if (unsent.length > PAGE_SIZE) return;
-    for (const { id } of unsent) {
+    if (passed.length > PAGE_SIZE) return;
+    const earliest = Math.min(...posts.map(({ content }) => content.sentAt));
+    for (const { id, state } of passed) {
         const key = messageKey({ conversationId, id, senderKey });
         const message = await tx.get(messages, key);
-        if (message?.deleted === false)
+        if (!message || message.deleted) continue;
+        if (state === "queued" || earliest <= message.sentAt)
             await moveMessage(
                 db,
                 tx,
