@@ -1,4 +1,4 @@
-import { Contract, getAddress, Interface, parseEther } from "ethers";
+import { getAddress, Interface, parseEther } from "ethers";
 
 import { CONTRACTS } from "@ecmw/devnet";
 
@@ -13,12 +13,11 @@ import {
 } from "./browser/fixtures.ts";
 import { expect } from "./support/index.ts";
 import { inspect } from "./support/inspect.ts";
-import { confirm, fund, mine, shown } from "./wallet/steps.ts";
+import { confirm, fund, mine, shown, token } from "./wallet/steps.ts";
 
 test.use({ blockSeconds: 0 });
 
 const ABI = new Interface([
-    "function mint(address, uint256)",
     "function transfer(address, uint256)",
     "function swapExactETHForTokens(uint256, address[], address, uint256) payable",
 ]);
@@ -58,18 +57,17 @@ const askToSend = (user, call) =>
         call,
     );
 
+async function giveDollars(stack) {
+    await (await token(stack, "dollar")).mint(WALLET, 5e6);
+    await mine(stack);
+}
+
 test("a review that the chain has overtaken is shown again, in the wallet and for a site", async ({
     stack,
     user,
 }) => {
     const sentCount = () => stack.node.getTransactionCount(WALLET, "pending");
-    await new Contract(
-        CONTRACTS.dollar,
-        ABI,
-        await stack.node.getSigner(0),
-    ).mint(WALLET, 5e6);
-    await mine(stack);
-
+    await giveDollars(stack);
     await user.tab("Wallet");
     await user.press("Swap");
     await user.field("Slippage (%)").fill("4");
@@ -118,12 +116,7 @@ test("a review has its total in dollars, and a Max send is sped up", async ({
     stack,
     user,
 }) => {
-    await new Contract(
-        CONTRACTS.dollar,
-        ABI,
-        await stack.node.getSigner(0),
-    ).mint(WALLET, 5e6);
-    await mine(stack);
+    await giveDollars(stack);
     await user.tab("Wallet");
     await user.press("Send");
     await user

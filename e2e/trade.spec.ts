@@ -1,10 +1,10 @@
-import { Contract, parseEther } from "ethers";
+import { parseEther } from "ethers";
 
 import { CONTRACTS } from "@ecmw/devnet";
 
 import { expect, test } from "./support/index.ts";
 import { inspect } from "./support/inspect.ts";
-import { confirm, fund, mine, shown } from "./wallet/steps.ts";
+import { confirm, fund, mine, shown, token } from "./wallet/steps.ts";
 
 const PHRASE = `${"abandon ".repeat(11)}about`;
 const OWN = "0x9858EfFD232B4033E47d90003D41EC34EcaEda94";
@@ -33,16 +33,7 @@ test("swaps Max on the better exchange, with the price before the approval, and 
     newPerson,
     stack,
 }) => {
-    const token = async (name) =>
-        new Contract(
-            CONTRACTS[name],
-            [
-                "function mint(address, uint256)",
-                "function balanceOf(address) view returns (uint256)",
-            ],
-            await stack.node.getSigner(0),
-        );
-    await (await token("dollar")).mint(OWN, 100e6);
+    await (await token(stack, "dollar")).mint(OWN, 100e6);
     const ana = await openWallet(newPerson, stack, "1");
     await ana.press("Add token");
     await ana.field("Contract address").fill(CONTRACTS.secondDollar);
@@ -69,7 +60,7 @@ test("swaps Max on the better exchange, with the price before the approval, and 
     await expect(shown(ana, "transaction-status")).toHaveText("Pending");
     await mine(stack, 12);
     await expect(shown(ana, "transaction-status")).toHaveText("Confirmed");
-    expect(await (await token("secondDollar")).balanceOf(OWN)).toBe(
+    expect(await (await token(stack, "secondDollar")).balanceOf(OWN)).toBe(
         parseEther(quote.replace(" DUO", "")),
     );
     await ana.back();
@@ -86,7 +77,9 @@ test("swaps Max on the better exchange, with the price before the approval, and 
     await mine(stack, 12);
     await expect(shown(ana, "transaction-status")).toHaveText("Confirmed");
     await ana.screenshot("swap-wrapped");
-    expect(await (await token("wrappedEth")).balanceOf(OWN)).toBe(wrapped);
+    expect(await (await token(stack, "wrappedEth")).balanceOf(OWN)).toBe(
+        wrapped,
+    );
 });
 
 test("Buy and Sell state their limits in euros, and errors go when corrected", async ({

@@ -1,10 +1,17 @@
-import { Contract, getAddress, parseEther } from "ethers";
+import { getAddress, parseEther } from "ethers";
 
 import { CONTRACTS } from "@ecmw/devnet";
 
 import { expect, test } from "./support/index.ts";
 import { inspect } from "./support/inspect.ts";
-import { chooseAsset, confirm, fund, mine, shown } from "./wallet/steps.ts";
+import {
+    chooseAsset,
+    confirm,
+    fund,
+    mine,
+    shown,
+    token,
+} from "./wallet/steps.ts";
 
 const PHRASE = `${"abandon ".repeat(11)}about`;
 const OWN = "0x9858EfFD232B4033E47d90003D41EC34EcaEda94";
@@ -13,17 +20,6 @@ const ACCEPTED_CARD = "4242 4242 4242 4242";
 const DECLINED_CARD = "4000 0000 0000 0002";
 
 test.use({ blockSeconds: 0 });
-
-async function token({ node }, name) {
-    return new Contract(
-        CONTRACTS[name],
-        [
-            "function mint(address, uint256)",
-            "function balanceOf(address) view returns (uint256)",
-        ],
-        await node.getSigner(0),
-    );
-}
 
 async function openWallet(newPerson) {
     const person = await newPerson();

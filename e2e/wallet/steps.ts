@@ -1,4 +1,6 @@
-import { parseEther, toQuantity } from "ethers";
+import { Contract, parseEther, toQuantity } from "ethers";
+
+import { CONTRACTS } from "@ecmw/devnet";
 
 import { expect } from "../support/index.ts";
 
@@ -15,6 +17,17 @@ export async function fund({ node }, address, eth) {
     await node.send("anvil_setBalance", [address, toQuantity(parseEther(eth))]);
     await node.send("evm_mine", []);
 }
+
+/** One of the test chain's tokens, which anyone may mint. */
+export const token = async ({ node }, name) =>
+    new Contract(
+        CONTRACTS[name],
+        [
+            "function mint(address, uint256)",
+            "function balanceOf(address) view returns (uint256)",
+        ],
+        await node.getSigner(0),
+    );
 
 export async function confirm(person) {
     await person.press("Confirm");
