@@ -3,13 +3,13 @@ import { Phone } from "@ecmw/testkit";
 import { expect, test } from "./support/index.ts";
 
 const COUNT = 5000;
+const STALL_MS = 15_000;
 
 /** Runs in the page. Scrolls by less than a screen at a time, and returns the numbers in the order in which they came into view. */
-async function scrollUntil({ direction, last }) {
+async function scrollUntil({ direction, last, stallMs }) {
     const list = [...document.querySelectorAll('[data-testid="messages"]')].at(
         -1,
     );
-    const STALL_MS = 15_000;
     // Leaves room for a date or a gap between rows.
     const MARGIN = 60;
     const frame = () => new Promise(requestAnimationFrame);
@@ -45,22 +45,42 @@ async function scrollUntil({ direction, last }) {
     }
     const seen = [];
     let before = [];
-    for (let idleSince = Date.now(); Date.now() - idleSince < STALL_MS;) {
+    let idleSince = Date.now();
+    function fail(problem) {
+        throw new Error(
+            `${problem} on the way to line ${last}, at ${list.scrollTop} of ${list.scrollHeight} px. In view: ${inView().join()}.`,
+        );
+    }
+    async function move(distance) {
+        if (Date.now() - idleSince > stallMs) fail("No new row came");
+        // Without a person's input, a slow run would end in auto-lock.
+        list.dispatchEvent(new WheelEvent("wheel", { bubbles: true }));
+        list.scrollTop += direction * distance;
+        await frame();
+    }
+    for (;;) {
         const now = inView();
         const fresh = now.filter((number) => !before.includes(number));
+        if (fresh.some((number) => seen.includes(number)))
+            fail("A row came twice");
         if (fresh.length > 0) idleSince = Date.now();
         seen.push(...fresh);
         before = now;
-        if (now.includes(last)) break;
-        list.scrollTop += direction * 0.7 * list.clientHeight;
-        await frame();
+        if (now.includes(last)) return seen;
+        await move(0.7 * list.clientHeight);
         // A jump can outrun the rows that the list has drawn ahead. A finger would keep moving until they show.
-        while (!isDrawn() && Date.now() - idleSince < STALL_MS) {
-            list.scrollTop += direction;
-            await frame();
-        }
+        while (!isDrawn()) await move(1);
     }
-    return seen;
+}
+
+/** A frozen page cannot report its own stall, so it is watched from outside. Closing it fails the pending call. */
+function closeIfFrozen(page) {
+    const reason = `The page drew no frame for ${STALL_MS} ms.`;
+    return setInterval(() => {
+        page.waitForFunction(() => new Promise(requestAnimationFrame), null, {
+            timeout: STALL_MS,
+        }).catch(() => page.close({ reason }));
+    }, 5000);
 }
 
 const range = (from, to) =>
@@ -94,8 +114,9 @@ test("scrolling through 5,000 messages shows each once, both ways", async ({
     await expect(ana.message(`Line ${COUNT}.`)).toBeInViewport({
         timeout: 120_000,
     });
+    closing.adopt(closeIfFrozen(ana.page), clearInterval);
     const scroll = (direction, last) =>
-        ana.page.evaluate(scrollUntil, { direction, last });
+        ana.page.evaluate(scrollUntil, { direction, last, stallMs: STALL_MS });
 
     expect(await scroll(-1, 1)).toEqual(range(COUNT, 1));
     expect(await scroll(1, COUNT)).toEqual(range(1, COUNT));
