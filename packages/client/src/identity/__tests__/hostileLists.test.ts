@@ -208,6 +208,8 @@ describe("a phone that restores from an old list, and so signs a lower version t
         for (const name of ["One", "Two", "Three"])
             await ann.account.enrolment.rename(idOf(ann), name);
         await bob.account.directory.fetch(annKey);
+        // The restored phone has its contacts only from the sync.
+        await ann.account.sync.now();
         const { account } = ann.account.self;
         await ann.relaunch();
         await plant(account, old);
