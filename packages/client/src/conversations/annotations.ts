@@ -21,12 +21,19 @@ import {
 } from "./records.ts";
 
 /** What one person has attached to a message. */
-type Annotation<Value> = Value & { clock: number; senderKey: string };
+type Annotation<Value> = Value & {
+    clock: number;
+    /** Where it stands in its channel's log. Only a kind with `keepsFirst` has it, and only once it is sent. */
+    place?: number | undefined;
+    senderKey: string;
+};
 
 /** Something that people attach to a message, such as a reaction. Each person has one, and their latest counts. */
 export interface AnnotationKind<Value extends object> {
     /** The stored message's field that lists them. */
     field: string;
+    /** If given, each person's first so many are all kept, in the log's order, and any later one is ignored. */
+    keepsFirst: number | undefined;
     kind: Kind<Value & { to: Target }>;
     /** Those on a message, without any whose value this release cannot read. */
     on(message: Message): Annotation<Value>[];
@@ -38,10 +45,12 @@ const fields = new Map<string, string>();
 /** The kind's name and the field's name are stored, so neither can change once released. */
 export function defineAnnotation<Value extends object>({
     field,
+    keepsFirst,
     name,
     schema,
 }: {
     field: string;
+    keepsFirst?: number;
     name: string;
     schema: z.ZodType<Value>;
 }): AnnotationKind<Value> {
@@ -50,12 +59,22 @@ export function defineAnnotation<Value extends object>({
     registerOnce(fields, field, name);
     return {
         field,
+        keepsFirst,
         kind: defineKind(name, z.object({ to: targetSchema }).and(schema)),
         on: (message) =>
             (annotationsOf(message)[field] ?? []).flatMap(
-                ({ clock, senderKey, ...stored }) => {
+                ({ clock, place, senderKey, ...stored }) => {
                     const value = schema.safeParse(stored).data;
-                    return value ? [{ ...value, clock, senderKey }] : [];
+                    return value
+                        ? [
+                              {
+                                  ...value,
+                                  clock,
+                                  ...(place && { place }),
+                                  senderKey,
+                              },
+                          ]
+                        : [];
                 },
             ),
         schema,
@@ -77,6 +96,29 @@ function outranks(a: Annotation<object>, b: Annotation<object>): boolean {
     return a.clock === b.clock ? valueOf(a) > valueOf(b) : a.clock > b.clock;
 }
 
+/** One that waits to be sent comes last, until its own post or a newer one replaces it. */
+function withKept(
+    all: Annotation<object>[],
+    latest: Annotation<object>,
+    count: number,
+): Annotation<object>[] {
+    const rank = ({ place }: Annotation<object>): number =>
+        place ?? Number.MAX_SAFE_INTEGER;
+    const stays = ({ clock, place }: Annotation<object>): boolean =>
+        place === undefined
+            ? latest.place !== undefined && clock > latest.clock
+            : place !== latest.place;
+    const others: Annotation<object>[] = [];
+    const theirs = [latest];
+    for (const one of all) {
+        if (one.senderKey !== latest.senderKey) others.push(one);
+        else if (stays(one)) theirs.push(one);
+    }
+    return others.concat(
+        theirs.sort((a, b) => rank(a) - rank(b)).slice(0, count),
+    );
+}
+
 /** Sends and applies annotations of every kind. They give the same result in any order of arrival. */
 export class Annotations {
     readonly #deps: Deps;
@@ -87,12 +129,22 @@ export class Annotations {
 
     register<Value extends object>(annotation: AnnotationKind<Value>): void {
         const { changes, history } = this.#deps;
+        const { field, keepsFirst } = annotation;
         changes.register(annotation.kind, {
             messageOf: ({ to }) => to,
-            apply(tx, { to, ...value }, { content, senderKey }, ref) {
+            apply(tx, { to, ...value }, { content, place, senderKey }, ref) {
                 const latest = { senderKey, ...value, clock: content.clock };
                 const annotate = (message: Message): Message => {
-                    const all = annotationsOf(message)[annotation.field] ?? [];
+                    const all = annotationsOf(message)[field] ?? [];
+                    if (keepsFirst)
+                        return {
+                            ...message,
+                            [field]: withKept(
+                                all,
+                                { ...latest, ...(place && { place }) },
+                                keepsFirst,
+                            ),
+                        };
                     const earlier = all.find(
                         (one) => one.senderKey === senderKey,
                     );
@@ -100,7 +152,7 @@ export class Annotations {
                     const others = all.filter((one) => one !== earlier);
                     return {
                         ...message,
-                        [annotation.field]: [...others, latest],
+                        [field]: [...others, latest],
                     };
                 };
                 return history.amend(tx, ref, annotate, senderKey);
@@ -111,7 +163,7 @@ export class Annotations {
     /** Replaces this person's annotation of that kind on the message. */
     set<Value extends object>(
         ref: MessageRef,
-        { field, kind, schema }: AnnotationKind<Value>,
+        { field, keepsFirst = Infinity, kind, schema }: AnnotationKind<Value>,
         value: Value,
     ): Promise<void> {
         const { chats, db, history, ownKey } = this.#deps;
@@ -121,7 +173,10 @@ export class Annotations {
             if (error) throw new InputError(error.issues[0]?.message);
             const message = await tx.get(messages, messageKey(ref));
             const all = (message && annotationsOf(message)[field]) ?? [];
-            const own = all.find((one) => one.senderKey === ownKey);
+            const sent = all.filter((one) => one.senderKey === ownKey);
+            if (sent.filter(({ place }) => place).length >= keepsFirst)
+                throw new InputError("This cannot be changed any more.");
+            const own = sent.at(-1);
             if (own)
                 outrank(
                     tx,

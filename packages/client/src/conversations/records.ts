@@ -38,15 +38,27 @@ const messageSchema = z.object({
 export type Message = z.infer<typeof messageSchema>;
 export type MessageRef = Pick<Message, "conversationId" | "id" | "senderKey">;
 
-const annotationSchema = z.looseObject({
-    senderKey: z.string(),
-    clock: z.int(),
-});
+interface StoredAnnotation {
+    clock: number;
+    place?: number;
+    senderKey: string;
+}
 
-/** Every other field of a stored message is a list of annotations, with each person's latest. */
+/** Checked in place: a poll's list is saved once for each vote, and a schema would copy every entry each time. */
+const annotationsSchema = z.custom<StoredAnnotation[]>(
+    (list) =>
+        Array.isArray(list) &&
+        list.every(
+            (one: null | Partial<StoredAnnotation>) =>
+                typeof one?.senderKey === "string" &&
+                Number.isSafeInteger(one.clock),
+        ),
+);
+
+/** Every other field of a stored message is a list of annotations, as `Annotations` keeps them. */
 export function annotationsOf(
     message: Message,
-): Partial<Record<string, z.infer<typeof annotationSchema>[]>> {
+): Partial<Record<string, StoredAnnotation[]>> {
     return Object.fromEntries<unknown>(
         Object.entries(message).filter(([name]) => !isMessageField(name)),
     ) as ReturnType<typeof annotationsOf>;
@@ -124,7 +136,7 @@ export function tombstonesOf(conversationId: string): string {
 
 export const messages = defineCollection<Message>({
     name: "messages",
-    schema: messageSchema.catchall(z.array(annotationSchema)),
+    schema: messageSchema.catchall(annotationsSchema),
     key: messageKey,
     scope: ({ conversationId, deleted }) =>
         deleted ? tombstonesOf(conversationId) : conversationId,

@@ -54,7 +54,7 @@ export interface MenuContext {
     closeMenu: () => void;
 }
 
-interface AttachFormProps {
+export interface AttachFormProps {
     /** Sends as the composer does, so as a reply if one was begun. */
     send: (message: OutgoingMessage, file?: OutgoingFile) => Promise<void>;
     onClose: () => void;
@@ -101,6 +101,8 @@ export interface KindView {
     name: string;
     /** In a channel, such a message shows as the plain text of its body, and Attach does not offer it. */
     directOnly?: boolean;
+    /** The same, in a direct chat. */
+    channelOnly?: boolean;
     message?: Partial<MessageView>;
     annotation?: AnnotationView;
     attach?: AttachOption[];

@@ -4,9 +4,11 @@ import {
     editKind,
     type Message,
     messageKey,
+    pollClosingKind,
     reactionKind,
     retractionKind,
     timerKind,
+    voteKind,
 } from "@ecmw/store/chats";
 
 export const STATE_NAMES: Record<Message["state"], string> = {
@@ -27,6 +29,8 @@ const WORST_FIRST = ["failed", "queued", "sent"] as const;
 
 const CHANGE_NAMES: Partial<Record<string, string>> = {
     [editKind.name]: "Edit",
+    [pollClosingKind.kind.name]: "Closing",
+    [voteKind.kind.name]: "Vote",
     [reactionKind.kind.name]: "Reaction",
     [retractionKind.name]: "Deletion",
     [timerKind.name]: "Timer",

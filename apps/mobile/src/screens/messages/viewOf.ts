@@ -29,7 +29,7 @@ const DEFAULT_VIEW: MessageView = {
 
 export function kindsIn(conversationId: string): KindView[] {
     return typeOf(conversationId) === "direct"
-        ? KINDS
+        ? KINDS.filter(({ channelOnly }) => !channelOnly)
         : KINDS.filter(({ directOnly }) => !directOnly);
 }
 

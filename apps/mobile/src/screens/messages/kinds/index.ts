@@ -4,6 +4,7 @@ import { addressRequestView } from "./addressRequest";
 import { fileView } from "./file";
 import { paymentView } from "./payment";
 import { paymentRequestView } from "./paymentRequest";
+import { pollView } from "./poll";
 import { reactionView } from "./reaction";
 import { retractedView } from "./retracted";
 import { textView } from "./text";
@@ -12,6 +13,7 @@ import { textView } from "./text";
 export const KINDS: KindView[] = [
     textView,
     fileView,
+    pollView,
     retractedView,
     addressRequestView,
     paymentView,
