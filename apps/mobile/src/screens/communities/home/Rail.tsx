@@ -56,24 +56,26 @@ const RailItem = memo(function RailItem({
         isChosen && "open",
     ];
     return (
-        <Pressable
-            aria-label={labelParts.filter(Boolean).join(", ")}
-            onPress={() => {
-                haptics.selected();
-                dispatch(chooseCommunity(id));
-            }}
-            role="button"
-            style={({ pressed }) => [styles.item, pressed && styles.dim]}
-            testID="community-tile"
-        >
-            {isChosen && <View style={styles.marker} />}
-            <View style={hasEnded(community) && styles.ended}>
-                <CommunityTile id={id} name={name} size={TILE_SIZE} />
-            </View>
-            <View style={styles.badge}>
+        <View>
+            <Pressable
+                aria-label={labelParts.filter(Boolean).join(", ")}
+                onPress={() => {
+                    haptics.selected();
+                    dispatch(chooseCommunity(id));
+                }}
+                role="button"
+                style={({ pressed }) => [styles.item, pressed && styles.dim]}
+                testID="community-tile"
+            >
+                {isChosen && <View style={styles.marker} />}
+                <View style={hasEnded(community) && styles.ended}>
+                    <CommunityTile id={id} name={name} size={TILE_SIZE} />
+                </View>
+            </Pressable>
+            <View aria-hidden style={styles.badge}>
                 <UnreadPill count={count} />
             </View>
-        </Pressable>
+        </View>
     );
 });
 
@@ -99,5 +101,5 @@ const styles = StyleSheet.create({
     },
     dim: { opacity: 0.6 },
     ended: { filter: "grayscale(1)" },
-    badge: { bottom: 2, position: "absolute", right: 6 },
+    badge: { bottom: 2, pointerEvents: "none", position: "absolute", right: 6 },
 });
