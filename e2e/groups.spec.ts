@@ -56,7 +56,6 @@ test("three friends make a group, and one is removed before the other accepts", 
 
     await test.step("the owner renames it and removes a member", async () => {
         await ana.openChat("Count me in");
-        await ana.screenshot("conversation");
         await ana.press("Chat details");
         await expect(ana.page.getByTestId("invitee-row")).toHaveCount(1);
         await inspect(ana, "group-details");
@@ -68,7 +67,6 @@ test("three friends make a group, and one is removed before the other accepts", 
         ).toBeVisible();
         await memberRow(ana, "Ben").click();
         await ana.press("Remove member");
-        await ana.screenshot("remove");
         await ana.press("Remove");
         await expect(
             ben.text("You were removed from this group."),

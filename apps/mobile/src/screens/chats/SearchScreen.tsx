@@ -12,6 +12,7 @@ import {
     type Target,
     typeOf,
 } from "@ecmw/store/chats";
+import { splitConversationId } from "@ecmw/store/communities";
 
 import type { ScreenProps } from "../../navigation/types";
 
@@ -48,7 +49,7 @@ function HitRow({
         <Row
             leading={
                 <Avatar
-                    colorKey={conversationId}
+                    colorKey={splitConversationId(conversationId).community}
                     name={title}
                     square={typeOf(conversationId) === "channel"}
                 />

@@ -1,29 +1,21 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useAccount, useAppSelector } from "@ecmw/store";
+import { useAppSelector } from "@ecmw/store";
 import { hasEnded, mayManage } from "@ecmw/store/communities";
 import { selectGroup } from "@ecmw/store/groups";
 
 import type { ScreenProps } from "../../navigation/types";
 import type { CommunityProps } from "../communities/parts/withCommunity";
 
-import {
-    Avatar,
-    Notice,
-    Row,
-    Screen,
-    Section,
-    SwitchRow,
-    Text,
-} from "../../components";
-import { useAsyncCallback } from "../../lib/useAsyncCallback";
+import { Avatar, Notice, Row, Screen, Section, Text } from "../../components";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { space } from "../../theme";
 import { ChatDetailsScreen } from "../chats/ChatDetailsScreen";
 import { useChat } from "../chats/hooks/useChat";
 import { TimerRow } from "../chats/parts/TimerRow";
 import { ExitDialog, exitOf } from "../communities/home/ExitDialog";
+import { NotificationLevelRow } from "../communities/parts/NotificationLevel";
 import { PendingWrites } from "../communities/parts/PendingWrites";
 import { ConnectionNotice } from "../devices/ConnectionNotice";
 import { GroupPeople } from "./GroupPeople";
@@ -35,11 +27,7 @@ function ChatSettings({
     conversationId: string;
 }): ReactNode {
     const navigation = useAppNavigation();
-    const { mutes } = useAccount();
     const chat = useChat(conversationId);
-    const mute = useAsyncCallback((muted: boolean) =>
-        mutes.set(conversationId, muted),
-    );
     return (
         <>
             <Row
@@ -49,13 +37,7 @@ function ChatSettings({
                 }
                 title="Search this chat"
             />
-            <SwitchRow
-                icon="notifications-off-outline"
-                onChange={mute.run}
-                title="Mute"
-                value={chat.muted}
-            />
-            <Notice message={mute.error} tone="error" />
+            <NotificationLevelRow conversationId={conversationId} />
             <TimerRow chat={chat} />
         </>
     );

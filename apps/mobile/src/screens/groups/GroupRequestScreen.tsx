@@ -82,9 +82,7 @@ function Request({ request }: { request: GroupRequestRow }): ReactNode {
                 rows={[
                     {
                         label: "Invited by",
-                        note: isContact
-                            ? "Your contact"
-                            : "Not one of your contacts, and could have chosen any name",
+                        note: isContact ? "Your contact" : "Not your contact",
                         value: inviterName,
                     },
                     { label: "Chat key", mono: true, value: shortKey(inviter) },
@@ -98,9 +96,9 @@ function Request({ request }: { request: GroupRequestRow }): ReactNode {
                 </View>
             </DetailPanel>
             <Text color="secondary" variant="caption">
-                If you accept, the group sees your display name and chat key.
-                Nobody is told if you decline. Block also drops whatever else
-                this person sends.
+                {!isContact && "Anyone can choose any name. "}If you accept, the
+                group sees your display name and chat key. Nobody is told if you
+                decline. Block also drops whatever else this person sends.
             </Text>
         </Screen>
     );

@@ -129,6 +129,24 @@ test("a removal keeps the removed out, and lets in whoever had yet to join", asy
     await post(bob, conversationId, "Back", [ann, cem]);
 });
 
+test("the owner's other device lists the invited, sends them nothing twice, and can replace a link", async () => {
+    const [ann, bob, cem] = await annAnd(world, "Bob", "Cem");
+    const tablet = await world.newPerson({ phrase: ann.phrase });
+    const { conversationId, id } = await createGroup(ann, [bob, cem]);
+    await accept(bob);
+    await allInvited(tablet, 1);
+    await passTime(5 * SECOND);
+    expect(tablet.account.communities.detail(id).invites).toHaveLength(1);
+    expect(cem.notifications).toHaveLength(1);
+
+    await ann.relaunch();
+    await removeFrom(tablet, id, bob);
+    await post(tablet, conversationId, "Without Bob");
+    await accept(cem);
+    await reads(cem, conversationId, "Without Bob");
+    await allInvited(tablet, 0);
+});
+
 test("a cancelled invite and an expired one say so, and can be sent again", async () => {
     const [ann, bob, cem] = await annAnd(world, "Bob", "Cem");
     const { id } = await createGroup(ann, [bob, cem]);

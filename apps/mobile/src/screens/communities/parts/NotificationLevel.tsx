@@ -19,6 +19,8 @@ const NAMES: Record<NotificationLevel, string> = {
 interface SheetProps {
     channel: ChannelView;
     isCommunityMuted: boolean;
+    /** A group has no name for its channel, and no community to follow. */
+    isGroup?: boolean | undefined;
     visible: boolean;
     onClose: () => void;
 }
@@ -27,6 +29,7 @@ interface SheetProps {
 export function NotificationLevelSheet({
     channel,
     isCommunityMuted,
+    isGroup,
     ...sheet
 }: SheetProps): ReactNode {
     const { notificationLevels } = useAccount();
@@ -40,29 +43,37 @@ export function NotificationLevelSheet({
         <>
             <Notice message={choose.error} tone="error" />
             <ChoiceSheet<"default" | NotificationLevel>
-                choices={[
-                    {
-                        title: "Default",
-                        subtitle: isCommunityMuted
-                            ? "None, while the community is muted"
-                            : "All posts, unless you mute the community",
-                        value: "default",
-                    },
-                    { title: NAMES.all, value: "all" },
-                    {
-                        title: NAMES.mentions,
-                        subtitle: "Posts that mention you or @everyone",
-                        value: "mentions",
-                    },
-                    {
-                        title: NAMES.none,
-                        subtitle: "Mentions are still counted",
-                        value: "none",
-                    },
-                ]}
+                choices={(
+                    [
+                        {
+                            title: "Default",
+                            subtitle: isCommunityMuted
+                                ? "None, while the community is muted"
+                                : "All posts, unless you mute the community",
+                            value: "default",
+                        },
+                        { title: NAMES.all, value: "all" },
+                        {
+                            title: NAMES.mentions,
+                            subtitle: "Posts that mention you or @everyone",
+                            value: "mentions",
+                        },
+                        {
+                            title: NAMES.none,
+                            subtitle: "Mentions are still counted",
+                            value: "none",
+                        },
+                    ] as const
+                ).slice(isGroup ? 1 : 0)}
                 onSelect={choose.run}
-                selected={channel.hasOwnLevel ? channel.level : "default"}
-                title={`Notifications for #${channel.name}`}
+                selected={
+                    channel.hasOwnLevel || isGroup ? channel.level : "default"
+                }
+                title={
+                    isGroup
+                        ? "Notifications"
+                        : `Notifications for #${channel.name}`
+                }
                 {...sheet}
             />
         </>
@@ -101,6 +112,7 @@ export function NotificationLevelRow({
             <NotificationLevelSheet
                 channel={channel}
                 isCommunityMuted={community.muted}
+                isGroup={community.isGroup}
                 onClose={() => setIsOpen(false)}
                 visible={isOpen}
             />
