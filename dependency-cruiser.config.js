@@ -30,6 +30,7 @@ const LAYERS = {
         ["transport", "writes"],
         ["controlLog"],
         ["invites", "members"],
+        ["acts"],
         ["moderation", "posts"],
         ["eraser.ts", "presenter.ts", "syncedMemberships.ts", "writeSender.ts"],
         ["community.ts"],

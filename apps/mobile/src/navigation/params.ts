@@ -19,6 +19,7 @@ export interface CommunitiesParams {
     Invite: { communityId: string };
     JoinCommunity: undefined | { link: string };
     Members: { communityId: string };
+    ModerationLog: { communityId: string };
 }
 
 export interface GroupsParams {

@@ -15,6 +15,7 @@ import type { SignedRoster } from "./rosters.ts";
 import type { CommunityServices } from "./services.ts";
 
 import { primitives } from "../primitives.ts";
+import { erasePosts } from "./erasure.ts";
 import { rotate } from "./rotation.ts";
 import { expiryFrom, moderatorsOf } from "./rows.ts";
 import { type CommunityRow, type Db, MemberState } from "./tables.ts";
@@ -25,15 +26,10 @@ async function setLayout(
     layout: Layout,
 ): Promise<void> {
     const before = decode(layoutSchema, community.layout);
-    for (const { id } of before.channels) {
-        if (layout.channels.some((kept) => kept.id === id)) continue;
-        await tx
-            .updateTable("community_posts")
-            .set({ ciphertext: null })
-            .where("community", "=", community.id)
-            .where("channel", "=", id)
-            .execute();
-    }
+    const deleted = before.channels
+        .map(({ id }) => id)
+        .filter((id) => !layout.channels.some((kept) => kept.id === id));
+    await erasePosts(tx, community.id, "channel", deleted);
     let images = tx
         .deleteFrom("community_images")
         .where("community", "=", community.id);
@@ -93,12 +89,7 @@ export async function applyAction(
             await setLayout(tx, community, action.layout);
             break;
         case "erase":
-            await tx
-                .updateTable("community_posts")
-                .set({ ciphertext: null })
-                .where("community", "=", id)
-                .where("tag", "in", action.tags)
-                .execute();
+            await erasePosts(tx, id, "tag", action.tags);
             break;
         case "invite":
             await addInvite(tx, id, action);

@@ -119,12 +119,14 @@ async function append(
     ) {
         if (change) throw communityRefusal("community_moved");
         // Posts that the restored server took after this point were made under rules that no longer held.
-        await tx
-            .deleteFrom("community_posts")
-            .where("community", "=", id)
-            .where("seq", ">", lastPost.seq)
-            .execute();
+        for (const table of ["community_posts", "community_acts"] as const)
+            await tx
+                .deleteFrom(table)
+                .where("community", "=", id)
+                .where("seq", ">", lastPost.seq)
+                .execute();
         Object.assign(community, {
+            last_act: lastPost.seq,
             post_hash: lastPost.hash,
             post_seq: lastPost.seq,
         });

@@ -1,5 +1,5 @@
 import { fromHex, toHex } from "@ecmw/crypto";
-import { dayOf, HOUR } from "@ecmw/wire";
+import { HOUR, MINUTE } from "@ecmw/wire";
 import {
     askFrame,
     changeCommunity,
@@ -21,43 +21,14 @@ import type { CommunityServices } from "./services.ts";
 import { defineDomain } from "../domain.ts";
 import { RateLimiter } from "../http/rateLimiter.ts";
 import * as controlLog from "./controlLog.ts";
+import { deleteExpired, eraseDisappeared } from "./expiry.ts";
 import { preview } from "./invites.ts";
-import { NO_IDENTITY } from "./memberRows.ts";
 import * as members from "./members.ts";
 import { communityMigrations } from "./migrations/index.ts";
 import { answerQueries } from "./queries.ts";
 import { SignedRosterCache } from "./rosters.ts";
-import {
-    communityDeclarations,
-    type CommunityTables,
-    MemberState,
-} from "./tables.ts";
+import { communityDeclarations, type CommunityTables } from "./tables.ts";
 import { Watchers } from "./watchers.ts";
-
-async function deleteExpired({ db, now }: CommunityServices): Promise<void> {
-    const today = dayOf(now());
-    await db
-        .deleteFrom("community_posts")
-        .where("expires_day", "<=", today)
-        .execute();
-    await db
-        .deleteFrom("community_members")
-        .where("expires_day", "<=", today)
-        .where("state", "=", MemberState.former)
-        .execute();
-    // A banned member, and one who left but still holds the epoch key, keep their row with the key alone.
-    await db
-        .updateTable("community_members")
-        .set({ ...NO_IDENTITY, expires_day: null })
-        .where("expires_day", "<=", today)
-        .execute();
-    await db
-        .updateTable("communities")
-        .set({ held_until: 0 })
-        .where("held_until", ">", 0)
-        .where("held_until", "<", now())
-        .execute();
-}
 
 /** Handlers take the caller's member key and never the account, so no row can link the two. */
 export const communities = defineDomain<
@@ -86,6 +57,7 @@ export const communities = defineDomain<
             ),
         );
         repeat(HOUR, () => deleteExpired(services));
+        repeat(5 * MINUTE, () => eraseDisappeared(services));
 
         routes.serve(createCommunity, ({ body, caller }) =>
             controlLog.create(services, caller.proofKey, body),

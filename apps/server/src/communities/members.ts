@@ -20,12 +20,7 @@ import type { CommunityServices } from "./services.ts";
 
 import { primitives } from "../primitives.ts";
 import { usableInvite } from "./invites.ts";
-import {
-    addMember,
-    NO_IDENTITY,
-    NO_KEY_MATERIAL,
-    updateMember,
-} from "./memberRows.ts";
+import { addMember, NO_KEY_MATERIAL, updateMember } from "./memberRows.ts";
 import {
     expiryFrom,
     findMember,
@@ -102,6 +97,8 @@ export async function join(
     await changeRoster(services, id, async (tx, community) => {
         const state = (await findMember(tx, id, key))?.state;
         if (state === MemberState.banned) throw communityRefusal("banned");
+        if (state === MemberState.suspended)
+            throw communityRefusal("suspended");
         const root = community.roster_root;
         const isListed =
             root !== null &&
@@ -142,11 +139,12 @@ export function leave(
     return changeRoster(services, id, async (tx, community) => {
         if (isOwner(community, key)) throw communityRefusal("owner_stays");
         const member = await findMember(tx, id, key);
-        // The row keeps its version, by which a rotation tells when they left.
+        // The row keeps its version, by which a rotation tells when they left, and its proof of membership,
+        // without which their posts would be hidden from a moderator who was away.
         if (dropCard)
             await tx
                 .updateTable("community_members")
-                .set(NO_IDENTITY)
+                .set({ card: null })
                 .where("community", "=", id)
                 .where("member_key", "=", key)
                 .execute();

@@ -1,22 +1,172 @@
-import { postHash } from "@ecmw/crypto/communities";
-import { decode } from "@ecmw/wire";
+import type { Insertable } from "kysely";
+
+import { fromHex } from "@ecmw/crypto";
+import { postHash, postTag } from "@ecmw/crypto/communities";
+import { dayOf, decode } from "@ecmw/wire";
 import {
     type Ask,
     communityRefusal,
+    type Deed,
+    DELETION_DAYS,
+    type Layout,
     layoutSchema,
     type LoggedPost,
+    may,
+    type NewPost,
+    rulesOf,
 } from "@ecmw/wire/communities";
 
 import type { CommunityServices } from "./services.ts";
+import type { CommunityRow, CommunityTables, Db } from "./tables.ts";
 
 import { primitives } from "../primitives.ts";
+import { enforceDeed, requireDeed } from "./acts.ts";
+import { blankPosts, erasePosts, tagsOf } from "./erasure.ts";
 import {
     expiryFrom,
     isOwner,
     requireMember,
     requireNoHold,
+    roleOf,
     withCommunity,
 } from "./rows.ts";
+
+type PostRow = Insertable<CommunityTables["community_posts"]>;
+/** The newest version of a post that is stored. */
+type Stored = Pick<
+    PostRow,
+    "channel" | "expires_hour" | "first_seq" | "seq"
+> & { isErased: boolean };
+
+async function storedByTag(
+    tx: Db,
+    id: string,
+    tags: string[],
+): Promise<Map<string, Stored>> {
+    const rows = await tx
+        .selectFrom("community_posts")
+        .select(["tag", "seq", "channel", "expires_hour", "first_seq"])
+        .select((eb) => eb("ciphertext", "is", null).as("isErased"))
+        .where("community", "=", id)
+        .where("tag", "in", tags)
+        .execute();
+    rows.sort((a, b) => a.seq - b.seq);
+    return new Map(
+        rows.map((row) => [
+            row.tag,
+            { ...row, isErased: Boolean(row.isErased) },
+        ]),
+    );
+}
+
+/** Appends one member's posts to the log, within one transaction. */
+class PostBatch {
+    readonly logged: LoggedPost[] = [];
+    readonly #author: Uint8Array;
+    readonly #channels: Layout["channels"];
+    readonly #community: CommunityRow;
+    readonly #services: CommunityServices;
+    readonly #tx: Db;
+    #unsaved: PostRow[] = [];
+
+    constructor(
+        services: CommunityServices,
+        tx: Db,
+        community: CommunityRow,
+        author: Uint8Array,
+    ) {
+        this.#author = author;
+        this.#channels = decode(layoutSchema, community.layout).channels;
+        this.#community = community;
+        this.#services = services;
+        this.#tx = tx;
+    }
+
+    /** `earlier` is the post that this one replaces. */
+    async append(
+        post: NewPost & { tag: string },
+        earlier: Stored | undefined,
+    ): Promise<Stored> {
+        const [community, tx] = [this.#community, this.#tx];
+        const { act, channel, ciphertext, erases, tag } = post;
+        const deed =
+            act && requireDeed(community, this.#author, { ...post, act });
+        if (!deed) this.#requireOpen(post);
+        if (earlier || erases) await this.save();
+        if (earlier) await blankPosts(tx, community.id, "tag", [tag]);
+        const firstSeq = earlier && (earlier.first_seq ?? earlier.seq);
+        const link = {
+            channel,
+            ciphertext,
+            previous: community.post_hash,
+            seq: ++community.post_seq,
+            tag,
+        };
+        const next = {
+            ...link,
+            ...(act && { act }),
+            ...(firstSeq && { firstSeq }),
+            erased: null,
+        };
+        community.post_hash = postHash(primitives, next);
+        if (deed) await enforceDeed(this.#services, tx, community, deed, next);
+        if (erases && (await this.#erase(erases, deed)))
+            community.last_act = next.seq;
+        const now = this.#services.now();
+        const row = {
+            ...link,
+            act: act ?? null,
+            community: community.id,
+            digest: primitives.sha256(ciphertext),
+            expires_day:
+                deed?.type === "erase"
+                    ? dayOf(now) + DELETION_DAYS
+                    : expiryFrom(now),
+            expires_hour: act
+                ? null
+                : (earlier?.expires_hour ?? post.expiresHour ?? null),
+            first_seq: firstSeq ?? null,
+        };
+        this.logged.push(next);
+        this.#unsaved.push(row);
+        return { ...row, isErased: false };
+    }
+
+    async save(): Promise<void> {
+        if (this.#unsaved.length === 0) return;
+        await this.#tx
+            .insertInto("community_posts")
+            .values(this.#unsaved)
+            .execute();
+        this.#unsaved = [];
+    }
+
+    /** An act erases the posts of the member whom it is against, and anything else only the sender's own. */
+    #erase(
+        erasure: NonNullable<NewPost["erases"]>,
+        deed: Deed | undefined,
+    ): Promise<boolean> {
+        const against = deed && rulesOf(deed).against;
+        const byOwner = isOwner(this.#community, this.#author);
+        const tags = tagsOf(
+            erasure,
+            against ? fromHex(against) : this.#author,
+            { byOwner },
+        );
+        return erasePosts(this.#tx, this.#community.id, "tag", tags);
+    }
+
+    #requireOpen({ channel: id, isControl }: NewPost): void {
+        const channel = this.#channels.find((each) => each.id === id);
+        if (!channel) throw communityRefusal("no_channel");
+        if (
+            channel.ownerOnly &&
+            !isControl &&
+            !may(roleOf(this.#community, this.#author), "announce")
+        )
+            throw communityRefusal("owner_only");
+    }
+}
 
 /** Stores each post once, whatever the number of members, and without its author. */
 export async function publish(
@@ -25,51 +175,34 @@ export async function publish(
     author: Uint8Array,
     { head, posts }: Ask<"publish">,
 ): Promise<void> {
-    const { watchers, now } = services;
+    const tagged = posts.map((post) => ({
+        ...post,
+        tag: postTag(primitives, author, post),
+    }));
     await withCommunity(services, id, async (tx, community) => {
         await requireMember(tx, community, author);
         if (head !== community.control_seq)
             throw communityRefusal("community_moved");
-        requireNoHold(community, now());
-        const { channels } = decode(layoutSchema, community.layout);
-        const stored = await tx
-            .selectFrom("community_posts")
-            .select("tag")
-            .where("community", "=", id)
-            .where(
-                "tag",
-                "in",
-                posts.map(({ tag }) => tag),
-            )
-            .execute();
-        const known = new Set(stored.map(({ tag }) => tag));
-        const fresh: LoggedPost[] = [];
-        for (const post of posts) {
-            const channel = channels.find(
-                (candidate) => candidate.id === post.channel,
-            );
-            if (!channel) throw communityRefusal("no_channel");
-            if (channel.ownerOnly && !isOwner(community, author))
-                throw communityRefusal("owner_only");
-            if (known.has(post.tag)) continue;
-            known.add(post.tag);
-            const next = {
-                ...post,
-                seq: ++community.post_seq,
-                previous: community.post_hash,
-                erased: null,
-            };
-            community.post_hash = postHash(primitives, next);
-            fresh.push(next);
+        requireNoHold(community, services.now());
+        const stored = await storedByTag(
+            tx,
+            id,
+            tagged.map(({ tag }) => tag),
+        );
+        const batch = new PostBatch(services, tx, community, author);
+        for (const post of tagged) {
+            const earlier = stored.get(post.tag);
+            // A repeat is dropped, and so is an edit of a post that has been deleted.
+            const isEdit =
+                post.replaces &&
+                !post.isControl &&
+                earlier?.channel === post.channel &&
+                !earlier.isErased;
+            if (earlier && !isEdit) continue;
+            stored.set(post.tag, await batch.append(post, earlier));
         }
-        const rows = fresh.map(({ erased, ...post }) => ({
-            ...post,
-            community: id,
-            digest: primitives.sha256(post.ciphertext),
-            expires_day: expiryFrom(now()),
-        }));
-        if (rows.length === 0) return;
-        await tx.insertInto("community_posts").values(rows).execute();
-        await watchers.announcePosts(tx, id, head, fresh);
+        await batch.save();
+        if (batch.logged.length > 0)
+            await services.watchers.announcePosts(tx, id, head, batch.logged);
     });
 }

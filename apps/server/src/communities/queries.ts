@@ -21,7 +21,7 @@ import type { CommunityRow } from "./tables.ts";
 import { refusalFor } from "../http/router.ts";
 import { listedEntry, provenEntry } from "./memberRows.ts";
 import { publish } from "./posts.ts";
-import { readPosts } from "./readPosts.ts";
+import { readPosts, readStandingActs, readTagged } from "./readPosts.ts";
 import {
     findCommunity,
     isOwner,
@@ -134,6 +134,14 @@ function handlersOf(
                     : rows.map(listedEntry);
                 return { summary: rosterSummaryOf(community), entries };
             }),
+        standing: (requester, ask) =>
+            readAtHead(requester, ask.head, ({ id }) =>
+                readStandingActs(db, id, ask),
+            ),
+        tagged: (requester, ask) =>
+            readAtHead(requester, ask.head, ({ id }) =>
+                readTagged(db, id, ask),
+            ),
         uses: (requester, { head }) =>
             readAtHead(requester, head, (community) => {
                 requireOwner(community, keyOf(requester));

@@ -1,4 +1,4 @@
-import { equalBytes } from "@ecmw/crypto";
+import { equalBytes, toHex } from "@ecmw/crypto";
 import { toggleInChecksum } from "@ecmw/crypto/communities";
 import { encode } from "@ecmw/wire";
 import {
@@ -6,11 +6,13 @@ import {
     communityRefusal,
     type ControlRecord,
     type RecordSubmission,
+    suspensionSubject,
     WRAP_BYTES,
 } from "@ecmw/wire/communities";
 
 import type { CommunityServices } from "./services.ts";
 
+import { releaseActs } from "./acts.ts";
 import { NO_KEY_MATERIAL, putMember, updateMember } from "./memberRows.ts";
 import { SignedRoster } from "./rosters.ts";
 import { expiryFrom, findMember, isOwner } from "./rows.ts";
@@ -44,6 +46,12 @@ async function dropMembers(
             removed_at: seq,
             state: MemberState.banned,
         });
+    if (banned.length > 0)
+        await releaseActs(
+            tx,
+            id,
+            banned.map((key) => suspensionSubject(toHex(key))),
+        );
     for (const key of strays) {
         const state = (await findMember(tx, id, key))?.state;
         if (state === MemberState.active || state === MemberState.left)

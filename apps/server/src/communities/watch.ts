@@ -52,6 +52,7 @@ async function currentAnswer(
         if (!record) throw communityRefusal("community_moved");
         return { state: "removed", record };
     }
+    if (member.state === MemberState.suspended) return { state: "suspended" };
     if (member.state !== MemberState.active) return { state: "left" };
     const isBehind = since < head.seq;
     const roster = isBehind ? await rosters.current(db, community) : undefined;
@@ -65,6 +66,7 @@ async function currentAnswer(
         wrap: isBehind ? (roster?.wrapOf(key) ?? member.wrap) : null,
         proof: roster?.proofOf(key) ?? null,
         lastPost: { seq: community.post_seq, hash: community.post_hash },
+        lastAct: community.last_act ?? 0,
         roster: rosterSummaryOf(community),
         damaged: community.damaged === 1,
     };

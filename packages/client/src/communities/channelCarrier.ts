@@ -7,6 +7,7 @@ import type { MemberView } from "./api/views.ts";
 import type { CommunityRegistry } from "./registry.ts";
 
 import { InputError } from "../core/errors.ts";
+import { isControl } from "./formats/post.ts";
 import { readOnlyReason } from "./posts/permissions.ts";
 import { queuedPosts, sentPosts } from "./posts/records.ts";
 import { splitConversationId } from "./state/conversationIds.ts";
@@ -31,7 +32,7 @@ export class ChannelCarrier implements Carrier {
     ): MemberView | undefined {
         const members =
             this.#deps.registry.ofConversation(conversationId)?.members;
-        const member = members?.byChatKey(senderKey);
+        const member = members?.bySenderKey(senderKey);
         return member && members?.viewOf(member);
     }
 
@@ -87,7 +88,7 @@ export class ChannelCarrier implements Carrier {
             .refresh([
                 ...members.staffKeys,
                 ...senderKeys.flatMap(
-                    (key) => members.byChatKey(key)?.key ?? [],
+                    (key) => members.bySenderKey(key)?.key ?? [],
                 ),
             ])
             .catch(falseIfUnavailable);
@@ -97,7 +98,9 @@ export class ChannelCarrier implements Carrier {
         const community = this.#deps.registry.ofConversation(conversationId);
         if (!community) throw communityRefusal("not_member");
         const ids = splitConversationId(conversationId);
-        const reason = readOnlyReason(community.store, ids.channel);
+        const reason = readOnlyReason(community.store, ids.channel, {
+            isControl: isControl(content),
+        });
         if (reason) throw new InputError(reason);
         tx.put(queuedPosts, { ...ids, content });
         tx.afterCommit(() => community.writeSender.sendNow());

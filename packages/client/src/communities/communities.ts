@@ -1,12 +1,11 @@
 import { EventEmitter } from "eventemitter3";
 
 import { toHex } from "@ecmw/crypto";
-import { postTag } from "@ecmw/crypto/communities";
 import { DAY } from "@ecmw/wire";
 import { communityRefusal } from "@ecmw/wire/communities";
 import { readMemberRows, type StoredTable } from "@ecmw/wire/privacy";
 
-import type { Message, MessageRef } from "../conversations/index.ts";
+import type { Message } from "../conversations/index.ts";
 import type {
     ChannelFields,
     ChannelView,
@@ -44,10 +43,7 @@ import { sealImage } from "./formats/image.ts";
 import { memberPage } from "./members/memberPage.ts";
 import { NAMELESS } from "./members/names.ts";
 import { Moderation } from "./moderationCommands.ts";
-import {
-    conversationIdOf,
-    splitConversationId,
-} from "./state/conversationIds.ts";
+import { conversationIdOf } from "./state/conversationIds.ts";
 import { syncedMemberships } from "./state/records.ts";
 import { applySyncedMemberships } from "./syncedMemberships.ts";
 import { falseIfUnavailable } from "./transport/refusals.ts";
@@ -82,7 +78,11 @@ export class Communities extends EventEmitter<CommunityEvents> {
         this.#mentions = parts.mentions;
         this.#newMemberships = parts.newMemberships;
         this.#registry = parts.registry;
-        this.moderation = new Moderation(parts.registry);
+        this.moderation = new Moderation({
+            db: deps.db,
+            history: deps.history,
+            registry: parts.registry,
+        });
     }
 
     async addChannel(id: string, fields: ChannelFields): Outcome {
@@ -162,21 +162,6 @@ export class Communities extends EventEmitter<CommunityEvents> {
         return this.#submitCommand(id, label, {
             type: "deleteChannel",
             id: channelId,
-        });
-    }
-
-    /** The owner's deletion of anyone's post, for every member and from the server. */
-    async deletePost(ref: MessageRef): Outcome {
-        const { history, primitives } = this.#deps;
-        const { id, senderKey } = ref;
-        const { channel, community } = splitConversationId(ref.conversationId);
-        const edit = (await history.get(ref))?.edit;
-        return this.#submitCommand(community, "Delete a post", {
-            type: "erase",
-            post: { channel, id, senderKey },
-            tags: (edit ? [id, edit.id] : [id]).map((each) =>
-                postTag(primitives, community, senderKey, each),
-            ),
         });
     }
 
@@ -289,7 +274,13 @@ export class Communities extends EventEmitter<CommunityEvents> {
     }
 
     /** Bans them, replaces the key and revokes every invite. */
-    async removeMember(id: string, key: string): Outcome {
+    async removeMember(
+        id: string,
+        key: string,
+        { deletesPosts = false } = {},
+    ): Outcome {
+        if (deletesPosts)
+            await this.moderation.suspend(id, key, { deletesPosts });
         const { members } = this.#registry.require(id);
         await members.load();
         if (!members.get(key))

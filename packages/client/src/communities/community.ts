@@ -16,6 +16,7 @@ import type { CommunityPreferences } from "./state/preferences.ts";
 import type { Membership } from "./state/records.ts";
 import type { QueryClient } from "./transport/queryClient.ts";
 
+import { type CommunityActs, wireActs } from "./acts/wiring.ts";
 import { ServerRecovery } from "./controlLog/serverRecovery.ts";
 import { ControlLogSync } from "./controlLog/sync.ts";
 import { type MemberCredentials, memberKeyOf } from "./formats/sealing.ts";
@@ -32,6 +33,7 @@ import { RekeyRecipients } from "./moderation/rekeyRecipients.ts";
 import { PostArrivals } from "./posts/arrivals.ts";
 import { MentionWriter } from "./posts/mentionWriter.ts";
 import { OrderRepair } from "./posts/orderRepair.ts";
+import { Pins } from "./posts/pins.ts";
 import { PostLogSync } from "./posts/postLogSync.ts";
 import { ReadProgress } from "./posts/readProgress.ts";
 import { PostReceiver } from "./posts/receiver.ts";
@@ -69,6 +71,7 @@ interface Deps {
 
 /** Makes one community's parts, folder by folder, and connects their events. No part is given this object. */
 export class Community {
+    readonly acts: CommunityActs;
     readonly controlLog: ControlLogSync;
     readonly credentials: MemberCredentials;
     readonly image: ImageCache;
@@ -78,6 +81,7 @@ export class Community {
     readonly maintenance: null | OwnerMaintenance;
     readonly memberRefresh: MemberRefresh;
     readonly members: VerifiedMembers;
+    readonly pins: Pins;
     readonly planner: RecordPlanner;
     readonly postLog: PostLogSync;
     readonly postSender: PostSender;
@@ -105,6 +109,7 @@ export class Community {
             memberKeyOf(credentials),
         ));
 
+        const serverNow = (): number => http.serverNow();
         const jobs = (this.jobs = new CommunityJobs({
             canRun: () => isOnline() && !store.isGone,
             clock,
@@ -180,7 +185,22 @@ export class Community {
         controlLog.on("roster", (summary) => roster.receiveSummary(summary));
         this.memberRefresh = new MemberRefresh({ controlLog, members, roster });
 
+        const acts = (this.acts = wireActs({
+            clock,
+            controlLog,
+            credentials,
+            db,
+            history,
+            members,
+            serverNow,
+            store,
+            tasks,
+        }));
+        const { actSender, effects, purger, standing } = acts;
+
         const sender = (this.postSender = new PostSender({
+            actSender,
+            serverNow,
             clock,
             controlLog,
             credentials,
@@ -212,6 +232,9 @@ export class Community {
             tasks,
         });
         const receiver = new PostReceiver({
+            effects,
+            purger,
+            serverNow,
             arrivals,
             clock,
             isBlocked,
@@ -221,7 +244,20 @@ export class Community {
             sender,
             store,
         });
+        const pins = (this.pins = new Pins({
+            controlLog,
+            history,
+            members,
+            primitives,
+            receiver,
+            store,
+            tasks,
+        }));
+        pins.on("change", () => announce("change"));
         const postLog = (this.postLog = new PostLogSync({
+            pins,
+            purger,
+            standing,
             clock,
             controlLog,
             db,
@@ -240,12 +276,13 @@ export class Community {
         const invites = (this.invites = new OpenInvites({
             clock,
             credentials,
-            serverNow: () => http.serverNow(),
+            serverNow,
             serverUrl,
             store,
         }));
 
         const planner = (this.planner = new RecordPlanner({
+            store,
             invites,
             ownMemberKey: memberKeyOf(credentials),
             primitives,
@@ -259,6 +296,9 @@ export class Community {
             store,
         });
         const writer = (this.writer = new ControlLogWriter({
+            members,
+            standing,
+            store,
             clock,
             controlLog,
             credentials,
@@ -269,6 +309,7 @@ export class Community {
             rekeyRecipients,
         }));
         const writeSender = (this.writeSender = new WriteSender({
+            actSender,
             clock,
             controlLog,
             db,
@@ -296,6 +337,7 @@ export class Community {
             writer,
         }));
         sender.on("requeued", writeSender.wake);
+        purger.on("swept", writeSender.wake);
         const maintenance = (this.maintenance = store.isOwner
             ? new OwnerMaintenance({
                   controlLog,
@@ -307,7 +349,7 @@ export class Community {
                   refreshServerTime: syncDevices,
                   rekeyRecipients,
                   roster,
-                  serverNow: () => http.serverNow(),
+                  serverNow,
                   store,
                   tasks,
                   writer,
@@ -326,6 +368,7 @@ export class Community {
         });
 
         this.presenter = new CommunityPresenter({
+            pins,
             history,
             invites,
             levels,

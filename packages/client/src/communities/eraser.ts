@@ -22,6 +22,7 @@ import {
     undelivered,
     untrack,
 } from "../conversations/index.ts";
+import { logEntries, purgeKey, purges, sentActs } from "./acts/records.ts";
 import {
     rosterCursors,
     rosterRows,
@@ -42,6 +43,7 @@ import {
     images,
     memberships,
 } from "./state/records.ts";
+import { standingActs } from "./state/standingActs.ts";
 import { queuedWrites } from "./writes/records.ts";
 
 const ERASED_PER_COMMIT = 100;
@@ -129,6 +131,8 @@ export class CommunityEraser {
     async #eraseCommunity(id: string): Promise<void> {
         for (const collection of [
             controlRecords,
+            logEntries,
+            sentActs,
             rosterRows,
             verifiedMembers,
             sentPosts,
@@ -138,6 +142,8 @@ export class CommunityEraser {
         await this.#deps.db.transact((tx) => {
             for (const { community, content } of tx.all(queuedPosts))
                 if (community === id) tx.delete(queuedPosts, content.id);
+            for (const purge of tx.all(purges))
+                if (purge.community === id) tx.delete(purges, purgeKey(purge));
             for (const write of tx.all(queuedWrites))
                 if (write.community === id) tx.delete(queuedWrites, write.id);
             for (const collection of [
@@ -148,6 +154,7 @@ export class CommunityEraser {
                 preferenceRecords,
                 readMarks,
                 rosterCursors,
+                standingActs,
                 memberships,
             ])
                 tx.delete(collection, id);

@@ -1,5 +1,5 @@
 import { toHex } from "@ecmw/crypto";
-import { communityRefusal } from "@ecmw/wire/communities";
+import { communityRefusal, may } from "@ecmw/wire/communities";
 
 import type { History, Mutes } from "../conversations/index.ts";
 import type {
@@ -12,6 +12,7 @@ import type { Roster } from "./members/roster.ts";
 import type { VerifiedMembers } from "./members/verifiedMembers.ts";
 import type { Mentions } from "./posts/mentions.ts";
 import type { NotificationLevels } from "./posts/notificationLevels.ts";
+import type { Pins } from "./posts/pins.ts";
 import type { PostLogSync } from "./posts/postLogSync.ts";
 import type { CommunityPreferences } from "./state/preferences.ts";
 import type { CommunityStore } from "./state/store.ts";
@@ -30,6 +31,7 @@ interface Deps {
     mutes: Mutes;
     preferences: CommunityPreferences;
     postLog: Pick<PostLogSync, "hasOlder">;
+    pins: Pins;
     queue: WriteQueue;
     roster: Roster;
     /** What is wrong between this device and the server, if anything is. */
@@ -61,6 +63,7 @@ export class CommunityPresenter {
                 muted: level === "none",
                 name,
                 ownerOnly,
+                pinned: this.#deps.pins.in(conversationId),
                 readOnlyReason: readOnlyReason(store, id),
                 unreadCount:
                     history.conversation(conversationId)?.unreadCount ?? 0,
@@ -85,6 +88,9 @@ export class CommunityPresenter {
                 !!rules && !hasReadRules && !store.isOwner && store.isMember,
             ownName,
             rules,
+            suspended: may(store.role, "suspendMembers")
+                ? store.suspendedKeys()
+                : [],
             writes: queue.all.map(({ id, label, refusal }) => ({
                 id,
                 label,

@@ -15,10 +15,12 @@ import type { Community } from "./community.ts";
 
 import {
     conversations,
+    messages,
     muteRecords,
     readMarks,
     timers,
 } from "../conversations/index.ts";
+import { purges } from "./acts/records.ts";
 import { channelLevels } from "./posts/notificationLevels.ts";
 import {
     lacksPosts,
@@ -33,6 +35,7 @@ import {
     memberships,
     syncedMemberships,
 } from "./state/records.ts";
+import { standingActs } from "./state/standingActs.ts";
 import { applySyncedMemberships } from "./syncedMemberships.ts";
 import { queuedWrites } from "./writes/records.ts";
 
@@ -65,11 +68,13 @@ export class CommunityRegistry {
             this.#each(({ writeSender }) => writeSender.releaseWaiting()),
         );
         tasks.repeat(HOUR, async () => {
-            for (const { maintenance, members, postSender } of this.all) {
+            for (const { acts, maintenance, members, postSender } of this.all) {
                 // An invite may have expired.
                 maintenance?.wake();
                 await members.load();
                 await postSender.forgetExpired();
+                await acts.actSender.forgetExpired();
+                acts.purger.wake();
             }
         });
     }
@@ -175,6 +180,30 @@ export class CommunityRegistry {
                 })),
             ),
         );
+        db.watch(standingActs, (changes) => {
+            for (const { key } of changes) {
+                this.get(key)?.pins.refresh();
+                this.get(key)?.maintenance?.wake();
+            }
+            announceAll(changes);
+        });
+        db.watch(purges, (changes) => {
+            for (const { after } of changes) {
+                const community =
+                    after?.isDone === false
+                        ? this.get(after.community)
+                        : undefined;
+                community?.acts.purger.wake();
+                community?.postLog.wake();
+            }
+        });
+        db.watch(messages, (changes) => {
+            for (const { after, key } of changes)
+                if (after)
+                    this.ofConversation(
+                        after.conversationId,
+                    )?.pins.messageChanged(key);
+        });
         db.watch(timers, (changes) => {
             for (const { key } of changes)
                 this.ofConversation(key)?.maintenance?.wake();

@@ -5,6 +5,7 @@ import { communityRefusal } from "@ecmw/wire/communities";
 
 import type { Database } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
+import type { ActSender } from "./acts/actSender.ts";
 import type { WriteOutcome } from "./api/views.ts";
 import type { ControlLogSync } from "./controlLog/sync.ts";
 import type { VerifiedMembers } from "./members/verifiedMembers.ts";
@@ -29,6 +30,7 @@ import { enqueueWrite, rotatesKey, startsMembership } from "./writes/queue.ts";
 import { type QueuedWrite, queuedWrites } from "./writes/records.ts";
 
 interface Deps {
+    actSender: ActSender;
     clock: Clock;
     controlLog: ControlLogSync;
     db: Database;
@@ -172,10 +174,16 @@ export class WriteSender {
     }
 
     /** Returns the change to the membership. */
-    async #send(request: WriteRequest): Promise<Partial<Membership>> {
+    async #send({
+        intent: request,
+        label,
+    }: QueuedWrite): Promise<Partial<Membership>> {
         const { clock, joinByInvite, postSender, requests, store, writer } =
             this.#deps;
         switch (request.type) {
+            case "act":
+                await this.#deps.actSender.send(request, label);
+                return {};
             case "create":
                 return { card: await this.#sendCreation(), state: "member" };
             case "join": {
@@ -226,7 +234,7 @@ export class WriteSender {
         const { queue, store } = this.#deps;
         for (let write = queue.next(); write; write = queue.next()) {
             try {
-                await this.#complete(write, await this.#send(write.intent));
+                await this.#complete(write, await this.#send(write));
             } catch (error) {
                 if (!isRejection(error) || write.mustLand) throw error;
                 await this.#refuse(write, error);

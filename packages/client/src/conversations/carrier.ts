@@ -48,4 +48,6 @@ export interface Arrival {
     /** A post's place in its channel, which orders it instead of its author's clock. */
     place?: number;
     senderKey: string;
+    /** How long a disappearing post has left, if its time began before it arrived. */
+    timeLeft?: number | undefined;
 }

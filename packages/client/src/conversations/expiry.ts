@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, SECOND } from "@ecmw/wire";
+import { MINUTE, SECOND } from "@ecmw/wire";
 
 import type { Database, Transaction } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
@@ -7,34 +7,18 @@ import type { Arrival } from "./carrier.ts";
 import type { History } from "./history.ts";
 
 import { extrasOf } from "./extras.ts";
-import {
-    expiries,
-    messageKey,
-    type MessageRef,
-    messages,
-    typeOf,
-} from "./records.ts";
+import { expiries, messageKey, type MessageRef, messages } from "./records.ts";
 import { hasNeverLeft } from "./undelivered.ts";
 
 const ERASED_PER_COMMIT = 256;
-/** How far an author's clock may be behind before a post is taken for an old one. */
-const CLOCK_SLACK = HOUR;
 
-/**
- * A direct message gets its whole lifetime once it arrives. A post counts from when it was
- * written, so that nobody who joins or returns later is shown it.
- */
+/** A message gets its whole lifetime once it arrives, unless its carrier knows that some of it has passed. */
 export function expiryOf(
-    { content, conversationId }: Arrival,
+    { content, timeLeft = Infinity }: Arrival,
     now: number,
 ): number | undefined {
     const { lifetime } = extrasOf(content);
-    if (!lifetime) return undefined;
-    const start =
-        typeOf(conversationId) === "direct"
-            ? now
-            : Math.min(now, content.sentAt + CLOCK_SLACK);
-    return start + lifetime * SECOND;
+    return lifetime ? now + Math.min(lifetime * SECOND, timeLeft) : undefined;
 }
 
 interface Deps {

@@ -10,7 +10,8 @@ import { type Message, messageKey } from "./records.ts";
 /** Another message of the same conversation. */
 export const targetSchema = z.object({
     id: z.uuid(),
-    senderKey: z.string().regex(/^0x04[0-9a-f]{128}$/),
+    /** A chat key, or the member key of an author whose card proves none. */
+    senderKey: z.string().regex(/^(0x04[0-9a-f]{128}|[0-9a-f]{64})$/),
 });
 export type Target = z.infer<typeof targetSchema>;
 

@@ -15,6 +15,7 @@ export function recordHash(
 export function postHash(
     primitives: Primitives,
     post: {
+        act?: Uint8Array | undefined;
         channel: string;
         ciphertext: Uint8Array;
         erased: null | Uint8Array;
@@ -29,11 +30,39 @@ export function postHash(
         post.tag,
         post.channel,
         post.erased ?? primitives.sha256(post.ciphertext),
+        ...(post.act ? [post.act] : []),
     );
 }
 
-/** How the server names a post. The id is random and stays inside the ciphertext, so the tag hides the author. */
+/** Whoever can read a post can work out its token, since the message's random id stays inside the ciphertext. */
+export function deleteToken(
+    primitives: Primitives,
+    community: string,
+    id: string,
+): string {
+    return toHex(
+        digest(primitives, "community delete token", community, id).subarray(
+            0,
+            16,
+        ),
+    );
+}
+
+/**
+ * How the server names a post. It works the tag out from the key that sent the post, and then forgets both key and token.
+ * So the tag hides the author, and yet a request to delete it must name them truly.
+ */
 export function postTag(
+    primitives: Primitives,
+    author: Uint8Array,
+    { isControl = false, token }: { isControl?: boolean; token: string },
+): string {
+    const label = isControl ? "community control tag" : "community message tag";
+    return toHex(digest(primitives, label, author, token).subarray(0, 16));
+}
+
+/** The tag of a post that 0.1.0 sent. */
+export function releasedPostTag(
     primitives: Primitives,
     community: string,
     authorChatKey: string,

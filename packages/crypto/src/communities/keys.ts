@@ -77,7 +77,8 @@ export function epochKeyCheck(
     return derive(primitives, epochKey, "epoch key check");
 }
 
-export type SealedKind = "card" | "image" | "post" | "preview" | "record";
+export type SealedKind =
+    "act" | "card" | "image" | "post" | "preview" | "record";
 
 /** Pads and encrypts. The box opens only with the same kind and context. */
 export function sealAs(

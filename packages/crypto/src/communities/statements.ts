@@ -44,6 +44,13 @@ function statement<Fields>(
 
 /** Everything that is signed in a community, and by whom. */
 export const statements = {
+    /** By the owner or a moderator. The head is the hash of the newest control record, and the digest that of the sealed details. */
+    act: statement<{
+        deed: Uint8Array;
+        digest: Uint8Array;
+        head: Uint8Array;
+        tag: string;
+    }>("act", ({ deed, digest, head, tag }) => [head, tag, deed, digest]),
     /** By an invite. */
     admission: statement<{ epoch: number; member: Uint8Array }>(
         "admission",

@@ -10,6 +10,8 @@ export {
     type InvitePreview,
     type InviteView,
     isInviteLink,
+    type LogLine,
+    type LogPage,
     MAX_COMMUNITY_NAME,
     MAX_DESCRIPTION,
     MAX_RULES,

@@ -1,3 +1,4 @@
+export * from "./acts.ts";
 export * from "./limits.ts";
 export * from "./members.ts";
 export * from "./posts.ts";

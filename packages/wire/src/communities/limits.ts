@@ -10,6 +10,10 @@ export const MAX_IMAGE_BYTES = 200 * 1024;
 /** Room for the largest content, its author's signature and the padding. */
 export const MAX_POST_BYTES = 40 * 1024;
 export const POST_DAYS = 30;
+/** A moderator's deletion outlasts the posts, so that it reaches a phone that was away for longer. */
+export const DELETION_DAYS = 365;
+export const MAX_PINS = 50;
+export const TOKENS_PER_ERASURE = 1000;
 
 /** For each device. */
 export const QUERIES_PER_MINUTE = 6000;

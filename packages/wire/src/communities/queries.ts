@@ -4,15 +4,17 @@ import { countSchema } from "../codec.ts";
 import { refusalSchema } from "../refusal.ts";
 import {
     MAX_OPEN_INVITES,
+    MAX_PINS,
     MEMBERS_PER_PAGE,
     POSTS_PER_PAGE,
     RECORDS_PER_PAGE,
 } from "./limits.ts";
 import { memberEntrySchema, rosterProofSchema, wrapSchema } from "./members.ts";
-import { loggedPostSchema, sealedPostSchema } from "./posts.ts";
+import { loggedPostSchema, newPostSchema } from "./posts.ts";
 import {
     communityIdSchema,
     cursorSchema,
+    postTagSchema,
     publicKeySchema,
     sequenceSchema,
     signatureSchema,
@@ -38,6 +40,8 @@ const snapshotSchema = z.object({
     wrap: wrapSchema.nullable(),
     proof: rosterProofSchema.nullable(),
     lastPost: cursorSchema,
+    /** The number of the newest entry that changed which acts are in force. */
+    lastAct: sequenceSchema,
     roster: rosterSummarySchema,
     /** Records were put back after a restore from a backup, and the owner has not rotated since. */
     damaged: z.boolean(),
@@ -47,6 +51,7 @@ export type CommunitySnapshot = z.infer<typeof snapshotSchema>;
 
 /** `head` is the number of the newest control record that the device has. The query is refused if the server has a newer one. */
 const atHead = z.object({ head: sequenceSchema });
+const posts = z.array(loggedPostSchema).max(POSTS_PER_PAGE);
 const entries = z.array(memberEntrySchema).max(MEMBERS_PER_PAGE);
 
 /** Queries on the signed-in socket. `watch` comes first: it proves the member key under which the others run. */
@@ -65,20 +70,30 @@ export const communityQueries = {
             }),
             z.object({ state: z.literal("deleted"), closure: signatureSchema }),
             z.object({ state: z.literal("left") }),
+            z.object({ state: z.literal("suspended") }),
             /** The server has no such member. A head at 0 means that it has no such community either. */
             z.object({ state: z.literal("unknown"), head: cursorSchema }),
         ]),
     },
     publish: {
         ask: atHead.extend({
-            posts: z.array(sealedPostSchema).min(1).max(POSTS_PER_PAGE),
+            posts: z.array(newPostSchema).min(1).max(POSTS_PER_PAGE),
         }),
         answer: z.null(),
     },
     /** Newest first, from `upTo` down to the one after `after`. */
     posts: {
         ask: atHead.extend({ upTo: sequenceSchema, after: sequenceSchema }),
-        answer: z.array(loggedPostSchema).max(POSTS_PER_PAGE),
+        answer: posts,
+    },
+    /** The acts that are in force, oldest first. An empty page ends them. */
+    standing: { ask: atHead.extend({ after: sequenceSchema }), answer: posts },
+    /** The posts with these tags, as many as fit a page. */
+    tagged: {
+        ask: atHead.extend({
+            tags: z.array(postTagSchema).min(1).max(MAX_PINS),
+        }),
+        answer: posts,
     },
     lookup: {
         ask: atHead.extend({

@@ -4,10 +4,13 @@ import {
     MAX_MEMBERS,
     MAX_MODERATORS,
     MAX_OPEN_INVITES,
+    MAX_PINS,
 } from "./limits.ts";
 
 const REASONS = {
     bad_record: [403, "That change is not signed by the community's owner."],
+    already_removed: [409, "They have already been removed."],
+    bad_act: [403, "That act is not signed by the one who sent it."],
     banned: [
         403,
         "You were removed from this community, and cannot join it again unless the owner allows it.",
@@ -48,6 +51,10 @@ const REASONS = {
     not_member: [403, "You are not a member of this community."],
     not_moderator: [403, "Only the owner or a moderator can do that."],
     not_owner: [403, "Only the owner can do that."],
+    outranked: [
+        403,
+        "Only the owner can act against a moderator, and nobody against the owner.",
+    ],
     owner_only: [403, "Only the owner can post in this channel."],
     owner_stays: [
         409,
@@ -69,6 +76,10 @@ const REASONS = {
     too_many_moderators: [
         409,
         `A community can have ${MAX_MODERATORS} moderators.`,
+    ],
+    too_many_pins: [
+        409,
+        `A community can have ${MAX_PINS} pinned posts. Unpin one first.`,
     ],
     unproven_member: [401, "The member's signature is wrong."],
 } as const;

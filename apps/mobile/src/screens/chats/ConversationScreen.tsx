@@ -181,6 +181,7 @@ function ConversationContent({ navigation, route }: Props): ReactNode {
                 <>
                     <ConnectionNotice />
                     {channel?.banner}
+                    {channel?.pins?.(timelineActions.jump)}
                 </>
             }
             leading={

@@ -11,6 +11,7 @@ import { JoinScreen } from "./invites/JoinScreen";
 import { ShareInviteScreen } from "./invites/ShareInviteScreen";
 import { BannedScreen } from "./members/BannedScreen";
 import { MembersScreen } from "./members/MembersScreen";
+import { LogScreen } from "./moderation/LogScreen";
 import { withCommunity } from "./parts/withCommunity";
 
 export const communitiesRoutes: TabRoutes<CommunitiesParams> = {
@@ -23,6 +24,7 @@ export const communitiesRoutes: TabRoutes<CommunitiesParams> = {
         Invite: withCommunity(ShareInviteScreen),
         JoinCommunity: JoinScreen,
         Members: withCommunity(MembersScreen),
+        ModerationLog: withCommunity(LogScreen),
     },
     resolveLink: (url) =>
         isInviteLink(url)

@@ -8,22 +8,16 @@ import {
     EVERYONE,
     hasEnded,
     may,
-    mayManage,
     type MemberView,
     selectCommunityOfChannel,
 } from "@ecmw/store/communities";
 
-import {
-    ConfirmDialog,
-    IconButton,
-    type MenuAction,
-    Notice,
-} from "../../components";
-import { useOwnKey } from "../../lib/useOwnKey";
+import { IconButton, type MenuAction, Notice } from "../../components";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
-import { viewOf } from "../messages/viewOf";
 import { RulesPrompt } from "./home/Rules";
 import { MemberCard } from "./members/MemberCard";
+import { PinnedBar } from "./moderation/PinnedBar";
+import { usePostModeration } from "./moderation/usePostModeration";
 import { CommunityTile } from "./parts/CommunityTile";
 import { PendingWrites } from "./parts/PendingWrites";
 import { PostsPending } from "./parts/PostsPending";
@@ -42,6 +36,8 @@ export interface ChannelParts {
     banner?: ReactNode;
     /** Shown in place of an empty list, while there may be posts to fetch. */
     pending?: ReactNode;
+    /** Above the posts. It is given a way to scroll to one. */
+    pins?: ((show: (message: Message) => void) => ReactNode) | undefined;
     /** Shown in place of the composer, when this person cannot post. */
     readOnlyReason?: string | undefined;
     /** Shown in place of the composer, until this person has done what it asks. */
@@ -72,30 +68,18 @@ export function useChannelParts(
 ): ChannelParts | undefined {
     const { communities } = useAccount();
     const navigation = useAppNavigation();
-    const ownKey = useOwnKey();
+
     const community = useAppSelector((state) =>
         selectCommunityOfChannel(state, conversationId),
     );
     const [author, setAuthor] = useState<MemberView>();
-    const [deleting, setDeleting] = useState<Message>();
+    const moderation = usePostModeration(community);
     const channel = community?.channels.find(
         (each) => each.conversationId === conversationId,
     );
     if (!community || !channel) return undefined;
     const { id: communityId, name } = community;
     const isEnded = hasEnded(community);
-
-    const moderation = (message: Message): MenuAction[] =>
-        message.senderKey === ownKey || !viewOf(message).hasContent
-            ? []
-            : [
-                  {
-                      danger: true,
-                      icon: "trash-bin-outline",
-                      label: "Delete for everyone",
-                      onPress: () => setDeleting(message),
-                  },
-              ];
 
     return {
         title: `#${channel.name}`,
@@ -121,17 +105,7 @@ export function useChannelParts(
                         onClose={() => setAuthor(undefined)}
                     />
                 )}
-                {deleting && (
-                    <ConfirmDialog
-                        confirmLabel="Delete"
-                        danger
-                        message="As the owner, you erase this post for every member. They may already have read it."
-                        onClose={() => setDeleting(undefined)}
-                        onConfirm={() => communities.deletePost(deleting)}
-                        title="Delete for everyone?"
-                        visible
-                    />
-                )}
+                {moderation.overlay}
             </>
         ),
         beforePosting: community.mustReadRules && (
@@ -140,8 +114,9 @@ export function useChannelParts(
         pending: channel.lacksPosts && (
             <PostsPending problem={community.notice} />
         ),
+        pins: (show) => <PinnedBar channel={channel} onShow={show} />,
         readOnlyReason: channel.readOnlyReason ?? undefined,
-        messageActions: mayManage(community) ? moderation : undefined,
+        messageActions: moderation.actionsFor,
         onAuthorPress(chatKey) {
             Keyboard.dismiss();
             setAuthor(communities.author(conversationId, chatKey));

@@ -33,4 +33,10 @@ export async function addModeration({
         .addColumn("member_key", "bytea")
         .addPrimaryKeyConstraint("community_acts_key", ["community", "subject"])
         .execute();
+    for (const column of ["seq", "tag", "member_key"])
+        await db.schema
+            .createIndex(`community_acts_by_${column}`)
+            .on("community_acts")
+            .columns(["community", column])
+            .execute();
 }

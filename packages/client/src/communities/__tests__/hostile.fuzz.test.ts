@@ -2,7 +2,12 @@ import * as fc from "fast-check";
 import { expect, it } from "vitest";
 
 import { uint32 } from "@ecmw/crypto";
-import { postTag, sealAs, statements } from "@ecmw/crypto/communities";
+import {
+    deleteToken,
+    postTag,
+    sealAs,
+    statements,
+} from "@ecmw/crypto/communities";
 import { allMembers, post, removeFrom } from "@ecmw/testkit/communities";
 import {
     fitting,
@@ -46,7 +51,9 @@ const REFUSALS = ["InputError", "Refusal", "Trouble", "ZodError"];
 /** A log with a record of every kind. */
 async function busyHistory({ ann, bob, general, id, olga }) {
     const { communities } = olga.account;
-    await communities.deletePost(await post(bob, general, "Spam", [olga, ann]));
+    await olga.account.moderation.deletePost(
+        await post(bob, general, "Spam", [olga, ann]),
+    );
     await removeFrom(olga, id, bob);
     await communities.unban(id, detailOf(olga, id).bans[0].key);
     await communities.edit(id, { image: Uint8Array.of(1) });
@@ -95,10 +102,14 @@ it("passes over a member's malformed posts, signed or not, and shows the post be
         }),
     });
     const posts = fc.uuid().chain((uuid) => {
-        const tag = postTag(primitives, id, bob.chatKey, uuid);
+        const token = {
+            isControl: false,
+            token: deleteToken(primitives, id, uuid),
+        };
+        const tag = postTag(primitives, author, token);
         return mutatedPack(mutatedPack(contents(uuid)).map(signed)).map(
             (bytes) => ({
-                tag,
+                ...token,
                 channel,
                 ciphertext: sealAs(
                     primitives,

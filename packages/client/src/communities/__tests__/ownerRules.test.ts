@@ -13,6 +13,7 @@ import {
 import { collectionsHolding } from "../../conversations/__tests__/support.ts";
 import { timers } from "../../conversations/index.ts";
 import { splitConversationId } from "../state/conversationIds.ts";
+import { refusalOf } from "./moderationSupport.ts";
 import {
     askAs,
     contentOf,
@@ -32,11 +33,6 @@ const scene = hikers();
 
 const control = (kind, data) =>
     contentOf(null, { kind, data: JSON.stringify(data) });
-
-async function refusalOf(phone, id, sealed) {
-    await allMembers(phone, id);
-    return (await askAs(phone, id, "publish", { posts: [sealed] })).refusal;
-}
 
 async function storedPosts(phone, id) {
     await allMembers(phone, id);
@@ -150,7 +146,7 @@ describe("a post that the owner deletes", () => {
         await post(ann, general, "Stays", [bob]);
         const before = await storedPosts(ann, id);
 
-        await olga.account.communities.deletePost(spam);
+        await olga.account.moderation.deletePost(spam);
         for (const phone of [olga, ann, bob]) {
             await eventually(() => phone.texts(general), ["", "Stays"]);
             expect(await collectionsHolding(phone, "marmot")).toEqual([]);
@@ -158,12 +154,13 @@ describe("a post that the owner deletes", () => {
         const after = await storedPosts(ann, id);
         expect(after.map(({ ciphertext }) => ciphertext.length > 0)).toEqual([
             true,
+            true,
             false,
             false,
         ]);
 
         const cem = await world.newPerson();
-        lieTo(cem, { answers: { posts: () => before } });
+        lieTo(cem, { answers: { posts: ([act]) => [act, ...before] } });
         await cem.account.communities.join(link);
         await eventually(() => cem.texts(general), ["", "Stays"]);
     });
@@ -220,7 +217,7 @@ describe("a member", () => {
             () => communities.revokeInvite(id, key),
             () => communities.removeMember(id, key),
             () => communities.unban(id, key),
-            () => communities.deletePost(said),
+            () => ann.account.moderation.deletePost(said),
             () => timers.set(general, 60),
         ])
             await expect(act()).rejects.toThrow("Only the owner");

@@ -13,8 +13,8 @@ import {
     memberKeys,
     ownerPublicKeys,
     postHash,
-    postTag,
     recordHash,
+    releasedPostTag,
     RosterTree,
     sealPairwiseKey,
     statements,
@@ -29,6 +29,7 @@ import { controlRecordSchema, LOG_START } from "@ecmw/wire/communities";
 import { seeded } from "../../../../crypto/src/__tests__/seeded.ts";
 import { signFirstRecord } from "../controlLog/firstRecord.ts";
 import { ControlLogVerifier } from "../controlLog/verifier.ts";
+import { openAct, sealAct } from "../formats/act.ts";
 import { openPrivatePart, signRecord } from "../formats/controlRecord.ts";
 import { openImage, sealImage } from "../formats/image.ts";
 import { formatInviteLink, parseInviteLink } from "../formats/inviteLink.ts";
@@ -299,12 +300,17 @@ describe.each([
         };
         const own = { channel: GENERAL, content };
         const made = sealPost(asMember("post"), rules, own, 2);
+        vector("post with a delete token", made.ciphertext);
+        vector("tag of a delete token", made.tag);
         const post = {
             channel: made.channel,
-            ciphertext: vector("post", made.ciphertext),
-            tag: vector("post tag", made.tag),
+            // As 0.1.0 sealed it.
+            ciphertext: fromHex(VECTORS.post),
+            tag: VECTORS["post tag"],
         };
-        expect(postTag(primitives, id, ann.chatKey, POST_ID)).toBe(post.tag);
+        expect(releasedPostTag(primitives, id, ann.chatKey, POST_ID)).toBe(
+            post.tag,
+        );
         expect(openPost(scope, rules, post)).toEqual({
             author: memberKey,
             content,
@@ -318,6 +324,33 @@ describe.each([
         };
         for (const each of [logged, erased])
             vector("post hash", postHash(primitives, each));
+    });
+
+    it("seals, chains and opens an act", () => {
+        const rules = { epoch: 0, epochKey, head: filled(7) };
+        const act = {
+            deed: { type: "suspend", member: toHex(memberKey) },
+            details: { at: NOW, purges: true },
+        };
+        const made = sealAct(asOwner("act"), rules, POST_ID, act);
+        const post = {
+            channel: made.channel,
+            act: vector("act", made.act),
+            ciphertext: vector("act's details", made.ciphertext),
+            tag: vector("act's tag", made.tag),
+        };
+        expect(openAct(scope, rules, post)).toEqual({
+            ...act,
+            by: toHex(ownerKey),
+        });
+        vector(
+            "act's hash",
+            postHash(primitives, {
+                ...post,
+                previous: filled(8),
+                erased: null,
+            }),
+        );
     });
 
     it("seals and opens an invite's preview", () => {

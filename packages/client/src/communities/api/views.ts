@@ -1,5 +1,7 @@
 import type { Role } from "@ecmw/wire/communities";
 
+import type { Message } from "../../conversations/index.ts";
+
 export const MIN_COMMUNITY_NAME = 3;
 export const MAX_COMMUNITY_NAME = 30;
 export const MAX_DESCRIPTION = 140;
@@ -53,6 +55,8 @@ export interface CommunityDetail extends CommunitySummary {
     invites: InviteView[];
     /** The owner, and then the moderators, as far as this device has verified them. */
     staff: MemberView[];
+    /** The keys of those whose suspension the owner has yet to complete. Empty for an ordinary member. */
+    suspended: string[];
     /** There are rules, and this person has yet to be shown them. */
     mustReadRules: boolean;
     /** This person's name in this community alone, or empty if they go by their display name. */
@@ -83,6 +87,8 @@ export interface ChannelView {
     /** Without the "#". */
     name: string;
     ownerOnly: boolean;
+    /** The last to be pinned comes first. */
+    pinned: Message[];
     /** Why this person cannot post here, or null if they can. */
     readOnlyReason: null | string;
     unreadCount: number;
@@ -102,9 +108,29 @@ export interface MemberView {
     name: string;
     role: Role;
     /** Someone who is no longer a member is still the author of their posts. */
-    status: "banned" | "left" | "member";
+    status: "banned" | "left" | "member" | "suspended";
     /** Comes from their key, so it tells two people with one name apart. */
     tag: string;
+}
+
+/** One line of the moderators' log. */
+export interface LogLine {
+    at: number;
+    by: MemberView;
+    /** Without the "#". */
+    channelName: string | undefined;
+    id: string;
+    /** Whom it concerned. */
+    member: MemberView | undefined;
+    /** Such as "suspend", "purge" or "pin". */
+    what: string;
+}
+
+export interface LogPage {
+    /** Newest first. */
+    lines: LogLine[];
+    /** Pass it to get the next page. */
+    next: null | { key: string; position: number };
 }
 
 export interface MemberQuery {

@@ -27,6 +27,7 @@ export function verifyMembershipEnd(
     { headSeq, ownerKey }: Known,
     answer: NonMemberAnswer,
 ): Partial<Membership> {
+    if (answer.state === "suspended") return { isSuspended: true };
     if (answer.state === "unknown") throw new ServerProblem("lost");
     if (answer.state === "left" || !ownerKey)
         throw new ServerProblem("dropped");

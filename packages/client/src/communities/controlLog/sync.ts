@@ -39,7 +39,7 @@ import { ServerProblem } from "../transport/refusals.ts";
 import { mayReplaceBranch } from "./forks.ts";
 import { type NonMemberAnswer, verifyMembershipEnd } from "./membershipEnd.ts";
 import { isRecordStored, saveRecords } from "./storage.ts";
-import { ControlLogVerifier } from "./verifier.ts";
+import { ControlLogVerifier, type VerifiedRecords } from "./verifier.ts";
 
 /** Both refusals can mean that the log has moved on. A `not_member` that outlasts every new sync is final. */
 const STALE_HEAD = {
@@ -54,7 +54,7 @@ const STALE_HEAD = {
 /** What the server said at a moment when its newest control record was also this device's. */
 export interface SyncPoint extends Pick<
     CommunitySnapshot,
-    "damaged" | "lastPost"
+    "damaged" | "lastAct" | "lastPost"
 > {
     /** The newest post that this device had before it asked. A server that lacks it was restored. */
     knownPost: Cursor;
@@ -78,6 +78,8 @@ interface Events {
     /** Another branch of the log replaces this device's, in this transaction. */
     fork: [tx: Transaction, before: CommunityState, after: CommunityState];
     problem: [message: null | string];
+    /** These records are saved in this transaction. */
+    records: [tx: Transaction, verified: VerifiedRecords];
     roster: [summary: RosterSummary];
     stale: [];
 }
@@ -220,8 +222,12 @@ export class ControlLogSync extends EventEmitter<Events> {
     }
 
     #notServed(): Error {
-        const isDeleted = this.#deps.store.membership.state === "deleted";
-        return communityRefusal(isDeleted ? "community_deleted" : "not_member");
+        const { isSuspended, state } = this.#deps.store.membership;
+        if (state === "member" && isSuspended)
+            return new ServerProblem("suspended");
+        return communityRefusal(
+            state === "deleted" ? "community_deleted" : "not_member",
+        );
     }
 
     async #openAndSave(
@@ -249,6 +255,7 @@ export class ControlLogSync extends EventEmitter<Events> {
                 tx.put(memberships, { ...membership, proof: snapshot.proof });
             if (isFork) this.emit("fork", tx, before, verified.state);
             await saveRecords(tx, history, verified);
+            this.emit("records", tx, verified);
         });
     }
 
@@ -272,9 +279,12 @@ export class ControlLogSync extends EventEmitter<Events> {
         if (!snapshot || !state) throw new ServerProblem("unreadable");
         if (state.epoch < membership.epochSeen)
             throw new ServerProblem("rolledBack");
-        const { damaged, lastPost, roster } = snapshot;
-        if (roster.size !== membership.size)
-            await store.updateMembership({ size: roster.size });
-        return { damaged, knownPost, lastPost, state };
+        const { damaged, lastAct, lastPost, roster } = snapshot;
+        if (roster.size !== membership.size || membership.isSuspended)
+            await store.updateMembership({
+                isSuspended: false,
+                size: roster.size,
+            });
+        return { damaged, knownPost, lastAct, lastPost, state };
     }
 }

@@ -19,6 +19,7 @@ import type { CommunityScope } from "../formats/sealing.ts";
 import type { CommunityState } from "../state/communityState.ts";
 
 import { openPrivatePart } from "../formats/controlRecord.ts";
+import { ServerProblem } from "../transport/refusals.ts";
 import {
     applyRecord,
     type ChainedRecord,
@@ -78,6 +79,8 @@ export class ControlLogVerifier {
         for (const signed of page) {
             const record = tryDecode(controlRecordSchema, signed.body);
             const { epoch, head } = this;
+            if (!record && this.#isOwners(signed))
+                throw new ServerProblem("outdated");
             if (!record || !continuesLog(record, { epoch, head, id }))
                 return false;
             if (record.action.type === "create")
@@ -87,13 +90,7 @@ export class ControlLogVerifier {
             await this.#yieldToUi();
         }
         const last = page.at(-1);
-        const owner = this.#base?.ownerKey;
-        if (!last || !owner) return page.length === 0;
-        const { body, signature } = last;
-        return (
-            communityIdOf(primitives, owner) === id &&
-            statements.record.verify(primitives, owner, id, body, signature)
-        );
+        return !last || this.#isOwners(last);
     }
 
     /** Decrypts and applies the records, or returns null. Each rotation holds the previous key, so the newest key opens them all. */
@@ -133,5 +130,15 @@ export class ControlLogVerifier {
             (await this.add([signed])) && (await this.open(epochKey));
         if (!opened) throw new Error("A new record could not be read back.");
         return opened;
+    }
+
+    #isOwners({ body, signature }: SignedRecord): boolean {
+        const { id, primitives } = this.#scope;
+        const owner = this.#base?.ownerKey;
+        return (
+            owner !== undefined &&
+            communityIdOf(primitives, owner) === id &&
+            statements.record.verify(primitives, owner, id, body, signature)
+        );
     }
 }

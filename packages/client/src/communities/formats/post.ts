@@ -1,16 +1,21 @@
 import { z } from "zod";
 
-import { postTag, statements } from "@ecmw/crypto/communities";
-import { bytesUpTo, encode, tryDecode } from "@ecmw/wire";
+import { deleteToken, postTag, statements } from "@ecmw/crypto/communities";
+import { bytesUpTo, countSchema, encode, tryDecode } from "@ecmw/wire";
 import {
     MAX_POST_BYTES,
+    type NewPost,
     publicKeySchema,
     type SealedPost,
     sequenceSchema,
     signatureSchema,
 } from "@ecmw/wire/communities";
 
-import { type Content, contentSchema } from "../../conversations/index.ts";
+import {
+    type Content,
+    contentSchema,
+    editKind,
+} from "../../conversations/index.ts";
 import {
     type CommunityScope,
     type EpochKey,
@@ -33,15 +38,43 @@ const postSchema = z.object({
     signature: signatureSchema,
 });
 
+const postContentSchema = contentSchema.extend({
+    /** With an edit: the rest of the text that it replaces, for readers who never saw that. */
+    original: contentSchema
+        .pick({ clock: true, data: true, sentAt: true })
+        .optional(),
+    /** When a disappearing post's time is up, by the server's clock. */
+    endsAt: countSchema.optional(),
+});
+export type PostContent = z.infer<typeof postContentSchema>;
+
+/** Nothing that shows as a post, or changes the text of one. */
+export function isControl(content: Content): boolean {
+    return content.body === null && content.kind !== editKind.name;
+}
+
+/** What the server makes a post's tag from. An edit has the tag of the post that it replaces. */
+export function tokenOf(
+    { id, primitives }: CommunityScope,
+    content: Content,
+): Pick<NewPost, "isControl" | "token"> {
+    const edit = editKind.read(content);
+    return {
+        isControl: isControl(content),
+        token: deleteToken(primitives, id, (edit ?? content).id),
+    };
+}
+
 export function sealPost(
     credentials: MemberCredentials,
     rules: PostRules,
-    { channel, content }: { channel: string; content: Content },
+    { channel, content }: { channel: string; content: PostContent },
     revision: number,
-): SealedPost {
-    const { id, keys, primitives, self } = credentials;
+): NewPost & SealedPost {
+    const { id, keys, primitives } = credentials;
     const { publicKey, secret } = keys.signing;
-    const tag = postTag(primitives, id, self.chatKey, content.id);
+    const token = tokenOf(credentials, content);
+    const tag = postTag(primitives, publicKey, token);
     const fields = { ...rules, channel, content: encode(content) };
     const ciphertext = sealValue(
         credentials,
@@ -54,7 +87,7 @@ export function sealPost(
             signature: statements.post.sign(primitives, secret, id, fields),
         },
     );
-    return { tag, channel, ciphertext };
+    return { ...token, tag, channel, ciphertext };
 }
 
 /** Returns null unless the author that it names signed it, for this channel and these rules. */
@@ -62,7 +95,7 @@ export function openPost(
     scope: CommunityScope,
     rules: PostRules,
     { channel, ciphertext, tag }: SealedPost,
-): null | { author: Uint8Array; content: Content; revision: number } {
+): null | { author: Uint8Array; content: PostContent; revision: number } {
     const { id, primitives } = scope;
     const { epochKey } = rules;
     const post = openValue(
@@ -77,6 +110,6 @@ export function openPost(
     const fields = { ...rules, channel, content: post.content };
     if (!statements.post.verify(primitives, author, id, fields, signature))
         return null;
-    const content = tryDecode(contentSchema, post.content);
+    const content = tryDecode(postContentSchema, post.content);
     return content && { author, content, revision };
 }

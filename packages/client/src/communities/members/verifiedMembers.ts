@@ -91,9 +91,10 @@ export class VerifiedMembers extends EventEmitter<{
         return state ? [toHex(state.ownerKey), ...moderatorsOf(state)] : [];
     }
 
-    byChatKey(chatKey: string): undefined | VerifiedMember {
-        const isOwn = chatKey === this.#deps.credentials.self.chatKey;
-        return isOwn ? this.#own : this.#byChatKey.get(chatKey);
+    /** The author of the messages that have this sender key. */
+    bySenderKey(senderKey: string): undefined | VerifiedMember {
+        if (senderKey === this.#deps.credentials.self.chatKey) return this.#own;
+        return this.#byChatKey.get(senderKey) ?? this.#byKey.get(senderKey);
     }
 
     get(key: string): undefined | VerifiedMember {
@@ -191,6 +192,12 @@ export class VerifiedMembers extends EventEmitter<{
         await this.verify(keys.filter((key) => !this.get(key)));
     }
 
+    /** The keys under which this member's messages are stored, the present one first. */
+    senderKeysOf(key: string): [string, ...string[]] {
+        const chatKey = this.get(key)?.chatKey;
+        return chatKey ? [chatKey, key] : [key];
+    }
+
     /** So that their badges show, and names like theirs are marked, before they have posted. */
     verifyStaff(): Promise<void> {
         return this.verifyUnknown(this.staffKeys);
@@ -249,6 +256,7 @@ export class VerifiedMembers extends EventEmitter<{
     ): MemberView["status"] {
         const { state } = this.#deps.store;
         if (state && isBanned(state, member, state.epoch)) return "banned";
+        if (this.#deps.store.suspensionOf(member.key)) return "suspended";
         return this.get(member.key)?.hasLeft ? "left" : "member";
     }
 
@@ -262,10 +270,13 @@ export class VerifiedMembers extends EventEmitter<{
             card && openCard(credentials, epochs[card.epoch]?.key, key, card);
         if (!content) return null;
         const chatKey = formatChatKey(content.chatKey);
+        // A member keeps their first chat key, or their earlier posts would be out of a moderator's reach.
+        const known = this.get(toHex(key))?.chatKey;
         const isGenuine =
             statements.card.verify(primitives, key, id, card, card.signature) &&
-            (this.get(toHex(key))?.chatKey === chatKey ||
-                provesChatKey(credentials, key, content));
+            (known
+                ? known === chatKey
+                : provesChatKey(credentials, key, content));
         const { revision } = card;
         return isGenuine
             ? { chatKey, name: cleanName(content.name), revision }
@@ -286,7 +297,7 @@ export class VerifiedMembers extends EventEmitter<{
             admittedIn(credentials, state, entry),
         );
         if (provenUntil < 0) return null;
-        // A member with an unreadable card is still listed, so that the owner can remove them.
+        // A member with an unreadable card is listed and heard under their key, so that they cannot hide from moderators.
         const {
             chatKey = null,
             name = "",

@@ -10,10 +10,13 @@ import {
 
 import type { Clock } from "../../core/platform.ts";
 import type { Http } from "../../core/transport/index.ts";
+import type { StandingSync } from "../acts/standingSync.ts";
 import type { ControlLogSync, SyncPoint } from "../controlLog/sync.ts";
 import type { MemberCredentials } from "../formats/sealing.ts";
 import type { OpenInvites } from "../invites/openInvites.ts";
 import type { RosterRow } from "../members/records.ts";
+import type { VerifiedMembers } from "../members/verifiedMembers.ts";
+import type { CommunityStore } from "../state/store.ts";
 import type { ImageCache } from "../transport/images.ts";
 import type { OwnerCommand } from "../writes/requests.ts";
 import type { RecordPlanner, RotationPlan, SameEpochPlan } from "./planner.ts";
@@ -25,6 +28,7 @@ import { ControlLogVerifier } from "../controlLog/verifier.ts";
 import { newEpochKey, signRecord } from "../formats/controlRecord.ts";
 import { postRulesOf } from "../state/communityState.ts";
 import { moderatorsOf } from "../state/roles.ts";
+import { actsToAdopt, bansDue } from "./adoption.ts";
 
 const LOST_RACE = {
     attempts: 5,
@@ -39,8 +43,11 @@ interface Deps {
     http: Http;
     image: ImageCache;
     invites: OpenInvites;
+    members: VerifiedMembers;
     planner: RecordPlanner;
     rekeyRecipients: RekeyRecipients;
+    standing: StandingSync;
+    store: CommunityStore;
 }
 
 /** A record's contents, and what is sent with it. */
@@ -76,6 +83,7 @@ export class ControlLogWriter {
         const { controlLog, planner } = this.#deps;
         controlLog.markStale();
         const syncPoint = await controlLog.ensureSynced();
+        await this.#deps.standing.catchUp(syncPoint);
         const plan = planner.plan(syncPoint, command);
         if (!plan) return;
         if (holdFirst) {
@@ -98,7 +106,7 @@ export class ControlLogWriter {
         { ban, dismissed, stayOpen }: RotationPlan,
     ): Promise<UnsignedRecord> {
         const { credentials, image, rekeyRecipients } = this.#deps;
-        const bans = ban ? [ban] : [];
+        const bans = await bansDue(this.#deps, ban);
         await rekeyRecipients.update();
         const { recipients, rosterVersion, strays } =
             await rekeyRecipients.partition(state, bans);
@@ -106,11 +114,12 @@ export class ControlLogWriter {
             (key) =>
                 key !== dismissed && recipients.some((row) => row.key === key),
         );
+        const adopted = actsToAdopt(this.#deps.store, state, moderators, bans);
         const repair =
             (await rekeyRecipients.resendLost(recipients)) || damaged;
         const { epochKey, keyCheck, keySalt } = newEpochKey(credentials);
         // A group has no approval links. A removal closes its links, and `InviteSender` replaces them.
-        const stillOpen = state.isGroup && ban ? [] : stayOpen;
+        const stillOpen = state.isGroup && bans.length > 0 ? [] : stayOpen;
         const { root, wraps } = await rekeyRecipients.wrap(
             recipients,
             epochKey,
@@ -124,13 +133,18 @@ export class ControlLogWriter {
                 roster: root,
                 banned: bans.map(({ key }) => fromHex(key)),
                 moderators: moderators.map((key) => fromHex(key)),
-                invites: stillOpen.map(({ key }) => fromHex(key)),
+
+                // Every invite link opens the epoch key, and the removed members may have any of them.
+                invites: (bans.length > 0 ? [] : stillOpen).map(({ key }) =>
+                    fromHex(key),
+                ),
             },
             epochKey,
             image: repair ? await image.stored(state.image) : undefined,
             privatePart: {
                 previousKey: postRulesOf(state).epochKey,
-                banned: bans.map(({ chatKey, name }) => ({ chatKey, name })),
+                banned: bans.map(({ key, ...identity }) => identity),
+                ...(adopted && { adopted }),
                 ...(repair && { repair }),
             },
             recipients,

@@ -17,6 +17,7 @@ import type {
     CommunityState,
     Invite,
 } from "../state/communityState.ts";
+import type { CommunityStore } from "../state/store.ts";
 import type { OwnerCommand } from "../writes/requests.ts";
 
 import { InputError } from "../../core/errors.ts";
@@ -47,6 +48,7 @@ interface Deps {
     ownMemberKey: string;
     primitives: Primitives;
     roster: Roster;
+    store: CommunityStore;
 }
 
 type PlanBasis = Pick<SyncPoint, "damaged" | "state">;
@@ -95,9 +97,10 @@ export class RecordPlanner {
 
     /** Whether someone who is no longer a member may hold the epoch key, or a restored server lacks its wraps. */
     needsRotation({ damaged, state }: PlanBasis): boolean {
-        const { invites, roster } = this.#deps;
+        const { invites, roster, store } = this.#deps;
         return (
             damaged ||
+            store.suspendedKeys().length > 0 ||
             roster.summary?.stale === true ||
             state.invites.some((invite) => invites.isSpent(invite))
         );
@@ -127,10 +130,11 @@ export class RecordPlanner {
             }
             case "appoint":
                 if (roleOf(state, command.key) !== "member") return null;
-                if (hasBan(command.key))
-                    throw new InputError(
-                        "They were removed from this community.",
-                    );
+                if (
+                    hasBan(command.key) ||
+                    this.#deps.store.suspensionOf(command.key)
+                )
+                    throw communityRefusal("already_removed");
                 if (moderatorsOf(state).length >= MAX_MODERATORS)
                     throw communityRefusal("too_many_moderators");
                 return {

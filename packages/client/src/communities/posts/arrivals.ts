@@ -88,10 +88,8 @@ export class PostArrivals {
         const { chats, levels, mentions } = this.#deps;
         const { conversationId, senderKey } = post;
         const allowed = allowedMentions(post);
-        const content = {
-            ...post.content,
-            ...(allowed && { mentions: allowed }),
-        };
+        const { endsAt, original, ...written } = post.content;
+        const content = { ...written, ...(allowed && { mentions: allowed }) };
         const text = textOf(content);
         const ref = text && { conversationId, id: text.id, senderKey };
         const before = ref
@@ -105,7 +103,13 @@ export class PostArrivals {
         const read = this.#isRead(tx, post, kind);
         await chats.receive(
             tx,
-            { content, conversationId, place: placeOf(post), senderKey },
+            {
+                content,
+                conversationId,
+                place: placeOf(post),
+                senderKey,
+                timeLeft: post.timeLeft,
+            },
             { mayNotify: kind === "news" && isWanted, read },
         );
 

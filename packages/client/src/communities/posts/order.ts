@@ -22,13 +22,13 @@ import {
 import { type PostRange, unreadMentions } from "./records.ts";
 
 export interface VerifiedPost extends MessageRef, SignedPost {
-    /** For an entry that replaces a post, the number that the post first had. */
-    firstSeq?: null | number | undefined;
+    /** For a disappearing post that did not come live: how long it has left. */
+    timeLeft: number | undefined;
 }
 
 /** The log alone orders a channel, so the order is the same for every reader and no author has a say in it. */
-export function placeOf({ firstSeq, seq }: VerifiedPost): number {
-    return placeOfPost(firstSeq ?? seq);
+export function placeOf({ seq }: VerifiedPost): number {
+    return placeOfPost(seq);
 }
 
 /**

@@ -12,10 +12,13 @@ import {
 import type { History } from "../../conversations/index.ts";
 import type { Database, Transaction } from "../../core/database/index.ts";
 import type { Clock } from "../../core/platform.ts";
+import type { Purger } from "../acts/purger.ts";
+import type { StandingSync } from "../acts/standingSync.ts";
 import type { ControlLogSync, SyncPoint } from "../controlLog/sync.ts";
 import type { CommunityStore } from "../state/store.ts";
 import type { CommunityJobs } from "../transport/jobs.ts";
 import type { OrderRepair } from "./orderRepair.ts";
+import type { Pins } from "./pins.ts";
 import type { ReadProgress } from "./readProgress.ts";
 import type { PostReceiver } from "./receiver.ts";
 import type { PostSender } from "./sender.ts";
@@ -39,12 +42,15 @@ interface Deps {
     db: Database;
     history: History;
     jobs: CommunityJobs;
+    pins: Pins;
     primitives: Primitives;
+    purger: Purger;
     readProgress: ReadProgress;
     receiver: PostReceiver;
     repair: OrderRepair;
     rosterVersion: () => number | undefined;
     sender: PostSender;
+    standing: StandingSync;
     store: CommunityStore;
 }
 
@@ -158,6 +164,7 @@ export class PostLogSync {
         const syncPoint = await controlLog.ensureSynced();
         const before = this.#progress;
         if (before && syncPoint === this.#syncPoint) return before;
+        await this.#deps.standing.catchUp(syncPoint);
         const { damaged, knownPost, lastPost, state } = syncPoint;
         // It changes twice for each restore: when the server is marked damaged, and when the owner repairs it.
         const restores = 2 * state.repairs + Number(damaged);
@@ -246,7 +253,7 @@ export class PostLogSync {
             await receiver.receive(
                 state,
                 chained,
-                { kind: "news", trusted: null },
+                { isLive: true, kind: "news", trusted: null },
                 (tx) => this.#updateProgress(tx, advance),
             );
         } catch (error) {
@@ -265,13 +272,15 @@ export class PostLogSync {
             this.#rosterVersion = rosterVersion();
             await receiver.retryDeferred();
         }
+        // The server erases only the posts that a moderator names, so they must read them all.
         const needsOlder =
-            this.#opened !== undefined &&
-            !history.conversation(this.#opened)?.last;
+            this.#deps.purger.hasOwn ||
+            (this.#opened !== undefined &&
+                !history.conversation(this.#opened)?.last);
         const range = this.#progress?.spans.find(
             ({ kind }) => needsOlder || kind !== "older",
         );
-        if (!range) return;
+        if (!range) return this.#deps.pins.fetchMissing();
         await this.#fetchPage(range);
         this.wake();
     }

@@ -6,6 +6,7 @@ import { communityRefusal, firstPage, POST_DAYS } from "@ecmw/wire/communities";
 import type { History, MessageRef } from "../../conversations/index.ts";
 import type { Database, Transaction } from "../../core/database/index.ts";
 import type { Clock } from "../../core/platform.ts";
+import type { ActSender } from "../acts/actSender.ts";
 import type { ControlLogSync } from "../controlLog/sync.ts";
 import type { MemberCredentials } from "../formats/sealing.ts";
 import type { CommunityStore } from "../state/store.ts";
@@ -13,11 +14,12 @@ import type { WriteQueue } from "../writes/queue.ts";
 import type { MentionWriter } from "./mentionWriter.ts";
 
 import { InputError } from "../../core/errors.ts";
-import { sealPost } from "../formats/post.ts";
+import { isControl, sealPost } from "../formats/post.ts";
 import { postRulesOf } from "../state/communityState.ts";
 import { conversationIdOf } from "../state/conversationIds.ts";
 import { memberships } from "../state/records.ts";
 import { isFinal, ServerProblem } from "../transport/refusals.ts";
+import { outgoingOf } from "./outgoing.ts";
 import { readOnlyReason } from "./permissions.ts";
 import { type OwnPost, queuedPosts, sentPosts } from "./records.ts";
 
@@ -28,6 +30,7 @@ const RETRY_FOR = 2 * MINUTE;
 const FORGOTTEN_PER_COMMIT = 100;
 
 interface Deps {
+    actSender: ActSender;
     clock: Clock;
     controlLog: ControlLogSync;
     credentials: MemberCredentials;
@@ -36,6 +39,7 @@ interface Deps {
     isOnline: () => boolean;
     mentionWriter: MentionWriter;
     queue: WriteQueue;
+    serverNow: () => number;
     store: CommunityStore;
 }
 
@@ -105,7 +109,7 @@ export class PostSender extends EventEmitter<{ requeued: [] }> {
         this.#failures = 0;
     }
 
-    /** Queues every sent post again, after a server restore. The server stores only those that it lacks. */
+    /** Queues every sent post and act again, after a server restore. The server stores only those that it lacks. */
     async requeueSent(): Promise<void> {
         const { db, store } = this.#deps;
         await store.transact(async (tx, membership) => {
@@ -118,6 +122,7 @@ export class PostSender extends EventEmitter<{ requeued: [] }> {
             // The restored card may have an older name, so it is checked again too.
             tx.put(memberships, { ...membership, card: null });
         });
+        await this.#deps.actSender.requeueSent();
         this.emit("requeued");
     }
 
@@ -156,23 +161,29 @@ export class PostSender extends EventEmitter<{ requeued: [] }> {
     async #publish(batch: OwnPost[]): Promise<void> {
         const { controlLog, credentials, queue, store } = this.#deps;
         const requireAllowed = (): void => {
-            for (const { channel } of batch) {
-                const reason = readOnlyReason(store, channel);
+            for (const { channel, content } of batch) {
+                const reason = readOnlyReason(store, channel, {
+                    isControl: isControl(content),
+                });
                 if (reason) throw new InputError(reason);
             }
         };
         // If the sync finds this member removed, that is the reason to show.
         await controlLog.ensureSynced().finally(requireAllowed);
         const named = await this.#deps.mentionWriter.addTo(batch);
+        const outgoing = await Promise.all(
+            named.map((post) => outgoingOf(this.#deps, post)),
+        );
         await controlLog.ask("publish", (state) => {
             requireAllowed();
             if (queue.hasRotation) throw communityRefusal("community_busy");
             const revision = store.membership.card?.revision ?? 0;
             const rules = postRulesOf(state);
             return {
-                posts: named.map((post) =>
-                    sealPost(credentials, rules, post, revision),
-                ),
+                posts: outgoing.map((post) => ({
+                    ...sealPost(credentials, rules, post, revision),
+                    ...post.clear,
+                })),
             };
         });
         await store.transact(async (tx) => {

@@ -1,22 +1,39 @@
-import type { Cursor, LoggedPost, Role } from "@ecmw/wire/communities";
-
 import { equalBytes, type Primitives, toHex } from "@ecmw/crypto";
-import { postHash } from "@ecmw/crypto/communities";
+import { postHash, postTag } from "@ecmw/crypto/communities";
+import {
+    type Cursor,
+    type LoggedPost,
+    may,
+    type Role,
+} from "@ecmw/wire/communities";
 
-import type { Content } from "../../conversations/index.ts";
 import type { CommunityScope } from "../formats/sealing.ts";
 
-import { openPost } from "../formats/post.ts";
-import { type CommunityState, postRulesOf } from "../state/communityState.ts";
+import { editKind, TEXT_KIND } from "../../conversations/index.ts";
+import {
+    isControl,
+    openPost,
+    type PostContent,
+    tokenOf,
+} from "../formats/post.ts";
+import {
+    type CommunityState,
+    postRulesOf,
+    segmentOf,
+} from "../state/communityState.ts";
 import { roleAt } from "../state/roles.ts";
 
 /** A post with a valid signature, whose author has yet to be verified as a member. */
 export interface SignedPost {
     author: string;
     channel: string;
-    content: Content;
+    content: PostContent;
     /** The epoch in which the author must have been a member. */
     epoch: number;
+    /** For an edit, the number that its post first had. */
+    firstSeq: number | undefined;
+    /** Whether its tag is the one by which it can be deleted. That of a post of 0.1.0 is not. */
+    hasOwnTag: boolean;
     revision: number;
     /** The author's, at the post's place. */
     role: Role;
@@ -56,24 +73,52 @@ export function verifyPost(
     post: LoggedPost,
     { chained }: { chained: boolean },
 ): null | SignedPost {
-    const { channel, erased, seq, tag } = post;
-    const segment = state.eras.findLast(({ after }) => after.seq < seq);
+    const { channel, erased, firstSeq, seq, tag } = post;
+    const segment = segmentOf(state, seq);
     const enforced = chained ? segment : state.eras.at(-1);
     if (!segment || !enforced || erased) return null;
     const opened = openPost(scope, postRulesOf(state, segment), post);
     if (!opened) return null;
+    const { content, revision } = opened;
+    const { epoch } = enforced;
+    const author = toHex(opened.author);
+    const role = roleAt(state, author, { epoch, seq });
     const isOwnerOnly = [segment, enforced].some(({ ownerOnly }) =>
         ownerOnly.includes(channel),
     );
-    if (isOwnerOnly && !equalBytes(opened.author, state.ownerKey)) return null;
-    const author = toHex(opened.author);
+    if (isOwnerOnly && !isControl(content) && !may(role, "announce"))
+        return null;
+    const hasOwnTag =
+        tag ===
+        postTag(scope.primitives, opened.author, tokenOf(scope, content));
     return {
-        ...opened,
         author,
-        role: roleAt(state, author, { epoch: enforced.epoch, seq }),
-        seq,
         channel,
-        epoch: enforced.epoch,
+        content,
+        epoch,
+        firstSeq,
+        hasOwnTag,
+        revision,
+        role,
+        seq,
         tag,
     };
+}
+
+/** An edit has replaced its post on the server, so it stands for both. Returns them newest first. */
+export function withOriginal(post: SignedPost): SignedPost[] {
+    const { content, firstSeq, seq } = post;
+    const edit = editKind.read(content);
+    const alone = { ...post, firstSeq: undefined };
+    if (!edit || !content.original) return [alone];
+    const original = {
+        ...content,
+        ...content.original,
+        ...edit,
+        kind: TEXT_KIND,
+    };
+    return [
+        alone,
+        { ...alone, content: original, seq: Math.min(firstSeq ?? seq, seq) },
+    ];
 }

@@ -102,6 +102,14 @@ export type CommunityProfile = Pick<
     "channels" | "description" | "image" | "isGroup" | "name"
 >;
 
+/** The segment that holds the post with this number. */
+export function segmentOf(
+    { eras }: CommunityState,
+    seq: number,
+): PostSegment | undefined {
+    return eras.findLast(({ after }) => after.seq < seq);
+}
+
 /** For the current segment, unless another is given. */
 export function postRulesOf(
     state: CommunityState,
@@ -149,6 +157,17 @@ export function isBanned(
             !ban.lifted &&
             (ban.epoch <= epoch || (ban.suspendedAt ?? Infinity) < seq) &&
             (ban.key === key || (chatKey !== null && ban.chatKey === chatKey)),
+    );
+}
+
+/** Whether this key is banned, or has been at any time since that epoch. */
+export function isBannedSince(
+    { bans }: CommunityState,
+    key: string,
+    epoch: number,
+): boolean {
+    return bans.some(
+        (ban) => ban.key === key && (!ban.lifted || ban.epoch > epoch),
     );
 }
 

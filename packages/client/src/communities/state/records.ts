@@ -54,6 +54,8 @@ const membershipSchema = syncedMembershipSchema.extend({
     proof: rosterProofSchema.nullable(),
     closure: signatureSchema.nullable(),
     inviteUses: z.record(z.string(), countSchema),
+    /** The server's word, which erases nothing. Only the owner's record ends the membership. */
+    isSuspended: z.boolean().optional(),
 });
 export type Membership = z.infer<typeof membershipSchema>;
 

@@ -1,10 +1,15 @@
-import { communityRefusal, type Role } from "@ecmw/wire/communities";
+import {
+    communityRefusal,
+    type Role,
+    suspensionSubject,
+} from "@ecmw/wire/communities";
 
 import type { Database, Transaction } from "../../core/database/index.ts";
-import type { CommunityState } from "./communityState.ts";
 
+import { type CommunityState, isBannedSince } from "./communityState.ts";
 import { communityStates, type Membership, memberships } from "./records.ts";
 import { roleOf } from "./roles.ts";
+import { standingActs, type VerifiedAct } from "./standingActs.ts";
 
 /** One community's membership and state on this device. */
 export class CommunityStore {
@@ -42,9 +47,36 @@ export class CommunityStore {
         return state && this.isMember ? roleOf(state, this.ownKey) : "member";
     }
 
+    /** The acts that are in force, by subject. An unpin stays until they are next fetched. */
+    get standing(): Partial<Record<string, VerifiedAct>> {
+        return this.#db.peek(standingActs, this.id)?.bySubject ?? {};
+    }
+
     /** Undefined until the control log has been fetched. */
     get state(): CommunityState | undefined {
         return this.#db.peek(communityStates, this.id);
+    }
+
+    /** The suspension of this member that the owner has yet to complete. */
+    suspensionOf(
+        key: string,
+        records: Pick<Transaction, "peek"> = this.#db,
+    ): undefined | VerifiedAct {
+        const act = records.peek(standingActs, this.id)?.bySubject[
+            suspensionSubject(key)
+        ];
+        return act && this.state && !isBannedSince(this.state, key, act.epoch)
+            ? act
+            : undefined;
+    }
+
+    /** The keys of the members whose suspension the owner has yet to complete. */
+    suspendedKeys(): string[] {
+        return Object.values(this.standing).flatMap((act) =>
+            act?.deed.type === "suspend" && this.suspensionOf(act.deed.member)
+                ? [act.deed.member]
+                : [],
+        );
     }
 
     /** Throws once the community is being erased, so that late work cannot save any of it again. */

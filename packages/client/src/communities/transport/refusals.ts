@@ -1,6 +1,8 @@
-import type { CommunityRefusalCode } from "@ecmw/wire/communities";
-
 import { isRefusal, Refusal } from "@ecmw/wire";
+import {
+    communityRefusal,
+    type CommunityRefusalCode,
+} from "@ecmw/wire/communities";
 
 import { InputError, OfflineError } from "../../core/errors.ts";
 import { isTransient } from "../../core/tasks/index.ts";
@@ -14,10 +16,15 @@ const PROBLEMS = {
         503,
         "The server was restored from a backup. This community works again once its owner has been online.",
     ],
+    outdated: [
+        426,
+        "Update the app. The owner has used something that this version does not know.",
+    ],
     rolledBack: [
         503,
         "The server shows an older or different history of this community than this device has seen. Nothing is sent until that is put right.",
     ],
+    suspended: [403, communityRefusal("suspended").message],
     unreadable: [
         503,
         "The server sent something for this community that could not be checked. If this lasts, update the app.",

@@ -3,10 +3,12 @@ import { z } from "zod";
 import { bytesOf, countSchema, hexOf } from "@ecmw/wire";
 import {
     channelIdSchema,
+    erasureSchema,
     imageSchema,
     postTagSchema,
 } from "@ecmw/wire/communities";
 
+import { actSchema } from "../formats/act.ts";
 import {
     erasedSchema,
     identitySchema,
@@ -62,8 +64,19 @@ const ownerCommandSchema = z.discriminatedUnion("type", [
 /** A change that the owner asks for. It becomes a control record only when it is sent, since the log may grow meanwhile. */
 export type OwnerCommand = z.infer<typeof ownerCommandSchema>;
 
+/** An act of the owner or a moderator. It is signed only when it is sent, since the signature names the newest record. */
+export const actRequestSchema = actSchema.extend({
+    type: z.literal("act"),
+    id: z.uuid(),
+    /** The epoch in which it was asked for. */
+    epoch: countSchema,
+    erases: erasureSchema.optional(),
+});
+export type ActRequest = z.infer<typeof actRequestSchema>;
+
 export const writeRequestSchema = z.discriminatedUnion("type", [
     ownerCommandSchema,
+    actRequestSchema,
     z.object({ type: z.literal("create") }),
     z.object({ type: z.literal("join"), secret: bytesOf(32) }),
     /** The owner leaves only by deleting the community. */

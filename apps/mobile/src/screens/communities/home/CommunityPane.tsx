@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { useAccount } from "@ecmw/store";
-import { hasEnded, mayManage } from "@ecmw/store/communities";
+import { hasEnded, may, mayManage } from "@ecmw/store/communities";
 
 import type { CommunityProps } from "../parts/withCommunity";
 
@@ -21,6 +21,7 @@ import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { space } from "../../../theme";
 import { OwnNameSheet } from "../forms/OwnName";
 import { MembersPreview } from "../members/MembersPreview";
+import { SuspensionNotice } from "../moderation/SuspensionNotice";
 import { NamedIcon } from "../parts/NamedIcon";
 import { PendingWrites } from "../parts/PendingWrites";
 import { Channels } from "./Channels";
@@ -45,7 +46,7 @@ export function CommunityPane({ community }: CommunityProps): ReactNode {
     const link = (
         label: string,
         icon: IconName,
-        screen: "EditCommunity" | "Invite" | "Members",
+        screen: "EditCommunity" | "Invite" | "Members" | "ModerationLog",
     ): ReactNode => (
         <Button
             compact
@@ -103,6 +104,7 @@ export function CommunityPane({ community }: CommunityProps): ReactNode {
             <PendingWrites community={community} />
             <Notice message={mute.error} tone="error" />
             <Channels community={community} />
+            <SuspensionNotice community={community} />
             {!!description && (
                 <Section title="About">
                     <Text color="secondary" variant="caption">
@@ -114,6 +116,9 @@ export function CommunityPane({ community }: CommunityProps): ReactNode {
             {(isMember || manages) && (
                 <View style={styles.links}>
                     {link("Members", "people-outline", "Members")}
+                    {isMember &&
+                        may(community.role, "readLog") &&
+                        link("Log", "list-outline", "ModerationLog")}
                     {manages && link("Edit", "pencil-outline", "EditCommunity")}
                     {manages && link("Invite", "person-add-outline", "Invite")}
                 </View>

@@ -1,30 +1,28 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useAccount, useAppSelector } from "@ecmw/store";
+import type { MemberView } from "@ecmw/store/communities";
+
+import { useAppSelector } from "@ecmw/store";
 import { shortKey } from "@ecmw/store/chats";
-import { mayManage, type MemberView } from "@ecmw/store/communities";
 
 import type { CommunityProps } from "../parts/withCommunity";
 
-import {
-    Button,
-    ConfirmDialog,
-    DetailPanel,
-    Sheet,
-    Text,
-} from "../../../components";
-import { bidiIsolate } from "../../../lib/format";
+import { Button, DetailPanel, Sheet, Text } from "../../../components";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { space } from "../../../theme";
-import { MemberAvatar, MemberRow } from "./MemberRow";
+import { roleChangeLabel, RoleDialog } from "../moderation/RoleDialog";
+import { ShutOutDialog, shutOutLabel } from "../moderation/ShutOutDialog";
+import { MemberAvatar } from "./MemberRow";
 import { LookalikeNotice } from "./Standing";
 
 const STATUS_NAMES: Record<MemberView["status"], string> = {
     banned: "Banned",
     left: "Left the community",
     member: "Member",
+    suspended: "Suspended",
 };
+const DIALOGS = { role: RoleDialog, shutOut: ShutOutDialog };
 
 interface Props extends CommunityProps {
     member: MemberView;
@@ -32,13 +30,14 @@ interface Props extends CommunityProps {
 }
 
 export function MemberCard({ community, member, onClose }: Props): ReactNode {
-    const { communities } = useAccount();
     const navigation = useAppNavigation();
-    const { chatKey, isSelf, key, name, role, tag } = member;
+    const { chatKey, isSelf, name, role, tag } = member;
     const chat = useAppSelector(({ chats }) => chats.byId[chatKey ?? ""]);
-    const [isRemoving, setIsRemoving] = useState(false);
+    const [dialog, setDialog] = useState<keyof typeof DIALOGS>();
+    const Dialog = dialog && DIALOGS[dialog];
     const known = chat?.relation === "stranger" ? undefined : chat;
-    const isBanned = member.status === "banned";
+    const roleChange = roleChangeLabel(community, member);
+    const shutOut = shutOutLabel(community, member);
 
     function message(to: string): void {
         onClose();
@@ -46,21 +45,10 @@ export function MemberCard({ community, member, onClose }: Props): ReactNode {
         else navigation.navigate("NewChat", { chatKey: to });
     }
 
-    if (isRemoving) {
+    if (Dialog)
         return (
-            <ConfirmDialog
-                confirmLabel="Remove"
-                danger
-                message="They keep what they have already read, get nothing new, and cannot join again unless you unban them. Every open invite is revoked too."
-                onClose={onClose}
-                onConfirm={() => communities.removeMember(community.id, key)}
-                title={`Remove ${bidiIsolate(name)}?`}
-                visible
-            >
-                <MemberRow member={member} />
-            </ConfirmDialog>
+            <Dialog community={community} member={member} onClose={onClose} />
         );
-    }
     return (
         <Sheet
             footer={
@@ -73,11 +61,18 @@ export function MemberCard({ community, member, onClose }: Props): ReactNode {
                                 onPress={() => message(chatKey)}
                             />
                         )}
-                        {mayManage(community) && !isBanned && (
+                        {roleChange && (
+                            <Button
+                                kind="secondary"
+                                label={roleChange}
+                                onPress={() => setDialog("role")}
+                            />
+                        )}
+                        {shutOut && (
                             <Button
                                 kind="danger"
-                                label="Remove member"
-                                onPress={() => setIsRemoving(true)}
+                                label={shutOut}
+                                onPress={() => setDialog("shutOut")}
                             />
                         )}
                     </>
@@ -97,7 +92,11 @@ export function MemberCard({ community, member, onClose }: Props): ReactNode {
                         ? { label: "Role", color: "owner", value: "Owner" }
                         : {
                               label: "Role",
-                              value: STATUS_NAMES[member.status],
+                              value:
+                                  role === "moderator" &&
+                                  member.status === "member"
+                                      ? "Moderator"
+                                      : STATUS_NAMES[member.status],
                           },
                     { label: "Tag", mono: true, value: tag },
                     chatKey

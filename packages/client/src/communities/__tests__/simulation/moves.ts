@@ -142,7 +142,7 @@ export const MOVES = {
             return (
                 message &&
                 ledger.record("postDeletion", message.id, () =>
-                    phone.account.communities.deletePost(message),
+                    phone.account.moderation.deletePost(message),
                 )
             );
         },

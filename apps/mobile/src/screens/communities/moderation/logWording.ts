@@ -1,0 +1,27 @@
+import type { LogLine } from "@ecmw/store/communities";
+
+import { bidiIsolate } from "../../../lib/format";
+
+const SENTENCES: Partial<Record<string, (member: string) => string>> = {
+    appoint: (member) => `Made ${member} a moderator`,
+    dismiss: (member) => `Unmade ${member} as a moderator`,
+    erase: (member) => `Deleted a post of ${member}`,
+    pin: (member) => `Pinned a post of ${member}`,
+    purge: (member) => `Deleted all posts of ${member}`,
+    remove: (member) => `Removed ${member}`,
+    suspend: (member) => `Suspended ${member}`,
+    unban: (member) => `Unbanned ${member}`,
+    unpin: () => "Unpinned a post",
+};
+
+export function describeLogLine({
+    channelName,
+    member,
+    what,
+}: LogLine): string {
+    const sentence =
+        SENTENCES[what]?.(bidiIsolate(member?.mention.slice(1) ?? "")) ?? what;
+    return channelName === undefined
+        ? sentence
+        : `${sentence} in #${bidiIsolate(channelName)}`;
+}
