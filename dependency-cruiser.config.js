@@ -35,7 +35,12 @@ const LAYERS = {
         ["eraser.ts", "presenter.ts", "syncedMemberships.ts", "writeSender.ts"],
         ["community.ts"],
         ["commands.ts", "registry.ts"],
-        ["channelCarrier.ts", "moderationCommands.ts", "newMemberships.ts"],
+        [
+            "channelCarrier.ts",
+            "joinRequests.ts",
+            "moderationCommands.ts",
+            "newMemberships.ts",
+        ],
         ["wiring.ts"],
         ["communities.ts"],
         ["index.ts"],

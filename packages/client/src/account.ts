@@ -15,6 +15,7 @@ import { Browser } from "./browser/index.ts";
 import {
     Communities,
     CommunityPreferences,
+    type JoinRequests,
     type Moderation,
     NotificationLevels,
 } from "./communities/index.ts";
@@ -100,6 +101,7 @@ export class Account {
     readonly historyCopies: HistoryCopies;
     /** Signs with the chat key, on the routes that ask for it. */
     readonly http: Http;
+    readonly joinRequests: JoinRequests;
     readonly messenger: Messenger;
     readonly moderation: Moderation;
     readonly mutes: Mutes;
@@ -316,6 +318,7 @@ export class Account {
             tasks,
             vault,
         });
+        this.joinRequests = this.communities.joinRequests;
         this.moderation = this.communities.moderation;
 
         this.groups = new Groups({

@@ -18,6 +18,7 @@ export interface CommunitiesParams {
     EditCommunity: { communityId: string };
     Invite: { communityId: string };
     JoinCommunity: undefined | { link: string };
+    JoinRequests: { communityId: string };
     Members: { communityId: string };
     ModerationLog: { communityId: string };
 }

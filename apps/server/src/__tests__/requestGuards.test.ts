@@ -65,6 +65,7 @@ const FOR_A_STRANGER = {
     "GET /sync": { tag: null, blob: null },
     "POST /blobs": undefined,
     "POST /communities": "unproven_member",
+    "POST /communities/:id/join-requests": "unproven_member",
     "POST /communities/:id/leave": undefined,
     "POST /communities/:id/records": "not_owner",
     "POST /communities/:id/restored-members": "not_owner",

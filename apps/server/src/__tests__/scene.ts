@@ -48,12 +48,13 @@ export async function playScene(world) {
     };
     const { communities, http, privacy, self, settings, sync } = ann.account;
     await world.befriend(ann, bob);
-    const { general, id } = await gather(ann, [bob, cat]);
+    const { general, id, link } = await gather(ann, [bob, cat]);
     await post(ann, general, "Hello", [bob]);
     await settings.update({ displayName: "Ann" });
     await until(() => callsTo(replaceCard).length);
     await removeFrom(ann, id, cat);
     await bob.account.communities.leave(id);
+    await bob.account.communities.join(link);
     await communities.delete(
         (await communities.create({ name: "Gone" })).id,
         PASSCODE,

@@ -41,7 +41,7 @@ async function setLayout(
 async function addInvite(
     tx: Db,
     community: string,
-    { expiresAt, key, maxUses }: ActionOf<"invite">,
+    { expiresAt, key, maxUses, needsApproval = false }: ActionOf<"invite">,
 ): Promise<void> {
     const open = await tx
         .selectFrom("community_invites")
@@ -58,6 +58,7 @@ async function addInvite(
             expires_at: expiresAt,
             key,
             max_uses: maxUses,
+            needs_approval: Number(needsApproval),
             preview: null,
             revoked: 0,
             uses: 0,
@@ -122,10 +123,10 @@ export async function storePreviewsAndImage(
     community: CommunityRow,
     { image, previews }: RecordSubmission,
 ): Promise<void> {
-    for (const { key, sealed } of previews) {
+    for (const { key, keyless, sealed } of previews) {
         await tx
             .updateTable("community_invites")
-            .set({ preview: sealed })
+            .set({ keyless_preview: keyless, preview: sealed })
             .where("community", "=", community.id)
             .where("key", "=", key)
             .where("revoked", "=", 0)

@@ -17,6 +17,7 @@ import {
 import type { CommunityServices } from "./services.ts";
 
 import { primitives } from "../primitives.ts";
+import { decideJoinRequest } from "./joinRequests.ts";
 import { putMember } from "./memberRows.ts";
 import { findMember, roleOf, rosterSummaryOf } from "./rows.ts";
 import { type CommunityRow, type Db, MemberState } from "./tables.ts";
@@ -107,7 +108,7 @@ export async function enforceDeed(
     services: CommunityServices,
     tx: Db,
     community: CommunityRow,
-    deed: Deed,
+    { by, deed }: { by: Uint8Array; deed: Deed },
     { seq }: LoggedPost,
 ): Promise<void> {
     const { id } = community;
@@ -116,6 +117,8 @@ export async function enforceDeed(
     if (pin) await requireRoomForPin(tx, id, pin.tag);
     if (deed.type === "suspend")
         await suspend(services, tx, community, fromHex(deed.member));
+    if (deed.type === "approve" || deed.type === "decline")
+        await decideJoinRequest(services, tx, community, by, deed);
     if (subject === undefined) return;
     community.last_act = seq;
     await releaseActs(tx, id, [subject]);

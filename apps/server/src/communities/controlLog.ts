@@ -38,6 +38,7 @@ const COMMUNITY_TABLES = [
     "community_acts",
     "community_images",
     "community_invites",
+    "community_join_requests",
     "community_members",
     "community_posts",
     "community_records",

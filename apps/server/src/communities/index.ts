@@ -2,6 +2,7 @@ import { fromHex, toHex } from "@ecmw/crypto";
 import { HOUR, MINUTE } from "@ecmw/wire";
 import {
     askFrame,
+    askToJoin,
     changeCommunity,
     communityRefusal,
     createCommunity,
@@ -23,6 +24,7 @@ import { RateLimiter } from "../http/rateLimiter.ts";
 import * as controlLog from "./controlLog.ts";
 import { deleteExpired, eraseDisappeared } from "./expiry.ts";
 import { preview } from "./invites.ts";
+import { addJoinRequest, dropExpiredJoinRequests } from "./joinRequests.ts";
 import * as members from "./members.ts";
 import { communityMigrations } from "./migrations/index.ts";
 import { answerQueries } from "./queries.ts";
@@ -56,6 +58,7 @@ export const communities = defineDomain<
                 new RateLimiter(clock, options.rateScale ?? 1),
             ),
         );
+        repeat(HOUR, () => dropExpiredJoinRequests(services));
         repeat(HOUR, () => deleteExpired(services));
         repeat(5 * MINUTE, () => eraseDisappeared(services));
 
@@ -91,6 +94,9 @@ export const communities = defineDomain<
         );
         routes.serve(joinCommunity, ({ body, caller }) =>
             members.join(services, caller.proofKey, body),
+        );
+        routes.serve(askToJoin, ({ body, caller, params }) =>
+            addJoinRequest(services, params.id, caller.proofKey, body),
         );
         routes.serve(leaveCommunity, ({ body, caller, params }) =>
             members.leave(services, params.id, caller.proofKey, body),

@@ -11,6 +11,7 @@ import {
     type Admission,
     communityRefusal,
     type Join,
+    may,
     type MemberCard,
     memberCardSchema,
     type restoreMembers,
@@ -19,16 +20,19 @@ import {
 import type { CommunityServices } from "./services.ts";
 
 import { primitives } from "../primitives.ts";
-import { usableInvite } from "./invites.ts";
+import { countUse, needsApproval, usableInvite } from "./invites.ts";
+import { dropJoinRequest } from "./joinRequests.ts";
 import { addMember, NO_KEY_MATERIAL, updateMember } from "./memberRows.ts";
 import {
     expiryFrom,
     findMember,
     isOwner,
+    joinerState,
     requireMember,
     requireNoHold,
     requireOwner,
     requireUndeleted,
+    roleOf,
     rosterSummaryOf,
     withCommunity,
 } from "./rows.ts";
@@ -67,14 +71,10 @@ async function spendInvite(
     { epoch, invite }: Admission,
     now: number,
 ): Promise<void> {
-    const { uses } = await usableInvite(tx, community.id, invite, now);
+    const row = await usableInvite(tx, community.id, invite, now);
+    if (await needsApproval(tx, row)) throw communityRefusal("needs_approval");
     if (epoch !== community.epoch) throw communityRefusal("community_moved");
-    await tx
-        .updateTable("community_invites")
-        .set({ uses: uses + 1 })
-        .where("community", "=", community.id)
-        .where("key", "=", invite)
-        .execute();
+    await countUse(tx, row);
 }
 
 export async function join(
@@ -95,10 +95,7 @@ export async function join(
     if (!isAdmitted || !isSignedGreeting(primitives, id, key, greeting))
         throw communityRefusal("unproven_member");
     await changeRoster(services, id, async (tx, community) => {
-        const state = (await findMember(tx, id, key))?.state;
-        if (state === MemberState.banned) throw communityRefusal("banned");
-        if (state === MemberState.suspended)
-            throw communityRefusal("suspended");
+        const state = await joinerState(tx, id, key);
         const root = community.roster_root;
         const isListed =
             root !== null &&
@@ -112,8 +109,11 @@ export async function join(
         if (isActive && !(isListed && community.damaged)) return;
         requireNoHold(community, services.now());
         if (isActive) return updateMember(tx, community, key, keyColumns);
-        // A leaver's row stays for as long as their proof is current, so only a restore can have lost it.
-        const wasLost = isListed && state === undefined;
+        const isApproved =
+            admission?.epoch === community.epoch &&
+            may(roleOf(community, admission.invite), "approveJoiners");
+        // A leaver's row stays for as long as their proof or approval is current, so only a restore can have lost it.
+        const wasLost = (isListed || isApproved) && state === undefined;
         if (!wasLost && !isOwner(community, key)) {
             if (!admission) throw communityRefusal("not_member");
             await spendInvite(tx, community, admission, services.now());
@@ -126,6 +126,7 @@ export async function join(
             card: encode(card),
             greeting,
         });
+        await dropJoinRequest(services, tx, community, key);
     });
 }
 
@@ -138,6 +139,7 @@ export function leave(
 ): Promise<void> {
     return changeRoster(services, id, async (tx, community) => {
         if (isOwner(community, key)) throw communityRefusal("owner_stays");
+        await dropJoinRequest(services, tx, community, key);
         const member = await findMember(tx, id, key);
         // The row keeps its version, by which a rotation tells when they left, and its proof of membership,
         // without which their posts would be hidden from a moderator who was away.

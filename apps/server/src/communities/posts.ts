@@ -109,7 +109,14 @@ class PostBatch {
             erased: null,
         };
         community.post_hash = postHash(primitives, next);
-        if (deed) await enforceDeed(this.#services, tx, community, deed, next);
+        if (deed)
+            await enforceDeed(
+                this.#services,
+                tx,
+                community,
+                { by: this.#author, deed },
+                next,
+            );
         if (erases && (await this.#erase(erases, deed)))
             community.last_act = next.seq;
         const now = this.#services.now();

@@ -19,6 +19,7 @@ import type { CommunityServices } from "./services.ts";
 import type { CommunityRow } from "./tables.ts";
 
 import { refusalFor } from "../http/router.ts";
+import { listJoinRequests } from "./joinRequests.ts";
 import { listedEntry, provenEntry } from "./memberRows.ts";
 import { publish } from "./posts.ts";
 import { readPosts, readStandingActs, readTagged } from "./readPosts.ts";
@@ -27,6 +28,7 @@ import {
     isOwner,
     requireMember,
     requireOwner,
+    requirePower,
     rosterSummaryOf,
     withCommunity,
 } from "./rows.ts";
@@ -92,6 +94,11 @@ function handlersOf(
             );
             return null;
         },
+        joinRequests: (requester, ask) =>
+            readAtHead(requester, ask.head, (community) => {
+                requirePower(community, keyOf(requester), "approveJoiners");
+                return listJoinRequests(db, community.id, ask);
+            }),
         lookup: (requester, { head, keys }) =>
             readAtHead(requester, head, async (community) => {
                 const roster = await rosters.current(db, community);

@@ -13,6 +13,7 @@ import {
 import type { CommunityServices } from "./services.ts";
 
 import { releaseActs } from "./acts.ts";
+import { rotateInvites } from "./invites.ts";
 import { NO_KEY_MATERIAL, putMember, updateMember } from "./memberRows.ts";
 import { SignedRoster } from "./rosters.ts";
 import { expiryFrom, findMember, isOwner } from "./rows.ts";
@@ -73,20 +74,6 @@ async function dropMembers(
         .execute();
 }
 
-async function closeInvites(
-    tx: Db,
-    community: string,
-    stayOpen: Uint8Array[],
-): Promise<void> {
-    let invites = tx
-        .updateTable("community_invites")
-        .where("community", "=", community)
-        .where("revoked", "=", 0);
-    await invites.set({ preview: null }).execute();
-    if (stayOpen.length > 0) invites = invites.where("key", "not in", stayOpen);
-    await invites.set({ revoked: 1 }).execute();
-}
-
 /**
  * Drops members, closes invites and stores the new wraps.
  * Without `rotation` the record is being put back after a restore, and the owner's next one brings the wraps.
@@ -107,7 +94,7 @@ export async function rotate(
     const active = rows
         .filter(({ state }) => state === MemberState.active)
         .map((row) => row.member_key);
-    await closeInvites(tx, id, action.invites);
+    await rotateInvites(tx, id, action, now());
     const roster = await SignedRoster.of(epoch, keys, wraps);
     const isAsSigned = equalBytes(roster.tree.root, action.roster);
     if (rotation && (!isAsSigned || wraps.length !== keys.length * WRAP_BYTES))

@@ -122,13 +122,27 @@ export function findMember(
     db: Db,
     community: string,
     key: Uint8Array,
-): Promise<Pick<MemberRow, "removed_at" | "state" | "wrap"> | undefined> {
+): Promise<
+    Pick<MemberRow, "admission" | "removed_at" | "state" | "wrap"> | undefined
+> {
     return db
         .selectFrom("community_members")
-        .select(["state", "removed_at", "wrap"])
+        .select(["admission", "state", "removed_at", "wrap"])
         .where("community", "=", community)
         .where("member_key", "=", key)
         .executeTakeFirst();
+}
+
+/** The state of a key that wants to join, if it has a row. It throws for one that may not. */
+export async function joinerState(
+    db: Db,
+    community: string,
+    key: Uint8Array,
+): Promise<number | undefined> {
+    const state = (await findMember(db, community, key))?.state;
+    if (state === MemberState.banned) throw communityRefusal("banned");
+    if (state === MemberState.suspended) throw communityRefusal("suspended");
+    return state;
 }
 
 export async function requireMember(

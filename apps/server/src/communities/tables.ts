@@ -47,10 +47,21 @@ export interface CommunityTables {
         community: string;
         expires_at: null | number;
         key: Uint8Array;
+        keyless_preview: null | Uint8Array;
         max_uses: null | number;
+        needs_approval: number;
         preview: null | Uint8Array;
         revoked: number;
         uses: number;
+    };
+    community_join_requests: {
+        community: string;
+        expires_day: number;
+        greeting: null | Uint8Array;
+        invite: Uint8Array;
+        member_key: Uint8Array;
+        /** Null once it is declined. */
+        request: null | Uint8Array;
     };
     community_members: {
         admission: null | Uint8Array;
@@ -94,6 +105,10 @@ export interface CommunityTables {
 
 export type Db = Kysely<CommunityTables>;
 export type CommunityRow = Selectable<CommunityTables["communities"]>;
+export type InviteRow = Selectable<CommunityTables["community_invites"]>;
+export type JoinRequestRow = Selectable<
+    CommunityTables["community_join_requests"]
+>;
 export type MemberRow = Selectable<CommunityTables["community_members"]>;
 
 const OF_COMMUNITY = "The community that it belongs to.";
@@ -162,17 +177,37 @@ export const communityDeclarations = {
     community_invites: {
         holds: "One invite. The link's secret never reaches the server.",
         deleted:
-            "With the community, so that an old link can say why it no longer works. The preview goes when the invite is revoked.",
+            "With the community, so that an old link can say why it no longer works. The previews go when the invite is revoked.",
         columns: {
             community: OF_COMMUNITY,
             key: "The invite's public key, to check that a joiner has the link.",
             expires_at:
                 "When it stops working: the hour, or the minute for a short invite.",
             max_uses: "How many people may join by it.",
-            uses: "How many have.",
+            uses: "How many have joined by it, or asked to.",
             revoked: "Whether the owner has closed it.",
             preview:
-                "The community's name and key, encrypted for whoever has the link.",
+                "The community's name and key, encrypted for whoever has the link. An approval link has none.",
+            keyless_preview:
+                "The community's name without its key, encrypted for whoever has the link.",
+            needs_approval:
+                "Whether the owner or a moderator must approve each joiner.",
+        },
+    },
+    community_join_requests: {
+        holds: "One request to join, under a key that is used in this community alone. Nothing ties it to an account.",
+        deleted:
+            "When it is approved or taken back, after 14 days, or with the community. Declining it deletes the request and the greeting at once.",
+        columns: {
+            community: OF_COMMUNITY,
+            member_key:
+                "The joiner's public key here, to tell them the answer.",
+            invite: "The link that they used, to limit how many wait by each.",
+            request:
+                "Their public keys and signatures, with their name, chat key and note encrypted for the owner and the moderators.",
+            greeting:
+                "Key material from which only the owner can work out a key shared with them.",
+            expires_day: "The day on which it is deleted.",
         },
     },
     community_members: {
@@ -185,7 +220,7 @@ export const communityDeclarations = {
                 "The member's public key here, to check their requests.",
             state: "Whether they are a member, have left, are suspended or were removed.",
             admission:
-                "An invite's signature on the key, which shows other members that the server did not add it.",
+                "An invite's or a moderator's signature on the key, which shows other members that the server did not add it.",
             card: "Their name and chat key, encrypted for the community.",
             greeting:
                 "Key material from which only the owner can work out a key shared with this member.",
@@ -216,7 +251,7 @@ export const communityDeclarations = {
             expires_hour:
                 "For a disappearing post, the hour at which its ciphertext goes.",
             first_seq: "For an edited post, the place of its first version.",
-            act: "For an act: the moderator's key and signature, the kind of act, and the member key or post that it concerns.",
+            act: "For an act: the moderator's key and signature, the kind of act, and the member key or post that it concerns. An approval adds the community's key, encrypted for the joiner.",
         },
     },
     community_records: {

@@ -1,5 +1,7 @@
 import { statements } from "@ecmw/crypto/communities";
+import { decode } from "@ecmw/wire";
 import {
+    admissionSchema,
     type Answer,
     type Ask,
     communityRefusal,
@@ -13,8 +15,11 @@ import type { Connection } from "../socket/connection.ts";
 import type { CommunityServices } from "./services.ts";
 
 import { primitives } from "../primitives.ts";
+import { findJoinRequest } from "./joinRequests.ts";
 import { findCommunity, findMember, rosterSummaryOf } from "./rows.ts";
 import { type Db, MemberState } from "./tables.ts";
+
+const MAY_ASK: number[] = [MemberState.former, MemberState.left];
 
 function recordsBetween(
     db: Db,
@@ -45,6 +50,13 @@ async function currentAnswer(
         return { state: "deleted", closure: community.closure };
     const head = { seq: community.control_seq, hash: community.control_hash };
     const member = await findMember(db, id, key);
+    if (!member || MAY_ASK.includes(member.state)) {
+        const asked = await findJoinRequest(db, id, key);
+        if (asked) return { state: asked.request ? "waiting" : "declined" };
+        // If an approval came between the two reads, `watch` reads again.
+        if ((await findMember(db, id, key))?.state === MemberState.active)
+            return { state: "waiting" };
+    }
     if (!member) return { state: "unknown", head };
     const removedAt = member.removed_at;
     if (removedAt) {
@@ -56,14 +68,17 @@ async function currentAnswer(
     if (member.state !== MemberState.active) return { state: "left" };
     const isBehind = since < head.seq;
     const roster = isBehind ? await rosters.current(db, community) : undefined;
+    const rotationWrap = roster?.wrapOf(key);
+    const admission = isBehind && !rotationWrap ? member.admission : null;
     return {
         state: "member",
+        admission: admission && decode(admissionSchema, admission),
         head,
         records: firstPage(
             await recordsBetween(db, id, since, head.seq),
             ({ body }) => body.length,
         ),
-        wrap: isBehind ? (roster?.wrapOf(key) ?? member.wrap) : null,
+        wrap: isBehind ? (rotationWrap ?? member.wrap) : null,
         proof: roster?.proofOf(key) ?? null,
         lastPost: { seq: community.post_seq, hash: community.post_hash },
         lastAct: community.last_act ?? 0,
@@ -90,11 +105,17 @@ export async function watch(
         )
     )
         throw communityRefusal("unproven_member");
-    const first = await currentAnswer(services, id, ask);
+    const { key } = ask;
+    let first = await currentAnswer(services, id, ask);
+    if (first.state === "waiting") {
+        // The decision may have come before the subscription began.
+        watchers.add(id, connection, { isMember: false, key });
+        first = await currentAnswer(services, id, ask);
+    }
     if (first.state !== "member" || watchers.keyOf(id, connection))
         return first;
     // Only a member may subscribe. If anything changed before the subscription began, the answer is read again.
-    watchers.add(id, connection, ask.key);
+    watchers.add(id, connection, { isMember: true, key });
     const community = await findCommunity(services.db, id);
     const isCurrent =
         community?.control_seq === first.head.seq &&

@@ -5,6 +5,7 @@ import { encode } from "@ecmw/wire";
 import {
     changedFrame,
     communityRefusal,
+    joinRequestsFrame,
     type LoggedPost,
     MAX_COMMUNITIES,
     postedFrame,
@@ -27,6 +28,7 @@ const INLINE_BYTES = 5000;
 const clusterEventSchema = z.discriminatedUnion("type", [
     postedFrame,
     rosterFrame,
+    joinRequestsFrame.extend({ staff: z.array(publicKeySchema) }),
     changedFrame.extend({ member: publicKeySchema.nullable() }),
     postedFrame.omit({ posts: true }).extend({
         type: z.literal("stored"),
@@ -36,6 +38,12 @@ const clusterEventSchema = z.discriminatedUnion("type", [
 ]);
 type ClusterEvent = z.infer<typeof clusterEventSchema>;
 
+interface Watcher {
+    /** Someone who waits for approval gets no frame but `community.changed`, and may ask nothing. */
+    isMember: boolean;
+    key: Uint8Array;
+}
+
 /**
  * Which of this process's sockets watches which community, and under which key. It is in memory only.
  * Each announcement goes out when its transaction commits. A watcher who misses one notices the gap and fetches it.
@@ -44,7 +52,7 @@ export class Watchers {
     readonly #db: Db;
     readonly #publish: Publish<CommunityTables, ClusterEvent>;
     readonly #byConnection = new Map<Connection, Set<string>>();
-    readonly #byCommunity = new Map<string, Map<Connection, Uint8Array>>();
+    readonly #byCommunity = new Map<string, Map<Connection, Watcher>>();
 
     constructor(cluster: Cluster<CommunityTables>, db: Db) {
         this.#db = db;
@@ -55,22 +63,34 @@ export class Watchers {
         );
     }
 
-    add(community: string, connection: Connection, key: Uint8Array): void {
+    add(community: string, connection: Connection, watcher: Watcher): void {
         if (!connection.isOpen) return;
-        if (this.#byConnection.get(connection)?.size === MAX_COMMUNITIES)
+        const watched = this.#byConnection.get(connection);
+        if (watched?.size === MAX_COMMUNITIES && !watched.has(community))
             throw communityRefusal("too_many_communities");
         this.#byCommunity.set(
             community,
             (
                 this.#byCommunity.get(community) ??
-                new Map<Connection, Uint8Array>()
-            ).set(connection, key),
+                new Map<Connection, Watcher>()
+            ).set(connection, watcher),
         );
         this.#byConnection.set(
             connection,
             (this.#byConnection.get(connection) ?? new Set<string>()).add(
                 community,
             ),
+        );
+    }
+
+    announceJoinRequests(
+        tx: Db,
+        community: string,
+        staff: Uint8Array[],
+    ): Promise<void> {
+        return this.#publish(
+            { type: "community.joinRequests", community, staff },
+            tx,
         );
     }
 
@@ -131,7 +151,8 @@ export class Watchers {
     }
 
     keyOf(community: string, connection: Connection): Uint8Array | undefined {
-        return this.#byCommunity.get(community)?.get(connection);
+        const watcher = this.#byCommunity.get(community)?.get(connection);
+        return watcher?.isMember ? watcher.key : undefined;
     }
 
     remove(community: string, connection: Connection): void {
@@ -158,14 +179,23 @@ export class Watchers {
                 });
         } else if (event.type === "community.changed") {
             const frame = encode({ type: event.type, community });
-            for (const [connection, key] of watchers) {
+            for (const [connection, { key }] of watchers) {
                 if (event.member && !equalBytes(event.member, key)) continue;
                 connection.send(frame);
                 this.remove(community, connection);
             }
+        } else if (event.type === "community.joinRequests") {
+            const frame = encode({ type: event.type, community });
+            for (const [connection, { isMember, key }] of watchers)
+                if (
+                    isMember &&
+                    event.staff.some((each) => equalBytes(each, key))
+                )
+                    connection.send(frame);
         } else {
             const frame = encode(event);
-            for (const connection of watchers.keys()) connection.send(frame);
+            for (const [connection, { isMember }] of watchers)
+                if (isMember) connection.send(frame);
         }
     }
 }

@@ -40,6 +40,7 @@ import {
 } from "./api/input.ts";
 import { submitCommand } from "./commands.ts";
 import { sealImage } from "./formats/image.ts";
+import { JoinRequests } from "./joinRequests.ts";
 import { memberPage } from "./members/memberPage.ts";
 import { NAMELESS } from "./members/names.ts";
 import { Moderation } from "./moderationCommands.ts";
@@ -55,6 +56,7 @@ type Outcome = Promise<WriteOutcome>;
 
 /** The account's communities. Their channels are conversations, so `chats` and `history` serve the posts. */
 export class Communities extends EventEmitter<CommunityEvents> {
+    readonly joinRequests: JoinRequests;
     readonly moderation: Moderation;
     /** For `Groups`, which builds on them. */
     readonly parts: {
@@ -83,6 +85,7 @@ export class Communities extends EventEmitter<CommunityEvents> {
             history: deps.history,
             registry: parts.registry,
         });
+        this.joinRequests = new JoinRequests(parts.registry);
     }
 
     async addChannel(id: string, fields: ChannelFields): Outcome {
@@ -127,11 +130,15 @@ export class Communities extends EventEmitter<CommunityEvents> {
     /** Returns null if the invite is queued until the server can be reached. */
     async createInvite(
         id: string,
-        { lifetime = 7 * DAY, maxUses = null }: InviteTerms = {},
+        {
+            lifetime = 7 * DAY,
+            maxUses = null,
+            needsApproval = false,
+        }: InviteTerms = {},
     ): Promise<null | InviteView> {
         const { invites } = this.#registry.require(id);
         const salt = toHex(this.#deps.primitives.randomBytes(16));
-        const terms = parseInviteTerms({ lifetime, maxUses });
+        const terms = parseInviteTerms({ lifetime, maxUses, needsApproval });
         await this.#submitCommand(id, "Make an invite", {
             type: "invite",
             salt,
@@ -226,8 +233,9 @@ export class Communities extends EventEmitter<CommunityEvents> {
         );
     }
 
-    join(link: string): Promise<CreateOrJoinResult> {
-        return this.#newMemberships.join(link);
+    /** The note goes to the owner and the moderators, if the link needs approval. */
+    join(link: string, note = ""): Promise<CreateOrJoinResult> {
+        return this.#newMemberships.join(link, note);
     }
 
     /** Also dismisses a community that was deleted, or that removed this person. Either way its posts are erased from this device. */
@@ -273,7 +281,7 @@ export class Communities extends EventEmitter<CommunityEvents> {
         return this.#newMemberships.preview(link);
     }
 
-    /** Bans them, replaces the key and revokes every invite. */
+    /** Bans them, replaces the key, and makes every open link need approval. */
     async removeMember(
         id: string,
         key: string,

@@ -22,10 +22,12 @@ import { ControlLogSync } from "./controlLog/sync.ts";
 import { type MemberCredentials, memberKeyOf } from "./formats/sealing.ts";
 import { joinByInvite } from "./invites/joining.ts";
 import { OpenInvites } from "./invites/openInvites.ts";
+import { checkOwnJoinRequest } from "./invites/ownJoinRequest.ts";
 import { MemberRefresh } from "./members/memberRefresh.ts";
 import { Roster } from "./members/roster.ts";
 import { VerifiedMembers } from "./members/verifiedMembers.ts";
 import { ControlLogWriter } from "./moderation/controlLogWriter.ts";
+import { JoinQueue } from "./moderation/joinQueue.ts";
 import { repeatLostRemovals } from "./moderation/lostRemovals.ts";
 import { OwnerMaintenance } from "./moderation/ownerMaintenance.ts";
 import { RecordPlanner } from "./moderation/planner.ts";
@@ -77,6 +79,7 @@ export class Community {
     readonly image: ImageCache;
     readonly invites: OpenInvites;
     readonly jobs: CommunityJobs;
+    readonly joinQueue: JoinQueue;
     /** Null for anyone but the owner. */
     readonly maintenance: null | OwnerMaintenance;
     readonly memberRefresh: MemberRefresh;
@@ -281,6 +284,18 @@ export class Community {
             store,
         }));
 
+        jobs.add(() => checkOwnJoinRequest({ credentials, requests, store }));
+        const joinQueue = (this.joinQueue = new JoinQueue({
+            clock,
+            controlLog,
+            credentials,
+            jobs,
+            members,
+            serverNow: () => http.serverNow(),
+            store,
+        }));
+        joinQueue.on("change", () => announce("change"));
+
         const planner = (this.planner = new RecordPlanner({
             store,
             invites,
@@ -315,7 +330,7 @@ export class Community {
             db,
             isOnline,
             jobs,
-            joinByInvite: (secret) =>
+            joinByInvite: (secret, note) =>
                 joinByInvite(
                     {
                         accountSecret,
@@ -326,6 +341,7 @@ export class Community {
                         store,
                     },
                     secret,
+                    note,
                 ),
             members,
             postSender: sender,
@@ -369,6 +385,7 @@ export class Community {
 
         this.presenter = new CommunityPresenter({
             pins,
+            joinQueue,
             history,
             invites,
             levels,

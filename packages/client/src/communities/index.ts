@@ -4,6 +4,7 @@ export * from "./api/views.ts";
 export * from "./communities.ts";
 export type { Community } from "./community.ts";
 export * from "./formats/inviteLink.ts";
+export type { JoinRequests } from "./joinRequests.ts";
 export { imitatedRole } from "./members/lookalikes.ts";
 export { EVERYONE } from "./members/names.ts";
 export type { Moderation } from "./moderationCommands.ts";

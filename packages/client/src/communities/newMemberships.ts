@@ -15,7 +15,11 @@ import type {
 import type { CommunityEraser } from "./eraser.ts";
 import type { CommunityRegistry } from "./registry.ts";
 
-import { parseCommunityName, parseDescription } from "./api/input.ts";
+import {
+    parseCommunityName,
+    parseDescription,
+    parseNote,
+} from "./api/input.ts";
 import { signFirstRecord } from "./controlLog/firstRecord.ts";
 import { saveRecords } from "./controlLog/storage.ts";
 import { openImage, sealImage } from "./formats/image.ts";
@@ -109,9 +113,10 @@ export class NewMemberships {
         return { id, writeId };
     }
 
-    async join(link: string): Promise<CreateOrJoinResult> {
+    async join(link: string, noteText: string): Promise<CreateOrJoinResult> {
         const { eraser, primitives, serverUrl } = this.#deps;
         const { communityId: id, secret } = parseInviteLink(link, serverUrl);
+        const note = parseNote(noteText);
         if (this.#isAlreadyIn(id)) return { id, outcome: "done" };
         // An earlier membership of the same community may still be being erased.
         await eraser.eraseGone();
@@ -129,7 +134,7 @@ export class NewMemberships {
             return enqueueWrite(
                 tx,
                 { id, primitives },
-                { type: "join", secret },
+                { type: "join", note, secret },
                 "Join",
             );
         });
@@ -140,6 +145,7 @@ export class NewMemberships {
         const link = parseInviteLink(text, serverUrl);
         const { communityId } = link;
         if (this.#isAlreadyIn(communityId)) return this.#previewAsMember(link);
+        const invite = await fetchInvite({ clock, http, primitives }, link);
         const {
             description,
             expiresAt,
@@ -147,7 +153,7 @@ export class NewMemberships {
             isGroup = false,
             members,
             name,
-        } = await fetchInvite({ clock, http, primitives }, link);
+        } = invite;
         this.#previewed.set(communityId, { isGroup, name });
         const scope = { id: communityId, primitives };
         return {
@@ -166,6 +172,7 @@ export class NewMemberships {
             isGroup,
             memberCount: members,
             name,
+            needsApproval: "noteKeys" in invite,
         };
     }
 
@@ -215,6 +222,7 @@ export class NewMemberships {
             isGroup,
             memberCount,
             name,
+            needsApproval: invite?.needsApproval ?? false,
         };
     }
 
@@ -228,6 +236,8 @@ export class NewMemberships {
         const outcome = await registry
             .require(id)
             .writeSender.outcomeOf(writeId);
-        return { id, outcome };
+        const isWaiting =
+            outcome === "done" && db.peek(memberships, id)?.state === "waiting";
+        return { id, outcome: isWaiting ? "waiting" : outcome };
     }
 }

@@ -10,6 +10,7 @@ import type {
 import type { OpenInvites } from "./invites/openInvites.ts";
 import type { Roster } from "./members/roster.ts";
 import type { VerifiedMembers } from "./members/verifiedMembers.ts";
+import type { JoinQueue } from "./moderation/joinQueue.ts";
 import type { Mentions } from "./posts/mentions.ts";
 import type { NotificationLevels } from "./posts/notificationLevels.ts";
 import type { Pins } from "./posts/pins.ts";
@@ -26,6 +27,7 @@ interface Deps {
     history: History;
     invites: OpenInvites;
     levels: NotificationLevels;
+    joinQueue: JoinQueue;
     members: VerifiedMembers;
     mentions: Mentions;
     mutes: Mutes;
@@ -83,6 +85,7 @@ export class CommunityPresenter {
                 .map((ban) => members.viewOf(ban)),
             channels: this.channels(),
             invites: invites.views(),
+            joinQueue: this.#deps.joinQueue.summary,
             staff: members.staff.map((member) => members.viewOf(member)),
             mustReadRules:
                 !!rules && !hasReadRules && !store.isOwner && store.isMember,
@@ -140,6 +143,21 @@ export class CommunityPresenter {
                   };
         if (queue.isLeaving) return { status: "leaving", notice: null };
         switch (store.membership.state) {
+            case "declined":
+                return {
+                    status: "refused",
+                    notice: communityRefusal("join_declined").message,
+                };
+            case "lapsed":
+                return {
+                    status: "refused",
+                    notice: "Your request to join has expired, or its link was revoked. You can ask again with a link that works.",
+                };
+            case "waiting":
+                return {
+                    status: "waiting",
+                    notice: "Waiting for approval. You join as soon as the owner or a moderator lets you in.",
+                };
             case "deleted":
                 return {
                     status: "deleted",

@@ -2,6 +2,7 @@ import { HOUR } from "@ecmw/wire";
 import {
     changedFrame,
     communityRefusal,
+    joinRequestsFrame,
     postedFrame,
     rosterFrame,
 } from "@ecmw/wire/communities";
@@ -240,6 +241,12 @@ export class CommunityRegistry {
         socket.onFrame(rosterFrame, (frame) =>
             this.get(frame.community)?.roster.receiveSummary(frame.roster),
         );
+        socket.onFrame(joinRequestsFrame, (frame) => {
+            const community = this.get(frame.community);
+            community?.joinQueue.wake();
+            // A request counts as a use of its link.
+            community?.maintenance?.wake();
+        });
         socket.onFrame(changedFrame, (frame) => {
             const community = this.get(frame.community);
             community?.controlLog.markStale();

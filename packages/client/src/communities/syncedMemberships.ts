@@ -12,9 +12,10 @@ import { queuedWrites } from "./writes/records.ts";
 export function applySyncedMemberships(tx: Transaction): void {
     for (const synced of tx.all(syncedMemberships)) {
         const local = tx.peek(memberships, synced.id);
-        if (!local) tx.put(memberships, newMembership(synced, "member"));
+        const state = synced.isAsking ? "waiting" : "member";
+        if (!local) tx.put(memberships, newMembership(synced, state));
         else if (local.state !== "gone" && local.joinedAt !== synced.joinedAt)
-            tx.put(memberships, { ...local, ...synced, state: "member" });
+            tx.put(memberships, { ...local, ...synced, state });
     }
     // A join that is being sent is later than any leave that arrives meanwhile.
     const joining = tx

@@ -36,7 +36,10 @@ interface Deps {
     db: Database;
     isOnline: () => boolean;
     jobs: CommunityJobs;
-    joinByInvite: (secret: Uint8Array) => Promise<Partial<Membership>>;
+    joinByInvite: (
+        secret: Uint8Array,
+        note: string,
+    ) => Promise<Partial<Membership>>;
     members: VerifiedMembers;
     postSender: PostSender;
     primitives: Primitives;
@@ -116,7 +119,7 @@ export class WriteSender {
             const membership = { ...before, ...change };
             tx.delete(queuedWrites, write.id);
             if (change.state) tx.put(memberships, membership);
-            if (change.state === "member")
+            if (change.state === "member" || change.state === "waiting")
                 tx.put(syncedMemberships, membership);
             if (change.state === "gone")
                 tx.delete(syncedMemberships, membership.id);
@@ -188,8 +191,9 @@ export class WriteSender {
                 return { card: await this.#sendCreation(), state: "member" };
             case "join": {
                 const joinedAt = Math.floor(clock.now());
-                const change = await joinByInvite(request.secret);
-                return { ...change, joinedAt, state: "member" };
+                const change = await joinByInvite(request.secret, request.note);
+                const isAsking = change.state === "waiting";
+                return { state: "member", ...change, isAsking, joinedAt };
             }
             case "leave":
                 // The leave was queued before this device learnt that the account is the owner.

@@ -1,3 +1,4 @@
+export * from "./approval.ts";
 export * from "./chains.ts";
 export * from "./keys.ts";
 export * from "./pairwise.ts";

@@ -78,7 +78,7 @@ export function epochKeyCheck(
 }
 
 export type SealedKind =
-    "act" | "card" | "image" | "post" | "preview" | "record";
+    "act" | "card" | "image" | "note" | "post" | "preview" | "record";
 
 /** Pads and encrypts. The box opens only with the same kind and context. */
 export function sealAs(

@@ -14,7 +14,7 @@ import { exchangePair } from "../signatures.ts";
 import { epochKeyCheck } from "./keys.ts";
 import { statements } from "./statements.ts";
 
-const CIPHERTEXT_BYTES = 32 + KEM_CIPHERTEXT_BYTES;
+export const CIPHERTEXT_BYTES = 32 + KEM_CIPHERTEXT_BYTES;
 const WRAP_CONTEXT = labelled("community wrap");
 
 export interface OwnerPublicKeys {
@@ -22,12 +22,15 @@ export interface OwnerPublicKeys {
     kemKey: Uint8Array;
 }
 
-const exchangeSecretOf = (
+export const exchangeSecretOf = (
     primitives: Primitives,
-    { root }: MemberKeys,
+    { root }: Pick<MemberKeys, "root">,
 ): Uint8Array => derive(primitives, root, "community exchange key");
 
-const kemSeedOf = (primitives: Primitives, { root }: MemberKeys): Uint8Array =>
+export const kemSeedOf = (
+    primitives: Primitives,
+    { root }: Pick<MemberKeys, "root">,
+): Uint8Array =>
     concatBytes(
         derive(primitives, root, "community kem seed", "d"),
         derive(primitives, root, "community kem seed", "z"),
@@ -55,7 +58,7 @@ function derivePairwiseKey(
 
 export function ownerPublicKeys(
     primitives: Primitives,
-    owner: MemberKeys,
+    owner: Pick<MemberKeys, "root">,
 ): OwnerPublicKeys {
     return {
         exchangeKey: primitives.x25519PublicKey(

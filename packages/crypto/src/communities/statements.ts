@@ -51,7 +51,7 @@ export const statements = {
         head: Uint8Array;
         tag: string;
     }>("act", ({ deed, digest, head, tag }) => [head, tag, deed, digest]),
-    /** By an invite. */
+    /** By an open invite, or by the owner or moderator who approved the member. */
     admission: statement<{ epoch: number; member: Uint8Array }>(
         "admission",
         ({ epoch, member }) => [uint32(epoch), member],
@@ -65,6 +65,18 @@ export const statements = {
     closure: statement<null>("closure", () => []),
     /** By the member, so that the server cannot put its own KEM ciphertext in their place. */
     greeting: statement<Uint8Array>("greeting", (ciphertext) => [ciphertext]),
+    /** By the joiner, so that the server cannot put its own KEM key in their place. */
+    joinRequest: statement<{
+        exchangeKey: Uint8Array;
+        kemKey: Uint8Array;
+        note: Uint8Array;
+    }>("join request", ({ exchangeKey, kemKey, note }) => [
+        exchangeKey,
+        kemKey,
+        note,
+    ]),
+    /** By an invite, over the key of a joiner who holds its link. Unlike an admission, it lets nobody in. */
+    linkHolder: statement<Uint8Array>("link holder", (member) => [member]),
     /** By the author. The head is the hash of the newest control record. */
     post: statement<{
         channel: string;

@@ -84,6 +84,7 @@ const ACCOUNT_METHODS = {
         rename: true,
     },
     historyCopies: { stop: true },
+    joinRequests: { approve: true, decline: true, list: true },
     moderation: {
         appoint: true,
         deletePost: true,

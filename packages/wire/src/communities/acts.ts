@@ -3,6 +3,7 @@ import { z } from "zod";
 import type { Refusal } from "../refusal.ts";
 
 import { bytesUpTo, hexOf } from "../codec.ts";
+import { approvalSchema } from "./joinRequests.ts";
 import { postTagSchema, publicKeySchema, signatureSchema } from "./records.ts";
 import { communityRefusal } from "./refusals.ts";
 import { lackOf, may, outranks, type Power, type Role } from "./roles.ts";
@@ -15,6 +16,11 @@ const memberKeySchema = hexOf(32);
 
 /** The part of an act that the server enforces. */
 export const deedSchema = z.discriminatedUnion("type", [
+    approvalSchema.extend({
+        type: z.literal("approve"),
+        member: memberKeySchema,
+    }),
+    z.object({ type: z.literal("decline"), member: memberKeySchema }),
     z.object({ type: z.literal("erase"), member: memberKeySchema }),
     z.object({ type: z.literal("suspend"), member: memberKeySchema }),
     z.object({
@@ -49,6 +55,9 @@ export const suspensionSubject = (member: string): string =>
 
 export function rulesOf(deed: Deed): DeedRules {
     switch (deed.type) {
+        case "approve":
+        case "decline":
+            return { power: "approveJoiners" };
         case "erase":
             return { against: deed.member, power: "deletePosts" };
         case "pin":

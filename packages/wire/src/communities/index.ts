@@ -1,4 +1,5 @@
 export * from "./acts.ts";
+export * from "./joinRequests.ts";
 export * from "./limits.ts";
 export * from "./members.ts";
 export * from "./posts.ts";

@@ -6,6 +6,9 @@ export const MAX_OPEN_INVITES = 20;
 export const MAX_MODERATORS = 50;
 /** Any more wait for the next rotation. */
 export const BANS_PER_ROTATION = 200;
+/** For each link, so that a flood through one leaves the others working. */
+export const MAX_JOIN_REQUESTS = 100;
+export const JOIN_REQUEST_DAYS = 14;
 export const MAX_IMAGE_BYTES = 200 * 1024;
 /** Room for the largest content, its author's signature and the padding. */
 export const MAX_POST_BYTES = 40 * 1024;
@@ -22,6 +25,7 @@ export const POSTED_KILOBYTES_PER_MINUTE = 600;
 
 export const POSTS_PER_PAGE = 100;
 export const MEMBERS_PER_PAGE = 100;
+export const JOIN_REQUESTS_PER_PAGE = 25;
 export const RECORDS_PER_PAGE = 500;
 /** A page of posts or records ends early once it has passed this size. */
 export const PAGE_BYTES = 192 * 1024;

@@ -5,7 +5,7 @@ import { publicKeySchema, sequenceSchema, signatureSchema } from "./records.ts";
 
 export const WRAP_BYTES = 48;
 
-/** An invite's signature on a member's key. */
+/** A signature on a member's key. `invite` is the signer: an open invite, or the owner or moderator who approved them. */
 export const admissionSchema = z.object({
     epoch: sequenceSchema,
     invite: publicKeySchema,

@@ -2,14 +2,21 @@ import { z } from "zod";
 
 import { countSchema } from "../codec.ts";
 import { refusalSchema } from "../refusal.ts";
+import { joinerWrapSchema, joinRequestSchema } from "./joinRequests.ts";
 import {
+    JOIN_REQUESTS_PER_PAGE,
     MAX_OPEN_INVITES,
     MAX_PINS,
     MEMBERS_PER_PAGE,
     POSTS_PER_PAGE,
     RECORDS_PER_PAGE,
 } from "./limits.ts";
-import { memberEntrySchema, rosterProofSchema, wrapSchema } from "./members.ts";
+import {
+    admissionSchema,
+    memberEntrySchema,
+    rosterProofSchema,
+    wrapSchema,
+} from "./members.ts";
 import { loggedPostSchema, newPostSchema } from "./posts.ts";
 import {
     communityIdSchema,
@@ -37,7 +44,9 @@ const snapshotSchema = z.object({
     /** The control records after `since`. Many of them take several pages. */
     records: z.array(signedRecordSchema).max(RECORDS_PER_PAGE),
     /** The asking member's wrap of the current epoch key. It is sent only along with records. */
-    wrap: wrapSchema.nullable(),
+    wrap: z.union([wrapSchema, joinerWrapSchema]).nullable(),
+    /** Sent along with the wrap from their joining, since an approved member has not seen it. */
+    admission: admissionSchema.nullish(),
     proof: rosterProofSchema.nullable(),
     lastPost: cursorSchema,
     /** The number of the newest entry that changed which acts are in force. */
@@ -71,6 +80,8 @@ export const communityQueries = {
             z.object({ state: z.literal("deleted"), closure: signatureSchema }),
             z.object({ state: z.literal("left") }),
             z.object({ state: z.literal("suspended") }),
+            /** They have asked to join. The socket is told when that changes, and nothing else. */
+            z.object({ state: z.enum(["waiting", "declined"]) }),
             /** The server has no such member. A head at 0 means that it has no such community either. */
             z.object({ state: z.literal("unknown"), head: cursorSchema }),
         ]),
@@ -113,6 +124,19 @@ export const communityQueries = {
         answer: z
             .array(z.object({ key: publicKeySchema, uses: countSchema }))
             .max(MAX_OPEN_INVITES),
+    },
+    /** Those who wait, oldest day first. For the owner and the moderators. */
+    joinRequests: {
+        ask: atHead.extend({
+            offset: countSchema,
+            limit: countSchema.max(JOIN_REQUESTS_PER_PAGE),
+        }),
+        answer: z.object({
+            total: countSchema,
+            requests: z
+                .array(joinRequestSchema.extend({ key: publicKeySchema }))
+                .max(JOIN_REQUESTS_PER_PAGE),
+        }),
     },
     /** Pauses posts, joins and card changes for a few seconds, so that the owner's change can land in a busy community. */
     hold: { ask: atHead, answer: z.null() },

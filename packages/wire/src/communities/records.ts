@@ -71,6 +71,8 @@ const actionSchema = z.discriminatedUnion("type", [
         salt: hexOf(16),
         expiresAt: countSchema.nullable(),
         maxUses: z.int().min(1).max(MAX_MEMBERS).nullable(),
+        /** Its preview holds no key, and it admits nobody by itself. */
+        needsApproval: z.boolean().optional(),
     }),
     z.object({
         type: z.literal("rotate"),
@@ -80,7 +82,7 @@ const actionSchema = z.discriminatedUnion("type", [
         banned: listOf(publicKeySchema, BANS_PER_ROTATION),
         /** The moderators who stay. */
         moderators: z.array(publicKeySchema).max(MAX_MODERATORS).default([]),
-        /** The invites that stay open. */
+        /** The invites that stay open. If anyone is banned, they all need approval from now on. */
         invites: z.array(publicKeySchema).max(MAX_OPEN_INVITES),
     }),
     z.object({ type: z.literal("unban"), key: publicKeySchema }),

@@ -41,6 +41,15 @@ const REASONS = {
         410,
         "This invite has reached its use limit. Ask the owner for a new one.",
     ],
+    join_declined: [403, "Your request to join was declined."],
+    join_queue_full: [
+        409,
+        "Too many people are waiting to join by this link. Try again later.",
+    ],
+    needs_approval: [
+        403,
+        "This invite now needs approval. Open it again to ask.",
+    ],
     needs_repair: [
         409,
         "The server was restored from a backup. This works again once the owner has been online.",
@@ -48,6 +57,7 @@ const REASONS = {
     no_channel: [404, "This channel was deleted."],
     no_community: [404, "The server doesn't know this community."],
     no_image: [404, "The server doesn't have that image."],
+    no_join_request: [404, "They are no longer waiting to join."],
     not_member: [403, "You are not a member of this community."],
     not_moderator: [403, "Only the owner or a moderator can do that."],
     not_owner: [403, "Only the owner can do that."],

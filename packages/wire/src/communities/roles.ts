@@ -4,6 +4,7 @@ export type Role = keyof typeof RANKS;
 /** Who may do what: the lowest role that has each power. The server and every app go by this table. */
 const POWERS = {
     announce: "owner",
+    approveJoiners: "moderator",
     deletePosts: "moderator",
     manage: "owner",
     mentionEveryone: "moderator",

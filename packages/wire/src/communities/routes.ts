@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { bytesUpTo, countSchema, hexOf } from "../codec.ts";
 import { defineRoute } from "../route.ts";
+import { joinRequestSchema } from "./joinRequests.ts";
 import {
     MAX_IMAGE_BYTES,
     MAX_MEMBERS,
@@ -29,14 +30,20 @@ import {
 const MEGABYTE = 1024 * 1024;
 const community = z.object({ id: communityIdSchema });
 export const imageSchema = bytesUpTo(MAX_IMAGE_BYTES + 32 * 1024);
-const previewSchema = bytesUpTo(2100);
+const previewSchema = bytesUpTo(4200);
 
 /** A control record with all that must be stored together with it. */
 export const recordSubmissionSchema = z.object({
     record: signedRecordSchema,
-    /** A new sealed preview for each open invite. */
+    /** New previews for each open invite. `sealed` holds the epoch key, so an approval link has none. */
     previews: z
-        .array(z.object({ key: publicKeySchema, sealed: previewSchema }))
+        .array(
+            z.object({
+                key: publicKeySchema,
+                keyless: previewSchema,
+                sealed: previewSchema.nullable(),
+            }),
+        )
         .max(MAX_OPEN_INVITES),
     image: imageSchema.nullable(),
     rotation: z
@@ -133,6 +140,16 @@ export const joinCommunity = defineRoute({
     path: "/communities/join",
     perMinute: 30,
     body: joinSchema,
+});
+
+/** `leaveCommunity` takes it back. */
+export const askToJoin = defineRoute({
+    auth: "proof",
+    method: "POST",
+    path: "/communities/:id/join-requests",
+    perMinute: 10,
+    params: community,
+    body: z.object({ greeting: greetingSchema, request: joinRequestSchema }),
 });
 
 export const leaveCommunity = defineRoute({

@@ -7,6 +7,7 @@ import type { TabRoutes } from "../../navigation/types";
 import { CreateCommunityScreen } from "./forms/CreateCommunityScreen";
 import { EditCommunityScreen } from "./forms/EditCommunityScreen";
 import { CommunitiesScreen } from "./home/CommunitiesScreen";
+import { JoinRequestsScreen } from "./invites/JoinRequestsScreen";
 import { JoinScreen } from "./invites/JoinScreen";
 import { ShareInviteScreen } from "./invites/ShareInviteScreen";
 import { BannedScreen } from "./members/BannedScreen";
@@ -23,6 +24,7 @@ export const communitiesRoutes: TabRoutes<CommunitiesParams> = {
         EditCommunity: withCommunity(EditCommunityScreen),
         Invite: withCommunity(ShareInviteScreen),
         JoinCommunity: JoinScreen,
+        JoinRequests: withCommunity(JoinRequestsScreen),
         Members: withCommunity(MembersScreen),
         ModerationLog: withCommunity(LogScreen),
     },

@@ -2,14 +2,11 @@ import { expect, it } from "vitest";
 
 import { post, removeFrom } from "@ecmw/testkit/communities";
 
-import { parseInviteLink } from "../formats/inviteLink.ts";
-import { joinByInvite } from "../invites/joining.ts";
 import { postRulesOf } from "../state/communityState.ts";
 import { memberships } from "../state/records.ts";
-import { MemberRequests } from "../transport/memberRequests.ts";
+import { changedApp } from "./changedApp.ts";
 import {
     askAs,
-    credentialsOf,
     detailOf,
     eventually,
     hikers,
@@ -18,38 +15,6 @@ import {
 } from "./support.ts";
 
 const scene = hikers();
-
-/** A changed app on this phone, which joins and leaves under a member key of its choice. */
-function changedApp(phone, id, salt) {
-    const credentials = credentialsOf(phone, id, salt);
-    const { http } = phone.account;
-    const store = { membership: {}, updateMembership: () => undefined };
-    const requests = new MemberRequests({
-        credentials,
-        displayName: () => "Churn",
-        http,
-        store,
-    });
-    requests.watch = () => Promise.resolve({ state: "unknown" });
-    const { accountSecret } = credentials.self;
-    const deps = {
-        accountSecret,
-        clock: phone.clock,
-        credentials,
-        http,
-        requests,
-        store,
-    };
-    return {
-        join: (link) =>
-            joinByInvite(
-                deps,
-                parseInviteLink(link, scene.world.server.url).secret,
-            ),
-        leave: () => requests.leaveOrDelete({ dropCard: true }),
-        requests,
-    };
-}
 
 it("does not let a leaver back in by their roster proof", async () => {
     const { olga, ann, bob, id } = scene;

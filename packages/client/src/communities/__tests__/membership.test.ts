@@ -112,7 +112,7 @@ describe("removal", () => {
         await removeFrom(olga, id, bob);
         await eventually(() => detailOf(bob, id).status, "removed");
         await expect(bob.account.communities.join(link)).rejects.toThrow(
-            "revoked",
+            "cannot join it again",
         );
         const fresh = await inviteLink(olga, id);
         await expect(bob.account.communities.join(fresh)).rejects.toThrow(

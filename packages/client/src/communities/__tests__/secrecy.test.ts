@@ -81,7 +81,13 @@ function openedBy(keys, boxes) {
     });
 }
 
-it("opens nothing for a removed member who has every later ciphertext and all their old keys", async () => {
+/** A link outlives a removal, and still opens the community's name, description and image. */
+const beyondPreviews = (opened) =>
+    opened.filter(
+        (text) => !text.includes("noteKeys") || text.includes("epochKey"),
+    );
+
+it("opens nothing but their link's keyless preview for a removed member who has every later ciphertext and all their old keys", async () => {
     const { olga, ann, bob, id, link, general } = scene;
     const { communities } = olga.account;
     const recorded = wiretap(olga, ann);
@@ -105,7 +111,7 @@ it("opens nothing for a removed member who has every later ciphertext and all th
     const after = recorded();
 
     const bobs = await keysOf(bob, id, link);
-    expect(openedBy(bobs, after.boxes)).toEqual([]);
+    expect(beyondPreviews(openedBy(bobs, after.boxes))).toEqual([]);
     expect(after.traffic.toString("latin1")).not.toMatch(/secret/i);
 
     // The same search does open what he was meant to read, and all the rest for a member who stayed.
@@ -157,7 +163,9 @@ it("never sends under the old key what the owner wrote after a removal that had 
     await until(() => ann.account.history.get(message));
 
     const { boxes } = recorded();
-    expect(openedBy(await keysOf(bob, id, link), boxes)).toEqual([]);
+    expect(
+        beyondPreviews(openedBy(await keysOf(bob, id, link), boxes)),
+    ).toEqual([]);
     expect(openedBy(await keysOf(ann, id, link), boxes).join()).toContain(
         "Now that he's out",
     );

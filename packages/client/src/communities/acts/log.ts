@@ -1,5 +1,6 @@
+import type { Deed } from "@ecmw/wire/communities";
+
 import { toHex } from "@ecmw/crypto";
-import { rulesOf } from "@ecmw/wire/communities";
 
 import type { Transaction } from "../../core/database/index.ts";
 import type { VerifiedRecords } from "../controlLog/verifier.ts";
@@ -7,12 +8,17 @@ import type { VerifiedAct } from "../state/standingActs.ts";
 
 import { logEntries, type LogEntry } from "./records.ts";
 
+function concernedIn(deed: Deed): string | undefined {
+    if (deed.type === "pin") return deed.author;
+    return "member" in deed ? deed.member : undefined;
+}
+
 export function logAct(
     tx: Transaction,
     community: string,
     { by, deed, details, seq, tag }: VerifiedAct,
 ): void {
-    const member = deed.type === "pin" ? deed.author : rulesOf(deed).against;
+    const member = concernedIn(deed);
     const entry = {
         community,
         order: 2 * seq,

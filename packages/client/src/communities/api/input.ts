@@ -1,3 +1,4 @@
+import { utf8 } from "@ecmw/crypto";
 import { DAY } from "@ecmw/wire";
 import { MAX_MEMBERS } from "@ecmw/wire/communities";
 
@@ -9,10 +10,12 @@ import {
     MAX_CHANNEL_NAME,
     MAX_COMMUNITY_NAME,
     MAX_DESCRIPTION,
+    MAX_NOTE,
     MAX_RULES,
     MIN_COMMUNITY_NAME,
 } from "./views.ts";
 
+const MAX_NOTE_BYTES = 1200;
 const LONGEST_INVITE = 366 * DAY;
 
 export function parseCommunityName(text: string): string {
@@ -48,6 +51,17 @@ export function parseChannelName(text: string): string {
     const name = parseName(bare.toLowerCase(), MAX_CHANNEL_NAME);
     if (name === "") throw new InputError("Give the channel a name.");
     return name.replaceAll(" ", "-");
+}
+
+export function parseNote(text: string): string {
+    const note = cleanName(text, Infinity);
+    if (countCharacters(note) > MAX_NOTE)
+        throw new InputError(`A note can have ${MAX_NOTE} characters at most.`);
+    if (utf8(note).length > MAX_NOTE_BYTES)
+        throw new InputError(
+            "This note is too long. Emoji take more room than letters.",
+        );
+    return note;
 }
 
 export function parseInviteTerms(

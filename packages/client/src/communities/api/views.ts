@@ -6,13 +6,15 @@ export const MIN_COMMUNITY_NAME = 3;
 export const MAX_COMMUNITY_NAME = 30;
 export const MAX_DESCRIPTION = 140;
 export const MAX_RULES = 2000;
+export const MAX_NOTE = 200;
 export const MAX_CHANNEL_NAME = 30;
 
 /**
  * - `loading`: it was synced from another device or restored from the phrase, and has not been fetched yet.
  * - `creating`, `joining`: it waits for the network.
  * - `leaving`: a leave, or the owner's deletion, waits for the network.
- * - `refused`: the server said no to that waiting creation or join.
+ * - `waiting`: the request to join is with the owner and the moderators.
+ * - `refused`: the server said no to a creation or join, or the request was declined or has lapsed.
  * - `removed`, `deleted`: by the owner. What this device had stays readable.
  */
 type CommunityStatus =
@@ -23,7 +25,8 @@ type CommunityStatus =
     | "loading"
     | "member"
     | "refused"
-    | "removed";
+    | "removed"
+    | "waiting";
 
 export interface CommunitySummary {
     description: string;
@@ -53,6 +56,7 @@ export interface CommunityDetail extends CommunitySummary {
     channels: ChannelView[];
     /** The open ones, newest first. Empty for anyone but the owner. */
     invites: InviteView[];
+    joinQueue: JoinQueueSummary;
     /** The owner, and then the moderators, as far as this device has verified them. */
     staff: MemberView[];
     /** The keys of those whose suspension the owner has yet to complete. Empty for an ordinary member. */
@@ -153,6 +157,8 @@ export interface InviteView {
     /** For the text and the QR code alike. */
     link: string;
     maxUses: null | number;
+    needsApproval: boolean;
+    /** Asking to join counts as a use. */
     uses: number;
 }
 
@@ -161,6 +167,8 @@ export interface InviteTerms {
     lifetime?: null | number;
     /** No limit unless given. */
     maxUses?: null | number;
+    /** Unless it is set, whoever has the link can join. */
+    needsApproval?: boolean;
 }
 
 export interface InvitePreview {
@@ -176,6 +184,21 @@ export interface InvitePreview {
     /** Unverified: it comes from the server. The owner signed the other fields. */
     memberCount: number;
     name: string;
+    needsApproval: boolean;
+}
+
+export interface JoinQueueSummary {
+    /** How many wait for approval. Zero for anyone but the owner and the moderators. */
+    count: number;
+    /** Changes whenever the queue may have. */
+    revision: number;
+}
+
+export interface JoinRequestView {
+    member: MemberView;
+    note: string;
+    /** Why it can only be declined. A suspended identity counts as banned. */
+    obstacle: "banned" | "unverified" | null;
 }
 
 export interface CommunityFields {
@@ -200,7 +223,8 @@ export type WriteOutcome = "done" | "queued";
 
 export interface CreateOrJoinResult {
     id: string;
-    outcome: WriteOutcome;
+    /** "waiting" if the link needs approval, and the request has been sent. */
+    outcome: "waiting" | WriteOutcome;
 }
 
 /** A write that waits for the network, or that was refused after it had waited. */

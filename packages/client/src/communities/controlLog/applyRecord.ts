@@ -7,7 +7,7 @@ import {
 } from "@ecmw/wire/communities";
 
 import type { PrivatePart } from "../formats/controlRecord.ts";
-import type { CommunityState } from "../state/communityState.ts";
+import type { CommunityState, Invite } from "../state/communityState.ts";
 
 import { cleanLines } from "../../core/names.ts";
 import { MAX_RULES } from "../api/views.ts";
@@ -55,6 +55,19 @@ export function emptyState(
     };
 }
 
+/** Only a rotation closes an invite, so those that are open are all that the epoch has had. */
+function epochInvites(open: Invite[]): {
+    approvalLinks: string[];
+    invites: string[];
+} {
+    return {
+        approvalLinks: open
+            .filter(({ needsApproval }) => needsApproval)
+            .map(({ key }) => key),
+        invites: open.map(({ key }) => key),
+    };
+}
+
 function effectOf(
     before: CommunityState,
     record: OpenedRecord,
@@ -68,6 +81,7 @@ function effectOf(
                 afterPost: record.lastPost.seq,
                 epoch,
                 endEpoch: null,
+                noteSecret: privatePart.noteSecret,
             };
             return term.key === toHex(before.ownerKey)
                 ? {}
@@ -90,17 +104,24 @@ function effectOf(
             return {};
         case "invite": {
             const invite = { ...action, key: toHex(action.key) };
+            const open = [...invites, invite];
             return {
-                invites: [...invites, invite],
+                invites: open,
                 epochs: epochs.map((each, index) =>
-                    index === epoch
-                        ? { ...each, invites: [...each.invites, invite.key] }
-                        : each,
+                    index === epoch ? { ...each, ...epochInvites(open) } : each,
                 ),
             };
         }
         case "rotate": {
-            const open = action.invites.map((invite) => toHex(invite));
+            const stayOpen = action.invites.map((invite) => toHex(invite));
+            // Whoever is banned may hold any of the links.
+            const open = invites
+                .filter((invite) => stayOpen.includes(invite.key))
+                .map((invite) =>
+                    action.banned.length > 0
+                        ? { ...invite, needsApproval: true }
+                        : invite,
+                );
             const staying = action.moderators.map((each) => toHex(each));
             const newBans = action.banned.map((banned, index) => ({
                 ...(privatePart.banned?.[index] ?? { chatKey: null, name: "" }),
@@ -120,9 +141,9 @@ function effectOf(
                 ),
                 epochs: [
                     ...epochs,
-                    { key, roster: action.roster, invites: open },
+                    { key, roster: action.roster, ...epochInvites(open) },
                 ],
-                invites: invites.filter((invite) => open.includes(invite.key)),
+                invites: open,
                 repairs: before.repairs + Number(privatePart.repair === true),
             };
         }

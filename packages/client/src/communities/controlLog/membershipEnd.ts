@@ -29,7 +29,7 @@ export function verifyMembershipEnd(
 ): Partial<Membership> {
     if (answer.state === "suspended") return { isSuspended: true };
     if (answer.state === "unknown") throw new ServerProblem("lost");
-    if (answer.state === "left" || !ownerKey)
+    if ((answer.state !== "deleted" && answer.state !== "removed") || !ownerKey)
         throw new ServerProblem("dropped");
     const owner = [primitives, ownerKey, id] as const;
     if (answer.state === "deleted") {

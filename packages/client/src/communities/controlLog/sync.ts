@@ -3,6 +3,7 @@ import { EventEmitter } from "eventemitter3";
 import {
     epochKeyOf,
     greetOwner,
+    unwrapAsJoiner,
     unwrapEpochKey,
 } from "@ecmw/crypto/communities";
 import { isRefusal, mutex } from "@ecmw/wire";
@@ -15,6 +16,7 @@ import {
     type QueryName,
     type RosterSummary,
     type SignedRecord,
+    WRAP_BYTES,
 } from "@ecmw/wire/communities";
 
 import type { History } from "../../conversations/index.ts";
@@ -212,6 +214,8 @@ export class ControlLogSync extends EventEmitter<Events> {
         const { keyCheck, keySalt } = newestEpochStart;
         if (store.isOwner) return epochKeyOf(primitives, keys, keySalt);
         if (!wrap) return null;
+        if (wrap.length > WRAP_BYTES)
+            return unwrapAsJoiner(primitives, id, keys, wrap, keyCheck);
         const { pairwiseKey } = greetOwner(primitives, id, keys, base);
         return unwrapEpochKey(primitives, pairwiseKey, wrap, keyCheck);
     }
@@ -251,8 +255,14 @@ export class ControlLogSync extends EventEmitter<Events> {
             throw new ServerProblem(snapshot?.damaged ? "lost" : "unreadable");
         }
         await store.transact(async (tx, membership) => {
-            if (snapshot?.proof)
-                tx.put(memberships, { ...membership, proof: snapshot.proof });
+            const admission =
+                membership.admission ?? snapshot?.admission ?? null;
+            const proof = snapshot?.proof ?? membership.proof;
+            if (
+                admission !== membership.admission ||
+                proof !== membership.proof
+            )
+                tx.put(memberships, { ...membership, admission, proof });
             if (isFork) this.emit("fork", tx, before, verified.state);
             await saveRecords(tx, history, verified);
             this.emit("records", tx, verified);

@@ -6,7 +6,7 @@ import {
     epochKeyOf,
     statements,
 } from "@ecmw/crypto/communities";
-import { bytesOf, countSchema, encode } from "@ecmw/wire";
+import { bytesOf, bytesUpTo, countSchema, encode } from "@ecmw/wire";
 import {
     BANS_PER_ROTATION,
     channelIdSchema,
@@ -56,6 +56,8 @@ const privatePartSchema = z.object({
     banned: listOf(banSchema, BANS_PER_ROTATION).optional(),
     /** In a rotation that unmakes a moderator: the digests of former moderators' acts that stay in force. */
     adopted: z.array(hashSchema).optional(),
+    /** In an appointment: the secret that opens joiners' notes, encrypted with the moderator's pairwise key. */
+    noteSecret: bytesUpTo(100).optional(),
     /** Marks a rotation that repairs a restored server. */
     repair: z.boolean().optional(),
     erased: erasedSchema.optional(),

@@ -2,7 +2,11 @@ import { z } from "zod";
 
 import { type InviteKeys, statements } from "@ecmw/crypto/communities";
 import { bytesOf, bytesUpTo, countSchema, encode, tryDecode } from "@ecmw/wire";
-import { sequenceSchema, signatureSchema } from "@ecmw/wire/communities";
+import {
+    hybridKeysSchema,
+    sequenceSchema,
+    signatureSchema,
+} from "@ecmw/wire/communities";
 
 import { imageRefSchema } from "./image.ts";
 import {
@@ -12,17 +16,20 @@ import {
     sealValue,
 } from "./sealing.ts";
 
-const previewSchema = z.object({
+const profileSchema = z.object({
     name: z.string(),
     description: z.string(),
     image: imageRefSchema.nullable(),
     expiresAt: countSchema.nullable(),
-    epoch: sequenceSchema,
     isGroup: z.boolean().optional(),
-    epochKey: bytesOf(32),
 });
+const previewSchema = z.union([
+    profileSchema.extend({ epoch: sequenceSchema, epochKey: bytesOf(32) }),
+    /** For a link that needs approval. The joiner's note is encrypted to these keys. */
+    profileSchema.extend({ noteKeys: hybridKeysSchema }),
+]);
 export type PreviewContent = z.infer<typeof previewSchema>;
-const signedPreviewSchema = z.tuple([bytesUpTo(2048), signatureSchema]);
+const signedPreviewSchema = z.tuple([bytesUpTo(4096), signatureSchema]);
 
 export function sealPreview(
     credentials: MemberCredentials,

@@ -15,7 +15,7 @@ import {
 
 const TIE_LABEL = "community membership";
 
-const cardContentSchema = z.object({
+export const cardContentSchema = z.object({
     name: z.string(),
     chatKey: bytesOf(65),
     tie: signatureSchema,
@@ -23,19 +23,26 @@ const cardContentSchema = z.object({
 /** The encrypted part of a card. `tie` is the chat key's signature on the member key. */
 export type CardContent = z.infer<typeof cardContentSchema>;
 
+export function cardContentOf(
+    { id, keys, primitives, self }: MemberCredentials,
+    name: string,
+): CardContent {
+    const member = labelled(id, keys.signing.publicKey);
+    return {
+        name,
+        chatKey: self.chat.publicKey,
+        tie: signAsIdentity(primitives, self.chat.secret, TIE_LABEL, member),
+    };
+}
+
 export function signCard(
     credentials: MemberCredentials,
     { epoch, epochKey }: EpochKey,
     { name, revision }: { name: string; revision: number },
 ): MemberCard {
-    const { id, keys, primitives, self } = credentials;
+    const { id, keys, primitives } = credentials;
     const { publicKey, secret } = keys.signing;
-    const member = labelled(id, publicKey);
-    const content: CardContent = {
-        name,
-        chatKey: self.chat.publicKey,
-        tie: signAsIdentity(primitives, self.chat.secret, TIE_LABEL, member),
-    };
+    const content = cardContentOf(credentials, name);
     const box = sealValue(credentials, epochKey, ["card", publicKey], content);
     const card = { epoch, revision, box };
     const signature = statements.card.sign(primitives, secret, id, card);

@@ -5,6 +5,7 @@ import {
     type OwnerPublicKeys,
     statements,
 } from "@ecmw/crypto/communities";
+import { isRefusal } from "@ecmw/wire";
 import { communityRefusal, previewInvite } from "@ecmw/wire/communities";
 
 import type { Clock } from "../../core/platform.ts";
@@ -28,10 +29,10 @@ const UNSIGNED =
     "The server's answer about this invite is not signed by the community's owner.";
 
 /** An invite's preview, verified against the community's id. */
-export interface VerifiedInvite extends PreviewContent {
+type VerifiedInvite = PreviewContent & {
     members: number;
     owner: OwnerPublicKeys & Pick<CommunityState, "ownerKey" | "ownerSalt">;
-}
+};
 
 interface FetchDeps {
     clock: Clock;
@@ -72,10 +73,24 @@ export async function fetchInvite(
     };
 }
 
-/** Joins with an invite's secret, and returns the change to the membership. */
-export async function joinByInvite(
+/** Joins with an invite's secret, or asks to if it needs approval. Returns the change to the membership. */
+export function joinByInvite(
+    deps: JoinDeps,
+    secret: Uint8Array,
+    note = "",
+): Promise<Partial<Membership>> {
+    return tryToJoin(deps, secret, note).catch((error: unknown) => {
+        // The link was paused between its preview and the join.
+        if (isRefusal(error, "needs_approval"))
+            return tryToJoin(deps, secret, note);
+        throw error;
+    });
+}
+
+async function tryToJoin(
     { accountSecret, clock, credentials, http, requests, store }: JoinDeps,
     secret: Uint8Array,
+    note: string,
 ): Promise<Partial<Membership>> {
     const { id, keys, primitives } = credentials;
     const { signing } = inviteKeys(primitives, secret);
@@ -84,12 +99,22 @@ export async function joinByInvite(
             { clock, http, primitives },
             { communityId: id, secret },
         );
-        const { epoch, members, name, owner } = invite;
+        const { members, name, owner } = invite;
         const { ownerKey, ownerSalt: salt } = owner;
         // If this account is the owner, joining as a member would overwrite its ownership on all of its devices.
         const asOwner = memberKeys(primitives, accountSecret, salt);
         if (equalBytes(asOwner.signing.publicKey, ownerKey))
             return { name, ownerKey, salt, size: members };
+        if ("noteKeys" in invite) {
+            await store.updateMembership({ name, ownerKey });
+            await requests.askToJoin(
+                owner,
+                { invite: signing, noteKeys: invite.noteKeys },
+                note,
+            );
+            return { size: members, state: "waiting" };
+        }
+        const { epoch } = invite;
         const fields = { epoch, member: keys.signing.publicKey };
         const admission = {
             epoch,
@@ -111,8 +136,8 @@ export async function joinByInvite(
         // An earlier try may have succeeded and used the invite up, with only its reply lost.
         const mayBeMember =
             isFinal(error) && store.membership.ownerKey !== null;
-        if (mayBeMember && (await requests.watch(0)).state === "member")
-            return {};
+        const state = mayBeMember ? (await requests.watch(0)).state : null;
+        if (state === "member" || state === "waiting") return { state };
         throw error;
     }
 }

@@ -1,9 +1,11 @@
 import type { RecordSubmission } from "@ecmw/wire/communities";
 
 import {
+    hybridPublicKeys,
     type InviteKeys,
     inviteKeys,
     inviteSecret,
+    noteSecretOf,
 } from "@ecmw/crypto/communities";
 import { HOUR, MINUTE } from "@ecmw/wire";
 
@@ -57,7 +59,7 @@ export class OpenInvites {
         return this.#keysOf(salt).signing.publicKey;
     }
 
-    /** Seals a preview of this state for each of its open invites. */
+    /** Seals previews of this state for its open invites. The server hands out the keyless one while a link is paused. */
     async sealPreviews(
         state: CommunityState,
     ): Promise<RecordSubmission["previews"]> {
@@ -66,20 +68,34 @@ export class OpenInvites {
         const { description, image, invites, name } = state;
         const { epoch, epochKey } = postRulesOf(state);
         const previews: RecordSubmission["previews"] = [];
-        for (const { expiresAt, salt } of invites) {
+        if (invites.length === 0) return previews;
+        const { keys: ownerKeys, primitives } = credentials;
+        const noteKeys = hybridPublicKeys(
+            primitives,
+            noteSecretOf(primitives, ownerKeys),
+        );
+        for (const { expiresAt, needsApproval, salt } of invites) {
             const keys = this.#keysOf(salt);
-            const preview = {
+            const profile = {
                 name,
                 description,
                 image,
                 ...(state.isGroup && { isGroup: true }),
                 expiresAt,
-                epoch,
-                epochKey,
             };
             previews.push({
                 key: keys.signing.publicKey,
-                sealed: sealPreview(credentials, keys, preview),
+                keyless: sealPreview(credentials, keys, {
+                    ...profile,
+                    noteKeys,
+                }),
+                sealed: needsApproval
+                    ? null
+                    : sealPreview(credentials, keys, {
+                          ...profile,
+                          epoch,
+                          epochKey,
+                      }),
             });
             await yieldToUi();
         }
@@ -94,16 +110,19 @@ export class OpenInvites {
         return open
             .filter((invite) => !this.isSpent(invite))
             .reverse()
-            .map(({ expiresAt, key, maxUses, salt }) => ({
-                expiresAt,
-                key,
-                link: formatInviteLink(
-                    { communityId: id, secret: this.#secretOf(salt) },
-                    serverUrl,
-                ),
-                maxUses,
-                uses: membership.inviteUses[key] ?? 0,
-            }));
+            .map(
+                ({ expiresAt, key, maxUses, needsApproval = false, salt }) => ({
+                    expiresAt,
+                    key,
+                    link: formatInviteLink(
+                        { communityId: id, secret: this.#secretOf(salt) },
+                        serverUrl,
+                    ),
+                    maxUses,
+                    needsApproval,
+                    uses: membership.inviteUses[key] ?? 0,
+                }),
+            );
     }
 
     #keysOf(salt: string): InviteKeys {

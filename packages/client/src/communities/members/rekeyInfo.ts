@@ -5,11 +5,8 @@ import { answerGreeting } from "@ecmw/crypto/communities";
 import type { MemberCredentials } from "../formats/sealing.ts";
 import type { RekeyInfo } from "./records.ts";
 
-import {
-    admittedIn,
-    type CommunityState,
-    listedIn,
-} from "../state/communityState.ts";
+import { admittedIn } from "../state/admissions.ts";
+import { type CommunityState, listedIn } from "../state/communityState.ts";
 
 /** Does all of the owner's public-key work for a member as their join arrives, so that a rotation needs none. */
 export function rekeyInfoOf(

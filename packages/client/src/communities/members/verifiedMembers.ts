@@ -22,8 +22,8 @@ import { cleanName } from "../../core/names.ts";
 import { pacer } from "../../core/tasks/index.ts";
 import { openCard, provesChatKey, signCard } from "../formats/memberCard.ts";
 import { type MemberCredentials, memberKeyOf } from "../formats/sealing.ts";
+import { admittedIn } from "../state/admissions.ts";
 import {
-    admittedIn,
     type CommunityState,
     isBanned,
     listedIn,

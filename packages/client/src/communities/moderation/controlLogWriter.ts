@@ -1,4 +1,5 @@
 import { fromHex, toHex } from "@ecmw/crypto";
+import { noteSecretOf, wrapNoteSecret } from "@ecmw/crypto/communities";
 import { MINUTE, mutex } from "@ecmw/wire";
 import {
     type Action,
@@ -22,6 +23,7 @@ import type { OwnerCommand } from "../writes/requests.ts";
 import type { RecordPlanner, RotationPlan, SameEpochPlan } from "./planner.ts";
 import type { RekeyRecipients } from "./rekeyRecipients.ts";
 
+import { InputError } from "../../core/errors.ts";
 import { pacer } from "../../core/tasks/index.ts";
 import { compareAndSwap } from "../../core/transport/index.ts";
 import { ControlLogVerifier } from "../controlLog/verifier.ts";
@@ -94,6 +96,7 @@ export class ControlLogWriter {
             "action" in plan
                 ? {
                       ...plan,
+                      privatePart: await this.#privatePartOf(plan),
                       epochKey: postRulesOf(syncPoint.state).epochKey,
                       rotation: null,
                   }
@@ -133,11 +136,7 @@ export class ControlLogWriter {
                 roster: root,
                 banned: bans.map(({ key }) => fromHex(key)),
                 moderators: moderators.map((key) => fromHex(key)),
-
-                // Every invite link opens the epoch key, and the removed members may have any of them.
-                invites: (bans.length > 0 ? [] : stillOpen).map(({ key }) =>
-                    fromHex(key),
-                ),
+                invites: stillOpen.map(({ key }) => fromHex(key)),
             },
             epochKey,
             image: repair ? await image.stored(state.image) : undefined,
@@ -153,6 +152,25 @@ export class ControlLogWriter {
                 wraps,
                 strays: strays.map(({ key }) => fromHex(key)),
             },
+        };
+    }
+
+    /** An appointment hands the moderator the secret that opens joiners' notes. */
+    async #privatePartOf({
+        action,
+        privatePart,
+    }: SameEpochPlan): Promise<SameEpochPlan["privatePart"]> {
+        if (action.type !== "appoint") return privatePart;
+        const { credentials, rekeyRecipients } = this.#deps;
+        const { keys, primitives } = credentials;
+        const pairwiseKey = await rekeyRecipients.pairwiseKeyOf(
+            toHex(action.key),
+        );
+        if (!pairwiseKey) throw new InputError("They are no longer a member.");
+        const secret = noteSecretOf(primitives, keys);
+        return {
+            ...privatePart,
+            noteSecret: wrapNoteSecret(primitives, pairwiseKey, secret),
         };
     }
 

@@ -191,7 +191,7 @@ export class RecordPlanner {
                     privatePart: { erased: command.post },
                 };
             case "invite": {
-                const { lifetime, maxUses, salt } = command;
+                const { lifetime, maxUses, needsApproval, salt } = command;
                 const key = invites.publicKeyOf(salt);
                 const hex = toHex(key);
                 if (epochs.some((epoch) => epoch.invites.includes(hex)))
@@ -200,17 +200,24 @@ export class RecordPlanner {
                     throw communityRefusal("too_many_invites");
                 const expiresAt = invites.expiryAfter(lifetime);
                 return {
-                    action: { type: "invite", key, salt, expiresAt, maxUses },
+                    action: {
+                        type: "invite",
+                        key,
+                        salt,
+                        expiresAt,
+                        maxUses,
+                        ...(needsApproval && { needsApproval }),
+                    },
                     privatePart: {},
                 };
             }
             case "remove":
                 if (command.key === ownMemberKey)
                     throw communityRefusal("owner_stays");
-                // Every invite link opens the epoch key, and the removed member may have any of them.
+                // The links stay, and the ban makes them need approval.
                 return hasBan(command.key)
                     ? null
-                    : { ban: command, stayOpen: [] };
+                    : { ban: command, stayOpen: usable };
             case "renew":
                 return command.retire === state.epoch ||
                     this.needsRotation(basis)

@@ -59,6 +59,14 @@ export class RekeyRecipients {
         );
     }
 
+    /** Null for anyone who would not get the next key. */
+    async pairwiseKeyOf(key: string): Promise<null | Uint8Array> {
+        await this.update();
+        const rows = await this.#deps.roster.rows();
+        const info = rows.find((row) => row.key === key)?.custody;
+        return info?.counted ? info.pairwiseKey : null;
+    }
+
     /** Returns the members who get the next key, and the strays: those on the server's list who do not. */
     async partition(
         { bans, epoch }: CommunityState,

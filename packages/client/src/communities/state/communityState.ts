@@ -1,8 +1,8 @@
 import { z } from "zod";
 
-import { equalBytes, toHex } from "@ecmw/crypto";
-import { isInRoster, statements } from "@ecmw/crypto/communities";
-import { bytesOf, countSchema, hexOf } from "@ecmw/wire";
+import { equalBytes } from "@ecmw/crypto";
+import { isInRoster } from "@ecmw/crypto/communities";
+import { bytesOf, bytesUpTo, countSchema, hexOf } from "@ecmw/wire";
 import {
     channelIdSchema,
     communityIdSchema,
@@ -42,6 +42,7 @@ const inviteSchema = z.object({
     salt: hexOf(16),
     expiresAt: countSchema.nullable(),
     maxUses: countSchema.nullable(),
+    needsApproval: z.boolean().optional(),
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
@@ -67,6 +68,8 @@ export const communityStateSchema = z.object({
             roster: hashSchema.nullable(),
             /** Every invite that was open at some time during the epoch. */
             invites: z.array(hexOf(32)),
+            /** Those of them that needed approval, and so admit nobody. */
+            approvalLinks: z.array(hexOf(32)).optional(),
         }),
     ),
     /** The post segments, oldest first. One without posts is left out, unless it is the current one. */
@@ -87,6 +90,7 @@ export const communityStateSchema = z.object({
                 afterPost: countSchema,
                 epoch: countSchema,
                 endEpoch: countSchema.nullable(),
+                noteSecret: bytesUpTo(100).optional(),
             }),
         )
         .default([]),
@@ -118,21 +122,6 @@ export function postRulesOf(
     const epochKey = segment && state.epochs[segment.epoch]?.key;
     if (!epochKey) throw new Error("A community's state lacks an epoch key.");
     return { epoch: segment.epoch, epochKey, head: segment.head };
-}
-
-/** The epoch in which an open invite let this member in, or -1. */
-export function admittedIn(
-    { id, primitives }: CommunityScope,
-    { epochs }: CommunityState,
-    { admission, key }: MemberEntry,
-): number {
-    if (!admission) return -1;
-    const { epoch, invite, signature } = admission;
-    const fields = { epoch, member: key };
-    return epochs[epoch]?.invites.includes(toHex(invite)) &&
-        statements.admission.verify(primitives, invite, id, fields, signature)
-        ? epoch
-        : -1;
 }
 
 /** The epoch whose signed roster holds this member, or -1. */

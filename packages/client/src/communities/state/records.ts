@@ -30,6 +30,8 @@ const syncedMembershipSchema = z.object({
     joinedAt: countSchema,
     /** Like the name, it counts until the control log has been fetched. */
     isGroup: z.boolean().optional(),
+    /** Set from asking to join until a device of the account has been let in. */
+    isAsking: z.boolean().optional(),
 });
 export type SyncedMembership = z.infer<typeof syncedMembershipSchema>;
 
@@ -42,8 +44,17 @@ export const syncedMemberships = defineCollection({
 });
 
 const membershipSchema = syncedMembershipSchema.extend({
-    /** "new" waits for its creation or join to be sent, and "gone" is being erased from this device. */
-    state: z.enum(["new", "member", "removed", "deleted", "gone"]),
+    /** "new" waits for its creation or join to be sent, and "gone" is being erased from this device. The last three have asked to join. */
+    state: z.enum([
+        "new",
+        "member",
+        "removed",
+        "deleted",
+        "gone",
+        "waiting",
+        "declined",
+        "lapsed",
+    ]),
     size: countSchema,
     /** The epoch of a verified rotation whose key has not arrived. Nothing is posted under an earlier one. */
     epochSeen: countSchema,

@@ -1,7 +1,8 @@
-import { orNull } from "@ecmw/crypto";
+import { type KeyPair, orNull } from "@ecmw/crypto";
 import {
     epochKeyCheck,
     greetOwner,
+    type HybridPublicKeys,
     type OwnerPublicKeys,
     statements,
     wrapEpochKey,
@@ -9,6 +10,7 @@ import {
 import { isRefusal, MINUTE } from "@ecmw/wire";
 import {
     type Answer,
+    askToJoin,
     createCommunity,
     deleteCommunity,
     joinCommunity,
@@ -23,6 +25,7 @@ import type { CommunityStore } from "../state/store.ts";
 import type { QueryClient } from "./queryClient.ts";
 
 import { InputError } from "../../core/errors.ts";
+import { signJoinRequest } from "../formats/joinRequest.ts";
 import { signCard } from "../formats/memberCard.ts";
 
 interface Deps {
@@ -34,12 +37,40 @@ interface Deps {
     store: CommunityStore;
 }
 
+/** The owner chose the public keys that `work` uses, and they may be no keys at all. */
+function withOwnerKeys<Result>(work: () => Result): Result {
+    const result = orNull(work);
+    if (!result) throw new InputError("This community's keys are unusable.");
+    return result;
+}
+
 /** The requests that begin, prove and end this account's membership. None of them needs the control log to be in sync. */
 export class MemberRequests {
     readonly #deps: Deps;
 
     constructor(deps: Deps) {
         this.#deps = deps;
+    }
+
+    /** Leaves a request for the owner and the moderators to approve. */
+    async askToJoin(
+        owner: OwnerPublicKeys,
+        link: { invite: KeyPair; noteKeys: HybridPublicKeys },
+        note: string,
+    ): Promise<void> {
+        const { credentials, displayName, http } = this.#deps;
+        const { id, keys, primitives } = credentials;
+        await http.call(askToJoin, {
+            body: withOwnerKeys(() => ({
+                greeting: greetOwner(primitives, id, keys, owner).greeting,
+                request: signJoinRequest(credentials, link, {
+                    name: displayName(),
+                    note,
+                }),
+            })),
+            params: { id },
+            proof: keys.signing,
+        });
     }
 
     /** Sends the first record of a community that was made on this device. Returns the card that went with it. */
@@ -80,10 +111,9 @@ export class MemberRequests {
     ): Promise<Membership["card"]> {
         const { credentials, displayName, http, store } = this.#deps;
         const { id, keys, primitives } = credentials;
-        const agreed = orNull(() => greetOwner(primitives, id, keys, owner));
-        if (!agreed)
-            throw new InputError("This community's keys are unusable.");
-        const { greeting, pairwiseKey } = agreed;
+        const { greeting, pairwiseKey } = withOwnerKeys(() =>
+            greetOwner(primitives, id, keys, owner),
+        );
         const { epochKey } = current;
         const keyCheck = epochKeyCheck(primitives, epochKey);
         const card = {

@@ -42,6 +42,7 @@ const ownerCommandSchema = z.discriminatedUnion("type", [
         salt: hexOf(16),
         lifetime: countSchema.nullable(),
         maxUses: countSchema.nullable(),
+        needsApproval: z.boolean().optional(),
     }),
     z.object({ type: z.literal("revoke"), key: hexOf(32) }),
     identitySchema.extend({ type: z.literal("remove"), key: hexOf(32) }),
@@ -78,7 +79,11 @@ export const writeRequestSchema = z.discriminatedUnion("type", [
     ownerCommandSchema,
     actRequestSchema,
     z.object({ type: z.literal("create") }),
-    z.object({ type: z.literal("join"), secret: bytesOf(32) }),
+    z.object({
+        type: z.literal("join"),
+        secret: bytesOf(32),
+        note: z.string().default(""),
+    }),
     /** The owner leaves only by deleting the community. */
     z.object({ type: z.literal("leave"), deletes: z.boolean() }),
 ]);

@@ -20,6 +20,7 @@ import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { space } from "../../../theme";
 import { OwnNameSheet } from "../forms/OwnName";
+import { JoinRequestsRow } from "../invites/JoinRequestsRow";
 import { MembersPreview } from "../members/MembersPreview";
 import { SuspensionNotice } from "../moderation/SuspensionNotice";
 import { NamedIcon } from "../parts/NamedIcon";
@@ -103,6 +104,7 @@ export function CommunityPane({ community }: CommunityProps): ReactNode {
             />
             <PendingWrites community={community} />
             <Notice message={mute.error} tone="error" />
+            <JoinRequestsRow community={community} />
             <Channels community={community} />
             <SuspensionNotice community={community} />
             {!!description && (
@@ -124,7 +126,9 @@ export function CommunityPane({ community }: CommunityProps): ReactNode {
                 </View>
             )}
             {isMember && <MembersPreview community={community} />}
-            {isEnded && <Button compact kind="danger" {...exit} />}
+            {(isEnded || community.status === "waiting") && (
+                <Button compact kind="danger" {...exit} />
+            )}
             <ActionMenu
                 actions={[
                     {

@@ -9,6 +9,12 @@ import { ConfirmDialog, PasscodeDialog } from "../../../components";
 import { bidiIsolate } from "../../../lib/format";
 
 const EXITS = {
+    cancel: {
+        action: "Cancel request",
+        verb: "Stop waiting for",
+        message:
+            "Your request and its note are deleted. You need a link that works to ask again.",
+    },
     delete: {
         action: "Delete community",
         verb: "Delete",
@@ -33,6 +39,7 @@ export function exitOf(
     community: CommunityDetail,
 ): (typeof EXITS)[keyof typeof EXITS] {
     if (hasEnded(community)) return EXITS.forget;
+    if (community.status === "waiting") return EXITS.cancel;
     return community.isOwner ? EXITS.delete : EXITS.leave;
 }
 
@@ -44,7 +51,7 @@ export function ExitDialog({ community, onClose }: Props): ReactNode {
     const { communities } = useAccount();
     const exit = exitOf(community);
     const dialog = {
-        confirmLabel: exit.verb,
+        confirmLabel: exit === EXITS.cancel ? "Confirm" : exit.verb,
         message: exit.message,
         onClose,
         title: `${exit.verb} ${bidiIsolate(community.name)}?`,

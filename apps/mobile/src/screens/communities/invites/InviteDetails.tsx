@@ -30,8 +30,9 @@ export function InviteDetails({ communityId, invite }: Props): ReactNode {
         <>
             <QrCode label="QR code of the invite link" value={invite.link} />
             <Text centered variant="caption">
-                Anyone who has this can join, even while you are offline, and
-                read the posts of the last 30 days.
+                {invite.needsApproval
+                    ? "Anyone who has this can ask to join. They read nothing until you or a moderator approve them."
+                    : "Anyone who has this can join, even while you are offline, and read the posts of the last 30 days."}
             </Text>
             {Platform.OS !== "web" && (
                 <Button
@@ -53,6 +54,12 @@ export function InviteDetails({ communityId, invite }: Props): ReactNode {
                         value: describeExpiry(invite.expiresAt),
                     },
                     { label: "Uses", value: describeUses(invite) },
+                    {
+                        label: "People join",
+                        value: invite.needsApproval
+                            ? "After approval"
+                            : "At once",
+                    },
                 ]}
             />
             <Button
@@ -64,7 +71,7 @@ export function InviteDetails({ communityId, invite }: Props): ReactNode {
             <ConfirmDialog
                 confirmLabel="Revoke"
                 danger
-                message="Its link and QR code stop working. People who already joined stay."
+                message="Its link and QR code stop working, and the requests that came by it are dropped. People who already joined stay."
                 onClose={() => setIsRevoking(false)}
                 onConfirm={() =>
                     communities.revokeInvite(communityId, invite.key)

@@ -1,9 +1,13 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
-import type { InvitePreview } from "@ecmw/store/communities";
-
 import { useAccount, useAppSelector } from "@ecmw/store";
+import {
+    type InvitePreview,
+    MAX_NOTE,
+    parseNote,
+    selectCommunity,
+} from "@ecmw/store/communities";
 
 import type { ScreenProps } from "../../../navigation/types";
 
@@ -20,6 +24,7 @@ import {
 } from "../../../components";
 import { haptics } from "../../../lib/haptics";
 import { useOutageReason } from "../../../lib/network";
+import { parseField } from "../../../lib/parseField";
 import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { space } from "../../../theme";
 import { ProfileRow } from "../../settings/ProfileRow";
@@ -44,10 +49,18 @@ function JoinForm({ initialLink }: { initialLink: string }): ReactNode {
     const [lookup, retry] = useInvitePreview(text.trim());
     const preview = lookup.state === "found" ? lookup.preview : undefined;
     const [ownName, setOwnName] = useState<string>();
+    const [note, setNote] = useState("");
+    const isWaiting = useAppSelector(
+        (state) =>
+            selectCommunity(state, preview?.communityId ?? null)?.status ===
+            "waiting",
+    );
+    const asks =
+        !!preview?.needsApproval && !preview.alreadyMember && !isWaiting;
     const join = useAsyncCallback(async () => {
         if (preview && ownName !== undefined)
             await communityPreferences.setOwnName(preview.communityId, ownName);
-        const { id } = await communities.join(text);
+        const { id } = await communities.join(text, asks ? note : "");
         open(id);
         haptics.succeeded();
     });
@@ -61,7 +74,7 @@ function JoinForm({ initialLink }: { initialLink: string }): ReactNode {
             return (
                 <Button kind="secondary" label="Check again" onPress={retry} />
             );
-        if (preview?.alreadyMember)
+        if (preview && (preview.alreadyMember || isWaiting))
             return (
                 <Button
                     label="Open"
@@ -72,7 +85,7 @@ function JoinForm({ initialLink }: { initialLink: string }): ReactNode {
             <Button
                 busy={join.busy}
                 disabled={!preview && lookup.state !== "offline"}
-                label="Join"
+                label={asks ? "Ask to join" : "Join"}
                 onPress={join.run}
             />
         );
@@ -128,6 +141,19 @@ function JoinForm({ initialLink }: { initialLink: string }): ReactNode {
                     value={ownName}
                 />
             )}
+            {isWaiting && (
+                <Notice message="You have asked to join, and are waiting for approval." />
+            )}
+            {asks && (
+                <Field
+                    error={parseField(note, parseNote).error}
+                    hint={`Optional, up to ${MAX_NOTE} characters. The owner and the moderators see it, with your name.`}
+                    label="Note"
+                    multiline
+                    onChangeText={setNote}
+                    value={note}
+                />
+            )}
             <QrScanner
                 onClose={() => setIsScanning(false)}
                 onScan={changeLink}
@@ -147,6 +173,7 @@ function InviteSummary({
     isClosed,
     memberCount,
     name,
+    needsApproval,
 }: InvitePreview): ReactNode {
     const hasName = useAppSelector(({ settings }) => !!settings.displayName);
     // Read once, so that the row stays after a name is chosen.
@@ -168,6 +195,12 @@ function InviteSummary({
                               label: "Invite expires",
                               value: describeExpiry(expiresAt),
                           },
+                    needsApproval &&
+                        !alreadyMember && {
+                            label: "You join",
+                            color: "pending",
+                            value: "After approval",
+                        },
                 ]}
             >
                 <View style={styles.portrait}>

@@ -27,6 +27,8 @@ const USE_LIMITS = {
     "No limit": null,
 };
 
+const NEEDS_APPROVAL = { "At once": false, "After approval": true };
+
 interface Props {
     communityId: string;
     /** With null if the invite waits for the network. */
@@ -42,10 +44,12 @@ export function NewInviteSheet({
     const { communities } = useAccount();
     const [lifetime, setLifetime] = useState<keyof typeof LIFETIMES>("7 days");
     const [limit, setLimit] = useState<keyof typeof USE_LIMITS>("No limit");
+    const [entry, setEntry] = useState<keyof typeof NEEDS_APPROVAL>("At once");
     const make = useAsyncCallback(async () => {
         const invite = await communities.createInvite(communityId, {
             lifetime: LIFETIMES[lifetime],
             maxUses: USE_LIMITS[limit],
+            needsApproval: NEEDS_APPROVAL[entry],
         });
         onMade(invite);
         onClose();
@@ -66,6 +70,12 @@ export function NewInviteSheet({
             title="New invite"
             visible
         >
+            <Chips
+                choices={NEEDS_APPROVAL}
+                onSelect={setEntry}
+                selected={entry}
+                title="People join"
+            />
             <Chips
                 choices={LIFETIMES}
                 onSelect={setLifetime}

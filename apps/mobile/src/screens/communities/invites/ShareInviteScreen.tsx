@@ -65,7 +65,7 @@ export function ShareInviteScreen({ community }: CommunityProps): ReactNode {
                                 icon="link-outline"
                                 key={invite.key}
                                 onPress={() => setChosenKey(invite.key)}
-                                subtitle={`Uses: ${describeUses(invite)}`}
+                                subtitle={`Uses: ${describeUses(invite)}${invite.needsApproval ? " · Needs approval" : ""}`}
                                 title={`Expires: ${describeExpiry(invite.expiresAt)}`}
                             />
                         ))}

@@ -56,7 +56,7 @@ export function BannedScreen({ community }: CommunityProps): ReactNode {
             {chosen && (
                 <ConfirmDialog
                     confirmLabel="Unban"
-                    message="They can then join again with a new invite, and read the posts of the last 30 days."
+                    message="They can then join again with an invite, and read the posts of the last 30 days."
                     onClose={() => setChosen(undefined)}
                     onConfirm={() => communities.unban(id, chosen.key)}
                     title={`Unban ${bidiIsolate(chosen.name)}?`}

@@ -25,7 +25,7 @@ const WAYS = {
         verb: "Remove",
         label: "Remove member",
         message:
-            "They keep what they have already read, get nothing new, and cannot join again unless you unban them. Every open invite is revoked too.",
+            "They keep what they have already read, get nothing new, and cannot join again unless you unban them.",
     },
     suspend: {
         verb: "Suspend",
@@ -34,6 +34,8 @@ const WAYS = {
             "They can no longer post. The owner's app removes them when it is next online, and until then only the server keeps them from reading.",
     },
 };
+const LINKS_NEED_APPROVAL =
+    "Open links keep working, but from now on whoever uses one waits for approval.";
 type Way = keyof typeof WAYS;
 
 function wayFor(
@@ -80,7 +82,11 @@ export function ShutOutDialog({
         <ConfirmDialog
             confirmLabel={verb}
             danger
-            message={message}
+            message={
+                way === "purge" || community.isGroup
+                    ? message
+                    : `${message} ${LINKS_NEED_APPROVAL}`
+            }
             onClose={onClose}
             onConfirm={() =>
                 way === "remove"

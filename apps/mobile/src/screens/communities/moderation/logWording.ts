@@ -4,6 +4,8 @@ import { bidiIsolate } from "../../../lib/format";
 
 const SENTENCES: Partial<Record<string, (member: string) => string>> = {
     appoint: (member) => `Made ${member} a moderator`,
+    approve: (member) => `Let ${member} in`,
+    decline: () => "Declined a request to join",
     dismiss: (member) => `Unmade ${member} as a moderator`,
     erase: (member) => `Deleted a post of ${member}`,
     pin: (member) => `Pinned a post of ${member}`,

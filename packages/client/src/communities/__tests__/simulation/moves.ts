@@ -40,7 +40,9 @@ export const MOVES = {
     join: [
         8,
         ({ id, ledger, owners }, phone, number) => {
-            const [invite] = detailOf(pick(owners, number), id).invites;
+            const invite = detailOf(pick(owners, number), id).invites.find(
+                ({ needsApproval }) => !needsApproval,
+            );
             return (
                 invite &&
                 ledger.record(

@@ -1,0 +1,34 @@
+import type { MemberEntry } from "@ecmw/wire/communities";
+
+import { toHex } from "@ecmw/crypto";
+import { statements } from "@ecmw/crypto/communities";
+
+import type { CommunityScope } from "../formats/sealing.ts";
+import type { CommunityState } from "./communityState.ts";
+
+import { wasStaffIn } from "./roles.ts";
+
+function couldAdmit(
+    state: CommunityState,
+    signer: string,
+    epoch: number,
+): boolean {
+    const during = state.epochs[epoch];
+    if (!during || during.approvalLinks?.includes(signer)) return false;
+    return during.invites.includes(signer) || wasStaffIn(state, signer, epoch);
+}
+
+/** The epoch in which an open invite, the owner or a moderator let this member in, or -1. */
+export function admittedIn(
+    { id, primitives }: CommunityScope,
+    state: CommunityState,
+    { admission, key }: MemberEntry,
+): number {
+    if (!admission) return -1;
+    const { epoch, invite: signer, signature } = admission;
+    const fields = { epoch, member: key };
+    return couldAdmit(state, toHex(signer), epoch) &&
+        statements.admission.verify(primitives, signer, id, fields, signature)
+        ? epoch
+        : -1;
+}
