@@ -54,6 +54,32 @@ const restore = () => copyWhileDown(`${live}.backup`, live);
 
 const repaired = (phone, id) => until(() => stateOf(phone, id).repairs > 0);
 
+it("puts new posts after those that are lost for good, and counts them on every device", async () => {
+    const { world, ann, bob, general } = scene;
+    const tablet = await world.newPerson({ phrase: bob.phrase });
+    await post(ann, general, "Kept", [bob, tablet]);
+    await backUp();
+    for (const text of ["Lost", "Lost too"])
+        await post(ann, general, text, [bob, tablet]);
+    await bob.account.history.markRead(general);
+    const unread = () =>
+        tablet.account.history.conversation(general).unreadCount;
+    await eventually(unread, 0);
+    await restore();
+
+    await comeOnline(bob, tablet, scene.olga);
+    await world.settle();
+    await post(scene.olga, general, "New", [bob, tablet]);
+    for (const phone of [bob, tablet])
+        expect(await phone.texts(general)).toEqual([
+            "Kept",
+            "Lost",
+            "Lost too",
+            "New",
+        ]);
+    expect(unread()).toBe(1);
+});
+
 it("gets lost posts back from their authors, and shows none twice", async () => {
     const { olga, ann, bob, general } = scene;
     await post(ann, general, "Kept", [bob]);

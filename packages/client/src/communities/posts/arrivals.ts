@@ -136,10 +136,15 @@ export class PostArrivals {
         const { history, mentions, ownKey } = this.#deps;
         const { clock, conversationId, senderKey } = after;
         if (senderKey === ownKey || after.deleted) return;
-        if (!mentions.isIn(after)) return uncountMention(tx, after);
+        if (!mentions.isIn(after)) {
+            uncountMention(tx, after);
+            return;
+        }
         if (place === null || history.viewing === conversationId) return;
-        if (!before || before.deleted || !mentions.isIn(before))
-            return countMention(tx, after, place);
+        if (!before || before.deleted || !mentions.isIn(before)) {
+            countMention(tx, after, place);
+            return;
+        }
         // It came by a pairing's copy or a backup, or release 0.1.0 stored it.
         const isUnread =
             !!tx.peek(conversations, conversationId)?.unreadCount &&
