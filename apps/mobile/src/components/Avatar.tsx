@@ -19,8 +19,13 @@ interface Props {
 }
 
 function initials(name: string): string {
-    const words = name.split(/\s+/).filter(Boolean).slice(0, 2);
-    return words.map((word) => Array.from(word)[0]).join("");
+    // A symbol shows only if there is nothing else, since a crown in an avatar would pass for a badge.
+    const words = name
+        .split(/\s+/)
+        .filter((word) => /^[\p{L}\p{N}]/u.test(word));
+    return (words.length > 0 ? words.slice(0, 2) : [name.trim()])
+        .map((word) => Array.from(word)[0])
+        .join("");
 }
 
 export function Avatar({
