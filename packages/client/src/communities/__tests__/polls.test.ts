@@ -113,6 +113,26 @@ describe("in a channel", () => {
             });
     });
 
+    it("takes members' votes in an announcement channel", async () => {
+        const { olga, ann, id } = scene;
+        await olga.account.communities.addChannel(id, {
+            name: "news",
+            ownerOnly: true,
+        });
+        const news = await channelOf(ann, id, "news");
+        const poll = await post(
+            olga,
+            news,
+            composePoll({ ...SLEEP, isMultiple: true }),
+            [ann],
+        );
+        await vote(ann, poll, 0, 2);
+        await eventually(
+            async () => (await resultOf(olga, poll)).voters,
+            [[ann.chatKey], [], [ann.chatKey]],
+        );
+    });
+
     it("counts nothing hostile, in any order of arrival", async () => {
         const { olga, ann, general } = scene;
         const entries = [
