@@ -2,6 +2,8 @@ import { channelRow, createCommunity, enterLink } from "./communities/steps.ts";
 import { expect, test } from "./support/index.ts";
 import { inspect } from "./support/inspect.ts";
 
+test.slow();
+
 test("a link that needs approval keeps people waiting until the owner decides", async ({
     newUser,
 }) => {

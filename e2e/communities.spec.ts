@@ -92,7 +92,8 @@ test("a member joins while the owner is away, and is removed (acceptance check 8
 
     await test.step("they return by no link until they are unbanned", async () => {
         await enterLink(ben, link);
-        await expect(ben.page.getByRole("alert")).toHaveText(/revoked/);
+        await ben.press("Ask to join");
+        await expect(ben.page.getByRole("alert")).toHaveText(/removed/);
         await enterLink(ben, await inviteLink(ana));
         await ben.press("Join");
         await expect(ben.page.getByRole("alert")).toHaveText(/removed/);

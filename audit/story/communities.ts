@@ -91,6 +91,7 @@ export async function changeMembers({
     ana,
     ben,
     cleo,
+    mark,
     witness,
 }: Scene): Promise<void> {
     const id = ownedBy(ana);
@@ -100,8 +101,15 @@ export async function changeMembers({
         ben.account.communities.join(await inviteLink(ana, id)),
         /removed/,
     );
-    await ben.account.communities.leave(ownedBy(cleo));
+    const other = ownedBy(cleo);
+    await ben.account.communities.leave(other);
     await witness();
+
+    const link = await inviteLink(cleo, other, { needsApproval: true });
+    await ben.account.communities.join(link, mark("a note to the moderators"));
+    assert.equal((await cleo.account.joinRequests.list(other)).length, 1);
+    await witness();
+    await ben.account.communities.leave(other);
 }
 
 /** What must go with an account: all of its own community but the id, and its card in the others. */
