@@ -38,6 +38,7 @@ async function showCommunity(fields = {}) {
             level: notificationLevels.of(conversationId),
             mentionCount: 0,
             name: "general",
+            pinned: [],
             unreadCount: 0,
         };
         return { ...detail(id), channels: [channel], notice: null, ...fields };

@@ -128,6 +128,7 @@ async function openChannel() {
         id: "general",
         name: "general",
         mentionCount: 0,
+        pinned: [],
         unreadCount: 0,
     };
     const detail = communities.detail.bind(communities);
