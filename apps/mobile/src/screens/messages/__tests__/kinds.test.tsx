@@ -53,7 +53,7 @@ const pollView = {
     attach: [
         {
             icon: "list",
-            label: "Poll",
+            label: "Survey",
             Form: ({ onClose, send }) => (
                 <Pressable
                     onPress={() =>
@@ -82,7 +82,7 @@ const pinView = {
         menuActions: ({ actions, mayRespond, message }) => [
             mayRespond && {
                 icon: "pin",
-                label: "Pin",
+                label: "Flag",
                 onPress: () =>
                     actions.annotate(message, reactionKind, { emoji: "📌" }),
             },
@@ -189,7 +189,7 @@ const ENTRIES = [
     "Copy",
     "Edit",
     "Results",
-    "Pin",
+    "Flag",
     "Delete for me",
     "Delete for everyone",
 ];
@@ -206,7 +206,7 @@ describe.each([
         await press("Attach");
         for (const name of ["Photo", "File"])
             expect(screen.getByRole("button", { name })).toBeOnTheScreen();
-        await press("Poll");
+        await press("Survey");
         await press("Send poll");
         expect(await screen.findByTestId("bubble")).toHaveTextContent(
             /^Hut or TentWhere\?/,
@@ -219,7 +219,7 @@ describe.each([
         expect(menuEntries()).toEqual([
             "Reply",
             "Results",
-            "Pin",
+            "Flag",
             "Delete for me",
             "Delete for everyone",
         ]);
@@ -250,11 +250,11 @@ describe.each([
             "Reply",
             "Copy",
             "Edit",
-            "Pin",
+            "Flag",
             "Delete for me",
             "Delete for everyone",
         ]);
-        await press("Pin");
+        await press("Flag");
         expect(await screen.findByText("Pinned")).toBeOnTheScreen();
         await openMenu();
         await press("React with 👍");
