@@ -222,6 +222,7 @@ function ConversationContent({ navigation, route }: Props): ReactNode {
                 <MessageMenu
                     actions={actions}
                     extraActions={channel?.messageActions?.(chosen) ?? []}
+                    mayRetract={channel?.isMember ?? mayWrite}
                     mayWrite={mayWrite}
                     message={chosen}
                     nameOf={nameOf}

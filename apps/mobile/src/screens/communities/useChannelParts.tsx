@@ -42,6 +42,8 @@ export interface ChannelParts {
     readOnlyReason?: string | undefined;
     /** Shown in place of the composer, until this person has done what it asks. */
     beforePosting?: ReactNode;
+    /** False once the community has ended for this person. */
+    isMember: boolean;
     /** Added to a message's long-press menu. */
     messageActions?: ((message: Message) => MenuAction[]) | undefined;
     /** Called on a tap on an author's avatar. */
@@ -115,6 +117,7 @@ export function useChannelParts(
             <PostsPending problem={community.notice} />
         ),
         pins: (show) => <PinnedBar channel={channel} onShow={show} />,
+        isMember: !isEnded,
         readOnlyReason: channel.readOnlyReason ?? undefined,
         messageActions: moderation.actionsFor,
         onAuthorPress(chatKey) {

@@ -32,6 +32,8 @@ const DELETIONS = {
 interface Props {
     message: Message;
     mayWrite: boolean;
+    /** One can delete one's own post even where one can no longer write. */
+    mayRetract: boolean;
     nameOf: NameOf;
     extraActions: MenuAction[];
     actions: MessageActions;
@@ -41,6 +43,7 @@ interface Props {
 export function MessageMenu({
     message,
     mayWrite,
+    mayRetract,
     nameOf,
     extraActions,
     actions,
@@ -111,7 +114,7 @@ export function MessageMenu({
                         annotation?.menuActions?.(context) ?? [],
                 ),
                 deletion("here"),
-                mayRespond && own && deletion("everywhere"),
+                mayRetract && own && view.hasContent && deletion("everywhere"),
                 ...extraActions,
             ]}
             onClose={onClose}
