@@ -83,7 +83,7 @@ test("with the owner away, four taps of a moderator end a scammer's flood", asyn
         await expect(
             ben.text(/only the server keeps them from reading/),
         ).toBeVisible();
-        await ben.screenshot("moderator-page");
+        await expect(ben.text(/^Waiting to send/)).toBeHidden();
     });
 
     await test.step("the owner's app completes it, and her link lives on", async () => {

@@ -8,6 +8,7 @@ import {
     deedSchema,
     type LoggedPost,
     MAX_PINS,
+    MAX_SUSPENSIONS,
     objectionTo,
     rulesOf,
     type SealedPost,
@@ -76,18 +77,27 @@ async function suspend(
     await watchers.announceRoster(tx, community.id, rosterSummaryOf(community));
 }
 
-async function requireRoomForPin(
+const BOUNDS = {
+    pin: { most: MAX_PINS, refusal: "too_many_pins" },
+    suspend: { most: MAX_SUSPENSIONS, refusal: "too_many_suspensions" },
+} as const;
+
+/** A subject begins with its deed's type. */
+async function requireRoom(
     tx: Db,
     community: string,
-    tag: string,
+    type: keyof typeof BOUNDS,
+    subject: string,
 ): Promise<void> {
-    const others = await tx
+    const { count } = await tx
         .selectFrom("community_acts")
-        .select("tag")
+        .select((eb) => eb.fn.countAll().as("count"))
         .where("community", "=", community)
-        .where("tag", "!=", tag)
-        .execute();
-    if (others.length >= MAX_PINS) throw communityRefusal("too_many_pins");
+        .where("subject", "like", `${type} %`)
+        .where("subject", "!=", subject)
+        .executeTakeFirstOrThrow();
+    const { most, refusal } = BOUNDS[type];
+    if (Number(count) >= most) throw communityRefusal(refusal);
 }
 
 /** Ends the acts on these subjects. */
@@ -114,7 +124,11 @@ export async function enforceDeed(
     const { id } = community;
     const { against, subject, undoes } = rulesOf(deed);
     const pin = deed.type === "pin" ? deed : undefined;
-    if (pin) await requireRoomForPin(tx, id, pin.tag);
+    if (
+        subject !== undefined &&
+        (deed.type === "pin" || deed.type === "suspend")
+    )
+        await requireRoom(tx, id, deed.type, subject);
     if (deed.type === "suspend")
         await suspend(services, tx, community, fromHex(deed.member));
     if (deed.type === "approve" || deed.type === "decline")

@@ -31,6 +31,7 @@ export async function blankPosts(
         .where("community", "=", community)
         .where(by, "in", values)
         .where("act", "is", null)
+        .where("ciphertext", "is not", null)
         .execute();
 }
 

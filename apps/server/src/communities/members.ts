@@ -111,7 +111,9 @@ export async function join(
         if (isActive) return updateMember(tx, community, key, keyColumns);
         const isApproved =
             admission?.epoch === community.epoch &&
-            may(roleOf(community, admission.invite), "approveJoiners");
+            may(roleOf(community, admission.invite), "approveJoiners") &&
+            (await findMember(tx, id, admission.invite))?.state ===
+                MemberState.active;
         // A leaver's row stays for as long as their proof or approval is current, so only a restore can have lost it.
         const wasLost = (isListed || isApproved) && state === undefined;
         if (!wasLost && !isOwner(community, key)) {

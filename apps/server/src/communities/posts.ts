@@ -93,7 +93,7 @@ class PostBatch {
             act && requireDeed(community, this.#author, { ...post, act });
         if (!deed) this.#requireOpen(post);
         if (earlier || erases) await this.save();
-        if (earlier) await blankPosts(tx, community.id, "tag", [tag]);
+        if (earlier) await this.#dropEarlier(tag);
         const firstSeq = earlier && (earlier.first_seq ?? earlier.seq);
         const link = {
             channel,
@@ -161,6 +161,15 @@ class PostBatch {
             { byOwner },
         );
         return erasePosts(this.#tx, this.#community.id, "tag", tags);
+    }
+
+    /** A member's edit unpins their post, or they could put any text under a moderator's pin. */
+    async #dropEarlier(tag: string): Promise<void> {
+        const [community, tx] = [this.#community, this.#tx];
+        if (may(roleOf(community, this.#author), "pinPosts"))
+            await blankPosts(tx, community.id, "tag", [tag]);
+        else if (await erasePosts(tx, community.id, "tag", [tag]))
+            community.last_act = community.post_seq + 1;
     }
 
     #requireOpen({ channel: id, isControl }: NewPost): void {

@@ -185,6 +185,10 @@ export class Community {
             db,
             store,
         }));
+        // A record can change who has which role, and who is banned.
+        controlLog.on("records", (tx) =>
+            tx.afterCommit(() => announce("members")),
+        );
         controlLog.on("roster", (summary) => roster.receiveSummary(summary));
         this.memberRefresh = new MemberRefresh({ controlLog, members, roster });
 
@@ -225,6 +229,7 @@ export class Community {
             store,
         }));
         const arrivals = new PostArrivals({
+            store,
             chats,
             db,
             history,
@@ -354,6 +359,14 @@ export class Community {
         }));
         sender.on("requeued", writeSender.wake);
         purger.on("swept", writeSender.wake);
+        pins.on("dead", (order) =>
+            tasks.run(() =>
+                store.transact((tx) => {
+                    actSender.enqueue(tx, order, "Unpin a post that is gone");
+                    tx.afterCommit(writeSender.wake);
+                }),
+            ),
+        );
         const maintenance = (this.maintenance = store.isOwner
             ? new OwnerMaintenance({
                   controlLog,

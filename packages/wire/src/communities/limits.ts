@@ -16,6 +16,8 @@ export const POST_DAYS = 30;
 /** A moderator's deletion outlasts the posts, so that it reaches a phone that was away for longer. */
 export const DELETION_DAYS = 365;
 export const MAX_PINS = 50;
+/** That wait for the owner. Every member's app fetches them all. */
+export const MAX_SUSPENSIONS = 1000;
 export const TOKENS_PER_ERASURE = 1000;
 
 /** For each device. */

@@ -111,12 +111,12 @@ export const controlRecordSchema = z.object({
     lastPost: cursorSchema,
     action: actionSchema,
     /** The private part, encrypted under this epoch's key. */
-    sealed: bytesUpTo(96 * 1024),
+    sealed: bytesUpTo(144 * 1024),
 });
 export type ControlRecord = z.infer<typeof controlRecordSchema>;
 
 export const signedRecordSchema = z.object({
-    body: bytesUpTo(112 * 1024),
+    body: bytesUpTo(160 * 1024),
     signature: signatureSchema,
 });
 export type SignedRecord = z.infer<typeof signedRecordSchema>;

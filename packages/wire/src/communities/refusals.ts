@@ -91,6 +91,10 @@ const REASONS = {
         409,
         `A community can have ${MAX_PINS} pinned posts. Unpin one first.`,
     ],
+    too_many_suspensions: [
+        409,
+        "Too many suspensions are waiting. The owner's app must be online first.",
+    ],
     unproven_member: [401, "The member's signature is wrong."],
 } as const;
 

@@ -98,8 +98,11 @@ describe("a pinned post", () => {
         await appoint(olga, id, ann);
         const rules = await post(bob, general, "Be kind", [ann]);
         await post(bob, general, "Not pinned", [ann]);
-        await ann.account.moderation.pin(rules);
         await bob.account.edits.save(rules, "Be very kind");
+        await until(
+            async () => (await ann.texts(general))[0] === "Be very kind",
+        );
+        await ann.account.moderation.pin(rules);
         await eventually(() => pinnedTexts(olga, general), ["Be very kind"]);
         await bob.account.communities.leave(id);
         await sleep(33 * DAY);
@@ -141,4 +144,20 @@ describe("a pinned post", () => {
             olga.account.moderation.pin(await post(olga, general, "Brief")),
         ).rejects.toThrow("disappearing");
     });
+});
+
+it("unpins a post that a member edits, and keeps the pin on the owner's", async () => {
+    const { world, olga, ann, bob, id, link, general } = scene;
+    const posts = [
+        await post(bob, general, "Tip", [olga]),
+        await post(olga, general, "Rules"),
+    ];
+    for (const each of posts) await olga.account.moderation.pin(each);
+    await eventually(() => pinnedTexts(ann, general), ["Rules", "Tip"]);
+    await bob.account.edits.save(posts[0], "Scam");
+    await olga.account.edits.save(posts[1], "New rules");
+    await eventually(() => ann.texts(general), ["Scam", "New rules"]);
+    const cem = await newcomer(world, id, link);
+    for (const phone of [ann, cem])
+        await eventually(() => pinnedTexts(phone, general), ["New rules"]);
 });

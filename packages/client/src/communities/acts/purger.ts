@@ -15,6 +15,7 @@ import {
     annotationsOf,
     messageKey,
     messages,
+    postAt,
     tombstonesOf,
 } from "../../conversations/index.ts";
 import { pacer, type Tasks } from "../../core/tasks/index.ts";
@@ -65,25 +66,31 @@ export class Purger extends EventEmitter<{ swept: [] }> {
         Post extends {
             author: string;
             content: Pick<Message, "id" | "sentAt">;
-            seq: number;
+            entrySeq: number;
         },
     >(tx: Transaction, posts: Post[]): Post[] {
         const { members, store } = this.#deps;
         const covered = new Map<Purge, ErasedPost[]>();
-        const left = posts.filter(({ author: member, content, seq }) => {
-            const purge = tx.peek(
-                purges,
-                purgeKey({ community: store.id, member }),
-            );
-            if (!purge || seq > purge.seq || !this.#covers(purge, content, tx))
-                return true;
-            const [senderKey] = members.senderKeysOf(member);
-            covered.set(purge, [
-                ...(covered.get(purge) ?? []),
-                { id: content.id, senderKey },
-            ]);
-            return false;
-        });
+        const left = posts.filter(
+            ({ author: member, content, entrySeq: seq }) => {
+                const purge = tx.peek(
+                    purges,
+                    purgeKey({ community: store.id, member }),
+                );
+                if (
+                    !purge ||
+                    seq > purge.seq ||
+                    !this.#covers(purge, content, tx)
+                )
+                    return true;
+                const [senderKey] = members.senderKeysOf(member);
+                covered.set(purge, [
+                    ...(covered.get(purge) ?? []),
+                    { id: content.id, senderKey },
+                ]);
+                return false;
+            },
+        );
         this.#sweep(tx, covered);
         return left;
     }
@@ -111,7 +118,12 @@ export class Purger extends EventEmitter<{ swept: [] }> {
         const covered = new Map<Purge, Message[]>();
         for (const message of page) {
             const purge = bySender.get(message.senderKey);
-            if (!purge || !this.#covers(purge, message)) continue;
+            // What has not left this device has no place in the log yet.
+            const isBefore =
+                purge &&
+                message.state !== "queued" &&
+                postAt(message.clock) <= purge.seq;
+            if (!isBefore || !this.#covers(purge, message)) continue;
             if (!covered.has(purge)) covered.set(purge, []);
             covered.get(purge)?.push(message);
         }

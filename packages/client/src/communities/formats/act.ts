@@ -30,6 +30,8 @@ export const actDetailsSchema = z.object({
     post: z.object({ channel: channelIdSchema, id: z.uuid() }).optional(),
     /** The hash of the pinned post's ciphertext, which vouches for it where the chain cannot. */
     digest: hexOf(32).optional(),
+    /** The pinned post's latest edit at the time. */
+    edit: z.uuid().optional(),
     /** It deletes all of the member's posts up to here. */
     purges: z.boolean().optional(),
 });

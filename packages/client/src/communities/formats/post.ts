@@ -53,12 +53,17 @@ export function isControl(content: Content): boolean {
     return content.body === null && content.kind !== editKind.name;
 }
 
+/** Content with a body is a message, whatever its kind says. */
+export function editIn(content: Content): ReturnType<typeof editKind.read> {
+    return content.body === null ? editKind.read(content) : null;
+}
+
 /** What the server makes a post's tag from. An edit has the tag of the post that it replaces. */
 export function tokenOf(
     { id, primitives }: CommunityScope,
     content: Content,
 ): Pick<NewPost, "isControl" | "token"> {
-    const edit = editKind.read(content);
+    const edit = editIn(content);
     return {
         isControl: isControl(content),
         token: deleteToken(primitives, id, (edit ?? content).id),

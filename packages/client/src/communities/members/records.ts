@@ -10,6 +10,8 @@ const memberOf = (row: { community: string; key: string }): string =>
     `${row.community} ${row.key}`;
 
 const verifiedMemberSchema = communityPartSchema.extend({
+    /** This device had already verified another member key with the same chat key. */
+    isSecondKey: z.boolean().optional(),
     key: hexOf(32),
     chatKey: z.string().nullable(),
     name: z.string(),

@@ -158,9 +158,19 @@ export class VerifiedMembers extends EventEmitter<{
             const page = due.splice(0, MEMBERS_PER_PAGE);
             const [entries, state] = await this.#lookUp(page);
             const verified: VerifiedMember[] = [];
+            const claimed = new Set<null | string | undefined>();
             for (const entry of entries) {
                 const member = this.#verifyEntry(entry, state);
-                if (member) verified.push(member);
+                const isSecondKey =
+                    member?.chatKey &&
+                    (this.#isSecondKey(member) ||
+                        (claimed.has(member.chatKey) &&
+                            !this.#byChatKey.has(member.chatKey)));
+                if (member)
+                    verified.push(
+                        isSecondKey ? { ...member, isSecondKey } : member,
+                    );
+                claimed.add(member?.chatKey);
                 await yieldToUi();
             }
             const listed = new Set(entries.map(({ key }) => toHex(key)));
@@ -192,10 +202,13 @@ export class VerifiedMembers extends EventEmitter<{
         await this.verify(keys.filter((key) => !this.get(key)));
     }
 
-    /** The keys under which this member's messages are stored, the present one first. */
+    /** The keys under which this member's messages are stored, the present one first.
+     * A chat key stands for one member key alone, so that a post always leads to the key that sent it. */
     senderKeysOf(key: string): [string, ...string[]] {
         const chatKey = this.get(key)?.chatKey;
-        return chatKey ? [chatKey, key] : [key];
+        return chatKey && this.bySenderKey(chatKey)?.key === key
+            ? [chatKey, key]
+            : [key];
     }
 
     /** So that their badges show, and names like theirs are marked, before they have posted. */
@@ -234,6 +247,13 @@ export class VerifiedMembers extends EventEmitter<{
         };
     }
 
+    #isSecondKey({ chatKey, isSecondKey, key }: VerifiedMember): boolean {
+        return (
+            isSecondKey === true ||
+            (this.bySenderKey(chatKey ?? key)?.key ?? key) !== key
+        );
+    }
+
     #lookUp(keys: string[]): Promise<[MemberEntry[], CommunityState]> {
         return this.#deps.controlLog.ask("lookup", () => ({
             keys: keys.map((key) => fromHex(key)),
@@ -248,7 +268,8 @@ export class VerifiedMembers extends EventEmitter<{
         const namesakes = this.#keysByName.get(name) ?? new Set();
         this.#keysByName.set(name, namesakes.add(key));
         this.#byKey.set(key, member);
-        if (chatKey) this.#byChatKey.set(chatKey, member);
+        if (chatKey && !this.#isSecondKey(member))
+            this.#byChatKey.set(chatKey, member);
     }
 
     #statusOf(

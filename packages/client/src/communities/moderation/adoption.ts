@@ -7,9 +7,6 @@ import type { CommunityStore } from "../state/store.ts";
 
 import { moderatorsOf } from "../state/roles.ts";
 
-/** What fits a record beside its bans. */
-const MOST_ADOPTED = 500;
-
 export type NewBan = Pick<
     CommunityState["bans"][number],
     "chatKey" | "key" | "name" | "suspendedAt"
@@ -62,5 +59,5 @@ export function actsToAdopt(
                 bans.some(({ key }) => key === deed.member));
         return isCompleted ? [] : [fromHex(act.digest)];
     });
-    return orphans.slice(0, MOST_ADOPTED);
+    return orphans;
 }

@@ -8,6 +8,7 @@ import type {
 } from "../../conversations/index.ts";
 import type { Database, Transaction } from "../../core/database/index.ts";
 import type { Tasks } from "../../core/tasks/index.ts";
+import type { CommunityStore } from "../state/store.ts";
 import type { Mentions } from "./mentions.ts";
 import type { NotificationLevels } from "./notificationLevels.ts";
 import type { ReadProgress } from "./readProgress.ts";
@@ -20,6 +21,7 @@ import {
     messages,
     placeOfPost,
     readMarks,
+    RETRACTED_KIND,
 } from "../../conversations/index.ts";
 import { EVERYONE } from "../members/names.ts";
 import { countMention, uncountMention } from "./mentions.ts";
@@ -39,6 +41,7 @@ interface Deps {
     mentions: Mentions;
     ownKey: string;
     readProgress: ReadProgress;
+    store: Pick<CommunityStore, "role">;
     tasks: Tasks;
 }
 
@@ -95,6 +98,8 @@ export class PostArrivals {
         const before = ref
             ? await tx.get(messages, messageKey(ref))
             : undefined;
+        if (before && content.body !== null)
+            await this.#showReplacement(tx, before, post);
         const level = levels.of(conversationId);
         const isWanted =
             level === "mentions"
@@ -150,6 +155,35 @@ export class PostArrivals {
             !!tx.peek(conversations, conversationId)?.unreadCount &&
             clock > (tx.peek(readMarks, conversationId)?.clock ?? 0);
         if (isUnread) countMention(tx, after, clock);
+    }
+
+    /** Later readers get whatever has replaced a post, even if it is no valid edit. So moderators must be shown that too. */
+    async #showReplacement(
+        tx: Transaction,
+        known: Message,
+        { content, firstSeq }: VerifiedPost,
+    ): Promise<void> {
+        const { history, ownKey, store } = this.#deps;
+        const { body, data, id, kind } = content;
+        if (
+            firstSeq === undefined ||
+            body === null ||
+            known.senderKey === ownKey ||
+            !may(store.role, "seeEveryPost")
+        )
+            return;
+        if (
+            [known.kind, kind].includes(RETRACTED_KIND) ||
+            (known.body === body && known.data === data && known.kind === kind)
+        )
+            return;
+        await history.update(tx, known, (message) => ({
+            ...message,
+            body,
+            data,
+            edit: { id, clock: 0 },
+            kind,
+        }));
     }
 
     #isRead(

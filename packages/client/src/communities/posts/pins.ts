@@ -6,7 +6,7 @@ import {
     postTag,
     releasedPostTag,
 } from "@ecmw/crypto/communities";
-import { MAX_PINS } from "@ecmw/wire/communities";
+import { MAX_PINS, may } from "@ecmw/wire/communities";
 
 import type {
     History,
@@ -26,6 +26,7 @@ import {
     conversationIdOf,
     splitConversationId,
 } from "../state/conversationIds.ts";
+import { roleOf } from "../state/roles.ts";
 import { verifyPost, withOriginal } from "./verification.ts";
 
 interface Deps {
@@ -39,7 +40,9 @@ interface Deps {
 }
 
 interface Pin {
+    author: string;
     digest: string | undefined;
+    edit: string | undefined;
     ref: MessageRef;
     seq: number;
     tag: string;
@@ -51,12 +54,16 @@ const mayShow = (message: Message | undefined): message is Message =>
     message.expiresAt === undefined;
 
 /** A community's pinned posts. The server keeps each past its 30 days, for those who come later. */
-export class Pins extends EventEmitter<{ change: [] }> {
+export class Pins extends EventEmitter<{
+    change: [];
+    dead: [unpin: ActOrder];
+}> {
     /** Call it when the standing acts have changed. */
     readonly refresh: () => void;
     /** The tags that the server has been asked for since the app was unlocked. */
     readonly #asked = new Set<string>();
     readonly #deps: Deps;
+    readonly #dead = new Set<string>();
     #keys = new Set<string>();
     #shown: Message[] = [];
 
@@ -82,7 +89,9 @@ export class Pins extends EventEmitter<{ change: [] }> {
                 };
                 return [
                     {
+                        author: act.deed.author,
                         digest: act.details.digest,
+                        edit: act.details.edit,
                         ref,
                         seq: act.seq,
                         tag: act.deed.tag,
@@ -121,6 +130,7 @@ export class Pins extends EventEmitter<{ change: [] }> {
                 this.#asked.add(tag);
             due = due.filter(({ tag }) => !this.#asked.has(tag));
         }
+        if (this.#deps.store.isOwner) await this.#findDead();
     }
 
     in(conversationId: string): Message[] {
@@ -174,6 +184,7 @@ export class Pins extends EventEmitter<{ change: [] }> {
             deed: { type: "pin", author, tag: post.tag },
             details: {
                 digest: toHex(primitives.sha256(post.ciphertext)),
+                ...(message.edit && { edit: message.edit.id }),
                 post: { channel: post.channel, id },
             },
         };
@@ -193,18 +204,48 @@ export class Pins extends EventEmitter<{ change: [] }> {
             : null;
     }
 
+    /** A pin that shows nothing cannot be undone from its post, and would keep its room and its text on the server for good. */
+    async #findDead(): Promise<void> {
+        const { history, store } = this.#deps;
+        const pins = this.#all;
+        for (const { deed, digest } of Object.values(store.standing).flatMap(
+            (act) => act ?? [],
+        )) {
+            if (deed.type !== "pin" || this.#dead.has(digest)) continue;
+            const pin = pins.find(({ tag }) => tag === deed.tag);
+            if (pin && !this.#asked.has(pin.tag)) continue;
+            const message = pin && (await history.get(pin.ref));
+            const isDeletedHere = message?.deleted === true && !message.awaited;
+            if (isDeletedHere || mayShow(message)) continue;
+            this.#dead.add(digest);
+            this.emit("dead", { deed: { type: "unpin", tag: deed.tag } });
+        }
+    }
+
+    /** An edit by an ordinary member ends the pin, as it does on the server. */
+    #stands({ author, edit }: Pin, message: Message): boolean {
+        const { state } = this.#deps.store;
+        return (
+            message.edit?.id === edit ||
+            (state !== undefined && may(roleOf(state, author), "pinPosts"))
+        );
+    }
+
     async #load(): Promise<void> {
         const { history, members } = this.#deps;
         if (this.#all.length + this.#keys.size === 0) return;
         await members.load();
-        const refs = new Map(
-            this.#all.map(({ ref }) => [messageKey(ref), ref]),
+        const pins = new Map(
+            this.#all.map((pin) => [messageKey(pin.ref), pin]),
         );
-        this.#keys = new Set(refs.keys());
-        const found = await Promise.all(
-            [...refs.values()].map((ref) => history.get(ref)),
-        );
-        this.#shown = found.filter(mayShow);
+        this.#keys = new Set(pins.keys());
+        const shown: Message[] = [];
+        for (const pin of pins.values()) {
+            const message = await history.get(pin.ref);
+            if (mayShow(message) && this.#stands(pin, message))
+                shown.push(message);
+        }
+        this.#shown = shown;
         this.emit("change");
     }
 }

@@ -102,7 +102,7 @@ export class PostReceiver {
         } while (left.length > 0);
     }
 
-    /** Takes posts from outside the chain. One whose hash a pin names counts as chained. */
+    /** Takes posts from outside the chain. One whose hash a pin names counts as chained, and any other must be by someone who may pin. */
     async receivePinned(
         state: CommunityState,
         posts: LoggedPost[],
@@ -119,7 +119,9 @@ export class PostReceiver {
                 post,
                 { chained },
             );
-            return verified ? withOriginal(verified) : [];
+            const isVouched =
+                verified && (chained || may(verified.role, "pinPosts"));
+            return isVouched ? withOriginal(verified) : [];
         });
         await this.#verifyAuthors(signed);
         await store.transact((tx) => this.#save(tx, signed, { kind: "older" }));
@@ -166,12 +168,27 @@ export class PostReceiver {
     /** Returns the author's sender key, or null if the post is not to be shown now. */
     #senderOf(tx: Transaction, post: SignedPost): null | string {
         const { isBlocked, members, primitives, store } = this.#deps;
-        const { author, channel, content, epoch, hasOwnTag, seq, tag } = post;
+        const {
+            author,
+            channel,
+            content,
+            entrySeq: seq,
+            epoch,
+            hasOwnTag,
+            tag,
+        } = post;
         const state = tx.peek(communityStates, store.id);
         const member = members.get(author);
         const [senderKey] = members.senderKeysOf(author);
         if (!state?.channels.some((each) => each.id === channel)) return null;
-        if (isBanned(state, { chatKey: senderKey, key: author }, epoch, seq))
+        if (
+            isBanned(
+                state,
+                { chatKey: member?.chatKey ?? null, key: author },
+                epoch,
+                seq,
+            )
+        )
             return null;
         if (seq > (store.suspensionOf(author, tx)?.seq ?? seq)) return null;
         if (!member || member.provenUntil < epoch) {

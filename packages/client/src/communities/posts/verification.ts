@@ -9,8 +9,9 @@ import {
 
 import type { CommunityScope } from "../formats/sealing.ts";
 
-import { editKind, TEXT_KIND } from "../../conversations/index.ts";
+import { TEXT_KIND } from "../../conversations/index.ts";
 import {
+    editIn,
     isControl,
     openPost,
     type PostContent,
@@ -28,6 +29,8 @@ export interface SignedPost {
     author: string;
     channel: string;
     content: PostContent;
+    /** The number of the entry that brought it. `seq` is lower for a post that an edit has replaced. */
+    entrySeq: number;
     /** The epoch in which the author must have been a member. */
     epoch: number;
     /** For an edit, the number that its post first had. */
@@ -95,6 +98,7 @@ export function verifyPost(
         author,
         channel,
         content,
+        entrySeq: seq,
         epoch,
         firstSeq,
         hasOwnTag,
@@ -108,9 +112,9 @@ export function verifyPost(
 /** An edit has replaced its post on the server, so it stands for both. Returns them newest first. */
 export function withOriginal(post: SignedPost): SignedPost[] {
     const { content, firstSeq, seq } = post;
-    const edit = editKind.read(content);
-    const alone = { ...post, firstSeq: undefined };
-    if (!edit || !content.original) return [alone];
+    const edit = editIn(content);
+
+    if (!edit || !content.original) return [post];
     const original = {
         ...content,
         ...content.original,
@@ -118,7 +122,7 @@ export function withOriginal(post: SignedPost): SignedPost[] {
         kind: TEXT_KIND,
     };
     return [
-        alone,
-        { ...alone, content: original, seq: Math.min(firstSeq ?? seq, seq) },
+        post,
+        { ...post, content: original, seq: Math.min(firstSeq ?? seq, seq) },
     ];
 }

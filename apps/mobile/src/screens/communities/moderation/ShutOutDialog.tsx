@@ -36,6 +36,8 @@ const WAYS = {
 };
 const LINKS_NEED_APPROVAL =
     "Open links keep working, but from now on whoever uses one waits for approval.";
+const REMOVED_FROM_GROUP =
+    "They keep what they have already read, and get nothing new. You can add them again.";
 type Way = keyof typeof WAYS;
 
 function wayFor(
@@ -51,6 +53,12 @@ function wayFor(
     if (member.status === "banned" || member.status === "suspended")
         return "purge";
     return may(role, "manage") ? "remove" : "suspend";
+}
+
+function effectOf(way: Way, { isGroup }: CommunityDetail): string {
+    const { message } = WAYS[way];
+    if (isGroup) return way === "remove" ? REMOVED_FROM_GROUP : message;
+    return way === "purge" ? message : `${message} ${LINKS_NEED_APPROVAL}`;
 }
 
 /** What this person can do about a member, if anything. */
@@ -82,11 +90,7 @@ export function ShutOutDialog({
         <ConfirmDialog
             confirmLabel={verb}
             danger
-            message={
-                way === "purge" || community.isGroup
-                    ? message
-                    : `${message} ${LINKS_NEED_APPROVAL}`
-            }
+            message={effectOf(way, community)}
             onClose={onClose}
             onConfirm={() =>
                 way === "remove"
