@@ -43,6 +43,7 @@ const UNSIGNED_ON_PURPOSE = [
     "GET /communities/:id/invites/:key",
     "GET /devices/copy/:channel",
     "GET /privacy/notices/:name",
+    "POST /blobs/delete",
 ];
 
 const rowsIn = (name) => (reply) =>

@@ -66,7 +66,9 @@ export async function playScene(world) {
         communities.serverTables(id),
     ]);
 
-    await http.call(putBlob, { body: { ciphertext: random(100) } });
+    await http.call(putBlob, {
+        body: { ciphertext: random(100), deleteHash: random(32) },
+    });
     await http.call(openPairing, { body: { channel: toHex(random(16)) } });
     await http.call(writeCopy, {
         body: { part: "request", message: random(100) },

@@ -1,7 +1,9 @@
+import type { Expression, ExpressionBuilder, SqlBool } from "kysely";
+
 import { fromHex, toHex } from "@ecmw/crypto";
-import { blobName } from "@ecmw/crypto/blobs";
+import { blobDeleteHash, blobName } from "@ecmw/crypto/blobs";
 import { dayOf, HOUR, Refusal } from "@ecmw/wire";
-import { BLOB_DAYS, getBlob, putBlob } from "@ecmw/wire/blobs";
+import { BLOB_DAYS, deleteBlobs, getBlob, putBlob } from "@ecmw/wire/blobs";
 
 import type { BlobOptions } from "./quota.ts";
 
@@ -10,25 +12,62 @@ import { primitives } from "../primitives.ts";
 import { BlobQuota } from "./quota.ts";
 import { blobDeclarations, blobMigrations, type BlobTables } from "./tables.ts";
 
+type Condition = (
+    eb: ExpressionBuilder<BlobTables, "blobs">,
+) => Expression<SqlBool>;
+
+function staysPast(hour: number): Condition {
+    return (eb) =>
+        eb.or([eb("expires_hour", "is", null), eb("expires_hour", ">", hour)]);
+}
+
 export const blobs = defineDomain<BlobTables, { blobs?: BlobOptions }>({
     name: "blobs",
     migrations: blobMigrations,
     tables: blobDeclarations,
     async start({ db, now, options, repeat, routes }) {
         const quota = new BlobQuota(now, options.blobs);
+        const thisHour = (): number => Math.floor(now() / HOUR);
 
-        routes.serve(putBlob, async ({ body: { ciphertext }, caller }) => {
+        routes.serve(putBlob, async ({ body, caller }) => {
+            const { ciphertext, deleteHash: delete_hash } = body;
             const size = ciphertext.length;
             quota.charge(toHex(caller.account), size);
             const expires_day = dayOf(now()) + BLOB_DAYS;
             const name = blobName(primitives, ciphertext);
             await db
                 .insertInto("blobs")
-                .values({ name, expires_day, size, ciphertext })
+                .values({ name, expires_day, size, ciphertext, delete_hash })
+                // Every reader has the bytes, so a second upload must give no power over them.
                 .onConflict((conflict) =>
                     conflict.column("name").doUpdateSet({ expires_day }),
                 )
                 .execute();
+        });
+
+        routes.serve(deleteBlobs, async ({ body: { expiresHour, parts } }) => {
+            const isProven: Condition = (eb) =>
+                eb.or(
+                    parts.map(({ name, token }) =>
+                        eb.and([
+                            eb("name", "=", name),
+                            eb(
+                                "delete_hash",
+                                "=",
+                                blobDeleteHash(primitives, token),
+                            ),
+                        ]),
+                    ),
+                );
+            if (expiresHour === undefined || expiresHour <= thisHour())
+                await db.deleteFrom("blobs").where(isProven).execute();
+            else
+                await db
+                    .updateTable("blobs")
+                    .set({ expires_hour: expiresHour })
+                    .where(isProven)
+                    .where(staysPast(expiresHour))
+                    .execute();
         });
 
         routes.serve(getBlob, async ({ params }) => {
@@ -37,6 +76,7 @@ export const blobs = defineDomain<BlobTables, { blobs?: BlobOptions }>({
                 .select("ciphertext")
                 .where("name", "=", fromHex(params.name))
                 .where("expires_day", ">=", dayOf(now()))
+                .where(staysPast(thisHour()))
                 .executeTakeFirst();
             if (blob) return blob;
             throw new Refusal(
@@ -50,6 +90,10 @@ export const blobs = defineDomain<BlobTables, { blobs?: BlobOptions }>({
             await db
                 .deleteFrom("blobs")
                 .where("expires_day", "<", dayOf(now()))
+                .execute();
+            await db
+                .deleteFrom("blobs")
+                .where("expires_hour", "<=", thisHour())
                 .execute();
             const { total } = await db
                 .selectFrom("blobs")

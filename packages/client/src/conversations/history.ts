@@ -41,9 +41,15 @@ import {
 } from "./undelivered.ts";
 import { type ReadListener, Unread } from "./unread.ts";
 
+interface Discard {
+    /** Its author or a moderator deleted it, and not just from this device. */
+    isForEveryone: boolean;
+}
+
 type DiscardListener = (
     tx: Transaction,
     message: Message,
+    discard: Discard,
 ) => Promise<void> | void;
 
 interface Deps {
@@ -175,11 +181,15 @@ export class History {
     }
 
     /** Removes a message from the screen and the files, but remembers its id. */
-    async erase(tx: Transaction, ref: MessageRef): Promise<void> {
+    async erase(
+        tx: Transaction,
+        ref: MessageRef,
+        discard: Discard = { isForEveryone: false },
+    ): Promise<void> {
         const message = await tx.get(messages, messageKey(ref));
         if (!message || message.deleted) return;
         await this.#forgetText(tx, message);
-        await this.#discard(tx, message);
+        await this.#discard(tx, message, discard);
         tx.put(messages, tombstone(message));
         if (message.expiresAt) tx.delete(expiries, messageKey(ref));
         const conversation = this.ensureConversation(tx, ref.conversationId);
@@ -293,7 +303,8 @@ export class History {
             return;
         }
         await this.#forgetText(tx, before);
-        if (after.kind === RETRACTED_KIND) await this.#discard(tx, before);
+        if (after.kind === RETRACTED_KIND)
+            await this.#discard(tx, before, { isForEveryone: true });
         tx.put(messages, addToIndex(tx, after));
         const conversation = tx.peek(conversations, ref.conversationId);
         if (conversation?.last?.id === ref.id)
@@ -306,9 +317,13 @@ export class History {
         if (conversationId !== null) await this.markRead(conversationId);
     }
 
-    async #discard(tx: Transaction, message: Message): Promise<void> {
+    async #discard(
+        tx: Transaction,
+        message: Message,
+        discard: Discard,
+    ): Promise<void> {
         for (const listener of this.#discardListeners)
-            await listener(tx, message);
+            await listener(tx, message, discard);
         if (message.senderKey === this.#deps.ownKey) untrack(tx, message);
         this.#unread.uncount(tx, message);
     }

@@ -1,5 +1,6 @@
 export * from "./annotations.ts";
 export * from "./attachments/attachment.ts";
+export { FileDeleter, queueFileExpiry } from "./attachments/fileDeleter.ts";
 export * from "./attachments/files.ts";
 export * from "./attachments/prefetcher.ts";
 export { queuePrefetch } from "./attachments/prefetchQueue.ts";

@@ -1,7 +1,7 @@
 import type { Primitives } from "../primitives/types.ts";
 
 import { concatBytes, uint32 } from "../bytes.ts";
-import { digest, labelled } from "../label.ts";
+import { derive, digest, labelled } from "../label.ts";
 import { pad, unpad } from "../padding.ts";
 
 const BLOB_FORMAT = 1;
@@ -41,4 +41,20 @@ export function openFilePart(
 /** Looks random to anyone without the blob, and pins its bytes for anyone who holds the key. */
 export function blobName(primitives: Primitives, blob: Uint8Array): Uint8Array {
     return digest(primitives, "blob name", primitives.sha256(blob));
+}
+
+/** Every device of the uploader derives it. It differs for each blob, so it ties none to another. */
+export function blobDeleteToken(
+    primitives: Primitives,
+    accountSecret: Uint8Array,
+    name: Uint8Array,
+): Uint8Array {
+    return derive(primitives, accountSecret, "blob delete token", name);
+}
+
+export function blobDeleteHash(
+    primitives: Primitives,
+    token: Uint8Array,
+): Uint8Array {
+    return digest(primitives, "blob delete hash", token);
 }

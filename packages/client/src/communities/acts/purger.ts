@@ -137,7 +137,8 @@ export class Purger extends EventEmitter<{ swept: [] }> {
             // Oldest first, so that the conversation's newest message is looked for only once.
             const erased = [...covered.values()].flat().reverse();
             await tx.load(messages, [...erased, ...annotated].map(messageKey));
-            for (const message of erased) await history.erase(tx, message);
+            for (const message of erased)
+                await history.erase(tx, message, { isForEveryone: true });
             for (const ref of annotated)
                 await history.update(tx, ref, (message) => ({
                     ...message,

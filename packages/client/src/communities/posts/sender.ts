@@ -13,6 +13,7 @@ import type { CommunityStore } from "../state/store.ts";
 import type { WriteQueue } from "../writes/queue.ts";
 import type { MentionWriter } from "./mentionWriter.ts";
 
+import { queueFileExpiry } from "../../conversations/index.ts";
 import { InputError } from "../../core/errors.ts";
 import { isControl, sealPost } from "../formats/post.ts";
 import { postRulesOf } from "../state/communityState.ts";
@@ -100,6 +101,7 @@ export class PostSender extends EventEmitter<{ requeued: [] }> {
         if (post) {
             tx.delete(queuedPosts, ref.id);
             tx.put(sentPosts, post);
+            queueFileExpiry(tx, post.content, this.#deps.serverNow());
         }
         await this.#deps.history.setState(tx, ref, "sent");
     }

@@ -11,6 +11,7 @@ import type { Tasks } from "../../core/tasks/index.ts";
 import type { Http, Socket } from "../../core/transport/index.ts";
 import type { Chats } from "../chats.ts";
 import type { History } from "../history.ts";
+import type { FileDeleter } from "./fileDeleter.ts";
 
 import { InputError } from "../../core/errors.ts";
 import { pacer } from "../../core/tasks/index.ts";
@@ -67,6 +68,7 @@ interface Deps {
     chats: Chats;
     clock: Clock;
     db: Database;
+    deleter: FileDeleter;
     history: History;
     http: Http;
     primitives: Primitives;
@@ -81,11 +83,13 @@ export class Files extends EventEmitter<{ progress: ReportProgress }> {
     constructor(deps: Deps) {
         super();
         this.#deps = deps;
-        const { chats, clock, db, history, http, socket, tasks } = deps;
+        const { chats, clock, db, deleter, history, http, socket, tasks } =
+            deps;
         new Uploader({
             chats,
             clock,
             db,
+            deleter,
             history,
             http,
             report: (key, done) => this.emit("progress", key, done),

@@ -10,8 +10,9 @@ import type { History } from "../history.ts";
 
 import { InputError } from "../../core/errors.ts";
 import { isTransient } from "../../core/tasks/index.ts";
-import { messageKey, messages } from "../records.ts";
+import { messageKey, messages, RETRACTED_KIND } from "../records.ts";
 import { attachmentOf } from "./attachment.ts";
+import { type FileDeleter, queueFileDeletion } from "./fileDeleter.ts";
 import { fileParts, partKey, type Upload, uploads } from "./records.ts";
 
 const RETRIES = 3;
@@ -23,6 +24,7 @@ interface Deps {
     chats: Chats;
     clock: Clock;
     db: Database;
+    deleter: FileDeleter;
     history: History;
     http: Http;
     report: ReportProgress;
@@ -49,21 +51,28 @@ export class Uploader {
     }
 
     async #advance(upload: Upload): Promise<void> {
-        const { chats, db, history, http } = this.#deps;
+        const { chats, db, deleter, history, http } = this.#deps;
         const key = messageKey(upload);
         const message = await history.get(upload);
-        const total = (message && attachmentOf(message))?.blobNames.length ?? 1;
+        const names = (message && attachmentOf(message))?.blobNames ?? [];
+        const name = names[upload.partsSent];
         const part = await db.get(fileParts, partKey(upload, upload.partsSent));
-        if (part) {
-            this.#deps.report(key, upload.partsSent / total);
+        if (name && part) {
+            this.#deps.report(key, upload.partsSent / names.length);
             await http.call(putBlob, {
                 attempts: 1,
-                body: { ciphertext: part.blob },
+                body: {
+                    ciphertext: part.blob,
+                    deleteHash: deleter.hashFor(name),
+                },
                 timeoutMs: 2 * MINUTE,
             });
         }
         await db.transact(async (tx) => {
             const current = await tx.get(messages, key);
+            // This part may have reached the server after the file's deletion.
+            if (message && current?.kind === RETRACTED_KIND)
+                queueFileDeletion(tx, message);
             // It was deleted meanwhile.
             if (!current || !tx.peek(uploads, key)) return;
             if (part) {
