@@ -3,6 +3,7 @@ import {
     inviteLink,
     joinCommunity,
     openChannel,
+    turnOffFirstDay,
 } from "../communities/steps.ts";
 
 /** The two kinds of conversation. `meet` leaves both people in it, and `open` returns to it. */
@@ -10,6 +11,7 @@ export const ROOMS = {
     "a channel": {
         async meet(ana, ben) {
             await createCommunity(ana, "Hikers");
+            await turnOffFirstDay(ana);
             await joinCommunity(ben, await inviteLink(ana));
             await Promise.all([openChannel(ana), openChannel(ben)]);
             await ana.send("Hello");

@@ -31,6 +31,16 @@ export async function createCommunity(
     await expect(channelRow(person)).toBeVisible();
 }
 
+/** Lets newcomers post freely. Starts and ends on the Communities tab. */
+export async function turnOffFirstDay(owner: Person) {
+    await owner.press("Edit");
+    await owner.page
+        .getByRole("switch", { name: "Slow their first day" })
+        .click();
+    await owner.press("Save changes");
+    await expect(channelRow(owner)).toBeVisible();
+}
+
 export async function chooseImage(person: Person, file) {
     await person.chooseFile("Choose image", file);
     await expect(person.button("Remove image")).toBeVisible();

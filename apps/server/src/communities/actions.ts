@@ -9,12 +9,14 @@ import {
     MAX_MODERATORS,
     MAX_OPEN_INVITES,
     type RecordSubmission,
+    slowSubject,
 } from "@ecmw/wire/communities";
 
 import type { SignedRoster } from "./rosters.ts";
 import type { CommunityServices } from "./services.ts";
 
 import { primitives } from "../primitives.ts";
+import { releaseActs } from "./acts.ts";
 import { erasePosts } from "./erasure.ts";
 import { rotate } from "./rotation.ts";
 import { expiryFrom, moderatorsOf } from "./rows.ts";
@@ -30,6 +32,8 @@ async function setLayout(
         .map(({ id }) => id)
         .filter((id) => !layout.channels.some((kept) => kept.id === id));
     await erasePosts(tx, community.id, "channel", deleted);
+    if (deleted.length > 0)
+        await releaseActs(tx, community.id, deleted.map(slowSubject));
     let images = tx
         .deleteFrom("community_images")
         .where("community", "=", community.id);

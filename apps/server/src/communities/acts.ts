@@ -1,11 +1,12 @@
 import { equalBytes, fromHex, toHex } from "@ecmw/crypto";
 import { statements, toggleInChecksum } from "@ecmw/crypto/communities";
-import { tryDecode } from "@ecmw/wire";
+import { decode, tryDecode } from "@ecmw/wire";
 import {
     ACTS_CHANNEL,
     communityRefusal,
     type Deed,
     deedSchema,
+    layoutSchema,
     type LoggedPost,
     MAX_PINS,
     MAX_SUSPENSIONS,
@@ -100,6 +101,12 @@ async function requireRoom(
     if (Number(count) >= most) throw communityRefusal(refusal);
 }
 
+function requireChannel(community: CommunityRow, channel: string): void {
+    const { channels } = decode(layoutSchema, community.layout);
+    if (!channels.some(({ id }) => id === channel))
+        throw communityRefusal("no_channel");
+}
+
 /** Ends the acts on these subjects. */
 export async function releaseActs(
     tx: Db,
@@ -129,6 +136,7 @@ export async function enforceDeed(
         (deed.type === "pin" || deed.type === "suspend")
     )
         await requireRoom(tx, id, deed.type, subject);
+    if (deed.type === "slow") requireChannel(community, deed.channel);
     if (deed.type === "suspend")
         await suspend(services, tx, community, fromHex(deed.member));
     if (deed.type === "approve" || deed.type === "decline")
@@ -143,6 +151,7 @@ export async function enforceDeed(
         .values({
             community: id,
             member_key: member ? fromHex(member) : null,
+            seconds: deed.type === "slow" ? deed.seconds : null,
             seq,
             subject,
             tag: pin?.tag ?? null,

@@ -23,10 +23,12 @@ import { defineDomain } from "../domain.ts";
 import { RateLimiter } from "../http/rateLimiter.ts";
 import * as controlLog from "./controlLog.ts";
 import { deleteExpired, eraseDisappeared } from "./expiry.ts";
+import { forgetFirstDays } from "./firstDay.ts";
 import { preview } from "./invites.ts";
 import { addJoinRequest, dropExpiredJoinRequests } from "./joinRequests.ts";
 import * as members from "./members.ts";
 import { communityMigrations } from "./migrations/index.ts";
+import { Pacing } from "./pace.ts";
 import { answerQueries } from "./queries.ts";
 import { SignedRosterCache } from "./rosters.ts";
 import { communityDeclarations, type CommunityTables } from "./tables.ts";
@@ -46,6 +48,7 @@ export const communities = defineDomain<
             cluster,
             db,
             now,
+            pacing: new Pacing(clock, options.rateScale ?? 1),
             rosters: new SignedRosterCache(),
         };
         sockets.on("close", (connection) =>
@@ -61,6 +64,7 @@ export const communities = defineDomain<
         repeat(HOUR, () => dropExpiredJoinRequests(services));
         repeat(HOUR, () => deleteExpired(services));
         repeat(5 * MINUTE, () => eraseDisappeared(services));
+        repeat(5 * MINUTE, () => forgetFirstDays(db, now()));
 
         routes.serve(createCommunity, ({ body, caller }) =>
             controlLog.create(services, caller.proofKey, body),

@@ -21,9 +21,11 @@ import {
 import type { CommunityServices } from "./services.ts";
 
 import { primitives } from "../primitives.ts";
+import { firstDayFrom } from "./firstDay.ts";
 import { countUse, usableInvite } from "./invites.ts";
 import { addMember } from "./memberRows.ts";
 import {
+    findMember,
     joinerState,
     moderatorsOf,
     requireUndeleted,
@@ -212,7 +214,9 @@ export async function decideJoinRequest(
         )
     )
         throw communityRefusal("unproven_member");
+    const isReturning = await findMember(tx, id, member);
     await addMember(tx, community, member, {
+        ...(!isReturning && firstDayFrom(community, services.now())),
         admission: encode({ epoch, invite: decider, signature }),
         greeting: row.greeting,
         wrap,

@@ -38,6 +38,7 @@ export function listedEntry(row: MemberRow): MemberEntry {
         active: row.state === MemberState.active,
         greeting: null,
         version: row.version,
+        ...(row.new_until !== null && { newUntil: row.new_until }),
     };
 }
 

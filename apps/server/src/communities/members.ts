@@ -20,6 +20,7 @@ import {
 import type { CommunityServices } from "./services.ts";
 
 import { primitives } from "../primitives.ts";
+import { firstDayFrom } from "./firstDay.ts";
 import { countUse, needsApproval, usableInvite } from "./invites.ts";
 import { dropJoinRequest } from "./joinRequests.ts";
 import { addMember, NO_KEY_MATERIAL, updateMember } from "./memberRows.ts";
@@ -116,7 +117,8 @@ export async function join(
                 MemberState.active;
         // A leaver's row stays for as long as their proof or approval is current, so only a restore can have lost it.
         const wasLost = (isListed || isApproved) && state === undefined;
-        if (!wasLost && !isOwner(community, key)) {
+        const isJoining = !wasLost && !isOwner(community, key);
+        if (isJoining) {
             if (!admission) throw communityRefusal("not_member");
             await spendInvite(tx, community, admission, services.now());
         }
@@ -124,6 +126,10 @@ export async function join(
             throw communityRefusal("community_moved");
         await addMember(tx, community, key, {
             ...keyColumns,
+            // Someone who comes back keeps the first day that they had.
+            ...(isJoining &&
+                state === undefined &&
+                firstDayFrom(community, services.now())),
             admission: admission && encode(admission),
             card: encode(card),
             greeting,

@@ -14,6 +14,7 @@ import {
     may,
     type NewPost,
     rulesOf,
+    type Slowdown,
 } from "@ecmw/wire/communities";
 
 import type { CommunityServices } from "./services.ts";
@@ -184,19 +185,19 @@ class PostBatch {
     }
 }
 
-/** Stores each post once, whatever the number of members, and without its author. */
+/** Stores each post once, whatever the number of members, and without its author. It leaves out those that come too early. */
 export async function publish(
     services: CommunityServices,
     id: string,
     author: Uint8Array,
     { head, posts }: Ask<"publish">,
-): Promise<void> {
+): Promise<null | Slowdown> {
     const tagged = posts.map((post) => ({
         ...post,
         tag: postTag(primitives, author, post),
     }));
-    await withCommunity(services, id, async (tx, community) => {
-        await requireMember(tx, community, author);
+    return withCommunity(services, id, async (tx, community) => {
+        const member = await requireMember(tx, community, author);
         if (head !== community.control_seq)
             throw communityRefusal("community_moved");
         requireNoHold(community, services.now());
@@ -206,19 +207,32 @@ export async function publish(
             tagged.map(({ tag }) => tag),
         );
         const batch = new PostBatch(services, tx, community, author);
-        for (const post of tagged) {
-            const earlier = stored.get(post.tag);
-            // A repeat is dropped, and so is an edit of a post that has been deleted.
-            const isEdit =
-                post.replaces &&
-                !post.isControl &&
-                earlier?.channel === post.channel &&
-                !earlier.isErased;
-            if (earlier && !isEdit) continue;
-            stored.set(post.tag, await batch.append(post, earlier));
-        }
-        await batch.save();
+        const early: number[] = [];
+        const waits = await services.pacing.spend(
+            tx,
+            community,
+            { ...member, member_key: author },
+            async (take) => {
+                for (const [index, post] of tagged.entries()) {
+                    const earlier = stored.get(post.tag);
+                    // A repeat is dropped, and so is an edit of a post that has been deleted.
+                    const isEdit =
+                        post.replaces &&
+                        !post.isControl &&
+                        earlier?.channel === post.channel &&
+                        !earlier.isErased;
+                    if (earlier && !isEdit) continue;
+                    if (isEdit || post.isControl || take(post.channel))
+                        stored.set(post.tag, await batch.append(post, earlier));
+                    else early.push(index);
+                }
+                await batch.save();
+            },
+        );
         if (batch.logged.length > 0)
             await services.watchers.announcePosts(tx, id, head, batch.logged);
+        return early.length + Object.keys(waits).length > 0
+            ? { early, waits }
+            : null;
     });
 }

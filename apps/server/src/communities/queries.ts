@@ -121,8 +121,7 @@ function handlersOf(
                 POSTED_KILOBYTES_PER_MINUTE,
                 kilobytes,
             );
-            await publish(services, requester.community, author, ask);
-            return null;
+            return publish(services, requester.community, author, ask);
         },
         roster: (requester, { after, head }) =>
             readAtHead(requester, head, async (community) => {

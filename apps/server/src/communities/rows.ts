@@ -118,16 +118,19 @@ export function requireNoHold(community: CommunityRow, now: number): void {
     if (community.held_until > now) throw communityRefusal("community_busy");
 }
 
+type FoundMember = Pick<
+    MemberRow,
+    "admission" | "new_until" | "removed_at" | "state" | "wrap"
+>;
+
 export function findMember(
     db: Db,
     community: string,
     key: Uint8Array,
-): Promise<
-    Pick<MemberRow, "admission" | "removed_at" | "state" | "wrap"> | undefined
-> {
+): Promise<FoundMember | undefined> {
     return db
         .selectFrom("community_members")
-        .select(["admission", "state", "removed_at", "wrap"])
+        .select(["admission", "new_until", "state", "removed_at", "wrap"])
         .where("community", "=", community)
         .where("member_key", "=", key)
         .executeTakeFirst();
@@ -149,9 +152,10 @@ export async function requireMember(
     db: Db,
     community: CommunityRow,
     key: Uint8Array,
-): Promise<void> {
+): Promise<FoundMember> {
     requireUndeleted(community);
     const member = await findMember(db, community.id, key);
     if (member?.state !== MemberState.active)
         throw communityRefusal("not_member");
+    return member;
 }

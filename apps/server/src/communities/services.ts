@@ -1,4 +1,5 @@
 import type { Cluster } from "../database/cluster.ts";
+import type { Pacing } from "./pace.ts";
 import type { SignedRosterCache } from "./rosters.ts";
 import type { CommunityTables, Db } from "./tables.ts";
 import type { Watchers } from "./watchers.ts";
@@ -8,6 +9,7 @@ export interface CommunityServices {
     cluster: Cluster<CommunityTables>;
     db: Db;
     now: () => number;
+    pacing: Pacing;
     rosters: SignedRosterCache;
     watchers: Watchers;
 }

@@ -34,6 +34,7 @@ export interface CommunityTables {
     community_acts: {
         community: string;
         member_key: null | Uint8Array;
+        seconds: null | number;
         seq: number;
         subject: string;
         tag: null | string;
@@ -71,6 +72,7 @@ export interface CommunityTables {
         greeting: null | Uint8Array;
         last_proof: null | Uint8Array;
         member_key: Uint8Array;
+        new_until: null | number;
         removed_at: null | number;
         state: number;
         version: number;
@@ -153,7 +155,7 @@ export const communityDeclarations = {
         },
     },
     community_acts: {
-        holds: "One moderator's act that is still in force, such as a pin or a suspension.",
+        holds: "One moderator's act that is still in force, such as a pin, a suspension or slow mode.",
         deleted:
             "When it is undone or replaced, when the owner completes the suspension, or with the community.",
         columns: {
@@ -163,6 +165,7 @@ export const communityDeclarations = {
             tag: "The pinned post, which is kept past its 30 days.",
             member_key:
                 "The suspended member, or the pinned post's author, whose card is kept with the post.",
+            seconds: "For slow mode, the time between one member's posts.",
         },
     },
     community_images: {
@@ -231,6 +234,8 @@ export const communityDeclarations = {
                 "The number of the owner's change that removed them, to show it to them.",
             version: "The list's version when this row last changed.",
             expires_day: "The day on which a former member's row is deleted.",
+            new_until:
+                "The hour at which a newcomer's slowed first day ends. It is cleared then.",
         },
     },
     community_posts: {

@@ -193,13 +193,14 @@ export class Communities extends EventEmitter<CommunityEvents> {
 
     async edit(
         id: string,
-        { description, image, name, rules }: CommunityChanges,
+        { description, image, name, rules, slowsFirstDay }: CommunityChanges,
     ): Outcome {
         return this.#submitCommand(id, "Edit the community", {
             type: "edit",
             name: name === undefined ? name : parseCommunityName(name),
             description: description && parseDescription(description),
             rules: rules && parseRules(rules),
+            slowsFirstDay,
             image: image && sealImage(this.#deps.primitives, image),
         });
     }

@@ -35,6 +35,7 @@ import { RekeyRecipients } from "./moderation/rekeyRecipients.ts";
 import { PostArrivals } from "./posts/arrivals.ts";
 import { MentionWriter } from "./posts/mentionWriter.ts";
 import { OrderRepair } from "./posts/orderRepair.ts";
+import { PostPace } from "./posts/pace.ts";
 import { Pins } from "./posts/pins.ts";
 import { PostLogSync } from "./posts/postLogSync.ts";
 import { ReadProgress } from "./posts/readProgress.ts";
@@ -84,6 +85,7 @@ export class Community {
     readonly maintenance: null | OwnerMaintenance;
     readonly memberRefresh: MemberRefresh;
     readonly members: VerifiedMembers;
+    readonly pace: PostPace;
     readonly pins: Pins;
     readonly planner: RecordPlanner;
     readonly postLog: PostLogSync;
@@ -93,6 +95,8 @@ export class Community {
     readonly readProgress: ReadProgress;
     readonly requests: MemberRequests;
     readonly roster: Roster;
+    /** Call it when the state or the standing acts have changed, and with them who is slowed, new or shut out. */
+    readonly rulesChanged: () => void;
     readonly store: CommunityStore;
     readonly writer: ControlLogWriter;
     readonly writeSender: WriteSender;
@@ -205,7 +209,14 @@ export class Community {
         }));
         const { actSender, effects, purger, standing } = acts;
 
+        const pace = (this.pace = new PostPace({ clock, store, tasks }));
+        pace.on("change", () => announce("change"));
+        this.rulesChanged = () => {
+            pace.rulesChanged();
+            announce("members");
+        };
         const sender = (this.postSender = new PostSender({
+            pace,
             actSender,
             serverNow,
             clock,
@@ -358,6 +369,7 @@ export class Community {
             writer,
         }));
         sender.on("requeued", writeSender.wake);
+        pace.on("due", writeSender.wake);
         purger.on("swept", writeSender.wake);
         pins.on("dead", (order) =>
             tasks.run(() =>
@@ -397,6 +409,7 @@ export class Community {
         });
 
         this.presenter = new CommunityPresenter({
+            pace,
             pins,
             joinQueue,
             history,

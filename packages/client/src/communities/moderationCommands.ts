@@ -1,3 +1,5 @@
+import { type Pace, paceSchema } from "@ecmw/wire/communities";
+
 import type { History, MessageRef } from "../conversations/index.ts";
 import type { Database } from "../core/database/index.ts";
 import type { LogPage, WriteOutcome } from "./api/views.ts";
@@ -72,6 +74,18 @@ export class Moderation {
             community,
             "Pin a post",
             await community.pins.orderPin(ref, author),
+        );
+    }
+
+    /** Sets the seconds that an ordinary member must leave between posts in a channel. Zero turns slow mode off. */
+    async slow(conversationId: string, seconds: Pace): Outcome {
+        if (!paceSchema.safeParse(seconds).success)
+            throw new InputError("Slow mode has no such pace.");
+        const { channel, community } = splitConversationId(conversationId);
+        return submitAct(
+            this.#deps.registry.require(community),
+            seconds === 0 ? "Turn slow mode off" : "Set slow mode",
+            { deed: { type: "slow", channel, seconds } },
         );
     }
 

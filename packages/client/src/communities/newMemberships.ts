@@ -87,6 +87,7 @@ export class NewMemberships {
                 description: parseDescription(fields.description ?? ""),
                 image,
                 isGroup,
+                skipsFirstDay: false,
                 channels: [
                     {
                         id: general,

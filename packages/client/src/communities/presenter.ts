@@ -19,6 +19,7 @@ import type { CommunityPreferences } from "./state/preferences.ts";
 import type { CommunityStore } from "./state/store.ts";
 import type { WriteQueue } from "./writes/queue.ts";
 
+import { paceOf, type PostPace } from "./posts/pace.ts";
 import { readOnlyReason, REMOVED } from "./posts/permissions.ts";
 import { conversationIdOf } from "./state/conversationIds.ts";
 import { startsMembership } from "./writes/queue.ts";
@@ -33,6 +34,7 @@ interface Deps {
     mutes: Mutes;
     preferences: CommunityPreferences;
     postLog: Pick<PostLogSync, "hasOlder">;
+    pace: Pick<PostPace, "nextPostAt">;
     pins: Pins;
     queue: WriteQueue;
     roster: Roster;
@@ -64,7 +66,9 @@ export class CommunityPresenter {
                 mentionCount: mentions.unreadIn(conversationId),
                 muted: level === "none",
                 name,
+                nextPostAt: this.#deps.pace.nextPostAt(id),
                 ownerOnly,
+                pace: paceOf(store, id),
                 pinned: this.#deps.pins.in(conversationId),
                 readOnlyReason: readOnlyReason(store, id),
                 unreadCount:
@@ -91,6 +95,7 @@ export class CommunityPresenter {
                 !!rules && !hasReadRules && !store.isOwner && store.isMember,
             ownName,
             rules,
+            slowsFirstDay: !state?.skipsFirstDay,
             suspended: may(store.role, "suspendMembers")
                 ? store.suspendedKeys()
                 : [],

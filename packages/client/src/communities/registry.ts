@@ -150,6 +150,9 @@ export class CommunityRegistry {
             for (const { key } of changes) this.get(key)?.jobs.retryFailed();
             announceAll(changes);
         });
+        db.watch(communityStates, (changes) => {
+            for (const { key } of changes) this.get(key)?.rulesChanged();
+        });
         db.watch(unreadMentions, announceAll);
         db.watch(muteRecords, announceAll);
         db.watch(channelLevels, announceAll);
@@ -183,6 +186,7 @@ export class CommunityRegistry {
         );
         db.watch(standingActs, (changes) => {
             for (const { key } of changes) {
+                this.get(key)?.rulesChanged();
                 this.get(key)?.pins.refresh();
                 this.get(key)?.maintenance?.wake();
             }

@@ -22,6 +22,8 @@ export {
     MIN_COMMUNITY_NAME,
     type NotificationLevel,
     outranks,
+    type Pace,
+    PACES,
     parseChannelName,
     parseCommunityName,
     parseDescription,

@@ -91,6 +91,7 @@ const ACCOUNT_METHODS = {
         dismiss: true,
         log: true,
         pin: true,
+        slow: true,
         suspend: true,
         unpin: true,
     },

@@ -4,7 +4,13 @@ import type { Refusal } from "../refusal.ts";
 
 import { bytesUpTo, hexOf } from "../codec.ts";
 import { approvalSchema } from "./joinRequests.ts";
-import { postTagSchema, publicKeySchema, signatureSchema } from "./records.ts";
+import { paceSchema } from "./pace.ts";
+import {
+    channelIdSchema,
+    postTagSchema,
+    publicKeySchema,
+    signatureSchema,
+} from "./records.ts";
 import { communityRefusal } from "./refusals.ts";
 import { lackOf, may, outranks, type Power, type Role } from "./roles.ts";
 
@@ -28,6 +34,11 @@ export const deedSchema = z.discriminatedUnion("type", [
         tag: postTagSchema,
         author: memberKeySchema,
     }),
+    z.object({
+        type: z.literal("slow"),
+        channel: channelIdSchema,
+        seconds: paceSchema,
+    }),
     z.object({ type: z.literal("unpin"), tag: postTagSchema }),
 ]);
 export type Deed = z.infer<typeof deedSchema>;
@@ -50,6 +61,7 @@ interface DeedRules {
 }
 
 export const pinSubject = (tag: string): string => `pin ${tag}`;
+export const slowSubject = (channel: string): string => `slow ${channel}`;
 export const suspensionSubject = (member: string): string =>
     `suspend ${member}`;
 
@@ -62,6 +74,12 @@ export function rulesOf(deed: Deed): DeedRules {
             return { against: deed.member, power: "deletePosts" };
         case "pin":
             return { power: "pinPosts", subject: pinSubject(deed.tag) };
+        case "slow":
+            return {
+                power: "slowChannels",
+                subject: slowSubject(deed.channel),
+                undoes: deed.seconds === 0,
+            };
         case "suspend":
             return {
                 against: deed.member,

@@ -2,6 +2,7 @@ export * from "./acts.ts";
 export * from "./joinRequests.ts";
 export * from "./limits.ts";
 export * from "./members.ts";
+export * from "./pace.ts";
 export * from "./posts.ts";
 export * from "./queries.ts";
 export * from "./records.ts";

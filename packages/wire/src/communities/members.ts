@@ -43,6 +43,8 @@ export const memberEntrySchema = z.object({
     /** Sent to the owner alone. */
     greeting: greetingSchema.nullable(),
     version: sequenceSchema,
+    /** The hour, counted from 1970, at which their first day ends. */
+    newUntil: sequenceSchema.optional(),
 });
 export type MemberEntry = z.infer<typeof memberEntrySchema>;
 

@@ -17,6 +17,7 @@ import {
     rosterProofSchema,
     wrapSchema,
 } from "./members.ts";
+import { slowdownSchema } from "./pace.ts";
 import { loggedPostSchema, newPostSchema } from "./posts.ts";
 import {
     communityIdSchema,
@@ -90,7 +91,7 @@ export const communityQueries = {
         ask: atHead.extend({
             posts: z.array(newPostSchema).min(1).max(POSTS_PER_PAGE),
         }),
-        answer: z.null(),
+        answer: slowdownSchema.nullable(),
     },
     /** Newest first, from `upTo` down to the one after `after`. */
     posts: {

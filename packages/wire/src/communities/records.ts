@@ -31,6 +31,8 @@ export const layoutSchema = z.object({
         .min(1)
         .max(MAX_CHANNELS),
     image: hashSchema.nullable(),
+    /** Unless it is set, a member's first day is slowed. */
+    skipsFirstDay: z.boolean().optional(),
 });
 export type Layout = z.infer<typeof layoutSchema>;
 

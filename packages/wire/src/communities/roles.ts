@@ -9,8 +9,10 @@ const POWERS = {
     manage: "owner",
     mentionEveryone: "moderator",
     pinPosts: "moderator",
+    postFreely: "moderator",
     readLog: "moderator",
     seeEveryPost: "moderator",
+    slowChannels: "moderator",
     suspendMembers: "moderator",
 } as const satisfies Record<string, Role>;
 export type Power = keyof typeof POWERS;

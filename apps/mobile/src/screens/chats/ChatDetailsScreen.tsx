@@ -20,6 +20,7 @@ import {
 import { bidiIsolate } from "../../lib/format";
 import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { space } from "../../theme";
+import { SlowModeRow } from "../communities/pace/SlowModeRow";
 import { NotificationLevelRow } from "../communities/parts/NotificationLevel";
 import { ContactAccountRow } from "../wallet/chat/ContactAccountRow";
 import { useChat } from "./hooks/useChat";
@@ -83,6 +84,7 @@ export function ChatDetailsScreen({
                     <NotificationLevelRow conversationId={id} />
                 )}
                 {(isAccepted || !isDirect) && <TimerRow chat={chat} />}
+                {!isDirect && <SlowModeRow conversationId={id} />}
             </Section>
             {isAccepted && (
                 <Section title="Payments">

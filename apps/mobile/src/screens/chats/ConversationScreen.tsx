@@ -217,6 +217,7 @@ function ConversationContent({ navigation, route }: Props): ReactNode {
                 />
             ))}
             <RetryBar chat={chat} />
+            {mayWrite && channel?.composerHint}
             {footer()}
             {chosen && overlay.type === "menu" && (
                 <MessageMenu

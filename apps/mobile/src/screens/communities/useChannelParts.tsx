@@ -18,6 +18,7 @@ import { RulesPrompt } from "./home/Rules";
 import { MemberCard } from "./members/MemberCard";
 import { PinnedBar } from "./moderation/PinnedBar";
 import { usePostModeration } from "./moderation/usePostModeration";
+import { PaceHint } from "./pace/PaceHint";
 import { CommunityTile } from "./parts/CommunityTile";
 import { PendingWrites } from "./parts/PendingWrites";
 import { PostsPending } from "./parts/PostsPending";
@@ -44,6 +45,8 @@ export interface ChannelParts {
     beforePosting?: ReactNode;
     /** False once the community has ended for this person. */
     isMember: boolean;
+    /** Above the composer. */
+    composerHint?: ReactNode;
     /** Added to a message's long-press menu. */
     messageActions?: ((message: Message) => MenuAction[]) | undefined;
     /** Called on a tap on an author's avatar. */
@@ -113,6 +116,7 @@ export function useChannelParts(
         beforePosting: community.mustReadRules && (
             <RulesPrompt community={community} />
         ),
+        composerHint: <PaceHint channel={channel} role={community.role} />,
         pending: channel.lacksPosts && (
             <PostsPending problem={community.notice} />
         ),

@@ -24,8 +24,13 @@ export function hasText(message: Message): boolean {
     return message.body !== attachmentOf(message)?.name;
 }
 
-export function MessageText({ isTrusted, message }: BodyProps): ReactNode {
+export function MessageText({
+    hasPlainLinks,
+    isTrusted,
+    message,
+}: BodyProps): ReactNode {
     const { body } = message;
+    const showsLinks = isTrusted && !hasPlainLinks;
     const actions = useMessageActions();
     const blocks = useMemo(
         () => hasText(message) && parseMarkup(message.body),
@@ -38,7 +43,7 @@ export function MessageText({ isTrusted, message }: BodyProps): ReactNode {
         index: number,
     ): ReactNode {
         const style = names.map((name) => styles[name]);
-        if (url && isTrusted)
+        if (url && showsLinks)
             return (
                 <Inline
                     key={index}
@@ -77,7 +82,7 @@ export function MessageText({ isTrusted, message }: BodyProps): ReactNode {
                     </Text>
                 ),
             )}
-            {isTrusted &&
+            {showsLinks &&
                 linksIn(blocks)
                     .slice(0, MOST_CARDS)
                     .map((url) => <InviteCard key={url} url={url} />)}

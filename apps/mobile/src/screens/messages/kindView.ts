@@ -32,6 +32,8 @@ export interface MessageActions {
 }
 
 export interface BodyProps {
+    /** Its author is new to the community, or has been shut out of it. */
+    hasPlainLinks?: boolean | undefined;
     message: Message;
     own: boolean;
     /** False in a stranger's request, where links are plain text and photos wait for a tap. */

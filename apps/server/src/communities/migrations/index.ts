@@ -3,9 +3,11 @@ import type { Migration } from "../../database/migrate.ts";
 import { createFirstTables } from "./firstTables.ts";
 import { addJoinRequests } from "./joinRequests.ts";
 import { addModeration } from "./moderation.ts";
+import { addPace } from "./pace.ts";
 
 export const communityMigrations: Migration[] = [
     createFirstTables,
     addModeration,
     addJoinRequests,
+    addPace,
 ];

@@ -26,6 +26,10 @@ export function logAct(
         by,
         member,
         channel: details.post?.channel,
+        ...(deed.type === "slow" && {
+            channel: deed.channel,
+            seconds: deed.seconds,
+        }),
     };
     if (details.purges)
         tx.put(logEntries, { ...entry, id: `${tag} purge`, what: "purge" });

@@ -39,14 +39,17 @@ export async function logPage(
         );
     const last = entries[PAGE_SIZE - 1];
     return {
-        lines: entries.map(({ at, by, channel, id, member, what }) => ({
-            at,
-            by: viewOf(by),
-            channelName: channels.find((each) => each.id === channel)?.name,
-            id,
-            member: member === undefined ? undefined : viewOf(member),
-            what,
-        })),
+        lines: entries.map(
+            ({ at, by, channel, id, member, seconds, what }) => ({
+                at,
+                by: viewOf(by),
+                channelName: channels.find((each) => each.id === channel)?.name,
+                id,
+                member: member === undefined ? undefined : viewOf(member),
+                seconds,
+                what,
+            }),
+        ),
         next: last ? { key: logEntries.key(last), position: last.order } : null,
     };
 }

@@ -55,6 +55,7 @@ const logEntrySchema = communityPartSchema.extend({
     what: z.string(),
     member: hexOf(32).optional(),
     channel: channelIdSchema.optional(),
+    seconds: countSchema.optional(),
 });
 export type LogEntry = z.infer<typeof logEntrySchema>;
 

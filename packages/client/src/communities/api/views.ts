@@ -1,4 +1,4 @@
-import type { Role } from "@ecmw/wire/communities";
+import type { Pace, Role } from "@ecmw/wire/communities";
 
 import type { Message } from "../../conversations/index.ts";
 
@@ -67,6 +67,8 @@ export interface CommunityDetail extends CommunitySummary {
     ownName: string;
     /** Empty if the owner has written none. */
     rules: string;
+    /** Whether a newcomer's first day is slowed, and their links are plain text. */
+    slowsFirstDay: boolean;
     /** Oldest first. */
     writes: WriteView[];
 }
@@ -90,7 +92,11 @@ export interface ChannelView {
     muted: boolean;
     /** Without the "#". */
     name: string;
+    /** When slow mode or their first day lets this person post again, by the monotonic clock. It may have passed. */
+    nextPostAt: number | undefined;
     ownerOnly: boolean;
+    /** Slow mode's seconds between one member's posts, or zero. */
+    pace: Pace;
     /** The last to be pinned comes first. */
     pinned: Message[];
     /** Why this person cannot post here, or null if they can. */
@@ -103,6 +109,8 @@ export interface MemberView {
     chatKey: null | string;
     /** The role of the owner or moderator whose name theirs looks like. */
     imitates: null | Role;
+    /** They are in their first day, by the server's word. It is never set for oneself. */
+    isNew: boolean;
     isSelf: boolean;
     /** Their key in this community, in hex. */
     key: string;
@@ -126,6 +134,8 @@ export interface LogLine {
     id: string;
     /** Whom it concerned. */
     member: MemberView | undefined;
+    /** For "slow", the pace that was set. */
+    seconds: number | undefined;
     /** Such as "suspend", "purge" or "pin". */
     what: string;
 }
@@ -211,6 +221,7 @@ export interface CommunityFields {
 export interface CommunityChanges extends Partial<CommunityFields> {
     /** Empty removes them. */
     rules?: string | undefined;
+    slowsFirstDay?: boolean | undefined;
 }
 
 export interface ChannelFields {
@@ -238,6 +249,6 @@ interface WriteView {
 export interface CommunityEvents {
     /** Its summary or detail changed, or it was added to the list or taken off it. */
     change: [communityId: string];
-    /** Someone joined, left or changed their name. */
+    /** Someone joined, left or changed their name, or their standing may have changed. */
     members: [communityId: string];
 }

@@ -44,6 +44,7 @@ export function emptyState(
         image: null,
         channels: [],
         isGroup: false,
+        skipsFirstDay: false,
         epoch: 0,
         epochs: [],
         eras: [],

@@ -20,6 +20,7 @@ export function splitProfile({
     image,
     isGroup,
     name,
+    skipsFirstDay,
 }: CommunityProfile): {
     layout: Layout;
     privatePart: UndatedPrivatePart;
@@ -28,6 +29,7 @@ export function splitProfile({
         layout: {
             channels: channels.map(({ id, ownerOnly }) => ({ id, ownerOnly })),
             image: image?.hash ?? null,
+            ...((skipsFirstDay || isGroup) && { skipsFirstDay: true }),
         },
         privatePart: {
             profile: {
@@ -60,6 +62,7 @@ export function joinProfile(
                 ? { hash: layout.image, key: imageKey }
                 : null,
         isGroup: profile?.isGroup === true && layout.channels.length === 1,
+        skipsFirstDay: layout.skipsFirstDay === true,
         channels: layout.channels.map((channel, index) => ({
             ...channel,
             name: cleanName(channels[index]?.[0] ?? "", MAX_CHANNEL_NAME),

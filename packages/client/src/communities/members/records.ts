@@ -18,6 +18,8 @@ const verifiedMemberSchema = communityPartSchema.extend({
     revision: countSchema,
     /** By the server's word. */
     hasLeft: z.boolean().optional(),
+    /** The hour at which their first day ends, by the server's word. */
+    newUntil: countSchema.optional(),
     /** The last epoch in which they are proven to have been a member. */
     provenUntil: countSchema,
     /** The version of the server's row when it was verified. */

@@ -3,7 +3,9 @@ import { EventEmitter } from "eventemitter3";
 import { fromHex, toHex } from "@ecmw/crypto";
 import { statements } from "@ecmw/crypto/communities";
 import { formatChatKey } from "@ecmw/crypto/identity";
+import { HOUR } from "@ecmw/wire";
 import {
+    may,
     type MemberEntry,
     MEMBERS_PER_PAGE,
     replaceCard,
@@ -237,6 +239,7 @@ export class VerifiedMembers extends EventEmitter<{
             chatKey,
             imitates: imitatedRole({ name, role }, staff),
 
+            isNew: !may(role, "postFreely") && this.#isInFirstDay(key),
             isSelf: key === this.#ownKey,
             key,
             mention: mentionOf(name, tag, namesakes.size > 1),
@@ -252,6 +255,12 @@ export class VerifiedMembers extends EventEmitter<{
             isSecondKey === true ||
             (this.bySenderKey(chatKey ?? key)?.key ?? key) !== key
         );
+    }
+
+    #isInFirstDay(key: string): boolean {
+        const { http, store } = this.#deps;
+        const endsAt = (this.get(key)?.newUntil ?? 0) * HOUR;
+        return !store.state?.skipsFirstDay && endsAt > http.serverNow();
     }
 
     #lookUp(keys: string[]): Promise<[MemberEntry[], CommunityState]> {
@@ -324,7 +333,7 @@ export class VerifiedMembers extends EventEmitter<{
             name = "",
             revision = 0,
         } = this.#verifyCard(entry, state) ?? before ?? {};
-        const { active, version } = entry;
+        const { active, newUntil, version } = entry;
         return {
             community: state.id,
             key,
@@ -332,6 +341,7 @@ export class VerifiedMembers extends EventEmitter<{
             name,
             revision,
             hasLeft: !active,
+            ...(newUntil !== undefined && { newUntil }),
             provenUntil,
             version,
         };

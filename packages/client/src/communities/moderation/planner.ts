@@ -152,8 +152,11 @@ export class RecordPlanner {
                     ? { dismissed: command.key, stayOpen: usable }
                     : null;
             case "edit": {
-                const { description = state.description, name = state.name } =
-                    command;
+                const {
+                    description = state.description,
+                    name = state.name,
+                    slowsFirstDay = !state.skipsFirstDay,
+                } = command;
                 const given = command.image;
                 const image = given && {
                     hash: primitives.sha256(given.sealed),
@@ -164,6 +167,7 @@ export class RecordPlanner {
                     {
                         description,
                         name,
+                        skipsFirstDay: !slowsFirstDay,
                         ...(image !== undefined && { image }),
                     },
                     command.rules,

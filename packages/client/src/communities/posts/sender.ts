@@ -1,7 +1,12 @@
 import { EventEmitter } from "eventemitter3";
 
 import { DAY, MINUTE } from "@ecmw/wire";
-import { communityRefusal, firstPage, POST_DAYS } from "@ecmw/wire/communities";
+import {
+    communityRefusal,
+    firstPage,
+    type NewPost,
+    POST_DAYS,
+} from "@ecmw/wire/communities";
 
 import type { History, MessageRef } from "../../conversations/index.ts";
 import type { Database, Transaction } from "../../core/database/index.ts";
@@ -12,11 +17,12 @@ import type { MemberCredentials } from "../formats/sealing.ts";
 import type { CommunityStore } from "../state/store.ts";
 import type { WriteQueue } from "../writes/queue.ts";
 import type { MentionWriter } from "./mentionWriter.ts";
+import type { PostPace } from "./pace.ts";
 
 import { queueFileExpiry } from "../../conversations/index.ts";
 import { InputError } from "../../core/errors.ts";
 import { isControl, sealPost } from "../formats/post.ts";
-import { postRulesOf } from "../state/communityState.ts";
+import { type CommunityState, postRulesOf } from "../state/communityState.ts";
 import { conversationIdOf } from "../state/conversationIds.ts";
 import { memberships } from "../state/records.ts";
 import { isFinal, ServerProblem } from "../transport/refusals.ts";
@@ -39,6 +45,7 @@ interface Deps {
     history: History;
     isOnline: () => boolean;
     mentionWriter: MentionWriter;
+    pace: PostPace;
     queue: WriteQueue;
     serverNow: () => number;
     store: CommunityStore;
@@ -128,10 +135,10 @@ export class PostSender extends EventEmitter<{ requeued: [] }> {
         this.emit("requeued");
     }
 
-    /** Returns whether there was anything to send. */
+    /** Returns whether there was anything to send. Posts that must wait for their turn do not count. */
     async sendBatch(): Promise<boolean> {
         const batch = firstPage(
-            this.#queued.slice(0, POSTS_PER_BATCH),
+            this.#deps.pace.select(this.#queued).slice(0, POSTS_PER_BATCH),
             ({ content }) =>
                 3 * (content.body ?? "").concat(content.data ?? "").length,
         );
@@ -161,7 +168,7 @@ export class PostSender extends EventEmitter<{ requeued: [] }> {
     }
 
     async #publish(batch: OwnPost[]): Promise<void> {
-        const { controlLog, credentials, queue, store } = this.#deps;
+        const { controlLog, credentials, pace, queue, store } = this.#deps;
         const requireAllowed = (): void => {
             for (const { channel, content } of batch) {
                 const reason = readOnlyReason(store, channel, {
@@ -176,7 +183,7 @@ export class PostSender extends EventEmitter<{ requeued: [] }> {
         const outgoing = await Promise.all(
             named.map((post) => outgoingOf(this.#deps, post)),
         );
-        await controlLog.ask("publish", (state) => {
+        const seal = (state: CommunityState): { posts: NewPost[] } => {
             requireAllowed();
             if (queue.hasRotation) throw communityRefusal("community_busy");
             const revision = store.membership.card?.revision ?? 0;
@@ -187,9 +194,13 @@ export class PostSender extends EventEmitter<{ requeued: [] }> {
                     ...post.clear,
                 })),
             };
-        });
+        };
+        const stored = await pace.publish(
+            batch,
+            async () => (await controlLog.ask("publish", seal))[0],
+        );
         await store.transact(async (tx) => {
-            for (const post of batch)
+            for (const post of stored)
                 await this.markSent(tx, this.#refOf(post));
         });
     }
@@ -216,7 +227,14 @@ export class PostSender extends EventEmitter<{ requeued: [] }> {
             // A problem with the whole community is not these posts' fault, and must not drop a control message.
             if (!isFinal(error) || error instanceof ServerProblem) throw error;
             if (batch.length === 1) await this.#fail(batch, error.message);
-            else for (const post of batch) await this.#send([post]);
+            else for (const post of batch) await this.#sendIfDue(post);
         }
+    }
+
+    /** It must not overtake an earlier post that has just been told to wait. */
+    async #sendIfDue(post: OwnPost): Promise<void> {
+        const due = this.#deps.pace.select(this.#queued);
+        if (due.some(({ content }) => content.id === post.content.id))
+            await this.#send([post]);
     }
 }

@@ -61,6 +61,7 @@ export const communityStateSchema = z.object({
     channels: z.array(channelSchema),
     /** A small group, which has one channel and shows in Chats. Only the first record can make it one. */
     isGroup: z.boolean().default(false),
+    skipsFirstDay: z.boolean().default(false),
     epoch: countSchema,
     epochs: z.array(
         z.object({
@@ -103,7 +104,7 @@ export const communityStateSchema = z.object({
 export type CommunityState = z.infer<typeof communityStateSchema>;
 export type CommunityProfile = Pick<
     CommunityState,
-    "channels" | "description" | "image" | "isGroup" | "name"
+    "channels" | "description" | "image" | "isGroup" | "name" | "skipsFirstDay"
 >;
 
 /** The segment that holds the post with this number. */

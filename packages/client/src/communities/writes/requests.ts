@@ -21,6 +21,7 @@ const ownerCommandSchema = z.discriminatedUnion("type", [
         name: z.string().optional(),
         description: z.string().optional(),
         rules: z.string().optional(),
+        slowsFirstDay: z.boolean().optional(),
         image: z.object({ key: bytesOf(32), sealed: imageSchema }).nullish(),
     }),
     z.object({

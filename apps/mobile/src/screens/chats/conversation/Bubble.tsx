@@ -33,6 +33,7 @@ export function Bubble({
     startsGroup,
     isHighlighted,
     mentionsMe,
+    hasPlainLinks,
     isTrusted,
 }: BubbleProps): ReactNode {
     const actions = useMessageActions();
@@ -40,7 +41,7 @@ export function Bubble({
     const showMenu = (): void => actions().showMenu(message);
     // The list recycles bubbles, and a body's state must not pass to another message.
     const key = messageKey(message);
-    const bodyProps = { isTrusted, message, own };
+    const bodyProps = { hasPlainLinks, isTrusted, message, own };
 
     return (
         <Pressable

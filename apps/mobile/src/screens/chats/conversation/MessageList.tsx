@@ -27,6 +27,7 @@ import type { TimelineActions } from "../hooks/useTimeline";
 import { Button, IconButton, UnreadPill } from "../../../components";
 import { useOwnKey } from "../../../lib/useOwnKey";
 import { colors, radius, space } from "../../../theme";
+import { hasPlainLinks } from "../../communities/pace/hasPlainLinks";
 import { MessageItem } from "./MessageItem";
 import { useStickToEnd } from "./useStickToEnd";
 
@@ -104,6 +105,11 @@ export function MessageList({
         return (
             <MessageItem
                 author={nameOf(senderKey)}
+                hasPlainLinks={
+                    !own &&
+                    !!channel &&
+                    hasPlainLinks(timeline.members[senderKey])
+                }
                 imitates={timeline.members[senderKey]?.imitates}
                 isHighlighted={key === highlighted}
                 isTrusted={isTrusted}

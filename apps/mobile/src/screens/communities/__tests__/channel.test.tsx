@@ -21,7 +21,7 @@ jest.mock("@ecmw/store", () => {
 });
 
 /** A community has no channel until a server has made it, so this one's is a stand-in. */
-async function showCommunity(fields = {}) {
+async function showCommunity(fields = {}, channelFields = {}) {
     await startApp();
     await restoreIdentity();
     const { communities, notificationLevels } = mockStore.dispatch(
@@ -40,6 +40,7 @@ async function showCommunity(fields = {}) {
             name: "general",
             pinned: [],
             unreadCount: 0,
+            ...channelFields,
         };
         return { ...detail(id), channels: [channel], notice: null, ...fields };
     });
@@ -94,4 +95,37 @@ test.each([
     await type("Message", "@ev");
     await screen.findByText("Eve");
     expect(screen.queryAllByText("everyone")).toHaveLength(times);
+});
+
+test("a slowed channel says so, and a moderator changes its pace", async () => {
+    await fireEvent.press(
+        await showCommunity({ role: "moderator" }, { pace: 30 }),
+    );
+    expect(
+        await screen.findByText(
+            "Slow mode: one post every 30 seconds. You are not slowed.",
+        ),
+    ).toBeOnTheScreen();
+    const { moderation } = mockStore.dispatch(
+        (_dispatch, _getState, client) => client.account,
+    );
+    const slow = jest.spyOn(moderation, "slow").mockResolvedValue("done");
+    await press("Chat details");
+    await press(/Slow mode.*30 seconds/);
+    await press("5 minutes", "radio");
+    expect(slow).toHaveBeenCalledWith(expect.stringMatching(/b{16}$/), 300);
+});
+
+test("the owner turns the first day off in Edit", async () => {
+    await showCommunity({ status: "member" });
+    const { communities } = mockStore.dispatch(
+        (_dispatch, _getState, client) => client.account,
+    );
+    const edit = jest.spyOn(communities, "edit").mockResolvedValue("done");
+    await press("Edit");
+    await press(/Slow their first day/, "switch");
+    await press("Save changes");
+    expect(edit).toHaveBeenCalledWith(expect.any(String), {
+        slowsFirstDay: false,
+    });
 });

@@ -13,7 +13,14 @@ import {
     parseRules,
 } from "@ecmw/store/communities";
 
-import { Button, Field, Notice, Screen } from "../../../components";
+import {
+    Button,
+    Field,
+    Notice,
+    Screen,
+    Section,
+    SwitchRow,
+} from "../../../components";
 import { haptics } from "../../../lib/haptics";
 import { parseField } from "../../../lib/parseField";
 import { useAsyncCallback } from "../../../lib/useAsyncCallback";
@@ -22,7 +29,7 @@ import { ImageField } from "./ImageField";
 
 type SavedCommunity = Pick<
     CommunityDetail,
-    "description" | "id" | "imageId" | "name" | "rules"
+    "description" | "id" | "imageId" | "name" | "rules" | "slowsFirstDay"
 >;
 
 const BLANK: SavedCommunity = {
@@ -31,6 +38,7 @@ const BLANK: SavedCommunity = {
     imageId: null,
     name: "",
     rules: "",
+    slowsFirstDay: true,
 };
 
 interface Props {
@@ -58,6 +66,7 @@ export function CommunityForm({
         image,
         name = saved.name,
         rules = saved.rules,
+        slowsFirstDay = saved.slowsFirstDay,
     } = changes;
     const parsedName = parseField(name, parseCommunityName);
     const nameError = parsedName.value
@@ -78,6 +87,7 @@ export function CommunityForm({
         name !== saved.name ||
         description !== saved.description ||
         rules !== saved.rules ||
+        slowsFirstDay !== saved.slowsFirstDay ||
         (image !== undefined && image !== saved.imageId);
 
     return (
@@ -125,6 +135,17 @@ export function CommunityForm({
                     onChangeText={(text) => change({ rules: text })}
                     value={rules}
                 />
+            )}
+            {saved !== BLANK && (
+                <Section title="New members">
+                    <SwitchRow
+                        icon="hourglass-outline"
+                        onChange={(isOn) => change({ slowsFirstDay: isOn })}
+                        subtitle="They post slowly, and their links are plain text"
+                        title="Slow their first day"
+                        value={slowsFirstDay}
+                    />
+                </Section>
             )}
             {children}
             <DiscardGuard hasChanges={hasChanges && !submit.busy} />

@@ -22,6 +22,8 @@ const STATUS_NAMES: Record<MemberView["status"], string> = {
     member: "Member",
     suspended: "Suspended",
 };
+const statusName = ({ isNew, status }: MemberView): string =>
+    isNew && status === "member" ? "New member" : STATUS_NAMES[status];
 const DIALOGS = { role: RoleDialog, shutOut: ShutOutDialog };
 
 interface Props extends CommunityProps {
@@ -96,7 +98,7 @@ export function MemberCard({ community, member, onClose }: Props): ReactNode {
                                   role === "moderator" &&
                                   member.status === "member"
                                       ? "Moderator"
-                                      : STATUS_NAMES[member.status],
+                                      : statusName(member),
                           },
                     { label: "Tag", mono: true, value: tag },
                     chatKey
