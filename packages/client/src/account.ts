@@ -18,6 +18,7 @@ import {
     type JoinRequests,
     type Moderation,
     NotificationLevels,
+    Reports,
 } from "./communities/index.ts";
 import { Contacts, currentPass } from "./contacts/index.ts";
 import {
@@ -110,6 +111,7 @@ export class Account {
     readonly prekeys: Prekeys;
 
     readonly privacy: Privacy;
+    readonly reports: Reports;
     readonly retractions: Retractions;
     readonly self: Self;
     readonly settings: Settings;
@@ -331,6 +333,15 @@ export class Account {
         });
         this.joinRequests = this.communities.joinRequests;
         this.moderation = this.communities.moderation;
+        this.reports = new Reports({
+            chats,
+            db,
+            history,
+            messenger: this.messenger,
+            ownKey,
+            registry: this.communities.parts.registry,
+            tasks,
+        });
 
         this.groups = new Groups({
             chats,

@@ -21,6 +21,7 @@ export interface CommunitiesParams {
     JoinRequests: { communityId: string };
     Members: { communityId: string };
     ModerationLog: { communityId: string };
+    Reports: { communityId: string };
 }
 
 export interface GroupsParams {

@@ -29,6 +29,7 @@ import { addJoinRequest, dropExpiredJoinRequests } from "./joinRequests.ts";
 import * as members from "./members.ts";
 import { communityMigrations } from "./migrations/index.ts";
 import { Pacing } from "./pace.ts";
+import { PostedBytes } from "./postedBytes.ts";
 import { answerQueries } from "./queries.ts";
 import { SignedRosterCache } from "./rosters.ts";
 import { communityDeclarations, type CommunityTables } from "./tables.ts";
@@ -49,6 +50,7 @@ export const communities = defineDomain<
             db,
             now,
             pacing: new Pacing(clock, options.rateScale ?? 1),
+            postedBytes: new PostedBytes(now),
             rosters: new SignedRosterCache(),
         };
         sockets.on("close", (connection) =>
@@ -63,6 +65,9 @@ export const communities = defineDomain<
         );
         repeat(HOUR, () => dropExpiredJoinRequests(services));
         repeat(HOUR, () => deleteExpired(services));
+        repeat(HOUR, () =>
+            Promise.resolve(services.postedBytes.forgetYesterday()),
+        );
         repeat(5 * MINUTE, () => eraseDisappeared(services));
         repeat(5 * MINUTE, () => forgetFirstDays(db, now()));
 

@@ -227,6 +227,8 @@ export async function publish(
                     else early.push(index);
                 }
                 await batch.save();
+                for (const { ciphertext } of batch.logged)
+                    services.postedBytes.add(id, author, ciphertext.length);
             },
         );
         if (batch.logged.length > 0)

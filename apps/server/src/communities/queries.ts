@@ -108,6 +108,13 @@ function handlersOf(
                     .execute();
                 return rows.map((row) => provenEntry(row, roster));
             }),
+        mostActive: (requester, { head }) =>
+            readAtHead(requester, head, (community) => {
+                requirePower(community, keyOf(requester), "readReports");
+                return Promise.resolve(
+                    services.postedBytes.mostIn(community.id),
+                );
+            }),
         posts: (requester, ask) =>
             readAtHead(requester, ask.head, ({ id }) => readPosts(db, id, ask)),
         async publish(requester, ask) {

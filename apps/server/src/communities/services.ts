@@ -1,5 +1,6 @@
 import type { Cluster } from "../database/cluster.ts";
 import type { Pacing } from "./pace.ts";
+import type { PostedBytes } from "./postedBytes.ts";
 import type { SignedRosterCache } from "./rosters.ts";
 import type { CommunityTables, Db } from "./tables.ts";
 import type { Watchers } from "./watchers.ts";
@@ -10,6 +11,7 @@ export interface CommunityServices {
     db: Db;
     now: () => number;
     pacing: Pacing;
+    postedBytes: PostedBytes;
     rosters: SignedRosterCache;
     watchers: Watchers;
 }

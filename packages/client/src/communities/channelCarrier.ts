@@ -41,6 +41,11 @@ export class ChannelCarrier implements Carrier {
         tx.delete(sentPosts, id);
     }
 
+    hides(conversationId: string, senderKey: string): boolean {
+        const community = this.#deps.registry.ofConversation(conversationId);
+        return community?.blocked.hides(senderKey) ?? false;
+    }
+
     isKnown(): boolean {
         return true;
     }

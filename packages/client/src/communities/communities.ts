@@ -58,7 +58,7 @@ type Outcome = Promise<WriteOutcome>;
 export class Communities extends EventEmitter<CommunityEvents> {
     readonly joinRequests: JoinRequests;
     readonly moderation: Moderation;
-    /** For `Groups`, which builds on them. */
+    /** For `Groups` and `Reports`, which build on them. */
     readonly parts: {
         newMemberships: NewMemberships;
         registry: CommunityRegistry;

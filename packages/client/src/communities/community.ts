@@ -33,6 +33,7 @@ import { OwnerMaintenance } from "./moderation/ownerMaintenance.ts";
 import { RecordPlanner } from "./moderation/planner.ts";
 import { RekeyRecipients } from "./moderation/rekeyRecipients.ts";
 import { PostArrivals } from "./posts/arrivals.ts";
+import { BlockedAuthors } from "./posts/blockedAuthors.ts";
 import { MentionWriter } from "./posts/mentionWriter.ts";
 import { OrderRepair } from "./posts/orderRepair.ts";
 import { PostPace } from "./posts/pace.ts";
@@ -43,6 +44,7 @@ import { PostReceiver } from "./posts/receiver.ts";
 import { postLogProgress } from "./posts/records.ts";
 import { PostSender } from "./posts/sender.ts";
 import { CommunityPresenter } from "./presenter.ts";
+import { ReportList } from "./reports/reportList.ts";
 import { CommunityStore } from "./state/store.ts";
 import { ImageCache } from "./transport/images.ts";
 import { CommunityJobs } from "./transport/jobs.ts";
@@ -75,6 +77,7 @@ interface Deps {
 /** Makes one community's parts, folder by folder, and connects their events. No part is given this object. */
 export class Community {
     readonly acts: CommunityActs;
+    readonly blocked: BlockedAuthors;
     readonly controlLog: ControlLogSync;
     readonly credentials: MemberCredentials;
     readonly image: ImageCache;
@@ -93,6 +96,7 @@ export class Community {
     readonly presenter: CommunityPresenter;
     readonly queue: WriteQueue;
     readonly readProgress: ReadProgress;
+    readonly reports: ReportList;
     readonly requests: MemberRequests;
     readonly roster: Roster;
     /** Call it when the state or the standing acts have changed, and with them who is slowed, new or shut out. */
@@ -239,8 +243,22 @@ export class Community {
             mentions,
             store,
         }));
+        const blocked = (this.blocked = new BlockedAuthors({
+            db,
+            history,
+            isBlocked,
+            onChange() {
+                postLog.wake();
+                announce("change");
+                announce("members");
+            },
+            ownKey,
+            store,
+            tasks,
+        }));
         const arrivals = new PostArrivals({
             store,
+            isBlocked,
             chats,
             db,
             history,
@@ -255,8 +273,8 @@ export class Community {
             purger,
             serverNow,
             arrivals,
+            blocked,
             clock,
-            isBlocked,
             members,
             ownKey,
             primitives,
@@ -274,6 +292,7 @@ export class Community {
         }));
         pins.on("change", () => announce("change"));
         const postLog = (this.postLog = new PostLogSync({
+            blocked,
             pins,
             purger,
             standing,
@@ -311,6 +330,17 @@ export class Community {
             store,
         }));
         joinQueue.on("change", () => announce("change"));
+
+        const reports = (this.reports = new ReportList({
+            clock,
+            controlLog,
+            db,
+            jobs,
+            members,
+            store,
+            tasks,
+        }));
+        reports.on("change", () => announce("change"));
 
         const planner = (this.planner = new RecordPlanner({
             store,
@@ -410,6 +440,8 @@ export class Community {
 
         this.presenter = new CommunityPresenter({
             pace,
+            blocked,
+            reports,
             pins,
             joinQueue,
             history,

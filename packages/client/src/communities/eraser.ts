@@ -28,6 +28,7 @@ import {
     rosterRows,
     verifiedMembers,
 } from "./members/records.ts";
+import { skippedAuthors } from "./posts/blockedAuthors.ts";
 import { channelLevels } from "./posts/notificationLevels.ts";
 import {
     postLogProgress,
@@ -35,6 +36,7 @@ import {
     sentPosts,
     unreadMentions,
 } from "./posts/records.ts";
+import { reportKey, reports } from "./reports/records.ts";
 import { splitConversationId } from "./state/conversationIds.ts";
 import { preferenceRecords } from "./state/preferences.ts";
 import {
@@ -144,6 +146,9 @@ export class CommunityEraser {
                 if (community === id) tx.delete(queuedPosts, content.id);
             for (const purge of tx.all(purges))
                 if (purge.community === id) tx.delete(purges, purgeKey(purge));
+            for (const report of tx.all(reports))
+                if (report.community === id)
+                    tx.delete(reports, reportKey(report));
             for (const write of tx.all(queuedWrites))
                 if (write.community === id) tx.delete(queuedWrites, write.id);
             for (const collection of [
@@ -154,6 +159,7 @@ export class CommunityEraser {
                 preferenceRecords,
                 readMarks,
                 rosterCursors,
+                skippedAuthors,
                 standingActs,
                 memberships,
             ])

@@ -1,5 +1,6 @@
 export { inGroupWords } from "./api/groupWording.ts";
 export * from "./api/input.ts";
+export * from "./api/reports.ts";
 export * from "./api/views.ts";
 export * from "./communities.ts";
 export type { Community } from "./community.ts";
@@ -9,6 +10,7 @@ export { imitatedRole } from "./members/lookalikes.ts";
 export { EVERYONE } from "./members/names.ts";
 export type { Moderation } from "./moderationCommands.ts";
 export { NotificationLevels } from "./posts/notificationLevels.ts";
+export { Reports } from "./reportCommands.ts";
 export { splitConversationId } from "./state/conversationIds.ts";
 export { CommunityPreferences } from "./state/preferences.ts";
 export { memberships, syncedMemberships } from "./state/records.ts";

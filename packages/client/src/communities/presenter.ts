@@ -11,10 +11,12 @@ import type { OpenInvites } from "./invites/openInvites.ts";
 import type { Roster } from "./members/roster.ts";
 import type { VerifiedMembers } from "./members/verifiedMembers.ts";
 import type { JoinQueue } from "./moderation/joinQueue.ts";
+import type { BlockedAuthors } from "./posts/blockedAuthors.ts";
 import type { Mentions } from "./posts/mentions.ts";
 import type { NotificationLevels } from "./posts/notificationLevels.ts";
 import type { Pins } from "./posts/pins.ts";
 import type { PostLogSync } from "./posts/postLogSync.ts";
+import type { ReportList } from "./reports/reportList.ts";
 import type { CommunityPreferences } from "./state/preferences.ts";
 import type { CommunityStore } from "./state/store.ts";
 import type { WriteQueue } from "./writes/queue.ts";
@@ -25,6 +27,7 @@ import { conversationIdOf } from "./state/conversationIds.ts";
 import { startsMembership } from "./writes/queue.ts";
 
 interface Deps {
+    blocked: Pick<BlockedAuthors, "hides">;
     history: History;
     invites: OpenInvites;
     levels: NotificationLevels;
@@ -37,6 +40,7 @@ interface Deps {
     pace: Pick<PostPace, "nextPostAt">;
     pins: Pins;
     queue: WriteQueue;
+    reports: Pick<ReportList, "summary">;
     roster: Roster;
     /** What is wrong between this device and the server, if anything is. */
     serverNotice: () => null | string;
@@ -69,7 +73,11 @@ export class CommunityPresenter {
                 nextPostAt: this.#deps.pace.nextPostAt(id),
                 ownerOnly,
                 pace: paceOf(store, id),
-                pinned: this.#deps.pins.in(conversationId),
+                pinned: this.#deps.pins
+                    .in(conversationId)
+                    .filter(
+                        ({ senderKey }) => !this.#deps.blocked.hides(senderKey),
+                    ),
                 readOnlyReason: readOnlyReason(store, id),
                 unreadCount:
                     history.conversation(conversationId)?.unreadCount ?? 0,
@@ -94,6 +102,7 @@ export class CommunityPresenter {
             mustReadRules:
                 !!rules && !hasReadRules && !store.isOwner && store.isMember,
             ownName,
+            reports: this.#deps.reports.summary,
             rules,
             slowsFirstDay: !state?.skipsFirstDay,
             suspended: may(store.role, "suspendMembers")

@@ -14,6 +14,7 @@ import type { Socket } from "../core/transport/index.ts";
 import type { Settings } from "../settings/index.ts";
 import type { Community } from "./community.ts";
 
+import { contactRecords } from "../contacts/index.ts";
 import {
     conversations,
     messages,
@@ -153,6 +154,10 @@ export class CommunityRegistry {
         db.watch(communityStates, (changes) => {
             for (const { key } of changes) this.get(key)?.rulesChanged();
         });
+        for (const source of [communityStates, contactRecords])
+            db.watch<unknown>(source, () =>
+                this.#each(({ blocked }) => blocked.review()),
+            );
         db.watch(unreadMentions, announceAll);
         db.watch(muteRecords, announceAll);
         db.watch(channelLevels, announceAll);

@@ -11,6 +11,8 @@ export interface Carrier {
     ): Promise<boolean>;
     /** Stops sending a message that the person deleted. */
     cancel(tx: Transaction, message: Message): Promise<void> | void;
+    /** Whether this person's stored messages and reactions are kept off the screen. */
+    hides?(conversationId: string, senderKey: string): boolean;
     /** False of a conversation that only a stranger has begun. */
     isKnown(
         records: Pick<Transaction, "peek">,

@@ -9,8 +9,10 @@ import type { History } from "./history.ts";
 
 import { type Change } from "../core/database/index.ts";
 import { quotedKeyOf, type Target } from "./extras.ts";
+import { reactionKind } from "./kinds/reaction.ts";
 import { PAGE_SIZE, type PageOptions } from "./pages.ts";
 import {
+    annotationsOf,
     compareMessages,
     isFromOthers,
     isReadable,
@@ -68,6 +70,8 @@ export class Timeline extends EventEmitter<{ change: [] }> {
     #leftAt: null | number = null;
     readonly #missed = new Set<string>();
     #quoted = new Map<string, Message | undefined>();
+    /** The hidden authors whose messages were left out of the window. */
+    readonly #skipped = new Set<string>();
 
     constructor(conversationId: string, deps: Deps) {
         super();
@@ -128,9 +132,15 @@ export class Timeline extends EventEmitter<{ change: [] }> {
         tasks.run(() => this.#backfill(false));
     }
 
-    view(): Promise<TimelineView> {
+    async view(): Promise<TimelineView> {
+        if ([...this.#skipped].some((key) => !this.#hides(key))) {
+            this.#skipped.clear();
+            await this.#load(() => this.#moveTo(undefined));
+        }
         return this.#mutex(async () => {
-            const shown = this.#sorted();
+            const shown = this.#sorted()
+                .filter(({ senderKey }) => !this.#hides(senderKey))
+                .map((message) => this.#withoutHiddenReactions(message));
             const view = {
                 messages: shown,
                 hasOlder: this.#edges.older !== null || this.#carrierHasOlder,
@@ -173,11 +183,16 @@ export class Timeline extends EventEmitter<{ change: [] }> {
         const theirs = async (options?: PageOptions): Promise<Message[]> =>
             (await this.#deps.history.page(this.#id, options))
                 .filter((message) => isReadable(message, this.#deps.ownKey))
+                .filter(({ senderKey }) => !this.#hides(senderKey))
                 .sort(compareMessages);
         return (
             (await theirs()).at(-count) ??
             (await theirs({ after: { clock: readUpTo } }))[0]
         );
+    }
+
+    #hides(senderKey: string): boolean {
+        return this.#deps.carrier.hides?.(this.#id, senderKey) ?? false;
     }
 
     async #moveTo(message: Message | undefined): Promise<void> {
@@ -215,10 +230,16 @@ export class Timeline extends EventEmitter<{ change: [] }> {
             this.#id,
             side === "older" ? { before: edge.next } : { after: edge.next },
         );
+        const { size } = this.#window;
         for (const message of page)
-            this.#window.set(messageKey(message), message);
+            if (this.#hides(message.senderKey))
+                this.#skipped.add(message.senderKey);
+            else this.#window.set(messageKey(message), message);
         const last = page[PAGE_SIZE - 1];
         this.#edges[side] = last ? { clock: last.clock, next: last } : null;
+        // A page of hidden messages gives the list nothing to scroll.
+        if (this.#skipped.size > 0 && this.#window.size === size)
+            await this.#page(side);
     }
 
     async #quotedBy(shown: Message[]): Promise<TimelineView["quoted"]> {
@@ -232,8 +253,22 @@ export class Timeline extends EventEmitter<{ change: [] }> {
             quoted.set(key, quoted.get(key) ?? found);
         }
         return Object.fromEntries(
-            [...quoted].filter(([, message]) => message && !message.deleted),
+            [...quoted].filter(
+                ([, message]) =>
+                    message &&
+                    !message.deleted &&
+                    !this.#hides(message.senderKey),
+            ),
         );
+    }
+
+    #withoutHiddenReactions(message: Message): Message {
+        const { field } = reactionKind;
+        const all = annotationsOf(message)[field] ?? [];
+        const shown = all.filter(({ senderKey }) => !this.#hides(senderKey));
+        return shown.length < all.length
+            ? { ...message, [field]: shown }
+            : message;
     }
 
     async #backfill(older: boolean): Promise<void> {

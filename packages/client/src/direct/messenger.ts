@@ -253,6 +253,11 @@ export class Messenger implements Carrier {
         this.#strangers.registerRequestKind(kind);
     }
 
+    /** A stranger may then send this control message. It makes no request and earns them no receipt, and its handler limits what is kept. */
+    registerUnlistedKind(name: string): void {
+        this.#strangers.registerUnlistedKind(name);
+    }
+
     send(tx: Transaction, chatKey: string, content: Content): void {
         const isOwn = chatKey === this.#deps.self.chatKey;
         if (isOwn && content.body !== null)
@@ -277,6 +282,12 @@ export class Messenger implements Carrier {
             { type: "content", content },
             role,
         );
+    }
+
+    /** Sends a control message of an unlisted kind to anyone. It starts no chat, so they get no profile or pass with it. */
+    sendUnlisted(tx: Transaction, chatKey: string, content: Content): void {
+        const payload = { type: "content" as const, content };
+        this.#outbox.add(tx, chatKey, content.id, payload, "signal");
     }
 
     /** The keys that recognise, but cannot open, mail that is worth a notification. */

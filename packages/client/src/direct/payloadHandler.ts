@@ -120,9 +120,12 @@ export class PayloadHandler {
         const isControl = content.body === null;
         const relation = relationOf(tx.peek(contactRecords, senderKey));
         const isStranger = relation === "stranger" && senderKey !== ownKey;
-        // A stranger's profile replaces their last one. It is all that they may store while no request shows.
+        // A stranger's profile replaces their last one. It and the unlisted kinds are all that they may store while no request shows.
         const isFree =
-            isStranger && isControl && content.kind === profileKind.name;
+            isStranger &&
+            isControl &&
+            (content.kind === profileKind.name ||
+                strangers.isUnlistedKind(content.kind));
         if (isStranger && !isFree) {
             const isUnseen =
                 isControl &&

@@ -44,6 +44,7 @@ export interface RequestKind {
 export class Strangers {
     readonly #budgets: Budgets;
     readonly #requestKinds: RequestKind[] = [];
+    readonly #unlistedKinds = new Set<string>();
 
     constructor(budgets: Budgets) {
         this.#budgets = budgets;
@@ -109,8 +110,16 @@ export class Strangers {
         return this.#requestKinds.some((kind) => kind.name === name);
     }
 
+    isUnlistedKind(name: string): boolean {
+        return this.#unlistedKinds.has(name);
+    }
+
     registerRequestKind(kind: RequestKind): void {
         this.#requestKinds.push(kind);
+    }
+
+    registerUnlistedKind(name: string): void {
+        this.#unlistedKinds.add(name);
     }
 
     /** Whether to send them receipts and probes. Those show when this device is online, so the person must be able to see and block them. */

@@ -64,6 +64,12 @@ export const watchSearch = command(
                 // As in the Chats list, a blocked person shows only under Blocked.
                 if (!within && db.peek(contactRecords, conversationId)?.blocked)
                     continue;
+                if (
+                    chats
+                        .carrierOf(conversationId)
+                        .hides?.(conversationId, senderKey)
+                )
+                    continue;
                 found.add(messageKey(message));
                 hits.push({
                     message,

@@ -3,6 +3,7 @@ export * from "./selectors.ts";
 export { chooseCommunity } from "./slice.ts";
 export { OfflineError } from "@ecmw/client";
 export {
+    type ActiveMember,
     type ChannelView,
     type CommunityChanges,
     type CommunityDetail,
@@ -29,5 +30,8 @@ export {
     parseDescription,
     parseNote,
     parseRules,
+    type ReportedPost,
+    type ReportReason,
+    reportRecipients,
     splitConversationId,
 } from "@ecmw/client/communities";

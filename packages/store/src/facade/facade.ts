@@ -97,6 +97,7 @@ const ACCOUNT_METHODS = {
     },
     mutes: { set: true },
     notificationLevels: { set: true },
+    reports: { dismiss: true, list: true, mostActive: true, send: true },
     retractions: { deleteForEveryone: true },
     settings: { update: true },
     timers: { maySet: true, set: true },

@@ -43,3 +43,6 @@ export function firstPage<Item>(
     );
     return last < 0 ? items : items.slice(0, last + 1);
 }
+
+/** How many of the members who posted most today the moderators are shown. */
+export const MOST_ACTIVE = 20;

@@ -8,6 +8,7 @@ import {
     MAX_OPEN_INVITES,
     MAX_PINS,
     MEMBERS_PER_PAGE,
+    MOST_ACTIVE,
     POSTS_PER_PAGE,
     RECORDS_PER_PAGE,
 } from "./limits.ts";
@@ -138,6 +139,13 @@ export const communityQueries = {
                 .array(joinRequestSchema.extend({ key: publicKeySchema }))
                 .max(JOIN_REQUESTS_PER_PAGE),
         }),
+    },
+    /** Who has posted the most bytes today, the most first. For the owner and the moderators. */
+    mostActive: {
+        ask: atHead,
+        answer: z
+            .array(z.object({ key: publicKeySchema, bytes: countSchema }))
+            .max(MOST_ACTIVE),
     },
     /** Pauses posts, joins and card changes for a few seconds, so that the owner's change can land in a busy community. */
     hold: { ask: atHead, answer: z.null() },

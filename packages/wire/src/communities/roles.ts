@@ -11,6 +11,7 @@ const POWERS = {
     pinPosts: "moderator",
     postFreely: "moderator",
     readLog: "moderator",
+    readReports: "moderator",
     seeEveryPost: "moderator",
     slowChannels: "moderator",
     suspendMembers: "moderator",

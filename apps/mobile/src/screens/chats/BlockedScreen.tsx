@@ -28,7 +28,7 @@ export function BlockedScreen(): ReactNode {
             {blocked.length === 0 ? (
                 <EmptyState icon="ban-outline" message="Nobody is blocked." />
             ) : (
-                <Section note="What they send while blocked is dropped, and unblocking does not bring it back.">
+                <Section note="Messages that they send while blocked are dropped for good. Their posts in communities come back when you unblock them.">
                     {blocked.map(({ id, title }) => (
                         <Row
                             key={id}

@@ -14,6 +14,7 @@ import { BannedScreen } from "./members/BannedScreen";
 import { MembersScreen } from "./members/MembersScreen";
 import { LogScreen } from "./moderation/LogScreen";
 import { withCommunity } from "./parts/withCommunity";
+import { ReportsScreen } from "./reports/ReportsScreen";
 
 export const communitiesRoutes: TabRoutes<CommunitiesParams> = {
     Tab: CommunitiesScreen,
@@ -27,6 +28,7 @@ export const communitiesRoutes: TabRoutes<CommunitiesParams> = {
         JoinRequests: withCommunity(JoinRequestsScreen),
         Members: withCommunity(MembersScreen),
         ModerationLog: withCommunity(LogScreen),
+        Reports: withCommunity(ReportsScreen),
     },
     resolveLink: (url) =>
         isInviteLink(url)

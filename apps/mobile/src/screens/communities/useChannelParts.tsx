@@ -22,6 +22,7 @@ import { PaceHint } from "./pace/PaceHint";
 import { CommunityTile } from "./parts/CommunityTile";
 import { PendingWrites } from "./parts/PendingWrites";
 import { PostsPending } from "./parts/PostsPending";
+import { usePostComplaints } from "./reports/usePostComplaints";
 
 const MOST_SUGGESTED = 9;
 
@@ -79,6 +80,7 @@ export function useChannelParts(
     );
     const [author, setAuthor] = useState<MemberView>();
     const moderation = usePostModeration(community);
+    const complaints = usePostComplaints(community);
     const channel = community?.channels.find(
         (each) => each.conversationId === conversationId,
     );
@@ -111,6 +113,7 @@ export function useChannelParts(
                     />
                 )}
                 {moderation.overlay}
+                {complaints.overlay}
             </>
         ),
         beforePosting: community.mustReadRules && (
@@ -123,7 +126,10 @@ export function useChannelParts(
         pins: (show) => <PinnedBar channel={channel} onShow={show} />,
         isMember: !isEnded,
         readOnlyReason: channel.readOnlyReason ?? undefined,
-        messageActions: moderation.actionsFor,
+        messageActions: (message) => [
+            ...moderation.actionsFor(message),
+            ...complaints.actionsFor(message),
+        ],
         onAuthorPress(chatKey) {
             Keyboard.dismiss();
             setAuthor(communities.author(conversationId, chatKey));

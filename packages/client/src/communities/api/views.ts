@@ -57,6 +57,8 @@ export interface CommunityDetail extends CommunitySummary {
     /** The open ones, newest first. Empty for anyone but the owner. */
     invites: InviteView[];
     joinQueue: JoinQueueSummary;
+    /** How many posts are reported. `revision` grows whenever their list may have changed. */
+    reports: { count: number; revision: number };
     /** The owner, and then the moderators, as far as this device has verified them. */
     staff: MemberView[];
     /** The keys of those whose suspension the owner has yet to complete. Empty for an ordinary member. */

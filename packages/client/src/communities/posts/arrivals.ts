@@ -37,6 +37,7 @@ interface Deps {
     chats: Chats;
     db: Database;
     history: History;
+    isBlocked: (chatKey: string) => boolean;
     levels: NotificationLevels;
     mentions: Mentions;
     ownKey: string;
@@ -88,7 +89,7 @@ export class PostArrivals {
         post: VerifiedPost,
         kind: PostRange["kind"],
     ): Promise<void> {
-        const { chats, levels, mentions } = this.#deps;
+        const { chats, isBlocked, levels, mentions } = this.#deps;
         const { conversationId, senderKey } = post;
         const allowed = allowedMentions(post);
         const { endsAt, original, ...written } = post.content;
@@ -115,7 +116,10 @@ export class PostArrivals {
                 senderKey,
                 timeLeft: post.timeLeft,
             },
-            { mayNotify: kind === "news" && isWanted, read },
+            {
+                mayNotify: kind === "news" && isWanted && !isBlocked(senderKey),
+                read,
+            },
         );
 
         let after = ref && tx.loaded(messages, messageKey(ref));
@@ -138,10 +142,10 @@ export class PostArrivals {
         after: Message,
         place: null | number,
     ): void {
-        const { history, mentions, ownKey } = this.#deps;
+        const { history, isBlocked, mentions, ownKey } = this.#deps;
         const { clock, conversationId, senderKey } = after;
         if (senderKey === ownKey || after.deleted) return;
-        if (!mentions.isIn(after)) {
+        if (!mentions.isIn(after) || isBlocked(senderKey)) {
             uncountMention(tx, after);
             return;
         }

@@ -17,6 +17,7 @@ import type { StandingSync } from "../acts/standingSync.ts";
 import type { ControlLogSync, SyncPoint } from "../controlLog/sync.ts";
 import type { CommunityStore } from "../state/store.ts";
 import type { CommunityJobs } from "../transport/jobs.ts";
+import type { BlockedAuthors } from "./blockedAuthors.ts";
 import type { OrderRepair } from "./orderRepair.ts";
 import type { Pins } from "./pins.ts";
 import type { ReadProgress } from "./readProgress.ts";
@@ -37,6 +38,7 @@ import {
 const MOST_FRAMES_WAITING = 500;
 
 interface Deps {
+    blocked: BlockedAuthors;
     clock: Clock;
     controlLog: ControlLogSync;
     db: Database;
@@ -262,12 +264,32 @@ export class PostLogSync {
         }
     }
 
+    /** Has the log read once more, for the posts of someone who is no longer hidden. */
+    #readSkipped(state: CommunityState): Promise<void> {
+        const { blocked, store } = this.#deps;
+        return store.transact((tx) => {
+            blocked.forgetSkipped(tx);
+            this.#updateProgress(tx, (progress) => {
+                const start = { ...progress, newest: LOG_START, spans: [] };
+                const { spans } = this.#withRangeUpTo(
+                    start,
+                    state,
+                    progress.newest,
+                    "again",
+                );
+                return withSecondReading(progress, spans);
+            });
+        });
+    }
+
     async #run(): Promise<void> {
         const { history, receiver, rosterVersion, store } = this.#deps;
         if (!store.isMember) return;
         const progress = await this.#findMissed();
         if (this.#syncPoint)
             await this.#readFrames(progress, this.#syncPoint.state);
+        if (this.#syncPoint && this.#deps.blocked.hasSkippedToShow)
+            await this.#readSkipped(this.#syncPoint.state);
         if (this.#rosterVersion !== rosterVersion()) {
             this.#rosterVersion = rosterVersion();
             await receiver.retryDeferred();

@@ -11,6 +11,7 @@ import type { VerifiedMembers } from "../members/verifiedMembers.ts";
 import type { VerifiedAct } from "../state/standingActs.ts";
 import type { CommunityStore } from "../state/store.ts";
 import type { PostArrivals } from "./arrivals.ts";
+import type { BlockedAuthors } from "./blockedAuthors.ts";
 import type { PostRange } from "./records.ts";
 import type { PostSender } from "./sender.ts";
 
@@ -33,9 +34,9 @@ const MOST_DEFERRED = 100;
 
 interface Deps {
     arrivals: PostArrivals;
+    blocked: BlockedAuthors;
     clock: Clock;
     effects: ActEffects;
-    isBlocked: (chatKey: string) => boolean;
     members: VerifiedMembers;
     ownKey: string;
     primitives: Primitives;
@@ -167,7 +168,7 @@ export class PostReceiver {
 
     /** Returns the author's sender key, or null if the post is not to be shown now. */
     #senderOf(tx: Transaction, post: SignedPost): null | string {
-        const { isBlocked, members, primitives, store } = this.#deps;
+        const { blocked, members, primitives, store } = this.#deps;
         const {
             author,
             channel,
@@ -200,9 +201,9 @@ export class PostReceiver {
             hasOwnTag ||
             tag ===
                 releasedPostTag(primitives, store.id, senderKey, content.id);
-        const isHidden =
-            isBlocked(senderKey) && !may(store.role, "seeEveryPost");
-        return isDeletable && !isHidden ? senderKey : null;
+        return isDeletable && !blocked.skips(tx, senderKey, content)
+            ? senderKey
+            : null;
     }
 
     /** A post's time runs from when it was sent, so that nobody who joins or returns later is shown it. */

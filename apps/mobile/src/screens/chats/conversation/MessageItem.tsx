@@ -13,6 +13,7 @@ import {
     TOUCH_TARGET,
 } from "../../../theme";
 import {
+    BlockedTag,
     LookalikeTag,
     RoleBadge,
     type Standing,
@@ -71,6 +72,7 @@ function AuthoredMessage({
             </Text>
             <RoleBadge role={role} />
             <LookalikeTag imitates={imitates} />
+            <BlockedTag chatKey={message.senderKey} />
         </View>
     );
     return (

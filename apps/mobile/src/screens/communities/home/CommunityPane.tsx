@@ -25,6 +25,7 @@ import { MembersPreview } from "../members/MembersPreview";
 import { SuspensionNotice } from "../moderation/SuspensionNotice";
 import { NamedIcon } from "../parts/NamedIcon";
 import { PendingWrites } from "../parts/PendingWrites";
+import { ReportsRow } from "../reports/ReportsRow";
 import { Channels } from "./Channels";
 import { ExitDialog, exitOf } from "./ExitDialog";
 import { RulesRow } from "./Rules";
@@ -106,6 +107,7 @@ export function CommunityPane({ community }: CommunityProps): ReactNode {
             <Notice message={mute.error} tone="error" />
             <JoinRequestsRow community={community} />
             <Channels community={community} />
+            <ReportsRow community={community} />
             <SuspensionNotice community={community} />
             {!!description && (
                 <Section title="About">

@@ -13,6 +13,7 @@ import { useAppNavigation } from "../../../navigation/useAppNavigation";
 import { space } from "../../../theme";
 import { roleChangeLabel, RoleDialog } from "../moderation/RoleDialog";
 import { ShutOutDialog, shutOutLabel } from "../moderation/ShutOutDialog";
+import { BlockDialog } from "./BlockDialog";
 import { MemberAvatar } from "./MemberRow";
 import { LookalikeNotice } from "./Standing";
 
@@ -24,7 +25,11 @@ const STATUS_NAMES: Record<MemberView["status"], string> = {
 };
 const statusName = ({ isNew, status }: MemberView): string =>
     isNew && status === "member" ? "New member" : STATUS_NAMES[status];
-const DIALOGS = { role: RoleDialog, shutOut: ShutOutDialog };
+const DIALOGS = {
+    block: BlockDialog,
+    role: RoleDialog,
+    shutOut: ShutOutDialog,
+};
 
 interface Props extends CommunityProps {
     member: MemberView;
@@ -68,6 +73,17 @@ export function MemberCard({ community, member, onClose }: Props): ReactNode {
                                 kind="secondary"
                                 label={roleChange}
                                 onPress={() => setDialog("role")}
+                            />
+                        )}
+                        {chatKey && (
+                            <Button
+                                kind="secondary"
+                                label={
+                                    chat?.relation === "blocked"
+                                        ? "Unblock"
+                                        : "Block"
+                                }
+                                onPress={() => setDialog("block")}
                             />
                         )}
                         {shutOut && (

@@ -38,6 +38,14 @@ export function LookalikeTag({
     return imitates && <Tag color="pending" label={denialOf(imitates)} />;
 }
 
+/** Only the owner and the moderators see the posts of someone whom they have blocked. */
+export function BlockedTag({ chatKey }: { chatKey: string }): ReactNode {
+    const isBlocked = useAppSelector(
+        ({ chats }) => chats.byId[chatKey]?.relation === "blocked",
+    );
+    return isBlocked && <Tag color="muted" label="Blocked" />;
+}
+
 /** The same in a sentence. */
 export function LookalikeNotice({
     community,

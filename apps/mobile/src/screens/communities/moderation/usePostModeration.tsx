@@ -14,7 +14,7 @@ import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { viewOf } from "../../messages/viewOf";
 import { ShutOutDialog, shutOutLabel } from "./ShutOutDialog";
 
-interface PostModeration {
+export interface PostMenu {
     actionsFor: (message: Message) => MenuAction[];
     /** The dialogs and errors of those actions. */
     overlay: ReactNode;
@@ -23,7 +23,7 @@ interface PostModeration {
 /** What the owner and the moderators can do from a post's menu. */
 export function usePostModeration(
     community: CommunityDetail | undefined,
-): PostModeration {
+): PostMenu {
     const { communities, moderation } = useAccount();
     const [deleting, setDeleting] = useState<Message>();
     const [shuttingOut, setShuttingOut] = useState<MemberView>();
