@@ -53,7 +53,7 @@ describe("a channel", () => {
         });
         await bob.account.retractions.deleteForEveryone(slip);
 
-        const expectAll = (phone) =>
+        const expectAll = (phone, deleted) =>
             eventually(
                 async () =>
                     (await phone.messages(general)).map((message) => [
@@ -67,12 +67,14 @@ describe("a channel", () => {
                 [
                     ["Which hut?", [["👍", olga.chatKey]], undefined],
                     ["The upper one", undefined, replyTo],
-                    ["", undefined, undefined],
+                    ...deleted,
                 ],
             );
-        for (const phone of [olga, ann, bob]) await expectAll(phone);
+        for (const phone of [olga, ann, bob])
+            await expectAll(phone, [["", undefined, undefined]]);
         const cem = await newcomer();
-        await expectAll(cem);
+        // The server has erased the deleted post, so a newcomer sees no trace of it.
+        await expectAll(cem, []);
         expect(await found(cem, "hut")).toEqual(["Which hut?"]);
     });
 
