@@ -38,7 +38,7 @@ import {
     invitees,
     keyOf,
 } from "./records.ts";
-import { markAnswered, RequestInbox, waitingRequests } from "./requests.ts";
+import { markAnswered, RequestInbox } from "./requests.ts";
 
 interface Deps {
     chats: Chats;
@@ -66,6 +66,7 @@ interface Deps {
  */
 export class Groups extends EventEmitter<{ change: [] }> {
     readonly #deps: Deps;
+    readonly #inbox: RequestInbox;
     readonly #invitations: Invitations;
 
     constructor(deps: Deps) {
@@ -73,7 +74,7 @@ export class Groups extends EventEmitter<{ change: [] }> {
         this.#deps = deps;
         const { communities, db, tasks } = deps;
         this.#invitations = new Invitations(deps);
-        new RequestInbox(deps);
+        this.#inbox = new RequestInbox(deps);
         new GroupJoiner(deps);
         const announce = (): void => {
             this.emit("change");
@@ -134,7 +135,7 @@ export class Groups extends EventEmitter<{ change: [] }> {
         if (
             request.state !== "unanswered" &&
             store?.isGroup &&
-            store.membership.state === "new"
+            ["new", "waiting"].includes(store.membership.state)
         )
             await communities.leave(request.groupId);
     }
@@ -179,22 +180,15 @@ export class Groups extends EventEmitter<{ change: [] }> {
     }
 
     requests(): GroupRequestView[] {
-        const { communities, db } = this.#deps;
-        return waitingRequests(db)
-            .filter(({ groupId }) => {
-                const { controlLog, store } =
-                    communities.parts.registry.get(groupId) ?? {};
-                return !store?.isMember || !!controlLog?.problem;
-            })
-            .map((request) => ({
-                groupId: request.groupId,
-                inviter: request.chatKey,
-                isAccepted: request.state !== "unanswered",
-                key: keyOf(request),
-                name: request.name,
-                problem: this.#problemOf(request),
-                receivedAt: request.receivedAt,
-            }));
+        return this.#inbox.shown(this.#deps.db).map((request) => ({
+            groupId: request.groupId,
+            inviter: request.chatKey,
+            isAccepted: request.state !== "unanswered",
+            key: keyOf(request),
+            name: request.name,
+            problem: this.#problemOf(request),
+            receivedAt: request.receivedAt,
+        }));
     }
 
     #problemOf({ expiresAt, link, refusal }: GroupRequest): null | string {

@@ -19,7 +19,7 @@ import {
     untrack,
 } from "../conversations/index.ts";
 import { InputError } from "../core/errors.ts";
-import { InviteSender } from "./inviteSender.ts";
+import { bansOf, InviteSender } from "./inviteSender.ts";
 import { type Invitee, invitees, keyOf } from "./records.ts";
 import { MAX_GROUP_SIZE } from "./views.ts";
 
@@ -66,7 +66,8 @@ export class Invitations {
         chatKeys: string[],
         memberCount: number,
     ): void {
-        const { primitives } = this.#deps;
+        const { communities, primitives } = this.#deps;
+        const group = communities.parts.registry.get(groupId);
         const randomId = (): string => toHex(primitives.randomBytes(16));
         if (chatKeys.length === 0)
             throw new InputError("Choose at least one contact.");
@@ -85,6 +86,7 @@ export class Invitations {
                 expiresAt: null,
                 messageId: null,
                 isCancelled: false,
+                knownBans: bansOf(group, chatKey).map(({ epoch }) => epoch),
                 changedAt: this.#after(before),
             });
         }

@@ -37,6 +37,16 @@ interface Deps {
     serverNow: () => number;
 }
 
+/** The bans that are in force against this person. */
+export function bansOf(
+    group: Pick<Community, "store"> | undefined,
+    chatKey: string,
+): { epoch: number; key: string }[] {
+    return (group?.store.state?.bans ?? []).filter(
+        (ban) => ban.chatKey === chatKey && !ban.lifted,
+    );
+}
+
 /**
  * The owner's job for one group. It gives each invitee a link of their own, replaces one that a removal
  * closed, and revokes one that is cancelled. Each step follows from what is stored, so it resumes anywhere.
@@ -102,11 +112,8 @@ export class InviteSender {
             return this.#cancel(invitee);
         const drop = (): Promise<void> =>
             this.#ifUnchanged(invitee, (tx) => this.#drop(tx, invitee));
-        const bans = (community.store.state?.bans ?? []).filter(
-            (ban) => ban.chatKey === chatKey && !ban.lifted,
-        );
         if (invitee.messageId !== null) {
-            if (bans.length > 0) return drop();
+            if (bansOf(community, chatKey).length > 0) return drop();
             // It stays in the list, so that the owner can send it again.
             if ((expiresAt ?? Infinity) <= serverNow()) return;
             const { state } = this.#links.get(invitee, linkNumber);
@@ -116,7 +123,10 @@ export class InviteSender {
         const page = await members();
         if (page.members.some((member) => member.chatKey === chatKey))
             return drop();
-        // Only a new offer gets here with a ban: the owner is adding back someone whom they removed.
+        const bans = bansOf(community, chatKey);
+        // An offer adds back someone whom the owner had removed by then. A later removal outranks it.
+        if (bans.some(({ epoch }) => !invitee.knownBans.includes(epoch)))
+            return drop();
         for (const { key } of bans)
             await community.writer.execute({ type: "unban", key });
         await this.#send(invitee);
@@ -150,7 +160,9 @@ export class InviteSender {
             });
         }
         const view = invites.views().find((each) => each.key === key);
-        if (!view?.expiresAt) return;
+        // Making the link may have brought news of a removal, which the next review acts on.
+        if (!view?.expiresAt || bansOf(community, invitee.chatKey).length > 0)
+            return;
         const { expiresAt, link } = view;
         await this.#ifUnchanged(invitee, async (tx) => {
             const invite = this.#inviteOf(invitee, { expiresAt, link });

@@ -64,10 +64,12 @@ export class GroupJoiner {
                 return;
         }
         // Joining shows this person's name and chat key to every member, so first see who they are.
-        const { alreadyMember, isGroup, memberCount } =
+        const { alreadyMember, isGroup, memberCount, needsApproval } =
             await communities.preview(link);
         if (!alreadyMember && (!isGroup || memberCount >= MAX_GROUP_SIZE))
             throw new InputError(NOT_A_GROUP);
+        // A suspension has paused the link. Asking would spend it, and a group has no queue to answer from.
+        if (!alreadyMember && needsApproval) throw new OfflineError(true);
         if (!db.peek(groupRequests, keyOf(request))) return;
         await communities.join(link);
         await this.#ifUnchanged(request, (tx) =>

@@ -43,6 +43,8 @@ const inviteeSchema = personSchema.extend({
     /** The direct message that carries the offer. Null until that is queued. */
     messageId: z.string().nullable(),
     isCancelled: z.boolean(),
+    /** The epochs of their bans that the owner's device knew of at the offer. It lifts those alone. */
+    knownBans: z.array(countSchema).default([]),
     /** Rises with each change, so that the account's devices keep the latest. */
     changedAt: countSchema,
 });

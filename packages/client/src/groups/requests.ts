@@ -1,6 +1,7 @@
 import { orNull } from "@ecmw/crypto";
 import { DAY, HOUR } from "@ecmw/wire";
 
+import type { Communities } from "../communities/index.ts";
 import type { Arrival, Chats, Mutes } from "../conversations/index.ts";
 import type { Database, Transaction } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
@@ -35,6 +36,7 @@ type Records = Pick<Transaction, "all" | "peek">;
 interface Deps {
     chats: Chats;
     clock: Clock;
+    communities: Pick<Communities, "parts">;
     db: Database;
     messenger: Pick<Messenger, "registerRequestKind">;
     mutes: Mutes;
@@ -91,16 +93,32 @@ export class RequestInbox {
         messenger.registerRequestKind({
             name: groupInviteKind.name,
             isWaiting: (tx, chatKey) =>
-                waitingRequests(tx).some((each) => each.chatKey === chatKey),
+                this.shown(tx).some((each) => each.chatKey === chatKey),
         });
         const prune = tasks.repeat(HOUR, () => this.#prune());
         db.watch(answeredOffers, prune.wake);
         db.watch(contactRecords, prune.wake);
     }
 
-    /** A cancelled request gives up its place to a new one. */
-    #makeRoom(tx: Transaction, chatKey: string): boolean {
-        const waiting = waitingRequests(tx);
+    /** Those that the person can see, and so answer or block. */
+    shown(records: Records): GroupRequest[] {
+        return waitingRequests(records).filter(({ groupId }) =>
+            this.#isShown(groupId),
+        );
+    }
+
+    /** An invite to a member is kept out of sight, since it may have overtaken the news of their removal. */
+    #isShown(groupId: string): boolean {
+        const { controlLog, store } =
+            this.#deps.communities.parts.registry.get(groupId) ?? {};
+        return !store?.isMember || !!controlLog?.problem;
+    }
+
+    /** Hidden requests have the same limits, counted apart. A cancelled request gives up its place to a new one. */
+    #makeRoom(tx: Transaction, chatKey: string, groupId: string): boolean {
+        const waiting = waitingRequests(tx).filter(
+            (each) => this.#isShown(each.groupId) === this.#isShown(groupId),
+        );
         const theirs = waiting.filter((each) => each.chatKey === chatKey);
         const isContact = (key: string): boolean =>
             relationTo(tx, key) === "accepted";
@@ -154,7 +172,7 @@ export class RequestInbox {
         const parsed = orNull(() => parseInviteLink(link, serverUrl));
         const name = cleanName(invite.name, MAX_COMMUNITY_NAME);
         if (parsed?.communityId !== groupId || name === "") return false;
-        if (!before && !this.#makeRoom(tx, chatKey)) return false;
+        if (!before && !this.#makeRoom(tx, chatKey, groupId)) return false;
         const earlier = before?.offer === offer ? before : undefined;
         if (earlier?.link === link) return true;
         tx.put(groupRequests, {

@@ -129,6 +129,8 @@ export class RecordPlanner {
                 ]);
             }
             case "appoint":
+                if (state.isGroup)
+                    throw new InputError("A group has no moderators.");
                 if (roleOf(state, command.key) !== "member") return null;
                 if (
                     hasBan(command.key) ||

@@ -6,8 +6,9 @@ import { gather } from "@ecmw/testkit/communities";
 import { DAY, SECOND } from "@ecmw/wire";
 
 import { formatInviteLink } from "../../communities/index.ts";
+import { peerSessions } from "../../direct/sessions.ts";
 import { NOT_A_GROUP } from "../joiner.ts";
-import { groupInviteKind } from "../records.ts";
+import { groupInviteKind, groupRequests } from "../records.ts";
 import { MOST_REQUESTS } from "../requests.ts";
 import {
     accept,
@@ -121,4 +122,26 @@ test("a stranger's invite shows without a notification, and only a few do", asyn
     );
     await until(() => bob.account.communities.detail(id)?.status === "member");
     expect(bob.account.contacts.relation(cem.chatKey)).toBe("stranger");
+});
+
+test("an invite that does not show earns a stranger no receipt, and takes no place from one that does", async () => {
+    const cem = await world.newPerson({ name: "Cem" });
+    await cem.account.contacts.add(bob.chatKey, { shareAddress: false });
+    for (let count = 0; count <= MOST_REQUESTS.stranger; count++) {
+        const { id: groupId, link } = await gather(ann, [bob]);
+        await sendInvite(cem, bob, { groupId, link });
+    }
+    const { db, groups } = bob.account;
+    await until(() => db.all(groupRequests).length >= MOST_REQUESTS.stranger);
+    await passTime(5 * SECOND);
+    const withheld = () =>
+        db.all(peerSessions).find(({ chatKey }) => chatKey === cem.chatKey)
+            .withheld;
+    expect(groups.requests()).toEqual([]);
+    expect(db.all(groupRequests)).toHaveLength(MOST_REQUESTS.stranger);
+    expect(withheld().length).toBeGreaterThanOrEqual(MOST_REQUESTS.stranger);
+
+    await sendInvite(cem, bob);
+    expect((await requestOf(bob)).inviter).toBe(cem.chatKey);
+    await until(() => withheld().length === 0);
 });

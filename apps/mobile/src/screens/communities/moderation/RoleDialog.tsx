@@ -20,7 +20,7 @@ export function roleChangeLabel(
 ): string | undefined {
     if (!mayManage(community)) return undefined;
     if (role === "moderator") return "Unmake moderator";
-    return role === "member" && status === "member"
+    return role === "member" && status === "member" && !community.isGroup
         ? "Make moderator"
         : undefined;
 }
