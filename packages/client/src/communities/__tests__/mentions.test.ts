@@ -93,6 +93,43 @@ describe("a mention", () => {
         expect(mentionsAt(bob, other)).toEqual([0, 1]);
     });
 
+    it("is not swallowed by a name that runs on into the sentence", async () => {
+        const { olga, ann, bob, id, general } = scene;
+        const viewOf = async ({ chatKey }) =>
+            (await allMembers(olga, id)).find(
+                (member) => member.chatKey === chatKey,
+            );
+        const mentionedBy = async (text) => {
+            const message = await post(olga, general, text, [ann, bob]);
+            return [
+                await isHighlighted(ann, message),
+                await isHighlighted(bob, message),
+            ];
+        };
+        const { mention, tag } = await viewOf(bob);
+        expect(mention).toBe("@Bob");
+        for (const name of ["Bob can", `Bob#${tag} can`]) {
+            await rename(ann, name);
+            expect(await mentionedBy(`@Bob#${tag} can you?`)).toEqual([
+                false,
+                true,
+            ]);
+        }
+        await rename(ann, "Bob can");
+        expect((await viewOf(bob)).mention).toBe(`@Bob#${tag}`);
+
+        await rename(ann, "everyone please");
+        expect((await viewOf(bob)).mention).toBe("@Bob");
+        expect(await mentionedBy("@everyone please read")).toEqual([
+            true,
+            true,
+        ]);
+        expect(await mentionedBy((await viewOf(ann)).mention)).toEqual([
+            true,
+            false,
+        ]);
+    });
+
     it("counts once when an edit adds it, and no longer when one removes it", async () => {
         const { world, ann, bob, general } = scene;
         const tablet = await world.newPerson({ phrase: bob.phrase });

@@ -17,12 +17,12 @@ export function memberTagOf(primitives: Primitives, key: string): string {
         .toLowerCase();
 }
 
-/** What to type to mention a member. It has their tag if they have no name, or share it with another member. */
+/** What to type to mention a member. It has their tag if they have no name, or it could be read as another's or as "@everyone". */
 export function mentionOf(
     name: string,
     tag: string,
-    isShared: boolean,
+    isAmbiguous: boolean,
 ): string {
-    const isPlain = name && !isShared && fold(name) !== EVERYONE;
+    const isPlain = name && !isAmbiguous && !fold(name).startsWith(EVERYONE);
     return isPlain ? `@${name}` : `@${name || NAMELESS}#${tag}`;
 }

@@ -33,6 +33,7 @@ import {
 } from "../state/communityState.ts";
 import { moderatorsOf, roleOf } from "../state/roles.ts";
 import { imitatedRole } from "./lookalikes.ts";
+import { leadingNames } from "./nameBoundaries.ts";
 import { memberTagOf, mentionOf, NAMELESS } from "./names.ts";
 import { type VerifiedMember, verifiedMembers } from "./records.ts";
 
@@ -59,6 +60,7 @@ export class VerifiedMembers extends EventEmitter<{
     readonly #byChatKey = new Map<string, VerifiedMember>();
     readonly #byKey = new Map<string, VerifiedMember>();
     readonly #deps: Deps;
+    /** Ben Lee is under "ben" too, since a mention of Ben could be read as his. */
     readonly #keysByName = new Map<string, Set<string>>();
     #loading: Promise<void> | undefined;
     readonly #ownKey: string;
@@ -226,8 +228,11 @@ export class VerifiedMembers extends EventEmitter<{
         const { credentials, displayName, store } = this.#deps;
         const { state } = store;
         const tag = memberTagOf(credentials.primitives, chatKey ?? key);
-        const namesakes = new Set(this.#keysByName.get(fold(name))).add(key);
-        if (fold(displayName()) === fold(name)) namesakes.add(this.#ownKey);
+        const namesakes = this.#keysByName.get(fold(name)) ?? new Set();
+        const isAmbiguous =
+            namesakes.size > (namesakes.has(key) ? 1 : 0) ||
+            (key !== this.#ownKey &&
+                leadingNames(fold(displayName())).includes(fold(name)));
         const roleFor = (each: string): Role =>
             state ? roleOf(state, each) : "member";
         const role = roleFor(key);
@@ -242,7 +247,7 @@ export class VerifiedMembers extends EventEmitter<{
             isNew: !may(role, "postFreely") && this.#isInFirstDay(key),
             isSelf: key === this.#ownKey,
             key,
-            mention: mentionOf(name, tag, namesakes.size > 1),
+            mention: mentionOf(name, tag, isAmbiguous),
             name: name || NAMELESS,
             role,
             status: this.#statusOf({ chatKey, key }),
@@ -272,10 +277,12 @@ export class VerifiedMembers extends EventEmitter<{
     #remember(member: VerifiedMember): void {
         const { chatKey, key } = member;
         const before = this.#byKey.get(key);
-        if (before) this.#keysByName.get(fold(before.name))?.delete(key);
-        const name = fold(member.name);
-        const namesakes = this.#keysByName.get(name) ?? new Set();
-        this.#keysByName.set(name, namesakes.add(key));
+        for (const name of leadingNames(fold(before?.name ?? "")))
+            this.#keysByName.get(name)?.delete(key);
+        for (const name of leadingNames(fold(member.name))) {
+            const namesakes = this.#keysByName.get(name) ?? new Set();
+            this.#keysByName.set(name, namesakes.add(key));
+        }
         this.#byKey.set(key, member);
         if (chatKey && !this.#isSecondKey(member))
             this.#byChatKey.set(chatKey, member);

@@ -6,15 +6,8 @@ import {
     MAX_MENTIONS,
     type Mention,
 } from "../../conversations/index.ts";
-
-const WORD = /[\p{L}\p{N}]/u;
-/** Thai, Lao, Myanmar, Hangul, Khmer, kana and Han, in which no space need follow a name. */
-const UNSPACED =
-    /[\u0e01-\u0eff\u1000-\u11ff\u1780-\u17ff\u3041-\u30ff\u3400-\u9fff]/u;
-
-function isInWord(character: string): boolean {
-    return WORD.test(character) && !UNSPACED.test(character);
-}
+import { isInWord, leadingNames } from "../members/nameBoundaries.ts";
+import { EVERYONE } from "../members/names.ts";
 
 /** The text that a post or an edit gives its message, and that message's id. Null for any other content. */
 export function textOf(content: Content): null | { body: string; id: string } {
@@ -32,28 +25,27 @@ export function mentionStarts(body: string): string[] {
         );
 }
 
-/** Each "@" takes the longest name that follows it, so "@Ben Lee" never mentions Ben. */
+/**
+ * Each "@" takes the longest name that follows it, so "@Ben Lee" never mentions Ben. Members choose their own
+ * names, so a name with its tag and "@everyone" come before that rule: no longer name can swallow them.
+ */
 export function findMentions(
     body: string,
     tagsOf: (name: string) => string[] | undefined,
 ): Mention[] {
     const found = new Map<string, Mention>();
     for (const text of mentionStarts(body)) {
-        for (
-            let end = Math.min(text.length, MAX_MENTION_LENGTH);
-            end > 0;
-            end--
-        ) {
-            const name = text.slice(0, end);
-            const tags = tagsOf(name);
-            const next = text.charAt(end);
-            const goesOn =
-                next === "#" ||
-                (isInWord(next) && !UNSPACED.test(name.slice(-1)));
-            if (!tags || goesOn) continue;
-            for (const tag of tags) found.set(tag, { name, tag });
-            break;
-        }
+        const matches = leadingNames(text)
+            .filter((name) => name.length <= MAX_MENTION_LENGTH)
+            .flatMap((name) =>
+                (tagsOf(name) ?? []).map((tag) => ({ name, tag })),
+            );
+        const exact =
+            matches.find(({ name, tag }) => name.endsWith(`#${tag}`)) ??
+            matches.find(({ tag }) => tag === EVERYONE);
+        const longest = matches.filter(({ name }) => name === matches[0]?.name);
+        for (const mention of exact ? [exact] : longest)
+            found.set(mention.tag, mention);
     }
     return [...found.values()].slice(0, MAX_MENTIONS);
 }
