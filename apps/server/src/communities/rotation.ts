@@ -106,7 +106,7 @@ export async function rotate(
     Object.assign(community, {
         damaged: 0,
         key_stale: Number(active.length < keys.length),
-        moderators: encode(action.moderators),
+        ...(action.moderators && { moderators: encode(action.moderators) }),
         roster_root: action.roster,
         roster_size: active.length,
         roster_sum: active.reduce(toggleInChecksum, 0),

@@ -82,8 +82,8 @@ const actionSchema = z.discriminatedUnion("type", [
         /** The Merkle root of the keys of everyone who stays. */
         roster: hashSchema,
         banned: listOf(publicKeySchema, BANS_PER_ROTATION),
-        /** The moderators who stay. */
-        moderators: z.array(publicKeySchema).max(MAX_MODERATORS).default([]),
+        /** The moderators who stay. It is left out if they all do, since every member fetches this record. */
+        moderators: z.array(publicKeySchema).max(MAX_MODERATORS).optional(),
         /** The invites that stay open. If anyone is banned, they all need approval from now on. */
         invites: z.array(publicKeySchema).max(MAX_OPEN_INVITES),
     }),

@@ -123,7 +123,7 @@ function effectOf(
                         ? { ...invite, needsApproval: true }
                         : invite,
                 );
-            const staying = action.moderators.map((each) => toHex(each));
+            const staying = action.moderators?.map((each) => toHex(each));
             const newBans = action.banned.map((banned, index) => ({
                 ...(privatePart.banned?.[index] ?? { chatKey: null, name: "" }),
                 key: toHex(banned),
@@ -136,7 +136,9 @@ function effectOf(
                     before.adopted,
                 bans: [...bans, ...newBans],
                 terms: terms.map((term) =>
-                    term.endEpoch !== null || staying.includes(term.key)
+                    term.endEpoch !== null ||
+                    !staying ||
+                    staying.includes(term.key)
                         ? term
                         : { ...term, endEpoch: epoch },
                 ),

@@ -135,7 +135,9 @@ export class ControlLogWriter {
                 keyCheck,
                 roster: root,
                 banned: bans.map(({ key }) => fromHex(key)),
-                moderators: moderators.map((key) => fromHex(key)),
+                ...(moderators.length < moderatorsOf(state).length && {
+                    moderators: moderators.map((key) => fromHex(key)),
+                }),
                 invites: stillOpen.map(({ key }) => fromHex(key)),
             },
             epochKey,
