@@ -6,6 +6,7 @@ import type {
     ChannelView,
     CommunityDetail,
     CommunitySummary,
+    MemberView,
 } from "./api/views.ts";
 import type { OpenInvites } from "./invites/openInvites.ts";
 import type { Roster } from "./members/roster.ts";
@@ -17,6 +18,7 @@ import type { NotificationLevels } from "./posts/notificationLevels.ts";
 import type { Pins } from "./posts/pins.ts";
 import type { PostLogSync } from "./posts/postLogSync.ts";
 import type { ReportList } from "./reports/reportList.ts";
+import type { CommunityState } from "./state/communityState.ts";
 import type { CommunityPreferences } from "./state/preferences.ts";
 import type { CommunityStore } from "./state/store.ts";
 import type { WriteQueue } from "./writes/queue.ts";
@@ -49,6 +51,8 @@ interface Deps {
 
 /** Builds the views of one community that screens show. */
 export class CommunityPresenter {
+    /** A detail is built for every new post, and a public community has hundreds of bans. */
+    readonly #banViews = new WeakMap<CommunityState["bans"], MemberView[]>();
     readonly #deps: Deps;
 
     constructor(deps: Deps) {
@@ -92,9 +96,7 @@ export class CommunityPresenter {
         const rules = state?.rules ?? "";
         return {
             ...this.summary(),
-            bans: (state?.bans ?? [])
-                .filter(({ lifted }) => isOwner && !lifted)
-                .map((ban) => members.viewOf(ban)),
+            bans: isOwner && state ? this.#bansOf(state) : [],
             channels: this.channels(),
             invites: invites.views(),
             joinQueue: this.#deps.joinQueue.summary,
@@ -140,6 +142,16 @@ export class CommunityPresenter {
                 .filter(({ level }) => level === "all")
                 .reduce((sum, each) => sum + each.unreadCount, 0),
         };
+    }
+
+    #bansOf({ bans }: CommunityState): MemberView[] {
+        const views =
+            this.#banViews.get(bans) ??
+            bans
+                .filter(({ lifted }) => !lifted)
+                .map((ban) => this.#deps.members.viewOf(ban));
+        this.#banViews.set(bans, views);
+        return views;
     }
 
     #status(): Pick<CommunitySummary, "notice" | "status"> {

@@ -172,7 +172,10 @@ export class Purger extends EventEmitter<{ swept: [] }> {
                     .map((key) => [key, purge] as const),
             ),
         );
-        if (due.length > 0) await this.#scan(bySender);
+        const isOvertaken = (): boolean =>
+            this.#all.some((purge) => !purge.isDone && !due.includes(purge));
+        if (due.length > 0 && !(await this.#scan(bySender, isOvertaken)))
+            return this.wake();
         await store.transact((tx) => {
             const isUnchanged = (purge: Purge): boolean =>
                 tx.peek(purges, purgeKey(purge)) === purge;
@@ -183,8 +186,14 @@ export class Purger extends EventEmitter<{ swept: [] }> {
         });
     }
 
-    /** The channels take turns, newest first, so that a fresh flood goes at once however long the history is. */
-    async #scan(bySender: Map<string, Purge>): Promise<void> {
+    /**
+     * The channels take turns, newest first, so that a fresh flood goes at once however long the history is.
+     * It gives up, and resolves to false, for a newer purge: that need not wait then, and both share one pass.
+     */
+    async #scan(
+        bySender: Map<string, Purge>,
+        isOvertaken: () => boolean,
+    ): Promise<boolean> {
         const { clock, db, store } = this.#deps;
         const yieldToUi = pacer(clock);
         const ids = (store.state?.channels ?? []).map(({ id }) =>
@@ -197,6 +206,7 @@ export class Purger extends EventEmitter<{ swept: [] }> {
             ...ids,
         ].map((scope) => ({ scope }));
         for (const { after, scope } of turns) {
+            if (isOvertaken()) return false;
             const page = await db.list(messages, {
                 from: after && {
                     key: messageKey(after),
@@ -211,6 +221,7 @@ export class Purger extends EventEmitter<{ swept: [] }> {
             if (last) turns.push({ after: last, scope });
             await yieldToUi();
         }
+        return true;
     }
 
     #sweep(tx: Transaction, covered: Map<Purge, ErasedPost[]>): void {

@@ -52,6 +52,15 @@ interface Source {
     kind: PostRange["kind"];
 }
 
+/** An erased post costs only a hash, so the remains of a flood do not take a commit for every few. */
+function commitLength(posts: LoggedPost[]): number {
+    let count = 0;
+    const first = posts.findIndex(
+        ({ erased }) => !erased && ++count > POSTS_PER_COMMIT,
+    );
+    return first < 0 ? posts.length : first;
+}
+
 /** Verifies posts and acts, and applies those that pass. One that fails is skipped. */
 export class PostReceiver {
     /** Posts whose author could not be verified yet, since their join may still be on its way. */
@@ -82,7 +91,7 @@ export class PostReceiver {
         do {
             const acts: VerifiedAct[] = [];
             const signed: SignedPost[] = [];
-            for (const post of left.splice(0, POSTS_PER_COMMIT)) {
+            for (const post of left.splice(0, commitLength(left))) {
                 const chained = isChained(primitives, state, post, trusted);
                 trusted = chained
                     ? { seq: post.seq - 1, hash: post.previous }

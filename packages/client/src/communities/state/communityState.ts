@@ -135,30 +135,43 @@ export function listedIn(
     return root && isInRoster(primitives, root, key, proof) ? proof.epoch : -1;
 }
 
+type Bans = CommunityState["bans"];
+
+const banIndexes = new WeakMap<Bans, Map<string, Bans>>();
+
+/** The bans of a member key or a chat key. They are looked up for every post, and only ever grow in number. */
+function bansOf({ bans }: CommunityState, key: string): Bans {
+    let index = banIndexes.get(bans);
+    if (!index) {
+        banIndexes.set(bans, (index = new Map<string, Bans>()));
+        for (const ban of bans)
+            for (const each of ban.chatKey ? [ban.key, ban.chatKey] : [ban.key])
+                index.set(each, [...(index.get(each) ?? []), ban]);
+    }
+    return index.get(key) ?? [];
+}
+
 /** A ban holds for the chat key too, so the same identity cannot return under another member key. */
 export function isBanned(
-    { bans }: CommunityState,
+    state: CommunityState,
     { chatKey, key }: { chatKey: null | string; key: string },
     epoch: number,
     seq = 0,
 ): boolean {
-    return bans.some(
+    return [...bansOf(state, key), ...bansOf(state, chatKey ?? key)].some(
         (ban) =>
             !ban.lifted &&
-            (ban.epoch <= epoch || (ban.suspendedAt ?? Infinity) < seq) &&
-            (ban.key === key || (chatKey !== null && ban.chatKey === chatKey)),
+            (ban.epoch <= epoch || (ban.suspendedAt ?? Infinity) < seq),
     );
 }
 
 /** Whether this key is banned, or has been at any time since that epoch. */
 export function isBannedSince(
-    { bans }: CommunityState,
+    state: CommunityState,
     key: string,
     epoch: number,
 ): boolean {
-    return bans.some(
-        (ban) => ban.key === key && (!ban.lifted || ban.epoch > epoch),
-    );
+    return bansOf(state, key).some((ban) => !ban.lifted || ban.epoch > epoch);
 }
 
 export function isSameCursor(a: Cursor, b: Cursor): boolean {
