@@ -119,6 +119,20 @@ function withKept(
     );
 }
 
+/**
+ * Each person's latest. Their own clock decides, since a restored server gives out places again.
+ * Of two with one clock, it is the one listed later.
+ */
+export function latestOfEach<One extends { clock: number; senderKey: string }>(
+    all: One[],
+): Map<string, One> {
+    const latest = new Map<string, One>();
+    for (const one of all)
+        if (one.clock >= (latest.get(one.senderKey)?.clock ?? -Infinity))
+            latest.set(one.senderKey, one);
+    return latest;
+}
+
 /** Sends and applies annotations of every kind. They give the same result in any order of arrival. */
 export class Annotations {
     readonly #deps: Deps;
@@ -160,23 +174,27 @@ export class Annotations {
         });
     }
 
-    /** Replaces this person's annotation of that kind on the message. */
+    /** Replaces this person's annotation of that kind on the message. A function gets the one that it replaces, which may be newer than a screen shows. */
     set<Value extends object>(
         ref: MessageRef,
         { field, keepsFirst = Infinity, kind, schema }: AnnotationKind<Value>,
-        value: Value,
+        value: ((own: Value | undefined) => Value) | Value,
     ): Promise<void> {
         const { chats, db, history, ownKey } = this.#deps;
         const { conversationId, id, senderKey } = ref;
         return db.transact(async (tx) => {
-            const { data, error } = schema.safeParse(value);
-            if (error) throw new InputError(error.issues[0]?.message);
             const message = await tx.get(messages, messageKey(ref));
             const all = (message && annotationsOf(message)[field]) ?? [];
             const sent = all.filter((one) => one.senderKey === ownKey);
             if (sent.filter(({ place }) => place).length >= keepsFirst)
                 throw new InputError("This cannot be changed any more.");
-            const own = sent.at(-1);
+            const own = latestOfEach(sent).get(ownKey);
+            const { data, error } = schema.safeParse(
+                typeof value === "function"
+                    ? value(schema.safeParse(own).data)
+                    : value,
+            );
+            if (error) throw new InputError(error.issues[0]?.message);
             if (own)
                 outrank(
                     tx,

@@ -83,7 +83,9 @@ function ConversationContent({ navigation, route }: Props): ReactNode {
         type: "menu" | "viewer";
         key: string;
     }>();
-    const annotate = useAsyncCallback((save: () => Promise<void>) => save());
+    const annotate = useAsyncCallback((save: () => Promise<void>) => save(), {
+        mayOverlap: true,
+    });
     const retry = useAsyncCallback((message: Message) => chats.retry(message));
 
     if (!isDirect && !channel)

@@ -18,7 +18,7 @@ export interface MessageActions {
     annotate: <Value extends object>(
         message: Message,
         kind: AnnotationKind<Value>,
-        value: Value,
+        value: ((own: Value | undefined) => Value) | Value,
     ) => void;
     edit: (message: Message) => void;
     jump: (target: Target) => void;

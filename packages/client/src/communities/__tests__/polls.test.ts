@@ -133,6 +133,23 @@ describe("in a channel", () => {
         );
     });
 
+    it("builds each of several quick votes on the one before", async () => {
+        const { olga, ann, general } = scene;
+        const typed = composePoll({ ...SLEEP, isMultiple: true });
+        const poll = await post(olga, general, typed, [ann]);
+        await Promise.all(
+            [0, 1, 2].map((index) =>
+                ann.account.annotations.set(poll, voteKind, (own) => ({
+                    options: [...(own?.options ?? []), index],
+                })),
+            ),
+        );
+        await eventually(
+            async () => (await resultOf(olga, poll)).voters,
+            [[ann.chatKey], [ann.chatKey], [ann.chatKey]],
+        );
+    });
+
     it("counts nothing hostile, in any order of arrival", async () => {
         const { olga, ann, general } = scene;
         const entries = [

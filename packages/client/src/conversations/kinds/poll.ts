@@ -5,7 +5,7 @@ import type { Message } from "../records.ts";
 
 import { InputError } from "../../core/errors.ts";
 import { cleanName } from "../../core/names.ts";
-import { defineAnnotation } from "../annotations.ts";
+import { defineAnnotation, latestOfEach } from "../annotations.ts";
 import { countCharacters } from "../content.ts";
 import { defineKind } from "../kind.ts";
 
@@ -112,7 +112,7 @@ function readPoll(message: Message): null | Poll {
     };
 }
 
-/** Counts each person's last vote before the closing. The log's order decides, so no voter can date a vote back. */
+/** Counts each person's last vote before the closing. The log's order decides what came before it, so no voter can date a vote back. */
 export function tallyPoll(message: Message): null | PollResult {
     const poll = readPoll(message);
     if (!poll) return null;
@@ -120,14 +120,18 @@ export function tallyPoll(message: Message): null | PollResult {
         .on(message)
         .find(({ senderKey }) => senderKey === message.senderKey);
     const closedAt = closing?.place;
-    const latest = new Map<string, number[]>();
-    for (const { options, place = Infinity, senderKey } of voteKind.on(message))
-        if (closedAt === undefined || place < closedAt)
-            latest.set(senderKey, options);
+    const latest = latestOfEach(
+        voteKind
+            .on(message)
+            .filter(
+                ({ place = Infinity }) =>
+                    closedAt === undefined || place < closedAt,
+            ),
+    );
 
     const voters = poll.options.map((): string[] => []);
     let voterCount = 0;
-    for (const [senderKey, options] of latest) {
+    for (const [senderKey, { options }] of latest) {
         const chosen = new Set(options);
         const isValid =
             chosen.size > 0 &&

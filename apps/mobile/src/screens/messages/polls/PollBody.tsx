@@ -37,12 +37,16 @@ export function PollBody(props: BodyProps): ReactNode {
     const role = isMultiple ? "checkbox" : "radio";
 
     function toggle(index: number): void {
-        const others = isMultiple
-            ? chosen.filter((each) => each !== index)
-            : [];
         haptics.selected();
-        actions().annotate(message, voteKind, {
-            options: chosen.includes(index) ? others : [...others, index],
+        // It starts from the stored vote, since an earlier tap may not show yet.
+        actions().annotate(message, voteKind, (own) => {
+            const before = own?.options ?? [];
+            const others = isMultiple
+                ? before.filter((each) => each !== index)
+                : [];
+            return {
+                options: before.includes(index) ? others : [...others, index],
+            };
         });
     }
 
