@@ -19,7 +19,7 @@ import {
 import type { CommunityServices } from "./services.ts";
 
 import { primitives } from "../primitives.ts";
-import { decideJoinRequest } from "./joinRequests.ts";
+import { decideJoinRequest, declineJoinRequests } from "./joinRequests.ts";
 import { putMember } from "./memberRows.ts";
 import { findMember, roleOf, rosterSummaryOf } from "./rows.ts";
 import { type CommunityRow, type Db, MemberState } from "./tables.ts";
@@ -141,6 +141,8 @@ export async function enforceDeed(
         await suspend(services, tx, community, fromHex(deed.member));
     if (deed.type === "approve" || deed.type === "decline")
         await decideJoinRequest(services, tx, community, by, deed);
+    if (deed.type === "declineAll")
+        await declineJoinRequests(services, tx, community);
     if (subject === undefined) return;
     community.last_act = seq;
     await releaseActs(tx, id, [subject]);

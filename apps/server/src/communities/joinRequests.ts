@@ -66,16 +66,17 @@ async function countWaiting(
     return Number((await waiting.executeTakeFirstOrThrow()).count);
 }
 
-/** Tells the joiner's devices, the owner and the moderators. */
+/** Tells the joiners' devices, the owner and the moderators. */
 async function announce(
     { watchers }: CommunityServices,
     tx: Db,
     community: CommunityRow,
-    key: Uint8Array,
+    ...joiners: Uint8Array[]
 ): Promise<void> {
     const staff = [community.owner_key, ...moderatorsOf(community)];
     await watchers.announceJoinRequests(tx, community.id, staff);
-    await watchers.unsubscribe(tx, community.id, key);
+    for (const key of joiners)
+        await watchers.unsubscribe(tx, community.id, key);
 }
 
 /** Deletes a request that still waits. A declined one stays, so that taking it back is no way to ask again. */
@@ -181,6 +182,24 @@ export async function listJoinRequests(
     };
 }
 
+/** Declines this key's request, or else every one that waits. */
+export async function declineJoinRequests(
+    services: CommunityServices,
+    tx: Db,
+    community: CommunityRow,
+    key?: Uint8Array,
+): Promise<void> {
+    let waiting = tx
+        .updateTable("community_join_requests")
+        .set({ greeting: null, request: null })
+        .where("community", "=", community.id)
+        .where("request", "is not", null);
+    if (key) waiting = waiting.where("member_key", "=", key);
+    const declined = await waiting.returning("member_key").execute();
+    const keys = declined.map((row) => row.member_key);
+    await announce(services, tx, community, ...keys);
+}
+
 /** An approved joiner is a member at once, so that a rotation keeps them while their app is closed. Their card follows. */
 export async function decideJoinRequest(
     services: CommunityServices,
@@ -193,16 +212,10 @@ export async function decideJoinRequest(
     const member = fromHex(deed.member);
     const row = await findJoinRequest(tx, id, member);
     if (!row?.request) throw communityRefusal("no_join_request");
-    if (deed.type === "decline") {
-        await tx
-            .updateTable("community_join_requests")
-            .set({ greeting: null, request: null })
-            .where("community", "=", id)
-            .where("member_key", "=", member)
-            .execute();
-        return announce(services, tx, community, member);
-    }
-    if ((await joinerState(tx, id, member)) === MemberState.active) return;
+    if (deed.type === "decline")
+        return declineJoinRequests(services, tx, community, member);
+    if ((await joinerState(tx, id, member)) === MemberState.active)
+        return dropJoinRequest(services, tx, community, member);
     const { signature, wrap } = deed;
     if (
         !statements.admission.verify(

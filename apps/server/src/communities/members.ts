@@ -213,6 +213,7 @@ export function restore(
                 card: card && encode(card),
                 greeting,
             });
+            await dropJoinRequest(services, tx, community, key);
             community.damaged = 1;
         }
     });

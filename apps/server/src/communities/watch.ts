@@ -52,10 +52,11 @@ async function currentAnswer(
     const member = await findMember(db, id, key);
     if (!member || MAY_ASK.includes(member.state)) {
         const asked = await findJoinRequest(db, id, key);
-        if (asked) return { state: asked.request ? "waiting" : "declined" };
+        if (asked)
+            return { state: asked.request ? "waiting" : "declined", head };
         // If an approval came between the two reads, `watch` reads again.
         if ((await findMember(db, id, key))?.state === MemberState.active)
-            return { state: "waiting" };
+            return { state: "waiting", head };
     }
     if (!member) return { state: "unknown", head };
     const removedAt = member.removed_at;

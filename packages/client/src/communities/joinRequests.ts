@@ -20,6 +20,11 @@ export class JoinRequests {
         await this.#registry.require(id).joinQueue.decline(key);
     }
 
+    /** Declines everyone who waits when the server gets it, listed or not. */
+    async declineAll(id: string): Promise<void> {
+        await this.#registry.require(id).joinQueue.declineAll();
+    }
+
     /** The longest-waiting first. */
     async list(id: string, pages = 1): Promise<JoinRequestView[]> {
         return this.#registry

@@ -84,7 +84,12 @@ const ACCOUNT_METHODS = {
         rename: true,
     },
     historyCopies: { stop: true },
-    joinRequests: { approve: true, decline: true, list: true },
+    joinRequests: {
+        approve: true,
+        decline: true,
+        declineAll: true,
+        list: true,
+    },
     moderation: {
         appoint: true,
         deletePost: true,

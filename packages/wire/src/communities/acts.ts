@@ -27,6 +27,7 @@ export const deedSchema = z.discriminatedUnion("type", [
         member: memberKeySchema,
     }),
     z.object({ type: z.literal("decline"), member: memberKeySchema }),
+    z.object({ type: z.literal("declineAll") }),
     z.object({ type: z.literal("erase"), member: memberKeySchema }),
     z.object({ type: z.literal("suspend"), member: memberKeySchema }),
     z.object({
@@ -69,6 +70,7 @@ export function rulesOf(deed: Deed): DeedRules {
     switch (deed.type) {
         case "approve":
         case "decline":
+        case "declineAll":
             return { power: "approveJoiners" };
         case "erase":
             return { against: deed.member, power: "deletePosts" };

@@ -83,7 +83,10 @@ export const communityQueries = {
             z.object({ state: z.literal("left") }),
             z.object({ state: z.literal("suspended") }),
             /** They have asked to join. The socket is told when that changes, and nothing else. */
-            z.object({ state: z.enum(["waiting", "declined"]) }),
+            z.object({
+                state: z.enum(["waiting", "declined"]),
+                head: cursorSchema,
+            }),
             /** The server has no such member. A head at 0 means that it has no such community either. */
             z.object({ state: z.literal("unknown"), head: cursorSchema }),
         ]),

@@ -4,6 +4,7 @@ import { toHex } from "@ecmw/crypto";
 import {
     hybridPublicKeys,
     inviteKeys,
+    noteSecretOf,
     statements,
     wrapForJoiner,
 } from "@ecmw/crypto/communities";
@@ -19,6 +20,7 @@ import { MAX_JOIN_REQUESTS } from "@ecmw/wire/communities";
 
 import { sealAct } from "../formats/act.ts";
 import { parseInviteLink } from "../formats/inviteLink.ts";
+import { signJoinRequest } from "../formats/joinRequest.ts";
 import { fetchInvite } from "../invites/joining.ts";
 import { postRulesOf } from "../state/communityState.ts";
 import {
@@ -180,6 +182,47 @@ it("shows a request whose KEM key the server swapped as unverified, and wraps no
     ).rejects.toThrow("could not be verified");
 });
 
+it("approves no request by a revoked or invented link, but one by a link that has run out", async () => {
+    const { olga, id } = scene;
+    const { communities, joinRequests: queue } = olga.account;
+    await asker(scene, await approvalLink(olga, id, { maxUses: 1 }), "Dan");
+    await asker(scene, await approvalLink(olga, id));
+    const [revoked] = detailOf(olga, id).invites;
+    let asked;
+    function remember(answer) {
+        if (answer.requests.length > 0) asked = answer.requests;
+        return answer;
+    }
+    lieTo(olga, { answers: { joinRequests: remember } });
+    await requestOf(olga, id);
+    await communities.revokeInvite(id, revoked.key);
+    await eventually(() => stateOf(olga, id).invites.length, 1);
+
+    const eve = await scene.world.newPerson();
+    const { keys, primitives } = credentialsOf(olga, id);
+    const invented = signJoinRequest(
+        credentialsOf(eve, id),
+        {
+            invite: inviteKeys(primitives, new Uint8Array(16)).signing,
+            noteKeys: hybridPublicKeys(
+                primitives,
+                noteSecretOf(primitives, keys),
+            ),
+        },
+        { name: "Eve", note: "" },
+    );
+    const requests = [...asked, { ...invented, key: signingOf(eve).publicKey }];
+    lieTo(olga, { answers: { joinRequests: () => ({ requests, total: 3 }) } });
+    for (const name of ["Cem", "Eve"]) {
+        const { member, obstacle } = await requestOf(olga, id, name);
+        expect(obstacle).toBe("unverified");
+        await expect(queue.approve(id, member.key)).rejects.toThrow(
+            "could not be verified",
+        );
+    }
+    expect((await requestOf(olga, id, "Dan")).obstacle).toBeNull();
+});
+
 it("takes no wrap but that of the key which the owner signed", async () => {
     const { olga, ann, id, general } = scene;
     const cem = await asker(scene, await approvalLink(olga, id));
@@ -220,7 +263,7 @@ it("marks a banned identity that asks under another member key", async () => {
     ).rejects.toThrow("removed");
 });
 
-it("stops a flood at one link's limit, and leaves other links working", async () => {
+it("stops a flood at one link's limit, leaves other links working, and clears it in one step", async () => {
     const { olga, bob, id } = scene;
     const link = await approvalLink(olga, id);
     const other = await approvalLink(olga, id);
@@ -230,11 +273,17 @@ it("stops a flood at one link's limit, and leaves other links working", async ()
     await expect(changedApp(bob, id, "last").join(link)).rejects.toMatchObject({
         code: "join_queue_full",
     });
-    await asker(scene, other);
+    const cem = await asker(scene, other);
     olga.setOnline(true);
     await eventually(
         () => detailOf(olga, id).joinQueue.count,
         MAX_JOIN_REQUESTS + 1,
     );
     expect(await olga.account.joinRequests.list(id, 2)).toHaveLength(50);
+
+    await olga.account.joinRequests.declineAll(id);
+    await untilStatus(cem, id, "refused");
+    await eventually(() => detailOf(olga, id).joinQueue.count, 0);
+    await asker(scene, link, "Dan");
+    await requestOf(olga, id, "Dan");
 });

@@ -12,6 +12,8 @@ import {
     removeFrom,
 } from "@ecmw/testkit/communities";
 
+import { composePoll, tallyPoll, voteKind } from "../../conversations/index.ts";
+import { approvalLink, asker, decide } from "./approvalSteps.ts";
 import {
     detailOf,
     eventually,
@@ -19,6 +21,7 @@ import {
     namesIn,
     reconnect,
     refusal,
+    scrollBack,
     stateOf,
     untilSynced,
 } from "./support.ts";
@@ -258,4 +261,61 @@ it("takes members along when the history that was lost had changed the key more 
     await comeOnline(olga, ann);
     await channelOf(ann, id, "huts");
     await post(ann, general, "Together again", [olga, tablet]);
+});
+
+it.each(["the member", "the owner"])(
+    "takes back someone who was approved after the backup, and drops their request, when %s returns first",
+    async (first) => {
+        const { olga, ann, id, general } = scene;
+        const cem = await asker(scene, await approvalLink(olga, id));
+        await backUp();
+        await decide(olga, id, "approve");
+        await channelOf(cem, id);
+        await eventually(
+            () => namesIn(olga, id),
+            ["Ann", "Bob", "Cem", "Olga"],
+        );
+        await scene.world.settle();
+        await restore();
+
+        if (first === "the owner") {
+            await comeOnline(olga);
+            await repaired(olga, id);
+            expect(await olga.account.joinRequests.list(id)).toEqual([]);
+        }
+        await comeOnline(cem, ann);
+        await post(cem, general, "Still in", [ann]);
+        await comeOnline(olga);
+        expect(await olga.account.joinRequests.list(id)).toEqual([]);
+    },
+);
+
+it("counts a vote that was changed after a restore, for earlier and later readers", async () => {
+    const { world, olga, ann, bob, id, general, link } = scene;
+    const typed = {
+        isMultiple: false,
+        options: ["A", "B"],
+        question: "Which?",
+    };
+    const poll = await post(olga, general, composePoll(typed), [ann, bob]);
+    const vote = (option) =>
+        ann.account.annotations.set(poll, voteKind, { options: [option] });
+    const voters = (phone) => async () =>
+        tallyPoll(await phone.account.history.get(poll)).voters;
+    await backUp();
+    for (const text of ["1", "2", "3", "4"])
+        await post(bob, general, text, [ann]);
+    await vote(0);
+    await eventually(voters(olga), [[ann.chatKey], []]);
+    await restore();
+
+    await comeOnline(ann, olga);
+    await world.settle();
+    await vote(1);
+    await post(ann, general, "Changed", [olga]);
+    const cem = await world.newPerson();
+    await cem.account.communities.join(link);
+    await scrollBack(cem, await channelOf(cem, id));
+    for (const phone of [olga, ann, cem])
+        await eventually(voters(phone), [[], [ann.chatKey]]);
 });

@@ -1,4 +1,5 @@
 import { toHex } from "@ecmw/crypto";
+import { HOUR } from "@ecmw/wire";
 import {
     type ActionOf,
     type ControlRecord,
@@ -12,6 +13,9 @@ import type { CommunityState, Invite } from "../state/communityState.ts";
 import { cleanLines } from "../../core/names.ts";
 import { MAX_RULES } from "../api/views.ts";
 import { joinProfile } from "./profile.ts";
+
+/** An invite expires by the server's clock, and a record is dated by the owner's. */
+const CLOCK_SLACK = HOUR;
 
 /** A record that follows the one before it in the hash chain. */
 export interface ChainedRecord extends ControlRecord {
@@ -49,6 +53,7 @@ export function emptyState(
         epochs: [],
         eras: [],
         invites: [],
+        spentInvites: [],
         bans: [],
         terms: [],
         adopted: [],
@@ -123,6 +128,15 @@ function effectOf(
                         ? { ...invite, needsApproval: true }
                         : invite,
                 );
+            const spent = invites
+                .filter(
+                    ({ expiresAt, key, maxUses }) =>
+                        !stayOpen.includes(key) &&
+                        (maxUses !== null ||
+                            (expiresAt ?? Infinity) <=
+                                privatePart.signedAt + CLOCK_SLACK),
+                )
+                .map((invite) => invite.key);
             const staying = action.moderators?.map((each) => toHex(each));
             const newBans = action.banned.map((banned, index) => ({
                 ...(privatePart.banned?.[index] ?? { chatKey: null, name: "" }),
@@ -147,6 +161,7 @@ function effectOf(
                     { key, roster: action.roster, ...epochInvites(open) },
                 ],
                 invites: open,
+                spentInvites: [...before.spentInvites, ...spent],
                 repairs: before.repairs + Number(privatePart.repair === true),
             };
         }

@@ -17,6 +17,9 @@ import { postRulesOf } from "../state/communityState.ts";
 import { ignoreRejection } from "../transport/refusals.ts";
 import { storedRecordsAfter } from "./storage.ts";
 
+/** What a server answers a member whom it has lost. Its backup may still hold their request to join. */
+const UNLISTED: Answer<"watch">["state"][] = ["declined", "unknown", "waiting"];
+
 interface Deps {
     db: Database;
     http: Http;
@@ -55,7 +58,7 @@ export class ServerRecovery {
             answer.damaged &&
             membership.proof !== null &&
             this.#proofSentAt !== since;
-        if (answer.state !== "unknown" && !lacksProof) return answer;
+        if (!UNLISTED.includes(answer.state) && !lacksProof) return answer;
         await requests
             .join(state, postRulesOf(state), membership)
             .catch(ignoreRejection);

@@ -36,6 +36,7 @@ import {
 } from "../api/views.ts";
 import { sealAct } from "../formats/act.ts";
 import { openJoinRequest } from "../formats/joinRequest.ts";
+import { takesRequestsBy } from "../state/admissions.ts";
 import {
     type CommunityState,
     isBanned,
@@ -101,6 +102,10 @@ export class JoinQueue extends EventEmitter<{ change: [] }> {
 
     decline(key: string): Promise<void> {
         return this.#decide(() => ({ type: "decline", member: key }));
+    }
+
+    declineAll(): Promise<void> {
+        return this.#decide(() => ({ type: "declineAll" }));
     }
 
     async list(limit: number): Promise<JoinRequestView[]> {
@@ -204,7 +209,11 @@ export class JoinQueue extends EventEmitter<{ change: [] }> {
         opened: OpenedRequest,
         state: CommunityState,
     ): JoinRequestView["obstacle"] {
-        if (opened.chatKey === null) return "unverified";
+        if (
+            opened.chatKey === null ||
+            !takesRequestsBy(state, toHex(opened.request.invite))
+        )
+            return "unverified";
         const { members, store } = this.#deps;
         const isSuspended = store
             .suspendedKeys()

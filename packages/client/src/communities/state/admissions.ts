@@ -32,3 +32,14 @@ export function admittedIn(
         ? epoch
         : -1;
 }
+
+/** Whether a request by this invite can be approved. Those who asked before a link ran out still get an answer. */
+export function takesRequestsBy(
+    { invites, spentInvites }: CommunityState,
+    invite: string,
+): boolean {
+    return (
+        invites.some(({ key }) => key === invite) ||
+        spentInvites.includes(invite)
+    );
+}

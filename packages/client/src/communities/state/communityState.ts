@@ -76,6 +76,8 @@ export const communityStateSchema = z.object({
     /** The post segments, oldest first. One without posts is left out, unless it is the current one. */
     eras: z.array(postSegmentSchema),
     invites: z.array(inviteSchema),
+    /** The closed invites that may have run out rather than been revoked. The log does not count uses. */
+    spentInvites: z.array(hexOf(32)).default([]),
     bans: z.array(
         banSchema.extend({
             key: hexOf(32),

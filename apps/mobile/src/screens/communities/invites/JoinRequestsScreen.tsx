@@ -1,22 +1,26 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
-import { useAppSelector } from "@ecmw/store";
+import { useAccount, useAppSelector } from "@ecmw/store";
 
 import type { CommunityProps } from "../parts/withCommunity";
 
 import {
     Button,
+    ConfirmDialog,
     EmptyState,
     ErrorState,
     LoadingState,
     Screen,
     Text,
 } from "../../../components";
+import { countOf } from "../../../lib/countOf";
 import { useOutageReason } from "../../../lib/network";
 import { JoinRequestCard } from "./JoinRequestCard";
 import { useJoinRequests } from "./useJoinRequests";
 
 export function JoinRequestsScreen({ community }: CommunityProps): ReactNode {
+    const { joinRequests } = useAccount();
+    const [isDeclining, setIsDeclining] = useState(false);
     const outage = useOutageReason();
     const isOnline = useAppSelector(({ session }) => session.online);
     const { id, joinQueue, name } = community;
@@ -45,6 +49,14 @@ export function JoinRequestsScreen({ community }: CommunityProps): ReactNode {
                     Whoever you approve can read the posts of the last 30 days.
                     Anyone can choose any name.
                 </Text>
+                {joinQueue.count > 1 && (
+                    <Button
+                        compact
+                        kind="secondary"
+                        label="Decline all"
+                        onPress={() => setIsDeclining(true)}
+                    />
+                )}
                 {requests.map((request) => (
                     <JoinRequestCard
                         communityId={id}
@@ -67,6 +79,15 @@ export function JoinRequestsScreen({ community }: CommunityProps): ReactNode {
     return (
         <Screen subtitle={name} title="Join requests">
             {content()}
+            <ConfirmDialog
+                confirmLabel="Decline all"
+                danger
+                message="Everyone who is waiting is declined, also those not shown yet, and cannot ask again by the same link for up to 14 days. Approve the people you want first. If a flood comes back, revoke its link."
+                onClose={() => setIsDeclining(false)}
+                onConfirm={() => joinRequests.declineAll(id)}
+                title={`Decline ${countOf(joinQueue.count, "request")}?`}
+                visible={isDeclining}
+            />
         </Screen>
     );
 }

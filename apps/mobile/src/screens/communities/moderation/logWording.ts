@@ -10,6 +10,7 @@ const SENTENCES: Partial<
     appoint: (member) => `Made ${member} a moderator`,
     approve: (member) => `Let ${member} in`,
     decline: () => "Declined a request to join",
+    declineAll: () => "Declined all requests to join",
     dismiss: (member) => `Unmade ${member} as a moderator`,
     erase: (member) => `Deleted a post of ${member}`,
     pin: (member) => `Pinned a post of ${member}`,
