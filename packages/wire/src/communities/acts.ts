@@ -61,7 +61,7 @@ interface DeedRules {
     undoes?: boolean;
 }
 
-export const pinSubject = (tag: string): string => `pin ${tag}`;
+const pinSubject = (tag: string): string => `pin ${tag}`;
 export const slowSubject = (channel: string): string => `slow ${channel}`;
 export const suspensionSubject = (member: string): string =>
     `suspend ${member}`;

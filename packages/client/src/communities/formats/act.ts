@@ -23,7 +23,7 @@ import {
 } from "./sealing.ts";
 
 /** The part of an act that only members can read. */
-export const actDetailsSchema = z.object({
+const actDetailsSchema = z.object({
     /** By the server's clock, as its author knew it. */
     at: countSchema,
     /** The post that it deletes, pins or unpins. */
