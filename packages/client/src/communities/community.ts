@@ -10,8 +10,14 @@ import type { Tasks } from "../core/tasks/index.ts";
 import type { Http } from "../core/transport/index.ts";
 import type { Self } from "../identity/index.ts";
 import type { CommunityEvents } from "./api/views.ts";
+import type { BlockedAuthors } from "./posts/blockedAuthors.ts";
 import type { Mentions } from "./posts/mentions.ts";
 import type { NotificationLevels } from "./posts/notificationLevels.ts";
+import type { PostPace } from "./posts/pace.ts";
+import type { Pins } from "./posts/pins.ts";
+import type { PostLogSync } from "./posts/postLogSync.ts";
+import type { ReadProgress } from "./posts/readProgress.ts";
+import type { PostSender } from "./posts/sender.ts";
 import type { CommunityPreferences } from "./state/preferences.ts";
 import type { Membership } from "./state/records.ts";
 import type { QueryClient } from "./transport/queryClient.ts";
@@ -32,17 +38,8 @@ import { repeatLostRemovals } from "./moderation/lostRemovals.ts";
 import { OwnerMaintenance } from "./moderation/ownerMaintenance.ts";
 import { RecordPlanner } from "./moderation/planner.ts";
 import { RekeyRecipients } from "./moderation/rekeyRecipients.ts";
-import { PostArrivals } from "./posts/arrivals.ts";
-import { BlockedAuthors } from "./posts/blockedAuthors.ts";
-import { MentionWriter } from "./posts/mentionWriter.ts";
-import { OrderRepair } from "./posts/orderRepair.ts";
-import { PostPace } from "./posts/pace.ts";
-import { Pins } from "./posts/pins.ts";
-import { PostLogSync } from "./posts/postLogSync.ts";
-import { ReadProgress } from "./posts/readProgress.ts";
-import { PostReceiver } from "./posts/receiver.ts";
 import { postLogProgress } from "./posts/records.ts";
-import { PostSender } from "./posts/sender.ts";
+import { wirePosts } from "./posts/wiring.ts";
 import { CommunityPresenter } from "./presenter.ts";
 import { ReportList } from "./reports/reportList.ts";
 import { CommunityStore } from "./state/store.ts";
@@ -110,7 +107,7 @@ export class Community {
         const { isBlocked, isOnline, levels, mentions, mutes, primitives } =
             deps;
         const { queries, syncDevices, self, serverUrl, tasks } = deps;
-        const { accountSecret, chatKey: ownKey, mailbox } = self;
+        const { accountSecret, mailbox } = self;
         const { id, salt } = membership;
         const keys = memberKeys(primitives, accountSecret, salt);
         const credentials = (this.credentials = { id, keys, primitives, self });
@@ -211,105 +208,41 @@ export class Community {
             store,
             tasks,
         }));
-        const { actSender, effects, purger, standing } = acts;
+        const { actSender, purger, standing } = acts;
 
-        const pace = (this.pace = new PostPace({ clock, store, tasks }));
-        pace.on("change", () => announce("change"));
-        this.rulesChanged = () => {
-            pace.rulesChanged();
-            announce("members");
-        };
-        const sender = (this.postSender = new PostSender({
-            pace,
-            actSender,
-            serverNow,
+        const posts = wirePosts({
+            acts,
+            announce,
+            chats,
             clock,
             controlLog,
             credentials,
             db,
-            history,
-            isOnline,
-            mentionWriter: new MentionWriter({
-                history,
-                members,
-                ownKey,
-                roster,
-            }),
-            queue,
-            store,
-        }));
-        const readProgress = (this.readProgress = new ReadProgress({
             deviceId: self.device.id,
-            mentions,
-            store,
-        }));
-        const blocked = (this.blocked = new BlockedAuthors({
-            db,
             history,
             isBlocked,
-            onChange() {
-                postLog.wake();
-                announce("change");
-                announce("members");
-            },
-            ownKey,
-            store,
-            tasks,
-        }));
-        const arrivals = new PostArrivals({
-            store,
-            isBlocked,
-            chats,
-            db,
-            history,
-            levels,
-            mentions,
-            ownKey,
-            readProgress,
-            tasks,
-        });
-        const receiver = new PostReceiver({
-            effects,
-            purger,
-            serverNow,
-            arrivals,
-            blocked,
-            clock,
-            members,
-            ownKey,
-            primitives,
-            sender,
-            store,
-        });
-        const pins = (this.pins = new Pins({
-            controlLog,
-            history,
-            members,
-            primitives,
-            receiver,
-            store,
-            tasks,
-        }));
-        pins.on("change", () => announce("change"));
-        const postLog = (this.postLog = new PostLogSync({
-            blocked,
-            pins,
-            purger,
-            standing,
-            clock,
-            controlLog,
-            db,
-            history,
+            isOnline,
             jobs,
-            primitives,
-            readProgress,
-            receiver,
-            repair: new OrderRepair({ db, store, tasks }),
-            rosterVersion: () => roster.summary?.version,
-            sender,
+            levels,
+            members,
+            mentions,
+            queue,
+            roster,
+            serverNow,
             store,
-        }));
-        controlLog.on("stale", postLog.wake);
+            tasks,
+        });
+        const { blocked, pace, pins, postLog, sender } = posts;
+        this.blocked = blocked;
+        this.pace = pace;
+        this.pins = pins;
+        this.postLog = postLog;
+        this.postSender = sender;
+        this.readProgress = posts.readProgress;
+        this.rulesChanged = () => {
+            pace.rulesChanged();
+            announce("members");
+        };
 
         const invites = (this.invites = new OpenInvites({
             clock,
@@ -326,7 +259,7 @@ export class Community {
             credentials,
             jobs,
             members,
-            serverNow: () => http.serverNow(),
+            serverNow,
             store,
         }));
         joinQueue.on("change", () => announce("change"));

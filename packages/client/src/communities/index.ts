@@ -15,10 +15,4 @@ export { splitConversationId } from "./state/conversationIds.ts";
 export { CommunityPreferences } from "./state/preferences.ts";
 export { memberships, syncedMemberships } from "./state/records.ts";
 export { isFinal, isRejection } from "./transport/refusals.ts";
-export {
-    may,
-    outranks,
-    type Pace,
-    PACES,
-    type Role,
-} from "@ecmw/wire/communities";
+export { may, outranks, type Pace, PACES } from "@ecmw/wire/communities";
