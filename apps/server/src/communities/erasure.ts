@@ -5,6 +5,7 @@ import { postTag } from "@ecmw/crypto/communities";
 import type { Db } from "./tables.ts";
 
 import { primitives } from "../primitives.ts";
+import { seqsOf } from "./readPosts.ts";
 
 /** A token names a post only together with its author's key. */
 export function tagsOf(
@@ -29,7 +30,7 @@ export async function blankPosts(
         .updateTable("community_posts")
         .set({ ciphertext: null, expires_hour: null })
         .where("community", "=", community)
-        .where(by, "in", values)
+        .where("seq", "in", seqsOf(tx, community, by, values))
         .where("act", "is", null)
         .where("ciphertext", "is not", null)
         .execute();

@@ -23,6 +23,7 @@ import type { CommunityRow, CommunityTables, Db } from "./tables.ts";
 import { primitives } from "../primitives.ts";
 import { enforceDeed, requireDeed } from "./acts.ts";
 import { blankPosts, erasePosts, tagsOf } from "./erasure.ts";
+import { seqsOf } from "./readPosts.ts";
 import {
     expiryFrom,
     isOwner,
@@ -49,7 +50,7 @@ async function storedByTag(
         .select(["tag", "seq", "channel", "expires_hour", "first_seq"])
         .select((eb) => eb("ciphertext", "is", null).as("isErased"))
         .where("community", "=", id)
-        .where("tag", "in", tags)
+        .where("seq", "in", seqsOf(tx, id, "tag", tags))
         .execute();
     rows.sort((a, b) => a.seq - b.seq);
     return new Map(

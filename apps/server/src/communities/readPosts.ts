@@ -14,6 +14,16 @@ type Rows = SelectQueryBuilder<CommunityTables, "community_posts", object>;
 const postsOf = (db: Db, id: string): Rows =>
     db.selectFrom("community_posts").where("community", "=", id);
 
+/** Rows are found through this, which the tags' index answers alone. Asked for them directly, SQLite reads the whole log. */
+export function seqsOf(
+    db: Db,
+    id: string,
+    by: "channel" | "tag",
+    values: string[],
+): SelectQueryBuilder<CommunityTables, "community_posts", { seq: number }> {
+    return postsOf(db, id).where(by, "in", values).select("seq");
+}
+
 async function pageOf(chosen: Rows): Promise<LoggedPost[]> {
     const rows = await chosen
         .select([
@@ -74,7 +84,7 @@ export function readTagged(
 ): Promise<LoggedPost[]> {
     return pageOf(
         postsOf(db, id)
-            .where("tag", "in", tags)
+            .where("seq", "in", seqsOf(db, id, "tag", tags))
             .where("ciphertext", "is not", null),
     );
 }
