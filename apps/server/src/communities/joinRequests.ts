@@ -228,7 +228,15 @@ export async function decideJoinRequest(
     )
         throw communityRefusal("unproven_member");
     const isReturning = await findMember(tx, id, member);
+    // Until their app sends a new card, the one from an earlier membership names the author of their old posts.
+    const earlier = await tx
+        .selectFrom("community_members")
+        .select("card")
+        .where("community", "=", id)
+        .where("member_key", "=", member)
+        .executeTakeFirst();
     await addMember(tx, community, member, {
+        card: earlier?.card ?? null,
         ...(!isReturning && firstDayFrom(community, services.now())),
         admission: encode({ epoch, invite: decider, signature }),
         greeting: row.greeting,

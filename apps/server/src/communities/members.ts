@@ -78,6 +78,20 @@ async function spendInvite(
     await countUse(tx, row);
 }
 
+async function storedCard(
+    tx: Db,
+    id: string,
+    key: Uint8Array,
+): Promise<null | Uint8Array> {
+    const { card } = await tx
+        .selectFrom("community_members")
+        .select("card")
+        .where("community", "=", id)
+        .where("member_key", "=", key)
+        .executeTakeFirstOrThrow();
+    return card;
+}
+
 export async function join(
     services: CommunityServices,
     key: Uint8Array,
@@ -107,9 +121,18 @@ export async function join(
             wrap,
         };
         const isActive = state === MemberState.active;
-        if (isActive && !(isListed && community.damaged)) return;
+        if (isActive) {
+            const repairs = isListed && community.damaged === 1;
+            // Someone who was approved meanwhile has no card yet, and their app takes this one as sent.
+            const lacksCard = !(await storedCard(tx, id, key));
+            if (!repairs && !lacksCard) return;
+            requireNoHold(community, services.now());
+            return updateMember(tx, community, key, {
+                ...(repairs && keyColumns),
+                ...(lacksCard && { card: encode(card) }),
+            });
+        }
         requireNoHold(community, services.now());
-        if (isActive) return updateMember(tx, community, key, keyColumns);
         const isApproved =
             admission?.epoch === community.epoch &&
             may(roleOf(community, admission.invite), "approveJoiners") &&
@@ -183,12 +206,7 @@ export async function changeCard(
         requireNoHold(community, services.now());
         if (card.epoch !== community.epoch)
             throw communityRefusal("community_moved");
-        const { card: stored } = await tx
-            .selectFrom("community_members")
-            .select("card")
-            .where("community", "=", id)
-            .where("member_key", "=", key)
-            .executeTakeFirstOrThrow();
+        const stored = await storedCard(tx, id, key);
         if (
             !stored ||
             card.revision > decode(memberCardSchema, stored).revision

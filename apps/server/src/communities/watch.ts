@@ -108,8 +108,8 @@ export async function watch(
         throw communityRefusal("unproven_member");
     const { key } = ask;
     let first = await currentAnswer(services, id, ask);
-    if (first.state === "waiting") {
-        // The decision may have come before the subscription began.
+    if (first.state === "waiting" || first.state === "suspended") {
+        // The decision or the removal may have come before the subscription began.
         watchers.add(id, connection, { isMember: false, key });
         first = await currentAnswer(services, id, ask);
     }

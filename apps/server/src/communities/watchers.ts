@@ -39,7 +39,7 @@ const clusterEventSchema = z.discriminatedUnion("type", [
 type ClusterEvent = z.infer<typeof clusterEventSchema>;
 
 interface Watcher {
-    /** Someone who waits for approval gets no frame but `community.changed`, and may ask nothing. */
+    /** Someone who waits for approval, or is suspended, gets no frame but `community.changed`, and may ask nothing. */
     isMember: boolean;
     key: Uint8Array;
 }

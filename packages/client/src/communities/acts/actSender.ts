@@ -35,6 +35,22 @@ function stillDue(
         : { deed, details };
 }
 
+/** A purge covers what was posted while it waited to be sent, unless the member has been let back in since. */
+function dated(
+    { bans }: CommunityState,
+    request: ActRequest,
+    now: number,
+): ActRequest {
+    const { deed, details, epoch } = request;
+    if (deed.type !== "suspend" || !details.purges) return request;
+    const wasLetBackIn = bans.some(
+        (ban) => ban.key === deed.member && ban.lifted && ban.epoch > epoch,
+    );
+    return wasLetBackIn
+        ? request
+        : { ...request, details: { ...details, at: Math.floor(now) } };
+}
+
 /** Signs and sends this account's acts. Each takes effect here, as everywhere, when it comes back in the post log. */
 export class ActSender {
     readonly #deps: Deps;
@@ -83,10 +99,11 @@ export class ActSender {
         });
     }
 
-    async send(request: ActRequest, label: string): Promise<void> {
-        const { controlLog, credentials, store } = this.#deps;
-        const { details, erases, id } = request;
+    async send(queued: ActRequest, label: string): Promise<void> {
+        const { controlLog, credentials, serverNow, store } = this.#deps;
         const { state: known } = await controlLog.ensureSynced();
+        const request = dated(known, queued, serverNow());
+        const { details, erases, id } = request;
         if (stillDue(known, request).deed !== request.deed && !details.purges)
             return;
         await controlLog.ask("publish", (state) => ({

@@ -90,8 +90,9 @@ export class ActEffects {
         tx.put(purges, {
             community,
             member,
-            seq,
-            at: details.at,
+            // Purges arrive in any order, and each covers all that came before it.
+            seq: Math.max(seq, known?.seq ?? 0),
+            at: Math.max(details.at, known?.at ?? 0),
             isOwn,
             isDone: false,
         });

@@ -131,7 +131,9 @@ async function tryToJoin(
             admission,
             proof: null,
         });
-        return { card, size: members + 1 };
+        // An approval may have come first, and the server then keeps the card that it had.
+        const wasStored = !store.membership.isAsking;
+        return { card: wasStored ? card : null, size: members + 1 };
     } catch (error) {
         // An earlier try may have succeeded and used the invite up, with only its reply lost.
         const mayBeMember =

@@ -12,6 +12,8 @@ const memberOf = (row: { community: string; key: string }): string =>
 const verifiedMemberSchema = communityPartSchema.extend({
     /** This device had already verified another member key with the same chat key. */
     isSecondKey: z.boolean().optional(),
+    /** The first card that this device saw of theirs was unreadable, so their messages stay under their member key. */
+    hadJunkCard: z.boolean().optional(),
     key: hexOf(32),
     chatKey: z.string().nullable(),
     name: z.string(),

@@ -209,8 +209,8 @@ export class VerifiedMembers extends EventEmitter<{
     /** The keys under which this member's messages are stored, the present one first.
      * A chat key stands for one member key alone, so that a post always leads to the key that sent it. */
     senderKeysOf(key: string): [string, ...string[]] {
-        const chatKey = this.get(key)?.chatKey;
-        return chatKey && this.bySenderKey(chatKey)?.key === key
+        const { chatKey, hadJunkCard } = this.get(key) ?? {};
+        return chatKey && !hadJunkCard && this.bySenderKey(chatKey)?.key === key
             ? [chatKey, key]
             : [key];
     }
@@ -340,13 +340,16 @@ export class VerifiedMembers extends EventEmitter<{
             name = "",
             revision = 0,
         } = this.#verifyCard(entry, state) ?? before ?? {};
-        const { active, newUntil, version } = entry;
+        const { active, card, newUntil, version } = entry;
+        const hadJunkCard =
+            before?.hadJunkCard === true || (card !== null && chatKey === null);
         return {
             community: state.id,
             key,
             chatKey,
             name,
             revision,
+            ...(hadJunkCard && { hadJunkCard }),
             hasLeft: !active,
             ...(newUntil !== undefined && { newUntil }),
             provenUntil,

@@ -60,7 +60,7 @@ interface CommunityPosts {
 /** Makes the parts that send, fetch and show one community's posts. */
 export function wirePosts(deps: Deps): CommunityPosts {
     const { announce, chats, clock, controlLog, credentials, db } = deps;
-    const { deviceId, history, isBlocked, isOnline, jobs, levels } = deps;
+    const { deviceId, history, isOnline, jobs, levels } = deps;
     const { members, mentions, queue, roster, serverNow, store, tasks } = deps;
     const { actSender, effects, purger, standing } = deps.acts;
     const {
@@ -94,6 +94,9 @@ export function wirePosts(deps: Deps): CommunityPosts {
         mentions,
         store,
     });
+    // Some members' posts are stored under their member key.
+    const isBlocked = (senderKey: string): boolean =>
+        deps.isBlocked(members.bySenderKey(senderKey)?.chatKey ?? senderKey);
     const blocked = new BlockedAuthors({
         db,
         history,
