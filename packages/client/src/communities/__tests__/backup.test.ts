@@ -1,7 +1,4 @@
-import { copyFileSync, mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
-import { afterAll, expect, it } from "vitest";
+import { expect, it } from "vitest";
 
 import { PASSCODE, until } from "@ecmw/testkit";
 import {
@@ -14,10 +11,10 @@ import {
 
 import { composePoll, tallyPoll, voteKind } from "../../conversations/index.ts";
 import { approvalLink, asker, decide } from "./approvalSteps.ts";
+import { comeOnline, hikersWithBackups } from "./backupSteps.ts";
 import {
     detailOf,
     eventually,
-    hikers,
     namesIn,
     reconnect,
     refusal,
@@ -26,34 +23,7 @@ import {
     untilSynced,
 } from "./support.ts";
 
-const folder = mkdtempSync(join(tmpdir(), "ecmw-communities-"));
-afterAll(() => rmSync(folder, { recursive: true }));
-
-let live;
-const scene = hikers(() => {
-    live = join(mkdtempSync(join(folder, "server-")), "server.db");
-    return { database: live };
-});
-
-async function comeOnline(...phones) {
-    for (const phone of phones) {
-        phone.setOnline(true);
-        await phone.online();
-    }
-}
-
-function copyWhileDown(from, to) {
-    for (const phone of scene.world.phones) phone.setOnline(false);
-    return scene.world.restartServer(() => copyFileSync(from, to));
-}
-
-async function backUp() {
-    await copyWhileDown(live, `${live}.backup`);
-    await comeOnline(...scene.world.phones);
-}
-
-/** Every phone is offline afterwards. */
-const restore = () => copyWhileDown(`${live}.backup`, live);
+const { backUp, restore, scene } = hikersWithBackups();
 
 const repaired = (phone, id) => until(() => stateOf(phone, id).repairs > 0);
 
