@@ -1,6 +1,7 @@
 import { hash } from "node:crypto";
 import * as fs from "node:fs";
 import path from "node:path";
+import { serialize } from "node:v8";
 
 import { orNull } from "@ecmw/crypto";
 
@@ -45,11 +46,21 @@ export interface Evidence {
     traffic: Exchange[];
 }
 
+/** A row that has not changed is the same place again. */
+const knownRows = new Map<string, Row>();
+
 export function rowOf(table: string, cells: Row["cells"]): Row {
     const values = Object.values(cells).map((cell) =>
         cell instanceof Uint8Array ? cell : String(cell),
     );
-    return { ...place(`a row of ${table}`, ...values), cells, table };
+    const version = hash("sha256", serialize([table, cells]));
+    const row = knownRows.get(version) ?? {
+        ...place(`a row of ${table}`, ...values),
+        cells,
+        table,
+    };
+    knownRows.set(version, row);
+    return row;
 }
 
 /** A file that has not changed is the same place again, and is searched once. */

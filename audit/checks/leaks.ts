@@ -10,6 +10,8 @@ const SHORT_DEADLINES = [
     "history_copies.expires_at",
     "pairings.expires_at",
 ];
+/** It is 32 random bits, which now and then read as a time in seconds. */
+const CHECKSUM = "communities.roster_sum";
 const NEAR = 100 * 24 * HOUR;
 
 const walletsIn = ({ subjects }: Evidence): Subject[] =>
@@ -92,6 +94,6 @@ export function exactTimes({ moments }: Evidence): string[] {
             ),
         );
     return [...new Set(columns)].filter(
-        (column) => !SHORT_DEADLINES.includes(column),
+        (column) => ![...SHORT_DEADLINES, CHECKSUM].includes(column),
     );
 }

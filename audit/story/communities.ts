@@ -17,7 +17,7 @@ import { distinctiveValues } from "../checks/ties.ts";
 import { type Secret, secret } from "../search.ts";
 import { arrival, type Scene, UNLIKELY_EMOJI } from "./scene.ts";
 
-function ownedBy({ account }: Phone): string {
+export function ownedBy({ account }: Phone): string {
     const owned = account.communities.list().find(({ isOwner }) => isOwner);
     assert(owned);
     return owned.id;

@@ -18,6 +18,7 @@ import {
 } from "./communities.ts";
 import { browseAndSync, pair } from "./devices.ts";
 import { makeMistakes } from "./mishaps.ts";
+import { formGroup, moderate, setRulesAndPoll } from "./moderation.ts";
 import { mailWaits, type Scene } from "./scene.ts";
 import { orderByCard, pay } from "./wallet.ts";
 
@@ -29,6 +30,9 @@ const CHAPTERS = [
     sendFiles,
     foundCommunities,
     postInChannel,
+    setRulesAndPoll,
+    moderate,
+    formGroup,
     changeMembers,
     browseAndSync,
     pay,

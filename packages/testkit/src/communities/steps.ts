@@ -3,7 +3,7 @@ import type {
     InviteTerms,
     MemberView,
 } from "@ecmw/client/communities";
-import type { Message } from "@ecmw/client/conversations";
+import type { Message, OutgoingMessage } from "@ecmw/client/conversations";
 
 import type { Phone } from "../phone.ts";
 
@@ -59,10 +59,10 @@ export async function gather(
 export async function post(
     author: Phone,
     conversationId: string,
-    text: string,
+    content: OutgoingMessage | string,
     readers: Phone[] = [],
 ): Promise<Message> {
-    const message = await author.account.chats.send(conversationId, text);
+    const message = await author.account.chats.send(conversationId, content);
     await until(
         async () =>
             (await author.account.history.get(message))?.state === "sent",
