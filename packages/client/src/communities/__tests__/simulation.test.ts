@@ -8,26 +8,39 @@ import {
     whileTimePasses,
     World,
 } from "@ecmw/testkit";
-import { allMembers, channelOf, gather } from "@ecmw/testkit/communities";
+import {
+    allMembers,
+    appoint,
+    channelOf,
+    gather,
+} from "@ecmw/testkit/communities";
 import { seedsToRun, unlessRefused, withSeed } from "@ecmw/testkit/fuzz";
 import { TEST_POSTGRES } from "@ecmw/testkit/servers";
 import { MINUTE } from "@ecmw/wire";
 
 import { RETRACTED_KIND, undelivered } from "../../conversations/index.ts";
 import { queuedPosts } from "../posts/records.ts";
-import { MOVES, pick, stepArbitrary } from "./simulation/moves.ts";
+import { moderatorsOf } from "../state/roles.ts";
+import { memberKeyOf } from "./moderationSupport.ts";
+import { expectModeration } from "./simulation/moderationChecks.ts";
+import { MOVES, phonesFor, stepArbitrary } from "./simulation/moves.ts";
+import { pick } from "./simulation/pick.ts";
 import { DROPPED, PostLedger } from "./simulation/postLedger.ts";
 import { detailOf, scrollBack, stateOf } from "./support.ts";
 
 const STEPS = 250;
-const NAMES = ["Olga", "Ann", "Bob", "Cem", "Dia", "Eli", "Fay"];
+const NAMES = ["Olga", "Ann", "Bob", "Cem", "Dia", "Eli", "Mal"];
+/** How a step may end, short of success. Some need the server at once. */
+const ENDINGS = ["InputError", "OfflineError", "Refusal", "ServerProblem"];
 
 async function start(world) {
     const people = await Promise.all(
         NAMES.map((name) => world.newPerson({ name })),
     );
     const [olga, ann, bob] = people;
-    const { general, id } = await gather(olga, [ann, bob]);
+    const hostile = people.at(-1);
+    const { general, id } = await gather(olga, [ann, bob, hostile]);
+    await appoint(olga, id, ann);
     const tablets = [];
     for (const { account, phrase } of [olga, ann]) {
         await account.sync.now();
@@ -37,9 +50,20 @@ async function start(world) {
     const phones = [...people, ...tablets];
     const owners = [olga, tablets[0]];
     const ledger = new PostLedger(olga.chatKey);
-    for (const { chatKey } of people.slice(3))
+    for (const { chatKey } of people.slice(3, -1))
         await ledger.record("absence", chatKey, () => "done");
+    await ledger.record("appointment", ann.chatKey, () => "done");
+    const chatKeys = new Map(
+        people.map((phone) => [memberKeyOf(phone, id), phone.chatKey]),
+    );
     return {
+        /** The ledger's name for a member, whatever their card says. */
+        chatKeyOf: (key) => chatKeys.get(key) ?? key,
+        hostile,
+        /** The hostile member's second identity, and the apps that it joins with. */
+        puppeteer: await world.newPerson(),
+        puppets: [],
+        refusals: [],
         world,
         id,
         general,
@@ -59,8 +83,8 @@ function failedEditsOn(phones) {
         .map(({ change }) => JSON.parse(change.content.data).id);
 }
 
-async function viewOf(phone, id, failedEdits) {
-    const { channels, memberCount, notice } = detailOf(phone, id);
+async function viewOf({ chatKeyOf, hostile, id }, phone, failedEdits) {
+    const { channels, memberCount, notice, suspended } = detailOf(phone, id);
     const posts = {};
     for (const { conversationId, name } of channels) {
         await scrollBack(phone, conversationId);
@@ -73,14 +97,28 @@ async function viewOf(phone, id, failedEdits) {
             .map(({ body, id, senderKey }) => ({
                 body: failedEdits.includes(id) ? null : body,
                 id,
-                senderKey,
+                author: chatKeyOf(senderKey),
             }));
     }
     const roster = (await allMembers(phone, id))
-        .map(({ chatKey, name }) => `${name} ${chatKey}`)
+        .map(({ chatKey, key, name, role, status }) =>
+            // Who has a name for the hostile member depends on which of their cards they saw.
+            chatKeyOf(key) === hostile.chatKey
+                ? `${hostile.chatKey} ${role} ${status}`
+                : `${chatKey} ${role} ${status} ${name}`,
+        )
         .sort();
+    const state = stateOf(phone, id);
     return {
-        epoch: stateOf(phone, id).epoch,
+        bans: state.bans
+            .filter(({ lifted }) => !lifted)
+            .map(({ key }) => chatKeyOf(key)),
+        epoch: state.epoch,
+        moderators: moderatorsOf(state).map(chatKeyOf),
+        pins: detailOf(phone, id).channels.flatMap(({ pinned }) =>
+            pinned.map((post) => post.id),
+        ),
+        suspended,
         memberCount,
         notice,
         posts,
@@ -88,7 +126,14 @@ async function viewOf(phone, id, failedEdits) {
     };
 }
 
-async function expectAgreement({ id, ledger, owners: [olga], phones }) {
+async function expectAgreement(run) {
+    const {
+        hostile,
+        id,
+        ledger,
+        owners: [olga],
+        phones,
+    } = run;
     for (const phone of phones) {
         await phone.account.sync.now();
         const { writes = [] } = detailOf(phone, id) ?? {};
@@ -105,17 +150,19 @@ async function expectAgreement({ id, ledger, owners: [olga], phones }) {
         return status === "member" && !isOut;
     });
     const failedEdits = failedEditsOn(phones);
-    const view = await viewOf(olga, id, failedEdits);
-    for (const phone of members)
-        expect(await viewOf(phone, id, failedEdits)).toEqual(view);
+    const view = await viewOf(run, olga, failedEdits);
+    for (const phone of members.filter((each) => each !== hostile))
+        expect(await viewOf(run, phone, failedEdits)).toEqual(view);
 
-    const believers = members.map(
-        ({ account, chatKey }) =>
-            `${account.settings.values.displayName} ${chatKey}`,
-    );
+    const believers = members.map((phone) => {
+        const entry = `${phone.chatKey} ${detailOf(phone, id).role} member`;
+        return phone === hostile
+            ? entry
+            : `${entry} ${phone.account.settings.values.displayName}`;
+    });
     expect(view.roster).toEqual([...new Set(believers)].sort());
     expect(view.memberCount).toBe(view.roster.length);
-    for (const { chatKey } of detailOf(olga, id).bans)
+    for (const chatKey of view.bans)
         expect(view.roster.join()).not.toContain(chatKey);
 
     const shown = Object.values(view.posts)
@@ -124,6 +171,7 @@ async function expectAgreement({ id, ledger, owners: [olga], phones }) {
     const channels = detailOf(olga, id).channels.map(
         (each) => each.conversationId,
     );
+    expectModeration(run, view, shown);
     return { outcomes: await ledger.balance(shown, channels), view };
 }
 
@@ -149,11 +197,8 @@ async function simulate(seed) {
         { move, number, pauseMs, races, who },
     ] of steps.entries()) {
         await run.ledger.observe();
-        const phone = pick(
-            move.startsWith("owner") ? run.owners : run.phones,
-            who,
-        );
-        const done = unlessRefused(["InputError", "Refusal"], async () => {
+        const phone = pick(phonesFor(move, run, who), who);
+        const done = unlessRefused(ENDINGS, async () => {
             await MOVES[move][1](run, phone, number);
             return "ended";
         }).then((end = "refused") =>
@@ -169,6 +214,7 @@ async function simulate(seed) {
     }
     for (const phone of run.phones) phone.setOnline(true);
     await whileTimePasses(Promise.all(run.running));
+    for (const { leave } of run.puppets) await whileTimePasses(leave());
 
     // Long enough for the longest pause between retries to run out.
     const end = await untilPasses(() => expectAgreement(run), 2 * MINUTE);
@@ -177,7 +223,7 @@ async function simulate(seed) {
 }
 
 it.each(seedsToRun(3))(
-    "ends with one roster, and accounts for every post, from seed %i",
+    "ends with one roster, roles and pins, and accounts for every post, from seed %i",
     { timeout: 180_000 },
     async (seed) => {
         const { view } = await withSeed(seed, () => simulate(seed));

@@ -17,6 +17,7 @@ const CAUSES = {
         hadBegun("channelDeletion", channel),
     [reason("not_member")]: ({ wasOut }) =>
         wasOut("absence") || wasOut("removal"),
+    [reason("suspended")]: ({ wasOut }) => wasOut("suspension"),
     [reason("owner_only")]: ({ channel, hadBegun, isOwner }) =>
         !isOwner && hadBegun("channelClosing", channel),
     // A post that waits behind a join or a removal fails with it.
@@ -58,10 +59,20 @@ export class PostLedger {
         });
     }
 
+    /** Those that were not refused. Without a subject, those of any. */
+    eventsOf(type, subject) {
+        return this.#events.filter(
+            (event) =>
+                event.type === type &&
+                event.subject === (subject ?? event.subject) &&
+                !event.refusedAt,
+        );
+    }
+
     /** Whether a leave and a join of this account were under way together, so that the server could take either last. */
     leftWhileJoining(chatKey) {
-        return this.#eventsOf("absence", chatKey).some((leave) =>
-            this.#eventsOf("join", chatKey).some(
+        return this.eventsOf("absence", chatKey).some((leave) =>
+            this.eventsOf("join", chatKey).some(
                 (join) =>
                     leave.begunAt < join.doneAt && join.begunAt < leave.doneAt,
             ),
@@ -80,14 +91,7 @@ export class PostLedger {
     }
 
     async post(phone, channel, text) {
-        const attempt = {
-            author: phone.chatKey,
-            begunAt: ++this.#moment,
-            channel,
-            phone,
-            text,
-        };
-        this.attempts.push(attempt);
+        const attempt = this.#begin(phone, channel, text);
         if (!channel) return this.#end(attempt, "failed", NO_CHANNELS);
         try {
             attempt.message = await phone.account.chats.send(channel, text);
@@ -95,6 +99,14 @@ export class PostLedger {
         } catch (error) {
             this.#end(attempt, "failed", error.message);
         }
+    }
+
+    /** A post that a changed app sends by itself. Unless the server says that it stored it, it may or may not have arrived. */
+    async postUnqueued(phone, channel, { body: text, id }, publish) {
+        const attempt = this.#begin(phone, channel, text);
+        Object.assign(attempt, { message: { id }, state: "unconfirmed" });
+        const [slowdown] = await publish();
+        if (!slowdown?.early.length) this.#end(attempt, "sent");
     }
 
     /** Runs an action that bears on posts. `subject` is a chat key, a channel or a post's id. */
@@ -116,24 +128,26 @@ export class PostLedger {
         }
     }
 
-    #end(attempt, state, failure) {
-        Object.assign(attempt, { endedAt: ++this.#moment, failure, state });
+    #begin(phone, channel, text) {
+        const attempt = {
+            author: phone.chatKey,
+            begunAt: ++this.#moment,
+            channel,
+            phone,
+            text,
+        };
+        this.attempts.push(attempt);
+        return attempt;
     }
 
-    /** Those that were not refused. Without a subject, those of any. */
-    #eventsOf(type, subject) {
-        return this.#events.filter(
-            (event) =>
-                event.type === type &&
-                event.subject === (subject ?? event.subject) &&
-                !event.refusedAt,
-        );
+    #end(attempt, state, failure) {
+        Object.assign(attempt, { endedAt: ++this.#moment, failure, state });
     }
 
     /** What the model knows of the time between an attempt's start and its end. */
     #circumstancesOf({ author, begunAt, channel, endedAt, phone }) {
         const begun = (type, subject) =>
-            this.#eventsOf(type, subject).filter(
+            this.eventsOf(type, subject).filter(
                 (event) => event.begunAt < endedAt,
             );
         const postedSince = ({ doneAt }) =>
@@ -165,21 +179,31 @@ export class PostLedger {
     #wasBarred({ author, begunAt, channel }) {
         const before = ({ doneAt }) => doneAt < begunAt;
         const isBanned =
-            this.#eventsOf("removal", author).some(before) &&
-            this.#eventsOf("unban", author).length === 0;
-        const isClosed = this.#eventsOf("channelClosing", channel).some(before);
+            this.eventsOf("removal", author).some(before) &&
+            this.eventsOf("unban", author).length === 0;
+        const isClosed = this.eventsOf("channelClosing", channel).some(before);
         return isBanned || (isClosed && author !== this.#ownerKey);
     }
 
     #outcomeOf(attempt, { hasChannel, isShown }) {
-        const { channel, failure, message, state, text } = attempt;
+        const {
+            author,
+            begunAt,
+            channel,
+            endedAt,
+            failure,
+            message,
+            state,
+            text,
+        } = attempt;
         const insist = (holds, fault) => {
             if (!holds) expect.fail(`"${text}" ${fault}`);
         };
         const circumstances = this.#circumstancesOf(attempt);
         const deletions = message
-            ? this.#eventsOf("postDeletion", message.id)
+            ? this.eventsOf("postDeletion", message.id)
             : [];
+        const purges = this.eventsOf("purge", author);
 
         insist(state !== "queued", "is still waiting to be sent");
         if (state === "failed") {
@@ -192,14 +216,24 @@ export class PostLedger {
         if (isShown) {
             const isDeleted = deletions.some(({ doneAt }) => doneAt < Infinity);
             insist(!isDeleted, "is shown although it was deleted");
+            const isPurged = purges.some(
+                (purge) =>
+                    state === "sent" &&
+                    endedAt < purge.begunAt &&
+                    purge.doneAt < Infinity,
+            );
+            insist(
+                !isPurged,
+                "is shown although all its author's were deleted",
+            );
             return "shown";
         }
         if (deletions.length > 0) return "deleted";
         if (state === "failed") return `refused: ${failure}`;
-        if (
-            !hasChannel &&
-            this.#eventsOf("channelDeletion", channel).length > 0
-        )
+        if (state === "unconfirmed") return state;
+        if (purges.some(({ doneAt }) => begunAt < doneAt))
+            return "deleted with all its author's";
+        if (!hasChannel && this.eventsOf("channelDeletion", channel).length > 0)
             return "deleted with its channel";
         insist(state === "vanished", "was sent, and is not shown");
         insist(circumstances.wasOut("absence"), "vanished before it was sent");

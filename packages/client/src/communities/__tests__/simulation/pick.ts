@@ -1,0 +1,1 @@
+export const pick = (items, number) => items[number % items.length];
