@@ -65,9 +65,10 @@ export const communities = defineDomain<
         );
         repeat(HOUR, () => dropExpiredJoinRequests(services));
         repeat(HOUR, () => deleteExpired(services));
-        repeat(HOUR, () =>
-            Promise.resolve(services.postedBytes.forgetYesterday()),
-        );
+        repeat(HOUR, () => {
+            services.postedBytes.forgetYesterday();
+            return Promise.resolve();
+        });
         repeat(5 * MINUTE, () => eraseDisappeared(services));
         repeat(5 * MINUTE, () => forgetFirstDays(db, now()));
 

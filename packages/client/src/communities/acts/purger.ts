@@ -174,8 +174,10 @@ export class Purger extends EventEmitter<{ swept: [] }> {
         );
         const isOvertaken = (): boolean =>
             this.#all.some((purge) => !purge.isDone && !due.includes(purge));
-        if (due.length > 0 && !(await this.#scan(bySender, isOvertaken)))
-            return this.wake();
+        if (due.length > 0 && !(await this.#scan(bySender, isOvertaken))) {
+            this.wake();
+            return;
+        }
         await store.transact((tx) => {
             const isUnchanged = (purge: Purge): boolean =>
                 tx.peek(purges, purgeKey(purge)) === purge;

@@ -84,7 +84,7 @@ export function ShutOutDialog({
     const { communities, moderation } = useAccount();
     const [way = "suspend"] = useState(() => wayFor(community, member));
     const [deletesPosts, setDeletesPosts] = useState(way === "purge");
-    const { message, verb } = WAYS[way];
+    const { verb } = WAYS[way];
     const name = bidiIsolate(member.name);
     return (
         <ConfirmDialog

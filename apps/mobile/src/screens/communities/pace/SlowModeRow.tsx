@@ -37,7 +37,7 @@ export function SlowModeRow({
     );
     if (!community || !channel) return null;
     const maySet = may(community.role, "slowChannels");
-    const { pace = 0 } = channel;
+    const { pace } = channel;
     return (
         <>
             <Row
