@@ -1,6 +1,7 @@
 import type { RecordSubmission } from "@ecmw/wire/communities";
 
 import {
+    type HybridPublicKeys,
     hybridPublicKeys,
     type InviteKeys,
     inviteKeys,
@@ -34,6 +35,8 @@ interface Deps {
 /** The owner's side of invites. Their secrets derive from the owner's keys, so no other member can use this. */
 export class OpenInvites {
     readonly #deps: Deps;
+    /** Kept, since ML-KEM runs in JavaScript and every record needs them. */
+    #noteKeys: HybridPublicKeys | undefined;
 
     constructor(deps: Deps) {
         this.#deps = deps;
@@ -70,10 +73,10 @@ export class OpenInvites {
         const previews: RecordSubmission["previews"] = [];
         if (invites.length === 0) return previews;
         const { keys: ownerKeys, primitives } = credentials;
-        const noteKeys = hybridPublicKeys(
+        const noteKeys = (this.#noteKeys ??= hybridPublicKeys(
             primitives,
             noteSecretOf(primitives, ownerKeys),
-        );
+        ));
         for (const { expiresAt, needsApproval, salt } of invites) {
             const keys = this.#keysOf(salt);
             const profile = {
