@@ -6,7 +6,22 @@ import { ensurePostgres } from "./lib/postgres.ts";
 /** These of the client's tests drive the server's tables. The rest only send more messages or ask the chain. */
 const CLIENT_TESTS = [
     "__tests__",
-    "communities",
+    ...[
+        "absences",
+        "approval.test",
+        "backup",
+        "churn",
+        "deletion",
+        "firstDay",
+        "hiding",
+        "invites",
+        "lostActs",
+        "membership",
+        "moderators",
+        "ownerRules",
+        "postFiles",
+        "simulation",
+    ].map((name) => `communities/__tests__/${name}`),
     "contacts",
     "conversations/__tests__/files",
     "core/sync",
