@@ -15,7 +15,7 @@ test("whatever has not reached the other person says so, even after a lost phone
         await ana.goOffline();
         await ana.chooseForMessage("pay 100", "Edit");
         await ana.field("Message").fill("pay 10");
-        await ana.press("Save edit");
+        await ana.saveEdit();
         await expect(ana.message("pay 10")).toContainText("Edit queued");
         await expect(ana.message("pay 10")).not.toContainText("Delivered");
         await ana.chooseForMessage("pay 10", /👍/);

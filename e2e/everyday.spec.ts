@@ -45,7 +45,7 @@ for (const [name, room] of Object.entries(ROOMS)) {
             await expect.poll(() => ben.clipboard()).toBe("At nine");
             await ana.chooseForMessage("At nine", "Edit");
             await ana.field("Message").fill("At ten");
-            await ana.press("Save edit");
+            await ana.saveEdit();
             await expect(ben.message("At ten")).toContainText("Edited");
             await ana.chooseForMessage("At ten", "Delete for everyone");
             await ana.press("Delete");

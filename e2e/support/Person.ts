@@ -224,6 +224,12 @@ export class Person {
         await this.press(action);
     }
 
+    /** The messages move down when the editing banner closes, so a press that began before would miss. */
+    async saveEdit() {
+        await this.press("Save edit");
+        await expect(this.button("Save edit")).toBeHidden();
+    }
+
     clipboard() {
         return this.page.evaluate(() => navigator.clipboard.readText());
     }
