@@ -115,6 +115,8 @@ test("scrolling through 5,000 messages shows each once, both ways", async ({
         timeout: 120_000,
     });
     closing.adopt(closeIfFrozen(ana.page), clearInterval);
+    // Chromium's compositor can stop for good after a minute of painting so fast. The rows' boxes are all that is read, so nothing is painted.
+    await ana.page.addStyleTag({ content: "html { opacity: 0 }" });
     const scroll = (direction, last) =>
         ana.page.evaluate(scrollUntil, { direction, last, stallMs: STALL_MS });
 
