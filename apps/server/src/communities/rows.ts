@@ -13,10 +13,11 @@ import {
     type RosterSummary,
 } from "@ecmw/wire/communities";
 
-import type { CommunityServices } from "./services.ts";
+import type { Cluster } from "../database/cluster.ts";
 
 import {
     type CommunityRow,
+    type CommunityTables,
     type Db,
     type MemberRow,
     MemberState,
@@ -59,7 +60,7 @@ export function requireUndeleted(row: CommunityRow | undefined): CommunityRow {
  * `initial` is the row to start from if there is none.
  */
 export function withCommunity<Result>(
-    { cluster }: CommunityServices,
+    { cluster }: { cluster: Cluster<CommunityTables> },
     id: string,
     work: (tx: Db, community: CommunityRow) => Promise<Result>,
     initial?: CommunityRow,
