@@ -199,7 +199,7 @@ for (const [name, room] of Object.entries(ROOMS)) {
 
         await test.step("a muted conversation raises no badge", async () => {
             await ben.press("Chat details");
-            await ben.page.getByRole("switch", { name: "Mute" }).click();
+            await room.mute(ben);
             await ben.back();
             await ben.back();
             await ana.send("Quietly");

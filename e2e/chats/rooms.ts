@@ -6,7 +6,7 @@ import {
     turnOffFirstDay,
 } from "../communities/steps.ts";
 
-/** The two kinds of conversation. `meet` leaves both people in it, and `open` returns to it. */
+/** The two kinds of conversation. `meet` leaves both people in it, `open` returns to it, and `mute` works in its details. */
 export const ROOMS = {
     "a channel": {
         async meet(ana, ben) {
@@ -15,6 +15,10 @@ export const ROOMS = {
             await joinCommunity(ben, await inviteLink(ana));
             await Promise.all([openChannel(ana), openChannel(ben)]);
             await ana.send("Hello");
+        },
+        async mute(person) {
+            await person.press(/^Notifications/);
+            await person.page.getByRole("radio", { name: /^None/ }).click();
         },
         open: (person) => openChannel(person),
     },
@@ -25,6 +29,8 @@ export const ROOMS = {
             await ben.openChat("Ana");
             await ben.press("Accept");
         },
+        mute: (person) =>
+            person.page.getByRole("switch", { name: "Mute" }).click(),
         open: (person) => person.openChat(/./),
     },
 };
