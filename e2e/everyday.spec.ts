@@ -9,6 +9,8 @@ import { PHOTO_SECRET, photoWithMetadata } from "./support/photo.ts";
 test.slow();
 
 const MEGABYTE = 1024 * 1024;
+/** In the browser, each pass over the largest file is JavaScript ciphers for 15 to 30 s. */
+const LARGE_FILE = { timeout: 90_000 };
 
 async function attach(person, kind, file) {
     await person.press("Attach");
@@ -16,7 +18,7 @@ async function attach(person, kind, file) {
 }
 
 async function download(person, button) {
-    const started = person.page.waitForEvent("download");
+    const started = person.page.waitForEvent("download", LARGE_FILE);
     await person.press(button);
     return readFileSync(await (await started).path());
 }
@@ -185,14 +187,13 @@ for (const [name, room] of Object.entries(ROOMS)) {
             writeFileSync(file, bytes);
             await ana.goOffline();
             await attach(ana, "File", file);
-            await ana.press("Send message");
-            await expect(ana.message("maps.pdf")).toContainText("Queued", {
-                timeout: 60_000,
-            });
+            await ana.button("Send message").click(LARGE_FILE);
+            await expect(ana.message("maps.pdf")).toContainText(
+                "Queued",
+                LARGE_FILE,
+            );
             await ana.goOnline();
-            await expect(ben.message("maps.pdf")).toBeVisible({
-                timeout: 60_000,
-            });
+            await expect(ben.message("maps.pdf")).toBeVisible(LARGE_FILE);
             const saved = await download(ben, /^Save maps\.pdf/);
             expect(saved.equals(bytes)).toBe(true);
         });
