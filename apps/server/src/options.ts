@@ -1,11 +1,11 @@
 import type { Clock } from "@ecmw/wire";
 
-import type { BlobOptions } from "./blobs/quota.ts";
+import type { BlobOptions } from "./blobs/rations.ts";
 import type { ChainOptions } from "./chain/options.ts";
 import type { RandomBytes } from "./primitives.ts";
 
 export interface ServerOptions {
-    /** The quotas for photos and files. */
+    /** The room for photos and files. */
     blobs?: BlobOptions;
     /** Without it, chain routes answer "unavailable". */
     chain?: ChainOptions;

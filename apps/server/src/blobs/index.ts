@@ -1,15 +1,13 @@
 import type { Expression, ExpressionBuilder, SqlBool } from "kysely";
 
-import { fromHex, toHex } from "@ecmw/crypto";
+import { fromHex } from "@ecmw/crypto";
 import { blobDeleteHash, blobName } from "@ecmw/crypto/blobs";
 import { dayOf, HOUR, Refusal } from "@ecmw/wire";
 import { BLOB_DAYS, deleteBlobs, getBlob, putBlob } from "@ecmw/wire/blobs";
 
-import type { BlobOptions } from "./quota.ts";
-
 import { defineDomain } from "../domain.ts";
 import { primitives } from "../primitives.ts";
-import { BlobQuota } from "./quota.ts";
+import { type BlobOptions, FileRations } from "./rations.ts";
 import { blobDeclarations, blobMigrations, type BlobTables } from "./tables.ts";
 
 type Condition = (
@@ -25,16 +23,24 @@ export const blobs = defineDomain<BlobTables, { blobs?: BlobOptions }>({
     name: "blobs",
     migrations: blobMigrations,
     tables: blobDeclarations,
-    async start({ db, now, options, repeat, routes }) {
-        const quota = new BlobQuota(now, options.blobs);
+    async start({ db, now, options, randomBytes, repeat, routes }) {
+        const rations = new FileRations(randomBytes(32), options.blobs);
         const thisHour = (): number => Math.floor(now() / HOUR);
 
-        routes.serve(putBlob, async ({ body, caller }) => {
+        routes.serve(putBlob, async ({ body, chargeAddress }) => {
             const { ciphertext, deleteHash: delete_hash } = body;
             const size = ciphertext.length;
-            quota.charge(toHex(caller.account), size);
             const expires_day = dayOf(now()) + BLOB_DAYS;
             const name = blobName(primitives, ciphertext);
+            const stored = await db
+                .selectFrom("blobs")
+                .select("expires_day")
+                .where("name", "=", name)
+                .executeTakeFirst();
+            // A repeat is free. On a later day it prolongs the part's stay, which is paid for like a new one.
+            if (stored && stored.expires_day >= expires_day) return;
+            chargeAddress(rations, size);
+            if (!stored) rations.storedBytes += size;
             await db
                 .insertInto("blobs")
                 .values({ name, expires_day, size, ciphertext, delete_hash })
@@ -59,9 +65,14 @@ export const blobs = defineDomain<BlobTables, { blobs?: BlobOptions }>({
                         ]),
                     ),
                 );
-            if (expiresHour === undefined || expiresHour <= thisHour())
-                await db.deleteFrom("blobs").where(isProven).execute();
-            else
+            if (expiresHour === undefined || expiresHour <= thisHour()) {
+                const deleted = await db
+                    .deleteFrom("blobs")
+                    .where(isProven)
+                    .returning("size")
+                    .execute();
+                for (const { size } of deleted) rations.storedBytes -= size;
+            } else
                 await db
                     .updateTable("blobs")
                     .set({ expires_hour: expiresHour })
@@ -86,6 +97,7 @@ export const blobs = defineDomain<BlobTables, { blobs?: BlobOptions }>({
             );
         });
 
+        let sweptAt = now();
         const sweep = async (): Promise<void> => {
             await db
                 .deleteFrom("blobs")
@@ -99,7 +111,9 @@ export const blobs = defineDomain<BlobTables, { blobs?: BlobOptions }>({
                 .selectFrom("blobs")
                 .select((row) => row.fn.sum("size").as("total"))
                 .executeTakeFirstOrThrow();
-            quota.storedBytes = Number(total);
+            rations.storedBytes = Number(total);
+            rations.refill(Math.max(0, now() - sweptAt));
+            sweptAt = now();
         };
         await sweep();
         repeat(HOUR, sweep);

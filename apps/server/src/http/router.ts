@@ -35,6 +35,11 @@ interface Callers {
 export interface RouteCall<Served extends Route> {
     body: z.output<Served["body"]>;
     caller: Callers[Served["auth"]];
+    /** Charges the call's network address, which no handler sees, to a meter that may refuse it. */
+    chargeAddress: (
+        meter: { charge: (ip: string, cost: number) => void },
+        cost: number,
+    ) => void;
     params: z.output<Served["params"]>;
     /** Runs a task whose places in a `FairQueue` count for the call's network address. */
     queueFairly: <Result>(task: () => Result) => Result;
@@ -212,6 +217,8 @@ export class Router {
                 const result = await handler({
                     body,
                     caller,
+                    chargeAddress: (meter, cost) =>
+                        meter.charge(request.ip, cost),
                     params,
                     queueFairly: (task) =>
                         onBehalfOf(networkOf(request.ip), task),

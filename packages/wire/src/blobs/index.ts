@@ -11,19 +11,22 @@ export const FILE_PART_BYTES = MIB / 2 - 1;
 export const MAX_BLOB_BYTES = MIB / 2 + 64;
 const MAX_FILE_PARTS = Math.ceil(MAX_FILE_BYTES / FILE_PART_BYTES);
 export const BLOB_DAYS = 30;
-export const DAILY_UPLOAD_BYTES = 250 * MIB;
 
-/** The server names a blob by its hash, so a repeated upload is harmless and no name can be taken. */
+/**
+ * Unsigned, so that the server is not told who sends a file.
+ * It names a blob by its hash, so a repeated upload is harmless and no name can be taken.
+ */
 export const putBlob = defineRoute({
     method: "POST",
     path: "/blobs",
-    auth: "identity",
+    auth: "none",
     body: z.object({
         ciphertext: bytesUpTo(MAX_BLOB_BYTES),
         /** The hash of the token that deletes it. Only the first upload's counts. */
         deleteHash: bytesOf(32),
     }),
     maxBodyBytes: MAX_BLOB_BYTES + 128,
+    perMinute: 3000,
 });
 
 /** Unsigned, so that the server is not told who reads a file. */
@@ -33,7 +36,7 @@ export const getBlob = defineRoute({
     auth: "none",
     params: z.object({ name: hexOf(32) }),
     reply: z.object({ ciphertext: bytesUpTo(MAX_BLOB_BYTES) }),
-    perMinute: 1200,
+    perMinute: 6000,
 });
 
 /** Unsigned, since a token is proof enough. The reply is the same whether or not it fits, or the blob is there. */
