@@ -37,9 +37,11 @@ export const blobs = defineDomain<BlobTables, { blobs?: BlobOptions }>({
                 .select("expires_day")
                 .where("name", "=", name)
                 .executeTakeFirst();
-            // A repeat is free. On a later day it prolongs the part's stay, which is paid for like a new one.
-            if (stored && stored.expires_day >= expires_day) return;
-            chargeAddress(rations, size);
+            // A repeat pays only for the days that it adds to the part's stay.
+            const addedDays =
+                expires_day - (stored?.expires_day ?? dayOf(now()));
+            if (addedDays <= 0) return;
+            chargeAddress(rations, (size * addedDays) / BLOB_DAYS);
             if (!stored) rations.storedBytes += size;
             await db
                 .insertInto("blobs")

@@ -56,7 +56,7 @@ test("a flood that goes on for a month leaves each day's newcomer room", () => {
     }
 });
 
-test("the server charges a part once a day, and a restart remembers only what is stored", async () => {
+test("the server charges a repeat only for the days it adds, and a restart remembers only what is stored", async () => {
     await using database = await newDatabase();
     let today = Date.now();
     const start = () =>
@@ -89,7 +89,7 @@ test("the server charges a part once a day, and a restart remembers only what is
     expect(await put(first, "10.1.0.1")).toBe("200");
     expect(await put(first, "10.1.0.1")).toBe("200");
     expect(await put(second, "10.1.0.1")).toBe("403 over_quota");
-    today += DAY;
+    today += 15 * DAY;
     expect(await put(first, "10.1.0.1")).toBe("403 over_quota");
     expect(await put(second, "10.2.0.1")).toBe("200");
 
