@@ -68,6 +68,7 @@ catalog:
     ethers-curves: npm:@noble/curves@1.2.0
     eventemitter3: ^5.0.4
     expo: 58.1.5
+    expo-background-task: 58.0.13
     expo-build-properties: ~58.0.12
     expo-camera: 58.0.14
     expo-clipboard: ~58.0.4
@@ -86,6 +87,7 @@ catalog:
     expo-sqlite: ~58.0.20
     expo-status-bar: ~58.0.6
     expo-system-ui: ~58.0.7
+    expo-task-manager: 58.0.16
     fast-check: ^5.0.1
     fast-xml-parser: ^5.12.2
     fastify: ^5.12.10

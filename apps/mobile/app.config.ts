@@ -12,10 +12,8 @@ const UNUSED_PERMISSIONS = [
     "ACCESS_NOTIFICATION_POLICY",
     "ACCESS_WIFI_STATE",
     "BROADCAST_CLOSE_SYSTEM_DIALOGS",
-    "FOREGROUND_SERVICE",
     "READ_EXTERNAL_STORAGE",
     "READ_MEDIA_IMAGES",
-    "RECEIVE_BOOT_COMPLETED",
     "SCHEDULE_EXACT_ALARM",
     "SYSTEM_ALERT_WINDOW",
     "WRITE_EXTERNAL_STORAGE",
@@ -50,6 +48,8 @@ const config: ExpoConfig = {
     plugins: [
         "./plugins/withoutBackups.ts",
         "./plugins/withoutGoogleServices.ts",
+        "./plugins/withNotifications.ts",
+        "expo-background-task",
         [
             "expo-build-properties",
             // Notifee's Android library ships inside its npm package. The path starts from android/app.
