@@ -1,7 +1,7 @@
 import { format } from "prettier";
 import { expect, test } from "vitest";
 
-import { declaredTables } from "@ecmw/server";
+import { columnsOf, declaredTables } from "@ecmw/server";
 
 const INTRODUCTION = `# What the server stores
 
@@ -12,12 +12,12 @@ changing one, run \`node scripts/launch.js vitest run serverDataPage --update\`.
 
 test("the page on stored data says what the declarations say", async () => {
     const sections = Object.entries(declaredTables).map(
-        ([table, { columns, deleted, holds }]) =>
+        ([table, declaration]) =>
             [
-                `## ${table}\n\n${holds}\n\n**Deleted:** ${deleted}\n`,
+                `## ${table}\n\n${declaration.holds}\n\n**Deleted:** ${declaration.deleted}\n`,
                 "| Column | Why it is kept |\n| - | - |",
-                ...Object.entries(columns).map(
-                    ([column, why]) => `| \`${column}\` | ${why} |`,
+                ...columnsOf(declaration).map(
+                    ({ name, why }) => `| \`${name}\` | ${why} |`,
                 ),
             ].join("\n"),
     );

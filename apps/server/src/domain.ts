@@ -1,4 +1,4 @@
-import type { Kysely } from "kysely";
+import type { Kysely, Selectable } from "kysely";
 
 import type { Clock } from "@ecmw/wire";
 
@@ -36,13 +36,13 @@ export interface Domain<Options = object> {
     tables: Record<string, TableDeclaration>;
 }
 
-/** Every column of `Tables` must be declared, with why it is stored and when it goes. */
+/** Every column of `Tables` must be declared, with why it is stored and when it goes. A number also says how it reads. */
 export function defineDomain<Tables, Options = object>(domain: {
     migrations: Migration[];
     name: string;
     start: (context: ServerContext<Tables, Options>) => Promise<void> | void;
     tables: {
-        [Name in keyof Tables]?: TableDeclaration<keyof Tables[Name] & string>;
+        [Name in keyof Tables]?: TableDeclaration<Selectable<Tables[Name]>>;
     };
 }): Domain<Options> {
     return domain as unknown as Domain<Options>;

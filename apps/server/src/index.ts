@@ -1,3 +1,4 @@
+export { columnsOf } from "./database/declaration.ts";
 export { isPostgresUrl } from "./database/open.ts";
 export { InUseError, lockFile } from "./database/sqlite.ts";
 export { declaredTables } from "./domains.ts";

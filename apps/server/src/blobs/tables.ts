@@ -2,6 +2,8 @@ import { sql } from "kysely";
 
 import type { Migration, MigrationTools } from "../database/migrate.ts";
 
+import { reads } from "../database/declaration.ts";
+
 export interface BlobTables {
     blobs: {
         ciphertext: Uint8Array;
@@ -20,14 +22,17 @@ export const blobDeclarations = {
             "After 30 days, or sooner when its message is deleted for everyone or its post disappears.",
         columns: {
             name: "The hash of the ciphertext, by which a reader asks for it.",
-            expires_day: "The day on which it is deleted.",
-            size: "Its padded length, to keep within the server's capacity.",
+            expires_day: reads.day("The day on which it is deleted."),
+            size: reads.size(
+                "Its padded length, to keep within the server's capacity.",
+            ),
             ciphertext:
                 "The content, padded and encrypted under a key that only the conversation has.",
             delete_hash:
                 "The hash of the token with which the sender deletes it. It differs for each part, and names nobody.",
-            expires_hour:
+            expires_hour: reads.hour(
                 "For a disappearing post's file, the hour at which it is deleted.",
+            ),
         },
     },
 };

@@ -5,6 +5,8 @@ import { MINUTE } from "@ecmw/wire";
 import type { Migration, MigrationTools } from "../database/migrate.ts";
 import type { Nonces } from "../http/nonces.ts";
 
+import { reads } from "../database/declaration.ts";
+
 export interface ClaimTables {
     claims: { expires_minute: number; name: string };
 }
@@ -16,7 +18,7 @@ export const claimDeclarations = {
             "A request's within 5 minutes, and a chore's when it is next due.",
         columns: {
             name: "A signed request's random number, so that it cannot be replayed, or the name of a chore. Nothing in it names the request or who made it.",
-            expires_minute: "When it is deleted.",
+            expires_minute: reads.minute("When it is deleted."),
         },
     },
 };

@@ -1,5 +1,7 @@
 import type { Kysely, Selectable } from "kysely";
 
+import { reads } from "../database/declaration.ts";
+
 export const MemberState = {
     active: 0,
     /** Has left, but still holds the current epoch key. */
@@ -113,6 +115,17 @@ export type JoinRequestRow = Selectable<
 >;
 export type MemberRow = Selectable<CommunityTables["community_members"]>;
 
+const STATE_WORDS: Record<
+    (typeof MemberState)[keyof typeof MemberState],
+    string
+> = {
+    [MemberState.active]: "A member",
+    [MemberState.banned]: "Removed by the owner",
+    [MemberState.former]: "A former member",
+    [MemberState.left]: "Has left",
+    [MemberState.suspended]: "Suspended",
+};
+
 const OF_COMMUNITY = "The community that it belongs to.";
 
 export const communityDeclarations = {
@@ -124,33 +137,52 @@ export const communityDeclarations = {
             id: "A fingerprint of the owner's key for this community.",
             owner_key:
                 "A public key that the owner uses here and nowhere else, to check their changes. It is blanked when they delete the community.",
-            control_seq:
+            control_seq: reads.count(
+                "change",
                 "How many changes the owner has made, so that two at once cannot both land.",
+            ),
             control_hash:
                 "The hash of the newest change, which the next one must name.",
-            epoch: "How often the community's key has been replaced.",
+            epoch: reads.count(
+                "time",
+                "How often the community's key has been replaced.",
+            ),
             layout: "The channels' random ids, which of them only the owner may post in, and the hash of the encrypted image.",
             moderators:
                 "The public keys that the moderators use here, to check their acts.",
-            last_act:
+            last_act: reads.numbered(
+                "Place",
                 "The place of the newest act that changed what is pinned or who is suspended, so that a phone knows when to look.",
-            post_seq: "How many posts there have been, to number the next.",
+            ),
+            post_seq: reads.count(
+                "post",
+                "How many posts there have been, to number the next.",
+            ),
             post_hash:
                 "The hash of the newest post, which lets members notice a changed history.",
-            roster_size:
+            roster_size: reads.count(
+                "member",
                 "How many members there are, for the limit and for invite previews.",
-            roster_version:
+            ),
+            roster_version: reads.count(
+                "change",
                 "Counts changes to the member list, so that a phone fetches only what is new.",
-            roster_sum:
+            ),
+            roster_sum: reads.numbered(
+                "Checksum",
                 "A checksum of the member list, by which a phone notices that its copy differs.",
+            ),
             roster_root:
                 "The hash of the member list that the owner last signed, to check a member who returns after a restore from a backup.",
-            key_stale:
+            key_stale: reads.yesOrNo(
                 "Whether someone has left since the community's key was last replaced.",
-            held_until:
+            ),
+            held_until: reads.time(
                 "For a few seconds while the owner changes a busy community, when posting resumes. Otherwise zero.",
-            damaged:
+            ),
+            damaged: reads.yesOrNo(
                 "Whether the owner still has to repair it after a restore from a backup.",
+            ),
             closure: "The owner's signature on its deletion.",
         },
     },
@@ -161,11 +193,17 @@ export const communityDeclarations = {
         columns: {
             community: OF_COMMUNITY,
             subject: "What the act is about, so that a later one replaces it.",
-            seq: "Its place among the posts, where it is kept meanwhile.",
+            seq: reads.numbered(
+                "Place",
+                "Its place among the posts, where it is kept meanwhile.",
+            ),
             tag: "The pinned post, which is kept past its 30 days.",
             member_key:
                 "The suspended member, or the pinned post's author, whose card is kept with the post.",
-            seconds: "For slow mode, the time between one member's posts.",
+            seconds: reads.count(
+                "second",
+                "For slow mode, the time between one member's posts.",
+            ),
         },
     },
     community_images: {
@@ -184,17 +222,22 @@ export const communityDeclarations = {
         columns: {
             community: OF_COMMUNITY,
             key: "The invite's public key, to check that a joiner has the link.",
-            expires_at:
+            expires_at: reads.time(
                 "When it stops working: the hour, or the minute for a short invite.",
-            max_uses: "How many people may join by it.",
-            uses: "How many have joined by it, or asked to.",
-            revoked: "Whether the owner has closed it.",
+            ),
+            max_uses: reads.count("use", "How many people may join by it."),
+            uses: reads.count(
+                "use",
+                "How many have joined by it, or asked to.",
+            ),
+            revoked: reads.yesOrNo("Whether the owner has closed it."),
             preview:
                 "The community's name and key, encrypted for whoever has the link. An approval link has none.",
             keyless_preview:
                 "The community's name without its key, encrypted for whoever has the link.",
-            needs_approval:
+            needs_approval: reads.yesOrNo(
                 "Whether the owner or a moderator must approve each joiner.",
+            ),
         },
     },
     community_join_requests: {
@@ -210,7 +253,7 @@ export const communityDeclarations = {
                 "Their public keys and signatures, with their name, chat key and note encrypted for the owner and the moderators.",
             greeting:
                 "Key material from which only the owner can work out a key shared with them.",
-            expires_day: "The day on which it is deleted.",
+            expires_day: reads.day("The day on which it is deleted."),
         },
     },
     community_members: {
@@ -221,7 +264,10 @@ export const communityDeclarations = {
             community: OF_COMMUNITY,
             member_key:
                 "The member's public key here, to check their requests.",
-            state: "Whether they are a member, have left, are suspended or were removed.",
+            state: reads.words(
+                STATE_WORDS,
+                "Whether they are a member, have left, are suspended or were removed.",
+            ),
             admission:
                 "An invite's or a moderator's signature on the key, which shows other members that the server did not add it.",
             card: "Their name and chat key, encrypted for the community.",
@@ -230,12 +276,20 @@ export const communityDeclarations = {
             wrap: "The community's key at their joining, encrypted for them.",
             last_proof:
                 "Hashes that show a former member was on the owner's list, so that their kept posts can be checked.",
-            removed_at:
+            removed_at: reads.numbered(
+                "Change",
                 "The number of the owner's change that removed them, to show it to them.",
-            version: "The list's version when this row last changed.",
-            expires_day: "The day on which a former member's row is deleted.",
-            new_until:
+            ),
+            version: reads.numbered(
+                "Version",
+                "The list's version when this row last changed.",
+            ),
+            expires_day: reads.day(
+                "The day on which a former member's row is deleted.",
+            ),
+            new_until: reads.hour(
                 "The hour at which a newcomer's slowed first day ends. It is cleared then.",
+            ),
         },
     },
     community_posts: {
@@ -244,7 +298,10 @@ export const communityDeclarations = {
             "After 30 days unless it is pinned, or with the community. A moderator's deletion is kept for a year. The ciphertext goes at once when the post is edited or deleted, or its channel is.",
         columns: {
             community: OF_COMMUNITY,
-            seq: "Its place in the community, to hand posts out in order.",
+            seq: reads.numbered(
+                "Place",
+                "Its place in the community, to hand posts out in order.",
+            ),
             previous: "The hash of the post before it.",
             tag: "A random-looking name, so that a post sent twice is stored once, and its author or a moderator can delete it.",
             channel:
@@ -252,10 +309,14 @@ export const communityDeclarations = {
             ciphertext:
                 "The post and its author's signature, padded and encrypted.",
             digest: "The hash of the ciphertext, which keeps the history checkable once it is deleted.",
-            expires_day: "The day on which it is deleted.",
-            expires_hour:
+            expires_day: reads.day("The day on which it is deleted."),
+            expires_hour: reads.hour(
                 "For a disappearing post, the hour at which its ciphertext goes.",
-            first_seq: "For an edited post, the place of its first version.",
+            ),
+            first_seq: reads.numbered(
+                "Place",
+                "For an edited post, the place of its first version.",
+            ),
             act: "For an act: the moderator's key and signature, the kind of act, and the member key or post that it concerns. An approval adds the community's key, encrypted for the joiner.",
         },
     },
@@ -264,7 +325,7 @@ export const communityDeclarations = {
         deleted: "With the community.",
         columns: {
             community: OF_COMMUNITY,
-            seq: "Its place among the changes.",
+            seq: reads.numbered("Change", "Its place among the changes."),
             body: "The kind of change, the public keys and random ids that it concerns, and its encrypted part.",
             signature: "The owner's signature, which members check.",
         },
@@ -274,7 +335,7 @@ export const communityDeclarations = {
         deleted: "When the key is next replaced, or with the community.",
         columns: {
             community: OF_COMMUNITY,
-            epoch: "Which key it goes with.",
+            epoch: reads.numbered("Key", "Which key it goes with."),
             member_keys:
                 "The members' public keys here, to prove each to the others.",
             wraps: "The new key, encrypted once for each member.",

@@ -1,4 +1,8 @@
+import { VERSIONS_PER_DAY } from "@ecmw/wire/identity";
+
 import type { Migration, MigrationTools } from "../database/migrate.ts";
+
+import { reads } from "../database/declaration.ts";
 
 export interface IdentityTables {
     accounts: {
@@ -25,8 +29,10 @@ export const identityDeclarations = {
                 "A hash of your chat key, so that people who know the key can find your devices.",
             device_list:
                 "Your devices' public keys, signed by you, so that senders can encrypt to them. Device names in it are encrypted. Your chat key can be worked out from the signature.",
-            list_version:
+            list_version: reads.day(
                 "The list's version, so that mail for an outdated list is refused. It shows the day of the last change.",
+                VERSIONS_PER_DAY,
+            ),
             pass_hash:
                 "A hash of the one pass that all your contacts share, so that strangers cannot fill your mailbox. It changes when you block or unblock a contact.",
         },

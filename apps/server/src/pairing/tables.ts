@@ -2,6 +2,8 @@ import type { CopyPart, PairingEnding } from "@ecmw/wire/pairing";
 
 import type { Migration, MigrationTools } from "../database/migrate.ts";
 
+import { reads } from "../database/declaration.ts";
+
 export interface PairingTables {
     history_copies: {
         account: Uint8Array;
@@ -30,11 +32,27 @@ export const pairingDeclarations = {
                 "The identity that is adding a device, so that it has one pairing at a time.",
             channel:
                 "A one-way hash of the pairing code, by which the two devices find each other.",
-            turn: "How many messages have passed, so that a code works only once.",
+            turn: reads.count(
+                "message",
+                "How many messages have passed, so that a code works only once.",
+            ),
             message:
                 "The latest message between the two devices, encrypted. It is erased when the pairing ends.",
-            expires_at: "When the code or the current step runs out.",
-            ending: "Why the pairing ended, so that the other device can say so.",
+            expires_at: reads.time(
+                "When the code or the current step runs out.",
+            ),
+            ending: reads.words<PairingEnding>(
+                {
+                    cancelled: "It was cancelled",
+                    expired: "The code ran out",
+                    finished: "It succeeded",
+                    full: "The account has five devices",
+                    mismatch: "The keys did not match",
+                    timed_out: "A step took too long",
+                    versions: "The apps' versions differ",
+                },
+                "Why the pairing ended, so that the other device can say so.",
+            ),
         },
     },
     history_copies: {
@@ -45,10 +63,16 @@ export const pairingDeclarations = {
                 "A name that only the two devices can work out, by which they find each other.",
             account:
                 "The identity whose devices these are, so that it has only a few copies at a time.",
-            part: "Whether it is the new device's request or the old device's answer.",
+            part: reads.words<CopyPart>(
+                {
+                    page: "The old device's answer",
+                    request: "The new device's request",
+                },
+                "Whether it is the new device's request or the old device's answer.",
+            ),
             message:
                 "The request, or one page of messages or part of a file, encrypted.",
-            expires_at: "When it is deleted.",
+            expires_at: reads.time("When it is deleted."),
         },
     },
 };

@@ -7,7 +7,7 @@ import {
     type StoredTable,
 } from "@ecmw/wire/privacy";
 
-import type { TableDeclaration } from "../database/declaration.ts";
+import { columnsOf, type TableDeclaration } from "../database/declaration.ts";
 
 type Value = null | number | string | Uint8Array;
 export type AnyTables = Record<string, Record<string, Value>>;
@@ -65,9 +65,7 @@ export function disclose(
             holds: declaration.holds,
             deleted: declaration.deleted,
             tiedTo: ownerOf(declaration)?.tiedTo ?? "nobody",
-            columns: Object.entries(declaration.columns).map(
-                ([column, why]) => ({ name: column, why }),
-            ),
+            columns: columnsOf(declaration),
             ...(await rowsOf(db, name, declaration, keys)),
         })),
     );

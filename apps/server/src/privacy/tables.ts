@@ -1,6 +1,8 @@
 import type { Migration, MigrationTools } from "../database/migrate.ts";
 import type { IdentityTables } from "../identity/tables.ts";
 
+import { reads } from "../database/declaration.ts";
+
 export interface PrivacyTables extends IdentityTables {
     deletion_notices: {
         expires_day: number;
@@ -16,7 +18,7 @@ export const privacyDeclarations = {
         columns: {
             name: "The hash of the notice, by which the device asks for it.",
             notice: "Proof for the device that the account's owner deleted it, and that the server did not just lose it.",
-            expires_day: "The day on which it is deleted.",
+            expires_day: reads.day("The day on which it is deleted."),
         },
     },
 };

@@ -3,6 +3,8 @@ import { sql } from "kysely";
 import type { Migration, MigrationTools } from "../database/migrate.ts";
 import type { IdentityTables } from "../identity/tables.ts";
 
+import { reads } from "../database/declaration.ts";
+
 /** Which of a mailbox's quotas an envelope counts against. */
 export const Lane = { contact: 0, stranger: 1, handshake: 2 } as const;
 export type LaneNumber = (typeof Lane)[keyof typeof Lane];
@@ -37,14 +39,29 @@ export const relayDeclarations = {
             "When the device has saved it, after 30 days, or with the device.",
         columns: {
             mailbox: "The device that it is for.",
-            seq: "Its place in that mailbox alone, to deliver in order. The count starts again when the mailbox empties.",
+            seq: reads.numbered(
+                "Place",
+                "Its place in that mailbox alone, to deliver in order. The count starts again when the mailbox empties.",
+            ),
             id: "A random name, with which the device confirms it.",
-            kind: "Whether it is a message, the start of a session or a receipt, which the device opens differently.",
-            lane: "Which quota it counts against: contacts', strangers' or new sessions'.",
+            kind: reads.words(
+                { 0: "A message", 1: "The start of a session", 2: "A receipt" },
+                "Whether it is a message, the start of a session or a receipt, which the device opens differently.",
+            ),
+            lane: reads.words<LaneNumber>(
+                {
+                    [Lane.contact]: "Contacts",
+                    [Lane.handshake]: "New sessions",
+                    [Lane.stranger]: "Strangers",
+                },
+                "Which quota it counts against: contacts', strangers' or new sessions'.",
+            ),
             from_key:
                 "A one-time value by which only the recipient can recognise the session.",
             ciphertext: "The content, padded and encrypted end to end.",
-            expires_day: "The day on which it is deleted if nobody fetches it.",
+            expires_day: reads.day(
+                "The day on which it is deleted if nobody fetches it.",
+            ),
         },
     },
     mailbox_use: {
@@ -52,12 +69,15 @@ export const relayDeclarations = {
         deleted: "As soon as the mailbox is empty.",
         columns: {
             mailbox: "The device that the mail is for.",
-            contact_bytes:
+            contact_bytes: reads.size(
                 "The size of the mail from contacts, to keep to its quota.",
-            stranger_bytes:
+            ),
+            stranger_bytes: reads.size(
                 "The size of the mail from strangers, to keep to its quota.",
-            handshake_bytes:
+            ),
+            handshake_bytes: reads.size(
                 "The size of strangers' new sessions, to keep to its quota.",
+            ),
         },
     },
 };

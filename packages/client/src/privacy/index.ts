@@ -1,3 +1,2 @@
-export * from "./cells.ts";
 export * from "./privacy.ts";
-export type { StoredTable } from "@ecmw/wire/privacy";
+export type { Reading, StoredCell, StoredTable } from "@ecmw/wire/privacy";

@@ -1,2 +1,2 @@
 export * from "./commands.ts";
-export { describeCell, type StoredTable } from "@ecmw/client/privacy";
+export type { Reading, StoredCell, StoredTable } from "@ecmw/client/privacy";

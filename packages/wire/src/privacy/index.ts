@@ -18,13 +18,29 @@ const cellSchema = z.union([
 ]);
 export type StoredCell = z.infer<typeof cellSchema>;
 
+/** How a column's value is put into words. A day or a time counts steps since 1970. */
+const readingSchema = z.discriminatedUnion("type", [
+    z.object({ type: z.literal("count"), unit: words }),
+    z.object({ type: z.literal(["day", "time"]), stepMs: z.number() }),
+    z.object({ type: z.literal("numbered"), label: words }),
+    z.object({ type: z.literal("size") }),
+    z.object({ type: z.literal("words"), words: z.record(words, words) }),
+]);
+export type Reading = z.infer<typeof readingSchema>;
+
+const columnSchema = z.object({
+    name: words,
+    why: words,
+    reading: readingSchema.optional(),
+});
+
 const storedTableSchema = z.object({
     name: words,
     holds: words,
     deleted: words,
     /** Whose rows they are, as far as the server can tell. */
     tiedTo: z.enum(["account", "member", "nobody"]),
-    columns: z.array(z.object({ name: words, why: words })).max(50),
+    columns: z.array(columnSchema).max(50),
     /** The caller's rows: how many there are, and the first of them. */
     count: countSchema,
     rows: z.array(z.array(cellSchema).max(50)).max(ROWS_SHOWN),

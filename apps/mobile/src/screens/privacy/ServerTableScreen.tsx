@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { useAppSelector } from "@ecmw/store";
-import { describeCell } from "@ecmw/store/privacy";
 
 import type { ScreenProps } from "../../navigation/types";
 
 import { Panel, Screen, Section, Text } from "../../components";
+import { describeCell } from "./cells";
 import { titleOf } from "./wording";
 
 interface ColumnProps {
@@ -54,11 +54,14 @@ export function ServerTableScreen({
             {rows.map((cells, row) => (
                 <Section key={row} title={`Record ${row + 1} of ${count}`}>
                     <Panel>
-                        {columns.map(({ name, why }, index) => (
+                        {columns.map(({ name, reading, why }, index) => (
                             <Column
                                 key={name}
                                 name={name}
-                                value={describeCell(name, cells[index] ?? null)}
+                                value={describeCell(
+                                    cells[index] ?? null,
+                                    reading,
+                                )}
                                 why={row === 0 ? why : undefined}
                             />
                         ))}
@@ -78,8 +81,8 @@ export function ServerTableScreen({
                             : "The server holds none of yours at the moment."}
                     </Text>
                     <Panel>
-                        {columns.map((column) => (
-                            <Column key={column.name} {...column} />
+                        {columns.map(({ name, why }) => (
+                            <Column key={name} name={name} why={why} />
                         ))}
                     </Panel>
                 </Section>

@@ -2,6 +2,8 @@ import type { OrderProgress, OrderTerms } from "@ecmw/wire/chain";
 
 import type { Migration, MigrationTools } from "../../database/migrate.ts";
 
+import { reads } from "../../database/declaration.ts";
+
 export interface OrderRow {
     id: string;
     side: OrderTerms["side"];
@@ -35,21 +37,26 @@ export const orderDeclarations = {
             id: "A random name, with which the app asks how the order stands.",
             side: "Whether it buys or sells.",
             status: "How far it has come.",
-            since_minute:
+            since_minute: reads.minute(
                 "The minute of its last step, for the 24-hour refund and for deletion.",
+            ),
             asset: "What is bought or sold.",
             amount: "How much of it.",
-            fiat_minor: "The price.",
+            fiat_minor: reads.count("cent", "The price."),
             fiat_currency: "The currency of the price.",
             address: "The wallet to deliver or refund to.",
             card_token:
                 "The card processor's stand-in for the card, never its number.",
-            deposit_nonce:
+            deposit_nonce: reads.numbered(
+                "Nonce",
                 "The nonce of the seller's transaction, which shows when it has been cancelled.",
+            ),
             transfer:
                 "The server's signed transfer, kept so that a crash cannot make it pay twice.",
-            nonce_used_block:
+            nonce_used_block: reads.numbered(
+                "Block",
                 "The block by which another transaction had taken the place of either.",
+            ),
             tx_hash:
                 "The transaction that carries the asset, for the app to show.",
         },
@@ -60,7 +67,7 @@ export const orderDeclarations = {
         columns: {
             id_hash:
                 "A hash of the order's random name, which the server no longer has.",
-            day: "The day on which it ended, for deletion.",
+            day: reads.day("The day on which it ended, for deletion."),
             sealed: "The outcome and its transaction, encrypted under that name.",
         },
     },
