@@ -10,7 +10,7 @@ const LAYERS = {
         ["direct"],
         ["communities"],
         ["groups"],
-        ["wallet"],
+        ["notifications", "wallet"],
         ["browser"],
         ["devices", "privacy"],
         ["wiring"],

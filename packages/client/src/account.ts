@@ -1,4 +1,4 @@
-import { passHash, toHex } from "@ecmw/crypto";
+import { passHash } from "@ecmw/crypto";
 
 import type { Database } from "./core/database/index.ts";
 import type { ClientConfig, Platform } from "./core/platform.ts";
@@ -50,6 +50,7 @@ import {
     Prekeys,
     type Self,
 } from "./identity/index.ts";
+import { Notifications } from "./notifications/index.ts";
 import { Privacy } from "./privacy/index.ts";
 import { Settings, sharedSettingsIn } from "./settings/index.ts";
 import {
@@ -108,6 +109,7 @@ export class Account {
     readonly moderation: Moderation;
     readonly mutes: Mutes;
     readonly notificationLevels: NotificationLevels;
+    readonly notifications: Notifications;
     readonly prekeys: Prekeys;
 
     readonly privacy: Privacy;
@@ -148,8 +150,6 @@ export class Account {
         http.on("tooOld", () => {
             if (!socket.isTooOld) socket.check();
         });
-        const pushToken = toHex(mailbox);
-        gateway.register(pushToken);
 
         const directory = (this.directory = new Directory({
             clock,
@@ -208,9 +208,13 @@ export class Account {
             tasks,
         }));
         const mutes = (this.mutes = new Mutes(db, sync));
-        const notify = (): void => {
-            if (settings.values.notifications) gateway.notify(pushToken);
-        };
+        const notifications = (this.notifications = new Notifications({
+            db,
+            gateway,
+            primitives,
+            self,
+        }));
+        const notify = notifications.announce.bind(notifications);
         const chats = (this.chats = new Chats({
             clock,
             db,

@@ -1,7 +1,7 @@
 import { EventEmitter } from "eventemitter3";
 
 import { generatePhrase } from "@ecmw/crypto/identity";
-import { mutex } from "@ecmw/wire";
+import { mutex, SECOND } from "@ecmw/wire";
 
 import type { Database } from "./core/database/index.ts";
 import type { ClientConfig, Platform } from "./core/platform.ts";
@@ -40,6 +40,7 @@ export interface SetUpOptions extends RecoveryPhrase {
 export class Client extends EventEmitter<{
     /** An error in background work, which nobody awaits. */
     fault: [error: unknown];
+    listening: [];
     status: [];
 }> {
     readonly config: ClientConfig;
@@ -53,6 +54,7 @@ export class Client extends EventEmitter<{
     #doorbell: null | Socket = null;
     readonly #gateway: PushGateway;
     readonly #installation: Installation;
+    #isListening = false;
     readonly #mutex = mutex();
     #status: ClientStatus = "loading";
 
@@ -79,8 +81,22 @@ export class Client extends EventEmitter<{
         return this.#account;
     }
 
+    /** Whether there is anything to stay connected for: an account with notifications on, locked or not. */
+    get isListening(): boolean {
+        return this.#isListening;
+    }
+
     get status(): ClientStatus {
         return this.#status;
+    }
+
+    /** For a short background task: connects, and rings for what is new. It resolves when caught up, offline or out of time. */
+    async checkForNews(withinMs = 20 * SECOND): Promise<void> {
+        if (!this.#isListening) return;
+        this.networkChanged(true);
+        await new Promise<void>((resolve) =>
+            this.platform.clock.after(withinMs, resolve),
+        );
     }
 
     close(): Promise<void> {
@@ -203,6 +219,15 @@ export class Client extends EventEmitter<{
         });
     }
 
+    /** A new client is in front. In the background it wakes the phone as seldom as it can. */
+    setForeground(isInFront: boolean): void {
+        if (!isInFront) return;
+        this.networkChanged(true);
+        // The vault's keystore cannot be read while the phone itself is locked.
+        if (this.vault.state === "unavailable")
+            this.open().catch(this.#onFault);
+    }
+
     /** Creates or restores the identity on this device and unlocks it. It needs no network. */
     setUp({
         isRestore = false,
@@ -278,6 +303,10 @@ export class Client extends EventEmitter<{
         account.enrolment.on("change", leaveIfRemoved);
         leaveIfRemoved();
         if (account.enrolment.state === "enrolled") account.socket.check();
+        account.settings.watch(({ notifications }) =>
+            this.#setListening(notifications),
+        );
+        this.#setListening(account.settings.values.notifications);
         this.#show("unlocked");
     }
 
@@ -295,12 +324,19 @@ export class Client extends EventEmitter<{
         const account = this.#account;
         this.#account = null;
         this.#stopDoorbell();
+        if (status !== "locked") this.#setListening(false);
         this.#show(status);
         await account?.close();
     }
 
     readonly #onFault = (error: unknown): void =>
         void this.emit("fault", error);
+
+    #setListening(isListening: boolean): void {
+        if (isListening === this.#isListening) return;
+        this.#isListening = isListening;
+        this.emit("listening");
+    }
 
     #show(status: ClientStatus): void {
         if (status === this.#status) return;

@@ -5,6 +5,7 @@ import {
     type Account,
     Client,
     type ClientConfig,
+    type Keystore,
     type Platform,
     type Primitives,
 } from "@ecmw/client";
@@ -51,6 +52,8 @@ export class Phone {
     phrase = "";
     readonly primitives: Primitives;
     sqlite: Sqlite.Database;
+    /** Where a tap on each notification leads. */
+    readonly targets: (string | undefined)[] = [];
     readonly #config: ClientConfig;
     readonly #options: PhoneOptions;
 
@@ -151,7 +154,13 @@ export class Phone {
         };
         const done = (change: () => unknown): Promise<void> =>
             Promise.resolve().then(() => void change());
+        const keystore = (): Keystore => ({
+            delete: (name) => done(() => this.keystore.delete(name)),
+            get: (name) => Promise.resolve(this.keystore.get(name) ?? null),
+            set: (name, value) => done(() => this.keystore.set(name, value)),
+        });
         const platform: Platform = {
+            backgroundKeystore: keystore(),
             biometrics: {
                 delete: () => done(() => (this.biometricSecret = null)),
                 isAvailable: () => Promise.resolve(true),
@@ -163,14 +172,14 @@ export class Phone {
                 database: { close: () => undefined, prepare },
             }),
             deviceName: this.#options.deviceName ?? "Test phone",
-            keystore: {
-                delete: (name) => done(() => this.keystore.delete(name)),
-                get: (name) => Promise.resolve(this.keystore.get(name) ?? null),
-                set: (name, value) =>
-                    done(() => this.keystore.set(name, value)),
-            },
+            keystore: keystore(),
             link: this.link,
-            notifier: { show: (text) => void this.notifications.push(text) },
+            notifier: {
+                show: (text, target) => {
+                    this.notifications.push(text);
+                    this.targets.push(target);
+                },
+            },
             primitives: this.primitives,
         };
         return new Client(platform, this.#config).on("fault", (error) =>

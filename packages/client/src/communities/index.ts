@@ -11,8 +11,15 @@ export { EVERYONE } from "./members/names.ts";
 export type { Moderation } from "./moderationCommands.ts";
 export { NotificationLevels } from "./posts/notificationLevels.ts";
 export { Reports } from "./reportCommands.ts";
-export { splitConversationId } from "./state/conversationIds.ts";
+export {
+    conversationIdOf,
+    splitConversationId,
+} from "./state/conversationIds.ts";
 export { CommunityPreferences } from "./state/preferences.ts";
-export { memberships, syncedMemberships } from "./state/records.ts";
+export {
+    communityStates,
+    memberships,
+    syncedMemberships,
+} from "./state/records.ts";
 export { isFinal, isRejection } from "./transport/refusals.ts";
 export { may, outranks, type Pace, PACES } from "@ecmw/wire/communities";

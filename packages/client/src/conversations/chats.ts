@@ -57,7 +57,7 @@ interface Deps {
     history: History;
     mutes: Mutes;
     /** Tells the person of a new message. */
-    notify: () => void;
+    notify: (conversationId: string) => void;
     ownKey: string;
 }
 
@@ -166,7 +166,7 @@ export class Chats {
             !read &&
             history.viewing !== conversationId;
         if (isNews && mayNotify && !mutes.has(conversationId))
-            tx.afterCommit(notify);
+            tx.afterCommit(() => notify(conversationId));
         return true;
     }
 

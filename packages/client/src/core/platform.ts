@@ -21,8 +21,8 @@ export interface BiometricSlot {
 }
 
 export interface Notifier {
-    /** Does nothing when the permission is denied. */
-    show(text: string): void;
+    /** Does nothing when the permission is denied. The target says where a tap leads after the unlock, and names nobody. */
+    show(text: string, target?: string): void;
 }
 
 export interface LinkRequest {
@@ -60,6 +60,8 @@ export interface Link {
 }
 
 export interface Platform {
+    /** Can be read while the phone is locked, once it has been unlocked after a start. */
+    backgroundKeystore: Keystore;
     biometrics: BiometricSlot;
     clock: Clock;
     /** SQLite. */

@@ -4,6 +4,7 @@ import { type Allowlist, expose, type Exposed } from "./expose.ts";
 
 /** What screens may call whether the app is locked or not. */
 const CLIENT_METHODS = {
+    checkForNews: true,
     deleteAccount: true,
     erase: true,
     eraseDevice: true,
@@ -14,6 +15,7 @@ const CLIENT_METHODS = {
     pair: true,
     previewRestore: true,
     rejoin: true,
+    setForeground: true,
     setUp: true,
     unlock: true,
     vault: { changePasscode: true, revealPhrase: true, verifyPasscode: true },
@@ -102,6 +104,7 @@ const ACCOUNT_METHODS = {
     },
     mutes: { set: true },
     notificationLevels: { set: true },
+    notifications: { conversationOf: true },
     reports: { dismiss: true, list: true, mostActive: true, send: true },
     retractions: { deleteForEveryone: true },
     settings: { update: true },

@@ -25,6 +25,10 @@ export function mirrorClient(
     const { lockout } = client.vault;
     let unsubscribes: (() => void)[] = [];
 
+    function publishListening(): void {
+        dispatch(changed({ isListening: client.isListening }));
+    }
+
     function publishLockout(): void {
         const { remainingMs } = lockout;
         dispatch(
@@ -65,7 +69,9 @@ export function mirrorClient(
 
     lockout.on("change", publishLockout);
     client.vault.on("change", publishUnlocking);
+    client.on("listening", publishListening);
     client.on("status", publishStatus);
+    publishListening();
     publishLockout();
     publishStatus();
 }

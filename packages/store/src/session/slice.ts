@@ -10,6 +10,8 @@ export interface SessionState {
     lockedByHand: boolean;
     /** When the passcode lockout ends, on the monotonic clock. The vault is what enforces it. */
     lockoutEndsAt: number | undefined;
+    /** There is something to stay connected for in the background. */
+    isListening: boolean;
     /** The server refuses this release of the app. */
     isTooOld: boolean;
     online: boolean;
@@ -24,6 +26,7 @@ const initialState: SessionState = {
     biometric: false,
     lockedByHand: false,
     lockoutEndsAt: undefined,
+    isListening: false,
     isTooOld: false,
     online: false,
     isRecoverable: false,

@@ -49,6 +49,7 @@ function authenticate() {
 }
 
 export const secureStore = {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "after first unlock, this device only",
     WHEN_UNLOCKED_THIS_DEVICE_ONLY: "when unlocked, this device only",
 
     async getItemAsync(key, options) {

@@ -25,11 +25,20 @@ function throwUnconfirmed(cause: unknown): never {
     throw new Error("Your fingerprint or face was not confirmed.", { cause });
 }
 
-export const keystore: Keystore = {
-    delete: (name) => SecureStore.deleteItemAsync(name, ON_THIS_DEVICE),
-    get: (name) => SecureStore.getItemAsync(name, ON_THIS_DEVICE),
-    set: (name, value) => SecureStore.setItemAsync(name, value, ON_THIS_DEVICE),
-};
+function keystoreWith(options: SecureStore.SecureStoreOptions): Keystore {
+    return {
+        delete: (name) => SecureStore.deleteItemAsync(name, options),
+        get: (name) => SecureStore.getItemAsync(name, options),
+        set: (name, value) => SecureStore.setItemAsync(name, value, options),
+    };
+}
+
+export const keystore = keystoreWith(ON_THIS_DEVICE);
+
+export const backgroundKeystore = keystoreWith({
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    keychainService: "ecmw.background",
+});
 
 export const biometrics: BiometricSlot = {
     delete: () =>

@@ -11,6 +11,8 @@ export const keystore: Keystore = {
     set: (name, value) => AsyncStorage.setItem(entry(name), value),
 };
 
+export const backgroundKeystore: Keystore = { ...keystore };
+
 export const biometrics: BiometricSlot = {
     delete: () => Promise.resolve(),
     isAvailable: () => Promise.resolve(false),

@@ -4,9 +4,9 @@ import type { Platform } from "../platform.ts";
 
 const QUIET_FOR = 2 * SECOND;
 
-/** Tells a device that mail is waiting. It is given a mailbox's hash, and never a sender or any content. */
+/** Tells a device that mail is waiting. It is given a mailbox's hash and an opaque target, and never a sender or any content. */
 export interface PushGateway {
-    notify(hash: string): void;
+    notify(hash: string, target?: string): void;
     register(token: string): void;
 }
 
@@ -20,12 +20,12 @@ export class LocalPushGateway implements PushGateway {
         this.#platform = platform;
     }
 
-    notify(hash: string): void {
+    notify(hash: string, target?: string): void {
         const now = this.#platform.clock.monotonic();
         // A backlog rings once.
         if (hash !== this.#token || now < this.#quietUntil) return;
         this.#quietUntil = now + QUIET_FOR;
-        this.#platform.notifier.show("New message");
+        this.#platform.notifier.show("New message", target);
     }
 
     register(token: string): void {

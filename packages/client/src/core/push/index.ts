@@ -1,2 +1,3 @@
 export * from "./doorbell.ts";
 export * from "./gateway.ts";
+export * from "./target.ts";
