@@ -15,6 +15,7 @@ import {
     type PushGateway,
     startDoorbell,
 } from "./core/push/index.ts";
+import { ForegroundClock } from "./core/tasks/index.ts";
 import { countingLink, Http } from "./core/transport/index.ts";
 import { type RecoveryPhrase, Vault } from "./core/vault/index.ts";
 import {
@@ -51,6 +52,7 @@ export class Client extends EventEmitter<{
     readonly platform: Platform;
     readonly vault: Vault;
     #account: Account | null = null;
+    readonly #clock: ForegroundClock;
     #doorbell: null | Socket = null;
     readonly #gateway: PushGateway;
     readonly #installation: Installation;
@@ -61,16 +63,18 @@ export class Client extends EventEmitter<{
     constructor(platform: Platform, config: ClientConfig) {
         super();
         this.config = config;
+        this.#clock = new ForegroundClock(platform.clock);
         this.platform = {
             ...platform,
+            clock: this.#clock,
             link: countingLink(platform.link, this.contactedHosts),
         };
         this.http = new Http(this.platform, config.serverUrl, null);
-        this.vault = new Vault(platform);
+        this.vault = new Vault(this.platform);
         this.vault.lockout.on("pause", () => this.#catchUpLockout());
         this.#gateway = new LocalPushGateway(platform);
         this.#installation = new Installation(
-            platform,
+            this.platform,
             this.vault,
             this.#onFault,
         );
@@ -221,6 +225,7 @@ export class Client extends EventEmitter<{
 
     /** A new client is in front. In the background it wakes the phone as seldom as it can. */
     setForeground(isInFront: boolean): void {
+        this.#clock.setForeground(isInFront);
         if (!isInFront) return;
         this.networkChanged(true);
         // The vault's keystore cannot be read while the phone itself is locked.

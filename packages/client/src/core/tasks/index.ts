@@ -1,2 +1,3 @@
+export * from "./foregroundClock.ts";
 export * from "./pacing.ts";
 export * from "./tasks.ts";
