@@ -64,7 +64,7 @@ async function leave(scene: Scene): Promise<string[]> {
         ...(await communityBelongings(cleo, (await witness()).rows)),
     ];
     await cleo.client.deleteAccount(PASSCODE);
-    await until(() => spare.client.status === "removed");
+    await until(() => spare.client.status === "deleted");
     await linger();
     return remains(hers, await witness(), "Cleo's phone");
 }

@@ -394,11 +394,7 @@ export class Account {
             link,
             notifier,
         }));
-        this.privacy = new Privacy({
-            communities: this.communities,
-            enrolment,
-            http,
-        });
+        this.privacy = new Privacy({ accountSecret, db, http, primitives });
 
         ({
             addressBook: this.addressBook,

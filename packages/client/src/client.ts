@@ -6,10 +6,16 @@ import { mutex, SECOND } from "@ecmw/wire";
 import type { Database } from "./core/database/index.ts";
 import type { ClientConfig, Platform } from "./core/platform.ts";
 import type { Socket } from "./core/transport/index.ts";
+import type { AccountDeletion, DeletionProgress } from "./privacy/index.ts";
 
 import { Account } from "./account.ts";
 import { ONLY } from "./core/database/index.ts";
-import { InputError, LockedError, NewerFormatError } from "./core/errors.ts";
+import {
+    InputError,
+    LockedError,
+    NewerFormatError,
+    OfflineError,
+} from "./core/errors.ts";
 import {
     LocalPushGateway,
     type PushGateway,
@@ -25,6 +31,7 @@ import {
     type StoredStatus,
 } from "./devices/index.ts";
 import { expandSelf, selfRecord, StillListedError } from "./identity/index.ts";
+import { wireDeletion } from "./wiring/deletion.ts";
 
 /** "outdated": a newer release saved the data. */
 export type ClientStatus = "loading" | "outdated" | "unlocked" | StoredStatus;
@@ -39,6 +46,7 @@ export interface SetUpOptions extends RecoveryPhrase {
 
 /** The whole app without a screen. Call `open` first. */
 export class Client extends EventEmitter<{
+    deletion: [];
     /** An error in background work, which nobody awaits. */
     fault: [error: unknown];
     listening: [];
@@ -53,6 +61,7 @@ export class Client extends EventEmitter<{
     readonly vault: Vault;
     #account: Account | null = null;
     readonly #clock: ForegroundClock;
+    #deletion: AccountDeletion | null = null;
     #doorbell: null | Socket = null;
     readonly #gateway: PushGateway;
     readonly #installation: Installation;
@@ -85,6 +94,11 @@ export class Client extends EventEmitter<{
         return this.#account;
     }
 
+    /** Null unless the status is "deleting" and the passcode has been entered since the app started. */
+    get deletion(): DeletionProgress | null {
+        return this.#deletion?.progress ?? null;
+    }
+
     /** Whether there is anything to stay connected for: an account with notifications on, locked or not. */
     get isListening(): boolean {
         return this.#isListening;
@@ -110,13 +124,24 @@ export class Client extends EventEmitter<{
         });
     }
 
-    /** The device is erased only once the server has agreed, so a failure can be tried again. */
+    /**
+     * It rejects only if nothing has begun. From then on the status is "deleting" until the server is done and this
+     * device erased, and `deletion` says how far it is. Resolves when the first attempt has ended.
+     */
     async deleteAccount(passcode: string): Promise<void> {
-        const account = this.#account;
-        if (!account) throw new LockedError();
-        await this.vault.verifyPasscode(passcode);
-        await account.privacy.deleteFromServer();
-        await this.erase();
+        if (!this.#account) throw new LockedError();
+        const databaseKey = await this.vault.openDatabaseKey(passcode);
+        await this.#mutex(async () => {
+            // A second tap, or a removal, may have come first.
+            if (this.vault.state !== "whole" || this.vault.deletion) return;
+            if (!this.platform.link.hasNetwork()) throw new OfflineError(false);
+            await this.vault.markDeletion("started");
+            await this.#leave("deleting");
+            await this.#enter(
+                await this.#installation.openDatabase(databaseKey),
+            );
+        }).finally(() => databaseKey.fill(0));
+        await this.#deletion?.firstAttempt;
     }
 
     /** Erases everything on this device, the seed included. The server is not told. */
@@ -180,13 +205,14 @@ export class Client extends EventEmitter<{
         socket?.check();
         this.#catchUpLockout();
         this.#account?.tasks.retryNow();
+        this.#deletion?.retryNow();
     }
 
     /** Can be called again while the status is "damaged", for a keystore that was unavailable. */
     open(): Promise<void> {
         return this.#mutex(() =>
             this.#unlessOutdated(async () => {
-                if (this.#account) return;
+                if (this.#account ?? this.#deletion) return;
                 this.#show("loading");
                 await this.#installation.open();
                 this.#catchUpLockout();
@@ -216,6 +242,8 @@ export class Client extends EventEmitter<{
 
     /** Starts again from the seed that a removed or damaged device still holds. */
     async rejoin(passcode: string): Promise<void> {
+        if (this.#status === "deleted")
+            throw new InputError("This account was deleted.");
         await this.setUp({
             ...(await this.vault.revealPhrase(passcode)),
             passcode,
@@ -264,7 +292,14 @@ export class Client extends EventEmitter<{
         });
     }
 
-    unlock(passcode: string): Promise<void> {
+    /** While the status is "deleting", it goes on with the deletion and opens nothing. */
+    async unlock(passcode: string): Promise<void> {
+        // After a reinstall only the vault is left, and the seed gives all that a deletion needs.
+        if (
+            this.#status === "deleting" &&
+            !(await this.#installation.isWhole())
+        )
+            return this.rejoin(passcode);
         return this.#unlockWith(() => this.vault.openDatabaseKey(passcode));
     }
 
@@ -288,19 +323,28 @@ export class Client extends EventEmitter<{
         }
         this.#stopDoorbell();
         const { config, platform, vault } = this;
+        const self = expandSelf(platform.primitives, stored);
+        if (vault.deletion) {
+            this.#deletion = wireDeletion(platform, config.serverUrl, db, self);
+            this.#deletion.on("change", () => this.emit("deletion"));
+            this.#deletion.start(() => this.erase());
+            this.#show("deleting");
+            return;
+        }
         const account = new Account({
             config,
             db,
             gateway: this.#gateway,
             onFault: this.#onFault,
             platform,
-            self: expandSelf(platform.primitives, stored),
+            self,
             vault,
         });
         await account.expirySweeper.catchUp().catch(this.#onFault);
         this.#account = account;
         const leaveIfRemoved = (): void => {
-            if (account.enrolment.state === "removed")
+            const { state } = account.enrolment;
+            if (state === "removed" || state === "deleted")
                 this.#mutex(() => this.#keepOnlySeed(account)).catch(
                     this.#onFault,
                 );
@@ -319,19 +363,21 @@ export class Client extends EventEmitter<{
         if (this.#account !== account) return;
         await this.#leave("loading");
         try {
-            await this.vault.keepOnlySeed();
+            await this.vault.keepOnlySeed({
+                isDeleted: account.enrolment.state === "deleted",
+            });
         } finally {
             await this.#showStored();
         }
     }
 
     async #leave(status: ClientStatus): Promise<void> {
-        const account = this.#account;
-        this.#account = null;
+        const running = this.#account ?? this.#deletion;
+        this.#account = this.#deletion = null;
         this.#stopDoorbell();
         if (status !== "locked") this.#setListening(false);
         this.#show(status);
-        await account?.close();
+        await running?.close();
     }
 
     readonly #onFault = (error: unknown): void =>
@@ -369,8 +415,8 @@ export class Client extends EventEmitter<{
 
     #unlockWith(openKey: () => Promise<Uint8Array>): Promise<void> {
         return this.#mutex(async () => {
-            if (this.#status === "unlocked") return;
-            if (this.#status !== "locked")
+            if (this.#account ?? this.#deletion) return;
+            if (this.#status !== "locked" && this.#status !== "deleting")
                 throw new Error("There is nothing to unlock on this device.");
             await this.#unlessOutdated(async () =>
                 this.#enter(

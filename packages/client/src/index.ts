@@ -7,6 +7,7 @@ export * from "./core/platform.ts";
 
 export { networkLink } from "./core/transport/index.ts";
 export type { RecoveryPhrase, VaultState } from "./core/vault/index.ts";
+export type { DeletionProgress } from "./privacy/index.ts";
 export {
     noblePrimitives,
     type NodeCryptoApi,

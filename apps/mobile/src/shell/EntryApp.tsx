@@ -15,6 +15,8 @@ import { CreateScreen } from "../screens/onboarding/CreateScreen";
 import { RestoreScreen } from "../screens/onboarding/RestoreScreen";
 import { SetPasscodeScreen } from "../screens/onboarding/SetPasscodeScreen";
 import { WelcomeScreen } from "../screens/onboarding/WelcomeScreen";
+import { DeletedScreen } from "../screens/privacy/DeletedScreen";
+import { DeletingScreen } from "../screens/privacy/DeletingScreen";
 import { ExportPhraseScreen } from "../screens/settings/ExportPhraseScreen";
 import { ServerScreen } from "../screens/settings/ServerScreen";
 import { navigationTheme } from "../theme";
@@ -22,6 +24,8 @@ import { useStackOptions } from "./useStackOptions";
 
 const START = {
     damaged: DamagedScreen,
+    deleted: DeletedScreen,
+    deleting: DeletingScreen,
     empty: WelcomeScreen,
     locked: UnlockScreen,
     removed: RemovedScreen,

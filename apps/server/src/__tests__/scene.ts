@@ -59,12 +59,8 @@ export async function playScene(world) {
         (await communities.create({ name: "Gone" })).id,
         PASSCODE,
     );
-    await cat.account.privacy.deleteFromServer();
-    await Promise.all([
-        sync.now(),
-        privacy.serverTables(),
-        communities.serverTables(id),
-    ]);
+    await cat.client.deleteAccount(PASSCODE);
+    await Promise.all([sync.now(), privacy.serverTables()]);
 
     await http.call(putBlob, {
         body: { ciphertext: random(100), deleteHash: random(32) },

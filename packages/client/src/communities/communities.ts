@@ -3,7 +3,6 @@ import { EventEmitter } from "eventemitter3";
 import { toHex } from "@ecmw/crypto";
 import { DAY } from "@ecmw/wire";
 import { communityRefusal } from "@ecmw/wire/communities";
-import { readMemberRows, type StoredTable } from "@ecmw/wire/privacy";
 
 import type { Message } from "../conversations/index.ts";
 import type {
@@ -45,7 +44,6 @@ import { memberPage } from "./members/memberPage.ts";
 import { NAMELESS } from "./members/names.ts";
 import { Moderation } from "./moderationCommands.ts";
 import { conversationIdOf } from "./state/conversationIds.ts";
-import { syncedMemberships } from "./state/records.ts";
 import { applySyncedMemberships } from "./syncedMemberships.ts";
 import { falseIfUnavailable } from "./transport/refusals.ts";
 import { type CommunitiesDeps, wireCommunities } from "./wiring.ts";
@@ -250,17 +248,6 @@ export class Communities extends EventEmitter<CommunityEvents> {
         );
     }
 
-    /** For deleting the account: deletes the owned communities, and leaves the others with their cards dropped. It fails offline. */
-    async leaveAll(): Promise<void> {
-        const { db, sync } = this.#deps;
-        await sync.now();
-        await db.transact(applySyncedMemberships);
-        for (const { requests, store } of this.#registry.all) {
-            await requests.leaveOrDelete({ dropCard: true });
-            await db.transact((tx) => tx.delete(syncedMemberships, store.id));
-        }
-    }
-
     /** Oldest first. */
     list(): CommunitySummary[] {
         return this.#shown()
@@ -309,12 +296,6 @@ export class Communities extends EventEmitter<CommunityEvents> {
             type: "revoke",
             key,
         });
-    }
-
-    /** The server's rows that name this account's key in one community. */
-    async serverTables(id: string): Promise<StoredTable[]> {
-        const proof = this.#registry.require(id).credentials.keys.signing;
-        return (await this.#deps.http.call(readMemberRows, { proof })).tables;
     }
 
     setMuted(id: string, muted: boolean): Promise<void> {

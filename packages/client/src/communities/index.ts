@@ -15,11 +15,13 @@ export {
     conversationIdOf,
     splitConversationId,
 } from "./state/conversationIds.ts";
+export * from "./state/membershipHistory.ts";
 export { CommunityPreferences } from "./state/preferences.ts";
 export {
     communityStates,
     memberships,
     syncedMemberships,
 } from "./state/records.ts";
+export { leaveOrDelete } from "./transport/leave.ts";
 export { isFinal, isRejection } from "./transport/refusals.ts";
 export { may, outranks, type Pace, PACES } from "@ecmw/wire/communities";

@@ -204,7 +204,10 @@ export class WriteSender {
                 // Another device may have joined again, and this leave must end that membership too.
                 await this.#deps.syncDevices().catch(ignoreRejection);
                 if (!this.#deps.queue.isLeaving) return {};
-                await requests.leaveOrDelete({ dropCard: false });
+                await requests.leaveOrDelete({
+                    // A join whose reply was lost has never synced, so the account would not remember that card.
+                    dropCard: store.membership.state === "new",
+                });
                 return { state: "gone" };
             default:
                 if (!store.isOwner) throw communityRefusal("not_owner");

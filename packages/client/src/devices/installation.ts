@@ -24,9 +24,12 @@ const DEVICE_META = "device";
 
 /**
  * - "damaged": the keystore and the app's data do not belong together, or one is missing.
+ * - "deleted": another device deleted the account. Only the encrypted seed is left.
+ * - "deleting": this device has begun to delete the account, and can only finish that or be erased.
  * - "removed": another device took this one off the account. Only the encrypted seed is left.
  */
-export type StoredStatus = "damaged" | "empty" | "locked" | "removed";
+export type StoredStatus =
+    "damaged" | "deleted" | "deleting" | "empty" | "locked" | "removed";
 
 export interface RestorePreview {
     /** The first account's. */
@@ -68,8 +71,18 @@ export class Installation {
     }
 
     async erase(): Promise<void> {
+        // If this is cut short, the next start must not offer the seed's way back into the account.
+        if (this.#vault.deletion === "started")
+            await this.#vault.markDeletion("finished");
         await this.#storage.erase();
         await this.#vault.erase();
+    }
+
+    /** Whether the vault and the database belong together. */
+    async isWhole(): Promise<boolean> {
+        const deviceId = await this.#storage.readMeta(DEVICE_META);
+        const { owner, state } = this.#vault;
+        return state === "whole" && owner?.deviceId === deviceId;
     }
 
     /** What restoring from a phrase would do here. It changes nothing. */
@@ -117,14 +130,23 @@ export class Installation {
         const vault = this.#vault;
         const mnemonic = parsePhrase(phrase, passphrase);
         const { account, keys } = await this.#derive(mnemonic);
-        const earlier = vault.owner?.account === account ? vault.owner : null;
+        // Someone who was told of the deletion and types the phrase wants a new account.
+        const earlier =
+            vault.owner?.account === account && vault.deletion !== "elsewhere"
+                ? vault.owner
+                : null;
+        const isDeleting = earlier !== null && vault.deletion === "started";
         const wrap = (
             deviceId: string,
             databaseKey: Uint8Array,
         ): Promise<VaultRecord> =>
             vault.wrap(
                 passcode,
-                { account, deviceId },
+                {
+                    account,
+                    deviceId,
+                    ...(isDeleting && { deletion: "started" }),
+                },
                 {
                     databaseKey,
                     seed: { mnemonic, walletRoot: keys.walletRoot },
@@ -186,17 +208,19 @@ export class Installation {
         return this.#storage.scrub();
     }
 
-    /** What the keystore and the database hold. On a removed device it also finishes erasing the database. */
+    /** What the keystore and the database hold. It also finishes erasing what a removal or a deletion has left. */
     async status(): Promise<StoredStatus> {
-        const deviceId = await this.#storage.readMeta(DEVICE_META);
-        const { owner, state } = this.#vault;
+        if (this.#vault.deletion === "finished") await this.erase();
+        const { deletion, state } = this.#vault;
         if (state === "seedOnly") {
             await this.#storage.erase();
-            return "removed";
+            return deletion ? "deleted" : "removed";
         }
-        if (state === "empty" && deviceId === undefined) return "empty";
-        return state === "whole" && owner?.deviceId === deviceId
-            ? "locked"
+        if (deletion) return "deleting";
+        if (await this.isWhole()) return "locked";
+        const deviceId = await this.#storage.readMeta(DEVICE_META);
+        return state === "empty" && deviceId === undefined
+            ? "empty"
             : "damaged";
     }
 

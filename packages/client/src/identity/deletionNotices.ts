@@ -39,14 +39,12 @@ export class DeletionNotices {
         return this.#isOnServer(removalMark(deviceId));
     }
 
-    /** One notice for each other device, and one for each day whose list versions the account has used up. */
+    /** One notice for each device, and one for each day whose list versions the account has used up. */
     toLeave(list: DeviceList | undefined, ownDeviceId: string): Uint8Array[] {
-        const others = (list?.devices ?? [])
-            .filter(({ id }) => id !== ownDeviceId)
-            .map(({ id }) => removalMark(id));
+        const listed = (list?.devices ?? []).map(({ id }) => id);
         // A removed device may not have heard yet, and the list that would tell it is about to go.
         const marks = [
-            ...others,
+            ...[...new Set([ownDeviceId, ...listed])].map(removalMark),
             ...(list?.removed ?? []).slice(-REMEMBERED_REMOVALS),
         ];
         const today = dayOf(this.#deps.http.serverNow());

@@ -13,7 +13,6 @@ import {
     removalMark,
     replacePrekeys,
 } from "@ecmw/wire/identity";
-import { deleteIdentity } from "@ecmw/wire/privacy";
 
 import type { Database } from "../core/database/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
@@ -46,8 +45,9 @@ const TURNED_AWAY: number[] = [
     SocketClose.wrongServer,
 ];
 
-/** "full": five other devices are listed, and one must be removed before this one can join. */
-export type EnrolmentState = "enrolled" | "full" | "pending" | "removed";
+/** "full": five other devices are listed, and one must be removed before this one can join. "deleted": the whole account was. */
+export type EnrolmentState =
+    "deleted" | "enrolled" | "full" | "pending" | "removed";
 
 export interface OwnDevice extends DeviceLabel {
     id: string;
@@ -83,7 +83,8 @@ export class Enrolment extends EventEmitter<{
     readonly #deps: Deps;
     /** The version of the list that the server was last found to hold rightly. */
     #checkedVersion: number | undefined;
-    #deleted = false;
+    /** Once it is set, nothing is published. */
+    #ended: "deleted" | "removed" | null = null;
     readonly #mutex = mutex();
     #listDue: boolean;
     #status: null | DeviceStatus = null;
@@ -130,7 +131,7 @@ export class Enrolment extends EventEmitter<{
     }
 
     get state(): EnrolmentState {
-        if (this.#deleted) return "removed";
+        if (this.#ended) return this.#ended;
         const { id } = this.#deps.self.device;
         const list = this.#list();
         if (list?.devices.some((device) => device.id === id)) return "enrolled";
@@ -139,25 +140,11 @@ export class Enrolment extends EventEmitter<{
         return this.#others().length >= MAX_DEVICES ? "full" : "pending";
     }
 
-    /** Deletes the account on the server. Nothing is published during or after that. */
-    deleteAccount(): Promise<void> {
-        const { deletionNotices, directory, http, self } = this.#deps;
-        return this.#mutex(async () => {
-            await directory.fetch(self.chatKey);
-            const notices = deletionNotices.toLeave(
-                this.#list(),
-                self.device.id,
-            );
-            await http.call(deleteIdentity, { body: { notices } });
-            this.#deleted = true;
-        });
-    }
-
     /** Takes this device off the list, for the caller to erase it. Nothing is published after that. */
     leave(): Promise<void> {
         return this.#mutex(async () => {
             await this.#reconcile(without(this.#deps.self.device.id));
-            this.#deleted = true;
+            this.#ended ??= "removed";
         });
     }
 
@@ -200,7 +187,7 @@ export class Enrolment extends EventEmitter<{
 
     async #maintain(): Promise<void> {
         const { http, prekeys, socket } = this.#deps;
-        if (this.#deleted) return;
+        if (this.#ended) return;
         if (this.#listDue) {
             this.#listDue = false;
             await this.#reconcile().catch((error: unknown) => {
@@ -251,13 +238,16 @@ export class Enrolment extends EventEmitter<{
         const isOwn = (entry: DeviceEntry): boolean =>
             isSameDevice(entry, ownKeys(self));
         const listed = served?.devices.some(isOwn);
+        // A device that enrols again has the notice of its earlier install.
+        const noticeFor = known ? self.device.id : self.replacesDevice;
         if (
-            known &&
             !listed &&
-            (await deletionNotices.namesDevice(self.device.id))
+            noticeFor &&
+            (await deletionNotices.namesDevice(noticeFor))
         ) {
-            this.#deleted = true;
+            this.#ended = "deleted";
             this.emit("change");
+            return;
         }
         const devices = edit(this.#wanted());
         if (this.state === "removed" || devices.length > MAX_DEVICES) return;

@@ -1,16 +1,28 @@
-import { readOwnRows, type StoredTable } from "@ecmw/wire/privacy";
+import type { Primitives } from "@ecmw/crypto";
 
-import type { Communities } from "../communities/index.ts";
+import { memberKeys } from "@ecmw/crypto/communities";
+import {
+    readMemberRows,
+    readOwnRows,
+    type StoredTable,
+} from "@ecmw/wire/privacy";
+
+import type { Database } from "../core/database/index.ts";
 import type { Http } from "../core/transport/index.ts";
-import type { Enrolment } from "../identity/index.ts";
+
+import { membershipHistory, syncedMemberships } from "../communities/index.ts";
+import { fetchSnapshot } from "../core/sync/index.ts";
+
+const REQUESTS_AT_ONCE = 8;
 
 interface Deps {
-    communities: Communities;
-    enrolment: Enrolment;
+    accountSecret: Uint8Array;
+    db: Database;
     http: Http;
+    primitives: Primitives;
 }
 
-/** Shows and deletes what the server holds for this account. */
+/** Shows what the server holds for this account. */
 export class Privacy {
     readonly #deps: Deps;
 
@@ -18,24 +30,14 @@ export class Privacy {
         this.#deps = deps;
     }
 
-    /** The caller erases this device afterwards. */
-    async deleteFromServer(): Promise<void> {
-        // Only the phone knows which communities are the account's.
-        await this.#deps.communities.leaveAll();
-        await this.#deps.enrolment.deleteAccount();
-    }
-
-    /** Every table that the server has, with the rows of this account and of its community keys as they are now. */
+    /** Every table that the server has, with the rows of this account and of its community keys, former ones included. */
     async serverTables(): Promise<StoredTable[]> {
-        const { communities, http } = this.#deps;
-        const { tables } = await http.call(readOwnRows, {});
-        const asMember = await Promise.all(
-            communities.list().map(({ id }) => communities.serverTables(id)),
-        );
+        const { tables } = await this.#deps.http.call(readOwnRows, {});
+        const asMember = await this.#memberTables();
         return tables.map((table) => {
             const parts = [
                 table,
-                ...asMember.flat().filter(({ name }) => name === table.name),
+                ...asMember.filter(({ name }) => name === table.name),
             ];
             return {
                 ...table,
@@ -43,5 +45,24 @@ export class Privacy {
                 rows: parts.flatMap(({ rows }) => rows),
             };
         });
+    }
+
+    async #memberTables(): Promise<StoredTable[]> {
+        const { accountSecret, db, http, primitives } = this.#deps;
+        const served = await fetchSnapshot(this.#deps, syncedMemberships);
+        const due = await membershipHistory(db, served);
+        const found: StoredTable[] = [];
+        while (due.length > 0) {
+            const replies = await Promise.all(
+                due.splice(0, REQUESTS_AT_ONCE).map(({ salt }) =>
+                    http.call(readMemberRows, {
+                        proof: memberKeys(primitives, accountSecret, salt)
+                            .signing,
+                    }),
+                ),
+            );
+            found.push(...replies.flatMap(({ tables }) => tables));
+        }
+        return found;
     }
 }

@@ -1,2 +1,7 @@
 export * from "./commands.ts";
-export type { Reading, StoredCell, StoredTable } from "@ecmw/client/privacy";
+export type {
+    DeletionProgress,
+    Reading,
+    StoredCell,
+    StoredTable,
+} from "@ecmw/client/privacy";

@@ -52,6 +52,7 @@ export function mirrorClient(
         dispatch(
             changed({
                 biometric: vault.hasBiometricUnlock,
+                deletion: client.deletion,
                 isRecoverable: vault.isRecoverable,
                 isTooOld: false,
                 online: false,
@@ -70,6 +71,9 @@ export function mirrorClient(
     lockout.on("change", publishLockout);
     client.vault.on("change", publishUnlocking);
     client.on("listening", publishListening);
+    client.on("deletion", () =>
+        dispatch(changed({ deletion: client.deletion })),
+    );
     client.on("status", publishStatus);
     publishListening();
     publishLockout();

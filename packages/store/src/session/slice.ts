@@ -1,11 +1,12 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import type { ClientStatus, VaultState } from "@ecmw/client";
+import type { ClientStatus, DeletionProgress, VaultState } from "@ecmw/client";
 
 /** All that the screens know while the app is locked. */
 export interface SessionState {
     status: ClientStatus;
     biometric: boolean;
+    deletion: DeletionProgress | null;
     /** The last lock came from "Lock app", not from a start or from time passing. */
     lockedByHand: boolean;
     /** When the passcode lockout ends, on the monotonic clock. The vault is what enforces it. */
@@ -24,6 +25,7 @@ export interface SessionState {
 const initialState: SessionState = {
     status: "loading",
     biometric: false,
+    deletion: null,
     lockedByHand: false,
     lockoutEndsAt: undefined,
     isListening: false,

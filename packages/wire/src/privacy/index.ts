@@ -63,7 +63,6 @@ export const readMemberRows = defineRoute({
     auth: "proof",
     method: "GET",
     path: "/privacy/member",
-    perMinute: 120,
     reply: tablesSchema,
 });
 
@@ -73,7 +72,7 @@ export const deleteIdentity = defineRoute({
     path: "/identity",
     perMinute: 10,
     body: z.object({
-        /** One for each other device, which would otherwise register the account again. */
+        /** One for each device, which would otherwise register the account again. */
         notices: z.array(bytesOf(32)).max(2 * REMEMBERED_REMOVALS),
     }),
 });

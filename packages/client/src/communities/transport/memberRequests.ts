@@ -7,14 +7,13 @@ import {
     statements,
     wrapEpochKey,
 } from "@ecmw/crypto/communities";
-import { isRefusal, MINUTE } from "@ecmw/wire";
+import { MINUTE } from "@ecmw/wire";
 import {
     type Answer,
     askToJoin,
     createCommunity,
     deleteCommunity,
     joinCommunity,
-    leaveCommunity,
     type SignedRecord,
 } from "@ecmw/wire/communities";
 
@@ -27,6 +26,7 @@ import type { QueryClient } from "./queryClient.ts";
 import { InputError } from "../../core/errors.ts";
 import { signJoinRequest } from "../formats/joinRequest.ts";
 import { signCard } from "../formats/memberCard.ts";
+import { leaveOrDelete } from "./leave.ts";
 
 interface Deps {
     credentials: MemberCredentials;
@@ -134,29 +134,10 @@ export class MemberRequests {
         return card;
     }
 
-    /** A member leaves, and the owner deletes. It also succeeds if the community no longer exists. */
-    async leaveOrDelete({ dropCard }: { dropCard: boolean }): Promise<void> {
+    leaveOrDelete({ dropCard }: { dropCard: boolean }): Promise<void> {
         const { credentials, http, store } = this.#deps;
-        const { id, keys, primitives } = credentials;
-        try {
-            if (store.isOwner) {
-                const { secret } = keys.signing;
-                await this.delete(
-                    statements.closure.sign(primitives, secret, id, null),
-                );
-            } else {
-                await http.call(leaveCommunity, {
-                    body: { dropCard },
-                    params: { id },
-                    proof: keys.signing,
-                });
-            }
-        } catch (error) {
-            const isGone =
-                isRefusal(error, "no_community") ||
-                isRefusal(error, "community_deleted");
-            if (!isGone) throw error;
-        }
+        const { isOwner } = store;
+        return leaveOrDelete(http, credentials, { dropCard, isOwner });
     }
 
     /** Subscribes this socket to the community, and returns the control records after number `since`. */

@@ -1,2 +1,3 @@
 export * from "./records.ts";
+export * from "./snapshot.ts";
 export * from "./sync.ts";

@@ -25,6 +25,8 @@ const recordSchema = z.object({
     biometricDatabaseKey: box.nullable(),
     /** The database key under a key from the phrase. */
     recoveryDatabaseKey: box.nullable().default(null),
+    /** The account's deletion has "started" here, is "finished" but for erasing this device, or was done "elsewhere". */
+    deletion: z.enum(["started", "finished", "elsewhere"]).optional(),
 });
 export type VaultRecord = z.infer<typeof recordSchema>;
 

@@ -66,6 +66,10 @@ export class Vault extends EventEmitter<{ change: [] }> {
         this.#primitives = platform.primitives;
     }
 
+    get deletion(): VaultRecord["deletion"] {
+        return this.#entry.record?.deletion;
+    }
+
     get hasBiometricUnlock(): boolean {
         return Boolean(this.#entry.record?.biometricDatabaseKey);
     }
@@ -130,8 +134,11 @@ export class Vault extends EventEmitter<{ change: [] }> {
         await this.#forgetUnlocking();
     }
 
-    async keepOnlySeed(): Promise<void> {
-        await this.#entry.amend({ databaseKey: null });
+    async keepOnlySeed({ isDeleted = false } = {}): Promise<void> {
+        await this.#entry.amend({
+            databaseKey: null,
+            ...(isDeleted && { deletion: "elsewhere" }),
+        });
         await this.#platform.biometrics.delete();
     }
 
@@ -148,6 +155,11 @@ export class Vault extends EventEmitter<{ change: [] }> {
         this.#entry.record = stored === null ? null : parseRecord(stored);
         this.#problem =
             stored !== null && !this.#entry.record ? "unreadable" : null;
+    }
+
+    /** It is kept here, and not in the database, so that it lasts exactly as long as the seed does. */
+    markDeletion(deletion: "finished" | "started"): Promise<void> {
+        return this.#entry.amend({ deletion });
     }
 
     async openDatabaseKey(passcode: string): Promise<Uint8Array> {
@@ -213,7 +225,7 @@ export class Vault extends EventEmitter<{ change: [] }> {
     /** Makes a record without storing it. */
     async wrap(
         passcode: string,
-        owner: Owner,
+        owner: Owner & Pick<VaultRecord, "deletion">,
         secrets: VaultSecrets,
         recoveryKey: Uint8Array,
     ): Promise<VaultRecord> {

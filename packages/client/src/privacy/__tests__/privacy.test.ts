@@ -110,12 +110,34 @@ describe("deleting the account", () => {
         offline.setOnline(true);
         removed.setOnline(true);
         await until(() =>
-            others.every(({ client }) => client.status === "removed"),
+            others.every(({ client }) => client.status === "deleted"),
         );
         expect(await isRegistered(account)).toBe(false);
+        await offline.relaunch();
+        expect(offline.client.status).toBe("deleted");
+        await expect(offline.client.rejoin(PASSCODE)).rejects.toThrow(
+            "This account was deleted.",
+        );
         expect((await offline.client.vault.revealPhrase(PASSCODE)).phrase).toBe(
             ana.phrase,
         );
+    });
+
+    test("is not undone by Enrol again on a device that was removed before, but only by typing the phrase", async () => {
+        const ana = await world.newPerson();
+        const old = await world.newPerson({ phrase: ana.phrase });
+        const { account, device } = old.account.self;
+        await ana.account.enrolment.remove(device.id, PASSCODE);
+        await until(() => old.client.status === "removed");
+        await ana.client.deleteAccount(PASSCODE);
+
+        await old.client.rejoin(PASSCODE);
+        await until(() => old.client.status === "deleted");
+        expect(await isRegistered(account)).toBe(false);
+
+        const { phrase } = old;
+        await old.client.setUp({ passcode: PASSCODE, phrase, replace: true });
+        await old.online();
     });
 
     test("cannot be faked by the server", async () => {
@@ -145,7 +167,7 @@ describe("deleting the account", () => {
 
         const again = await world.newPerson({ phrase: ana.phrase });
         tablet.setOnline(true);
-        await until(() => tablet.client.status === "removed");
+        await until(() => tablet.client.status === "deleted");
         expect(again.account.enrolment.devices).toHaveLength(1);
         await again.account.contacts.add(ben.chatKey, { shareAddress: false });
         await again.account.chats.send(ben.chatKey, "back again");

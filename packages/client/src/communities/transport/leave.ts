@@ -1,0 +1,32 @@
+import { statements } from "@ecmw/crypto/communities";
+import { isRefusal } from "@ecmw/wire";
+import { deleteCommunity, leaveCommunity } from "@ecmw/wire/communities";
+
+import type { Http } from "../../core/transport/index.ts";
+import type { MemberCredentials } from "../formats/sealing.ts";
+
+/** A member leaves, and the owner deletes. It can be repeated, and also succeeds if the community no longer exists. */
+export async function leaveOrDelete(
+    http: Http,
+    { id, keys, primitives }: Omit<MemberCredentials, "self">,
+    { dropCard, isOwner }: { dropCard: boolean; isOwner: boolean },
+): Promise<void> {
+    const call = { params: { id }, proof: keys.signing };
+    try {
+        if (isOwner) {
+            const { secret } = keys.signing;
+            const closure = statements.closure.sign(
+                primitives,
+                secret,
+                id,
+                null,
+            );
+            await http.call(deleteCommunity, { ...call, body: { closure } });
+        } else await http.call(leaveCommunity, { ...call, body: { dropCard } });
+    } catch (error) {
+        const isGone =
+            isRefusal(error, "no_community") ||
+            isRefusal(error, "community_deleted");
+        if (!isGone) throw error;
+    }
+}

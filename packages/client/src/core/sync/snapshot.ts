@@ -1,0 +1,55 @@
+import type { Primitives } from "@ecmw/crypto";
+
+import { MINUTE } from "@ecmw/wire";
+import { readSync } from "@ecmw/wire/sync";
+
+import type { Database, Resident } from "../database/index.ts";
+import type { Http } from "../transport/index.ts";
+import type { SyncEntry } from "./entry.ts";
+
+import { NewerFormatError } from "../errors.ts";
+import { openBlob } from "./blob.ts";
+import { itemOf } from "./edits.ts";
+import { replicaRows } from "./replica.ts";
+
+/** Every key that a synced collection has ever had, each with its record unless that was deleted. */
+export type SyncSnapshot<Item> = [key: string, item: Item | undefined][];
+
+function snapshotOf<Item>(
+    collection: Resident<Item>,
+    entries: SyncEntry[],
+): SyncSnapshot<Item> {
+    return entries
+        .filter((entry) => entry.collection === collection.name)
+        .map((entry) => [entry.key, itemOf(collection, entry)]);
+}
+
+/** As of this device's last sync. */
+export async function storedSnapshot<Item>(
+    db: Database,
+    collection: Resident<Item>,
+): Promise<SyncSnapshot<Item>> {
+    const rows = await db.list(replicaRows);
+    return snapshotOf(
+        collection,
+        rows.map(({ entry }) => entry),
+    );
+}
+
+/** As the server has it now. Nothing is merged or uploaded. */
+export async function fetchSnapshot<Item>(
+    {
+        accountSecret,
+        http,
+        primitives,
+    }: { accountSecret: Uint8Array; http: Http; primitives: Primitives },
+    collection: Resident<Item>,
+): Promise<SyncSnapshot<Item>> {
+    const { blob } = await http.call(readSync, {
+        params: {},
+        timeoutMs: MINUTE,
+    });
+    const entries = blob ? openBlob(primitives, accountSecret, blob) : [];
+    if (entries === "newer") throw new NewerFormatError();
+    return snapshotOf(collection, entries);
+}
