@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { networkLink, Socket } from "@ecmw/client/core/transport";
 import { TestLink, until } from "@ecmw/testkit";
 import { BareSocket, enrolBare, mailFor, wiringOn } from "@ecmw/testkit/bare";
-import { SOCKET_PATH } from "@ecmw/wire";
+import { socketUrl } from "@ecmw/wire";
 import { MAX_DEVICES } from "@ecmw/wire/identity";
 import { messageFrame } from "@ecmw/wire/relay";
 
@@ -16,7 +16,7 @@ const ACCOUNTS_AT_ONCE = 20;
 /** Each has one envelope waiting. */
 async function enrolCrowd(url) {
     const crowd = [];
-    using postman = await BareSocket.signIn(url, (await enrolBare(url))[0]);
+    using postman = await BareSocket.anonymous(url);
     while (crowd.length < CLIENTS) {
         const accounts = await Promise.all(
             times(ACCOUNTS_AT_ONCE, () => enrolBare(url, MAX_DEVICES)),
@@ -44,13 +44,16 @@ test.each(ENGINES)(
             openSocket(_, events) {
                 if (!isReachable) return outage.openSocket(site.url, events);
                 const url = site.urls[attempts++ % site.urls.length];
-                return networkLink.openSocket(url + SOCKET_PATH, events);
+                return networkLink.openSocket(
+                    socketUrl(url, "account"),
+                    events,
+                );
             },
         });
         using open = new DisposableStack();
         const served = new Set();
         const sockets = (await enrolCrowd(site.url)).map(({ device, mail }) => {
-            const socket = new Socket(wiring, site.url, device);
+            const socket = new Socket(wiring, { url: site.url }, { device });
             open.defer(() => socket.stop());
             // Never confirmed, so it comes again on each new line.
             socket.onFrame(messageFrame, ({ id }) => {

@@ -24,7 +24,7 @@ describe.runIf(process.platform === "linux")(
                 const site = await Site.start(engine);
                 const [sender, reader] = await enrolBare(site.url, 2);
                 const acknowledged = [];
-                using writer = await BareSocket.signIn(site.url, sender);
+                using writer = await BareSocket.anonymous(site.url);
                 const offer = async () => {
                     const mail = mailFor(reader, MAX_CIPHERTEXT_BYTES);
                     const answer = await writer.ask(mail);
@@ -54,7 +54,7 @@ describe.runIf(process.platform === "linux")(
                 await site.startServers();
                 using socket = await BareSocket.signIn(site.url, reader);
                 const last = mailFor(reader, 1);
-                await socket.send(last);
+                await socket.send({ ...last, type: "copy" });
                 const stored = await socket.take(
                     "message",
                     acknowledged.length + 1,

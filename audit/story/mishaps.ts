@@ -1,7 +1,13 @@
 import assert from "node:assert/strict";
 import { once } from "node:events";
 
-import { AUTH_HEADER, CONTENT_TYPE, SOCKET_PATH } from "@ecmw/wire";
+import {
+    AUTH_HEADER,
+    CONTENT_TYPE,
+    PROTOCOL_FIELD,
+    PROTOCOL_VERSION,
+    socketUrl,
+} from "@ecmw/wire";
 
 import type { Scene } from "./scene.ts";
 
@@ -27,14 +33,18 @@ export async function makeMistakes({
     ): Promise<number> => (await fetch(url + path, request)).status;
     const malformed = {
         body: BAD_INPUT,
-        headers: { [AUTH_HEADER]: BAD_INPUT, "content-type": CONTENT_TYPE },
+        headers: {
+            [AUTH_HEADER]: BAD_INPUT,
+            "content-type": CONTENT_TYPE,
+            [PROTOCOL_FIELD]: String(PROTOCOL_VERSION),
+        },
         method: "POST",
     };
     assert.equal(await statusOf(`/${BAD_INPUT}`), 404);
     assert.equal(await statusOf(`/blobs/${BAD_INPUT}`), 400);
     assert.equal(await statusOf("/identity", malformed), 401);
 
-    const socket = new WebSocket(url + SOCKET_PATH);
+    const socket = new WebSocket(socketUrl(url, "account"));
     await once(socket, "message");
     socket.send(Buffer.from(BAD_INPUT));
     await once(socket, "close");

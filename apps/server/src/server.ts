@@ -11,7 +11,8 @@ import {
     MINUTE,
     PROTOCOL_FIELD,
     type Route,
-    SOCKET_PATH,
+    SOCKET_PATHS,
+    type SocketCarrier,
     SocketClose,
     systemClock,
     TIME_HEADER,
@@ -25,6 +26,7 @@ import { Cluster } from "./database/cluster.ts";
 import { openUpToDate } from "./database/open.ts";
 import { declaredTables, domains } from "./domains.ts";
 import { Authenticator } from "./http/authenticator.ts";
+import { serveHttpCalls } from "./http/httpCalls.ts";
 import { noncesInMemory } from "./http/nonces.ts";
 import { ownOrigins } from "./http/ownOrigins.ts";
 import { RateLimiter } from "./http/rateLimiter.ts";
@@ -36,20 +38,21 @@ import { primitives } from "./primitives.ts";
 import { serveMetrics } from "./privacy/metrics.ts";
 import { repeatTask } from "./repeatTask.ts";
 import { SocketHub } from "./socket/hub.ts";
+import { serveSocketCalls } from "./socket/socketCalls.ts";
 
 /** For each network address. */
-export const NEW_SOCKETS_PER_MINUTE = 1200;
+export const NEW_SOCKETS_PER_MINUTE = 4000;
 export const HEALTH_CHECKS_PER_MINUTE = 600;
-/** For each process, sockets included. */
-const MAX_CONNECTIONS = 50_000;
+/** For each process, sockets included. An unlocked app has two. */
+const MAX_CONNECTIONS = 100_000;
 const REQUEST_WITHIN = 2 * MINUTE;
 /** Linux lowers it to net.core.somaxconn. Node's 511 would turn away much of a crowd that reconnects at once. */
 const LISTEN_BACKLOG = 16_384;
 
 export interface RunningServer {
     close: () => Promise<void>;
-    /** The types of frame that it takes from a device that has signed in. */
-    frames: readonly string[];
+    /** The frames that its domains take, by type, each with its carrier. */
+    frames: ReadonlyMap<string, SocketCarrier>;
     /** On PostgreSQL: whether no query is under way and no notice is still to arrive. */
     isDatabaseIdle?: (() => Promise<boolean>) | undefined;
     routes: readonly Route[];
@@ -131,12 +134,11 @@ export async function startServer(
         randomBytes,
         rateScale,
     });
-    const routes = new Router(app, {
-        authenticator: new Authenticator(nonces, now, isOwn),
-        limiter,
-        now,
-        transfers: new Transfers(rateScale),
-    });
+    const routes = new Router(limiter);
+    const transfers = new Transfers(rateScale);
+    const authenticator = new Authenticator(nonces, now, isOwn);
+    serveHttpCalls(app, { authenticator, now, routes, transfers });
+    serveSocketCalls(sockets, { clock, routes, transfers });
     started.defer(() => {
         sockets.closeAll();
         return drain(app, drainMs);
@@ -144,19 +146,21 @@ export async function startServer(
     // Clients catch up from storage when they connect, so this makes good any missed notice.
     await cluster.listen(() => sockets.closeAll());
 
-    app.get<{ Querystring: Record<string, unknown> }>(
-        SOCKET_PATH,
-        {
-            onRequest: limiter.byAddress("socket", NEW_SOCKETS_PER_MINUTE),
-            websocket: true,
-        },
-        (socket, request) => {
-            // An app cannot read why a handshake failed, but it can read a close code.
-            if (isTooOld(request.query[PROTOCOL_FIELD]))
-                socket.close(SocketClose.appTooOld);
-            else sockets.accept(socket, request.socket);
-        },
-    );
+    for (const carrier of ["account", "anonymous"] as const)
+        app.get<{ Querystring: Record<string, unknown> }>(
+            SOCKET_PATHS[carrier],
+            {
+                onRequest: limiter.byAddress("socket", NEW_SOCKETS_PER_MINUTE),
+                websocket: true,
+            },
+            (socket, request) => {
+                // An app cannot read why a handshake failed, but it can read a close code.
+                if (isTooOld(request.query[PROTOCOL_FIELD]))
+                    socket.close(SocketClose.appTooOld);
+                else
+                    sockets.accept(socket, request.socket, carrier, request.ip);
+            },
+        );
     app.get(
         "/health",
         { onRequest: limiter.byAddress("health", HEALTH_CHECKS_PER_MINUTE) },
@@ -189,7 +193,7 @@ export async function startServer(
     const running = started.move();
     return {
         close: () => running.disposeAsync(),
-        frames: sockets.frameTypes,
+        frames: sockets.frames,
         isDatabaseIdle: engine.sharing?.isIdle,
         routes: routes.served,
         url,

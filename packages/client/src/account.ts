@@ -40,7 +40,12 @@ import {
 } from "./conversations/index.ts";
 import { Sync } from "./core/sync/index.ts";
 import { Tasks } from "./core/tasks/index.ts";
-import { Http, Socket } from "./core/transport/index.ts";
+import {
+    AnonymousSocket,
+    Http,
+    ServerClock,
+    Socket,
+} from "./core/transport/index.ts";
 import { Messenger } from "./direct/index.ts";
 import { Groups } from "./groups/index.ts";
 import {
@@ -80,6 +85,7 @@ interface Deps {
 export class Account {
     readonly addressBook: AddressBook;
     readonly annotations: Annotations;
+    readonly anonymous: AnonymousSocket;
     readonly backups: Backups;
     readonly browser: Browser;
     readonly chatPayments: ChatPayments;
@@ -102,7 +108,7 @@ export class Account {
     readonly groups: Groups;
     readonly history: History;
     readonly historyCopies: HistoryCopies;
-    /** Signs with the chat key, on the routes that ask for it. */
+
     readonly http: Http;
     readonly joinRequests: JoinRequests;
     readonly messenger: Messenger;
@@ -136,27 +142,26 @@ export class Account {
         this.vault = vault;
 
         const tasks = (this.tasks = new Tasks(clock, primitives, onFault));
-        const http = (this.http = new Http(
+        const server = { clock: new ServerClock(clock), url: config.serverUrl };
+        const http = (this.http = new Http(platform, server));
+        const anonymous = (this.anonymous = new AnonymousSocket(
             platform,
-            config.serverUrl,
-            self.chat,
+            server,
         ));
-        const socket = (this.socket = new Socket(platform, config.serverUrl, {
-            mailbox,
-            transportSecret: device.transport.secret,
+        const socket = (this.socket = new Socket(platform, server, {
+            chat: self.chat,
+            device: { mailbox, transportSecret: device.transport.secret },
         }));
-        socket.on("ready", () => tasks.retryNow());
-        // The banner follows the socket, which a device that has yet to enrol has not opened.
-        http.on("tooOld", () => {
-            if (!socket.isTooOld) socket.check();
-        });
+        for (const each of [anonymous, socket])
+            each.on("ready", () => tasks.retryNow());
 
         const directory = (this.directory = new Directory({
+            anonymous,
             clock,
             db,
-            http,
             ownKey,
             primitives,
+            socket,
         }));
         const prekeys = (this.prekeys = new Prekeys({
             clock,
@@ -166,15 +171,14 @@ export class Account {
         }));
         const deletionNotices = new DeletionNotices({
             accountSecret,
-            http,
             primitives,
+            socket,
         });
         const enrolment = (this.enrolment = new Enrolment({
             db,
             deletionNotices,
             deviceName,
             directory,
-            http,
             prekeys,
             primitives,
             self,
@@ -188,7 +192,6 @@ export class Account {
             db,
             deviceId,
             hasOtherDevices: () => enrolment.devices.length > 1,
-            http,
             passHash: (tx) =>
                 passHash(primitives, currentPass(primitives, self, tx)),
             primitives,
@@ -296,6 +299,7 @@ export class Account {
         settings.onRename((tx) => contacts.ownProfile.sendChanges(tx));
 
         this.messenger = new Messenger({
+            anonymous,
             chats,
             clock,
             contacts,
@@ -304,7 +308,6 @@ export class Account {
             directory,
             enrolment,
             history,
-            http,
             mutes,
             prekeys,
             primitives,
@@ -317,6 +320,7 @@ export class Account {
         this.communityPreferences = new CommunityPreferences(db, sync);
         this.notificationLevels = new NotificationLevels(db, sync);
         this.communities = new Communities({
+            anonymous,
             levels: this.notificationLevels,
             preferences: this.communityPreferences,
             chats,
@@ -324,13 +328,11 @@ export class Account {
             contacts,
             db,
             history,
-            http,
             mutes,
             primitives,
             self,
             serverUrl: config.serverUrl,
             settings,
-            socket,
             sync,
             tasks,
             vault,
@@ -348,6 +350,7 @@ export class Account {
         });
 
         this.groups = new Groups({
+            anonymous,
             chats,
             clock,
             communities: this.communities,
@@ -359,9 +362,8 @@ export class Account {
             notify,
             ownKey,
             primitives,
-            serverNow: () => http.serverNow(),
+            serverNow: () => anonymous.serverNow(),
             serverUrl: config.serverUrl,
-            socket,
             sync,
             tasks,
         });
@@ -394,7 +396,13 @@ export class Account {
             link,
             notifier,
         }));
-        this.privacy = new Privacy({ accountSecret, db, http, primitives });
+        this.privacy = new Privacy({
+            accountSecret,
+            anonymous,
+            db,
+            primitives,
+            socket,
+        });
 
         ({
             addressBook: this.addressBook,
@@ -420,10 +428,17 @@ export class Account {
         return this.wallets.selected;
     }
 
+    /** Makes sure that both sockets are up, or drops them when the network has gone. */
+    setOnline(isOnline: boolean): void {
+        for (const each of [this.socket, this.anonymous])
+            if (isOnline) each.check();
+            else each.drop();
+    }
+
     async close(): Promise<void> {
         this.tasks.stop();
         this.socket.stop();
-        this.http.forgetIdentity();
+        this.anonymous.stop();
         await this.db.close();
     }
 

@@ -5,7 +5,6 @@ import { mutex, SECOND } from "@ecmw/wire";
 
 import type { Database } from "./core/database/index.ts";
 import type { ClientConfig, Platform } from "./core/platform.ts";
-import type { Socket } from "./core/transport/index.ts";
 import type { AccountDeletion, DeletionProgress } from "./privacy/index.ts";
 
 import { Account } from "./account.ts";
@@ -22,7 +21,7 @@ import {
     startDoorbell,
 } from "./core/push/index.ts";
 import { ForegroundClock } from "./core/tasks/index.ts";
-import { countingLink, Http } from "./core/transport/index.ts";
+import { countingLink, Http, Socket } from "./core/transport/index.ts";
 import { type RecoveryPhrase, Vault } from "./core/vault/index.ts";
 import {
     Installation,
@@ -55,7 +54,6 @@ export class Client extends EventEmitter<{
     readonly config: ClientConfig;
     /** Requests and sockets since the app started, by host. */
     readonly contactedHosts = new Map<string, number>();
-    /** For the unsigned routes, which work without an account. */
     readonly http: Http;
     readonly platform: Platform;
     readonly vault: Vault;
@@ -67,6 +65,8 @@ export class Client extends EventEmitter<{
     readonly #installation: Installation;
     #isListening = false;
     readonly #mutex = mutex();
+    /** For a device that has no account yet. */
+    readonly #pairingSocket: Socket;
     #status: ClientStatus = "loading";
 
     constructor(platform: Platform, config: ClientConfig) {
@@ -78,7 +78,9 @@ export class Client extends EventEmitter<{
             clock: this.#clock,
             link: countingLink(platform.link, this.contactedHosts),
         };
-        this.http = new Http(this.platform, config.serverUrl, null);
+        const server = { url: config.serverUrl };
+        this.http = new Http(this.platform, server);
+        this.#pairingSocket = new Socket(this.platform, server, {});
         this.vault = new Vault(this.platform);
         this.vault.lockout.on("pause", () => this.#catchUpLockout());
         this.#gateway = new LocalPushGateway(platform);
@@ -120,6 +122,7 @@ export class Client extends EventEmitter<{
     close(): Promise<void> {
         return this.#mutex(async () => {
             await this.#leave("loading");
+            this.#pairingSocket.drop();
             await this.#installation.close();
         });
     }
@@ -200,9 +203,9 @@ export class Client extends EventEmitter<{
 
     /** Call it when the system reports a change, and with true when the app returns to the front. */
     networkChanged(isOnline: boolean): void {
-        const socket = this.#account?.socket ?? this.#doorbell;
-        if (!isOnline) return socket?.drop();
-        socket?.check();
+        this.#account?.setOnline(isOnline);
+        if (!isOnline) return this.#doorbell?.drop();
+        this.#doorbell?.check();
         this.#catchUpLockout();
         this.#account?.tasks.retryNow();
         this.#deletion?.retryNow();
@@ -227,8 +230,8 @@ export class Client extends EventEmitter<{
         return new PairingGuest(code, {
             clock,
             deviceName,
-            http: this.http,
             primitives,
+            socket: this.#pairingSocket,
             setUp: async (passcode, recovery, copySecret) => {
                 await this.setUp({ ...recovery, passcode });
                 await this.#account?.historyCopies.begin("in", copySecret);
@@ -351,7 +354,7 @@ export class Client extends EventEmitter<{
         };
         account.enrolment.on("change", leaveIfRemoved);
         leaveIfRemoved();
-        if (account.enrolment.state === "enrolled") account.socket.check();
+        if (account.enrolment.state !== "removed") account.setOnline(true);
         account.settings.watch(({ notifications }) =>
             this.#setListening(notifications),
         );

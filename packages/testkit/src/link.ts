@@ -9,6 +9,8 @@ import {
     PROTOCOL_FIELD,
 } from "@ecmw/wire";
 
+import { CallTap, type Intercept, isCallFrame } from "./callTap.ts";
+
 export type AnyFrame = Frame & Record<string, unknown>;
 /** Returns the frames that pass in a frame's place: none to lose it, two to repeat it, others to forge. */
 export type FrameFilter = (frame: AnyFrame) => AnyFrame[];
@@ -16,11 +18,18 @@ type LinkResult = ReturnType<Link["request"]>;
 
 const ABNORMAL_CLOSE = 1006;
 
-function filtered(
+/** The frames that go on. Calls are the tap's, and the filter sees only the others. */
+function passing(
     bytes: Uint8Array,
-    filter: FrameFilter,
+    isTapped: (frame: AnyFrame) => boolean,
+    filter: FrameFilter | null,
 ): Uint8Array<ArrayBuffer> {
-    return encode(decode(frameBatchSchema, bytes).flatMap(filter));
+    return encode(
+        decode(frameBatchSchema, bytes).flatMap((frame) => {
+            if (isCallFrame(frame)) return isTapped(frame) ? [] : [frame];
+            return filter ? filter(frame) : [frame];
+        }),
+    );
 }
 
 /** The real network, with a switch and taps on it. */
@@ -30,13 +39,8 @@ export class TestLink implements Link {
     /** Those of them that went to the server. */
     bytesSent = 0;
     incoming: FrameFilter | null = null;
-    /** Stands between the client and the server on every HTTP request. */
-    intercept:
-        | ((
-              request: LinkRequest,
-              forward: (request: LinkRequest) => LinkResult,
-          ) => LinkResult)
-        | null = null;
+    /** Stands between the client and the server on every call, over HTTP or on a socket. */
+    intercept: Intercept | null = null;
     isOnWifi = false;
     outgoing: FrameFilter | null = null;
     /** Stated in place of the app's own protocol version. */
@@ -51,11 +55,7 @@ export class TestLink implements Link {
 
     /** Breaks every open socket, as a lost signal does. */
     cut(): void {
-        for (const [socket, events] of this.#sockets) {
-            this.#sockets.delete(socket);
-            socket.close();
-            events.close(ABNORMAL_CLOSE);
-        }
+        for (const socket of this.#sockets.keys()) this.#cut(socket);
     }
 
     hasNetwork(): boolean {
@@ -80,25 +80,52 @@ export class TestLink implements Link {
         const stated = new URL(url);
         if (this.protocol !== null)
             stated.searchParams.set(PROTOCOL_FIELD, String(this.protocol));
+        const tap = new CallTap({
+            cut: () => this.#cut(socket),
+            origin: stated.origin.replace(/^ws/, "http"),
+            toClient: (frame) =>
+                queueMicrotask(() => events.message(encode([frame]))),
+            toServer: (frame) => {
+                if (this.#sockets.has(socket)) socket.send(encode([frame]));
+                else queueMicrotask(() => tap.close());
+            },
+        });
+        const close = (code: number): void => {
+            events.close(code);
+            tap.close();
+        };
         const socket = this.#network.openSocket(stated.href, {
             close: (code) => {
-                if (this.#sockets.delete(socket)) events.close(code);
+                if (this.#sockets.delete(socket)) close(code);
             },
             message: (bytes) => {
                 this.bytes += bytes.length;
                 events.message(
-                    this.incoming ? filtered(bytes, this.incoming) : bytes,
+                    this.incoming || !tap.isIdle
+                        ? passing(
+                              bytes,
+                              (frame) => tap.fromServer(frame),
+                              this.incoming,
+                          )
+                        : bytes,
                 );
             },
         });
-        this.#sockets.set(socket, events);
+        this.#sockets.set(socket, { ...events, close });
         return {
             close: () => socket.close(),
             send: (bytes) => {
+                const { intercept, outgoing } = this;
                 this.bytes += bytes.length;
                 this.bytesSent += bytes.length;
                 socket.send(
-                    this.outgoing ? filtered(bytes, this.outgoing) : bytes,
+                    outgoing || intercept || !tap.isIdle
+                        ? passing(
+                              bytes,
+                              (frame) => tap.fromClient(frame, intercept),
+                              outgoing,
+                          )
+                        : bytes,
                 );
             },
         };
@@ -118,5 +145,12 @@ export class TestLink implements Link {
     setOnline(online: boolean): void {
         this.#online = online;
         if (!online) this.cut();
+    }
+
+    #cut(socket: LinkSocket): void {
+        const events = this.#sockets.get(socket);
+        if (!this.#sockets.delete(socket)) return;
+        socket.close();
+        events?.close(ABNORMAL_CLOSE);
     }
 }

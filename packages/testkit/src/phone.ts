@@ -105,6 +105,7 @@ export class Phone {
         await until(
             () =>
                 this.account.socket.isReady &&
+                this.account.anonymous.isReady &&
                 this.account.enrolment.state === "enrolled",
         );
     }

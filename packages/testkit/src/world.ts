@@ -51,7 +51,7 @@ export class World {
     static at(url: string, given: Pick<ServerOptions, "chain"> = {}): World {
         const server = {
             close: () => Promise.resolve(),
-            frames: [],
+            frames: new Map(),
             routes: [],
             url,
         };

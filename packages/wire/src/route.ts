@@ -1,11 +1,22 @@
 import { z } from "zod";
 
-import { bytesOf, countSchema, encode } from "./codec.ts";
+/**
+ * What takes a route's requests, or a frame, from the app to the server. No one connection then holds both an account
+ * and whom it writes to, its communities or its wallet. A phone pools HTTP connections, so "http" names no account.
+ */
+export type Carrier = "account" | "anonymous" | "http";
 
-/** "proof" is an identity signature plus one by a second, Ed25519 key, such as a community key. */
-export type RouteAuth = "identity" | "none" | "proof";
+/** Who signs a request: the chat key, the identity's key for one community, or nobody. */
+export type RouteAuth = "identity" | "member" | "none";
+
+interface CarriersFor {
+    identity: "account";
+    member: "anonymous";
+    none: Carrier;
+}
 
 export interface Route<
+    By extends Carrier = Carrier,
     Auth extends RouteAuth = RouteAuth,
     Params extends z.ZodType = z.ZodType,
     Body extends z.ZodType = z.ZodType,
@@ -13,27 +24,32 @@ export interface Route<
 > {
     auth: Auth;
     body: Body;
+    /** The app uses no other. The server also serves every route over HTTP. */
+    carrier: By;
     maxBodyBytes: number;
     method: "DELETE" | "GET" | "POST" | "PUT";
     /** Strings: those named in the path fill it, and the rest go in the query. */
     params: Params;
     path: string;
-    /** Counted for each identity on signed routes, and for each network address on unsigned ones. */
+    /** For each account on its own routes, each socket on a socket's other routes, and each network address on HTTP's. */
     perMinute: number;
     reply: Reply;
 }
+
+export type RouteParams = Record<string, string>;
 
 type Defaulted = "body" | "maxBodyBytes" | "params" | "perMinute" | "reply";
 
 export function defineRoute<
     Auth extends RouteAuth,
+    By extends CarriersFor[Auth],
     Params extends z.ZodType = z.ZodUndefined,
     Body extends z.ZodType = z.ZodUndefined,
     Reply extends z.ZodType = z.ZodUndefined,
 >(
-    route: Omit<Route<Auth>, Defaulted> &
-        Partial<Pick<Route<Auth, Params, Body, Reply>, Defaulted>>,
-): Route<Auth, Params, Body, Reply> {
+    route: Omit<Route<By, Auth>, Defaulted> &
+        Partial<Pick<Route<By, Auth, Params, Body, Reply>, Defaulted>>,
+): Route<By, Auth, Params, Body, Reply> {
     const nothing: z.ZodType = z.undefined();
     return {
         body: nothing as Body,
@@ -45,49 +61,25 @@ export function defineRoute<
     };
 }
 
+export function routeName({
+    method,
+    path,
+}: Pick<Route, "method" | "path">): string {
+    return `${method} ${path}`;
+}
+
+/** The path and query of a request over HTTP. */
+export function routeUrl(template: string, params: RouteParams): string {
+    let path = template;
+    const query: string[] = [];
+    for (const [name, value] of Object.entries(params)) {
+        if (template.split("/").includes(`:${name}`))
+            path = path.replace(`:${name}`, encodeURIComponent(value));
+        else query.push(`${name}=${encodeURIComponent(value)}`);
+    }
+    return query.length > 0 ? `${path}?${query.join("&")}` : path;
+}
+
 export const CONTENT_TYPE = "application/msgpack";
-export const AUTH_HEADER = "ecmw-auth";
-/** On every reply, so that a phone whose clock is wrong can sign with the server's time. */
+/** On every reply, so that a phone whose clock is wrong knows the server's time. */
 export const TIME_HEADER = "ecmw-time";
-export const REQUEST_LABEL = "request";
-export const PROOF_LABEL = "request proof";
-
-/** The origin that the device meant to reach. It is signed, so one server cannot pass a signature on to another. */
-export const originSchema = z.string().max(300);
-
-export const requestAuthSchema = z.object({
-    format: z.literal(1),
-    origin: originSchema,
-    chatKey: bytesOf(65),
-    time: countSchema,
-    nonce: bytesOf(16),
-    signature: bytesOf(64),
-    proof: z.object({ key: bytesOf(32), signature: bytesOf(64) }).optional(),
-});
-export type RequestAuth = z.infer<typeof requestAuthSchema>;
-
-export interface SignedRequestParts {
-    bodyHash: Uint8Array;
-    chatKey: Uint8Array;
-    method: string;
-    nonce: Uint8Array;
-    origin: string;
-    proofKey: Uint8Array | undefined;
-    time: number;
-    /** Path and query. */
-    url: string;
-}
-
-/** What both the identity key and the proof key sign. */
-export function requestTranscript(parts: SignedRequestParts): Uint8Array {
-    return encode([
-        parts.origin,
-        parts.method,
-        parts.url,
-        parts.bodyHash,
-        parts.time,
-        parts.nonce,
-        parts.chatKey,
-        parts.proofKey ?? null,
-    ]);
-}

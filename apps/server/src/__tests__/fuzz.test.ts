@@ -13,15 +13,19 @@ import {
 } from "@ecmw/testkit/fuzz";
 import {
     AUTH_HEADER,
+    callFrame,
     decode,
+    moreFrame,
+    partFrame,
     requestAuthSchema,
+    routeName,
     SocketClose,
 } from "@ecmw/wire";
 import { communityQueries } from "@ecmw/wire/communities";
 import { deleteIdentity, readOwnRows } from "@ecmw/wire/privacy";
-import { confirmFrame, sendFrame } from "@ecmw/wire/relay";
+import { confirmFrame, copyFrame, sendFrame } from "@ecmw/wire/relay";
 
-import { nameOf, playScene } from "./scene.ts";
+import { playScene, watchFrame } from "./scene.ts";
 import { outcomeOf, signedRequest } from "./support.ts";
 
 // The table of tests needs the routes before any hook has run.
@@ -70,7 +74,7 @@ const asText = (params) =>
         ]),
     );
 
-test.each(routes.map((route) => [nameOf(route), route]))(
+test.each(routes.map((route) => [routeName(route), route]))(
     "%s answers or refuses whatever it is sent",
     async (name, route) => {
         const real = ann.calls.get(name) ?? [];
@@ -88,7 +92,10 @@ test.each(routes.map((route) => [nameOf(route), route]))(
             const { http } =
                 route === deleteIdentity ? (await enrolBare(url))[0] : ann;
             await http
-                .call(route, { ...call, proof: ann.proof })
+                .call(route, {
+                    ...call,
+                    member: route.auth === "member" ? ann.member : undefined,
+                })
                 .catch((error) => {
                     expect(error.name).toBe("Refusal");
                     expect(error.code).not.toBe("bad_reply");
@@ -99,7 +106,7 @@ test.each(routes.map((route) => [nameOf(route), route]))(
 );
 
 test("a damaged signature is refused", async () => {
-    const request = await signedRequest(
+    const request = signedRequest(
         { chat: ann.chat, serverUrl: url, signedAt: world.now() },
         readOwnRows,
     );
@@ -109,6 +116,7 @@ test("a damaged signature is refused", async () => {
         Buffer.from(request.headers[AUTH_HEADER], "base64"),
     );
     const headers = mutatedPack(fc.constant(auth)).map((bytes) => ({
+        ...request.headers,
         [AUTH_HEADER]: Buffer.from(bytes.subarray(0, 8000)).toString("base64"),
     }));
     await fuzz(300, headers, async (changed) =>
@@ -118,42 +126,68 @@ test("a damaged signature is refused", async () => {
     );
 });
 
-test("a damaged sign-in closes the socket", async () => {
+test("a damaged sign-in signs nobody in", async () => {
     using first = new BareSocket(url);
     const signIn = fc.constant([await first.authFrame(ann.device)]);
     await fuzz(150, mutatedPack(signIn), async (bytes) => {
         using socket = new BareSocket(url);
         await socket.take("challenge");
         await socket.write(bytes);
-        await socket.closed();
-        expect(socket.frames).toEqual([]);
+        await world.idle();
+        expect(await socket.take("ready", 0)).toEqual([]);
     });
 });
 
-test("after any frame, the socket still answers or is closed as malformed", async () => {
-    const watch = ann.frames.findLast(
-        ({ community, query }) =>
-            query === "watch" && community === ann.community,
-    );
-    const frames = fc.oneof(
-        { arbitrary: fc.constantFrom(...ann.frames), weight: 5 },
-        fitting(sendFrame, known),
-        fitting(confirmFrame, known),
-        ...Object.entries(communityQueries).map(([query, { ask }]) =>
-            fitting(ask, known).map((body) => ({ ...watch, query, body })),
-        ),
-    );
-    await fuzz(
-        400,
-        mutatedPack(fc.array(frames, { maxLength: 3, minLength: 1 })),
-        async (bytes) => {
-            using socket = await BareSocket.signIn(url, ann.device);
-            await socket.ask(watch);
-            await socket.write(bytes);
-            await socket.send({ type: "ping" });
-            if ((await socket.take("pong")).length === 0)
-                expect(socket.closeCode).toBe(SocketClose.malformed);
-            expectNoFault();
-        },
-    );
-});
+test.each(["account", "anonymous"])(
+    "after any frame, the %s socket still answers or is closed as the sender's fault",
+    async (carrier) => {
+        const watch = ann.frames.findLast(
+            ({ community, query }) =>
+                query === "watch" && community === ann.community,
+        );
+        const isCarried = ({ type }) =>
+            world.server.frames.get(type) === carrier;
+        const carried = routes
+            .filter((route) => route.carrier === carrier)
+            .map(routeName);
+        const frames = fc.oneof(
+            {
+                arbitrary: fc.constantFrom(...ann.frames.filter(isCarried)),
+                weight: 5,
+            },
+            ...[moreFrame, partFrame].map((frame) => fitting(frame, known)),
+            fc
+                .tuple(fitting(callFrame, known), fc.constantFrom(...carried))
+                .map(([call, route]) => ({ ...call, route })),
+            ...(carrier === "account"
+                ? [fitting(copyFrame, known), fitting(confirmFrame, known)]
+                : [
+                      fitting(sendFrame, known),
+                      ...Object.entries(communityQueries).map(
+                          ([query, { ask }]) =>
+                              fitting(ask, known).map((body) => ({
+                                  ...watch,
+                                  query,
+                                  body,
+                              })),
+                      ),
+                  ]),
+        );
+        await fuzz(
+            carrier === "account" ? 100 : 300,
+            mutatedPack(fc.array(frames, { maxLength: 3, minLength: 1 })),
+            async (bytes) => {
+                using socket = await (carrier === "account"
+                    ? BareSocket.signIn(url, ann.device)
+                    : BareSocket.anonymous(url));
+                if (carrier === "anonymous")
+                    await socket.ask(await watchFrame(socket, ann));
+                await socket.write(bytes);
+                await socket.send({ type: "ping" });
+                if ((await socket.take("pong")).length === 0)
+                    expect(socket.closeCode).toBe(SocketClose.malformed);
+                expectNoFault();
+            },
+        );
+    },
+);

@@ -84,7 +84,7 @@ test("a stop sends sockets away and lets a request under way finish", async () =
     });
     await using ann = await personOn(server);
     using socket = await socketOf(ann);
-    const upload = await requestOf(ann, putBlob, {
+    const upload = requestOf(ann, putBlob, {
         body: { ciphertext: random(1000), deleteHash: random(32) },
     });
     upload.headers.expect = "100-continue";

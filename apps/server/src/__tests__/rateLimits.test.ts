@@ -1,27 +1,32 @@
 import { afterAll, beforeEach, expect, test } from "vitest";
 
-import { Http, networkLink } from "@ecmw/client/core/transport";
+import { networkLink } from "@ecmw/client/core/transport";
 import { signingPair } from "@ecmw/crypto";
 import { nodePrimitives } from "@ecmw/testkit";
 import {
     BareSocket,
     enrolBare,
     newChatKeys,
+    SignedHttp,
     wiringOn,
 } from "@ecmw/testkit/bare";
-import { MINUTE, SocketClose, systemClock } from "@ecmw/wire";
-import { QUERIES_PER_MINUTE } from "@ecmw/wire/communities";
+import { MINUTE, routeName, SocketClose, systemClock } from "@ecmw/wire";
+import { askToJoin, QUERIES_PER_MINUTE } from "@ecmw/wire/communities";
 import { deleteIdentity } from "@ecmw/wire/privacy";
 
-import { IDENTITIES_PER_ADDRESS } from "../http/router.ts";
+import { CALLERS_PER_ADDRESS } from "../http/rateLimiter.ts";
 import { NEW_IDENTITIES_PER_MINUTE } from "../identity/index.ts";
 import {
     HEALTH_CHECKS_PER_MINUTE,
     NEW_SOCKETS_PER_MINUTE,
     startServer,
 } from "../server.ts";
-import { FRAMES_PER_MINUTE } from "../socket/hub.ts";
-import { anywhereOn, nameOf } from "./scene.ts";
+import {
+    BUSY_SOCKETS_PER_ADDRESS,
+    FRAMES_PER_MINUTE,
+    SOCKETS_PER_ADDRESS,
+} from "../socket/hub.ts";
+import { anywhereOn } from "./scene.ts";
 
 /** A tenth of each limit is quick to reach. */
 const SCALE = 0.1;
@@ -55,26 +60,61 @@ const passes = (call) =>
         () => true,
         ({ code }) => code !== "too_fast",
     );
-const proof = signingPair(nodePrimitives);
+const member = signingPair(nodePrimitives);
 const callAs = (chat, route) =>
     passes(
-        new Http(wiringOn(networkLink), url, chat).call(anywhereOn(route), {
-            proof,
-        }),
+        new SignedHttp(wiringOn(networkLink), url, chat).call(
+            anywhereOn(route),
+            { member: route.auth === "member" ? member : undefined },
+        ),
     );
 
-test.each(routes.map((route) => [nameOf(route), route]))(
+const unsignedCall = (route) => ({
+    type: "call",
+    id: 1,
+    route,
+    params: {},
+    signer: null,
+    length: 0,
+    bytes: new Uint8Array(),
+});
+
+test.each(routes.map((route) => [routeName(route), route]))(
     "%s has a rate limit",
-    async (_, route) => {
+    async (name, route) => {
         const chat = newChatKeys();
-        await expectLimit(route.perMinute, () => callAs(chat, route));
+        if (route.auth !== "none" || route.carrier === "http")
+            return expectLimit(route.perMinute, () => callAs(chat, route));
+        using socket = new BareSocket(url, route.carrier);
+        await socket.challenge();
+        await expectLimit(
+            route.perMinute,
+            async () => (await socket.ask(unsignedCall(name))).status !== 429,
+        );
     },
 );
 
 test("new identities do not lift an address's limit", () =>
-    expectLimit(deleteIdentity.perMinute * IDENTITIES_PER_ADDRESS, () =>
+    expectLimit(deleteIdentity.perMinute * CALLERS_PER_ADDRESS, () =>
         callAs(newChatKeys(), deleteIdentity),
     ));
+
+test("new sockets do not lift an address's limit", () =>
+    expectLimit(askToJoin.perMinute * CALLERS_PER_ADDRESS, async () => {
+        using socket = await BareSocket.anonymous(url);
+        return (
+            (await socket.ask(unsignedCall(routeName(askToJoin)))).status !==
+            429
+        );
+    }));
+
+test("500 people behind one address can each use any of a socket's routes in the same minute", () => {
+    const tight = routes.filter(
+        ({ carrier, perMinute }) =>
+            carrier !== "http" && perMinute * CALLERS_PER_ADDRESS < 500,
+    );
+    expect(tight).toEqual([]);
+});
 
 test("registrations have a rate limit", () =>
     expectLimit(NEW_IDENTITIES_PER_MINUTE, () => passes(enrolBare(url))));
@@ -86,7 +126,7 @@ test("new sockets have a rate limit", () =>
     }));
 
 test("community queries have a rate limit", async () => {
-    using socket = await BareSocket.signIn(url, (await enrolBare(url))[0]);
+    using socket = await BareSocket.anonymous(url);
     const query = {
         type: "community.ask",
         id: 1,
@@ -110,6 +150,29 @@ test("a socket that sends too many frames is closed", async () => {
     );
     await socket.send(half[0]);
     expect(await socket.closed()).toBe(SocketClose.tooFast);
+});
+
+test("an address has a limit on open sockets, and on their frames together", async () => {
+    await using cleanUp = new AsyncDisposableStack();
+    const rateScale = 0.005;
+    const server = await startServer({ ...OPTIONS, rateScale });
+    cleanUp.defer(server.close);
+    const sockets = [];
+    while (sockets.length < SOCKETS_PER_ADDRESS * rateScale)
+        sockets.push(cleanUp.use(await BareSocket.anonymous(server.url)));
+    passMinute();
+    using extra = new BareSocket(server.url);
+    expect(await extra.closed()).toBe(SocketClose.tooFast);
+
+    const pings = Array(FRAMES_PER_MINUTE * rateScale).fill({ type: "ping" });
+    for (const socket of sockets.splice(0, BUSY_SOCKETS_PER_ADDRESS)) {
+        await socket.send(...pings);
+        expect(await socket.take("pong", pings.length)).toHaveLength(
+            pings.length,
+        );
+    }
+    await sockets[0].send(pings[0]);
+    expect(await sockets[0].closed()).toBe(SocketClose.tooFast);
 });
 
 test.each([

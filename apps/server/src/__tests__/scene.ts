@@ -1,10 +1,12 @@
 import { vi } from "vitest";
 
-import { Http, networkLink } from "@ecmw/client/core/transport";
+import { Caller, networkLink } from "@ecmw/client/core/transport";
 import { toHex } from "@ecmw/crypto";
-import { PASSCODE, until } from "@ecmw/testkit";
-import { wiringOn } from "@ecmw/testkit/bare";
+import { statements } from "@ecmw/crypto/communities";
+import { nodePrimitives, PASSCODE, until } from "@ecmw/testkit";
+import { SignedHttp, wiringOn } from "@ecmw/testkit/bare";
 import { gather, post, removeFrom } from "@ecmw/testkit/communities";
+import { routeName } from "@ecmw/wire";
 import { putBlob } from "@ecmw/wire/blobs";
 import {
     createCommunity,
@@ -12,12 +14,14 @@ import {
     restoreMembers,
     restoreRecords,
 } from "@ecmw/wire/communities";
-import { publishIdentity, replacePrekeys } from "@ecmw/wire/identity";
+import {
+    claimOwnPrekeys,
+    publishIdentity,
+    replacePrekeys,
+} from "@ecmw/wire/identity";
 import { openPairing, writeCopy } from "@ecmw/wire/pairing";
 
 import { credentialsOf, random } from "./support.ts";
-
-export const nameOf = ({ method, path }) => `${method} ${path}`;
 
 /** The route with anything for its parameters, which are read only after its guards. */
 export const anywhereOn = (route) => ({
@@ -30,11 +34,11 @@ export const anywhereOn = (route) => ({
  * Ann owns the community, and has contacts, a sync blob and a pairing under way.
  */
 export async function playScene(world) {
-    using call = vi.spyOn(Http.prototype, "call");
+    using call = vi.spyOn(Caller.prototype, "call");
     const sent = call.mock.calls;
     const callsTo = (route) =>
         sent
-            .filter(([made]) => nameOf(made) === nameOf(route))
+            .filter(([made]) => routeName(made) === routeName(route))
             .map(([, options]) => options);
     const [ann, bob, cat] = [
         await world.newPerson(),
@@ -46,7 +50,16 @@ export async function playScene(world) {
         frames.push(frame);
         return [frame];
     };
-    const { communities, http, privacy, self, settings, sync } = ann.account;
+    const {
+        anonymous,
+        communities,
+        http,
+        privacy,
+        self,
+        settings,
+        socket,
+        sync,
+    } = ann.account;
     await world.befriend(ann, bob);
     const { general, id, link } = await gather(ann, [bob, cat]);
     await post(ann, general, "Hello", [bob]);
@@ -65,34 +78,57 @@ export async function playScene(world) {
     await http.call(putBlob, {
         body: { ciphertext: random(100), deleteHash: random(32) },
     });
-    await http.call(openPairing, { body: { channel: toHex(random(16)) } });
-    await http.call(writeCopy, {
+    await socket.call(openPairing, { body: { channel: toHex(random(16)) } });
+    await socket.call(writeCopy, {
         body: { part: "request", message: random(100) },
         params: { channel: toHex(random(16)) },
     });
-    await http.call(replacePrekeys, {
+    await socket.call(claimOwnPrekeys, { body: { deviceId: self.device.id } });
+    await socket.call(replacePrekeys, {
         body: callsTo(publishIdentity)[0].body.prekeys,
     });
-    const [{ body, proof }] = callsTo(createCommunity);
-    await http.call(restoreMembers, { body: [], params: { id }, proof });
-    await http.call(restoreRecords, {
+    const [{ body, member }] = callsTo(createCommunity);
+    await anonymous.call(restoreMembers, { body: [], params: { id }, member });
+    await anonymous.call(restoreRecords, {
         body: [body.record],
         params: { id },
-        proof,
+        member,
     });
 
     // Locking wipes the originals.
     const kept = structuredClone({
-        calls: new Map(sent.map(([route]) => [nameOf(route), callsTo(route)])),
+        calls: new Map(
+            sent.map(([route]) => [routeName(route), callsTo(route)]),
+        ),
         chat: self.chat,
         device: credentialsOf(ann),
-        proof,
+        member,
     });
     for (const phone of world.phones) await phone.relaunch();
     return {
         ...kept,
         community: id,
         frames,
-        http: new Http(wiringOn(networkLink), world.server.url, kept.chat),
+        http: new SignedHttp(
+            wiringOn(networkLink),
+            world.server.url,
+            kept.chat,
+        ),
     };
+}
+
+/** Ann's request to watch her community on this socket. */
+export async function watchFrame(
+    socket,
+    { community, member },
+    origin = socket.origin,
+) {
+    const signature = statements.watch.sign(
+        nodePrimitives,
+        member.secret,
+        community,
+        await socket.challenge(origin),
+    );
+    const body = { key: member.publicKey, origin, signature, since: 0 };
+    return { type: "community.ask", id: 1, community, query: "watch", body };
 }

@@ -10,6 +10,7 @@ import {
     encode,
     MAX_REQUEST_VALUES,
     MAX_SOCKET_MESSAGE_BYTES,
+    routeName,
     SocketClose,
 } from "@ecmw/wire";
 import { MAX_DEVICES } from "@ecmw/wire/identity";
@@ -19,7 +20,7 @@ import { MAX_SYNC_BYTES, readSync, writeSync } from "@ecmw/wire/sync";
 import { TRANSFER_BYTES_PER_ADDRESS } from "../http/transfers.ts";
 import { LANES } from "../relay/quotas.ts";
 import { Lane } from "../relay/tables.ts";
-import { anywhereOn, nameOf } from "./scene.ts";
+import { anywhereOn } from "./scene.ts";
 import { headOf, lineTo, newStorage } from "./support.ts";
 
 const world = await World.start();
@@ -52,7 +53,7 @@ async function begin(route, length, headers = {}) {
 }
 const replyOn = async (line) => String(await once(line, "data"));
 
-describe.each(withBodies.map((route) => [nameOf(route), route]))(
+describe.each(withBodies.map((route) => [routeName(route), route]))(
     "%s",
     (_, route) => {
         const tooMany = route.maxBodyBytes + 1;
@@ -157,7 +158,7 @@ test.each([
     ],
 ])("a socket that sends %s is closed", async (_, messages) => {
     for (const message of messages()) {
-        using socket = await BareSocket.signIn(server.url, device);
+        using socket = await BareSocket.anonymous(server.url);
         await socket.write(message);
         expect(await socket.closed()).toBe(SocketClose.malformed);
     }
@@ -165,7 +166,7 @@ test.each([
 
 test("a socket message that is too large is refused as such", async () => {
     const MESSAGE_TOO_BIG = 1009;
-    using socket = await BareSocket.signIn(server.url, device);
+    using socket = await BareSocket.anonymous(server.url);
     await socket.write(new Uint8Array(MAX_SOCKET_MESSAGE_BYTES), {
         fin: false,
     });
@@ -178,7 +179,7 @@ test(
     { timeout: 180_000 },
     async () => {
         const [reader] = await enrolBare(server.url);
-        using socket = await BareSocket.signIn(server.url, device);
+        using socket = await BareSocket.anonymous(server.url);
         for (const [lane, changes] of [
             [Lane.handshake, { kind: "handshake", pass: null }],
             [Lane.stranger, { pass: null }],

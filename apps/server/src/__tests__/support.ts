@@ -4,12 +4,12 @@ import { connect } from "node:net";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import { Http, networkLink } from "@ecmw/client/core/transport";
+import { networkLink } from "@ecmw/client/core/transport";
 import { DEVNET_NETWORK } from "@ecmw/devnet";
-import { nodePrimitives, Phone, randomBytes } from "@ecmw/testkit";
-import { BareSocket } from "@ecmw/testkit/bare";
+import { Phone, randomBytes } from "@ecmw/testkit";
+import { BareSocket, SignedHttp, wiringOn } from "@ecmw/testkit/bare";
 import { createDatabase, TEST_POSTGRES } from "@ecmw/testkit/servers";
-import { CONTENT_TYPE, decode, refusalSchema } from "@ecmw/wire";
+import { CONTENT_TYPE, decode, encode, refusalSchema } from "@ecmw/wire";
 
 export const random = randomBytes;
 export const scratch = () =>
@@ -37,7 +37,7 @@ export async function personOn({ url }, phrase) {
     return Object.assign(phone, { [Symbol.asyncDispose]: () => phone.close() });
 }
 
-/** The request that this phone's app would make, without making it. */
+/** The request over HTTP that this phone's account would sign, without making it. */
 export function requestOf(
     { account: { config, self }, clock },
     route,
@@ -50,30 +50,26 @@ export function requestOf(
     );
 }
 
-export async function signedRequest(
+export function signedRequest(
     { chat, serverUrl, signedAt },
     route,
-    options = {},
+    { body, member, params = {} } = {},
 ) {
-    const clock = { now: () => signedAt };
-    let made;
-    const link = {
-        request(request) {
-            made = request;
-            return Promise.resolve("unreachable");
+    return new SignedHttp(wiringOn(networkLink), serverUrl, chat).request(
+        {
+            body: body && encode(body),
+            member,
+            params,
+            route,
+            timeoutMs: 60_000,
         },
-    };
-    await new Http({ clock, link, primitives: nodePrimitives }, serverUrl, chat)
-        .call(route, { ...options, attempts: 1 })
-        .catch((error) => {
-            if (!made) throw error;
-        });
-    return { ...made, timeoutMs: 60_000 };
+        signedAt,
+    );
 }
 
 /** "200", or a refusal's status and code. */
 export async function outcomeOf(request) {
-    const reply = await networkLink.request(await request);
+    const reply = await networkLink.request(request);
     if (typeof reply === "string") return reply;
     if (reply.status === 200) return "200";
     return `${reply.status} ${decode(refusalSchema, reply.body).code}`;

@@ -35,7 +35,7 @@ import { SignedRosterCache } from "./rosters.ts";
 import { communityDeclarations, type CommunityTables } from "./tables.ts";
 import { Watchers } from "./watchers.ts";
 
-/** Handlers take the caller's member key and never the account, so no row can link the two. */
+/** All of it is carried by the anonymous socket and signed by member keys, so it never learns an account. */
 export const communities = defineDomain<
     CommunityTables,
     { rateScale?: number }
@@ -73,13 +73,13 @@ export const communities = defineDomain<
         repeat(5 * MINUTE, () => forgetFirstDays(db, now()));
 
         routes.serve(createCommunity, ({ body, caller }) =>
-            controlLog.create(services, caller.proofKey, body),
+            controlLog.create(services, caller.memberKey, body),
         );
         routes.serve(deleteCommunity, ({ body, params }) =>
             controlLog.close(services, params.id, body.closure),
         );
         routes.serve(changeCommunity, ({ body, caller, params }) =>
-            controlLog.change(services, params.id, caller.proofKey, body),
+            controlLog.change(services, params.id, caller.memberKey, body),
         );
         routes.serve(removeMember, ({ body, caller, params }) => {
             const { action } = controlLog.readRecord(body.record);
@@ -91,7 +91,7 @@ export const communities = defineDomain<
             return controlLog.change(
                 services,
                 params.id,
-                caller.proofKey,
+                caller.memberKey,
                 body,
             );
         });
@@ -103,19 +103,19 @@ export const communities = defineDomain<
             preview(services, params.id, fromHex(params.key)),
         );
         routes.serve(joinCommunity, ({ body, caller }) =>
-            members.join(services, caller.proofKey, body),
+            members.join(services, caller.memberKey, body),
         );
         routes.serve(askToJoin, ({ body, caller, params }) =>
-            addJoinRequest(services, params.id, caller.proofKey, body),
+            addJoinRequest(services, params.id, caller.memberKey, body),
         );
         routes.serve(leaveCommunity, ({ body, caller, params }) =>
-            members.leave(services, params.id, caller.proofKey, body),
+            members.leave(services, params.id, caller.memberKey, body),
         );
         routes.serve(replaceCard, ({ body, caller, params }) =>
-            members.changeCard(services, params.id, caller.proofKey, body),
+            members.changeCard(services, params.id, caller.memberKey, body),
         );
         routes.serve(restoreMembers, ({ body, caller, params }) =>
-            members.restore(services, params.id, caller.proofKey, body),
+            members.restore(services, params.id, caller.memberKey, body),
         );
 
         routes.serve(readImage, async ({ params }) => {

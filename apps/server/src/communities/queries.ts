@@ -1,5 +1,5 @@
 import { toHex } from "@ecmw/crypto";
-import { Refusal, SECOND } from "@ecmw/wire";
+import { SECOND } from "@ecmw/wire";
 import {
     type Answer,
     type AnswerFrame,
@@ -13,12 +13,12 @@ import {
     type QueryName,
 } from "@ecmw/wire/communities";
 
-import type { RateLimiter } from "../http/rateLimiter.ts";
 import type { Connection } from "../socket/connection.ts";
 import type { CommunityServices } from "./services.ts";
 import type { CommunityRow } from "./tables.ts";
 
-import { refusalFor } from "../http/router.ts";
+import { CALLERS_PER_ADDRESS, type RateLimiter } from "../http/rateLimiter.ts";
+import { malformed, refusalFor } from "../http/refusals.ts";
 import { listJoinRequests } from "./joinRequests.ts";
 import { listedEntry, provenEntry } from "./memberRows.ts";
 import { publish } from "./posts.ts";
@@ -180,13 +180,16 @@ export function answerQueries(
         connection: Connection,
         { body, community, query }: AskFrame,
     ): Promise<unknown> => {
-        limiter.spend(connection.mailboxId, QUERIES_PER_MINUTE);
+        limiter.spend(connection.id, QUERIES_PER_MINUTE);
+        limiter.spend(
+            connection.network,
+            QUERIES_PER_MINUTE * CALLERS_PER_ADDRESS,
+        );
         const name = Object.hasOwn(handlers, query)
             ? (query as QueryName)
             : undefined;
         const ask = name && communityQueries[name].ask.safeParse(body);
-        if (!name || !ask?.success)
-            throw new Refusal(400, "malformed", "The request is malformed.");
+        if (!name || !ask?.success) throw malformed();
         const requester = { community, connection };
         if (name !== "watch" && !services.watchers.keyOf(community, connection))
             throw communityRefusal("community_moved");

@@ -101,7 +101,7 @@ export async function watch(
             primitives,
             ask.key,
             id,
-            connection.mailbox,
+            connection.challengeFor(ask.origin),
             ask.signature,
         )
     )

@@ -1,11 +1,11 @@
-import { accountHash, toHex, verify, verifyIdentity } from "@ecmw/crypto";
+import { toHex } from "@ecmw/crypto";
 import {
     MINUTE,
-    PROOF_LABEL,
     Refusal,
     REQUEST_LABEL,
     requestAuthSchema,
     requestTranscript,
+    type RouteAuth,
     SECOND,
     tryDecode,
 } from "@ecmw/wire";
@@ -14,16 +14,17 @@ import type { Nonces } from "./nonces.ts";
 import type { IsOwnOrigin } from "./ownOrigins.ts";
 
 import { primitives } from "../primitives.ts";
+import {
+    type Callers,
+    replayed,
+    unsigned,
+    verifySigner,
+    wrongServer,
+} from "./signatures.ts";
 
 const FRESH_FOR = 2 * MINUTE;
-/** Small, since a request dated ahead could be replayed across a restart. Clients take up the server's time. */
+/** Small, since a request dated ahead could be replayed across a restart. Every reply gives the server's time. */
 const AHEAD_BY_AT_MOST = 5 * SECOND;
-
-export interface Caller {
-    /** The hash of the chat key. */
-    account: Uint8Array;
-    chatKey: Uint8Array;
-}
 
 export interface SignedRequest {
     body: Uint8Array;
@@ -32,7 +33,7 @@ export interface SignedRequest {
     url: string;
 }
 
-/** Checks request signatures, and accepts each one once. */
+/** Checks the signatures of requests over HTTP, and accepts each one once. */
 export class Authenticator {
     readonly #isOwn: IsOwnOrigin;
     readonly #now: () => number;
@@ -44,25 +45,17 @@ export class Authenticator {
         this.#nonces = nonces;
     }
 
-    async check({
-        body,
-        header,
-        method,
-        url,
-    }: SignedRequest): Promise<Caller & { proofKey: Uint8Array | undefined }> {
-        const auth = tryDecode(
+    async check(
+        auth: Exclude<RouteAuth, "none">,
+        { body, header, method, url }: SignedRequest,
+    ): Promise<Callers[RouteAuth]> {
+        const signer = tryDecode(
             requestAuthSchema,
             Buffer.from(header, "base64"),
         );
-        if (!auth)
-            throw new Refusal(401, "unsigned", "This request must be signed.");
-        const { chatKey, nonce, origin, proof, signature, time } = auth;
-        if (!this.#isOwn(origin))
-            throw new Refusal(
-                401,
-                "wrong_server",
-                "The server does not know this address as its own. Check the address, or ask its operator to add it to PUBLIC_URL.",
-            );
+        if (!signer) throw unsigned();
+        const { nonce, origin, time } = signer;
+        if (!this.#isOwn(origin)) throw wrongServer();
         const now = this.#now();
         if (
             time < Math.max(now - FRESH_FOR, this.#nonces.knownSince) ||
@@ -70,48 +63,15 @@ export class Authenticator {
         ) {
             throw new Refusal(401, "stale_time", "This request is too old.");
         }
-        const transcript = requestTranscript({
-            bodyHash: primitives.sha256(body),
-            chatKey,
-            method,
-            nonce,
-            origin,
-            proofKey: proof?.key,
-            time,
-            url,
-        });
-        const genuine =
-            verifyIdentity(
-                primitives,
-                chatKey,
-                REQUEST_LABEL,
-                transcript,
-                signature,
-            ) &&
-            (!proof ||
-                verify(
-                    primitives,
-                    proof.key,
-                    PROOF_LABEL,
-                    transcript,
-                    proof.signature,
-                ));
-        if (!genuine)
-            throw new Refusal(
-                401,
-                "bad_signature",
-                "The request's signature is wrong.",
-            );
+        const bodyHash = primitives.sha256(body);
+        const caller = verifySigner(
+            auth,
+            signer,
+            REQUEST_LABEL,
+            requestTranscript({ bodyHash, method, nonce, origin, time, url }),
+        );
         if (!(await this.#nonces.spend(toHex(nonce), now + FRESH_FOR + MINUTE)))
-            throw new Refusal(
-                401,
-                "replayed",
-                "This request was already made.",
-            );
-        return {
-            account: accountHash(primitives, chatKey),
-            chatKey,
-            proofKey: proof?.key,
-        };
+            throw replayed();
+        return caller;
     }
 }

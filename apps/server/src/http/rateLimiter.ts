@@ -5,6 +5,9 @@ import { LRUCache } from "lru-cache";
 
 import { type Clock, MINUTE, Refusal, TokenBucket } from "@ecmw/wire";
 
+/** Keys and sockets cost nothing, so a network address has this many callers' allowance. That lets 500 people behind one do anything at once. */
+export const CALLERS_PER_ADDRESS = 50;
+
 /** One IPv6 subscriber has a whole /64, so that counts as one address. */
 export function networkOf(ip: string): string {
     if (!ipaddr.IPv6.isValid(ip)) return ip;

@@ -1,36 +1,27 @@
-import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import type { z } from "zod";
+
+import { EventEmitter } from "eventemitter3";
 
 import { toHex } from "@ecmw/crypto";
 import {
-    APP_TOO_OLD,
-    AUTH_HEADER,
-    CONTENT_TYPE,
     decode,
     encode,
-    isTooOld,
     MAX_REQUEST_VALUES,
-    PROTOCOL_FIELD,
-    Refusal,
+    registerOnce,
     type Route,
-    TIME_HEADER,
+    type RouteAuth,
+    routeName,
 } from "@ecmw/wire";
 
-import type { Authenticator, Caller } from "./authenticator.ts";
+import type { Callers } from "./signatures.ts";
 
-import { logFault } from "../log.ts";
 import { onBehalfOf } from "./fairQueue.ts";
-import { networkOf, type RateLimiter } from "./rateLimiter.ts";
-import { SMALL_TRANSFER_BYTES, type Transfers } from "./transfers.ts";
-
-/** Identities cost nothing to make, so one network address has a ceiling too. Many phones can share one. */
-export const IDENTITIES_PER_ADDRESS = 20;
-
-interface Callers {
-    identity: Caller;
-    none: undefined;
-    proof: Caller & { proofKey: Uint8Array };
-}
+import {
+    CALLERS_PER_ADDRESS,
+    networkOf,
+    type RateLimiter,
+} from "./rateLimiter.ts";
+import { malformed } from "./refusals.ts";
 
 export interface RouteCall<Served extends Route> {
     body: z.output<Served["body"]>;
@@ -55,187 +46,99 @@ export type Handler<Served extends Route> = (
     call: RouteCall<Served>,
 ) => RouteReply<Served> | Promise<RouteReply<Served>>;
 
-function answer(
-    reply: FastifyReply,
-    status: number,
-    encoded: Uint8Array<ArrayBuffer>,
-): FastifyReply {
-    return reply
-        .code(status)
-        .type(CONTENT_TYPE)
-        .header("cache-control", "no-store")
-        .send(Buffer.from(encoded.buffer));
+export interface ServedRoute {
+    handler: Handler<Route>;
+    route: Route;
 }
 
-/** The most that will be read of it. A body past the route's limit is refused unread. */
-function bodyBytes({ headers }: FastifyRequest, route: Route): number {
-    if (headers["transfer-encoding"]) return route.maxBodyBytes;
-    const declared = Number(headers["content-length"] ?? 0);
-    return declared > route.maxBodyBytes ? 0 : declared;
-}
-
-export function refusalFor(error: unknown, place: string): Refusal {
-    if (error instanceof Refusal) return error;
-    const { statusCode = 500 } = error as { statusCode?: number };
-    if (statusCode === 413)
-        return new Refusal(413, "too_large", "The request is too large.");
-    if (statusCode < 500)
-        return new Refusal(
-            statusCode,
-            "malformed",
-            "The request is malformed.",
-        );
-    logFault(place, error);
-    return new Refusal(
-        500,
-        "server_fault",
-        "The server could not do that. Try again.",
-    );
+/** A request whose body has arrived and whose signature is checked. */
+interface Request {
+    body: Uint8Array;
+    caller: Callers[RouteAuth];
+    ip: string;
+    params: object;
+    /** The socket that carried it. */
+    socketId?: string;
 }
 
 function parsed<Value>(parse: () => Value): Value {
     try {
         return parse();
     } catch {
-        throw new Refusal(400, "malformed", "The request is malformed.");
+        throw malformed();
     }
 }
 
-/** Gives every route its size limit, rate limit, signature check and validation. */
-export class Router {
-    readonly served: Route[] = [];
-    readonly #app: FastifyInstance;
-    readonly #authenticator: Authenticator;
-    readonly #limiter: RateLimiter;
-    readonly #transfers: Transfers;
+/** A member key costs nothing, and an app has one for each community, so its socket counts in its place. */
+function holderOf({ caller, socketId }: Request): string | undefined {
+    if (caller && "account" in caller) return toHex(caller.account);
+    return socketId ?? (caller && toHex(caller.memberKey));
+}
 
-    constructor(
-        app: FastifyInstance,
-        {
-            authenticator,
-            limiter,
-            now,
-            transfers,
-        }: {
-            authenticator: Authenticator;
-            limiter: RateLimiter;
-            now: () => number;
-            transfers: Transfers;
-        },
-    ) {
-        this.#app = app;
-        this.#authenticator = authenticator;
+/** The server's routes. It gives each its rate limit and validation, whichever carrier brought the request. */
+export class Router extends EventEmitter<{ route: [ServedRoute] }> {
+    readonly #byName = new Map<string, ServedRoute>();
+    readonly #limiter: RateLimiter;
+
+    constructor(limiter: RateLimiter) {
+        super();
         this.#limiter = limiter;
-        this.#transfers = transfers;
-        app.removeAllContentTypeParsers();
-        app.addContentTypeParser(
-            CONTENT_TYPE,
-            { parseAs: "buffer" },
-            (_, body, done) => done(null, body),
-        );
-        app.addHook("onRequest", ({ headers }, reply, done) => {
-            reply.header(TIME_HEADER, now());
-            // Before the route is looked at, since an old app may call one that is gone.
-            if (isTooOld(headers[PROTOCOL_FIELD]))
-                throw new Refusal(426, APP_TOO_OLD.code, APP_TOO_OLD.message);
-            done();
-        });
-        app.setErrorHandler((error, request, reply) => {
-            const { code, message, status } = refusalFor(
-                error,
-                request.routeOptions.url ?? "request",
-            );
-            return answer(reply, status, encode({ code, message }));
-        });
-        app.setNotFoundHandler((_, reply) =>
-            answer(
-                reply,
-                404,
-                encode({
-                    code: "no_route",
-                    message: "The server has no such route.",
-                }),
-            ),
+    }
+
+    get served(): Route[] {
+        return [...this.#byName.values()].map(({ route }) => route);
+    }
+
+    /** Call it before the body is read. */
+    admit(route: Route, network: string): void {
+        const callers = route.carrier === "http" ? 1 : CALLERS_PER_ADDRESS;
+        this.#limiter.spend(
+            `${routeName(route)} ${network}`,
+            route.perMinute * callers,
         );
     }
 
-    serve<Served extends Route>(route: Served, handler: Handler<Served>): void {
-        const name = `${route.method} ${route.path}`;
-        const perAddress =
-            route.perMinute *
-            (route.auth === "none" ? 1 : IDENTITIES_PER_ADDRESS);
-        this.served.push(route);
-        this.#app.route({
-            bodyLimit: route.maxBodyBytes,
-            method: route.method,
-            url: route.path,
-            onRequest: [
-                this.#limiter.byAddress(name, perAddress),
-                (request, reply, done) => {
-                    this.#transfers.hold(reply, bodyBytes(request, route));
-                    done();
-                },
-            ],
-            handler: async (request, reply) => {
-                const raw =
-                    (request.body as Buffer | undefined) ?? new Uint8Array();
-                const header = String(request.headers[AUTH_HEADER] ?? "");
-                const caller =
-                    route.auth === "none"
-                        ? undefined
-                        : await this.#authenticator.check({
-                              body: raw,
-                              header,
-                              method: request.method,
-                              url: request.url,
-                          });
-                if (route.auth === "proof" && !caller?.proofKey) {
-                    throw new Refusal(
-                        401,
-                        "unproven",
-                        "This request must also be signed with a second key.",
-                    );
-                }
-                if (caller)
-                    this.#limiter.spend(
-                        `${name} ${toHex(caller.account)}`,
-                        route.perMinute,
-                    );
-                const given = {
-                    ...(request.query as object),
-                    ...(request.params as object),
-                };
-                const params =
-                    route.params.def.type === "undefined"
-                        ? undefined
-                        : parsed(() => route.params.parse(given));
-                const body = parsed(() =>
-                    raw.length === 0
-                        ? route.body.parse(undefined)
-                        : decode(route.body, raw, MAX_REQUEST_VALUES),
-                );
-                const result = await handler({
-                    body,
-                    caller,
-                    chargeAddress: (meter, cost) =>
-                        meter.charge(request.ip, cost),
-                    params,
-                    queueFairly: (task) =>
-                        onBehalfOf(networkOf(request.ip), task),
-                    ration: (what, perMinute) =>
-                        this.#limiter.spend(
-                            `${what} ${networkOf(request.ip)}`,
-                            perMinute,
-                        ),
-                } as RouteCall<Served>);
-                const encoded = encode(
-                    route.reply.def.type === "undefined" ? undefined : result,
-                );
-                // Only reads have large replies, so nothing that was done is reported as refused.
-                if (encoded.length > SMALL_TRANSFER_BYTES)
-                    this.#transfers.hold(reply, encoded.length);
-                return answer(reply, 200, encoded);
-            },
+    /** Returns the encoded reply, or throws. */
+    async answer(
+        { handler, route }: ServedRoute,
+        request: Request,
+    ): Promise<Uint8Array<ArrayBuffer>> {
+        const { body, caller, ip, params } = request;
+        const network = networkOf(ip);
+        const holder = holderOf(request);
+        if (holder)
+            this.#limiter.spend(
+                `${routeName(route)} ${holder}`,
+                route.perMinute,
+            );
+        const result = await handler({
+            body: parsed(() =>
+                body.length === 0
+                    ? route.body.parse(undefined)
+                    : decode(route.body, body, MAX_REQUEST_VALUES),
+            ),
+            caller,
+            chargeAddress: (meter, cost) => meter.charge(ip, cost),
+            params:
+                route.params.def.type === "undefined"
+                    ? undefined
+                    : parsed(() => route.params.parse(params)),
+            queueFairly: (task) => onBehalfOf(network, task),
+            ration: (what, perMinute) =>
+                this.#limiter.spend(`${what} ${network}`, perMinute),
         });
+        return encode(
+            route.reply.def.type === "undefined" ? undefined : result,
+        );
+    }
+
+    find(name: string): ServedRoute | undefined {
+        return this.#byName.get(name);
+    }
+
+    serve<Served extends Route>(route: Served, handler: Handler<Served>): void {
+        const served = { handler: handler as unknown as Handler<Route>, route };
+        registerOnce(this.#byName, routeName(route), served);
+        this.emit("route", served);
     }
 }

@@ -11,7 +11,7 @@ import {
     type publishIdentity,
 } from "@ecmw/wire/identity";
 
-import type { Caller } from "../http/authenticator.ts";
+import type { Callers } from "../http/signatures.ts";
 import type { IdentityTables } from "./tables.ts";
 
 import { primitives } from "../primitives.ts";
@@ -20,7 +20,7 @@ import { storePrekeys } from "./prekeys.ts";
 /** A dropped device's prekeys and mail go with it. */
 export async function storeDeviceList(
     db: Kysely<IdentityTables>,
-    { account, chatKey }: Caller,
+    { account, chatKey }: Callers["identity"],
     { list, passHash, prekeys, replaces }: z.infer<typeof publishIdentity.body>,
     now: number,
 ): Promise<void> {

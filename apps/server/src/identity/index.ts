@@ -1,19 +1,23 @@
 import type { Kysely } from "kysely";
+import type { z } from "zod";
 
 import { fromHex, mailboxHash, toHex } from "@ecmw/crypto";
 import { bytesOf, decode, SocketClose } from "@ecmw/wire";
 import {
+    claimOwnPrekeys,
     claimPrekeys,
     type DeviceStatus,
     prekeySchema,
     publishIdentity,
     readIdentity,
+    readOwnIdentity,
     replacePrekeys,
+    type SignedDeviceList,
     signedDeviceListSchema,
 } from "@ecmw/wire/identity";
 
-import type { Connection } from "../socket/connection.ts";
-import type { DeviceFinder } from "../socket/hub.ts";
+import type { DeviceConnection } from "../socket/connection.ts";
+import type { DeviceFinder } from "../socket/signIn.ts";
 
 import { defineDomain } from "../domain.ts";
 import { primitives } from "../primitives.ts";
@@ -25,8 +29,8 @@ import {
     type IdentityTables,
 } from "./tables.ts";
 
-/** For each network address. */
-export const NEW_IDENTITIES_PER_MINUTE = 60;
+/** For each network address. A crowd of 500 behind one is in within two minutes. */
+export const NEW_IDENTITIES_PER_MINUTE = 250;
 
 export function deviceFinder(database: Kysely<never>): DeviceFinder {
     const db = database as unknown as Kysely<IdentityTables>;
@@ -41,7 +45,7 @@ export function deviceFinder(database: Kysely<never>): DeviceFinder {
 /** Lets a device notice a changed list, used-up prekeys, or a server restored from a backup. */
 async function sendStanding(
     db: Kysely<IdentityTables>,
-    connection: Connection,
+    connection: DeviceConnection,
 ): Promise<void> {
     const device = await db
         .selectFrom("devices")
@@ -77,12 +81,12 @@ export const identity = defineDomain<IdentityTables>({
             "device list",
             bytesOf(32),
             async (account) => {
-                for (const connection of sockets.ofAccount(account))
+                for (const connection of sockets.devices.ofAccount(account))
                     await sendStanding(db, connection);
             },
         );
 
-        sockets.on("open", (connection) => {
+        sockets.devices.on("open", (connection) => {
             sendStanding(db, connection).catch((error: unknown) =>
                 connection.fail("standing", error),
             );
@@ -97,18 +101,24 @@ export const identity = defineDomain<IdentityTables>({
             });
         });
 
-        routes.serve(readIdentity, async ({ params }) => {
+        const readList = async (
+            account: Uint8Array,
+        ): Promise<{ list: null | SignedDeviceList }> => {
             const row = await db
                 .selectFrom("accounts")
                 .select("device_list")
-                .where("account", "=", fromHex(params.account))
+                .where("account", "=", account)
                 .executeTakeFirst();
             return {
                 list: row
                     ? decode(signedDeviceListSchema, row.device_list)
                     : null,
             };
-        });
+        };
+        routes.serve(readIdentity, ({ params }) =>
+            readList(fromHex(params.account)),
+        );
+        routes.serve(readOwnIdentity, ({ caller }) => readList(caller.account));
 
         routes.serve(replacePrekeys, ({ body, caller }) =>
             cluster.transact(toHex(caller.account), (tx) =>
@@ -116,17 +126,19 @@ export const identity = defineDomain<IdentityTables>({
             ),
         );
 
-        routes.serve(claimPrekeys, async ({ body, params }) => ({
-            bundle: await cluster.transact(params.account, (tx) =>
-                takeBundle(
-                    tx,
-                    mailboxHash(
-                        primitives,
-                        fromHex(params.account),
-                        body.deviceId,
-                    ),
-                ),
+        const claim = async (
+            account: Uint8Array,
+            { deviceId }: z.infer<typeof claimPrekeys.body>,
+        ): Promise<z.infer<typeof claimPrekeys.reply>> => ({
+            bundle: await cluster.transact(toHex(account), (tx) =>
+                takeBundle(tx, mailboxHash(primitives, account, deviceId)),
             ),
-        }));
+        });
+        routes.serve(claimPrekeys, ({ body, params }) =>
+            claim(fromHex(params.account), body),
+        );
+        routes.serve(claimOwnPrekeys, ({ body, caller }) =>
+            claim(caller.account, body),
+        );
     },
 });

@@ -20,7 +20,7 @@ export function serveDeletion({
     sockets,
 }: ServerContext<PrivacyTables>): void {
     const deleted = cluster.topic("deleted", bytesOf(32), (account) => {
-        for (const connection of sockets.ofAccount(account))
+        for (const connection of sockets.devices.ofAccount(account))
             connection.close(SocketClose.unknownDevice);
     });
 

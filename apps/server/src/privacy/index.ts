@@ -35,7 +35,7 @@ export const privacy: Domain = defineDomain<PrivacyTables>({
 
         routes.serve(readMemberRows, async ({ caller }) => {
             const tables = await disclose(anyTable, declared, {
-                member_key: [caller.proofKey],
+                member_key: [caller.memberKey],
             });
             return { tables: tables.filter(({ count }) => count > 0) };
         });

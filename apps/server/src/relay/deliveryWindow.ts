@@ -5,7 +5,7 @@ import {
     RELAY_WINDOW,
 } from "@ecmw/wire/relay";
 
-import type { Connection } from "../socket/connection.ts";
+import type { DeviceConnection } from "../socket/connection.ts";
 import type { EnvelopeRef } from "./statements.ts";
 
 import { type EnvelopeRow, Lane } from "./tables.ts";
@@ -21,9 +21,8 @@ interface SentEnvelope extends EnvelopeRef {
 export class DeliveryWindow {
     /** Stored mail may be waiting after the cursor. */
     behind = true;
-    readonly connection: Connection;
-    /** Its own sends that wait for a commit. */
-    pendingSends = 0;
+    readonly connection: DeviceConnection;
+
     #bytes = 0;
     #hasCaughtUp = false;
     #isListening = false;
@@ -32,7 +31,7 @@ export class DeliveryWindow {
     /** Sent to the device and still stored, in order. */
     #sent: SentEnvelope[] = [];
 
-    constructor(connection: Connection) {
+    constructor(connection: DeviceConnection) {
         this.connection = connection;
     }
 

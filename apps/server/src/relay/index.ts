@@ -1,6 +1,11 @@
 import { toHex } from "@ecmw/crypto";
 import { dayOf, HOUR } from "@ecmw/wire";
-import { confirmFrame, listenFrame, sendFrame } from "@ecmw/wire/relay";
+import {
+    confirmFrame,
+    copyFrame,
+    listenFrame,
+    sendFrame,
+} from "@ecmw/wire/relay";
 
 import { defineDomain } from "../domain.ts";
 import { deleteExpired, mailboxesWithExpiredMail } from "./mailboxes.ts";
@@ -22,11 +27,14 @@ export const relay = defineDomain<RelayTables>({
             { clock, cluster, db, now, randomBytes },
             statements,
         );
-        sockets.on("open", (connection) => mail.attach(connection));
-        sockets.on("close", (connection) => mail.detach(connection));
-        sockets.on("drain", (connection) => mail.resume(connection));
+        sockets.devices.on("open", (connection) => mail.attach(connection));
+        sockets.devices.on("close", (connection) => mail.detach(connection));
+        sockets.devices.on("drain", (connection) => mail.resume(connection));
         sockets.onFrame(sendFrame, (connection, frame) =>
             mail.send(connection, frame),
+        );
+        sockets.onFrame(copyFrame, (connection, frame) =>
+            mail.send(connection, { ...frame, type: "send" }),
         );
         sockets.onFrame(confirmFrame, (connection, { ids }) =>
             mail.confirm(connection, ids),

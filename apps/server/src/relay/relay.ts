@@ -12,7 +12,7 @@ import {
 
 import type { Publish } from "../database/cluster.ts";
 import type { ServerContext } from "../domain.ts";
-import type { Connection } from "../socket/connection.ts";
+import type { Connection, DeviceConnection } from "../socket/connection.ts";
 import type { RelayTables } from "./tables.ts";
 
 import { logFault } from "../log.ts";
@@ -44,7 +44,7 @@ const mailNotice = z.object({
 
 interface PendingSend {
     frame: SendFrame;
-    from: DeliveryWindow;
+    from: Connection;
     mailboxId: string;
 }
 
@@ -77,6 +77,8 @@ export class Relay {
     #due = false;
     #loop: null | Promise<void> = null;
     readonly #origin: string;
+    /** How many of each socket's sends wait for a commit. */
+    readonly #pendingSends = new WeakMap<Connection, number>();
     readonly #windows = new Map<string, DeliveryWindow>();
     readonly #sends: PendingSend[] = [];
     readonly #statements: RelayStatements;
@@ -102,7 +104,7 @@ export class Relay {
         );
     }
 
-    attach(connection: Connection): void {
+    attach(connection: DeviceConnection): void {
         const window = new DeliveryWindow(connection);
         this.#windows.set(connection.mailboxId, window);
         this.#follow(window);
@@ -114,7 +116,7 @@ export class Relay {
         await this.#loop;
     }
 
-    confirm(connection: Connection, ids: string[]): void {
+    confirm(connection: DeviceConnection, ids: string[]): void {
         const window = this.#windows.get(connection.mailboxId);
         if (!window) return;
         window.confirm(ids);
@@ -123,31 +125,27 @@ export class Relay {
         else this.#wakeIn(DELETE_WITHIN);
     }
 
-    detach(connection: Connection): void {
+    detach(connection: DeviceConnection): void {
         this.#windows.delete(connection.mailboxId);
     }
 
-    listen(connection: Connection): void {
+    listen(connection: DeviceConnection): void {
         this.#windows.get(connection.mailboxId)?.listen();
         this.resume(connection);
     }
 
-    resume(connection: Connection): void {
+    resume(connection: DeviceConnection): void {
         const window = this.#windows.get(connection.mailboxId);
         if (window) this.#follow(window);
     }
 
-    send(connection: Connection, frame: SendFrame): void {
-        const from = this.#windows.get(connection.mailboxId);
-        if (
-            !from ||
-            from.pendingSends >= RELAY_WINDOW ||
-            this.#waitingBytes > MAX_WAITING_BYTES
-        ) {
-            refuse(connection, frame.id, "busy");
+    send(from: Connection, frame: SendFrame): void {
+        const pending = this.#pendingSends.get(from) ?? 0;
+        if (pending >= RELAY_WINDOW || this.#waitingBytes > MAX_WAITING_BYTES) {
+            refuse(from, frame.id, "busy");
             return;
         }
-        from.pendingSends += 1;
+        this.#pendingSends.set(from, pending + 1);
         this.#waitingBytes += weightOf(frame);
         this.#sends.push({ frame, from, mailboxId: toHex(frame.toHash) });
         this.#wake();
@@ -208,19 +206,22 @@ export class Relay {
             this.#follow(window);
         }
         sends.forEach(({ frame, from, mailboxId }, index) => {
-            from.pendingSends -= 1;
+            this.#pendingSends.set(
+                from,
+                (this.#pendingSends.get(from) ?? 1) - 1,
+            );
             this.#waitingBytes -= weightOf(frame);
             const outcome = applied?.outcomes[index] ?? {
                 refused: "not_stored",
             };
             if ("refused" in outcome) {
-                refuse(from.connection, frame.id, outcome.refused);
+                refuse(from, frame.id, outcome.refused);
                 return;
             }
             const window = this.#windows.get(mailboxId);
             window?.offer(outcome.stored);
             if (window) this.#follow(window);
-            from.connection.send({ type: "ack", id: frame.id });
+            from.send({ type: "ack", id: frame.id });
         });
     }
 

@@ -9,8 +9,6 @@ import { SOCKET_BATCH_BYTES } from "@ecmw/wire";
 const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
 /** For all sockets together. Beyond it, the one that has stood still for longest is cut off. */
 export const MAX_TOTAL_BACKLOG_BYTES = 128 * 1024 * 1024;
-/** An auth frame is a fraction of this, and nothing larger from a stranger is kept or parsed. */
-export const MAX_AUTH_BYTES = 1024;
 /** What a waiting buffer costs beside its bytes, so that tiny ones are not free. */
 const BUFFER_OVERHEAD_BYTES = 256;
 
@@ -28,7 +26,6 @@ export function newBacklogs(): Backlogs {
 
 /** A socket whose memory is bounded: what its peer has not read, and a message that its peer has not finished. */
 export class BoundedSocket {
-    isSignedIn = false;
     /** Called when a socket that was backed up has room again. */
     onDrain: (() => void) | undefined;
     readonly socket: WebSocket;
@@ -82,8 +79,7 @@ export class BoundedSocket {
 
     #updateBacklog(): void {
         const bytes = this.#unfinished + this.#unsent;
-        if (bytes > (this.isSignedIn ? MAX_BUFFERED_BYTES : 4 * MAX_AUTH_BYTES))
-            this.socket.terminate();
+        if (bytes > MAX_BUFFERED_BYTES) this.socket.terminate();
         if (bytes === 0 || this.#stream.destroyed) this.#backlogs.delete(this);
         else this.#backlogs.set(this, bytes);
     }

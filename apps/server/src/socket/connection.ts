@@ -1,8 +1,16 @@
 import { toHex } from "@ecmw/crypto";
-import { type Frame, FrameWriter } from "@ecmw/wire";
+import {
+    type Frame,
+    FrameWriter,
+    type SocketCarrier,
+    socketTranscript,
+} from "@ecmw/wire";
 
+import type { IsOwnOrigin } from "../http/ownOrigins.ts";
 import type { BoundedSocket } from "./boundedSocket.ts";
 
+import { networkOf } from "../http/rateLimiter.ts";
+import { wrongServer } from "../http/signatures.ts";
 import { logFault } from "../log.ts";
 
 const INTERNAL_ERROR = 1011;
@@ -12,21 +20,40 @@ export interface DeviceIdentity {
     mailbox: Uint8Array;
 }
 
-/** An authenticated device's socket. */
+/** An account's socket, once a device has signed in on it. */
+export type DeviceConnection = Connection &
+    DeviceIdentity & { accountId: string; mailboxId: string };
+
+interface Opening {
+    carrier: SocketCarrier;
+    ip: string;
+    isOwn: IsOwnOrigin;
+    nonce: Uint8Array;
+}
+
+/** An app's socket, of either carrier. */
 export class Connection {
-    readonly account: Uint8Array;
-    readonly accountId: string;
-    readonly mailbox: Uint8Array;
-    readonly mailboxId: string;
+    readonly carrier: SocketCarrier;
+    readonly id: string;
+    /** For rate limits alone. */
+    readonly ip: string;
     readonly #bounded: BoundedSocket;
+    #closeCode: number | undefined;
+    readonly #isOwn: IsOwnOrigin;
+    readonly #nonce: Uint8Array;
+    #working = 0;
     readonly #writer: FrameWriter;
 
-    constructor(bounded: BoundedSocket, { account, mailbox }: DeviceIdentity) {
-        this.account = account;
-        this.accountId = toHex(account);
-        this.mailbox = mailbox;
-        this.mailboxId = toHex(mailbox);
+    constructor(
+        bounded: BoundedSocket,
+        { carrier, ip, isOwn, nonce }: Opening,
+    ) {
+        this.carrier = carrier;
+        this.id = toHex(nonce);
+        this.ip = ip;
         this.#bounded = bounded;
+        this.#isOwn = isOwn;
+        this.#nonce = nonce;
         this.#writer = new FrameWriter((message) => bounded.send(message));
     }
 
@@ -36,12 +63,25 @@ export class Connection {
     }
 
     get isOpen(): boolean {
-        return this.#bounded.isOpen;
+        return this.#closeCode === undefined && this.#bounded.isOpen;
     }
 
+    get network(): string {
+        return networkOf(this.ip);
+    }
+
+    /** What a signature must cover to count on this socket. It refuses one that was meant for another server. */
+    challengeFor(origin: string): Uint8Array {
+        if (!this.#isOwn(origin)) throw wrongServer();
+        return socketTranscript(origin, this.#nonce);
+    }
+
+    /** Takes no more frames, but answers those at work first: a call may be what closes it. */
     close(code: number): void {
+        this.#closeCode ??= code;
+        if (this.#working > 0) return;
         this.#writer.flush();
-        this.#bounded.socket.close(code);
+        this.#bounded.socket.close(this.#closeCode);
     }
 
     /** The client connects again and starts over from storage. */
@@ -54,5 +94,18 @@ export class Connection {
     // eslint-disable-next-line @typescript-eslint/no-unnecessary-type-parameters
     send<Sent extends Frame>(frame: Sent | Uint8Array): void {
         this.#writer.push(frame);
+    }
+
+    /** Nothing more is read from the socket until the work is done, so it cannot pile up queries. */
+    waitFor(work: Promise<void>): void {
+        const { socket } = this.#bounded;
+        if (this.#working++ === 0) socket.pause();
+        void work
+            .catch((error: unknown) => this.fail("socket", error))
+            .then(() => {
+                if (--this.#working > 0) return;
+                socket.resume();
+                if (this.#closeCode !== undefined) this.close(this.#closeCode);
+            });
     }
 }

@@ -3,11 +3,10 @@ import type { Socket } from "node:net";
 
 import { EventEmitter } from "eventemitter3";
 
-import { toHex, verify } from "@ecmw/crypto";
 import {
     authFrame,
     type Clock,
-    encode,
+    type DeviceFrame,
     fastest,
     type Frame,
     frameBatchSchema,
@@ -16,154 +15,160 @@ import {
     pingFrame,
     registerOnce,
     SECOND,
-    SOCKET_LABEL,
+    type SocketCarrier,
     SocketClose,
-    socketTranscript,
     TokenBucket,
     tryDecode,
 } from "@ecmw/wire";
 
 import type { IsOwnOrigin } from "../http/ownOrigins.ts";
+import type { RandomBytes } from "../primitives.ts";
 
-import { logFault } from "../log.ts";
-import { primitives, type RandomBytes } from "../primitives.ts";
-import { BoundedSocket, MAX_AUTH_BYTES, newBacklogs } from "./boundedSocket.ts";
-import { Connection, type DeviceIdentity } from "./connection.ts";
+import { networkOf } from "../http/rateLimiter.ts";
+import { BoundedSocket, newBacklogs } from "./boundedSocket.ts";
+import { Connection, type DeviceConnection } from "./connection.ts";
+import { type DeviceFinder, SignedInDevices } from "./signIn.ts";
 
 const SERVICE_RESTART = 1012;
+/** For each socket. */
 export const FRAMES_PER_MINUTE = 60_000;
-const AUTH_WITHIN = 10 * SECOND;
+/** For each network address: 500 people with two devices, each with two sockets, and as many again that have died unnoticed. */
+export const SOCKETS_PER_ADDRESS = 4000;
+/** All the sockets of one network address share this many sockets' frames. */
+export const BUSY_SOCKETS_PER_ADDRESS = 10;
 /** Clients ping after 15 s of silence, so a socket that is quiet for this long is dead. */
 export const SILENCE_LIMIT = 120 * SECOND;
 
-export type DeviceFinder = (
-    mailbox: Uint8Array,
-) => Promise<(DeviceIdentity & { transportKey: Uint8Array }) | undefined>;
-type FrameHandler = (
-    connection: Connection,
-    frame: Frame,
+interface Connections {
+    account: DeviceConnection;
+    anonymous: Connection;
+}
+
+type FrameHandler<On extends Connection, Parsed extends Frame> = (
+    connection: On,
+    frame: Parsed,
 ) => Promise<void> | void;
 
-/** Authenticates sockets, and hands each frame to the domain that asked for its type. */
-export class SocketHub extends EventEmitter<{
-    close: [Connection];
-    drain: [Connection];
-    open: [Connection];
-}> {
-    readonly #backlogs = newBacklogs();
-    readonly #byAccount = new Map<string, Connection[]>();
-    readonly #byMailbox = new Map<string, Connection>();
-    readonly #clock: Clock;
-    readonly #findDevice: DeviceFinder;
-    readonly #handlers = new Map<string, FrameHandler>();
-    readonly #isOwn: IsOwnOrigin;
-    readonly #framesPerMinute: number;
-    readonly #randomBytes: RandomBytes;
+interface Deps {
+    clock: Clock;
+    findDevice: DeviceFinder;
+    isOwn: IsOwnOrigin;
+    randomBytes: RandomBytes;
+    rateScale: number;
+}
 
-    constructor({
-        clock,
-        findDevice,
-        isOwn,
-        randomBytes,
-        rateScale,
-    }: {
-        clock: Clock;
-        findDevice: DeviceFinder;
-        isOwn: IsOwnOrigin;
-        randomBytes: RandomBytes;
-        rateScale: number;
-    }) {
+/** Takes both kinds of socket, and hands each frame to the domain that asked for its type. */
+export class SocketHub extends EventEmitter<{ close: [Connection] }> {
+    readonly devices: SignedInDevices;
+    /** The frames that domains take, by type. */
+    readonly frames = new Map<string, SocketCarrier>();
+    readonly #backlogs = newBacklogs();
+    readonly #byAddress = new Map<
+        string,
+        { allowance: TokenBucket; sockets: number }
+    >();
+    readonly #connections = new Set<Connection>();
+    readonly #deps: Deps;
+    readonly #handlers = new Map<string, FrameHandler<Connection, Frame>>();
+
+    constructor(deps: Deps) {
         super();
-        this.#clock = clock;
-        this.#randomBytes = randomBytes;
-        this.#framesPerMinute = FRAMES_PER_MINUTE * rateScale;
-        this.#findDevice = findDevice;
-        this.#isOwn = isOwn;
-        this.onFrame(pingFrame, (connection) =>
+        this.#deps = deps;
+        this.devices = new SignedInDevices(deps.findDevice);
+        this.onAnySocket(pingFrame, (connection) =>
             connection.send({ type: "pong" }),
+        );
+        this.onAnySocket(authFrame, (connection, frame) =>
+            connection.carrier === "account"
+                ? this.devices.signIn(connection, frame)
+                : connection.close(SocketClose.wrongCarrier),
         );
     }
 
-    get frameTypes(): string[] {
-        return [...this.#handlers.keys()];
-    }
-
     get size(): number {
-        return this.#byMailbox.size;
+        return this.#connections.size;
     }
 
-    accept(socket: WebSocket, stream: Socket): void {
+    accept(
+        socket: WebSocket,
+        stream: Socket,
+        carrier: SocketCarrier,
+        ip: string,
+    ): void {
+        const network = networkOf(ip);
+        const { clock, isOwn, randomBytes, rateScale } = this.#deps;
         const bounded = new BoundedSocket(socket, stream, this.#backlogs);
-        const clock = this.#clock;
-        const nonce = this.#randomBytes(16);
-        let connection: Connection | undefined;
         let heardAt = clock.monotonic();
-        const allowance = new TokenBucket(this.#framesPerMinute, heardAt);
-        let challenged = false;
-        let cancelDeadline = clock.after(AUTH_WITHIN, () => socket.terminate());
+        const perMinute = FRAMES_PER_MINUTE * rateScale;
+        const address = this.#byAddress.get(network) ?? {
+            allowance: new TokenBucket(
+                perMinute * BUSY_SOCKETS_PER_ADDRESS,
+                heardAt,
+            ),
+            sockets: 0,
+        };
+        if (address.sockets >= SOCKETS_PER_ADDRESS * rateScale)
+            return socket.close(SocketClose.tooFast);
+        address.sockets += 1;
+        this.#byAddress.set(network, address);
+
+        const nonce = randomBytes(16);
+        const connection = new Connection(bounded, {
+            carrier,
+            ip,
+            isOwn,
+            nonce,
+        });
+        this.#connections.add(connection);
+        const allowance = new TokenBucket(perMinute, heardAt);
         // A message only notes the time, which is cheaper than setting a new timer.
         const checkSilence = (): void => {
             const left = heardAt + SILENCE_LIMIT - clock.monotonic();
             if (left > 0) cancelDeadline = clock.after(left, checkSilence);
             else socket.terminate();
         };
+        let cancelDeadline = clock.after(SILENCE_LIMIT, checkSilence);
+        bounded.onDrain = () => {
+            if (this.devices.has(connection))
+                this.devices.emit("drain", connection);
+        };
         socket.on("close", () => {
             cancelDeadline();
-            if (connection) this.#remove(connection);
+            if (--address.sockets === 0) this.#byAddress.delete(network);
+            this.#connections.delete(connection);
+            this.devices.remove(connection);
+            this.emit("close", connection);
         });
         socket.on("message", (data: Buffer) => {
-            if (!bounded.isOpen) return;
+            if (!connection.isOpen) return;
             heardAt = clock.monotonic();
-            const frames =
-                connection || data.length <= MAX_AUTH_BYTES
-                    ? tryDecode(frameBatchSchema, data, MAX_REQUEST_VALUES)
-                    : null;
-            if (!frames) {
-                socket.close(SocketClose.malformed);
-                return;
-            }
-            if (connection) {
-                if (allowance.take(Math.max(1, frames.length), heardAt))
-                    this.#dispatch(socket, connection, frames);
-                else connection.close(SocketClose.tooFast);
-            } else if (challenged) {
-                socket.close(SocketClose.unauthorized);
-            } else {
-                challenged = true;
-                this.#authenticate(socket, nonce, frames[0])
-                    .then((device) => {
-                        if (!device || !bounded.isOpen) return;
-                        cancelDeadline();
-                        checkSilence();
-                        connection = this.#add(bounded, device);
-                    })
-                    .catch((error: unknown) => {
-                        logFault("socket", error);
-                        socket.terminate();
-                    });
-            }
+            const frames = tryDecode(
+                frameBatchSchema,
+                data,
+                MAX_REQUEST_VALUES,
+            );
+            if (!frames) return connection.close(SocketClose.malformed);
+            const cost = Math.max(1, frames.length);
+            if (
+                allowance.take(cost, heardAt) &&
+                address.allowance.take(cost, heardAt)
+            )
+                this.#dispatch(connection, frames);
+            else connection.close(SocketClose.tooFast);
         });
-        socket.send(encode([{ type: "challenge", format: 1, nonce }]));
+        connection.send({ type: "challenge", format: 1, nonce });
     }
 
     /** Tells every client to connect again. */
     closeAll(): void {
-        for (const connection of this.#byMailbox.values())
+        for (const connection of this.#connections)
             connection.close(SERVICE_RESTART);
     }
 
-    ofAccount(account: Uint8Array): readonly Connection[] {
-        return this.#byAccount.get(toHex(account)) ?? [];
-    }
-
-    ofMailbox(mailboxId: string): Connection | undefined {
-        return this.#byMailbox.get(mailboxId);
-    }
-
-    /** A frame that does not fit its schema closes the socket. One of an unknown type is ignored. */
-    onFrame<Parsed extends Frame>(
+    /** For the socket's own frames. One that does not fit its schema closes the socket, and one of an unknown type is ignored. */
+    onAnySocket<Parsed extends Frame>(
         schema: FrameSchema<Parsed>,
-        handle: (connection: Connection, frame: Parsed) => Promise<void> | void,
+        handle: FrameHandler<Connection, Parsed>,
     ): void {
         registerOnce(
             this.#handlers,
@@ -176,63 +181,23 @@ export class SocketHub extends EventEmitter<{
         );
     }
 
-    #add(bounded: BoundedSocket, device: DeviceIdentity): Connection {
-        const connection = new Connection(bounded, device);
-        bounded.isSignedIn = true;
-        bounded.onDrain = () => this.emit("drain", connection);
-        const previous = this.#byMailbox.get(connection.mailboxId);
-        if (previous) {
-            previous.close(SocketClose.replaced);
-            this.#remove(previous);
-        }
-        this.#byMailbox.set(connection.mailboxId, connection);
-        this.#byAccount.set(connection.accountId, [
-            ...this.ofAccount(connection.account),
-            connection,
-        ]);
-        connection.send({ type: "ready" });
-        this.emit("open", connection);
-        return connection;
-    }
-
-    async #authenticate(
-        socket: WebSocket,
-        nonce: Uint8Array,
-        frame: unknown,
-    ): Promise<DeviceIdentity | undefined> {
-        const { data: auth } = authFrame.safeParse(frame);
-        if (auth && !this.#isOwn(auth.origin)) {
-            socket.close(SocketClose.wrongServer);
-            return undefined;
-        }
-        const device = auth && (await this.#findDevice(auth.mailbox));
-        if (
-            device &&
-            verify(
-                primitives,
-                device.transportKey,
-                SOCKET_LABEL,
-                socketTranscript(auth.origin, nonce),
-                auth.signature,
-            )
-        )
-            return device;
-        socket.close(
-            auth && !device
-                ? SocketClose.unknownDevice
-                : SocketClose.unauthorized,
-        );
-        return undefined;
-    }
-
-    /** Nothing more is read from the socket while its handlers are at work, so it cannot pile up queries. */
-    #dispatch(
-        socket: WebSocket,
-        connection: Connection,
-        frames: Frame[],
+    /** For a domain's frame. It is taken only from its carrier, and on the account's socket only after signing in. */
+    onFrame<Parsed extends Frame, By extends SocketCarrier>(
+        schema: DeviceFrame<Parsed, By>,
+        handle: FrameHandler<Connections[By], Parsed>,
     ): void {
-        const working: Promise<void>[] = [];
-        const fail = (error: unknown): void => connection.fail("socket", error);
+        const { carrier } = schema;
+        this.frames.set(schema.shape.type.value, carrier);
+        this.onAnySocket(schema, (connection, frame) => {
+            if (connection.carrier !== carrier)
+                return connection.close(SocketClose.wrongCarrier);
+            if (carrier === "account" && !this.devices.has(connection))
+                return connection.close(SocketClose.unauthorized);
+            return handle(connection as Connections[By], frame);
+        });
+    }
+
+    #dispatch(connection: Connection, frames: Frame[]): void {
         try {
             for (const frame of frames) {
                 if (!connection.isOpen) break;
@@ -240,25 +205,10 @@ export class SocketHub extends EventEmitter<{
                     connection,
                     frame,
                 );
-                if (work) working.push(work.catch(fail));
+                if (work) connection.waitFor(work);
             }
         } catch (error) {
-            fail(error);
+            connection.fail("socket", error);
         }
-        if (working.length === 0) return;
-        socket.pause();
-        void Promise.all(working).then(() => socket.resume());
-    }
-
-    #remove(connection: Connection): void {
-        if (this.#byMailbox.get(connection.mailboxId) !== connection) return;
-        this.#byMailbox.delete(connection.mailboxId);
-        const others = this.ofAccount(connection.account).filter(
-            (other) => other !== connection,
-        );
-        if (others.length > 0)
-            this.#byAccount.set(connection.accountId, others);
-        else this.#byAccount.delete(connection.accountId);
-        this.emit("close", connection);
     }
 }

@@ -21,7 +21,7 @@ export const sync = defineDomain<IdentityTables & SyncTables>({
             "sync",
             z.object({ account: bytesOf(32), tag: z.string() }),
             ({ account, tag }) => {
-                for (const connection of sockets.ofAccount(account))
+                for (const connection of sockets.devices.ofAccount(account))
                     connection.send<SyncFrame>({ type: "sync", tag });
             },
         );

@@ -135,9 +135,9 @@ test("nothing that a contact seals in an envelope blocks the message behind it",
 test("no handshake blocks the message behind it", async () => {
     await world.befriend(ann, bob);
     const { account, primitives } = await world.newPerson();
-    const { directory, http, self } = account;
+    const { directory, anonymous, self } = account;
     const { chat, device } = bob.account.self;
-    const { bundle } = await http.call(claimPrekeys, {
+    const { bundle } = await anonymous.call(claimPrekeys, {
         body: { deviceId: device.id },
         params: { account: toHex(directory.hashOf(bob.chatKey)) },
     });

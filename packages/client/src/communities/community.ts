@@ -7,7 +7,7 @@ import type { Chats, History, Mutes } from "../conversations/index.ts";
 import type { Database } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { Http } from "../core/transport/index.ts";
+import type { AnonymousSocket } from "../core/transport/index.ts";
 import type { Self } from "../identity/index.ts";
 import type { CommunityEvents } from "./api/views.ts";
 import type { BlockedAuthors } from "./posts/blockedAuthors.ts";
@@ -56,7 +56,7 @@ interface Deps {
     db: Database;
     displayName: () => string;
     history: History;
-    http: Http;
+    anonymous: AnonymousSocket;
     isBlocked: (chatKey: string) => boolean;
     isOnline: () => boolean;
     levels: NotificationLevels;
@@ -103,7 +103,8 @@ export class Community {
     readonly writeSender: WriteSender;
 
     constructor(membership: Membership, deps: Deps) {
-        const { announce, chats, clock, db, displayName, history, http } = deps;
+        const { announce, chats, clock, db, displayName, history, anonymous } =
+            deps;
         const { isBlocked, isOnline, levels, mentions, mutes, primitives } =
             deps;
         const { queries, syncDevices, self, serverUrl, tasks } = deps;
@@ -117,7 +118,7 @@ export class Community {
             memberKeyOf(credentials),
         ));
 
-        const serverNow = (): number => http.serverNow();
+        const serverNow = (): number => anonymous.serverNow();
         const jobs = (this.jobs = new CommunityJobs({
             canRun: () => isOnline() && !store.isGone,
             clock,
@@ -128,14 +129,13 @@ export class Community {
         const requests = (this.requests = new MemberRequests({
             credentials,
             displayName,
-            http,
-            mailbox,
+            anonymous,
             queries,
             store,
         }));
         const image = (this.image = new ImageCache({
             db,
-            http,
+            anonymous,
             primitives,
             store,
         }));
@@ -143,7 +143,7 @@ export class Community {
 
         const recovery = new ServerRecovery({
             db,
-            http,
+            anonymous,
             jobs,
             requests,
             signingKey: keys.signing,
@@ -172,7 +172,7 @@ export class Community {
             credentials,
             db,
             displayName,
-            http,
+            anonymous,
             store,
             syncDevices,
         }));
@@ -285,7 +285,7 @@ export class Community {
         const rekeyRecipients = new RekeyRecipients({
             clock,
             credentials,
-            http,
+            anonymous,
             roster,
             store,
         });
@@ -296,7 +296,7 @@ export class Community {
             clock,
             controlLog,
             credentials,
-            http,
+            anonymous,
             image,
             invites,
             planner,
@@ -315,7 +315,7 @@ export class Community {
                         accountSecret,
                         clock,
                         credentials,
-                        http,
+                        anonymous,
                         requests,
                         store,
                     },

@@ -5,7 +5,7 @@ import { communityRefusal, MAX_COMMUNITIES } from "@ecmw/wire/communities";
 import type { History } from "../conversations/index.ts";
 import type { Database, Transaction } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
-import type { Http } from "../core/transport/index.ts";
+import type { AnonymousSocket } from "../core/transport/index.ts";
 import type { Self } from "../identity/index.ts";
 import type {
     CommunityFields,
@@ -41,7 +41,7 @@ interface Deps {
     db: Database;
     eraser: CommunityEraser;
     history: History;
-    http: Http;
+    anonymous: AnonymousSocket;
     primitives: Primitives;
     registry: CommunityRegistry;
     self: Self;
@@ -142,11 +142,14 @@ export class NewMemberships {
     }
 
     async preview(text: string): Promise<InvitePreview> {
-        const { clock, http, primitives, serverUrl } = this.#deps;
+        const { clock, anonymous, primitives, serverUrl } = this.#deps;
         const link = parseInviteLink(text, serverUrl);
         const { communityId } = link;
         if (this.#isAlreadyIn(communityId)) return this.#previewAsMember(link);
-        const invite = await fetchInvite({ clock, http, primitives }, link);
+        const invite = await fetchInvite(
+            { clock, anonymous, primitives },
+            link,
+        );
         const {
             description,
             expiresAt,
@@ -167,7 +170,7 @@ export class NewMemberships {
                 openImage(
                     primitives,
                     image,
-                    await downloadImage(http, scope, image),
+                    await downloadImage(anonymous, scope, image),
                 ),
             isClosed: false,
             isGroup,

@@ -10,7 +10,7 @@ import {
 import type { Database } from "../core/database/index.ts";
 import type { Sync } from "../core/sync/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { Socket } from "../core/transport/index.ts";
+import type { AnonymousSocket } from "../core/transport/index.ts";
 import type { Settings } from "../settings/index.ts";
 import type { Community } from "./community.ts";
 
@@ -46,7 +46,7 @@ interface Deps {
     db: Database;
     newCommunity: (membership: Membership) => Community;
     settings: Settings;
-    socket: Socket;
+    anonymous: AnonymousSocket;
     sync: Sync;
     tasks: Tasks;
 }
@@ -229,34 +229,34 @@ export class CommunityRegistry {
     }
 
     #watchSocket(): void {
-        const { socket, tasks } = this.#deps;
+        const { anonymous, tasks } = this.#deps;
         tasks.onRetryNow(() => this.#each(({ jobs }) => jobs.retryFailed()));
-        socket.on("ready", () =>
+        anonymous.on("ready", () =>
             this.#each(({ jobs, postSender, roster }) => {
                 postSender.reconnected();
                 roster.reconnected();
                 jobs.restart();
             }),
         );
-        socket.on("close", () =>
+        anonymous.on("close", () =>
             this.#each(({ controlLog, writeSender }) => {
                 controlLog.markStale();
                 writeSender.releaseWaiting();
             }),
         );
-        socket.onFrame(postedFrame, (frame) =>
+        anonymous.onFrame(postedFrame, (frame) =>
             this.get(frame.community)?.postLog.receiveFrame(frame),
         );
-        socket.onFrame(rosterFrame, (frame) =>
+        anonymous.onFrame(rosterFrame, (frame) =>
             this.get(frame.community)?.roster.receiveSummary(frame.roster),
         );
-        socket.onFrame(joinRequestsFrame, (frame) => {
+        anonymous.onFrame(joinRequestsFrame, (frame) => {
             const community = this.get(frame.community);
             community?.joinQueue.wake();
             // A request counts as a use of its link.
             community?.maintenance?.wake();
         });
-        socket.onFrame(changedFrame, (frame) => {
+        anonymous.onFrame(changedFrame, (frame) => {
             const community = this.get(frame.community);
             community?.controlLog.markStale();
             community?.jobs.wakeAll();

@@ -6,7 +6,7 @@ import type { Chats, History, Mutes } from "../conversations/index.ts";
 import type { Database } from "../core/database/index.ts";
 import type { Sync } from "../core/sync/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { Http, Socket } from "../core/transport/index.ts";
+import type { AnonymousSocket } from "../core/transport/index.ts";
 import type { Vault } from "../core/vault/index.ts";
 import type { Self } from "../identity/index.ts";
 import type { Settings } from "../settings/index.ts";
@@ -29,7 +29,7 @@ export interface CommunitiesDeps {
     contacts: Contacts;
     db: Database;
     history: History;
-    http: Http;
+    anonymous: AnonymousSocket;
     levels: NotificationLevels;
     mutes: Mutes;
     preferences: CommunityPreferences;
@@ -37,7 +37,7 @@ export interface CommunitiesDeps {
     self: Self;
     serverUrl: string;
     settings: Settings;
-    socket: Socket;
+
     sync: Sync;
     tasks: Tasks;
     vault: Pick<Vault, "verifyPasscode">;
@@ -55,10 +55,10 @@ export function wireCommunities(
     deps: CommunitiesDeps,
     announce: (event: keyof CommunityEvents, communityId: string) => void,
 ): SharedParts {
-    const { chats, clock, contacts, db, history, http, mutes } = deps;
-    const { primitives, self, serverUrl, settings, socket, sync, tasks } = deps;
+    const { chats, clock, contacts, db, history, anonymous, mutes } = deps;
+    const { primitives, self, serverUrl, settings, sync, tasks } = deps;
     const displayName = (): string => settings.values.displayName;
-    const queries = new QueryClient(socket, tasks);
+    const queries = new QueryClient(anonymous, tasks);
     const mentions = new Mentions({
         db,
         deviceId: self.device.id,
@@ -77,9 +77,9 @@ export function wireCommunities(
                 deps.preferences.of(membership.id).ownName || displayName(),
             preferences: deps.preferences,
             history,
-            http,
+            anonymous,
             isBlocked: (chatKey) => contacts.relation(chatKey) === "blocked",
-            isOnline: () => socket.isReady,
+            isOnline: () => anonymous.isReady,
             levels,
             mentions,
             mutes,
@@ -95,7 +95,7 @@ export function wireCommunities(
         db,
         newCommunity,
         settings,
-        socket,
+        anonymous,
         sync,
         tasks,
     });
@@ -109,7 +109,7 @@ export function wireCommunities(
         db,
         eraser,
         history,
-        http,
+        anonymous,
         primitives,
         registry,
         self,

@@ -3,6 +3,7 @@ import { MIN_ENVELOPE_BYTES } from "@ecmw/crypto/session";
 import { dayOf, MINUTE, SECOND, tryDecode } from "@ecmw/wire";
 import {
     caughtUpFrame,
+    confirmFrame,
     deliverFrame,
     type MessageFrame,
     messageFrame,
@@ -132,8 +133,7 @@ export class Inbox {
 
     #confirm(envelopes: IncomingEnvelope[]): void {
         if (envelopes.length > 0)
-            this.#deps.socket.send({
-                type: "confirm",
+            this.#deps.socket.send(confirmFrame, {
                 ids: envelopes.map(({ id }) => id),
             });
     }

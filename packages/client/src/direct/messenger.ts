@@ -6,7 +6,7 @@ import type { Database, Transaction } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
 import type { Sync } from "../core/sync/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { Http, Socket } from "../core/transport/index.ts";
+import type { AnonymousSocket, Socket } from "../core/transport/index.ts";
 import type { Directory, Enrolment, Prekeys } from "../identity/index.ts";
 
 import { contactRecords, profileKind, relationOf } from "../contacts/index.ts";
@@ -37,6 +37,7 @@ import { SharedStates } from "./sharedStates.ts";
 import { type RequestKind, Strangers } from "./strangers.ts";
 
 interface Deps {
+    anonymous: AnonymousSocket;
     chats: Chats;
     clock: Clock;
     contacts: Contacts;
@@ -45,7 +46,7 @@ interface Deps {
     directory: Directory;
     enrolment: Enrolment;
     history: History;
-    http: Http;
+
     mutes: Mutes;
     prekeys: Prekeys;
     primitives: Primitives;
@@ -76,6 +77,7 @@ export class Messenger implements Carrier {
     constructor(deps: Deps) {
         this.#deps = deps;
         const {
+            anonymous,
             chats,
             clock,
             contacts,
@@ -83,7 +85,6 @@ export class Messenger implements Carrier {
             directory,
             enrolment,
             history,
-            http,
             prekeys,
             primitives,
             self,
@@ -113,21 +114,23 @@ export class Messenger implements Carrier {
             sharedStates,
         });
         const sessionBuilder = new SessionBuilder({
+            anonymous,
             budgets,
             db,
             directory,
             enrolment,
-            http,
             outbox,
             prekeys,
             primitives,
             recentRemovals: new RecentRemovals(budgets, clock, directory),
             self,
             sessions,
+            socket,
             strangers,
             tasks,
         });
         const sender = new OutboxSender({
+            anonymous,
             clock,
             db,
             directory,
@@ -146,7 +149,7 @@ export class Messenger implements Carrier {
             isRequestKind: (name) => strangers.isRequestKind(name),
             save: (tx, arrival) => payloadHandler.save(tx, arrival),
             self,
-            serverNow: () => http.serverNow(),
+            serverNow: () => socket.serverNow(),
         });
         const sessionRepair = new SessionRepair({
             clock,

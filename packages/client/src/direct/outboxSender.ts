@@ -4,16 +4,17 @@ import { mailboxHash, type Primitives } from "@ecmw/crypto";
 import { MINUTE, SECOND } from "@ecmw/wire";
 import {
     ackFrame,
+    copyFrame,
     type RefuseFrame,
     refuseFrame,
     RELAY_WINDOW,
-    type SendFrame,
+    sendFrame,
 } from "@ecmw/wire/relay";
 
 import type { Database } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { Socket } from "../core/transport/index.ts";
+import type { AnonymousSocket, Socket } from "../core/transport/index.ts";
 import type { Directory } from "../identity/index.ts";
 import type { Outbox } from "./outbox.ts";
 import type { SessionBuilder } from "./sessionBuilder.ts";
@@ -57,6 +58,7 @@ interface SendAttempt {
 }
 
 interface Deps {
+    anonymous: AnonymousSocket;
     clock: Clock;
     db: Database;
     directory: Directory;
@@ -86,7 +88,7 @@ export class OutboxSender {
     constructor(deps: Deps) {
         this.#deps = deps;
         this.#paced = new PacedSessions(deps);
-        const { db, outbox, socket, tasks } = deps;
+        const { anonymous, db, outbox, socket, tasks } = deps;
         for (const item of db.all(outboxItems))
             this.#track(outboxKey(item), item);
         db.watch(outboxItems, (changes) => {
@@ -97,7 +99,7 @@ export class OutboxSender {
             db.transact((tx) => outbox.saveAcks(tx)),
         );
         let isSaveDue = false;
-        socket.onFrame(ackFrame, ({ id }) => {
+        const onAck = ({ id }: { id: string }): void => {
             const key = this.#itemKeys.get(id);
             if (key === undefined) return;
             this.#inFlight.delete(id);
@@ -111,14 +113,17 @@ export class OutboxSender {
                 isSaveDue = false;
                 saveAcks.wake();
             });
-        });
-        socket.onFrame(refuseFrame, (frame) => this.#onRefusal(frame));
-        socket.on("ready", () => this.#dispatch());
-        socket.on("close", () => {
-            this.#paced.clear();
-            for (const attempt of this.#attempts.values())
-                this.#endRound(attempt);
-        });
+        };
+        for (const carrier of [anonymous, socket]) {
+            carrier.onFrame(ackFrame, onAck);
+            carrier.onFrame(refuseFrame, (frame) => this.#onRefusal(frame));
+            carrier.on("ready", () => this.#dispatch());
+            carrier.on("close", () => {
+                this.#paced.clear();
+                for (const attempt of this.#attempts.values())
+                    this.#endRound(attempt);
+            });
+        }
     }
 
     #setTimer(dueAt: number): void {
@@ -134,7 +139,8 @@ export class OutboxSender {
     }
 
     #dispatch(): void {
-        if (!this.#deps.socket.isReady) return;
+        // Both, so that a device that was removed learns of it before it writes to anyone.
+        if (!this.#deps.socket.isReady || !this.#deps.anonymous.isReady) return;
         // An envelope waits for its handshake to be acknowledged, since it could not be opened before that.
         const pendingHandshakes = new Set<string>();
         const urgent = new Set<string>();
@@ -269,13 +275,13 @@ export class OutboxSender {
         deviceId: string,
         { ciphertext, fromKey, id }: NonNullable<DeviceDelivery["envelope"]>,
     ): void {
-        const { directory, passFor, primitives, socket } = this.#deps;
+        const { anonymous, directory, ownKey, passFor, primitives, socket } =
+            this.#deps;
         const toHash =
             this.#mailboxes.get(deviceId + to) ??
             mailboxHash(primitives, directory.hashOf(to), deviceId);
         this.#mailboxes.set(deviceId + to, toHash);
-        socket.send<SendFrame>({
-            type: "send",
+        const frame = {
             id,
             fromKey,
             ciphertext,
@@ -283,6 +289,8 @@ export class OutboxSender {
             toHash,
             listVersion: directory.get(to)?.version ?? 0,
             pass: passFor(to),
-        });
+        };
+        if (to === ownKey) socket.send(copyFrame, frame);
+        else anonymous.send(sendFrame, frame);
     }
 }

@@ -8,11 +8,15 @@ import {
     startSession,
 } from "@ecmw/crypto/session";
 import { encode, tryDecode } from "@ecmw/wire";
-import { claimPrekeys, type DeviceEntry } from "@ecmw/wire/identity";
+import {
+    claimOwnPrekeys,
+    claimPrekeys,
+    type DeviceEntry,
+} from "@ecmw/wire/identity";
 
 import type { Database, Transaction } from "../core/database/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { Http } from "../core/transport/index.ts";
+import type { AnonymousSocket, Socket } from "../core/transport/index.ts";
 import type { Directory, Enrolment, Prekeys } from "../identity/index.ts";
 import type { Budgets } from "./budgets.ts";
 import type { Outbox } from "./outbox.ts";
@@ -26,17 +30,19 @@ import { isUnsealed, NOT_JOINED, outboxKey } from "./outboxItem.ts";
 import { type HandshakePayload, handshakePayloadSchema } from "./payload.ts";
 
 interface Deps {
+    anonymous: AnonymousSocket;
     budgets: Budgets;
     db: Database;
     directory: Directory;
     enrolment: Enrolment;
-    http: Http;
+
     outbox: Outbox;
     prekeys: Prekeys;
     primitives: Primitives;
     recentRemovals: RecentRemovals;
     self: Pick<Self, "chat" | "chatKey" | "device">;
     sessions: Sessions;
+    socket: Socket;
     strangers: Strangers;
     tasks: Tasks;
 }
@@ -172,11 +178,16 @@ export class SessionBuilder {
         chatKey: string,
         { exchangeKey, id: deviceId, signingKey }: DeviceEntry,
     ): Promise<boolean> {
-        const { db, directory, http, primitives, self } = this.#deps;
-        const { bundle } = await http.call(claimPrekeys, {
-            body: { deviceId },
-            params: { account: toHex(directory.hashOf(chatKey)) },
-        });
+        const { anonymous, db, directory, primitives, self, socket } =
+            this.#deps;
+        const body = { deviceId };
+        const { bundle } =
+            chatKey === self.chatKey
+                ? await socket.call(claimOwnPrekeys, { body })
+                : await anonymous.call(claimPrekeys, {
+                      body,
+                      params: { account: toHex(directory.hashOf(chatKey)) },
+                  });
         if (!bundle) return false;
         await db.transact((tx) => {
             const peer = { chatKey, deviceId };

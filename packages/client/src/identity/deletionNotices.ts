@@ -8,14 +8,14 @@ import {
 } from "@ecmw/wire/identity";
 import { readDeletionNotice } from "@ecmw/wire/privacy";
 
-import type { Http } from "../core/transport/index.ts";
+import type { Socket } from "../core/transport/index.ts";
 
 /** A list's version can be a year ahead, which would be more notices than the server takes. */
 const MAX_USED_DAYS = 16;
 
 interface Deps {
     accountSecret: Uint8Array;
-    http: Http;
+    socket: Socket;
     primitives: Primitives;
 }
 
@@ -29,7 +29,7 @@ export class DeletionNotices {
 
     /** Contacts refuse a list older than one they hold, so an account that starts again must pass the deleted one's versions. */
     async firstUnusedDay(): Promise<number> {
-        let day = dayOf(this.#deps.http.serverNow());
+        let day = dayOf(this.#deps.socket.serverNow());
         while (await this.#isOnServer(`day ${day}`)) day++;
         return day;
     }
@@ -47,7 +47,7 @@ export class DeletionNotices {
             ...[...new Set([ownDeviceId, ...listed])].map(removalMark),
             ...(list?.removed ?? []).slice(-REMEMBERED_REMOVALS),
         ];
-        const today = dayOf(this.#deps.http.serverNow());
+        const today = dayOf(this.#deps.socket.serverNow());
         for (
             let day = today;
             day < today + MAX_USED_DAYS &&
@@ -59,9 +59,9 @@ export class DeletionNotices {
     }
 
     async #isOnServer(mark: string): Promise<boolean> {
-        const { http, primitives } = this.#deps;
+        const { socket, primitives } = this.#deps;
         const expected = this.#notice(mark);
-        const { notice } = await http.call(readDeletionNotice, {
+        const { notice } = await socket.call(readDeletionNotice, {
             params: { name: toHex(primitives.sha256(expected)) },
         });
         return notice !== null && equalBytes(notice, expected);

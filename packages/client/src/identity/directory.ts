@@ -12,12 +12,13 @@ import {
     deviceListSchema,
     maxListVersion,
     readIdentity,
+    readOwnIdentity,
     type SignedDeviceList,
 } from "@ecmw/wire/identity";
 
 import type { Database, Transaction } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
-import type { Http } from "../core/transport/index.ts";
+import type { AnonymousSocket, Socket } from "../core/transport/index.ts";
 
 import { deviceLists, type KnownList, mergeLists } from "./knownList.ts";
 
@@ -28,9 +29,10 @@ export type ListListener = (
 ) => Promise<void> | void;
 
 interface Deps {
+    anonymous: AnonymousSocket;
     clock: Clock;
     db: Database;
-    http: Http;
+    socket: Socket;
     ownKey: string;
     primitives: Primitives;
 }
@@ -59,10 +61,13 @@ export class Directory {
 
     /** The list that the server holds, just as its owner signed it. Nothing is kept. */
     async read(chatKey: string): Promise<KnownList | null> {
-        const { db, http } = this.#deps;
-        const { list } = await http.call(readIdentity, {
-            params: { account: toHex(this.hashOf(chatKey)) },
-        });
+        const { anonymous, db, ownKey, socket } = this.#deps;
+        const { list } =
+            chatKey === ownKey
+                ? await socket.call(readOwnIdentity, {})
+                : await anonymous.call(readIdentity, {
+                      params: { account: toHex(this.hashOf(chatKey)) },
+                  });
         return list && this.#open(db, chatKey, list);
     }
 
@@ -127,10 +132,10 @@ export class Directory {
     }
 
     #isTooHigh({ version }: KnownList): boolean {
-        const { clock, http } = this.#deps;
+        const { clock, socket } = this.#deps;
         // The later of the two, or a server could unseat the known list by turning its clock back.
         return (
-            version > maxListVersion(Math.max(clock.now(), http.serverNow()))
+            version > maxListVersion(Math.max(clock.now(), socket.serverNow()))
         );
     }
 

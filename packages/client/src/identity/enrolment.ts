@@ -1,7 +1,7 @@
 import { EventEmitter } from "eventemitter3";
 
 import { passHash, type Primitives } from "@ecmw/crypto";
-import { dayOf, HOUR, mutex, SocketClose } from "@ecmw/wire";
+import { dayOf, HOUR, MINUTE, mutex, SocketClose } from "@ecmw/wire";
 import {
     type DeviceEntry,
     type DeviceStatus,
@@ -16,7 +16,7 @@ import {
 
 import type { Database } from "../core/database/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { Http, Socket } from "../core/transport/index.ts";
+import type { Socket } from "../core/transport/index.ts";
 import type { Vault } from "../core/vault/index.ts";
 import type { DeletionNotices } from "./deletionNotices.ts";
 import type { Directory } from "./directory.ts";
@@ -25,6 +25,7 @@ import type { Self } from "./self.ts";
 
 import { InputError } from "../core/errors.ts";
 import { parseName } from "../core/names.ts";
+import { backoff } from "../core/tasks/index.ts";
 import { compareAndSwap } from "../core/transport/index.ts";
 import {
     type DeviceLabel,
@@ -65,7 +66,7 @@ interface Deps {
     deletionNotices: DeletionNotices;
     deviceName: string;
     directory: Directory;
-    http: Http;
+
     prekeys: Prekeys;
     primitives: Primitives;
     self: Self;
@@ -94,7 +95,7 @@ export class Enrolment extends EventEmitter<{
     constructor(deps: Deps) {
         super();
         this.#deps = deps;
-        const { db, self, socket, tasks } = deps;
+        const { db, primitives, self, socket, tasks } = deps;
         this.#listDue = this.state !== "enrolled";
         const job = tasks.repeat(HOUR, () =>
             this.#mutex(() => this.#maintain()),
@@ -104,15 +105,25 @@ export class Enrolment extends EventEmitter<{
             this.#listDue ||= status.listVersion !== this.#checkedVersion;
             job.wake();
         });
+        let timesTurnedAway = 0;
+        socket.setSignsIn(!this.#listDue);
+        socket.on("ready", () => (timesTurnedAway = 0));
         socket.on("close", (code) => {
             if (!TURNED_AWAY.includes(code)) return;
+            socket.setSignsIn(false);
             this.#listDue = true;
-            job.wake();
+            // A server that lists this device and still turns it away must not keep it busy.
+            if (timesTurnedAway++ === 0) job.wake();
+            else
+                tasks.after(
+                    backoff(primitives, timesTurnedAway, MINUTE),
+                    job.wake,
+                );
         });
         db.watch(prekeySecrets, job.wake);
         db.watch(deviceLists, (changes) => {
             if (!changes.some(({ key }) => key === self.chatKey)) return;
-            if (this.state === "enrolled" && !socket.isReady) socket.check();
+
             if (this.state === "pending") {
                 this.#listDue = true;
                 job.wake();
@@ -186,7 +197,7 @@ export class Enrolment extends EventEmitter<{
     }
 
     async #maintain(): Promise<void> {
-        const { http, prekeys, socket } = this.#deps;
+        const { prekeys, socket } = this.#deps;
         if (this.#ended) return;
         if (this.#listDue) {
             this.#listDue = false;
@@ -205,7 +216,7 @@ export class Enrolment extends EventEmitter<{
             status.oneTimePrekeyIds.length < ONE_TIME_PREKEYS / 2;
         if (!this.#upload && !rolledBack && !runningOut && !prekeys.areDue)
             return;
-        await http.call(replacePrekeys, {
+        await socket.call(replacePrekeys, {
             body: (this.#upload ??= await prekeys.renew()),
         });
         this.#upload = null;
@@ -230,7 +241,7 @@ export class Enrolment extends EventEmitter<{
     }
 
     async #publish(edit: ListEdit): Promise<void> {
-        const { db, deletionNotices, directory, http, prekeys } = this.#deps;
+        const { db, deletionNotices, directory, socket, prekeys } = this.#deps;
         const { primitives, self } = this.#deps;
         const served = await directory.read(self.chatKey);
         if (served) await db.transact((tx) => directory.keep(tx, served));
@@ -269,13 +280,13 @@ export class Enrolment extends EventEmitter<{
         }
         if (isUpToDate) this.emit("rollback");
         const day = known
-            ? dayOf(http.serverNow())
+            ? dayOf(socket.serverNow())
             : await deletionNotices.firstUnusedDay();
         const list = isUpToDate
             ? known
             : signNextList(primitives, self, { day, devices, known, served });
         if (stays && !listed) this.#upload ??= await prekeys.renew();
-        await http.call(publishIdentity, {
+        await socket.call(publishIdentity, {
             body: {
                 list: list.signed,
                 replaces: served?.version ?? null,
@@ -288,7 +299,8 @@ export class Enrolment extends EventEmitter<{
         if (stays) await db.transact((tx) => directory.keep(tx, list));
     }
 
-    #reconcile(edit: ListEdit = (devices) => devices): Promise<void> {
-        return compareAndSwap(CONFLICTS, () => this.#publish(edit));
+    async #reconcile(edit: ListEdit = (devices) => devices): Promise<void> {
+        await compareAndSwap(CONFLICTS, () => this.#publish(edit));
+        this.#deps.socket.setSignsIn(this.state === "enrolled");
     }
 }

@@ -7,7 +7,7 @@ import { deleteIdentity } from "@ecmw/wire/privacy";
 
 import type { Database } from "../core/database/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { Http } from "../core/transport/index.ts";
+import type { AnonymousSocket, Socket } from "../core/transport/index.ts";
 import type { DeletionNotices, Directory, Self } from "../identity/index.ts";
 
 import {
@@ -38,7 +38,8 @@ export interface DeletionProgress {
 interface Deps {
     db: Database;
     directory: Directory;
-    http: Http;
+    anonymous: AnonymousSocket;
+    socket: Socket;
     notices: DeletionNotices;
     primitives: Primitives;
     self: Pick<Self, "accountSecret" | "chatKey" | "device">;
@@ -123,7 +124,7 @@ export class AccountDeletion extends EventEmitter<{ change: [] }> {
     }
 
     async #attempt(): Promise<void> {
-        const { db, directory, http, notices, self } = this.#deps;
+        const { db, directory, socket, notices, self } = this.#deps;
         const { isAccountDeleted, memberships } = this.#record;
         if (isAccountDeleted && memberships.every(({ isEnded }) => isEnded))
             return;
@@ -140,7 +141,7 @@ export class AccountDeletion extends EventEmitter<{ change: [] }> {
         const refusals = await this.#endMemberships();
         if (!isAccountDeleted) {
             const list = directory.get(self.chatKey);
-            await http.call(deleteIdentity, {
+            await socket.call(deleteIdentity, {
                 body: { notices: notices.toLeave(list, self.device.id) },
             });
             await this.#save({ isAccountDeleted: true });
@@ -150,11 +151,11 @@ export class AccountDeletion extends EventEmitter<{ change: [] }> {
     }
 
     async #end(membership: MembershipRef): Promise<void> {
-        const { http, primitives, self } = this.#deps;
+        const { anonymous, primitives, self } = this.#deps;
         const { id, salt } = membership;
         const keys = memberKeys(primitives, self.accountSecret, salt);
         await leaveOrDelete(
-            http,
+            anonymous,
             { id, keys, primitives },
             { dropCard: true, isOwner: isOwned(membership) },
         );
@@ -167,12 +168,12 @@ export class AccountDeletion extends EventEmitter<{ change: [] }> {
 
     /** It looks again after each round, since another device may have joined meanwhile. A refusal holds up no other step. */
     async #endMemberships(): Promise<Map<string, Error>> {
-        const { db, http, primitives, self } = this.#deps;
+        const { db, socket, primitives, self } = this.#deps;
         const { accountSecret } = self;
         const refusals = new Map<string, Error>();
         for (;;) {
             const served = await fetchSnapshot(
-                { accountSecret, http, primitives },
+                { accountSecret, socket, primitives },
                 syncedMemberships,
             );
             await this.#remember(await membershipHistory(db, served));

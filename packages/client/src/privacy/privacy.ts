@@ -8,7 +8,7 @@ import {
 } from "@ecmw/wire/privacy";
 
 import type { Database } from "../core/database/index.ts";
-import type { Http } from "../core/transport/index.ts";
+import type { AnonymousSocket, Socket } from "../core/transport/index.ts";
 
 import { membershipHistory, syncedMemberships } from "../communities/index.ts";
 import { fetchSnapshot } from "../core/sync/index.ts";
@@ -18,7 +18,8 @@ const REQUESTS_AT_ONCE = 8;
 interface Deps {
     accountSecret: Uint8Array;
     db: Database;
-    http: Http;
+    anonymous: AnonymousSocket;
+    socket: Socket;
     primitives: Primitives;
 }
 
@@ -32,7 +33,7 @@ export class Privacy {
 
     /** Every table that the server has, with the rows of this account and of its community keys, former ones included. */
     async serverTables(): Promise<StoredTable[]> {
-        const { tables } = await this.#deps.http.call(readOwnRows, {});
+        const { tables } = await this.#deps.socket.call(readOwnRows, {});
         const asMember = await this.#memberTables();
         return tables.map((table) => {
             const parts = [
@@ -48,15 +49,15 @@ export class Privacy {
     }
 
     async #memberTables(): Promise<StoredTable[]> {
-        const { accountSecret, db, http, primitives } = this.#deps;
+        const { accountSecret, db, anonymous, primitives } = this.#deps;
         const served = await fetchSnapshot(this.#deps, syncedMemberships);
         const due = await membershipHistory(db, served);
         const found: StoredTable[] = [];
         while (due.length > 0) {
             const replies = await Promise.all(
                 due.splice(0, REQUESTS_AT_ONCE).map(({ salt }) =>
-                    http.call(readMemberRows, {
-                        proof: memberKeys(primitives, accountSecret, salt)
+                    anonymous.call(readMemberRows, {
+                        member: memberKeys(primitives, accountSecret, salt)
                             .signing,
                     }),
                 ),

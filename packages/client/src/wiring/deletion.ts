@@ -2,7 +2,7 @@ import type { Database } from "../core/database/index.ts";
 import type { TransportPlatform } from "../core/platform.ts";
 
 import { Tasks } from "../core/tasks/index.ts";
-import { Http } from "../core/transport/index.ts";
+import { AnonymousSocket, Socket } from "../core/transport/index.ts";
 import { DeletionNotices, Directory, type Self } from "../identity/index.ts";
 import { AccountDeletion } from "../privacy/index.ts";
 
@@ -17,13 +17,23 @@ export function wireDeletion(
     const { accountSecret, chatKey: ownKey } = self;
     // Its errors go to the screen, as the deletion's problem.
     const tasks = new Tasks(clock, primitives, () => undefined);
-    const http = new Http(platform, serverUrl, self.chat);
-    tasks.onStop(() => http.forgetIdentity());
+    const server = { url: serverUrl };
+    const anonymous = new AnonymousSocket(platform, server);
+    const socket = new Socket(platform, server, { chat: self.chat });
+    for (const each of [anonymous, socket]) tasks.onStop(() => each.stop());
     return new AccountDeletion({
+        anonymous,
         db,
-        directory: new Directory({ clock, db, http, ownKey, primitives }),
-        http,
-        notices: new DeletionNotices({ accountSecret, http, primitives }),
+        directory: new Directory({
+            anonymous,
+            clock,
+            db,
+            socket,
+            ownKey,
+            primitives,
+        }),
+        socket,
+        notices: new DeletionNotices({ accountSecret, socket, primitives }),
         primitives,
         self,
         tasks,

@@ -96,6 +96,6 @@ export const statements = {
     ),
     /** By the owner. */
     record: statement<Uint8Array>("record", (body) => [body]),
-    /** By the member, over the device's mailbox: it is valid on that device's socket alone. */
-    watch: statement<Uint8Array>("watch", (mailbox) => [mailbox]),
+    /** By the member, over a socket's challenge: it is valid on that socket alone. */
+    watch: statement<Uint8Array>("watch", (challenge) => [challenge]),
 };

@@ -30,7 +30,7 @@ export const watchMembers = command(
         { communityId, pageSize, search }: MemberSearch,
         onChange: (list: MemberList) => void,
     ): MemberWatch => {
-        const { communities, socket } = account;
+        const { communities, anonymous } = account;
         let found = new Map<string, MemberView>();
         let after: null | number | undefined;
         let loaded: MemberView[] = [];
@@ -74,7 +74,7 @@ export const watchMembers = command(
 
         communities.on("members", reload);
         // Offline, the list holds only those who were known already.
-        socket.on("ready", reload);
+        anonymous.on("ready", reload);
         load();
         return {
             more() {
@@ -84,7 +84,7 @@ export const watchMembers = command(
             stop() {
                 isStopped = true;
                 communities.off("members", reload);
-                socket.off("ready", reload);
+                anonymous.off("ready", reload);
             },
         };
     },

@@ -6,14 +6,21 @@ import { sessionSlice } from "./slice.ts";
 
 const { changed } = sessionSlice.actions;
 
-const mirrorOnline: Mirror = ({ socket }, dispatch) => {
+const mirrorOnline: Mirror = ({ anonymous, socket }, dispatch) => {
     const publish = (): void =>
         void dispatch(
-            changed({ isTooOld: socket.isTooOld, online: socket.isReady }),
+            changed({
+                isTooOld: socket.isTooOld,
+                online: socket.isReady && anonymous.isReady,
+            }),
         );
-    socket.on("ready", publish).on("close", publish);
+    for (const each of [anonymous, socket])
+        each.on("ready", publish).on("close", publish);
     publish();
-    return () => void socket.off("ready", publish).off("close", publish);
+    return () => {
+        for (const each of [anonymous, socket])
+            each.off("ready", publish).off("close", publish);
+    };
 };
 
 /** Mirrors the client's status, and runs the other mirrors for as long as an account is unlocked. */

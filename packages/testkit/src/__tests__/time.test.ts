@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 afterEach(() => world.close());
 
-const call = () => ann.account.http.call(readOwnRows, {});
+const call = () => ann.account.socket.call(readOwnRows, {});
 
 test("time stands still however long the machine takes", async () => {
     const before = [world.now(), ann.clock.now(), ann.clock.monotonic()];

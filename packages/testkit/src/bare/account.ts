@@ -5,7 +5,6 @@ import type { SendFrame } from "@ecmw/wire/relay";
 
 import { systemClock, type TransportPlatform } from "@ecmw/client";
 import {
-    Http,
     networkLink,
     type SocketCredentials,
 } from "@ecmw/client/core/transport";
@@ -28,10 +27,11 @@ import {
 
 import { nodePrimitives as primitives } from "../primitives.ts";
 import { randomBytes } from "../random.ts";
+import { SignedHttp } from "./signedHttp.ts";
 
 export interface BareDevice extends SocketCredentials {
     /** Signs as the device's account. */
-    http: Http;
+    http: SignedHttp;
     pass: Uint8Array;
 }
 
@@ -77,7 +77,7 @@ export async function enrolBare(
         })),
         removed: [],
     };
-    const http = new Http(wiringOn(link), serverUrl, chat);
+    const http = new SignedHttp(wiringOn(link), serverUrl, chat);
     const pass = randomBytes(16);
     await http.call(publishIdentity, {
         body: {

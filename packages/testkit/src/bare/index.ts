@@ -1,2 +1,3 @@
 export * from "./account.ts";
+export * from "./signedHttp.ts";
 export * from "./socket.ts";

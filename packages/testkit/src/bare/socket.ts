@@ -9,7 +9,9 @@ import {
     decode,
     encode,
     frameBatchSchema,
-    SOCKET_PATH,
+    type SocketCarrier,
+    socketTranscript,
+    socketUrl,
 } from "@ecmw/wire";
 
 import type { AnyFrame } from "../link.ts";
@@ -23,16 +25,23 @@ export class BareSocket implements Disposable {
     /** Received and not yet taken. */
     frames: AnyFrame[] = [];
     readonly raw: WebSocket;
-    readonly #serverUrl: string;
+    readonly origin: string;
+    #nonce: Uint8Array | undefined;
 
-    constructor(serverUrl: string) {
-        this.#serverUrl = serverUrl;
-        this.raw = new WebSocket(serverUrl + SOCKET_PATH)
+    constructor(serverUrl: string, carrier: SocketCarrier = "account") {
+        this.origin = new URL(serverUrl).origin;
+        this.raw = new WebSocket(socketUrl(serverUrl, carrier))
             .on("close", (code) => (this.closeCode = code))
             .on("error", () => undefined)
             .on("message", (data: Buffer) =>
                 this.frames.push(...decode(frameBatchSchema, data)),
             );
+    }
+
+    static async anonymous(serverUrl: string): Promise<BareSocket> {
+        const socket = new BareSocket(serverUrl, "anonymous");
+        await socket.challenge();
+        return socket;
     }
 
     static async signIn(
@@ -58,9 +67,20 @@ export class BareSocket implements Disposable {
     }
 
     async authFrame(device: SocketCredentials): Promise<AnyFrame> {
-        const [challenge] = await this.take("challenge");
-        const { nonce } = challengeFrame.parse(challenge);
-        return answerChallenge(nodePrimitives, this.#serverUrl, device, nonce);
+        return answerChallenge(
+            nodePrimitives,
+            device,
+            this.origin,
+            await this.challenge(),
+        );
+    }
+
+    /** What a signature must cover to count on this socket, at the server of this origin. */
+    async challenge(origin = this.origin): Promise<Uint8Array> {
+        this.#nonce ??= challengeFrame.parse(
+            (await this.take("challenge"))[0],
+        ).nonce;
+        return socketTranscript(origin, this.#nonce);
     }
 
     closed(): Promise<number> {

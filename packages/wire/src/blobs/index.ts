@@ -20,6 +20,7 @@ export const putBlob = defineRoute({
     method: "POST",
     path: "/blobs",
     auth: "none",
+    carrier: "http",
     body: z.object({
         ciphertext: bytesUpTo(MAX_BLOB_BYTES),
         /** The hash of the token that deletes it. Only the first upload's counts. */
@@ -34,6 +35,7 @@ export const getBlob = defineRoute({
     method: "GET",
     path: "/blobs/:name",
     auth: "none",
+    carrier: "http",
     params: z.object({ name: hexOf(32) }),
     reply: z.object({ ciphertext: bytesUpTo(MAX_BLOB_BYTES) }),
     perMinute: 6000,
@@ -44,6 +46,7 @@ export const deleteBlobs = defineRoute({
     method: "POST",
     path: "/blobs/delete",
     auth: "none",
+    carrier: "http",
     body: z.object({
         parts: z
             .array(z.object({ name: bytesOf(32), token: bytesOf(32) }))

@@ -39,9 +39,10 @@ function unsignedRoute<Body extends z.ZodType, Reply extends z.ZodType>(
     body: Body,
     reply: Reply,
     limits: Partial<Pick<Route, "maxBodyBytes" | "perMinute">> = {},
-): Route<"none", z.ZodUndefined, Body, Reply> {
+): Route<"http", "none", z.ZodUndefined, Body, Reply> {
     return defineRoute({
         auth: "none",
+        carrier: "http",
         method: "POST",
         path,
         body,

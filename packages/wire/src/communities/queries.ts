@@ -2,6 +2,8 @@ import { z } from "zod";
 
 import { countSchema } from "../codec.ts";
 import { refusalSchema } from "../refusal.ts";
+import { originSchema } from "../requestAuth.ts";
+import { carriedBy } from "../socket.ts";
 import { joinerWrapSchema, joinRequestSchema } from "./joinRequests.ts";
 import {
     JOIN_REQUESTS_PER_PAGE,
@@ -65,11 +67,12 @@ const atHead = z.object({ head: sequenceSchema });
 const posts = z.array(loggedPostSchema).max(POSTS_PER_PAGE);
 const entries = z.array(memberEntrySchema).max(MEMBERS_PER_PAGE);
 
-/** Queries on the signed-in socket. `watch` comes first: it proves the member key under which the others run. */
+/** Queries on the anonymous socket. `watch` comes first: it proves the member key under which the others run. */
 export const communityQueries = {
     watch: {
         ask: z.object({
             key: publicKeySchema,
+            origin: originSchema,
             signature: signatureSchema,
             since: sequenceSchema,
         }),
@@ -162,13 +165,16 @@ export type Answer<Name extends QueryName> = z.infer<
     (typeof communityQueries)[Name]["answer"]
 >;
 
-export const askFrame = z.object({
-    type: z.literal("community.ask"),
-    id: countSchema,
-    community: communityIdSchema,
-    query: z.string().max(32),
-    body: z.unknown(),
-});
+export const askFrame = carriedBy(
+    "anonymous",
+    z.object({
+        type: z.literal("community.ask"),
+        id: countSchema,
+        community: communityIdSchema,
+        query: z.string().max(32),
+        body: z.unknown(),
+    }),
+);
 export type AskFrame = z.infer<typeof askFrame>;
 
 export const answerFrame = z.object({

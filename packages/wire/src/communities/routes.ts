@@ -60,7 +60,8 @@ export const recordSubmissionSchema = z.object({
 export type RecordSubmission = z.infer<typeof recordSubmissionSchema>;
 
 export const createCommunity = defineRoute({
-    auth: "proof",
+    auth: "member",
+    carrier: "anonymous",
     method: "POST",
     path: "/communities",
     perMinute: 10,
@@ -74,7 +75,8 @@ export const createCommunity = defineRoute({
 
 /** The closure is the owner's signature, so any member can send it again after a restore from a backup. */
 export const deleteCommunity = defineRoute({
-    auth: "proof",
+    auth: "member",
+    carrier: "anonymous",
     method: "DELETE",
     path: "/communities/:id",
     perMinute: 240,
@@ -83,7 +85,8 @@ export const deleteCommunity = defineRoute({
 });
 
 export const changeCommunity = defineRoute({
-    auth: "proof",
+    auth: "member",
+    carrier: "anonymous",
     method: "POST",
     path: "/communities/:id/records",
     perMinute: 120,
@@ -102,6 +105,7 @@ export const removeMember = defineRoute({
 /** Unsigned, so that looking at an invite tells the server nothing about who looks. */
 export const previewInvite = defineRoute({
     auth: "none",
+    carrier: "anonymous",
     method: "GET",
     path: "/communities/:id/invites/:key",
     perMinute: 120,
@@ -115,6 +119,7 @@ export const previewInvite = defineRoute({
 
 export const readImage = defineRoute({
     auth: "none",
+    carrier: "anonymous",
     method: "GET",
     path: "/communities/:id/images/:hash",
     perMinute: 120,
@@ -135,7 +140,8 @@ const joinSchema = z.object({
 export type Join = z.infer<typeof joinSchema>;
 
 export const joinCommunity = defineRoute({
-    auth: "proof",
+    auth: "member",
+    carrier: "anonymous",
     method: "POST",
     path: "/communities/join",
     perMinute: 30,
@@ -144,7 +150,8 @@ export const joinCommunity = defineRoute({
 
 /** `leaveCommunity` takes it back. */
 export const askToJoin = defineRoute({
-    auth: "proof",
+    auth: "member",
+    carrier: "anonymous",
     method: "POST",
     path: "/communities/:id/join-requests",
     perMinute: 10,
@@ -153,7 +160,8 @@ export const askToJoin = defineRoute({
 });
 
 export const leaveCommunity = defineRoute({
-    auth: "proof",
+    auth: "member",
+    carrier: "anonymous",
     method: "POST",
     path: "/communities/:id/leave",
     perMinute: 240,
@@ -163,7 +171,8 @@ export const leaveCommunity = defineRoute({
 });
 
 export const replaceCard = defineRoute({
-    auth: "proof",
+    auth: "member",
+    carrier: "anonymous",
     method: "PUT",
     path: "/communities/:id/card",
     perMinute: 240,
@@ -173,7 +182,8 @@ export const replaceCard = defineRoute({
 
 /** After a restore from a backup, any member can give the owner's records back. */
 export const restoreRecords = defineRoute({
-    auth: "proof",
+    auth: "member",
+    carrier: "anonymous",
     method: "POST",
     path: "/communities/:id/restored-records",
     perMinute: 120,
@@ -184,7 +194,8 @@ export const restoreRecords = defineRoute({
 
 /** After a restore from a backup, the owner gives back the members who joined since. */
 export const restoreMembers = defineRoute({
-    auth: "proof",
+    auth: "member",
+    carrier: "anonymous",
     method: "POST",
     path: "/communities/:id/restored-members",
     perMinute: 240,

@@ -84,6 +84,7 @@ const accountParams = z.object({ account: hexOf(32) });
 /** Registers the identity or replaces its device list, by compare-and-swap on the version. */
 export const publishIdentity = defineRoute({
     auth: "identity",
+    carrier: "account",
     method: "POST",
     path: "/identity",
     perMinute: 30,
@@ -98,15 +99,26 @@ export const publishIdentity = defineRoute({
 });
 
 export const readIdentity = defineRoute({
-    auth: "identity",
+    auth: "none",
+    carrier: "anonymous",
     method: "GET",
     path: "/identity/:account",
     params: accountParams,
     reply: z.object({ list: signedDeviceListSchema.nullable() }),
 });
 
+/** Asking for it on the anonymous socket would name that socket. */
+export const readOwnIdentity = defineRoute({
+    auth: "identity",
+    carrier: "account",
+    method: "GET",
+    path: "/identity",
+    reply: readIdentity.reply,
+});
+
 export const replacePrekeys = defineRoute({
     auth: "identity",
+    carrier: "account",
     method: "PUT",
     path: "/prekeys",
     perMinute: 30,
@@ -114,13 +126,25 @@ export const replacePrekeys = defineRoute({
 });
 
 export const claimPrekeys = defineRoute({
-    auth: "identity",
+    auth: "none",
+    carrier: "anonymous",
     method: "POST",
     path: "/identity/:account/prekeys",
     perMinute: 120,
     params: accountParams,
     body: z.object({ deviceId: deviceIdSchema }),
     reply: z.object({ bundle: prekeyBundleSchema.nullable() }),
+});
+
+/** For a session with another of the account's devices. */
+export const claimOwnPrekeys = defineRoute({
+    auth: "identity",
+    carrier: "account",
+    method: "POST",
+    path: "/prekeys/claim",
+    perMinute: claimPrekeys.perMinute,
+    body: claimPrekeys.body,
+    reply: claimPrekeys.reply,
 });
 
 /** What the server holds for a device: sent when it connects, and when its account's list changes. */

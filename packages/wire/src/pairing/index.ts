@@ -55,6 +55,7 @@ const messageSchema = bytesUpTo(MAX_PAIRING_MESSAGE_BYTES);
 /** Opens a channel that holds one sealed message at a time. It replaces the account's earlier one. */
 export const openPairing = defineRoute({
     auth: "identity",
+    carrier: "account",
     method: "POST",
     path: "/devices/pair",
     perMinute: 20,
@@ -64,6 +65,7 @@ export const openPairing = defineRoute({
 /** The sides write in turn, the new device first. Writing turn 1 uses up the code. */
 export const writePairing = defineRoute({
     auth: "none",
+    carrier: "account",
     method: "PUT",
     path: "/devices/pair/:channel",
     maxBodyBytes: MAX_PAIRING_MESSAGE_BYTES + 1024,
@@ -73,6 +75,7 @@ export const writePairing = defineRoute({
 
 export const readPairing = defineRoute({
     auth: "none",
+    carrier: "account",
     method: "GET",
     path: "/devices/pair/:channel",
     perMinute: 1800,
@@ -85,6 +88,7 @@ export const readPairing = defineRoute({
 
 export const endPairing = defineRoute({
     auth: "none",
+    carrier: "account",
     method: "DELETE",
     path: "/devices/pair/:channel",
     perMinute: 60,
@@ -97,6 +101,7 @@ export type CopyPart = z.infer<typeof copyPartSchema>;
 /** Replaces what the channel of a history copy holds: the new device's request, or the old device's page. */
 export const writeCopy = defineRoute({
     auth: "identity",
+    carrier: "account",
     method: "PUT",
     path: "/devices/copy/:channel",
     maxBodyBytes: MAX_PAIRING_MESSAGE_BYTES + 1024,
@@ -107,6 +112,7 @@ export const writeCopy = defineRoute({
 
 export const readCopy = defineRoute({
     auth: "none",
+    carrier: "account",
     method: "GET",
     path: "/devices/copy/:channel",
     perMinute: 3600,

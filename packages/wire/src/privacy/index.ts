@@ -52,6 +52,7 @@ const tablesSchema = z.object({ tables: z.array(storedTableSchema).max(100) });
 /** Every table that the server has, with the rows that name this identity or one of its mailboxes. */
 export const readOwnRows = defineRoute({
     auth: "identity",
+    carrier: "account",
     method: "GET",
     path: "/privacy/account",
     perMinute: 30,
@@ -60,7 +61,8 @@ export const readOwnRows = defineRoute({
 
 /** The rows that name the proven community key. */
 export const readMemberRows = defineRoute({
-    auth: "proof",
+    auth: "member",
+    carrier: "anonymous",
     method: "GET",
     path: "/privacy/member",
     reply: tablesSchema,
@@ -68,6 +70,7 @@ export const readMemberRows = defineRoute({
 
 export const deleteIdentity = defineRoute({
     auth: "identity",
+    carrier: "account",
     method: "DELETE",
     path: "/identity",
     perMinute: 10,
@@ -80,6 +83,7 @@ export const deleteIdentity = defineRoute({
 /** Asked by the notice's hash, so that a server cannot make up an answer. */
 export const readDeletionNotice = defineRoute({
     auth: "none",
+    carrier: "account",
     method: "GET",
     path: "/privacy/notices/:name",
     params: z.object({ name: hexOf(32) }),

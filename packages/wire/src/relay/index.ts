@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { bytesOf, bytesUpTo, countSchema, hexOf } from "../codec.ts";
+import { carriedBy } from "../socket.ts";
 
 export const MAIL_DAYS = 30;
 export const MAX_CONTENT_BYTES = 32 * 1024 - 1;
@@ -17,17 +18,26 @@ const sealed = {
     ciphertext: bytesUpTo(MAX_CIPHERTEXT_BYTES),
 };
 
-export const sendFrame = z.object({
-    type: z.literal("send"),
-    ...sealed,
-    kind: z.enum(envelopeKinds),
-    toHash: bytesOf(32),
-    /** The version of the recipient's device list that the sender addressed. */
-    listVersion: countSchema,
-    /** The same value for all of the recipient's contacts. It selects their larger quota. */
-    pass: bytesOf(16).nullable(),
-});
+export const sendFrame = carriedBy(
+    "anonymous",
+    z.object({
+        type: z.literal("send"),
+        ...sealed,
+        kind: z.enum(envelopeKinds),
+        toHash: bytesOf(32),
+        /** The version of the recipient's device list that the sender addressed. */
+        listVersion: countSchema,
+        /** The same value for all of the recipient's contacts. It selects their larger quota. */
+        pass: bytesOf(16).nullable(),
+    }),
+);
 export type SendFrame = z.infer<typeof sendFrame>;
+
+/** The same for another of the account's own devices, which would name the anonymous socket. */
+export const copyFrame = carriedBy(
+    "account",
+    sendFrame.extend({ type: z.literal("copy") }),
+);
 
 export const ackFrame = z.object({ type: z.literal("ack"), id: envelopeId });
 
@@ -62,10 +72,16 @@ export type DeliverFrame = z.infer<typeof deliverFrame>;
 export const caughtUpFrame = z.object({ type: z.literal("caught_up") });
 
 /** From a locked app, which confirms nothing: the server then announces all mail, without its ciphertext. */
-export const listenFrame = z.object({ type: z.literal("listen") });
+export const listenFrame = carriedBy(
+    "account",
+    z.object({ type: z.literal("listen") }),
+);
 
 /** Sent after the recipient's durable write. The server then deletes the envelopes. */
-export const confirmFrame = z.object({
-    type: z.literal("confirm"),
-    ids: z.array(envelopeId).max(RELAY_WINDOW),
-});
+export const confirmFrame = carriedBy(
+    "account",
+    z.object({
+        type: z.literal("confirm"),
+        ids: z.array(envelopeId).max(RELAY_WINDOW),
+    }),
+);

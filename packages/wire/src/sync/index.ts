@@ -11,6 +11,7 @@ const blobSchema = bytesUpTo(MAX_SYNC_BYTES);
 
 export const readSync = defineRoute({
     auth: "identity",
+    carrier: "account",
     method: "GET",
     path: "/sync",
     params: z.object({ known: tagSchema.optional() }),
@@ -24,6 +25,7 @@ export const readSync = defineRoute({
 /** Compare-and-swap: refused with "sync_changed" unless the server still holds `replaces`. */
 export const writeSync = defineRoute({
     auth: "identity",
+    carrier: "account",
     method: "PUT",
     path: "/sync",
     maxBodyBytes: MAX_SYNC_BYTES + 1024,

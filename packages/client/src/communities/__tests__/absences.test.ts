@@ -36,14 +36,14 @@ it("shows a post once to someone who first saw its author with a junk card", asy
     const said = await post(bob, general, "Tpyo", [ann]);
     const credentials = credentialsOf(bob, id);
     const replace = (epochKey, revision) =>
-        bob.account.http.call(replaceCard, {
+        bob.account.anonymous.call(replaceCard, {
             body: signCard(
                 credentials,
                 { epoch: 0, epochKey },
                 { name: "Bobby", revision },
             ),
             params: { id },
-            proof: credentials.keys.signing,
+            member: credentials.keys.signing,
         });
     await replace(new Uint8Array(32), 8);
     const cem = await newcomer(world, id, link);

@@ -68,7 +68,7 @@ it("puts no key in the preview of an approval link, nor of any link after a remo
     const { olga, bob, id, link } = scene;
     const deps = {
         clock: bob.clock,
-        http: bob.account.http,
+        anonymous: bob.account.anonymous,
         primitives: bob.primitives,
     };
     const previewOf = (each) => fetchInvite(deps, partsOf(each));

@@ -6,12 +6,12 @@ import { credentialsOf } from "./support.ts";
 /** A changed app on this phone, which joins and leaves under a member key of its choice. */
 export function changedApp(phone, id, salt) {
     const credentials = credentialsOf(phone, id, salt);
-    const { http } = phone.account;
+    const { anonymous } = phone.account;
     const store = { membership: {}, updateMembership: () => undefined };
     const requests = new MemberRequests({
         credentials,
         displayName: () => "Churn",
-        http,
+        anonymous,
         store,
     });
     requests.watch = () => Promise.resolve({ state: "unknown" });
@@ -20,7 +20,7 @@ export function changedApp(phone, id, salt) {
         accountSecret,
         clock: phone.clock,
         credentials,
-        http,
+        anonymous,
         requests,
         store,
     };

@@ -160,10 +160,10 @@ it("lists a member whatever their card holds, so that the owner can remove them"
         const card = { epoch: 0, revision: ++revision, box };
         const signature = statements.card.sign(primitives, secret, id, card);
         await unlessRefused(REFUSALS, () =>
-            bob.account.http.call(replaceCard, {
+            bob.account.anonymous.call(replaceCard, {
                 body: { ...card, signature },
                 params: { id },
-                proof: keys.signing,
+                member: keys.signing,
             }),
         );
         const members = await allMembers(olga, id);

@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 
 import { until } from "@ecmw/testkit";
 import {
@@ -7,7 +7,7 @@ import {
     post,
     removeFrom,
 } from "@ecmw/testkit/communities";
-import { AUTH_HEADER, DAY, HOUR, MINUTE } from "@ecmw/wire";
+import { DAY, HOUR, MINUTE } from "@ecmw/wire";
 import { MAX_OPEN_INVITES } from "@ecmw/wire/communities";
 
 import { formatInviteLink, parseInviteLink } from "../formats/inviteLink.ts";
@@ -31,11 +31,8 @@ it("previews a community without saying who looks, and without joining", async (
     const image = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
     await olga.account.communities.edit(id, { description: "Uphill", image });
     const cem = await world.newPerson();
-    const looks = [];
-    cem.link.intercept = (request, forward) => {
-        if (request.url.includes("/communities")) looks.push(request);
-        return forward(request);
-    };
+    const looks = vi.spyOn(cem.account.anonymous, "call");
+
     const shown = {
         communityId: id,
         name: "Hikers",
@@ -51,9 +48,9 @@ it("previews a community without saying who looks, and without joining", async (
         alreadyMember: false,
         expiresAt: detailOf(olga, id).invites[0].expiresAt,
     });
-    expect(looks.map(({ headers }) => headers[AUTH_HEADER])).toEqual([
-        undefined,
-        undefined,
+    expect(looks.mock.calls.map(([route]) => route.auth)).toEqual([
+        "none",
+        "none",
     ]);
     expect(cem.account.communities.list()).toEqual([]);
     await eventually(() => ann.account.communities.preview(link), {
@@ -202,14 +199,14 @@ it("removes a banned identity again when a changed app brings it back under anot
     const { olga, ann, bob, id } = scene;
     await removeFrom(olga, id, bob);
     const { secret } = partsOf(await inviteLink(olga, id));
-    const { http } = bob.account;
+    const { anonymous } = bob.account;
     const credentials = credentialsOf(bob, id, "another salt");
     const store = { membership: {}, updateMembership: () => undefined };
     const displayName = () => "Bob";
     const requests = new MemberRequests({
         credentials,
         displayName,
-        http,
+        anonymous,
         store,
     });
     const { accountSecret } = credentials.self;
@@ -217,7 +214,7 @@ it("removes a banned identity again when a changed app brings it back under anot
         accountSecret,
         clock: bob.clock,
         credentials,
-        http,
+        anonymous,
         requests,
         store,
     };

@@ -119,10 +119,10 @@ describe("with the owner's app closed, a moderator", () => {
             { epoch: 0, epochKey: new Uint8Array(32) },
             { name: "", revision: 9 },
         );
-        await bob.account.http.call(replaceCard, {
+        await bob.account.anonymous.call(replaceCard, {
             body: card,
             params: { id },
-            proof: credentials.keys.signing,
+            member: credentials.keys.signing,
         });
 
         ann.setOnline(true);

@@ -241,10 +241,10 @@ describe("a member", () => {
             [deleteCommunity, { closure }],
         ])
             await expect(
-                bob.account.http.call(route, {
+                bob.account.anonymous.call(route, {
                     body,
                     params: { id },
-                    proof: keys.signing,
+                    member: keys.signing,
                 }),
             ).rejects.toMatchObject({ status: 403 });
         for (const query of ["hold", "uses"])

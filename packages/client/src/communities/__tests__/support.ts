@@ -9,6 +9,7 @@ import {
 import { randomUuid, until, untilPasses, World } from "@ecmw/testkit";
 import { allMembers, gather } from "@ecmw/testkit/communities";
 import { encode } from "@ecmw/wire";
+import { askFrame } from "@ecmw/wire/communities";
 
 import { signRecord } from "../formats/controlRecord.ts";
 import { sealPost } from "../formats/post.ts";
@@ -166,8 +167,7 @@ export async function askAs(phone, community, query, fields) {
         return [frame];
     };
     const body = { head: stateOf(phone, community)?.head.seq, ...fields };
-    const frame = { type: "community.ask", id, community, query, body };
-    phone.account.socket.send(frame);
+    phone.account.anonymous.send(askFrame, { id, community, query, body });
     return promise.finally(() => (phone.link.incoming = null));
 }
 

@@ -8,7 +8,7 @@ import {
 } from "@ecmw/wire/communities";
 
 import type { Database } from "../../core/database/index.ts";
-import type { Http } from "../../core/transport/index.ts";
+import type { AnonymousSocket } from "../../core/transport/index.ts";
 import type { CommunityStore } from "../state/store.ts";
 import type { CommunityJobs } from "../transport/jobs.ts";
 import type { MemberRequests } from "../transport/memberRequests.ts";
@@ -22,7 +22,7 @@ const UNLISTED: Answer<"watch">["state"][] = ["declined", "unknown", "waiting"];
 
 interface Deps {
     db: Database;
-    http: Http;
+    anonymous: AnonymousSocket;
     jobs: CommunityJobs;
     requests: MemberRequests;
     signingKey: KeyPair;
@@ -76,17 +76,17 @@ export class ServerRecovery {
     }
 
     async #resendRecords(after: number, upTo: number): Promise<void> {
-        const { db, http, signingKey, store } = this.#deps;
+        const { db, anonymous, signingKey, store } = this.#deps;
         const limit = Math.min(RECORDS_PER_PAGE, upTo - after);
         const body = firstPage(
             await storedRecordsAfter(db, store.id, after, limit),
             (signed) => signed.body.length,
         );
         if (body.length === 0) return;
-        await http.call(restoreRecords, {
+        await anonymous.call(restoreRecords, {
             body,
             params: { id: store.id },
-            proof: signingKey,
+            member: signingKey,
         });
         await this.#resendRecords(after + body.length, upTo);
     }

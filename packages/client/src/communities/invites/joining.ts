@@ -9,7 +9,7 @@ import { isRefusal } from "@ecmw/wire";
 import { communityRefusal, previewInvite } from "@ecmw/wire/communities";
 
 import type { Clock } from "../../core/platform.ts";
-import type { Http } from "../../core/transport/index.ts";
+import type { AnonymousSocket } from "../../core/transport/index.ts";
 import type { InviteLink } from "../formats/inviteLink.ts";
 import type { MemberCredentials } from "../formats/sealing.ts";
 import type { CommunityState } from "../state/communityState.ts";
@@ -36,7 +36,7 @@ type VerifiedInvite = PreviewContent & {
 
 interface FetchDeps {
     clock: Clock;
-    http: Http;
+    anonymous: AnonymousSocket;
     primitives: Primitives;
 }
 
@@ -44,25 +44,25 @@ interface JoinDeps {
     accountSecret: Uint8Array;
     clock: Clock;
     credentials: MemberCredentials;
-    http: Http;
+    anonymous: AnonymousSocket;
     requests: MemberRequests;
     store: CommunityStore;
 }
 
 export async function fetchInvite(
-    { clock, http, primitives }: FetchDeps,
+    { clock, anonymous, primitives }: FetchDeps,
     { communityId: id, secret }: InviteLink,
 ): Promise<VerifiedInvite> {
     const scope = { id, primitives };
     const invite = inviteKeys(primitives, secret);
-    const { first, members, sealed } = await http.call(previewInvite, {
+    const { first, members, sealed } = await anonymous.call(previewInvite, {
         params: { id, key: toHex(invite.signing.publicKey) },
     });
     const verifier = new ControlLogVerifier(scope, undefined, pacer(clock));
     const owner = (await verifier.add([first])) && verifier.base;
     const preview = owner && openPreview(scope, invite, owner.ownerKey, sealed);
     if (!preview) throw new InputError(UNSIGNED);
-    if ((preview.expiresAt ?? Infinity) <= http.serverNow())
+    if ((preview.expiresAt ?? Infinity) <= anonymous.serverNow())
         throw communityRefusal("invite_expired");
     return {
         ...preview,
@@ -88,7 +88,7 @@ export function joinByInvite(
 }
 
 async function tryToJoin(
-    { accountSecret, clock, credentials, http, requests, store }: JoinDeps,
+    { accountSecret, clock, credentials, anonymous, requests, store }: JoinDeps,
     secret: Uint8Array,
     note: string,
 ): Promise<Partial<Membership>> {
@@ -96,7 +96,7 @@ async function tryToJoin(
     const { signing } = inviteKeys(primitives, secret);
     try {
         const invite = await fetchInvite(
-            { clock, http, primitives },
+            { clock, anonymous, primitives },
             { communityId: id, secret },
         );
         const { members, name, owner } = invite;

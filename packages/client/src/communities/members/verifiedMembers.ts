@@ -14,7 +14,7 @@ import {
 
 import type { Database } from "../../core/database/index.ts";
 import type { Clock } from "../../core/platform.ts";
-import type { Http } from "../../core/transport/index.ts";
+import type { AnonymousSocket } from "../../core/transport/index.ts";
 import type { MemberView } from "../api/views.ts";
 import type { ControlLogSync } from "../controlLog/sync.ts";
 import type { CommunityStore } from "../state/store.ts";
@@ -46,7 +46,7 @@ interface Deps {
     credentials: MemberCredentials;
     db: Database;
     displayName: () => string;
-    http: Http;
+    anonymous: AnonymousSocket;
     store: CommunityStore;
     syncDevices: () => Promise<unknown>;
 }
@@ -126,7 +126,7 @@ export class VerifiedMembers extends EventEmitter<{
 
     /** Replaces this account's card if its name here has changed. */
     async publishOwnCard(): Promise<void> {
-        const { credentials, displayName, http, store } = this.#deps;
+        const { credentials, displayName, anonymous, store } = this.#deps;
         const lastSent = store.membership.card;
         if (lastSent?.name === displayName()) return;
         const [[entry], state] = await this.#lookUp([this.#ownKey]);
@@ -141,13 +141,13 @@ export class VerifiedMembers extends EventEmitter<{
         const name = displayName();
         if (onServer?.name !== name) {
             revision = Math.max(revision, lastSent?.revision ?? 0) + 1;
-            await http.call(replaceCard, {
+            await anonymous.call(replaceCard, {
                 body: signCard(credentials, postRulesOf(state), {
                     name,
                     revision,
                 }),
                 params: { id: store.id },
-                proof: credentials.keys.signing,
+                member: credentials.keys.signing,
             });
         }
         await store.updateMembership({ card: { name, revision } });
@@ -263,9 +263,9 @@ export class VerifiedMembers extends EventEmitter<{
     }
 
     #isInFirstDay(key: string): boolean {
-        const { http, store } = this.#deps;
+        const { anonymous, store } = this.#deps;
         const endsAt = (this.get(key)?.newUntil ?? 0) * HOUR;
-        return !store.state?.skipsFirstDay && endsAt > http.serverNow();
+        return !store.state?.skipsFirstDay && endsAt > anonymous.serverNow();
     }
 
     #lookUp(keys: string[]): Promise<[MemberEntry[], CommunityState]> {

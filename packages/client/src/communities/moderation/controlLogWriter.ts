@@ -10,7 +10,7 @@ import {
 } from "@ecmw/wire/communities";
 
 import type { Clock } from "../../core/platform.ts";
-import type { Http } from "../../core/transport/index.ts";
+import type { AnonymousSocket } from "../../core/transport/index.ts";
 import type { StandingSync } from "../acts/standingSync.ts";
 import type { ControlLogSync, SyncPoint } from "../controlLog/sync.ts";
 import type { MemberCredentials } from "../formats/sealing.ts";
@@ -42,7 +42,7 @@ interface Deps {
     clock: Clock;
     controlLog: ControlLogSync;
     credentials: MemberCredentials;
-    http: Http;
+    anonymous: AnonymousSocket;
     image: ImageCache;
     invites: OpenInvites;
     members: VerifiedMembers;
@@ -178,16 +178,16 @@ export class ControlLogWriter {
 
     /** A removal has a route of its own, which names the member. */
     async #send(action: Action, body: RecordSubmission): Promise<void> {
-        const { credentials, http } = this.#deps;
+        const { credentials, anonymous } = this.#deps;
         const { id, keys } = credentials;
-        const request = { body, proof: keys.signing, timeoutMs: MINUTE };
+        const request = { body, member: keys.signing, timeoutMs: MINUTE };
         const [banned] = action.type === "rotate" ? action.banned : [];
         await (banned
-            ? http.call(removeMember, {
+            ? anonymous.call(removeMember, {
                   ...request,
                   params: { id, key: toHex(banned) },
               })
-            : http.call(changeCommunity, { ...request, params: { id } }));
+            : anonymous.call(changeCommunity, { ...request, params: { id } }));
     }
 
     async #signAndAppend(

@@ -11,7 +11,7 @@ import {
 } from "@ecmw/wire/communities";
 
 import type { Clock } from "../../core/platform.ts";
-import type { Http } from "../../core/transport/index.ts";
+import type { AnonymousSocket } from "../../core/transport/index.ts";
 import type { RosterRow } from "../members/records.ts";
 import type { Roster } from "../members/roster.ts";
 import type { CommunityState } from "../state/communityState.ts";
@@ -24,7 +24,7 @@ import { memberTagOf } from "../members/names.ts";
 interface Deps {
     clock: Clock;
     credentials: MemberCredentials;
-    http: Http;
+    anonymous: AnonymousSocket;
     roster: Roster;
     store: CommunityStore;
 }
@@ -105,7 +105,7 @@ export class RekeyRecipients {
 
     /** Sends a restored server those recipients whom it has lost. Returns whether there were any. */
     async resendLost(recipients: RosterRow[]): Promise<boolean> {
-        const { credentials, http, roster } = this.#deps;
+        const { credentials, anonymous, roster } = this.#deps;
         const { id, keys, primitives } = credentials;
         const lost = recipients.flatMap((row) => {
             if (roster.isOnServer(row) || !row.custody?.pairwiseKey) return [];
@@ -113,7 +113,7 @@ export class RekeyRecipients {
             return [{ key: fromHex(row.key), admission, card, pairwiseKey }];
         });
         for (let start = 0; start < lost.length; start += MEMBERS_PER_PAGE)
-            await http.call(restoreMembers, {
+            await anonymous.call(restoreMembers, {
                 body: lost
                     .slice(start, start + MEMBERS_PER_PAGE)
                     .map(({ pairwiseKey, ...member }) => ({
@@ -126,7 +126,7 @@ export class RekeyRecipients {
                         ),
                     })),
                 params: { id },
-                proof: keys.signing,
+                member: keys.signing,
             });
         return lost.length > 0;
     }

@@ -3,7 +3,7 @@ import { MINUTE } from "@ecmw/wire";
 import { readImage } from "@ecmw/wire/communities";
 
 import type { Database } from "../../core/database/index.ts";
-import type { Http } from "../../core/transport/index.ts";
+import type { AnonymousSocket } from "../../core/transport/index.ts";
 import type { CommunityScope } from "../formats/sealing.ts";
 import type { CommunityStore } from "../state/store.ts";
 
@@ -13,7 +13,7 @@ import { ignoreRejection } from "./refusals.ts";
 
 interface Deps {
     db: Database;
-    http: Http;
+    anonymous: AnonymousSocket;
     primitives: Primitives;
     store: CommunityStore;
 }
@@ -31,11 +31,11 @@ function ifHashMatches(
 
 /** Returns the sealed image, or undefined if the server has none with that hash. */
 export async function downloadImage(
-    http: Http,
+    anonymous: AnonymousSocket,
     { id, primitives }: CommunityScope,
     ref: ImageRef,
 ): Promise<Uint8Array | undefined> {
-    const reply = await http
+    const reply = await anonymous
         .call(readImage, {
             params: { id, hash: toHex(ref.hash) },
             timeoutMs: MINUTE,
@@ -54,13 +54,13 @@ export class ImageCache {
 
     /** Returns the decrypted image. */
     async read(): Promise<null | Uint8Array> {
-        const { http, primitives, store } = this.#deps;
+        const { anonymous, primitives, store } = this.#deps;
         const ref = store.state?.image;
         if (!ref) return null;
         const stored = await this.stored(ref);
         const sealed =
             stored ??
-            (await downloadImage(http, { id: store.id, primitives }, ref));
+            (await downloadImage(anonymous, { id: store.id, primitives }, ref));
         if (sealed && !stored) await this.save(sealed);
         return openImage(primitives, ref, sealed);
     }

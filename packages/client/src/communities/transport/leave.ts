@@ -2,16 +2,16 @@ import { statements } from "@ecmw/crypto/communities";
 import { isRefusal } from "@ecmw/wire";
 import { deleteCommunity, leaveCommunity } from "@ecmw/wire/communities";
 
-import type { Http } from "../../core/transport/index.ts";
+import type { AnonymousSocket } from "../../core/transport/index.ts";
 import type { MemberCredentials } from "../formats/sealing.ts";
 
 /** A member leaves, and the owner deletes. It can be repeated, and also succeeds if the community no longer exists. */
 export async function leaveOrDelete(
-    http: Http,
+    anonymous: AnonymousSocket,
     { id, keys, primitives }: Omit<MemberCredentials, "self">,
     { dropCard, isOwner }: { dropCard: boolean; isOwner: boolean },
 ): Promise<void> {
-    const call = { params: { id }, proof: keys.signing };
+    const call = { params: { id }, member: keys.signing };
     try {
         if (isOwner) {
             const { secret } = keys.signing;
@@ -21,8 +21,15 @@ export async function leaveOrDelete(
                 id,
                 null,
             );
-            await http.call(deleteCommunity, { ...call, body: { closure } });
-        } else await http.call(leaveCommunity, { ...call, body: { dropCard } });
+            await anonymous.call(deleteCommunity, {
+                ...call,
+                body: { closure },
+            });
+        } else
+            await anonymous.call(leaveCommunity, {
+                ...call,
+                body: { dropCard },
+            });
     } catch (error) {
         const isGone =
             isRefusal(error, "no_community") ||

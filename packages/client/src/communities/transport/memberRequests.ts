@@ -17,7 +17,7 @@ import {
     type SignedRecord,
 } from "@ecmw/wire/communities";
 
-import type { Http } from "../../core/transport/index.ts";
+import type { AnonymousSocket } from "../../core/transport/index.ts";
 import type { EpochKey, MemberCredentials } from "../formats/sealing.ts";
 import type { Membership } from "../state/records.ts";
 import type { CommunityStore } from "../state/store.ts";
@@ -31,8 +31,8 @@ import { leaveOrDelete } from "./leave.ts";
 interface Deps {
     credentials: MemberCredentials;
     displayName: () => string;
-    http: Http;
-    mailbox: Uint8Array;
+    anonymous: AnonymousSocket;
+
     queries: QueryClient;
     store: CommunityStore;
 }
@@ -58,9 +58,9 @@ export class MemberRequests {
         link: { invite: KeyPair; noteKeys: HybridPublicKeys },
         note: string,
     ): Promise<void> {
-        const { credentials, displayName, http } = this.#deps;
+        const { credentials, displayName, anonymous } = this.#deps;
         const { id, keys, primitives } = credentials;
-        await http.call(askToJoin, {
+        await anonymous.call(askToJoin, {
             body: withOwnerKeys(() => ({
                 greeting: greetOwner(primitives, id, keys, owner).greeting,
                 request: signJoinRequest(credentials, link, {
@@ -69,7 +69,7 @@ export class MemberRequests {
                 }),
             })),
             params: { id },
-            proof: keys.signing,
+            member: keys.signing,
         });
     }
 
@@ -79,15 +79,15 @@ export class MemberRequests {
         image: null | Uint8Array,
         epochKey: EpochKey,
     ): Promise<Membership["card"]> {
-        const { credentials, displayName, http } = this.#deps;
+        const { credentials, displayName, anonymous } = this.#deps;
         const card = { name: displayName(), revision: 1 };
-        await http.call(createCommunity, {
+        await anonymous.call(createCommunity, {
             body: {
                 record,
                 image,
                 card: signCard(credentials, epochKey, card),
             },
-            proof: credentials.keys.signing,
+            member: credentials.keys.signing,
             timeoutMs: MINUTE,
         });
         return card;
@@ -95,11 +95,11 @@ export class MemberRequests {
 
     /** The closure is the owner's signature, so any member can send it. */
     async delete(closure: Uint8Array): Promise<void> {
-        const { credentials, http } = this.#deps;
-        await http.call(deleteCommunity, {
+        const { credentials, anonymous } = this.#deps;
+        await anonymous.call(deleteCommunity, {
             body: { closure },
             params: { id: credentials.id },
-            proof: credentials.keys.signing,
+            member: credentials.keys.signing,
         });
     }
 
@@ -109,7 +109,7 @@ export class MemberRequests {
         current: EpochKey,
         { admission, proof }: Pick<Membership, "admission" | "proof">,
     ): Promise<Membership["card"]> {
-        const { credentials, displayName, http, store } = this.#deps;
+        const { credentials, displayName, anonymous, store } = this.#deps;
         const { id, keys, primitives } = credentials;
         const { greeting, pairwiseKey } = withOwnerKeys(() =>
             greetOwner(primitives, id, keys, owner),
@@ -120,7 +120,7 @@ export class MemberRequests {
             name: displayName(),
             revision: (store.membership.card?.revision ?? 0) + 1,
         };
-        await http.call(joinCommunity, {
+        await anonymous.call(joinCommunity, {
             body: {
                 community: id,
                 admission,
@@ -129,28 +129,25 @@ export class MemberRequests {
                 greeting,
                 wrap: wrapEpochKey(primitives, pairwiseKey, epochKey, keyCheck),
             },
-            proof: keys.signing,
+            member: keys.signing,
         });
         return card;
     }
 
     leaveOrDelete({ dropCard }: { dropCard: boolean }): Promise<void> {
-        const { credentials, http, store } = this.#deps;
+        const { credentials, anonymous, store } = this.#deps;
         const { isOwner } = store;
-        return leaveOrDelete(http, credentials, { dropCard, isOwner });
+        return leaveOrDelete(anonymous, credentials, { dropCard, isOwner });
     }
 
     /** Subscribes this socket to the community, and returns the control records after number `since`. */
     watch(since: number): Promise<Answer<"watch">> {
-        const { credentials, mailbox, queries } = this.#deps;
+        const { credentials, queries } = this.#deps;
         const { id, keys, primitives } = credentials;
         const { publicKey: key, secret } = keys.signing;
-        const signature = statements.watch.sign(
-            primitives,
-            secret,
-            id,
-            mailbox,
-        );
-        return queries.ask(id, "watch", { key, signature, since });
+        return queries.watch(id, since, (challenge) => ({
+            key,
+            signature: statements.watch.sign(primitives, secret, id, challenge),
+        }));
     }
 }

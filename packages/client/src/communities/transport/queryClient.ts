@@ -4,27 +4,27 @@ import {
     type AnswerFrame,
     answerFrame,
     type Ask,
-    type AskFrame,
+    askFrame,
     communityQueries,
     type QueryName,
 } from "@ecmw/wire/communities";
 
 import type { Tasks } from "../../core/tasks/index.ts";
-import type { Socket } from "../../core/transport/index.ts";
+import type { AnonymousSocket } from "../../core/transport/index.ts";
 
 import { LockedError } from "../../core/errors.ts";
 import { ServerProblem } from "./refusals.ts";
 
 const ANSWER_WITHIN = 30 * SECOND;
 
-/** Sends community queries on the device's socket, and matches each answer to its query. */
+/** Sends community queries on the anonymous socket, and matches each answer to its query. */
 export class QueryClient {
     #lastId = 0;
-    readonly #socket: Socket;
+    readonly #socket: AnonymousSocket;
     readonly #tasks: Tasks;
     readonly #waiting = new Map<number, (reply: AnswerFrame | Error) => void>();
 
-    constructor(socket: Socket, tasks: Tasks) {
+    constructor(socket: AnonymousSocket, tasks: Tasks) {
         this.#socket = socket;
         this.#tasks = tasks;
         socket.onFrame(answerFrame, (frame) =>
@@ -46,8 +46,7 @@ export class QueryClient {
         );
         const reply = await new Promise<AnswerFrame | Error>((resolve) => {
             this.#waiting.set(id, resolve);
-            this.#socket.send<AskFrame>({
-                type: "community.ask",
+            this.#socket.send(askFrame, {
                 id,
                 community,
                 query,
@@ -64,6 +63,23 @@ export class QueryClient {
         const answer = communityQueries[query].answer.safeParse(reply.body);
         if (!answer.success) throw new ServerProblem("unreadable");
         return answer.data as Answer<Name>;
+    }
+
+    /** Subscribes the socket to a community. The signature is over its challenge, so it counts on no other. */
+    async watch(
+        community: string,
+        since: number,
+        sign: (
+            challenge: Uint8Array,
+        ) => Pick<Ask<"watch">, "key" | "signature">,
+    ): Promise<Answer<"watch">> {
+        const { challenge, origin } = this.#socket;
+        if (!challenge) throw this.#socket.outage();
+        return this.ask(community, "watch", {
+            ...sign(challenge),
+            origin,
+            since,
+        });
     }
 
     #rejectAll(error: Error): void {

@@ -2,7 +2,7 @@ import { afterEach, beforeEach, describe, expect, test } from "vitest";
 
 import { fromHex } from "@ecmw/crypto";
 import { passTime, until, World } from "@ecmw/testkit";
-import { BareSocket, enrolBare, mailFor } from "@ecmw/testkit/bare";
+import { BareSocket, mailFor } from "@ecmw/testkit/bare";
 import { DAY, HOUR, SECOND } from "@ecmw/wire";
 import { MAX_CIPHERTEXT_BYTES } from "@ecmw/wire/relay";
 
@@ -30,8 +30,7 @@ const rename = (device, displayName) =>
 
 /** Whether the server takes the pass that this contact holds. */
 async function holdsPass(contact) {
-    const [sender] = await enrolBare(world.server.url);
-    using socket = await BareSocket.signIn(world.server.url, sender);
+    using socket = await BareSocket.anonymous(world.server.url);
     const pass = fromHex(profileAt(contact).pass);
     const mail = mailFor({ mailbox: phone.account.self.mailbox, pass }, 0);
     let arrived;
@@ -56,8 +55,7 @@ describe("the pass", () => {
         await quiet();
         phone.setOnline(false);
 
-        const [sender] = await enrolBare(world.server.url);
-        using socket = await BareSocket.signIn(world.server.url, sender);
+        using socket = await BareSocket.anonymous(world.server.url);
         const target = {
             mailbox: phone.account.self.mailbox,
             pass: fromHex(profileAt(cat).pass),

@@ -2,7 +2,7 @@ import { LRUCache } from "lru-cache";
 
 import { toHex } from "@ecmw/crypto";
 import { recognise } from "@ecmw/crypto/session";
-import { messageFrame, RELAY_WINDOW } from "@ecmw/wire/relay";
+import { listenFrame, messageFrame, RELAY_WINDOW } from "@ecmw/wire/relay";
 
 import type { TransportPlatform } from "../platform.ts";
 import type { PushGateway } from "./gateway.ts";
@@ -21,7 +21,7 @@ export function startDoorbell(
     gateway: PushGateway,
     keys: DoorbellKeys,
 ): Socket {
-    const socket = new Socket(platform, serverUrl, keys);
+    const socket = new Socket(platform, { url: serverUrl }, { device: keys });
     const heard = new LRUCache<string, true>({ max: 8 * RELAY_WINDOW });
     socket.onFrame(messageFrame, ({ fromKey, handshake, id }) => {
         if (handshake || heard.has(id)) return;
@@ -34,7 +34,7 @@ export function startDoorbell(
         )
             gateway.notify(toHex(keys.mailbox));
     });
-    socket.on("ready", () => socket.send({ type: "listen" }));
+    socket.on("ready", () => socket.send(listenFrame, {}));
     socket.check();
     return socket;
 }

@@ -4,7 +4,7 @@ import { MINUTE } from "@ecmw/wire";
 import { readSync } from "@ecmw/wire/sync";
 
 import type { Database, Resident } from "../database/index.ts";
-import type { Http } from "../transport/index.ts";
+import type { Socket } from "../transport/index.ts";
 import type { SyncEntry } from "./entry.ts";
 
 import { NewerFormatError } from "../errors.ts";
@@ -40,12 +40,12 @@ export async function storedSnapshot<Item>(
 export async function fetchSnapshot<Item>(
     {
         accountSecret,
-        http,
+        socket,
         primitives,
-    }: { accountSecret: Uint8Array; http: Http; primitives: Primitives },
+    }: { accountSecret: Uint8Array; socket: Socket; primitives: Primitives },
     collection: Resident<Item>,
 ): Promise<SyncSnapshot<Item>> {
-    const { blob } = await http.call(readSync, {
+    const { blob } = await socket.call(readSync, {
         params: {},
         timeoutMs: MINUTE,
     });

@@ -12,7 +12,7 @@ import {
 import type { Database, Transaction } from "../database/index.ts";
 import type { Clock } from "../platform.ts";
 import type { Tasks } from "../tasks/index.ts";
-import type { Http, Socket } from "../transport/index.ts";
+import type { Socket } from "../transport/index.ts";
 import type { SyncedCollection, SyncRules } from "./edits.ts";
 import type { SyncEntry } from "./entry.ts";
 
@@ -40,7 +40,7 @@ interface Deps {
     db: Database;
     deviceId: string;
     hasOtherDevices: () => boolean;
-    http: Http;
+
     /** The pass follows from synced records, so the server takes it with them, and a device that is behind cannot undo it. */
     passHash: (tx: Transaction) => Uint8Array;
     primitives: Primitives;
@@ -133,12 +133,12 @@ export class Sync extends EventEmitter<{ change: [] }> {
     }
 
     async #exchange(): Promise<null | SyncProblem> {
-        const { accountSecret, clock, db, http, primitives } = this.#deps;
+        const { accountSecret, clock, db, socket, primitives } = this.#deps;
         const replica = (this.#replica ??= new Replica(
             await db.list(replicaRows),
         ));
         const known = db.peek(syncState, ONLY)?.tag ?? undefined;
-        const { blob, tag } = await http.call(readSync, {
+        const { blob, tag } = await socket.call(readSync, {
             params: { known },
             timeoutMs: TRANSFER_TIMEOUT,
         });
@@ -154,7 +154,7 @@ export class Sync extends EventEmitter<{ change: [] }> {
 
         const sealed = sealBlob(primitives, accountSecret, replica.entries);
         if (sealed.length > MAX_SYNC_BYTES) return "too_large";
-        await http.call(writeSync, {
+        await socket.call(writeSync, {
             body: { ...upload, blob: sealed },
             timeoutMs: TRANSFER_TIMEOUT,
         });
@@ -163,7 +163,7 @@ export class Sync extends EventEmitter<{ change: [] }> {
         await db.transact((tx) =>
             tx.put(syncState, {
                 tag: toHex(primitives.sha256(sealed)),
-                syncedAt: http.serverNow(),
+                syncedAt: socket.serverNow(),
             }),
         );
         return null;
@@ -190,8 +190,8 @@ export class Sync extends EventEmitter<{ change: [] }> {
         served: SyncEntry[] | null,
         tag: null | string,
     ): boolean {
-        const { deviceId, hasOtherDevices, http } = this.#deps;
-        const now = http.serverNow();
+        const { deviceId, hasOtherDevices, socket } = this.#deps;
+        const now = socket.serverNow();
 
         const recordedAt = tx.peek(deviceSyncs, deviceId)?.at ?? 0;
         if (now - recordedAt >= RECORD_SYNC_EVERY && hasOtherDevices())

@@ -1,4 +1,4 @@
-import { isRefusal, MINUTE, Refusal } from "@ecmw/wire";
+import { MINUTE, Refusal } from "@ecmw/wire";
 
 import type { Clock } from "../platform.ts";
 
@@ -14,7 +14,6 @@ export interface Job {
 export function isTransient(error: unknown): boolean {
     return (
         error instanceof OfflineError ||
-        isRefusal(error, "stale_time") ||
         (error instanceof Refusal &&
             (error.status === 429 || error.status >= 500))
     );

@@ -12,7 +12,7 @@ import {
     writeCopy,
 } from "@ecmw/wire/pairing";
 
-import type { Http } from "../../core/transport/index.ts";
+import type { Socket } from "../../core/transport/index.ts";
 
 import { exportCursorSchema, historyRecordSchema } from "../historyRecords.ts";
 
@@ -36,11 +36,11 @@ export type CopyMessage<Part extends CopyPart> = z.infer<
 
 /** A place on the server that holds a copy's latest request or page. It has no turns, so either device can come and go. */
 export class CopyChannel {
-    readonly #http: Http;
+    readonly #socket: Socket;
     readonly #keys: CopyKeys;
 
-    constructor(http: Http, primitives: Primitives, secret: Uint8Array) {
-        this.#http = http;
+    constructor(socket: Socket, primitives: Primitives, secret: Uint8Array) {
+        this.#socket = socket;
         this.#keys = copyKeys(primitives, secret);
     }
 
@@ -48,7 +48,7 @@ export class CopyChannel {
     async read<Part extends CopyPart>(
         part: Part,
     ): Promise<"empty" | "other" | CopyMessage<Part>> {
-        const { holds, message } = await this.#http.call(readCopy, {
+        const { holds, message } = await this.#socket.call(readCopy, {
             params: { channel: this.#keys.channel, part },
             timeoutMs: TRANSFER_TIMEOUT,
         });
@@ -64,7 +64,7 @@ export class CopyChannel {
         part: Part,
         value: CopyMessage<Part>,
     ): Promise<void> {
-        return this.#http.call(writeCopy, {
+        return this.#socket.call(writeCopy, {
             body: { part, message: this.#keys.seal(part, encode(value)) },
             params: { channel: this.#keys.channel },
             timeoutMs: TRANSFER_TIMEOUT,

@@ -9,7 +9,7 @@ import type { Database, Transaction } from "../../core/database/index.ts";
 import type { Clock } from "../../core/platform.ts";
 import type { Sync } from "../../core/sync/index.ts";
 import type { Tasks } from "../../core/tasks/index.ts";
-import type { Http } from "../../core/transport/index.ts";
+import type { Socket } from "../../core/transport/index.ts";
 import type { Directory, Enrolment } from "../../identity/index.ts";
 
 import { hasNeverLeft, typeOf } from "../../conversations/index.ts";
@@ -44,7 +44,7 @@ interface Deps {
     directory: Directory;
     enrolment: Enrolment;
     history: History;
-    http: Http;
+    socket: Socket;
     ownKey: string;
     primitives: Primitives;
     sync: Sync;
@@ -174,9 +174,9 @@ export class HistoryCopies extends EventEmitter<{
     }
 
     #sideOf({ direction, id }: CopyRecord, secret: Uint8Array): CopySide {
-        const { db, deviceId, history, http, ownKey, primitives, sync } =
+        const { db, deviceId, history, socket, ownKey, primitives, sync } =
             this.#deps;
-        const channel = new CopyChannel(http, primitives, secret);
+        const channel = new CopyChannel(socket, primitives, secret);
         if (direction === "in")
             return copyReceiver(channel, (page) => this.#savePage(id, page));
         return copySender({

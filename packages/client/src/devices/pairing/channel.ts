@@ -13,7 +13,7 @@ import {
 } from "@ecmw/wire/pairing";
 
 import type { Clock } from "../../core/platform.ts";
-import type { Http } from "../../core/transport/index.ts";
+import type { Socket } from "../../core/transport/index.ts";
 
 import { isTransient } from "../../core/tasks/index.ts";
 
@@ -27,13 +27,13 @@ export class PairingChannel {
     readonly #name: string;
     readonly #clock: Clock;
     #ending: null | PairingEnding = null;
-    readonly #http: Http;
+    readonly #socket: Socket;
     #turn = 0;
 
-    constructor(http: Http, clock: Clock, name: string) {
+    constructor(socket: Socket, clock: Clock, name: string) {
         this.#name = name;
         this.#clock = clock;
-        this.#http = http;
+        this.#socket = socket;
     }
 
     /** The number of the last message that was sent or received. */
@@ -46,7 +46,7 @@ export class PairingChannel {
         if (this.#ending === null) {
             this.#ending = ending;
             // If the server cannot be told, the pairing runs out there by itself.
-            this.#http
+            this.#socket
                 .call(endPairing, {
                     params: { channel: this.#name, ending },
                 })
@@ -68,7 +68,7 @@ export class PairingChannel {
     async send(message: Uint8Array): Promise<void> {
         const body = { turn: this.#turn + 1, message };
         const write = (): Promise<undefined> =>
-            this.#http.call(writePairing, {
+            this.#socket.call(writePairing, {
                 body,
                 params: { channel: this.#name },
                 timeoutMs: TRANSFER_TIMEOUT,
@@ -107,7 +107,7 @@ export class PairingChannel {
         const params = { channel: this.#name, turn: String(this.#turn + 1) };
         for (let pause = SHORTEST_PAUSE; ; pause *= 1.5) {
             const { message } = await this.withRetries(() =>
-                this.#http.call(readPairing, {
+                this.#socket.call(readPairing, {
                     params,
                     timeoutMs: TRANSFER_TIMEOUT,
                 }),

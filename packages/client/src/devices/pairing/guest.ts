@@ -11,7 +11,7 @@ import {
 } from "@ecmw/crypto/pairing";
 
 import type { Clock } from "../../core/platform.ts";
-import type { Http } from "../../core/transport/index.ts";
+import type { Socket } from "../../core/transport/index.ts";
 import type { RecoveryPhrase } from "../../core/vault/index.ts";
 
 import { InputError } from "../../core/errors.ts";
@@ -28,7 +28,7 @@ export type GuestState =
 interface Deps {
     clock: Clock;
     deviceName: string;
-    http: Http;
+    socket: Socket;
     primitives: Primitives;
     /** Puts the account on this device, and starts to receive its history. */
     setUp: (
@@ -49,10 +49,10 @@ export class PairingGuest extends EventEmitter<{ change: [] }> {
     constructor(codeText: string, deps: Deps) {
         super();
         this.#deps = deps;
-        const { clock, http, primitives } = deps;
+        const { clock, socket, primitives } = deps;
         const code = parsePairingCode(primitives, codeText);
         this.#channel = new PairingChannel(
-            http,
+            socket,
             clock,
             channelOf(primitives, code),
         );

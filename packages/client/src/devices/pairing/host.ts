@@ -15,7 +15,7 @@ import { MAX_DEVICES } from "@ecmw/wire/identity";
 import { openPairing, PAIRING_CODE_LIFETIME } from "@ecmw/wire/pairing";
 
 import type { Clock } from "../../core/platform.ts";
-import type { Http } from "../../core/transport/index.ts";
+import type { Socket } from "../../core/transport/index.ts";
 import type { Vault } from "../../core/vault/index.ts";
 import type { Enrolment } from "../../identity/index.ts";
 import type { HistoryCopies, HistoryCopy } from "../copy/copies.ts";
@@ -42,7 +42,7 @@ interface Deps {
     clock: Clock;
     enrolment: Enrolment;
     historyCopies: HistoryCopies;
-    http: Http;
+    socket: Socket;
     primitives: Primitives;
     vault: Pick<Vault, "withSeed">;
 }
@@ -62,7 +62,7 @@ export class PairingHost extends EventEmitter<{ change: [] }> {
         this.#deps = deps;
         const offer = offerPairing(deps.primitives);
         const name = channelOf(deps.primitives, offer.code);
-        this.#channel = new PairingChannel(deps.http, deps.clock, name);
+        this.#channel = new PairingChannel(deps.socket, deps.clock, name);
         this.#run(offer, name)
             .catch((error: unknown) => {
                 this.#channel.end("cancelled");
@@ -134,10 +134,10 @@ export class PairingHost extends EventEmitter<{ change: [] }> {
         offer: PairingOffer,
         name: string,
     ): Promise<PairingSession> {
-        const { clock, http, primitives } = this.#deps;
+        const { clock, socket, primitives } = this.#deps;
         const channel = this.#channel;
         const expiresAt = clock.monotonic() + PAIRING_CODE_LIFETIME;
-        await http.call(openPairing, { body: { channel: name } });
+        await socket.call(openPairing, { body: { channel: name } });
         this.#show({
             step: "code",
             code: formatPairingCode(primitives, offer.code),

@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { MAX_SKIP } from "@ecmw/crypto/session";
 import { PASSCODE, passTime, randomBytes, until, World } from "@ecmw/testkit";
-import { BareSocket, enrolBare, mailFor } from "@ecmw/testkit/bare";
+import { BareSocket, mailFor } from "@ecmw/testkit/bare";
 import { DAY, SECOND } from "@ecmw/wire";
 import { RELAY_WINDOW } from "@ecmw/wire/relay";
 
@@ -237,8 +237,7 @@ describe.each([
             bob.setOnline(when === "after");
             await bob.client.lock();
             await quiet();
-            const [sender] = await enrolBare(world.server.url);
-            using socket = await BareSocket.signIn(world.server.url, sender);
+            using socket = await BareSocket.anonymous(world.server.url);
             for (let sent = 0; sent < count; sent += 8) {
                 await socket.send(
                     ...Array.from({ length: 8 }, () => ({

@@ -90,9 +90,7 @@ async function pauseLinks(): Promise<string> {
         member: memberKeyOf(bob, id),
     });
     ann.link.intercept = (request, send) =>
-        request.url.endsWith("/records")
-            ? Promise.reject(new TypeError("Network request failed"))
-            : send(request);
+        request.url.endsWith("/records") ? "unreachable" : send(request);
     expect(await refusalOf(ann, id, act)).toBeNull();
     ann.setOnline(false);
     ann.link.intercept = null;

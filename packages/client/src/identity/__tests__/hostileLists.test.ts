@@ -50,8 +50,8 @@ function forge(phone, changes) {
 }
 
 function publish(phone, { signed }) {
-    const { http, self } = phone.account;
-    return http.call(publishIdentity, {
+    const { socket, self } = phone.account;
+    return socket.call(publishIdentity, {
         body: {
             list: signed,
             replaces: listOn(phone).version,

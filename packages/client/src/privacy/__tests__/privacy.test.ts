@@ -20,9 +20,9 @@ const tableOf = async (phone, name) =>
     );
 
 async function isRegistered(account) {
-    const { http } = (await world.newPerson()).account;
+    const { anonymous } = (await world.newPerson()).account;
     const params = { account: toHex(account) };
-    return (await http.call(readIdentity, { params })).list !== null;
+    return (await anonymous.call(readIdentity, { params })).list !== null;
 }
 
 describe("what the server knows", () => {
@@ -148,11 +148,11 @@ describe("deleting the account", () => {
             status: 200,
         });
         const { primitives } = ana;
-        const { http, self } = ana.account;
+        const { self, socket } = ana.account;
         const notices = new DeletionNotices({
             accountSecret: self.accountSecret,
-            http,
             primitives,
+            socket,
         });
         expect(await notices.namesDevice(self.device.id)).toBe(false);
     });

@@ -62,7 +62,7 @@ async function standaloneWallet({ network, serverUrl }) {
         sqlite.close();
         expect(faults).toEqual([]);
     });
-    const gateway = new GatewayClient(new Http(platform, serverUrl, null));
+    const gateway = new GatewayClient(new Http(platform, { url: serverUrl }));
     const wallet = new Wallet({
         address,
         network,

@@ -18,7 +18,7 @@ export class GatewayClient {
     }
 
     /** Tries twice by default, except for the faucet, which would pay twice. */
-    call<Unsigned extends Route<"none">>(
+    call<Unsigned extends Route<"http">>(
         route: Unsigned,
         body: z.input<Unsigned["body"]>,
         { attempts = route.path === requestTestFunds.path ? 1 : 2 } = {},

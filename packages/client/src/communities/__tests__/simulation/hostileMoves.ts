@@ -87,13 +87,13 @@ export const HOSTILE_MOVES = {
             const credentials = credentialsOf(phone, id);
             const { epoch = 0 } = stateOf(phone, id) ?? {};
             const wrongKey = { epoch, epochKey: new Uint8Array(32) };
-            return phone.account.http.call(replaceCard, {
+            return phone.account.anonymous.call(replaceCard, {
                 body: signCard(credentials, wrongKey, {
                     name: "",
                     revision: number,
                 }),
                 params: { id },
-                proof: credentials.keys.signing,
+                member: credentials.keys.signing,
             });
         },
     ],

@@ -35,7 +35,7 @@ const put = (device, note, collection = notes) =>
     device.account.db.transact((tx) => tx.put(collection, note));
 const drop = (device, id) =>
     device.account.db.transact((tx) => tx.delete(notes, id));
-const served = () => phone.account.http.call(readSync, { params: {} });
+const served = () => phone.account.socket.call(readSync, { params: {} });
 
 function shareNotes(...devices) {
     for (const device of devices) device.account.sync.register(notes);
@@ -48,7 +48,7 @@ async function syncInOrder(...devices) {
 async function replaceBlob(blob) {
     await until(async () => {
         const body = { replaces: (await served()).tag, blob };
-        return phone.account.http.call(writeSync, { body }).then(
+        return phone.account.socket.call(writeSync, { body }).then(
             () => true,
             () => false,
         );
@@ -289,7 +289,7 @@ test("a write that did not see the newest blob is refused", async () => {
     await phone.account.sync.now();
     for (const replaces of [null, "00".repeat(32)]) {
         await expect(
-            phone.account.http.call(writeSync, {
+            phone.account.socket.call(writeSync, {
                 body: { replaces, blob: utf8("stale") },
             }),
         ).rejects.toMatchObject({ code: "sync_changed", status: 409 });

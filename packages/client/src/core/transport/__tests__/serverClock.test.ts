@@ -25,8 +25,7 @@ test.each([
         const clock = { now: () => realTime + wrongBy };
         const http = new Http(
             { clock, link, primitives: nodePrimitives },
-            "http://127.0.0.1",
-            null,
+            { url: "http://127.0.0.1" },
         );
         await expect(http.call(readPrices, {})).rejects.toThrow(
             "could not be read",

@@ -2,12 +2,14 @@ import { afterEach, beforeEach, expect, test, vi } from "vitest";
 
 import { passTime, until, World } from "@ecmw/testkit";
 import {
+    AUTH_HEADER,
     decode,
     MINUTE,
     PROTOCOL_FIELD,
     PROTOCOL_VERSION,
     refusalSchema,
 } from "@ecmw/wire";
+import { getBlob } from "@ecmw/wire/blobs";
 import { readIdentity } from "@ecmw/wire/identity";
 
 const OLD = 0;
@@ -20,7 +22,9 @@ beforeEach(async () => {
 afterEach(() => world.close());
 
 const lookUp = ({ account }) =>
-    account.http.call(readIdentity, { params: { account: NOBODY } });
+    account.anonymous.call(readIdentity, { params: { account: NOBODY } });
+const download = ({ account }) =>
+    account.http.call(getBlob, { params: { name: NOBODY } });
 const spyOn = ({ link }) => ({
     requests: vi.spyOn(link, "request").mock,
     sockets: vi.spyOn(link, "openSocket").mock,
@@ -31,7 +35,7 @@ test("the app states its version on its requests and on its socket", async () =>
     const { requests, sockets } = spyOn(ann);
     ann.link.cut();
     await ann.online();
-    await lookUp(ann);
+    await expect(download(ann)).rejects.toMatchObject({ status: 404 });
     expect([
         requests.lastCall[0].headers[PROTOCOL_FIELD],
         new URL(sockets.lastCall[0]).searchParams.get(PROTOCOL_FIELD),
@@ -58,6 +62,8 @@ test("the server refuses only a version that is too old, in a way that another o
             reply.headers.get("access-control-allow-origin"),
         ]).toEqual([426, "app_too_old", "*"]);
     }
+    // Release 0.1.0 signs, and states no version.
+    expect((await call("/sync", { [AUTH_HEADER]: "signed" })).status).toBe(426);
     const preflight = await call(
         path,
         { "access-control-request-method": "GET" },
@@ -74,7 +80,8 @@ test("an app that is too old says so, stays quiet, and sends what it queued afte
     ann.link.protocol = OLD;
     ann.link.cut();
     await until(() => ann.account.socket.isTooOld);
-    await expect(lookUp(ann)).rejects.toThrow("Update the app");
+    for (const call of [lookUp, download])
+        await expect(call(ann)).rejects.toThrow("Update the app");
     expect(ann.account.socket.outage().message).toContain("Update the app");
 
     const { requests, sockets } = spyOn(ann);
