@@ -20,7 +20,7 @@ const LAYERS = {
     ],
     "packages/client/src/core": [
         ["errors.ts", "platform.ts", "walletSigner.ts"],
-        ["digits.ts", "names.ts", "tasks"],
+        ["digits.ts", "names.ts", "serverUrl.ts", "tasks"],
         ["database", "transport", "vault"],
         ["push", "sync"],
     ],
@@ -55,7 +55,7 @@ const LAYERS = {
         ["allowances", "trade"],
         ["chainPoller.ts", "records.ts", "view.ts"],
         ["history", "wallet.ts"],
-        ["wallets.ts"],
+        ["wallets.ts", "walletServer.ts"],
         ["addressBook", "chat"],
         ["index.ts"],
     ],

@@ -64,6 +64,7 @@ import {
     provedAccount,
     type Wallet,
     type Wallets,
+    type WalletServer,
 } from "./wallet/index.ts";
 import { wireDevices } from "./wiring/devices.ts";
 import { wireWallet } from "./wiring/wallet.ts";
@@ -129,6 +130,7 @@ export class Account {
     readonly timers: DisappearingTimers;
     readonly vault: Vault;
     readonly wallets: Wallets;
+    readonly walletServer: WalletServer;
 
     constructor({ config, db, gateway, onFault, platform, self, vault }: Deps) {
         const { clock, deviceName, link, notifier, primitives } = platform;
@@ -408,10 +410,13 @@ export class Account {
             addressBook: this.addressBook,
             chatPayments: this.chatPayments,
             wallets: this.wallets,
+            walletServer: this.walletServer,
         } = wireWallet({
             ...shared,
             annotations: this.annotations,
+            link,
             network: config.network,
+            serverUrl: config.serverUrl,
         }));
         this.browser = new Browser({
             clock,

@@ -4,6 +4,7 @@ export * from "./core/digits.ts";
 export * from "./core/errors.ts";
 export * from "./core/names.ts";
 export * from "./core/platform.ts";
+export * from "./core/serverUrl.ts";
 
 export { networkLink } from "./core/transport/index.ts";
 export type { RecoveryPhrase, VaultState } from "./core/vault/index.ts";

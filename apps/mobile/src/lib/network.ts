@@ -35,10 +35,14 @@ export function onNetworkChange(listener: () => void): () => void {
     return () => void listeners.delete(listener);
 }
 
+export function useHasNetwork(): boolean {
+    return useSyncExternalStore(onNetworkChange, hasNetwork);
+}
+
 /** The sentence that says why the server cannot be used. */
 export function useOutageReason(): string {
     return describeOutage(
-        useSyncExternalStore(onNetworkChange, hasNetwork),
+        useHasNetwork(),
         useAppSelector(({ session }) => session.isTooOld),
     );
 }

@@ -58,6 +58,7 @@ export interface WalletParams {
     SiteAllowances: { origin: string };
     Swap: undefined;
     Transaction: { hash: string };
+    WalletServer: undefined;
 }
 
 export interface BrowserParams {

@@ -34,10 +34,12 @@ export function describeOutage(hasNetwork: boolean, isTooOld = false): string {
 
 /** A server that refuses the app as too old counts as an outage, so that what is queued waits for the update. */
 export class OfflineError extends Error {
+    readonly isTooOld: boolean;
     override readonly name = "OfflineError";
 
     constructor(hasNetwork: boolean, isTooOld = false) {
         super(describeOutage(hasNetwork, isTooOld));
+        this.isTooOld = isTooOld;
     }
 }
 

@@ -56,6 +56,7 @@ export {
 export * from "./view.ts";
 export { Wallet } from "./wallet.ts";
 export * from "./wallets.ts";
+export { WalletServer, type WalletServerView } from "./walletServer.ts";
 export {
     allowanceIdOf,
     type AllowanceKey,

@@ -50,7 +50,7 @@ import {
     type ChainScoped,
     ChainScopedStore,
 } from "./shared/chainScopedStore.ts";
-import { Orders } from "./trade/orders.ts";
+import { Orders, originOf } from "./trade/orders.ts";
 import { Swaps } from "./trade/swaps.ts";
 
 type NameSource = () => Record<string, string>;
@@ -132,7 +132,13 @@ export class Wallet extends EventEmitter<{ change: [] }> {
             saved: storeOf(walletSnapshots),
             tokens,
         });
-        const tracker = new TransactionTracker({ address, gateway, records });
+        const orders = storeOf(walletOrders);
+        const tracker = new TransactionTracker({
+            address,
+            gateway,
+            gatewayOf: (orderId) => gateway.at(originOf(orders.get(orderId))),
+            records,
+        });
         const builder = new TransactionBuilder(gateway, readState);
         const sender = new TransactionSender({
             address,
@@ -169,9 +175,10 @@ export class Wallet extends EventEmitter<{ change: [] }> {
             clock,
             gateway,
             network,
-            orders: storeOf(walletOrders),
+            orders,
             readState,
             sender,
+            tasks,
         });
         this.siteGrants = new SiteGrants(storeOf(siteGrantRecords));
         this.allowances = new Allowances({
@@ -207,7 +214,7 @@ export class Wallet extends EventEmitter<{ change: [] }> {
                 this.invalidateView();
                 this.pollNow();
             });
-        for (const store of [records, storeOf(walletOrders)]) {
+        for (const store of [records, orders]) {
             store.watch((hasNew) => {
                 this.invalidateView();
                 if (hasNew) this.#poller.pollLater();

@@ -1,35 +1,34 @@
-import type { Primitives } from "@ecmw/crypto";
 import type { Network } from "@ecmw/wire/chain";
 
 import type { Contacts } from "../contacts/index.ts";
 import type { Annotations, Chats, History } from "../conversations/index.ts";
 import type { Database } from "../core/database/index.ts";
-import type { Clock } from "../core/platform.ts";
+import type { TransportPlatform } from "../core/platform.ts";
 import type { Sync } from "../core/sync/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { Http, Socket } from "../core/transport/index.ts";
 import type { Vault } from "../core/vault/index.ts";
 import type { Self } from "../identity/index.ts";
 import type { Settings } from "../settings/index.ts";
 
+import { Http, type Socket } from "../core/transport/index.ts";
 import {
     AddressBook,
     ChatPayments,
     GatewayClient,
     Wallets,
+    WalletServer,
 } from "../wallet/index.ts";
 
-interface Deps {
+interface Deps extends TransportPlatform {
     annotations: Annotations;
     chats: Chats;
-    clock: Clock;
     contacts: Contacts;
     db: Database;
     history: History;
     http: Http;
     network: Network;
-    primitives: Primitives;
     self: Self;
+    serverUrl: string;
     settings: Settings;
     socket: Socket;
     sync: Sync;
@@ -41,16 +40,24 @@ interface WalletServices {
     addressBook: AddressBook;
     chatPayments: ChatPayments;
     wallets: Wallets;
+    walletServer: WalletServer;
 }
 
 /** Makes the account's wallets, and connects them to its settings, connection and chats. */
 export function wireWallet(deps: Deps): WalletServices {
-    const { http, self, settings, socket } = deps;
+    const { clock, http, link, primitives, self, serverUrl, settings, socket } =
+        deps;
+    const walletServer = new WalletServer({
+        ...deps,
+        chatHttp: http,
+        chatServerUrl: serverUrl,
+        newHttp: (url) => new Http({ clock, link, primitives }, { url }),
+    });
     const wallets = new Wallets({
         ...deps,
         chatKey: self.chat.publicKey,
         firstAccount: { address: self.address, proof: self.addressProof },
-        gateway: new GatewayClient(http),
+        gateway: new GatewayClient(walletServer),
     });
     wallets.onEach((wallet) => {
         wallet.setCurrency(settings.values.currency);
@@ -58,14 +65,19 @@ export function wireWallet(deps: Deps): WalletServices {
     });
     const pollWallets = (): void =>
         wallets.all.forEach((wallet) => wallet.pollNow());
-    socket.on("ready", pollWallets).on("close", pollWallets);
+    // The socket says nothing of a separate server, and calls in step with it would tie the two together.
+    const followSocket = (): void => {
+        if (!walletServer.view.isSeparate) pollWallets();
+    };
+    socket.on("ready", followSocket).on("close", followSocket);
+    walletServer.on("change", pollWallets);
     const chatPayments = new ChatPayments({
         ...deps,
         ownKey: self.chatKey,
-        serverNow: () => http.serverNow(),
+        serverNow: () => walletServer.serverNow(),
         wallets,
     });
     // After the contacts' names, so that the person's own name for an address wins.
     const addressBook = new AddressBook({ ...deps, wallets });
-    return { addressBook, chatPayments, wallets };
+    return { addressBook, chatPayments, wallets, walletServer };
 }

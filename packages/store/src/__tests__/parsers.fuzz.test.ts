@@ -4,7 +4,7 @@ import { MAX_BODY_CHARACTERS } from "@ecmw/client/conversations";
 import { cheaply, fuzz, mutatedText, unlessRefused } from "@ecmw/testkit/fuzz";
 
 import { parseMarkup } from "../chats/markup.ts";
-import { cleanServerUrl } from "../session/serverUrl.ts";
+import { cleanServerUrl } from "../session/index.ts";
 
 const lettersOf = (text) => text.replaceAll(/[^\p{L}\p{N}]/gu, "");
 

@@ -131,6 +131,7 @@ const ACCOUNT_METHODS = {
         select: true,
         watch: true,
     },
+    walletServer: { check: true, choose: true },
 } as const satisfies Allowlist<Account>;
 
 export type AccountFacade = Exposed<Account, typeof ACCOUNT_METHODS>;

@@ -1,4 +1,3 @@
 export * from "./commands.ts";
 export * from "./phrase.ts";
-export * from "./serverUrl.ts";
-export type { RecoveryPhrase } from "@ecmw/client";
+export { cleanServerUrl, type RecoveryPhrase } from "@ecmw/client";

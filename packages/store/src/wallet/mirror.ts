@@ -3,7 +3,7 @@ import type { Mirror } from "../shared/command.ts";
 import { walletSlice } from "./slice.ts";
 
 export const mirrorWallet: Mirror = (
-    { addressBook, chatPayments, wallets },
+    { addressBook, chatPayments, wallets, walletServer },
     dispatch,
 ) => {
     const publish = (): void =>
@@ -13,6 +13,7 @@ export const mirrorWallet: Mirror = (
                 ...wallets.view,
                 ...chatPayments.view,
                 savedAddresses: addressBook.all,
+                server: walletServer.view,
                 views: Object.fromEntries(
                     wallets.all.map(({ address, overview }) => [
                         address,
@@ -22,6 +23,10 @@ export const mirrorWallet: Mirror = (
             }),
         );
     wallets.on("change", publish);
+    walletServer.on("change", publish);
     publish();
-    return () => void wallets.off("change", publish);
+    return () => {
+        wallets.off("change", publish);
+        walletServer.off("change", publish);
+    };
 };

@@ -4,6 +4,7 @@ import type {
     ChatPaymentsView,
     SavedAddress,
     WalletOverview,
+    WalletServerView,
     WalletsView,
     WalletView,
 } from "@ecmw/client/wallet";
@@ -14,6 +15,7 @@ type WalletSliceState = ChatPaymentsView &
     WalletsView &
     WalletView & {
         savedAddresses: SavedAddress[];
+        server: WalletServerView;
         /** Every account's, by address, for screens that do not use the selected one. */
         views: Record<string, WalletOverview>;
     };

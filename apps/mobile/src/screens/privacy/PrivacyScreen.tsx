@@ -3,6 +3,7 @@ import { type ReactNode, useCallback } from "react";
 
 import { useAppDispatch, useAppSelector } from "@ecmw/store";
 import { countContactedHosts } from "@ecmw/store/privacy";
+import { selectWallet } from "@ecmw/store/wallet";
 
 import { Row, Screen, Section } from "../../components";
 import { countOf } from "../../lib/countOf";
@@ -19,9 +20,23 @@ export function PrivacyScreen(): ReactNode {
     const dispatch = useAppDispatch();
     const navigation = useAppNavigation();
     const hosts = useAppSelector((state) => state.privacy.hosts);
-    const server = useAppSelector(
+    const chatHost = useAppSelector(
         (state) => new URL(state.session.serverUrl).host,
     );
+    const walletHost = useAppSelector(
+        (state) => new URL(selectWallet(state).server.url).host,
+    );
+    const roles = new Map([
+        [walletHost, "Your wallet server"],
+        [
+            chatHost,
+            chatHost === walletHost ? "Your server" : "Your chat server",
+        ],
+    ]);
+    // The wallet server is listed before the wallet has had a reason to call it.
+    const listed = hosts.some(({ host }) => host === walletHost)
+        ? hosts
+        : [...hosts, { count: 0, host: walletHost }];
     useFocusEffect(
         useCallback(() => dispatch(countContactedHosts()), [dispatch]),
     );
@@ -43,11 +58,11 @@ export function PrivacyScreen(): ReactNode {
                 note="Counted on this device since the app started. Sites that you open in the browser make their own connections, which are not recorded."
                 title="Hosts this app has contacted"
             >
-                {hosts.map(({ count, host }) => (
+                {listed.map(({ count, host }) => (
                     <Row
                         icon="server-outline"
                         key={host}
-                        subtitle={`${host === server ? "Your server" : "Not your server"} · ${countOf(count, "request")}`}
+                        subtitle={`${roles.get(host) ?? "Not your server"} · ${countOf(count, "request")}`}
                         testID="contacted-host"
                         title={host}
                     />

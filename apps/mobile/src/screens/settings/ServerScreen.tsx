@@ -43,8 +43,9 @@ export function ServerScreen(): ReactNode {
             title="Server"
         >
             <Text color="muted">
-                The server passes on encrypted messages and reads the chain for
-                you. You can reach only people who use the same one.
+                The server passes on encrypted messages. You can reach only
+                people who use the same one. It also reads the chain for you,
+                unless you choose another wallet server.
             </Text>
             {status === "unlocked" && (
                 <DetailPanel

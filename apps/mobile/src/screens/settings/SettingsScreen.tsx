@@ -11,6 +11,7 @@ import { DeviceLimitNotice } from "../devices/DeviceLimit";
 import { DevicesSettingsRows } from "../devices/routes";
 import { PrivacySettingsRows } from "../privacy/routes";
 import { CurrencySettingsRow } from "../wallet/CurrencySettingsRow";
+import { WalletServerRow } from "../wallet/server/WalletServerRow";
 import { AutoLockRow, BiometricRow } from "./LockRows";
 import { NotificationsRow } from "./NotificationsRow";
 import { ProfileRow } from "./ProfileRow";
@@ -63,6 +64,7 @@ export function SettingsScreen(): ReactNode {
                     subtitle={new URL(serverUrl).host}
                     title="Server"
                 />
+                <WalletServerRow />
             </Section>
         </Screen>
     );

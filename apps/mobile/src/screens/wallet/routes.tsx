@@ -15,6 +15,7 @@ import { ReplaceScreen } from "./ReplaceScreen";
 import { RequestPaymentScreen } from "./RequestPaymentScreen";
 import { SellScreen } from "./SellScreen";
 import { SendScreen } from "./SendScreen";
+import { WalletServerScreen } from "./server/WalletServerScreen";
 import { SwapScreen } from "./SwapScreen";
 import { TransactionScreen } from "./TransactionScreen";
 import { WalletScreen } from "./WalletScreen";
@@ -38,6 +39,7 @@ export const walletRoutes: TabRoutes<WalletParams> = {
         SiteAllowances: SiteAllowancesScreen,
         Swap: SwapScreen,
         Transaction: TransactionScreen,
+        WalletServer: WalletServerScreen,
     },
     resolveLink: (url) =>
         /^ethereum:/i.test(url)

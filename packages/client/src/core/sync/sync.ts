@@ -53,6 +53,7 @@ export class Sync extends EventEmitter<{ change: [] }> {
     readonly #deps: Deps;
     readonly #collections = new Map<string, SyncedCollection>();
     readonly #mutex = mutex();
+    #isCaughtUp = false;
     #isGathering = false;
     readonly #job: Job;
     #replica: Replica | undefined;
@@ -82,6 +83,16 @@ export class Sync extends EventEmitter<{ change: [] }> {
             ),
         );
         this.register(deviceSyncs, { rank: ({ at }) => at });
+    }
+
+    /** Whether this device has the account's records, as they were at some time. */
+    get hasEverRead(): boolean {
+        return this.#deps.db.peek(syncState, ONLY) !== undefined;
+    }
+
+    /** Whether it has read the other devices' changes since the unlock. */
+    get isCaughtUp(): boolean {
+        return this.#isCaughtUp;
     }
 
     get problem(): null | SyncProblem {
@@ -150,6 +161,7 @@ export class Sync extends EventEmitter<{ change: [] }> {
                 ? { replaces: tag, passHash: this.#deps.passHash(tx) }
                 : null,
         );
+        this.#isCaughtUp = true;
         if (!upload) return null;
 
         const sealed = sealBlob(primitives, accountSecret, replica.entries);

@@ -62,7 +62,10 @@ async function standaloneWallet({ network, serverUrl }) {
         sqlite.close();
         expect(faults).toEqual([]);
     });
-    const gateway = new GatewayClient(new Http(platform, { url: serverUrl }));
+    const gateway = new GatewayClient({
+        currentOrigin: () => serverUrl,
+        httpOf: (url) => new Http(platform, { url }),
+    });
     const wallet = new Wallet({
         address,
         network,

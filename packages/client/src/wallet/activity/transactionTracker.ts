@@ -47,6 +47,8 @@ function withLookup(
 interface Deps {
     address: string;
     gateway: GatewayClient;
+    /** The server that made an order, to which its deposit must go. */
+    gatewayOf: (orderId: string) => GatewayClient;
     records: ChainScopedStore<TransactionRecord>;
 }
 
@@ -92,7 +94,8 @@ export class TransactionTracker {
         hash,
         own: { orderId, signed },
     }: OwnRecord): Promise<void> {
-        const reply = await this.#deps.gateway
+        const { gateway, gatewayOf } = this.#deps;
+        const reply = await (orderId === null ? gateway : gatewayOf(orderId))
             .call(broadcastTransaction, {
                 signed,
                 ...(orderId !== null && { orderId }),

@@ -17,6 +17,7 @@ import type { GatewayClient } from "../shared/gatewayClient.ts";
 import type { Tokens } from "./tokens.ts";
 
 import { ONLY } from "../../core/database/index.ts";
+import { OfflineError } from "../../core/errors.ts";
 import { nameOfChain } from "../input/chains.ts";
 import { WalletError } from "../shared/errors.ts";
 
@@ -35,7 +36,17 @@ export const balanceSnapshotSchema = z.object({
 type BalanceSnapshot = z.infer<typeof balanceSnapshotSchema>;
 
 export type Connectivity =
-    "connecting" | "node-down" | "offline" | "online" | "wrong-network";
+    | "connecting"
+    | "node-down"
+    | "offline"
+    | "online"
+    | "too-old"
+    | "wrong-network";
+
+function outageOf(error: unknown): Connectivity {
+    if (error instanceof OfflineError && error.isTooOld) return "too-old";
+    return isRefusal(error, "unavailable") ? "node-down" : "offline";
+}
 
 interface Deps {
     address: string;
@@ -90,10 +101,7 @@ export class BalanceMonitor {
                 ? gateway.call(readPrices, {}).catch(() => undefined)
                 : undefined,
         ]).catch((error: unknown) => {
-            this.#finish(
-                sequence,
-                isRefusal(error, "unavailable") ? "node-down" : "offline",
-            );
+            this.#finish(sequence, outageOf(error));
             throw error;
         });
         if (balances.chainId !== network.chainId) {

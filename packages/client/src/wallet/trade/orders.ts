@@ -21,12 +21,13 @@ import {
 } from "@ecmw/wire/chain";
 
 import type { Clock } from "../../core/platform.ts";
+import type { Job, Tasks } from "../../core/tasks/index.ts";
 import type { PreparedTransaction } from "../send/review.ts";
 import type { SendState } from "../send/sendState.ts";
 import type { TransactionBuilder } from "../send/transactionBuilder.ts";
 import type { Consent, TransactionSender } from "../send/transactionSender.ts";
 import type { ChainScopedStore } from "../shared/chainScopedStore.ts";
-import type { GatewayClient } from "../shared/gatewayClient.ts";
+import type { GatewayClient, GatewayOrigin } from "../shared/gatewayClient.ts";
 
 import {
     isDropped,
@@ -43,6 +44,8 @@ export const orderSchema = z.object({
     createdAt: countSchema,
     /** The server has no record of it any more. If it was not settled by then, its outcome is unknown. */
     isForgotten: z.boolean(),
+    /** The wallet server that made it, and the only one that knows it. Absent for the chat server. */
+    origin: z.string().optional(),
 });
 type StoredOrder = z.infer<typeof orderSchema>;
 
@@ -77,6 +80,10 @@ function withDeposit(order: StoredOrder, records: TransactionRecord[]): Order {
     };
 }
 
+export function originOf(order: StoredOrder | undefined): GatewayOrigin {
+    return order?.origin ?? null;
+}
+
 interface Deps {
     address: string;
     builder: TransactionBuilder;
@@ -86,24 +93,29 @@ interface Deps {
     orders: ChainScopedStore<StoredOrder>;
     readState: () => Promise<SendState>;
     sender: TransactionSender;
+    tasks: Tasks;
 }
 
 /** Buying and selling by card. The card goes to the server once and is kept nowhere. */
 export class Orders {
     readonly #deps: Deps;
+    /** Apart from the wallet's own poll, which a former server that is gone must not hold up. */
+    readonly #pollFormerServers: Job;
 
     constructor(deps: Deps) {
         this.#deps = deps;
+        this.#pollFormerServers = deps.tasks.job(async () => {
+            const current = await deps.gateway.currentOrigin();
+            for (const order of this.#open())
+                if (originOf(order) !== current) await this.#pollOrder(order);
+        });
     }
 
     /** An open order under an hour old is polled even while no wallet screen is shown. */
     get hasRecentOpenOrder(): boolean {
-        return this.#deps.orders
-            .values()
-            .some(
-                ({ createdAt, isForgotten }) =>
-                    !isForgotten && this.#deps.clock.now() - createdAt < HOUR,
-            );
+        return this.#open().some(
+            ({ createdAt }) => this.#deps.clock.now() - createdAt < HOUR,
+        );
     }
 
     /** Newest first. */
@@ -200,26 +212,40 @@ export class Orders {
     }
 
     async poll(): Promise<void> {
-        for (const order of this.#deps.orders.values())
-            if (!order.isForgotten) await this.#pollOrder(order);
+        const current = await this.#deps.gateway.currentOrigin();
+        for (const order of this.#open())
+            if (originOf(order) === current) await this.#pollOrder(order);
+            else this.#pollFormerServers.wake();
     }
 
     async #create(terms: OrderTerms, card: Card): Promise<StoredOrder> {
         const { address, gateway, clock } = this.#deps;
+        const origin = await gateway.currentOrigin();
         const order = {
             ...terms,
-            ...(await gateway.call(createOrder, { ...terms, address, card })),
+            ...(await gateway
+                .at(origin)
+                .call(createOrder, { ...terms, address, card })),
             createdAt: clock.now(),
             isForgotten: false,
+            ...(origin !== null && { origin }),
         };
         await this.#deps.orders.put(order.id, order);
         return order;
     }
 
-    async #pollOrder({ id, side, status }: StoredOrder): Promise<void> {
+    #open(): StoredOrder[] {
+        return this.#deps.orders
+            .values()
+            .filter(({ isForgotten }) => !isForgotten);
+    }
+
+    async #pollOrder(stored: StoredOrder): Promise<void> {
+        const { id, side, status } = stored;
+        const gateway = this.#deps.gateway.at(originOf(stored));
         const progress = await (side === "buy" && status === "created"
-            ? this.#pay(id)
-            : this.#deps.gateway.call(readOrder, { id }));
+            ? this.#pay(gateway, id)
+            : gateway.call(readOrder, { id }));
         const order = await this.#deps.orders.update(id, (known) => {
             if (isSettled(known)) return known;
             return progress
@@ -227,23 +253,18 @@ export class Orders {
                 : { ...known, isForgotten: true };
         });
         if (!order || !isSettled(order)) return;
-        await this.#deps.gateway.call(forgetOrder, { id });
+        await gateway.call(forgetOrder, { id });
         await this.#deps.orders.update(id, (known) => ({
             ...known,
             isForgotten: true,
         }));
     }
 
-    #pay(id: string): Promise<null | OrderProgress> {
-        return this.#deps.gateway
-            .call(payOrder, { id })
-            .catch((error: unknown) => {
-                if (
-                    isRefusal(error, "no_order") ||
-                    isRefusal(error, "not_offered")
-                )
-                    return this.#deps.gateway.call(readOrder, { id });
-                throw error;
-            });
+    #pay(gateway: GatewayClient, id: string): Promise<null | OrderProgress> {
+        return gateway.call(payOrder, { id }).catch((error: unknown) => {
+            if (isRefusal(error, "no_order") || isRefusal(error, "not_offered"))
+                return gateway.call(readOrder, { id });
+            throw error;
+        });
     }
 }

@@ -1,4 +1,4 @@
-import { InputError } from "@ecmw/client";
+import { InputError } from "./errors.ts";
 
 const LOCAL_HOST =
     /^(localhost|\[::1\]|.+\.local|(127\.\d+|10\.\d+|192\.168|172\.(1[6-9]|2\d|3[01]))\.\d+\.\d+)$/;
