@@ -170,6 +170,7 @@ export class Account {
             db,
             device,
             primitives,
+            serverNow: () => socket.serverNow(),
         }));
         const deletionNotices = new DeletionNotices({
             accountSecret,

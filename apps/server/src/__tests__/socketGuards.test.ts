@@ -117,6 +117,13 @@ async function triesToReplace(socket, type) {
 
 /** What a stranger might try with each frame. Every frame needs a line. */
 const AS_A_STRANGER = {
+    async catch_up(socket) {
+        await socket.take("caught_up");
+        await socket.ask(copyFor((await enrolBare(url))[0]));
+        await socket.send({ type: "catch_up" });
+        expect(await socket.take("caught_up")).toHaveLength(1);
+        expect(await socket.take("message", 0)).toEqual([]);
+    },
     async "community.ask"(socket) {
         using hers = await BareSocket.anonymous(url);
         const annsOwn = await watchFrame(hers, ann);

@@ -22,7 +22,7 @@ import type { DeviceFinder } from "../socket/signIn.ts";
 import { defineDomain } from "../domain.ts";
 import { primitives } from "../primitives.ts";
 import { storeDeviceList } from "./deviceList.ts";
-import { storePrekeys, takeBundle } from "./prekeys.ts";
+import { type Claimant, storePrekeys, takeBundle } from "./prekeys.ts";
 import {
     identityDeclarations,
     identityMigrations,
@@ -128,17 +128,22 @@ export const identity = defineDomain<IdentityTables>({
 
         const claim = async (
             account: Uint8Array,
-            { deviceId }: z.infer<typeof claimPrekeys.body>,
+            deviceId: string,
+            claimant: Claimant,
         ): Promise<z.infer<typeof claimPrekeys.reply>> => ({
             bundle: await cluster.transact(toHex(account), (tx) =>
-                takeBundle(tx, mailboxHash(primitives, account, deviceId)),
+                takeBundle(
+                    tx,
+                    mailboxHash(primitives, account, deviceId),
+                    claimant,
+                ),
             ),
         });
         routes.serve(claimPrekeys, ({ body, params }) =>
-            claim(fromHex(params.account), body),
+            claim(fromHex(params.account), body.deviceId, body),
         );
         routes.serve(claimOwnPrekeys, ({ body, caller }) =>
-            claim(caller.account, body),
+            claim(caller.account, body.deviceId, "owner"),
         );
     },
 });

@@ -1,12 +1,13 @@
 import type { Kysely } from "kysely";
 import type { z } from "zod";
 
-import { mailboxHash } from "@ecmw/crypto";
+import { equalBytes, mailboxHash, passHash } from "@ecmw/crypto";
 import { decode, encode, Refusal } from "@ecmw/wire";
 import {
     type prekeyBundleSchema,
     prekeySchema,
     type PrekeyUpload,
+    RESERVED_PREKEYS,
 } from "@ecmw/wire/identity";
 
 import type { IdentityTables } from "./tables.ts";
@@ -45,17 +46,26 @@ export async function storePrekeys(
         .execute();
 }
 
-/** Hands out the signed prekey and, while any are left, a one-time prekey that nobody else gets. */
+/** One of the account's own devices, or anyone else with the pass that they show. */
+export type Claimant = "owner" | { pass: null | Uint8Array };
+
+/** Hands out the signed prekey and, while any are left for this caller, a one-time prekey that nobody else gets. */
 export async function takeBundle(
     db: Kysely<IdentityTables>,
     mailbox: Uint8Array,
+    claimant: Claimant,
 ): Promise<null | z.infer<typeof prekeyBundleSchema>> {
     const device = await db
         .selectFrom("devices")
-        .select("signed_prekey")
+        .innerJoin("accounts", "accounts.account", "devices.account")
+        .select(["pass_hash", "signed_prekey"])
         .where("mailbox", "=", mailbox)
         .executeTakeFirst();
     if (!device?.signed_prekey) return null;
+    const isTrusted =
+        claimant === "owner" ||
+        (claimant.pass !== null &&
+            equalBytes(passHash(primitives, claimant.pass), device.pass_hash));
     const taken = await db
         .deleteFrom("prekeys")
         .where("mailbox", "=", mailbox)
@@ -67,7 +77,8 @@ export async function takeBundle(
                 .select("id")
                 .where("mailbox", "=", mailbox)
                 .orderBy("id")
-                .limit(1),
+                .limit(1)
+                .offset(isTrusted ? 0 : RESERVED_PREKEYS),
         )
         .returning("prekey")
         .executeTakeFirst();

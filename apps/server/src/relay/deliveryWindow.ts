@@ -119,10 +119,16 @@ export class DeliveryWindow {
         );
     }
 
-    /** A read found no more mail. The device is told the first time. */
-    reachedEnd(): void {
-        if (!this.#hasCaughtUp) this.connection.send({ type: "caught_up" });
+    /** A read that began at this time found no more mail. The device is told the first time, and when it has asked. */
+    reachedEnd(time: number): void {
+        if (!this.#hasCaughtUp)
+            this.connection.send({ type: "caught_up", time });
         this.#hasCaughtUp = true;
+    }
+
+    readAgain(): void {
+        this.#hasCaughtUp = false;
+        this.behind = true;
     }
 
     /** For when a sweep or the device's earlier socket deleted held mail, whose places may be in use again. */

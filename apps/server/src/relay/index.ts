@@ -1,6 +1,7 @@
 import { toHex } from "@ecmw/crypto";
 import { dayOf, HOUR } from "@ecmw/wire";
 import {
+    catchUpFrame,
     confirmFrame,
     copyFrame,
     listenFrame,
@@ -38,6 +39,9 @@ export const relay = defineDomain<RelayTables>({
         );
         sockets.onFrame(confirmFrame, (connection, { ids }) =>
             mail.confirm(connection, ids),
+        );
+        sockets.onFrame(catchUpFrame, (connection) =>
+            mail.readAgain(connection),
         );
         sockets.onFrame(listenFrame, (connection) => mail.listen(connection));
         repeat(HOUR, async () => {

@@ -134,6 +134,11 @@ export class Relay {
         this.resume(connection);
     }
 
+    readAgain(connection: DeviceConnection): void {
+        this.#windows.get(connection.mailboxId)?.readAgain();
+        this.resume(connection);
+    }
+
     resume(connection: DeviceConnection): void {
         const window = this.#windows.get(connection.mailboxId);
         if (window) this.#follow(window);
@@ -157,6 +162,7 @@ export class Relay {
         if (limit === 0 || !connection.isOpen) return;
         // Cleared before the read, so that a notice that arrives during it is not lost.
         window.behind = false;
+        const begunAt = Math.floor(this.#deps.now());
         try {
             const rows = await readMail(
                 this.#deps.db,
@@ -168,7 +174,7 @@ export class Relay {
             );
             for (const row of rows) window.push(row);
             if (rows.length === limit) window.behind = true;
-            else window.reachedEnd();
+            else window.reachedEnd(begunAt);
             this.#follow(window);
         } catch (error) {
             connection.fail("mailbox", error);

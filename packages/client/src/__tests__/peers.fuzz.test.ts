@@ -138,7 +138,7 @@ test("no handshake blocks the message behind it", async () => {
     const { directory, anonymous, self } = account;
     const { chat, device } = bob.account.self;
     const { bundle } = await anonymous.call(claimPrekeys, {
-        body: { deviceId: device.id },
+        body: { deviceId: device.id, pass: null },
         params: { account: toHex(directory.hashOf(bob.chatKey)) },
     });
     const own = { chatKey: self.chat.publicKey, deviceId: self.device.id };

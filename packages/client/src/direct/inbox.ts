@@ -56,6 +56,7 @@ export class Inbox {
     readonly #afterMail: Job[] = [];
     #isCaughtUp = false;
     #isSyncing = false;
+    #readAt = 0;
     readonly #job: Job;
     readonly #queue: (IncomingEnvelope | Work)[] = [];
 
@@ -68,10 +69,11 @@ export class Inbox {
             this.#enqueue({ ...frame, handshake: false }),
         );
         let hasAllMail = false;
-        socket.onFrame(caughtUpFrame, () => {
+        socket.onFrame(caughtUpFrame, ({ time }) => {
             hasAllMail = true;
             this.#enqueue(() => {
                 this.#isCaughtUp = hasAllMail;
+                this.#readAt = time;
                 for (const job of this.#afterMail) job.wake();
             });
         });
@@ -95,6 +97,11 @@ export class Inbox {
     /** Whether the device is online, and has read the mail that was waiting when it connected. */
     get isCaughtUp(): boolean {
         return this.#isCaughtUp;
+    }
+
+    /** All the mail that the server had at this time, by its clock, has been processed. */
+    get readAt(): number {
+        return this.#readAt;
     }
 
     /** Work that runs each time the device catches up. Woken in between, it runs after the mail that has come so far. */

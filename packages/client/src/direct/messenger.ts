@@ -27,6 +27,7 @@ import { Outbox } from "./outbox.ts";
 import { outboxItems } from "./outboxItem.ts";
 import { OutboxSender } from "./outboxSender.ts";
 import { PayloadHandler } from "./payloadHandler.ts";
+import { expirePrekeys } from "./prekeyExpiry.ts";
 import { ReceiptWatch } from "./receiptWatch.ts";
 import { RecentRemovals } from "./recentRemovals.ts";
 import { SessionBuilder } from "./sessionBuilder.ts";
@@ -116,10 +117,12 @@ export class Messenger implements Carrier {
         const sessionBuilder = new SessionBuilder({
             anonymous,
             budgets,
+            clock,
             db,
             directory,
             enrolment,
             outbox,
+            passFor: (chatKey) => this.#passFor(chatKey),
             prekeys,
             primitives,
             recentRemovals: new RecentRemovals(budgets, clock, directory),
@@ -209,6 +212,7 @@ export class Messenger implements Carrier {
             strangers,
             tasks,
         });
+        expirePrekeys({ db, enrolment, inbox, prekeys, socket, tasks });
         sync.register(blockSpans);
         contacts.onBlockChange((tx, chatKey) => blocks.review(tx, chatKey));
         const reviewBlocks = inbox.afterMail((tx) => blocks.reviewAll(tx));

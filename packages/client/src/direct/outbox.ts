@@ -20,6 +20,7 @@ import {
     deliveryTo,
     type DeviceDelivery,
     isProfile,
+    isStaleHandshake,
     isUnsealed,
     MAX_RESENDS,
     type OutboxItem,
@@ -34,6 +35,12 @@ interface Deps extends OutboxWriterDeps {
     history: History;
     ownProfile: Pick<OwnProfile, "noteReceipt">;
     sharedStates: SharedStates;
+}
+
+interface Handshake {
+    claimedAt: number;
+    envelope: Envelope;
+    sessionId: string;
 }
 
 /** What was sent and has no receipt yet. Every change here is part of the caller's transaction. */
@@ -143,8 +150,7 @@ export class Outbox {
     addHandshake(
         tx: Transaction,
         { chatKey, deviceId }: PeerDevice,
-        sessionId: string,
-        envelope: Envelope,
+        { claimedAt, envelope, sessionId }: Handshake,
     ): void {
         const parcels = [
             {
@@ -158,6 +164,7 @@ export class Outbox {
         ];
         tx.put(outboxItems, {
             id: sessionId,
+            claimedAt,
             to: chatKey,
             kind: "handshake",
             payload: new Uint8Array(),
@@ -167,6 +174,22 @@ export class Outbox {
             state: "queued",
             parcels,
         });
+    }
+
+    /** Gives up the handshakes that have waited too long. What was sealed behind them never left, and waits for a new session. */
+    async dropStaleHandshakes(tx: Transaction): Promise<void> {
+        const { clock, sessions } = this.#deps;
+        await this.saveAcks(tx);
+        const now = clock.now();
+        for (const handshake of tx.all(outboxItems)) {
+            if (!isStaleHandshake(handshake, now)) continue;
+            const { id, parcels, to } = handshake;
+            tx.delete(outboxItems, outboxKey(handshake));
+            for (const { deviceId } of parcels ?? [])
+                sessions.abandon(tx, { chatKey: to, deviceId }, id);
+            for (const item of this.itemsTo(tx, to))
+                this.#writer.reseal(tx, item, id);
+        }
     }
 
     /**

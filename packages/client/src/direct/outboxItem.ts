@@ -10,6 +10,7 @@ import {
 import type { Content } from "../conversations/index.ts";
 
 import { defineCollection } from "../core/database/index.ts";
+import { HANDSHAKE_LIFETIME } from "../identity/index.ts";
 import { envelopePayloadSchema } from "./payload.ts";
 
 export const NOT_JOINED = "This person hasn't joined yet";
@@ -47,6 +48,8 @@ const outboxItemSchema = z.object({
     /** For the whole account, and not for one device. */
     toAll: z.boolean(),
     postedAt: z.number(),
+    /** For a handshake: when its prekeys were asked for. Unlike `postedAt`, it follows a clock that is set back. */
+    claimedAt: z.number().optional(),
     /** The furthest that any of its deliveries has got. */
     state: z.enum(["queued", "sent", "delivered", "failed"]),
     /** Its deliveries, one for each device. Null until the recipient's devices are known. */
@@ -77,6 +80,17 @@ export function deliveryTo(deviceId: string): DeviceDelivery {
 
 export function isUnsealed({ ackedAt, envelope }: DeviceDelivery): boolean {
     return envelope === null && ackedAt === null;
+}
+
+/** Whether it is a handshake whose prekeys the recipient may have deleted by the time that it arrives. */
+export function isStaleHandshake(
+    { claimedAt, kind, postedAt }: OutboxItem,
+    now: number,
+): boolean {
+    return (
+        kind === "handshake" &&
+        Math.abs(now - (claimedAt ?? postedAt)) > HANDSHAKE_LIFETIME
+    );
 }
 
 /** Whether any of it has still to reach the server. */

@@ -13,7 +13,7 @@ import {
 
 import type { Database } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
-import type { Tasks } from "../core/tasks/index.ts";
+import type { Job, Tasks } from "../core/tasks/index.ts";
 import type { AnonymousSocket, Socket } from "../core/transport/index.ts";
 import type { Directory } from "../identity/index.ts";
 import type { Outbox } from "./outbox.ts";
@@ -21,6 +21,7 @@ import type { SessionBuilder } from "./sessionBuilder.ts";
 
 import {
     type DeviceDelivery,
+    isStaleHandshake,
     isUnsealed,
     isUrgent,
     isWaiting,
@@ -82,6 +83,7 @@ export class OutboxSender {
     readonly #itemKeys = new Map<string, string>();
     readonly #mailboxes = new LRUCache<string, Uint8Array>({ max: 512 });
     readonly #paced: PacedSessions;
+    readonly #redoHandshakes: Job;
 
     #timer: null | { cancel: () => void; dueAt: number } = null;
 
@@ -89,6 +91,9 @@ export class OutboxSender {
         this.#deps = deps;
         this.#paced = new PacedSessions(deps);
         const { anonymous, db, outbox, socket, tasks } = deps;
+        this.#redoHandshakes = tasks.job(() =>
+            db.transact((tx) => outbox.dropStaleHandshakes(tx)),
+        );
         for (const item of db.all(outboxItems))
             this.#track(outboxKey(item), item);
         db.watch(outboxItems, (changes) => {
@@ -149,12 +154,15 @@ export class OutboxSender {
             if (isUrgent(item, this.#deps.ownKey)) urgent.add(item.to);
             if (item.kind !== "handshake") continue;
             pendingHandshakes.add(item.id);
-            this.#run(attempt, new Set());
+            if (isStaleHandshake(item, this.#deps.clock.now()))
+                this.#redoHandshakes.wake();
+            else this.#run(attempt, new Set());
         }
         // By recipient, so that each still gets their mail in the order in which it was written.
         for (const limit of [IN_FLIGHT, IN_FLIGHT_UNHURRIED])
             for (const attempt of this.#attempts.values()) {
                 if (this.#inFlight.size >= limit) break;
+                if (attempt.item.kind === "handshake") continue;
                 if (urgent.has(attempt.item.to) === (limit === IN_FLIGHT))
                     this.#run(attempt, pendingHandshakes);
             }

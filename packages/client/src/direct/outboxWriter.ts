@@ -55,6 +55,22 @@ export class OutboxWriter {
         return toHex(this.#deps.primitives.randomBytes(8));
     }
 
+    /** Throws away the item's unacknowledged envelope of this session, and seals it on another if there is one. */
+    reseal(tx: Transaction, item: OutboxItem, sessionId: string): void {
+        const affected = item.parcels?.find(
+            ({ envelope }) => envelope?.sessionId === sessionId,
+        );
+        if (!item.parcels || !affected) return;
+        this.sealAndSave(tx, {
+            ...item,
+            parcels: item.parcels.map((delivery) =>
+                delivery === affected
+                    ? { ...delivery, envelope: null }
+                    : delivery,
+            ),
+        });
+    }
+
     /** An item with no delivery left is dropped, unless nobody has got it. */
     save(tx: Transaction, item: OutboxItem): void {
         if (item.parcels?.length !== 0 || awaitsFirstReceipt(item))

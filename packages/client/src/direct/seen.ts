@@ -1,14 +1,14 @@
 import { z } from "zod";
 
-import { DAY, dayOf } from "@ecmw/wire";
+import { dayOf } from "@ecmw/wire";
+import { MAIL_DAYS } from "@ecmw/wire/relay";
 
 import type { Database } from "../core/database/index.ts";
 
 import { defineCollection } from "../core/database/index.ts";
-import { KEEP_RETIRED_PREKEYS } from "../identity/index.ts";
 
-/** Longer than a prekey lives, so that a replayed handshake is either remembered or unreadable. */
-const KEEP_DAYS = KEEP_RETIRED_PREKEYS / DAY + 30;
+/** Allows for two stays on the server. A prekey goes far sooner, so a replayed handshake is either remembered or unreadable. */
+const KEEP_DAYS = 2 * MAIL_DAYS + 7;
 const SWEEP_PAGE = 500;
 
 /** Handshakes and contents that have been dealt with. `dropped` marks what release 0.1.0 dropped of a blocked sender. */

@@ -15,6 +15,7 @@ import {
 } from "@ecmw/wire/identity";
 
 import type { Database, Transaction } from "../core/database/index.ts";
+import type { Clock } from "../core/platform.ts";
 import type { Tasks } from "../core/tasks/index.ts";
 import type { AnonymousSocket, Socket } from "../core/transport/index.ts";
 import type { Directory, Enrolment, Prekeys } from "../identity/index.ts";
@@ -32,11 +33,12 @@ import { type HandshakePayload, handshakePayloadSchema } from "./payload.ts";
 interface Deps {
     anonymous: AnonymousSocket;
     budgets: Budgets;
+    clock: Clock;
     db: Database;
     directory: Directory;
     enrolment: Enrolment;
-
     outbox: Outbox;
+    passFor: (chatKey: string) => null | Uint8Array;
     prekeys: Prekeys;
     primitives: Primitives;
     recentRemovals: RecentRemovals;
@@ -180,12 +182,12 @@ export class SessionBuilder {
     ): Promise<boolean> {
         const { anonymous, db, directory, primitives, self, socket } =
             this.#deps;
-        const body = { deviceId };
+        const claimedAt = this.#deps.clock.now();
         const { bundle } =
             chatKey === self.chatKey
-                ? await socket.call(claimOwnPrekeys, { body })
+                ? await socket.call(claimOwnPrekeys, { body: { deviceId } })
                 : await anonymous.call(claimPrekeys, {
-                      body,
+                      body: { deviceId, pass: this.#deps.passFor(chatKey) },
                       params: { account: toHex(directory.hashOf(chatKey)) },
                   });
         if (!bundle) return false;
@@ -215,7 +217,11 @@ export class SessionBuilder {
                     encode(introduction),
                 );
                 this.#deps.sessions.activate(tx, peer, session);
-                this.#deps.outbox.addHandshake(tx, peer, session.id, envelope);
+                this.#deps.outbox.addHandshake(tx, peer, {
+                    claimedAt,
+                    envelope,
+                    sessionId: session.id,
+                });
             }
             this.#deps.outbox.sealWaiting(tx, chatKey);
         });

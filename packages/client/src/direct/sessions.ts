@@ -141,6 +141,18 @@ export class Sessions {
         this.#deps = deps;
     }
 
+    /** For a session that the device has probably never heard of. It still opens mail, but is the first to go. */
+    abandon(tx: Transaction, peer: PeerDevice, id: string): void {
+        const known = tx.peek(peerSessions, peerKey(peer));
+        const entry = known?.sessions.find(({ session }) => session.id === id);
+        if (!known || !entry) return;
+        const others = known.sessions.filter((other) => other !== entry);
+        tx.put(peerSessions, {
+            ...known,
+            sessions: [...others, { ...entry, broken: true }],
+        });
+    }
+
     activate(
         tx: Transaction,
         { chatKey, deviceId }: PeerDevice,

@@ -7,7 +7,6 @@ import {
     type DeviceStatus,
     deviceStatusFrame,
     MAX_DEVICES,
-    ONE_TIME_PREKEYS,
     type PrekeyUpload,
     publishIdentity,
     removalMark,
@@ -78,6 +77,8 @@ interface Deps {
 /** Keeps this device on the account's signed list, with prekeys on the server. It works in the background. */
 export class Enrolment extends EventEmitter<{
     change: [];
+    /** The server is known to serve this device's latest prekeys. */
+    prekeysChecked: [];
     /** The server seems to have lost recent data. */
     rollback: [];
 }> {
@@ -86,6 +87,8 @@ export class Enrolment extends EventEmitter<{
     #checkedVersion: number | undefined;
     /** Once it is set, nothing is published. */
     #ended: "deleted" | "removed" | null = null;
+    /** Prekeys wait for this connection's status, which an upload would outdate on its way. */
+    #hasStatus = false;
     readonly #mutex = mutex();
     #listDue: boolean;
     #status: null | DeviceStatus = null;
@@ -101,6 +104,7 @@ export class Enrolment extends EventEmitter<{
             this.#mutex(() => this.#maintain()),
         );
         socket.onFrame(deviceStatusFrame, (status) => {
+            this.#hasStatus = true;
             this.#status = status;
             this.#listDue ||= status.listVersion !== this.#checkedVersion;
             job.wake();
@@ -109,6 +113,7 @@ export class Enrolment extends EventEmitter<{
         socket.setSignsIn(!this.#listDue);
         socket.on("ready", () => (timesTurnedAway = 0));
         socket.on("close", (code) => {
+            this.#hasStatus = false;
             if (!TURNED_AWAY.includes(code)) return;
             socket.setSignsIn(false);
             this.#listDue = true;
@@ -208,18 +213,19 @@ export class Enrolment extends EventEmitter<{
         }
         const status = this.#status;
         this.#status = null;
-        if (this.state !== "enrolled" || !socket.isReady) return;
+        if (this.state !== "enrolled" || !this.#hasStatus) return;
         const rolledBack = status !== null && !prekeys.agreeWith(status);
-        if (rolledBack) this.emit("rollback");
-        const runningOut =
-            status !== null &&
-            status.oneTimePrekeyIds.length < ONE_TIME_PREKEYS / 2;
-        if (!this.#upload && !rolledBack && !runningOut && !prekeys.areDue)
-            return;
-        await socket.call(replacePrekeys, {
-            body: (this.#upload ??= await prekeys.renew()),
-        });
-        this.#upload = null;
+        if (rolledBack) {
+            this.emit("rollback");
+            await prekeys.reinstate(status);
+        }
+        if (this.#upload || rolledBack || prekeys.areDue(status)) {
+            const body = (this.#upload ??= await prekeys.renew());
+            await socket.call(replacePrekeys, { body });
+            await prekeys.acknowledge(body);
+            this.#upload = null;
+        }
+        this.emit("prekeysChecked");
     }
 
     /** Who belongs on the list: those known, with this device in place of an earlier install on the same phone. */
@@ -294,6 +300,7 @@ export class Enrolment extends EventEmitter<{
                 prekeys: stays ? this.#upload : null,
             },
         });
+        if (stays && this.#upload) await prekeys.acknowledge(this.#upload);
         this.#upload = null;
         this.#checkedVersion = list.version;
         if (stays) await db.transact((tx) => directory.keep(tx, list));

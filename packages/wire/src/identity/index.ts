@@ -6,6 +6,8 @@ import { DAY } from "../time.ts";
 
 export const MAX_DEVICES = 5;
 export const ONE_TIME_PREKEYS = 20;
+/** The last of a set go only to those who hold the account's pass. */
+export const RESERVED_PREKEYS = ONE_TIME_PREKEYS / 2;
 export const REMEMBERED_REMOVALS = 64;
 export const DEVICE_LIST_LABEL = "device list";
 
@@ -132,7 +134,11 @@ export const claimPrekeys = defineRoute({
     path: "/identity/:account/prekeys",
     perMinute: 120,
     params: accountParams,
-    body: z.object({ deviceId: deviceIdSchema }),
+    body: z.object({
+        deviceId: deviceIdSchema,
+        /** The pass that `send` takes. It gives access to the reserved one-time prekeys. */
+        pass: bytesOf(16).nullable(),
+    }),
     reply: z.object({ bundle: prekeyBundleSchema.nullable() }),
 });
 
@@ -143,7 +149,7 @@ export const claimOwnPrekeys = defineRoute({
     method: "POST",
     path: "/prekeys/claim",
     perMinute: claimPrekeys.perMinute,
-    body: claimPrekeys.body,
+    body: claimPrekeys.body.omit({ pass: true }),
     reply: claimPrekeys.reply,
 });
 

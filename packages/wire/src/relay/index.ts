@@ -68,8 +68,18 @@ export const deliverFrame = z.object({
 });
 export type DeliverFrame = z.infer<typeof deliverFrame>;
 
-/** Follows the last of the mail that was waiting when the socket opened. */
-export const caughtUpFrame = z.object({ type: z.literal("caught_up") });
+/** Follows the last of the waiting mail: once after the socket opens, and after each `catch_up`. */
+export const caughtUpFrame = z.object({
+    type: z.literal("caught_up"),
+    /** The server's clock when it began the read that found no more. */
+    time: countSchema,
+});
+
+/** Asks for a fresh read of the mailbox. */
+export const catchUpFrame = carriedBy(
+    "account",
+    z.object({ type: z.literal("catch_up") }),
+);
 
 /** From a locked app, which confirms nothing: the server then announces all mail, without its ciphertext. */
 export const listenFrame = carriedBy(
