@@ -2,6 +2,7 @@ export * from "./calls.ts";
 export * from "./codec.ts";
 export * from "./frameWriter.ts";
 export * from "./mutex.ts";
+export { encodedItems } from "./plainData.ts";
 export * from "./refusal.ts";
 export * from "./registerOnce.ts";
 export * from "./requestAuth.ts";

@@ -16,13 +16,13 @@ function refuse(): never {
     throw new RangeError("This is not plain MessagePack of a usable size.");
 }
 
-/**
- * Throws unless the bytes are exactly one value, with no extension but `undefined`. It builds nothing.
- * msgpackr cannot be told to leave its extensions off, and with them four bytes make an Error with
- * a stack trace, so one request could hold the thread for many seconds.
- */
-export function requirePlainData(bytes: Uint8Array, maxValues: number): void {
-    let at = 0;
+/** Where the value that begins at `start` ends. Throws at any extension but `undefined`. It builds nothing. */
+function endOfValue(
+    bytes: Uint8Array,
+    start: number,
+    maxValues: number,
+): number {
+    let at = start;
     let values = 0;
     const next = (): number => bytes[at++] ?? refuse();
     const skip = (count: number, depth: number): void => {
@@ -48,5 +48,31 @@ export function requirePlainData(bytes: Uint8Array, maxValues: number): void {
         }
     };
     skip(1, 0);
+    return at;
+}
+
+/**
+ * Throws unless the bytes are exactly one value, with no extension but `undefined`.
+ * msgpackr cannot be told to leave its extensions off, and with them four bytes make an Error with
+ * a stack trace, so one request could hold the thread for many seconds.
+ */
+export function requirePlainData(bytes: Uint8Array, maxValues: number): void {
+    if (endOfValue(bytes, 0, maxValues) !== bytes.length) refuse();
+}
+
+/** Each item of the encoded array that fills the bytes from `start` on, so that a long one can be decoded in steps. */
+export function* encodedItems(
+    bytes: Uint8Array,
+    start: number,
+): Generator<Uint8Array> {
+    const first = bytes[start] ?? refuse();
+    const isShort = first >> 4 === 0x9;
+    if (!isShort && first !== 0xdc && first !== 0xdd) refuse();
+    let at = start + 1 + (LENGTH_BYTES[first] ?? 0);
+    let count = isShort ? first - 0x90 : 0;
+    for (const byte of bytes.subarray(start + 1, at))
+        count = count * 256 + byte;
+    for (; count > 0; count--)
+        yield bytes.subarray(at, (at = endOfValue(bytes, at, Infinity)));
     if (at !== bytes.length) refuse();
 }

@@ -43,6 +43,7 @@ export const replicaRows = defineCollection({
 });
 
 type Records = Pick<Transaction, "all" | "peek">;
+type YieldToUi = () => Promise<void>;
 
 /** This device's copy of the shared entries, with what is needed to tell its own edits. */
 export class Replica {
@@ -59,64 +60,83 @@ export class Replica {
     }
 
     /** Whether a reconciliation would have anything to do in these collections. */
-    hasWork(records: Records, collections: SyncedCollection[]): boolean {
-        return collections.some(
-            (synced) => this.#due(records, synced, this.#rows).length > 0,
-        );
+    async hasWork(
+        records: Records,
+        collections: SyncedCollection[],
+        yieldToUi: YieldToUi,
+    ): Promise<boolean> {
+        for (const synced of collections) {
+            const due = await this.#due(records, synced, this.#rows, yieldToUi);
+            if (due.length > 0) return true;
+        }
+        return false;
     }
 
     /**
      * Merges the server's entries, applies this device's edits on top, and updates the records.
      * Pass null when the server holds what the replica does. Returns whether the server lacks anything.
      */
-    reconcile(
+    async reconcile(
         tx: Transaction,
         collections: SyncedCollection[],
         served: SyncEntry[] | null,
-    ): boolean {
+        yieldToUi: YieldToUi,
+    ): Promise<boolean> {
         const rows = new Map(this.#rows);
         const onServer = new Map(
             (served ?? this.entries).map((entry) => [entryId(entry), entry]),
         );
-        for (const [id, theirs] of onServer) {
+        for (const [id, theirs] of served ? onServer : []) {
+            await yieldToUi();
             const row = rows.get(id);
             const entry = row ? mergeEntries(row.entry, theirs) : theirs;
             if (entry !== row?.entry)
                 rows.set(id, { entry, base: row?.base ?? null, appliedAt: 0 });
         }
         for (const synced of collections) {
-            for (const row of this.#due(tx, synced, rows))
+            for (const row of await this.#due(tx, synced, rows, yieldToUi)) {
                 rows.set(entryId(row.entry), this.#merge(tx, synced, row));
+                await yieldToUi();
+            }
         }
         let serverLacks = false;
         for (const [id, row] of rows) {
             const theirs = onServer.get(id);
-            serverLacks ||=
-                theirs !== row.entry &&
-                (!theirs || mergeEntries(theirs, row.entry) !== theirs);
+            if (!serverLacks && theirs !== row.entry) {
+                serverLacks =
+                    !theirs || mergeEntries(theirs, row.entry) !== theirs;
+                await yieldToUi();
+            }
             if (row === this.#rows.get(id)) continue;
             tx.put(replicaRows, row);
             tx.afterCommit(() => this.#rows.set(id, row));
+            await yieldToUi();
         }
         return serverLacks;
     }
 
     /** Rows that changed here or on another device, and blank rows for new records. */
-    #due(
+    async #due(
         records: Records,
         synced: SyncedCollection,
         rows: Map<string, ReplicaRow>,
-    ): ReplicaRow[] {
+        yieldToUi: YieldToUi,
+    ): Promise<ReplicaRow[]> {
         const { collection } = synced;
         const version = versionOf(collection);
-        const due = [...rows.values()].filter(
-            ({ appliedAt, base, entry }) =>
+        const readable = [...rows.values()].filter(
+            ({ entry }) =>
                 entry.collection === collection.name &&
                 // An entry from a newer release waits, with any edit to it, until this one is updated.
-                entry.version <= version &&
-                (appliedAt !== version ||
-                    this.#isEdited(base, records.peek(collection, entry.key))),
+                entry.version <= version,
         );
+        const due: ReplicaRow[] = [];
+        for (const [index, row] of readable.entries()) {
+            const item = records.peek(collection, row.entry.key);
+            if (row.appliedAt !== version || this.#isEdited(row.base, item))
+                due.push(row);
+            if (index % 64 === 0) await yieldToUi();
+        }
         for (const item of records.all(collection)) {
             const name = {
                 collection: collection.name,

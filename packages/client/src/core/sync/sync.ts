@@ -17,7 +17,7 @@ import type { SyncedCollection, SyncRules } from "./edits.ts";
 import type { SyncEntry } from "./entry.ts";
 
 import { ONLY, type Resident } from "../database/index.ts";
-import { backoff, type Job } from "../tasks/index.ts";
+import { backoff, type Job, pacer } from "../tasks/index.ts";
 import { compareAndSwap } from "../transport/index.ts";
 import { openBlob, sealBlob } from "./blob.ts";
 import { deviceSyncs, syncState } from "./records.ts";
@@ -153,18 +153,25 @@ export class Sync extends EventEmitter<{ change: [] }> {
             params: { known },
             timeoutMs: TRANSFER_TIMEOUT,
         });
-        const served = blob ? openBlob(primitives, accountSecret, blob) : [];
+        const served = blob
+            ? await openBlob(primitives, accountSecret, blob, pacer(clock))
+            : [];
         if (served === "newer") return "outdated";
         const entries = tag === known ? null : served;
-        const upload = await db.transact((tx) =>
-            this.#reconcile(tx, replica, entries, tag)
+        const upload = await db.transact(async (tx) =>
+            (await this.#reconcile(tx, replica, entries, tag))
                 ? { replaces: tag, passHash: this.#deps.passHash(tx) }
                 : null,
         );
         this.#isCaughtUp = true;
         if (!upload) return null;
 
-        const sealed = sealBlob(primitives, accountSecret, replica.entries);
+        const sealed = await sealBlob(
+            primitives,
+            accountSecret,
+            replica.entries,
+            pacer(clock),
+        );
         if (sealed.length > MAX_SYNC_BYTES) return "too_large";
         await socket.call(writeSync, {
             body: { ...upload, blob: sealed },
@@ -188,30 +195,34 @@ export class Sync extends EventEmitter<{ change: [] }> {
         const quietFor = this.#quietUntil - clock.monotonic();
         tasks.after(Math.max(GATHER_EDITS_FOR, quietFor), () => {
             this.#isGathering = false;
-            if (
-                this.#replica?.hasWork(db, [...this.#collections.values()]) !==
-                false
-            )
-                this.#job.wake();
+            tasks.run(async () => {
+                const hasWork = await this.#replica?.hasWork(
+                    db,
+                    [...this.#collections.values()],
+                    pacer(clock),
+                );
+                if (hasWork !== false) this.#job.wake();
+            });
         });
     }
 
-    #reconcile(
+    async #reconcile(
         tx: Transaction,
         replica: Replica,
         served: SyncEntry[] | null,
         tag: null | string,
-    ): boolean {
-        const { deviceId, hasOtherDevices, socket } = this.#deps;
+    ): Promise<boolean> {
+        const { clock, deviceId, hasOtherDevices, socket } = this.#deps;
         const now = socket.serverNow();
 
         const recordedAt = tx.peek(deviceSyncs, deviceId)?.at ?? 0;
         if (now - recordedAt >= RECORD_SYNC_EVERY && hasOtherDevices())
             tx.put(deviceSyncs, { deviceId, at: now });
-        const serverLacks = replica.reconcile(
+        const serverLacks = await replica.reconcile(
             tx,
             [...this.#collections.values()],
             served,
+            pacer(clock),
         );
         tx.put(
             syncState,
