@@ -2,6 +2,8 @@ import { LinkifyIt } from "linkify-it";
 
 import { findEmoji } from "@ecmw/client/conversations";
 
+import { findEmphasis } from "./emphasis.ts";
+
 type SpanStyle = "bold" | "code" | "italic" | "struck";
 
 export interface TextSpan {
@@ -24,9 +26,6 @@ const STYLES: Record<string, SpanStyle[]> = {
 /** A word after the opening fence is kept, since it may be code and not the name of a language. */
 const FENCED = /\n?```\n?([^]+?)\n?```\n?/;
 const CODE = /(?<!`)`([^`\n]+)`(?!`)/g;
-/** Only around whole words, so that 2*3*4, snake_case and a shrug stay as typed. */
-const EMPHASIS =
-    /(?<![\p{L}\p{N}*_~\\])(\*{1,3}|_|~~)(?!\s|\1)(.{1,500}?)(?<!\s)\1(?![\p{L}\p{N}]|\1)/gu;
 /** Bidi overrides, which can make one URL look like another. */
 const DIRECTION_OVERRIDE = /[\u202d\u202e]/;
 const MOST_LARGE_EMOJI = 3;
@@ -50,7 +49,9 @@ function splitLinks(
 ): TextSpan[] {
     const spans: TextSpan[] = [];
     let at = 0;
-    for (const link of (mayLink && linkify.match(text)) || []) {
+    // Every link has one of the two signs, and the full search is slow without a JIT.
+    const links = mayLink && /[.:]\S/.test(text) && linkify.match(text);
+    for (const link of links || []) {
         const url = link.schema ? link.raw : `https://${link.raw}`;
         spans.push(
             { text: text.slice(at, link.index), styles },
@@ -87,14 +88,12 @@ function spansOf(
     const spans: TextSpan[] = [];
     let at = 0;
     const found = /[*_~]/.test(text)
-        ? maskCodeAndLinks(text).matchAll(EMPHASIS)
+        ? findEmphasis(maskCodeAndLinks(text))
         : [];
-    for (const { 0: whole, 1: sign = "", 2: words = "", index } of found) {
-        if (!/[^*_~]/.test(words)) continue;
-        const end = index + whole.length;
-        const inner = text.slice(index + sign.length, end - sign.length);
+    for (const { end, sign, start } of found) {
+        const inner = text.slice(start + sign.length, end - sign.length);
         spans.push(
-            ...plain(text.slice(at, index)),
+            ...plain(text.slice(at, start)),
             ...spansOf(inner, [...styles, ...(STYLES[sign] ?? [])], mayLink),
         );
         at = end;

@@ -106,3 +106,12 @@ test("a mention is completed at the caret, whatever the name holds", () => {
     expect(mentionAt("ana@exam", 8)).toBeUndefined();
     expect(completeMention("Hi @a there", 5, "A$&a")).toBe("Hi @A$&a there");
 });
+
+test("a sign closes on its own line, within 500 characters, however many stay open", () => {
+    expect(marked("*a\nb*")).toEqual([["*a\nb*"]]);
+    expect(marked(`*${"a".repeat(501)}*`)[0]).toHaveLength(1);
+    expect(marked(`${"*a ".repeat(1300)}b*`)).toEqual([
+        ["*a ".repeat(1134)],
+        [`a ${"*a ".repeat(165)}b`, "italic"],
+    ]);
+});
