@@ -55,6 +55,7 @@ catalog:
     "@uniswap/v3-core": 1.0.1
     "@uniswap/v3-periphery": 1.4.4
     "@wagmi/core": ^3.6.10
+    abort-controller: ^3.0.0
     axios: ^1.23.0
     babel-preset-expo: ~58.0.33
     better-sqlite3: ^13.2.0
@@ -97,7 +98,6 @@ catalog:
     ipaddr.js: ^2.5.0
     jest: ^30.5.2
     jest-expo: 58.0.16
-    jpeg-js: ^0.4.4
     knip: ^6.63.0
     kysely: ^0.29.10
     linkify-it: ^6.1.3
@@ -115,6 +115,7 @@ catalog:
     react-native: 0.88.2
     react-native-gesture-handler: ~3.3.0
     react-native-get-random-values: ^2.0.0
+    react-native-nitro-image: ^0.15.2
     react-native-nitro-modules: ^0.37.2
     react-native-paper: ^5.15.4
     react-native-qrcode-svg: ^6.3.59
@@ -136,6 +137,7 @@ catalog:
     viem: ^2.58.15
     vitest: ^5.1.2
     wagmi: 3.4.2
+    whatwg-url-minimum: ~0.2.0
     ws: ^8.23.4
     zod: ^4.7.3
 
@@ -153,4 +155,5 @@ overrides:
 patchedDependencies:
     "@shopify/flash-list@2.3.3": patches/@shopify__flash-list@2.3.3.patch
     expo-sqlite@58.0.20: patches/expo-sqlite@58.0.20.patch
+    msgpackr@2.1.6: patches/msgpackr@2.1.6.patch
     react-native-webview@14.0.1: patches/react-native-webview@14.0.1.patch

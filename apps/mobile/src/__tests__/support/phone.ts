@@ -16,8 +16,10 @@ function newPhone() {
         /** What the system's prompt does: "accepts", "cancels", "changed" (a new finger), or "none" enrolled. */
         biometric: "none",
         cameraAllowed: true,
-        /** The base64 JPEG that the camera sees. */
-        cameraView: "",
+        /** The modules of the QR code that the camera sees, or null if its pictures cannot be read. */
+        cameraView: null,
+        /** Decoded pictures that the app has not freed. */
+        bitmaps: new Set(),
         /** Files that native modules wrote and the app has not deleted. */
         cachedFiles: new Set(),
         notificationsAllowed: true,

@@ -31,6 +31,7 @@ jest.mock("expo-network", () => ({
 jest.mock("expo-secure-store", () => require("./nativeModules").secureStore);
 jest.mock("expo-sqlite", () => require("./nativeModules").sqlite);
 jest.mock("../../lib/base64", () => require("../../lib/base64.web"));
+jest.mock("react-native-nitro-image", () => require("./nitroImage"));
 jest.mock("react-native-quick-crypto", () => require("node:crypto"));
 jest.mock("@react-native-async-storage/async-storage", () =>
     require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
