@@ -402,6 +402,7 @@ export class Account {
         this.privacy = new Privacy({
             accountSecret,
             anonymous,
+            clock,
             db,
             primitives,
             socket,

@@ -6,6 +6,7 @@ import { memberKeys } from "@ecmw/crypto/communities";
 import { deleteIdentity } from "@ecmw/wire/privacy";
 
 import type { Database } from "../core/database/index.ts";
+import type { Clock } from "../core/platform.ts";
 import type { Tasks } from "../core/tasks/index.ts";
 import type { AnonymousSocket, Socket } from "../core/transport/index.ts";
 import type { DeletionNotices, Directory, Self } from "../identity/index.ts";
@@ -36,6 +37,7 @@ export interface DeletionProgress {
 }
 
 interface Deps {
+    clock: Clock;
     db: Database;
     directory: Directory;
     anonymous: AnonymousSocket;
@@ -168,12 +170,12 @@ export class AccountDeletion extends EventEmitter<{ change: [] }> {
 
     /** It looks again after each round, since another device may have joined meanwhile. A refusal holds up no other step. */
     async #endMemberships(): Promise<Map<string, Error>> {
-        const { db, socket, primitives, self } = this.#deps;
+        const { clock, db, socket, primitives, self } = this.#deps;
         const { accountSecret } = self;
         const refusals = new Map<string, Error>();
         for (;;) {
             const served = await fetchSnapshot(
-                { accountSecret, socket, primitives },
+                { accountSecret, clock, socket, primitives },
                 syncedMemberships,
             );
             await this.#remember(await membershipHistory(db, served));

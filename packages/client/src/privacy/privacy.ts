@@ -8,6 +8,7 @@ import {
 } from "@ecmw/wire/privacy";
 
 import type { Database } from "../core/database/index.ts";
+import type { Clock } from "../core/platform.ts";
 import type { AnonymousSocket, Socket } from "../core/transport/index.ts";
 
 import { membershipHistory, syncedMemberships } from "../communities/index.ts";
@@ -17,6 +18,7 @@ const REQUESTS_AT_ONCE = 8;
 
 interface Deps {
     accountSecret: Uint8Array;
+    clock: Clock;
     db: Database;
     anonymous: AnonymousSocket;
     socket: Socket;

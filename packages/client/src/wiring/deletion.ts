@@ -23,6 +23,7 @@ export function wireDeletion(
     for (const each of [anonymous, socket]) tasks.onStop(() => each.stop());
     return new AccountDeletion({
         anonymous,
+        clock,
         db,
         directory: new Directory({
             anonymous,
