@@ -3,6 +3,8 @@ import * as fs from "node:fs";
 import path from "node:path";
 import { serialize } from "node:v8";
 
+import type { Carrier } from "@ecmw/wire";
+
 import { orNull } from "@ecmw/crypto";
 
 import { type Place, place, type Secret } from "./search.ts";
@@ -21,9 +23,15 @@ export interface Moment {
     serverFiles: Place[];
 }
 
-export interface Exchange extends Place {
-    /** Whether the server can tell which account it came from. */
-    isSigned: boolean;
+/** All that passed through one TCP connection, in both directions. */
+export interface TappedConnection {
+    carrier: Carrier;
+    /** Whose phone made it, where the stage can tell. */
+    owner: string | undefined;
+    /** Each body and socket message. */
+    payloads: Uint8Array[];
+    /** The same with their heads, ready to be searched. */
+    places: Place[];
 }
 
 /** All the values by which the server could recognise one account, community or wallet. */
@@ -32,6 +40,7 @@ export interface Subject extends Secret {
 }
 
 export interface Evidence {
+    connections: TappedConnection[];
     /** What must never leave a device unencrypted: markers, phrases and private keys. */
     contents: Secret[];
     hostsAsked: string[];
@@ -43,7 +52,6 @@ export interface Evidence {
     serverHost: string;
     serverOutput: Place[];
     subjects: Subject[];
-    traffic: Exchange[];
 }
 
 /** A row that has not changed is the same place again. */

@@ -1,13 +1,20 @@
+import { tiesInTraffic } from "../audit/checks/connections.ts";
 import { filesIn } from "../audit/evidence.ts";
 import { Markers } from "../audit/markers.ts";
 import { findSecrets, hexSecret, secret } from "../audit/search.ts";
+import { ownerMark, startWiretap } from "../audit/stage/wiretap.ts";
 import {
     createCommunity,
     inviteLink,
     joinCommunity,
     openChannel,
 } from "./communities/steps.ts";
-import { storageOf, watchTraffic } from "./privacy/evidence.ts";
+import {
+    accountValues,
+    communityValues,
+    storageOf,
+    watchTraffic,
+} from "./privacy/evidence.ts";
 import { expect, test } from "./support/index.ts";
 import { photoWithMetadata } from "./support/photo.ts";
 
@@ -22,7 +29,11 @@ test("the screens leave nothing readable in storage or traffic, and ask no other
 }) => {
     const markers = new Markers();
     const { mark } = markers;
-    const people = [await newPerson(), await newPerson()];
+    await using tap = await startWiretap(stack.url);
+    const names = ["Ana", "Ben"];
+    const people = [];
+    for (const name of names)
+        people.push(await newPerson({ userAgent: ownerMark(name) }, tap.url));
     const [ana, ben] = people;
     const traffic = people.map(watchTraffic);
     for (const [index, person] of people.entries()) {
@@ -73,13 +84,13 @@ test("the screens leave nothing readable in storage or traffic, and ask no other
     const wallet = hexSecret("a wallet address", address);
     for (const [index, person] of people.entries()) {
         const { hosts, places } = traffic[index];
-        expect([...hosts]).toEqual([new URL(stack.url).host]);
+        expect([...hosts]).toEqual([new URL(tap.url).host]);
         expect(new Set(places.map(({ name }) => name))).toEqual(
             new Set(["a frame", "a request"]),
         );
         expect(findSecrets(contents, places)).toEqual([]);
 
-        const storage = await storageOf(person, stack.url);
+        const storage = await storageOf(person, tap.url);
         expect(storage.unread).toEqual([]);
         const sought = [
             ...contents,
@@ -91,6 +102,38 @@ test("the screens leave nothing readable in storage or traffic, and ask no other
             "the database shows in a file",
         ]);
     }
+    const subjects = [
+        { ...wallet, kind: "wallet" },
+        {
+            ...hexSecret("the community", ...communityValues(stack)),
+            kind: "community",
+        },
+        ...names.map((name, index) => ({
+            ...hexSecret(
+                `${name}'s account`,
+                ...accountValues(stack, chatKeys[index]),
+            ),
+            kind: "account",
+        })),
+    ];
+    const { connections } = tap;
+    expect(tiesInTraffic({ connections, subjects })).toEqual([]);
+    // With the answer key swapped, each account's socket holds a recipient.
+    const swapped = connections.map((each) => ({
+        ...each,
+        owner: each.owner === "Ana" ? "Ben" : "Ana",
+    }));
+    expect(tiesInTraffic({ connections: swapped, subjects })).toContain(
+        "Ben's account shows on Ana's account's socket",
+    );
+    for (const subject of subjects)
+        expect(
+            findSecrets(
+                [subject],
+                connections.flatMap(({ places }) => places),
+            ),
+        ).not.toEqual([]);
+
     const serverFiles = filesIn("the server's", stack.dataDir, "server/**");
     expect(serverFiles).not.toEqual([]);
     expect(findSecrets([...contents, wallet], serverFiles)).toEqual([]);

@@ -15,8 +15,13 @@ import {
 import { networkLink } from "@ecmw/client/core/transport";
 import { toHex } from "@ecmw/crypto";
 import { PASSCODE, randomBytes } from "@ecmw/testkit";
+import { mailFor } from "@ecmw/testkit/bare";
+import { readIdentity } from "@ecmw/wire/identity";
+import { copyFrame } from "@ecmw/wire/relay";
+import { readSync } from "@ecmw/wire/sync";
 
 import { misdeclaredColumns } from "../checks/columns.ts";
+import { tiesInTraffic } from "../checks/connections.ts";
 import {
     exactTimes,
     leaksInTraffic,
@@ -205,18 +210,69 @@ describe("on the network, the audit finds", () => {
         ]);
     });
 
-    test("a name and a wallet in a signed request", async () => {
-        const extra = {
+    test("a name and an account in a request", async () => {
+        const headers = {
+            "x-account": accountOf(ben),
             "x-name": stage.mark("Ben's name"),
-            "x-wallet": addressOf(ben),
         };
-        ben.link.intercept = (request, forward) =>
-            forward({ ...request, headers: { ...request.headers, ...extra } });
-        onTestFinished(() => (ben.link.intercept = null));
-        await ben.account.privacy.serverTables();
-        const found = await audit(leaksInTraffic);
-        expect(found).toContain("Ben's name shows in GET /privacy/account");
-        expect(found).toContain("Ben's wallet shows in GET /privacy/account");
+        expect(await audit(tiesInTraffic)).toEqual([]);
+        await ben.link.request({
+            headers,
+            method: "GET",
+            url: `${stage.url}/health`,
+        });
+        expect(await audit(leaksInTraffic)).toContain(
+            "Ben's name shows in GET /health",
+        );
+        expect(await audit(tiesInTraffic)).toContain(
+            "Ben's account shows on HTTP",
+        );
+    });
+
+    test("a message that is sent on the account's socket", async () => {
+        ana.account.socket.send(copyFrame, {
+            ...mailFor(ben.account.self, 100),
+            type: "copy",
+        });
+        await ana.account.sync.now();
+        expect(await audit(tiesInTraffic)).toContain(
+            "Ben's account shows on Ana's account's socket",
+        );
+    });
+
+    test("a look-up of oneself on the anonymous socket", async () => {
+        await ana.account.anonymous.call(readIdentity, {
+            params: { account: accountOf(ana) },
+        });
+        expect(await audit(tiesInTraffic)).toContain(
+            "Ana's account shows on Ana's anonymous socket",
+        );
+    });
+
+    test("a member key and a wallet on the account's socket", async () => {
+        const known = toHex(randomBytes(32));
+        stage.cast.recognise("community", "a member key", known);
+        await ben.account.socket.call(readSync, {
+            params: { known, wallet: addressOf(ben) },
+        });
+        expect(await audit(tiesInTraffic)).toEqual(
+            expect.arrayContaining([
+                "a member key shows on Ben's account's socket",
+                "Ben's wallet shows on Ben's account's socket",
+            ]),
+        );
+    });
+
+    test("a random id that is on both sockets", async () => {
+        const id = toHex(randomBytes(32));
+        const shared =
+            "Ben's account's socket shares a value with Ben's anonymous socket";
+        await ben.account.socket.call(readSync, { params: { known: id } });
+        expect(await audit(tiesInTraffic)).not.toContain(shared);
+        await ben.account.anonymous.call(readIdentity, {
+            params: { account: id },
+        });
+        expect(await audit(tiesInTraffic)).toContain(shared);
     });
 
     test.each([

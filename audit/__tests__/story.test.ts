@@ -2,6 +2,7 @@ import { beforeAll, expect, test } from "vitest";
 
 import { declaredTables } from "@ecmw/server";
 
+import { tiesInTraffic } from "../checks/connections.ts";
 import {
     exactTimes,
     leaksInTraffic,
@@ -36,8 +37,22 @@ test("every stored column is declared", () => expect(misdeclared).toEqual([]));
 test("no marker, wallet address or IP address is in the server's files or output", () =>
     expect(leaksOnServer(evidence)).toEqual([]));
 
-test("no marker is in a frame or request, and no wallet address in a signed one", () =>
+test("no marker is in a frame or request", () =>
     expect(leaksInTraffic(evidence)).toEqual([]));
+
+test("no connection holds an account together with a recipient, a member key or a wallet", () => {
+    const used = evidence.connections.map(
+        ({ carrier, owner }) => `${owner} ${carrier}`,
+    );
+    expect(used).toEqual(
+        expect.arrayContaining([
+            "Ana account",
+            "Ana anonymous",
+            "undefined http",
+        ]),
+    );
+    expect(tiesInTraffic(evidence)).toEqual([]);
+});
 
 test("no marker, key or address is in a device's storage or notifications", () =>
     expect(leaksOnDevices(evidence)).toEqual([]));

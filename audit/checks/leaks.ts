@@ -42,16 +42,11 @@ export function leaksOnServer(evidence: Evidence): string[] {
     ];
 }
 
-/** The chain gateway has to be told addresses, but never by anyone whom it can name. */
-export function leaksInTraffic(evidence: Evidence): string[] {
-    const { contents, traffic } = evidence;
-    return [
-        ...findSecrets(contents, traffic),
-        ...findSecrets(
-            walletsIn(evidence),
-            traffic.filter(({ isSigned }) => isSigned),
-        ),
-    ];
+export function leaksInTraffic({ connections, contents }: Evidence): string[] {
+    return findSecrets(
+        contents,
+        connections.flatMap(({ places }) => places),
+    );
 }
 
 export function leaksOnDevices({

@@ -14,6 +14,7 @@ import {
     type Secret,
     secret,
 } from "../search.ts";
+import { ownerMark } from "./wiretap.ts";
 
 /** The story's phones, each with its database on disk, and all that is to be kept secret about them. */
 export class Cast implements AsyncDisposable {
@@ -30,12 +31,16 @@ export class Cast implements AsyncDisposable {
         this.#folder = folder;
     }
 
-    /** A fresh install. */
+    /** A fresh install. Its name starts with its owner's. */
     async newPhone(name: string): Promise<Phone> {
         const phone = new Phone(this.#config, {
             deviceName: this.markers.mark(`the name of ${name}`),
             file: path.join(this.#folder, `${name}.sqlite`),
         });
+        const [owner = name] = name.split("'");
+        const openSocket = phone.link.openSocket.bind(phone.link);
+        phone.link.openSocket = (url, events) =>
+            openSocket(`${url}&${ownerMark(owner)}`, events);
         this.phones.set(name, phone);
         await phone.client.open();
         return phone;
@@ -66,7 +71,7 @@ export class Cast implements AsyncDisposable {
     /** Notes a device of the named person's. */
     async enrolled(name: string, phone: Phone): Promise<void> {
         await phone.online();
-        const { account, chat, device, mailbox } = phone.account.self;
+        const { account, chat, device, mailbox, pass } = phone.account.self;
         const pairs = [device.exchange, device.signing, device.transport];
         this.keys.push(
             secret(
@@ -79,6 +84,7 @@ export class Cast implements AsyncDisposable {
             account,
             chat.publicKey.subarray(1, 33),
             mailbox,
+            pass,
             ...pairs.map((pair) => pair.publicKey),
         ];
         this.recognise(

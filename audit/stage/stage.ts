@@ -81,7 +81,7 @@ export async function startStage({
     );
     let aheadMs = 0;
     await server.start(aheadMs);
-    const { traffic, url } = started.use(
+    const { connections, url } = started.use(
         await startWiretap(`http://${LOOPBACK}:${port}`, {
             "user-agent": USER_AGENT,
             "x-forwarded-for": PHONES_ADDRESS,
@@ -131,6 +131,7 @@ export async function startStage({
                 headers: { authorization: `Bearer ${METRICS_TOKEN}` },
             });
             return {
+                connections,
                 contents: [...cast.markers.all, ...cast.keys],
                 hostsAsked: [...hostsAsked],
                 inPassing,
@@ -142,7 +143,6 @@ export async function startStage({
                     place("the server's metrics", await metrics.text()),
                 ],
                 subjects: cast.subjects,
-                traffic,
             };
         },
         home,

@@ -1,3 +1,11 @@
+import Sqlite from "better-sqlite3";
+import path from "node:path";
+
+import { accountHash, toHex } from "@ecmw/crypto";
+import { chatKeyBytes } from "@ecmw/crypto/identity";
+import { nodePrimitives } from "@ecmw/testkit";
+
+import type { Stack } from "../../scripts/lib/stack.ts";
 import type { Person } from "../support/index.ts";
 
 import { place } from "../../audit/search.ts";
@@ -54,4 +62,38 @@ export async function storageOf(person: Person, appUrl: string) {
     const { found, unread } = await page.evaluate(readOriginStorage);
     await page.close();
     return { places: found.map(([name, value]) => place(name, value)), unread };
+}
+
+function storedHex({ dataDir }: Stack, query: string, ...values: unknown[]) {
+    const db = new Sqlite(path.join(dataDir, "server/server.sqlite"), {
+        readonly: true,
+    });
+    const rows = db
+        .prepare(query)
+        .raw()
+        .all(...values);
+    db.close();
+    return rows
+        .flat()
+        .map((cell) => (typeof cell === "string" ? cell : toHex(cell)));
+}
+
+/** All by which the server could know this account. */
+export function accountValues(stack: Stack, chatKey: string) {
+    const account = accountHash(nodePrimitives, chatKeyBytes(chatKey));
+    return [
+        chatKey,
+        ...storedHex(
+            stack,
+            "select account, mailbox, transport_key from devices where account = ?",
+            account,
+        ),
+    ];
+}
+
+export function communityValues(stack: Stack) {
+    return storedHex(
+        stack,
+        "select community, member_key from community_members",
+    );
 }

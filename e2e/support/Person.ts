@@ -7,14 +7,30 @@ import {
     type WebSocketRoute,
 } from "@playwright/test";
 
+import { decode, encode, frameBatchSchema } from "@ecmw/wire";
+
 export const PASSCODE = "482915";
 
 /** Deriving the vault's key in JavaScript takes seconds on a busy machine. */
 const VAULT = { timeout: 60_000 };
 
+function busyReply({ id }) {
+    const bytes = encode({ code: "busy", message: "The server is busy." });
+    return {
+        type: "reply",
+        id,
+        status: 503,
+        time: 0,
+        length: bytes.length,
+        bytes,
+    };
+}
+
 /** One person with one phone. Controls are found by their accessible names, on the screen in front. */
 export class Person {
     readonly context: BrowserContext;
+    /** Which of its sockets' calls are answered "busy" in the server's place. */
+    isRefused: (call) => boolean = () => false;
     page: Page;
     phrase = "";
     readonly #url: string;
@@ -32,7 +48,20 @@ export class Person {
         // Chromium's offline mode leaves open sockets hanging, so they pass through here to be cut.
         await context.routeWebSocket(/./, async (socket) => {
             if (person.#offline) return socket.close();
-            person.#sockets.add(socket).add(socket.connectToServer());
+            const server = socket.connectToServer();
+            person.#sockets.add(socket).add(server);
+            socket.onMessage((bytes) => {
+                const { passed = [], refused = [] } = Object.groupBy(
+                    decode(frameBatchSchema, bytes),
+                    (frame) =>
+                        frame.type === "call" && person.isRefused(frame)
+                            ? "refused"
+                            : "passed",
+                );
+                server.send(Buffer.from(encode(passed)));
+                if (refused.length > 0)
+                    socket.send(Buffer.from(encode(refused.map(busyReply))));
+            });
         });
         await person.page.goto(url);
         return person;

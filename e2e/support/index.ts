@@ -14,8 +14,8 @@ export { expect };
 interface Fixtures {
     /** Seconds between blocks. With 0, a block comes only on `stack.node.send("evm_mine", [])`. */
     blockSeconds: number;
-    /** Opens the app on a new phone. `options` go to Playwright's `newContext`. */
-    newPerson: (options?: object) => Promise<Person>;
+    /** Opens the app on a new phone. `options` go to Playwright's `newContext`, and `url` can name a proxy. */
+    newPerson: (options?: object, url?: string) => Promise<Person>;
     /** A new phone with a new identity of this name. */
     newUser: (name: string) => Promise<Person>;
     /** This test's own server and chain. */
@@ -47,13 +47,13 @@ export const test = base.extend<Fixtures>({
     newPerson: async ({ browser, stack }, use, testInfo) => {
         const people: Person[] = [];
         const pageErrors: string[] = [];
-        await use(async (options) => {
+        await use(async (options, url = stack.url) => {
             const context = await browser.newContext({ ...PHONE, ...options });
             context.on("weberror", (failure) => {
                 const error = failure.error();
                 pageErrors.push(error.stack ?? error.message);
             });
-            const person = await Person.arrive(context, stack.url);
+            const person = await Person.arrive(context, url);
             people.push(person);
             return person;
         });
