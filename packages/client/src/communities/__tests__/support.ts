@@ -182,15 +182,11 @@ export async function untilSynced(owner, id, ...phones) {
 
 /** This member's `watch` query, from the first record on. */
 export function watchOf(phone, id) {
-    const { keys, primitives, self } = credentialsOf(phone, id);
+    const { keys, primitives } = credentialsOf(phone, id);
+    const { challenge, origin } = phone.account.anonymous;
     const { publicKey: key, secret } = keys.signing;
-    const signature = statements.watch.sign(
-        primitives,
-        secret,
-        id,
-        self.mailbox,
-    );
-    return { key, signature, since: 0 };
+    const signature = statements.watch.sign(primitives, secret, id, challenge);
+    return { key, origin, signature, since: 0 };
 }
 
 /** The real server's answer to that query. */
