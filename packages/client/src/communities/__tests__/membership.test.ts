@@ -306,15 +306,19 @@ describe("several devices", () => {
         await ann.account.sync.now();
         const tablet = await world.newPerson({ phrase: ann.phrase });
         await channelOf(tablet, id);
+        const joining = Promise.withResolvers();
+        ann.link.intercept = async (request, forward) => {
+            if (request.url.includes("/sync")) await joining.promise;
+            const reply = await forward(request);
+            if (request.url.endsWith("/join")) {
+                joining.resolve();
+                await ann.clock.sleep(5 * SECOND);
+            }
+            return reply;
+        };
         await tablet.account.communities.leave(id);
         await until(() => detailOf(ann, id).notice);
 
-        ann.link.intercept = async (request, forward) => {
-            const reply = await forward(request);
-            if (request.url.endsWith("/join"))
-                await ann.clock.sleep(5 * SECOND);
-            return reply;
-        };
         expect((await ann.account.communities.join(link)).outcome).toBe("done");
         await channelOf(tablet, id);
         await post(olga, general, "Welcome back", [ann, tablet]);
