@@ -10,7 +10,17 @@ import { PASSCODE, REAL_TIME, until, World } from "@ecmw/testkit";
 import { html } from "./browser/fixtures.ts";
 import { test as base, expect } from "./support/index.ts";
 
+const POST = "{ postMessage: (data) => void toApp(data) }";
+/** What react-native-webview gives a frame. On iOS its own object is in the top frame alone. */
+const BRIDGES = {
+    android: `window.ReactNativeWebView = ${POST};`,
+    ios: `window.webkit = { messageHandlers: { ReactNativeWebView: ${POST} } };
+        if (window === top) window.ReactNativeWebView = ${POST};`,
+};
+
 const test = base.extend({
+    system: "android",
+
     /** One server under two names. `pages` is by path, and `referrers` gets each request's header. */
 
     async web({}, use) {
@@ -35,7 +45,7 @@ const test = base.extend({
     },
 
     account: [
-        async ({ page }, use) => {
+        async ({ page, system }, use) => {
             const world = await World.start({ timing: REAL_TIME });
             const { account } = await world.newPerson();
             const bridge = account.browser.attach((origin, message) =>
@@ -50,9 +60,7 @@ const test = base.extend({
                     isTopFrame: frame === page.mainFrame(),
                 }),
             );
-            await page.addInitScript(
-                `window.ReactNativeWebView = { postMessage: (data) => void toApp(data) }; ${PROVIDER_SCRIPT}`,
-            );
+            await page.addInitScript(BRIDGES[system] + PROVIDER_SCRIPT);
             await use(account);
             await world.close();
         },
@@ -115,6 +123,29 @@ test("an injected provider is there before the site's first script, and signs", 
     expect(
         await codeOf("{ method: 'eth_call', params: ['0'.repeat(1e6)] }"),
     ).toBe(-32005);
+});
+
+test.describe("on iOS", () => {
+    test.use({ system: "ios" });
+
+    test("a frame gets no wallet, and tells its parent nothing", async ({
+        page,
+        web,
+    }) => {
+        web.pages["/"] = html(
+            `<iframe src="${web.b}/inner#access_token=secret"></iframe>`,
+            `<script>heard = []; addEventListener("message", ({ data }) => heard.push(data))</script>`,
+        );
+        await page.goto(web.a);
+        const [, frame] = page.frames();
+        // Messages keep their order, so this one comes after any from the script.
+        await frame.evaluate(`parent.postMessage("last", "*")`);
+        await expect.poll(() => page.evaluate("heard")).toEqual(["last"]);
+        expect(await frame.evaluate("typeof ethereum")).toBe("undefined");
+        expect(
+            await page.evaluate("ethereum.request({ method: 'eth_chainId' })"),
+        ).toBe("0x7a69");
+    });
 });
 
 test("only a site whose switch is on sees MetaMask's user agent, from its first script", async ({

@@ -8,7 +8,7 @@ import path from "node:path";
 import {
     CLEARABLE_PATH,
     FORGET_PATH,
-    PROVIDER_SCRIPT,
+    FRAME_PROVIDER_SCRIPT,
 } from "@ecmw/client/browser";
 
 const PROVIDER_PATH = "/ecmw/provider.js";
@@ -42,7 +42,7 @@ export function readSiteFiles(folder: string): SiteFiles {
  */
 export async function serveSite(files: SiteFiles, port = 0): Promise<Site> {
     const pages = new Map([
-        [PROVIDER_PATH, PROVIDER_SCRIPT],
+        [PROVIDER_PATH, FRAME_PROVIDER_SCRIPT],
         [CLEARABLE_PATH, '<svg xmlns="http://www.w3.org/2000/svg"/>'],
     ]);
     for (const [name, text] of Object.entries(files)) {

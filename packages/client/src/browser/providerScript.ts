@@ -33,24 +33,39 @@ new MutationObserver((changes) => {
 }).observe(document, { attributeFilter: ["content", "referrerpolicy"], childList: true, subtree: true });
 `;
 
-/** On a phone the app is behind the WebView's bridge. In the web build it is the parent window. */
-const TRANSPORT = `
-const phone = window.ReactNativeWebView;
-const page = Array.from(crypto.getRandomValues(new Uint8Array(16)), (byte) => byte.toString(16).padStart(2, "0")).join("");
+/** In a phone's WebView. On iOS an embedded frame has WebKit's handler, but not the library's object. */
+const IN_WEBVIEW = `
+const bridge = window.webkit?.messageHandlers?.ReactNativeWebView ?? window.ReactNativeWebView;
+if (!bridge) return;
+const send = (text) => bridge.postMessage(text);
+if (window !== top) {
+    // An embedded frame gets no wallet. It speaks once, so that the app knows whose data to clear.
+    send(JSON.stringify({ ecmw: 1, page, type: "frame" }));
+    return;
+}
+addEventListener("${DELIVERY_EVENT}", ({ data }) => hear(data));
+`;
+
+/** In the web build's frame, where the app is the parent window. */
+const IN_FRAME = `
+if (window === top || parent !== top) return;
+const send = (text) => parent.postMessage(text, "*");
+addEventListener("message", ({ data, source }) => source === parent && hear(data));
+// The app keeps the frame's history, and must tell a redirect from a link that was followed.
+window.navigation?.addEventListener("currententrychange", ({ navigationType }) => {
+    lastNavigation = navigationType;
+    hello();
+});
+for (const name of ["click", "keydown", "pointerdown"]) addEventListener(name, () => post({ type: "used" }), true);
+`;
+
+const MESSAGES = `
 const post = (message) => {
     const text = JSON.stringify({ ecmw: 1, page, ...message }, (_, value) =>
         typeof value === "bigint" ? "0x" + value.toString(16) : value);
     if (text.length > ${MAX_MESSAGE_LENGTH}) throw failure({ code: -32005, message: "The request is too large." });
-    if (phone) phone.postMessage(text);
-    else parent.postMessage(text, "*");
+    send(text);
 };
-if (phone && window !== top) {
-    // An embedded frame gets no wallet. It speaks once, so that the app knows whose data to clear.
-    post({ type: "frame" });
-    return;
-}
-if (!phone && (window === top || parent !== top)) return;
-
 let lastNavigation = window.navigation?.activation?.navigationType;
 const hello = () => post({
     type: "hello",
@@ -58,27 +73,18 @@ const hello = () => post({
     title: document.title.slice(0, 200),
     replaces: lastNavigation === "replace",
 });
-addEventListener(phone ? "${DELIVERY_EVENT}" : "message", ({ data, source }) => {
-    if (!phone && source !== parent) return;
+const hear = (data) => {
     if (typeof data !== "string" || !data.startsWith('{"ecmw":1,')) return;
     const message = JSON.parse(data);
     if (message.type === "ping") hello();
     else if (message.page === page) receive(message);
-});
+};
 addEventListener("pageshow", hello);
 addEventListener("pagehide", () => {
     post({ type: "bye" });
     // A page that comes back from the history cache must not wait for ever.
     for (const id of [...waiting.keys()]) receive({ id, error: { code: 4001, message: "The page was left." } });
 });
-if (!phone) {
-    // The app keeps the frame's history, and must tell a redirect from a link that was followed.
-    window.navigation?.addEventListener("currententrychange", ({ navigationType }) => {
-        lastNavigation = navigationType;
-        hello();
-    });
-    for (const name of ["click", "keydown", "pointerdown"]) addEventListener(name, () => post({ type: "used" }), true);
-}
 `;
 
 /**
@@ -189,13 +195,22 @@ hello();
  * Runs in a site before its own scripts, and is the same for every user. The site can change any
  * of it, so the app trusts nothing that it says. It is text because Hermes keeps no function's source.
  */
-export const PROVIDER_SCRIPT = `(() => {
+function providerScript(host: string): string {
+    return `(() => {
 "use strict";
 const installed = Symbol.for("ecmw");
 if (window[installed]) return;
 window[installed] = true;
-${NO_REFERRER}${TRANSPORT}${METAMASK_WEBVIEW}${PROVIDER}
+const page = Array.from(crypto.getRandomValues(new Uint8Array(16)), (byte) => byte.toString(16).padStart(2, "0")).join("");
+${NO_REFERRER}${host}${MESSAGES}${METAMASK_WEBVIEW}${PROVIDER}
 })();`;
+}
+
+/** What a phone puts into every frame of every site. It holds no code that speaks to a parent window. */
+export const PROVIDER_SCRIPT = providerScript(IN_WEBVIEW);
+
+/** What a site's own server inserts for the web build. */
+export const FRAME_PROVIDER_SCRIPT = providerScript(IN_FRAME);
 
 /** Where a site that inserts the script for the web build answers with `Clear-Site-Data`. */
 export const FORGET_PATH = "/ecmw/forget";
