@@ -1,5 +1,6 @@
 const LIBRARIES = [
     "axios",
+    "expo/fetch",
     "ws",
     "undici",
     "node:http",
@@ -20,7 +21,11 @@ export const networkRules = {
         "apps/mobile/src/**/*.{ts,tsx}",
         "packages/{store,client,crypto,wire}/src/**/*.ts",
     ],
-    ignores: ["**/__tests__/**", "packages/client/src/core/transport/**"],
+    ignores: [
+        "**/__tests__/**",
+        "packages/client/src/core/transport/**",
+        "apps/mobile/src/lib/platform/link.ts",
+    ],
     rules: {
         "no-restricted-globals": ["error", { globals: banned(GLOBALS) }],
         "no-restricted-imports": ["error", { paths: banned(LIBRARIES) }],

@@ -6,7 +6,7 @@ export * from "./core/names.ts";
 export * from "./core/platform.ts";
 export * from "./core/serverUrl.ts";
 
-export { networkLink } from "./core/transport/index.ts";
+export { fetchLink } from "./core/transport/index.ts";
 export type { RecoveryPhrase, VaultState } from "./core/vault/index.ts";
 export type { DeletionProgress } from "./privacy/index.ts";
 export {

@@ -5,9 +5,9 @@ export * from "./store.ts";
 export {
     type BiometricSlot,
     describeOutage,
+    fetchLink,
     type Keystore,
     MAINNET,
-    networkLink,
     networkSchema,
     noblePrimitives,
     type NodeCryptoApi,

@@ -1,9 +1,9 @@
 import Constants from "expo-constants";
 
-import { networkLink, type Platform, systemClock } from "@ecmw/store";
+import { type Platform, systemClock } from "@ecmw/store";
 
-import { hasNetwork, isUnmetered } from "../network";
 import { backgroundKeystore, biometrics, keystore } from "./keystore";
+import { link } from "./link";
 import { notifier } from "./notifier";
 import { primitives } from "./primitives";
 import { sqliteDialect } from "./sqliteDialect";
@@ -15,7 +15,7 @@ export const platform: Platform = {
     database: sqliteDialect,
     deviceName: Constants.deviceName ?? "Phone",
     keystore,
-    link: { ...networkLink, hasNetwork, isUnmetered },
+    link,
     notifier,
     primitives,
 };
