@@ -41,6 +41,7 @@ catalog:
     "@scure/base": ^2.5.1
     "@scure/bip39": ^2.5.0
     "@shopify/flash-list": ~2.3.2
+    "@sucrase/jest-plugin": ^3.0.0
     "@tanstack/react-query": ^5.109.2
     "@testing-library/react-native": ^14.2.0
     "@types/better-sqlite3": ^9.6.0
@@ -85,6 +86,7 @@ catalog:
     expo-network: ~58.0.6
     expo-screen-capture: ~58.0.6
     expo-secure-store: ~58.0.4
+    expo-splash-screen: ~58.0.17
     expo-sqlite: ~58.0.20
     expo-status-bar: ~58.0.6
     expo-system-ui: ~58.0.7
@@ -112,6 +114,7 @@ catalog:
     qr: ^0.7.2
     react: 19.3.0
     react-dom: 19.3.0
+    react-error-boundary: ^6.1.7
     react-native: 0.88.2
     react-native-gesture-handler: ~3.3.0
     react-native-get-random-values: ^2.0.0
@@ -154,6 +157,7 @@ overrides:
 
 patchedDependencies:
     "@shopify/flash-list@2.3.3": patches/@shopify__flash-list@2.3.3.patch
+    expo-secure-store@58.0.4: patches/expo-secure-store@58.0.4.patch
     expo-sqlite@58.0.20: patches/expo-sqlite@58.0.20.patch
     msgpackr@2.1.6: patches/msgpackr@2.1.6.patch
     react-native-webview@14.0.1: patches/react-native-webview@14.0.1.patch

@@ -6,6 +6,24 @@ import { colors } from "./src/theme/colors.ts";
 
 const APP_ID = "org.ecmw.app";
 const networkFile = process.env["ECMW_NETWORK_FILE"];
+const serverUrl = process.env["ECMW_SERVER_URL"];
+
+// Gradle and Xcode read this file in production mode for a release. The web build takes its server from the page.
+if (
+    process.env["NODE_ENV"] === "production" &&
+    !process.env["ECMW_WEB_BUILD"] &&
+    !/^https:\/\//i.test(serverUrl ?? "")
+)
+    throw new Error(
+        "A release needs its server: set ECMW_SERVER_URL to an https:// address.",
+    );
+
+/** Without these, iOS ends the app when a site's file field or picture menu reaches for them. */
+const SITE_MEDIA = {
+    microphone:
+        "A video that you record for a site's upload has sound. A site cannot turn the microphone on.",
+    savePhoto: "A picture that you choose on a site is saved to your photos.",
+};
 
 /** Expo's template or a linked module asks for each of these. */
 const UNUSED_PERMISSIONS = [
@@ -14,6 +32,7 @@ const UNUSED_PERMISSIONS = [
     "BROADCAST_CLOSE_SYSTEM_DIALOGS",
     "READ_EXTERNAL_STORAGE",
     "READ_MEDIA_IMAGES",
+    "RECORD_AUDIO",
     "SCHEDULE_EXACT_ALARM",
     "SYSTEM_ALERT_WINDOW",
     "WRITE_EXTERNAL_STORAGE",
@@ -29,7 +48,10 @@ const config: ExpoConfig = {
     backgroundColor: colors.background,
     icon: "./assets/icon.png",
     updates: { checkAutomatically: "NEVER", enabled: false },
-    ios: { bundleIdentifier: APP_ID },
+    ios: {
+        bundleIdentifier: APP_ID,
+        infoPlist: { NSPhotoLibraryAddUsageDescription: SITE_MEDIA.savePhoto },
+    },
     android: {
         package: APP_ID,
         blockedPermissions: UNUSED_PERMISSIONS.map(
@@ -50,6 +72,9 @@ const config: ExpoConfig = {
         "./plugins/withoutGoogleServices.ts",
         "./plugins/withNotifications.ts",
         "expo-background-task",
+        "./plugins/withoutOldLinks.ts",
+        "./plugins/withoutOtherKeyboards.ts",
+        "./plugins/withoutSocketRedirects.ts",
         [
             "expo-build-properties",
             // Notifee's Android library ships inside its npm package. The path starts from android/app.
@@ -67,14 +92,14 @@ const config: ExpoConfig = {
                 // The built-in scanner is ML Kit, which reports to Google.
                 barcodeScannerEnabled: false,
                 cameraPermission: "The camera is used to scan QR codes.",
-                microphonePermission: false,
+                microphonePermission: SITE_MEDIA.microphone,
                 recordAudioAndroid: false,
             },
         ],
         [
             "expo-image-picker",
             {
-                microphonePermission: false,
+                microphonePermission: SITE_MEDIA.microphone,
                 photosPermission:
                     "A picture that you choose is encrypted before it is sent.",
             },
@@ -86,18 +111,22 @@ const config: ExpoConfig = {
                 faceIDPermission: "Face ID unlocks the app.",
             },
         ],
+        [
+            "expo-splash-screen",
+            {
+                backgroundColor: colors.background,
+                image: "./assets/icon-foreground.png",
+                imageWidth: 200,
+            },
+        ],
     ],
     extra: {
         network: networkFile
             ? JSON.parse(readFileSync(networkFile, "utf8"))
             : undefined,
-        serverUrl: new URL(
-            process.env["ECMW_SERVER_URL"] ?? "http://127.0.0.1:8080",
-        ).origin,
+        serverUrl: new URL(serverUrl ?? "http://127.0.0.1:8080").origin,
         // Where `npm start` serves it. A build for another server has none.
-        testSiteUrl: process.env["ECMW_SERVER_URL"]
-            ? undefined
-            : "http://127.0.0.1:8090",
+        testSiteUrl: serverUrl ? undefined : "http://127.0.0.1:8090",
     },
 };
 

@@ -6,6 +6,7 @@ import { beforeAll, describe, expect, test } from "vitest";
 import { androidInventory } from "../native/android.ts";
 import { outsideAllowList } from "../native/inventory.ts";
 import { iosInventory } from "../native/ios.ts";
+import { leftOut } from "../native/linking.ts";
 import { copyApp, prebuild } from "../native/prebuild.ts";
 
 const PATIENCE = 300_000;
@@ -26,14 +27,18 @@ async function audit(edits = {}) {
         );
     }
     await prebuild(app);
+    const findings = (platform, inventory) => [
+        ...outsideAllowList(platform, inventory),
+        ...leftOut(app, platform, inventory.module),
+    ];
     return {
-        android: outsideAllowList("android", await androidInventory(app)),
-        ios: outsideAllowList("ios", await iosInventory(app)),
+        android: findings("android", await androidInventory(app)),
+        ios: findings("ios", await iosInventory(app)),
     };
 }
 
 test(
-    "the prebuilt projects hold nothing outside the allow-list",
+    "the prebuilt projects link every native module, and hold nothing outside the allow-list",
     async () => expect(await audit()).toEqual({ android: [], ios: [] }),
     PATIENCE,
 );
@@ -46,10 +51,15 @@ describe("with Expo's defaults back and a tracker linked", () => {
                 text
                     .replaceAll(/"\.\/plugins\/without\w+\.ts",/g, "")
                     .replaceAll(/^ {4}"[A-Z_]+",$/gm, "")
-                    .replaceAll("microphonePermission: false,", "")
+                    .replace(
+                        "infoPlist: {",
+                        'infoPlist: { NSContactsUsageDescription: "Friends",',
+                    )
                     .replace(/updates: .*/, "updates: { enabled: true },"),
             "package.json": (text) =>
                 JSON.stringify({ ...JSON.parse(text), expo: undefined }),
+            "modules/orphan/android/build.gradle": "",
+            "modules/orphan/ios/Orphan.podspec": "",
             "modules/tracker/expo-module.config.json": JSON.stringify({
                 platforms: ["android", "apple"],
             }),
@@ -67,10 +77,14 @@ describe("with Expo's defaults back and a tracker linked", () => {
         "has the permission com.google.android.gms.permission.AD_ID",
         "has the flag allowBackup=true",
         "has the flag expo.modules.updates.ENABLED=true",
+        "lacks the flag followRedirects(false)",
+        "lacks the flag intent.data = null",
         "lacks the flag device-transfer exclude root .",
         "lacks the flag android.webkit.WebView.MetricsOptOut=true",
         "has the component com.google.android.gms.metadata.ModuleDependencies",
         "has the module tracker",
+        "does not link orphan",
+        "ignores the patch of expo-secure-store",
         "has the library com.google.firebase:firebase-messaging",
         "has the library com.google.mlkit:barcode-scanning",
     ])("the audit finds that Android %s", (finding) =>
@@ -78,10 +92,12 @@ describe("with Expo's defaults back and a tracker linked", () => {
     );
 
     test.each([
-        "has the permission NSMicrophoneUsageDescription",
+        "has the permission NSContactsUsageDescription",
+        "lacks the flag extensionPointIdentifier != .keyboard",
         "has the flag EXUpdatesEnabled=true",
         "lacks the flag isExcludedFromBackup = true",
         "has the module tracker",
+        "does not link orphan",
         "has the library FirebaseAnalytics",
     ])("the audit finds that iOS %s", (finding) =>
         expect(found.ios).toContain(finding),

@@ -31,6 +31,9 @@ const COMPONENTS = [
     "receiver",
     "service",
 ];
+/** What the config plugins set in code, for want of an entry in the manifest. */
+const CODE_FLAGS =
+    /followRedirects\(\w+\)|removeHeader\("\w+"\)|intent\.data = null/g;
 const LOOKS = ["icon", "label", "roundIcon", "supportsRtl", "theme"];
 const NOT_IN_A_RELEASE =
     /^\s*(\/\/|androidTest|annotationProcessor|bundleCommand|classpath|compileOnly|debug|kapt|ksp|resolutionStrategy|test)/;
@@ -213,7 +216,11 @@ export async function androidInventory(app: string): Promise<Inventory> {
             .flatMap(({ attributes }) => attributes["name"] ?? []);
     return {
         permission: namesOf((tag) => tag.startsWith("uses-permission")),
-        flag: [...manifest, ...rules].flatMap(flagsOf),
+        flag: [
+            ...[...manifest, ...rules].flatMap(flagsOf),
+            ...(textOf(folder, "src/main/java/**/*.kt").match(CODE_FLAGS) ??
+                []),
+        ],
         component: namesOf((tag) => COMPONENTS.includes(tag)),
         module: modules.map(({ name }) => name),
         library: [own, ...modules].flatMap(({ libraries }) => libraries),

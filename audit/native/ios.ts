@@ -76,7 +76,7 @@ export async function iosInventory(app: string): Promise<Inventory> {
                         `${key}=${JSON.stringify(value).replaceAll('"', "")}`,
                 ),
             ...(textOf(app, "ios/*/AppDelegate.swift").match(
-                /isExcludedFromBackup = \w+/g,
+                /isExcludedFromBackup = \w+|extensionPointIdentifier != \.keyboard/g,
             ) ?? []),
         ],
         module: podspecs.map(([name]) => name),

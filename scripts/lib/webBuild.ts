@@ -45,7 +45,12 @@ export async function buildWebIfStale(): Promise<void> {
         ["exec", "expo", "export", "--platform", "web", "--output-dir", draft],
         {
             cwd: MOBILE,
-            env: { ...process.env, EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1" },
+            env: {
+                ...process.env,
+                ECMW_WEB_BUILD: "1",
+                EXPO_NO_TELEMETRY: "1",
+                EXPO_OFFLINE: "1",
+            },
         },
     );
     if (!exported) {

@@ -1,6 +1,5 @@
 import {
     AndroidConfig,
-    CodeGenerator,
     type ConfigPlugin,
     withAndroidManifest,
     withAppDelegate,
@@ -8,6 +7,8 @@ import {
     withPlugins,
     XML,
 } from "expo/config-plugins";
+
+import { insertCode } from "./insertCode.ts";
 
 const RULES = "no_backups";
 const STORAGE_DOMAINS = ["root", "file", "database", "sharedpref", "external"];
@@ -55,17 +56,13 @@ const withoutAndroidBackups: ConfigPlugin = (config) =>
 
 /** iOS has no flag for a whole app, so its folders are marked at every start. */
 const withoutIosBackups: ConfigPlugin = (config) =>
-    withAppDelegate(config, (mod) => {
-        mod.modResults.contents = CodeGenerator.mergeContents({
-            anchor: /let delegate = ReactNativeDelegate\(\)/,
-            comment: "    //",
-            newSrc: EXCLUDE_FOLDERS,
-            offset: 0,
-            src: mod.modResults.contents,
+    withAppDelegate(config, (mod) =>
+        insertCode(mod, {
+            above: /let delegate = ReactNativeDelegate\(\)/,
+            code: EXCLUDE_FOLDERS,
             tag: "without-backups",
-        }).contents;
-        return mod;
-    });
+        }),
+    );
 
 const withoutBackups: ConfigPlugin = (config) =>
     withPlugins(config, [

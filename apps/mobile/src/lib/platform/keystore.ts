@@ -25,11 +25,20 @@ function throwUnconfirmed(cause: unknown): never {
     throw new Error("Your fingerprint or face was not confirmed.", { cause });
 }
 
+/** Android reports a failed write only with patches/expo-secure-store. */
+function throwUnsaved(cause: unknown): never {
+    throw new Error(
+        "This phone could not save to its keystore. Free some storage and try again.",
+        { cause },
+    );
+}
+
 function keystoreWith(options: SecureStore.SecureStoreOptions): Keystore {
     return {
         delete: (name) => SecureStore.deleteItemAsync(name, options),
         get: (name) => SecureStore.getItemAsync(name, options),
-        set: (name, value) => SecureStore.setItemAsync(name, value, options),
+        set: (name, value) =>
+            SecureStore.setItemAsync(name, value, options).catch(throwUnsaved),
     };
 }
 

@@ -102,6 +102,7 @@ export function SiteScreen({ visit }: { visit: Visit }): ReactNode {
                 ) : (
                     <SiteHost
                         controls={controls}
+                        isInFront={isFocused && !sheet && !request}
                         onChange={(change) =>
                             setPage((before) => ({ ...before, ...change }))
                         }

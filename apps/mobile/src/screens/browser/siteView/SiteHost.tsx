@@ -7,7 +7,10 @@ import type { SiteControls, SiteViewProps } from "./types";
 
 import { SiteView } from "./SiteView";
 
-interface Props extends Pick<SiteViewProps, "onChange" | "visit"> {
+interface Props extends Pick<
+    SiteViewProps,
+    "isInFront" | "onChange" | "visit"
+> {
     controls: RefObject<null | SiteControls>;
 }
 

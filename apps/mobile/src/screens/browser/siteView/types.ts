@@ -26,6 +26,8 @@ export interface SiteControls {
 export interface SiteViewProps {
     visit: Visit;
     bridge: PageBridge;
+    /** False under a sheet or another screen, where a site's dialog could pass for the app's own. */
+    isInFront: boolean;
     onChange: (change: Partial<PageState>) => void;
     /** Called for a link that asks for a new window. */
     onOpen: (url: string) => void;
