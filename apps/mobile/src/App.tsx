@@ -1,7 +1,6 @@
-import type { ReactNode } from "react";
-
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
+import { type ReactNode, useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -14,6 +13,7 @@ import {
     LoadingState,
     Screen,
 } from "./components";
+import { discardLeftovers } from "./lib/discardFile";
 import { type Launch, useLaunch } from "./lib/useLaunch";
 import { SiteDataCleaner } from "./screens/browser/siteData/SiteDataCleaner";
 import { Root } from "./shell/Root";
@@ -24,6 +24,7 @@ export function App(): ReactNode {
     const [fontsLoaded, fontError] = useFonts({ ...fontFiles, ...iconFont });
     const launch = useLaunch();
     const link = useIncomingLink();
+    useEffect(discardLeftovers, []);
     const content =
         launch.state === "running" ? (
             <Provider store={launch.store}>

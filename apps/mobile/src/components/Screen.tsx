@@ -1,15 +1,10 @@
 import { NavigationContext } from "@react-navigation/native";
 import { type ReactNode, use, useState } from "react";
-import {
-    KeyboardAvoidingView,
-    Pressable,
-    ScrollView,
-    StyleSheet,
-    View,
-} from "react-native";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, space } from "../theme";
+import { AboveKeyboard } from "./AboveKeyboard";
 import { GraphPaper } from "./GraphPaper";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -66,7 +61,7 @@ export function Screen({
             ]}
         >
             {grid && <GraphPaper />}
-            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+            <AboveKeyboard style={styles.fill}>
                 <View style={{ height: insets.top }} />
                 {(!!title || !!back) && (
                     <View
@@ -132,7 +127,7 @@ export function Screen({
                 {!!footer && (
                     <View style={[styles.footer, margins]}>{footer}</View>
                 )}
-            </KeyboardAvoidingView>
+            </AboveKeyboard>
         </View>
     );
 }

@@ -6,7 +6,6 @@ import {
 } from "react";
 import {
     Animated,
-    KeyboardAvoidingView,
     Platform,
     Pressable,
     ScrollView,
@@ -17,6 +16,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useReducedMotion } from "../lib/useReducedMotion";
 import { colors, space } from "../theme";
+import { AboveKeyboard } from "./AboveKeyboard";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { TopLayer } from "./TopLayer";
@@ -56,7 +56,7 @@ function OpenSheet({
 
     return (
         <TopLayer label={title} onDismiss={onClose}>
-            <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+            <AboveKeyboard style={styles.scrim}>
                 <Pressable
                     aria-hidden
                     onPress={() => onClose()}
@@ -109,7 +109,7 @@ function OpenSheet({
                         </View>
                     )}
                 </Animated.View>
-            </KeyboardAvoidingView>
+            </AboveKeyboard>
         </TopLayer>
     );
 }

@@ -1,8 +1,8 @@
-import type { ReactNode } from "react";
-
-import { Modal, Platform } from "react-native";
+import { type ReactNode, useEffect, useState } from "react";
+import { Modal, Platform, StyleSheet, View } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 
+import { onSystemScreen } from "../lib/systemScreen";
 import { TapShield } from "./TapShield";
 
 interface Props {
@@ -12,26 +12,42 @@ interface Props {
     onDismiss: () => void;
 }
 
-/** Draws over the whole app. */
-export function TopLayer({ children, label, onDismiss }: Props): ReactNode {
-    // iOS does not show a modal that opens while a sibling modal is open, such as a passcode prompt over a review.
-    if (Platform.OS === "ios")
-        return (
-            <FullWindowOverlay>
+/** iOS does not show a modal that opens while a sibling modal is open, such as a passcode prompt over a review. */
+function OverlayLayer({ children }: Props): ReactNode {
+    // The overlay stays in front of everything, so it would cover a picker that it opened.
+    const [isAside, setIsAside] = useState(false);
+    useEffect(() => onSystemScreen(setIsAside), []);
+    return (
+        <FullWindowOverlay
+            unstable_accessibilityContainerViewIsModal={!isAside}
+        >
+            <View style={[StyleSheet.absoluteFill, isAside && styles.aside]}>
                 {children}
                 <TapShield />
-            </FullWindowOverlay>
-        );
+            </View>
+        </FullWindowOverlay>
+    );
+}
+
+function ModalLayer({ children, label, onDismiss }: Props): ReactNode {
+    // Android opens no keyboard for a field that takes the focus before its window is shown.
+    const [isShown, setIsShown] = useState(Platform.OS !== "android");
     return (
         <Modal
             aria-label={label}
             navigationBarTranslucent
             onRequestClose={onDismiss}
+            onShow={() => setIsShown(true)}
             statusBarTranslucent
             transparent
         >
-            {children}
+            {isShown && children}
             <TapShield />
         </Modal>
     );
 }
+
+/** Draws over the whole app. */
+export const TopLayer = Platform.OS === "ios" ? OverlayLayer : ModalLayer;
+
+const styles = StyleSheet.create({ aside: { display: "none" } });

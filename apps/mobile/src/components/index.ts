@@ -6,6 +6,7 @@ export * from "./ChoiceSheet";
 export * from "./ConfirmDialog";
 export * from "./CopyableValue";
 export * from "./CopyButton";
+export * from "./CrashBoundary";
 export * from "./DetailPanel";
 export * from "./Field";
 export * from "./FieldMessage";

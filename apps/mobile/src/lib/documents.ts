@@ -1,6 +1,15 @@
 import type { DocumentPickerAsset } from "expo-document-picker";
 
+import { requireNativeModule } from "expo";
 import { Directory, File } from "expo-file-system";
+import { Platform } from "react-native";
+
+import { inSystemScreen } from "./systemScreen";
+
+/** modules/save-as, which only Android has. */
+interface SaveAs {
+    createDocument: (name: string) => Promise<null | string>;
+}
 
 export function readDocument({
     uri,
@@ -18,8 +27,7 @@ function unusedName(folder: Directory, name: string): string {
     return free;
 }
 
-/** An empty file in a folder that the person chooses, or undefined if they cancel. */
-export async function createDocument(name: string): Promise<File | undefined> {
+async function createInFolder(name: string): Promise<File | undefined> {
     // The picker reports a cancel by rejecting.
     const folder = await Directory.pickDirectoryAsync().catch(() => undefined);
     return folder?.createFile(
@@ -28,12 +36,34 @@ export async function createDocument(name: string): Promise<File | undefined> {
     );
 }
 
-/** Writes straight into a folder: the share sheet would need a readable copy in the cache. Returns false if they cancel. */
+/** Android's folder picker refuses Download, and would give the app the whole folder for good. */
+async function createInDialog(name: string): Promise<File | undefined> {
+    const uri =
+        await requireNativeModule<SaveAs>("SaveAs").createDocument(name);
+    return uri ? new File(uri) : undefined;
+}
+
+/** An empty file where the person chooses, or undefined if they cancel. */
+export function createDocument(name: string): Promise<File | undefined> {
+    const create = Platform.OS === "android" ? createInDialog : createInFolder;
+    return inSystemScreen(() => create(name));
+}
+
+/** Writes straight to the chosen place: the share sheet would need a readable copy in the cache. Returns false if they cancel. */
 export async function saveDocument(
     name: string,
     bytes: Uint8Array<ArrayBuffer>,
 ): Promise<boolean> {
     const file = await createDocument(name);
-    await file?.write(bytes);
-    return file !== undefined;
+    if (!file) return false;
+    try {
+        await file.write(bytes);
+    } catch (cause) {
+        file.delete();
+        throw new Error(
+            "The file could not be saved. Free some storage, or choose another place.",
+            { cause },
+        );
+    }
+    return true;
 }

@@ -7,7 +7,7 @@ import type { FileReader, FileWriter } from "@ecmw/store/devices";
 
 import { createDocument } from "./documents";
 
-/** A new file in a folder that the person chooses, or null if they cancel. */
+/** A new file where the person chooses, or null if they cancel. */
 export async function createLargeFile(
     name: string,
 ): Promise<FileWriter | null> {
@@ -20,7 +20,8 @@ export async function createLargeFile(
                 .then(() => handle.close())
                 .finally(() => file.delete()),
         close: () => Promise.resolve().then(() => handle.close()),
-        name: file.name,
+        // The end of an Android URI is an id, not the file's name.
+        name: Platform.OS === "android" ? name : file.name,
         write: (bytes) => handle.writeBytes(bytes),
     };
 }

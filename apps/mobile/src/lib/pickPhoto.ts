@@ -3,11 +3,15 @@ import {
     type ImageManipulatorContext,
     SaveFormat,
 } from "expo-image-manipulator";
-import { launchImageLibraryAsync } from "expo-image-picker";
+import {
+    type ImagePickerAsset,
+    launchImageLibraryAsync,
+} from "expo-image-picker";
 
 import { fromBase64 } from "./base64";
 import { discardFile } from "./discardFile";
 import { withoutMetadata } from "./jpeg";
+import { inSystemScreen } from "./systemScreen";
 
 interface Size {
     width: number;
@@ -25,55 +29,83 @@ interface PhotoOptions {
     square?: boolean;
 }
 
-function fit(
-    editing: ImageManipulatorContext,
+/** Beyond this shape, a square is cut from fewer pixels than `maxSide`, so that a panorama cannot fill the memory. */
+const LONGEST_SHAPE = 8;
+
+/** The longest side to decode. It suits either orientation, since the picker's sizes can be those before turning upright. */
+function boundFor(
     { height, width }: Size,
     { maxSide, square }: PhotoOptions,
-): void {
-    const side = (square ? Math.min : Math.max)(width, height);
-    if (square)
-        editing.crop({
-            height: side,
-            originX: Math.floor((width - side) / 2),
-            originY: Math.floor((height - side) / 2),
-            width: side,
-        });
-    if (side > maxSide)
-        editing.resize(
-            width > height ? { width: maxSide } : { height: maxSide },
-        );
+): number {
+    const shape = Math.max(width, height) / Math.min(width, height);
+    // The picker gives 0 for a size that it cannot read.
+    return square && shape > 1
+        ? Math.ceil(maxSide * Math.min(shape, LONGEST_SHAPE))
+        : maxSide;
 }
 
-async function reencode(source: string, options: PhotoOptions): Promise<Photo> {
-    const editing = ImageManipulator.manipulate(source);
-    // The picker's sizes can be those from before the picture is turned upright.
-    const upright = await editing.renderAsync();
-    fit(editing, upright, options);
-    const image = await editing.renderAsync();
-    const {
-        base64 = "",
-        height,
-        uri,
-        width,
-    } = await image.saveAsync({
-        base64: true,
-        compress: 0.8,
-        format: SaveFormat.JPEG,
+function cutToSquare(
+    editing: ImageManipulatorContext,
+    { height, width }: Size,
+    maxSide: number,
+): void {
+    const side = Math.min(width, height);
+    editing.crop({
+        height: side,
+        originX: Math.floor((width - side) / 2),
+        originY: Math.floor((height - side) / 2),
+        width: side,
     });
-    discardFile(uri);
-    for (const resource of [upright, image, editing]) resource.release();
-    return { bytes: withoutMetadata(fromBase64(base64)), height, width };
+    if (side > maxSide) editing.resize({ width: maxSide });
+}
+
+async function reencode(
+    picked: ImagePickerAsset,
+    options: PhotoOptions,
+): Promise<Photo> {
+    // Decoded whole, a 200-megapixel photo would take 800 MB.
+    const bound = boundFor(picked, options);
+    const editing = ImageManipulator.manipulate(picked.uri, {
+        maxHeight: bound,
+        maxWidth: bound,
+    });
+    const resources: { release: () => void }[] = [editing];
+    try {
+        let image = await editing.renderAsync();
+        resources.push(image);
+        if (options.square) {
+            cutToSquare(editing, image, options.maxSide);
+            image = await editing.renderAsync();
+            resources.push(image);
+        }
+        const {
+            base64 = "",
+            height,
+            uri,
+            width,
+        } = await image.saveAsync({
+            base64: true,
+            compress: 0.8,
+            format: SaveFormat.JPEG,
+        });
+        discardFile(uri);
+        return { bytes: withoutMetadata(fromBase64(base64)), height, width };
+    } finally {
+        for (const resource of resources) resource.release();
+    }
 }
 
 /** Lets the person choose a picture, and returns it without metadata. Returns undefined if they cancel. */
 export async function pickPhoto(
     options: PhotoOptions,
 ): Promise<Photo | undefined> {
-    const { assets } = await launchImageLibraryAsync({ mediaTypes: "images" });
+    const { assets } = await inSystemScreen(() =>
+        launchImageLibraryAsync({ mediaTypes: "images" }),
+    );
     const [picked] = assets ?? [];
     if (!picked) return undefined;
     try {
-        return await reencode(picked.uri, options);
+        return await reencode(picked, options);
     } catch (cause) {
         throw new Error("That picture cannot be read. Choose another.", {
             cause,

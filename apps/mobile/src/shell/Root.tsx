@@ -6,7 +6,7 @@ import { lock } from "@ecmw/store/session";
 
 import type { IncomingLink } from "./useIncomingLink";
 
-import { ErrorState, LoadingState, Screen } from "../components";
+import { CrashBoundary, ErrorState, LoadingState, Screen } from "../components";
 import { useNetworkChanges } from "../lib/useNetworkChanges";
 import { AutoLock } from "../screens/lock/AutoLock";
 import { EntryApp } from "./EntryApp";
@@ -45,10 +45,17 @@ export function Root({ link }: Props): ReactNode {
                     minutes={minutes}
                     onIdle={() => void dispatch(lock("idle"))}
                 >
-                    <UnlockedApp link={link} />
+                    {/* Inside, so that the app still locks after a fault. */}
+                    <CrashBoundary>
+                        <UnlockedApp link={link} />
+                    </CrashBoundary>
                 </AutoLock>
             );
         default:
-            return <EntryApp key={status} status={status} />;
+            return (
+                <CrashBoundary key={status}>
+                    <EntryApp status={status} />
+                </CrashBoundary>
+            );
     }
 }

@@ -1,6 +1,7 @@
-// Stand-ins for native modules, written from their types and documented behaviour.
+// Stand-ins for native modules, written from their source.
 import { useEffect, useImperativeHandle } from "react";
 
+import { writeCopy } from "./files";
 import { phone } from "./phone";
 
 export const sqlite = {
@@ -65,6 +66,9 @@ export const secureStore = {
         if (!/^[\w.-]+$/.test(key))
             throw new Error("Invalid key provided to SecureStore.");
         if (options.requireAuthentication) authenticate();
+        // On Android only with the patch, without which the value would last until the process ends.
+        if (phone.isDiskFull)
+            throw new Error("Could not write the item to disk");
         phone.keychain.set(key, { options, value });
     },
     async deleteItemAsync(key, options) {
@@ -86,18 +90,16 @@ export const localAuthentication = {
     getEnrolledLevelAsync: async () => (phone.biometric === "none" ? 1 : 3),
 };
 
-function cacheFile() {
-    const uri = `file:///cache/${crypto.randomUUID()}.jpg`;
-    phone.cachedFiles.add(uri);
-    return uri;
-}
-
 export const camera = {
     useCameraPermissions: () => [{ granted: phone.cameraAllowed }],
     CameraView({ ref, onCameraReady }) {
         useImperativeHandle(
             ref,
-            () => ({ takePictureAsync: async () => ({ uri: cacheFile() }) }),
+            () => ({
+                takePictureAsync: async () => ({
+                    uri: writeCopy("cache/Camera"),
+                }),
+            }),
             [],
         );
         useEffect(() => void onCameraReady(), [onCameraReady]);
@@ -105,45 +107,10 @@ export const camera = {
     },
 };
 
-const image = {
-    release: () => undefined,
-    resize: () => image,
-    renderAsync: async () => image,
-    saveAsync: async () => ({ base64: phone.cameraView, uri: cacheFile() }),
-};
-
-export const imageManipulator = {
-    ImageManipulator: { manipulate: () => image },
-    SaveFormat: { JPEG: "jpeg" },
-};
-
-export const fileSystem = {
-    File: class {
-        constructor(uri) {
-            this.uri = uri;
-        }
-        delete() {
-            phone.cachedFiles.delete(this.uri);
-        }
-    },
-};
-
 export const clipboard = {
     __esModule: true,
     getStringAsync: async () => phone.clipboard,
     setStringAsync: async (text) => void (phone.clipboard = text),
-};
-
-export const offlineLink = {
-    hasNetwork: () => false,
-    openSocket(url) {
-        phone.contactedHosts.add(new URL(url).host);
-        return { close: () => undefined, send: () => undefined };
-    },
-    async request({ url }) {
-        phone.contactedHosts.add(new URL(url).host);
-        return "unreachable";
-    },
 };
 
 export const screenCapture = {

@@ -20,11 +20,25 @@ function newPhone() {
         cameraView: null,
         /** Decoded pictures that the app has not freed. */
         bitmaps: new Set(),
-        /** Files that native modules wrote and the app has not deleted. */
-        cachedFiles: new Set(),
+        /** Files that native modules wrote and the app has not deleted, by URI. */
+        cachedFiles: new Map(),
+        /** The person's own files, by URI. */
+        documents: new Map(),
+        isDiskFull: false,
+        /** Closes the open picker with the person's choice. */
+        picker: null,
+        /** The size at which each picture was held in memory. */
+        decodedSizes: [],
+        /** What went to the share sheet. */
+        shared: [],
+        isKeyboardUp: false,
+        /** The link that started the app. */
+        launchLink: null,
         notificationsAllowed: true,
         notifications: [],
-        /** The phone is offline. These are the hosts that the app tried. */
+        /** Answers a request with `{ status, headers, body }`. At first the phone is offline. */
+        server: () => Promise.reject(new Error("Unable to resolve host")),
+        /** The hosts that the app tried. */
         contactedHosts: new Set(),
         appStateListeners: new Set(),
         clipboard: "",

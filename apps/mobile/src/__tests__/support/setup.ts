@@ -1,8 +1,17 @@
 import "react-native-gesture-handler/jestSetup";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
-import { AppState, NativeModules } from "react-native";
+import {
+    AppState,
+    Linking,
+    NativeModules,
+    Platform,
+    Share,
+} from "react-native";
 
+import { saveAs } from "./files";
+import { moveKeyboard } from "./keyboard";
+import { fetchModule, SilentWebSocket } from "./network";
 import { phone, resetPhone } from "./phone";
 
 jest.mock("@notifee/react-native", () => require("./nativeModules").notifee);
@@ -10,11 +19,13 @@ jest.mock("@notifee/react-native", () => require("./nativeModules").notifee);
 jest.mock("@expo/vector-icons/Ionicons", () => () => null);
 jest.mock("expo-camera", () => require("./nativeModules").camera);
 jest.mock("expo-clipboard", () => require("./nativeModules").clipboard);
-jest.mock("expo-file-system", () => require("./nativeModules").fileSystem);
-jest.mock(
-    "expo-image-manipulator",
-    () => require("./nativeModules").imageManipulator,
-);
+jest.mock("expo-constants", () => ({
+    expoConfig: { ios: { bundleIdentifier: "org.ecmw.app" } },
+}));
+jest.mock("expo-document-picker", () => require("./files").documentPicker);
+jest.mock("expo-file-system", () => require("./files").fileSystem);
+jest.mock("expo-image-picker", () => require("./files").imagePicker);
+jest.mock("expo-image-manipulator", () => require("./files").imageManipulator);
 jest.mock(
     "expo-local-authentication",
     () => require("./nativeModules").localAuthentication,
@@ -53,11 +64,24 @@ jest.mock("../../lib/platform/config", () => ({
         serverUrl: "https://built-in.test",
     }),
 }));
-jest.mock("../../lib/platform", () => ({
-    platform: {
-        ...jest.requireActual("../../lib/platform").platform,
-        link: require("./nativeModules").offlineLink,
-    },
+
+Object.assign(globalThis.expo.modules, {
+    ExpoFetchModule: fetchModule,
+    ...(Platform.OS === "android" && { SaveAs: saveAs }),
+});
+globalThis.WebSocket = SilentWebSocket;
+
+jest.mock("react-native/Libraries/Modal/Modal", () => ({
+    default: require("./keyboard").modal(
+        jest.requireActual("@react-native/jest-preset/jest/mocks/Modal")
+            .default,
+    ),
+}));
+jest.mock("react-native/Libraries/Components/TextInput/TextInput", () => ({
+    default: require("./keyboard").textInput(
+        jest.requireActual("@react-native/jest-preset/jest/mocks/TextInput")
+            .default,
+    ),
 }));
 
 // The WebView's own JavaScript runs. Only its native view and module are stand-ins.
@@ -70,7 +94,10 @@ NativeModules.RNCWebViewModule = require("./webView").nativeModule;
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(async () => {
+    moveKeyboard(false);
     resetPhone();
+    Linking.getInitialURL = async () => phone.launchLink;
+    Share.share = async ({ message }) => void phone.shared.push(message);
     await AsyncStorage.clear();
     AppState.currentState = "active";
     AppState.addEventListener = (_, listener) => {

@@ -1,5 +1,4 @@
 import { format } from "date-fns/format";
-import { getDocumentAsync } from "expo-document-picker";
 import { type ReactNode, useState } from "react";
 import { Platform } from "react-native";
 
@@ -14,6 +13,7 @@ import {
     Screen,
 } from "../../components";
 import { createLargeFile, openLargeFile } from "../../lib/largeFiles";
+import { pickDocument } from "../../lib/pickDocument";
 import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { BulletList } from "../privacy/BulletList";
 import {
@@ -31,9 +31,7 @@ const LIMITS = [
     "It does not hold the phrase, or any disappearing message.",
 ];
 const NEXT_STEP = Platform.select({
-    android:
-        "Then choose a folder. Android refuses Download itself, but takes a folder inside it.",
-    default: "Then choose a folder.",
+    default: "Then choose where to save it.",
     web: "Your browser then downloads the file.",
 });
 
@@ -49,11 +47,8 @@ export function BackupScreen(): ReactNode {
     const [isAsking, setIsAsking] = useState(false);
     const dismiss = useAsyncCallback(() => backups.dismiss());
     const importFile = useAsyncCallback(async () => {
-        const { assets } = await getDocumentAsync({
-            base64: false,
-            copyToCacheDirectory: false,
-        });
-        if (assets?.[0]) backups.import(openLargeFile(assets[0]));
+        const picked = await pickDocument();
+        if (picked) backups.import(openLargeFile(picked));
     });
 
     if (progress) {

@@ -7,7 +7,11 @@ import {
 } from "react";
 import { AppState, StyleSheet, View } from "react-native";
 
+import { onSystemScreen } from "../../lib/systemScreen";
+
 const CHECK_EVERY_MS = 1000;
+/** How long a picker counts as use. It has an end, since the phone may be left with one open. */
+const PICKER_MINUTES = 5;
 
 /** For a part of the screen whose touches do not bubble. Never call it on the word of a site. */
 export const RecordActivity = createContext((): void => undefined);
@@ -25,6 +29,7 @@ function now(): { wall: number; monotonic: number } {
 /** Calls `onIdle` once nothing has been touched or typed for `minutes`, whether the app was in front or not. */
 export function AutoLock({ minutes, onIdle, children }: Props): ReactNode {
     const lastActivity = useRef(now());
+    const extraMinutes = useRef(0);
 
     // The monotonic clock stops while a phone sleeps, and the wall clock can be set back, so either one counts.
     function isIdle(): boolean {
@@ -33,7 +38,9 @@ export function AutoLock({ minutes, onIdle, children }: Props): ReactNode {
             Math.abs(wall - lastActivity.current.wall),
             monotonic - lastActivity.current.monotonic,
         );
-        return idleFor >= Math.max(minutes, 1) * 60_000;
+        return (
+            idleFor >= (Math.max(minutes, 1) + extraMinutes.current) * 60_000
+        );
     }
 
     const check = useEffectEvent(() => {
@@ -51,8 +58,16 @@ export function AutoLock({ minutes, onIdle, children }: Props): ReactNode {
     }, []);
 
     function recordActivity(): void {
-        if (!isIdle()) lastActivity.current = now();
+        if (isIdle()) return;
+        lastActivity.current = now();
+        extraMinutes.current = 0;
     }
+
+    const allowPicker = useEffectEvent((isOpen: boolean) => {
+        recordActivity();
+        if (isOpen && !isIdle()) extraMinutes.current = PICKER_MINUTES;
+    });
+    useEffect(() => onSystemScreen((isOpen) => allowPicker(isOpen)), []);
 
     // All of these bubble: touches (also in a WebView) and text changes on a phone, pointers and keys on the web.
     const listeners = {

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { Platform } from "react-native";
 
 import {
     press,
@@ -71,7 +70,7 @@ export async function mayLoad(url, isTopFrame = true) {
     await emit("onShouldStartLoadWithRequest", {
         url,
         lockIdentifier: 1,
-        ...(Platform.OS === "ios" && { isTopFrame }),
+        isTopFrame,
     });
     return callsTo("shouldStart").at(-1)[0];
 }

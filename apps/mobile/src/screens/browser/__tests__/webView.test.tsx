@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
-import { Linking, Platform } from "react-native";
+import { Linking } from "react-native";
 
 import { PROVIDER_SCRIPT } from "@ecmw/store/browser";
 
@@ -57,7 +57,8 @@ test("the native view is private, and loads nothing but HTTPS", async () => {
         expect(await mayLoad(url)).toBe(false);
     expect(screen.getByText(/A link was blocked/)).toBeOnTheScreen();
     expect(Linking.canOpenURL).not.toHaveBeenCalled();
-    expect(await mayLoad("about:srcdoc", false)).toBe(Platform.OS === "ios");
+    for (const url of ["about:srcdoc", `blob:${B}/1`])
+        expect(await mayLoad(url, false)).toBe(true);
     expect(await mayLoad("http://b.test", false)).toBe(false);
 
     await emit("onOpenWindow", { targetUrl: `${B}/new` });

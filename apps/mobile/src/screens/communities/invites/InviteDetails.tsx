@@ -14,6 +14,7 @@ import {
     QrCode,
     Text,
 } from "../../../components";
+import { inSystemScreen } from "../../../lib/systemScreen";
 import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { describeExpiry, describeUses } from "../wording";
 
@@ -25,7 +26,9 @@ interface Props {
 export function InviteDetails({ communityId, invite }: Props): ReactNode {
     const { communities } = useAccount();
     const [isRevoking, setIsRevoking] = useState(false);
-    const share = useAsyncCallback(() => Share.share({ message: invite.link }));
+    const share = useAsyncCallback(() =>
+        inSystemScreen(() => Share.share({ message: invite.link })),
+    );
     return (
         <>
             <QrCode label="QR code of the invite link" value={invite.link} />

@@ -1,10 +1,10 @@
-import { getDocumentAsync } from "expo-document-picker";
 import { Platform } from "react-native";
 
 import { assertFileFits, type DraftFile } from "@ecmw/store/chats";
 
 import { discardFile } from "../../../lib/discardFile";
 import { readDocument } from "../../../lib/documents";
+import { pickDocument } from "../../../lib/pickDocument";
 import { pickPhoto } from "../../../lib/pickPhoto";
 
 /** Every photo is sent under this name, since a camera's own names tell the date and the make. */
@@ -27,8 +27,7 @@ export async function choosePhoto(): Promise<DraftFile | undefined> {
 }
 
 export async function chooseFile(): Promise<DraftFile | undefined> {
-    const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
-    const [picked] = assets ?? [];
+    const picked = await pickDocument();
     if (!picked) return undefined;
     try {
         assertFileFits(picked.size ?? 0);
