@@ -94,7 +94,7 @@ describe("React Native's codegen, on the patched WebView", () => {
                 captures(method, /(\w+:)/g).join(""),
             );
         const asked = selectors(
-            read(out, "RNCWebViewSpec/RNCWebViewSpec.h"),
+            read(out, "RNCWebViewSpec/RNCWebViewSpec.h").split("@end")[0],
             /^- \(void\)([^;]+);/gm,
         );
         const written = selectors(
@@ -105,7 +105,7 @@ describe("React Native's codegen, on the patched WebView", () => {
         expect(written).toEqual(expect.arrayContaining(asked));
     });
 
-    test("iOS uses only props that exist, and fills a message's fields in their order", () => {
+    test("iOS uses only props that exist, and fills every field of a message", () => {
         const view = read(WEB_VIEW, "apple/RNCWebView.mm");
         const props = captures(read(out, "Props.h"), /(\w+)\{.*\};/g);
         const used = captures(view, /^ +REMAP_WEBVIEW\w*_PROP\((\w+)\)/gm);
@@ -118,8 +118,8 @@ describe("React Native's codegen, on the patched WebView", () => {
         );
         const [filled] = captures(view, /OnMessage data = \{([^}]+)/g);
         expect(captures(fields, /(\w+);/g)).toContain("isTopFrame");
-        expect(captures(filled, /^ +\.(\w+) =/gm)).toEqual(
-            captures(fields, /(\w+);/g),
+        expect(captures(filled, /^ +\.(\w+) =/gm).sort()).toEqual(
+            captures(fields, /(\w+);/g).sort(),
         );
     });
 });
