@@ -6,6 +6,8 @@ import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 
+import type { Launch } from "./lib/runningApp";
+
 import {
     EmptyState,
     ErrorState,
@@ -14,7 +16,7 @@ import {
     Screen,
 } from "./components";
 import { discardLeftovers } from "./lib/discardFile";
-import { type Launch, useLaunch } from "./lib/useLaunch";
+import { useLaunch } from "./lib/useLaunch";
 import { SiteDataCleaner } from "./screens/browser/siteData/SiteDataCleaner";
 import { Root } from "./shell/Root";
 import { useIncomingLink } from "./shell/useIncomingLink";

@@ -17,4 +17,5 @@ export {
     withoutInvisibles,
 } from "@ecmw/crypto";
 export { normalizeWord, parsePhrase } from "@ecmw/crypto/identity";
+export { MINUTE, mutex, SECOND } from "@ecmw/wire";
 export { MAINNET, networkSchema } from "@ecmw/wire/chain";

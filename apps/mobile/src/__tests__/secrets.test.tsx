@@ -88,7 +88,7 @@ test("a copied secret leaves the clipboard after a minute", async () => {
         android: { isSensitive: true },
         ios: { expiresAt: new Date(Date.now() + MINUTE), localOnly: true },
     });
-    jest.advanceTimersByTime(MINUTE);
+    await jest.advanceTimersByTimeAsync(MINUTE);
     // On iOS the system does it, by `expiresAt`.
     expect(phone.clipboard).toBe(Platform.OS === "ios" ? PHRASE : "");
 });
@@ -97,7 +97,7 @@ test("what is copied after a secret stays", async () => {
     jest.useFakeTimers();
     await copySecret(PHRASE);
     await copyText("an address");
-    jest.advanceTimersByTime(MINUTE);
+    await jest.advanceTimersByTimeAsync(MINUTE);
     expect(phone.clipboard).toBe("an address");
 });
 

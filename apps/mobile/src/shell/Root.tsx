@@ -7,7 +7,6 @@ import { lock } from "@ecmw/store/session";
 import type { IncomingLink } from "./useIncomingLink";
 
 import { CrashBoundary, ErrorState, LoadingState, Screen } from "../components";
-import { useNetworkChanges } from "../lib/useNetworkChanges";
 import { AutoLock } from "../screens/lock/AutoLock";
 import { EntryApp } from "./EntryApp";
 import { UnlockedApp } from "./UnlockedApp";
@@ -21,7 +20,6 @@ export function Root({ link }: Props): ReactNode {
     const dispatch = useAppDispatch();
     const status = useAppSelector((state) => state.session.status);
     const minutes = useAppSelector(selectAutoLockMinutes);
-    useNetworkChanges();
 
     switch (status) {
         case "loading":
@@ -43,7 +41,7 @@ export function Root({ link }: Props): ReactNode {
             return (
                 <AutoLock
                     minutes={minutes}
-                    onIdle={() => void dispatch(lock("idle"))}
+                    onIdle={() => dispatch(lock("idle"))}
                 >
                     {/* Inside, so that the app still locks after a fault. */}
                     <CrashBoundary>

@@ -18,6 +18,7 @@ import { settingsRoutes } from "../screens/settings/routes";
 import { walletRoutes } from "../screens/wallet/routes";
 import { navigationTheme } from "../theme";
 import { HomeTabs } from "./HomeTabs";
+import { Notifications } from "./Notifications";
 import { useStackOptions } from "./useStackOptions";
 
 const DOMAINS = [
@@ -78,6 +79,7 @@ export function UnlockedApp({ link }: Props): ReactNode {
             {DOMAINS.map(
                 ({ Overlay }, index) => Overlay && <Overlay key={index} />,
             )}
+            {ready && <Notifications />}
         </NavigationContainer>
     );
 }

@@ -121,3 +121,8 @@ export const selectContactsWithoutChat = createSelector(selectDirect, (chats) =>
         "accepted",
     ),
 );
+
+/** The chats, groups and channels that hold an unread message. */
+export const selectUnreadIds = createSelector(selectById, (byId) =>
+    Object.values(byId).flatMap((chat) => (chat?.unreadCount ? [chat.id] : [])),
+);

@@ -110,7 +110,10 @@ export const camera = {
 export const clipboard = {
     __esModule: true,
     getStringAsync: async () => phone.clipboard,
-    setStringAsync: async (text) => void (phone.clipboard = text),
+    async setStringAsync(text) {
+        phone.clipboard = text;
+        return true;
+    },
 };
 
 export const screenCapture = {
@@ -123,24 +126,5 @@ export const screenCapture = {
             phone.screenshotGuards.add(key);
             return () => void phone.screenshotGuards.delete(key);
         }, [key]);
-    },
-};
-
-const permission = async () => ({
-    authorizationStatus: phone.notificationsAllowed ? 1 : 0,
-});
-
-export const notifee = {
-    __esModule: true,
-    AndroidImportance: { HIGH: 4 },
-    AuthorizationStatus: { NOT_DETERMINED: -1, DENIED: 0, AUTHORIZED: 1 },
-    default: {
-        createChannel: async ({ id }) => id,
-        getNotificationSettings: permission,
-        requestPermission: permission,
-
-        async displayNotification(notification) {
-            phone.notifications.push(notification);
-        },
     },
 };

@@ -9,12 +9,25 @@ import {
     Share,
 } from "react-native";
 
+import { resetOs, wakeups } from "./backgroundModules";
 import { saveAs } from "./files";
 import { moveKeyboard } from "./keyboard";
 import { fetchModule, SilentWebSocket } from "./network";
 import { phone, resetPhone } from "./phone";
 
-jest.mock("@notifee/react-native", () => require("./nativeModules").notifee);
+jest.mock(
+    "@notifee/react-native",
+    () => require("./backgroundModules").notifee,
+);
+jest.mock(
+    "expo-background-task",
+    () => require("./backgroundModules").backgroundTask,
+);
+jest.mock(
+    "expo-task-manager",
+    () => require("./backgroundModules").taskManager,
+);
+globalThis.expo.modules.Wakeups = wakeups;
 // A glyph would otherwise count as part of its control's name.
 jest.mock("@expo/vector-icons/Ionicons", () => () => null);
 jest.mock("expo-camera", () => require("./nativeModules").camera);
@@ -99,6 +112,7 @@ beforeEach(async () => {
     Linking.getInitialURL = async () => phone.launchLink;
     Share.share = async ({ message }) => void phone.shared.push(message);
     await AsyncStorage.clear();
+    resetOs();
     AppState.currentState = "active";
     AppState.addEventListener = (_, listener) => {
         phone.appStateListeners.add(listener);

@@ -7,9 +7,21 @@ const supported =
 const granted = (): boolean =>
     supported && Notification.permission === "granted";
 
+const shown = new Map<string | undefined, Notification>();
+let onTap: ((target: string) => Promise<void>) | undefined;
+
 export const notifier: Notifier = {
-    show(text) {
-        if (granted()) new Notification(text, { tag: "messages" });
+    show(text, target) {
+        if (!granted()) return;
+        // Replacing one by its tag would be silent.
+        shown.get(target)?.close();
+        const notification = new Notification(text);
+        notification.onclick = () => {
+            window.focus();
+            notification.close();
+            if (target) void onTap?.(target);
+        };
+        shown.set(target, notification);
     },
 };
 
@@ -19,4 +31,18 @@ export async function askToNotify(): Promise<boolean> {
 
 export function mayNotify(): Promise<boolean> {
     return Promise.resolve(granted());
+}
+
+export function clearNotifications(
+    isOutdated: (target: string | undefined) => boolean,
+): Promise<void> {
+    for (const [target, notification] of shown)
+        if (isOutdated(target) && shown.delete(target)) notification.close();
+    return Promise.resolve();
+}
+
+export function onNotificationTap(
+    open: (target: string) => Promise<void>,
+): void {
+    onTap = open;
 }

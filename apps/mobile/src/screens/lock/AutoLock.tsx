@@ -7,7 +7,9 @@ import {
 } from "react";
 import { AppState, StyleSheet, View } from "react-native";
 
+import { setDeadline } from "../../lib/background/deadlines";
 import { onSystemScreen } from "../../lib/systemScreen";
+import { useForeground } from "../../lib/useForeground";
 
 const CHECK_EVERY_MS = 1000;
 /** How long a picker counts as use. It has an end, since the phone may be left with one open. */
@@ -18,7 +20,7 @@ export const RecordActivity = createContext((): void => undefined);
 
 interface Props {
     minutes: number;
-    onIdle: () => void;
+    onIdle: () => Promise<void>;
     children: ReactNode;
 }
 
@@ -32,30 +34,36 @@ export function AutoLock({ minutes, onIdle, children }: Props): ReactNode {
     const extraMinutes = useRef(0);
 
     // The monotonic clock stops while a phone sleeps, and the wall clock can be set back, so either one counts.
-    function isIdle(): boolean {
+    function timeLeft(): number {
         const { wall, monotonic } = now();
         const idleFor = Math.max(
             Math.abs(wall - lastActivity.current.wall),
             monotonic - lastActivity.current.monotonic,
         );
-        return (
-            idleFor >= (Math.max(minutes, 1) + extraMinutes.current) * 60_000
-        );
+        return (Math.max(minutes, 1) + extraMinutes.current) * 60_000 - idleFor;
     }
+    const isIdle = (): boolean => timeLeft() <= 0;
 
     const check = useEffectEvent(() => {
-        if (isIdle()) onIdle();
+        if (isIdle()) void onIdle();
     });
 
     useEffect(() => {
         const timer = setInterval(() => check(), CHECK_EVERY_MS);
-        // Timers do not run in the background.
+        // The interval may have been held in the background.
         const listener = AppState.addEventListener("change", () => check());
         return () => {
             clearInterval(timer);
             listener.remove();
         };
     }, []);
+
+    const isInFront = useForeground();
+    const lockOnTime = useEffectEvent(() => setDeadline(timeLeft(), onIdle));
+    useEffect(
+        () => (isInFront ? undefined : lockOnTime()),
+        [isInFront, minutes],
+    );
 
     function recordActivity(): void {
         if (isIdle()) return;

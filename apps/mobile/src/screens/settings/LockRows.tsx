@@ -1,6 +1,11 @@
 import { type ReactNode, useState } from "react";
 
-import { useAccount, useAppDispatch, useAppSelector } from "@ecmw/store";
+import {
+    MINUTE,
+    useAccount,
+    useAppDispatch,
+    useAppSelector,
+} from "@ecmw/store";
 import { disableBiometric, enableBiometric } from "@ecmw/store/session";
 
 import {
@@ -10,6 +15,7 @@ import {
     Row,
     SwitchRow,
 } from "../../components";
+import { system } from "../../lib/background/system";
 import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { useBiometricSupport } from "../../lib/useBiometricSupport";
 
@@ -19,6 +25,10 @@ function describeDelay(minutes: number): string {
 
 const DELAYS = [1, 5, 15, 60].map((value) => ({
     title: describeDelay(value),
+    subtitle:
+        value * MINUTE <= system.shortestSleepMs
+            ? "Or 20 seconds after you leave the app"
+            : undefined,
     value,
 }));
 
