@@ -48,6 +48,14 @@ export function inviteSecret(
     return derive(primitives, owner.root, "invite secret", salt);
 }
 
+/** Seals the names and chat keys of those whom the owner removes. */
+export function banListKey(
+    primitives: Primitives,
+    owner: MemberKeys,
+): Uint8Array {
+    return derive(primitives, owner.root, "ban list key");
+}
+
 export function inviteKeys(
     primitives: Primitives,
     secret: Uint8Array,
@@ -78,7 +86,7 @@ export function epochKeyCheck(
 }
 
 export type SealedKind =
-    "act" | "card" | "image" | "note" | "post" | "preview" | "record";
+    "act" | "bans" | "card" | "image" | "note" | "post" | "preview" | "record";
 
 /** Pads and encrypts. The box opens only with the same kind and context. */
 export function sealAs(

@@ -101,13 +101,13 @@ export class Purger extends EventEmitter<{ swept: [] }> {
         { sentAt }: Pick<Message, "sentAt">,
         tx?: Transaction,
     ): boolean {
-        const { store } = this.#deps;
+        const { scope, store } = this.#deps;
         const { state } = store;
         return (
             sentAt <= at ||
             store.suspensionOf(key, tx) !== undefined ||
             (state !== undefined &&
-                isBanned(state, { chatKey: null, key }, state.epoch))
+                isBanned(scope, state, { chatKey: null, key }, state.epoch))
         );
     }
 

@@ -2,6 +2,7 @@ import { equalBytes } from "@ecmw/crypto";
 import {
     communityIdOf,
     epochKeyCheck,
+    type MemberKeys,
     recordHash,
     statements,
 } from "@ecmw/crypto/communities";
@@ -18,6 +19,7 @@ import {
 import type { CommunityScope } from "../formats/sealing.ts";
 import type { CommunityState } from "../state/communityState.ts";
 
+import { openBans } from "../formats/bans.ts";
 import { openPrivatePart } from "../formats/controlRecord.ts";
 import { ServerProblem } from "../transport/refusals.ts";
 import {
@@ -26,6 +28,9 @@ import {
     emptyState,
     type OpenedRecord,
 } from "./applyRecord.ts";
+
+/** The owner's keys also open the names of those who were removed. */
+type Scope = CommunityScope & { keys?: MemberKeys };
 
 /** Verified records, and the state that they lead to. */
 export interface VerifiedRecords {
@@ -38,10 +43,10 @@ export class ControlLogVerifier {
     readonly records: ChainedRecord[] = [];
     readonly #yieldToUi: () => Promise<void>;
     #base: CommunityState | undefined;
-    readonly #scope: CommunityScope;
+    readonly #scope: Scope;
 
     constructor(
-        scope: CommunityScope,
+        scope: Scope,
         base: CommunityState | undefined,
         yieldToUi: () => Promise<void>,
     ) {
@@ -104,7 +109,11 @@ export class ControlLogVerifier {
             const privatePart =
                 epochKey && openPrivatePart(this.#scope, epochKey, record);
             if (!epochKey || !privatePart) return null;
-            records.push({ ...record, epochKey, privatePart });
+            records.push({
+                ...record,
+                epochKey,
+                privatePart: openBans(this.#scope, record.epoch, privatePart),
+            });
             if ("keyCheck" in record.action) {
                 const check = epochKeyCheck(primitives, epochKey);
                 if (!equalBytes(check, record.action.keyCheck)) return null;

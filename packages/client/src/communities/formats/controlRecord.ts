@@ -6,7 +6,7 @@ import {
     epochKeyOf,
     statements,
 } from "@ecmw/crypto/communities";
-import { bytesOf, bytesUpTo, countSchema, encode } from "@ecmw/wire";
+import { bytesOf, bytesUpTo, countSchema, encode, hexOf } from "@ecmw/wire";
 import {
     BANS_PER_ROTATION,
     channelIdSchema,
@@ -30,7 +30,9 @@ export const identitySchema = z.object({
     chatKey: targetSchema.shape.senderKey.nullable(),
     name: z.string(),
 });
+/** Only the owner's devices know the name and chat key, except of a ban by release 0.1.0. */
 export const banSchema = identitySchema.extend({
+    chatKeyHash: hexOf(32).optional(),
     /** The place in the post log of the suspension that this ban completes. */
     suspendedAt: countSchema.optional(),
 });
@@ -54,6 +56,8 @@ const privatePartSchema = z.object({
     previousKey: bytesOf(32).optional(),
     /** In the order of the action's keys. */
     banned: listOf(banSchema, BANS_PER_ROTATION).optional(),
+    /** Their names and chat keys, sealed for the owner. */
+    bannedIdentities: bytesUpTo(128 * 1024).optional(),
     /** In a rotation that unmakes a moderator: the digests of former moderators' acts that stay in force. */
     adopted: z.array(hashSchema).optional(),
     /** In an appointment: the secret that opens joiners' notes, encrypted with the moderator's pairwise key. */

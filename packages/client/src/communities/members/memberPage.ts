@@ -6,7 +6,6 @@ import type { Roster } from "./roster.ts";
 import type { VerifiedMembers } from "./verifiedMembers.ts";
 
 import { fold } from "../../conversations/index.ts";
-import { isBanned } from "../state/communityState.ts";
 import { falseIfUnavailable } from "../transport/refusals.ts";
 
 const PAGE_SIZE = 50;
@@ -72,10 +71,10 @@ export async function memberPage(
     const { state } = store;
     const views = shown.flatMap(({ key }): MemberView[] => {
         const member = members.get(key);
-        if (!state || !member || isBanned(state, member, state.epoch))
-            return [];
+        if (!state || !member) return [];
         if (isVerified && member.provenUntil < state.epoch) return [];
         const view = members.viewOf(member);
+        if (view.status === "banned") return [];
         if (view.role !== "member" && view.status === "left") return [];
         return matches(fold(view.name), view.tag) ? [view] : [];
     });

@@ -292,7 +292,11 @@ export class VerifiedMembers extends EventEmitter<{
         member: Pick<VerifiedMember, "chatKey" | "key">,
     ): MemberView["status"] {
         const { state } = this.#deps.store;
-        if (state && isBanned(state, member, state.epoch)) return "banned";
+        if (
+            state &&
+            isBanned(this.#deps.credentials, state, member, state.epoch)
+        )
+            return "banned";
         if (this.#deps.store.suspensionOf(member.key)) return "suspended";
         return this.get(member.key)?.hasLeft ? "left" : "member";
     }

@@ -27,6 +27,7 @@ import { InputError } from "../../core/errors.ts";
 import { pacer } from "../../core/tasks/index.ts";
 import { compareAndSwap } from "../../core/transport/index.ts";
 import { ControlLogVerifier } from "../controlLog/verifier.ts";
+import { sealBans } from "../formats/bans.ts";
 import { newEpochKey, signRecord } from "../formats/controlRecord.ts";
 import { postRulesOf } from "../state/communityState.ts";
 import { moderatorsOf } from "../state/roles.ts";
@@ -144,7 +145,7 @@ export class ControlLogWriter {
             image: repair ? await image.stored(state.image) : undefined,
             privatePart: {
                 previousKey: postRulesOf(state).epochKey,
-                banned: bans.map(({ key, ...identity }) => identity),
+                ...sealBans(credentials, state.epoch + 1, bans),
                 ...(adopted && { adopted }),
                 ...(repair && { repair }),
             },

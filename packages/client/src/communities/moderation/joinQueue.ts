@@ -222,7 +222,8 @@ export class JoinQueue extends EventEmitter<{ change: [] }> {
                     key === opened.key ||
                     members.get(key)?.chatKey === opened.chatKey,
             );
-        return isSuspended || isBanned(state, opened, state.epoch)
+        return isSuspended ||
+            isBanned(this.#deps.credentials, state, opened, state.epoch)
             ? "banned"
             : null;
     }

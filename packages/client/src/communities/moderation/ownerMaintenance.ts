@@ -8,6 +8,7 @@ import type { OpenInvites } from "../invites/openInvites.ts";
 import type { RosterCursor, RosterRow } from "../members/records.ts";
 import type { Roster } from "../members/roster.ts";
 import type { VerifiedMembers } from "../members/verifiedMembers.ts";
+import type { CommunityState } from "../state/communityState.ts";
 import type { CommunityStore } from "../state/store.ts";
 import type { CommunityJobs } from "../transport/jobs.ts";
 import type { ControlLogWriter } from "./controlLogWriter.ts";
@@ -15,7 +16,6 @@ import type { RecordPlanner } from "./planner.ts";
 import type { RekeyRecipients } from "./rekeyRecipients.ts";
 
 import { timers } from "../../conversations/index.ts";
-import { type CommunityState, isBanned } from "../state/communityState.ts";
 import { conversationIdOf } from "../state/conversationIds.ts";
 
 const FIRST_PAUSE = SECOND / 2;
@@ -89,13 +89,12 @@ export class OwnerMaintenance {
 
     /** The server cannot recognise a banned chat key under a new member key, and member lists hide it, so it is removed here. */
     async #removeBanEvaders(strays: RosterRow[]): Promise<void> {
-        const { members, store, writer } = this.#deps;
+        const { members, writer } = this.#deps;
         const keys = strays.map(({ key }) => key);
         await members.load();
         await members.verify(keys);
         for (const member of keys.map((key) => members.get(key))) {
-            const { state } = store;
-            if (member && state && isBanned(state, member, state.epoch))
+            if (member && members.viewOf(member).status === "banned")
                 await writer.execute({ ...member, type: "remove" });
         }
     }

@@ -193,6 +193,7 @@ export class PostReceiver {
         if (!state?.channels.some((each) => each.id === channel)) return null;
         if (
             isBanned(
+                { id: store.id, primitives: this.#deps.primitives },
                 state,
                 { chatKey: member?.chatKey ?? null, key: author },
                 epoch,

@@ -16,6 +16,7 @@ import {
 import type { PostRules } from "../formats/post.ts";
 import type { CommunityScope } from "../formats/sealing.ts";
 
+import { hashChatKey } from "../formats/bans.ts";
 import { banSchema, timerSchema } from "../formats/controlRecord.ts";
 import { imageRefSchema } from "../formats/image.ts";
 
@@ -141,30 +142,35 @@ type Bans = CommunityState["bans"];
 
 const banIndexes = new WeakMap<Bans, Map<string, Bans>>();
 
-/** The bans of a member key or a chat key. They are looked up for every post, and only ever grow in number. */
+/** The bans of a member key, a chat key or its hash. They are looked up for every post, and only ever grow in number. */
 function bansOf({ bans }: CommunityState, key: string): Bans {
     let index = banIndexes.get(bans);
     if (!index) {
         banIndexes.set(bans, (index = new Map<string, Bans>()));
         for (const ban of bans)
-            for (const each of ban.chatKey ? [ban.key, ban.chatKey] : [ban.key])
-                index.set(each, [...(index.get(each) ?? []), ban]);
+            for (const each of [ban.key, ban.chatKeyHash ?? ban.chatKey])
+                if (each) index.set(each, [...(index.get(each) ?? []), ban]);
     }
     return index.get(key) ?? [];
 }
 
 /** A ban holds for the chat key too, so the same identity cannot return under another member key. */
 export function isBanned(
+    scope: CommunityScope,
     state: CommunityState,
     { chatKey, key }: { chatKey: null | string; key: string },
     epoch: number,
     seq = 0,
 ): boolean {
-    return [...bansOf(state, key), ...bansOf(state, chatKey ?? key)].some(
-        (ban) =>
-            !ban.lifted &&
-            (ban.epoch <= epoch || (ban.suspendedAt ?? Infinity) < seq),
-    );
+    if (state.bans.length === 0) return false;
+    const names = chatKey ? [key, chatKey, hashChatKey(scope, chatKey)] : [key];
+    return names
+        .flatMap((name) => bansOf(state, name))
+        .some(
+            (ban) =>
+                !ban.lifted &&
+                (ban.epoch <= epoch || (ban.suspendedAt ?? Infinity) < seq),
+        );
 }
 
 /** Whether this key is banned, or has been at any time since that epoch. */

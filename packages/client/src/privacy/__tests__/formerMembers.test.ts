@@ -102,7 +102,7 @@ test("every former membership is listed, also on a restored phone, and a deletio
     ).toMatchObject([{ community: declined, greeting: null, request: null }]);
 });
 
-test.each(["left"])(
+test.each(["left", "was removed"])(
     "a later joiner reads the pinned post of someone who %s and deleted their account, but no name or chat key",
     async (how) => {
         const { world, olga, bob, id, general } = scene;
