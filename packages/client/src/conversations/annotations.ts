@@ -23,7 +23,7 @@ import {
 /** What one person has attached to a message. */
 type Annotation<Value> = Value & {
     clock: number;
-    /** Where it stands in its channel's log. Only a kind with `keepsFirst` has it, and only once it is sent. */
+    /** Where it stands in its channel's log. It has none before it is sent, or if release 0.1.0 stored it. */
     place?: number | undefined;
     senderKey: string;
 };
@@ -91,7 +91,7 @@ interface Deps {
 
 /** Two with one clock are ranked by their values, so that every reader keeps the same one. */
 function outranks(a: Annotation<object>, b: Annotation<object>): boolean {
-    const valueOf = ({ clock, senderKey, ...value }: typeof a): string =>
+    const valueOf = ({ clock, place, senderKey, ...value }: typeof a): string =>
         JSON.stringify(value);
     return a.clock === b.clock ? valueOf(a) > valueOf(b) : a.clock > b.clock;
 }
@@ -147,17 +147,18 @@ export class Annotations {
         changes.register(annotation.kind, {
             messageOf: ({ to }) => to,
             apply(tx, { to, ...value }, { content, place, senderKey }, ref) {
-                const latest = { senderKey, ...value, clock: content.clock };
+                const latest = {
+                    senderKey,
+                    ...value,
+                    clock: content.clock,
+                    ...(place && { place }),
+                };
                 const annotate = (message: Message): Message => {
                     const all = annotationsOf(message)[field] ?? [];
                     if (keepsFirst)
                         return {
                             ...message,
-                            [field]: withKept(
-                                all,
-                                { ...latest, ...(place && { place }) },
-                                keepsFirst,
-                            ),
+                            [field]: withKept(all, latest, keepsFirst),
                         };
                     const earlier = all.find(
                         (one) => one.senderKey === senderKey,

@@ -38,7 +38,7 @@ const messageSchema = z.object({
 export type Message = z.infer<typeof messageSchema>;
 export type MessageRef = Pick<Message, "conversationId" | "id" | "senderKey">;
 
-interface StoredAnnotation {
+export interface StoredAnnotation {
     clock: number;
     place?: number;
     senderKey: string;

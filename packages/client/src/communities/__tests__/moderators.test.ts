@@ -12,6 +12,7 @@ import { replaceCard } from "@ecmw/wire/communities";
 
 import { collectionsHolding } from "../../conversations/__tests__/support.ts";
 import { reactionKind } from "../../conversations/index.ts";
+import { purges } from "../acts/records.ts";
 import { signCard } from "../formats/memberCard.ts";
 import {
     logOf,
@@ -167,9 +168,12 @@ it("keeps a suspension waiting while offline, and shows nothing as done", async 
     expect(await ann.texts(general)).toEqual(["Marmot"]);
 });
 
-it("lets someone whose posts were all deleted start afresh after an unban", async () => {
+it("lets someone whose posts were all deleted start afresh after an unban, also for a device that reads of it late", async () => {
     const { world, olga, ann, bob, id, general } = scene;
     const key = memberKeyOf(bob, id);
+    const first = await post(olga, general, "First", [ann, bob]);
+    const second = await post(olga, general, "Second", [ann, bob]);
+    await bob.account.annotations.set(first, reactionKind, { emoji: "👎" });
     await post(bob, general, "Marmot", [olga, ann]);
     ann.setOnline(false);
     await olga.account.communities.removeMember(id, key, {
@@ -179,11 +183,21 @@ it("lets someone whose posts were all deleted start afresh after an unban", asyn
     await olga.account.communities.unban(id, key);
     await world.advance(MINUTE);
     await bob.account.communities.join(await inviteLink(olga, id));
+    await bob.account.annotations.set(second, reactionKind, { emoji: "👍" });
     await post(bob, general, "Sorry", [olga]);
 
     ann.setOnline(true);
-    for (const phone of [olga, ann])
-        await eventually(() => phone.texts(general), ["Sorry"]);
+    for (const phone of [olga, ann]) {
+        await eventually(
+            () => phone.texts(general),
+            ["First", "Second", "Sorry"],
+        );
+        await until(() => phone.account.db.all(purges)[0].isDone);
+        const reactions = (await phone.messages(general)).flatMap((message) =>
+            reactionKind.on(message),
+        );
+        expect(reactions).toMatchObject([{ emoji: "👍" }]);
+    }
     expect(stateOf(olga, id).bans).toMatchObject([{ lifted: true }]);
 });
 

@@ -3,7 +3,11 @@ import { EventEmitter } from "eventemitter3";
 import { DAY } from "@ecmw/wire";
 import { POST_DAYS, TOKENS_PER_ERASURE } from "@ecmw/wire/communities";
 
-import type { History, Message } from "../../conversations/index.ts";
+import type {
+    History,
+    Message,
+    StoredAnnotation,
+} from "../../conversations/index.ts";
 import type { Database, Transaction } from "../../core/database/index.ts";
 import type { Clock } from "../../core/platform.ts";
 import type { CommunityScope } from "../formats/sealing.ts";
@@ -113,8 +117,12 @@ export class Purger extends EventEmitter<{ swept: [] }> {
 
     async #erase(page: Message[], bySender: Map<string, Purge>): Promise<void> {
         const { history, store } = this.#deps;
-        const isPurged = ({ senderKey }: { senderKey: string }): boolean =>
-            bySender.has(senderKey);
+        const isPurged = ({
+            clock,
+            place = clock,
+            senderKey,
+        }: StoredAnnotation): boolean =>
+            postAt(place) <= (bySender.get(senderKey)?.seq ?? -1);
         const covered = new Map<Purge, Message[]>();
         for (const message of page) {
             const purge = bySender.get(message.senderKey);
