@@ -330,6 +330,7 @@ export class Account {
             clock,
             contacts,
             db,
+            enrolment,
             history,
             mutes,
             primitives,

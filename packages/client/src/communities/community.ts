@@ -65,6 +65,7 @@ interface Deps {
     preferences: CommunityPreferences;
     primitives: Primitives;
     queries: QueryClient;
+    requireAccount: () => Promise<void>;
     syncDevices: () => Promise<unknown>;
     self: Self;
     serverUrl: string;
@@ -326,6 +327,7 @@ export class Community {
             postSender: sender,
             primitives,
             queue,
+            requireAccount: deps.requireAccount,
             requests,
             store,
             syncDevices,

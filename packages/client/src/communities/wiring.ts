@@ -8,7 +8,7 @@ import type { Sync } from "../core/sync/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
 import type { AnonymousSocket } from "../core/transport/index.ts";
 import type { Vault } from "../core/vault/index.ts";
-import type { Self } from "../identity/index.ts";
+import type { Enrolment, Self } from "../identity/index.ts";
 import type { Settings } from "../settings/index.ts";
 import type { CommunityEvents } from "./api/views.ts";
 import type { NotificationLevels } from "./posts/notificationLevels.ts";
@@ -28,6 +28,7 @@ export interface CommunitiesDeps {
     clock: Clock;
     contacts: Contacts;
     db: Database;
+    enrolment: Pick<Enrolment, "requireAccount">;
     history: History;
     anonymous: AnonymousSocket;
     levels: NotificationLevels;
@@ -85,6 +86,7 @@ export function wireCommunities(
             mutes,
             primitives,
             queries,
+            requireAccount: () => deps.enrolment.requireAccount(),
             syncDevices: () => sync.now(),
             self,
             serverUrl,

@@ -45,6 +45,7 @@ interface Deps {
     primitives: Primitives;
     queue: WriteQueue;
     requests: MemberRequests;
+    requireAccount: () => Promise<void>;
     store: CommunityStore;
     /** Syncs with the account's other devices. */
     syncDevices: () => Promise<unknown>;
@@ -240,6 +241,8 @@ export class WriteSender {
     async #sendWrites(): Promise<void> {
         const { queue, store } = this.#deps;
         for (let write = queue.next(); write; write = queue.next()) {
+            // A join that waited offline must not leave a card behind an account that was deleted meanwhile.
+            if (startsMembership(write)) await this.#deps.requireAccount();
             try {
                 await this.#complete(write, await this.#send(write));
             } catch (error) {

@@ -156,6 +156,15 @@ export class Enrolment extends EventEmitter<{
         return this.#others().length >= MAX_DEVICES ? "full" : "pending";
     }
 
+    /** For work that the server takes without knowing whose it is. It rejects once the account is deleted or this device removed. */
+    async requireAccount(): Promise<void> {
+        const { socket } = this.#deps;
+        if (socket.isReady) return;
+        await this.#mutex(() => this.#reconcile());
+        if (this.state === "deleted" || this.state === "removed")
+            throw socket.outage();
+    }
+
     /** Takes this device off the list, for the caller to erase it. Nothing is published after that. */
     leave(): Promise<void> {
         return this.#mutex(async () => {
@@ -249,6 +258,7 @@ export class Enrolment extends EventEmitter<{
     async #publish(edit: ListEdit): Promise<void> {
         const { db, deletionNotices, directory, socket, prekeys } = this.#deps;
         const { primitives, self } = this.#deps;
+        if (this.#ended) return;
         const served = await directory.read(self.chatKey);
         if (served) await db.transact((tx) => directory.keep(tx, served));
         const known = this.#list();

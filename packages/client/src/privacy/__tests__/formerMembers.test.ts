@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { PASSCODE, until } from "@ecmw/testkit";
+import { PASSCODE, passTime, until } from "@ecmw/testkit";
 import {
     appoint,
     gather,
@@ -8,6 +8,7 @@ import {
     post,
     removeFrom,
 } from "@ecmw/testkit/communities";
+import { SECOND } from "@ecmw/wire";
 
 import {
     approvalLink,
@@ -139,4 +140,25 @@ test("a join that is cancelled after its reply was lost leaves no card", async (
     expect(await leftOf(cem.phrase, [id], "community_members")).toMatchObject([
         { card: null },
     ]);
+});
+
+test("a join that waited on another device is not sent after the deletion", async () => {
+    const { world, id, link } = scene;
+    const cem = await world.newPerson({ name: "Cem" });
+    const tablet = await world.newPerson({ phrase: cem.phrase });
+    tablet.setOnline(false);
+    await tablet.account.communities.join(link);
+    await cem.client.deleteAccount(PASSCODE);
+
+    // The news of the deletion comes last.
+    const { promise, resolve } = Promise.withResolvers();
+    tablet.link.intercept = async (request, forward) => {
+        if (request.url.includes("/notices/")) await promise;
+        return forward(request);
+    };
+    tablet.setOnline(true);
+    await passTime(SECOND);
+    resolve();
+    await until(() => tablet.client.status === "deleted");
+    expect(await leftOf(cem.phrase, [id], "community_members")).toEqual([]);
 });
