@@ -16,6 +16,7 @@ import { networkLink } from "@ecmw/client/core/transport";
 import { toHex } from "@ecmw/crypto";
 import { PASSCODE, randomBytes } from "@ecmw/testkit";
 import { mailFor } from "@ecmw/testkit/bare";
+import { gather } from "@ecmw/testkit/communities";
 import { readIdentity } from "@ecmw/wire/identity";
 import { copyFrame } from "@ecmw/wire/relay";
 import { readSync } from "@ecmw/wire/sync";
@@ -29,7 +30,7 @@ import {
     leaksOnServer,
     otherHosts,
 } from "../checks/leaks.ts";
-import { belongings, remains } from "../checks/remains.ts";
+import { belongings, memberCards, remains } from "../checks/remains.ts";
 import { ties } from "../checks/ties.ts";
 import { holds, place, secret } from "../search.ts";
 import { PHONES_ADDRESS, startStage } from "../stage/stage.ts";
@@ -323,7 +324,13 @@ test(
     { timeout: 180_000 },
     async () => {
         const cleo = await stage.cast.newPerson("Cleo");
-        const hers = await belongings(stage, "Cleo", cleo);
+        const { id } = await gather(await stage.cast.newPerson("Olga"), [cleo]);
+        await cleo.account.communities.leave(id);
+        const hers = [
+            ...(await belongings(stage, "Cleo", cleo)),
+            ...memberCards(cleo, (await stage.witness()).rows),
+        ];
+        await plantTable("card from community_members", "cards");
         await plantTable("device_list from accounts");
         plantFile("mailboxes", cleo.account.self.mailbox);
         cleo.sqlite.exec("create table bin as select value from records");
@@ -332,6 +339,7 @@ test(
         expect(remains(hers, await stage.witness(), "Cleo's phone")).toEqual(
             expect.arrayContaining([
                 "accounts.device_list shows in a row of planted",
+                "community_members.card shows in a row of cards",
                 "Cleo's account shows in the server's file mailboxes",
                 "a record of the phone's shows in the device file Cleo's phone.sqlite",
             ]),

@@ -1,6 +1,9 @@
 import type { Phone } from "@ecmw/testkit";
 
-import type { Moment } from "../evidence.ts";
+import { memberships } from "@ecmw/client/communities";
+import { memberKeys } from "@ecmw/crypto/communities";
+
+import type { Moment, Row } from "../evidence.ts";
 import type { Stage } from "../stage/stage.ts";
 
 import { findSecrets, type Secret, secret } from "../search.ts";
@@ -31,6 +34,29 @@ export async function belongings(
             ),
         ),
     ];
+}
+
+/** The account's cards on the server. It derives a key for every community there, so it owes nothing to what the app remembers. */
+export function memberCards(
+    { account, primitives }: Phone,
+    rows: Row[],
+): Secret[] {
+    const ownerSalts = new Map(
+        account.db.all(memberships).map(({ id, salt }) => [id, salt]),
+    );
+    return rows
+        .filter(({ cells: { community: id, member_key: key } }) => {
+            if (typeof id !== "string" || !(key instanceof Buffer))
+                return false;
+            const { signing } = memberKeys(
+                primitives,
+                account.self.accountSecret,
+                ownerSalts.get(id) ?? id,
+            );
+            return key.equals(signing.publicKey);
+        })
+        .flatMap(distinctiveValues)
+        .filter(({ name }) => /\.(card|request)$/.test(name));
 }
 
 export function remains(

@@ -13,6 +13,7 @@ import {
 
 import type { Row } from "../evidence.ts";
 
+import { memberCards } from "../checks/remains.ts";
 import { distinctiveValues } from "../checks/ties.ts";
 import { type Secret, secret } from "../search.ts";
 import { arrival, type Scene, UNLIKELY_EMOJI } from "./scene.ts";
@@ -112,25 +113,36 @@ export async function changeMembers({
     await ben.account.communities.leave(other);
 }
 
+/** Cleo leaves one community, with a post of hers pinned, and is removed from another. */
+export async function becomeFormerMember({
+    ben,
+    cast,
+    cleo,
+    mark,
+}: Scene): Promise<void> {
+    for (const how of ["leaves", "is removed from"]) {
+        const name = `a community that Cleo ${how}`;
+        const { general, id } = await gather(ben, [cleo], {
+            name: mark(`the name of ${name}`),
+        });
+        const sent = await post(cleo, general, mark(`a post in ${name}`), [
+            ben,
+        ]);
+        const members = await allMembers(ben, id);
+        cast.recognise("community", name, id, ...members.map(({ key }) => key));
+        if (how === "leaves")
+            await ben.account.moderation.pin(await arrival(ben, sent, general));
+        else await removeFrom(ben, id, cleo);
+        await cleo.account.communities.leave(id);
+    }
+}
+
 /** What must go with an account: all of its own community but the id, and its card in the others. */
-export async function communityBelongings(
-    phone: Phone,
-    rows: Row[],
-): Promise<Secret[]> {
+export function communityBelongings(phone: Phone, rows: Row[]): Secret[] {
     const own = ownedBy(phone);
-    const members = await Promise.all(
-        phone.account.communities.list().map(({ id }) => allMembers(phone, id)),
-    );
-    const keys = members
-        .flat()
-        .flatMap(({ isSelf, key }) => (isSelf ? key : []));
-    const isTheirs = ({ cells: { member_key: key } }: Row): boolean =>
-        key instanceof Buffer && keys.includes(key.toString("hex"));
-    const cards = rows
-        .filter(isTheirs)
-        .flatMap(distinctiveValues)
-        .filter(({ name }) => name.endsWith(".card"));
-    assert.equal(cards.length, 2);
+    const cards = memberCards(phone, rows);
+    // In her own community and Ana's, and in the two that she is no longer in.
+    assert.equal(cards.length, 4);
     return [
         ...cards,
         ...rows

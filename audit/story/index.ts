@@ -11,6 +11,7 @@ import { unwatched } from "../stage/hosts.ts";
 import { startStage } from "../stage/stage.ts";
 import { letMessagesDisappear, meet, sendFiles, talk } from "./chats.ts";
 import {
+    becomeFormerMember,
     changeMembers,
     communityBelongings,
     foundCommunities,
@@ -34,6 +35,7 @@ const CHAPTERS = [
     moderate,
     formGroup,
     changeMembers,
+    becomeFormerMember,
     browseAndSync,
     pay,
     orderByCard,
@@ -61,7 +63,7 @@ async function leave(scene: Scene): Promise<string[]> {
     await mailWaits(database, [cleo]);
     const hers = [
         ...(await belongings(scene, "Cleo", cleo)),
-        ...(await communityBelongings(cleo, (await witness()).rows)),
+        ...communityBelongings(cleo, (await witness()).rows),
     ];
     await cleo.client.deleteAccount(PASSCODE);
     await until(() => spare.client.status === "deleted");
