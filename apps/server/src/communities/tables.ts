@@ -259,7 +259,7 @@ export const communityDeclarations = {
     community_members: {
         holds: "One membership, under a key that is used in this community alone. Nothing ties it to an account or to another membership.",
         deleted:
-            "With the community, or 30 days after the member has left. Deleting the account removes the card at once. The bare key stays until the owner has replaced the community's key, or has lifted a ban.",
+            "With the community, or 30 days after the member has left. Deleting the account removes the card at once, also a former member's. The proofs stay for those 30 days, and while a post of theirs is pinned or they are suspended. The bare key stays until the owner has replaced the community's key, or has lifted a ban.",
         columns: {
             community: OF_COMMUNITY,
             member_key:

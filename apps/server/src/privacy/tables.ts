@@ -13,7 +13,7 @@ export interface PrivacyTables extends IdentityTables {
 
 export const privacyDeclarations = {
     deletion_notices: {
-        holds: "A random-looking value that tells one device that its account was deleted elsewhere. Without the account's secrets, nobody can tell whose it was.",
+        holds: "A random-looking value that tells one device that its account was deleted. Without the account's secrets, nobody can tell whose it was.",
         deleted: "The day after that device reads it, or after a year.",
         columns: {
             name: "The hash of the notice, by which the device asks for it.",

@@ -11,15 +11,16 @@ import { IrreversibleButton } from "./IrreversibleButton";
 
 const ERASED = [
     "On the server: your account, devices, waiting mail and synced data.",
-    "Your place in every community, and the communities that you own.",
+    "The communities and groups that you own, and your name and chat key in all others, also those that you have left.",
     "On this device: your keys, messages, contacts and bookmarks.",
     "On your other devices, once they connect: all but the recovery phrase.",
 ];
 
 const KEPT = [
     "Your funds, on the chain. The recovery phrase still opens them.",
-    "What other people have received from you.",
-    "Encrypted messages, posts and files that you sent stay on the server for up to 30 days, since it cannot tell that they are yours.",
+    "What other people have received from you, and their posts that answer or mention you.",
+    "Encrypted messages, posts and files that you sent stay on the server for up to 30 days, since it cannot tell that they are yours. A pinned post stays until it is unpinned.",
+    "In each community, a key without your name, by which members check those posts or keep a ban. An owner who removed you keeps your name.",
 ];
 
 export function DeleteAccountScreen(): ReactNode {

@@ -10,10 +10,15 @@ import { countOf } from "../../lib/countOf";
 import { useAppNavigation } from "../../navigation/useAppNavigation";
 import { BulletList } from "./BulletList";
 
-const PROMISES = [
-    "No phone number, email address, analytics or trackers.",
-    "The server cannot read your messages, names or pictures.",
-    "It keeps no record of who you write to, which communities you are in, or which wallet is yours.",
+const CANNOT = [
+    "Read your messages, files, names or contacts. It has no phone number, email address or analytics.",
+    "Tell from any request whom you write to, which communities you are in or which wallet is yours. Those go by connections that never sign in.",
+];
+
+const CAN = [
+    "See your network (IP) address, when you are online, how many devices you have, and roughly how much is sent. It writes no address down.",
+    "Guess which connections are yours, from their address, timing and receipts, if it was altered to watch. A VPN or Tor hides only the address.",
+    "See the wallet addresses that the app asks about, unless you choose another wallet server.",
 ];
 
 export function PrivacyScreen(): ReactNode {
@@ -45,9 +50,10 @@ export function PrivacyScreen(): ReactNode {
         <Screen title="Privacy">
             <BulletList
                 kind="assured"
-                points={PROMISES}
-                title="The guarantee"
+                points={CANNOT}
+                title="The server cannot"
             />
+            <BulletList kind="limit" points={CAN} title="The server can" />
             <Row
                 icon="eye-outline"
                 onPress={() => navigation.navigate("ServerData")}

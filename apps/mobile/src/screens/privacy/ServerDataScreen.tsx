@@ -19,7 +19,7 @@ import { BulletList } from "./BulletList";
 import { titleOf } from "./wording";
 
 const LIMITS = [
-    "While it runs, the server sees your IP address, timing, padded sizes, and which mailboxes, communities and wallet addresses you ask about. It writes none of that down.",
+    "The connection that never signs in carries all your sends and all your communities, so a server that watches can tell that they belong to one person.",
     "This page is the server's own word. An altered server could record what it sees, though still not read a message.",
     "An open card order holds your wallet address until it settles. Transactions are public on the chain for good.",
     "Whoever has your recovery phrase has your account, your funds and the posts still kept in your communities.",
@@ -75,7 +75,8 @@ export function ServerDataScreen(): ReactNode {
         >
             <Text color="muted">
                 Every kind of record that the server keeps, fetched from it just
-                now. Open one to see what it holds and why.
+                now. None holds a network address or a readable message. Open
+                one to see what it holds and why.
             </Text>
             {ask.busy && <LoadingState label="Asking the server" />}
             {!!ask.error && (
@@ -86,7 +87,10 @@ export function ServerDataScreen(): ReactNode {
                 />
             )}
             <TableList tiedTo="account" title="Under your account" />
-            <TableList tiedTo="member" title="Under your community keys" />
+            <TableList
+                tiedTo="member"
+                title="Under your community keys, old or new"
+            />
             <BulletList
                 kind="limit"
                 points={LIMITS}
