@@ -21,7 +21,7 @@ import {
     pinnedTexts,
 } from "../../communities/__tests__/moderationSupport.ts";
 import { eventually, hikers } from "../../communities/__tests__/support.ts";
-import { syncedMemberships } from "../../communities/index.ts";
+import { memberships, syncedMemberships } from "../../communities/index.ts";
 import { collectionsHolding } from "../../conversations/__tests__/support.ts";
 import { accept, createGroup } from "../../groups/__tests__/support.ts";
 
@@ -136,7 +136,7 @@ test("a join that is cancelled after its reply was lost leaves no card", async (
     };
     expect((await cem.account.communities.join(link)).outcome).toBe("queued");
     await cem.account.communities.leave(id);
-    await until(() => cem.account.communities.list().length === 0);
+    await until(() => !cem.account.db.peek(memberships, id));
     expect(await leftOf(cem.phrase, [id], "community_members")).toMatchObject([
         { card: null },
     ]);
