@@ -74,6 +74,7 @@ interface Deps {
     db: Database;
     gateway: PushGateway;
     onFault: (error: unknown) => void;
+    pairingSocket: Socket;
     platform: Pick<
         Platform,
         "clock" | "deviceName" | "link" | "notifier" | "primitives"
@@ -132,7 +133,16 @@ export class Account {
     readonly wallets: Wallets;
     readonly walletServer: WalletServer;
 
-    constructor({ config, db, gateway, onFault, platform, self, vault }: Deps) {
+    constructor({
+        config,
+        db,
+        gateway,
+        onFault,
+        pairingSocket,
+        platform,
+        self,
+        vault,
+    }: Deps) {
         const { clock, deviceName, link, notifier, primitives } = platform;
         const { accountSecret, chatKey: ownKey, device, mailbox } = self;
         const deviceId = device.id;
@@ -399,6 +409,7 @@ export class Account {
             enrolment,
             link,
             notifier,
+            pairingSocket,
         }));
         this.privacy = new Privacy({
             accountSecret,

@@ -65,7 +65,7 @@ export class Client extends EventEmitter<{
     readonly #installation: Installation;
     #isListening = false;
     readonly #mutex = mutex();
-    /** For a device that has no account yet. */
+    /** A pairing starts before there is an account, and goes on after a lock. */
     readonly #pairingSocket: Socket;
     #status: ClientStatus = "loading";
 
@@ -339,6 +339,7 @@ export class Client extends EventEmitter<{
             db,
             gateway: this.#gateway,
             onFault: this.#onFault,
+            pairingSocket: this.#pairingSocket,
             platform,
             self,
             vault,

@@ -34,6 +34,7 @@ interface Deps extends Pick<
     enrolment: Enrolment;
     history: History;
     http: Http;
+    pairingSocket: Socket;
     self: Self;
     settings: Settings;
     socket: Socket;

@@ -42,6 +42,8 @@ interface Deps {
     clock: Clock;
     enrolment: Enrolment;
     historyCopies: HistoryCopies;
+    /** It has no keys, and so outlasts a lock. */
+    pairingSocket: Socket;
     socket: Socket;
     primitives: Primitives;
     vault: Pick<Vault, "withSeed">;
@@ -62,7 +64,11 @@ export class PairingHost extends EventEmitter<{ change: [] }> {
         this.#deps = deps;
         const offer = offerPairing(deps.primitives);
         const name = channelOf(deps.primitives, offer.code);
-        this.#channel = new PairingChannel(deps.socket, deps.clock, name);
+        this.#channel = new PairingChannel(
+            deps.pairingSocket,
+            deps.clock,
+            name,
+        );
         this.#run(offer, name)
             .catch((error: unknown) => {
                 this.#channel.end("cancelled");
