@@ -165,7 +165,7 @@ export class Account {
             device: { mailbox, transportSecret: device.transport.secret },
         }));
         for (const each of [anonymous, socket])
-            each.on("ready", () => tasks.retryNow());
+            each.on("ready", () => tasks.retryJobs());
 
         const directory = (this.directory = new Directory({
             anonymous,

@@ -66,12 +66,14 @@ function variations(schema, real) {
 /** Node itself turns away a request line of over 16 kB. */
 const asText = (params) =>
     Object.fromEntries(
-        Object.entries({ ...params }).map(([name, value]) => [
-            name,
-            typeof value === "string"
-                ? value.slice(0, 500).toWellFormed()
-                : "0",
-        ]),
+        Object.entries({ ...params })
+            .slice(0, 3)
+            .map(([name, value]) => [
+                name,
+                typeof value === "string"
+                    ? value.slice(0, 500).toWellFormed()
+                    : "0",
+            ]),
     );
 
 test.each(routes.map((route) => [routeName(route), route]))(

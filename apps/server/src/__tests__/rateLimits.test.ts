@@ -141,7 +141,7 @@ test("community queries have a rate limit", async () => {
 });
 
 test("a socket that sends too many frames is closed", async () => {
-    using socket = await BareSocket.signIn(url, (await enrolBare(url))[0]);
+    using socket = await BareSocket.anonymous(url);
     const half = Array(scaled(FRAMES_PER_MINUTE) / 2).fill({ type: "ping" });
     await socket.send(...half);
     await socket.send(...half);

@@ -119,9 +119,14 @@ export class Tasks {
         if (!this.#stopped && !isTransient(error)) this.#onFault(error);
     }
 
+    /** Cuts the jobs' backoffs short, for when a socket has connected. */
+    retryJobs(): void {
+        for (const job of this.#backingOff) job.wake();
+    }
+
     /** Cuts every backoff short, for when the network or the person has returned. */
     retryNow(): void {
-        for (const job of this.#backingOff) job.wake();
+        this.retryJobs();
         for (const listener of this.#retryListeners) listener();
     }
 
