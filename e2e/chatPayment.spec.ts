@@ -46,12 +46,21 @@ test("both sides of a chat show what the chain bears out", async ({
     await ROOMS["a chat"].meet(ana, ben);
 
     await ana.press("Send asset");
+    await expect(ana.text(/They have your request/)).toBeVisible();
     await inspect(ana, "no-address");
-    await ana.press("Ask for their address");
+    await inspect(ben, "address-request");
+    await ben.press("Decline");
+    await expect(ana.text("They declined your request.")).toBeVisible();
+    await ana.screenshot("address-declined");
+    await ana.press("Ask again");
     await ben.press("Share my wallet address");
-    await expect(ana.text("Address shared")).toBeVisible();
+    await expect(ana.field("Recipient")).toHaveValue(bensAddress);
+    await ana.back();
+    await expect(ana.button("Open Send")).toBeVisible();
+    await ana.screenshot("address-shared");
 
     await ben.press("Send asset");
+    await ana.press("Share my wallet address");
     await ben.press("Request instead");
     await ben.field("Amount").fill("0.25");
     await inspect(ben, "request-payment");

@@ -37,11 +37,20 @@ test("two people meet and chat, offline and on (acceptance checks 1, 4 and 5)", 
             await ana.press("Start chat");
             await expect(ana.text(refusal)).toBeVisible();
         }
+        await expect(
+            ana.page.getByRole("switch", { name: "Share my wallet address" }),
+        ).not.toBeChecked();
         await inspect(ana, "new-chat");
         await ana.startChat(` ${benKey.slice(0, 70)}\n${benKey.slice(70)}\n`, {
             nickname: "Ben",
         });
         await inspect(ana, "conversation-empty");
+        await ana.back();
+        await ana.press("New chat");
+        await ana.field("Chat key").fill(benKey);
+        await expect(ana.text(/is already your contact/)).toBeVisible();
+        await ana.screenshot("new-chat-known");
+        await ana.press("Start chat");
     });
 
     await test.step("a stranger's first message is a request", async () => {

@@ -60,6 +60,7 @@ import { Privacy } from "./privacy/index.ts";
 import { Settings, sharedSettingsIn } from "./settings/index.ts";
 import {
     type AddressBook,
+    type AddressRequests,
     type ChatPayments,
     provedAccount,
     type Wallet,
@@ -86,6 +87,7 @@ interface Deps {
 /** The unlocked account. It makes each service, layer by layer, and passes it what it uses. No service is given the account. */
 export class Account {
     readonly addressBook: AddressBook;
+    readonly addressRequests: AddressRequests;
     readonly annotations: Annotations;
     readonly anonymous: AnonymousSocket;
     readonly backups: Backups;
@@ -422,6 +424,7 @@ export class Account {
 
         ({
             addressBook: this.addressBook,
+            addressRequests: this.addressRequests,
             chatPayments: this.chatPayments,
             wallets: this.wallets,
             walletServer: this.walletServer,

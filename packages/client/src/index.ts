@@ -16,6 +16,10 @@ export {
     type Primitives,
     withoutInvisibles,
 } from "@ecmw/crypto";
-export { normalizeWord, parsePhrase } from "@ecmw/crypto/identity";
+export {
+    normalizeWord,
+    parseChatKey,
+    parsePhrase,
+} from "@ecmw/crypto/identity";
 export { MINUTE, mutex, SECOND } from "@ecmw/wire";
 export { MAINNET, networkSchema } from "@ecmw/wire/chain";

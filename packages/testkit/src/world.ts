@@ -109,7 +109,7 @@ export class World {
     async befriend(
         one: Phone,
         other: Phone,
-        { shareAddress = true } = {},
+        { shareAddress = false } = {},
     ): Promise<void> {
         await one.account.contacts.add(other.chatKey, { shareAddress });
         await until(() => other.account.contacts.profile(one.chatKey));

@@ -27,8 +27,10 @@ import {
 
 const DEVICES_CHANGED = "This person's devices changed.";
 
-interface AddressSharing {
+/** What the person chose for someone who is about to become a contact. */
+interface ContactChoices {
     shareAddress: boolean;
+    nickname?: string;
     /** The address of the wallet account for this contact. Without it, the choice stays as it is. */
     account?: string | undefined;
 }
@@ -126,19 +128,26 @@ export class Contacts {
         });
     }
 
-    /** Adds a contact, or accepts a request, from a key as typed or scanned. Returns the conversation's id. */
+    /**
+     * Adds a contact, or accepts a request, from a key as typed or scanned. Returns the conversation's id.
+     * Someone who is already a contact, or is blocked, stays exactly as they are.
+     */
     async add(
         keyText: string,
-        { account, shareAddress }: AddressSharing,
+        { account, nickname = "", shareAddress }: ContactChoices,
     ): Promise<string> {
         const chatKey = parseChatKey(keyText);
         if (chatKey === this.#deps.self.chatKey)
             throw new InputError("This is your own chat key.");
-        await this.#deps.db.transact((tx) => {
+        const name = parseName(nickname);
+        await this.#deps.db.transact(async (tx) => {
+            if (relationOf(tx.peek(contactRecords, chatKey)) !== "stranger")
+                return;
             this.#deps.history.ensureConversation(tx, chatKey);
-            return this.#change(tx, chatKey, {
+            await this.#change(tx, chatKey, {
                 accepted: true,
                 shareAddress,
+                ...(name !== "" && { nickname: name }),
                 ...(account !== undefined && { account }),
             });
         });
@@ -233,7 +242,7 @@ export class Contacts {
             // The server and the other devices should know before more mail comes.
             tx.afterCommit(() => this.#deps.sync.wake());
         }
-        if (!("nickname" in change))
+        if (Object.keys(change).some((field) => field !== "nickname"))
             await this.ownProfile.sendChanges(tx, publicKey);
     }
 }

@@ -9,6 +9,7 @@ export { parseFiatAmount } from "./assets/fiatAmount.ts";
 export { describeLimit } from "./assets/limit.ts";
 export { actionOf, type CallAction, spendingOf } from "./calldata/action.ts";
 export * from "./calldata/amountScale.ts";
+export { AddressRequests } from "./chat/addressRequests.ts";
 export { ChatPayments, type ChatPaymentsView } from "./chat/chatPayments.ts";
 export {
     type CheckedClaim,
@@ -21,6 +22,7 @@ export { provedAccount } from "./chat/payees.ts";
 export {
     checkPaymentRequest,
     type Closing,
+    closingOf,
     type RequestCheck,
 } from "./chat/requests.ts";
 export { historyCsvOf } from "./history/csv.ts";

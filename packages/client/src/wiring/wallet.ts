@@ -13,6 +13,7 @@ import type { Settings } from "../settings/index.ts";
 import { Http, type Socket } from "../core/transport/index.ts";
 import {
     AddressBook,
+    AddressRequests,
     ChatPayments,
     GatewayClient,
     Wallets,
@@ -38,6 +39,7 @@ interface Deps extends TransportPlatform {
 
 interface WalletServices {
     addressBook: AddressBook;
+    addressRequests: AddressRequests;
     chatPayments: ChatPayments;
     wallets: Wallets;
     walletServer: WalletServer;
@@ -79,5 +81,15 @@ export function wireWallet(deps: Deps): WalletServices {
     });
     // After the contacts' names, so that the person's own name for an address wins.
     const addressBook = new AddressBook({ ...deps, wallets });
-    return { addressBook, chatPayments, wallets, walletServer };
+    const addressRequests = new AddressRequests({
+        ...deps,
+        ownKey: self.chatKey,
+    });
+    return {
+        addressBook,
+        addressRequests,
+        chatPayments,
+        wallets,
+        walletServer,
+    };
 }

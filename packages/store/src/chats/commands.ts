@@ -1,4 +1,3 @@
-import { parseName } from "@ecmw/client";
 import {
     draftRecords,
     type Message,
@@ -9,27 +8,6 @@ import {
 } from "@ecmw/client/conversations";
 
 import { clientCommand, command } from "../shared/command.ts";
-
-/** Adds a contact or accepts a request. Returns the conversation's id. */
-export const addContact = command(
-    async (
-        { account: { contacts } },
-        keyText: string,
-        {
-            nickname = "",
-            ...sharing
-        }: {
-            account?: string | undefined;
-            nickname?: string;
-            shareAddress: boolean;
-        },
-    ) => {
-        const name = parseName(nickname);
-        const chatKey = await contacts.add(keyText, sharing);
-        if (name) await contacts.setNickname(chatKey, name);
-        return chatKey;
-    },
-);
 
 /** Calls back when a message is deleted or disappears. Returns an unsubscribe function. */
 export const watchDeletion = command(

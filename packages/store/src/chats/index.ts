@@ -8,7 +8,7 @@ export * from "./selectors.ts";
 export type { ChangeState } from "./sendStates.ts";
 export type { Chat, TimelineState } from "./slice.ts";
 export * from "./timeline.ts";
-export { parseName, shortKey } from "@ecmw/client";
+export { parseChatKey, parseName, shortKey } from "@ecmw/client";
 export {
     type AnnotationKind,
     assertFileFits,

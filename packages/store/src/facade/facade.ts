@@ -24,6 +24,7 @@ const CLIENT_METHODS = {
 /** What screens may call on the unlocked account. The database, the keys, the transport and the vault stay out. */
 const ACCOUNT_METHODS = {
     addressBook: { remove: true, save: true },
+    addressRequests: { ask: true, askOnce: true, decline: true, share: true },
     annotations: { set: true },
     backups: { cancel: true, dismiss: true, import: true, save: true },
     browser: {
@@ -37,7 +38,6 @@ const ACCOUNT_METHODS = {
         closeRequest: true,
         openRequests: true,
         pay: true,
-        requestAddress: true,
         requestPayment: true,
         setAccount: true,
     },
@@ -65,6 +65,7 @@ const ACCOUNT_METHODS = {
     },
     communityPreferences: { markRulesRead: true, setOwnName: true },
     contacts: {
+        add: true,
         safetyNumber: true,
         setBlocked: true,
         setNickname: true,

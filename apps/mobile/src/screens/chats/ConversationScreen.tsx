@@ -170,7 +170,10 @@ function ConversationContent({ navigation, route }: Props): ReactNode {
                 <>
                     {channel?.actions}
                     {isDirect && isTrusted && (
-                        <SendAssetButton contactKey={conversationId} />
+                        <SendAssetButton
+                            contactKey={conversationId}
+                            messages={timeline?.messages}
+                        />
                     )}
                     <IconButton
                         icon="ellipsis-vertical"

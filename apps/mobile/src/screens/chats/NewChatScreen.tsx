@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from "react";
 
-import { useAppDispatch, useAppSelector } from "@ecmw/store";
+import { useAccount, useAppSelector } from "@ecmw/store";
 import {
-    addContact,
+    type Chat,
+    parseChatKey,
     parseName,
     selectContactsWithoutChat,
 } from "@ecmw/store/chats";
@@ -14,48 +15,66 @@ import {
     Button,
     Field,
     IconButton,
+    Notice,
     QrScanner,
     Row,
     Screen,
     Section,
 } from "../../components";
-import { describeError, useAsyncCallback } from "../../lib/useAsyncCallback";
+import { bidiIsolate } from "../../lib/format";
+import { parseField } from "../../lib/parseField";
+import { useAsyncCallback } from "../../lib/useAsyncCallback";
 import { NewContactAddressRows } from "./parts/ShareAddressRow";
 
-function validateNickname(nickname: string): string | undefined {
-    try {
-        parseName(nickname);
-        return undefined;
-    } catch (error) {
-        return describeError(error);
-    }
+function KnownKeyNotice({ chat }: { chat: Chat }): ReactNode {
+    const name = bidiIsolate(chat.title);
+    return chat.relation === "blocked" ? (
+        <Notice
+            message={`You blocked ${name}. They stay blocked until you choose Unblock in the chat.`}
+            tone="warning"
+        />
+    ) : (
+        <Notice
+            message={`${name} is already your contact, and ${chat.shareAddress ? "has" : "is not given"} your wallet address. You can change that in Chat details.`}
+        />
+    );
 }
 
 export function NewChatScreen({
     navigation,
     route,
 }: ScreenProps<"NewChat">): ReactNode {
-    const dispatch = useAppDispatch();
+    const { contacts } = useAccount();
     const known = useAppSelector(selectContactsWithoutChat);
     const [keyText, setKeyText] = useState(route.params?.chatKey ?? "");
     const [nickname, setNickname] = useState("");
-    // On for a key that was typed or scanned, and off for one from a member's card.
-    const [shareAddress, setShareAddress] = useState(!route.params?.chatKey);
+    const chatKey = parseField(keyText, parseChatKey).value;
+    const chat = useAppSelector(({ chats }) => chats.byId[chatKey ?? ""]);
+    const decided = chat?.relation === "stranger" ? undefined : chat;
+    const [shareAddress, setShareAddress] = useState(false);
     const [account, setAccount] = useState<string>();
     const [isScanning, setIsScanning] = useState(false);
-    const nicknameError = validateNickname(nickname);
+    const nicknameError = decided
+        ? undefined
+        : parseField(nickname, parseName).error;
 
     function open(conversationId: string): void {
         navigation.replace("Conversation", { conversationId });
     }
     const start = useAsyncCallback(async () =>
         open(
-            await dispatch(
-                addContact(keyText, { account, nickname, shareAddress }),
-            ),
+            decided?.id ??
+                (await contacts.add(keyText, {
+                    account,
+                    nickname,
+                    shareAddress,
+                })),
         ),
     );
     function changeKey(text: string): void {
+        // A yes was for the person whose key is being replaced.
+        if (chatKey && chatKey !== parseField(text, parseChatKey).value)
+            setShareAddress(false);
         setKeyText(text);
         start.clearError();
     }
@@ -89,19 +108,25 @@ export function NewChatScreen({
                 }
                 value={keyText}
             />
-            <Field
-                error={nicknameError}
-                hint="Optional. Only you see it."
-                label="Nickname"
-                onChangeText={setNickname}
-                value={nickname}
-            />
-            <NewContactAddressRows
-                account={account}
-                onAccountChange={setAccount}
-                onChange={setShareAddress}
-                value={shareAddress}
-            />
+            {decided ? (
+                <KnownKeyNotice chat={decided} />
+            ) : (
+                <>
+                    <Field
+                        error={nicknameError}
+                        hint="Optional. Only you see it."
+                        label="Nickname"
+                        onChangeText={setNickname}
+                        value={nickname}
+                    />
+                    <NewContactAddressRows
+                        account={account}
+                        onAccountChange={setAccount}
+                        onChange={setShareAddress}
+                        value={shareAddress}
+                    />
+                </>
+            )}
             {known.length > 0 && (
                 <Section title="Or write to a contact">
                     {known.map(({ id, title }) => (

@@ -25,7 +25,7 @@ const unread = (phone, other) =>
     phone.account.history.conversation(other.chatKey).unreadCount;
 
 describe("between contacts", () => {
-    beforeEach(() => world.befriend(ann, bob));
+    beforeEach(() => world.befriend(ann, bob, { shareAddress: true }));
 
     test("a message goes from queued to sent to delivered, and counts as unread until it is viewed", async () => {
         bob.setOnline(false);

@@ -32,12 +32,12 @@ it("asks for an address, and names the contact once it is shared", async () => {
             toBen(),
         ),
     ).rejects.toThrow(/no longer shares/);
-    await ana.chatPayments.requestAddress(ben.phone.chatKey);
+    await ana.phone.account.addressRequests.ask(ben.phone.chatKey);
     expect([(await lastAt(ben, ana)).kind, ana.wallet.view.names]).toEqual([
         addressRequestKind.name,
         {},
     ]);
-    await ben.phone.account.contacts.setShareAddress(ana.phone.chatKey, true);
+    await ben.phone.account.addressRequests.share(ana.phone.chatKey);
     await world.settle();
     expect(ana.wallet.view.names).toEqual({ [ben.address]: "Ben" });
 });

@@ -27,7 +27,6 @@ import { WalletError } from "../shared/errors.ts";
 import { ClaimStore, type ClaimStoreDeps } from "./claimStore.ts";
 import { ClaimTracker, type ClaimTrackerDeps } from "./claimTracker.ts";
 import {
-    addressRequestKind,
     paymentKind,
     paymentRequestKind,
     requestClosingKind,
@@ -162,14 +161,6 @@ export class ChatPayments {
         return this.#walletOf(payee.from).send(prepared, consent, {
             onStore: (tx, record) =>
                 this.#postPayment(tx, payee, record, action),
-        });
-    }
-
-    async requestAddress(contactKey: string): Promise<void> {
-        this.#requireContact(contactKey);
-        await this.#deps.chats.send(contactKey, {
-            ...addressRequestKind.write({}),
-            body: "Asks for your wallet address",
         });
     }
 

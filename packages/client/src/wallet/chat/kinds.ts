@@ -19,6 +19,9 @@ export type Sum = z.infer<typeof sumSchema>;
 
 export const addressRequestKind = defineKind("address-request", z.object({}));
 
+/** The yes to such a request. The address itself comes in the profile, which rings no phone. */
+export const addressSharedKind = defineKind("address-shared", z.object({}));
+
 /** It names no address: the payer uses the one that the contact has proved. */
 export const paymentRequestKind = defineKind(
     "payment-request",

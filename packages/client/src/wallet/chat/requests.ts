@@ -35,7 +35,7 @@ export function mayClose(
 }
 
 /** The author's word counts first, since a request that was declined can still be settled in cash. */
-function closingOf(message: Message): Closing | undefined {
+export function closingOf(message: Message): Closing | undefined {
     const closings = requestClosingKind
         .on(message)
         .filter(({ closing, senderKey }) =>

@@ -20,3 +20,21 @@ test("a message written offline is queued", async () => {
         /From the tunnel.*Queued/,
     );
 });
+
+test("Send asset queues one request for the address, however often it is tapped", async () => {
+    await startApp();
+    await restoreIdentity();
+    await press("New chat");
+    await type("Chat key", FRIEND_KEY);
+    await press("Start chat");
+    for (let taps = 0; taps < 2; taps++) {
+        await press("Send asset");
+        expect(
+            await screen.findByText(/Your request is queued/),
+        ).toBeOnTheScreen();
+        await press("Close");
+    }
+    expect(await screen.findByTestId("message")).toHaveTextContent(
+        /You asked for their wallet address.*Queued/,
+    );
+});

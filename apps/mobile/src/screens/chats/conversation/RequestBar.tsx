@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { useAccount, useAppDispatch } from "@ecmw/store";
-import { addContact, type Chat, shortKey } from "@ecmw/store/chats";
+import { useAccount } from "@ecmw/store";
+import { type Chat, shortKey } from "@ecmw/store/chats";
 
 import { Button, Notice, Text } from "../../../components";
 import { useAsyncCallback } from "../../../lib/useAsyncCallback";
@@ -17,12 +17,11 @@ interface Props {
 /** In place of the composer, until a stranger is accepted. */
 export function RequestBar({ chat }: Props): ReactNode {
     const { id } = chat;
-    const dispatch = useAppDispatch();
     const { contacts } = useAccount();
     const [shareAddress, setShareAddress] = useState(false);
     const [account, setAccount] = useState<string>();
     const accept = useAsyncCallback(() =>
-        dispatch(addContact(id, { account, shareAddress })),
+        contacts.add(id, { account, shareAddress }),
     );
     const block = useAsyncCallback(() => contacts.setBlocked(id, true));
     return (

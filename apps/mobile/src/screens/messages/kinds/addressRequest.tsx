@@ -3,7 +3,11 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAccount, useAppSelector } from "@ecmw/store";
-import { addressRequestKind, selectWallet } from "@ecmw/store/wallet";
+import {
+    addressRequestKind,
+    closingOf,
+    selectWallet,
+} from "@ecmw/store/wallet";
 
 import type { BodyProps, KindView } from "../kindView";
 
@@ -13,16 +17,14 @@ import { space } from "../../../theme";
 import { ContactAccountRow } from "../../wallet/chat/ContactAccountRow";
 import { SHARING_WARNING } from "../../wallet/wording";
 
-function AddressRequestBody({
-    message: { conversationId },
-    own,
-}: BodyProps): ReactNode {
-    const { contacts } = useAccount();
+function AddressRequestBody({ message, own }: BodyProps): ReactNode {
+    const { conversationId } = message;
+    const { addressRequests } = useAccount();
     const contact = useAppSelector(selectWallet).payees[conversationId];
-    const share = useAsyncCallback(() =>
-        contacts.setShareAddress(conversationId, true),
-    );
-    const isShared = own ? !!contact?.address : contact?.knowsMine;
+    const share = useAsyncCallback(() => addressRequests.share(conversationId));
+    const decline = useAsyncCallback(() => addressRequests.decline(message));
+    const isDeclined = closingOf(message) === "declined";
+    const isShared = !!(own ? contact?.address : contact?.knowsMine);
     return (
         <View style={styles.body}>
             <Text>
@@ -30,12 +32,16 @@ function AddressRequestBody({
                     ? "You asked for their wallet address."
                     : "Asks for your wallet address."}
             </Text>
-            {isShared && (
+            {(isShared || isDeclined) && (
                 <View style={styles.tag}>
-                    <Tag color="success" label="Address shared" />
+                    {isShared ? (
+                        <Tag color="success" label="Address shared" />
+                    ) : (
+                        <Tag label="Declined" />
+                    )}
                 </View>
             )}
-            {contact && !own && !isShared && (
+            {contact && !own && !isShared && !isDeclined && (
                 <>
                     <Text color="secondary" variant="caption">
                         {SHARING_WARNING}
@@ -48,9 +54,16 @@ function AddressRequestBody({
                         label="Share my wallet address"
                         onPress={share.run}
                     />
+                    <Button
+                        busy={decline.busy}
+                        compact
+                        kind="secondary"
+                        label="Decline"
+                        onPress={decline.run}
+                    />
                 </>
             )}
-            <Notice message={share.error} tone="error" />
+            <Notice message={share.error ?? decline.error} tone="error" />
         </View>
     );
 }

@@ -1,6 +1,7 @@
 import type { KindView } from "../kindView";
 
 import { addressRequestView } from "./addressRequest";
+import { addressSharedView } from "./addressShared";
 import { fileView } from "./file";
 import { paymentView } from "./payment";
 import { paymentRequestView } from "./paymentRequest";
@@ -16,6 +17,7 @@ export const KINDS: KindView[] = [
     pollView,
     retractedView,
     addressRequestView,
+    addressSharedView,
     paymentView,
     paymentRequestView,
     reactionView,

@@ -1,30 +1,40 @@
 import { type ReactNode, useState } from "react";
 
 import { useAccount, useAppSelector } from "@ecmw/store";
+import { type Message, messageKey } from "@ecmw/store/chats";
 import { selectWallet } from "@ecmw/store/wallet";
 
-import { Button, IconButton, Notice, Sheet, Text } from "../../../components";
+import { IconButton } from "../../../components";
 import { useAsyncCallback } from "../../../lib/useAsyncCallback";
 import { useAppNavigation } from "../../../navigation/useAppNavigation";
+import { AddressWaitSheet } from "./AddressWaitSheet";
 
 interface Props {
     contactKey: string;
+    /** Those on screen, which show what has become of a request. */
+    messages: Message[] | undefined;
 }
 
-/** In the header of a direct chat with an accepted contact. */
-export function SendAssetButton({ contactKey }: Props): ReactNode {
-    const { chatPayments } = useAccount();
+/** In the header of a direct chat with an accepted contact. Without their address, it asks for it. */
+export function SendAssetButton({ contactKey, messages }: Props): ReactNode {
+    const { addressRequests } = useAccount();
     const navigation = useAppNavigation();
     const contact = useAppSelector(selectWallet).payees[contactKey];
-    const [isOpen, setIsOpen] = useState(false);
-    const ask = useAsyncCallback(async () => {
-        await chatPayments.requestAddress(contactKey);
-        setIsOpen(false);
+    const [isWaiting, setIsWaiting] = useState(false);
+    const [asked, setAsked] = useState<Message>();
+    const ask = useAsyncCallback(async (send: () => Promise<Message>) => {
+        setAsked(undefined);
+        setIsWaiting(true);
+        setAsked(await send());
     });
+    const request =
+        asked &&
+        (messages?.find((one) => messageKey(one) === messageKey(asked)) ??
+            asked);
 
-    function request(): void {
-        setIsOpen(false);
-        navigation.navigate("RequestPayment", { contactKey });
+    function open(screen: "RequestPayment" | "Send"): void {
+        setIsWaiting(false);
+        navigation.navigate(screen, { contactKey });
     }
 
     return (
@@ -34,35 +44,24 @@ export function SendAssetButton({ contactKey }: Props): ReactNode {
                 label="Send asset"
                 onPress={() =>
                     contact?.address
-                        ? navigation.navigate("Send", { contactKey })
-                        : setIsOpen(true)
+                        ? open("Send")
+                        : ask.run(() => addressRequests.askOnce(contactKey))
                 }
             />
-            <Sheet
-                footer={
-                    <>
-                        <Button
-                            busy={ask.busy}
-                            label="Ask for their address"
-                            onPress={ask.run}
-                        />
-                        <Button
-                            kind="secondary"
-                            label="Request a payment"
-                            onPress={request}
-                        />
-                    </>
-                }
-                onClose={() => setIsOpen(false)}
-                title="No wallet address yet"
-                visible={isOpen}
-            >
-                <Text color="secondary">
-                    {contact?.name ?? "This person"} has not shared a wallet
-                    address with you, and a chat key cannot be paid.
-                </Text>
-                <Notice message={ask.error} tone="error" />
-            </Sheet>
+            {isWaiting && (
+                <AddressWaitSheet
+                    error={ask.error}
+                    hasAddress={!!contact?.address}
+                    name={contact?.name ?? "This person"}
+                    onAddress={() => open("Send")}
+                    onAskAgain={() =>
+                        ask.run(() => addressRequests.ask(contactKey))
+                    }
+                    onClose={() => setIsWaiting(false)}
+                    onRequestPayment={() => open("RequestPayment")}
+                    request={request}
+                />
+            )}
         </>
     );
 }

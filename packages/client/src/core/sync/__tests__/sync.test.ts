@@ -146,7 +146,7 @@ test("reading on one device clears the unread count on the other", async () => {
 test("the phrase alone brings back contacts, their names and settings, but no stranger's profile", async () => {
     const friend = await world.newPerson({ name: "Friend" });
     const stranger = await world.newPerson({ name: "Stranger" });
-    await world.befriend(phone, friend);
+    await world.befriend(phone, friend, { shareAddress: true });
     await stranger.account.contacts.add(phone.chatKey, { shareAddress: true });
     await stranger.account.chats.send(phone.chatKey, "Hello");
     await until(() => phone.account.contacts.profile(stranger.chatKey));
