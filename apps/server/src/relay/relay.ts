@@ -211,7 +211,7 @@ export class Relay {
             else window.rewind();
             this.#follow(window);
         }
-        sends.forEach(({ frame, from, mailboxId }, index) => {
+        sends.forEach(({ frame, from }, index) => {
             this.#pendingSends.set(
                 from,
                 (this.#pendingSends.get(from) ?? 1) - 1,
@@ -220,14 +220,17 @@ export class Relay {
             const outcome = applied?.outcomes[index] ?? {
                 refused: "not_stored",
             };
-            if ("refused" in outcome) {
-                refuse(from, frame.id, outcome.refused);
-                return;
-            }
+            if ("refused" in outcome) refuse(from, frame.id, outcome.refused);
+            else from.send({ type: "ack", id: frame.id });
+        });
+        // The answers leave first, or their timing would tell a stranger that the recipient is online.
+        await Promise.resolve();
+        sends.forEach(({ mailboxId }, index) => {
+            const outcome = applied?.outcomes[index];
             const window = this.#windows.get(mailboxId);
-            window?.offer(outcome.stored);
-            if (window) this.#follow(window);
-            from.send({ type: "ack", id: frame.id });
+            if (!window || !outcome || "refused" in outcome) return;
+            window.offer(outcome.stored);
+            this.#follow(window);
         });
     }
 
