@@ -5,7 +5,8 @@ import { columnsOf, declaredTables } from "@ecmw/server";
 
 const INTRODUCTION = `# What the server stores
 
-Every table and column of the server's database. [Privacy](privacy.md) explains the guarantee and its limits.
+Every table and column of the server's database. [Privacy](privacy.md) explains the guarantee and its limits. A
+table that names an account or a mailbox is [stored in three parts](server.md#what-the-files-show), with no other columns.
 
 This page is generated from the declarations in the server's source, which the app shows under Settings → Privacy. After
 changing one, run \`node scripts/launch.js vitest run serverDataPage --update\`.`;

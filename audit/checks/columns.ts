@@ -1,6 +1,6 @@
 import { declaredTables } from "@ecmw/server";
 
-import type { AuditedDatabase } from "../stage/databases.ts";
+import { type AuditedDatabase, declaredName } from "../stage/databases.ts";
 
 /** Compares the database's own catalogue with the declaration that the privacy page is made from. */
 export async function misdeclaredColumns({
@@ -9,7 +9,7 @@ export async function misdeclaredColumns({
 }: AuditedDatabase): Promise<string[]> {
     const stored = (
         await query<{ column: string; table: string }>(catalogue)
-    ).map(({ column, table }) => `${table}.${column}`);
+    ).map(({ column, table }) => `${declaredName(table)}.${column}`);
     const declared = Object.entries(declaredTables).flatMap(
         ([table, { columns }]) =>
             Object.keys(columns).map((column) => `${table}.${column}`),

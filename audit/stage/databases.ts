@@ -4,11 +4,18 @@ import path from "node:path";
 
 import { until } from "@ecmw/testkit";
 import { Postgres, queryPostgres } from "@ecmw/testkit/servers";
-import { DAY, dayOf } from "@ecmw/wire";
+import { DAY, dayOf, MINUTE } from "@ecmw/wire";
 
+import type { Marks, Trail } from "../disk/trails.ts";
 import type { Place } from "../search.ts";
 
+import { postgresTrails } from "../disk/postgres.ts";
+import { sqliteTrails } from "../disk/sqlite.ts";
 import { filesIn } from "../evidence.ts";
+
+/** The declared table that a stored one is, or is a part of. */
+export const declaredName = (table: string): string =>
+    table.replace(/^(fresh|settled|stale)_/, "");
 
 /** The server's database as an outsider reaches it, with no help from the server's code. */
 export interface AuditedDatabase extends AsyncDisposable {
@@ -18,9 +25,13 @@ export interface AuditedDatabase extends AsyncDisposable {
     files: () => Place[];
     /** How far the date must move before deleted rows are due to leave the files. */
     lingerMs: number;
+    /** SQL that gives so many bytes that do not compress. */
+    noise: (bytes: number) => string;
     query: <Row extends object>(text: string) => Promise<Row[]>;
     /** Waits for the server's own chore, and does none of it. */
     scrubbed: (now: number) => Promise<unknown>;
+    /** Every order in which its files, as they are now, put these people. */
+    trails: (marks: Marks) => Map<string, Trail>;
     url: string;
 }
 
@@ -31,7 +42,8 @@ export function sqliteIn(home: string): AuditedDatabase {
             from sqlite_schema as tables, pragma_table_xinfo(tables.name) as columns
             where tables.type = 'table'`,
         files: () => [],
-        lingerMs: 0,
+        lingerMs: 15 * MINUTE,
+        noise: (bytes) => `randomblob(${bytes})`,
         query<Row extends object>(text: string) {
             const sqlite = new Sqlite(file);
             try {
@@ -43,6 +55,7 @@ export function sqliteIn(home: string): AuditedDatabase {
             }
         },
         scrubbed: () => until(() => statSync(`${file}-wal`).size === 0),
+        trails: (marks) => sqliteTrails(file, marks),
         url: file,
         [Symbol.asyncDispose]: () => Promise.resolve(),
     };
@@ -65,11 +78,13 @@ export async function startPostgres(): Promise<AuditedDatabase> {
         truncateSync(log);
     return {
         catalogue: `select table_name as "table", column_name as "column"
-            from information_schema.columns
-            where table_schema not in ('information_schema', 'pg_catalog')`,
+            from information_schema.columns natural join information_schema.tables
+            where table_schema not in ('information_schema', 'pg_catalog') and table_type = 'BASE TABLE'`,
         // The files at the top are its settings, which name loopback.
         files: () => filesIn("PostgreSQL's", postgres.folder, "*/**/*"),
         lingerMs: DAY,
+        noise: (bytes) =>
+            `(select string_agg(sha256(int4send(n)), '') from generate_series(1, ${bytes} / 32) as n)`,
         query,
         scrubbed: (now) =>
             until(
@@ -81,6 +96,7 @@ export async function startPostgres(): Promise<AuditedDatabase> {
                     ).length,
                 120_000,
             ),
+        trails: (marks) => postgresTrails(postgres.folder, marks),
         url: postgres.url.replace("//ecmw@", "//server@"),
         [Symbol.asyncDispose]: () => postgres[Symbol.asyncDispose](),
     };

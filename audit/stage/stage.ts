@@ -15,7 +15,12 @@ import {
 } from "../evidence.ts";
 import { place, type Secret, secret } from "../search.ts";
 import { Cast } from "./cast.ts";
-import { type AuditedDatabase, sqliteIn, startPostgres } from "./databases.ts";
+import {
+    type AuditedDatabase,
+    declaredName,
+    sqliteIn,
+    startPostgres,
+} from "./databases.ts";
 import { watchHosts } from "./hosts.ts";
 import { ServerProcess } from "./serverProcess.ts";
 import { startWiretap } from "./wiretap.ts";
@@ -118,7 +123,7 @@ export async function startStage({
             for (const cells of await database.query<Row["cells"]>(
                 `select * from "${table}"`,
             ))
-                rows.push(rowOf(table, cells));
+                rows.push(rowOf(declaredName(table), cells));
         return rows;
     }
 
@@ -148,7 +153,7 @@ export async function startStage({
         home,
         inPassing,
         async linger() {
-            if (database.lingerMs > 0) await skip(database.lingerMs);
+            await skip(database.lingerMs);
             await database.scrubbed(Date.now() + aheadMs);
             ordering.clear();
         },

@@ -15,7 +15,7 @@ export const claimDeclarations = {
     claims: {
         holds: "One thing that must happen only once although several server processes run. With SQLite there are none.",
         deleted:
-            "A request's within 5 minutes, and a chore's when it is next due.",
+            "A request's within 5 minutes, and a chore's when it is done or next due.",
         columns: {
             name: "A signed request's random number, so that it cannot be replayed, or the name of a chore. Nothing in it names the request or who made it.",
             expires_minute: reads.minute("When it is deleted."),
@@ -33,6 +33,9 @@ export const claimMigrations: Migration[] = [
             .execute();
     },
 ];
+
+/** For a claim that lasts until it is released. */
+export const NEVER = (2 ** 31 - 1) * MINUTE;
 
 /** True for the first to claim the name, in any process. */
 export async function claim(
@@ -68,6 +71,13 @@ export async function isClaimed(
         .where("name", "=", name)
         .execute();
     return rows.length > 0;
+}
+
+export async function release(
+    db: Kysely<ClaimTables>,
+    names: string[],
+): Promise<void> {
+    await db.deleteFrom("claims").where("name", "in", names).execute();
 }
 
 export function sharedNonces(db: Kysely<never>): Nonces {

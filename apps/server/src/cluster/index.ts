@@ -1,8 +1,15 @@
+import type { Kysely } from "kysely";
+
 import { z } from "zod";
 
 import { HOUR, MINUTE } from "@ecmw/wire";
 
-import { defineDomain } from "../domain.ts";
+import {
+    type Layout,
+    Part,
+    readLayouts,
+} from "../database/settling/layouts.ts";
+import { defineDomain, type ServerContext } from "../domain.ts";
 import { logFault } from "../log.ts";
 import {
     claim,
@@ -12,54 +19,92 @@ import {
     dropExpiredClaims,
     isClaimed,
 } from "./claims.ts";
-import { overwriteLog } from "./postgresLog.ts";
+import { requireWipeableLog, wipeLog } from "./postgresLog.ts";
+import { postgresRound } from "./postgresRound.ts";
 import { rewriteTable, storedTables } from "./rewrite.ts";
+import { ROUND } from "./rounds.ts";
+import { sqliteRound } from "./sqliteRound.ts";
 
 /** PostgreSQL keeps its latest 256 kB of notices in a file. Over twice that pushes the real ones out. */
 const FILLER = { bytes: 5800, notices: 80 };
 
-/** The chores of a shared database. Each is done once a period, by whichever process comes first. */
-export const cluster = defineDomain<ClaimTables, { rewriteHours?: number }>({
+interface Options {
+    rewriteHours?: number;
+}
+
+/** Each is done once a period, by whichever process comes first. */
+function startSharedChores(
+    {
+        cluster,
+        db,
+        declared,
+        now,
+        options,
+        repeat,
+    }: ServerContext<ClaimTables, Options>,
+    layouts: Layout[],
+): void {
+    const rewriteMs = (options.rewriteHours ?? 24) * HOUR;
+    const fill = cluster.topic("filler", z.unknown(), () => undefined);
+    const tableNames = Object.keys(declared).flatMap((name) => [
+        name,
+        Part.settled + name,
+    ]);
+
+    /** Whether it was due. A chore that fails is tried again at the next look, and holds up no other. */
+    async function oncePer(
+        periodMs: number,
+        chore: string,
+        work: () => Promise<void>,
+    ): Promise<boolean> {
+        const period = Math.floor(now() / periodMs);
+        const name = `${chore} ${period}`;
+        if (await isClaimed(db, name)) return false;
+        try {
+            await work();
+            await claim(db, name, (period + 1) * periodMs);
+        } catch (error) {
+            logFault(chore, error);
+        }
+        return true;
+    }
+
+    async function wipeTraces(): Promise<void> {
+        for (let sent = 0; sent < FILLER.notices; sent++)
+            await fill(new Uint8Array(FILLER.bytes));
+        await wipeLog(db);
+    }
+
+    repeat(MINUTE, () => dropExpiredClaims(db, now()));
+    repeat(MINUTE, () =>
+        cluster.unlessRunning("chores", async () => {
+            const wasDue = await oncePer(ROUND, "settle", () =>
+                postgresRound({ cluster, db, wipeTraces }, layouts),
+            );
+            if (!wasDue) return;
+            for (const table of await storedTables(db, tableNames))
+                await oncePer(rewriteMs, `rewrite ${table.name}`, () =>
+                    rewriteTable(db, table),
+                );
+            await oncePer(rewriteMs, "overwrite log", wipeTraces);
+        }),
+    );
+}
+
+/** The chores that keep deleted rows, and the order of writes, out of the database's files. */
+export const cluster = defineDomain<ClaimTables, Options>({
     name: "cluster",
     migrations: claimMigrations,
     tables: claimDeclarations,
-    start({ cluster: processes, db, declared, now, options, repeat }) {
-        if (!processes.isShared) return;
-        const periodMs = (options.rewriteHours ?? 24) * HOUR;
-        const fill = processes.topic("filler", z.unknown(), () => undefined);
-
-        /** A chore that fails is tried again at the next look, and holds up no other. */
-        async function oncePerPeriod(
-            chore: string,
-            work: () => Promise<void>,
-        ): Promise<void> {
-            const period = Math.floor(now() / periodMs);
-            const name = `${chore} ${period}`;
-            if (await isClaimed(db, name)) return;
-            try {
-                await work();
-                await claim(db, name, (period + 1) * periodMs);
-            } catch (error) {
-                logFault(chore, error);
-            }
+    async start(context) {
+        const { engine, repeat } = context;
+        const db = context.db as unknown as Kysely<never>;
+        const layouts = await readLayouts(db, engine);
+        if (engine === "sqlite") {
+            repeat(ROUND, () => sqliteRound(db, layouts));
+            return;
         }
-
-        repeat(MINUTE, () => dropExpiredClaims(db, now()));
-        repeat(10 * MINUTE, () =>
-            processes.withMutex("rewrite", async () => {
-                for (const table of await storedTables(
-                    db,
-                    Object.keys(declared),
-                ))
-                    await oncePerPeriod(`rewrite ${table.name}`, () =>
-                        rewriteTable(db, table),
-                    );
-                await oncePerPeriod("flush notices", async () => {
-                    for (let sent = 0; sent < FILLER.notices; sent++)
-                        await fill(new Uint8Array(FILLER.bytes));
-                });
-                await oncePerPeriod("overwrite log", () => overwriteLog(db));
-            }),
-        );
+        await requireWipeableLog(db);
+        startSharedChores(context, layouts);
     },
 });

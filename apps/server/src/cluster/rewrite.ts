@@ -4,7 +4,7 @@ import type { ClaimTables } from "./claims.ts";
 
 type Db = Kysely<ClaimTables>;
 
-export interface TableLayout {
+export interface StoredTable {
     /** Its bytea and text columns. */
     columns: string[];
     name: string;
@@ -18,8 +18,8 @@ const GIVE_WAY = sql`set local lock_timeout = '5s'`;
 export async function storedTables(
     db: Db,
     names: string[],
-): Promise<TableLayout[]> {
-    const { rows } = await sql<TableLayout>`
+): Promise<StoredTable[]> {
+    const { rows } = await sql<StoredTable>`
         select tables.relname as name, keys.relname as "primaryKey", array(
             select attname::text from pg_attribute
             where attrelid = tables.oid and atttypid in ('bytea'::regtype, 'text'::regtype)
@@ -32,16 +32,22 @@ export async function storedTables(
     return rows;
 }
 
+/** Copies the rows that a transaction can still see, in key order, to a new file. */
+export async function clusterTable(
+    tx: Db,
+    { name, primaryKey }: StoredTable,
+): Promise<void> {
+    await sql`cluster ${sql.id(name)} using ${sql.id(primaryKey)}`.execute(tx);
+}
+
 /**
  * PostgreSQL leaves deleted rows in a table's file, keeps rows in the order of their arrival, and
  * stamps each with its transaction. The update gives all rows one stamp, and CLUSTER then copies
  * only those, in key order, to a new file. ALTER TABLE would do with one pass, but a backup that
  * began during it would see the table empty.
  */
-export async function rewriteTable(
-    db: Db,
-    { columns, name, primaryKey }: TableLayout,
-): Promise<void> {
+export async function rewriteTable(db: Db, stored: StoredTable): Promise<void> {
+    const { columns, name } = stored;
     const table = sql.id(name);
     const same = columns.map(
         (column) => sql`${sql.id(column)} = ${sql.id(column)} || ''`,
@@ -58,6 +64,6 @@ export async function rewriteTable(
     });
     await db.transaction().execute(async (tx) => {
         await GIVE_WAY.execute(tx);
-        await sql`cluster ${table} using ${sql.id(primaryKey)}`.execute(tx);
+        await clusterTable(tx, stored);
     });
 }

@@ -103,6 +103,16 @@ export class Cluster<Tables> {
         return result;
     }
 
+    /** Waits for every `transact` that has a key, and keeps new ones waiting until this transaction ends. */
+    async holdEveryKey(tx: Kysely<Tables>): Promise<void> {
+        await this.#engine.sharing?.lock(tx as unknown as Kysely<never>, "all");
+    }
+
+    /** Skips a task that another process is running. Waiting would hold a snapshot, which keeps deleted rows in the files. */
+    unlessRunning(name: string, task: () => Promise<void>): Promise<void> {
+        return this.#engine.sharing?.unlessRunning(name, task) ?? task();
+    }
+
     #deliver(bytes: Uint8Array): void {
         const run = async (): Promise<void> => {
             const [name, value] = decode(noticeSchema, bytes);

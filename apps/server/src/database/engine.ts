@@ -17,10 +17,12 @@ interface Sharing {
     isIdle: () => Promise<boolean>;
     /** Resolves once notices arrive. */
     listen: (listener: Listener) => Promise<void>;
-    /** Holds the keys until the transaction ends. */
-    lock: (tx: Kysely<never>, keys: string[]) => Promise<void>;
+    /** Holds the keys, or every key, until the transaction ends. */
+    lock: (tx: Kysely<never>, keys: "all" | string[]) => Promise<void>;
     /** Sent when the transaction commits, to every process. */
     notify: (tx: Kysely<never>, notices: Uint8Array[]) => Promise<void>;
+    /** Like `exclusively`, but does nothing if the lock is held. */
+    unlessRunning: (name: string, task: () => Promise<void>) => Promise<void>;
 }
 
 export interface Engine {

@@ -2,6 +2,8 @@ import { type CreateTableBuilder, type Kysely, sql } from "kysely";
 
 import type { Engine } from "./engine.ts";
 
+import { mergeTables, splitTables } from "./settling/views.ts";
+
 export interface MigrationTools {
     /**
      * Every table needs a primary key: rows are kept in its order, never in the order of arrival.
@@ -59,6 +61,7 @@ export async function migrate(
                 stored.find(({ domain }) => domain === name)?.version ?? 0,
             );
             if (due.length === 0) continue;
+            await mergeTables(db, engine.name);
             for (const migration of due) await migration({ createTable, db });
             const version = migrations.length;
             await versions
@@ -69,5 +72,6 @@ export async function migrate(
                 )
                 .execute();
         }
+        await splitTables(db, engine.name);
     });
 }

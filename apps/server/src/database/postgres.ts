@@ -98,6 +98,25 @@ export function openPostgres(url: string, clock: Clock): Engine {
     const subscription = new Subscription(config, clock);
     const isPoolIdle = (): boolean =>
         pool.idleCount === pool.totalCount && pool.waitingCount === 0;
+
+    /** Gives up the session's locks afterwards. */
+    async function inSession<Result>(
+        work: (client: pg.PoolClient) => Promise<Result>,
+    ): Promise<Result> {
+        const client = await pool.connect();
+        let held = true;
+        try {
+            return await work(client);
+        } finally {
+            await client.query("select pg_advisory_unlock_all()").then(
+                () => (held = false),
+                () => undefined,
+            );
+            // Ending the session is the other way to give up its lock.
+            client.release(held);
+        }
+    }
+
     return {
         async close() {
             await subscription.stop();
@@ -106,30 +125,24 @@ export function openPostgres(url: string, clock: Clock): Engine {
         db,
         name: "postgres",
         sharing: {
-            async exclusively(name, task) {
-                const client = await pool.connect();
-                let held = true;
-                try {
+            exclusively: (name, task) =>
+                inSession(async (client) => {
                     await client.query("select pg_advisory_lock(1, $1)", [
                         crc32(name) | 0,
                     ]);
-                    return await task();
-                } finally {
-                    await client.query("select pg_advisory_unlock_all()").then(
-                        () => (held = false),
-                        () => undefined,
-                    );
-                    // Ending the session is the other way to give up its lock.
-                    client.release(held);
-                }
-            },
+                    return task();
+                }),
             isIdle: async () =>
                 isPoolIdle() && !(await subscription.hadNoticesPending()),
             listen: (listener) => subscription.start(listener),
             async lock(tx, keys) {
                 // One order for everyone, so that two transactions never wait for each other.
                 const stripes = [
-                    ...new Set(keys.map((key) => crc32(key) % LOCK_STRIPES)),
+                    ...(keys === "all"
+                        ? new Array<number>(LOCK_STRIPES).keys()
+                        : new Set(
+                              keys.map((key) => crc32(key) % LOCK_STRIPES),
+                          )),
                 ].sort((a, b) => a - b);
                 await sql`select pg_advisory_xact_lock(0, stripe) from unnest(${stripes}::integer[]) as stripe`.execute(
                     tx,
@@ -143,6 +156,14 @@ export function openPostgres(url: string, clock: Clock): Engine {
                     tx,
                 );
             },
+            unlessRunning: (name, task) =>
+                inSession(async (client) => {
+                    const { rowCount } = await client.query(
+                        "select where pg_try_advisory_lock(1, $1)",
+                        [crc32(name) | 0],
+                    );
+                    if (rowCount === 1) await task();
+                }),
         },
     };
 }

@@ -53,38 +53,31 @@ export async function storeDeviceList(
             "The device list is not signed by this identity.",
         );
     }
-    const row = {
-        device_list: encode(list),
-        list_version: parsed.version,
-    };
-    const swapped =
-        replaces === null
-            ? await db
-                  .insertInto("accounts")
-                  .values({ account, ...row, pass_hash: passHash })
-                  .onConflict((conflict) => conflict.doNothing())
-                  .returning("account")
-                  .execute()
-            : await db
-                  .updateTable("accounts")
-                  .set(row)
-                  .where("account", "=", account)
-                  .where("list_version", "=", replaces)
-                  // An earlier release stored any version, and nothing could follow the highest.
-                  .where((eb) =>
-                      eb.or([
-                          eb("list_version", "<", parsed.version),
-                          eb("list_version", ">", maxVersion),
-                      ]),
-                  )
-                  .returning("account")
-                  .execute();
-    if (swapped.length === 0)
+    const stored = await db
+        .selectFrom("accounts")
+        .select(["list_version", "pass_hash"])
+        .where("account", "=", account)
+        .executeTakeFirst();
+    const follows = stored
+        ? stored.list_version === replaces &&
+          // An earlier release stored any version, and nothing could follow the highest.
+          (replaces < parsed.version || replaces > maxVersion)
+        : replaces === null;
+    if (!follows)
         throw new Refusal(
             409,
             "list_changed",
             "The device list has changed. Try again.",
         );
+    await db
+        .insertInto("accounts")
+        .values({
+            account,
+            device_list: encode(list),
+            list_version: parsed.version,
+            pass_hash: stored?.pass_hash ?? passHash,
+        })
+        .execute();
 
     const devices = parsed.devices.map(({ id, transportKey }) => ({
         account,
@@ -98,14 +91,14 @@ export async function storeDeviceList(
         return;
     }
     await listed.where("mailbox", "not in", mailboxes).execute();
-    await db
-        .insertInto("devices")
-        .values(devices)
-        .onConflict((conflict) =>
-            conflict.column("mailbox").doUpdateSet((old) => ({
-                transport_key: old.ref("excluded.transport_key"),
-            })),
-        )
-        .execute();
+    for (const device of devices) {
+        const isKnown = await db
+            .updateTable("devices")
+            .set({ transport_key: device.transport_key })
+            .where("mailbox", "=", device.mailbox)
+            .returning("mailbox")
+            .executeTakeFirst();
+        if (!isKnown) await db.insertInto("devices").values(device).execute();
+    }
     if (prekeys) await storePrekeys(db, account, prekeys);
 }

@@ -20,12 +20,13 @@ export async function storePrekeys(
     { deviceId, oneTime, signed }: PrekeyUpload,
 ): Promise<void> {
     const mailbox = mailboxHash(primitives, account, deviceId);
-    const { numUpdatedRows } = await db
+    const device = await db
         .updateTable("devices")
         .set({ signed_prekey: encode(signed) })
         .where("mailbox", "=", mailbox)
+        .returning("mailbox")
         .executeTakeFirst();
-    if (numUpdatedRows === 0n)
+    if (!device)
         throw new Refusal(
             403,
             "unknown_device",
@@ -42,7 +43,6 @@ export async function storePrekeys(
                 prekey: encode(prekey),
             })),
         )
-        .onConflict((conflict) => conflict.doNothing())
         .execute();
 }
 

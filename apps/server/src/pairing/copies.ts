@@ -40,19 +40,23 @@ export async function storeCopyPart(
     { message, part }: z.infer<typeof writeCopy.body>,
     now: number,
 ): Promise<void> {
-    const fresh = { expires_at: now + PAIRING_TURN_LIFETIME, message, part };
-    const written = await db
-        .insertInto("history_copies")
-        .values({ account, channel, ...fresh })
-        .onConflict((conflict) =>
-            conflict
-                .column("channel")
-                .doUpdateSet(fresh)
-                .where("history_copies.account", "=", account),
-        )
-        .returning("channel")
+    const holder = await db
+        .selectFrom("history_copies")
+        .select("account")
+        .where("channel", "=", channel)
+        .where("account", "!=", account)
         .executeTakeFirst();
-    if (!written) throw pairingRefusal("finished");
+    if (holder) throw pairingRefusal("finished");
+    await db
+        .insertInto("history_copies")
+        .values({
+            account,
+            channel,
+            expires_at: now + PAIRING_TURN_LIFETIME,
+            message,
+            part,
+        })
+        .execute();
     await db
         .deleteFrom("history_copies")
         .where("account", "=", account)

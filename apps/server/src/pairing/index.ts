@@ -1,6 +1,6 @@
 import type { Kysely } from "kysely";
 
-import { equalBytes } from "@ecmw/crypto";
+import { equalBytes, toHex } from "@ecmw/crypto";
 import { MINUTE, Refusal } from "@ecmw/wire";
 import { MAX_DEVICES } from "@ecmw/wire/identity";
 import {
@@ -74,52 +74,58 @@ export const pairing = defineDomain<Tables>({
     name: "pairing",
     migrations: pairingMigrations,
     tables: pairingDeclarations,
-    start({ db, now, repeat, routes }) {
-        routes.serve(openPairing, async ({ body, caller: { account } }) => {
-            if ((await countDevices(db, account)) >= MAX_DEVICES)
-                throw pairingRefusal("full");
-            const holder = await db
-                .selectFrom("pairings")
-                .select("account")
-                .where("channel", "=", body.channel)
-                .where("account", "!=", account)
-                .executeTakeFirst();
-            if (holder) throw pairingRefusal("finished");
-            const fresh = {
-                channel: body.channel,
-                ending: null,
-                expires_at: now() + PAIRING_CODE_LIFETIME,
-                message: null,
-                turn: 0,
-            };
-            await db
-                .insertInto("pairings")
-                .values({ account, ...fresh })
-                .onConflict((conflict) =>
-                    conflict
-                        .column("account")
-                        .doUpdateSet(fresh)
-                        // A repeated request must not make a used code good again.
-                        .where("pairings.channel", "!=", body.channel),
-                )
-                .execute();
-        });
+    start({ cluster, db, now, repeat, routes }) {
+        /** Pairings are rare and are found by two keys, so all their changes take turns. */
+        const change = <Result>(
+            work: (tx: Kysely<Tables>) => Promise<Result>,
+        ): Promise<Result> => cluster.transact("pairings", work);
+
+        routes.serve(
+            openPairing,
+            ({ body: { channel }, caller: { account } }) =>
+                change(async (tx) => {
+                    if ((await countDevices(tx, account)) >= MAX_DEVICES)
+                        throw pairingRefusal("full");
+                    const holder = await tx
+                        .selectFrom("pairings")
+                        .select("account")
+                        .where("channel", "=", channel)
+                        .executeTakeFirst();
+                    if (holder && !equalBytes(holder.account, account))
+                        throw pairingRefusal("finished");
+                    // A repeated request must not make a used code good again.
+                    if (holder) return;
+                    await tx
+                        .insertInto("pairings")
+                        .values({
+                            account,
+                            channel,
+                            ending: null,
+                            expires_at: now() + PAIRING_CODE_LIFETIME,
+                            message: null,
+                            turn: 0,
+                        })
+                        .execute();
+                }),
+        );
 
         routes.serve(writePairing, async ({ body, params: { channel } }) => {
             const { message, turn } = body;
-            const written = await db
-                .updateTable("pairings")
-                .set({
-                    expires_at: now() + PAIRING_TURN_LIFETIME,
-                    message,
-                    turn,
-                })
-                .where("channel", "=", channel)
-                .where("turn", "=", turn - 1)
-                .where("ending", "is", null)
-                .where("expires_at", ">", now())
-                .returning("turn")
-                .executeTakeFirst();
+            const written = await change((tx) =>
+                tx
+                    .updateTable("pairings")
+                    .set({
+                        expires_at: now() + PAIRING_TURN_LIFETIME,
+                        message,
+                        turn,
+                    })
+                    .where("channel", "=", channel)
+                    .where("turn", "=", turn - 1)
+                    .where("ending", "is", null)
+                    .where("expires_at", ">", now())
+                    .returning("turn")
+                    .executeTakeFirst(),
+            );
             if (written) return;
             const found = await findPairing(db, channel);
             // A retry after a lost reply: the message is there, or is already answered.
@@ -141,30 +147,34 @@ export const pairing = defineDomain<Tables>({
             };
         });
 
-        routes.serve(endPairing, async ({ params: { channel, ending } }) => {
-            const open = db
-                .updateTable("pairings")
-                .where("channel", "=", channel)
-                .where("ending", "is", null);
-            // A device calls off a pairing that has run out, and the other should still hear that it ran out.
-            await open
-                .set({ ending, message: null })
-                .where("expires_at", ">", now())
-                .execute();
-            await open.set({ message: null }).execute();
-        });
+        routes.serve(endPairing, ({ params: { channel, ending } }) =>
+            change(async (tx) => {
+                const open = tx
+                    .updateTable("pairings")
+                    .where("channel", "=", channel)
+                    .where("ending", "is", null);
+                // A device calls off a pairing that has run out, and the other should still hear that it ran out.
+                await open
+                    .set({ ending, message: null })
+                    .where("expires_at", ">", now())
+                    .execute();
+                await open.set({ message: null }).execute();
+            }),
+        );
 
         const copies = db.$pickTables<keyof PairingTables>();
         routes.serve(
             writeCopy,
             async ({ body, caller: { account }, params }) => {
                 await countDevices(db, account);
-                await storeCopyPart(
-                    copies,
-                    account,
-                    params.channel,
-                    body,
-                    now(),
+                await cluster.transact([toHex(account), params.channel], (tx) =>
+                    storeCopyPart(
+                        tx.$pickTables<keyof PairingTables>(),
+                        account,
+                        params.channel,
+                        body,
+                        now(),
+                    ),
                 );
             },
         );
@@ -178,10 +188,12 @@ export const pairing = defineDomain<Tables>({
                 .deleteFrom("history_copies")
                 .where("expires_at", "<", now())
                 .execute();
-            await db
-                .deleteFrom("pairings")
-                .where("expires_at", "<", now() - KEPT_AFTER_EXPIRY)
-                .execute();
+            await change((tx) =>
+                tx
+                    .deleteFrom("pairings")
+                    .where("expires_at", "<", now() - KEPT_AFTER_EXPIRY)
+                    .execute(),
+            );
         });
     },
 });

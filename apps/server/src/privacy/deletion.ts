@@ -1,4 +1,4 @@
-import { fromHex } from "@ecmw/crypto";
+import { fromHex, toHex } from "@ecmw/crypto";
 import { bytesOf, dayOf, HOUR, SocketClose } from "@ecmw/wire";
 import {
     deleteIdentity,
@@ -25,7 +25,7 @@ export function serveDeletion({
     });
 
     routes.serve(deleteIdentity, ({ body, caller: { account } }) =>
-        cluster.transact([], async (tx) => {
+        cluster.transact(toHex(account), async (tx) => {
             // Every row that names the account or a mailbox of it follows by cascade.
             const existed = await tx
                 .deleteFrom("accounts")

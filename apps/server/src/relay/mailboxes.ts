@@ -77,10 +77,10 @@ export async function applyBatch(
     statements: RelayStatements,
     { expiresDay, mailboxes, removals, sends }: RelayBatch,
 ): Promise<AppliedBatch> {
-    const deleted = await statements.deleteEnvelopes(tx, removals);
-    const quotas = new MailboxQuotas(
-        await statements.readMailboxes(tx, mailboxes),
-    );
+    const deleted = await statements.deleteFreshEnvelopes(tx, removals);
+    if (deleted.length < removals.length)
+        deleted.push(...(await statements.deleteEnvelopes(tx, removals)));
+    const quotas = await MailboxQuotas.read(tx, statements, mailboxes);
     const removed = new Map<string, number>();
     for (const { bytes, lane, mailbox } of deleted) {
         const mailboxId = toHex(mailbox);
@@ -107,9 +107,7 @@ export async function deleteExpired(
     const { rows: deleted } = await sql<DeletedEnvelope>`
         delete from envelopes where mailbox = ${mailbox} and expires_day < ${today}
         ${RETURNING_DELETED}`.execute(tx);
-    const quotas = new MailboxQuotas(
-        await statements.readMailboxes(tx, [mailbox]),
-    );
+    const quotas = await MailboxQuotas.read(tx, statements, [mailbox]);
     const mailboxId = toHex(mailbox);
     for (const { bytes, lane } of deleted)
         quotas.refund(mailboxId, lane, bytes);
@@ -125,7 +123,9 @@ export async function mailboxesWithExpiredMail(
         .selectFrom("mailbox_use")
         .select("mailbox")
         .where(
-            sql`(select expires_day from envelopes where mailbox = mailbox_use.mailbox order by seq limit 1)`,
+            // SQLite reads the whole view to sort by a column that is not selected.
+            sql`(select expires_day from envelopes where mailbox = mailbox_use.mailbox
+                and seq = (select seq from envelopes where mailbox = mailbox_use.mailbox order by seq limit 1))`,
             "<",
             today,
         )

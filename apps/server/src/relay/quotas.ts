@@ -18,16 +18,40 @@ const ROW_BYTES = 100;
 /** The largest value of an "integer" column. */
 const LAST_SEQ = 2 ** 31 - 1;
 
+const UNUSED = {
+    contact_bytes: 0,
+    handshake_bytes: 0,
+    next_seq: 0,
+    stranger_bytes: 0,
+};
+
 /** The quotas of the mailboxes that one transaction changes. The transaction must hold their keys. */
 export class MailboxQuotas {
     readonly #mailboxes: Map<string, { loaded: MailboxRow; now: MailboxRow }>;
 
-    constructor(rows: MailboxRow[]) {
+    private constructor(rows: MailboxRow[]) {
         this.#mailboxes = new Map(
             rows.map((loaded) => [
                 toHex(loaded.mailbox),
                 { loaded, now: { ...loaded } },
             ]),
+        );
+    }
+
+    /** Two statements, since SQLite would read the whole of a view on the right of a left join. */
+    static async read(
+        tx: Kysely<RelayTables>,
+        statements: RelayStatements,
+        mailboxes: Uint8Array[],
+    ): Promise<MailboxQuotas> {
+        const inUse = await statements.readUse(tx, mailboxes);
+        const uses = new Map(inUse.map((use) => [toHex(use.mailbox), use]));
+        const devices = await statements.readDevices(tx, mailboxes);
+        return new MailboxQuotas(
+            devices.map((device) => ({
+                ...device,
+                ...(uses.get(toHex(device.mailbox)) ?? UNUSED),
+            })),
         );
     }
 
@@ -66,6 +90,7 @@ export class MailboxQuotas {
         const { empty = [], inUse = [] } = Object.groupBy(changed, (use) =>
             LANES.some(({ column }) => use[column] > 0) ? "inUse" : "empty",
         );
+        await statements.markUseStale(tx, changed);
         await statements.deleteUse(tx, empty);
         await statements.saveUse(tx, inUse);
     }

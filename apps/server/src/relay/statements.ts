@@ -18,11 +18,22 @@ export interface DeletedEnvelope {
     mailbox: Uint8Array;
 }
 
-export interface MailboxRow extends MailboxUseRow {
+interface DeviceRow {
     list_version: number;
-    next_seq: number;
+    mailbox: Uint8Array;
     pass_hash: Uint8Array;
 }
+
+interface UseRow extends MailboxUseRow {
+    next_seq: number;
+}
+
+export type MailboxRow = DeviceRow & UseRow;
+
+type RowStatement<Row, Result> = (
+    tx: Kysely<RelayTables>,
+    rows: Row[],
+) => Promise<Result[]>;
 
 export const RETURNING_DELETED = sql`returning mailbox, lane, length(ciphertext) as bytes`;
 
@@ -38,7 +49,7 @@ export function* chunksOf<Item>(items: Item[]): Generator<Item[]> {
 function overRows<Row, Result>(
     valuesOf: (row: Row) => unknown[],
     write: (rows: unknown[][]) => RawBuilder<Result>,
-): (tx: Kysely<RelayTables>, rows: Row[]) => Promise<Result[]> {
+): RowStatement<Row, Result> {
     const byCount: CompiledQuery<Result>[] = [];
     return async (tx, rows) => {
         const results: Result[] = [];
@@ -58,23 +69,32 @@ function overRows<Row, Result>(
 const tuples = (rows: unknown[][]): RawBuilder<unknown> =>
     sql.join(rows.map((row) => sql`(${sql.join(row)})`));
 
-/** What every commit of the relay runs. One instance serves one database. */
-export class RelayStatements {
-    readonly deleteEnvelopes = overRows<EnvelopeRef, DeletedEnvelope>(
+const deleterFrom = (
+    table: string,
+): RowStatement<EnvelopeRef, DeletedEnvelope> =>
+    overRows(
         ({ id, mailbox, seq }) => [mailbox, seq, id],
         (rows) => {
             const places = rows.map(
                 ([mailbox, seq, id]) =>
                     sql`(mailbox = ${mailbox} and seq = ${seq} and id = ${id})`,
             );
-            return sql`delete from envelopes where ${sql.join(places, sql` or `)} ${RETURNING_DELETED}`;
+            return sql`delete from ${sql.id(table)} where ${sql.join(places, sql` or `)} ${RETURNING_DELETED}`;
         },
     );
+
+/**
+ * What every commit of the relay runs. One instance serves one database. Most write straight to the fresh
+ * tables, since the views' triggers would cost as much again.
+ */
+export class RelayStatements {
+    readonly deleteEnvelopes = deleterFrom("envelopes");
+    readonly deleteFreshEnvelopes = deleterFrom("fresh_envelopes");
 
     readonly deleteUse = overRows<MailboxUseRow, never>(
         ({ mailbox }) => [mailbox],
         (rows) =>
-            sql`delete from mailbox_use where mailbox in (${tuples(rows)})`,
+            sql`delete from fresh_mailbox_use where mailbox in (${tuples(rows)})`,
     );
 
     readonly insertEnvelopes = overRows<EnvelopeRow, never>(
@@ -89,22 +109,33 @@ export class RelayStatements {
             row.expires_day,
         ],
         (rows) => sql`
-            insert into envelopes (mailbox, seq, id, kind, lane, from_key, ciphertext, expires_day)
+            insert into fresh_envelopes (mailbox, seq, id, kind, lane, from_key, ciphertext, expires_day)
             values ${tuples(rows)}`,
     );
 
-    readonly readMailboxes = overRows<Uint8Array, MailboxRow>(
+    readonly markUseStale = overRows<MailboxUseRow, never>(
+        ({ mailbox }) => [mailbox],
+        (rows) => sql`
+            insert into stale_mailbox_use
+            select mailbox from settled_mailbox_use where mailbox in (${tuples(rows)})
+            on conflict do nothing`,
+    );
+
+    readonly readDevices = overRows<Uint8Array, DeviceRow>(
         (mailbox) => [mailbox],
         (rows) => sql`
-            select devices.mailbox, list_version, pass_hash,
-                coalesce(contact_bytes, 0) as contact_bytes,
-                coalesce(stranger_bytes, 0) as stranger_bytes,
-                coalesce(handshake_bytes, 0) as handshake_bytes,
-                coalesce((select max(seq) from envelopes where mailbox = devices.mailbox), -1) + cast(1 as bigint) as next_seq
-            from devices
-            join accounts on accounts.account = devices.account
-            left join mailbox_use on mailbox_use.mailbox = devices.mailbox
+            select devices.mailbox, list_version, pass_hash
+            from devices join accounts on accounts.account = devices.account
             where devices.mailbox in (${tuples(rows)})`,
+    );
+
+    readonly readUse = overRows<Uint8Array, UseRow>(
+        (mailbox) => [mailbox],
+        (rows) => sql`
+            select mailbox, contact_bytes, stranger_bytes, handshake_bytes,
+                coalesce((select seq from envelopes where mailbox = mailbox_use.mailbox order by seq desc limit 1), -1)
+                    + cast(1 as bigint) as next_seq
+            from mailbox_use where mailbox in (${tuples(rows)})`,
     );
 
     readonly saveUse = overRows<MailboxUseRow, never>(
@@ -115,7 +146,7 @@ export class RelayStatements {
             use.handshake_bytes,
         ],
         (rows) => sql`
-            insert into mailbox_use (mailbox, contact_bytes, stranger_bytes, handshake_bytes)
+            insert into fresh_mailbox_use (mailbox, contact_bytes, stranger_bytes, handshake_bytes)
             values ${tuples(rows)}
             on conflict (mailbox) do update set
                 contact_bytes = excluded.contact_bytes,

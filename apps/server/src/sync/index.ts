@@ -70,23 +70,18 @@ async function storeBlob(
             "unregistered",
             "This identity is not registered on this server.",
         );
-    const swapped = await db
-        .insertInto("sync_blobs")
-        .values({ account, blob, tag })
-        .onConflict((conflict) =>
-            conflict
-                .column("account")
-                .doUpdateSet({ blob, tag })
-                .where("sync_blobs.tag", "=", replaces ?? ""),
-        )
-        .returning("tag")
+    const stored = await db
+        .selectFrom("sync_blobs")
+        .select("tag")
+        .where("account", "=", account)
         .executeTakeFirst();
-    if (!swapped)
+    if (stored && stored.tag !== replaces)
         throw new Refusal(
             409,
             "sync_changed",
             "Another device synced first. Try again.",
         );
+    await db.insertInto("sync_blobs").values({ account, blob, tag }).execute();
     if (passHash && !equalBytes(passHash, registered.pass_hash))
         await db
             .updateTable("accounts")

@@ -75,6 +75,7 @@ export class Postgres implements AsyncDisposable {
             max_connections: "400",
             port,
             unix_socket_directories: "",
+            wal_recycle: "off",
             ...settings,
         }).map(([name, value]) => `--${name}=${value}`);
     }

@@ -75,7 +75,9 @@ describe.runIf(TEST_POSTGRES)("two server processes on one PostgreSQL", () => {
             (await query("select name from claims"))
                 .map(({ name }) => name)
                 .join();
-        await until(async () => (await chores()).includes("rewrite envelopes"));
+        await until(async () =>
+            (await chores()).includes("rewrite settled_envelopes"),
+        );
         expect(await chores()).not.toContain("anothers");
     });
 
