@@ -42,6 +42,7 @@ const SERVER_TESTS = [
     ...CLIENT_TESTS.map((folder) => `packages/client/src/${folder}`),
     "audit/__tests__/story",
     "audit/__tests__/planted",
+    "audit/__tests__/writeOrder",
 ];
 
 await runCommand(async () => {
