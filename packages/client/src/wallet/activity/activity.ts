@@ -12,6 +12,7 @@ import {
 import { assetOrUnits, type Limit, limitOf } from "../assets/limit.ts";
 import { actionOf, type CallAction, spendingOf } from "../calldata/action.ts";
 import { type Classification, classify } from "./classify.ts";
+import { sortAgain } from "./sortAgain.ts";
 import {
     confirmationsAt,
     highestBidAt,
@@ -215,37 +216,52 @@ export function isWaiting({ confirmations, status }: Activity): boolean {
     return status === "pending" && confirmations === 0;
 }
 
-/** Caches the rows of final transactions for each set of assets, so that a long history is built only once. */
-const finishedRows = new WeakMap<
+interface Entry {
+    block: number;
+    row: Activity | null;
+}
+type ListedEntry = Entry & { row: Activity };
+
+/** For each set of assets, the final transactions' rows and the last order, so that a long history is built and sorted only once. */
+const caches = new WeakMap<
     WalletState["assets"],
-    WeakMap<TransactionRecord, Activity | null>
+    { finished: WeakMap<TransactionRecord, Entry>; sorted: ListedEntry[] }
 >();
+
+/** Rows can share a time, and records load in no fixed order, so every tie is broken. */
+function compareEntries(a: ListedEntry, b: ListedEntry): number {
+    return (
+        Number(isWaiting(b.row)) - Number(isWaiting(a.row)) ||
+        b.row.time - a.row.time ||
+        b.block - a.block ||
+        (b.row.nonce ?? -1) - (a.row.nonce ?? -1) ||
+        (a.row.hash < b.row.hash ? -1 : 1)
+    );
+}
 
 /** Unmined transactions come first, and the rest newest first. */
 export function activityOf(state: WalletState): Activity[] {
     const recent = state.records.filter(({ final }) => !final);
-    const finished =
-        finishedRows.get(state.assets) ??
-        new WeakMap<TransactionRecord, Activity | null>();
-    finishedRows.set(state.assets, finished);
-    const rowOf = (record: TransactionRecord): Activity | null => {
-        const row = finished.get(record) ?? toActivity(record, state, recent);
-        if (record.final && record.place === "block") finished.set(record, row);
-        return row;
-    };
-    // Rows can share a time, and records load in no fixed order, so every tie is broken.
-    return state.records
-        .flatMap((record) => {
-            const row = rowOf(record);
-            return row ? { block: record.mined?.block ?? 0, row } : [];
-        })
-        .sort(
-            (a, b) =>
-                Number(isWaiting(b.row)) - Number(isWaiting(a.row)) ||
-                b.row.time - a.row.time ||
-                b.block - a.block ||
-                (b.row.nonce ?? -1) - (a.row.nonce ?? -1) ||
-                (a.row.hash < b.row.hash ? -1 : 1),
-        )
-        .map(({ row }) => row);
+    let cache = caches.get(state.assets);
+    if (!cache)
+        caches.set(
+            state.assets,
+            (cache = { finished: new WeakMap(), sorted: [] }),
+        );
+    const { finished } = cache;
+    const entries = state.records.map((record): Entry => {
+        const known = finished.get(record);
+        if (known) return known;
+        const block = record.mined?.block ?? 0;
+        const entry = { block, row: toActivity(record, state, recent) };
+        if (record.final && record.place === "block")
+            finished.set(record, entry);
+        return entry;
+    });
+    cache.sorted = sortAgain(
+        cache.sorted,
+        entries.filter((entry): entry is ListedEntry => entry.row !== null),
+        compareEntries,
+    );
+    return cache.sorted.map(({ row }) => row);
 }
