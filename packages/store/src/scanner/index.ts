@@ -1,4 +1,4 @@
-import decodeQr, { type Size } from "qr/decode.js";
+import { decodeQRBatch, type Size } from "qr/decode.js";
 
 /** Enough for the app's longest code. The search costs by the pixel. */
 const MOST_PIXELS = 480 * 640;
@@ -16,11 +16,9 @@ export function sizeToScan({ height, width }: Size): Size {
     };
 }
 
-export function findQrCode(still: Pixels): string | undefined {
-    try {
-        return decodeQr(still);
-    } catch {
-        // Most stills hold no code.
-        return undefined;
-    }
+/** The library's search for a batch is the one that gives the screen its turns. */
+export async function findQrCode(still: Pixels): Promise<string | undefined> {
+    const maxSize = { height: still.height, width: still.width };
+    const [results = []] = await decodeQRBatch([still], { maxSize });
+    return results.find((result) => typeof result === "string");
 }

@@ -26,20 +26,22 @@ const CODES = {
 
 test.each(Object.entries(CODES))(
     "the %s is read from a turned, blurred and noisy still",
-    (_, code) => {
+    async (_, code) => {
         for (const turn of [12, 100])
-            expect(findQrCode(photographQrCode(code, { turn }))).toBe(code);
+            expect(await findQrCode(photographQrCode(code, { turn }))).toBe(
+                code,
+            );
     },
 );
 
-test("alpha may come first, as it can on iOS", () => {
+test("alpha may come first, as it can on iOS", async () => {
     const still = photographQrCode(CODES["chat key"]);
     still.data.copyWithin(1, 0)[0] = 255;
-    expect(findQrCode(still)).toBe(CODES["chat key"]);
+    expect(await findQrCode(still)).toBe(CODES["chat key"]);
 });
 
-test("a still without a code gives nothing", () =>
-    expect(findQrCode(photographQrCode(null))).toBeUndefined());
+test("a still without a code gives nothing", async () =>
+    expect(await findQrCode(photographQrCode(null))).toBeUndefined());
 
 test("a camera's picture shrinks to the size of these stills, and a small one stays", () => {
     const { height, width } = photographQrCode(null);
