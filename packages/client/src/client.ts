@@ -1,6 +1,6 @@
 import { EventEmitter } from "eventemitter3";
 
-import { generatePhrase } from "@ecmw/crypto/identity";
+import { generatePhrase, prepareWalletCurve } from "@ecmw/crypto/identity";
 import { mutex, SECOND } from "@ecmw/wire";
 
 import type { Database } from "./core/database/index.ts";
@@ -422,6 +422,8 @@ export class Client extends EventEmitter<{
             if (this.#account ?? this.#deletion) return;
             if (this.#status !== "locked" && this.#status !== "deleting")
                 throw new Error("There is nothing to unlock on this device.");
+            // In a turn of its own, while native code derives the key, so that no later action pays for it.
+            this.platform.clock.after(0, prepareWalletCurve);
             await this.#unlessOutdated(async () =>
                 this.#enter(
                     await this.#installation.openDatabase(await openKey()),

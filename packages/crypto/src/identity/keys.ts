@@ -47,6 +47,7 @@ export async function deriveIdentity(
     prepareWalletCurve();
     await yieldToUi?.();
     const root = HDNodeWallet.fromSeed(seed);
+    await yieldToUi?.();
     const follow = async (path: string): Promise<HDNodeWallet> => {
         let node = root;
         for (const step of path.split("/")) {

@@ -6,10 +6,10 @@ let isPrepared = false;
 
 /**
  * Call it before ethers signs, recovers or derives a key. The curve would otherwise build a table
- * eight times as large on first use, which holds a phone's thread for a third of a second.
+ * twelve times as large on first use, which holds a phone's thread for a third of a second.
  */
 export function prepareWalletCurve(): void {
-    if (!isPrepared) secp256k1.utils.precompute(4);
+    if (!isPrepared) secp256k1.utils.precompute(3);
     isPrepared = true;
 }
 
