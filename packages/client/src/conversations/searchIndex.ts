@@ -45,6 +45,8 @@ const openPage = defineCollection({
 
 /** Normalises text for search, so that case, accents and spacing do not matter. The index stores the result, so it is a released format. */
 export function fold(text: string): string {
+    // The same result, without Unicode's tables, which are slow on a phone.
+    if (/^[ -~]*$/.test(text)) return text.toLowerCase().replace(/ {2,}/g, " ");
     return text
         .normalize("NFKD")
         .toUpperCase()

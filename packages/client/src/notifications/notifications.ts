@@ -19,6 +19,8 @@ interface Deps {
 export class Notifications {
     readonly #deps: Deps;
     readonly #targetKey: Uint8Array;
+    /** By conversation, since a backlog asks for the same one with each message. */
+    readonly #targets = new Map<string, string>();
     readonly #token: string;
 
     constructor(deps: Deps) {
@@ -58,6 +60,10 @@ export class Notifications {
     }
 
     #targetOf(conversationId: string): string {
-        return targetOf(this.#deps.primitives, this.#targetKey, conversationId);
+        const target =
+            this.#targets.get(conversationId) ??
+            targetOf(this.#deps.primitives, this.#targetKey, conversationId);
+        this.#targets.set(conversationId, target);
+        return target;
     }
 }

@@ -29,13 +29,7 @@ export interface BlindedScope {
 export class RecordCipher {
     readonly #indexKey: Uint8Array;
     /** A record is usually looked up, written and updated within a short time. */
-    readonly #keys = new LRUCache<string, Uint8Array>({
-        max: 4096,
-        memoMethod: (name) =>
-            this.#primitives
-                .hmacSha256(this.#indexKey, utf8(name))
-                .slice(0, BLINDED_BYTES),
-    });
+    readonly #keys = new LRUCache<string, Uint8Array>({ max: 4096 });
     readonly #primitives: Primitives;
     readonly #scopes = new LRUCache<string, BlindedScope>({
         max: 256,
@@ -61,7 +55,16 @@ export class RecordCipher {
     }
 
     blindKey({ name }: Collection, key: string): Uint8Array {
-        return this.#keys.memo(`key ${name} ${key}`);
+        // The cache's own `memo` makes several objects for each miss.
+        const text = `key ${name} ${key}`;
+        let blinded = this.#keys.get(text);
+        if (!blinded) {
+            blinded = this.#primitives
+                .hmacSha256(this.#indexKey, utf8(text))
+                .slice(0, BLINDED_BYTES);
+            this.#keys.set(text, blinded);
+        }
+        return blinded;
     }
 
     blindScope({ name }: Collection, scope: string): BlindedScope {

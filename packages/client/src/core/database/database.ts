@@ -17,6 +17,7 @@ import {
 import { type RecordRow } from "./storage.ts";
 import { RecordMaps, type RecordSource, Transaction } from "./transaction.ts";
 
+const ROWS_PER_YIELD = 16;
 const WORKS_PER_COMMIT = 256;
 const versionsSchema = z.record(z.string(), z.int());
 
@@ -122,7 +123,7 @@ export class Database {
         const items: Item[] = [];
         for (const row of rows) {
             items.push(this.#requireCipher().open(collection, row));
-            if (items.length % 64 === 0) await yieldToUi();
+            if (items.length % ROWS_PER_YIELD === 0) await yieldToUi();
         }
         return items;
     }
@@ -214,6 +215,8 @@ export class Database {
                 (collection.resident ? this.#resident : fetched)
                     .of(collection)
                     .get(key),
+            isLoaded: (collection, key) =>
+                collection.resident || fetched.of(collection).has(key),
             keys: (collection) => this.#resident.of(collection).keys(),
             load: async (collection, keys) => {
                 const records = fetched.of(collection);
@@ -264,7 +267,8 @@ export class Database {
                 if (item === undefined)
                     deletedKeys.push(this.#cipher.blindKey(collection, key));
                 else if (
-                    rows.push(this.#cipher.seal(collection, item)) % 64 ===
+                    rows.push(this.#cipher.seal(collection, item)) %
+                        ROWS_PER_YIELD ===
                     0
                 )
                     await yieldToUi();

@@ -21,6 +21,7 @@ export class RecordMaps {
 export interface RecordSource {
     /** A record that is in memory: any of a resident collection, or one that `load` has fetched. */
     loaded<Item>(collection: Collection<Item>, key: string): Item | undefined;
+    isLoaded(collection: Collection, key: string): boolean;
     keys(collection: Collection): Iterable<string>;
     load(collection: Collection, keys: string[]): Promise<void>;
 }
@@ -66,12 +67,21 @@ export class Transaction implements RecordSource {
         this.writes.of(collection).set(key, undefined);
     }
 
-    async get<Item>(
+    get<Item>(
         collection: Collection<Item>,
         key: string,
     ): Promise<Item | undefined> {
-        await this.load(collection, [key]);
-        return this.loaded(collection, key);
+        const read = (): Item | undefined => this.loaded(collection, key);
+        return this.isLoaded(collection, key)
+            ? Promise.resolve(read())
+            : this.load(collection, [key]).then(read);
+    }
+
+    isLoaded(collection: Collection, key: string): boolean {
+        return (
+            this.writes.byCollection.get(collection)?.has(key) === true ||
+            this.#source.isLoaded(collection, key)
+        );
     }
 
     loaded<Item>(collection: Collection<Item>, key: string): Item | undefined {
