@@ -52,6 +52,8 @@ export interface Evidence {
     serverHost: string;
     serverOutput: Place[];
     subjects: Subject[];
+    /** If someone has chosen one. */
+    walletServerHost?: string;
 }
 
 /** A row that has not changed is the same place again. */

@@ -63,7 +63,7 @@ test("no rows tie an account to another, to a community or to a wallet", () =>
 test("no row has an exact time", () =>
     expect(exactTimes(evidence)).toEqual([]));
 
-test("the app asks no host but its server", () =>
+test("the app asks no host but its chat server and its wallet server", () =>
     expect(otherHosts(evidence)).toEqual([]));
 
 test("nothing of a deleted account remains", () => expect(remains).toEqual([]));

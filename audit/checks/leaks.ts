@@ -65,8 +65,14 @@ export function leaksOnDevices({
     );
 }
 
-export function otherHosts({ hostsAsked, serverHost }: Evidence): string[] {
-    return hostsAsked.filter((host) => host !== serverHost);
+export function otherHosts({
+    hostsAsked,
+    serverHost,
+    walletServerHost,
+}: Evidence): string[] {
+    return hostsAsked.filter(
+        (host) => host !== serverHost && host !== walletServerHost,
+    );
 }
 
 function isExactTime(cell: unknown): boolean {

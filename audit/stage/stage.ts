@@ -35,6 +35,7 @@ const NETWORK = { ...DEVNET_NETWORK, blockSeconds: 0.1 };
 
 export interface Stage extends AsyncDisposable {
     cast: Cast;
+    connections: Evidence["connections"];
     database: AuditedDatabase;
     evidence: () => Promise<Evidence>;
     /** The server's working, home and temporary folder. */
@@ -130,6 +131,7 @@ export async function startStage({
     const running = started.move();
     return {
         cast,
+        connections,
         database,
         async evidence() {
             const metrics = await fetch(`${url}/metrics`, {

@@ -63,6 +63,39 @@ export async function talk(scene: Scene): Promise<void> {
     await settle();
 }
 
+/** The next chapter copies the disks. */
+export async function takeBack({
+    ana,
+    ben,
+    mark,
+    settle,
+}: Scene): Promise<void> {
+    const { chats, contacts, drafts, files, retractions } = ben.account;
+    const fileOf = (what: string): { bytes: Buffer; name: string } => ({
+        bytes: Buffer.alloc(1000, mark(what)),
+        name: mark(`the name of ${what}`),
+    });
+    await drafts.attach(ana.chatKey, {
+        ...fileOf("a draft's file"),
+        note: "",
+        title: mark("a draft's title"),
+    });
+    const regretted = await files.send(ana.chatKey, fileOf("a deleted file"));
+    await arrival(ana, regretted);
+    await retractions.deleteForEveryone(regretted);
+    await settle();
+
+    // A block replaces the pass.
+    for (const isBlocked of [true, false]) {
+        await contacts.setBlocked(ana.chatKey, isBlocked);
+        await ben.account.sync.now();
+    }
+    await arrival(
+        ana,
+        await chats.send(ana.chatKey, mark("a message after a block")),
+    );
+}
+
 export async function sendFiles(scene: Scene): Promise<void> {
     const { ana, cleo, mark, witness } = scene;
     const filled = (what: string): Buffer => Buffer.alloc(20_000, mark(what));

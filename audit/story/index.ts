@@ -9,7 +9,14 @@ import { misdeclaredColumns } from "../checks/columns.ts";
 import { belongings, remains } from "../checks/remains.ts";
 import { unwatched } from "../stage/hosts.ts";
 import { startStage } from "../stage/stage.ts";
-import { letMessagesDisappear, meet, sendFiles, talk } from "./chats.ts";
+import { startWalletServer } from "../stage/walletServer.ts";
+import {
+    letMessagesDisappear,
+    meet,
+    sendFiles,
+    takeBack,
+    talk,
+} from "./chats.ts";
 import {
     becomeFormerMember,
     changeMembers,
@@ -18,27 +25,35 @@ import {
     postInChannel,
 } from "./communities.ts";
 import { browseAndSync, pair } from "./devices.ts";
+import { backUp, copyHistory } from "./history.ts";
 import { makeMistakes } from "./mishaps.ts";
-import { formGroup, moderate, setRulesAndPoll } from "./moderation.ts";
+import { formGroup, moderate, report, setRulesAndPoll } from "./moderation.ts";
 import { mailWaits, type Scene } from "./scene.ts";
-import { orderByCard, pay } from "./wallet.ts";
+import { keepBooks, orderByCard, pay } from "./wallet.ts";
+import { moveWallet } from "./walletServer.ts";
 
 /** A new feature gets a chapter, which marks all that a person enters and calls `witness`. */
 const CHAPTERS = [
     meet,
     pair,
     talk,
+    takeBack,
     sendFiles,
     foundCommunities,
     postInChannel,
     setRulesAndPoll,
+    report,
     moderate,
     formGroup,
     changeMembers,
     becomeFormerMember,
     browseAndSync,
     pay,
+    keepBooks,
+    moveWallet,
     orderByCard,
+    backUp,
+    copyHistory,
     letMessagesDisappear,
     makeMistakes,
 ];
@@ -84,6 +99,7 @@ export async function playStory(): Promise<Outcome> {
         cleo: await stage.cast.newPerson("Cleo"),
         mine: (blocks) => unwatched(() => node.send("anvil_mine", [blocks, 0])),
         tablet: await stage.cast.newPhone("Ana's tablet"),
+        walletServer: running.use(await startWalletServer(stage.home, chain)),
     };
     for (const chapter of CHAPTERS) await chapter(scene);
 
@@ -93,7 +109,10 @@ export async function playStory(): Promise<Outcome> {
 
     return {
         remains: await leave(scene),
-        evidence: await stage.evidence(),
+        evidence: {
+            ...(await stage.evidence()),
+            walletServerHost: new URL(scene.walletServer.url).host,
+        },
         misdeclared: await misdeclaredColumns(stage.database),
     };
 }

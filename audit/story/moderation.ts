@@ -45,6 +45,27 @@ export async function setRulesAndPoll({
     });
 }
 
+/** A report is mail from a member to the owner, which must not tie either to the community. */
+export async function report(scene: Scene): Promise<void> {
+    const { ana, ben, cleo, mark } = scene;
+    const id = ownedBy(cleo);
+    const general = await channelOf(ana, id);
+    await ben.account.communityPreferences.setOwnName(
+        id,
+        mark("a name for one community"),
+    );
+    await ana.account.notificationLevels.set(general, "all");
+    const rude = await post(ben, general, mark("a reported post"), [ana, cleo]);
+    await whileAway(scene, [cleo], () =>
+        ana.account.reports.send(rude, "spam"),
+    );
+    await until(async () => (await cleo.account.reports.list(id)).length);
+    await cleo.account.reports.mostActive(id);
+    await cleo.account.reports.dismiss(rude);
+    await cleo.account.moderation.slow(general, 30);
+    await cleo.account.moderation.slow(general, 0);
+}
+
 /** The owner is away, so that the request and the suspension are on the server's disk when it is copied. */
 export async function moderate({
     ana,

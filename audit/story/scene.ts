@@ -3,6 +3,7 @@ import type { Message } from "@ecmw/client/conversations";
 import { type Phone, until } from "@ecmw/testkit";
 
 import type { Stage } from "../stage/stage.ts";
+import type { Wiretap } from "../stage/wiretap.ts";
 
 export const UNLIKELY_EMOJI = ["🦩", "🪁", "🧭"].join("\u200d");
 
@@ -14,6 +15,8 @@ export interface Scene extends Stage {
     mine: (blocks: number) => Promise<unknown>;
     /** Ana's second device. */
     tablet: Phone;
+    /** A second server, which Ben chooses for his wallet. */
+    walletServer: Wiretap;
 }
 
 /** The message as the reader has it. */

@@ -1,4 +1,4 @@
-import { parseEther } from "ethers";
+import { parseEther, Wallet } from "ethers";
 import assert from "node:assert/strict";
 
 import {
@@ -90,6 +90,53 @@ export async function pay(scene: Scene): Promise<void> {
     await ana.account.wallets.find(savings)?.refresh();
     await ana.account.sync.now();
     await witness();
+}
+
+/** The next chapter but one copies the disks. */
+export async function keepBooks(scene: Scene): Promise<void> {
+    const { ana, ben, cast, mark, settle } = scene;
+    const { addressBook, browser, chatPayments, wallet } = ana.account;
+    const landlord = Wallet.createRandom().address;
+    cast.recognise("wallet", "a saved address", landlord);
+    await addressBook.save(landlord, mark("a saved address's name"));
+    await browser.metaMaskSites.set(
+        `https://${mark("a site that wants MetaMask")}.example`,
+        true,
+    );
+
+    await ben.account.chatPayments.requestPayment(
+        ana.chatKey,
+        ETH,
+        2n * AMOUNT,
+    );
+    await settle();
+    const [request] = await chatPayments.openRequests(ben.chatKey);
+    assert(request);
+    await chatPayments.closeRequest(request, "declined");
+
+    const rent = await wallet.send(
+        await wallet.builder.transfer("ETH", landlord, AMOUNT),
+        CONSENT,
+    );
+    const spedUp = await wallet.send(
+        await wallet.builder.replacement(rent, "speed-up"),
+        CONSENT,
+    );
+    const revoked = await wallet.send(
+        await wallet.allowances.prepareRevocation({
+            kind: "token",
+            asset: CONTRACTS.dollar,
+            spender: landlord.toLowerCase(),
+        }),
+        CONSENT,
+    );
+    cast.recognise("wallet", "Ana's wallet", rent, spedUp, revoked);
+    await mineUntil(scene, ana, ({ activity }) =>
+        activity.some(
+            ({ hash, status }) => hash === revoked && status === "confirmed",
+        ),
+    );
+    await ana.account.sync.now();
 }
 
 export async function orderByCard(scene: Scene): Promise<void> {
