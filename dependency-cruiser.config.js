@@ -62,7 +62,7 @@ const LAYERS = {
     "apps/server/src": [
         ["log.ts", "primitives.ts", "setupError.ts"],
         ["database", "http", "repeatTask.ts"],
-        ["socket"],
+        ["capacity", "socket"],
         ["domain.ts"],
         ["blobs", "chain", "cluster", "communities", "identity"],
         ["pairing", "privacy", "relay", "sync"],

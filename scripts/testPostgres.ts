@@ -36,9 +36,14 @@ const CLIENT_TESTS = [
     "wallet/__tests__/orders",
 ];
 const SERVER_TESTS = [
-    ...["__tests__", "cluster", "config", "database", "privacy"].map(
-        (folder) => `apps/server/src/${folder}`,
-    ),
+    ...[
+        "__tests__",
+        "capacity",
+        "cluster",
+        "config",
+        "database",
+        "privacy",
+    ].map((folder) => `apps/server/src/${folder}`),
     ...CLIENT_TESTS.map((folder) => `packages/client/src/${folder}`),
     "audit/__tests__/story",
     "audit/__tests__/planted",

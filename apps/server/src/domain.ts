@@ -2,6 +2,7 @@ import type { Kysely, Selectable } from "kysely";
 
 import type { Clock } from "@ecmw/wire";
 
+import type { Capacity } from "./capacity/capacity.ts";
 import type { Cluster } from "./database/cluster.ts";
 import type { TableDeclaration } from "./database/declaration.ts";
 import type { Engine } from "./database/engine.ts";
@@ -11,6 +12,8 @@ import type { RandomBytes } from "./primitives.ts";
 import type { SocketHub } from "./socket/hub.ts";
 
 export interface ServerContext<Tables, Options = object> {
+    /** Whatever adds to the database is charged to it first. */
+    capacity: Capacity;
     clock: Clock;
     cluster: Cluster<Tables>;
     db: Kysely<Tables>;

@@ -1,6 +1,6 @@
 import type { Clock } from "@ecmw/wire";
 
-import type { BlobOptions } from "./blobs/rations.ts";
+import type { BlobOptions } from "./blobs/fileRoom.ts";
 import type { ChainOptions } from "./chain/options.ts";
 import type { RandomBytes } from "./primitives.ts";
 
@@ -25,6 +25,8 @@ export interface ServerOptions {
     randomBytes?: RandomBytes;
     /** Multiplies every rate limit. */
     rateScale?: number;
+    /** The room for all that is not a file. 10 GiB by default. */
+    recordBytes?: number;
     /** How often PostgreSQL's tables are written anew, which removes deleted rows. 24 by default. */
     rewriteHours?: number;
     /** The addresses or ranges whose X-Forwarded-For is believed. */

@@ -21,6 +21,7 @@ import {
 import type { ServerContext } from "./domain.ts";
 import type { ServerOptions } from "./options.ts";
 
+import { Capacity } from "./capacity/capacity.ts";
 import { sharedNonces } from "./cluster/claims.ts";
 import { Cluster } from "./database/cluster.ts";
 import { openUpToDate } from "./database/open.ts";
@@ -170,7 +171,15 @@ export async function startServer(
                 () => reply.code(503).send("The database does not answer."),
             ),
     );
+    const capacity = new Capacity({
+        clock,
+        engine,
+        key: randomBytes(32),
+        recordBytes: options.recordBytes,
+    });
+    chores.defer(() => capacity.close());
     const context: ServerContext<never, ServerOptions> = {
+        capacity,
         clock,
         cluster,
         db,
@@ -187,6 +196,8 @@ export async function startServer(
     };
     if (options.metricsToken) serveMetrics(app, context, options.metricsToken);
     for (const domain of domains) await domain.start(context);
+    await capacity.update();
+    context.repeat(MINUTE, () => capacity.update());
     if (options.web) await serveWebBuild(app, options.web);
     const url = await app.listen({ backlog: LISTEN_BACKLOG, host, port });
 

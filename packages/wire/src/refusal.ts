@@ -5,6 +5,9 @@ export const refusalSchema = z.object({
     message: z.string().max(500),
 });
 
+/** The code for a write that the server has no room for. It comes with status 507, and nothing of it was stored. */
+export const SERVER_FULL = "server_full";
+
 /** The server's "no": an HTTP status, a code for programs and a reason for people. */
 export class Refusal extends Error {
     readonly code: string;

@@ -2,12 +2,12 @@ import type { Expression, ExpressionBuilder, SqlBool } from "kysely";
 
 import { fromHex } from "@ecmw/crypto";
 import { blobDeleteHash, blobName } from "@ecmw/crypto/blobs";
-import { dayOf, HOUR, Refusal } from "@ecmw/wire";
+import { dayOf, HOUR, MINUTE, Refusal } from "@ecmw/wire";
 import { BLOB_DAYS, deleteBlobs, getBlob, putBlob } from "@ecmw/wire/blobs";
 
 import { defineDomain } from "../domain.ts";
 import { primitives } from "../primitives.ts";
-import { type BlobOptions, FileRations } from "./rations.ts";
+import { type BlobOptions, FileRoom } from "./fileRoom.ts";
 import { blobDeclarations, blobMigrations, type BlobTables } from "./tables.ts";
 
 type Condition = (
@@ -23,8 +23,17 @@ export const blobs = defineDomain<BlobTables, { blobs?: BlobOptions }>({
     name: "blobs",
     migrations: blobMigrations,
     tables: blobDeclarations,
-    async start({ db, now, options, randomBytes, repeat, routes }) {
-        const rations = new FileRations(randomBytes(32), options.blobs);
+    async start({
+        capacity,
+        cluster,
+        db,
+        now,
+        options,
+        randomBytes,
+        repeat,
+        routes,
+    }) {
+        const room = new FileRoom(randomBytes(32), options.blobs);
         const thisHour = (): number => Math.floor(now() / HOUR);
 
         routes.serve(putBlob, async ({ body, chargeAddress }) => {
@@ -41,8 +50,8 @@ export const blobs = defineDomain<BlobTables, { blobs?: BlobOptions }>({
             const addedDays =
                 expires_day - (stored?.expires_day ?? dayOf(now()));
             if (addedDays <= 0) return;
-            chargeAddress(rations, (size * addedDays) / BLOB_DAYS);
-            if (!stored) rations.storedBytes += size;
+            chargeAddress(room, (size * addedDays) / BLOB_DAYS);
+            if (!stored) room.storedBytes += size;
             await db
                 .insertInto("blobs")
                 .values({ name, expires_day, size, ciphertext, delete_hash })
@@ -73,7 +82,7 @@ export const blobs = defineDomain<BlobTables, { blobs?: BlobOptions }>({
                     .where(isProven)
                     .returning("size")
                     .execute();
-                for (const { size } of deleted) rations.storedBytes -= size;
+                for (const { size } of deleted) room.storedBytes -= size;
             } else
                 await db
                     .updateTable("blobs")
@@ -99,6 +108,13 @@ export const blobs = defineDomain<BlobTables, { blobs?: BlobOptions }>({
             );
         });
 
+        const recount = async (): Promise<void> => {
+            const { total } = await db
+                .selectFrom("blobs")
+                .select((row) => row.fn.sum("size").as("total"))
+                .executeTakeFirstOrThrow();
+            room.storedBytes = Number(total);
+        };
         let sweptAt = now();
         const sweep = async (): Promise<void> => {
             await db
@@ -109,15 +125,13 @@ export const blobs = defineDomain<BlobTables, { blobs?: BlobOptions }>({
                 .deleteFrom("blobs")
                 .where("expires_hour", "<=", thisHour())
                 .execute();
-            const { total } = await db
-                .selectFrom("blobs")
-                .select((row) => row.fn.sum("size").as("total"))
-                .executeTakeFirstOrThrow();
-            rations.storedBytes = Number(total);
-            rations.refill(Math.max(0, now() - sweptAt));
+            await recount();
+            room.rations.refill(now() - sweptAt);
             sweptAt = now();
         };
         await sweep();
         repeat(HOUR, sweep);
+        if (cluster.isShared) repeat(MINUTE, recount);
+        capacity.leaveOut({ bytes: () => room.storedBytes, table: "blobs" });
     },
 });

@@ -1,5 +1,5 @@
 import { fromHex, toHex } from "@ecmw/crypto";
-import { HOUR, MINUTE } from "@ecmw/wire";
+import { HOUR, MINUTE, type Route } from "@ecmw/wire";
 import {
     askFrame,
     askToJoin,
@@ -17,8 +17,10 @@ import {
     restoreRecords,
 } from "@ecmw/wire/communities";
 
+import type { Handler, RouteCall } from "../http/router.ts";
 import type { CommunityServices } from "./services.ts";
 
+import { type Tier, writeOf } from "../capacity/capacity.ts";
 import { defineDomain } from "../domain.ts";
 import { RateLimiter } from "../http/rateLimiter.ts";
 import * as controlLog from "./controlLog.ts";
@@ -43,9 +45,20 @@ export const communities = defineDomain<
     name: "communities",
     migrations: communityMigrations,
     tables: communityDeclarations,
-    start({ clock, cluster, db, now, options, repeat, routes, sockets }) {
+    start({
+        capacity,
+        clock,
+        cluster,
+        db,
+        now,
+        options,
+        repeat,
+        routes,
+        sockets,
+    }) {
         const services: CommunityServices = {
             watchers: new Watchers(cluster, db),
+            capacity,
             cluster,
             db,
             now,
@@ -72,50 +85,89 @@ export const communities = defineDomain<
         repeat(5 * MINUTE, () => eraseDisappeared(services));
         repeat(5 * MINUTE, () => forgetFirstDays(db, now()));
 
-        routes.serve(createCommunity, ({ body, caller }) =>
-            controlLog.create(services, caller.memberKey, body),
+        /** For a route that adds to the database. */
+        function serveWrite<Served extends Route>(
+            route: Served,
+            tierOf: (body: RouteCall<Served>["body"]) => Tier | undefined,
+            handler: Handler<Served>,
+        ): void {
+            routes.serve(route, (call) => {
+                call.chargeAddress(
+                    capacity,
+                    writeOf(call.body, tierOf(call.body)),
+                );
+                return handler(call);
+            });
+        }
+
+        serveWrite(
+            createCommunity,
+            () => "growth",
+            ({ body, caller }) =>
+                controlLog.create(services, caller.memberKey, body),
         );
         routes.serve(deleteCommunity, ({ body, params }) =>
             controlLog.close(services, params.id, body.closure),
         );
-        routes.serve(changeCommunity, ({ body, caller, params }) =>
-            controlLog.change(services, params.id, caller.memberKey, body),
+        serveWrite(
+            changeCommunity,
+            ({ rotation }) => (rotation ? "removal" : undefined),
+            ({ body, caller, params }) =>
+                controlLog.change(services, params.id, caller.memberKey, body),
         );
-        routes.serve(removeMember, ({ body, caller, params }) => {
-            const { action } = controlLog.readRecord(body.record);
-            if (
-                action.type !== "rotate" ||
-                !action.banned.some((key) => toHex(key) === params.key)
-            )
-                throw communityRefusal("bad_record");
-            return controlLog.change(
-                services,
-                params.id,
-                caller.memberKey,
-                body,
-            );
-        });
-        routes.serve(restoreRecords, ({ body, params }) =>
-            controlLog.restore(services, params.id, body),
+        serveWrite(
+            removeMember,
+            () => "removal",
+            ({ body, caller, params }) => {
+                const { action } = controlLog.readRecord(body.record);
+                if (
+                    action.type !== "rotate" ||
+                    !action.banned.some((key) => toHex(key) === params.key)
+                )
+                    throw communityRefusal("bad_record");
+                return controlLog.change(
+                    services,
+                    params.id,
+                    caller.memberKey,
+                    body,
+                );
+            },
+        );
+        serveWrite(
+            restoreRecords,
+            () => "everyday",
+            ({ body, params }) => controlLog.restore(services, params.id, body),
         );
 
         routes.serve(previewInvite, ({ params }) =>
             preview(services, params.id, fromHex(params.key)),
         );
-        routes.serve(joinCommunity, ({ body, caller }) =>
-            members.join(services, caller.memberKey, body),
+        serveWrite(
+            joinCommunity,
+            ({ proof }) => (proof ? "everyday" : "growth"),
+            ({ body, caller }) =>
+                members.join(services, caller.memberKey, body),
         );
-        routes.serve(askToJoin, ({ body, caller, params }) =>
-            addJoinRequest(services, params.id, caller.memberKey, body),
+        serveWrite(
+            askToJoin,
+            () => "growth",
+            ({ body, caller, params }) =>
+                addJoinRequest(services, params.id, caller.memberKey, body),
         );
         routes.serve(leaveCommunity, ({ body, caller, params }) =>
             members.leave(services, params.id, caller.memberKey, body),
         );
-        routes.serve(replaceCard, ({ body, caller, params }) =>
-            members.changeCard(services, params.id, caller.memberKey, body),
+        serveWrite(
+            replaceCard,
+            () => "everyday",
+            ({ body, caller, params }) =>
+                members.changeCard(services, params.id, caller.memberKey, body),
         );
-        routes.serve(restoreMembers, ({ body, caller, params }) =>
-            members.restore(services, params.id, caller.memberKey, body),
+        serveWrite(
+            restoreMembers,
+            () => "everyday",
+            ({ body, caller, params }) =>
+                members.restore(services, params.id, caller.memberKey, body),
         );
 
         routes.serve(readImage, async ({ params }) => {

@@ -128,6 +128,11 @@ function handlersOf(
                 POSTED_KILOBYTES_PER_MINUTE,
                 kilobytes,
             );
+            for (const { act, ciphertext, erases } of ask.posts)
+                services.capacity.charge(requester.connection.ip, {
+                    bytes: ciphertext.length + (act?.length ?? 0),
+                    tier: (act ?? erases) ? "removal" : undefined,
+                });
             return publish(services, requester.community, author, ask);
         },
         roster: (requester, { after, head }) =>

@@ -1,3 +1,4 @@
+import type { Capacity } from "../capacity/capacity.ts";
 import type { Cluster } from "../database/cluster.ts";
 import type { Pacing } from "./pace.ts";
 import type { PostedBytes } from "./postedBytes.ts";
@@ -7,6 +8,7 @@ import type { Watchers } from "./watchers.ts";
 
 /** What the parts of this domain share. */
 export interface CommunityServices {
+    capacity: Capacity;
     cluster: Cluster<CommunityTables>;
     db: Db;
     now: () => number;

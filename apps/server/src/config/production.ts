@@ -81,6 +81,7 @@ const productionSettings = basicSettings.extend({
         .min(16, "Give at least 16 characters.")
         .optional(),
     FILES_CAPACITY_GIB: wholeNumber(1, 1_000_000).optional(),
+    RECORDS_CAPACITY_GIB: wholeNumber(1, 1_000_000).optional(),
     RATE_SCALE: wholeNumber(1, 1_000_000).default(1),
     REWRITE_HOURS: wholeNumber(1, 24).default(24),
     SHUTDOWN_SECONDS: wholeNumber(0, 600).default(5),
@@ -94,6 +95,7 @@ export function productionOptions(env: NodeJS.ProcessEnv): ServerOptions {
         FILES_CAPACITY_GIB: filesGib,
         HISTORY_SCAN_BLOCKS: scanDepth,
         PRICE_FEEDS_FILE: feeds,
+        RECORDS_CAPACITY_GIB: recordsGib,
         ...settings
     } = readEnvironment(productionSettings, env);
     const database = settings.DATABASE_URL ?? (dataDir && sqliteIn(dataDir));
@@ -116,6 +118,7 @@ export function productionOptions(env: NodeJS.ProcessEnv): ServerOptions {
         rewriteHours: settings.REWRITE_HOURS,
         trustedProxies: settings.TRUSTED_PROXIES,
         ...(filesGib && { blobs: { capacityBytes: filesGib * GIB } }),
+        ...(recordsGib && { recordBytes: recordsGib * GIB }),
         ...(rpcUrl && {
             chain: {
                 network: settings.ECMW_NETWORK_FILE,

@@ -27,9 +27,9 @@ export interface RouteCall<Served extends Route> {
     body: z.output<Served["body"]>;
     caller: Callers[Served["auth"]];
     /** Charges the call's network address, which no handler sees, to a meter that may refuse it. */
-    chargeAddress: (
-        meter: { charge: (ip: string, cost: number) => void },
-        cost: number,
+    chargeAddress: <Cost>(
+        meter: { charge: (ip: string, cost: Cost) => void },
+        cost: Cost,
     ) => void;
     params: z.output<Served["params"]>;
     /** Runs a task whose places in a `FairQueue` count for the call's network address. */

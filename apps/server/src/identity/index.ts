@@ -19,6 +19,7 @@ import {
 import type { DeviceConnection } from "../socket/connection.ts";
 import type { DeviceFinder } from "../socket/signIn.ts";
 
+import { writeOf } from "../capacity/capacity.ts";
 import { defineDomain } from "../domain.ts";
 import { primitives } from "../primitives.ts";
 import { storeDeviceList } from "./deviceList.ts";
@@ -76,7 +77,7 @@ export const identity = defineDomain<IdentityTables>({
     name: "identity",
     migrations: identityMigrations,
     tables: identityDeclarations,
-    start({ cluster, db, now, routes, sockets }) {
+    start({ capacity, cluster, db, now, routes, sockets }) {
         const listChanged = cluster.topic(
             "device list",
             bytesOf(32),
@@ -92,14 +93,25 @@ export const identity = defineDomain<IdentityTables>({
             );
         });
 
-        routes.serve(publishIdentity, ({ body, caller, ration }) => {
-            if (body.replaces === null)
-                ration("new identity", NEW_IDENTITIES_PER_MINUTE);
-            return cluster.transact(toHex(caller.account), async (tx) => {
-                await storeDeviceList(tx, caller, body, now());
-                await listChanged(caller.account, tx);
-            });
-        });
+        routes.serve(
+            publishIdentity,
+            ({ body, caller, chargeAddress, ration }) => {
+                if (body.replaces === null)
+                    ration("new identity", NEW_IDENTITIES_PER_MINUTE);
+                // A new list is how a lost device is removed.
+                chargeAddress(
+                    capacity,
+                    writeOf(
+                        body,
+                        body.replaces === null ? "growth" : "removal",
+                    ),
+                );
+                return cluster.transact(toHex(caller.account), async (tx) => {
+                    await storeDeviceList(tx, caller, body, now());
+                    await listChanged(caller.account, tx);
+                });
+            },
+        );
 
         const readList = async (
             account: Uint8Array,
@@ -120,11 +132,12 @@ export const identity = defineDomain<IdentityTables>({
         );
         routes.serve(readOwnIdentity, ({ caller }) => readList(caller.account));
 
-        routes.serve(replacePrekeys, ({ body, caller }) =>
-            cluster.transact(toHex(caller.account), (tx) =>
+        routes.serve(replacePrekeys, ({ body, caller, chargeAddress }) => {
+            chargeAddress(capacity, writeOf(body, "everyday"));
+            return cluster.transact(toHex(caller.account), (tx) =>
                 storePrekeys(tx, caller.account, body),
-            ),
-        );
+            );
+        });
 
         const claim = async (
             account: Uint8Array,

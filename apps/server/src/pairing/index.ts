@@ -17,6 +17,7 @@ import {
 
 import type { IdentityTables } from "../identity/tables.ts";
 
+import { writeOf } from "../capacity/capacity.ts";
 import { defineDomain } from "../domain.ts";
 import { findCopyPart, storeCopyPart } from "./copies.ts";
 import {
@@ -74,7 +75,7 @@ export const pairing = defineDomain<Tables>({
     name: "pairing",
     migrations: pairingMigrations,
     tables: pairingDeclarations,
-    start({ cluster, db, now, repeat, routes }) {
+    start({ capacity, cluster, db, now, repeat, routes }) {
         /** Pairings are rare and are found by two keys, so all their changes take turns. */
         const change = <Result>(
             work: (tx: Kysely<Tables>) => Promise<Result>,
@@ -109,35 +110,39 @@ export const pairing = defineDomain<Tables>({
                 }),
         );
 
-        routes.serve(writePairing, async ({ body, params: { channel } }) => {
-            const { message, turn } = body;
-            const written = await change((tx) =>
-                tx
-                    .updateTable("pairings")
-                    .set({
-                        expires_at: now() + PAIRING_TURN_LIFETIME,
-                        message,
-                        turn,
-                    })
-                    .where("channel", "=", channel)
-                    .where("turn", "=", turn - 1)
-                    .where("ending", "is", null)
-                    .where("expires_at", ">", now())
-                    .returning("turn")
-                    .executeTakeFirst(),
-            );
-            if (written) return;
-            const found = await findPairing(db, channel);
-            // A retry after a lost reply: the message is there, or is already answered.
-            const repeated =
-                found.turn === turn
-                    ? found.message && equalBytes(found.message, message)
-                    : found.turn === turn + 1 && turn > 1;
-            if (turn === 1 && found.turn > 0 && !repeated)
-                throw pairingRefusal("finished");
-            assertOpen(found, now());
-            if (!repeated) throw pairingRefusal("mismatch");
-        });
+        routes.serve(
+            writePairing,
+            async ({ body, chargeAddress, params: { channel } }) => {
+                chargeAddress(capacity, writeOf(body));
+                const { message, turn } = body;
+                const written = await change((tx) =>
+                    tx
+                        .updateTable("pairings")
+                        .set({
+                            expires_at: now() + PAIRING_TURN_LIFETIME,
+                            message,
+                            turn,
+                        })
+                        .where("channel", "=", channel)
+                        .where("turn", "=", turn - 1)
+                        .where("ending", "is", null)
+                        .where("expires_at", ">", now())
+                        .returning("turn")
+                        .executeTakeFirst(),
+                );
+                if (written) return;
+                const found = await findPairing(db, channel);
+                // A retry after a lost reply: the message is there, or is already answered.
+                const repeated =
+                    found.turn === turn
+                        ? found.message && equalBytes(found.message, message)
+                        : found.turn === turn + 1 && turn > 1;
+                if (turn === 1 && found.turn > 0 && !repeated)
+                    throw pairingRefusal("finished");
+                assertOpen(found, now());
+                if (!repeated) throw pairingRefusal("mismatch");
+            },
+        );
 
         routes.serve(readPairing, async ({ params }) => {
             const found = await findPairing(db, params.channel);
@@ -165,7 +170,8 @@ export const pairing = defineDomain<Tables>({
         const copies = db.$pickTables<keyof PairingTables>();
         routes.serve(
             writeCopy,
-            async ({ body, caller: { account }, params }) => {
+            async ({ body, caller: { account }, chargeAddress, params }) => {
+                chargeAddress(capacity, writeOf(body));
                 await countDevices(db, account);
                 await cluster.transact([toHex(account), params.channel], (tx) =>
                     storeCopyPart(

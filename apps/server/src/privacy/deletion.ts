@@ -1,5 +1,6 @@
 import { fromHex, toHex } from "@ecmw/crypto";
 import { bytesOf, dayOf, HOUR, SocketClose } from "@ecmw/wire";
+import { MAX_DEVICES } from "@ecmw/wire/identity";
 import {
     deleteIdentity,
     DELETION_NOTICE_DAYS,
@@ -12,6 +13,7 @@ import type { PrivacyTables } from "./tables.ts";
 import { primitives } from "../primitives.ts";
 
 export function serveDeletion({
+    capacity,
     cluster,
     db,
     now,
@@ -33,11 +35,16 @@ export function serveDeletion({
                 .returning("account")
                 .executeTakeFirst();
             await deleted(account, tx);
-            if (!existed || body.notices.length === 0) return;
+            // A deletion is never refused, so near the cap it may leave no more than it frees.
+            const notices = body.notices.slice(
+                0,
+                capacity.isNearlyFull ? MAX_DEVICES : undefined,
+            );
+            if (!existed || notices.length === 0) return;
             await tx
                 .insertInto("deletion_notices")
                 .values(
-                    body.notices.map((notice) => ({
+                    notices.map((notice) => ({
                         name: primitives.sha256(notice),
                         notice,
                         expires_day: dayOf(now()) + DELETION_NOTICE_DAYS,

@@ -14,7 +14,7 @@ import { primitives } from "../primitives.ts";
  */
 export function serveMetrics(
     app: FastifyInstance,
-    { db, declared, sockets }: ServerContext<never>,
+    { capacity, db, declared, sockets }: ServerContext<never>,
     token: string,
 ): void {
     const expected = primitives.sha256(utf8(`Bearer ${token}`));
@@ -34,6 +34,8 @@ export function serveMetrics(
         const lines = [
             "# TYPE ecmw_sockets gauge",
             `ecmw_sockets ${sockets.size}`,
+            "# TYPE ecmw_records_fill gauge",
+            `ecmw_records_fill ${capacity.fill.toFixed(2)}`,
             "# TYPE ecmw_responses_total counter",
             ...[...responses].map(
                 ([labels, count]) => `ecmw_responses_total{${labels}} ${count}`,

@@ -22,10 +22,20 @@ export const relay = defineDomain<RelayTables>({
     name: "relay",
     migrations: relayMigrations,
     tables: relayDeclarations,
-    start({ clock, cluster, db, now, onClose, randomBytes, repeat, sockets }) {
+    start({
+        capacity,
+        clock,
+        cluster,
+        db,
+        now,
+        onClose,
+        randomBytes,
+        repeat,
+        sockets,
+    }) {
         const statements = new RelayStatements();
         const mail = new Relay(
-            { clock, cluster, db, now, randomBytes },
+            { capacity, clock, cluster, db, now, randomBytes },
             statements,
         );
         sockets.devices.on("open", (connection) => mail.attach(connection));

@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { z } from "zod";
 
 import { toHex } from "@ecmw/crypto";
-import { bytesOf, dayOf, SECOND } from "@ecmw/wire";
+import { bytesOf, dayOf, SECOND, SERVER_FULL } from "@ecmw/wire";
 import {
     MAIL_DAYS,
     type RefuseFrame,
@@ -61,7 +61,7 @@ function refuse(
 
 type Deps = Pick<
     ServerContext<RelayTables>,
-    "clock" | "cluster" | "db" | "now" | "randomBytes"
+    "capacity" | "clock" | "cluster" | "db" | "now" | "randomBytes"
 >;
 
 /**
@@ -148,6 +148,15 @@ export class Relay {
         const pending = this.#pendingSends.get(from) ?? 0;
         if (pending >= RELAY_WINDOW || this.#waitingBytes > MAX_WAITING_BYTES) {
             refuse(from, frame.id, "busy");
+            return;
+        }
+        const isNew = frame.pass === null && frame.kind !== "receipt";
+        const write = {
+            bytes: frame.ciphertext.length,
+            ...(isNew && { tier: "growth" as const }),
+        };
+        if (this.#deps.capacity.take(from.ip, write)) {
+            refuse(from, frame.id, SERVER_FULL);
             return;
         }
         this.#pendingSends.set(from, pending + 1);

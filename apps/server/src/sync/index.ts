@@ -16,7 +16,7 @@ export const sync = defineDomain<IdentityTables & SyncTables>({
     name: "sync",
     migrations: syncMigrations,
     tables: syncDeclarations,
-    start({ cluster, db, routes, sockets }) {
+    start({ capacity, cluster, db, routes, sockets }) {
         const changed = cluster.topic(
             "sync",
             z.object({ account: bytesOf(32), tag: z.string() }),
@@ -43,11 +43,27 @@ export const sync = defineDomain<IdentityTables & SyncTables>({
             return row ?? { tag: null, blob: null };
         });
 
-        routes.serve(writeSync, ({ body, caller: { account } }) =>
-            cluster.transact(toHex(account), async (tx) => {
-                const tag = await storeBlob(tx, account, body);
-                await changed({ account, tag }, tx);
-            }),
+        routes.serve(
+            writeSync,
+            ({ body, caller: { account }, chargeAddress }) =>
+                cluster.transact(toHex(account), async (tx) => {
+                    const { replacedBytes = 0 } =
+                        (await tx
+                            .selectFrom("sync_blobs")
+                            .select(({ fn }) =>
+                                fn<number>("length", ["blob"]).as(
+                                    "replacedBytes",
+                                ),
+                            )
+                            .where("account", "=", account)
+                            .executeTakeFirst()) ?? {};
+                    chargeAddress(capacity, {
+                        bytes: body.blob.length,
+                        replacedBytes,
+                    });
+                    const tag = await storeBlob(tx, account, body);
+                    await changed({ account, tag }, tx);
+                }),
         );
     },
 });

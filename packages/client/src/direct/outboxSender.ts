@@ -45,6 +45,7 @@ const REASONS: Record<RefuseFrame["code"], string> = {
     busy: "The server is busy",
     mailbox_full: "Their mailbox is full",
     not_stored: "The server could not store it",
+    server_full: "The server is short of storage",
     stale_devices: "Their devices could not be reached",
 };
 

@@ -1,7 +1,15 @@
 import { EventEmitter } from "eventemitter3";
 
 import { passHash, type Primitives } from "@ecmw/crypto";
-import { dayOf, HOUR, MINUTE, mutex, SocketClose } from "@ecmw/wire";
+import {
+    dayOf,
+    HOUR,
+    isRefusal,
+    MINUTE,
+    mutex,
+    SERVER_FULL,
+    SocketClose,
+} from "@ecmw/wire";
 import {
     type DeviceEntry,
     type DeviceStatus,
@@ -90,6 +98,7 @@ export class Enrolment extends EventEmitter<{
     /** Prekeys wait for this connection's status, which an upload would outdate on its way. */
     #hasStatus = false;
     readonly #mutex = mutex();
+    #lacksRoom = false;
     #listDue: boolean;
     #status: null | DeviceStatus = null;
     /** Kept until the server has it, so that retries make no new keys. */
@@ -144,6 +153,11 @@ export class Enrolment extends EventEmitter<{
             id: entry.id,
             isCurrent: entry.id === self.device.id,
         }));
+    }
+
+    /** The server had no room for this device, which keeps trying. */
+    get isWaitingForRoom(): boolean {
+        return this.#lacksRoom && this.state === "pending";
     }
 
     get state(): EnrolmentState {
@@ -217,6 +231,10 @@ export class Enrolment extends EventEmitter<{
             this.#listDue = false;
             await this.#reconcile().catch((error: unknown) => {
                 this.#listDue = true;
+                if (isRefusal(error, SERVER_FULL) && !this.#lacksRoom) {
+                    this.#lacksRoom = true;
+                    this.emit("change");
+                }
                 throw error;
             });
         }

@@ -12,6 +12,7 @@ export const mirrorSettings: Mirror = (
                 ...settings.values,
                 chatKey: self.chatKey,
                 enrolment: enrolment.state,
+                isWaitingForRoom: enrolment.isWaitingForRoom,
             }),
         );
     }

@@ -7,12 +7,14 @@ import { DEFAULT_SETTINGS, type SettingValues } from "@ecmw/client/settings";
 interface SettingsState extends SettingValues {
     chatKey: string;
     enrolment: EnrolmentState;
+    isWaitingForRoom: boolean;
 }
 
 const initialState: SettingsState = {
     ...DEFAULT_SETTINGS,
     chatKey: "",
     enrolment: "pending",
+    isWaitingForRoom: false,
 };
 
 export const settingsSlice = createSlice({

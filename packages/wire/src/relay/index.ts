@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { bytesOf, bytesUpTo, countSchema, hexOf } from "../codec.ts";
+import { SERVER_FULL } from "../refusal.ts";
 import { carriedBy } from "../socket.ts";
 
 export const MAIL_DAYS = 30;
@@ -44,7 +45,13 @@ export const ackFrame = z.object({ type: z.literal("ack"), id: envelopeId });
 export const refuseFrame = z.object({
     type: z.literal("refuse"),
     id: envelopeId,
-    code: z.enum(["stale_devices", "mailbox_full", "busy", "not_stored"]),
+    code: z.enum([
+        "stale_devices",
+        "mailbox_full",
+        "busy",
+        "not_stored",
+        SERVER_FULL,
+    ]),
 });
 export type RefuseFrame = z.infer<typeof refuseFrame>;
 

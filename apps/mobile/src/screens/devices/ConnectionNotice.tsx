@@ -14,7 +14,17 @@ export function ConnectionNotice(): ReactNode {
     const isFull = useAppSelector(
         ({ settings }) => settings.enrolment === "full",
     );
+    const isWaitingForRoom = useAppSelector(
+        ({ settings }) => settings.isWaitingForRoom,
+    );
     if (isFull) return <DeviceLimitNotice />;
+    if (isWaitingForRoom)
+        return (
+            <Notice
+                message="The server is short of storage, and cannot take this device yet. The app keeps trying, and then sends your messages."
+                tone="warning"
+            />
+        );
     return !isOnline && <OfflineNotice />;
 }
 

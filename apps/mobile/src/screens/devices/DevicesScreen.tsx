@@ -24,6 +24,8 @@ import { RenameDeviceSheet } from "./RenameDeviceSheet";
 const SYNC_PROBLEMS = {
     outdated:
         "Another of your devices runs a newer version. Update the app to keep this one in step.",
+    server_full:
+        "The server is short of storage, so changes stay on this device until it has room.",
     too_large:
         "There is too much to sync, so changes stay on this device. Remove some contacts or bookmarks.",
 };

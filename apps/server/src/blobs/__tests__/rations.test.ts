@@ -8,30 +8,30 @@ import { deleteBlobs, putBlob } from "@ecmw/wire/blobs";
 
 import { outcomeOf, random, signedRequest } from "../../__tests__/support.ts";
 import { startServer } from "../../server.ts";
-import { FileRations } from "../rations.ts";
+import { FileRoom } from "../fileRoom.ts";
 
 const MIB = 1024 ** 2;
 const PART = MIB / 2;
-const newRations = () => new FileRations(new Uint8Array(32));
+const newRoom = () => new FileRoom(new Uint8Array(32));
 const many = (count, make) => Array.from({ length: count }, (_, n) => make(n));
 const FLOODERS = many(41, (n) => `10.${n}.0.1`);
 
 /** Uploads until it is refused, and returns the MiB that were taken. */
-function takeAll(rations, ip) {
-    const before = rations.storedBytes;
+function takeAll(room, ip) {
+    const before = room.storedBytes;
     try {
         for (;;) {
-            rations.charge(ip, PART);
-            rations.storedBytes += PART;
+            room.charge(ip, PART);
+            room.storedBytes += PART;
         }
     } catch ({ status }) {
         expect(status).toBe(403);
     }
-    return (rations.storedBytes - before) / MIB;
+    return (room.storedBytes - before) / MIB;
 }
 
 test("500 people behind one address send three photos each", () => {
-    expect(takeAll(newRations(), "192.0.2.1")).toBeGreaterThan(1500);
+    expect(takeAll(newRoom(), "192.0.2.1")).toBeGreaterThan(1500);
 });
 
 test.each([
@@ -42,17 +42,17 @@ test.each([
     ["an IPv6 /32", many(500, (n) => `2001:db8:${n}::1`), 500],
     ["names that are no address", many(50, (n) => `host${n}`), 1000],
 ])("a flood from %s leaves a newcomer room", (_, addresses, atLeast) => {
-    const rations = newRations();
-    for (const ip of addresses) takeAll(rations, ip);
-    expect(takeAll(rations, "192.0.2.1")).toBeGreaterThanOrEqual(atLeast);
+    const room = newRoom();
+    for (const ip of addresses) takeAll(room, ip);
+    expect(takeAll(room, "192.0.2.1")).toBeGreaterThanOrEqual(atLeast);
 });
 
 test("a flood that goes on for a month leaves each day's newcomer room", () => {
-    const rations = newRations();
+    const room = newRoom();
     for (let day = 0; day < 30; day++) {
-        for (const ip of FLOODERS) takeAll(rations, ip);
-        expect(takeAll(rations, `192.0.${day}.1`)).toBeGreaterThanOrEqual(5);
-        rations.refill(DAY);
+        for (const ip of FLOODERS) takeAll(room, ip);
+        expect(takeAll(room, `192.0.${day}.1`)).toBeGreaterThanOrEqual(5);
+        room.rations.refill(DAY);
     }
 });
 

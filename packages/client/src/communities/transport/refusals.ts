@@ -1,4 +1,4 @@
-import { isRefusal, Refusal } from "@ecmw/wire";
+import { isRefusal, Refusal, SERVER_FULL } from "@ecmw/wire";
 import {
     communityRefusal,
     type CommunityRefusalCode,
@@ -50,6 +50,8 @@ export class ServerProblem extends Refusal {
 export function isRejection(error: unknown): error is InputError | Refusal {
     return (
         error instanceof InputError ||
+        // A large post that waited for room would hold up the small ones and the removals behind it.
+        isRefusal(error, SERVER_FULL) ||
         (error instanceof Refusal && !isTransient(error))
     );
 }

@@ -1,7 +1,14 @@
 import { EventEmitter } from "eventemitter3";
 
 import { type Primitives, toHex } from "@ecmw/crypto";
-import { isRefusal, MINUTE, mutex, registerOnce, SECOND } from "@ecmw/wire";
+import {
+    isRefusal,
+    MINUTE,
+    mutex,
+    registerOnce,
+    SECOND,
+    SERVER_FULL,
+} from "@ecmw/wire";
 import {
     MAX_SYNC_BYTES,
     readSync,
@@ -32,7 +39,7 @@ const CONFLICTS = { attempts: 10, codes: ["sync_changed"] };
 const RECORD_SYNC_EVERY = 5 * MINUTE;
 
 /** Why this device's changes stay on it. */
-export type SyncProblem = "outdated" | "too_large";
+export type SyncProblem = "outdated" | "server_full" | "too_large";
 
 interface Deps {
     accountSecret: Uint8Array;
@@ -116,7 +123,15 @@ export class Sync extends EventEmitter<{ change: [] }> {
                 const { clock, primitives } = this.#deps;
                 if (isRetry)
                     await clock.sleep(backoff(primitives, 0, SECOND) / 4);
-                this.#problem = await this.#exchange();
+                this.#problem = await this.#exchange().catch(
+                    (error: unknown) => {
+                        if (isRefusal(error, SERVER_FULL)) {
+                            this.#problem = SERVER_FULL;
+                            this.emit("change");
+                        }
+                        throw error;
+                    },
+                );
                 this.emit("change");
             }),
         );
