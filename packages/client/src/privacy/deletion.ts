@@ -32,7 +32,7 @@ export interface DeletionProgress {
     /** The communities and groups that the account is in, was in or asked to join. */
     joined: Tally;
     owned: Tally;
-    /** Why the last attempt stopped. Null while one is running. */
+    /** Why the last attempt stopped, until another gets further. */
     problem: null | string;
 }
 
@@ -109,19 +109,19 @@ export class AccountDeletion extends EventEmitter<{ change: [] }> {
         this.firstAttempt = new Promise((resolve) => {
             const job = tasks.job(async () => {
                 try {
-                    this.#setProblem(null);
                     await this.#attempt();
                     if (!tasks.stopped) await onDone();
                 } catch (error) {
-                    this.#setProblem(
-                        error instanceof Error ? error.message : String(error),
-                    );
+                    this.#problem =
+                        error instanceof Error ? error.message : String(error);
+                    this.emit("change");
                     throw error;
                 } finally {
                     resolve();
                 }
             });
             job.wake();
+            this.emit("change");
         });
     }
 
@@ -209,11 +209,7 @@ export class AccountDeletion extends EventEmitter<{ change: [] }> {
         await this.#deps.db.transact((tx) =>
             tx.put(deletionRecord, { ...this.#record, ...change }),
         );
-        this.emit("change");
-    }
-
-    #setProblem(problem: null | string): void {
-        this.#problem = problem;
+        this.#problem = null;
         this.emit("change");
     }
 }

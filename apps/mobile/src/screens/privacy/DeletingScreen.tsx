@@ -7,7 +7,6 @@ import { useAppSelector, useClient } from "@ecmw/store";
 import type { EntryProps } from "../../navigation/entryTypes";
 
 import {
-    Button,
     DetailPanel,
     LoadingState,
     Notice,
@@ -25,13 +24,13 @@ function stepsOf({ isAccountDeleted, joined, owned }: DeletionProgress): {
     const tallies = [
         {
             ...owned,
-            label: "Communities and groups that you own",
+            label: "Own communities",
             verb: "Deleted",
         },
         {
             ...joined,
-            label: "Your name in other people's",
-            verb: "Removed from",
+            label: "Other communities",
+            verb: "Name erased in",
         },
     ];
     return [
@@ -44,7 +43,7 @@ function stepsOf({ isAccountDeleted, joined, owned }: DeletionProgress): {
             })),
         {
             isDone: isAccountDeleted,
-            label: "Your account on the server",
+            label: "Account",
             value: isAccountDeleted ? "Deleted" : "Not confirmed yet",
         },
         { isDone: false, label: "This device", value: "Erased last" },
@@ -57,11 +56,11 @@ function describeLeftovers(progress: DeletionProgress | null): string {
         !progress || progress[kind].done < progress[kind].total;
     const isAccountLeft = !progress?.isAccountDeleted;
     const left = [
-        isAccountLeft && "your account, with its waiting mail and synced data",
-        isOpen("owned") && "communities that you own",
-        isOpen("joined") && "your name and chat key in communities",
+        isAccountLeft && "your account",
+        isOpen("owned") && "the communities and groups that you own",
+        isOpen("joined") && "your name and chat key in other communities",
     ].filter(Boolean);
-    const stays = `The deletion stops here, and the server may keep ${left.join("; ")}.`;
+    const stays = `The deletion stops here, and the server may keep ${left.join(", and ")}.`;
     return isAccountLeft
         ? `${stays} Your other devices stay signed in. To finish later, restore from the phrase and delete again.`
         : stays;
@@ -91,6 +90,12 @@ export function DeletingScreen({ navigation }: EntryProps<"Start">): ReactNode {
                     ? "It goes on by itself while the app is open, and then erases this device, recovery phrase included."
                     : "The app was closed before it had finished. Enter your passcode to finish. This device is then erased, recovery phrase included."}
             </StepHeading>
+            {!!progress?.problem && (
+                <Notice
+                    message={`${progress.problem} The app keeps trying.`}
+                    tone="warning"
+                />
+            )}
             {progress ? (
                 <DetailPanel
                     rows={stepsOf(progress).map(({ isDone, label, value }) => ({
@@ -106,18 +111,6 @@ export function DeletingScreen({ navigation }: EntryProps<"Start">): ReactNode {
             )}
             {progress?.problem === null && (
                 <LoadingState label="Asking the server" />
-            )}
-            {!!progress?.problem && (
-                <>
-                    <Notice
-                        message={`${progress.problem} The app keeps trying.`}
-                        tone="warning"
-                    />
-                    <Button
-                        label="Try now"
-                        onPress={() => client.networkChanged(true)}
-                    />
-                </>
             )}
         </Screen>
     );
