@@ -125,6 +125,32 @@ test("two people meet and chat, offline and on (acceptance checks 1, 4 and 5)", 
         await ben.back();
     });
 
+    await test.step("a restarted app rings while it is locked, and a tap leads to the chat", async () => {
+        // Headless Chromium refuses notifications, so the page gets a stand-in.
+        await ben.context.addInitScript(`
+            window.shown = [];
+            window.Notification = class {
+                static permission = "granted";
+                static requestPermission = async () => "granted";
+                constructor(title) { this.title = title; shown.push(this); }
+                close() {}
+            };`);
+        await ben.restart({ unlock: false });
+        await ana.openChat("Ben");
+        await ana.send("Are you awake?");
+        await expect
+            .poll(() => ben.page.evaluate("shown.map(({ title }) => title)"))
+            .toEqual(["New message"]);
+        await expect(ana.message("Are you awake?")).toContainText("Sent");
+        await ben.page.evaluate("shown[0].onclick()");
+        await ben.enterPasscode();
+        await expect(ben.message("Are you awake?")).toBeVisible({
+            timeout: 60_000,
+        });
+        expect(await ben.page.evaluate("shown.length")).toBe(1);
+        await ben.press("Chat details");
+    });
+
     await test.step("a blocked contact's messages are dropped", async () => {
         await ben.press(/^Nickname/);
         await ben.field("Nickname").fill("Annie");

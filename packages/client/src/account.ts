@@ -2,7 +2,7 @@ import { passHash } from "@ecmw/crypto";
 
 import type { Database } from "./core/database/index.ts";
 import type { ClientConfig, Platform } from "./core/platform.ts";
-import type { PushGateway } from "./core/push/index.ts";
+import type { DoorbellStore, PushGateway } from "./core/push/index.ts";
 import type { Vault } from "./core/vault/index.ts";
 import type {
     Backups,
@@ -39,7 +39,7 @@ import {
     Timeline,
 } from "./conversations/index.ts";
 import { Sync } from "./core/sync/index.ts";
-import { Tasks } from "./core/tasks/index.ts";
+import { Tasks, type Wakeups } from "./core/tasks/index.ts";
 import {
     AnonymousSocket,
     Http,
@@ -55,7 +55,7 @@ import {
     Prekeys,
     type Self,
 } from "./identity/index.ts";
-import { Notifications } from "./notifications/index.ts";
+import { DoorbellKeeper, Notifications } from "./notifications/index.ts";
 import { Privacy } from "./privacy/index.ts";
 import { Settings, sharedSettingsIn } from "./settings/index.ts";
 import {
@@ -73,13 +73,14 @@ import { wireWallet } from "./wiring/wallet.ts";
 interface Deps {
     config: ClientConfig;
     db: Database;
+    doorbellStore: DoorbellStore;
     gateway: PushGateway;
     onFault: (error: unknown) => void;
     pairingSocket: Socket;
     platform: Pick<
         Platform,
         "clock" | "deviceName" | "link" | "notifier" | "primitives"
-    >;
+    > & { wakeups: Wakeups };
     self: Self;
     vault: Vault;
 }
@@ -134,10 +135,12 @@ export class Account {
     readonly vault: Vault;
     readonly wallets: Wallets;
     readonly walletServer: WalletServer;
+    readonly #doorbellKeeper: DoorbellKeeper;
 
     constructor({
         config,
         db,
+        doorbellStore,
         gateway,
         onFault,
         pairingSocket,
@@ -155,7 +158,12 @@ export class Account {
         this.self = self;
         this.vault = vault;
 
-        const tasks = (this.tasks = new Tasks(clock, primitives, onFault));
+        const tasks = (this.tasks = new Tasks(
+            clock,
+            primitives,
+            onFault,
+            platform.wakeups,
+        ));
         const server = { clock: new ServerClock(clock), url: config.serverUrl };
         const http = (this.http = new Http(platform, server));
         const anonymous = (this.anonymous = new AnonymousSocket(
@@ -231,6 +239,7 @@ export class Account {
             gateway,
             primitives,
             self,
+            store: doorbellStore,
         }));
         const notify = notifications.announce.bind(notifications);
         const chats = (this.chats = new Chats({
@@ -323,7 +332,6 @@ export class Account {
             directory,
             enrolment,
             history,
-            mutes,
             prekeys,
             primitives,
             self,
@@ -381,6 +389,20 @@ export class Account {
             serverNow: () => anonymous.serverNow(),
             serverUrl: config.serverUrl,
             sync,
+            tasks,
+        });
+
+        this.#doorbellKeeper = new DoorbellKeeper({
+            clock,
+            communities: this.communities,
+            contacts,
+            db,
+            inbox: this.messenger.inbox,
+            levels: this.notificationLevels,
+            primitives,
+            self,
+            store: doorbellStore,
+            targetKey: notifications.targetKey,
             tasks,
         });
 
@@ -445,6 +467,14 @@ export class Account {
         });
     }
 
+    /** Whether all new mail and posts have been read, as far as the server can be reached. */
+    get isCaughtUp(): boolean {
+        return (
+            this.socket.hasBrought(this.messenger.inbox) &&
+            this.anonymous.hasBrought(this.communities)
+        );
+    }
+
     /** The account that the Wallet tab shows. */
     get wallet(): Wallet {
         return this.wallets.selected;
@@ -461,7 +491,12 @@ export class Account {
         this.tasks.stop();
         this.socket.stop();
         this.anonymous.stop();
+        await this.#doorbellKeeper.close();
         await this.db.close();
+    }
+
+    saveHeard(): Promise<void> {
+        return this.#doorbellKeeper.save();
     }
 
     /** Call `open` on the result to load it, and `close` when it leaves the screen. */

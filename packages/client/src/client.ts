@@ -15,12 +15,8 @@ import {
     NewerFormatError,
     OfflineError,
 } from "./core/errors.ts";
-import {
-    LocalPushGateway,
-    type PushGateway,
-    startDoorbell,
-} from "./core/push/index.ts";
-import { ForegroundClock } from "./core/tasks/index.ts";
+import { LocalPushGateway, type PushGateway } from "./core/push/index.ts";
+import { ForegroundClock, Wakeups } from "./core/tasks/index.ts";
 import { countingLink, Http, Socket } from "./core/transport/index.ts";
 import { type RecoveryPhrase, Vault } from "./core/vault/index.ts";
 import {
@@ -30,6 +26,7 @@ import {
     type StoredStatus,
 } from "./devices/index.ts";
 import { expandSelf, selfRecord, StillListedError } from "./identity/index.ts";
+import { Listening } from "./notifications/index.ts";
 import { wireDeletion } from "./wiring/deletion.ts";
 
 /** "outdated": a newer release saved the data. */
@@ -55,15 +52,15 @@ export class Client extends EventEmitter<{
     /** Requests and sockets since the app started, by host. */
     readonly contactedHosts = new Map<string, number>();
     readonly http: Http;
-    readonly platform: Platform;
+    readonly platform: Platform & { wakeups: Wakeups };
     readonly vault: Vault;
     #account: Account | null = null;
     readonly #clock: ForegroundClock;
     #deletion: AccountDeletion | null = null;
-    #doorbell: null | Socket = null;
+
     readonly #gateway: PushGateway;
     readonly #installation: Installation;
-    #isListening = false;
+    readonly #listening: Listening;
     readonly #mutex = mutex();
     /** A pairing starts before there is an account, and goes on after a lock. */
     readonly #pairingSocket: Socket;
@@ -77,6 +74,7 @@ export class Client extends EventEmitter<{
             ...platform,
             clock: this.#clock,
             link: countingLink(platform.link, this.contactedHosts),
+            wakeups: new Wakeups(this.#clock),
         };
         const server = { url: config.serverUrl };
         this.http = new Http(this.platform, server);
@@ -89,6 +87,14 @@ export class Client extends EventEmitter<{
             this.vault,
             this.#onFault,
         );
+        this.#listening = new Listening({
+            account: () => this.#account,
+            gateway: this.#gateway,
+            onFault: this.#onFault,
+            platform: this.platform,
+            serverUrl: config.serverUrl,
+            store: this.#installation.doorbellStore,
+        }).on("change", () => this.emit("listening"));
     }
 
     /** Null unless the status is "unlocked". */
@@ -103,7 +109,7 @@ export class Client extends EventEmitter<{
 
     /** Whether there is anything to stay connected for: an account with notifications on, locked or not. */
     get isListening(): boolean {
-        return this.#isListening;
+        return this.#listening.isOn;
     }
 
     get status(): ClientStatus {
@@ -112,11 +118,9 @@ export class Client extends EventEmitter<{
 
     /** For a short background task: connects, and rings for what is new. It resolves when caught up, offline or out of time. */
     async checkForNews(withinMs = 20 * SECOND): Promise<void> {
-        if (!this.#isListening) return;
+        if (!this.isListening) return;
         this.networkChanged(true);
-        await new Promise<void>((resolve) =>
-            this.platform.clock.after(withinMs, resolve),
-        );
+        await this.#listening.catchUp(withinMs);
     }
 
     close(): Promise<void> {
@@ -180,23 +184,8 @@ export class Client extends EventEmitter<{
     lock(): Promise<void> {
         return this.#mutex(async () => {
             if (!this.#account) return;
-            const { messenger, self, settings } = this.#account;
-            const tagKeys = settings.values.notifications
-                ? messenger.tagKeys()
-                : [];
             await this.#leave("locked");
-            if (tagKeys.length > 0) {
-                this.#doorbell = startDoorbell(
-                    this.platform,
-                    this.config.serverUrl,
-                    this.#gateway,
-                    {
-                        mailbox: self.mailbox,
-                        tagKeys,
-                        transportSecret: self.device.transport.secret,
-                    },
-                );
-            }
+            this.#listening.startDoorbell();
             await this.#installation.scrub();
         });
     }
@@ -204,8 +193,8 @@ export class Client extends EventEmitter<{
     /** Call it when the system reports a change, and with true when the app returns to the front. */
     networkChanged(isOnline: boolean): void {
         this.#account?.setOnline(isOnline);
-        if (!isOnline) return this.#doorbell?.drop();
-        this.#doorbell?.check();
+        this.#listening.setOnline(isOnline);
+        if (!isOnline) return;
         this.#catchUpLockout();
         this.#account?.tasks.retryNow();
         this.#deletion?.retryNow();
@@ -257,7 +246,8 @@ export class Client extends EventEmitter<{
     /** A new client is in front. In the background it wakes the phone as seldom as it can. */
     setForeground(isInFront: boolean): void {
         this.#clock.setForeground(isInFront);
-        if (!isInFront) return;
+        this.platform.wakeups.setForeground(isInFront);
+        if (!isInFront) return void this.#listening.save();
         this.networkChanged(true);
         // The vault's keystore cannot be read while the phone itself is locked.
         if (this.vault.state === "unavailable")
@@ -287,7 +277,9 @@ export class Client extends EventEmitter<{
             );
             await this.#leave(this.#account ? "loading" : this.#status);
             try {
-                await this.#enter(await install());
+                const db = await install();
+                await this.#listening.load();
+                await this.#enter(db);
             } catch (error) {
                 await this.#showStored();
                 throw error;
@@ -324,10 +316,12 @@ export class Client extends EventEmitter<{
             this.#show("damaged");
             return;
         }
-        this.#stopDoorbell();
+        await this.#listening.stopDoorbell();
         const { config, platform, vault } = this;
+        const { doorbellStore } = this.#installation;
         const self = expandSelf(platform.primitives, stored);
         if (vault.deletion) {
+            await doorbellStore.clear().catch(this.#onFault);
             this.#deletion = wireDeletion(platform, config.serverUrl, db, self);
             this.#deletion.on("change", () => this.emit("deletion"));
             this.#deletion.start(() => this.erase());
@@ -337,6 +331,7 @@ export class Client extends EventEmitter<{
         const account = new Account({
             config,
             db,
+            doorbellStore,
             gateway: this.#gateway,
             onFault: this.#onFault,
             pairingSocket: this.#pairingSocket,
@@ -356,10 +351,10 @@ export class Client extends EventEmitter<{
         account.enrolment.on("change", leaveIfRemoved);
         leaveIfRemoved();
         if (account.enrolment.state !== "removed") account.setOnline(true);
-        account.settings.watch(({ notifications }) =>
-            this.#setListening(notifications),
-        );
-        this.#setListening(account.settings.values.notifications);
+        account.settings.watch(({ notifications }) => {
+            this.#listening.isOn = notifications;
+        });
+        this.#listening.isOn = account.settings.values.notifications;
         this.#show("unlocked");
     }
 
@@ -378,20 +373,14 @@ export class Client extends EventEmitter<{
     async #leave(status: ClientStatus): Promise<void> {
         const running = this.#account ?? this.#deletion;
         this.#account = this.#deletion = null;
-        this.#stopDoorbell();
-        if (status !== "locked") this.#setListening(false);
+        if (status !== "locked") this.#listening.isOn = false;
         this.#show(status);
+        await this.#listening.stopDoorbell();
         await running?.close();
     }
 
     readonly #onFault = (error: unknown): void =>
         void this.emit("fault", error);
-
-    #setListening(isListening: boolean): void {
-        if (isListening === this.#isListening) return;
-        this.#isListening = isListening;
-        this.emit("listening");
-    }
 
     #show(status: ClientStatus): void {
         if (status === this.#status) return;
@@ -400,12 +389,13 @@ export class Client extends EventEmitter<{
     }
 
     async #showStored(): Promise<void> {
-        this.#show(await this.#installation.status());
-    }
-
-    #stopDoorbell(): void {
-        this.#doorbell?.stop();
-        this.#doorbell = null;
+        const status = await this.#installation.status();
+        await this.#listening.load();
+        // While the phone itself is locked, only the doorbell's keystore can be read.
+        if (status === "locked" || this.vault.state === "unavailable")
+            this.#listening.startDoorbell();
+        else this.#listening.isOn = false;
+        this.#show(status);
     }
 
     async #unlessOutdated(work: () => Promise<void>): Promise<void> {

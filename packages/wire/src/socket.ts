@@ -18,6 +18,7 @@ export function socketUrl(serverUrl: string, carrier: SocketCarrier): string {
 }
 
 export const SOCKET_LABEL = "socket";
+export const LISTEN_KEY_LABEL = "listen key";
 /** A socket message is an array of frames. Writers start a new one once it passes the batch size. */
 export const SOCKET_BATCH_BYTES = 128 * 1024;
 export const MAX_SOCKET_MESSAGE_BYTES = 512 * 1024;

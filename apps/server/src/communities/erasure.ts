@@ -28,7 +28,7 @@ export async function blankPosts(
 ): Promise<void> {
     await tx
         .updateTable("community_posts")
-        .set({ ciphertext: null, expires_hour: null })
+        .set({ ciphertext: null, expires_hour: null, ring: null })
         .where("community", "=", community)
         .where("seq", "in", seqsOf(tx, community, by, values))
         .where("act", "is", null)

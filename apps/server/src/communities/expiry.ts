@@ -55,7 +55,7 @@ export async function eraseDisappeared({
 }: CommunityServices): Promise<void> {
     await db
         .updateTable("community_posts")
-        .set({ ciphertext: null, expires_hour: null })
+        .set({ ciphertext: null, expires_hour: null, ring: null })
         .where("expires_hour", "<=", Math.floor(now() / HOUR))
         .execute();
 }

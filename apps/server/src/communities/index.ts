@@ -52,6 +52,7 @@ export const communities = defineDomain<
         db,
         now,
         options,
+        randomBytes,
         repeat,
         routes,
         sockets,
@@ -64,6 +65,7 @@ export const communities = defineDomain<
             now,
             pacing: new Pacing(clock, options.rateScale ?? 1),
             postedBytes: new PostedBytes(now),
+            randomBytes,
             rosters: new SignedRosterCache(),
         };
         sockets.on("close", (connection) =>

@@ -13,6 +13,8 @@ import {
     type LoggedPost,
     may,
     type NewPost,
+    POST_RING_BYTES,
+    type Rings,
     rulesOf,
     type Slowdown,
 } from "@ecmw/wire/communities";
@@ -64,6 +66,7 @@ async function storedByTag(
 /** Appends one member's posts to the log, within one transaction. */
 class PostBatch {
     readonly logged: LoggedPost[] = [];
+    readonly rings: Rings["rings"] = [];
     readonly #author: Uint8Array;
     readonly #channels: Layout["channels"];
     readonly #community: CommunityRow;
@@ -122,6 +125,9 @@ class PostBatch {
         if (erases && (await this.#erase(erases, deed)))
             community.last_act = next.seq;
         const now = this.#services.now();
+        // Only a new message may ring, since only that is slowed and kept out of announcements.
+        const ring = earlier || act || post.isControl ? undefined : post.ring;
+        if (ring) this.rings.push({ channel, ring, seq: link.seq, tag });
         const row = {
             ...link,
             act: act ?? null,
@@ -135,6 +141,10 @@ class PostBatch {
                 ? null
                 : (earlier?.expires_hour ?? post.expiresHour ?? null),
             first_seq: firstSeq ?? null,
+            // So that the disk does not tell a reaction from a message.
+            ring: act
+                ? null
+                : (ring ?? this.#services.randomBytes(POST_RING_BYTES)),
         };
         this.logged.push(next);
         this.#unsaved.push(row);
@@ -234,6 +244,12 @@ export async function publish(
         );
         if (batch.logged.length > 0)
             await services.watchers.announcePosts(tx, id, head, batch.logged);
+        await services.watchers.announceRings(
+            tx,
+            id,
+            community.epoch,
+            batch.rings,
+        );
         return early.length + Object.keys(waits).length > 0
             ? { early, waits }
             : null;

@@ -20,6 +20,7 @@ import type { CommunityRow } from "./tables.ts";
 import { CALLERS_PER_ADDRESS, type RateLimiter } from "../http/rateLimiter.ts";
 import { malformed, refusalFor } from "../http/refusals.ts";
 import { listJoinRequests } from "./joinRequests.ts";
+import { listen } from "./listen.ts";
 import { listedEntry, provenEntry } from "./memberRows.ts";
 import { publish } from "./posts.ts";
 import { readPosts, readStandingActs, readTagged } from "./readPosts.ts";
@@ -99,6 +100,8 @@ function handlersOf(
                 requirePower(community, keyOf(requester), "approveJoiners");
                 return listJoinRequests(db, community.id, ask);
             }),
+        listen: ({ community, connection }, ask) =>
+            listen(services, community, connection, ask),
         lookup: (requester, { head, keys }) =>
             readAtHead(requester, head, async (community) => {
                 const roster = await rosters.current(db, community);
@@ -196,7 +199,8 @@ export function answerQueries(
         const ask = name && communityQueries[name].ask.safeParse(body);
         if (!name || !ask?.success) throw malformed();
         const requester = { community, connection };
-        if (name !== "watch" && !services.watchers.keyOf(community, connection))
+        const subscribes = name === "listen" || name === "watch";
+        if (!subscribes && !services.watchers.keyOf(community, connection))
             throw communityRefusal("community_moved");
         return handlers[name](requester, ask.data as never);
     };

@@ -1,5 +1,6 @@
 import type { Capacity } from "../capacity/capacity.ts";
 import type { Cluster } from "../database/cluster.ts";
+import type { RandomBytes } from "../primitives.ts";
 import type { Pacing } from "./pace.ts";
 import type { PostedBytes } from "./postedBytes.ts";
 import type { SignedRosterCache } from "./rosters.ts";
@@ -14,6 +15,7 @@ export interface CommunityServices {
     now: () => number;
     pacing: Pacing;
     postedBytes: PostedBytes;
+    randomBytes: RandomBytes;
     rosters: SignedRosterCache;
     watchers: Watchers;
 }

@@ -90,6 +90,7 @@ export interface CommunityTables {
         expires_hour: null | number;
         first_seq: null | number;
         previous: Uint8Array;
+        ring: null | Uint8Array;
         seq: number;
         tag: string;
     };
@@ -308,6 +309,7 @@ export const communityDeclarations = {
                 "The channel's random id, to keep an announcement channel for the owner.",
             ciphertext:
                 "The post and its author's signature, padded and encrypted.",
+            ring: "Random-looking bytes, from which a member's locked app tells whether to ring. They go with the ciphertext.",
             digest: "The hash of the ciphertext, which keeps the history checkable once it is deleted.",
             expires_day: reads.day("The day on which it is deleted."),
             expires_hour: reads.hour(

@@ -11,6 +11,8 @@ import {
     postedFrame,
     type PostedFrame,
     publicKeySchema,
+    type Rings,
+    ringsFrame,
     rosterFrame,
     type RosterSummary,
     sequenceSchema,
@@ -24,9 +26,11 @@ import { readPosts } from "./readPosts.ts";
 
 /** An event between server processes must be small, so larger posts are only named in it, and are read from the table. */
 const INLINE_BYTES = 5000;
+const RINGS_PER_EVENT = 20;
 
 const clusterEventSchema = z.discriminatedUnion("type", [
     postedFrame,
+    ringsFrame,
     rosterFrame,
     joinRequestsFrame.extend({ staff: z.array(publicKeySchema) }),
     changedFrame.extend({ member: publicKeySchema.nullable() }),
@@ -39,6 +43,8 @@ const clusterEventSchema = z.discriminatedUnion("type", [
 type ClusterEvent = z.infer<typeof clusterEventSchema>;
 
 interface Watcher {
+    /** A locked app, which counts as no member here, and gets `community.rings` too. */
+    isListener?: boolean;
     /** Someone who waits for approval, or is suspended, gets no frame but `community.changed`, and may ask nothing. */
     isMember: boolean;
     key: Uint8Array;
@@ -121,6 +127,22 @@ export class Watchers {
         );
     }
 
+    async announceRings(
+        tx: Db,
+        community: string,
+        epoch: number,
+        all: Rings["rings"],
+    ): Promise<void> {
+        for (let start = 0; start < all.length; start += RINGS_PER_EVENT) {
+            const rings = all.slice(start, start + RINGS_PER_EVENT);
+            const last = rings.at(-1)?.seq ?? 0;
+            await this.#publish(
+                { type: "community.rings", community, epoch, last, rings },
+                tx,
+            );
+        }
+    }
+
     announceRoster(
         tx: Db,
         community: string,
@@ -194,8 +216,10 @@ export class Watchers {
                     connection.send(frame);
         } else {
             const frame = encode(event);
-            for (const [connection, { isMember }] of watchers)
-                if (isMember) connection.send(frame);
+            const isForListeners = event.type === "community.rings";
+            for (const [connection, { isListener, isMember }] of watchers)
+                if (isForListeners ? isListener : isMember)
+                    connection.send(frame);
         }
     }
 }

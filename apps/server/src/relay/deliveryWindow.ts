@@ -25,9 +25,6 @@ export class DeliveryWindow {
 
     #bytes = 0;
     #hasCaughtUp = false;
-    #isListening = false;
-    /** A listener has to try each envelope against all its keys, so strangers get only so many. */
-    #strangersAnnounced = 0;
     /** Sent to the device and still stored, in order. */
     #sent: SentEnvelope[] = [];
 
@@ -42,10 +39,6 @@ export class DeliveryWindow {
     /** New mail goes after the last stored envelope, so whatever lies beyond this is unread. */
     get cursor(): number {
         return this.#sent.at(-1)?.seq ?? -1;
-    }
-
-    get isListening(): boolean {
-        return this.#isListening;
     }
 
     /** How many more envelopes the window takes. */
@@ -65,12 +58,6 @@ export class DeliveryWindow {
         const gone = new Set(places);
         this.#sent = this.#sent.filter((sent) => !gone.has(sent));
         this.#bytes = this.#sent.reduce((sum, { bytes }) => sum + bytes, 0);
-    }
-
-    /** The device will confirm nothing, so what it was sent must not hold up what follows. */
-    listen(): void {
-        this.#isListening = true;
-        this.#keepOnlyCursor();
     }
 
     /** Passes on an envelope that was just stored, if it is the next one and there is room. */
@@ -100,16 +87,10 @@ export class DeliveryWindow {
             mailbox: this.connection.mailbox,
             seq,
         });
-        if (this.#isListening) {
-            this.#keepOnlyCursor();
-            if (name !== "message") return;
-            if (withoutPass && this.#strangersAnnounced++ >= RELAY_WINDOW)
-                return;
-        }
         const mail = {
             id,
             fromKey,
-            ciphertext: this.#isListening ? new Uint8Array() : ciphertext,
+            ciphertext,
             ...(withoutPass && { withoutPass }),
         };
         this.connection.send<DeliverFrame | MessageFrame>(
@@ -135,9 +116,5 @@ export class DeliveryWindow {
     rewind(): void {
         this.forget(this.#sent);
         this.behind = true;
-    }
-
-    #keepOnlyCursor(): void {
-        this.forget(this.#sent.slice(0, -1));
     }
 }

@@ -9,6 +9,7 @@ import {
 } from "@ecmw/wire/relay";
 
 import { defineDomain } from "../domain.ts";
+import { Listeners } from "./listeners.ts";
 import { deleteExpired, mailboxesWithExpiredMail } from "./mailboxes.ts";
 import { Relay } from "./relay.ts";
 import { RelayStatements } from "./statements.ts";
@@ -34,8 +35,9 @@ export const relay = defineDomain<RelayTables>({
         sockets,
     }) {
         const statements = new RelayStatements();
+        const listeners = new Listeners(db, now);
         const mail = new Relay(
-            { capacity, clock, cluster, db, now, randomBytes },
+            { capacity, clock, cluster, db, listeners, now, randomBytes },
             statements,
         );
         sockets.devices.on("open", (connection) => mail.attach(connection));
@@ -53,7 +55,17 @@ export const relay = defineDomain<RelayTables>({
         sockets.onFrame(catchUpFrame, (connection) =>
             mail.readAgain(connection),
         );
-        sockets.onFrame(listenFrame, (connection) => mail.listen(connection));
+
+        sockets.onAnySocket(listenFrame, async (connection, frame) => {
+            const device = await sockets.devices.identify(
+                connection,
+                frame,
+                frame,
+            );
+            if (device) listeners.add(connection, device.mailbox, frame.after);
+        });
+        sockets.on("close", (connection) => listeners.remove(connection));
+        sockets.on("drain", (connection) => listeners.resume(connection));
         repeat(HOUR, async () => {
             const today = dayOf(now());
             for (const mailbox of await mailboxesWithExpiredMail(db, today))

@@ -13,6 +13,7 @@ import {
 import type { Publish } from "../database/cluster.ts";
 import type { ServerContext } from "../domain.ts";
 import type { Connection, DeviceConnection } from "../socket/connection.ts";
+import type { Listeners } from "./listeners.ts";
 import type { RelayTables } from "./tables.ts";
 
 import { logFault } from "../log.ts";
@@ -62,7 +63,7 @@ function refuse(
 type Deps = Pick<
     ServerContext<RelayTables>,
     "capacity" | "clock" | "cluster" | "db" | "now" | "randomBytes"
->;
+> & { listeners: Pick<Listeners, "notify"> };
 
 /**
  * Stores and forwards envelopes. One loop does this process's reads and writes, so they never
@@ -95,6 +96,7 @@ export class Relay {
             ({ mailboxes, origin }) => {
                 if (origin === this.#origin) return;
                 for (const mailbox of mailboxes) {
+                    deps.listeners.notify(toHex(mailbox));
                     const window = this.#windows.get(toHex(mailbox));
                     if (!window) continue;
                     window.behind = true;
@@ -127,11 +129,6 @@ export class Relay {
 
     detach(connection: DeviceConnection): void {
         this.#windows.delete(connection.mailboxId);
-    }
-
-    listen(connection: DeviceConnection): void {
-        this.#windows.get(connection.mailboxId)?.listen();
-        this.resume(connection);
     }
 
     readAgain(connection: DeviceConnection): void {
@@ -178,8 +175,7 @@ export class Relay {
                 connection.mailbox,
                 window.cursor,
                 limit,
-                // A listener has no window to fill, so it could make the server read its whole mailbox for nothing.
-                { withCiphertext: !window.isListening },
+                { withCiphertext: true },
             );
             for (const row of rows) window.push(row);
             if (rows.length === limit) window.behind = true;
@@ -237,7 +233,9 @@ export class Relay {
         sends.forEach(({ mailboxId }, index) => {
             const outcome = applied?.outcomes[index];
             const window = this.#windows.get(mailboxId);
-            if (!window || !outcome || "refused" in outcome) return;
+            if (!outcome || "refused" in outcome) return;
+            this.#deps.listeners.notify(mailboxId);
+            if (!window) return;
             window.offer(outcome.stored);
             this.#follow(window);
         });

@@ -12,9 +12,9 @@ import {
     frameBatchSchema,
     type FrameSchema,
     MAX_REQUEST_VALUES,
+    MINUTE,
     pingFrame,
     registerOnce,
-    SECOND,
     type SocketCarrier,
     SocketClose,
     TokenBucket,
@@ -36,8 +36,8 @@ export const FRAMES_PER_MINUTE = 60_000;
 export const SOCKETS_PER_ADDRESS = 4000;
 /** All the sockets of one network address share this many sockets' frames. */
 export const BUSY_SOCKETS_PER_ADDRESS = 10;
-/** Clients ping after 15 s of silence, so a socket that is quiet for this long is dead. */
-export const SILENCE_LIMIT = 120 * SECOND;
+/** An app in the background pings every nine minutes, so a socket that is quiet for this long is dead. */
+export const SILENCE_LIMIT = 20 * MINUTE;
 
 interface Connections {
     account: DeviceConnection;
@@ -58,7 +58,10 @@ interface Deps {
 }
 
 /** Takes both kinds of socket, and hands each frame to the domain that asked for its type. */
-export class SocketHub extends EventEmitter<{ close: [Connection] }> {
+export class SocketHub extends EventEmitter<{
+    close: [Connection];
+    drain: [Connection];
+}> {
     readonly devices: SignedInDevices;
     /** The frames that domains take, by type. */
     readonly frames = new Map<string, SocketCarrier>();
@@ -79,9 +82,7 @@ export class SocketHub extends EventEmitter<{ close: [Connection] }> {
             connection.send({ type: "pong" }),
         );
         this.onAnySocket(authFrame, (connection, frame) =>
-            connection.carrier === "account"
-                ? this.devices.signIn(connection, frame)
-                : connection.close(SocketClose.wrongCarrier),
+            this.devices.signIn(connection, frame),
         );
     }
 
@@ -131,6 +132,7 @@ export class SocketHub extends EventEmitter<{ close: [Connection] }> {
         bounded.onDrain = () => {
             if (this.devices.has(connection))
                 this.devices.emit("drain", connection);
+            else this.emit("drain", connection);
         };
         socket.on("close", () => {
             cancelDeadline();

@@ -1,9 +1,12 @@
 import { EventEmitter } from "eventemitter3";
 
+import type { ListenFrame } from "@ecmw/wire/relay";
+
 import { toHex, verify } from "@ecmw/crypto";
 import {
     type AuthFrame,
     isRefusal,
+    LISTEN_KEY_LABEL,
     SOCKET_LABEL,
     SocketClose,
 } from "@ecmw/wire";
@@ -57,34 +60,54 @@ export class SignedInDevices extends EventEmitter<{
         this.emit("close", connection);
     }
 
-    /** A socket has one try, and is closed if that fails. */
-    async signIn(
+    /**
+     * Returns the device that the frame proves, and does not sign it in. With a listen key, that key must have signed
+     * in the place of the device's own. A socket has one try, and is closed if that fails.
+     */
+    async identify(
         connection: Connection,
-        { mailbox, origin, signature }: AuthFrame,
-    ): Promise<void> {
+        { mailbox, origin, signature }: Omit<AuthFrame, "type">,
+        delegate?: Pick<ListenFrame, "certificate" | "listenKey">,
+    ): Promise<DeviceIdentity | undefined> {
+        const refuse = (code: number): undefined => void connection.close(code);
+        if (connection.carrier !== "account")
+            return refuse(SocketClose.wrongCarrier);
         if (this.#triedOn.has(connection))
-            return connection.close(SocketClose.unauthorized);
+            return refuse(SocketClose.unauthorized);
         this.#triedOn.add(connection);
         let challenge;
         try {
             challenge = connection.challengeFor(origin);
         } catch (error) {
             if (!isRefusal(error, "wrong_server")) throw error;
-            return connection.close(SocketClose.wrongServer);
+            return refuse(SocketClose.wrongServer);
         }
         const device = await this.#findDevice(mailbox);
-        if (!device) return connection.close(SocketClose.unknownDevice);
-        if (
-            !verify(
+        if (!device) return refuse(SocketClose.unknownDevice);
+        const { transportKey } = device;
+        const isProven =
+            verify(
                 primitives,
-                device.transportKey,
+                delegate?.listenKey ?? transportKey,
                 SOCKET_LABEL,
                 challenge,
                 signature,
-            )
-        )
-            return connection.close(SocketClose.unauthorized);
-        if (connection.isOpen) this.#add(connection, device);
+            ) &&
+            (!delegate ||
+                verify(
+                    primitives,
+                    transportKey,
+                    LISTEN_KEY_LABEL,
+                    delegate.listenKey,
+                    delegate.certificate,
+                ));
+        if (!isProven) return refuse(SocketClose.unauthorized);
+        return connection.isOpen ? device : undefined;
+    }
+
+    async signIn(connection: Connection, frame: AuthFrame): Promise<void> {
+        const device = await this.identify(connection, frame);
+        if (device) this.#add(connection, device);
     }
 
     #add(socket: Connection, { account, mailbox }: DeviceIdentity): void {

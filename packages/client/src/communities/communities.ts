@@ -86,6 +86,13 @@ export class Communities extends EventEmitter<CommunityEvents> {
         this.joinRequests = new JoinRequests(parts.registry);
     }
 
+    /** Whether every community's new posts have been read. */
+    get isCaughtUp(): boolean {
+        return this.#registry.all.every(
+            ({ postLog, store }) => !store.isMember || postLog.isCaughtUp,
+        );
+    }
+
     async addChannel(id: string, fields: ChannelFields): Outcome {
         const name = parseChannelName(fields.name);
         return this.#submitCommand(id, `Add #${name}`, {

@@ -7,9 +7,15 @@ export type { Community } from "./community.ts";
 export * from "./formats/inviteLink.ts";
 export type { JoinRequests } from "./joinRequests.ts";
 export { imitatedRole } from "./members/lookalikes.ts";
-export { EVERYONE } from "./members/names.ts";
+export { EVERYONE, memberTagOf } from "./members/names.ts";
+export { verifiedMembers } from "./members/records.ts";
 export type { Moderation } from "./moderationCommands.ts";
-export { NotificationLevels } from "./posts/notificationLevels.ts";
+export {
+    channelLevels,
+    NotificationLevels,
+} from "./posts/notificationLevels.ts";
+export { lacksNews, postLogProgress } from "./posts/records.ts";
+export { RingTags } from "./posts/ringTags.ts";
 export { Reports } from "./reportCommands.ts";
 export {
     conversationIdOf,
@@ -23,5 +29,6 @@ export {
     syncedMemberships,
 } from "./state/records.ts";
 export { leaveOrDelete } from "./transport/leave.ts";
+export { QueryClient } from "./transport/queryClient.ts";
 export { isFinal, isRejection } from "./transport/refusals.ts";
 export { may, outranks, type Pace, PACES } from "@ecmw/wire/communities";

@@ -64,7 +64,7 @@ export class Contacts {
             profileKind,
             (
                 tx,
-                { name, pass, wallet },
+                { name, pass, ringKey, wallet },
                 { content: { clock }, conversationId, senderKey },
             ) => {
                 if (
@@ -85,6 +85,7 @@ export class Contacts {
                     name: cleanName(name),
                     address: proven ? wallet.address : null,
                     pass,
+                    ...(ringKey && { ringKey }),
                     clock,
                 });
             },

@@ -1,4 +1,8 @@
 export * from "./contacts.ts";
-export type { OwnProfile } from "./ownProfile.ts";
+export {
+    type OwnProfile,
+    receiptedProfiles,
+    sentProfiles,
+} from "./ownProfile.ts";
 export * from "./pass.ts";
 export * from "./records.ts";

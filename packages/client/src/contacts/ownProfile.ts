@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { digest, type Primitives, toHex } from "@ecmw/crypto";
+import { ringKeyFor } from "@ecmw/crypto/session";
 import { DAY } from "@ecmw/wire";
 
 import type { Chats, History } from "../conversations/index.ts";
@@ -21,7 +22,7 @@ import {
 } from "./records.ts";
 
 /** The profile that a contact ends up with: of those that our devices sent, the one with the highest clock. */
-const sentProfiles = defineCollection({
+export const sentProfiles = defineCollection({
     name: "sentProfiles",
     schema: z.object({
         publicKey: z.string(),
@@ -33,14 +34,14 @@ const sentProfiles = defineCollection({
 });
 
 /** The clock of the latest profile that a device of each contact has receipted. */
-const receiptedProfiles = defineCollection({
+export const receiptedProfiles = defineCollection({
     name: "receiptedProfiles",
     schema: z.object({ publicKey: z.string(), clock: z.int() }),
     resident: true,
     key: ({ publicKey }) => publicKey,
 });
 
-function lacksReceipt(tx: Transaction, chatKey: string): boolean {
+function lacksReceipt(tx: Pick<Transaction, "peek">, chatKey: string): boolean {
     return (
         (tx.peek(sentProfiles, chatKey)?.clock ?? 0) >
         (tx.peek(receiptedProfiles, chatKey)?.clock ?? 0)
@@ -99,6 +100,15 @@ export class OwnProfile {
     get pass(): Uint8Array {
         const { db, primitives, self } = this.#deps;
         return (this.#pass ??= currentPass(primitives, self, db));
+    }
+
+    /** Whether a device of theirs has receipted the present profile. */
+    hasReached(chatKey: string): boolean {
+        const { db } = this.#deps;
+        return (
+            db.peek(sentProfiles, chatKey) !== undefined &&
+            !lacksReceipt(db, chatKey)
+        );
     }
 
     noteReceipt(tx: Transaction, publicKey: string, clock: number): void {
@@ -162,7 +172,7 @@ export class OwnProfile {
         contact: Contact,
         common: CommonFields,
     ): Promise<void> {
-        const { chats, history, walletAccount } = this.#deps;
+        const { chats, history, primitives, self, walletAccount } = this.#deps;
         const { publicKey } = contact;
         outrank(
             tx,
@@ -171,6 +181,9 @@ export class OwnProfile {
         );
         await chats.sendControlMessage(tx, publicKey, profileKind, {
             ...common,
+            ringKey: toHex(
+                ringKeyFor(primitives, self.accountSecret, publicKey),
+            ),
             wallet: contact.shareAddress
                 ? walletAccount(contact.account)
                 : null,

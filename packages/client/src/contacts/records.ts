@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { RING_KEY_BYTES } from "@ecmw/crypto/session";
 import { hexOf } from "@ecmw/wire";
 
 import { defineKind } from "../conversations/index.ts";
@@ -59,6 +60,8 @@ const profileSchema = z.object({
     name: z.string(),
     address: z.string().nullable(),
     pass: hexOf(16),
+    /** Rings their locked devices. A profile of release 0.1.0 has none. */
+    ringKey: hexOf(RING_KEY_BYTES).optional(),
     clock: z.int(),
 });
 export type Profile = z.infer<typeof profileSchema>;
@@ -76,6 +79,7 @@ export const profileKind = defineKind(
     z.object({
         name: z.string().max(200),
         pass: hexOf(16),
+        ringKey: hexOf(RING_KEY_BYTES).optional(),
         wallet: z
             .object({ address: z.string().max(42), proof: hexOf(65) })
             .nullable(),

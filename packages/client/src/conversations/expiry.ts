@@ -41,7 +41,7 @@ export class ExpirySweeper {
             const wait = await this.#eraseDue();
             // Timers stand still while a phone sleeps, so look again soon.
             if (wait !== null)
-                cancel = tasks.after(Math.min(wait, MINUTE), job.wake);
+                cancel = tasks.later(Math.min(wait, MINUTE), job.wake);
         });
         db.watch(expiries, job.wake);
         tasks.onRetryNow(job.wake);

@@ -16,6 +16,7 @@ import type {
 } from "../core/vault/index.ts";
 
 import { Database, Storage } from "../core/database/index.ts";
+import { DoorbellStore } from "../core/push/index.ts";
 import { pacer } from "../core/tasks/index.ts";
 import { createSelf, selfRecord } from "../identity/index.ts";
 import { candidateAccounts, deriveAccounts } from "../wallet/index.ts";
@@ -45,10 +46,14 @@ interface InstallOptions {
     keepDatabase: boolean;
 }
 
-type InstallationPlatform = Pick<Platform, "clock" | "database" | "primitives">;
+type InstallationPlatform = Pick<
+    Platform,
+    "backgroundKeystore" | "clock" | "database" | "primitives"
+>;
 
 /** The vault and the database file on this device, which only make sense together. */
 export class Installation {
+    readonly doorbellStore: DoorbellStore;
     readonly #onFault: (error: unknown) => void;
     readonly #platform: InstallationPlatform;
     readonly #storage: Storage;
@@ -63,6 +68,7 @@ export class Installation {
         this.#platform = platform;
         this.#storage = new Storage(platform.database);
         this.#vault = vault;
+        this.doorbellStore = new DoorbellStore(platform, this.#storage);
     }
 
     close(): Promise<void> {

@@ -54,6 +54,7 @@ export class Inbox {
     /** Envelopes that no session recognises. They wait a while, unconfirmed, in case their handshake arrives later. */
     #held: IncomingEnvelope[] = [];
     readonly #afterMail: Job[] = [];
+    readonly #contentListeners: ((envelopeId: string) => void)[] = [];
     #isCaughtUp = false;
     #isSyncing = false;
     #readAt = 0;
@@ -115,6 +116,11 @@ export class Inbox {
         };
         this.#afterMail.push({ wake });
         return { wake };
+    }
+
+    /** The listener runs once an envelope with content has been opened and saved. */
+    onContent(listener: (envelopeId: string) => void): void {
+        this.#contentListeners.push(listener);
     }
 
     /** Returns the sender, if the handshake is new and gave a session. */
@@ -195,6 +201,9 @@ export class Inbox {
             hasPass.set(opened.peer.chatKey, !incoming.withoutPass);
             const payload = tryDecode(envelopePayloadSchema, opened.plaintext);
             if (payload) payloads.push({ from: opened.peer, payload });
+            if (payload?.type === "content")
+                for (const listener of this.#contentListeners)
+                    tx.afterCommit(() => listener(incoming.id));
         };
         for (const incoming of batch) {
             await yieldToUi();

@@ -1,7 +1,7 @@
 import { equalBytes, fromHex, type Primitives } from "@ecmw/crypto";
 
 import type { Contacts } from "../contacts/index.ts";
-import type { Chats, History, Mutes } from "../conversations/index.ts";
+import type { Chats, History } from "../conversations/index.ts";
 import type { Database, Transaction } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
 import type { Sync } from "../core/sync/index.ts";
@@ -33,7 +33,7 @@ import { RecentRemovals } from "./recentRemovals.ts";
 import { SessionBuilder } from "./sessionBuilder.ts";
 import { SessionExpiry } from "./sessionExpiry.ts";
 import { SessionRepair } from "./sessionRepair.ts";
-import { peerSessions, Sessions } from "./sessions.ts";
+import { Sessions } from "./sessions.ts";
 import { SharedStates } from "./sharedStates.ts";
 import { type RequestKind, Strangers } from "./strangers.ts";
 
@@ -47,8 +47,6 @@ interface Deps {
     directory: Directory;
     enrolment: Enrolment;
     history: History;
-
-    mutes: Mutes;
     prekeys: Prekeys;
     primitives: Primitives;
     self: Self;
@@ -71,6 +69,7 @@ function rekeyedDevices(after: KnownList, before?: KnownList): string[] {
 
 /** Carries direct chats, end to end, to every device of the other person and to our own. */
 export class Messenger implements Carrier {
+    readonly inbox: Pick<Inbox, "afterMail" | "isCaughtUp" | "onContent">;
     readonly #deps: Deps;
     readonly #outbox: Outbox;
     readonly #strangers: Strangers;
@@ -222,6 +221,7 @@ export class Messenger implements Carrier {
             deps.conversationDeleter.tellOtherDevices(tx),
         );
         db.watch(untoldClears, tellOfClears.wake);
+        this.inbox = inbox;
         this.#outbox = outbox;
         this.#strangers = strangers;
         chats.registerCarrier("direct", this);
@@ -295,22 +295,6 @@ export class Messenger implements Carrier {
     sendUnlisted(tx: Transaction, chatKey: string, content: Content): void {
         const payload = { type: "content" as const, content };
         this.#outbox.add(tx, chatKey, content.id, payload, "signal");
-    }
-
-    /** The keys that recognise, but cannot open, mail that is worth a notification. */
-    tagKeys(): Uint8Array[] {
-        const { contacts, db, mutes } = this.#deps;
-        return db
-            .all(peerSessions)
-            .filter(
-                ({ chatKey, forgetAt }) =>
-                    forgetAt === null &&
-                    contacts.relation(chatKey) === "accepted" &&
-                    !mutes.has(chatKey),
-            )
-            .flatMap(({ sessions }) =>
-                sessions.map(({ session }) => session.inbound.tagKey),
-            );
     }
 
     titleOf(chatKey: string): string {

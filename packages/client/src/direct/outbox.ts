@@ -283,6 +283,9 @@ export class Outbox {
                     delivery === chosen
                         ? {
                               ...deliveryTo(deviceId),
+                              isRepeat:
+                                  delivery.isRepeat === true ||
+                                  delivery.ackedAt !== null,
                               resends: delivery.resends + 1,
                           }
                         : delivery,

@@ -31,6 +31,8 @@ const deliverySchema = z.object({
     /** When the server acknowledged it. No two are equal, so these also give the mailbox's order. */
     ackedAt: z.number().nullable(),
     resends: z.int(),
+    /** The server took an earlier copy, which has rung the device if anything could. */
+    isRepeat: z.boolean().optional(),
 });
 export type DeviceDelivery = z.infer<typeof deliverySchema>;
 

@@ -1,12 +1,16 @@
-import { type Primitives, toHex } from "@ecmw/crypto";
+import type { RingTag } from "@ecmw/crypto/session";
+
+import { fromHex, type Primitives, toHex } from "@ecmw/crypto";
 
 import type { Database, Transaction } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
 import type { Sessions } from "./sessions.ts";
 
+import { profiles } from "../contacts/index.ts";
 import { deviceLists } from "../identity/index.ts";
 import {
     awaitsFirstReceipt,
+    contentOf,
     deliveryTo,
     type DeviceDelivery,
     isUnsealed,
@@ -22,6 +26,14 @@ export interface OutboxWriterDeps {
     ownKey: string;
     primitives: Primitives;
     sessions: Sessions;
+}
+
+/** None until the recipient's profile has brought their ring key. */
+function ringTagOf(tx: Transaction, item: OutboxItem): RingTag | undefined {
+    const key = tx.peek(profiles, item.to)?.ringKey;
+    if (key === undefined) return undefined;
+    const reason = contentOf(item)?.body === null ? "invite" : "message";
+    return { key: fromHex(key), reason };
 }
 
 /** Addresses, seals and saves the outbox's items. */
@@ -84,21 +96,16 @@ export class OutboxWriter {
             item.parcels ??
             this.devicesOf(tx, item.to)?.map(deliveryTo) ??
             null;
-        const purpose =
-            item.kind === "receipt"
-                ? "receipt"
-                : item.role === "message"
-                  ? "loud"
-                  : "quiet";
         const seal = (delivery: DeviceDelivery): DeviceDelivery => {
-            const sealed =
-                isUnsealed(delivery) &&
-                this.#deps.sessions.seal(
-                    tx,
-                    { chatKey: item.to, deviceId: delivery.deviceId },
-                    item.payload,
-                    purpose,
-                );
+            if (!isUnsealed(delivery)) return delivery;
+            const isLoud = item.role === "message" && !delivery.isRepeat;
+            const sealed = this.#deps.sessions.seal(
+                tx,
+                { chatKey: item.to, deviceId: delivery.deviceId },
+                item.payload,
+                item.kind === "receipt" ? "receipt" : isLoud ? "loud" : "quiet",
+                isLoud ? ringTagOf(tx, item) : undefined,
+            );
             return sealed
                 ? {
                       ...delivery,

@@ -47,11 +47,12 @@ export class ReceiptWatch {
         const look = tasks.job(async () => {
             if (!socket.isReady) return;
             await db.transact((tx) => this.review(tx));
-            await this.#fetchLists();
+            // What it finds is only shown, so it can wait until someone looks.
+            if (tasks.isInFront) await this.#fetchLists();
         });
         let cancel: (() => void) | null = null;
         const schedule = (): void => {
-            cancel ??= tasks.after(LOOK_EVERY, () => {
+            cancel ??= tasks.later(LOOK_EVERY, () => {
                 cancel = null;
                 if (!db.all(undelivered).some(isSent)) return;
                 look.wake();

@@ -61,7 +61,7 @@ export class SessionRepair {
         );
         let cancel = (): void => undefined;
         const inspectIn = (milliseconds: number): void => {
-            cancel = tasks.after(milliseconds, () => {
+            cancel = tasks.later(milliseconds, () => {
                 tasks.run(() => db.transact((tx) => this.#inspect(tx)));
                 inspectIn(INSPECT_EVERY);
             });

@@ -8,6 +8,7 @@ import {
     type Loudness,
     openEnvelope,
     recognise,
+    type RingTag,
     sealEnvelope,
     type Session,
 } from "@ecmw/crypto/session";
@@ -247,6 +248,7 @@ export class Sessions {
         peer: PeerDevice,
         plaintext: Uint8Array,
         purpose: "receipt" | Loudness,
+        ringTag?: RingTag,
     ): (Envelope & { sessionId: string }) | null {
         const known = tx.peek(peerSessions, peerKey(peer));
         const active = known?.sessions.find(({ broken }) => !broken);
@@ -256,6 +258,7 @@ export class Sessions {
             active.session,
             plaintext,
             purpose,
+            ringTag,
         );
         tx.put(peerSessions, {
             ...known,

@@ -1,1 +1,3 @@
+export * from "./doorbellKeeper.ts";
+export * from "./listening.ts";
 export * from "./notifications.ts";

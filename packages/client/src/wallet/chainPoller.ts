@@ -47,7 +47,7 @@ export class ChainPoller {
     pollLater(): void {
         const { blockSeconds, tasks } = this.#deps;
         this.#cancelTimer();
-        this.#cancelTimer = tasks.after(
+        this.#cancelTimer = tasks.later(
             Math.max(1, blockSeconds / 2) * SECOND,
             this.#job.wake,
         );
@@ -96,6 +96,7 @@ export class ChainPoller {
     async #pollIfNeeded(): Promise<void> {
         const { scanner, tasks } = this.#deps;
         if (!this.#isNeeded()) return;
+        if (!tasks.isInFront) return this.pollLater();
         try {
             const balances = await this.#poll();
             // A long search must not hold up the next balance.

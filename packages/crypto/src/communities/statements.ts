@@ -77,6 +77,10 @@ export const statements = {
     ]),
     /** By an invite, over the key of a joiner who holds its link. Unlike an admission, it lets nobody in. */
     linkHolder: statement<Uint8Array>("link holder", (member) => [member]),
+    /** By a listen key, over the socket's challenge. */
+    listen: statement<Uint8Array>("listen", (challenge) => [challenge]),
+    /** By the member, over a key that may hear ring tags in their name, and do nothing else. */
+    listenKey: statement<Uint8Array>("listen key", (key) => [key]),
     /** By the author. The head is the hash of the newest control record. */
     post: statement<{
         channel: string;

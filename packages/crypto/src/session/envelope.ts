@@ -14,6 +14,7 @@ import {
     type Ratchet,
     receivingKey,
 } from "./ratchet.ts";
+import { ringingSalt, type RingTag } from "./ringTag.ts";
 
 const ENVELOPE_FORMAT = 1;
 const SALT_BYTES = 16;
@@ -64,13 +65,16 @@ export function sealEnvelope(
     session: Session,
     plaintext: Uint8Array,
     purpose: "receipt" | Loudness,
+    ringTag?: RingTag,
 ): { envelope: Envelope; session: Session } {
     const { header, messageKey, ratchet } = nextSendingKey(
         primitives,
         session.ratchet,
         purpose === "receipt",
     );
-    const salt = primitives.randomBytes(SALT_BYTES);
+    const salt = ringTag
+        ? ringingSalt(primitives, ringTag)
+        : primitives.randomBytes(SALT_BYTES);
     const tags = primitives.hmacSha256(session.outbound.tagKey, salt);
     const fromKey = concatBytes(
         salt,

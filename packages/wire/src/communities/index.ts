@@ -7,5 +7,6 @@ export * from "./posts.ts";
 export * from "./queries.ts";
 export * from "./records.ts";
 export * from "./refusals.ts";
+export * from "./rings.ts";
 export * from "./roles.ts";
 export * from "./routes.ts";

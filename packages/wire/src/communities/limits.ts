@@ -13,6 +13,7 @@ export const MAX_IMAGE_BYTES = 200 * 1024;
 /** Room for the largest content, its author's signature and the padding. */
 export const MAX_POST_BYTES = 40 * 1024;
 export const POST_DAYS = 30;
+export const POST_RING_BYTES = 130;
 /** A moderator's deletion outlasts the posts, so that it reaches a phone that was away for longer. */
 export const DELETION_DAYS = 365;
 export const MAX_PINS = 50;
@@ -29,6 +30,8 @@ export const POSTS_PER_PAGE = 100;
 export const MEMBERS_PER_PAGE = 100;
 export const JOIN_REQUESTS_PER_PAGE = 25;
 export const RECORDS_PER_PAGE = 500;
+/** A locked app that has missed more posts hears only of the newest. */
+export const RINGS_PER_ANSWER = 400;
 /** A page of posts or records ends early once it has passed this size. */
 export const PAGE_BYTES = 192 * 1024;
 

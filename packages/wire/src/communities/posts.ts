@@ -1,8 +1,12 @@
 import { z } from "zod";
 
-import { bytesUpTo, countSchema, hexOf } from "../codec.ts";
+import { bytesOf, bytesUpTo, countSchema, hexOf } from "../codec.ts";
 import { MAX_ACT_BYTES } from "./acts.ts";
-import { MAX_POST_BYTES, TOKENS_PER_ERASURE } from "./limits.ts";
+import {
+    MAX_POST_BYTES,
+    POST_RING_BYTES,
+    TOKENS_PER_ERASURE,
+} from "./limits.ts";
 import {
     channelIdSchema,
     hashSchema,
@@ -40,6 +44,8 @@ export const newPostSchema = sealedPostSchema.omit({ tag: true }).extend({
     /** For a disappearing post: the hour, counted from 1970, at which the server erases it. */
     expiresHour: countSchema.max(2 ** 31 - 1).optional(),
     erases: erasureSchema.optional(),
+    /** What tells a locked app whether to ring. The server stores random bytes for anything but a new message. */
+    ring: bytesOf(POST_RING_BYTES).optional(),
 });
 export type NewPost = z.infer<typeof newPostSchema>;
 

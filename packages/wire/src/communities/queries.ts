@@ -31,6 +31,7 @@ import {
     signatureSchema,
     signedRecordSchema,
 } from "./records.ts";
+import { ringsSchema } from "./rings.ts";
 
 const rosterSummarySchema = z.object({
     version: sequenceSchema,
@@ -93,6 +94,18 @@ export const communityQueries = {
             /** The server has no such member. A head at 0 means that it has no such community either. */
             z.object({ state: z.literal("unknown"), head: cursorSchema }),
         ]),
+    },
+    /** For a locked app, in place of `watch`. The member key's certificate names the listen key, which signs the challenge. */
+    listen: {
+        ask: z.object({
+            after: sequenceSchema.nullable(),
+            certificate: signatureSchema,
+            key: publicKeySchema,
+            listenKey: publicKeySchema,
+            origin: originSchema,
+            signature: signatureSchema,
+        }),
+        answer: ringsSchema,
     },
     publish: {
         ask: atHead.extend({

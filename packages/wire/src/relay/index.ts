@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { bytesOf, bytesUpTo, countSchema, hexOf } from "../codec.ts";
 import { SERVER_FULL } from "../refusal.ts";
-import { carriedBy } from "../socket.ts";
+import { authFrame, carriedBy } from "../socket.ts";
 
 export const MAIL_DAYS = 30;
 export const MAX_CONTENT_BYTES = 32 * 1024 - 1;
@@ -88,11 +88,28 @@ export const catchUpFrame = carriedBy(
     z.object({ type: z.literal("catch_up") }),
 );
 
-/** From a locked app, which confirms nothing: the server then announces all mail, without its ciphertext. */
-export const listenFrame = carriedBy(
-    "account",
-    z.object({ type: z.literal("listen") }),
-);
+/** An envelope's place in its mailbox. The id guards against a number that was given out again. */
+export const mailCursorSchema = z.object({ id: envelopeId, seq: countSchema });
+export type MailCursor = z.infer<typeof mailCursorSchema>;
+
+/** From a locked app, in place of `auth`. A listen key signs it, so the socket is told of mail and is not signed in. */
+export const listenFrame = authFrame.extend({
+    type: z.literal("listen"),
+    /** The last envelope that it was told of. */
+    after: mailCursorSchema.nullable(),
+    /** The signature of the device's socket key on the listen key. */
+    certificate: bytesOf(64),
+    listenKey: bytesOf(32),
+});
+export type ListenFrame = z.infer<typeof listenFrame>;
+
+/** All that a listener is told of a message. */
+export const waitingFrame = mailCursorSchema.extend({
+    type: z.literal("waiting"),
+    fromKey: sealed.fromKey,
+    withoutPass: forwarded.withoutPass,
+});
+export type WaitingFrame = z.infer<typeof waitingFrame>;
 
 /** Sent after the recipient's durable write. The server then deletes the envelopes. */
 export const confirmFrame = carriedBy(

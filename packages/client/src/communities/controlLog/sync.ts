@@ -90,6 +90,8 @@ interface Events {
 export class ControlLogSync extends EventEmitter<Events> {
     /** Why the last sync could not use the server's answer, or null if it could. */
     problem: null | string = null;
+    /** The result of the last sync, until it is stale. */
+    syncPoint: null | SyncPoint = null;
     #current: null | Promise<SyncPoint> = null;
     readonly #deps: Deps;
     readonly #mutex = mutex();
@@ -119,7 +121,7 @@ export class ControlLogSync extends EventEmitter<Events> {
     }
 
     /** Sends a query that names the newest record. If the server has a newer one, syncs and asks again. */
-    ask<Name extends Exclude<QueryName, "watch">>(
+    ask<Name extends Exclude<QueryName, "listen" | "watch">>(
         name: Name,
         bodyOf: (state: CommunityState) => Omit<Ask<Name>, "head">,
     ): Promise<[Answer<Name>, CommunityState]> {
@@ -151,7 +153,10 @@ export class ControlLogSync extends EventEmitter<Events> {
         const sync = this.#mutex(() => this.#sync());
         this.#current = sync;
         sync.then(
-            () => this.#setProblem(null),
+            (syncPoint) => {
+                if (this.#current === sync) this.syncPoint = syncPoint;
+                this.#setProblem(null);
+            },
             (error: unknown) => {
                 if (this.#current === sync) this.#current = null;
                 if (error instanceof ServerProblem)
@@ -163,7 +168,7 @@ export class ControlLogSync extends EventEmitter<Events> {
 
     /** Call it when the server may have changed since the last sync. */
     markStale(): void {
-        this.#current = null;
+        this.#current = this.syncPoint = null;
         this.emit("stale");
     }
 

@@ -30,8 +30,12 @@ export class NotificationLevels {
 
     of(conversationId: string): NotificationLevel {
         const { community } = splitConversationId(conversationId);
-        const isMuted = this.#db.peek(muteRecords, community) !== undefined;
-        return this.own(conversationId) ?? (isMuted ? "none" : "all");
+        return this.own(conversationId) ?? this.ofCommunity(community);
+    }
+
+    /** For its channels that have no level of their own. */
+    ofCommunity(id: string): NotificationLevel {
+        return this.#db.peek(muteRecords, id) ? "none" : "all";
     }
 
     /** Null for a channel that follows its community. */

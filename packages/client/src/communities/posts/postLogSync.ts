@@ -28,6 +28,7 @@ import { type CommunityState, isSameCursor } from "../state/communityState.ts";
 import { markMissingPosts } from "./missingPosts.ts";
 import { withSecondReading } from "./orderRepair.ts";
 import {
+    lacksNews,
     lacksPosts,
     type PostLogProgress,
     postLogProgress,
@@ -75,6 +76,18 @@ export class PostLogSync {
 
     get hasOlder(): boolean {
         return this.#deps.store.isMember && lacksPosts(this.#progress);
+    }
+
+    /** Whether it has read all the news that the server has told of. */
+    get isCaughtUp(): boolean {
+        const progress = this.#progress;
+        return (
+            this.#syncPoint !== undefined &&
+            this.#syncPoint === this.#deps.controlLog.syncPoint &&
+            this.#frames.length === 0 &&
+            progress !== undefined &&
+            !lacksNews(progress)
+        );
     }
 
     get #progress(): PostLogProgress | undefined {

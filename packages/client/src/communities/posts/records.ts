@@ -56,9 +56,15 @@ export function lacksPosts(progress: PostLogProgress | undefined): boolean {
     return progress?.spans.length !== 0;
 }
 
+export function lacksNews({ spans }: PostLogProgress): boolean {
+    return spans.some(({ kind }) => kind === "news");
+}
+
 const ownPostSchema = communityPartSchema.extend({
     channel: channelIdSchema,
     content: contentSchema,
+    /** It is sent again after a server restore, and must not ring twice. */
+    isRepeat: z.boolean().optional(),
 });
 export type OwnPost = z.infer<typeof ownPostSchema>;
 

@@ -29,6 +29,7 @@ import { isFinal, ServerProblem } from "../transport/refusals.ts";
 import { outgoingOf } from "./outgoing.ts";
 import { readOnlyReason } from "./permissions.ts";
 import { type OwnPost, queuedPosts, sentPosts } from "./records.ts";
+import { RingTags } from "./ringTags.ts";
 
 /** Small, because a batch is signed and sealed without yielding to the UI. */
 const POSTS_PER_BATCH = 25;
@@ -127,7 +128,7 @@ export class PostSender extends EventEmitter<{ requeued: [] }> {
             const ids = listed.map(({ content }) => content.id);
             await tx.load(sentPosts, ids);
             for (const post of ids.map((key) => tx.loaded(sentPosts, key)))
-                if (post) tx.put(queuedPosts, post);
+                if (post) tx.put(queuedPosts, { ...post, isRepeat: true });
             // The restored card may have an older name, so it is checked again too.
             tx.put(memberships, { ...membership, card: null });
         });
@@ -188,10 +189,12 @@ export class PostSender extends EventEmitter<{ requeued: [] }> {
             if (queue.hasRotation) throw communityRefusal("community_busy");
             const revision = store.membership.card?.revision ?? 0;
             const rules = postRulesOf(state);
+            const ringTags = new RingTags(credentials, state);
             return {
-                posts: outgoing.map((post) => ({
+                posts: outgoing.map((post, index) => ({
                     ...sealPost(credentials, rules, post, revision),
                     ...post.clear,
+                    ...(!batch[index]?.isRepeat && ringTags.of(post.content)),
                 })),
             };
         };

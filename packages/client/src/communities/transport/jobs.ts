@@ -79,10 +79,14 @@ class CommunityJob {
         if (refusal !== null) return;
         if (!isRejection(error)) tasks.report(error);
         const pause = backoff(random, this.#backoffs, LONGEST_BACKOFF);
-        this.#cancelBackoff = tasks.after(pause, () => {
-            this.#backoffs++;
-            this.retry();
-        });
+        this.#cancelBackoff = tasks.later(
+            pause,
+            () => {
+                this.#backoffs++;
+                this.retry();
+            },
+            this.#backoffs,
+        );
     }
 
     #setFailure(failure: Failure | null): void {

@@ -76,6 +76,12 @@ export class Storage {
         return this.#db.destroy();
     }
 
+    async deleteMeta(names: string[]): Promise<void> {
+        await this.#transact((tx) =>
+            tx.deleteFrom("meta").where("name", "in", names).execute(),
+        );
+    }
+
     async erase(): Promise<void> {
         await this.#transact(async (tx) => {
             await tx.deleteFrom("records").execute();

@@ -1,3 +1,4 @@
-export * from "./doorbell.ts";
 export * from "./gateway.ts";
+export * from "./records.ts";
+export * from "./store.ts";
 export * from "./target.ts";

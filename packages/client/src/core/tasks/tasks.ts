@@ -4,6 +4,7 @@ import type { Clock } from "../platform.ts";
 
 import { OfflineError } from "../errors.ts";
 import { backoff, type Randomness } from "./pacing.ts";
+import { Wakeups } from "./wakeups.ts";
 
 export interface Job {
     /** Runs the job soon, or once more after the run in progress. */
@@ -28,15 +29,22 @@ export class Tasks {
     readonly #random: Randomness;
     readonly #retryListeners: (() => void)[] = [];
     #stopped = false;
+    readonly #wakeups: Wakeups;
 
     constructor(
         clock: Clock,
         random: Randomness,
         onFault: (error: unknown) => void,
+        wakeups = new Wakeups(clock),
     ) {
         this.#clock = clock;
         this.#onFault = onFault;
         this.#random = random;
+        this.#wakeups = wakeups;
+    }
+
+    get isInFront(): boolean {
+        return this.#wakeups.isInFront;
     }
 
     get stopped(): boolean {
@@ -45,16 +53,10 @@ export class Tasks {
 
     /** Returns a function that cancels the timer. */
     after(milliseconds: number, run: () => void): () => void {
-        if (this.#stopped) return () => undefined;
-        const clear = this.#clock.after(milliseconds, () => {
-            this.#cleanups.delete(clear);
-            run();
-        });
-        this.#cleanups.add(clear);
-        return () => {
-            this.#cleanups.delete(clear);
-            clear();
-        };
+        return this.#timer(
+            (fire) => this.#clock.after(milliseconds, fire),
+            run,
+        );
     }
 
     /** Work that never overlaps itself. If it throws it runs again, with backoff or on reconnecting. */
@@ -74,9 +76,10 @@ export class Tasks {
                 } catch (error) {
                     this.report(error);
                     this.#backingOff.add(job);
-                    cancelRetry = this.after(
-                        backoff(this.#random, failures++, MINUTE),
+                    cancelRetry = this.later(
+                        backoff(this.#random, failures, MINUTE),
                         job.wake,
+                        failures++,
                     );
                 }
             }
@@ -91,6 +94,14 @@ export class Tasks {
             },
         };
         return job;
+    }
+
+    /** Like `after`, but in the background it waits for the app's next wake-up. A retry passes how many failed before it. */
+    later(milliseconds: number, run: () => void, retries?: number): () => void {
+        return this.#timer(
+            (fire) => this.#wakeups.after(milliseconds, fire, retries),
+            run,
+        );
     }
 
     /** For work that keeps a backoff of its own. */
@@ -108,7 +119,7 @@ export class Tasks {
         const job = this.job(async () => {
             cancel();
             await work();
-            cancel = this.after(intervalMs, job.wake);
+            cancel = this.later(intervalMs, job.wake);
         });
         job.wake();
         return job;
@@ -141,5 +152,21 @@ export class Tasks {
         this.#stopped = true;
         for (const cleanup of this.#cleanups) cleanup();
         this.#cleanups.clear();
+    }
+
+    #timer(
+        start: (fire: () => void) => () => void,
+        run: () => void,
+    ): () => void {
+        if (this.#stopped) return () => undefined;
+        const clear = start(() => {
+            this.#cleanups.delete(clear);
+            run();
+        });
+        this.#cleanups.add(clear);
+        return () => {
+            this.#cleanups.delete(clear);
+            clear();
+        };
     }
 }

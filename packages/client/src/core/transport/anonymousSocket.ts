@@ -2,14 +2,13 @@ import type { Signer } from "@ecmw/wire";
 
 import { sign } from "@ecmw/crypto";
 
-import type { TransportPlatform } from "../platform.ts";
 import type { RouteRequest, ServerAddress } from "./caller.ts";
 
-import { CarrierSocket } from "./carrierSocket.ts";
+import { CarrierSocket, type SocketPlatform } from "./carrierSocket.ts";
 
 /** For mail to other people, look-ups of them, and communities. It never signs in, and is given no key of the account. */
 export class AnonymousSocket extends CarrierSocket<"anonymous"> {
-    constructor(platform: TransportPlatform, server: ServerAddress) {
+    constructor(platform: SocketPlatform, server: ServerAddress) {
         super(platform, server, "anonymous");
     }
 

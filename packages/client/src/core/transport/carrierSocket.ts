@@ -26,7 +26,7 @@ import {
 import type { LinkSocket, TransportPlatform } from "../platform.ts";
 
 import { LockedError, OfflineError } from "../errors.ts";
-import { backoff } from "../tasks/index.ts";
+import { backoff, Wakeups } from "../tasks/index.ts";
 import {
     Caller,
     type RouteOutcome,
@@ -46,6 +46,9 @@ const PAUSE_AFTER: Partial<Record<number, number>> = {
     // Two copies of one device would knock each other off without a pause.
     [SocketClose.replaced]: LONGEST_PAUSE,
 };
+
+/** Without `wakeups`, a socket behaves as if the app were always in front. */
+export type SocketPlatform = TransportPlatform & { wakeups?: Wakeups };
 
 interface Connection {
     calls: PendingCalls;
@@ -72,21 +75,20 @@ export abstract class CarrierSocket<By extends SocketCarrier> extends Caller<
     #connection: Connection | null = null;
     #failures = 0;
     readonly #handlers = new Map<string, (frame: Frame) => void>();
-    #heard = false;
+    #hasFailedToConnect = false;
     #isKeptOpen = false;
     #isPaused = false;
+    #isPinging = false;
     #isTooOld = false;
     #lastCallId = 0;
     #ready = false;
     #stopped = false;
+    readonly #wakeups: Wakeups;
 
-    constructor(
-        platform: TransportPlatform,
-        server: ServerAddress,
-        carrier: By,
-    ) {
+    constructor(platform: SocketPlatform, server: ServerAddress, carrier: By) {
         super(platform, server);
         this.#carrier = carrier;
+        this.#wakeups = platform.wakeups ?? new Wakeups(platform.clock);
         this.origin = new URL(server.url).origin;
         this.onFrame(challengeFrame, ({ nonce }) => {
             const connection = this.#connection;
@@ -134,24 +136,22 @@ export abstract class CarrierSocket<By extends SocketCarrier> extends Caller<
         if (!this.#connection) return;
         const { calls, onOpened, socket } = this.#connection;
         this.#connection = null;
-        this.#ready = false;
+        this.#hasFailedToConnect = !this.#ready;
+        this.#isPinging = this.#ready = false;
         socket.close();
         this.#isTooOld ||= code === SocketClose.appTooOld;
         this.#isPaused = this.#isKeptOpen && code in PAUSE_AFTER;
         this.#cancelTimer?.();
-        if (this.#isKeptOpen)
-            this.#setTimer(
-                PAUSE_AFTER[code] ??
-                    backoff(
-                        this.platform.primitives,
-                        this.#failures++,
-                        LONGEST_PAUSE,
-                    ),
-                () => this.#connect(),
-            );
+        if (this.#isKeptOpen) this.#reconnectAfter(PAUSE_AFTER[code]);
         this.emit("close", code);
         calls.fail();
         for (const resume of onOpened) resume();
+    }
+
+    /** Whether its reader has all that the server holds now, or the server cannot be reached. Call `check` first. */
+    hasBrought(reader: undefined | { isCaughtUp: boolean }): boolean {
+        if (!this.#connection) return this.#hasFailedToConnect;
+        return this.#ready && !this.#isPinging && reader?.isCaughtUp === true;
     }
 
     /** One handler for each type. A frame that does not fit the schema is ignored. */
@@ -247,7 +247,11 @@ export abstract class CarrierSocket<By extends SocketCarrier> extends Caller<
                     if (isCurrent()) this.drop(code);
                 },
                 message: (bytes) => {
-                    this.#heard ||= isCurrent();
+                    if (this.#isPinging && isCurrent()) {
+                        this.#isPinging = false;
+                        // The deadline would wake the phone a second time.
+                        if (!this.#wakeups.isInFront) this.#rest();
+                    }
                     for (const frame of tryDecode(frameBatchSchema, bytes) ??
                         []) {
                         if (isCurrent())
@@ -271,16 +275,26 @@ export abstract class CarrierSocket<By extends SocketCarrier> extends Caller<
     }
 
     #ping(): void {
-        this.#heard = false;
+        this.#isPinging = true;
         this.write({ type: "ping" });
         this.#setTimer(ANSWER_WITHIN, () =>
-            this.#heard ? this.#rest() : this.drop(),
+            this.#isPinging ? this.drop() : this.#rest(),
+        );
+    }
+
+    #reconnectAfter(pause: number | undefined): void {
+        const retries = pause === undefined ? this.#failures++ : Infinity;
+        this.#cancelTimer = this.#wakeups.after(
+            pause ?? backoff(this.platform.primitives, retries, LONGEST_PAUSE),
+            () => this.#connect(),
+            retries,
         );
     }
 
     #rest(): void {
         const lastCallId = this.#lastCallId;
-        this.#setTimer(PING_EVERY, () => {
+        this.#cancelTimer?.();
+        this.#cancelTimer = this.#wakeups.after(PING_EVERY, () => {
             const isInUse =
                 lastCallId !== this.#lastCallId || this.#connection?.calls.size;
             if (this.#isKeptOpen || isInUse) this.#ping();

@@ -1,8 +1,10 @@
 export * from "./anonymousSocket.ts";
 export * from "./caller.ts";
+export type { SocketPlatform } from "./carrierSocket.ts";
 export * from "./compareAndSwap.ts";
 export * from "./http.ts";
 export * from "./link.ts";
+export * from "./listeningSocket.ts";
 export * from "./pendingCalls.ts";
 export * from "./serverClock.ts";
 export * from "./socket.ts";

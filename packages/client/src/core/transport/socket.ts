@@ -11,11 +11,10 @@ import {
     SOCKET_LABEL,
 } from "@ecmw/wire";
 
-import type { TransportPlatform } from "../platform.ts";
 import type { RouteRequest, ServerAddress } from "./caller.ts";
 
 import { LockedError } from "../errors.ts";
-import { CarrierSocket } from "./carrierSocket.ts";
+import { CarrierSocket, type SocketPlatform } from "./carrierSocket.ts";
 
 export interface SocketCredentials {
     mailbox: Uint8Array;
@@ -52,7 +51,7 @@ export class Socket extends CarrierSocket<"account"> {
     #signsIn = true;
 
     constructor(
-        platform: TransportPlatform,
+        platform: SocketPlatform,
         server: ServerAddress,
         keys: AccountKeys,
     ) {

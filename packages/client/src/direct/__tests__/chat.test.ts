@@ -195,7 +195,7 @@ describe("between contacts", () => {
         await bob.client.lock();
         const heard = [];
         bob.link.incoming = (frame) => (
-            frame.type === "message" && heard.push(frame),
+            frame.type === "waiting" && heard.push(frame),
             [frame]
         );
         await eve.account.chats.send(bobKey, "Blocked");

@@ -1,0 +1,67 @@
+import { MINUTE, SECOND } from "@ecmw/wire";
+
+import type { Clock } from "../platform.ts";
+
+/** How often an idle app in the background wakes the phone. */
+export const WAKE_EVERY = 9 * MINUTE;
+/** The beats for the first retries. Each divides the next, so that sockets and jobs retry together. */
+const RETRY_BEATS = [0, 5 * SECOND, 45 * SECOND, 135 * SECOND];
+
+interface Timer {
+    beat: number;
+    cancel?: () => void;
+    dueAt: number;
+    run: () => void;
+}
+
+/** Timers for work that can wait. In front they fire on time, and in the background all together, on a slow beat. */
+export class Wakeups {
+    readonly #clock: Clock;
+    #isInFront = true;
+    readonly #timers = new Set<Timer>();
+
+    constructor(clock: Clock) {
+        this.#clock = clock;
+    }
+
+    get isInFront(): boolean {
+        return this.#isInFront;
+    }
+
+    /** For a retry, pass how many failed before: the first few wait less. Returns a function that cancels the timer. */
+    after(
+        milliseconds: number,
+        run: () => void,
+        retries = Infinity,
+    ): () => void {
+        const timer: Timer = {
+            beat: RETRY_BEATS[retries] ?? WAKE_EVERY,
+            dueAt: this.#clock.monotonic() + milliseconds,
+            run,
+        };
+        this.#timers.add(timer);
+        this.#arm(timer, milliseconds);
+        return () => {
+            this.#timers.delete(timer);
+            timer.cancel?.();
+        };
+    }
+
+    setForeground(isInFront: boolean): void {
+        if (isInFront === this.#isInFront) return;
+        this.#isInFront = isInFront;
+        const now = this.#clock.monotonic();
+        for (const timer of this.#timers)
+            this.#arm(timer, Math.max(0, timer.dueAt - now));
+    }
+
+    #arm(timer: Timer, left: number): void {
+        const { beat, dueAt } = timer;
+        const delay = this.#isInFront || beat === 0 ? 0 : beat - (dueAt % beat);
+        timer.cancel?.();
+        timer.cancel = this.#clock.after(left + delay, () => {
+            this.#timers.delete(timer);
+            timer.run();
+        });
+    }
+}
