@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, test } from "vitest";
 
 import { passTime, World } from "@ecmw/testkit";
-import { HOUR, MINUTE, SECOND } from "@ecmw/wire";
+import { encode, HOUR, MINUTE, SECOND } from "@ecmw/wire";
 
 import { untilShown } from "../../conversations/__tests__/support.ts";
 
@@ -21,11 +21,13 @@ beforeEach(async () => {
 }, 120_000);
 afterEach(() => world.close());
 
-/** Records the kind of each envelope that a phone sends from now on. */
-function recordSends(phone) {
+/** Records the kind and size of each envelope that a phone sends from now on. */
+function recordSends(phone, sizes = []) {
     const kinds = [];
     phone.link.outgoing = (frame) => {
-        if (frame.type === "send") kinds.push(frame.kind);
+        if (frame.type !== "send" && frame.type !== "copy") return [frame];
+        kinds.push(frame.kind);
+        sizes.push(encode(frame).length);
         return [frame];
     };
     return kinds;
@@ -34,12 +36,12 @@ function recordSends(phone) {
 test("a rename costs one envelope a contact, is never probed for, and gives way to a typed message", async () => {
     const last = friends.at(-1);
     for (const friend of friends.slice(0, -1)) await friend.client.lock();
-    const kinds = recordSends(ann);
-    const before = ann.link.bytesSent;
+    const sizes = [];
+    const kinds = recordSends(ann, sizes);
     await ann.account.settings.update({ displayName: "Annie" });
     await passTime(HOUR + 10 * MINUTE);
     expect(kinds).toEqual(friends.map(() => "message"));
-    expect(ann.link.bytesSent - before).toBeLessThan(CONTACTS * 1500);
+    expect(Math.max(...sizes)).toBeLessThan(1000);
 
     // A restored phone has no sessions, so here each profile needs a handshake.
     const restored = await world.newPerson({ phrase: ann.phrase });
