@@ -28,7 +28,7 @@ phone.client.on("fault", (error) => log("trouble", error.stack));
 // The client would repair a lost or unreadable envelope, and so hide it from a count of the messages.
 const envelopes = new Map();
 phone.link.outgoing = (frame) => {
-    if (frame.type === "send") envelopes.set(frame.id, toHex(frame.fromKey));
+    if (frame.toHash) envelopes.set(frame.id, toHex(frame.fromKey));
     return [frame];
 };
 phone.link.incoming = (frame) => {
