@@ -81,15 +81,19 @@ export function runningStore(): AppStore | undefined {
     return current.state === "running" ? current.store : undefined;
 }
 
-/** Holds the app during the work, which is skipped if the app cannot start. */
+const settled = (): Promise<void> => inTurn(() => Promise.resolve());
+
+/** Holds the app during the work, which is skipped if the app cannot start. If nobody else holds it, it has closed by the end. */
 export async function withRunningApp(
     work: (store: AppStore) => Promise<void>,
 ): Promise<void> {
     const release = holdApp();
     try {
-        const store = await inTurn(() => Promise.resolve(runningStore()));
+        await settled();
+        const store = runningStore();
         if (store) await work(store);
     } finally {
         release();
+        await settled();
     }
 }
