@@ -32,10 +32,10 @@ async function twoServers(otherOptions = {}) {
 }
 
 /** The wallet's requests from now on, as URLs. `isCut` picks requests that get no reply. */
-function watchCalls(phone, isCut = (_) => false) {
+function watchCalls(phone, isCut?) {
     const calls = [];
     phone.link.intercept = (request, forward) => {
-        if (isCut(request)) return Promise.resolve("unreachable");
+        if (isCut?.(request)) return Promise.resolve("unreachable");
         if (/\/(chain|orders)\//.test(request.url)) calls.push(request.url);
         return forward(request);
     };
