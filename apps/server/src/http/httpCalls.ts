@@ -145,6 +145,10 @@ export function serveHttpCalls(app: FastifyInstance, deps: Deps): void {
             throw new Refusal(426, APP_TOO_OLD.code, APP_TOO_OLD.message);
         done();
     });
+    app.addHook("onResponse", (request, reply, done) => {
+        deps.routes.emit("answer", request.routeOptions.url, reply.statusCode);
+        done();
+    });
     app.setErrorHandler((error, request, reply) =>
         refuse(reply, refusalFor(error, request.routeOptions.url ?? "request")),
     );

@@ -76,7 +76,11 @@ function holderOf({ caller, socketId }: Request): string | undefined {
 }
 
 /** The server's routes. It gives each its rate limit and validation, whichever carrier brought the request. */
-export class Router extends EventEmitter<{ route: [ServedRoute] }> {
+export class Router extends EventEmitter<{
+    /** A carrier has answered a request for the route with this path, or for none. */
+    answer: [path: string | undefined, status: number];
+    route: [ServedRoute];
+}> {
     readonly #byName = new Map<string, ServedRoute>();
     readonly #limiter: RateLimiter;
 

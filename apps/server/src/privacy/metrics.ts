@@ -14,17 +14,15 @@ import { primitives } from "../primitives.ts";
  */
 export function serveMetrics(
     app: FastifyInstance,
-    { capacity, db, declared, sockets }: ServerContext<never>,
+    { capacity, db, declared, routes, sockets }: ServerContext<never>,
     token: string,
 ): void {
     const expected = primitives.sha256(utf8(`Bearer ${token}`));
     const responses = new Map<string, number>();
 
-    app.addHook("onResponse", (request, reply, done) => {
-        const route = request.routeOptions.url ?? "none";
-        const labels = `route="${route}",status="${reply.statusCode}"`;
+    routes.on("answer", (path = "none", status) => {
+        const labels = `route="${path}",status="${status}"`;
         responses.set(labels, (responses.get(labels) ?? 0) + 1);
-        done();
     });
 
     app.get("/metrics", async (request, reply) => {

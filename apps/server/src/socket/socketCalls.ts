@@ -119,7 +119,7 @@ class SocketCalls {
                 params: call.params,
                 socketId,
             });
-            this.#reply(call.id, 200, reply);
+            this.#reply(call, 200, reply);
         } catch (error) {
             this.#refuse(call, error);
         }
@@ -177,13 +177,18 @@ class SocketCalls {
         transfer?.release();
     }
 
-    #refuse({ id, route }: CallFrame, error: unknown): void {
-        const { code, message, status } = refusalFor(error, route);
-        this.#reply(id, status, encode({ code, message }));
+    #refuse(call: CallFrame, error: unknown): void {
+        const { code, message, status } = refusalFor(error, call.route);
+        this.#reply(call, status, encode({ code, message }));
     }
 
     /** Only reads have large replies, so nothing that was done is refused for want of room. */
-    #reply(id: number, status: number, encoded: Uint8Array): void {
+    #reply(
+        { id, route }: CallFrame,
+        status: number,
+        encoded: Uint8Array,
+    ): void {
+        const { clock, routes } = this.#deps;
         const connection = this.#connection;
         const body = new OutgoingBody(id, encoded);
         if (!body.isSent && connection.isOpen)
@@ -197,8 +202,9 @@ class SocketCalls {
             type: "reply",
             ...body.start,
             status,
-            time: this.#deps.clock.now(),
+            time: clock.now(),
         });
+        routes.emit("answer", routes.find(route)?.route.path, status);
     }
 }
 

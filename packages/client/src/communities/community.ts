@@ -109,7 +109,7 @@ export class Community {
         const { isBlocked, isOnline, levels, mentions, mutes, primitives } =
             deps;
         const { queries, syncDevices, self, serverUrl, tasks } = deps;
-        const { accountSecret, mailbox } = self;
+        const { accountSecret } = self;
         const { id, salt } = membership;
         const keys = memberKeys(primitives, accountSecret, salt);
         const credentials = (this.credentials = { id, keys, primitives, self });

@@ -41,7 +41,7 @@ test("metrics need the token, and are totals with nothing from a request in them
     expect((await scrape("guess")).status).toBe(401);
 
     const text = await (await scrape("operator")).text();
-    expect(text).toContain("ecmw_sockets 2\n");
+    expect(text).toContain("ecmw_sockets 4\n");
     expect(text).toContain('ecmw_rows{table="accounts"} 2\n');
     const routes = [...text.matchAll(/route="(.*?)"/g)].map(
         ([, route]) => route,

@@ -25,7 +25,11 @@ it("counts a payment to either account when two devices choose one at once", asy
     );
     await until(() => tablet.chatPayments.view.payees[ana.phone.chatKey]);
     const devices = [ben, tablet];
-    for (const { phone } of devices) phone.account.socket.stop();
+    // Signed out, they sync only when told to, and send no profile.
+    for (const { phone } of devices) {
+        phone.account.socket.setSignsIn(false);
+        phone.link.cut();
+    }
     for (const [index, device] of devices.entries())
         await device.chatPayments.setAccount(
             ana.phone.chatKey,
