@@ -8,6 +8,7 @@ export default {
             entry: [
                 "{audit/run,bench/*.bench,bench/docsPage,fixtures/write,scripts/*}.ts",
                 "faults/{*.test,support/memoryProbe,support/phoneMain}.ts",
+                "bench/phone/{app/main.ts,jitless.js}",
                 "scripts/testSite/public/site.js",
                 "e2e/browser/*Site.js",
                 "dependency-cruiser.config.js",
