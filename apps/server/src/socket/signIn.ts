@@ -68,8 +68,11 @@ export class SignedInDevices extends EventEmitter<{
         connection: Connection,
         { mailbox, origin, signature }: Omit<AuthFrame, "type">,
         delegate?: Pick<ListenFrame, "certificate" | "listenKey">,
-    ): Promise<DeviceIdentity | undefined> {
-        const refuse = (code: number): undefined => void connection.close(code);
+    ): Promise<DeviceIdentity | null> {
+        const refuse = (code: number): null => {
+            connection.close(code);
+            return null;
+        };
         if (connection.carrier !== "account")
             return refuse(SocketClose.wrongCarrier);
         if (this.#triedOn.has(connection))
@@ -102,7 +105,7 @@ export class SignedInDevices extends EventEmitter<{
                     delegate.certificate,
                 ));
         if (!isProven) return refuse(SocketClose.unauthorized);
-        return connection.isOpen ? device : undefined;
+        return connection.isOpen ? device : null;
     }
 
     async signIn(connection: Connection, frame: AuthFrame): Promise<void> {

@@ -66,11 +66,10 @@ export class MailListener {
     async #drain(): Promise<void> {
         const { clock, heard, ring, tasks } = this.#deps;
         const yieldToUi = pacer(clock);
-        for (
-            let next;
-            !tasks.stopped && (next = this.#queue.shift());
-            await yieldToUi()
-        ) {
+        while (this.#queue.length > 0) {
+            await yieldToUi();
+            const next = this.#queue.shift();
+            if (!next || tasks.stopped) return;
             const { id, seq } = next;
             heard.mail.after = { id, seq };
             const target = heard.mail.recent.includes(id)

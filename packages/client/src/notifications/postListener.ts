@@ -77,22 +77,33 @@ export class PostListener {
         return this.#working.size === 0;
     }
 
+    async #catchUp(bell: CommunityBell, challenge: Uint8Array): Promise<void> {
+        const { heard, primitives, socket } = this.#deps;
+        const { id, listenKey, memberKey } = bell;
+        const progress = heard.communities.find((each) => each.id === id);
+        const answer = await this.#queries.ask(id, "listen", {
+            after: progress?.after ?? null,
+            certificate: listenKey.certificate,
+            key: memberKey,
+            listenKey: listenKey.publicKey,
+            origin: socket.origin,
+            signature: statements.listen.sign(
+                primitives,
+                listenKey.secret,
+                id,
+                challenge,
+            ),
+        });
+        if (!progress)
+            heard.communities.push({ id, after: answer.last, rung: [] });
+        // A restored server gives its numbers out again.
+        else progress.after = Math.min(progress.after, answer.last);
+        await this.#judge(bell, answer);
+    }
+
     async #follow(subscription: Subscription): Promise<void> {
         const { bell, frames } = subscription;
-        if (!subscription.isSubscribed) {
-            const { challenge } = this.#deps.socket;
-            if (!challenge) return;
-            subscription.isSubscribed = true;
-            try {
-                await this.#subscribe(bell, challenge);
-            } catch (error) {
-                // Any other refusal means that the membership has ended, which takes an unlock to verify.
-                if (isTransient(error)) {
-                    subscription.isSubscribed = false;
-                    throw error;
-                }
-            }
-        }
+        if (!subscription.isSubscribed) await this.#subscribe(subscription);
         while (subscription.isSubscribed && frames[0]) {
             await this.#judge(bell, frames[0]);
             frames.shift();
@@ -137,31 +148,18 @@ export class PostListener {
         this.#wake(subscription);
     }
 
-    async #subscribe(
-        bell: CommunityBell,
-        challenge: Uint8Array,
-    ): Promise<void> {
-        const { heard, primitives, socket } = this.#deps;
-        const { id, listenKey, memberKey } = bell;
-        const progress = heard.communities.find((each) => each.id === id);
-        const answer = await this.#queries.ask(id, "listen", {
-            after: progress?.after ?? null,
-            certificate: listenKey.certificate,
-            key: memberKey,
-            listenKey: listenKey.publicKey,
-            origin: socket.origin,
-            signature: statements.listen.sign(
-                primitives,
-                listenKey.secret,
-                id,
-                challenge,
-            ),
-        });
-        if (!progress)
-            heard.communities.push({ id, after: answer.last, rung: [] });
-        // A restored server gives its numbers out again.
-        else progress.after = Math.min(progress.after, answer.last);
-        await this.#judge(bell, answer);
+    async #subscribe(subscription: Subscription): Promise<void> {
+        const { challenge } = this.#deps.socket;
+        if (!challenge) return;
+        subscription.isSubscribed = true;
+        try {
+            await this.#catchUp(subscription.bell, challenge);
+        } catch (error) {
+            // A final refusal means that the membership has ended, which takes an unlock to verify.
+            if (!isTransient(error)) return;
+            subscription.isSubscribed = false;
+            throw error;
+        }
     }
 
     #wake(subscription: Subscription): void {

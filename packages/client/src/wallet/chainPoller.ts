@@ -96,7 +96,11 @@ export class ChainPoller {
     async #pollIfNeeded(): Promise<void> {
         const { scanner, tasks } = this.#deps;
         if (!this.#isNeeded()) return;
-        if (!tasks.isInFront) return this.pollLater();
+        // Nobody sees a balance or a confirmation until the app returns.
+        if (!tasks.isInFront) {
+            this.pollLater();
+            return;
+        }
         try {
             const balances = await this.#poll();
             // A long search must not hold up the next balance.

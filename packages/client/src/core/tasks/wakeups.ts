@@ -3,7 +3,7 @@ import { MINUTE, SECOND } from "@ecmw/wire";
 import type { Clock } from "../platform.ts";
 
 /** How often an idle app in the background wakes the phone. */
-export const WAKE_EVERY = 9 * MINUTE;
+const WAKE_EVERY = 9 * MINUTE;
 /** The beats for the first retries. Each divides the next, so that sockets and jobs retry together. */
 const RETRY_BEATS = [0, 5 * SECOND, 45 * SECOND, 135 * SECOND];
 

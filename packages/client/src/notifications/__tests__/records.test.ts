@@ -6,6 +6,7 @@ import { gather } from "@ecmw/testkit/communities";
 import { SECOND } from "@ecmw/wire";
 
 import { contactRecords } from "../../contacts/index.ts";
+import { TRIALS_WITHOUT_PASS } from "../mailListener.ts";
 import { extract, kill, rungBy } from "./support.ts";
 
 let world: World;
@@ -26,7 +27,7 @@ function doorbellRows({ sqlite }: Phone): unknown[] {
         .all();
 }
 
-test("the entry opens no key of the account and no name, and 2,000 contacts leave it small", async () => {
+test("the entry opens no key of the account and no name, and 2,000 contacts leave it small and give a stranger little to burn", async () => {
     const { id } = await gather(ann, [bob]);
     const { contacts, communities, db, self } = bob.account;
     await contacts.setBlocked(ann.chatKey, true);
@@ -67,6 +68,25 @@ test("the entry opens no key of the account and no name, and 2,000 contacts leav
         ),
     ).toEqual([]);
     expect(bob.keystore.get("doorbell")).toHaveLength(64);
+
+    await world.idle();
+    const { hmacSha256 } = bob.primitives;
+    let trials = 0;
+    bob.primitives.hmacSha256 = (key, bytes) => (
+        trials++,
+        hmacSha256(key, bytes)
+    );
+    const junk = Array.from({ length: 200 }, (_, seq) => ({
+        type: "waiting",
+        id: toHex(bob.primitives.randomBytes(8)),
+        seq,
+        fromKey: bob.primitives.randomBytes(32),
+        withoutPass: true,
+    }));
+    bob.link.inject(...junk);
+    await passTime(SECOND);
+    bob.primitives.hmacSha256 = hmacSha256;
+    expect(trials).toBe(TRIALS_WITHOUT_PASS);
 });
 
 test.each([
