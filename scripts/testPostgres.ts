@@ -43,6 +43,7 @@ const SERVER_TESTS = [
         "config",
         "database",
         "privacy",
+        "relay",
     ].map((folder) => `apps/server/src/${folder}`),
     ...CLIENT_TESTS.map((folder) => `packages/client/src/${folder}`),
     "audit/__tests__/story",

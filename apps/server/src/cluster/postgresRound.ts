@@ -47,6 +47,8 @@ function withWritersHeld(
 ): Promise<void> {
     const names = sql.join(tables.map((name) => sql.id(name)));
     return db.transaction().execute(async (tx) => {
+        // A frozen process can hold a key for much longer, and everyone would queue behind this.
+        await sql`set local lock_timeout = '5s'`.execute(tx);
         // Autovacuum takes a second to step aside, for which the writers need not wait.
         await sql`lock table ${names} in share update exclusive mode`.execute(
             tx,

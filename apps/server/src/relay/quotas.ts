@@ -21,7 +21,6 @@ const LAST_SEQ = 2 ** 31 - 1;
 const UNUSED = {
     contact_bytes: 0,
     handshake_bytes: 0,
-    next_seq: 0,
     stranger_bytes: 0,
 };
 

@@ -21,14 +21,11 @@ export interface DeletedEnvelope {
 interface DeviceRow {
     list_version: number;
     mailbox: Uint8Array;
+    next_seq: number;
     pass_hash: Uint8Array;
 }
 
-interface UseRow extends MailboxUseRow {
-    next_seq: number;
-}
-
-export type MailboxRow = DeviceRow & UseRow;
+export type MailboxRow = DeviceRow & MailboxUseRow;
 
 type RowStatement<Row, Result> = (
     tx: Kysely<RelayTables>,
@@ -124,18 +121,17 @@ export class RelayStatements {
     readonly readDevices = overRows<Uint8Array, DeviceRow>(
         (mailbox) => [mailbox],
         (rows) => sql`
-            select devices.mailbox, list_version, pass_hash
+            select devices.mailbox, list_version, pass_hash,
+                coalesce((select seq from envelopes where mailbox = devices.mailbox order by seq desc limit 1), -1)
+                    + cast(1 as bigint) as next_seq
             from devices join accounts on accounts.account = devices.account
             where devices.mailbox in (${tuples(rows)})`,
     );
 
-    readonly readUse = overRows<Uint8Array, UseRow>(
+    readonly readUse = overRows<Uint8Array, MailboxUseRow>(
         (mailbox) => [mailbox],
-        (rows) => sql`
-            select mailbox, contact_bytes, stranger_bytes, handshake_bytes,
-                coalesce((select seq from envelopes where mailbox = mailbox_use.mailbox order by seq desc limit 1), -1)
-                    + cast(1 as bigint) as next_seq
-            from mailbox_use where mailbox in (${tuples(rows)})`,
+        (rows) =>
+            sql`select * from mailbox_use where mailbox in (${tuples(rows)})`,
     );
 
     readonly saveUse = overRows<MailboxUseRow, never>(

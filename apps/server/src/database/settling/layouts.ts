@@ -30,7 +30,7 @@ export interface Column {
     type: string;
 }
 
-export interface Reference {
+interface Reference {
     child: string;
     column: string;
     parent: string;

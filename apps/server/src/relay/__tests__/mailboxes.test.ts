@@ -2,19 +2,28 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { World } from "@ecmw/testkit";
 import { BareSocket, enrolBare, mailFor } from "@ecmw/testkit/bare";
+import {
+    newDatabase,
+    queryPostgres,
+    TEST_POSTGRES,
+} from "@ecmw/testkit/servers";
 import { decode, frameBatchSchema } from "@ecmw/wire";
 import { MAX_CIPHERTEXT_BYTES } from "@ecmw/wire/relay";
 
 import { ROUND } from "../../cluster/rounds.ts";
 
-let url, world;
+let database, url, world;
 beforeAll(async () => {
-    world = await World.start();
+    database = await newDatabase();
+    world = await World.start({ database: database.url });
     ({ url } = world.server);
     // From here on, test time waits for a socket that is opening.
     await world.idle();
 });
-afterAll(() => world.close());
+afterAll(async () => {
+    await world.close();
+    await database[Symbol.asyncDispose]();
+});
 
 /** From a stranger. It gives the ids of those that were stored. */
 async function post(device, count, bytes = 1) {
@@ -68,6 +77,20 @@ test("settled mail counts against the quota until it is confirmed", async () => 
     await collect(device);
     expect(await fill()).toHaveLength(room);
 });
+
+test.runIf(TEST_POSTGRES)(
+    "an envelope that raced with its device's removal and return keeps its place",
+    async () => {
+        const [device] = await enrolBare(url);
+        const raced = await post(device, 1);
+        await world.advance(ROUND);
+        // The removal missed the envelope, and then saw the row that counts it.
+        await queryPostgres(database.url, "delete from mailbox_use");
+        const next = await post(device, 1);
+        await world.advance(ROUND);
+        expect(await collect(device)).toEqual([...raced, ...next]);
+    },
+);
 
 test("the ack has left before the recipient is served, so its timing does not show that they are online", async () => {
     const [device] = await enrolBare(url);
