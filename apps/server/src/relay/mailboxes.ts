@@ -13,11 +13,15 @@ import { primitives } from "../primitives.ts";
 import { MailboxQuotas } from "./quotas.ts";
 import {
     type DeletedEnvelope,
+    type DeviceRow,
     type EnvelopeRef,
     type RelayStatements,
     RETURNING_DELETED,
 } from "./statements.ts";
 import { Lane } from "./tables.ts";
+
+/** The largest value of an "integer" column. */
+const LAST_SEQ = 2 ** 31 - 1;
 
 type Db = Kysely<RelayTables>;
 
@@ -39,28 +43,31 @@ export interface AppliedBatch {
 }
 
 function admit(
+    device: DeviceRow | undefined,
     quotas: MailboxQuotas,
     { frame, mailboxId }: RelayBatch["sends"][number],
     expiresDay: number,
 ): SendOutcome {
     const { ciphertext, fromKey, id, kind, listVersion, pass, toHash } = frame;
-    const mailbox = quotas.find(mailboxId);
-    if (!mailbox || listVersion < mailbox.list_version)
+    if (!device || listVersion < device.list_version)
         return { refused: "stale_devices" };
     const isContact =
         pass !== null &&
-        equalBytes(passHash(primitives, pass), mailbox.pass_hash);
+        equalBytes(passHash(primitives, pass), device.pass_hash);
     const lane = isContact
         ? Lane.contact
         : kind === "handshake"
           ? Lane.handshake
           : Lane.stranger;
-    const seq = quotas.charge(mailbox, lane, ciphertext.length);
-    if (seq === null) return { refused: "mailbox_full" };
+    if (
+        device.next_seq > LAST_SEQ ||
+        !quotas.charge(mailboxId, toHash, lane, ciphertext.length)
+    )
+        return { refused: "mailbox_full" };
     return {
         stored: {
             mailbox: toHash,
-            seq,
+            seq: device.next_seq++,
             id,
             kind: envelopeKinds.indexOf(kind),
             lane,
@@ -80,14 +87,21 @@ export async function applyBatch(
     const deleted = await statements.deleteFreshEnvelopes(tx, removals);
     if (deleted.length < removals.length)
         deleted.push(...(await statements.deleteEnvelopes(tx, removals)));
-    const quotas = await MailboxQuotas.read(tx, statements, mailboxes);
+    const quotas = new MailboxQuotas(await statements.readUse(tx, mailboxes));
     const removed = new Map<string, number>();
     for (const { bytes, lane, mailbox } of deleted) {
         const mailboxId = toHex(mailbox);
         quotas.refund(mailboxId, lane, bytes);
         removed.set(mailboxId, (removed.get(mailboxId) ?? 0) + 1);
     }
-    const outcomes = sends.map((send) => admit(quotas, send, expiresDay));
+    const recipients = await statements.readDevices(
+        tx,
+        sends.map(({ frame }) => frame.toHash),
+    );
+    const devices = new Map(recipients.map((row) => [toHex(row.mailbox), row]));
+    const outcomes = sends.map((send) =>
+        admit(devices.get(send.mailboxId), quotas, send, expiresDay),
+    );
     await statements.insertEnvelopes(
         tx,
         outcomes
@@ -107,7 +121,7 @@ export async function deleteExpired(
     const { rows: deleted } = await sql<DeletedEnvelope>`
         delete from envelopes where mailbox = ${mailbox} and expires_day < ${today}
         ${RETURNING_DELETED}`.execute(tx);
-    const quotas = await MailboxQuotas.read(tx, statements, [mailbox]);
+    const quotas = new MailboxQuotas(await statements.readUse(tx, [mailbox]));
     const mailboxId = toHex(mailbox);
     for (const { bytes, lane } of deleted)
         quotas.refund(mailboxId, lane, bytes);

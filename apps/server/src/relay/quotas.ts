@@ -2,8 +2,8 @@ import type { Kysely } from "kysely";
 
 import { toHex } from "@ecmw/crypto";
 
-import type { MailboxRow, RelayStatements } from "./statements.ts";
-import type { LaneNumber, RelayTables } from "./tables.ts";
+import type { RelayStatements } from "./statements.ts";
+import type { LaneNumber, MailboxUseRow, RelayTables } from "./tables.ts";
 
 const MEGABYTE = 1024 * 1024;
 /** By lane number. Each lane has its own quota, so strangers cannot crowd out contacts. */
@@ -15,20 +15,15 @@ export const LANES = [
 
 /** What a row costs beside its ciphertext, so that empty envelopes are not free. */
 const ROW_BYTES = 100;
-/** The largest value of an "integer" column. */
-const LAST_SEQ = 2 ** 31 - 1;
-
-const UNUSED = {
-    contact_bytes: 0,
-    handshake_bytes: 0,
-    stranger_bytes: 0,
-};
 
 /** The quotas of the mailboxes that one transaction changes. The transaction must hold their keys. */
 export class MailboxQuotas {
-    readonly #mailboxes: Map<string, { loaded: MailboxRow; now: MailboxRow }>;
+    readonly #mailboxes: Map<
+        string,
+        { loaded?: MailboxUseRow; now: MailboxUseRow }
+    >;
 
-    private constructor(rows: MailboxRow[]) {
+    constructor(rows: MailboxUseRow[]) {
         this.#mailboxes = new Map(
             rows.map((loaded) => [
                 toHex(loaded.mailbox),
@@ -37,43 +32,32 @@ export class MailboxQuotas {
         );
     }
 
-    /** Two statements, since SQLite would read the whole of a view on the right of a left join. */
-    static async read(
-        tx: Kysely<RelayTables>,
-        statements: RelayStatements,
-        mailboxes: Uint8Array[],
-    ): Promise<MailboxQuotas> {
-        const inUse = await statements.readUse(tx, mailboxes);
-        const uses = new Map(inUse.map((use) => [toHex(use.mailbox), use]));
-        const devices = await statements.readDevices(tx, mailboxes);
-        return new MailboxQuotas(
-            devices.map((device) => ({
-                ...device,
-                ...(uses.get(toHex(device.mailbox)) ?? UNUSED),
-            })),
-        );
-    }
-
-    /** Returns the envelope's sequence number, or null if its lane is full. */
+    /** False if its lane is full. */
     charge(
-        mailbox: MailboxRow,
+        mailboxId: string,
+        mailbox: Uint8Array,
         lane: LaneNumber,
         bytes: number,
-    ): null | number {
+    ): boolean {
         const { column, quota } = LANES[lane];
-        const used = mailbox[column] + bytes + ROW_BYTES;
-        if (used > quota || mailbox.next_seq > LAST_SEQ) return null;
-        mailbox[column] = used;
-        return mailbox.next_seq++;
-    }
-
-    find(mailboxId: string): MailboxRow | undefined {
-        return this.#mailboxes.get(mailboxId)?.now;
+        const use = this.#mailboxes.get(mailboxId) ?? {
+            now: {
+                contact_bytes: 0,
+                handshake_bytes: 0,
+                mailbox,
+                stranger_bytes: 0,
+            },
+        };
+        const used = use.now[column] + bytes + ROW_BYTES;
+        if (used > quota) return false;
+        use.now[column] = used;
+        this.#mailboxes.set(mailboxId, use);
+        return true;
     }
 
     refund(mailboxId: string, lane: LaneNumber, bytes: number): void {
-        const mailbox = this.find(mailboxId);
-        if (mailbox) mailbox[LANES[lane].column] -= bytes + ROW_BYTES;
+        const use = this.#mailboxes.get(mailboxId);
+        if (use) use.now[LANES[lane].column] -= bytes + ROW_BYTES;
     }
 
     /** An empty mailbox keeps no row, so nothing shows that it was ever used. */
@@ -81,15 +65,19 @@ export class MailboxQuotas {
         tx: Kysely<RelayTables>,
         statements: RelayStatements,
     ): Promise<void> {
-        const changed = [...this.#mailboxes.values()]
-            .filter(({ loaded, now }) =>
-                LANES.some(({ column }) => now[column] !== loaded[column]),
-            )
-            .map(({ now }) => now);
-        const { empty = [], inUse = [] } = Object.groupBy(changed, (use) =>
-            LANES.some(({ column }) => use[column] > 0) ? "inUse" : "empty",
+        const changed = [...this.#mailboxes.values()].filter(
+            ({ loaded, now }) =>
+                LANES.some(({ column }) => now[column] !== loaded?.[column]),
         );
-        await statements.markUseStale(tx, changed);
+        const { empty = [], inUse = [] } = Object.groupBy(
+            changed.map(({ now }) => now),
+            (use) =>
+                LANES.some(({ column }) => use[column] > 0) ? "inUse" : "empty",
+        );
+        await statements.markUseStale(
+            tx,
+            changed.flatMap(({ loaded }) => loaded ?? []),
+        );
         await statements.deleteUse(tx, empty);
         await statements.saveUse(tx, inUse);
     }

@@ -18,14 +18,12 @@ export interface DeletedEnvelope {
     mailbox: Uint8Array;
 }
 
-interface DeviceRow {
+export interface DeviceRow {
     list_version: number;
     mailbox: Uint8Array;
     next_seq: number;
     pass_hash: Uint8Array;
 }
-
-export type MailboxRow = DeviceRow & MailboxUseRow;
 
 type RowStatement<Row, Result> = (
     tx: Kysely<RelayTables>,
