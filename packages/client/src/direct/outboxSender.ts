@@ -115,7 +115,7 @@ export class OutboxSender {
             if (this.#inFlight.size === IN_FLIGHT / 2) this.#dispatch();
             if (isSaveDue) return;
             isSaveDue = true;
-            tasks.after(ACK_DELAY_MS, () => {
+            tasks.gather(ACK_DELAY_MS, () => {
                 isSaveDue = false;
                 saveAcks.wake();
             });

@@ -59,6 +59,14 @@ export class Tasks {
         );
     }
 
+    /** Like `after`, for a write that waits only to share a commit. In the background it does not wait. */
+    gather(milliseconds: number, run: () => void): () => void {
+        return this.#timer(
+            (fire) => this.#wakeups.gather(milliseconds, fire),
+            run,
+        );
+    }
+
     /** Work that never overlaps itself. If it throws it runs again, with backoff or on reconnecting. */
     job(work: () => Promise<void>): Job {
         let cancelRetry = (): void => undefined;

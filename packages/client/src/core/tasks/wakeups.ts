@@ -18,6 +18,7 @@ interface Timer {
 export class Wakeups {
     readonly #clock: Clock;
     #isInFront = true;
+    readonly #gathering = new Set<() => void>();
     readonly #timers = new Set<Timer>();
 
     constructor(clock: Clock) {
@@ -47,9 +48,27 @@ export class Wakeups {
         };
     }
 
+    /** A short wait for writes to gather. It ends when the app leaves the screen, where a timer may be held. */
+    gather(milliseconds: number, run: () => void): () => void {
+        const cancel = (): void => {
+            this.#gathering.delete(end);
+            clear();
+        };
+        const end = (): void => {
+            if (!this.#gathering.has(end)) return;
+            cancel();
+            run();
+        };
+        const clear = this.#clock.after(milliseconds, end);
+        this.#gathering.add(end);
+        if (!this.#isInFront) void Promise.resolve().then(end);
+        return cancel;
+    }
+
     setForeground(isInFront: boolean): void {
         if (isInFront === this.#isInFront) return;
         this.#isInFront = isInFront;
+        for (const end of [...this.#gathering]) end();
         const now = this.#clock.monotonic();
         for (const timer of this.#timers)
             this.#arm(timer, Math.max(0, timer.dueAt - now));

@@ -7,7 +7,7 @@ beforeEach(async () => {
     world = await World.start();
     [ann, bob] = [await world.newPerson(), await world.newPerson()];
     await world.befriend(ann, bob);
-    await world.advance(0);
+    await world.advance(1000);
 });
 afterEach(async () => {
     vi.restoreAllMocks();
@@ -29,7 +29,7 @@ function holdTimers({ clock }) {
 async function endsWithoutTime(work) {
     let hasEnded = false;
     void work.then(() => (hasEnded = true));
-    await world.advance(0);
+    await world.idle();
     return hasEnded;
 }
 
@@ -65,6 +65,20 @@ describe.each([
         expect(await ann.texts(bob)).toEqual(await bob.texts(ann));
     });
 });
+
+test.each(["before", "after"])(
+    "a message shows as sent when the server's answer comes %s the app has left",
+    async (when) => {
+        bob.setOnline(false);
+        holdTimers(ann).mockResolvedValue();
+        if (when === "after") ann.client.setForeground(false);
+        const message = await ann.account.chats.send(bob.chatKey, "Hello");
+        await world.idle();
+        ann.client.setForeground(false);
+        await world.idle();
+        expect((await ann.account.history.get(message)).state).toBe("sent");
+    },
+);
 
 test("in the background, mail is saved and confirmed with no timer", async () => {
     ann.client.setForeground(false);
