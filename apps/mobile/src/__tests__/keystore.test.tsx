@@ -18,7 +18,9 @@ beforeEach(startApp);
 
 test("the vault stays in this device's keystore, within its size limit, and opens with the passcode", async () => {
     await restoreIdentity();
-    expect([...phone.keychain.keys()]).toEqual(["vault"]);
+    await waitFor(() =>
+        expect([...phone.keychain.keys()]).toEqual(["vault", "doorbell"]),
+    );
     const { options, value } = phone.keychain.get("vault");
     expect(options.keychainAccessible).toBe("when unlocked, this device only");
     expect(value.length).toBeLessThan(2048);
@@ -57,6 +59,8 @@ test.each([
     await screen.unmount();
     loseHalf();
     const kept = new Map(phone.keychain);
+    // The doorbell's key opens nothing without the files, so it goes.
+    kept.delete("doorbell");
 
     await startApp();
     await screen.findByText(title);
