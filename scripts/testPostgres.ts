@@ -32,6 +32,7 @@ const CLIENT_TESTS = [
         (name) => `direct/__tests__/${name}`,
     ),
     "identity",
+    "notifications/__tests__/listenOnly",
     "privacy",
     "wallet/__tests__/orders",
 ];
