@@ -38,8 +38,19 @@ export async function openLink(url) {
 
 export const findHome = () => screen.findByRole("tab", { name: "Chats" });
 
+/** From Home to a new chat. */
+export async function openChat() {
+    await press("New chat");
+    await type("Chat key", FRIEND_KEY);
+    await press("Start chat");
+    await screen.findByLabelText("Message");
+}
+
 /** From Welcome to Home. */
-export async function restoreIdentity({ biometric = false } = {}) {
+export async function restoreIdentity({
+    biometric = false,
+    landsOn = findHome,
+} = {}) {
     await press("Restore from phrase");
     await type("Recovery phrase", PHRASE);
     await press("Continue");
@@ -47,5 +58,5 @@ export async function restoreIdentity({ biometric = false } = {}) {
     await type("Repeat passcode", PASSCODE);
     if (biometric) await press(/^Biometric unlock/, "switch");
     await press("Continue");
-    await findHome();
+    await landsOn();
 }

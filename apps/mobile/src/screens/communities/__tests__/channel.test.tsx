@@ -6,6 +6,7 @@ import {
     startApp,
     type,
 } from "../../../__tests__/support/app";
+import { phone } from "../../../__tests__/support/phone";
 
 let mockStore;
 jest.mock("@ecmw/store", () => {
@@ -128,4 +129,14 @@ test("the owner turns the first day off in Edit", async () => {
     expect(edit).toHaveBeenCalledWith(expect.any(String), {
         slowsFirstDay: false,
     });
+});
+
+test("Share hands the system the invite's link, and nothing else", async () => {
+    const link = "ecmw://join/AbCd?server=built-in.test";
+    await showCommunity({
+        invites: [{ expiresAt: null, key: "a", link, maxUses: null, uses: 0 }],
+    });
+    await press("Invite");
+    await press("Share");
+    expect(phone.shared).toEqual([link]);
 });

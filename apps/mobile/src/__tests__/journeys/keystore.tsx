@@ -11,8 +11,8 @@ import {
     restoreIdentity,
     startApp,
     type,
-} from "./support/app";
-import { phone } from "./support/phone";
+} from "../support/app";
+import { phone } from "../support/phone";
 
 beforeEach(startApp);
 
@@ -98,4 +98,22 @@ test("the server chosen on Welcome is the one contacted, also after a restart", 
     await waitFor(() =>
         expect([...phone.contactedHosts]).toEqual(["chat.example.org"]),
     );
+});
+
+test("a failed write is never taken for done, and gives no free guess", async () => {
+    phone.isDiskFull = true;
+    const refusal = () => screen.findByText(/could not save to its keystore/);
+    await restoreIdentity({ landsOn: refusal });
+    expect(phone.keychain.size).toBe(0);
+
+    phone.isDiskFull = false;
+    await restartApp();
+    await restoreIdentity();
+    await restartApp();
+    phone.isDiskFull = true;
+    await type("Passcode", "000000");
+    await refusal();
+    phone.isDiskFull = false;
+    await type("Passcode", PASSCODE);
+    await findHome();
 });

@@ -8,8 +8,8 @@ import {
     restoreIdentity,
     startApp,
     type,
-} from "./support/app";
-import { phone } from "./support/phone";
+} from "../support/app";
+import { phone } from "../support/phone";
 
 const guarded = () =>
     [...phone.keychain.values()].filter(
