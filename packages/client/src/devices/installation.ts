@@ -201,7 +201,11 @@ export class Installation {
                         tx.put(candidateAccounts, candidate);
                 });
                 await this.#storage.writeMeta(DEVICE_META, self.device.id);
-                await vault.install(record);
+                await vault.install(record).catch(async (error: unknown) => {
+                    // A database with no vault would read as damage, where a second try is all it takes.
+                    if (vault.state === "empty") await this.#storage.erase();
+                    throw error;
+                });
                 return db;
             };
         } finally {

@@ -107,8 +107,8 @@ test("a failed write is never taken for done, and gives no free guess", async ()
     expect(phone.keychain.size).toBe(0);
 
     phone.isDiskFull = false;
-    await restartApp();
-    await restoreIdentity();
+    await press("Continue");
+    await findHome();
     await restartApp();
     phone.isDiskFull = true;
     await type("Passcode", "000000");

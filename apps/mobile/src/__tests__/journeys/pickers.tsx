@@ -87,7 +87,7 @@ test("a file is attached, and saved to Download, but never in part", async () =>
     expect([...phone.documents.values()]).toEqual([bytes, bytes]);
 });
 
-test("a backup is saved from under its passcode sheet, and imported", async () => {
+test("a backup is saved from under its passcode sheet, and a refused import leaves no copy", async () => {
     await press("Settings", "tab");
     await press(/^Backup/);
     await press("Save backup");
@@ -103,7 +103,7 @@ test("a backup is saved from under its passcode sheet, and imported", async () =
     const [saved] = phone.documents.keys();
     await press("Import backup");
     await choose(saved);
-    await screen.findByText("The backup has no messages to add.");
+    await screen.findByText(/reach the server once before an import/);
     expect([...phone.documents.keys(), ...phone.cachedFiles.keys()]).toEqual([
         saved,
     ]);
