@@ -123,6 +123,18 @@ test("check 12, test funds in the history, and going offline", async ({
     await ana.goOnline();
     await expect(ana.button("Send")).toBeEnabled();
 
+    const followed = [];
+    ana.page.on(
+        "request",
+        (request) => request.redirectedFrom() && followed.push(request.url()),
+    );
+    await ana.page.route("**/chain/**", (route) =>
+        route.fulfill({ headers: { location: "/health" }, status: 307 }),
+    );
+    await ana.press("Get test funds");
+    await expect(ana.text(/answer could not be read/)).toBeVisible();
+    expect(followed).toEqual([]);
+
     await ana.tab("Settings");
     await ana.press("Lock app");
     await expect(ana.field("Passcode")).toBeVisible();

@@ -41,10 +41,10 @@ class NativeRequest extends SharedObject {
 
 export const fetchModule = { NativeRequest, NativeResponse };
 
-/** Never connects. */
-export class SilentWebSocket {
+export class OfflineWebSocket {
     constructor(url) {
         phone.contactedHosts.add(new URL(url).host);
+        setTimeout(() => this.onclose({ code: 1006 }));
     }
     close() {}
     send() {}

@@ -12,7 +12,7 @@ import {
 import { resetOs, wakeups } from "./backgroundModules";
 import { saveAs } from "./files";
 import { moveKeyboard } from "./keyboard";
-import { fetchModule, SilentWebSocket } from "./network";
+import { fetchModule, OfflineWebSocket } from "./network";
 import { phone, resetPhone } from "./phone";
 
 jest.mock(
@@ -82,7 +82,7 @@ Object.assign(globalThis.expo.modules, {
     ExpoFetchModule: fetchModule,
     ...(Platform.OS === "android" && { SaveAs: saveAs }),
 });
-globalThis.WebSocket = SilentWebSocket;
+globalThis.WebSocket = OfflineWebSocket;
 
 jest.mock("react-native/Libraries/Modal/Modal", () => ({
     default: require("./keyboard").modal(
