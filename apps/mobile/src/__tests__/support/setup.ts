@@ -69,6 +69,7 @@ jest.mock("../../lib/platform/config", () => ({
     canChangeServer: true,
     readConfig: () => ({
         network: {
+            blockSeconds: 12,
             chainId: 31337,
             isTest: true,
             name: "Test network",
