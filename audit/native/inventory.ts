@@ -3,7 +3,9 @@ import allowList from "./allowList.json" with { type: "json" };
 /** Names by their kind: permission, flag, component, module or library. */
 export type Inventory = Record<string, string[]>;
 
-/** A flag that is missing counts too, since the platform's default then applies. */
+/** Without a flag the platform's default applies, and without a usage string iOS ends the app. */
+const REQUIRED = { android: ["flag"], ios: ["flag", "permission"] };
+
 export function outsideAllowList(
     platform: keyof typeof allowList,
     inventory: Inventory,
@@ -22,8 +24,10 @@ export function outsideAllowList(
                 (name) => `has the ${kind} ${name}`,
             ),
         ),
-        ...onlyIn(allowed, inventory, "flag").map(
-            (name) => `lacks the flag ${name}`,
+        ...REQUIRED[platform].flatMap((kind) =>
+            onlyIn(allowed, inventory, kind).map(
+                (name) => `lacks the ${kind} ${name}`,
+            ),
         ),
     ];
 }

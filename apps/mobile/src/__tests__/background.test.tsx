@@ -46,8 +46,6 @@ beforeAll(async () => {
     jest.spyOn(config, "readConfig").mockReturnValue(settings);
     platform.link = realLink;
     takeOverTimers();
-    // A real server changes the state at times of its own, which no act() can cover.
-    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 afterAll(() => others.stop());
 

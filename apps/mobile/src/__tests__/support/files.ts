@@ -42,22 +42,21 @@ class File extends Entry {
         storeOf(this.uri).set(this.uri, bytes.slice());
     }
     open() {
-        const file = this;
-        return {
+        const handle = {
             offset: 0,
-            size: file.size,
+            size: this.size,
             close() {},
-            async readBytes(length) {
-                return (await file.bytes()).slice(
-                    this.offset,
-                    (this.offset += length),
-                );
-            },
+            readBytes: async (length) =>
+                (await this.bytes()).slice(
+                    handle.offset,
+                    (handle.offset += length),
+                ),
             writeBytes: async (bytes) =>
-                file.write(
-                    Uint8Array.from([...(await file.bytes()), ...bytes]),
+                this.write(
+                    Uint8Array.from([...(await this.bytes()), ...bytes]),
                 ),
         };
+        return handle;
     }
 }
 

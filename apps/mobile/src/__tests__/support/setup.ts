@@ -108,6 +108,8 @@ NativeModules.RNCWebViewModule = require("./webView").nativeModule;
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(async () => {
+    // The client changes the state at times of its own, which no act() can cover.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     moveKeyboard(false);
     resetPhone();
     Linking.getInitialURL = async () => phone.launchLink;
