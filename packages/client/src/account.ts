@@ -1,5 +1,13 @@
 import { passHash } from "@ecmw/crypto";
 
+import type {
+    Communities,
+    CommunityPreferences,
+    JoinRequests,
+    Moderation,
+    NotificationLevels,
+    Reports,
+} from "./communities/index.ts";
 import type { Database } from "./core/database/index.ts";
 import type { ClientConfig, Platform } from "./core/platform.ts";
 import type { DoorbellStore, PushGateway } from "./core/push/index.ts";
@@ -10,44 +18,34 @@ import type {
     Devices,
     HistoryCopies,
 } from "./devices/index.ts";
+import type { Groups } from "./groups/index.ts";
 
 import { Browser } from "./browser/index.ts";
-import {
-    Communities,
-    CommunityPreferences,
-    type JoinRequests,
-    type Moderation,
-    NotificationLevels,
-    Reports,
-} from "./communities/index.ts";
 import { Contacts, currentPass } from "./contacts/index.ts";
 import {
-    ANNOTATION_KINDS,
-    Annotations,
-    Changes,
+    type Annotations,
     Chats,
-    ConversationDeleter,
-    DisappearingTimers,
-    Drafts,
-    Edits,
-    ExpirySweeper,
-    FileDeleter,
-    Files,
+    type ConversationDeleter,
+    type DisappearingTimers,
+    type Drafts,
+    type Edits,
+    type ExpirySweeper,
+    type Files,
     History,
     Mutes,
-    Retractions,
+    type Retractions,
     Timeline,
 } from "./conversations/index.ts";
 import { Sync } from "./core/sync/index.ts";
 import { Tasks, type Wakeups } from "./core/tasks/index.ts";
 import {
     AnonymousSocket,
+    Connectivity,
     Http,
     ServerClock,
     Socket,
 } from "./core/transport/index.ts";
 import { Messenger } from "./direct/index.ts";
-import { Groups } from "./groups/index.ts";
 import {
     DeletionNotices,
     Directory,
@@ -67,6 +65,8 @@ import {
     type Wallets,
     type WalletServer,
 } from "./wallet/index.ts";
+import { wireCommunityServices } from "./wiring/communities.ts";
+import { wireConversations } from "./wiring/conversations.ts";
 import { wireDevices } from "./wiring/devices.ts";
 import { wireWallet } from "./wiring/wallet.ts";
 
@@ -99,6 +99,7 @@ export class Account {
     readonly communities: Communities;
     readonly communityPreferences: CommunityPreferences;
     readonly config: ClientConfig;
+    readonly connectivity: Connectivity;
     readonly contacts: Contacts;
     readonly conversationDeleter: ConversationDeleter;
     readonly copyOffers: CopyOffers;
@@ -174,6 +175,10 @@ export class Account {
             chat: self.chat,
             device: { mailbox, transportSecret: device.transport.secret },
         }));
+        const connectivity = (this.connectivity = new Connectivity(
+            socket,
+            anonymous,
+        ));
         for (const each of [anonymous, socket])
             each.on("ready", () => tasks.retryJobs());
 
@@ -250,62 +255,28 @@ export class Account {
             notify,
             ownKey,
         }));
-        const changes = new Changes({ chats, clock, history, ownKey });
-        this.annotations = new Annotations({
-            changes,
-            chats,
-            db,
-            history,
-            ownKey,
-        });
-        for (const kind of ANNOTATION_KINDS) this.annotations.register(kind);
-        this.conversationDeleter = new ConversationDeleter({
-            chats,
-            db,
-            history,
-            ownKey,
-            sync,
-            tasks,
-        });
-
-        this.edits = new Edits({ changes, chats, clock, db, history });
-        this.files = new Files({
+        ({
+            annotations: this.annotations,
+            conversationDeleter: this.conversationDeleter,
+            drafts: this.drafts,
+            edits: this.edits,
+            expirySweeper: this.expirySweeper,
+            files: this.files,
+            retractions: this.retractions,
+            timers: this.timers,
+        } = wireConversations({
+            accountSecret,
             chats,
             clock,
             db,
-            deleter: new FileDeleter({
-                accountSecret,
-                db,
-                history,
-                http,
-                ownKey,
-                primitives,
-                socket,
-                tasks,
-            }),
             history,
             http,
+            ownKey,
             primitives,
             socket,
-            tasks,
-        });
-        this.drafts = new Drafts({
-            chats,
-            db,
-            files: this.files,
-            ownKey,
-            primitives,
-        });
-        this.retractions = new Retractions({ changes, chats, db, history });
-        this.timers = new DisappearingTimers({
-            changes,
-            chats,
-            db,
-            history,
-            ownKey,
             sync,
-        });
-        this.expirySweeper = new ExpirySweeper({ clock, db, history, tasks });
+            tasks,
+        }));
 
         const contacts = (this.contacts = new Contacts({
             chats,
@@ -326,6 +297,7 @@ export class Account {
             anonymous,
             chats,
             clock,
+            connectivity,
             contacts,
             conversationDeleter: this.conversationDeleter,
             db,
@@ -337,72 +309,6 @@ export class Account {
             self,
             socket,
             sync,
-            tasks,
-        });
-
-        this.communityPreferences = new CommunityPreferences(db, sync);
-        this.notificationLevels = new NotificationLevels(db, sync);
-        this.communities = new Communities({
-            anonymous,
-            levels: this.notificationLevels,
-            preferences: this.communityPreferences,
-            chats,
-            clock,
-            contacts,
-            db,
-            enrolment,
-            history,
-            mutes,
-            primitives,
-            self,
-            serverUrl: config.serverUrl,
-            settings,
-            sync,
-            tasks,
-            vault,
-        });
-        this.joinRequests = this.communities.joinRequests;
-        this.moderation = this.communities.moderation;
-        this.reports = new Reports({
-            chats,
-            db,
-            history,
-            messenger: this.messenger,
-            ownKey,
-            registry: this.communities.parts.registry,
-            tasks,
-        });
-
-        this.groups = new Groups({
-            anonymous,
-            chats,
-            clock,
-            communities: this.communities,
-            contacts,
-            db,
-            history,
-            messenger: this.messenger,
-            mutes,
-            notify,
-            ownKey,
-            primitives,
-            serverNow: () => anonymous.serverNow(),
-            serverUrl: config.serverUrl,
-            sync,
-            tasks,
-        });
-
-        this.#doorbellKeeper = new DoorbellKeeper({
-            clock,
-            communities: this.communities,
-            contacts,
-            db,
-            inbox: this.messenger.inbox,
-            levels: this.notificationLevels,
-            primitives,
-            self,
-            store: doorbellStore,
-            targetKey: notifications.targetKey,
             tasks,
         });
 
@@ -421,6 +327,39 @@ export class Account {
             tasks,
             vault,
         };
+        ({
+            communities: this.communities,
+            groups: this.groups,
+            levels: this.notificationLevels,
+            preferences: this.communityPreferences,
+            reports: this.reports,
+        } = wireCommunityServices({
+            ...shared,
+            anonymous,
+            connectivity,
+            enrolment,
+            messenger: this.messenger,
+            mutes,
+            notify,
+            serverUrl: config.serverUrl,
+        }));
+        this.joinRequests = this.communities.joinRequests;
+        this.moderation = this.communities.moderation;
+
+        this.#doorbellKeeper = new DoorbellKeeper({
+            clock,
+            communities: this.communities,
+            contacts,
+            db,
+            inbox: this.messenger.inbox,
+            levels: this.notificationLevels,
+            primitives,
+            self,
+            store: doorbellStore,
+            targetKey: notifications.targetKey,
+            tasks,
+        });
+
         ({
             backups: this.backups,
             copyOffers: this.copyOffers,
@@ -480,17 +419,9 @@ export class Account {
         return this.wallets.selected;
     }
 
-    /** Makes sure that both sockets are up, or drops them when the network has gone. */
-    setOnline(isOnline: boolean): void {
-        for (const each of [this.socket, this.anonymous])
-            if (isOnline) each.check();
-            else each.drop();
-    }
-
     async close(): Promise<void> {
         this.tasks.stop();
-        this.socket.stop();
-        this.anonymous.stop();
+        this.connectivity.stop();
         await this.#doorbellKeeper.close();
         await this.db.close();
     }

@@ -192,7 +192,7 @@ export class Client extends EventEmitter<{
 
     /** Call it when the system reports a change, and with true when the app returns to the front. */
     networkChanged(isOnline: boolean): void {
-        this.#account?.setOnline(isOnline);
+        this.#account?.connectivity.setOnline(isOnline);
         this.#listening.setOnline(isOnline);
         if (!isOnline) return;
         this.#catchUpLockout();
@@ -350,7 +350,8 @@ export class Client extends EventEmitter<{
         };
         account.enrolment.on("change", leaveIfRemoved);
         leaveIfRemoved();
-        if (account.enrolment.state !== "removed") account.setOnline(true);
+        if (account.enrolment.state !== "removed")
+            account.connectivity.setOnline(true);
         account.settings.watch(({ notifications }) => {
             this.#listening.isOn = notifications;
         });

@@ -42,6 +42,8 @@ export class TestLink implements Link {
     /** Stands between the client and the server on every call, over HTTP or on a socket. */
     intercept: Intercept | null = null;
     isOnWifi = false;
+    /** Its sockets stay open, and nothing from the server arrives on them. */
+    isSilent = false;
     outgoing: FrameFilter | null = null;
     /** Stated in place of the app's own protocol version. */
     protocol: null | number = null;
@@ -99,6 +101,7 @@ export class TestLink implements Link {
                 if (this.#sockets.delete(socket)) close(code);
             },
             message: (bytes) => {
+                if (this.isSilent) return;
                 this.bytes += bytes.length;
                 events.message(
                     this.incoming || !tap.isIdle

@@ -104,8 +104,7 @@ export class Phone {
     async online(): Promise<void> {
         await until(
             () =>
-                this.account.socket.isReady &&
-                this.account.anonymous.isReady &&
+                this.account.connectivity.isReady &&
                 this.account.enrolment.state === "enrolled",
         );
     }

@@ -15,6 +15,7 @@ import { askToJoin, QUERIES_PER_MINUTE } from "@ecmw/wire/communities";
 import { deleteIdentity } from "@ecmw/wire/privacy";
 
 import { CALLERS_PER_ADDRESS } from "../http/rateLimiter.ts";
+import { SIGNED_PER_ADDRESS } from "../http/router.ts";
 import { NEW_IDENTITIES_PER_MINUTE } from "../identity/index.ts";
 import {
     HEALTH_CHECKS_PER_MINUTE,
@@ -107,6 +108,23 @@ test("new sockets do not lift an address's limit", () =>
             429
         );
     }));
+
+test("an address has a limit on signed requests to all routes together", async () => {
+    const open = routes
+        .filter(
+            ({ auth, perMinute }) => auth === "identity" && perMinute >= 600,
+        )
+        .map(routeName);
+    using socket = new BareSocket(url);
+await socket.challenge();
+let count = 0;
+    await expectLimit(
+        SIGNED_PER_ADDRESS,
+        async () =>
+            (await socket.ask(unsignedCall(open[count++ % open.length])))
+                .status !== 429,
+    );
+});
 
 test("500 people behind one address can each use any of a socket's routes in the same minute", () => {
     const tight = routes.filter(

@@ -105,6 +105,22 @@ test("a signed call counts once, on its own socket, and no variation of it does"
     expect(await outcome(socket, call)).toBe("replayed");
 });
 
+test("a message full of calls does not hold up another socket", async () => {
+    using busy = new BareSocket(url);
+    using other = await BareSocket.anonymous(url);
+    const call = await signedCall(busy, readSync, { id: 0 });
+    const order = [];
+    other.raw.on("message", () => order.push("pong"));
+    busy.raw.on("message", () => {
+        if (order.push("replies") === 1) void other.send({ type: "ping" });
+    });
+    await busy.send(
+        ...Array.from({ length: 320 }, (_, id) => ({ ...call, id })),
+    );
+    await busy.take("reply", 320);
+    expect(order.slice(0, -5)).toContain("pong");
+});
+
 test("a body past its route's limit is refused at its first part, and so is a short part", async () => {
     using socket = new BareSocket(url);
     const call = await signedCall(socket, writeSync, {
@@ -135,6 +151,8 @@ test("unfinished bodies count against their address, until they are given up or 
         )
             expect(await begin(socket)).toBe("more");
         expect(await begin(socket)).toBe("too_fast");
+        const read = await signedCall(socket, readSync, { id: id++ });
+        expect(await outcome(socket, read)).toBe("too_fast");
     };
     {
         using first = new BareSocket(url);

@@ -95,7 +95,9 @@ function addRoute(
         method: route.method,
         url: route.path,
         onRequest(request, reply, done) {
-            routes.admit(route, networkOf(request.ip));
+            const network = networkOf(request.ip);
+            routes.admit(route, network);
+            if (route.method === "GET") transfers.requireRoom(network);
             holdUntilSent(transfers, reply, bodyBytes(request, route));
             done();
         },

@@ -23,6 +23,9 @@ import {
 } from "./rateLimiter.ts";
 import { malformed } from "./refusals.ts";
 
+/** A minute's signed requests on all routes together, since checking a signature is costly and making a key is not. */
+export const SIGNED_PER_ADDRESS = 15_000;
+
 export interface RouteCall<Served extends Route> {
     body: z.output<Served["body"]>;
     caller: Callers[Served["auth"]];
@@ -100,6 +103,8 @@ export class Router extends EventEmitter<{
             `${routeName(route)} ${network}`,
             route.perMinute * callers,
         );
+        if (route.auth !== "none")
+            this.#limiter.spend(`signed ${network}`, SIGNED_PER_ADDRESS);
     }
 
     /** Returns the encoded reply, or throws. */

@@ -6,6 +6,16 @@ const TRANSFER_BYTES_PER_PROCESS = 256 * MIB;
 /** Up to this size a transfer passes a full process, so that other people's files hold up no message. */
 export const SMALL_TRANSFER_BYTES = 64 * 1024;
 
+/** The share of an address's room beyond which the largest reply no longer fits. */
+const NEARLY_FULL = 7 / 8;
+
+const tooManyTransfers = (): Refusal =>
+    new Refusal(
+        429,
+        "too_fast",
+        "Your network has too many transfers under way. Try again in a moment.",
+    );
+
 /** Bounds the memory that bodies and replies take while a slow peer sends or reads them. */
 export class Transfers {
     readonly #byAddress = new Map<string, number>();
@@ -17,14 +27,19 @@ export class Transfers {
         this.#perAddress = TRANSFER_BYTES_PER_ADDRESS * rateScale;
     }
 
+    /** Refuses a read whose reply, if large, would be read from the database only to be refused. */
+    requireRoom(address: string): void {
+        if (
+            (this.#byAddress.get(address) ?? 0) >
+            this.#perAddress * NEARLY_FULL
+        )
+            throw tooManyTransfers();
+    }
+
     /** Counts the bytes until the result is called, which must be once. */
     hold(address: string, bytes: number): () => void {
         if ((this.#byAddress.get(address) ?? 0) + bytes > this.#perAddress)
-            throw new Refusal(
-                429,
-                "too_fast",
-                "Your network has too many transfers under way. Try again in a moment.",
-            );
+            throw tooManyTransfers();
         if (
             bytes > SMALL_TRANSFER_BYTES &&
             this.#total + bytes > TRANSFER_BYTES_PER_PROCESS

@@ -21,10 +21,9 @@ export async function storePrekeys(
 ): Promise<void> {
     const mailbox = mailboxHash(primitives, account, deviceId);
     const device = await db
-        .updateTable("devices")
-        .set({ signed_prekey: encode(signed) })
+        .selectFrom("devices")
+        .select("signed_prekey")
         .where("mailbox", "=", mailbox)
-        .returning("mailbox")
         .executeTakeFirst();
     if (!device)
         throw new Refusal(
@@ -32,6 +31,15 @@ export async function storePrekeys(
             "unknown_device",
             "This device is not on the account's list.",
         );
+    const stored = encode(signed);
+    // A repeat must not bring back a one-time prekey that was handed out since.
+    if (device.signed_prekey && equalBytes(device.signed_prekey, stored))
+        return;
+    await db
+        .updateTable("devices")
+        .set({ signed_prekey: stored })
+        .where("mailbox", "=", mailbox)
+        .execute();
     await db.deleteFrom("prekeys").where("mailbox", "=", mailbox).execute();
     if (oneTime.length === 0) return;
     await db

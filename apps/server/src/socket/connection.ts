@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+
 import { toHex } from "@ecmw/crypto";
 import {
     type Frame,
@@ -14,6 +16,7 @@ import { wrongServer } from "../http/signatures.ts";
 import { logFault } from "../log.ts";
 
 const INTERNAL_ERROR = 1011;
+const FRAMES_AT_ONCE = 16;
 
 export interface DeviceIdentity {
     account: Uint8Array;
@@ -41,7 +44,8 @@ export class Connection {
     #closeCode: number | undefined;
     readonly #isOwn: IsOwnOrigin;
     readonly #nonce: Uint8Array;
-    #working = 0;
+    /** Set while frames are at work, with those that wait behind them. */
+    #work: undefined | { waiting: Frame[] };
     readonly #writer: FrameWriter;
 
     constructor(
@@ -79,7 +83,7 @@ export class Connection {
     /** Takes no more frames, but answers those at work first: a call may be what closes it. */
     close(code: number): void {
         this.#closeCode ??= code;
-        if (this.#working > 0) return;
+        if (this.#work) return;
         this.#writer.flush();
         this.#bounded.socket.close(this.#closeCode);
     }
@@ -96,16 +100,58 @@ export class Connection {
         this.#writer.push(frame);
     }
 
-    /** Nothing more is read from the socket until the work is done, so it cannot pile up queries. */
-    waitFor(work: Promise<void>): void {
-        const { socket } = this.#bounded;
-        if (this.#working++ === 0) socket.pause();
-        void work
-            .catch((error: unknown) => this.fail("socket", error))
-            .then(() => {
-                if (--this.#working > 0) return;
-                socket.resume();
-                if (this.#closeCode !== undefined) this.close(this.#closeCode);
-            });
+    /** Handles frames in order, a few at a time. Nothing more is read until they are done, so a socket cannot pile up work. */
+    take(
+        frames: Frame[],
+        handle: (frame: Frame) => Promise<void> | void,
+    ): void {
+        if (this.#work) {
+            this.#work.waiting.push(...frames);
+            return;
+        }
+        this.#work = { waiting: frames };
+        const startNext = (): Promise<void>[] => this.#start(frames, handle);
+        const running = startNext();
+        if (running.length === 0) return this.#endWork();
+        this.#bounded.socket.pause();
+        void this.#finish(running, startNext);
+    }
+
+    #endWork(): void {
+        this.#work = undefined;
+        if (this.#closeCode !== undefined) this.close(this.#closeCode);
+    }
+
+    async #finish(
+        first: Promise<void>[],
+        startMore: () => Promise<void>[],
+    ): Promise<void> {
+        for (let running = first; running.length > 0; running = startMore()) {
+            await Promise.all(running);
+            // Other sockets get their turn.
+            if (this.#work?.waiting.length) await nextTurn();
+        }
+        this.#bounded.socket.resume();
+        this.#endWork();
+    }
+
+    /** Returns the work that the next frames have started. */
+    #start(
+        waiting: Frame[],
+        handle: (frame: Frame) => Promise<void> | void,
+    ): Promise<void>[] {
+        const fail = (error: unknown): void => this.fail("socket", error);
+        const running: Promise<void>[] = [];
+        while (running.length < FRAMES_AT_ONCE && this.isOpen) {
+            const frame = waiting.shift();
+            if (!frame) break;
+            try {
+                const work = handle(frame);
+                if (work) running.push(work.catch(fail));
+            } catch (error) {
+                fail(error);
+            }
+        }
+        return running;
     }
 }

@@ -155,7 +155,9 @@ export class SocketHub extends EventEmitter<{
                 allowance.take(cost, heardAt) &&
                 address.allowance.take(cost, heardAt)
             )
-                this.#dispatch(connection, frames);
+                connection.take(frames, (frame) =>
+                    this.#handlers.get(frame.type)?.(connection, frame),
+                );
             else connection.close(SocketClose.tooFast);
         });
         connection.send({ type: "challenge", format: 1, nonce });
@@ -197,20 +199,5 @@ export class SocketHub extends EventEmitter<{
                 return connection.close(SocketClose.unauthorized);
             return handle(connection as Connections[By], frame);
         });
-    }
-
-    #dispatch(connection: Connection, frames: Frame[]): void {
-        try {
-            for (const frame of frames) {
-                if (!connection.isOpen) break;
-                const work = this.#handlers.get(frame.type)?.(
-                    connection,
-                    frame,
-                );
-                if (work) connection.waitFor(work);
-            }
-        } catch (error) {
-            connection.fail("socket", error);
-        }
     }
 }

@@ -73,6 +73,8 @@ class SocketCalls {
             const served = this.#deps.routes.find(call.route);
             if (served?.route.carrier !== carrier) throw noRoute();
             this.#deps.routes.admit(served.route, network);
+            if (served.route.method === "GET")
+                this.#deps.transfers.requireRoom(network);
             if (length > served.route.maxBodyBytes) throw tooLarge();
             const body = new IncomingBody(length);
             const onPart = (part: Uint8Array): Promise<void> | undefined => {

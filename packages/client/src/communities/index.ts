@@ -31,4 +31,5 @@ export {
 export { leaveOrDelete } from "./transport/leave.ts";
 export { QueryClient } from "./transport/queryClient.ts";
 export { isFinal, isRejection } from "./transport/refusals.ts";
+export type { CommunitiesDeps } from "./wiring.ts";
 export { may, outranks, type Pace, PACES } from "@ecmw/wire/communities";

@@ -10,7 +10,7 @@ import {
 import type { Database } from "../core/database/index.ts";
 import type { Sync } from "../core/sync/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { AnonymousSocket } from "../core/transport/index.ts";
+import type { AnonymousSocket, Connectivity } from "../core/transport/index.ts";
 import type { Settings } from "../settings/index.ts";
 import type { Community } from "./community.ts";
 
@@ -47,6 +47,7 @@ interface Deps {
     newCommunity: (membership: Membership) => Community;
     settings: Settings;
     anonymous: AnonymousSocket;
+    connectivity: Connectivity;
     sync: Sync;
     tasks: Tasks;
 }
@@ -229,16 +230,16 @@ export class CommunityRegistry {
     }
 
     #watchSocket(): void {
-        const { anonymous, tasks } = this.#deps;
+        const { anonymous, connectivity, tasks } = this.#deps;
         tasks.onRetryNow(() => this.#each(({ jobs }) => jobs.retryFailed()));
-        anonymous.on("ready", () =>
+        connectivity.on("ready", () =>
             this.#each(({ jobs, postSender, roster }) => {
                 postSender.reconnected();
                 roster.reconnected();
                 jobs.restart();
             }),
         );
-        anonymous.on("close", () =>
+        connectivity.on("close", () =>
             this.#each(({ controlLog, writeSender }) => {
                 controlLog.markStale();
                 writeSender.releaseWaiting();

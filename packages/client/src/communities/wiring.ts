@@ -6,7 +6,7 @@ import type { Chats, History, Mutes } from "../conversations/index.ts";
 import type { Database } from "../core/database/index.ts";
 import type { Sync } from "../core/sync/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { AnonymousSocket } from "../core/transport/index.ts";
+import type { AnonymousSocket, Connectivity } from "../core/transport/index.ts";
 import type { Vault } from "../core/vault/index.ts";
 import type { Enrolment, Self } from "../identity/index.ts";
 import type { Settings } from "../settings/index.ts";
@@ -26,6 +26,7 @@ import { QueryClient } from "./transport/queryClient.ts";
 export interface CommunitiesDeps {
     chats: Chats;
     clock: Clock;
+    connectivity: Connectivity;
     contacts: Contacts;
     db: Database;
     enrolment: Pick<Enrolment, "requireAccount">;
@@ -80,7 +81,7 @@ export function wireCommunities(
             history,
             anonymous,
             isBlocked: (chatKey) => contacts.relation(chatKey) === "blocked",
-            isOnline: () => anonymous.isReady,
+            isOnline: () => deps.connectivity.isReady,
             levels,
             mentions,
             mutes,
@@ -93,6 +94,7 @@ export function wireCommunities(
             tasks,
         });
     const registry = new CommunityRegistry({
+        connectivity: deps.connectivity,
         announceChange: (id) => announce("change", id),
         db,
         newCommunity,

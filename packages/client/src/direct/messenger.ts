@@ -6,7 +6,11 @@ import type { Database, Transaction } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
 import type { Sync } from "../core/sync/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { AnonymousSocket, Socket } from "../core/transport/index.ts";
+import type {
+    AnonymousSocket,
+    Connectivity,
+    Socket,
+} from "../core/transport/index.ts";
 import type { Directory, Enrolment, Prekeys } from "../identity/index.ts";
 
 import { contactRecords, profileKind, relationOf } from "../contacts/index.ts";
@@ -41,6 +45,7 @@ interface Deps {
     anonymous: AnonymousSocket;
     chats: Chats;
     clock: Clock;
+    connectivity: Connectivity;
     contacts: Contacts;
     conversationDeleter: Pick<ConversationDeleter, "tellOtherDevices">;
     db: Database;
@@ -134,6 +139,7 @@ export class Messenger implements Carrier {
         const sender = new OutboxSender({
             anonymous,
             clock,
+            connectivity: deps.connectivity,
             db,
             directory,
             outbox,

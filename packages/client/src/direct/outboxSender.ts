@@ -14,7 +14,11 @@ import {
 import type { Database } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
 import type { Job, Tasks } from "../core/tasks/index.ts";
-import type { AnonymousSocket, Socket } from "../core/transport/index.ts";
+import type {
+    AnonymousSocket,
+    Connectivity,
+    Socket,
+} from "../core/transport/index.ts";
 import type { Directory } from "../identity/index.ts";
 import type { Outbox } from "./outbox.ts";
 import type { SessionBuilder } from "./sessionBuilder.ts";
@@ -62,6 +66,7 @@ interface SendAttempt {
 interface Deps {
     anonymous: AnonymousSocket;
     clock: Clock;
+    connectivity: Connectivity;
     db: Database;
     directory: Directory;
     outbox: Outbox;
@@ -91,7 +96,7 @@ export class OutboxSender {
     constructor(deps: Deps) {
         this.#deps = deps;
         this.#paced = new PacedSessions(deps);
-        const { anonymous, db, outbox, socket, tasks } = deps;
+        const { anonymous, connectivity, db, outbox, socket, tasks } = deps;
         this.#redoHandshakes = tasks.job(() =>
             db.transact((tx) => outbox.dropStaleHandshakes(tx)),
         );
@@ -123,13 +128,13 @@ export class OutboxSender {
         for (const carrier of [anonymous, socket]) {
             carrier.onFrame(ackFrame, onAck);
             carrier.onFrame(refuseFrame, (frame) => this.#onRefusal(frame));
-            carrier.on("ready", () => this.#dispatch());
-            carrier.on("close", () => {
-                this.#paced.clear();
-                for (const attempt of this.#attempts.values())
-                    this.#endRound(attempt);
-            });
         }
+        connectivity.on("ready", () => this.#dispatch());
+        connectivity.on("close", () => {
+            this.#paced.clear();
+            for (const attempt of this.#attempts.values())
+                this.#endRound(attempt);
+        });
     }
 
     #setTimer(dueAt: number): void {
@@ -145,8 +150,7 @@ export class OutboxSender {
     }
 
     #dispatch(): void {
-        // Both, so that a device that was removed learns of it before it writes to anyone.
-        if (!this.#deps.socket.isReady || !this.#deps.anonymous.isReady) return;
+        if (!this.#deps.connectivity.isReady) return;
         // An envelope waits for its handshake to be acknowledged, since it could not be opened before that.
         const pendingHandshakes = new Set<string>();
         const urgent = new Set<string>();

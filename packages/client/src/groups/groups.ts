@@ -16,7 +16,7 @@ import type { Database } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
 import type { Sync } from "../core/sync/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { AnonymousSocket } from "../core/transport/index.ts";
+import type { Connectivity } from "../core/transport/index.ts";
 import type { Messenger } from "../direct/index.ts";
 import type { GroupRequestView, InviteeView } from "./views.ts";
 
@@ -55,7 +55,7 @@ interface Deps {
     primitives: Primitives;
     serverNow: () => number;
     serverUrl: string;
-    anonymous: AnonymousSocket;
+    connectivity: Connectivity;
     sync: Sync;
     tasks: Tasks;
 }

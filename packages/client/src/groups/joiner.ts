@@ -1,7 +1,7 @@
 import type { Communities } from "../communities/index.ts";
 import type { Database, Transaction } from "../core/database/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { AnonymousSocket } from "../core/transport/index.ts";
+import type { Connectivity } from "../core/transport/index.ts";
 
 import { isFinal, isRejection } from "../communities/index.ts";
 import { InputError, OfflineError } from "../core/errors.ts";
@@ -18,7 +18,7 @@ interface Deps {
         "detail" | "join" | "leave" | "on" | "preview"
     >;
     db: Database;
-    anonymous: AnonymousSocket;
+    connectivity: Connectivity;
     tasks: Tasks;
 }
 
@@ -28,10 +28,10 @@ export class GroupJoiner {
 
     constructor(deps: Deps) {
         this.#deps = deps;
-        const { communities, db, anonymous, tasks } = deps;
+        const { communities, db, connectivity, tasks } = deps;
         const { wake } = tasks.job(() => this.#run());
         db.watch(groupRequests, wake);
-        anonymous.on("ready", wake);
+        connectivity.on("ready", wake);
         communities.on("change", (id) => {
             const isJoining = ({ groupId, state }: GroupRequest): boolean =>
                 groupId === id && state === "joining";
@@ -89,11 +89,11 @@ export class GroupJoiner {
 
     /** One request that has to wait holds up none of the others. */
     async #run(): Promise<void> {
-        const { db, anonymous } = this.#deps;
+        const { db, connectivity } = this.#deps;
         const failures: unknown[] = [];
         for (const request of waitingRequests(db)) {
             const { link, refusal, state } = request;
-            if (!anonymous.isReady) return;
+            if (!connectivity.isReady) return;
             if (link === null || refusal !== null || state === "unanswered")
                 continue;
             try {

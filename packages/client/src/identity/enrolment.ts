@@ -7,6 +7,7 @@ import {
     isRefusal,
     MINUTE,
     mutex,
+    SECOND,
     SERVER_FULL,
     SocketClose,
 } from "@ecmw/wire";
@@ -45,6 +46,7 @@ import { deviceLists, isSameDevice, type KnownList } from "./knownList.ts";
 import { revivedIn, signNextList } from "./nextList.ts";
 import { prekeySecrets } from "./prekeys.ts";
 
+const LOOK_FOR_PLACE_EVERY = 15 * SECOND;
 const CONFLICTS = { attempts: 5, codes: ["list_changed"] };
 /** Fetching the list then finds out whether this device was removed, or its keys replaced. */
 const TURNED_AWAY: number[] = [
@@ -109,9 +111,15 @@ export class Enrolment extends EventEmitter<{
         this.#deps = deps;
         const { db, primitives, self, socket, tasks } = deps;
         this.#listDue = this.state !== "enrolled";
-        const job = tasks.repeat(HOUR, () =>
-            this.#mutex(() => this.#maintain()),
-        );
+        let cancelLook = (): void => undefined;
+        const job = tasks.repeat(HOUR, async () => {
+            await this.#mutex(() => this.#maintain());
+            cancelLook();
+            if (this.state !== "full") return;
+            // A device that is not signed in is told nothing when a place comes free.
+            this.#listDue = true;
+            cancelLook = tasks.after(LOOK_FOR_PLACE_EVERY, job.wake);
+        });
         socket.onFrame(deviceStatusFrame, (status) => {
             this.#hasStatus = true;
             this.#status = status;

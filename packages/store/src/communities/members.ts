@@ -30,7 +30,7 @@ export const watchMembers = command(
         { communityId, pageSize, search }: MemberSearch,
         onChange: (list: MemberList) => void,
     ): MemberWatch => {
-        const { communities, anonymous } = account;
+        const { communities, connectivity } = account;
         let found = new Map<string, MemberView>();
         let after: null | number | undefined;
         let loaded: MemberView[] = [];
@@ -74,7 +74,7 @@ export const watchMembers = command(
 
         communities.on("members", reload);
         // Offline, the list holds only those who were known already.
-        anonymous.on("ready", reload);
+        connectivity.on("ready", reload);
         load();
         return {
             more() {
@@ -84,7 +84,7 @@ export const watchMembers = command(
             stop() {
                 isStopped = true;
                 communities.off("members", reload);
-                anonymous.off("ready", reload);
+                connectivity.off("ready", reload);
             },
         };
     },

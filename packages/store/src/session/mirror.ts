@@ -6,21 +6,17 @@ import { sessionSlice } from "./slice.ts";
 
 const { changed } = sessionSlice.actions;
 
-const mirrorOnline: Mirror = ({ anonymous, socket }, dispatch) => {
+const mirrorOnline: Mirror = ({ connectivity, socket }, dispatch) => {
     const publish = (): void =>
         void dispatch(
             changed({
                 isTooOld: socket.isTooOld,
-                online: socket.isReady && anonymous.isReady,
+                online: connectivity.isReady,
             }),
         );
-    for (const each of [anonymous, socket])
-        each.on("ready", publish).on("close", publish);
+    connectivity.on("ready", publish).on("close", publish);
     publish();
-    return () => {
-        for (const each of [anonymous, socket])
-            each.off("ready", publish).off("close", publish);
-    };
+    return () => void connectivity.off("ready", publish).off("close", publish);
 };
 
 /** Mirrors the client's status, and runs the other mirrors for as long as an account is unlocked. */

@@ -110,7 +110,7 @@ test("a jump fires a timer once, and on one phone moves no other clock", async (
 
 test("the server's timers run on test time", async () => {
     using socket = new BareSocket(world.server.url);
-    await passTime(2 * MINUTE - 1);
+    await passTime(20 * MINUTE - 1);
     expect(socket.closeCode).toBeUndefined();
     await passTime(1);
     expect(socket.closeCode).toBeDefined();

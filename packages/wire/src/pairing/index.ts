@@ -115,7 +115,7 @@ export const readCopy = defineRoute({
     carrier: "account",
     method: "GET",
     path: "/devices/copy/:channel",
-    perMinute: 3600,
+    perMinute: 1800,
     params: channelSchema.extend({ part: copyPartSchema }),
     /** The message is given only if it is the part that was asked for. */
     reply: z.object({

@@ -350,6 +350,23 @@ describe("several devices", () => {
             expect(phone.account.communities.list()).toEqual([]);
     });
 
+    it("sends nothing that a removed device had queued", async () => {
+        const { world, olga, ann, id, general } = scene;
+        await ann.account.sync.now();
+        const tablet = await world.newPerson({ phrase: ann.phrase });
+        await channelOf(tablet, id);
+        tablet.setOnline(false);
+        await tablet.account.chats.send(general, "From the lost tablet");
+        await ann.account.enrolment.remove(
+            tablet.account.self.device.id,
+            PASSCODE,
+        );
+        tablet.link.intercept = () => "unreachable";
+        tablet.setOnline(true);
+        await passTime(MINUTE);
+        expect(await olga.texts(general)).toEqual([]);
+    });
+
     it("lets two of the owner's devices remove different members at once", async () => {
         const { world, olga, ann, bob, id, link, general } = scene;
         const cem = await world.newPerson({ name: "Cem" });

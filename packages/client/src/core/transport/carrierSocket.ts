@@ -4,6 +4,7 @@ import {
     type Carrier,
     challengeFrame,
     type DeviceFrame,
+    fitsOnePart,
     type Frame,
     frameBatchSchema,
     type FrameSchema,
@@ -218,6 +219,13 @@ export abstract class CarrierSocket<By extends SocketCarrier> extends Caller<
                 : "unreachable";
         if (typeof outcome === "string" && this.#stopped)
             throw new LockedError();
+        // A ping was sent meanwhile, and nothing has come since.
+        if (
+            outcome === "slow" &&
+            this.#isPinging &&
+            !fitsOnePart(request.body?.length ?? 0)
+        )
+            this.drop();
         return outcome;
     }
 
@@ -278,7 +286,9 @@ export abstract class CarrierSocket<By extends SocketCarrier> extends Caller<
         this.#isPinging = true;
         this.write({ type: "ping" });
         this.#setTimer(ANSWER_WITHIN, () =>
-            this.#isPinging ? this.drop() : this.#rest(),
+            this.#isPinging && !this.#connection?.calls.isTransferring
+                ? this.drop()
+                : this.#rest(),
         );
     }
 

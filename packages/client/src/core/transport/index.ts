@@ -2,6 +2,7 @@ export * from "./anonymousSocket.ts";
 export * from "./caller.ts";
 export type { SocketPlatform } from "./carrierSocket.ts";
 export * from "./compareAndSwap.ts";
+export * from "./connectivity.ts";
 export * from "./http.ts";
 export * from "./link.ts";
 export * from "./listeningSocket.ts";

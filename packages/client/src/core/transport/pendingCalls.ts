@@ -1,5 +1,6 @@
 import {
     type CallFrame,
+    fitsOnePart,
     type Frame,
     IncomingBody,
     type MoreFrame,
@@ -30,6 +31,14 @@ export class PendingCalls {
     constructor(clock: Pick<Clock, "after">, send: (frame: Frame) => void) {
         this.#clock = clock;
         this.#send = send;
+    }
+
+    /** Whether a body of several parts is on its way, behind which a ping may have to wait. */
+    get isTransferring(): boolean {
+        return [...this.#calls.values()].some(
+            ({ incoming, outgoing }) =>
+                incoming ?? !fitsOnePart(outgoing.start.length),
+        );
     }
 
     get size(): number {

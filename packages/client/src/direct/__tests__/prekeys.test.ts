@@ -7,7 +7,11 @@ import { fromHex, toHex } from "@ecmw/crypto";
 import { readHandshake } from "@ecmw/crypto/session";
 import { passTime, randomBytes, until, World } from "@ecmw/testkit";
 import { DAY, HOUR, MINUTE, SECOND } from "@ecmw/wire";
-import { claimPrekeys, RESERVED_PREKEYS } from "@ecmw/wire/identity";
+import {
+    claimPrekeys,
+    replacePrekeys,
+    RESERVED_PREKEYS,
+} from "@ecmw/wire/identity";
 
 import { prekeySecrets } from "../../identity/index.ts";
 import { outboxItems } from "../outboxItem.ts";
@@ -388,4 +392,13 @@ describe("a handshake that the server has not acknowledged", () => {
         await reaches(message, "delivered");
         expect(await bob.texts(ann)).toEqual(["Hello"]);
     });
+});
+
+test("a repeated upload brings back no prekey that was handed out", async () => {
+    const { prekeys, socket } = bob.account;
+    const body = await prekeys.renew();
+    await socket.call(replacePrekeys, { body });
+    const first = await claim();
+    await socket.call(replacePrekeys, { body });
+    expect((await claim()).oneTime.id).not.toBe(first.oneTime.id);
 });

@@ -51,6 +51,18 @@ test("a restore gives the same keys and a second device, which the contact is to
     );
 });
 
+test("a sixth device gets in once another device has freed a place", async () => {
+    const others = [];
+    while (others.length < 4)
+        others.push(await world.newPerson({ phrase: ann.phrase }));
+    const sixth = await world.newPhone();
+    await sixth.setUp(ann.phrase);
+    await until(() => sixth.account.enrolment.state === "full");
+    await ann.account.enrolment.remove(idOf(others[0]), PASSCODE);
+    await sixth.online();
+    expect(sixth.account.enrolment.devices).toHaveLength(5);
+});
+
 test("a sixth device waits until one is evicted, and the evicted one keeps only its seed", async () => {
     for (let count = 2; count <= 5; count++)
         await world.newPerson({ phrase: ann.phrase });

@@ -3,7 +3,7 @@ import { afterEach, beforeEach, expect, test } from "vitest";
 import { passTime, until, World } from "@ecmw/testkit";
 import { MINUTE, SECOND } from "@ecmw/wire";
 import { readIdentity, replacePrekeys } from "@ecmw/wire/identity";
-import { readSync } from "@ecmw/wire/sync";
+import { MAX_SYNC_BYTES, readSync, writeSync } from "@ecmw/wire/sync";
 
 let world, ann;
 beforeEach(async () => {
@@ -57,8 +57,7 @@ test("a sign-in page in place of the server is named as such", async () => {
 });
 
 test("a line that has gone silent is dropped and made again", async () => {
-    ann.link.incoming = () => [];
-    ann.link.outgoing = () => [];
+    ann.link.isSilent = true;
     const closed = new Promise((resolve) =>
         ann.account.socket.once("close", resolve),
     );
@@ -67,7 +66,7 @@ test("a line that has gone silent is dropped and made again", async () => {
         return !ann.account.socket.isReady;
     });
     await closed;
-    ann.link.incoming = ann.link.outgoing = null;
+    ann.link.isSilent = false;
     ann.link.cut();
     await ann.online();
     expect([...ann.client.contactedHosts.keys()]).toEqual([
@@ -110,4 +109,20 @@ test("a server that lists a device and still turns it away does not keep it busy
     ann.link.outgoing = null;
     await passTime(MINUTE);
     expect(ann.account.socket.isReady).toBe(true);
+});
+
+test.each([
+    ["is kept while a large body may hold up its pings", 50 * SECOND, true],
+    ["is dropped once that call has timed out too", 61 * SECOND, false],
+])("a silent socket %s", async (_, waited, isKept) => {
+    await world.idle();
+    const { socket } = ann.account;
+    const first = socket.challenge;
+    ann.link.isSilent = true;
+    const body = { blob: new Uint8Array(MAX_SYNC_BYTES), replaces: null };
+    socket
+        .call(writeSync, { attempts: 1, body, timeoutMs: MINUTE })
+        .catch(() => undefined);
+    await passTime(waited);
+    expect(socket.challenge === first).toBe(isKept);
 });
