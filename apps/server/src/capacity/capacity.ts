@@ -15,13 +15,32 @@ const SMALL_WRITE_BYTES = 8 * 1024;
 /** What a row and its index entries cost, so that empty ones are not free. */
 const ROW_BYTES = 200;
 
-/** In the order in which they give way. Each has rations of its own, which run out at its ceiling. */
+/**
+ * In the order in which they give way. Each has a band of the capacity, with rations of its own. A write takes the first
+ * band that can pay for it, up to its own tier's. Callers can choose their tier, so the later rations are small.
+ */
 const TIERS = {
-    growth: { ceiling: 0.9, refillMs: 30 * DAY },
-    everyday: { ceiling: 0.99, refillMs: 7 * DAY },
-    removal: { ceiling: 1, refillMs: 7 * DAY },
+    growth: { band: 0.4, firstRation: 1 / 4, refillMs: 30 * DAY },
+    everyday: { band: 0.09, firstRation: 1 / 16, refillMs: 7 * DAY },
+    removal: { band: 0.01, firstRation: 1 / 16, refillMs: 7 * DAY },
 };
 export type Tier = keyof typeof TIERS;
+const ORDER = Object.keys(TIERS) as Tier[];
+
+type Refund = () => void;
+
+/** Gives back the charges that `work` has listed if it fails, so that junk uses up nobody's ration. */
+export async function refundOnFailure<Result>(
+    work: (refunds: Refund[]) => Promise<Result> | Result,
+): Promise<Result> {
+    const refunds: Refund[] = [];
+    try {
+        return await work(refunds);
+    } catch (error) {
+        for (const refund of refunds) refund();
+        throw error;
+    }
+}
 
 /** A leave or a deletion adds nothing, and so is no `Write`. */
 export interface Write {
@@ -70,6 +89,8 @@ export class Capacity {
     #measured = 0;
     #measuring: Promise<void> | undefined;
     #nextMeasureAt = 0;
+    /** What the later bands hold. It is left out of the earlier ones' count, so that it cannot use them up. */
+    readonly #overflow = { everyday: 0, removal: 0 };
     readonly #rations: Record<Tier, Rations>;
     #refilledAt: number;
 
@@ -79,10 +100,10 @@ export class Capacity {
         this.#refilledAt = deps.clock.now();
         const rationsOf = (tier: Tier): Rations =>
             new Rations({
+                ...TIERS[tier],
                 key: deps.key,
-                refillMs: TIERS[tier].refillMs,
-                roomBytes: this.#bytes * (TIERS[tier].ceiling - UNRATIONED),
-                takenBytes: () => Math.max(0, this.#rationedBytes()),
+                roomBytes: this.#bytes * TIERS[tier].band,
+                takenBytes: () => this.#takenIn(tier),
             });
         this.#rations = {
             everyday: rationsOf("everyday"),
@@ -96,19 +117,11 @@ export class Capacity {
         return (this.#measured + this.#admitted) / this.#bytes;
     }
 
-    get isNearlyFull(): boolean {
-        return this.fill >= TIERS.growth.ceiling;
-    }
-
     /** Call it before anything is written. */
-    charge(ip: string, write: Write): void {
-        const shortage = this.take(ip, write);
-        if (shortage)
-            throw new Refusal(
-                507,
-                SERVER_FULL,
-                reasonFor(shortage, tierOf(write)),
-            );
+    charge(ip: string, write: Write): Refund {
+        const result = this.#admit(ip, write);
+        if (typeof result !== "string") return result;
+        throw new Refusal(507, SERVER_FULL, reasonFor(result, tierOf(write)));
     }
 
     async close(): Promise<void> {
@@ -121,21 +134,8 @@ export class Capacity {
 
     /** Like `charge`, for a caller with a refusal of its own. */
     take(ip: string, write: Write): null | Shortage {
-        // PostgreSQL keeps a replaced row until it is vacuumed.
-        const freed =
-            this.#deps.engine.name === "sqlite"
-                ? (write.replacedBytes ?? 0)
-                : 0;
-        const bytes = write.bytes + ROW_BYTES - freed;
-        if (bytes <= 0) return null;
-        const shortage =
-            this.#rationedBytes() + bytes > 0
-                ? this.#rations[tierOf(write)].take(ip, bytes)
-                : null;
-        if (shortage) return shortage;
-        this.#admitted += bytes;
-        if (this.#admitted >= this.#nextMeasureAt) void this.#measure();
-        return null;
+        const result = this.#admit(ip, write);
+        return typeof result === "string" ? result : null;
     }
 
     /** Learns what was deleted and what other processes wrote, and gives rations back. */
@@ -148,11 +148,45 @@ export class Capacity {
         this.#refilledAt = now;
     }
 
+    #admit(ip: string, write: Write): Refund | Shortage {
+        // PostgreSQL keeps a replaced row until it is vacuumed.
+        const freed =
+            this.#deps.engine.name === "sqlite"
+                ? (write.replacedBytes ?? 0)
+                : 0;
+        const bytes = write.bytes + ROW_BYTES - freed;
+        if (bytes <= 0) return () => undefined;
+        if (this.#rationedBytes() + bytes <= 0) {
+            this.#count(bytes, "growth");
+            return () => this.#count(-bytes, "growth");
+        }
+        let reason: Shortage = "no_room";
+        for (const tier of ORDER.slice(0, ORDER.indexOf(tierOf(write)) + 1)) {
+            const shortage = this.#rations[tier].take(ip, bytes);
+            if (shortage === "over_quota") reason = shortage;
+            if (shortage) continue;
+            this.#count(bytes, tier);
+            return () => {
+                this.#rations[tier].refund(ip, bytes);
+                this.#count(-bytes, tier);
+            };
+        }
+        return reason;
+    }
+
+    #count(bytes: number, tier: Tier): void {
+        if (tier !== "growth")
+            this.#overflow[tier] = Math.max(0, this.#overflow[tier] + bytes);
+        this.#admitted += bytes;
+        if (this.#admitted >= this.#nextMeasureAt) void this.#measure();
+    }
+
     #measure(): Promise<void> {
         const covered = this.#admitted;
         return (this.#measuring ??= measure(this.#deps.engine, this.#apart)
             .then((bytes) => {
                 if (bytes === null) return;
+                this.#release(this.#measured + covered - bytes);
                 this.#measured = bytes;
                 this.#admitted -= covered;
             })
@@ -166,5 +200,28 @@ export class Capacity {
 
     #rationedBytes(): number {
         return (this.fill - UNRATIONED) * this.#bytes;
+    }
+
+    /** Nobody knows whose rows went. The last band gets their room first, or growth would creep into it. */
+    #release(bytes: number): void {
+        let left = Math.max(0, bytes);
+        for (const tier of ["removal", "everyday"] as const) {
+            const part = Math.min(left, this.#overflow[tier]);
+            this.#overflow[tier] -= part;
+            left -= part;
+        }
+    }
+
+    /** What an earlier band cannot hold, as after a restart, counts in the next. */
+    #takenIn(tier: Tier): number {
+        const { everyday, removal } = this.#overflow;
+        const total = this.#rationedBytes();
+        const pastGrowth = total - this.#bytes * TIERS.growth.band;
+        const pastEveryday = pastGrowth - this.#bytes * TIERS.everyday.band;
+        return {
+            everyday: Math.max(everyday, pastGrowth - removal),
+            growth: Math.max(0, total - everyday - removal),
+            removal: Math.max(removal, pastEveryday),
+        }[tier];
     }
 }

@@ -23,6 +23,8 @@ const RANGES = {
 export type Shortage = "no_room" | "over_quota";
 
 interface Terms {
+    /** In place of `FIRST_RATION`. */
+    firstRation?: number;
     /** For the hash that stands for an address. */
     key: Uint8Array;
     /** The time in which a whole ration comes back. */
@@ -58,6 +60,14 @@ export class Rations {
         }
     }
 
+    refund(ip: string, bytes: number): void {
+        for (const { counter, rations } of this.#countersOf(ip)) {
+            const left = (this.#used.get(counter) ?? 0) - bytes / rations;
+            if (left > 0) this.#used.set(counter, left);
+            else this.#used.delete(counter);
+        }
+    }
+
     /** Charges the address, or says why it cannot. */
     take(ip: string, bytes: number): null | Shortage {
         const ration = this.#ration();
@@ -87,8 +97,12 @@ export class Rations {
     }
 
     #ration(): number {
-        const { roomBytes, takenBytes } = this.#terms;
+        const {
+            firstRation = FIRST_RATION,
+            roomBytes,
+            takenBytes,
+        } = this.#terms;
         const free = Math.max(0, 1 - takenBytes() / roomBytes);
-        return roomBytes * FIRST_RATION * free ** 2;
+        return roomBytes * firstRation * free ** 2;
     }
 }

@@ -20,7 +20,7 @@ import {
 import type { Handler, RouteCall } from "../http/router.ts";
 import type { CommunityServices } from "./services.ts";
 
-import { type Tier, writeOf } from "../capacity/capacity.ts";
+import { refundOnFailure, type Tier, writeOf } from "../capacity/capacity.ts";
 import { defineDomain } from "../domain.ts";
 import { RateLimiter } from "../http/rateLimiter.ts";
 import * as controlLog from "./controlLog.ts";
@@ -93,13 +93,13 @@ export const communities = defineDomain<
             tierOf: (body: RouteCall<Served>["body"]) => Tier | undefined,
             handler: Handler<Served>,
         ): void {
-            routes.serve(route, (call) => {
-                call.chargeAddress(
-                    capacity,
-                    writeOf(call.body, tierOf(call.body)),
-                );
-                return handler(call);
-            });
+            routes.serve(route, (call) =>
+                refundOnFailure((refunds) => {
+                    const write = writeOf(call.body, tierOf(call.body));
+                    refunds.push(call.chargeAddress(capacity, write));
+                    return handler(call);
+                }),
+            );
         }
 
         serveWrite(
@@ -137,7 +137,11 @@ export const communities = defineDomain<
         );
         serveWrite(
             restoreRecords,
-            () => "everyday",
+            // The first record makes a community.
+            ([first]) =>
+                first && controlLog.readRecord(first).seq === 1
+                    ? "growth"
+                    : "everyday",
             ({ body, params }) => controlLog.restore(services, params.id, body),
         );
 

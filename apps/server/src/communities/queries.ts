@@ -17,6 +17,7 @@ import type { Connection } from "../socket/connection.ts";
 import type { CommunityServices } from "./services.ts";
 import type { CommunityRow } from "./tables.ts";
 
+import { refundOnFailure } from "../capacity/capacity.ts";
 import { CALLERS_PER_ADDRESS, type RateLimiter } from "../http/rateLimiter.ts";
 import { malformed, refusalFor } from "../http/refusals.ts";
 import { listJoinRequests } from "./joinRequests.ts";
@@ -131,12 +132,16 @@ function handlersOf(
                 POSTED_KILOBYTES_PER_MINUTE,
                 kilobytes,
             );
-            for (const { act, ciphertext, erases } of ask.posts)
-                services.capacity.charge(requester.connection.ip, {
-                    bytes: ciphertext.length + (act?.length ?? 0),
-                    tier: (act ?? erases) ? "removal" : undefined,
-                });
-            return publish(services, requester.community, author, ask);
+            return refundOnFailure((refunds) => {
+                for (const { act, ciphertext, erases } of ask.posts)
+                    refunds.push(
+                        services.capacity.charge(requester.connection.ip, {
+                            bytes: ciphertext.length + (act?.length ?? 0),
+                            tier: (act ?? erases) ? "removal" : undefined,
+                        }),
+                    );
+                return publish(services, requester.community, author, ask);
+            });
         },
         roster: (requester, { after, head }) =>
             readAtHead(requester, head, async (community) => {

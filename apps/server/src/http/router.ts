@@ -30,10 +30,10 @@ export interface RouteCall<Served extends Route> {
     body: z.output<Served["body"]>;
     caller: Callers[Served["auth"]];
     /** Charges the call's network address, which no handler sees, to a meter that may refuse it. */
-    chargeAddress: <Cost>(
-        meter: { charge: (ip: string, cost: Cost) => void },
+    chargeAddress: <Cost, Result>(
+        meter: { charge: (ip: string, cost: Cost) => Result },
         cost: Cost,
-    ) => void;
+    ) => Result;
     params: z.output<Served["params"]>;
     /** Runs a task whose places in a `FairQueue` count for the call's network address. */
     queueFairly: <Result>(task: () => Result) => Result;

@@ -2,20 +2,47 @@ import type { Kysely } from "kysely";
 import type { z } from "zod";
 
 import { mailboxHash, verifyIdentity } from "@ecmw/crypto";
-import { encode, Refusal, tryDecode } from "@ecmw/wire";
+import { decode, encode, Refusal, tryDecode } from "@ecmw/wire";
 import {
     DEVICE_LIST_LABEL,
+    type DeviceList,
     deviceListSchema,
     MAX_DEVICES,
     maxListVersion,
     type publishIdentity,
+    signedDeviceListSchema,
 } from "@ecmw/wire/identity";
 
+import type { Write } from "../capacity/capacity.ts";
 import type { Callers } from "../http/signatures.ts";
 import type { IdentityTables } from "./tables.ts";
 
 import { primitives } from "../primitives.ts";
 import { storePrekeys } from "./prekeys.ts";
+
+/** A deletion notice's row and index entry. */
+export const NOTICE_BYTES = 160;
+
+export function readStoredList(stored: Uint8Array): DeviceList | undefined {
+    const { body } = decode(signedDeviceListSchema, stored);
+    return tryDecode(deviceListSchema, body) ?? undefined;
+}
+
+/** A deletion is never refused, so a list pays ahead for its notices: its devices', an unlisted deleter's and the day's. */
+export function noticesPaidFor(list: DeviceList | undefined): number {
+    return list ? list.devices.length + list.removed.length + 2 : 0;
+}
+
+function onlyDrops(before: DeviceList, after: DeviceList): boolean {
+    return (
+        after.devices.length < before.devices.length &&
+        after.devices.every(({ id }) =>
+            before.devices.some((device) => device.id === id),
+        ) &&
+        encode(after).length <= encode(before).length &&
+        noticesPaidFor(after) <= noticesPaidFor(before)
+    );
+}
 
 /** A dropped device's prekeys and mail go with it. */
 export async function storeDeviceList(
@@ -23,6 +50,7 @@ export async function storeDeviceList(
     { account, chatKey }: Callers["identity"],
     { list, passHash, prekeys, replaces }: z.infer<typeof publishIdentity.body>,
     now: number,
+    charge: (write: Write) => void,
 ): Promise<void> {
     const parsed = tryDecode(deviceListSchema, list.body);
     if (!parsed)
@@ -55,7 +83,7 @@ export async function storeDeviceList(
     }
     const stored = await db
         .selectFrom("accounts")
-        .select(["list_version", "pass_hash"])
+        .select(["device_list", "list_version", "pass_hash"])
         .where("account", "=", account)
         .executeTakeFirst();
     const follows = stored
@@ -69,6 +97,17 @@ export async function storeDeviceList(
             "list_changed",
             "The device list has changed. Try again.",
         );
+    const before = stored && readStoredList(stored.device_list);
+    // No ration may keep a stolen phone on the list.
+    if (!before || prekeys || !onlyDrops(before, parsed)) {
+        const notices = noticesPaidFor(parsed) - noticesPaidFor(before);
+        charge({
+            bytes:
+                encode({ list, prekeys }).length +
+                Math.max(0, notices) * NOTICE_BYTES,
+            tier: stored ? "removal" : "growth",
+        });
+    }
     await db
         .insertInto("accounts")
         .values({

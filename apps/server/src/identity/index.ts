@@ -19,7 +19,7 @@ import {
 import type { DeviceConnection } from "../socket/connection.ts";
 import type { DeviceFinder } from "../socket/signIn.ts";
 
-import { writeOf } from "../capacity/capacity.ts";
+import { refundOnFailure, writeOf } from "../capacity/capacity.ts";
 import { defineDomain } from "../domain.ts";
 import { primitives } from "../primitives.ts";
 import { storeDeviceList } from "./deviceList.ts";
@@ -98,18 +98,19 @@ export const identity = defineDomain<IdentityTables>({
             ({ body, caller, chargeAddress, ration }) => {
                 if (body.replaces === null)
                     ration("new identity", NEW_IDENTITIES_PER_MINUTE);
-                // A new list is how a lost device is removed.
-                chargeAddress(
-                    capacity,
-                    writeOf(
-                        body,
-                        body.replaces === null ? "growth" : "removal",
-                    ),
+                return refundOnFailure((refunds) =>
+                    cluster.transact(toHex(caller.account), async (tx) => {
+                        await storeDeviceList(
+                            tx,
+                            caller,
+                            body,
+                            now(),
+                            (write) =>
+                                refunds.push(chargeAddress(capacity, write)),
+                        );
+                        await listChanged(caller.account, tx);
+                    }),
                 );
-                return cluster.transact(toHex(caller.account), async (tx) => {
-                    await storeDeviceList(tx, caller, body, now());
-                    await listChanged(caller.account, tx);
-                });
             },
         );
 

@@ -327,17 +327,21 @@ export class Enrolment extends EventEmitter<{
         const list = isUpToDate
             ? known
             : signNextList(primitives, self, { day, devices, known, served });
-        if (stays && !listed) this.#upload ??= await prekeys.renew();
+        // Prekeys that wait for room must not hold up a removal, so only a device that joins sends them here.
+        const upload =
+            stays && !listed ? (this.#upload ??= await prekeys.renew()) : null;
         await socket.call(publishIdentity, {
             body: {
                 list: list.signed,
                 replaces: served?.version ?? null,
                 passHash: passHash(primitives, self.pass),
-                prekeys: stays ? this.#upload : null,
+                prekeys: upload,
             },
         });
-        if (stays && this.#upload) await prekeys.acknowledge(this.#upload);
-        this.#upload = null;
+        if (upload) {
+            await prekeys.acknowledge(upload);
+            this.#upload = null;
+        }
         this.#checkedVersion = list.version;
         if (stays) await db.transact((tx) => directory.keep(tx, list));
     }
