@@ -113,9 +113,20 @@ test("Privacy shows the server's real rows and the hosts, erases the device and 
     await ana.restart({ unlock: false });
     await expect(ana.text("Deleting your account")).toBeVisible();
     await inspect(ana, "deleting-restarted");
-    await ana.goOnline();
     await ana.enterPasscode();
-    await expect(ana.button("Create identity")).toBeVisible(VAULT);
+    await expect(ana.text(/The app keeps trying/)).toBeVisible(VAULT);
+    await ana.press("Export recovery phrase");
+    await ana.enterPasscode();
+    await expect(ana.button("Done")).toBeVisible(VAULT);
+    await ana.goOnline();
+    // The deletion ends behind the phrase, which stays.
+    await expect(ana.page.getByText("This account was deleted")).toBeAttached(
+        VAULT,
+    );
+    await ana.press("Done");
+    await ana.press("Erase this device");
+    await ana.press("Confirm");
+    await expect(ana.button("Create identity")).toBeVisible();
 
     await tablet.reopen({ unlock: false });
     await tablet.enterPasscode();

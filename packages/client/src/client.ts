@@ -60,6 +60,7 @@ export class Client extends EventEmitter<{
 
     readonly #gateway: PushGateway;
     readonly #installation: Installation;
+    #keepsSeed = false;
     readonly #listening: Listening;
     readonly #mutex = mutex();
     /** A pairing starts before there is an account, and goes on after a lock. */
@@ -142,6 +143,7 @@ export class Client extends EventEmitter<{
             // A second tap, or a removal, may have come first.
             if (this.vault.state !== "whole" || this.vault.deletion) return;
             if (!this.platform.link.hasNetwork()) throw new OfflineError(false);
+            this.#keepsSeed = false;
             await this.vault.markDeletion("started");
             await this.#leave("deleting");
             await this.#enter(
@@ -179,6 +181,11 @@ export class Client extends EventEmitter<{
 
     generatePhrase(): string {
         return generatePhrase(this.platform.primitives);
+    }
+
+    /** The deletion under way then ends in "deleted", so that a phrase is never erased while it is being copied. */
+    keepSeedAfterDeletion(): void {
+        this.#keepsSeed = this.#status === "deleting";
     }
 
     lock(): Promise<void> {
@@ -322,9 +329,14 @@ export class Client extends EventEmitter<{
         const self = expandSelf(platform.primitives, stored);
         if (vault.deletion) {
             await doorbellStore.clear().catch(this.#onFault);
-            this.#deletion = wireDeletion(platform, config.serverUrl, db, self);
-            this.#deletion.on("change", () => this.emit("deletion"));
-            this.#deletion.start(() => this.erase());
+            const deletion = wireDeletion(platform, config.serverUrl, db, self);
+            this.#deletion = deletion;
+            deletion.on("change", () => this.emit("deletion"));
+            deletion.start(() =>
+                this.#keepsSeed
+                    ? this.#mutex(() => this.#keepOnlySeed(deletion, true))
+                    : this.erase(),
+            );
             this.#show("deleting");
             return;
         }
@@ -344,9 +356,9 @@ export class Client extends EventEmitter<{
         const leaveIfRemoved = (): void => {
             const { state } = account.enrolment;
             if (state === "removed" || state === "deleted")
-                this.#mutex(() => this.#keepOnlySeed(account)).catch(
-                    this.#onFault,
-                );
+                this.#mutex(() =>
+                    this.#keepOnlySeed(account, state === "deleted"),
+                ).catch(this.#onFault);
         };
         account.enrolment.on("change", leaveIfRemoved);
         leaveIfRemoved();
@@ -359,13 +371,15 @@ export class Client extends EventEmitter<{
         this.#show("unlocked");
     }
 
-    async #keepOnlySeed(account: Account): Promise<void> {
-        if (this.#account !== account) return;
-        await this.#leave("loading");
+    async #keepOnlySeed(
+        running: Account | AccountDeletion,
+        isDeleted: boolean,
+    ): Promise<void> {
+        if (running !== (this.#account ?? this.#deletion)) return;
+        // "loading" would close the screen that shows the phrase.
+        await this.#leave(this.#account ? "loading" : "deleting");
         try {
-            await this.vault.keepOnlySeed({
-                isDeleted: account.enrolment.state === "deleted",
-            });
+            await this.vault.keepOnlySeed({ isDeleted });
         } finally {
             await this.#showStored();
         }

@@ -51,7 +51,8 @@ export function Root({ link }: Props): ReactNode {
             );
         default:
             return (
-                <CrashBoundary key={status}>
+                // A deletion that ends must not close the screen that shows the phrase.
+                <CrashBoundary key={status === "deleted" ? "deleting" : status}>
                     <EntryApp status={status} />
                 </CrashBoundary>
             );

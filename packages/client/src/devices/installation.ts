@@ -25,7 +25,7 @@ const DEVICE_META = "device";
 
 /**
  * - "damaged": the keystore and the app's data do not belong together, or one is missing.
- * - "deleted": another device deleted the account. Only the encrypted seed is left.
+ * - "deleted": the account was deleted. Only the encrypted seed is left.
  * - "deleting": this device has begun to delete the account, and can only finish that or be erased.
  * - "removed": another device took this one off the account. Only the encrypted seed is left.
  */
@@ -181,6 +181,8 @@ export class Installation {
                 clock.now(),
                 replaces ?? null,
             );
+            // The list and the deletion's notice name this id, and tell the account from a later one of the same phrase.
+            if (isDeleting) self.device.id = earlier.deviceId;
             const candidates = findAccounts
                 ? await deriveAccounts(
                       this.#platform,
@@ -200,6 +202,8 @@ export class Installation {
                     for (const candidate of candidates)
                         tx.put(candidateAccounts, candidate);
                 });
+                // The id is unchanged, so once it is written the old vault must be gone.
+                if (isDeleting) await vault.install(record);
                 await this.#storage.writeMeta(DEVICE_META, self.device.id);
                 await vault.install(record).catch(async (error: unknown) => {
                     // A database with no vault would read as damage, where a second try is all it takes.

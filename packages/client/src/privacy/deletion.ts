@@ -103,7 +103,7 @@ export class AccountDeletion extends EventEmitter<{ change: [] }> {
         this.#deps.tasks.retryNow();
     }
 
-    /** `onDone` erases the device. */
+    /** `onDone` erases the device, or all of it but the seed. */
     start(onDone: () => Promise<void>): void {
         const { tasks } = this.#deps;
         this.firstAttempt = new Promise((resolve) => {
@@ -136,7 +136,11 @@ export class AccountDeletion extends EventEmitter<{ change: [] }> {
             ({ id }) => id === self.device.id,
         );
         // It was deleted already, and the phrase has started a new account since. That one must stay.
-        if (served && !isListed && (await notices.namesDevice(self.device.id)))
+        if (
+            served &&
+            !isListed &&
+            (isAccountDeleted || (await notices.namesDevice(self.device.id)))
+        )
             return;
 
         // Communities come first: once the sync blob has gone with the account, a lost phone would take their list along.

@@ -8,6 +8,7 @@ const CLIENT_METHODS = {
     deleteAccount: true,
     erase: true,
     eraseDevice: true,
+    keepSeedAfterDeletion: true,
     generatePhrase: true,
 
     networkChanged: true,

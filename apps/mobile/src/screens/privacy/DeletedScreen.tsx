@@ -17,7 +17,7 @@ export function DeletedScreen({ navigation }: EntryProps<"Start">): ReactNode {
         >
             <EmptyState
                 icon="trash-outline"
-                message="It was deleted on another device, so the chats here were erased. Only your recovery phrase is left, and it still opens your funds. Keep a copy before you erase this device."
+                message="The chats here were erased with it. Only your recovery phrase is left, and it still opens your funds. Keep a copy before you erase this device."
                 title="This account was deleted"
             />
         </Screen>

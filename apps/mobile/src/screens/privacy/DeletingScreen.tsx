@@ -75,7 +75,10 @@ export function DeletingScreen({ navigation }: EntryProps<"Start">): ReactNode {
             footer={
                 <ExportOrErase
                     isSecondary
-                    onExport={() => navigation.navigate("ExportPhrase")}
+                    onExport={() => {
+                        client.keepSeedAfterDeletion();
+                        navigation.navigate("ExportPhrase");
+                    }}
                 >
                     <Notice
                         message={describeLeftovers(progress)}
@@ -87,8 +90,8 @@ export function DeletingScreen({ navigation }: EntryProps<"Start">): ReactNode {
         >
             <StepHeading title="Deleting your account">
                 {progress
-                    ? "It goes on by itself while the app is open, and then erases this device, recovery phrase included."
-                    : "The app was closed before it had finished. Enter your passcode to finish. This device is then erased, recovery phrase included."}
+                    ? "It goes on by itself while the app is open, and then erases this device. The recovery phrase goes too, unless you export it first."
+                    : "The app was closed before it had finished. Enter your passcode to finish. This device is then erased. The recovery phrase goes too, unless you export it first."}
             </StepHeading>
             {!!progress?.problem && (
                 <Notice

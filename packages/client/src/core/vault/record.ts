@@ -25,7 +25,7 @@ const recordSchema = z.object({
     biometricDatabaseKey: box.nullable(),
     /** The database key under a key from the phrase. */
     recoveryDatabaseKey: box.nullable().default(null),
-    /** The account's deletion has "started" here, is "finished" but for erasing this device, or was done "elsewhere". */
+    /** The account's deletion has "started" here, is "finished" but for erasing this device, or is over with the seed kept, as when done "elsewhere". */
     deletion: z.enum(["started", "finished", "elsewhere"]).optional(),
 });
 export type VaultRecord = z.infer<typeof recordSchema>;

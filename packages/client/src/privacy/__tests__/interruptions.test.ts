@@ -2,12 +2,14 @@ import { afterEach, beforeEach, expect, test } from "vitest";
 
 import { PASSCODE, until, World } from "@ecmw/testkit";
 import { gather } from "@ecmw/testkit/communities";
+import { DAY } from "@ecmw/wire";
 
 import {
     detailOf,
     namesIn,
     refusal,
 } from "../../communities/__tests__/support.ts";
+import { DeletionNotices } from "../../identity/index.ts";
 
 let world, ana, ben, joined, owned;
 beforeEach(async () => {
@@ -136,25 +138,78 @@ test("an erasure that is cut between the database and the keystore finishes at t
     await expectAllGone(chatKey);
 });
 
-test("a deletion that is taken up late spares the account that the phrase has started since", async () => {
-    const { chatKey, phrase } = ana;
-    let isCut = false;
-    ana.link.intercept = async (request, forward) => {
-        const reply = isCut ? "unreachable" : await forward(request);
-        isCut ||= isLastRequest(request);
-        return isCut ? "unreachable" : reply;
-    };
+test("after an export it ends with the phrase kept, and with no screen in between", async () => {
+    const { chatKey } = ana;
+    ana.link.intercept = () => Promise.resolve("unreachable");
     await ana.client.deleteAccount(PASSCODE);
+    ana.client.keepSeedAfterDeletion();
+    const shown = [];
+    ana.client.on("status", () => shown.push(ana.client.status));
+    ana.link.intercept = null;
+    await until(() => ana.client.status !== "deleting");
+    expect(shown).toEqual(["deleted"]);
     await ana.relaunch();
-    const again = await world.newPerson({ phrase });
+    const { phrase } = await ana.client.vault.revealPhrase(PASSCODE);
+    expect(phrase).toBe(ana.phrase);
+    await ana.client.erase();
+    await expectAllGone(chatKey);
+});
+
+async function expectNewAccountSpared(meanwhile) {
+    await ana.relaunch();
+    const again = await world.newPerson({ phrase: ana.phrase });
     await gather(again, []);
     await again.account.sync.now();
+    await meanwhile();
 
     ana.link.intercept = null;
     await ana.client.unlock(PASSCODE);
     await until(() => ana.client.status === "empty");
-    expect(await isRegistered(chatKey)).toBe(true);
+    expect(await isRegistered(again.chatKey)).toBe(true);
+    await again.account.sync.now();
+    await world.settle();
     expect(again.account.communities.list()).toMatchObject([
         { status: "member" },
     ]);
+}
+
+test.each([0, 1, 2])(
+    "a deletion that is taken up after %i reinstalls spares the account that the phrase has started since",
+    async (reinstalls) => {
+        let isCut = false;
+        ana.link.intercept = async (request, forward) => {
+            const reply = isCut ? "unreachable" : await forward(request);
+            isCut ||= isLastRequest(request);
+            return isCut ? "unreachable" : reply;
+        };
+        await ana.client.deleteAccount(PASSCODE);
+        await expectNewAccountSpared(async () => {
+            for (let n = 0; n < reinstalls; n++) {
+                if (n > 0) await ana.client.unlock(PASSCODE);
+                ana.sqlite.exec("delete from records; delete from meta");
+                await ana.relaunch();
+            }
+        });
+    },
+);
+
+test("a deletion that waits for one community spares a new account, also once its notice has gone", async () => {
+    const { self } = ana.account;
+    const [accountSecret, { id }] = [self.accountSecret.slice(), self.device];
+    ana.link.intercept = (request, forward) =>
+        request.url.includes(owned)
+            ? Promise.resolve(refusal(403, "no", "Not today."))
+            : forward(request);
+    await ana.client.deleteAccount(PASSCODE);
+    await expectNewAccountSpared(async () => {
+        const notices = new DeletionNotices({
+            accountSecret,
+            primitives: ben.primitives,
+            socket: ben.account.socket,
+        });
+        expect(await notices.namesDevice(id)).toBe(true);
+        await world.advance(2 * DAY);
+        await until(() => ben.account.socket.isReady);
+        expect(await notices.namesDevice(id)).toBe(false);
+    });
 });
