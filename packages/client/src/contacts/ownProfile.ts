@@ -28,6 +28,8 @@ export const sentProfiles = defineCollection({
         publicKey: z.string(),
         digest: z.string(),
         clock: z.int(),
+        /** Missing if a release from before ring keys sent it. */
+        hasRingKey: z.literal(true).optional(),
     }),
     resident: true,
     key: ({ publicKey }) => publicKey,
@@ -102,11 +104,11 @@ export class OwnProfile {
         return (this.#pass ??= currentPass(primitives, self, db));
     }
 
-    /** Whether a device of theirs has receipted the present profile. */
+    /** Whether a device of theirs has receipted the present profile, with the ring key in it. */
     hasReached(chatKey: string): boolean {
         const { db } = this.#deps;
         return (
-            db.peek(sentProfiles, chatKey) !== undefined &&
+            db.peek(sentProfiles, chatKey)?.hasRingKey === true &&
             !lacksReceipt(db, chatKey)
         );
     }
@@ -150,9 +152,10 @@ export class OwnProfile {
         for (const contact of tx.all(contactRecords)) {
             const { publicKey } = contact;
             if (relationOf(contact) !== "accepted") continue;
+            const sent = tx.peek(sentProfiles, publicKey);
             const isCurrent =
-                tx.peek(sentProfiles, publicKey)?.digest ===
-                this.#digestOf(contact, common);
+                sent?.hasRingKey &&
+                sent.digest === this.#digestOf(contact, common);
             if (!isCurrent || publicKey === always || this.#tied.has(publicKey))
                 await this.#send(tx, contact, common);
         }
@@ -192,6 +195,7 @@ export class OwnProfile {
             publicKey,
             digest: this.#digestOf(contact, common),
             clock: history.ensureConversation(tx, publicKey).clock,
+            hasRingKey: true,
         });
         tx.afterCommit(() => this.#tied.delete(publicKey));
     }

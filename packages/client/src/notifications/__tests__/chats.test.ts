@@ -10,10 +10,13 @@ import {
 } from "@ecmw/testkit";
 import { HOUR, MINUTE, SECOND } from "@ecmw/wire";
 
-import { profiles, receiptedProfiles } from "../../contacts/index.ts";
+import {
+    profiles,
+    receiptedProfiles,
+    sentProfiles,
+} from "../../contacts/index.ts";
 import { reactionKind } from "../../conversations/index.ts";
-import { peerSessions } from "../../direct/index.ts";
-import { framesTo, kill, reconnect, rungBy } from "./support.ts";
+import { extract, framesTo, kill, reconnect, rungBy } from "./support.ts";
 
 let world: World;
 let ann: Phone;
@@ -104,17 +107,35 @@ test("reactions, edits, own messages, strangers, muted chats and blocked people 
     ).toEqual([undefined]);
 });
 
-test("a contact who has no ring key yet rings by their session", async () => {
+test("after an upgrade, a contact who receipted a profile with no ring key rings by their session, and is sent the key once", async () => {
+    // With a later clock, or the sync would bring back the records that these replace.
+    const clock = bob.account.db.peek(sentProfiles, ann.chatKey).clock + 1;
     await ann.account.db.transact((tx) => {
         const { ringKey, ...old } = tx.peek(profiles, bobKey);
-        tx.put(profiles, old);
+        tx.put(profiles, { ...old, clock });
     });
-    await bob.account.db.transact((tx) =>
-        tx.delete(receiptedProfiles, ann.chatKey),
-    );
-    expect(bob.account.db.all(peerSessions)).toHaveLength(1);
+    bob.setOnline(false);
+    await bob.account.db.transact((tx) => {
+        const { digest, publicKey } = tx.peek(sentProfiles, ann.chatKey);
+        tx.put(sentProfiles, { clock, digest, publicKey });
+        tx.put(receiptedProfiles, { clock, publicKey });
+    });
     await bob.client.lock();
+    bob.setOnline(true);
     expect(await rungBy(bob, say)).toHaveLength(1);
+    expect(ann.account.db.peek(profiles, bobKey).ringKey).toBeUndefined();
+
+    async function unlockAndLock() {
+        await bob.client.unlock(PASSCODE);
+        await passTime(MINUTE);
+        await bob.client.lock();
+        return ann.account.db.peek(profiles, bobKey);
+    }
+    const profile = await unlockAndLock();
+    expect(profile.ringKey).toBeDefined();
+    expect((await extract(bob)).keys.contacts).toMatchObject([{ tagKeys: [] }]);
+    expect(await rungBy(bob, say)).toHaveLength(1);
+    expect(await unlockAndLock()).toEqual(profile);
 });
 
 test("a background check rings for what came meanwhile, and ends at once when it has caught up or is offline", async () => {
