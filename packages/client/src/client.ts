@@ -120,6 +120,7 @@ export class Client extends EventEmitter<{
     /** For a short background task: connects, and rings for what is new. It resolves when caught up, offline or out of time. */
     async checkForNews(withinMs = 20 * SECOND): Promise<void> {
         if (!this.isListening) return;
+        this.platform.wakeups.noteSystemCheck();
         this.networkChanged(true);
         await this.#listening.catchUp(withinMs);
     }

@@ -1,4 +1,4 @@
-import { MINUTE, mutex } from "@ecmw/store";
+import { mutex } from "@ecmw/store";
 
 import { clearNotifications, mayNotify } from "../platform/notifier";
 import {
@@ -11,11 +11,7 @@ import { isInForeground, onAppStateChange } from "../useForeground";
 import { setRegularChecks } from "./deadlines";
 import { system } from "./system";
 
-/** A little less than the time between two wake-ups. */
-const LONG_SLEEP = 7 * MINUTE;
-
 const inTurn = mutex();
-let asleepAtLastCheck = -Infinity;
 let releaseApp: (() => void) | undefined;
 
 function isListening(): boolean | undefined {
@@ -58,15 +54,6 @@ export function followNotificationSettings(): void {
     onAppStateChange(() => void matchSettings());
 }
 
-/** Under the service the client pings by itself, but its timers count only the time that the phone is awake. */
-function isCheckDue(): boolean {
-    const asleep = Date.now() - performance.now();
-    if (releaseApp && Math.abs(asleep - asleepAtLastCheck) < LONG_SLEEP)
-        return false;
-    asleepAtLastCheck = asleep;
-    return true;
-}
-
 /** For a wake-up, which may have started the process. It also brings back a service that Android has ended. */
 export async function resumeListening(): Promise<void> {
     if (!(await mayNotify())) return matchSettings();
@@ -74,7 +61,6 @@ export async function resumeListening(): Promise<void> {
     setRegularChecks(true);
     await withRunningApp(async ({ facades }) => {
         await matchSettings();
-        if (!isInForeground() && isCheckDue())
-            await facades.client.checkForNews();
+        if (!isInForeground()) await facades.client.checkForNews();
     });
 }

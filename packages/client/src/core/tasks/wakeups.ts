@@ -4,6 +4,8 @@ import type { Clock } from "../platform.ts";
 
 /** How often an idle app in the background wakes the phone. */
 const WAKE_EVERY = 9 * MINUTE;
+/** Android's alarm is set for eight minutes, and may be six late. */
+const NEXT_CHECK_WITHIN = 15 * MINUTE;
 /** The beats for the first retries. Each divides the next, so that sockets and jobs retry together. */
 const RETRY_BEATS = [0, 5 * SECOND, 45 * SECOND, 135 * SECOND];
 
@@ -16,6 +18,7 @@ interface Timer {
 
 /** Timers for work that can wait. In front they fire on time, and in the background all together, on a slow beat. */
 export class Wakeups {
+    #checkedAt = -Infinity;
     readonly #clock: Clock;
     #isInFront = true;
     readonly #gathering = new Set<() => void>();
@@ -23,6 +26,12 @@ export class Wakeups {
 
     constructor(clock: Clock) {
         this.#clock = clock;
+    }
+
+    /** Whether the system wakes the app to check its sockets, so that they need no pings of their own. */
+    get isCheckedBySystem(): boolean {
+        const elapsed = Math.abs(this.#clock.now() - this.#checkedAt);
+        return !this.#isInFront && elapsed < NEXT_CHECK_WITHIN;
     }
 
     get isInFront(): boolean {
@@ -63,6 +72,10 @@ export class Wakeups {
         this.#gathering.add(end);
         if (!this.#isInFront) void Promise.resolve().then(end);
         return cancel;
+    }
+
+    noteSystemCheck(): void {
+        this.#checkedAt = this.#clock.now();
     }
 
     setForeground(isInFront: boolean): void {

@@ -307,8 +307,10 @@ export abstract class CarrierSocket<By extends SocketCarrier> extends Caller<
         this.#cancelTimer = this.#wakeups.after(PING_EVERY, () => {
             const isInUse =
                 lastCallId !== this.#lastCallId || this.#connection?.calls.size;
-            if (this.#isKeptOpen || isInUse) this.#ping();
-            else this.drop();
+            if (isInUse) this.#ping();
+            else if (!this.#isKeptOpen) this.drop();
+            else if (this.#wakeups.isCheckedBySystem) this.#rest();
+            else this.#ping();
         });
     }
 

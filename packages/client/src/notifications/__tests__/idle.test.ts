@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { afterEach, beforeEach, expect, test } from "vitest";
 
-import { passTime, type Phone, World } from "@ecmw/testkit";
+import { passTime, type Phone, whileTimePasses, World } from "@ecmw/testkit";
 import { gather } from "@ecmw/testkit/communities";
 import { HOUR, MINUTE, SECOND } from "@ecmw/wire";
 
@@ -65,9 +65,24 @@ function proxyTimeout(): number {
     return Number(/proxy_read_timeout (\d+)m;/.exec(manual)?.[1] ?? 1) * MINUTE;
 }
 
-test.each(["locked", "unlocked"])(
-    "an idle hour in the background, %s, costs at most 15 wake-ups and 5 kB",
-    async (state) => {
+/** Android's alarm, as `resumeListening` in the app answers it. */
+async function hourOfAlarms(): Promise<void> {
+    const end = world.now() + HOUR;
+    while (world.now() < end) {
+        timers.push(world.now());
+        await whileTimePasses(bob.client.checkForNews());
+        await passTime(Math.min(8 * MINUTE, end - world.now()));
+    }
+}
+
+test.each([
+    ["locked", "its timers", () => passTime(HOUR)],
+    ["unlocked", "its timers", () => passTime(HOUR)],
+    ["locked", "an alarm too", hourOfAlarms],
+    ["unlocked", "an alarm too", hourOfAlarms],
+])(
+    "an idle hour in the background, %s, with %s, costs at most 15 wake-ups and 5 kB",
+    async (state, _, passHour) => {
         // A timer that is far off, and an open Wallet tab, must not wake it either.
         await bob.account.timers.set(ann.chatKey, 24 * 3600);
         await bob.account.chats.send(ann.chatKey, "Gone tomorrow");
@@ -80,7 +95,7 @@ test.each(["locked", "unlocked"])(
             bob.link.bytes,
             attempts.length,
         ];
-        await passTime(HOUR);
+        await passHour();
 
         const recent = messages.filter(({ at }) => at >= start);
         const bytes = bob.link.bytes - before + recent.length * PACKET_BYTES;
