@@ -4,6 +4,7 @@ import { toHex } from "@ecmw/crypto";
 import { PASSCODE, passTime, type Phone, until, World } from "@ecmw/testkit";
 import { gather } from "@ecmw/testkit/communities";
 import { SECOND } from "@ecmw/wire";
+import { MAX_CHANNELS, MAX_COMMUNITIES } from "@ecmw/wire/communities";
 
 import { contactRecords } from "../../contacts/index.ts";
 import { TRIALS_WITHOUT_PASS } from "../mailListener.ts";
@@ -87,6 +88,26 @@ test("the entry opens no key of the account and no name, and 2,000 contacts leav
     await passTime(SECOND);
     bob.primitives.hmacSha256 = hmacSha256;
     expect(trials).toBe(TRIALS_WITHOUT_PASS);
+});
+
+test("the record holds 2,000 contacts beside the most communities and channels", async () => {
+    await gather(ann, [bob]);
+    await bob.client.lock();
+    const store = await extract(bob);
+    const { communities, contacts } = store.keys;
+    const [community] = communities;
+    const channels = Array(MAX_CHANNELS).fill(community.channels[0]);
+    await store.saveKeys({
+        ...store.keys,
+        communities: Array(MAX_COMMUNITIES).fill({ ...community, channels }),
+        contacts: Array(2000).fill(contacts[0]),
+    });
+    expect((await extract(bob)).keys).toEqual(store.keys);
+    const size = bob.sqlite
+        .prepare("select length(value) from meta where name = 'doorbell keys'")
+        .pluck()
+        .get();
+    expect(size).toBeLessThan(1_000_000);
 });
 
 test.each([
