@@ -6,6 +6,7 @@ import { Phone, type PhoneOptions } from "./phone.ts";
 import { forkRandomness } from "./random.ts";
 import { startTestServer, TEST_POSTGRES } from "./servers/index.ts";
 import { TestClock } from "./time/clock.ts";
+import { watchTraffic } from "./time/inFlight.ts";
 import { chainClock, scheduler, START_DATE } from "./time/scheduler.ts";
 import {
     REAL_TIME,
@@ -70,6 +71,7 @@ export class World {
         ...given
     }: WorldOptions = {}): Promise<World> {
         const isReal = timing === REAL_TIME;
+        if (!isReal) watchTraffic();
         const randomBytes = forkRandomness();
         const options = {
             clock: new TestClock(timing.source, isReal ? undefined : date),

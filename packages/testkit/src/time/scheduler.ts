@@ -34,8 +34,6 @@ class Scheduler implements TimeSource {
     }
 
     after(milliseconds: number, run: () => void): () => void {
-        // A server sets timers as it starts, so this comes before any connection to it.
-        watchTraffic();
         const dueAt = this.#time + Math.max(0, Math.ceil(milliseconds));
         const timer = { dueAt, run };
         const before = this.#timers.findLastIndex((set) => set.dueAt <= dueAt);

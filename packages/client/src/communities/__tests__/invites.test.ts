@@ -255,14 +255,14 @@ describe("the owner's own link, on a device that has not heard of the community"
     it("does not delete the community when the join is called off", async () => {
         const { olga, ann, id, link, general } = scene;
         const tablet = await tabletWithoutSync(scene);
-        tablet.link.incoming = () => [];
+        // Signed out, it queues what it is asked to do, and syncs only when told to.
+        tablet.account.socket.setSignsIn(false);
         tablet.link.cut();
         await tablet.account.communities.join(link);
         await tablet.account.communities.leave(id);
 
         tablet.link.intercept = null;
         for (const phone of [olga, tablet]) await phone.account.sync.now();
-        tablet.link.incoming = null;
         await tablet.restart();
         await until(() => detailOf(tablet, id)?.channels.length);
         await post(tablet, general, "Still here", [ann]);
