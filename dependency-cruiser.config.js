@@ -36,7 +36,7 @@ const LAYERS = {
         ["community.ts"],
         ["commands.ts", "registry.ts"],
         [
-            "channelCarrier.ts",
+            "channelDriver.ts",
             "joinRequests.ts",
             "moderationCommands.ts",
             "newMemberships.ts",

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { networkLink, Socket } from "@ecmw/client/core/transport";
+import { AccountSocket, networkLink } from "@ecmw/client/core/transport";
 import { TestLink, until } from "@ecmw/testkit";
 import { BareSocket, enrolBare, mailFor, wiringOn } from "@ecmw/testkit/bare";
 import { socketUrl } from "@ecmw/wire";
@@ -53,7 +53,11 @@ test.each(ENGINES)(
         using open = new DisposableStack();
         const served = new Set();
         const sockets = (await enrolCrowd(site.url)).map(({ device, mail }) => {
-            const socket = new Socket(wiring, { url: site.url }, { device });
+            const socket = new AccountSocket(
+                wiring,
+                { url: site.url },
+                { device },
+            );
             open.defer(() => socket.stop());
             // Never confirmed, so it comes again on each new line.
             socket.onFrame(messageFrame, ({ id }) => {

@@ -39,11 +39,11 @@ import {
 import { Sync } from "./core/sync/index.ts";
 import { Tasks, type Wakeups } from "./core/tasks/index.ts";
 import {
+    AccountSocket,
     AnonymousSocket,
     Connectivity,
     Http,
     ServerClock,
-    Socket,
 } from "./core/transport/index.ts";
 import { Messenger } from "./direct/index.ts";
 import {
@@ -76,7 +76,7 @@ interface Deps {
     doorbellStore: DoorbellStore;
     gateway: PushGateway;
     onFault: (error: unknown) => void;
-    pairingSocket: Socket;
+    pairingSocket: AccountSocket;
     platform: Pick<
         Platform,
         "clock" | "deviceName" | "link" | "notifier" | "primitives"
@@ -129,7 +129,7 @@ export class Account {
     readonly retractions: Retractions;
     readonly self: Self;
     readonly settings: Settings;
-    readonly socket: Socket;
+    readonly socket: AccountSocket;
     readonly sync: Sync;
     readonly tasks: Tasks;
     readonly timers: DisappearingTimers;
@@ -171,7 +171,7 @@ export class Account {
             platform,
             server,
         ));
-        const socket = (this.socket = new Socket(platform, server, {
+        const socket = (this.socket = new AccountSocket(platform, server, {
             chat: self.chat,
             device: { mailbox, transportSecret: device.transport.secret },
         }));
@@ -434,7 +434,7 @@ export class Account {
     timeline(conversationId: string): Timeline {
         const { chats, db, history, self, tasks } = this;
         return new Timeline(conversationId, {
-            carrier: chats.carrierOf(conversationId),
+            driver: chats.driverOf(conversationId),
             db,
             history,
             ownKey: self.chatKey,

@@ -17,7 +17,7 @@ import {
 } from "./core/errors.ts";
 import { LocalPushGateway, type PushGateway } from "./core/push/index.ts";
 import { ForegroundClock, Wakeups } from "./core/tasks/index.ts";
-import { countingLink, Http, Socket } from "./core/transport/index.ts";
+import { AccountSocket, countingLink, Http } from "./core/transport/index.ts";
 import { type RecoveryPhrase, Vault } from "./core/vault/index.ts";
 import {
     Installation,
@@ -64,7 +64,7 @@ export class Client extends EventEmitter<{
     readonly #listening: Listening;
     readonly #mutex = mutex();
     /** A pairing starts before there is an account, and goes on after a lock. */
-    readonly #pairingSocket: Socket;
+    readonly #pairingSocket: AccountSocket;
     #status: ClientStatus = "loading";
 
     constructor(platform: Platform, config: ClientConfig) {
@@ -79,7 +79,7 @@ export class Client extends EventEmitter<{
         };
         const server = { url: config.serverUrl };
         this.http = new Http(this.platform, server);
-        this.#pairingSocket = new Socket(this.platform, server, {});
+        this.#pairingSocket = new AccountSocket(this.platform, server, {});
         this.vault = new Vault(this.platform);
         this.vault.lockout.on("pause", () => this.#catchUpLockout());
         this.#gateway = new LocalPushGateway(platform);

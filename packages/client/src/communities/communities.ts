@@ -22,7 +22,7 @@ import type {
     MemberView,
     WriteOutcome,
 } from "./api/views.ts";
-import type { ChannelCarrier } from "./channelCarrier.ts";
+import type { ChannelDriver } from "./channelDriver.ts";
 import type { Community } from "./community.ts";
 import type { NewMemberships } from "./newMemberships.ts";
 import type { Mentions } from "./posts/mentions.ts";
@@ -61,7 +61,7 @@ export class Communities extends EventEmitter<CommunityEvents> {
         newMemberships: NewMemberships;
         registry: CommunityRegistry;
     };
-    readonly #carrier: ChannelCarrier;
+    readonly #driver: ChannelDriver;
     readonly #deps: CommunitiesDeps;
     readonly #mentions: Mentions;
     readonly #newMemberships: NewMemberships;
@@ -74,7 +74,7 @@ export class Communities extends EventEmitter<CommunityEvents> {
             this.emit(event, id),
         );
         this.parts = parts;
-        this.#carrier = parts.carrier;
+        this.#driver = parts.driver;
         this.#mentions = parts.mentions;
         this.#newMemberships = parts.newMemberships;
         this.#registry = parts.registry;
@@ -105,7 +105,7 @@ export class Communities extends EventEmitter<CommunityEvents> {
 
     /** Known for every post once its channel has been opened. */
     author(conversationId: string, senderKey: string): undefined | MemberView {
-        return this.#carrier.authorOf(conversationId, senderKey);
+        return this.#driver.authorOf(conversationId, senderKey);
     }
 
     /** Fetches a page of what this device lacks of a channel's community. Resolves to false once no more can be had. */
@@ -235,7 +235,7 @@ export class Communities extends EventEmitter<CommunityEvents> {
     isInChannel(conversationId: string): boolean {
         return (
             this.#registry.ofConversation(conversationId)?.store.isMember ===
-                true && this.#carrier.channelTitle(conversationId) !== undefined
+                true && this.#driver.channelTitle(conversationId) !== undefined
         );
     }
 
@@ -330,7 +330,7 @@ export class Communities extends EventEmitter<CommunityEvents> {
 
     #titleOf(id: string, channelId: string): string {
         return (
-            this.#carrier.channelTitle(conversationIdOf(id, channelId)) ??
+            this.#driver.channelTitle(conversationIdOf(id, channelId)) ??
             "a channel"
         );
     }

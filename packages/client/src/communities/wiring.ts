@@ -15,7 +15,7 @@ import type { NotificationLevels } from "./posts/notificationLevels.ts";
 import type { CommunityPreferences } from "./state/preferences.ts";
 import type { Membership } from "./state/records.ts";
 
-import { ChannelCarrier } from "./channelCarrier.ts";
+import { ChannelDriver } from "./channelDriver.ts";
 import { Community } from "./community.ts";
 import { CommunityEraser } from "./eraser.ts";
 import { NewMemberships } from "./newMemberships.ts";
@@ -46,7 +46,7 @@ export interface CommunitiesDeps {
 }
 
 interface SharedParts {
-    carrier: ChannelCarrier;
+    driver: ChannelDriver;
     mentions: Mentions;
     newMemberships: NewMemberships;
     registry: CommunityRegistry;
@@ -103,7 +103,7 @@ export function wireCommunities(
         sync,
         tasks,
     });
-    const carrier = new ChannelCarrier({
+    const driver = new ChannelDriver({
         contacts,
         registry,
     });
@@ -119,7 +119,7 @@ export function wireCommunities(
         self,
         serverUrl,
     });
-    chats.registerCarrier("channel", carrier);
+    chats.registerDriver("channel", driver);
     history.onDiscard(uncountMention);
     history.onRead({
         hasUnread: (tx, id) => mentions.unreadIn(id, tx) > 0,
@@ -128,5 +128,5 @@ export function wireCommunities(
             registry.ofConversation(id)?.readProgress.save(tx);
         },
     });
-    return { carrier, mentions, newMemberships, registry };
+    return { driver, mentions, newMemberships, registry };
 }

@@ -1,7 +1,7 @@
 import type { Transaction } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
-import type { Arrival } from "./carrier.ts";
 import type { Chats } from "./chats.ts";
+import type { Arrival } from "./driver.ts";
 import type { History } from "./history.ts";
 import type { Kind } from "./kind.ts";
 

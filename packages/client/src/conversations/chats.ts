@@ -2,7 +2,7 @@ import { registerOnce, SECOND } from "@ecmw/wire";
 
 import type { Database, Transaction } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
-import type { Arrival, Carrier } from "./carrier.ts";
+import type { Arrival, ConversationDriver } from "./driver.ts";
 import type { History } from "./history.ts";
 import type { Kind } from "./kind.ts";
 import type { Mutes } from "./mutes.ts";
@@ -45,7 +45,7 @@ export type OutgoingMessage = Partial<Pick<Content, "data" | "id" | "kind">> &
     Pick<Extras, "replyTo"> & { body: string };
 
 interface ReceiveOptions {
-    /** Whether the carrier finds it worth a notification. A muted or open conversation still gets none. */
+    /** Whether the driver finds it worth a notification. A muted or open conversation still gets none. */
     mayNotify?: boolean;
     /** For old history, which does not count as unread. */
     read?: boolean;
@@ -63,7 +63,7 @@ interface Deps {
 
 /** Sending and receiving, written once for direct chats and channels. */
 export class Chats {
-    readonly #carriers = new Map<ConversationType, Carrier>();
+    readonly #drivers = new Map<ConversationType, ConversationDriver>();
     readonly #controlHandlers = new Map<string, ArrivalListener>();
     readonly #deps: Deps;
     readonly #messageListeners: ArrivalListener[] = [];
@@ -76,13 +76,13 @@ export class Chats {
     /** Stops sending one of our own messages, if it has not left yet. */
     async cancel(tx: Transaction, message: Message): Promise<void> {
         if (message.senderKey === this.#deps.ownKey)
-            await this.carrierOf(message.conversationId).cancel(tx, message);
+            await this.driverOf(message.conversationId).cancel(tx, message);
     }
 
-    carrierOf(conversationId: string): Carrier {
-        const carrier = this.#carriers.get(typeOf(conversationId));
-        if (!carrier) throw new Error("Nothing carries this conversation.");
-        return carrier;
+    driverOf(conversationId: string): ConversationDriver {
+        const driver = this.#drivers.get(typeOf(conversationId));
+        if (!driver) throw new Error("Nothing carries this conversation.");
+        return driver;
     }
 
     /** Deletes on this device only. A message that has not left yet is not sent. */
@@ -92,16 +92,16 @@ export class Chats {
         await db.scrub();
     }
 
-    /** Hands a staged message to its carrier. */
+    /** Hands a staged message to its driver. */
     async enqueue(tx: Transaction, message: Message): Promise<void> {
         const { body, clock, conversationId, data, id, kind, sentAt } = message;
         const content = { id, kind, clock, sentAt, body, data };
-        await this.carrierOf(conversationId).send(tx, conversationId, content);
+        await this.driverOf(conversationId).send(tx, conversationId, content);
     }
 
     /** The name that someone goes by in a conversation. */
     nameOf(conversationId: string, chatKey: string): string {
-        return this.carrierOf(conversationId).nameOf(conversationId, chatKey);
+        return this.driverOf(conversationId).nameOf(conversationId, chatKey);
     }
 
     /** A kind that has no handler is ignored. Check the sender and the conversation in the handler. */
@@ -120,7 +120,7 @@ export class Chats {
         this.#messageListeners.push(listener);
     }
 
-    /** Every carrier passes what it receives to this. Resolves to false if the content is refused. */
+    /** Every driver passes what it receives to this. Resolves to false if the content is refused. */
     async receive(
         tx: Transaction,
         given: Arrival,
@@ -170,8 +170,8 @@ export class Chats {
         return true;
     }
 
-    registerCarrier(type: ConversationType, carrier: Carrier): void {
-        registerOnce(this.#carriers, type, carrier);
+    registerDriver(type: ConversationType, driver: ConversationDriver): void {
+        registerOnce(this.#drivers, type, driver);
     }
 
     /** Sends a message again if it failed, and any failed change to it. */
@@ -214,7 +214,7 @@ export class Chats {
                 body: null,
             }),
         );
-        await this.carrierOf(conversationId).send(tx, conversationId, content);
+        await this.driverOf(conversationId).send(tx, conversationId, content);
         await this.#controlHandlers.get(kind.name)?.(tx, {
             content,
             conversationId,
@@ -238,7 +238,7 @@ export class Chats {
         return message;
     }
 
-    /** Shows a message as queued, without handing it to its carrier yet. */
+    /** Shows a message as queued, without handing it to its driver yet. */
     stage(
         tx: Transaction,
         conversationId: string,
@@ -268,7 +268,7 @@ export class Chats {
     }
 
     titleOf(conversationId: string): string {
-        return this.carrierOf(conversationId).titleOf(conversationId);
+        return this.driverOf(conversationId).titleOf(conversationId);
     }
 
     /** One that is refused holds up none of the others, and its refusal is thrown once they are saved. */
@@ -299,7 +299,7 @@ export class Chats {
         await history.setState(tx, ref, "queued");
         const message = await tx.get(messages, messageKey(ref));
         if (change)
-            await this.carrierOf(conversationId).send(
+            await this.driverOf(conversationId).send(
                 tx,
                 conversationId,
                 change.content,

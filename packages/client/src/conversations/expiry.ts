@@ -3,7 +3,7 @@ import { MINUTE, SECOND } from "@ecmw/wire";
 import type { Database, Transaction } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { Arrival } from "./carrier.ts";
+import type { Arrival } from "./driver.ts";
 import type { History } from "./history.ts";
 
 import { extrasOf } from "./extras.ts";
@@ -12,7 +12,7 @@ import { hasNeverLeft } from "./undelivered.ts";
 
 const ERASED_PER_COMMIT = 256;
 
-/** A message gets its whole lifetime once it arrives, unless its carrier knows that some of it has passed. */
+/** A message gets its whole lifetime once it arrives, unless its driver knows that some of it has passed. */
 export function expiryOf(
     { content, timeLeft = Infinity }: Arrival,
     now: number,

@@ -271,7 +271,7 @@ export class History {
         return this.amend(tx, ref, retracted, by);
     }
 
-    /** Carriers report here what became of a message or change of this person's. What is done stays done. */
+    /** Drivers report here what became of a message or change of this person's. What is done stays done. */
     setState(
         tx: Transaction,
         { conversationId, id }: Pick<MessageRef, "conversationId" | "id">,

@@ -4,7 +4,7 @@ import { mutex } from "@ecmw/wire";
 
 import type { Database } from "../core/database/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { Carrier } from "./carrier.ts";
+import type { ConversationDriver } from "./driver.ts";
 import type { History } from "./history.ts";
 
 import { type Change } from "../core/database/index.ts";
@@ -46,7 +46,7 @@ type Side = "newer" | "older";
 type Edge = null | { clock: number; next: PageOptions["before"] };
 
 interface Deps {
-    carrier: Carrier;
+    driver: ConversationDriver;
     db: Database;
     history: History;
     ownKey: string;
@@ -192,7 +192,7 @@ export class Timeline extends EventEmitter<{ change: [] }> {
     }
 
     #hides(senderKey: string): boolean {
-        return this.#deps.carrier.hides?.(this.#id, senderKey) ?? false;
+        return this.#deps.driver.hides?.(this.#id, senderKey) ?? false;
     }
 
     async #moveTo(message: Message | undefined): Promise<void> {
@@ -272,9 +272,9 @@ export class Timeline extends EventEmitter<{ change: [] }> {
     }
 
     async #backfill(older: boolean): Promise<void> {
-        const { carrier } = this.#deps;
-        if (!carrier.backfill) return;
-        this.#carrierHasOlder = await carrier.backfill(this.#id, { older });
+        const { driver } = this.#deps;
+        if (!driver.backfill) return;
+        this.#carrierHasOlder = await driver.backfill(this.#id, { older });
         this.emit("change");
     }
 

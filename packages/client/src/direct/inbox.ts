@@ -14,7 +14,7 @@ import type { Database, Transaction } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
 import type { Sync } from "../core/sync/index.ts";
 import type { Job, Tasks } from "../core/tasks/index.ts";
-import type { Socket } from "../core/transport/index.ts";
+import type { AccountSocket } from "../core/transport/index.ts";
 import type { Budgets } from "./budgets.ts";
 import type { PayloadHandler } from "./payloadHandler.ts";
 import type { SessionBuilder } from "./sessionBuilder.ts";
@@ -43,7 +43,7 @@ interface Deps {
     sessionBuilder: SessionBuilder;
     sessionRepair: SessionRepair;
     sessions: Sessions;
-    socket: Socket;
+    socket: AccountSocket;
     sync: Sync;
     tasks: Tasks;
 }

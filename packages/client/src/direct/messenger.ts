@@ -7,17 +7,17 @@ import type { Clock } from "../core/platform.ts";
 import type { Sync } from "../core/sync/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
 import type {
+    AccountSocket,
     AnonymousSocket,
     Connectivity,
-    Socket,
 } from "../core/transport/index.ts";
 import type { Directory, Enrolment, Prekeys } from "../identity/index.ts";
 
 import { contactRecords, profileKind, relationOf } from "../contacts/index.ts";
 import {
-    type Carrier,
     type Content,
     type ConversationDeleter,
+    type ConversationDriver,
     type Message,
     untoldClears,
 } from "../conversations/index.ts";
@@ -55,7 +55,7 @@ interface Deps {
     prekeys: Prekeys;
     primitives: Primitives;
     self: Self;
-    socket: Socket;
+    socket: AccountSocket;
     sync: Sync;
     tasks: Tasks;
 }
@@ -73,7 +73,7 @@ function rekeyedDevices(after: KnownList, before?: KnownList): string[] {
 }
 
 /** Carries direct chats, end to end, to every device of the other person and to our own. */
-export class Messenger implements Carrier {
+export class Messenger implements ConversationDriver {
     readonly inbox: Pick<Inbox, "afterMail" | "isCaughtUp" | "onContent">;
     readonly #deps: Deps;
     readonly #outbox: Outbox;
@@ -230,7 +230,7 @@ export class Messenger implements Carrier {
         this.inbox = inbox;
         this.#outbox = outbox;
         this.#strangers = strangers;
-        chats.registerCarrier("direct", this);
+        chats.registerDriver("direct", this);
         directory.onChange(async (tx, after, before) => {
             const { chatKey } = after;
             const rekeyed = rekeyedDevices(after, before);

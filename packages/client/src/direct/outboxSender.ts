@@ -15,9 +15,9 @@ import type { Database } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
 import type { Job, Tasks } from "../core/tasks/index.ts";
 import type {
+    AccountSocket,
     AnonymousSocket,
     Connectivity,
-    Socket,
 } from "../core/transport/index.ts";
 import type { Directory } from "../identity/index.ts";
 import type { Outbox } from "./outbox.ts";
@@ -75,7 +75,7 @@ interface Deps {
     passFor: (chatKey: string) => null | Uint8Array;
     primitives: Primitives;
     sessionBuilder: SessionBuilder;
-    socket: Socket;
+    socket: AccountSocket;
     tasks: Tasks;
 }
 

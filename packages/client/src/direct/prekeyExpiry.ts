@@ -2,7 +2,7 @@ import { catchUpFrame } from "@ecmw/wire/relay";
 
 import type { Database } from "../core/database/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { Socket } from "../core/transport/index.ts";
+import type { AccountSocket } from "../core/transport/index.ts";
 import type { Enrolment, Prekeys } from "../identity/index.ts";
 import type { Inbox } from "./inbox.ts";
 
@@ -13,7 +13,7 @@ interface Deps {
     enrolment: Enrolment;
     inbox: Pick<Inbox, "afterMail" | "readAt">;
     prekeys: Pick<Prekeys, "deleteRetired" | "hasExpired">;
-    socket: Socket;
+    socket: AccountSocket;
     tasks: Tasks;
 }
 

@@ -5,7 +5,7 @@ import type { History, Undelivered } from "../conversations/index.ts";
 import type { Database, Transaction } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { Socket } from "../core/transport/index.ts";
+import type { AccountSocket } from "../core/transport/index.ts";
 import type { Directory } from "../identity/index.ts";
 import type { SharedStates } from "./sharedStates.ts";
 
@@ -31,7 +31,7 @@ interface Deps {
     directory: Directory;
     history: History;
     sharedStates: SharedStates;
-    socket: Socket;
+    socket: AccountSocket;
     tasks: Tasks;
 }
 

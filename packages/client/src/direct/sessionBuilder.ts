@@ -17,7 +17,10 @@ import {
 import type { Database, Transaction } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { AnonymousSocket, Socket } from "../core/transport/index.ts";
+import type {
+    AccountSocket,
+    AnonymousSocket,
+} from "../core/transport/index.ts";
 import type { Directory, Enrolment, Prekeys } from "../identity/index.ts";
 import type { Budgets } from "./budgets.ts";
 import type { Outbox } from "./outbox.ts";
@@ -44,7 +47,7 @@ interface Deps {
     recentRemovals: RecentRemovals;
     self: Pick<Self, "chat" | "chatKey" | "device">;
     sessions: Sessions;
-    socket: Socket;
+    socket: AccountSocket;
     strangers: Strangers;
     tasks: Tasks;
 }

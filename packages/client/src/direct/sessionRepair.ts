@@ -5,7 +5,7 @@ import { MAIL_DAYS } from "@ecmw/wire/relay";
 import type { Database, Transaction } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { Socket } from "../core/transport/index.ts";
+import type { AccountSocket } from "../core/transport/index.ts";
 import type { Directory, Enrolment } from "../identity/index.ts";
 import type { Outbox } from "./outbox.ts";
 import type { Sessions } from "./sessions.ts";
@@ -41,7 +41,7 @@ interface Deps {
     ownKey: string;
     primitives: Primitives;
     sessions: Sessions;
-    socket: Socket;
+    socket: AccountSocket;
     strangers: Strangers;
     tasks: Tasks;
 }

@@ -196,7 +196,7 @@ export class InviteSender {
             ...groupInviteKind.write(invite),
             body: null,
         });
-        await chats.carrierOf(conversationId).send(tx, conversationId, content);
+        await chats.driverOf(conversationId).send(tx, conversationId, content);
         const { clock, id } = content;
         tx.put(undelivered, {
             conversationId,

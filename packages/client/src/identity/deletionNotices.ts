@@ -8,14 +8,14 @@ import {
 } from "@ecmw/wire/identity";
 import { readDeletionNotice } from "@ecmw/wire/privacy";
 
-import type { Socket } from "../core/transport/index.ts";
+import type { AccountSocket } from "../core/transport/index.ts";
 
 /** A list's version can be a year ahead, which would be more notices than the server takes. */
 const MAX_USED_DAYS = 16;
 
 interface Deps {
     accountSecret: Uint8Array;
-    socket: Socket;
+    socket: AccountSocket;
     primitives: Primitives;
 }
 

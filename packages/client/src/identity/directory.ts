@@ -18,7 +18,10 @@ import {
 
 import type { Database, Transaction } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
-import type { AnonymousSocket, Socket } from "../core/transport/index.ts";
+import type {
+    AccountSocket,
+    AnonymousSocket,
+} from "../core/transport/index.ts";
 
 import { deviceLists, type KnownList, mergeLists } from "./knownList.ts";
 
@@ -32,7 +35,7 @@ interface Deps {
     anonymous: AnonymousSocket;
     clock: Clock;
     db: Database;
-    socket: Socket;
+    socket: AccountSocket;
     ownKey: string;
     primitives: Primitives;
 }

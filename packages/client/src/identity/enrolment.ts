@@ -24,7 +24,7 @@ import {
 
 import type { Database } from "../core/database/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { Socket } from "../core/transport/index.ts";
+import type { AccountSocket } from "../core/transport/index.ts";
 import type { Vault } from "../core/vault/index.ts";
 import type { DeletionNotices } from "./deletionNotices.ts";
 import type { Directory } from "./directory.ts";
@@ -79,7 +79,7 @@ interface Deps {
     prekeys: Prekeys;
     primitives: Primitives;
     self: Self;
-    socket: Socket;
+    socket: AccountSocket;
     tasks: Tasks;
     vault: Pick<Vault, "verifyPasscode">;
 }

@@ -8,7 +8,10 @@ import { deleteIdentity } from "@ecmw/wire/privacy";
 import type { Database } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { AnonymousSocket, Socket } from "../core/transport/index.ts";
+import type {
+    AccountSocket,
+    AnonymousSocket,
+} from "../core/transport/index.ts";
 import type { DeletionNotices, Directory, Self } from "../identity/index.ts";
 
 import {
@@ -41,7 +44,7 @@ interface Deps {
     db: Database;
     directory: Directory;
     anonymous: AnonymousSocket;
-    socket: Socket;
+    socket: AccountSocket;
     notices: DeletionNotices;
     primitives: Primitives;
     self: Pick<Self, "accountSecret" | "chatKey" | "device">;

@@ -9,7 +9,10 @@ import {
 
 import type { Database } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
-import type { AnonymousSocket, Socket } from "../core/transport/index.ts";
+import type {
+    AccountSocket,
+    AnonymousSocket,
+} from "../core/transport/index.ts";
 
 import { membershipHistory, syncedMemberships } from "../communities/index.ts";
 import { fetchSnapshot } from "../core/sync/index.ts";
@@ -21,7 +24,7 @@ interface Deps {
     clock: Clock;
     db: Database;
     anonymous: AnonymousSocket;
-    socket: Socket;
+    socket: AccountSocket;
     primitives: Primitives;
 }
 

@@ -4,7 +4,7 @@ import type { Database } from "../core/database/index.ts";
 import type { Clock } from "../core/platform.ts";
 import type { Sync } from "../core/sync/index.ts";
 import type { Tasks } from "../core/tasks/index.ts";
-import type { Http, Socket } from "../core/transport/index.ts";
+import type { AccountSocket, Http } from "../core/transport/index.ts";
 
 import {
     ANNOTATION_KINDS,
@@ -31,7 +31,7 @@ interface Deps {
     http: Http;
     ownKey: string;
     primitives: Primitives;
-    socket: Socket;
+    socket: AccountSocket;
     sync: Sync;
     tasks: Tasks;
 }

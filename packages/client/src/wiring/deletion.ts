@@ -2,7 +2,7 @@ import type { Database } from "../core/database/index.ts";
 import type { TransportPlatform } from "../core/platform.ts";
 
 import { Tasks } from "../core/tasks/index.ts";
-import { AnonymousSocket, Socket } from "../core/transport/index.ts";
+import { AccountSocket, AnonymousSocket } from "../core/transport/index.ts";
 import { DeletionNotices, Directory, type Self } from "../identity/index.ts";
 import { AccountDeletion } from "../privacy/index.ts";
 
@@ -19,7 +19,7 @@ export function wireDeletion(
     const tasks = new Tasks(clock, primitives, () => undefined);
     const server = { url: serverUrl };
     const anonymous = new AnonymousSocket(platform, server);
-    const socket = new Socket(platform, server, { chat: self.chat });
+    const socket = new AccountSocket(platform, server, { chat: self.chat });
     for (const each of [anonymous, socket]) tasks.onStop(() => each.stop());
     return new AccountDeletion({
         anonymous,

@@ -10,7 +10,7 @@ import type { Vault } from "../core/vault/index.ts";
 import type { Self } from "../identity/index.ts";
 import type { Settings } from "../settings/index.ts";
 
-import { Http, type Socket } from "../core/transport/index.ts";
+import { type AccountSocket, Http } from "../core/transport/index.ts";
 import {
     AddressBook,
     AddressRequests,
@@ -31,7 +31,7 @@ interface Deps extends TransportPlatform {
     self: Self;
     serverUrl: string;
     settings: Settings;
-    socket: Socket;
+    socket: AccountSocket;
     sync: Sync;
     tasks: Tasks;
     vault: Vault;

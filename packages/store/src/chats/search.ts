@@ -66,7 +66,7 @@ export const watchSearch = command(
                     continue;
                 if (
                     chats
-                        .carrierOf(conversationId)
+                        .driverOf(conversationId)
                         .hides?.(conversationId, senderKey)
                 )
                     continue;

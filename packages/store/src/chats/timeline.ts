@@ -24,7 +24,7 @@ export const watchTimeline = command(
         let authorKeys: string[] = [];
         const refreshNames = throttled(account.tasks, () =>
             chats
-                .carrierOf(conversationId)
+                .driverOf(conversationId)
                 .refreshNames?.(conversationId, authorKeys),
         );
         const publish = throttled(account.tasks, async () => {

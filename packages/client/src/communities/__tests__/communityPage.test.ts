@@ -25,7 +25,7 @@ it("tells of an author who left, came back or was banned", async () => {
     await post(bob, general, "Hello", [ann]);
     async function status() {
         await ann.account.chats
-            .carrierOf(general)
+            .driverOf(general)
             .refreshNames(general, [bob.chatKey]);
         return ann.account.communities.author(general, bob.chatKey).status;
     }

@@ -108,9 +108,7 @@ describe("in a community", () => {
         await post(ann, general, "Hello", [bob]);
         await olga.account.settings.update({ displayName: "B0b 👑" });
         await eventually(async () => {
-            await bob.account.chats
-                .carrierOf(general)
-                .refreshNames(general, []);
+            await bob.account.chats.driverOf(general).refreshNames(general, []);
             return bob.account.communities.author(general, ann.chatKey)
                 .imitates;
         }, "owner");

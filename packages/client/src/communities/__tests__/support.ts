@@ -208,6 +208,6 @@ export function serveRecord(phone, record) {
 
 /** Scrolls to the top of a channel, as far as the server still has it. */
 export async function scrollBack({ account }, conversationId) {
-    const carrier = account.chats.carrierOf(conversationId);
-    while (await carrier.backfill(conversationId, { older: true }));
+    const driver = account.chats.driverOf(conversationId);
+    while (await driver.backfill(conversationId, { older: true }));
 }

@@ -56,7 +56,7 @@ describe("a restored device", () => {
         // An opened channel with nothing to show is filled, also if that has to wait for the network.
         restored.setOnline(false);
         await restored.account.chats
-            .carrierOf(quiet)
+            .driverOf(quiet)
             .backfill(quiet, { older: false });
         expect(channelAt(restored, quiet).lacksPosts).toBe(true);
         restored.setOnline(true);

@@ -127,7 +127,7 @@ describe.each(Object.entries(PLACES))("in %s", (_, open) => {
     });
 });
 
-test("a second kind, handler, carrier or annotation field of one name is refused", () => {
+test("a second kind, handler, driver or annotation field of one name is refused", () => {
     const { annotations, chats } = scene.ann.account;
     const schema = z.object({});
     expect(() => defineKind("edit", schema)).toThrow(
@@ -137,7 +137,7 @@ test("a second kind, handler, carrier or annotation field of one name is refused
     expect(() => annotations.register(vote)).toThrow(
         '"test-vote" is registered twice.',
     );
-    expect(() => chats.registerCarrier("direct", {})).toThrow(
+    expect(() => chats.registerDriver("direct", {})).toThrow(
         '"direct" is registered twice.',
     );
     expect(() =>

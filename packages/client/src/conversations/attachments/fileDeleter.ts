@@ -7,7 +7,7 @@ import { BLOB_DAYS, deleteBlobs } from "@ecmw/wire/blobs";
 
 import type { Database, Transaction } from "../../core/database/index.ts";
 import type { Tasks } from "../../core/tasks/index.ts";
-import type { Http, Socket } from "../../core/transport/index.ts";
+import type { AccountSocket, Http } from "../../core/transport/index.ts";
 import type { History } from "../history.ts";
 import type { Message } from "../records.ts";
 
@@ -62,7 +62,7 @@ interface Deps {
     http: Http;
     ownKey: string;
     primitives: Primitives;
-    socket: Socket;
+    socket: AccountSocket;
     tasks: Tasks;
 }
 

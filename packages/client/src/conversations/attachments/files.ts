@@ -8,7 +8,7 @@ import { FILE_PART_BYTES, MAX_FILE_BYTES } from "@ecmw/wire/blobs";
 import type { Database, Transaction } from "../../core/database/index.ts";
 import type { Clock } from "../../core/platform.ts";
 import type { Tasks } from "../../core/tasks/index.ts";
-import type { Http, Socket } from "../../core/transport/index.ts";
+import type { AccountSocket, Http } from "../../core/transport/index.ts";
 import type { Chats } from "../chats.ts";
 import type { History } from "../history.ts";
 import type { FileDeleter } from "./fileDeleter.ts";
@@ -72,7 +72,7 @@ interface Deps {
     history: History;
     http: Http;
     primitives: Primitives;
-    socket: Socket;
+    socket: AccountSocket;
     tasks: Tasks;
 }
 

@@ -4,7 +4,7 @@ import { putBlob } from "@ecmw/wire/blobs";
 import type { Database } from "../../core/database/index.ts";
 import type { Clock } from "../../core/platform.ts";
 import type { Tasks } from "../../core/tasks/index.ts";
-import type { Http, Socket } from "../../core/transport/index.ts";
+import type { AccountSocket, Http } from "../../core/transport/index.ts";
 import type { Chats } from "../chats.ts";
 import type { History } from "../history.ts";
 
@@ -28,7 +28,7 @@ interface Deps {
     history: History;
     http: Http;
     report: ReportProgress;
-    socket: Socket;
+    socket: AccountSocket;
     tasks: Tasks;
 }
 

@@ -3,8 +3,8 @@ import { z } from "zod";
 import type { Database, Transaction } from "../../core/database/index.ts";
 import type { Sync } from "../../core/sync/index.ts";
 import type { Tasks } from "../../core/tasks/index.ts";
-import type { Arrival } from "../carrier.ts";
 import type { Chats } from "../chats.ts";
+import type { Arrival } from "../driver.ts";
 import type { History } from "../history.ts";
 
 import { defineCollection } from "../../core/database/index.ts";
@@ -129,7 +129,7 @@ export class ConversationDeleter {
                 const { conversationId } = clear;
                 // A device sends what it had queued before it reads of the deletion.
                 const unknown = chats
-                    .carrierOf(conversationId)
+                    .driverOf(conversationId)
                     .unknownTo?.(tx, deviceId, conversationId);
                 const late = [...(clear.late ?? []), ...(unknown ?? [])].slice(
                     0,

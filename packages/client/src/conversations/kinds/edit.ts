@@ -2,9 +2,9 @@ import { z } from "zod";
 
 import type { Database, Transaction } from "../../core/database/index.ts";
 import type { Clock } from "../../core/platform.ts";
-import type { Arrival } from "../carrier.ts";
 import type { Changes } from "../changes.ts";
 import type { Chats } from "../chats.ts";
+import type { Arrival } from "../driver.ts";
 import type { History } from "../history.ts";
 
 import { InputError } from "../../core/errors.ts";
@@ -101,7 +101,7 @@ export class Edits {
         return this.#deps.history.amend(tx, ref, change, senderKey);
     }
 
-    /** A carrier may still hold an edit that has reached someone, with text that is now replaced or deleted. */
+    /** A driver may still hold an edit that has reached someone, with text that is now replaced or deleted. */
     async #cancelLatest(tx: Transaction, message: Message): Promise<void> {
         if (message.edit)
             await this.#deps.chats.cancel(tx, {

@@ -4,9 +4,9 @@ import { DAY, HOUR, MINUTE, SECOND } from "@ecmw/wire";
 
 import type { Database, Transaction } from "../../core/database/index.ts";
 import type { Sync } from "../../core/sync/index.ts";
-import type { Arrival } from "../carrier.ts";
 import type { Changes } from "../changes.ts";
 import type { Chats } from "../chats.ts";
+import type { Arrival } from "../driver.ts";
 import type { History } from "../history.ts";
 
 import { InputError } from "../../core/errors.ts";
@@ -72,15 +72,13 @@ export class DisappearingTimers {
             rank: ({ clock }) => clock,
             // Anyone can set a timer, and strangers must not be able to fill the sync blob.
             sharedWhen: ({ conversationId }, records) =>
-                chats
-                    .carrierOf(conversationId)
-                    .isKnown(records, conversationId),
+                chats.driverOf(conversationId).isKnown(records, conversationId),
         });
     }
 
     maySet(conversationId: string, chatKey = this.#deps.ownKey): boolean {
-        const carrier = this.#deps.chats.carrierOf(conversationId);
-        return carrier.moderates?.(conversationId, chatKey) ?? true;
+        const driver = this.#deps.chats.driverOf(conversationId);
+        return driver.moderates?.(conversationId, chatKey) ?? true;
     }
 
     set(conversationId: string, seconds: number): Promise<void> {

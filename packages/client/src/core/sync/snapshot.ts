@@ -5,7 +5,7 @@ import { readSync } from "@ecmw/wire/sync";
 
 import type { Database, Resident } from "../database/index.ts";
 import type { Clock } from "../platform.ts";
-import type { Socket } from "../transport/index.ts";
+import type { AccountSocket } from "../transport/index.ts";
 import type { SyncEntry } from "./entry.ts";
 
 import { NewerFormatError } from "../errors.ts";
@@ -21,7 +21,7 @@ interface Deps {
     accountSecret: Uint8Array;
     clock: Clock;
     primitives: Primitives;
-    socket: Socket;
+    socket: AccountSocket;
 }
 
 function snapshotOf<Item>(

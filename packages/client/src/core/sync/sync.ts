@@ -19,7 +19,7 @@ import {
 import type { Database, Transaction } from "../database/index.ts";
 import type { Clock } from "../platform.ts";
 import type { Tasks } from "../tasks/index.ts";
-import type { Socket } from "../transport/index.ts";
+import type { AccountSocket } from "../transport/index.ts";
 import type { SyncedCollection, SyncRules } from "./edits.ts";
 import type { SyncEntry } from "./entry.ts";
 
@@ -51,7 +51,7 @@ interface Deps {
     /** The pass follows from synced records, so the server takes it with them, and a device that is behind cannot undo it. */
     passHash: (tx: Transaction) => Uint8Array;
     primitives: Primitives;
-    socket: Socket;
+    socket: AccountSocket;
     tasks: Tasks;
 }
 

@@ -1,16 +1,16 @@
 import { EventEmitter } from "eventemitter3";
 
+import type { AccountSocket } from "./accountSocket.ts";
 import type { AnonymousSocket } from "./anonymousSocket.ts";
-import type { Socket } from "./socket.ts";
 
 /**
  * Whether both of an account's sockets are up. What goes to other people waits for that, so that a device that was
  * removed learns of it before it writes to anyone.
  */
 export class Connectivity extends EventEmitter<{ close: []; ready: [] }> {
-    readonly #sockets: [Socket, AnonymousSocket];
+    readonly #sockets: [AccountSocket, AnonymousSocket];
 
-    constructor(...sockets: [Socket, AnonymousSocket]) {
+    constructor(...sockets: [AccountSocket, AnonymousSocket]) {
         super();
         this.#sockets = sockets;
         for (const socket of sockets) {

@@ -1,3 +1,4 @@
+export * from "./accountSocket.ts";
 export * from "./anonymousSocket.ts";
 export * from "./caller.ts";
 export type { SocketPlatform } from "./carrierSocket.ts";
@@ -8,4 +9,3 @@ export * from "./link.ts";
 export * from "./listeningSocket.ts";
 export * from "./pendingCalls.ts";
 export * from "./serverClock.ts";
-export * from "./socket.ts";

@@ -12,7 +12,7 @@ import {
     writeCopy,
 } from "@ecmw/wire/pairing";
 
-import type { Socket } from "../../core/transport/index.ts";
+import type { AccountSocket } from "../../core/transport/index.ts";
 
 import { exportCursorSchema, historyRecordSchema } from "../historyRecords.ts";
 
@@ -36,10 +36,14 @@ export type CopyMessage<Part extends CopyPart> = z.infer<
 
 /** A place on the server that holds a copy's latest request or page. It has no turns, so either device can come and go. */
 export class CopyChannel {
-    readonly #socket: Socket;
+    readonly #socket: AccountSocket;
     readonly #keys: CopyKeys;
 
-    constructor(socket: Socket, primitives: Primitives, secret: Uint8Array) {
+    constructor(
+        socket: AccountSocket,
+        primitives: Primitives,
+        secret: Uint8Array,
+    ) {
         this.#socket = socket;
         this.#keys = copyKeys(primitives, secret);
     }

@@ -9,7 +9,7 @@ import type { Database, Transaction } from "../../core/database/index.ts";
 import type { Clock } from "../../core/platform.ts";
 import type { Sync } from "../../core/sync/index.ts";
 import type { Tasks } from "../../core/tasks/index.ts";
-import type { Socket } from "../../core/transport/index.ts";
+import type { AccountSocket } from "../../core/transport/index.ts";
 import type { Directory, Enrolment } from "../../identity/index.ts";
 
 import { hasNeverLeft, typeOf } from "../../conversations/index.ts";
@@ -44,7 +44,7 @@ interface Deps {
     directory: Directory;
     enrolment: Enrolment;
     history: History;
-    socket: Socket;
+    socket: AccountSocket;
     ownKey: string;
     primitives: Primitives;
     sync: Sync;

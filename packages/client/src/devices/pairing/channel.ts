@@ -13,7 +13,7 @@ import {
 } from "@ecmw/wire/pairing";
 
 import type { Clock } from "../../core/platform.ts";
-import type { Socket } from "../../core/transport/index.ts";
+import type { AccountSocket } from "../../core/transport/index.ts";
 
 import { isTransient } from "../../core/tasks/index.ts";
 
@@ -27,10 +27,10 @@ export class PairingChannel {
     readonly #name: string;
     readonly #clock: Clock;
     #ending: null | PairingEnding = null;
-    readonly #socket: Socket;
+    readonly #socket: AccountSocket;
     #turn = 0;
 
-    constructor(socket: Socket, clock: Clock, name: string) {
+    constructor(socket: AccountSocket, clock: Clock, name: string) {
         this.#name = name;
         this.#clock = clock;
         this.#socket = socket;

@@ -11,7 +11,7 @@ import {
 } from "@ecmw/crypto/pairing";
 
 import type { Clock } from "../../core/platform.ts";
-import type { Socket } from "../../core/transport/index.ts";
+import type { AccountSocket } from "../../core/transport/index.ts";
 import type { RecoveryPhrase } from "../../core/vault/index.ts";
 
 import { InputError } from "../../core/errors.ts";
@@ -28,7 +28,7 @@ export type GuestState =
 interface Deps {
     clock: Clock;
     deviceName: string;
-    socket: Socket;
+    socket: AccountSocket;
     primitives: Primitives;
     /** Puts the account on this device, and starts to receive its history. */
     setUp: (

@@ -15,7 +15,7 @@ import { MAX_DEVICES } from "@ecmw/wire/identity";
 import { openPairing, PAIRING_CODE_LIFETIME } from "@ecmw/wire/pairing";
 
 import type { Clock } from "../../core/platform.ts";
-import type { Socket } from "../../core/transport/index.ts";
+import type { AccountSocket } from "../../core/transport/index.ts";
 import type { Vault } from "../../core/vault/index.ts";
 import type { Enrolment } from "../../identity/index.ts";
 import type { HistoryCopies, HistoryCopy } from "../copy/copies.ts";
@@ -43,8 +43,8 @@ interface Deps {
     enrolment: Enrolment;
     historyCopies: HistoryCopies;
     /** It has no keys, and so outlasts a lock. */
-    pairingSocket: Socket;
-    socket: Socket;
+    pairingSocket: AccountSocket;
+    socket: AccountSocket;
     primitives: Primitives;
     vault: Pick<Vault, "withSeed">;
 }

@@ -290,11 +290,11 @@ export class ClaimStore {
         };
         this.#claims.putIn(tx, messageKey(ref), claim);
         const request = await this.#requestWithRoom(tx, claim, ref);
-        const carriers = [request, claim.reported && ref].filter(
+        const drivers = [request, claim.reported && ref].filter(
             (one) => one !== undefined,
         );
-        for (const carrier of carriers)
-            await this.#deps.history.update(tx, carrier, (message) =>
+        for (const driver of drivers)
+            await this.#deps.history.update(tx, driver, (message) =>
                 withKeptClaim(message, senderKey, claim),
             );
     }

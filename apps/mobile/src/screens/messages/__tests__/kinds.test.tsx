@@ -119,7 +119,7 @@ async function openChat() {
     return FRIEND_KEY;
 }
 
-/** A community has no channel until a server has made it, so the channel and its carrier are stand-ins. */
+/** A community has no channel until a server has made it, so the channel and its driver are stand-ins. */
 async function openChannel() {
     const { chats, communities } = account;
     const channelId = `${"a".repeat(64)}.${"b".repeat(32)}`;
@@ -136,7 +136,7 @@ async function openChannel() {
         ...detail(id),
         channels: [channel],
     }));
-    jest.spyOn(chats, "carrierOf").mockReturnValue({
+    jest.spyOn(chats, "driverOf").mockReturnValue({
         cancel: () => undefined,
         isKnown: () => true,
         nameOf: () => "Bo",

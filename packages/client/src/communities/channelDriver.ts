@@ -1,7 +1,11 @@
 import { communityRefusal } from "@ecmw/wire/communities";
 
 import type { Contacts } from "../contacts/index.ts";
-import type { Carrier, Content, Message } from "../conversations/index.ts";
+import type {
+    Content,
+    ConversationDriver,
+    Message,
+} from "../conversations/index.ts";
 import type { Transaction } from "../core/database/index.ts";
 import type { MemberView } from "./api/views.ts";
 import type { CommunityRegistry } from "./registry.ts";
@@ -19,7 +23,7 @@ interface Deps {
 }
 
 /** Lets `Chats` treat a channel like any other conversation. */
-export class ChannelCarrier implements Carrier {
+export class ChannelDriver implements ConversationDriver {
     readonly #deps: Deps;
 
     constructor(deps: Deps) {

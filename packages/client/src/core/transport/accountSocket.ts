@@ -44,7 +44,7 @@ export function answerChallenge(
 }
 
 /** For all that names the account, and nothing that names anyone else. It is ready once the device has signed in, and takes calls before that. */
-export class Socket extends CarrierSocket<"account"> {
+export class AccountSocket extends CarrierSocket<"account"> {
     /** The challenge that was last answered. */
     #answered: null | Uint8Array = null;
     #keys: AccountKeys;

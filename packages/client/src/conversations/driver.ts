@@ -3,7 +3,7 @@ import type { Content } from "./content.ts";
 import type { Message } from "./records.ts";
 
 /** Sends the messages of one type of conversation: direct chats, or channels. */
-export interface Carrier {
+export interface ConversationDriver {
     /** Fetches more of a conversation as it is opened or scrolled. Resolves to whether older messages remain. */
     backfill?(
         conversationId: string,
@@ -39,11 +39,11 @@ export interface Carrier {
     ): string[];
 }
 
-/** Content whose author a carrier has verified. The author may be one of our own devices. */
+/** Content whose author a driver has verified. The author may be one of our own devices. */
 export interface Arrival {
     content: Content;
     conversationId: string;
-    /** The device that sent it, where the carrier knows. */
+    /** The device that sent it, where the driver knows. */
     deviceId?: string;
     /** Written on this device just now. */
     isLocal?: boolean;
