@@ -1,44 +1,36 @@
-import { Postgres } from "@ecmw/testkit/servers";
+import { createMigratedTemplate, Postgres } from "@ecmw/testkit/servers";
 
 import { runCommand, succeeds } from "./lib/command.ts";
 import { ensurePostgres } from "./lib/postgres.ts";
 
-/** These of the client's tests drive the server's tables. The rest only send more messages or ask the chain. */
+/** Between them, these of the client's tests run the server's SQL. The rest send more of the same, or ask the chain. */
 const CLIENT_TESTS = [
-    "__tests__",
     ...[
-        "absences",
         "approval.test",
         "backup",
         "churn",
         "deletion",
         "firstDay",
-        "hiding",
-        "invites",
         "lostActs",
-        "membership",
         "moderators",
-        "ownerRules",
         "postFiles",
         "simulation",
     ].map((name) => `communities/__tests__/${name}`),
-    "contacts",
-    "conversations/__tests__/files",
-    "core/sync",
-    "core/transport",
-    "devices/copy",
+    "core/sync/__tests__/fiveDevices",
+    "devices/copy/__tests__/offers",
     "devices/pairing",
-    ...["chat", "healing", "strangers", "unreliable"].map(
-        (name) => `direct/__tests__/${name}`,
-    ),
-    "identity",
+    "direct/__tests__/unreliable",
+    "identity/__tests__/enrolment",
     "notifications/__tests__/listenOnly",
-    "privacy",
-    "wallet/__tests__/orders",
+    "privacy/__tests__/formerMembers",
+    "privacy/__tests__/privacy",
 ];
 const SERVER_TESTS = [
     ...[
-        "__tests__",
+        "__tests__/fuzz",
+        "__tests__/production",
+        "__tests__/requestGuards",
+        "blobs",
         "capacity",
         "cluster",
         "config",
@@ -48,7 +40,6 @@ const SERVER_TESTS = [
     ].map((folder) => `apps/server/src/${folder}`),
     ...CLIENT_TESTS.map((folder) => `packages/client/src/${folder}`),
     "audit/__tests__/story",
-    "audit/__tests__/planted",
     "audit/__tests__/writeOrder",
 ];
 
@@ -56,6 +47,7 @@ await runCommand(async () => {
     await ensurePostgres();
     // These tests cut no power, and each makes a database of its own.
     await using postgres = await Postgres.start({ fsync: "off" });
+    await createMigratedTemplate(postgres.url);
     const asked = process.argv.slice(2);
     const passed = await succeeds(
         "vitest",

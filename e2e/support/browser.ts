@@ -2,6 +2,8 @@ import { findChromium } from "../../scripts/lib/chromium.ts";
 
 export const LAUNCH_OPTIONS = {
     args: [
+        // Without a graphics card, Chromium would otherwise emulate one.
+        "--disable-gpu",
         "--disable-quic",
         // No name resolves but loopback's, so a test cannot reach the internet even by mistake.
         "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost",

@@ -98,8 +98,10 @@ export class Pacing {
     constructor(clock: Clock, rateScale: number) {
         this.#clock = clock;
         this.#fullAt = new LRUCache({
-            max: 100_000,
+            // `max` would allocate all its room at once.
+            maxSize: 100_000,
             perf: { now: () => clock.monotonic() },
+            sizeCalculation: () => 1,
             ttl: HOUR,
             ttlAutopurge: true,
         });

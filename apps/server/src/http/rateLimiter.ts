@@ -25,8 +25,10 @@ export class RateLimiter {
 
     constructor(clock: Clock, scale: number) {
         this.#buckets = new LRUCache({
-            max: 100_000,
+            // `max` would allocate all its room at once.
+            maxSize: 100_000,
             perf: { now: () => clock.monotonic() },
+            sizeCalculation: () => 1,
             ttl: MINUTE,
             ttlAutopurge: true,
         });

@@ -35,14 +35,15 @@ export async function queryPostgres<Row extends object>(
     }
 }
 
-/** An empty database on the PostgreSQL server that `serverUrl` names. */
+/** A new database on the PostgreSQL server that `serverUrl` names. It is empty unless a template is given. */
 export async function createDatabase(
     serverUrl: string,
+    template = "template0",
 ): Promise<AsyncDisposable & { url: string }> {
     const name = `test_${randomBytes(8).toString("hex")}`;
     await queryPostgres(
         serverUrl,
-        `create database ${name} template template0`,
+        `create database ${name} template ${template}`,
     );
     return {
         url: new URL(name, serverUrl).href,

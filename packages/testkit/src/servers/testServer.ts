@@ -3,7 +3,9 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 
 import {
+    domains,
     isPostgresUrl,
+    openUpToDate,
     type RunningServer,
     type ServerOptions,
     startServer,
@@ -11,10 +13,25 @@ import {
 
 import { watchDatabase } from "../time/inFlight.ts";
 import { startBalancer } from "./balancer.ts";
-import { createDatabase } from "./postgres.ts";
+import { createDatabase, queryPostgres } from "./postgres.ts";
 
 /** Set by `npm run test:postgres` to a server on which tests may create databases. */
 export const TEST_POSTGRES = process.env["ECMW_TEST_POSTGRES"];
+
+const MIGRATED = "migrated";
+
+/** Migrates once, into the template from which each test server's database is copied. */
+export async function createMigratedTemplate(serverUrl: string): Promise<void> {
+    await queryPostgres(
+        serverUrl,
+        `create database ${MIGRATED} template template0`,
+    );
+    const engine = await openUpToDate(
+        new URL(MIGRATED, serverUrl).href,
+        domains,
+    );
+    await engine.close();
+}
 
 /** An empty database on the engine under test, which outlasts a server's restart. */
 export async function newDatabase(): Promise<
@@ -39,7 +56,7 @@ export async function startTestServer(
     await using started = new AsyncDisposableStack();
     const database =
         options.database === ":memory:" && TEST_POSTGRES !== undefined
-            ? started.use(await createDatabase(TEST_POSTGRES)).url
+            ? started.use(await createDatabase(TEST_POSTGRES, MIGRATED)).url
             : options.database;
     if (!isPostgresUrl(database)) return await startServer(options);
 

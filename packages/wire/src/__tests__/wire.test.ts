@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import { z } from "zod";
 
 import {
+    callTranscript,
     decode,
     encode,
     frameBatchSchema,
@@ -13,28 +14,43 @@ import {
 
 const hex = (bytes) => Buffer.from(bytes).toString("hex");
 
-test("what a request's signature covers never changes", () => {
+test("what a signature covers is fixed, over HTTP and on a socket", () => {
     const parts = {
         bodyHash: Uint8Array.of(1),
-        chatKey: Uint8Array.of(2),
+
         method: "PUT",
         nonce: Uint8Array.of(3),
         origin: "https://a",
-        proofKey: undefined,
+
         time: 258,
         url: "/sync",
     };
     expect(hex(requestTranscript(parts))).toBe(
         [
-            "98",
+            "96",
             "a968747470733a2f2f61",
             "a3505554",
             "a52f73796e63",
             "c40101",
             "cd0102",
             "c40103",
+        ].join(""),
+    );
+    const call = {
+        bodyHash: parts.bodyHash,
+        challenge: Uint8Array.of(2),
+        id: 7,
+        params: { a: "b" },
+        route: "PUT /sync",
+    };
+    expect(hex(callTranscript(call))).toBe(
+        [
+            "95",
             "c40102",
-            "c0",
+            "07",
+            "a9505554202f73796e63",
+            "81a161a162",
+            "c40101",
         ].join(""),
     );
 });
