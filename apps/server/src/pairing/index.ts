@@ -190,10 +190,20 @@ export const pairing = defineDomain<Tables>({
         );
 
         repeat(MINUTE, async () => {
-            await db
-                .deleteFrom("history_copies")
+            const expired = await db
+                .selectFrom("history_copies")
+                .select("channel")
                 .where("expires_at", "<", now())
                 .execute();
+            // Without the channel's key, this could delete a part that has just replaced the expired one.
+            for (const { channel } of expired)
+                await cluster.transact(channel, (tx) =>
+                    tx
+                        .deleteFrom("history_copies")
+                        .where("channel", "=", channel)
+                        .where("expires_at", "<", now())
+                        .execute(),
+                );
             await change((tx) =>
                 tx
                     .deleteFrom("pairings")
