@@ -4,6 +4,7 @@ import { z } from "zod";
 
 import { HOUR, MINUTE } from "@ecmw/wire";
 
+import { wipeLog } from "../database/postgresLog.ts";
 import {
     type Layout,
     Part,
@@ -19,7 +20,6 @@ import {
     dropExpiredClaims,
     isClaimed,
 } from "./claims.ts";
-import { requireWipeableLog, wipeLog } from "./postgresLog.ts";
 import { postgresRound } from "./postgresRound.ts";
 import { rewriteTable, storedTables } from "./rewrite.ts";
 import { ROUND } from "./rounds.ts";
@@ -100,11 +100,10 @@ export const cluster = defineDomain<ClaimTables, Options>({
         const { engine, repeat } = context;
         const db = context.db as unknown as Kysely<never>;
         const layouts = await readLayouts(db, engine);
-        if (engine === "sqlite") {
-            repeat(ROUND, () => sqliteRound(db, layouts));
-            return;
-        }
-        await requireWipeableLog(db);
-        startSharedChores(context, layouts);
+        if (engine === "sqlite")
+            repeat(ROUND, () =>
+                sqliteRound({ cluster: context.cluster, db }, layouts),
+            );
+        else startSharedChores(context, layouts);
     },
 });

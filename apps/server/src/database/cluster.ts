@@ -103,6 +103,11 @@ export class Cluster<Tables> {
         return result;
     }
 
+    /** Gives back the disk space of SQLite's log. No transaction may be open. */
+    emptyLog(): void {
+        this.#engine.emptyLog?.();
+    }
+
     /** Waits for every `transact` that has a key, and keeps new ones waiting until this transaction ends. */
     async holdEveryKey(tx: Kysely<Tables>): Promise<void> {
         await this.#engine.sharing?.lock(tx as unknown as Kysely<never>, "all");

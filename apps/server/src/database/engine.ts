@@ -29,6 +29,8 @@ export interface Engine {
     /** A SQLite file is tidied, which rewrites it, unless this says not to. */
     close: (how?: { tidy: boolean }) => Promise<void>;
     db: Kysely<never>;
+    /** Empties a SQLite file's log now, if it can be. */
+    emptyLog?: () => void;
     name: "postgres" | "sqlite";
     sharing?: Sharing;
 }

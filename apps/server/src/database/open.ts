@@ -5,6 +5,7 @@ import type { Engine } from "./engine.ts";
 import { SetupError } from "../setupError.ts";
 import { migrate, type Migration } from "./migrate.ts";
 import { openPostgres } from "./postgres.ts";
+import { requireWipeableLog } from "./postgresLog.ts";
 import { openSqlite } from "./sqlite.ts";
 
 export function isPostgresUrl(database: string): boolean {
@@ -29,6 +30,8 @@ export async function openUpToDate(
     let engine: Engine | undefined;
     try {
         engine = openDatabase(database, clock);
+        // Once it is migrated, the older server could not start either.
+        if (engine.name === "postgres") await requireWipeableLog(engine.db);
         await migrate(engine, domains);
         return engine;
     } catch (cause) {

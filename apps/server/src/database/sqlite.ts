@@ -66,6 +66,7 @@ export function openSqlite(file: string, clock: Clock): Engine {
             resources.dispose();
         },
         db,
+        emptyLog: () => scrubber?.scrub(),
         name: "sqlite",
     };
 }

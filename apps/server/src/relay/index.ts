@@ -8,6 +8,7 @@ import {
     sendFrame,
 } from "@ecmw/wire/relay";
 
+import { preferIndexes } from "../database/settling/views.ts";
 import { defineDomain } from "../domain.ts";
 import { Listeners } from "./listeners.ts";
 import { deleteExpired, mailboxesWithExpiredMail } from "./mailboxes.ts";
@@ -28,6 +29,7 @@ export const relay = defineDomain<RelayTables>({
         clock,
         cluster,
         db,
+        engine,
         now,
         onClose,
         randomBytes,
@@ -69,9 +71,10 @@ export const relay = defineDomain<RelayTables>({
         repeat(HOUR, async () => {
             const today = dayOf(now());
             for (const mailbox of await mailboxesWithExpiredMail(db, today))
-                await cluster.transact(toHex(mailbox), (tx) =>
-                    deleteExpired(tx, statements, mailbox, today),
-                );
+                await cluster.transact(toHex(mailbox), async (tx) => {
+                    await preferIndexes(tx, engine);
+                    await deleteExpired(tx, statements, mailbox, today);
+                });
         });
         onClose(() => mail.close());
     },
