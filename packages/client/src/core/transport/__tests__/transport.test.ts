@@ -126,3 +126,17 @@ test.each([
     await passTime(waited);
     expect(socket.challenge === first).toBe(isKept);
 });
+
+test("a lock or a restart does not wait for a socket that is still connecting", async () => {
+    ann.link.isSilent = true;
+    const before = ann.clock.monotonic();
+    for (const leave of [() => ann.client.lock(), () => ann.relaunch()]) {
+        await ann.restart();
+        await ann.account.communities.create({ name: "Hikers" });
+        const looked = lookUp().catch(({ name }) => name);
+        await world.idle();
+        await leave();
+        expect(await looked).toBe("LockedError");
+    }
+    expect(ann.clock.monotonic()).toBe(before);
+});
