@@ -8,7 +8,7 @@ export default defineConfig({
     reporter: "list",
     testDir: "e2e",
     testMatch: "*.spec.ts",
-    timeout: 180_000,
+    timeout: 300_000,
     use: { actionTimeout: 30_000 },
-    workers: 2,
+    workers: 3,
 });

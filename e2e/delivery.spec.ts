@@ -20,6 +20,8 @@ test("whatever has not reached the other person says so, even after a lost phone
         await expect(ana.message("pay 10")).not.toContainText("Delivered");
         await ana.chooseForMessage("pay 10", /👍/);
         await expect(ana.message("pay 10")).toContainText("Reaction queued");
+        // The messages move up when the reaction shows, so a press that began before would miss.
+        await expect(ana.text(/^👍/)).toBeVisible();
         await ana.chooseForMessage("Hello", "Delete for everyone");
         await ana.press("Delete");
         await expect(ana.message("deleted")).toContainText("Deletion queued");

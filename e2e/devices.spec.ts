@@ -104,7 +104,10 @@ test("three devices hold one conversation, until one is removed", async ({
 
     const tablet = await newPerson();
     // No page of history gets through, until the tablet has been restarted.
-    tablet.isRefused = ({ params }) => params.part === "page";
+    let isStalled = true;
+    await tablet.refuseCalls(
+        ({ params }) => isStalled && params.part === "page",
+    );
     await pair(phone, tablet);
     const paused = tablet.text(/^Copying your chats from .* is paused at 0%/);
     await expect(paused).toBeVisible();
@@ -112,7 +115,7 @@ test("three devices hold one conversation, until one is removed", async ({
     await tablet.unlock();
     await expect(paused).toBeVisible();
     await inspect(tablet, "history-paused");
-    tablet.isRefused = () => false;
+    isStalled = false;
     await phone.press("Done");
 
     const laptop = await newPerson();

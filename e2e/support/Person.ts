@@ -4,7 +4,6 @@ import {
     type Locator,
     type Page,
     test,
-    type WebSocketRoute,
 } from "@playwright/test";
 
 import { decode, encode, frameBatchSchema } from "@ecmw/wire";
@@ -29,13 +28,9 @@ function busyReply({ id }) {
 /** One person with one phone. Controls are found by their accessible names, on the screen in front. */
 export class Person {
     readonly context: BrowserContext;
-    /** Which of its sockets' calls are answered "busy" in the server's place. */
-    isRefused: (call) => boolean = () => false;
     page: Page;
     phrase = "";
     readonly #url: string;
-    readonly #sockets = new Set<WebSocketRoute>();
-    #offline = false;
 
     private constructor(context: BrowserContext, page: Page, url: string) {
         this.context = context;
@@ -45,24 +40,6 @@ export class Person {
 
     static async arrive(context: BrowserContext, url: string) {
         const person = new Person(context, await context.newPage(), url);
-        // Chromium's offline mode leaves open sockets hanging, so they pass through here to be cut.
-        await context.routeWebSocket(/./, async (socket) => {
-            if (person.#offline) return socket.close();
-            const server = socket.connectToServer();
-            person.#sockets.add(socket).add(server);
-            socket.onMessage((bytes) => {
-                const { passed = [], refused = [] } = Object.groupBy(
-                    decode(frameBatchSchema, bytes),
-                    (frame) =>
-                        frame.type === "call" && person.isRefused(frame)
-                            ? "refused"
-                            : "passed",
-                );
-                server.send(Buffer.from(encode(passed)));
-                if (refused.length > 0)
-                    socket.send(Buffer.from(encode(refused.map(busyReply))));
-            });
-        });
         await person.page.goto(url);
         return person;
     }
@@ -176,15 +153,31 @@ export class Person {
         await this.reopen(options);
     }
 
+    /** Answers "busy" in the server's place to the calls that `isRefused` picks. It starts the app again. */
+    async refuseCalls(isRefused: (call) => boolean) {
+        await this.context.routeWebSocket(/./, (socket) => {
+            const server = socket.connectToServer();
+            socket.onMessage((bytes) => {
+                const { passed = [], refused = [] } = Object.groupBy(
+                    decode(frameBatchSchema, bytes),
+                    (frame) =>
+                        frame.type === "call" && isRefused(frame)
+                            ? "refused"
+                            : "passed",
+                );
+                server.send(Buffer.from(encode(passed)));
+                if (refused.length > 0)
+                    socket.send(Buffer.from(encode(refused.map(busyReply))));
+            });
+        });
+        await this.page.reload();
+    }
+
     async goOffline() {
-        this.#offline = true;
-        await Promise.all([...this.#sockets].map((socket) => socket.close()));
-        this.#sockets.clear();
         await this.context.setOffline(true);
     }
 
     async goOnline() {
-        this.#offline = false;
         await this.context.setOffline(false);
     }
 
