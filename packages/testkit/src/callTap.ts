@@ -122,8 +122,10 @@ export class CallTap {
             },
         );
         // A socket loses a reply only by breaking. A request that the test keeps back leaves the socket's other traffic alone.
-        if (outcome === "unreachable" && state.isForwarded)
-            return this.#ends.cut();
+        if (outcome === "unreachable" && state.isForwarded) {
+            this.#ends.cut();
+            return;
+        }
         const reply =
             outcome === "unreachable"
                 ? { body: BUSY, serverTime: 0, status: 503 }

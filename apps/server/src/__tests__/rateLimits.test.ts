@@ -116,8 +116,8 @@ test("an address has a limit on signed requests to all routes together", async (
         )
         .map(routeName);
     using socket = new BareSocket(url);
-await socket.challenge();
-let count = 0;
+    await socket.challenge();
+    let count = 0;
     await expectLimit(
         SIGNED_PER_ADDRESS,
         async () =>

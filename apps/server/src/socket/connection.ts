@@ -112,7 +112,10 @@ export class Connection {
         this.#work = { waiting: frames };
         const startNext = (): Promise<void>[] => this.#start(frames, handle);
         const running = startNext();
-        if (running.length === 0) return this.#endWork();
+        if (running.length === 0) {
+            this.#endWork();
+            return;
+        }
         this.#bounded.socket.pause();
         void this.#finish(running, startNext);
     }

@@ -108,8 +108,10 @@ export class SocketHub extends EventEmitter<{
             ),
             sockets: 0,
         };
-        if (address.sockets >= SOCKETS_PER_ADDRESS * rateScale)
-            return socket.close(SocketClose.tooFast);
+        if (address.sockets >= SOCKETS_PER_ADDRESS * rateScale) {
+            socket.close(SocketClose.tooFast);
+            return;
+        }
         address.sockets += 1;
         this.#byAddress.set(network, address);
 
@@ -149,7 +151,10 @@ export class SocketHub extends EventEmitter<{
                 data,
                 MAX_REQUEST_VALUES,
             );
-            if (!frames) return connection.close(SocketClose.malformed);
+            if (!frames) {
+                connection.close(SocketClose.malformed);
+                return;
+            }
             const cost = Math.max(1, frames.length);
             if (
                 allowance.take(cost, heardAt) &&
@@ -193,10 +198,14 @@ export class SocketHub extends EventEmitter<{
         const { carrier } = schema;
         this.frames.set(schema.shape.type.value, carrier);
         this.onAnySocket(schema, (connection, frame) => {
-            if (connection.carrier !== carrier)
-                return connection.close(SocketClose.wrongCarrier);
-            if (carrier === "account" && !this.devices.has(connection))
-                return connection.close(SocketClose.unauthorized);
+            if (connection.carrier !== carrier) {
+                connection.close(SocketClose.wrongCarrier);
+                return;
+            }
+            if (carrier === "account" && !this.devices.has(connection)) {
+                connection.close(SocketClose.unauthorized);
+                return;
+            }
             return handle(connection as Connections[By], frame);
         });
     }

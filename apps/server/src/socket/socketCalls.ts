@@ -46,7 +46,7 @@ interface Deps {
 interface Transfer {
     cancelDeadline: () => void;
     onMore?: () => void;
-    onPart?: (bytes: Uint8Array) => Promise<void> | undefined;
+    onPart?: (bytes: Uint8Array) => Promise<void>;
     release: () => void;
 }
 
@@ -64,36 +64,30 @@ class SocketCalls {
         this.#deps = deps;
     }
 
-    begin(call: CallFrame): Promise<void> | undefined {
-        const { carrier, network } = this.#connection;
+    async begin(call: CallFrame): Promise<void> {
         const { bytes, id, length } = call;
-        if (this.#transfers.has(id))
-            return void this.#connection.close(SocketClose.malformed);
+        if (this.#transfers.has(id)) {
+            this.#connection.close(SocketClose.malformed);
+            return;
+        }
         try {
-            const served = this.#deps.routes.find(call.route);
-            if (served?.route.carrier !== carrier) throw noRoute();
-            this.#deps.routes.admit(served.route, network);
-            if (served.route.method === "GET")
-                this.#deps.transfers.requireRoom(network);
-            if (length > served.route.maxBodyBytes) throw tooLarge();
+            const served = this.#admit(call);
             const body = new IncomingBody(length);
-            const onPart = (part: Uint8Array): Promise<void> | undefined => {
+            const onPart = async (part: Uint8Array): Promise<void> => {
                 const whole = body.add(part);
-                if (whole === "more")
-                    return void this.#connection.send<MoreFrame>({
-                        type: "more",
-                        id,
-                    });
+                if (whole === "more") {
+                    this.#connection.send<MoreFrame>({ type: "more", id });
+                    return;
+                }
                 this.#endTransfer(id);
-                if (whole === "malformed")
-                    return void this.#refuse(call, malformed());
-                return this.#answer(served, call, whole);
+                if (whole === "malformed") this.#refuse(call, malformed());
+                else await this.#answer(served, call, whole);
             };
             if (!fitsOnePart(length))
                 this.#beginTransfer(id, length, { onPart });
-            return onPart(bytes);
+            await onPart(bytes);
         } catch (error) {
-            return void this.#refuse(call, error);
+            this.#refuse(call, error);
         }
     }
 
@@ -104,6 +98,18 @@ class SocketCalls {
     /** Undefined once it has ended. */
     transfer(id: number): Transfer | undefined {
         return this.#transfers.get(id);
+    }
+
+    /** Refuses what can be refused before the body has arrived. */
+    #admit({ length, route }: CallFrame): ServedRoute {
+        const { carrier, network } = this.#connection;
+        const { routes, transfers } = this.#deps;
+        const served = routes.find(route);
+        if (served?.route.carrier !== carrier) throw noRoute();
+        routes.admit(served.route, network);
+        if (served.route.method === "GET") transfers.requireRoom(network);
+        if (length > served.route.maxBodyBytes) throw tooLarge();
+        return served;
     }
 
     async #answer(
