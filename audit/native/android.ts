@@ -33,7 +33,7 @@ const COMPONENTS = [
 ];
 /** What the config plugins set in code, for want of an entry in the manifest. */
 const CODE_FLAGS =
-    /followRedirects\(\w+\)|removeHeader\("\w+"\)|intent\.data = null/g;
+    /followRedirects\(\w+\)|removeHeader\("\w+"\)|val isFromRecents = .*|if \(.*\) intent\.data = null|setIntent\(intent\)/g;
 const LOOKS = ["icon", "label", "roundIcon", "supportsRtl", "theme"];
 const NOT_IN_A_RELEASE =
     /^\s*(\/\/|androidTest|annotationProcessor|bundleCommand|classpath|compileOnly|debug|kapt|ksp|resolutionStrategy|test)/;

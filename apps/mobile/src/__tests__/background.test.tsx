@@ -79,7 +79,7 @@ async function endProcess() {
     Object.assign(os, { alarmAt, isTaskRegistered, tray: shown });
 }
 
-/** Loads the app's modules anew and draws no screen, as when the system starts the process. Returns its `runningStore`. */
+/** Loads the app's modules anew and draws no screen, as when Android starts the process. Returns its `runningStore`. */
 async function startHeadlessProcess() {
     await tellAppState("background");
     for (const name of SHARED_MODULES) {
@@ -283,7 +283,13 @@ test("Settings says what this phone can do, and the switch ends all background w
         await eventually(() =>
             expect(screen.queryByText("Battery settings")).toBeNull(),
         );
-    } else await screen.findByText(/iOS decides when/);
+    } else {
+        await screen.findByText(/iOS decides when.*silent until you open it/);
+        await leave();
+        os.isRefreshOn = false;
+        await comeBack();
+        await screen.findByText(/Background App Refresh is off/);
+    }
     expect(IS_ANDROID ? os.service : os.isTaskRegistered).toBeTruthy();
 
     await press(/^Notifications/, "switch");
@@ -341,20 +347,22 @@ onAndroid(
     },
 );
 
-test("a process that the system starts rings once with no screen, and a tap on a closed app leads to the chat", async () => {
-    await startWithFriend();
-    await endProcess();
-    await others.ask("say", "Good morning");
-    const headlessStore = await startHeadlessProcess();
+// iOS runs no JavaScript in a process that has no scene.
+onAndroid(
+    "a process that the system starts rings once with no screen",
+    async () => {
+        await startWithFriend();
+        await endProcess();
+        await others.ask("say", "Good morning");
+        const headlessStore = await startHeadlessProcess();
 
-    // Android refuses the service here, so it checks as iOS does.
-    await sleepUntilWakeup();
-    expect(phone.notifications).toHaveLength(1);
-    expect([os.service, headlessStore()]).toEqual([null, undefined]);
-    await sleepUntilWakeup();
-    expect(phone.notifications).toHaveLength(1);
+        // Android refuses the service here, so it checks at each alarm.
+        await sleepUntilWakeup();
+        expect(phone.notifications).toHaveLength(1);
+        expect([os.service, headlessStore()]).toEqual([null, undefined]);
+        await sleepUntilWakeup();
+        expect(phone.notifications).toHaveLength(1);
 
-    if (IS_ANDROID) {
         await broadcastBoot();
         expect(os.service).toMatchObject({ title: "Waiting for messages" });
         sleep(MINUTE);
@@ -368,9 +376,16 @@ test("a process that the system starts rings once with no screen, and a tap on a
             null,
             undefined,
         ]);
-    }
+    },
+);
 
-    phone.appStateListeners.clear();
+test("a tap on a notification that has outlived its process leads to the chat", async () => {
+    await startWithFriend();
+    await leave();
+    await others.ask("say", "Good morning");
+    await expectRings(1);
+    await endProcess();
+
     const [notification] = phone.notifications;
     await tellAppState("active");
     // Android tells of the first tap only when asked, and iOS sends it as an event.

@@ -41,9 +41,9 @@ test("a payment link waits through onboarding and the lock, and opens Send once 
     await expectSend();
 });
 
-test("a recreated activity opens only the link that it was started with", async () => {
+test("a restarted app remembers no link, and opens the same one if the system gives it again", async () => {
     async function recreate(link) {
-        // plugins/withoutOldLinks leaves the intent no link unless this is a fresh tap.
+        // Which link Android gives is up to plugins/withoutOldLinks, which only the native audit checks.
         phone.launchLink = link;
         await restartApp();
         await type("Passcode", PASSCODE);

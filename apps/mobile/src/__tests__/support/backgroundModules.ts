@@ -22,6 +22,8 @@ function newOs() {
         service: null,
         /** Android's running headless tasks, or the background time that iOS has granted. */
         tasks: new Set(),
+        /** iOS: the Background App Refresh setting. */
+        isRefreshOn: true,
         /** iOS: whether the background task is registered. */
         isTaskRegistered: false,
         /** The notifications that show now, by id. `phone.notifications` has every one that rang. */
@@ -43,6 +45,7 @@ export async function runTask(name, work) {
 }
 
 export const wakeups = {
+    canRefresh: async () => os.isRefreshOn,
     setAlarm(delayMs) {
         os.alarmAt = delayMs === null ? null : Date.now() + delayMs;
     },

@@ -1,3 +1,4 @@
+import { requireNativeModule } from "expo";
 import {
     BackgroundTaskResult,
     BackgroundTaskStatus,
@@ -14,6 +15,11 @@ import type { BackgroundSystem } from "./types";
 const TASK = "wakeup";
 const INTERVAL_MINUTES = 15;
 
+/** modules/wakeups. */
+const wakeups = requireNativeModule<{ canRefresh: () => Promise<boolean> }>(
+    "Wakeups",
+);
+
 const inTurn = mutex();
 
 export const system: BackgroundSystem = {
@@ -22,12 +28,14 @@ export const system: BackgroundSystem = {
     onWakeup: (run) =>
         defineTask(TASK, () => run().then(() => BackgroundTaskResult.Success)),
 
+    // Expo's status only tells a device from the simulator.
     readReach: async () =>
-        (await getStatusAsync()) === BackgroundTaskStatus.Available
+        (await getStatusAsync()) === BackgroundTaskStatus.Available &&
+        (await wakeups.canRefresh())
             ? "sometimes"
             : "never",
 
-    // iOS chooses the time, and repeats the task for as long as it is registered.
+    // iOS chooses the time, and repeats the task while it is registered. A process that it starts for the task runs no JavaScript.
     requestWakeup: (delayMs) =>
         void inTurn(() =>
             delayMs === null

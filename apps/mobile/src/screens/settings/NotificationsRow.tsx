@@ -22,9 +22,9 @@ const STAYS_CONNECTED =
 const REACHES: Record<Reach, string> = {
     always: STAYS_CONNECTED,
     batteryLimited: STAYS_CONNECTED,
-    never: "This phone cannot check for messages. They wait on your server until you open the app.",
+    never: "This phone cannot check for messages while Background App Refresh is off. They wait on your server until you open the app.",
     sometimes:
-        "iOS decides when the app may check for messages. That can take hours, and stops if you swipe the app away.",
+        "iOS decides when the app may check for messages. That can take hours. Once you or iOS close the app, or the phone restarts, it is silent until you open it.",
     whileTabIsOpen:
         "A browser notifies only while this tab is open. Messages wait on your server.",
 };
