@@ -51,6 +51,8 @@ export function SiteView({
         bridge.leavePage();
         clearTimeout(helloTimer.current);
         loadsOfFrame.current = 0;
+        // The old frame stays until the next render, and must not be heard meanwhile.
+        frame.current = null;
         setLoad(undefined);
         show(url, "");
         onChange({ progress: 0.3 });
@@ -102,7 +104,9 @@ export function SiteView({
             source === frame.current?.contentWindow ||
             (source === null && message?.type === "bye");
         bridge.receive({ data, url: origin, isTopFrame });
-        if (isTopFrame && message?.type === "used") history.markUsed();
+        // So does the tap on a link, if the page has gone by the time it is read. A forged one could only add a step to Back.
+        if (message?.type === "used" && (isTopFrame || source === null))
+            history.markUsed();
         if (!isTopFrame || message?.type !== "hello") return;
         if (bridge.originOf(message.url) !== origin) return;
         clearTimeout(helloTimer.current);
