@@ -91,6 +91,8 @@ test("Privacy shows the server's real rows and the hosts, erases the device and 
     await tablet.tab("Communities");
     await expect(tablet.text("Hikers").first()).toBeVisible();
     await tablet.close();
+    let isServerBusy = false;
+    await ana.refuseCalls(() => isServerBusy);
     await ana.restoreIdentity(phrase);
     await openPrivacy(ana);
     await ana.press("Delete my account");
@@ -99,9 +101,7 @@ test("Privacy shows the server's real rows and the hosts, erases the device and 
     await inspect(ana, "delete-account");
     await ana.press("Delete my account");
     await inspect(ana, "delete-passcode");
-    // The phone has a network, but the server does not answer.
-    await ana.goOffline();
-    await ana.context.setOffline(false);
+    isServerBusy = true;
     await ana.enterPasscode();
     await expect(ana.text(/The app keeps trying/)).toBeVisible(VAULT);
     await expect(ana.text("Deleted 0 of 1")).toBeVisible();
@@ -118,7 +118,7 @@ test("Privacy shows the server's real rows and the hosts, erases the device and 
     await ana.press("Export recovery phrase");
     await ana.enterPasscode();
     await expect(ana.button("Done")).toBeVisible(VAULT);
-    await ana.goOnline();
+    isServerBusy = false;
     // The deletion ends behind the phrase, which stays.
     await expect(ana.page.getByText("This account was deleted")).toBeAttached(
         VAULT,
