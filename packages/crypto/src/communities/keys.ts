@@ -86,7 +86,7 @@ export function epochKeyCheck(
 }
 
 export type SealedKind =
-    "act" | "bans" | "card" | "image" | "note" | "post" | "preview" | "record";
+    "act" | "card" | "image" | "note" | "post" | "preview" | "record";
 
 /** Pads and encrypts. The box opens only with the same kind and context. */
 export function sealAs(

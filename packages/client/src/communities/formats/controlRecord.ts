@@ -54,10 +54,21 @@ const privatePartSchema = z.object({
     /** Only in an `edit` that changes them, since they are long. */
     rules: z.string().optional(),
     previousKey: bytesOf(32).optional(),
-    /** In the order of the action's keys. */
+    /** In the order of the action's keys. Only earlier releases wrote it, and `openBans` makes it from `bans`. */
     banned: listOf(banSchema, BANS_PER_ROTATION).optional(),
-    /** Their names and chat keys, sealed for the owner. */
-    bannedIdentities: bytesUpTo(128 * 1024).optional(),
+    bans: z
+        .object({
+            list: listOf(
+                z.object({
+                    hash: bytesOf(32).nullable(),
+                    suspendedAt: countSchema.optional(),
+                }),
+                BANS_PER_ROTATION,
+            ),
+            /** Their names and chat keys, for the owner. */
+            sealed: bytesUpTo(128 * 1024),
+        })
+        .optional(),
     /** In a rotation that unmakes a moderator: the digests of former moderators' acts that stay in force. */
     adopted: z.array(hashSchema).optional(),
     /** In an appointment: the secret that opens joiners' notes, encrypted with the moderator's pairwise key. */

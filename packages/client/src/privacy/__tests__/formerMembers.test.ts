@@ -8,7 +8,8 @@ import {
     post,
     removeFrom,
 } from "@ecmw/testkit/communities";
-import { SECOND } from "@ecmw/wire";
+import { decode, SECOND } from "@ecmw/wire";
+import { controlRecordSchema } from "@ecmw/wire/communities";
 
 import {
     approvalLink,
@@ -20,7 +21,14 @@ import {
     newcomer,
     pinnedTexts,
 } from "../../communities/__tests__/moderationSupport.ts";
-import { eventually, hikers } from "../../communities/__tests__/support.ts";
+import {
+    credentialsOf,
+    eventually,
+    hikers,
+    namesIn,
+    snapshotOf,
+} from "../../communities/__tests__/support.ts";
+import { openBans, sealBans } from "../../communities/formats/bans.ts";
 import { memberships, syncedMemberships } from "../../communities/index.ts";
 import { collectionsHolding } from "../../conversations/__tests__/support.ts";
 import { accept, createGroup } from "../../groups/__tests__/support.ts";
@@ -161,4 +169,35 @@ test("a join that waited on another device is not sent after the deletion", asyn
     resolve();
     await until(() => tablet.client.status === "deleted");
     expect(await leftOf(cem.phrase, [id], "community_members")).toEqual([]);
+});
+
+test("naming a removed member to the owner costs the others no more padding", async () => {
+    const { olga, bob, id } = scene;
+    await bob.account.settings.update({
+        displayName: "A name of thirty letters or so",
+    });
+    await until(async () =>
+        (await namesIn(olga, id)).some((name) => name.startsWith("A name")),
+    );
+    await removeFrom(olga, id, bob);
+    const { records } = await snapshotOf(olga, id);
+    expect(
+        decode(controlRecordSchema, records.at(-1).body).sealed.length,
+    ).toBeLessThan(300);
+});
+
+test("the owner alone reads who was banned, also where a card proved no chat key", () => {
+    const { olga, ann, bob, id } = scene;
+    const bans = [
+        { chatKey: bob.chatKey, name: "Bob", suspendedAt: 7 },
+        { chatKey: "ab".repeat(32), name: "" },
+        { chatKey: null, name: "" },
+    ];
+    const sealed = sealBans(credentialsOf(olga, id), 1, bans);
+    const read = (phone) =>
+        openBans(credentialsOf(phone, id), 1, sealed).banned;
+    expect(read(olga)).toMatchObject(bans);
+    expect(read(ann)).toEqual(
+        read(olga).map((ban) => ({ ...ban, chatKey: null, name: "" })),
+    );
 });
