@@ -290,11 +290,11 @@ export class ClaimStore {
         };
         this.#claims.putIn(tx, messageKey(ref), claim);
         const request = await this.#requestWithRoom(tx, claim, ref);
-        const drivers = [request, claim.reported && ref].filter(
+        const marked = [request, claim.reported && ref].filter(
             (one) => one !== undefined,
         );
-        for (const driver of drivers)
-            await this.#deps.history.update(tx, driver, (message) =>
+        for (const each of marked)
+            await this.#deps.history.update(tx, each, (message) =>
                 withKeptClaim(message, senderKey, claim),
             );
     }
